@@ -1,0 +1,75 @@
+const { compilerOptions } = require('./tsconfig.json');
+
+// Keeps Node's fetch, which can reach the emulators, instead of Expo's native implementation.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+// Packages that ship only ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'supercluster',
+  'kdbush',
+  'fast-png',
+  'iobuffer',
+  'netcdfjs',
+  '@neaps',
+];
+
+const moduleNameMapper = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([alias, [target]]) => [
+    `^${alias.replace('*', '(.*)')}$`,
+    `<rootDir>/${target.replace('*', '$1')}`,
+  ]),
+);
+
+function createTransformOptions(platform, packageNames) {
+  const babelOptions = {
+    presets: ['expo/internal/babel-preset'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', babelOptions],
+      '\\.mjs$': ['babel-jest', babelOptions],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${packageNames.join('|')}))`],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhoneTests.ts'],
+    moduleNameMapper,
+    ...createTransformOptions(platform, [...TRANSFORMED_PACKAGES, 'firebase/', '@firebase']),
+  };
+}
+
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/tests/**/*.test.ts'],
+  moduleNameMapper,
+  ...createTransformOptions('ios', TRANSFORMED_PACKAGES),
+};
+
+const samplesProject = {
+  ...nodeProject,
+  displayName: 'samples',
+  testMatch: ['<rootDir>/tests/samples/*.samples.ts'],
+};
+
+module.exports = {
+  projects: process.env.SAMPLES_DIRECTORY
+    ? [samplesProject]
+    : [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // A cold transform cache adds minutes to the first screen test.
+  testTimeout: 240_000,
+  workerIdleMemoryLimit: '1500MB',
+};
