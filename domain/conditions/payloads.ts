@@ -1,0 +1,89 @@
+import type { Position } from '../geo';
+
+/** Heights are relative to MLLW. */
+export type TideExtreme = { kind: 'high' | 'low'; timeMs: number; heightFt: number };
+
+export type TideCurve = { startMs: number; stepMs: number; heightsFt: number[] };
+
+/** `speedKt` is unsigned. `towardDeg` is absent at slack. */
+export type CurrentEvent = {
+  kind: 'flood' | 'ebb' | 'slack';
+  timeMs: number;
+  speedKt: number;
+  towardDeg?: number;
+};
+
+export type WaterLevel = { timeMs: number; heightFt: number };
+
+/** Each group of measurements has its own time, because waves are reported less often than wind. */
+export type BuoyReading = Position & {
+  stationId: string;
+  name?: string;
+  waves?: { timeMs: number; heightFt: number; periodS?: number; fromDeg?: number };
+  wind?: { timeMs: number; speedKt: number; gustKt?: number; fromDeg?: number };
+  water?: { timeMs: number; temperatureF: number };
+};
+
+export type MarineZone = { zoneId: string; name?: string };
+
+export type MarineForecast = {
+  zoneName?: string;
+  headlines: string[];
+  periods: { name: string; text: string }[];
+};
+
+export type Advisory = {
+  id: string;
+  event: string;
+  headline?: string;
+  description: string;
+  instruction?: string;
+  onsetMs?: number;
+  endMs?: number;
+};
+
+/** The variables of each tile layer. A tile omits a variable that its source lacks. */
+export const TILE_VARIABLES = {
+  waves: ['waveHeightFt', 'wavePeriodS', 'waveFromDeg'],
+  weather: ['windEastKt', 'windNorthKt', 'gustKt', 'airTemperatureF', 'pressureHpa'],
+  sst: ['sstF'],
+  chlorophyll: ['chlorophyllMgM3'],
+  clarity: ['visibilityFt'],
+  currents: ['currentEastKt', 'currentNorthKt'],
+} as const;
+
+export type TileVariable = (typeof TILE_VARIABLES)[keyof typeof TILE_VARIABLES][number];
+
+/**
+ * A regular grid that covers its key's square plus a margin of at least one cell, so that
+ * interpolation inside the square needs no neighboring tile.
+ */
+export type Tile = {
+  /** Center of the south-west cell. `originLon` is not normalized and can be below -180. */
+  originLat: number;
+  originLon: number;
+  cellSizeDeg: number;
+  rowCount: number;
+  columnCount: number;
+  /** Ascending valid times. An observed layer has one. */
+  timesMs: number[];
+  /**
+   * Indexed by `(timeIndex * rowCount + rowIndex) * columnCount + columnIndex`, with rows south to
+   * north and columns west to east. NaN marks land and missing cells.
+   */
+  values: Partial<Record<TileVariable, Float32Array>>;
+};
+
+/** The payload of each key type. `null` means that the provider reported that none exists. */
+export type ConditionsPayloads = {
+  tideExtremes: TideExtreme[];
+  tideCurve: TideCurve;
+  currentEvents: CurrentEvent[];
+  waterLevel: WaterLevel | null;
+  /** Stations in the key's square or within 1° of it. */
+  buoys: BuoyReading[];
+  marineZone: MarineZone | null;
+  marineForecast: MarineForecast;
+  advisories: Advisory[];
+  tile: Tile;
+};

@@ -1,0 +1,33 @@
+import { getDistance, getGreatCircleBearing } from 'geolib';
+
+/** Degrees north and east, with `lon` in [-180, 180]. */
+export type Position = { lat: number; lon: number };
+
+export type TimedPosition = Position & { timeMs: number };
+
+/** `east` is always greater than `west`; it exceeds 180 when the area crosses the antimeridian. */
+export type Bounds = { south: number; west: number; north: number; east: number };
+
+export const METERS_PER_NM = 1852;
+export const NM_PER_DEGREE_LAT = 60;
+
+const DISTANCE_PRECISION_M = 0.01;
+
+export function calculateDistanceNm(from: Position, to: Position): number {
+  return getDistance(from, to, DISTANCE_PRECISION_M) / METERS_PER_NM;
+}
+
+/** Returns the initial great-circle bearing in degrees true. */
+export function calculateBearingDeg(from: Position, to: Position): number {
+  return getGreatCircleBearing(from, to);
+}
+
+/** Returns the equivalent longitude in [-180, 180). */
+export function normalizeLon(lon: number): number {
+  return lon - 360 * Math.floor((lon + 180) / 360);
+}
+
+export function isInBounds(position: Position, bounds: Bounds): boolean {
+  const lon = position.lon < bounds.west ? position.lon + 360 : position.lon;
+  return position.lat >= bounds.south && position.lat <= bounds.north && lon <= bounds.east;
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { latField, lonField, nameField, timeField } from './fields';
+
+/** Each account has one User record, with this id. */
+export const PROFILE_ID = 'profile';
+
+export const profileFields = z.object({
+  authId: z.string().min(1).max(128),
+  units: z.enum(['imperial', 'metric']),
+  homeLat: latField,
+  homeLon: lonField,
+  /** Absent when the home region is a map point. */
+  homeName: nameField.optional(),
+  areServiceRemindersEnabled: z.boolean(),
+  maxWindKt: z.number().min(1).max(60),
+  maxGustKt: z.number().min(1).max(80),
+  maxWaveHeightFt: z.number().min(0.5).max(30),
+  createdAt: timeField,
+});
+
+/** The record id is the device id. */
+export const pushTokenFields = z.object({
+  token: z.string().min(1).max(4096),
+});

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { idField, latField, lonField, nameField, noteField, timeField } from './fields';
+
+export const MAX_CATCH_PHOTO_COUNT = 5;
+
+export const catchFields = z.object({
+  species: nameField,
+  weightLb: z.number().min(0.01).max(2000).optional(),
+  lengthIn: z.number().min(0.5).max(200).optional(),
+  caughtAt: timeField,
+  lat: latField,
+  lon: lonField,
+  spotId: idField.optional(),
+  bait: nameField.optional(),
+  technique: nameField.optional(),
+  notes: noteField.optional(),
+  disposition: z.enum(['kept', 'released']).optional(),
+  isPersonalBest: z.boolean(),
+  photoIds: z.array(idField).max(MAX_CATCH_PHOTO_COUNT),
+});
+
+/**
+ * The conditions snapshot of a catch. It is a separate record because it is written automatically
+ * and must not overwrite a user's edit. It applies only while `caughtAt`, `lat` and `lon` equal
+ * those of the catch.
+ */
+export const catchConditionsFields = z.object({
+  catchId: idField,
+  caughtAt: timeField,
+  lat: latField,
+  lon: lonField,
+  tideStage: z.enum(['rising', 'falling', 'high', 'low']).optional(),
+  tideHeightFt: z.number().min(-30).max(70).optional(),
+  sstF: z.number().min(20).max(115).optional(),
+  waveHeightFt: z.number().min(0).max(120).optional(),
+  windKt: z.number().min(0).max(250).optional(),
+  moonPhase: nameField,
+  solunarRating: z.int().min(1).max(4),
+});

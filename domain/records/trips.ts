@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { engineHoursField, idField, latField, lonField, noteField, timeField } from './fields';
+
+export const tripFields = z.object({
+  boatId: idField,
+  state: z.enum(['active', 'ended']),
+  startAt: timeField,
+  endAt: timeField.optional(),
+  startHours: engineHoursField.optional(),
+  endHours: engineHoursField.optional(),
+  distanceNm: z.number().min(0).max(20_000).optional(),
+  fuelGal: z.number().min(0).max(50_000).optional(),
+  /** Price per US gallon. */
+  fuelPrice: z.number().min(0).max(1000).optional(),
+  /** The trips that burned `fuelGal`. Absent means this trip only. */
+  fuelCoverage: z.enum(['trip', 'sinceLastFill']).optional(),
+  isPartialFill: z.boolean().optional(),
+  notes: noteField.optional(),
+  /** The only device that appends track points. Absent for a trip entered manually. */
+  recordingDeviceId: idField.optional(),
+  endLat: latField.optional(),
+  endLon: lonField.optional(),
+  createdAt: timeField,
+});
+
+/** The record id is the trip id. `encodedPoints` is loaded on demand, not at startup. */
+export const trackFields = z.object({
+  tripId: idField,
+  pointCount: z.int().min(0).max(1_000_000),
+  encodedPoints: z.string().max(900_000),
+});
