@@ -1,0 +1,47 @@
+import type { ComponentType, ReactNode, Ref } from 'react';
+import type { Bounds, Position } from '@domain/geo';
+
+/** The visible area: its center, and its full height and width in degrees. */
+export type MapRegion = Position & { latSpan: number; lonSpan: number };
+
+export type MapViewHandle = { animateToRegion(region: MapRegion): void };
+
+export type MapViewProps = {
+  ref?: Ref<MapViewHandle>;
+  accessibilityLabel: string;
+  initialRegion: MapRegion;
+  themeMode: 'day' | 'dusk' | 'night';
+  showsUserLocation?: boolean;
+  /** Disables pan and zoom, for a map inside a scroll view. */
+  isStatic?: boolean;
+  onPress?(position: Position): void;
+  onLongPress?(position: Position): void;
+  /** Called after the first layout and whenever the camera stops. */
+  onRegionChange?(region: MapRegion): void;
+  children?: ReactNode;
+};
+
+export type MapMarkerProps = {
+  position: Position;
+  accessibilityLabel: string;
+  /** The point of the content that lies on `position`. Defaults to `center`. */
+  anchor?: 'center' | 'bottom';
+  zIndex?: number;
+  /** Native markers are bitmaps of `children`, redrawn only when this value changes. */
+  contentKey: string;
+  onPress?(): void;
+  children: ReactNode;
+};
+
+/** The image's rows are evenly spaced in Mercator. `bounds` must not cross the antimeridian. */
+export type MapImageOverlayProps = { uri: string; bounds: Bounds };
+
+export type MapPolylineProps = { points: readonly Position[]; color: string; width: number };
+
+export type MapComponents = {
+  /** Fills its parent. */
+  MapView: ComponentType<MapViewProps>;
+  Marker: ComponentType<MapMarkerProps>;
+  ImageOverlay: ComponentType<MapImageOverlayProps>;
+  Polyline: ComponentType<MapPolylineProps>;
+};

@@ -1,0 +1,11 @@
+export type PhotoSource = 'camera' | 'library';
+
+export const MAX_PHOTO_SIZE_BYTES = 900_000;
+
+export type PhotoPickResult =
+  { status: 'picked'; jpegs: Uint8Array[] } | { status: 'cancelled' } | { status: 'denied' };
+
+export type PhotoPicker = {
+  /** Each JPEG is smaller than `MAX_PHOTO_SIZE_BYTES` and has no location metadata. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
+};

@@ -1,0 +1,52 @@
+import type { AuthService, SocialSignIn } from './auth';
+import type { DateTimePicker, Dialogs } from './dialogs';
+import type { DocumentPicker, FileStore, Sharing } from './files';
+import type { BackgroundLocation, LocationService } from './location';
+import type { MapComponents } from './mapView';
+import type { MediaStore } from './media';
+import type { LocalNotifications, PushGateway } from './notifications';
+import type { PhotoPicker } from './photoPicker';
+import type { RemoteConditions } from './remoteConditions';
+import type { RemoteRecords } from './remoteRecords';
+import type { KeyValueStorage } from './storage';
+import type { AppLifecycle, Clipboard, Clock, IdGenerator, Links, Logger, Network } from './system';
+
+/** Services that the phone provides. */
+export type DeviceServices = {
+  storage: KeyValueStorage;
+  /** Never removed by the system. */
+  documentFiles: FileStore;
+  /** The system can remove these at any time. */
+  cacheFiles: FileStore;
+  clock: Clock;
+  ids: IdGenerator;
+  network: Network;
+  lifecycle: AppLifecycle;
+  logger: Logger;
+  location: LocationService;
+  backgroundLocation: BackgroundLocation;
+  photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
+  sharing: Sharing;
+  clipboard: Clipboard;
+  links: Links;
+  notifications: LocalNotifications;
+  dialogs: Dialogs;
+  DateTimePicker: DateTimePicker;
+  map: MapComponents;
+};
+
+/** Services that Firebase provides. */
+export type BackendServices = {
+  auth: AuthService;
+  remoteRecords: RemoteRecords;
+  remoteConditions: RemoteConditions;
+};
+
+/** Everything that an entry point passes to `startApp`. */
+export type Services = DeviceServices &
+  BackendServices & {
+    socialSignIn: SocialSignIn;
+    mediaStore: MediaStore;
+    pushGateway: PushGateway;
+  };

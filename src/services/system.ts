@@ -1,0 +1,40 @@
+export type Unsubscribe = () => void;
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export type Clock = {
+  getTimeMs(): number;
+  /** Returns the phone's IANA time zone. */
+  getTimeZone(): string;
+};
+
+export type IdGenerator = {
+  /** Returns a random id that satisfies `idField`. */
+  createId(): string;
+};
+
+export type Network = {
+  /** True when the phone has a connection. Requests can still fail or time out. */
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+};
+
+export type AppLifecycle = {
+  subscribeToForeground(listener: () => void): Unsubscribe;
+};
+
+export type Clipboard = {
+  copyText(text: string): Promise<void>;
+};
+
+export type Links = {
+  /** Opens `url` in the in-app browser. */
+  openWebPage(url: string): Promise<void>;
+  /** Opens the app's page in the system settings. */
+  openAppSettings(): Promise<void>;
+};
+
+export type Logger = {
+  /** Records an unexpected failure of `operation`. */
+  logError(operation: string, error: unknown): void;
+};
