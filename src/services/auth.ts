@@ -11,15 +11,47 @@ export type SocialCredential = { provider: SocialProvider; idToken: string; rawN
 export type SignInCredential =
   { provider: 'password'; email: string; password: string } | SocialCredential;
 
+export type AuthErrorKind =
+  /** No connection, a timeout or a server fault. The request may or may not have been applied. */
+  | 'unavailable'
+  | 'invalidEmail'
+  /** The password is wrong, the email has no account, or the provider's token was refused. */
+  | 'invalidCredential'
+  | 'emailInUse'
+  | 'weakPassword'
+  | 'userDisabled'
+  /** The credential belongs to a user other than the expected one. */
+  | 'userMismatch'
+  | 'recentSignInRequired'
+  | 'rateLimited'
+  | 'unknown';
+
+export class AuthError extends Error {
+  readonly kind: AuthErrorKind;
+
+  constructor(kind: AuthErrorKind, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'AuthError';
+    this.kind = kind;
+  }
+}
+
+/** Every method has a timeout and rejects only with `AuthError`. */
 export type AuthService = {
   signUp(email: string, password: string): Promise<AuthUser>;
   signIn(credential: SignInCredential): Promise<AuthUser>;
-  /** Renews the sign-in of the current user. Rejects if `credential` belongs to another user. */
-  reauthenticate(credential: SignInCredential): Promise<void>;
+  /** Renews the sign-in of `uid`, even if it has expired. Never signs in another user. */
+  reauthenticate(uid: string, credential: SignInCredential): Promise<void>;
+  /** Also resolves if `email` has no account. */
   sendPasswordReset(email: string): Promise<void>;
   signOut(): Promise<void>;
   /** Deletes the current user's server data and login. Requires a recent sign-in. */
   deleteAccount(): Promise<void>;
+  /**
+   * Completes a deletion of `uid` that the server has accepted, and resolves to false if there is
+   * none. Requires no sign-in, because the login may already be deleted.
+   */
+  resumeAccountDeletion(uid: string): Promise<boolean>;
 };
 
 export type SocialSignIn = {

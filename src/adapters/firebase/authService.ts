@@ -1,0 +1,147 @@
+import { FirebaseError } from 'firebase/app';
+import {
+  beforeAuthStateChanged,
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  GoogleAuthProvider,
+  OAuthProvider,
+  reauthenticateWithCredential,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signOut,
+  type Auth,
+  type AuthCredential,
+} from 'firebase/auth';
+import { httpsCallable } from 'firebase/functions';
+import { MINUTE_MS, SECOND_MS } from '@domain/durations';
+import { TimeoutError, withTimeout } from '@domain/withTimeout';
+import {
+  AuthError,
+  type AuthErrorKind,
+  type AuthService,
+  type SignInCredential,
+} from '@/services/auth';
+import type { FirebaseClient } from './firebaseClient';
+
+const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
+const DELETION_TIMEOUT_MS = MINUTE_MS;
+
+const ERROR_KINDS: Record<string, AuthErrorKind> = {
+  'auth/network-request-failed': 'unavailable',
+  'auth/invalid-email': 'invalidEmail',
+  'auth/invalid-credential': 'invalidCredential',
+  'auth/user-not-found': 'invalidCredential',
+  'auth/wrong-password': 'invalidCredential',
+  'auth/account-exists-with-different-credential': 'emailInUse',
+  'auth/email-already-in-use': 'emailInUse',
+  'auth/password-does-not-meet-requirements': 'weakPassword',
+  'auth/weak-password': 'weakPassword',
+  'auth/user-disabled': 'userDisabled',
+  'auth/login-blocked': 'userMismatch',
+  'auth/user-mismatch': 'userMismatch',
+  'auth/too-many-requests': 'rateLimited',
+  'functions/deadline-exceeded': 'unavailable',
+  'functions/internal': 'unavailable',
+  'functions/unavailable': 'unavailable',
+  'functions/failed-precondition': 'recentSignInRequired',
+  'functions/unauthenticated': 'recentSignInRequired',
+};
+
+function getErrorKind(error: unknown): AuthErrorKind {
+  if (error instanceof FirebaseError) return ERROR_KINDS[error.code] ?? 'unknown';
+  return error instanceof TimeoutError ? 'unavailable' : 'unknown';
+}
+
+async function sendAuthRequest<Result>(
+  operation: string,
+  request: () => Promise<Result>,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Promise<Result> {
+  try {
+    return await withTimeout(operation, timeoutMs, request());
+  } catch (error) {
+    const message = `${operation} failed: ${String(error)}`;
+    throw new AuthError(getErrorKind(error), message, { cause: error });
+  }
+}
+
+function createFirebaseCredential(credential: SignInCredential): AuthCredential {
+  switch (credential.provider) {
+    case 'password':
+      return EmailAuthProvider.credential(credential.email, credential.password);
+    case 'google':
+      return GoogleAuthProvider.credential(credential.idToken);
+    case 'apple':
+      return new OAuthProvider('apple.com').credential({
+        idToken: credential.idToken,
+        rawNonce: credential.rawNonce,
+      });
+  }
+}
+
+async function reauthenticateUser(auth: Auth, uid: string, credential: AuthCredential) {
+  await auth.authStateReady();
+  if (auth.currentUser?.uid === uid) {
+    await reauthenticateWithCredential(auth.currentUser, credential);
+    return;
+  }
+
+  // Firebase signs out a user whose session was revoked, so this is a new sign-in.
+  const unsubscribe = beforeAuthStateChanged(auth, (user) => {
+    if (user && user.uid !== uid) throw new Error(`Expected uid ${uid}, received ${user.uid}`);
+  });
+  await signInWithCredential(auth, credential).finally(unsubscribe);
+}
+
+async function sendResetEmail(auth: Auth, email: string) {
+  try {
+    await sendPasswordResetEmail(auth, email);
+  } catch (error) {
+    // Projects with email enumeration protection never report this; the rest behave the same.
+    if (!(error instanceof FirebaseError && error.code === 'auth/user-not-found')) throw error;
+  }
+}
+
+export function createAuthService({ auth, functions }: FirebaseClient): AuthService {
+  return {
+    signUp: (email, password) =>
+      sendAuthRequest('signUp', async () => {
+        const { user } = await createUserWithEmailAndPassword(auth, email, password);
+        return { uid: user.uid, email: user.email, provider: 'password' };
+      }),
+
+    signIn: (credential) =>
+      sendAuthRequest('signIn', async () => {
+        const { user } = await signInWithCredential(auth, createFirebaseCredential(credential));
+        return { uid: user.uid, email: user.email, provider: credential.provider };
+      }),
+
+    reauthenticate: (uid, credential) =>
+      sendAuthRequest('reauthenticate', () =>
+        reauthenticateUser(auth, uid, createFirebaseCredential(credential)),
+      ),
+
+    sendPasswordReset: (email) =>
+      sendAuthRequest('sendPasswordReset', () => sendResetEmail(auth, email)),
+
+    signOut: () => sendAuthRequest('signOut', () => signOut(auth)),
+
+    async deleteAccount() {
+      const callFunction = httpsCallable(functions, 'deleteAccount');
+      await sendAuthRequest('deleteAccount', callFunction, DELETION_TIMEOUT_MS);
+    },
+
+    async resumeAccountDeletion(uid) {
+      const callFunction = httpsCallable<{ uid: string }, { isDeleted: boolean }>(
+        functions,
+        'resumeAccountDeletion',
+      );
+      const { data } = await sendAuthRequest(
+        'resumeAccountDeletion',
+        () => callFunction({ uid }),
+        DELETION_TIMEOUT_MS,
+      );
+      return data.isDeleted;
+    },
+  };
+}
