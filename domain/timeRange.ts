@@ -1,0 +1,18 @@
+/** Includes `startMs` and excludes `endMs`. */
+export type TimeRange = { startMs: number; endMs: number };
+
+export function isInRange(timeMs: number, range: TimeRange): boolean {
+  return timeMs >= range.startMs && timeMs < range.endMs;
+}
+
+export function rangesOverlap(first: TimeRange, second: TimeRange): boolean {
+  return first.startMs < second.endMs && second.startMs < first.endMs;
+}
+
+export function expandRange({ startMs, endMs }: TimeRange, marginMs: number): TimeRange {
+  return { startMs: startMs - marginMs, endMs: endMs + marginMs };
+}
+
+export function createRangeAround(timeMs: number, radiusMs: number): TimeRange {
+  return { startMs: timeMs - radiusMs, endMs: timeMs + radiusMs };
+}
