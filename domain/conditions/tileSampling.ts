@@ -1,0 +1,175 @@
+import { DAY_MS, MINUTE_MS } from '../durations';
+import { calculateDistanceNm, normalizeLon, NM_PER_DEGREE_LAT, type Position } from '../geo';
+import type { Tile, TileVariable } from './payloads';
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const MAX_SEA_CELL_DISTANCE_NM = 30;
+
+// Absorbs floating-point error, so that a cell center gets exactly that cell's value.
+const CELL_CENTER_TOLERANCE = 1e-6;
+
+// How far a time can be outside a tile's range. Satellite images are days old when published.
+const FORECAST_TOLERANCE_MS = 90 * MINUTE_MS;
+const OBSERVATION_TOLERANCES_MS: Partial<Record<TileVariable, number>> = {
+  sstF: 5 * DAY_MS,
+  chlorophyllMgM3: 14 * DAY_MS,
+  visibilityFt: 14 * DAY_MS,
+  currentEastKt: 14 * DAY_MS,
+  currentNorthKt: 14 * DAY_MS,
+};
+
+/**
+ * Returns `variable` at `position` and `timeMs`, or undefined over land, in a data gap, or outside
+ * the tile's area or time range. Omit `timeMs` to read an observed layer whatever its age.
+ */
+export function sampleTile(
+  tile: Tile,
+  variable: TileVariable,
+  position: Position,
+  timeMs?: number,
+): number | undefined {
+  const cells = getTimeSlice(tile, variable, timeMs);
+  if (!cells) return undefined;
+  const { row, column } = getGridCoordinates(tile, position);
+
+  const readCell = (rowIndex: number, columnIndex: number) =>
+    columnIndex >= 0 && columnIndex < tile.columnCount
+      ? (cells[rowIndex * tile.columnCount + columnIndex] ?? NaN)
+      : NaN;
+  // A position has a value only if the cell that contains it has one.
+  if (Number.isNaN(readCell(Math.round(row), Math.round(column)))) return undefined;
+
+  const corners: WeightedValue[] = [];
+  for (let rowIndex = Math.floor(row); rowIndex <= Math.ceil(row); rowIndex++) {
+    for (let columnIndex = Math.floor(column); columnIndex <= Math.ceil(column); columnIndex++) {
+      const value = readCell(rowIndex, columnIndex);
+      const weight = (1 - Math.abs(row - rowIndex)) * (1 - Math.abs(column - columnIndex));
+      if (!Number.isNaN(value)) corners.push({ value, weight });
+    }
+  }
+  return calculateMean(variable, corners);
+}
+
+/**
+ * Returns every cell of `variable` at `timeMs`, indexed by `rowIndex * columnCount + columnIndex`.
+ * On a time step the result is a view of the tile's values; between steps it is interpolated.
+ */
+export function getTimeSlice(
+  tile: Tile,
+  variable: TileVariable,
+  timeMs = tile.timesMs[0]!,
+): Float32Array | undefined {
+  const { timesMs } = tile;
+  const values = tile.values[variable];
+  const clampedMs = Math.min(Math.max(timeMs, timesMs[0]!), timesMs[timesMs.length - 1]!);
+  const toleranceMs = OBSERVATION_TOLERANCES_MS[variable] ?? FORECAST_TOLERANCE_MS;
+  if (!values || !(Math.abs(timeMs - clampedMs) <= toleranceMs)) return undefined;
+
+  const cellCount = tile.rowCount * tile.columnCount;
+  const nextIndex = timesMs.findIndex((stepMs) => stepMs >= clampedMs);
+  const nextMs = timesMs[nextIndex]!;
+  const nextCells = values.subarray(nextIndex * cellCount, (nextIndex + 1) * cellCount);
+  if (nextMs === clampedMs) return nextCells;
+
+  const previousCells = values.subarray((nextIndex - 1) * cellCount, nextIndex * cellCount);
+  const previousWeight = (nextMs - clampedMs) / (nextMs - timesMs[nextIndex - 1]!);
+  return nextCells.map((nextValue, cellIndex) =>
+    calculateMean(variable, [
+      { value: previousCells[cellIndex]!, weight: previousWeight },
+      { value: nextValue, weight: 1 - previousWeight },
+    ]),
+  );
+}
+
+/** Returns the fractional row and column of `position`. Cell centers have integer coordinates. */
+export function getGridCoordinates(tile: Tile, position: Position) {
+  return {
+    row: snapToInteger((position.lat - tile.originLat) / tile.cellSizeDeg),
+    column: snapToInteger(normalizeLon(position.lon - tile.originLon) / tile.cellSizeDeg),
+  };
+}
+
+export function getCellCenter(tile: Tile, rowIndex: number, columnIndex: number): Position {
+  return {
+    lat: tile.originLat + rowIndex * tile.cellSizeDeg,
+    lon: normalizeLon(tile.originLon + columnIndex * tile.cellSizeDeg),
+  };
+}
+
+export type SeaCell = { position: Position; distanceNm: number };
+
+/**
+ * Returns where to sample `variable`: `position` itself if it has a value, otherwise the center of
+ * the nearest cell that has one, such as outside a bay that the wave model treats as land.
+ */
+export function findNearestSeaCell(
+  tile: Tile,
+  variable: TileVariable,
+  position: Position,
+  maxDistanceNm = MAX_SEA_CELL_DISTANCE_NM,
+): SeaCell | undefined {
+  if (sampleTile(tile, variable, position) !== undefined) return { position, distanceNm: 0 };
+  const cells = getTimeSlice(tile, variable);
+  if (!cells) return undefined;
+
+  const { row, column } = getGridCoordinates(tile, position);
+  const columnWidth = Math.cos(position.lat * RADIANS_PER_DEGREE);
+  let radiusInRows = maxDistanceNm / NM_PER_DEGREE_LAT / tile.cellSizeDeg;
+  let nearest: Position | undefined;
+  for (let rowIndex = 0; rowIndex < tile.rowCount; rowIndex++) {
+    if (Math.abs(rowIndex - row) > radiusInRows) continue;
+    for (let columnIndex = 0; columnIndex < tile.columnCount; columnIndex++) {
+      if (Number.isNaN(cells[rowIndex * tile.columnCount + columnIndex])) continue;
+      const distanceInRows = Math.hypot(rowIndex - row, (columnIndex - column) * columnWidth);
+      if (distanceInRows <= radiusInRows) {
+        radiusInRows = distanceInRows;
+        nearest = getCellCenter(tile, rowIndex, columnIndex);
+      }
+    }
+  }
+  return nearest && { position: nearest, distanceNm: calculateDistanceNm(position, nearest) };
+}
+
+/** Wind and waves are reported by `fromDeg`, currents by `towardDeg`, both in degrees true. */
+export type Velocity = { speedKt: number; fromDeg: number; towardDeg: number };
+
+export function calculateVelocity(eastKt: number, northKt: number): Velocity {
+  const towardDeg = calculateDirectionDeg(eastKt, northKt);
+  return { speedKt: Math.hypot(eastKt, northKt), fromDeg: (towardDeg + 180) % 360, towardDeg };
+}
+
+/** Samples the wind of a weather tile or the current of a currents tile, like `sampleTile`. */
+export function sampleVelocity(
+  tile: Tile,
+  kind: 'wind' | 'current',
+  position: Position,
+  timeMs?: number,
+): Velocity | undefined {
+  const eastKt = sampleTile(tile, `${kind}EastKt`, position, timeMs);
+  const northKt = sampleTile(tile, `${kind}NorthKt`, position, timeMs);
+  if (eastKt === undefined || northKt === undefined) return undefined;
+  return calculateVelocity(eastKt, northKt);
+}
+
+type WeightedValue = { value: number; weight: number };
+
+// Directions are averaged as unit vectors: the mean of 350° and 10° is 0°.
+function calculateMean(variable: TileVariable, samples: WeightedValue[]): number {
+  if (samples.length === 1) return samples[0]!.value;
+  const sumWeighted = (transform: (value: number) => number) =>
+    samples.reduce((sum, { value, weight }) => sum + weight * transform(value), 0);
+  if (variable !== 'waveFromDeg') return sumWeighted((value) => value) / sumWeighted(() => 1);
+  return calculateDirectionDeg(
+    sumWeighted((degrees) => Math.sin(degrees * RADIANS_PER_DEGREE)),
+    sumWeighted((degrees) => Math.cos(degrees * RADIANS_PER_DEGREE)),
+  );
+}
+
+function calculateDirectionDeg(east: number, north: number): number {
+  return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
+}
+
+function snapToInteger(value: number): number {
+  const nearest = Math.round(value);
+  return Math.abs(value - nearest) < CELL_CENTER_TOLERANCE ? nearest : value;
+}
