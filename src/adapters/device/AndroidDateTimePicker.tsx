@@ -1,0 +1,48 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Pressable, StyleSheet, Text } from 'react-native';
+import type { DateTimePickerProps } from '@/services/dialogs';
+
+const FORMAT_OPTIONS: Record<DateTimePickerProps['mode'], Intl.DateTimeFormatOptions> = {
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
+};
+
+/** Android has only a dialog, so this draws the button that opens it. */
+export function AndroidDateTimePicker(props: DateTimePickerProps) {
+  const { mode, timeMs, timeZone, maxTimeMs, accessibilityLabel, appearance, onChange } = props;
+  const formatter = new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS[mode], timeZone });
+  const valueText = formatter.format(timeMs);
+
+  function openDialog() {
+    DateTimePickerAndroid.open({
+      mode,
+      value: new Date(timeMs),
+      maximumDate: maxTimeMs === undefined ? undefined : new Date(maxTimeMs),
+      timeZoneName: timeZone,
+      // The time dialog ignores `maximumDate`.
+      onValueChange: (_event, date) => onChange(Math.min(date.getTime(), maxTimeMs ?? Infinity)),
+    });
+  }
+
+  return (
+    <Pressable
+      accessibilityRole="button"
+      accessibilityLabel={accessibilityLabel}
+      accessibilityValue={{ text: valueText }}
+      onPress={openDialog}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: appearance.fillColor },
+        pressed && styles.pressed,
+      ]}
+    >
+      <Text style={[styles.value, { color: appearance.textColor }]}>{valueText}</Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: 44, justifyContent: 'center', paddingHorizontal: 12, borderRadius: 10 },
+  pressed: { opacity: 0.6 },
+  value: { fontSize: 17, fontVariant: ['tabular-nums'] },
+});

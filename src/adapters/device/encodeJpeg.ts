@@ -1,0 +1,45 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { MAX_PHOTO_SIZE_BYTES } from '@/services/photoPicker';
+import { deleteIfExists } from './fileStore';
+
+type Encoding = { maxEdgePx: number; quality: number };
+
+// Tried in order until the result is small enough.
+const ENCODINGS: Encoding[] = [
+  { maxEdgePx: 2048, quality: 0.7 },
+  { maxEdgePx: 1600, quality: 0.6 },
+  { maxEdgePx: 1024, quality: 0.5 },
+];
+
+/** Encodes the image from its pixels, which discards its metadata, including the location. */
+export async function encodeJpeg(sourceUri: string): Promise<Uint8Array> {
+  // The decoded size includes the EXIF rotation; the size that the picker reports can be 0.
+  const original = await renderImage(sourceUri);
+  try {
+    for (const encoding of ENCODINGS) {
+      const jpeg = await encodeImage(original, encoding);
+      if (jpeg.length < MAX_PHOTO_SIZE_BYTES) return jpeg;
+    }
+    throw new Error(`No JPEG encoding of the photo is below ${MAX_PHOTO_SIZE_BYTES} bytes`);
+  } finally {
+    original.release();
+  }
+}
+
+async function encodeImage(original: ImageRef, { maxEdgePx, quality }: Encoding) {
+  const scale = Math.min(1, maxEdgePx / Math.max(original.width, original.height));
+  const resized = await renderImage(original, Math.round(original.width * scale));
+  const { uri } = await resized
+    .saveAsync({ format: SaveFormat.JPEG, compress: quality })
+    .finally(() => resized.release());
+
+  const file = new File(uri);
+  return file.bytes().finally(() => deleteIfExists(file));
+}
+
+function renderImage(source: string | ImageRef, widthPx?: number): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(source);
+  if (widthPx) context.resize({ width: widthPx });
+  return context.renderAsync().finally(() => context.release());
+}

@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Marker } from 'react-native-maps';
+import type { MapMarkerProps } from '@/services/mapView';
+import { convertToLatLng } from './conversions';
+
+const ANCHOR_POINTS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+
+// Long enough for layout, glyph rendering and an entry animation.
+const REDRAW_DURATION_MS = 700;
+
+export function GoogleMarker(props: MapMarkerProps) {
+  return <BitmapMarker key={props.contentKey} {...props} />;
+}
+
+/** A marker that tracks its view is rasterized on every frame, so tracking ends after mounting. */
+function BitmapMarker(props: MapMarkerProps) {
+  const { position, accessibilityLabel, anchor = 'center', zIndex, onPress, children } = props;
+  const [isTrackingView, setIsTrackingView] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTrackingView(false), REDRAW_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker
+      coordinate={convertToLatLng(position)}
+      anchor={ANCHOR_POINTS[anchor]}
+      zIndex={zIndex}
+      accessibilityLabel={accessibilityLabel}
+      tracksViewChanges={isTrackingView}
+      tappable={onPress !== undefined}
+      stopPropagation
+      onPress={() => onPress?.()}
+    >
+      {/* The bitmap takes the size of the first native child, which must not be flattened. */}
+      <View collapsable={false}>{children}</View>
+    </Marker>
+  );
+}

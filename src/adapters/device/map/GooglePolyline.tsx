@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { Polyline } from 'react-native-maps';
+import type { MapPolylineProps } from '@/services/mapView';
+import { convertToLatLng } from './conversions';
+
+// Draws lines above image overlays.
+const POLYLINE_Z_INDEX = 2;
+
+export function GooglePolyline({ points, color, width }: MapPolylineProps) {
+  const coordinates = useMemo(() => points.map(convertToLatLng), [points]);
+
+  return (
+    <Polyline
+      coordinates={coordinates}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={POLYLINE_Z_INDEX}
+    />
+  );
+}
