@@ -1,0 +1,79 @@
+import { strFromU8, strToU8, unzlibSync, zlibSync } from 'fflate';
+import type { ConditionsKey, ConditionsType } from './keys';
+import type { ConditionsPayloads, TideCurve } from './payloads';
+import { decodeTile, encodeTile } from './tileCodec';
+
+const FORMAT_VERSION = 1;
+const CURVE_STEPS_PER_FT = 100;
+
+type Codec<Payload> = {
+  encode(payload: Payload): Uint8Array;
+  decode(bytes: Uint8Array): Payload;
+};
+
+/** Differences between consecutive quantized heights compress far better than the heights. */
+type DeltaEncodedCurve = { startMs: number; stepMs: number; deltas: number[] };
+
+function encodeJson(value: unknown): Uint8Array {
+  return zlibSync(strToU8(JSON.stringify(value)));
+}
+
+function decodeJson<Value>(bytes: Uint8Array): Value {
+  return JSON.parse(strFromU8(unzlibSync(bytes)));
+}
+
+function encodeCurve({ startMs, stepMs, heightsFt }: TideCurve): Uint8Array {
+  const levels = heightsFt.map((heightFt) => Math.round(heightFt * CURVE_STEPS_PER_FT));
+  const deltas = levels.map((level, index) => level - (levels[index - 1] ?? 0));
+  return encodeJson({ startMs, stepMs, deltas } satisfies DeltaEncodedCurve);
+}
+
+function decodeCurve(bytes: Uint8Array): TideCurve {
+  const { startMs, stepMs, deltas } = decodeJson<DeltaEncodedCurve>(bytes);
+  const heightsFt: number[] = [];
+  let level = 0;
+  for (const delta of deltas) {
+    level += delta;
+    heightsFt.push(level / CURVE_STEPS_PER_FT);
+  }
+  return { startMs, stepMs, heightsFt };
+}
+
+const JSON_CODEC = { encode: encodeJson, decode: decodeJson };
+
+const CODECS: { [Type in ConditionsType]: Codec<ConditionsPayloads[Type]> } = {
+  tideExtremes: JSON_CODEC,
+  tideCurve: { encode: encodeCurve, decode: decodeCurve },
+  currentEvents: JSON_CODEC,
+  waterLevel: JSON_CODEC,
+  buoys: JSON_CODEC,
+  marineZone: JSON_CODEC,
+  marineForecast: JSON_CODEC,
+  advisories: JSON_CODEC,
+  tile: { encode: encodeTile, decode: decodeTile },
+};
+
+/** Returns one format version byte followed by the compressed payload. */
+export function encodePayload<Key extends ConditionsKey>(
+  key: Key,
+  payload: ConditionsPayloads[Key['type']],
+): Uint8Array {
+  const type: Key['type'] = key.type;
+  const body = CODECS[type].encode(payload);
+  const bytes = new Uint8Array(1 + body.length);
+  bytes[0] = FORMAT_VERSION;
+  bytes.set(body, 1);
+  return bytes;
+}
+
+/** Throws if `bytes` is truncated or has another format version. */
+export function decodePayload<Key extends ConditionsKey>(
+  key: Key,
+  bytes: Uint8Array,
+): ConditionsPayloads[Key['type']] {
+  if (bytes[0] !== FORMAT_VERSION) {
+    throw new Error(`Payload format version is ${bytes[0]}; expected ${FORMAT_VERSION}`);
+  }
+  const type: Key['type'] = key.type;
+  return CODECS[type].decode(bytes.subarray(1));
+}
