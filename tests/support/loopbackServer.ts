@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createHttpClient } from '@functions/providers/httpClient';
+
+const UNLIMITED_HOSTS = { scheduleRequest: (_host, sendRequest) => sendRequest() };
+
+function writeResponse(response, { status = 200, body = '', isStalled = false }) {
+  const isSerialized = typeof body === 'string' || ArrayBuffer.isView(body);
+  response.writeHead(status);
+  response.write(isSerialized ? body : JSON.stringify(body));
+  if (!isStalled) response.end();
+}
+
+/**
+ * Registers Jest hooks that run an HTTP server on 127.0.0.1 and reset it before each test.
+ * `httpClient` is the production client, except that it sends every URL to that server.
+ */
+export function setUpLoopbackServer() {
+  let routes = [];
+
+  const server = createServer((request, response) => {
+    const url = decodeURIComponent(request.url.slice(1));
+    loopback.requestUrls.push(url);
+    loopback.requestHeaders.push(request.headers);
+    const reply = routes.findLast((route) => url.includes(route.urlPart))?.reply ?? { status: 404 };
+    writeResponse(response, typeof reply === 'function' ? reply(url) : reply);
+  });
+
+  function createClient(options = {}) {
+    return createHttpClient({
+      contact: 'operator@example.com',
+      hostLimiter: UNLIMITED_HOSTS,
+      ...options,
+      fetch: (url, init) =>
+        fetch(`http://127.0.0.1:${server.address().port}/${encodeURIComponent(url)}`, init),
+    });
+  }
+
+  const loopback = {
+    httpClient: createClient(),
+    createClient,
+    /** The URLs as passed to the client, in order of arrival. */
+    requestUrls: [],
+    requestHeaders: [],
+    /**
+     * Answers each URL that contains `urlPart`; the last matching call wins. `reply` is
+     * `{ status, body, isStalled }` or a function of the URL that returns it.
+     */
+    setResponse(urlPart, reply) {
+      routes.push({ urlPart, reply });
+    },
+  };
+
+  beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
+
+  beforeEach(() => {
+    routes = [];
+    loopback.requestUrls = [];
+    loopback.requestHeaders = [];
+  });
+
+  afterAll(async () => {
+    server.close();
+    server.closeAllConnections();
+    await once(server, 'close');
+  });
+
+  return loopback;
+}
