@@ -35,8 +35,10 @@ export type RecordFields<Name extends CollectionName> = z.infer<(typeof FIELD_SC
 
 export type RecordMetadata = { id: string; userId: string; updatedAt: number; writeId: string };
 
-/** A record that has not been deleted. */
-export type LiveRecord<Name extends CollectionName> = Readonly<RecordFields<Name> & RecordMetadata>;
+/** A record that has not been deleted. A track's `encodedPoints` is loaded separately. */
+export type LiveRecord<Name extends CollectionName> = Readonly<
+  Omit<RecordFields<Name>, 'encodedPoints'> & RecordMetadata
+>;
 
 export type Profile = LiveRecord<'profiles'>;
 export type Spot = LiveRecord<'spots'>;

@@ -1,0 +1,62 @@
+import type { Position } from './geo';
+
+/** The position is an approximate center on the water, for the map and the notices. */
+export type CoastalRegion = Position & { name: string; state: string };
+
+export const DEFAULT_COASTAL_REGION: CoastalRegion = {
+  name: 'Tampa Bay',
+  state: 'Florida',
+  lat: 27.7,
+  lon: -82.58,
+};
+
+/** In coastline order: Atlantic, Gulf, Pacific, Alaska, then the islands. */
+export const COASTAL_REGIONS: readonly CoastalRegion[] = [
+  { name: 'Penobscot Bay', state: 'Maine', lat: 44.1, lon: -69.0 },
+  { name: 'Casco Bay', state: 'Maine', lat: 43.64, lon: -70.08 },
+  { name: 'Massachusetts Bay', state: 'Massachusetts', lat: 42.38, lon: -70.78 },
+  { name: 'Nantucket Sound', state: 'Massachusetts', lat: 41.5, lon: -70.25 },
+  { name: 'Rhode Island Sound', state: 'Rhode Island', lat: 41.36, lon: -71.33 },
+  { name: 'Long Island Sound', state: 'Connecticut and New York', lat: 41.1, lon: -72.9 },
+  { name: 'New York Bight', state: 'New York and New Jersey', lat: 40.43, lon: -73.83 },
+  { name: 'Jersey Shore', state: 'New Jersey', lat: 39.72, lon: -74.0 },
+  { name: 'Delaware Bay', state: 'Delaware and New Jersey', lat: 39.03, lon: -75.15 },
+  { name: 'Ocean City', state: 'Maryland', lat: 38.32, lon: -74.98 },
+  { name: 'Upper Chesapeake Bay', state: 'Maryland', lat: 38.8, lon: -76.43 },
+  { name: 'Lower Chesapeake Bay', state: 'Virginia', lat: 37.1, lon: -76.13 },
+  { name: 'Outer Banks', state: 'North Carolina', lat: 35.78, lon: -75.43 },
+  { name: 'Crystal Coast', state: 'North Carolina', lat: 34.6, lon: -76.7 },
+  { name: 'Cape Fear', state: 'North Carolina', lat: 33.8, lon: -78.1 },
+  { name: 'Charleston', state: 'South Carolina', lat: 32.68, lon: -79.77 },
+  { name: 'Savannah', state: 'Georgia', lat: 31.98, lon: -80.73 },
+  { name: 'Jacksonville', state: 'Florida', lat: 30.39, lon: -81.3 },
+  { name: 'Space Coast', state: 'Florida', lat: 28.36, lon: -80.49 },
+  { name: 'Treasure Coast', state: 'Florida', lat: 27.3, lon: -80.12 },
+  { name: 'Miami and Fort Lauderdale', state: 'Florida', lat: 25.9, lon: -80.05 },
+  { name: 'Upper Keys', state: 'Florida', lat: 24.9, lon: -80.54 },
+  { name: 'Key West', state: 'Florida', lat: 24.49, lon: -81.8 },
+  { name: 'Fort Myers and Naples', state: 'Florida', lat: 26.33, lon: -82.0 },
+  DEFAULT_COASTAL_REGION,
+  { name: 'Big Bend', state: 'Florida', lat: 29.6, lon: -83.65 },
+  { name: 'Emerald Coast', state: 'Florida', lat: 30.3, lon: -86.52 },
+  { name: 'Mobile Bay', state: 'Alabama', lat: 30.38, lon: -88.0 },
+  { name: 'Mississippi Sound', state: 'Mississippi', lat: 30.3, lon: -88.88 },
+  { name: 'Grand Isle and the Delta', state: 'Louisiana', lat: 29.13, lon: -89.8 },
+  { name: 'Galveston', state: 'Texas', lat: 29.25, lon: -94.66 },
+  { name: 'Coastal Bend', state: 'Texas', lat: 27.78, lon: -96.96 },
+  { name: 'South Padre Island', state: 'Texas', lat: 26.08, lon: -97.07 },
+  { name: 'San Diego', state: 'California', lat: 32.68, lon: -117.33 },
+  { name: 'Los Angeles', state: 'California', lat: 33.63, lon: -118.25 },
+  { name: 'Santa Barbara Channel', state: 'California', lat: 34.27, lon: -119.7 },
+  { name: 'Monterey Bay', state: 'California', lat: 36.8, lon: -121.93 },
+  { name: 'San Francisco', state: 'California', lat: 37.78, lon: -122.61 },
+  { name: 'Central Oregon Coast', state: 'Oregon', lat: 44.61, lon: -124.18 },
+  { name: 'Columbia River Entrance', state: 'Oregon and Washington', lat: 46.22, lon: -124.17 },
+  { name: 'Puget Sound', state: 'Washington', lat: 47.73, lon: -122.44 },
+  { name: 'Sitka Sound', state: 'Alaska', lat: 56.97, lon: -135.55 },
+  { name: 'Prince William Sound', state: 'Alaska', lat: 60.6, lon: -146.95 },
+  { name: 'Cook Inlet', state: 'Alaska', lat: 59.6, lon: -152.2 },
+  { name: 'Oahu', state: 'Hawaii', lat: 21.24, lon: -157.92 },
+  { name: 'Kona Coast', state: 'Hawaii', lat: 19.61, lon: -156.09 },
+  { name: 'San Juan', state: 'Puerto Rico', lat: 18.53, lon: -66.12 },
+];

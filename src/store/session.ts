@@ -1,0 +1,159 @@
+import { useSnapshot } from 'valtio';
+import { z } from 'zod';
+import { COLLECTION_NAMES } from '@domain/records/collections';
+import { idField } from '@domain/records/fields';
+import type { AuthUser } from '@/services/auth';
+import type { Unsubscribe } from '@/services/system';
+import type { AppStore, Session, UserData } from './appStore';
+import { countEntries } from './commitChanges';
+import { throwStorageError } from './errors';
+import { emitEvent } from './events';
+import { loadUserData } from './loadUserData';
+import { defineLocalState, getLocalState, loadLocalValues, setLocalState } from './localState';
+import { DEVICE_STATE_PREFIX, getUserStorageKey, SESSION_KEY } from './storageKeys';
+import { enqueueTask, getUserData } from './storageQueue';
+import { useAppStore } from './StoreContext';
+import { lastSyncedAtState } from './sync/syncProgress';
+import { createSyncStatus } from './sync/syncStatus';
+
+const authUserSchema = z.object({
+  uid: z.string().min(1),
+  email: z.string().nullable(),
+  provider: z.enum(['password', 'google', 'apple']),
+});
+
+const deviceIdState = defineLocalState({
+  name: 'deviceId',
+  scope: 'device',
+  schema: idField.nullable(),
+  defaultValue: null,
+});
+
+export function useSession(): Readonly<Session> {
+  // Synchronous, so that signed-in screens unmount in the render in which their records vanish.
+  return useSnapshot(useAppStore().session, { sync: true });
+}
+
+/** Throws `SessionClosedError` when no user is signed in. */
+export function getUserId(store: AppStore): string {
+  return getUserData(store).uid;
+}
+
+/** Returns the directory, in either file store, that is removed with the user's data. */
+export function getUserDirectory(uid: string): string {
+  return `users/${uid}`;
+}
+
+export function getDeviceId(store: AppStore): string {
+  const deviceId = getLocalState(store, deviceIdState);
+  if (deviceId === null) throw new Error('getDeviceId requires a completed restoreSession');
+  return deviceId;
+}
+
+function publishSession(store: AppStore, user: AuthUser | null, userData: UserData | null): void {
+  if (userData !== store.userData) {
+    store.userData = userData;
+    const tables = Object.values(userData?.tables ?? {});
+    Object.assign(store.syncStatus, {
+      ...createSyncStatus(),
+      ...countEntries(tables.flatMap(({ entries }) => [...entries.values()])),
+      lastSyncedAt: getLocalState(store, lastSyncedAtState),
+    });
+  }
+  store.session.user = user && { ...user };
+  store.session.status = user ? 'signedIn' : 'signedOut';
+  emitEvent(store, 'localState');
+  for (const collection of COLLECTION_NAMES) emitEvent(store, collection);
+}
+
+async function readStoredUser({ services }: AppStore): Promise<AuthUser | null> {
+  const text = await services.storage.getItem(SESSION_KEY);
+  try {
+    return text === null ? null : authUserSchema.parse(JSON.parse(text));
+  } catch (error) {
+    services.logger.logError('Parse the stored session', error);
+    return null;
+  }
+}
+
+async function loadStoredSession(store: AppStore): Promise<void> {
+  const { storage, ids } = store.services;
+  store.session.status = 'loading';
+  await enqueueTask(store, async () => {
+    const allKeys = await storage.getAllKeys();
+    store.deviceValues = await loadLocalValues(storage, allKeys, DEVICE_STATE_PREFIX);
+  });
+  await setLocalState(store, deviceIdState, (deviceId) => deviceId ?? ids.createId());
+  await enqueueTask(store, async () => {
+    const user = await readStoredUser(store);
+    publishSession(store, user, user && (await loadUserData(store.services, user.uid)));
+  });
+}
+
+/**
+ * Loads the stored session once, without the network. Never rejects: a storage failure sets
+ * `session.status` to `failed`, and the next call tries again.
+ */
+export function restoreSession(store: AppStore): Promise<void> {
+  return (store.sessionRestoration ??= loadStoredSession(store).catch((error) => {
+    store.sessionRestoration = null;
+    store.session.status = 'failed';
+    store.services.logger.logError('Restore the session', error);
+  }));
+}
+
+/** Loads the records of `user` and stores the session for later launches. */
+export async function openSession(store: AppStore, user: AuthUser): Promise<void> {
+  await restoreSession(store);
+  if (store.session.status === 'failed') throwStorageError('session.status is failed');
+  if (store.userData && store.userData.uid !== user.uid) await closeSession(store);
+  await enqueueTask(store, async () => {
+    const { services } = store;
+    const userData =
+      store.userData?.uid === user.uid ? store.userData : await loadUserData(services, user.uid);
+    await services.storage.setItem(SESSION_KEY, JSON.stringify(user)).catch(throwStorageError);
+    publishSession(store, user, userData);
+  });
+}
+
+/** `closeSession` awaits `handler` while the user's records are still writable. */
+export function addSignOutHandler(
+  store: AppStore,
+  handler: () => Promise<void> | void,
+): Unsubscribe {
+  store.signOutHandlers.add(handler);
+  return () => {
+    store.signOutHandlers.delete(handler);
+  };
+}
+
+/** Keeps the user's records, including pending ones, for the next sign-in on this device. */
+export async function closeSession(store: AppStore): Promise<void> {
+  const { storage, logger } = store.services;
+  await restoreSession(store);
+  for (const handler of store.userData ? [...store.signOutHandlers] : []) {
+    try {
+      await handler();
+    } catch (error) {
+      logger.logError('Run a sign-out handler', error);
+    }
+  }
+  await enqueueTask(store, async () => {
+    await storage.removeItem(SESSION_KEY).catch(throwStorageError);
+    publishSession(store, null, null);
+  });
+}
+
+/** Removes the storage keys and files of `uid`, after closing its session if that is open. */
+export async function removeLocalUserData(store: AppStore, uid: string): Promise<void> {
+  const { storage, documentFiles, cacheFiles } = store.services;
+  await restoreSession(store);
+  if (store.userData?.uid === uid) await closeSession(store);
+  await enqueueTask(store, async () => {
+    const prefix = getUserStorageKey(uid, '');
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    if (keys.length > 0) await storage.multiRemove(keys);
+  });
+  await documentFiles.removePath(getUserDirectory(uid));
+  await cacheFiles.removePath(getUserDirectory(uid));
+}

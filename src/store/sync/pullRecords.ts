@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { MINUTE_MS } from '@domain/durations';
+import { COLLECTION_NAMES, type CollectionName } from '@domain/records/collections';
+import { compareVersions, DEFAULT_UPDATED_AT, isValidDocument } from '@domain/records/documents';
+import type { PageCursor, RemoteDocument } from '@/services/remoteRecords';
+import type { AppStore, UserData } from '../appStore';
+import { commitChanges, type RecordChange } from '../commitChanges';
+import { getLocalState, setLocalState } from '../localState';
+import { assertSessionOpen, enqueueUserTask } from '../storageQueue';
+import { watermarksState } from './syncProgress';
+
+/** A write can become visible after writes with a later `syncedAt`, so pulls overlap. */
+export const PULL_OVERLAP_MS = 5 * MINUTE_MS;
+
+const PAGE_SIZE = 500;
+// A track has up to 900 KB.
+const TRACK_PAGE_SIZE = 20;
+
+// A document with malformed metadata is kept as unreadable, with the lowest version.
+const versionSchema = z.object({
+  updatedAt: z.number().catch(-1),
+  writeId: z.string().catch(''),
+  deleted: z.boolean().catch(false),
+});
+
+/** Returns the change that `remote` causes on this device, if any. */
+function mergeDocument(
+  { uid, tables }: UserData,
+  collection: CollectionName,
+  { id, data }: RemoteDocument,
+): RecordChange | undefined {
+  const document = { ...data, ...versionSchema.parse(data), id, userId: uid };
+  const local = tables[collection].entries.get(id);
+  if (local) {
+    const order = compareVersions(document, local.document);
+    const isPending = local.state === 'pending';
+    // The server has this pending version: its acknowledgement was lost.
+    if (order === 0 && isPending) return { collection, state: 'synced', document: local.document };
+    const isUnsentDefault = isPending && local.document.updatedAt === DEFAULT_UPDATED_AT;
+    if (order <= 0 && !isUnsentDefault) return undefined;
+  }
+  const state = isValidDocument(collection, document) ? 'synced' : 'unreadable';
+  return { collection, state, document };
+}
+
+async function pullCollection(
+  store: AppStore,
+  userData: UserData,
+  collection: CollectionName,
+  watermarks: Record<string, number>,
+  nextWatermarkMs: number,
+): Promise<void> {
+  const sinceMs = watermarks[collection] ?? 0;
+  const maxCount = collection === 'tracks' ? TRACK_PAGE_SIZE : PAGE_SIZE;
+  let after: PageCursor | undefined;
+  do {
+    const query = { collection, sinceMs, after, maxCount };
+    const page = await store.services.remoteRecords.readPage(userData.uid, query);
+    assertSessionOpen(store, userData);
+    await enqueueUserTask(store, () => {
+      const changes = page.flatMap((remote) => mergeDocument(userData, collection, remote) ?? []);
+      return commitChanges(store, userData, changes);
+    });
+    after = page[maxCount - 1];
+    const pulledUntilMs = after ? Math.floor(after.syncedAtMicros / 1000) : Infinity;
+    watermarks[collection] = Math.min(pulledUntilMs, nextWatermarkMs);
+  } while (after);
+}
+
+/** Merges the server's changes into the device. A failed pull resumes at its last stored page. */
+export async function pullRecords(store: AppStore, userData: UserData): Promise<void> {
+  const serverTimeMs = await store.services.remoteRecords.readServerTimeMs(userData.uid);
+  assertSessionOpen(store, userData);
+  const watermarks = { ...getLocalState(store, watermarksState) };
+  const pulls = COLLECTION_NAMES.map((collection) =>
+    pullCollection(store, userData, collection, watermarks, serverTimeMs - PULL_OVERLAP_MS),
+  );
+  const results = await Promise.allSettled(pulls);
+
+  assertSessionOpen(store, userData);
+  await setLocalState(store, watermarksState, watermarks);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
+}

@@ -1,0 +1,83 @@
+import type { RecordReference } from '@domain/records/relations';
+import { RemoteError } from '@/services/RemoteError';
+import type { RecordWrite } from '@/services/remoteRecords';
+import type { AppStore, UserData } from '../appStore';
+import { commitChanges, type RecordChange } from '../commitChanges';
+import { findPendingRecords } from '../recordTables';
+import { getTrackPointsKey } from '../storageKeys';
+import { assertSessionOpen, enqueueUserTask } from '../storageQueue';
+
+// Rules allow 20 document lookups per batch, and each write makes one.
+const BATCH_SIZE = 20;
+
+/** Tracks go last and singly: they are large, and a slow upload must not delay other records. */
+function splitIntoBatches(references: RecordReference[]): RecordReference[][] {
+  const tracks = references.filter(({ collection }) => collection === 'tracks');
+  const others = references.filter(({ collection }) => collection !== 'tracks');
+  const batches = [];
+  for (let start = 0; start < others.length; start += BATCH_SIZE) {
+    batches.push(others.slice(start, start + BATCH_SIZE));
+  }
+  return [...batches, ...tracks.map((track) => [track])];
+}
+
+async function readWrites(
+  store: AppStore,
+  { uid, tables }: UserData,
+  batch: RecordReference[],
+): Promise<RecordWrite[]> {
+  const writes = [];
+  for (const { collection, id } of batch) {
+    let document = tables[collection].entries.get(id)?.document;
+    if (!document) continue;
+    if (collection === 'tracks' && !document.deleted) {
+      const encodedPoints = await store.services.storage.getItem(getTrackPointsKey(uid, document));
+      document = { ...document, encodedPoints };
+    }
+    writes.push({ collection, document });
+  }
+  return writes;
+}
+
+/** A record that was edited during its upload has another `writeId` and stays pending. */
+function markAsSynced(store: AppStore, userData: UserData, writes: RecordWrite[]): Promise<void> {
+  const changes = writes.flatMap(({ collection, document: { id, writeId } }): RecordChange[] => {
+    const document = userData.tables[collection].entries.get(id)?.document;
+    return document?.writeId === writeId ? [{ collection, state: 'synced', document }] : [];
+  });
+  return commitChanges(store, userData, changes);
+}
+
+/** Resolves to the records that the server rejected. */
+async function sendWrites(
+  store: AppStore,
+  userData: UserData,
+  writes: RecordWrite[],
+): Promise<RecordReference[]> {
+  try {
+    await store.services.remoteRecords.writeRecords(userData.uid, writes);
+  } catch (error) {
+    if (!(error instanceof RemoteError && error.kind === 'rejected')) throw error;
+    if (writes.length === 1) {
+      return writes.map(({ collection, document }) => ({ collection, id: document.id }));
+    }
+    const rejectedRecords = [];
+    for (const write of writes)
+      rejectedRecords.push(...(await sendWrites(store, userData, [write])));
+    return rejectedRecords;
+  }
+  assertSessionOpen(store, userData);
+  await enqueueUserTask(store, () => markAsSynced(store, userData, writes));
+  return [];
+}
+
+/** Uploads the pending records. Resolves to those that the server rejected, which stay pending. */
+export async function pushRecords(store: AppStore, userData: UserData): Promise<RecordReference[]> {
+  const rejectedRecords = [];
+  for (const batch of splitIntoBatches(findPendingRecords(userData.tables))) {
+    assertSessionOpen(store, userData);
+    const writes = await enqueueUserTask(store, () => readWrites(store, userData, batch));
+    rejectedRecords.push(...(await sendWrites(store, userData, writes)));
+  }
+  return rejectedRecords;
+}
