@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Separator } from './Section';
+import { Text } from './Text';
+import { SCREEN_MARGIN } from './theme/metrics';
+
+/** The virtualized body of a sheet. */
+export function List<Item>(props: FlashListProps<Item>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <FlashList
+      nestedScrollEnabled
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // FlashList's default would leave a record added at the top scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={Separator}
+      contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
+      {...props}
+    />
+  );
+}
+
+/** The title of a group of rows in a list. */
+export function ListHeading({ title }: { title: string }) {
+  return (
+    <Text role="heading" variant="label" color="secondaryText" style={styles.heading}>
+      {title}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 6 },
+});

@@ -1,0 +1,84 @@
+import { useMemo, useState } from 'react';
+import { normalizeSearchText } from '@domain/searchText';
+import { List } from './List';
+import { ModalSheet } from './ModalSheet';
+import { filterOptions, type Option } from './options';
+import { Row } from './Row';
+import { SearchField } from './SearchField';
+import { EmptyState } from './States';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 9;
+
+type Props<Value> = {
+  title: string;
+  options: readonly Option<Value>[];
+  value?: Value;
+  onSelect(value: Value): void;
+  /** Also called after a selection. */
+  onClose(): void;
+  /** Lets the user choose search text that equals no option. */
+  createCustomValue?(text: string): Value;
+};
+
+/** A modal list of choices. Mount it to open it. */
+export function OptionPicker<Value>({
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+  createCustomValue,
+}: Props<Value>) {
+  const [query, setQuery] = useState('');
+  const typedText = query.trim();
+  const matches = useMemo(() => filterOptions(options, typedText), [options, typedText]);
+  const isSearchable = !!createCustomValue || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+
+  function createCustomOptions(): Option<Value>[] {
+    if (!createCustomValue || typedText === '') return [];
+    const normalizedText = normalizeSearchText(typedText);
+    if (matches.some(({ label }) => normalizeSearchText(label) === normalizedText)) return [];
+    return [{ value: createCustomValue(typedText), label: `Use “${typedText}”` }];
+  }
+
+  function selectOption(option: Option<Value>) {
+    onSelect(option.value);
+    onClose();
+  }
+
+  return (
+    <ModalSheet
+      title={title}
+      onClose={onClose}
+      toolbar={
+        isSearchable && (
+          <SearchField
+            label="Search"
+            placeholder={createCustomValue && 'Search or type your own'}
+            value={query}
+            onChange={setQuery}
+          />
+        )
+      }
+    >
+      <List
+        data={[...matches, ...createCustomOptions()]}
+        renderItem={({ item }) => (
+          <Row
+            title={item.label}
+            subtitle={item.subtitle}
+            isSelected={item.value === value}
+            onPress={() => selectOption(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title="No matches"
+            message="Check the spelling or try fewer words."
+          />
+        }
+      />
+    </ModalSheet>
+  );
+}

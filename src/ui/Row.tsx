@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { Icon, IconDisc, type IconName } from './Icon';
+import { Text } from './Text';
+import { DISABLED_OPACITY, SCREEN_MARGIN } from './theme/metrics';
+import type { ThemeColor } from './theme/themes';
+import { useTheme } from './theme/useTheme';
+
+type ContentProps = {
+  title: string;
+  titleColor?: ThemeColor;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  iconColor?: ThemeColor;
+  /** Replaces the icon disc, for example with a thumbnail. */
+  leading?: ReactNode;
+  hasChevron?: boolean;
+  /** Makes the row one choice of several, with a checkmark when true. */
+  isSelected?: boolean;
+  /** Content under the subtitle, such as badges. */
+  children?: ReactNode;
+};
+
+export type RowProps = ContentProps &
+  Pick<
+    AccessibilityProps,
+    'accessibilityLabel' | 'accessibilityActions' | 'onAccessibilityAction'
+  > & {
+    /** A control beside the row. It is outside the pressable area, so screen readers reach it. */
+    trailing?: ReactNode;
+    isDisabled?: boolean;
+    onPress?(): void;
+    onLongPress?(): void;
+  };
+
+function RowContent(props: ContentProps) {
+  const { title, titleColor, subtitle, value, icon, iconColor, leading, children } = props;
+  return (
+    <>
+      {leading || (icon && <IconDisc name={icon} color={iconColor} />)}
+      <View style={styles.texts}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" numberOfLines={4}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {!!value && (
+        <Text variant="unit" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {props.isSelected && <Icon name="check" color="action" />}
+      {props.hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={22} color="tertiaryText" />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function Row({
+  trailing,
+  isDisabled,
+  onPress,
+  onLongPress,
+  accessibilityLabel,
+  accessibilityActions,
+  onAccessibilityAction,
+  ...contentProps
+}: RowProps) {
+  const { colors } = useTheme();
+  const accessibilityProps = { accessibilityLabel, accessibilityActions, onAccessibilityAction };
+  const content = <RowContent {...contentProps} />;
+
+  return (
+    <View style={styles.row}>
+      {onPress || onLongPress ? (
+        <Pressable
+          {...accessibilityProps}
+          role={contentProps.isSelected === undefined ? 'button' : 'radio'}
+          aria-checked={contentProps.isSelected}
+          disabled={isDisabled}
+          onPress={() => onPress?.()}
+          onLongPress={onLongPress && (() => onLongPress())}
+          style={({ pressed }) => [
+            styles.content,
+            pressed && { backgroundColor: colors.pressed },
+            isDisabled && { opacity: DISABLED_OPACITY },
+          ]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View {...accessibilityProps} accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: 52,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '55%' },
+  chevron: { marginHorizontal: -6 },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
+});

@@ -1,0 +1,23 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { TEXT_STYLES } from './theme/metrics';
+import type { ThemeColor } from './theme/themes';
+import { useTheme } from './theme/useTheme';
+
+type TextVariant = keyof typeof TEXT_STYLES;
+
+type Props = TextProps & { variant?: TextVariant; color?: ThemeColor; align?: 'center' | 'right' };
+
+const SECONDARY_VARIANTS: TextVariant[] = ['unit', 'caption', 'axis'];
+
+export function Text({ variant = 'body', color, align, style, ...textProps }: Props) {
+  const { colors } = useTheme();
+  const defaultColor = SECONDARY_VARIANTS.includes(variant) ? 'secondaryText' : 'text';
+  const appearance = { color: colors[color ?? defaultColor], textAlign: align };
+  return (
+    <NativeText {...textProps} style={[styles.text, TEXT_STYLES[variant], appearance, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'] },
+});

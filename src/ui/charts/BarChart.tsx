@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { formatNumber } from '@domain/numberText';
+import { Text } from '../Text';
+import type { ThemeColor } from '../theme/themes';
+import { useTheme } from '../theme/useTheme';
+
+const BAR_HEIGHT = 18;
+const VALUE_CHARACTER_WIDTH = 10;
+
+export type ChartBar = {
+  label: string;
+  /** Zero or greater. */
+  value: number;
+  valueLabel?: string;
+  color?: ThemeColor;
+};
+
+type Props = {
+  /** The chart's subject. Screen readers hear it, followed by every bar. */
+  accessibilityLabel: string;
+  bars: readonly ChartBar[];
+  color?: ThemeColor;
+};
+
+function getValueLabel(bar: ChartBar): string {
+  return bar.valueLabel ?? formatNumber(bar.value, 1);
+}
+
+/** Bars are horizontal, so that long category names stay readable on a narrow screen. */
+export function BarChart({ accessibilityLabel, bars, color = 'action' }: Props) {
+  const { colors } = useTheme();
+  const maxValue = Math.max(...bars.map(({ value }) => value));
+  const valueWidth =
+    Math.max(...bars.map((bar) => getValueLabel(bar).length)) * VALUE_CHARACTER_WIDTH;
+  const summary = bars.map((bar) => `${bar.label} ${getValueLabel(bar)}`).join(', ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${accessibilityLabel}: ${summary}`}
+      style={styles.chart}
+    >
+      {bars.map((bar, index) => (
+        <View key={index} style={styles.row}>
+          <Text variant="caption" color="text" style={styles.label}>
+            {bar.label}
+          </Text>
+          <View style={styles.bar}>
+            <Svg width="100%" height={BAR_HEIGHT}>
+              <Rect width="100%" height={BAR_HEIGHT} rx={4} fill={colors.fill} />
+              {bar.value > 0 && (
+                <Rect
+                  width={`${(bar.value / maxValue) * 100}%`}
+                  height={BAR_HEIGHT}
+                  rx={4}
+                  fill={colors[bar.color ?? color]}
+                />
+              )}
+            </Svg>
+          </View>
+          <Text variant="label" align="right" style={{ minWidth: valueWidth }}>
+            {getValueLabel(bar)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { width: '38%' },
+  bar: { flex: 1 },
+});

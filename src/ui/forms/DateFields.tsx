@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { getZoneLabel } from '@domain/time/timeZones';
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '../Button';
+import { DatePicker, InstantPicker } from '../DatePicker';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { FieldFrame, InlineField } from './FieldFrame';
+import type { FieldProps } from './useEditor';
+import { useField, type Field } from './useField';
+
+type PickerRowProps<Value> = {
+  label: string;
+  field: Field<Value>;
+  createValue(): Value;
+  children: ReactNode;
+};
+
+/** Native pickers cannot be empty, so an Add button stands in for them until there is a value. */
+function PickerRow<Value>({ label, field, createValue, children }: PickerRowProps<Value>) {
+  const hasValue = field.value !== undefined;
+  return (
+    <InlineField label={label}>
+      {hasValue ? (
+        children
+      ) : (
+        <Button
+          variant="plain"
+          label="Add"
+          accessibilityLabel={`Add ${label}`}
+          onPress={() => field.setValue(createValue())}
+        />
+      )}
+      {hasValue && field.isOptional && (
+        <IconButton
+          icon="close-circle"
+          color="tertiaryText"
+          label={`Clear ${label}`}
+          onPress={() => field.setValue(undefined)}
+        />
+      )}
+    </InlineField>
+  );
+}
+
+type DateFieldProps<Values> = FieldProps<Values, LocalDate> & { maxDate?: LocalDate };
+
+export function DateField<Values>({ editor, name, label, maxDate }: DateFieldProps<Values>) {
+  const { clock } = useServices();
+  const field: Field<LocalDate> = useField(editor, name);
+  const getToday = () => getLocalDate(clock.getTimeMs(), clock.getTimeZone());
+
+  return (
+    <FieldFrame editor={editor} name={name} invalidMessage="Choose a valid date">
+      <PickerRow label={label} field={field} createValue={getToday}>
+        {field.value !== undefined && (
+          <DatePicker
+            label={label}
+            date={field.value}
+            maxDate={maxDate}
+            onChange={field.setValue}
+          />
+        )}
+      </PickerRow>
+    </FieldFrame>
+  );
+}
+
+type DateTimeFieldProps<Values> = FieldProps<Values, number> & {
+  /** Defaults to the phone's zone. Any other zone is named beside the time. */
+  timeZone?: string;
+  maxTimeMs?: number;
+};
+
+export function DateTimeField<Values>({
+  editor,
+  name,
+  label,
+  maxTimeMs,
+  ...props
+}: DateTimeFieldProps<Values>) {
+  const { clock } = useServices();
+  const field: Field<number> = useField(editor, name);
+  const timeMs = field.value;
+  const timeZone = props.timeZone ?? clock.getTimeZone();
+  const zoneLabel = timeMs !== undefined && getZoneLabel(timeMs, timeZone, clock.getTimeZone());
+  const pickerProps = { timeZone, maxTimeMs, onChange: field.setValue };
+
+  return (
+    <FieldFrame editor={editor} name={name} invalidMessage="Choose a valid date and time">
+      <PickerRow label={label} field={field} createValue={() => clock.getTimeMs()}>
+        {timeMs !== undefined && (
+          <>
+            <InstantPicker
+              {...pickerProps}
+              mode="date"
+              timeMs={timeMs}
+              accessibilityLabel={`${label} date`}
+            />
+            <InstantPicker
+              {...pickerProps}
+              mode="time"
+              timeMs={timeMs}
+              accessibilityLabel={`${label} time`}
+            />
+          </>
+        )}
+        {!!zoneLabel && <Text variant="caption">{zoneLabel}</Text>}
+      </PickerRow>
+    </FieldFrame>
+  );
+}

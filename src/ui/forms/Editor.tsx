@@ -1,0 +1,140 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useFormState, type FieldErrors } from 'react-hook-form';
+import type { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { InputError } from '@domain/InputError';
+import { useServices } from '@/services/ServicesContext';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { confirmDeletion } from '../confirmations';
+import { useAction } from '../hooks/useAction';
+import { closeScreen } from '../navigation/closeScreen';
+import { Sheet } from '../Sheet';
+import { HeaderButton } from '../SheetHeader';
+import { SCREEN_MARGIN } from '../theme/metrics';
+import { FormBody } from './FormBody';
+import type { EditorState } from './useEditor';
+import { useExitGuard } from './useExitGuard';
+
+type Deletion = {
+  label: string;
+  recordName: string;
+  message?: string;
+  onDelete(): Promise<unknown>;
+  /** Defaults to closing the editor. */
+  onDeleted?(): void;
+};
+
+type Props<Values, Result> = {
+  editor: EditorState<Values>;
+  title: string;
+  subtitle?: string;
+  saveLabel?: string;
+  onSave(values: Values): Promise<Result>;
+  /** Defaults to closing the editor. */
+  onSaved?(result: Result): void;
+  deletion?: Deletion;
+  /** Reports unsaved state that the form does not hold, such as picked photos. */
+  hasOtherChanges?: boolean;
+  children: ReactNode;
+};
+
+/** The frame of every record editor: Cancel, Save, failures, the exit guard and Delete. */
+export function Editor<Values, Result>({
+  editor,
+  title,
+  subtitle,
+  saveLabel = 'Save',
+  onSave,
+  onSaved = closeScreen,
+  deletion,
+  hasOtherChanges = false,
+  children,
+}: Props<Values, Result>) {
+  const { dialogs } = useServices();
+  const { isDirty } = useFormState({ control: editor.form.control });
+  const [saveFailure, setSaveFailure] = useState<string>();
+  const isFinishedRef = useRef(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  async function saveValues(values: Values) {
+    const result = await onSave(values);
+    isFinishedRef.current = true;
+    onSaved(result);
+  }
+
+  function revealFirstError(errors: FieldErrors) {
+    const views = Object.keys(errors).flatMap((name) => editor.fieldViews.get(name) ?? []);
+    if (views.length === 0) {
+      const message = Object.values(errors)[0]?.message;
+      if (typeof message === 'string' && message) throw new InputError(message);
+      throw new Error(`Invalid values have no mounted field: ${Object.keys(errors).join(', ')}`);
+    }
+    const content = contentRef.current;
+    if (!content) return;
+    let firstTop = Infinity;
+    for (const view of views) {
+      view.measureLayout(content, (_left, top) => {
+        firstTop = Math.min(firstTop, top);
+        scrollRef.current?.scrollTo({ y: Math.max(firstTop - SCREEN_MARGIN, 0) });
+      });
+    }
+  }
+
+  const save = useAction(
+    'Couldn’t save',
+    async () => {
+      // Save stays on screen during the closing animation.
+      if (isFinishedRef.current) return;
+      setSaveFailure(undefined);
+      await editor.form.handleSubmit(saveValues, revealFirstError)();
+    },
+    setSaveFailure,
+  );
+
+  const remove = useAction(
+    'Couldn’t delete',
+    async ({ recordName, message, onDelete, onDeleted = closeScreen }: Deletion) => {
+      if (isFinishedRef.current || !(await confirmDeletion(dialogs, recordName, message))) return;
+      await onDelete();
+      isFinishedRef.current = true;
+      onDeleted();
+    },
+  );
+
+  const isWriting = save.isPending || remove.isPending;
+  useExitGuard({ hasUnsavedChanges: isDirty || hasOtherChanges, isWriting, isFinishedRef });
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      left={<HeaderButton label="Cancel" onPress={closeScreen} />}
+      right={
+        <HeaderButton
+          label={saveLabel}
+          variant="primary"
+          onPress={save.run}
+          isDisabled={isWriting}
+        />
+      }
+      toolbar={
+        saveFailure && <Banner severity="error" title="Couldn’t save" message={saveFailure} />
+      }
+    >
+      <FormBody scrollRef={scrollRef} contentRef={contentRef}>
+        {children}
+        {deletion && (
+          <Button
+            variant="destructive"
+            icon="trash-can-outline"
+            label={deletion.label}
+            isDisabled={isWriting}
+            onPress={() => remove.run(deletion)}
+          />
+        )}
+      </FormBody>
+    </Sheet>
+  );
+}

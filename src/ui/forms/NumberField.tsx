@@ -1,0 +1,67 @@
+import { StyleSheet } from 'react-native';
+import type { Quantity } from '@domain/units';
+import { useProfile } from '@/store/profile';
+import { Text } from '../Text';
+import { TextInput } from '../TextInput';
+import { FieldFrame, InlineField } from './FieldFrame';
+import {
+  createInputUnit,
+  describeNumberRule,
+  formatNumberInput,
+  isIntegerSchema,
+  parseNumberInput,
+} from './numberInput';
+import { useDraftText } from './useDraftText';
+import type { FieldProps } from './useEditor';
+import { useField, type Field } from './useField';
+
+type Props<Values> = FieldProps<Values, number> & {
+  quantity?: Quantity;
+  /** The unit of a number that is not converted, such as "hp". */
+  suffix?: string;
+  placeholder?: string;
+  autoFocus?: boolean;
+};
+
+/** The user types in their own units; the form holds the stored unit. */
+export function NumberField<Values>({
+  editor,
+  name,
+  label,
+  quantity,
+  suffix,
+  placeholder,
+  autoFocus,
+}: Props<Values>) {
+  const field: Field<number> = useField(editor, name);
+  const unit = createInputUnit(quantity, useProfile().units, suffix);
+  const { text, setText } = useDraftText(field, {
+    formatValue: (storedValue) => formatNumberInput(storedValue, unit),
+    parseText: (typedText) => parseNumberInput(typedText, unit).storedValue,
+  });
+  const invalidMessage = describeNumberRule(label, text, field.valueSchema, unit);
+
+  return (
+    <FieldFrame editor={editor} name={name} invalidMessage={invalidMessage}>
+      <InlineField label={label}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={unit.symbol && `In ${unit.symbol}`}
+          inputMode={isIntegerSchema(field.valueSchema) ? 'numeric' : 'decimal'}
+          enterKeyHint="done"
+          placeholder={placeholder ?? (field.isOptional ? 'Optional' : 'Required')}
+          autoFocus={autoFocus}
+          value={text}
+          onChangeText={setText}
+          style={styles.input}
+        />
+        {!!unit.symbol && <Text variant="unit">{unit.symbol}</Text>}
+      </InlineField>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed width keeps the layout from changing with the text.
+  input: { flexGrow: 1, width: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  StyleSheet,
+  View,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+} from 'react-native';
+import { Chip, Chips } from '../Chips';
+import { TextInput } from '../TextInput';
+import { FieldFrame, StackedField } from './FieldFrame';
+import { describeTextRule, filterSuggestions } from './textInput';
+import { useDraftText } from './useDraftText';
+import type { FieldProps } from './useEditor';
+import { useField, type Field } from './useField';
+
+type Props<Values> = FieldProps<Values, string> &
+  Omit<TextInputProps, 'value' | 'onChangeText' | 'style'> & {
+    ref?: Ref<NativeTextInput>;
+    suggestions?: readonly string[];
+    /** Disables trimming, for a password. */
+    keepsWhitespace?: boolean;
+    trailing?: ReactNode;
+  };
+
+/** The form receives trimmed text, or undefined when the field is empty. */
+export function TextField<Values>({
+  editor,
+  name,
+  label,
+  suggestions,
+  keepsWhitespace,
+  trailing,
+  ...inputProps
+}: Props<Values>) {
+  const field: Field<string> = useField(editor, name);
+  const { text, setText } = useDraftText(field, {
+    formatValue: (value) => value ?? '',
+    parseText: (typedText) => (keepsWhitespace ? typedText : typedText.trim()) || undefined,
+  });
+  const visibleSuggestions = suggestions ? filterSuggestions(suggestions, field.value) : [];
+
+  return (
+    <FieldFrame editor={editor} name={name} invalidMessage={describeTextRule(label, field)}>
+      <StackedField label={label}>
+        <View style={styles.inputRow}>
+          <TextInput
+            aria-label={label}
+            placeholder={field.isOptional ? 'Optional' : 'Required'}
+            {...inputProps}
+            value={text}
+            onChangeText={setText}
+            style={[styles.input, inputProps.multiline && styles.multiline]}
+          />
+          {trailing}
+        </View>
+        {visibleSuggestions.length > 0 && (
+          <View style={styles.suggestions}>
+            <Chips>
+              {visibleSuggestions.map((suggestion) => (
+                <Chip key={suggestion} label={suggestion} onPress={() => setText(suggestion)} />
+              ))}
+            </Chips>
+          </View>
+        )}
+      </StackedField>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  inputRow: { flexDirection: 'row', alignItems: 'center', marginTop: -4 },
+  input: { flex: 1 },
+  multiline: { minHeight: 88, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
+  suggestions: { paddingBottom: 8 },
+});

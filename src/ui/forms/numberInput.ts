@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { parseDecimalText } from '@domain/decimalText';
+import { InputError } from '@domain/InputError';
+import { formatNumber, isFiniteNumber } from '@domain/numberText';
+import {
+  convertToDisplay,
+  convertToStored,
+  getUnitSymbol,
+  type Quantity,
+  type UnitSystem,
+} from '@domain/units';
+
+const MAX_TYPED_DIGITS = 4;
+const CONVERTED_DIGITS = 2;
+const FLOAT_TOLERANCE = 1e-9;
+
+/** The unit in which a number field is typed. */
+export type InputUnit = {
+  symbol?: string;
+  convertToDisplay(storedValue: number): number;
+  convertToStored(displayValue: number): number;
+};
+
+export function createInputUnit(
+  quantity: Quantity | undefined,
+  units: UnitSystem,
+  suffix?: string,
+): InputUnit {
+  return {
+    symbol: quantity ? getUnitSymbol(quantity, units) : suffix,
+    convertToDisplay: (value) => (quantity ? convertToDisplay(quantity, value, units) : value),
+    convertToStored: (value) => (quantity ? convertToStored(quantity, value, units) : value),
+  };
+}
+
+/** Keeps the digits of a value typed in `unit`, and rounds one that was typed in another unit. */
+export function formatNumberInput(storedValue: number | undefined, unit: InputUnit): string {
+  if (!isFiniteNumber(storedValue)) return '';
+  const displayValue = unit.convertToDisplay(storedValue);
+  const typedValue = Number(displayValue.toFixed(MAX_TYPED_DIGITS));
+  const isTypedInUnit = Math.abs(typedValue - displayValue) < FLOAT_TOLERANCE;
+  const roundedValue = Number(displayValue.toFixed(CONVERTED_DIGITS));
+  return String(isTypedInUnit || roundedValue === 0 ? typedValue : roundedValue);
+}
+
+/** Blank text is undefined. Unreadable text is NaN, which every number schema rejects. */
+export function parseNumberInput(
+  text: string,
+  unit: InputUnit,
+): { storedValue: number | undefined; message?: string } {
+  if (text.trim() === '') return { storedValue: undefined };
+  try {
+    return { storedValue: unit.convertToStored(parseDecimalText(text) ?? NaN) };
+  } catch (error) {
+    if (error instanceof InputError) return { storedValue: NaN, message: error.message };
+    throw error;
+  }
+}
+
+function describeRange(schema: z.ZodNumber, unit: InputUnit): string {
+  const factor = 10 ** CONVERTED_DIGITS;
+  // Limits are rounded inward, so that both numbers in the message are accepted.
+  const min =
+    Math.ceil(unit.convertToDisplay(schema.minValue ?? -Infinity) * factor - FLOAT_TOLERANCE) /
+    factor;
+  const max =
+    Math.floor(unit.convertToDisplay(schema.maxValue ?? Infinity) * factor + FLOAT_TOLERANCE) /
+    factor;
+  // A number with no unit can be a year, which takes no thousands separator.
+  if (!unit.symbol) return `between ${min} and ${max}`;
+  return `between ${formatNumber(min, CONVERTED_DIGITS)} and ${formatNumber(max, CONVERTED_DIGITS)} ${unit.symbol}`;
+}
+
+export function isIntegerSchema(schema: unknown): boolean {
+  return schema instanceof z.ZodNumber && schema.format === 'safeint';
+}
+
+/** Explains, in the user's units, why `schema` would reject `text`. */
+export function describeNumberRule(
+  label: string,
+  text: string,
+  schema: unknown,
+  unit: InputUnit,
+): string {
+  const { storedValue, message } = parseNumberInput(text, unit);
+  if (storedValue === undefined) return `${label} is required`;
+  if (Number.isNaN(storedValue) || !(schema instanceof z.ZodNumber))
+    return message ?? `${label} must be a number`;
+  if (isIntegerSchema(schema) && !Number.isInteger(storedValue))
+    return `${label} must be a whole number`;
+  return `${label} must be ${describeRange(schema, unit)}`;
+}

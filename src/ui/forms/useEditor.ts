@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import type { View } from 'react-native';
+import type { z } from 'zod';
+
+/** An empty field is null here, because react-hook-form replaces undefined with the default. */
+type FormValues = Record<string, unknown>;
+
+type EditorSchema<Values> = z.ZodType<Values, FormValues> & { shape: Record<string, z.ZodType> };
+
+export type EditorState<Values> = {
+  form: UseFormReturn<FormValues, unknown, Values>;
+  schema: EditorSchema<Values>;
+  /** The mounted fields by name, for scrolling to an error. */
+  fieldViews: Map<string, View>;
+  /** Changes a field as if the user had edited it. */
+  setValue<Name extends keyof Values & string>(name: Name, value: Values[Name] | undefined): void;
+};
+
+/** The names of the fields of `Values` that hold a `Value`. */
+export type FieldName<Values, Value> = string &
+  {
+    [Name in keyof Values]-?: NonNullable<Values[Name]> extends Value ? Name : never;
+  }[keyof Values];
+
+export type FieldProps<Values, Value> = {
+  editor: EditorState<Values>;
+  name: NoInfer<FieldName<Values, Value>>;
+  label: string;
+};
+
+function pickValues(names: string[], values: FormValues, emptyValue: null | undefined): FormValues {
+  return Object.fromEntries(names.map((name) => [name, values[name] ?? emptyValue]));
+}
+
+export function setFormValue<Values>(
+  form: EditorState<Values>['form'],
+  name: string,
+  value: unknown,
+): void {
+  form.setValue(name, value ?? null, { shouldDirty: true });
+  // A rule can involve several fields, so one change can resolve another field's error.
+  if (form.formState.isSubmitted) void form.trigger();
+}
+
+/** Creates a form whose only rules are `schema`. `defaultValues` is read on the first render. */
+export function useEditor<Values extends FormValues>({
+  schema,
+  defaultValues = {},
+}: {
+  schema: EditorSchema<Values>;
+  defaultValues?: NoInfer<Partial<Values>>;
+}): EditorState<Values> {
+  const names = Object.keys(schema.shape);
+  const [fieldViews] = useState(() => new Map<string, View>());
+  const [initialValues] = useState(() => pickValues(names, defaultValues, null));
+  // An issue keeps a message only if the schema declares one. Otherwise its field words it.
+  const resolveValues = zodResolver(schema, { error: () => '' });
+  const form = useForm<FormValues, unknown, Values>({
+    defaultValues: initialValues,
+    resolver: (values, context, options) =>
+      resolveValues(pickValues(names, values, undefined), context, options),
+    shouldFocusError: false,
+  });
+
+  return { form, schema, fieldViews, setValue: (name, value) => setFormValue(form, name, value) };
+}
+
+/** Returns a field's current value, which is not yet validated. Unparsable number text is NaN. */
+export function useFieldValue<Values, Name extends keyof Values & string>(
+  editor: EditorState<Values>,
+  name: Name,
+): Values[Name] | undefined {
+  const value = useWatch({ control: editor.form.control, name: name as string, exact: true });
+  return (value ?? undefined) as Values[Name] | undefined;
+}

@@ -1,0 +1,43 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+import { Platform } from 'react-native';
+
+type ScreenOptions = NativeStackNavigationOptions;
+
+const SHEET: ScreenOptions = {
+  presentation: 'formSheet',
+  sheetGrabberVisible: true,
+  sheetCornerRadius: 24,
+};
+
+// iOS pushes a `card` underneath any open sheet, so a full-screen page must be a modal.
+const PAGE: ScreenOptions = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' };
+
+// An Android form sheet ignores `preventNativeDismiss`, so a swipe would discard unsaved changes.
+function createEditorOptions(iosOptions: ScreenOptions): ScreenOptions {
+  return Platform.OS === 'ios' ? iosOptions : PAGE;
+}
+
+const OPTIONS_BY_GROUP: Record<string, ScreenOptions> = {
+  '(detail)': {
+    ...SHEET,
+    sheetAllowedDetents: [0.3, 0.5, 1],
+    sheetInitialDetentIndex: 1,
+    sheetLargestUndimmedDetentIndex: 1,
+  },
+  '(list)': { ...SHEET, sheetAllowedDetents: [0.5, 1], sheetLargestUndimmedDetentIndex: 0 },
+  '(short-editor)': createEditorOptions({ ...SHEET, sheetAllowedDetents: [0.6, 1] }),
+  '(editor)': createEditorOptions({ presentation: 'modal' }),
+  '(page)': PAGE,
+};
+
+/** Returns the Stack options of a route such as `(list)/spots/index`, from its first segment. */
+export function getScreenOptions(routeName: string): ScreenOptions {
+  const [group = ''] = routeName.split('/');
+  return { headerShown: false, ...OPTIONS_BY_GROUP[group] };
+}
+
+/** True if the route extends under the status bar. */
+export function isFullScreenRoute(routeName: string): boolean {
+  const { presentation } = getScreenOptions(routeName);
+  return presentation !== 'formSheet' && presentation !== 'modal';
+}

@@ -1,0 +1,109 @@
+export type ThemeMode = 'day' | 'dusk' | 'night';
+
+const DAY_COLORS = {
+  page: '#F1F4F6',
+  grouped: '#FFFFFF',
+  floating: '#FFFFFFE6',
+  /** Background of a search field, a chip or a control's track. */
+  fill: '#E3E9ED',
+  pressed: '#D9E1E6',
+  divider: '#C9D3DA',
+
+  text: '#0A1821',
+  secondaryText: '#44545F',
+  tertiaryText: '#586873',
+  /** Text or a glyph on a status color or a record hue. */
+  onAccent: '#FFFFFF',
+
+  action: '#005FC4',
+  success: '#116E3B',
+  warning: '#9A4D00',
+  danger: '#BC231B',
+
+  spots: '#A81F7C',
+  catches: '#00706E',
+  personalBests: '#835D00',
+  wrecks: '#6B4F3F',
+  plans: '#5A46C4',
+  boats: '#17558F',
+  trips: '#B8301F',
+  service: '#4B5F72',
+  checklists: '#2C6E20',
+  notices: '#A34700',
+};
+
+export type ThemeColor = keyof typeof DAY_COLORS;
+
+export type Theme = { mode: ThemeMode; isDark: boolean; colors: Record<ThemeColor, string> };
+
+const DUSK_COLORS: Theme['colors'] = {
+  page: '#111A22',
+  grouped: '#1D2933',
+  floating: '#1D2933E6',
+  fill: '#293845',
+  pressed: '#334453',
+  divider: '#3A4B59',
+
+  text: '#EDF2F5',
+  secondaryText: '#AEBDC8',
+  tertiaryText: '#96A7B4',
+  onAccent: '#0A1219',
+
+  action: '#6CB4FF',
+  success: '#63CE92',
+  warning: '#F5B056',
+  danger: '#FF8F85',
+
+  spots: '#EE93CF',
+  catches: '#55CBC3',
+  personalBests: '#E8C55A',
+  wrecks: '#CDB19C',
+  plans: '#B3A7FA',
+  boats: '#8ABBE8',
+  trips: '#FA9580',
+  service: '#A5B8C9',
+  checklists: '#93CC7E',
+  notices: '#F5A565',
+};
+
+// Only reds and ambers, which preserve night vision.
+const NIGHT_COLORS: Theme['colors'] = {
+  page: '#050000',
+  grouped: '#1A0605',
+  floating: '#1A0605E6',
+  fill: '#2B0B08',
+  pressed: '#3A100C',
+  divider: '#4A1610',
+
+  text: '#FF7A66',
+  secondaryText: '#EE5D4B',
+  tertiaryText: '#DE5544',
+  onAccent: '#050000',
+
+  action: '#FFAA33',
+  success: '#E8A04A',
+  warning: '#FF9124',
+  danger: '#FF5240',
+
+  spots: '#F0644F',
+  catches: '#F08238',
+  personalBests: '#FFAA33',
+  wrecks: '#D0704F',
+  plans: '#E8705A',
+  boats: '#E0813F',
+  trips: '#FF5240',
+  service: '#D67A4A',
+  checklists: '#DE8F35',
+  notices: '#FF9124',
+};
+
+export const THEMES: Record<ThemeMode, Theme> = {
+  day: { mode: 'day', isDark: false, colors: DAY_COLORS },
+  dusk: { mode: 'dusk', isDark: true, colors: DUSK_COLORS },
+  night: { mode: 'night', isDark: true, colors: NIGHT_COLORS },
+};
+
+/** Returns the opaque `hexColor` at 12% opacity, as a background for text of that color. */
+export function getTint(hexColor: string): string {
+  return `${hexColor}1F`;
+}

@@ -1,0 +1,69 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { SECOND_MS } from '@domain/durations';
+import type { ButtonAction } from '../Button';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+
+const MESSAGE_DURATION_MS = 4 * SECOND_MS;
+const ACTION_DURATION_MS = 10 * SECOND_MS;
+
+type Toast = { message: string; actions?: ButtonAction[] };
+
+type OutletState = {
+  toast: Toast | null;
+  activeOutletId: string | undefined;
+  /** Returns a function that unregisters the outlet. */
+  registerOutlet(outletId: string): () => void;
+  dismissToast(): void;
+};
+
+const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+export const ToastOutletContext = createContext<OutletState | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const durationMs = toast.actions ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const registerOutlet = useCallback((outletId: string) => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, []);
+
+  const outletState = useMemo(
+    () => ({
+      toast,
+      activeOutletId: outletIds.at(-1),
+      registerOutlet,
+      dismissToast: () => setToast(null),
+    }),
+    [toast, outletIds, registerOutlet],
+  );
+
+  return (
+    <ShowToastContext value={setToast}>
+      <ToastOutletContext value={outletState}>{children}</ToastOutletContext>
+    </ShowToastContext>
+  );
+}
+
+/** Returns `showToast`. A new toast replaces the visible one. */
+export function useToast(): (toast: Toast) => void {
+  const showToast = useContext(ShowToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider');
+  return showToast;
+}
