@@ -1,0 +1,13 @@
+import { readFileSync } from 'node:fs';
+import { z } from 'zod';
+import { buildFieldConditions } from '../../scripts/rules/buildFieldConditions';
+import { buildRules, RULES_PATH } from '../../scripts/rules/buildRules';
+
+test('firestore.rules is the output of `npm run generate:rules`', () => {
+  expect(readFileSync(RULES_PATH, 'utf8')).toBe(buildRules());
+});
+
+test('a constraint without a translation fails the generator', () => {
+  const schema = z.object({ count: z.number().min(0).max(10).multipleOf(2) });
+  expect(() => buildFieldConditions(schema)).toThrow('multipleOf');
+});

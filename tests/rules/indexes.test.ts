@@ -1,0 +1,18 @@
+import { fieldOverrides } from '../../firestore.indexes.json';
+
+// An override replaces a field's automatic indexes, and the emulator does not enforce indexes.
+test.each(fieldOverrides.filter(({ fieldPath }) => fieldPath === 'syncedAt'))(
+  'the override of $collectionGroup keeps the index that a pull uses',
+  ({ indexes }) => {
+    expect(indexes).toContainEqual({ order: 'ASCENDING', queryScope: 'COLLECTION' });
+  },
+);
+
+test.each([
+  ['tracks', 'encodedPoints'],
+  ['photoFiles', 'jpeg'],
+  ['conditionsCache', 'payload'],
+  ['noticeFeeds', 'payload'],
+])('%s.%s is exempt from indexing', (collectionGroup, fieldPath) => {
+  expect(fieldOverrides).toContainEqual({ collectionGroup, fieldPath, indexes: [] });
+});
