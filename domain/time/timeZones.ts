@@ -11,6 +11,9 @@ type ZoneCache = {
 // No zone changes its offset and changes it back within this interval.
 const CACHE_INTERVAL_MS = 7 * DAY_MS;
 
+const SEARCH_RADII_DEG = [0.5, 1, 1.5, 2, 3];
+const SEARCH_ANGLES_RAD = Array.from({ length: 8 }, (_, index) => (index * Math.PI) / 4);
+
 const zoneCaches = new Map<string, ZoneCache>();
 
 function getZoneCache(timeZone: string): ZoneCache {
@@ -59,9 +62,25 @@ export function getUtcOffsetMs(timeMs: number, timeZone: string): number {
   return startOffsetMs === endOffsetMs ? startOffsetMs : readUtcOffsetMs(timeMs, cache);
 }
 
-/** Returns the IANA zone at `position`. The open ocean has nautical zones such as `Etc/GMT+5`. */
-export function getTimeZoneAt(position: Position): string {
-  return lookUpTimeZone(position.lat, normalizeLon(position.lon));
+function isNauticalZone(timeZone: string): boolean {
+  return timeZone.startsWith('Etc/');
+}
+
+/**
+ * Returns the IANA zone at `position`. Boats keep the time of the coast, so a nautical zone such as
+ * `Etc/GMT+6` is returned only if no civil zone lies within the search radii.
+ */
+export function getTimeZoneAt({ lat, lon }: Position): string {
+  const ownZone = lookUpTimeZone(lat, normalizeLon(lon));
+  if (!isNauticalZone(ownZone)) return ownZone;
+  for (const radiusDeg of SEARCH_RADII_DEG) {
+    for (const angleRad of SEARCH_ANGLES_RAD) {
+      const nearbyLat = Math.max(-90, Math.min(lat + radiusDeg * Math.sin(angleRad), 90));
+      const zone = lookUpTimeZone(nearbyLat, normalizeLon(lon + radiusDeg * Math.cos(angleRad)));
+      if (!isNauticalZone(zone)) return zone;
+    }
+  }
+  return ownZone;
 }
 
 /** Returns an abbreviation such as "EDT", or undefined if `phoneTimeZone` shows the same time. */

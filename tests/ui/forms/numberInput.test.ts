@@ -1,0 +1,49 @@
+import { boatFields } from '@domain/records/boats';
+import { catchFields } from '@domain/records/catches';
+import {
+  createInputUnit,
+  describeNumberRule,
+  formatNumberInput,
+  parseNumberInput,
+} from '@/ui/forms/numberInput';
+
+const pounds = createInputUnit('weight', 'imperial');
+const kilograms = createInputUnit('weight', 'metric');
+const weightSchema = catchFields.shape.weightLb.unwrap();
+
+test.each([
+  ['3,5', '3.5'],
+  ['3.125', '3.125'],
+  ['900', '900'],
+])('%s kg reads %s after it is stored in pounds', (text, expected) => {
+  expect(formatNumberInput(parseNumberInput(text, kilograms).storedValue, kilograms)).toBe(
+    expected,
+  );
+});
+
+test('a value typed in another unit is rounded', () => {
+  expect(formatNumberInput(8.2, kilograms)).toBe('3.72');
+});
+
+test.each([
+  ['0', 'Weight must be between 0.01 and 2,000 lb'],
+  ['8.2abc', 'Weight must be a number'],
+  [' ', 'Weight is required'],
+  ['1,200', expect.stringContaining('Type 1200 or 1.2')],
+])('the message for %j is %j', (text, expected) => {
+  expect(describeNumberRule('Weight', text, weightSchema, pounds)).toEqual(expected);
+});
+
+test('a metric range is rounded inward', () => {
+  expect(describeNumberRule('Weight', '908', weightSchema, kilograms)).toBe(
+    'Weight must be between 0.01 and 907.18 kg',
+  );
+});
+
+test.each([
+  ['99', 'Year must be between 1850 and 2100'],
+  ['2019.5', 'Year must be a whole number'],
+])('the message for year %s is %j', (text, expected) => {
+  const unit = createInputUnit(undefined, 'imperial');
+  expect(describeNumberRule('Year', text, boatFields.shape.year.unwrap(), unit)).toBe(expected);
+});
