@@ -1,0 +1,83 @@
+import { subscribe } from 'valtio/vanilla';
+import type { ConditionsKey } from '@domain/conditions/keys';
+import type { Services } from '@/services/services';
+import type { AppStore } from '@/store/appStore';
+import { defineFeatureState } from '@/store/featureState';
+import { getUserDirectory, getUserId } from '@/store/session';
+import type { ConditionsState } from './conditionsState';
+import { createFileCache, type FileCache } from './fileCache';
+import { getPinnedCacheIds } from './pinnedKeys';
+
+export const MAX_CACHE_SIZE_BYTES = 30_000_000;
+
+/** The in-memory data of one key. */
+export type CacheSlot = {
+  readonly key: ConditionsKey;
+  readonly cacheId: string;
+  readonly listeners: Set<() => void>;
+  state: ConditionsState;
+  /** The encoded form of `state.entry`. `isWritten` is false until a write of it succeeds. */
+  file?: { bytes: Uint8Array; isWritten: boolean };
+  fileRead?: Promise<void>;
+  /** The update in progress, which concurrent callers share. */
+  update?: Promise<void>;
+  /** The number of consecutive `pending` results. */
+  pendingCount: number;
+  /** When the server last reported as fresh an entry that is outdated by the phone's clock. */
+  confirmedAt?: number;
+};
+
+/** The conditions of one session. Private to this directory. */
+export type ConditionsCache = {
+  readonly services: Services;
+  readonly files: FileCache;
+  /** Keyed by cache id, least recently used first. */
+  readonly slots: Map<string, CacheSlot>;
+  /** Collects the slots for which an update is requested in the current tick. */
+  openBatch?: { slots: CacheSlot[]; completion: Promise<void> };
+  pollTimer?: ReturnType<typeof setTimeout>;
+  /** Set at sign-out, after which the cache sends no request and writes no file. */
+  isClosed: boolean;
+};
+
+function createConditionsCache(store: AppStore): ConditionsCache {
+  const { services } = store;
+  const files = createFileCache({
+    // The system can clear `cacheFiles`, which would lose pinned keys.
+    files: services.documentFiles,
+    clock: services.clock,
+    // File names reveal where the user fishes, so they are removed with the account.
+    directory: `${getUserDirectory(getUserId(store))}/conditions`,
+    maxSizeBytes: MAX_CACHE_SIZE_BYTES,
+    createEvictionFilter() {
+      // A write can complete after sign-out, when the store no longer has this user's pinned keys.
+      const pinnedIds = getPinnedCacheIds(store);
+      return (cacheId) => !cache.isClosed && !pinnedIds.has(cacheId);
+    },
+  });
+  const cache: ConditionsCache = { services, files, slots: new Map(), isClosed: false };
+  return cache;
+}
+
+const getCachesByUid = defineFeatureState((store) => {
+  const caches = new Map<string, ConditionsCache>();
+  function closeInactiveCaches() {
+    for (const [uid, cache] of caches) {
+      if (uid === store.session.user?.uid) continue;
+      cache.isClosed = true;
+      caches.delete(uid);
+    }
+  }
+  const isSynchronous = true;
+  subscribe(store.session, closeInactiveCaches, isSynchronous);
+  return caches;
+});
+
+/** Returns the signed-in user's cache. */
+export function getConditionsCache(store: AppStore): ConditionsCache {
+  const uid = getUserId(store);
+  const caches = getCachesByUid(store);
+  const cache = caches.get(uid) ?? createConditionsCache(store);
+  caches.set(uid, cache);
+  return cache;
+}

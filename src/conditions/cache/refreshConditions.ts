@@ -1,0 +1,82 @@
+import type { ConditionsKey } from '@domain/conditions/keys';
+import type { AppStore } from '@/store/appStore';
+import { getConditionsCache, type CacheSlot, type ConditionsCache } from './conditionsCache';
+import { acquireSlot, releaseSlot } from './slots';
+import { updateSlot } from './updateSlots';
+
+export type RefreshOutcome = {
+  key: ConditionsKey;
+  /** With `storageFull`, the entry was downloaded but exists only in memory. */
+  status: 'ready' | 'offline' | 'failed' | 'cancelled' | 'storageFull';
+  /** That of the device's entry, which can exist with any status. */
+  fetchedAt?: number;
+  /** The size of the entry's file, or 0 if it has none. */
+  sizeBytes: number;
+};
+
+type RefreshOptions = {
+  /** Stops the waiting and polling. A download in progress is still stored. */
+  signal?: AbortSignal;
+  /** Called once per key, as it completes. */
+  onOutcome?(outcome: RefreshOutcome): void;
+};
+
+function getOutcomeStatus({ state, file, update }: CacheSlot): RefreshOutcome['status'] {
+  if (state.status === 'loading') return 'cancelled';
+  if (file?.isWritten === false) return update ? 'cancelled' : 'storageFull';
+  return state.status;
+}
+
+function getOutcome(slot: CacheSlot): RefreshOutcome {
+  return {
+    key: slot.key,
+    status: getOutcomeStatus(slot),
+    fetchedAt: slot.state.entry?.fetchedAt,
+    sizeBytes: slot.file?.isWritten ? slot.file.bytes.length : 0,
+  };
+}
+
+function refreshKey(
+  cache: ConditionsCache,
+  key: ConditionsKey,
+  signal?: AbortSignal,
+): Promise<RefreshOutcome> {
+  return new Promise((resolve) => {
+    const slot = acquireSlot(cache, key, finishIfSettled);
+
+    function finish() {
+      signal?.removeEventListener('abort', finish);
+      releaseSlot(cache, slot, finishIfSettled);
+      resolve(getOutcome(slot));
+    }
+
+    // The update ends with the file write, which follows the change of status.
+    async function finishIfSettled() {
+      await slot.update;
+      if (slot.state.status !== 'loading') finish();
+    }
+
+    if (signal?.aborted) return finish();
+    signal?.addEventListener('abort', finish);
+    void updateSlot(cache, slot).then(finishIfSettled);
+  });
+}
+
+/**
+ * Brings the device's copies of `keys` up to date, and waits for keys that the server is still
+ * fetching. A fresh copy causes no request. Outcomes have the order of `keys`.
+ */
+export async function refreshConditions(
+  store: AppStore,
+  keys: readonly ConditionsKey[],
+  { signal, onOutcome }: RefreshOptions = {},
+): Promise<RefreshOutcome[]> {
+  const cache = getConditionsCache(store);
+  return Promise.all(
+    keys.map(async (key) => {
+      const outcome = await refreshKey(cache, key, signal);
+      onOutcome?.(outcome);
+      return outcome;
+    }),
+  );
+}

@@ -1,0 +1,73 @@
+import type { RefreshResult } from '@domain/conditions/cacheDocument';
+import { isOutdated } from '@domain/conditions/freshness';
+import { RemoteError } from '@/services/RemoteError';
+import { decodeCacheFile, encodeCacheFile } from './cacheFileCodec';
+import type { CacheSlot, ConditionsCache } from './conditionsCache';
+import type { ConditionsStatus } from './conditionsState';
+import { setSlotState } from './slots';
+
+/** About ten minutes of polling, which exceeds the server's timeout for one key. */
+const MAX_PENDING_COUNT = 120;
+
+function setResultStatus(slot: CacheSlot, status: ConditionsStatus): void {
+  slot.pendingCount = status === 'loading' ? slot.pendingCount + 1 : 0;
+  setSlotState(slot, { status });
+}
+
+function handleFailure({ services }: ConditionsCache, slots: CacheSlot[], error: unknown): void {
+  const isUnreachable = error instanceof RemoteError && error.kind === 'unavailable';
+  if (!isUnreachable) services.logger.logError('Refresh conditions', error);
+  const status = services.network.isOnline() ? 'failed' : 'offline';
+  for (const slot of slots) setResultStatus(slot, status);
+}
+
+async function downloadDocument({ services }: ConditionsCache, slot: CacheSlot): Promise<void> {
+  const document = await services.remoteConditions.readDocument(slot.key);
+  if (!document) throw new Error(`A ${slot.key.type} document has a fetchedAt but does not exist`);
+  const bytes = encodeCacheFile(document);
+  // Decoding comes first, so that an undecodable document never replaces the local copy.
+  const entry = decodeCacheFile(slot.key, bytes);
+  slot.file = { bytes, isWritten: false };
+  setSlotState(slot, { entry });
+}
+
+async function applyResult(
+  cache: ConditionsCache,
+  slot: CacheSlot,
+  { status, fetchedAt }: RefreshResult,
+): Promise<void> {
+  const localFetchedAt = slot.state.entry?.fetchedAt ?? -Infinity;
+  if (fetchedAt !== null && fetchedAt > localFetchedAt) await downloadDocument(cache, slot);
+
+  if (status === 'fresh' && fetchedAt !== null) {
+    const nowMs = cache.services.clock.getTimeMs();
+    slot.confirmedAt = isOutdated(slot.key, fetchedAt, nowMs) ? nowMs : undefined;
+    setResultStatus(slot, 'ready');
+  } else {
+    const isPolling = status === 'pending' && slot.pendingCount < MAX_PENDING_COUNT;
+    setResultStatus(slot, isPolling ? 'loading' : 'failed');
+  }
+}
+
+/** Makes one `refreshKeys` call and downloads each newer document. Never rejects. */
+export async function requestSlots(cache: ConditionsCache, slots: CacheSlot[]): Promise<void> {
+  const { network, remoteConditions } = cache.services;
+  if (cache.isClosed || !network.isOnline()) {
+    for (const slot of slots) setResultStatus(slot, 'offline');
+    return;
+  }
+
+  for (const slot of slots) setSlotState(slot, { status: 'loading' });
+  try {
+    const results = await remoteConditions.refreshKeys(slots.map((slot) => slot.key));
+    await Promise.all(
+      slots.map((slot, index) =>
+        applyResult(cache, slot, results[index]!).catch((error) =>
+          handleFailure(cache, [slot], error),
+        ),
+      ),
+    );
+  } catch (error) {
+    handleFailure(cache, slots, error);
+  }
+}

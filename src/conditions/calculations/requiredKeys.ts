@@ -1,0 +1,95 @@
+import type { ConditionsKey, ConditionsKeyOf, TileKey } from '@domain/conditions/keys';
+import type { Station } from '@domain/conditions/stations';
+import { getTileKey } from '@domain/conditions/tileGrid';
+import { DAY_MS } from '@domain/durations';
+import { calculateDistanceNm, normalizeLon, type Position } from '@domain/geo';
+import { expandRange, type TimeRange } from '@domain/timeRange';
+
+/** A value at the edge of a range depends on the predicted events up to this far outside it. */
+export const PREDICTION_MARGIN_MS = 2 * DAY_MS;
+
+// The server refuses a whole request if one of its keys has a year outside these limits.
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2100;
+
+const ZONE_FALLBACK_OFFSETS_DEG = [-0.3, -0.2, -0.1, 0, 0.1, 0.2, 0.3];
+
+function getMonthIndex(timeMs: number): number {
+  const date = new Date(timeMs);
+  return date.getUTCFullYear() * 12 + date.getUTCMonth();
+}
+
+function listPredictionMonths(range: TimeRange): { year: number; month: number }[] {
+  const { startMs, endMs } = expandRange(range, PREDICTION_MARGIN_MS);
+  const months = [];
+  for (let index = getMonthIndex(startMs); index <= getMonthIndex(endMs); index++) {
+    months.push({ year: Math.floor(index / 12), month: (index % 12) + 1 });
+  }
+  return months.filter(({ year }) => year >= MIN_YEAR && year <= MAX_YEAR);
+}
+
+export function listTideExtremesKeys(
+  stationId: string,
+  range: TimeRange,
+): ConditionsKeyOf<'tideExtremes'>[] {
+  const years = new Set(listPredictionMonths(range).map(({ year }) => year));
+  return [...years].map((year) => ({ type: 'tideExtremes', stationId, year }));
+}
+
+export function listTideCurveKeys(
+  stationId: string,
+  range: TimeRange,
+): ConditionsKeyOf<'tideCurve'>[] {
+  return listPredictionMonths(range).map((period) => ({ type: 'tideCurve', stationId, ...period }));
+}
+
+/** Lists the keys that `createTidePrediction` reads. */
+export function listTideKeys({ id, referenceId }: Station, range: TimeRange): ConditionsKey[] {
+  return [
+    ...listTideExtremesKeys(id, range),
+    ...(referenceId ? listTideExtremesKeys(referenceId, range) : []),
+    ...listTideCurveKeys(referenceId ?? id, range),
+  ];
+}
+
+/** Lists the keys that `listCurrentEvents` reads. */
+export function listCurrentKeys(
+  { id: stationId }: Station,
+  range: TimeRange,
+): ConditionsKeyOf<'currentEvents'>[] {
+  const months = listPredictionMonths(range);
+  return months.map((period) => ({ type: 'currentEvents', stationId, ...period }));
+}
+
+/** Lists the keys that `locateMarinePoint` reads. */
+export function listForecastKeys(position: Position): TileKey[] {
+  const layers = ['waves', 'weather', 'sst'] as const;
+  return layers.map((layer) => getTileKey(layer, 'detail', position));
+}
+
+export function getBuoysKey(position: Position): ConditionsKeyOf<'buoys'> {
+  // Buoys are grouped by the squares of the detail tiles.
+  const { south, west } = getTileKey('waves', 'detail', position);
+  return { type: 'buoys', south, west };
+}
+
+export function getMarineZoneKey({ lat, lon }: Position): ConditionsKeyOf<'marineZone'> {
+  return { type: 'marineZone', latTenths: Math.round(lat * 10), lonTenths: Math.round(lon * 10) };
+}
+
+/** Lists the zone keys within 0.3° of latitude and longitude of `position`, nearest first. */
+export function listNearbyMarineZoneKeys(position: Position): ConditionsKeyOf<'marineZone'>[] {
+  const keys = ZONE_FALLBACK_OFFSETS_DEG.flatMap((latOffset) =>
+    ZONE_FALLBACK_OFFSETS_DEG.map((lonOffset) =>
+      getMarineZoneKey({
+        lat: position.lat + latOffset,
+        lon: normalizeLon(position.lon + lonOffset),
+      }),
+    ),
+  );
+  const calculateKeyDistanceNm = (key: ConditionsKeyOf<'marineZone'>) =>
+    calculateDistanceNm(position, { lat: key.latTenths / 10, lon: key.lonTenths / 10 });
+  return keys.sort(
+    (first, second) => calculateKeyDistanceNm(first) - calculateKeyDistanceNm(second),
+  );
+}
