@@ -1,0 +1,54 @@
+import type { CurrentEvent } from '@domain/conditions/payloads';
+import type { Station } from '@domain/conditions/stations';
+import type { TimeRange } from '@domain/timeRange';
+import type { EntryLookup } from '../cache/conditionsState';
+import { findSegment, interpolateHalfCosine, type Segment } from './interpolation';
+import { listCurrentKeys } from './requiredKeys';
+
+export type CurrentState = Omit<CurrentEvent, 'timeMs'> & {
+  nextSlack?: CurrentEvent;
+  nextPeak?: CurrentEvent;
+};
+
+const MAX_SLACK_SPEED_KT = 0.1;
+
+export function listCurrentEvents(
+  station: Station,
+  range: TimeRange,
+  getEntry: EntryLookup,
+): CurrentEvent[] {
+  return listCurrentKeys(station, range).flatMap((key) => getEntry(key)?.payload ?? []);
+}
+
+/** Flood is positive and ebb negative. */
+function getVelocityKt({ kind, speedKt }: CurrentEvent): number {
+  return { flood: speedKt, ebb: -speedKt, slack: 0 }[kind];
+}
+
+// The velocity is level at a peak and changes fastest at slack, like a sine wave.
+function interpolateVelocityKt({ previous, next, progress }: Segment<CurrentEvent>): number {
+  const angle = (Math.PI / 2) * progress;
+  if (previous.kind === 'slack') return getVelocityKt(next) * Math.sin(angle);
+  if (next.kind === 'slack') return getVelocityKt(previous) * Math.cos(angle);
+  return interpolateHalfCosine(getVelocityKt(previous), getVelocityKt(next), progress);
+}
+
+/** Returns undefined if `events` does not cover `timeMs`, as at a weak and variable station. */
+export function calculateCurrentState(
+  events: CurrentEvent[],
+  timeMs: number,
+): CurrentState | undefined {
+  const segment = findSegment(events, timeMs);
+  if (!segment) return undefined;
+  const velocityKt = interpolateVelocityKt(segment);
+  const speedKt = Math.abs(velocityKt);
+  const flowKind = velocityKt > 0 ? 'flood' : 'ebb';
+  const kind = speedKt < MAX_SLACK_SPEED_KT ? 'slack' : flowKind;
+  return {
+    kind,
+    speedKt,
+    towardDeg: [segment.previous, segment.next].find((event) => event.kind === kind)?.towardDeg,
+    nextSlack: events.find((event) => event.timeMs > timeMs && event.kind === 'slack'),
+    nextPeak: events.find((event) => event.timeMs > timeMs && event.kind !== 'slack'),
+  };
+}

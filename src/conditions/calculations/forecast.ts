@@ -1,0 +1,71 @@
+import type { TileVariable } from '@domain/conditions/payloads';
+import { sampleTile, sampleVelocity } from '@domain/conditions/tileSampling';
+import { DAY_MS, HOUR_MS } from '@domain/durations';
+import type { MarinePoint, TileSource } from './marinePoint';
+
+/** A value is absent on land, in a data gap, and outside the forecast's time range. */
+export type ForecastStep = {
+  timeMs: number;
+  waveHeightFt?: number;
+  wavePeriodS?: number;
+  waveFromDeg?: number;
+  windKt?: number;
+  windFromDeg?: number;
+  gustKt?: number;
+  airTemperatureF?: number;
+  pressureHpa?: number;
+};
+
+export type PressureTrend = 'rising' | 'falling' | 'steady';
+
+export const FORECAST_STEP_MS = 3 * HOUR_MS;
+
+const FORECAST_DURATION_MS = 7 * DAY_MS;
+
+/** The atmosphere's daily cycle alone changes the pressure by about this much per step. */
+const MAX_STEADY_CHANGE_HPA = 1;
+
+function sampleSource(source: TileSource | undefined, variable: TileVariable, timeMs: number) {
+  return source && sampleTile(source.tile, variable, source.position, timeMs);
+}
+
+function floorToStep(timeMs: number): number {
+  return Math.floor(timeMs / FORECAST_STEP_MS) * FORECAST_STEP_MS;
+}
+
+export function sampleForecast({ waves, weather }: MarinePoint, timeMs: number): ForecastStep {
+  const wind = weather && sampleVelocity(weather.tile, 'wind', weather.position, timeMs);
+  const gustKt = sampleSource(weather, 'gustKt', timeMs);
+  return {
+    timeMs,
+    waveHeightFt: sampleSource(waves, 'waveHeightFt', timeMs),
+    wavePeriodS: sampleSource(waves, 'wavePeriodS', timeMs),
+    waveFromDeg: sampleSource(waves, 'waveFromDeg', timeMs),
+    windKt: wind?.speedKt,
+    windFromDeg: wind?.fromDeg,
+    // The model computes gusts separately, and they can fall below the sustained wind.
+    gustKt: gustKt === undefined ? undefined : Math.max(gustKt, wind?.speedKt ?? 0),
+    airTemperatureF: sampleSource(weather, 'airTemperatureF', timeMs),
+    pressureHpa: sampleSource(weather, 'pressureHpa', timeMs),
+  };
+}
+
+/** Lists seven days of 3-hour steps from the one that contains `nowMs`, omitting empty steps. */
+export function listForecastSteps(point: MarinePoint, nowMs: number): ForecastStep[] {
+  const stepCount = FORECAST_DURATION_MS / FORECAST_STEP_MS + 1;
+  return Array.from({ length: stepCount }, (_, index) =>
+    sampleForecast(point, floorToStep(nowMs) + index * FORECAST_STEP_MS),
+  ).filter((step) => step.windKt !== undefined || step.waveHeightFt !== undefined);
+}
+
+/** Returns the trend over the 3-hour step that contains `timeMs`. */
+export function calculatePressureTrend(
+  { weather }: MarinePoint,
+  timeMs: number,
+): PressureTrend | undefined {
+  const startHpa = sampleSource(weather, 'pressureHpa', floorToStep(timeMs));
+  const endHpa = sampleSource(weather, 'pressureHpa', floorToStep(timeMs) + FORECAST_STEP_MS);
+  if (startHpa === undefined || endHpa === undefined) return undefined;
+  if (Math.abs(endHpa - startHpa) <= MAX_STEADY_CHANGE_HPA) return 'steady';
+  return endHpa > startHpa ? 'rising' : 'falling';
+}

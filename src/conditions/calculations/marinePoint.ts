@@ -1,0 +1,58 @@
+import type { Tile } from '@domain/conditions/payloads';
+import { findNearbyStations } from '@domain/conditions/stations';
+import { findNearestSeaCell, sampleTile, type SeaCell } from '@domain/conditions/tileSampling';
+import type { Position } from '@domain/geo';
+import type { EntryLookup } from '../cache/conditionsState';
+import { listForecastKeys } from './requiredKeys';
+
+/** A tile, and where it is sampled for a point. */
+export type TileSource = SeaCell & { tile: Tile };
+
+/** The sources of the forecast at one position. Land has only `weather`. */
+export type MarinePoint = {
+  /** `unknown` when the available tiles cannot distinguish a bay from the land around it. */
+  surface: 'water' | 'land' | 'unknown';
+  weather?: TileSource;
+  /** `distanceNm` is positive in a bay that the wave model treats as land. */
+  waves?: TileSource;
+  sst?: TileSource;
+};
+
+/** A dock or a creek is narrower than an SST cell, so a water cell this near counts. */
+const SHORE_TOLERANCE_NM = 1;
+
+/** A tide station this near is evidence of water, when no SST tile is available. */
+const TIDAL_WATER_RADIUS_NM = 3;
+
+function hasTideStation(position: Position, radiusNm: number): boolean {
+  return findNearbyStations('tide', position, radiusNm).length > 0;
+}
+
+export function locateMarinePoint(position: Position, getEntry: EntryLookup): MarinePoint {
+  const [wavesTile, weatherTile, sstTile] = listForecastKeys(position).map(
+    (key) => getEntry(key)?.payload,
+  );
+  const waveCell = wavesTile && findNearestSeaCell(wavesTile, 'waveHeightFt', position);
+  const sstCell = sstTile && findNearestSeaCell(sstTile, 'sstF', position, SHORE_TOLERANCE_NM);
+  const weather = weatherTile && { tile: weatherTile, position, distanceNm: 0 };
+
+  // The SST grid is 25 times finer than the wave grid, so it serves as the land mask.
+  const isWater = sstTile
+    ? sstCell !== undefined || hasTideStation(position, SHORE_TOLERANCE_NM)
+    : waveCell?.distanceNm === 0 || hasTideStation(position, TIDAL_WATER_RADIUS_NM);
+  if (!isWater) {
+    const isLand = sstTile !== undefined || (wavesTile !== undefined && !waveCell);
+    return { surface: isLand ? 'land' : 'unknown', weather };
+  }
+  return {
+    surface: 'water',
+    weather,
+    waves: waveCell && { tile: wavesTile, ...waveCell },
+    sst: sstCell && { tile: sstTile, ...sstCell },
+  };
+}
+
+/** With `timeMs`, an image from more than five days before or after it gives undefined. */
+export function sampleSstF({ sst }: MarinePoint, timeMs?: number): number | undefined {
+  return sst && sampleTile(sst.tile, 'sstF', sst.position, timeMs);
+}
