@@ -1,0 +1,108 @@
+import { findStation, type StationKind } from '@domain/conditions/stations';
+import { DAY_MS } from '@domain/durations';
+import { HttpError, type HttpClient } from '../httpClient';
+import { getKeyPeriod, type Period } from '../keyPeriod';
+import { memoizeLoader } from '../memoizeLoader';
+import { createProvider, type Provider } from '../provider';
+import {
+  CURVE_STEP_MINUTES,
+  parseCurrentBins,
+  parseCurrentEvents,
+  parseTideCurve,
+  parseTideExtremes,
+  parseWaterLevel,
+} from './coopsParsers';
+
+const SOURCE = 'NOAA Tides and Currents';
+const ORIGIN = 'https://api.tidesandcurrents.noaa.gov';
+const DATA_URL = `${ORIGIN}/api/prod/datagetter?format=json&time_zone=gmt&units=english&application=Saltmark`;
+const CURRENT_STATIONS_URL = `${ORIGIN}/mdapi/prod/webapi/stations.json?type=currentpredictions&units=english`;
+
+const NO_READING_PATTERN = /No data was found|There is no MLLW/;
+const MAX_GAUGE_OUTAGE_MS = DAY_MS;
+
+function formatDate(timeMs: number): string {
+  return new Date(timeMs).toISOString().slice(0, 10).replaceAll('-', '');
+}
+
+/** `end_date` includes its whole day. */
+function getDateParameters({ startMs, endMs }: Period) {
+  return { begin_date: formatDate(startMs), end_date: formatDate(endMs - 1) };
+}
+
+function buildDataUrl(kind: StationKind, stationId: string, parameters: Record<string, string>) {
+  if (!findStation(kind, stationId)) throw new Error(`Unknown ${kind} station ${stationId}`);
+  return `${DATA_URL}&${new URLSearchParams({ station: stationId, ...parameters })}`;
+}
+
+function isNoReadingError(error: unknown): boolean {
+  return NO_READING_PATTERN.test(error instanceof HttpError ? error.body : String(error));
+}
+
+export function createCoopsProviders(httpClient: HttpClient, getTimeMs: () => number) {
+  const loadCurrentBins = memoizeLoader(
+    async () => parseCurrentBins(await httpClient.getJson(CURRENT_STATIONS_URL)),
+    DAY_MS,
+    getTimeMs,
+  );
+
+  function createResult<Payload>(payload: Payload, issuedAt = getTimeMs()) {
+    return { source: SOURCE, issuedAt, payload };
+  }
+
+  function fetchTidePredictions(stationId: string, period: Period, interval: string) {
+    const parameters = { product: 'predictions', datum: 'MLLW', interval };
+    return httpClient.getJson(
+      buildDataUrl('tide', stationId, { ...parameters, ...getDateParameters(period) }),
+    );
+  }
+
+  async function fetchCurrentEvents(stationId: string, period: Period) {
+    const bin = (await loadCurrentBins()).get(stationId);
+    if (bin === undefined) throw new Error(`Station ${stationId} has no bin with predictions`);
+    const parameters = { product: 'currents_predictions', interval: 'MAX_SLACK', bin: String(bin) };
+    const url = buildDataUrl('current', stationId, { ...parameters, ...getDateParameters(period) });
+    return parseCurrentEvents(await httpClient.getJson(url));
+  }
+
+  async function fetchWaterLevel(stationId: string) {
+    const parameters = { product: 'water_level', datum: 'MLLW', date: 'latest' };
+    try {
+      return parseWaterLevel(await httpClient.getJson(buildDataUrl('tide', stationId, parameters)));
+    } catch (error) {
+      if (isNoReadingError(error)) return null;
+      throw error;
+    }
+  }
+
+  const tideExtremes = createProvider<'tideExtremes'>(async (key) => {
+    const body = await fetchTidePredictions(key.stationId, getKeyPeriod(key), 'hilo');
+    return createResult(parseTideExtremes(body));
+  });
+
+  const tideCurve = createProvider<'tideCurve'>(async (key) => {
+    const interval = String(CURVE_STEP_MINUTES);
+    const body = await fetchTidePredictions(key.stationId, getKeyPeriod(key), interval);
+    return createResult(parseTideCurve(body));
+  });
+
+  // Queued because the station list that holds the bins is 4 MB.
+  const currentEvents = createProvider<'currentEvents'>(
+    async (key) => createResult(await fetchCurrentEvents(key.stationId, getKeyPeriod(key))),
+    'coops',
+  );
+
+  const waterLevel: Provider<'waterLevel'> = {
+    async *fetchResults({ stationId }, previous) {
+      const reading = await fetchWaterLevel(stationId);
+      // CO-OPS reports an outage and the absence of a gauge with the same message.
+      const previousAgeMs = getTimeMs() - (previous?.payload?.timeMs ?? 0);
+      if (!reading && previousAgeMs < MAX_GAUGE_OUTAGE_MS) {
+        throw new Error(`Gauge ${stationId} has no recent reading`);
+      }
+      yield createResult(reading, reading?.timeMs);
+    },
+  };
+
+  return { tideExtremes, tideCurve, currentEvents, waterLevel };
+}

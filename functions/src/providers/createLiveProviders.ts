@@ -1,0 +1,18 @@
+import { createCoopsProviders } from './coops/createCoopsProviders';
+import type { HttpClient } from './httpClient';
+import { createBuoyProvider } from './ndbc/createBuoyProvider';
+import { createNwsProviders } from './nws/createNwsProviders';
+import type { ConditionsProviders } from './provider';
+import { createTileProvider } from './tiles/createTileProvider';
+
+export function createLiveProviders(
+  httpClient: HttpClient,
+  getTimeMs: () => number,
+): ConditionsProviders {
+  return {
+    ...createCoopsProviders(httpClient, getTimeMs),
+    ...createNwsProviders(httpClient, getTimeMs),
+    buoys: createBuoyProvider(httpClient, getTimeMs),
+    tile: createTileProvider(httpClient, getTimeMs),
+  };
+}

@@ -1,0 +1,106 @@
+import * as logger from 'firebase-functions/logger';
+import type { BuoyReading } from '@domain/conditions/payloads';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
+import { calculateDistanceNm, isInBounds, normalizeLon, type Bounds } from '@domain/geo';
+import type { HttpClient } from '../httpClient';
+import { memoizeLoader } from '../memoizeLoader';
+import { createProvider, type Provider } from '../provider';
+import { getBuoyBounds } from './buoyBounds';
+import {
+  parseLatestObservations,
+  parseStationHistory,
+  parseStationNames,
+  type Measurements,
+} from './ndbcParsers';
+
+const SOURCE = 'NOAA National Data Buoy Center';
+const ORIGIN = 'https://www.ndbc.noaa.gov';
+const MAX_READING_AGE_MS = 3 * HOUR_MS;
+const LATEST_OBSERVATIONS_MAX_AGE_MS = 10 * MINUTE_MS;
+
+// Each history file is 600 kB.
+const MAX_HISTORY_REQUEST_COUNT = 4;
+
+// Shore stations, which rarely measure waves, have letters in their ids.
+const MOORED_BUOY_ID_PATTERN = /^\d{5}$/;
+
+function listMeasurementTimes({ waves, wind, water }: Measurements): number[] {
+  return [waves, wind, water].flatMap((group) => group?.timeMs ?? []);
+}
+
+/** The latest row of a buoy often has only its waves or only its other measurements. */
+function selectIncompleteBuoys(readings: BuoyReading[], bounds: Bounds): BuoyReading[] {
+  const center = {
+    lat: (bounds.south + bounds.north) / 2,
+    lon: normalizeLon((bounds.west + bounds.east) / 2),
+  };
+  return readings
+    .filter(({ stationId }) => MOORED_BUOY_ID_PATTERN.test(stationId))
+    .filter(({ waves, water }) => !waves || !water)
+    .sort(
+      (first, second) => calculateDistanceNm(center, first) - calculateDistanceNm(center, second),
+    )
+    .slice(0, MAX_HISTORY_REQUEST_COUNT);
+}
+
+/** Names and histories only supplement the readings, so their failure does not fail the key. */
+function logSupplementFailure(error: unknown): undefined {
+  logger.warn('Fetching supplementary NDBC data failed', error);
+}
+
+export function createBuoyProvider(
+  httpClient: HttpClient,
+  getTimeMs: () => number,
+): Provider<'buoys'> {
+  async function fetchLatestObservations() {
+    const text = await httpClient.getText(`${ORIGIN}/data/latest_obs/latest_obs.txt`);
+    return parseLatestObservations(text, getTimeMs() - MAX_READING_AGE_MS);
+  }
+
+  async function fetchNames() {
+    return parseStationNames(await httpClient.getText(`${ORIGIN}/activestations.xml`));
+  }
+
+  async function fetchHistory(stationId: string) {
+    const text = await httpClient.getText(`${ORIGIN}/data/realtime2/${stationId}.txt`);
+    return parseStationHistory(text, getTimeMs() - MAX_READING_AGE_MS);
+  }
+
+  const loadReadings = memoizeLoader(
+    fetchLatestObservations,
+    LATEST_OBSERVATIONS_MAX_AGE_MS,
+    getTimeMs,
+  );
+  const loadNames = memoizeLoader(fetchNames, DAY_MS, getTimeMs);
+
+  async function completeReading(reading: BuoyReading): Promise<BuoyReading> {
+    const history = await fetchHistory(reading.stationId).catch(logSupplementFailure);
+    return {
+      ...reading,
+      waves: reading.waves ?? history?.waves,
+      wind: reading.wind ?? history?.wind,
+      water: reading.water ?? history?.water,
+    };
+  }
+
+  async function fetchReadings(bounds: Bounds): Promise<BuoyReading[]> {
+    const latestReadings = (await loadReadings()).filter((reading) => isInBounds(reading, bounds));
+    const incompleteBuoys = selectIncompleteBuoys(latestReadings, bounds);
+    const readings = await Promise.all(
+      latestReadings.map((reading) =>
+        incompleteBuoys.includes(reading) ? completeReading(reading) : reading,
+      ),
+    );
+    const names = await loadNames().catch(logSupplementFailure);
+    return readings
+      .filter((reading) => listMeasurementTimes(reading).length > 0)
+      .map((reading) => ({ ...reading, name: names?.get(reading.stationId) }));
+  }
+
+  return createProvider<'buoys'>(async (key) => {
+    const payload = await fetchReadings(getBuoyBounds(key));
+    const timesMs = payload.flatMap(listMeasurementTimes);
+    const issuedAt = timesMs.length > 0 ? Math.max(...timesMs) : getTimeMs();
+    return { source: SOURCE, issuedAt, payload };
+  }, 'ndbc');
+}

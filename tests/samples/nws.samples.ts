@@ -1,0 +1,85 @@
+import { extractZoneForecast } from '@functions/providers/nws/extractZoneForecast';
+import {
+  parseAdvisories,
+  parseFirstZone,
+  parsePointZone,
+  parseProduct,
+  parseZoneMetadata,
+} from '@functions/providers/nws/nwsParsers';
+import { listProductPaths } from '@functions/providers/nws/productPaths';
+import { readSampleJson, readSampleText } from './readSample';
+
+function readProductText(name) {
+  return parseProduct(readSampleJson(`nws/product-${name}.json`)).text;
+}
+
+function listWords(text) {
+  return text.match(/\w+/g);
+}
+
+test.each(['CWF-GUM', 'CWF-SEW', 'NSH-MKX', 'OFF-NT4'])(
+  'every segment of %s keeps every word',
+  (name) => {
+    const text = readProductText(name);
+    const segments = [...text.matchAll(/^([A-Z]{2}Z\d{3})[^]*?\n\n([^]*?)\$\$/gm)];
+    expect(segments.length).toBeGreaterThan(1);
+    for (const [, zoneId, body] of segments) {
+      const { headlines, periods, remarks } = extractZoneForecast(text, zoneId);
+      const parts = [
+        ...headlines,
+        ...periods.flatMap((period) => [period.name, period.text]),
+        ...remarks,
+      ];
+      expect(listWords(parts.join(' '))).toEqual(listWords(body));
+    }
+  },
+);
+
+test('a zone inside a range gets the headline and the periods', () => {
+  const { headlines, periods } = extractZoneForecast(readProductText('CWF-GUM'), 'PMZ152');
+  expect(headlines).toEqual([expect.stringMatching(/^SMALL CRAFT ADVISORY .* MORNING$/)]);
+  expect(periods).toHaveLength(5);
+});
+
+test('AMZ670 is found in a product with CRLF line endings', () => {
+  const { periods } = extractZoneForecast(readSampleText('nws/text-CWF-MFL.txt'), 'AMZ670');
+  expect(periods[4].name).toBe('SAT NIGHT AND SUN');
+});
+
+test('a NAVTEX product, which has no zone codes, has no zone forecast', () => {
+  expect(extractZoneForecast(readProductText('OFF-N01-navtex'), 'ANZ800')).toBeNull();
+});
+
+test('zone lists are parsed', () => {
+  expect(parseFirstZone(readSampleJson('nws/zones-point-PZZ740.json')).zoneId).toBe('PZZ740');
+  expect(parseFirstZone(readSampleJson('nws/zones-point-empty-san-diego-bay.json'))).toBeNull();
+});
+
+test('a zone feature selects its product', () => {
+  const body = readSampleJson('nws/zones-point-PZZ740.json');
+  expect(listProductPaths(parseZoneMetadata(body))).toEqual([
+    '/products/types/CWF/locations/SGX/latest',
+  ]);
+});
+
+test.each([
+  ['marine', 'LMZ646'],
+  ['offshore', 'ANZ920'],
+])('the %s point is in zone %s', (name, zoneId) => {
+  expect(parsePointZone(readSampleJson(`nws/points-${name}-${zoneId}.json`))).toEqual({ zoneId });
+});
+
+test('a Small Craft Advisory ends with the hazard and not with the message', () => {
+  expect(parseAdvisories(readSampleJson('nws/alerts-small-craft-PZZ745.json'))).toMatchObject([
+    { event: 'Small Craft Advisory', endMs: Date.parse('2026-11-04T12:00Z') },
+  ]);
+});
+
+test.each(['alerts-empty', 'alerts-test-status'])('%s has no advisories', (name) => {
+  expect(parseAdvisories(readSampleJson(`nws/${name}.json`))).toEqual([]);
+});
+
+test('an alerts error body throws', () => {
+  const body = readSampleJson('nws/error-alerts-point-out-of-bounds.json');
+  expect(() => parseAdvisories(body)).toThrow('features');
+});
