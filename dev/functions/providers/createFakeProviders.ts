@@ -1,0 +1,58 @@
+import type { ConditionsKeyOf, ConditionsType } from '@domain/conditions/keys';
+import type { ConditionsPayloads } from '@domain/conditions/payloads';
+import { getKeyPeriod } from '@functions/providers/keyPeriod';
+import { getBuoyBounds } from '@functions/providers/ndbc/buoyBounds';
+import {
+  createProvider,
+  type ConditionsProviders,
+  type Provider,
+} from '@functions/providers/provider';
+import { getBuoyReportTimeMs, simulateBuoyReadings } from './fakeBuoys';
+import { predictCurrentEvents } from './fakeCurrents';
+import { getIssueTimeMs, simulateAdvisories, simulateForecast } from './fakeMarineText';
+import { predictTideCurve, predictTideExtremes, simulateWaterLevel } from './fakeTides';
+import { findZone } from './fakeZones';
+import { createSyntheticTileProvider } from './grids/createSyntheticTileProvider';
+
+function createFakeProvider<Type extends ConditionsType>(
+  getIssuedAt: () => number,
+  createPayload: (key: ConditionsKeyOf<Type>, issuedAt: number) => ConditionsPayloads[Type],
+): Provider<Type> {
+  return createProvider<Type>(async (key) => {
+    const issuedAt = getIssuedAt();
+    return { source: 'Sample data', issuedAt, payload: createPayload(key, issuedAt) };
+  });
+}
+
+/** Creates providers that compute every payload locally. None of them uses a queue. */
+export function createFakeProviders(getTimeMs: () => number): ConditionsProviders {
+  const getTextIssueTimeMs = () => getIssueTimeMs(getTimeMs());
+  const getBuoyTimeMs = () => getBuoyReportTimeMs(getTimeMs());
+  return {
+    tideExtremes: createFakeProvider(getTimeMs, (key) =>
+      predictTideExtremes(key.stationId, getKeyPeriod(key)),
+    ),
+    tideCurve: createFakeProvider(getTimeMs, (key) =>
+      predictTideCurve(key.stationId, getKeyPeriod(key)),
+    ),
+    currentEvents: createFakeProvider(getTimeMs, (key) =>
+      predictCurrentEvents(key.stationId, getKeyPeriod(key)),
+    ),
+    waterLevel: createFakeProvider(getTimeMs, (key, nowMs) =>
+      simulateWaterLevel(key.stationId, nowMs),
+    ),
+    buoys: createFakeProvider(getBuoyTimeMs, (key, timeMs) =>
+      simulateBuoyReadings(getBuoyBounds(key), timeMs),
+    ),
+    marineZone: createFakeProvider(getTimeMs, (key) =>
+      findZone({ lat: key.latTenths / 10, lon: key.lonTenths / 10 }),
+    ),
+    marineForecast: createFakeProvider(getTextIssueTimeMs, (key, issuedAt) =>
+      simulateForecast(key.zoneId, issuedAt),
+    ),
+    advisories: createFakeProvider(getTextIssueTimeMs, (key, issuedAt) =>
+      simulateAdvisories(key.zoneId, issuedAt),
+    ),
+    tile: createSyntheticTileProvider(getTimeMs),
+  };
+}
