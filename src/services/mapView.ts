@@ -18,6 +18,8 @@ export type MapViewProps = {
   onLongPress?(position: Position): void;
   /** Called after the first layout and whenever the camera stops. */
   onRegionChange?(region: MapRegion): void;
+  /** Called on every frame of a pan, zoom or animation. */
+  onCameraMove?(region: MapRegion): void;
   children?: ReactNode;
 };
 

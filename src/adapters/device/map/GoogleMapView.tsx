@@ -12,6 +12,11 @@ const MIN_ZOOM = 2.5;
 
 type PressEvent = { nativeEvent: { coordinate: LatLng; action?: string } };
 
+function reportRegion(region: Region, listener?: (region: MapRegion) => void) {
+  // A map that has no layout yet reports an empty region.
+  if (region.latitudeDelta > 0) listener?.(convertFromNativeRegion(region));
+}
+
 export function GoogleMapView({
   ref,
   accessibilityLabel,
@@ -22,6 +27,7 @@ export function GoogleMapView({
   onPress,
   onLongPress,
   onRegionChange,
+  onCameraMove,
   children,
 }: MapViewProps) {
   const nativeMap = useRef<NativeMapView>(null);
@@ -48,11 +54,6 @@ export function GoogleMapView({
 
   function handlePress({ nativeEvent }: PressEvent) {
     if (nativeEvent.action !== 'marker-press') onPress?.(convertFromLatLng(nativeEvent.coordinate));
-  }
-
-  function handleCameraIdle(region: Region) {
-    // A map that has no layout yet reports an empty region.
-    if (region.latitudeDelta > 0) onRegionChange?.(convertFromNativeRegion(region));
   }
 
   return (
@@ -82,7 +83,8 @@ export function GoogleMapView({
       onPress={handlePress}
       onPoiClick={handlePress}
       onLongPress={({ nativeEvent }) => onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
-      onRegionChangeComplete={handleCameraIdle}
+      onRegionChange={(region) => reportRegion(region, onCameraMove)}
+      onRegionChangeComplete={(region) => reportRegion(region, onRegionChange)}
     >
       {children}
     </NativeMapView>

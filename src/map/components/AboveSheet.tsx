@@ -1,0 +1,29 @@
+import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSnapshot } from 'valtio';
+import { useAppStore } from '@/store/StoreContext';
+import { getSheetState } from '../sheetOffset';
+
+// A taller sheet dims the map, so the controls stay behind it.
+const MAX_HEIGHT_FRACTION = 0.5;
+
+/** Raises controls that rest on the bottom safe-area inset by the height of the open sheet. */
+export function AboveSheet({ style, ...viewProps }: ViewProps) {
+  const { heightFraction } = useSnapshot(getSheetState(useAppStore()));
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+
+  const maxSheetHeight = height - insets.top - insets.bottom;
+  const offset = Math.min(heightFraction, MAX_HEIGHT_FRACTION) * maxSheetHeight;
+  const offsetStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateY: withTiming(-offset) }] }),
+    [offset],
+  );
+
+  return <Animated.View {...viewProps} style={[styles.container, style, offsetStyle]} />;
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+});

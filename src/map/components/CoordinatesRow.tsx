@@ -1,0 +1,33 @@
+import { formatCoordinates } from '@domain/coordinateText';
+import type { Position } from '@domain/geo';
+import { useServices } from '@/services/ServicesContext';
+import { useAction } from '@/ui/hooks/useAction';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { useToast } from '@/ui/toast/ToastProvider';
+import { useRangeAndBearing } from '../hooks/useRangeAndBearing';
+
+/** Shows coordinates over their range and bearing from the user. A press copies them. */
+export function CoordinatesRow({ position }: { position: Position }) {
+  const { clipboard } = useServices();
+  const showToast = useToast();
+  const rangeAndBearing = useRangeAndBearing(position);
+  const coordinates = formatCoordinates(position);
+
+  const copy = useAction('Couldn’t copy the coordinates', async () => {
+    await clipboard.copyText(coordinates);
+    showToast({ message: 'Coordinates copied' });
+  });
+
+  return (
+    <Row
+      title={coordinates}
+      subtitle={rangeAndBearing}
+      trailing={<Icon name="content-copy" size={20} color="action" />}
+      accessibilityLabel={['Copy coordinates', coordinates, rangeAndBearing]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={copy.run}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import { type ReactNode, useState } from 'react';
+import { Modal } from 'react-native';
+import { formatCoordinates } from '@domain/coordinateText';
+import type { Position } from '@domain/geo';
+import { Banner } from '@/ui/Banner';
+import { describeError } from '@/ui/errorText';
+import { SearchField } from '@/ui/SearchField';
+import { Sheet } from '@/ui/Sheet';
+import { HeaderButton } from '@/ui/SheetHeader';
+import { useTheme } from '@/ui/theme/useTheme';
+import { getTargetRegion, zoomToPosition } from '../camera';
+import { useMapCamera } from '../hooks/useMapCamera';
+import { getPickedPosition, parseTypedPosition } from '../pickedPosition';
+import { createRegion, LON_SPANS } from '../regions';
+import { Crosshair } from './Crosshair';
+import { MapControls } from './MapControls';
+import { ThemedMap } from './ThemedMap';
+
+type Props = {
+  title?: string;
+  /** Defaults to the center of the Conditions Map. */
+  initialPosition?: Position;
+  onPick(position: Position): void;
+  /** Also called after `onPick`. */
+  onClose(): void;
+  /** Markers that help the user to orient. */
+  children?: ReactNode;
+};
+
+/** A full-screen map on which the user chooses a position. Mount it to open it. */
+export function LocationPicker({
+  title = 'Choose Location',
+  initialPosition,
+  onPick,
+  onClose,
+  children,
+}: Props) {
+  const { colors } = useTheme();
+  const camera = useMapCamera(
+    () => initialPosition && createRegion(initialPosition, LON_SPANS.spot),
+  );
+  const [region, setRegion] = useState(() => getTargetRegion(camera));
+  const [exactPosition, setExactPosition] = useState(initialPosition);
+  const [entry, setEntry] = useState<{ text: string; failure?: string }>({ text: '' });
+  const pickedPosition = getPickedPosition(region, exactPosition);
+  const hasTypedText = entry.text.trim() !== '';
+
+  function moveCrosshair(position: Position, maxLonSpan = LON_SPANS.spot) {
+    zoomToPosition(camera, position, maxLonSpan);
+    setRegion(getTargetRegion(camera));
+    setExactPosition(position);
+    setEntry({ text: '' });
+  }
+
+  function submitTypedText(handlePosition: (position: Position) => void) {
+    let position: Position;
+    try {
+      position = parseTypedPosition(entry.text);
+    } catch (error) {
+      setEntry({ text: entry.text, failure: describeError(error) });
+      return;
+    }
+    handlePosition(position);
+  }
+
+  function pickPosition(position: Position) {
+    onPick(position);
+    onClose();
+  }
+
+  return (
+    <Modal
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      backdropColor={colors.page}
+      onRequestClose={onClose}
+    >
+      <Sheet
+        isFullScreen
+        title={title}
+        subtitle={formatCoordinates(pickedPosition)}
+        onClose={onClose}
+        left={<HeaderButton label="Cancel" onPress={onClose} />}
+        right={
+          <HeaderButton
+            label="Done"
+            onPress={() =>
+              hasTypedText ? submitTypedText(pickPosition) : pickPosition(pickedPosition)
+            }
+          />
+        }
+        toolbar={
+          <>
+            <SearchField
+              label="Coordinates"
+              placeholder="Move the map or type coordinates"
+              value={entry.text}
+              onChange={(text) => setEntry({ text })}
+              onSubmit={() => hasTypedText && submitTypedText(moveCrosshair)}
+            />
+            {entry.failure !== undefined && <Banner severity="error" message={entry.failure} />}
+          </>
+        }
+      >
+        <ThemedMap
+          camera={camera}
+          accessibilityLabel="Location picker map"
+          onPress={(position) => moveCrosshair(position, LON_SPANS.max)}
+          onCameraMove={setRegion}
+        >
+          {children}
+        </ThemedMap>
+        <Crosshair />
+        <MapControls camera={camera} onLocate={moveCrosshair} />
+      </Sheet>
+    </Modal>
+  );
+}

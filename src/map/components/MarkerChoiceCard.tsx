@@ -1,0 +1,62 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { formatNumber } from '@domain/numberText';
+import { FloatingCard } from '@/ui/Floating';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
+import { Separator } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
+import type { MarkerChoice } from '../hooks/useMapContext';
+
+// Leaves the columns of floating buttons uncovered.
+const SIDE_MARGIN = SCREEN_MARGIN + MIN_TARGET_SIZE + 4;
+
+type Props = { choices: MarkerChoice[]; onClose(): void };
+
+/** A card and not a modal, because iOS cannot present a modal from a screen under an open sheet. */
+export function MarkerChoiceCard({ choices, onClose }: Props) {
+  const { colors } = useTheme();
+
+  function selectChoice(choice: MarkerChoice) {
+    onClose();
+    choice.onPress();
+  }
+
+  return (
+    <FloatingCard style={[styles.card, { backgroundColor: colors.grouped }]}>
+      <View style={styles.header}>
+        <Text role="heading" variant="headline" style={styles.title}>
+          {formatNumber(choices.length)} at this spot
+        </Text>
+        <IconButton icon="close" label="Close list" color="secondaryText" onPress={onClose} />
+      </View>
+      <FlatList
+        data={choices}
+        ItemSeparatorComponent={Separator}
+        renderItem={({ item }) => (
+          <Row
+            title={item.title}
+            subtitle={item.subtitle}
+            hasChevron
+            onPress={() => selectChoice(item)}
+          />
+        )}
+      />
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    top: '22%',
+    left: SIDE_MARGIN,
+    right: SIDE_MARGIN,
+    maxHeight: '42%',
+    padding: 0,
+    paddingBottom: 12,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', padding: 4, paddingLeft: SCREEN_MARGIN },
+  title: { flex: 1 },
+});

@@ -1,0 +1,142 @@
+import { subscribe } from 'valtio';
+import { z } from 'zod';
+import { calculateDistanceNm, isInBounds, type Position } from '@domain/geo';
+import { PROFILE_ID } from '@domain/records/account';
+import { latField, lonField } from '@domain/records/fields';
+import type { Unsubscribe } from '@/services/system';
+import type { AppStore } from '@/store/appStore';
+import { defineFeatureState } from '@/store/featureState';
+import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
+import { getProfile } from '@/store/profile';
+import { getRecord, subscribeToRecords } from '@/store/records';
+import { createCamera, getTargetRegion, type MapCamera, showPosition } from './camera';
+import { createRegion, getRegionBounds, getViewCenter, LON_SPANS } from './regions';
+import { requestUserFix } from './userLocation';
+
+// The part of the view between the search box and a half-height sheet, measured from the top.
+const UNCOVERED_FRACTIONS = { top: 0.16, center: 0.32, bottom: 0.48 };
+
+// A center nearer than this to its initial position means that the user has not moved the map.
+const MIN_PAN_DISTANCE_NM = 0.5;
+
+const savedRegionState = defineLocalState({
+  name: 'homeMapRegion',
+  scope: 'user',
+  schema: z
+    .object({
+      lat: latField,
+      lon: lonField,
+      latSpan: z.number().positive(),
+      lonSpan: z.number().positive(),
+    })
+    .nullable(),
+  defaultValue: null,
+});
+
+const getCamerasByUid = defineFeatureState(() => new Map<string | undefined, MapCamera>());
+
+export function getHomePosition(store: AppStore): Position {
+  const { homeLat, homeLon } = getProfile(store);
+  return { lat: homeLat, lon: homeLon };
+}
+
+/** Returns the camera of the signed-in user's Conditions Map. */
+export function getHomeCamera(store: AppStore): MapCamera {
+  const cameras = getCamerasByUid(store);
+  const uid = store.session.user?.uid;
+  let camera = cameras.get(uid);
+  if (!camera) {
+    const savedRegion = getLocalState(store, savedRegionState);
+    camera = createCamera(savedRegion ?? createRegion(getHomePosition(store), LON_SPANS.area));
+    cameras.set(uid, camera);
+  }
+  return camera;
+}
+
+/** Moves the Conditions Map to `position`. Keeps the zoom unless `lonSpan` is given. */
+export function moveCamera(
+  store: AppStore,
+  position: Position,
+  lonSpan?: number,
+  { isAboveSheet = false } = {},
+): void {
+  const topFraction = isAboveSheet ? UNCOVERED_FRACTIONS.center : undefined;
+  showPosition(getHomeCamera(store), position, lonSpan, topFraction);
+}
+
+/** Moves the Conditions Map only if `position` is off screen or under a half-height sheet. */
+export function revealPosition(store: AppStore, position: Position): void {
+  const region = getTargetRegion(getHomeCamera(store));
+  const bounds = getRegionBounds(region);
+  const uncoveredBounds = {
+    ...bounds,
+    north: bounds.north - region.latSpan * UNCOVERED_FRACTIONS.top,
+    south: bounds.north - region.latSpan * UNCOVERED_FRACTIONS.bottom,
+  };
+  if (isInBounds(position, uncoveredBounds)) return;
+  moveCamera(store, position, undefined, { isAboveSheet: true });
+}
+
+/** Chooses the launch position, follows the home region and stores each stop of the camera. */
+export function startHomeCamera(store: AppStore): Unsubscribe {
+  const { location, logger } = store.services;
+  const camera = getHomeCamera(store);
+  const hasProfileRecord = () => getRecord(store, 'profiles', PROFILE_ID) !== undefined;
+
+  let isStopped = false;
+  let isCenteredOnUser = false;
+  let automaticCenter = getViewCenter(camera.state.region);
+  let previousProfile = { home: getHomePosition(store), hasRecord: hasProfileRecord() };
+
+  const isActive = () => !isStopped && camera === getHomeCamera(store);
+
+  function centerOn(position: Position) {
+    automaticCenter = position;
+    showPosition(camera, position, LON_SPANS.area);
+  }
+
+  async function findLaunchPosition(): Promise<Position | null> {
+    const isFirstLaunch = getLocalState(store, savedRegionState) === null;
+    if ((await location.getPermission()) === 'denied') return getHomePosition(store);
+    if (!isFirstLaunch) return null;
+
+    const result = await requestUserFix(store);
+    isCenteredOnUser = result.status === 'located';
+    return result.status === 'located' ? result.fix : null;
+  }
+
+  async function showLaunchPosition() {
+    const position = await findLaunchPosition();
+    const center = getViewCenter(getTargetRegion(camera));
+    const hasUserPanned = calculateDistanceNm(center, automaticCenter) >= MIN_PAN_DISTANCE_NM;
+    if (position && isActive() && !hasUserPanned) centerOn(position);
+  }
+
+  function followHomeRegion() {
+    if (!isActive()) return;
+    const profile = { home: getHomePosition(store), hasRecord: hasProfileRecord() };
+    const hasHomeChanged =
+      calculateDistanceNm(profile.home, previousProfile.home) >= MIN_PAN_DISTANCE_NM;
+    const isFirstPull = profile.hasRecord && !previousProfile.hasRecord;
+    previousProfile = profile;
+    if (hasHomeChanged && !(isFirstPull && isCenteredOnUser)) centerOn(profile.home);
+  }
+
+  function saveRegion() {
+    if (!isActive()) return;
+    setLocalState(store, savedRegionState, camera.state.region).catch((error) =>
+      logger.logError('Save the map region', error),
+    );
+  }
+
+  const subscriptions = [
+    subscribeToRecords(store, 'profiles', followHomeRegion),
+    subscribe(camera.state, saveRegion),
+  ];
+  showLaunchPosition().catch((error) => logger.logError('Find the launch position', error));
+
+  return () => {
+    isStopped = true;
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}

@@ -1,0 +1,18 @@
+import { createContext, useContext } from 'react';
+import type { MapCamera } from '../camera';
+
+export type MarkerChoice = { id: string; title: string; subtitle?: string; onPress(): void };
+
+type MapContextValue = {
+  camera: MapCamera;
+  /** Lists markers that overlap at every zoom level. */
+  showChoices(choices: MarkerChoice[]): void;
+};
+
+export const MapContext = createContext<MapContextValue | null>(null);
+
+export function useMapContext(): MapContextValue {
+  const context = useContext(MapContext);
+  if (!context) throw new Error('useMapContext requires a ThemedMap ancestor');
+  return context;
+}

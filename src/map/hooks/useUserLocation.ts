@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useSnapshot } from 'valtio';
+import type { Position } from '@domain/geo';
+import type { PermissionStatus } from '@/services/system';
+import { useAppStore } from '@/store/StoreContext';
+import { getUserLocationState, watchUserLocation } from '../userLocation';
+
+function useUserLocation() {
+  const store = useAppStore();
+  useEffect(() => watchUserLocation(store), [store]);
+  return useSnapshot(getUserLocationState(store));
+}
+
+/** For display only; null without permission or a recent fix. To save one, use `requestUserFix`. */
+export function useUserPosition(): Position | null {
+  return useUserLocation().position;
+}
+
+export function useLocationPermission(): PermissionStatus {
+  return useUserLocation().permission;
+}

@@ -1,0 +1,12 @@
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const MAX_LAT = 85;
+
+/** Returns the Mercator ordinate of `lat`, in the same unit as a degree of longitude. */
+export function convertLatToMercatorY(lat: number): number {
+  const clampedLat = Math.max(-MAX_LAT, Math.min(MAX_LAT, lat));
+  return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+}
+
+export function convertMercatorYToLat(y: number): number {
+  return Math.atan(Math.sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+}

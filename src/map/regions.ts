@@ -1,0 +1,96 @@
+import { type Bounds, normalizeLon, type Position } from '@domain/geo';
+import type { MapRegion } from '@/services/mapView';
+import { convertLatToMercatorY, convertMercatorYToLat } from './mercator';
+
+/** Widths of the view, in degrees of longitude. */
+export const LON_SPANS = { min: 0.002, spot: 0.08, area: 0.9, max: 80 };
+
+const PORTRAIT_ASPECT_RATIO = 2;
+const FIT_MARGIN_FACTOR = 1.4;
+const TYPICAL_MAP_WIDTH = 390;
+const TILE_SIZE = 256;
+
+export function getRegionBounds({ lat, lon, latSpan, lonSpan }: MapRegion): Bounds {
+  const west = normalizeLon(lon - lonSpan / 2);
+  return {
+    south: Math.max(-90, lat - latSpan / 2),
+    north: Math.min(90, lat + latSpan / 2),
+    west,
+    east: west + Math.min(360, lonSpan),
+  };
+}
+
+export function getBoundsRegion({ south, west, north, east }: Bounds): MapRegion {
+  return {
+    lat: (south + north) / 2,
+    lon: normalizeLon((west + east) / 2),
+    latSpan: north - south,
+    lonSpan: east - west,
+  };
+}
+
+function projectRegion({ lat, latSpan }: MapRegion) {
+  const southY = convertLatToMercatorY(lat - latSpan / 2);
+  const northY = convertLatToMercatorY(lat + latSpan / 2);
+  return { centerY: (southY + northY) / 2, height: northY - southY };
+}
+
+/** Returns the position at the middle of the view, which is nearer the pole than `region.lat`. */
+export function getViewCenter(region: MapRegion): Position {
+  return { lat: convertMercatorYToLat(projectRegion(region).centerY), lon: region.lon };
+}
+
+/** Returns the view's height divided by its width. */
+export function getAspectRatio(region: MapRegion): number {
+  return projectRegion(region).height / region.lonSpan;
+}
+
+/** Returns the fractional tile zoom level at which a phone shows `region`. */
+export function getRegionZoom({ lonSpan }: MapRegion): number {
+  return Math.log2((360 / lonSpan) * (TYPICAL_MAP_WIDTH / TILE_SIZE));
+}
+
+/** `topFraction` is the distance of `position` from the top of the view, from 0 to 1. */
+export function createRegion(
+  position: Position,
+  lonSpan: number,
+  { aspectRatio = PORTRAIT_ASPECT_RATIO, topFraction = 0.5 } = {},
+): MapRegion {
+  const height = lonSpan * aspectRatio;
+  const northY = convertLatToMercatorY(position.lat) + height * topFraction;
+  const north = convertMercatorYToLat(northY);
+  const south = convertMercatorYToLat(northY - height);
+  return { lat: (south + north) / 2, lon: position.lon, latSpan: north - south, lonSpan };
+}
+
+/** Crosses the antimeridian when that gives narrower bounds. Returns null for no positions. */
+export function getEnclosingBounds(positions: readonly Position[]): Bounds | null {
+  const [origin] = positions;
+  if (!origin) return null;
+
+  let [south, north, minOffset, maxOffset] = [origin.lat, origin.lat, 0, 0];
+  for (const { lat, lon } of positions) {
+    const lonOffset = normalizeLon(lon - origin.lon);
+    south = Math.min(south, lat);
+    north = Math.max(north, lat);
+    minOffset = Math.min(minOffset, lonOffset);
+    maxOffset = Math.max(maxOffset, lonOffset);
+  }
+  const west = normalizeLon(origin.lon + minOffset);
+  return { south, north, west, east: west + maxOffset - minOffset };
+}
+
+/** Returns a region that shows every position with a margin, or null for no positions. */
+export function fitRegionToPositions(
+  positions: readonly Position[],
+  minSpan = LON_SPANS.spot / 4,
+): MapRegion | null {
+  const bounds = getEnclosingBounds(positions);
+  if (!bounds) return null;
+
+  const region = getBoundsRegion(bounds);
+  // Native maps read a span of 180° or more as the opposite side of the globe.
+  const lonSpan = Math.min(179, Math.max(minSpan, region.lonSpan * FIT_MARGIN_FACTOR));
+  const height = Math.max(minSpan, projectRegion(region).height * FIT_MARGIN_FACTOR);
+  return createRegion(getViewCenter(region), lonSpan, { aspectRatio: height / lonSpan });
+}

@@ -1,0 +1,29 @@
+import { proxy } from 'valtio';
+import type { AppStore } from '@/store/appStore';
+import { defineFeatureState } from '@/store/featureState';
+import { getScreenOptions } from '@/ui/navigation/screenPresets';
+
+/** A valtio proxy with the detent of the focused sheet, or 0 when the focus is not on a sheet. */
+export const getSheetState = defineFeatureState(() => proxy({ heightFraction: 0 }));
+
+const getDetentIndexesByRouteKey = defineFeatureState(() => new Map<string, number>());
+
+/** Returns the Stack's `screenListeners` for `route`, which keep `getSheetState` current. */
+export function createSheetListeners(store: AppStore, route: { key: string; name: string }) {
+  const detentIndexes = getDetentIndexesByRouteKey(store);
+
+  function publishDetent() {
+    const { sheetAllowedDetents, sheetInitialDetentIndex = 0 } = getScreenOptions(route.name);
+    const detents = Array.isArray(sheetAllowedDetents) ? sheetAllowedDetents : [];
+    const index = detentIndexes.get(route.key) ?? sheetInitialDetentIndex;
+    getSheetState(store).heightFraction = detents.at(index === 'last' ? -1 : index) ?? 0;
+  }
+
+  return {
+    focus: publishDetent,
+    sheetDetentChange({ data }: { data: { index: number } }) {
+      detentIndexes.set(route.key, data.index);
+      publishDetent();
+    },
+  };
+}

@@ -1,0 +1,117 @@
+import { proxy, ref } from 'valtio';
+import { MINUTE_MS, SECOND_MS } from '@domain/durations';
+import { calculateDistanceNm, METERS_PER_NM, type Position } from '@domain/geo';
+import type { LocationFix } from '@/services/location';
+import type { PermissionStatus, Unsubscribe } from '@/services/system';
+import type { AppStore } from '@/store/appStore';
+import { defineFeatureState } from '@/store/featureState';
+
+const FIX_TIMEOUT_MS = 15 * SECOND_MS;
+const POSITION_LIFETIME_MS = 2 * MINUTE_MS;
+// Smaller moves are GPS noise, and would render every list of distances again each second.
+const MIN_MOVE_NM = 20 / METERS_PER_NM;
+
+export type FixFailure = 'denied' | 'unavailable';
+type FixResult = { status: 'located'; fix: LocationFix } | { status: FixFailure };
+
+/** A valtio proxy, which is current while `watchUserLocation` has a subscriber. */
+export const getUserLocationState = defineFeatureState(() =>
+  proxy<{ permission: PermissionStatus; position: Position | null }>({
+    permission: 'undetermined',
+    position: null,
+  }),
+);
+
+type Watch = {
+  subscriberCount: number;
+  unsubscribeFromForeground?: Unsubscribe;
+  unsubscribeFromFixes?: Unsubscribe;
+  expiryTimer?: ReturnType<typeof setTimeout>;
+  expiresAt: number;
+};
+
+const getWatch = defineFeatureState((): Watch => ({ subscriberCount: 0, expiresAt: 0 }));
+
+function clearPosition(store: AppStore): void {
+  clearTimeout(getWatch(store).expiryTimer);
+  getUserLocationState(store).position = null;
+}
+
+function publishFix(store: AppStore, { lat, lon, timeMs }: LocationFix): void {
+  const watch = getWatch(store);
+  clearTimeout(watch.expiryTimer);
+  watch.expiryTimer = setTimeout(() => clearPosition(store), POSITION_LIFETIME_MS);
+  watch.expiresAt = timeMs + POSITION_LIFETIME_MS;
+
+  const state = getUserLocationState(store);
+  if (state.position && calculateDistanceNm(state.position, { lat, lon }) < MIN_MOVE_NM) return;
+  state.position = ref({ lat, lon });
+}
+
+/** Always resubscribes, because a subscription made with location services off stays silent. */
+function restartFixes(store: AppStore): void {
+  const { location, clock } = store.services;
+  const watch = getWatch(store);
+  const isEnabled =
+    watch.subscriberCount > 0 && getUserLocationState(store).permission === 'granted';
+
+  // `expiryTimer` does not run while the app is suspended.
+  if (!isEnabled || clock.getTimeMs() >= watch.expiresAt) clearPosition(store);
+  watch.unsubscribeFromFixes?.();
+  watch.unsubscribeFromFixes = isEnabled
+    ? location.watchFixes((fix) => publishFix(store, fix))
+    : undefined;
+}
+
+async function refreshPermission(store: AppStore): Promise<void> {
+  try {
+    getUserLocationState(store).permission = await store.services.location.getPermission();
+    restartFixes(store);
+  } catch (error) {
+    store.services.logger.logError('Read the location permission', error);
+  }
+}
+
+/** Keeps `getUserLocationState` current. Subscribers share one GPS subscription. Never prompts. */
+export function watchUserLocation(store: AppStore): Unsubscribe {
+  const watch = getWatch(store);
+  watch.subscriberCount += 1;
+  if (watch.subscriberCount === 1) {
+    const { lifecycle } = store.services;
+    watch.unsubscribeFromForeground = lifecycle.subscribeToForeground(() =>
+      refreshPermission(store),
+    );
+    void refreshPermission(store);
+  }
+
+  return () => {
+    watch.subscriberCount -= 1;
+    if (watch.subscriberCount > 0) return;
+    watch.unsubscribeFromForeground?.();
+    restartFixes(store);
+  };
+}
+
+/** Shows the system's prompt if it still allows one. Resolves to true if permission is granted. */
+export async function requestLocationPermission(store: AppStore): Promise<boolean> {
+  const { location } = store.services;
+  let permission = await location.getPermission();
+  if (permission !== 'granted') permission = await location.requestPermission();
+
+  const state = getUserLocationState(store);
+  if (state.permission !== permission) {
+    state.permission = permission;
+    restartFixes(store);
+  }
+  return permission === 'granted';
+}
+
+/** Requests permission if necessary, then a new fix. Never returns a stored position. */
+export async function requestUserFix(
+  store: AppStore,
+  timeoutMs = FIX_TIMEOUT_MS,
+): Promise<FixResult> {
+  if (!(await requestLocationPermission(store))) return { status: 'denied' };
+  const fix = await store.services.location.getCurrentFix(timeoutMs);
+  return fix ? { status: 'located', fix } : { status: 'unavailable' };
+}
