@@ -55,10 +55,12 @@ export function LineChart({
 
   const allPoints = series.flatMap(({ points }) => points);
   const xRange = calculateRange(allPoints.map(({ x }) => x));
-  const yRange = calculateRange([...allPoints.map(({ y }) => y), includesZero ? 0 : NaN]);
+  const yRange = calculateRange(allPoints.map(({ y }) => y));
   if (!xRange || !yRange) return null;
 
-  const yTicks = calculateTicks(yRange);
+  const yTicks = calculateTicks(
+    includesZero ? { min: Math.min(yRange.min, 0), max: Math.max(yRange.max, 0) } : yRange,
+  );
   const left = Math.max(...yTicks.map((y) => estimateLabelWidth(formatYTick(y)))) + 2;
   const right = width - 5;
   const bottom = height - AXIS_HEIGHT;

@@ -34,16 +34,6 @@ function pickValues(names: string[], values: FormValues, emptyValue: null | unde
   return Object.fromEntries(names.map((name) => [name, values[name] ?? emptyValue]));
 }
 
-export function setFormValue<Values>(
-  form: EditorState<Values>['form'],
-  name: string,
-  value: unknown,
-): void {
-  form.setValue(name, value ?? null, { shouldDirty: true });
-  // A rule can involve several fields, so one change can resolve another field's error.
-  if (form.formState.isSubmitted) void form.trigger();
-}
-
 /** Creates a form whose only rules are `schema`. `defaultValues` is read on the first render. */
 export function useEditor<Values extends FormValues>({
   schema,
@@ -64,7 +54,15 @@ export function useEditor<Values extends FormValues>({
     shouldFocusError: false,
   });
 
-  return { form, schema, fieldViews, setValue: (name, value) => setFormValue(form, name, value) };
+  const { isSubmitted } = form.formState;
+
+  function setValue(name: string, value: unknown) {
+    form.setValue(name, value ?? null, { shouldDirty: true });
+    // A rule can involve several fields, so one change can resolve another field's error.
+    if (isSubmitted) void form.trigger();
+  }
+
+  return { form, schema, fieldViews, setValue };
 }
 
 /** Returns a field's current value, which is not yet validated. Unparsable number text is NaN. */

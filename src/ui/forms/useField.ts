@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { setFormValue, type EditorState } from './useEditor';
+import type { EditorState } from './useEditor';
 
 export type Field<Value> = {
   value: Value | undefined;
@@ -21,7 +21,8 @@ export function useField<Value, Values>(editor: EditorState<Values>, name: strin
 
   return {
     value: (field.value ?? undefined) as Value | undefined,
-    setValue: (value) => setFormValue(editor.form, name, value),
+    // `FieldProps` has already checked that the field `name` holds a `Value`.
+    setValue: (value) => editor.setValue(name as never, value as never),
     isOptional,
     valueSchema: isOptional ? declaredSchema.unwrap() : declaredSchema,
     getError: (defaultMessage) => error && (error.message || defaultMessage),

@@ -1,0 +1,213 @@
+import { act, fireEventAsync, render, screen, within } from '@testing-library/react-native';
+import { RefreshControl, View } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { HOUR_MS } from '@domain/durations';
+import { Button } from '@/ui/Button';
+import { BarChart } from '@/ui/charts/BarChart';
+import { LineChart } from '@/ui/charts/LineChart';
+import { useAction } from '@/ui/hooks/useAction';
+import { OptionPicker } from '@/ui/OptionPicker';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { RecordList } from '@/ui/RecordList';
+import { RecoveryScreen } from '@/ui/RecoveryScreen';
+import { Row } from '@/ui/Row';
+import { StatCell } from '@/ui/StatCell';
+import { Text } from '@/ui/Text';
+import { ThemePicker } from '@/ui/theme/ThemePicker';
+import { saveThemePosition, useThemeMode } from '@/ui/theme/useThemeMode';
+import { ToastOutlet } from '@/ui/toast/ToastOutlet';
+import { useToast } from '@/ui/toast/ToastProvider';
+import { renderUi } from './renderUi';
+
+const pressControl = (name, role = 'button') =>
+  fireEventAsync.press(screen.getByRole(role, { name }));
+
+test('a missing statistic is announced as not available', () => {
+  render(<StatCell label="Waves" value="—" />);
+  expect(screen.getByLabelText('Waves, not available')).toBeVisible();
+});
+
+test.each([
+  [0.25, 25],
+  [0 / 0, 0],
+  [3, 100],
+])('a progress fraction of %d is %d percent', (fraction, expected) => {
+  render(<ProgressBar label="Download" fraction={fraction} />);
+  expect(screen.getByRole('progressbar', { name: 'Download' })).toHaveAccessibilityValue({
+    now: expected,
+  });
+});
+
+test('the recovery screen retries with no provider mounted', async () => {
+  const retry = jest.fn();
+  render(<RecoveryScreen error={new Error('render failed')} retry={retry} />);
+  await pressControl('Try Again');
+  expect(retry).toHaveBeenCalledTimes(1);
+});
+
+test('an unexpected failure of an action is logged and shown in a dialog', async () => {
+  const error = new TypeError('record is undefined');
+  function ExportButton() {
+    const exportSpots = useAction('Couldn’t export', () => Promise.reject(error));
+    return <Button label="Export" onPress={exportSpots.run} />;
+  }
+  const { services } = await renderUi(<ExportButton />);
+  await pressControl('Export');
+  expect(screen.getByTestId('dialog')).toHaveTextContent(/Couldn’t export.*Something went wrong/);
+  expect(services.logger.entries).toMatchObject([{ error }]);
+});
+
+test('pulling a record list while offline says that changes are kept', async () => {
+  const { services } = await renderUi(
+    <>
+      <RecordList data={['Skyway']} renderItem={({ item }) => <Row title={item} />} />
+      <ToastOutlet />
+    </>,
+  );
+  services.network.setState('offline');
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  expect(screen.getByText('Offline. Changes are saved on this phone.')).toBeVisible();
+});
+
+describe('toast', () => {
+  function ToastScreen({ onUndo }) {
+    const showToast = useToast();
+    const toast = { message: 'Redfish logged', actions: [{ label: 'Undo', onPress: onUndo }] };
+    return (
+      <>
+        <Button label="Log" onPress={() => showToast(toast)} />
+        <ToastOutlet />
+        <View testID="sheet">
+          <ToastOutlet />
+        </View>
+      </>
+    );
+  }
+
+  test('only the most recently mounted outlet draws it', async () => {
+    await renderUi(<ToastScreen />);
+    await pressControl('Log');
+    expect(screen.getAllByText('Redfish logged')).toHaveLength(1);
+    expect(within(screen.getByTestId('sheet')).getByText('Redfish logged')).toBeVisible();
+  });
+
+  test('an action runs and dismisses it', async () => {
+    const onUndo = jest.fn();
+    await renderUi(<ToastScreen onUndo={onUndo} />);
+    await pressControl('Log');
+    await pressControl('Undo');
+    expect(onUndo).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Redfish logged')).toBeNull();
+  });
+});
+
+describe('option picker', () => {
+  async function searchSpecies(query) {
+    const onSelect = jest.fn();
+    const options = [
+      { value: 'Redfish', label: 'Redfish', subtitle: 'Red drum' },
+      { value: 'Snook', label: 'Snook' },
+    ];
+    await renderUi(
+      <OptionPicker
+        title="Species"
+        options={options}
+        onSelect={onSelect}
+        onClose={() => {}}
+        createCustomValue={(text) => text}
+      />,
+    );
+    await fireEventAsync.changeText(screen.getByRole('searchbox'), query);
+    return onSelect;
+  }
+
+  test('a search matches subtitles and hides other options', async () => {
+    await searchSpecies('DRUM');
+    expect(screen.getByRole('radio', { name: 'Redfish' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Snook' })).toBeNull();
+  });
+
+  test('text that equals no option can be chosen', async () => {
+    const onSelect = await searchSpecies(' Opah ');
+    await pressControl('Use “Opah”', 'radio');
+    expect(onSelect).toHaveBeenCalledWith('Opah');
+  });
+
+  test('text that equals an option is not offered twice', async () => {
+    await searchSpecies('snook');
+    expect(screen.getAllByRole('radio')).toHaveLength(1);
+  });
+});
+
+describe('theme mode', () => {
+  function ThemeScreen() {
+    return (
+      <>
+        <Text>Mode: {useThemeMode()}</Text>
+        <ThemePicker />
+      </>
+    );
+  }
+
+  test('it follows the sun at home when the app returns to the foreground', async () => {
+    const { services } = await renderUi(<ThemeScreen />);
+    expect(screen.getByText('Mode: day')).toBeVisible();
+    services.clock.advanceTime(12 * HOUR_MS);
+    act(() => services.lifecycle.enterForeground());
+    expect(screen.getByText('Mode: night')).toBeVisible();
+  });
+
+  test('the last known position takes precedence over the home region', async () => {
+    const store = await renderUi(<ThemeScreen />);
+    const guam = { lat: 13.44, lon: 144.66 };
+    await act(() => saveThemePosition(store, guam));
+    expect(screen.getByText('Mode: night')).toBeVisible();
+  });
+
+  test('the override takes precedence over the sun', async () => {
+    await renderUi(<ThemeScreen />);
+    await pressControl('Dusk', 'radio');
+    expect(screen.getByText('Mode: dusk')).toBeVisible();
+  });
+});
+
+describe('charts', () => {
+  test('scrubbing past the right edge reads out the last point', async () => {
+    const points = [1, 3, 2].map((y, x) => ({ x, y }));
+    await renderUi(
+      <LineChart
+        accessibilityLabel="Tide"
+        series={[{ points }]}
+        xTicks={[]}
+        describePoint={({ y }) => `${y} ft`}
+      />,
+    );
+    await act(async () => getByGestureTestId('chart-scrub').handlers.onUpdate({ x: 1000 }));
+    expect(within(screen.getByRole('img', { name: 'Tide' })).getByText('2 ft')).toBeVisible();
+  });
+
+  test('a line chart with no values draws no axis', async () => {
+    await renderUi(
+      <LineChart
+        accessibilityLabel="Waves"
+        series={[{ points: [{ x: 0, y: NaN }] }]}
+        xTicks={[]}
+        includesZero
+      />,
+    );
+    expect(screen.queryByRole('img')).toBeNull();
+  });
+
+  test('a bar chart summarizes every bar for screen readers', () => {
+    render(
+      <BarChart
+        accessibilityLabel="Catches by tide"
+        bars={[
+          { label: 'Rising', value: 7 },
+          { label: 'Low', value: 0 },
+        ]}
+      />,
+    );
+    expect(screen.getByRole('img', { name: 'Catches by tide: Rising 7, Low 0' })).toBeVisible();
+  });
+});
