@@ -16,3 +16,7 @@ export function expandRange({ startMs, endMs }: TimeRange, marginMs: number): Ti
 export function createRangeAround(timeMs: number, radiusMs: number): TimeRange {
   return { startMs: timeMs - radiusMs, endMs: timeMs + radiusMs };
 }
+
+export function getMidpointMs({ startMs, endMs }: TimeRange): number {
+  return (startMs + endMs) / 2;
+}

@@ -1,6 +1,12 @@
 import { getPosition } from 'suncalc';
 import { HOUR_MS } from '../durations';
-import { createRangeAround, expandRange, rangesOverlap, type TimeRange } from '../timeRange';
+import {
+  createRangeAround,
+  expandRange,
+  getMidpointMs,
+  rangesOverlap,
+  type TimeRange,
+} from '../timeRange';
 import { calculateSunEvents, type AstronomyQuery } from './sunMoonEvents';
 
 export type DawnDuskInterval = TimeRange & { kind: 'dawn' | 'dusk' };
@@ -13,7 +19,7 @@ export function calculateNightIntervals(query: AstronomyQuery): TimeRange[] {
   const events = calculateSunEvents(query);
   const [firstEvent] = events;
   if (!firstEvent) {
-    const isSunDown = getPosition(new Date((startMs + endMs) / 2), lat, lon).altitude < 0;
+    const isSunDown = getPosition(new Date(getMidpointMs(query)), lat, lon).altitude < 0;
     return isSunDown ? [{ startMs, endMs }] : [];
   }
 

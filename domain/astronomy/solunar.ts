@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../durations';
 import {
   createRangeAround,
   expandRange,
+  getMidpointMs,
   isInRange,
   rangesOverlap,
   type TimeRange,
@@ -48,7 +49,7 @@ function hasMajorPeriodAtSunEvent(day: AstronomyQuery): boolean {
  * one when a major period contains sunrise or sunset.
  */
 export function calculateSolunarRating(day: AstronomyQuery): number {
-  const phasePoints = countPhasePoints((day.startMs + day.endMs) / 2);
+  const phasePoints = countPhasePoints(getMidpointMs(day));
   const overlapPoints = hasMajorPeriodAtSunEvent(day) ? 1 : 0;
   return Math.min(1 + phasePoints + overlapPoints, MAX_SOLUNAR_RATING);
 }

@@ -7,8 +7,7 @@ import {
   combineStatuses,
   createEntryLookup,
   INITIAL_STATE,
-  type ConditionsState,
-  type ConditionsStatus,
+  type ConditionsRequest,
   type EntryLookup,
   type PayloadOf,
 } from './conditionsState';
@@ -17,15 +16,10 @@ import { updateSlot } from './updateSlots';
 
 const FRESHNESS_CHECK_INTERVAL_MS = MINUTE_MS;
 
+/** `states` has the order of the keys. `getEntry` keeps its identity until an entry changes. */
 export type ConditionsSet<Key extends ConditionsKey = ConditionsKey> = {
-  /** In the order of the keys. */
-  states: ConditionsState<PayloadOf<Key>>[];
-  /** `ready` only if every key is. */
-  status: ConditionsStatus;
-  /** Keeps its identity until an entry changes. */
   getEntry: EntryLookup;
-  retry(): void;
-};
+} & ConditionsRequest<PayloadOf<Key>>;
 
 type ConditionsObserver<Key extends ConditionsKey> = {
   /** Keeps the keys up to date until the returned function is called. */

@@ -17,6 +17,13 @@ export type ConditionsState<Payload = unknown> = {
   entry?: ConditionsEntry<Payload>;
 };
 
+/** The progress of a group of keys. `status` is `ready` only if that of every key is. */
+export type ConditionsRequest<Payload = unknown> = {
+  states: ConditionsState<Payload>[];
+  status: ConditionsStatus;
+  retry(): void;
+};
+
 /** The input of every calculation: the entries that were available at one instant. */
 export type EntryLookup = <Key extends ConditionsKey>(
   key: Key,

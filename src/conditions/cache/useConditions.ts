@@ -2,9 +2,9 @@ import { useMemo, useSyncExternalStore } from 'react';
 import type { ConditionsKey } from '@domain/conditions/keys';
 import { useAppStore } from '@/store/StoreContext';
 import { createConditionsObserver, type ConditionsSet } from './conditionsObserver';
-import type { ConditionsState, PayloadOf } from './conditionsState';
+import type { ConditionsRequest, ConditionsState, PayloadOf } from './conditionsState';
 
-export type ConditionsResult<Payload> = ConditionsState<Payload> & { retry(): void };
+export type ConditionsResult<Payload> = ConditionsRequest & ConditionsState<Payload>;
 
 /** Returns the device's copies of `keys` and keeps them up to date. `keys` is compared by value. */
 export function useConditionsSet<Key extends ConditionsKey>(
@@ -24,5 +24,5 @@ export function useConditions<Key extends ConditionsKey>(
   key: Key | undefined,
 ): ConditionsResult<PayloadOf<Key>> {
   const { states, status, retry } = useConditionsSet(key ? [key] : []);
-  return { status, entry: states[0]?.entry, retry };
+  return { states, status, retry, entry: states[0]?.entry };
 }

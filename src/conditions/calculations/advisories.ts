@@ -4,7 +4,7 @@ import type { TimeRange } from '@domain/timeRange';
 import type { ConditionsEntry } from '../cache/conditionsState';
 
 export type AdvisoryReport = {
-  /** Those in effect or still to begin, earliest first. */
+  /** Those in effect or still to begin: warnings first, then by onset. */
   advisories: Advisory[];
   /** False if the list is missing or old. An empty `advisories` then means unknown, not none. */
   isCurrent: boolean;
@@ -18,6 +18,12 @@ export function getAdvisoryRange({ onsetMs, endMs }: Advisory): TimeRange {
   return { startMs: onsetMs ?? 0, endMs: endMs ?? Infinity };
 }
 
+function compareByUrgency(first: Advisory, second: Advisory): number {
+  const getRank = ({ event }: Advisory) => (event.endsWith('Warning') ? 0 : 1);
+  const onsetDifferenceMs = getAdvisoryRange(first).startMs - getAdvisoryRange(second).startMs;
+  return getRank(first) - getRank(second) || onsetDifferenceMs;
+}
+
 export function createAdvisoryReport(
   entry: ConditionsEntry<Advisory[]> | undefined,
   nowMs: number,
@@ -25,7 +31,7 @@ export function createAdvisoryReport(
   if (!entry) return { advisories: [], isCurrent: false };
   const advisories = entry.payload
     .filter((advisory) => getAdvisoryRange(advisory).endMs > nowMs)
-    .sort((first, second) => getAdvisoryRange(first).startMs - getAdvisoryRange(second).startMs);
+    .sort(compareByUrgency);
   return { advisories, isCurrent: nowMs - entry.fetchedAt < MAX_LIST_AGE_MS };
 }
 

@@ -1,33 +1,30 @@
-import { isFiniteNumber } from '@domain/numberText';
 import { getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { calculateRange, type Range } from '@/ui/charts/chartGeometry';
 import type { ForecastStep } from './forecast';
-
-export type ValueRange = { min: number; max: number };
 
 export type ForecastDay = {
   date: LocalDate;
   steps: ForecastStep[];
-  windKt?: ValueRange;
+  windKt?: Range;
   /** The direction of the day's strongest wind. */
   windFromDeg?: number;
   maxGustKt?: number;
-  waveHeightFt?: ValueRange;
+  waveHeightFt?: Range;
   /** The period and direction of the day's highest waves. */
   wavePeriodS?: number;
   waveFromDeg?: number;
-  airTemperatureF?: ValueRange;
+  airTemperatureF?: Range;
 };
 
-const FORECAST_DAY_COUNT = 7;
+export const FORECAST_DAY_COUNT = 7;
 
-function calculateRange(steps: ForecastStep[], field: keyof ForecastStep): ValueRange | undefined {
-  const values = steps.map((step) => step[field]).filter(isFiniteNumber);
-  return values.length > 0 ? { min: Math.min(...values), max: Math.max(...values) } : undefined;
+function calculateFieldRange(steps: ForecastStep[], field: keyof ForecastStep): Range | undefined {
+  return calculateRange(steps.map((step) => step[field] ?? NaN)) ?? undefined;
 }
 
 function summarizeDay(date: LocalDate, steps: ForecastStep[]): ForecastDay {
-  const windKt = calculateRange(steps, 'windKt');
-  const waveHeightFt = calculateRange(steps, 'waveHeightFt');
+  const windKt = calculateFieldRange(steps, 'windKt');
+  const waveHeightFt = calculateFieldRange(steps, 'waveHeightFt');
   const maxWindStep = steps.find((step) => step.windKt === windKt?.max);
   const maxWaveStep = steps.find((step) => step.waveHeightFt === waveHeightFt?.max);
   return {
@@ -35,11 +32,11 @@ function summarizeDay(date: LocalDate, steps: ForecastStep[]): ForecastDay {
     steps,
     windKt,
     windFromDeg: maxWindStep?.windFromDeg,
-    maxGustKt: calculateRange(steps, 'gustKt')?.max,
+    maxGustKt: calculateFieldRange(steps, 'gustKt')?.max,
     waveHeightFt,
     wavePeriodS: maxWaveStep?.wavePeriodS,
     waveFromDeg: maxWaveStep?.waveFromDeg,
-    airTemperatureF: calculateRange(steps, 'airTemperatureF'),
+    airTemperatureF: calculateFieldRange(steps, 'airTemperatureF'),
   };
 }
 

@@ -13,11 +13,11 @@ const WATER_COLORS = [
 ];
 
 export function sampleOceanColor(
-  tile: Tile,
+  tile: Tile | undefined,
   variable: 'chlorophyllMgM3' | 'visibilityFt',
   position: Position,
 ): number | undefined {
-  const cell = findNearestSeaCell(tile, variable, position, MAX_CELL_DISTANCE_NM);
+  const cell = tile && findNearestSeaCell(tile, variable, position, MAX_CELL_DISTANCE_NM);
   return cell && sampleTile(tile, variable, cell.position);
 }
 

@@ -14,7 +14,7 @@ function includeZoneLookup<Payload>(
   result: ConditionsResult<Payload>,
 ): ConditionsResult<Payload> {
   return {
-    entry: result.entry,
+    ...result,
     status: combineStatuses([zoneResult, result]),
     retry() {
       zoneResult.retry();

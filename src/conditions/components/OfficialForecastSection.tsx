@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { formatDateTime } from '@domain/time/timeText';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { formatTitleCase, joinText } from '../calculations/conditionsText';
+import { describeTimeZone, type LocationTime } from '../calculations/locationTime';
+import type { ZoneConditions } from '../hooks/useZoneConditions';
+import { ConditionsSection, MissingDataRow } from './ConditionsSection';
+
+type Props = { zoneConditions: ZoneConditions; time: LocationTime };
+
+const COLLAPSED_PERIOD_COUNT = 3;
+
+export function OfficialForecastSection({ zoneConditions, time }: Props) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { zone, isNearby, forecast: data } = zoneConditions;
+  const { zoneName, headlines = [], periods = [] } = data.entry?.payload ?? {};
+  const shownPeriods = isExpanded ? periods : periods.slice(0, COLLAPSED_PERIOD_COUNT);
+
+  return (
+    <ConditionsSection
+      title="Official marine forecast"
+      data={data}
+      nowMs={time.nowMs}
+      notes={[describeTimeZone(time)]}
+    >
+      {zone && data.entry ? (
+        <Row
+          title={zone.name ?? zoneName ?? `Zone ${zone.zoneId}`}
+          subtitle={joinText([
+            isNearby && 'Nearest saved zone',
+            `Issued ${formatDateTime(data.entry.issuedAt, time.timeZone, time.nowMs)}`,
+          ])}
+        />
+      ) : (
+        <MissingDataRow
+          subject="the official forecast"
+          data={data}
+          emptyText="No forecast zone covers this point"
+        />
+      )}
+      {headlines.map((headline) => (
+        <Row
+          key={headline}
+          leading={<Icon name="alert" color="warning" />}
+          title={formatTitleCase(headline)}
+        />
+      ))}
+      {shownPeriods.map((period, index) => (
+        <Row key={index} title={formatTitleCase(period.name)}>
+          <Text>{period.text}</Text>
+        </Row>
+      ))}
+      {periods.length > COLLAPSED_PERIOD_COUNT && (
+        <Row
+          title={isExpanded ? 'Show fewer periods' : `Show all ${periods.length} periods`}
+          titleColor="action"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </ConditionsSection>
+  );
+}

@@ -1,0 +1,112 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { calculateMoonPhase, type MoonPhaseName } from '@domain/astronomy/moonPhase';
+import {
+  calculateSolunarPeriods,
+  calculateSolunarRating,
+  MAX_SOLUNAR_RATING,
+  type SolunarPeriod,
+} from '@domain/astronomy/solunar';
+import { calculateSunMoonEvents, type SunMoonEvent } from '@domain/astronomy/sunMoonEvents';
+import type { Position } from '@domain/geo';
+import { formatNumber } from '@domain/numberText';
+import type { LocalDate } from '@domain/time/localDates';
+import { formatDay, formatTime } from '@domain/time/timeText';
+import { getMidpointMs, isInRange } from '@domain/timeRange';
+import { Icon, type IconName } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { joinText } from '../calculations/conditionsText';
+import { getDayRange } from '../calculations/dayRange';
+import { describeTimeZone, type LocationTime } from '../calculations/locationTime';
+
+type Props = { position: Position; date: LocalDate; time: LocationTime };
+
+const MOON_ICONS: Record<MoonPhaseName, IconName> = {
+  'New moon': 'moon-new',
+  'Waxing crescent': 'moon-waxing-crescent',
+  'First quarter': 'moon-first-quarter',
+  'Waxing gibbous': 'moon-waxing-gibbous',
+  'Full moon': 'moon-full',
+  'Waning gibbous': 'moon-waning-gibbous',
+  'Last quarter': 'moon-last-quarter',
+  'Waning crescent': 'moon-waning-crescent',
+};
+
+function calculateAlmanac(position: Position, date: LocalDate, timeZone: string) {
+  const day = { ...position, ...getDayRange(date, timeZone) };
+  const noonMs = getMidpointMs(day);
+  return {
+    noonMs,
+    events: calculateSunMoonEvents(day),
+    moon: calculateMoonPhase(noonMs),
+    rating: calculateSolunarRating(day),
+    // A period that spans midnight is listed once, on the day of its peak.
+    periods: calculateSolunarPeriods(day).filter((period) => isInRange(getMidpointMs(period), day)),
+  };
+}
+
+function RatingIcons({ rating }: { rating: number }) {
+  return (
+    <View style={styles.ratingIcons}>
+      {Array.from({ length: MAX_SOLUNAR_RATING }, (_, index) => (
+        <Icon key={index} name="fish" color={index < rating ? 'catches' : 'divider'} />
+      ))}
+    </View>
+  );
+}
+
+export function SunMoonSection({ position: { lat, lon }, date, time }: Props) {
+  const { timeZone } = time;
+  const { noonMs, events, moon, rating, periods } = useMemo(
+    () => calculateAlmanac({ lat, lon }, date, timeZone),
+    [lat, lon, date, timeZone],
+  );
+
+  function describeEvent(kind: SunMoonEvent['kind'], label: string): string {
+    const times = events
+      .filter((event) => event.kind === kind)
+      .map((event) => formatTime(event.timeMs, timeZone));
+    return times.length > 0 ? `${label} ${times.join(' and ')}` : `No ${kind}`;
+  }
+
+  function describePeriods(kind: SolunarPeriod['kind']): string {
+    const lines = periods
+      .filter((period) => period.kind === kind)
+      .map(
+        ({ startMs, endMs }) => `${formatTime(startMs, timeZone)} – ${formatTime(endMs, timeZone)}`,
+      );
+    return lines.join('\n') || 'None';
+  }
+
+  return (
+    <Section
+      title={joinText(['Sun and moon', date !== time.today && formatDay(date, time.today)])}
+      footer={joinText([
+        'Solunar times and rating are a guide only',
+        describeTimeZone(time, noonMs),
+      ])}
+    >
+      <Row
+        title={`Fish activity · ${rating} of ${MAX_SOLUNAR_RATING}`}
+        trailing={<RatingIcons rating={rating} />}
+      />
+      <Row title="Major periods" value={describePeriods('major')} />
+      <Row title="Minor periods" value={describePeriods('minor')} />
+      <Row
+        leading={<Icon name="white-balance-sunny" color="personalBests" />}
+        title="Sun"
+        subtitle={joinText([describeEvent('sunrise', 'Rises'), describeEvent('sunset', 'Sets')])}
+      />
+      <Row
+        leading={<Icon name={MOON_ICONS[moon.name]} color="personalBests" />}
+        title={`${moon.name} · ${formatNumber(moon.illuminatedFraction * 100)}% lit`}
+        subtitle={joinText([describeEvent('moonrise', 'Rises'), describeEvent('moonset', 'Sets')])}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  ratingIcons: { flexDirection: 'row', gap: 2, paddingRight: 4 },
+});

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { formatHour } from '@domain/time/timeText';
+import { useUnits } from '@/ui/hooks/useUnits';
+import {
+  describeGusts,
+  describeWaves,
+  describeWind,
+  formatDegrees,
+  joinText,
+} from '../../calculations/conditionsText';
+import type { ForecastStep } from '../../calculations/forecast';
+import { getWaveColor, getWindColor } from '../severityColors';
+import { ColumnText, ForecastCell, ForecastColumns } from './ForecastColumns';
+
+export function ForecastStepRow({ step, timeZone }: { step: ForecastStep; timeZone: string }) {
+  const { units, formatQuantity, formatQuantityParts } = useUnits();
+  const hour = formatHour(step.timeMs, timeZone);
+  const pressure = formatQuantityParts('pressure', step.pressureHpa);
+  const waveDetail = describeWaves(step.waveFromDeg, step.wavePeriodS);
+  const spokenParts = [
+    hour,
+    `wind ${formatQuantity('windSpeed', step.windKt)}`,
+    describeWind(step.windFromDeg, step.gustKt, units),
+    `waves ${formatQuantity('height', step.waveHeightFt)}`,
+    waveDetail,
+    `air ${formatQuantity('airTemperature', step.airTemperatureF)}`,
+    `pressure ${formatQuantity('pressure', step.pressureHpa)}`,
+  ];
+
+  return (
+    <View accessible aria-label={joinText(spokenParts, ', ')}>
+      <ForecastColumns
+        time={<ColumnText color="text">{hour}</ColumnText>}
+        trend={
+          <>
+            <ColumnText>{pressure.value}</ColumnText>
+            {!!pressure.unit && <ColumnText>{pressure.unit}</ColumnText>}
+          </>
+        }
+        wind={
+          <ForecastCell
+            value={formatQuantityParts('windSpeed', step.windKt).value}
+            detail={describeGusts(step.gustKt, units)}
+            fromDeg={step.windFromDeg}
+            color={getWindColor(step.windKt)}
+          />
+        }
+        waves={
+          <ForecastCell
+            value={formatQuantityParts('height', step.waveHeightFt).value}
+            detail={waveDetail}
+            fromDeg={step.waveFromDeg}
+            color={getWaveColor(step.waveHeightFt)}
+          />
+        }
+        air={<ForecastCell value={formatDegrees(step.airTemperatureF, units)} />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+import type { Advisory } from '@domain/conditions/payloads';
+import { formatAge } from '@domain/time/timeText';
+import { Text } from '@/ui/Text';
+import { createAdvisoryReport, listRecentHeadlines } from '../../calculations/advisories';
+import { formatTitleCase, joinText } from '../../calculations/conditionsText';
+import { formatUpcomingTime, type LocationTime } from '../../calculations/locationTime';
+import type { ZoneConditions } from '../../hooks/useZoneConditions';
+import { RetryButton, UpdateStatus } from '../UpdateStatus';
+import { NoticeLine } from './NoticeLine';
+
+type Props = { zoneConditions: ZoneConditions; time: LocationTime };
+
+/** Returns "from Sat 4:00 am" if the advisory has not begun, then "until Sun 7:00 pm". */
+function listPeriodTexts({ onsetMs, endMs }: Advisory, time: LocationTime): string[] {
+  const isUpcoming = onsetMs !== undefined && onsetMs > time.nowMs;
+  return [
+    ...(isUpcoming ? [`from ${formatUpcomingTime(onsetMs, time)}`] : []),
+    ...(endMs === undefined ? [] : [`until ${formatUpcomingTime(endMs, time)}`]),
+  ];
+}
+
+/** The National Weather Service wraps its text at 69 columns, which is wider than a phone. */
+function unwrapParagraphs(text: string): string {
+  const paragraphs = text.split(/\n{2,}/);
+  return paragraphs.map((paragraph) => paragraph.replaceAll('\n', ' ')).join('\n\n');
+}
+
+function AdvisoryText({ advisory, time }: { advisory: Advisory; time: LocationTime }) {
+  const { event, description, instruction } = advisory;
+  return (
+    <View style={styles.advisory}>
+      <Text variant="label">{[event, ...listPeriodTexts(advisory, time)].join(' ')}</Text>
+      <Text>{unwrapParagraphs(joinText([description, instruction], '\n\n'))}</Text>
+    </View>
+  );
+}
+
+export function AdvisoryLine({ zoneConditions, time }: Props) {
+  const { zone, advisories: data, forecast } = zoneConditions;
+  const { advisories, isCurrent } = createAdvisoryReport(data.entry, time.nowMs);
+  const [advisory] = advisories;
+  const [headline] = listRecentHeadlines(forecast.entry, time.nowMs);
+
+  if (advisory) {
+    const otherCount = advisories.length - 1;
+    const detail = joinText([
+      listPeriodTexts(advisory, time)[0],
+      otherCount > 0 && `${otherCount} more`,
+      !isCurrent && 'may have changed',
+    ]);
+    return (
+      <NoticeLine icon="alert" color="danger" title={advisory.event} detail={detail}>
+        {advisories.map((item) => (
+          <AdvisoryText key={item.id} advisory={item} time={time} />
+        ))}
+        <UpdateStatus
+          subject="advisories"
+          data={data}
+          nowMs={time.nowMs}
+          notes={[data.entry?.source, zone?.name]}
+        />
+      </NoticeLine>
+    );
+  }
+  if (headline)
+    return <NoticeLine icon="alert" color="warning" title={formatTitleCase(headline)} />;
+  if (isCurrent) {
+    return <NoticeLine icon="check-circle" color="success" title="No marine advisories" />;
+  }
+  if (zone === null) {
+    return (
+      <NoticeLine icon="help-circle" color="secondaryText" title="No advisory coverage here" />
+    );
+  }
+  if (data.status === 'loading') {
+    return <NoticeLine icon="timer-sand" color="secondaryText" title="Checking advisories…" />;
+  }
+  return (
+    <NoticeLine
+      icon="help-circle"
+      color="warning"
+      title="Advisories unavailable"
+      detail={data.entry && `last checked ${formatAge(data.entry.fetchedAt, time.nowMs)}`}
+      trailing={<RetryButton subject="advisories" data={data} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  advisory: { gap: 4 },
+});

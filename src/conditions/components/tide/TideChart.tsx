@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { calculateNightIntervals } from '@domain/astronomy/daylight';
+import type { Station } from '@domain/conditions/stations';
+import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { getLocalDate, getTimeOfDayMs } from '@domain/time/localDates';
+import { formatDateTime, formatHour, formatWeekday } from '@domain/time/timeText';
+import type { TimeRange } from '@domain/timeRange';
+import { convertToDisplay } from '@domain/units';
+import { LineChart } from '@/ui/charts/LineChart';
+import { useUnits } from '@/ui/hooks/useUnits';
+import type { LocationTime } from '../../calculations/locationTime';
+import { calculateTideSeries, type TidePoint, type TidePrediction } from '../../calculations/tides';
+
+type Props = { station: Station; prediction: TidePrediction; range: TimeRange; time: LocationTime };
+
+const TICK_INTERVAL_COUNT = 4;
+
+/** Labels midnight with the weekday, and other ticks with the hour. */
+function listTimeTicks({ startMs, endMs }: TimeRange, intervalMs: number, timeZone: string) {
+  const ticks = [];
+  for (let timeMs = startMs; timeMs <= endMs; timeMs += HOUR_MS) {
+    const timeOfDayMs = getTimeOfDayMs(timeMs, timeZone);
+    if (timeOfDayMs % intervalMs !== 0) continue;
+    const label =
+      timeOfDayMs === 0
+        ? formatWeekday(getLocalDate(timeMs, timeZone))
+        : formatHour(timeMs, timeZone);
+    ticks.push({ x: timeMs, label });
+  }
+  return ticks;
+}
+
+/** `range` starts on a local hour. */
+export function TideChart({ station, prediction, range: { startMs, endMs }, time }: Props) {
+  const { units, formatQuantity, formatQuantityParts } = useUnits();
+  const { timeZone, nowMs } = time;
+  // A day on which the clocks change has 23 or 25 hours.
+  const durationMs = Math.round((endMs - startMs) / DAY_MS) * DAY_MS;
+  const { points, nights, ticks } = useMemo(() => {
+    const range = { startMs, endMs };
+    return {
+      points: calculateTideSeries(prediction, range),
+      nights: calculateNightIntervals({ ...station, ...range }),
+      ticks: listTimeTicks(range, durationMs / TICK_INTERVAL_COUNT, timeZone),
+    };
+  }, [station, prediction, startMs, endMs, durationMs, timeZone]);
+
+  const convertToChartPoint = ({ timeMs, heightFt }: TidePoint) => ({
+    x: timeMs,
+    y: convertToDisplay('tideHeight', heightFt, units),
+  });
+
+  return (
+    <View style={styles.chart}>
+      <LineChart
+        accessibilityLabel={`${durationMs / HOUR_MS}-hour tide curve for ${station.name}`}
+        series={[{ points: points.map(convertToChartPoint), isFilled: true }]}
+        xTicks={ticks}
+        includesZero
+        bands={nights.map((night) => ({ startX: night.startMs, endX: night.endMs }))}
+        markers={prediction.extremes.map((extreme) => ({
+          ...convertToChartPoint(extreme),
+          label: formatQuantityParts('tideHeight', extreme.heightFt).value,
+          isLabelBelow: extreme.kind === 'low',
+        }))}
+        nowX={nowMs}
+        describePoint={({ x }, index) =>
+          `${formatDateTime(x, timeZone, nowMs)} · ${formatQuantity('tideHeight', points[index]?.heightFt)}`
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { paddingHorizontal: 8, paddingVertical: 10 },
+});

@@ -1,0 +1,112 @@
+import type { TideExtreme } from '@domain/conditions/payloads';
+import type { NearbyStation } from '@domain/conditions/stations';
+import { DAY_MS, HOUR_MS } from '@domain/durations';
+import type { Position } from '@domain/geo';
+import { getLocalDate, getTimeOfDayMs, type LocalDate } from '@domain/time/localDates';
+import { formatTime } from '@domain/time/timeText';
+import type { TimeRange } from '@domain/timeRange';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { getDayRange } from '../../calculations/dayRange';
+import {
+  describeTimeZone,
+  formatUpcomingTime,
+  type LocationTime,
+} from '../../calculations/locationTime';
+import { useTidePrediction } from '../../hooks/useTidePrediction';
+import { ConditionsSection, MissingDataRow } from '../ConditionsSection';
+import { DateStepper } from './DateStepper';
+import { PresentTideRows } from './PresentTideRows';
+import { TideChart } from './TideChart';
+import { TideStationRow } from './TideStationRow';
+
+type Props = {
+  position: Position;
+  station?: NearbyStation;
+  date: LocalDate;
+  /** The width of the curve. */
+  dayCount: 1 | 2;
+  time: LocationTime;
+  onStationChange?(stationId: string): void;
+  onDateChange?(date: LocalDate): void;
+};
+
+/** Today's curve starts this long ago, to show where the tide has come from. */
+const HISTORY_MS = 6 * HOUR_MS;
+const UPCOMING_EXTREME_COUNT = 4;
+
+const EXTREME_KINDS = {
+  high: { label: 'High', icon: 'arrow-collapse-up' },
+  low: { label: 'Low', icon: 'arrow-collapse-down' },
+} as const;
+
+function getCurveRange({ date, dayCount, time }: Props): TimeRange {
+  if (date !== time.today) return getDayRange(date, time.timeZone, dayCount);
+  const hourStartMs = time.nowMs - (getTimeOfDayMs(time.nowMs, time.timeZone) % HOUR_MS);
+  const startMs = hourStartMs - HISTORY_MS;
+  return { startMs, endMs: startMs + dayCount * DAY_MS };
+}
+
+function listShownExtremes(extremes: TideExtreme[], { date, time }: Props): TideExtreme[] {
+  return date === time.today
+    ? extremes.filter(({ timeMs }) => timeMs > time.nowMs).slice(0, UPCOMING_EXTREME_COUNT)
+    : extremes.filter(({ timeMs }) => getLocalDate(timeMs, time.timeZone) === date);
+}
+
+export function TideSection(props: Props) {
+  const { position, station, date, time, onStationChange, onDateChange } = props;
+  const { formatQuantity } = useUnits();
+  const range = getCurveRange(props);
+  const data = useTidePrediction(station, range);
+  const { prediction } = data;
+  const isToday = date === time.today;
+  const formatExtremeTime = (timeMs: number) =>
+    isToday ? formatUpcomingTime(timeMs, time) : formatTime(timeMs, time.timeZone);
+
+  if (!station) {
+    return (
+      <Section title="Tides">
+        <Row title="No tide station nearby" titleColor="secondaryText" />
+      </Section>
+    );
+  }
+  return (
+    <ConditionsSection
+      title="Tides"
+      data={data}
+      nowMs={time.nowMs}
+      notes={[describeTimeZone(time, range.endMs)]}
+      action={
+        onDateChange && !isToday
+          ? { label: 'Today', onPress: () => onDateChange(time.today) }
+          : undefined
+      }
+    >
+      <TideStationRow
+        position={position}
+        station={station}
+        isEstimated={prediction?.isEstimated ?? false}
+        onStationChange={onStationChange}
+      />
+      {onDateChange && <DateStepper date={date} onChange={onDateChange} />}
+      {prediction ? (
+        <TideChart station={station} prediction={prediction} range={range} time={time} />
+      ) : (
+        <MissingDataRow subject="tides" data={data} emptyText="No predictions for this date" />
+      )}
+      {prediction && isToday && (
+        <PresentTideRows station={station} prediction={prediction} nowMs={time.nowMs} />
+      )}
+      {listShownExtremes(prediction?.extremes ?? [], props).map(({ kind, timeMs, heightFt }) => (
+        <Row
+          key={`${kind}${timeMs}`}
+          leading={<Icon name={EXTREME_KINDS[kind].icon} color="action" />}
+          title={`${EXTREME_KINDS[kind].label} · ${formatExtremeTime(timeMs)}`}
+          value={formatQuantity('tideHeight', heightFt)}
+        />
+      ))}
+    </ConditionsSection>
+  );
+}
