@@ -1,23 +1,27 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Separator } from './Section';
 import { Text } from './Text';
 import { SCREEN_MARGIN } from './theme/metrics';
 
 /** The virtualized body of a sheet. */
-export function List<Item>(props: FlashListProps<Item>) {
+export function List<Item>({ onRefresh, ...listProps }: FlashListProps<Item>) {
   const insets = useSafeAreaInsets();
   return (
     <FlashList
       nestedScrollEnabled
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // FlashList's default would leave a record added at the top scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
-      {...props}
+      // An Android sheet reads the scroll position of the refresh control, which is always the top,
+      // so with one it would close instead of letting the list scroll back up.
+      onRefresh={Platform.OS === 'android' ? undefined : onRefresh}
+      {...listProps}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useAction } from './hooks/useAction';
 import { List } from './List';
 import { useToast } from './toast/ToastProvider';
 
-/** A list of the user's records. Pulling it down synchronizes them. */
+/** A list of the user's records. On iOS, pulling it down synchronizes them. */
 export function RecordList<Item>(props: Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'>) {
   const store = useAppStore();
   const showToast = useToast();

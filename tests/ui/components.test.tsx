@@ -1,5 +1,5 @@
 import { act, fireEventAsync, render, screen, within } from '@testing-library/react-native';
-import { RefreshControl, View } from 'react-native';
+import { Platform, RefreshControl, View } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { HOUR_MS } from '@domain/durations';
 import { Button } from '@/ui/Button';
@@ -65,8 +65,14 @@ test('pulling a record list while offline says that changes are kept', async () 
     </>,
   );
   services.network.setState('offline');
-  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await fireEventAsync(screen.getByText('Skyway'), 'refresh');
   expect(screen.getByText('Offline. Changes are saved on this phone.')).toBeVisible();
+});
+
+test('a list has no refresh control on Android, where it would break sheet scrolling', async () => {
+  await renderUi(<RecordList data={[]} renderItem={null} />);
+  const expectedCount = Platform.select({ ios: 1, android: 0 });
+  expect(screen.UNSAFE_queryAllByType(RefreshControl)).toHaveLength(expectedCount);
 });
 
 describe('toast', () => {

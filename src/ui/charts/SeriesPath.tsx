@@ -1,7 +1,8 @@
 import { Circle, G, Path } from 'react-native-svg';
 import type { ThemeColor } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
-import { splitAtGaps, type ChartPoint, type Scale } from './chartGeometry';
+import { splitAtGaps, type ChartPoint } from './chartGeometry';
+import type { Plot } from './plotLayout';
 
 export type ChartSeries = {
   /** In ascending order of `x`. */
@@ -12,11 +13,9 @@ export type ChartSeries = {
   hasDots?: boolean;
 };
 
-type Props = { series: ChartSeries; scaleX: Scale; scaleY: Scale; baselineY: number };
-
-export function SeriesPath({ series, scaleX, scaleY, baselineY }: Props) {
+export function SeriesPath({ series, plot }: { series: ChartSeries; plot: Plot }) {
   const color = useTheme().colors[series.color ?? 'action'];
-  const pixels = series.points.map(({ x, y }) => ({ x: scaleX(x), y: scaleY(y) }));
+  const pixels = series.points.map(({ x, y }) => ({ x: plot.scaleX(x), y: plot.scaleY(y) }));
 
   return splitAtGaps(pixels).map((run, runIndex) => {
     const linePath = `M${run.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join('L')}`;
@@ -24,7 +23,7 @@ export function SeriesPath({ series, scaleX, scaleY, baselineY }: Props) {
     return (
       <G key={runIndex}>
         {series.isFilled && (
-          <Path d={`${linePath}V${baselineY}H${run[0]?.x}Z`} fill={color} fillOpacity={0.16} />
+          <Path d={`${linePath}V${plot.bottom}H${run[0]?.x}Z`} fill={color} fillOpacity={0.16} />
         )}
         <Path
           d={linePath}
