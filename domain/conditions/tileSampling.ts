@@ -28,13 +28,14 @@ export function sampleTile(
   position: Position,
   timeMs?: number,
 ): number | undefined {
-  const cells = getTimeSlice(tile, variable, timeMs);
-  if (!cells) return undefined;
+  const steps = findEnclosingSteps(tile, variable, timeMs);
+  if (!steps) return undefined;
+  const { rowCount, columnCount } = tile;
   const { row, column } = getGridCoordinates(tile, position);
 
   const readCell = (rowIndex: number, columnIndex: number) =>
-    columnIndex >= 0 && columnIndex < tile.columnCount
-      ? (cells[rowIndex * tile.columnCount + columnIndex] ?? NaN)
+    rowIndex >= 0 && rowIndex < rowCount && columnIndex >= 0 && columnIndex < columnCount
+      ? interpolateSteps(variable, steps, rowIndex * columnCount + columnIndex)
       : NaN;
   // A position has a value only if the cell that contains it has one.
   if (Number.isNaN(readCell(Math.round(row), Math.round(column)))) return undefined;
@@ -57,28 +58,11 @@ export function sampleTile(
 export function getTimeSlice(
   tile: Tile,
   variable: TileVariable,
-  timeMs = tile.timesMs[0]!,
+  timeMs?: number,
 ): Float32Array | undefined {
-  const { timesMs } = tile;
-  const values = tile.values[variable];
-  const clampedMs = Math.min(Math.max(timeMs, timesMs[0]!), timesMs[timesMs.length - 1]!);
-  const toleranceMs = OBSERVATION_TOLERANCES_MS[variable] ?? FORECAST_TOLERANCE_MS;
-  if (!values || !(Math.abs(timeMs - clampedMs) <= toleranceMs)) return undefined;
-
-  const cellCount = tile.rowCount * tile.columnCount;
-  const nextIndex = timesMs.findIndex((stepMs) => stepMs >= clampedMs);
-  const nextMs = timesMs[nextIndex]!;
-  const nextCells = values.subarray(nextIndex * cellCount, (nextIndex + 1) * cellCount);
-  if (nextMs === clampedMs) return nextCells;
-
-  const previousCells = values.subarray((nextIndex - 1) * cellCount, nextIndex * cellCount);
-  const previousWeight = (nextMs - clampedMs) / (nextMs - timesMs[nextIndex - 1]!);
-  return nextCells.map((nextValue, cellIndex) =>
-    calculateMean(variable, [
-      { value: previousCells[cellIndex]!, weight: previousWeight },
-      { value: nextValue, weight: 1 - previousWeight },
-    ]),
-  );
+  const steps = findEnclosingSteps(tile, variable, timeMs);
+  if (!steps || steps.previousWeight === 0) return steps?.nextCells;
+  return steps.nextCells.map((_, cellIndex) => interpolateSteps(variable, steps, cellIndex));
 }
 
 /** Returns the fractional row and column of `position`. Cell centers have integer coordinates. */
@@ -149,6 +133,44 @@ export function sampleVelocity(
   const northKt = sampleTile(tile, `${kind}NorthKt`, position, timeMs);
   if (eastKt === undefined || northKt === undefined) return undefined;
   return calculateVelocity(eastKt, northKt);
+}
+
+type EnclosingSteps = {
+  previousCells: Float32Array;
+  nextCells: Float32Array;
+  previousWeight: number;
+};
+
+function findEnclosingSteps(
+  tile: Tile,
+  variable: TileVariable,
+  timeMs = tile.timesMs[0]!,
+): EnclosingSteps | undefined {
+  const { timesMs } = tile;
+  const values = tile.values[variable];
+  const clampedMs = Math.min(Math.max(timeMs, timesMs[0]!), timesMs[timesMs.length - 1]!);
+  const toleranceMs = OBSERVATION_TOLERANCES_MS[variable] ?? FORECAST_TOLERANCE_MS;
+  if (!values || !(Math.abs(timeMs - clampedMs) <= toleranceMs)) return undefined;
+
+  const cellCount = tile.rowCount * tile.columnCount;
+  const nextIndex = timesMs.findIndex((stepMs) => stepMs >= clampedMs);
+  const nextMs = timesMs[nextIndex]!;
+  const nextCells = values.subarray(nextIndex * cellCount, (nextIndex + 1) * cellCount);
+  if (nextMs === clampedMs) return { previousCells: nextCells, nextCells, previousWeight: 0 };
+  return {
+    previousCells: values.subarray((nextIndex - 1) * cellCount, nextIndex * cellCount),
+    nextCells,
+    previousWeight: (nextMs - clampedMs) / (nextMs - timesMs[nextIndex - 1]!),
+  };
+}
+
+function interpolateSteps(variable: TileVariable, steps: EnclosingSteps, cellIndex: number) {
+  const { previousCells, nextCells, previousWeight } = steps;
+  if (previousWeight === 0) return nextCells[cellIndex]!;
+  return calculateMean(variable, [
+    { value: previousCells[cellIndex]!, weight: previousWeight },
+    { value: nextCells[cellIndex]!, weight: 1 - previousWeight },
+  ]);
 }
 
 type WeightedValue = { value: number; weight: number };

@@ -4,6 +4,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import type { HttpClient } from '../providers/httpClient';
 import { createForecastStore } from './forecastStore';
 import { ingestForecasts } from './ingestForecasts';
+import { US_WATERS } from './usWaters';
 
 type ForecastDependencies = {
   firestore: Firestore;
@@ -22,7 +23,7 @@ export function createForecastFunctions({
     // 150 MB of values. Runs cannot overlap, because the interval equals the timeout.
     ingestForecasts: onSchedule(
       { schedule: 'every 30 minutes', timeoutSeconds: 1800, memory: '1GiB', maxInstances: 1 },
-      () => ingestForecasts({ httpClient, store, getTimeMs }),
+      () => ingestForecasts({ httpClient, store, region: US_WATERS, getTimeMs }),
     ),
   };
 }

@@ -11,13 +11,14 @@ import {
   type SourceGrid,
 } from '../providers/tiles/tileBuilder';
 import type { ForecastStore } from './forecastStore';
-import { listUsTileKeys, US_REQUEST_BOUNDS } from './usWaters';
+import { listRegionTileKeys, type ForecastRegion } from './usWaters';
 
 const CONCURRENT_WRITE_COUNT = 20;
 
 type IngestionDependencies = {
   httpClient: HttpClient;
   store: ForecastStore;
+  region: ForecastRegion;
   getTimeMs(): number;
 };
 
@@ -33,18 +34,22 @@ export async function ingestForecasts(dependencies: IngestionDependencies): Prom
 }
 
 async function ingestModel(dependencies: IngestionDependencies, model: ForecastModel) {
-  const { httpClient, store, getTimeMs } = dependencies;
+  const { httpClient, store, region, getTimeMs } = dependencies;
   const storedCycleMs = await store.readCycleMs(model.layer);
   for (const cycleMs of listCurrentCyclesMs(getTimeMs())) {
     if (cycleMs <= storedCycleMs) return;
-    const grids = await fetchForecastRun(httpClient, { model, cycleMs, bounds: US_REQUEST_BOUNDS });
-    if (grids) return storeRun(store, model, cycleMs, grids);
+    const grids = await fetchForecastRun(httpClient, {
+      model,
+      cycleMs,
+      bounds: region.requestBounds,
+    });
+    if (grids) return storeRun(dependencies, model, cycleMs, grids);
   }
   throw new Error(`NOMADS has no current cycle of ${model.source}`);
 }
 
 async function storeRun(
-  store: ForecastStore,
+  { store, region }: IngestionDependencies,
   model: ForecastModel,
   cycleMs: number,
   grids: SourceGrid[],
@@ -55,7 +60,7 @@ async function storeRun(
       issuedAt: cycleMs,
       payload: extractTile(key, model, grids),
     });
-  const keys = listUsTileKeys(model.layer);
+  const keys = listRegionTileKeys(region, model.layer);
   for (let start = 0; start < keys.length; start += CONCURRENT_WRITE_COUNT) {
     await Promise.all(keys.slice(start, start + CONCURRENT_WRITE_COUNT).map(storeTile));
   }
