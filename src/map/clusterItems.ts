@@ -74,9 +74,9 @@ function clusterCells<Item extends Position>(
   const index = new Supercluster<{ cell: Cell<Item> }, object>(options).load(points);
 
   return index.getClusters([-180, -90, 180, 90], zoom).map(({ geometry, properties }) => {
-    const [lon, lat] = geometry.coordinates as [number, number];
-    if ('cell' in properties) return { position: { lat, lon }, items: properties.cell };
+    if ('cell' in properties) return { position: properties.cell[0], items: properties.cell };
 
+    const [lon, lat] = geometry.coordinates as [number, number];
     const leafCells = index
       .getLeaves(properties.cluster_id, Infinity)
       .map((leaf) => leaf.properties.cell);

@@ -14,7 +14,7 @@ export async function explainFixFailure(
     await dialogs.showDialog({
       title: 'No GPS position',
       message:
-        'Check that location is turned on and your phone has a clear view of the sky, then try again.',
+        'Check that precise location is turned on and your phone has a clear view of the sky, then try again.',
       buttons: [{ label: 'OK', value: null }],
     });
     return;

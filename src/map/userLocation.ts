@@ -7,6 +7,8 @@ import type { AppStore } from '@/store/appStore';
 import { defineFeatureState } from '@/store/featureState';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
+// Rejects fixes from cell towers and from the phone's approximate-location setting.
+const MAX_FIX_ERROR_M = 500;
 const POSITION_LIFETIME_MS = 2 * MINUTE_MS;
 // Smaller moves are GPS noise, and would render every list of distances again each second.
 const MIN_MOVE_NM = 20 / METERS_PER_NM;
@@ -113,5 +115,6 @@ export async function requestUserFix(
 ): Promise<FixResult> {
   if (!(await requestLocationPermission(store))) return { status: 'denied' };
   const fix = await store.services.location.getCurrentFix(timeoutMs);
-  return fix ? { status: 'located', fix } : { status: 'unavailable' };
+  if (!fix || (fix.accuracyM ?? 0) > MAX_FIX_ERROR_M) return { status: 'unavailable' };
+  return { status: 'located', fix };
 }

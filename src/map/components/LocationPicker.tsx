@@ -85,6 +85,7 @@ export function LocationPicker({
         right={
           <HeaderButton
             label="Done"
+            variant="primary"
             onPress={() =>
               hasTypedText ? submitTypedText(pickPosition) : pickPosition(pickedPosition)
             }

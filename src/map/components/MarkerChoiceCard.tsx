@@ -33,6 +33,7 @@ export function MarkerChoiceCard({ choices, onClose }: Props) {
       </View>
       <FlatList
         data={choices}
+        initialNumToRender={20}
         ItemSeparatorComponent={Separator}
         renderItem={({ item }) => (
           <Row

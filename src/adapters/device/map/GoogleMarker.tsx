@@ -6,7 +6,7 @@ import { convertToLatLng } from './conversions';
 
 const ANCHOR_POINTS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
-// Long enough for layout, glyph rendering and an entry animation.
+// Long enough for layout and glyph rendering on a slow phone.
 const REDRAW_DURATION_MS = 700;
 
 export function GoogleMarker(props: MapMarkerProps) {

@@ -1,0 +1,78 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { createDocumentPicker } from '@/adapters/device/documentPicker';
+import { createFileStore } from '@/adapters/device/fileStore';
+import { Directory, File, filesByUri, resetFileSystem } from './mockFileSystem';
+
+jest.mock('expo-file-system', () => jest.requireActual('./mockFileSystem'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const BYTES = Uint8Array.of(1, 2, 3);
+
+beforeEach(resetFileSystem);
+
+describe('file store', () => {
+  const files = createFileStore(new Directory('file:///documents'));
+
+  beforeEach(() => files.writeBytes('tiles/a', BYTES));
+
+  test('replaces an existing file', async () => {
+    await files.writeBytes('tiles/a', Uint8Array.of(9));
+
+    expect(await files.readBytes('tiles/a')).toEqual(Uint8Array.of(9));
+  });
+
+  test('reads a missing file as null', async () => {
+    expect(await files.readBytes('tiles/missing')).toBeNull();
+  });
+
+  test('leaves only the previous file after a failed write', async () => {
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(function () {
+      filesByUri.set(this.uri, Uint8Array.of(9));
+      throw new Error('No space left on device');
+    });
+
+    await expect(files.writeBytes('tiles/a', Uint8Array.of(9, 9))).rejects.toThrow('No space');
+    expect([...filesByUri]).toEqual([[files.getUri('tiles/a'), BYTES]]);
+  });
+
+  test('lists neither directories nor interrupted writes', async () => {
+    await files.writeBytes('tiles/nested/b', BYTES);
+    filesByUri.set(files.getUri('tiles/c.partial'), BYTES);
+
+    expect(await files.listFiles('tiles')).toEqual([{ name: 'a', sizeBytes: 3, modifiedAt: 1000 }]);
+  });
+
+  test('lists a missing directory as empty', async () => {
+    expect(await files.listFiles('missing')).toEqual([]);
+  });
+
+  test.each(['tiles/a', 'tiles'])('removes the path %s', async (path) => {
+    await files.removePath(path);
+
+    expect(await files.hasFile('tiles/a')).toBe(false);
+  });
+
+  test('accepts the removal of a missing path', async () => {
+    await expect(files.removePath('missing')).resolves.toBeUndefined();
+  });
+});
+
+describe('document picker', () => {
+  test('reads the picked file', async () => {
+    filesByUri.set('file:///cache/copy', BYTES);
+    getDocumentAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ name: 'reefs.gpx', uri: 'file:///cache/copy' }],
+    });
+    const document = await createDocumentPicker().pickDocument();
+
+    expect(document).toMatchObject({ name: 'reefs.gpx', sizeBytes: 3 });
+    expect(await document.readBytes()).toEqual(BYTES);
+  });
+
+  test('resolves to null when the user cancels', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await createDocumentPicker().pickDocument()).toBeNull();
+  });
+});

@@ -1,0 +1,70 @@
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { signInAsync } from 'expo-apple-authentication';
+import { createSocialSignIn } from '@/adapters/device/socialSignIn';
+
+jest.mock('@react-native-google-signin/google-signin', () => ({
+  GoogleSignin: {
+    configure: jest.fn(),
+    hasPlayServices: jest.fn(),
+    signIn: jest.fn(),
+    signOut: jest.fn(),
+  },
+}));
+jest.mock('expo-apple-authentication', () => ({
+  AppleAuthenticationScope: { EMAIL: 1 },
+  signInAsync: jest.fn(),
+}));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  randomUUID: () => 'nonce',
+  digestStringAsync: async (algorithm, text) => `${algorithm}(${text})`,
+}));
+
+const { requestCredential } = createSocialSignIn({
+  googleWebClientId: 'web',
+  googleIosClientId: 'ios',
+});
+
+describe('Google', () => {
+  test('returns the ID token', async () => {
+    GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: 'token' } });
+
+    expect(await requestCredential('google')).toEqual({ provider: 'google', idToken: 'token' });
+  });
+
+  test('resolves to null when the user cancels', async () => {
+    GoogleSignin.signIn.mockResolvedValue({ type: 'cancelled', data: null });
+
+    expect(await requestCredential('google')).toBeNull();
+  });
+
+  test('names the setting that causes a missing token', async () => {
+    GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: null } });
+
+    await expect(requestCredential('google')).rejects.toThrow('googleWebClientId');
+  });
+});
+
+describe('Apple', () => {
+  test('sends the hashed nonce and returns the raw one', async () => {
+    signInAsync.mockImplementation(async ({ nonce }) => ({ identityToken: `token:${nonce}` }));
+
+    expect(await requestCredential('apple')).toEqual({
+      provider: 'apple',
+      idToken: 'token:SHA-256(nonce)',
+      rawNonce: 'nonce',
+    });
+  });
+
+  test('resolves to null when the user cancels', async () => {
+    signInAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_REQUEST_CANCELED' }));
+
+    expect(await requestCredential('apple')).toBeNull();
+  });
+
+  test('rejects on any other failure', async () => {
+    signInAsync.mockRejectedValue(new Error('Authorization failed'));
+
+    await expect(requestCredential('apple')).rejects.toThrow('Authorization failed');
+  });
+});

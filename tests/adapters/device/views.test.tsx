@@ -1,0 +1,201 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { Platform } from 'react-native';
+import NativeMapView from 'react-native-maps';
+import { AndroidDateTimePicker } from '@/adapters/device/AndroidDateTimePicker';
+import { createDeviceServices } from '@/adapters/device/createDeviceServices';
+import { IosDateTimePicker } from '@/adapters/device/IosDateTimePicker';
+import { GoogleImageOverlay } from '@/adapters/device/map/GoogleImageOverlay';
+import { GoogleMapView } from '@/adapters/device/map/GoogleMapView';
+import { GoogleMarker } from '@/adapters/device/map/GoogleMarker';
+import { GooglePolyline } from '@/adapters/device/map/GooglePolyline';
+
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = jest.requireActual('react');
+  class MapView extends Component {
+    animateToRegion() {}
+    render() {
+      return createElement('MapView', this.props);
+    }
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: 'Marker',
+    Overlay: 'Overlay',
+    Polyline: 'Polyline',
+    PROVIDER_GOOGLE: 'google',
+  };
+});
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: async () => ({}),
+}));
+
+const POSITION = { lat: 27, lon: -83 };
+const COORDINATE = { latitude: 27, longitude: -83 };
+const REGION = { ...POSITION, latSpan: 2, lonSpan: 1 };
+
+describe('map view', () => {
+  function renderMap(props = {}) {
+    render(
+      <GoogleMapView accessibilityLabel="Map" initialRegion={REGION} themeMode="day" {...props} />,
+    );
+    return screen.root.props;
+  }
+
+  test('uses Google with rotation and tilt off', () => {
+    expect(renderMap()).toMatchObject({
+      provider: 'google',
+      rotateEnabled: false,
+      pitchEnabled: false,
+    });
+  });
+
+  test.each(['onPress', 'onPoiClick'])('reports %s as a press', (eventName) => {
+    const onPress = jest.fn();
+    renderMap({ onPress })[eventName]({ nativeEvent: { coordinate: COORDINATE } });
+
+    expect(onPress).toHaveBeenCalledWith(POSITION);
+  });
+
+  test('ignores a press that bubbles from a marker', () => {
+    const onPress = jest.fn();
+    renderMap({ onPress }).onPress({
+      nativeEvent: { coordinate: COORDINATE, action: 'marker-press' },
+    });
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['Android', { longitude: -179, longitudeDelta: -356 }],
+    ['iOS', { longitude: 181, longitudeDelta: 4 }],
+  ])('normalizes the %s region across the antimeridian', (_platform, longitudes) => {
+    const onRegionChange = jest.fn();
+    renderMap({ onRegionChange }).onRegionChangeComplete({
+      latitude: 52,
+      latitudeDelta: 5,
+      ...longitudes,
+    });
+
+    expect(onRegionChange).toHaveBeenCalledWith({ lat: 52, lon: -179, latSpan: 5, lonSpan: 4 });
+  });
+
+  test('delays a camera command until the map is ready', () => {
+    const animateToRegion = jest.spyOn(NativeMapView.prototype, 'animateToRegion');
+    const ref = createRef();
+    const { onMapReady } = renderMap({ ref });
+
+    ref.current.animateToRegion(REGION);
+    expect(animateToRegion).not.toHaveBeenCalled();
+    onMapReady();
+    expect(animateToRegion.mock.lastCall[0]).toEqual({
+      ...COORDINATE,
+      latitudeDelta: 2,
+      longitudeDelta: 1,
+    });
+  });
+});
+
+describe('marker', () => {
+  const createMarker = (contentKey) => (
+    <GoogleMarker position={POSITION} accessibilityLabel="Reef" contentKey={contentKey} />
+  );
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    render(createMarker('day'));
+    act(() => jest.runOnlyPendingTimers());
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('stops redrawing after it is drawn', () => {
+    expect(screen.root).toHaveProp('tracksViewChanges', false);
+  });
+
+  test('redraws when contentKey changes', () => {
+    screen.rerender(createMarker('night'));
+
+    expect(screen.root).toHaveProp('tracksViewChanges', true);
+  });
+});
+
+test('an overlay lists its northeast corner first', () => {
+  render(
+    <GoogleImageOverlay
+      uri="file:///a.png"
+      bounds={{ south: 26, west: -84, north: 28, east: -82 }}
+    />,
+  );
+
+  expect(screen.root).toHaveProp('bounds', [
+    [28, -82],
+    [26, -84],
+  ]);
+});
+
+test('a polyline converts its points', () => {
+  render(<GooglePolyline points={[POSITION]} color="#FF0000" width={3} />);
+
+  expect(screen.root).toHaveProp('coordinates', [COORDINATE]);
+});
+
+describe('date and time pickers', () => {
+  const TIME_MS = Date.UTC(2027, 0, 9, 2);
+
+  function renderPicker(Picker, props = {}) {
+    const onChange = jest.fn();
+    render(
+      <Picker
+        mode="date"
+        timeMs={TIME_MS}
+        timeZone="America/New_York"
+        accessibilityLabel="Date"
+        appearance={{}}
+        onChange={onChange}
+        {...props}
+      />,
+    );
+    return onChange;
+  }
+
+  test('createDeviceServices selects the picker of the platform', () => {
+    const expectedPicker = { ios: IosDateTimePicker, android: AndroidDateTimePicker }[Platform.OS];
+
+    expect(createDeviceServices().DateTimePicker).toBe(expectedPicker);
+  });
+
+  test('iOS reports the chosen time in milliseconds', () => {
+    const onChange = renderPicker(IosDateTimePicker);
+    fireEvent(screen.getByLabelText('Date'), 'valueChange', {}, new Date(1000));
+
+    expect(onChange).toHaveBeenCalledWith(1000);
+  });
+
+  test('Android shows the date in the given time zone', () => {
+    renderPicker(AndroidDateTimePicker);
+
+    expect(screen.getByText('Jan 8, 2027')).toBeOnTheScreen();
+  });
+
+  test('Android limits a chosen time to maxTimeMs', () => {
+    const onChange = renderPicker(AndroidDateTimePicker, { mode: 'time', maxTimeMs: TIME_MS });
+    fireEvent.press(screen.getByRole('button', { name: 'Date' }));
+    DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, new Date(TIME_MS + 60_000));
+
+    expect(onChange).toHaveBeenCalledWith(TIME_MS);
+  });
+});
