@@ -3,6 +3,7 @@ import type { ConditionsKey, ConditionsType } from './keys';
 import type { ConditionsPayloads, TideCurve } from './payloads';
 import { decodeTile, encodeTile } from './tileCodec';
 
+// After an increment, empty the conditionsCache collection: its documents would count as fresh.
 const FORMAT_VERSION = 1;
 const CURVE_STEPS_PER_FT = 100;
 

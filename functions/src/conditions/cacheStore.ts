@@ -1,9 +1,13 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { CONDITIONS_COLLECTION, type CacheDocument } from '@domain/conditions/cacheDocument';
 import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
 import { decodePayload, encodePayload } from '@domain/conditions/payloadCodec';
+import { DAY_MS } from '@domain/durations';
 import type { ProviderResult } from '../providers/provider';
+
+// The TTL policy on `expiresAt` deletes documents that are no longer refreshed.
+const DOCUMENT_TTL_MS = 120 * DAY_MS;
 
 function getCacheRef(firestore: Firestore, key: ConditionsKey): DocumentReference {
   return firestore.collection(CONDITIONS_COLLECTION).doc(getCacheId(key));
@@ -21,7 +25,8 @@ export async function storeResult<Key extends ConditionsKey>(
     fetchedAt,
     payload: encodePayload(key, payload),
   };
-  await getCacheRef(firestore, key).set(document);
+  const expiresAt = Timestamp.fromMillis(fetchedAt + DOCUMENT_TTL_MS);
+  await getCacheRef(firestore, key).set({ ...document, expiresAt });
 }
 
 /** Resolves to null if no document exists or if its payload has an unsupported format. */

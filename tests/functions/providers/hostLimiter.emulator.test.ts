@@ -1,0 +1,86 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS } from '@domain/durations';
+import { createHostLimiter } from '@functions/providers/hostLimiter';
+import { HttpError } from '@functions/providers/httpClient';
+import { connectAdminApp } from '@tests/support/adminApp';
+import { waitUntil } from '@tests/support/waitUntil';
+
+const HOST = 'provider.test';
+const THROTTLING_POLICY = {
+  intervalMs: 0,
+  isExclusive: false,
+  throttling: { status: 403, backoffMs: MINUTE_MS },
+};
+
+let adminApp;
+let clockOffsetMs;
+
+beforeEach(() => {
+  adminApp = connectAdminApp();
+  clockOffsetMs = 0;
+});
+
+afterEach(() => adminApp.disconnect());
+
+/** Uses a new limiter for each request, as separate function instances do. */
+function scheduleRequest(policy, sendRequest = async () => 'body') {
+  const getTimeMs = () => Date.now() + clockOffsetMs;
+  const limiter = createHostLimiter(adminApp.firestore, getTimeMs, { [HOST]: policy });
+  return limiter.scheduleRequest(HOST, sendRequest);
+}
+
+async function receiveStatus(status) {
+  const error = new HttpError(HOST, status, '');
+  await expect(scheduleRequest(THROTTLING_POLICY, () => Promise.reject(error))).rejects.toBe(error);
+}
+
+test('a host without a policy has no stored state', async () => {
+  expect(await scheduleRequest(undefined)).toBe('body');
+  expect((await adminApp.firestore.collection('providerHosts').get()).size).toBe(0);
+});
+
+test('an exclusive request starts an interval after the previous one ends', async () => {
+  const timesMs = [];
+  async function sendRequest() {
+    timesMs.push(Date.now());
+    await sleep(300);
+    timesMs.push(Date.now());
+  }
+  const policy = { intervalMs: 200, isExclusive: true };
+  await Promise.all([scheduleRequest(policy, sendRequest), scheduleRequest(policy, sendRequest)]);
+  const [firstStartMs, firstEndMs, secondStartMs] = timesMs;
+  expect(firstEndMs - firstStartMs).toBeGreaterThan(250);
+  expect(secondStartMs - firstEndMs).toBeGreaterThanOrEqual(200);
+});
+
+test('three simultaneous requests take at least two intervals', async () => {
+  const startMs = Date.now();
+  const policy = { intervalMs: 500, isExclusive: false };
+  await Promise.all(Array.from({ length: 3 }, () => scheduleRequest(policy)));
+  expect(Date.now() - startMs).toBeGreaterThanOrEqual(1000);
+});
+
+test('the exclusive slot of a crashed instance expires', async () => {
+  const policy = { intervalMs: 8000, isExclusive: true };
+  const sendStalledRequest = jest.fn(() => new Promise(() => {}));
+  void scheduleRequest(policy, sendStalledRequest);
+  await waitUntil(() => sendStalledRequest.mock.calls.length === 1);
+  clockOffsetMs = 18_000;
+  expect(await scheduleRequest(policy)).toBe('body');
+});
+
+test('no request is sent after a throttling status', async () => {
+  await receiveStatus(403);
+  await expect(scheduleRequest(THROTTLING_POLICY)).rejects.toThrow('provider.test is throttled');
+});
+
+test('requests resume after the backoff', async () => {
+  await receiveStatus(403);
+  clockOffsetMs = MINUTE_MS;
+  expect(await scheduleRequest(THROTTLING_POLICY)).toBe('body');
+});
+
+test('another error status causes no backoff', async () => {
+  await receiveStatus(500);
+  expect(await scheduleRequest(THROTTLING_POLICY)).toBe('body');
+});
