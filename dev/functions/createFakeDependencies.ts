@@ -1,0 +1,21 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { Dependencies } from '@functions/createFunctions';
+import { createFakeProviders } from './providers/createFakeProviders';
+
+async function rejectRequest(url: string): Promise<never> {
+  throw new Error(`GET ${url} requires the --live option`);
+}
+
+export function createFakeDependencies(): Dependencies {
+  const app = initializeApp();
+  const getTimeMs = Date.now;
+  return {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    getTimeMs,
+    httpClient: { getBytes: rejectRequest, getText: rejectRequest, getJson: rejectRequest },
+    providers: createFakeProviders(getTimeMs),
+  };
+}

@@ -1,0 +1,10 @@
+import { createFunctions } from '@functions/createFunctions';
+import { createLiveDependencies } from '@functions/createLiveDependencies';
+import { createFakeDependencies } from './createFakeDependencies';
+
+// Set by `npm run dev -- --live`.
+const usesLiveProviders = process.env.SALTMARK_PROVIDERS === 'live';
+
+module.exports = createFunctions(
+  usesLiveProviders ? createLiveDependencies('local development') : createFakeDependencies(),
+);

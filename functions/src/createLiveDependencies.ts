@@ -1,0 +1,23 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { Dependencies } from './createFunctions';
+import { createLiveProviders } from './providers/createLiveProviders';
+import { createHostLimiter } from './providers/hostLimiter';
+import { createHttpClient } from './providers/httpClient';
+
+/** `contact` is the operator's email address or URL, which providers ask for in the User-Agent. */
+export function createLiveDependencies(contact: string): Dependencies {
+  const app = initializeApp();
+  const firestore = getFirestore(app);
+  const getTimeMs = Date.now;
+  const hostLimiter = createHostLimiter(firestore, getTimeMs);
+  const httpClient = createHttpClient({ contact, fetch, hostLimiter });
+  return {
+    firestore,
+    auth: getAuth(app),
+    getTimeMs,
+    httpClient,
+    providers: createLiveProviders(httpClient, getTimeMs),
+  };
+}
