@@ -19,12 +19,18 @@ const TRANSFORMED_PACKAGES = [
   '@neaps',
 ];
 
-const moduleNameMapper = Object.fromEntries(
+const pathAliases = Object.fromEntries(
   Object.entries(compilerOptions.paths).map(([alias, [target]]) => [
     `^${alias.replace('*', '(.*)')}$`,
     `<rootDir>/${target.replace('*', '$1')}`,
   ]),
 );
+
+const moduleNameMapper = {
+  ...pathAliases,
+  // Its `exports` has only an `import` condition, which Jest does not resolve.
+  '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor',
+};
 
 function createTransformOptions(platform, packageNames) {
   const babelOptions = {

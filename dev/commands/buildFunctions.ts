@@ -1,0 +1,7 @@
+import { build } from 'esbuild';
+import { PRODUCTION_FUNCTIONS_BUNDLE } from '../launcher/functionsBundle';
+import { runCommand } from '../launcher/processes';
+
+runCommand(async () => {
+  await build({ ...PRODUCTION_FUNCTIONS_BUNDLE, sourcemap: true, logLevel: 'info' });
+});

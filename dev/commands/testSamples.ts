@@ -1,0 +1,8 @@
+import { runCommand, runProcess } from '../launcher/processes';
+
+runCommand(async () => {
+  const [samplesDirectory, ...jestArgs] = process.argv.slice(2);
+  if (!samplesDirectory) throw new Error('Usage: npm run test:samples -- <directory>');
+  process.env.SAMPLES_DIRECTORY = samplesDirectory;
+  await runProcess('jest', jestArgs);
+});
