@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { inMemoryPersistence } from 'firebase/auth';
+import { createBackendServices } from '@/adapters/firebase/createBackendServices';
+import type { FirebaseClient } from '@/adapters/firebase/firebaseClient';
+import type { FileStore } from '@/services/files';
+import { createEmulatorClient } from '../emulatorClient';
+import { LOOPBACK_HOST } from '../emulatorSettings';
+import { createFakeClock } from '../fakes/fakeSystem';
+import { createMemoryFiles } from '../fakes/memoryFiles';
+import type { Login } from '../testLogin';
+import { createFakeDevice, signInDevice, signUpDevice, type FakeDevice } from './fakeDevice';
+
+type EmulatorDeviceOptions = { login?: Login; mediaFiles?: FileStore; client?: FirebaseClient };
+
+/** Returns a client that shares no state with the other clients in this process. */
+export function createIsolatedClient(): FirebaseClient {
+  return createEmulatorClient(LOOPBACK_HOST, inMemoryPersistence, randomUUID());
+}
+
+/** Returns a signed-out device that uses the production Firebase adapters on the emulators. */
+export function createEmulatorDevice(options: EmulatorDeviceOptions = {}): FakeDevice {
+  const clock = createFakeClock();
+  const backend = {
+    ...createBackendServices(options.client ?? createIsolatedClient()),
+    mediaFiles: options.mediaFiles ?? createMemoryFiles(clock, 'file:///server'),
+  };
+  return createFakeDevice(backend, clock, options.login);
+}
+
+export function signUpOnEmulator(options?: EmulatorDeviceOptions): Promise<FakeDevice> {
+  return signUpDevice(createEmulatorDevice(options));
+}
+
+/** Signs a new phone in to the account of `firstDevice`. It has not synchronized yet. */
+export function addEmulatorDevice({ login, backend }: FakeDevice): Promise<FakeDevice> {
+  return signInDevice(createEmulatorDevice({ login, mediaFiles: backend.mediaFiles }));
+}

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { AuthError } from '@/services/auth';
+import type { FileStore } from '@/services/files';
+import { RemoteError } from '@/services/RemoteError';
+import type { BackendServices, Services } from '@/services/services';
+import { createAppStore, type AppStore } from '@/store/appStore';
+import { openSession, restoreSession } from '@/store/session';
+import { createDirectoryMediaStore } from '../fakes/directoryMediaStore';
+import { createFakeDialogs } from '../fakes/fakeDialogs';
+import { createFakeBackgroundLocation, createFakeLocation } from '../fakes/fakeLocation';
+import { createFakeNetwork, routeThroughNetwork } from '../fakes/fakeNetwork';
+import { createFakeNotifications, createFakePushGateway } from '../fakes/fakeNotifications';
+import {
+  createFakeDocumentPicker,
+  createFakePhotoPicker,
+  createFakeSharing,
+} from '../fakes/fakePickers';
+import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
+import {
+  createFakeClipboard,
+  createFakeLifecycle,
+  createFakeLinks,
+  createFakeLogger,
+  type FakeClock,
+} from '../fakes/fakeSystem';
+import { FakeDateTimePicker, fakeMap } from '../fakes/fakeViews';
+import { createMemoryFiles } from '../fakes/memoryFiles';
+import { createMemoryStorage } from '../fakes/memoryStorage';
+import { TEST_LOGIN, type Login } from '../testLogin';
+
+/** The server as one device sees it. `mediaFiles` holds the fake MediaStore's uploads. */
+export type Backend = BackendServices & { mediaFiles: FileStore };
+
+function createFakeServices(backend: Backend, clock: FakeClock) {
+  const network = createFakeNetwork();
+  const documentFiles = createMemoryFiles(clock, `file:///${randomUUID()}/documents`);
+  const cacheFiles = createMemoryFiles(clock, `file:///${randomUUID()}/cache`);
+  const mediaStore = createDirectoryMediaStore(backend.mediaFiles, documentFiles.readUri);
+  const createRemoteError = () => new RemoteError('unavailable', 'The network is offline');
+  const createAuthError = () => new AuthError('unavailable', 'The network is offline');
+
+  return {
+    auth: routeThroughNetwork(backend.auth, network, createAuthError),
+    remoteRecords: routeThroughNetwork(backend.remoteRecords, network, createRemoteError),
+    remoteConditions: routeThroughNetwork(backend.remoteConditions, network, createRemoteError),
+    mediaStore: routeThroughNetwork(mediaStore, network, createRemoteError),
+    socialSignIn: createFakeSocialSignIn(randomUUID()),
+    pushGateway: createFakePushGateway(`token-${randomUUID()}`),
+    bundledData: { loadWreckFiles: () => [require('@assets/wrecks/notable.json')] },
+    storage: createMemoryStorage(),
+    documentFiles,
+    cacheFiles,
+    clock,
+    ids: { createId: randomUUID },
+    network,
+    lifecycle: createFakeLifecycle(),
+    logger: createFakeLogger(),
+    location: createFakeLocation(clock),
+    backgroundLocation: createFakeBackgroundLocation(),
+    photoPicker: createFakePhotoPicker(),
+    documentPicker: createFakeDocumentPicker(),
+    sharing: createFakeSharing(cacheFiles.readUri),
+    clipboard: createFakeClipboard(),
+    links: createFakeLinks(),
+    notifications: createFakeNotifications(),
+    dialogs: createFakeDialogs(),
+    DateTimePicker: FakeDateTimePicker,
+    map: fakeMap,
+  } satisfies Services;
+}
+
+/** A phone with no screen, for seeding, tests and benchmarks. */
+export type FakeDevice = {
+  services: ReturnType<typeof createFakeServices>;
+  store: AppStore;
+  backend: Backend;
+  login: Login;
+};
+
+export function createFakeDevice(backend: Backend, clock: FakeClock, login?: Login): FakeDevice {
+  const services = createFakeServices(backend, clock);
+  return {
+    services,
+    store: createAppStore(services),
+    backend,
+    login: login ?? { ...TEST_LOGIN, email: `${randomUUID()}@example.com` },
+  };
+}
+
+export async function signUpDevice(device: FakeDevice): Promise<FakeDevice> {
+  const { services, store, login } = device;
+  await restoreSession(store);
+  await openSession(store, await services.auth.signUp(login.email, login.password));
+  return device;
+}
+
+export async function signInDevice(device: FakeDevice): Promise<FakeDevice> {
+  const { services, store, login } = device;
+  await restoreSession(store);
+  await openSession(store, await services.auth.signIn({ provider: 'password', ...login }));
+  return device;
+}
+
+/** Replaces `device.store` with one that knows only what was persisted. */
+export async function restartDevice(device: FakeDevice): Promise<void> {
+  device.store = createAppStore(device.services);
+  await restoreSession(device.store);
+}

@@ -1,0 +1,41 @@
+import type { ConditionsProviders } from '@functions/providers/provider';
+import { createFakeClock, type FakeClock } from '../fakes/fakeSystem';
+import { createMemoryAuth } from '../fakes/memoryAuth';
+import { createMemoryConditions } from '../fakes/memoryConditions';
+import { createMemoryFiles } from '../fakes/memoryFiles';
+import { createMemoryRecordServer } from '../fakes/memoryRecordServer';
+import { createFakeProviders } from '../functions/providers/createFakeProviders';
+import { createFakeDevice, signInDevice, signUpDevice, type FakeDevice } from './fakeDevice';
+
+type MemoryDeviceOptions = {
+  /** Stops the clock at this time. By default it follows real time. */
+  timeMs?: number;
+  timeZone?: string;
+  /** Replaces some of the fake conditions providers. */
+  providers?: Partial<ConditionsProviders>;
+};
+
+/** Returns a signed-out device with its own in-process server. */
+export function createMemoryDevice(options: MemoryDeviceOptions = {}): FakeDevice {
+  const clock = createFakeClock(options.timeMs, options.timeZone);
+  const providers = { ...createFakeProviders(clock.getTimeMs), ...options.providers };
+  const backend = {
+    auth: createMemoryAuth(),
+    remoteRecords: createMemoryRecordServer(clock.getTimeMs),
+    remoteConditions: createMemoryConditions(providers, clock.getTimeMs),
+    mediaFiles: createMemoryFiles(clock, 'file:///server'),
+  };
+  return createFakeDevice(backend, clock);
+}
+
+export function signUpInMemory(options?: MemoryDeviceOptions): Promise<FakeDevice> {
+  return signUpDevice(createMemoryDevice(options));
+}
+
+/** Signs a new phone in to the account of `firstDevice`. It has not synchronized yet. */
+export function addMemoryDevice(
+  firstDevice: FakeDevice,
+  clock: FakeClock = firstDevice.services.clock,
+): Promise<FakeDevice> {
+  return signInDevice(createFakeDevice(firstDevice.backend, clock, firstDevice.login));
+}

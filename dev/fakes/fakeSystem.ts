@@ -1,0 +1,45 @@
+import type { AppLifecycle, Clipboard, Clock, Links, Logger } from '@/services/system';
+import { createEmitter } from './emitter';
+
+/** Follows real time unless `initialTimeMs` is given or `setTimeMs` is called. */
+export function createFakeClock(initialTimeMs?: number, timeZone = 'America/New_York') {
+  let fixedTimeMs = initialTimeMs;
+  const clock: Clock = { getTimeMs: () => fixedTimeMs ?? Date.now(), getTimeZone: () => timeZone };
+  return {
+    ...clock,
+    setTimeMs(timeMs: number): void {
+      fixedTimeMs = timeMs;
+    },
+    advanceTime(durationMs: number): void {
+      fixedTimeMs = clock.getTimeMs() + durationMs;
+    },
+  };
+}
+
+export type FakeClock = ReturnType<typeof createFakeClock>;
+
+export function createFakeLifecycle(): AppLifecycle & { enterForeground(): void } {
+  const { subscribe, emitEvent } = createEmitter();
+  return { subscribeToForeground: subscribe, enterForeground: emitEvent };
+}
+
+export function createFakeLogger(): Logger & { entries: { operation: string; error: unknown }[] } {
+  const entries: { operation: string; error: unknown }[] = [];
+  return { entries, logError: (operation, error) => void entries.push({ operation, error }) };
+}
+
+export function createFakeClipboard(): Clipboard & { copiedTexts: string[] } {
+  const copiedTexts: string[] = [];
+  return { copiedTexts, copyText: async (text) => void copiedTexts.push(text) };
+}
+
+export const APP_SETTINGS_URL = 'app-settings:';
+
+export function createFakeLinks(): Links & { openedUrls: string[] } {
+  const openedUrls: string[] = [];
+  return {
+    openedUrls,
+    openWebPage: async (url) => void openedUrls.push(url),
+    openAppSettings: async () => void openedUrls.push(APP_SETTINGS_URL),
+  };
+}

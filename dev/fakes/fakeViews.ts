@@ -1,0 +1,32 @@
+import { createElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import type { DateTimePickerProps } from '@/services/dialogs';
+import type { MapComponents, MapViewProps } from '@/services/mapView';
+
+// These render a host element that carries their props, for tests to inspect and invoke. They name
+// the element instead of importing it, so that a fake device also loads in plain Node.
+const HOST_VIEW = 'View';
+
+function FakeMapView({ ref, onRegionChange, ...props }: MapViewProps) {
+  const [region, setRegion] = useState(props.initialRegion);
+  const reportRegion = useEffectEvent(() => onRegionChange?.(region));
+  useEffect(() => void reportRegion(), [region]);
+  useImperativeHandle(ref, () => ({ animateToRegion: setRegion }));
+  return createElement(HOST_VIEW, { ...props, testID: 'map', region, onPan: setRegion });
+}
+
+export const fakeMap: MapComponents = {
+  MapView: FakeMapView,
+  Marker: (props) =>
+    createElement(HOST_VIEW, {
+      ...props,
+      testID: 'map-marker',
+      accessible: true,
+      role: props.onPress ? 'button' : 'img',
+    }),
+  ImageOverlay: (props) => createElement(HOST_VIEW, { ...props, testID: 'map-overlay' }),
+  Polyline: (props) => createElement(HOST_VIEW, { ...props, testID: 'map-polyline' }),
+};
+
+export function FakeDateTimePicker(props: DateTimePickerProps) {
+  return createElement(HOST_VIEW, props);
+}

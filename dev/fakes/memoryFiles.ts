@@ -1,0 +1,51 @@
+import type { FileStore } from '@/services/files';
+import type { Clock } from '@/services/system';
+
+export type MemoryFile = { bytes: Uint8Array; modifiedAt: number };
+
+export type MemoryFiles = FileStore & {
+  /** Files by relative path. */
+  contents: Map<string, MemoryFile>;
+  /** Assign a new value to simulate the change of the absolute path on an iOS update. */
+  rootUri: string;
+  /** While true, every write rejects. */
+  isFull: boolean;
+  readUri(uri: string): Promise<Uint8Array>;
+};
+
+export function createMemoryFiles(clock: Clock, rootUri: string): MemoryFiles {
+  const contents = new Map<string, MemoryFile>();
+  const files: MemoryFiles = {
+    contents,
+    rootUri,
+    isFull: false,
+    readBytes: async (path) => contents.get(path)?.bytes.slice() ?? null,
+    async writeBytes(path, bytes) {
+      if (files.isFull) throw new Error(`No space left on device: ${path}`);
+      contents.set(path, { bytes: bytes.slice(), modifiedAt: clock.getTimeMs() });
+    },
+    hasFile: async (path) => contents.has(path),
+    async removePath(path) {
+      for (const filePath of contents.keys()) {
+        if (filePath === path || filePath.startsWith(`${path}/`)) contents.delete(filePath);
+      }
+    },
+    async listFiles(directoryPath) {
+      const prefix = `${directoryPath}/`;
+      return [...contents]
+        .filter(([path]) => path.startsWith(prefix) && !path.includes('/', prefix.length))
+        .map(([path, { bytes, modifiedAt }]) => ({
+          name: path.slice(prefix.length),
+          sizeBytes: bytes.length,
+          modifiedAt,
+        }));
+    },
+    getUri: (path) => `${files.rootUri}/${path}`,
+    async readUri(uri) {
+      const bytes = await files.readBytes(uri.replace(`${files.rootUri}/`, ''));
+      if (!bytes) throw new Error(`No file exists at ${uri}`);
+      return bytes;
+    },
+  };
+  return files;
+}

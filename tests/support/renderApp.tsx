@@ -1,0 +1,40 @@
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { FakeDialogHost } from '@dev/fakes/FakeDialogHost';
+import { acceptDisclaimer } from '@/account/disclaimer';
+import { restoreSession } from '@/store/session';
+import { StoreProvider } from '@/store/StoreContext';
+
+/**
+ * Renders the whole app on `device` at `url`. Unlike `renderRouter` it keeps real timers, which the
+ * emulator clients need. The router is global, so render one device at a time.
+ */
+export async function renderApp(device, url = '/', { isFirstLaunch = false } = {}) {
+  await restoreSession(device.store);
+  if (!isFirstLaunch) await acceptDisclaimer(device.store);
+  render(
+    <StoreProvider store={device.store}>
+      <ExpoRoot context={getMockContext('./src/app')} location={url} />
+      <FakeDialogHost dialogs={device.services.dialogs} />
+    </StoreProvider>,
+  );
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function pressDialogButton(name) {
+  const dialog = await screen.findByTestId('dialog');
+  fireEvent.press(within(dialog).getByRole('button', { name }));
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Finds the topmost map, also while a sheet covers it. */
+export async function findMap() {
+  return (await screen.findAllByTestId('map', { includeHiddenElements: true })).at(-1);
+}
