@@ -1,0 +1,79 @@
+import { subscribeKey } from 'valtio/utils';
+import { z } from 'zod';
+import type { SignInCredential } from '@/services/auth';
+import type { Unsubscribe } from '@/services/system';
+import type { AppStore } from '@/store/appStore';
+import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
+import { getUserId, removeLocalUserData, restoreSession } from '@/store/session';
+import { clearDeviceSignIn } from './signOut';
+
+/** Set from before the request until the local copy is removed, so that it outlasts a crash. */
+const deletingUserIdState = defineLocalState({
+  name: 'deletingUserId',
+  scope: 'device',
+  schema: z.string().nullable(),
+  defaultValue: null,
+});
+
+function clearDeletingUserId(store: AppStore, uid: string): Promise<void> {
+  return setLocalState(store, deletingUserIdState, (stored) => (stored === uid ? null : stored));
+}
+
+async function removeLocalAccount(store: AppStore, uid: string): Promise<void> {
+  await removeLocalUserData(store, uid);
+  if (!store.session.user) await clearDeviceSignIn(store);
+  await clearDeletingUserId(store, uid);
+}
+
+/** Deletes the server's data, the login and the local copy. Safe to repeat after any failure. */
+export async function deleteAccount(store: AppStore, credential: SignInCredential): Promise<void> {
+  const { auth } = store.services;
+  const uid = getUserId(store);
+
+  // An earlier attempt may have deleted the login, after which `credential` would be refused.
+  const isDeleted = await auth.resumeAccountDeletion(uid);
+  if (!isDeleted) {
+    await auth.reauthenticate(uid, credential);
+    await setLocalState(store, deletingUserIdState, uid);
+    await auth.deleteAccount();
+  }
+  await removeLocalAccount(store, uid);
+}
+
+/** Returns the uid of an interrupted deletion, or of a session that the server now refuses. */
+function findPossiblyDeletedUserId(store: AppStore): string | undefined {
+  const { failure } = store.syncStatus;
+  const isRefused = failure === 'signInExpired' || failure === 'unexpected';
+  const refusedUserId = isRefused ? store.session.user?.uid : undefined;
+  return getLocalState(store, deletingUserIdState) ?? refusedUserId;
+}
+
+async function recoverDeletion(store: AppStore): Promise<void> {
+  const { auth, network } = store.services;
+  await restoreSession(store);
+  const uid = findPossiblyDeletedUserId(store);
+  if (!uid || !network.isOnline()) return;
+
+  if (await auth.resumeAccountDeletion(uid)) await removeLocalAccount(store, uid);
+  else await clearDeletingUserId(store, uid);
+}
+
+/**
+ * Completes a deletion that was interrupted here or made on another device. It never starts one:
+ * the local copy is removed only after the server confirms that the account is deleted.
+ */
+export function startDeletionRecovery(store: AppStore): Unsubscribe {
+  const { lifecycle, network, logger } = store.services;
+
+  function requestRecovery(): void {
+    recoverDeletion(store).catch((error) => logger.logError('Recover an account deletion', error));
+  }
+
+  const subscriptions = [
+    subscribeKey(store.syncStatus, 'failure', requestRecovery),
+    lifecycle.subscribeToForeground(requestRecovery),
+    network.subscribe(requestRecovery),
+  ];
+  requestRecovery();
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,6 @@
+import Constants from 'expo-constants';
+import { MISSING_VALUE } from '@domain/numberText';
+
+export function getAppVersion(): string {
+  return Constants.expoConfig?.version ?? MISSING_VALUE;
+}

@@ -1,0 +1,43 @@
+import { COASTAL_REGIONS } from '@domain/coastalRegions';
+import { LocationPicker } from '@/map/components/LocationPicker';
+import { useProfile } from '@/store/profile';
+import { useAppStore } from '@/store/StoreContext';
+import { useAction } from '@/ui/hooks/useAction';
+import { OptionPicker } from '@/ui/OptionPicker';
+import { saveHomeRegion, type HomeRegion } from '../homeRegion';
+
+export type HomeRegionSource = 'list' | 'map';
+
+const REGION_OPTIONS = COASTAL_REGIONS.map((region) => ({
+  value: region,
+  label: region.name,
+  subtitle: region.state,
+}));
+
+/** Saves the home region that the user picks from `source`. Mount it to open it. */
+export function HomeRegionPicker({
+  source,
+  onClose,
+}: {
+  source: HomeRegionSource;
+  onClose(): void;
+}) {
+  const store = useAppStore();
+  const { homeName } = useProfile();
+  const save = useAction('Couldn’t save your home region', (region: HomeRegion) =>
+    saveHomeRegion(store, region),
+  );
+
+  if (source === 'map')
+    return <LocationPicker title="Home Region" onPick={save.run} onClose={onClose} />;
+
+  return (
+    <OptionPicker
+      title="Home Region"
+      options={REGION_OPTIONS}
+      value={COASTAL_REGIONS.find(({ name }) => name === homeName)}
+      onSelect={save.run}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useServices } from '@/services/ServicesContext';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { FormBody } from '@/ui/forms/FormBody';
+import { useEditor } from '@/ui/forms/useEditor';
+import { ModalSheet } from '@/ui/ModalSheet';
+import { Section } from '@/ui/Section';
+import { EmptyState } from '@/ui/States';
+import { emailSchema } from '../credentialSchemas';
+import { useAuthAction } from '../hooks/useAuthAction';
+import { EmailField } from './CredentialFields';
+
+type Props = { initialEmail?: string };
+
+function PasswordResetSheet({ initialEmail, onClose }: Props & { onClose(): void }) {
+  const { auth } = useServices();
+  const editor = useEditor({ schema: emailSchema, defaultValues: { email: initialEmail } });
+  const [recipient, setRecipient] = useState<string>();
+
+  const sendLink = useAuthAction('Send a password reset', () =>
+    editor.form.handleSubmit(async ({ email }) => {
+      await auth.sendPasswordReset(email);
+      setRecipient(email);
+    })(),
+  );
+
+  return (
+    <ModalSheet title="Reset Password" onClose={onClose}>
+      {recipient ? (
+        <EmptyState
+          icon="email-check-outline"
+          color="success"
+          title="Check your email"
+          message={`If ${recipient} has an account, a link to choose a new password is on its way.`}
+          action={{ label: 'Done', onPress: onClose }}
+        />
+      ) : (
+        <FormBody>
+          <Section footer="We’ll email you a link to choose a new password.">
+            <EmailField
+              editor={editor}
+              name="email"
+              returnKeyType="send"
+              onSubmitEditing={sendLink.run}
+            />
+          </Section>
+          {!!sendLink.failure && <Banner severity="error" message={sendLink.failure} />}
+          <Button label="Send Link" isPending={sendLink.isPending} onPress={sendLink.run} />
+        </FormBody>
+      )}
+    </ModalSheet>
+  );
+}
+
+export function PasswordResetButton({ initialEmail }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button variant="plain" label="Forgot Password?" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <PasswordResetSheet initialEmail={initialEmail} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

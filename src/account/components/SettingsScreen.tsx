@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { UnitSystem } from '@domain/units';
+import { updateProfile, useProfile } from '@/store/profile';
+import { useAppStore } from '@/store/StoreContext';
+import { useAction } from '@/ui/hooks/useAction';
+import type { Option } from '@/ui/options';
+import { Row } from '@/ui/Row';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { Sheet } from '@/ui/Sheet';
+import { ThemePicker } from '@/ui/theme/ThemePicker';
+import { getAppVersion } from '../appVersion';
+import { AccountRow } from './AccountRow';
+import { HomeRegionSection } from './HomeRegionSection';
+import { ReminderSection } from './ReminderSection';
+import { SignOutRow } from './SignOutRow';
+import { SyncStatusRow } from './SyncStatusRow';
+
+const UNIT_OPTIONS: Option<UnitSystem>[] = [
+  { value: 'imperial', label: 'Imperial' },
+  { value: 'metric', label: 'Metric' },
+];
+
+export function SettingsScreen() {
+  const store = useAppStore();
+  const profile = useProfile();
+  const changeUnits = useAction('Couldn’t change the units', (units: UnitSystem) =>
+    updateProfile(store, { units }),
+  );
+
+  return (
+    <Sheet title="Settings">
+      <ScrollBody>
+        <Section title="Units" variant="plain">
+          <SegmentedControl
+            label="Units"
+            options={UNIT_OPTIONS}
+            value={profile.units}
+            onChange={changeUnits.run}
+          />
+        </Section>
+        <Section
+          title="Theme"
+          variant="plain"
+          footer="Auto follows the sun and turns red after dark."
+        >
+          <ThemePicker />
+        </Section>
+        <HomeRegionSection />
+        <ReminderSection />
+        <Section title="Account">
+          <AccountRow />
+          <SyncStatusRow />
+          <SignOutRow />
+        </Section>
+        <Section title="About">
+          <Row title="Safety notice" hasChevron onPress={() => router.push('/settings/safety')} />
+          <Row title="Data credits" hasChevron onPress={() => router.push('/settings/credits')} />
+          <Row title="Version" value={getAppVersion()} />
+        </Section>
+        <Section>
+          <Row
+            title="Delete account"
+            titleColor="danger"
+            hasChevron
+            onPress={() => router.push('/settings/delete-account')}
+          />
+        </Section>
+      </ScrollBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { useRef, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View, type TextInput } from 'react-native';
+import type { SocialProvider } from '@/services/auth';
+import { useAppStore } from '@/store/StoreContext';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
+import { Section } from '@/ui/Section';
+import { signInSchema, signUpSchema } from '../credentialSchemas';
+import { useAuthAction } from '../hooks/useAuthAction';
+import { signIn, signInWithProvider, signUp } from '../signIn';
+import { EmailField, PasswordField } from './CredentialFields';
+import { PasswordResetButton } from './PasswordResetButton';
+import { ProviderButton } from './ProviderButton';
+
+type SignInMethod = 'password' | SocialProvider;
+
+const SOCIAL_PROVIDERS: SocialProvider[] = Platform.OS === 'ios' ? ['apple', 'google'] : ['google'];
+
+export function SignInForm() {
+  const store = useAppStore();
+  const [isNewAccount, setIsNewAccount] = useState(false);
+  const [lastMethod, setLastMethod] = useState<SignInMethod>();
+  const editor = useEditor({ schema: isNewAccount ? signUpSchema : signInSchema });
+  const typedEmail = useFieldValue(editor, 'email');
+  const passwordRef = useRef<TextInput>(null);
+
+  const submitPassword = editor.form.handleSubmit(({ email, password }) =>
+    isNewAccount
+      ? signUp(store, email, password)
+      : signIn(store, { provider: 'password', email, password }),
+  );
+
+  const submit = useAuthAction('Sign in', (method: SignInMethod) => {
+    // The keyboard would cover a failure.
+    Keyboard.dismiss();
+    setLastMethod(method);
+    return method === 'password' ? submitPassword() : signInWithProvider(store, method);
+  });
+  const pendingMethod = submit.isPending ? lastMethod : undefined;
+
+  function toggleNewAccount() {
+    editor.form.clearErrors();
+    setIsNewAccount(!isNewAccount);
+  }
+
+  return (
+    <View style={styles.form}>
+      <Section>
+        <EmailField
+          editor={editor}
+          name="email"
+          returnKeyType="next"
+          onSubmitEditing={() => passwordRef.current?.focus()}
+        />
+        <PasswordField
+          ref={passwordRef}
+          editor={editor}
+          name="password"
+          isNew={isNewAccount}
+          onSubmitEditing={() => submit.run('password')}
+        />
+      </Section>
+      {!!submit.failure && <Banner severity="error" message={submit.failure} />}
+      <Button
+        label={isNewAccount ? 'Create Account' : 'Sign In'}
+        isPending={pendingMethod === 'password'}
+        onPress={() => submit.run('password')}
+      />
+      <View style={[styles.links, isNewAccount && styles.singleLink]}>
+        {!isNewAccount && <PasswordResetButton initialEmail={typedEmail} />}
+        <Button
+          variant="plain"
+          label={isNewAccount ? 'I Have an Account' : 'Sign Up'}
+          onPress={toggleNewAccount}
+        />
+      </View>
+      {SOCIAL_PROVIDERS.map((provider) => (
+        <ProviderButton
+          key={provider}
+          provider={provider}
+          isPending={pendingMethod === provider}
+          isDisabled={submit.isPending}
+          onPress={() => submit.run(provider)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 12 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: -6,
+    marginBottom: 6,
+  },
+  singleLink: { justifyContent: 'center' },
+});

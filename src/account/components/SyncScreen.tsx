@@ -1,0 +1,94 @@
+import { formatCount, formatNumber } from '@domain/numberText';
+import type { RecordReference } from '@domain/records/relations';
+import { formatDateTime } from '@domain/time/timeText';
+import { useAppStore } from '@/store/StoreContext';
+import { syncNow } from '@/store/sync/syncNow';
+import type { SyncFailure } from '@/store/sync/syncStatus';
+import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useRecord } from '@/store/useRecords';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { FormBody } from '@/ui/forms/FormBody';
+import { useNow } from '@/ui/hooks/useNow';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { renewSignIn } from '../signIn';
+import { getRecordName, RECORD_TYPE_NAMES, summarizeSyncStatus } from '../syncStatusText';
+import { ReauthenticationForm } from './ReauthenticationForm';
+
+const MAX_REJECTED_ROW_COUNT = 30;
+
+const FAILURE_MESSAGES: Record<SyncFailure, string> = {
+  offline: 'There’s no connection. Your changes are safe on this phone and sync when it’s back.',
+  signInExpired:
+    'Your sign-in has expired. Your changes are safe on this phone and sync once you sign in again.',
+  storageFull: 'Free up some space on this phone, then sync again.',
+  unexpected: 'Your changes are safe on this phone. Saltmark keeps trying.',
+};
+
+function RejectedRecordRow({ collection, id }: RecordReference) {
+  const record = useRecord(collection, id);
+  const typeName = RECORD_TYPE_NAMES[collection];
+  if (!record) return <Row title={typeName} value="Deleted" />;
+  const name = getRecordName(record);
+  return name ? <Row title={name} value={typeName} /> : <Row title={typeName} />;
+}
+
+export function SyncScreen() {
+  const store = useAppStore();
+  const status = useSyncStatus();
+  const nowMs = useNow();
+  const { failure, lastSyncedAt, rejectedRecords, unreadableCount } = status;
+  const timeZone = store.services.clock.getTimeZone();
+  const hiddenRowCount = rejectedRecords.length - MAX_REJECTED_ROW_COUNT;
+
+  return (
+    <Sheet title="Sync" subtitle={summarizeSyncStatus(status).title}>
+      <FormBody>
+        {failure && (
+          <Banner
+            severity={failure === 'offline' ? 'info' : 'warning'}
+            message={FAILURE_MESSAGES[failure]}
+          />
+        )}
+        {unreadableCount > 0 && (
+          <Banner
+            message={`Update Saltmark to see ${formatCount(unreadableCount, 'record')} saved by a newer version.`}
+          />
+        )}
+        <Section footer="Everything is saved on this phone first, then copied to your account.">
+          <Row title="Changes waiting" value={formatNumber(status.pendingCount)} />
+          <Row
+            title="Last synced"
+            value={lastSyncedAt === null ? 'Never' : formatDateTime(lastSyncedAt, timeZone, nowMs)}
+          />
+        </Section>
+        {failure === 'signInExpired' ? (
+          <ReauthenticationForm
+            submitLabel="Sign In Again"
+            onSubmit={(credential) => renewSignIn(store, credential)}
+          />
+        ) : (
+          <Button
+            label="Sync Now"
+            icon="sync"
+            isPending={status.isSyncing}
+            onPress={() => syncNow(store)}
+          />
+        )}
+        {rejectedRecords.length > 0 && (
+          <Section
+            title="Not accepted"
+            footer="The server refused these changes. They stay on this phone and are sent again with each sync. Check for an app update."
+          >
+            {rejectedRecords.slice(0, MAX_REJECTED_ROW_COUNT).map(({ collection, id }) => (
+              <RejectedRecordRow key={`${collection}/${id}`} collection={collection} id={id} />
+            ))}
+            {hiddenRowCount > 0 && <Row title={`And ${formatNumber(hiddenRowCount)} more`} />}
+          </Section>
+        )}
+      </FormBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useNow } from '@/ui/hooks/useNow';
+import { Row, type RowProps } from '@/ui/Row';
+import { describeLastSync, summarizeSyncStatus, type SyncSummary } from '../syncStatusText';
+
+const STATE_ICONS: Record<SyncSummary['state'], Pick<RowProps, 'icon' | 'iconColor'>> = {
+  synced: { icon: 'cloud-check', iconColor: 'success' },
+  waiting: { icon: 'cloud-sync', iconColor: 'action' },
+  offline: { icon: 'cloud-off-outline', iconColor: 'secondaryText' },
+  failed: { icon: 'cloud-alert', iconColor: 'warning' },
+};
+
+/** Summarizes the sync status, and opens the Sync screen. */
+export function SyncStatusRow() {
+  const status = useSyncStatus();
+  const nowMs = useNow();
+  const { state, title } = summarizeSyncStatus(status);
+
+  return (
+    <Row
+      {...STATE_ICONS[state]}
+      title={title}
+      subtitle={describeLastSync(status.lastSyncedAt, nowMs)}
+      hasChevron
+      onPress={() => router.push('/settings/sync')}
+    />
+  );
+}

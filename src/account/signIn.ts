@@ -1,0 +1,24 @@
+import type { SignInCredential, SocialProvider } from '@/services/auth';
+import type { AppStore } from '@/store/appStore';
+import { getUserId, openSession } from '@/store/session';
+import { syncNow } from '@/store/sync/syncNow';
+
+export async function signUp(store: AppStore, email: string, password: string): Promise<void> {
+  await openSession(store, await store.services.auth.signUp(email, password));
+}
+
+export async function signIn(store: AppStore, credential: SignInCredential): Promise<void> {
+  await openSession(store, await store.services.auth.signIn(credential));
+}
+
+/** Does nothing if the user cancels the provider's prompt. */
+export async function signInWithProvider(store: AppStore, provider: SocialProvider): Promise<void> {
+  const credential = await store.services.socialSignIn.requestCredential(provider);
+  if (credential) await signIn(store, credential);
+}
+
+/** Renews an expired sign-in. The session stays open, so its pending records are then sent. */
+export async function renewSignIn(store: AppStore, credential: SignInCredential): Promise<void> {
+  await store.services.auth.reauthenticate(getUserId(store), credential);
+  await syncNow(store);
+}

@@ -1,0 +1,5 @@
+import { CreditsScreen } from '@/account/components/CreditsScreen';
+
+export default function CreditsRoute() {
+  return <CreditsScreen />;
+}

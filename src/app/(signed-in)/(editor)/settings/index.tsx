@@ -1,0 +1,5 @@
+import { SettingsScreen } from '@/account/components/SettingsScreen';
+
+export default function SettingsRoute() {
+  return <SettingsScreen />;
+}

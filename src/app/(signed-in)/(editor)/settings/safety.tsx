@@ -1,0 +1,5 @@
+import { SafetyScreen } from '@/account/components/SafetyScreen';
+
+export default function SafetyRoute() {
+  return <SafetyScreen />;
+}

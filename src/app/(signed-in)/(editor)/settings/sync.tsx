@@ -1,0 +1,5 @@
+import { SyncScreen } from '@/account/components/SyncScreen';
+
+export default function SyncRoute() {
+  return <SyncScreen />;
+}

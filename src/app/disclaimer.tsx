@@ -1,0 +1,5 @@
+import { DisclaimerScreen } from '@/account/components/DisclaimerScreen';
+
+export default function DisclaimerRoute() {
+  return <DisclaimerScreen />;
+}

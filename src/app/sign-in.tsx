@@ -1,0 +1,5 @@
+import { SignInScreen } from '@/account/components/SignInScreen';
+
+export default function SignInRoute() {
+  return <SignInScreen />;
+}
