@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Position } from '@domain/geo';
 import { useServices } from '@/services/ServicesContext';
@@ -11,93 +12,76 @@ const Z_INDEXES = { disc: 10, cluster: 20, pin: 30 };
 
 type MarkerProps = { position: Position; label: string; color: ThemeColor; onPress?(): void };
 
-function useMarkerAppearance(color: ThemeColor) {
-  const { mode, colors } = useTheme();
-  return {
-    colorKey: `${mode}-${color}`,
-    surface: { backgroundColor: colors[color], borderColor: colors.onAccent },
-  };
-}
+type ShapedMarkerProps = MarkerProps & {
+  shape: keyof typeof Z_INDEXES;
+  /** Identifies `children`, so that the native bitmap is redrawn when they change. */
+  glyphKey: string;
+  children: ReactNode;
+};
 
-export function DiscMarker({
+function ShapedMarker({
+  position,
   label,
   color,
-  icon,
-  ...markerProps
-}: MarkerProps & { icon: IconName }) {
+  onPress,
+  shape,
+  glyphKey,
+  children,
+}: ShapedMarkerProps) {
   const { Marker } = useServices().map;
-  const { colorKey, surface } = useMarkerAppearance(color);
+  const { mode, colors } = useTheme();
+  const appearance = { backgroundColor: colors[color], borderColor: colors.onAccent };
 
   return (
     <Marker
-      {...markerProps}
+      position={position}
       accessibilityLabel={label}
-      contentKey={`${colorKey}-${icon}`}
-      zIndex={Z_INDEXES.disc}
+      anchor={shape === 'pin' ? 'bottom' : 'center'}
+      zIndex={Z_INDEXES[shape]}
+      contentKey={[mode, color, glyphKey].join()}
+      onPress={onPress}
     >
-      <View style={styles.target}>
-        <View style={[styles.circle, styles.disc, surface]}>
-          <Icon name={icon} size={18} color="onAccent" />
+      <View style={shape === 'pin' && styles.pinFrame}>
+        <View style={styles.target}>
+          <View style={[styles.circle, styles[shape], appearance]} />
+          {children}
         </View>
       </View>
     </Marker>
   );
 }
 
-export function ClusterMarker({
-  label,
-  color,
-  count,
-  ...markerProps
-}: MarkerProps & { count: number }) {
-  const { Marker } = useServices().map;
-  const { colorKey, surface } = useMarkerAppearance(color);
+export function DiscMarker({ icon, ...markerProps }: MarkerProps & { icon: IconName }) {
+  return (
+    <ShapedMarker {...markerProps} shape="disc" glyphKey={icon}>
+      <Icon name={icon} size={18} color="onAccent" />
+    </ShapedMarker>
+  );
+}
+
+export function ClusterMarker({ count, ...markerProps }: MarkerProps & { count: number }) {
   const countText = count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
 
   return (
-    <Marker
-      {...markerProps}
-      accessibilityLabel={label}
-      contentKey={`${colorKey}-${countText}`}
-      zIndex={Z_INDEXES.cluster}
-    >
-      <View style={styles.target}>
-        <View style={[styles.circle, styles.cluster, surface]}>
-          <Text variant="label" color="onAccent" allowFontScaling={false}>
-            {countText}
-          </Text>
-        </View>
-      </View>
-    </Marker>
+    <ShapedMarker {...markerProps} shape="cluster" glyphKey={countText}>
+      <Text variant="label" color="onAccent" allowFontScaling={false}>
+        {countText}
+      </Text>
+    </ShapedMarker>
   );
 }
 
 type SelectedPinProps = Omit<MarkerProps, 'color'> & { color?: ThemeColor; icon?: IconName };
 
 export function SelectedPin({
-  label,
   color = 'action',
   icon = 'circle-medium',
   ...markerProps
 }: SelectedPinProps) {
-  const { Marker } = useServices().map;
-  const { colorKey, surface } = useMarkerAppearance(color);
-
   return (
-    <Marker
-      {...markerProps}
-      accessibilityLabel={label}
-      anchor="bottom"
-      contentKey={`${colorKey}-${icon}`}
-      zIndex={Z_INDEXES.pin}
-    >
-      <View style={styles.pin}>
-        <View style={[styles.circle, styles.pinShape, surface]} />
-        <View style={styles.target}>
-          <Icon name={icon} color="onAccent" />
-        </View>
-      </View>
-    </Marker>
+    <ShapedMarker {...markerProps} color={color} shape="pin" glyphKey={icon}>
+      <Icon name={icon} color="onAccent" />
+    </ShapedMarker>
   );
 }
 
@@ -108,21 +92,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderRadius: MIN_TARGET_SIZE / 2,
-  },
+  circle: { position: 'absolute', borderWidth: 2, borderRadius: MIN_TARGET_SIZE / 2 },
   disc: { width: 32, height: 32 },
   cluster: { width: 40, height: 40 },
-  // The pin is a circle with one square corner, rotated so that the corner points down.
-  pin: { width: MIN_TARGET_SIZE, height: Math.ceil((MIN_TARGET_SIZE / 2) * (1 + Math.SQRT2)) },
-  pinShape: {
-    position: 'absolute',
+  // A circle with one square corner, rotated so that the corner points down.
+  pin: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     borderBottomRightRadius: 2,
     transform: [{ rotate: '45deg' }],
   },
+  pinFrame: { height: Math.ceil((MIN_TARGET_SIZE / 2) * (1 + Math.SQRT2)) },
 });
