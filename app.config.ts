@@ -13,6 +13,7 @@ const RUNTIME_VARIABLES = [
 ];
 
 function requireVariable(name: string): string {
+  // eslint-disable-next-line expo/no-dynamic-env-var -- Node runs this file; Metro does not bundle it.
   const value = process.env[name];
   if (!value) throw new Error(`Environment variable ${name} is not set; see .env.example`);
   return value;

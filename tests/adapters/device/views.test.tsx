@@ -44,6 +44,8 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({}),
 }));
 
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+
 const POSITION = { lat: 27, lon: -83 };
 const COORDINATE = { latitude: 27, longitude: -83 };
 const REGION = { ...POSITION, latSpan: 2, lonSpan: 1 };
