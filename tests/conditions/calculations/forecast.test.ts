@@ -1,0 +1,61 @@
+import { HOUR_MS } from '@domain/durations';
+import { createTile } from '@tests/support/tiles';
+import {
+  calculatePressureTrend,
+  listForecastSteps,
+  sampleForecast,
+} from '@/conditions/calculations/forecast';
+import { summarizeForecastDays } from '@/conditions/calculations/forecastDays';
+
+/** Creates a point whose weather has one value per 3-hour step, from time 0. */
+function buildPoint(seriesByVariable) {
+  const entries = Object.entries(seriesByVariable).map(([variable, series]) => [
+    variable,
+    series.map((value) => [[value]]),
+  ]);
+  const tile = createTile(Object.fromEntries(entries));
+  return { surface: 'land', weather: { tile, position: { lat: 0, lon: 0 }, distanceNm: 0 } };
+}
+
+const WEST_WIND = { windEastKt: [10, 20, 5, 8], windNorthKt: [0, 0, 0, 0] };
+
+test('wind between two steps is interpolated', () => {
+  expect(sampleForecast(buildPoint(WEST_WIND), 1.5 * HOUR_MS)).toMatchObject({
+    windKt: 15,
+    windFromDeg: 270,
+  });
+});
+
+test('a source without gusts gives no gust', () => {
+  expect(sampleForecast(buildPoint(WEST_WIND), 0).gustKt).toBeUndefined();
+});
+
+test('a gust is never below the sustained wind', () => {
+  expect(sampleForecast(buildPoint({ ...WEST_WIND, gustKt: [9, 9, 9, 9] }), 0).gustKt).toBe(10);
+});
+
+test('the series runs from the present step to the end of the data', () => {
+  const steps = listForecastSteps(buildPoint(WEST_WIND), 4 * HOUR_MS);
+
+  expect(steps.map((step) => step.timeMs / HOUR_MS)).toEqual([3, 6, 9]);
+});
+
+test('days are split at local midnight', () => {
+  const steps = listForecastSteps(buildPoint(WEST_WIND), 0);
+
+  expect(summarizeForecastDays(steps, 'America/New_York')).toMatchObject([
+    { date: '1969-12-31', windKt: { min: 10, max: 20 }, waveHeightFt: undefined },
+    { date: '1970-01-01', windKt: { min: 5, max: 8 }, waveHeightFt: undefined },
+  ]);
+});
+
+test.each([
+  [1012, 'rising'],
+  [1010.5, 'steady'],
+  [1008, 'falling'],
+  [NaN, undefined],
+])('a change from 1010 to %d hPa has the trend %s', (endHpa, expectedTrend) => {
+  const point = buildPoint({ pressureHpa: [1010, endHpa] });
+
+  expect(calculatePressureTrend(point, HOUR_MS)).toBe(expectedTrend);
+});

@@ -1,0 +1,50 @@
+import { createSyntheticTile } from '@dev/functions/providers/grids/createSyntheticTileProvider';
+import { buildEntryLookup } from '@tests/support/conditionsEntries';
+import { sampleForecast } from '@/conditions/calculations/forecast';
+import { locateMarinePoint, sampleSstF } from '@/conditions/calculations/marinePoint';
+import { listForecastKeys } from '@/conditions/calculations/requiredKeys';
+
+const NOW_MS = Date.parse('2027-01-07T15:00Z');
+const OPEN_GULF = { lat: 27.5, lon: -83.2 };
+const OLD_TAMPA_BAY = { lat: 27.95, lon: -82.63 };
+const DENVER = { lat: 39.74, lon: -104.99 };
+const ORLANDO = { lat: 28.54, lon: -81.38 };
+const EAST_OF_SARASOTA = { lat: 27.3, lon: -82.35 };
+
+function locatePoint(position, missingLayer?) {
+  const keys = listForecastKeys(position).filter((key) => key.layer !== missingLayer);
+  const pairs = keys.map((key) => [key, createSyntheticTile(key, NOW_MS)]);
+  return locateMarinePoint(position, buildEntryLookup(pairs));
+}
+
+test('open water has the waves of its own position', () => {
+  expect(locatePoint(OPEN_GULF)).toMatchObject({ surface: 'water', waves: { distanceNm: 0 } });
+});
+
+test('a bay has the waves of the nearest sea cell, with its distance', () => {
+  const point = locatePoint(OLD_TAMPA_BAY);
+
+  expect(point.waves.distanceNm).toBeGreaterThan(1);
+  expect(sampleForecast(point, NOW_MS).waveHeightFt).toBeGreaterThan(0);
+});
+
+test.each([DENVER, ORLANDO, EAST_OF_SARASOTA])('%j is land with no marine values', (position) => {
+  const point = locatePoint(position);
+
+  expect(point.surface).toBe('land');
+  expect(sampleForecast(point, NOW_MS).waveHeightFt).toBeUndefined();
+  expect(sampleSstF(point)).toBeUndefined();
+});
+
+test('land has a wind forecast', () => {
+  expect(sampleForecast(locatePoint(ORLANDO), NOW_MS).windKt).toBeGreaterThan(0);
+});
+
+test.each([
+  ['open water', 'water', OPEN_GULF],
+  ['a point beside a tide station', 'water', { lat: 27.98, lon: -82.68 }],
+  ['a point near the coast', 'unknown', EAST_OF_SARASOTA],
+  ['a point far inland', 'land', DENVER],
+])('without the SST tile, the surface of %s is %s', (_, expectedSurface, position) => {
+  expect(locatePoint(position, 'sst').surface).toBe(expectedSurface);
+});

@@ -1,0 +1,40 @@
+import { conditionsKeySchema, getCacheId } from '@domain/conditions/keys';
+import { createRangeAround } from '@domain/timeRange';
+import { listNearbyMarineZoneKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
+
+function listTideIds(station, time) {
+  return listTideKeys(station, createRangeAround(Date.parse(time), 0)).map(getCacheId);
+}
+
+test('a subordinate station needs the extremes and curve of its reference', () => {
+  expect(listTideIds({ id: 'sub', referenceId: 'ref' }, '2027-03-15')).toEqual([
+    'tideExtremes_sub_2027',
+    'tideExtremes_ref_2027',
+    'tideCurve_ref_2027_3',
+  ]);
+});
+
+test('a time at the end of a year also needs the next year and month', () => {
+  expect(listTideIds({ id: 'ref' }, '2026-12-31T22:00Z')).toEqual([
+    'tideExtremes_ref_2026',
+    'tideExtremes_ref_2027',
+    'tideCurve_ref_2026_12',
+    'tideCurve_ref_2027_1',
+  ]);
+});
+
+test('a year that the server refuses has no keys', () => {
+  expect(listTideIds({ id: 'ref' }, '1950-06-01')).toEqual([]);
+});
+
+test('nearby zone keys start with the key of the position', () => {
+  const [nearestKey] = listNearbyMarineZoneKeys({ lat: 27.52, lon: -82.87 });
+
+  expect(getCacheId(nearestKey)).toBe('marineZone_275_-829');
+});
+
+test('nearby zone keys are valid across the antimeridian', () => {
+  const keys = listNearbyMarineZoneKeys({ lat: 52, lon: 179.9 });
+
+  expect(keys.filter((key) => !conditionsKeySchema.safeParse(key).success)).toEqual([]);
+});
