@@ -1,0 +1,5 @@
+import { SpotListScreen } from '@/spots/components/SpotListScreen';
+
+export default function SpotListRoute() {
+  return <SpotListScreen />;
+}

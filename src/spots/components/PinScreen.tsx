@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { Position } from '@domain/geo';
+import { CoordinatesRow } from '@/map/components/CoordinatesRow';
+import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
+import { Button, ButtonRow } from '@/ui/Button';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+
+export function PinScreen({ position }: { position: Position }) {
+  const openMapDetail = useOpenMapDetail();
+
+  return (
+    <Sheet title="Dropped Pin">
+      <ScrollBody>
+        <ButtonRow>
+          <Button
+            label="Save Spot"
+            icon="map-marker-plus"
+            onPress={() => router.push({ pathname: '/spots/edit', params: position })}
+          />
+          <Button
+            label="Spot Detail"
+            icon="waves"
+            variant="secondary"
+            onPress={() => openMapDetail({ pathname: '/conditions', ...position })}
+          />
+        </ButtonRow>
+        <Section>
+          <CoordinatesRow position={position} />
+        </Section>
+      </ScrollBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+export async function captureSeeded(app) {
+  await app.signIn();
+  await app.openRoute('/settings');
+  await app.captureScreen('settings', { height: 1150 });
+  for (const name of ['sync', 'credits', 'delete-account']) {
+    await app.openRoute(`/settings/${name}`);
+    await app.captureScreen(`settings-${name}`);
+  }
+}
+
+export async function captureEmpty(app) {
+  await app.page.getByText('Not for navigation').waitFor();
+  await app.captureScreen('account-disclaimer');
+  await app.pressButton('I Understand');
+  await app.captureScreen('account-sign-in');
+
+  await app.fillField('Email', `new-${app.device.login.email}`);
+  await app.fillField('Password', app.device.login.password);
+  await app.pressButton('Sign In');
+  await app.captureScreen('account-sign-in-refused');
+
+  await app.pressButton('Sign Up');
+  await app.pressButton('Create Account');
+  await app.page.getByText('Where do you fish?').waitFor();
+  await app.captureScreen('account-home-region-prompt');
+}
