@@ -15,7 +15,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: Props) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          accessibilityLabel={rowProps.title}
           value={isOn}
           disabled={rowProps.isDisabled}
           onValueChange={onChange}
