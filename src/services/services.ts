@@ -1,4 +1,5 @@
 import type { AuthService, SocialSignIn } from './auth';
+import type { BundledData } from './bundledData';
 import type { DateTimePicker, Dialogs } from './dialogs';
 import type { DocumentPicker, FileStore, Sharing } from './files';
 import type { BackgroundLocation, LocationService } from './location';
@@ -46,6 +47,7 @@ export type BackendServices = {
 /** Everything that an entry point passes to `startApp`. */
 export type Services = DeviceServices &
   BackendServices & {
+    bundledData: BundledData;
     socialSignIn: SocialSignIn;
     mediaStore: MediaStore;
     pushGateway: PushGateway;

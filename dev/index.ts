@@ -1,0 +1,30 @@
+import '@expo/metro-runtime';
+import Constants from 'expo-constants';
+import { getReactNativePersistence } from 'firebase/auth';
+import { bundledData } from '@/adapters/bundledData';
+import { createDeviceServices } from '@/adapters/device/createDeviceServices';
+import { readFileUri } from '@/adapters/device/readFileUri';
+import { createBackendServices } from '@/adapters/firebase/createBackendServices';
+import { startApp } from '@/startApp';
+import { createEmulatorClient } from './emulatorClient';
+import { LOOPBACK_HOST } from './emulatorSettings';
+import { createDirectoryMediaStore } from './fakes/directoryMediaStore';
+import { createFakePushGateway } from './fakes/fakeNotifications';
+import { createFakeSocialSignIn } from './fakes/fakeSocialSignIn';
+import { SampleDataFrame } from './SampleDataFrame';
+
+// The emulators run on the computer that serves this bundle.
+const emulatorHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+const device = createDeviceServices();
+const client = createEmulatorClient(emulatorHost, getReactNativePersistence(device.storage));
+
+const services = {
+  ...device,
+  ...createBackendServices(client),
+  bundledData,
+  socialSignIn: createFakeSocialSignIn('angler'),
+  mediaStore: createDirectoryMediaStore(device.documentFiles, readFileUri),
+  pushGateway: createFakePushGateway('dev-phone'),
+};
+
+startApp(services, SampleDataFrame);

@@ -1,0 +1,10 @@
+import type { WreckFile } from '@domain/wrecks';
+import type { BundledData } from '@/services/bundledData';
+
+export const bundledData: BundledData = {
+  loadWreckFiles() {
+    // Unlike a static import, a context also bundles when the generated catalog is absent.
+    const context = require.context('../../assets/wrecks', false, /\.json$/);
+    return context.keys().map((fileName) => context<WreckFile>(fileName));
+  },
+};

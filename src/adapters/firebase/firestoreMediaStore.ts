@@ -1,0 +1,40 @@
+import { Bytes, deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore/lite';
+import { MINUTE_MS } from '@domain/durations';
+import type { MediaStore } from '@/services/media';
+import { RemoteError } from '@/services/RemoteError';
+import type { FirebaseClient } from './firebaseClient';
+import { sendRequest } from './sendRequest';
+
+// Enough for 900 KB on a weak cellular connection.
+const TRANSFER_TIMEOUT_MS = 3 * MINUTE_MS;
+
+/** Stores each photo as one owner-only document, outside the synchronized collections. */
+export function createFirestoreMediaStore(
+  client: FirebaseClient,
+  readUri: (uri: string) => Promise<Uint8Array>,
+): MediaStore {
+  const getReference = (uid: string, handle: string) =>
+    doc(client.firestore, 'users', uid, 'photoFiles', handle);
+
+  return {
+    async put(localUri, ownerType, ownerId) {
+      // Derived from the file name, so that a retry overwrites the first attempt.
+      const handle = [ownerType, ownerId, localUri.split('/').at(-1)].join('_');
+      const jpeg = Bytes.fromUint8Array(await readUri(localUri));
+      const writePhoto = (userId: string) =>
+        setDoc(getReference(userId, handle), { userId, ownerType, ownerId, jpeg });
+      await sendRequest(client, 'uploadPhoto', writePhoto, TRANSFER_TIMEOUT_MS);
+      return handle;
+    },
+    async url(handle) {
+      const readPhoto = (uid: string) => getDoc(getReference(uid, handle));
+      const snapshot = await sendRequest(client, 'downloadPhoto', readPhoto, TRANSFER_TIMEOUT_MS);
+      const jpeg: Bytes | undefined = snapshot.get('jpeg');
+      if (!jpeg) throw new RemoteError('rejected', `No photo has the handle ${handle}`);
+      // eslint-disable-next-line no-restricted-properties -- a method of Bytes, not of Uint8Array
+      return `data:image/jpeg;base64,${jpeg.toBase64()}`;
+    },
+    remove: (handle) =>
+      sendRequest(client, 'removePhoto', (uid) => deleteDoc(getReference(uid, handle))),
+  };
+}

@@ -1,0 +1,9 @@
+import { SpotDetailScreen } from '@/home/components/SpotDetailScreen';
+import { selectionSchema } from '@/home/hooks/useSelection';
+import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { useRouteParams } from '@/ui/navigation/routeParams';
+
+export default function SpotDetailRoute() {
+  const params = useRouteParams(selectionSchema);
+  return params ? <SpotDetailScreen {...params} /> : <InvalidLink />;
+}

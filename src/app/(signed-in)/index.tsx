@@ -1,0 +1,1 @@
+export { ConditionsMapScreen as default } from '@/home/components/ConditionsMapScreen';

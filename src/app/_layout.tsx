@@ -1,0 +1,56 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { startDeletionRecovery } from '@/account/accountDeletion';
+import { useIsDisclaimerAccepted } from '@/account/disclaimer';
+import { restoreSession, useSession } from '@/store/session';
+import { useAppStore } from '@/store/StoreContext';
+import { ErrorState } from '@/ui/States';
+import { useThemeMode } from '@/ui/theme/useThemeMode';
+import { UiProvider } from '@/ui/UiProvider';
+
+export { RecoveryScreen as ErrorBoundary } from '@/ui/RecoveryScreen';
+
+function RootStack() {
+  const isSignedIn = useSession().status === 'signedIn';
+  const isDisclaimerAccepted = useIsDisclaimerAccepted();
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={isDisclaimerAccepted && isSignedIn}>
+        <Stack.Screen name="(signed-in)" />
+      </Stack.Protected>
+      <Stack.Protected guard={isDisclaimerAccepted && !isSignedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isDisclaimerAccepted}>
+        <Stack.Screen name="disclaimer" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout() {
+  const store = useAppStore();
+  const { status } = useSession();
+  const themeMode = useThemeMode();
+
+  useEffect(() => void restoreSession(store), [store]);
+  useEffect(() => startDeletionRecovery(store), [store]);
+  useEffect(() => {
+    if (status !== 'loading') SplashScreen.hide();
+  }, [status]);
+
+  if (status === 'loading') return null;
+  return (
+    <UiProvider mode={themeMode}>
+      {status === 'failed' ? (
+        <ErrorState
+          title="Couldn’t open your records"
+          message="Nothing has been deleted. Free some space on this phone, then try again."
+          onRetry={() => restoreSession(store)}
+        />
+      ) : (
+        <RootStack />
+      )}
+    </UiProvider>
+  );
+}

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { formatCoordinates } from '@domain/coordinateText';
+import { ConditionsReport } from '@/conditions/components/ConditionsReport';
+import { CoordinatesRow } from '@/map/components/CoordinatesRow';
+import { useDeleteSpot } from '@/spots/hooks/useDeleteSpot';
+import { setSpotTideStation } from '@/spots/spotActions';
+import { useAppStore } from '@/store/StoreContext';
+import { Button } from '@/ui/Button';
+import { useAction } from '@/ui/hooks/useAction';
+import { IconButton } from '@/ui/IconButton';
+import { closeScreen } from '@/ui/navigation/closeScreen';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { useSelection, type SelectionParams } from '../hooks/useSelection';
+
+export function SpotDetailScreen(params: SelectionParams) {
+  const store = useAppStore();
+  const { position, spot } = useSelection(params);
+  const [unsavedStationId, setUnsavedStationId] = useState<string>();
+  const deletion = useDeleteSpot(closeScreen);
+  const stationChange = useAction('Couldn’t save the tide station', async (stationId?: string) => {
+    if (spot) await setSpotTideStation(store, spot.id, stationId);
+    else setUnsavedStationId(stationId);
+  });
+
+  function openEditor() {
+    router.push({ pathname: '/spots/edit', params: spot ? { id: spot.id } : position });
+  }
+
+  return (
+    <Sheet
+      title={spot?.name ?? 'Conditions'}
+      subtitle={formatCoordinates(position)}
+      left={
+        <IconButton
+          icon={spot ? 'pencil' : 'map-marker-plus'}
+          label={spot ? 'Edit spot' : 'Save spot'}
+          onPress={openEditor}
+        />
+      }
+    >
+      <ScrollBody>
+        <ConditionsReport
+          position={position}
+          tideStationId={spot ? spot.tideStationId : unsavedStationId}
+          onTideStationChange={stationChange.run}
+        />
+        {spot?.note ? (
+          <Section title="Note" variant="padded">
+            <Text>{spot.note}</Text>
+          </Section>
+        ) : null}
+        <Section title="Position">
+          <CoordinatesRow position={position} />
+        </Section>
+        {spot && (
+          <Button label="Delete spot" variant="destructive" onPress={() => deletion.run(spot)} />
+        )}
+      </ScrollBody>
+    </Sheet>
+  );
+}

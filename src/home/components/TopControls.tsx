@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeRegionPrompt } from '@/account/components/HomeRegionPrompt';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { ToastOutlet } from '@/ui/toast/ToastOutlet';
+
+const CONTROL_GAP = 8;
+
+export function TopControls() {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.controls, { top: insets.top + CONTROL_GAP }]}>
+      <HomeRegionPrompt />
+      <ToastOutlet />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    gap: CONTROL_GAP,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { z } from 'zod';
+import { idField } from '@domain/records/fields';
+import { useRecord } from '@/store/useRecords';
+import { latParam, lonParam } from '@/ui/navigation/routeParams';
+
+export const selectionSchema = z.object({
+  lat: latParam,
+  lon: lonParam,
+  spotId: idField.optional(),
+});
+
+export type SelectionParams = z.infer<typeof selectionSchema>;
+
+/** A saved spot's position overrides the parameters, because the editor can move the spot. */
+export function useSelection(params: SelectionParams) {
+  const spot = useRecord('spots', params.spotId);
+  const { lat, lon } = spot ?? params;
+  const position = useMemo(() => ({ lat, lon }), [lat, lon]);
+  return { position, spot };
+}

@@ -1,0 +1,29 @@
+import { router, useNavigationContainerRef } from 'expo-router';
+import { useCallback } from 'react';
+import type { Position } from '@domain/geo';
+
+/** A sheet that describes one position on the home map. */
+export type MapDetail = Position & {
+  pathname: '/conditions' | '/pin' | '/wreck';
+  spotId?: string;
+  /** The wreck's id. */
+  id?: string;
+};
+
+/** Returns a function that shows `detail` as the only sheet, reusing the open one if it matches. */
+export function useOpenMapDetail(): (detail: MapDetail) => void {
+  const navigation = useNavigationContainerRef();
+  return useCallback(
+    ({ pathname, lat, lon, spotId, id }) => {
+      const params = { lat: String(lat), lon: String(lon), spotId, id };
+      const openRoute = navigation.getCurrentRoute() as { name: string } | undefined;
+      if (openRoute?.name.endsWith(pathname)) {
+        router.setParams(params);
+        return;
+      }
+      if (router.canDismiss()) router.dismissAll();
+      router.push({ pathname, params });
+    },
+    [navigation],
+  );
+}
