@@ -9,7 +9,7 @@ export function ThemeProvider({ mode, children }: { mode: ThemeMode; children: R
 
   // Alerts, pickers and the keyboard follow the app's color scheme.
   useEffect(() => {
-    Appearance.setColorScheme?.(theme.isDark ? 'dark' : 'light');
+    Appearance.setColorScheme(theme.isDark ? 'dark' : 'light');
   }, [theme.isDark]);
 
   return (

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import { bundledData } from '@/adapters/bundledData';
+import { createClipboard } from '@/adapters/device/clipboard';
+import { createClock } from '@/adapters/device/clock';
+import { createIdGenerator } from '@/adapters/device/ids';
+import { createLifecycle } from '@/adapters/device/lifecycle';
+import { createLogger } from '@/adapters/device/logger';
+import { createNetwork } from '@/adapters/device/network';
+import { createBackendServices } from '@/adapters/firebase/createBackendServices';
+import type { Services } from '@/services/services';
+import { createEmulatorClient } from '../emulatorClient';
+import { LOOPBACK_HOST } from '../emulatorSettings';
+import { createDirectoryMediaStore } from '../fakes/directoryMediaStore';
+import { createFakeDialogs } from '../fakes/fakeDialogs';
+import { createFakeBackgroundLocation, createFakeLocation } from '../fakes/fakeLocation';
+import { createFakeNotifications, createFakePushGateway } from '../fakes/fakeNotifications';
+import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
+import { createFakeLinks } from '../fakes/fakeSystem';
+import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
+import { loadBrowserFiles, readBrowserUri } from './standIns/browserFiles';
+import {
+  browserDocumentPicker,
+  browserPhotoPicker,
+  browserSharing,
+} from './standIns/browserPickers';
+import { leafletMap } from './standIns/leafletMap';
+
+export async function createPreviewServices() {
+  const clock = createClock();
+  const documentFiles = await loadBrowserFiles(clock, 'documents');
+  return {
+    ...createBackendServices(createEmulatorClient(LOOPBACK_HOST, browserLocalPersistence)),
+    bundledData,
+    socialSignIn: createFakeSocialSignIn('angler'),
+    mediaStore: createDirectoryMediaStore(documentFiles, readBrowserUri),
+    pushGateway: createFakePushGateway('preview'),
+    storage: AsyncStorage,
+    documentFiles,
+    cacheFiles: await loadBrowserFiles(clock, 'cache'),
+    clock,
+    ids: createIdGenerator(),
+    network: createNetwork(),
+    lifecycle: createLifecycle(),
+    logger: createLogger(),
+    location: createFakeLocation(clock),
+    backgroundLocation: createFakeBackgroundLocation(),
+    photoPicker: browserPhotoPicker,
+    documentPicker: browserDocumentPicker,
+    sharing: browserSharing,
+    clipboard: createClipboard(),
+    links: {
+      ...createFakeLinks(),
+      openWebPage: async (url) => void window.open(url, '_blank', 'noopener'),
+    },
+    notifications: createFakeNotifications(),
+    dialogs: createFakeDialogs(),
+    DateTimePicker: BrowserDateTimePicker,
+    map: leafletMap,
+  } satisfies Services;
+}

@@ -1,0 +1,44 @@
+import { createStore, delMany, entries, set } from 'idb-keyval';
+import type { FileStore } from '@/services/files';
+import type { Clock } from '@/services/system';
+import { createMemoryFiles, type MemoryFile } from '../../fakes/memoryFiles';
+
+/** Persists to IndexedDB and keeps every file in memory, because `getUri` is synchronous. */
+export async function loadBrowserFiles(clock: Clock, rootName: string): Promise<FileStore> {
+  const database = createStore(rootName, 'files');
+  const files = createMemoryFiles(clock, rootName);
+  const objectUrls = new WeakMap<MemoryFile, string>();
+  for (const [path, file] of await entries<string, MemoryFile>(database)) {
+    files.contents.set(path, file);
+  }
+
+  return {
+    ...files,
+    async writeBytes(path, bytes) {
+      await files.writeBytes(path, bytes);
+      await set(path, { bytes, modifiedAt: clock.getTimeMs() }, database);
+    },
+    async removePath(path) {
+      const previousPaths = [...files.contents.keys()];
+      await files.removePath(path);
+      await delMany(
+        previousPaths.filter((filePath) => !files.contents.has(filePath)),
+        database,
+      );
+    },
+    getUri(path) {
+      const file = files.contents.get(path);
+      if (!file) return files.getUri(path);
+      if (!objectUrls.has(file)) {
+        objectUrls.set(file, URL.createObjectURL(new Blob([file.bytes.slice()])));
+      }
+      // As on a phone, the URI ends with the file name.
+      return `${objectUrls.get(file)}#/${path}`;
+    },
+  };
+}
+
+export async function readBrowserUri(uri: string): Promise<Uint8Array> {
+  const response = await fetch(uri);
+  return new Uint8Array(await response.arrayBuffer());
+}

@@ -1,0 +1,56 @@
+import type { DocumentPicker, Sharing } from '@/services/files';
+import type { PhotoPicker } from '@/services/photoPicker';
+
+const PHOTO_WIDTH_PX = 1200;
+const JPEG_QUALITY = 0.7;
+
+function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept,
+      multiple,
+    });
+    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  });
+}
+
+async function readBlob(blob: Blob): Promise<Uint8Array> {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+async function convertToJpeg(file: File): Promise<Uint8Array> {
+  const bitmap = await createImageBitmap(file, { resizeWidth: PHOTO_WIDTH_PX });
+  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
+  return readBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }));
+}
+
+export const browserPhotoPicker: PhotoPicker = {
+  async pickPhotos(_source, maxCount) {
+    const files = await chooseFiles('image/*', maxCount > 1);
+    if (files.length === 0) return { status: 'cancelled' };
+    return {
+      status: 'picked',
+      jpegs: await Promise.all(files.slice(0, maxCount).map(convertToJpeg)),
+    };
+  },
+};
+
+export const browserDocumentPicker: DocumentPicker = {
+  async pickDocument() {
+    const [file] = await chooseFiles('', false);
+    return file ? { name: file.name, sizeBytes: file.size, readBytes: () => readBlob(file) } : null;
+  },
+};
+
+export const browserSharing: Sharing = {
+  async shareFile(uri) {
+    Object.assign(document.createElement('a'), {
+      href: uri,
+      download: uri.split('/').at(-1),
+    }).click();
+  },
+};

@@ -1,0 +1,84 @@
+import * as Leaflet from 'leaflet';
+import { useContext, useEffect, useMemo, useState } from 'react';
+import { createPortal } from 'react-dom';
+import type {
+  MapComponents,
+  MapImageOverlayProps,
+  MapMarkerProps,
+  MapPolylineProps,
+} from '@/services/mapView';
+import { LeafletMapContext, LeafletMapView } from './LeafletMapView';
+
+function useLayer(layer: Leaflet.Layer): void {
+  const map = useContext(LeafletMapContext);
+  useEffect(() => {
+    map?.addLayer(layer);
+    return () => void layer.remove();
+  }, [map, layer]);
+}
+
+function Marker({
+  position,
+  anchor,
+  zIndex = 0,
+  accessibilityLabel,
+  onPress,
+  children,
+}: MapMarkerProps) {
+  const [element] = useState(() => document.createElement('div'));
+  const isInteractive = onPress !== undefined;
+  const marker = useMemo(
+    () =>
+      Leaflet.marker([position.lat, position.lon], {
+        icon: Leaflet.divIcon({ html: element, className: '', iconSize: [0, 0] }),
+        interactive: isInteractive,
+        keyboard: false,
+        zIndexOffset: zIndex * 1000,
+      }),
+    [position.lat, position.lon, element, isInteractive, zIndex],
+  );
+  useLayer(marker);
+  useEffect(() => {
+    marker.on('click', () => onPress?.());
+    return () => void marker.off('click');
+  }, [marker, onPress]);
+
+  const transform = `translate(-50%, ${anchor === 'bottom' ? '-100%' : '-50%'})`;
+  return createPortal(
+    <div
+      role={isInteractive ? 'button' : 'img'}
+      aria-label={accessibilityLabel}
+      style={{ position: 'absolute', width: 'max-content', transform }}
+    >
+      {children}
+    </div>,
+    element,
+  );
+}
+
+function ImageOverlay({ uri, bounds: { south, west, north, east } }: MapImageOverlayProps) {
+  useLayer(
+    useMemo(
+      () => Leaflet.imageOverlay(uri, Leaflet.latLngBounds([south, west], [north, east])),
+      [uri, south, west, north, east],
+    ),
+  );
+  return null;
+}
+
+function Polyline({ points, color, width }: MapPolylineProps) {
+  useLayer(
+    useMemo(() => {
+      const latLngs = points.map(({ lat, lon }) => Leaflet.latLng(lat, lon));
+      return Leaflet.polyline(latLngs, { color, weight: width, interactive: false });
+    }, [points, color, width]),
+  );
+  return null;
+}
+
+export const leafletMap: MapComponents = {
+  MapView: LeafletMapView,
+  Marker,
+  ImageOverlay,
+  Polyline,
+};
