@@ -1,0 +1,42 @@
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { buildWreck } from '@tests/support/wrecks';
+import { createSpot } from '@/spots/spotActions';
+import { getRecords } from '@/store/records';
+import { saveWreckAsSpot } from '@/wrecks/wreckSpots';
+
+let store;
+
+beforeEach(async () => {
+  ({ store } = await signUpInMemory());
+});
+
+test("the spot has the wreck's name and position, and its facts as a note", async () => {
+  const facts = { name: 'Gray Tern', type: 'Tugboat', yearSunk: 1987, seabedDepthFt: 80 };
+  await saveWreckAsSpot(store, buildWreck(facts));
+
+  expect(getRecords(store, 'spots')).toMatchObject([
+    { name: 'Gray Tern', lat: 27.5, lon: -83, note: 'Tugboat · Sunk 1987 · 80 ft to the seabed' },
+  ]);
+});
+
+test('a wreck with no name is saved under its coordinates', async () => {
+  await saveWreckAsSpot(store, buildWreck());
+  expect(getRecords(store, 'spots')[0].name).toMatch(/^Wreck at 27° 30.000′ N/);
+});
+
+test('a long name is shortened to the 60 characters that a spot allows', async () => {
+  await saveWreckAsSpot(store, buildWreck({ name: 'A'.repeat(70) }));
+  expect(getRecords(store, 'spots')[0].name).toHaveLength(60);
+});
+
+test('a wreck that is already a spot under another name is not saved again', async () => {
+  await createSpot(store, { name: 'Grouper hole', lat: 27.50001, lon: -83 });
+  await saveWreckAsSpot(store, buildWreck());
+  expect(getRecords(store, 'spots')).toHaveLength(1);
+});
+
+test('a wreck 50 m from an existing spot is saved', async () => {
+  await createSpot(store, { name: 'Grouper hole', lat: 27.50045, lon: -83 });
+  await saveWreckAsSpot(store, buildWreck());
+  expect(getRecords(store, 'spots')).toHaveLength(2);
+});
