@@ -1,0 +1,79 @@
+import { parseCoordinateText } from '@domain/coordinateText';
+import type { Position } from '@domain/geo';
+import { InputError } from '@domain/InputError';
+import type { Spot } from '@domain/records/collections';
+import { createSearchKey, createSearchMatcher } from '@domain/searchText';
+import type { Wreck } from '@domain/wrecks';
+
+const MAX_NAME_MATCH_COUNT = 50;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export type SearchResult =
+  | { kind: 'coordinates'; target: Position }
+  | { kind: 'spot'; target: Spot }
+  | { kind: 'wreck'; target: Wreck };
+
+type IndexEntry = { result: SearchResult; searchKey: string; haversine: number };
+
+export type SearchOutcome = {
+  results: SearchResult[];
+  /** True if farther matches were left out. */
+  isTruncated: boolean;
+  /** Why text that has the form of coordinates is not a position. */
+  coordinateError?: string;
+};
+
+/** Increases with the great-circle distance, and costs a fraction of `calculateDistanceNm`. */
+function calculateHaversine(from: Position, to: Position): number {
+  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const lonScale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  return latSine * latSine + lonScale * lonSine * lonSine;
+}
+
+/** Orders the spots and named wrecks by distance from `origin`, so that a query needs no sort. */
+export function createSearchIndex(
+  spots: readonly Spot[],
+  wrecks: readonly Wreck[],
+  origin: Position,
+): IndexEntry[] {
+  const entries: IndexEntry[] = [];
+
+  function addEntry(name: string, result: SearchResult) {
+    const haversine = calculateHaversine(origin, result.target);
+    entries.push({ result, searchKey: createSearchKey(name), haversine });
+  }
+
+  for (const spot of spots) addEntry(spot.name, { kind: 'spot', target: spot });
+  for (const wreck of wrecks) {
+    if (wreck.name) addEntry(wreck.name, { kind: 'wreck', target: wreck });
+  }
+  return entries.sort((a, b) => a.haversine - b.haversine);
+}
+
+function searchNames(index: IndexEntry[], query: string): SearchOutcome {
+  const results: SearchResult[] = [];
+  // A query of only punctuation would match every name.
+  if (createSearchKey(query) === '') return { results, isTruncated: false };
+
+  const isMatch = createSearchMatcher(query);
+  for (const { result, searchKey } of index) {
+    if (!isMatch(searchKey)) continue;
+    if (results.length === MAX_NAME_MATCH_COUNT) return { results, isTruncated: true };
+    results.push(result);
+  }
+  return { results, isTruncated: false };
+}
+
+/** Returns the position that `query` spells, if any, followed by the nearest name matches. */
+export function runSearch(index: IndexEntry[], query: string): SearchOutcome {
+  const outcome = searchNames(index, query);
+  try {
+    const position = parseCoordinateText(query);
+    if (!position) return outcome;
+    return { ...outcome, results: [{ kind: 'coordinates', target: position }, ...outcome.results] };
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    return { ...outcome, coordinateError: error.message };
+  }
+}
