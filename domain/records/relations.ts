@@ -20,6 +20,10 @@ const PARENT_RELATIONS: Partial<Record<CollectionName, ParentRelation[]>> = {
   checklistItems: [{ parent: 'checklists', foreignKey: 'checklistId' }],
 };
 
+export function hasParentCollection(collection: CollectionName): boolean {
+  return collection in PARENT_RELATIONS;
+}
+
 /** Returns undefined for a top-level record and for a tombstone. */
 export function getParentReference(
   collection: CollectionName,

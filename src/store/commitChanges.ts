@@ -5,7 +5,7 @@ import type { AppStore, UserData } from './appStore';
 import { StorageError } from './errors';
 import { emitEvent } from './events';
 import { serializeEntry, type RecordEntry } from './recordEntry';
-import { isDeleted } from './recordTables';
+import { isDeleted, setEntry } from './recordTables';
 import { getRecordPrefix, getTrackPointsKey } from './storageKeys';
 
 export type RecordChange = RecordEntry & { collection: CollectionName };
@@ -95,7 +95,7 @@ function publishChanges(store: AppStore, { tables }: UserData, changes: Prepared
   for (const { collection, entry, previous } of changes) {
     const reference = { collection, id: entry.document.id };
     const wasDeleted = isDeleted(tables, reference);
-    tables[collection].entries.set(reference.id, entry);
+    setEntry(tables[collection], entry);
     if (entry.document !== previous?.document) changedCollections.add(collection);
     if (isDeleted(tables, reference) !== wasDeleted) {
       getDescendantCollections(collection).forEach((name) => changedCollections.add(name));

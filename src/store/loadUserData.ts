@@ -6,7 +6,7 @@ import type { UserData } from './appStore';
 import { loadLocalValues } from './localState';
 import { readPrefixedValues } from './readPrefixedValues';
 import { parseEntry, type RecordEntry } from './recordEntry';
-import { createRecordTables, type RecordTables } from './recordTables';
+import { createRecordTables, setEntry, type RecordTables } from './recordTables';
 import {
   getRecordPrefix,
   getTrackPointsKey,
@@ -46,12 +46,12 @@ async function loadTables(
 ): Promise<RecordTables> {
   const tables = createRecordTables();
   for (const collection of COLLECTION_NAMES) {
-    const { entries } = tables[collection];
+    const table = tables[collection];
     const prefix = getRecordPrefix(uid, collection);
     for (const { name: id, text } of await readPrefixedValues(services.storage, allKeys, prefix)) {
       try {
         const entry = parseEntry(text, id);
-        entries.set(id, entry.state === 'unreadable' ? revalidateEntry(collection, entry) : entry);
+        setEntry(table, entry.state === 'unreadable' ? revalidateEntry(collection, entry) : entry);
       } catch (error) {
         services.logger.logError(`Load ${collection}/${id}`, error);
         await quarantineValue(services, uid, { collection, id }, text);

@@ -3,12 +3,15 @@ import type { RecordDocument } from '@domain/records/documents';
 import {
   getChildCollections,
   getParentReference,
+  hasParentCollection,
   type RecordReference,
 } from '@domain/records/relations';
 import type { RecordEntry } from './recordEntry';
 
 type RecordTable = {
   readonly entries: Map<string, RecordEntry>;
+  /** The documents of `entries` that are neither tombstones nor unreadable. */
+  readonly documents: Map<string, RecordDocument>;
   /** The cached result of `getLiveDocuments`. */
   liveDocuments?: readonly RecordDocument[];
 };
@@ -16,11 +19,21 @@ type RecordTable = {
 export type RecordTables = Record<CollectionName, RecordTable>;
 
 export function createRecordTables(): RecordTables {
-  const tables = COLLECTION_NAMES.map((name) => [name, { entries: new Map() }]);
+  const tables = COLLECTION_NAMES.map((name) => [
+    name,
+    { entries: new Map(), documents: new Map() },
+  ]);
   return Object.fromEntries(tables) as RecordTables;
 }
 
-export function hasDeletedAncestor(
+export function setEntry({ entries, documents }: RecordTable, entry: RecordEntry): void {
+  const { state, document } = entry;
+  entries.set(document.id, entry);
+  if (document.deleted || state === 'unreadable') documents.delete(document.id);
+  else documents.set(document.id, document);
+}
+
+function hasDeletedAncestor(
   tables: RecordTables,
   collection: CollectionName,
   document: RecordDocument,
@@ -35,37 +48,36 @@ export function isDeleted(tables: RecordTables, { collection, id }: RecordRefere
   return document.deleted || hasDeletedAncestor(tables, collection, document);
 }
 
-export function hasContent(entry: RecordEntry): boolean {
-  return entry.state !== 'unreadable' && !entry.document.deleted;
-}
-
-function isLive(tables: RecordTables, collection: CollectionName, entry: RecordEntry): boolean {
-  return hasContent(entry) && !hasDeletedAncestor(tables, collection, entry.document);
-}
-
-export function findDocuments(
-  tables: RecordTables,
-  collection: CollectionName,
-  predicate: (entry: RecordEntry) => boolean,
-): RecordDocument[] {
-  return [...tables[collection].entries.values()].filter(predicate).map((entry) => entry.document);
+function getDocuments(tables: RecordTables, collection: CollectionName): RecordDocument[] {
+  return Array.from(tables[collection].documents.values());
 }
 
 export function getLiveDocument(
   tables: RecordTables,
   { collection, id }: RecordReference,
 ): RecordDocument | undefined {
-  const entry = tables[collection].entries.get(id);
-  return entry && isLive(tables, collection, entry) ? entry.document : undefined;
+  const document = tables[collection].documents.get(id);
+  return document && !hasDeletedAncestor(tables, collection, document) ? document : undefined;
 }
 
 export function getLiveDocuments(
   tables: RecordTables,
   collection: CollectionName,
 ): readonly RecordDocument[] {
-  return (tables[collection].liveDocuments ??= findDocuments(tables, collection, (entry) =>
-    isLive(tables, collection, entry),
-  ));
+  const table = tables[collection];
+  if (!table.liveDocuments) {
+    const documents = getDocuments(tables, collection);
+    table.liveDocuments = hasParentCollection(collection)
+      ? documents.filter((document) => !hasDeletedAncestor(tables, collection, document))
+      : documents;
+  }
+  return table.liveDocuments;
+}
+
+export function findOrphans(tables: RecordTables, collection: CollectionName): RecordDocument[] {
+  return getDocuments(tables, collection).filter((document) =>
+    hasDeletedAncestor(tables, collection, document),
+  );
 }
 
 /** Returns the descendants of the records `ids` that are not tombstones. */
@@ -76,7 +88,7 @@ export function findDescendants(
 ): { collection: CollectionName; document: RecordDocument }[] {
   const parentIds = new Set(ids);
   return getChildCollections(collection).flatMap((childCollection) => {
-    const children = findDocuments(tables, childCollection, ({ document }) => {
+    const children = getDocuments(tables, childCollection).filter((document) => {
       const parent = getParentReference(childCollection, document);
       return parent?.collection === collection && parentIds.has(parent.id);
     });
@@ -90,9 +102,8 @@ export function findDescendants(
 
 export function findPendingRecords(tables: RecordTables): RecordReference[] {
   return COLLECTION_NAMES.flatMap((collection) =>
-    findDocuments(tables, collection, ({ state }) => state === 'pending').map(({ id }) => ({
-      collection,
-      id,
-    })),
+    Array.from(tables[collection].entries.values())
+      .filter(({ state }) => state === 'pending')
+      .map(({ document }) => ({ collection, id: document.id })),
   );
 }

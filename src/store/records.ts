@@ -10,11 +10,9 @@ import { subscribeToEvent } from './events';
 import { buildDefault, buildEdit, buildTombstone, commitEdits } from './recordEdits';
 import {
   findDescendants,
-  findDocuments,
+  findOrphans,
   getLiveDocument,
   getLiveDocuments,
-  hasContent,
-  hasDeletedAncestor,
   isDeleted,
 } from './recordTables';
 import { getTrackPointsKey } from './storageKeys';
@@ -62,12 +60,7 @@ export function getOrphanRecords<Name extends CollectionName>(
   collection: Name,
 ): readonly LiveRecord<Name>[] {
   if (!userData) return NO_RECORDS;
-  const orphans = findDocuments(
-    userData.tables,
-    collection,
-    (entry) => hasContent(entry) && hasDeletedAncestor(userData.tables, collection, entry.document),
-  );
-  return castToRecords(orphans);
+  return castToRecords(findOrphans(userData.tables, collection));
 }
 
 /** Reports local edits, pulled changes, sign-in and sign-out. */

@@ -8,6 +8,7 @@ import { commitChanges, type RecordChange } from '../commitChanges';
 import { getLocalState, setLocalState } from '../localState';
 import { assertSessionOpen, enqueueUserTask } from '../storageQueue';
 import { watermarksState } from './syncProgress';
+import { waitForAll } from './waitForAll';
 
 /** A write can become visible after writes with a later `syncedAt`, so pulls overlap. */
 export const PULL_OVERLAP_MS = 5 * MINUTE_MS;
@@ -75,10 +76,10 @@ export async function pullRecords(store: AppStore, userData: UserData): Promise<
   const pulls = COLLECTION_NAMES.map((collection) =>
     pullCollection(store, userData, collection, watermarks, serverTimeMs - PULL_OVERLAP_MS),
   );
-  const results = await Promise.allSettled(pulls);
-
-  assertSessionOpen(store, userData);
-  await setLocalState(store, watermarksState, watermarks);
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
+  try {
+    await waitForAll(pulls);
+  } finally {
+    assertSessionOpen(store, userData);
+    await setLocalState(store, watermarksState, watermarks);
+  }
 }

@@ -6,19 +6,16 @@ import { commitChanges, type RecordChange } from '../commitChanges';
 import { findPendingRecords } from '../recordTables';
 import { getTrackPointsKey } from '../storageKeys';
 import { assertSessionOpen, enqueueUserTask } from '../storageQueue';
+import { waitForAll } from './waitForAll';
 
 // Rules allow 20 document lookups per batch, and each write makes one.
 const BATCH_SIZE = 20;
+const CONCURRENT_BATCH_COUNT = 4;
 
-/** Tracks go last and singly: they are large, and a slow upload must not delay other records. */
-function splitIntoBatches(references: RecordReference[]): RecordReference[][] {
-  const tracks = references.filter(({ collection }) => collection === 'tracks');
-  const others = references.filter(({ collection }) => collection !== 'tracks');
-  const batches = [];
-  for (let start = 0; start < others.length; start += BATCH_SIZE) {
-    batches.push(others.slice(start, start + BATCH_SIZE));
-  }
-  return [...batches, ...tracks.map((track) => [track])];
+function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
 }
 
 async function readWrites(
@@ -73,11 +70,21 @@ async function sendWrites(
 
 /** Uploads the pending records. Resolves to those that the server rejected, which stay pending. */
 export async function pushRecords(store: AppStore, userData: UserData): Promise<RecordReference[]> {
-  const rejectedRecords = [];
-  for (const batch of splitIntoBatches(findPendingRecords(userData.tables))) {
+  const rejectedRecords: RecordReference[] = [];
+  async function pushBatch(batch: RecordReference[]): Promise<void> {
     assertSessionOpen(store, userData);
     const writes = await enqueueUserTask(store, () => readWrites(store, userData, batch));
     rejectedRecords.push(...(await sendWrites(store, userData, writes)));
   }
+
+  const pendingRecords = findPendingRecords(userData.tables);
+  const tracks = pendingRecords.filter(({ collection }) => collection === 'tracks');
+  const otherRecords = pendingRecords.filter(({ collection }) => collection !== 'tracks');
+  const batches = splitIntoChunks(otherRecords, BATCH_SIZE);
+  for (const concurrentBatches of splitIntoChunks(batches, CONCURRENT_BATCH_COUNT)) {
+    await waitForAll(concurrentBatches.map(pushBatch));
+  }
+  // Tracks go last and singly: they are large, and a slow upload must not delay other records.
+  for (const track of tracks) await pushBatch([track]);
   return rejectedRecords;
 }
