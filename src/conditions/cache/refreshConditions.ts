@@ -1,6 +1,7 @@
 import type { ConditionsKey } from '@domain/conditions/keys';
 import type { AppStore } from '@/store/appStore';
 import { getConditionsCache, type CacheSlot, type ConditionsCache } from './conditionsCache';
+import { splitIntoRequests } from './requestSlots';
 import { acquireSlot, releaseSlot } from './slots';
 import { updateSlot } from './updateSlots';
 
@@ -21,18 +22,13 @@ type RefreshOptions = {
   onOutcome?(outcome: RefreshOutcome): void;
 };
 
-function getOutcomeStatus({ state, file, update }: CacheSlot): RefreshOutcome['status'] {
-  if (state.status === 'loading') return 'cancelled';
-  if (file?.isWritten === false) return update ? 'cancelled' : 'storageFull';
-  return state.status;
-}
-
-function getOutcome(slot: CacheSlot): RefreshOutcome {
+function getOutcome({ key, state, file }: CacheSlot, isCancelled = false): RefreshOutcome {
+  const status = file?.isWritten === false ? 'storageFull' : state.status;
   return {
-    key: slot.key,
-    status: getOutcomeStatus(slot),
-    fetchedAt: slot.state.entry?.fetchedAt,
-    sizeBytes: slot.file?.isWritten ? slot.file.bytes.length : 0,
+    key,
+    status: isCancelled || status === 'loading' ? 'cancelled' : status,
+    fetchedAt: state.entry?.fetchedAt,
+    sizeBytes: file?.isWritten ? file.bytes.length : 0,
   };
 }
 
@@ -47,7 +43,7 @@ function refreshKey(
     function finish() {
       signal?.removeEventListener('abort', finish);
       releaseSlot(cache, slot, finishIfSettled);
-      resolve(getOutcome(slot));
+      resolve(getOutcome(slot, signal?.aborted));
     }
 
     // The update ends with the file write, which follows the change of status.
@@ -72,11 +68,17 @@ export async function refreshConditions(
   { signal, onOutcome }: RefreshOptions = {},
 ): Promise<RefreshOutcome[]> {
   const cache = getConditionsCache(store);
-  return Promise.all(
-    keys.map(async (key) => {
-      const outcome = await refreshKey(cache, key, signal);
-      onOutcome?.(outcome);
-      return outcome;
-    }),
-  );
+  async function refreshAndReport(key: ConditionsKey): Promise<RefreshOutcome> {
+    const outcome = await refreshKey(cache, key, signal);
+    onOutcome?.(outcome);
+    return outcome;
+  }
+
+  const outcomes: Promise<RefreshOutcome>[] = [];
+  for (const group of splitIntoRequests(keys)) {
+    outcomes.push(...group.map(refreshAndReport));
+    // On a slow connection, hundreds of parallel downloads would all exceed their timeout.
+    await cache.openBatch?.completion;
+  }
+  return Promise.all(outcomes);
 }

@@ -1,4 +1,4 @@
-import type { RefreshResult } from '@domain/conditions/cacheDocument';
+import { MAX_REFRESH_KEY_COUNT, type RefreshResult } from '@domain/conditions/cacheDocument';
 import { isOutdated } from '@domain/conditions/freshness';
 import { RemoteError } from '@/services/RemoteError';
 import { decodeCacheFile, encodeCacheFile } from './cacheFileCodec';
@@ -47,6 +47,13 @@ async function applyResult(
     const isPolling = status === 'pending' && slot.pendingCount < MAX_PENDING_COUNT;
     setResultStatus(slot, isPolling ? 'loading' : 'failed');
   }
+}
+
+/** Splits `items` into groups that each fit in one `refreshKeys` call. */
+export function splitIntoRequests<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / MAX_REFRESH_KEY_COUNT) }, (_, index) =>
+    items.slice(index * MAX_REFRESH_KEY_COUNT, (index + 1) * MAX_REFRESH_KEY_COUNT),
+  );
 }
 
 /** Makes one `refreshKeys` call and downloads each newer document. Never rejects. */

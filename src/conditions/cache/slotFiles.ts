@@ -4,7 +4,8 @@ import { setSlotState } from './slots';
 
 async function readSlotFile({ files }: ConditionsCache, slot: CacheSlot): Promise<void> {
   const bytes = await files.readFile(slot.cacheId);
-  if (!bytes) return;
+  // A download can complete during the read.
+  if (!bytes || slot.file) return;
   try {
     setSlotState(slot, { entry: decodeCacheFile(slot.key, bytes) });
     slot.file = { bytes, isWritten: true };

@@ -1,8 +1,7 @@
-import { MAX_REFRESH_KEY_COUNT } from '@domain/conditions/cacheDocument';
 import { isOutdated } from '@domain/conditions/freshness';
 import { SECOND_MS } from '@domain/durations';
 import type { CacheSlot, ConditionsCache } from './conditionsCache';
-import { requestSlots } from './requestSlots';
+import { requestSlots, splitIntoRequests } from './requestSlots';
 import { loadSlot, saveSlot } from './slotFiles';
 import { evictIdleSlots, listPolledSlots, setSlotState } from './slots';
 
@@ -37,11 +36,7 @@ async function runBatch(cache: ConditionsCache, slots: CacheSlot[]): Promise<voi
     if (needsRequest(slot, nowMs)) dueSlots.push(slot);
     else setSlotState(slot, { status: 'ready' });
   }
-  const requests: Promise<void>[] = [];
-  for (let index = 0; index < dueSlots.length; index += MAX_REFRESH_KEY_COUNT) {
-    requests.push(requestSlots(cache, dueSlots.slice(index, index + MAX_REFRESH_KEY_COUNT)));
-  }
-  await Promise.all(requests);
+  await Promise.all(splitIntoRequests(dueSlots).map((group) => requestSlots(cache, group)));
   await Promise.all(slots.map((slot) => saveSlot(cache, slot)));
 
   for (const slot of slots) slot.update = undefined;

@@ -62,6 +62,16 @@ describe('requests', () => {
     expect(device.refreshKeys.mock.calls.map(([keys]) => keys.length)).toEqual([24, 24, 2]);
   });
 
+  test('cancellation prevents the remaining batches', async () => {
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onOutcome: () => controller.abort() };
+
+    const outcomes = await refreshConditions(device.store, createKeys(100), options);
+
+    expect(outcomes.at(-1).status).toBe('cancelled');
+    expect(device.refreshKeys.mock.calls.length).toBeLessThanOrEqual(2);
+  });
+
   test('a copy is replaced after 60 minutes', async () => {
     await cacheOutdatedCopy();
 
