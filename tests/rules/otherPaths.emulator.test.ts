@@ -1,0 +1,107 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  Bytes,
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+} from 'firebase/firestore/lite';
+import { setUpRulesProject } from './rulesEnvironment';
+
+const { signInAs, signedOut, server } = setUpRulesProject();
+const owner = signInAs('user-1');
+const otherUser = signInAs('user-2');
+const deletedUser = signInAs('user-3');
+
+beforeAll(() => setDoc(doc(server, 'deletedUsers/user-3'), {}));
+
+test.each([
+  'users',
+  'deletedUsers',
+  'conditionsJobs',
+  'conditionsQueues',
+  'providerHosts',
+  'rateLimits',
+  'serviceReminders',
+  'reminderRuns',
+  'users/user-1/roles',
+])('a client has no access to %s', async (path) => {
+  await assertFails(getDoc(doc(owner, path, 'user-1')));
+  await assertFails(getDocs(collection(owner, path)));
+  await assertFails(setDoc(doc(owner, path, 'user-1'), { userId: 'user-1', role: 'admin' }));
+  await assertFails(deleteDoc(doc(owner, path, 'user-1')));
+});
+
+describe.each(['conditionsCache', 'noticeFeeds'])('%s', (path) => {
+  test('only a signed-in user gets a document', async () => {
+    await assertSucceeds(getDoc(doc(owner, path, 'key')));
+    await assertFails(getDoc(doc(signedOut, path, 'key')));
+    await assertFails(getDoc(doc(deletedUser, path, 'key')));
+  });
+
+  test('a client cannot write', async () => {
+    await assertFails(setDoc(doc(owner, path, 'key'), { payload: '' }));
+    await assertFails(deleteDoc(doc(owner, path, 'key')));
+  });
+});
+
+test('a client cannot list conditionsCache', async () => {
+  await assertFails(getDocs(collection(owner, 'conditionsCache')));
+});
+
+test('a signed-in user lists noticeFeeds', async () => {
+  await assertSucceeds(getDocs(collection(owner, 'noticeFeeds')));
+});
+
+describe('the sync clock', () => {
+  const path = 'users/user-1/sync/clock';
+
+  test("accepts only the server's time", async () => {
+    await assertSucceeds(setDoc(doc(owner, path), { syncedAt: serverTimestamp() }));
+    await assertFails(setDoc(doc(owner, path), { syncedAt: Timestamp.fromMillis(0) }));
+    await assertFails(setDoc(doc(owner, path), { syncedAt: serverTimestamp(), plan: 'pro' }));
+  });
+
+  test('is closed to another user', async () => {
+    await assertFails(setDoc(doc(otherUser, path), { syncedAt: serverTimestamp() }));
+    await assertFails(getDoc(doc(otherUser, path)));
+  });
+});
+
+describe('photoFiles', () => {
+  const path = 'users/user-1/photoFiles/photo-1';
+  const buildJpeg = (sizeBytes: number) => Bytes.fromUint8Array(new Uint8Array(sizeBytes));
+  const file = { userId: 'user-1', ownerType: 'catch', ownerId: 'catch-1', jpeg: buildJpeg(1) };
+
+  test('the owner creates, replaces, gets and deletes a file', async () => {
+    await assertSucceeds(setDoc(doc(owner, path), file));
+    await assertSucceeds(setDoc(doc(owner, path), { ...file, jpeg: buildJpeg(900_000) }));
+    await assertSucceeds(getDoc(doc(owner, path)));
+    await assertSucceeds(deleteDoc(doc(owner, path)));
+  });
+
+  test.each([
+    ['another user', otherUser, 'user-1'],
+    ['a signed-out client', signedOut, 'user-1'],
+    ['a deleted account', deletedUser, 'user-3'],
+  ])('%s has no access', async (_, client, userId) => {
+    const reference = doc(client, 'users', userId, 'photoFiles/photo-1');
+    await assertFails(setDoc(reference, { ...file, userId }));
+    await assertFails(getDoc(reference));
+    await assertFails(deleteDoc(reference));
+  });
+
+  test.each([
+    ['more than 900,000 bytes', { jpeg: buildJpeg(900_001) }],
+    ['text in jpeg', { jpeg: 'text' }],
+    ['another userId', { userId: 'user-2' }],
+    ['an unknown ownerType', { ownerType: 'spot' }],
+    ['an extra field', { role: 'admin' }],
+  ])('a file with %s is denied', async (_, overrides) => {
+    await assertFails(setDoc(doc(owner, path), { ...file, ...overrides }));
+  });
+});

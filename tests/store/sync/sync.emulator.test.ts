@@ -1,0 +1,158 @@
+import { setLogLevel } from 'firebase/firestore/lite';
+import {
+  addEmulatorDevice,
+  createEmulatorDevice,
+  signUpOnEmulator,
+} from '@dev/devices/emulatorDevice';
+import { restartDevice, signUpDevice, type FakeDevice } from '@dev/devices/fakeDevice';
+import { COLLECTION_NAMES, FIELD_SCHEMAS } from '@domain/records/collections';
+import { buildContentCases } from '@tests/rules/fieldValues';
+import { buildRecord, buildSpotFields } from '@tests/support/recordFields';
+import { getProfile, updateProfile } from '@/store/profile';
+import { serializeEntry } from '@/store/recordEntry';
+import { deleteRecord, getRecords, saveRecords } from '@/store/records';
+import { closeSession, getUserId } from '@/store/session';
+import { getRecordPrefix } from '@/store/storageKeys';
+import { syncNow } from '@/store/sync/syncNow';
+import { buildSpotInputs, getRecordIds, saveSpot } from '../storeDevice';
+
+// The SDK logs every denied request.
+beforeAll(() => setLogLevel('silent'));
+
+function buildSpotDocument(userId: string, id: string, overrides = {}) {
+  return { ...buildRecord(id, buildSpotFields(overrides)), userId, deleted: false };
+}
+
+async function readServerSpotIds({ store, services }: FakeDevice) {
+  const query = { collection: 'spots', sinceMs: 0, maxCount: 100 } as const;
+  return (await services.remoteRecords.readPage(getUserId(store), query)).map(({ id }) => id);
+}
+
+test('pulls during 1,000 concurrent writes miss none', async () => {
+  const writer = await signUpOnEmulator();
+  const reader = await addEmulatorDevice(writer);
+  const uid = getUserId(writer.store);
+  async function writeSpots(writerIndex: number) {
+    for (let batchIndex = 0; batchIndex < 10; batchIndex++) {
+      const writes = buildSpotInputs(10, `spot-${writerIndex}-${batchIndex}`).map(({ id }) => ({
+        collection: 'spots' as const,
+        document: buildSpotDocument(uid, id),
+      }));
+      await writer.services.remoteRecords.writeRecords(uid, writes);
+    }
+  }
+
+  let isWriting = true;
+  const writers = Array.from({ length: 10 }, (_, index) => writeSpots(index));
+  const writing = Promise.all(writers).finally(() => (isWriting = false));
+  while (isWriting) await syncNow(reader.store);
+  await writing;
+  await syncNow(reader.store);
+
+  expect(getRecords(reader.store, 'spots')).toHaveLength(1000);
+});
+
+test('one rejected write blocks no other', async () => {
+  const device = await signUpOnEmulator();
+  const uid = getUserId(device.store);
+  const document = buildSpotDocument(uid, 'invalid', { lat: 91 });
+  const key = getRecordPrefix(uid, 'spots') + document.id;
+  await device.services.storage.setItem(key, serializeEntry({ state: 'pending', document }));
+  await restartDevice(device);
+  await saveRecords(device.store, 'spots', buildSpotInputs(25));
+
+  await syncNow(device.store);
+
+  expect(await readServerSpotIds(device)).toHaveLength(25);
+  expect(device.store.syncStatus).toMatchObject({
+    pendingCount: 1,
+    rejectedRecords: [{ collection: 'spots', id: 'invalid' }],
+  });
+});
+
+test("a second account neither sees nor uploads the first account's records", async () => {
+  const device = await signUpOnEmulator();
+  const otherPhone = await addEmulatorDevice(device);
+  await saveSpot(device.store, 'secret');
+  await closeSession(device.store);
+
+  await signUpDevice({ ...device, login: createEmulatorDevice().login });
+  await syncNow(device.store);
+
+  expect(getRecords(device.store, 'spots')).toEqual([]);
+  expect(await readServerSpotIds(device)).toEqual([]);
+  expect(await readServerSpotIds(otherPhone)).toEqual([]);
+});
+
+test('a sync stops when Firebase is signed in to another account', async () => {
+  const { store, services } = await signUpOnEmulator();
+  await saveSpot(store, 'reef');
+  const { email, password } = createEmulatorDevice().login;
+  await services.auth.signUp(email, password);
+
+  await syncNow(store);
+
+  expect(store.syncStatus).toMatchObject({ failure: 'signInExpired', pendingCount: 1 });
+});
+
+test('signing in on a new phone keeps the units and home region', async () => {
+  const settings = {
+    units: 'metric',
+    homeLat: 24.49,
+    homeLon: -81.8,
+    homeName: 'Key West',
+  } as const;
+  const oldPhone = await signUpOnEmulator();
+  await updateProfile(oldPhone.store, settings);
+  await syncNow(oldPhone.store);
+
+  const newPhone = await addEmulatorDevice(oldPhone);
+  await syncNow(newPhone.store);
+  await syncNow(oldPhone.store);
+
+  expect(getProfile(newPhone.store)).toMatchObject(settings);
+  expect(getProfile(oldPhone.store)).toMatchObject(settings);
+});
+
+test('a delete reaches a second phone', async () => {
+  const first = await signUpOnEmulator();
+  const second = await addEmulatorDevice(first);
+  await saveRecords(first.store, 'spots', buildSpotInputs(2));
+  await syncNow(first.store);
+  await syncNow(second.store);
+
+  await deleteRecord(first.store, 'spots', 'spot-0');
+  await syncNow(first.store);
+  await syncNow(second.store);
+
+  expect(getRecordIds(second.store, 'spots')).toEqual(['spot-1']);
+});
+
+test('a name with half of an emoji is uploaded', async () => {
+  const { store } = await signUpOnEmulator();
+  await saveSpot(store, 'reef', 'Reef 🐟'.slice(0, -1));
+
+  await syncNow(store);
+
+  expect(store.syncStatus).toMatchObject({ failure: null, pendingCount: 0 });
+});
+
+test("a full batch of fully populated records stays within the rules' limits", async () => {
+  const { store, services } = await signUpOnEmulator();
+  await syncNow(store);
+  const collections = COLLECTION_NAMES.filter((name) => name !== 'tracks');
+  for (const name of collections) {
+    const fields = FIELD_SCHEMAS[name].parse(buildContentCases(name).fullyPopulated[1]);
+    await saveRecords(
+      store,
+      name,
+      Array.from({ length: 20 }, (_, index) => ({ id: `id-${index}`, fields })),
+    );
+  }
+  const writeRecords = jest.spyOn(services.remoteRecords, 'writeRecords');
+
+  await syncNow(store);
+
+  expect(writeRecords).toHaveBeenCalledTimes(collections.length);
+  expect(store.syncStatus.pendingCount).toBe(0);
+});
