@@ -11,7 +11,7 @@ export type LocationTime = {
 };
 
 /** Returns "3:45 pm" for a time today, and "Sat 3:45 pm" for one on another day of this week. */
-export function formatUpcomingTime(timeMs: number, { today, timeZone }: LocationTime): string {
+export function formatWeekdayTime(timeMs: number, { today, timeZone }: LocationTime): string {
   const date = getLocalDate(timeMs, timeZone);
   const timeText = formatTime(timeMs, timeZone);
   return date === today ? timeText : `${formatWeekday(date)} ${timeText}`;

@@ -20,12 +20,11 @@ export function BuoySection({ position, nowMs }: { position: Position; nowMs: nu
   const wind = findNearestMeasurement(buoys, 'wind', position, nowMs);
   const water = findNearestMeasurement(buoys, 'water', position, nowMs);
 
-  const describeOrigin = ({ buoy, distanceNm, measurement }: NearbyMeasurement) =>
-    joinText([
-      buoy.name ?? `Station ${buoy.stationId}`,
-      `${formatQuantity('distance', distanceNm)} away`,
-      formatAge(measurement.timeMs, nowMs),
-    ]);
+  function describeOrigin({ buoy, distanceNm, measurement }: NearbyMeasurement): string {
+    const name = buoy.name ?? `Station ${buoy.stationId}`;
+    const distance = formatQuantity('distance', distanceNm);
+    return `${name}\n${distance} away · ${formatAge(measurement.timeMs, nowMs)}`;
+  }
 
   return (
     <ConditionsSection title="Measured at buoys" data={data} nowMs={nowMs}>

@@ -13,7 +13,7 @@ import {
 } from '../calculations/currents';
 import {
   describeTimeZone,
-  formatUpcomingTime,
+  formatWeekdayTime,
   type LocationTime,
 } from '../calculations/locationTime';
 import { selectCurrentStation } from '../calculations/nearbyStations';
@@ -74,7 +74,7 @@ export function CurrentSection({ position: { lat, lon }, time }: Props) {
       {upcomingEvents.map((event) => (
         <CurrentRow
           key={event.kind}
-          title={`${EVENT_NAMES[event.kind]} · ${formatUpcomingTime(event.timeMs, time)}`}
+          title={`${EVENT_NAMES[event.kind]} · ${formatWeekdayTime(event.timeMs, time)}`}
           current={event}
         />
       ))}

@@ -1,10 +1,14 @@
 import { useState } from 'react';
-import { formatDateTime } from '@domain/time/timeText';
+import { formatAge } from '@domain/time/timeText';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { formatTitleCase, joinText } from '../calculations/conditionsText';
-import { describeTimeZone, type LocationTime } from '../calculations/locationTime';
+import {
+  describeTimeZone,
+  formatWeekdayTime,
+  type LocationTime,
+} from '../calculations/locationTime';
 import type { ZoneConditions } from '../hooks/useZoneConditions';
 import { ConditionsSection, MissingDataRow } from './ConditionsSection';
 
@@ -30,7 +34,8 @@ export function OfficialForecastSection({ zoneConditions, time }: Props) {
           title={zone.name ?? zoneName ?? `Zone ${zone.zoneId}`}
           subtitle={joinText([
             isNearby && 'Nearest saved zone',
-            `Issued ${formatDateTime(data.entry.issuedAt, time.timeZone, time.nowMs)}`,
+            `Issued ${formatWeekdayTime(data.entry.issuedAt, time)}`,
+            formatAge(data.entry.issuedAt, time.nowMs),
           ])}
         />
       ) : (

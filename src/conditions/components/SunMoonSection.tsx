@@ -7,7 +7,7 @@ import {
   MAX_SOLUNAR_RATING,
   type SolunarPeriod,
 } from '@domain/astronomy/solunar';
-import { calculateSunMoonEvents, type SunMoonEvent } from '@domain/astronomy/sunMoonEvents';
+import { calculateSunMoonEvents, calculateTwilightEvents } from '@domain/astronomy/sunMoonEvents';
 import type { Position } from '@domain/geo';
 import { formatNumber } from '@domain/numberText';
 import type { LocalDate } from '@domain/time/localDates';
@@ -33,16 +33,28 @@ const MOON_ICONS: Record<MoonPhaseName, IconName> = {
   'Waning crescent': 'moon-waning-crescent',
 };
 
+const EVENT_NAMES = {
+  dawn: 'First light',
+  sunrise: 'Sunrise',
+  sunset: 'Sunset',
+  dusk: 'Last light',
+  moonrise: 'Moonrise',
+  moonset: 'Moonset',
+};
+
 function calculateAlmanac(position: Position, date: LocalDate, timeZone: string) {
   const day = { ...position, ...getDayRange(date, timeZone) };
   const noonMs = getMidpointMs(day);
   return {
     noonMs,
-    events: calculateSunMoonEvents(day),
+    events: [...calculateSunMoonEvents(day), ...calculateTwilightEvents(day)],
     moon: calculateMoonPhase(noonMs),
     rating: calculateSolunarRating(day),
-    // A period that spans midnight is listed once, on the day of its peak.
-    periods: calculateSolunarPeriods(day).filter((period) => isInRange(getMidpointMs(period), day)),
+    // A period that spans midnight is listed once, on the day of its peak. A start on the
+    // previous evening would read as this evening, so it is clipped.
+    periods: calculateSolunarPeriods(day)
+      .filter((period) => isInRange(getMidpointMs(period), day))
+      .map((period) => ({ ...period, startMs: Math.max(period.startMs, day.startMs) })),
   };
 }
 
@@ -63,11 +75,12 @@ export function SunMoonSection({ position: { lat, lon }, date, time }: Props) {
     [lat, lon, date, timeZone],
   );
 
-  function describeEvent(kind: SunMoonEvent['kind'], label: string): string {
+  function describeEvent(kind: keyof typeof EVENT_NAMES): string {
+    const name = EVENT_NAMES[kind];
     const times = events
       .filter((event) => event.kind === kind)
       .map((event) => formatTime(event.timeMs, timeZone));
-    return times.length > 0 ? `${label} ${times.join(' and ')}` : `No ${kind}`;
+    return times.length > 0 ? `${name} ${times.join(' and ')}` : `No ${name.toLowerCase()}`;
   }
 
   function describePeriods(kind: SolunarPeriod['kind']): string {
@@ -95,13 +108,13 @@ export function SunMoonSection({ position: { lat, lon }, date, time }: Props) {
       <Row title="Minor periods" value={describePeriods('minor')} />
       <Row
         leading={<Icon name="white-balance-sunny" color="personalBests" />}
-        title="Sun"
-        subtitle={joinText([describeEvent('sunrise', 'Rises'), describeEvent('sunset', 'Sets')])}
+        title={joinText([describeEvent('sunrise'), describeEvent('sunset')])}
+        subtitle={joinText([describeEvent('dawn'), describeEvent('dusk')])}
       />
       <Row
         leading={<Icon name={MOON_ICONS[moon.name]} color="personalBests" />}
         title={`${moon.name} · ${formatNumber(moon.illuminatedFraction * 100)}% lit`}
-        subtitle={joinText([describeEvent('moonrise', 'Rises'), describeEvent('moonset', 'Sets')])}
+        subtitle={joinText([describeEvent('moonrise'), describeEvent('moonset')])}
       />
     </Section>
   );

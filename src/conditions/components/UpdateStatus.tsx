@@ -14,7 +14,7 @@ type Props = {
 };
 
 const STATUS_TEXTS: Record<ConditionsStatus, string | undefined> = {
-  loading: 'Updating…',
+  loading: 'Refreshing…',
   offline: 'Offline',
   failed: 'Couldn’t update',
   ready: undefined,

@@ -4,7 +4,7 @@ import { formatAge } from '@domain/time/timeText';
 import { Text } from '@/ui/Text';
 import { createAdvisoryReport, listRecentHeadlines } from '../../calculations/advisories';
 import { formatTitleCase, joinText } from '../../calculations/conditionsText';
-import { formatUpcomingTime, type LocationTime } from '../../calculations/locationTime';
+import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
 import type { ZoneConditions } from '../../hooks/useZoneConditions';
 import { RetryButton, UpdateStatus } from '../UpdateStatus';
 import { NoticeLine } from './NoticeLine';
@@ -15,8 +15,8 @@ type Props = { zoneConditions: ZoneConditions; time: LocationTime };
 function listPeriodTexts({ onsetMs, endMs }: Advisory, time: LocationTime): string[] {
   const isUpcoming = onsetMs !== undefined && onsetMs > time.nowMs;
   return [
-    ...(isUpcoming ? [`from ${formatUpcomingTime(onsetMs, time)}`] : []),
-    ...(endMs === undefined ? [] : [`until ${formatUpcomingTime(endMs, time)}`]),
+    ...(isUpcoming ? [`from ${formatWeekdayTime(onsetMs, time)}`] : []),
+    ...(endMs === undefined ? [] : [`until ${formatWeekdayTime(endMs, time)}`]),
   ];
 }
 
@@ -37,7 +37,7 @@ function AdvisoryText({ advisory, time }: { advisory: Advisory; time: LocationTi
 }
 
 export function AdvisoryLine({ zoneConditions, time }: Props) {
-  const { zone, advisories: data, forecast } = zoneConditions;
+  const { zone, isNearby, advisories: data, forecast } = zoneConditions;
   const { advisories, isCurrent } = createAdvisoryReport(data.entry, time.nowMs);
   const [advisory] = advisories;
   const [headline] = listRecentHeadlines(forecast.entry, time.nowMs);
@@ -66,7 +66,15 @@ export function AdvisoryLine({ zoneConditions, time }: Props) {
   if (headline)
     return <NoticeLine icon="alert" color="warning" title={formatTitleCase(headline)} />;
   if (isCurrent) {
-    return <NoticeLine icon="check-circle" color="success" title="No marine advisories" />;
+    const detail = isNearby ? 'in the nearest saved zone' : undefined;
+    return (
+      <NoticeLine
+        icon="check-circle"
+        color="success"
+        title="No marine advisories"
+        detail={detail}
+      />
+    );
   }
   if (zone === null) {
     return (

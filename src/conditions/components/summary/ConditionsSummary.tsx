@@ -27,7 +27,7 @@ export function ConditionsSummary({ data, zoneConditions, tideStation, time }: P
       {data.point.surface === 'land' && (
         <NoticeLine icon="terrain" color="secondaryText" title="No marine data at this point" />
       )}
-      <SummaryCard point={data.point} tideStation={tideStation} time={time} />
+      <SummaryCard data={data} tideStation={tideStation} time={time} />
       <UpdateStatus
         subject="present conditions"
         data={data}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '@domain/conditions/stations';
-import { formatTime } from '@domain/time/timeText';
+import { formatAge, formatTime } from '@domain/time/timeText';
 import { createRangeAround } from '@domain/timeRange';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Section } from '@/ui/Section';
@@ -10,15 +10,16 @@ import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { describeWaves, describeWind, joinText } from '../../calculations/conditionsText';
 import { calculatePressureTrend, sampleForecast } from '../../calculations/forecast';
 import type { LocationTime } from '../../calculations/locationTime';
-import { sampleSstF, type MarinePoint } from '../../calculations/marinePoint';
+import { sampleSstF } from '../../calculations/marinePoint';
 import { calculateTideState } from '../../calculations/tides';
+import type { MarinePointData } from '../../hooks/useMarinePoint';
 import { useTidePrediction } from '../../hooks/useTidePrediction';
 import { getWaveColor, getWindColor } from '../severityColors';
 import { SummaryReading } from './SummaryReading';
 
-type Props = { point: MarinePoint; tideStation?: Station; time: LocationTime };
+type Props = { data: MarinePointData; tideStation?: Station; time: LocationTime };
 
-function TideReading({ tideStation, time }: Omit<Props, 'point'>) {
+function TideReading({ tideStation, time }: Omit<Props, 'data'>) {
   const { formatQuantityParts } = useUnits();
   const { prediction } = useTidePrediction(tideStation, createRangeAround(time.nowMs, 0));
   const tide = prediction && calculateTideState(prediction, time.nowMs);
@@ -34,11 +35,13 @@ function TideReading({ tideStation, time }: Omit<Props, 'point'>) {
   );
 }
 
-export function SummaryCard({ point, tideStation, time }: Props) {
+export function SummaryCard({ data: { point, states }, tideStation, time }: Props) {
   const { units, formatQuantity, formatQuantityParts } = useUnits();
   const { nowMs } = time;
   const step = useMemo(() => sampleForecast(point, nowMs), [point, nowMs]);
   const pressure = formatQuantity('pressure', step.pressureHpa);
+  const [, , sstState] = states;
+  const sstImage = point.sst && sstState?.entry;
 
   return (
     <Section>
@@ -58,7 +61,11 @@ export function SummaryCard({ point, tideStation, time }: Props) {
           color={getWindColor(step.windKt)}
         />
         <TideReading tideStation={tideStation} time={time} />
-        <SummaryReading label="Water" {...formatQuantityParts('temperature', sampleSstF(point))} />
+        <SummaryReading
+          label="Water"
+          {...formatQuantityParts('temperature', sampleSstF(point))}
+          detail={sstImage && formatAge(sstImage.issuedAt, nowMs)}
+        />
       </View>
       {step.pressureHpa !== undefined && (
         <Text variant="caption" style={styles.airLine}>

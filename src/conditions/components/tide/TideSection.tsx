@@ -12,7 +12,7 @@ import { Section } from '@/ui/Section';
 import { getDayRange } from '../../calculations/dayRange';
 import {
   describeTimeZone,
-  formatUpcomingTime,
+  formatWeekdayTime,
   type LocationTime,
 } from '../../calculations/locationTime';
 import { useTidePrediction } from '../../hooks/useTidePrediction';
@@ -63,7 +63,7 @@ export function TideSection(props: Props) {
   const { prediction } = data;
   const isToday = date === time.today;
   const formatExtremeTime = (timeMs: number) =>
-    isToday ? formatUpcomingTime(timeMs, time) : formatTime(timeMs, time.timeZone);
+    isToday ? formatWeekdayTime(timeMs, time) : formatTime(timeMs, time.timeZone);
 
   if (!station) {
     return (
