@@ -1,0 +1,326 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { restartDevice } from '@dev/devices/fakeDevice';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { createFakeProviders } from '@dev/functions/providers/createFakeProviders';
+import { getCacheId } from '@domain/conditions/keys';
+import { findStation } from '@domain/conditions/stations';
+import { HOUR_MS } from '@domain/durations';
+import { createProvider } from '@functions/providers/provider';
+import { fetchLastResult } from '@tests/support/collectResults';
+import { ConditionsReport } from '@/conditions/components/ConditionsReport';
+import { DayConditions } from '@/conditions/components/DayConditions';
+import { updateProfile } from '@/store/profile';
+import { StoreProvider } from '@/store/StoreContext';
+import { UiProvider } from '@/ui/UiProvider';
+
+const NOW_MS = Date.parse('2027-01-07T10:00-05:00');
+const OFF_TAMPA_BAY = { lat: 27.6, lon: -82.9 };
+const OLD_TAMPA_BAY = { lat: 27.95, lon: -82.63 };
+const ST_PETERSBURG = findStation('tide', '8726520');
+
+// Predictions and tiles are slow to compute, so the tests share each result.
+const fakeProviders = createFakeProviders(() => NOW_MS);
+const resultsByCacheId = {};
+const memoizedProvider = createProvider(
+  (key) => (resultsByCacheId[getCacheId(key)] ??= fetchLastResult(fakeProviders, key)),
+);
+const failingProvider = createProvider(() => Promise.reject(new Error('Provider timeout')));
+
+function createFixedProvider(payload) {
+  return createProvider(async () => ({ source: 'Test source', issuedAt: NOW_MS, payload }));
+}
+
+function createDevice(providers = {}, timeZone?) {
+  const defaults = Object.fromEntries(
+    Object.keys(fakeProviders).map((type) => [type, memoizedProvider]),
+  );
+  return signUpInMemory({ timeMs: NOW_MS, timeZone, providers: { ...defaults, ...providers } });
+}
+
+function createZoneProviders(advisories, headlines = []) {
+  const periods = ['TODAY', 'TONIGHT', 'FRI', 'FRI NIGHT'].map((name) => ({ name, text: 'Calm.' }));
+  return {
+    advisories: createFixedProvider(advisories),
+    marineForecast: createFixedProvider({ headlines, periods }),
+  };
+}
+
+function StatefulReport({ position }) {
+  const [stationId, setStationId] = useState();
+  return (
+    <ConditionsReport
+      position={position}
+      tideStationId={stationId}
+      onTideStationChange={setStationId}
+    />
+  );
+}
+
+function waitUntilLoaded() {
+  return waitFor(() => expect(screen.queryAllByText(/…/).length).toBe(0));
+}
+
+async function renderOnDevice(device, element) {
+  render(
+    <StoreProvider store={device.store}>
+      <UiProvider mode="day">{element}</UiProvider>
+    </StoreProvider>,
+  );
+  await waitUntilLoaded();
+}
+
+async function renderReport(position, device?) {
+  await renderOnDevice(device ?? (await createDevice()), <StatefulReport position={position} />);
+}
+
+async function cacheReport(position, providers?) {
+  const device = await createDevice(providers);
+  await renderReport(position, device);
+  screen.unmount();
+  await restartDevice(device);
+  return device;
+}
+
+function listExtremeTitles() {
+  return screen.getAllByText(/^(High|Low) · /).map((element) => element.props.children);
+}
+
+describe('summary', () => {
+  test('shows waves, wind, tide, water, air and pressure', async () => {
+    await renderReport(OFF_TAMPA_BAY);
+
+    expect(screen.getByLabelText(/^Waves, \d+\.\d ft, [NESW]+, \d+ s$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Wind, \d+ kt, [NESW]+, gusts \d+$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Tide, -?\d\.\d ft rising, high /)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Water, \d+\.\d °F, \d+ \w+ ago$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Air \d+ °F · Pressure [\d.]+ inHg, \w+$/)).toBeOnTheScreen();
+  });
+
+  test('uses the units of the profile', async () => {
+    const device = await createDevice(createZoneProviders([]));
+    await updateProfile(device.store, { units: 'metric' });
+
+    await renderReport(OFF_TAMPA_BAY, device);
+
+    expect(screen.getByLabelText(/^Waves, [\d.]+ m,/)).toBeOnTheScreen();
+    expect(screen.queryByText(/\bft\b|°F/)).toBeNull();
+  });
+
+  test('says that land has no marine data', async () => {
+    await renderReport({ lat: 28.54, lon: -81.38 });
+
+    expect(screen.getByText('No marine data at this point')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Waves, not available')).toBeOnTheScreen();
+  });
+
+  test('says how far from a bay the waves are sampled', async () => {
+    await renderReport(OLD_TAMPA_BAY);
+
+    expect(screen.getAllByText(/Waves are for open water [\d.]+ nm away/)).not.toHaveLength(0);
+  });
+
+  test('names the time zone when the phone is in another', async () => {
+    await renderReport(OFF_TAMPA_BAY, await createDevice({}, 'America/Denver'));
+
+    expect(screen.getByText(/^Sunrise 7:2\d am/)).toBeOnTheScreen();
+    expect(screen.getAllByText(/Times in EST/)).not.toHaveLength(0);
+  });
+});
+
+describe('advisories', () => {
+  const advisory = {
+    id: 'advisory-1',
+    event: 'Small Craft Advisory',
+    description: 'North winds\n20 to 25 kt.',
+    endMs: NOW_MS + 6 * HOUR_MS,
+  };
+
+  test('an advisory expands to its full text', async () => {
+    await renderReport(OFF_TAMPA_BAY, await createDevice(createZoneProviders([advisory])));
+
+    fireEvent.press(screen.getByText('until 4:00 pm'));
+
+    expect(screen.getByText('North winds 20 to 25 kt.')).toBeOnTheScreen();
+  });
+
+  test('an ended advisory is hidden', async () => {
+    const providers = createZoneProviders([{ ...advisory, endMs: NOW_MS - 1 }]);
+
+    await renderReport(OFF_TAMPA_BAY, await createDevice(providers));
+
+    expect(screen.getByText('No marine advisories')).toBeOnTheScreen();
+  });
+
+  test('a warning that is only a forecast headline does not read as none', async () => {
+    await renderReport(
+      OFF_TAMPA_BAY,
+      await createDevice(createZoneProviders([], ['GALE WARNING'])),
+    );
+
+    expect(screen.getAllByText('Gale Warning')).toHaveLength(2);
+    expect(screen.queryByText('No marine advisories')).toBeNull();
+  });
+
+  test.each(['advisories', 'marineZone'])(
+    'a failed %s source reads as unavailable',
+    async (type) => {
+      const providers = { ...createZoneProviders([]), [type]: failingProvider };
+
+      await renderReport(OFF_TAMPA_BAY, await createDevice(providers));
+
+      expect(screen.getByText('Advisories unavailable')).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('tides', () => {
+  test('Cedar Run, a subordinate station, has a curve marked as estimated', async () => {
+    await renderReport(findStation('tide', '8533941'));
+
+    expect(screen.getByLabelText('48-hour tide curve for Cedar Run')).toBeOnTheScreen();
+    expect(screen.getByText('Estimated curve')).toBeOnTheScreen();
+  });
+
+  test('stations 8724405 and 8724378, in one 0.1° cell, each have their own tides', async () => {
+    await renderReport(findStation('tide', '8724405'));
+    const saddlebunchTitles = listExtremeTitles();
+
+    fireEvent.press(screen.getByLabelText(/^Tide station, Saddlebunch Keys, Channel No. 3/));
+    fireEvent.press(await screen.findByText('Perky'));
+    await screen.findByLabelText('48-hour tide curve for Perky');
+    await waitUntilLoaded();
+
+    expect(listExtremeTitles().filter((title) => saddlebunchTitles.includes(title))).toEqual([]);
+  });
+
+  test('a day with a single high and a negative low lists exactly those', async () => {
+    const extremes = [
+      { kind: 'high', timeMs: Date.parse('2027-03-09T21:40-05:00'), heightFt: 2.2 },
+      { kind: 'low', timeMs: Date.parse('2027-03-10T08:15-05:00'), heightFt: -0.7 },
+      { kind: 'high', timeMs: Date.parse('2027-03-10T22:30-05:00'), heightFt: 2.3 },
+      { kind: 'low', timeMs: Date.parse('2027-03-11T09:05-05:00'), heightFt: -0.6 },
+    ];
+    const providers = { tideExtremes: createFixedProvider(extremes), tideCurve: failingProvider };
+    await renderReport(ST_PETERSBURG, await createDevice(providers));
+
+    fireEvent(screen.getByLabelText('Tide date'), 'change', Date.parse('2027-03-10T12:00-05:00'));
+    await waitUntilLoaded();
+
+    expect(listExtremeTitles()).toEqual(['Low · 8:15 am', 'High · 10:30 pm']);
+    expect(screen.getByText('-0.7 ft')).toBeOnTheScreen();
+  });
+
+  test('a station with a gauge shows the observed level', async () => {
+    const waterLevel = createFixedProvider({ timeMs: NOW_MS, heightFt: 5.5 });
+
+    await renderReport(ST_PETERSBURG, await createDevice({ waterLevel }));
+
+    expect(await screen.findByText('5.5 ft')).toBeOnTheScreen();
+    expect(screen.getByText(/ ft above predicted$/)).toBeOnTheScreen();
+  });
+});
+
+describe('other sections', () => {
+  test('show the current, buoys, water color, clarity and solunar rating', async () => {
+    await renderReport(OFF_TAMPA_BAY);
+
+    expect(screen.getByText(/^Slack · /)).toBeOnTheScreen();
+    expect(screen.getByText(/^Peak (flood|ebb) · /)).toBeOnTheScreen();
+    expect(screen.getByText(/^Waves \d+\.\d ft/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Color · \w/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Clarity · About \d+ ft$/)).toBeOnTheScreen();
+    expect(screen.getByText('Fish activity · 4 of 4')).toBeOnTheScreen();
+  });
+
+  test('a solunar period that began yesterday is listed from midnight', async () => {
+    await renderReport(OFF_TAMPA_BAY);
+
+    expect(screen.getByText(/^12:00 am – 1:0\d am/)).toBeOnTheScreen();
+  });
+
+  test('a forecast day expands to eight 3-hour steps', async () => {
+    await renderReport(OFF_TAMPA_BAY);
+
+    fireEvent.press(screen.getByLabelText(/^Wed, Jan 13, wind/));
+
+    expect(screen.getAllByLabelText(/^\d+ [ap]m, wind \d+ kt/)).toHaveLength(8);
+  });
+
+  test('the official forecast expands to every period', async () => {
+    await renderReport(OFF_TAMPA_BAY, await createDevice(createZoneProviders([])));
+
+    fireEvent.press(screen.getByText('Show all 4 periods'));
+
+    expect(screen.getByText('Fri Night')).toBeOnTheScreen();
+  });
+});
+
+describe('a failed source', () => {
+  test('leaves the other sections intact', async () => {
+    await renderReport(OFF_TAMPA_BAY, await createDevice({ tile: failingProvider }));
+
+    expect(screen.getByText('Couldn’t load the forecast')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^48-hour tide curve/)).toBeOnTheScreen();
+    expect(screen.queryByText('No marine data at this point')).toBeNull();
+  });
+
+  test('loads when the user tries again', async () => {
+    const buoys = { ...failingProvider };
+    await renderReport(OFF_TAMPA_BAY, await createDevice({ buoys }));
+    Object.assign(buoys, memoizedProvider);
+
+    fireEvent.press(screen.getByLabelText('Try Again: buoy readings'));
+
+    expect(await screen.findByText(/^Waves \d+\.\d ft/)).toBeOnTheScreen();
+  });
+});
+
+describe('a cached report', () => {
+  test('renders with no request', async () => {
+    const device = await cacheReport(OFF_TAMPA_BAY);
+    const refreshKeys = jest.spyOn(device.services.remoteConditions, 'refreshKeys');
+
+    await renderReport(OFF_TAMPA_BAY, device);
+
+    expect(screen.getByLabelText(/^Waves, \d/)).toBeOnTheScreen();
+    expect(refreshKeys).not.toHaveBeenCalled();
+  });
+
+  test('states its age offline, and does not claim that there are no advisories', async () => {
+    const device = await cacheReport(OFF_TAMPA_BAY, createZoneProviders([]));
+    device.services.network.setState('offline');
+    device.services.clock.advanceTime(30 * HOUR_MS);
+
+    await renderReport(OFF_TAMPA_BAY, device);
+
+    expect(screen.getByLabelText(/^Waves, \d/)).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Offline · Updated 30 h ago/)).not.toHaveLength(0);
+    expect(screen.getByText('Advisories unavailable')).toBeOnTheScreen();
+  });
+
+  test('supplies its zone to a nearby point that is first opened offline', async () => {
+    const device = await cacheReport(OFF_TAMPA_BAY);
+    device.services.network.setState('offline');
+
+    await renderReport({ lat: 27.5, lon: -83.1 }, device);
+
+    expect(await screen.findByText(/^Nearest saved zone/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Waters off /)).toBeOnTheScreen();
+  });
+});
+
+describe('DayConditions', () => {
+  test.each([
+    ['2027-01-09', 1],
+    ['2027-01-20', 0],
+  ])('%s has tides, solunar periods and %d forecast days', async (date, expectedDayCount) => {
+    const element = <DayConditions position={OFF_TAMPA_BAY} date={date} />;
+
+    await renderOnDevice(await createDevice(), element);
+
+    expect(screen.getByLabelText(/^24-hour tide curve/)).toBeOnTheScreen();
+    expect(screen.getByText('Major periods')).toBeOnTheScreen();
+    expect(screen.queryAllByLabelText(/, wind \d/)).toHaveLength(expectedDayCount);
+  });
+});
