@@ -4,6 +4,7 @@ import type { Bounds, Position } from '@domain/geo';
 /** The visible area: its center, and its full height and width in degrees. */
 export type MapRegion = Position & { latSpan: number; lonSpan: number };
 
+/** A command that arrives before the map is ready runs once it is. */
 export type MapViewHandle = { animateToRegion(region: MapRegion): void };
 
 export type MapViewProps = {

@@ -1,12 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { formatCoordinates } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
 import { Banner } from '@/ui/Banner';
 import { describeError } from '@/ui/errorText';
+import { FloatingCard } from '@/ui/Floating';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
 import { HeaderButton } from '@/ui/SheetHeader';
+import { Text } from '@/ui/Text';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import { getTargetRegion, zoomToPosition } from '../camera';
 import { useMapCamera } from '../hooks/useMapCamera';
@@ -79,7 +82,6 @@ export function LocationPicker({
       <Sheet
         isFullScreen
         title={title}
-        subtitle={formatCoordinates(pickedPosition)}
         onClose={onClose}
         left={<HeaderButton label="Cancel" onPress={onClose} />}
         right={
@@ -113,8 +115,22 @@ export function LocationPicker({
           {children}
         </ThemedMap>
         <Crosshair />
+        <FloatingCard style={styles.coordinates}>
+          <Text variant="headline" align="center">
+            {formatCoordinates(pickedPosition)}
+          </Text>
+        </FloatingCard>
         <MapControls camera={camera} onLocate={moveCrosshair} />
       </Sheet>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  coordinates: {
+    alignSelf: 'center',
+    margin: SCREEN_MARGIN,
+    paddingVertical: 8,
+    pointerEvents: 'none',
+  },
+});

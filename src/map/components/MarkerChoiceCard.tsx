@@ -17,6 +17,8 @@ type Props = { choices: MarkerChoice[]; onClose(): void };
 /** A card and not a modal, because iOS cannot present a modal from a screen under an open sheet. */
 export function MarkerChoiceCard({ choices, onClose }: Props) {
   const { colors } = useTheme();
+  const collator = new Intl.Collator('en-US', { numeric: true });
+  const sortedChoices = [...choices].sort((a, b) => collator.compare(a.title, b.title));
 
   function selectChoice(choice: MarkerChoice) {
     onClose();
@@ -32,7 +34,7 @@ export function MarkerChoiceCard({ choices, onClose }: Props) {
         <IconButton icon="close" label="Close list" color="secondaryText" onPress={onClose} />
       </View>
       <FlatList
-        data={choices}
+        data={sortedChoices}
         initialNumToRender={20}
         ItemSeparatorComponent={Separator}
         renderItem={({ item }) => (
