@@ -15,7 +15,7 @@ export type AuthErrorKind =
   /** No connection, a timeout or a server fault. The request may or may not have been applied. */
   | 'unavailable'
   | 'invalidEmail'
-  /** The password is wrong, the email has no account, or the provider's token was refused. */
+  /** The password is wrong, or the email has no account. */
   | 'invalidCredential'
   | 'emailInUse'
   | 'weakPassword'

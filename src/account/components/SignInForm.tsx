@@ -41,6 +41,7 @@ export function SignInForm() {
 
   function toggleNewAccount() {
     editor.form.clearErrors();
+    submit.clearFailure();
     setIsNewAccount(!isNewAccount);
   }
 

@@ -19,12 +19,13 @@ export function useAuthAction<Args extends unknown[]>(
 ) {
   const { network } = useServices();
   const [failure, setFailure] = useState<string>();
+  const clearFailure = () => setFailure(undefined);
 
   async function runAction(...args: Args) {
-    setFailure(undefined);
+    clearFailure();
     if (!network.isOnline()) throw new InputError(OFFLINE_MESSAGE);
     await action(...args).catch(throwInputError);
   }
 
-  return { ...useAction(operation, runAction, setFailure), failure };
+  return { ...useAction(operation, runAction, setFailure), failure, clearFailure };
 }

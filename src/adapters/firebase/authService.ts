@@ -79,6 +79,21 @@ function createFirebaseCredential(credential: SignInCredential): AuthCredential 
   }
 }
 
+async function sendCredential<Result>(
+  operation: string,
+  credential: SignInCredential,
+  request: (firebaseCredential: AuthCredential) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await sendAuthRequest(operation, () => request(createFirebaseCredential(credential)));
+  } catch (error) {
+    const isRefused = error instanceof AuthError && error.kind === 'invalidCredential';
+    if (!isRefused || credential.provider === 'password') throw error;
+    // A refused provider token indicates a configuration fault, which the user cannot correct.
+    throw new AuthError('unknown', error.message, { cause: error.cause });
+  }
+}
+
 async function reauthenticateUser(auth: Auth, uid: string, credential: AuthCredential) {
   await auth.authStateReady();
   if (auth.currentUser?.uid === uid) {
@@ -111,14 +126,14 @@ export function createAuthService({ auth, functions }: FirebaseClient): AuthServ
       }),
 
     signIn: (credential) =>
-      sendAuthRequest('signIn', async () => {
-        const { user } = await signInWithCredential(auth, createFirebaseCredential(credential));
+      sendCredential('signIn', credential, async (firebaseCredential) => {
+        const { user } = await signInWithCredential(auth, firebaseCredential);
         return { uid: user.uid, email: user.email, provider: credential.provider };
       }),
 
     reauthenticate: (uid, credential) =>
-      sendAuthRequest('reauthenticate', () =>
-        reauthenticateUser(auth, uid, createFirebaseCredential(credential)),
+      sendCredential('reauthenticate', credential, (firebaseCredential) =>
+        reauthenticateUser(auth, uid, firebaseCredential),
       ),
 
     sendPasswordReset: (email) =>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { Spot } from '@domain/records/collections';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -75,8 +74,6 @@ function SavedSpotEditor({ spot }: { spot: Spot }) {
         recordName: spot.name,
         message: SPOT_DELETION_MESSAGE,
         onDelete: () => deleteSpot(store, spot.id),
-        // The spot's detail sheet can be open underneath.
-        onDeleted: () => router.dismissTo('/'),
       }}
     >
       <SpotFields editor={editor} />

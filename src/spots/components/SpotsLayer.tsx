@@ -1,3 +1,4 @@
+import type { Spot } from '@domain/records/collections';
 import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
 import { useRecords } from '@/store/useRecords';
 import { useOpenSpot } from '../hooks/useOpenSpot';
@@ -10,7 +11,7 @@ export function SpotsLayer() {
       items={spots}
       color="spots"
       pluralName="spots"
-      describeItem={(spot) => ({ label: spot.name, subtitle: spot.note, icon: 'map-marker' })}
+      describeItem={(spot: Spot) => ({ label: spot.name, subtitle: spot.note, icon: 'map-marker' })}
       onPressItem={openSpot}
     />
   );

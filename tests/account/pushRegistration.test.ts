@@ -1,0 +1,80 @@
+import { signInDevice } from '@dev/devices/fakeDevice';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { waitUntil } from '@tests/support/waitUntil';
+import {
+  removePushToken,
+  requestNotificationPermission,
+  startPushRegistration,
+} from '@/account/pushRegistration';
+import { signOut } from '@/account/signOut';
+import { getRecord } from '@/store/records';
+import { getDeviceId } from '@/store/session';
+
+let device, stopRegistration;
+
+const getTokenRecord = () => getRecord(device.store, 'pushTokens', getDeviceId(device.store));
+
+/** The fakes use no timers, so an update is complete after one turn of the event loop. */
+const flushPromises = () => new Promise(setImmediate);
+
+async function enterForeground() {
+  device.services.lifecycle.enterForeground();
+  await flushPromises();
+}
+
+beforeEach(async () => {
+  device = await signUpInMemory();
+  jest.spyOn(device.services.pushGateway, 'register').mockResolvedValue('first-token');
+  stopRegistration = startPushRegistration(device.store);
+  await waitUntil(getTokenRecord);
+});
+afterEach(() => stopRegistration());
+
+test('stores the token under the device id', () => {
+  expect(getTokenRecord().token).toBe('first-token');
+});
+
+test('does not rewrite an unchanged token', async () => {
+  const record = getTokenRecord();
+  await enterForeground();
+  expect(getTokenRecord()).toBe(record);
+});
+
+test('stores a changed token', async () => {
+  device.services.pushGateway.register.mockResolvedValue('second-token');
+  await enterForeground();
+  expect(getTokenRecord().token).toBe('second-token');
+});
+
+test('keeps the token when registration fails', async () => {
+  device.services.pushGateway.register.mockRejectedValue(new Error('Timeout'));
+  await enterForeground();
+  expect(getTokenRecord().token).toBe('first-token');
+});
+
+test('deletes the token when notifications are blocked', async () => {
+  device.services.notifications.setPermission('denied');
+  await enterForeground();
+  expect(getTokenRecord()).toBeUndefined();
+});
+
+test('registers once the user allows notifications', async () => {
+  device.services.notifications.setPermission('undetermined');
+  await enterForeground();
+  await requestNotificationPermission(device.store);
+  await flushPromises();
+  expect(getTokenRecord().token).toBe('first-token');
+});
+
+test('does not register again during a sign-out', async () => {
+  await removePushToken(device.store);
+  await enterForeground();
+  expect(getTokenRecord()).toBeUndefined();
+});
+
+test('registers again at the next sign-in', async () => {
+  await signOut(device.store);
+  await signInDevice(device);
+  await flushPromises();
+  expect(getTokenRecord().token).toBe('first-token');
+});

@@ -1,0 +1,189 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addMemoryDevice, createMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { APP_SETTINGS_URL } from '@dev/fakes/fakeSystem';
+import { buildSpotFields } from '@tests/support/recordFields';
+import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
+import { saveHomeRegion } from '@/account/homeRegion';
+import { signInWithProvider } from '@/account/signIn';
+import { RemoteError } from '@/services/RemoteError';
+import { getProfile, updateProfile } from '@/store/profile';
+import { getRecords, saveRecord } from '@/store/records';
+import { getUserId } from '@/store/session';
+import { syncNow } from '@/store/sync/syncNow';
+
+let device;
+
+beforeEach(async () => {
+  device = await signUpInMemory();
+  device.services.notifications.setPermission('undetermined');
+});
+
+const saveSpot = () =>
+  saveRecord(device.store, 'spots', 'spot-1', buildSpotFields({ name: 'North Reef' }));
+const findSignInButton = () => screen.findByRole('button', { name: 'Sign In' });
+
+test('choosing Metric changes the units', async () => {
+  await renderApp(device, '/settings');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Metric' }));
+  await screen.findByRole('radio', { name: 'Metric', checked: true });
+  expect(getProfile(device.store).units).toBe('metric');
+});
+
+test('a data credit opens the site of its source', async () => {
+  await renderApp(device, '/settings');
+  await pressButton('Data credits');
+  await pressButton(/National Data Buoy Center/);
+  await waitFor(() =>
+    expect(device.services.links.openedUrls).toEqual(['https://www.ndbc.noaa.gov']),
+  );
+});
+
+describe('home region', () => {
+  const PROMPT_TITLE = 'Where do you fish?';
+
+  test('a map point replaces the named region', async () => {
+    await renderApp(device, '/settings');
+    await pressButton('Choose a point on the map');
+    await fillField('Coordinates', '24.5, -81.75');
+    await pressButton('Done');
+    expect(await screen.findByText('24° 30.000′ N, 81° 45.000′ W')).toBeOnTheScreen();
+  });
+
+  test('a new account can choose one from the map', async () => {
+    await renderApp(device);
+    await pressButton('Choose Region');
+    fireEvent.press(await screen.findByRole('radio', { name: /Casco Bay/ }));
+    await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen());
+    expect(getProfile(device.store)).toMatchObject({ homeName: 'Casco Bay', homeLat: 43.64 });
+  });
+
+  test('the offer can be skipped', async () => {
+    await renderApp(device);
+    await pressButton('Skip home region');
+    await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen());
+  });
+
+  test('a second phone receives the choice and is not asked again', async () => {
+    await saveHomeRegion(device.store, { name: 'Casco Bay', lat: 43.64, lon: -70.08 });
+    await syncNow(device.store);
+    const secondDevice = await addMemoryDevice(device);
+    await renderApp(secondDevice);
+    await waitFor(() => expect(getProfile(secondDevice.store).homeName).toBe('Casco Bay'));
+    expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  });
+});
+
+describe('service reminders', () => {
+  test('turning them on asks for permission and registers for pushes', async () => {
+    await updateProfile(device.store, { areServiceRemindersEnabled: false });
+    await renderApp(device, '/settings');
+    fireEvent(
+      await screen.findByRole('switch', { name: 'Service reminders' }),
+      'valueChange',
+      true,
+    );
+    await waitFor(() => expect(getRecords(device.store, 'pushTokens')).toHaveLength(1));
+  });
+
+  test('blocked notifications lead to the system settings', async () => {
+    device.services.notifications.setPermission('denied');
+    await renderApp(device, '/settings');
+    await pressButton('Open Phone Settings');
+    await waitFor(() => expect(device.services.links.openedUrls).toEqual([APP_SETTINGS_URL]));
+  });
+
+  test('the warning disappears once the system allows notifications', async () => {
+    device.services.notifications.setPermission('denied');
+    await renderApp(device, '/settings');
+    const warning = await screen.findByText(/This phone blocks notifications/);
+    device.services.notifications.setPermission('granted');
+    await act(async () => device.services.lifecycle.enterForeground());
+    expect(warning).not.toBeOnTheScreen();
+  });
+});
+
+describe('sync', () => {
+  test('offline changes are counted', async () => {
+    device.services.network.setState('offline');
+    await saveSpot();
+    await renderApp(device, '/settings');
+    await pressButton(/1 change waiting/);
+    expect(await screen.findByText(/There’s no connection/)).toBeOnTheScreen();
+  });
+
+  test('a rejected write is named until a retry succeeds', async () => {
+    const { rejectedIds } = device.backend.remoteRecords;
+    rejectedIds.add('spot-1');
+    await saveSpot();
+    await renderApp(device, '/settings/sync');
+    const rejectedRow = await screen.findByText('North Reef');
+
+    rejectedIds.clear();
+    await pressButton('Sync Now');
+    await screen.findByText('Up to date');
+    expect(rejectedRow).not.toBeOnTheScreen();
+  });
+
+  test('signing in again after an expired session sends the waiting changes', async () => {
+    const requestSpy = jest
+      .spyOn(device.services.remoteRecords, 'readServerTimeMs')
+      .mockRejectedValue(new RemoteError('unauthenticated', 'Token revoked'));
+    await saveSpot();
+    await renderApp(device, '/settings/sync');
+    await fillField('Password', device.login.password);
+
+    requestSpy.mockRestore();
+    await pressButton('Sign In Again');
+    await screen.findByText('Up to date');
+    expect(
+      device.backend.remoteRecords.getDocuments(getUserId(device.store), 'spots'),
+    ).toHaveLength(1);
+  });
+
+  test('signing out says that unsent changes are kept', async () => {
+    device.services.network.setState('offline');
+    await saveSpot();
+    await renderApp(device, '/settings');
+    await pressButton('Sign out');
+    await screen.findByText(/^1 unsent change will stay on this phone/);
+    await pressDialogButton('Sign Out');
+    expect(await findSignInButton()).toBeOnTheScreen();
+  });
+});
+
+describe('account deletion', () => {
+  async function submitDeletion(password, dialogButtonName) {
+    jest.spyOn(device.services.auth, 'deleteAccount');
+    await renderApp(device, '/settings/delete-account');
+    if (password) await fillField('Password', password);
+    await pressButton('Delete My Account');
+    await pressDialogButton(dialogButtonName);
+  }
+
+  test('the password and a confirmation delete the account', async () => {
+    await submitDeletion(device.login.password, 'Delete');
+    await findSignInButton();
+    expect(device.services.auth.deleteAccount).toHaveBeenCalledTimes(1);
+  });
+
+  test('a wrong password is explained and deletes nothing', async () => {
+    await submitDeletion('wrong', 'Delete');
+    await screen.findByText(/email and password don’t match/);
+    expect(device.services.auth.deleteAccount).not.toHaveBeenCalled();
+  });
+
+  test('cancelling deletes nothing', async () => {
+    await submitDeletion(device.login.password, 'Cancel');
+    await screen.findByRole('button', { name: 'Delete My Account', disabled: false });
+    expect(device.services.auth.deleteAccount).not.toHaveBeenCalled();
+  });
+
+  test.each(['google', 'apple'])('a %s account is confirmed by its provider', async (provider) => {
+    device = createMemoryDevice();
+    await signInWithProvider(device.store, provider);
+    jest.spyOn(device.services.socialSignIn, 'requestCredential');
+    await submitDeletion(undefined, 'Delete');
+    await findSignInButton();
+    expect(device.services.socialSignIn.requestCredential).toHaveBeenCalledWith(provider);
+  });
+});

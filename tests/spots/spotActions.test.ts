@@ -1,0 +1,38 @@
+import { restartDevice } from '@dev/devices/fakeDevice';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { buildCatchFields } from '@tests/support/recordFields';
+import { createSpot, deleteSpot, setSpotTideStation, updateSpot } from '@/spots/spotActions';
+import { getRecord, saveRecord } from '@/store/records';
+
+const POSITION = { lat: 27.6, lon: -82.8 };
+const VALUES = { name: 'North Reef', ...POSITION };
+let device, spotId;
+
+const getSpot = () => getRecord(device.store, 'spots', spotId);
+
+beforeEach(async () => {
+  device = await signUpInMemory();
+  spotId = await createSpot(device.store, VALUES);
+  await setSpotTideStation(device.store, spotId, '8726347');
+});
+
+test('a spot remembers its tide station after a restart', async () => {
+  await restartDevice(device);
+  expect(getSpot().tideStationId).toBe('8726347');
+});
+
+test('a small change of position keeps the tide station', async () => {
+  await updateSpot(device.store, getSpot(), { ...VALUES, lat: 27.601 });
+  expect(getSpot()).toMatchObject({ lat: 27.601, tideStationId: '8726347' });
+});
+
+test('moving a spot more than a mile clears its tide station', async () => {
+  await updateSpot(device.store, getSpot(), { ...VALUES, lat: 26.6 });
+  expect(getSpot().tideStationId).toBeUndefined();
+});
+
+test('deleting a spot leaves its catches with their coordinates', async () => {
+  await saveRecord(device.store, 'catches', 'catch-1', buildCatchFields({ spotId, ...POSITION }));
+  await deleteSpot(device.store, spotId);
+  expect(getRecord(device.store, 'catches', 'catch-1')).toMatchObject(POSITION);
+});
