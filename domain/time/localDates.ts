@@ -4,8 +4,17 @@ import { getUtcOffsetMs } from './timeZones';
 /** A calendar date with no time zone, as YYYY-MM-DD. String order is chronological order. */
 export type LocalDate = string;
 
+// `toISOString` dominates the cost of grouping a long log by day.
+const datesByDayIndex = new Map<number, LocalDate>();
+
 function getUtcDate(timeMs: number): LocalDate {
-  return new Date(timeMs).toISOString().slice(0, 10);
+  const dayIndex = Math.floor(timeMs / DAY_MS);
+  let date = datesByDayIndex.get(dayIndex);
+  if (!date) {
+    date = new Date(timeMs).toISOString().slice(0, 10);
+    datesByDayIndex.set(dayIndex, date);
+  }
+  return date;
 }
 
 export function getLocalDate(timeMs: number, timeZone: string): LocalDate {

@@ -20,6 +20,11 @@ type Props<Value> = {
   createCustomValue?(text: string): Value;
 };
 
+function moveSelectedFirst<Value>(options: readonly Option<Value>[], selectedValue?: Value) {
+  const isSelected = (option: Option<Value>) => option.value === selectedValue;
+  return [...options.filter(isSelected), ...options.filter((option) => !isSelected(option))];
+}
+
 /** A modal list of choices. Mount it to open it. */
 export function OptionPicker<Value>({
   title,
@@ -33,6 +38,8 @@ export function OptionPicker<Value>({
   const typedText = query.trim();
   const matches = useMemo(() => filterOptions(options, typedText), [options, typedText]);
   const isSearchable = !!createCustomValue || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  // In a long list, the current choice would otherwise be out of view.
+  const orderedMatches = isSearchable ? moveSelectedFirst(matches, value) : matches;
 
   function createCustomOptions(): Option<Value>[] {
     if (!createCustomValue || typedText === '') return [];
@@ -62,7 +69,7 @@ export function OptionPicker<Value>({
       }
     >
       <List
-        data={[...matches, ...createCustomOptions()]}
+        data={[...orderedMatches, ...createCustomOptions()]}
         renderItem={({ item }) => (
           <Row
             title={item.label}

@@ -36,6 +36,8 @@ export type RowProps = ContentProps &
 
 function RowContent(props: ContentProps) {
   const { title, titleColor, subtitle, value, icon, iconColor, leading, children } = props;
+  // Beside a chevron the value only previews another screen. Otherwise it is the reading itself.
+  const valueColor = props.hasChevron ? 'secondaryText' : 'text';
   return (
     <>
       {leading || (icon && <IconDisc name={icon} color={iconColor} />)}
@@ -51,7 +53,7 @@ function RowContent(props: ContentProps) {
         {children}
       </View>
       {!!value && (
-        <Text variant="unit" align="right" style={styles.value}>
+        <Text variant="unit" color={valueColor} align="right" style={styles.value}>
           {value}
         </Text>
       )}

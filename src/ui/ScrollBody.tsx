@@ -8,7 +8,7 @@ export function useBodyStyle(): ViewStyle {
   const insets = useSafeAreaInsets();
   return {
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 8,
+    paddingTop: 12,
     paddingBottom: insets.bottom + 24,
     gap: 20,
   };

@@ -66,7 +66,7 @@ export function Sheet({
         />
       </View>
       {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-      <View style={styles.fill}>
+      <View style={[styles.body, { borderTopColor: colors.divider }]}>
         {children}
         <ToastOutlet style={styles.toast} />
       </View>
@@ -76,6 +76,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  body: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
   grabber: {
     position: 'absolute',
     top: 8,

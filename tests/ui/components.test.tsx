@@ -17,10 +17,7 @@ import { ThemePicker } from '@/ui/theme/ThemePicker';
 import { saveThemePosition, useThemeMode } from '@/ui/theme/useThemeMode';
 import { ToastOutlet } from '@/ui/toast/ToastOutlet';
 import { useToast } from '@/ui/toast/ToastProvider';
-import { renderUi } from './renderUi';
-
-const pressControl = (name, role = 'button') =>
-  fireEventAsync.press(screen.getByRole(role, { name }));
+import { pressControl, renderUi } from './renderUi';
 
 test('a missing statistic is announced as not available', () => {
   render(<StatCell label="Waves" value="—" />);
@@ -118,6 +115,7 @@ describe('option picker', () => {
       <OptionPicker
         title="Species"
         options={options}
+        value="Snook"
         onSelect={onSelect}
         onClose={() => {}}
         createCustomValue={(text) => text}
@@ -126,6 +124,11 @@ describe('option picker', () => {
     await fireEventAsync.changeText(screen.getByRole('searchbox'), query);
     return onSelect;
   }
+
+  test('the current choice comes first in a searchable list', async () => {
+    await searchSpecies('');
+    expect(screen.getAllByRole('radio')[0]).toBeChecked();
+  });
 
   test('a search matches subtitles and hides other options', async () => {
     await searchSpecies('DRUM');

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { FakeDialogHost } from '@dev/fakes/FakeDialogHost';
 import { createFakeDialogs } from '@dev/fakes/fakeDialogs';
@@ -12,7 +12,7 @@ import { openSession } from '@/store/session';
 import { StoreProvider } from '@/store/StoreContext';
 import { UiProvider } from '@/ui/UiProvider';
 
-export const NOON_MS = Date.parse('2027-01-07T12:00-05:00');
+const NOON_MS = Date.parse('2027-01-07T12:00-05:00');
 
 /** Renders `element` for a signed-in user, without the app's routes or background work. */
 export async function renderUi(element, profile = {}) {
@@ -36,4 +36,8 @@ export async function renderUi(element, profile = {}) {
     </StoreProvider>,
   );
   return store;
+}
+
+export function pressControl(name, role = 'button') {
+  return fireEventAsync.press(screen.getByRole(role, { name }));
 }

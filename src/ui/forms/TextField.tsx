@@ -51,7 +51,7 @@ export function TextField<Values>({
             onChangeText={setText}
             style={[styles.input, inputProps.multiline && styles.multiline]}
           />
-          {trailing}
+          {!!trailing && <View style={styles.trailing}>{trailing}</View>}
         </View>
         {visibleSuggestions.length > 0 && (
           <View style={styles.suggestions}>
@@ -71,5 +71,6 @@ const styles = StyleSheet.create({
   inputRow: { flexDirection: 'row', alignItems: 'center', marginTop: -4 },
   input: { flex: 1 },
   multiline: { minHeight: 88, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
+  trailing: { marginRight: -10 },
   suggestions: { paddingBottom: 8 },
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { z } from 'zod';
 import { catchFields } from '@domain/records/catches';
 import { checklistItemFields } from '@domain/records/checklists';
@@ -18,7 +18,8 @@ import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { latParam, useRouteParams } from '@/ui/navigation/routeParams';
 import { getScreenOptions } from '@/ui/navigation/screenPresets';
 import { Text } from '@/ui/Text';
-import { renderUi } from '../renderUi';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { pressControl, renderUi } from '../renderUi';
 
 const catchSchema = catchFields
   .pick({
@@ -100,8 +101,6 @@ async function openEditor({ Form = CatchForm, units, onSave = jest.fn(), ...form
   return onSave;
 }
 
-const pressControl = (name, role = 'button') =>
-  fireEventAsync.press(screen.getByRole(role, { name }));
 const typeText = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
 
 async function saveAndGetValues(onSave) {
@@ -154,6 +153,22 @@ describe('saving', () => {
     await pressControl('Save');
     expect(screen.getByRole('alert', { name: expected })).toBeVisible();
     expect(onSave).not.toHaveBeenCalled();
+  });
+
+  test('a corrected value is saved after a refused save', async () => {
+    const onSave = await openEditor();
+    await typeText('Weight', '0');
+    await pressControl('Save');
+    await typeText('Weight', '8.2');
+    expect(await saveAndGetValues(onSave)).toMatchObject({ weightLb: 8.2 });
+  });
+
+  test('a refused save scrolls to the invalid field', async () => {
+    await openEditor();
+    View.prototype.measureLayout.mockImplementationOnce((_parent, onSuccess) => onSuccess(0, 500));
+    await typeText('Weight', '0');
+    await pressControl('Save');
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 500 - SCREEN_MARGIN });
   });
 
   test('correcting one field clears an error that it caused in another', async () => {
