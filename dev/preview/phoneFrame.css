@@ -14,3 +14,9 @@
     transform: translateZ(0);
   }
 }
+
+/* Phones draw no focus ring around a text field. */
+input:focus,
+textarea:focus {
+  outline: none;
+}

@@ -31,6 +31,10 @@ function convertToBounds({ lat, lon, latSpan, lonSpan }: MapRegion): Leaflet.Lat
   );
 }
 
+function showRegion(map: Leaflet.Map, region: MapRegion): void {
+  map.fitBounds(convertToBounds(region), { animate: false });
+}
+
 function getRegion(map: Leaflet.Map): MapRegion {
   const bounds = map.getBounds();
   return {
@@ -43,6 +47,7 @@ function getRegion(map: Leaflet.Map): MapRegion {
 /** A right click stands in for a long press. */
 export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
+  const pendingRegionRef = useRef<MapRegion | null>(props.initialRegion);
   const [map, setMap] = useState<Leaflet.Map | null>(null);
   const colors = MAP_COLORS[props.themeMode];
 
@@ -60,7 +65,7 @@ export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
       worldCopyJump: true,
       dragging: !props.isStatic,
       scrollWheelZoom: !props.isStatic,
-    }).fitBounds(convertToBounds(props.initialRegion)),
+    }),
   );
 
   useEffect(() => {
@@ -75,6 +80,8 @@ export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
         .on('move', ({ target }) => reportMove(getRegion(target)))
         .on('moveend', ({ target }) => reportRegion(getRegion(target))));
       visibleMap.invalidateSize();
+      if (pendingRegionRef.current) showRegion(visibleMap, pendingRegionRef.current);
+      pendingRegionRef.current = null;
       setMap(visibleMap);
       reportRegion(getRegion(visibleMap));
     });
@@ -94,7 +101,10 @@ export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
   }, [map, colors]);
 
   useImperativeHandle(ref, () => ({
-    animateToRegion: (region) => map?.fitBounds(convertToBounds(region), { animate: false }),
+    animateToRegion(region) {
+      if (map?.getContainer().clientHeight) showRegion(map, region);
+      else pendingRegionRef.current = region;
+    },
   }));
 
   return (
