@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeRegionPrompt } from '@/account/components/HomeRegionPrompt';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { ToastOutlet } from '@/ui/toast/ToastOutlet';
+import { SearchBar } from '../search/SearchBar';
 
 const CONTROL_GAP = 8;
 
@@ -10,6 +11,7 @@ export function TopControls() {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.controls, { top: insets.top + CONTROL_GAP }]}>
+      <SearchBar />
       <HomeRegionPrompt />
       <ToastOutlet />
     </View>
