@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, type CollectionName } from '@domain/records/collections';
+import type { CollectionName } from '@domain/records/collections';
 import { isValidDocument } from '@domain/records/documents';
 import type { RecordReference } from '@domain/records/relations';
 import type { Services } from '@/services/services';
@@ -8,6 +8,7 @@ import { readPrefixedValues } from './readPrefixedValues';
 import { parseEntry, type RecordEntry } from './recordEntry';
 import { createRecordTables, setEntry, type RecordTables } from './recordTables';
 import {
+  getAllRecordsPrefix,
   getRecordPrefix,
   getTrackPointsKey,
   getTrackPointsPrefix,
@@ -45,17 +46,18 @@ async function loadTables(
   allKeys: readonly string[],
 ): Promise<RecordTables> {
   const tables = createRecordTables();
-  for (const collection of COLLECTION_NAMES) {
-    const table = tables[collection];
-    const prefix = getRecordPrefix(uid, collection);
-    for (const { name: id, text } of await readPrefixedValues(services.storage, allKeys, prefix)) {
-      try {
-        const entry = parseEntry(text, id);
-        setEntry(table, entry.state === 'unreadable' ? revalidateEntry(collection, entry) : entry);
-      } catch (error) {
-        services.logger.logError(`Load ${collection}/${id}`, error);
-        await quarantineValue(services, uid, { collection, id }, text);
-      }
+  const values = await readPrefixedValues(services.storage, allKeys, getAllRecordsPrefix(uid));
+  for (const { name, text } of values) {
+    const separatorIndex = name.indexOf('/');
+    const collection = name.slice(0, separatorIndex) as CollectionName;
+    const id = name.slice(separatorIndex + 1);
+    try {
+      const entry = parseEntry(text, id);
+      const isUnreadable = entry.state === 'unreadable';
+      setEntry(tables[collection], isUnreadable ? revalidateEntry(collection, entry) : entry);
+    } catch (error) {
+      services.logger.logError(`Load ${name}`, error);
+      await quarantineValue(services, uid, { collection, id }, text);
     }
   }
   return tables;

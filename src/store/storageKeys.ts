@@ -16,8 +16,12 @@ export function getUserStatePrefix(uid: string): string {
   return getUserStorageKey(uid, 'state/');
 }
 
+export function getAllRecordsPrefix(uid: string): string {
+  return getUserStorageKey(uid, 'records/');
+}
+
 export function getRecordPrefix(uid: string, collection: CollectionName): string {
-  return getUserStorageKey(uid, `records/${collection}/`);
+  return `${getAllRecordsPrefix(uid)}${collection}/`;
 }
 
 export function getTrackPointsPrefix(uid: string): string {

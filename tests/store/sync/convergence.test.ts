@@ -25,7 +25,14 @@ const operation: fc.Arbitrary<Operation> = fc.oneof(
 );
 const step: fc.Arbitrary<Step> = fc.record({
   operations: fc.array(operation, { minLength: 1, maxLength: 3 }),
-  writeFault: fc.constantFrom('none', 'none', 'lostRequest', 'lostAcknowledgement', 'delayed'),
+  writeFault: fc.constantFrom(
+    'none',
+    'none',
+    'lostRequest',
+    'lostAcknowledgement',
+    'delayed',
+    'editedInFlight',
+  ),
   crash: fc.option(fc.record({ deviceIndex, keyCount: fc.nat(6) }), { freq: 2 }),
   elapsedMs: fc.constantFrom(0, 1, MINUTE_MS, HOUR_MS),
 });

@@ -4,6 +4,7 @@ import { DAY_MS } from '@domain/durations';
 import type { RecordDocument } from '@domain/records/documents';
 import { buildBoatFields, buildTrackFields, buildTripFields } from '@tests/support/recordFields';
 import { RemoteError } from '@/services/RemoteError';
+import type { RecordWrite } from '@/services/remoteRecords';
 import type { AppStore } from '@/store/appStore';
 import { StorageError } from '@/store/errors';
 import { deleteRecord, saveRecord, subscribeToRecords } from '@/store/records';
@@ -18,7 +19,7 @@ const CLOCK_OFFSETS_MS = [-365 * DAY_MS, 0, 365 * DAY_MS];
 type Target = { collection: (typeof SIMULATED_COLLECTIONS)[number]; id: string };
 
 /** A `delayed` write times out and reaches the server during a later step. */
-type WriteFault = 'none' | 'lostRequest' | 'lostAcknowledgement' | 'delayed';
+type WriteFault = 'none' | 'lostRequest' | 'lostAcknowledgement' | 'delayed' | 'editedInFlight';
 
 export type Operation = { deviceIndex: number } & (
   | { kind: 'edit'; target: Target; value: number }
@@ -49,6 +50,12 @@ function saveValue(store: AppStore, { collection, id }: Target, value: number): 
       return saveRecord(store, collection, id, fields);
     }
   }
+}
+
+async function editRecordInFlight(store: AppStore, writes: RecordWrite[]): Promise<void> {
+  const { collection, document } = writes.at(-1)!;
+  if (collection === 'profiles') return;
+  await saveValue(store, { collection, id: document.id } as Target, 0);
 }
 
 async function runOperation(store: AppStore, operation: Operation): Promise<void> {
@@ -89,18 +96,23 @@ export async function runSimulation(steps: Step[]) {
     return store;
   }
 
-  const writeRecords: typeof server.writeRecords = async (uid, writes) => {
-    if (writeFault === 'none') return server.writeRecords(uid, writes);
+  async function writeWithFault(store: AppStore, uid: string, writes: RecordWrite[]) {
+    if (writeFault === 'editedInFlight') await editRecordInFlight(store, writes);
+    if (writeFault === 'none' || writeFault === 'editedInFlight')
+      return server.writeRecords(uid, writes);
     if (writeFault === 'lostAcknowledgement') await server.writeRecords(uid, writes);
     if (writeFault === 'delayed') delayedWrites.push(() => server.writeRecords(uid, writes));
     throw new RemoteError('unavailable', writeFault);
-  };
+  }
 
   const devices = await Promise.all(
     CLOCK_OFFSETS_MS.map(async (offsetMs, index) => {
-      const { store, services } = await openDevice({ ...server, writeRecords }, `device${index}`);
-      services.clock.advanceTime(offsetMs);
-      return { services, store: observeVersions(store) };
+      const device = await openDevice(server, `device${index}`);
+      const { clock, remoteRecords } = device.services;
+      clock.advanceTime(offsetMs);
+      remoteRecords.writeRecords = (uid, writes) => writeWithFault(device.store, uid, writes);
+      observeVersions(device.store);
+      return device;
     }),
   );
 
