@@ -107,14 +107,19 @@ export function SunMoonSection({ position: { lat, lon }, date, time }: Props) {
       <Row title="Major periods" value={describePeriods('major')} />
       <Row title="Minor periods" value={describePeriods('minor')} />
       <Row
-        leading={<Icon name="white-balance-sunny" color="personalBests" />}
-        title={joinText([describeEvent('sunrise'), describeEvent('sunset')])}
-        subtitle={joinText([describeEvent('dawn'), describeEvent('dusk')])}
+        leading={<Icon name="weather-sunset-up" color="personalBests" />}
+        title={describeEvent('sunrise')}
+        subtitle={describeEvent('dawn')}
+      />
+      <Row
+        leading={<Icon name="weather-sunset-down" color="personalBests" />}
+        title={describeEvent('sunset')}
+        subtitle={describeEvent('dusk')}
       />
       <Row
         leading={<Icon name={MOON_ICONS[moon.name]} color="personalBests" />}
         title={`${moon.name} · ${formatNumber(moon.illuminatedFraction * 100)}% lit`}
-        subtitle={joinText([describeEvent('moonrise'), describeEvent('moonset')])}
+        subtitle={joinText([describeEvent('moonrise'), describeEvent('moonset')], '\n')}
       />
     </Section>
   );

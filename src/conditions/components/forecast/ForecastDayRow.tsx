@@ -78,7 +78,6 @@ export function ForecastDayRow({ day, time }: Props) {
             <ForecastCell
               value={waves.value}
               detail={waveDetail}
-              fromDeg={day.waveFromDeg}
               color={getWaveColor(day.waveHeightFt?.max)}
             />
           }

@@ -9,7 +9,7 @@ import { summarizeForecastDays } from '../../calculations/forecastDays';
 import { describeTimeZone, type LocationTime } from '../../calculations/locationTime';
 import type { MarinePointData } from '../../hooks/useMarinePoint';
 import { ConditionsSection, MissingDataRow } from '../ConditionsSection';
-import { ColumnText, ForecastColumns } from './ForecastColumns';
+import { ForecastCell, ForecastColumns } from './ForecastColumns';
 import { ForecastDayRow } from './ForecastDayRow';
 
 type Props = {
@@ -41,9 +41,9 @@ export function ForecastSection({ data: { point, states, retry }, time, date }: 
     >
       {days.length > 0 ? (
         <ForecastColumns
-          wind={<ColumnText>{`Wind, ${getUnitSymbol('windSpeed', units)}`}</ColumnText>}
-          waves={<ColumnText>{`Waves, ${getUnitSymbol('height', units)}`}</ColumnText>}
-          air={<ColumnText>Air</ColumnText>}
+          wind={<ForecastCell value="Wind" detail={getUnitSymbol('windSpeed', units)} />}
+          waves={<ForecastCell value="Waves" detail={getUnitSymbol('height', units)} />}
+          air={<ForecastCell value="Air" detail={getUnitSymbol('airTemperature', units)} />}
         />
       ) : (
         <MissingDataRow subject="the forecast" data={data} emptyText="No forecast for this point" />
