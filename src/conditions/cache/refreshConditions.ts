@@ -32,16 +32,18 @@ function getOutcome({ key, state, file }: CacheSlot, isCancelled = false): Refre
   };
 }
 
+/** While the key is in progress, `finishers` holds the function that ends the wait for it. */
 function refreshKey(
   cache: ConditionsCache,
   key: ConditionsKey,
+  finishers: Set<() => void>,
   signal?: AbortSignal,
 ): Promise<RefreshOutcome> {
   return new Promise((resolve) => {
     const slot = acquireSlot(cache, key, finishIfSettled);
 
-    function finish() {
-      signal?.removeEventListener('abort', finish);
+    function finishKey() {
+      finishers.delete(finishKey);
       releaseSlot(cache, slot, finishIfSettled);
       resolve(getOutcome(slot, signal?.aborted));
     }
@@ -49,11 +51,11 @@ function refreshKey(
     // The update ends with the file write, which follows the change of status.
     async function finishIfSettled() {
       await slot.update;
-      if (slot.state.status !== 'loading') finish();
+      if (slot.state.status !== 'loading') finishKey();
     }
 
-    if (signal?.aborted) return finish();
-    signal?.addEventListener('abort', finish);
+    if (signal?.aborted) return finishKey();
+    finishers.add(finishKey);
     void updateSlot(cache, slot).then(finishIfSettled);
   });
 }
@@ -68,8 +70,11 @@ export async function refreshConditions(
   { signal, onOutcome }: RefreshOptions = {},
 ): Promise<RefreshOutcome[]> {
   const cache = getConditionsCache(store);
+  const finishers = new Set<() => void>();
+  signal?.addEventListener('abort', () => finishers.forEach((finishKey) => finishKey()));
+
   async function refreshAndReport(key: ConditionsKey): Promise<RefreshOutcome> {
-    const outcome = await refreshKey(cache, key, signal);
+    const outcome = await refreshKey(cache, key, finishers, signal);
     onOutcome?.(outcome);
     return outcome;
   }
