@@ -178,7 +178,7 @@ describe('account deletion', () => {
     expect(device.services.auth.deleteAccount).not.toHaveBeenCalled();
   });
 
-  test.each(['google', 'apple'])('a %s account is confirmed by its provider', async (provider) => {
+  test.each(['google', 'apple'])('the provider %s confirms its account', async (provider) => {
     device = createMemoryDevice();
     await signInWithProvider(device.store, provider);
     jest.spyOn(device.services.socialSignIn, 'requestCredential');

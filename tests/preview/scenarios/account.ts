@@ -2,7 +2,7 @@ export async function captureSeeded(app) {
   await app.signIn();
   await app.openRoute('/settings');
   await app.captureScreen('settings', { height: 1150 });
-  for (const name of ['sync', 'credits', 'delete-account']) {
+  for (const name of ['sync', 'safety', 'credits', 'delete-account']) {
     await app.openRoute(`/settings/${name}`);
     await app.captureScreen(`settings-${name}`);
   }
@@ -19,8 +19,16 @@ export async function captureEmpty(app) {
   await app.pressButton('Sign In');
   await app.captureScreen('account-sign-in-refused');
 
+  await app.pressButton('Forgot Password?');
+  await app.captureScreen('account-password-reset');
+  await app.pressButton('Send Link');
+  await app.captureScreen('account-password-reset-sent');
+  await app.pressButton('Done');
+
   await app.pressButton('Sign Up');
   await app.pressButton('Create Account');
   await app.page.getByText('Where do you fish?').waitFor();
   await app.captureScreen('account-home-region-prompt');
+  await app.pressButton('Choose Region');
+  await app.captureScreen('account-home-region-picker');
 }
