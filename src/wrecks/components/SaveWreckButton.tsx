@@ -3,17 +3,17 @@ import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { Button } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { useHaptics } from '@/ui/hooks/useHaptics';
 import { isWreckSaved, saveWreckAsSpot } from '../wreckSpots';
 
 export function SaveWreckButton({ wreck }: { wreck: Wreck }) {
   const store = useAppStore();
-  const showToast = useToast();
+  const playHaptic = useHaptics();
   const isSaved = isWreckSaved(useRecords('spots'), wreck);
 
   const save = useAction('Couldn’t save the spot', async () => {
     await saveWreckAsSpot(store, wreck);
-    showToast({ message: 'Added to Saved Spots' });
+    playHaptic('success');
   });
 
   return (
