@@ -26,6 +26,8 @@ export function SearchScreen() {
 
   const countText = isTruncated ? `The ${results.length} nearest` : 'Nearest';
   const originText = isOriginUser ? 'you' : 'the center of the map';
+  const isPosition = results[0]?.kind === 'coordinates';
+  const heading = isPosition ? `Distance from ${originText}` : `${countText} to ${originText}`;
 
   return (
     <Sheet
@@ -45,8 +47,10 @@ export function SearchScreen() {
     >
       {results.length > 0 ? (
         <List
+          // A new query starts at the top of its results.
+          key={query}
           data={results}
-          ListHeaderComponent={<ListHeading title={`${countText} to ${originText}`} />}
+          ListHeaderComponent={<ListHeading title={heading} />}
           renderItem={({ item }) => (
             <SearchResultRow result={item} origin={origin} onPress={() => openResult(item)} />
           )}
