@@ -63,6 +63,7 @@ export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
       zoomSnap: 0,
       maxZoom: 20,
       worldCopyJump: true,
+      trackResize: false,
       dragging: !props.isStatic,
       scrollWheelZoom: !props.isStatic,
     }),
