@@ -1,0 +1,32 @@
+import type { CollectionName } from '@domain/records/collections';
+import type { AppStore } from './appStore';
+import { buildTombstone, commitEdits } from './recordEdits';
+import { enqueueUserTask } from './storageQueue';
+
+export function getTombstoneIds({ userData }: AppStore, collection: CollectionName): string[] {
+  const entries = Array.from(userData?.tables[collection].entries.values() ?? []);
+  return entries.filter(({ document }) => document.deleted).map(({ document }) => document.id);
+}
+
+/** False for a live record, and for one that only a newer release can read. */
+export function isDeletedOrAbsent(
+  { userData }: AppStore,
+  collection: CollectionName,
+  id: string,
+): boolean {
+  return userData?.tables[collection].entries.get(id)?.document.deleted ?? true;
+}
+
+/** Unlike `deleteRecords`, also deletes records that have not arrived, and no descendants. */
+export function saveTombstones(
+  store: AppStore,
+  collection: CollectionName,
+  ids: readonly string[],
+): Promise<void> {
+  return enqueueUserTask(store, ({ tables }) => {
+    const tombstones = ids
+      .filter((id) => !tables[collection].entries.get(id)?.document.deleted)
+      .map((id) => buildTombstone(store, { collection, id }));
+    return commitEdits(store, tombstones);
+  });
+}
