@@ -27,6 +27,8 @@ type Props<Item> = {
   pluralName: string;
   maxMarkerCount?: number;
   describeItem(item: Item): ItemDescription;
+  /** Overrides `color` for one cluster. */
+  getClusterColor?(items: Item[]): ThemeColor | undefined;
   onPressItem(item: Item): void;
 };
 
@@ -36,6 +38,7 @@ export function ClusteredMarkers<Item extends MapItem>({
   pluralName,
   maxMarkerCount = DEFAULT_MAX_MARKER_COUNT,
   describeItem,
+  getClusterColor,
   onPressItem,
 }: Props<Item>) {
   const { camera, showChoices } = useMapContext();
@@ -68,7 +71,7 @@ export function ClusteredMarkers<Item extends MapItem>({
         <ClusterMarker
           key={firstItem.id}
           position={position}
-          color={color}
+          color={getClusterColor?.(members) ?? color}
           count={members.length}
           label={`${formatNumber(members.length)} ${pluralName}`}
           onPress={() => openCluster(members)}

@@ -21,24 +21,24 @@ import { ThemedMap } from './ThemedMap';
 
 type Props = {
   title?: string;
+  subtitle?: string;
   /** Defaults to the center of the Conditions Map. */
   initialPosition?: Position;
   onPick(position: Position): void;
-  /** Also called after `onPick`. */
   onClose(): void;
   /** Markers that help the user to orient. */
   children?: ReactNode;
 };
 
-/** A full-screen map on which the user chooses a position. Mount it to open it. */
-export function LocationPicker({
+/** A map on which the user chooses a position, as the content of a full-screen route. */
+export function LocationPickerPage({
   title = 'Choose Location',
+  subtitle,
   initialPosition,
   onPick,
   onClose,
   children,
 }: Props) {
-  const { colors } = useTheme();
   const camera = useMapCamera(
     () => initialPosition && createRegion(initialPosition, LON_SPANS.spot),
   );
@@ -66,9 +66,59 @@ export function LocationPicker({
     handlePosition(position);
   }
 
+  return (
+    <Sheet
+      isFullScreen
+      title={title}
+      subtitle={subtitle}
+      onClose={onClose}
+      left={<HeaderButton label="Cancel" onPress={onClose} />}
+      right={
+        <HeaderButton
+          label="Done"
+          variant="primary"
+          onPress={() => (hasTypedText ? submitTypedText(onPick) : onPick(pickedPosition))}
+        />
+      }
+      toolbar={
+        <>
+          <SearchField
+            label="Coordinates"
+            placeholder="Move the map or type coordinates"
+            value={entry.text}
+            onChange={(text) => setEntry({ text })}
+            onSubmit={() => hasTypedText && submitTypedText(moveCrosshair)}
+          />
+          {entry.failure !== undefined && <Banner severity="error" message={entry.failure} />}
+        </>
+      }
+    >
+      <ThemedMap
+        camera={camera}
+        accessibilityLabel="Location picker map"
+        onPress={(position) => moveCrosshair(position, LON_SPANS.max)}
+        onCameraMove={setRegion}
+      >
+        {children}
+      </ThemedMap>
+      <Crosshair />
+      <FloatingCard style={styles.coordinates}>
+        <Text variant="headline" align="center">
+          {formatCoordinates(pickedPosition)}
+        </Text>
+      </FloatingCard>
+      <MapControls camera={camera} onLocate={moveCrosshair} />
+    </Sheet>
+  );
+}
+
+/** The same map as a modal. Mount it to open it. `onClose` is also called after `onPick`. */
+export function LocationPicker({ onPick, ...pageProps }: Props) {
+  const { colors } = useTheme();
+
   function pickPosition(position: Position) {
     onPick(position);
-    onClose();
+    pageProps.onClose();
   }
 
   return (
@@ -77,51 +127,9 @@ export function LocationPicker({
       statusBarTranslucent
       navigationBarTranslucent
       backdropColor={colors.page}
-      onRequestClose={onClose}
+      onRequestClose={pageProps.onClose}
     >
-      <Sheet
-        isFullScreen
-        title={title}
-        onClose={onClose}
-        left={<HeaderButton label="Cancel" onPress={onClose} />}
-        right={
-          <HeaderButton
-            label="Done"
-            variant="primary"
-            onPress={() =>
-              hasTypedText ? submitTypedText(pickPosition) : pickPosition(pickedPosition)
-            }
-          />
-        }
-        toolbar={
-          <>
-            <SearchField
-              label="Coordinates"
-              placeholder="Move the map or type coordinates"
-              value={entry.text}
-              onChange={(text) => setEntry({ text })}
-              onSubmit={() => hasTypedText && submitTypedText(moveCrosshair)}
-            />
-            {entry.failure !== undefined && <Banner severity="error" message={entry.failure} />}
-          </>
-        }
-      >
-        <ThemedMap
-          camera={camera}
-          accessibilityLabel="Location picker map"
-          onPress={(position) => moveCrosshair(position, LON_SPANS.max)}
-          onCameraMove={setRegion}
-        >
-          {children}
-        </ThemedMap>
-        <Crosshair />
-        <FloatingCard style={styles.coordinates}>
-          <Text variant="headline" align="center">
-            {formatCoordinates(pickedPosition)}
-          </Text>
-        </FloatingCard>
-        <MapControls camera={camera} onLocate={moveCrosshair} />
-      </Sheet>
+      <LocationPickerPage {...pageProps} onPick={pickPosition} />
     </Modal>
   );
 }

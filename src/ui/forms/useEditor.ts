@@ -16,6 +16,8 @@ export type EditorState<Values> = {
   fieldViews: Map<string, View>;
   /** Changes a field as if the user had edited it. */
   setValue<Name extends keyof Values & string>(name: Name, value: Values[Name] | undefined): void;
+  /** Changes the values that count as unedited, for defaults that arrive after the first render. */
+  setDefaultValues(values: Partial<Values>): void;
 };
 
 /** The names of the fields of `Values` that hold a `Value`. */
@@ -62,7 +64,11 @@ export function useEditor<Values extends FormValues>({
     if (isSubmitted) void form.trigger();
   }
 
-  return { form, schema, fieldViews, setValue };
+  function setDefaultValues(values: FormValues) {
+    form.resetDefaultValues(pickValues(names, { ...initialValues, ...values }, null));
+  }
+
+  return { form, schema, fieldViews, setValue, setDefaultValues };
 }
 
 /** Returns a field's current value, which is not yet validated. Unparsable number text is NaN. */
