@@ -1,6 +1,7 @@
 import { Bytes } from 'firebase/firestore/lite';
 import type { FileStore } from '@/services/files';
-import type { MediaStore } from '@/services/media';
+import { getMediaHandle, type MediaStore } from '@/services/media';
+import { RemoteError } from '@/services/RemoteError';
 
 const MEDIA_DIRECTORY = 'fake-media';
 
@@ -10,14 +11,14 @@ export function createDirectoryMediaStore(
   readUri: (uri: string) => Promise<Uint8Array>,
 ): MediaStore {
   return {
-    async put(localUri, ownerType, ownerId) {
-      const handle = [ownerType, ownerId, localUri.split('/').at(-1)].join('_');
+    async put(localUri) {
+      const handle = getMediaHandle(localUri);
       await files.writeBytes(`${MEDIA_DIRECTORY}/${handle}`, await readUri(localUri));
       return handle;
     },
     async url(handle) {
       const bytes = await files.readBytes(`${MEDIA_DIRECTORY}/${handle}`);
-      if (!bytes) throw new Error(`No photo has the handle ${handle}`);
+      if (!bytes) throw new RemoteError('rejected', `No photo has the handle ${handle}`);
       return `data:image/jpeg;base64,${Bytes.fromUint8Array(bytes).toBase64()}`;
     },
     remove: (handle) => files.removePath(`${MEDIA_DIRECTORY}/${handle}`),

@@ -2,10 +2,18 @@ import type { PhotoOwnerType } from '@domain/records/photos';
 
 /** Remote backup of the signed-in user's photos. */
 export type MediaStore = {
-  /** Uploads the file and resolves to its handle. Repeating an upload returns the same handle. */
+  /** Uploads the file and resolves to `getMediaHandle(localUri)`. A repeated upload overwrites. */
   put(localUri: string, ownerType: PhotoOwnerType, ownerId: string): Promise<string>;
-  /** Resolves to a `data:` URL with the photo's content. */
+  /** Resolves to a base64 `data:` URL. A missing photo is a `RemoteError` of kind `rejected`. */
   url(handle: string): Promise<string>;
   /** Removing a missing photo is not an error. */
   remove(handle: string): Promise<void>;
 };
+
+/**
+ * Returns the file name of `pathOrUri`. A handle does not depend on the server's response, so an
+ * upload whose response was lost can still be removed.
+ */
+export function getMediaHandle(pathOrUri: string): string {
+  return pathOrUri.slice(pathOrUri.lastIndexOf('/') + 1);
+}

@@ -1,6 +1,6 @@
 import { Bytes, deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore/lite';
 import { MINUTE_MS } from '@domain/durations';
-import type { MediaStore } from '@/services/media';
+import { getMediaHandle, type MediaStore } from '@/services/media';
 import { RemoteError } from '@/services/RemoteError';
 import type { FirebaseClient } from './firebaseClient';
 import { sendRequest } from './sendRequest';
@@ -18,8 +18,7 @@ export function createFirestoreMediaStore(
 
   return {
     async put(localUri, ownerType, ownerId) {
-      // Derived from the file name, so that a retry overwrites the first attempt.
-      const handle = [ownerType, ownerId, localUri.split('/').at(-1)].join('_');
+      const handle = getMediaHandle(localUri);
       const jpeg = Bytes.fromUint8Array(await readUri(localUri));
       const writePhoto = (userId: string) =>
         setDoc(getReference(userId, handle), { userId, ownerType, ownerId, jpeg });

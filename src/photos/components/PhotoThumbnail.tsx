@@ -1,0 +1,48 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '@/ui/Icon';
+import { CARD_RADIUS } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
+import { usePhotoFile } from '../hooks/usePhotoFile';
+
+const PLACEHOLDER_ICONS = {
+  loading: 'image-outline',
+  absent: 'image-sync-outline',
+  offline: 'cloud-off-outline',
+  failed: 'image-broken-variant',
+} as const;
+
+type Props = { photoId: string; size?: number; style?: StyleProp<ViewStyle> };
+
+/** A cropped photo. The control that contains it carries the accessibility label. */
+export function PhotoThumbnail({ photoId, size = 48, style }: Props) {
+  const { colors } = useTheme();
+  const { file } = usePhotoFile(photoId);
+  return (
+    <View
+      style={[styles.frame, { width: size, height: size, backgroundColor: colors.fill }, style]}
+    >
+      {file.status === 'ready' ? (
+        <Image
+          testID="photo"
+          source={{ uri: file.uri }}
+          recyclingKey={photoId}
+          // A copy in the disk cache would outlast the photo's deletion.
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={PLACEHOLDER_ICONS[file.status]} color="secondaryText" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CARD_RADIUS,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,94 @@
+import { proxy } from 'valtio';
+import { z } from 'zod';
+import { idField } from '@domain/records/fields';
+import { photoFields, type PhotoOwner } from '@domain/records/photos';
+import type { AppStore } from '@/store/appStore';
+import { defineFeatureState } from '@/store/featureState';
+import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
+
+const MAX_UPLOAD_ATTEMPT_COUNT = 5;
+const NO_ATTEMPTS = { attemptCount: 0, retryAt: 0 };
+
+const uploadSchema = photoFields
+  .pick({ ownerType: true, ownerId: true })
+  .extend({ photoId: idField, attemptCount: z.int(), retryAt: z.number() });
+
+export type PhotoUpload = z.infer<typeof uploadSchema>;
+
+/** The transfers that this device still has to make. An entry is removed after its last step. */
+export const photoQueueState = defineLocalState({
+  name: 'photoQueue',
+  scope: 'user',
+  schema: z.object({ uploads: z.array(uploadSchema), removalIds: z.array(idField) }),
+  defaultValue: { uploads: [], removalIds: [] },
+});
+
+/** Counts the saves that have queued uploads but may not have written their files or owner yet. */
+export const getActiveSaves = defineFeatureState(() => proxy({ count: 0 }));
+
+/** Returns the queued uploads, or none while a save is in progress. */
+export function getCommittedUploads(store: AppStore): PhotoUpload[] {
+  return getActiveSaves(store).count > 0 ? [] : getLocalState(store, photoQueueState).uploads;
+}
+
+export function getUploadState({ attemptCount }: PhotoUpload): 'pending' | 'failed' {
+  return attemptCount < MAX_UPLOAD_ATTEMPT_COUNT ? 'pending' : 'failed';
+}
+
+function omitUploads(uploads: PhotoUpload[], photoIds: readonly string[]): PhotoUpload[] {
+  return uploads.filter(({ photoId }) => !photoIds.includes(photoId));
+}
+
+function setUploads(store: AppStore, updateUploads: (uploads: PhotoUpload[]) => PhotoUpload[]) {
+  return setLocalState(store, photoQueueState, (queue) => ({
+    ...queue,
+    uploads: updateUploads(queue.uploads),
+  }));
+}
+
+export function enqueueUploads(
+  store: AppStore,
+  owner: PhotoOwner,
+  photoIds: readonly string[],
+): Promise<void> {
+  return setUploads(store, (uploads) => [
+    ...omitUploads(uploads, photoIds),
+    ...photoIds.map((photoId) => ({ ...owner, photoId, ...NO_ATTEMPTS })),
+  ]);
+}
+
+export function dequeueUpload(store: AppStore, photoId: string): Promise<void> {
+  return setUploads(store, (uploads) => omitUploads(uploads, [photoId]));
+}
+
+export function setUploadAttempts(
+  store: AppStore,
+  photoIds: readonly string[],
+  attempts: typeof NO_ATTEMPTS,
+): Promise<void> {
+  return setUploads(store, (uploads) =>
+    uploads.map((upload) =>
+      photoIds.includes(upload.photoId) ? { ...upload, ...attempts } : upload,
+    ),
+  );
+}
+
+export function retryUploads(store: AppStore, photoIds: readonly string[]): Promise<void> {
+  return setUploadAttempts(store, photoIds, NO_ATTEMPTS);
+}
+
+/** Also cancels the uploads of `photoIds`. */
+export async function enqueueRemovals(store: AppStore, photoIds: readonly string[]): Promise<void> {
+  if (photoIds.length === 0) return;
+  await setLocalState(store, photoQueueState, ({ uploads, removalIds }) => ({
+    uploads: omitUploads(uploads, photoIds),
+    removalIds: [...new Set([...removalIds, ...photoIds])],
+  }));
+}
+
+export function dequeueRemoval(store: AppStore, photoId: string): Promise<void> {
+  return setLocalState(store, photoQueueState, (queue) => ({
+    ...queue,
+    removalIds: queue.removalIds.filter((id) => id !== photoId),
+  }));
+}
