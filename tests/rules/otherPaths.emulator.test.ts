@@ -12,12 +12,7 @@ import {
 } from 'firebase/firestore/lite';
 import { setUpRulesProject } from './rulesEnvironment';
 
-const { signInAs, signedOut, server } = setUpRulesProject();
-const owner = signInAs('user-1');
-const otherUser = signInAs('user-2');
-const deletedUser = signInAs('user-3');
-
-beforeAll(() => setDoc(doc(server, 'deletedUsers/user-3'), {}));
+const { owner, otherUser, deletedUser, signedOut } = setUpRulesProject();
 
 test.each([
   'users',

@@ -17,12 +17,7 @@ import { COLLECTION_NAMES, FIELD_SCHEMAS } from '@domain/records/collections';
 import { buildContentCases } from './fieldValues';
 import { setUpRulesProject } from './rulesEnvironment';
 
-const { signInAs, signedOut, server } = setUpRulesProject();
-const owner = signInAs('user-1');
-const otherUser = signInAs('user-2');
-const deletedUser = signInAs('user-3');
-
-beforeAll(() => setDoc(doc(server, 'deletedUsers/user-3'), {}));
+const { owner, otherUser, deletedUser, signedOut } = setUpRulesProject();
 
 describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
   const schema = FIELD_SCHEMAS[collectionName];

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setDoc,
+  setLogLevel,
+} from 'firebase/firestore/lite';
 import { getPorts, LOOPBACK_HOST } from '@dev/emulatorSettings';
 import { RULES_PATH } from '../../scripts/rules/buildRules';
 
@@ -23,12 +29,14 @@ export function setUpRulesProject() {
     const firestore = { host: LOOPBACK_HOST, port, rules: readFileSync(RULES_PATH, 'utf8') };
     const environment = await initializeTestEnvironment({ projectId, firestore });
     await environment.cleanup();
+    // `owner` is the emulator's administrator token, to which the rules do not apply.
+    await setDoc(doc(createClient('owner'), 'deletedUsers/user-3'), {});
   });
 
   return {
-    signInAs: (uid: string) => createClient({ sub: uid }),
+    owner: createClient({ sub: 'user-1' }),
+    otherUser: createClient({ sub: 'user-2' }),
+    deletedUser: createClient({ sub: 'user-3' }),
     signedOut: createClient(),
-    // The emulator's documented administrator token, which bypasses the rules.
-    server: createClient('owner'),
   };
 }
