@@ -1,0 +1,5 @@
+import { PersonalBestsScreen } from '@/catches/components/PersonalBestsScreen';
+
+export default function PersonalBestsRoute() {
+  return <PersonalBestsScreen />;
+}

@@ -1,0 +1,5 @@
+import { CatchLogScreen } from '@/catches/components/CatchLogScreen';
+
+export default function CatchLogRoute() {
+  return <CatchLogScreen />;
+}

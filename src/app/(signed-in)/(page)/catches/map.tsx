@@ -1,0 +1,5 @@
+import { CatchMapScreen } from '@/catches/components/CatchMapScreen';
+
+export default function CatchMapRoute() {
+  return <CatchMapScreen />;
+}

@@ -1,0 +1,5 @@
+import { QuickCatchScreen } from '@/catches/components/QuickCatchScreen';
+
+export default function QuickCatchRoute() {
+  return <QuickCatchScreen />;
+}

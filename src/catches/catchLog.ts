@@ -1,0 +1,69 @@
+import { formatCount } from '@domain/numberText';
+import type { Catch, Spot } from '@domain/records/collections';
+import type { LocalDate } from '@domain/time/localDates';
+import { sortSpotsByName } from '@/spots/spotList';
+import type { Option } from '@/ui/options';
+import { sortNewestFirst } from './catchOrder';
+import { getCatchDate } from './catchTimes';
+import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
+
+export type CatchFilter = { species?: string; spotId?: string; isPersonalBest?: boolean };
+
+export function formatCatchCount(count: number): string {
+  return formatCount(count, 'catch', 'catches');
+}
+
+/** Returns the catches that match every part of the filter, newest first. */
+export function filterCatches(
+  catches: readonly Catch[],
+  { species, spotId, isPersonalBest }: CatchFilter,
+): Catch[] {
+  const speciesKey = species && getSpeciesKey(species);
+  return sortNewestFirst(catches).filter(
+    (catchRecord) =>
+      (!isPersonalBest || catchRecord.isPersonalBest) &&
+      (!spotId || catchRecord.spotId === spotId) &&
+      (!speciesKey || getSpeciesKey(catchRecord.species) === speciesKey),
+  );
+}
+
+/**
+ * Returns the day that begins at `index` of the newest-first `catches`, if one does. Only displayed
+ * rows ask, so opening the log does not compute the date of every catch.
+ */
+export function findDayAtIndex(
+  catches: readonly Catch[],
+  index: number,
+): { date: LocalDate; catchCount: number } | undefined {
+  const [previousCatch, firstCatch] = [catches[index - 1], catches[index]];
+  if (!firstCatch) return undefined;
+  const date = getCatchDate(firstCatch);
+  const hasDate = (catchRecord?: Catch) => catchRecord && getCatchDate(catchRecord) === date;
+  if (hasDate(previousCatch)) return undefined;
+
+  let catchCount = 1;
+  while (hasDate(catches[index + catchCount])) catchCount += 1;
+  return { date, catchCount };
+}
+
+export function listSpeciesFilterOptions(catches: readonly Catch[]): Option<string>[] {
+  return groupBySpecies(sortNewestFirst(catches)).map(({ name, items }) => ({
+    value: name,
+    label: name,
+    subtitle: formatCatchCount(items.length),
+  }));
+}
+
+/** Lists the spots that have a catch. */
+export function listSpotFilterOptions(
+  catches: readonly Catch[],
+  spots: readonly Spot[],
+): Option<string>[] {
+  const countsById = new Map<string | undefined, number>();
+  for (const { spotId } of catches) countsById.set(spotId, (countsById.get(spotId) ?? 0) + 1);
+  return sortSpotsByName(spots.filter(({ id }) => countsById.has(id))).map(({ id, name }) => ({
+    value: id,
+    label: name,
+    subtitle: formatCatchCount(countsById.get(id) ?? 0),
+  }));
+}

@@ -1,0 +1,18 @@
+import type { Catch } from '@domain/records/collections';
+import { formatQuantity, type UnitSystem } from '@domain/units';
+import { joinText } from '@/conditions/calculations/conditionsText';
+
+/** Returns text such as "8.2 lb · 27.5 in", which is empty for a catch with no measurement. */
+export function describeSize(
+  { weightLb, lengthIn }: Catch,
+  units: UnitSystem,
+  separator?: string,
+): string {
+  return joinText(
+    [
+      weightLb !== undefined && formatQuantity('weight', weightLb, units),
+      lengthIn !== undefined && formatQuantity('fishLength', lengthIn, units),
+    ],
+    separator,
+  );
+}

@@ -1,0 +1,42 @@
+import type { Position } from '@domain/geo';
+import type { Catch } from '@domain/records/collections';
+import { getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { formatTime } from '@domain/time/timeText';
+import { getZoneLabel } from '@domain/time/timeZones';
+import { joinText } from '@/conditions/calculations/conditionsText';
+import { getDayRange } from '@/conditions/calculations/dayRange';
+import { getLocationTimeZone } from '@/conditions/calculations/nearbyStations';
+
+const CELLS_PER_DEGREE = 100;
+
+const timeZonesByCell = new Map<string, string>();
+
+/** Finding a zone searches the tide stations, so catches within one grid cell share the result. */
+export function getCatchTimeZone(position: Position): string {
+  const lat = Math.round(position.lat * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+  const lon = Math.round(position.lon * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+  const cellKey = `${lat},${lon}`;
+  const timeZone = timeZonesByCell.get(cellKey) ?? getLocationTimeZone({ lat, lon });
+  timeZonesByCell.set(cellKey, timeZone);
+  return timeZone;
+}
+
+/** Returns the date at the position of the catch. */
+export function getCatchDate(catchRecord: Catch): LocalDate {
+  return getLocalDate(catchRecord.caughtAt, getCatchTimeZone(catchRecord));
+}
+
+/** Returns the time at the position of the catch, with the zone if the phone's time differs. */
+export function formatCatchTime(catchRecord: Catch, phoneTimeZone: string): string {
+  const { caughtAt } = catchRecord;
+  const timeZone = getCatchTimeZone(catchRecord);
+  return joinText(
+    [formatTime(caughtAt, timeZone), getZoneLabel(caughtAt, timeZone, phoneTimeZone)],
+    ' ',
+  );
+}
+
+export function countCatchesOnSameDay(catches: readonly Catch[], catchRecord: Catch): number {
+  const { startMs, endMs } = getDayRange(getCatchDate(catchRecord), getCatchTimeZone(catchRecord));
+  return catches.filter(({ caughtAt }) => caughtAt >= startMs && caughtAt < endMs).length;
+}

@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { Catch } from '@domain/records/collections';
+import { showRegion } from '@/map/camera';
+import { MapControls } from '@/map/components/MapControls';
+import { ThemedMap } from '@/map/components/ThemedMap';
+import { useMapCamera } from '@/map/hooks/useMapCamera';
+import { fitRegionToPositions } from '@/map/regions';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Sheet } from '@/ui/Sheet';
+import type { CatchFilter } from '../catchLog';
+import { useFilteredCatches } from '../hooks/useFilteredCatches';
+import { CatchMarkers } from './CatchesLayer';
+import { CatchFilterBar } from './CatchFilterBar';
+import { NoCatches } from './NoCatches';
+
+function CatchMap({ catches, filter }: { catches: readonly Catch[]; filter: CatchFilter }) {
+  const camera = useMapCamera(() => fitRegionToPositions(catches));
+  const fitCatches = useEffectEvent(() => {
+    const region = fitRegionToPositions(catches);
+    if (region) showRegion(camera, region);
+  });
+  // An edited catch does not move the camera; a new filter does.
+  useEffect(() => fitCatches(), [filter]);
+
+  return (
+    <>
+      <ThemedMap camera={camera} accessibilityLabel="Catch map">
+        <CatchMarkers catches={catches} />
+      </ThemedMap>
+      <MapControls camera={camera} />
+    </>
+  );
+}
+
+export function CatchMapScreen() {
+  const { matches, filter, setFilter, countText, hasCatches } = useFilteredCatches();
+  return (
+    <Sheet
+      title="Catch Map"
+      subtitle={hasCatches ? countText : undefined}
+      toolbar={hasCatches && <CatchFilterBar filter={filter} onChange={setFilter} />}
+    >
+      {hasCatches ? (
+        <CatchMap catches={matches} filter={filter} />
+      ) : (
+        <ScrollBody>
+          <NoCatches />
+        </ScrollBody>
+      )}
+    </Sheet>
+  );
+}

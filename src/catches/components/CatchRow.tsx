@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import type { Catch } from '@domain/records/collections';
+import { formatDate } from '@domain/time/timeText';
+import { joinText } from '@/conditions/calculations/conditionsText';
+import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
+import { UploadBadge } from '@/photos/components/UploadBadge';
+import { useServices } from '@/services/ServicesContext';
+import { isRecordDeleted } from '@/store/records';
+import { useStoreValue } from '@/store/useStoreValue';
+import { Badge } from '@/ui/Badge';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { IconDisc } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { openCatch } from '../catchRoutes';
+import { describeSize } from '../catchText';
+import { formatCatchTime, getCatchDate } from '../catchTimes';
+
+const THUMBNAIL_SIZE = 48;
+
+function CatchThumbnail({ catchRecord }: { catchRecord: Catch }) {
+  const photoId = useStoreValue('photos', (store) =>
+    catchRecord.photoIds.find((id) => !isRecordDeleted(store, 'photos', id)),
+  );
+  if (photoId) return <PhotoThumbnail photoId={photoId} size={THUMBNAIL_SIZE} />;
+  return (
+    <View style={styles.icon}>
+      <IconDisc
+        name="fish"
+        size={40}
+        color={catchRecord.isPersonalBest ? 'personalBests' : 'catches'}
+      />
+    </View>
+  );
+}
+
+export function CatchRow({ catchRecord, hasDate }: { catchRecord: Catch; hasDate?: boolean }) {
+  const { clock } = useServices();
+  const { units } = useUnits();
+  return (
+    <Row
+      leading={<CatchThumbnail catchRecord={catchRecord} />}
+      title={catchRecord.species}
+      subtitle={joinText([
+        hasDate && formatDate(getCatchDate(catchRecord)),
+        formatCatchTime(catchRecord, clock.getTimeZone()),
+        catchRecord.bait,
+      ])}
+      value={describeSize(catchRecord, units, '\n')}
+      onPress={() => openCatch(catchRecord)}
+    >
+      {catchRecord.isPersonalBest && (
+        <Badge label="Personal best" icon="trophy" color="personalBests" />
+      )}
+      <UploadBadge photoIds={catchRecord.photoIds} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

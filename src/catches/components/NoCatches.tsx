@@ -1,0 +1,14 @@
+import { EmptyState } from '@/ui/States';
+import { openNewCatch } from '../catchRoutes';
+
+export function NoCatches() {
+  return (
+    <EmptyState
+      icon="fish"
+      color="catches"
+      title="No catches yet"
+      message="Add one here, or tap the fish on the map when you land one. Both work with no signal."
+      action={{ label: 'Add Catch', onPress: openNewCatch }}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { formatCount } from '@domain/numberText';
+import { useRecords } from '@/store/useRecords';
+import { RecordList } from '@/ui/RecordList';
+import { Sheet } from '@/ui/Sheet';
+import { EmptyState } from '@/ui/States';
+import { openNewCatch } from '../catchRoutes';
+import { calculatePersonalBests } from '../personalBests';
+import { SpeciesBestsRow } from './SpeciesBestsRow';
+
+function NoBests() {
+  return (
+    <EmptyState
+      icon="trophy"
+      color="personalBests"
+      title="No personal bests yet"
+      message="Log a catch with its weight or length. The heaviest and longest of each species appear here."
+      action={{ label: 'Add Catch', onPress: openNewCatch }}
+    />
+  );
+}
+
+export function PersonalBestsScreen() {
+  const catches = useRecords('catches');
+  const bests = useMemo(() => calculatePersonalBests(catches), [catches]);
+  return (
+    <Sheet
+      title="Personal Bests"
+      subtitle={bests.length > 0 ? formatCount(bests.length, 'species', 'species') : undefined}
+    >
+      <RecordList
+        data={bests}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => <SpeciesBestsRow bests={item} />}
+        ListEmptyComponent={NoBests}
+      />
+    </Sheet>
+  );
+}

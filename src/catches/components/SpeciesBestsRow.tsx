@@ -1,0 +1,84 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { MISSING_VALUE } from '@domain/numberText';
+import type { Catch } from '@domain/records/collections';
+import { formatDate } from '@domain/time/timeText';
+import { Chip, Chips } from '@/ui/Chips';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { StatCell, StatGrid } from '@/ui/StatCell';
+import { Text } from '@/ui/Text';
+import { PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { formatCatchCount } from '../catchLog';
+import { openCatch } from '../catchRoutes';
+import { describeSize } from '../catchText';
+import { getCatchDate } from '../catchTimes';
+import { MEASUREMENTS, type Measurement, type SpeciesBests } from '../personalBests';
+
+// The chips are not virtualized. The Catch Log's filter lists all trophies.
+const MAX_TROPHY_COUNT = 20;
+
+function BestCell({ measurement, bestCatch }: { measurement: Measurement; bestCatch?: Catch }) {
+  const { label, quantity, field } = measurement;
+  const { formatQuantity, formatQuantityParts } = useUnits();
+  if (!bestCatch) return <StatCell label={label} value={MISSING_VALUE} />;
+
+  const dateText = formatDate(getCatchDate(bestCatch));
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label} ${bestCatch.species}, ${formatQuantity(quantity, bestCatch[field])}, ${dateText}`}
+      onPress={() => openCatch(bestCatch)}
+      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
+    >
+      <View aria-hidden style={styles.cell}>
+        <StatCell
+          label={label}
+          detail={dateText}
+          {...formatQuantityParts(quantity, bestCatch[field])}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+export function SpeciesBestsRow({ bests }: { bests: SpeciesBests }) {
+  const { units } = useUnits();
+  return (
+    <View style={styles.row}>
+      <View style={styles.header}>
+        <Text role="heading" variant="headline" style={styles.name}>
+          {bests.name}
+        </Text>
+        <Text variant="caption">{formatCatchCount(bests.catchCount)}</Text>
+      </View>
+      <StatGrid>
+        {MEASUREMENTS.map((measurement) => (
+          <BestCell
+            key={measurement.field}
+            measurement={measurement}
+            bestCatch={bests.bestCatches[measurement.field]}
+          />
+        ))}
+      </StatGrid>
+      {bests.trophies.length > 0 && (
+        <Chips key={bests.key}>
+          {bests.trophies.slice(0, MAX_TROPHY_COUNT).map((trophy) => (
+            <Chip
+              key={trophy.id}
+              icon="trophy"
+              label={describeSize(trophy, units) || formatDate(getCatchDate(trophy))}
+              onPress={() => openCatch(trophy)}
+            />
+          ))}
+        </Chips>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12, gap: 8 },
+  header: { flexDirection: 'row', alignItems: 'baseline', gap: 12, paddingHorizontal: 4 },
+  name: { flex: 1 },
+  cell: { flexGrow: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
+});

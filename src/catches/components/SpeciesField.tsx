@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip, Chips } from '@/ui/Chips';
+import { SelectField } from '@/ui/forms/ChoiceFields';
+import type { FieldProps } from '@/ui/forms/useEditor';
+import { useField, type Field } from '@/ui/forms/useField';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { useSpeciesSuggestions } from '../hooks/useSuggestions';
+
+/** A searchable species picker that accepts free text. While empty, it suggests species. */
+export function SpeciesField<Values>(props: FieldProps<Values, string>) {
+  const field: Field<string> = useField(props.editor, props.name);
+  const { suggestedNames, options } = useSpeciesSuggestions();
+  return (
+    <View>
+      <SelectField {...props} options={options} allowsCustomText />
+      {field.value === undefined && (
+        <View style={styles.suggestions}>
+          <Chips>
+            {suggestedNames.map((name) => (
+              <Chip key={name} label={name} onPress={() => field.setValue(name)} />
+            ))}
+          </Chips>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+});

@@ -1,0 +1,85 @@
+import type { Catch } from '@domain/records/collections';
+import { formatQuantity, type UnitSystem } from '@domain/units';
+import { sortNewestFirst } from './catchOrder';
+import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
+
+export const MEASUREMENTS = [
+  { field: 'weightLb', quantity: 'weight', label: 'Heaviest' },
+  { field: 'lengthIn', quantity: 'fishLength', label: 'Longest' },
+] as const;
+
+export type Measurement = (typeof MEASUREMENTS)[number];
+
+export type SpeciesBests = {
+  key: string;
+  name: string;
+  catchCount: number;
+  bestCatches: Record<Measurement['field'], Catch | undefined>;
+  /** The catches that the user marked as a personal best, newest first. */
+  trophies: Catch[];
+};
+
+type Candidate = Pick<Catch, 'id' | 'species' | 'weightLb' | 'lengthIn' | 'isPersonalBest'>;
+
+export type BeatenBest = Measurement & { value: number; previousValue: number };
+
+/** Ignores catches with no value. Of equal values, the last in `catches` wins. */
+function findBestCatch(catches: readonly Catch[], field: Measurement['field']): Catch | undefined {
+  let bestCatch: Catch | undefined;
+  for (const catchRecord of catches) {
+    const value = catchRecord[field];
+    if (value !== undefined && value >= (bestCatch?.[field] ?? 0)) bestCatch = catchRecord;
+  }
+  return bestCatch;
+}
+
+/** Returns one entry per species, ordered by name. The earlier catch wins a tie. */
+export function calculatePersonalBests(catches: readonly Catch[]): SpeciesBests[] {
+  return groupBySpecies(sortNewestFirst(catches))
+    .map(({ key, name, items }) => ({
+      key,
+      name,
+      catchCount: items.length,
+      bestCatches: {
+        weightLb: findBestCatch(items, 'weightLb'),
+        lengthIn: findBestCatch(items, 'lengthIn'),
+      },
+      trophies: items.filter(({ isPersonalBest }) => isPersonalBest),
+    }))
+    .sort((first, second) => (first.key < second.key ? -1 : 1));
+}
+
+/**
+ * Returns the first measurement in which an unmarked `candidate` beats the other catches of its
+ * species. A measurement that is unchanged from `original` is not reported again.
+ */
+export function findBeatenBest(
+  catches: readonly Catch[],
+  candidate: Candidate,
+  original?: Catch,
+): BeatenBest | undefined {
+  if (candidate.isPersonalBest) return undefined;
+  const speciesKey = getSpeciesKey(candidate.species);
+  const hasSameSpecies = ({ species }: Catch) => getSpeciesKey(species) === speciesKey;
+  const otherCatches = catches.filter(
+    (other) => other.id !== candidate.id && hasSameSpecies(other),
+  );
+
+  for (const measurement of MEASUREMENTS) {
+    const { field } = measurement;
+    const value = candidate[field];
+    const isUnchanged = original && hasSameSpecies(original) && original[field] === value;
+    if (value === undefined || isUnchanged) continue;
+    const previousValue = findBestCatch(otherCatches, field)?.[field];
+    if (previousValue !== undefined && value > previousValue)
+      return { ...measurement, value, previousValue };
+  }
+  return undefined;
+}
+
+/** Returns text such as "10.1 lb beats your heaviest Redfish, 8.2 lb." */
+export function describeBeatenBest(best: BeatenBest, species: string, units: UnitSystem): string {
+  const valueText = formatQuantity(best.quantity, best.value, units);
+  const previousText = formatQuantity(best.quantity, best.previousValue, units);
+  return `${valueText} beats your ${best.label.toLowerCase()} ${species}, ${previousText}.`;
+}

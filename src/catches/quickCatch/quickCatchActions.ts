@@ -1,0 +1,102 @@
+import { HOUR_MS, MINUTE_MS } from '@domain/durations';
+import type { Position } from '@domain/geo';
+import { InputError } from '@domain/InputError';
+import type { Catch } from '@domain/records/collections';
+import { nameField } from '@domain/records/fields';
+import { requestUserFix } from '@/map/userLocation';
+import type { AppStore } from '@/store/appStore';
+import { getLocalState, setLocalState } from '@/store/localState';
+import { getRecord, getRecords, isRecordDeleted } from '@/store/records';
+import { createCatchLocation, saveCatch } from '../catchActions';
+import { getFixRequests, quickCatchDraftsState, type QuickCatchDraft } from './quickCatchDrafts';
+
+/** Shorter than a night, so that each outing starts by asking for the species. */
+const MAX_PREVIOUS_CATCH_AGE_MS = 6 * HOUR_MS;
+
+/** A fix arrives much later than the tap if the app was suspended in between. */
+const MAX_FIX_OFFSET_MS = MINUTE_MS;
+
+export type DraftValues = Pick<QuickCatchDraft, 'species' | 'position'>;
+
+function findPreviousCatch(store: AppStore, nowMs: number): Catch | QuickCatchDraft | undefined {
+  const isRecent = ({ species, caughtAt }: Catch | QuickCatchDraft) =>
+    caughtAt >= nowMs - MAX_PREVIOUS_CATCH_AGE_MS && species !== undefined;
+  return [
+    ...getRecords(store, 'catches').filter(isRecent),
+    ...getLocalState(store, quickCatchDraftsState).filter(isRecent),
+  ]
+    .sort((first, second) => first.caughtAt - second.caughtAt)
+    .at(-1);
+}
+
+async function requestPositionAt(store: AppStore, timeMs: number): Promise<Position | undefined> {
+  const result = await requestUserFix(store);
+  if (result.status !== 'located') return undefined;
+  return Math.abs(result.fix.timeMs - timeMs) <= MAX_FIX_OFFSET_MS ? result.fix : undefined;
+}
+
+export function addDrafts(store: AppStore, newDrafts: readonly QuickCatchDraft[]): Promise<void> {
+  return setLocalState(store, quickCatchDraftsState, (drafts) => [...drafts, ...newDrafts]);
+}
+
+export function removeDrafts(store: AppStore, ids: readonly string[]): Promise<void> {
+  return setLocalState(store, quickCatchDraftsState, (drafts) =>
+    drafts.filter(({ id }) => !ids.includes(id)),
+  );
+}
+
+/** Saves the drafts that have a species and a position. Resolves to the last such catch. */
+export async function saveCompleteDrafts(store: AppStore): Promise<Catch | undefined> {
+  let lastCatch: Catch | undefined;
+  for (const { id, species, position, ...values } of getLocalState(store, quickCatchDraftsState)) {
+    if (!species || !position) continue;
+    const isSaved = getRecord(store, 'catches', id) || isRecordDeleted(store, 'catches', id);
+    if (!isSaved) {
+      const location = createCatchLocation(store, position);
+      await saveCatch(store, id, {
+        ...values,
+        ...location,
+        species,
+        isPersonalBest: false,
+        photoIds: [],
+      });
+    }
+    await removeDrafts(store, [id]);
+    lastCatch = getRecord(store, 'catches', id);
+  }
+  return lastCatch;
+}
+
+/** Sets `values` in the drafts `ids`, then continues as `saveCompleteDrafts`. */
+export async function updateDrafts(
+  store: AppStore,
+  ids: readonly string[],
+  values: DraftValues,
+): Promise<Catch | undefined> {
+  if (!nameField.optional().safeParse(values.species).success) {
+    throw new InputError(`Species must be ${nameField.maxLength} characters or fewer.`);
+  }
+  await setLocalState(store, quickCatchDraftsState, (drafts) =>
+    drafts.map((draft) => (ids.includes(draft.id) ? { ...draft, ...values } : draft)),
+  );
+  return saveCompleteDrafts(store);
+}
+
+/**
+ * Logs a catch at the time of the call, with the species, bait and technique of the previous one.
+ * Calls can overlap. With no recent catch or no fix, it remains a draft for the user to complete.
+ */
+export async function logQuickCatch(store: AppStore): Promise<Catch | undefined> {
+  const id = store.services.ids.createId();
+  const caughtAt = store.services.clock.getTimeMs();
+  const { species, bait, technique } = findPreviousCatch(store, caughtAt) ?? {};
+  const fixRequests = getFixRequests(store);
+
+  fixRequests.draftIds.push(id);
+  try {
+    await addDrafts(store, [{ id, caughtAt, species, bait, technique }]);
+    return await updateDrafts(store, [id], { position: await requestPositionAt(store, caughtAt) });
+  } finally {
+    fixRequests.draftIds = fixRequests.draftIds.filter((draftId) => draftId !== id);
+  }
+}

@@ -1,0 +1,42 @@
+import { proxy } from 'valtio';
+import { z } from 'zod';
+import { catchFields } from '@domain/records/catches';
+import { idField } from '@domain/records/fields';
+import { defineFeatureState } from '@/store/featureState';
+import { defineLocalState } from '@/store/localState';
+
+const draftSchema = catchFields
+  .pick({ caughtAt: true, species: true, bait: true, technique: true })
+  .partial({ species: true })
+  .extend({ id: idField, position: catchFields.pick({ lat: true, lon: true }).optional() });
+
+/** A tap of the quick catch button that is not a saved catch yet. */
+export type QuickCatchDraft = z.infer<typeof draftSchema>;
+
+export type QuickCatchPrompt = { missingField: 'species' | 'position'; drafts: QuickCatchDraft[] };
+
+/** Persisted, so that a tap survives if the app is terminated while it waits for a fix. */
+export const quickCatchDraftsState = defineLocalState({
+  name: 'quickCatchDrafts',
+  scope: 'user',
+  schema: z.array(draftSchema),
+  defaultValue: [],
+});
+
+/** A valtio proxy with the drafts whose GPS request is pending. */
+export const getFixRequests = defineFeatureState(() => proxy({ draftIds: [] as string[] }));
+
+/** Returns the next value that only the user can supply, and the drafts that lack it. */
+export function findQuickCatchPrompt(
+  drafts: readonly QuickCatchDraft[],
+  locatingIds: readonly string[],
+): QuickCatchPrompt | undefined {
+  const prompts: QuickCatchPrompt[] = [
+    { missingField: 'species', drafts: drafts.filter(({ species }) => !species) },
+    {
+      missingField: 'position',
+      drafts: drafts.filter(({ id, position }) => !position && !locatingIds.includes(id)),
+    },
+  ];
+  return prompts.find((prompt) => prompt.drafts.length > 0);
+}
