@@ -20,7 +20,7 @@ export type PressureTrend = 'rising' | 'falling' | 'steady';
 
 export const FORECAST_STEP_MS = 3 * HOUR_MS;
 
-const FORECAST_DURATION_MS = 7 * DAY_MS;
+export const FORECAST_DURATION_MS = 7 * DAY_MS;
 
 /** The atmosphere's daily cycle alone changes the pressure by about this much per step. */
 const MAX_STEADY_CHANGE_HPA = 1;
@@ -29,7 +29,7 @@ function sampleSource(source: TileSource | undefined, variable: TileVariable, ti
   return source && sampleTile(source.tile, variable, source.position, timeMs);
 }
 
-function floorToStep(timeMs: number): number {
+export function floorToStep(timeMs: number): number {
   return Math.floor(timeMs / FORECAST_STEP_MS) * FORECAST_STEP_MS;
 }
 

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import { useSnapshot } from 'valtio';
+import { useAppStore } from '@/store/StoreContext';
+import { useNow } from '@/ui/hooks/useNow';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { RetryButton } from '../../components/UpdateStatus';
+import type { LayerView } from '../hooks/useLayerView';
+import { useSelectedTimeMs } from '../hooks/useSelectedTimeMs';
+import { describeEmptyTiles, describeFailure } from '../layerNotice';
+import { getLayerState } from '../layerState';
+import { isPartlyLoaded } from '../viewTiles';
+import { PanelText } from './PanelText';
+
+function LoadingProgress({ view: { layer, request } }: { view: LayerView }) {
+  const finishedCount = request.states.filter(({ status }) => status !== 'loading').length;
+  // The request counts as a step, so that the bar never looks stalled at zero.
+  const fraction = (finishedCount + 1) / (request.states.length + 1);
+  return <ProgressBar fraction={fraction} label={`Loading ${layer.name}`} />;
+}
+
+function useHint({ layer, region, tiles, request, breakLines }: LayerView): string | undefined {
+  const selectedTimeMs = useSelectedTimeMs();
+  const timeMs = layer.isForecast ? selectedTimeMs : undefined;
+  const emptyText = useMemo(() => describeEmptyTiles(layer, tiles, timeMs), [layer, tiles, timeMs]);
+
+  if (request.status === 'loading') return tiles.length === 0 ? 'Loading…' : undefined;
+  if (tiles.length === 0 || emptyText) return emptyText;
+  if (isPartlyLoaded(region)) return 'Zoom in to fill the map';
+  return breakLines?.length === 0 ? 'No breaks in view' : undefined;
+}
+
+/** Shows progress, or says why the layer is not complete and current. */
+export function LayerStatus({ view }: { view: LayerView }) {
+  const nowMs = useNow();
+  const { hasDrawingFailed } = useSnapshot(getLayerState(useAppStore()));
+  const hint = useHint(view);
+  const failure = hasDrawingFailed
+    ? 'Couldn’t draw this layer. Check your phone’s free storage.'
+    : describeFailure(view.request, nowMs);
+
+  return (
+    <>
+      {failure && (
+        <PanelText role="alert" variant="caption" color="warning">
+          {failure}
+        </PanelText>
+      )}
+      {hint && <PanelText variant="caption">{hint}</PanelText>}
+      {view.request.status === 'loading' && <LoadingProgress view={view} />}
+      <RetryButton subject={view.layer.name} data={view.request} />
+    </>
+  );
+}

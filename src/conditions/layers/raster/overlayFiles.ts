@@ -1,0 +1,31 @@
+import type { AppStore } from '@/store/appStore';
+import { defineFeatureState } from '@/store/featureState';
+
+const DIRECTORY = 'overlays';
+
+// The map reads a file some time after it is mounted, so the few latest files are kept.
+const MAX_FILE_COUNT = 8;
+
+function removePath({ services }: AppStore, path: string): Promise<void> {
+  return services.cacheFiles
+    .removePath(path)
+    .catch((error) => services.logger.logError(`Remove ${path}`, error));
+}
+
+const getOverlayFiles = defineFeatureState((store) => ({
+  previousLaunchCleanup: removePath(store, DIRECTORY),
+  paths: [] as string[],
+}));
+
+/** Returns the URI of the new file. Names are never reused, because the map caches images by URI. */
+export async function writeOverlayFile(store: AppStore, png: Uint8Array): Promise<string> {
+  const { cacheFiles, ids } = store.services;
+  const { previousLaunchCleanup, paths } = getOverlayFiles(store);
+  await previousLaunchCleanup;
+
+  const path = `${DIRECTORY}/${ids.createId()}.png`;
+  await cacheFiles.writeBytes(path, png);
+  paths.push(path);
+  if (paths.length > MAX_FILE_COUNT) await removePath(store, paths.shift()!);
+  return cacheFiles.getUri(path);
+}
