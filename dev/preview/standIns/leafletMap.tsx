@@ -56,13 +56,14 @@ function Marker({
   );
 }
 
+/** As on a phone, the previous image stays until the one at a new `uri` has loaded. */
 function ImageOverlay({ uri, bounds: { south, west, north, east } }: MapImageOverlayProps) {
-  useLayer(
-    useMemo(
-      () => Leaflet.imageOverlay(uri, Leaflet.latLngBounds([south, west], [north, east])),
-      [uri, south, west, north, east],
-    ),
+  const overlay = useMemo(
+    () => Leaflet.imageOverlay('', Leaflet.latLngBounds([south, west], [north, east])),
+    [south, west, north, east],
   );
+  useEffect(() => void overlay.setUrl(uri), [overlay, uri]);
+  useLayer(overlay);
   return null;
 }
 

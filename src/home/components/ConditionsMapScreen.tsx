@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import type { Position } from '@domain/geo';
+import { findTappedBreak } from '@/conditions/layers/breaks/detectBreaks';
+import { useLayerView } from '@/conditions/layers/hooks/useLayerView';
 import { ThemedMap } from '@/map/components/ThemedMap';
 import { useHomeCamera } from '@/map/hooks/useHomeCamera';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
-import { SpotsLayer } from '@/spots/components/SpotsLayer';
+import { useLocalState } from '@/store/localState';
 import { useHaptics } from '@/ui/hooks/useHaptics';
+import { layerSelectionState } from '../layers/layerSelection';
+import { MapLayers } from '../layers/MapLayers';
 import { BottomControls } from './BottomControls';
 import { SelectionLayer } from './SelectionLayer';
 import { TopControls } from './TopControls';
@@ -13,10 +17,16 @@ export function ConditionsMapScreen() {
   const camera = useHomeCamera();
   const openMapDetail = useOpenMapDetail();
   const playHaptic = useHaptics();
+  const selection = useLocalState(layerSelectionState);
+  const breakSensitivity = selection.showsBreaks ? selection.breakSensitivity : undefined;
+  const layerView = useLayerView(selection.oceanLayer, breakSensitivity);
 
-  function openConditions(position: Position) {
+  function openDetail(position: Position) {
     playHaptic('selection');
-    openMapDetail({ pathname: '/conditions', ...position });
+    const breakPosition =
+      layerView?.breakLines && findTappedBreak(layerView.breakLines, position, layerView.region);
+    if (breakPosition) openMapDetail({ pathname: '/temperature-break', ...breakPosition });
+    else openMapDetail({ pathname: '/conditions', ...position });
   }
 
   function dropPin(position: Position) {
@@ -29,14 +39,14 @@ export function ConditionsMapScreen() {
       <ThemedMap
         camera={camera}
         accessibilityLabel="Conditions map"
-        onPress={openConditions}
+        onPress={openDetail}
         onLongPress={dropPin}
       >
-        <SpotsLayer />
+        <MapLayers selection={selection} layerView={layerView} />
         <SelectionLayer />
       </ThemedMap>
       <TopControls />
-      <BottomControls camera={camera} />
+      <BottomControls camera={camera} layerView={layerView} />
     </View>
   );
 }

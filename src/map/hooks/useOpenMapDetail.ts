@@ -4,7 +4,7 @@ import type { Position } from '@domain/geo';
 
 /** A sheet that describes one position on the home map. */
 export type MapDetail = Position & {
-  pathname: '/conditions' | '/pin' | '/wreck';
+  pathname: '/conditions' | '/pin' | '/wreck' | '/temperature-break';
   spotId?: string;
   /** The wreck's id. */
   id?: string;

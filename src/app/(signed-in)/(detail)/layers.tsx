@@ -1,0 +1,1 @@
+export { LayersScreen as default } from '@/home/layers/LayersScreen';

@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { formatCoordinates } from '@domain/coordinateText';
+import type { Position } from '@domain/geo';
+import { getLocalDate } from '@domain/time/localDates';
+import { formatMonthDay } from '@domain/time/timeText';
+import { formatCompassPoint } from '@domain/units';
+import { getTileKey } from '@domain/conditions/tileGrid';
+import type { ConditionsEntry, ConditionsRequest } from '@/conditions/cache/conditionsState';
+import { describeSource } from '@/conditions/calculations/conditionsText';
+import { useLocationTime } from '@/conditions/hooks/useLocationTime';
+import {
+  describeBreak,
+  measureBreak,
+  type BreakMeasurement,
+} from '@/conditions/layers/breaks/measureBreak';
+import { useViewTiles } from '@/conditions/layers/hooks/useViewTiles';
+import { selectTileLevel } from '@/conditions/layers/viewTiles';
+import { CoordinatesRow } from '@/map/components/CoordinatesRow';
+import { useMapRegion } from '@/map/hooks/useMapRegion';
+import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
+import { Button, ButtonRow } from '@/ui/Button';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { StatCell, StatGrid } from '@/ui/StatCell';
+import { ErrorState, LoadingState } from '@/ui/States';
+import { Text } from '@/ui/Text';
+
+type ReportProps = { position: Position; measurement: BreakMeasurement; entry: ConditionsEntry };
+
+function BreakReport({ position, measurement, entry }: ReportProps) {
+  const { coolF, warmF, warmSideDeg } = measurement;
+  const { units, formatQuantity, formatQuantityParts } = useUnits();
+  const { nowMs, timeZone } = useLocationTime(position);
+  const openMapDetail = useOpenMapDetail();
+  const change = describeBreak(measurement, units);
+  const warmSide = formatCompassPoint(warmSideDeg);
+
+  // A break moves from day to day, so the spot is named after the image's date.
+  function openSpotEditor() {
+    const name = `Break, ${formatMonthDay(getLocalDate(entry.issuedAt, timeZone))}`;
+    const note = `${change}, warming to ${formatQuantity('temperature', warmF)} to the ${warmSide}.`;
+    router.push({ pathname: '/spots/edit', params: { ...position, name, note } });
+  }
+
+  return (
+    <>
+      <Text variant="display" align="center">
+        {change}
+      </Text>
+      <ButtonRow>
+        <Button label="Save Spot" icon="map-marker-plus" onPress={openSpotEditor} />
+        <Button
+          label="Spot Detail"
+          icon="waves"
+          variant="secondary"
+          onPress={() => openMapDetail({ pathname: '/conditions', ...position })}
+        />
+      </ButtonRow>
+      <Section variant="plain" footer={describeSource(entry, 'imaged', nowMs)}>
+        <StatGrid>
+          <StatCell
+            label="Cool side"
+            {...formatQuantityParts('temperature', coolF)}
+            detail={`To the ${formatCompassPoint(warmSideDeg + 180)}`}
+          />
+          <StatCell
+            label="Warm side"
+            {...formatQuantityParts('temperature', warmF)}
+            detail={`To the ${warmSide}`}
+          />
+        </StatGrid>
+      </Section>
+      <Section>
+        <CoordinatesRow position={position} />
+      </Section>
+    </>
+  );
+}
+
+function MissingBreak({ request }: { request: ConditionsRequest }) {
+  if (request.status === 'loading') return <LoadingState />;
+  return (
+    <ErrorState
+      title="Couldn’t measure a break here"
+      message="Tap another part of the line, or try again with a connection."
+      onRetry={request.status === 'ready' ? undefined : request.retry}
+    />
+  );
+}
+
+/** Measures in tiles of the level that the map shows, which are already on the device. */
+export function BreakScreen({ position }: { position: Position }) {
+  const { lat, lon } = position;
+  const { latSpan, lonSpan } = useMapRegion();
+  const region = useMemo(() => ({ lat, lon, latSpan, lonSpan }), [lat, lon, latSpan, lonSpan]);
+  const { tiles, request } = useViewTiles('sst', region);
+  const entry = request.getEntry(getTileKey('sst', selectTileLevel(region), position));
+  const measurement = measureBreak(tiles, position);
+
+  return (
+    <Sheet title="Temperature Break" subtitle={formatCoordinates(position)}>
+      <ScrollBody>
+        {measurement && entry ? (
+          <BreakReport position={position} measurement={measurement} entry={entry} />
+        ) : (
+          <MissingBreak request={request} />
+        )}
+      </ScrollBody>
+    </Sheet>
+  );
+}
