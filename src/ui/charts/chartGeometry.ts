@@ -21,8 +21,11 @@ export function createScale({ min, max }: Range, start: number, end: number): Sc
 }
 
 /** Returns ascending multiples of 1, 2 or 5 times a power of ten that enclose `range`. */
-export function calculateTicks({ min, max }: Range): number[] {
-  const minStep = (max - min || Math.abs(max) || 1) / MAX_TICK_INTERVAL_COUNT;
+export function calculateTicks(
+  { min, max }: Range,
+  maxIntervalCount = MAX_TICK_INTERVAL_COUNT,
+): number[] {
+  const minStep = (max - min || Math.abs(max) || 1) / maxIntervalCount;
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
   const padding = min === max ? 1 : 0;
