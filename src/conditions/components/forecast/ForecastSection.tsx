@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 import type { LocalDate } from '@domain/time/localDates';
 import { getUnitSymbol } from '@domain/units';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { combineStatuses } from '../../cache/conditionsState';
 import { describeSource, describeWaveCell } from '../../calculations/conditionsText';
 import { listForecastSteps } from '../../calculations/forecast';
 import { summarizeForecastDays } from '../../calculations/forecastDays';
 import { describeTimeZone, type LocationTime } from '../../calculations/locationTime';
-import type { MarinePointData } from '../../hooks/useMarinePoint';
+import { getForecastRequest, type MarinePointData } from '../../hooks/useMarinePoint';
 import { ConditionsSection, MissingDataRow } from '../ConditionsSection';
 import { ForecastCell, ForecastColumns } from './ForecastColumns';
 import { ForecastDayRow } from './ForecastDayRow';
@@ -19,7 +18,8 @@ type Props = {
   date?: LocalDate;
 };
 
-export function ForecastSection({ data: { point, states, retry }, time, date }: Props) {
+export function ForecastSection({ data: marineData, time, date }: Props) {
+  const { point } = marineData;
   const { units } = useUnits();
   const { nowMs, timeZone } = time;
   const allDays = useMemo(
@@ -27,16 +27,14 @@ export function ForecastSection({ data: { point, states, retry }, time, date }: 
     [point, nowMs, timeZone],
   );
   const days = date ? allDays.filter((day) => day.date === date) : allDays;
-  // The third state is that of the SST tile, which this table does not show.
-  const modelStates = states.slice(0, 2);
-  const data = { states: modelStates, status: combineStatuses(modelStates), retry };
+  const data = getForecastRequest(marineData);
 
   return (
     <ConditionsSection
       title={date ? 'Forecast' : '7-day forecast'}
       data={data}
       nowMs={nowMs}
-      sources={modelStates.map(({ entry }) => describeSource(entry, 'issued', nowMs))}
+      sources={data.states.map(({ entry }) => describeSource(entry, 'issued', nowMs))}
       notes={[describeWaveCell(point, units), describeTimeZone(time)]}
     >
       {days.length > 0 ? (
