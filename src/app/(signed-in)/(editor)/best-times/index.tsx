@@ -1,0 +1,13 @@
+import { selectionSchema, useSelection, type SelectionParams } from '@/home/hooks/useSelection';
+import { BestTimesScreen } from '@/planner/bestTimes/components/BestTimesScreen';
+import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { useRouteParams } from '@/ui/navigation/routeParams';
+
+function SelectionBestTimes(params: SelectionParams) {
+  return <BestTimesScreen {...useSelection(params)} />;
+}
+
+export default function BestTimesRoute() {
+  const params = useRouteParams(selectionSchema);
+  return params ? <SelectionBestTimes {...params} /> : <InvalidLink />;
+}

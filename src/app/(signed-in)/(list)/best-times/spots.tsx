@@ -1,0 +1,5 @@
+import { SpotChoiceScreen } from '@/planner/bestTimes/components/SpotChoiceScreen';
+
+export default function SpotChoiceRoute() {
+  return <SpotChoiceScreen />;
+}

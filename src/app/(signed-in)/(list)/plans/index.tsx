@@ -1,0 +1,5 @@
+import { PlanListScreen } from '@/planner/components/PlanListScreen';
+
+export default function PlanListRoute() {
+  return <PlanListScreen />;
+}

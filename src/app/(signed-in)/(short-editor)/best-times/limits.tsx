@@ -1,0 +1,5 @@
+import { LimitsScreen } from '@/planner/bestTimes/components/LimitsScreen';
+
+export default function LimitsRoute() {
+  return <LimitsScreen />;
+}

@@ -1,0 +1,69 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { formatCoordinates } from '@domain/coordinateText';
+import { useMapRegion } from '@/map/hooks/useMapRegion';
+import { getViewCenter } from '@/map/regions';
+import { useSortedSpots } from '@/spots/hooks/useSortedSpots';
+import { searchSpots } from '@/spots/spotList';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { SearchField } from '@/ui/SearchField';
+import { Separator } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { EmptyState } from '@/ui/States';
+import { openBestTimes } from '../../planRoutes';
+
+function MapCenterRow() {
+  const mapCenter = getViewCenter(useMapRegion());
+  return (
+    <>
+      <Row
+        icon="crosshairs"
+        title="Center of the map"
+        subtitle={formatCoordinates(mapCenter)}
+        hasChevron
+        onPress={() => openBestTimes(mapCenter)}
+      />
+      <Separator />
+    </>
+  );
+}
+
+/** Stays open under Best Times, so that the user can compare one spot after another. */
+export function SpotChoiceScreen() {
+  const spots = useSortedSpots(null);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => searchSpots(spots, deferredQuery), [spots, deferredQuery]);
+  const hasSpots = spots.length > 0;
+
+  return (
+    <Sheet
+      title="Best Times"
+      subtitle="Choose a spot"
+      toolbar={hasSpots && <SearchField label="Search spots" value={query} onChange={setQuery} />}
+    >
+      <List
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: spot }) => (
+          <Row
+            icon="map-marker"
+            iconColor="spots"
+            title={spot.name}
+            hasChevron
+            onPress={() => openBestTimes(spot, spot.id)}
+          />
+        )}
+        ListHeaderComponent={MapCenterRow}
+        ListEmptyComponent={
+          <EmptyState
+            icon="map-marker"
+            color="spots"
+            title={hasSpots ? 'No matching spots' : 'No spots yet'}
+            message="You can also tap any water on the map, then Best times to go."
+          />
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { joinText } from '@/conditions/calculations/conditionsText';
+import { Badge } from '@/ui/Badge';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Row';
+import { useWindowPlan, type WindowContext } from '../hooks/useWindowPlan';
+import type { FishingWindow } from '../rankWindows';
+import {
+  describeActivity,
+  describeWeather,
+  formatWindowTime,
+  UNCHECKED_ADVISORIES_TEXT,
+} from '../windowText';
+import { RankBadge } from './RankBadge';
+
+type Props = { window: FishingWindow; rank: number; context: WindowContext };
+
+export function WindowRow({ window, rank, context }: Props) {
+  const { units } = useUnits();
+  const { isPlanned, planWindow } = useWindowPlan(window, context);
+  const timeText = formatWindowTime(window, context.timeZone);
+  return (
+    <Row
+      leading={<RankBadge rank={rank} style={styles.rank} />}
+      title={timeText}
+      subtitle={joinText([describeActivity(window), describeWeather(window, units)], '\n')}
+      trailing={
+        <Button
+          variant="secondary"
+          label={isPlanned ? 'Open' : 'Plan'}
+          accessibilityLabel={`${isPlanned ? 'Open the plan for' : 'Plan'} ${timeText}`}
+          style={styles.button}
+          onPress={planWindow}
+        />
+      }
+    >
+      {!context.areAdvisoriesKnown && <Badge label={UNCHECKED_ADVISORIES_TEXT} color="warning" />}
+      {isPlanned && <Badge label="Planned" icon="calendar-check" color="plans" />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  rank: { width: 32, height: 32 },
+  button: { paddingHorizontal: 12, marginLeft: -8 },
+});

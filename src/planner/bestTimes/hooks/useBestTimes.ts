@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import type { Position } from '@domain/geo';
+import { createAdvisoryReport } from '@/conditions/calculations/advisories';
+import { getDayRange } from '@/conditions/calculations/dayRange';
+import { FORECAST_DAY_COUNT } from '@/conditions/calculations/forecastDays';
+import { useLocationTime } from '@/conditions/hooks/useLocationTime';
+import { useMarinePoint } from '@/conditions/hooks/useMarinePoint';
+import { useTidePrediction } from '@/conditions/hooks/useTidePrediction';
+import { useTideStation } from '@/conditions/hooks/useTideStation';
+import { useZoneConditions } from '@/conditions/hooks/useZoneConditions';
+import { useProfile } from '@/store/profile';
+import { listAdvisoryRanges } from '../advisoryRanges';
+import { assessHours } from '../assessHours';
+import type { Limits } from '../limits';
+import { rankWindows } from '../rankWindows';
+import { sampleHours } from '../sampleHours';
+
+export type BestTimes = ReturnType<typeof useBestTimes>;
+
+/** Loads the conditions at `position` and ranks the seven days that begin today. */
+export function useBestTimes(position: Position, tideStationId?: string) {
+  const limits: Limits = useProfile();
+  const time = useLocationTime(position);
+  const { nowMs, today, timeZone } = time;
+  const { lat, lon } = position;
+  const week = useMemo(
+    () => ({ lat, lon, ...getDayRange(today, timeZone, FORECAST_DAY_COUNT) }),
+    [lat, lon, today, timeZone],
+  );
+
+  const marine = useMarinePoint(position);
+  const tideStation = useTideStation(position, tideStationId);
+  const tide = useTidePrediction(tideStation, week);
+  const sampledHours = useMemo(
+    () => sampleHours(week, marine.point, tide.prediction),
+    [week, marine.point, tide.prediction],
+  );
+
+  const zoneConditions = useZoneConditions(position);
+  const advisoriesEntry = zoneConditions.advisories.entry;
+  const forecastEntry = zoneConditions.forecast.entry;
+  const ranking = useMemo(() => {
+    const { advisories, isCurrent } = createAdvisoryReport(advisoriesEntry, nowMs);
+    const advisoryRanges = listAdvisoryRanges(advisories, forecastEntry, nowMs);
+    const hours = assessHours(sampledHours, { limits, advisoryRanges, nowMs });
+    return { hours, windows: rankWindows(hours, limits), areAdvisoriesKnown: isCurrent };
+  }, [sampledHours, advisoriesEntry, forecastEntry, limits, nowMs]);
+
+  return { ...ranking, limits, time, marine, tideStation, tide, zoneConditions };
+}

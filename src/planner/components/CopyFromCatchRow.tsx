@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import type { Catch } from '@domain/records/collections';
+import { getSnapshotId, getSnapshotSubject } from '@/catches/snapshots/snapshotLookup';
+import { getRecord } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecords } from '@/store/useRecords';
+import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Row } from '@/ui/Row';
+import { COPIED_FIELD_NAMES, describeCatchConditions, mergeCatchIntoPlan } from '../copyFromCatch';
+import type { PlanValues } from '../planForm';
+import { CatchPicker } from './CatchPicker';
+
+export function CopyFromCatchRow({ editor }: { editor: EditorState<PlanValues> }) {
+  const store = useAppStore();
+  const { units } = useUnits();
+  const hasCatches = useRecords('catches').length > 0;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const currentValues = {
+    species: useFieldValue(editor, 'species'),
+    spotId: useFieldValue(editor, 'spotId'),
+    bait: useFieldValue(editor, 'bait'),
+    technique: useFieldValue(editor, 'technique'),
+    conditionsNote: useFieldValue(editor, 'conditionsNote'),
+  };
+
+  function copyCatch(catchRecord: Catch) {
+    const snapshotId = getSnapshotId(getSnapshotSubject(catchRecord));
+    const snapshot = getRecord(store, 'catchConditions', snapshotId);
+    const conditionsText = describeCatchConditions(catchRecord, snapshot, units);
+    // A catch keeps the id of a deleted spot.
+    const spotId = catchRecord.spotId && getRecord(store, 'spots', catchRecord.spotId)?.id;
+    const values = mergeCatchIntoPlan(currentValues, { ...catchRecord, spotId }, conditionsText);
+    for (const name of COPIED_FIELD_NAMES) editor.setValue(name, values[name]);
+    setIsPickerOpen(false);
+  }
+
+  return (
+    <>
+      <Row
+        icon="fish"
+        iconColor="catches"
+        title="Copy from catch"
+        subtitle={hasCatches ? 'Its bait, technique and conditions' : 'Log a catch first'}
+        hasChevron
+        isDisabled={!hasCatches}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && <CatchPicker onSelect={copyCatch} onClose={() => setIsPickerOpen(false)} />}
+    </>
+  );
+}

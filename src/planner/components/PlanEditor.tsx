@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import type { PlanEntry } from '@domain/records/collections';
+import { getLocalDate } from '@domain/time/localDates';
+import { formatDate } from '@domain/time/timeText';
+import { createSpot, type SpotValues } from '@/spots/spotActions';
+import type { AppStore } from '@/store/appStore';
+import { getProfile } from '@/store/profile';
+import { deleteRecord, getRecord, saveRecord } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecord } from '@/store/useRecords';
+import { Editor } from '@/ui/forms/Editor';
+import { useEditor } from '@/ui/forms/useEditor';
+import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { useToast } from '@/ui/toast/ToastProvider';
+import { NEW_SPOT_ID, planFormSchema, type PlanValues } from '../planForm';
+import type { NewPlanParams } from '../planRoutes';
+import { suggestSpotName } from '../suggestSpotName';
+import { PlanFields } from './PlanFields';
+
+/** A plan refers to a saved spot, so any other position is saved as a spot together with it. */
+function prepareNewSpot(store: AppStore, params: NewPlanParams): SpotValues | undefined {
+  const { lat, lon, spotId } = params;
+  const savedSpot = spotId && getRecord(store, 'spots', spotId);
+  if (savedSpot || lat === undefined || lon === undefined) return undefined;
+  return { lat, lon, name: suggestSpotName({ lat, lon }, getProfile(store).units) };
+}
+
+export function NewPlanScreen(params: NewPlanParams) {
+  const store = useAppStore();
+  const { clock, ids } = store.services;
+  const showToast = useToast();
+  const [newSpot] = useState(() => prepareNewSpot(store, params));
+  const editor = useEditor({
+    schema: planFormSchema,
+    defaultValues: {
+      date: params.date ?? getLocalDate(clock.getTimeMs(), clock.getTimeZone()),
+      spotId: newSpot ? NEW_SPOT_ID : params.spotId,
+      newSpotName: newSpot?.name,
+      conditionsNote: params.conditionsNote,
+      outcome: 'pending',
+    },
+  });
+
+  async function resolveSpotId({ spotId, newSpotName }: PlanValues) {
+    if (!newSpot || spotId !== NEW_SPOT_ID) return spotId;
+    const createdId = await createSpot(store, { ...newSpot, name: newSpotName ?? newSpot.name });
+    // If saving the plan then fails, the retry must not create a second spot.
+    editor.setValue('spotId', createdId);
+    return createdId;
+  }
+
+  async function savePlan(values: PlanValues) {
+    const spotId = await resolveSpotId(values);
+    await saveRecord(store, 'plans', ids.createId(), { ...values, spotId });
+    showToast({ message: 'Added to your Planner' });
+  }
+
+  return (
+    <Editor editor={editor} title="New Plan" onSave={savePlan}>
+      <PlanFields editor={editor} newSpot={newSpot} />
+    </Editor>
+  );
+}
+
+function SavedPlanEditor({ plan }: { plan: PlanEntry }) {
+  const store = useAppStore();
+  const editor = useEditor({ schema: planFormSchema, defaultValues: plan });
+  return (
+    <Editor
+      editor={editor}
+      title="Edit Plan"
+      onSave={(values) => saveRecord(store, 'plans', plan.id, values)}
+      deletion={{
+        label: 'Delete Plan',
+        recordName: `${plan.species ?? 'Trip'} on ${formatDate(plan.date)}`,
+        onDelete: () => deleteRecord(store, 'plans', plan.id),
+      }}
+    >
+      <PlanFields editor={editor} />
+    </Editor>
+  );
+}
+
+export function EditPlanScreen({ id }: { id: string }) {
+  const plan = useRecord('plans', id);
+  return plan ? <SavedPlanEditor plan={plan} /> : <MissingRecord recordType="plan" />;
+}

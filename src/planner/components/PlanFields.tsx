@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { formatCoordinates } from '@domain/coordinateText';
+import { SpeciesField } from '@/catches/components/SpeciesField';
+import { useSuggestions } from '@/catches/hooks/useSuggestions';
+import { DayConditions } from '@/conditions/components/DayConditions';
+import { useSortedSpots } from '@/spots/hooks/useSortedSpots';
+import type { SpotValues } from '@/spots/spotActions';
+import { useRecord } from '@/store/useRecords';
+import { SegmentedField, SelectField } from '@/ui/forms/ChoiceFields';
+import { DateField } from '@/ui/forms/DateFields';
+import { TextField } from '@/ui/forms/TextField';
+import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
+import type { Option } from '@/ui/options';
+import { Section } from '@/ui/Section';
+import { OUTCOME_OPTIONS } from '../outcomes';
+import { NEW_SPOT_ID, type PlanValues } from '../planForm';
+import { CopyFromCatchRow } from './CopyFromCatchRow';
+
+function useSpotOptions(selectedId: string | undefined, hasNewSpot: boolean): Option<string>[] {
+  const spots = useSortedSpots(null);
+  return useMemo(() => {
+    const options = spots.map(({ id, name }) => ({ value: id, label: name }));
+    if (hasNewSpot) options.unshift({ value: NEW_SPOT_ID, label: 'New spot' });
+    if (selectedId && !options.some(({ value }) => value === selectedId)) {
+      options.unshift({ value: selectedId, label: 'Deleted spot' });
+    }
+    return options;
+  }, [spots, selectedId, hasNewSpot]);
+}
+
+function getSpotHint(spot: SpotValues | undefined, isNewSpot: boolean): string | undefined {
+  if (!spot) return 'Choose a spot to see that day’s tides, solunar periods and forecast.';
+  return isNewSpot ? `Saving adds ${formatCoordinates(spot)} to your spots.` : undefined;
+}
+
+type Props = { editor: EditorState<PlanValues>; newSpot?: SpotValues };
+
+export function PlanFields({ editor, newSpot }: Props) {
+  const date = useFieldValue(editor, 'date');
+  const spotId = useFieldValue(editor, 'spotId');
+  const savedSpot = useRecord('spots', spotId);
+  const isNewSpot = spotId === NEW_SPOT_ID;
+  const spot = isNewSpot ? newSpot : savedSpot;
+  const spotOptions = useSpotOptions(spotId, newSpot !== undefined);
+  const baits = useSuggestions('bait');
+  const techniques = useSuggestions('technique');
+
+  return (
+    <>
+      <Section footer={getSpotHint(spot, isNewSpot)}>
+        <DateField editor={editor} name="date" label="Date" />
+        <SelectField editor={editor} name="spotId" label="Spot" options={spotOptions} />
+        {isNewSpot && (
+          <TextField
+            editor={editor}
+            name="newSpotName"
+            label="Spot name"
+            placeholder={newSpot?.name}
+            autoCapitalize="words"
+            selectTextOnFocus
+          />
+        )}
+      </Section>
+      <Section>
+        <CopyFromCatchRow editor={editor} />
+        <SpeciesField editor={editor} name="species" label="Target species" />
+        <TextField editor={editor} name="bait" label="Bait" suggestions={baits} />
+        <TextField editor={editor} name="technique" label="Technique" suggestions={techniques} />
+        <TextField editor={editor} name="conditionsNote" label="Conditions notes" multiline />
+        <SegmentedField editor={editor} name="outcome" label="Outcome" options={OUTCOME_OPTIONS} />
+      </Section>
+      {spot && !!date && (
+        <DayConditions position={spot} date={date} tideStationId={savedSpot?.tideStationId} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { formatCount } from '@domain/numberText';
+import { getLocalDate } from '@domain/time/localDates';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/store/useRecords';
+import { Button } from '@/ui/Button';
+import { useNow } from '@/ui/hooks/useNow';
+import { IconButton } from '@/ui/IconButton';
+import { ListHeading } from '@/ui/List';
+import { RecordList } from '@/ui/RecordList';
+import { Sheet } from '@/ui/Sheet';
+import { EmptyState } from '@/ui/States';
+import { listPlanItems } from '../planList';
+import { openNewPlan } from '../planRoutes';
+import { PlanRow } from './PlanRow';
+
+function NoPlans() {
+  return (
+    <EmptyState
+      icon="calendar"
+      color="plans"
+      title="No plans yet"
+      message="Pick a day and a spot to see its tides and forecast, then note how it went."
+      action={{ label: 'Add Plan', onPress: openNewPlan }}
+    />
+  );
+}
+
+export function PlanListScreen() {
+  const { clock } = useServices();
+  const today = getLocalDate(useNow(), clock.getTimeZone());
+  const plans = useRecords('plans');
+  const items = useMemo(() => listPlanItems(plans, today), [plans, today]);
+  const hasPlans = plans.length > 0;
+
+  return (
+    <Sheet
+      title="Planner"
+      subtitle={hasPlans ? formatCount(plans.length, 'plan') : undefined}
+      left={hasPlans && <IconButton icon="plus" label="Add Plan" onPress={openNewPlan} />}
+      toolbar={
+        <Button
+          variant="secondary"
+          icon="clock-star-four-points"
+          label="Find Best Times"
+          onPress={() => router.navigate('/best-times/spots')}
+        />
+      }
+    >
+      <RecordList
+        data={items}
+        keyExtractor={({ plan }) => plan.id}
+        renderItem={({ item: { plan, heading } }) => (
+          <>
+            {!!heading && <ListHeading title={heading} />}
+            <PlanRow plan={plan} today={today} />
+          </>
+        )}
+        ListEmptyComponent={NoPlans}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import type { PlanEntry } from '@domain/records/collections';
+import type { LocalDate } from '@domain/time/localDates';
+import { formatDay } from '@domain/time/timeText';
+import { joinText } from '@/conditions/calculations/conditionsText';
+import { updateRecord } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecord } from '@/store/useRecords';
+import { showActionMenu } from '@/ui/actionMenu';
+import { Chip } from '@/ui/Chips';
+import { useAction } from '@/ui/hooks/useAction';
+import { Row, type RowProps } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { OUTCOME_LABELS, type Outcome } from '../outcomes';
+import { openPlan } from '../planRoutes';
+
+const OUTCOME_ICONS: Record<Outcome, Pick<RowProps, 'icon' | 'iconColor'>> = {
+  pending: { icon: 'calendar', iconColor: 'plans' },
+  success: { icon: 'check-bold', iconColor: 'success' },
+  fail: { icon: 'fish-off', iconColor: 'secondaryText' },
+};
+
+const OTHER_OUTCOMES: Record<Outcome, [Outcome, Outcome]> = {
+  pending: ['success', 'fail'],
+  success: ['fail', 'pending'],
+  fail: ['success', 'pending'],
+};
+
+export function PlanRow({ plan, today }: { plan: PlanEntry; today: LocalDate }) {
+  const store = useAppStore();
+  const spot = useRecord('spots', plan.spotId);
+  const details = joinText([plan.bait, plan.technique]) || plan.conditionsNote;
+  const outcomeChange = useAction('Couldn’t save the outcome', (outcome: Outcome) =>
+    updateRecord(store, 'plans', plan.id, { outcome }),
+  );
+
+  function showOutcomeMenu() {
+    const createAction = (outcome: Outcome) => ({
+      label: OUTCOME_LABELS[outcome],
+      onPress: () => outcomeChange.run(outcome),
+    });
+    const [first, second] = OTHER_OUTCOMES[plan.outcome];
+    void showActionMenu(store.services.dialogs, 'How did it go?', [
+      createAction(first),
+      createAction(second),
+    ]);
+  }
+
+  return (
+    <Row
+      {...OUTCOME_ICONS[plan.outcome]}
+      title={formatDay(plan.date, today)}
+      subtitle={joinText([plan.species, spot?.name], ' at ')}
+      trailing={<Chip label={OUTCOME_LABELS[plan.outcome]} hasMenu onPress={showOutcomeMenu} />}
+      onPress={() => openPlan(plan.id)}
+    >
+      {!!details && (
+        <Text variant="caption" color="tertiaryText" numberOfLines={1}>
+          {details}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,15 @@
+import type { PlanEntry } from '@domain/records/collections';
+import { planFields } from '@domain/records/plans';
+
+export type Outcome = PlanEntry['outcome'];
+
+export const OUTCOME_LABELS: Record<Outcome, string> = {
+  pending: 'Pending',
+  success: 'Success',
+  fail: 'No luck',
+};
+
+export const OUTCOME_OPTIONS = planFields.shape.outcome.options.map((value) => ({
+  value,
+  label: OUTCOME_LABELS[value],
+}));

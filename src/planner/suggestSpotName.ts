@@ -1,0 +1,22 @@
+import { formatCoordinates } from '@domain/coordinateText';
+import { calculateBearingDeg, type Position } from '@domain/geo';
+import { nameField } from '@domain/records/fields';
+import { formatCompassPoint, formatQuantity, type UnitSystem } from '@domain/units';
+import { selectTideStation } from '@/conditions/calculations/nearbyStations';
+
+const MIN_STATED_DISTANCE_NM = 1;
+
+/** Names a position after the nearest tide station, such as "7.4 nm W of Egmont Key". */
+export function suggestSpotName(position: Position, units: UnitSystem): string {
+  const station = selectTideStation(position);
+  if (!station) return formatCoordinates(position);
+
+  const [landmark] = station.name.split(/,| \(/);
+  const distance = formatQuantity('distance', station.distanceNm, units);
+  const direction = formatCompassPoint(calculateBearingDeg(station, position));
+  const name =
+    station.distanceNm < MIN_STATED_DISTANCE_NM
+      ? `Near ${landmark}`
+      : `${distance} ${direction} of ${landmark}`;
+  return nameField.safeParse(name).data ?? formatCoordinates(position);
+}
