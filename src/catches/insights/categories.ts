@@ -1,0 +1,114 @@
+import { calculateMoonPhase } from '@domain/astronomy/moonPhase';
+import { DAY_MS } from '@domain/durations';
+import { normalizeSearchText } from '@domain/searchText';
+import { MONTH_NAMES } from '@domain/time/timeText';
+import { convertToDisplay, getUnitSymbol, type UnitSystem } from '@domain/units';
+import type { CatchSample } from './catchSamples';
+
+/** One bar of a chart. A sample that lacks the chart's value is in none of its categories. */
+export type Category = { label: string; samples: CatchSample[] };
+
+const TIDE_STAGES = [
+  { stage: 'low', label: 'Low tide' },
+  { stage: 'rising', label: 'Rising tide' },
+  { stage: 'high', label: 'High tide' },
+  { stage: 'falling', label: 'Falling tide' },
+] as const;
+
+// The categories of each of these two lists have equal durations, so their counts are comparable.
+const TIME_OF_DAY_LABELS = [
+  '12–3 am',
+  '3–6 am',
+  '6–9 am',
+  '9 am–noon',
+  'Noon–3 pm',
+  '3–6 pm',
+  '6–9 pm',
+  '9 pm–12 am',
+];
+const MOON_LABELS = ['New moon', 'First quarter', 'Full moon', 'Last quarter'];
+
+const TEMPERATURE_BIN_WIDTHS: Record<UnitSystem, number> = { imperial: 5, metric: 3 };
+
+function groupSamples<Key>(
+  samples: readonly CatchSample[],
+  getKey: (sample: CatchSample) => Key | undefined,
+): Map<Key, CatchSample[]> {
+  const groups = new Map<Key, CatchSample[]>();
+  for (const sample of samples) {
+    const key = getKey(sample);
+    if (key === undefined) continue;
+    const group = groups.get(key);
+    if (group) group.push(sample);
+    else groups.set(key, [sample]);
+  }
+  return groups;
+}
+
+function groupByLabelIndex(
+  samples: readonly CatchSample[],
+  labels: string[],
+  getIndex: (sample: CatchSample) => number,
+): Category[] {
+  const groups = groupSamples(samples, getIndex);
+  return labels.map((label, index) => ({ label, samples: groups.get(index) ?? [] }));
+}
+
+export function groupByTideStage(samples: readonly CatchSample[]): Category[] {
+  const groups = groupSamples(samples, ({ tideStage }) => tideStage);
+  return TIDE_STAGES.map(({ stage, label }) => ({ label, samples: groups.get(stage) ?? [] }));
+}
+
+export function groupByTimeOfDay(samples: readonly CatchSample[]): Category[] {
+  return groupByLabelIndex(samples, TIME_OF_DAY_LABELS, ({ timeOfDayMs }) =>
+    Math.floor((timeOfDayMs / DAY_MS) * TIME_OF_DAY_LABELS.length),
+  );
+}
+
+/** Groups by the nearest principal phase, so each category is the week centered on one. */
+export function groupByMoonPhase(samples: readonly CatchSample[]): Category[] {
+  return groupByLabelIndex(samples, MOON_LABELS, ({ caughtAt }) => {
+    const { cycleFraction } = calculateMoonPhase(caughtAt);
+    return Math.round(cycleFraction * MOON_LABELS.length) % MOON_LABELS.length;
+  });
+}
+
+export function groupByMonth(samples: readonly CatchSample[]): Category[] {
+  return groupByLabelIndex(samples, MONTH_NAMES, ({ date }) => Number(date.slice(5, 7)) - 1);
+}
+
+/** Lists every bin from the coldest catch to the warmest. A bin excludes its upper bound. */
+export function groupByWaterTemperature(
+  samples: readonly CatchSample[],
+  units: UnitSystem,
+): Category[] {
+  const binWidth = TEMPERATURE_BIN_WIDTHS[units];
+  const getBinIndex = (sstF: number) =>
+    Math.floor(convertToDisplay('temperature', sstF, units) / binWidth);
+  const groups = groupSamples(samples, ({ sstF }) =>
+    sstF === undefined ? undefined : getBinIndex(sstF),
+  );
+  if (groups.size === 0) return [];
+
+  const firstIndex = Math.min(...groups.keys());
+  const binCount = Math.max(...groups.keys()) - firstIndex + 1;
+  return Array.from({ length: binCount }, (_, offset) => {
+    const lowerBound = (firstIndex + offset) * binWidth;
+    return {
+      label: `${lowerBound}–${lowerBound + binWidth} ${getUnitSymbol('temperature', units)}`,
+      samples: groups.get(firstIndex + offset) ?? [],
+    };
+  });
+}
+
+/** Lists the baits by descending count, each in the spelling of its first sample. */
+export function groupByBait(samples: readonly CatchSample[]): Category[] {
+  const categories = new Map<string, Category>();
+  for (const [spelling, group] of groupSamples(samples, ({ bait }) => bait)) {
+    // A name that consists of symbols is normalized to empty text.
+    const key = normalizeSearchText(spelling) || spelling;
+    const category = categories.get(key) ?? { label: spelling, samples: [] };
+    categories.set(key, { ...category, samples: category.samples.concat(group) });
+  }
+  return [...categories.values()].sort((a, b) => b.samples.length - a.samples.length);
+}

@@ -1,0 +1,55 @@
+import { useMemo, useState } from 'react';
+import type { Position } from '@domain/geo';
+import { formatNumber } from '@domain/numberText';
+import type { Catch } from '@domain/records/collections';
+import { useRecords } from '@/store/useRecords';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { formatCatchCount } from '../../catchLog';
+import { CatchRow } from '../../components/CatchRow';
+import { groupBySpecies } from '../../species/speciesNames';
+import { findNearbyCatches, NEARBY_RADIUS_NM } from '../nearbyCatches';
+
+const INITIAL_ROW_COUNT = 3;
+const ADDITIONAL_ROW_COUNT = 10;
+
+/** Returns text such as "8 Redfish, 3 Snook". */
+function describeSpeciesCounts(catches: readonly Catch[]): string {
+  return groupBySpecies(catches)
+    .sort((a, b) => b.items.length - a.items.length)
+    .map(({ name, items }) => `${formatNumber(items.length)} ${name}`)
+    .join(', ');
+}
+
+/** Renders nothing where the user has no catches. */
+export function NearbyCatchesSection({ position: { lat, lon } }: { position: Position }) {
+  const { formatQuantity } = useUnits();
+  const allCatches = useRecords('catches');
+  const catches = useMemo(
+    () => findNearbyCatches(allCatches, { lat, lon }),
+    [allCatches, lat, lon],
+  );
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  if (catches.length === 0) return null;
+
+  const radiusText = formatQuantity('distance', NEARBY_RADIUS_NM);
+  return (
+    <Section title="Your catches nearby">
+      <Row
+        title={`${formatCatchCount(catches.length)} within ${radiusText}`}
+        subtitle={describeSpeciesCounts(catches)}
+      />
+      {catches.slice(0, rowCount).map((catchRecord) => (
+        <CatchRow key={catchRecord.id} catchRecord={catchRecord} hasDate />
+      ))}
+      {catches.length > rowCount && (
+        <Row
+          title="Show More"
+          titleColor="action"
+          onPress={() => setRowCount(rowCount + ADDITIONAL_ROW_COUNT)}
+        />
+      )}
+    </Section>
+  );
+}
