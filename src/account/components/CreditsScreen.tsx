@@ -1,5 +1,4 @@
-import { useServices } from '@/services/ServicesContext';
-import { useAction } from '@/ui/hooks/useAction';
+import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
@@ -8,8 +7,7 @@ import { Text } from '@/ui/Text';
 import { DATA_CREDITS } from '../dataCredits';
 
 export function CreditsScreen() {
-  const { links } = useServices();
-  const openPage = useAction('Couldn’t open the page', (url: string) => links.openWebPage(url));
+  const openWebPage = useOpenWebPage();
 
   return (
     <Sheet title="Data Credits">
@@ -22,7 +20,7 @@ export function CreditsScreen() {
                 title={source}
                 subtitle={usage}
                 hasChevron
-                onPress={() => openPage.run(url)}
+                onPress={() => openWebPage(url)}
               />
             ))}
           </Section>

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -9,7 +9,7 @@ import { useBodyStyle } from '../ScrollBody';
 // Leaves room for suggestions or an error between the caret and the keyboard.
 const KEYBOARD_GAP = 72;
 
-type Props = {
+type Props = Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'> & {
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   contentRef?: Ref<View>;
   contentStyle?: StyleProp<ViewStyle>;
@@ -17,10 +17,11 @@ type Props = {
 };
 
 /** A scrolling body that keeps the focused input above the keyboard. */
-export function FormBody({ scrollRef, contentRef, contentStyle, children }: Props) {
+export function FormBody({ scrollRef, contentRef, contentStyle, children, ...scrollProps }: Props) {
   const bodyStyle = useBodyStyle();
   return (
     <KeyboardAwareScrollView
+      {...scrollProps}
       ref={scrollRef}
       bottomOffset={KEYBOARD_GAP}
       nestedScrollEnabled
