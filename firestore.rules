@@ -122,8 +122,9 @@ service cloud.firestore {
     match /users/{uid}/pushTokens/{id} {
       function isLiveRecord(data) {
         return !data.deleted
-          && hasOnlyFields(data, ['token'])
-          && isText(data.token, 1, 4096);
+          && hasOnlyFields(data, ['token', 'remindedCycleIds'])
+          && isText(data.token, 1, 4096)
+          && (!('remindedCycleIds' in data) || isText(data.remindedCycleIds, 1, 40000));
       }
 
       allow read: if isOwner(uid);
@@ -304,9 +305,10 @@ service cloud.firestore {
     match /users/{uid}/tracks/{id} {
       function isLiveRecord(data) {
         return !data.deleted
-          && hasOnlyFields(data, ['tripId', 'pointCount', 'encodedPoints'])
+          && hasOnlyFields(data, ['tripId', 'pointCount', 'distanceNm', 'encodedPoints'])
           && data.tripId.matches('^[A-Za-z0-9_-]{1,128}$')
           && isInteger(data.pointCount, 0, 1000000)
+          && (!('distanceNm' in data) || isNumber(data.distanceNm, 0, 20000))
           && isText(data.encodedPoints, 0, 900000);
       }
 

@@ -21,4 +21,6 @@ export const profileFields = z.object({
 /** The record id is the device id. */
 export const pushTokenFields = z.object({
   token: z.string().min(1).max(4096),
+  /** Space-separated ids of the service cycles whose overdue reminder this device showed itself. */
+  remindedCycleIds: z.string().min(1).max(40_000).optional(),
 });

@@ -1,0 +1,59 @@
+import { HOUR_MS } from './durations';
+import type { CollectionName } from './records/collections';
+import type { ServiceDue } from './serviceDue';
+import type { ScheduleEntry } from './serviceSchedule';
+import { getInstantMs } from './time/localDates';
+import { formatDate } from './time/timeText';
+import { formatQuantity } from './units';
+
+export type ReminderKind = 'dueSoon' | 'overdue';
+
+/** The collections in which a change can add, move or remove a reminder. */
+export const REMINDER_COLLECTIONS: CollectionName[] = [
+  'profiles',
+  'pushTokens',
+  'boats',
+  'trips',
+  'serviceItems',
+  'serviceRecords',
+];
+
+// A date interval ends at midnight, when a notification would wake the user.
+const REMINDER_TIME_OF_DAY_MS = 9 * HOUR_MS;
+
+/**
+ * Returns the time from which the reminder `kind` applies: 0 if the engine hours have reached it,
+ * and undefined if only more engine hours can.
+ */
+export function getReminderTimeMs(
+  { hours, days }: ServiceDue,
+  kind: ReminderKind,
+  timeZone: string,
+): number | undefined {
+  if (hours?.status === 'overdue' || hours?.status === kind) return 0;
+  if (!days) return undefined;
+  const date = kind === 'overdue' ? days.dueDate : days.dueSoonDate;
+  return getInstantMs(date, REMINDER_TIME_OF_DAY_MS, timeZone);
+}
+
+/** Hours read the same in both unit systems. */
+export function formatHours(hours: number): string {
+  return formatQuantity('engineHours', hours, 'imperial');
+}
+
+/** Returns text such as "Due at 330 h or Mar 3, 2027", or undefined if neither is known. */
+export function formatNextDue({ hours, days }: ServiceDue): string | undefined {
+  const duePoints = [
+    hours && `at ${formatHours(hours.dueHours)}`,
+    days && formatDate(days.dueDate),
+  ];
+  return hours || days ? `Due ${duePoints.filter(Boolean).join(' or ')}` : undefined;
+}
+
+/** The text names no remaining time, because a notification can be scheduled months ahead. */
+export function formatReminder({ item, boat, due }: ScheduleEntry, kind: ReminderKind) {
+  return {
+    title: `${kind === 'overdue' ? 'Overdue' : 'Due soon'}: ${item.task}`,
+    body: [boat.name, formatNextDue(due)].join(' · '),
+  };
+}

@@ -1,0 +1,30 @@
+import { REQUEST_TIMEOUT_MS } from '../providers/httpClient';
+
+/** The server half of PushGateway. The app implements `register()`. */
+export type PushGateway = {
+  /** Rejects unless the message was accepted for delivery. */
+  send(token: string, title: string, body: string): Promise<void>;
+};
+
+/** Posts each message to `webhookUrl` as JSON. Returns null if `webhookUrl` is empty. */
+export function createWebhookPushGateway(
+  webhookUrl: string,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+): PushGateway | null {
+  if (!webhookUrl) return null;
+  return {
+    async send(token, title, body) {
+      const response = await fetch(webhookUrl, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify({ token, title, body }),
+        // A followed redirect can become a GET with no body, whose success would deliver nothing.
+        redirect: 'manual',
+        signal: AbortSignal.timeout(timeoutMs),
+      });
+      await response.body?.cancel();
+      // The message omits the URL, which can contain a secret.
+      if (!response.ok) throw new Error(`POST PUSH_WEBHOOK_URL returned HTTP ${response.status}`);
+    },
+  };
+}

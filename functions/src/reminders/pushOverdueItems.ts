@@ -1,0 +1,75 @@
+import * as logger from 'firebase-functions/logger';
+import { formatReminder, getReminderTimeMs } from '@domain/serviceReminders';
+import {
+  calculateServiceSchedule,
+  getServiceTimeZone,
+  type ScheduleEntry,
+} from '@domain/serviceSchedule';
+import { getLocalDate } from '@domain/time/localDates';
+import type { PushGateway } from './pushGateway';
+import type { UserRecords } from './readUserRecords';
+import type { CheckResult, Delivery } from './reminderQueue';
+
+/** Pushes to each device that has had neither this push nor the equivalent local notification. */
+async function pushToDevices(
+  pushGateway: PushGateway,
+  devices: UserRecords['pushTokens'],
+  entry: ScheduleEntry,
+  previous: Delivery | undefined,
+): Promise<Delivery> {
+  const { cycleId } = entry.due;
+  const { title, body } = formatReminder(entry, 'overdue');
+  const remindedTokens = new Set(previous?.remindedTokens);
+  for (const { token, remindedCycleIds } of devices) {
+    if (remindedCycleIds?.split(' ').includes(cycleId)) remindedTokens.add(token);
+  }
+
+  async function pushToToken(token: string): Promise<void> {
+    if (remindedTokens.has(token)) return;
+    try {
+      await pushGateway.send(token, title, body);
+      remindedTokens.add(token);
+    } catch (error) {
+      logger.warn(`Pushing the reminder of service item ${entry.item.id} failed`, error);
+    }
+  }
+
+  // A reinstalled app has a new device id, but can keep its token.
+  const tokens = [...new Set(devices.map(({ token }) => token))];
+  await Promise.all(tokens.map(pushToToken));
+  const isComplete = tokens.every((token) => remindedTokens.has(token));
+  return { cycleId, isComplete, remindedTokens: isComplete ? [] : [...remindedTokens] };
+}
+
+/** Drops the delivery of an item that is no longer overdue, so that it can push again. */
+export async function pushOverdueItems(
+  pushGateway: PushGateway,
+  records: UserRecords,
+  previousDeliveries: Delivery[],
+  nowMs: number,
+): Promise<CheckResult> {
+  const { profile, pushTokens } = records;
+  const timeZone = getServiceTimeZone(profile);
+  const canPush = profile.areServiceRemindersEnabled && pushTokens.length > 0;
+
+  const overdueEntries: ScheduleEntry[] = [];
+  const upcomingTimesMs: number[] = [];
+  for (const entry of calculateServiceSchedule(records, getLocalDate(nowMs, timeZone))) {
+    const timeMs = getReminderTimeMs(entry.due, 'overdue', timeZone);
+    if (timeMs === undefined) continue;
+    if (timeMs <= nowMs) overdueEntries.push(entry);
+    else upcomingTimesMs.push(timeMs);
+  }
+
+  async function advanceDelivery(entry: ScheduleEntry): Promise<Delivery | undefined> {
+    const previous = previousDeliveries.find(({ cycleId }) => cycleId === entry.due.cycleId);
+    if (!canPush || previous?.isComplete) return previous;
+    return pushToDevices(pushGateway, pushTokens, entry, previous);
+  }
+
+  const results = await Promise.all(overdueEntries.map(advanceDelivery));
+  const deliveries = results.filter((delivery) => delivery !== undefined);
+  if (!canPush) return { deliveries, checkAt: null };
+  if (deliveries.some(({ isComplete }) => !isComplete)) return { deliveries, checkAt: nowMs };
+  return { deliveries, checkAt: upcomingTimesMs.length > 0 ? Math.min(...upcomingTimesMs) : null };
+}

@@ -1,0 +1,42 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { PROFILE_ID } from '@domain/records/account';
+import type { CollectionName, LiveRecord, Profile } from '@domain/records/collections';
+import { isValidDocument, type RecordDocument } from '@domain/records/documents';
+import type { ScheduleRecords } from '@domain/serviceSchedule';
+
+export type UserRecords = ScheduleRecords & {
+  profile: Profile;
+  pushTokens: LiveRecord<'pushTokens'>[];
+};
+
+/** Resolves to null for a deleted account, and for one with no service items or no profile. */
+export async function readUserRecords(
+  firestore: Firestore,
+  userId: string,
+): Promise<UserRecords | null> {
+  async function readLiveRecords<Name extends CollectionName>(collection: Name) {
+    const query = firestore
+      .collection(`users/${userId}/${collection}`)
+      .where('deleted', '==', false);
+    const documents: unknown[] = (await query.get()).docs
+      .map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }) as RecordDocument)
+      .filter((document) => isValidDocument(collection, document));
+    return documents as LiveRecord<Name>[];
+  }
+
+  const serviceItems = await readLiveRecords('serviceItems');
+  if (serviceItems.length === 0) return null;
+
+  const needsEngineHours = serviceItems.some((item) => item.intervalHours !== undefined);
+  const [deletion, profiles, pushTokens, boats, trips, serviceRecords] = await Promise.all([
+    firestore.doc(`deletedUsers/${userId}`).get(),
+    readLiveRecords('profiles'),
+    readLiveRecords('pushTokens'),
+    readLiveRecords('boats'),
+    needsEngineHours ? readLiveRecords('trips') : [],
+    readLiveRecords('serviceRecords'),
+  ]);
+  const profile = profiles.find(({ id }) => id === PROFILE_ID);
+  if (deletion.exists || !profile) return null;
+  return { profile, pushTokens, boats, trips, serviceItems, serviceRecords };
+}
