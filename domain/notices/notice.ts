@@ -1,0 +1,53 @@
+import type { Position } from '../geo';
+import type { DistrictId } from './districts';
+
+/** Broadcast Notices to Mariners and Local Notices to Mariners. */
+export const NOTICE_SOURCES = ['broadcast', 'local'] as const;
+
+export type NoticeSource = (typeof NOTICE_SOURCES)[number];
+
+export type NoticeKind =
+  'hazard' | 'aid' | 'zone' | 'bridge' | 'construction' | 'event' | 'military' | 'space' | 'other';
+
+export type Notice = {
+  id: string;
+  districtId: DistrictId;
+  source: NoticeSource;
+  kind: NoticeKind;
+  title: string;
+  /** The whole notice as plain text. */
+  text: string;
+  isUrgent?: boolean;
+  /** Issuer and number of a broadcast, such as "SEC SNY BNM 0556-26". Its updates share it. */
+  reference?: string;
+  publishedAt?: number;
+  expiresAt?: number;
+  url?: string;
+  position?: Position;
+};
+
+/** Withdraws the notices with this `reference` that were published before `issuedAt`. */
+export type Cancellation = { reference: string; issuedAt: number };
+
+export type FeedContent = { notices: Notice[]; cancellations: Cancellation[] };
+
+function isExpired({ expiresAt }: Notice, nowMs: number): boolean {
+  return expiresAt !== undefined && expiresAt <= nowMs;
+}
+
+function isCancelled({ reference, publishedAt = 0 }: Notice, cancellations: Cancellation[]) {
+  if (reference === undefined) return false;
+  return cancellations.some(
+    (entry) => entry.reference === reference && entry.issuedAt > publishedAt,
+  );
+}
+
+/** Returns the notices in force, newest first. One feed can repeat or cancel another's notice. */
+export function listActiveNotices(feeds: readonly FeedContent[], nowMs: number): Notice[] {
+  const cancellations = feeds.flatMap((feed) => feed.cancellations);
+  const notices = feeds.flatMap((feed) => feed.notices);
+  const noticesById = new Map(notices.map((notice) => [notice.id, notice]));
+  return [...noticesById.values()]
+    .filter((notice) => !isExpired(notice, nowMs) && !isCancelled(notice, cancellations))
+    .sort((a, b) => (b.publishedAt ?? 0) - (a.publishedAt ?? 0));
+}

@@ -1,0 +1,17 @@
+import type { DistrictId } from '@domain/notices/districts';
+import type { FeedContent, NoticeSource } from '@domain/notices/notice';
+
+/** The unit of failure: a feed that rejects keeps its stored content and affects no other. */
+export type NoticeFeed = {
+  id: string;
+  districtIds: readonly DistrictId[];
+  /** Resolves to null if the publisher lists the feed but does not serve it. */
+  fetchContent(): Promise<FeedContent | null>;
+};
+
+export type NoticeProvider = {
+  /** Called once per run. The returned feeds may share requests. */
+  listFeeds(): NoticeFeed[];
+};
+
+export type NoticeProviders = Record<NoticeSource, NoticeProvider>;
