@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Notice } from '@domain/notices/notice';
+import { Banner } from '@/ui/Banner';
+import { List } from '@/ui/List';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
+import { getPageUrl } from '../noticeLinks';
+import { NoticeListFooter } from './NoticeListFooter';
+import { NoticeRow } from './NoticeRow';
+import { NoticeSheet } from './NoticeSheet';
+
+type Props = {
+  notices: Notice[];
+  nowMs: number;
+  warning: string;
+  canLoadPages: boolean;
+  emptyState: ReactElement | null;
+};
+
+export function NoticeList({ notices, nowMs, warning, canLoadPages, emptyState }: Props) {
+  const openWebPage = useOpenWebPage();
+  const [selectedNotice, setSelectedNotice] = useState<Notice>();
+
+  function openNotice(notice: Notice) {
+    const pageUrl = getPageUrl(notice);
+    if (pageUrl && canLoadPages) void openWebPage(pageUrl);
+    else setSelectedNotice(notice);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Banner severity="warning" title="Notices may be missing" message={warning} />
+    </View>
+  );
+
+  return (
+    <>
+      <List
+        data={notices}
+        keyExtractor={(notice) => notice.id}
+        renderItem={({ item }) => (
+          <NoticeRow
+            notice={item}
+            nowMs={nowMs}
+            onPress={() => openNotice(item)}
+            onLongPress={() => setSelectedNotice(item)}
+          />
+        )}
+        ListHeaderComponent={warning ? header : null}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={NoticeListFooter}
+      />
+      {selectedNotice && (
+        <NoticeSheet
+          notice={selectedNotice}
+          nowMs={nowMs}
+          onClose={() => setSelectedNotice(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 4 },
+});

@@ -1,0 +1,54 @@
+import type { Notice } from '@domain/notices/notice';
+import { formatDateTime } from '@domain/time/timeText';
+import { CoordinatesRow } from '@/map/components/CoordinatesRow';
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/ui/Button';
+import { ModalSheet } from '@/ui/ModalSheet';
+import { Row } from '@/ui/Row';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
+import { COAST_GUARD_NOTICES_URL, getPageUrl } from '../noticeLinks';
+
+type Props = { notice: Notice; nowMs: number; onClose(): void };
+
+/** The stored full text of a notice. */
+export function NoticeSheet({ notice, nowMs, onClose }: Props) {
+  const { clock } = useServices();
+  const openWebPage = useOpenWebPage();
+  const { title, text, source, reference, publishedAt, position } = notice;
+  const pageUrl = getPageUrl(notice);
+
+  return (
+    <ModalSheet
+      title={source === 'broadcast' ? 'Broadcast Notice' : 'Local Notice'}
+      subtitle={reference}
+      onClose={onClose}
+    >
+      <ScrollBody>
+        <Section variant="padded">
+          <Text role="heading" variant="headline">
+            {title}
+          </Text>
+          <Text selectable>{text || 'This notice has no text.'}</Text>
+        </Section>
+        <Section>
+          {publishedAt !== undefined && (
+            <Row
+              title="Published"
+              value={formatDateTime(publishedAt, clock.getTimeZone(), nowMs)}
+            />
+          )}
+          {position && <CoordinatesRow position={position} />}
+        </Section>
+        <Button
+          variant="secondary"
+          icon="open-in-new"
+          label={pageUrl ? 'Open Official Page' : 'Coast Guard Website'}
+          onPress={() => openWebPage(pageUrl ?? COAST_GUARD_NOTICES_URL)}
+        />
+      </ScrollBody>
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
+import type { NoticesStatus } from '../noticeCache';
+
+/** Stands in for the list until the district has been downloaded once. */
+export function NoticesUnavailable({
+  status,
+  onRetry,
+}: {
+  status: NoticesStatus;
+  onRetry(): void;
+}) {
+  if (status === 'loading') return <LoadingState label="Loading notices…" />;
+  return status === 'offline' ? (
+    <ErrorState
+      title="Offline – notices unavailable"
+      message="This district’s notices aren’t saved on this phone yet. Listen on VHF 16 until you have a signal."
+      onRetry={onRetry}
+    />
+  ) : (
+    <ErrorState
+      title="Couldn’t load notices"
+      message="There may be notices in force. Try again, or listen on VHF 16."
+      onRetry={onRetry}
+    />
+  );
+}
+
+export function NoCurrentNotices() {
+  return (
+    <EmptyState
+      icon="bullhorn"
+      color="notices"
+      title="No current notices"
+      message="Nothing from the last update is still in force. Refresh before you leave the dock."
+    />
+  );
+}
+
+export function NoMatchingNotices({ onShowAll }: { onShowAll(): void }) {
+  return (
+    <EmptyState
+      icon="magnify"
+      title="No matching notices"
+      message="Try fewer words or another kind."
+      action={{ label: 'Show All', onPress: onShowAll }}
+    />
+  );
+}
