@@ -1,0 +1,5 @@
+import { ChecklistListScreen } from '@/checklists/components/ChecklistListScreen';
+
+export default function ChecklistListRoute() {
+  return <ChecklistListScreen />;
+}

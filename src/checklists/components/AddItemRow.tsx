@@ -1,0 +1,58 @@
+import { useRef, useState, type Ref } from 'react';
+import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { MAX_ITEM_TEXT_LENGTH } from '@domain/records/checklists';
+import { useAppStore } from '@/store/StoreContext';
+import { Button } from '@/ui/Button';
+import { useExitGuard } from '@/ui/forms/useExitGuard';
+import { useAction } from '@/ui/hooks/useAction';
+import { Icon } from '@/ui/Icon';
+import { TextInput } from '@/ui/TextInput';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { addItem } from '../itemActions';
+
+type Props = { checklistId: string; inputRef: Ref<NativeTextInput> };
+
+export function AddItemRow({ checklistId, inputRef }: Props) {
+  const store = useAppStore();
+  const [text, setText] = useState('');
+  const hasText = text.trim() !== '';
+  useExitGuard({ hasUnsavedChanges: hasText, isWriting: false, isFinishedRef: useRef(false) });
+
+  const addition = useAction('Couldn’t add the item', async () => {
+    if (!hasText) return;
+    await addItem(store, checklistId, text);
+    setText('');
+  });
+
+  return (
+    <View style={styles.row}>
+      <Icon name="plus" size={28} color="action" />
+      <TextInput
+        ref={inputRef}
+        aria-label="New item"
+        placeholder="New item"
+        value={text}
+        maxLength={MAX_ITEM_TEXT_LENGTH}
+        returnKeyType="done"
+        // The keyboard stays open for the next item, and closes on an empty one.
+        submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
+        onChangeText={setText}
+        onSubmitEditing={() => addition.run()}
+        style={styles.input}
+      />
+      {hasText && <Button variant="plain" label="Add" onPress={addition.run} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  input: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LocalDate } from '@domain/time/localDates';
+import { useRecords } from '@/store/useRecords';
+import { useToday } from '@/ui/hooks/useToday';
+import { IconButton } from '@/ui/IconButton';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { RecordList } from '@/ui/RecordList';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { EmptyState, LoadingState } from '@/ui/States';
+import {
+  calculateProgress,
+  listChecklistSummaries,
+  type ChecklistSummary,
+} from '../checklistSummaries';
+import { countByExpiryStatus } from '../expiry';
+import { useDefaultChecklists } from '../hooks/useDefaultChecklists';
+import { ExpiryBadge } from './ExpiryBadge';
+
+const KIND_ICONS = { safety: 'lifebuoy', sandbar: 'beach', custom: 'format-list-checks' } as const;
+
+function openNewChecklist() {
+  router.push('/checklists/edit');
+}
+
+function ChecklistRow({ checklist, items, today }: ChecklistSummary & { today: LocalDate }) {
+  const { checkedCount, fraction, label } = calculateProgress(items);
+  const { expired, expiring } = countByExpiryStatus(items, today);
+  return (
+    <Row
+      icon={KIND_ICONS[checklist.kind]}
+      iconColor="checklists"
+      title={checklist.title}
+      subtitle={label}
+      hasChevron
+      onPress={() => router.push(`/checklists/detail?id=${checklist.id}`)}
+      onLongPress={() => router.push(`/checklists/edit?id=${checklist.id}`)}
+    >
+      {checkedCount > 0 && (
+        <View style={styles.detail}>
+          <ProgressBar fraction={fraction} label="Progress" color="checklists" />
+        </View>
+      )}
+      {expired + expiring > 0 && (
+        <View style={[styles.detail, styles.badges]}>
+          {expired > 0 && <ExpiryBadge status="expired" label={`${expired} expired`} />}
+          {expiring > 0 && <ExpiryBadge status="expiring" label={`${expiring} expiring soon`} />}
+        </View>
+      )}
+    </Row>
+  );
+}
+
+function NoChecklists() {
+  return (
+    <EmptyState
+      icon={KIND_ICONS.custom}
+      color="checklists"
+      title="No checklists"
+      message="Write your own, or start from the Safety or Sandbar list."
+      action={{ label: 'New Checklist', onPress: openNewChecklist }}
+    />
+  );
+}
+
+export function ChecklistListScreen() {
+  const isAddingDefaults = useDefaultChecklists();
+  const today = useToday();
+  const checklists = useRecords('checklists');
+  const items = useRecords('checklistItems');
+  const summaries = useMemo(() => listChecklistSummaries(checklists, items), [checklists, items]);
+
+  return (
+    <Sheet
+      title="Checklists"
+      left={<IconButton icon="plus" label="Add checklist" onPress={openNewChecklist} />}
+    >
+      <RecordList
+        data={summaries}
+        keyExtractor={({ checklist }) => checklist.id}
+        renderItem={({ item: summary }) => <ChecklistRow {...summary} today={today} />}
+        ListEmptyComponent={isAddingDefaults ? <LoadingState /> : <NoChecklists />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { marginTop: 4 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,50 @@
+import { checklistItemFields } from '@domain/records/checklists';
+import type { ChecklistItem } from '@domain/records/collections';
+import { deleteRecord, updateRecord } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecord } from '@/store/useRecords';
+import { DateField } from '@/ui/forms/DateFields';
+import { Editor } from '@/ui/forms/Editor';
+import { TextField } from '@/ui/forms/TextField';
+import { useEditor } from '@/ui/forms/useEditor';
+import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { Section } from '@/ui/Section';
+import { EXPIRY_WARNING_DAYS } from '../expiry';
+
+const formSchema = checklistItemFields.pick({ text: true, expiresOn: true });
+
+function ItemEditor({ item }: { item: ChecklistItem }) {
+  const store = useAppStore();
+  const editor = useEditor({ schema: formSchema, defaultValues: item });
+  return (
+    <Editor
+      editor={editor}
+      title="Edit Item"
+      onSave={(values) => updateRecord(store, 'checklistItems', item.id, values)}
+      deletion={{
+        label: 'Delete Item',
+        recordName: item.text,
+        onDelete: () => deleteRecord(store, 'checklistItems', item.id),
+      }}
+    >
+      <Section
+        footer={`For flares, extinguishers, registration or a license. The item is flagged from ${EXPIRY_WARNING_DAYS} days before.`}
+      >
+        <TextField
+          editor={editor}
+          name="text"
+          label="Item"
+          multiline
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+        />
+        <DateField editor={editor} name="expiresOn" label="Expiry date" />
+      </Section>
+    </Editor>
+  );
+}
+
+export function EditItemScreen({ id }: { id: string }) {
+  const item = useRecord('checklistItems', id);
+  return item ? <ItemEditor item={item} /> : <MissingRecord recordType="item" />;
+}

@@ -1,0 +1,31 @@
+export async function captureSeeded(app) {
+  await app.signIn();
+  await app.openRoute('/checklists');
+  await app.page.getByText('1 expired').waitFor();
+  await app.captureScreen('checklists-list');
+  await app.pressButton(/Safety/);
+  await app.captureScreen('checklists-safety');
+
+  await app.pressButton('Edit');
+  const handle = await app.page.getByLabel(/^Reorder Life jacket/).boundingBox();
+  await app.page.mouse.move(handle.x + 20, handle.y + 20);
+  await app.page.mouse.down();
+  await app.page.mouse.move(handle.x + 20, handle.y + 130, { steps: 8 });
+  await app.captureScreen('checklists-reordering');
+  await app.page.mouse.up();
+
+  await app.pressButton(/^Flares/);
+  await app.captureScreen('checklists-item-editor');
+}
+
+export async function captureEmpty(app) {
+  await app.signIn();
+  await app.openRoute('/checklists');
+  await app.captureScreen('checklists-new-account');
+  await app.pressButton('Add checklist');
+  await app.page.getByLabel('Title').fill('Offshore Trip');
+  await app.captureScreen('checklists-editor');
+  await app.pressButton('Save');
+  await app.page.getByLabel('New item').fill('Ditch bag');
+  await app.captureScreen('checklists-no-items');
+}
