@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { engineHoursField, idField, latField, lonField, noteField, timeField } from './fields';
 
+export const MAX_TRIP_DISTANCE_NM = 20_000;
+
+const distanceField = z.number().min(0).max(MAX_TRIP_DISTANCE_NM);
+
 export const tripFields = z.object({
   boatId: idField,
   state: z.enum(['active', 'ended']),
@@ -8,7 +12,7 @@ export const tripFields = z.object({
   endAt: timeField.optional(),
   startHours: engineHoursField.optional(),
   endHours: engineHoursField.optional(),
-  distanceNm: z.number().min(0).max(20_000).optional(),
+  distanceNm: distanceField.optional(),
   fuelGal: z.number().min(0).max(50_000).optional(),
   /** Price per US gallon. */
   fuelPrice: z.number().min(0).max(1000).optional(),
@@ -27,5 +31,7 @@ export const tripFields = z.object({
 export const trackFields = z.object({
   tripId: idField,
   pointCount: z.int().min(0).max(1_000_000),
+  /** The measured distance. A trip's own `distanceNm` takes precedence. */
+  distanceNm: distanceField.optional(),
   encodedPoints: z.string().max(900_000),
 });

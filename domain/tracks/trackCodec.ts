@@ -1,0 +1,47 @@
+import { SECOND_MS } from '../durations';
+import type { TimedPosition } from '../geo';
+
+// One step is at most 1.1 m.
+const STEPS_PER_DEGREE = 100_000;
+const RADIX = 36;
+const POINT_PATTERN = /^-?[0-9a-z]+(,-?[0-9a-z]+){2}$/;
+
+/**
+ * Writes each point as `lat,lon,seconds`, in base-36 differences from the previous point, with
+ * spaces between points. A point takes about 10 characters.
+ */
+export function encodeTrack(points: readonly TimedPosition[]): string {
+  const rows = points.map(({ lat, lon, timeMs }) =>
+    [lat * STEPS_PER_DEGREE, lon * STEPS_PER_DEGREE, timeMs / SECOND_MS].map(Math.round),
+  );
+  return rows
+    .map((row, rowIndex) =>
+      row
+        .map((value, column) => (value - (rows[rowIndex - 1]?.[column] ?? 0)).toString(RADIX))
+        .join(','),
+    )
+    .join(' ');
+}
+
+/** Throws if `encodedPoints` is not a result of `encodeTrack`. */
+export function decodeTrack(encodedPoints: string): TimedPosition[] {
+  if (encodedPoints === '') return [];
+  let latSteps = 0;
+  let lonSteps = 0;
+  let seconds = 0;
+
+  return encodedPoints.split(' ').map((text, index) => {
+    if (!POINT_PATTERN.test(text)) throw new Error(`encodedPoints is malformed at point ${index}`);
+    const [latDelta = 0, lonDelta = 0, secondsDelta = 0] = text
+      .split(',')
+      .map((digits) => parseInt(digits, RADIX));
+    latSteps += latDelta;
+    lonSteps += lonDelta;
+    seconds += secondsDelta;
+    return {
+      lat: latSteps / STEPS_PER_DEGREE,
+      lon: lonSteps / STEPS_PER_DEGREE,
+      timeMs: seconds * SECOND_MS,
+    };
+  });
+}
