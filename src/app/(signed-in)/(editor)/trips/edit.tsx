@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { idField } from '@domain/records/fields';
+import { EditTripScreen } from '@/trips/components/EditTripScreen';
+import { EndedTripGuard } from '@/trips/components/EndedTripGuard';
+import { NewTripScreen } from '@/trips/components/NewTripScreen';
+import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { useRouteParams } from '@/ui/navigation/routeParams';
+
+const paramsSchema = z.union([
+  z.object({ id: idField, hasJustEnded: z.stringbool().optional() }),
+  z.object({ boatId: idField }),
+]);
+
+export default function TripEditorRoute() {
+  const params = useRouteParams(paramsSchema);
+  if (!params) return <InvalidLink />;
+  if ('boatId' in params) return <NewTripScreen boatId={params.boatId} />;
+  return (
+    <EndedTripGuard id={params.id}>
+      {(trip) => <EditTripScreen trip={trip} hasJustEnded={params.hasJustEnded} />}
+    </EndedTripGuard>
+  );
+}

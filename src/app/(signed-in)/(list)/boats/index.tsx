@@ -1,0 +1,5 @@
+import { BoatListScreen } from '@/boats/components/BoatListScreen';
+
+export default function BoatListRoute() {
+  return <BoatListScreen />;
+}

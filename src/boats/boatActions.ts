@@ -1,0 +1,54 @@
+import type { z } from 'zod';
+import type { Position } from '@domain/geo';
+import { boatFields } from '@domain/records/boats';
+import type { Boat } from '@domain/records/collections';
+import type { AppStore } from '@/store/appStore';
+import { saveRecord, updateRecord } from '@/store/records';
+
+export const boatFormSchema = boatFields.omit({
+  engineHoursReadAt: true,
+  lastLat: true,
+  lastLon: true,
+  lastLocatedAt: true,
+  lastLocationSource: true,
+});
+
+export type BoatValues = z.infer<typeof boatFormSchema>;
+
+export function createBoat(store: AppStore, id: string, values: BoatValues): Promise<void> {
+  const engineHoursReadAt = store.services.clock.getTimeMs();
+  return saveRecord(store, 'boats', id, { ...values, engineHoursReadAt });
+}
+
+/**
+ * Records a meter reading only if `engineHours` differs from the `initialHours` that the editor
+ * showed. A reading supersedes the earlier trips, including any that have not synchronized yet.
+ */
+export function updateBoat(
+  store: AppStore,
+  id: string,
+  { engineHours, ...details }: BoatValues,
+  initialHours: number,
+): Promise<void> {
+  const reading = { engineHours, engineHoursReadAt: store.services.clock.getTimeMs() };
+  return updateRecord(
+    store,
+    'boats',
+    id,
+    engineHours === initialHours ? details : { ...details, ...reading },
+  );
+}
+
+export function setBoatLocation(
+  store: AppStore,
+  id: string,
+  position: Position,
+  source: Boat['lastLocationSource'],
+): Promise<void> {
+  return updateRecord(store, 'boats', id, {
+    lastLat: position.lat,
+    lastLon: position.lon,
+    lastLocatedAt: store.services.clock.getTimeMs(),
+    lastLocationSource: source,
+  });
+}

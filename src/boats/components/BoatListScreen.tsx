@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { Boat } from '@domain/records/collections';
+import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { IconDisc } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
+import { RecordList } from '@/ui/RecordList';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { formatBoatModel } from '../boatText';
+import { useBoats } from '../hooks/useBoats';
+import { useEngineHours } from '../hooks/useEngineHours';
+import { NoBoats } from './NoBoats';
+
+const THUMBNAIL_SIZE = 48;
+
+function BoatRow({ boat }: { boat: Boat }) {
+  const { formatQuantity } = useUnits();
+  const engineHours = useEngineHours(boat);
+  const thumbnail = boat.photoId ? (
+    <PhotoThumbnail photoId={boat.photoId} size={THUMBNAIL_SIZE} />
+  ) : (
+    <IconDisc name="sail-boat" color="boats" size={THUMBNAIL_SIZE} />
+  );
+  return (
+    <Row
+      leading={thumbnail}
+      title={boat.name}
+      subtitle={formatBoatModel(boat)}
+      value={formatQuantity('engineHours', engineHours)}
+      hasChevron
+      onPress={() => router.push(`/boats/detail?id=${boat.id}`)}
+    />
+  );
+}
+
+export function BoatListScreen() {
+  const boats = useBoats();
+  return (
+    <Sheet
+      title="Boats"
+      left={<IconButton icon="plus" label="New boat" onPress={() => router.push('/boats/edit')} />}
+    >
+      <RecordList
+        data={boats}
+        keyExtractor={(boat) => boat.id}
+        renderItem={({ item }) => <BoatRow boat={item} />}
+        ListEmptyComponent={NoBoats}
+      />
+    </Sheet>
+  );
+}

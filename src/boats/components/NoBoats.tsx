@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import { EmptyState } from '@/ui/States';
+
+export function NoBoats() {
+  return (
+    <EmptyState
+      icon="sail-boat"
+      color="boats"
+      title="No boats yet"
+      message="Add your boat to record trips and keep track of fuel, range and service."
+      action={{ label: 'Add Boat', onPress: () => router.push('/boats/edit') }}
+    />
+  );
+}

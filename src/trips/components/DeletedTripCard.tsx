@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { useAppStore } from '@/store/StoreContext';
+import { Button, ButtonRow } from '@/ui/Button';
+import { FloatingCard } from '@/ui/Floating';
+import { useAction } from '@/ui/hooks/useAction';
+import { Text } from '@/ui/Text';
+import { discardDeletedTrip, restoreDeletedTrip } from '../recording/recordingActions';
+import type { TripReference } from '../recording/trackChunks';
+
+export function DeletedTripCard({ trip }: { trip: TripReference }) {
+  const store = useAppStore();
+  const restore = useAction('Couldn’t keep the trip', () => restoreDeletedTrip(store, trip));
+  const discard = useAction('Couldn’t discard the trip', () => discardDeletedTrip(store, trip));
+  const isPending = restore.isPending || discard.isPending;
+
+  return (
+    <FloatingCard style={styles.card}>
+      <Text variant="headline">Recording stopped</Text>
+      <Text variant="caption">
+        This trip was deleted on another phone. Its track is still on this one.
+      </Text>
+      <ButtonRow>
+        <Button
+          variant="destructive"
+          label="Discard"
+          isDisabled={isPending}
+          onPress={discard.run}
+        />
+        <Button label="Keep Trip" isDisabled={isPending} onPress={restore.run} />
+      </ButtonRow>
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 8 } });

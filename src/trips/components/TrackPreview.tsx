@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { Catch, Trip } from '@domain/records/collections';
+import { MapPreview } from '@/map/components/MapPreview';
+import { getDeviceId } from '@/store/session';
+import { useAppStore } from '@/store/StoreContext';
+import { Banner } from '@/ui/Banner';
+import { LoadingState } from '@/ui/States';
+import { useTrack } from '../hooks/useTrack';
+import { TripMapContent } from './TripMapContent';
+
+export function TrackPreview({ trip, catches }: { trip: Trip; catches: readonly Catch[] }) {
+  const store = useAppStore();
+  const { status, points } = useTrack(trip.id);
+
+  if (status === 'loading') return <LoadingState label="Loading track…" />;
+  if (status === 'failed')
+    return (
+      <Banner severity="warning" message="Couldn’t load the track. Open the trip again to retry." />
+    );
+  if (points.length > 0) {
+    return (
+      <MapPreview
+        accessibilityLabel="Show track on map"
+        positions={points}
+        height={220}
+        onPress={() => router.push(`/trips/map?id=${trip.id}`)}
+      >
+        <TripMapContent points={points} catches={catches} />
+      </MapPreview>
+    );
+  }
+  if (!trip.recordingDeviceId) return null;
+  return trip.recordingDeviceId === getDeviceId(store) ? (
+    <Banner message="No GPS positions were saved for this trip." />
+  ) : (
+    <Banner message="No track has arrived from the phone that recorded this trip." />
+  );
+}

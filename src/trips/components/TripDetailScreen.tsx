@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import type { Catch, Trip } from '@domain/records/collections';
+import { formatTime } from '@domain/time/timeText';
+import { calculateTripHours } from '@domain/tripLog';
+import { useFuelLog } from '@/boats/hooks/useFuelLog';
+import { useServices } from '@/services/ServicesContext';
+import { useRecord } from '@/store/useRecords';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Row } from '@/ui/Row';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { HeaderButton } from '@/ui/SheetHeader';
+import { StatCell, StatGrid } from '@/ui/StatCell';
+import { Text } from '@/ui/Text';
+import { useTripCatches } from '../hooks/useTripCatches';
+import {
+  describeTripFuel,
+  formatTripDay,
+  formatTripDuration,
+  formatTripTimes,
+  getTripTimeZone,
+} from '../tripText';
+import { TrackPreview } from './TrackPreview';
+import { TripFuelStats } from './TripFuelStats';
+
+function CatchesSection({ catches, timeZone }: { catches: Catch[]; timeZone: string }) {
+  const { formatQuantity } = useUnits();
+  return (
+    <Section title="Catches">
+      {catches.length === 0 && (
+        <Row title="None logged during this trip" titleColor="secondaryText" />
+      )}
+      {catches.map(({ id, species, caughtAt, weightLb, isPersonalBest }) => (
+        <Row
+          key={id}
+          icon={isPersonalBest ? 'trophy' : 'fish'}
+          iconColor={isPersonalBest ? 'personalBests' : 'catches'}
+          title={species}
+          subtitle={formatTime(caughtAt, timeZone)}
+          value={weightLb === undefined ? undefined : formatQuantity('weight', weightLb)}
+          hasChevron
+          onPress={() => router.push(`/catches/edit?id=${id}`)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function LogSection({ trip, cost }: { trip: Trip; cost: number | undefined }) {
+  const boat = useRecord('boats', trip.boatId);
+  const { formatQuantity } = useUnits();
+  const meterReadings = [trip.startHours, trip.endHours].map((hours) =>
+    formatQuantity('engineHours', hours),
+  );
+  return (
+    <Section>
+      <Row title="Boat" value={boat?.name} />
+      <Row
+        title="Engine time"
+        subtitle={meterReadings.join(' to ')}
+        value={formatQuantity('engineHours', calculateTripHours(trip))}
+      />
+      <Row
+        title="Fuel added"
+        subtitle={trip.isPartialFill ? 'Partial fill' : undefined}
+        value={formatQuantity('volume', trip.fuelGal)}
+      />
+      <Row title="Fuel price" value={formatQuantity('pricePerVolume', trip.fuelPrice)} />
+      <Row title="Trip cost" value={formatQuantity('money', cost)} />
+    </Section>
+  );
+}
+
+export function TripDetailScreen({ trip }: { trip: Trip }) {
+  const { clock } = useServices();
+  const { formatQuantityParts } = useUnits();
+  const fuel = useFuelLog(trip.boatId).fuelByTripId.get(trip.id);
+  const catches = useTripCatches(trip);
+
+  return (
+    <Sheet
+      title={formatTripDay(trip, clock)}
+      subtitle={formatTripTimes(trip, clock)}
+      left={<HeaderButton label="Edit" onPress={() => router.push(`/trips/edit?id=${trip.id}`)} />}
+    >
+      <ScrollBody>
+        <TrackPreview trip={trip} catches={catches} />
+        <Section variant="plain" footer={describeTripFuel(trip, fuel)}>
+          <StatGrid>
+            <StatCell label="Distance" {...formatQuantityParts('distance', trip.distanceNm)} />
+            <StatCell label="Duration" value={formatTripDuration(trip)} />
+          </StatGrid>
+          <TripFuelStats fuel={fuel} />
+        </Section>
+        <LogSection trip={trip} cost={fuel?.cost} />
+        <CatchesSection catches={catches} timeZone={getTripTimeZone(trip, clock)} />
+        {!!trip.notes && (
+          <Section title="Notes" variant="padded">
+            <Text selectable>{trip.notes}</Text>
+          </Section>
+        )}
+      </ScrollBody>
+    </Sheet>
+  );
+}

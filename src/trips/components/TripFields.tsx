@@ -1,0 +1,50 @@
+import type { Trip } from '@domain/records/collections';
+import { DateTimeField } from '@/ui/forms/DateFields';
+import { NumberField } from '@/ui/forms/NumberField';
+import { TextField } from '@/ui/forms/TextField';
+import type { EditorState } from '@/ui/forms/useEditor';
+import { useNow } from '@/ui/hooks/useNow';
+import { Section } from '@/ui/Section';
+import type { TripValues } from '../tripForm';
+import { FuelFields } from './FuelFields';
+
+type Props = { editor: EditorState<TripValues>; otherTrips: readonly Trip[]; timeZone?: string };
+
+export function TripFields({ editor, otherTrips, timeZone }: Props) {
+  const nowMs = useNow();
+  return (
+    <>
+      <Section>
+        <DateTimeField
+          editor={editor}
+          name="startAt"
+          label="Start"
+          timeZone={timeZone}
+          maxTimeMs={nowMs}
+        />
+        <DateTimeField
+          editor={editor}
+          name="endAt"
+          label="End"
+          timeZone={timeZone}
+          maxTimeMs={nowMs}
+        />
+        <NumberField editor={editor} name="distanceNm" label="Distance" quantity="distance" />
+      </Section>
+      <Section title="Hour Meter">
+        <NumberField editor={editor} name="startHours" label="Start hours" quantity="engineHours" />
+        <NumberField editor={editor} name="endHours" label="End hours" quantity="engineHours" />
+      </Section>
+      <FuelFields editor={editor} otherTrips={otherTrips} />
+      <Section>
+        <TextField
+          editor={editor}
+          name="notes"
+          label="Notes"
+          placeholder="Crew, seas, anything to fix"
+          multiline
+        />
+      </Section>
+    </>
+  );
+}

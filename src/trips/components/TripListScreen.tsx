@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '@domain/numberText';
+import type { Boat } from '@domain/records/collections';
+import { BoatSheet } from '@/boats/components/BoatSheet';
+import { BoatStats } from '@/boats/components/BoatStats';
+import { useFuelLog } from '@/boats/hooks/useFuelLog';
+import { IconButton } from '@/ui/IconButton';
+import { ListHeading } from '@/ui/List';
+import { RecordList } from '@/ui/RecordList';
+import { EmptyState } from '@/ui/States';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { EfficiencyChart } from './EfficiencyChart';
+import { TripControls } from './TripControls';
+import { TripRow } from './TripRow';
+
+function openNewTrip(boat: Boat) {
+  router.push(`/trips/edit?boatId=${boat.id}`);
+}
+
+function TripList({ boat }: { boat: Boat }) {
+  const { trips, fillUps, fuelByTripId } = useFuelLog(boat.id);
+  const newestTrips = useMemo(() => [...trips].reverse(), [trips]);
+  const hasTrips = trips.length > 0;
+
+  return (
+    <RecordList
+      data={newestTrips}
+      keyExtractor={(trip) => trip.id}
+      renderItem={({ item }) => <TripRow trip={item} fuel={fuelByTripId.get(item.id)} />}
+      ListHeaderComponent={
+        <>
+          <View style={styles.header}>
+            <TripControls boat={boat} />
+            {hasTrips && <BoatStats boat={boat} fillUps={fillUps} />}
+            {fillUps.length > 0 && <EfficiencyChart fillUps={fillUps} />}
+          </View>
+          {hasTrips && <ListHeading title={formatCount(trips.length, 'trip')} />}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="map-marker-path"
+          color="trips"
+          title="No past trips yet"
+          message="Record your track from the dock, or enter a trip you’ve already made."
+          action={{ label: 'Enter a Past Trip', onPress: () => openNewTrip(boat) }}
+        />
+      }
+    />
+  );
+}
+
+export function TripListScreen({ boatId }: { boatId?: string }) {
+  return (
+    <BoatSheet
+      title="Trips"
+      boatId={boatId}
+      renderLeft={(boat) => (
+        <IconButton icon="plus" label="Add trip" onPress={() => openNewTrip(boat)} />
+      )}
+    >
+      {(boat) => <TripList boat={boat} />}
+    </BoatSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SCREEN_MARGIN, gap: 16 },
+});

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { Position } from '@domain/geo';
+import type { Catch } from '@domain/records/collections';
+import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
+import { DiscMarker } from '@/map/components/markers';
+import { TrackLine } from './TrackLine';
+
+type Props = { points: readonly Position[]; catches: readonly Catch[] };
+
+/** The children of a map that shows an ended trip. */
+export function TripMapContent({ points, catches }: Props) {
+  const endPoint = points.at(-1);
+  return (
+    <>
+      <TrackLine points={points} color="trips" />
+      {endPoint && (
+        <DiscMarker position={endPoint} label="End of trip" color="trips" icon="flag-checkered" />
+      )}
+      <ClusteredMarkers
+        items={catches}
+        color="catches"
+        pluralName="catches"
+        describeItem={({ species }) => ({ label: species, icon: 'fish' })}
+        onPressItem={({ id }) => router.push(`/catches/edit?id=${id}`)}
+      />
+    </>
+  );
+}

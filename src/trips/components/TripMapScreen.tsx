@@ -1,0 +1,40 @@
+import type { Position } from '@domain/geo';
+import type { Trip } from '@domain/records/collections';
+import { MapControls } from '@/map/components/MapControls';
+import { ThemedMap } from '@/map/components/ThemedMap';
+import { useMapCamera } from '@/map/hooks/useMapCamera';
+import { fitRegionToPositions } from '@/map/regions';
+import { useServices } from '@/services/ServicesContext';
+import { Sheet } from '@/ui/Sheet';
+import { ErrorState, LoadingState } from '@/ui/States';
+import { useTrack } from '../hooks/useTrack';
+import { useTripCatches } from '../hooks/useTripCatches';
+import { formatTripDay, formatTripTimes } from '../tripText';
+import { TripMapContent } from './TripMapContent';
+
+function TripMap({ trip, points }: { trip: Trip; points: readonly Position[] }) {
+  const camera = useMapCamera(() => fitRegionToPositions(points));
+  const catches = useTripCatches(trip);
+  return (
+    <>
+      <ThemedMap camera={camera} accessibilityLabel="Trip map">
+        <TripMapContent points={points} catches={catches} />
+      </ThemedMap>
+      <MapControls camera={camera} />
+    </>
+  );
+}
+
+export function TripMapScreen({ trip }: { trip: Trip }) {
+  const { clock } = useServices();
+  const { status, points } = useTrack(trip.id);
+  return (
+    <Sheet title={formatTripDay(trip, clock)} subtitle={formatTripTimes(trip, clock)}>
+      {status === 'loading' && <LoadingState label="Loading track…" />}
+      {status === 'failed' && (
+        <ErrorState title="Couldn’t load the track" message="Open the trip again to retry." />
+      )}
+      {status === 'loaded' && <TripMap trip={trip} points={points} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import type { TimedPosition } from '@domain/geo';
+import { removeOutliers } from '@domain/tracks/trackOutliers';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecord } from '@/store/useRecords';
+import { loadTrack } from '../trackRecords';
+
+type TrackResult = { status: 'loading' | 'loaded' | 'failed'; points: readonly TimedPosition[] };
+
+const NO_TRACK: TrackResult = { status: 'loaded', points: [] };
+
+/** Loads the points of an ended trip for display, without GPS outliers. */
+export function useTrack(tripId: string): TrackResult {
+  const store = useAppStore();
+  const writeId = useRecord('tracks', tripId)?.writeId;
+  const [result, setResult] = useState<TrackResult>({ status: 'loading', points: [] });
+
+  useEffect(() => {
+    if (!writeId) return;
+    // The storage queue completes loads in order, so the last result is the current one.
+    loadTrack(store, tripId).then(
+      (points) => setResult({ status: 'loaded', points: removeOutliers(points) }),
+      (error) => {
+        store.services.logger.logError('Load a track', error);
+        setResult({ status: 'failed', points: [] });
+      },
+    );
+  }, [store, tripId, writeId]);
+
+  return writeId ? result : NO_TRACK;
+}

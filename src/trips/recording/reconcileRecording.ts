@@ -1,0 +1,67 @@
+import type { AppStore } from '@/store/appStore';
+import { getRecord, isRecordDeleted } from '@/store/records';
+import { saveTrack } from '../trackRecords';
+import {
+  findRecordedTrip,
+  getRecordingState,
+  loadLiveTrack,
+  POINT_INTERVAL_MS,
+  type RecordingFailure,
+} from './recordingState';
+import { listTripsWithChunks, readChunks, removeChunks, type TripReference } from './trackChunks';
+
+/** Resolves to null once location updates are running. */
+export async function startLocationUpdates({
+  services,
+}: AppStore): Promise<RecordingFailure | null> {
+  try {
+    if ((await services.location.getPermission()) !== 'granted') return 'permissionDenied';
+    await services.backgroundLocation.startUpdates(POINT_INTERVAL_MS);
+    return null;
+  } catch (error) {
+    services.logger.logError('Start location updates', error);
+    return 'locationUnavailable';
+  }
+}
+
+async function moveChunksToTrack(store: AppStore, trip: TripReference): Promise<void> {
+  // If the track exists, an interrupted removal has left only some of the chunks.
+  if (!getRecord(store, 'tracks', trip.id))
+    await saveTrack(store, trip.id, await readChunks(store, trip));
+  await removeChunks(store, trip);
+}
+
+async function processInactiveChunks(store: AppStore): Promise<void> {
+  const deletedTrips: TripReference[] = [];
+  for (const trip of await listTripsWithChunks(store)) {
+    if (isRecordDeleted(store, 'boats', trip.boatId)) await removeChunks(store, trip);
+    else if (isRecordDeleted(store, 'trips', trip.id)) deletedTrips.push(trip);
+    else if (getRecord(store, 'trips', trip.id)?.state === 'ended')
+      await moveChunksToTrack(store, trip);
+  }
+  getRecordingState(store).deletedTrips = deletedTrips;
+}
+
+/**
+ * Makes the location updates and the stored chunks agree with the trip records. It is idempotent,
+ * so it also completes whatever a killed process left. Must run inside the recording queue.
+ */
+export async function reconcileRecording(store: AppStore): Promise<void> {
+  const { backgroundLocation, logger } = store.services;
+  const state = getRecordingState(store);
+  try {
+    const trip = findRecordedTrip(store);
+    if (trip) {
+      state.failure = await startLocationUpdates(store);
+      await loadLiveTrack(store, trip);
+    } else {
+      state.failure = null;
+      state.liveTrack = null;
+      await backgroundLocation.stopUpdates();
+    }
+    if (store.session.status === 'signedIn') await processInactiveChunks(store);
+  } catch (error) {
+    // The chunks remain, and the next launch or foreground tries again.
+    logger.logError('Reconcile the trip recording', error);
+  }
+}

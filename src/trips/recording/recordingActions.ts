@@ -1,0 +1,130 @@
+import { SECOND_MS } from '@domain/durations';
+import { calculateEngineHours } from '@domain/engineHours';
+import type { TimedPosition } from '@domain/geo';
+import { InputError } from '@domain/InputError';
+import type { Boat, Trip } from '@domain/records/collections';
+import { removeOutliers } from '@domain/tracks/trackOutliers';
+import type { AppStore } from '@/store/appStore';
+import { getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
+import { getDeviceId } from '@/store/session';
+import { measureTrack } from '../trackRecords';
+import { appendPoints, isUsableFix } from './appendPoints';
+import { reconcileRecording, startLocationUpdates } from './reconcileRecording';
+import {
+  enqueueRecordingTask,
+  findRecordedTrip,
+  isRecordedByDevice,
+  loadLiveTrack,
+} from './recordingState';
+import { readChunks, removeChunks, writeChunk, type TripReference } from './trackChunks';
+
+const END_FIX_TIMEOUT_MS = 3 * SECOND_MS;
+
+/** Queues `change`, then reconciles the recording with whatever part of it succeeded. */
+function changeRecording<Result>(store: AppStore, change: () => Promise<Result>): Promise<Result> {
+  return enqueueRecordingTask(store, () => change().finally(() => reconcileRecording(store)));
+}
+
+function assertCanStartTrip(store: AppStore, boat: Boat): void {
+  if (findRecordedTrip(store))
+    throw new InputError('This phone is already recording a trip. End that trip first.');
+  if (
+    getRecords(store, 'trips').some((trip) => trip.boatId === boat.id && trip.state === 'active')
+  ) {
+    throw new InputError(
+      `Another phone is recording a trip on ${boat.name}. End it on that phone, or under Trips in the menu.`,
+    );
+  }
+}
+
+/** Resolves to the id of the new trip. Requires the location permission. */
+export function startTrip(store: AppStore, boat: Boat): Promise<string> {
+  const { clock, ids } = store.services;
+  return changeRecording(store, async () => {
+    assertCanStartTrip(store, boat);
+    const startAt = clock.getTimeMs();
+    const failure = await startLocationUpdates(store);
+    if (failure)
+      throw new InputError('Check that location is turned on for this phone, then try again.');
+
+    const id = ids.createId();
+    await saveRecord(store, 'trips', id, {
+      boatId: boat.id,
+      state: 'active',
+      startAt,
+      startHours: calculateEngineHours(boat, getRecords(store, 'trips')),
+      recordingDeviceId: getDeviceId(store),
+      createdAt: startAt,
+    });
+    return id;
+  });
+}
+
+function summarizeTrack(
+  points: readonly TimedPosition[],
+  endPosition = removeOutliers(points).at(-1),
+) {
+  return { distanceNm: measureTrack(points), endLat: endPosition?.lat, endLon: endPosition?.lon };
+}
+
+async function requestEndFix(
+  { services }: AppStore,
+  trip: Trip,
+): Promise<TimedPosition | undefined> {
+  try {
+    if ((await services.location.getPermission()) !== 'granted') return undefined;
+    const fix = await services.location.getCurrentFix(END_FIX_TIMEOUT_MS);
+    return fix && isUsableFix(fix, trip) ? fix : undefined;
+  } catch (error) {
+    services.logger.logError('Request the final fix of a trip', error);
+    return undefined;
+  }
+}
+
+async function finishTrack(store: AppStore, trip: Trip) {
+  const endFix = await requestEndFix(store, trip);
+  if (endFix) await appendPoints(store, trip, [endFix]);
+  const { points, openChunk } = await loadLiveTrack(store, trip);
+  // Rejects if the storage is full, so that the trip cannot end with points only in memory.
+  if (openChunk) await writeChunk(store, trip, openChunk);
+  return summarizeTrack(points, endFix);
+}
+
+/**
+ * One record write ends the trip. A process killed before it resumes recording at the next launch;
+ * one killed after it saves the track then.
+ */
+export function endTrip(store: AppStore, tripId: string): Promise<void> {
+  return changeRecording(store, async () => {
+    const trip = getRecord(store, 'trips', tripId);
+    if (trip?.state !== 'active') return;
+    const trackSummary = isRecordedByDevice(store, trip) ? await finishTrack(store, trip) : {};
+    const endAt = Math.max(store.services.clock.getTimeMs(), trip.startAt);
+    await updateRecord(store, 'trips', tripId, { ...trackSummary, state: 'ended', endAt });
+  });
+}
+
+export function resumeRecording(store: AppStore): Promise<void> {
+  return enqueueRecordingTask(store, () => reconcileRecording(store));
+}
+
+/** Recreates, from this device's points, a trip that another device deleted. */
+export function restoreDeletedTrip(store: AppStore, trip: TripReference): Promise<void> {
+  return changeRecording(store, async () => {
+    const points = await readChunks(store, trip);
+    const createdAt = store.services.clock.getTimeMs();
+    await saveRecord(store, 'trips', trip.id, {
+      ...summarizeTrack(points),
+      boatId: trip.boatId,
+      state: 'ended',
+      startAt: points[0]?.timeMs ?? createdAt,
+      endAt: points.at(-1)?.timeMs ?? createdAt,
+      recordingDeviceId: getDeviceId(store),
+      createdAt,
+    });
+  });
+}
+
+export function discardDeletedTrip(store: AppStore, trip: TripReference): Promise<void> {
+  return changeRecording(store, () => removeChunks(store, trip));
+}
