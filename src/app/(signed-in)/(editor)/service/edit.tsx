@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idField } from '@domain/records/fields';
+import {
+  EditServiceItemScreen,
+  NewServiceItemScreen,
+} from '@/maintenance/components/ServiceItemEditor';
+import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { useRouteParams } from '@/ui/navigation/routeParams';
+
+const paramsSchema = z.union([z.object({ id: idField }), z.object({ boatId: idField })]);
+
+export default function ServiceItemEditorRoute() {
+  const params = useRouteParams(paramsSchema);
+  if (!params) return <InvalidLink />;
+  return 'id' in params ? (
+    <EditServiceItemScreen {...params} />
+  ) : (
+    <NewServiceItemScreen {...params} />
+  );
+}

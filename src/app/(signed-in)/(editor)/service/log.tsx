@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idField } from '@domain/records/fields';
+import {
+  EditServiceRecordScreen,
+  LogServiceScreen,
+} from '@/maintenance/components/ServiceRecordEditor';
+import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { useRouteParams } from '@/ui/navigation/routeParams';
+
+const paramsSchema = z.union([z.object({ id: idField }), z.object({ itemId: idField })]);
+
+export default function LogServiceRoute() {
+  const params = useRouteParams(paramsSchema);
+  if (!params) return <InvalidLink />;
+  return 'id' in params ? (
+    <EditServiceRecordScreen {...params} />
+  ) : (
+    <LogServiceScreen {...params} />
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { Boat } from '@domain/records/collections';
+import type { ScheduleEntry } from '@domain/serviceSchedule';
+import { deleteRecord, updateRecord } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecord } from '@/store/useRecords';
+import { Editor } from '@/ui/forms/Editor';
+import { TextField } from '@/ui/forms/TextField';
+import { useEditor } from '@/ui/forms/useEditor';
+import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { Section } from '@/ui/Section';
+import { useScheduleEntry } from '../hooks/useServiceSchedule';
+import { addServiceItems, itemFormSchema } from '../serviceActions';
+import { STARTER_TASKS } from '../starterSchedule';
+import { IntervalSection } from './IntervalSection';
+import { LastDoneSection } from './LastDoneSection';
+
+const LAST_DONE_FOOTER = 'The interval counts from here until you log a later service.';
+
+function NewItemEditor({ boat }: { boat: Boat }) {
+  const store = useAppStore();
+  const editor = useEditor({ schema: itemFormSchema });
+  return (
+    <Editor
+      editor={editor}
+      title="New Item"
+      subtitle={boat.name}
+      onSave={(values) => addServiceItems(store, boat.id, [values])}
+    >
+      <Section>
+        <TextField editor={editor} name="task" label="Task" suggestions={STARTER_TASKS} />
+      </Section>
+      <IntervalSection editor={editor} />
+      <LastDoneSection editor={editor} boat={boat} footer={LAST_DONE_FOOTER} />
+    </Editor>
+  );
+}
+
+export function NewServiceItemScreen({ boatId }: { boatId: string }) {
+  const boat = useRecord('boats', boatId);
+  return boat ? <NewItemEditor boat={boat} /> : <MissingRecord recordType="boat" />;
+}
+
+function SavedItemEditor({ entry: { item, boat, due } }: { entry: ScheduleEntry }) {
+  const store = useAppStore();
+  const editor = useEditor({ schema: itemFormSchema, defaultValues: item });
+  const hasLaterRecord = due.cycleId !== item.id;
+  return (
+    <Editor
+      editor={editor}
+      title="Edit Item"
+      subtitle={boat.name}
+      onSave={(values) => updateRecord(store, 'serviceItems', item.id, values)}
+      deletion={{
+        label: 'Delete Item',
+        recordName: item.task,
+        message: 'Its service history is deleted too.',
+        onDelete: () => deleteRecord(store, 'serviceItems', item.id),
+        // Also closes the item's detail, which is under the editor.
+        onDeleted: () => router.dismiss(2),
+      }}
+    >
+      <Section>
+        <TextField editor={editor} name="task" label="Task" />
+      </Section>
+      <IntervalSection editor={editor} />
+      {!hasLaterRecord && <LastDoneSection editor={editor} boat={boat} footer={LAST_DONE_FOOTER} />}
+    </Editor>
+  );
+}
+
+export function EditServiceItemScreen({ id }: { id: string }) {
+  const entry = useScheduleEntry(id);
+  return entry ? <SavedItemEditor entry={entry} /> : <MissingRecord recordType="service item" />;
+}

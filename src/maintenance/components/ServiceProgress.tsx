@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { getLeadingInterval, type ServiceStatus } from '@domain/serviceDue';
+import type { ScheduleEntry } from '@domain/serviceSchedule';
+import { Badge } from '@/ui/Badge';
+import type { IconName } from '@/ui/Icon';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Text } from '@/ui/Text';
+import type { ThemeColor } from '@/ui/theme/themes';
+import { formatRemaining } from '../serviceText';
+
+const STATUS_BADGES: Record<ServiceStatus, { label: string; icon: IconName; color: ThemeColor }> = {
+  overdue: { label: 'Overdue', icon: 'alert-circle', color: 'danger' },
+  dueSoon: { label: 'Due soon', icon: 'clock-outline', color: 'warning' },
+  unknown: { label: 'Needs info', icon: 'help-circle-outline', color: 'secondaryText' },
+  ok: { label: 'OK', icon: 'check', color: 'success' },
+};
+
+/** The item's status, and the progress of the interval that is nearer its end. */
+export function ServiceProgress({ entry }: { entry: ScheduleEntry }) {
+  const badge = STATUS_BADGES[entry.due.status];
+  // With an unknown status, the interval that cannot be counted may already have ended.
+  const interval = entry.due.status === 'unknown' ? undefined : getLeadingInterval(entry.due);
+  return (
+    <View style={styles.progress}>
+      <View style={styles.status}>
+        <Badge {...badge} />
+        {interval && <Text variant="label">{formatRemaining(interval)}</Text>}
+      </View>
+      {interval && (
+        <ProgressBar
+          fraction={interval.elapsedFraction}
+          label="Interval used"
+          color={badge.color}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: 8, paddingVertical: 4 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+});

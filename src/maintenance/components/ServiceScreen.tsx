@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import type { Boat } from '@domain/records/collections';
+import { BoatSheet } from '@/boats/components/BoatSheet';
+import { useEngineHours } from '@/boats/hooks/useEngineHours';
+import { Button } from '@/ui/Button';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { IconButton } from '@/ui/IconButton';
+import { RecordList } from '@/ui/RecordList';
+import { StatCell, StatGrid } from '@/ui/StatCell';
+import { EmptyState } from '@/ui/States';
+import { useServiceSchedule } from '../hooks/useServiceSchedule';
+import { calculateTotalCost, sortByUrgency } from '../serviceList';
+import { STARTER_TASKS } from '../starterSchedule';
+import { ListHeader } from './ListHeader';
+import { PermissionPrompt } from './PermissionPrompt';
+import { ServiceItemRow } from './ServiceItemRow';
+
+function openItemEditor(boat: Boat) {
+  router.push(`/service/edit?boatId=${boat.id}`);
+}
+
+function ServiceList({ boat }: { boat: Boat }) {
+  const { formatQuantityParts } = useUnits();
+  const engineHours = useEngineHours(boat);
+  const schedule = useServiceSchedule(boat.id);
+  const entries = useMemo(() => sortByUrgency(schedule), [schedule]);
+  const totalCost = useMemo(
+    () => calculateTotalCost(schedule.flatMap(({ records }) => records)),
+    [schedule],
+  );
+  const hasStarterTask = entries.some(({ item }) => STARTER_TASKS.includes(item.task));
+
+  const header = (
+    <ListHeader>
+      <StatGrid>
+        <StatCell label="Engine hours" {...formatQuantityParts('engineHours', engineHours)} />
+        <StatCell label="Total cost" {...formatQuantityParts('money', totalCost)} />
+      </StatGrid>
+      <PermissionPrompt />
+    </ListHeader>
+  );
+  const starterButton = (
+    <Button
+      variant="plain"
+      label="Use Outboard Starter Schedule"
+      onPress={() => router.push(`/service/starter?boatId=${boat.id}`)}
+    />
+  );
+
+  return (
+    <RecordList
+      data={entries}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: entry }) => <ServiceItemRow entry={entry} />}
+      ListHeaderComponent={entries.length > 0 ? header : null}
+      ListFooterComponent={hasStarterTask ? null : starterButton}
+      ListEmptyComponent={
+        <EmptyState
+          icon="wrench"
+          color="service"
+          title="No service items yet"
+          message="Add a task and its interval, and Saltmark reminds you when it’s due."
+          action={{ label: 'Add Task', onPress: () => openItemEditor(boat) }}
+        />
+      }
+    />
+  );
+}
+
+export function ServiceScreen({ boatId }: { boatId?: string }) {
+  return (
+    <BoatSheet
+      title="Service"
+      boatId={boatId}
+      renderLeft={(boat) => (
+        <IconButton icon="plus" label="Add service item" onPress={() => openItemEditor(boat)} />
+      )}
+    >
+      {(boat) => <ServiceList boat={boat} />}
+    </BoatSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import {
+  calculateServiceSchedule,
+  getServiceTimeZone,
+  type ScheduleEntry,
+} from '@domain/serviceSchedule';
+import { getLocalDate } from '@domain/time/localDates';
+import { useProfile } from '@/store/profile';
+import { useRecords } from '@/store/useRecords';
+import { useNow } from '@/ui/hooks/useNow';
+
+/** Returns the service items of the boat `boatId`, or of all boats, with their current status. */
+export function useServiceSchedule(boatId?: string): ScheduleEntry[] {
+  const allBoats = useRecords('boats');
+  const trips = useRecords('trips');
+  const serviceItems = useRecords('serviceItems');
+  const serviceRecords = useRecords('serviceRecords');
+  const today = getLocalDate(useNow(), getServiceTimeZone(useProfile()));
+
+  return useMemo(() => {
+    const boats = allBoats.filter(({ id }) => boatId === undefined || id === boatId);
+    return calculateServiceSchedule({ boats, trips, serviceItems, serviceRecords }, today);
+  }, [boatId, allBoats, trips, serviceItems, serviceRecords, today]);
+}
+
+export function useScheduleEntry(itemId: string | undefined): ScheduleEntry | undefined {
+  return useServiceSchedule().find(({ item }) => item.id === itemId);
+}
+
+/** Counts the overdue items of the boat `boatId`, or of all boats. */
+export function useOverdueCount(boatId?: string): number {
+  return useServiceSchedule(boatId).filter(({ due }) => due.status === 'overdue').length;
+}

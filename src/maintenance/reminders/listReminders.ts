@@ -1,0 +1,38 @@
+import { formatReminder, getReminderTimeMs, type ReminderKind } from '@domain/serviceReminders';
+import type { ScheduleEntry } from '@domain/serviceSchedule';
+import type { LocalNotification } from '@/services/notifications';
+
+export type Reminder = {
+  notification: LocalNotification;
+  kind: ReminderKind;
+  cycleId: string;
+  timeMs: number;
+  /** False if the server pushes this reminder, or if the overdue reminder supersedes it. */
+  isLocal: boolean;
+};
+
+function needsDueSoonNotification({ due }: ScheduleEntry): boolean {
+  if (due.status === 'overdue') return false;
+  // An interval of fewer than 10 days has no due-soon day.
+  return due.status === 'dueSoon' || due.days?.dueSoonDate !== due.days?.dueDate;
+}
+
+/** Returns the reminders of the entry's current cycle whose time is known. */
+export function listReminders(
+  entry: ScheduleEntry,
+  timeZone: string,
+  hasPushToken: boolean,
+): Reminder[] {
+  const { item, due } = entry;
+  return (['dueSoon', 'overdue'] as const).flatMap((kind) => {
+    const timeMs = getReminderTimeMs(due, kind, timeZone);
+    if (timeMs === undefined) return [];
+    const notification = {
+      ...formatReminder(entry, kind),
+      id: `service-${kind}-${item.id}`,
+      href: `/service/item?id=${item.id}`,
+    };
+    const isLocal = kind === 'overdue' ? !hasPushToken : needsDueSoonNotification(entry);
+    return { notification, kind, cycleId: due.cycleId, timeMs, isLocal };
+  });
+}

@@ -1,0 +1,46 @@
+import type { LocalNotification } from '@/services/notifications';
+import type { Reminder } from './listReminders';
+import type { ReminderLogEntry } from './reminderLog';
+
+// The limit of iOS. Later reminders are scheduled once earlier ones have been delivered.
+const MAX_SCHEDULED_COUNT = 64;
+
+type NotificationPlan = {
+  log: ReminderLogEntry[];
+  notifications: LocalNotification[];
+};
+
+/**
+ * Returns the next log, and the notifications to deliver or schedule. A delivered reminder stays in
+ * the log while it applies, also when `isEnabled` is false, so that it is never repeated.
+ */
+export function planNotifications(
+  reminders: Reminder[],
+  previousLog: ReminderLogEntry[],
+  { nowMs, isEnabled }: { nowMs: number; isEnabled: boolean },
+): NotificationPlan {
+  const deliveredEntries = previousLog.filter(({ timeMs }) => timeMs <= nowMs);
+  const deliveredEntriesById = new Map(deliveredEntries.map((entry) => [entry.id, entry]));
+  const sortedReminders = [...reminders].sort((first, second) => first.timeMs - second.timeMs);
+
+  const log: ReminderLogEntry[] = [];
+  const immediate: LocalNotification[] = [];
+  const scheduled: LocalNotification[] = [];
+
+  for (const { notification, ...reminder } of sortedReminders) {
+    const { id } = notification;
+    const isDue = reminder.timeMs <= nowMs;
+    const delivered = deliveredEntriesById.get(id);
+
+    if (isDue && delivered?.cycleId === reminder.cycleId) {
+      log.push(delivered);
+    } else if (isEnabled && isDue) {
+      log.push({ ...reminder, id });
+      if (reminder.isLocal) immediate.push(notification);
+    } else if (isEnabled && scheduled.length < MAX_SCHEDULED_COUNT) {
+      log.push({ ...reminder, id });
+      if (reminder.isLocal) scheduled.push({ ...notification, timeMs: reminder.timeMs });
+    }
+  }
+  return { log, notifications: [...immediate, ...scheduled] };
+}

@@ -1,0 +1,52 @@
+import { formatCount, MISSING_VALUE } from '@domain/numberText';
+import type { IntervalProgress } from '@domain/serviceDue';
+import { formatHours } from '@domain/serviceReminders';
+import type { ScheduleEntry } from '@domain/serviceSchedule';
+import type { LocalDate } from '@domain/time/localDates';
+import { formatDate } from '@domain/time/timeText';
+import type { ItemValues } from './serviceActions';
+
+const DAYS_PER_YEAR = 365;
+// The resolution of `formatHours`. A smaller remainder would read as "0 h left".
+const MIN_DISPLAYED_HOURS = 0.1;
+
+export function formatDayInterval(dayCount: number): string {
+  return dayCount % DAYS_PER_YEAR === 0
+    ? formatCount(dayCount / DAYS_PER_YEAR, 'year')
+    : formatCount(dayCount, 'day');
+}
+
+/** Returns text such as "Every 100 h or 1 year". */
+export function formatIntervals({ intervalHours, intervalDays }: ItemValues): string {
+  const intervals = [
+    intervalHours && formatHours(intervalHours),
+    intervalDays && formatDayInterval(intervalDays),
+  ].filter(Boolean);
+  return intervals.length > 0 ? `Every ${intervals.join(' or ')}` : 'No interval';
+}
+
+/** Returns text such as "26 h left" or "3 days over". */
+export function formatRemaining({ unit, remaining }: IntervalProgress): string {
+  if (remaining === 0) return unit === 'hours' ? 'Due now' : 'Due today';
+  const magnitude = Math.abs(remaining);
+  const amount =
+    unit === 'hours'
+      ? formatHours(Math.max(magnitude, MIN_DISPLAYED_HOURS))
+      : formatCount(magnitude, 'day');
+  return `${amount} ${remaining > 0 ? 'left' : 'over'}`;
+}
+
+/** Returns text such as "Jan 9, 2027 · 230 h". */
+export function formatCompletion(doneAt: LocalDate | undefined, hours: number | undefined): string {
+  const parts = [doneAt && formatDate(doneAt), hours !== undefined && formatHours(hours)];
+  return parts.filter(Boolean).join(' · ') || MISSING_VALUE;
+}
+
+/** Names the last-done values that the item's intervals lack, if any. */
+export function describeMissingValues({ item, due }: ScheduleEntry): string | undefined {
+  const names = [
+    item.intervalDays !== undefined && !due.days && 'date',
+    item.intervalHours !== undefined && !due.hours && 'engine hours',
+  ].filter(Boolean);
+  return names.length > 0 ? `Add the ${names.join(' and ')} of the last service` : undefined;
+}
