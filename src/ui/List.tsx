@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Separator } from './Section';
@@ -6,7 +7,10 @@ import { Text } from './Text';
 import { SCREEN_MARGIN } from './theme/metrics';
 
 /** The virtualized body of a sheet. */
-export function List<Item>({ onRefresh, ...listProps }: FlashListProps<Item>) {
+export function List<Item>({
+  onRefresh,
+  ...listProps
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   const insets = useSafeAreaInsets();
   return (
     <FlashList
