@@ -19,18 +19,13 @@ const TRANSFORMED_PACKAGES = [
   '@neaps',
 ];
 
-const pathAliases = Object.fromEntries(
+// `paths` also lists @neaps/tide-predictor, whose `exports` neither Jest nor tsx can require.
+const moduleNameMapper = Object.fromEntries(
   Object.entries(compilerOptions.paths).map(([alias, [target]]) => [
     `^${alias.replace('*', '(.*)')}$`,
     `<rootDir>/${target.replace('*', '$1')}`,
   ]),
 );
-
-const moduleNameMapper = {
-  ...pathAliases,
-  // Its `exports` has only an `import` condition, which Jest does not resolve.
-  '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor',
-};
 
 function createTransformOptions(platform, packageNames) {
   const babelOptions = {
