@@ -1,0 +1,116 @@
+import { createLocalNoticeProvider } from '@functions/providers/uscg/createLocalNoticeProvider';
+import { setUpLoopbackServer } from '@tests/support/loopbackServer';
+
+const BASE_URL = 'https://navcen.uscg.gov/sites/default/files/msi';
+
+const server = setUpLoopbackServer();
+const provider = createLocalNoticeProvider(server.httpClient);
+
+function setIndex(pageCounts) {
+  const entries = Object.entries({ hazNav_: 0, ...pageCounts }).map(([prefix, counter]) => [
+    prefix,
+    { counter },
+  ]);
+  server.setResponse('fileIndexNew.json', { body: Object.fromEntries(entries) });
+}
+
+function setPage(name, ...propertySets) {
+  const features = propertySets.map((properties) => ({
+    properties: { MSI_UID: 1, ATU: 7, ...properties },
+  }));
+  server.setResponse(`${name}.geojson`, { body: { type: 'FeatureCollection', features } });
+}
+
+function fetchFeed(prefix) {
+  return provider
+    .listFeeds()
+    .find(({ id }) => id === `local-${prefix}`)
+    .fetchContent();
+}
+
+beforeEach(() => setIndex({ hazNav_: 1, safeZoneLine_: 1 }));
+
+test('a run requests the index once, then only the listed pages of the text layers', async () => {
+  setIndex({ hazNav_: 2, marConPoly_: 1, discFedAid_: 3 });
+  server.setResponse('.geojson', { body: { features: [] } });
+
+  for (const feed of provider.listFeeds()) await feed.fetchContent();
+
+  expect(server.requestUrls).toEqual([
+    `${BASE_URL}/fileIndexNew.json`,
+    `${BASE_URL}/hazNav_1.geojson`,
+    `${BASE_URL}/hazNav_2.geojson`,
+    `${BASE_URL}/marConPoly_1.geojson`,
+  ]);
+});
+
+test('a feature becomes a notice of its district', async () => {
+  setPage('hazNav_1', {
+    MSI_UID: 412,
+    ATU: 8,
+    STATUS: 'Approved',
+    MSI_GROUP: 'General',
+    SUB_CATEGORY: 'Hazards To Navigation',
+    TYPE: 'Shoaling Reported',
+    WATERWAY_NAME: 'Perdido Pass',
+    DESCRIPTION: 'General/Hazards To Navigation/Shoaling Reported\n\nDepths of <3 ft near buoy 6. ',
+    CREATE_DATE: 1000,
+    MODIFIED_DATE: 2000,
+    END_DATE: 3000,
+    DECIMAL_LATITUDE: 30.27,
+    DECIMAL_LONGITUDE: -87.56,
+  });
+
+  expect((await fetchFeed('hazNav_')).notices).toEqual([
+    {
+      id: 'local-412',
+      districtId: 8,
+      source: 'local',
+      kind: 'hazard',
+      title: 'Perdido Pass: Shoaling Reported',
+      text: 'Depths of <3 ft near buoy 6.',
+      publishedAt: 2000,
+      expiresAt: 3000,
+      position: { lat: 30.27, lon: -87.56 },
+    },
+  ]);
+});
+
+test('a feature whose properties are null is kept, with no expiry or position', async () => {
+  setPage('hazNav_1', { TYPE: null, DESCRIPTION: null, END_DATE: null, DECIMAL_LATITUDE: null });
+
+  expect((await fetchFeed('hazNav_')).notices).toMatchObject([
+    { title: 'Local notice', text: '', expiresAt: undefined, position: undefined },
+  ]);
+});
+
+test('a cancelled feature is left out', async () => {
+  setPage('hazNav_1', { STATUS: 'Cancelled' });
+
+  expect((await fetchFeed('hazNav_')).notices).toEqual([]);
+});
+
+test.each([
+  ['HTTP 404', { status: 404 }],
+  ['a non-JSON body', { body: '<html></html>' }],
+])('a line file that answers with %s is unpublished', async (_description, reply) => {
+  server.setResponse('safeZoneLine_1', reply);
+
+  expect(await fetchFeed('safeZoneLine_')).toBeNull();
+});
+
+test('a line file that is refused is a failure', async () => {
+  server.setResponse('safeZoneLine_1', { status: 403 });
+
+  await expect(fetchFeed('safeZoneLine_')).rejects.toThrow('HTTP 403');
+});
+
+test('a missing point file is a failure', async () => {
+  await expect(fetchFeed('hazNav_')).rejects.toThrow('HTTP 404');
+});
+
+test('an index in an unknown format is a failure', async () => {
+  server.setResponse('fileIndexNew.json', { body: { files: [] } });
+
+  await expect(fetchFeed('marEvent_')).rejects.toThrow('hazNav_');
+});

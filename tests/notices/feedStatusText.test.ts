@@ -1,0 +1,43 @@
+import { HOUR_MS } from '@domain/durations';
+import { describeGaps, formatUpdateStatus } from '@/notices/feedStatusText';
+import { buildDistrictNotices, buildStoredFeed } from '@tests/support/notices';
+
+const NOW_MS = 10 * HOUR_MS;
+const LOCAL_FEED = buildStoredFeed({ source: 'local', fetchedAt: NOW_MS });
+const BROADCAST_FEED = buildStoredFeed({ fetchedAt: NOW_MS });
+const FAILED_FEED = buildStoredFeed({ fetchedAt: NOW_MS - 5 * HOUR_MS, hasFailed: true });
+
+test('the age is that of the last successful fetch', () => {
+  const content = buildDistrictNotices([FAILED_FEED]);
+
+  expect(formatUpdateStatus({ status: 'ready', content }, NOW_MS)).toBe('Updated 5 h ago');
+});
+
+test('a failed refresh is stated beside the age', () => {
+  const content = buildDistrictNotices([LOCAL_FEED]);
+
+  expect(formatUpdateStatus({ status: 'failed', content }, NOW_MS + HOUR_MS)).toBe(
+    'Couldn’t refresh · Updated 1 h ago',
+  );
+});
+
+test.each([
+  ['', [BROADCAST_FEED]],
+  ['No feed of safety broadcasts is known for this district.', []],
+  ['Couldn’t get safety broadcasts from the Coast Guard.', [{ ...FAILED_FEED, fetchedAt: null }]],
+  ['Couldn’t get safety broadcasts from the Coast Guard (last received 5 h ago).', [FAILED_FEED]],
+  [
+    'Couldn’t get some safety broadcasts from the Coast Guard (last received 5 h ago).',
+    [BROADCAST_FEED, FAILED_FEED],
+  ],
+])('the state of the broadcast feeds is described as %j', (expectedText, broadcastFeeds) => {
+  expect(describeGaps(buildDistrictNotices([LOCAL_FEED, ...broadcastFeeds]), NOW_MS)).toBe(
+    expectedText,
+  );
+});
+
+test('omitted notices are counted', () => {
+  const content = { ...buildDistrictNotices([LOCAL_FEED, BROADCAST_FEED]), omittedCount: 3 };
+
+  expect(describeGaps(content, NOW_MS)).toBe('3 older notices didn’t fit in this list.');
+});

@@ -1,0 +1,77 @@
+import { listActiveNotices } from '@domain/notices/notice';
+import { parseBroadcastFeed } from '@functions/providers/uscg/parseBroadcastFeed';
+import { parseLocalNotices } from '@functions/providers/uscg/parseLocalNotices';
+import { readSampleJson, readSampleText } from './readSample';
+
+const parseDelawareBay = () =>
+  parseBroadcastFeed(readSampleText('uscg/bnm-sector-delaware-bay.rss'), 5);
+const parseNewYork = () => parseBroadcastFeed(readSampleText('uscg/bnm-sector-new-york.rss'), 1);
+
+function listActiveNumbers(content, isoTime) {
+  return listActiveNotices([content], Date.parse(isoTime)).map(({ reference }) =>
+    reference.slice(-7, -3),
+  );
+}
+
+test('Delaware Bay had three broadcasts in force when it was recorded', () => {
+  expect(listActiveNumbers(parseDelawareBay(), '2026-11-16T12:00Z')).toEqual([
+    '0289',
+    '0288',
+    '0287',
+  ]);
+});
+
+test('New York had seven broadcasts that were neither cancelled nor expired', () => {
+  const numbers = listActiveNumbers(parseNewYork(), '2026-11-11T12:00Z');
+
+  expect(numbers).toEqual(['0556', '0555', '0552', '0550', '0548', '0547', '0544']);
+});
+
+test('a multiple cancellation names each of its five notices', () => {
+  const references = parseDelawareBay().cancellations.map(({ reference }) => reference);
+
+  expect(references.slice(-5)).toEqual(
+    [0, 1, 2, 3, 4].map((digit) => `SEC SDB BNM 024${digit}-26`),
+  );
+});
+
+test('no broadcast keeps a tag, an entity or a BT line', () => {
+  const texts = [...parseDelawareBay().notices, ...parseNewYork().notices].map(({ text }) => text);
+
+  expect(texts.filter((text) => /<\/?\w|&\w+;|^BT\s*$/m.test(text))).toEqual([]);
+  expect(texts.join()).toContain('39°49.068’N 75°23.334’W');
+});
+
+test('every recorded broadcast subject has a kind', () => {
+  const kinds = [...parseDelawareBay().notices, ...parseNewYork().notices].map(({ kind }) => kind);
+
+  expect(new Set(kinds)).toEqual(
+    new Set(['aid', 'construction', 'bridge', 'event', 'hazard', 'zone']),
+  );
+});
+
+test('local hazards keep their district, end date and position, where they have them', () => {
+  const notices = parseLocalNotices(readSampleJson('uscg/lnm-hazNav.geojson'), 'hazard');
+
+  expect(notices).toMatchObject([
+    {
+      districtId: 5,
+      title: 'Little Egg Inlet: Shoaling Reported',
+      text: expect.stringMatching(/^From: 2024-08-01/),
+      expiresAt: Date.parse('2029-07-05T23:59:59Z'),
+      position: { lat: expect.closeTo(39.474), lon: expect.closeTo(-74.295) },
+    },
+    { id: 'local-61' },
+    { id: 'local-85' },
+    { districtId: 1, title: 'Obstructions', expiresAt: undefined, position: undefined },
+  ]);
+});
+
+test('local events belong to the district that issued them', () => {
+  const notices = parseLocalNotices(readSampleJson('uscg/lnm-marEvent.geojson'), 'event');
+
+  expect(notices).toMatchObject([
+    { districtId: 14, title: 'Ala Wai Boat Harbor: Fireworks' },
+    { districtId: 8, title: 'Choctawhatchee Bay: Fireworks' },
+  ]);
+});
