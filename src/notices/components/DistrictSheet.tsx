@@ -40,7 +40,8 @@ export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
 
   function renderEmptyState() {
     if (hasNotices) return <NoMatchingNotices onShowAll={clearFilters} />;
-    // An incomplete list must not read as "no notices".
+    // Only a current and complete list may read as "no notices".
+    if (status !== 'ready') return <NoticesUnavailable status={status} onRetry={requestRefresh} />;
     return warning ? null : <NoCurrentNotices />;
   }
 
@@ -83,20 +84,15 @@ export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
       }
       toolbar={toolbar}
     >
-      {content ? (
-        <NoticeList
-          // A new filter starts at the top of the list.
-          key={selectedFilter}
-          notices={matches}
-          nowMs={nowMs}
-          warning={warning}
-          // Until a refresh has finished, the connection may be one that only hangs.
-          canLoadPages={status !== 'offline' && status !== 'loading'}
-          emptyState={renderEmptyState()}
-        />
-      ) : (
-        <NoticesUnavailable status={status} onRetry={requestRefresh} />
-      )}
+      <NoticeList
+        notices={matches}
+        selectionKey={`${districtId}/${selectedFilter}/${deferredQuery}`}
+        nowMs={nowMs}
+        warning={warning}
+        // Until a refresh has finished, the connection may be one that only hangs.
+        canLoadPages={status !== 'offline' && status !== 'loading'}
+        emptyState={renderEmptyState()}
+      />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Notice } from '@domain/notices/notice';
 import { Banner } from '@/ui/Banner';
@@ -12,15 +13,29 @@ import { NoticeSheet } from './NoticeSheet';
 
 type Props = {
   notices: Notice[];
+  /** Identifies the district and filters. A change returns the list to its top. */
+  selectionKey: string;
   nowMs: number;
   warning: string;
   canLoadPages: boolean;
   emptyState: ReactElement | null;
 };
 
-export function NoticeList({ notices, nowMs, warning, canLoadPages, emptyState }: Props) {
+export function NoticeList({
+  notices,
+  selectionKey,
+  nowMs,
+  warning,
+  canLoadPages,
+  emptyState,
+}: Props) {
   const openWebPage = useOpenWebPage();
   const [selectedNotice, setSelectedNotice] = useState<Notice>();
+  const listRef = useRef<FlashListRef<Notice>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [selectionKey]);
 
   function openNotice(notice: Notice) {
     const pageUrl = getPageUrl(notice);
@@ -37,6 +52,7 @@ export function NoticeList({ notices, nowMs, warning, canLoadPages, emptyState }
   return (
     <>
       <List
+        ref={listRef}
         data={notices}
         keyExtractor={(notice) => notice.id}
         renderItem={({ item }) => (

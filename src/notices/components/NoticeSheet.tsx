@@ -36,7 +36,7 @@ export function NoticeSheet({ notice, nowMs, onClose }: Props) {
         <Section>
           {publishedAt !== undefined && (
             <Row
-              title="Published"
+              title={source === 'broadcast' ? 'Issued' : 'Last revised'}
               value={formatDateTime(publishedAt, clock.getTimeZone(), nowMs)}
             />
           )}

@@ -1,7 +1,6 @@
 import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
 import type { NoticesStatus } from '../noticeCache';
 
-/** Stands in for the list until the district has been downloaded once. */
 export function NoticesUnavailable({
   status,
   onRetry,
@@ -13,7 +12,7 @@ export function NoticesUnavailable({
   return status === 'offline' ? (
     <ErrorState
       title="Offline – notices unavailable"
-      message="This district’s notices aren’t saved on this phone yet. Listen on VHF 16 until you have a signal."
+      message="This district’s current notices aren’t saved on this phone. Listen on VHF 16 until you have a signal."
       onRetry={onRetry}
     />
   ) : (

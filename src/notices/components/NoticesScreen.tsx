@@ -37,7 +37,7 @@ export function NoticesScreen({ initialDistrictId }: { initialDistrictId?: Distr
           />
         </Sheet>
       ) : (
-        <DistrictSheet key={districtId} districtId={districtId} onChangeDistrict={openPicker} />
+        <DistrictSheet districtId={districtId} onChangeDistrict={openPicker} />
       )}
       {isPickerOpen && (
         <OptionPicker
