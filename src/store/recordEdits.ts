@@ -58,6 +58,17 @@ export function buildDefault(
   return { ...edit, document: { ...edit.document, updatedAt: DEFAULT_UPDATED_AT } };
 }
 
+/** Takes the lowest version above the stored one, so that any edit not yet pulled supersedes it. */
+export function buildAddition(
+  store: AppStore,
+  reference: RecordReference,
+  fields: unknown,
+): RecordChange {
+  const edit = buildEdit(store, reference, fields);
+  const updatedAt = (getStoredDocument(store, reference)?.updatedAt ?? DEFAULT_UPDATED_AT) + 1;
+  return { ...edit, document: { ...edit.document, updatedAt } };
+}
+
 export function buildTombstone(store: AppStore, reference: RecordReference): RecordChange {
   return buildNextVersion(store, reference, { deleted: true });
 }

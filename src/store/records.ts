@@ -7,7 +7,7 @@ import type {
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from './appStore';
 import { subscribeToEvent } from './events';
-import { buildDefault, buildEdit, buildTombstone, commitEdits } from './recordEdits';
+import { buildAddition, buildDefault, buildEdit, buildTombstone, commitEdits } from './recordEdits';
 import {
   findDescendants,
   findOrphans,
@@ -126,6 +126,23 @@ export function addDefaultRecords<Name extends CollectionName>(
       .filter(({ id }) => !tables[collection].entries.has(id))
       .map(({ id, fields }) => buildDefault(store, { collection, id }, fields));
     return commitEdits(store, defaults);
+  });
+}
+
+/**
+ * Adds those of `records` that are not live, for ids that another device can also derive. Unlike
+ * `saveRecords`, it never overwrites that device's edit; unlike defaults, it restores a deleted id.
+ */
+export function addMissingRecords<Name extends CollectionName>(
+  store: AppStore,
+  collection: Name,
+  records: readonly RecordInput<Name>[],
+): Promise<void> {
+  return enqueueUserTask(store, () => {
+    const additions = records
+      .filter(({ id }) => !getRecord(store, collection, id))
+      .map(({ id, fields }) => buildAddition(store, { collection, id }, fields));
+    return commitEdits(store, additions);
   });
 }
 
