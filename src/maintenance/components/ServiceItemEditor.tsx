@@ -23,7 +23,7 @@ function NewItemEditor({ boat }: { boat: Boat }) {
   return (
     <Editor
       editor={editor}
-      title="New Item"
+      title="New Task"
       subtitle={boat.name}
       onSave={(values) => addServiceItems(store, boat.id, [values])}
     >
@@ -48,11 +48,11 @@ function SavedItemEditor({ entry: { item, boat, due } }: { entry: ScheduleEntry 
   return (
     <Editor
       editor={editor}
-      title="Edit Item"
+      title="Edit Task"
       subtitle={boat.name}
       onSave={(values) => updateRecord(store, 'serviceItems', item.id, values)}
       deletion={{
-        label: 'Delete Item',
+        label: 'Delete Task',
         recordName: item.task,
         message: 'Its service history is deleted too.',
         onDelete: () => deleteRecord(store, 'serviceItems', item.id),
@@ -71,5 +71,5 @@ function SavedItemEditor({ entry: { item, boat, due } }: { entry: ScheduleEntry 
 
 export function EditServiceItemScreen({ id }: { id: string }) {
   const entry = useScheduleEntry(id);
-  return entry ? <SavedItemEditor entry={entry} /> : <MissingRecord recordType="service item" />;
+  return entry ? <SavedItemEditor entry={entry} /> : <MissingRecord recordType="service task" />;
 }

@@ -3,16 +3,15 @@ import { formatNextDue } from '@domain/serviceReminders';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
-import { describeMissingValues, formatIntervals } from '../serviceText';
+import { formatIntervals } from '../serviceText';
 import { ServiceProgress } from './ServiceProgress';
 
 export function ServiceItemRow({ entry }: { entry: ScheduleEntry }) {
   const { item, due } = entry;
-  const missingValues = due.status === 'unknown' ? describeMissingValues(entry) : undefined;
   return (
     <Row
       title={item.task}
-      subtitle={missingValues ?? formatNextDue(due) ?? formatIntervals(item)}
+      subtitle={formatNextDue(due) ?? formatIntervals(item)}
       trailing={
         <Button
           variant="plain"

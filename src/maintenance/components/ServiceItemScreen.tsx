@@ -39,7 +39,7 @@ function ServiceItemDetail({ entry }: { entry: ScheduleEntry }) {
       left={
         <IconButton
           icon="pencil"
-          label="Edit service item"
+          label="Edit task"
           onPress={() => router.push(`/service/edit?id=${item.id}`)}
         />
       }
@@ -64,5 +64,5 @@ function ServiceItemDetail({ entry }: { entry: ScheduleEntry }) {
 
 export function ServiceItemScreen({ id }: { id: string }) {
   const entry = useScheduleEntry(id);
-  return entry ? <ServiceItemDetail entry={entry} /> : <MissingRecord recordType="service item" />;
+  return entry ? <ServiceItemDetail entry={entry} /> : <MissingRecord recordType="service task" />;
 }

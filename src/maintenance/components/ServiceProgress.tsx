@@ -11,7 +11,7 @@ import { formatRemaining } from '../serviceText';
 const STATUS_BADGES: Record<ServiceStatus, { label: string; icon: IconName; color: ThemeColor }> = {
   overdue: { label: 'Overdue', icon: 'alert-circle', color: 'danger' },
   dueSoon: { label: 'Due soon', icon: 'clock-outline', color: 'warning' },
-  unknown: { label: 'Needs info', icon: 'help-circle-outline', color: 'secondaryText' },
+  unknown: { label: 'Last service unknown', icon: 'help-circle-outline', color: 'secondaryText' },
   ok: { label: 'OK', icon: 'check', color: 'success' },
 };
 

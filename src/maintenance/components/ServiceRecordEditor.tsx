@@ -13,11 +13,13 @@ import { useEditor } from '@/ui/forms/useEditor';
 import { useToday } from '@/ui/hooks/useToday';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
+import { useToast } from '@/ui/toast/ToastProvider';
 import { useScheduleEntry } from '../hooks/useServiceSchedule';
 import { createRecordFormSchema, logService, type RecordValues } from '../serviceActions';
 
 function RecordEditor({ entry, record }: { entry: ScheduleEntry; record?: ServiceRecord }) {
   const store = useAppStore();
+  const showToast = useToast();
   const today = useToday();
   const { item, engineHours } = entry;
   const schema = useMemo(() => createRecordFormSchema(item), [item]);
@@ -26,9 +28,11 @@ function RecordEditor({ entry, record }: { entry: ScheduleEntry; record?: Servic
     defaultValues: record ?? { doneAt: today, hours: engineHours },
   });
 
-  function saveValues(values: RecordValues) {
+  async function saveValues(values: RecordValues) {
     if (record) return updateRecord(store, 'serviceRecords', record.id, values);
-    return logService(store, item.id, values);
+    await logService(store, item.id, values);
+    // The item's row moves down the list, often out of view.
+    showToast({ message: `Logged: ${item.task}` });
   }
 
   return (
@@ -66,7 +70,7 @@ function RecordEditor({ entry, record }: { entry: ScheduleEntry; record?: Servic
 
 export function LogServiceScreen({ itemId }: { itemId: string }) {
   const entry = useScheduleEntry(itemId);
-  return entry ? <RecordEditor entry={entry} /> : <MissingRecord recordType="service item" />;
+  return entry ? <RecordEditor entry={entry} /> : <MissingRecord recordType="service task" />;
 }
 
 export function EditServiceRecordScreen({ id }: { id: string }) {

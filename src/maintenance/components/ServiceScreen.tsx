@@ -59,7 +59,7 @@ function ServiceList({ boat }: { boat: Boat }) {
         <EmptyState
           icon="wrench"
           color="service"
-          title="No service items yet"
+          title="No service tasks yet"
           message="Add a task and its interval, and Saltmark reminds you when it’s due."
           action={{ label: 'Add Task', onPress: () => openItemEditor(boat) }}
         />
@@ -74,7 +74,7 @@ export function ServiceScreen({ boatId }: { boatId?: string }) {
       title="Service"
       boatId={boatId}
       renderLeft={(boat) => (
-        <IconButton icon="plus" label="Add service item" onPress={() => openItemEditor(boat)} />
+        <IconButton icon="plus" label="Add service task" onPress={() => openItemEditor(boat)} />
       )}
     >
       {(boat) => <ServiceList boat={boat} />}

@@ -40,7 +40,7 @@ async function reportRemindedCycles(store: AppStore): Promise<void> {
   await updateRecord(store, 'pushTokens', record.id, { remindedCycleIds });
 }
 
-/** A failure removes the remaining `notifications` from the log, so that the next run repeats them. */
+/** A failure removes the remaining `notifications` from the log, so the next run retries them. */
 async function submitNotifications(
   store: AppStore,
   notifications: LocalNotification[],
@@ -74,7 +74,7 @@ export async function updateReminders(store: AppStore, signal: AbortSignal): Pro
 
   const rescheduledIds = plan.notifications.filter(({ timeMs }) => timeMs).map(({ id }) => id);
   const obsoleteEntries = previousLog.filter(
-    ({ id, isLocal, timeMs }) => isLocal && timeMs > nowMs && !rescheduledIds.includes(id),
+    (entry) => entry.isLocal && !plan.log.includes(entry) && !rescheduledIds.includes(entry.id),
   );
   await Promise.all(obsoleteEntries.map(({ id }) => notifications.cancelNotification(id)));
   if (signal.aborted) return;

@@ -1,0 +1,31 @@
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { buildBoatFields } from '@tests/support/recordFields';
+import { addServiceItems } from '@/maintenance/serviceActions';
+import { updateProfile } from '@/store/profile';
+import { saveRecord } from '@/store/records';
+
+const ITEMS = [{ task: 'Oil change', intervalHours: 100 }];
+
+let store, requestPermission;
+
+beforeEach(async () => {
+  ({ store } = await signUpInMemory());
+  requestPermission = jest.spyOn(store.services.notifications, 'requestPermission');
+  await saveRecord(store, 'boats', 'boat-1', buildBoatFields());
+});
+
+test('only the first item asks for the notification permission', async () => {
+  await addServiceItems(store, 'boat-1', ITEMS);
+  await addServiceItems(store, 'boat-1', ITEMS);
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('the permission is not requested while reminders are off', async () => {
+  await updateProfile(store, { areServiceRemindersEnabled: false });
+  await addServiceItems(store, 'boat-1', ITEMS);
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
+test('an empty selection is rejected', async () => {
+  await expect(addServiceItems(store, 'boat-1', [])).rejects.toThrow('Choose at least one task.');
+});
