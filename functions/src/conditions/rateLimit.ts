@@ -1,15 +1,8 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import { MINUTE_MS } from '@domain/durations';
+import { MAX_COST_PER_WINDOW, RATE_WINDOW_MS } from '@domain/conditions/requestCost';
 import { writeIfUnchanged } from '../writeIfUnchanged';
 import type { ConditionsDependencies } from './dependencies';
-
-const WINDOW_MS = MINUTE_MS;
-
-/** Allows an offline area of 150 keys, polled every 2 s, while the user pans the map. */
-export const MAX_COST_PER_WINDOW = 12_000;
-export const COST_PER_KEY = 1;
-export const COST_PER_FETCH = 20;
 
 /** `expiresAt` is the end of the window and has a TTL policy. */
 type Usage = { cost: number; expiresAt: Timestamp };
@@ -24,10 +17,10 @@ export async function consumeQuota(
   const usage = snapshot.data() as Usage | undefined;
   const nowMs = getTimeMs();
   if (!usage || usage.expiresAt.toMillis() <= nowMs) {
-    const expiresAt = Timestamp.fromMillis(nowMs + WINDOW_MS);
+    const expiresAt = Timestamp.fromMillis(nowMs + RATE_WINDOW_MS);
     if (await writeIfUnchanged(snapshot, { cost, expiresAt })) return;
   } else if (usage.cost + cost > MAX_COST_PER_WINDOW) {
-    const message = `Request cost exceeds ${MAX_COST_PER_WINDOW} per ${WINDOW_MS} ms`;
+    const message = `Request cost exceeds ${MAX_COST_PER_WINDOW} per ${RATE_WINDOW_MS} ms`;
     throw new HttpsError('resource-exhausted', message);
   }
   // An increment, unlike a transaction, does not serialize one user's parallel calls.

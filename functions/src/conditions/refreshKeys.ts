@@ -1,5 +1,6 @@
 import type { RefreshResult } from '@domain/conditions/cacheDocument';
 import type { ConditionsKey } from '@domain/conditions/keys';
+import { COST_PER_FETCH, COST_PER_KEY } from '@domain/conditions/requestCost';
 import { HOUR_MS, SECOND_MS } from '@domain/durations';
 import { TimeoutError, withTimeout } from '@domain/withTimeout';
 import { writeIfUnchanged } from '../writeIfUnchanged';
@@ -7,7 +8,7 @@ import type { ConditionsDependencies } from './dependencies';
 import type { Job } from './jobs';
 import { readKeyState, type KeyState } from './keyState';
 import { signalQueues } from './queue';
-import { consumeQuota, COST_PER_FETCH, COST_PER_KEY } from './rateLimit';
+import { consumeQuota } from './rateLimit';
 import { startJobs } from './startJobs';
 
 const MAX_FETCH_WAIT_MS = 4 * SECOND_MS;

@@ -7,6 +7,7 @@ import { getUserDirectory, getUserId } from '@/store/session';
 import type { ConditionsState } from './conditionsState';
 import { createFileCache, type FileCache } from './fileCache';
 import { getPinnedCacheIds } from './pinnedKeys';
+import { createRequestBudget, type RequestBudget } from './requestBudget';
 
 export const MAX_CACHE_SIZE_BYTES = 30_000_000;
 
@@ -23,6 +24,8 @@ export type CacheSlot = {
   update?: Promise<void>;
   /** The number of consecutive `pending` results. */
   pendingCount: number;
+  /** True if the last request got no answer from the server. */
+  isUnreachable?: boolean;
   /** When the server last reported as fresh an entry that is outdated by the phone's clock. */
   confirmedAt?: number;
 };
@@ -31,6 +34,7 @@ export type CacheSlot = {
 export type ConditionsCache = {
   readonly services: Services;
   readonly files: FileCache;
+  readonly budget: RequestBudget;
   /** Keyed by cache id, least recently used first. */
   readonly slots: Map<string, CacheSlot>;
   /** Collects the slots for which an update is requested in the current tick. */
@@ -55,7 +59,8 @@ function createConditionsCache(store: AppStore): ConditionsCache {
       return (cacheId) => !cache.isClosed && !pinnedIds.has(cacheId);
     },
   });
-  const cache: ConditionsCache = { services, files, slots: new Map(), isClosed: false };
+  const budget = createRequestBudget(services.clock);
+  const cache: ConditionsCache = { services, files, budget, slots: new Map(), isClosed: false };
   return cache;
 }
 

@@ -10,7 +10,7 @@ type FileCacheOptions = {
   directory: string;
   /** Applies to the evictable files only. */
   maxSizeBytes: number;
-  /** Returns the test of whether a file is evictable. Called once per write. */
+  /** Returns the test of whether a file is evictable. Called at most once per write. */
   createEvictionFilter(): (name: string) => boolean;
 };
 
@@ -53,6 +53,10 @@ export function createFileCache(options: FileCacheOptions): FileCache {
   }
 
   function listExcessNames(index: Map<string, FileUsage>): string[] {
+    // An offline area writes hundreds of files, and the filter and sort are costly.
+    const directoryBytes = [...index.values()].reduce((sum, file) => sum + file.sizeBytes, 0);
+    if (directoryBytes <= maxSizeBytes) return [];
+
     const isEvictable = createEvictionFilter();
     const newestFirst = [...index]
       .filter(([name]) => isEvictable(name))

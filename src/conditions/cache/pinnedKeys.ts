@@ -23,6 +23,13 @@ export function setPinnedKeys(
   });
 }
 
+/** Lists the cache ids that `ownerId` pins and no other owner does. */
+export function listExclusiveCacheIds(store: AppStore, ownerId: string): string[] {
+  const { [ownerId]: ownIds = [], ...otherOwners } = getLocalState(store, pinnedIdsState);
+  const otherIds = new Set(Object.values(otherOwners).flat());
+  return ownIds.filter((cacheId) => !otherIds.has(cacheId));
+}
+
 export function getPinnedCacheIds(store: AppStore): Set<string> {
   return new Set(Object.values(getLocalState(store, pinnedIdsState)).flat());
 }

@@ -1,14 +1,19 @@
 import type { ConditionsKey } from '@domain/conditions/keys';
 import type { AppStore } from '@/store/appStore';
 import { getConditionsCache, type CacheSlot, type ConditionsCache } from './conditionsCache';
+import { FIRST_REQUEST_COST } from './requestBudget';
 import { splitIntoRequests } from './requestSlots';
 import { acquireSlot, releaseSlot } from './slots';
 import { updateSlot } from './updateSlots';
+
+const BUDGET_CHECK_INTERVAL_MS = 250;
 
 export type RefreshOutcome = {
   key: ConditionsKey;
   /** With `storageFull`, the entry was downloaded but exists only in memory. */
   status: 'ready' | 'offline' | 'failed' | 'cancelled' | 'storageFull';
+  /** True if the server did not answer, as opposed to reporting that a provider failed. */
+  isUnreachable: boolean;
   /** That of the device's entry, which can exist with any status. */
   fetchedAt?: number;
   /** The size of the entry's file, or 0 if it has none. */
@@ -18,15 +23,19 @@ export type RefreshOutcome = {
 type RefreshOptions = {
   /** Stops the waiting and polling. A download in progress is still stored. */
   signal?: AbortSignal;
+  /** Delays requests to stay inside the server's rate limit. Required for hundreds of keys. */
+  isThrottled?: boolean;
   /** Called once per key, as it completes. */
   onOutcome?(outcome: RefreshOutcome): void;
 };
 
-function getOutcome({ key, state, file }: CacheSlot, isCancelled = false): RefreshOutcome {
+function getOutcome(slot: CacheSlot, isCancelled = false): RefreshOutcome {
+  const { key, state, file, isUnreachable = false } = slot;
   const status = file?.isWritten === false ? 'storageFull' : state.status;
   return {
     key,
     status: isCancelled || status === 'loading' ? 'cancelled' : status,
+    isUnreachable,
     fetchedAt: state.entry?.fetchedAt,
     sizeBytes: file?.isWritten ? file.bytes.length : 0,
   };
@@ -60,6 +69,16 @@ function refreshKey(
   });
 }
 
+/** Resolves to the function that releases the reservation, or to null once `signal` aborts. */
+async function waitForBudget({ budget }: ConditionsCache, keyCount: number, signal?: AbortSignal) {
+  while (!signal?.aborted) {
+    const releaseCost = budget.reserveCost(keyCount * FIRST_REQUEST_COST);
+    if (releaseCost) return releaseCost;
+    await new Promise((resolve) => setTimeout(resolve, BUDGET_CHECK_INTERVAL_MS));
+  }
+  return null;
+}
+
 /**
  * Brings the device's copies of `keys` up to date, and waits for keys that the server is still
  * fetching. A fresh copy causes no request. Outcomes have the order of `keys`.
@@ -67,11 +86,12 @@ function refreshKey(
 export async function refreshConditions(
   store: AppStore,
   keys: readonly ConditionsKey[],
-  { signal, onOutcome }: RefreshOptions = {},
+  { signal, isThrottled, onOutcome }: RefreshOptions = {},
 ): Promise<RefreshOutcome[]> {
   const cache = getConditionsCache(store);
   const finishers = new Set<() => void>();
-  signal?.addEventListener('abort', () => finishers.forEach((finishKey) => finishKey()));
+  const finishAllKeys = () => finishers.forEach((finishKey) => finishKey());
+  signal?.addEventListener('abort', finishAllKeys);
 
   async function refreshAndReport(key: ConditionsKey): Promise<RefreshOutcome> {
     const outcome = await refreshKey(cache, key, finishers, signal);
@@ -81,9 +101,11 @@ export async function refreshConditions(
 
   const outcomes: Promise<RefreshOutcome>[] = [];
   for (const group of splitIntoRequests(keys)) {
+    const releaseCost = isThrottled ? await waitForBudget(cache, group.length, signal) : null;
     outcomes.push(...group.map(refreshAndReport));
     // On a slow connection, hundreds of parallel downloads would all exceed their timeout.
     await cache.openBatch?.completion;
+    releaseCost?.();
   }
-  return Promise.all(outcomes);
+  return Promise.all(outcomes).finally(() => signal?.removeEventListener('abort', finishAllKeys));
 }

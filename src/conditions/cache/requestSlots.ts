@@ -1,15 +1,22 @@
 import { MAX_REFRESH_KEY_COUNT, type RefreshResult } from '@domain/conditions/cacheDocument';
 import { isOutdated } from '@domain/conditions/freshness';
+import { COST_PER_KEY } from '@domain/conditions/requestCost';
 import { RemoteError } from '@/services/RemoteError';
 import { decodeCacheFile, encodeCacheFile } from './cacheFileCodec';
 import type { CacheSlot, ConditionsCache } from './conditionsCache';
 import type { ConditionsStatus } from './conditionsState';
+import { FIRST_REQUEST_COST } from './requestBudget';
 import { setSlotState } from './slots';
 
 /** About ten minutes of polling, which exceeds the server's timeout for one key. */
 const MAX_PENDING_COUNT = 120;
 
-function setResultStatus(slot: CacheSlot, status: ConditionsStatus): void {
+function setResultStatus(
+  slot: CacheSlot,
+  status: ConditionsStatus,
+  isUnreachable = status === 'offline',
+): void {
+  slot.isUnreachable = isUnreachable;
   slot.pendingCount = status === 'loading' ? slot.pendingCount + 1 : 0;
   setSlotState(slot, { status });
 }
@@ -18,7 +25,7 @@ function handleFailure({ services }: ConditionsCache, slots: CacheSlot[], error:
   const isUnreachable = error instanceof RemoteError && error.kind === 'unavailable';
   if (!isUnreachable) services.logger.logError('Refresh conditions', error);
   const status = services.network.isOnline() ? 'failed' : 'offline';
-  for (const slot of slots) setResultStatus(slot, status);
+  for (const slot of slots) setResultStatus(slot, status, isUnreachable);
 }
 
 async function downloadDocument({ services }: ConditionsCache, slot: CacheSlot): Promise<void> {
@@ -64,7 +71,10 @@ export async function requestSlots(cache: ConditionsCache, slots: CacheSlot[]): 
     return;
   }
 
-  for (const slot of slots) setSlotState(slot, { status: 'loading' });
+  for (const slot of slots) {
+    cache.budget.addCost(slot.pendingCount > 0 ? COST_PER_KEY : FIRST_REQUEST_COST);
+    setSlotState(slot, { status: 'loading' });
+  }
   try {
     const results = await remoteConditions.refreshKeys(slots.map((slot) => slot.key));
     await Promise.all(
