@@ -1,0 +1,5 @@
+import { AreaListScreen } from '@/offline-areas/components/AreaListScreen';
+
+export default function AreaListRoute() {
+  return <AreaListScreen />;
+}

@@ -1,0 +1,55 @@
+import type { Bounds } from '@domain/geo';
+import { InputError } from '@domain/InputError';
+import { removePinnedFiles } from '@/conditions/cache/removePinnedFiles';
+import type { AppStore } from '@/store/appStore';
+import { setLocalState } from '@/store/localState';
+import { isAreaTooLarge } from './areaBounds';
+import { suggestAreaName } from './areaName';
+import { areasState, getAreas, patchAreas, type OfflineArea } from './offlineAreas';
+
+const CANCELLED_FIELDS = { download: undefined, isCancelled: true };
+
+function patchArea(store: AppStore, id: string, patch: Partial<OfflineArea>): Promise<void> {
+  return patchAreas(store, (area) => area.id === id, patch);
+}
+
+function createDownloadFields({ services }: AppStore) {
+  return { download: { id: services.ids.createId(), failedAttemptCount: 0 }, isCancelled: false };
+}
+
+/** Stores the area with a download, which `startAreaDownloads` then runs. Resolves to its id. */
+export async function createArea(store: AppStore, bounds: Bounds): Promise<string> {
+  if (isAreaTooLarge(bounds)) throw new InputError('This area is too large. Zoom in to save it.');
+  const id = store.services.ids.createId();
+  await setLocalState(store, areasState, (areas) => [
+    { id, name: suggestAreaName(bounds, areas), bounds, parts: [], ...createDownloadFields(store) },
+    ...areas,
+  ]);
+  return id;
+}
+
+/** Downloads whatever is missing or outdated, so it also resumes a cancelled download. */
+export function refreshArea(store: AppStore, id: string): Promise<void> {
+  return patchArea(store, id, createDownloadFields(store));
+}
+
+/** Keeps the files that have arrived. */
+export function cancelDownload(store: AppStore, id: string): Promise<void> {
+  return patchArea(store, id, CANCELLED_FIELDS);
+}
+
+export async function cancelAllDownloads(store: AppStore): Promise<void> {
+  const hasDownload = (area: OfflineArea) => area.download !== undefined;
+  if (getAreas(store).some(hasDownload)) await patchAreas(store, hasDownload, CANCELLED_FIELDS);
+}
+
+export function renameArea(store: AppStore, id: string, name: string): Promise<void> {
+  return patchArea(store, id, { name });
+}
+
+/** An interruption leaves an empty area in the list, never pinned files without an area. */
+export async function deleteArea(store: AppStore, id: string): Promise<void> {
+  await patchArea(store, id, { ...CANCELLED_FIELDS, parts: [], fetchedAt: undefined });
+  await removePinnedFiles(store, id);
+  await setLocalState(store, areasState, (areas) => areas.filter((area) => area.id !== id));
+}

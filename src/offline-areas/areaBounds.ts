@@ -1,0 +1,45 @@
+import { calculateDistanceNm, normalizeLon, type Bounds, type Position } from '@domain/geo';
+import {
+  createRegion,
+  getAspectRatio,
+  getBoundsRegion,
+  getRegionBounds,
+  getViewCenter,
+} from '@/map/regions';
+import type { MapRegion } from '@/services/mapView';
+
+/** Reaches from any inlet to its canyons, and keeps a download to a few megabytes. */
+export const MAX_AREA_WIDTH_NM = 150;
+
+/** The side of the square frame, as a fraction of the map's shorter side. */
+export const FRAME_FRACTION = 0.9;
+
+/** Returns the bounds of the square frame in the middle of a map that shows `region`. */
+export function getFramedBounds(region: MapRegion): Bounds {
+  const lonSpan = region.lonSpan * Math.min(getAspectRatio(region), 1) * FRAME_FRACTION;
+  return getRegionBounds(createRegion(getViewCenter(region), lonSpan, { aspectRatio: 1 }));
+}
+
+/** An area is square, so its width is measured along a meridian, where the scale is constant. */
+export function calculateWidthNm({ south, north, west }: Bounds): number {
+  return calculateDistanceNm({ lat: south, lon: west }, { lat: north, lon: west });
+}
+
+export function isAreaTooLarge(bounds: Bounds): boolean {
+  return Math.round(calculateWidthNm(bounds)) > MAX_AREA_WIDTH_NM;
+}
+
+export function getAreaCenter(bounds: Bounds): Position {
+  return getViewCenter(getBoundsRegion(bounds));
+}
+
+/** Lists the four corners, then the first again. */
+export function listOutlinePoints({ south, west, north, east }: Bounds): Position[] {
+  return [
+    { lat: south, lon: west },
+    { lat: north, lon: west },
+    { lat: north, lon: normalizeLon(east) },
+    { lat: south, lon: normalizeLon(east) },
+    { lat: south, lon: west },
+  ];
+}

@@ -1,0 +1,27 @@
+import { COASTAL_REGIONS } from '@domain/coastalRegions';
+import { formatCoordinates } from '@domain/coordinateText';
+import { calculateDistanceNm, isInBounds, type Bounds } from '@domain/geo';
+import { getAreaCenter } from './areaBounds';
+
+const MAX_REGION_DISTANCE_NM = 150;
+
+function describeLocation(bounds: Bounds): string {
+  const center = getAreaCenter(bounds);
+  const [region] = COASTAL_REGIONS.map((candidate) => ({
+    ...candidate,
+    distanceNm: calculateDistanceNm(center, candidate),
+  }))
+    .filter(({ distanceNm }) => distanceNm <= MAX_REGION_DISTANCE_NM)
+    .sort((first, second) => first.distanceNm - second.distanceNm);
+  if (!region) return formatCoordinates(center);
+  return isInBounds(region, bounds) ? region.name : `Near ${region.name}`;
+}
+
+/** Names an area after the nearest coastal region, with a number if that name is taken. */
+export function suggestAreaName(bounds: Bounds, areas: readonly { name: string }[]): string {
+  const takenNames = new Set(areas.map((area) => area.name));
+  const baseName = describeLocation(bounds);
+  let name = baseName;
+  for (let suffix = 2; takenNames.has(name); suffix++) name = `${baseName} ${suffix}`;
+  return name;
+}

@@ -1,0 +1,32 @@
+import type { Interruption } from './download/interruptions';
+import type { AreaPart, OfflineArea } from './offlineAreas';
+
+export type AreaStatus = Interruption | 'downloading' | 'cancelled' | 'incomplete' | 'complete';
+
+/** An `outdated` part has every file, but the latest download did not refresh them all. */
+export type PartStatus = 'missing' | 'outdated' | 'complete';
+
+export function getPartStatus({ fileCount, savedCount, updatedCount }: AreaPart): PartStatus {
+  if (savedCount < fileCount) return 'missing';
+  return updatedCount < fileCount ? 'outdated' : 'complete';
+}
+
+export function isComplete(parts: readonly AreaPart[]): boolean {
+  return parts.length > 0 && parts.every((part) => getPartStatus(part) === 'complete');
+}
+
+export function getAreaStatus(area: OfflineArea, interruption?: Interruption): AreaStatus {
+  if (area.download) return interruption ?? 'downloading';
+  if (isComplete(area.parts)) return 'complete';
+  return area.isCancelled ? 'cancelled' : 'incomplete';
+}
+
+/** Parts weigh equally, because a few satellite tiles take longer than hundreds of stations. */
+export function calculateProgress(parts: readonly AreaPart[]): number {
+  const fractionSum = parts.reduce((sum, part) => sum + part.updatedCount / part.fileCount, 0);
+  return parts.length > 0 ? fractionSum / parts.length : 0;
+}
+
+export function calculateSizeBytes(parts: readonly AreaPart[]): number {
+  return parts.reduce((sum, part) => sum + part.sizeBytes, 0);
+}

@@ -1,0 +1,72 @@
+import { formatNumber } from '@domain/numberText';
+import { formatAge } from '@domain/time/timeText';
+import { joinText } from '@/conditions/calculations/conditionsText';
+import { FORECAST_DURATION_MS } from '@/conditions/calculations/forecast';
+import { PART_NAMES } from './areaParts';
+import {
+  calculateProgress,
+  calculateSizeBytes,
+  getPartStatus,
+  type AreaStatus,
+  type PartStatus,
+} from './areaStatus';
+import type { AreaPart, OfflineArea } from './offlineAreas';
+
+export const BASE_MAP_NOTE = 'Google’s base map is not included and may be blank offline.';
+
+const BYTES_PER_KB = 1000;
+const KB_PER_MB = 1000;
+
+/** While more parts than this are in progress, listing them says less than the percentage. */
+const MAX_AWAITED_PART_COUNT = 4;
+
+export function formatFileSize(sizeBytes: number): string {
+  const sizeKb = Math.ceil(sizeBytes / BYTES_PER_KB);
+  return sizeKb < KB_PER_MB ? `${sizeKb} KB` : `${formatNumber(sizeKb / KB_PER_MB, 1, 1)} MB`;
+}
+
+export function formatProgress(parts: readonly AreaPart[]): string {
+  return `${Math.floor(calculateProgress(parts) * 100)}%`;
+}
+
+/** Returns text such as "Updated 30 h ago · 1.2 MB" or "Downloading · 40% · 350 KB". */
+export function describeArea(area: OfflineArea, status: AreaStatus, nowMs: number): string {
+  const sizeBytes = calculateSizeBytes(area.parts);
+  const size = sizeBytes > 0 && formatFileSize(sizeBytes);
+  if (status === 'downloading') return joinText(['Downloading', formatProgress(area.parts), size]);
+  const age = area.fetchedAt !== undefined && `Updated ${formatAge(area.fetchedAt, nowMs)}`;
+  return joinText([age, size || 'Nothing saved yet']);
+}
+
+function listPartNames(heading: string, parts: readonly AreaPart[]): string | undefined {
+  if (parts.length === 0) return undefined;
+  return `${heading}: ${parts.map(({ id }) => PART_NAMES[id]).join(', ')}`;
+}
+
+/** Names the parts that the user cannot rely on yet. Empty if there are none. */
+export function describeMissingParts({ parts }: OfflineArea, status: AreaStatus): string {
+  const filterParts = (...statuses: PartStatus[]) =>
+    parts.filter((part) => statuses.includes(getPartStatus(part)));
+  if (status === 'downloading') {
+    const awaitedParts = filterParts('missing', 'outdated');
+    const isListed = awaitedParts.length <= MAX_AWAITED_PART_COUNT;
+    return joinText([isListed && listPartNames('Still to come', awaitedParts)]);
+  }
+  const missingText = listPartNames('Missing', filterParts('missing'));
+  return joinText([missingText, listPartNames('Not updated', filterParts('outdated'))], '\n');
+}
+
+const WARNINGS: Partial<Record<AreaStatus, string>> = {
+  offline: 'No connection. The download continues when you’re back online.',
+  storageFull: 'This phone’s storage is full. Free up some space to continue.',
+  retrying: 'Some sources are slow or down. Trying again in a minute.',
+  cancelled: 'Download canceled. Resume it to get the rest.',
+  incomplete: 'Some sources didn’t answer. Refresh to try again.',
+};
+
+export function getWarning(area: OfflineArea, status: AreaStatus, nowMs: number) {
+  const hasExpired = area.fetchedAt !== undefined && nowMs - area.fetchedAt >= FORECAST_DURATION_MS;
+  if (status === 'complete' && hasExpired)
+    return 'The forecast has run out. Refresh before you go.';
+  return WARNINGS[status];
+}

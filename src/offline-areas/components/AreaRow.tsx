@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { useNow } from '@/ui/hooks/useNow';
+import { IconButton } from '@/ui/IconButton';
+import { Row, type RowProps } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { describeArea, describeMissingParts, getWarning } from '../areaText';
+import { useAreaDownload } from '../hooks/useAreaDownload';
+import type { OfflineArea } from '../offlineAreas';
+import { AreaProgress } from './AreaProgress';
+
+function getIconProps(isDownloading: boolean, warning?: string): Partial<RowProps> {
+  if (isDownloading) return { icon: 'download', iconColor: 'action' };
+  return warning
+    ? { icon: 'alert', iconColor: 'warning' }
+    : { icon: 'check', iconColor: 'success' };
+}
+
+export function AreaRow({ area }: { area: OfflineArea }) {
+  const nowMs = useNow();
+  const { status, button } = useAreaDownload(area);
+  const isDownloading = status === 'downloading';
+  const warning = getWarning(area, status, nowMs);
+  const missingText = describeMissingParts(area, status);
+
+  return (
+    <Row
+      {...getIconProps(isDownloading, warning)}
+      title={area.name}
+      subtitle={describeArea(area, status, nowMs)}
+      trailing={<IconButton {...button} label={`${button.label}: ${area.name}`} />}
+      onPress={() => router.push(`/offline-areas/detail?id=${area.id}`)}
+    >
+      {isDownloading && <AreaProgress area={area} />}
+      {!!warning && (
+        <Text variant="caption" color="warning">
+          {warning}
+        </Text>
+      )}
+      {!!missingText && (
+        <Text variant="caption" numberOfLines={3}>
+          {missingText}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,81 @@
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Bounds } from '@domain/geo';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecords } from '@/store/useRecords';
+import { Button } from '@/ui/Button';
+import { useAction } from '@/ui/hooks/useAction';
+import { useNow } from '@/ui/hooks/useNow';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { closeScreen } from '@/ui/navigation/closeScreen';
+import { Text } from '@/ui/Text';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { createArea } from '../areaActions';
+import { calculateWidthNm, isAreaTooLarge, MAX_AREA_WIDTH_NM } from '../areaBounds';
+import { suggestAreaName } from '../areaName';
+import { BASE_MAP_NOTE, formatFileSize } from '../areaText';
+import { createAreaPlan } from '../download/areaPlan';
+import { estimateSizeBytes } from '../download/estimateSize';
+import { getAreas } from '../offlineAreas';
+
+/** Undefined for an area that is too large to save. */
+function useEstimatedSizeBytes(bounds: Bounds): number | undefined {
+  const spots = useRecords('spots');
+  const nowMs = useNow();
+  return useMemo(() => {
+    if (isAreaTooLarge(bounds)) return undefined;
+    return estimateSizeBytes(createAreaPlan(bounds, spots, nowMs));
+  }, [bounds, spots, nowMs]);
+}
+
+/** The name, extent and estimated size of the framed area, above its Download button. */
+export function NewAreaPanel({ bounds }: { bounds: Bounds }) {
+  const store = useAppStore();
+  const insets = useSafeAreaInsets();
+  const { formatQuantity } = useUnits();
+  // The panel stays on screen during the closing animation, when the new area already exists.
+  const [existingAreas] = useState(() => getAreas(store));
+  const [isSaved, setIsSaved] = useState(false);
+  const sizeBytes = useEstimatedSizeBytes(bounds);
+  const isTooLarge = sizeBytes === undefined;
+  const width = `${formatQuantity('distance', calculateWidthNm(bounds))} across`;
+
+  const save = useAction('Couldn’t save the area', async () => {
+    await createArea(store, bounds);
+    setIsSaved(true);
+    closeScreen();
+  });
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.panel}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
+    >
+      <Text variant="title" color={isTooLarge ? 'danger' : 'text'}>
+        {isTooLarge ? 'Too large to save' : suggestAreaName(bounds, existingAreas)}
+      </Text>
+      <Text aria-live="polite">
+        {isTooLarge
+          ? `${width} · Zoom in to ${formatQuantity('distance', MAX_AREA_WIDTH_NM)}`
+          : `${width} · About ${formatFileSize(sizeBytes)}`}
+      </Text>
+      <Text variant="caption">{`Every layer, forecasts, tides and notices. ${BASE_MAP_NOTE}`}</Text>
+      <Button
+        label="Download"
+        icon="download"
+        isDisabled={isTooLarge || isSaved}
+        isPending={save.isPending}
+        onPress={save.run}
+        style={styles.button}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 0, maxHeight: '50%' },
+  content: { padding: SCREEN_MARGIN, gap: 4 },
+  button: { marginTop: 8 },
+});

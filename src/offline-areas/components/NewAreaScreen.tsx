@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { showPosition } from '@/map/camera';
+import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
+import { LocateButton } from '@/map/components/LocateButton';
+import { ThemedMap } from '@/map/components/ThemedMap';
+import { ZoomCapsule } from '@/map/components/ZoomCapsule';
+import { useMapCamera } from '@/map/hooks/useMapCamera';
+import { useRecords } from '@/store/useRecords';
+import { Sheet } from '@/ui/Sheet';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { getFramedBounds, isAreaTooLarge } from '../areaBounds';
+import { AreaFrame } from './AreaFrame';
+import { AreaOutlines } from './AreaOutlines';
+import { NewAreaPanel } from './NewAreaPanel';
+
+export function NewAreaScreen() {
+  const camera = useMapCamera();
+  const spots = useRecords('spots');
+  const { region } = useSnapshot(camera.state);
+  const bounds = useMemo(() => getFramedBounds(region), [region]);
+
+  return (
+    <Sheet title="Save an Area" subtitle="Move and zoom the map to frame your trip">
+      <View style={styles.map}>
+        <ThemedMap camera={camera} accessibilityLabel="Map of the area to save">
+          <AreaOutlines />
+          <ClusteredMarkers
+            items={spots}
+            color="spots"
+            pluralName="spots"
+            describeItem={(spot) => ({ label: spot.name, icon: 'map-marker' })}
+            onPressItem={(spot) => showPosition(camera, spot)}
+          />
+        </ThemedMap>
+        <AreaFrame color={isAreaTooLarge(bounds) ? 'danger' : 'action'} />
+        <View style={styles.controls}>
+          <ZoomCapsule camera={camera} />
+          <LocateButton camera={camera} />
+        </View>
+      </View>
+      <NewAreaPanel bounds={bounds} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: SCREEN_MARGIN,
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    gap: SCREEN_MARGIN,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,91 @@
+import { MINUTE_MS } from '@domain/durations';
+import { RemoteError } from '@/services/RemoteError';
+import type { Unsubscribe } from '@/services/system';
+import type { AppStore } from '@/store/appStore';
+import { createBackgroundTask, type BackgroundTask } from '@/store/backgroundTask';
+import { StorageError } from '@/store/errors';
+import { subscribeToEvent } from '@/store/events';
+import { addSignOutHandler } from '@/store/session';
+import { cancelAllDownloads } from '../areaActions';
+import { isComplete } from '../areaStatus';
+import { getAreas, type OfflineArea } from '../offlineAreas';
+import { downloadArea, patchDownload } from './downloadArea';
+import { getInterruptions, type Interruption } from './interruptions';
+
+export const RETRY_DELAY_MS = MINUTE_MS;
+
+/** An attempt waits ten minutes for a pending tile, and a large area's tiles can take an hour. */
+export const MAX_ATTEMPT_COUNT = 6;
+
+/** Ends the download if the area is complete or the attempts are used up. */
+async function runAttempt(store: AppStore, area: OfflineArea, signal: AbortSignal) {
+  const parts = await downloadArea(store, area, signal);
+  const { id, failedAttemptCount } = area.download!;
+  const isLastAttempt = isComplete(parts) || failedAttemptCount + 1 >= MAX_ATTEMPT_COUNT;
+  const download = isLastAttempt ? undefined : { id, failedAttemptCount: failedAttemptCount + 1 };
+  await patchDownload(store, area, { download });
+}
+
+function getInterruption(error: unknown): Interruption {
+  if (error instanceof StorageError) return 'storageFull';
+  return error instanceof RemoteError ? 'offline' : 'retrying';
+}
+
+/** The task repeats until it is stopped, which happens when its download is no longer stored. */
+function createDownloadTask(store: AppStore, downloadId: string): BackgroundTask {
+  const interruptions = getInterruptions(store);
+  return createBackgroundTask(store, {
+    operation: 'Download an offline area',
+    retryDelayMs: RETRY_DELAY_MS,
+    async runTask(signal) {
+      const area = getAreas(store).find(({ download }) => download?.id === downloadId);
+      const isOnline = store.services.network.isOnline();
+      interruptions[downloadId] = isOnline ? undefined : 'offline';
+      if (!area || !isOnline) return;
+      try {
+        await runAttempt(store, area, signal);
+        interruptions[downloadId] = 'retrying';
+      } catch (error) {
+        interruptions[downloadId] = getInterruption(error);
+        // Freeing storage takes the user out of the app, so the next foreground event resumes.
+        if (error instanceof StorageError) return;
+        if (!(error instanceof RemoteError)) throw error;
+      }
+      return 'incomplete';
+    },
+  });
+}
+
+/** Keeps one task running for each stored download. Actions only change what is stored. */
+export function startAreaDownloads(store: AppStore): Unsubscribe {
+  const { network, lifecycle } = store.services;
+  const tasks = new Map<string, BackgroundTask>();
+
+  function reconcileTasks(): void {
+    const downloadIds = getAreas(store).flatMap(({ download }) => download?.id ?? []);
+    for (const [downloadId, task] of tasks) {
+      if (downloadIds.includes(downloadId)) continue;
+      task.stopTask();
+      tasks.delete(downloadId);
+    }
+    for (const downloadId of downloadIds.filter((id) => !tasks.has(id))) {
+      const task = createDownloadTask(store, downloadId);
+      tasks.set(downloadId, task);
+      task.requestRun();
+    }
+  }
+
+  const resumeTasks = () => tasks.forEach((task) => task.requestRun());
+  const subscriptions = [
+    subscribeToEvent(store, 'localState', reconcileTasks),
+    addSignOutHandler(store, () => cancelAllDownloads(store)),
+    network.subscribe(resumeTasks),
+    lifecycle.subscribeToForeground(resumeTasks),
+  ];
+  reconcileTasks();
+
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    tasks.forEach((task) => task.stopTask());
+  };
+}
