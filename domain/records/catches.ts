@@ -22,7 +22,7 @@ export const catchFields = z.object({
 /**
  * The conditions snapshot of a catch. It is a separate record because it is written automatically
  * and must not overwrite a user's edit. It applies only while `caughtAt`, `lat` and `lon` equal
- * those of the catch.
+ * those of the catch, which has one record for each time and position that it has had.
  */
 export const catchConditionsFields = z.object({
   catchId: idField,

@@ -1,11 +1,13 @@
 import { formatCount } from '@domain/numberText';
 import type { Catch, Spot } from '@domain/records/collections';
-import type { LocalDate } from '@domain/time/localDates';
+import { getStartOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { sortSpotsByName } from '@/spots/spotList';
 import type { Option } from '@/ui/options';
 import { sortNewestFirst } from './catchOrder';
-import { getCatchDate } from './catchTimes';
+import { getCatchDate, getCatchTimeZone } from './catchTimes';
 import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
+
+const PAGE_SIZE = 200;
 
 export type CatchFilter = { species?: string; spotId?: string; isPersonalBest?: boolean };
 
@@ -13,18 +15,32 @@ export function formatCatchCount(count: number): string {
   return formatCount(count, 'catch', 'catches');
 }
 
-/** Returns the catches that match every part of the filter, newest first. */
+/** Returns the catches that match every part of the filter. */
 export function filterCatches(
   catches: readonly Catch[],
   { species, spotId, isPersonalBest }: CatchFilter,
 ): Catch[] {
   const speciesKey = species && getSpeciesKey(species);
-  return sortNewestFirst(catches).filter(
+  return catches.filter(
     (catchRecord) =>
       (!isPersonalBest || catchRecord.isPersonalBest) &&
       (!spotId || catchRecord.spotId === spotId) &&
       (!speciesKey || getSpeciesKey(catchRecord.species) === speciesKey),
   );
+}
+
+/**
+ * Returns the first `pageCount` pages of the log, newest first, without sorting the other records.
+ * A page ends with a complete day, so that the count in each heading is final.
+ */
+export function listLogPages(catches: readonly Catch[], pageCount: number): readonly Catch[] {
+  const timesMs = Float64Array.from(catches.map(({ caughtAt }) => caughtAt)).sort();
+  const lastTimeMs = timesMs[timesMs.length - pageCount * PAGE_SIZE];
+  const lastCatch = catches.find(({ caughtAt }) => caughtAt === lastTimeMs);
+  const startMs = lastCatch
+    ? getStartOfDayMs(getCatchDate(lastCatch), getCatchTimeZone(lastCatch))
+    : 0;
+  return sortNewestFirst(catches.filter(({ caughtAt }) => caughtAt >= startMs));
 }
 
 /**

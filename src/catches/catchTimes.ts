@@ -6,6 +6,7 @@ import { getZoneLabel } from '@domain/time/timeZones';
 import { joinText } from '@/conditions/calculations/conditionsText';
 import { getDayRange } from '@/conditions/calculations/dayRange';
 import { getLocationTimeZone } from '@/conditions/calculations/nearbyStations';
+import type { Clock } from '@/services/system';
 
 const CELLS_PER_DEGREE = 100;
 
@@ -36,7 +37,8 @@ export function formatCatchTime(catchRecord: Catch, phoneTimeZone: string): stri
   );
 }
 
-export function countCatchesOnSameDay(catches: readonly Catch[], catchRecord: Catch): number {
-  const { startMs, endMs } = getDayRange(getCatchDate(catchRecord), getCatchTimeZone(catchRecord));
+export function countCatchesToday(catches: readonly Catch[], clock: Clock): number {
+  const timeZone = clock.getTimeZone();
+  const { startMs, endMs } = getDayRange(getLocalDate(clock.getTimeMs(), timeZone), timeZone);
   return catches.filter(({ caughtAt }) => caughtAt >= startMs && caughtAt < endMs).length;
 }

@@ -16,26 +16,31 @@ export type SpeciesBests = {
   catchCount: number;
   bestCatches: Record<Measurement['field'], Catch | undefined>;
   /** The catches that the user marked as a personal best, newest first. */
-  trophies: Catch[];
+  trophies: readonly Catch[];
 };
 
 type Candidate = Pick<Catch, 'id' | 'species' | 'weightLb' | 'lengthIn' | 'isPersonalBest'>;
 
 export type BeatenBest = Measurement & { value: number; previousValue: number };
 
-/** Ignores catches with no value. Of equal values, the last in `catches` wins. */
+/** Ignores catches with no value. The earlier catch wins a tie. */
 function findBestCatch(catches: readonly Catch[], field: Measurement['field']): Catch | undefined {
   let bestCatch: Catch | undefined;
+  let bestValue = 0;
   for (const catchRecord of catches) {
-    const value = catchRecord[field];
-    if (value !== undefined && value >= (bestCatch?.[field] ?? 0)) bestCatch = catchRecord;
+    const value = catchRecord[field] ?? 0;
+    const winsTie = value === bestValue && bestCatch && catchRecord.caughtAt < bestCatch.caughtAt;
+    if (value > bestValue || winsTie) {
+      bestCatch = catchRecord;
+      bestValue = value;
+    }
   }
   return bestCatch;
 }
 
-/** Returns one entry per species, ordered by name. The earlier catch wins a tie. */
+/** Returns one entry per species, ordered by name. */
 export function calculatePersonalBests(catches: readonly Catch[]): SpeciesBests[] {
-  return groupBySpecies(sortNewestFirst(catches))
+  return groupBySpecies(catches)
     .map(({ key, name, items }) => ({
       key,
       name,
@@ -44,7 +49,7 @@ export function calculatePersonalBests(catches: readonly Catch[]): SpeciesBests[
         weightLb: findBestCatch(items, 'weightLb'),
         lengthIn: findBestCatch(items, 'lengthIn'),
       },
-      trophies: items.filter(({ isPersonalBest }) => isPersonalBest),
+      trophies: sortNewestFirst(items.filter(({ isPersonalBest }) => isPersonalBest)),
     }))
     .sort((first, second) => (first.key < second.key ? -1 : 1));
 }

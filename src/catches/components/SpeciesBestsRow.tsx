@@ -65,7 +65,7 @@ export function SpeciesBestsRow({ bests }: { bests: SpeciesBests }) {
             <Chip
               key={trophy.id}
               icon="trophy"
-              label={describeSize(trophy, units) || formatDate(getCatchDate(trophy))}
+              label={`Trophy · ${describeSize(trophy, units) || formatDate(getCatchDate(trophy))}`}
               onPress={() => openCatch(trophy)}
             />
           ))}

@@ -6,22 +6,25 @@ import { useField, type Field } from '@/ui/forms/useField';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { useSpeciesSuggestions } from '../hooks/useSuggestions';
 
-/** A searchable species picker that accepts free text. While empty, it suggests species. */
+/** A searchable species picker that accepts free text. Recent species take one tap. */
 export function SpeciesField<Values>(props: FieldProps<Values, string>) {
   const field: Field<string> = useField(props.editor, props.name);
   const { suggestedNames, options } = useSpeciesSuggestions();
   return (
     <View>
       <SelectField {...props} options={options} allowsCustomText />
-      {field.value === undefined && (
-        <View style={styles.suggestions}>
-          <Chips>
-            {suggestedNames.map((name) => (
-              <Chip key={name} label={name} onPress={() => field.setValue(name)} />
-            ))}
-          </Chips>
-        </View>
-      )}
+      <View style={styles.suggestions}>
+        <Chips>
+          {suggestedNames.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              isSelected={name === field.value}
+              onPress={() => field.setValue(name)}
+            />
+          ))}
+        </Chips>
+      </View>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useSnapshot } from 'valtio';
 import type { Catch } from '@domain/records/collections';
+import { joinText } from '@/conditions/calculations/conditionsText';
 import { useLocalState } from '@/store/localState';
 import { deleteRecord, getRecords } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
@@ -7,7 +8,7 @@ import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { useToast } from '@/ui/toast/ToastProvider';
 import { openCatch } from '../catchRoutes';
-import { countCatchesOnSameDay } from '../catchTimes';
+import { countCatchesToday } from '../catchTimes';
 import {
   findQuickCatchPrompt,
   getFixRequests,
@@ -33,10 +34,10 @@ export function useAnnounceCatch(): (savedCatch: Catch | undefined) => void {
 
   return (savedCatch) => {
     if (!savedCatch) return;
-    const dayCount = countCatchesOnSameDay(getRecords(store, 'catches'), savedCatch);
+    const dayCount = countCatchesToday(getRecords(store, 'catches'), store.services.clock);
     playHaptic('success');
     showToast({
-      message: `${savedCatch.species} logged · #${dayCount} of the day`,
+      message: joinText([`${savedCatch.species} logged`, dayCount > 1 && `${dayCount} today`]),
       actions: [
         { label: 'Undo', onPress: () => undo.run(savedCatch) },
         { label: 'Edit', onPress: () => openCatch(savedCatch) },

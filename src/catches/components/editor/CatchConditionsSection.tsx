@@ -47,7 +47,10 @@ export function CatchConditionsSection({ subject, spotId }: Props) {
         <StatCell label="Wind" icon="weather-windy" {...formatQuantityParts('windSpeed', windKt)} />
       </StatGrid>
       <Section>
-        <Row title={moonPhase} value={`Activity ${solunarRating} of ${MAX_SOLUNAR_RATING}`} />
+        <Row
+          title={moonPhase}
+          subtitle={`Fish activity ${solunarRating} of ${MAX_SOLUNAR_RATING}, as a guide only`}
+        />
       </Section>
     </Section>
   );

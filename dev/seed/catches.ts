@@ -1,0 +1,180 @@
+import type { ConditionsKey } from '@domain/conditions/keys';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
+import type { Spot } from '@domain/records/collections';
+import { addDays, getInstantMs, getLocalDate } from '@domain/time/localDates';
+import { createRangeAround } from '@domain/timeRange';
+import { calculateMoonValues, calculateReadings } from '@/catches/snapshots/calculateSnapshot';
+import {
+  getSnapshotId,
+  getSnapshotSubject,
+  type SnapshotSubject,
+} from '@/catches/snapshots/snapshotLookup';
+import type { EntryLookup } from '@/conditions/cache/conditionsState';
+import { selectTideStation } from '@/conditions/calculations/nearbyStations';
+import type { AppStore } from '@/store/appStore';
+import { getRecord, saveRecords } from '@/store/records';
+import { predictTideExtremes } from '../functions/providers/fakeTides';
+import { seedRecords as seedSpots } from './spots';
+
+const TIME_ZONE = 'America/New_York';
+const MONTHLY_SST_F = [62, 65, 70, 76, 81, 86, 87, 88, 85, 79, 71, 65];
+const MIN_TROPHY_FRACTION = 0.93;
+
+// A fish weighs about length³ / `weightDivisor`.
+const SPECIES = {
+  red: {
+    name: 'Redfish',
+    lengthsIn: [17, 33],
+    weightDivisor: 2700,
+    technique: 'Casting',
+    baits: ['Live shrimp', 'Gold spoon', 'Live shrimp', 'Cut mullet', 'Live shrimp'],
+  },
+  trout: {
+    name: 'Spotted Seatrout',
+    lengthsIn: [14, 24],
+    weightDivisor: 3000,
+    technique: 'Drifting',
+    baits: ['Soft plastic', 'Live shrimp'],
+  },
+  snook: {
+    name: 'Snook',
+    lengthsIn: [22, 36],
+    weightDivisor: 3300,
+    technique: 'Casting',
+    baits: ['Live pilchard', 'Topwater plug'],
+  },
+  snapper: {
+    name: 'Mangrove Snapper',
+    lengthsIn: [11, 18],
+    weightDivisor: 1900,
+    technique: 'Bottom fishing',
+    baits: ['Live shrimp'],
+  },
+  gag: {
+    name: 'Gag Grouper',
+    lengthsIn: [22, 31],
+    weightDivisor: 2100,
+    technique: 'Bottom fishing',
+    baits: ['Live pinfish'],
+  },
+  spanish: {
+    name: 'Spanish Mackerel',
+    lengthsIn: [15, 24],
+    weightDivisor: 3800,
+    technique: 'Casting',
+    baits: ['Silver spoon'],
+  },
+  king: {
+    name: 'King Mackerel',
+    lengthsIn: [28, 44],
+    weightDivisor: 3700,
+    technique: 'Trolling',
+    baits: ['Live blue runner'],
+  },
+} as const;
+
+type Outing = {
+  ageDays: number;
+  startHour: number;
+  spotId: string;
+  fish: (keyof typeof SPECIES)[];
+};
+
+const OUTINGS: Outing[] = [
+  { ageDays: 1, startHour: 7, spotId: 'spot-5', fish: ['red', 'red', 'snook', 'red'] },
+  { ageDays: 6, startHour: 8, spotId: 'spot-3', fish: ['trout', 'trout', 'red', 'red'] },
+  { ageDays: 16, startHour: 7, spotId: 'spot-5', fish: ['red', 'red', 'red', 'trout'] },
+  { ageDays: 34, startHour: 10, spotId: 'spot-1', fish: ['snapper', 'snapper', 'gag', 'snapper'] },
+  { ageDays: 60, startHour: 7, spotId: 'spot-4', fish: ['red', 'red', 'red', 'red', 'snook'] },
+  { ageDays: 75, startHour: 9, spotId: 'spot-7', fish: ['king', 'spanish', 'gag'] },
+  { ageDays: 96, startHour: 16, spotId: 'spot-5', fish: ['red', 'red', 'red', 'red', 'snook'] },
+  { ageDays: 119, startHour: 7, spotId: 'spot-3', fish: ['red', 'trout', 'red', 'red', 'trout'] },
+  { ageDays: 151, startHour: 8, spotId: 'spot-2', fish: ['snapper', 'snapper', 'spanish'] },
+  { ageDays: 178, startHour: 6, spotId: 'spot-4', fish: ['snook', 'red', 'red'] },
+  { ageDays: 210, startHour: 11, spotId: 'spot-6', fish: ['spanish', 'king', 'snapper'] },
+  { ageDays: 243, startHour: 17, spotId: 'spot-5', fish: ['red', 'snook', 'red', 'red'] },
+  { ageDays: 272, startHour: 9, spotId: 'spot-8', fish: ['king', 'spanish', 'spanish', 'gag'] },
+  {
+    ageDays: 311,
+    startHour: 7,
+    spotId: 'spot-3',
+    fish: ['red', 'trout', 'red', 'snapper', 'trout'],
+  },
+  { ageDays: 350, startHour: 13, spotId: 'spot-4', fish: ['red', 'trout', 'red', 'red'] },
+];
+
+/** Returns evenly spread values between 0 and 1 for consecutive values of `index`. */
+function getFraction(index: number): number {
+  return (index * 0.6180339887) % 1;
+}
+
+function buildFishFields(key: keyof typeof SPECIES, catchNumber: number) {
+  const {
+    name,
+    lengthsIn: [minIn, maxIn],
+    weightDivisor,
+    technique,
+    baits,
+  } = SPECIES[key];
+  const sizeFraction = getFraction(catchNumber);
+  const lengthIn = Math.round((minIn + (maxIn - minIn) * sizeFraction) * 2) / 2;
+  return {
+    species: name,
+    lengthIn,
+    weightLb: Number((lengthIn ** 3 / weightDivisor).toFixed(1)),
+    bait: baits[catchNumber % baits.length],
+    technique,
+    disposition: key === 'snapper' || key === 'spanish' ? ('kept' as const) : ('released' as const),
+    isPersonalBest: sizeFraction >= MIN_TROPHY_FRACTION,
+    photoIds: [],
+  };
+}
+
+/** Tides and the moon are calculated; temperature, wind and waves are synthetic. */
+function buildSnapshotFields(subject: SnapshotSubject) {
+  const { caughtAt, lon } = subject;
+  const getTideEntry = (key: ConditionsKey) =>
+    key.type === 'tideExtremes' && key.year === new Date(caughtAt).getUTCFullYear()
+      ? { payload: predictTideExtremes(key.stationId, createRangeAround(caughtAt, 2 * DAY_MS)) }
+      : undefined;
+  const query = { ...subject, tideStation: selectTideStation(subject) };
+  const dayFraction = getFraction(Math.floor(caughtAt / DAY_MS));
+  const windKt = 4 + 10 * dayFraction;
+  const isInGulf = lon < -82.75;
+  return {
+    ...subject,
+    ...calculateReadings(query, getTideEntry as EntryLookup),
+    ...calculateMoonValues(subject),
+    sstF: (MONTHLY_SST_F[new Date(caughtAt).getUTCMonth()] as number) + 2 - 4 * dayFraction,
+    windKt,
+    waveHeightFt: windKt * (isInGulf ? 0.2 : 0.08),
+  };
+}
+
+export async function seedRecords(store: AppStore): Promise<void> {
+  await seedSpots(store);
+  const today = getLocalDate(store.services.clock.getTimeMs(), TIME_ZONE);
+
+  const catches = OUTINGS.flatMap(({ ageDays, startHour, spotId, fish }) => {
+    const startMs = getInstantMs(addDays(today, -ageDays), startHour * HOUR_MS, TIME_ZONE);
+    return fish.map((key, index) => ({
+      key,
+      spotId,
+      caughtAt: startMs + (12 + index * 37) * MINUTE_MS,
+    }));
+  }).map(({ key, spotId, caughtAt }, index) => {
+    const spot = getRecord(store, 'spots', spotId) as Spot;
+    const lat = spot.lat + 0.001 * Math.sin(index);
+    const lon = spot.lon + 0.001 * Math.cos(index * 2);
+    return {
+      id: `catch-${index + 1}`,
+      fields: { ...buildFishFields(key, index + 1), caughtAt, spotId, lat, lon },
+    };
+  });
+  const snapshots = catches
+    .map(({ id, fields }) => getSnapshotSubject({ ...fields, id }))
+    .map((subject) => ({ id: getSnapshotId(subject), fields: buildSnapshotFields(subject) }));
+
+  await saveRecords(store, 'catches', catches);
+  await saveRecords(store, 'catchConditions', snapshots);
+}

@@ -1,0 +1,214 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { APP_SETTINGS_URL } from '@dev/fakes/fakeSystem';
+import {
+  countPhotoFiles,
+  getUploadStates,
+  JPEG,
+  saveCatchWithPhotos,
+} from '@tests/photos/photoDevice';
+import { buildSpotFields } from '@tests/support/recordFields';
+import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
+import { setUploadAttempts } from '@/photos/photoQueue';
+import { updateProfile } from '@/store/profile';
+import { getRecords, saveRecord } from '@/store/records';
+import { enterRedfish, saveEditor, takePhoto, waitForEditorToClose } from './catchScreens';
+
+const SPOT_POSITION = { lat: 27.5, lon: -82.9 };
+
+let device;
+
+const getCatches = () => getRecords(device.store, 'catches');
+const saveSpot = () =>
+  saveRecord(device.store, 'spots', 'spot-1', buildSpotFields({ name: 'Ledge', ...SPOT_POSITION }));
+
+async function selectOption(name) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function openRedfishEditor(weightText = '') {
+  await renderApp(device, '/catches');
+  await enterRedfish(weightText);
+}
+
+beforeEach(async () => {
+  device = await signUpInMemory();
+  device.services.network.setState('offline');
+});
+
+describe('fields', () => {
+  test('3,5 kg is 3.5 kg after saving, reopening and saving', async () => {
+    await updateProfile(device.store, { units: 'metric' });
+    await openRedfishEditor('3,5');
+    await saveEditor();
+    await pressButton(/Redfish/);
+    await fillField('Notes', 'Reopened');
+    await saveEditor();
+    expect(screen.getByText('3.5 kg')).toBeOnTheScreen();
+    expect(getCatches()[0].weightLb).toBeCloseTo(7.716179, 6);
+  });
+
+  test.each([
+    ['1,200', /1,200/],
+    ['8.2abc', /Weight must be a number/],
+  ])('the weight %s is refused with a message', async (weightText, message) => {
+    await openRedfishEditor(weightText);
+    await pressButton('Save');
+    expect(await screen.findByRole('alert')).toHaveTextContent(message);
+    expect(getCatches()).toEqual([]);
+  });
+
+  test('the species is required', async () => {
+    await renderApp(device, '/catches/edit');
+    await pressButton('Save');
+    expect(await screen.findByText('Species is required')).toBeOnTheScreen();
+  });
+
+  test('every field is saved, including a species that is not listed', async () => {
+    await renderApp(device, '/catches/edit?lat=27.5&lon=-82.9&spotId=spot-1');
+    await pressButton(/^Species/);
+    await fillField('Search', 'Peacock Bass');
+    await selectOption('Use “Peacock Bass”');
+    await fillField('Length', '21.5');
+    fireEvent(screen.getByRole('switch', { name: 'Personal best' }), 'valueChange', true);
+    await pressButton('Live shrimp');
+    await fillField('Technique', 'Free-lining');
+    await selectOption('Released');
+    await fillField('Notes', 'Under the dock');
+    await saveEditor();
+    expect(getCatches()).toMatchObject([
+      {
+        species: 'Peacock Bass',
+        lengthIn: 21.5,
+        isPersonalBest: true,
+        bait: 'Live shrimp',
+        technique: 'Free-lining',
+        disposition: 'released',
+        notes: 'Under the dock',
+        spotId: 'spot-1',
+        ...SPOT_POSITION,
+      },
+    ]);
+  });
+
+  test('a double tap on Save creates one catch', async () => {
+    await openRedfishEditor();
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await waitForEditorToClose();
+    expect(getCatches()).toHaveLength(1);
+  });
+
+  test('a failed save is shown, and repeating it loses nothing', async () => {
+    await openRedfishEditor('8.2');
+    await takePhoto(device);
+    device.services.documentFiles.isFull = true;
+    await pressButton('Save');
+    await screen.findByText(/storage is full/);
+    device.services.documentFiles.isFull = false;
+    await saveEditor();
+    expect(getCatches()).toMatchObject([{ weightLb: 8.2 }]);
+    expect(await screen.findByTestId('photo')).toBeOnTheScreen();
+  });
+});
+
+describe('location', () => {
+  test('the automatic fix is not an unsaved change', async () => {
+    await renderApp(device, '/catches/edit');
+    await screen.findByText(/27° 36\.000′ N/);
+    await pressButton('Cancel');
+    await waitForEditorToClose();
+    expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
+  });
+
+  test('with permission denied, the location must be picked on the map', async () => {
+    device.services.location.setPermission('denied');
+    await renderApp(device, '/catches/edit');
+    await screen.findByText('Location is off. Pick it on the map.');
+    await pressButton('Redfish');
+    await pressButton('Save');
+    await screen.findByText('Location is required');
+    await pressButton('Map');
+    await fillField('Coordinates', '27.5, -82.9');
+    await pressButton('Done');
+    await saveEditor();
+    expect(getCatches()).toMatchObject([SPOT_POSITION]);
+  });
+
+  test('a late fix does not replace the saved spot that the user chose', async () => {
+    let resolveFix;
+    jest
+      .spyOn(device.services.location, 'getCurrentFix')
+      .mockReturnValue(new Promise((resolve) => (resolveFix = resolve)));
+    await saveSpot();
+    await renderApp(device, '/catches/edit');
+    await pressButton('Saved Spot');
+    await selectOption('Ledge');
+    resolveFix({ lat: 27.6, lon: -82.8, timeMs: Date.now() });
+    await pressButton('Redfish');
+    await saveEditor();
+    expect(getCatches()).toMatchObject([{ ...SPOT_POSITION, spotId: 'spot-1' }]);
+  });
+});
+
+describe('photos', () => {
+  test.each([
+    ['Camera', 'Camera access is off'],
+    ['Library', 'Photo access is off'],
+  ])('a denied %s explains how to enable it', async (source, title) => {
+    device.services.photoPicker.queuedResults.push({ status: 'denied' });
+    await renderApp(device, '/catches/edit');
+    await pressButton(source);
+    await screen.findByText(title);
+    await pressButton('Open Settings');
+    expect(device.services.links.openedUrls).toEqual([APP_SETTINGS_URL]);
+  });
+
+  test('going back asks first, and discarding leaves no file', async () => {
+    await renderApp(device, '/catches');
+    await pressButton('Add Catch');
+    await takePhoto(device);
+    router.back();
+    await pressDialogButton('Discard');
+    await waitFor(() => expect(countPhotoFiles(device).local).toBe(0));
+  });
+
+  test('no photo can be added after the fifth', async () => {
+    device.services.photoPicker.queuedResults.push({
+      status: 'picked',
+      jpegs: Array(5).fill(JPEG),
+    });
+    await renderApp(device, '/catches/edit');
+    await pressButton('Library');
+    await screen.findByRole('button', { name: 'View photo 5' });
+    expect(screen.queryByRole('button', { name: 'Camera' })).not.toBeOnTheScreen();
+  });
+
+  describe('of a saved catch', () => {
+    beforeEach(async () => {
+      await saveCatchWithPhotos(device, ['photo-1', 'photo-2']);
+      await renderApp(device, '/catches/edit?id=catch-1');
+    });
+
+    test('the viewer steps through them', async () => {
+      await pressButton('View photo 1');
+      await pressButton('Next photo');
+      expect(await screen.findByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+    });
+
+    test('saving applies a removal', async () => {
+      await pressButton('Remove photo 1');
+      await saveEditor();
+      expect(getCatches()[0].photoIds).toEqual(['photo-2']);
+      await waitFor(() => expect(countPhotoFiles(device).local).toBe(1));
+    });
+
+    test('a failed upload can be retried', async () => {
+      await setUploadAttempts(device.store, ['photo-1'], { attemptCount: 5, retryAt: 0 });
+      await pressButton('Retry Upload');
+      await waitFor(() => expect(getUploadStates(device)).toEqual(['pending', 'pending']));
+    });
+  });
+});

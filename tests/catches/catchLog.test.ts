@@ -1,0 +1,72 @@
+import { buildRecord, buildSpotFields } from '@tests/support/recordFields';
+import { DAY_MS } from '@domain/durations';
+import {
+  filterCatches,
+  findDayAtIndex,
+  listLogPages,
+  listSpotFilterOptions,
+} from '@/catches/catchLog';
+import { formatCatchTime } from '@/catches/catchTimes';
+import { buildCatches } from './buildCatches';
+
+const HONOLULU = { lat: 21.28, lon: -157.87 };
+
+const CATCHES = buildCatches(
+  { species: 'red drum', spotId: 'spot-1', isPersonalBest: true },
+  { species: 'Snook', spotId: 'spot-1' },
+  { species: 'Redfish' },
+);
+
+test.each([
+  [{}, ['catch-1', 'catch-2', 'catch-3']],
+  [{ species: 'Redfish' }, ['catch-1', 'catch-3']],
+  [{ spotId: 'spot-1' }, ['catch-1', 'catch-2']],
+  [{ isPersonalBest: true }, ['catch-1']],
+  [{ species: 'Snook', isPersonalBest: true }, []],
+])('the filter %j matches %j', (filter, expectedIds) => {
+  expect(filterCatches(CATCHES, filter).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+describe('a log of 100 days with three catches each', () => {
+  const catches = buildCatches(
+    ...Array.from({ length: 300 }, (_, index) => ({
+      caughtAt: Date.UTC(2026, 0, 1, 15, index % 3) + Math.floor(index / 3) * DAY_MS,
+    })),
+  );
+  const newestFirst = [...catches].reverse();
+
+  test('has a first page that completes the day of its 200th catch', () => {
+    expect(listLogPages(catches, 1)).toEqual(newestFirst.slice(0, 201));
+  });
+
+  test('lists every catch, newest first, in two pages', () => {
+    expect(listLogPages(catches, 2)).toEqual(newestFirst);
+  });
+});
+
+test('the spot filter offers only spots that have a catch', () => {
+  const spots = ['spot-1', 'spot-2'].map((id) => buildRecord(id, buildSpotFields()));
+  expect(listSpotFilterOptions(CATCHES, spots)).toMatchObject([
+    { value: 'spot-1', subtitle: '2 catches' },
+  ]);
+});
+
+test('a day ends at midnight at the position of the catch, not in UTC', () => {
+  const times = ['2026-06-16T00:05-10:00', '2026-06-15T23:55-10:00', '2026-06-15T06:00-10:00'];
+  const catches = buildCatches(
+    ...times.map((time) => ({ ...HONOLULU, caughtAt: Date.parse(time) })),
+  );
+  expect(catches.map((_, index) => findDayAtIndex(catches, index))).toEqual([
+    { date: '2026-06-16', catchCount: 1 },
+    { date: '2026-06-15', catchCount: 2 },
+    undefined,
+  ]);
+});
+
+test('a time names its zone when the phone is in another one', () => {
+  const [catchRecord] = buildCatches({
+    ...HONOLULU,
+    caughtAt: Date.parse('2026-06-15T06:00-10:00'),
+  });
+  expect(formatCatchTime(catchRecord, 'America/Denver')).toMatch(/^6:00\sam HST$/);
+});

@@ -1,0 +1,215 @@
+import { restartDevice } from '@dev/devices/fakeDevice';
+import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { buildCatchFields } from '@tests/support/recordFields';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
+import { saveCatch } from '@/catches/catchActions';
+import { indexCatchConditions } from '@/catches/snapshots/snapshotLookup';
+import { startCatchConditions } from '@/catches/snapshots/startCatchConditions';
+import { refreshConditions } from '@/conditions/cache/refreshConditions';
+import { listForecastKeys } from '@/conditions/calculations/requiredKeys';
+import { RemoteError } from '@/services/RemoteError';
+import { deleteRecord, getRecord, getRecords, updateRecord } from '@/store/records';
+import { syncNow } from '@/store/sync/syncNow';
+
+const FIELDS = buildCatchFields({ lat: 27.6, lon: -82.9, caughtAt: Date.UTC(2026, 5, 15, 14) });
+const TIDE_VALUES = { tideStage: expect.any(String), tideHeightFt: expect.any(Number) };
+const ALL_VALUES = {
+  ...TIDE_VALUES,
+  sstF: expect.any(Number),
+  waveHeightFt: expect.any(Number),
+  windKt: expect.any(Number),
+};
+
+let device;
+let stopTasks;
+
+const runTasks = (durationMs = MINUTE_MS) => jest.advanceTimersByTimeAsync(durationMs);
+
+function getSnapshot({ store } = device, id = 'catch-1') {
+  return indexCatchConditions(
+    getRecords(store, 'catches'),
+    getRecords(store, 'catchConditions'),
+  ).get(id);
+}
+
+async function saveAndWait(changes = {}, id = 'catch-1') {
+  await saveCatch(device.store, id, { ...FIELDS, ...changes });
+  await runTasks();
+}
+
+async function setNetworkState(state) {
+  device.services.network.setState(state);
+  await runTasks();
+}
+
+async function relaunchDevice() {
+  stopTasks();
+  await restartDevice(device);
+  stopTasks = startCatchConditions(device.store);
+  await runTasks();
+}
+
+async function syncDevices(...devices) {
+  for (const { store } of devices) await syncNow(store);
+  await runTasks();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: FIELDS.caughtAt });
+  device = await signUpInMemory();
+  stopTasks = startCatchConditions(device.store);
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.useRealTimers();
+});
+
+test('a catch saved online gets every value', async () => {
+  await saveAndWait();
+  expect(getSnapshot()).toMatchObject({ ...ALL_VALUES, moonPhase: 'New moon' });
+});
+
+test('a catch saved offline gets the cached values', async () => {
+  await saveAndWait();
+  await setNetworkState('offline');
+  await saveAndWait({ caughtAt: FIELDS.caughtAt + 3 * HOUR_MS }, 'catch-2');
+  expect(getSnapshot(device, 'catch-2')).toMatchObject(ALL_VALUES);
+});
+
+test('a catch saved offline with no cache gets only the moon', async () => {
+  await setNetworkState('offline');
+  await saveAndWait();
+  expect(getSnapshot()).toMatchObject({
+    moonPhase: 'New moon',
+    solunarRating: 4,
+    tideStage: undefined,
+    sstF: undefined,
+  });
+});
+
+test('a stalled download does not delay the snapshot of the next catch', async () => {
+  await setNetworkState('hanging');
+  await saveAndWait();
+  await saveAndWait({}, 'catch-2');
+  expect(getSnapshot(device, 'catch-2')).toMatchObject({ moonPhase: 'New moon' });
+});
+
+test('blanks are filled after a restart and a reconnection', async () => {
+  await setNetworkState('offline');
+  await saveAndWait();
+  await relaunchDevice();
+  await setNetworkState('online');
+  expect(getSnapshot()).toMatchObject(ALL_VALUES);
+});
+
+test('a failed backfill is repeated', async () => {
+  const { remoteConditions } = device.services;
+  for (const method of Object.keys(remoteConditions)) {
+    jest
+      .spyOn(remoteConditions, method)
+      .mockRejectedValue(new RemoteError('unavailable', 'Timeout'));
+  }
+  await saveAndWait();
+  jest.restoreAllMocks();
+  await runTasks(10 * MINUTE_MS);
+  expect(getSnapshot()).toMatchObject(ALL_VALUES);
+});
+
+test('a month-old catch gets its tide, and none of today’s weather', async () => {
+  await saveAndWait({}, 'catch-2');
+  await saveAndWait({ caughtAt: FIELDS.caughtAt - 30 * DAY_MS });
+  expect(getSnapshot()).toMatchObject({
+    ...TIDE_VALUES,
+    sstF: undefined,
+    waveHeightFt: undefined,
+    windKt: undefined,
+  });
+});
+
+test('a backfill keeps known values that newer tiles do not cover', async () => {
+  const [wavesKey] = listForecastKeys(FIELDS);
+  await Promise.all([refreshConditions(device.store, [wavesKey]), runTasks()]);
+  await setNetworkState('offline');
+  await saveAndWait();
+  const { waveHeightFt } = getSnapshot();
+  jest.setSystemTime(FIELDS.caughtAt + 4 * DAY_MS);
+  await setNetworkState('online');
+  expect(waveHeightFt).toBeGreaterThan(0);
+  expect(getSnapshot()).toMatchObject({ ...TIDE_VALUES, waveHeightFt });
+});
+
+test.each([
+  ['time', { caughtAt: FIELDS.caughtAt - 4 * HOUR_MS }],
+  ['position', { lat: 27.85, lon: -82.55 }],
+])('changing the %s recomputes the snapshot', async (_name, changes) => {
+  await saveAndWait();
+  const { tideHeightFt } = getSnapshot();
+  await saveAndWait(changes);
+  expect(getSnapshot()).toMatchObject({ ...changes, ...TIDE_VALUES });
+  expect(getSnapshot().tideHeightFt).not.toBe(tideHeightFt);
+});
+
+test('editing a note leaves the snapshot unchanged', async () => {
+  await saveAndWait();
+  const snapshot = getSnapshot();
+  await saveAndWait({ notes: 'Under the birds' });
+  expect(getSnapshot()).toBe(snapshot);
+});
+
+test('restoring the earlier time restores its snapshot', async () => {
+  await saveAndWait();
+  const snapshot = getSnapshot();
+  await saveAndWait({ caughtAt: FIELDS.caughtAt - HOUR_MS });
+  await saveAndWait();
+  expect(getSnapshot()).toBe(snapshot);
+});
+
+test('a launch reads no conditions for a snapshot whose blanks have no data', async () => {
+  await saveAndWait({ caughtAt: FIELDS.caughtAt - 30 * DAY_MS });
+  const { cacheFiles, documentFiles } = device.services;
+  const readSpies = [cacheFiles, documentFiles].map((files) => jest.spyOn(files, 'readBytes'));
+  await relaunchDevice();
+  for (const readSpy of readSpies) expect(readSpy).not.toHaveBeenCalled();
+});
+
+describe('with a second device that has the catch before its backfill', () => {
+  let secondDevice;
+
+  beforeEach(async () => {
+    await setNetworkState('offline');
+    await saveAndWait();
+    stopTasks();
+    await setNetworkState('online');
+    secondDevice = await addMemoryDevice(device);
+    startCatchConditions(secondDevice.store);
+    await syncDevices(device, secondDevice);
+  });
+
+  async function backfillAndSync() {
+    await runTasks();
+    await relaunchDevice();
+    await syncDevices(device, secondDevice, device);
+  }
+
+  test('the backfill does not erase a note edited there offline', async () => {
+    await updateRecord(secondDevice.store, 'catches', 'catch-1', { notes: 'Edited offline' });
+    await backfillAndSync();
+    expect(getRecord(device.store, 'catches', 'catch-1').notes).toBe('Edited offline');
+    expect(getSnapshot(secondDevice)).toMatchObject(ALL_VALUES);
+  });
+
+  test('the backfill does not restore a catch deleted there', async () => {
+    await deleteRecord(secondDevice.store, 'catches', 'catch-1');
+    await backfillAndSync();
+    for (const { store } of [device, secondDevice]) {
+      expect([...getRecords(store, 'catches'), ...getRecords(store, 'catchConditions')]).toEqual(
+        [],
+      );
+    }
+  });
+
+  test('the second device writes no snapshot of its own', () => {
+    expect(secondDevice.store.syncStatus.pendingCount).toBe(0);
+  });
+});

@@ -1,0 +1,320 @@
+import { restartDevice } from '@dev/devices/fakeDevice';
+import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { buildBoatFields } from '@tests/support/recordFields';
+import { HOUR_MS, MINUTE_MS } from '@domain/durations';
+import { loadPhoto } from '@/photos/loadPhoto';
+import { listPhotoIds, saveWithPhotos } from '@/photos/photoActions';
+import { getDraftPath } from '@/photos/photoPaths';
+import { retryUploads } from '@/photos/photoQueue';
+import { startPhotoSync } from '@/photos/startPhotoSync';
+import { RemoteError } from '@/services/RemoteError';
+import { deleteRecord, getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
+import { getUserId, openSession } from '@/store/session';
+import { syncNow } from '@/store/sync/syncNow';
+import {
+  countPhotoFiles,
+  getUploadStates,
+  JPEG,
+  OWNER,
+  removeCatchPhoto,
+  saveCatchWithPhotos,
+} from './photoDevice';
+
+const NO_FILES = { local: 0, remote: 0 };
+
+let device;
+
+const runTasks = (durationMs = 1) => jest.advanceTimersByTimeAsync(durationMs);
+
+async function syncDevices(...devices) {
+  for (const { store } of devices) {
+    await runTasks();
+    await syncNow(store);
+  }
+  await runTasks();
+}
+
+async function addSyncedDevice() {
+  const secondDevice = await addMemoryDevice(device);
+  startPhotoSync(secondDevice.store);
+  await syncDevices(device, secondDevice);
+  return secondDevice;
+}
+
+function failUploads(kind = 'unavailable') {
+  return jest
+    .spyOn(device.services.mediaStore, 'put')
+    .mockRejectedValue(new RemoteError(kind, 'Simulated failure'));
+}
+
+/** Returns a function that completes the next upload, whose file has already been read. */
+function delayUpload() {
+  let completeUpload;
+  jest
+    .spyOn(device.backend.mediaFiles, 'writeBytes')
+    .mockImplementationOnce(async (path, bytes) => {
+      await new Promise((resolve) => (completeUpload = resolve));
+      await device.backend.mediaFiles.writeBytes(path, bytes);
+    });
+  return () => completeUpload();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  device = await signUpInMemory();
+  device.stopPhotoSync = startPhotoSync(device.store);
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.useRealTimers();
+});
+
+describe('upload', () => {
+  test('a saved photo is uploaded and gets a record with its handle', async () => {
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual({ local: 1, remote: 1 });
+    expect(getRecord(device.store, 'photos', 'photo-1')).toMatchObject({
+      ...OWNER,
+      remoteHandle: 'photo-1.jpg',
+    });
+    expect(getUploadStates(device)).toEqual([]);
+  });
+
+  test('two photos saved offline display and upload after the document root changes and the cache is cleared', async () => {
+    const { network, documentFiles, cacheFiles } = device.services;
+    network.setState('offline');
+    await saveCatchWithPhotos(device, ['photo-1', 'photo-2']);
+    device.stopPhotoSync();
+    documentFiles.rootUri = 'file:///updated/documents';
+    cacheFiles.contents.clear();
+    await restartDevice(device);
+    startPhotoSync(device.store);
+
+    for (const id of ['photo-1', 'photo-2']) {
+      expect(await documentFiles.readUri((await loadPhoto(device.store, id)).uri)).toEqual(JPEG);
+    }
+    network.setState('online');
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual({ local: 2, remote: 2 });
+  });
+
+  test('an upload fails after exactly five attempts', async () => {
+    const put = failUploads();
+    await saveCatchWithPhotos(device);
+    await runTasks(2 * HOUR_MS);
+    expect(put).toHaveBeenCalledTimes(5);
+    expect(getUploadStates(device)).toEqual(['failed']);
+  });
+
+  test('being offline uses none of the five attempts', async () => {
+    const put = failUploads();
+    device.services.network.setState('offline');
+    await saveCatchWithPhotos(device);
+    await runTasks(2 * HOUR_MS);
+    put.mockClear();
+    device.services.network.setState('online');
+    await runTasks(2 * HOUR_MS);
+    expect(put).toHaveBeenCalledTimes(5);
+  });
+
+  test('losing the connection during an upload uses no attempt', async () => {
+    const { network } = device.services;
+    failUploads().mockImplementation(async () => {
+      network.setState('offline');
+      throw new RemoteError('unavailable', 'Connection lost');
+    });
+    await saveCatchWithPhotos(device);
+    for (let index = 0; index < 6; index++) {
+      network.setState('online');
+      await runTasks(HOUR_MS);
+    }
+    expect(getUploadStates(device)).toEqual(['pending']);
+  });
+
+  test('an expired sign-in uses no attempt', async () => {
+    failUploads('unauthenticated');
+    await saveCatchWithPhotos(device);
+    await runTasks(HOUR_MS);
+    expect(getUploadStates(device)).toEqual(['pending']);
+  });
+
+  test('a manual retry uploads a failed photo', async () => {
+    const put = failUploads();
+    await saveCatchWithPhotos(device);
+    await runTasks(HOUR_MS);
+    put.mockRestore();
+    await retryUploads(device.store, ['photo-1']);
+    await runTasks();
+    expect(countPhotoFiles(device).remote).toBe(1);
+  });
+
+  test('a failing upload does not block the next one', async () => {
+    jest
+      .spyOn(device.services.mediaStore, 'put')
+      .mockRejectedValueOnce(new Error('Unreadable file'));
+    await saveCatchWithPhotos(device, ['photo-1', 'photo-2']);
+    await runTasks();
+    expect(getRecords(device.store, 'photos').map(({ id }) => id)).toEqual(['photo-2']);
+  });
+
+  test('an upload that ends after an account switch writes nothing to the next account', async () => {
+    const completeUpload = delayUpload();
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    await openSession(device.store, { uid: 'next-user', email: null, provider: 'password' });
+    completeUpload();
+    await runTasks();
+    expect(getRecords(device.store, 'photos')).toEqual([]);
+  });
+});
+
+describe('a failed save', () => {
+  async function failSave() {
+    const changes = { newPhotos: [{ id: 'photo-1', jpeg: JPEG }], removedIds: [] };
+    const saveOwner = () => Promise.reject(new Error('Storage is full'));
+    await expect(saveWithPhotos(device.store, OWNER, changes, saveOwner)).rejects.toThrow(
+      'Storage is full',
+    );
+    await runTasks();
+  }
+
+  test('leaves no file and no queued upload', async () => {
+    await failSave();
+    expect(countPhotoFiles(device)).toEqual(NO_FILES);
+    expect(getUploadStates(device)).toEqual([]);
+  });
+
+  test('can be repeated with the same photo', async () => {
+    await failSave();
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual({ local: 1, remote: 1 });
+  });
+});
+
+describe('a second device', () => {
+  let secondDevice;
+
+  beforeEach(async () => {
+    await saveCatchWithPhotos(device);
+    secondDevice = await addSyncedDevice();
+  });
+
+  test('downloads nothing until a photo is displayed', () => {
+    expect(countPhotoFiles(secondDevice).local).toBe(0);
+  });
+
+  test('downloads a photo into its own cache directory', async () => {
+    const { uri } = await loadPhoto(secondDevice.store, 'photo-1');
+    expect(await secondDevice.services.cacheFiles.readUri(uri)).toEqual(JPEG);
+  });
+
+  test('downloads a photo once for two views', async () => {
+    const url = jest.spyOn(secondDevice.services.mediaStore, 'url');
+    await Promise.all([
+      loadPhoto(secondDevice.store, 'photo-1'),
+      loadPhoto(secondDevice.store, 'photo-1'),
+    ]);
+    expect(url).toHaveBeenCalledTimes(1);
+  });
+
+  test('skips the download of a view that has closed', async () => {
+    await loadPhoto(secondDevice.store, 'photo-1', AbortSignal.abort());
+    expect(countPhotoFiles(secondDevice).local).toBe(0);
+  });
+
+  test('reports a photo as offline until it has been downloaded', async () => {
+    secondDevice.services.network.setState('offline');
+    expect(await loadPhoto(secondDevice.store, 'photo-1')).toEqual({ status: 'offline' });
+  });
+
+  test.each([
+    ['deleting the catch', ({ store }) => deleteRecord(store, 'catches', 'catch-1')],
+    ['removing the photo', removeCatchPhoto],
+  ])('%s removes the files of both devices and the remote copy', async (_name, applyDeletion) => {
+    await loadPhoto(secondDevice.store, 'photo-1');
+    await applyDeletion(secondDevice);
+    await syncDevices(secondDevice, device);
+    expect([countPhotoFiles(device), countPhotoFiles(secondDevice)]).toEqual([NO_FILES, NO_FILES]);
+  });
+
+  test('removes its download when the first device removes the photo', async () => {
+    await loadPhoto(secondDevice.store, 'photo-1');
+    await removeCatchPhoto(device);
+    await syncDevices(device, secondDevice);
+    expect(countPhotoFiles(secondDevice)).toEqual(NO_FILES);
+  });
+
+  test('cannot drop a new photo by editing a note concurrently', async () => {
+    await saveCatchWithPhotos(device, ['photo-1', 'photo-2']);
+    await runTasks(MINUTE_MS);
+    await updateRecord(secondDevice.store, 'catches', 'catch-1', { notes: 'Later edit' });
+    await syncDevices(secondDevice, device);
+    const { photoIds } = getRecord(device.store, 'catches', 'catch-1');
+    expect(listPhotoIds(device.store, OWNER, photoIds)).toEqual(['photo-1', 'photo-2']);
+  });
+});
+
+describe('removal', () => {
+  test('deleting a boat removes its photo', async () => {
+    const { store } = device;
+    const changes = { newPhotos: [{ id: 'photo-1', jpeg: JPEG }], removedIds: [] };
+    await saveWithPhotos(store, { ownerType: 'boat', ownerId: 'boat-1' }, changes, () =>
+      saveRecord(store, 'boats', 'boat-1', buildBoatFields({ photoId: 'photo-1' })),
+    );
+    await runTasks();
+    await deleteRecord(store, 'boats', 'boat-1');
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual(NO_FILES);
+  });
+
+  test('an offline deletion removes the local file at once and the remote copy after reconnecting', async () => {
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    device.services.network.setState('offline');
+    await deleteRecord(device.store, 'catches', 'catch-1');
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual({ local: 0, remote: 1 });
+    device.services.network.setState('online');
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual(NO_FILES);
+  });
+
+  test('deleting a catch during its upload leaves no copy', async () => {
+    const completeUpload = delayUpload();
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    await deleteRecord(device.store, 'catches', 'catch-1');
+    await runTasks();
+    completeUpload();
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual(NO_FILES);
+  });
+
+  test('a later upload does not restore a photo that another device removed', async () => {
+    const completeUpload = delayUpload();
+    await saveCatchWithPhotos(device);
+    const secondDevice = await addSyncedDevice();
+    await removeCatchPhoto(secondDevice);
+    await runTasks(MINUTE_MS);
+    completeUpload();
+    await syncDevices(device, secondDevice, device);
+
+    for (const { store } of [device, secondDevice])
+      expect(listPhotoIds(store, OWNER, ['photo-1'])).toEqual([]);
+    expect(countPhotoFiles(device)).toEqual(NO_FILES);
+  });
+
+  test('a launch removes the drafts of an editor that was open at termination', async () => {
+    await device.services.cacheFiles.writeBytes(
+      getDraftPath(getUserId(device.store), 'photo-1'),
+      JPEG,
+    );
+    await restartDevice(device);
+    startPhotoSync(device.store);
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual(NO_FILES);
+  });
+});
