@@ -1,0 +1,196 @@
+import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { TRACK_START_MS } from '@tests/support/syntheticTracks';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@domain/durations';
+import { getRecord, getRecords } from '@/store/records';
+import { closeSession } from '@/store/session';
+import { createAppStore } from '@/store/appStore';
+import { defineTrackTask } from '@/trips/recording/defineTrackTask';
+import { endTrip } from '@/trips/recording/recordingActions';
+import { getRecordingState } from '@/trips/recording/recordingState';
+import { listTripsWithChunks, readChunks } from '@/trips/recording/trackChunks';
+import { loadTrack } from '@/trips/trackRecords';
+import {
+  buildFixes,
+  deliverTrack,
+  launchRecording,
+  saveBoat,
+  startBoatTrip,
+  waitForRecording,
+} from './tripSupport';
+
+let device;
+let tripId;
+let fixes;
+
+const readStoredPoints = () => readChunks(device.store, { id: tripId, boatId: 'boat-1' });
+
+beforeEach(async () => {
+  device = await signUpInMemory({ timeMs: TRACK_START_MS });
+  await saveBoat(device);
+  await launchRecording(device);
+  tripId = await startBoatTrip(device);
+  fixes = buildFixes(device);
+});
+
+describe('starting', () => {
+  test('fills in the boat’s engine hours', () => {
+    expect(getRecord(device.store, 'trips', tripId)).toMatchObject({
+      state: 'active',
+      startHours: 100,
+    });
+  });
+
+  test('is refused while this phone records another boat', async () => {
+    await saveBoat(device, {}, 'boat-2');
+    await expect(startBoatTrip(device, 'boat-2')).rejects.toThrow('already recording');
+  });
+
+  test('creates no trip if location updates cannot start', async () => {
+    await endTrip(device.store, tripId);
+    jest
+      .spyOn(device.services.backgroundLocation, 'startUpdates')
+      .mockRejectedValue(new Error('Disabled'));
+
+    await expect(startBoatTrip(device)).rejects.toThrow('location is turned on');
+    expect(getRecords(device.store, 'trips')).toHaveLength(1);
+  });
+
+  test('leaves location updates off if the trip cannot be saved', async () => {
+    await endTrip(device.store, tripId);
+    device.services.storage.setFull(true);
+
+    await expect(startBoatTrip(device)).rejects.toThrow('Storage write failed');
+    expect(device.services.backgroundLocation.isRunning()).toBe(false);
+  });
+});
+
+describe('appending', () => {
+  test('600 fixes 1 s apart store 20 points', async () => {
+    await deliverTrack(device, buildFixes(device, { intervalMs: SECOND_MS }).slice(0, 600));
+    expect(await readStoredPoints()).toHaveLength(20);
+  });
+
+  test('fixes that arrive slightly early are all stored', async () => {
+    await deliverTrack(device, buildFixes(device, { intervalMs: 29_500 }).slice(0, 10));
+    expect(await readStoredPoints()).toHaveLength(10);
+  });
+
+  test('overlapping task runs lose no points', async () => {
+    await Promise.all(fixes.map((fix) => device.services.backgroundLocation.deliverFixes([fix])));
+    expect(await readStoredPoints()).toHaveLength(fixes.length);
+  });
+
+  test.each([
+    ['from before the trip', { timeMs: TRACK_START_MS - HOUR_MS }],
+    ['from a cell tower', { accuracyM: 1500 }],
+  ])('a fix %s is not stored', async (_name, overrides) => {
+    await deliverTrack(device, [{ ...fixes[0], ...overrides }]);
+    expect(await readStoredPoints()).toEqual([]);
+  });
+
+  test('a fix with a future time blocks no later fix', async () => {
+    await deliverTrack(device, [{ ...fixes[0], timeMs: TRACK_START_MS + DAY_MS }, ...fixes]);
+    expect(await readStoredPoints()).toHaveLength(fixes.length + 1);
+  });
+
+  test('the 3,600th point writes at most twice the bytes of the 10th', async () => {
+    const { storage, backgroundLocation } = device.services;
+    const byteCounts = [];
+    for (const fix of buildFixes(device, { durationMs: 30 * HOUR_MS })) {
+      const previousByteCount = storage.getWrittenByteCount();
+      await backgroundLocation.deliverFixes([fix]);
+      byteCounts.push(storage.getWrittenByteCount() - previousByteCount);
+    }
+    expect(byteCounts[3599] / byteCounts[9]).toBeLessThanOrEqual(2);
+  });
+
+  test('points received while the storage is full are stored once it has space', async () => {
+    device.services.storage.setFull(true);
+    await deliverTrack(device, fixes.slice(0, 30));
+    expect(getRecordingState(device.store).failure).toBe('storageFull');
+
+    device.services.storage.setFull(false);
+    await deliverTrack(device, fixes.slice(30));
+    expect(await readStoredPoints()).toHaveLength(fixes.length);
+  });
+});
+
+describe('after the app is killed', () => {
+  beforeEach(() => deliverTrack(device, fixes.slice(0, 25)));
+
+  test('the task continues the track with no screen and no loaded session', async () => {
+    device.store = createAppStore(device.services);
+    defineTrackTask(device.store);
+    await deliverTrack(device, fixes.slice(25));
+
+    expect(await readStoredPoints()).toHaveLength(fixes.length);
+  });
+
+  test('the next launch resumes location updates', async () => {
+    await device.services.backgroundLocation.stopUpdates();
+    await restartDevice(device);
+    await launchRecording(device);
+
+    expect(device.services.backgroundLocation.isRunning()).toBe(true);
+  });
+});
+
+test('a revoked permission is reported when the app returns to the foreground', async () => {
+  device.services.location.setPermission('denied');
+  device.services.lifecycle.enterForeground();
+  await waitForRecording(device);
+
+  expect(getRecordingState(device.store).failure).toBe('permissionDenied');
+});
+
+describe('ending', () => {
+  beforeEach(() => deliverTrack(device, fixes));
+
+  test('saves the end time and the distance', async () => {
+    await endTrip(device.store, tripId);
+    expect(getRecord(device.store, 'trips', tripId)).toMatchObject({
+      state: 'ended',
+      endAt: TRACK_START_MS + HOUR_MS,
+      distanceNm: expect.closeTo(20, 1),
+    });
+  });
+
+  test('stops location updates', async () => {
+    await endTrip(device.store, tripId);
+    expect(device.services.backgroundLocation.isRunning()).toBe(false);
+  });
+
+  test('with no GPS fix takes the end position from the track', async () => {
+    device.services.location.setPosition(null);
+    await endTrip(device.store, tripId);
+
+    expect(getRecord(device.store, 'trips', tripId).endLat).toBeCloseTo(fixes.at(-1).lat, 5);
+  });
+
+  test.each([0, 1, 2, 3, 4, 5, 6, 12])(
+    'interrupted after %d storage writes loses no points',
+    async (keyCount) => {
+      device.services.storage.interruptAfter(keyCount);
+      await Promise.allSettled([endTrip(device.store, tripId)]);
+      await waitForRecording(device);
+      device.services.storage.resumeWrites();
+
+      await restartDevice(device);
+      await launchRecording(device);
+      if (getRecord(device.store, 'trips', tripId).state === 'active')
+        await endTrip(device.store, tripId);
+
+      expect(await loadTrack(device.store, tripId)).toHaveLength(fixes.length);
+      expect(await listTripsWithChunks(device.store)).toEqual([]);
+    },
+  );
+
+  test('by signing out stops location updates and keeps the track', async () => {
+    await closeSession(device.store);
+    expect(device.services.backgroundLocation.isRunning()).toBe(false);
+
+    await signInDevice(device);
+    expect(await loadTrack(device.store, tripId)).toHaveLength(fixes.length);
+  });
+});

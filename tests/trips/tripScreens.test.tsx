@@ -1,0 +1,144 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { buildCatchFields, buildTripFields } from '@tests/support/recordFields';
+import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
+import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { saveRecord } from '@/store/records';
+import { saveTrack } from '@/trips/trackRecords';
+import { buildFixes, saveBoat } from './tripSupport';
+
+const NOW_MS = Date.UTC(2026, 6, 1, 20);
+
+let device;
+
+function saveTrip(ageDays, fields) {
+  const startAt = NOW_MS - ageDays * DAY_MS;
+  const times = { startAt, endAt: startAt + 4 * HOUR_MS, createdAt: startAt };
+  return saveRecord(
+    device.store,
+    'trips',
+    `trip-${ageDays}`,
+    buildTripFields({ ...times, ...fields }),
+  );
+}
+
+async function openNewTrip() {
+  await renderApp(device, '/trips');
+  await pressButton('Add trip');
+}
+
+beforeEach(async () => {
+  device = await signUpInMemory({ timeMs: NOW_MS });
+  await saveBoat(device, { engineHoursReadAt: NOW_MS - 10 * DAY_MS });
+});
+
+describe('entering fuel after two trips with none', () => {
+  beforeEach(async () => {
+    await saveTrip(1, { distanceNm: 40 });
+    await saveTrip(2, { distanceNm: 40 });
+    await openNewTrip();
+    await fillField('Distance', '40');
+    await fillField('Fuel added', '60');
+    await fillField('Fuel price', '5');
+  });
+
+  test('requires an answer to what the fuel covers', async () => {
+    await pressButton('Save');
+    expect(await screen.findByText('Choose what this fuel covers')).toBeOnTheScreen();
+  });
+
+  test('for all of them gives each the economy and a share of the cost', async () => {
+    fireEvent.press(screen.getByRole('radio', { name: /All trips since the last fill-up/ }));
+    await pressButton('Save');
+
+    expect(await screen.findAllByText('40 nm · 2.0 nm/gal')).toHaveLength(3);
+    expect(screen.getAllByText('$100.00')).toHaveLength(3);
+  });
+});
+
+test('end hours below the start hours block the save', async () => {
+  await openNewTrip();
+  await fillField('End hours', '99');
+  await pressButton('Save');
+
+  expect(await screen.findByText('End hours can’t be less than start hours')).toBeOnTheScreen();
+});
+
+test('an end before the start blocks the save', async () => {
+  await openNewTrip();
+  fireEvent(await screen.findByLabelText('End date'), 'change', NOW_MS - DAY_MS);
+  await pressButton('Save');
+
+  expect(await screen.findByText('The trip can’t end before it starts')).toBeOnTheScreen();
+});
+
+test('a trip backdated to last month leaves the engine hours', async () => {
+  await openNewTrip();
+  fireEvent(await screen.findByLabelText('Start date'), 'change', NOW_MS - 30 * DAY_MS);
+  await fillField('Start hours', '90');
+  await fillField('End hours', '94');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Engine hours, 100 h')).toBeOnTheScreen();
+});
+
+test('deleting a trip corrects the engine hours', async () => {
+  await saveTrip(2, { startHours: 100, endHours: 104 });
+  await saveTrip(1, { startHours: 104, endHours: 107 });
+  await renderApp(device, '/trips');
+  await pressButton(/Yesterday/);
+  await pressButton('Edit');
+  await pressButton('Delete Trip');
+  await pressDialogButton('Delete');
+
+  expect(await screen.findByLabelText('Engine hours, 104 h')).toBeOnTheScreen();
+});
+
+test('the chart has a point for each fill-up', async () => {
+  await saveTrip(2, { distanceNm: 40, fuelGal: 20 });
+  await saveTrip(1, { distanceNm: 30, fuelGal: 20 });
+  await renderApp(device, '/trips');
+
+  expect(
+    await screen.findByLabelText('Efficiency chart. Jun 29 · 2.0 nm/gal, Jun 30 · 1.5 nm/gal'),
+  ).toBeOnTheScreen();
+});
+
+test('the switcher shows another boat’s trips', async () => {
+  await saveBoat(device, { name: 'Tender' }, 'boat-2');
+  await saveTrip(1, { boatId: 'boat-2' });
+  await renderApp(device, '/trips');
+  await screen.findByText('No past trips yet');
+  await pressButton('Tender');
+
+  expect(await screen.findByText('Yesterday')).toBeOnTheScreen();
+});
+
+test('the detail lists only the catches made during the trip', async () => {
+  await saveTrip(1);
+  await saveRecord(
+    device.store,
+    'catches',
+    'catch-1',
+    buildCatchFields({ species: 'Cobia', caughtAt: NOW_MS - DAY_MS + HOUR_MS }),
+  );
+  await saveRecord(
+    device.store,
+    'catches',
+    'catch-2',
+    buildCatchFields({ species: 'Snook', caughtAt: NOW_MS }),
+  );
+  await renderApp(device, '/trips/detail?id=trip-1');
+
+  expect(await screen.findByText('Cobia')).toBeOnTheScreen();
+  expect(screen.queryByText('Snook')).toBeNull();
+});
+
+test('the detail opens the track on a map', async () => {
+  await saveTrip(1);
+  await saveTrack(device.store, 'trip-1', buildFixes(device));
+  await renderApp(device, '/trips/detail?id=trip-1');
+  await pressButton('Show track on map');
+
+  expect((await screen.findByTestId('map-polyline')).props.points).toHaveLength(121);
+});
