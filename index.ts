@@ -9,6 +9,7 @@ import { readEnvironment } from '@/adapters/environment';
 import { createBackendServices } from '@/adapters/firebase/createBackendServices';
 import { createFirebaseClient } from '@/adapters/firebase/firebaseClient';
 import { createFirestoreMediaStore } from '@/adapters/firebase/firestoreMediaStore';
+import { requirePushAvailability } from '@/adapters/firebase/requirePushAvailability';
 import { startApp } from '@/startApp';
 
 const environment = readEnvironment();
@@ -24,5 +25,5 @@ startApp({
   bundledData,
   socialSignIn: createSocialSignIn(environment),
   mediaStore: createFirestoreMediaStore(client, readFileUri),
-  pushGateway: createPushGateway(),
+  pushGateway: requirePushAvailability(client, createPushGateway()),
 });

@@ -3,8 +3,10 @@ import { createFakeClock, type FakeClock } from '../fakes/fakeSystem';
 import { createMemoryAuth } from '../fakes/memoryAuth';
 import { createMemoryConditions } from '../fakes/memoryConditions';
 import { createMemoryFiles } from '../fakes/memoryFiles';
+import { createMemoryNotices } from '../fakes/memoryNotices';
 import { createMemoryRecordServer } from '../fakes/memoryRecordServer';
 import { createFakeProviders } from '../functions/providers/createFakeProviders';
+import { createFakeNoticeProviders } from '../functions/providers/fakeNotices';
 import { createFakeDevice, signInDevice, signUpDevice, type FakeDevice } from './fakeDevice';
 
 type MemoryDeviceOptions = {
@@ -23,6 +25,7 @@ export function createMemoryDevice(options: MemoryDeviceOptions = {}): FakeDevic
     auth: createMemoryAuth(),
     remoteRecords: createMemoryRecordServer(clock.getTimeMs),
     remoteConditions: createMemoryConditions(providers, clock.getTimeMs),
+    remoteNotices: createMemoryNotices(createFakeNoticeProviders(clock.getTimeMs), clock.getTimeMs),
     mediaFiles: createMemoryFiles(clock, 'file:///server'),
   };
   return createFakeDevice(backend, clock);

@@ -3,12 +3,13 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { Dependencies } from '@functions/createFunctions';
 import { createFakeProviders } from './providers/createFakeProviders';
+import { createFakeNoticeProviders } from './providers/fakeNotices';
 
 async function rejectRequest(url: string): Promise<never> {
   throw new Error(`GET ${url} requires the --live option`);
 }
 
-export function createFakeDependencies(): Dependencies {
+export function createFakeDependencies(): Omit<Dependencies, 'pushGateway'> {
   const app = initializeApp();
   const getTimeMs = Date.now;
   return {
@@ -17,5 +18,6 @@ export function createFakeDependencies(): Dependencies {
     getTimeMs,
     httpClient: { getBytes: rejectRequest, getText: rejectRequest, getJson: rejectRequest },
     providers: createFakeProviders(getTimeMs),
+    noticeProviders: createFakeNoticeProviders(getTimeMs),
   };
 }

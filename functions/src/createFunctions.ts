@@ -3,8 +3,12 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { createAccountFunctions } from './account/createAccountFunctions';
 import { createConditionsFunctions } from './conditions/createConditionsFunctions';
 import { createForecastFunctions } from './forecasts/createForecastFunctions';
+import { createNoticeFunctions } from './notices/createNoticeFunctions';
 import type { HttpClient } from './providers/httpClient';
+import type { NoticeProviders } from './providers/noticeProvider';
 import type { ConditionsProviders } from './providers/provider';
+import { createReminderFunctions } from './reminders/createReminderFunctions';
+import type { PushGateway } from './reminders/pushGateway';
 
 export type Dependencies = {
   firestore: Firestore;
@@ -12,6 +16,9 @@ export type Dependencies = {
   getTimeMs(): number;
   httpClient: HttpClient;
   providers: ConditionsProviders;
+  noticeProviders: NoticeProviders;
+  /** Null in a deployment with no push webhook. */
+  pushGateway: PushGateway | null;
 };
 
 export function createFunctions(dependencies: Dependencies) {
@@ -19,5 +26,7 @@ export function createFunctions(dependencies: Dependencies) {
     ...createAccountFunctions(dependencies),
     ...createConditionsFunctions(dependencies),
     ...createForecastFunctions(dependencies),
+    ...createNoticeFunctions(dependencies),
+    ...createReminderFunctions(dependencies),
   };
 }

@@ -5,9 +5,10 @@ import type { Dependencies } from './createFunctions';
 import { createLiveProviders } from './providers/createLiveProviders';
 import { createHostLimiter } from './providers/hostLimiter';
 import { createHttpClient } from './providers/httpClient';
+import { createUscgProviders } from './providers/uscg/createUscgProviders';
 
 /** `contact` is the operator's email address or URL, which providers ask for in the User-Agent. */
-export function createLiveDependencies(contact: string): Dependencies {
+export function createLiveDependencies(contact: string): Omit<Dependencies, 'pushGateway'> {
   const app = initializeApp();
   const firestore = getFirestore(app);
   const getTimeMs = Date.now;
@@ -19,5 +20,6 @@ export function createLiveDependencies(contact: string): Dependencies {
     getTimeMs,
     httpClient,
     providers: createLiveProviders(httpClient, getTimeMs),
+    noticeProviders: createUscgProviders(httpClient),
   };
 }

@@ -1,9 +1,21 @@
 import { defineString } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
 import { createLiveDependencies } from './createLiveDependencies';
+import { createWebhookPushGateway } from './reminders/pushGateway';
 
-const providerContact = defineString('PROVIDER_CONTACT', {
+// `firebase deploy` prompts for each declared parameter and sets it as an environment variable.
+defineString('PROVIDER_CONTACT', {
   description: 'Email address or URL at which the data providers can reach you',
 });
+defineString('PUSH_WEBHOOK_URL', {
+  description: 'URL that receives each push as JSON. Leave it empty to disable pushes',
+  default: '',
+});
 
-module.exports = createFunctions(createLiveDependencies(providerContact.value()));
+// The variables are unset while the CLI loads this module to list its functions.
+const { PROVIDER_CONTACT = '', PUSH_WEBHOOK_URL = '' } = process.env;
+
+module.exports = createFunctions({
+  ...createLiveDependencies(PROVIDER_CONTACT),
+  pushGateway: createWebhookPushGateway(PUSH_WEBHOOK_URL),
+});

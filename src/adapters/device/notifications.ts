@@ -9,6 +9,12 @@ const CHANNEL_ID = 'service-reminders';
 // iOS rejects a trigger that is not in the future, after truncating it to whole seconds.
 const MIN_DELAY_MS = 2000;
 
+/** A server push has only a title and a body, and is always a service reminder. */
+function getTapHref({ trigger, content }: Notifications.NotificationRequest): unknown {
+  const isPush = trigger && 'type' in trigger && trigger.type === 'push';
+  return isPush ? '/service' : content.data?.href;
+}
+
 export function createLocalNotifications(clock: Clock): LocalNotifications {
   // Without a handler, a notification that arrives in the foreground is discarded.
   Notifications.setNotificationHandler({
@@ -58,7 +64,7 @@ export function createLocalNotifications(clock: Clock): LocalNotifications {
 
     subscribeToTaps(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null) {
-        const href = response?.notification.request.content.data?.href;
+        const href = response && getTapHref(response.notification.request);
         if (typeof href !== 'string') return;
         // The next subscriber would otherwise receive this tap again.
         Notifications.clearLastNotificationResponse();
