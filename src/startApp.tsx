@@ -4,6 +4,7 @@ import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 import type { Services } from '@/services/services';
 import { createAppStore } from '@/store/appStore';
 import { StoreProvider } from '@/store/StoreContext';
+import { defineTrackTask } from '@/trips/recording/defineTrackTask';
 
 /** Registers the app with `services`. `Frame` wraps the whole interface. */
 export function startApp(
@@ -11,6 +12,7 @@ export function startApp(
   Frame: ComponentType<PropsWithChildren> = Fragment,
 ): void {
   const store = createAppStore(services);
+  defineTrackTask(store);
   const routes = require.context('./app');
   void SplashScreen.preventAutoHideAsync();
 

@@ -1,9 +1,26 @@
 import { startPushRegistration } from '@/account/pushRegistration';
+import { startCatchConditions } from '@/catches/snapshots/startCatchConditions';
+import { startNotificationRouting } from '@/maintenance/reminders/startNotificationRouting';
+import { startServiceReminders } from '@/maintenance/reminders/startServiceReminders';
+import { startNoticePrefetch } from '@/notices/startNoticePrefetch';
+import { startAreaDownloads } from '@/offline-areas/download/startAreaDownloads';
+import { startPhotoSync } from '@/photos/startPhotoSync';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { startSync } from '@/store/sync/startSync';
+import { startTripRecording } from '@/trips/recording/startTripRecording';
 
-const TASK_STARTERS = [startSync, startPushRegistration];
+const TASK_STARTERS = [
+  startSync,
+  startPushRegistration,
+  startPhotoSync,
+  startCatchConditions,
+  startNoticePrefetch,
+  startServiceReminders,
+  startNotificationRouting,
+  startTripRecording,
+  startAreaDownloads,
+];
 
 /** Starts the work that continues, whichever screen is open, while a user is signed in. */
 export function startBackgroundTasks(store: AppStore): Unsubscribe {

@@ -5,12 +5,14 @@ import { FakeDialogHost } from '@dev/fakes/FakeDialogHost';
 import { acceptDisclaimer } from '@/account/disclaimer';
 import { restoreSession } from '@/store/session';
 import { StoreProvider } from '@/store/StoreContext';
+import { defineTrackTask } from '@/trips/recording/defineTrackTask';
 
 /**
  * Renders the whole app on `device` at `url`. Unlike `renderRouter` it keeps real timers, which the
  * emulator clients need. The router is global, so render one device at a time.
  */
 export async function renderApp(device, url = '/', { isFirstLaunch = false } = {}) {
+  defineTrackTask(device.store);
   await restoreSession(device.store);
   if (!isFirstLaunch) await acceptDisclaimer(device.store);
   render(

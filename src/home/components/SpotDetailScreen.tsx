@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { formatCoordinates } from '@domain/coordinateText';
+import { NearbyCatchesSection } from '@/catches/insights/components/NearbyCatchesSection';
 import { ConditionsReport } from '@/conditions/components/ConditionsReport';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
 import { useDeleteSpot } from '@/spots/hooks/useDeleteSpot';
@@ -15,6 +16,7 @@ import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useSelection, type SelectionParams } from '../hooks/useSelection';
+import { SpotActions } from './SpotActions';
 
 export function SpotDetailScreen(params: SelectionParams) {
   const store = useAppStore();
@@ -47,7 +49,9 @@ export function SpotDetailScreen(params: SelectionParams) {
           position={position}
           tideStationId={spot ? spot.tideStationId : unsavedStationId}
           onTideStationChange={stationChange.run}
+          actions={<SpotActions {...position} spotId={spot?.id} />}
         />
+        <NearbyCatchesSection position={position} />
         {spot?.note ? (
           <Section title="Note" variant="padded">
             <Text>{spot.note}</Text>

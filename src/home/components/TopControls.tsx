@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeRegionPrompt } from '@/account/components/HomeRegionPrompt';
+import { ActiveTripCard } from '@/trips/components/ActiveTripCard';
+import { RecordButton } from '@/trips/components/RecordButton';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { ToastOutlet } from '@/ui/toast/ToastOutlet';
 import { SearchBar } from '../search/SearchBar';
@@ -12,8 +14,10 @@ export function TopControls() {
   return (
     <View style={[styles.controls, { top: insets.top + CONTROL_GAP }]}>
       <SearchBar />
+      <ActiveTripCard />
       <HomeRegionPrompt />
       <ToastOutlet />
+      <RecordButton />
     </View>
   );
 }
