@@ -50,6 +50,10 @@ const UNITS = {
     imperial: { symbol: 'nm', digits: [0, 1] },
     metric: { symbol: 'km', scale: KILOMETERS_PER_NM, digits: [0, 1] },
   },
+  range: {
+    imperial: { symbol: 'nm', digits: [0, 0] },
+    metric: { symbol: 'km', scale: KILOMETERS_PER_NM, digits: [0, 0] },
+  },
   speed: {
     imperial: { symbol: 'kt', digits: [1, 1] },
     metric: { symbol: 'km/h', scale: KILOMETERS_PER_NM, digits: [1, 1] },

@@ -39,7 +39,13 @@ export type MapMarkerProps = {
 /** The image's rows are evenly spaced in Mercator. `bounds` must not cross the antimeridian. */
 export type MapImageOverlayProps = { uri: string; bounds: Bounds };
 
-export type MapPolylineProps = { points: readonly Position[]; color: string; width: number };
+export type MapPolylineProps = {
+  points: readonly Position[];
+  color: string;
+  width: number;
+  /** Orders polylines among themselves. */
+  zIndex?: number;
+};
 
 export type MapComponents = {
   /** Fills its parent. */

@@ -6,7 +6,7 @@ import { convertToLatLng } from './conversions';
 // Draws lines above image overlays.
 const POLYLINE_Z_INDEX = 2;
 
-export function GooglePolyline({ points, color, width }: MapPolylineProps) {
+export function GooglePolyline({ points, color, width, zIndex = 0 }: MapPolylineProps) {
   const coordinates = useMemo(() => points.map(convertToLatLng), [points]);
 
   return (
@@ -14,7 +14,7 @@ export function GooglePolyline({ points, color, width }: MapPolylineProps) {
       coordinates={coordinates}
       strokeColor={color}
       strokeWidth={width}
-      zIndex={POLYLINE_Z_INDEX}
+      zIndex={POLYLINE_Z_INDEX + zIndex}
     />
   );
 }
