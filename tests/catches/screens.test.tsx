@@ -94,6 +94,16 @@ describe('quick catch', () => {
     expect(getCatches()).toMatchObject([{ id: 'catch-1' }]);
   });
 
+  test('a new tap withdraws the Undo of the previous catch', async () => {
+    await renderWithCatches('/', RECENT_CATCH);
+    await pressButton('Quick catch');
+    await screen.findByText('Undo');
+    jest.spyOn(device.services.location, 'getCurrentFix').mockReturnValue(new Promise(() => {}));
+    await pressButton('Quick catch');
+    await screen.findByLabelText('Quick catch, 1 waiting for GPS');
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
   test('Edit opens the new catch', async () => {
     await renderWithCatches('/', RECENT_CATCH);
     await pressButton('Quick catch');

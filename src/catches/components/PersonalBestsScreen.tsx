@@ -14,7 +14,7 @@ function NoBests() {
       icon="trophy"
       color="personalBests"
       title="No personal bests yet"
-      message="Log a catch with its weight or length. The heaviest and longest of each species appear here."
+      message="Log a catch with its weight or length to see your best of each species."
       action={{ label: 'Add Catch', onPress: openNewCatch }}
     />
   );

@@ -38,6 +38,8 @@ export function QuickCatchButton() {
 
   async function logCatch() {
     playHaptic('impact');
+    // The Undo of the previous catch would appear to belong to this tap.
+    showToast(null);
     try {
       announceCatch(await logQuickCatch(store));
     } catch (error) {

@@ -24,7 +24,7 @@ type OutletState = {
   dismissToast(): void;
 };
 
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ShowToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 export const ToastOutletContext = createContext<OutletState | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -61,8 +61,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Returns `showToast`. A new toast replaces the visible one. */
-export function useToast(): (toast: Toast) => void {
+/** Returns `showToast`. A new toast replaces the visible one, and null dismisses it. */
+export function useToast(): (toast: Toast | null) => void {
   const showToast = useContext(ShowToastContext);
   if (!showToast) throw new Error('useToast requires a ToastProvider');
   return showToast;
