@@ -6,7 +6,7 @@ const METERS_PER_DEGREE = NM_PER_DEGREE_LAT * METERS_PER_NM;
 export const TRACK_START_MS = Date.UTC(2026, 5, 15, 12);
 
 /** Returns a deterministic generator of numbers in (0, 1), by the Park-Miller method. */
-export function createRandom(seed) {
+function createRandom(seed) {
   const modulus = 2 ** 31 - 1;
   let state = ((seed + 1) * 1_234_567_891) % modulus;
   return () => (state = (state * 48_271) % modulus) / modulus;
@@ -54,7 +54,7 @@ export function buildTrack({
 }
 
 /** Each model returns one coordinate's error, for an amplitude of 1. */
-export const JITTER_MODELS = {
+const JITTER_MODELS = {
   none: () => 0,
   uniform: (random) => 2 * random() - 1,
   gaussian: (random) => Math.sqrt(-2 * Math.log(random())) * Math.cos(2 * Math.PI * random()),

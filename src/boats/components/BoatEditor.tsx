@@ -41,7 +41,7 @@ export function NewBoatScreen() {
     <BoatEditor
       id={id}
       title="New Boat"
-      defaultValues={{ engineCount: 1, engineHours: 0 }}
+      defaultValues={{ engineCount: 1 }}
       onSave={(values) => createBoat(store, id, values)}
     />
   );

@@ -17,7 +17,7 @@ export function BoatFields({
   const codeProps = { editor, autoCapitalize: 'characters', autoCorrect: false } as const;
   return (
     <>
-      <Section footer="Trips add to the engine hours. Change them here only to match the hour meter.">
+      <Section footer="Enter what the hour meter reads, or 0 if there isn’t one. Your trips add to it from there.">
         <TextField {...nameProps} name="name" label="Name" />
         <NumberField
           editor={editor}

@@ -22,7 +22,7 @@ export function BoatStats({ boat, fillUps }: { boat: Boat; fillUps: readonly Fil
     <Section variant="plain" footer={describeRange(boat, fillUpCount)}>
       <StatGrid>
         <StatCell label="Engine hours" {...formatQuantityParts('engineHours', engineHours)} />
-        <StatCell label="Estimated range" {...formatQuantityParts('distance', rangeNm)} />
+        <StatCell label="Estimated range" {...formatQuantityParts('range', rangeNm)} />
         <StatCell label="Average economy" {...formatQuantityParts('fuelEconomy', nmPerGal)} />
         <StatCell label="Average burn" {...formatQuantityParts('fuelRate', galPerHour)} />
       </StatGrid>

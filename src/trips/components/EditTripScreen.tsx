@@ -35,7 +35,12 @@ export function EditTripScreen({ trip, hasJustEnded }: { trip: Trip; hasJustEnde
       {hasJustEnded && (
         <Banner message="Your trip is saved. Add the end hours and any fuel to keep service and range up to date." />
       )}
-      <TripFields editor={editor} otherTrips={otherTrips} timeZone={getTripTimeZone(trip, clock)} />
+      <TripFields
+        editor={editor}
+        isRecorded={trip.recordingDeviceId !== undefined}
+        otherTrips={otherTrips}
+        timeZone={getTripTimeZone(trip, clock)}
+      />
     </Editor>
   );
 }

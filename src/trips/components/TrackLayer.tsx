@@ -7,5 +7,5 @@ import { TrackLine } from './TrackLine';
 export function TrackLayer() {
   const points = useRecordedPoints();
   const visiblePoints = useMemo(() => removeOutliers(points), [points]);
-  return <TrackLine points={visiblePoints} color="danger" />;
+  return <TrackLine points={visiblePoints} />;
 }

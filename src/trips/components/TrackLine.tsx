@@ -1,10 +1,16 @@
 import type { Position } from '@domain/geo';
 import { useServices } from '@/services/ServicesContext';
-import type { ThemeColor } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
 
-export function TrackLine({ points, color }: { points: readonly Position[]; color: ThemeColor }) {
+/** The outline keeps the line visible on the colors of a conditions layer. */
+export function TrackLine({ points }: { points: readonly Position[] }) {
   const { Polyline } = useServices().map;
   const { colors } = useTheme();
-  return points.length > 1 && <Polyline points={points} color={colors[color]} width={4} />;
+  if (points.length < 2) return null;
+  return (
+    <>
+      <Polyline points={points} color={colors.onAccent} width={7} />
+      <Polyline points={points} color={colors.trips} width={4} zIndex={1} />
+    </>
+  );
 }

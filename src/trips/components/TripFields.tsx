@@ -8,34 +8,45 @@ import { Section } from '@/ui/Section';
 import type { TripValues } from '../tripForm';
 import { FuelFields } from './FuelFields';
 
-type Props = { editor: EditorState<TripValues>; otherTrips: readonly Trip[]; timeZone?: string };
+type Props = {
+  editor: EditorState<TripValues>;
+  otherTrips: readonly Trip[];
+  timeZone?: string;
+  /** Moves the fields that a recording fills in below those that the user must enter. */
+  isRecorded?: boolean;
+};
 
-export function TripFields({ editor, otherTrips, timeZone }: Props) {
+export function TripFields({ editor, otherTrips, timeZone, isRecorded }: Props) {
   const nowMs = useNow();
+  const timeAndDistance = (
+    <Section>
+      <DateTimeField
+        editor={editor}
+        name="startAt"
+        label="Start"
+        timeZone={timeZone}
+        maxTimeMs={nowMs}
+      />
+      <DateTimeField
+        editor={editor}
+        name="endAt"
+        label="End"
+        timeZone={timeZone}
+        maxTimeMs={nowMs}
+      />
+      <NumberField editor={editor} name="distanceNm" label="Distance" quantity="distance" />
+    </Section>
+  );
+
   return (
     <>
-      <Section>
-        <DateTimeField
-          editor={editor}
-          name="startAt"
-          label="Start"
-          timeZone={timeZone}
-          maxTimeMs={nowMs}
-        />
-        <DateTimeField
-          editor={editor}
-          name="endAt"
-          label="End"
-          timeZone={timeZone}
-          maxTimeMs={nowMs}
-        />
-        <NumberField editor={editor} name="distanceNm" label="Distance" quantity="distance" />
-      </Section>
+      {!isRecorded && timeAndDistance}
       <Section title="Hour Meter">
         <NumberField editor={editor} name="startHours" label="Start hours" quantity="engineHours" />
         <NumberField editor={editor} name="endHours" label="End hours" quantity="engineHours" />
       </Section>
       <FuelFields editor={editor} otherTrips={otherTrips} />
+      {isRecorded && timeAndDistance}
       <Section>
         <TextField
           editor={editor}

@@ -15,10 +15,6 @@ import { EfficiencyChart } from './EfficiencyChart';
 import { TripControls } from './TripControls';
 import { TripRow } from './TripRow';
 
-function openNewTrip(boat: Boat) {
-  router.push(`/trips/edit?boatId=${boat.id}`);
-}
-
 function TripList({ boat }: { boat: Boat }) {
   const { trips, fillUps, fuelByTripId } = useFuelLog(boat.id);
   const newestTrips = useMemo(() => [...trips].reverse(), [trips]);
@@ -44,8 +40,7 @@ function TripList({ boat }: { boat: Boat }) {
           icon="map-marker-path"
           color="trips"
           title="No past trips yet"
-          message="Record your track from the dock, or enter a trip you’ve already made."
-          action={{ label: 'Enter a Past Trip', onPress: () => openNewTrip(boat) }}
+          message="Record your track from the dock, or tap + to enter a trip you’ve already made."
         />
       }
     />
@@ -58,7 +53,11 @@ export function TripListScreen({ boatId }: { boatId?: string }) {
       title="Trips"
       boatId={boatId}
       renderLeft={(boat) => (
-        <IconButton icon="plus" label="Add trip" onPress={() => openNewTrip(boat)} />
+        <IconButton
+          icon="plus"
+          label="Add trip"
+          onPress={() => router.push(`/trips/edit?boatId=${boat.id}`)}
+        />
       )}
     >
       {(boat) => <TripList boat={boat} />}

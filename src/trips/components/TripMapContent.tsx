@@ -12,7 +12,7 @@ export function TripMapContent({ points, catches }: Props) {
   const endPoint = points.at(-1);
   return (
     <>
-      <TrackLine points={points} color="trips" />
+      <TrackLine points={points} />
       {endPoint && (
         <DiscMarker position={endPoint} label="End of trip" color="trips" icon="flag-checkered" />
       )}

@@ -45,6 +45,7 @@ export async function captureEmpty(app) {
   await app.captureScreen('boats-empty');
   await app.pressButton('Add Boat');
   await app.fillField('Name', 'The Long Way Home from the Middle Grounds');
+  await app.fillField('Engine hours', '212');
   await app.captureScreen('boats-editor', { height: 1200 });
   await app.pressButton('Save');
   await app.captureScreen('trips-empty');
