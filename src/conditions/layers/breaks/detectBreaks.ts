@@ -4,7 +4,8 @@ import { normalizeLon, type Bounds, type Position } from '@domain/geo';
 import { convertLatToMercatorY } from '@/map/mercator';
 import type { MapRegion } from '@/services/mapView';
 import { calculateGradient } from './gradient';
-import { traceRidges, type RidgePoint } from './ridges';
+import type { RidgePoint } from './ridgePoints';
+import { traceRidges } from './ridges';
 import { createSstMosaics } from './sstMosaics';
 
 export const BREAK_SENSITIVITIES = ['low', 'medium', 'high'] as const;
@@ -14,9 +15,9 @@ export type BreakLine = { points: Position[]; peakFPerNm: number };
 
 /** The gradient that a line must reach somewhere along its length. */
 export const MIN_PEAKS_F_PER_NM: Record<BreakSensitivity, number> = {
-  low: 0.4,
-  medium: 0.2,
-  high: 0.1,
+  low: 0.3,
+  medium: 0.15,
+  high: 0.08,
 };
 
 // A line continues down to this part of the minimum peak, so that it does not fall into pieces.

@@ -6,7 +6,7 @@ import type { Bounds } from '@domain/geo';
 export type SstMosaic = { grid: Tile; temperaturesF: Float32Array };
 
 // The filters need this many cells around a break, also at the edge of the view.
-const MARGIN_CELL_COUNT = 8;
+const MARGIN_CELL_COUNT = 16;
 
 /** Tiles of different days or sources disagree along their border, which is not a break. */
 export function isSameAnalysis(first: Tile, second: Tile): boolean {
