@@ -9,17 +9,17 @@ import type { LayerScene } from './raster/renderLayer';
 import { findTileAt, type LoadedTile } from './viewTiles';
 
 /** `points` is one polyline: tail, tip, left barb, tip, right barb. */
-export type Arrow = { points: Position[]; scaleFraction: number };
+type Arrow = { points: Position[]; scaleFraction: number };
 
 type Flow = { magnitude: number; towardDeg: number };
 
-const ARROWS_PER_VIEW = 72;
+const ARROWS_PER_VIEW = 110;
 
 // Lengths are fractions of the distance between arrows.
-const MIN_LENGTH = 0.2;
-const MAX_LENGTH = 0.5;
-const BARB_LENGTH = 0.085;
-const BARB_SPREAD = 0.06;
+const MIN_LENGTH = 0.24;
+const MAX_LENGTH = 0.56;
+const BARB_LENGTH = 0.095;
+const BARB_SPREAD = 0.065;
 
 // Below this part of the scale, a direction is noise.
 const MIN_SCALE_FRACTION = 0.02;

@@ -5,18 +5,20 @@ import { getScaleFraction, type ColorScale } from './colorScale';
 import type { OceanLayer } from './oceanLayers';
 
 /** `fraction` is the label's position along the color bar. */
-export type LegendTick = { label: string; fraction: number };
+type LegendTick = { label: string; fraction: number };
 
-const MIN_ROUND_TICK_COUNT = 3;
+const MAX_INTERVAL_COUNT = 6;
+const LOGARITHMIC_TICKS = [0.1, 0.3, 1, 3, 10];
 
 export function getLayerUnit({ unit }: OceanLayer, units: UnitSystem): string {
   return 'symbol' in unit ? unit.symbol : getUnitSymbol(unit.quantity, units);
 }
 
 function listTickValues({ min, max, isLogarithmic }: ColorScale): number[] {
-  const candidates = isLogarithmic ? [0.1, 0.3, 1, 3, 10] : calculateTicks({ min, max });
-  const roundValues = candidates.filter((value) => value >= min && value <= max);
-  return roundValues.length >= MIN_ROUND_TICK_COUNT ? roundValues : [min, (min + max) / 2, max];
+  const values = isLogarithmic
+    ? LOGARITHMIC_TICKS
+    : calculateTicks({ min, max }, MAX_INTERVAL_COUNT);
+  return values.filter((value) => value >= min && value <= max);
 }
 
 /** Labels `scale` at values that are round in `units`. */

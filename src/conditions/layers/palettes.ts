@@ -5,7 +5,7 @@ import type { OceanLayerId } from './oceanLayers';
 type Rgb = [red: number, green: number, blue: number];
 
 /** Colors at equal intervals, from the minimum of a scale to its maximum. */
-export type ColorRamp = Rgb[];
+type ColorRamp = Rgb[];
 
 /** Three bytes of `colors` and one of `alphas` per palette index. */
 export type Palette = { colors: Uint8Array; alphas: Uint8Array };
@@ -14,14 +14,14 @@ export type Palette = { colors: Uint8Array; alphas: Uint8Array };
 const DAY_RAMPS: Record<OceanLayerId, string> = {
   sst: '#062B5F #28309A #6533B3 #A03FA7 #D1528B #F66E60 #FF9B52 #FFC75A #FBF163',
   waves: '#B8F2EA #74E0E6 #3CC5F2 #49A1F6 #6B79EA #834CCC #911E8C #81004B #63021D',
-  wind: '#C2F2F8 #80E8C6 #8BD061 #C0A106 #CC7502 #CC431F #B8034E #8A0B6E #52187E',
+  wind: '#C0F7D8 #8DE8AE #4AD4B0 #10BABE #0B9BC9 #3576D5 #6745C6 #7C138C #710241',
   currents: '#1E346B #174796 #0363AB #0682AC #01A0AD #08BFA8 #60D992 #B7E970 #FCF47E',
   chlorophyll: '#1D1A6F #003397 #01598E #087790 #03958F #2FB37B #72CB5E #B9DC4E #F7E967',
   clarity: '#E8CF8C #B1C76B #60BD7D #0AA894 #058E99 #00749A #00579F #0C389D #1D1F82',
 };
 
-// Only dim reds and ambers, which preserve night vision.
-const NIGHT_RAMP = '#210504 #350505 #490404 #5D0403 #710A04 #821802 #902B01 #9A4001 #A25404';
+// Only dim reds and ambers, which preserve night vision. The darkest is lighter than land.
+const NIGHT_RAMP = '#51110F #62100F #740E0C #84100A #931707 #9E2701 #A53A01 #AA4D03 #AE5E04';
 
 const DUSK_BRIGHTNESS = 0.75;
 

@@ -1,13 +1,14 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QuickCatchButton } from '@/catches/components/QuickCatchButton';
 import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
 import type { MapCamera } from '@/map/camera';
 import { AboveSheet } from '@/map/components/AboveSheet';
 import { LocateButton } from '@/map/components/LocateButton';
 import { ZoomCapsule } from '@/map/components/ZoomCapsule';
 import { FloatingButton } from '@/ui/Floating';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { LayerPanel } from '../layers/LayerPanel';
 import { LayersButton } from '../layers/LayersButton';
 
@@ -16,13 +17,23 @@ type Props = { camera: MapCamera; layerView: LayerView | null };
 // Google's terms require its logo, at the bottom left of the map, to stay visible.
 const MAP_LOGO_HEIGHT = 32;
 
+const QUICK_CATCH_BUTTON_SIZE = 64;
+
 export function BottomControls({ camera, layerView }: Props) {
   const insets = useSafeAreaInsets();
+  // Above a sheet, the larger controls would cover the selected position and the search bar.
+  const pathname = usePathname();
+  const isSheetOpen = pathname !== '/';
+  const showsPanel = !isSheetOpen || pathname === '/layers';
+
   return (
     <AboveSheet style={[styles.controls, { bottom: insets.bottom + MAP_LOGO_HEIGHT }]}>
       <LayersButton />
-      {layerView && <LayerPanel view={layerView} />}
+      {layerView && showsPanel && <LayerPanel view={layerView} showsControls={!isSheetOpen} />}
       <View style={styles.column}>
+        <View style={isSheetOpen && styles.hidden}>
+          <QuickCatchButton />
+        </View>
         <ZoomCapsule camera={camera} />
         <LocateButton camera={camera} />
         <FloatingButton icon="menu" label="Menu" onPress={() => router.navigate('/menu')} />
@@ -41,5 +52,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
-  column: { gap: SCREEN_MARGIN, pointerEvents: 'box-none' },
+  // The wide button is above the panel, so it takes none of the panel's width.
+  column: {
+    width: QUICK_CATCH_BUTTON_SIZE,
+    marginLeft: MIN_TARGET_SIZE - QUICK_CATCH_BUTTON_SIZE,
+    alignItems: 'flex-end',
+    gap: SCREEN_MARGIN,
+    pointerEvents: 'box-none',
+  },
+  hidden: { display: 'none' },
 });

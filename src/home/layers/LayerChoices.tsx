@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { OCEAN_LAYER_IDS, OCEAN_LAYERS, type OceanLayerId } from '@/conditions/layers/oceanLayers';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { Text } from '@/ui/Text';
@@ -16,7 +16,17 @@ type Props = { value: OceanLayerId | null; onChange(layerId: OceanLayerId | null
 
 const CHOICES = [...OCEAN_LAYER_IDS, null];
 const SQUARE_SIZE = 108;
-const SQUARE_GAP = 10;
+const SQUARE_GAPS = [8, 14, 20, 26] as const;
+const MIN_CUT_WIDTH = 16;
+
+/** Selects a gap with which the screen's edge cuts a square, to show that the row scrolls. */
+function selectGap(screenWidth: number): number {
+  const cutsSquare = (gap: number) => {
+    const visibleWidth = (screenWidth - SCREEN_MARGIN) % (SQUARE_SIZE + gap);
+    return visibleWidth >= MIN_CUT_WIDTH && visibleWidth <= SQUARE_SIZE - MIN_CUT_WIDTH;
+  };
+  return SQUARE_GAPS.find(cutsSquare) ?? SQUARE_GAPS[0];
+}
 
 function LayerChoice({ layerId, value, onChange }: Props & { layerId: OceanLayerId | null }) {
   const { colors } = useTheme();
@@ -53,8 +63,9 @@ function LayerChoice({ layerId, value, onChange }: Props & { layerId: OceanLayer
 
 /** Scrolls sideways through its parent's side margins, starting with the selected choice in view. */
 export function LayerChoices(props: Props) {
+  const gap = selectGap(useWindowDimensions().width);
   const [initialOffset] = useState(() => ({
-    x: Math.max(CHOICES.indexOf(props.value) - 1.5, 0) * (SQUARE_SIZE + SQUARE_GAP),
+    x: Math.max(CHOICES.indexOf(props.value) - 1.5, 0) * (SQUARE_SIZE + gap),
     y: 0,
   }));
 
@@ -68,7 +79,7 @@ export function LayerChoices(props: Props) {
       showsHorizontalScrollIndicator={false}
       contentOffset={initialOffset}
       style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, gap }}
     >
       {CHOICES.map((layerId) => (
         <LayerChoice key={layerId} layerId={layerId} {...props} />
@@ -79,7 +90,6 @@ export function LayerChoices(props: Props) {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
-  rowContent: { paddingHorizontal: SCREEN_MARGIN, gap: SQUARE_GAP },
   choice: { width: SQUARE_SIZE, gap: 6 },
   square: { height: SQUARE_SIZE, borderRadius: CARD_RADIUS, overflow: 'hidden' },
   selection: { position: 'absolute', inset: 0, borderWidth: 4, borderRadius: CARD_RADIUS },

@@ -1,47 +1,36 @@
-import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { DirectionArrow } from '@/conditions/components/DirectionArrow';
 import { LayerStatus } from '@/conditions/layers/components/LayerStatus';
 import { Legend } from '@/conditions/layers/components/Legend';
 import { PanelText } from '@/conditions/layers/components/PanelText';
-import { SstRangeControls } from '@/conditions/layers/components/SstRangeControls';
+import { SstLegend } from '@/conditions/layers/components/SstLegend';
 import { TimeSlider } from '@/conditions/layers/components/TimeSlider';
 import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
 import { FloatingCard } from '@/ui/Floating';
-import { Icon } from '@/ui/Icon';
-import { PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
 
-function AdjustableLegend({ view }: { view: LayerView }) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  return (
-    <>
-      <View>
-        <Legend view={view} />
-        {/* It covers the legend instead of containing it, so that screen readers reach both. */}
-        <Pressable
-          role="button"
-          aria-label="Temperature range"
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={({ pressed }) => [styles.toggle, pressed && { opacity: PRESSED_OPACITY }]}
-        >
-          <Icon name={isExpanded ? 'chevron-down' : 'tune-variant'} size={18} color="action" />
-        </Pressable>
-      </View>
-      {isExpanded && <SstRangeControls view={view} />}
-    </>
-  );
-}
+type Props = { view: LayerView; showsControls: boolean };
 
-export function LayerPanel({ view }: { view: LayerView }) {
+export function LayerPanel({ view, showsControls }: Props) {
   const { layer, region, tiles, currentStations } = view;
+  const { colors } = useTheme();
   const hasTiles = tiles.length > 0;
   const hasStations = currentStations.length > 0;
+  const hasRange = layer.id === 'sst' && hasTiles;
+  const hasTime = (layer.isForecast && hasTiles) || hasStations;
+
+  // The panel is opaque, because arrows and lines would show through its small text.
   return (
-    <FloatingCard style={styles.panel}>
-      {layer.id === 'sst' && hasTiles ? <AdjustableLegend view={view} /> : <Legend view={view} />}
+    <FloatingCard style={[styles.panel, { backgroundColor: colors.grouped }]}>
+      {showsControls && hasRange ? <SstLegend view={view} /> : <Legend view={view} />}
+      {hasStations && (
+        <View style={styles.stationKey}>
+          <DirectionArrow towardDeg={45} size={14} />
+          <PanelText variant="axis">Predicted tidal current</PanelText>
+        </View>
+      )}
       <LayerStatus view={view} />
-      {hasStations && <PanelText variant="axis">Labels: predicted tidal current</PanelText>}
-      {((layer.isForecast && hasTiles) || hasStations) && <TimeSlider position={region} />}
+      {showsControls && hasTime && <TimeSlider position={region} />}
     </FloatingCard>
   );
 }
@@ -55,5 +44,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     gap: 4,
   },
-  toggle: { position: 'absolute', inset: 0, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  stationKey: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -1,3 +1,4 @@
+import { CatchesLayer } from '@/catches/components/CatchesLayer';
 import { OceanOverlay } from '@/conditions/layers/components/OceanOverlay';
 import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
 import { SpotsLayer } from '@/spots/components/SpotsLayer';
@@ -13,6 +14,7 @@ export function MapLayers({ selection, layerView }: Props) {
       {layerView && <OceanOverlay key={layerView.layer.id} view={layerView} />}
       {selection.showsWrecks && <WrecksLayer />}
       {selection.showsSpots && <SpotsLayer />}
+      {selection.showsCatches && <CatchesLayer />}
     </>
   );
 }

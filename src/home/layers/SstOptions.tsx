@@ -12,7 +12,7 @@ const SENSITIVITY_OPTIONS: Option<BreakSensitivity>[] = [
   { value: 'high', label: 'High' },
 ];
 
-const EXAMPLE_DISTANCE_NM = 5;
+const EXAMPLE_DISTANCE_NM = 10;
 
 export function SstOptions() {
   const { selection, updateSelection } = useLayerSelection();
@@ -28,7 +28,7 @@ export function SstOptions() {
           icon="chart-bell-curve-cumulative"
           iconColor="action"
           title="Temperature Breaks"
-          subtitle="Tap a line on the map to measure it"
+          subtitle="Tap a line to measure it"
           isOn={selection.showsBreaks}
           onChange={(showsBreaks) => updateSelection({ showsBreaks })}
         />
