@@ -4,7 +4,9 @@ import { assertSessionOpen, getUserData } from '@/store/storageQueue';
 import { reportProgress, type ProgressOptions } from '../steps';
 import type { ImportedSpot } from './importedSpots';
 
-const BATCH_SIZE = 250;
+const MIN_BATCH_SIZE = 250;
+// After each batch the map and any open list process every spot again.
+const MAX_BATCH_COUNT = 20;
 
 async function writeInBatches(
   store: AppStore,
@@ -13,10 +15,11 @@ async function writeInBatches(
   writeBatch: (batch: ImportedSpot[]) => Promise<void>,
 ): Promise<void> {
   const userData = getUserData(store);
-  for (let start = 0; start < spots.length && !signal?.aborted; start += BATCH_SIZE) {
+  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(spots.length / MAX_BATCH_COUNT));
+  for (let start = 0; start < spots.length && !signal?.aborted; start += batchSize) {
     // The remaining spots must not reach an account that signed in meanwhile.
     assertSessionOpen(store, userData);
-    const batch = spots.slice(start, start + BATCH_SIZE);
+    const batch = spots.slice(start, start + batchSize);
     await writeBatch(batch);
     await reportProgress((start + batch.length) / spots.length, onProgress);
   }

@@ -1,4 +1,3 @@
-import { InputError } from '@domain/InputError';
 import { formatCount, formatNumber } from '@domain/numberText';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords } from '@/store/records';
@@ -14,8 +13,6 @@ import {
   type ImportedSpot,
 } from './importedSpots';
 
-// Every spot is loaded at startup, and a 20 MB CSV file can hold a million rows.
-const MAX_WAYPOINT_COUNT = 50_000;
 const ANTARCTIC_LAT = -60;
 
 export type ImportPlan = {
@@ -93,16 +90,10 @@ function* buildPlan(store: AppStore, parsed: ParsedWaypoints): Steps<ImportPlan>
 }
 
 /** Determines what importing `parsed` would add, without saving. Resolves to null if aborted. */
-export async function planImport(
+export function planImport(
   store: AppStore,
   parsed: ParsedWaypoints,
   options: ProgressOptions = {},
 ): Promise<ImportPlan | null> {
-  const waypointCount = parsed.waypoints.length;
-  if (waypointCount > MAX_WAYPOINT_COUNT) {
-    throw new InputError(
-      `This file has ${formatNumber(waypointCount)} waypoints, and the limit is ${formatNumber(MAX_WAYPOINT_COUNT)}. Export only the area that you fish.`,
-    );
-  }
   return runSteps(buildPlan(store, parsed), options);
 }

@@ -55,6 +55,7 @@ const NAME_PATTERNS = [
   /^((waypoint|wpt|spot) ?)?name$/,
   /^(waypoint|wpt|wp|spot|title|label|mark|marker|site|reef|wreck|place)s?( ?name)?$/,
   /name\b/,
+  / (waypoint|spot|mark|site)s?$/,
   /^(location|desc|description)$/,
   /^((waypoint|wpt|spot) )?(id|ident|number|no)$/,
 ];

@@ -3,10 +3,12 @@ import { InputError } from '@domain/InputError';
 import type { Steps } from '../steps';
 import { parseCsvHeader, type CsvLayout } from './csvHeader';
 import { getCell, readCsvPosition } from './csvPosition';
-import { addEntry, joinNoteParts, type ParsedWaypoints } from './waypoints';
+import { addEntry, countEntries, joinNoteParts, type ParsedWaypoints } from './waypoints';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 16 * 1024;
+// Papa parses an unfinished row again with every chunk, which takes quadratic time.
+const MAX_CHUNKS_PER_ROW = 16;
 const HEADER_SEARCH_ROW_COUNT = 30;
 
 type CsvHeader = { delimiter: string; rowIndex: number; layout: CsvLayout };
@@ -53,13 +55,15 @@ function* forEachRow(
   Papa.parse<string[]>(text, config);
 
   let rowIndex = 0;
+  let rowChunkCount = 0;
   for (let chunk = pausedChunks.pop(); chunk; chunk = pausedChunks.pop()) {
     const { data: rows, errors, meta } = chunk.results;
     // An error past the last row is in a partial row, which the next chunk parses again.
     const errorRow = errors.find(({ row = 0 }) => row < rows.length)?.row;
-    if (errorRow !== undefined) {
+    rowChunkCount = rows.length > 0 ? 0 : rowChunkCount + 1;
+    if (errorRow !== undefined || rowChunkCount > MAX_CHUNKS_PER_ROW) {
       throw new InputError(
-        `Row ${rowIndex + errorRow + 1} has a stray quotation mark ("), which hides the rows after it. Remove it and try again.`,
+        `Row ${rowIndex + (errorRow ?? 0) + 1} has a stray quotation mark ("), which hides the rows after it. Remove it and try again.`,
       );
     }
     for (const cells of rows) visitRow(cells, rowIndex++);
@@ -97,8 +101,11 @@ export function* parseCsv(text: string): Steps<ParsedWaypoints> {
     }));
   });
 
-  if (result.waypoints.length + result.skippedEntries.length === 0) {
+  if (countEntries(result) === 0) {
     throw new InputError('This file has column titles but no waypoints under them.');
+  }
+  if (layout.nameIndex === undefined) {
+    result.warnings.push('The waypoints are numbered because no column is titled Name.');
   }
   return result;
 }

@@ -4,7 +4,7 @@ import { idField, timeField } from '@domain/records/fields';
 import type { Steps } from '../steps';
 import { parseXml, type XmlElement } from './parseXml';
 import { readDegrees } from './readDegrees';
-import { addEntry, joinNoteParts, type ParsedWaypoints } from './waypoints';
+import { addEntry, countEntries, joinNoteParts, type ParsedWaypoints } from './waypoints';
 
 type FieldName = 'name' | 'comment' | 'description' | 'time' | 'tideStationId';
 type Fields = Partial<Record<FieldName, string>>;
@@ -29,7 +29,7 @@ function readNote({ name, comment, description }: Fields): string | undefined {
 function addWaypoint(result: ParsedWaypoints, { attributes }: XmlElement, fields: Fields): void {
   const { lat = '', lon = '' } = attributes;
   const { name = '', time, tideStationId } = fields;
-  const label = `Waypoint ${result.waypoints.length + result.skippedEntries.length + 1}`;
+  const label = `Waypoint ${countEntries(result) + 1}`;
   addEntry(result, { label, name }, () => ({
     lat: readDegrees(lat.trim(), 'lat'),
     lon: readDegrees(lon.trim(), 'lon'),
@@ -78,7 +78,7 @@ export function* parseGpx(text: string): Steps<ParsedWaypoints> {
 
   if (counts.root === 0) throw new InputError(NOT_GPX_MESSAGE);
   const otherContent = describeRoutesAndTracks(counts.route, counts.track);
-  if (result.waypoints.length + result.skippedEntries.length === 0) {
+  if (countEntries(result) === 0) {
     const content = otherContent ? `${otherContent} but no waypoints` : 'no waypoints';
     throw new InputError(`This file has ${content}. ${EXPORT_ADVICE}`);
   }

@@ -1,5 +1,9 @@
 import type { Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
+import { formatNumber } from '@domain/numberText';
+
+// A 20 MB file can hold millions of entries, more than a phone can keep in memory.
+const MAX_ENTRY_COUNT = 100_000;
 
 export type WaypointFormat = 'gpx' | 'csv';
 
@@ -43,24 +47,33 @@ export function joinNoteParts(parts: (string | undefined)[]): string | undefined
   return [...new Set(parts)].filter(Boolean).join('\n') || undefined;
 }
 
+export function countEntries({ waypoints, skippedEntries }: ParsedWaypoints): number {
+  return waypoints.length + skippedEntries.length;
+}
+
 /** Adds a waypoint to `result`, or a skipped entry if `readDetails` throws `InputError`. */
 export function addEntry(
   result: ParsedWaypoints,
   entry: FileEntry,
   readDetails: () => WaypointDetails,
 ): void {
-  const { waypoints, skippedEntries } = result;
+  const entryNumber = countEntries(result) + 1;
+  if (entryNumber > MAX_ENTRY_COUNT) {
+    throw new InputError(
+      `This file has more than ${formatNumber(MAX_ENTRY_COUNT)} waypoints. Export only the area that you fish.`,
+    );
+  }
   const { label } = entry;
   const name = joinLines(entry.name);
   try {
-    waypoints.push({
+    result.waypoints.push({
       ...readDetails(),
       label,
-      name: name || `Waypoint ${waypoints.length + skippedEntries.length + 1}`,
+      name: name || `Waypoint ${entryNumber}`,
       isNameGenerated: !name,
     });
   } catch (error) {
     if (!(error instanceof InputError)) throw error;
-    skippedEntries.push({ label, name, reason: error.message });
+    result.skippedEntries.push({ label, name, reason: error.message });
   }
 }

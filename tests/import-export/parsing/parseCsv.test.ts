@@ -22,7 +22,7 @@ test.each([
     'GPS numbers\nLong Key, lat/long\n,,\n\nSpot,Lat,Lng\n , ,\nReef,27.51,-82.76\n\n',
   ],
   ['a trailing separator', 'Name,Lat,Lon\nReef,27.51,-82.76,'],
-  ['X and Y', 'X,Y,Label\n-82.76,27.51,Reef'],
+  ['X and Y', 'X,Y,Fishing Spot\n-82.76,27.51,Reef'],
   ['projected X and Y beside degrees', 'X,Y,Name,Lat_DD,Long_DD\n512000,3040000,Reef,27.51,-82.76'],
   ['a Long Name column', 'Long Name,LATDEC,LONDEC\nReef,27.51,-82.76'],
   ['a Location column of names', 'Location,Lat,Lon\nReef,27.51,-82.76'],
@@ -113,6 +113,12 @@ test('numbers rows as a spreadsheet does', () => {
   expect(skippedEntries).toMatchObject([{ label: 'Row 6' }]);
 });
 
+test('warns when no column holds names', () => {
+  expect(parseCsv('Vessel,Lat,Lon\nTug,1.5,-2.5').warnings).toEqual([
+    expect.stringContaining('titled Name'),
+  ]);
+});
+
 test('keeps a numeric name as text', () => {
   expect(parseCsv('Name,Lat,Lon\n007,1.5,-2.5').waypoints[0].name).toBe('007');
 });
@@ -135,6 +141,8 @@ test('reads quoted cells that span chunks', () => {
 
 test.each([
   ['no header', 'Reef,27.5,-82.5', /Add a first row with titles/],
+  ['an early unclosed quote', `Lat,Lon\n"${'1,2\n'.repeat(4_000_000)}`, /Row 2 has a stray/],
+  ['too many rows', `Lat,Lon\n${'1.5,2.5\n'.repeat(100_001)}`, /more than 100,000 waypoints/],
   ['only a header', 'Name,Lat,Lon\n', /no waypoints/],
   ['an unclosed quote', 'Name,Lat,Lon\nA,1,2\n"B,3,4\nC,5,6', /Row 3 has a stray quotation mark/],
 ])('rejects a file with %s', (_description, text, expectedMessage) => {
