@@ -1,0 +1,48 @@
+import { MAX_SOLUNAR_RATING } from '@domain/astronomy/solunar';
+import type { Catch } from '@domain/records/collections';
+import { sortNewestFirst } from '@/catches/catchOrder';
+import { getCatchTimeZone } from '@/catches/catchTimes';
+import { indexCatchConditions } from '@/catches/snapshots/snapshotLookup';
+import type { AppStore } from '@/store/appStore';
+import { getProfile } from '@/store/profile';
+import { getRecord, getRecords } from '@/store/records';
+import type { Steps } from '../steps';
+import { createTimeColumns, formatCsv, type CsvColumn } from './csvText';
+
+export function buildCatchesCsv(store: AppStore): Steps<string> {
+  const catches = sortNewestFirst(getRecords(store, 'catches'));
+  const conditions = indexCatchConditions(catches, getRecords(store, 'catchConditions'));
+  const columns: CsvColumn<Catch>[] = [
+    ...createTimeColumns<Catch>('Caught', (item) => item.caughtAt, getCatchTimeZone),
+    { title: 'Species', getValue: (item) => item.species },
+    { title: 'Weight', quantity: 'weight', getValue: (item) => item.weightLb },
+    { title: 'Length', quantity: 'fishLength', getValue: (item) => item.lengthIn },
+    { title: 'Spot', getValue: ({ spotId }) => spotId && getRecord(store, 'spots', spotId)?.name },
+    { title: 'Latitude', getValue: (item) => item.lat },
+    { title: 'Longitude', getValue: (item) => item.lon },
+    { title: 'Bait', getValue: (item) => item.bait },
+    { title: 'Technique', getValue: (item) => item.technique },
+    { title: 'Kept or released', getValue: (item) => item.disposition },
+    { title: 'Personal best', getValue: (item) => item.isPersonalBest },
+    { title: 'Tide', getValue: ({ id }) => conditions.get(id)?.tideStage },
+    {
+      title: 'Tide height',
+      quantity: 'tideHeight',
+      getValue: ({ id }) => conditions.get(id)?.tideHeightFt,
+    },
+    {
+      title: 'Water temperature',
+      quantity: 'temperature',
+      getValue: ({ id }) => conditions.get(id)?.sstF,
+    },
+    { title: 'Waves', quantity: 'height', getValue: ({ id }) => conditions.get(id)?.waveHeightFt },
+    { title: 'Wind', quantity: 'windSpeed', getValue: ({ id }) => conditions.get(id)?.windKt },
+    { title: 'Moon', getValue: ({ id }) => conditions.get(id)?.moonPhase },
+    {
+      title: `Solunar activity (1 to ${MAX_SOLUNAR_RATING})`,
+      getValue: ({ id }) => conditions.get(id)?.solunarRating,
+    },
+    { title: 'Notes', getValue: (item) => item.notes },
+  ];
+  return formatCsv(catches, columns, getProfile(store).units);
+}

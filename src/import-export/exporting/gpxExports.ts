@@ -1,0 +1,45 @@
+import type { Trip } from '@domain/records/collections';
+import { getLocalDate } from '@domain/time/localDates';
+import { decodeTrack } from '@domain/tracks/trackCodec';
+import { removeOutliers } from '@domain/tracks/trackOutliers';
+import { sortSpotsByName } from '@/spots/spotList';
+import type { AppStore } from '@/store/appStore';
+import { getRecord, getRecords, loadEncodedPoints } from '@/store/records';
+import { getTripTimeZone } from '@/trips/tripText';
+import type { Steps } from '../steps';
+import { formatGpx, formatGpxTrack, formatGpxWaypoint } from './gpxText';
+
+const TRACKS_PER_STEP = 1;
+
+export function buildSpotsGpx(store: AppStore): Steps<string> {
+  return formatGpx(sortSpotsByName(getRecords(store, 'spots')), formatGpxWaypoint);
+}
+
+/** Returns the trips whose track has points, oldest first. */
+function getTrackedTrips(store: AppStore): Trip[] {
+  return getRecords(store, 'tracks')
+    .filter(({ pointCount }) => pointCount > 0)
+    .flatMap(({ tripId }) => getRecord(store, 'trips', tripId) ?? [])
+    .sort((first, second) => first.startAt - second.startAt);
+}
+
+function formatTripTrack(store: AppStore, trip: Trip, encodedPoints: string | null): string {
+  const date = getLocalDate(trip.startAt, getTripTimeZone(trip, store.services.clock));
+  const boat = getRecord(store, 'boats', trip.boatId);
+  const points = removeOutliers(decodeTrack(encodedPoints ?? ''));
+  return formatGpxTrack(boat ? `${date} ${boat.name}` : date, trip.notes, points);
+}
+
+export async function buildTracksGpx(store: AppStore): Promise<Steps<string>> {
+  const tracks = await Promise.all(
+    getTrackedTrips(store).map(async (trip) => ({
+      trip,
+      encodedPoints: await loadEncodedPoints(store, trip.id),
+    })),
+  );
+  return formatGpx(
+    tracks,
+    ({ trip, encodedPoints }) => formatTripTrack(store, trip, encodedPoints),
+    TRACKS_PER_STEP,
+  );
+}

@@ -1,0 +1,49 @@
+import { strToU8 } from 'fflate';
+import { getLocalDate } from '@domain/time/localDates';
+import type { AppStore } from '@/store/appStore';
+import { getUserDirectory } from '@/store/session';
+import { assertSessionOpen, getUserData } from '@/store/storageQueue';
+import { runSteps, type ProgressOptions, type Steps } from '../steps';
+import { buildCatchesCsv } from './catchesCsv';
+import { buildSpotsGpx, buildTracksGpx } from './gpxExports';
+import { buildServiceCsv } from './serviceCsv';
+import { buildTripsCsv } from './tripsCsv';
+
+const MIME_TYPES = { gpx: 'application/gpx+xml', csv: 'text/csv' };
+
+type ExportDefinition = {
+  extension: keyof typeof MIME_TYPES;
+  buildText(store: AppStore): Steps<string> | Promise<Steps<string>>;
+};
+
+const EXPORTS = {
+  spots: { extension: 'gpx', buildText: buildSpotsGpx },
+  tracks: { extension: 'gpx', buildText: buildTracksGpx },
+  catches: { extension: 'csv', buildText: buildCatchesCsv },
+  trips: { extension: 'csv', buildText: buildTripsCsv },
+  service: { extension: 'csv', buildText: buildServiceCsv },
+} satisfies Record<string, ExportDefinition>;
+
+export type ExportKind = keyof typeof EXPORTS;
+
+/** Writes the export to the user's cache directory, which account deletion removes, and shares it. */
+export async function shareExport(
+  store: AppStore,
+  kind: ExportKind,
+  options: ProgressOptions = {},
+): Promise<void> {
+  const { cacheFiles, clock, sharing } = store.services;
+  const { extension, buildText }: ExportDefinition = EXPORTS[kind];
+  const userData = getUserData(store);
+  const text = await runSteps(await buildText(store), options);
+  if (text === null) return;
+  assertSessionOpen(store, userData);
+
+  const directory = `${getUserDirectory(userData.uid)}/exports/${kind}`;
+  const today = getLocalDate(clock.getTimeMs(), clock.getTimeZone());
+  const path = `${directory}/saltmark-${kind}-${today}.${extension}`;
+  // The receiving app can read the file after the share sheet closes, so the next export removes it.
+  await cacheFiles.removePath(directory);
+  await cacheFiles.writeBytes(path, strToU8(text));
+  await sharing.shareFile(cacheFiles.getUri(path), MIME_TYPES[extension]);
+}
