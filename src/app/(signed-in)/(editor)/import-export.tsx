@@ -1,0 +1,5 @@
+import { ImportExportScreen } from '@/import-export/components/ImportExportScreen';
+
+export default function ImportExportRoute() {
+  return <ImportExportScreen />;
+}

@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCoordinates } from '@domain/coordinateText';
+import { formatCount } from '@domain/numberText';
+import { Banner } from '@/ui/Banner';
+import { List, ListHeading } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { Sheet } from '@/ui/Sheet';
+import { HeaderButton } from '@/ui/SheetHeader';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import type { ImportedSpot } from '../importing/importedSpots';
+import type { ImportPlan } from '../importing/planImport';
+import type { SkippedEntry } from '../parsing/waypoints';
+import { ImportMap } from './ImportMap';
+
+const GROUPS = [
+  { name: 'newSpots', singular: 'new', plural: 'new' },
+  { name: 'duplicates', singular: 'duplicate', plural: 'duplicates' },
+  { name: 'invalidEntries', singular: 'problem', plural: 'problems' },
+] as const;
+
+type GroupName = (typeof GROUPS)[number]['name'];
+
+function EntryRow({
+  entry,
+  groupName,
+}: {
+  entry: ImportedSpot | SkippedEntry;
+  groupName: GroupName;
+}) {
+  if ('id' in entry) {
+    return (
+      <Row
+        icon="map-marker"
+        iconColor="spots"
+        title={entry.name}
+        subtitle={formatCoordinates(entry)}
+      />
+    );
+  }
+  const { label, name, reason } = entry;
+  const isDuplicate = groupName === 'duplicates';
+  return (
+    <Row
+      icon={isDuplicate ? 'content-copy' : 'alert'}
+      iconColor={isDuplicate ? 'secondaryText' : 'warning'}
+      title={name && name !== label ? `${label}: ${name}` : label}
+      subtitle={reason}
+    />
+  );
+}
+
+type Props = {
+  fileName: string;
+  plan: ImportPlan;
+  onImport(): void;
+  onCancel(): void;
+  onChooseFile(): void;
+};
+
+export function ImportPreview({ fileName, plan, onImport, onCancel, onChooseFile }: Props) {
+  const options = GROUPS.filter(({ name }) => plan[name].length > 0).map(
+    ({ name, singular, plural }) => ({
+      value: name,
+      label: formatCount(plan[name].length, singular, plural),
+    }),
+  );
+  const [groupName, setGroupName] = useState<GroupName>(options[0]?.value ?? 'newSpots');
+  const hasNewSpots = plan.newSpots.length > 0;
+
+  const header = (
+    <>
+      <View style={styles.header}>
+        {!hasNewSpots && (
+          <Banner
+            title="Nothing to import"
+            message={
+              plan.invalidEntries.length > 0
+                ? 'Correct the problems in the file, then choose it again.'
+                : 'You already have every waypoint in this file.'
+            }
+            action={{ label: 'Choose Another File', onPress: onChooseFile }}
+          />
+        )}
+        {plan.warnings.map((warning) => (
+          <Banner key={warning} severity="warning" message={warning} />
+        ))}
+        {hasNewSpots && <ImportMap spots={plan.newSpots} />}
+        {options.length > 1 && (
+          <SegmentedControl
+            label="Waypoints in the file"
+            options={options}
+            value={groupName}
+            onChange={setGroupName}
+          />
+        )}
+      </View>
+      {options.length === 1 &&
+        options.map(({ label }) => <ListHeading key={label} title={label} />)}
+    </>
+  );
+
+  return (
+    <Sheet
+      title="Preview"
+      subtitle={fileName}
+      left={<HeaderButton label="Cancel" onPress={onCancel} />}
+      right={
+        <HeaderButton
+          label="Import"
+          variant="primary"
+          isDisabled={!hasNewSpots}
+          onPress={onImport}
+        />
+      }
+      onClose={onCancel}
+    >
+      <List<ImportedSpot | SkippedEntry>
+        data={plan[groupName]}
+        keyExtractor={(entry) => ('id' in entry ? entry.id : entry.label)}
+        renderItem={({ item }) => <EntryRow entry={item} groupName={groupName} />}
+        ListHeaderComponent={header}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SCREEN_MARGIN,
+    paddingBottom: 4,
+    gap: 12,
+  },
+});

@@ -1,0 +1,44 @@
+const WAYPOINT_LIST = [
+  'Gulf numbers',
+  'Name,Latitude,Longitude,Depth (ft)',
+  'Twin Ledges,27 36.120,83 05.480,62',
+  'Pipeline Rubble,27 33.905,82 58.114,48',
+  'The long ledge west of the shipping channel where the gags stack up in December,27 41.300,83 12.750,71',
+  ',27 28.640,82 55.020,',
+  'Twin Ledges,27 36.120,83 05.480,62',
+  'Old Loran Mark,14180.5,44712.3,',
+  'Bait Stop,27 35.500,,',
+].join('\n');
+
+async function chooseFile(app, name, text) {
+  const chooserPromise = app.page.waitForEvent('filechooser');
+  await app.pressButton('Choose File');
+  const chooser = await chooserPromise;
+  await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
+export async function captureSeeded(app) {
+  await app.signIn();
+  await app.openRoute('/import-export');
+  await app.captureScreen('import-export');
+  await chooseFile(app, 'gulf-numbers.csv', WAYPOINT_LIST);
+  await app.captureScreen('import-hemisphere');
+  await app.pressButton('West');
+  await app.captureScreen('import-preview');
+  await app.page.getByRole('radio', { name: '2 problems' }).click();
+  await app.captureScreen('import-problems');
+  await app.pressButton('Import');
+  await app.captureScreen('import-result');
+  await app.pressButton('Done');
+  await chooseFile(app, 'gulf-numbers.csv', WAYPOINT_LIST);
+  await app.pressButton('West');
+  await app.captureScreen('import-duplicates');
+}
+
+export async function captureEmpty(app) {
+  await app.signIn();
+  await app.openRoute('/import-export');
+  await app.captureScreen('import-export-empty');
+  await chooseFile(app, 'waypoints.usr', '\0');
+  await app.captureScreen('import-plotter-file');
+}
