@@ -1,0 +1,27 @@
+import { getLayerUnit, listLegendTicks } from '@/conditions/layers/legend';
+import { OCEAN_LAYERS } from '@/conditions/layers/oceanLayers';
+
+const { waves, chlorophyll, sst } = OCEAN_LAYERS;
+
+test('the unit follows the user’s units', () => {
+  expect([getLayerUnit(waves, 'imperial'), getLayerUnit(waves, 'metric')]).toEqual(['ft', 'm']);
+});
+
+test('a metric label stands at the position of its value in feet', () => {
+  const ticks = listLegendTicks(waves, waves.scale, 'metric');
+
+  expect(ticks.map(({ label }) => label)).toEqual(['0', '1', '2', '3']);
+  expect(ticks[1].fraction).toBeCloseTo(3.281 / 12, 3);
+});
+
+test('each tenfold increase of chlorophyll takes the same length', () => {
+  const ticks = listLegendTicks(chlorophyll, chlorophyll.scale, 'imperial');
+  const getFraction = (label) => ticks.find((tick) => tick.label === label).fraction;
+
+  expect(getFraction('10') - getFraction('1')).toBeCloseTo(getFraction('1') - getFraction('0.1'));
+});
+
+test('a range of one degree is labeled in fractions of a degree', () => {
+  const ticks = listLegendTicks(sst, { min: 68, max: 69.8 }, 'metric');
+  expect(ticks.map(({ label }) => label)).toEqual(['20', '20.2', '20.4', '20.6', '20.8', '21']);
+});

@@ -1,0 +1,215 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { restartDevice } from '@dev/devices/fakeDevice';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { HOUR_MS } from '@domain/durations';
+import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
+import { findMap, pressButton, renderApp } from '@tests/support/renderApp';
+import { updateLayerSelection } from '@/home/layers/layerSelection';
+import { createRegion } from '@/map/regions';
+import { getRecords, saveRecord } from '@/store/records';
+
+const NOW_MS = Date.parse('2027-06-05T16:00:00Z');
+const OFFSHORE = createRegion({ lat: 27, lon: -83.4 }, 0.9);
+
+async function renderMap(selection = {}, { networkState = 'online' } = {}) {
+  const device = await signUpInMemory({ timeMs: NOW_MS, timeZone: 'America/New_York' });
+  await updateLayerSelection(device.store, selection);
+  device.services.network.setState(networkState);
+  await renderApp(device);
+  return device;
+}
+
+async function restartApp(device) {
+  screen.unmount();
+  await restartDevice(device);
+  await renderApp(device);
+}
+
+async function panMap(region) {
+  const map = await findMap();
+  await act(async () => fireEvent(map, 'pan', region));
+}
+
+/** Waits until the map has loaded and shows one image, other than `previousUri`. */
+function waitForOverlay(previousUri?) {
+  return waitFor(() => {
+    const overlay = screen.getByTestId('map-overlay');
+    expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
+    expect(overlay.props.uri).not.toBe(previousUri);
+    return overlay;
+  });
+}
+
+function incrementSlider(label) {
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+}
+
+describe('the legend', () => {
+  test('of a new account shows SST with its unit, its source and the age of the image', async () => {
+    await renderMap();
+    await waitForOverlay();
+
+    expect(screen.getByText('SST °F')).toBeOnTheScreen();
+    expect(screen.getByText('Sample data')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Imaged 28 h ago')).toBeOnTheScreen();
+  });
+
+  test('shows progress while tiles load', async () => {
+    await renderMap({}, { networkState: 'hanging' });
+    expect(await screen.findByRole('progressbar', { name: 'Loading SST' })).toBeOnTheScreen();
+  });
+
+  test('narrows the SST range, which redraws the map', async () => {
+    const { services } = await renderMap();
+    const { uri } = (await waitForOverlay()).props;
+
+    await pressButton('Temperature range');
+    incrementSlider('Coolest color');
+
+    const narrowedPng = await services.cacheFiles.readUri((await waitForOverlay(uri)).props.uri);
+    expect(Buffer.compare(narrowedPng, await services.cacheFiles.readUri(uri))).not.toBe(0);
+    expect(screen.getByRole('button', { name: 'Fit to Visible Water' })).toBeEnabled();
+  });
+});
+
+describe('the time slider', () => {
+  test('is hidden for an observed layer', async () => {
+    await renderMap({ oceanLayer: 'chlorophyll' });
+    await waitForOverlay();
+
+    expect(screen.queryByLabelText('Forecast time')).not.toBeOnTheScreen();
+  });
+
+  test('tells a screen reader the day and time of each step', async () => {
+    await renderMap({ oceanLayer: 'wind' });
+    await waitForOverlay();
+
+    incrementSlider('Forecast time');
+
+    expect(
+      await screen.findByRole('adjustable', { value: { text: 'Today, 2 pm' } }),
+    ).toBeOnTheScreen();
+  });
+
+  test('redraws the mounted overlay without a request', async () => {
+    const { services } = await renderMap({ oceanLayer: 'waves' });
+    const overlay = await waitForOverlay();
+    const { uri } = overlay.props;
+    const requests = Object.keys(services.remoteConditions).map((methodName) =>
+      jest.spyOn(services.remoteConditions, methodName),
+    );
+
+    await pressButton('3 hours later');
+    await waitForOverlay(uri);
+
+    expect(overlay).toBeOnTheScreen();
+    expect(requests.flatMap(({ mock }) => mock.calls)).toEqual([]);
+  });
+
+  test('changes the tidal currents at stations', async () => {
+    await renderMap({ oceanLayer: 'currents' });
+    await waitForOverlay();
+    const [marker] = await screen.findAllByRole('button', { name: /^Tidal current at .* kt/ });
+    const { accessibilityLabel } = marker.props;
+
+    await pressButton('3 hours later');
+
+    await waitFor(() => expect(marker.props.accessibilityLabel).not.toBe(accessibilityLabel));
+  });
+});
+
+describe('offline', () => {
+  test('a layer with no cached tiles is unavailable', async () => {
+    await renderMap({}, { networkState: 'offline' });
+
+    expect(await screen.findByText('Offline – layer unavailable')).toBeOnTheScreen();
+    expect(screen.queryByTestId('map-overlay')).not.toBeOnTheScreen();
+  });
+
+  test('an unavailable layer loads on reconnection', async () => {
+    const { services } = await renderMap({}, { networkState: 'offline' });
+    await screen.findByText('Offline – layer unavailable');
+
+    act(() => services.network.setState('online'));
+
+    expect(await waitForOverlay()).toBeOnTheScreen();
+  });
+
+  test('cached tiles show with their age after a restart', async () => {
+    const device = await renderMap();
+    await waitForOverlay();
+    device.services.network.setState('offline');
+    device.services.clock.advanceTime(30 * HOUR_MS);
+
+    await restartApp(device);
+
+    expect(await screen.findByText('Offline · Updated 30 h ago')).toBeOnTheScreen();
+    expect(await waitForOverlay()).toBeOnTheScreen();
+  });
+});
+
+test('full storage is reported instead of leaving the colors of another time', async () => {
+  const { services } = await renderMap({ oceanLayer: 'waves' });
+  await waitForOverlay();
+  services.cacheFiles.isFull = true;
+
+  await pressButton('3 hours later');
+
+  expect(await screen.findByText(/^Couldn’t draw this layer/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByTestId('map-overlay')).not.toBeOnTheScreen());
+});
+
+test('the selection and the camera survive a restart', async () => {
+  const device = await renderMap();
+  await panMap(OFFSHORE);
+  await pressButton('Layers');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Chlorophyll' }));
+  await screen.findByRole('radio', { name: 'Chlorophyll', checked: true });
+
+  await restartApp(device);
+
+  expect(await screen.findByText('Chlorophyll mg/m³')).toBeOnTheScreen();
+  expect((await findMap()).props.region).toEqual(OFFSHORE);
+});
+
+test.each([
+  ['Saved Spots', 'spots', buildSpotFields({ name: 'Ledge' }), /^Ledge/],
+  ['My Catches', 'catches', buildCatchFields({ species: 'Cobia' }), /^Cobia/],
+])('the %s switch hides its markers', async (switchName, collection, fields, markerName) => {
+  const { store } = await renderMap({ oceanLayer: null });
+  await saveRecord(store, collection, 'record-1', { ...fields, lat: 27, lon: -83.4 });
+  await panMap(OFFSHORE);
+  await screen.findByRole('button', { name: markerName });
+
+  await pressButton('Layers');
+  fireEvent(await screen.findByRole('switch', { name: switchName }), 'valueChange', false);
+  await pressButton('Close');
+
+  await screen.findByRole('button', { name: 'Layers' });
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: markerName })).not.toBeOnTheScreen(),
+  );
+});
+
+test('a tap on a temperature break gives its change and saves it as a spot', async () => {
+  const { store } = await renderMap({ showsBreaks: true });
+  await panMap(OFFSHORE);
+  await waitForOverlay();
+  const { points } = screen.getAllByTestId('map-polyline')[0].props;
+  const position = points[Math.floor(points.length / 2)];
+
+  fireEvent(await findMap(), 'press', position);
+  const change = (await screen.findByText(/^\d+\.\d °F in \d+ nm$/)).props.children;
+  await pressButton('Save Spot');
+  await pressButton('Save');
+
+  await waitFor(() => expect(getRecords(store, 'spots')).toHaveLength(1));
+  expect(getRecords(store, 'spots')[0]).toMatchObject({
+    name: 'Break, Jun 4',
+    note: expect.stringContaining(change),
+    lat: expect.closeTo(position.lat, 4),
+    lon: expect.closeTo(position.lon, 4),
+  });
+});
