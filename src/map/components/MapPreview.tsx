@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Position } from '@domain/geo';
 import { CARD_RADIUS, PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
 import { showRegion } from '../camera';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { fitRegionToPositions } from '../regions';
@@ -24,6 +25,7 @@ export function MapPreview({
   onPress,
   children,
 }: Props) {
+  const { colors } = useTheme();
   const region = useMemo(() => fitRegionToPositions(positions), [positions]);
   const camera = useMapCamera(() => region);
 
@@ -36,7 +38,11 @@ export function MapPreview({
       role={onPress ? 'button' : 'img'}
       aria-label={accessibilityLabel}
       onPress={onPress && (() => onPress())}
-      style={({ pressed }) => [styles.frame, { height }, pressed && onPress && styles.pressed]}
+      style={({ pressed }) => [
+        styles.frame,
+        { height, borderColor: colors.divider },
+        pressed && onPress && styles.pressed,
+      ]}
     >
       <View aria-hidden style={styles.map}>
         <ThemedMap camera={camera} accessibilityLabel={accessibilityLabel} isStatic>
@@ -48,7 +54,7 @@ export function MapPreview({
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: CARD_RADIUS, overflow: 'hidden' },
+  frame: { borderWidth: StyleSheet.hairlineWidth, borderRadius: CARD_RADIUS, overflow: 'hidden' },
   pressed: { opacity: PRESSED_OPACITY },
   map: { flex: 1, pointerEvents: 'none' },
 });
