@@ -4,7 +4,7 @@ import { formatDate } from '@domain/time/timeText';
 
 export const EXPIRY_WARNING_DAYS = 30;
 
-export type ExpiryStatus = 'valid' | 'expiring' | 'expired';
+type ExpiryStatus = 'valid' | 'expiring' | 'expired';
 
 /** An item is usable through the day on which it expires. */
 export function getExpiryStatus(expiresOn: LocalDate, today: LocalDate): ExpiryStatus {

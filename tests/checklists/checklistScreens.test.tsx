@@ -57,6 +57,20 @@ test('dragging a handle past two rows moves its item below them', async () => {
   await expectSequence(['Ice', 'Net', 'Bait']);
 });
 
+test('a drag that the system cancels moves nothing', async () => {
+  await openEditMode();
+
+  fireGestureHandler(getByGestureTestId('Reorder Bait'), [
+    { state: State.ACTIVE, translationY: 0 },
+    { translationY: 2 * ROW_HEIGHT },
+    { state: State.CANCELLED },
+  ]);
+  // Writes are serialized, so a move would be stored before this edit.
+  await updateRecord(device.store, 'checklistItems', 'Net', { text: 'Gaff' });
+
+  await expectSequence(['Bait', 'Ice', 'Gaff']);
+});
+
 test.each([
   ['moveUp', ['Ice', 'Bait', 'Net']],
   ['moveDown', ['Bait', 'Net', 'Ice']],
@@ -85,9 +99,22 @@ test('Undo restores the checks that Reset cleared', async () => {
   await openChecklist();
   await pressButton('Reset');
 
-  await pressButton('Undo');
+  await pressButton('Undo Reset');
 
   expect(await screen.findByRole('checkbox', { name: 'Ice', checked: true })).toBeOnTheScreen();
+});
+
+test('checking an item after Reset ends the offer to undo it', async () => {
+  await updateRecord(device.store, 'checklistItems', 'Ice', { checked: true });
+  await openChecklist();
+  await pressButton('Reset');
+  await screen.findByText('Undo Reset');
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Bait' }));
+  await screen.findByText('1 of 3 checked');
+  await updateRecord(device.store, 'checklistItems', 'Bait', { checked: false });
+
+  expect(await screen.findByRole('button', { name: 'Reset', disabled: true })).toBeOnTheScreen();
 });
 
 test('an expiry date 30 days away flags the item and its checklist', async () => {

@@ -26,7 +26,7 @@ export function AddItemRow({ checklistId, inputRef }: Props) {
 
   return (
     <View style={styles.row}>
-      <Icon name="plus" size={28} color="action" />
+      <Icon name="plus" size={28} color="tertiaryText" />
       <TextInput
         ref={inputRef}
         aria-label="New item"

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChecklistItem } from '@domain/records/collections';
 import { useAppStore } from '@/store/StoreContext';
@@ -5,26 +6,23 @@ import { Button } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import { useToast } from '@/ui/toast/ToastProvider';
 import { calculateProgress } from '../checklistSummaries';
 import { resetChecklist, setItemsChecked } from '../itemActions';
 
 type Props = { checklistId: string; items: readonly ChecklistItem[] };
 
+/** Undo replaces the Reset button. A toast would cover the first item, which is checked next. */
 export function ChecklistProgress({ checklistId, items }: Props) {
   const store = useAppStore();
-  const showToast = useToast();
   const { checkedCount, fraction, label } = calculateProgress(items);
+  const [resetIds, setResetIds] = useState<string[] | null>(null);
+  if (resetIds && checkedCount > 0) setResetIds(null);
 
   const undo = useAction('Couldn’t undo the reset', (ids: string[]) =>
     setItemsChecked(store, ids, true),
   );
   const reset = useAction('Couldn’t reset the checklist', async () => {
-    const uncheckedIds = await resetChecklist(store, checklistId);
-    showToast({
-      message: 'Checklist reset',
-      actions: [{ label: 'Undo', onPress: () => undo.run(uncheckedIds) }],
-    });
+    setResetIds(await resetChecklist(store, checklistId));
   });
 
   return (
@@ -33,7 +31,11 @@ export function ChecklistProgress({ checklistId, items }: Props) {
         <Text variant="caption">{label}</Text>
         <ProgressBar fraction={fraction} label="Progress" color="checklists" />
       </View>
-      <Button variant="plain" label="Reset" isDisabled={checkedCount === 0} onPress={reset.run} />
+      {resetIds ? (
+        <Button variant="plain" label="Undo Reset" onPress={() => undo.run(resetIds)} />
+      ) : (
+        <Button variant="plain" label="Reset" isDisabled={checkedCount === 0} onPress={reset.run} />
+      )}
     </View>
   );
 }

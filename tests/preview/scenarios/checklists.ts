@@ -1,3 +1,5 @@
+import { waitUntil } from '../../support/waitUntil';
+
 export async function captureSeeded(app) {
   await app.signIn();
   await app.openRoute('/checklists');
@@ -12,10 +14,22 @@ export async function captureSeeded(app) {
   await app.page.mouse.down();
   await app.page.mouse.move(handle.x + 20, handle.y + 130, { steps: 8 });
   await app.captureScreen('checklists-reordering');
+  await app.page.mouse.move(handle.x + 20, app.page.viewportSize().height - 10, { steps: 8 });
+  // Holding the row at the bottom edge scrolls the list to its end.
+  await waitUntil(async () => {
+    const { y } = await app.page.getByLabel('New item').boundingBox();
+    return y < app.page.viewportSize().height - 20;
+  });
   await app.page.mouse.up();
+  await app.captureScreen('checklists-reordered');
 
   await app.pressButton(/^Flares/);
   await app.captureScreen('checklists-item-editor');
+
+  await app.pressButton('Cancel');
+  await app.pressButton('Done');
+  await app.pressButton('Reset');
+  await app.captureScreen('checklists-reset');
 }
 
 export async function captureEmpty(app) {
