@@ -19,8 +19,11 @@ export type NoticesOutcome = { status: RefreshStatus; sizeBytes: number };
 /** Older `content` can exist with any `status`. */
 export type DistrictState = { status: NoticesStatus; content?: DistrictNotices };
 
+// `ref` keeps valtio from creating a proxy for every notice.
+type DistrictStateRef = ReturnType<typeof ref<DistrictState>>;
+
 export const getDistrictStates = defineFeatureState(() =>
-  proxy<Partial<Record<DistrictId, ReturnType<typeof ref<DistrictState>>>>>({}),
+  proxy<Partial<Record<DistrictId, DistrictStateRef>>>({}),
 );
 
 const getRunningRefreshes = defineFeatureState(

@@ -12,13 +12,13 @@ export function NoticesUnavailable({
   return status === 'offline' ? (
     <ErrorState
       title="Offline – notices unavailable"
-      message="This district’s current notices aren’t saved on this phone. Listen on VHF 16 until you have a signal."
+      message="This district’s current notices aren’t saved on this phone. They’ll load when you have a signal."
       onRetry={onRetry}
     />
   ) : (
     <ErrorState
       title="Couldn’t load notices"
-      message="There may be notices in force. Try again, or listen on VHF 16."
+      message="There may be notices in force. Try again in a few minutes."
       onRetry={onRetry}
     />
   );
