@@ -1,8 +1,9 @@
+import { z } from 'zod';
 import { HOUR_MS } from './durations';
 import type { CollectionName } from './records/collections';
 import type { ServiceDue } from './serviceDue';
 import type { ScheduleEntry } from './serviceSchedule';
-import { getInstantMs } from './time/localDates';
+import { getInstantMs, type LocalDate } from './time/localDates';
 import { formatDate } from './time/timeText';
 import { formatQuantity } from './units';
 
@@ -34,6 +35,37 @@ export function getReminderTimeMs(
   if (!days) return undefined;
   const date = kind === 'overdue' ? days.dueDate : days.dueSoonDate;
   return getInstantMs(date, REMINDER_TIME_OF_DAY_MS, timeZone);
+}
+
+/** The state of an item when its reminder was last seen to apply. */
+export const observationSchema = z.object({
+  cycleId: z.string(),
+  engineHours: z.number(),
+  date: z.string(),
+});
+
+export type Observation = z.infer<typeof observationSchema>;
+
+export function createObservation(
+  { due, engineHours }: ScheduleEntry,
+  date: LocalDate,
+): Observation {
+  return { cycleId: due.cycleId, engineHours, date };
+}
+
+/**
+ * True if the reminder of `observation` also covers `due`. Backfilling or deleting a record changes
+ * the cycle, but an item that was already past the new due point has not become overdue again.
+ */
+export function isSameReminder(
+  { cycleId, hours, days }: ServiceDue,
+  observation: Observation,
+): boolean {
+  return (
+    cycleId === observation.cycleId ||
+    (hours !== undefined && hours.dueHours <= observation.engineHours) ||
+    (days !== undefined && days.dueDate <= observation.date)
+  );
 }
 
 /** Hours read the same in both unit systems. */

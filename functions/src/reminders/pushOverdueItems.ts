@@ -1,5 +1,10 @@
 import * as logger from 'firebase-functions/logger';
-import { formatReminder, getReminderTimeMs } from '@domain/serviceReminders';
+import {
+  createObservation,
+  formatReminder,
+  getReminderTimeMs,
+  isSameReminder,
+} from '@domain/serviceReminders';
 import {
   calculateServiceSchedule,
   getServiceTimeZone,
@@ -16,7 +21,7 @@ async function pushToDevices(
   devices: UserRecords['pushTokens'],
   entry: ScheduleEntry,
   previous: Delivery | undefined,
-): Promise<Delivery> {
+): Promise<Pick<Delivery, 'isComplete' | 'remindedTokens'>> {
   const { cycleId } = entry.due;
   const { title, body } = formatReminder(entry, 'overdue');
   const remindedTokens = new Set(previous?.remindedTokens);
@@ -38,7 +43,7 @@ async function pushToDevices(
   const tokens = [...new Set(devices.map(({ token }) => token))];
   await Promise.all(tokens.map(pushToToken));
   const isComplete = tokens.every((token) => remindedTokens.has(token));
-  return { cycleId, isComplete, remindedTokens: isComplete ? [] : [...remindedTokens] };
+  return { isComplete, remindedTokens: isComplete ? [] : [...remindedTokens] };
 }
 
 /** Drops the delivery of an item that is no longer overdue, so that it can push again. */
@@ -50,11 +55,12 @@ export async function pushOverdueItems(
 ): Promise<CheckResult> {
   const { profile, pushTokens } = records;
   const timeZone = getServiceTimeZone(profile);
+  const today = getLocalDate(nowMs, timeZone);
   const canPush = profile.areServiceRemindersEnabled && pushTokens.length > 0;
 
   const overdueEntries: ScheduleEntry[] = [];
   const upcomingTimesMs: number[] = [];
-  for (const entry of calculateServiceSchedule(records, getLocalDate(nowMs, timeZone))) {
+  for (const entry of calculateServiceSchedule(records, today)) {
     const timeMs = getReminderTimeMs(entry.due, 'overdue', timeZone);
     if (timeMs === undefined) continue;
     if (timeMs <= nowMs) overdueEntries.push(entry);
@@ -62,9 +68,15 @@ export async function pushOverdueItems(
   }
 
   async function advanceDelivery(entry: ScheduleEntry): Promise<Delivery | undefined> {
-    const previous = previousDeliveries.find(({ cycleId }) => cycleId === entry.due.cycleId);
-    if (!canPush || previous?.isComplete) return previous;
-    return pushToDevices(pushGateway, pushTokens, entry, previous);
+    const itemId = entry.item.id;
+    const previous = previousDeliveries.find(
+      (delivery) => delivery.itemId === itemId && isSameReminder(entry.due, delivery.observation),
+    );
+    const needsPush = canPush && !previous?.isComplete;
+    const progress = needsPush
+      ? await pushToDevices(pushGateway, pushTokens, entry, previous)
+      : previous;
+    return progress && { ...progress, itemId, observation: createObservation(entry, today) };
   }
 
   const results = await Promise.all(overdueEntries.map(advanceDelivery));

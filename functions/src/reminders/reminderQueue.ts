@@ -1,6 +1,7 @@
 import type { DocumentReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { MINUTE_MS } from '@domain/durations';
+import { observationSchema } from '@domain/serviceReminders';
 import { writeIfUnchanged } from '../writeIfUnchanged';
 
 const COLLECTION_NAME = 'serviceReminders';
@@ -13,7 +14,8 @@ const CHANGED_CHECK_AT = 0;
 
 /** The progress of one overdue item's push. `isComplete` ends it, also for devices added later. */
 const deliverySchema = z.object({
-  cycleId: z.string(),
+  itemId: z.string(),
+  observation: observationSchema,
   remindedTokens: z.array(z.string()),
   isComplete: z.boolean(),
 });

@@ -1,15 +1,26 @@
-import { formatReminder, getReminderTimeMs, type ReminderKind } from '@domain/serviceReminders';
+import type { ServiceDue } from '@domain/serviceDue';
+import {
+  createObservation,
+  formatReminder,
+  getReminderTimeMs,
+  type Observation,
+  type ReminderKind,
+} from '@domain/serviceReminders';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
+import type { LocalDate } from '@domain/time/localDates';
 import type { LocalNotification } from '@/services/notifications';
 
 export type Reminder = {
   notification: LocalNotification;
   kind: ReminderKind;
-  cycleId: string;
+  due: ServiceDue;
+  observation: Observation;
   timeMs: number;
   /** False if the server pushes this reminder, or if the overdue reminder supersedes it. */
   isLocal: boolean;
 };
+
+type DeviceContext = { today: LocalDate; timeZone: string; hasPushToken: boolean };
 
 function needsDueSoonNotification({ due }: ScheduleEntry): boolean {
   if (due.status === 'overdue') return false;
@@ -20,10 +31,10 @@ function needsDueSoonNotification({ due }: ScheduleEntry): boolean {
 /** Returns the reminders of the entry's current cycle whose time is known. */
 export function listReminders(
   entry: ScheduleEntry,
-  timeZone: string,
-  hasPushToken: boolean,
+  { today, timeZone, hasPushToken }: DeviceContext,
 ): Reminder[] {
   const { item, due } = entry;
+  const observation = createObservation(entry, today);
   return (['dueSoon', 'overdue'] as const).flatMap((kind) => {
     const timeMs = getReminderTimeMs(due, kind, timeZone);
     if (timeMs === undefined) return [];
@@ -33,6 +44,6 @@ export function listReminders(
       href: `/service/item?id=${item.id}`,
     };
     const isLocal = kind === 'overdue' ? !hasPushToken : needsDueSoonNotification(entry);
-    return { notification, kind, cycleId: due.cycleId, timeMs, isLocal };
+    return { notification, kind, due, observation, timeMs, isLocal };
   });
 }

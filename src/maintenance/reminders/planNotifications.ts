@@ -1,3 +1,4 @@
+import { isSameReminder } from '@domain/serviceReminders';
 import type { LocalNotification } from '@/services/notifications';
 import type { Reminder } from './listReminders';
 import type { ReminderLogEntry } from './reminderLog';
@@ -8,6 +9,7 @@ const MAX_SCHEDULED_COUNT = 64;
 type NotificationPlan = {
   log: ReminderLogEntry[];
   notifications: LocalNotification[];
+  cancelledIds: string[];
 };
 
 /**
@@ -26,14 +28,16 @@ export function planNotifications(
   const log: ReminderLogEntry[] = [];
   const immediate: LocalNotification[] = [];
   const scheduled: LocalNotification[] = [];
+  const cancelledIds = new Set(previousLog.filter(({ isLocal }) => isLocal).map(({ id }) => id));
 
-  for (const { notification, ...reminder } of sortedReminders) {
+  for (const { notification, due, ...reminder } of sortedReminders) {
     const { id } = notification;
     const isDue = reminder.timeMs <= nowMs;
     const delivered = deliveredEntriesById.get(id);
 
-    if (isDue && delivered?.cycleId === reminder.cycleId) {
-      log.push(delivered);
+    if (isDue && delivered && isSameReminder(due, delivered.observation)) {
+      log.push({ ...delivered, observation: reminder.observation });
+      cancelledIds.delete(id);
     } else if (isEnabled && isDue) {
       log.push({ ...reminder, id });
       if (reminder.isLocal) immediate.push(notification);
@@ -42,5 +46,6 @@ export function planNotifications(
       if (reminder.isLocal) scheduled.push({ ...notification, timeMs: reminder.timeMs });
     }
   }
-  return { log, notifications: [...immediate, ...scheduled] };
+  for (const { id } of scheduled) cancelledIds.delete(id);
+  return { log, notifications: [...immediate, ...scheduled], cancelledIds: [...cancelledIds] };
 }

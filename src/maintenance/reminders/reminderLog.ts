@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { observationSchema } from '@domain/serviceReminders';
 import { defineLocalState } from '@/store/localState';
 
 const logEntrySchema = z.object({
   /** The notification's id. */
   id: z.string(),
   kind: z.enum(['dueSoon', 'overdue']),
-  cycleId: z.string(),
+  observation: observationSchema,
   /** The reminder counts as delivered from this time on. */
   timeMs: z.number(),
   isLocal: z.boolean(),

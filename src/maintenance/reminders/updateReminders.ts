@@ -16,6 +16,7 @@ function getPushTokenRecord(store: AppStore) {
 
 function getReminders(store: AppStore, nowMs: number): Reminder[] {
   const timeZone = getServiceTimeZone(getProfile(store));
+  const today = getLocalDate(nowMs, timeZone);
   const hasPushToken = getPushTokenRecord(store) !== undefined;
   const records = {
     boats: getRecords(store, 'boats'),
@@ -23,8 +24,8 @@ function getReminders(store: AppStore, nowMs: number): Reminder[] {
     serviceItems: getRecords(store, 'serviceItems'),
     serviceRecords: getRecords(store, 'serviceRecords'),
   };
-  return calculateServiceSchedule(records, getLocalDate(nowMs, timeZone)).flatMap((entry) =>
-    listReminders(entry, timeZone, hasPushToken),
+  return calculateServiceSchedule(records, today).flatMap((entry) =>
+    listReminders(entry, { today, timeZone, hasPushToken }),
   );
 }
 
@@ -33,7 +34,7 @@ async function reportRemindedCycles(store: AppStore): Promise<void> {
   const cycleIds = getLocalState(store, reminderLogState)
     .filter(({ kind, isLocal }) => kind === 'overdue' && isLocal)
     .filter(({ timeMs }) => timeMs <= store.services.clock.getTimeMs())
-    .map(({ cycleId }) => cycleId);
+    .map(({ observation }) => observation.cycleId);
   const remindedCycleIds = cycleIds.sort().join(' ') || undefined;
   const record = getPushTokenRecord(store);
   if (!record || record.remindedCycleIds === remindedCycleIds) return;
@@ -72,11 +73,7 @@ export async function updateReminders(store: AppStore, signal: AbortSignal): Pro
   const previousLog = getLocalState(store, reminderLogState);
   const plan = planNotifications(getReminders(store, nowMs), previousLog, { nowMs, isEnabled });
 
-  const rescheduledIds = plan.notifications.filter(({ timeMs }) => timeMs).map(({ id }) => id);
-  const obsoleteEntries = previousLog.filter(
-    (entry) => entry.isLocal && !plan.log.includes(entry) && !rescheduledIds.includes(entry.id),
-  );
-  await Promise.all(obsoleteEntries.map(({ id }) => notifications.cancelNotification(id)));
+  await Promise.all(plan.cancelledIds.map((id) => notifications.cancelNotification(id)));
   if (signal.aborted) return;
 
   // The log is stored first: if storage is full, each run would otherwise repeat the notifications.

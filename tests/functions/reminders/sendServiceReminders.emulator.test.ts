@@ -189,6 +189,11 @@ describe('an item that has been pushed', () => {
     expect(await countPushesOfRun()).toBe(0);
   });
 
+  test('logging old work that leaves it overdue does not push again', async () => {
+    await logService(110);
+    expect(await countPushesOfRun()).toBe(0);
+  });
+
   test('a new device does not get the push', async () => {
     await writeRecord('pushTokens/tablet', { token: 'token-2' });
     expect(await countPushesOfRun()).toBe(0);

@@ -65,6 +65,12 @@ describe('an interval in hours', () => {
     expect(getDeliveredTitles()).toEqual(['Overdue: Oil change', 'Overdue: Oil change']);
   });
 
+  test('logging old work that leaves the item overdue repeats nothing', async () => {
+    await setEngineHours(230);
+    await applyChange(logService, 'oil', { doneAt: '2025-06-15', hours: 110 });
+    expect(getDeliveredTitles()).toHaveLength(1);
+  });
+
   test('a restart repeats nothing', async () => {
     await setEngineHours(104);
     stopReminders();
