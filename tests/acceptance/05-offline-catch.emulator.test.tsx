@@ -31,6 +31,7 @@ async function pullCatchAndPhoto({ store }) {
 
 test('a catch added offline reaches a second device with its photo after reconnecting', async () => {
   const firstDevice = await signUpDevice(createDevice());
+  await syncNow(firstDevice.store);
   const secondDevice = await signInDevice(createDevice(firstDevice.login));
 
   firstDevice.services.network.setState('offline');
