@@ -6,6 +6,8 @@ import { ThemedMap } from '@/map/components/ThemedMap';
 import { useHomeCamera } from '@/map/hooks/useHomeCamera';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useLocalState } from '@/store/localState';
+import { AreaOutlines } from '@/offline-areas/components/AreaOutlines';
+import { TrackLayer } from '@/trips/components/TrackLayer';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { layerSelectionState } from '../layers/layerSelection';
 import { MapLayers } from '../layers/MapLayers';
@@ -43,6 +45,8 @@ export function ConditionsMapScreen() {
         onLongPress={dropPin}
       >
         <MapLayers selection={selection} layerView={layerView} />
+        <AreaOutlines />
+        <TrackLayer />
         <SelectionLayer />
       </ThemedMap>
       <TopControls />
