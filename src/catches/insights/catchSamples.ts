@@ -2,25 +2,36 @@ import type { Catch, CatchConditions } from '@domain/records/collections';
 import { getLocalDate, getTimeOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { getCatchTimeZone } from '../catchTimes';
 
-/** The values by which a catch is categorized. `date` and `timeOfDayMs` are local to the catch. */
-export type CatchSample = Pick<Catch, 'caughtAt' | 'bait'> &
-  Pick<CatchConditions, 'tideStage' | 'sstF'> & { date: LocalDate; timeOfDayMs: number };
+type LocalTime = { date: LocalDate; timeOfDayMs: number };
 
-// Finding a zone searches the tide stations, so a whole log is resolved on a 0.1° grid.
+/** The values by which a catch is categorized. */
+export type CatchSample = LocalTime &
+  Pick<Catch, 'bait'> &
+  Pick<CatchConditions, 'tideStage' | 'sstF'>;
+
+// Records are immutable, so a result stays valid for as long as its record exists.
+const localTimes = new WeakMap<Catch, LocalTime>();
+
 function roundToTenths(degrees: number): number {
   return Math.round(degrees * 10) / 10;
 }
 
-export function createCatchSample(
-  { caughtAt, lat, lon, bait }: Catch,
-  snapshot: CatchConditions | undefined,
-): CatchSample {
+// Finding a zone searches the tide stations, so a whole log is resolved on a 0.1° grid.
+function calculateLocalTime({ caughtAt, lat, lon }: Catch): LocalTime {
   const timeZone = getCatchTimeZone({ lat: roundToTenths(lat), lon: roundToTenths(lon) });
   return {
-    caughtAt,
     date: getLocalDate(caughtAt, timeZone),
     timeOfDayMs: getTimeOfDayMs(caughtAt, timeZone),
-    bait,
+  };
+}
+
+export function createCatchSample(catchRecord: Catch, snapshot?: CatchConditions): CatchSample {
+  const localTime = localTimes.get(catchRecord) ?? calculateLocalTime(catchRecord);
+  localTimes.set(catchRecord, localTime);
+  return {
+    date: localTime.date,
+    timeOfDayMs: localTime.timeOfDayMs,
+    bait: catchRecord.bait,
     tideStage: snapshot?.tideStage,
     sstF: snapshot?.sstF,
   };

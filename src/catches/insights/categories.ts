@@ -1,6 +1,7 @@
 import { calculateMoonPhase } from '@domain/astronomy/moonPhase';
 import { DAY_MS } from '@domain/durations';
 import { normalizeSearchText } from '@domain/searchText';
+import type { LocalDate } from '@domain/time/localDates';
 import { MONTH_NAMES } from '@domain/time/timeText';
 import { convertToDisplay, getUnitSymbol, type UnitSystem } from '@domain/units';
 import type { CatchSample } from './catchSamples';
@@ -29,6 +30,9 @@ const TIME_OF_DAY_LABELS = [
 const MOON_LABELS = ['New moon', 'First quarter', 'Full moon', 'Last quarter'];
 
 const TEMPERATURE_BIN_WIDTHS: Record<UnitSystem, number> = { imperial: 5, metric: 3 };
+
+// Calculating the moon's phase would otherwise dominate the cost of a long log.
+const moonLabelIndexesByDate = new Map<LocalDate, number>();
 
 function groupSamples<Key>(
   samples: readonly CatchSample[],
@@ -65,12 +69,19 @@ export function groupByTimeOfDay(samples: readonly CatchSample[]): Category[] {
   );
 }
 
+function getMoonLabelIndex(date: LocalDate): number {
+  let index = moonLabelIndexesByDate.get(date);
+  if (index === undefined) {
+    const { cycleFraction } = calculateMoonPhase(Date.parse(date) + DAY_MS / 2);
+    index = Math.round(cycleFraction * MOON_LABELS.length) % MOON_LABELS.length;
+    moonLabelIndexesByDate.set(date, index);
+  }
+  return index;
+}
+
 /** Groups by the nearest principal phase, so each category is the week centered on one. */
 export function groupByMoonPhase(samples: readonly CatchSample[]): Category[] {
-  return groupByLabelIndex(samples, MOON_LABELS, ({ caughtAt }) => {
-    const { cycleFraction } = calculateMoonPhase(caughtAt);
-    return Math.round(cycleFraction * MOON_LABELS.length) % MOON_LABELS.length;
-  });
+  return groupByLabelIndex(samples, MOON_LABELS, ({ date }) => getMoonLabelIndex(date));
 }
 
 export function groupByMonth(samples: readonly CatchSample[]): Category[] {

@@ -1,10 +1,14 @@
 import type { LocalDate } from '@domain/time/localDates';
+import type { CatchSample } from './catchSamples';
 import type { Category } from './categories';
 
 export const MIN_CATCH_COUNT = 10;
 export const MIN_DAY_COUNT = 5;
 
-/** The z-score of a sign test between the two leading categories; 2 is about the 5% level. */
+/** A leader has at least this many times the catches of any other category. */
+const MIN_COUNT_RATIO = 1.5;
+
+/** Chance alone gives two equal categories a larger difference about 5% of the time. */
 const MIN_Z_SCORE = 2;
 
 export type Pattern = {
@@ -16,33 +20,47 @@ export type Pattern = {
   leader?: Category;
 };
 
-/**
- * Fish from one school are not independent observations, so every day has a total weight of 1,
- * which is divided equally among its catches.
- */
-function findLeader(
-  categories: readonly Category[],
-  countsByDate: Map<LocalDate, number>,
-): Category | undefined {
-  const calculateWeight = ({ samples }: Category) =>
-    samples.reduce((sum, { date }) => sum + 1 / (countsByDate.get(date) ?? 1), 0);
-  const [largest, ...others] = [...categories].sort((a, b) => b.samples.length - a.samples.length);
-  if (!largest) return undefined;
+type DailyCounts = Map<LocalDate, number>;
 
-  const weight = calculateWeight(largest);
-  const nextWeight = Math.max(0, ...others.map(calculateWeight));
-  const zScore = (weight - nextWeight) / Math.sqrt(weight + nextWeight);
-  return zScore >= MIN_Z_SCORE ? largest : undefined;
+function countByDate(samples: readonly CatchSample[]): DailyCounts {
+  const counts: DailyCounts = new Map();
+  for (const { date } of samples) counts.set(date, (counts.get(date) ?? 0) + 1);
+  return counts;
+}
+
+/**
+ * A paired sign-flip test. Fish from one school are not independent, so each observation is a day:
+ * the difference between the two categories' shares of that day's catches.
+ */
+function calculateZScore(first: DailyCounts, second: DailyCounts, totals: DailyCounts): number {
+  let sum = 0;
+  let sumOfSquares = 0;
+  totals.forEach((total, date) => {
+    const difference = ((first.get(date) ?? 0) - (second.get(date) ?? 0)) / total;
+    sum += difference;
+    sumOfSquares += difference ** 2;
+  });
+  return sum / Math.sqrt(sumOfSquares);
+}
+
+function findLeader(categories: readonly Category[], totals: DailyCounts): Category | undefined {
+  const [largest, ...others] = [...categories].sort((a, b) => b.samples.length - a.samples.length);
+  const nextCount = others[0]?.samples.length ?? 0;
+  if (!largest || largest.samples.length < nextCount * MIN_COUNT_RATIO) return undefined;
+
+  const largestCounts = countByDate(largest.samples);
+  const isSignificant = others.every(
+    ({ samples }) => calculateZScore(largestCounts, countByDate(samples), totals) >= MIN_Z_SCORE,
+  );
+  return isSignificant ? largest : undefined;
 }
 
 export function findPattern(categories: readonly Category[]): Pattern {
   const samples = categories.flatMap((category) => category.samples);
-  const countsByDate = new Map<LocalDate, number>();
-  for (const { date } of samples) countsByDate.set(date, (countsByDate.get(date) ?? 0) + 1);
-
+  const totals = countByDate(samples);
   const catchCount = samples.length;
-  const dayCount = countsByDate.size;
+  const dayCount = totals.size;
   const isSampleSufficient = catchCount >= MIN_CATCH_COUNT && dayCount >= MIN_DAY_COUNT;
-  const leader = isSampleSufficient ? findLeader(categories, countsByDate) : undefined;
+  const leader = isSampleSufficient ? findLeader(categories, totals) : undefined;
   return { catchCount, dayCount, isSampleSufficient, leader };
 }

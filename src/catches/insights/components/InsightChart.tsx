@@ -11,7 +11,7 @@ const MAX_BAR_COUNT = 20;
 
 function describePattern({ leader, isSampleSufficient }: Insight): string {
   if (leader) return `${leader.label} stands out`;
-  return isSampleSufficient ? 'No clear favorite' : 'Too few to tell';
+  return isSampleSufficient ? 'No single favorite' : 'Too few to tell';
 }
 
 type Props = { insight: Insight; totalCatchCount: number };
