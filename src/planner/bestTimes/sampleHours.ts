@@ -28,9 +28,16 @@ function splitIntoHours({ startMs, endMs }: TimeRange): TimeRange[] {
 }
 
 // The forecast is interpolated between steps, so its maximum is at a step or an end of the hour.
-function sampleMaxReadings(point: MarinePoint, { startMs, endMs }: TimeRange): Readings {
-  const timesMs = new Set([startMs, Math.max(startMs, floorToStep(endMs)), endMs]);
-  return calculateMaxReadings([...timesMs].map((timeMs) => sampleForecast(point, timeMs)));
+function listSampleTimesMs({ startMs, endMs }: TimeRange): number[] {
+  return [startMs, Math.max(startMs, floorToStep(endMs)), endMs];
+}
+
+function listMaxReadings(point: MarinePoint, ranges: TimeRange[]): Readings[] {
+  const timesMs = [...new Set(ranges.flatMap(listSampleTimesMs))];
+  const stepsByTime = new Map(timesMs.map((timeMs) => [timeMs, sampleForecast(point, timeMs)]));
+  return ranges.map((range) =>
+    calculateMaxReadings(listSampleTimesMs(range).map((timeMs) => stepsByTime.get(timeMs) ?? {})),
+  );
 }
 
 function listMovingTides({ getHeightFt }: TidePrediction, ranges: TimeRange[]) {
@@ -52,6 +59,7 @@ export function sampleHours(
   prediction: TidePrediction | undefined,
 ): Hour[] {
   const ranges = splitIntoHours(query);
+  const maxReadings = listMaxReadings(point, ranges);
   const movingTides = prediction ? listMovingTides(prediction, ranges) : [];
   const solunarPeriods = calculateSolunarPeriods(query);
   const dawnDuskIntervals = calculateDawnDuskIntervals(query);
@@ -62,7 +70,7 @@ export function sampleHours(
     const dayOrNight = nightIntervals.some(containsHour) ? 'night' : 'day';
     return {
       ...range,
-      ...sampleMaxReadings(point, range),
+      ...maxReadings[index],
       light: dawnDuskIntervals.find(containsHour)?.kind ?? dayOrNight,
       solunarPeriod: solunarPeriods.find(containsHour)?.kind,
       movingTide: movingTides[index],

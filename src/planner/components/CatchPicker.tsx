@@ -1,5 +1,6 @@
 import type { Catch } from '@domain/records/collections';
 import { formatDate } from '@domain/time/timeText';
+import { sortNewestFirst } from '@/catches/catchOrder';
 import { describeSize } from '@/catches/catchText';
 import { getCatchDate } from '@/catches/catchTimes';
 import { CatchFilterBar } from '@/catches/components/CatchFilterBar';
@@ -24,7 +25,7 @@ export function CatchPicker({ onSelect, onClose }: Props) {
       onClose={onClose}
     >
       <List
-        data={matches}
+        data={sortNewestFirst(matches)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <Row

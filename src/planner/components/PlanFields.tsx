@@ -30,7 +30,9 @@ function useSpotOptions(selectedId: string | undefined, hasNewSpot: boolean): Op
 
 function getSpotHint(spot: SpotValues | undefined, isNewSpot: boolean): string | undefined {
   if (!spot) return 'Choose a spot to see that day’s tides, solunar periods and forecast.';
-  return isNewSpot ? `Saving adds ${formatCoordinates(spot)} to your spots.` : undefined;
+  return isNewSpot
+    ? `${formatCoordinates(spot)}\nAdded to your saved spots with this plan.`
+    : undefined;
 }
 
 type Props = { editor: EditorState<PlanValues>; newSpot?: SpotValues };

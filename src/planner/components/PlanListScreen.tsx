@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { formatCount } from '@domain/numberText';
-import { getLocalDate } from '@domain/time/localDates';
-import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/store/useRecords';
 import { Button } from '@/ui/Button';
-import { useNow } from '@/ui/hooks/useNow';
+import { useToday } from '@/ui/hooks/useToday';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeading } from '@/ui/List';
 import { RecordList } from '@/ui/RecordList';
@@ -28,8 +26,7 @@ function NoPlans() {
 }
 
 export function PlanListScreen() {
-  const { clock } = useServices();
-  const today = getLocalDate(useNow(), clock.getTimeZone());
+  const today = useToday();
   const plans = useRecords('plans');
   const items = useMemo(() => listPlanItems(plans, today), [plans, today]);
   const hasPlans = plans.length > 0;

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { joinText } from '@/conditions/calculations/conditionsText';
 import { Badge } from '@/ui/Badge';
-import { useUnits } from '@/ui/hooks/useUnits';
 import { Button } from '@/ui/Button';
+import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
+import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { useWindowPlan, type WindowContext } from '../hooks/useWindowPlan';
 import type { FishingWindow } from '../rankWindows';
 import {
@@ -43,5 +44,5 @@ export function WindowRow({ window, rank, context }: Props) {
 
 const styles = StyleSheet.create({
   rank: { width: 32, height: 32 },
-  button: { paddingHorizontal: 12, marginLeft: -8 },
+  button: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 12, marginLeft: -8 },
 });

@@ -31,7 +31,7 @@ function DayColumn({ day, windows, timeZone, columnWidth }: ColumnProps & { day:
     return groupRuns(day.hours, getValue).map(({ value, items }) => {
       const { startMs } = items[0];
       const y = (getTimeOfDayMs(startMs, timeZone) / HOUR_MS) * HOUR_HEIGHT;
-      const lastStartMs = startMs + (items.length - 1) * HOUR_MS;
+      const lastStartMs = items.at(-1)?.startMs ?? startMs;
       const endY = (getTimeOfDayMs(lastStartMs, timeZone) / HOUR_MS + 1) * HOUR_HEIGHT;
       return { key: startMs, value, box: { y, width: columnWidth, height: endY - y } };
     });
@@ -45,11 +45,11 @@ function DayColumn({ day, windows, timeZone, columnWidth }: ColumnProps & { day:
   return (
     <View style={styles.column}>
       <Svg width={columnWidth} height={GRID_HEIGHT}>
-        {layOutRuns((hour) => hour.status).map(({ key, value, box }) => (
-          <StatusMark key={key} status={value} box={box} />
-        ))}
         {layOutRuns((hour) => hour.light).map(({ key, value, box }) => (
           <LightMark key={key} light={value} box={box} />
+        ))}
+        {layOutRuns((hour) => hour.status).map(({ key, value, box }) => (
+          <StatusMark key={key} status={value} box={box} />
         ))}
         {layOutRuns((hour) => hour.movingTide).map(({ key, value, box }) => (
           <TideMark key={key} kind={value} box={box} x={columnWidth * 0.3} />

@@ -18,7 +18,7 @@ export const WeekChart = memo(function WeekChart({ hours, windows, limits, timeZ
   const { units } = useUnits();
   const { width, onLayout } = useChartWidth();
   const days = groupByDay(hours, timeZone);
-  const columnWidth = (width - AXIS_WIDTH) / days.length - COLUMN_GAP;
+  const columnWidth = Math.max((width - AXIS_WIDTH) / days.length - COLUMN_GAP, 0);
   const summary = days.map((day) => describeDay(day, units)).join('. ');
 
   return (

@@ -42,9 +42,7 @@ export function StatusMark({ status, box }: { status: HourStatus; box: MarkBox }
 export function LightMark({ light, box }: { light: Hour['light']; box: MarkBox }) {
   const { colors, isDark } = useTheme();
   if (light === 'day') return null;
-  const shade = isDark
-    ? { fill: colors.page, opacity: 0.55 }
-    : { fill: colors.text, opacity: 0.12 };
+  const shade = isDark ? { fill: colors.page } : { fill: colors.text, opacity: 0.12 };
   if (light === 'night') return <Rect {...box} {...shade} />;
 
   const centerY = box.y + box.height / 2;

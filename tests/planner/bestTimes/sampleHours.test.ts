@@ -1,0 +1,77 @@
+import { HOUR_MS } from '@domain/durations';
+import { createTile } from '@tests/support/tiles';
+import { getDayRange } from '@/conditions/calculations/dayRange';
+import { groupByDay } from '@/planner/bestTimes/chartDays';
+import { sampleHours } from '@/planner/bestTimes/sampleHours';
+
+const TIME_ZONE = 'America/New_York';
+const OFF_TAMPA_BAY = { lat: 27.6, lon: -82.9 };
+const POINT_WITHOUT_TILES = { surface: 'water' };
+
+function createQuery(startHour, endHour) {
+  return { lat: 0, lon: 0, startMs: startHour * HOUR_MS, endMs: endHour * HOUR_MS };
+}
+
+/** `heightsFt` has one value for each 3-hour step from time 0. */
+function createWavePoint(heightsFt) {
+  const tile = createTile({ waveHeightFt: heightsFt.map((heightFt) => [[heightFt]]) });
+  return { surface: 'water', waves: { tile, position: { lat: 0, lon: 0 }, distanceNm: 0 } };
+}
+
+function sampleDays(date, dayCount) {
+  return sampleHours(
+    { ...OFF_TAMPA_BAY, ...getDayRange(date, TIME_ZONE, dayCount) },
+    POINT_WITHOUT_TILES,
+  );
+}
+
+test('gives each hour the higher reading of its two ends', () => {
+  const hours = sampleHours(createQuery(0, 6), createWavePoint([0, 3, 0]));
+  expect(hours.map((hour) => hour.waveHeightFt)).toEqual(
+    [1, 2, 3, 3, 2, 1].map((value) => expect.closeTo(value)),
+  );
+});
+
+test('finds a peak inside the hour in a time zone with a half-hour offset', () => {
+  const [hour] = sampleHours(createQuery(2.5, 3.5), createWavePoint([0, 6, 0]));
+  expect(hour.waveHeightFt).toBe(6);
+});
+
+test('has no reading for an hour in which the forecast ends', () => {
+  const [hour] = sampleHours(createQuery(4, 5), createWavePoint([1, 1]));
+  expect(hour.waveHeightFt).toBeUndefined();
+});
+
+test('marks the tide as moving except around high and low water', () => {
+  // Low water is at hours 0 and 12, and high water at hour 6.
+  const prediction = { getHeightFt: (timeMs) => -Math.cos((Math.PI * timeMs) / (6 * HOUR_MS)) };
+  const hours = sampleHours(createQuery(0, 12), POINT_WITHOUT_TILES, prediction);
+  expect(hours.map((hour) => hour.movingTide)).toEqual([
+    undefined,
+    ...Array(4).fill('incoming'),
+    undefined,
+    undefined,
+    ...Array(4).fill('outgoing'),
+    undefined,
+  ]);
+});
+
+test('places dawn and dusk around a 7:23 am sunrise and a 5:52 pm sunset', () => {
+  const hours = sampleDays('2027-01-07', 1);
+  expect([2, 7, 12, 17, 22].map((index) => hours[index].light)).toEqual([
+    'night',
+    'dawn',
+    'day',
+    'dusk',
+    'night',
+  ]);
+});
+
+test('places a major period at midday on the day of a new moon', () => {
+  expect(sampleDays('2027-01-07', 1)[12].solunarPeriod).toBe('major');
+});
+
+test('covers seven local days across a clock change', () => {
+  const days = groupByDay(sampleDays('2027-03-12', 7), TIME_ZONE);
+  expect(days.map((day) => day.hours.length)).toEqual([24, 24, 23, 24, 24, 24, 24]);
+});
