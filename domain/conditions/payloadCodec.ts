@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzlibSync, zlibSync } from 'fflate';
 import type { ConditionsKey, ConditionsType } from './keys';
-import type { ConditionsPayloads, TideCurve } from './payloads';
+import type { ConditionsPayloads, TideCurve, TideExtreme } from './payloads';
 import { decodeTile, encodeTile } from './tileCodec';
 
 // After an increment, empty the conditionsCache collection: its documents would count as fresh.
@@ -14,6 +14,9 @@ type Codec<Payload> = {
 
 /** Differences between consecutive quantized heights compress far better than the heights. */
 type DeltaEncodedCurve = { startMs: number; stepMs: number; deltas: number[] };
+
+/** Columns with time differences take less than half the size of a list of objects. */
+type ColumnarExtremes = { kinds: TideExtreme['kind'][]; deltasMs: number[]; heightsFt: number[] };
 
 function encodeJson(value: unknown): Uint8Array {
   return zlibSync(strToU8(JSON.stringify(value)));
@@ -40,10 +43,28 @@ function decodeCurve(bytes: Uint8Array): TideCurve {
   return { startMs, stepMs, heightsFt };
 }
 
+function encodeExtremes(extremes: TideExtreme[]): Uint8Array {
+  return encodeJson({
+    kinds: extremes.map(({ kind }) => kind),
+    deltasMs: extremes.map(({ timeMs }, index) => timeMs - (extremes[index - 1]?.timeMs ?? 0)),
+    heightsFt: extremes.map(({ heightFt }) => heightFt),
+  } satisfies ColumnarExtremes);
+}
+
+function decodeExtremes(bytes: Uint8Array): TideExtreme[] {
+  const columns = decodeJson<ColumnarExtremes>(bytes);
+  if (Array.isArray(columns)) return columns; // A document that was cached as a list of objects.
+  let timeMs = 0;
+  return columns.kinds.map((kind, index) => {
+    timeMs += columns.deltasMs[index]!;
+    return { kind, timeMs, heightFt: columns.heightsFt[index]! };
+  });
+}
+
 const JSON_CODEC = { encode: encodeJson, decode: decodeJson };
 
 const CODECS: { [Type in ConditionsType]: Codec<ConditionsPayloads[Type]> } = {
-  tideExtremes: JSON_CODEC,
+  tideExtremes: { encode: encodeExtremes, decode: decodeExtremes },
   tideCurve: { encode: encodeCurve, decode: decodeCurve },
   currentEvents: JSON_CODEC,
   waterLevel: JSON_CODEC,

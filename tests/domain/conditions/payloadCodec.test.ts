@@ -1,6 +1,7 @@
 import { decodePayload, encodePayload } from '@domain/conditions/payloadCodec';
 
 const CURVE_KEY = { type: 'tideCurve', stationId: '8726520', year: 2027, month: 1 };
+const EXTREMES_KEY = { type: 'tideExtremes', stationId: '8726520', year: 2027 };
 const ZONE_KEY = { type: 'marineZone', latTenths: 184, lonTenths: -672 };
 
 function encodeAndDecode(key, payload) {
@@ -28,6 +29,22 @@ test('a month of 6-minute heights takes under 5 kB', () => {
   );
   const bytes = encodePayload(CURVE_KEY, { startMs: 0, stepMs: 360_000, heightsFt });
   expect(bytes.length).toBeLessThan(5000);
+});
+
+describe('a year of highs and lows', () => {
+  const extremes = Array.from({ length: 1411 }, (_, index) => ({
+    kind: index % 2 === 0 ? 'high' : 'low',
+    timeMs: Date.UTC(2027, 0, 1, 0, Math.round(372.6 * index + 25 * Math.sin(index * 1.7))),
+    heightFt: Number(((index % 2 === 0 ? 5 : 0.1) + Math.sin(index / 9.1)).toFixed(3)),
+  }));
+
+  test('is preserved exactly', () => {
+    expect(encodeAndDecode(EXTREMES_KEY, extremes)).toEqual(extremes);
+  });
+
+  test('takes under 6 kB', () => {
+    expect(encodePayload(EXTREMES_KEY, extremes).length).toBeLessThan(6000);
+  });
 });
 
 test('a missing tile cell stays missing', () => {
