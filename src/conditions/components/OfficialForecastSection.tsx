@@ -33,7 +33,7 @@ export function OfficialForecastSection({ zoneConditions, time }: Props) {
         <Row
           title={zone.name ?? zoneName ?? `Zone ${zone.zoneId}`}
           subtitle={joinText([
-            isNearby && 'Nearest saved zone',
+            isNearby && 'Nearest saved zone; may not cover this point',
             `Issued ${formatWeekdayTime(data.entry.issuedAt, time)}`,
             formatAge(data.entry.issuedAt, time.nowMs),
           ])}

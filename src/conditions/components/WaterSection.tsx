@@ -35,10 +35,15 @@ const MISSING_READING_REASONS: Record<ConditionsStatus, string> = {
   ready: 'Under clouds or too close to land',
 };
 
+/** A gap in a saved image is not caused by the connection. */
+function describeMissingReading({ entry, status }: ConditionsState): string {
+  return MISSING_READING_REASONS[entry && status !== 'loading' ? 'ready' : status];
+}
+
 function SatelliteRow({ icon, label, reading, detail, state = INITIAL_STATE, nowMs }: RowProps) {
   const subtitle = reading
     ? joinText([detail, describeSource(state.entry, 'imaged', nowMs)], '\n')
-    : MISSING_READING_REASONS[state.status];
+    : describeMissingReading(state);
   return <Row icon={icon} title={`${label} · ${reading || MISSING_VALUE}`} subtitle={subtitle} />;
 }
 

@@ -16,6 +16,7 @@ import { UiProvider } from '@/ui/UiProvider';
 
 const NOW_MS = Date.parse('2027-01-07T10:00-05:00');
 const OFF_TAMPA_BAY = { lat: 27.6, lon: -82.9 };
+const NEARBY_POINT = { lat: 27.5, lon: -83.1 };
 const OLD_TAMPA_BAY = { lat: 27.95, lon: -82.63 };
 const ST_PETERSBURG = findStation('tide', '8726520');
 
@@ -61,12 +62,16 @@ function waitUntilLoaded() {
   return waitFor(() => expect(screen.queryAllByText(/…/).length).toBe(0));
 }
 
-async function renderOnDevice(device, element) {
+function startRendering(device, element) {
   render(
     <StoreProvider store={device.store}>
       <UiProvider mode="day">{element}</UiProvider>
     </StoreProvider>,
   );
+}
+
+async function renderOnDevice(device, element) {
+  startRendering(device, element);
   await waitUntilLoaded();
 }
 
@@ -299,14 +304,64 @@ describe('a cached report', () => {
     expect(screen.getByText('Advisories unavailable')).toBeOnTheScreen();
   });
 
+  test('attributes a gap in its image to clouds, not to being offline', async () => {
+    const tile = createProvider(async (key) => {
+      const result = await fetchLastResult({ tile: memoizedProvider }, key);
+      if (key.layer !== 'clarity') return result;
+      const visibilityFt = result.payload.values.visibilityFt.map(() => NaN);
+      return { ...result, payload: { ...result.payload, values: { visibilityFt } } };
+    });
+    const device = await cacheReport(OFF_TAMPA_BAY, { tile });
+    device.services.network.setState('offline');
+    device.services.clock.advanceTime(30 * HOUR_MS);
+
+    await renderReport(OFF_TAMPA_BAY, device);
+
+    expect(screen.getAllByText(/^Under clouds/)).not.toHaveLength(0);
+  });
+
   test('supplies its zone to a nearby point that is first opened offline', async () => {
     const device = await cacheReport(OFF_TAMPA_BAY);
     device.services.network.setState('offline');
 
-    await renderReport({ lat: 27.5, lon: -83.1 }, device);
+    await renderReport(NEARBY_POINT, device);
 
     expect(await screen.findByText(/^Nearest saved zone/)).toBeOnTheScreen();
     expect(screen.getByText(/^Waters off /)).toBeOnTheScreen();
+  });
+
+  test('supplies its zone to a nearby point while the network hangs', async () => {
+    const device = await cacheReport(OFF_TAMPA_BAY);
+    device.services.network.setState('hanging');
+
+    startRendering(device, <StatefulReport position={NEARBY_POINT} />);
+
+    expect(await screen.findByText(/^Nearest saved zone/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [
+      'an advisory',
+      createZoneProviders([{ id: '1', event: 'Gale Warning', description: 'Gale.' }]),
+    ],
+    ['a headline', createZoneProviders([], ['GALE WARNING'])],
+  ])('marks %s as that of another zone at a nearby point', async (_, providers) => {
+    const device = await cacheReport(OFF_TAMPA_BAY, providers);
+    device.services.network.setState('offline');
+
+    await renderReport(NEARBY_POINT, device);
+
+    expect(await screen.findByText('in the nearest saved zone')).toBeOnTheScreen();
+  });
+
+  test('does not claim that a nearby point has no advisories', async () => {
+    const device = await cacheReport(OFF_TAMPA_BAY, createZoneProviders([]));
+    device.services.network.setState('offline');
+
+    await renderReport(NEARBY_POINT, device);
+    await screen.findByText(/^Nearest saved zone/);
+
+    expect(screen.getByText('Advisories unavailable')).toBeOnTheScreen();
   });
 });
 

@@ -41,10 +41,12 @@ export function AdvisoryLine({ zoneConditions, time }: Props) {
   const { advisories, isCurrent } = createAdvisoryReport(data.entry, time.nowMs);
   const [advisory] = advisories;
   const [headline] = listRecentHeadlines(forecast.entry, time.nowMs);
+  const zoneNote = isNearby ? 'in the nearest saved zone' : undefined;
 
   if (advisory) {
     const otherCount = advisories.length - 1;
     const detail = joinText([
+      zoneNote,
       listPeriodTexts(advisory, time)[0],
       otherCount > 0 && `${otherCount} more`,
       !isCurrent && 'may have changed',
@@ -63,18 +65,13 @@ export function AdvisoryLine({ zoneConditions, time }: Props) {
       </NoticeLine>
     );
   }
-  if (headline)
-    return <NoticeLine icon="alert" color="warning" title={formatTitleCase(headline)} />;
-  if (isCurrent) {
-    const detail = isNearby ? 'in the nearest saved zone' : undefined;
-    return (
-      <NoticeLine
-        icon="check-circle"
-        color="success"
-        title="No marine advisories"
-        detail={detail}
-      />
-    );
+  if (headline) {
+    const title = formatTitleCase(headline);
+    return <NoticeLine icon="alert" color="warning" title={title} detail={zoneNote} />;
+  }
+  // A neighboring zone without advisories says nothing about this point.
+  if (isCurrent && !isNearby) {
+    return <NoticeLine icon="check-circle" color="success" title="No marine advisories" />;
   }
   if (zone === null) {
     return (
@@ -84,12 +81,13 @@ export function AdvisoryLine({ zoneConditions, time }: Props) {
   if (data.status === 'loading') {
     return <NoticeLine icon="timer-sand" color="secondaryText" title="Checking advisories…" />;
   }
+  const lastCheck = data.entry && `last checked ${formatAge(data.entry.fetchedAt, time.nowMs)}`;
   return (
     <NoticeLine
       icon="help-circle"
       color="warning"
       title="Advisories unavailable"
-      detail={data.entry && `last checked ${formatAge(data.entry.fetchedAt, time.nowMs)}`}
+      detail={isNearby ? 'for this point' : lastCheck}
       trailing={<RetryButton subject="advisories" data={data} />}
     />
   );
