@@ -5,31 +5,35 @@ import type { ConditionsEntry } from '@/conditions/cache/conditionsState';
 import { getAdvisoryRange, listRecentHeadlines } from '@/conditions/calculations/advisories';
 
 const HAZARD_PATTERN = /ADVISORY|WARNING|WATCH/;
-const STATED_PERIOD_PATTERN = /IN EFFECT/;
+const STATED_END_PATTERN = /THROUGH|UNTIL|EXPIRES/;
 
-/** How long after its issue a headline that states no period, such as "GALE WARNING", applies. */
+/** How long after its issue a headline that states no end, such as "GALE WARNING", applies. */
 const DEFAULT_HEADLINE_DURATION_MS = 2 * DAY_MS;
 
-// A period stated in words is not parsed, so its end is unknown.
-function getHeadlineRange(headline: string, issuedAt: number): TimeRange {
-  const durationMs = STATED_PERIOD_PATTERN.test(headline) ? Infinity : DEFAULT_HEADLINE_DURATION_MS;
-  return { startMs: issuedAt, endMs: issuedAt + durationMs };
-}
-
-/** Lists the ranges of `advisories`, and of the hazards that only `forecastEntry` announces. */
+/** Lists the ranges of the listed advisories, and of the hazards that only a headline announces. */
 export function listAdvisoryRanges(
-  advisories: readonly Advisory[],
+  advisoriesEntry: ConditionsEntry<Advisory[]> | undefined,
   forecastEntry: ConditionsEntry<MarineForecast> | undefined,
   nowMs: number,
 ): TimeRange[] {
+  const advisories = advisoriesEntry?.payload ?? [];
   const ranges = advisories.map(getAdvisoryRange);
   if (!forecastEntry) return ranges;
 
-  const isListed = (headline: string) =>
-    advisories.some(({ event }) => headline.includes(event.toUpperCase()));
-  const headlineRanges = listRecentHeadlines(forecastEntry, nowMs)
+  const { issuedAt } = forecastEntry;
+  const isListNewer = advisoriesEntry !== undefined && advisoriesEntry.fetchedAt > issuedAt;
+  const unlistedHeadlines = listRecentHeadlines(forecastEntry, nowMs)
     .map((headline) => headline.toUpperCase())
-    .filter((headline) => HAZARD_PATTERN.test(headline) && !isListed(headline))
-    .map((headline) => getHeadlineRange(headline, forecastEntry.issuedAt));
-  return [...ranges, ...headlineRanges];
+    .filter((headline) => HAZARD_PATTERN.test(headline))
+    .filter((headline) => !advisories.some(({ event }) => headline.includes(event.toUpperCase())));
+
+  for (const headline of unlistedHeadlines) {
+    if (!STATED_END_PATTERN.test(headline)) {
+      ranges.push({ startMs: issuedAt, endMs: issuedAt + DEFAULT_HEADLINE_DURATION_MS });
+    } else if (!isListNewer) {
+      // An end stated in words is not parsed. Only a newer list shows that it has passed.
+      ranges.push({ startMs: issuedAt, endMs: Infinity });
+    }
+  }
+  return ranges;
 }

@@ -40,8 +40,8 @@ export function useBestTimes(position: Position, tideStationId?: string) {
   const advisoriesEntry = zoneConditions.advisories.entry;
   const forecastEntry = zoneConditions.forecast.entry;
   const ranking = useMemo(() => {
-    const { advisories, isCurrent } = createAdvisoryReport(advisoriesEntry, nowMs);
-    const advisoryRanges = listAdvisoryRanges(advisories, forecastEntry, nowMs);
+    const { isCurrent } = createAdvisoryReport(advisoriesEntry, nowMs);
+    const advisoryRanges = listAdvisoryRanges(advisoriesEntry, forecastEntry, nowMs);
     const hours = assessHours(sampledHours, { limits, advisoryRanges, nowMs });
     return { hours, windows: rankWindows(hours, limits), areAdvisoriesKnown: isCurrent };
   }, [sampledHours, advisoriesEntry, forecastEntry, limits, nowMs]);
