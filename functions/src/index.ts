@@ -1,11 +1,16 @@
+import { setGlobalOptions } from 'firebase-functions/options';
 import { defineString } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
 import { createLiveDependencies } from './createLiveDependencies';
 import { createWebhookPushGateway } from './reminders/pushGateway';
 
+// Defaults, which a function can override. `maxInstances` bounds the cost of a burst of calls.
+setGlobalOptions({ memory: '512MiB', maxInstances: 2 });
+
 // `firebase deploy` prompts for each declared parameter and sets it as an environment variable.
 defineString('PROVIDER_CONTACT', {
   description: 'Email address or URL at which the data providers can reach you',
+  input: { text: { validationRegex: /^[!-~]+$/ } },
 });
 defineString('PUSH_WEBHOOK_URL', {
   description: 'URL that receives each push as JSON. Leave it empty to disable pushes',

@@ -1,7 +1,7 @@
 /** Returns every result that `provider` yields for `key`. */
-export async function collectResults(provider, key, previous = null) {
+export async function collectResults(provider, key, previous = null, options = {}) {
   const results = [];
-  for await (const result of provider.fetchResults(key, previous)) results.push(result);
+  for await (const result of provider.fetchResults(key, previous, options)) results.push(result);
   return results;
 }
 

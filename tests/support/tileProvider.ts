@@ -8,7 +8,9 @@ export const GULF_POSITION = { lat: 27, lon: -83 };
 
 /** Returns the results of the live tile provider at `NOW_MS`. */
 export function fetchTileResults(httpClient, layer, options = {}) {
-  const { level = 'detail', position = GULF_POSITION, previous } = options;
+  const { level = 'detail', position = GULF_POSITION, previous, waitForIdleQueue } = options;
   const provider = createTileProvider(httpClient, () => NOW_MS);
-  return collectResults(provider, getTileKey(layer, level, position), previous);
+  return collectResults(provider, getTileKey(layer, level, position), previous, {
+    waitForIdleQueue,
+  });
 }

@@ -13,6 +13,10 @@ function getCacheRef(firestore: Firestore, key: ConditionsKey): DocumentReferenc
   return firestore.collection(CONDITIONS_COLLECTION).doc(getCacheId(key));
 }
 
+function getExpiresAt(fetchedAt: number): Timestamp {
+  return Timestamp.fromMillis(fetchedAt + DOCUMENT_TTL_MS);
+}
+
 export async function storeResult<Key extends ConditionsKey>(
   firestore: Firestore,
   key: Key,
@@ -25,8 +29,16 @@ export async function storeResult<Key extends ConditionsKey>(
     fetchedAt,
     payload: encodePayload(key, payload),
   };
-  const expiresAt = Timestamp.fromMillis(fetchedAt + DOCUMENT_TTL_MS);
-  await getCacheRef(firestore, key).set({ ...document, expiresAt });
+  await getCacheRef(firestore, key).set({ ...document, expiresAt: getExpiresAt(fetchedAt) });
+}
+
+/** Marks the stored result as current. Keeps its payload, which a schedule may just have replaced. */
+export async function renewResult(
+  firestore: Firestore,
+  key: ConditionsKey,
+  fetchedAt: number,
+): Promise<void> {
+  await getCacheRef(firestore, key).update({ fetchedAt, expiresAt: getExpiresAt(fetchedAt) });
 }
 
 /** Resolves to null if no document exists or if its payload has an unsupported format. */

@@ -5,9 +5,10 @@ import { z } from 'zod';
 import { MAX_REFRESH_KEY_COUNT, type RefreshResult } from '@domain/conditions/cacheDocument';
 import { conditionsKeySchema } from '@domain/conditions/keys';
 import type { ConditionsDependencies } from './dependencies';
-import { processQueue, QUEUES_COLLECTION, WORKER_TIMEOUT_S } from './queue';
+import { processQueue, WORKER_TIMEOUT_S } from './queue';
 import { refreshKeys } from './refreshKeys';
 import { refreshRecentTiles } from './refreshRecentTiles';
+import { QUEUES_COLLECTION } from './signalQueues';
 
 const refreshRequestSchema = z.object({
   keys: z.array(conditionsKeySchema).min(1).max(MAX_REFRESH_KEY_COUNT),
@@ -25,8 +26,9 @@ async function handleRefreshRequest(
 
 export function createConditionsFunctions(dependencies: ConditionsDependencies) {
   return {
-    refreshConditions: onCall({ timeoutSeconds: 60, memory: '512MiB' }, (request) =>
-      handleRefreshRequest(dependencies, request),
+    refreshConditions: onCall(
+      { timeoutSeconds: 60, concurrency: 40, maxInstances: 20 },
+      (request) => handleRefreshRequest(dependencies, request),
     ),
     processConditionsQueue: onDocumentWritten(
       {
@@ -36,9 +38,8 @@ export function createConditionsFunctions(dependencies: ConditionsDependencies) 
       },
       (event) => processQueue(dependencies, event.params.queueName),
     ),
-    refreshRecentTiles: onSchedule(
-      { schedule: 'every 6 hours', timeoutSeconds: 300, memory: '512MiB' },
-      () => refreshRecentTiles(dependencies),
+    refreshRecentTiles: onSchedule({ schedule: 'every 6 hours', timeoutSeconds: 300 }, () =>
+      refreshRecentTiles(dependencies),
     ),
   };
 }

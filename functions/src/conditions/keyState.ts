@@ -14,10 +14,9 @@ export type KeyState = {
 };
 
 function getStatus(job: Job | undefined, isFresh: boolean, nowMs: number): KeyState['status'] {
-  // A running composite has stored its first day but has more to come.
-  if (job && isRunning(job, nowMs)) return 'pending';
+  // This precedes `isFresh`, because a composite stores its newest day before the earlier ones.
+  if (job && (job.state === 'queued' || isRunning(job, nowMs))) return 'pending';
   if (isFresh) return 'fresh';
-  if (job?.state === 'queued') return 'pending';
   return job && nowMs < job.retryAt ? 'failed' : 'due';
 }
 

@@ -1,41 +1,32 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
-import { SECOND_MS } from '@domain/durations';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Query } from 'firebase-admin/firestore';
+import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { writeIfUnchanged } from '../writeIfUnchanged';
 import type { ConditionsDependencies } from './dependencies';
-import { getJobsCollection, isRunning, type Job } from './jobs';
-import { runJob } from './runJob';
-
-export const QUEUES_COLLECTION = 'conditionsQueues';
+import { getJobsCollection, isRunning, type Job, type JobPriority } from './jobs';
+import { JobDeferredError, runJob } from './runJob';
 
 /** The maximum that Cloud Functions allows for an event handler. */
 export const WORKER_TIMEOUT_S = 540;
 
-// Three composites that take turns on one ERDDAP host finish within the worker's timeout.
-const MAX_RUNNING_JOB_COUNT = 3;
+// Leaves time for the last request of a low-priority job before the worker's timeout.
+const MAX_LOW_PRIORITY_DURATION_MS = 7 * MINUTE_MS;
+const IDLE_POLL_INTERVAL_MS = 2 * SECOND_MS;
+const MAX_RUNNING_COUNTS: Record<JobPriority, number> = { high: 3, low: 1 };
 
-/** Triggers the worker of each queue that one of `jobs` belongs to. */
-export async function signalQueues(firestore: Firestore, jobs: Job[]): Promise<void> {
-  const queues = firestore.collection(QUEUES_COLLECTION);
-  const queueNames = new Set(jobs.flatMap((job) => job.queueName ?? []));
-  await Promise.all(
-    [...queueNames].map((name) =>
-      queues.doc(name).set({ signaledAt: FieldValue.serverTimestamp() }),
-    ),
-  );
-}
-
-/** The most recently requested keys come first, because a user is waiting for them. */
-async function listNextJobs({ firestore, getTimeMs }: ConditionsDependencies, queueName: string) {
-  const queueJobs = getJobsCollection(firestore).where('queueName', '==', queueName);
-  const leased = await queueJobs.where('state', '==', 'running').get();
-  const runningCount = leased.docs.filter((job) => isRunning(job.data(), getTimeMs())).length;
-  if (runningCount >= MAX_RUNNING_JOB_COUNT) return [];
-  const queued = await queueJobs
+/** `nextJobs` may start now. The most recently requested come first, because a user is waiting. */
+async function readBacklog(queueJobs: Query<Job>, priority: JobPriority, nowMs: number) {
+  const jobs = queueJobs.where('priority', '==', priority);
+  const leased = await jobs.where('state', '==', 'running').get();
+  const runningCount = leased.docs.filter((job) => isRunning(job.data(), nowMs)).length;
+  const freeSlotCount = MAX_RUNNING_COUNTS[priority] - runningCount;
+  if (freeSlotCount <= 0) return { nextJobs: [], isEmpty: false };
+  const queued = await jobs
     .where('state', '==', 'queued')
     .orderBy('requestedAt', 'desc')
-    .limit(MAX_RUNNING_JOB_COUNT - runningCount)
+    .limit(freeSlotCount)
     .get();
-  return queued.docs;
+  return { nextJobs: queued.docs, isEmpty: runningCount === 0 && queued.empty };
 }
 
 /** Runs the next jobs of the queue. Each finished job triggers another run, until none is queued. */
@@ -43,15 +34,28 @@ export async function processQueue(
   dependencies: ConditionsDependencies,
   queueName: string,
 ): Promise<void> {
-  const leaseExpiresAt = dependencies.getTimeMs() + WORKER_TIMEOUT_S * SECOND_MS;
-  const snapshots = await listNextJobs(dependencies, queueName);
+  const { firestore, getTimeMs } = dependencies;
+  const queueJobs = getJobsCollection(firestore).where('queueName', '==', queueName);
+  const startMs = getTimeMs();
+  const leaseExpiresAt = startMs + WORKER_TIMEOUT_S * SECOND_MS;
+
+  // A high-priority job is deferred at once, which frees its slot for the next key.
+  async function waitForIdleQueue({ priority }: Job): Promise<void> {
+    while (priority === 'low' && getTimeMs() - startMs < MAX_LOW_PRIORITY_DURATION_MS) {
+      if ((await readBacklog(queueJobs, 'high', getTimeMs())).isEmpty) return;
+      await sleep(IDLE_POLL_INTERVAL_MS);
+    }
+    throw new JobDeferredError();
+  }
+
+  const highBacklog = await readBacklog(queueJobs, 'high', startMs);
+  const backlog = highBacklog.isEmpty ? await readBacklog(queueJobs, 'low', startMs) : highBacklog;
   await Promise.all(
-    snapshots.map(async (snapshot) => {
+    backlog.nextJobs.map(async (snapshot) => {
       const hasLease = await writeIfUnchanged(snapshot, { state: 'running', leaseExpiresAt });
       if (!hasLease) return;
       const job = snapshot.data();
-      await runJob(dependencies, job);
-      await signalQueues(dependencies.firestore, [job]);
+      await runJob(dependencies, job, { waitForIdleQueue: () => waitForIdleQueue(job) });
     }),
   );
 }

@@ -2,16 +2,13 @@ import type { RefreshResult } from '@domain/conditions/cacheDocument';
 import type { ConditionsKey } from '@domain/conditions/keys';
 import { COST_PER_FETCH, COST_PER_KEY } from '@domain/conditions/requestCost';
 import { HOUR_MS, SECOND_MS } from '@domain/durations';
-import { TimeoutError, withTimeout } from '@domain/withTimeout';
 import { writeIfUnchanged } from '../writeIfUnchanged';
 import type { ConditionsDependencies } from './dependencies';
 import type { Job } from './jobs';
 import { readKeyState, type KeyState } from './keyState';
-import { signalQueues } from './queue';
 import { consumeQuota } from './rateLimit';
+import { signalQueues } from './signalQueues';
 import { startJobs } from './startJobs';
-
-const MAX_FETCH_WAIT_MS = 4 * SECOND_MS;
 
 // How old `requestedAt` gets before a request rewrites it, so that polling rarely writes.
 const REQUEST_TIME_RESOLUTIONS_MS: Record<Job['state'], number> = {
@@ -38,13 +35,7 @@ async function recordRequests(dependencies: ConditionsDependencies, states: KeyS
 async function fetchDueKeys(dependencies: ConditionsDependencies, uid: string, states: KeyState[]) {
   if (states.length === 0) return;
   await consumeQuota(dependencies, uid, states.length * COST_PER_FETCH);
-  try {
-    await withTimeout('startJobs', MAX_FETCH_WAIT_MS, startJobs(dependencies, states, 'user'));
-  } catch (error) {
-    // A late fetch is reported as pending. It continues while the instance has CPU time;
-    // otherwise its lease expires and a later call restarts it.
-    if (!(error instanceof TimeoutError)) throw error;
-  }
+  await startJobs(dependencies, states, 'user');
 }
 
 /** Starts a fetch for each outdated key and returns the results in the order of `keys`. */

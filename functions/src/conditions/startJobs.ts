@@ -5,9 +5,12 @@ import { writeIfUnchanged } from '../writeIfUnchanged';
 import type { ConditionsDependencies } from './dependencies';
 import type { Job } from './jobs';
 import type { KeyState } from './keyState';
-import { signalQueues } from './queue';
 import { runJob } from './runJob';
+import { signalQueues } from './signalQueues';
 
+// A slower fetch would delay the other keys of its call, and Cloud Run throttles the CPU of work
+// that outlasts the response. It is therefore aborted and queued.
+const UNQUEUED_TIMEOUT_MS = 4 * SECOND_MS;
 const UNQUEUED_LEASE_MS = 45 * SECOND_MS;
 const JOB_TTL_MS = 7 * DAY_MS;
 
@@ -15,7 +18,7 @@ type JobTrigger = 'user' | 'schedule';
 
 function createJob(
   { providers, getTimeMs }: ConditionsDependencies,
-  { key, jobSnapshot }: KeyState,
+  { key, fetchedAt, jobSnapshot }: KeyState,
   trigger: JobTrigger,
 ): Job {
   const nowMs = getTimeMs();
@@ -25,6 +28,7 @@ function createJob(
     key,
     state: queueName === null ? 'running' : 'queued',
     queueName,
+    priority: trigger === 'schedule' && fetchedAt !== null ? 'low' : 'high',
     requestedAt: trigger === 'schedule' && previous ? previous.requestedAt : nowMs,
     leaseExpiresAt: queueName === null ? nowMs + UNQUEUED_LEASE_MS : 0,
     failureCount: previous?.failureCount ?? 0,
@@ -49,8 +53,10 @@ export async function startJobs(
     }),
   );
   const jobs = attempts.filter((job) => job !== null);
+  const unqueuedJobs = jobs.filter((job) => job.state === 'running');
+  const signal = AbortSignal.timeout(UNQUEUED_TIMEOUT_MS);
   await Promise.all([
     signalQueues(dependencies.firestore, jobs),
-    ...jobs.filter((job) => job.state === 'running').map((job) => runJob(dependencies, job)),
+    ...unqueuedJobs.map((job) => runJob(dependencies, job, { signal })),
   ]);
 }

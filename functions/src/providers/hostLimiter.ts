@@ -20,10 +20,16 @@ export function createHostLimiter(
   // Reservations of one instance are made in call order, so that no caller starves.
   const lastReservations = new Map<string, Promise<unknown>>();
 
-  async function reserveSlot(hostRef: DocumentReference, policy: HostPolicy, deadlineMs: number) {
+  async function reserveSlot(
+    hostRef: DocumentReference,
+    policy: HostPolicy,
+    deadlineMs: number,
+    signal?: AbortSignal,
+  ) {
     // An exclusive slot outlasts its request, and so also expires if the instance crashes.
     const durationMs = policy.intervalMs + (policy.isExclusive ? REQUEST_TIMEOUT_MS : 0);
     while (getTimeMs() < deadlineMs) {
+      signal?.throwIfAborted();
       const snapshot = await hostRef.get();
       const { availableAt = 0, throttledUntil = 0 }: HostState = snapshot.data() ?? {};
       const nowMs = getTimeMs();
@@ -36,21 +42,25 @@ export function createHostLimiter(
     throw new Error(`Host ${hostRef.id} had no free slot within ${MAX_WAIT_MS} ms`);
   }
 
-  function reserveSlotInOrder(hostRef: DocumentReference, policy: HostPolicy): Promise<void> {
+  function reserveSlotInOrder(
+    hostRef: DocumentReference,
+    policy: HostPolicy,
+    signal?: AbortSignal,
+  ): Promise<void> {
     const deadlineMs = getTimeMs() + MAX_WAIT_MS;
     const reservation = Promise.allSettled([lastReservations.get(hostRef.id)]).then(() =>
-      reserveSlot(hostRef, policy, deadlineMs),
+      reserveSlot(hostRef, policy, deadlineMs, signal),
     );
     lastReservations.set(hostRef.id, reservation);
     return reservation;
   }
 
   return {
-    async scheduleRequest(host, sendRequest) {
+    async scheduleRequest(host, sendRequest, signal) {
       const policy = policies[host];
       if (!policy) return sendRequest();
       const hostRef = firestore.collection(HOSTS_COLLECTION).doc(host);
-      await reserveSlotInOrder(hostRef, policy);
+      await reserveSlotInOrder(hostRef, policy, signal);
       try {
         return await sendRequest();
       } catch (error) {

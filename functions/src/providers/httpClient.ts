@@ -15,16 +15,20 @@ export class HttpError extends Error {
   }
 }
 
-/** Each method rejects on a timeout, a network failure, or with `HttpError`. */
+/** Each method rejects on a timeout, a network failure or an aborted `signal`, or with `HttpError`. */
 export type HttpClient = {
-  getBytes(url: string): Promise<Uint8Array>;
-  getText(url: string): Promise<string>;
-  getJson(url: string): Promise<unknown>;
+  getBytes(url: string, signal?: AbortSignal): Promise<Uint8Array>;
+  getText(url: string, signal?: AbortSignal): Promise<string>;
+  getJson(url: string, signal?: AbortSignal): Promise<unknown>;
 };
 
 export type HostLimiter = {
   /** Calls `sendRequest` as soon as the limits of `host` allow it. */
-  scheduleRequest<Result>(host: string, sendRequest: () => Promise<Result>): Promise<Result>;
+  scheduleRequest<Result>(
+    host: string,
+    sendRequest: () => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result>;
 };
 
 type HttpClientOptions = {
@@ -39,23 +43,25 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   const { contact, hostLimiter, fetch, timeoutMs = REQUEST_TIMEOUT_MS } = options;
   const headers = { 'User-Agent': `Saltmark (${contact})` };
 
-  async function downloadBody(url: string): Promise<Uint8Array> {
+  async function downloadBody(url: string, callerSignal?: AbortSignal): Promise<Uint8Array> {
+    const timeoutSignal = AbortSignal.timeout(timeoutMs);
+    const signal = callerSignal ? AbortSignal.any([timeoutSignal, callerSignal]) : timeoutSignal;
     // The signal also aborts a body that stalls after the headers have arrived.
-    const response = await fetch(url, { headers, signal: AbortSignal.timeout(timeoutMs) });
+    const response = await fetch(url, { headers, signal });
     if (!response.ok) throw new HttpError(url, response.status, await response.text());
     return new Uint8Array(await response.arrayBuffer());
   }
 
-  function getBytes(url: string): Promise<Uint8Array> {
-    return hostLimiter.scheduleRequest(new URL(url).host, () => downloadBody(url));
+  function getBytes(url: string, signal?: AbortSignal): Promise<Uint8Array> {
+    return hostLimiter.scheduleRequest(new URL(url).host, () => downloadBody(url, signal), signal);
   }
 
-  async function getText(url: string): Promise<string> {
-    return new TextDecoder().decode(await getBytes(url));
+  async function getText(url: string, signal?: AbortSignal): Promise<string> {
+    return new TextDecoder().decode(await getBytes(url, signal));
   }
 
-  async function getJson(url: string): Promise<unknown> {
-    return JSON.parse(await getText(url));
+  async function getJson(url: string, signal?: AbortSignal): Promise<unknown> {
+    return JSON.parse(await getText(url, signal));
   }
 
   return { getBytes, getText, getJson };

@@ -9,6 +9,16 @@ export type ProviderResult<Type extends ConditionsType> = {
   payload: ConditionsPayloads[Type];
 };
 
+export type FetchOptions = {
+  /** Given to a provider with no queue, which must pass it to each of its requests. */
+  signal?: AbortSignal;
+  /**
+   * Awaited before each request that only improves a stored result. Resolves once no other key of
+   * the queue is more urgent. If it rejects, the key is fetched again later.
+   */
+  waitForIdleQueue?(): Promise<void>;
+};
+
 export type Provider<Type extends ConditionsType> = {
   /**
    * Yields one or more results, each of which replaces the stored one. `previous` is the stored
@@ -17,6 +27,7 @@ export type Provider<Type extends ConditionsType> = {
   fetchResults(
     key: ConditionsKeyOf<Type>,
     previous: ProviderResult<Type> | null,
+    options?: FetchOptions,
   ): AsyncIterable<ProviderResult<Type>>;
   /** Defined by a slow provider, whose keys are fetched by the worker of the named queue. */
   getQueueName?(key: ConditionsKeyOf<Type>): string;
@@ -33,12 +44,12 @@ export function getProvider(
 
 /** Creates a provider that has one result per key. */
 export function createProvider<Type extends ConditionsType>(
-  fetchResult: (key: ConditionsKeyOf<Type>) => Promise<ProviderResult<Type>>,
+  fetchResult: (key: ConditionsKeyOf<Type>, signal?: AbortSignal) => Promise<ProviderResult<Type>>,
   queueName?: string,
 ): Provider<Type> {
   return {
-    async *fetchResults(key) {
-      yield await fetchResult(key);
+    async *fetchResults(key, _previous, options) {
+      yield await fetchResult(key, options?.signal);
     },
     getQueueName: queueName === undefined ? undefined : () => queueName,
   };

@@ -30,11 +30,12 @@ export function setUpConditionsBackend() {
     return createConditionsFunctions({ firestore, providers, getTimeMs: () => backend.nowMs });
   }
 
-  /** Repeats the call while the key is pending, as the app does. */
+  /** Repeats the call while the key is pending, as the app does, and runs its fallback queue. */
   async function pollKey(key, uid) {
     let result;
     await waitUntil(async () => {
       result = await backend.refreshKey(key, uid);
+      if (result.status === 'pending') await backend.runWorker(key.type);
       return result.status !== 'pending';
     });
     return result;

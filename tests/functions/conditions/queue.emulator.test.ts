@@ -122,7 +122,72 @@ describe('composites', () => {
     const fetchResults = jest.spyOn(backend.providers.tile, 'fetchResults');
     backend.nowMs += HOUR_MS;
     await fetchThroughQueue();
-    expect(fetchResults).toHaveBeenCalledWith(KEY, createTileResult(70));
+    expect(fetchResults).toHaveBeenCalledWith(KEY, createTileResult(70), expect.anything());
+  });
+});
+
+describe('priority', () => {
+  let requests;
+  let onEarlierDay;
+
+  async function drainQueue() {
+    const jobs = backend.firestore.collection('conditionsJobs');
+    await waitUntil(async () => {
+      await backend.runWorker(QUEUE_NAME);
+      return (await jobs.where('state', '!=', 'idle').get()).empty;
+    }, 2 * MINUTE_MS);
+  }
+
+  beforeEach(() => {
+    requests = [];
+    onEarlierDay = jest.fn();
+    backend.providers.tile.fetchResults = async function* ({ south }, previous, options) {
+      if (!previous) {
+        requests.push({ south, ageDays: 0 });
+        yield createTileResult(70);
+      }
+      for (const ageDays of [1, 2]) {
+        await options.waitForIdleQueue();
+        requests.push({ south, ageDays });
+        await onEarlierDay();
+      }
+      yield createTileResult(72);
+    };
+  });
+
+  test("every queued tile's newest day precedes any earlier day", async () => {
+    await backend.refreshKeys([20, 22, 24, 26].map((south) => ({ ...KEY, south })));
+    await drainQueue();
+    expect(requests.map(({ ageDays }) => ageDays)).toEqual([0, 0, 0, 0, 1, 2, 1, 2, 1, 2, 1, 2]);
+  });
+
+  test('a running composite pauses for the newest day of a new tile', async () => {
+    onEarlierDay.mockImplementationOnce(() => backend.refreshKey({ ...KEY, south: 20 }));
+    await fetchThroughQueue();
+    const compositeRun = backend.runWorker(QUEUE_NAME);
+    await waitUntil(() => backend.readDocument('conditionsJobs', { ...KEY, south: 20 }));
+    await backend.runWorker(QUEUE_NAME);
+    await compositeRun;
+
+    expect(requests).toEqual([
+      { south: 26, ageDays: 0 },
+      { south: 26, ageDays: 1 },
+      { south: 20, ageDays: 0 },
+      { south: 26, ageDays: 2 },
+    ]);
+  });
+
+  test('a tile that awaits its earlier days is pending', async () => {
+    await fetchThroughQueue();
+    expect(await backend.refreshKey(KEY)).toEqual({ status: 'pending', fetchedAt: START_MS });
+  });
+
+  test("a composite that nears the worker's timeout is queued again", async () => {
+    onEarlierDay.mockImplementationOnce(() => (backend.nowMs += 7 * MINUTE_MS));
+    await fetchThroughQueue();
+    await backend.runWorker(QUEUE_NAME);
+    const job = await backend.readDocument('conditionsJobs', KEY);
+    expect(job).toMatchObject({ state: 'queued', failureCount: 0 });
   });
 });
 
@@ -138,6 +203,11 @@ describe('schedule', () => {
 
   test('a recently requested tile is refreshed', async () => {
     expect(await runScheduleAfter(6 * HOUR_MS)).toBe(START_MS + 6 * HOUR_MS);
+  });
+
+  test("a refresh waits for a user's key", async () => {
+    await backend.refreshKey({ ...KEY, south: 20 });
+    expect(await runScheduleAfter(6 * HOUR_MS)).toBe(START_MS);
   });
 
   test('a fresh tile is not refreshed', async () => {

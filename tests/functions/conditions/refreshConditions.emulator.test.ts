@@ -3,6 +3,7 @@ import { storeResult } from '@functions/conditions/cacheStore';
 import { MAX_COST_PER_WINDOW } from '@domain/conditions/requestCost';
 import { consumeQuota } from '@functions/conditions/rateLimit';
 import { createCoopsProviders } from '@functions/providers/coops/createCoopsProviders';
+import { createLiveProviders } from '@functions/providers/createLiveProviders';
 import { createProvider } from '@functions/providers/provider';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 import { waitUntil } from '@tests/support/waitUntil';
@@ -82,26 +83,63 @@ describe('caching', () => {
     expect(fetchForecast).toHaveBeenCalledTimes(1);
   });
 
-  test('a slow key is pending and does not block the other keys of its call', async () => {
-    const slowKey = { type: 'advisories', zoneId: 'GMZ830' };
-    const response = createDeferred();
-    backend.providers.advisories = createProvider(() => response.promise);
-    await backend.pollKey(KEY);
-
-    const results = await backend.refreshKeys([slowKey, KEY]);
-    response.resolve(createResult([]));
-
-    expect(results.map(({ status }) => status)).toEqual(['pending', 'fresh']);
-    expect(await backend.pollKey(slowKey)).toMatchObject({ status: 'fresh' });
-  });
-
-  test('a fetch that never ends is restarted after its lease expires', async () => {
+  test('the fetch of a crashed instance is restarted after its lease expires', async () => {
     fetchForecast.mockReturnValueOnce(createDeferred().promise);
-    const stalledCall = backend.refreshKey(KEY);
+    void backend.refreshKey(KEY);
     await waitUntil(() => fetchForecast.mock.calls.length === 1);
     backend.nowMs += MINUTE_MS;
     expect(await backend.pollKey(KEY)).toMatchObject({ status: 'fresh' });
-    await stalledCall;
+  });
+
+  test('confirming the stored result keeps a payload that was stored meanwhile', async () => {
+    const newerForecast = { ...FORECAST, headlines: ['GALE WARNING'] };
+    await backend.pollKey(KEY);
+    backend.providers.marineForecast.fetchResults = async function* (_key, previous) {
+      await storeResult(backend.firestore, KEY, createResult(newerForecast), START_MS);
+      yield previous;
+    };
+    backend.nowMs += HOUR_MS;
+
+    expect(await backend.pollKey(KEY)).toEqual({ status: 'fresh', fetchedAt: backend.nowMs });
+    expect(await backend.readPayload(KEY)).toEqual(newerForecast);
+  });
+});
+
+describe('a slow provider', () => {
+  const ADVISORIES_KEY = { type: 'advisories', zoneId: 'GMZ830' };
+
+  beforeEach(() => {
+    const httpClient = server.createClient({ timeoutMs: HOUR_MS });
+    backend.providers = createLiveProviders(httpClient, () => START_MS);
+    server.setResponse('https://', { body: '{', isStalled: true });
+  });
+
+  test('has no fetch running after the call has returned', async () => {
+    const keys = [
+      KEY,
+      ADVISORIES_KEY,
+      { type: 'marineZone', latTenths: 277, lonTenths: -826 },
+      { type: 'tideExtremes', stationId: '8726520', year: 2027 },
+      { type: 'tideCurve', stationId: '8726520', year: 2027, month: 1 },
+      { type: 'waterLevel', stationId: '8726520' },
+    ];
+    await backend.refreshKeys(keys);
+    const jobs = await Promise.all(keys.map((key) => backend.readDocument('conditionsJobs', key)));
+    expect(jobs.map(({ state }) => state)).toEqual(keys.map(() => 'queued'));
+  });
+
+  test('does not block the other keys of the call', async () => {
+    backend.providers.marineForecast = createProvider(fetchForecast);
+    const results = await backend.refreshKeys([ADVISORIES_KEY, KEY]);
+    expect(results.map(({ status }) => status)).toEqual(['pending', 'fresh']);
+  });
+
+  test('is fetched by the worker that the call triggers', async () => {
+    await backend.refreshKey(ADVISORIES_KEY);
+    server.setResponse('/alerts', { body: { features: [] } });
+    const [queueRef] = await backend.firestore.collection('conditionsQueues').listDocuments();
+    await backend.runWorker(queueRef.id);
+    expect(await backend.readPayload(ADVISORIES_KEY)).toEqual([]);
   });
 });
 

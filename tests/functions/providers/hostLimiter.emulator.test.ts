@@ -23,10 +23,10 @@ beforeEach(() => {
 afterEach(() => adminApp.disconnect());
 
 /** Uses a new limiter for each request, as separate function instances do. */
-function scheduleRequest(policy, sendRequest = async () => 'body') {
+function scheduleRequest(policy, sendRequest = async () => 'body', signal) {
   const getTimeMs = () => Date.now() + clockOffsetMs;
   const limiter = createHostLimiter(adminApp.firestore, getTimeMs, { [HOST]: policy });
-  return limiter.scheduleRequest(HOST, sendRequest);
+  return limiter.scheduleRequest(HOST, sendRequest, signal);
 }
 
 async function receiveStatus(status) {
@@ -67,6 +67,13 @@ test('the exclusive slot of a crashed instance expires', async () => {
   await waitUntil(() => sendStalledRequest.mock.calls.length === 1);
   clockOffsetMs = 18_000;
   expect(await scheduleRequest(policy)).toBe('body');
+});
+
+test('an aborted signal ends the wait for a slot', async () => {
+  const policy = { intervalMs: 2 * MINUTE_MS, isExclusive: false };
+  await scheduleRequest(policy);
+  const request = scheduleRequest(policy, undefined, AbortSignal.timeout(50));
+  await expect(request).rejects.toMatchObject({ name: 'TimeoutError' });
 });
 
 test('no request is sent after a throttling status', async () => {

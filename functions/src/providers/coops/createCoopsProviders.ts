@@ -35,6 +35,11 @@ function buildDataUrl(kind: StationKind, stationId: string, parameters: Record<s
   return `${DATA_URL}&${new URLSearchParams({ station: stationId, ...parameters })}`;
 }
 
+function buildPredictionsUrl(stationId: string, period: Period, interval: string): string {
+  const parameters = { product: 'predictions', datum: 'MLLW', interval };
+  return buildDataUrl('tide', stationId, { ...parameters, ...getDateParameters(period) });
+}
+
 function isNoReadingError(error: unknown): boolean {
   return NO_READING_PATTERN.test(error instanceof HttpError ? error.body : String(error));
 }
@@ -50,13 +55,6 @@ export function createCoopsProviders(httpClient: HttpClient, getTimeMs: () => nu
     return { source: SOURCE, issuedAt, payload };
   }
 
-  function fetchTidePredictions(stationId: string, period: Period, interval: string) {
-    const parameters = { product: 'predictions', datum: 'MLLW', interval };
-    return httpClient.getJson(
-      buildDataUrl('tide', stationId, { ...parameters, ...getDateParameters(period) }),
-    );
-  }
-
   async function fetchCurrentEvents(stationId: string, period: Period) {
     const bin = (await loadCurrentBins()).get(stationId);
     if (bin === undefined) throw new Error(`Station ${stationId} has no bin with predictions`);
@@ -65,25 +63,26 @@ export function createCoopsProviders(httpClient: HttpClient, getTimeMs: () => nu
     return parseCurrentEvents(await httpClient.getJson(url));
   }
 
-  async function fetchWaterLevel(stationId: string) {
+  async function fetchWaterLevel(stationId: string, signal?: AbortSignal) {
     const parameters = { product: 'water_level', datum: 'MLLW', date: 'latest' };
+    const url = buildDataUrl('tide', stationId, parameters);
     try {
-      return parseWaterLevel(await httpClient.getJson(buildDataUrl('tide', stationId, parameters)));
+      return parseWaterLevel(await httpClient.getJson(url, signal));
     } catch (error) {
       if (isNoReadingError(error)) return null;
       throw error;
     }
   }
 
-  const tideExtremes = createProvider<'tideExtremes'>(async (key) => {
-    const body = await fetchTidePredictions(key.stationId, getKeyPeriod(key), 'hilo');
-    return createResult(parseTideExtremes(body));
+  const tideExtremes = createProvider<'tideExtremes'>(async (key, signal) => {
+    const url = buildPredictionsUrl(key.stationId, getKeyPeriod(key), 'hilo');
+    return createResult(parseTideExtremes(await httpClient.getJson(url, signal)));
   });
 
-  const tideCurve = createProvider<'tideCurve'>(async (key) => {
+  const tideCurve = createProvider<'tideCurve'>(async (key, signal) => {
     const interval = String(CURVE_STEP_MINUTES);
-    const body = await fetchTidePredictions(key.stationId, getKeyPeriod(key), interval);
-    return createResult(parseTideCurve(body));
+    const url = buildPredictionsUrl(key.stationId, getKeyPeriod(key), interval);
+    return createResult(parseTideCurve(await httpClient.getJson(url, signal)));
   });
 
   // Queued because the station list that holds the bins is 4 MB.
@@ -93,8 +92,8 @@ export function createCoopsProviders(httpClient: HttpClient, getTimeMs: () => nu
   );
 
   const waterLevel: Provider<'waterLevel'> = {
-    async *fetchResults({ stationId }, previous) {
-      const reading = await fetchWaterLevel(stationId);
+    async *fetchResults({ stationId }, previous, options) {
+      const reading = await fetchWaterLevel(stationId, options?.signal);
       // CO-OPS reports an outage and the absence of a gauge with the same message.
       const previousAgeMs = getTimeMs() - (previous?.payload?.timeMs ?? 0);
       if (!reading && previousAgeMs < MAX_GAUGE_OUTAGE_MS) {

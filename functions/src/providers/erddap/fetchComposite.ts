@@ -5,7 +5,7 @@ import type { Tile } from '@domain/conditions/payloads';
 import { DAY_MS } from '@domain/durations';
 
 import type { HttpClient } from '../httpClient';
-import type { ProviderResult } from '../provider';
+import type { FetchOptions, ProviderResult } from '../provider';
 import { fillMissingValues, getTileAxes } from '../tiles/tileBuilder';
 import type { Dataset } from './dataset';
 import {
@@ -31,9 +31,11 @@ export async function fetchComposite(
   dataset: Dataset,
   key: TileKey,
   newestImage: Tile,
+  options: FetchOptions,
 ): Promise<ProviderResult<'tile'>> {
   const newestMs = newestImage.timesMs[0]!;
-  const images = [newestImage, ...(await fetchEarlierImages(httpClient, dataset, key, newestMs))];
+  const earlierImages = await fetchEarlierImages(httpClient, dataset, key, newestMs, options);
+  const images = [newestImage, ...earlierImages];
   const composite = createDatasetTile(dataset, key, [newestMs]);
 
   let filledCount = 0;
@@ -55,7 +57,9 @@ async function fetchEarlierImages(
   dataset: Dataset,
   key: TileKey,
   newestMs: number,
+  { waitForIdleQueue }: FetchOptions,
 ): Promise<Tile[]> {
+  await waitForIdleQueue?.();
   const recentTimesMs = await fetchRecentTimesMs(httpClient, dataset, (DAY_COUNT - 1) * DAY_MS);
   const timesMs = recentTimesMs.reverse().filter((timeMs) => {
     const ageDays = Math.round((newestMs - timeMs) / DAY_MS);
@@ -64,6 +68,7 @@ async function fetchEarlierImages(
 
   const images: Tile[] = [];
   for (const timeRange of timesMs.map(formatTimeValue)) {
+    await waitForIdleQueue?.();
     try {
       images.push(await fetchDatasetTile(httpClient, dataset, key, timeRange));
     } catch (error) {

@@ -1,7 +1,7 @@
 import type { TileKey } from '@domain/conditions/keys';
 
 import type { HttpClient } from '../httpClient';
-import type { ProviderResult } from '../provider';
+import type { FetchOptions, ProviderResult } from '../provider';
 import type { Dataset } from './dataset';
 import { DATASETS } from './datasets';
 import { fetchComposite, getCompositeSource } from './fetchComposite';
@@ -16,10 +16,17 @@ export async function* fetchErddapResults(
   key: TileKey,
   previous: TileResult | null,
   nowMs: number,
+  options: FetchOptions,
 ): AsyncGenerator<TileResult> {
   const datasets = listCandidateDatasets(key, previous, nowMs);
   if (datasets.length === 0) {
     yield createEmptyResult(key, nowMs);
+    return;
+  }
+
+  const imageDataset = previous && datasets.find((dataset) => isSingleImage(dataset, previous));
+  if (imageDataset && isTileCurrent(imageDataset, previous.payload, nowMs)) {
+    yield await fetchComposite(httpClient, imageDataset, key, previous.payload, options);
     return;
   }
 
@@ -34,7 +41,7 @@ export async function* fetchErddapResults(
     // A composite takes a minute or more. One cloudy day is better than nothing, but worse than
     // the stored composite.
     if (!previous) yield result;
-    yield await fetchComposite(httpClient, dataset, key, result.payload);
+    yield await fetchComposite(httpClient, dataset, key, result.payload, options);
   } else {
     yield result;
   }
@@ -57,9 +64,14 @@ function findDatasetIndex(datasets: Dataset[], result: TileResult | null): numbe
   );
 }
 
+/** Returns whether `result` is the newest day of a composite that still lacks its earlier days. */
+function isSingleImage(dataset: Dataset, result: TileResult): boolean {
+  return dataset.kind === 'image' && result.source === dataset.source;
+}
+
 function isUpdate(dataset: Dataset, result: TileResult, previous: TileResult): boolean {
-  const isCompositeIncomplete = dataset.kind === 'image' && previous.source === dataset.source;
-  return isCompositeIncomplete || result.payload.timesMs.at(-1)! > previous.payload.timesMs.at(-1)!;
+  const isNewer = result.payload.timesMs.at(-1)! > previous.payload.timesMs.at(-1)!;
+  return isNewer || isSingleImage(dataset, previous);
 }
 
 function createEmptyResult(key: TileKey, nowMs: number): TileResult {

@@ -18,6 +18,9 @@ const ORIGIN = 'https://api.weather.gov';
 // Docks, some bays and points that round onto land are in no zone; their surroundings are probed.
 const PROBE_DISTANCES_DEG = [0.05, 0.1, 0.2];
 
+/** Resolves to the JSON body of an API path. */
+type FetchPath = (path: string) => Promise<unknown>;
+
 function formatPoint({ lat, lon }: Position): string {
   // The API redirects a coordinate with trailing zeros.
   return [lat, normalizeLon(lon)].map((degrees) => Number(degrees.toFixed(2))).join(',');
@@ -32,45 +35,43 @@ function listProbePositions({ lat, lon }: Position, distanceDeg: number): Positi
   ];
 }
 
-async function fetchCoastalZone(httpClient: HttpClient, position: Position) {
-  const url = `${ORIGIN}/zones?type=coastal&point=${formatPoint(position)}`;
-  return parseFirstZone(await httpClient.getJson(url));
+async function fetchCoastalZone(fetchPath: FetchPath, position: Position) {
+  const path = `/zones?type=coastal&point=${formatPoint(position)}`;
+  return parseFirstZone(await fetchPath(path));
 }
 
-async function fetchOffshoreZone(httpClient: HttpClient, position: Position) {
-  const body = await ignoreNotFound(
-    httpClient.getJson(`${ORIGIN}/points/${formatPoint(position)}`),
-  );
+async function fetchOffshoreZone(fetchPath: FetchPath, position: Position) {
+  const body = await ignoreNotFound(fetchPath(`/points/${formatPoint(position)}`));
   return body === null ? null : parsePointZone(body);
 }
 
-async function fetchNearbyZone(httpClient: HttpClient, position: Position) {
+async function fetchNearbyZone(fetchPath: FetchPath, position: Position) {
   for (const distanceDeg of PROBE_DISTANCES_DEG) {
     const probes = listProbePositions(position, distanceDeg);
-    const zones = await Promise.all(probes.map((probe) => fetchCoastalZone(httpClient, probe)));
+    const zones = await Promise.all(probes.map((probe) => fetchCoastalZone(fetchPath, probe)));
     const zone = zones.find((candidate) => candidate !== null);
     if (zone) return zone;
   }
   return null;
 }
 
-async function fetchZone(httpClient: HttpClient, position: Position): Promise<MarineZone | null> {
+async function fetchZone(fetchPath: FetchPath, position: Position): Promise<MarineZone | null> {
   return (
-    (await fetchCoastalZone(httpClient, position)) ??
-    (await fetchOffshoreZone(httpClient, position)) ??
-    (await fetchNearbyZone(httpClient, position))
+    (await fetchCoastalZone(fetchPath, position)) ??
+    (await fetchOffshoreZone(fetchPath, position)) ??
+    (await fetchNearbyZone(fetchPath, position))
   );
 }
 
 async function fetchForecast(
-  httpClient: HttpClient,
+  fetchPath: FetchPath,
   zoneId: string,
 ): Promise<ProviderResult<'marineForecast'>> {
-  const zoneUrl = `${ORIGIN}/zones/forecast?id=${zoneId}&include_geometry=false`;
-  const zone = parseZoneMetadata(await httpClient.getJson(zoneUrl));
+  const zonePath = `/zones/forecast?id=${zoneId}&include_geometry=false`;
+  const zone = parseZoneMetadata(await fetchPath(zonePath));
   if (!zone) throw new Error(`Unknown zone ${zoneId}`);
   for (const path of listProductPaths(zone)) {
-    const body = await ignoreNotFound(httpClient.getJson(`${ORIGIN}${path}`));
+    const body = await ignoreNotFound(fetchPath(path));
     if (body === null) continue;
     const { issuedAt, text } = parseProduct(body);
     const forecast = extractZoneForecast(text, zoneId);
@@ -85,16 +86,21 @@ async function fetchForecast(
 }
 
 export function createNwsProviders(httpClient: HttpClient, getTimeMs: () => number) {
+  function createPathFetcher(signal?: AbortSignal): FetchPath {
+    return (path) => httpClient.getJson(ORIGIN + path, signal);
+  }
+
   return {
-    marineZone: createProvider<'marineZone'>(async ({ latTenths, lonTenths }) => {
-      const payload = await fetchZone(httpClient, { lat: latTenths / 10, lon: lonTenths / 10 });
+    marineZone: createProvider<'marineZone'>(async ({ latTenths, lonTenths }, signal) => {
+      const position = { lat: latTenths / 10, lon: lonTenths / 10 };
+      const payload = await fetchZone(createPathFetcher(signal), position);
       return { source: SOURCE, issuedAt: getTimeMs(), payload };
     }),
-    marineForecast: createProvider<'marineForecast'>(({ zoneId }) =>
-      fetchForecast(httpClient, zoneId),
+    marineForecast: createProvider<'marineForecast'>(({ zoneId }, signal) =>
+      fetchForecast(createPathFetcher(signal), zoneId),
     ),
-    advisories: createProvider<'advisories'>(async ({ zoneId }) => {
-      const body = await httpClient.getJson(`${ORIGIN}/alerts/active?zone=${zoneId}`);
+    advisories: createProvider<'advisories'>(async ({ zoneId }, signal) => {
+      const body = await httpClient.getJson(`${ORIGIN}/alerts/active?zone=${zoneId}`, signal);
       return { source: SOURCE, issuedAt: getTimeMs(), payload: parseAdvisories(body) };
     }),
   };

@@ -11,10 +11,10 @@ export function createTileProvider(
   getTimeMs: () => number,
 ): Provider<'tile'> {
   return {
-    async *fetchResults(key, previous) {
+    async *fetchResults(key, previous, options = {}) {
       const nowMs = getTimeMs();
       if (previous && isCurrentNomadsResult(previous, nowMs)) yield previous;
-      else yield* fetchErddapResults(httpClient, key, previous, nowMs);
+      else yield* fetchErddapResults(httpClient, key, previous, nowMs, options);
     },
     getQueueName: (key) => DATASETS[key.layer][0].host,
   };

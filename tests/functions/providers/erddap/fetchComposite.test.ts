@@ -57,6 +57,15 @@ test('requests the newest day, the time axis, and then one earlier day at a time
   ]);
 });
 
+test('waits for an idle queue before each request after the newest day', async () => {
+  const requestCounts = [];
+  const waitForIdleQueue = async () => requestCounts.push(server.requestUrls.length);
+
+  await fetchTileResults(server.httpClient, 'chlorophyll', { waitForIdleQueue });
+
+  expect(requestCounts).toEqual([1, 2, 3]);
+});
+
 test('dates a composite by its median value, not by its newest day', async () => {
   expect(await fetchChlorophyll()).toMatchObject([
     { source: 'NOAA-20 VIIRS', issuedAt: Date.parse(JANUARY_4) },
@@ -108,6 +117,15 @@ test('completes a composite that was interrupted after its newest day', async ()
   const results = await fetchChlorophyll(newestDay);
 
   expect(results.map(sampleCells)).toEqual([[4, 3, 1, undefined]]);
+});
+
+test('does not request a stored newest day again', async () => {
+  const [newestDay] = await fetchChlorophyll();
+  server.requestUrls = [];
+
+  await fetchChlorophyll(newestDay);
+
+  expect(server.requestUrls).not.toContainEqual(expect.stringContaining('chlor_a%5B(last)'));
 });
 
 test('never replaces a stored composite with a single cloudy day', async () => {
