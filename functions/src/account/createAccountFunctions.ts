@@ -1,6 +1,7 @@
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { idField } from '@domain/records/fields';
@@ -10,7 +11,9 @@ type AccountDependencies = { firestore: Firestore; auth: Auth; getTimeMs(): numb
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 
 // A large account outlasts the default of 60 s.
-const CALLABLE_OPTIONS = { timeoutSeconds: 540 };
+const DELETION_OPTIONS = { timeoutSeconds: 540 };
+
+const UID_KEYED_COLLECTIONS = ['users', 'rateLimits', 'serviceReminders'];
 
 const resumeRequestSchema = z.object({ uid: idField });
 
@@ -22,17 +25,17 @@ async function deleteLogin(auth: Auth, uid: string): Promise<void> {
   }
 }
 
-/** Every step is idempotent. The login is last, so its absence implies that no data remains. */
+/** Every step is idempotent. The login follows the data, so its absence implies that none remains. */
 async function deleteDataAndLogin(firestore: Firestore, auth: Auth, uid: string): Promise<void> {
-  await firestore.recursiveDelete(firestore.doc(`users/${uid}`));
-  await firestore.recursiveDelete(firestore.doc(`rateLimits/${uid}`));
-  const reminders = await firestore.collection('serviceReminders').where('userId', '==', uid).get();
-  await Promise.all(reminders.docs.map((reminder) => reminder.ref.delete()));
+  for (const collection of UID_KEYED_COLLECTIONS) {
+    await firestore.recursiveDelete(firestore.doc(`${collection}/${uid}`));
+  }
   await deleteLogin(auth, uid);
+  await firestore.doc(`deletedUsers/${uid}`).update({ isComplete: true });
 }
 
 export function createAccountFunctions({ firestore, auth, getTimeMs }: AccountDependencies) {
-  const deleteAccount = onCall(CALLABLE_OPTIONS, async (request) => {
+  const deleteAccount = onCall(DELETION_OPTIONS, async (request) => {
     if (!request.auth) throw new HttpsError('unauthenticated', 'request.auth is missing');
     const { uid, token } = request.auth;
 
@@ -45,19 +48,32 @@ export function createAccountFunctions({ firestore, auth, getTimeMs }: AccountDe
     }
 
     // The rules refuse a uid with this document, so another device cannot upload its copy again.
-    await firestore.doc(`deletedUsers/${uid}`).set({ deletedAt: getTimeMs() });
+    await firestore.doc(`deletedUsers/${uid}`).set({ deletedAt: getTimeMs(), isComplete: false });
     await deleteDataAndLogin(firestore, auth, uid);
   });
 
   // The login may already be deleted, so the `deletedUsers` document is the authorization.
-  const resumeAccountDeletion = onCall(CALLABLE_OPTIONS, async (request) => {
+  // Unless the account's owner started a deletion that is still incomplete, a call costs one read.
+  const resumeAccountDeletion = onCall(DELETION_OPTIONS, async (request) => {
     const { data, error } = resumeRequestSchema.safeParse(request.data);
     if (error) throw new HttpsError('invalid-argument', z.prettifyError(error));
 
     const deletion = await firestore.doc(`deletedUsers/${data.uid}`).get();
-    if (deletion.exists) await deleteDataAndLogin(firestore, auth, data.uid);
+    if (deletion.exists && !deletion.get('isComplete')) {
+      await deleteDataAndLogin(firestore, auth, data.uid);
+    }
     return { isDeleted: deletion.exists };
   });
 
-  return { deleteAccount, resumeAccountDeletion };
+  // The app cannot resume a failed deletion once it is uninstalled.
+  const completeAccountDeletions = onSchedule(
+    { ...DELETION_OPTIONS, schedule: 'every 24 hours' },
+    async () => {
+      const incomplete = firestore.collection('deletedUsers').where('isComplete', '==', false);
+      const { docs } = await incomplete.get();
+      for (const { id } of docs) await deleteDataAndLogin(firestore, auth, id);
+    },
+  );
+
+  return { deleteAccount, resumeAccountDeletion, completeAccountDeletions };
 }

@@ -13,7 +13,7 @@ function getDocuments(uid) {
     `users/${uid}/photoFiles/photo-1`,
     `users/${uid}/sync/clock`,
     `rateLimits/${uid}`,
-    `serviceReminders/${uid}_item-1`,
+    `serviceReminders/${uid}`,
   ];
   return paths.map((path) => firestore.doc(path));
 }
@@ -60,7 +60,10 @@ test('deletes the documents and the login, and blocks the uid', async () => {
   const uid = await createAccount();
   await deleteAccount(uid);
   expect(await readAccount(uid)).toEqual(DELETED_ACCOUNT);
-  expect((await firestore.doc(`deletedUsers/${uid}`).get()).data()).toEqual({ deletedAt: NOW_MS });
+  expect((await firestore.doc(`deletedUsers/${uid}`).get()).data()).toEqual({
+    deletedAt: NOW_MS,
+    isComplete: true,
+  });
 });
 
 test('leaves other accounts intact', async () => {
@@ -91,11 +94,12 @@ test('deletes nothing if the uid cannot be blocked', async () => {
 describe.each([
   ['deleteAccount', deleteAccount],
   ['resumeAccountDeletion', resumeDeletion],
+  ['completeAccountDeletions', () => functions.completeAccountDeletions.run({})],
 ])('%s', (_name, retryDeletion) => {
   test.each([
     { step: 'records', target: firestore, method: 'recursiveDelete', callIndex: 0 },
     { step: 'rate limit', target: firestore, method: 'recursiveDelete', callIndex: 1 },
-    { step: 'reminders', target: firestore, method: 'collection', callIndex: 0 },
+    { step: 'reminders', target: firestore, method: 'recursiveDelete', callIndex: 2 },
     { step: 'login', target: auth, method: 'deleteUser', callIndex: 0 },
   ])('completes a deletion that failed at the $step', async ({ target, method, callIndex }) => {
     const uid = await createAccount();
@@ -110,6 +114,14 @@ test('resuming reports a deletion that is already complete', async () => {
   const uid = await createAccount();
   await deleteAccount(uid);
   expect(await resumeDeletion(uid)).toEqual({ isDeleted: true });
+});
+
+test('resuming does not repeat a complete deletion', async () => {
+  const uid = await createAccount();
+  await deleteAccount(uid);
+  const recursiveDelete = jest.spyOn(firestore, 'recursiveDelete');
+  await resumeDeletion(uid);
+  expect(recursiveDelete).not.toHaveBeenCalled();
 });
 
 test('resuming never starts a deletion', async () => {
