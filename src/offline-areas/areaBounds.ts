@@ -14,10 +14,15 @@ export const MAX_AREA_WIDTH_NM = 150;
 /** The side of the square frame, as a fraction of the map's shorter side. */
 export const FRAME_FRACTION = 0.9;
 
+/** Returns the largest square in the middle of `region`, with its side multiplied by `scale`. */
+export function createSquareRegion(region: MapRegion, scale = 1): MapRegion {
+  const lonSpan = region.lonSpan * Math.min(getAspectRatio(region), 1) * scale;
+  return createRegion(getViewCenter(region), lonSpan, { aspectRatio: 1 });
+}
+
 /** Returns the bounds of the square frame in the middle of a map that shows `region`. */
 export function getFramedBounds(region: MapRegion): Bounds {
-  const lonSpan = region.lonSpan * Math.min(getAspectRatio(region), 1) * FRAME_FRACTION;
-  return getRegionBounds(createRegion(getViewCenter(region), lonSpan, { aspectRatio: 1 }));
+  return getRegionBounds(createSquareRegion(region, FRAME_FRACTION));
 }
 
 /** An area is square, so its width is measured along a meridian, where the scale is constant. */

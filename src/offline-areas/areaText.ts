@@ -1,5 +1,6 @@
 import { formatNumber } from '@domain/numberText';
 import { formatAge } from '@domain/time/timeText';
+import { convertToDisplay, getUnitSymbol, type UnitSystem } from '@domain/units';
 import { joinText } from '@/conditions/calculations/conditionsText';
 import { FORECAST_DURATION_MS } from '@/conditions/calculations/forecast';
 import { PART_NAMES } from './areaParts';
@@ -23,6 +24,11 @@ const MAX_AWAITED_PART_COUNT = 4;
 export function formatFileSize(sizeBytes: number): string {
   const sizeKb = Math.ceil(sizeBytes / BYTES_PER_KB);
   return sizeKb < KB_PER_MB ? `${sizeKb} KB` : `${formatNumber(sizeKb / KB_PER_MB, 1, 1)} MB`;
+}
+
+export function formatWidth(widthNm: number, units: UnitSystem): string {
+  const width = convertToDisplay('distance', widthNm, units);
+  return `${formatNumber(width)} ${getUnitSymbol('distance', units)}`;
 }
 
 export function formatProgress(parts: readonly AreaPart[]): string {
@@ -60,7 +66,7 @@ const WARNINGS: Partial<Record<AreaStatus, string>> = {
   offline: 'No connection. The download continues when you’re back online.',
   storageFull: 'This phone’s storage is full. Free up some space to continue.',
   retrying: 'Some sources are slow or down. Trying again in a minute.',
-  cancelled: 'Download canceled. Resume it to get the rest.',
+  cancelled: 'Download canceled.',
   incomplete: 'Some sources didn’t answer. Refresh to try again.',
 };
 

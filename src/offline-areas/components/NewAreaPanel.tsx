@@ -14,7 +14,7 @@ import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { createArea } from '../areaActions';
 import { calculateWidthNm, isAreaTooLarge, MAX_AREA_WIDTH_NM } from '../areaBounds';
 import { suggestAreaName } from '../areaName';
-import { BASE_MAP_NOTE, formatFileSize } from '../areaText';
+import { BASE_MAP_NOTE, formatFileSize, formatWidth } from '../areaText';
 import { createAreaPlan } from '../download/areaPlan';
 import { estimateSizeBytes } from '../download/estimateSize';
 import { getAreas } from '../offlineAreas';
@@ -33,13 +33,13 @@ function useEstimatedSizeBytes(bounds: Bounds): number | undefined {
 export function NewAreaPanel({ bounds }: { bounds: Bounds }) {
   const store = useAppStore();
   const insets = useSafeAreaInsets();
-  const { formatQuantity } = useUnits();
+  const { units } = useUnits();
   // The panel stays on screen during the closing animation, when the new area already exists.
   const [existingAreas] = useState(() => getAreas(store));
   const [isSaved, setIsSaved] = useState(false);
   const sizeBytes = useEstimatedSizeBytes(bounds);
   const isTooLarge = sizeBytes === undefined;
-  const width = `${formatQuantity('distance', calculateWidthNm(bounds))} across`;
+  const width = `${formatWidth(calculateWidthNm(bounds), units)} across`;
 
   const save = useAction('Couldn’t save the area', async () => {
     await createArea(store, bounds);
@@ -53,12 +53,12 @@ export function NewAreaPanel({ bounds }: { bounds: Bounds }) {
       style={styles.panel}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
     >
-      <Text variant="title" color={isTooLarge ? 'danger' : 'text'}>
+      <Text variant="title" numberOfLines={1} color={isTooLarge ? 'danger' : 'text'}>
         {isTooLarge ? 'Too large to save' : suggestAreaName(bounds, existingAreas)}
       </Text>
       <Text aria-live="polite">
         {isTooLarge
-          ? `${width} · Zoom in to ${formatQuantity('distance', MAX_AREA_WIDTH_NM)}`
+          ? `${width} · Zoom in to ${formatWidth(MAX_AREA_WIDTH_NM, units)}`
           : `${width} · About ${formatFileSize(sizeBytes)}`}
       </Text>
       <Text variant="caption">{`Every layer, forecasts, tides and notices. ${BASE_MAP_NOTE}`}</Text>

@@ -7,22 +7,33 @@ import { LocateButton } from '@/map/components/LocateButton';
 import { ThemedMap } from '@/map/components/ThemedMap';
 import { ZoomCapsule } from '@/map/components/ZoomCapsule';
 import { useMapCamera } from '@/map/hooks/useMapCamera';
+import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useRecords } from '@/store/useRecords';
+import { useUnits } from '@/ui/hooks/useUnits';
 import { Sheet } from '@/ui/Sheet';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { getFramedBounds, isAreaTooLarge } from '../areaBounds';
+import {
+  createSquareRegion,
+  getFramedBounds,
+  isAreaTooLarge,
+  MAX_AREA_WIDTH_NM,
+} from '../areaBounds';
+import { formatWidth } from '../areaText';
 import { AreaFrame } from './AreaFrame';
 import { AreaOutlines } from './AreaOutlines';
 import { NewAreaPanel } from './NewAreaPanel';
 
 export function NewAreaScreen() {
-  const camera = useMapCamera();
+  const homeRegion = useMapRegion();
+  // This map is shorter than the Conditions Map, so that region would zoom it out.
+  const camera = useMapCamera(() => createSquareRegion(homeRegion));
   const spots = useRecords('spots');
+  const maxWidth = formatWidth(MAX_AREA_WIDTH_NM, useUnits().units);
   const { region } = useSnapshot(camera.state);
   const bounds = useMemo(() => getFramedBounds(region), [region]);
 
   return (
-    <Sheet title="Save an Area" subtitle="Move and zoom the map to frame your trip">
+    <Sheet title="Save an Area" subtitle={`Frame your trip, up to ${maxWidth} across`}>
       <View style={styles.map}>
         <ThemedMap camera={camera} accessibilityLabel="Map of the area to save">
           <AreaOutlines />

@@ -10,7 +10,7 @@ const FILE_SIZES_BYTES: Record<KeyKind, number> = {
   chlorophyll: 2000,
   clarity: 8000,
   currents: 300,
-  tideExtremes: 11_500,
+  tideExtremes: 5500,
   tideCurve: 3200,
   waterLevel: 200,
   currentEvents: 1800,

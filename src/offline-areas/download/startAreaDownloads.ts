@@ -12,10 +12,10 @@ import { getAreas, type OfflineArea } from '../offlineAreas';
 import { downloadArea, patchDownload } from './downloadArea';
 import { getInterruptions, type Interruption } from './interruptions';
 
-export const RETRY_DELAY_MS = MINUTE_MS;
+const RETRY_DELAY_MS = MINUTE_MS;
 
 /** An attempt waits ten minutes for a pending tile, and a large area's tiles can take an hour. */
-export const MAX_ATTEMPT_COUNT = 6;
+const MAX_ATTEMPT_COUNT = 6;
 
 /** Ends the download if the area is complete or the attempts are used up. */
 async function runAttempt(store: AppStore, area: OfflineArea, signal: AbortSignal) {

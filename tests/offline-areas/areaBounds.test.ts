@@ -1,0 +1,39 @@
+import { calculateDistanceNm } from '@domain/geo';
+import { createRegion } from '@/map/regions';
+import {
+  calculateWidthNm,
+  getAreaCenter,
+  getFramedBounds,
+  isAreaTooLarge,
+} from '@/offline-areas/areaBounds';
+
+const CENTER = { lat: 40, lon: -73 };
+
+test('the frame is centered on the map', () => {
+  const center = getAreaCenter(getFramedBounds(createRegion(CENTER, 2)));
+  expect(center).toEqual({ lat: expect.closeTo(40, 5), lon: expect.closeTo(-73, 5) });
+});
+
+test('the frame is square on the water', () => {
+  const bounds = getFramedBounds(createRegion(CENTER, 2));
+  const eastWestNm = calculateDistanceNm(
+    { lat: 40, lon: bounds.west },
+    { lat: 40, lon: bounds.east },
+  );
+  expect(calculateWidthNm(bounds)).toBeCloseTo(eastWestNm, 1);
+});
+
+test.each([
+  ['width of a tall', 2, 1.8],
+  ['height of a wide', 0.5, 0.9],
+])('the frame follows the %s map', (_, aspectRatio, expectedLonSpan) => {
+  const { west, east } = getFramedBounds(createRegion(CENTER, 2, { aspectRatio }));
+  expect(east - west).toBeCloseTo(expectedLonSpan);
+});
+
+test.each([
+  [2.5, false],
+  [2.52, true],
+])('an area of %d° of latitude is too large: %s', (latSpan, expected) => {
+  expect(isAreaTooLarge({ south: 0, west: 0, north: latSpan, east: latSpan })).toBe(expected);
+});

@@ -1,0 +1,97 @@
+import { conditionsKeySchema, getCacheId, TILE_LAYERS, TILE_LEVELS } from '@domain/conditions/keys';
+import { getTileKey } from '@domain/conditions/tileGrid';
+import { DAY_MS } from '@domain/durations';
+import { normalizeLon } from '@domain/geo';
+import { selectCurrentStation, selectTideStation } from '@/conditions/calculations/nearbyStations';
+import {
+  getBuoysKey,
+  getMarineZoneKey,
+  listCurrentKeys,
+  listTideKeys,
+} from '@/conditions/calculations/requiredKeys';
+import { createAreaPlan } from '@/offline-areas/download/areaPlan';
+import { CANYON_RUN, START_MS } from '../areaDevice';
+
+const OFFSHORE = { south: 39.5, west: -73.7, north: 40.2, east: -72.8 };
+const ACROSS_ANTIMERIDIAN = { south: 51.1, west: 178.9, north: 52.3, east: 181.3 };
+const MID_ATLANTIC = { south: 35, west: -50, north: 36, east: -49 };
+const ATLANTIC_CITY_ID = '8534720';
+
+function listPlanKeys(bounds, spots = [], nowMs = START_MS) {
+  const { tileKeys, pointKeys } = createAreaPlan(bounds, spots, nowMs);
+  return [...tileKeys, ...pointKeys];
+}
+
+function listGridPoints({ south, west, north, east }) {
+  const fractions = Array.from({ length: 18 }, (_, index) => index / 17);
+  return fractions.flatMap((latFraction) =>
+    fractions.map((lonFraction) => ({
+      lat: south + (north - south) * latFraction,
+      lon: normalizeLon(west + (east - west) * lonFraction),
+    })),
+  );
+}
+
+function listPointKeys(position) {
+  const range = { startMs: START_MS, endMs: START_MS + 9 * DAY_MS };
+  const tideStation = selectTideStation(position);
+  const currentStation = selectCurrentStation(position);
+  return [
+    ...TILE_LAYERS.flatMap((layer) =>
+      TILE_LEVELS.map((level) => getTileKey(layer, level, position)),
+    ),
+    ...(tideStation ? listTideKeys(tideStation, range) : []),
+    ...(currentStation ? listCurrentKeys(currentStation, range) : []),
+    getBuoysKey(position),
+    getMarineZoneKey(position),
+  ];
+}
+
+describe.each([
+  ['along a coast', CANYON_RUN],
+  ['with every station outside it', OFFSHORE],
+  ['across the antimeridian', ACROSS_ANTIMERIDIAN],
+])('an area %s', (_, bounds) => {
+  test('has every key that its points read', () => {
+    const plannedIds = new Set(listPlanKeys(bounds).map(getCacheId));
+    const requiredIds = listGridPoints(bounds).flatMap(listPointKeys).map(getCacheId);
+
+    expect(requiredIds.filter((id) => !plannedIds.has(id))).toEqual([]);
+  });
+
+  test('has only keys that the server accepts', () => {
+    const keys = listPlanKeys(bounds);
+    expect(keys.filter((key) => !conditionsKeySchema.safeParse(key).success)).toEqual([]);
+  });
+});
+
+test('a station in range that is never the nearest is left out', () => {
+  expect(listPlanKeys(OFFSHORE).map((key) => key.stationId)).not.toContain(ATLANTIC_CITY_ID);
+});
+
+test('the station chosen for a spot in the area is included', () => {
+  const spot = { lat: 39.55, lon: -73.65, tideStationId: ATLANTIC_CITY_ID };
+  expect(listPlanKeys(OFFSHORE, [spot]).map((key) => key.stationId)).toContain(ATLANTIC_CITY_ID);
+});
+
+test('the open ocean has no stations', () => {
+  expect(listPlanKeys(MID_ATLANTIC).filter((key) => key.stationId)).toEqual([]);
+});
+
+test('predictions cover both years in the last week of December', () => {
+  const keys = listPlanKeys(OFFSHORE, [], Date.parse('2027-12-26T12:00Z'));
+  const years = keys.filter(({ type }) => type === 'tideExtremes').map(({ year }) => year);
+  expect(new Set(years)).toEqual(new Set([2027, 2028]));
+});
+
+test('the forecast is requested first and the satellite composites last', () => {
+  const layers = createAreaPlan(CANYON_RUN, [], START_MS).tileKeys.map(({ layer }) => layer);
+  expect([...new Set(layers)]).toEqual([
+    'waves',
+    'weather',
+    'sst',
+    'currents',
+    'chlorophyll',
+    'clarity',
+  ]);
+});

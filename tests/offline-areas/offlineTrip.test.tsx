@@ -1,0 +1,127 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { restartDevice } from '@dev/devices/fakeDevice';
+import { findZone } from '@dev/functions/providers/fakeZones';
+import { HOUR_MS } from '@domain/durations';
+import { isInBounds } from '@domain/geo';
+import { findMap, pressButton, renderApp } from '@tests/support/renderApp';
+import { updateLayerSelection } from '@/home/layers/layerSelection';
+import { createRegion } from '@/map/regions';
+import { getAreas } from '@/offline-areas/offlineAreas';
+import { getRecords } from '@/store/records';
+import { recordTraffic } from '../../benchmarks/support/traffic';
+import { createAreaDevice } from './areaDevice';
+
+const MANASQUAN_INLET = { lat: 40.1, lon: -74.03 };
+const HUDSON_CANYON = { lat: 39.55, lon: -72.45 };
+const TRIP_REGION = createRegion({ lat: 39.83, lon: -73.24 }, 2);
+const UNOPENED_POINT = { lat: 39.9, lon: -73.4 };
+const POINT_QUERY = `lat=${UNOPENED_POINT.lat}&lon=${UNOPENED_POINT.lon}`;
+
+const REMAINING_STEP_COUNT = (7 * 24 - 30) / 3;
+
+// The sample providers compute every tile in this process.
+const DOWNLOAD_TIMEOUT_MS = 220_000;
+
+const listOverlayUris = () => screen.queryAllByTestId('map-overlay').map(({ props }) => props.uri);
+
+describe.each([
+  ['a month', '2027-07-31T15:00Z'],
+  ['a year', '2027-12-31T15:00Z'],
+])('30 hours after a download, offline and across the end of %s', (_, startTime) => {
+  let device;
+  let traffic;
+
+  async function showTripOnMap(oceanLayer) {
+    await updateLayerSelection(device.store, { oceanLayer });
+    await renderApp(device);
+    fireEvent(await findMap(), 'pan', createRegion(UNOPENED_POINT, 0.9));
+    await screen.findAllByTestId('map-overlay');
+  }
+
+  beforeAll(async () => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    device = await createAreaDevice(Date.parse(startTime));
+    await updateLayerSelection(device.store, { oceanLayer: null });
+    await renderApp(device, '/offline-areas');
+    await pressButton('Save an Area');
+    fireEvent(await screen.findByLabelText('Map of the area to save'), 'pan', TRIP_REGION);
+    await screen.findByText('Jersey Shore');
+    traffic = recordTraffic(device);
+    await pressButton('Download');
+    await screen.findByLabelText('Refresh: Jersey Shore', {}, { timeout: DOWNLOAD_TIMEOUT_MS });
+    screen.unmount();
+
+    device.services.network.setState('offline');
+    device.services.clock.advanceTime(30 * HOUR_MS);
+  });
+
+  beforeEach(() => restartDevice(device));
+
+  test('the area reaches from Manasquan Inlet to Hudson Canyon in under 3 MB', () => {
+    const [{ bounds }] = getAreas(device.store);
+    expect(isInBounds(MANASQUAN_INLET, bounds)).toBe(true);
+    expect(isInBounds(HUDSON_CANYON, bounds)).toBe(true);
+    expect(traffic.byteCount).toBeLessThan(3_000_000);
+  });
+
+  test('the list shows its age and size', async () => {
+    await renderApp(device, '/offline-areas');
+
+    expect(await screen.findByText(/^Updated 30 h ago · [\d.]+ [KM]B$/)).toBeOnTheScreen();
+  });
+
+  test.each(['waves', 'wind', 'sst', 'chlorophyll', 'clarity', 'currents'])(
+    'the %s layer is drawn with no part missing',
+    async (oceanLayer) => {
+      await showTripOnMap(oceanLayer);
+
+      expect(await screen.findByText('Offline · Updated 30 h ago')).toBeOnTheScreen();
+    },
+  );
+
+  test('the slider has a forecast for each remaining step', async () => {
+    await showTripOnMap('waves');
+
+    for (let stepIndex = 1; stepIndex <= REMAINING_STEP_COUNT; stepIndex++) {
+      const previousUris = listOverlayUris();
+      await pressButton('3 hours later');
+      await waitFor(() => expect(listOverlayUris()).not.toEqual(previousUris));
+      expect(screen.queryByText('No forecast for this time')).toBeNull();
+    }
+  });
+
+  test('Spot Detail works at a point never opened before', async () => {
+    await renderApp(device, `/conditions?${POINT_QUERY}`);
+
+    expect(await screen.findByLabelText(/^Waves, \d/)).toBeOnTheScreen();
+    expect(await screen.findAllByText(/^High · /)).not.toHaveLength(0);
+    expect(await screen.findByText(/^Surface · \d/)).toBeOnTheScreen();
+    // Buoy readings are hidden after three hours.
+    expect(screen.getByText(/^Reconnect to load/)).toHaveTextContent(/buoy/);
+  });
+
+  test('that point has the forecast of its own zone', async () => {
+    await renderApp(device, `/conditions?${POINT_QUERY}`);
+
+    expect(await screen.findByText(findZone(UNOPENED_POINT).name)).toBeOnTheScreen();
+    expect(screen.queryByText(/Nearest saved zone/)).toBeNull();
+  });
+
+  test('a catch gets every reading of its snapshot', async () => {
+    await renderApp(device, `/catches/edit?${POINT_QUERY}`);
+    await pressButton('Redfish');
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(getRecords(device.store, 'catchConditions')).toMatchObject([
+        {
+          tideStage: expect.any(String),
+          tideHeightFt: expect.any(Number),
+          sstF: expect.any(Number),
+          waveHeightFt: expect.any(Number),
+          windKt: expect.any(Number),
+        },
+      ]),
+    );
+  });
+});
