@@ -3,12 +3,41 @@ import { METERS_PER_NM, NM_PER_DEGREE_LAT, normalizeLon, type Position } from '.
 const METERS_PER_DEGREE = NM_PER_DEGREE_LAT * METERS_PER_NM;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** Meters east and north. */
+export type Vector = { x: number; y: number };
+
 /** A planar approximation for nearby positions, which the filters compare many times per point. */
-export function estimateDistanceM(from: Position, to: Position): number {
+export function estimateOffset(from: Position, to: Position): Vector {
   const lonScale = Math.cos(((from.lat + to.lat) / 2) * RADIANS_PER_DEGREE);
-  return (
-    Math.hypot(to.lat - from.lat, normalizeLon(to.lon - from.lon) * lonScale) * METERS_PER_DEGREE
+  return {
+    x: normalizeLon(to.lon - from.lon) * lonScale * METERS_PER_DEGREE,
+    y: (to.lat - from.lat) * METERS_PER_DEGREE,
+  };
+}
+
+export function addVectors(first: Vector, second: Vector): Vector {
+  return { x: first.x + second.x, y: first.y + second.y };
+}
+
+export function calculateLength({ x, y }: Vector): number {
+  return Math.hypot(x, y);
+}
+
+export function estimateDistanceM(from: Position, to: Position): number {
+  return calculateLength(estimateOffset(from, to));
+}
+
+export function estimatePathLengthM(positions: readonly Position[]): number {
+  return positions.reduce(
+    (totalM, position, index) =>
+      totalM + estimateDistanceM(positions[index - 1] ?? position, position),
+    0,
   );
+}
+
+/** Returns the counterclockwise angle from `from` to `to`, in [-π, π]. */
+export function calculateAngleRad(from: Vector, to: Vector): number {
+  return Math.atan2(from.x * to.y - from.y * to.x, from.x * to.x + from.y * to.y);
 }
 
 /** Moves `origin` by the weighted sum of its offsets to `positions`. Safe at the antimeridian. */

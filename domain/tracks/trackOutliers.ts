@@ -6,6 +6,8 @@ const MAX_SPEED_M_PER_MS = (120 * METERS_PER_NM) / HOUR_MS;
 const JITTER_MARGIN_M = 40;
 const JUMP_RATIO = 1.5;
 const SPEED_WINDOW_RADIUS = 7;
+const STEADY_WINDOW_POINT_COUNT = 2 * SPEED_WINDOW_RADIUS + 1;
+const MIN_STEADY_LEG_COUNT = 3;
 // A right-angle turn between two equal legs has a ratio of 0.59; a return to the start has 2.
 const MIN_DETOUR_RATIO = 0.75;
 // A longer deviation at a speed that a boat can reach is treated as a real maneuver.
@@ -22,8 +24,10 @@ function measureLeg(from: Sample, to: Sample) {
   const isSudden =
     durationMs <= MAX_PLAUSIBLE_ERROR_MS &&
     speed > JUMP_RATIO * Math.max(from.localSpeed, to.localSpeed);
-  return { lengthM, durationMs, isImpossible, isJump: isImpossible || isSudden };
+  return { lengthM, durationMs, speed, isImpossible, isJump: isImpossible || isSudden };
 }
+
+type Leg = ReturnType<typeof measureLeg>;
 
 function createSamples(points: readonly TimedPosition[]): Sample[] {
   const speeds = points.flatMap((point, index) => {
@@ -91,6 +95,14 @@ function removeExcursions(samples: readonly Sample[]): Sample[] {
   return keptSamples;
 }
 
+/** True if `jump` is much faster than the leg at `nextIndex`, and the track is steady from there. */
+function isIsolatedJump(samples: readonly Sample[], jump: Leg, nextIndex: number): boolean {
+  const nextSamples = samples.slice(nextIndex, nextIndex + STEADY_WINDOW_POINT_COUNT);
+  const legs = [...iterateLegs(nextSamples, 0)].map(({ leg }) => leg);
+  const isSteady = legs.length >= MIN_STEADY_LEG_COUNT && !legs.some(({ isJump }) => isJump);
+  return isSteady && jump.speed > JUMP_RATIO * (legs[0]?.speed ?? 0);
+}
+
 /** Removes the points before a jump near the start, where no return can reveal them as wrong. */
 function removeLeadingOutliers(samples: readonly Sample[]): Sample[] {
   let outlierCount = 0;
@@ -98,11 +110,11 @@ function removeLeadingOutliers(samples: readonly Sample[]): Sample[] {
     if (pointCount > samples.length / 2) break;
     if (!leg.isJump || leg.lengthM <= JUMP_RATIO * traveledM) continue;
     // Consecutive fast legs in one direction are a real run.
-    const isPartOfRun =
-      measureLeg(to, samples[pointCount + 1] ?? to).isJump ||
-      measureLeg(samples[0] ?? to, to).lengthM > JUMP_RATIO * leg.lengthM;
+    const isEndOfRun = measureLeg(samples[0] ?? to, to).lengthM > JUMP_RATIO * leg.lengthM;
     const isBrief = elapsedMs <= MAX_PLAUSIBLE_ERROR_MS;
-    if (leg.isImpossible || (isBrief && !isPartOfRun)) outlierCount = pointCount;
+    if (leg.isImpossible || (isBrief && !isEndOfRun && isIsolatedJump(samples, leg, pointCount))) {
+      outlierCount = pointCount;
+    }
   }
   return samples.slice(outlierCount);
 }

@@ -26,6 +26,16 @@ export const createCircleCourse = (radiusM) => (distanceM) => [
   radiusM * Math.cos(distanceM / radiusM),
 ];
 
+/** Alternates left and right half circles. */
+export const createSTurnCourse = (radiusM) => (distanceM) => {
+  const turnIndex = Math.floor(distanceM / radiusM / Math.PI);
+  const angleRad = distanceM / radiusM - turnIndex * Math.PI;
+  return [
+    radiusM * (2 * turnIndex + 1 - Math.cos(angleRad)),
+    radiusM * Math.sin(distanceM / radiusM),
+  ];
+};
+
 /** Turns 90° after each leg. */
 export const createZigzagCourse = (legM) => (distanceM) => [
   distanceM / Math.SQRT2,

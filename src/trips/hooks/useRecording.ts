@@ -1,11 +1,10 @@
+import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
-import type { TimedPosition } from '@domain/geo';
 import type { Trip } from '@domain/records/collections';
+import { summarizeLiveTrack, type TrackSummary } from '@domain/tracks/liveTrack';
 import { useAppStore } from '@/store/StoreContext';
 import { useStoreValue } from '@/store/useStoreValue';
 import { findRecordedTrip, getRecordingState } from '../recording/recordingState';
-
-const NO_POINTS: readonly TimedPosition[] = [];
 
 /** Returns the active trip that this device records. */
 export function useRecordedTrip(): Trip | undefined {
@@ -16,8 +15,9 @@ export function useRecordingState() {
   return useSnapshot(getRecordingState(useAppStore()));
 }
 
-export function useRecordedPoints(): readonly TimedPosition[] {
+export function useRecordedTrack(): TrackSummary {
   const trip = useRecordedTrip();
   const { liveTrack } = useRecordingState();
-  return liveTrack && liveTrack.tripId === trip?.id ? liveTrack.points : NO_POINTS;
+  const points = liveTrack?.tripId === trip?.id ? liveTrack?.points : undefined;
+  return useMemo(() => summarizeLiveTrack(points ?? []), [points]);
 }

@@ -3,10 +3,12 @@ import {
   buildTrack,
   createCircleCourse,
   createReversingCourse,
+  createSTurnCourse,
   createZigzagCourse,
   movePoint,
 } from '@tests/support/syntheticTracks';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
+import { METERS_PER_NM } from '@domain/geo';
 import { calculateTrackDistanceNm } from '@domain/tracks/trackDistance';
 
 const MAX_ANCHOR_DISTANCE_NM = 0.05;
@@ -97,18 +99,80 @@ test('ten minutes of fixes 50 km off add no distance', () => {
 });
 
 test.each([
-  ['trolling loops of 50 m radius', { speedKt: 2, course: createCircleCourse(50) }],
+  ['drifts at 0.3 knots', { speedKt: 0.3 }],
   ['trolling passes with U-turns', { speedKt: 2, course: createReversingCourse(926) }],
   ['right-angle turns at speed', { speedKt: 30, course: createZigzagCourse(926) }],
-  ['a crossing of the antimeridian', { speedKt: 20, origin: { lat: 52, lon: -179.9 } }],
+  ['crossings of the antimeridian', { speedKt: 20, origin: { lat: 52, lon: -179.9 } }],
 ])('%s measure within 2%%', (_name, options) => {
   expectDistance(buildTrack(options), options.speedKt);
 });
 
-test('trolling loops of 100 m radius with jitter measure within 2%', () => {
-  const points = buildTrack({ speedKt: 2, course: createCircleCourse(100) });
-  for (let seed = 0; seed < 40; seed++)
-    expectDistance(addJitter(points, { model: 'uniform', seed }), 2);
+describe.each([
+  ['circles', createCircleCourse],
+  ['S-turns', createSTurnCourse],
+])('trolling in %s at 2 knots', (_name, createCourse) => {
+  const buildTurns = (radiusM) => buildTrack({ speedKt: 2, course: createCourse(radiusM) });
+
+  test.each([40, 50, 100, 300])(
+    'a radius of %d m with no jitter measures within 1%%',
+    (radiusM) => {
+      expectDistance(buildTurns(radiusM), 2, 0.01);
+    },
+  );
+
+  test.each([
+    [100, 'uniform'],
+    [200, 'gaussian'],
+  ])('a radius of %d m with 10 m of %s jitter measures within 2%%', (radiusM, model) => {
+    for (let seed = 0; seed < 40; seed++) {
+      expectDistance(addJitter(buildTurns(radiusM), { model, seed }), 2);
+    }
+  });
+});
+
+test('circling a buoy at a distance of 30 m is not a stop', () => {
+  const points = buildTrack({ speedKt: 2, course: createCircleCourse(30) });
+  expectDistance(addJitter(points, { model: 'gaussian', seed: 1, amplitudeM: 3 }), 2);
+});
+
+test('an hour of swinging 25 m to each side of the anchor adds under 0.05 nm', () => {
+  const points = buildTrack({ speedKt: 0 }).map((point, index) =>
+    movePoint(point, 25 * Math.sin(index / 2), 0),
+  );
+  expect(calculateTrackDistanceNm(points)).toBeLessThan(MAX_ANCHOR_DISTANCE_NM);
+});
+
+test('the first four minutes at the dock add no distance', () => {
+  const points = buildTrack({ speedKt: 0, durationMs: 4 * MINUTE_MS });
+  expect(calculateTrackDistanceNm(addJitter(points, { model: 'uniform', seed: 1 }))).toBe(0);
+});
+
+describe.each([0.5, 2, 60])('a short clean track at %d knots', (speedKt) => {
+  test.each([2, 3, 5, 12, 25])('of %d points measures within 0.5%%', (pointCount) => {
+    const points = buildTrack({ speedKt }).slice(0, pointCount);
+    expectDistance(points, (speedKt * (pointCount - 1)) / 120, 0.005);
+  });
+});
+
+test.each([
+  { speedsKt: [5, 25] },
+  { speedsKt: [25, 5, 5] },
+  { speedsKt: [60, 46, 34, 38, 34, 36, 24, 28] },
+])('legs at $speedsKt knots lose neither end as an outlier', ({ speedsKt }) => {
+  const points = buildLegs(...speedsKt.map((speedKt) => [speedKt, 0.5]));
+  expectDistance(points, speedsKt.reduce((sum, speedKt) => sum + speedKt) / 120, 0.005);
+});
+
+test('a gap between two turns counts as a straight line', () => {
+  const [first, second, ...laterPoints] = buildTrack({ speedKt: 0 });
+  const [third, last] = laterPoints.slice(-2);
+  const points = [
+    movePoint(first, 80, -60),
+    second,
+    movePoint(third, 0, 9800),
+    movePoint(last, 80, 9860),
+  ];
+  expectDistance(points, 10_000 / METERS_PER_NM, 0.005);
 });
 
 test('short runs between stops count in full', () => {
