@@ -9,6 +9,8 @@ const ANIMATION_DURATION_MS = 350;
 
 // Keeps the view narrower than 180°, beyond which native bounds are ambiguous.
 const MIN_ZOOM = 2.5;
+// iOS sets both limits together, and reads a missing maximum as 0.
+const MAX_ZOOM = 20;
 
 type PressEvent = { nativeEvent: { coordinate: LatLng; action?: string } };
 
@@ -67,6 +69,7 @@ export function GoogleMapView({
       loadingBackgroundColor={MAP_PALETTES[themeMode].water}
       userInterfaceStyle={themeMode === 'day' ? 'light' : 'dark'}
       minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
       scrollEnabled={!isStatic}
       zoomEnabled={!isStatic}
       rotateEnabled={false}
