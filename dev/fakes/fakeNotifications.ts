@@ -33,5 +33,5 @@ export function createFakeNotifications(): FakeNotifications {
 }
 
 export function createFakePushGateway(token: string): PushGateway {
-  return { register: async () => token };
+  return { register: async () => token, unregister: async () => {} };
 }

@@ -1,11 +1,21 @@
 import { subscribe } from 'valtio';
+import { z } from 'zod';
 import type { PermissionStatus, Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { defineFeatureState } from '@/store/featureState';
+import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { deleteRecord, getRecord, saveRecord } from '@/store/records';
 import { getDeviceId } from '@/store/session';
 
 const getRegistration = defineFeatureState(() => ({ isSuspended: false }));
+
+/** True from a registration with the push service until `unregister` succeeds. */
+const isRegisteredState = defineLocalState({
+  name: 'isRegisteredForPushes',
+  scope: 'device',
+  schema: z.boolean(),
+  defaultValue: false,
+});
 
 async function updatePushToken(store: AppStore): Promise<void> {
   const { notifications, pushGateway, network } = store.services;
@@ -14,6 +24,7 @@ async function updatePushToken(store: AppStore): Promise<void> {
 
   const isPermitted = (await notifications.getPermission()) === 'granted';
   const token = isPermitted ? await pushGateway.register() : null;
+  if (token !== null) await setLocalState(store, isRegisteredState, true);
   if (store.session.user?.uid !== uid || getRegistration(store).isSuspended) return;
 
   const deviceId = getDeviceId(store);
@@ -59,4 +70,31 @@ export async function requestNotificationPermission(store: AppStore): Promise<Pe
 export function removePushToken(store: AppStore): Promise<void> {
   getRegistration(store).isSuspended = true;
   return deleteRecord(store, 'pushTokens', getDeviceId(store));
+}
+
+async function unregisterIfSignedOut(store: AppStore): Promise<void> {
+  if (store.session.status !== 'signedOut' || !getLocalState(store, isRegisteredState)) return;
+  await store.services.pushGateway.unregister();
+  // A user who signed in meanwhile is registering again.
+  await setLocalState(store, isRegisteredState, store.session.status !== 'signedOut');
+}
+
+/**
+ * Unregisters a signed-out device from the push service, and retries until that succeeds. After an
+ * offline sign-out, the server still has the token and would keep sending that user's reminders.
+ */
+export function startPushUnregistration(store: AppStore): Unsubscribe {
+  const { lifecycle, network, logger } = store.services;
+
+  function requestUnregistration(): void {
+    unregisterIfSignedOut(store).catch((error) => logger.logError('Unregister from pushes', error));
+  }
+
+  const subscriptions = [
+    subscribe(store.session, requestUnregistration),
+    lifecycle.subscribeToForeground(requestUnregistration),
+    network.subscribe(requestUnregistration),
+  ];
+  requestUnregistration();
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

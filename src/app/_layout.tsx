@@ -2,6 +2,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { startDeletionRecovery } from '@/account/accountDeletion';
 import { useIsDisclaimerAccepted } from '@/account/disclaimer';
+import { startPushUnregistration } from '@/account/pushRegistration';
 import { restoreSession, useSession } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
 import { ErrorState } from '@/ui/States';
@@ -35,6 +36,7 @@ export default function RootLayout() {
 
   useEffect(() => void restoreSession(store), [store]);
   useEffect(() => startDeletionRecovery(store), [store]);
+  useEffect(() => startPushUnregistration(store), [store]);
   useEffect(() => {
     if (status !== 'loading') SplashScreen.hide();
   }, [status]);

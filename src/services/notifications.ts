@@ -4,6 +4,8 @@ import type { PermissionStatus, Unsubscribe } from './system';
 export type PushGateway = {
   /** Resolves to this device's push token, or null if the device cannot receive pushes. */
   register(): Promise<string | null>;
+  /** Stops all pushes until the next `register`. On Android it requires a connection. */
+  unregister(): Promise<void>;
 };
 
 export type LocalNotification = {

@@ -1,10 +1,11 @@
-import { signInDevice } from '@dev/devices/fakeDevice';
+import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { waitUntil } from '@tests/support/waitUntil';
 import {
   removePushToken,
   requestNotificationPermission,
   startPushRegistration,
+  startPushUnregistration,
 } from '@/account/pushRegistration';
 import { signOut } from '@/account/signOut';
 import { getRecord } from '@/store/records';
@@ -77,4 +78,47 @@ test('registers again at the next sign-in', async () => {
   await signInDevice(device);
   await flushPromises();
   expect(getTokenRecord().token).toBe('first-token');
+});
+
+describe('unregistration from the push service', () => {
+  let unregister, stopUnregistration;
+
+  async function signOutOffline() {
+    device.services.network.setState('offline');
+    await signOut(device.store);
+    await flushPromises();
+  }
+
+  beforeEach(() => {
+    unregister = jest.spyOn(device.services.pushGateway, 'unregister');
+    stopUnregistration = startPushUnregistration(device.store);
+  });
+  afterEach(() => stopUnregistration());
+
+  test('does not run while a user is signed in', async () => {
+    await enterForeground();
+    expect(unregister).not.toHaveBeenCalled();
+  });
+
+  test('runs once after an offline sign-out', async () => {
+    await signOutOffline();
+    await enterForeground();
+    expect(unregister).toHaveBeenCalledTimes(1);
+  });
+
+  test('is retried when the connection returns', async () => {
+    unregister.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+    await signOutOffline();
+    device.services.network.setState('online');
+    expect(unregister).toHaveBeenCalledTimes(2);
+  });
+
+  test('is retried at the next launch', async () => {
+    unregister.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+    await signOutOffline();
+    stopUnregistration();
+    await restartDevice(device);
+    stopUnregistration = startPushUnregistration(device.store);
+    expect(unregister).toHaveBeenCalledTimes(2);
+  });
 });

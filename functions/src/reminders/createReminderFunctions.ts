@@ -7,6 +7,7 @@ import type { PushGateway } from './pushGateway';
 import { pushOverdueItems } from './pushOverdueItems';
 import { readUserRecords } from './readUserRecords';
 import { acquireLease, readDueStates, releaseLease } from './reminderQueue';
+import { skipReassignedTokens } from './skipReassignedTokens';
 
 type ReminderDependencies = {
   firestore: Firestore;
@@ -26,8 +27,9 @@ async function checkUser(
     const deliveries = await acquireLease(state, nowMs);
     if (!deliveries) return;
     const records = await readUserRecords(state.ref.firestore, state.id);
+    const userGateway = skipReassignedTokens(pushGateway, state.ref.firestore, state.id);
     const result = records
-      ? await pushOverdueItems(pushGateway, records, deliveries, nowMs)
+      ? await pushOverdueItems(userGateway, records, deliveries, nowMs)
       : { deliveries: [], checkAt: null };
     await releaseLease(state.ref, result);
   } catch (error) {

@@ -1,4 +1,8 @@
-import { getDevicePushTokenAsync, getPermissionsAsync } from 'expo-notifications';
+import {
+  getDevicePushTokenAsync,
+  getPermissionsAsync,
+  unregisterForNotificationsAsync,
+} from 'expo-notifications';
 import { SECOND_MS } from '@domain/durations';
 import { withTimeout } from '@domain/withTimeout';
 import type { PushGateway } from '@/services/notifications';
@@ -17,5 +21,7 @@ export function createPushGateway(): PushGateway {
       const token = await withTimeout('getDevicePushTokenAsync', TOKEN_TIMEOUT_MS, request);
       return token.data;
     },
+
+    unregister: () => unregisterForNotificationsAsync(),
   };
 }

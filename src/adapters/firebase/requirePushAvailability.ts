@@ -10,6 +10,7 @@ export function requirePushAvailability(
 ): PushGateway {
   const isPushAvailable = httpsCallable<void, boolean>(client.functions, 'isPushAvailable');
   return {
+    ...deviceGateway,
     async register() {
       const response = await sendRequest(client, 'isPushAvailable', () => isPushAvailable());
       return response.data ? deviceGateway.register() : null;

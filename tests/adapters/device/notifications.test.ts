@@ -15,6 +15,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const NOW_MS = 1_800_000_000_000;
@@ -69,6 +70,23 @@ describe('local notifications', () => {
 
     expect(listener.mock.calls).toEqual([['/service']]);
   });
+
+  test.each([
+    ['a local notification', { trigger: null, content: { data: { href: '/boats' } } }, '/boats'],
+    ['a server push', { trigger: { type: 'push' }, content: { data: null } }, '/service'],
+    [
+      'a server push that names a route',
+      { trigger: { type: 'push' }, content: { data: { href: '/boats' } } },
+      '/service',
+    ],
+  ])('reports the route for a tap on %s', (_description, request, expectedHref) => {
+    const listener = jest.fn();
+    notifications.subscribeToTaps(listener);
+    const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    emitResponse({ notification: { request } });
+
+    expect(listener.mock.calls).toEqual([[expectedHref]]);
+  });
 });
 
 describe('push gateway', () => {
@@ -77,6 +95,12 @@ describe('push gateway', () => {
     Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'android', data: 'token' });
 
     expect(await createPushGateway().register()).toBe('token');
+  });
+
+  test('unregisters from the native push service', async () => {
+    await createPushGateway().unregister();
+
+    expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
   });
 
   test('returns null without permission', async () => {
