@@ -41,9 +41,11 @@ function prepareChange({ uid, tables }: UserData, change: RecordChange): Prepare
 async function rollBackChanges(store: AppStore, changes: PreparedChange[]): Promise<void> {
   const { storage, logger } = store.services;
   try {
-    for (const { key, entry, previous } of changes) {
-      if ((await storage.getItem(key)) !== serializeEntry(entry)) continue;
-      await (previous ? storage.setItem(key, serializeEntry(previous)) : storage.removeItem(key));
+    for (const { key, entry, previous, pointsItem } of changes) {
+      if ((await storage.getItem(key)) === serializeEntry(entry)) {
+        await (previous ? storage.setItem(key, serializeEntry(previous)) : storage.removeItem(key));
+      }
+      if (pointsItem) await storage.removeItem(pointsItem[0]);
     }
   } catch (error) {
     logger.logError('Roll back a failed save', error);

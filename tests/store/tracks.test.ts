@@ -50,6 +50,15 @@ test('a save interrupted between its two keys leaves only the previous points', 
   expect(filterPointsKeys(await services.storage.getAllKeys())).toHaveLength(1);
 });
 
+test('a failed save of a new track leaves no points behind', async () => {
+  const { store, services } = await openDevice();
+  jest.spyOn(services.storage, 'multiSet').mockRejectedValueOnce(new Error('disk is full'));
+
+  await expect(saveTrack(store, 'points')).rejects.toThrow(StorageError);
+
+  expect(filterPointsKeys(await services.storage.getAllKeys())).toEqual([]);
+});
+
 test('deleting a track removes its points', async () => {
   const { store, services } = await openDevice();
   await saveTrack(store, 'points');

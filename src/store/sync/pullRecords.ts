@@ -68,9 +68,15 @@ async function pullCollection(
   } while (after);
 }
 
-/** Merges the server's changes into the device. A failed pull resumes at its last stored page. */
-export async function pullRecords(store: AppStore, userData: UserData): Promise<void> {
-  const serverTimeMs = await store.services.remoteRecords.readServerTimeMs(userData.uid);
+/**
+ * Merges the server's changes into the device. A failed pull resumes at its last stored page.
+ * `serverTimeMs` must have been read before the call.
+ */
+export async function pullRecords(
+  store: AppStore,
+  userData: UserData,
+  serverTimeMs: number,
+): Promise<void> {
   assertSessionOpen(store, userData);
   const watermarks = { ...getLocalState(store, watermarksState) };
   const pulls = COLLECTION_NAMES.map((collection) =>

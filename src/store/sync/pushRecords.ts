@@ -3,6 +3,7 @@ import { RemoteError } from '@/services/RemoteError';
 import type { RecordWrite } from '@/services/remoteRecords';
 import type { AppStore, UserData } from '../appStore';
 import { commitChanges, type RecordChange } from '../commitChanges';
+import { StorageError } from '../errors';
 import { findPendingRecords } from '../recordTables';
 import { getTrackPointsKey } from '../storageKeys';
 import { assertSessionOpen, enqueueUserTask } from '../storageQueue';
@@ -45,36 +46,45 @@ function markAsSynced(store: AppStore, userData: UserData, writes: RecordWrite[]
   return commitChanges(store, userData, changes);
 }
 
-/** Resolves to the records that the server rejected. */
+/** Resolves to those of `writes` that the server rejected. */
 async function sendWrites(
   store: AppStore,
   userData: UserData,
   writes: RecordWrite[],
-): Promise<RecordReference[]> {
+): Promise<RecordWrite[]> {
+  assertSessionOpen(store, userData);
   try {
     await store.services.remoteRecords.writeRecords(userData.uid, writes);
+    return [];
   } catch (error) {
     if (!(error instanceof RemoteError && error.kind === 'rejected')) throw error;
-    if (writes.length === 1) {
-      return writes.map(({ collection, document }) => ({ collection, id: document.id }));
+    if (writes.length === 1) return writes;
+    const rejectedWrites = [];
+    for (const write of writes) {
+      rejectedWrites.push(...(await sendWrites(store, userData, [write])));
     }
-    const rejectedRecords = [];
-    for (const write of writes)
-      rejectedRecords.push(...(await sendWrites(store, userData, [write])));
-    return rejectedRecords;
+    return rejectedWrites;
   }
-  assertSessionOpen(store, userData);
-  await enqueueUserTask(store, () => markAsSynced(store, userData, writes));
-  return [];
 }
 
 /** Uploads the pending records. Resolves to those that the server rejected, which stay pending. */
 export async function pushRecords(store: AppStore, userData: UserData): Promise<RecordReference[]> {
-  const rejectedRecords: RecordReference[] = [];
+  const rejectedWrites: RecordWrite[] = [];
+  let storageError: StorageError | undefined;
+
   async function pushBatch(batch: RecordReference[]): Promise<void> {
     assertSessionOpen(store, userData);
     const writes = await enqueueUserTask(store, () => readWrites(store, userData, batch));
-    rejectedRecords.push(...(await sendWrites(store, userData, writes)));
+    rejectedWrites.push(...(await sendWrites(store, userData, writes)));
+    const acceptedWrites = writes.filter((write) => !rejectedWrites.includes(write));
+    assertSessionOpen(store, userData);
+    try {
+      await enqueueUserTask(store, () => markAsSynced(store, userData, acceptedWrites));
+    } catch (error) {
+      // Thrown after the last batch, so that a full device still uploads every record.
+      if (!(error instanceof StorageError)) throw error;
+      storageError = error;
+    }
   }
 
   const pendingRecords = findPendingRecords(userData.tables);
@@ -86,5 +96,6 @@ export async function pushRecords(store: AppStore, userData: UserData): Promise<
   }
   // Tracks go last and singly: they are large, and a slow upload must not delay other records.
   for (const track of tracks) await pushBatch([track]);
-  return rejectedRecords;
+  if (storageError) throw storageError;
+  return rejectedWrites.map(({ collection, document }) => ({ collection, id: document.id }));
 }

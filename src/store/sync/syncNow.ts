@@ -17,11 +17,18 @@ function classifyFailure(error: unknown): SyncFailure {
 }
 
 async function exchangeRecords(store: AppStore, userData: UserData): Promise<Partial<SyncStatus>> {
-  await pullRecords(store, userData);
-  await reconcileProfile(store, userData);
+  const serverTimeMs = await store.services.remoteRecords.readServerTimeMs(userData.uid);
+  try {
+    await pullRecords(store, userData, serverTimeMs);
+    await reconcileProfile(store, userData);
+  } catch (error) {
+    // Pending records exist only on this device, so full storage must not prevent their upload.
+    await pushRecords(store, userData);
+    throw error;
+  }
   const refusedWrites = await pushRecords(store, userData);
   // The server also refuses a write that became stale after the pull. Another pull resolves those.
-  if (refusedWrites.length > 0) await pullRecords(store, userData);
+  if (refusedWrites.length > 0) await pullRecords(store, userData, serverTimeMs);
   const rejectedRecords = refusedWrites.filter(
     ({ collection, id }) => userData.tables[collection].entries.get(id)?.state === 'pending',
   );

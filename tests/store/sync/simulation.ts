@@ -16,6 +16,9 @@ export const SIMULATED_COLLECTIONS = ['spots', 'boats', 'trips', 'tracks'] as co
 
 const CLOCK_OFFSETS_MS = [-365 * DAY_MS, 0, 365 * DAY_MS];
 
+// A delayed write becomes visible this long after its `syncedAt`.
+const VISIBILITY_DELAY_MS = MINUTE_MS;
+
 type Target = { collection: (typeof SIMULATED_COLLECTIONS)[number]; id: string };
 
 /** A `delayed` write times out and reaches the server during a later step. */
@@ -126,7 +129,9 @@ export async function runSimulation(steps: Step[]) {
         runOperation(devices[operation.deviceIndex]!.store, operation),
       ),
     );
+    serverClock.advanceTime(-VISIBILITY_DELAY_MS);
     await Promise.allSettled(dueWrites.map((sendWrite) => sendWrite()));
+    serverClock.advanceTime(VISIBILITY_DELAY_MS);
     if (crashedDevice) {
       crashedDevice.services.storage.resumeWrites();
       crashedDevice.store = observeVersions(await launchStore(crashedDevice.services));

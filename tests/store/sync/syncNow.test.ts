@@ -2,6 +2,7 @@ import { createFakeClock } from '@dev/fakes/fakeSystem';
 import { createMemoryRecordServer } from '@dev/fakes/memoryRecordServer';
 import { HOUR_MS } from '@domain/durations';
 import { buildRecord, buildSpotFields } from '@tests/support/recordFields';
+import { waitUntil } from '@tests/support/waitUntil';
 import { RemoteError } from '@/services/RemoteError';
 import { serializeEntry } from '@/store/recordEntry';
 import { getRecord, getRecords, saveRecords } from '@/store/records';
@@ -65,6 +66,61 @@ describe('push', () => {
 
     expect(store.syncStatus.pendingCount).toBe(1);
     expect(getRecord(store, 'spots', 'reef')?.name).toBe('Second');
+  });
+
+  test('uploads every pending record although storage is full', async () => {
+    const { store, services, server } = await setUpSync();
+    await saveRecords(store, 'spots', buildSpotInputs(200));
+    services.storage.setFull(true);
+
+    await syncNow(store);
+
+    expect(server.getDocuments(UID, 'spots')).toHaveLength(200);
+    expect(store.syncStatus.failure).toBe('storageFull');
+  });
+
+  test('uploads although the pull times out', async () => {
+    const { store, server, readPage } = await setUpSync();
+    await saveSpot(store, 'reef');
+    readPage.mockRejectedValue(new RemoteError('unavailable', 'readPage timed out'));
+
+    await syncNow(store);
+
+    expect(server.getDocuments(UID, 'spots')).toHaveLength(1);
+    expect(store.syncStatus).toMatchObject({ failure: 'offline', lastSyncedAt: null });
+  });
+
+  test('uploads no default profile after an incomplete pull', async () => {
+    const { store, server, readPage } = await setUpSync();
+    readPage.mockRejectedValue(new RemoteError('unavailable', 'readPage timed out'));
+
+    await syncNow(store);
+
+    expect(server.getDocuments(UID, 'profiles')).toEqual([]);
+  });
+
+  test('does not delay a save while the network hangs', async () => {
+    const { store, writeRecords } = await setUpSync();
+    writeRecords.mockReturnValue(new Promise(() => {}));
+    void syncNow(store);
+    await waitUntil(() => writeRecords.mock.calls.length > 0);
+
+    await saveSpot(store, 'reef');
+
+    expect(getRecordIds(store, 'spots')).toEqual(['reef']);
+  });
+
+  test('sends nothing more after an account switch', async () => {
+    const { store, writeRecords } = await setUpSync();
+    await saveRecords(store, 'spots', buildSpotInputs(5));
+    writeRecords.mockImplementationOnce(async () => {
+      await openSession(store, buildUser('user-2'));
+      throw new RemoteError('rejected', 'request.auth.uid is user-2');
+    });
+
+    await syncNow(store);
+
+    expect(writeRecords).toHaveBeenCalledTimes(1);
   });
 
   test('uploads a rejected record once the server accepts it', async () => {
