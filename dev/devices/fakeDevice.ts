@@ -23,7 +23,7 @@ import {
   createFakeLogger,
   type FakeClock,
 } from '../fakes/fakeSystem';
-import { FakeDateTimePicker, fakeMap } from '../fakes/fakeViews';
+import { FakeDateTimePicker, fakeMap, FakeSignInButton } from '../fakes/fakeViews';
 import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { TEST_LOGIN, type Login } from '../testLogin';
@@ -66,6 +66,7 @@ function createFakeServices(backend: Backend, clock: FakeClock) {
     notifications: createFakeNotifications(),
     dialogs: createFakeDialogs(),
     DateTimePicker: FakeDateTimePicker,
+    SignInButton: FakeSignInButton,
     map: fakeMap,
   } satisfies Services;
 }

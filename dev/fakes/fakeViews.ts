@@ -1,4 +1,6 @@
 import { createElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { PROVIDER_NAMES } from '@/account/authText';
+import type { SignInButtonProps } from '@/services/auth';
 import type { DateTimePickerProps } from '@/services/dialogs';
 import type { MapComponents, MapViewProps } from '@/services/mapView';
 
@@ -29,4 +31,14 @@ export const fakeMap: MapComponents = {
 
 export function FakeDateTimePicker(props: DateTimePickerProps) {
   return createElement(HOST_VIEW, props);
+}
+
+export function FakeSignInButton({ provider, onPress }: SignInButtonProps) {
+  const accessibilityLabel = `Sign in with ${PROVIDER_NAMES[provider]}`;
+  return createElement(HOST_VIEW, {
+    accessible: true,
+    role: 'button',
+    accessibilityLabel,
+    onPress,
+  });
 }

@@ -43,6 +43,7 @@ export function createMemoryAuth(): AuthService {
     async signOut() {
       currentUser = null;
     },
+    async revokeAppleAuthorization() {},
     async deleteAccount() {
       if (!currentUser?.email) throw new AuthError('recentSignInRequired', 'currentUser is null');
       accounts.delete(currentUser.email);

@@ -24,6 +24,7 @@ import {
   browserPhotoPicker,
   browserSharing,
 } from './standIns/browserPickers';
+import { BrowserSignInButton } from './standIns/BrowserSignInButton';
 import { leafletMap } from './standIns/leafletMap';
 
 export async function createPreviewServices() {
@@ -56,6 +57,7 @@ export async function createPreviewServices() {
     notifications: createFakeNotifications(),
     dialogs: createFakeDialogs(),
     DateTimePicker: BrowserDateTimePicker,
+    SignInButton: BrowserSignInButton,
     map: leafletMap,
   } satisfies Services;
 }

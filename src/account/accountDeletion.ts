@@ -1,6 +1,6 @@
 import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
-import type { SignInCredential } from '@/services/auth';
+import { AuthError, type AppleAuthorization, type SignInCredential } from '@/services/auth';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
@@ -25,6 +25,16 @@ async function removeLocalAccount(store: AppStore, uid: string): Promise<void> {
   await clearDeletingUserId(store, uid);
 }
 
+/** A refused revocation is logged, because it must not prevent the deletion. */
+async function disconnectAppleAccount({ services }: AppStore, authorization: AppleAuthorization) {
+  try {
+    await services.auth.revokeAppleAuthorization(authorization);
+  } catch (error) {
+    if (error instanceof AuthError && error.kind === 'unavailable') throw error;
+    services.logger.logError('Revoke the Apple authorization', error);
+  }
+}
+
 /** Deletes the server's data, the login and the local copy. Safe to repeat after any failure. */
 export async function deleteAccount(store: AppStore, credential: SignInCredential): Promise<void> {
   const { auth } = store.services;
@@ -34,6 +44,9 @@ export async function deleteAccount(store: AppStore, credential: SignInCredentia
   const isDeleted = await auth.resumeAccountDeletion(uid);
   if (!isDeleted) {
     await auth.reauthenticate(uid, credential);
+    if (credential.provider === 'apple' && credential.appleAuthorization) {
+      await disconnectAppleAccount(store, credential.appleAuthorization);
+    }
     await setLocalState(store, deletingUserIdState, uid);
     await auth.deleteAccount();
   }

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type SocialProvider = 'google' | 'apple';
 
 export type AuthUser = {
@@ -6,7 +8,15 @@ export type AuthUser = {
   provider: 'password' | SocialProvider;
 };
 
-export type SocialCredential = { provider: SocialProvider; idToken: string; rawNonce?: string };
+/** A single-use code that Apple issued to the app `bundleId`. It expires after five minutes. */
+export type AppleAuthorization = { code: string; bundleId: string };
+
+export type SocialCredential = {
+  provider: SocialProvider;
+  idToken: string;
+  rawNonce?: string;
+  appleAuthorization?: AppleAuthorization;
+};
 
 export type SignInCredential =
   { provider: 'password'; email: string; password: string } | SocialCredential;
@@ -45,6 +55,8 @@ export type AuthService = {
   /** Also resolves if `email` has no account. */
   sendPasswordReset(email: string): Promise<void>;
   signOut(): Promise<void>;
+  /** Disconnects the app from the current user's Apple Account. */
+  revokeAppleAuthorization(authorization: AppleAuthorization): Promise<void>;
   /** Deletes the current user's server data and login. Requires a recent sign-in. */
   deleteAccount(): Promise<void>;
   /**
@@ -58,3 +70,8 @@ export type SocialSignIn = {
   /** Shows the provider's sign-in prompt. Resolves to null if the user cancels. */
   requestCredential(provider: SocialProvider): Promise<SocialCredential | null>;
 };
+
+export type SignInButtonProps = { provider: SocialProvider; isDark: boolean; onPress(): void };
+
+/** The provider's own button, which follows its brand rules. */
+export type SignInButton = ComponentType<SignInButtonProps>;

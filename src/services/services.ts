@@ -1,4 +1,4 @@
-import type { AuthService, SocialSignIn } from './auth';
+import type { AuthService, SignInButton, SocialSignIn } from './auth';
 import type { BundledData } from './bundledData';
 import type { DateTimePicker, Dialogs } from './dialogs';
 import type { DocumentPicker, FileStore, Sharing } from './files';
@@ -35,6 +35,7 @@ export type DeviceServices = {
   notifications: LocalNotifications;
   dialogs: Dialogs;
   DateTimePicker: DateTimePicker;
+  SignInButton: SignInButton;
   map: MapComponents;
 };
 

@@ -112,22 +112,22 @@ describe('email', () => {
 describe('providers', () => {
   test('Google sign-in opens the map', async () => {
     await renderSignIn();
-    await pressButton('Continue with Google');
+    await pressButton('Sign in with Google');
     expect(await findMenuButton()).toBeOnTheScreen();
   });
 
   test('a cancelled prompt shows no error', async () => {
     const { services } = await renderSignIn();
     jest.spyOn(services.socialSignIn, 'requestCredential').mockResolvedValue(null);
-    await pressButton('Continue with Google');
-    await screen.findByRole('button', { name: 'Continue with Google', disabled: false });
+    await pressButton('Sign in with Google');
+    await screen.findByRole('button', { name: 'Sign in with Google' });
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('Apple sign-in is offered only on iOS', async () => {
     await renderSignIn();
     await screen.findByLabelText('Email');
-    const buttons = screen.queryAllByRole('button', { name: 'Continue with Apple' });
+    const buttons = screen.queryAllByRole('button', { name: 'Sign in with Apple' });
     expect(buttons).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   });
 });

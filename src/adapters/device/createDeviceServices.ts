@@ -19,6 +19,7 @@ import { GoogleImageOverlay } from './map/GoogleImageOverlay';
 import { GoogleMapView } from './map/GoogleMapView';
 import { GoogleMarker } from './map/GoogleMarker';
 import { GooglePolyline } from './map/GooglePolyline';
+import { NativeSignInButton } from './NativeSignInButton';
 import { createNetwork } from './network';
 import { createLocalNotifications } from './notifications';
 import { createPhotoPicker } from './photoPicker';
@@ -47,6 +48,7 @@ export function createDeviceServices(): DeviceServices {
     notifications: createLocalNotifications(clock),
     dialogs: createDialogs(),
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    SignInButton: NativeSignInButton,
     map: {
       MapView: GoogleMapView,
       Marker: GoogleMarker,

@@ -1,5 +1,6 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import * as AppleAuthentication from 'expo-apple-authentication';
+import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import type { SocialCredential, SocialSignIn } from '@/services/auth';
 
@@ -30,15 +31,21 @@ async function requestGoogleCredential({
 }
 
 async function requestAppleCredential(): Promise<SocialCredential | null> {
+  const bundleId = Constants.expoConfig?.ios?.bundleIdentifier;
+  if (!bundleId) throw new Error('The app config has no ios.bundleIdentifier');
+
   // Apple signs the hash into the token, and Firebase compares it with the hash of `rawNonce`.
   const rawNonce = randomUUID();
   try {
-    const { identityToken } = await AppleAuthentication.signInAsync({
+    const { identityToken, authorizationCode } = await AppleAuthentication.signInAsync({
       requestedScopes: [AppleAuthentication.AppleAuthenticationScope.EMAIL],
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
     });
-    if (!identityToken) throw new Error('Apple sign-in returned no identityToken');
-    return { provider: 'apple', idToken: identityToken, rawNonce };
+    if (!identityToken || !authorizationCode) {
+      throw new Error('Apple sign-in returned no identityToken or no authorizationCode');
+    }
+    const appleAuthorization = { code: authorizationCode, bundleId };
+    return { provider: 'apple', idToken: identityToken, rawNonce, appleAuthorization };
   } catch (error) {
     if (isAppleCancellation(error)) return null;
     throw error;

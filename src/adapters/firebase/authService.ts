@@ -22,6 +22,7 @@ import {
   type SignInCredential,
 } from '@/services/auth';
 import type { FirebaseClient } from './firebaseClient';
+import { revokeAppleAuthorization } from './revokeAppleAuthorization';
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 const DELETION_TIMEOUT_MS = MINUTE_MS;
@@ -140,6 +141,11 @@ export function createAuthService({ auth, functions }: FirebaseClient): AuthServ
       sendAuthRequest('sendPasswordReset', () => sendResetEmail(auth, email)),
 
     signOut: () => sendAuthRequest('signOut', () => signOut(auth)),
+
+    revokeAppleAuthorization: (authorization) =>
+      sendAuthRequest('revokeAppleAuthorization', () =>
+        revokeAppleAuthorization(auth, authorization),
+      ),
 
     async deleteAccount() {
       const callFunction = httpsCallable(functions, 'deleteAccount');

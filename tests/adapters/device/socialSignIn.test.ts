@@ -14,6 +14,7 @@ jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationScope: { EMAIL: 1 },
   signInAsync: jest.fn(),
 }));
+jest.mock('expo-constants', () => ({ expoConfig: { ios: { bundleIdentifier: 'app.saltmark' } } }));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   randomUUID: () => 'nonce',
@@ -46,10 +47,21 @@ describe('Google', () => {
 });
 
 describe('Apple', () => {
-  test('sends the hashed nonce and returns the raw one', async () => {
-    signInAsync.mockImplementation(async ({ nonce }) => ({ identityToken: `token:${nonce}` }));
+  beforeEach(() => {
+    signInAsync.mockImplementation(async ({ nonce }) => ({
+      identityToken: `token:${nonce}`,
+      authorizationCode: 'code',
+    }));
+  });
 
-    expect(await requestCredential('apple')).toEqual({
+  test('returns the authorization code with the bundle id', async () => {
+    const { appleAuthorization } = await requestCredential('apple');
+
+    expect(appleAuthorization).toEqual({ code: 'code', bundleId: 'app.saltmark' });
+  });
+
+  test('sends the hashed nonce and returns the raw one', async () => {
+    expect(await requestCredential('apple')).toMatchObject({
       provider: 'apple',
       idToken: 'token:SHA-256(nonce)',
       rawNonce: 'nonce',

@@ -10,6 +10,7 @@ import { GoogleImageOverlay } from '@/adapters/device/map/GoogleImageOverlay';
 import { GoogleMapView } from '@/adapters/device/map/GoogleMapView';
 import { GoogleMarker } from '@/adapters/device/map/GoogleMarker';
 import { GooglePolyline } from '@/adapters/device/map/GooglePolyline';
+import { NativeSignInButton } from '@/adapters/device/NativeSignInButton';
 
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual('react');
@@ -39,6 +40,19 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+jest.mock('@react-native-google-signin/google-signin', () => {
+  const { createElement } = jest.requireActual('react');
+  const GoogleSigninButton = (props) => createElement('GoogleSigninButton', props);
+  GoogleSigninButton.Size = { Wide: 1 };
+  return { GoogleSigninButton };
+});
+
+jest.mock('expo-apple-authentication', () => ({
+  AppleAuthenticationButton: 'AppleAuthenticationButton',
+  AppleAuthenticationButtonStyle: { WHITE: 0, BLACK: 2 },
+  AppleAuthenticationButtonType: { SIGN_IN: 0 },
+}));
+
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: async () => ({}),
@@ -64,6 +78,12 @@ describe('map view', () => {
       rotateEnabled: false,
       pitchEnabled: false,
     });
+  });
+
+  test('sets a maximum zoom above the minimum, which iOS requires', () => {
+    const { minZoomLevel, maxZoomLevel } = renderMap();
+
+    expect(maxZoomLevel).toBeGreaterThan(minZoomLevel);
   });
 
   test.each(['onPress', 'onPoiClick'])('reports %s as a press', (eventName) => {
@@ -200,4 +220,15 @@ describe('date and time pickers', () => {
 
     expect(onChange).toHaveBeenCalledWith(TIME_MS);
   });
+});
+
+test.each([
+  ['apple', 'AppleAuthenticationButton'],
+  ['google', 'GoogleSigninButton'],
+])('%s sign-in reports a press of %s', (provider, nativeType) => {
+  const onPress = jest.fn();
+  render(<NativeSignInButton provider={provider} isDark={false} onPress={onPress} />);
+  screen.UNSAFE_getByType(nativeType).props.onPress();
+
+  expect(onPress).toHaveBeenCalledTimes(1);
 });

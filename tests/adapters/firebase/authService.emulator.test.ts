@@ -147,3 +147,44 @@ describe('sendPasswordReset', () => {
     ).resolves.toBeUndefined();
   });
 });
+
+// The emulator does not implement this method.
+describe('revokeAppleAuthorization', () => {
+  const AUTHORIZATION = { code: 'code', bundleId: 'app.saltmark' };
+  let client, auth;
+
+  beforeEach(async () => {
+    ({ client, auth } = await signUpUser());
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(Response.json({}));
+  });
+
+  test('posts the code with the ID token and the bundle id', async () => {
+    await auth.revokeAppleAuthorization(AUTHORIZATION);
+
+    const [url, { headers, body }] = fetch.mock.lastCall;
+    expect({ url, headers, body: JSON.parse(body) }).toEqual({
+      url: `http://${LOOPBACK_HOST}:${getPorts().auth}/identitytoolkit.googleapis.com/v2/accounts:revokeToken?key=emulator`,
+      headers: { 'Content-Type': 'application/json', 'X-Ios-Bundle-Identifier': 'app.saltmark' },
+      body: {
+        providerId: 'apple.com',
+        tokenType: 'CODE',
+        token: 'code',
+        idToken: await client.auth.currentUser.getIdToken(),
+      },
+    });
+  });
+
+  test('reports the reason for a refusal', async () => {
+    fetch.mockResolvedValue(new Response('OPERATION_NOT_ALLOWED', { status: 400 }));
+    await expect(auth.revokeAppleAuthorization(AUTHORIZATION)).rejects.toThrow(
+      'HTTP 400: OPERATION_NOT_ALLOWED',
+    );
+  });
+
+  test('reports a failed connection as unavailable', async () => {
+    fetch.mockRejectedValue(new TypeError('fetch failed'));
+    await expect(auth.revokeAppleAuthorization(AUTHORIZATION)).rejects.toMatchObject({
+      kind: 'unavailable',
+    });
+  });
+});
