@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { createDocumentPicker } from '@/adapters/device/documentPicker';
 import { createFileStore } from '@/adapters/device/fileStore';
+import { readFileUri } from '@/adapters/device/readFileUri';
 import { Directory, File, filesByUri, resetFileSystem } from './mockFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./mockFileSystem'));
@@ -19,6 +20,10 @@ describe('file store', () => {
     await files.writeBytes('tiles/a', Uint8Array.of(9));
 
     expect(await files.readBytes('tiles/a')).toEqual(Uint8Array.of(9));
+  });
+
+  test('returns a URI that readFileUri can read', async () => {
+    expect(await readFileUri(files.getUri('tiles/a'))).toEqual(BYTES);
   });
 
   test('reads a missing file as null', async () => {
@@ -55,6 +60,10 @@ describe('file store', () => {
   test('accepts the removal of a missing path', async () => {
     await expect(files.removePath('missing')).resolves.toBeUndefined();
   });
+});
+
+test('readFileUri rejects for a missing file', async () => {
+  await expect(readFileUri('file:///documents/missing')).rejects.toThrow('does not exist');
 });
 
 describe('document picker', () => {
