@@ -2,7 +2,7 @@
 rules_version = '2';
 
 // Paths without a match below are closed to clients: deletedUsers, conditionsJobs, conditionsQueues,
-// providerHosts, rateLimits, serviceReminders, reminderRuns, and the users/{uid} document itself.
+// forecastCycles, providerHosts, rateLimits, serviceReminders, reminderRuns and users/{uid} itself.
 service cloud.firestore {
   match /databases/{database}/documents {
     // An ID token stays valid for up to an hour after its account is deleted.
@@ -187,7 +187,7 @@ service cloud.firestore {
         return !data.deleted
           && hasOnlyFields(data, ['catchId', 'caughtAt', 'lat', 'lon', 'tideStage',
             'tideHeightFt', 'sstF', 'waveHeightFt', 'windKt', 'moonPhase',
-            'solunarRating'])
+            'solunarRating', 'isFinal'])
           && data.catchId.matches('^[A-Za-z0-9_-]{1,128}$')
           && isInteger(data.caughtAt, 0, 253370764800000)
           && isNumber(data.lat, -90, 90)
@@ -198,7 +198,8 @@ service cloud.firestore {
           && (!('waveHeightFt' in data) || isNumber(data.waveHeightFt, 0, 120))
           && (!('windKt' in data) || isNumber(data.windKt, 0, 250))
           && isText(data.moonPhase, 1, 60)
-          && isInteger(data.solunarRating, 1, 4);
+          && isInteger(data.solunarRating, 1, 4)
+          && (!('isFinal' in data) || data.isFinal is bool);
       }
 
       allow read: if isOwner(uid);

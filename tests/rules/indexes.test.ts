@@ -1,3 +1,4 @@
+import { REMINDER_COLLECTIONS } from '@domain/serviceReminders';
 import { fieldOverrides } from '../../firestore.indexes.json';
 
 // An override replaces a field's automatic indexes, and the emulator does not enforce indexes.
@@ -16,3 +17,13 @@ test.each([
 ])('%s.%s is exempt from indexing', (collectionGroup, fieldPath) => {
   expect(fieldOverrides).toContainEqual({ collectionGroup, fieldPath, indexes: [] });
 });
+
+test.each([...REMINDER_COLLECTIONS.map((name) => [name, 'syncedAt']), ['pushTokens', 'token']])(
+  '%s.%s has the collection group index that the reminders use',
+  (collectionGroup, fieldPath) => {
+    const indexes = expect.arrayContaining([
+      { order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' },
+    ]);
+    expect(fieldOverrides).toContainEqual({ collectionGroup, fieldPath, indexes });
+  },
+);

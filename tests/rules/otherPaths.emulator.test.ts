@@ -14,11 +14,18 @@ import { setUpRulesProject } from './rulesEnvironment';
 
 const { owner, otherUser, deletedUser, signedOut } = setUpRulesProject();
 
+const UNAUTHORIZED_CLIENTS = [
+  ['another user', otherUser, 'user-1'],
+  ['a signed-out client', signedOut, 'user-1'],
+  ['a deleted account', deletedUser, 'user-3'],
+] as const;
+
 test.each([
   'users',
   'deletedUsers',
   'conditionsJobs',
   'conditionsQueues',
+  'forecastCycles',
   'providerHosts',
   'rateLimits',
   'serviceReminders',
@@ -61,9 +68,10 @@ describe('the sync clock', () => {
     await assertFails(setDoc(doc(owner, path), { syncedAt: serverTimestamp(), plan: 'pro' }));
   });
 
-  test('is closed to another user', async () => {
-    await assertFails(setDoc(doc(otherUser, path), { syncedAt: serverTimestamp() }));
-    await assertFails(getDoc(doc(otherUser, path)));
+  test.each(UNAUTHORIZED_CLIENTS)('is closed to %s', async (_, client, userId) => {
+    const reference = doc(client, 'users', userId, 'sync/clock');
+    await assertFails(setDoc(reference, { syncedAt: serverTimestamp() }));
+    await assertFails(getDoc(reference));
   });
 });
 
@@ -79,11 +87,7 @@ describe('photoFiles', () => {
     await assertSucceeds(deleteDoc(doc(owner, path)));
   });
 
-  test.each([
-    ['another user', otherUser, 'user-1'],
-    ['a signed-out client', signedOut, 'user-1'],
-    ['a deleted account', deletedUser, 'user-3'],
-  ])('%s has no access', async (_, client, userId) => {
+  test.each(UNAUTHORIZED_CLIENTS)('%s has no access', async (_, client, userId) => {
     const reference = doc(client, 'users', userId, 'photoFiles/photo-1');
     await assertFails(setDoc(reference, { ...file, userId }));
     await assertFails(getDoc(reference));
