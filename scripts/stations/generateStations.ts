@@ -10,6 +10,7 @@ const COORDINATE_DECIMAL_COUNT = 4;
 function isSupported(station: Station): boolean {
   // An id with `@` is an additional depth bin of a current station.
   if (!station.id.startsWith(NOAA_PREFIX) || station.id.includes('@')) return false;
+  // The database has no MLLW datum for a few tide stations, and the app shows no other datum.
   return station.kind === 'current' || station.chart_datum === 'MLLW';
 }
 

@@ -66,7 +66,9 @@ test('the station list gives the shallowest bin', () => {
 
 test('the bundled index lacks only three of the listed tide stations', () => {
   const { stations } = readSampleJson('coops/stations-tidepredictions.json');
-  expect(stations.filter(({ id }) => !findStation('tide', id))).toHaveLength(3);
+  const missingIds = stations.map(({ id }) => id).filter((id) => !findStation('tide', id));
+  // The first names itself as its reference station. The database has no MLLW datum for the others.
+  expect(missingIds).toEqual(['1841275', '8764311', '9450623']);
 });
 
 describe('the fake providers', () => {
