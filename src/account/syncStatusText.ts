@@ -1,6 +1,7 @@
 import { formatCount } from '@domain/numberText';
 import type { CollectionName } from '@domain/records/collections';
 import { formatAge } from '@domain/time/timeText';
+import type { UploadCounts } from '@/photos/photoQueue';
 import type { SyncStatus } from '@/store/sync/syncStatus';
 
 export type SyncSummary = {
@@ -32,8 +33,16 @@ export function getRecordName(record: Record<string, unknown>): string | undefin
   return NAME_FIELDS.map((field) => record[field]).find((value) => typeof value === 'string');
 }
 
-/** Returns the most urgent fact about `status`. */
-export function summarizeSyncStatus(status: SyncStatus): SyncSummary {
+/** Returns text such as "3 changes and 1 photo", which is empty if both counts are 0. */
+function describeUnsentItems(changeCount: number, photoCount: number): string {
+  const parts = [];
+  if (changeCount > 0) parts.push(formatCount(changeCount, 'change'));
+  if (photoCount > 0) parts.push(formatCount(photoCount, 'photo'));
+  return parts.join(' and ');
+}
+
+/** Returns the most urgent fact about the records and the photo uploads. */
+export function summarizeSyncStatus(status: SyncStatus, uploadCounts: UploadCounts): SyncSummary {
   const { failure, pendingCount, rejectedRecords } = status;
   if (failure === 'signInExpired') return { state: 'failed', title: 'Sign in again to sync' };
   if (failure === 'storageFull') return { state: 'failed', title: 'Phone storage is full' };
@@ -44,9 +53,16 @@ export function summarizeSyncStatus(status: SyncStatus): SyncSummary {
       title: `${formatCount(rejectedRecords.length, 'change')} not accepted`,
     };
   }
-  if (pendingCount > 0) {
+  if (uploadCounts.failed > 0) {
+    return {
+      state: 'failed',
+      title: `Couldn’t upload ${formatCount(uploadCounts.failed, 'photo')}`,
+    };
+  }
+  const unsentText = describeUnsentItems(pendingCount, uploadCounts.pending);
+  if (unsentText) {
     const state = failure === 'offline' ? 'offline' : 'waiting';
-    return { state, title: `${formatCount(pendingCount, 'change')} waiting` };
+    return { state, title: `${unsentText} waiting` };
   }
   if (failure === 'offline') return { state: 'offline', title: 'Offline' };
   if (status.lastSyncedAt === null) return { state: 'waiting', title: 'Getting your records' };
@@ -57,8 +73,8 @@ export function describeLastSync(lastSyncedAt: number | null, nowMs: number): st
   return lastSyncedAt === null ? 'Not synced yet' : `Last synced ${formatAge(lastSyncedAt, nowMs)}`;
 }
 
-export function describeSignOut(pendingCount: number): string {
-  if (pendingCount === 0) return 'You’ll need a connection to sign in again.';
-  const changes = formatCount(pendingCount, 'unsent change');
-  return `${changes} will stay on this phone and sync the next time you sign in here.`;
+export function describeSignOut(changeCount: number, uploadCounts: UploadCounts): string {
+  const unsentText = describeUnsentItems(changeCount, uploadCounts.pending + uploadCounts.failed);
+  if (!unsentText) return 'You’ll need a connection to sign in again.';
+  return `${unsentText} not sent yet will stay on this phone and sync the next time you sign in here.`;
 }

@@ -14,6 +14,8 @@ const uploadSchema = photoFields
   .extend({ photoId: idField, attemptCount: z.int(), retryAt: z.number() });
 
 export type PhotoUpload = z.infer<typeof uploadSchema>;
+export type UploadState = 'pending' | 'failed';
+export type UploadCounts = Record<UploadState, number>;
 
 /** The transfers that this device still has to make. An entry is removed after its last step. */
 export const photoQueueState = defineLocalState({
@@ -31,8 +33,13 @@ export function getCommittedUploads(store: AppStore): PhotoUpload[] {
   return getActiveSaves(store).count > 0 ? [] : getLocalState(store, photoQueueState).uploads;
 }
 
-export function getUploadState({ attemptCount }: PhotoUpload): 'pending' | 'failed' {
+export function getUploadState({ attemptCount }: PhotoUpload): UploadState {
   return attemptCount < MAX_UPLOAD_ATTEMPT_COUNT ? 'pending' : 'failed';
+}
+
+export function countUploads(uploads: readonly PhotoUpload[]): UploadCounts {
+  const failed = uploads.filter((upload) => getUploadState(upload) === 'failed').length;
+  return { pending: uploads.length - failed, failed };
 }
 
 function omitUploads(uploads: PhotoUpload[], photoIds: readonly string[]): PhotoUpload[] {
@@ -75,6 +82,10 @@ export function setUploadAttempts(
 
 export function retryUploads(store: AppStore, photoIds: readonly string[]): Promise<void> {
   return setUploadAttempts(store, photoIds, NO_ATTEMPTS);
+}
+
+export function retryAllUploads(store: AppStore): Promise<void> {
+  return setUploads(store, (uploads) => uploads.map((upload) => ({ ...upload, ...NO_ATTEMPTS })));
 }
 
 /** Also cancels the uploads of `photoIds`. */

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@domain/durations';
 import { getMediaHandle } from '@/services/media';
 import { RemoteError } from '@/services/RemoteError';
 import type { AppStore } from '@/store/appStore';
+import { defineFeatureState } from '@/store/featureState';
 import { getLocalState } from '@/store/localState';
 import { addDefaultRecords } from '@/store/records';
 import { getUserId } from '@/store/session';
@@ -9,6 +10,7 @@ import { saveTombstones } from '@/store/tombstones';
 import { hasOwner } from './photoCleanup';
 import { getPhotoPath } from './photoPaths';
 import {
+  countUploads,
   dequeueRemoval,
   dequeueUpload,
   getCommittedUploads,
@@ -21,23 +23,33 @@ import {
 export const MIN_RETRY_DELAY_MS = 15 * SECOND_MS;
 const RETRY_DELAY_FACTOR = 4;
 
+/** The handles of uploads that are not recorded yet, so that full storage does not repeat them. */
+const getUnrecordedHandles = defineFeatureState(() => new Map<string, string>());
+
 async function uploadPhoto(store: AppStore, upload: PhotoUpload, signal: AbortSignal) {
   const { documentFiles, mediaStore } = store.services;
   const { photoId, ownerType, ownerId } = upload;
   const path = getPhotoPath(getUserId(store), photoId);
 
-  if (!(await documentFiles.hasFile(path))) {
+  const hasFile = await documentFiles.hasFile(path);
+  if (signal.aborted) return;
+  if (!hasFile) {
     // The save failed. If it is being repeated, `upload` is no longer committed.
     if (getCommittedUploads(store).includes(upload)) await dequeueUpload(store, photoId);
     return;
   }
 
-  const remoteHandle = await mediaStore.put(documentFiles.getUri(path), ownerType, ownerId);
+  const handlesByPath = getUnrecordedHandles(store);
+  const remoteHandle =
+    handlesByPath.get(path) ??
+    (await mediaStore.put(documentFiles.getUri(path), ownerType, ownerId));
   if (signal.aborted) return;
+  handlesByPath.set(path, remoteHandle);
   // A default record loses to every tombstone, so it cannot restore a photo deleted elsewhere.
   const fields = { ownerType, ownerId, remoteHandle };
   await addDefaultRecords(store, 'photos', [{ id: photoId, fields }]);
   await dequeueUpload(store, photoId);
+  handlesByPath.delete(path);
 }
 
 /** True if no transfer can succeed until the phone reconnects or the user signs in again. */
@@ -74,15 +86,23 @@ async function uploadDuePhotos(store: AppStore, signal: AbortSignal): Promise<vo
   }
 }
 
+async function removeRemoteCopy(store: AppStore, photoId: string, signal: AbortSignal) {
+  await store.services.mediaStore.remove(getMediaHandle(getPhotoPath(getUserId(store), photoId)));
+  if (signal.aborted) return;
+  // The cleanup may not have seen this entry yet.
+  await saveTombstones(store, 'photos', [photoId]);
+  await dequeueRemoval(store, photoId);
+}
+
 async function removeRemoteCopies(store: AppStore, signal: AbortSignal): Promise<void> {
-  const { mediaStore, network } = store.services;
   for (const photoId of getLocalState(store, photoQueueState).removalIds) {
-    if (signal.aborted || !network.isOnline()) return;
-    await mediaStore.remove(getMediaHandle(getPhotoPath(getUserId(store), photoId)));
     if (signal.aborted) return;
-    // The cleanup may not have seen this entry yet.
-    await saveTombstones(store, 'photos', [photoId]);
-    await dequeueRemoval(store, photoId);
+    try {
+      await removeRemoteCopy(store, photoId, signal);
+    } catch (error) {
+      if (signal.aborted || isDisconnected(store, error)) return;
+      store.services.logger.logError(`Remove the remote copy of photo ${photoId}`, error);
+    }
   }
 }
 
@@ -94,6 +114,6 @@ export async function transferPhotos(
   if (!store.services.network.isOnline()) return;
   await uploadDuePhotos(store, signal);
   await removeRemoteCopies(store, signal);
-  const { uploads } = getLocalState(store, photoQueueState);
-  if (uploads.some((upload) => getUploadState(upload) === 'pending')) return 'incomplete';
+  const { uploads, removalIds } = getLocalState(store, photoQueueState);
+  if (countUploads(uploads).pending > 0 || removalIds.length > 0) return 'incomplete';
 }

@@ -2,7 +2,10 @@ import type { PhotoOwnerType } from '@domain/records/photos';
 
 /** Remote backup of the signed-in user's photos. */
 export type MediaStore = {
-  /** Uploads the file and resolves to `getMediaHandle(localUri)`. A repeated upload overwrites. */
+  /**
+   * Uploads the file and resolves to `getMediaHandle(localUri)`. A repeated upload overwrites.
+   * `localUri` must be under a directory whose name is the signed-in user's uid.
+   */
   put(localUri: string, ownerType: PhotoOwnerType, ownerId: string): Promise<string>;
   /** Resolves to a base64 `data:` URL. A missing photo is a `RemoteError` of kind `rejected`. */
   url(handle: string): Promise<string>;

@@ -145,7 +145,7 @@ describe('sync', () => {
     await saveSpot();
     await renderApp(device, '/settings');
     await pressButton('Sign out');
-    await screen.findByText(/^1 unsent change will stay on this phone/);
+    await screen.findByText(/^1 change not sent yet will stay on this phone/);
     await pressDialogButton('Sign Out');
     expect(await findSignInButton()).toBeOnTheScreen();
   });

@@ -1,6 +1,8 @@
-import { summarizeSyncStatus } from '@/account/syncStatusText';
+import { describeSignOut, summarizeSyncStatus } from '@/account/syncStatusText';
 import { createSyncStatus } from '@/store/sync/syncStatus';
 
+const SYNCED_STATUS = { ...createSyncStatus(), lastSyncedAt: 1 };
+const NO_UPLOADS = { pending: 0, failed: 0 };
 const rejectedRecords = [{ collection: 'spots', id: 'spot-1' }];
 
 test.each([
@@ -14,6 +16,22 @@ test.each([
   [{ failure: 'storageFull' }, 'failed', 'Phone storage is full'],
   [{ failure: 'unexpected' }, 'failed', 'Couldn’t sync'],
 ])('summarizes %j as %s: %s', (overrides, state, title) => {
-  const status = { ...createSyncStatus(), lastSyncedAt: 1, ...overrides };
-  expect(summarizeSyncStatus(status)).toEqual({ state, title });
+  const status = { ...SYNCED_STATUS, ...overrides };
+  expect(summarizeSyncStatus(status, NO_UPLOADS)).toEqual({ state, title });
+});
+
+test.each([
+  [0, { pending: 2, failed: 0 }, 'waiting', '2 photos waiting'],
+  [3, { pending: 1, failed: 0 }, 'waiting', '3 changes and 1 photo waiting'],
+  [0, { pending: 2, failed: 1 }, 'failed', 'Couldn’t upload 1 photo'],
+])(
+  'summarizes %i changes and the uploads %j as %s: %s',
+  (pendingCount, uploadCounts, state, title) => {
+    const status = { ...SYNCED_STATUS, pendingCount };
+    expect(summarizeSyncStatus(status, uploadCounts)).toEqual({ state, title });
+  },
+);
+
+test('the sign-out warning counts pending and failed uploads', () => {
+  expect(describeSignOut(0, { pending: 2, failed: 1 })).toMatch(/^3 photos not sent yet will stay/);
 });

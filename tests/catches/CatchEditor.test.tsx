@@ -186,6 +186,18 @@ describe('photos', () => {
     expect(screen.queryByRole('button', { name: 'Camera' })).not.toBeOnTheScreen();
   });
 
+  test('Sync Now retries every failed upload', async () => {
+    const photoIds = ['photo-1', 'photo-2'];
+    await saveCatchWithPhotos(device, photoIds);
+    await setUploadAttempts(device.store, photoIds, { attemptCount: 5, retryAt: 0 });
+    device.services.network.setState('online');
+    await renderApp(device, '/settings/sync');
+    await screen.findByText('Couldn’t upload 2 photos');
+    await pressButton('Sync Now');
+    await screen.findByText('Up to date');
+    expect(countPhotoFiles(device).remote).toBe(2);
+  });
+
   describe('of a saved catch', () => {
     beforeEach(async () => {
       await saveCatchWithPhotos(device, ['photo-1', 'photo-2']);

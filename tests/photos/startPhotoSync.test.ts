@@ -21,6 +21,7 @@ import {
 } from './photoDevice';
 
 const NO_FILES = { local: 0, remote: 0 };
+const NEXT_USER = { uid: 'next-user', email: null, provider: 'password' };
 
 let device;
 
@@ -159,11 +160,56 @@ describe('upload', () => {
     expect(getRecords(device.store, 'photos').map(({ id }) => id)).toEqual(['photo-2']);
   });
 
+  test('full storage does not repeat a completed upload', async () => {
+    const { network, storage, mediaStore } = device.services;
+    const put = jest.spyOn(mediaStore, 'put');
+    network.setState('offline');
+    await saveCatchWithPhotos(device);
+    storage.setFull(true);
+    network.setState('online');
+    await runTasks(HOUR_MS);
+    storage.setFull(false);
+    await runTasks(MINUTE_MS);
+    expect(put).toHaveBeenCalledTimes(1);
+    expect(getUploadStates(device)).toEqual([]);
+  });
+
+  test('a hanging upload does not delay the next save', async () => {
+    device.services.network.setState('hanging');
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    await saveCatchWithPhotos(device, ['photo-2']);
+    expect(getUploadStates(device)).toEqual(['pending', 'pending']);
+  });
+
+  test('an upload does not start after an account switch', async () => {
+    jest.spyOn(device.services.documentFiles, 'hasFile').mockImplementationOnce(async () => {
+      await openSession(device.store, NEXT_USER);
+      return true;
+    });
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    expect(countPhotoFiles(device).remote).toBe(0);
+  });
+
+  test('an upload interrupted by an account switch completes when its user returns', async () => {
+    const firstUser = { ...device.store.session.user };
+    const completeUpload = delayUpload();
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    await openSession(device.store, NEXT_USER);
+    completeUpload();
+    await runTasks();
+    await openSession(device.store, firstUser);
+    await runTasks();
+    expect(getRecords(device.store, 'photos')).toMatchObject([{ id: 'photo-1' }]);
+  });
+
   test('an upload that ends after an account switch writes nothing to the next account', async () => {
     const completeUpload = delayUpload();
     await saveCatchWithPhotos(device);
     await runTasks();
-    await openSession(device.store, { uid: 'next-user', email: null, provider: 'password' });
+    await openSession(device.store, NEXT_USER);
     completeUpload();
     await runTasks();
     expect(getRecords(device.store, 'photos')).toEqual([]);
@@ -280,6 +326,20 @@ describe('removal', () => {
     device.services.network.setState('online');
     await runTasks();
     expect(countPhotoFiles(device)).toEqual(NO_FILES);
+  });
+
+  test('a refused removal does not block the next one', async () => {
+    await saveCatchWithPhotos(device, ['photo-1', 'photo-2']);
+    await runTasks();
+    const { mediaStore } = device.services;
+    const { remove } = mediaStore;
+    jest.spyOn(mediaStore, 'remove').mockImplementation(async (handle) => {
+      if (handle === 'photo-1.jpg') throw new RemoteError('rejected', 'Simulated failure');
+      await remove(handle);
+    });
+    await deleteRecord(device.store, 'catches', 'catch-1');
+    await runTasks();
+    expect(countPhotoFiles(device).remote).toBe(1);
   });
 
   test('deleting a catch during its upload leaves no copy', async () => {

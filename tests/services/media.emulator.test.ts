@@ -3,19 +3,22 @@ import { createDirectoryMediaStore } from '@dev/fakes/directoryMediaStore';
 import { createFakeClock } from '@dev/fakes/fakeSystem';
 import { createMemoryFiles } from '@dev/fakes/memoryFiles';
 import { createFirestoreMediaStore } from '@/adapters/firebase/firestoreMediaStore';
+import { getPhotoPath } from '@/photos/photoPaths';
 import { getMediaHandle } from '@/services/media';
 import { MAX_PHOTO_SIZE_BYTES } from '@/services/photoPicker';
+import { getUserId } from '@/store/session';
 
-const PATH = 'photos/photo-1.jpg';
 const JPEG = Uint8Array.of(0xff, 0xd8, 0x00, 0x80, 0xff, 0xd9);
 
 const IMPLEMENTATIONS = {
-  directory: async (readUri) =>
-    createDirectoryMediaStore(createMemoryFiles(createFakeClock(), 'file:///server'), readUri),
+  async directory(readUri) {
+    const serverFiles = createMemoryFiles(createFakeClock(), 'file:///server');
+    return { mediaStore: createDirectoryMediaStore(serverFiles, readUri), uid: 'user-1' };
+  },
   async Firestore(readUri) {
     const client = createIsolatedClient();
-    await signUpOnEmulator({ client });
-    return createFirestoreMediaStore(client, readUri);
+    const { store } = await signUpOnEmulator({ client });
+    return { mediaStore: createFirestoreMediaStore(client, readUri), uid: getUserId(store) };
   },
 };
 
@@ -23,15 +26,16 @@ const createDataUrl = (bytes) => `data:image/jpeg;base64,${Buffer.from(bytes).to
 
 describe.each(Object.entries(IMPLEMENTATIONS))('the %s MediaStore', (_name, createMediaStore) => {
   const files = createMemoryFiles(createFakeClock(), 'file:///phone');
-  let mediaStore;
+  let mediaStore, uid;
 
-  async function uploadFile(bytes, path = PATH) {
+  async function uploadFile(bytes, photoId = 'photo-1') {
+    const path = getPhotoPath(uid, photoId);
     await files.writeBytes(path, bytes);
     return mediaStore.put(files.getUri(path), 'catch', 'catch-1');
   }
 
   beforeEach(async () => {
-    mediaStore = await createMediaStore(files.readUri);
+    ({ mediaStore, uid } = await createMediaStore(files.readUri));
   });
 
   test('returns the uploaded bytes as a data URL', async () => {
@@ -39,7 +43,7 @@ describe.each(Object.entries(IMPLEMENTATIONS))('the %s MediaStore', (_name, crea
   });
 
   test('returns the handle that getMediaHandle derives from the relative path', async () => {
-    expect(await uploadFile(JPEG)).toBe(getMediaHandle(PATH));
+    expect(await uploadFile(JPEG)).toBe(getMediaHandle(getPhotoPath(uid, 'photo-1')));
   });
 
   test('stores a photo of the maximum size', async () => {
@@ -61,11 +65,19 @@ describe.each(Object.entries(IMPLEMENTATIONS))('the %s MediaStore', (_name, crea
 
   test('keeps the other photos of an owner when one is removed', async () => {
     const handle = await uploadFile(JPEG);
-    await mediaStore.remove(await uploadFile(Uint8Array.of(1), 'photos/photo-2.jpg'));
+    await mediaStore.remove(await uploadFile(Uint8Array.of(1), 'photo-2'));
     expect(await mediaStore.url(handle)).toBe(createDataUrl(JPEG));
   });
 
   test('accepts the removal of a missing photo', async () => {
     await expect(mediaStore.remove('missing.jpg')).resolves.toBeUndefined();
+  });
+});
+
+test('the Firestore MediaStore refuses a file of the previously signed-in user', async () => {
+  const { mediaStore } = await IMPLEMENTATIONS.Firestore(async () => JPEG);
+  const localUri = `file:///phone/${getPhotoPath('previous-user', 'photo-1')}`;
+  await expect(mediaStore.put(localUri, 'catch', 'catch-1')).rejects.toMatchObject({
+    kind: 'unauthenticated',
   });
 });

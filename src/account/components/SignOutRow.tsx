@@ -1,3 +1,4 @@
+import { useUploadCounts } from '@/photos/hooks/useUploadState';
 import { useAppStore } from '@/store/StoreContext';
 import { confirmAction } from '@/ui/confirmations';
 import { useAction } from '@/ui/hooks/useAction';
@@ -7,11 +8,12 @@ import { describeSignOut } from '../syncStatusText';
 
 export function SignOutRow() {
   const store = useAppStore();
+  const uploadCounts = useUploadCounts();
 
   const confirmSignOut = useAction('Couldn’t sign out', async () => {
     const isConfirmed = await confirmAction(store.services.dialogs, {
       title: 'Sign out?',
-      message: describeSignOut(store.syncStatus.pendingCount),
+      message: describeSignOut(store.syncStatus.pendingCount, uploadCounts),
       confirmLabel: 'Sign Out',
     });
     if (isConfirmed) await signOut(store);

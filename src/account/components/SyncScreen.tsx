@@ -1,6 +1,8 @@
 import { formatCount, formatNumber } from '@domain/numberText';
 import type { RecordReference } from '@domain/records/relations';
 import { formatDateTime } from '@domain/time/timeText';
+import { useUploadCounts } from '@/photos/hooks/useUploadState';
+import { retryAllUploads } from '@/photos/photoQueue';
 import { useAppStore } from '@/store/StoreContext';
 import { syncNow } from '@/store/sync/syncNow';
 import type { SyncFailure } from '@/store/sync/syncStatus';
@@ -9,6 +11,7 @@ import { useRecord } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { FormBody } from '@/ui/forms/FormBody';
+import { useAction } from '@/ui/hooks/useAction';
 import { useNow } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
@@ -38,13 +41,17 @@ function RejectedRecordRow({ collection, id }: RecordReference) {
 export function SyncScreen() {
   const store = useAppStore();
   const status = useSyncStatus();
+  const uploadCounts = useUploadCounts();
   const nowMs = useNow();
   const { failure, lastSyncedAt, rejectedRecords, unreadableCount } = status;
   const timeZone = store.services.clock.getTimeZone();
   const hiddenRowCount = rejectedRecords.length - MAX_REJECTED_ROW_COUNT;
+  const sync = useAction('Couldn’t sync', async () => {
+    await Promise.all([syncNow(store), retryAllUploads(store)]);
+  });
 
   return (
-    <Sheet title="Sync" subtitle={summarizeSyncStatus(status).title}>
+    <Sheet title="Sync" subtitle={summarizeSyncStatus(status, uploadCounts).title}>
       <FormBody>
         {failure && (
           <Banner
@@ -60,6 +67,10 @@ export function SyncScreen() {
         <Section footer="Everything is saved on this phone first, then copied to your account.">
           <Row title="Changes waiting" value={formatNumber(status.pendingCount)} />
           <Row
+            title="Photos waiting"
+            value={formatNumber(uploadCounts.pending + uploadCounts.failed)}
+          />
+          <Row
             title="Last synced"
             value={lastSyncedAt === null ? 'Never' : formatDateTime(lastSyncedAt, timeZone, nowMs)}
           />
@@ -70,12 +81,7 @@ export function SyncScreen() {
             onSubmit={(credential) => renewSignIn(store, credential)}
           />
         ) : (
-          <Button
-            label="Sync Now"
-            icon="sync"
-            isPending={status.isSyncing}
-            onPress={() => syncNow(store)}
-          />
+          <Button label="Sync Now" icon="sync" isPending={status.isSyncing} onPress={sync.run} />
         )}
         {rejectedRecords.length > 0 && (
           <Section

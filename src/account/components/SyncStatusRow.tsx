@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useUploadCounts } from '@/photos/hooks/useUploadState';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { useNow } from '@/ui/hooks/useNow';
 import { Row, type RowProps } from '@/ui/Row';
@@ -15,7 +16,7 @@ const STATE_ICONS: Record<SyncSummary['state'], Pick<RowProps, 'icon' | 'iconCol
 export function SyncStatusRow() {
   const status = useSyncStatus();
   const nowMs = useNow();
-  const { state, title } = summarizeSyncStatus(status);
+  const { state, title } = summarizeSyncStatus(status, useUploadCounts());
 
   return (
     <Row

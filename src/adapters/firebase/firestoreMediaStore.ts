@@ -8,6 +8,12 @@ import { sendRequest } from './sendRequest';
 // Enough for 900 KB on a weak cellular connection.
 const TRANSFER_TIMEOUT_MS = 3 * MINUTE_MS;
 
+/** Another user can sign in while the file is read or the token is refreshed. */
+function assertUserOwnsFile(userId: string, localUri: string): void {
+  if (localUri.includes(`/${userId}/`)) return;
+  throw new RemoteError('unauthenticated', `localUri is not in the directory of user ${userId}`);
+}
+
 /** Stores each photo as one owner-only document, outside the synchronized collections. */
 export function createFirestoreMediaStore(
   client: FirebaseClient,
@@ -20,8 +26,10 @@ export function createFirestoreMediaStore(
     async put(localUri, ownerType, ownerId) {
       const handle = getMediaHandle(localUri);
       const jpeg = Bytes.fromUint8Array(await readUri(localUri));
-      const writePhoto = (userId: string) =>
-        setDoc(getReference(userId, handle), { userId, ownerType, ownerId, jpeg });
+      const writePhoto = (userId: string) => {
+        assertUserOwnsFile(userId, localUri);
+        return setDoc(getReference(userId, handle), { userId, ownerType, ownerId, jpeg });
+      };
       await sendRequest(client, 'uploadPhoto', writePhoto, TRANSFER_TIMEOUT_MS);
       return handle;
     },
