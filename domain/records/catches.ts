@@ -36,4 +36,6 @@ export const catchConditionsFields = z.object({
   windKt: z.number().min(0).max(250).optional(),
   moonPhase: nameField,
   solunarRating: z.int().min(1).max(4),
+  /** True once a backfill has found no data for the values that are still missing. */
+  isFinal: z.boolean().optional(),
 });

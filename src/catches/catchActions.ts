@@ -7,7 +7,7 @@ import type { Catch, RecordFields } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords, saveRecord } from '@/store/records';
 import { getSnapshotSubject, isSubjectCurrent } from './snapshots/snapshotLookup';
-import { enqueueSnapshot } from './snapshots/snapshotQueue';
+import { enqueueSnapshots } from './snapshots/snapshotQueue';
 
 const SPOT_RADIUS_NM = 0.1;
 const MAX_CLOCK_ERROR_MS = 5 * MINUTE_MS;
@@ -32,8 +32,10 @@ export function createCatchLocation(store: AppStore, { lat, lon }: Position): Ca
 /** Creates or replaces a catch. A new time or position queues a conditions snapshot. */
 export async function saveCatch(store: AppStore, id: string, fields: CatchFields): Promise<void> {
   const subject = getSnapshotSubject({ ...fields, id });
-  if (!isSubjectCurrent(subject, getRecord(store, 'catches', id)))
-    await enqueueSnapshot(store, subject);
+  // Queued first, so that an interruption cannot leave the catch with no snapshot.
+  if (!isSubjectCurrent(subject, getRecord(store, 'catches', id))) {
+    await enqueueSnapshots(store, [subject]);
+  }
   await saveRecord(store, 'catches', id, fields);
 }
 

@@ -78,6 +78,11 @@ export function calculateReadings(query: SnapshotQuery, getEntry: EntryLookup): 
   };
 }
 
+/** True if no backfill can add a value to `snapshot`. */
+export function isSnapshotComplete(snapshot: CatchConditions | undefined): boolean {
+  return snapshot?.isFinal || READING_FIELDS.every((field) => snapshot?.[field] !== undefined);
+}
+
 /** Returns the defined values of `readings` that `known` lacks. */
 export function pickNewReadings(known: Readings, readings: Readings): Readings {
   const newFields = READING_FIELDS.filter(

@@ -1,4 +1,6 @@
 import type { Catch, CatchConditions } from '@domain/records/collections';
+import type { AppStore } from '@/store/appStore';
+import { getRecord } from '@/store/records';
 
 /** The time and position that a snapshot describes. */
 export type SnapshotSubject = Pick<CatchConditions, 'catchId' | 'caughtAt' | 'lat' | 'lon'>;
@@ -15,6 +17,13 @@ function roundToMicrodegrees(degrees: number): number {
  */
 export function getSnapshotId({ catchId, caughtAt, lat, lon }: SnapshotSubject): string {
   return [catchId, caughtAt, roundToMicrodegrees(lat), roundToMicrodegrees(lon)].join('_');
+}
+
+export function getSnapshot(
+  store: AppStore,
+  subject: SnapshotSubject,
+): CatchConditions | undefined {
+  return getRecord(store, 'catchConditions', getSnapshotId(subject));
 }
 
 export function getSnapshotSubject({

@@ -5,10 +5,7 @@ import { defineLocalState, getLocalState, setLocalState } from '@/store/localSta
 import { getRecord } from '@/store/records';
 import { getSnapshotId, isSubjectCurrent, type SnapshotSubject } from './snapshotLookup';
 
-/**
- * The snapshots that this device has yet to complete. Only the device that sets the time or
- * position of a catch queues it, so each snapshot has one writer and nothing scans the log.
- */
+/** The snapshots that this device has yet to complete. */
 const snapshotQueueState = defineLocalState({
   name: 'catchSnapshotQueue',
   scope: 'user',
@@ -18,9 +15,9 @@ const snapshotQueueState = defineLocalState({
   defaultValue: [],
 });
 
-function omitSubject(subjects: SnapshotSubject[], subject: SnapshotSubject): SnapshotSubject[] {
-  const omittedId = getSnapshotId(subject);
-  return subjects.filter((other) => getSnapshotId(other) !== omittedId);
+function omitSubjects(queue: SnapshotSubject[], subjects: SnapshotSubject[]): SnapshotSubject[] {
+  const omittedIds = new Set(subjects.map(getSnapshotId));
+  return queue.filter((subject) => !omittedIds.has(getSnapshotId(subject)));
 }
 
 function filterCurrentSubjects(store: AppStore, subjects: SnapshotSubject[]): SnapshotSubject[] {
@@ -29,16 +26,15 @@ function filterCurrentSubjects(store: AppStore, subjects: SnapshotSubject[]): Sn
   );
 }
 
-/** Call this before saving the catch, so that an interruption cannot leave it with no snapshot. */
-export function enqueueSnapshot(store: AppStore, subject: SnapshotSubject): Promise<void> {
-  return setLocalState(store, snapshotQueueState, (subjects) => [
-    ...omitSubject(subjects, subject),
-    subject,
+export function enqueueSnapshots(store: AppStore, subjects: SnapshotSubject[]): Promise<void> {
+  return setLocalState(store, snapshotQueueState, (queue) => [
+    ...omitSubjects(queue, subjects),
+    ...subjects,
   ]);
 }
 
-export function dequeueSnapshot(store: AppStore, subject: SnapshotSubject): Promise<void> {
-  return setLocalState(store, snapshotQueueState, (subjects) => omitSubject(subjects, subject));
+export function dequeueSnapshots(store: AppStore, subjects: SnapshotSubject[]): Promise<void> {
+  return setLocalState(store, snapshotQueueState, (queue) => omitSubjects(queue, subjects));
 }
 
 /** Omits the subjects of catches that are unsaved, deleted or changed. */

@@ -1,14 +1,16 @@
+import { subscribeKey } from 'valtio/utils';
 import { MINUTE_MS } from '@domain/durations';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { createBackgroundTask } from '@/store/backgroundTask';
 import { subscribeToRecords } from '@/store/records';
+import { enqueueIncompleteSnapshots } from './enqueueIncompleteSnapshots';
 import { pruneSnapshotQueue } from './snapshotQueue';
 import { backfillSnapshots, createSnapshots } from './writeSnapshots';
 
 const RETRY_DELAY_MS = 5 * MINUTE_MS;
 
-/** Writes the `catchConditions` of the catches saved on this device. Never changes a catch. */
+/** Writes the `catchConditions` of every catch. Never changes a catch. */
 export function startCatchConditions(store: AppStore): Unsubscribe {
   const { network, lifecycle, logger } = store.services;
   // Separate tasks, so that a stalled download does not delay the snapshot of the next catch.
@@ -23,7 +25,20 @@ export function startCatchConditions(store: AppStore): Unsubscribe {
     runTask: (signal) => backfillSnapshots(store, signal),
   });
 
+  function requestRuns(): void {
+    creation.requestRun();
+    backfill.requestRun();
+  }
+
+  function checkSyncedCatches(lastSyncedAt: number | null): void {
+    if (lastSyncedAt === null) return;
+    enqueueIncompleteSnapshots(store)
+      .then(requestRuns)
+      .catch((error) => logger.logError('Queue incomplete snapshots', error));
+  }
+
   const stopFunctions = [
+    subscribeKey(store.syncStatus, 'lastSyncedAt', checkSyncedCatches),
     subscribeToRecords(store, 'catches', creation.requestRun),
     subscribeToRecords(store, 'catchConditions', backfill.requestRun),
     network.subscribe(backfill.requestRun),
@@ -34,7 +49,6 @@ export function startCatchConditions(store: AppStore): Unsubscribe {
   if (store.session.user) {
     pruneSnapshotQueue(store).catch((error) => logger.logError('Prune the snapshot queue', error));
   }
-  creation.requestRun();
-  backfill.requestRun();
+  requestRuns();
   return () => stopFunctions.forEach((stopFunction) => stopFunction());
 }

@@ -7,18 +7,15 @@ import { getRecord, saveRecord, updateRecord } from '@/store/records';
 import {
   calculateMoonValues,
   calculateReadings,
+  isSnapshotComplete,
   listBackfillKeys,
   listReadingKeys,
   pickNewReadings,
   type Readings,
   type SnapshotQuery,
 } from './calculateSnapshot';
-import { getSnapshotId, type SnapshotSubject } from './snapshotLookup';
-import { dequeueSnapshot, listQueuedSubjects } from './snapshotQueue';
-
-function getSnapshot(store: AppStore, subject: SnapshotSubject) {
-  return getRecord(store, 'catchConditions', getSnapshotId(subject));
-}
+import { getSnapshot, getSnapshotId, type SnapshotSubject } from './snapshotLookup';
+import { dequeueSnapshots, listQueuedSubjects } from './snapshotQueue';
 
 function createQuery(store: AppStore, subject: SnapshotSubject): SnapshotQuery {
   const spotId = getRecord(store, 'catches', subject.catchId)?.spotId;
@@ -52,6 +49,15 @@ async function addCachedReadings(store: AppStore, queries: SnapshotQuery[], sign
   }
 }
 
+/** `isFinal` tells other devices, and later launches, not to repeat the backfill. */
+async function finalizeSnapshots(store: AppStore, subjects: SnapshotSubject[]): Promise<void> {
+  for (const subject of subjects) {
+    if (isSnapshotComplete(getSnapshot(store, subject))) continue;
+    await updateRecord(store, 'catchConditions', getSnapshotId(subject), { isFinal: true });
+  }
+  await dequeueSnapshots(store, subjects);
+}
+
 /**
  * Fills the blanks of the queued snapshots. A snapshot leaves the queue once its keys have been
  * downloaded; a value that is blank then has no data and stays blank.
@@ -82,6 +88,6 @@ export async function backfillSnapshots(
   const completeQueries = queries.filter((query) =>
     listKeys(query).every((key) => readyIds.includes(getCacheId(key))),
   );
-  for (const query of completeQueries) await dequeueSnapshot(store, query);
+  await finalizeSnapshots(store, completeQueries);
   if (completeQueries.length < queries.length) return 'incomplete';
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Catch } from '@domain/records/collections';
-import { getSnapshotId, getSnapshotSubject } from '@/catches/snapshots/snapshotLookup';
+import { getSnapshot, getSnapshotSubject } from '@/catches/snapshots/snapshotLookup';
 import { getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
@@ -25,8 +25,7 @@ export function CopyFromCatchRow({ editor }: { editor: EditorState<PlanValues> }
   };
 
   function copyCatch(catchRecord: Catch) {
-    const snapshotId = getSnapshotId(getSnapshotSubject(catchRecord));
-    const snapshot = getRecord(store, 'catchConditions', snapshotId);
+    const snapshot = getSnapshot(store, getSnapshotSubject(catchRecord));
     const conditionsText = describeCatchConditions(catchRecord, snapshot, units);
     // A catch keeps the id of a deleted spot.
     const spotId = catchRecord.spotId && getRecord(store, 'spots', catchRecord.spotId)?.id;

@@ -9,6 +9,7 @@ import { refreshConditions } from '@/conditions/cache/refreshConditions';
 import { listForecastKeys } from '@/conditions/calculations/requiredKeys';
 import { RemoteError } from '@/services/RemoteError';
 import { deleteRecord, getRecord, getRecords, updateRecord } from '@/store/records';
+import { openSession } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
 
 const FIELDS = buildCatchFields({ lat: 27.6, lon: -82.9, caughtAt: Date.UTC(2026, 5, 15, 14) });
@@ -173,6 +174,28 @@ test('a launch reads no conditions for a snapshot whose blanks have no data', as
   for (const readSpy of readSpies) expect(readSpy).not.toHaveBeenCalled();
 });
 
+test('a backfill that ends after an account switch writes nothing to the next account', async () => {
+  await setNetworkState('hanging');
+  await saveAndWait();
+  await openSession(device.store, { uid: 'next-user', email: null, provider: 'password' });
+  await setNetworkState('online');
+  await runTasks(HOUR_MS);
+  expect(device.store.syncStatus.pendingCount).toBe(0);
+});
+
+test.each([
+  ['is complete', {}],
+  ['has blanks with no data', { caughtAt: FIELDS.caughtAt - 3 * DAY_MS }],
+])('a second device does no work for a snapshot that %s', async (_name, changes) => {
+  await saveAndWait(changes);
+  const secondDevice = await addMemoryDevice(device);
+  startCatchConditions(secondDevice.store);
+  await syncDevices(device, secondDevice);
+  const { cacheFiles, documentFiles } = secondDevice.services;
+  expect(cacheFiles.contents.size + documentFiles.contents.size).toBe(0);
+  expect(secondDevice.store.syncStatus.pendingCount).toBe(0);
+});
+
 describe('with a second device that has the catch before its backfill', () => {
   let secondDevice;
 
@@ -182,7 +205,6 @@ describe('with a second device that has the catch before its backfill', () => {
     stopTasks();
     await setNetworkState('online');
     secondDevice = await addMemoryDevice(device);
-    startCatchConditions(secondDevice.store);
     await syncDevices(device, secondDevice);
   });
 
@@ -209,7 +231,18 @@ describe('with a second device that has the catch before its backfill', () => {
     }
   });
 
-  test('the second device writes no snapshot of its own', () => {
-    expect(secondDevice.store.syncStatus.pendingCount).toBe(0);
+  test('the second device fills the blanks if the first never does', async () => {
+    startCatchConditions(secondDevice.store);
+    await syncDevices(secondDevice);
+    expect(getSnapshot(secondDevice)).toMatchObject(ALL_VALUES);
+  });
+
+  test('a deleted catch that an edit there restores gets a new snapshot', async () => {
+    await deleteRecord(device.store, 'catches', 'catch-1');
+    await runTasks();
+    await updateRecord(secondDevice.store, 'catches', 'catch-1', { notes: 'Later edit' });
+    await relaunchDevice();
+    await syncDevices(secondDevice, device);
+    expect(getSnapshot()).toMatchObject(ALL_VALUES);
   });
 });
