@@ -1,6 +1,6 @@
 import { createFakeClock } from '@dev/fakes/fakeSystem';
 import { createMemoryRecordServer } from '@dev/fakes/memoryRecordServer';
-import { DAY_MS } from '@domain/durations';
+import { DAY_MS, MINUTE_MS } from '@domain/durations';
 import type { RecordDocument } from '@domain/records/documents';
 import { buildBoatFields, buildTrackFields, buildTripFields } from '@tests/support/recordFields';
 import { RemoteError } from '@/services/RemoteError';
