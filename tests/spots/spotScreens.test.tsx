@@ -42,7 +42,7 @@ describe('a new spot', () => {
   test('is saved offline from a long press on the map', async () => {
     await renderApp(device);
     fireEvent(await findMap(), 'longPress', PIN_POSITION);
-    await pressButton('Save Spot');
+    await pressButton('Save spot');
     await fillField('Name', ' Grouper Hole ');
     await pressButton('Save');
     await screen.findByRole('heading', { name: 'Grouper Hole' });

@@ -51,7 +51,7 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
         {change}
       </Text>
       <ButtonRow>
-        <Button label="Save Spot" icon="map-marker-plus" onPress={openSpotEditor} />
+        <Button label="Save spot" icon="map-marker-plus" onPress={openSpotEditor} />
         <Button
           label="Spot Detail"
           icon="waves"

@@ -15,7 +15,7 @@ export function PinScreen({ position }: { position: Position }) {
       <ScrollBody>
         <ButtonRow>
           <Button
-            label="Save Spot"
+            label="Save spot"
             icon="map-marker-plus"
             onPress={() => router.push({ pathname: '/spots/edit', params: position })}
           />

@@ -52,7 +52,7 @@ export function NewSpotScreen({ initialValues }: { initialValues: Partial<SpotVa
   return (
     <Editor
       editor={editor}
-      title="New Spot"
+      title="Save spot"
       onSave={async (values) => ({ ...values, id: await createSpot(store, values) })}
       onSaved={openSpot}
     >

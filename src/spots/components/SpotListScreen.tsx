@@ -29,7 +29,7 @@ function NoSpots() {
       icon="map-marker"
       color="spots"
       title="No spots yet"
-      message="Touch and hold the map to drop a pin, then tap Save Spot."
+      message="Touch and hold the map to drop a pin, then tap Save spot."
       action={{ label: 'Import Waypoints', onPress: () => router.push('/import-export') }}
     />
   );

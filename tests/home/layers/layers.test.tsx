@@ -202,7 +202,7 @@ test('a tap on a temperature break gives its change and saves it as a spot', asy
 
   fireEvent(await findMap(), 'press', position);
   const change = (await screen.findByText(/^\d+\.\d °F in \d+ nm$/)).props.children;
-  await pressButton('Save Spot');
+  await pressButton('Save spot');
   await pressButton('Save');
 
   await waitFor(() => expect(getRecords(store, 'spots')).toHaveLength(1));

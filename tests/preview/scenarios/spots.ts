@@ -13,7 +13,7 @@ export async function captureEmpty(app) {
   await app.captureScreen('spots-empty');
   await app.openRoute('/pin?lat=27.55&lon=-82.9');
   await app.captureScreen('spots-pin');
-  await app.pressButton('Save Spot');
+  await app.pressButton('Save spot');
   await app.pressButton('Save');
   await app.captureScreen('spots-name-required');
 }
