@@ -36,7 +36,7 @@ function isUnpublished(error: unknown): boolean {
 }
 
 // Retries, because one failed step would discard the whole run.
-async function fetchStep(httpClient: HttpClient, request: ForecastRequest, timeMs: number) {
+export async function fetchStep(httpClient: HttpClient, request: ForecastRequest, timeMs: number) {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
       const bytes = await httpClient.getBytes(buildStepUrl(request, timeMs));

@@ -1,0 +1,29 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
+import { createHttpClient } from '@functions/providers/httpClient';
+import { listChecks } from './listChecks';
+import { runChecks } from './providerCheck';
+import { createSequentialHostLimiter } from './sequentialHostLimiter';
+
+async function checkProviders(): Promise<void> {
+  const { contact, only } = parseArgs({
+    options: { contact: { type: 'string' }, only: { type: 'string', default: '' } },
+  }).values;
+  if (!contact) throw new Error('--contact <email address or URL> is required for the User-Agent');
+
+  const hostLimiter = createSequentialHostLimiter(sleep);
+  const checks = listChecks(
+    (options) => createHttpClient({ contact, fetch, hostLimiter, ...options }),
+    Date.now(),
+  ).filter(({ name }) => name.includes(only));
+  if (checks.length === 0) throw new Error(`--only ${only} matches no check name`);
+
+  const failureCount = await runChecks(checks, console.log);
+  console.log(`${checks.length - failureCount} of ${checks.length} checks passed`);
+  if (failureCount > 0) process.exitCode = 1;
+}
+
+checkProviders().catch((error: unknown) => {
+  console.error(String(error));
+  process.exitCode = 1;
+});

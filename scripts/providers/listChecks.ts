@@ -1,0 +1,23 @@
+import { MINUTE_MS } from '@domain/durations';
+import type { HttpClient } from '@functions/providers/httpClient';
+import { listGridChecks } from './gridChecks';
+import { listNoticeChecks } from './noticeChecks';
+import type { ProviderCheck } from './providerCheck';
+import { listStationChecks } from './stationChecks';
+import { listWreckChecks } from './wreckChecks';
+
+// Only the catalog generator calls the wreck endpoints, so the Functions timeout does not apply.
+const WRECK_TIMEOUT_MS = MINUTE_MS;
+
+export function listChecks(
+  createClient: (options?: { timeoutMs: number }) => HttpClient,
+  nowMs: number,
+): ProviderCheck[] {
+  const httpClient = createClient();
+  return [
+    ...listStationChecks(httpClient, nowMs),
+    ...listGridChecks(httpClient, nowMs),
+    ...listNoticeChecks(httpClient),
+    ...listWreckChecks(createClient({ timeoutMs: WRECK_TIMEOUT_MS })),
+  ];
+}

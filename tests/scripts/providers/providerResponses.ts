@@ -1,0 +1,98 @@
+import { HOUR_MS } from '@domain/durations';
+import { DATASETS } from '@functions/providers/erddap/datasets';
+import { FORECAST_MODELS } from '@functions/providers/nomads/models';
+import { createGribMessage } from '@tests/support/gribMessage';
+import { createNetcdfResponse } from '@tests/support/netcdfResponse';
+
+export const NOW_MS = Date.parse('2027-01-07T13:00Z');
+
+// In source units. 1 is plausible for every other variable.
+const SOURCE_VALUES = { airTemperatureF: 290, pressureHpa: 101_500, sstF: 22 };
+
+const BUOY_TABLE = `#STN LAT LON YYYY MM DD hh mm WSPD WVHT WTMP
+42099 27.3 -83.5 2027 01 07 12 00 5.0 1.0 20.0`;
+
+const BROADCAST_FEED = `<rss><channel><item><guid>1</guid><link>https://example.com/1</link>
+<title>SAFETY/BAY/ATON/SEC SKW BNM 0012-27</title><pubDate>Tue, 05 Jan 2027 09:30:00 -0600</pubDate>
+<description>LIGHT 45 IS EXTINGUISHED.</description></item></channel></rss>`;
+
+const TIME_TEXT = '2027-01-07 12:00';
+const ZONE = { id: 'GMZ853', name: 'Coastal waters', type: 'coastal', gridIdentifier: 'TBW' };
+
+const WRECK_FIELD_NAMES = [
+  ...['record', 'vesselTerm', 'positionQu', 'depth', 'soundingTy', 'yearSunk'],
+  ...['OBJNAM', 'CATWRK', 'VALSOU'],
+  ...['DeployID', 'Name', 'MatDescrip', 'Depth', 'DDate', 'LocAccuracy'],
+];
+const WRECK_FEATURE = {
+  geometry: { coordinates: [-83, 27] },
+  properties: {
+    ...Object.fromEntries(WRECK_FIELD_NAMES.map((name) => [name, null])),
+    MatCat: 'Vessel',
+    Lat_DD: 27,
+    Long_DD: -83,
+  },
+};
+
+const BODIES_BY_URL_PART = {
+  'product=predictions': { predictions: [{ t: TIME_TEXT, v: '2.4', type: 'H' }] },
+  'product=water_level': { data: [{ t: TIME_TEXT, v: '1.1' }] },
+  'type=currentpredictions': { stations: [{ id: 'ACT8411', currbin: 1, type: 'H' }] },
+  'product=currents_predictions': {
+    current_predictions: { cp: [{ Type: 'ebb', Time: TIME_TEXT, Velocity_Major: -1.8 }] },
+  },
+  'latest_obs.txt': BUOY_TABLE,
+  'activestations.xml': '<stations><station id="42099" name="Offshore" /></stations>',
+  'weather.gov/zones': { features: [{ properties: ZONE }] },
+  'weather.gov/products': {
+    issuanceTime: '2027-01-07T09:00:00Z',
+    productText: 'GMZ853-072200-\nCoastal waters\n\n.TODAY...Calm.\n.TONIGHT...Calm.\n$$',
+  },
+  'weather.gov/alerts': { features: [] },
+  '.json?time': { table: { rows: [] } },
+  'feed.rss': BROADCAST_FEED,
+  'fileIndexNew.json': { hazNav_: { counter: 0 } },
+  '?f=json': {
+    layers: [{ id: 1, name: 'Coastal.Wreck_point' }],
+    fields: [{ name: 'FID', type: 'esriFieldTypeOID' }],
+  },
+  '/query?': { features: [WRECK_FEATURE], exceededTransferLimit: true },
+};
+
+export function setDatasetResponse(server, dataset, { ageMs = HOUR_MS, value = undefined } = {}) {
+  const [lat, lon] = dataset.id === 'ucsdHfrW6' ? [37, -123] : [27, -83];
+  const getNearestGridPoint = (degrees) => {
+    const cellSizeDeg = dataset.spacingDeg * dataset.strides.detail;
+    return dataset.offsetDeg + Math.round(degrees / cellSizeDeg) * cellSizeDeg;
+  };
+  const valuesByName = dataset.fields.map(({ name, variable }) => [
+    name,
+    [value ?? SOURCE_VALUES[variable] ?? 1],
+  ]);
+  const reply = createNetcdfResponse({
+    timesMs: [NOW_MS - ageMs + (dataset.horizonMs ?? 0)],
+    lats: [getNearestGridPoint(lat)],
+    lons: [getNearestGridPoint(lon)],
+    mask: Uint8Array.of(1),
+    ...Object.fromEntries(valuesByName),
+  });
+  server.setResponse(`/${dataset.id}.nc`, reply);
+}
+
+/** Makes `server` answer like every provider, with plausible values. */
+export function setProviderResponses(server) {
+  for (const [urlPart, body] of Object.entries(BODIES_BY_URL_PART)) {
+    server.setResponse(urlPart, { body });
+  }
+  for (const dataset of Object.values(DATASETS).flat()) setDatasetResponse(server, dataset);
+  for (const { script, fields } of FORECAST_MODELS) {
+    const messages = fields.map(({ variable, parameterId, level }) =>
+      createGribMessage({
+        parameterId,
+        levelType: level.type,
+        rows: [[SOURCE_VALUES[variable] ?? 1]],
+      }),
+    );
+    server.setResponse(script, { body: Buffer.concat(messages) });
+  }
+}
