@@ -39,12 +39,15 @@ export function useBestTimes(position: Position, tideStationId?: string) {
   const zoneConditions = useZoneConditions(position);
   const advisoriesEntry = zoneConditions.advisories.entry;
   const forecastEntry = zoneConditions.forecast.entry;
+  const { isNearby } = zoneConditions;
   const ranking = useMemo(() => {
     const { isCurrent } = createAdvisoryReport(advisoriesEntry, nowMs);
     const advisoryRanges = listAdvisoryRanges(advisoriesEntry, forecastEntry, nowMs);
     const hours = assessHours(sampledHours, { limits, advisoryRanges, nowMs });
-    return { hours, windows: rankWindows(hours, limits), areAdvisoriesKnown: isCurrent };
-  }, [sampledHours, advisoriesEntry, forecastEntry, limits, nowMs]);
+    // A neighboring zone without advisories says nothing about this point.
+    const areAdvisoriesKnown = isCurrent && !isNearby;
+    return { hours, windows: rankWindows(hours, limits), areAdvisoriesKnown };
+  }, [sampledHours, advisoriesEntry, forecastEntry, isNearby, limits, nowMs]);
 
   return { ...ranking, limits, time, marine, tideStation, tide, zoneConditions };
 }
