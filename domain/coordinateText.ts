@@ -1,13 +1,21 @@
 import { CoordinateFormat } from 'coordinate-format';
+import { extractGeneratedPosition, normalizeCoordinateText } from './coordinateNotation';
 import type { Position } from './geo';
 import { InputError } from './InputError';
 
-type Axis = keyof Position;
+export type Axis = keyof Position;
+
+export type ParsedPosition = Position & {
+  /** `lon` is positive only because the text gives it neither a sign nor a hemisphere. */
+  isLonUnsigned?: boolean;
+};
 
 /** One latitude or longitude whose syntax is valid. Its ranges are not yet checked. */
 type Angle = {
   /** Degrees, then optionally minutes and seconds. */
   components: number[];
+  /** The third component is thousandths of a minute instead of seconds. */
+  hasThousandths: boolean;
   sign?: string;
   hemisphere?: string;
   /** Set when a label or a hemisphere identifies the axis. */
@@ -19,30 +27,25 @@ const AXES = {
   lon: { name: 'Longitude', maxDeg: 180, positive: 'E', negative: 'W' },
 };
 
-const MAX_TEXT_LENGTH = 120;
+const MAX_TEXT_LENGTH = 160;
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
 const LABEL = '(?:(LAT|LATITUDE|LON|LONG|LONGITUDE|LNG)[.:= ]*)?';
 const MAGNITUDE = `${NUMBER}°?(?:[ :-]${NUMBER}'?(?:[ :-]${NUMBER}"?)?)?`;
 const ANGLE_PATTERN = new RegExp(`^${LABEL}([NSEW])? ?([+-])?${MAGNITUDE}(?:[ ,]?([NSEW]))?$`);
 // NMEA writes degrees and minutes with no separator: 2730.000 is 27° 30.000′.
-const NMEA_PATTERN = /^(\d{2,3})(\d{2}\.\d+)$/;
+const NMEA_PATTERN = /^(\d{2,3})(\d{2}(?:\.\d+)?)$/;
 // A separator, or the empty string on either side of a hemisphere letter.
-const PAIR_SEPARATOR_PATTERN = / ?[,;/] ?| |(?=[NSEW])|(?<=[NSEW])/g;
-const MAP_LINK_PATTERN =
-  /^(?:https?:|geo:)(?:.*[?&](?:q|query|ll|coordinate)=)?(-?[\d.]+)(?:,|%2C)(?:\+|%20)?(-?[\d.]+)(?:$|[&;(]|\?z=)/i;
+const PAIR_SEPARATOR_PATTERN = / ?[,;/|] ?| |(?=[NSEW])|(?<=[NSEW])/g;
+// Seconds never have three digits: 27 30 125 is 27° 30.125′.
+const THOUSANDTHS_PATTERN = /^\d{3}$/;
+// In 27.30.50 the last group can be seconds or hundredths of a minute.
+const DOTTED_PAIR_PATTERN = /^(?:[NSEW ,;/+-]*\b\d{1,3}\.\d{2}\.\d{2}){2}[NSEW ]*$/;
+// A fraction or date such as 20/30, or three numbers such as 27.5,-82,10.
+const OTHER_NUMBERS_PATTERN = /^\d+\/\d+$|^-?\d+\.\d+,-?\d+,\d+$/;
 
-function normalizeText(text: string): string {
-  return text
-    .toUpperCase()
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(/\s+/g, ' ')
-    .replace(/[−–—‐‑]/g, '-')
-    .replace(/[º˚*]|DEG/g, '°')
-    .replace(/[′’‘´`]/g, "'")
-    .replace(/[″”“]|''/g, '"')
-    .replace(/ ?([°'"]) ?/g, '$1 ')
-    .replace(/^ ?[([](.*)[)\]] ?$/, '$1')
-    .trim();
+/** Returns the empty string for long text, because matching a pair takes quadratic time. */
+function normalizeShortText(text: string): string {
+  return text.trim().length > MAX_TEXT_LENGTH ? '' : normalizeCoordinateText(text);
 }
 
 function identifyAxis(label?: string, hemisphere?: string): Axis | undefined {
@@ -61,13 +64,15 @@ function matchAngle(text: string): Angle | null {
   const hasInnerFraction = parts.slice(0, -1).some((part) => /[.,]/.test(part));
   if (hasInnerFraction) return null;
   const components = parts.map((part) => Number(part.replace(',', '.')));
-  return { components, sign, hemisphere, axis: identifyAxis(label, hemisphere) };
+  const hasThousandths = THOUSANDTHS_PATTERN.test(seconds ?? '') && !text.includes('"');
+  return { components, hasThousandths, sign, hemisphere, axis: identifyAxis(label, hemisphere) };
 }
 
 function convertToDegrees(angle: Angle, axis: Axis): number {
   const { name, maxDeg, positive, negative } = AXES[axis];
   const { sign, hemisphere } = angle;
-  const [degrees = 0, minutes = 0, seconds = 0] = angle.components;
+  const [degrees = 0, minutes = 0, subminutes = 0] = angle.components;
+  const seconds = angle.hasThousandths ? (subminutes * 60) / 1000 : subminutes;
   const magnitude = degrees + minutes / 60 + seconds / 3600;
   const hasOtherHemisphere = hemisphere && hemisphere !== positive && hemisphere !== negative;
   if (hasOtherHemisphere || (angle.axis && angle.axis !== axis)) {
@@ -93,24 +98,29 @@ function matchAnglePair(text: string): [Angle, Angle] | null {
   }
   const candidates = [...pairs.values()];
   if (candidates.length <= 1) return candidates[0] ?? null;
-  const [pair, ...otherPairs] = candidates.filter(
+  const sameNotationPairs = candidates.filter(
     ([first, second]) => first.components.length === second.components.length,
   );
-  if (pair && otherPairs.length === 0) return pair;
+  // The N of "27.5 N -82.5" could also start the second angle, but latitude usually comes first.
+  const pair =
+    sameNotationPairs.length === 1
+      ? sameNotationPairs[0]
+      : sameNotationPairs.find(([first]) => first.axis === 'lat');
+  if (pair) return pair;
   throw new InputError(
     'It isn’t clear where the latitude ends. Mark both parts, as in 27 30.0 N 82 30.0 W.',
   );
 }
 
-/**
- * Parses a position in degrees, degrees and minutes, or degrees, minutes and seconds. Latitude
- * comes first unless labels or hemispheres say otherwise. Returns null if `text` is not a pair of
- * coordinates, and throws `InputError` if it is ambiguous or out of range.
- */
-export function parseCoordinateText(text: string): { lat: number; lon: number } | null {
-  const linkMatch = MAP_LINK_PATTERN.exec(text.trim());
-  const pairText = linkMatch ? linkMatch.slice(1).join('; ') : normalizeText(text);
-  if (pairText.length > MAX_TEXT_LENGTH || matchAngle(pairText)) return null;
+/** Like `parseCoordinateText`, for callers that ask about a longitude with no sign or hemisphere. */
+export function parseCoordinatePair(text: string): ParsedPosition | null {
+  const pairText = extractGeneratedPosition(text.trim()) ?? normalizeShortText(text);
+  if (OTHER_NUMBERS_PATTERN.test(pairText) || matchAngle(pairText)) return null;
+  if (DOTTED_PAIR_PATTERN.test(pairText)) {
+    throw new InputError(
+      'The last two digits could be seconds or decimals. Write 27 30 50 for seconds, or 27 30.50 for decimal minutes.',
+    );
+  }
   const pair = matchAnglePair(pairText);
   if (!pair) return null;
 
@@ -121,16 +131,28 @@ export function parseCoordinateText(text: string): { lat: number; lon: number } 
     lat: convertToDegrees(latAngle, 'lat'),
     lon: convertToDegrees(lonAngle, 'lon'),
   };
+  const hasLonDirection = Boolean(lonAngle.hemisphere ?? lonAngle.sign);
   // Reading "27 30 N, 82 30" as east would put a Florida position in Nepal.
-  if (latAngle.hemisphere && !lonAngle.hemisphere && !lonAngle.sign) {
+  if (latAngle.hemisphere && !hasLonDirection) {
     throw new InputError('Add E or W to the longitude.');
   }
-  return position;
+  const isLonUnsigned = position.lon > 0 && !hasLonDirection;
+  return { ...position, isLonUnsigned };
+}
+
+/**
+ * Parses a map link, or a position in degrees, degrees and minutes, or degrees, minutes and seconds.
+ * Latitude comes first unless labels or hemispheres say otherwise. Returns null if `text` is not a
+ * pair of coordinates, and throws `InputError` if it is ambiguous or out of range.
+ */
+export function parseCoordinateText(text: string): { lat: number; lon: number } | null {
+  const position = parseCoordinatePair(text);
+  return position && { lat: position.lat, lon: position.lon };
 }
 
 /** Parses a single latitude or longitude, with the forms and errors of `parseCoordinateText`. */
 export function parseAxisText(text: string, axis: Axis): number | null {
-  const angle = text.length > MAX_TEXT_LENGTH ? null : matchAngle(normalizeText(text));
+  const angle = matchAngle(normalizeShortText(text));
   return angle && convertToDegrees(angle, axis);
 }
 

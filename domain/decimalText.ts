@@ -1,4 +1,5 @@
 import { InputError } from './InputError';
+import { normalizePastedText } from './pastedText';
 
 // A valid number under both conventions: "1,200" is 1200 or 1.2.
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
@@ -8,7 +9,7 @@ const NUMBER_PATTERNS = [
   /^(\d*)(?:[.,](\d*))?$/,
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
-  /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d*))?$/,
+  /^([1-9]\d{0,2}(?: \d{3})+)(?:[.,](\d*))?$/,
 ];
 
 /**
@@ -17,7 +18,7 @@ const NUMBER_PATTERNS = [
  * `InputError` if it is ambiguous.
  */
 export function parseDecimalText(text: string): number | null {
-  const signedText = text.trim().replace(/^[−–]/, '-');
+  const signedText = normalizePastedText(text);
   const unsignedText = signedText.replace(/^[+-]/, '');
   if (AMBIGUOUS_PATTERN.test(unsignedText)) {
     const asThousands = signedText.replace(',', '');

@@ -1,7 +1,12 @@
 import { formatCount, formatNumber } from '@domain/numberText';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords } from '@/store/records';
-import type { ParsedWaypoints, SkippedEntry, Waypoint } from '../parsing/waypoints';
+import {
+  ANTARCTIC_LAT,
+  type ParsedWaypoints,
+  type SkippedEntry,
+  type Waypoint,
+} from '../parsing/waypoints';
 import { forEachInSteps, runSteps, scaleSteps, type ProgressOptions, type Steps } from '../steps';
 import { createDuplicateIndex } from './duplicateIndex';
 import {
@@ -12,8 +17,6 @@ import {
   MAX_NOTE_LENGTH,
   type ImportedSpot,
 } from './importedSpots';
-
-const ANTARCTIC_LAT = -60;
 
 export type ImportPlan = {
   newSpots: ImportedSpot[];

@@ -57,13 +57,7 @@ function* parseBytes(bytes: Uint8Array, extension: string): Steps<ParsedWaypoint
   const text = yield* scaleSteps(decodeText(bytes), 0, DECODING_FRACTION);
   // Mail and browsers rename GPX files, to "marks.gpx.xml" or "marks.txt".
   const format = extension === 'gpx' || XML_START_PATTERN.test(text) ? 'gpx' : 'csv';
-  const result = yield* scaleSteps(parseWaypointTextInSteps(text, format), DECODING_FRACTION, 1);
-  if (text.includes('\ufffd')) {
-    result.warnings.push(
-      'Some characters, such as ° or é, couldn’t be read. Save the file as UTF-8 (in Excel, “CSV UTF-8”) and choose it again.',
-    );
-  }
-  return result;
+  return yield* scaleSteps(parseWaypointTextInSteps(text, format), DECODING_FRACTION, 1);
 }
 
 /** Rejects with `InputError` if `file` is unusable. Resolves to null if the signal aborts. */

@@ -1,8 +1,8 @@
+import type { Axis } from '@domain/coordinateText';
 import { normalizeSearchText } from '@domain/searchText';
-import type { Axis } from './readDegrees';
 
 /** The column indexes of one latitude or longitude. */
-export type AxisColumns = {
+type AxisColumns = {
   /** Holds the whole angle, or only its degrees. */
   degrees: number;
   minutes?: number;
@@ -49,7 +49,7 @@ const HEMISPHERE_PATTERNS = { lat: /\b(n|s|north|south)\b/g, lon: /\b(e|w|east|w
 const POSITION_PATTERNS = [
   /\blat\w* ?(and )?(lon|lng)|\b(lon|lng)\w* ?(and )?lat/,
   /\b(coord(inate)?s?|position|pos)\b/,
-  /^(gps|(gps )?numbers|(gps )?location)$/,
+  /^(wkt|gps|(gps )?numbers|(gps )?location)$/,
 ];
 const NAME_PATTERNS = [
   /^((waypoint|wpt|spot) ?)?name$/,

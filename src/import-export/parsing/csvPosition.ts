@@ -1,18 +1,23 @@
-import { parseCoordinateText } from '@domain/coordinateText';
+import { parseCoordinatePair, type Axis, type ParsedPosition } from '@domain/coordinateText';
 import { InputError } from '@domain/InputError';
 import type { CombinedColumn, CsvLayout, SeparateColumns } from './csvHeader';
-import { AXIS_NAMES, createCoordinateError, readDegrees, type Axis } from './readDegrees';
-import type { WaypointPosition } from './waypoints';
+import { AXIS_NAMES, createCoordinateError, readDegrees } from './readDegrees';
 
 const WHOLE_DEGREES_PATTERN = /^\D{0,3}\d{1,3}\D{0,3}$/;
 const MINUTES_PATTERN = /^[0-5]?\d([.,]\d+)?['′’]? ?[NSEW]?$/i;
 const HEMISPHERE_WORD_PATTERN = /^(north|south|east|west)$/i;
 const DIRECTION_PATTERN = /^[+−–-]|(?<![a-z])[NSEW](?![a-z])/i;
-// A map link is written by a program, so its positive longitude is east.
-const EXPLICIT_EAST_PATTERN = /^(https?|geo):|.\+\d|(?<![a-z])E(?![a-z])/i;
+const NEGATIVE_NUMBER_PATTERN = /^[−–-]\d/;
+// Papa keeps the quotes of a cell that starts with a space, as in `Reef, "27.5"`.
+const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/;
 
+/** Also removes the apostrophe with which exports keep a spreadsheet from running a formula. */
 export function getCell(cells: string[], index: number | undefined): string {
-  return index === undefined ? '' : (cells[index]?.trim() ?? '');
+  const cell = index === undefined ? '' : (cells[index] ?? '');
+  return cell
+    .replace(PADDED_QUOTES_PATTERN, '$1')
+    .trim()
+    .replace(/^'(?=[=+@-])/, '');
 }
 
 function createMissingMinutesError(axis: Axis): InputError {
@@ -24,6 +29,11 @@ function getAngleCell(cells: string[], index: number | undefined): string {
   const text = getCell(cells, index);
   if (HEMISPHERE_WORD_PATTERN.test(text)) return text.charAt(0);
   return text.replace(/^\(([\d.,]+)\)$/, '-$1').replace(/^(-?\d{1,3})[.,]0+$/, '$1');
+}
+
+/** Without the mark, three digits would be read as thousandths of a minute. */
+function markSeconds(text: string): string {
+  return text.replace(/^\d{3}$/, '$&"');
 }
 
 /** Returns the cells that continue the degrees: the minutes, then the seconds. */
@@ -39,7 +49,7 @@ function getSubdivisionCells(cells: string[], columns: SeparateColumns, axis: Ax
   if (hasWholeDegrees && !minutesText) throw createMissingMinutesError(axis);
   // Some lists repeat the whole angle in a second column, titled "Lat (decimal minutes)".
   return hasWholeDegrees || MINUTES_PATTERN.test(minutesText)
-    ? [minutesText, getAngleCell(cells, seconds)]
+    ? [minutesText, markSeconds(getAngleCell(cells, seconds))]
     : [];
 }
 
@@ -72,7 +82,7 @@ function hasUnrecognizedMinutes(cells: string[], columns: SeparateColumns, axis:
   );
 }
 
-function readSeparateColumns(cells: string[], columns: SeparateColumns): WaypointPosition {
+function readSeparateColumns(cells: string[], columns: SeparateColumns): ParsedPosition {
   if (
     hasUnrecognizedMinutes(cells, columns, 'lat') &&
     hasUnrecognizedMinutes(cells, columns, 'lon')
@@ -90,26 +100,30 @@ function readSeparateColumns(cells: string[], columns: SeparateColumns): Waypoin
 function readCombinedColumn(
   cells: string[],
   { index, isLonFirst }: CombinedColumn,
-): WaypointPosition {
+): ParsedPosition {
   const text = getCell(cells, index);
   const needsLabel = isLonFirst && !/[a-z]/i.test(text);
-  const position = parseCoordinateText(needsLabel ? `lon ${text}` : text);
+  const position = parseCoordinatePair(needsLabel ? `lon ${text}` : text);
   if (!position) throw createCoordinateError('position', text);
-  return { ...position, isLonUnsigned: position.lon > 0 && !EXPLICIT_EAST_PATTERN.test(text) };
+  return position;
 }
 
 /** An unquoted separator shifts the later cells: "27,5,-82,5" would be read as 27° N, 5° E. */
 function hasShiftedCells(cells: string[], { position, titles }: CsvLayout): boolean {
-  if (cells.length <= titles.length) return false;
-  const hasWholeLat =
-    'lat' in position &&
-    position.lat.minutes === undefined &&
-    WHOLE_DEGREES_PATTERN.test(getCell(cells, position.lat.degrees));
-  return hasWholeLat || cells.slice(titles.length).some((cell) => cell.trim());
+  const extraCells = cells.slice(titles.length);
+  if (extraCells.some((cell) => cell.trim())) return true;
+  if ('index' in position || position.lat.minutes !== undefined) return false;
+
+  const hasWholeLat = WHOLE_DEGREES_PATTERN.test(getCell(cells, position.lat.degrees));
+  const isSignInNextCell =
+    !DIRECTION_PATTERN.test(getCell(cells, position.lon.degrees)) &&
+    position.lat.degrees < position.lon.degrees &&
+    NEGATIVE_NUMBER_PATTERN.test(getCell(cells, position.lon.degrees + 1));
+  return hasWholeLat && (extraCells.length > 0 || isSignInNextCell);
 }
 
 /** Throws `InputError` if the position of the row `cells` is missing, invalid or ambiguous. */
-export function readCsvPosition(cells: string[], layout: CsvLayout): WaypointPosition {
+export function readCsvPosition(cells: string[], layout: CsvLayout): ParsedPosition {
   if (hasShiftedCells(cells, layout)) {
     throw new InputError(
       'It has more values than there are columns. Put quotes around values that contain a comma.',

@@ -1,24 +1,22 @@
 import { InputError } from '@domain/InputError';
 import { runStepsSync, type Steps } from '../steps';
+import { assertPlainText, describeEncodingProblem } from './encodingProblems';
 import { parseCsv } from './parseCsv';
 import { parseGpx } from './parseGpx';
 import type { ParsedWaypoints, WaypointFormat } from './waypoints';
 
-const BINARY_SEARCH_LENGTH = 1024;
-
 /** The pausable form of `parseWaypointText`. */
-export function parseWaypointTextInSteps(
+export function* parseWaypointTextInSteps(
   text: string,
   format: WaypointFormat,
 ): Steps<ParsedWaypoints> {
   if (!text.trim()) throw new InputError('This file is empty. Export your waypoints again.');
-  if (text.slice(0, BINARY_SEARCH_LENGTH).includes('\0')) {
-    throw new InputError(
-      'Saltmark can’t read this kind of file. From a plotter, export your waypoints as GPX. From a spreadsheet, save as CSV UTF-8.',
-    );
-  }
+  assertPlainText(text);
   const normalizedText = text.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
-  return format === 'gpx' ? parseGpx(normalizedText) : parseCsv(normalizedText);
+  const result = yield* format === 'gpx' ? parseGpx(normalizedText) : parseCsv(normalizedText);
+  const encodingProblem = describeEncodingProblem(text);
+  if (encodingProblem) result.warnings.push(encodingProblem);
+  return result;
 }
 
 /**

@@ -1,9 +1,7 @@
-import { parseAxisText } from '@domain/coordinateText';
-import type { Position } from '@domain/geo';
+import { parseAxisText, type Axis } from '@domain/coordinateText';
 import { InputError } from '@domain/InputError';
 import { truncateText } from '../truncateText';
-
-export type Axis = keyof Position;
+import { describeEncodingProblem } from './encodingProblems';
 
 export const AXIS_NAMES = { lat: 'latitude', lon: 'longitude' };
 
@@ -12,10 +10,10 @@ const MAX_QUOTED_LENGTH = 40;
 const NUMERIC_PATTERN = /^[\d.e+-]{1,40}$/i;
 
 export function createCoordinateError(valueName: string, text: string): InputError {
+  if (!text) return new InputError(`The ${valueName} is missing.`);
   return new InputError(
-    text
-      ? `“${truncateText(text, MAX_QUOTED_LENGTH)}” isn’t a ${valueName}.`
-      : `The ${valueName} is missing.`,
+    describeEncodingProblem(text) ??
+      `“${truncateText(text, MAX_QUOTED_LENGTH)}” isn’t a ${valueName}.`,
   );
 }
 

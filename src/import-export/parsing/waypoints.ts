@@ -1,18 +1,16 @@
-import type { Position } from '@domain/geo';
+import type { ParsedPosition } from '@domain/coordinateText';
 import { InputError } from '@domain/InputError';
 import { formatNumber } from '@domain/numberText';
 
 // A 20 MB file can hold millions of entries, more than a phone can keep in memory.
 const MAX_ENTRY_COUNT = 100_000;
 
+/** A US position is south of this latitude if its latitude and longitude are swapped. */
+export const ANTARCTIC_LAT = -60;
+
 export type WaypointFormat = 'gpx' | 'csv';
 
-export type WaypointPosition = Position & {
-  /** `lon` is positive only because the file gives it neither a sign nor a hemisphere. */
-  isLonUnsigned?: boolean;
-};
-
-type WaypointDetails = WaypointPosition & {
+type WaypointDetails = ParsedPosition & {
   note?: string;
   createdAt?: number;
   tideStationId?: string;

@@ -36,6 +36,28 @@ test('warns about text that is not UTF-8', async () => {
   expect((await readWaypointFile(file)).warnings).toEqual([expect.stringContaining('CSV UTF-8')]);
 });
 
+test('gives the encoding as the reason for a degree sign saved by Excel on Windows', async () => {
+  const bytes = Buffer.from("Name,Lat,Lon\nReef,27°30.0' N,82°30.0' W", 'latin1');
+  expect(await readWaypointFile(createFile('marks.csv', bytes))).toMatchObject({
+    waypoints: [],
+    skippedEntries: [{ reason: expect.stringMatching(/° .* “CSV UTF-8”/) }],
+  });
+});
+
+test('reads the positions of ISO-8859-1 GPX and warns about its names', async () => {
+  const text =
+    '<?xml version="1.0" encoding="ISO-8859-1"?><gpx><wpt lat="1" lon="2"><name>Peña</name></wpt></gpx>';
+  expect(await readWaypointFile(createFile('a.gpx', Buffer.from(text, 'latin1')))).toMatchObject({
+    waypoints: [{ lat: 1, lon: 2 }],
+    warnings: [expect.stringContaining('UTF-8 in a text editor')],
+  });
+});
+
+test('asks for UTF-8 instead of UTF-16 GPX', async () => {
+  const file = createFile('a.gpx', Buffer.from('\ufeff<gpx></gpx>', 'utf16le'));
+  await expect(readWaypointFile(file)).rejects.toThrow('save it as UTF-8');
+});
+
 test('reports increasing progress up to 1', async () => {
   const fractions = [];
   await readWaypointFile(createNumberedCsvFile(5000), {

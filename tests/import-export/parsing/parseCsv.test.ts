@@ -53,6 +53,18 @@ test.each([
     'two notations',
     'Name,Lat,Lon,Lat Decimal Minutes,Lon Decimal Minutes\nReef,27.51,-82.76,27 30.6 N,82 45.6 W',
   ],
+  ['quotes after a space', 'Lat, Lon, Name\n"27.51", "-82.76", "Reef"'],
+  ['a minus sign escaped as a formula', "Name,Lat,Lon\nReef,27.51,'-82.76"],
+  ['a WKT point', 'WKT,name\n"POINT (-82.76 27.51)",Reef'],
+  ['examples in the titles', 'Name,Lat (e.g. 27.5),Lon (like -82.5)\nReef,27.51,-82.76'],
+  ['no header and the name first', 'Reef,27.51,-82.76'],
+  ['no header and the name last', '27.51,-82.76,Reef'],
+  ['no header and the longitude first', '-82.76, 27.51, "Reef", "Rocks"'],
+  ['no header, a number and a depth', '7,Reef,27.51,-82.76,45'],
+  ['no header and decimal commas', 'Reef;27,51;-82,76'],
+  ['no header and hemispheres', 'Reef\t82 45.6 W\t27 30.6 N'],
+  ['no header and one position column', 'Reef,N27 30.6 W82 45.6'],
+  ['no header and a note that resembles a title', 'Reef,27.51,-82.76,Position approximate'],
   ['the longitude first in one column', 'Name,Lon/Lat\nReef,"-82.76, 27.51"'],
 ])('reads a file with %s', (_description, text) => {
   expect(parseCsv(text).waypoints).toMatchObject(EXPECTED_WAYPOINTS);
@@ -83,6 +95,7 @@ test.each([
   ['Lat,Lon\n27.5,82.5E', false],
   ['Lat,Lon (E)\n27.5,82.5', false],
   ['Position\n27.5N 82.5E', false],
+  ['Position\n"geo:27.5,82.5"', false],
 ])('the longitude of %j is unsigned: %s', (text, isLonUnsigned) => {
   expect(parseCsv(text).waypoints).toMatchObject([{ lat: 27.5, lon: 82.5, isLonUnsigned }]);
 });
@@ -94,6 +107,9 @@ test.each([
   ['Name,Lat,Lon\nReef,82.5 W,27.5 N', 'Latitude must be N or S.'],
   ['Name,Lat,Lon\nReef,27,5,-82,5', 'more values than there are columns'],
   ['Name,Lat,Lon,Depth,Notes\nReef,27,5,-82,5,,', 'more values than there are columns'],
+  ['Name,Lat,Lon,Depth,Notes\nReef,27,5,-82,5', 'more values than there are columns'],
+  ['Name,Lat,Lon,Notes\nReef, 2,27.5,-82.5', 'more values than there are columns'],
+  ['Name,Lat,Min,Sec,Lon,Min,Sec\nReef,27,30,125,-82,45,0', 'seconds must be less than 60'],
   ['Name,Lat,Lat Min,Lon,Lon Min\nReef,27,,-82,30', 'The latitude has no minutes.'],
   ['Name,Lat,,,Lon,,\nReef,27,,36,-82,45,36', 'The latitude has no minutes.'],
   ['Name,Lat,Lat Min,Lon,Lon Min\nReef,27.5,12,-82,30', '“27.5 12” isn’t a latitude.'],
@@ -119,6 +135,19 @@ test('warns when no column holds names', () => {
   ]);
 });
 
+test('says how the columns of a file with no header were read', () => {
+  expect(parseCsv('-122.5,37.5,Reef').warnings).toEqual([
+    expect.stringContaining('read as Longitude, Latitude, Name.'),
+  ]);
+});
+
+test('reports a header that it does not recognize as a skipped row', () => {
+  expect(parseCsv('Ort;Breite;Länge\nReef;27,51;-82,76')).toMatchObject({
+    waypoints: EXPECTED_WAYPOINTS,
+    skippedEntries: [{ label: 'Row 1' }],
+  });
+});
+
 test('keeps a numeric name as text', () => {
   expect(parseCsv('Name,Lat,Lon\n007,1.5,-2.5').waypoints[0].name).toBe('007');
 });
@@ -140,7 +169,10 @@ test('reads quoted cells that span chunks', () => {
 });
 
 test.each([
-  ['no header', 'Reef,27.5,-82.5', /Add a first row with titles/],
+  ['no header and two plausible orders', 'Reef,38.5,-28.6', /more than one value could be/],
+  ['no header and three decimal columns', 'Reef,27.5,-82.5,45.5', /more than one value could be/],
+  ['no header and no signs', 'Redfish,8.2,95.5', /Add a first row with titles/],
+  ['no header and split angles', 'Reef,N,27,30.6,W,82,45.6', /Add a first row with titles/],
   ['an early unclosed quote', `Lat,Lon\n"${'1,2\n'.repeat(4_000_000)}`, /Row 2 has a stray/],
   ['too many rows', `Lat,Lon\n${'1.5,2.5\n'.repeat(100_001)}`, /more than 100,000 waypoints/],
   ['only a header', 'Name,Lat,Lon\n', /no waypoints/],
