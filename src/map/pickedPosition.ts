@@ -1,4 +1,4 @@
-import { parseCoordinateText } from '@domain/coordinateText';
+import { parseCoordinatePair } from '@domain/coordinateText';
 import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import type { MapRegion } from '@/services/mapView';
@@ -8,9 +8,12 @@ import { getViewCenter } from './regions';
 const CAMERA_TOLERANCE = 0.003;
 
 export function parseTypedPosition(text: string): Position {
-  const position = parseCoordinateText(text);
-  if (position) return position;
-  throw new InputError('Enter a latitude and a longitude, such as 27 35.5 N, 82 48.2 W.');
+  const position = parseCoordinatePair(text);
+  if (!position) {
+    throw new InputError('Enter a latitude and a longitude, such as 27 35.5 N, 82 48.2 W.');
+  }
+  if (position.isLonUnsigned) throw new InputError('Add E or W to the longitude.');
+  return { lat: position.lat, lon: position.lon };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { parseCoordinateText } from '@domain/coordinateText';
+import { parseCoordinatePair } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import type { Spot } from '@domain/records/collections';
@@ -65,13 +65,19 @@ function searchNames(index: IndexEntry[], query: string): SearchOutcome {
   return { results, isTruncated: false };
 }
 
+/** Anglers often omit the minus sign, so an unsigned longitude is offered as west and as east. */
+function searchCoordinates(query: string): SearchResult[] {
+  const position = parseCoordinatePair(query);
+  if (!position) return [];
+  const lons = position.isLonUnsigned ? [-position.lon, position.lon] : [position.lon];
+  return lons.map((lon) => ({ kind: 'coordinates', target: { lat: position.lat, lon } }));
+}
+
 /** Returns the position that `query` spells, if any, followed by the nearest name matches. */
 export function runSearch(index: IndexEntry[], query: string): SearchOutcome {
   const outcome = searchNames(index, query);
   try {
-    const position = parseCoordinateText(query);
-    if (!position) return outcome;
-    return { ...outcome, results: [{ kind: 'coordinates', target: position }, ...outcome.results] };
+    return { ...outcome, results: [...searchCoordinates(query), ...outcome.results] };
   } catch (error) {
     if (!(error instanceof InputError)) throw error;
     return { ...outcome, coordinateError: error.message };

@@ -71,6 +71,13 @@ test.each([
   ]);
 });
 
+test('a longitude with no sign is offered as west, then as east', () => {
+  expect(searchRecords('27 30.0 82 30.0').results.map(({ target }) => target)).toEqual([
+    { lat: 27.5, lon: -82.5 },
+    { lat: 27.5, lon: 82.5 },
+  ]);
+});
+
 test.each(['95, -82.5', '27 61.0 N 82 30.0 W'])('%s gives a message and no position', (query) => {
   expect(searchRecords(query)).toMatchObject({
     results: [],
