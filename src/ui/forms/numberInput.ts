@@ -33,14 +33,25 @@ export function createInputUnit(
   };
 }
 
+function roundToDigits(value: number, fractionDigits: number): number {
+  return Number(value.toFixed(fractionDigits));
+}
+
+function hasFewDigits(value: number, maxFractionDigits: number): boolean {
+  return Math.abs(roundToDigits(value, maxFractionDigits) - value) < FLOAT_TOLERANCE;
+}
+
 /** Keeps the digits of a value typed in `unit`, and rounds one that was typed in another unit. */
 export function formatNumberInput(storedValue: number | undefined, unit: InputUnit): string {
   if (!isFiniteNumber(storedValue)) return '';
   const displayValue = unit.convertToDisplay(storedValue);
-  const typedValue = Number(displayValue.toFixed(MAX_TYPED_DIGITS));
-  const isTypedInUnit = Math.abs(typedValue - displayValue) < FLOAT_TOLERANCE;
-  const roundedValue = Number(displayValue.toFixed(CONVERTED_DIGITS));
-  return String(isTypedInUnit || roundedValue === 0 ? typedValue : roundedValue);
+  // Some conversions are exact, so few digits prove nothing: 3 ft is 0.9144 m.
+  const isTypedInStoredUnit =
+    displayValue !== storedValue && hasFewDigits(storedValue, CONVERTED_DIGITS);
+  const isTypedInUnit = !isTypedInStoredUnit && hasFewDigits(displayValue, MAX_TYPED_DIGITS);
+  const roundedValue = roundToDigits(displayValue, CONVERTED_DIGITS);
+  const keepsDigits = isTypedInUnit || roundedValue === 0;
+  return String(keepsDigits ? roundToDigits(displayValue, MAX_TYPED_DIGITS) : roundedValue);
 }
 
 /** Blank text is undefined. Unreadable text is NaN, which every number schema rejects. */

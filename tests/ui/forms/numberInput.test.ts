@@ -26,6 +26,15 @@ test('a value typed in another unit is rounded', () => {
 });
 
 test.each([
+  ['height', 3, '0.91'],
+  ['boatLength', 25, '7.62'],
+  ['distance', 12.5, '23.15'],
+  ['windSpeed', 12, '22.22'],
+])('an exactly converted %s of %d reads %s in metric units', (quantity, storedValue, expected) => {
+  expect(formatNumberInput(storedValue, createInputUnit(quantity, 'metric'))).toBe(expected);
+});
+
+test.each([
   ['0', 'Weight must be between 0.01 and 2,000 lb'],
   ['8.2abc', 'Weight must be a number'],
   [' ', 'Weight is required'],
