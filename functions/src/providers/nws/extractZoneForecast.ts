@@ -6,12 +6,13 @@ type ZoneForecast = Pick<MarineForecast, 'headlines' | 'periods'> & {
 };
 
 // A Universal Geographic Code (UGC) line lists zones, then the expiry time. It can wrap.
-const UGC_PATTERN = /^([A-Z]{2}Z\d{3}(?:[->]\s*(?:[A-Z]{2}Z)?\d{3})*)-\s*\d{6}-/m;
+// Without a limit on the list, text with no expiry time takes quadratic time.
+const UGC_PATTERN = /^([A-Z]{2}Z\d{3}(?:[->]\s*(?:[A-Z]{2}Z)?\d{3}){0,200})-\s*\d{6}-/m;
 const UGC_ITEM_PATTERN = /([A-Z]{2}Z)?(\d{3})(?:>\s*(?:[A-Z]{2}Z)?(\d{3}))?/g;
 
 // A block ends at a blank line, or where a period or a headline starts.
 const BLOCK_SEPARATOR_PATTERN = /\n\s*\n|\n(?=\.[A-Za-z]|\.{3}[A-Z])/;
-const HEADLINE_PATTERN = /^\.{3}(.+?)\.*$/;
+const HEADLINE_PATTERN = /^\.{3}(.*[^.])/;
 const PERIOD_PATTERN = /^\.([A-Za-z].*?)\.{3}(.*)$/;
 
 /** In `AMZ650-670-PMZ151>154`, a prefix carries forward and `>` marks an inclusive range. */

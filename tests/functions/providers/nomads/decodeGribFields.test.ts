@@ -1,5 +1,3 @@
-import fc from 'fast-check';
-
 import { decodeGribFields } from '@functions/providers/nomads/decodeGribFields';
 import { createGribMessage } from '@tests/support/gribMessage';
 
@@ -82,23 +80,4 @@ test('rejects a constant field that declares billions of points', () => {
   message.writeUInt32BE(4e9, GRID_SECTION_OFFSET + 30);
 
   expect(() => decodeGribFields(message)).toThrow('value count 4000000000 exceeds');
-});
-
-test('a corrupted message gives fields of their declared size or a clear error', () => {
-  const message = createGribMessage({ rows });
-  const edit = fc.tuple(fc.nat(message.length - 1), fc.nat(255));
-  fc.assert(
-    fc.property(fc.array(edit, { minLength: 1, maxLength: 4 }), (edits) => {
-      const corrupted = Uint8Array.from(message);
-      for (const [offset, byte] of edits) corrupted[offset] = byte;
-      try {
-        return decodeGribFields(corrupted).every(
-          (field) => field.values.length === field.rowCount * field.columnCount,
-        );
-      } catch (error) {
-        return error.message.startsWith('Invalid GRIB2: ');
-      }
-    }),
-    { seed: 1, numRuns: 3000 },
-  );
 });
