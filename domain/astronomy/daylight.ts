@@ -9,7 +9,7 @@ import {
 } from '../timeRange';
 import { calculateSunEvents, type AstronomyQuery } from './sunMoonEvents';
 
-export type DawnDuskInterval = TimeRange & { kind: 'dawn' | 'dusk' };
+type DawnDuskInterval = TimeRange & { kind: 'dawn' | 'dusk' };
 
 const DAWN_DUSK_RADIUS_MS = HOUR_MS;
 

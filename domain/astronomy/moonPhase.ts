@@ -1,6 +1,6 @@
 import { getMoonIllumination } from 'suncalc';
 
-export const MOON_PHASE_NAMES = [
+const MOON_PHASE_NAMES = [
   'New moon',
   'Waxing crescent',
   'First quarter',
@@ -13,7 +13,7 @@ export const MOON_PHASE_NAMES = [
 
 export type MoonPhaseName = (typeof MOON_PHASE_NAMES)[number];
 
-export type MoonPhase = {
+type MoonPhase = {
   name: MoonPhaseName;
   /** 0 at new moon, 0.25 at first quarter, 0.5 at full moon and 0.75 at last quarter. */
   cycleFraction: number;

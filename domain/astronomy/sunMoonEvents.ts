@@ -7,11 +7,9 @@ export type AstronomyQuery = Position & TimeRange;
 
 type AstronomyEvent<Kind> = { kind: Kind; timeMs: number };
 
-export type SunEvent = AstronomyEvent<'sunrise' | 'sunset'>;
-export type MoonEvent = AstronomyEvent<
-  'moonrise' | 'moonset' | 'moonUpperTransit' | 'moonLowerTransit'
->;
-export type SunMoonEvent = SunEvent | MoonEvent;
+type SunEvent = AstronomyEvent<'sunrise' | 'sunset'>;
+type MoonEvent = AstronomyEvent<'moonrise' | 'moonset' | 'moonUpperTransit' | 'moonLowerTransit'>;
+type SunMoonEvent = SunEvent | MoonEvent;
 
 /** Returns the events of the civil day that contains `date` at the given UTC offset. */
 type DayCalculator<Kind> = (
