@@ -22,8 +22,8 @@ export function List<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
-      // An Android sheet reads the scroll position of the refresh control, which is always the top,
-      // so with one it would close instead of letting the list scroll back up.
+      // An Android sheet follows its first nested-scrolling view. That would be the refresh control,
+      // which is always at its top, so the sheet would close instead of scrolling the list back up.
       onRefresh={Platform.OS === 'android' ? undefined : onRefresh}
       {...listProps}
     />

@@ -9,8 +9,12 @@ const SHEET: ScreenOptions = {
   sheetCornerRadius: 24,
 };
 
-// iOS pushes a `card` underneath any open sheet, so a full-screen page must be a modal.
-const PAGE: ScreenOptions = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' };
+// iOS pushes a `card` underneath any open sheet, so a full-screen page must be a modal. Android
+// detaches the screens under an opaque modal, and the map then reloads and loses camera commands.
+const PAGE: ScreenOptions = {
+  presentation: Platform.OS === 'android' ? 'transparentModal' : 'fullScreenModal',
+  animation: 'slide_from_bottom',
+};
 
 // An Android form sheet ignores `preventNativeDismiss`, so a swipe would discard unsaved changes.
 function createEditorOptions(iosOptions: ScreenOptions): ScreenOptions {
@@ -21,6 +25,7 @@ const OPTIONS_BY_GROUP: Record<string, ScreenOptions> = {
   '(detail)': {
     ...SHEET,
     sheetAllowedDetents: [0.3, 0.5, 1],
+    // On a small phone, the lowest detent shows little more than the header.
     sheetInitialDetentIndex: 1,
     sheetLargestUndimmedDetentIndex: 1,
   },
