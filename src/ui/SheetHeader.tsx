@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center' },
   filledButton: { minHeight: MIN_TARGET_SIZE, borderRadius: MIN_TARGET_SIZE / 2, marginRight: 8 },
   title: { flex: 1, paddingVertical: 8 },
-  subtitle: { marginTop: -8, pointerEvents: 'none' },
+  subtitle: { paddingHorizontal: 8 },
 });
