@@ -17,24 +17,26 @@ type Props = { camera: MapCamera; layerView: LayerView | null };
 // Google's terms require its logo, at the bottom left of the map, to stay visible.
 const MAP_LOGO_HEIGHT = 32;
 
+const SHEET_GAP = 8;
 const QUICK_CATCH_BUTTON_SIZE = 64;
 
 export function BottomControls({ camera, layerView }: Props) {
   const insets = useSafeAreaInsets();
-  // Above a sheet, the larger controls would cover the selected position and the search bar.
+  // Above a sheet, the larger controls would cover the selected position and the top controls.
   const pathname = usePathname();
   const isSheetOpen = pathname !== '/';
   const showsPanel = !isSheetOpen || pathname === '/layers';
+  const bottom = insets.bottom + (isSheetOpen ? SHEET_GAP : MAP_LOGO_HEIGHT);
 
   return (
-    <AboveSheet style={[styles.controls, { bottom: insets.bottom + MAP_LOGO_HEIGHT }]}>
+    <AboveSheet style={[styles.controls, { bottom }]}>
       <LayersButton />
       {layerView && showsPanel && <LayerPanel view={layerView} showsControls={!isSheetOpen} />}
       <View style={styles.column}>
         <View style={isSheetOpen && styles.hidden}>
           <QuickCatchButton />
         </View>
-        <ZoomCapsule camera={camera} />
+        {!isSheetOpen && <ZoomCapsule camera={camera} />}
         <LocateButton camera={camera} />
         <FloatingButton icon="menu" label="Menu" onPress={() => router.navigate('/menu')} />
       </View>
