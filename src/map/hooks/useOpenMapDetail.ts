@@ -21,7 +21,8 @@ export function useOpenMapDetail(): (detail: MapDetail) => void {
         router.setParams(params);
         return;
       }
-      if (router.canDismiss()) router.dismissAll();
+      // `canDismiss` is false for a sheet that the launch link opened.
+      if (router.canGoBack()) router.dismissAll();
       router.push({ pathname, params });
     },
     [navigation],

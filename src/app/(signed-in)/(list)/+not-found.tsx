@@ -1,0 +1,1 @@
+export { InvalidLink as default } from '@/ui/navigation/InvalidLink';
