@@ -9,6 +9,9 @@ const ASYNC_STORAGE_SIZE_MB = 512;
 const LOCATION_PERMISSION_TEXT =
   'Saltmark uses your location to show you on the map, mark your catches and record the trips you start.';
 
+// expo-location links CoreMotion, so App Store Connect rejects a build without this text.
+const MOTION_PERMISSION_TEXT = 'Saltmark does not read your motion or fitness activity.';
+
 // Expo's template and libraries declare these, and the app uses none of them.
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
@@ -59,7 +62,7 @@ function createAppConfig(options) {
       },
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         { image: `${brandDirectory}/splash.png`, imageWidth: 180, backgroundColor: BRAND_COLOR },
@@ -77,7 +80,7 @@ function createAppConfig(options) {
           locationWhenInUsePermission: LOCATION_PERMISSION_TEXT,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: MOTION_PERMISSION_TEXT,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
           androidForegroundServiceIcon: `${brandDirectory}/notification-icon.png`,

@@ -41,6 +41,8 @@ describe('a release build', () => {
       // expo-dev-launcher removes this key when it compiles a release.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // The app never requests this permission, but App Store Connect requires the key.
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
@@ -62,6 +64,13 @@ describe('a release build', () => {
     expect(schemes).toEqual(
       expect.arrayContaining(['saltmark', 'com.googleusercontent.apps.your-ios-client']),
     );
+  });
+
+  test('opens links with its URL scheme on Android', () => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+    const linkPatterns = activity['intent-filter'].flatMap(({ data = [] }) => data);
+
+    expect(linkPatterns).toContainEqual({ $: { 'android:scheme': 'saltmark' } });
   });
 
   test('declares only the Android permissions that it uses', () => {
