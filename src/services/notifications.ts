@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import type { PermissionStatus, Unsubscribe } from './system';
 
 /** The device half of PushGateway. Cloud Functions implement `send(token, title, body)`. */
@@ -13,7 +14,7 @@ export type LocalNotification = {
   title: string;
   body: string;
   /** Route opened by a tap. */
-  href: string;
+  href: Href;
   /** Delivery time. Absent for immediate delivery. */
   timeMs?: number;
 };
@@ -26,5 +27,5 @@ export type LocalNotifications = {
   cancelNotification(id: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   /** Also reports the tap that launched the app. */
-  subscribeToTaps(listener: (href: string) => void): Unsubscribe;
+  subscribeToTaps(listener: (href: Href) => void): Unsubscribe;
 };

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import type { Href } from 'expo-router';
 import { Platform } from 'react-native';
 import type { LocalNotifications } from '@/services/notifications';
 import type { Clock } from '@/services/system';
@@ -10,9 +11,9 @@ const CHANNEL_ID = 'service-reminders';
 const MIN_DELAY_MS = 2000;
 
 /** A server push has only a title and a body, and is always a service reminder. */
-function getTapHref({ trigger, content }: Notifications.NotificationRequest): unknown {
+function getTapHref({ trigger, content }: Notifications.NotificationRequest): Href | undefined {
   const isPush = trigger && 'type' in trigger && trigger.type === 'push';
-  return isPush ? '/service' : content.data?.href;
+  return isPush ? '/service' : (content.data?.href as Href | undefined);
 }
 
 export function createLocalNotifications(clock: Clock): LocalNotifications {
@@ -65,7 +66,7 @@ export function createLocalNotifications(clock: Clock): LocalNotifications {
     subscribeToTaps(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null) {
         const href = response && getTapHref(response.notification.request);
-        if (typeof href !== 'string') return;
+        if (!href) return;
         // The next subscriber would otherwise receive this tap again.
         Notifications.clearLastNotificationResponse();
         listener(href);
