@@ -1,5 +1,6 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const { PHONE_RULES } = require('./config/phoneLintRules');
 
 // Directories of src/, lowest first. A directory imports only those before it.
 const SOURCE_LAYERS = [
@@ -39,18 +40,6 @@ const importZones = [
   { target: './domain', from: ['./src', './functions', ...NON_PRODUCTION_DIRECTORIES] },
 ];
 
-const HERMES_MESSAGE = 'Hermes does not implement this API.';
-const IOS_ONLY_MESSAGE = 'This API does not exist on Android.';
-const MISSING_INTL_PROPERTIES = [
-  'DisplayNames',
-  'DurationFormat',
-  'ListFormat',
-  'Locale',
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-];
-
 module.exports = defineConfig([
   globalIgnores(['dist', '**/lib', '**/.expo', '.cache', 'ios', 'android', '**/expo-env.d.ts']),
   expoConfig,
@@ -75,30 +64,6 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}', 'domain/**/*.ts'],
-    rules: {
-      'no-restricted-globals': [
-        'error',
-        { name: 'crypto', message: HERMES_MESSAGE },
-        { name: 'Buffer', message: HERMES_MESSAGE },
-        { name: '__DEV__', message: 'Pass the implementation from the entry point.' },
-      ],
-      'no-restricted-imports': [
-        'error',
-        { name: 'react-native', importNames: ['ActionSheetIOS'], message: IOS_ONLY_MESSAGE },
-        { name: '@expo/ui/swift-ui', message: IOS_ONLY_MESSAGE },
-      ],
-      'no-restricted-properties': [
-        'error',
-        { object: 'Alert', property: 'prompt', message: IOS_ONLY_MESSAGE },
-        { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
-        { property: 'toSorted', message: HERMES_MESSAGE },
-        { property: 'toBase64', message: HERMES_MESSAGE },
-        ...MISSING_INTL_PROPERTIES.map((property) => ({
-          object: 'Intl',
-          property,
-          message: HERMES_MESSAGE,
-        })),
-      ],
-    },
+    rules: PHONE_RULES,
   },
 ]);

@@ -1,0 +1,28 @@
+import { Linter } from 'eslint';
+import { PHONE_RULES } from '../../config/phoneLintRules';
+
+function listViolatedRules(code) {
+  return new Linter().verify(code, { rules: PHONE_RULES }).map(({ ruleId }) => ruleId);
+}
+
+test.each([
+  'Object.groupBy(catches, getSpecies)',
+  'spotsById.values().map(getName)',
+  'signal.throwIfAborted()',
+  '/[a-z]/v',
+  'new TextDecoder("utf-16le")',
+  'formatter.formatToParts(0)',
+  'window.innerWidth',
+  'createStyle({ overflowY: "auto" })',
+  'createStyle({ position: "fixed" })',
+  'Platform.OS === "web"',
+])('rejects %s', (code) => {
+  expect(listViolatedRules(code)).toEqual([expect.stringMatching(/^no-restricted-/)]);
+});
+
+test.each(['Object.values(spots).map(getName)', 'new TextDecoder()', 'new TextDecoder("utf-8")'])(
+  'accepts %s',
+  (code) => {
+    expect(listViolatedRules(code)).toEqual([]);
+  },
+);
