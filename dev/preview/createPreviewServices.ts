@@ -29,6 +29,7 @@ import { leafletMap } from './standIns/leafletMap';
 
 export async function createPreviewServices() {
   const clock = createClock();
+  const logger = createLogger();
   const documentFiles = await loadBrowserFiles(clock, 'documents');
   return {
     ...createBackendServices(createEmulatorClient(LOOPBACK_HOST, browserLocalPersistence)),
@@ -41,9 +42,9 @@ export async function createPreviewServices() {
     cacheFiles: await loadBrowserFiles(clock, 'cache'),
     clock,
     ids: createIdGenerator(),
-    network: createNetwork(),
+    network: createNetwork(logger),
     lifecycle: createLifecycle(),
-    logger: createLogger(),
+    logger,
     location: createFakeLocation(clock),
     backgroundLocation: createFakeBackgroundLocation(),
     photoPicker: browserPhotoPicker,

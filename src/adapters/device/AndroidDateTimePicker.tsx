@@ -1,17 +1,14 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Pressable, StyleSheet, Text } from 'react-native';
+import { getLocalDate } from '@domain/time/localDates';
+import { formatDate, formatTime } from '@domain/time/timeText';
 import type { DateTimePickerProps } from '@/services/dialogs';
-
-const FORMAT_OPTIONS: Record<DateTimePickerProps['mode'], Intl.DateTimeFormatOptions> = {
-  date: { year: 'numeric', month: 'short', day: 'numeric' },
-  time: { hour: 'numeric', minute: '2-digit' },
-};
 
 /** Android has only a dialog, so this draws the button that opens it. */
 export function AndroidDateTimePicker(props: DateTimePickerProps) {
   const { mode, timeMs, timeZone, maxTimeMs, accessibilityLabel, appearance, onChange } = props;
-  const formatter = new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS[mode], timeZone });
-  const valueText = formatter.format(timeMs);
+  const valueText =
+    mode === 'date' ? formatDate(getLocalDate(timeMs, timeZone)) : formatTime(timeMs, timeZone);
 
   function openDialog() {
     DateTimePickerAndroid.open({

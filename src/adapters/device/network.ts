@@ -1,8 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import type { Logger, Network } from '@/services/system';
-import { createLogger } from './logger';
 
-export function createNetwork(logger: Logger = createLogger()): Network {
+export function createNetwork(logger: Logger): Network {
   const listeners = new Set<(isOnline: boolean) => void>();
   // An unknown state counts as online, so that startup requests do not wait for the first reading.
   let isOnline = true;

@@ -4,6 +4,7 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Alert, AppState } from 'react-native';
+import { createFakeLogger } from '@dev/fakes/fakeSystem';
 import { idField } from '@domain/records/fields';
 import { createClipboard } from '@/adapters/device/clipboard';
 import { createClock } from '@/adapters/device/clock';
@@ -36,14 +37,14 @@ describe('network', () => {
   beforeEach(() => getNetworkStateAsync.mockResolvedValue({ isConnected: false }));
 
   test('reads the initial state', async () => {
-    const network = createNetwork();
+    const network = createNetwork(createFakeLogger());
     await flushPromises();
 
     expect(network.isOnline()).toBe(false);
   });
 
   test('prefers an event to a slower initial reading', async () => {
-    const network = createNetwork();
+    const network = createNetwork(createFakeLogger());
     emitState(true);
     await flushPromises();
 
@@ -52,7 +53,7 @@ describe('network', () => {
 
   test('reports only changes', () => {
     const listener = jest.fn();
-    createNetwork().subscribe(listener);
+    createNetwork(createFakeLogger()).subscribe(listener);
     [true, false, false, true].forEach(emitState);
 
     expect(listener.mock.calls).toEqual([[false], [true]]);
