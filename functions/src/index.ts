@@ -18,9 +18,7 @@ defineString('PUSH_WEBHOOK_URL', {
 });
 
 // The variables are unset while the CLI loads this module to list its functions.
-const { PROVIDER_CONTACT = '', PUSH_WEBHOOK_URL = '' } = process.env;
-
 module.exports = createFunctions({
-  ...createLiveDependencies(PROVIDER_CONTACT),
-  pushGateway: createWebhookPushGateway(PUSH_WEBHOOK_URL),
+  ...createLiveDependencies(process.env.PROVIDER_CONTACT ?? ''),
+  pushGateway: createWebhookPushGateway(process.env.PUSH_WEBHOOK_URL ?? ''),
 });
