@@ -1,7 +1,7 @@
 import type { Boat, Trip } from './records/collections';
 import { calculateTripHours, getEndedTrips } from './tripLog';
+import { formatQuantity } from './units';
 
-// Removes floating-point error, which would leave 130 h just short of a service due at 130 h.
 const FRACTION_DIGIT_COUNT = 6;
 
 type MeterReading = Pick<Boat, 'id' | 'engineHours' | 'engineHoursReadAt'>;
@@ -10,6 +10,16 @@ type MeteredTrip = Pick<
   Trip,
   'boatId' | 'state' | 'startAt' | 'endAt' | 'startHours' | 'endHours' | 'createdAt'
 >;
+
+/** Removes floating-point error: 128.2 - 28.2 is 99.99999999999999, short of a 100 h service. */
+export function roundHours(hours: number): number {
+  return Number(hours.toFixed(FRACTION_DIGIT_COUNT));
+}
+
+/** Hours read the same in both unit systems. */
+export function formatHours(hours: number | undefined): string {
+  return formatQuantity('engineHours', hours, 'imperial');
+}
 
 function applyTrip(hours: number, trip: MeteredTrip, reading: MeterReading): number {
   const { endHours, endAt = trip.startAt } = trip;
@@ -30,5 +40,5 @@ export function calculateEngineHours(boat: MeterReading, trips: readonly Metered
     (hours, trip) => applyTrip(hours, trip, boat),
     boat.engineHours,
   );
-  return Number(totalHours.toFixed(FRACTION_DIGIT_COUNT));
+  return roundHours(totalHours);
 }

@@ -1,3 +1,5 @@
+import { roundHours } from './engineHours';
+import { memoizeByIdentity } from './memoizeByIdentity';
 import type { ServiceItem, ServiceRecord } from './records/collections';
 import { addDays, countDaysBetween, type LocalDate } from './time/localDates';
 
@@ -7,7 +9,6 @@ export const SERVICE_STATUSES = ['overdue', 'dueSoon', 'unknown', 'ok'] as const
 export type ServiceStatus = (typeof SERVICE_STATUSES)[number];
 
 const DUE_SOON_PERCENT = 10;
-const HOURS_FRACTION_DIGIT_COUNT = 6;
 
 export type IntervalProgress = {
   unit: 'hours' | 'days';
@@ -40,14 +41,14 @@ export function compareCompletions(first: Completion, second: Completion): numbe
   return (first.hours ?? 0) - (second.hours ?? 0);
 }
 
-function findLatestRecord(records: readonly ServiceRecord[]): ServiceRecord | undefined {
+const findLatestRecord = memoizeByIdentity((records: readonly ServiceRecord[]) => {
   if (records.length === 0) return undefined;
   return records.reduce((latest, record) => {
     // The id breaks ties, so that the phone and the server choose the same record.
     const order = compareCompletions(record, latest) || (record.id > latest.id ? 1 : -1);
     return order > 0 ? record : latest;
   });
-}
+});
 
 function findLastCompletion(item: ServiceItem, records: readonly ServiceRecord[]): Completion {
   const initial = { id: item.id, doneAt: item.lastDoneAt, hours: item.lastDoneHours };
@@ -55,11 +56,6 @@ function findLastCompletion(item: ServiceItem, records: readonly ServiceRecord[]
   if (!record) return initial;
   const isComparable = initial.doneAt !== undefined || record.hours !== undefined;
   return isComparable && compareCompletions(initial, record) > 0 ? initial : record;
-}
-
-/** Removes floating-point error: 128.2 - 28.2 is 99.99999999999999. */
-function roundHours(hours: number): number {
-  return Number(hours.toFixed(HOURS_FRACTION_DIGIT_COUNT));
 }
 
 function getIntervalStatus(remaining: number, dueSoonThreshold: number): ServiceStatus {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { HOUR_MS } from './durations';
+import { formatHours } from './engineHours';
 import type { CollectionName } from './records/collections';
 import type { ServiceDue } from './serviceDue';
 import type { ScheduleEntry } from './serviceSchedule';
 import { getInstantMs, type LocalDate } from './time/localDates';
 import { formatDate } from './time/timeText';
-import { formatQuantity } from './units';
 
 export type ReminderKind = 'dueSoon' | 'overdue';
 
@@ -66,11 +66,6 @@ export function isSameReminder(
     (hours !== undefined && hours.dueHours <= observation.engineHours) ||
     (days !== undefined && days.dueDate <= observation.date)
   );
-}
-
-/** Hours read the same in both unit systems. */
-export function formatHours(hours: number): string {
-  return formatQuantity('engineHours', hours, 'imperial');
 }
 
 /** Returns text such as "Due at 330 h or Mar 3, 2027", or undefined if neither is known. */

@@ -1,4 +1,5 @@
 import { calculateEngineHours } from './engineHours';
+import { memoizeByIdentity } from './memoizeByIdentity';
 import type { Boat, Profile, ServiceItem, ServiceRecord, Trip } from './records/collections';
 import { calculateServiceDue, type ServiceDue } from './serviceDue';
 import type { LocalDate } from './time/localDates';
@@ -25,14 +26,23 @@ export function getServiceTimeZone({ homeLat, homeLon }: Profile): string {
   return getTimeZoneAt({ lat: homeLat, lon: homeLon });
 }
 
+// The store replaces its array of records only when a record changes.
+const groupRecordsByItemId = memoizeByIdentity((records: readonly ServiceRecord[]) => {
+  const groups = new Map<string, ServiceRecord[]>();
+  for (const record of records) {
+    const group = groups.get(record.serviceItemId);
+    if (group) group.push(record);
+    else groups.set(record.serviceItemId, [record]);
+  }
+  return groups;
+});
+
 /** Returns an entry for each service item that belongs to one of `boats`. */
 export function calculateServiceSchedule(
   { boats, trips, serviceItems, serviceRecords }: ScheduleRecords,
   today: LocalDate,
 ): ScheduleEntry[] {
-  const recordsByItemId = new Map<string, ServiceRecord[]>(serviceItems.map(({ id }) => [id, []]));
-  for (const record of serviceRecords) recordsByItemId.get(record.serviceItemId)?.push(record);
-
+  const recordsByItemId = groupRecordsByItemId(serviceRecords);
   return boats.flatMap((boat) => {
     const items = serviceItems.filter(({ boatId }) => boatId === boat.id);
     if (items.length === 0) return [];

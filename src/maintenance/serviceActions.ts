@@ -6,7 +6,7 @@ import { serviceItemFields, serviceRecordFields } from '@domain/records/maintena
 import { requestNotificationPermission } from '@/account/pushRegistration';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
-import { getRecords, saveRecord, saveRecords } from '@/store/records';
+import { getRecords, saveRecords } from '@/store/records';
 
 export const itemFormSchema = serviceItemFields
   .omit({ boatId: true })
@@ -22,10 +22,10 @@ const recordFormFields = serviceRecordFields.omit({ serviceItemId: true });
 export type RecordValues = z.infer<typeof recordFormFields>;
 
 /** An interval in hours restarts from the record's `hours`, so such an item requires them. */
-export function createRecordFormSchema(item: ServiceItem) {
-  return item.intervalHours === undefined
-    ? recordFormFields
-    : recordFormFields.extend({ hours: engineHoursField });
+export function createRecordFormSchema(items: readonly ServiceItem[]) {
+  return items.some(({ intervalHours }) => intervalHours !== undefined)
+    ? recordFormFields.extend({ hours: engineHoursField })
+    : recordFormFields;
 }
 
 /** The account's first items also prompt for the permission that their reminders need. */
@@ -48,11 +48,17 @@ export async function addServiceItems(
   }
 }
 
+/** `otherItemIds` were done at the same time. They get no cost, which would then count again. */
 export function logService(
   store: AppStore,
   serviceItemId: string,
   values: RecordValues,
+  otherItemIds: readonly string[] = [],
 ): Promise<void> {
-  const id = store.services.ids.createId();
-  return saveRecord(store, 'serviceRecords', id, { ...values, serviceItemId });
+  const { doneAt, hours } = values;
+  const records = [
+    { ...values, serviceItemId },
+    ...otherItemIds.map((id) => ({ doneAt, hours, serviceItemId: id })),
+  ].map((fields) => ({ id: store.services.ids.createId(), fields }));
+  return saveRecords(store, 'serviceRecords', records);
 }

@@ -1,4 +1,4 @@
-import type { ServiceRecord } from '@domain/records/collections';
+import type { ServiceItem, ServiceRecord } from '@domain/records/collections';
 import { compareCompletions, getLeadingInterval, SERVICE_STATUSES } from '@domain/serviceDue';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
 
@@ -13,6 +13,20 @@ export function sortByUrgency(entries: readonly ScheduleEntry[]): ScheduleEntry[
       getElapsedFraction(second) - getElapsedFraction(first) ||
       first.item.task.localeCompare(second.item.task),
   );
+}
+
+/** Returns the other entries that are often done with `item`: those due, or on its intervals. */
+export function listRelatedEntries(
+  item: ServiceItem,
+  schedule: readonly ScheduleEntry[],
+): ScheduleEntry[] {
+  const entries = schedule.filter(({ item: other, due }) => {
+    const isDue = due.status === 'overdue' || due.status === 'dueSoon';
+    const hasSameIntervals =
+      other.intervalHours === item.intervalHours && other.intervalDays === item.intervalDays;
+    return other.id !== item.id && (isDue || hasSameIntervals);
+  });
+  return sortByUrgency(entries);
 }
 
 export function sortHistory(records: readonly ServiceRecord[]): ServiceRecord[] {

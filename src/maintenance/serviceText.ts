@@ -1,6 +1,7 @@
+import { formatHours } from '@domain/engineHours';
 import { formatCount, MISSING_VALUE } from '@domain/numberText';
 import type { IntervalProgress } from '@domain/serviceDue';
-import { formatHours } from '@domain/serviceReminders';
+import { formatNextDue } from '@domain/serviceReminders';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
 import type { LocalDate } from '@domain/time/localDates';
 import { formatDate } from '@domain/time/timeText';
@@ -23,6 +24,11 @@ export function formatIntervals({ intervalHours, intervalDays }: ItemValues): st
     intervalDays && formatDayInterval(intervalDays),
   ].filter(Boolean);
   return intervals.length > 0 ? `Every ${intervals.join(' or ')}` : 'No interval';
+}
+
+/** Says when the item is next due, or gives its intervals if that is unknown. */
+export function describeSchedule({ item, due }: ScheduleEntry): string {
+  return formatNextDue(due) ?? formatIntervals(item);
 }
 
 /** Returns text such as "26 h left" or "3 days over". */

@@ -1,3 +1,4 @@
+import type { ScheduleEntry } from '@domain/serviceSchedule';
 import type { ItemValues } from './serviceActions';
 
 const ANNUAL_SERVICE = { intervalHours: 100, intervalDays: 365 };
@@ -17,3 +18,8 @@ export const STARTER_ITEMS: readonly ItemValues[] = [
 ];
 
 export const STARTER_TASKS = STARTER_ITEMS.map(({ task }) => task);
+
+/** Returns the starter items whose task is not in one boat's `schedule`. */
+export function listMissingStarterItems(schedule: readonly ScheduleEntry[]): ItemValues[] {
+  return STARTER_ITEMS.filter(({ task }) => !schedule.some(({ item }) => item.task === task));
+}

@@ -1,8 +1,9 @@
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildBoatFields } from '@tests/support/recordFields';
-import { addServiceItems } from '@/maintenance/serviceActions';
+import { addServiceItems, logService } from '@/maintenance/serviceActions';
+import { calculateTotalCost } from '@/maintenance/serviceList';
 import { updateProfile } from '@/store/profile';
-import { saveRecord } from '@/store/records';
+import { getRecords, saveRecord } from '@/store/records';
 
 const ITEMS = [{ task: 'Oil change', intervalHours: 100 }];
 
@@ -28,4 +29,12 @@ test('the permission is not requested while reminders are off', async () => {
 
 test('an empty selection is rejected', async () => {
   await expect(addServiceItems(store, 'boat-1', [])).rejects.toThrow('Choose at least one task.');
+});
+
+test('a service that covers two items counts its cost once', async () => {
+  await addServiceItems(store, 'boat-1', [...ITEMS, { task: 'Gear oil', intervalHours: 100 }]);
+  const [item, otherItem] = getRecords(store, 'serviceItems');
+  await logService(store, item.id, { doneAt: '2026-06-15', hours: 230, cost: 450 }, [otherItem.id]);
+
+  expect(calculateTotalCost(getRecords(store, 'serviceRecords'))).toBe(450);
 });

@@ -41,11 +41,21 @@ test('the starter schedule adds the chosen tasks with their last service', async
   await pressButton('Use Outboard Starter Schedule');
   fireEvent(await screen.findByRole('switch', { name: 'Spark plugs' }), 'valueChange', false);
   await pressButton('Just Done');
-  await pressButton('Add');
+  await pressButton('Save');
 
   expect(await screen.findAllByText('Due at 330 h or Jun 15, 2027')).not.toHaveLength(0);
   const tasks = getRecords(device.store, 'serviceItems').map(({ task }) => task);
   expect(tasks.sort()).toEqual(STARTER_TASKS.filter((task) => task !== 'Spark plugs').sort());
+});
+
+test('the starter schedule does not repeat a task that the boat has', async () => {
+  await saveItem({ task: 'Spark plugs' });
+  await renderApp(device, '/service');
+  await pressButton('Use Outboard Starter Schedule');
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Log service for Engine oil and filter' });
+
+  expect(getRecords(device.store, 'serviceItems')).toHaveLength(STARTER_TASKS.length);
 });
 
 test('an item with no last service has a status once that is added', async () => {
@@ -71,6 +81,17 @@ describe('an overdue item', () => {
     expect(getRecords(device.store, 'serviceRecords')).toMatchObject([
       { doneAt: '2026-06-15', hours: 230 },
     ]);
+  });
+
+  test('Log Service also logs the other tasks that were done', async () => {
+    const fields = buildServiceItemFields({ task: 'Gear oil', intervalHours: 100 });
+    await saveRecord(device.store, 'serviceItems', 'gear-oil', fields);
+    await renderApp(device, '/service');
+    await pressButton('Log service for Oil change');
+    fireEvent(await screen.findByRole('switch', { name: 'Gear oil' }), 'valueChange', true);
+    await pressButton('Save');
+
+    expect(await screen.findAllByText('Due at 330 h')).toHaveLength(2);
   });
 
   test('Log Service requires the hours', async () => {

@@ -16,6 +16,7 @@ import { formatBoatModel, formatEngines } from '../boatText';
 import { useFuelLog } from '../hooks/useFuelLog';
 import { BoatPhoto } from './BoatPhoto';
 import { BoatStats } from './BoatStats';
+import { OverdueServiceBadge } from './OverdueServiceBadge';
 
 function BoatFacts({ boat }: { boat: Boat }) {
   const { formatQuantity } = useUnits();
@@ -59,7 +60,9 @@ function BoatDetail({ boat }: { boat: Boat }) {
             iconColor="service"
             hasChevron
             onPress={() => router.push(`/service?boatId=${boat.id}`)}
-          />
+          >
+            <OverdueServiceBadge boatId={boat.id} />
+          </Row>
           <Row
             title="Location"
             icon="map-marker-radius"

@@ -9,6 +9,7 @@ import { ThemedMap } from '@/map/components/ThemedMap';
 import { useMapCamera } from '@/map/hooks/useMapCamera';
 import { fitRegionToPositions } from '@/map/regions';
 import { useRecords } from '@/store/useRecords';
+import { useTheme } from '@/ui/theme/useTheme';
 import { BoatLocationCard } from './BoatLocationCard';
 import { BoatSheet } from './BoatSheet';
 
@@ -26,6 +27,7 @@ function useBoatLocations() {
 }
 
 function BoatMap({ boat, onSelectBoat }: { boat: Boat; onSelectBoat(id: string): void }) {
+  const { colors } = useTheme();
   const locations = useBoatLocations();
   const region = useMemo(() => fitRegionToPositions(locations), [locations]);
   const camera = useMapCamera(() => region);
@@ -40,7 +42,7 @@ function BoatMap({ boat, onSelectBoat }: { boat: Boat; onSelectBoat(id: string):
         boat={boat}
         location={locations.find((location) => location.boat === boat)}
       />
-      <View style={styles.map}>
+      <View style={[styles.map, { borderColor: colors.divider }]}>
         <ThemedMap camera={camera} accessibilityLabel="Boat map">
           {locations.map(({ lat, lon, boat: { id, name } }) => {
             const Marker = id === boat.id ? SelectedPin : DiscMarker;
@@ -70,4 +72,4 @@ export function BoatLocationScreen({ boatId }: { boatId?: string }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 } });
+const styles = StyleSheet.create({ map: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth } });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { idField } from '@domain/records/fields';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
@@ -11,18 +11,18 @@ const lastBoatIdState = defineLocalState({
   defaultValue: null,
 });
 
-/** Selects `initialBoatId`, else the boat that the user last chose, else the first boat. */
+/** Selects `initialBoatId`, else the boat that the user last viewed, else the first boat. */
 export function useSelectedBoat(initialBoatId: string | undefined) {
   const store = useAppStore();
   const boats = useBoats();
-  const [boatId, setBoatId] = useState(initialBoatId ?? getLocalState(store, lastBoatIdState));
+  const [boatId, selectBoat] = useState(initialBoatId ?? getLocalState(store, lastBoatIdState));
 
-  function selectBoat(id: string) {
-    setBoatId(id);
-    setLocalState(store, lastBoatIdState, id).catch((error) =>
+  useEffect(() => {
+    if (boatId === getLocalState(store, lastBoatIdState)) return;
+    setLocalState(store, lastBoatIdState, boatId).catch((error) =>
       store.services.logger.logError('Store the selected boat', error),
     );
-  }
+  }, [store, boatId]);
 
   return { boats, boat: boats.find(({ id }) => id === boatId) ?? boats[0], selectBoat };
 }

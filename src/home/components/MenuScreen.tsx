@@ -3,8 +3,8 @@ import type { ComponentProps } from 'react';
 import { formatNumber } from '@domain/numberText';
 import type { CollectionName } from '@domain/records/collections';
 import { SyncStatusRow } from '@/account/components/SyncStatusRow';
+import { OverdueServiceBadge } from '@/boats/components/OverdueServiceBadge';
 import { useExpiringItemCount } from '@/checklists/hooks/useExpiringItemCount';
-import { useOverdueCount } from '@/maintenance/hooks/useServiceSchedule';
 import { useRecords } from '@/store/useRecords';
 import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Row';
@@ -24,7 +24,6 @@ function CollectionRow({ collection, ...rowProps }: MenuRowProps & { collection:
 }
 
 export function MenuScreen() {
-  const overdueCount = useOverdueCount();
   const expiringCount = useExpiringItemCount();
   return (
     <Sheet title="Saltmark">
@@ -81,7 +80,7 @@ export function MenuScreen() {
             href="/trips"
           />
           <MenuRow title="Service" icon="wrench" iconColor="service" href="/service">
-            {overdueCount > 0 && <Badge label={`${overdueCount} overdue`} color="danger" />}
+            <OverdueServiceBadge />
           </MenuRow>
           <MenuRow title="Boat Location" icon="anchor" iconColor="boats" href="/boats/location" />
           <MenuRow

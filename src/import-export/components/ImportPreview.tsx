@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { formatCoordinates } from '@domain/coordinateText';
 import { formatCount } from '@domain/numberText';
 import { Banner } from '@/ui/Banner';
 import { List, ListHeading } from '@/ui/List';
+import { ListHeader } from '@/ui/ListHeader';
 import { Row } from '@/ui/Row';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
 import { HeaderButton } from '@/ui/SheetHeader';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import type { ImportedSpot } from '../importing/importedSpots';
 import type { ImportPlan } from '../importing/planImport';
 import type { SkippedEntry } from '../parsing/waypoints';
@@ -71,7 +70,7 @@ export function ImportPreview({ fileName, plan, onImport, onCancel, onChooseFile
 
   const header = (
     <>
-      <View style={styles.header}>
+      <ListHeader>
         {!hasNewSpots && (
           <Banner
             title="Nothing to import"
@@ -95,7 +94,7 @@ export function ImportPreview({ fileName, plan, onImport, onCancel, onChooseFile
             onChange={setGroupName}
           />
         )}
-      </View>
+      </ListHeader>
       {options.length === 1 &&
         options.map(({ label }) => <ListHeading key={label} title={label} />)}
     </>
@@ -125,12 +124,3 @@ export function ImportPreview({ fileName, plan, onImport, onCancel, onChooseFile
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SCREEN_MARGIN,
-    paddingBottom: 4,
-    gap: 12,
-  },
-});

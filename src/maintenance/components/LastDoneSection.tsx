@@ -23,7 +23,7 @@ export function LastDoneSection({ editor, boat, footer }: Props) {
 
   return (
     <Section
-      title="Last done"
+      title="Last Done"
       footer={footer}
       action={{ label: 'Just Done', onPress: setDoneToday }}
     >

@@ -9,7 +9,7 @@ import { TextField } from '@/ui/forms/TextField';
 import { useEditor } from '@/ui/forms/useEditor';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
-import { useScheduleEntry } from '../hooks/useServiceSchedule';
+import { useScheduleEntry } from '../hooks/useScheduleEntry';
 import { addServiceItems, itemFormSchema } from '../serviceActions';
 import { STARTER_TASKS } from '../starterSchedule';
 import { IntervalSection } from './IntervalSection';

@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
-import { formatNextDue } from '@domain/serviceReminders';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
-import { formatIntervals } from '../serviceText';
+import { describeSchedule } from '../serviceText';
 import { ServiceProgress } from './ServiceProgress';
 
 export function ServiceItemRow({ entry }: { entry: ScheduleEntry }) {
-  const { item, due } = entry;
+  const { item } = entry;
   return (
     <Row
       title={item.task}
-      subtitle={formatNextDue(due) ?? formatIntervals(item)}
+      subtitle={describeSchedule(entry)}
       trailing={
         <Button
           variant="plain"

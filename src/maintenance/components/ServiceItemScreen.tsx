@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import type { ServiceRecord } from '@domain/records/collections';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { IconButton } from '@/ui/IconButton';
 import { ListHeading } from '@/ui/List';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { RecordList } from '@/ui/RecordList';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
-import { useScheduleEntry } from '../hooks/useServiceSchedule';
+import { HeaderButton } from '@/ui/SheetHeader';
+import { useScheduleEntry } from '../hooks/useScheduleEntry';
 import { sortHistory } from '../serviceList';
 import { formatCompletion } from '../serviceText';
 import { ServiceItemSummary } from './ServiceItemSummary';
@@ -22,7 +22,7 @@ function HistoryRow({ record }: { record: ServiceRecord }) {
       iconColor="service"
       title={formatCompletion(record.doneAt, record.hours)}
       subtitle={record.note}
-      value={formatQuantity('money', record.cost)}
+      value={record.cost === undefined ? undefined : formatQuantity('money', record.cost)}
       hasChevron
       onPress={() => router.push(`/service/log?id=${record.id}`)}
     />
@@ -37,9 +37,9 @@ function ServiceItemDetail({ entry }: { entry: ScheduleEntry }) {
       title={item.task}
       subtitle={boat.name}
       left={
-        <IconButton
-          icon="pencil"
-          label="Edit task"
+        <HeaderButton
+          label="Edit"
+          accessibilityLabel="Edit task"
           onPress={() => router.push(`/service/edit?id=${item.id}`)}
         />
       }

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { formatHours } from '@domain/serviceReminders';
+import { formatHours } from '@domain/engineHours';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
 import { formatDate } from '@domain/time/timeText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';
+import { ListHeader } from '@/ui/ListHeader';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { calculateTotalCost } from '../serviceList';
@@ -14,7 +15,6 @@ import {
   formatIntervals,
   formatRemaining,
 } from '../serviceText';
-import { ListHeader } from './ListHeader';
 import { ServiceProgress } from './ServiceProgress';
 
 function MissingValuesBanner({ entry }: { entry: ScheduleEntry }) {

@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
-import type { ServiceRecord } from '@domain/records/collections';
+import { useState } from 'react';
+import type { ServiceItem, ServiceRecord } from '@domain/records/collections';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
 import { formatDate } from '@domain/time/timeText';
+import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { deleteRecord, updateRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -9,47 +10,21 @@ import { DateField } from '@/ui/forms/DateFields';
 import { Editor } from '@/ui/forms/Editor';
 import { NumberField } from '@/ui/forms/NumberField';
 import { TextField } from '@/ui/forms/TextField';
-import { useEditor } from '@/ui/forms/useEditor';
+import { useEditor, type EditorState } from '@/ui/forms/useEditor';
 import { useToday } from '@/ui/hooks/useToday';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
 import { useToast } from '@/ui/toast/ToastProvider';
-import { useScheduleEntry } from '../hooks/useServiceSchedule';
+import { useScheduleEntry } from '../hooks/useScheduleEntry';
 import { createRecordFormSchema, logService, type RecordValues } from '../serviceActions';
+import { listRelatedEntries } from '../serviceList';
+import { describeSchedule } from '../serviceText';
+import { TaskSwitches } from './TaskSwitches';
 
-function RecordEditor({ entry, record }: { entry: ScheduleEntry; record?: ServiceRecord }) {
-  const store = useAppStore();
-  const showToast = useToast();
+function RecordFields({ editor }: { editor: EditorState<RecordValues> }) {
   const today = useToday();
-  const { item, engineHours } = entry;
-  const schema = useMemo(() => createRecordFormSchema(item), [item]);
-  const editor = useEditor<RecordValues>({
-    schema,
-    defaultValues: record ?? { doneAt: today, hours: engineHours },
-  });
-
-  async function saveValues(values: RecordValues) {
-    if (record) return updateRecord(store, 'serviceRecords', record.id, values);
-    await logService(store, item.id, values);
-    // The item's row moves down the list, often out of view.
-    showToast({ message: `Logged: ${item.task}` });
-  }
-
   return (
-    <Editor
-      editor={editor}
-      title={record ? 'Edit Entry' : 'Log Service'}
-      subtitle={item.task}
-      onSave={saveValues}
-      deletion={
-        record && {
-          label: 'Delete Entry',
-          recordName: `${item.task}, ${formatDate(record.doneAt)}`,
-          message: 'The interval then counts from the latest service that remains.',
-          onDelete: () => deleteRecord(store, 'serviceRecords', record.id),
-        }
-      }
-    >
+    <>
       <Section footer="For earlier work, enter what the hour meter read on that day.">
         <DateField editor={editor} name="doneAt" label="Date" maxDate={today} />
         <NumberField editor={editor} name="hours" label="Engine hours" quantity="engineHours" />
@@ -64,20 +39,91 @@ function RecordEditor({ entry, record }: { entry: ScheduleEntry; record?: Servic
           multiline
         />
       </Section>
+    </>
+  );
+}
+
+function NewRecordEditor({ entry: { item, engineHours } }: { entry: ScheduleEntry }) {
+  const store = useAppStore();
+  const showToast = useToast();
+  const schedule = useServiceSchedule(item.boatId);
+  const [relatedEntries] = useState(() => listRelatedEntries(item, schedule));
+  const [otherItemIds, setOtherItemIds] = useState<string[]>([]);
+  const otherItems = relatedEntries
+    .map((entry) => entry.item)
+    .filter(({ id }) => otherItemIds.includes(id));
+  const editor = useEditor<RecordValues>({
+    schema: createRecordFormSchema([item, ...otherItems]),
+    defaultValues: { doneAt: useToday(), hours: engineHours },
+  });
+
+  async function saveValues(values: RecordValues) {
+    await logService(store, item.id, values, otherItemIds);
+    // The item's row moves down the list, often out of view.
+    const suffix = otherItemIds.length > 0 ? ` and ${otherItemIds.length} more` : '';
+    showToast({ message: `Logged: ${item.task}${suffix}` });
+  }
+
+  return (
+    <Editor
+      editor={editor}
+      title="Log Service"
+      subtitle={item.task}
+      hasOtherChanges={otherItemIds.length > 0}
+      onSave={saveValues}
+    >
+      <RecordFields editor={editor} />
+      {relatedEntries.length > 0 && (
+        <TaskSwitches
+          title="Also Done"
+          footer="These get the same date and hours. The cost is counted once."
+          tasks={relatedEntries.map((entry) => ({
+            id: entry.item.id,
+            title: entry.item.task,
+            subtitle: describeSchedule(entry),
+          }))}
+          selectedIds={otherItemIds}
+          onChange={setOtherItemIds}
+        />
+      )}
     </Editor>
   );
 }
 
 export function LogServiceScreen({ itemId }: { itemId: string }) {
   const entry = useScheduleEntry(itemId);
-  return entry ? <RecordEditor entry={entry} /> : <MissingRecord recordType="service task" />;
+  return entry ? <NewRecordEditor entry={entry} /> : <MissingRecord recordType="service task" />;
+}
+
+function SavedRecordEditor({ item, record }: { item: ServiceItem; record: ServiceRecord }) {
+  const store = useAppStore();
+  const editor = useEditor<RecordValues>({
+    schema: createRecordFormSchema([item]),
+    defaultValues: record,
+  });
+  return (
+    <Editor
+      editor={editor}
+      title="Edit Entry"
+      subtitle={item.task}
+      onSave={(values) => updateRecord(store, 'serviceRecords', record.id, values)}
+      deletion={{
+        label: 'Delete Entry',
+        recordName: `${item.task}, ${formatDate(record.doneAt)}`,
+        message: 'The interval then counts from the latest service that remains.',
+        onDelete: () => deleteRecord(store, 'serviceRecords', record.id),
+      }}
+    >
+      <RecordFields editor={editor} />
+    </Editor>
+  );
 }
 
 export function EditServiceRecordScreen({ id }: { id: string }) {
   const record = useRecord('serviceRecords', id);
-  const entry = useScheduleEntry(record?.serviceItemId);
-  return entry ? (
-    <RecordEditor entry={entry} record={record} />
+  const item = useRecord('serviceItems', record?.serviceItemId);
+  return record && item ? (
+    <SavedRecordEditor item={item} record={record} />
   ) : (
     <MissingRecord recordType="service entry" />
   );

@@ -3,16 +3,16 @@ import { useMemo } from 'react';
 import type { Boat } from '@domain/records/collections';
 import { BoatSheet } from '@/boats/components/BoatSheet';
 import { useEngineHours } from '@/boats/hooks/useEngineHours';
+import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { Button } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconButton } from '@/ui/IconButton';
+import { ListHeader } from '@/ui/ListHeader';
 import { RecordList } from '@/ui/RecordList';
 import { StatCell, StatGrid } from '@/ui/StatCell';
 import { EmptyState } from '@/ui/States';
-import { useServiceSchedule } from '../hooks/useServiceSchedule';
 import { calculateTotalCost, sortByUrgency } from '../serviceList';
-import { STARTER_TASKS } from '../starterSchedule';
-import { ListHeader } from './ListHeader';
+import { listMissingStarterItems } from '../starterSchedule';
 import { PermissionPrompt } from './PermissionPrompt';
 import { ServiceItemRow } from './ServiceItemRow';
 
@@ -29,7 +29,6 @@ function ServiceList({ boat }: { boat: Boat }) {
     () => calculateTotalCost(schedule.flatMap(({ records }) => records)),
     [schedule],
   );
-  const hasStarterTask = entries.some(({ item }) => STARTER_TASKS.includes(item.task));
 
   const header = (
     <ListHeader>
@@ -54,7 +53,7 @@ function ServiceList({ boat }: { boat: Boat }) {
       keyExtractor={({ item }) => item.id}
       renderItem={({ item: entry }) => <ServiceItemRow entry={entry} />}
       ListHeaderComponent={entries.length > 0 ? header : null}
-      ListFooterComponent={hasStarterTask ? null : starterButton}
+      ListFooterComponent={listMissingStarterItems(schedule).length > 0 ? starterButton : null}
       ListEmptyComponent={
         <EmptyState
           icon="wrench"

@@ -1,42 +1,37 @@
 import { useState } from 'react';
 import type { Boat } from '@domain/records/collections';
+import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { Editor } from '@/ui/forms/Editor';
 import { useEditor } from '@/ui/forms/useEditor';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
-import { Section } from '@/ui/Section';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { addServiceItems } from '../serviceActions';
 import { formatIntervals } from '../serviceText';
-import { STARTER_ITEMS } from '../starterSchedule';
+import { listMissingStarterItems } from '../starterSchedule';
 import { LastDoneSection, lastDoneSchema } from './LastDoneSection';
+import { TaskSwitches } from './TaskSwitches';
 
 function StarterScheduleEditor({ boat }: { boat: Boat }) {
   const store = useAppStore();
   const editor = useEditor({ schema: lastDoneSchema });
-  const [excludedTasks, setExcludedTasks] = useState<string[]>([]);
-  const includedItems = STARTER_ITEMS.filter(({ task }) => !excludedTasks.includes(task));
-
-  function setIncluded(task: string, isIncluded: boolean) {
-    setExcludedTasks((tasks) =>
-      isIncluded ? tasks.filter((other) => other !== task) : [...tasks, task],
-    );
-  }
+  const schedule = useServiceSchedule(boat.id);
+  const [items] = useState(() => listMissingStarterItems(schedule));
+  const [selectedTasks, setSelectedTasks] = useState(() => items.map(({ task }) => task));
+  const selectedItems = items.filter(({ task }) => selectedTasks.includes(task));
 
   return (
     <Editor
       editor={editor}
       title="Starter Schedule"
       subtitle={boat.name}
-      saveLabel="Add"
-      hasOtherChanges={excludedTasks.length > 0}
+      hasOtherChanges={selectedItems.length < items.length}
       onSave={(lastDone) =>
         addServiceItems(
           store,
           boat.id,
-          includedItems.map((item) => ({ ...item, ...lastDone })),
+          selectedItems.map((item) => ({ ...item, ...lastDone })),
         )
       }
     >
@@ -46,17 +41,16 @@ function StarterScheduleEditor({ boat }: { boat: Boat }) {
         boat={boat}
         footer="Applies to every task below. Leave it empty to set each one later."
       />
-      <Section title="Tasks">
-        {STARTER_ITEMS.map((item) => (
-          <SwitchRow
-            key={item.task}
-            title={item.task}
-            subtitle={formatIntervals(item)}
-            isOn={includedItems.includes(item)}
-            onChange={(isOn) => setIncluded(item.task, isOn)}
-          />
-        ))}
-      </Section>
+      <TaskSwitches
+        title="Tasks"
+        tasks={items.map((item) => ({
+          id: item.task,
+          title: item.task,
+          subtitle: formatIntervals(item),
+        }))}
+        selectedIds={selectedTasks}
+        onChange={setSelectedTasks}
+      />
     </Editor>
   );
 }

@@ -27,7 +27,7 @@ export async function captureEmpty(app) {
   await app.pressButton('Cancel');
   await app.pressButton('Use Outboard Starter Schedule');
   await app.captureScreen('service-starter');
-  await app.pressButton('Add');
+  await app.pressButton('Save');
   await app.captureScreen('service-unknown-status');
   await app.pressButton(/^Spark plugs/);
   await app.captureScreen('service-item-unknown-status');

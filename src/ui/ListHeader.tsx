@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from './theme/metrics';
 
 /** Spaces the cards above a list's edge-to-edge rows. */
 export function ListHeader({ children }: { children: ReactNode }) {
@@ -8,5 +8,5 @@ export function ListHeader({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 6, gap: 12 },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 6, gap: 16 },
 });

@@ -22,12 +22,3 @@ export function useServiceSchedule(boatId?: string): ScheduleEntry[] {
     return calculateServiceSchedule({ boats, trips, serviceItems, serviceRecords }, today);
   }, [boatId, allBoats, trips, serviceItems, serviceRecords, today]);
 }
-
-export function useScheduleEntry(itemId: string | undefined): ScheduleEntry | undefined {
-  return useServiceSchedule().find(({ item }) => item.id === itemId);
-}
-
-/** Counts the overdue items of the boat `boatId`, or of all boats. */
-export function useOverdueCount(boatId?: string): number {
-  return useServiceSchedule(boatId).filter(({ due }) => due.status === 'overdue').length;
-}

@@ -1,0 +1,11 @@
+/** Caches the result of `calculate` for each `input` object, which must never be mutated. */
+export function memoizeByIdentity<Input extends object, Result>(
+  calculate: (input: Input) => Result,
+): (input: Input) => Result {
+  const results = new WeakMap<Input, Result>();
+  return (input) => {
+    const result = results.get(input) ?? calculate(input);
+    results.set(input, result);
+    return result;
+  };
+}

@@ -1,0 +1,6 @@
+import type { ScheduleEntry } from '@domain/serviceSchedule';
+import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
+
+export function useScheduleEntry(itemId: string | undefined): ScheduleEntry | undefined {
+  return useServiceSchedule().find(({ item }) => item.id === itemId);
+}
