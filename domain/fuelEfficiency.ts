@@ -98,6 +98,13 @@ export function countTripsSinceLastFill(trips: readonly FuelTrip[]): number {
   return trips.length - 1 - trips.findLastIndex(hasFuel);
 }
 
+/** Returns the last fill that follows a trip with no fuel and does not say what it covers. */
+export function findAmbiguousFill<Item extends FuelTrip>(trips: readonly Item[]): Item | undefined {
+  return trips.findLast(
+    (trip, index) => hasFuel(trip) && !trip.fuelCoverage && !hasFuel(trips[index - 1] ?? trip),
+  );
+}
+
 export type TripFuel = { fillUp: FillUp; cost: Term };
 
 function calculateCostShare(trip: FuelTrip, { trips, cost, distanceNm }: FillUp): Term {

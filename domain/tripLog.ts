@@ -2,6 +2,8 @@ import type { LiveRecord, Trip } from './records/collections';
 
 type TripTimes = Pick<Trip, 'boatId' | 'state' | 'startAt' | 'createdAt'>;
 
+type MeterReadings = Pick<Trip, 'startHours' | 'endHours'>;
+
 /** Returns the ended trips of the boat `boatId`, oldest first. */
 export function getEndedTrips<Item extends TripTimes>(
   boatId: string,
@@ -12,11 +14,14 @@ export function getEndedTrips<Item extends TripTimes>(
     .sort((first, second) => first.startAt - second.startAt || first.createdAt - second.createdAt);
 }
 
-export function calculateTripHours({
-  startHours,
-  endHours,
-}: Pick<Trip, 'startHours' | 'endHours'>): number | undefined {
+export function calculateTripHours({ startHours, endHours }: MeterReadings): number | undefined {
   return startHours === undefined || endHours === undefined ? undefined : endHours - startHours;
+}
+
+/** True if two trips share engine time. A trip with a missing reading shares none. */
+export function hasHoursOverlap(first: MeterReadings, second: MeterReadings): boolean {
+  const startHours = Math.max(first.startHours ?? Infinity, second.startHours ?? Infinity);
+  return startHours < Math.min(first.endHours ?? 0, second.endHours ?? 0);
 }
 
 /**

@@ -3,6 +3,7 @@ import {
   calculateFillUps,
   calculateRangeNm,
   countTripsSinceLastFill,
+  findAmbiguousFill,
   indexFuelByTrip,
 } from '@domain/fuelEfficiency';
 
@@ -135,4 +136,16 @@ describe('range', () => {
     );
     expect(calculateAverageEfficiency(fillUps).nmPerGal).toBe(2);
   });
+});
+
+test('a fill with no coverage after a trip with no fuel is ambiguous', () => {
+  expect(findAmbiguousFill(buildTrips([{}, { fuelGal: 40 }, { fuelGal: 20 }])).id).toBe('trip-1');
+});
+
+test.each([
+  ['on the first trip', [{ fuelGal: 20 }, {}]],
+  ['after another fill', [{ fuelGal: 20 }, { fuelGal: 20 }]],
+  ['with a coverage', [{}, { fuelGal: 20, fuelCoverage: 'trip' }]],
+])('a fill %s is not ambiguous', (_name, trips) => {
+  expect(findAmbiguousFill(buildTrips(trips))).toBeUndefined();
 });

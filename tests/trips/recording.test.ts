@@ -2,9 +2,11 @@ import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { TRACK_START_MS } from '@tests/support/syntheticTracks';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@domain/durations';
-import { getRecord, getRecords } from '@/store/records';
+import { RemoteError } from '@/services/RemoteError';
+import { getRecord, getRecords, updateRecord } from '@/store/records';
 import { closeSession } from '@/store/session';
 import { createAppStore } from '@/store/appStore';
+import { syncNow } from '@/store/sync/syncNow';
 import { defineTrackTask } from '@/trips/recording/defineTrackTask';
 import { endTrip } from '@/trips/recording/recordingActions';
 import { getRecordingState } from '@/trips/recording/recordingState';
@@ -24,6 +26,11 @@ let tripId;
 let fixes;
 
 const readStoredPoints = () => readChunks(device.store, { id: tripId, boatId: 'boat-1' });
+
+function enterForeground() {
+  device.services.lifecycle.enterForeground();
+  return waitForRecording(device);
+}
 
 beforeEach(async () => {
   device = await signUpInMemory({ timeMs: TRACK_START_MS });
@@ -104,15 +111,42 @@ describe('appending', () => {
     }
     expect(byteCounts[3599] / byteCounts[9]).toBeLessThanOrEqual(2);
   });
+});
 
-  test('points received while the storage is full are stored once it has space', async () => {
+describe('when the storage fills up', () => {
+  beforeEach(() => {
     device.services.storage.setFull(true);
-    await deliverTrack(device, fixes.slice(0, 30));
-    expect(getRecordingState(device.store).failure).toBe('storageFull');
+    return deliverTrack(device, fixes.slice(0, 30));
+  });
 
-    device.services.storage.setFull(false);
-    await deliverTrack(device, fixes.slice(30));
-    expect(await readStoredPoints()).toHaveLength(fixes.length);
+  test('the warning stays when the app returns to the foreground', async () => {
+    await enterForeground();
+    expect(getRecordingState(device.store).failure).toBe('storageFull');
+  });
+
+  test('the trip cannot end with points only in memory', async () => {
+    await expect(endTrip(device.store, tripId)).rejects.toThrow('Storage write failed');
+    expect(device.services.backgroundLocation.isRunning()).toBe(true);
+  });
+
+  describe('and has space again', () => {
+    beforeEach(() => device.services.storage.setFull(false));
+
+    test('the next fix stores the earlier points', async () => {
+      await deliverTrack(device, [fixes[30]]);
+      expect(await readStoredPoints()).toHaveLength(31);
+    });
+
+    test('returning to the app stores the points', async () => {
+      await enterForeground();
+      expect(await readStoredPoints()).toHaveLength(30);
+    });
+
+    test('an end that arrives by sync loses no points', async () => {
+      await updateRecord(device.store, 'trips', tripId, { state: 'ended' });
+      await waitForRecording(device);
+      expect(await loadTrack(device.store, tripId)).toHaveLength(30);
+    });
   });
 });
 
@@ -138,8 +172,7 @@ describe('after the app is killed', () => {
 
 test('a revoked permission is reported when the app returns to the foreground', async () => {
   device.services.location.setPermission('denied');
-  device.services.lifecycle.enterForeground();
-  await waitForRecording(device);
+  await enterForeground();
 
   expect(getRecordingState(device.store).failure).toBe('permissionDenied');
 });
@@ -166,6 +199,43 @@ describe('ending', () => {
     await endTrip(device.store, tripId);
 
     expect(getRecord(device.store, 'trips', tripId).endLat).toBeCloseTo(fixes.at(-1).lat, 5);
+  });
+
+  test('hours after the permission was revoked does not put the boat at the last point', async () => {
+    device.services.location.setPermission('denied');
+    device.services.clock.advanceTime(3 * HOUR_MS);
+    await endTrip(device.store, tripId);
+
+    expect(getRecord(device.store, 'trips', tripId).endLat).toBeUndefined();
+  });
+
+  test('does not wait for a hanging network', async () => {
+    device.services.network.setState('hanging');
+    await endTrip(device.store, tripId);
+
+    expect(await loadTrack(device.store, tripId)).toHaveLength(fixes.length);
+  });
+
+  test('with an expired sign-in keeps the track', async () => {
+    jest
+      .spyOn(device.services.remoteRecords, 'readServerTimeMs')
+      .mockRejectedValue(new RemoteError('unauthenticated', 'The token has expired'));
+    await syncNow(device.store);
+    await endTrip(device.store, tripId);
+
+    expect(device.store.syncStatus.failure).toBe('signInExpired');
+    expect(await loadTrack(device.store, tripId)).toHaveLength(fixes.length);
+  });
+
+  test('reports a track that does not fit in the storage', async () => {
+    const { storage, backgroundLocation } = device.services;
+    jest
+      .spyOn(backgroundLocation, 'stopUpdates')
+      .mockImplementation(async () => storage.setFull(true));
+    await endTrip(device.store, tripId);
+    await waitForRecording(device);
+
+    expect(getRecordingState(device.store).failure).toBe('storageFull');
   });
 
   test.each([0, 1, 2, 3, 4, 5, 6, 12])(

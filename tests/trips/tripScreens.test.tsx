@@ -56,6 +56,25 @@ describe('entering fuel after two trips with none', () => {
   });
 });
 
+test('a trip entered before an existing fill-up prompts for what that fuel covers', async () => {
+  await saveTrip(1, { distanceNm: 40, fuelGal: 40 });
+  await saveTrip(2, { distanceNm: 40 });
+  await renderApp(device, '/trips');
+  await pressButton('Choose Trips');
+  await pressDialogButton('All Since the Last Fill-Up');
+
+  expect(await screen.findByLabelText('Average economy, 2.0 nm/gal')).toBeOnTheScreen();
+});
+
+test('the editor warns of hours that another trip already has', async () => {
+  await saveTrip(1, { startHours: 100, endHours: 104 });
+  await openNewTrip();
+  await fillField('Start hours', '100');
+  await fillField('End hours', '108');
+
+  expect(await screen.findByText(/Jun 30, 2026 ran from 100 h to 104 h/)).toBeOnTheScreen();
+});
+
 test('end hours below the start hours block the save', async () => {
   await openNewTrip();
   await fillField('End hours', '99');

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { Trip } from '@domain/records/collections';
 import { deleteRecord, updateRecord } from '@/store/records';
+import { getDeviceId } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
@@ -9,6 +10,18 @@ import { closeScreen } from '@/ui/navigation/closeScreen';
 import { useTripEditor } from '../hooks/useTripEditor';
 import { formatTripDay, getTripTimeZone } from '../tripText';
 import { TripFields } from './TripFields';
+
+function TripEndedBanner({ trip }: { trip: Trip }) {
+  const isOwnRecording = trip.recordingDeviceId === getDeviceId(useAppStore());
+  return isOwnRecording && trip.endLat === undefined ? (
+    <Banner
+      severity="warning"
+      message="Your trip is saved, but it ended with no GPS position. Check the distance below, and set the boat’s location yourself."
+    />
+  ) : (
+    <Banner message="Your trip is saved. Add the end hours and any fuel now, or later from Trips." />
+  );
+}
 
 /** Opens over the trip's detail sheet, except directly after End Trip. */
 export function EditTripScreen({ trip, hasJustEnded }: { trip: Trip; hasJustEnded?: boolean }) {
@@ -32,9 +45,7 @@ export function EditTripScreen({ trip, hasJustEnded }: { trip: Trip; hasJustEnde
         onDeleted: hasJustEnded ? closeScreen : () => router.dismiss(2),
       }}
     >
-      {hasJustEnded && (
-        <Banner message="Your trip is saved. Add the end hours and any fuel to keep service and range up to date." />
-      )}
+      {hasJustEnded && <TripEndedBanner trip={trip} />}
       <TripFields
         editor={editor}
         isRecorded={trip.recordingDeviceId !== undefined}

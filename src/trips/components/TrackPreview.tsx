@@ -5,12 +5,15 @@ import { getDeviceId } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
 import { LoadingState } from '@/ui/States';
+import { useRecordingState } from '../hooks/useRecording';
 import { useTrack } from '../hooks/useTrack';
+import { RecordingFailureBanner } from './RecordingFailureBanner';
 import { TripMapContent } from './TripMapContent';
 
 export function TrackPreview({ trip, catches }: { trip: Trip; catches: readonly Catch[] }) {
   const store = useAppStore();
   const { status, points } = useTrack(trip.id);
+  const { failure } = useRecordingState();
 
   if (status === 'loading') return <LoadingState label="Loading track…" />;
   if (status === 'failed')
@@ -30,9 +33,9 @@ export function TrackPreview({ trip, catches }: { trip: Trip; catches: readonly 
     );
   }
   if (!trip.recordingDeviceId) return null;
-  return trip.recordingDeviceId === getDeviceId(store) ? (
-    <Banner message="No GPS positions were saved for this trip." />
-  ) : (
-    <Banner message="No track has arrived from the phone that recorded this trip." />
-  );
+  if (trip.recordingDeviceId !== getDeviceId(store)) {
+    return <Banner message="No track has arrived from the phone that recorded this trip." />;
+  }
+  if (failure === 'storageFull') return <RecordingFailureBanner />;
+  return <Banner message="No GPS positions were saved for this trip." />;
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { hasFuel } from '@domain/fuelEfficiency';
 import type { Catch, Trip } from '@domain/records/collections';
 import { formatTime } from '@domain/time/timeText';
 import { calculateTripHours } from '@domain/tripLog';
@@ -16,6 +17,7 @@ import { Text } from '@/ui/Text';
 import { useTripCatches } from '../hooks/useTripCatches';
 import {
   describeTripFuel,
+  formatMeterReadings,
   formatTripDay,
   formatTripDuration,
   formatTripTimes,
@@ -50,20 +52,17 @@ function CatchesSection({ catches, timeZone }: { catches: Catch[]; timeZone: str
 function LogSection({ trip, cost }: { trip: Trip; cost: number | undefined }) {
   const boat = useRecord('boats', trip.boatId);
   const { formatQuantity } = useUnits();
-  const meterReadings = [trip.startHours, trip.endHours].map((hours) =>
-    formatQuantity('engineHours', hours),
-  );
   return (
     <Section>
       <Row title="Boat" value={boat?.name} />
       <Row
         title="Engine time"
-        subtitle={meterReadings.join(' to ')}
+        subtitle={formatMeterReadings(trip)}
         value={formatQuantity('engineHours', calculateTripHours(trip))}
       />
       <Row
         title="Fuel added"
-        subtitle={trip.isPartialFill ? 'Partial fill' : undefined}
+        subtitle={hasFuel(trip) && trip.isPartialFill ? 'Partial fill' : undefined}
         value={formatQuantity('volume', trip.fuelGal)}
       />
       <Row title="Fuel price" value={formatQuantity('pricePerVolume', trip.fuelPrice)} />

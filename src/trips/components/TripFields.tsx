@@ -7,6 +7,7 @@ import { useNow } from '@/ui/hooks/useNow';
 import { Section } from '@/ui/Section';
 import type { TripValues } from '../tripForm';
 import { FuelFields } from './FuelFields';
+import { HourMeterFields } from './HourMeterFields';
 
 type Props = {
   editor: EditorState<TripValues>;
@@ -41,10 +42,7 @@ export function TripFields({ editor, otherTrips, timeZone, isRecorded }: Props) 
   return (
     <>
       {!isRecorded && timeAndDistance}
-      <Section title="Hour Meter">
-        <NumberField editor={editor} name="startHours" label="Start hours" quantity="engineHours" />
-        <NumberField editor={editor} name="endHours" label="End hours" quantity="engineHours" />
-      </Section>
+      <HourMeterFields editor={editor} otherTrips={otherTrips} />
       <FuelFields editor={editor} otherTrips={otherTrips} />
       {isRecorded && timeAndDistance}
       <Section>

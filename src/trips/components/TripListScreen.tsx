@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@domain/numberText';
 import type { Boat } from '@domain/records/collections';
 import { BoatSheet } from '@/boats/components/BoatSheet';
@@ -8,10 +7,11 @@ import { BoatStats } from '@/boats/components/BoatStats';
 import { useFuelLog } from '@/boats/hooks/useFuelLog';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeading } from '@/ui/List';
+import { ListHeader } from '@/ui/ListHeader';
 import { RecordList } from '@/ui/RecordList';
 import { EmptyState } from '@/ui/States';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { EfficiencyChart } from './EfficiencyChart';
+import { FuelCoveragePrompt } from './FuelCoveragePrompt';
 import { TripControls } from './TripControls';
 import { TripRow } from './TripRow';
 
@@ -27,11 +27,12 @@ function TripList({ boat }: { boat: Boat }) {
       renderItem={({ item }) => <TripRow trip={item} fuel={fuelByTripId.get(item.id)} />}
       ListHeaderComponent={
         <>
-          <View style={styles.header}>
+          <ListHeader>
             <TripControls boat={boat} />
+            <FuelCoveragePrompt trips={trips} />
             {hasTrips && <BoatStats boat={boat} fillUps={fillUps} />}
-            {fillUps.length > 0 && <EfficiencyChart fillUps={fillUps} />}
-          </View>
+            {fillUps.length > 1 && <EfficiencyChart fillUps={fillUps} />}
+          </ListHeader>
           {hasTrips && <ListHeading title={formatCount(trips.length, 'trip')} />}
         </>
       }
@@ -64,7 +65,3 @@ export function TripListScreen({ boatId }: { boatId?: string }) {
     </BoatSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SCREEN_MARGIN, gap: 16 },
-});

@@ -22,7 +22,7 @@ export function TripRow({ trip, fuel }: { trip: Trip; fuel: TripFuel | undefined
       iconColor="trips"
       title={formatTripDay(trip, clock)}
       subtitle={facts.filter((text) => text !== MISSING_VALUE).join(' · ')}
-      value={formatQuantity('money', fuel?.cost)}
+      value={fuel?.cost === undefined ? undefined : formatQuantity('money', fuel.cost)}
       hasChevron
       onPress={() => router.push(`/trips/detail?id=${trip.id}`)}
     />

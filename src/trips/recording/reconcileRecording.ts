@@ -1,6 +1,8 @@
 import type { AppStore } from '@/store/appStore';
+import { StorageError } from '@/store/errors';
 import { getRecord, isRecordDeleted } from '@/store/records';
 import { saveTrack } from '../trackRecords';
+import { appendPoints } from './appendPoints';
 import {
   findRecordedTrip,
   getRecordingState,
@@ -42,6 +44,15 @@ async function processInactiveChunks(store: AppStore): Promise<void> {
   getRecordingState(store).deletedTrips = deletedTrips;
 }
 
+/** Retries the write of the points that did not fit in the storage. Resolves to what still fails. */
+async function storePendingPoints(store: AppStore): Promise<RecordingFailure | null> {
+  const state = getRecordingState(store);
+  const trip = state.liveTrack?.openChunk && getRecord(store, 'trips', state.liveTrack.tripId);
+  if (!trip || !state.failure) return null;
+  await appendPoints(store, trip, []);
+  return state.failure;
+}
+
 /**
  * Makes the location updates and the stored chunks agree with the trip records. It is idempotent,
  * so it also completes whatever a killed process left. Must run inside the recording queue.
@@ -50,9 +61,10 @@ export async function reconcileRecording(store: AppStore): Promise<void> {
   const { backgroundLocation, logger } = store.services;
   const state = getRecordingState(store);
   try {
+    const storageFailure = await storePendingPoints(store);
     const trip = findRecordedTrip(store);
     if (trip) {
-      state.failure = await startLocationUpdates(store);
+      state.failure = (await startLocationUpdates(store)) ?? storageFailure;
       await loadLiveTrack(store, trip);
     } else {
       state.failure = null;
@@ -63,5 +75,6 @@ export async function reconcileRecording(store: AppStore): Promise<void> {
   } catch (error) {
     // The chunks remain, and the next launch or foreground tries again.
     logger.logError('Reconcile the trip recording', error);
+    if (error instanceof StorageError) state.failure = 'storageFull';
   }
 }

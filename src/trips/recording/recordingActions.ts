@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@domain/durations';
+import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { calculateEngineHours } from '@domain/engineHours';
 import type { TimedPosition } from '@domain/geo';
 import { InputError } from '@domain/InputError';
@@ -19,6 +19,8 @@ import {
 import { readChunks, removeChunks, writeChunk, type TripReference } from './trackChunks';
 
 const END_FIX_TIMEOUT_MS = 3 * SECOND_MS;
+// An older point shows where the recording stopped, not where the boat is.
+const MAX_END_POINT_AGE_MS = 15 * MINUTE_MS;
 
 /** Queues `change`, then reconciles the recording with whatever part of it succeeded. */
 function changeRecording<Result>(store: AppStore, change: () => Promise<Result>): Promise<Result> {
@@ -60,10 +62,11 @@ export function startTrip(store: AppStore, boat: Boat): Promise<string> {
   });
 }
 
-function summarizeTrack(
-  points: readonly TimedPosition[],
-  endPosition = removeOutliers(points).at(-1),
-) {
+function findEndPoint(points: readonly TimedPosition[], endAt: number): TimedPosition | undefined {
+  return removeOutliers(points).findLast(({ timeMs }) => endAt - timeMs <= MAX_END_POINT_AGE_MS);
+}
+
+function summarizeTrack(points: readonly TimedPosition[], endPosition: TimedPosition | undefined) {
   return { distanceNm: measureTrack(points), endLat: endPosition?.lat, endLon: endPosition?.lon };
 }
 
@@ -87,7 +90,7 @@ async function finishTrack(store: AppStore, trip: Trip) {
   const { points, openChunk } = await loadLiveTrack(store, trip);
   // Rejects if the storage is full, so that the trip cannot end with points only in memory.
   if (openChunk) await writeChunk(store, trip, openChunk);
-  return summarizeTrack(points, endFix);
+  return summarizeTrack(points, endFix ?? findEndPoint(points, store.services.clock.getTimeMs()));
 }
 
 /**
@@ -113,12 +116,13 @@ export function restoreDeletedTrip(store: AppStore, trip: TripReference): Promis
   return changeRecording(store, async () => {
     const points = await readChunks(store, trip);
     const createdAt = store.services.clock.getTimeMs();
+    const endAt = points.at(-1)?.timeMs ?? createdAt;
     await saveRecord(store, 'trips', trip.id, {
-      ...summarizeTrack(points),
+      ...summarizeTrack(points, findEndPoint(points, endAt)),
       boatId: trip.boatId,
       state: 'ended',
       startAt: points[0]?.timeMs ?? createdAt,
-      endAt: points.at(-1)?.timeMs ?? createdAt,
+      endAt,
       recordingDeviceId: getDeviceId(store),
       createdAt,
     });
