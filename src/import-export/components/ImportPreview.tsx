@@ -8,9 +8,10 @@ import { Row } from '@/ui/Row';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
 import { HeaderButton } from '@/ui/SheetHeader';
-import type { ImportedSpot } from '../importing/importedSpots';
+import { MAX_NAME_LENGTH, type ImportedSpot } from '../importing/importedSpots';
 import type { ImportPlan } from '../importing/planImport';
 import type { SkippedEntry } from '../parsing/waypoints';
+import { truncateText } from '../truncateText';
 import { ImportMap } from './ImportMap';
 
 const GROUPS = [
@@ -44,7 +45,7 @@ function EntryRow({
     <Row
       icon={isDuplicate ? 'content-copy' : 'alert'}
       iconColor={isDuplicate ? 'secondaryText' : 'warning'}
-      title={name && name !== label ? `${label}: ${name}` : label}
+      title={name && name !== label ? `${label}: ${truncateText(name, MAX_NAME_LENGTH)}` : label}
       subtitle={reason}
     />
   );
