@@ -10,6 +10,13 @@ const WAYPOINT_LIST = [
   'Bait Stop,27 35.500,,',
 ].join('\n');
 
+// 900 waypoints off New Jersey, with the longitude first and no header.
+const LONG_WAYPOINT_LIST = Array.from({ length: 900 }, (_, index) => {
+  const lon = -73.903 + (index % 30) * 0.05;
+  const lat = 39.503 + Math.floor(index / 30) * 0.025;
+  return `${lon},${lat},Snag ${index + 1} inshore of the Hudson Canyon where the sea bass hold in November`;
+}).join('\n');
+
 async function chooseFile(app, name, text) {
   const chooserPromise = app.page.waitForEvent('filechooser');
   await app.pressButton('Choose File');
@@ -39,6 +46,14 @@ export async function captureEmpty(app) {
   await app.signIn();
   await app.openRoute('/import-export');
   await app.captureScreen('import-export-empty');
+  const fileName = 'Manasquan to the Hudson Canyon - all numbers (final copy).csv';
+  await chooseFile(app, fileName, LONG_WAYPOINT_LIST);
+  await app.page.getByText('900 new').waitFor();
+  await app.captureScreen('import-preview-long');
+  await app.pressButton('Import');
+  await app.page.getByText('900 spots imported').waitFor();
+  await app.captureScreen('import-result-long');
+  await app.pressButton('Done');
   await chooseFile(app, 'waypoints.usr', '\0');
   await app.captureScreen('import-plotter-file');
 }
