@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import type { LocalNotification, LocalNotifications, PushGateway } from '@/services/notifications';
 import type { PermissionStatus } from '@/services/system';
 import { createEmitter } from './emitter';
@@ -9,13 +10,13 @@ export type FakeNotifications = LocalNotifications & {
   /** Notifications without a `timeMs`. */
   delivered: LocalNotification[];
   setPermission(status: PermissionStatus): void;
-  tapNotification(href: string): void;
+  tapNotification(href: Href): void;
 };
 
 export function createFakeNotifications(): FakeNotifications {
   const scheduled = new Map<string, LocalNotification>();
   const delivered: LocalNotification[] = [];
-  const taps = createEmitter<string>();
+  const taps = createEmitter<Href>();
   return {
     ...createFakePermission(),
     scheduled,

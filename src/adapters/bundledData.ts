@@ -5,6 +5,7 @@ export const bundledData: BundledData = {
   loadWreckFiles() {
     // Unlike a static import, a context also bundles when the generated catalog is absent.
     const context = require.context('../../assets/wrecks', false, /\.json$/);
-    return context.keys().map((fileName) => context<WreckFile>(fileName));
+    const fileNames = context.keys();
+    return fileNames.map((fileName) => context<WreckFile>(fileName));
   },
 };

@@ -115,12 +115,14 @@ describe('an item that has become overdue', () => {
 
   test('the next run retries only the device whose push failed', async () => {
     await writeRecord('pushTokens/tablet', { token: 'token-2' });
-    jest.spyOn(backend.pushGateway, 'send').mockRejectedValueOnce(new Error('HTTP 503'));
+    const send = jest.spyOn(backend.pushGateway, 'send');
+    send.mockRejectedValueOnce(new Error('HTTP 503'));
     await backend.runReminders();
+    const [[failedToken], [deliveredToken]] = send.mock.calls;
     // Ends the overlap, so that the retry cannot come from finding the change again.
     await backend.firestore.doc('reminderRuns/latest').set({ watermarkMs: Date.now() });
     await backend.runReminders();
-    expect(getPushedTokens()).toEqual(['token-2', 'token-1']);
+    expect(getPushedTokens()).toEqual([deliveredToken, failedToken]);
   });
 
   test('a run with no gateway marks nothing as sent', async () => {

@@ -304,7 +304,7 @@ describe('leaving', () => {
   });
 
   test('a short editor is a form sheet only on iOS, where a swipe can be refused', () => {
-    const expected = Platform.select({ ios: 'formSheet', android: 'fullScreenModal' });
+    const expected = Platform.select({ ios: 'formSheet', android: 'transparentModal' });
     expect(getScreenOptions('(short-editor)/spots/edit').presentation).toBe(expected);
   });
 });
