@@ -1,8 +1,12 @@
+import { DAY_MS } from '@domain/durations';
 import type { DistrictNotices, StoredFeed } from '@domain/notices/districtNotices';
 import { NOTICE_SOURCES, type NoticeSource } from '@domain/notices/notice';
 import { formatCount } from '@domain/numberText';
 import { formatAge } from '@domain/time/timeText';
 import type { DistrictState, NoticesStatus } from './noticeCache';
+
+// A feed is also outdated with no failure, if the server's schedule stops or the phone is offline.
+const MAX_FEED_AGE_MS = DAY_MS;
 
 const SOURCE_NAMES: Record<NoticeSource, string> = {
   broadcast: 'safety broadcasts',
@@ -35,10 +39,12 @@ function describeSourceGap(
   const feeds = content.feeds.filter((feed) => feed.source === source);
   if (feeds.length === 0) return `No feed of ${sourceName} is known for this district.`;
 
-  const failedFeeds = feeds.filter(({ hasFailed }) => hasFailed);
-  if (failedFeeds.length === 0) return undefined;
-  const subject = failedFeeds.length < feeds.length ? `some ${sourceName}` : sourceName;
-  const fetchTimes = listFetchTimes(failedFeeds);
+  const outdatedFeeds = feeds.filter(
+    ({ hasFailed, fetchedAt }) => hasFailed || nowMs - (fetchedAt ?? 0) > MAX_FEED_AGE_MS,
+  );
+  if (outdatedFeeds.length === 0) return undefined;
+  const subject = outdatedFeeds.length < feeds.length ? `some ${sourceName}` : sourceName;
+  const fetchTimes = listFetchTimes(outdatedFeeds);
   const age =
     fetchTimes.length > 0 ? ` (last received ${formatAge(Math.min(...fetchTimes), nowMs)})` : '';
   return `Couldn’t get ${subject} from the Coast Guard${age}.`;

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Notice, NoticeKind, NoticeSource } from '@domain/notices/notice';
 import { createSearchKey, createSearchMatcher } from '@domain/searchText';
 
@@ -18,14 +19,9 @@ export const FILTER_LABELS: Record<NoticeFilter, string> = {
   other: 'Other',
 };
 
-const searchKeys = new WeakMap<Notice, string>();
-
-function getSearchKey(notice: Notice): string {
-  const { title, reference = '', text } = notice;
-  const key = searchKeys.get(notice) ?? [title, reference, text].map(createSearchKey).join(' ');
-  searchKeys.set(notice, key);
-  return key;
-}
+const getSearchKey = memoizeByIdentity(({ title, reference = '', text }: Notice) =>
+  [title, reference, text].map(createSearchKey).join(' '),
+);
 
 function matchesFilter({ source, kind }: Notice, filter: NoticeFilter): boolean {
   return filter === 'all' || filter === source || filter === kind;

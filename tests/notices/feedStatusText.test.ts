@@ -41,3 +41,11 @@ test('omitted notices are counted', () => {
 
   expect(describeGaps(content, NOW_MS)).toBe('3 older notices didn’t fit in this list.');
 });
+
+test('a feed that has not been fetched for over a day is a gap', () => {
+  const oldFeed = { ...BROADCAST_FEED, fetchedAt: NOW_MS - 25 * HOUR_MS };
+
+  expect(describeGaps(buildDistrictNotices([LOCAL_FEED, oldFeed]), NOW_MS)).toBe(
+    'Couldn’t get safety broadcasts from the Coast Guard (last received 25 h ago).',
+  );
+});

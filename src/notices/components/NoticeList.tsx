@@ -1,10 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Notice } from '@domain/notices/notice';
 import { Banner } from '@/ui/Banner';
 import { List } from '@/ui/List';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { ListHeader } from '@/ui/ListHeader';
 import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
 import { getPageUrl } from '../noticeLinks';
 import { NoticeListFooter } from './NoticeListFooter';
@@ -44,9 +43,9 @@ export function NoticeList({
   }
 
   const header = (
-    <View style={styles.header}>
+    <ListHeader>
       <Banner severity="warning" title="Notices may be missing" message={warning} />
-    </View>
+    </ListHeader>
   );
 
   return (
@@ -77,7 +76,3 @@ export function NoticeList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 4 },
-});
