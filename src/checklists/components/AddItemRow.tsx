@@ -1,4 +1,4 @@
-import { useRef, useState, type Ref } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { MAX_ITEM_TEXT_LENGTH } from '@domain/records/checklists';
 import { useAppStore } from '@/store/StoreContext';
@@ -10,9 +10,14 @@ import { TextInput } from '@/ui/TextInput';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { addItem } from '../itemActions';
 
-type Props = { checklistId: string; inputRef: Ref<NativeTextInput> };
+type Props = {
+  checklistId: string;
+  inputRef: RefObject<NativeTextInput | null>;
+  /** Called when an added item pushes the focused input down, possibly under the keyboard. */
+  onInputMove(): void;
+};
 
-export function AddItemRow({ checklistId, inputRef }: Props) {
+export function AddItemRow({ checklistId, inputRef, onInputMove }: Props) {
   const store = useAppStore();
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
@@ -21,11 +26,12 @@ export function AddItemRow({ checklistId, inputRef }: Props) {
   const addition = useAction('Couldn’t add the item', async () => {
     if (!hasText) return;
     await addItem(store, checklistId, text);
-    setText('');
+    // Keeps whatever was typed for the next item during the save.
+    setText((currentText) => currentText.replace(text, ''));
   });
 
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={() => inputRef.current?.isFocused() && onInputMove()}>
       <Icon name="plus" size={28} color="tertiaryText" />
       <TextInput
         ref={inputRef}

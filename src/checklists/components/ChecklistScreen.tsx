@@ -73,7 +73,11 @@ function ChecklistSheet({ checklist: { id, kind, title } }: { checklist: Checkli
           ) : (
             items.map((item) => <CheckableItemRow key={item.id} item={item} today={today} />)
           )}
-          <AddItemRow checklistId={id} inputRef={inputRef} />
+          <AddItemRow
+            checklistId={id}
+            inputRef={inputRef}
+            onInputMove={scrollControl.revealFocusedInput}
+          />
         </Section>
         {isEditing && (
           <Button

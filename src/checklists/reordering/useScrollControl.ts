@@ -7,9 +7,10 @@ export type ScrollControl = {
   bodyProps: Omit<ComponentProps<typeof FormBody>, 'children'>;
   getViewport(): Viewport;
   scrollTo(y: number): void;
+  revealFocusedInput(): void;
 };
 
-/** Lets a drag read and move the `FormBody` that receives `bodyProps`. */
+/** Reads and scrolls the `FormBody` that receives `bodyProps`. */
 export function useScrollControl(): ScrollControl {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const viewportRef = useRef<Viewport>({ scrollY: 0, height: 0, contentHeight: 0 });
@@ -30,6 +31,7 @@ export function useScrollControl(): ScrollControl {
       },
       getViewport: () => ({ ...viewportRef.current }),
       scrollTo: (y) => scrollRef.current?.scrollTo({ y, animated: false }),
+      revealFocusedInput: () => scrollRef.current?.assureFocusedInputVisible(),
     }),
     [],
   );
