@@ -36,12 +36,7 @@ export function BoatSheet({ title, boatId, renderLeft, children }: Props) {
   );
 
   return (
-    <Sheet
-      title={title}
-      subtitle={switcher ? undefined : boat.name}
-      left={renderLeft?.(boat)}
-      toolbar={switcher}
-    >
+    <Sheet title={title} subtitle={boat.name} left={renderLeft?.(boat)} toolbar={switcher}>
       <Fragment key={boat.id}>{children(boat, selectBoat)}</Fragment>
     </Sheet>
   );
