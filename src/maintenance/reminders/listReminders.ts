@@ -38,7 +38,7 @@ export function listReminders(
   return (['dueSoon', 'overdue'] as const).flatMap((kind) => {
     const timeMs = getReminderTimeMs(due, kind, timeZone);
     if (timeMs === undefined) return [];
-    const notification = {
+    const notification: LocalNotification = {
       ...formatReminder(entry, kind),
       id: `service-${kind}-${item.id}`,
       href: `/service/item?id=${item.id}`,
