@@ -5,8 +5,12 @@ import { fitRegionToPositions, getAspectRatio, getViewCenter, LON_SPANS } from '
 // Markers within this span overlap even in the narrowest view.
 const INSEPARABLE_LON_SPAN = LON_SPANS.min / 5;
 
-/** Zooms in on `positions`. Returns false, without moving, if no zoom level separates them. */
-export function expandCluster(camera: MapCamera, positions: readonly Position[]): boolean {
+/** Zooms in on `positions`. Returns false, without moving, if they fit in `minLonSpan`. */
+export function expandCluster(
+  camera: MapCamera,
+  positions: readonly Position[],
+  minLonSpan = INSEPARABLE_LON_SPAN,
+): boolean {
   const region = getTargetRegion(camera);
   const fittedRegion = fitRegionToPositions(positions, INSEPARABLE_LON_SPAN / 2);
   if (!fittedRegion) return false;
@@ -14,7 +18,7 @@ export function expandCluster(camera: MapCamera, positions: readonly Position[])
   const width = fittedRegion.lonSpan;
   const height = width * getAspectRatio(fittedRegion);
   const isFullyZoomedIn = region.lonSpan < LON_SPANS.min * 1.5;
-  if (isFullyZoomedIn || Math.max(width, height) < INSEPARABLE_LON_SPAN) return false;
+  if (isFullyZoomedIn || Math.max(width, height) < minLonSpan) return false;
 
   const lonSpan = Math.min(Math.max(width, height), region.lonSpan / 2);
   showPosition(camera, getViewCenter(fittedRegion), lonSpan);

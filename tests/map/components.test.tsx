@@ -43,9 +43,10 @@ test('each of twelve items at one position can be opened', async () => {
     <ThemedMap camera={createCamera(createRegion(POSITION, 1))} accessibilityLabel="Map">
       <ClusteredMarkers
         items={items}
+        icon="fish"
         color="catches"
         pluralName="catches"
-        describeItem={({ id }) => ({ label: `Redfish ${id}`, icon: 'fish' })}
+        describeItem={({ id }) => ({ label: `Redfish ${id}` })}
         onPressItem={onPressItem}
       />
     </ThemedMap>,

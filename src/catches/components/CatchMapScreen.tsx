@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Catch } from '@domain/records/collections';
 import { showRegion } from '@/map/camera';
+import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
 import { MapControls } from '@/map/components/MapControls';
 import { ThemedMap } from '@/map/components/ThemedMap';
 import { useMapCamera } from '@/map/hooks/useMapCamera';
@@ -8,13 +9,14 @@ import { fitRegionToPositions } from '@/map/regions';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Sheet } from '@/ui/Sheet';
 import type { CatchFilter } from '../catchLog';
+import { useCatchMarkerLayer } from '../hooks/useCatchMarkerLayer';
 import { useFilteredCatches } from '../hooks/useFilteredCatches';
-import { CatchMarkers } from './CatchesLayer';
 import { CatchFilterBar } from './CatchFilterBar';
 import { NoCatches } from './NoCatches';
 
 function CatchMap({ catches, filter }: { catches: readonly Catch[]; filter: CatchFilter }) {
   const camera = useMapCamera(() => fitRegionToPositions(catches));
+  const markerLayer = useCatchMarkerLayer();
   const fitCatches = useEffectEvent(() => {
     const region = fitRegionToPositions(catches);
     if (region) showRegion(camera, region);
@@ -25,7 +27,7 @@ function CatchMap({ catches, filter }: { catches: readonly Catch[]; filter: Catc
   return (
     <>
       <ThemedMap camera={camera} accessibilityLabel="Catch map">
-        <CatchMarkers catches={catches} />
+        <ClusteredMarkers {...markerLayer} items={catches} />
       </ThemedMap>
       <MapControls camera={camera} />
     </>

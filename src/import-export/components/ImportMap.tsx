@@ -13,10 +13,11 @@ export function ImportMap({ spots }: { spots: ImportedSpot[] }) {
     >
       <ClusteredMarkers
         items={spots}
+        icon="map-marker"
         color="spots"
         pluralName="spots"
         maxMarkerCount={MAX_MARKER_COUNT}
-        describeItem={(spot) => ({ label: spot.name, icon: 'map-marker' })}
+        describeItem={(spot) => ({ label: spot.name })}
         // The preview receives no touches.
         onPressItem={() => {}}
       />

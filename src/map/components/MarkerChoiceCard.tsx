@@ -7,7 +7,7 @@ import { Separator } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
-import type { MarkerChoice } from '../hooks/useMapContext';
+import type { MarkerChoice } from '../markerGroups';
 
 // Leaves the columns of floating buttons uncovered.
 const SIDE_MARGIN = SCREEN_MARGIN + MIN_TARGET_SIZE + 4;
@@ -17,8 +17,6 @@ type Props = { choices: MarkerChoice[]; onClose(): void };
 /** A card and not a modal, because iOS cannot present a modal from a screen under an open sheet. */
 export function MarkerChoiceCard({ choices, onClose }: Props) {
   const { colors } = useTheme();
-  const collator = new Intl.Collator('en-US', { numeric: true });
-  const sortedChoices = [...choices].sort((a, b) => collator.compare(a.title, b.title));
 
   function selectChoice(choice: MarkerChoice) {
     onClose();
@@ -34,14 +32,15 @@ export function MarkerChoiceCard({ choices, onClose }: Props) {
         <IconButton icon="close" label="Close list" color="secondaryText" onPress={onClose} />
       </View>
       <FlatList
-        data={sortedChoices}
+        data={choices}
         initialNumToRender={20}
         ItemSeparatorComponent={Separator}
         renderItem={({ item }) => (
           <Row
             title={item.title}
             subtitle={item.subtitle}
-            hasChevron
+            icon={item.icon}
+            iconColor={item.color}
             onPress={() => selectChoice(item)}
           />
         )}

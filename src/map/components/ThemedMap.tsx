@@ -5,8 +5,9 @@ import type { MapRegion, MapViewHandle, MapViewProps } from '@/services/mapView'
 import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/ui/theme/useTheme';
 import { attachView, getTargetRegion, type MapCamera, setCameraRegion } from '../camera';
-import { MapContext, type MarkerChoice } from '../hooks/useMapContext';
+import { MapContext } from '../hooks/useMapContext';
 import { useLocationPermission } from '../hooks/useUserLocation';
+import type { MarkerChoice } from '../markerGroups';
 import { MarkerChoiceCard } from './MarkerChoiceCard';
 
 type Props = Pick<

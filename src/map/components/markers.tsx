@@ -7,6 +7,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import type { ThemeColor } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
+import type { MarkerGlyph } from '../markerGroups';
 
 const Z_INDEXES = { disc: 10, cluster: 20, pin: 30 };
 
@@ -51,22 +52,41 @@ function ShapedMarker({
   );
 }
 
-export function DiscMarker({ icon, ...markerProps }: MarkerProps & { icon: IconName }) {
+function MarkerBadge({ icon, color }: MarkerGlyph) {
+  const { colors } = useTheme();
   return (
-    <ShapedMarker {...markerProps} shape="disc" glyphKey={icon}>
-      <Icon name={icon} size={18} color="onAccent" />
-    </ShapedMarker>
+    <View style={[styles.badge, { backgroundColor: colors[color], borderColor: colors.onAccent }]}>
+      <Icon name={icon} size={12} color="onAccent" />
+    </View>
   );
 }
 
-export function ClusterMarker({ count, ...markerProps }: MarkerProps & { count: number }) {
+type DiscMarkerProps = MarkerProps & {
+  icon: IconName;
+  /** The number of items in a cluster. */
+  count?: number;
+  /** Up to two other kinds of item that lie under the marker. */
+  badges?: MarkerGlyph[];
+};
+
+export function DiscMarker({ icon, count = 1, badges = [], ...markerProps }: DiscMarkerProps) {
+  const isCluster = count > 1;
   const countText = count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
+  const glyphKey = [icon, countText, badges.map((badge) => [badge.icon, badge.color])].join();
 
   return (
-    <ShapedMarker {...markerProps} shape="cluster" glyphKey={countText}>
-      <Text variant="label" color="onAccent" allowFontScaling={false}>
-        {countText}
-      </Text>
+    <ShapedMarker {...markerProps} shape={isCluster ? 'cluster' : 'disc'} glyphKey={glyphKey}>
+      <Icon name={icon} size={isCluster ? 13 : 18} color="onAccent" />
+      {isCluster && (
+        <Text variant="label" color="onAccent" allowFontScaling={false} style={styles.count}>
+          {countText}
+        </Text>
+      )}
+      <View style={styles.badges}>
+        {badges.map((badge) => (
+          <MarkerBadge key={badge.icon} icon={badge.icon} color={badge.color} />
+        ))}
+      </View>
     </ShapedMarker>
   );
 }
@@ -86,8 +106,9 @@ export function SelectedPin({
 }
 
 const styles = StyleSheet.create({
+  // A native marker is clipped to its view, so the width includes the badges.
   target: {
-    width: MIN_TARGET_SIZE,
+    width: MIN_TARGET_SIZE + 10,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
@@ -95,6 +116,23 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', borderWidth: 2, borderRadius: MIN_TARGET_SIZE / 2 },
   disc: { width: 32, height: 32 },
   cluster: { width: 40, height: 40 },
+  count: { lineHeight: 16, marginBottom: 2 },
+  badges: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
+  },
+  badge: {
+    width: 20,
+    height: 20,
+    borderWidth: 1.5,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // A circle with one square corner, rotated so that the corner points down.
   pin: {
     width: MIN_TARGET_SIZE,

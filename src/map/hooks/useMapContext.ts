@@ -1,7 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { MapCamera } from '../camera';
-
-export type MarkerChoice = { id: string; title: string; subtitle?: string; onPress(): void };
+import type { MarkerChoice } from '../markerGroups';
 
 type MapContextValue = {
   camera: MapCamera;

@@ -39,9 +39,10 @@ export function NewAreaScreen() {
           <AreaOutlines />
           <ClusteredMarkers
             items={spots}
+            icon="map-marker"
             color="spots"
             pluralName="spots"
-            describeItem={(spot) => ({ label: spot.name, icon: 'map-marker' })}
+            describeItem={(spot) => ({ label: spot.name })}
             onPressItem={(spot) => showPosition(camera, spot)}
           />
         </ThemedMap>

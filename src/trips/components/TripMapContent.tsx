@@ -18,9 +18,10 @@ export function TripMapContent({ points, catches }: Props) {
       )}
       <ClusteredMarkers
         items={catches}
+        icon="fish"
         color="catches"
         pluralName="catches"
-        describeItem={({ species }) => ({ label: species, icon: 'fish' })}
+        describeItem={({ species }) => ({ label: species })}
         onPressItem={({ id }) => router.push(`/catches/edit?id=${id}`)}
       />
     </>

@@ -3,11 +3,12 @@ import { renderRouter, screen } from 'expo-router/testing-library';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { findMap, pressButton } from '@tests/support/renderApp';
 import { buildWreck, setBundledWrecks } from '@tests/support/wrecks';
+import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
 import { ThemedMap } from '@/map/components/ThemedMap';
 import { useMapCamera } from '@/map/hooks/useMapCamera';
 import { StoreProvider } from '@/store/StoreContext';
 import { UiProvider } from '@/ui/UiProvider';
-import { WrecksLayer } from '@/wrecks/components/WrecksLayer';
+import { useWreckMarkerLayer } from '@/wrecks/useWreckMarkerLayer';
 
 const GULF_REGION = { lat: 27.5, lon: -83, latSpan: 1.6, lonSpan: 0.9 };
 const GULF_WRECK = buildWreck({ id: 'gulf', name: 'Gray Tern' });
@@ -17,7 +18,7 @@ function WreckMap() {
   const camera = useMapCamera(() => GULF_REGION);
   return (
     <ThemedMap camera={camera} accessibilityLabel="Map">
-      <WrecksLayer />
+      <ClusteredMarkers {...useWreckMarkerLayer(true)} />
     </ThemedMap>
   );
 }

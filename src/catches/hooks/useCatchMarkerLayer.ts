@@ -1,0 +1,35 @@
+import type { Catch } from '@domain/records/collections';
+import { formatDate } from '@domain/time/timeText';
+import { joinText } from '@/conditions/calculations/conditionsText';
+import type { MarkerLayer } from '@/map/hooks/useMarkerGroups';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/store/useRecords';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { openCatch } from '../catchRoutes';
+import { describeSize } from '../catchText';
+import { formatCatchTime, getCatchDate } from '../catchTimes';
+
+const PERSONAL_BEST_GLYPH = { icon: 'trophy', color: 'personalBests' } as const;
+
+export function useCatchMarkerLayer(isShown = true): MarkerLayer<Catch> {
+  const catches = useRecords('catches');
+  const { units } = useUnits();
+  const phoneTimeZone = useServices().clock.getTimeZone();
+  return {
+    items: isShown ? catches : undefined,
+    icon: 'fish',
+    color: 'catches',
+    pluralName: 'catches',
+    describeItem: (catchRecord) => ({
+      label: joinText([catchRecord.species, catchRecord.isPersonalBest && 'personal best'], ', '),
+      subtitle: joinText([
+        describeSize(catchRecord, units),
+        `${formatDate(getCatchDate(catchRecord))}, ${formatCatchTime(catchRecord, phoneTimeZone)}`,
+      ]),
+      ...(catchRecord.isPersonalBest && PERSONAL_BEST_GLYPH),
+    }),
+    getClusterColor: (members) =>
+      members.some(({ isPersonalBest }) => isPersonalBest) ? 'personalBests' : undefined,
+    onPressItem: openCatch,
+  };
+}

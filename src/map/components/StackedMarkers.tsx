@@ -1,0 +1,41 @@
+import { expandCluster } from '../expandCluster';
+import { useMapContext } from '../hooks/useMapContext';
+import { useMapRegion } from '../hooks/useMapRegion';
+import { stackMarkerGroups, type MarkerGroup, type MarkerStack } from '../markerGroups';
+import { DiscMarker } from './markers';
+
+// Catches are scattered around their spot by the drift. Within this span they are listed with it.
+const MAX_LISTED_LON_SPAN = 0.015;
+
+/** Draws `groups` so that none hides another. Where they overlap, the earliest is on top. */
+export function StackedMarkers({ groups }: { groups: readonly MarkerGroup[] }) {
+  const { camera, showChoices } = useMapContext();
+  const region = useMapRegion();
+
+  function openStack(stack: MarkerStack) {
+    const items = stack.flatMap((group) => group.items);
+    const minLonSpan = stack.length > 1 ? MAX_LISTED_LON_SPAN : undefined;
+    if (expandCluster(camera, items, minLonSpan)) return;
+
+    const choices = stack.flatMap((group) => group.listChoices());
+    if (choices.length > 1) showChoices(choices);
+    else choices[0]?.onPress();
+  }
+
+  return stackMarkerGroups(groups, region).map((stack) => {
+    const [{ id, position, icon, color, items }, ...coveredGroups] = stack;
+    const badgesByKind = new Map(coveredGroups.map((group) => [group.kind, group]));
+    return (
+      <DiscMarker
+        key={id}
+        position={position}
+        icon={icon}
+        color={color}
+        count={items.length}
+        badges={[...badgesByKind.values()]}
+        label={stack.map((group) => group.label).join(' and ')}
+        onPress={() => openStack(stack)}
+      />
+    );
+  });
+}

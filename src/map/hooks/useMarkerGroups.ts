@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { formatNumber } from '@domain/numberText';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import type { ThemeColor } from '@/ui/theme/themes';
+import { clusterItems, type MapItem } from '../clusterItems';
+import type { MarkerChoice, MarkerGlyph, MarkerGroup } from '../markerGroups';
+import { useMapRegion } from './useMapRegion';
+
+// A map stays smooth with about 150 markers, which three layers share.
+const DEFAULT_MAX_MARKER_COUNT = 50;
+
+type ItemDescription = Partial<MarkerGlyph> & {
+  label: string;
+  /** Distinguishes the item in a list of the items at one position. */
+  subtitle?: string;
+};
+
+export type MarkerLayer<Item> = MarkerGlyph & {
+  /** Undefined while the layer is hidden. */
+  items: readonly Item[] | undefined;
+  /** Completes a cluster's label, as in "12 catches". */
+  pluralName: string;
+  maxMarkerCount?: number;
+  describeItem(item: Item): ItemDescription;
+  /** Overrides `color` for one cluster. */
+  getClusterColor?(items: Item[]): ThemeColor | undefined;
+  onPressItem(item: Item): void;
+};
+
+/** Clusters the items of `layer` that are in view. */
+export function useMarkerGroups<Item extends MapItem>(layer: MarkerLayer<Item>): MarkerGroup[] {
+  const { items, pluralName, maxMarkerCount = DEFAULT_MAX_MARKER_COUNT } = layer;
+  const region = useMapRegion();
+  const playHaptic = useHaptics();
+  const clusters = useMemo(
+    () => (items ? clusterItems(items, region, maxMarkerCount) : []),
+    [items, region, maxMarkerCount],
+  );
+
+  function createChoice(item: Item): MarkerChoice {
+    const { label, subtitle, icon = layer.icon, color = layer.color } = layer.describeItem(item);
+    function selectItem() {
+      playHaptic('selection');
+      layer.onPressItem(item);
+    }
+    return { title: label, subtitle, icon, color, onPress: selectItem };
+  }
+
+  function describeCluster(members: Item[]) {
+    return {
+      title: `${formatNumber(members.length)} ${pluralName}`,
+      icon: layer.icon,
+      color: layer.getClusterColor?.(members) ?? layer.color,
+    };
+  }
+
+  function listChoices(members: Item[]): MarkerChoice[] {
+    const collator = new Intl.Collator('en-US', { numeric: true });
+    return members.map(createChoice).sort((a, b) => collator.compare(a.title, b.title));
+  }
+
+  return clusters.map(({ position, items: members }) => {
+    const [firstItem] = members;
+    const { title, icon, color } =
+      members.length > 1 ? describeCluster(members) : createChoice(firstItem);
+    return {
+      id: `${pluralName}/${firstItem.id}`,
+      kind: pluralName,
+      label: title,
+      icon,
+      color,
+      position,
+      items: members,
+      listChoices: () => listChoices(members),
+    };
+  });
+}
