@@ -64,6 +64,7 @@ export function describeMissingParts({ parts }: OfflineArea, status: AreaStatus)
 
 const WARNINGS: Partial<Record<AreaStatus, string>> = {
   offline: 'No connection. The download continues when you’re back online.',
+  signInExpired: 'Your sign-in has expired. The download continues when you sign in again.',
   storageFull: 'This phone’s storage is full. Free up some space to continue.',
   retrying: 'Some sources are slow or down. Trying again in a minute.',
   cancelled: 'Download canceled.',

@@ -1,5 +1,6 @@
 import { subscribe } from 'valtio/vanilla';
 import type { ConditionsKey } from '@domain/conditions/keys';
+import type { RemoteErrorKind } from '@/services/RemoteError';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/appStore';
 import { defineFeatureState } from '@/store/featureState';
@@ -24,8 +25,8 @@ export type CacheSlot = {
   update?: Promise<void>;
   /** The number of consecutive `pending` results. */
   pendingCount: number;
-  /** True if the last request got no answer from the server. */
-  isUnreachable?: boolean;
+  /** Set if the last request failed as a whole, as opposed to one provider failing. */
+  errorKind?: RemoteErrorKind;
   /** When the server last reported as fresh an entry that is outdated by the phone's clock. */
   confirmedAt?: number;
 };

@@ -12,8 +12,7 @@ export type RefreshOutcome = {
   key: ConditionsKey;
   /** With `storageFull`, the entry was downloaded but exists only in memory. */
   status: 'ready' | 'offline' | 'failed' | 'cancelled' | 'storageFull';
-  /** True if the server did not answer, as opposed to reporting that a provider failed. */
-  isUnreachable: boolean;
+  errorKind: CacheSlot['errorKind'];
   /** That of the device's entry, which can exist with any status. */
   fetchedAt?: number;
   /** The size of the entry's file, or 0 if it has none. */
@@ -30,12 +29,12 @@ type RefreshOptions = {
 };
 
 function getOutcome(slot: CacheSlot, isCancelled = false): RefreshOutcome {
-  const { key, state, file, isUnreachable = false } = slot;
+  const { key, state, file, errorKind } = slot;
   const status = file?.isWritten === false ? 'storageFull' : state.status;
   return {
     key,
     status: isCancelled || status === 'loading' ? 'cancelled' : status,
-    isUnreachable,
+    errorKind,
     fetchedAt: state.entry?.fetchedAt,
     sizeBytes: file?.isWritten ? file.bytes.length : 0,
   };

@@ -1,7 +1,7 @@
 import { MAX_REFRESH_KEY_COUNT, type RefreshResult } from '@domain/conditions/cacheDocument';
 import { isOutdated } from '@domain/conditions/freshness';
 import { COST_PER_KEY } from '@domain/conditions/requestCost';
-import { RemoteError } from '@/services/RemoteError';
+import { RemoteError, type RemoteErrorKind } from '@/services/RemoteError';
 import { decodeCacheFile, encodeCacheFile } from './cacheFileCodec';
 import type { CacheSlot, ConditionsCache } from './conditionsCache';
 import type { ConditionsStatus } from './conditionsState';
@@ -14,18 +14,18 @@ const MAX_PENDING_COUNT = 120;
 function setResultStatus(
   slot: CacheSlot,
   status: ConditionsStatus,
-  isUnreachable = status === 'offline',
+  errorKind?: RemoteErrorKind,
 ): void {
-  slot.isUnreachable = isUnreachable;
+  slot.errorKind = errorKind;
   slot.pendingCount = status === 'loading' ? slot.pendingCount + 1 : 0;
   setSlotState(slot, { status });
 }
 
 function handleFailure({ services }: ConditionsCache, slots: CacheSlot[], error: unknown): void {
-  const isUnreachable = error instanceof RemoteError && error.kind === 'unavailable';
-  if (!isUnreachable) services.logger.logError('Refresh conditions', error);
+  const errorKind = error instanceof RemoteError ? error.kind : undefined;
+  if (errorKind !== 'unavailable') services.logger.logError('Refresh conditions', error);
   const status = services.network.isOnline() ? 'failed' : 'offline';
-  for (const slot of slots) setResultStatus(slot, status, isUnreachable);
+  for (const slot of slots) setResultStatus(slot, status, errorKind);
 }
 
 async function downloadDocument({ services }: ConditionsCache, slot: CacheSlot): Promise<void> {
@@ -67,7 +67,7 @@ export function splitIntoRequests<Item>(items: readonly Item[]): Item[][] {
 export async function requestSlots(cache: ConditionsCache, slots: CacheSlot[]): Promise<void> {
   const { network, remoteConditions } = cache.services;
   if (cache.isClosed || !network.isOnline()) {
-    for (const slot of slots) setResultStatus(slot, 'offline');
+    for (const slot of slots) setResultStatus(slot, 'offline', 'unavailable');
     return;
   }
 

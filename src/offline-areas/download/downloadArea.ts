@@ -77,8 +77,10 @@ async function recordOutcomes(attempt: Attempt, outcomes: RefreshOutcome[]): Pro
   for (const outcome of storedOutcomes) setKeyState(attempt.manifest, outcome.key, outcome);
   await saveProgress(attempt);
   if (storedOutcomes.length < outcomes.length) throw new StorageError('conditions file');
-  if (outcomes.some(({ isUnreachable }) => isUnreachable)) {
-    throw new RemoteError('unavailable', 'A conditions request got no response');
+  for (const { key, errorKind } of outcomes) {
+    if (errorKind === 'unavailable' || errorKind === 'unauthenticated') {
+      throw new RemoteError(errorKind, `The request for a ${key.type} key failed: ${errorKind}`);
+    }
   }
 }
 
@@ -122,7 +124,7 @@ async function downloadNotices(attempt: Attempt, districtIds: DistrictId[]): Pro
 /**
  * Makes one attempt at every file of `area`. A file that is up to date causes no request, so a
  * second call resumes the first. Rejects with `StorageError` if storage is full, with `RemoteError`
- * if the server is unreachable, and when `signal` aborts.
+ * if the server is unreachable or the sign-in has expired, and when `signal` aborts.
  */
 export async function downloadArea(store: AppStore, area: OfflineArea, signal: AbortSignal) {
   const controller = new AbortController();

@@ -28,7 +28,8 @@ async function runAttempt(store: AppStore, area: OfflineArea, signal: AbortSigna
 
 function getInterruption(error: unknown): Interruption {
   if (error instanceof StorageError) return 'storageFull';
-  return error instanceof RemoteError ? 'offline' : 'retrying';
+  if (!(error instanceof RemoteError)) return 'retrying';
+  return error.kind === 'unauthenticated' ? 'signInExpired' : 'offline';
 }
 
 /** The task repeats until it is stopped, which happens when its download is no longer stored. */

@@ -15,6 +15,7 @@ const COMMANDS = {
 const COMMAND_NAMES: Record<AreaStatus, keyof typeof COMMANDS> = {
   downloading: 'cancel',
   offline: 'cancel',
+  signInExpired: 'cancel',
   retrying: 'cancel',
   storageFull: 'resume',
   cancelled: 'resume',

@@ -239,16 +239,26 @@ describe('an interrupted download', () => {
     expect(getStatus()).toBe('complete');
   });
 
-  test('does not use up its attempts while requests time out', async () => {
-    server.error = new RemoteError('unavailable', 'Timeout');
+  test('reports an expired sign-in', async () => {
+    server.error = new RemoteError('unauthenticated', 'Token revoked');
     await saveArea();
-    await advanceTime(20 * MINUTE_MS);
 
-    server.error = undefined;
-    await advanceTime(2 * MINUTE_MS);
-
-    expect(getStatus()).toBe('complete');
+    expect(getStatus()).toBe('signInExpired');
   });
+
+  test.each(['unavailable', 'unauthenticated'])(
+    'does not use up its attempts while requests fail as %s',
+    async (errorKind) => {
+      server.error = new RemoteError(errorKind, 'Request failed');
+      await saveArea();
+      await advanceTime(20 * MINUTE_MS);
+
+      server.error = undefined;
+      await advanceTime(2 * MINUTE_MS);
+
+      expect(getStatus()).toBe('complete');
+    },
+  );
 
   test('is cancelled by sign-out', async () => {
     await saveAreaPartly();
@@ -261,6 +271,37 @@ describe('an interrupted download', () => {
     expect(server.requests).toEqual([]);
     expect(getStatus()).toBe('cancelled');
     expect(device.services.logger.entries).toEqual([]);
+  });
+
+  test('completes after the network hangs between a refresh and its document read', async () => {
+    jest
+      .spyOn(device.services.remoteConditions, 'readDocument')
+      .mockImplementationOnce(async () => {
+        await new Promise((resolve) => setTimeout(resolve, 30 * SECOND_MS));
+        throw new RemoteError('unavailable', 'Timeout');
+      });
+
+    await saveArea();
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(getStatus()).toBe('complete');
+  });
+
+  test('replaces files that were written partly before a restart', async () => {
+    await saveAreaPartly();
+    const { documentFiles } = device.services;
+    const paths = listConditionsPaths();
+    const readFiles = () => Promise.all(paths.map((path) => documentFiles.readBytes(path)));
+    const TRUNCATED_LENGTH = 40;
+    for (const [index, bytes] of (await readFiles()).entries()) {
+      await documentFiles.writeBytes(paths[index], bytes.slice(0, TRUNCATED_LENGTH));
+    }
+
+    await restartApp();
+    await advanceTime(MINUTE_MS);
+
+    expect(getStatus()).toBe('complete');
+    expect((await readFiles()).map((bytes) => bytes.length)).not.toContain(TRUNCATED_LENGTH);
   });
 
   test('completes after a restart at any of its storage writes', async () => {
