@@ -1,9 +1,12 @@
 import { formatAge } from '@domain/time/timeText';
-import type { ConditionsRequest } from '../cache/conditionsState';
+import type { ConditionsEntry, ConditionsRequest } from '../cache/conditionsState';
 import { joinText } from '../calculations/conditionsText';
 import { getLayerCells } from './layerCells';
 import type { OceanLayer } from './oceanLayers';
+import type { SubstituteTile } from './substituteTiles';
 import type { LoadedTile } from './viewTiles';
+
+type LayerData = { request: ConditionsRequest; substitutes: SubstituteTile[] };
 
 const UNAVAILABLE_TEXTS = {
   offline: 'Offline – layer unavailable',
@@ -12,18 +15,23 @@ const UNAVAILABLE_TEXTS = {
 
 const OUTDATED_TEXTS = { offline: 'Offline', failed: 'Couldn’t update' };
 
+export function listShownEntries({ request, substitutes }: LayerData): ConditionsEntry[] {
+  return [...request.states, ...substitutes].flatMap(({ entry }) => entry ?? []);
+}
+
 /** Says why the layer is absent, incomplete or old. */
-export function describeFailure(
-  { status, states }: Omit<ConditionsRequest, 'retry'>,
-  nowMs: number,
-): string | undefined {
+export function describeFailure(data: LayerData, nowMs: number): string | undefined {
+  const { status, states } = data.request;
   if (status === 'loading' || status === 'ready') return undefined;
-  const fetchTimesMs = states.flatMap(({ entry }) => entry?.fetchedAt ?? []);
+  const fetchTimesMs = listShownEntries(data).map((entry) => entry.fetchedAt);
   if (fetchTimesMs.length === 0) return UNAVAILABLE_TEXTS[status];
+  const missingCount = states.filter(({ entry }) => !entry).length;
+  // An overview tile fills the square of a detail tile, but not the reverse.
+  const filledCount = data.substitutes.filter(({ level }) => level === 'overview').length;
   return joinText([
     OUTDATED_TEXTS[status],
     `Updated ${formatAge(Math.min(...fetchTimesMs), nowMs)}`,
-    fetchTimesMs.length < states.length && 'Part of this area is missing',
+    filledCount < missingCount ? 'Part of this area is missing' : filledCount > 0 && 'Less detail',
   ]);
 }
 

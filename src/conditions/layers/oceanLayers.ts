@@ -28,8 +28,6 @@ export type OceanLayer = {
   /** In stored units. SST uses it only until a range is fitted. */
   scale: ColorScale;
   isForecast: boolean;
-  /** The cells are too coarse to outline a coast, so the SST grid masks the land. */
-  needsLandMask: boolean;
 };
 
 export const OCEAN_LAYERS: Record<OceanLayerId, OceanLayer> = {
@@ -42,7 +40,6 @@ export const OCEAN_LAYERS: Record<OceanLayerId, OceanLayer> = {
     unit: { quantity: 'temperature' },
     scale: { min: 50, max: 86 },
     isForecast: false,
-    needsLandMask: false,
   },
   waves: {
     id: 'waves',
@@ -54,7 +51,6 @@ export const OCEAN_LAYERS: Record<OceanLayerId, OceanLayer> = {
     unit: { quantity: 'height' },
     scale: { min: 0, max: 12 },
     isForecast: true,
-    needsLandMask: true,
   },
   wind: {
     id: 'wind',
@@ -65,7 +61,6 @@ export const OCEAN_LAYERS: Record<OceanLayerId, OceanLayer> = {
     unit: { quantity: 'windSpeed' },
     scale: { min: 0, max: 30 },
     isForecast: true,
-    needsLandMask: true,
   },
   currents: {
     id: 'currents',
@@ -78,7 +73,6 @@ export const OCEAN_LAYERS: Record<OceanLayerId, OceanLayer> = {
     unit: { quantity: 'speed' },
     scale: { min: 0, max: 3 },
     isForecast: false,
-    needsLandMask: true,
   },
   chlorophyll: {
     id: 'chlorophyll',
@@ -89,7 +83,6 @@ export const OCEAN_LAYERS: Record<OceanLayerId, OceanLayer> = {
     unit: { symbol: 'mg/m³' },
     scale: { min: 0.03, max: 20, isLogarithmic: true },
     isForecast: false,
-    needsLandMask: false,
   },
   clarity: {
     id: 'clarity',
@@ -101,6 +94,5 @@ export const OCEAN_LAYERS: Record<OceanLayerId, OceanLayer> = {
     unit: { quantity: 'depth' },
     scale: { min: 0, max: 120 },
     isForecast: false,
-    needsLandMask: false,
   },
 };

@@ -9,8 +9,20 @@ const REGION = { lat: 27, lon: -83, latSpan: 1, lonSpan: 0.5 };
 test('a partly cached view says that part of it is missing', () => {
   const states = [{ status: 'offline', entry: buildEntry({}) }, { status: 'offline' }];
 
-  expect(describeFailure({ status: 'offline', states }, 5 * HOUR_MS)).toBe(
-    'Offline · Updated 5 h ago · Part of this area is missing',
+  expect(
+    describeFailure({ request: { status: 'offline', states }, substitutes: [] }, 5 * HOUR_MS),
+  ).toBe('Offline · Updated 5 h ago · Part of this area is missing');
+});
+
+test.each([
+  ['overview', 'Less detail'],
+  ['detail', 'Part of this area is missing'],
+])('a substitute of the %s level is dated and marked "%s"', (level, expectedNote) => {
+  const request = { status: 'offline', states: [{ status: 'offline' }] };
+  const substitutes = [{ level, entry: buildEntry({}) }];
+
+  expect(describeFailure({ request, substitutes }, 5 * HOUR_MS)).toBe(
+    `Offline · Updated 5 h ago · ${expectedNote}`,
   );
 });
 

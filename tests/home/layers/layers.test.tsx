@@ -9,6 +9,7 @@ import { createRegion } from '@/map/regions';
 import { getRecords, saveRecord } from '@/store/records';
 
 const NOW_MS = Date.parse('2027-06-05T16:00:00Z');
+const HUDSON_CANYON = { lat: 39.55, lon: -72.45 };
 const OFFSHORE = createRegion({ lat: 27, lon: -83.4 }, 0.9);
 
 async function renderMap(selection = {}, { networkState = 'online' } = {}) {
@@ -135,6 +136,23 @@ describe('offline', () => {
     act(() => services.network.setState('online'));
 
     expect(await waitForOverlay()).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['in', 8, 0.9, 'Less detail'],
+    ['out', 0.9, 8, 'Part of this area is missing'],
+  ])('zooming %s keeps the cached tiles on the map', async (_, fromSpan, toSpan, expectedNote) => {
+    const { services } = await renderMap({ oceanLayer: 'chlorophyll' });
+    await panMap(createRegion(HUDSON_CANYON, fromSpan));
+    const { uri } = (await waitForOverlay()).props;
+    await act(async () => services.network.setState('offline'));
+
+    await panMap(createRegion(HUDSON_CANYON, toSpan));
+
+    expect(
+      await screen.findByText(`Offline · Updated just now · ${expectedNote}`),
+    ).toBeOnTheScreen();
+    expect(await waitForOverlay(uri)).toBeOnTheScreen();
   });
 
   test('cached tiles show with their age after a restart', async () => {

@@ -4,9 +4,8 @@ import { useTheme } from '@/ui/theme/useTheme';
 import { MIN_PEAKS_F_PER_NM, type BreakLine } from '../breaks/detectBreaks';
 import { LINE_COLORS } from '../lineColors';
 
-// Sets a line off from the palest colors. It is translucent, because the map does not define
-// which of two polylines is on top.
-const OUTLINE_COLOR = 'rgba(0, 0, 0, 0.25)';
+// Sets a line off from the palest colors.
+const OUTLINE_COLOR = 'rgba(0, 0, 0, 0.35)';
 const OUTLINE_WIDTH = 1;
 
 function getLineWidth({ peakFPerNm }: BreakLine): number {
@@ -24,7 +23,7 @@ export function BreakLines({ lines }: { lines: BreakLine[] }) {
         color={OUTLINE_COLOR}
         width={getLineWidth(line) + 2 * OUTLINE_WIDTH}
       />
-      <Polyline points={line.points} color={color} width={getLineWidth(line)} />
+      <Polyline points={line.points} color={color} width={getLineWidth(line)} zIndex={1} />
     </Fragment>
   ));
 }

@@ -26,7 +26,8 @@ function useHint({ layer, region, tiles, request, breakLines }: LayerView): stri
   if (request.status === 'loading') return tiles.length === 0 ? 'Loading…' : undefined;
   if (tiles.length === 0 || emptyText) return emptyText;
   if (isPartlyLoaded(region)) return 'Zoom in to fill the map';
-  return breakLines?.length === 0 ? 'No breaks in view' : undefined;
+  const hasEveryTile = request.states.every(({ entry }) => entry);
+  return hasEveryTile && breakLines?.length === 0 ? 'No breaks in view' : undefined;
 }
 
 /** Shows progress, or says why the layer is not complete and current. */
@@ -36,7 +37,7 @@ export function LayerStatus({ view }: { view: LayerView }) {
   const hint = useHint(view);
   const failure = hasDrawingFailed
     ? 'Couldn’t draw this layer. Check your phone’s free storage.'
-    : describeFailure(view.request, nowMs);
+    : describeFailure(view, nowMs);
 
   return (
     <>

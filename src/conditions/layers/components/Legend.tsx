@@ -6,6 +6,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { useTheme } from '@/ui/theme/useTheme';
 import { joinText } from '../../calculations/conditionsText';
 import { useColorScale, type LayerView } from '../hooks/useLayerView';
+import { listShownEntries } from '../layerNotice';
 import { getLayerUnit, listLegendTicks } from '../legend';
 import { formatColor, getColorRamp } from '../palettes';
 import { PanelText } from './PanelText';
@@ -56,10 +57,10 @@ function ColorBar({ view, unit }: { view: LayerView; unit: string }) {
 
 /** The age is that of the oldest image or model run in view, not of its download. */
 export function Legend({ view }: { view: LayerView }) {
-  const { layer, request } = view;
+  const { layer } = view;
   const nowMs = useNow();
   const unit = getLayerUnit(layer, useUnits().units);
-  const entries = request.states.flatMap(({ entry }) => entry ?? []);
+  const entries = listShownEntries(view);
   if (entries.length === 0) return <PanelText variant="label">{layer.name}</PanelText>;
 
   const age = formatAge(Math.min(...entries.map((entry) => entry.issuedAt)), nowMs);
@@ -88,7 +89,7 @@ const styles = StyleSheet.create({
   legend: { gap: 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 6 },
   unit: { fontWeight: '400' },
-  colorBar: { marginTop: 2, marginHorizontal: 4, gap: 2 },
+  colorBar: { marginTop: 2, marginHorizontal: 8, gap: 2 },
   ticks: { height: 16 },
   tick: { position: 'absolute', width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },
 });

@@ -18,7 +18,8 @@ export function OceanOverlay({ view }: { view: LayerView }) {
   const timeMs = layer.isForecast ? selectedTimeMs : undefined;
   const scene = useMemo(() => ({ layer, tiles, scale, timeMs }), [layer, tiles, scale, timeMs]);
 
-  const { tiles: sstTiles } = useViewTiles(layer.needsLandMask ? 'sst' : undefined, region);
+  // The other layers' cells are too coarse to outline a coast, so the SST grid masks the land.
+  const { tiles: sstTiles } = useViewTiles(layer.id === 'sst' ? undefined : 'sst', region);
   const landMasks = useMemo(
     () => listFrames(region).map((frame) => createLandMask(frame, sstTiles)),
     [region, sstTiles],

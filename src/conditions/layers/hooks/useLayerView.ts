@@ -12,6 +12,7 @@ import type { ColorScale } from '../colorScale';
 import { getLayerState } from '../layerState';
 import { OCEAN_LAYERS, type OceanLayer, type OceanLayerId } from '../oceanLayers';
 import { fitSstRange } from '../sstRange';
+import type { SubstituteTile } from '../substituteTiles';
 import { selectViewStations } from '../viewStations';
 import { getLoadedBounds, type LoadedTile } from '../viewTiles';
 import { useViewTiles } from './useViewTiles';
@@ -21,6 +22,8 @@ export type LayerView = {
   layer: OceanLayer;
   region: MapRegion;
   tiles: LoadedTile[];
+  /** The part of `tiles` that is from the other level. */
+  substitutes: SubstituteTile[];
   request: ConditionsRequest;
   fittedSstRangeF?: Range;
   /** Undefined while breaks are switched off. */
@@ -36,7 +39,7 @@ export function useLayerView(
   const region = useMapRegion();
   const { units } = useUnits();
   const layer = layerId && OCEAN_LAYERS[layerId];
-  const { tiles, request } = useViewTiles(layer?.tileLayer, region);
+  const { tiles, requestedTiles, substitutes, request } = useViewTiles(layer?.tileLayer, region);
 
   const fittedSstRangeF = useMemo(
     () => (layerId === 'sst' ? fitSstRange(tiles, region, units) : undefined),
@@ -44,15 +47,26 @@ export function useLayerView(
   );
   const breakLines = useMemo(() => {
     if (layerId !== 'sst' || !breakSensitivity) return undefined;
-    const sstTiles = tiles.map(({ tile }) => tile);
+    // A substitute is too coarse to locate a break, or too fine to search in a wide view.
+    const sstTiles = requestedTiles.map(({ tile }) => tile);
     return detectBreaks(sstTiles, getLoadedBounds(region), breakSensitivity);
-  }, [layerId, tiles, region, breakSensitivity]);
+  }, [layerId, requestedTiles, region, breakSensitivity]);
   const currentStations = useMemo(
     () => (layerId === 'currents' ? selectViewStations(region) : []),
     [layerId, region],
   );
 
-  return layer && { layer, region, tiles, request, fittedSstRangeF, breakLines, currentStations };
+  if (!layer) return null;
+  return {
+    layer,
+    region,
+    tiles,
+    substitutes,
+    request,
+    fittedSstRangeF,
+    breakLines,
+    currentStations,
+  };
 }
 
 export function useColorScale({ layer, fittedSstRangeF }: LayerView): ColorScale {

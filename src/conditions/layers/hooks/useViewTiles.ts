@@ -1,16 +1,49 @@
-import { useMemo } from 'react';
-import type { TileLayer } from '@domain/conditions/keys';
+import { useEffect, useMemo, useState } from 'react';
+import { getCacheId, type TileKey, type TileLayer } from '@domain/conditions/keys';
 import type { MapRegion } from '@/services/mapView';
+import { useAppStore } from '@/store/StoreContext';
 import { useConditionsSet } from '../../cache/useConditions';
+import { readSubstituteTiles, type SubstituteTile } from '../substituteTiles';
 import { listLoadedTiles, listViewKeys } from '../viewTiles';
 
-/** Loads the tiles of `tileLayer` in `region`, or none without a layer. */
+function useSubstituteTiles(missingKeys: TileKey[], region: MapRegion): SubstituteTile[] {
+  const store = useAppStore();
+  const [substitutes, setSubstitutes] = useState<SubstituteTile[]>([]);
+
+  useEffect(() => {
+    if (missingKeys.length === 0) return;
+    let isActive = true;
+    readSubstituteTiles(store, missingKeys, region).then(
+      (tiles) => {
+        if (isActive && tiles.length > 0) setSubstitutes(tiles);
+      },
+      (error) => store.services.logger.logError('Read substitute tiles', error),
+    );
+    return () => {
+      isActive = false;
+    };
+  }, [store, missingKeys, region]);
+
+  return useMemo(() => {
+    const missingIds = missingKeys.map(getCacheId);
+    return substitutes.filter(({ missingKey }) => missingIds.includes(getCacheId(missingKey)));
+  }, [substitutes, missingKeys]);
+}
+
+/**
+ * Loads the tiles of `tileLayer` in `region`, or none without a layer. `tiles` consists of
+ * `requestedTiles` and of `substitutes` for those that are missing.
+ */
 export function useViewTiles(tileLayer: TileLayer | undefined, region: MapRegion) {
   const keys = useMemo(
     () => (tileLayer ? listViewKeys(tileLayer, region) : []),
     [tileLayer, region],
   );
   const request = useConditionsSet(keys);
-  const tiles = useMemo(() => listLoadedTiles(keys, request.getEntry), [keys, request.getEntry]);
-  return { tiles, request };
+  const { getEntry } = request;
+  const requestedTiles = useMemo(() => listLoadedTiles(keys, getEntry), [keys, getEntry]);
+  const missingKeys = useMemo(() => keys.filter((key) => !getEntry(key)), [keys, getEntry]);
+  const substitutes = useSubstituteTiles(missingKeys, region);
+  const tiles = useMemo(() => [...requestedTiles, ...substitutes], [requestedTiles, substitutes]);
+  return { tiles, requestedTiles, substitutes, request };
 }

@@ -38,8 +38,14 @@ export function createLandMask(frame: Frame, sstTiles: LoadedTile[]): LandMask {
   return { frame, squares, landRuns };
 }
 
-export function isSquareMasked({ squares }: LandMask, { south, west }: Bounds): boolean {
-  return squares.some((square) => square.south === south && square.west === west);
+export function isSquareMasked(
+  { squares }: LandMask,
+  { south, west, north, east }: Bounds,
+): boolean {
+  return squares.some(
+    (square) =>
+      square.south <= south && square.west <= west && square.north >= north && square.east >= east,
+  );
 }
 
 export function eraseLand({ pixels }: Raster, { landRuns }: LandMask): void {
