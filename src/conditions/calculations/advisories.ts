@@ -35,10 +35,14 @@ export function createAdvisoryReport(
   return { advisories, isCurrent: nowMs - entry.fetchedAt < MAX_LIST_AGE_MS };
 }
 
+export function hasRecentForecast(entry: ConditionsEntry | undefined, nowMs: number): boolean {
+  return entry !== undefined && nowMs - entry.issuedAt < MAX_HEADLINE_AGE_MS;
+}
+
 /** Offshore warnings and cautions can appear only as headlines of the forecast text. */
 export function listRecentHeadlines(
   entry: ConditionsEntry<MarineForecast> | undefined,
   nowMs: number,
 ): string[] {
-  return entry && nowMs - entry.issuedAt < MAX_HEADLINE_AGE_MS ? entry.payload.headlines : [];
+  return entry && hasRecentForecast(entry, nowMs) ? entry.payload.headlines : [];
 }

@@ -16,7 +16,9 @@ export type ForecastStep = {
   pressureHpa?: number;
 };
 
-export type PressureTrend = 'rising' | 'falling' | 'steady';
+type PressureTrend = 'rising' | 'falling' | 'steady';
+
+export type ForecastStepWithTrend = ForecastStep & { pressureTrend?: PressureTrend };
 
 export const FORECAST_STEP_MS = 3 * HOUR_MS;
 
@@ -51,11 +53,15 @@ export function sampleForecast({ waves, weather }: MarinePoint, timeMs: number):
 }
 
 /** Lists seven days of 3-hour steps from the one that contains `nowMs`, omitting empty steps. */
-export function listForecastSteps(point: MarinePoint, nowMs: number): ForecastStep[] {
+export function listForecastSteps(point: MarinePoint, nowMs: number): ForecastStepWithTrend[] {
   const stepCount = FORECAST_DURATION_MS / FORECAST_STEP_MS + 1;
-  return Array.from({ length: stepCount }, (_, index) =>
-    sampleForecast(point, floorToStep(nowMs) + index * FORECAST_STEP_MS),
-  ).filter((step) => step.windKt !== undefined || step.waveHeightFt !== undefined);
+  return Array.from({ length: stepCount }, (_, index) => {
+    const timeMs = floorToStep(nowMs) + index * FORECAST_STEP_MS;
+    return {
+      ...sampleForecast(point, timeMs),
+      pressureTrend: calculatePressureTrend(point, timeMs),
+    };
+  }).filter((step) => step.windKt !== undefined || step.waveHeightFt !== undefined);
 }
 
 /** Returns the trend over the 3-hour step that contains `timeMs`. */

@@ -1,10 +1,11 @@
 import { getLocalDate, type LocalDate } from '@domain/time/localDates';
 import { calculateRange, type Range } from '@/ui/charts/chartGeometry';
-import type { ForecastStep } from './forecast';
+import type { ForecastStep, ForecastStepWithTrend } from './forecast';
+import type { LocationTime } from './locationTime';
 
 export type ForecastDay = {
   date: LocalDate;
-  steps: ForecastStep[];
+  steps: ForecastStepWithTrend[];
   windKt?: Range;
   /** The direction of the day's strongest wind. */
   windFromDeg?: number;
@@ -22,7 +23,7 @@ function calculateFieldRange(steps: ForecastStep[], field: keyof ForecastStep): 
   return calculateRange(steps.map((step) => step[field] ?? NaN)) ?? undefined;
 }
 
-function summarizeDay(date: LocalDate, steps: ForecastStep[]): ForecastDay {
+function summarizeDay(date: LocalDate, steps: ForecastStepWithTrend[]): ForecastDay {
   const windKt = calculateFieldRange(steps, 'windKt');
   const waveHeightFt = calculateFieldRange(steps, 'waveHeightFt');
   const maxWindStep = steps.find((step) => step.windKt === windKt?.max);
@@ -40,14 +41,18 @@ function summarizeDay(date: LocalDate, steps: ForecastStep[]): ForecastDay {
   };
 }
 
-/** Groups `steps` into at most seven local days. */
-export function summarizeForecastDays(steps: ForecastStep[], timeZone: string): ForecastDay[] {
-  const stepsByDate = new Map<LocalDate, ForecastStep[]>();
+/** Groups `steps` into at most seven local days. The present step can have begun yesterday. */
+export function summarizeForecastDays(
+  steps: ForecastStepWithTrend[],
+  { today, timeZone }: LocationTime,
+): ForecastDay[] {
+  const stepsByDate = new Map<LocalDate, ForecastStepWithTrend[]>();
   for (const step of steps) {
     const date = getLocalDate(step.timeMs, timeZone);
     stepsByDate.set(date, [...(stepsByDate.get(date) ?? []), step]);
   }
   return [...stepsByDate]
+    .filter(([date]) => date >= today)
     .slice(0, FORECAST_DAY_COUNT)
     .map(([date, daySteps]) => summarizeDay(date, daySteps));
 }

@@ -20,11 +20,16 @@ type Props = {
   tideStationId?: string;
   onTideStationChange(stationId: string): void;
   /** Rendered directly after the summary. */
-  actions?: ReactNode;
+  children?: ReactNode;
 };
 
 /** The content of Spot Detail, as children of a `ScrollBody`. Sections load and fail separately. */
-export function ConditionsReport({ position, tideStationId, onTideStationChange, actions }: Props) {
+export function ConditionsReport({
+  position,
+  tideStationId,
+  onTideStationChange,
+  children,
+}: Props) {
   const time = useLocationTime(position);
   const tideStation = useTideStation(position, tideStationId);
   const pointData = useMarinePoint(position);
@@ -43,7 +48,7 @@ export function ConditionsReport({ position, tideStationId, onTideStationChange,
         tideStation={tideStation}
         time={time}
       />
-      {actions}
+      {children}
       <ForecastSection data={pointData} time={time} />
       <TideSection
         position={position}

@@ -4,6 +4,7 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { formatTitleCase, joinText } from '../calculations/conditionsText';
+import { listRemainingPeriods } from '../calculations/forecastPeriods';
 import {
   describeTimeZone,
   formatWeekdayTime,
@@ -19,7 +20,8 @@ const COLLAPSED_PERIOD_COUNT = 3;
 export function OfficialForecastSection({ zoneConditions, time }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { zone, isNearby, forecast: data } = zoneConditions;
-  const { zoneName, headlines = [], periods = [] } = data.entry?.payload ?? {};
+  const { zoneName, headlines = [] } = data.entry?.payload ?? {};
+  const periods = data.entry ? listRemainingPeriods(data.entry, time) : [];
   const shownPeriods = isExpanded ? periods : periods.slice(0, COLLAPSED_PERIOD_COUNT);
 
   return (

@@ -12,10 +12,11 @@ function getSeverityColor(
   return value < thresholds.danger ? 'warning' : 'danger';
 }
 
+// Values are rounded as displayed, so that equal numbers have equal colors.
 export function getWindColor(speedKt: number | undefined): ThemeColor | undefined {
   return getSeverityColor(speedKt && Math.round(speedKt), WIND_THRESHOLDS_KT);
 }
 
 export function getWaveColor(heightFt: number | undefined): ThemeColor | undefined {
-  return getSeverityColor(heightFt, WAVE_THRESHOLDS_FT);
+  return getSeverityColor(heightFt && Math.round(heightFt * 10) / 10, WAVE_THRESHOLDS_FT);
 }

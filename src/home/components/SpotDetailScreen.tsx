@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { formatCoordinates } from '@domain/coordinateText';
+import type { Position } from '@domain/geo';
 import { NearbyCatchesSection } from '@/catches/insights/components/NearbyCatchesSection';
 import { ConditionsReport } from '@/conditions/components/ConditionsReport';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
@@ -21,11 +22,14 @@ import { SpotActions } from './SpotActions';
 export function SpotDetailScreen(params: SelectionParams) {
   const store = useAppStore();
   const { position, spot } = useSelection(params);
-  const [unsavedStationId, setUnsavedStationId] = useState<string>();
+  // Another tap on the map reuses this screen, so the choice is stored with its position.
+  const [stationChoice, setStationChoice] = useState<{ position: Position; stationId: string }>();
+  const unsavedStationId =
+    stationChoice?.position === position ? stationChoice.stationId : undefined;
   const deletion = useDeleteSpot(closeScreen);
-  const stationChange = useAction('Couldn’t save the tide station', async (stationId?: string) => {
+  const stationChange = useAction('Couldn’t save the tide station', async (stationId: string) => {
     if (spot) await setSpotTideStation(store, spot.id, stationId);
-    else setUnsavedStationId(stationId);
+    else setStationChoice({ position, stationId });
   });
 
   function openEditor() {
@@ -49,14 +53,15 @@ export function SpotDetailScreen(params: SelectionParams) {
           position={position}
           tideStationId={spot ? spot.tideStationId : unsavedStationId}
           onTideStationChange={stationChange.run}
-          actions={<SpotActions {...position} spotId={spot?.id} />}
-        />
+        >
+          <SpotActions {...position} spotId={spot?.id} />
+          {!!spot?.note && (
+            <Section title="Note" variant="padded">
+              <Text>{spot.note}</Text>
+            </Section>
+          )}
+        </ConditionsReport>
         <NearbyCatchesSection position={position} />
-        {spot?.note ? (
-          <Section title="Note" variant="padded">
-            <Text>{spot.note}</Text>
-          </Section>
-        ) : null}
         <Section title="Position">
           <CoordinatesRow position={position} />
         </Section>

@@ -43,10 +43,19 @@ test('the series runs from the present step to the end of the data', () => {
 test('days are split at local midnight', () => {
   const steps = listForecastSteps(buildPoint(WEST_WIND), 0);
 
-  expect(summarizeForecastDays(steps, 'America/New_York')).toMatchObject([
+  expect(
+    summarizeForecastDays(steps, { today: '1969-12-31', timeZone: 'America/New_York' }),
+  ).toMatchObject([
     { date: '1969-12-31', windKt: { min: 10, max: 20 }, waveHeightFt: undefined },
     { date: '1970-01-01', windKt: { min: 5, max: 8 }, waveHeightFt: undefined },
   ]);
+});
+
+test('yesterday is not listed just after midnight', () => {
+  const steps = listForecastSteps(buildPoint(WEST_WIND), 5.5 * HOUR_MS);
+  const days = summarizeForecastDays(steps, { today: '1970-01-01', timeZone: 'America/New_York' });
+
+  expect(days.map(({ date }) => date)).toEqual(['1970-01-01']);
 });
 
 test.each([

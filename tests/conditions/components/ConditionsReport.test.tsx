@@ -1,5 +1,6 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { createFakeProviders } from '@dev/functions/providers/createFakeProviders';
@@ -8,6 +9,7 @@ import { findStation } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
 import { createProvider } from '@functions/providers/provider';
 import { fetchLastResult } from '@tests/support/collectResults';
+import { createFixedProvider, failingProvider } from '@tests/support/fixedProviders';
 import { ConditionsReport } from '@/conditions/components/ConditionsReport';
 import { DayConditions } from '@/conditions/components/DayConditions';
 import { updateProfile } from '@/store/profile';
@@ -26,11 +28,6 @@ const resultsByCacheId = {};
 const memoizedProvider = createProvider(
   (key) => (resultsByCacheId[getCacheId(key)] ??= fetchLastResult(fakeProviders, key)),
 );
-const failingProvider = createProvider(() => Promise.reject(new Error('Provider timeout')));
-
-function createFixedProvider(payload) {
-  return createProvider(async () => ({ source: 'Test source', issuedAt: NOW_MS, payload }));
-}
 
 function createDevice(providers = {}, timeZone?) {
   const defaults = Object.fromEntries(
@@ -43,7 +40,7 @@ function createZoneProviders(advisories, headlines = []) {
   const periods = ['TODAY', 'TONIGHT', 'FRI', 'FRI NIGHT'].map((name) => ({ name, text: 'Calm.' }));
   return {
     advisories: createFixedProvider(advisories),
-    marineForecast: createFixedProvider({ headlines, periods }),
+    marineForecast: createFixedProvider({ headlines, periods }, NOW_MS),
   };
 }
 
@@ -112,6 +109,12 @@ describe('summary', () => {
     expect(screen.queryByText(/\bft\b|°F/)).toBeNull();
   });
 
+  test('says why it has no tide offshore', async () => {
+    await renderReport({ lat: 26.1, lon: -83.9 });
+
+    expect(screen.getByLabelText('Tide, not available, no station')).toBeOnTheScreen();
+  });
+
   test('says that land has no marine data', async () => {
     await renderReport({ lat: 28.54, lon: -81.38 });
 
@@ -167,7 +170,7 @@ describe('advisories', () => {
     expect(screen.queryByText('No marine advisories')).toBeNull();
   });
 
-  test.each(['advisories', 'marineZone'])(
+  test.each(['advisories', 'marineZone', 'marineForecast'])(
     'a failed %s source reads as unavailable',
     async (type) => {
       const providers = { ...createZoneProviders([]), [type]: failingProvider };
@@ -216,6 +219,14 @@ describe('tides', () => {
     expect(screen.getByText('-0.7 ft')).toBeOnTheScreen();
   });
 
+  test('scrubbing to the end of the curve reads the time and height 42 hours ahead', async () => {
+    await renderReport(ST_PETERSBURG);
+
+    await act(async () => getByGestureTestId('chart-scrub').handlers.onUpdate({ x: 1000 }));
+
+    expect(screen.getByText(/^Sat, Jan 9, 4:00 am · -?\d\.\d ft$/)).toBeOnTheScreen();
+  });
+
   test('a station with a gauge shows the observed level', async () => {
     const waterLevel = createFixedProvider({ timeMs: NOW_MS, heightFt: 5.5 });
 
@@ -244,12 +255,20 @@ describe('other sections', () => {
     expect(screen.getByText(/^12:00 am – 1:0\d am/)).toBeOnTheScreen();
   });
 
-  test('a forecast day expands to eight 3-hour steps', async () => {
+  test('a forecast day expands to eight 3-hour steps, each with its pressure trend', async () => {
     await renderReport(OFF_TAMPA_BAY);
 
     fireEvent.press(screen.getByLabelText(/^Wed, Jan 13, wind/));
 
-    expect(screen.getAllByLabelText(/^\d+ [ap]m, wind \d+ kt/)).toHaveLength(8);
+    expect(
+      screen.getAllByLabelText(/^\d+ [ap]m, wind \d+ kt.* inHg, (rising|falling|steady)$/),
+    ).toHaveLength(8);
+  });
+
+  test('the forecast says that it has no water temperature', async () => {
+    await renderReport(OFF_TAMPA_BAY);
+
+    expect(screen.getByText(/Water temperature is measured, not forecast/)).toBeOnTheScreen();
   });
 
   test('the official forecast expands to every period', async () => {
@@ -302,6 +321,17 @@ describe('a cached report', () => {
     expect(screen.getByLabelText(/^Waves, \d/)).toBeOnTheScreen();
     expect(screen.getAllByText(/^Offline · Updated 30 h ago/)).not.toHaveLength(0);
     expect(screen.getByText('Advisories unavailable')).toBeOnTheScreen();
+  });
+
+  test('omits the "Today" and "Tonight" of the previous day', async () => {
+    const device = await cacheReport(OFF_TAMPA_BAY, createZoneProviders([]));
+    device.services.network.setState('offline');
+    device.services.clock.advanceTime(30 * HOUR_MS);
+
+    await renderReport(OFF_TAMPA_BAY, device);
+
+    expect(screen.getByText('Fri Night')).toBeOnTheScreen();
+    expect(screen.queryByText('Tonight')).toBeNull();
   });
 
   test('attributes a gap in its image to clouds, not to being offline', async () => {

@@ -1,8 +1,11 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import type { LocalDate } from '@domain/time/localDates';
 import { getUnitSymbol } from '@domain/units';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { describeSource, describeWaveCell } from '../../calculations/conditionsText';
+import { Text } from '@/ui/Text';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { describeSource, describeWaveCell, joinText } from '../../calculations/conditionsText';
 import { listForecastSteps } from '../../calculations/forecast';
 import { summarizeForecastDays } from '../../calculations/forecastDays';
 import { describeTimeZone, type LocationTime } from '../../calculations/locationTime';
@@ -18,16 +21,19 @@ type Props = {
   date?: LocalDate;
 };
 
+const SST_NOTE = 'Water temperature is measured, not forecast.';
+
 export function ForecastSection({ data: marineData, time, date }: Props) {
   const { point } = marineData;
   const { units } = useUnits();
-  const { nowMs, timeZone } = time;
+  const { nowMs } = time;
   const allDays = useMemo(
-    () => summarizeForecastDays(listForecastSteps(point, nowMs), timeZone),
-    [point, nowMs, timeZone],
+    () => summarizeForecastDays(listForecastSteps(point, time.nowMs), time),
+    [point, time],
   );
   const days = date ? allDays.filter((day) => day.date === date) : allDays;
   const data = getForecastRequest(marineData);
+  const stepHint = `Tap a day for 3-hour steps and pressure (${getUnitSymbol('pressure', units)}).`;
 
   return (
     <ConditionsSection
@@ -49,6 +55,15 @@ export function ForecastSection({ data: marineData, time, date }: Props) {
       {days.map((day) => (
         <ForecastDayRow key={day.date} day={day} time={time} />
       ))}
+      {days.length > 0 && (
+        <Text variant="caption" style={styles.hint}>
+          {joinText([stepHint, point.surface !== 'land' && SST_NOTE], ' ')}
+        </Text>
+      )}
     </ConditionsSection>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
+});

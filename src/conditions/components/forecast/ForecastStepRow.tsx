@@ -8,11 +8,13 @@ import {
   formatDegrees,
   joinText,
 } from '../../calculations/conditionsText';
-import type { ForecastStep } from '../../calculations/forecast';
+import type { ForecastStepWithTrend } from '../../calculations/forecast';
 import { getWaveColor, getWindColor } from '../severityColors';
 import { ColumnText, ForecastCell, ForecastColumns } from './ForecastColumns';
 
-export function ForecastStepRow({ step, timeZone }: { step: ForecastStep; timeZone: string }) {
+type Props = { step: ForecastStepWithTrend; timeZone: string };
+
+export function ForecastStepRow({ step, timeZone }: Props) {
   const { units, formatQuantity, formatQuantityParts } = useUnits();
   const hour = formatHour(step.timeMs, timeZone);
   const pressure = formatQuantityParts('pressure', step.pressureHpa);
@@ -25,6 +27,7 @@ export function ForecastStepRow({ step, timeZone }: { step: ForecastStep; timeZo
     waveDetail,
     `air ${formatQuantity('airTemperature', step.airTemperatureF)}`,
     `pressure ${formatQuantity('pressure', step.pressureHpa)}`,
+    step.pressureTrend,
   ];
 
   return (
@@ -34,7 +37,7 @@ export function ForecastStepRow({ step, timeZone }: { step: ForecastStep; timeZo
         trend={
           <>
             <ColumnText>{pressure.value}</ColumnText>
-            {!!pressure.unit && <ColumnText>{pressure.unit}</ColumnText>}
+            {!!step.pressureTrend && <ColumnText>{step.pressureTrend}</ColumnText>}
           </>
         }
         wind={

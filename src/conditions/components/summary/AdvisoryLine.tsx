@@ -2,7 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Advisory } from '@domain/conditions/payloads';
 import { formatAge } from '@domain/time/timeText';
 import { Text } from '@/ui/Text';
-import { createAdvisoryReport, listRecentHeadlines } from '../../calculations/advisories';
+import { combineStatuses } from '../../cache/conditionsState';
+import {
+  createAdvisoryReport,
+  hasRecentForecast,
+  listRecentHeadlines,
+} from '../../calculations/advisories';
 import { formatTitleCase, joinText } from '../../calculations/conditionsText';
 import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
 import type { ZoneConditions } from '../../hooks/useZoneConditions';
@@ -69,8 +74,8 @@ export function AdvisoryLine({ zoneConditions, time }: Props) {
     const title = formatTitleCase(headline);
     return <NoticeLine icon="alert" color="warning" title={title} detail={zoneNote} />;
   }
-  // A neighboring zone without advisories says nothing about this point.
-  if (isCurrent && !isNearby) {
+  // A neighboring zone says nothing about this point, and a missing forecast can hide a headline.
+  if (isCurrent && !isNearby && hasRecentForecast(forecast.entry, time.nowMs)) {
     return <NoticeLine icon="check-circle" color="success" title="No marine advisories" />;
   }
   if (zone === null) {
@@ -78,17 +83,20 @@ export function AdvisoryLine({ zoneConditions, time }: Props) {
       <NoticeLine icon="help-circle" color="secondaryText" title="No advisory coverage here" />
     );
   }
-  if (data.status === 'loading') {
+  if (combineStatuses([data, forecast]) === 'loading') {
     return <NoticeLine icon="timer-sand" color="secondaryText" title="Checking advisories…" />;
   }
-  const lastCheck = data.entry && `last checked ${formatAge(data.entry.fetchedAt, time.nowMs)}`;
+  const lastCheck =
+    !isCurrent && data.entry && `last checked ${formatAge(data.entry.fetchedAt, time.nowMs)}`;
   return (
     <NoticeLine
       icon="help-circle"
       color="warning"
       title="Advisories unavailable"
       detail={isNearby ? 'for this point' : lastCheck}
-      trailing={<RetryButton subject="advisories" data={data} />}
+      trailing={
+        <RetryButton subject="advisories" data={data.status === 'failed' ? data : forecast} />
+      }
     />
   );
 }

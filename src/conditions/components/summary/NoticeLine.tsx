@@ -5,12 +5,13 @@ import { Text } from '@/ui/Text';
 import { CARD_RADIUS, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { getTint, type ThemeColor } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
+import type { OptionalText } from '../../calculations/conditionsText';
 
 type Props = {
   icon: IconName;
   color: ThemeColor;
   title: string;
-  detail?: string;
+  detail?: OptionalText;
   /** A control at the end of the line. */
   trailing?: ReactNode;
   /** Makes the line a button that shows and hides this content. */

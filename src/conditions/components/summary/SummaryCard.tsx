@@ -25,12 +25,13 @@ function TideReading({ tideStation, time }: Omit<Props, 'data'>) {
   const tide = prediction && calculateTideState(prediction, time.nowMs);
   const { value, unit } = formatQuantityParts('tideHeight', tide?.heightFt);
   const next = tide?.nextExtreme;
+  const nextText = next && `${next.kind} ${formatTime(next.timeMs, time.timeZone)}`;
   return (
     <SummaryReading
       label="Tide"
       value={value}
       unit={joinText([unit, tide?.direction], ' ')}
-      detail={next && `${next.kind} ${formatTime(next.timeMs, time.timeZone)}`}
+      detail={tideStation ? nextText : 'no station'}
     />
   );
 }
