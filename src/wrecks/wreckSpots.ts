@@ -1,5 +1,6 @@
 import { formatCoordinates } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
+import type { Spot } from '@domain/records/collections';
 import { nameField } from '@domain/records/fields';
 import type { Wreck } from '@domain/wrecks';
 import { createSpot } from '@/spots/spotActions';
@@ -11,9 +12,9 @@ import { summarizeWreck } from './wreckText';
 // About 5 m, which covers the rounding of coordinates that were typed or exported.
 const SAME_POSITION_TOLERANCE_DEG = 0.00005;
 
-/** True if one of `spots` lies on the wreck, whatever its name. */
-export function isWreckSaved(spots: readonly Position[], wreck: Wreck): boolean {
-  return spots.some(
+/** Returns the spot that lies on the wreck, whatever its name. */
+export function findWreckSpot(spots: readonly Spot[], wreck: Position): Spot | undefined {
+  return spots.find(
     (spot) =>
       Math.abs(spot.lat - wreck.lat) <= SAME_POSITION_TOLERANCE_DEG &&
       Math.abs(spot.lon - wreck.lon) <= SAME_POSITION_TOLERANCE_DEG,
@@ -22,7 +23,7 @@ export function isWreckSaved(spots: readonly Position[], wreck: Wreck): boolean 
 
 /** Does nothing if the wreck is already saved. */
 export async function saveWreckAsSpot(store: AppStore, wreck: Wreck): Promise<void> {
-  if (isWreckSaved(getRecords(store, 'spots'), wreck)) return;
+  if (findWreckSpot(getRecords(store, 'spots'), wreck)) return;
   const name = wreck.name ?? `Wreck at ${formatCoordinates(wreck)}`;
   await createSpot(store, {
     name: name.slice(0, nameField.maxLength ?? undefined),

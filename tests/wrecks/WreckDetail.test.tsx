@@ -72,8 +72,22 @@ test('"Save as spot" adds one spot and cannot be pressed again', async () => {
   await renderApp(device, WRECK_URL);
   await pressButton('Save as spot');
 
-  expect(await screen.findByRole('button', { name: 'Saved' })).toBeDisabled();
+  await screen.findByRole('button', { name: 'Saved' });
+  expect(screen.queryByRole('button', { name: 'Save as spot' })).toBeNull();
   expect(getRecords(device.store, 'spots')).toMatchObject([{ name: 'Gray Tern' }]);
+});
+
+test.each([
+  ['Saved', 'Edit Spot'],
+  ['Conditions', 'Delete spot'],
+])('after a save, "%s" opens the new spot', async (buttonName, expectedText) => {
+  await renderApp(device, WRECK_URL);
+  await pressButton('Save as spot');
+  await screen.findByRole('button', { name: 'Saved' });
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a failed save is shown', async () => {

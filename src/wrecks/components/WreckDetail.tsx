@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useAppStore } from '@/store/StoreContext';
+import { useRecords } from '@/store/useRecords';
 import { Button, ButtonRow } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { ScrollBody } from '@/ui/ScrollBody';
@@ -9,6 +10,7 @@ import { Sheet } from '@/ui/Sheet';
 import { StatCell, StatGrid } from '@/ui/StatCell';
 import { EmptyState } from '@/ui/States';
 import { getWrecks } from '../wreckCatalog';
+import { findWreckSpot } from '../wreckSpots';
 import { SaveWreckButton } from './SaveWreckButton';
 import { WreckFacts } from './WreckFacts';
 
@@ -17,10 +19,11 @@ export function WreckDetail({ id, lat, lon }: Position & { id: string }) {
   const { formatQuantityParts } = useUnits();
   const openMapDetail = useOpenMapDetail();
   const wreck = useMemo(() => getWrecks(store).find((item) => item.id === id), [store, id]);
+  const spotId = findWreckSpot(useRecords('spots'), { lat, lon })?.id;
 
   const conditionsAction = {
     label: 'Conditions',
-    onPress: () => openMapDetail({ pathname: '/conditions', lat, lon }),
+    onPress: () => openMapDetail({ pathname: '/conditions', lat, lon, spotId }),
   };
 
   if (!wreck) {
@@ -53,7 +56,7 @@ export function WreckDetail({ id, lat, lon }: Position & { id: string }) {
           />
         </StatGrid>
         <ButtonRow>
-          <SaveWreckButton wreck={wreck} />
+          <SaveWreckButton wreck={wreck} spotId={spotId} />
           <Button {...conditionsAction} variant="secondary" icon="waves" />
         </ButtonRow>
         <WreckFacts wreck={wreck} />
