@@ -1,8 +1,17 @@
+import { findNearbyStations } from '@domain/conditions/stations';
 import { moveCamera } from '@/map/homeCamera';
 import { useOpenMapDetail, type MapDetail } from '@/map/hooks/useOpenMapDetail';
 import { LON_SPANS } from '@/map/regions';
 import { useAppStore } from '@/store/StoreContext';
 import type { SearchResult } from './searchIndex';
+
+const COASTAL_RADIUS_NM = 15;
+
+/** Offshore, a close view would show neither a coast nor the shape of an ocean layer. */
+function selectLonSpan({ kind, target }: SearchResult): number {
+  const isOffshore = findNearbyStations('tide', target, COASTAL_RADIUS_NM).length === 0;
+  return isOffshore && kind !== 'wreck' ? LON_SPANS.area : LON_SPANS.spot;
+}
 
 function getResultDetail({ kind, target }: SearchResult): MapDetail {
   const { lat, lon } = target;
@@ -21,7 +30,7 @@ export function useOpenSearchResult(): (result: SearchResult) => void {
   const store = useAppStore();
   const openMapDetail = useOpenMapDetail();
   return (result) => {
-    moveCamera(store, result.target, LON_SPANS.spot, { isAboveSheet: true });
+    moveCamera(store, result.target, selectLonSpan(result), { isAboveSheet: true });
     openMapDetail(getResultDetail(result));
   };
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { fillField, findMap, pressButton, renderApp } from '@tests/support/renderApp';
 import { buildWreck, setBundledWrecks } from '@tests/support/wrecks';
+import { createRegion } from '@/map/regions';
 import { createSpot } from '@/spots/spotActions';
 
 const FIELD_LABEL = 'Spots, wrecks or coordinates';
@@ -72,6 +73,18 @@ test("the keyboard's search key goes to typed coordinates", async () => {
   const map = await findMap();
 
   await waitFor(() => expect(map.props.region.lon).toBeCloseTo(-84.25));
+});
+
+test.each([
+  ['a coastal', '27.7, -82.8', 0.08],
+  ['an offshore', '39.55, -72.45', 0.9],
+])('%s position, %s, is shown in a view %d° wide', async (_, query, expectedLonSpan) => {
+  await enterQuery(query);
+  fireEvent(await findMap(), 'pan', createRegion({ lat: 30, lon: -80 }, 20));
+  await pressButton(/Go to position/);
+  const map = await findMap();
+
+  await waitFor(() => expect(map.props.region.lonSpan).toBeCloseTo(expectedLonSpan));
 });
 
 test('a latitude of 95 gives a message and no result', async () => {
