@@ -8,7 +8,7 @@ const UTF8_ADVICE = 'as UTF-8 in a text editor, or as “CSV UTF-8” in Excel.'
 export function assertPlainText(text: string): void {
   if (text.slice(0, BINARY_SEARCH_LENGTH).includes('\0')) {
     throw new InputError(
-      `This file isn’t UTF-8 text. From a plotter, export your waypoints as GPX. If it is already GPX or CSV, save it ${UTF8_ADVICE}`,
+      `Saltmark can’t read this kind of file. From a plotter, export your waypoints as GPX. If it is already GPX or CSV, save it ${UTF8_ADVICE}`,
     );
   }
 }
