@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   right: { alignItems: 'flex-end' },
   actions: { flexDirection: 'row', alignItems: 'center' },
   filledButton: { minHeight: MIN_TARGET_SIZE, borderRadius: MIN_TARGET_SIZE / 2, marginRight: 8 },
-  title: { flex: 1, paddingVertical: 8 },
+  title: { flex: 1, marginVertical: 8 },
   subtitle: { paddingHorizontal: 8 },
 });
