@@ -1,32 +1,27 @@
 import type { z } from 'zod';
 import { MINUTE_MS } from '@domain/durations';
-import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
+import type { Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import { catchFields } from '@domain/records/catches';
 import type { Catch, RecordFields } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords, saveRecord } from '@/store/records';
+import { createSpotFinder, type CatchLocation } from './catchSpots';
 import { getSnapshotSubject, isSubjectCurrent } from './snapshots/snapshotLookup';
 import { enqueueSnapshots } from './snapshots/snapshotQueue';
 
-const SPOT_RADIUS_NM = 0.1;
 const MAX_CLOCK_ERROR_MS = 5 * MINUTE_MS;
 
 export const catchFormSchema = catchFields.omit({ photoIds: true });
 
 export type CatchValues = z.infer<typeof catchFormSchema>;
-export type CatchLocation = Pick<CatchValues, 'lat' | 'lon' | 'spotId'>;
 
 type CatchFields = RecordFields<'catches'>;
 
-/** Adds the nearest saved spot within `SPOT_RADIUS_NM`, if there is one. */
+/** Adds the saved spot at that position, if there is one. */
 export function createCatchLocation(store: AppStore, { lat, lon }: Position): CatchLocation {
-  const [nearestSpot] = getRecords(store, 'spots')
-    .filter((spot) => Math.abs(spot.lat - lat) <= SPOT_RADIUS_NM / NM_PER_DEGREE_LAT)
-    .map((spot) => ({ id: spot.id, distanceNm: calculateDistanceNm(spot, { lat, lon }) }))
-    .filter(({ distanceNm }) => distanceNm <= SPOT_RADIUS_NM)
-    .sort((first, second) => first.distanceNm - second.distanceNm);
-  return { lat, lon, spotId: nearestSpot?.id };
+  const findSpot = createSpotFinder(getRecords(store, 'spots'));
+  return { lat, lon, spotId: findSpot({ lat, lon })?.id };
 }
 
 /** Creates or replaces a catch. A new time or position queues a conditions snapshot. */

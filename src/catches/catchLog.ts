@@ -4,7 +4,9 @@ import { getStartOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { sortSpotsByName } from '@/spots/spotList';
 import type { Option } from '@/ui/options';
 import { sortNewestFirst } from './catchOrder';
+import { createSpotFinder } from './catchSpots';
 import { getCatchDate, getCatchTimeZone } from './catchTimes';
+import { groupItems } from './groupItems';
 import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
 
 const PAGE_SIZE = 200;
@@ -19,12 +21,14 @@ export function formatCatchCount(count: number): string {
 export function filterCatches(
   catches: readonly Catch[],
   { species, spotId, isPersonalBest }: CatchFilter,
+  spots: readonly Spot[],
 ): Catch[] {
+  const findSpot = createSpotFinder(spotId ? spots : []);
   const speciesKey = species && getSpeciesKey(species);
   return catches.filter(
     (catchRecord) =>
       (!isPersonalBest || catchRecord.isPersonalBest) &&
-      (!spotId || catchRecord.spotId === spotId) &&
+      (!spotId || findSpot(catchRecord)?.id === spotId) &&
       (!speciesKey || getSpeciesKey(catchRecord.species) === speciesKey),
   );
 }
@@ -62,8 +66,9 @@ export function findDayAtIndex(
   return { date, catchCount };
 }
 
+/** Lists the user's species, most often caught first. */
 export function listSpeciesFilterOptions(catches: readonly Catch[]): Option<string>[] {
-  return groupBySpecies(sortNewestFirst(catches)).map(({ name, items }) => ({
+  return groupBySpecies(catches).map(({ name, items }) => ({
     value: name,
     label: name,
     subtitle: formatCatchCount(items.length),
@@ -75,11 +80,10 @@ export function listSpotFilterOptions(
   catches: readonly Catch[],
   spots: readonly Spot[],
 ): Option<string>[] {
-  const countsById = new Map<string | undefined, number>();
-  for (const { spotId } of catches) countsById.set(spotId, (countsById.get(spotId) ?? 0) + 1);
-  return sortSpotsByName(spots.filter(({ id }) => countsById.has(id))).map(({ id, name }) => ({
-    value: id,
-    label: name,
-    subtitle: formatCatchCount(countsById.get(id) ?? 0),
+  const catchesBySpot = groupItems(catches, createSpotFinder(spots));
+  return sortSpotsByName([...catchesBySpot.keys()]).map((spot) => ({
+    value: spot.id,
+    label: spot.name,
+    subtitle: formatCatchCount(catchesBySpot.get(spot)?.length ?? 0),
   }));
 }

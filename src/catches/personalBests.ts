@@ -13,7 +13,7 @@ export type Measurement = (typeof MEASUREMENTS)[number];
 export type SpeciesBests = {
   key: string;
   name: string;
-  catchCount: number;
+  catches: readonly Catch[];
   bestCatches: Record<Measurement['field'], Catch | undefined>;
   /** The catches that the user marked as a personal best, newest first. */
   trophies: readonly Catch[];
@@ -44,7 +44,7 @@ export function calculatePersonalBests(catches: readonly Catch[]): SpeciesBests[
     .map(({ key, name, items }) => ({
       key,
       name,
-      catchCount: items.length,
+      catches: items,
       bestCatches: {
         weightLb: findBestCatch(items, 'weightLb'),
         lengthIn: findBestCatch(items, 'lengthIn'),

@@ -1,9 +1,9 @@
 import type { Catch } from '@domain/records/collections';
 import { normalizeSearchText } from '@domain/searchText';
 import type { Option } from '@/ui/options';
-import { sortNewestFirst } from './catchOrder';
+import { groupItems } from './groupItems';
 import { SPECIES_ALIASES } from './species/speciesAliases';
-import { groupBySpecies } from './species/speciesNames';
+import { getSpeciesKey, getSpeciesName } from './species/speciesNames';
 
 export type SuggestionField = 'bait' | 'technique';
 
@@ -32,26 +32,50 @@ const COMMON_ENTRIES = {
   technique: ['Casting', 'Drifting', 'Bottom fishing', 'Trolling', 'Jigging', 'Fly fishing'],
 };
 
+/** Returns a key that is equal for all spellings of a bait or technique. */
+export function getEntryKey(entry: string): string {
+  // An entry that consists of symbols is normalized to empty text.
+  return normalizeSearchText(entry) || entry;
+}
+
+/** Lists the distinct values of `field`, most recent first, without sorting the catches. */
+function listRecentEntries(
+  catches: readonly Catch[],
+  field: SuggestionField | 'species',
+): string[] {
+  const latestTimesMs = new Map<string, number>();
+  for (const { [field]: entry, caughtAt } of catches) {
+    if (entry && caughtAt >= (latestTimesMs.get(entry) ?? 0)) latestTimesMs.set(entry, caughtAt);
+  }
+  return [...latestTimesMs]
+    .sort(([, firstTimeMs], [, secondTimeMs]) => secondTimeMs - firstTimeMs)
+    .map(([entry]) => entry);
+}
+
+/** Keeps the first entry of each key. */
+function removeDuplicates(entries: string[], getKey: (entry: string) => string): string[] {
+  return [...groupItems(entries, getKey).values()].map(([firstEntry]) => firstEntry);
+}
+
 /** Lists earlier entries, most recent first and each in its latest spelling, then common ones. */
 export function listSuggestions(catches: readonly Catch[], field: SuggestionField): string[] {
-  const entries = new Set(sortNewestFirst(catches).map((catchRecord) => catchRecord[field]));
-  const entriesByKey = new Map<string, string>();
-  for (const entry of [...entries, ...COMMON_ENTRIES[field]]) {
-    if (entry === undefined) continue;
-    const key = normalizeSearchText(entry);
-    if (!entriesByKey.has(key)) entriesByKey.set(key, entry);
-  }
-  return [...entriesByKey.values()];
+  return removeDuplicates(
+    [...listRecentEntries(catches, field), ...COMMON_ENTRIES[field]],
+    getEntryKey,
+  );
 }
 
 function listRecentSpecies(catches: readonly Catch[]): string[] {
-  return groupBySpecies(sortNewestFirst(catches)).map(({ name }) => name);
+  return removeDuplicates(listRecentEntries(catches, 'species'), getSpeciesKey).map(getSpeciesName);
 }
 
-/** Lists the few species that get a button of their own: recent ones, then common ones. */
-export function listSuggestedSpecies(catches: readonly Catch[]): string[] {
-  const names = new Set([...listRecentSpecies(catches), ...COMMON_ENTRIES.species]);
-  return [...names].slice(0, COMMON_ENTRIES.species.length);
+/** Lists the few species that get a button of their own: targets, recent ones, then common ones. */
+export function listSuggestedSpecies(
+  catches: readonly Catch[],
+  targetNames: string[] = [],
+): string[] {
+  const names = [...targetNames, ...listRecentSpecies(catches), ...COMMON_ENTRIES.species];
+  return removeDuplicates(names, getSpeciesKey).slice(0, COMMON_ENTRIES.species.length);
 }
 
 /** Lists the user's species, most recently caught first, then all others. */

@@ -11,6 +11,11 @@ import { buildCatches } from './buildCatches';
 
 const HONOLULU = { lat: 21.28, lon: -157.87 };
 
+const SPOTS = [
+  buildRecord('spot-1', buildSpotFields({ lat: 27.5, lon: -82.9 })),
+  buildRecord('spot-2', buildSpotFields({ lat: 27.502, lon: -82.9 })),
+];
+
 const CATCHES = buildCatches(
   { species: 'red drum', spotId: 'spot-1', isPersonalBest: true },
   { species: 'Snook', spotId: 'spot-1' },
@@ -24,7 +29,20 @@ test.each([
   [{ isPersonalBest: true }, ['catch-1']],
   [{ species: 'Snook', isPersonalBest: true }, []],
 ])('the filter %j matches %j', (filter, expectedIds) => {
-  expect(filterCatches(CATCHES, filter).map(({ id }) => id)).toEqual(expectedIds);
+  expect(filterCatches(CATCHES, filter, SPOTS).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test.each([
+  ['0.09 nm south of a spot', { lat: 27.4985, lon: -82.9 }, ['spot-1']],
+  ['0.09 nm west of a spot', { lat: 27.5, lon: -82.9017 }, ['spot-1']],
+  ['0.12 nm south of a spot', { lat: 27.498, lon: -82.9 }, []],
+  ['between two spots', { lat: 27.5012, lon: -82.9 }, ['spot-2']],
+  ['whose own spot was deleted', { lat: 27.5, lon: -82.9, spotId: 'deleted' }, ['spot-1']],
+  ['with another spot chosen', { lat: 27.5, lon: -82.9, spotId: 'spot-2' }, ['spot-2']],
+])('a catch %s (%j) matches the spot filters %j', (_name, location, expectedIds) => {
+  const catches = buildCatches(location);
+  const spots = SPOTS.filter(({ id }) => filterCatches(catches, { spotId: id }, SPOTS).length > 0);
+  expect(spots.map(({ id }) => id)).toEqual(expectedIds);
 });
 
 describe('a log of 100 days with three catches each', () => {
@@ -45,8 +63,7 @@ describe('a log of 100 days with three catches each', () => {
 });
 
 test('the spot filter offers only spots that have a catch', () => {
-  const spots = ['spot-1', 'spot-2'].map((id) => buildRecord(id, buildSpotFields()));
-  expect(listSpotFilterOptions(CATCHES, spots)).toMatchObject([
+  expect(listSpotFilterOptions(CATCHES, SPOTS)).toMatchObject([
     { value: 'spot-1', subtitle: '2 catches' },
   ]);
 });

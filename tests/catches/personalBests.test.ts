@@ -45,8 +45,8 @@ describe('calculatePersonalBests', () => {
     expect(
       calculateBests({ species: 'red drum' }, { species: 'Redfish' }, { species: 'Snook' }),
     ).toMatchObject([
-      { name: 'Redfish', catchCount: 2 },
-      { name: 'Snook', catchCount: 1 },
+      { name: 'Redfish', catches: [{ id: 'catch-1' }, { id: 'catch-2' }] },
+      { name: 'Snook', catches: [{ id: 'catch-3' }] },
     ]);
   });
 });

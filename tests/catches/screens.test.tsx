@@ -1,14 +1,16 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { buildPlanFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
-import { MINUTE_MS } from '@domain/durations';
-import { getRecords, saveRecords } from '@/store/records';
+import { DAY_MS, MINUTE_MS } from '@domain/durations';
+import { getRecords, saveRecord, saveRecords } from '@/store/records';
 import { buildCatches } from './buildCatches';
 import { saveEditor } from './catchScreens';
 
 const NOW_MS = Date.parse('2026-06-15T18:55-06:00');
 const DENVER = { lat: 39.74, lon: -104.99 };
+const MOCK_ROW_HEIGHT = 60;
 
 let device;
 
@@ -30,6 +32,20 @@ describe('Catch Log', () => {
     const fields = { ...DENVER, caughtAt: Date.parse('2026-06-15T13:00-06:00') };
     await renderWithCatches('/catches', fields, fields);
     expect(await screen.findByRole('heading', { name: 'Today · 2 catches' })).toBeOnTheScreen();
+  });
+
+  test('scrolling past the first page of 200 reaches the oldest catch', async () => {
+    const newerCatches = Array.from({ length: 200 }, (_, index) => ({
+      caughtAt: NOW_MS - index * DAY_MS,
+    }));
+    const oldestCatch = { species: 'Tarpon', caughtAt: NOW_MS - 200 * DAY_MS };
+    await renderWithCatches('/catches', ...newerCatches, oldestCatch);
+    await screen.findByText('201 catches');
+    const contentOffset = { x: 0, y: 190 * MOCK_ROW_HEIGHT };
+    await waitFor(() => {
+      fireEvent.scroll(screen.getAllByText('Redfish')[0], { nativeEvent: { contentOffset } });
+      expect(screen.getByText('Tarpon')).toBeOnTheScreen();
+    });
   });
 
   test('the species filter hides other species', async () => {
@@ -55,6 +71,14 @@ test('the marker of a personal best says so, and opens its catch', async () => {
   expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('10.1');
 });
 
+test('the catches at one position are listed newest first', async () => {
+  await renderWithCatches('/catches/map', { weightLb: 1 }, { weightLb: 2 }, { weightLb: 3 });
+  const map = within(await screen.findByLabelText('Catch map'));
+  fireEvent.press(map.getByRole('button', { name: '3 catches' }));
+  const subtitles = await screen.findAllByText(/^\d lb/);
+  expect(subtitles.map(({ props }) => parseInt(props.children))).toEqual([3, 2, 1]);
+});
+
 describe('Personal Bests', () => {
   beforeEach(async () => {
     await renderWithCatches('/catches/bests', { weightLb: 8.2 }, { weightLb: 10.1 });
@@ -74,6 +98,12 @@ describe('Personal Bests', () => {
   });
 });
 
+test('Personal Bests opens the newest catch of a species that has no weight', async () => {
+  await renderWithCatches('/catches/bests', { notes: 'Older' }, { notes: 'Newer' });
+  await pressButton('Heaviest Redfish, Add a weight');
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Newer');
+});
+
 describe('quick catch', () => {
   const RECENT_CATCH = { species: 'Snook', caughtAt: NOW_MS - MINUTE_MS };
 
@@ -84,6 +114,26 @@ describe('quick catch', () => {
     for (let catchCount = 1; catchCount < 12; catchCount++) await pressButton(/^Quick catch/);
     expect(await screen.findByText('Redfish logged · 12 today')).toBeOnTheScreen();
     await waitFor(() => expect(getRecords(device.store, 'catchConditions')).toHaveLength(12));
+  });
+
+  test('the target species of today’s plan needs no typing', async () => {
+    await saveRecord(
+      device.store,
+      'plans',
+      'plan-1',
+      buildPlanFields({ date: '2026-06-15', species: 'Sheepshead' }),
+    );
+    await renderWithCatches('/');
+    await pressButton('Quick catch');
+    await pressButton('Sheepshead');
+    expect(await screen.findByText('Sheepshead logged')).toBeOnTheScreen();
+  });
+
+  test('a location permission revoked after launch opens the map picker', async () => {
+    await renderWithCatches('/', RECENT_CATCH);
+    device.services.location.setPermission('denied');
+    await pressButton('Quick catch');
+    expect(await screen.findByText(/^Location is off · /)).toBeOnTheScreen();
   });
 
   test('Undo deletes the catch', async () => {

@@ -24,3 +24,8 @@ test('bait suggestions list each earlier entry once, most recent first, before c
   const catches = buildCatches({ bait: 'pinfish' }, { bait: 'Crab' }, {}, { bait: 'Pinfish' });
   expect(listSuggestions(catches, 'bait').slice(0, 3)).toEqual(['Pinfish', 'Crab', 'Live shrimp']);
 });
+
+test('baits that consist of different symbols are separate suggestions', () => {
+  const catches = buildCatches({ bait: '🦀' }, { bait: '🦐' });
+  expect(listSuggestions(catches, 'bait').slice(0, 2)).toEqual(['🦐', '🦀']);
+});

@@ -1,44 +1,25 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { Catch } from '@domain/records/collections';
-import { getLocalDate } from '@domain/time/localDates';
 import { formatDay } from '@domain/time/timeText';
-import { useServices } from '@/services/ServicesContext';
-import { useNow } from '@/ui/hooks/useNow';
+import { useToday } from '@/ui/hooks/useToday';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeading } from '@/ui/List';
 import { RecordList } from '@/ui/RecordList';
 import { Sheet } from '@/ui/Sheet';
-import { EmptyState } from '@/ui/States';
 import { findDayAtIndex, formatCatchCount, listLogPages } from '../catchLog';
 import { openNewCatch } from '../catchRoutes';
 import { useFilteredCatches } from '../hooks/useFilteredCatches';
 import { CatchFilterBar } from './CatchFilterBar';
 import { CatchRow } from './CatchRow';
-import { NoCatches } from './NoCatches';
+import { NoCatches, NoMatchingCatches } from './NoCatches';
 
 const PRELOAD_SCREEN_COUNT = 3;
 
-function NoMatches({ onClearFilters }: { onClearFilters(): void }) {
-  return (
-    <EmptyState
-      icon="filter-variant"
-      title="No matching catches"
-      message="No catch fits these filters."
-      action={{ label: 'Clear Filters', onPress: onClearFilters }}
-    />
-  );
-}
+type ListProps = { catches: readonly Catch[]; emptyState: ReactElement };
 
-function CatchList({
-  catches,
-  emptyState,
-}: {
-  catches: readonly Catch[];
-  emptyState: ReactElement;
-}) {
-  const { clock } = useServices();
-  const today = getLocalDate(useNow(), clock.getTimeZone());
+function CatchList({ catches, emptyState }: ListProps) {
+  const today = useToday();
   const [pageCount, setPageCount] = useState(1);
   const rows = useMemo(() => listLogPages(catches, pageCount), [catches, pageCount]);
 
@@ -81,7 +62,9 @@ export function CatchLogScreen() {
         // A new filter starts at the top of the list.
         key={JSON.stringify(filter)}
         catches={matches}
-        emptyState={hasCatches ? <NoMatches onClearFilters={() => setFilter({})} /> : <NoCatches />}
+        emptyState={
+          hasCatches ? <NoMatchingCatches onClearFilters={() => setFilter({})} /> : <NoCatches />
+        }
       />
     </Sheet>
   );

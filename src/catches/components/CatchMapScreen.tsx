@@ -12,7 +12,7 @@ import type { CatchFilter } from '../catchLog';
 import { useCatchMarkerLayer } from '../hooks/useCatchMarkerLayer';
 import { useFilteredCatches } from '../hooks/useFilteredCatches';
 import { CatchFilterBar } from './CatchFilterBar';
-import { NoCatches } from './NoCatches';
+import { NoCatches, NoMatchingCatches } from './NoCatches';
 
 function CatchMap({ catches, filter }: { catches: readonly Catch[]; filter: CatchFilter }) {
   const camera = useMapCamera(() => fitRegionToPositions(catches));
@@ -42,11 +42,11 @@ export function CatchMapScreen() {
       subtitle={hasCatches ? countText : undefined}
       toolbar={hasCatches && <CatchFilterBar filter={filter} onChange={setFilter} />}
     >
-      {hasCatches ? (
+      {matches.length > 0 ? (
         <CatchMap catches={matches} filter={filter} />
       ) : (
         <ScrollBody>
-          <NoCatches />
+          {hasCatches ? <NoMatchingCatches onClearFilters={() => setFilter({})} /> : <NoCatches />}
         </ScrollBody>
       )}
     </Sheet>

@@ -12,3 +12,14 @@ export function NoCatches() {
     />
   );
 }
+
+export function NoMatchingCatches({ onClearFilters }: { onClearFilters(): void }) {
+  return (
+    <EmptyState
+      icon="filter-variant"
+      title="No matching catches"
+      message="No catch fits these filters."
+      action={{ label: 'Clear Filters', onPress: onClearFilters }}
+    />
+  );
+}

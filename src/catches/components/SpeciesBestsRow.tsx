@@ -1,13 +1,13 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { MISSING_VALUE } from '@domain/numberText';
-import type { Catch } from '@domain/records/collections';
 import { formatDate } from '@domain/time/timeText';
+import { joinText } from '@/conditions/calculations/conditionsText';
 import { Chip, Chips } from '@/ui/Chips';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { StatCell, StatGrid } from '@/ui/StatCell';
 import { Text } from '@/ui/Text';
 import { PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { formatCatchCount } from '../catchLog';
+import { sortNewestFirst } from '../catchOrder';
 import { openCatch } from '../catchRoutes';
 import { describeSize } from '../catchText';
 import { getCatchDate } from '../catchTimes';
@@ -16,24 +16,33 @@ import { MEASUREMENTS, type Measurement, type SpeciesBests } from '../personalBe
 // The chips are not virtualized. The Catch Log's filter lists all trophies.
 const MAX_TROPHY_COUNT = 20;
 
-function BestCell({ measurement, bestCatch }: { measurement: Measurement; bestCatch?: Catch }) {
+const MISSING_VALUE_HINTS = { weightLb: 'Add a weight', lengthIn: 'Add a length' };
+
+/** A cell with no value opens the newest catch of the species, in which the user can add one. */
+function BestCell({ measurement, bests }: { measurement: Measurement; bests: SpeciesBests }) {
   const { label, quantity, field } = measurement;
   const { formatQuantity, formatQuantityParts } = useUnits();
-  if (!bestCatch) return <StatCell label={label} value={MISSING_VALUE} />;
+  const bestCatch = bests.bestCatches[field];
+  const valueText = bestCatch && formatQuantity(quantity, bestCatch[field]);
+  const detail = bestCatch ? formatDate(getCatchDate(bestCatch)) : MISSING_VALUE_HINTS[field];
 
-  const dateText = formatDate(getCatchDate(bestCatch));
+  function openBestCatch() {
+    const catchRecord = bestCatch ?? sortNewestFirst(bests.catches)[0];
+    if (catchRecord) openCatch(catchRecord);
+  }
+
   return (
     <Pressable
       role="button"
-      aria-label={`${label} ${bestCatch.species}, ${formatQuantity(quantity, bestCatch[field])}, ${dateText}`}
-      onPress={() => openCatch(bestCatch)}
+      aria-label={joinText([`${label} ${bests.name}`, valueText, detail], ', ')}
+      onPress={openBestCatch}
       style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
       <View aria-hidden style={styles.cell}>
         <StatCell
           label={label}
-          detail={dateText}
-          {...formatQuantityParts(quantity, bestCatch[field])}
+          detail={detail}
+          {...formatQuantityParts(quantity, bestCatch?.[field])}
         />
       </View>
     </Pressable>
@@ -48,15 +57,11 @@ export function SpeciesBestsRow({ bests }: { bests: SpeciesBests }) {
         <Text role="heading" variant="headline" style={styles.name}>
           {bests.name}
         </Text>
-        <Text variant="caption">{formatCatchCount(bests.catchCount)}</Text>
+        <Text variant="caption">{formatCatchCount(bests.catches.length)}</Text>
       </View>
       <StatGrid>
         {MEASUREMENTS.map((measurement) => (
-          <BestCell
-            key={measurement.field}
-            measurement={measurement}
-            bestCatch={bests.bestCatches[measurement.field]}
-          />
+          <BestCell key={measurement.field} measurement={measurement} bests={bests} />
         ))}
       </StatGrid>
       {bests.trophies.length > 0 && (

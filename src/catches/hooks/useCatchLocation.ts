@@ -3,7 +3,8 @@ import type { Position } from '@domain/geo';
 import { requestUserFix, type FixFailure } from '@/map/userLocation';
 import { useAppStore } from '@/store/StoreContext';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
-import { createCatchLocation, type CatchLocation, type CatchValues } from '../catchActions';
+import { createCatchLocation, type CatchValues } from '../catchActions';
+import type { CatchLocation } from '../catchSpots';
 
 export type GpsStatus = 'idle' | 'locating' | FixFailure;
 

@@ -5,6 +5,7 @@ import type { MarkerLayer } from '@/map/hooks/useMarkerGroups';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/store/useRecords';
 import { useUnits } from '@/ui/hooks/useUnits';
+import { sortNewestFirst } from '../catchOrder';
 import { openCatch } from '../catchRoutes';
 import { describeSize } from '../catchText';
 import { formatCatchTime, getCatchDate } from '../catchTimes';
@@ -30,6 +31,7 @@ export function useCatchMarkerLayer(isShown = true): MarkerLayer<Catch> {
     }),
     getClusterColor: (members) =>
       members.some(({ isPersonalBest }) => isPersonalBest) ? 'personalBests' : undefined,
+    sortItems: sortNewestFirst,
     onPressItem: openCatch,
   };
 }

@@ -5,8 +5,9 @@ import { filterCatches, formatCatchCount, type CatchFilter } from '../catchLog';
 
 export function useFilteredCatches() {
   const catches = useRecords('catches');
+  const spots = useRecords('spots');
   const [filter, setFilter] = useState<CatchFilter>({});
-  const matches = useMemo(() => filterCatches(catches, filter), [catches, filter]);
+  const matches = useMemo(() => filterCatches(catches, filter, spots), [catches, filter, spots]);
   const totalText = formatCatchCount(catches.length);
   const countText =
     matches.length < catches.length ? `${formatNumber(matches.length)} of ${totalText}` : totalText;

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useRecords } from '@/store/useRecords';
+import { useToday } from '@/ui/hooks/useToday';
 import {
   listSpeciesOptions,
   listSuggestedSpecies,
@@ -12,10 +13,18 @@ export function useSuggestions(field: SuggestionField): string[] {
   return useMemo(() => listSuggestions(catches, field), [catches, field]);
 }
 
+/** `suggestedNames` begins with the target species of today's plans. */
 export function useSpeciesSuggestions() {
   const catches = useRecords('catches');
-  return useMemo(
-    () => ({ suggestedNames: listSuggestedSpecies(catches), options: listSpeciesOptions(catches) }),
-    [catches],
-  );
+  const plans = useRecords('plans');
+  const today = useToday();
+  return useMemo(() => {
+    const targetNames = plans
+      .filter(({ date }) => date === today)
+      .flatMap(({ species }) => species ?? []);
+    return {
+      suggestedNames: listSuggestedSpecies(catches, targetNames),
+      options: listSpeciesOptions(catches),
+    };
+  }, [catches, plans, today]);
 }

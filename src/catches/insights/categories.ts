@@ -1,9 +1,10 @@
 import { calculateMoonPhase } from '@domain/astronomy/moonPhase';
 import { DAY_MS } from '@domain/durations';
-import { normalizeSearchText } from '@domain/searchText';
 import type { LocalDate } from '@domain/time/localDates';
 import { MONTH_NAMES } from '@domain/time/timeText';
 import { convertToDisplay, getUnitSymbol, type UnitSystem } from '@domain/units';
+import { groupItems } from '../groupItems';
+import { getEntryKey } from '../suggestions';
 import type { CatchSample } from './catchSamples';
 
 /** One bar of a chart. A sample that lacks the chart's value is in none of its categories. */
@@ -34,32 +35,17 @@ const TEMPERATURE_BIN_WIDTHS: Record<UnitSystem, number> = { imperial: 5, metric
 // Calculating the moon's phase would otherwise dominate the cost of a long log.
 const moonLabelIndexesByDate = new Map<LocalDate, number>();
 
-function groupSamples<Key>(
-  samples: readonly CatchSample[],
-  getKey: (sample: CatchSample) => Key | undefined,
-): Map<Key, CatchSample[]> {
-  const groups = new Map<Key, CatchSample[]>();
-  for (const sample of samples) {
-    const key = getKey(sample);
-    if (key === undefined) continue;
-    const group = groups.get(key);
-    if (group) group.push(sample);
-    else groups.set(key, [sample]);
-  }
-  return groups;
-}
-
 function groupByLabelIndex(
   samples: readonly CatchSample[],
   labels: string[],
   getIndex: (sample: CatchSample) => number,
 ): Category[] {
-  const groups = groupSamples(samples, getIndex);
+  const groups = groupItems(samples, getIndex);
   return labels.map((label, index) => ({ label, samples: groups.get(index) ?? [] }));
 }
 
 export function groupByTideStage(samples: readonly CatchSample[]): Category[] {
-  const groups = groupSamples(samples, ({ tideStage }) => tideStage);
+  const groups = groupItems(samples, ({ tideStage }) => tideStage);
   return TIDE_STAGES.map(({ stage, label }) => ({ label, samples: groups.get(stage) ?? [] }));
 }
 
@@ -96,7 +82,7 @@ export function groupByWaterTemperature(
   const binWidth = TEMPERATURE_BIN_WIDTHS[units];
   const getBinIndex = (sstF: number) =>
     Math.floor(convertToDisplay('temperature', sstF, units) / binWidth);
-  const groups = groupSamples(samples, ({ sstF }) =>
+  const groups = groupItems(samples, ({ sstF }) =>
     sstF === undefined ? undefined : getBinIndex(sstF),
   );
   if (groups.size === 0) return [];
@@ -115,9 +101,8 @@ export function groupByWaterTemperature(
 /** Lists the baits by descending count, each in the spelling of its first sample. */
 export function groupByBait(samples: readonly CatchSample[]): Category[] {
   const categories = new Map<string, Category>();
-  for (const [spelling, group] of groupSamples(samples, ({ bait }) => bait)) {
-    // A name that consists of symbols is normalized to empty text.
-    const key = normalizeSearchText(spelling) || spelling;
+  for (const [spelling, group] of groupItems(samples, ({ bait }) => bait)) {
+    const key = getEntryKey(spelling);
     const category = categories.get(key) ?? { label: spelling, samples: [] };
     categories.set(key, { ...category, samples: category.samples.concat(group) });
   }

@@ -1,7 +1,8 @@
 import { createSearchKey } from '@domain/searchText';
+import { groupItems } from '../groupItems';
 import { SPECIES_ALIASES } from './speciesAliases';
 
-export type SpeciesGroup<Item> = { key: string; name: string; items: Item[] };
+type SpeciesGroup<Item> = { key: string; name: string; items: Item[] };
 
 let listedNamesByKey: Map<string, string> | undefined;
 
@@ -34,16 +35,11 @@ export function getSpeciesKey(text: string): string {
   return key;
 }
 
-/** Groups, and the items in each, have the order of `items`. */
+/** Returns the largest group first. The items of a group have the order of `items`. */
 export function groupBySpecies<Item extends { species: string }>(
   items: readonly Item[],
 ): SpeciesGroup<Item>[] {
-  const groups = new Map<string, SpeciesGroup<Item>>();
-  for (const item of items) {
-    const key = getSpeciesKey(item.species);
-    const group = groups.get(key);
-    if (group) group.items.push(item);
-    else groups.set(key, { key, name: getSpeciesName(item.species), items: [item] });
-  }
-  return [...groups.values()];
+  return [...groupItems(items, ({ species }) => getSpeciesKey(species))]
+    .map(([key, group]) => ({ key, name: getSpeciesName(group[0].species), items: group }))
+    .sort((first, second) => second.items.length - first.items.length);
 }

@@ -24,6 +24,8 @@ export type MarkerLayer<Item> = MarkerGlyph & {
   describeItem(item: Item): ItemDescription;
   /** Overrides `color` for one cluster. */
   getClusterColor?(items: Item[]): ThemeColor | undefined;
+  /** Orders the list of the items at one position. The default order is by label. */
+  sortItems?(items: Item[]): Item[];
   onPressItem(item: Item): void;
 };
 
@@ -55,6 +57,7 @@ export function useMarkerGroups<Item extends MapItem>(layer: MarkerLayer<Item>):
   }
 
   function listChoices(members: Item[]): MarkerChoice[] {
+    if (layer.sortItems) return layer.sortItems(members).map(createChoice);
     const collator = new Intl.Collator('en-US', { numeric: true });
     return members.map(createChoice).sort((a, b) => collator.compare(a.title, b.title));
   }

@@ -15,12 +15,8 @@ import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { useNow } from '@/ui/hooks/useNow';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
-import {
-  catchFormSchema,
-  saveCatchEdits,
-  type CatchLocation,
-  type CatchValues,
-} from '../../catchActions';
+import { catchFormSchema, saveCatchEdits, type CatchValues } from '../../catchActions';
+import type { CatchLocation } from '../../catchSpots';
 import { getCatchTimeZone } from '../../catchTimes';
 import { useEditorPosition } from '../../hooks/useCatchLocation';
 import { useSuggestions } from '../../hooks/useSuggestions';

@@ -4,9 +4,8 @@ import { useRecords } from '@/store/useRecords';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Sheet } from '@/ui/Sheet';
-import { EmptyState } from '@/ui/States';
 import { CatchFilterBar } from '../../components/CatchFilterBar';
-import { NoCatches } from '../../components/NoCatches';
+import { NoCatches, NoMatchingCatches } from '../../components/NoCatches';
 import { useFilteredCatches } from '../../hooks/useFilteredCatches';
 import { indexCatchConditions } from '../../snapshots/snapshotLookup';
 import { calculateInsights } from '../calculateInsights';
@@ -36,9 +35,7 @@ export function InsightsScreen() {
   function renderContent() {
     if (!hasCatches) return <NoCatches />;
     if (matches.length > 0) return <Insights catches={matches} />;
-    return (
-      <EmptyState icon="filter-variant" title="No matching catches" message="Remove a filter." />
-    );
+    return <NoMatchingCatches onClearFilters={() => setFilter({})} />;
   }
 
   return (

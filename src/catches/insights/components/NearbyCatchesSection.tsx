@@ -17,7 +17,6 @@ const ADDITIONAL_ROW_COUNT = 10;
 /** Returns text such as "8 Redfish, 3 Snook". */
 function describeSpeciesCounts(catches: readonly Catch[]): string {
   return groupBySpecies(catches)
-    .sort((a, b) => b.items.length - a.items.length)
     .map(({ name, items }) => `${formatNumber(items.length)} ${name}`)
     .join(', ');
 }

@@ -1,0 +1,15 @@
+/** Groups `items` by key, keeping their order. Items whose key is undefined are omitted. */
+export function groupItems<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key | undefined,
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (key === undefined) continue;
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
