@@ -57,7 +57,7 @@ async function createDevice(providers = {}) {
       tideExtremes: createFixedProvider(TIDE_EXTREMES),
       tideCurve: createFixedProvider({ startMs: 0, stepMs: HOUR_MS, heightsFt: [0, 0] }),
       advisories: createFixedProvider([]),
-      marineForecast: createFixedProvider({ headlines: [], periods: [] }),
+      marineForecast: createFixedProvider({ headlines: [], periods: [] }, NOW_MS),
       ...providers,
     },
   });
@@ -206,7 +206,7 @@ describe('Planner', () => {
 
     await pressButton(/Copy from catch/);
 
-    expect((await screen.findAllByText(/· Bait \d/))[0]).toHaveTextContent(/Bait 2/);
+    expect((await screen.findAllByText(/^Bait \d\s+\w{3} \d/))[0]).toHaveTextContent(/Bait 2/);
   });
 
   test('saves an unsaved point as a spot together with its plan', async () => {
@@ -292,6 +292,26 @@ describe('Best Times', () => {
     await expectPlans(device, []);
   });
 
+  test('ranks only Saturday and Sunday for the weekend', async () => {
+    await renderApp(await createDevice(), `/best-times?${SPOT_QUERY}`);
+
+    await pressButton('Weekend');
+
+    await waitFor(() =>
+      expect(screen.getAllByRole('button', { name: /^Plan (Sat|Sun) / })).toHaveLength(4),
+    );
+  });
+
+  test('says why the chosen day has no window', async () => {
+    const advisories = createFixedProvider([{ id: '1', event: 'Gale Warning', description: '' }]);
+    await renderApp(await createDevice({ advisories }), `/best-times?${SPOT_QUERY}`);
+
+    await pressButton('Sun');
+
+    await screen.findByText('No window on Sun');
+    expect(await screen.findByText('24 hours under an advisory')).toBeOnTheScreen();
+  });
+
   test('suggests a spot name when planning a window at an unsaved point', async () => {
     await renderApp(await createDevice(), `/best-times?${POINT_QUERY}`);
 
@@ -321,17 +341,17 @@ describe('Best Times', () => {
     expect(screen.queryAllByRole('button', { name: PLAN_WINDOW_LABEL })).toEqual([]);
   });
 
-  test('marks every window when advisories are unknown', async () => {
-    await renderApp(
-      await createDevice({ advisories: failingProvider }),
-      `/best-times?${SPOT_QUERY}`,
-    );
+  test.each(['advisories', 'marineForecast'])(
+    'marks every window as unchecked when the %s provider fails',
+    async (type) => {
+      await renderApp(await createDevice({ [type]: failingProvider }), `/best-times?${SPOT_QUERY}`);
 
-    await screen.findByText('Advisories unavailable');
-    const windowButtons = await findWindowButtons();
+      await screen.findByText('Advisories unavailable');
+      const windowButtons = await findWindowButtons();
 
-    expect(screen.getAllByText('Advisories not checked')).toHaveLength(windowButtons.length);
-  });
+      expect(screen.getAllByText('Advisories not checked')).toHaveLength(windowButtons.length);
+    },
+  );
 
   test('asks to reconnect when offline with no saved forecast', async () => {
     const device = await createDevice();

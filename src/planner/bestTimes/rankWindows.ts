@@ -36,13 +36,14 @@ function calculateScore({ hours }: FishingWindow, limits: Limits): number {
 function listEligibleWindows(allHours: readonly AssessedHour[]): FishingWindow[] {
   return allHours.flatMap(({ startMs }, index) => {
     const hours = allHours.slice(index, index + WINDOW_HOUR_COUNT);
-    const isEligible =
-      hours.length === WINDOW_HOUR_COUNT && hours.every(({ status }) => status === 'withinLimits');
-    return isEligible ? { startMs, endMs: startMs + WINDOW_HOUR_COUNT * HOUR_MS, hours } : [];
+    const endMs = startMs + WINDOW_HOUR_COUNT * HOUR_MS;
+    const isContiguous = hours[WINDOW_HOUR_COUNT - 1]?.endMs === endMs;
+    const isEligible = isContiguous && hours.every(({ status }) => status === 'withinLimits');
+    return isEligible ? { startMs, endMs, hours } : [];
   });
 }
 
-/** Returns the best few windows in the consecutive `hours`, best first. The earlier wins a tie. */
+/** Returns the best few windows in the ordered `hours`, best first. The earlier wins a tie. */
 export function rankWindows(hours: readonly AssessedHour[], limits: Limits): FishingWindow[] {
   const candidates = listEligibleWindows(hours)
     .map((window) => ({ window, score: calculateScore(window, limits) }))

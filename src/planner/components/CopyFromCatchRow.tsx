@@ -3,7 +3,6 @@ import type { Catch } from '@domain/records/collections';
 import { getSnapshot, getSnapshotSubject } from '@/catches/snapshots/snapshotLookup';
 import { getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
-import { useRecords } from '@/store/useRecords';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
@@ -14,7 +13,6 @@ import { CatchPicker } from './CatchPicker';
 export function CopyFromCatchRow({ editor }: { editor: EditorState<PlanValues> }) {
   const store = useAppStore();
   const { units } = useUnits();
-  const hasCatches = useRecords('catches').length > 0;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const currentValues = {
     species: useFieldValue(editor, 'species'),
@@ -40,9 +38,8 @@ export function CopyFromCatchRow({ editor }: { editor: EditorState<PlanValues> }
         icon="fish"
         iconColor="catches"
         title="Copy from catch"
-        subtitle={hasCatches ? 'Its bait, technique and conditions' : 'Log a catch first'}
+        subtitle="Its bait, technique and conditions"
         hasChevron
-        isDisabled={!hasCatches}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && <CatchPicker onSelect={copyCatch} onClose={() => setIsPickerOpen(false)} />}

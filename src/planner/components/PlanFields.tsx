@@ -5,7 +5,7 @@ import { useSuggestions } from '@/catches/hooks/useSuggestions';
 import { DayConditions } from '@/conditions/components/DayConditions';
 import { useSortedSpots } from '@/spots/hooks/useSortedSpots';
 import type { SpotValues } from '@/spots/spotActions';
-import { useRecord } from '@/store/useRecords';
+import { useRecord, useRecords } from '@/store/useRecords';
 import { SegmentedField, SelectField } from '@/ui/forms/ChoiceFields';
 import { DateField } from '@/ui/forms/DateFields';
 import { TextField } from '@/ui/forms/TextField';
@@ -44,6 +44,7 @@ export function PlanFields({ editor, newSpot }: Props) {
   const isNewSpot = spotId === NEW_SPOT_ID;
   const spot = isNewSpot ? newSpot : savedSpot;
   const spotOptions = useSpotOptions(spotId, newSpot !== undefined);
+  const hasCatches = useRecords('catches').length > 0;
   const baits = useSuggestions('bait');
   const techniques = useSuggestions('technique');
 
@@ -64,7 +65,7 @@ export function PlanFields({ editor, newSpot }: Props) {
         )}
       </Section>
       <Section>
-        <CopyFromCatchRow editor={editor} />
+        {hasCatches && <CopyFromCatchRow editor={editor} />}
         <SpeciesField editor={editor} name="species" label="Target species" />
         <TextField editor={editor} name="bait" label="Bait" suggestions={baits} />
         <TextField editor={editor} name="technique" label="Technique" suggestions={techniques} />

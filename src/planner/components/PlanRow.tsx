@@ -25,10 +25,18 @@ const OTHER_OUTCOMES: Record<Outcome, [Outcome, Outcome]> = {
   fail: ['success', 'pending'],
 };
 
+function DetailLine({ text }: { text?: string }) {
+  if (!text) return null;
+  return (
+    <Text variant="caption" color="tertiaryText" numberOfLines={1}>
+      {text}
+    </Text>
+  );
+}
+
 export function PlanRow({ plan, today }: { plan: PlanEntry; today: LocalDate }) {
   const store = useAppStore();
   const spot = useRecord('spots', plan.spotId);
-  const details = joinText([plan.bait, plan.technique]) || plan.conditionsNote;
   const outcomeChange = useAction('Couldn’t save the outcome', (outcome: Outcome) =>
     updateRecord(store, 'plans', plan.id, { outcome }),
   );
@@ -53,11 +61,8 @@ export function PlanRow({ plan, today }: { plan: PlanEntry; today: LocalDate }) 
       trailing={<Chip label={OUTCOME_LABELS[plan.outcome]} hasMenu onPress={showOutcomeMenu} />}
       onPress={() => openPlan(plan.id)}
     >
-      {!!details && (
-        <Text variant="caption" color="tertiaryText" numberOfLines={1}>
-          {details}
-        </Text>
-      )}
+      <DetailLine text={joinText([plan.bait, plan.technique])} />
+      <DetailLine text={plan.conditionsNote} />
     </Row>
   );
 }

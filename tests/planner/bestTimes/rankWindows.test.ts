@@ -40,6 +40,11 @@ describe('eligibility', () => {
     expect(rankStartHours({}, { advisoryRanges })).toEqual([]);
   });
 
+  test('rejects a window that spans omitted hours', () => {
+    const hours = buildAssessedHours({});
+    expect(rankWindows([hours[0], hours[1], hours[20]], LIMITS)).toEqual([]);
+  });
+
   test('accepts a window that begins when an advisory ends', () => {
     const advisoryRanges = [{ startMs: 0, endMs: 21 * HOUR_MS }];
     expect(rankStartHours({}, { advisoryRanges })).toEqual([21]);

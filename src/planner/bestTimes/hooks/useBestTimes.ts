@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { Position } from '@domain/geo';
-import { createAdvisoryReport } from '@/conditions/calculations/advisories';
+import { createAdvisoryReport, hasRecentForecast } from '@/conditions/calculations/advisories';
 import { getDayRange } from '@/conditions/calculations/dayRange';
 import { FORECAST_DAY_COUNT } from '@/conditions/calculations/forecastDays';
 import { useLocationTime } from '@/conditions/hooks/useLocationTime';
@@ -11,6 +11,7 @@ import { useZoneConditions } from '@/conditions/hooks/useZoneConditions';
 import { useProfile } from '@/store/profile';
 import { listAdvisoryRanges } from '../advisoryRanges';
 import { assessHours } from '../assessHours';
+import { ANY_DAY, filterHoursByDay } from '../dayFilters';
 import type { Limits } from '../limits';
 import { rankWindows } from '../rankWindows';
 import { sampleHours } from '../sampleHours';
@@ -20,6 +21,7 @@ export type BestTimes = ReturnType<typeof useBestTimes>;
 /** Loads the conditions at `position` and ranks the seven days that begin today. */
 export function useBestTimes(position: Position, tideStationId?: string) {
   const limits: Limits = useProfile();
+  const [dayFilter, setDayFilter] = useState(ANY_DAY);
   const time = useLocationTime(position);
   const { nowMs, today, timeZone } = time;
   const { lat, lon } = position;
@@ -44,10 +46,26 @@ export function useBestTimes(position: Position, tideStationId?: string) {
     const { isCurrent } = createAdvisoryReport(advisoriesEntry, nowMs);
     const advisoryRanges = listAdvisoryRanges(advisoriesEntry, forecastEntry, nowMs);
     const hours = assessHours(sampledHours, { limits, advisoryRanges, nowMs });
-    // A neighboring zone without advisories says nothing about this point.
-    const areAdvisoriesKnown = isCurrent && !isNearby;
-    return { hours, windows: rankWindows(hours, limits), areAdvisoriesKnown };
-  }, [sampledHours, advisoriesEntry, forecastEntry, isNearby, limits, nowMs]);
+    // A neighboring zone says nothing about this point, and a missing forecast can hide a headline.
+    const areAdvisoriesKnown = isCurrent && !isNearby && hasRecentForecast(forecastEntry, nowMs);
+    const selectedHours = filterHoursByDay(hours, dayFilter, timeZone);
+    return {
+      hours,
+      selectedHours,
+      windows: rankWindows(selectedHours, limits),
+      areAdvisoriesKnown,
+    };
+  }, [sampledHours, advisoriesEntry, forecastEntry, isNearby, limits, nowMs, dayFilter, timeZone]);
 
-  return { ...ranking, limits, time, marine, tideStation, tide, zoneConditions };
+  return {
+    ...ranking,
+    dayFilter,
+    setDayFilter,
+    limits,
+    time,
+    marine,
+    tideStation,
+    tide,
+    zoneConditions,
+  };
 }
