@@ -5,6 +5,9 @@ import { fitRegionToPositions, getAspectRatio, getViewCenter, LON_SPANS } from '
 // Markers within this span overlap even in the narrowest view.
 const INSEPARABLE_LON_SPAN = LON_SPANS.min / 5;
 
+// Keeps the outermost markers clear of the buttons along the sides of the map.
+const CONTROLS_MARGIN_FACTOR = 1.5;
+
 /** Zooms in on `positions`. Returns false, without moving, if they fit in `minLonSpan`. */
 export function expandCluster(
   camera: MapCamera,
@@ -20,7 +23,7 @@ export function expandCluster(
   const isFullyZoomedIn = region.lonSpan < LON_SPANS.min * 1.5;
   if (isFullyZoomedIn || Math.max(width, height) < minLonSpan) return false;
 
-  const lonSpan = Math.min(Math.max(width, height), region.lonSpan / 2);
+  const lonSpan = Math.min(Math.max(width, height) * CONTROLS_MARGIN_FACTOR, region.lonSpan / 2);
   showPosition(camera, getViewCenter(fittedRegion), lonSpan);
   return true;
 }

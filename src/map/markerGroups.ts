@@ -26,22 +26,26 @@ export type MarkerStack = [MarkerGroup, ...MarkerGroup[]];
 // About 36 points.
 const OVERLAP_WIDTH_FRACTION = 0.095;
 
-/** Adds each group to the first earlier group of another kind that overlaps it in `region`. */
+/** Adds each group to the nearest earlier group of another kind that overlaps it in `region`. */
 export function stackMarkerGroups(
   groups: readonly MarkerGroup[],
   region: MapRegion,
 ): MarkerStack[] {
-  const overlapDeg = region.lonSpan * OVERLAP_WIDTH_FRACTION;
   const anchors: { lon: number; y: number; stack: MarkerStack }[] = [];
   for (const group of groups) {
     const { lat, lon } = group.position;
     const y = convertLatToMercatorY(lat);
-    const anchor = anchors.find(
-      (other) =>
-        other.stack[0].kind !== group.kind &&
-        Math.hypot(normalizeLon(other.lon - lon), other.y - y) < overlapDeg,
-    );
-    if (anchor) anchor.stack.push(group);
+    let nearestStack: MarkerStack | undefined;
+    let nearestDistanceDeg = region.lonSpan * OVERLAP_WIDTH_FRACTION;
+    for (const anchor of anchors) {
+      if (anchor.stack[0].kind === group.kind) continue;
+      const distanceDeg = Math.hypot(normalizeLon(anchor.lon - lon), anchor.y - y);
+      if (distanceDeg < nearestDistanceDeg) {
+        nearestStack = anchor.stack;
+        nearestDistanceDeg = distanceDeg;
+      }
+    }
+    if (nearestStack) nearestStack.push(group);
     else anchors.push({ lon, y, stack: [group] });
   }
   return anchors.map(({ stack }) => stack);

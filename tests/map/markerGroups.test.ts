@@ -26,6 +26,16 @@ test('groups a marker apart stay separate', () => {
   ).toEqual(['spots', 'catches']);
 });
 
+test('a group joins the nearest of two that it overlaps', () => {
+  expect(
+    listStackedKinds([
+      ['spots', -73],
+      ['spots', -73.08],
+      ['catches', -73.08],
+    ]),
+  ).toEqual(['spots', 'spots,catches']);
+});
+
 test('groups overlap across the antimeridian', () => {
   expect(
     listStackedKinds([

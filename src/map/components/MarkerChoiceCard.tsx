@@ -5,12 +5,9 @@ import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Separator } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { MarkerChoice } from '../markerGroups';
-
-// Leaves the columns of floating buttons uncovered.
-const SIDE_MARGIN = SCREEN_MARGIN + MIN_TARGET_SIZE + 4;
 
 type Props = { choices: MarkerChoice[]; onClose(): void };
 
@@ -52,10 +49,12 @@ export function MarkerChoiceCard({ choices, onClose }: Props) {
 const styles = StyleSheet.create({
   card: {
     position: 'absolute',
+    // Above the map's controls, which are later siblings.
+    zIndex: 1,
     top: '22%',
-    left: SIDE_MARGIN,
-    right: SIDE_MARGIN,
-    maxHeight: '42%',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    maxHeight: '44%',
     padding: 0,
     paddingBottom: 12,
   },

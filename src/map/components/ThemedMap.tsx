@@ -40,20 +40,22 @@ export function ThemedMap({ camera, onPress, onCameraMove, ...mapProps }: Props)
   }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <MapContext value={context}>
-        <MapView
-          {...mapProps}
-          ref={setView}
-          initialRegion={initialRegion}
-          themeMode={mode}
-          showsUserLocation={!mapProps.isStatic && permission === 'granted'}
-          onPress={handlePress}
-          onCameraMove={onCameraMove && ((region) => onCameraMove(camera.target ?? region))}
-          onRegionChange={handleCameraStop}
-        />
-      </MapContext>
+    <>
+      <View style={StyleSheet.absoluteFill}>
+        <MapContext value={context}>
+          <MapView
+            {...mapProps}
+            ref={setView}
+            initialRegion={initialRegion}
+            themeMode={mode}
+            showsUserLocation={!mapProps.isStatic && permission === 'granted'}
+            onPress={handlePress}
+            onCameraMove={onCameraMove && ((region) => onCameraMove(camera.target ?? region))}
+            onRegionChange={handleCameraStop}
+          />
+        </MapContext>
+      </View>
       {choices && <MarkerChoiceCard choices={choices} onClose={() => setChoices(null)} />}
-    </View>
+    </>
   );
 }

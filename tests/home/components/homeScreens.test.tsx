@@ -2,13 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
-import {
-  fillField,
-  findMap,
-  pressButton,
-  pressDialogButton,
-  renderApp,
-} from '@tests/support/renderApp';
+import { findMap, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 import { saveHomeRegion } from '@/account/homeRegion';
 import { RemoteError } from '@/services/RemoteError';
 import { getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
@@ -170,7 +164,7 @@ describe('Spot Detail', () => {
   test('"Log catch here" saves a catch at the spot', async () => {
     await renderApp(device, SPOT_URL);
     await pressButton('Log catch here');
-    await fillField('Species', 'Cobia');
+    await pressButton('Redfish');
     await pressButton('Save');
 
     await waitFor(() =>
