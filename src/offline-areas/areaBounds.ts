@@ -15,7 +15,7 @@ export const MAX_AREA_WIDTH_NM = 150;
 export const FRAME_FRACTION = 0.9;
 
 /** Returns the largest square in the middle of `region`, with its side multiplied by `scale`. */
-export function createSquareRegion(region: MapRegion, scale = 1): MapRegion {
+function createSquareRegion(region: MapRegion, scale: number): MapRegion {
   const lonSpan = region.lonSpan * Math.min(getAspectRatio(region), 1) * scale;
   return createRegion(getViewCenter(region), lonSpan, { aspectRatio: 1 });
 }
@@ -32,6 +32,14 @@ export function calculateWidthNm({ south, north, west }: Bounds): number {
 
 export function isAreaTooLarge(bounds: Bounds): boolean {
   return Math.round(calculateWidthNm(bounds)) > MAX_AREA_WIDTH_NM;
+}
+
+/** Returns the middle square of `region`, zoomed in if its frame would be too large to save. */
+export function createFramingRegion(region: MapRegion): MapRegion {
+  let square = createSquareRegion(region, 1);
+  while (isAreaTooLarge(getRegionBounds(square)))
+    square = createSquareRegion(square, FRAME_FRACTION);
+  return square;
 }
 
 export function getAreaCenter(bounds: Bounds): Position {

@@ -1,7 +1,7 @@
 import { formatNumber } from '@domain/numberText';
 import { formatAge } from '@domain/time/timeText';
-import { convertToDisplay, getUnitSymbol, type UnitSystem } from '@domain/units';
-import { joinText } from '@/conditions/calculations/conditionsText';
+import type { UnitSystem } from '@domain/units';
+import { formatRoundedQuantity, joinText } from '@/conditions/calculations/conditionsText';
 import { FORECAST_DURATION_MS } from '@/conditions/calculations/forecast';
 import { PART_NAMES } from './areaParts';
 import {
@@ -27,8 +27,7 @@ export function formatFileSize(sizeBytes: number): string {
 }
 
 export function formatWidth(widthNm: number, units: UnitSystem): string {
-  const width = convertToDisplay('distance', widthNm, units);
-  return `${formatNumber(width)} ${getUnitSymbol('distance', units)}`;
+  return formatRoundedQuantity('distance', widthNm, units);
 }
 
 export function formatProgress(parts: readonly AreaPart[]): string {

@@ -2,6 +2,7 @@ import { calculateDistanceNm } from '@domain/geo';
 import { createRegion } from '@/map/regions';
 import {
   calculateWidthNm,
+  createFramingRegion,
   getAreaCenter,
   getFramedBounds,
   isAreaTooLarge,
@@ -37,3 +38,11 @@ test.each([
 ])('an area of %d° of latitude is too large: %s', (latSpan, expected) => {
   expect(isAreaTooLarge({ south: 0, west: 0, north: latSpan, east: latSpan })).toBe(expected);
 });
+
+test.each([4, 30, 80])(
+  'framing from a view %d° wide starts with an area that can be saved',
+  (lonSpan) => {
+    const region = createFramingRegion(createRegion(CENTER, lonSpan));
+    expect(isAreaTooLarge(getFramedBounds(region))).toBe(false);
+  },
+);

@@ -1,9 +1,12 @@
 import { formatNumber } from '@domain/numberText';
 import { formatAge } from '@domain/time/timeText';
 import {
+  convertToDisplay,
   formatCompassPoint,
   formatQuantity,
   formatQuantityParts,
+  getUnitSymbol,
+  type Quantity,
   type UnitSystem,
 } from '@domain/units';
 import type { ConditionsEntry } from '../cache/conditionsState';
@@ -62,6 +65,15 @@ export function formatTitleCase(text: string): string {
   return text.replace(/[A-Z']+/g, (word) =>
     UPPERCASE_WORD_PATTERN.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
   );
+}
+
+/** Has no decimals, for an estimate. */
+export function formatRoundedQuantity(
+  quantity: Quantity,
+  value: number,
+  units: UnitSystem,
+): string {
+  return `${formatNumber(convertToDisplay(quantity, value, units))} ${getUnitSymbol(quantity, units)}`;
 }
 
 /** Returns an air temperature such as "74°", for a narrow column. */

@@ -10,7 +10,12 @@ import {
   type ConditionsStatus,
 } from '../cache/conditionsState';
 import { useConditionsSet } from '../cache/useConditions';
-import { describeSource, joinText, type OptionalText } from '../calculations/conditionsText';
+import {
+  describeSource,
+  formatRoundedQuantity,
+  joinText,
+  type OptionalText,
+} from '../calculations/conditionsText';
 import { sampleSstF, type MarinePoint } from '../calculations/marinePoint';
 import { getWaterColorName, sampleOceanColor } from '../calculations/waterColor';
 import { ConditionsSection, MissingDataRow } from './ConditionsSection';
@@ -48,7 +53,7 @@ function SatelliteRow({ icon, label, reading, detail, state = INITIAL_STATE, now
 }
 
 export function WaterSection({ position, point, nowMs }: Props) {
-  const { formatQuantity } = useUnits();
+  const { units, formatQuantity } = useUnits();
   const data = useConditionsSet(LAYERS.map((layer) => getTileKey(layer, 'detail', position)));
   const [sst, chlorophyll, clarity] = data.states;
   const hasImage = data.states.some(({ entry }) => entry);
@@ -73,7 +78,9 @@ export function WaterSection({ position, point, nowMs }: Props) {
     {
       icon: 'eye',
       label: 'Clarity',
-      reading: visibilityFt !== undefined && `About ${formatQuantity('depth', visibilityFt)}`,
+      reading:
+        visibilityFt !== undefined &&
+        `About ${formatRoundedQuantity('depth', visibilityFt, units)}`,
       state: clarity,
     },
   ];

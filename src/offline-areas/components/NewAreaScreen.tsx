@@ -13,7 +13,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Sheet } from '@/ui/Sheet';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import {
-  createSquareRegion,
+  createFramingRegion,
   getFramedBounds,
   isAreaTooLarge,
   MAX_AREA_WIDTH_NM,
@@ -26,7 +26,7 @@ import { NewAreaPanel } from './NewAreaPanel';
 export function NewAreaScreen() {
   const homeRegion = useMapRegion();
   // This map is shorter than the Conditions Map, so that region would zoom it out.
-  const camera = useMapCamera(() => createSquareRegion(homeRegion));
+  const camera = useMapCamera(() => createFramingRegion(homeRegion));
   const spots = useRecords('spots');
   const maxWidth = formatWidth(MAX_AREA_WIDTH_NM, useUnits().units);
   const { region } = useSnapshot(camera.state);
