@@ -26,8 +26,8 @@ export async function captureEmpty(app) {
   await app.openRoute('/conditions?lat=39.74&lon=-104.99');
   await app.captureScreen('spot-detail-inland');
 
-  await app.pressButton('Close');
   await app.page.context().setOffline(true);
+  await app.pressButton('Close');
   await app.openRoute('/conditions?lat=27.5&lon=-82.9');
   await app.captureScreen('spot-detail-offline');
 }

@@ -11,6 +11,7 @@ async function captureLayer(app, screenName) {
 
 export async function captureSeeded(app) {
   await app.signIn();
+  await app.pressButton('Dismiss tip');
   await captureLayer(app, 'sst');
   await app.pressButton('Layers');
   await app.page.getByLabel('Temperature Breaks').last().click();

@@ -166,7 +166,7 @@ describe('with land west of 80.1°W', () => {
   ])('%s ends at the shore', (layerId, tiles) => {
     const layer = OCEAN_LAYERS[layerId];
 
-    const overlays = renderOverlays(layer, tiles, region, layer.needsLandMask ? sstTiles : []);
+    const overlays = renderOverlays(layer, tiles, region, layer.id === 'sst' ? [] : sstTiles);
 
     expect(isColored(overlays, nearshore)).toBe(true);
     expect(isColored(overlays, onshore)).toBe(false);
