@@ -12,9 +12,29 @@ export const METERS_PER_NM = 1852;
 export const NM_PER_DEGREE_LAT = 60;
 
 const DISTANCE_PRECISION_M = 0.01;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function calculateDistanceNm(from: Position, to: Position): number {
   return getDistance(from, to, DISTANCE_PRECISION_M) / METERS_PER_NM;
+}
+
+/** Increases with the great-circle distance, and costs a fraction of `calculateDistanceNm`. */
+function calculateHaversine(from: Position, to: Position): number {
+  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const lonScale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  return latSine * latSine + lonScale * lonSine * lonSine;
+}
+
+/** Returns a copy of `items` with the nearest to `origin` first. */
+export function sortByDistance<Item extends Position>(
+  items: readonly Item[],
+  origin: Position,
+): Item[] {
+  return items
+    .map((item) => ({ item, haversine: calculateHaversine(origin, item) }))
+    .sort((first, second) => first.haversine - second.haversine)
+    .map(({ item }) => item);
 }
 
 /** Returns the initial great-circle bearing in degrees true. */

@@ -4,20 +4,20 @@ const IGNORED_PATTERN = /[\u0300-\u036f.'’‘ʻ`]/g;
 // Everything except digits and the letters of any script.
 const SEPARATOR_PATTERN = /[^a-z0-9\u00df-\u1fff\u3040-\uffff]+/g;
 
-/** Returns lowercase words with no accents or punctuation, separated by single spaces. */
-export function normalizeSearchText(text: string): string {
+function foldCharacters(text: string): string {
   // On Hermes, `normalize` calls into platform code, so ASCII text skips it.
   const decomposedText = NON_ASCII_PATTERN.test(text) ? text.normalize('NFD') : text;
-  return decomposedText
-    .toLowerCase()
-    .replace(IGNORED_PATTERN, '')
-    .replace(SEPARATOR_PATTERN, ' ')
-    .trim();
+  return decomposedText.toLowerCase().replace(IGNORED_PATTERN, '');
+}
+
+/** Returns lowercase words with no accents or punctuation, separated by single spaces. */
+export function normalizeSearchText(text: string): string {
+  return foldCharacters(text).replace(SEPARATOR_PATTERN, ' ').trim();
 }
 
 /** Returns the form of `text` that a matcher tests. It has no spaces, so "u352" finds "U-352". */
 export function createSearchKey(text: string): string {
-  return normalizeSearchText(text).replace(/ /g, '');
+  return foldCharacters(text).replace(SEPARATOR_PATTERN, '');
 }
 
 /** Returns a test for keys that contain every word of `query`. An empty query matches every key. */

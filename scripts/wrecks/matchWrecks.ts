@@ -1,4 +1,10 @@
-import { calculateDistanceNm, METERS_PER_NM, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
+import {
+  calculateDistanceNm,
+  METERS_PER_NM,
+  NM_PER_DEGREE_LAT,
+  sortByDistance,
+  type Position,
+} from '@domain/geo';
 import { normalizeSearchText } from '@domain/searchText';
 import type { Wreck } from '@domain/wrecks';
 
@@ -11,10 +17,10 @@ const OPTIONAL_WORD_PATTERN = /\b(the|uss|uscgc?|cgc|hms|ss|[fmr] ?v|ship|wreck|
 /** Returns the wrecks within `radiusNm` of `center`, nearest first. */
 export function findNearbyWrecks(wrecks: Wreck[], center: Position, radiusNm: number): Wreck[] {
   const radiusDeg = radiusNm / NM_PER_DEGREE_LAT;
-  return wrecks
+  const nearbyWrecks = wrecks
     .filter((wreck) => Math.abs(wreck.lat - center.lat) <= radiusDeg)
-    .filter((wreck) => calculateDistanceNm(center, wreck) <= radiusNm)
-    .sort((a, b) => calculateDistanceNm(center, a) - calculateDistanceNm(center, b));
+    .filter((wreck) => calculateDistanceNm(center, wreck) <= radiusNm);
+  return sortByDistance(nearbyWrecks, center);
 }
 
 function createNameKey(name = ''): string {

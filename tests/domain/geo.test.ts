@@ -1,7 +1,25 @@
-import { calculateBearingDeg, calculateDistanceNm, isInBounds, normalizeLon } from '@domain/geo';
+import {
+  calculateBearingDeg,
+  calculateDistanceNm,
+  isInBounds,
+  normalizeLon,
+  sortByDistance,
+} from '@domain/geo';
 
 test('one degree of latitude is 60 nm', () => {
   expect(calculateDistanceNm({ lat: 27, lon: -83 }, { lat: 28, lon: -83 })).toBeCloseTo(60, 0);
+});
+
+test('sorting by distance takes the shorter direction across the antimeridian', () => {
+  const far = { lat: 52, lon: 179 };
+  const near = { lat: 52, lon: -179.9 };
+  expect(sortByDistance([far, near], { lat: 52, lon: 179.9 })).toEqual([near, far]);
+});
+
+test('sorting by distance allows for the shorter degrees of longitude in the north', () => {
+  const north = { lat: 61, lon: -150 };
+  const east = { lat: 60, lon: -148.5 };
+  expect(sortByDistance([north, east], { lat: 60, lon: -150 })).toEqual([east, north]);
 });
 
 test('the bearing across the antimeridian takes the shorter direction', () => {

@@ -4,7 +4,7 @@ import {
   type CoastalRegion,
 } from '@domain/coastalRegions';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
-import { calculateDistanceNm } from '@domain/geo';
+import { sortByDistance } from '@domain/geo';
 import { DISTRICT_IDS, findDistrictId, type DistrictId } from '@domain/notices/districts';
 import type { Notice, NoticeSource } from '@domain/notices/notice';
 import type { NoticeProvider, NoticeProviders } from '@functions/providers/noticeProvider';
@@ -70,13 +70,11 @@ const SAMPLES: Record<NoticeSource, Sample[]> = {
   ],
 };
 
-const getDistanceNm = (region: CoastalRegion) =>
-  calculateDistanceNm(DEFAULT_COASTAL_REGION, region);
-
 /** Uses the district's regions that are nearest to the sample account's home. */
 function buildNotices(source: NoticeSource, districtId: DistrictId, nowMs: number): Notice[] {
-  const regions = COASTAL_REGIONS.filter((region) => findDistrictId(region) === districtId).sort(
-    (a, b) => getDistanceNm(a) - getDistanceNm(b),
+  const regions = sortByDistance(
+    COASTAL_REGIONS.filter((region) => findDistrictId(region) === districtId),
+    DEFAULT_COASTAL_REGION,
   );
   return SAMPLES[source].map(({ ageHours, title, text, ...fields }, index) => {
     const region: CoastalRegion | undefined = regions[index % regions.length];

@@ -1,19 +1,19 @@
 import { parseCoordinatePair } from '@domain/coordinateText';
-import type { Position } from '@domain/geo';
+import { sortByDistance, type Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
+import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Spot } from '@domain/records/collections';
 import { createSearchKey, createSearchMatcher } from '@domain/searchText';
 import type { Wreck } from '@domain/wrecks';
 
 const MAX_NAME_MATCH_COUNT = 50;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export type SearchResult =
   | { kind: 'coordinates'; target: Position }
   | { kind: 'spot'; target: Spot }
   | { kind: 'wreck'; target: Wreck };
 
-type IndexEntry = { result: SearchResult; searchKey: string; haversine: number };
+type IndexEntry = Position & { result: SearchResult; searchKey: string };
 
 export type SearchOutcome = {
   results: SearchResult[];
@@ -23,13 +23,20 @@ export type SearchOutcome = {
   coordinateError?: string;
 };
 
-/** Increases with the great-circle distance, and costs a fraction of `calculateDistanceNm`. */
-function calculateHaversine(from: Position, to: Position): number {
-  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
-  const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
-  const lonScale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  return latSine * latSine + lonScale * lonSine * lonSine;
+function createEntry(name: string, result: SearchResult): IndexEntry {
+  const { lat, lon } = result.target;
+  return { lat, lon, result, searchKey: createSearchKey(name) };
 }
+
+const getSpotEntries = memoizeByIdentity((spots: readonly Spot[]) =>
+  spots.map((spot) => createEntry(spot.name, { kind: 'spot', target: spot })),
+);
+
+const getWreckEntries = memoizeByIdentity((wrecks: readonly Wreck[]) =>
+  wrecks.flatMap((wreck) =>
+    wreck.name ? createEntry(wreck.name, { kind: 'wreck', target: wreck }) : [],
+  ),
+);
 
 /** Orders the spots and named wrecks by distance from `origin`, so that a query needs no sort. */
 export function createSearchIndex(
@@ -37,18 +44,7 @@ export function createSearchIndex(
   wrecks: readonly Wreck[],
   origin: Position,
 ): IndexEntry[] {
-  const entries: IndexEntry[] = [];
-
-  function addEntry(name: string, result: SearchResult) {
-    const haversine = calculateHaversine(origin, result.target);
-    entries.push({ result, searchKey: createSearchKey(name), haversine });
-  }
-
-  for (const spot of spots) addEntry(spot.name, { kind: 'spot', target: spot });
-  for (const wreck of wrecks) {
-    if (wreck.name) addEntry(wreck.name, { kind: 'wreck', target: wreck });
-  }
-  return entries.sort((a, b) => a.haversine - b.haversine);
+  return sortByDistance([...getSpotEntries(spots), ...getWreckEntries(wrecks)], origin);
 }
 
 function searchNames(index: IndexEntry[], query: string): SearchOutcome {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import type { Position } from '@domain/geo';
+import { sortByDistance, type Position } from '@domain/geo';
 import type { Spot } from '@domain/records/collections';
 import { useRecords } from '@/store/useRecords';
-import { sortSpotsByDistance, sortSpotsByName } from '../spotList';
+import { sortSpotsByName } from '../spotList';
 
 // About 100 m, so that GPS noise does not sort the list again with every fix.
 function roundDegrees(degrees: number): number {
@@ -16,9 +16,7 @@ export function useSortedSpots(origin: Position | null): Spot[] {
   const lon = origin && roundDegrees(origin.lon);
   return useMemo(
     () =>
-      lat === null || lon === null
-        ? sortSpotsByName(spots)
-        : sortSpotsByDistance(spots, { lat, lon }),
+      lat === null || lon === null ? sortSpotsByName(spots) : sortByDistance(spots, { lat, lon }),
     [spots, lat, lon],
   );
 }

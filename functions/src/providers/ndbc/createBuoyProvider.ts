@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import type { BuoyReading } from '@domain/conditions/payloads';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
-import { calculateDistanceNm, isInBounds, normalizeLon, type Bounds } from '@domain/geo';
+import { isInBounds, normalizeLon, sortByDistance, type Bounds } from '@domain/geo';
 import type { HttpClient } from '../httpClient';
 import { memoizeLoader } from '../memoizeLoader';
 import { createProvider, type Provider } from '../provider';
@@ -34,13 +34,10 @@ function selectIncompleteBuoys(readings: BuoyReading[], bounds: Bounds): BuoyRea
     lat: (bounds.south + bounds.north) / 2,
     lon: normalizeLon((bounds.west + bounds.east) / 2),
   };
-  return readings
+  const incompleteReadings = readings
     .filter(({ stationId }) => MOORED_BUOY_ID_PATTERN.test(stationId))
-    .filter(({ waves, water }) => !waves || !water)
-    .sort(
-      (first, second) => calculateDistanceNm(center, first) - calculateDistanceNm(center, second),
-    )
-    .slice(0, MAX_HISTORY_REQUEST_COUNT);
+    .filter(({ waves, water }) => !waves || !water);
+  return sortByDistance(incompleteReadings, center).slice(0, MAX_HISTORY_REQUEST_COUNT);
 }
 
 /** Names and histories only supplement the readings, so their failure does not fail the key. */
