@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
     // Above the map's controls, which are later siblings.
     zIndex: 1,
     top: '22%',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    left: SCREEN_MARGIN / 2,
+    right: SCREEN_MARGIN / 2,
     maxHeight: '44%',
     padding: 0,
     paddingBottom: 12,
