@@ -56,16 +56,25 @@ function locatePeak(
 /** Returns, by cell index, the points where the gradient is a maximum across the isotherms. */
 export function findRidgePoints(gradient: Gradient, minMagnitude: number): Map<number, RidgePoint> {
   const { magnitudes } = gradient;
+  const { rowCount, columnCount } = gradient.grid;
   const points = new Map<number, RidgePoint>();
-  for (let index = 0; index < magnitudes.length; index++) {
+
+  function addPeak(index: number, axis: Axis): void {
+    if (Math.abs(gradient[axis][index]!) < magnitudes[index]! * MIN_AXIS_ALIGNMENT) return;
+    const point = locatePeak(gradient, index, axis);
+    if (point) points.set(point.cellIndex, point);
+  }
+
+  for (let index = 0; index < rowCount * columnCount; index++) {
     const magnitude = magnitudes[index]!;
     if (!(magnitude >= minMagnitude)) continue;
-    const addPeak = (axis: Axis) => {
-      const point = locatePeak(gradient, index, axis);
-      if (point) points.set(point.cellIndex, point);
-    };
-    if (Math.abs(gradient.east[index]!) >= magnitude * MIN_AXIS_ALIGNMENT) addPeak('east');
-    if (Math.abs(gradient.north[index]!) >= magnitude * MIN_AXIS_ALIGNMENT) addPeak('north');
+    // Most cells have a higher neighbor, and need no measurement of their flanks.
+    const isBelowRowNeighbor =
+      magnitudes[index - 1]! > magnitude || magnitudes[index + 1]! > magnitude;
+    const isBelowColumnNeighbor =
+      magnitudes[index - columnCount]! > magnitude || magnitudes[index + columnCount]! > magnitude;
+    if (!isBelowRowNeighbor) addPeak(index, 'east');
+    if (!isBelowColumnNeighbor) addPeak(index, 'north');
   }
   return points;
 }

@@ -14,23 +14,23 @@ export function traceRidges(gradient: Gradient, minMagnitude: number): RidgePoin
   const { columnCount } = gradient.grid;
   const unlinkedPoints = findRidgePoints(gradient, minMagnitude);
   const points = [...unlinkedPoints.values()];
+  const cellOffsets = LINK_OFFSETS.flatMap((rowOffset) =>
+    LINK_OFFSETS.map((columnOffset) => rowOffset * columnCount + columnOffset),
+  );
 
   function findNextPoint(point: RidgePoint, heading: Heading): RidgePoint | undefined {
     let nearest: RidgePoint | undefined;
     let nearestDistance = Infinity;
-    for (const rowOffset of LINK_OFFSETS) {
-      for (const columnOffset of LINK_OFFSETS) {
-        const cellIndex = point.cellIndex + rowOffset * columnCount + columnOffset;
-        const candidate = unlinkedPoints.get(cellIndex);
-        if (!candidate) continue;
-        const rows = candidate.row - point.row;
-        const columns = candidate.column - point.column;
-        const distance = Math.hypot(rows, columns);
-        const alignment = (rows * heading.rows + columns * heading.columns) / distance;
-        if (alignment >= MIN_LINK_ALIGNMENT && distance < nearestDistance) {
-          nearest = candidate;
-          nearestDistance = distance;
-        }
+    for (const cellOffset of cellOffsets) {
+      const candidate = unlinkedPoints.get(point.cellIndex + cellOffset);
+      if (!candidate) continue;
+      const rows = candidate.row - point.row;
+      const columns = candidate.column - point.column;
+      const distance = Math.hypot(rows, columns);
+      const alignment = (rows * heading.rows + columns * heading.columns) / distance;
+      if (alignment >= MIN_LINK_ALIGNMENT && distance < nearestDistance) {
+        nearest = candidate;
+        nearestDistance = distance;
       }
     }
     return nearest;
