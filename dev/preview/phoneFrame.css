@@ -20,3 +20,13 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  background-color: light-dark(#fff, #000) !important;
+}
+
+/* A phone's alerts follow the app's color scheme. */
+html[style*='dark'] [data-testid='dialog'] {
+  filter: invert(0.88) hue-rotate(180deg);
+}

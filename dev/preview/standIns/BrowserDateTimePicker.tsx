@@ -1,7 +1,10 @@
 import type { ChangeEvent } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { getInstantMs, getLocalDate, getTimeOfDayMs } from '@domain/time/localDates';
+import { formatDate, formatTime } from '@domain/time/timeText';
 import type { DateTimePickerProps } from '@/services/dialogs';
 
+/** Looks like a phone's compact picker. A transparent input on top opens the browser's own. */
 export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const { mode, timeMs, timeZone, maxTimeMs = Infinity, appearance } = props;
   const date = getLocalDate(timeMs, timeZone);
@@ -17,21 +20,23 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
   }
 
   return (
-    <input
-      type={mode}
-      aria-label={props.accessibilityLabel}
-      value={mode === 'date' ? date : new Date(timeOfDayMs).toISOString().slice(11, 16)}
-      onChange={handleChange}
-      style={{
-        height: 44,
-        padding: '0 8px',
-        border: 0,
-        borderRadius: 8,
-        font: '16px system-ui',
-        color: appearance.textColor,
-        background: appearance.fillColor,
-        colorScheme: appearance.isDark ? 'dark' : 'light',
-      }}
-    />
+    <View style={[styles.control, { backgroundColor: appearance.fillColor }]}>
+      <Text style={[styles.value, { color: appearance.textColor }]}>
+        {mode === 'date' ? formatDate(date) : formatTime(timeMs, timeZone)}
+      </Text>
+      <input
+        type={mode}
+        aria-label={props.accessibilityLabel}
+        value={mode === 'date' ? date : new Date(timeOfDayMs).toISOString().slice(11, 16)}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onChange={handleChange}
+        style={{ position: 'absolute', inset: 0, width: '100%', opacity: 0 }}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  control: { height: 44, justifyContent: 'center', paddingHorizontal: 12, borderRadius: 8 },
+  value: { fontSize: 17 },
+});
