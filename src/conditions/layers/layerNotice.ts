@@ -8,11 +8,6 @@ import type { LoadedTile } from './viewTiles';
 
 type LayerData = { request: ConditionsRequest; substitutes: SubstituteTile[] };
 
-const UNAVAILABLE_TEXTS = {
-  offline: 'Offline – layer unavailable',
-  failed: 'Couldn’t load this layer',
-};
-
 const OUTDATED_TEXTS = { offline: 'Offline', failed: 'Couldn’t update' };
 
 export function listShownEntries({ request, substitutes }: LayerData): ConditionsEntry[] {
@@ -24,7 +19,7 @@ export function describeFailure(data: LayerData, nowMs: number): string | undefi
   const { status, states } = data.request;
   if (status === 'loading' || status === 'ready') return undefined;
   const fetchTimesMs = listShownEntries(data).map((entry) => entry.fetchedAt);
-  if (fetchTimesMs.length === 0) return UNAVAILABLE_TEXTS[status];
+  if (fetchTimesMs.length === 0) return 'Offline – layer unavailable';
   const missingCount = states.filter(({ entry }) => !entry).length;
   // An overview tile fills the square of a detail tile, but not the reverse.
   const filledCount = data.substitutes.filter(({ level }) => level === 'overview').length;

@@ -6,6 +6,15 @@ import { OCEAN_LAYERS } from '@/conditions/layers/oceanLayers';
 
 const REGION = { lat: 27, lon: -83, latSpan: 1, lonSpan: 0.5 };
 
+test.each(['offline', 'failed'])(
+  'an uncached layer with the status %s is unavailable',
+  (status) => {
+    const request = { status, states: [{ status }] };
+
+    expect(describeFailure({ request, substitutes: [] }, 0)).toBe('Offline – layer unavailable');
+  },
+);
+
 test('a partly cached view says that part of it is missing', () => {
   const states = [{ status: 'offline', entry: buildEntry({}) }, { status: 'offline' }];
 
