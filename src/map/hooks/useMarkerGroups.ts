@@ -6,8 +6,8 @@ import { clusterItems, type MapItem } from '../clusterItems';
 import type { MarkerChoice, MarkerGlyph, MarkerGroup } from '../markerGroups';
 import { useMapRegion } from './useMapRegion';
 
-// A map stays smooth with about 150 markers, which three layers share.
-const DEFAULT_MAX_MARKER_COUNT = 50;
+// A map stays smooth with about 150 markers, shared by three layers and the current stations.
+const DEFAULT_MAX_MARKER_COUNT = 45;
 
 type ItemDescription = Partial<MarkerGlyph> & {
   label: string;
