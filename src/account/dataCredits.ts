@@ -10,6 +10,11 @@ export const DATA_CREDITS: { title: string; credits: DataCredit[] }[] = [
         url: 'https://tidesandcurrents.noaa.gov',
       },
       {
+        source: 'Neaps tide database',
+        usage: 'Station names and positions',
+        url: 'https://github.com/openwatersio/tide-database',
+      },
+      {
         source: 'National Weather Service',
         usage: 'Marine forecasts and advisories',
         url: 'https://www.weather.gov/marine',
@@ -32,7 +37,7 @@ export const DATA_CREDITS: { title: string; credits: DataCredit[] }[] = [
     ],
   },
   {
-    title: 'Satellites',
+    title: 'Satellites and radar',
     credits: [
       {
         source: 'NASA JPL and MEaSUREs',
@@ -43,6 +48,16 @@ export const DATA_CREDITS: { title: string; credits: DataCredit[] }[] = [
         source: 'NOAA CoastWatch',
         usage: 'Chlorophyll and clarity; surface currents with Copernicus and AVISO+',
         url: 'https://coastwatch.noaa.gov',
+      },
+      {
+        source: 'NASA Ocean Color',
+        usage: 'MODIS water clarity',
+        url: 'https://oceancolor.gsfc.nasa.gov',
+      },
+      {
+        source: 'NOAA IOOS',
+        usage: 'Coastal radar currents',
+        url: 'https://ioos.noaa.gov',
       },
     ],
   },
