@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { calculateSunMoonEvents } from '@domain/astronomy/sunMoonEvents';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 
@@ -36,3 +37,20 @@ test.each([-179.9, -81, 0, 144.8])('no transit is missing or repeated at longitu
   expect(Math.min(...intervalsMs)).toBeGreaterThan(24 * HOUR_MS);
   expect(Math.max(...intervalsMs)).toBeLessThan(26 * HOUR_MS);
 });
+
+// Jest cannot change the time zone of its own process.
+test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+  'events are the same on a phone in %s',
+  (timeZone) => {
+    const query = { ...FLORIDA, startMs: Date.UTC(2019, 0, 21), endMs: Date.UTC(2019, 0, 24) };
+    const script = `
+    const { calculateSunMoonEvents } = require('./domain/astronomy/sunMoonEvents');
+    JSON.stringify(calculateSunMoonEvents(${JSON.stringify(query)}));`;
+
+    const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script], {
+      env: { ...process.env, TZ: timeZone },
+    });
+
+    expect(JSON.parse(output)).toEqual(calculateSunMoonEvents(query));
+  },
+);
