@@ -53,7 +53,6 @@ function encodeExtremes(extremes: TideExtreme[]): Uint8Array {
 
 function decodeExtremes(bytes: Uint8Array): TideExtreme[] {
   const columns = decodeJson<ColumnarExtremes>(bytes);
-  if (Array.isArray(columns)) return columns; // A document that was cached as a list of objects.
   let timeMs = 0;
   return columns.kinds.map((kind, index) => {
     timeMs += columns.deltasMs[index]!;
