@@ -3,7 +3,8 @@ import type { Position } from '@domain/geo';
 import { boatFields } from '@domain/records/boats';
 import type { Boat } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
-import { saveRecord, updateRecord } from '@/store/records';
+import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { isRecordDeleted, saveRecord, updateRecord } from '@/store/records';
 
 export const boatFormSchema = boatFields.omit({
   engineHoursReadAt: true,
@@ -26,17 +27,15 @@ export function createBoat(store: AppStore, id: string, values: BoatValues): Pro
  */
 export function updateBoat(
   store: AppStore,
-  id: string,
+  boat: Boat,
   { engineHours, ...details }: BoatValues,
   initialHours: number,
 ): Promise<void> {
   const reading = { engineHours, engineHoursReadAt: store.services.clock.getTimeMs() };
-  return updateRecord(
-    store,
-    'boats',
-    id,
-    engineHours === initialHours ? details : { ...details, ...reading },
-  );
+  // A restored boat has lost the trips that `initialHours` included.
+  const isNewReading = engineHours !== initialHours || isRecordDeleted(store, 'boats', boat.id);
+  const patch = isNewReading ? { ...details, ...reading } : details;
+  return updateOrRestoreRecord(store, 'boats', boat, patch);
 }
 
 export function setBoatLocation(

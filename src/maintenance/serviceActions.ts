@@ -5,6 +5,7 @@ import { engineHoursField } from '@domain/records/fields';
 import { serviceItemFields, serviceRecordFields } from '@domain/records/maintenance';
 import { requestNotificationPermission } from '@/account/pushRegistration';
 import type { AppStore } from '@/store/appStore';
+import { assertParentNotDeleted } from '@/store/editorSaves';
 import { getProfile } from '@/store/profile';
 import { getRecords, saveRecords } from '@/store/records';
 
@@ -35,6 +36,7 @@ export async function addServiceItems(
   items: readonly ItemValues[],
 ): Promise<void> {
   if (items.length === 0) throw new InputError('Choose at least one task.');
+  assertParentNotDeleted(store, 'boats', boatId);
   const { ids, logger } = store.services;
   const areFirstItems = getRecords(store, 'serviceItems').length === 0;
   const records = items.map((values) => ({ id: ids.createId(), fields: { ...values, boatId } }));
@@ -49,16 +51,17 @@ export async function addServiceItems(
 }
 
 /** `otherItemIds` were done at the same time. They get no cost, which would then count again. */
-export function logService(
+export async function logService(
   store: AppStore,
   serviceItemId: string,
   values: RecordValues,
   otherItemIds: readonly string[] = [],
 ): Promise<void> {
+  assertParentNotDeleted(store, 'serviceItems', serviceItemId);
   const { doneAt, hours } = values;
   const records = [
     { ...values, serviceItemId },
     ...otherItemIds.map((id) => ({ doneAt, hours, serviceItemId: id })),
   ].map((fields) => ({ id: store.services.ids.createId(), fields }));
-  return saveRecords(store, 'serviceRecords', records);
+  await saveRecords(store, 'serviceRecords', records);
 }

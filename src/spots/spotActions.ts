@@ -3,6 +3,7 @@ import { calculateDistanceNm } from '@domain/geo';
 import type { Spot } from '@domain/records/collections';
 import { spotFields } from '@domain/records/spots';
 import type { AppStore } from '@/store/appStore';
+import { updateOrRestoreRecord } from '@/store/editorSaves';
 import { deleteRecord, saveRecord, updateRecord } from '@/store/records';
 
 const MAX_ADJUSTMENT_NM = 1;
@@ -25,7 +26,7 @@ export async function createSpot(store: AppStore, values: SpotValues): Promise<s
 export async function updateSpot(store: AppStore, spot: Spot, values: SpotValues): Promise<void> {
   const hasMovedFar = calculateDistanceNm(spot, values) > MAX_ADJUSTMENT_NM;
   const patch = hasMovedFar ? { ...values, tideStationId: undefined } : values;
-  await updateRecord(store, 'spots', spot.id, patch);
+  await updateOrRestoreRecord(store, 'spots', spot, patch);
 }
 
 /** An undefined `tideStationId` restores the nearest station. */

@@ -7,6 +7,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
 import { useEditor } from '@/ui/forms/useEditor';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { boatFormSchema, createBoat, updateBoat, type BoatValues } from '../boatActions';
 import { useEngineHours } from '../hooks/useEngineHours';
@@ -56,7 +57,7 @@ function SavedBoatEditor({ boat }: { boat: Boat }) {
       id={boat.id}
       title="Edit Boat"
       defaultValues={{ ...boat, engineHours: initialHours }}
-      onSave={(values) => updateBoat(store, boat.id, values, initialHours)}
+      onSave={(values) => updateBoat(store, boat, values, initialHours)}
       deletion={{
         label: 'Delete Boat',
         recordName: boat.name,
@@ -70,6 +71,6 @@ function SavedBoatEditor({ boat }: { boat: Boat }) {
 }
 
 export function EditBoatScreen({ id }: { id: string }) {
-  const boat = useRecord('boats', id);
+  const boat = useRetainedValue(useRecord('boats', id));
   return boat ? <SavedBoatEditor boat={boat} /> : <MissingRecord recordType="boat" />;
 }

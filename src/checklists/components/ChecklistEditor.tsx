@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { checklistFields } from '@domain/records/checklists';
 import type { Checklist } from '@domain/records/collections';
-import { deleteRecord, updateRecord } from '@/store/records';
+import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { SegmentedField } from '@/ui/forms/ChoiceFields';
 import { Editor } from '@/ui/forms/Editor';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor } from '@/ui/forms/useEditor';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import type { Option } from '@/ui/options';
 import { Section } from '@/ui/Section';
@@ -52,7 +54,7 @@ function SavedChecklistEditor({ checklist }: { checklist: Checklist }) {
     <Editor
       editor={editor}
       title="Edit Checklist"
-      onSave={(values) => updateRecord(store, 'checklists', checklist.id, values)}
+      onSave={(values) => updateOrRestoreRecord(store, 'checklists', checklist, values)}
       deletion={{
         label: 'Delete Checklist',
         recordName: checklist.title,
@@ -69,7 +71,7 @@ function SavedChecklistEditor({ checklist }: { checklist: Checklist }) {
 }
 
 export function EditChecklistScreen({ id }: { id: string }) {
-  const checklist = useRecord('checklists', id);
+  const checklist = useRetainedValue(useRecord('checklists', id));
   return checklist ? (
     <SavedChecklistEditor checklist={checklist} />
   ) : (

@@ -1,12 +1,14 @@
 import { checklistItemFields } from '@domain/records/checklists';
 import type { ChecklistItem } from '@domain/records/collections';
-import { deleteRecord, updateRecord } from '@/store/records';
+import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { DateField } from '@/ui/forms/DateFields';
 import { Editor } from '@/ui/forms/Editor';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor } from '@/ui/forms/useEditor';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
 import { EXPIRY_WARNING_DAYS } from '../expiry';
@@ -20,7 +22,7 @@ function ItemEditor({ item }: { item: ChecklistItem }) {
     <Editor
       editor={editor}
       title="Edit Item"
-      onSave={(values) => updateRecord(store, 'checklistItems', item.id, values)}
+      onSave={(values) => updateOrRestoreRecord(store, 'checklistItems', item, values)}
       deletion={{
         label: 'Delete Item',
         recordName: item.text,
@@ -45,6 +47,6 @@ function ItemEditor({ item }: { item: ChecklistItem }) {
 }
 
 export function EditItemScreen({ id }: { id: string }) {
-  const item = useRecord('checklistItems', id);
+  const item = useRetainedValue(useRecord('checklistItems', id));
   return item ? <ItemEditor item={item} /> : <MissingRecord recordType="item" />;
 }

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { Boat } from '@domain/records/collections';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
-import { deleteRecord, updateRecord } from '@/store/records';
+import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor } from '@/ui/forms/useEditor';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
 import { useScheduleEntry } from '../hooks/useScheduleEntry';
@@ -37,7 +39,7 @@ function NewItemEditor({ boat }: { boat: Boat }) {
 }
 
 export function NewServiceItemScreen({ boatId }: { boatId: string }) {
-  const boat = useRecord('boats', boatId);
+  const boat = useRetainedValue(useRecord('boats', boatId));
   return boat ? <NewItemEditor boat={boat} /> : <MissingRecord recordType="boat" />;
 }
 
@@ -50,7 +52,7 @@ function SavedItemEditor({ entry: { item, boat, due } }: { entry: ScheduleEntry 
       editor={editor}
       title="Edit Task"
       subtitle={boat.name}
-      onSave={(values) => updateRecord(store, 'serviceItems', item.id, values)}
+      onSave={(values) => updateOrRestoreRecord(store, 'serviceItems', item, values)}
       deletion={{
         label: 'Delete Task',
         recordName: item.task,
@@ -70,6 +72,6 @@ function SavedItemEditor({ entry: { item, boat, due } }: { entry: ScheduleEntry 
 }
 
 export function EditServiceItemScreen({ id }: { id: string }) {
-  const entry = useScheduleEntry(id);
+  const entry = useRetainedValue(useScheduleEntry(id));
   return entry ? <SavedItemEditor entry={entry} /> : <MissingRecord recordType="service task" />;
 }

@@ -3,7 +3,8 @@ import type { ServiceItem, ServiceRecord } from '@domain/records/collections';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
 import { formatDate } from '@domain/time/timeText';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
-import { deleteRecord, updateRecord } from '@/store/records';
+import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { DateField } from '@/ui/forms/DateFields';
@@ -11,6 +12,7 @@ import { Editor } from '@/ui/forms/Editor';
 import { NumberField } from '@/ui/forms/NumberField';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor, type EditorState } from '@/ui/forms/useEditor';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { useToday } from '@/ui/hooks/useToday';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
@@ -91,7 +93,7 @@ function NewRecordEditor({ entry: { item, engineHours } }: { entry: ScheduleEntr
 }
 
 export function LogServiceScreen({ itemId }: { itemId: string }) {
-  const entry = useScheduleEntry(itemId);
+  const entry = useRetainedValue(useScheduleEntry(itemId));
   return entry ? <NewRecordEditor entry={entry} /> : <MissingRecord recordType="service task" />;
 }
 
@@ -106,7 +108,7 @@ function SavedRecordEditor({ item, record }: { item: ServiceItem; record: Servic
       editor={editor}
       title="Edit Entry"
       subtitle={item.task}
-      onSave={(values) => updateRecord(store, 'serviceRecords', record.id, values)}
+      onSave={(values) => updateOrRestoreRecord(store, 'serviceRecords', record, values)}
       deletion={{
         label: 'Delete Entry',
         recordName: `${item.task}, ${formatDate(record.doneAt)}`,
@@ -120,8 +122,8 @@ function SavedRecordEditor({ item, record }: { item: ServiceItem; record: Servic
 }
 
 export function EditServiceRecordScreen({ id }: { id: string }) {
-  const record = useRecord('serviceRecords', id);
-  const item = useRecord('serviceItems', record?.serviceItemId);
+  const record = useRetainedValue(useRecord('serviceRecords', id));
+  const item = useRetainedValue(useRecord('serviceItems', record?.serviceItemId));
   return record && item ? (
     <SavedRecordEditor item={item} record={record} />
   ) : (

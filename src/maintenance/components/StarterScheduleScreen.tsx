@@ -6,6 +6,7 @@ import { useRecord } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { Editor } from '@/ui/forms/Editor';
 import { useEditor } from '@/ui/forms/useEditor';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { addServiceItems } from '../serviceActions';
 import { formatIntervals } from '../serviceText';
@@ -56,6 +57,6 @@ function StarterScheduleEditor({ boat }: { boat: Boat }) {
 }
 
 export function StarterScheduleScreen({ boatId }: { boatId: string }) {
-  const boat = useRecord('boats', boatId);
+  const boat = useRetainedValue(useRecord('boats', boatId));
   return boat ? <StarterScheduleEditor boat={boat} /> : <MissingRecord recordType="boat" />;
 }

@@ -10,6 +10,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
 import { useEditor } from '@/ui/forms/useEditor';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { useToast } from '@/ui/toast/ToastProvider';
 import { NEW_SPOT_ID, planFormSchema, type PlanValues } from '../planForm';
@@ -82,6 +83,6 @@ function SavedPlanEditor({ plan }: { plan: PlanEntry }) {
 }
 
 export function EditPlanScreen({ id }: { id: string }) {
-  const plan = useRecord('plans', id);
+  const plan = useRetainedValue(useRecord('plans', id));
   return plan ? <SavedPlanEditor plan={plan} /> : <MissingRecord recordType="plan" />;
 }

@@ -4,6 +4,7 @@ import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor, type EditorState } from '@/ui/forms/useEditor';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
 import { useOpenSpot } from '../hooks/useOpenSpot';
@@ -82,6 +83,6 @@ function SavedSpotEditor({ spot }: { spot: Spot }) {
 }
 
 export function EditSpotScreen({ id }: { id: string }) {
-  const spot = useRecord('spots', id);
+  const spot = useRetainedValue(useRecord('spots', id));
   return spot ? <SavedSpotEditor spot={spot} /> : <MissingRecord recordType="spot" />;
 }

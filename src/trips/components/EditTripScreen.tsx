@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { Trip } from '@domain/records/collections';
-import { deleteRecord, updateRecord } from '@/store/records';
+import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { deleteRecord } from '@/store/records';
 import { getDeviceId } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -35,7 +36,7 @@ export function EditTripScreen({ trip, hasJustEnded }: { trip: Trip; hasJustEnde
       editor={editor}
       title={hasJustEnded ? 'Trip Ended' : 'Edit Trip'}
       subtitle={boat?.name}
-      onSave={(values) => updateRecord(store, 'trips', trip.id, values)}
+      onSave={(values) => updateOrRestoreRecord(store, 'trips', trip, values)}
       onSaved={hasJustEnded ? () => router.replace(`/trips/detail?id=${trip.id}`) : closeScreen}
       deletion={{
         label: 'Delete Trip',

@@ -1,18 +1,35 @@
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import type { Trip } from '@domain/records/collections';
 import { applyTrackDistances } from '@domain/tripLog';
 import { useRecord } from '@/store/useRecords';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
+
+type Props = {
+  id: string;
+  /** Keeps `children` mounted after the trip is deleted, so that their form loses no input. */
+  isEditor?: boolean;
+  children(trip: Trip): ReactNode;
+};
+
+function useMeasuredTrip(id: string): Trip | undefined {
+  const trip = useRecord('trips', id);
+  const track = useRecord('tracks', id);
+  return useMemo(
+    () => (trip && track ? applyTrackDistances([trip], [track])[0] : trip),
+    [trip, track],
+  );
+}
 
 /**
  * Renders `children` only for an ended trip. An edit of an active trip could overwrite its end on
  * the recording device, and so restart it.
  */
-export function EndedTripGuard({ id, children }: { id: string; children(trip: Trip): ReactNode }) {
-  const storedTrip = useRecord('trips', id);
-  const track = useRecord('tracks', id);
-  const [trip] = storedTrip && track ? applyTrackDistances([storedTrip], [track]) : [storedTrip];
+export function EndedTripGuard({ id, isEditor, children }: Props) {
+  const liveTrip = useMeasuredTrip(id);
+  const retainedTrip = useRetainedValue(liveTrip);
+  const trip = isEditor ? retainedTrip : liveTrip;
 
   if (!trip) return <MissingRecord recordType="trip" />;
   if (trip.state === 'active') return <Redirect href={`/trips?boatId=${trip.boatId}`} />;

@@ -6,6 +6,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { useTripEditor } from '../hooks/useTripEditor';
 import { createManualTrip } from '../tripActions';
@@ -55,6 +56,6 @@ function NewTripEditor({ boat }: { boat: Boat }) {
 }
 
 export function NewTripScreen({ boatId }: { boatId: string }) {
-  const boat = useRecord('boats', boatId);
+  const boat = useRetainedValue(useRecord('boats', boatId));
   return boat ? <NewTripEditor boat={boat} /> : <MissingRecord recordType="boat" />;
 }

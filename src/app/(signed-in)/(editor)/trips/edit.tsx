@@ -16,7 +16,7 @@ export default function TripEditorRoute() {
   if (!params) return <InvalidLink />;
   if ('boatId' in params) return <NewTripScreen boatId={params.boatId} />;
   return (
-    <EndedTripGuard id={params.id}>
+    <EndedTripGuard id={params.id} isEditor>
       {(trip) => <EditTripScreen trip={trip} hasJustEnded={params.hasJustEnded} />}
     </EndedTripGuard>
   );

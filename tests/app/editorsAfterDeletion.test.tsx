@@ -1,0 +1,87 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import {
+  buildBoatFields,
+  buildCatchFields,
+  buildChecklistFields,
+  buildChecklistItemFields,
+  buildPlanFields,
+  buildServiceItemFields,
+  buildServiceRecordFields,
+  buildSpotFields,
+  buildTripFields,
+} from '@tests/support/recordFields';
+import { fillField, pressButton, renderApp } from '@tests/support/renderApp';
+import { deleteRecord, getRecord, saveRecord } from '@/store/records';
+
+const RECORDS = {
+  spots: { id: 'spot-1', fields: buildSpotFields() },
+  catches: { id: 'catch-1', fields: buildCatchFields() },
+  plans: { id: 'plan-1', fields: buildPlanFields() },
+  boats: { id: 'boat-1', fields: buildBoatFields() },
+  trips: { id: 'trip-1', fields: buildTripFields({ endAt: Date.UTC(2026, 5, 15, 18) }) },
+  serviceItems: { id: 'service-item-1', fields: buildServiceItemFields({ intervalDays: 365 }) },
+  serviceRecords: { id: 'service-record-1', fields: buildServiceRecordFields() },
+  checklists: { id: 'checklist-1', fields: buildChecklistFields() },
+  checklistItems: { id: 'checklist-item-1', fields: buildChecklistItemFields() },
+};
+
+let device;
+
+beforeEach(async () => {
+  device = await signUpInMemory({ timeMs: Date.UTC(2026, 5, 18) });
+  device.services.network.setState('offline');
+  for (const [collection, { id, fields }] of Object.entries(RECORDS)) {
+    await saveRecord(device.store, collection, id, fields);
+  }
+});
+
+/** The screens receive the same change as from a tombstone that sync pulled. */
+function deleteOutsideEditor(collection) {
+  return act(() => deleteRecord(device.store, collection, RECORDS[collection].id));
+}
+
+test.each([
+  ['spots', '/spots/edit', 'Name', 'name'],
+  ['catches', '/catches/edit', 'Notes', 'notes'],
+  ['plans', '/plans/edit', 'Bait', 'bait'],
+  ['boats', '/boats/edit', 'Name', 'name'],
+  ['trips', '/trips/edit', 'Notes', 'notes'],
+  ['serviceItems', '/service/edit', 'Task', 'task'],
+  ['serviceRecords', '/service/log', 'Note', 'note'],
+  ['checklists', '/checklists/edit', 'Title', 'title'],
+  ['checklistItems', '/checklists/item', 'Item', 'text'],
+])(
+  'the editor of %s saves its input after the record is deleted',
+  async (collection, path, label, fieldName) => {
+    const { id } = RECORDS[collection];
+    await renderApp(device, `${path}?id=${id}`);
+    await fillField(label, 'Typed text');
+
+    await deleteOutsideEditor(collection);
+    await pressButton('Save');
+
+    await waitFor(() => expect(screen.queryByLabelText(label)).not.toBeOnTheScreen());
+    expect(getRecord(device.store, collection, id)).toMatchObject({ [fieldName]: 'Typed text' });
+  },
+);
+
+test.each([
+  ['/trips/edit?id=trip-1', 'boats', 'Notes', 'boat'],
+  ['/trips/edit?boatId=boat-1', 'boats', 'Notes', 'boat'],
+  ['/service/starter?boatId=boat-1', 'boats', 'Engine hours', 'boat'],
+  ['/service/log?itemId=service-item-1', 'serviceItems', 'Note', 'service task'],
+  ['/checklists/item?id=checklist-item-1', 'checklists', 'Item', 'checklist'],
+])(
+  '%s keeps its input and refuses to save after its parent in %s is deleted',
+  async (url, parentCollection, label, parentName) => {
+    await renderApp(device, url);
+    await fillField(label, '42');
+
+    await deleteOutsideEditor(parentCollection);
+    await pressButton('Save');
+
+    await screen.findByText(`The ${parentName} this belongs to was deleted`, { exact: false });
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('42');
+  },
+);
