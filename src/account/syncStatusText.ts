@@ -43,7 +43,7 @@ function describeUnsentItems(changeCount: number, photoCount: number): string {
 
 /** Returns the most urgent fact about the records and the photo uploads. */
 export function summarizeSyncStatus(status: SyncStatus, uploadCounts: UploadCounts): SyncSummary {
-  const { failure, pendingCount, rejectedRecords } = status;
+  const { failure, pendingCount, pendingEditCount, rejectedRecords } = status;
   if (failure === 'signInExpired') return { state: 'failed', title: 'Sign in again to sync' };
   if (failure === 'storageFull') return { state: 'failed', title: 'Phone storage is full' };
   if (failure === 'unexpected') return { state: 'failed', title: 'Couldn’t sync' };
@@ -59,13 +59,14 @@ export function summarizeSyncStatus(status: SyncStatus, uploadCounts: UploadCoun
       title: `Couldn’t upload ${formatCount(uploadCounts.failed, 'photo')}`,
     };
   }
-  const unsentText = describeUnsentItems(pendingCount, uploadCounts.pending);
+  const unsentText = describeUnsentItems(pendingEditCount, uploadCounts.pending);
   if (unsentText) {
     const state = failure === 'offline' ? 'offline' : 'waiting';
     return { state, title: `${unsentText} waiting` };
   }
   if (failure === 'offline') return { state: 'offline', title: 'Offline' };
   if (status.lastSyncedAt === null) return { state: 'waiting', title: 'Getting your records' };
+  if (pendingCount > 0) return { state: 'waiting', title: 'Finishing sync' };
   return { state: 'synced', title: 'Up to date' };
 }
 
@@ -73,8 +74,9 @@ export function describeLastSync(lastSyncedAt: number | null, nowMs: number): st
   return lastSyncedAt === null ? 'Not synced yet' : `Last synced ${formatAge(lastSyncedAt, nowMs)}`;
 }
 
-export function describeSignOut(changeCount: number, uploadCounts: UploadCounts): string {
-  const unsentText = describeUnsentItems(changeCount, uploadCounts.pending + uploadCounts.failed);
-  if (!unsentText) return 'You’ll need a connection to sign in again.';
+export function describeSignOut(status: SyncStatus, uploadCounts: UploadCounts): string {
+  const photoCount = uploadCounts.pending + uploadCounts.failed;
+  if (status.pendingCount + photoCount === 0) return 'You’ll need a connection to sign in again.';
+  const unsentText = describeUnsentItems(status.pendingEditCount, photoCount) || 'Anything';
   return `${unsentText} not sent yet will stay on this phone and sync the next time you sign in here.`;
 }

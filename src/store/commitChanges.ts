@@ -1,5 +1,5 @@
 import type { CollectionName } from '@domain/records/collections';
-import { DEFAULT_UPDATED_AT, type RecordDocument } from '@domain/records/documents';
+import type { RecordDocument } from '@domain/records/documents';
 import { getDescendantCollections } from '@domain/records/relations';
 import type { AppStore, UserData } from './appStore';
 import { StorageError } from './errors';
@@ -7,6 +7,7 @@ import { emitEvent } from './events';
 import { serializeEntry, type RecordEntry } from './recordEntry';
 import { isDeleted, setEntry } from './recordTables';
 import { getRecordPrefix, getTrackPointsKey } from './storageKeys';
+import { countEntries } from './sync/syncStatus';
 
 export type RecordChange = RecordEntry & { collection: CollectionName };
 
@@ -80,18 +81,6 @@ async function removeReplacedPoints(
   await storage.multiRemove(keys).catch((error) => logger.logError('Remove track points', error));
 }
 
-/** Returns the contribution of `entries` to the counts of the sync status. */
-export function countEntries(entries: (RecordEntry | undefined)[]) {
-  const counts = { pendingCount: 0, unreadableCount: 0 };
-  for (const entry of entries) {
-    if (entry?.state === 'unreadable') counts.unreadableCount += 1;
-    if (entry?.state === 'pending' && entry.document.updatedAt !== DEFAULT_UPDATED_AT) {
-      counts.pendingCount += 1;
-    }
-  }
-  return counts;
-}
-
 function publishChanges(store: AppStore, { tables }: UserData, changes: PreparedChange[]): void {
   const changedCollections = new Set<CollectionName>();
   for (const { collection, entry, previous } of changes) {
@@ -104,9 +93,12 @@ function publishChanges(store: AppStore, { tables }: UserData, changes: Prepared
     }
   }
 
-  const added = countEntries(changes.map(({ entry }) => entry));
-  const removed = countEntries(changes.map(({ previous }) => previous));
+  const added = countEntries(changes);
+  const removed = countEntries(
+    changes.map(({ collection, previous }) => ({ collection, entry: previous })),
+  );
   store.syncStatus.pendingCount += added.pendingCount - removed.pendingCount;
+  store.syncStatus.pendingEditCount += added.pendingEditCount - removed.pendingEditCount;
   store.syncStatus.unreadableCount += added.unreadableCount - removed.unreadableCount;
 
   for (const collection of changedCollections) tables[collection].liveDocuments = undefined;

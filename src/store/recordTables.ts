@@ -100,10 +100,16 @@ export function findDescendants(
   });
 }
 
-export function findPendingRecords(tables: RecordTables): RecordReference[] {
+export function findUnsyncedEntries(tables: RecordTables) {
   return COLLECTION_NAMES.flatMap((collection) =>
     Array.from(tables[collection].entries.values())
-      .filter(({ state }) => state === 'pending')
-      .map(({ document }) => ({ collection, id: document.id })),
+      .filter(({ state }) => state !== 'synced')
+      .map((entry) => ({ collection, entry })),
   );
+}
+
+export function findPendingRecords(tables: RecordTables): RecordReference[] {
+  return findUnsyncedEntries(tables)
+    .filter(({ entry }) => entry.state === 'pending')
+    .map(({ collection, entry }) => ({ collection, id: entry.document.id }));
 }

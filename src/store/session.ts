@@ -5,16 +5,16 @@ import { idField } from '@domain/records/fields';
 import type { AuthUser } from '@/services/auth';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore, Session, UserData } from './appStore';
-import { countEntries } from './commitChanges';
 import { throwStorageError } from './errors';
 import { emitEvent } from './events';
 import { loadUserData } from './loadUserData';
 import { defineLocalState, getLocalState, loadLocalValues, setLocalState } from './localState';
+import { findUnsyncedEntries } from './recordTables';
 import { DEVICE_STATE_PREFIX, getUserStorageKey, SESSION_KEY } from './storageKeys';
 import { enqueueTask, getUserData } from './storageQueue';
 import { useAppStore } from './StoreContext';
 import { lastSyncedAtState } from './sync/syncProgress';
-import { createSyncStatus } from './sync/syncStatus';
+import { countEntries, createSyncStatus } from './sync/syncStatus';
 
 const authUserSchema = z.object({
   uid: z.string().min(1),
@@ -53,10 +53,9 @@ export function getDeviceId(store: AppStore): string {
 function publishSession(store: AppStore, user: AuthUser | null, userData: UserData | null): void {
   if (userData !== store.userData) {
     store.userData = userData;
-    const tables = Object.values(userData?.tables ?? {});
     Object.assign(store.syncStatus, {
       ...createSyncStatus(),
-      ...countEntries(tables.flatMap(({ entries }) => [...entries.values()])),
+      ...countEntries(userData ? findUnsyncedEntries(userData.tables) : []),
       lastSyncedAt: getLocalState(store, lastSyncedAtState),
     });
   }

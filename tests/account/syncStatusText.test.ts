@@ -8,11 +8,17 @@ const rejectedRecords = [{ collection: 'spots', id: 'spot-1' }];
 test.each([
   [{}, 'synced', 'Up to date'],
   [{ lastSyncedAt: null }, 'waiting', 'Getting your records'],
-  [{ pendingCount: 1 }, 'waiting', '1 change waiting'],
+  [{ pendingCount: 1, pendingEditCount: 1 }, 'waiting', '1 change waiting'],
+  [{ pendingCount: 24, pendingEditCount: 12 }, 'waiting', '12 changes waiting'],
+  [{ pendingCount: 1 }, 'waiting', 'Finishing sync'],
   [{ failure: 'offline' }, 'offline', 'Offline'],
-  [{ failure: 'offline', pendingCount: 3 }, 'offline', '3 changes waiting'],
-  [{ pendingCount: 3, rejectedRecords }, 'failed', '1 change not accepted'],
-  [{ failure: 'signInExpired', pendingCount: 3 }, 'failed', 'Sign in again to sync'],
+  [{ failure: 'offline', pendingCount: 3, pendingEditCount: 3 }, 'offline', '3 changes waiting'],
+  [{ pendingCount: 3, pendingEditCount: 3, rejectedRecords }, 'failed', '1 change not accepted'],
+  [
+    { failure: 'signInExpired', pendingCount: 3, pendingEditCount: 3 },
+    'failed',
+    'Sign in again to sync',
+  ],
   [{ failure: 'storageFull' }, 'failed', 'Phone storage is full'],
   [{ failure: 'unexpected' }, 'failed', 'Couldn’t sync'],
 ])('summarizes %j as %s: %s', (overrides, state, title) => {
@@ -27,11 +33,21 @@ test.each([
 ])(
   'summarizes %i changes and the uploads %j as %s: %s',
   (pendingCount, uploadCounts, state, title) => {
-    const status = { ...SYNCED_STATUS, pendingCount };
+    const status = { ...SYNCED_STATUS, pendingCount, pendingEditCount: pendingCount };
     expect(summarizeSyncStatus(status, uploadCounts)).toEqual({ state, title });
   },
 );
 
 test('the sign-out warning counts pending and failed uploads', () => {
-  expect(describeSignOut(0, { pending: 2, failed: 1 })).toMatch(/^3 photos not sent yet will stay/);
+  expect(describeSignOut(SYNCED_STATUS, { pending: 2, failed: 1 })).toMatch(
+    /^3 photos not sent yet will stay/,
+  );
+});
+
+test.each([
+  [{ pendingCount: 24, pendingEditCount: 12 }, /^12 changes not sent yet/],
+  [{ pendingCount: 1 }, /^Anything not sent yet/],
+  [{}, /^You’ll need a connection/],
+])('the sign-out warning for %j matches %s', (overrides, expectedText) => {
+  expect(describeSignOut({ ...SYNCED_STATUS, ...overrides }, NO_UPLOADS)).toMatch(expectedText);
 });

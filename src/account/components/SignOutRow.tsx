@@ -13,7 +13,7 @@ export function SignOutRow() {
   const confirmSignOut = useAction('Couldn’t sign out', async () => {
     const isConfirmed = await confirmAction(store.services.dialogs, {
       title: 'Sign out?',
-      message: describeSignOut(store.syncStatus.pendingCount, uploadCounts),
+      message: describeSignOut(store.syncStatus, uploadCounts),
       confirmLabel: 'Sign Out',
     });
     if (isConfirmed) await signOut(store);

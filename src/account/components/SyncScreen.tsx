@@ -65,7 +65,7 @@ export function SyncScreen() {
           />
         )}
         <Section footer="Everything is saved on this phone first, then copied to your account.">
-          <Row title="Changes waiting" value={formatNumber(status.pendingCount)} />
+          <Row title="Changes waiting" value={formatNumber(status.pendingEditCount)} />
           <Row
             title="Photos waiting"
             value={formatNumber(uploadCounts.pending + uploadCounts.failed)}

@@ -1,10 +1,23 @@
+import type { CollectionName } from '@domain/records/collections';
+import { DEFAULT_UPDATED_AT } from '@domain/records/documents';
 import type { RecordReference } from '@domain/records/relations';
+import type { RecordEntry } from '../recordEntry';
+
+/** The app writes these records by itself, so the user does not regard them as changes. */
+const AUTOMATIC_COLLECTIONS = new Set<CollectionName>([
+  'catchConditions',
+  'photos',
+  'pushTokens',
+  'tracks',
+]);
 
 export type SyncFailure = 'offline' | 'signInExpired' | 'storageFull' | 'unexpected';
 
 export type SyncStatus = {
-  /** Edited records that the server has not acknowledged. Unedited defaults are not counted. */
+  /** Records that the server has not acknowledged. Unedited defaults are not counted. */
   pendingCount: number;
+  /** The part of `pendingCount` that the user edited. */
+  pendingEditCount: number;
   /** The pending records that the server refused in the last sync. */
   rejectedRecords: readonly RecordReference[];
   /** Server records that this release cannot validate. They are stored but not shown. */
@@ -19,10 +32,26 @@ export type SyncStatus = {
 export function createSyncStatus(): SyncStatus {
   return {
     pendingCount: 0,
+    pendingEditCount: 0,
     rejectedRecords: [],
     unreadableCount: 0,
     lastSyncedAt: null,
     isSyncing: false,
     failure: null,
   };
+}
+
+/** Returns the contribution of `entries` to the counts of the sync status. */
+export function countEntries(
+  entries: readonly { collection: CollectionName; entry?: RecordEntry }[],
+) {
+  const counts = { pendingCount: 0, pendingEditCount: 0, unreadableCount: 0 };
+  for (const { collection, entry } of entries) {
+    if (entry?.state === 'unreadable') counts.unreadableCount += 1;
+    if (entry?.state === 'pending' && entry.document.updatedAt !== DEFAULT_UPDATED_AT) {
+      counts.pendingCount += 1;
+      if (!AUTOMATIC_COLLECTIONS.has(collection)) counts.pendingEditCount += 1;
+    }
+  }
+  return counts;
 }
