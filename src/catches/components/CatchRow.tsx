@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Catch } from '@domain/records/collections';
 import { formatDate } from '@domain/time/timeText';
@@ -33,7 +34,13 @@ function CatchThumbnail({ catchRecord }: { catchRecord: Catch }) {
   );
 }
 
-export function CatchRow({ catchRecord, hasDate }: { catchRecord: Catch; hasDate?: boolean }) {
+export const CatchRow = memo(function CatchRow({
+  catchRecord,
+  hasDate,
+}: {
+  catchRecord: Catch;
+  hasDate?: boolean;
+}) {
   const { clock } = useServices();
   const { units } = useUnits();
   return (
@@ -54,7 +61,7 @@ export function CatchRow({ catchRecord, hasDate }: { catchRecord: Catch; hasDate
       <UploadBadge photoIds={catchRecord.photoIds} />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   icon: {

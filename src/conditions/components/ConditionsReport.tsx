@@ -4,15 +4,13 @@ import type { LocalDate } from '@domain/time/localDates';
 import { useLocationTime } from '../hooks/useLocationTime';
 import { useMarinePoint } from '../hooks/useMarinePoint';
 import { useTideStation } from '../hooks/useTideStation';
-import { useZoneConditions } from '../hooks/useZoneConditions';
 import { BuoySection } from './BuoySection';
 import { CurrentSection } from './CurrentSection';
 import { ForecastSection } from './forecast/ForecastSection';
-import { OfficialForecastSection } from './OfficialForecastSection';
-import { ConditionsSummary } from './summary/ConditionsSummary';
 import { SunMoonSection } from './SunMoonSection';
 import { TideSection } from './tide/TideSection';
 import { WaterSection } from './WaterSection';
+import { ZoneSections } from './ZoneSections';
 
 type Props = {
   position: Position;
@@ -33,36 +31,29 @@ export function ConditionsReport({
   const time = useLocationTime(position);
   const tideStation = useTideStation(position, tideStationId);
   const pointData = useMarinePoint(position);
-  const zoneConditions = useZoneConditions(position);
   // Undefined follows today across midnight.
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const date = selectedDate ?? time.today;
   const isLand = pointData.point.surface === 'land';
-  const isInland = isLand && !zoneConditions.zone;
 
   return (
     <>
-      <ConditionsSummary
-        data={pointData}
-        zoneConditions={isInland ? undefined : zoneConditions}
-        tideStation={tideStation}
-        time={time}
-      />
-      {children}
-      <ForecastSection data={pointData} time={time} />
-      <TideSection
-        position={position}
-        station={tideStation}
-        date={date}
-        dayCount={2}
-        time={time}
-        onStationChange={onTideStationChange}
-        onDateChange={(newDate) => setSelectedDate(newDate === time.today ? undefined : newDate)}
-      />
-      <CurrentSection position={position} time={time} />
-      {!isLand && <BuoySection position={position} nowMs={time.nowMs} />}
-      {!isLand && <WaterSection position={position} point={pointData.point} nowMs={time.nowMs} />}
-      {!isInland && <OfficialForecastSection zoneConditions={zoneConditions} time={time} />}
+      <ZoneSections position={position} pointData={pointData} tideStation={tideStation} time={time}>
+        {children}
+        <ForecastSection data={pointData} time={time} />
+        <TideSection
+          position={position}
+          station={tideStation}
+          date={date}
+          dayCount={2}
+          time={time}
+          onStationChange={onTideStationChange}
+          onDateChange={(newDate) => setSelectedDate(newDate === time.today ? undefined : newDate)}
+        />
+        <CurrentSection position={position} time={time} />
+        {!isLand && <BuoySection position={position} nowMs={time.nowMs} />}
+        {!isLand && <WaterSection position={position} point={pointData.point} nowMs={time.nowMs} />}
+      </ZoneSections>
       <SunMoonSection position={position} date={date} time={time} />
     </>
   );

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateMoonPhase, type MoonPhaseName } from '@domain/astronomy/moonPhase';
 import {
@@ -68,7 +68,11 @@ function RatingIcons({ rating }: { rating: number }) {
   );
 }
 
-export function SunMoonSection({ position: { lat, lon }, date, time }: Props) {
+export const SunMoonSection = memo(function SunMoonSection({
+  position: { lat, lon },
+  date,
+  time,
+}: Props) {
   const { timeZone } = time;
   const { noonMs, events, moon, rating, periods } = useMemo(
     () => calculateAlmanac({ lat, lon }, date, timeZone),
@@ -123,7 +127,7 @@ export function SunMoonSection({ position: { lat, lon }, date, time }: Props) {
       />
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ratingIcons: { flexDirection: 'row', gap: 2, paddingRight: 4 },

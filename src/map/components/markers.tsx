@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Position } from '@domain/geo';
 import { useServices } from '@/services/ServicesContext';
@@ -15,10 +15,18 @@ type MarkerProps = { position: Position; label: string; color: ThemeColor; onPre
 
 type ShapedMarkerProps = MarkerProps & {
   shape: keyof typeof Z_INDEXES;
-  /** Identifies `children`, so that the native bitmap is redrawn when they change. */
+  /** Identifies `children`, which are rendered and redrawn only when it changes. */
   glyphKey: string;
   children: ReactNode;
 };
+
+/** A pan or a new tile renders every marker again, but changes the appearance of few. */
+const MarkerContent = memo(
+  function MarkerContent({ children }: { contentKey: string; children: ReactNode }) {
+    return children;
+  },
+  (previous, next) => previous.contentKey === next.contentKey,
+);
 
 function ShapedMarker({
   position,
@@ -32,6 +40,7 @@ function ShapedMarker({
   const { Marker } = useServices().map;
   const { mode, colors } = useTheme();
   const appearance = { backgroundColor: colors[color], borderColor: colors.onAccent };
+  const contentKey = [mode, color, shape, glyphKey].join();
 
   return (
     <Marker
@@ -39,15 +48,17 @@ function ShapedMarker({
       accessibilityLabel={label}
       anchor={shape === 'pin' ? 'bottom' : 'center'}
       zIndex={Z_INDEXES[shape]}
-      contentKey={[mode, color, glyphKey].join()}
+      contentKey={contentKey}
       onPress={onPress}
     >
-      <View style={shape === 'pin' && styles.pinFrame}>
-        <View style={styles.target}>
-          <View style={[styles.circle, styles[shape], appearance]} />
-          {children}
+      <MarkerContent contentKey={contentKey}>
+        <View style={shape === 'pin' && styles.pinFrame}>
+          <View style={styles.target}>
+            <View style={[styles.circle, styles[shape], appearance]} />
+            {children}
+          </View>
         </View>
-      </View>
+      </MarkerContent>
     </Marker>
   );
 }

@@ -1,11 +1,25 @@
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { subscribe } from 'valtio';
 import type { Position } from '@domain/geo';
 import { useProfile } from '@/store/profile';
+import { useAppStore } from '@/store/StoreContext';
 import { formatRangeAndBearing } from '../rangeAndBearing';
-import { useUserPosition } from './useUserLocation';
+import { getUserLocationState, watchUserLocation } from '../userLocation';
 
-/** Returns the range and bearing from the user to `position`, if the user's position is known. */
+/**
+ * Returns the range and bearing from the user to `position`, if the user's position is known.
+ * Re-renders only when a GPS fix changes that text.
+ */
 export function useRangeAndBearing(position: Position): string | undefined {
-  const userPosition = useUserPosition();
+  const store = useAppStore();
   const { units } = useProfile();
-  return userPosition ? formatRangeAndBearing(userPosition, position, units) : undefined;
+  const userLocation = getUserLocationState(store);
+  useEffect(() => watchUserLocation(store), [store]);
+  return useSyncExternalStore(
+    useCallback((listener) => subscribe(userLocation, listener), [userLocation]),
+    () =>
+      userLocation.position
+        ? formatRangeAndBearing(userLocation.position, position, units)
+        : undefined,
+  );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { formatCoordinates } from '@domain/coordinateText';
 import type { Spot } from '@domain/records/collections';
 import { moveCamera } from '@/map/homeCamera';
@@ -11,7 +12,7 @@ import { Row } from '@/ui/Row';
 import { useDeleteSpot } from '../hooks/useDeleteSpot';
 import { useOpenSpot } from '../hooks/useOpenSpot';
 
-export function SpotRow({ spot }: { spot: Spot }) {
+export const SpotRow = memo(function SpotRow({ spot }: { spot: Spot }) {
   const store = useAppStore();
   const rangeAndBearing = useRangeAndBearing(spot);
   const openSpot = useOpenSpot();
@@ -47,4 +48,4 @@ export function SpotRow({ spot }: { spot: Spot }) {
       onLongPress={showActions}
     />
   );
-}
+});
