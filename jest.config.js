@@ -66,10 +66,23 @@ const samplesProject = {
   testMatch: ['<rootDir>/tests/samples/*.samples.ts'],
 };
 
+const benchmarkProject = {
+  ...createPhoneProject('ios'),
+  displayName: 'benchmark',
+  testMatch: ['<rootDir>/benchmarks/*.tsx'],
+  setupFiles: ['<rootDir>/benchmarks/support/renderCounter.ts'],
+  // Reading a global through Jest's sandbox is slow enough to dominate a numeric loop.
+  sandboxInjectedGlobals: ['Array', 'Infinity', 'JSON', 'Map', 'Math', 'Number', 'Object'],
+};
+
+function selectProjects() {
+  if (process.env.SAMPLES_DIRECTORY) return [samplesProject];
+  if (process.env.IS_BENCHMARK) return [benchmarkProject];
+  return [nodeProject, createPhoneProject('ios'), createPhoneProject('android')];
+}
+
 module.exports = {
-  projects: process.env.SAMPLES_DIRECTORY
-    ? [samplesProject]
-    : [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  projects: selectProjects(),
   // A cold transform cache adds minutes to the first screen test.
   testTimeout: 240_000,
   workerIdleMemoryLimit: '1500MB',
