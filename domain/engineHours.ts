@@ -1,3 +1,4 @@
+import { roundToDigits } from './numbers';
 import type { Boat, Trip } from './records/collections';
 import { calculateTripHours, getEndedTrips } from './tripLog';
 import { formatQuantity } from './units';
@@ -13,7 +14,7 @@ type MeteredTrip = Pick<
 
 /** Removes floating-point error: 128.2 - 28.2 is 99.99999999999999, short of a 100 h service. */
 export function roundHours(hours: number): number {
-  return Number(hours.toFixed(FRACTION_DIGIT_COUNT));
+  return roundToDigits(hours, FRACTION_DIGIT_COUNT);
 }
 
 /** Hours read the same in both unit systems. */

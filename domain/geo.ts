@@ -10,9 +10,9 @@ export type Bounds = { south: number; west: number; north: number; east: number 
 
 export const METERS_PER_NM = 1852;
 export const NM_PER_DEGREE_LAT = 60;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 const DISTANCE_PRECISION_M = 0.01;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function calculateDistanceNm(from: Position, to: Position): number {
   return getDistance(from, to, DISTANCE_PRECISION_M) / METERS_PER_NM;

@@ -1,3 +1,4 @@
+import { groupItems } from './arrays';
 import { calculateEngineHours } from './engineHours';
 import { memoizeByIdentity } from './memoizeByIdentity';
 import type { Boat, Profile, ServiceItem, ServiceRecord, Trip } from './records/collections';
@@ -27,15 +28,9 @@ export function getServiceTimeZone({ homeLat, homeLon }: Profile): string {
 }
 
 // The store replaces its array of records only when a record changes.
-const groupRecordsByItemId = memoizeByIdentity((records: readonly ServiceRecord[]) => {
-  const groups = new Map<string, ServiceRecord[]>();
-  for (const record of records) {
-    const group = groups.get(record.serviceItemId);
-    if (group) group.push(record);
-    else groups.set(record.serviceItemId, [record]);
-  }
-  return groups;
-});
+const groupRecordsByItemId = memoizeByIdentity((records: readonly ServiceRecord[]) =>
+  groupItems(records, ({ serviceItemId }) => serviceItemId),
+);
 
 /** Returns an entry for each service item that belongs to one of `boats`. */
 export function calculateServiceSchedule(

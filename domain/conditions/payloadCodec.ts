@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, unzlibSync, zlibSync } from 'fflate';
+import { compressJson, decompressJson } from '../compressedJson';
 import type { ConditionsKey, ConditionsType } from './keys';
 import type { ConditionsPayloads, TideCurve, TideExtreme } from './payloads';
 import { decodeTile, encodeTile } from './tileCodec';
@@ -18,22 +18,14 @@ type DeltaEncodedCurve = { startMs: number; stepMs: number; deltas: number[] };
 /** Columns with time differences take less than half the size of a list of objects. */
 type ColumnarExtremes = { kinds: TideExtreme['kind'][]; deltasMs: number[]; heightsFt: number[] };
 
-function encodeJson(value: unknown): Uint8Array {
-  return zlibSync(strToU8(JSON.stringify(value)));
-}
-
-function decodeJson<Value>(bytes: Uint8Array): Value {
-  return JSON.parse(strFromU8(unzlibSync(bytes)));
-}
-
 function encodeCurve({ startMs, stepMs, heightsFt }: TideCurve): Uint8Array {
   const levels = heightsFt.map((heightFt) => Math.round(heightFt * CURVE_STEPS_PER_FT));
   const deltas = levels.map((level, index) => level - (levels[index - 1] ?? 0));
-  return encodeJson({ startMs, stepMs, deltas } satisfies DeltaEncodedCurve);
+  return compressJson({ startMs, stepMs, deltas } satisfies DeltaEncodedCurve);
 }
 
 function decodeCurve(bytes: Uint8Array): TideCurve {
-  const { startMs, stepMs, deltas } = decodeJson<DeltaEncodedCurve>(bytes);
+  const { startMs, stepMs, deltas } = decompressJson<DeltaEncodedCurve>(bytes);
   const heightsFt: number[] = [];
   let level = 0;
   for (const delta of deltas) {
@@ -44,7 +36,7 @@ function decodeCurve(bytes: Uint8Array): TideCurve {
 }
 
 function encodeExtremes(extremes: TideExtreme[]): Uint8Array {
-  return encodeJson({
+  return compressJson({
     kinds: extremes.map(({ kind }) => kind),
     deltasMs: extremes.map(({ timeMs }, index) => timeMs - (extremes[index - 1]?.timeMs ?? 0)),
     heightsFt: extremes.map(({ heightFt }) => heightFt),
@@ -52,7 +44,7 @@ function encodeExtremes(extremes: TideExtreme[]): Uint8Array {
 }
 
 function decodeExtremes(bytes: Uint8Array): TideExtreme[] {
-  const columns = decodeJson<ColumnarExtremes>(bytes);
+  const columns = decompressJson<ColumnarExtremes>(bytes);
   let timeMs = 0;
   return columns.kinds.map((kind, index) => {
     timeMs += columns.deltasMs[index]!;
@@ -60,7 +52,7 @@ function decodeExtremes(bytes: Uint8Array): TideExtreme[] {
   });
 }
 
-const JSON_CODEC = { encode: encodeJson, decode: decodeJson };
+const JSON_CODEC = { encode: compressJson, decode: decompressJson };
 
 const CODECS: { [Type in ConditionsType]: Codec<ConditionsPayloads[Type]> } = {
   tideExtremes: { encode: encodeExtremes, decode: decodeExtremes },

@@ -1,4 +1,5 @@
 import { normalizeLon, type Bounds, type Position } from '../geo';
+import { clampNumber } from '../numbers';
 import { TILE_SIZES_DEG, type TileKey, type TileLayer, type TileLevel } from './keys';
 
 // Lets a bay near the edge of a tile find its nearest sea cell in the same tile.
@@ -7,7 +8,7 @@ const WAVE_MARGIN_DEG = 0.75;
 /** Returns the key of the tile that contains `position`. */
 export function getTileKey(layer: TileLayer, level: TileLevel, position: Position): TileKey {
   const sizeDeg = TILE_SIZES_DEG[level];
-  const lat = Math.min(Math.max(position.lat, -90), 90 - sizeDeg);
+  const lat = clampNumber(position.lat, -90, 90 - sizeDeg);
   const south = floorToMultiple(lat, sizeDeg);
   const west = normalizeLon(floorToMultiple(position.lon, sizeDeg));
   return { type: 'tile', layer, level, south, west };

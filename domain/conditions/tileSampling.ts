@@ -1,8 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '../durations';
-import { calculateDistanceNm, normalizeLon, NM_PER_DEGREE_LAT, type Position } from '../geo';
+import {
+  calculateDistanceNm,
+  NM_PER_DEGREE_LAT,
+  normalizeLon,
+  RADIANS_PER_DEGREE,
+  type Position,
+} from '../geo';
+import { clampNumber } from '../numbers';
 import type { Tile, TileVariable } from './payloads';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_SEA_CELL_DISTANCE_NM = 30;
 
 // Absorbs floating-point error, so that a cell center gets exactly that cell's value.
@@ -148,7 +154,7 @@ function findEnclosingSteps(
 ): EnclosingSteps | undefined {
   const { timesMs } = tile;
   const values = tile.values[variable];
-  const clampedMs = Math.min(Math.max(timeMs, timesMs[0]!), timesMs[timesMs.length - 1]!);
+  const clampedMs = clampNumber(timeMs, timesMs[0]!, timesMs[timesMs.length - 1]!);
   const toleranceMs = OBSERVATION_TOLERANCES_MS[variable] ?? FORECAST_TOLERANCE_MS;
   if (!values || !(Math.abs(timeMs - clampedMs) <= toleranceMs)) return undefined;
 

@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, unzlibSync, zlibSync } from 'fflate';
+import { compressJson, decompressJson } from '../compressedJson';
 import type { DistrictId } from './districts';
 import type { FeedContent, NoticeSource } from './notice';
 
@@ -25,18 +25,20 @@ export type DistrictNotices = {
   omittedCount: number;
 };
 
+type VersionedNotices = { version: number; content: DistrictNotices };
+
 /** Returns the path of the Firestore document whose `payload` is the encoded `DistrictNotices`. */
 export function getNoticesDocumentPath(districtId: DistrictId): string {
   return `noticeFeeds/district-${districtId}`;
 }
 
 export function encodeDistrictNotices(content: DistrictNotices): Uint8Array {
-  return zlibSync(strToU8(JSON.stringify({ version: FORMAT_VERSION, content })));
+  return compressJson({ version: FORMAT_VERSION, content });
 }
 
 /** Throws if `payload` is truncated or has another format version. */
 export function decodeDistrictNotices(payload: Uint8Array): DistrictNotices {
-  const { version, content } = JSON.parse(strFromU8(unzlibSync(payload)));
+  const { version, content } = decompressJson<VersionedNotices>(payload);
   if (version !== FORMAT_VERSION) {
     throw new Error(`Notices format version is ${version}; expected ${FORMAT_VERSION}`);
   }

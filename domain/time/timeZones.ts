@@ -1,6 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { DAY_MS, SECOND_MS } from '../durations';
 import { normalizeLon, type Position } from '../geo';
+import { clampNumber } from '../numbers';
 
 type ZoneCache = {
   wallClockFormat: Intl.DateTimeFormat;
@@ -75,7 +76,7 @@ export function getTimeZoneAt({ lat, lon }: Position): string {
   if (!isNauticalZone(ownZone)) return ownZone;
   for (const radiusDeg of SEARCH_RADII_DEG) {
     for (const angleRad of SEARCH_ANGLES_RAD) {
-      const nearbyLat = Math.max(-90, Math.min(lat + radiusDeg * Math.sin(angleRad), 90));
+      const nearbyLat = clampNumber(lat + radiusDeg * Math.sin(angleRad), -90, 90);
       const zone = lookUpTimeZone(nearbyLat, normalizeLon(lon + radiusDeg * Math.cos(angleRad)));
       if (!isNauticalZone(zone)) return zone;
     }

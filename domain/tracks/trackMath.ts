@@ -1,7 +1,12 @@
-import { METERS_PER_NM, NM_PER_DEGREE_LAT, normalizeLon, type Position } from '../geo';
+import {
+  METERS_PER_NM,
+  NM_PER_DEGREE_LAT,
+  normalizeLon,
+  RADIANS_PER_DEGREE,
+  type Position,
+} from '../geo';
 
 const METERS_PER_DEGREE = NM_PER_DEGREE_LAT * METERS_PER_NM;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Meters east and north. */
 export type Vector = { x: number; y: number };

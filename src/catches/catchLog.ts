@@ -1,3 +1,4 @@
+import { groupItems } from '@domain/arrays';
 import { formatCount } from '@domain/numberText';
 import type { Catch, Spot } from '@domain/records/collections';
 import { getStartOfDayMs, type LocalDate } from '@domain/time/localDates';
@@ -6,7 +7,6 @@ import type { Option } from '@/ui/options';
 import { sortNewestFirst } from './catchOrder';
 import { createSpotFinder } from './catchSpots';
 import { getCatchDate, getCatchTimeZone } from './catchTimes';
-import { groupItems } from './groupItems';
 import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
 
 const PAGE_SIZE = 200;

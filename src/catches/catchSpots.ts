@@ -1,6 +1,11 @@
-import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
+import { groupItems } from '@domain/arrays';
+import {
+  calculateDistanceNm,
+  NM_PER_DEGREE_LAT,
+  RADIANS_PER_DEGREE,
+  type Position,
+} from '@domain/geo';
 import type { Catch, Spot } from '@domain/records/collections';
-import { groupItems } from './groupItems';
 
 const SPOT_RADIUS_NM = 0.1;
 const SPOT_RADIUS_DEG = SPOT_RADIUS_NM / NM_PER_DEGREE_LAT;
@@ -14,7 +19,7 @@ function getBandIndex({ lat }: Position): number {
 
 function findNearestSpot(spots: Spot[], position: Position): Spot | undefined {
   // Comparing longitudes excludes most of a band before the slower distance calculation.
-  const maxLonDifference = SPOT_RADIUS_DEG / Math.cos((position.lat * Math.PI) / 180);
+  const maxLonDifference = SPOT_RADIUS_DEG / Math.cos(position.lat * RADIANS_PER_DEGREE);
   const [nearest] = spots
     .filter(({ lon }) => Math.abs(lon - position.lon) <= maxLonDifference)
     .map((spot) => ({ spot, distanceNm: calculateDistanceNm(spot, position) }))

@@ -1,7 +1,7 @@
+import { groupItems } from '@domain/arrays';
 import type { Catch } from '@domain/records/collections';
 import { normalizeSearchText } from '@domain/searchText';
 import type { Option } from '@/ui/options';
-import { groupItems } from './groupItems';
 import { SPECIES_ALIASES } from './species/speciesAliases';
 import { getSpeciesKey, getSpeciesName } from './species/speciesNames';
 

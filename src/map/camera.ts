@@ -1,5 +1,6 @@
 import { proxy, ref } from 'valtio';
 import type { Position } from '@domain/geo';
+import { clampNumber } from '@domain/numbers';
 import type { MapRegion, MapViewHandle } from '@/services/mapView';
 import { createRegion, getAspectRatio, getViewCenter, LON_SPANS } from './regions';
 
@@ -42,7 +43,7 @@ export function showPosition(
   topFraction?: number,
 ): void {
   const region = getTargetRegion(camera);
-  const clampedSpan = Math.max(LON_SPANS.min, Math.min(LON_SPANS.max, lonSpan ?? region.lonSpan));
+  const clampedSpan = clampNumber(lonSpan ?? region.lonSpan, LON_SPANS.min, LON_SPANS.max);
   const aspectRatio = getAspectRatio(region);
   showRegion(camera, createRegion(position, clampedSpan, { aspectRatio, topFraction }));
 }

@@ -1,4 +1,5 @@
 import Supercluster, { type PointFeature } from 'supercluster';
+import { groupItems } from '@domain/arrays';
 import { isInBounds, type Position } from '@domain/geo';
 import type { MapRegion } from '@/services/mapView';
 import { getRegionBounds, getRegionZoom } from './regions';
@@ -47,16 +48,11 @@ function groupVisibleItems<Item extends Position>(
   });
   const columnCount = (TILE_SIZE / CELL_SIZE) * 2 ** zoom;
   const cellsPerDegree = columnCount / 360;
-  const cellsByIndex = new Map<number, Cell<Item>>();
-
-  for (const item of items) {
-    if (!isInBounds(item, bounds)) continue;
-    const index =
-      Math.floor(item.lat * cellsPerDegree) * columnCount + Math.floor(item.lon * cellsPerDegree);
-    const cell = cellsByIndex.get(index);
-    if (cell) cell.push(item);
-    else cellsByIndex.set(index, [item]);
-  }
+  const cellsByIndex = groupItems(
+    items.filter((item) => isInBounds(item, bounds)),
+    ({ lat, lon }) =>
+      Math.floor(lat * cellsPerDegree) * columnCount + Math.floor(lon * cellsPerDegree),
+  );
   return [...cellsByIndex.values()];
 }
 

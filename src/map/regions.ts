@@ -1,4 +1,5 @@
 import { type Bounds, normalizeLon, type Position } from '@domain/geo';
+import { clampNumber } from '@domain/numbers';
 import type { MapRegion } from '@/services/mapView';
 import { convertLatToMercatorY, convertMercatorYToLat } from './mercator';
 
@@ -90,7 +91,7 @@ export function fitRegionToPositions(
 
   const region = getBoundsRegion(bounds);
   // Native maps read a span of 180° or more as the opposite side of the globe.
-  const lonSpan = Math.min(179, Math.max(minSpan, region.lonSpan * FIT_MARGIN_FACTOR));
+  const lonSpan = clampNumber(region.lonSpan * FIT_MARGIN_FACTOR, minSpan, 179);
   const height = Math.max(minSpan, projectRegion(region).height * FIT_MARGIN_FACTOR);
   return createRegion(getViewCenter(region), lonSpan, { aspectRatio: height / lonSpan });
 }

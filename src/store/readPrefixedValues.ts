@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@domain/arrays';
 import type { KeyValueStorage } from '@/services/storage';
 
 // AsyncStorage deduplicates the keys of concurrent reads in quadratic time.
@@ -11,8 +12,8 @@ export async function readPrefixedValues(
 ): Promise<{ name: string; text: string }[]> {
   const keys = allKeys.filter((key) => key.startsWith(prefix));
   const values = [];
-  for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-    for (const [key, text] of await storage.multiGet(keys.slice(start, start + READ_BATCH_SIZE))) {
+  for (const batch of splitIntoChunks(keys, READ_BATCH_SIZE)) {
+    for (const [key, text] of await storage.multiGet(batch)) {
       if (text !== null) values.push({ name: key.slice(prefix.length), text });
     }
   }

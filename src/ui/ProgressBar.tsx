@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { clampNumber } from '@domain/numbers';
 import type { ThemeColor } from './theme/themes';
 import { useTheme } from './theme/useTheme';
 
@@ -11,7 +12,7 @@ type Props = {
 
 export function ProgressBar({ fraction, label, color = 'action' }: Props) {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
+  const percent = Math.round(clampNumber(fraction || 0, 0, 1) * 100);
   return (
     <View
       accessible

@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { waitUntil } from '@tests/support/waitUntil';
@@ -16,7 +17,6 @@ let device, stopRegistration;
 const getTokenRecord = () => getRecord(device.store, 'pushTokens', getDeviceId(device.store));
 
 /** The fakes use no timers, so an update is complete after one turn of the event loop. */
-const flushPromises = () => new Promise(setImmediate);
 
 async function enterForeground() {
   device.services.lifecycle.enterForeground();

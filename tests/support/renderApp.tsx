@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { restartDevice } from '@dev/devices/fakeDevice';
 import { FakeDialogHost } from '@dev/fakes/FakeDialogHost';
 import { acceptDisclaimer } from '@/account/disclaimer';
 import { restoreSession } from '@/store/session';
@@ -21,6 +22,13 @@ export async function renderApp(device, url = '/', { isFirstLaunch = false } = {
       <FakeDialogHost dialogs={device.services.dialogs} />
     </StoreProvider>,
   );
+}
+
+/** Unmounts the app and renders it again from what `device` has persisted. */
+export async function restartApp(device, url = '/') {
+  screen.unmount();
+  await restartDevice(device);
+  await renderApp(device, url);
 }
 
 export async function pressButton(name) {

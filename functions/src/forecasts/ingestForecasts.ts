@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@domain/arrays';
 import type { TileKey } from '@domain/conditions/keys';
 import type { Tile } from '@domain/conditions/payloads';
 
@@ -61,8 +62,8 @@ async function storeRun(
       payload: extractTile(key, model, grids),
     });
   const keys = listRegionTileKeys(region, model.layer);
-  for (let start = 0; start < keys.length; start += CONCURRENT_WRITE_COUNT) {
-    await Promise.all(keys.slice(start, start + CONCURRENT_WRITE_COUNT).map(storeTile));
+  for (const batch of splitIntoChunks(keys, CONCURRENT_WRITE_COUNT)) {
+    await Promise.all(batch.map(storeTile));
   }
   // Written last, so that an interrupted run is repeated.
   await store.writeCycleMs(model.layer, cycleMs);

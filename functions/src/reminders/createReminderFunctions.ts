@@ -2,6 +2,7 @@ import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore'
 import { HttpsError, onCall } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { splitIntoChunks } from '@domain/arrays';
 import { enqueueChangedUsers } from './enqueueChangedUsers';
 import type { PushGateway } from './pushGateway';
 import { pushOverdueItems } from './pushOverdueItems';
@@ -48,8 +49,7 @@ export function createReminderFunctions({
       if (!pushGateway) return;
       await enqueueChangedUsers(firestore);
       const states = await readDueStates(firestore, getTimeMs());
-      for (let index = 0; index < states.length; index += CONCURRENT_USER_COUNT) {
-        const batch = states.slice(index, index + CONCURRENT_USER_COUNT);
+      for (const batch of splitIntoChunks(states, CONCURRENT_USER_COUNT)) {
         await Promise.all(batch.map((state) => checkUser(state, pushGateway, getTimeMs())));
       }
     },

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch, CatchConditions } from '@domain/records/collections';
 import { getLocalDate, getTimeOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { getCatchTimeZone } from '../catchTimes';
@@ -8,9 +9,6 @@ type LocalTime = { date: LocalDate; timeOfDayMs: number };
 export type CatchSample = LocalTime &
   Pick<Catch, 'bait'> &
   Pick<CatchConditions, 'tideStage' | 'sstF'>;
-
-// Records are immutable, so a result stays valid for as long as its record exists.
-const localTimes = new WeakMap<Catch, LocalTime>();
 
 function roundToTenths(degrees: number): number {
   return Math.round(degrees * 10) / 10;
@@ -25,9 +23,10 @@ function calculateLocalTime({ caughtAt, lat, lon }: Catch): LocalTime {
   };
 }
 
+const getLocalTime = memoizeByIdentity(calculateLocalTime);
+
 export function createCatchSample(catchRecord: Catch, snapshot?: CatchConditions): CatchSample {
-  const localTime = localTimes.get(catchRecord) ?? calculateLocalTime(catchRecord);
-  localTimes.set(catchRecord, localTime);
+  const localTime = getLocalTime(catchRecord);
   return {
     date: localTime.date,
     timeOfDayMs: localTime.timeOfDayMs,

@@ -1,9 +1,9 @@
+import { groupItems } from '@domain/arrays';
 import { calculateMoonPhase } from '@domain/astronomy/moonPhase';
 import { DAY_MS } from '@domain/durations';
 import type { LocalDate } from '@domain/time/localDates';
 import { MONTH_NAMES } from '@domain/time/timeText';
 import { convertToDisplay, getUnitSymbol, type UnitSystem } from '@domain/units';
-import { groupItems } from '../groupItems';
 import { getEntryKey } from '../suggestions';
 import type { CatchSample } from './catchSamples';
 

@@ -1,5 +1,5 @@
+import { groupItems } from '@domain/arrays';
 import { createSearchKey } from '@domain/searchText';
-import { groupItems } from '../groupItems';
 import { SPECIES_ALIASES } from './speciesAliases';
 
 type SpeciesGroup<Item> = { key: string; name: string; items: Item[] };

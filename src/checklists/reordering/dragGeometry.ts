@@ -1,3 +1,5 @@
+import { clampNumber } from '@domain/numbers';
+
 const AUTO_SCROLL_MARGIN = 48;
 const AUTO_SCROLL_STEP = 8;
 
@@ -14,14 +16,13 @@ export type Drag = {
 };
 
 const sumHeights = (heights: number[]) => heights.reduce((total, height) => total + height, 0);
-const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(value, max));
 
 /** Returns the dragged row's edges and displacement. The row stays inside the list. */
 function locateDraggedRow({ fromIndex, rowHeights, initialViewport, translationY, scrollY }: Drag) {
   const height = rowHeights[fromIndex] ?? 0;
   const initialTop = sumHeights(rowHeights.slice(0, fromIndex));
   const unclampedTop = initialTop + translationY + scrollY - initialViewport.scrollY;
-  const top = clamp(unclampedTop, 0, sumHeights(rowHeights) - height);
+  const top = clampNumber(unclampedTop, 0, sumHeights(rowHeights) - height);
   return { top, bottom: top + height, height, offset: top - initialTop };
 }
 
@@ -58,5 +59,5 @@ export function calculateNextScrollY(drag: Drag): number {
   const isAtBottom =
     translationY > 0 && bottom > scrollY + initialViewport.height - AUTO_SCROLL_MARGIN;
   if (!isAtTop && !isAtBottom) return scrollY;
-  return clamp(scrollY + Math.sign(translationY) * AUTO_SCROLL_STEP, 0, maxScrollY);
+  return clampNumber(scrollY + Math.sign(translationY) * AUTO_SCROLL_STEP, 0, maxScrollY);
 }

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@domain/arrays';
 import { MAX_REFRESH_KEY_COUNT, type RefreshResult } from '@domain/conditions/cacheDocument';
 import { isOutdated } from '@domain/conditions/freshness';
 import { COST_PER_KEY } from '@domain/conditions/requestCost';
@@ -58,9 +59,7 @@ async function applyResult(
 
 /** Splits `items` into groups that each fit in one `refreshKeys` call. */
 export function splitIntoRequests<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / MAX_REFRESH_KEY_COUNT) }, (_, index) =>
-    items.slice(index * MAX_REFRESH_KEY_COUNT, (index + 1) * MAX_REFRESH_KEY_COUNT),
-  );
+  return splitIntoChunks(items, MAX_REFRESH_KEY_COUNT);
 }
 
 /** Makes one `refreshKeys` call and downloads each newer document. Never rejects. */

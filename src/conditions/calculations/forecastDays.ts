@@ -1,3 +1,4 @@
+import { groupItems } from '@domain/arrays';
 import { getLocalDate, type LocalDate } from '@domain/time/localDates';
 import { calculateRange, type Range } from '@/ui/charts/chartGeometry';
 import type { ForecastStep, ForecastStepWithTrend } from './forecast';
@@ -46,11 +47,7 @@ export function summarizeForecastDays(
   steps: ForecastStepWithTrend[],
   { today, timeZone }: LocationTime,
 ): ForecastDay[] {
-  const stepsByDate = new Map<LocalDate, ForecastStepWithTrend[]>();
-  for (const step of steps) {
-    const date = getLocalDate(step.timeMs, timeZone);
-    stepsByDate.set(date, [...(stepsByDate.get(date) ?? []), step]);
-  }
+  const stepsByDate = groupItems(steps, ({ timeMs }) => getLocalDate(timeMs, timeZone));
   return [...stepsByDate]
     .filter(([date]) => date >= today)
     .slice(0, FORECAST_DAY_COUNT)

@@ -1,3 +1,5 @@
+import { interpolateLinear } from '@domain/numbers';
+
 export type Segment<Event> = {
   previous: Event;
   next: Event;
@@ -15,10 +17,6 @@ export function findSegment<Event extends { timeMs: number }>(
   const next = events[nextIndex];
   if (!previous || !next) return undefined;
   return { previous, next, progress: (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs) };
-}
-
-export function interpolateLinear(start: number, end: number, progress: number): number {
-  return start + (end - start) * progress;
 }
 
 /** Interpolates along half a cosine wave, which is level at both ends. */

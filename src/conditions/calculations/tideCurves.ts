@@ -1,6 +1,7 @@
 import type { TideCurve, TideExtreme } from '@domain/conditions/payloads';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
-import { findSegment, interpolateHalfCosine, interpolateLinear } from './interpolation';
+import { clampNumber, interpolateLinear } from '@domain/numbers';
+import { findSegment, interpolateHalfCosine } from './interpolation';
 
 /** Returns feet above MLLW, or undefined where the underlying data does not cover `timeMs`. */
 export type HeightFunction = (timeMs: number) => number | undefined;
@@ -85,7 +86,7 @@ export function createStretchedCurve(
     if (startFt === undefined || endFt === undefined || referenceFt === undefined) return undefined;
     if (Math.abs(endFt - startFt) < MIN_REFERENCE_CHANGE_FT) return undefined;
 
-    const fraction = Math.min(Math.max((referenceFt - startFt) / (endFt - startFt), 0), 1);
+    const fraction = clampNumber((referenceFt - startFt) / (endFt - startFt), 0, 1);
     return interpolateLinear(previous.heightFt, next.heightFt, fraction);
   };
 }

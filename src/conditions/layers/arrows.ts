@@ -1,6 +1,6 @@
 import type { Tile } from '@domain/conditions/payloads';
 import { sampleTile, sampleVelocity } from '@domain/conditions/tileSampling';
-import { normalizeLon, type Position } from '@domain/geo';
+import { normalizeLon, RADIANS_PER_DEGREE, type Position } from '@domain/geo';
 import { convertLatToMercatorY, convertMercatorYToLat } from '@/map/mercator';
 import { getRegionBounds } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
@@ -56,8 +56,8 @@ function createArrowGrid(region: MapRegion): { positions: Position[]; spacingDeg
 }
 
 function createArrowPoints(center: Position, towardDeg: number, length: number, unitDeg: number) {
-  const east = Math.sin((towardDeg * Math.PI) / 180) * unitDeg;
-  const north = Math.cos((towardDeg * Math.PI) / 180) * unitDeg;
+  const east = Math.sin(towardDeg * RADIANS_PER_DEGREE) * unitDeg;
+  const north = Math.cos(towardDeg * RADIANS_PER_DEGREE) * unitDeg;
   const centerY = convertLatToMercatorY(center.lat);
   const createPoint = (forward: number, rightward: number): Position => ({
     lat: convertMercatorYToLat(centerY + forward * north - rightward * east),

@@ -1,3 +1,4 @@
+import { clampNumber } from '@domain/numbers';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatHour, formatMonthDay, formatWeekday } from '@domain/time/timeText';
 import { getZoneLabel } from '@domain/time/timeZones';
@@ -15,7 +16,7 @@ export function getStepTimeMs(stepIndex: number, nowMs: number): number {
 /** A time that has passed gives step 0. */
 export function getStepIndex(timeMs: number, nowMs: number): number {
   const stepIndex = Math.floor((timeMs - floorToStep(nowMs)) / FORECAST_STEP_MS);
-  return Math.min(Math.max(stepIndex, 0), LAST_STEP_INDEX);
+  return clampNumber(stepIndex, 0, LAST_STEP_INDEX);
 }
 
 /** Returns text such as "Now", "Today, 4 pm" or "Sat Jan 9, 4 pm EST". */

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@domain/arrays';
 import type { RecordReference } from '@domain/records/relations';
 import { RemoteError } from '@/services/RemoteError';
 import type { RecordWrite } from '@/services/remoteRecords';
@@ -12,12 +13,6 @@ import { waitForAll } from './waitForAll';
 // Rules allow 20 document lookups per batch, and each write makes one.
 const BATCH_SIZE = 20;
 const CONCURRENT_BATCH_COUNT = 4;
-
-function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
 
 async function readWrites(
   store: AppStore,

@@ -1,3 +1,4 @@
+import { clampNumber } from '@domain/numbers';
 import type { ThemeColor } from '../theme/themes';
 
 export const LABEL_HEIGHT = 16;
@@ -24,7 +25,7 @@ export function positionLabel(
   chartWidth: number,
 ): ChartLabel {
   const width = estimateLabelWidth(text);
-  return { text, top, width, left: Math.max(0, Math.min(centerX - width / 2, chartWidth - width)) };
+  return { text, top, width, left: clampNumber(centerX - width / 2, 0, chartWidth - width) };
 }
 
 function isOverlapping(first: ChartLabel, second: ChartLabel): boolean {

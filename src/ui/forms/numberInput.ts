@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { parseDecimalText } from '@domain/decimalText';
 import { InputError } from '@domain/InputError';
+import { roundToDigits } from '@domain/numbers';
 import { formatNumber, isFiniteNumber } from '@domain/numberText';
 import {
   convertToDisplay,
@@ -31,10 +32,6 @@ export function createInputUnit(
     convertToDisplay: (value) => (quantity ? convertToDisplay(quantity, value, units) : value),
     convertToStored: (value) => (quantity ? convertToStored(quantity, value, units) : value),
   };
-}
-
-function roundToDigits(value: number, fractionDigits: number): number {
-  return Number(value.toFixed(fractionDigits));
 }
 
 function hasFewDigits(value: number, maxFractionDigits: number): boolean {

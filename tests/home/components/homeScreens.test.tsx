@@ -1,8 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
-import { findMap, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
+import {
+  findMap,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+  restartApp,
+} from '@tests/support/renderApp';
 import { saveHomeRegion } from '@/account/homeRegion';
 import { RemoteError } from '@/services/RemoteError';
 import { getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
@@ -20,12 +25,6 @@ beforeEach(async () => {
   const fields = buildSpotFields({ name: 'Rock Pile', note: '22 ft', ...SPOT_POSITION });
   await saveRecord(device.store, 'spots', 'spot-1', fields);
 });
-
-async function restartApp(url?) {
-  screen.unmount();
-  await restartDevice(device);
-  await renderApp(device, url);
-}
 
 async function tapMap(position) {
   const map = await findMap();
@@ -58,7 +57,7 @@ describe('the map hint', () => {
     await performAction();
     await waitFor(() => expect(screen.queryByText(HINT)).toBeNull());
 
-    await restartApp();
+    await restartApp(device);
 
     await screen.findByRole('button', { name: 'Menu' });
     expect(screen.queryByText(HINT)).toBeNull();
@@ -146,7 +145,7 @@ describe('Spot Detail', () => {
     await renderApp(device, SPOT_URL);
     await selectTideStation('Tierra Verde');
 
-    await restartApp(SPOT_URL);
+    await restartApp(device, SPOT_URL);
 
     expect(await screen.findByLabelText(/^Tide station, Tierra Verde/)).toBeOnTheScreen();
   });

@@ -1,9 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { HOUR_MS } from '@domain/durations';
 import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
-import { findMap, pressButton, renderApp } from '@tests/support/renderApp';
+import { findMap, pressButton, renderApp, restartApp } from '@tests/support/renderApp';
 import { updateLayerSelection } from '@/home/layers/layerSelection';
 import { createRegion } from '@/map/regions';
 import { getRecords, saveRecord } from '@/store/records';
@@ -18,12 +17,6 @@ async function renderMap(selection = {}, { networkState = 'online' } = {}) {
   device.services.network.setState(networkState);
   await renderApp(device);
   return device;
-}
-
-async function restartApp(device) {
-  screen.unmount();
-  await restartDevice(device);
-  await renderApp(device);
 }
 
 async function panMap(region) {

@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildBoatFields, buildServiceItemFields } from '@tests/support/recordFields';
@@ -23,7 +24,7 @@ const getScheduledTimes = () =>
 /** The fakes use no timers, so the reminders are current after one turn of the event loop. */
 async function applyChange(action, ...parameters) {
   await action(device.store, ...parameters);
-  await new Promise(setImmediate);
+  await flushPromises();
 }
 
 const saveItem = (fields) =>

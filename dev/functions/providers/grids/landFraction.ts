@@ -1,5 +1,6 @@
 import type { Position } from '@domain/geo';
 
+import { interpolateLinear } from '@domain/numbers';
 import { rasterizeLand } from './landMask';
 
 const { exp, floor } = Math;
@@ -23,15 +24,11 @@ export function getLandFraction({ lat, lon }: Position, scale: Scale): number {
   const column = (lon - west) / CELL_SIZE_DEG + MARGIN_IN_CELLS;
   const southIndex = floor(row) * SIDE_LENGTH + floor(column);
   const northIndex = southIndex + SIDE_LENGTH;
-  return interpolateValue(
-    interpolateValue(cells[southIndex]!, cells[southIndex + 1]!, column % 1),
-    interpolateValue(cells[northIndex]!, cells[northIndex + 1]!, column % 1),
+  return interpolateLinear(
+    interpolateLinear(cells[southIndex]!, cells[southIndex + 1]!, column % 1),
+    interpolateLinear(cells[northIndex]!, cells[northIndex + 1]!, column % 1),
     row % 1,
   );
-}
-
-function interpolateValue(start: number, end: number, fraction: number): number {
-  return start + (end - start) * fraction;
 }
 
 function getBlock(south: number, west: number): Record<Scale, Float32Array> {

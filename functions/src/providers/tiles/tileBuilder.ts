@@ -2,6 +2,7 @@ import type { TileKey } from '@domain/conditions/keys';
 import type { Tile, TileVariable } from '@domain/conditions/payloads';
 import { getTileBoundsWithMargin } from '@domain/conditions/tileGrid';
 import { normalizeLon } from '@domain/geo';
+import { clampNumber } from '@domain/numbers';
 
 // Covers the rounding error of coordinates that a source stores as 32-bit floats.
 export const COORDINATE_TOLERANCE_DEG = 1e-4;
@@ -91,7 +92,7 @@ function findAxisIndex(axis: number[], centerDeg: number, cellSizeDeg: number): 
   const lastIndex = axis.length - 1;
   const spacingDeg = lastIndex > 0 ? (axis[lastIndex]! - firstDeg) / lastIndex : cellSizeDeg;
   const unclampedIndex = Math.round(normalizeLon(centerDeg - firstDeg) / spacingDeg);
-  const index = Math.min(Math.max(unclampedIndex, 0), lastIndex);
+  const index = clampNumber(unclampedIndex, 0, lastIndex);
   const distanceDeg = Math.abs(normalizeLon(centerDeg - axis[index]!));
   return distanceDeg <= cellSizeDeg / 2 ? index : -1;
 }

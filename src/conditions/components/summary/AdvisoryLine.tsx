@@ -25,18 +25,12 @@ function listPeriodTexts({ onsetMs, endMs }: Advisory, time: LocationTime): stri
   ];
 }
 
-/** The National Weather Service wraps its text at 69 columns, which is wider than a phone. */
-function unwrapParagraphs(text: string): string {
-  const paragraphs = text.split(/\n{2,}/);
-  return paragraphs.map((paragraph) => paragraph.replaceAll('\n', ' ')).join('\n\n');
-}
-
 function AdvisoryText({ advisory, time }: { advisory: Advisory; time: LocationTime }) {
   const { event, description, instruction } = advisory;
   return (
     <View style={styles.advisory}>
       <Text variant="label">{[event, ...listPeriodTexts(advisory, time)].join(' ')}</Text>
-      <Text>{unwrapParagraphs(joinText([description, instruction], '\n\n'))}</Text>
+      <Text>{joinText([description, instruction], '\n\n')}</Text>
     </View>
   );
 }

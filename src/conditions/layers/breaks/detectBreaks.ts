@@ -1,6 +1,7 @@
 import type { Tile } from '@domain/conditions/payloads';
 import { getCellCenter } from '@domain/conditions/tileSampling';
 import { normalizeLon, type Bounds, type Position } from '@domain/geo';
+import { clampNumber } from '@domain/numbers';
 import { convertLatToMercatorY } from '@/map/mercator';
 import type { MapRegion } from '@/services/mapView';
 import { calculateGradient } from './gradient';
@@ -68,7 +69,7 @@ function projectOntoSegment(target: Position, start: Position, end: Position) {
   const targetX = normalizeLon(target.lon - start.lon);
   const targetY = convertLatToMercatorY(target.lat) - startY;
   const projection = (targetX * segmentX + targetY * segmentY) / (segmentX ** 2 + segmentY ** 2);
-  const fraction = Math.min(Math.max(projection, 0), 1);
+  const fraction = clampNumber(projection, 0, 1);
   return {
     position: {
       lat: start.lat + (end.lat - start.lat) * fraction,

@@ -1,5 +1,5 @@
 import type { Tile } from '@domain/conditions/payloads';
-import { NM_PER_DEGREE_LAT } from '@domain/geo';
+import { NM_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@domain/geo';
 import type { SstMosaic } from './sstMosaics';
 
 /** In °F per nautical mile, per cell of `grid`. */
@@ -14,7 +14,7 @@ export type Gradient = {
 const MIN_UNSMOOTHED_CELL_SIZE_DEG = 0.03;
 
 export function getNmPerDegreeLon(lat: number): number {
-  return NM_PER_DEGREE_LAT * Math.cos((lat * Math.PI) / 180);
+  return NM_PER_DEGREE_LAT * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
 /** Averages each cell with its eight neighbors. */

@@ -1,5 +1,5 @@
 import { sampleTile } from '@domain/conditions/tileSampling';
-import { NM_PER_DEGREE_LAT, normalizeLon, type Position } from '@domain/geo';
+import { NM_PER_DEGREE_LAT, normalizeLon, RADIANS_PER_DEGREE, type Position } from '@domain/geo';
 import { formatQuantity, type UnitSystem } from '@domain/units';
 import { findTileAt, type LoadedTile } from '../viewTiles';
 import { getNmPerDegreeLon } from './gradient';
@@ -62,7 +62,7 @@ export function measureBreak(
   const coolF = sampleAcrossF(-coolStepCount);
   if (!(warmF > coolF)) return undefined;
   const distanceNm = (warmStepCount + coolStepCount) * stepNm;
-  return { coolF, warmF, distanceNm, warmSideDeg: ((warmSideRad * 180) / Math.PI + 360) % 360 };
+  return { coolF, warmF, distanceNm, warmSideDeg: (warmSideRad / RADIANS_PER_DEGREE + 360) % 360 };
 }
 
 /** Returns text such as "3.1 °F in 2 nm". */

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { clampNumber } from '@domain/numbers';
 import { useAppStore } from '@/store/StoreContext';
 import { Button } from '@/ui/Button';
 import type { Range } from '@/ui/charts/chartGeometry';
@@ -46,7 +47,7 @@ export function SstRangeControls({ view }: { view: LayerView }) {
               {...fittedRange}
               label={`${label} color`}
               valueText={formatQuantity('temperature', rangeF[limit])}
-              value={Math.min(Math.max(range[limit], fittedRange.min), fittedRange.max)}
+              value={clampNumber(range[limit], fittedRange.min, fittedRange.max)}
               step={RANGE_STEP}
               onChange={(value) => changeLimit(limit, value)}
             />

@@ -1,5 +1,6 @@
 import { TILE_SIZES_DEG } from '@domain/conditions/keys';
 import type { Bounds } from '@domain/geo';
+import { clampNumber } from '@domain/numbers';
 import { convertLatToMercatorY, convertMercatorYToLat } from '@/map/mercator';
 import type { MapRegion } from '@/services/mapView';
 import { getLoadedBounds, selectTileLevel } from '../viewTiles';
@@ -67,7 +68,7 @@ export function getPixelCenterLat({ bounds, height }: Frame, y: number): number 
 /** Returns the pixels whose centers lie in `area`. Adjacent areas neither overlap nor leave a gap. */
 export function getPixelArea({ bounds, width, height }: Frame, area: Bounds): PixelArea {
   const roundEdge = (fraction: number, size: number) =>
-    Math.round(Math.min(Math.max(fraction, 0), 1) * size);
+    Math.round(clampNumber(fraction, 0, 1) * size);
   const getX = (lon: number) => roundEdge((lon - bounds.west) / (bounds.east - bounds.west), width);
   const getY = (lat: number) =>
     roundEdge(getMercatorHeight({ ...bounds, south: lat }) / getMercatorHeight(bounds), height);

@@ -1,3 +1,10 @@
+/** Returns consecutive slices of `items`, each with `maxLength` items or fewer. */
+export function splitIntoChunks<Item>(items: readonly Item[], maxLength: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / maxLength) }, (_, index) =>
+    items.slice(index * maxLength, (index + 1) * maxLength),
+  );
+}
+
 /** Groups `items` by key, keeping their order. Items whose key is undefined are omitted. */
 export function groupItems<Item, Key>(
   items: readonly Item[],
