@@ -7,7 +7,7 @@ import { createFakePermission } from './fakePermission';
 /** The mouth of Tampa Bay. */
 export const INITIAL_POSITION: Position = { lat: 27.6, lon: -82.8 };
 
-export type FakeLocation = LocationService & {
+type FakeLocation = LocationService & {
   setPermission(status: PermissionStatus): void;
   /** `null` simulates a receiver with no fix. */
   setPosition(position: Position | null): void;
@@ -42,7 +42,7 @@ export function createFakeLocation(clock: Clock): FakeLocation {
   };
 }
 
-export type FakeBackgroundLocation = BackgroundLocation & {
+type FakeBackgroundLocation = BackgroundLocation & {
   isRunning(): boolean;
   /** Runs the task with `fixes` if updates are running. */
   deliverFixes(fixes: LocationFix[]): Promise<void>;

@@ -2,9 +2,9 @@ import type { Network } from '@/services/system';
 import { createEmitter } from './emitter';
 
 /** With `hanging`, the phone reports a connection but no request settles. */
-export type NetworkState = 'online' | 'offline' | 'hanging';
+type NetworkState = 'online' | 'offline' | 'hanging';
 
-export type FakeNetwork = Network & {
+type FakeNetwork = Network & {
   getState(): NetworkState;
   setState(state: NetworkState): void;
 };

@@ -4,7 +4,7 @@ import type { PermissionStatus } from '@/services/system';
 import { createEmitter } from './emitter';
 import { createFakePermission } from './fakePermission';
 
-export type FakeNotifications = LocalNotifications & {
+type FakeNotifications = LocalNotifications & {
   /** Notifications with a `timeMs`, by id. */
   scheduled: Map<string, LocalNotification>;
   /** Notifications without a `timeMs`. */

@@ -3,7 +3,7 @@ import type { Clock } from '@/services/system';
 
 export type MemoryFile = { bytes: Uint8Array; modifiedAt: number };
 
-export type MemoryFiles = FileStore & {
+type MemoryFiles = FileStore & {
   /** Files by relative path. */
   contents: Map<string, MemoryFile>;
   /** Assign a new value to simulate the change of the absolute path on an iOS update. */

@@ -6,7 +6,7 @@ import type { PageCursor, RecordWrite, RemoteRecords } from '@/services/remoteRe
 // Serialized, so that devices never share an object.
 type ServerRow = PageCursor & { json: string };
 
-export type MemoryRecordServer = RemoteRecords & {
+type MemoryRecordServer = RemoteRecords & {
   /** Includes tombstones. */
   getDocuments(uid: string, collection: CollectionName): RecordDocument[];
   /** Stores `write` without validation, as an administrator or a newer release could. */

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '@/services/storage';
 // Android cannot read a row that exceeds its cursor window.
 const MAX_VALUE_SIZE_BYTES = 2 * 1024 * 1024;
 
-export type MemoryStorage = KeyValueStorage & {
+type MemoryStorage = KeyValueStorage & {
   /** While true, storing a value fails. Reading and removing still work. */
   setFull(isFull: boolean): void;
   /** Simulates a killed process: after `keyCount` more keys, storing and removing both fail. */

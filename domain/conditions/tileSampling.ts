@@ -121,7 +121,7 @@ export function findNearestSeaCell(
 }
 
 /** Wind and waves are reported by `fromDeg`, currents by `towardDeg`, both in degrees true. */
-export type Velocity = { speedKt: number; fromDeg: number; towardDeg: number };
+type Velocity = { speedKt: number; fromDeg: number; towardDeg: number };
 
 export function calculateVelocity(eastKt: number, northKt: number): Velocity {
   const towardDeg = calculateDirectionDeg(eastKt, northKt);

@@ -26,7 +26,7 @@ export const MAX_BYTES_PER_VALUE = 4;
 
 const MISSING_CODE = 0;
 
-export type ByteCursor = { bytes: Uint8Array; offset: number };
+type ByteCursor = { bytes: Uint8Array; offset: number };
 
 /**
  * Each value is quantized to an integer level. Its delta is the difference from the last level at

@@ -44,7 +44,6 @@ export type Profile = LiveRecord<'profiles'>;
 export type Spot = LiveRecord<'spots'>;
 export type Catch = LiveRecord<'catches'>;
 export type CatchConditions = LiveRecord<'catchConditions'>;
-export type Photo = LiveRecord<'photos'>;
 export type PlanEntry = LiveRecord<'plans'>;
 export type Boat = LiveRecord<'boats'>;
 export type Trip = LiveRecord<'trips'>;

@@ -15,7 +15,7 @@ export type RecordDocument = Readonly<
   RecordMetadata & { deleted: boolean; [field: string]: unknown }
 >;
 
-export type RecordVersion = Pick<RecordMetadata, 'updatedAt' | 'writeId'>;
+type RecordVersion = Pick<RecordMetadata, 'updatedAt' | 'writeId'>;
 
 /** The `updatedAt` of a default record, which every edit supersedes. */
 export const DEFAULT_UPDATED_AT = 0;

@@ -21,7 +21,7 @@ export type SpeciesBests = {
 
 type Candidate = Pick<Catch, 'id' | 'species' | 'weightLb' | 'lengthIn' | 'isPersonalBest'>;
 
-export type BeatenBest = Measurement & { value: number; previousValue: number };
+type BeatenBest = Measurement & { value: number; previousValue: number };
 
 /** Ignores catches with no value. The earlier catch wins a tie. */
 function findBestCatch(catches: readonly Catch[], field: Measurement['field']): Catch | undefined {

@@ -5,7 +5,7 @@ const ANNUAL_SERVICE = { intervalHours: 100, intervalDays: 365 };
 const MAJOR_SERVICE = { intervalHours: 300, intervalDays: 3 * 365 };
 
 /** Typical intervals of a four-stroke outboard. They are not those of any one manufacturer. */
-export const STARTER_ITEMS: readonly ItemValues[] = [
+const STARTER_ITEMS: readonly ItemValues[] = [
   { task: 'Engine oil and filter', ...ANNUAL_SERVICE },
   { task: 'Lower unit gear oil', ...ANNUAL_SERVICE },
   { task: 'Fuel-water separator', ...ANNUAL_SERVICE },

@@ -7,7 +7,7 @@ import { getRegionBounds, getRegionZoom } from './regions';
 export type MapItem = Position & { id: string };
 
 /** One marker: a single item, or several near `position`. */
-export type Cluster<Item> = { position: Position; items: [Item, ...Item[]] };
+type Cluster<Item> = { position: Position; items: [Item, ...Item[]] };
 
 type Cell<Item> = Cluster<Item>['items'];
 

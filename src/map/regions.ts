@@ -65,7 +65,7 @@ export function createRegion(
 }
 
 /** Crosses the antimeridian when that gives narrower bounds. Returns null for no positions. */
-export function getEnclosingBounds(positions: readonly Position[]): Bounds | null {
+function getEnclosingBounds(positions: readonly Position[]): Bounds | null {
   const [origin] = positions;
   if (!origin) return null;
 

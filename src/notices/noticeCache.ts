@@ -14,7 +14,7 @@ type RefreshStatus = 'ready' | 'offline' | 'failed' | 'storageFull';
 export type NoticesStatus = 'loading' | RefreshStatus;
 
 /** `sizeBytes` is the size of the district's file afterwards, or 0 if there is none. */
-export type NoticesOutcome = { status: RefreshStatus; sizeBytes: number };
+type NoticesOutcome = { status: RefreshStatus; sizeBytes: number };
 
 /** Older `content` can exist with any `status`. */
 export type DistrictState = { status: NoticesStatus; content?: DistrictNotices };

@@ -6,7 +6,7 @@ import { getUserId } from '@/store/session';
 import { getPhotoPath } from './photoPaths';
 import { enqueueRemovals, enqueueUploads, getActiveSaves, photoQueueState } from './photoQueue';
 
-export type NewPhoto = { id: string; jpeg: Uint8Array };
+type NewPhoto = { id: string; jpeg: Uint8Array };
 
 type PhotoChanges = { newPhotos: readonly NewPhoto[]; removedIds: readonly string[] };
 

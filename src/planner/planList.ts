@@ -2,7 +2,7 @@ import type { PlanEntry } from '@domain/records/collections';
 import type { LocalDate } from '@domain/time/localDates';
 
 /** The first plan of a group has the group's `heading`. */
-export type PlanListItem = { plan: PlanEntry; heading?: string };
+type PlanListItem = { plan: PlanEntry; heading?: string };
 
 // The id breaks ties, so that editing a plan does not move its row.
 function compareByDate(first: PlanEntry, second: PlanEntry): number {

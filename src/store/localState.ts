@@ -9,7 +9,7 @@ import { enqueueTask, enqueueUserTask } from './storageQueue';
 import { useStoreValue } from './useStoreValue';
 
 /** A JSON value that is persisted on this device and never synchronized. */
-export type LocalState<Value> = {
+type LocalState<Value> = {
   /** Unique within `scope`. */
   name: string;
   scope: 'device' | 'user';

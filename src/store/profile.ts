@@ -11,7 +11,7 @@ import { addDefaultRecords, getRecord, updateRecord } from './records';
 import { assertSessionOpen } from './storageQueue';
 import { useRecord } from './useRecords';
 
-export const DEFAULT_PROFILE: Profile = {
+const DEFAULT_PROFILE: Profile = {
   id: PROFILE_ID,
   userId: '',
   authId: '',
@@ -30,7 +30,7 @@ export const DEFAULT_PROFILE: Profile = {
 
 const patchSchema = profileFields.omit({ authId: true, createdAt: true }).partial();
 
-export type ProfilePatch = z.infer<typeof patchSchema>;
+type ProfilePatch = z.infer<typeof patchSchema>;
 
 // `fieldNames` also lists the cleared fields, which JSON omits from `values`.
 const draftSchema = z.object({ values: patchSchema, fieldNames: z.array(z.string()) }).nullable();

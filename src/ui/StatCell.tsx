@@ -4,7 +4,6 @@ import { MISSING_VALUE } from '@domain/numberText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { CARD_RADIUS } from './theme/metrics';
-import type { ThemeColor } from './theme/themes';
 import { useTheme } from './theme/useTheme';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.6;
@@ -16,10 +15,9 @@ type Props = {
   /** A line under the value, such as a direction or an age. */
   detail?: string;
   icon?: IconName;
-  valueColor?: ThemeColor;
 };
 
-export function StatCell({ label, value, unit, detail, icon, valueColor }: Props) {
+export function StatCell({ label, value, unit, detail, icon }: Props) {
   const { colors } = useTheme();
   const reading =
     value === MISSING_VALUE ? 'not available' : [value, unit].filter(Boolean).join(' ');
@@ -35,7 +33,7 @@ export function StatCell({ label, value, unit, detail, icon, valueColor }: Props
           {label}
         </Text>
       </View>
-      <Text variant="value" color={valueColor}>
+      <Text variant="value">
         {value}
         {!!unit && <Text variant="unit" style={styles.unit}>{` ${unit}`}</Text>}
       </Text>

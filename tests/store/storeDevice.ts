@@ -39,7 +39,7 @@ export function createStoreServices(
   };
 }
 
-export type StoreServices = ReturnType<typeof createStoreServices>;
+type StoreServices = ReturnType<typeof createStoreServices>;
 
 /** Simulates an app launch: only what `services` persisted survives. */
 export async function launchStore(services: StoreServices): Promise<AppStore> {

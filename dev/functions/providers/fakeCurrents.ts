@@ -2,7 +2,7 @@ import type { CurrentData, Station } from '@neaps/tide-database';
 import { createTidePredictor } from '@neaps/tide-predictor';
 import type { CurrentEvent } from '@domain/conditions/payloads';
 import { DAY_MS, MINUTE_MS } from '@domain/durations';
-import type { Period } from '@functions/providers/keyPeriod';
+import type { TimeRange } from '@domain/timeRange';
 import { getHarmonicStation, getNoaaStation } from './harmonicStations';
 
 const SAMPLE_INTERVAL_S = 180;
@@ -15,7 +15,7 @@ type ReferenceEvent = {
   speedKt: number;
 };
 
-function predictReferenceEvents(station: Station, period: Period): ReferenceEvent[] {
+function predictReferenceEvents(station: Station, period: TimeRange): ReferenceEvent[] {
   const predictor = createTidePredictor(station.harmonic_constituents, {
     offset: station.current?.mean_flow ?? 0,
     nodeCorrections: 'schureman',
@@ -61,7 +61,7 @@ function applyCorrections(event: ReferenceEvent, current: CurrentData): CurrentE
   };
 }
 
-export function predictCurrentEvents(stationId: string, period: Period): CurrentEvent[] {
+export function predictCurrentEvents(stationId: string, period: TimeRange): CurrentEvent[] {
   const station = getNoaaStation(stationId);
   const { current } = station;
   if (!current) throw new Error(`Station ${stationId} is not a current station`);

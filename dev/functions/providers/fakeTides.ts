@@ -2,9 +2,9 @@ import type { Station } from '@neaps/tide-database';
 import { createTidePredictor } from '@neaps/tide-predictor';
 import type { TideCurve, TideExtreme, WaterLevel } from '@domain/conditions/payloads';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
+import type { TimeRange } from '@domain/timeRange';
 import { METERS_PER_FOOT } from '@domain/units';
 import { CURVE_STEP_MINUTES } from '@functions/providers/coops/coopsParsers';
-import type { Period } from '@functions/providers/keyPeriod';
 import { calculateWeather } from './grids/weatherField';
 import { getNoaaStation } from './harmonicStations';
 
@@ -25,7 +25,10 @@ function convertToFeet(levelM: number): number {
   return Number((levelM / METERS_PER_FOOT).toFixed(3));
 }
 
-export function predictTideExtremes(stationId: string, { startMs, endMs }: Period): TideExtreme[] {
+export function predictTideExtremes(
+  stationId: string,
+  { startMs, endMs }: TimeRange,
+): TideExtreme[] {
   const station = getNoaaStation(stationId);
   // The margin covers extremes that a subordinate station's time offset moves into the period.
   const span = { start: new Date(startMs - DAY_MS), end: new Date(endMs + DAY_MS) };
@@ -41,7 +44,7 @@ export function predictTideExtremes(stationId: string, { startMs, endMs }: Perio
 }
 
 /** Throws for a subordinate station, as CO-OPS does. */
-export function predictTideCurve(stationId: string, { startMs, endMs }: Period): TideCurve {
+export function predictTideCurve(stationId: string, { startMs, endMs }: TimeRange): TideCurve {
   const station = getNoaaStation(stationId);
   if (station.offsets) throw new Error(`Subordinate station ${stationId} has no curve`);
   const timeline = createMllwPredictor(station).getTimelinePrediction({

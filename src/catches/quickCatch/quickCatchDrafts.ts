@@ -13,7 +13,7 @@ const draftSchema = catchFields
 /** A tap of the quick catch button that is not a saved catch yet. */
 export type QuickCatchDraft = z.infer<typeof draftSchema>;
 
-export type QuickCatchPrompt = { missingField: 'species' | 'position'; drafts: QuickCatchDraft[] };
+type QuickCatchPrompt = { missingField: 'species' | 'position'; drafts: QuickCatchDraft[] };
 
 /** Persisted, so that a tap survives if the app is terminated while it waits for a fix. */
 export const quickCatchDraftsState = defineLocalState({

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@domain/durations';
 import type { TimeRange } from '@domain/timeRange';
 import type { ConditionsEntry } from '../cache/conditionsState';
 
-export type AdvisoryReport = {
+type AdvisoryReport = {
   /** Those in effect or still to begin: warnings first, then by onset. */
   advisories: Advisory[];
   /** False if the list is missing or old. An empty `advisories` then means unknown, not none. */

@@ -22,7 +22,7 @@ export type TidePrediction = {
 
 export type TidePoint = { timeMs: number; heightFt: number };
 
-export type TideState = {
+type TideState = {
   heightFt: number;
   direction: 'rising' | 'falling';
   /** `high` or `low` within 30 minutes of an extreme, otherwise the direction. */

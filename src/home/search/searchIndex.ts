@@ -15,7 +15,7 @@ export type SearchResult =
 
 type IndexEntry = Position & { result: SearchResult; searchKey: string };
 
-export type SearchOutcome = {
+type SearchOutcome = {
   results: SearchResult[];
   /** True if farther matches were left out. */
   isTruncated: boolean;

@@ -4,7 +4,7 @@ import { FORECAST_DAY_COUNT } from '@/conditions/calculations/forecastDays';
 import type { AssessedHour } from './assessHours';
 
 /** The days on which the user can go, as `formatWeekday` names them. All, without `weekdays`. */
-export type DayFilter = { label: string; weekdays?: string[] };
+type DayFilter = { label: string; weekdays?: string[] };
 
 export const ANY_DAY: DayFilter = { label: 'Any day' };
 

@@ -1,4 +1,4 @@
-export type Run<Item, Value> = { value: Value; items: [Item, ...Item[]] };
+type Run<Item, Value> = { value: Value; items: [Item, ...Item[]] };
 
 /** Groups consecutive items with an equal value. Items whose value is undefined are omitted. */
 export function groupRuns<Item, Value>(

@@ -12,7 +12,6 @@ export type ChartBar = {
   label: string;
   /** Zero or greater. */
   value: number;
-  valueLabel?: string;
   color?: ThemeColor;
 };
 
@@ -24,7 +23,7 @@ type Props = {
 };
 
 function getValueLabel(bar: ChartBar): string {
-  return bar.valueLabel ?? formatNumber(bar.value, 1);
+  return formatNumber(bar.value, 1);
 }
 
 /** Bars are horizontal, so that long category names stay readable on a narrow screen. */

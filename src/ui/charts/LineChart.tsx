@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { formatNumber } from '@domain/numberText';
 import { Text } from '../Text';
 import { useTheme } from '../theme/useTheme';
 import { findNearestIndex, type ChartPoint } from './chartGeometry';
@@ -18,7 +17,6 @@ type Props = {
   /** Values are in display units, so that the axis has round numbers. */
   series: readonly ChartSeries[];
   xTicks: readonly ChartTick[];
-  formatYTick?(y: number): string;
   includesZero?: boolean;
   bands?: readonly ChartBand[];
   markers?: readonly ChartMarker[];
@@ -39,7 +37,6 @@ export function LineChart({
   accessibilityLabel,
   series,
   xTicks,
-  formatYTick = (y) => formatNumber(y, 2),
   includesZero = false,
   bands = [],
   markers = [],
@@ -58,7 +55,6 @@ export function LineChart({
     height,
     includesZero,
     hasMarkerLabels,
-    formatYTick,
   });
   if (!plot) return null;
 

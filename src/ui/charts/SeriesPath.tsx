@@ -9,7 +9,6 @@ export type ChartSeries = {
   points: readonly ChartPoint[];
   color?: ThemeColor;
   isFilled?: boolean;
-  isDashed?: boolean;
   hasDots?: boolean;
 };
 
@@ -29,8 +28,7 @@ export function SeriesPath({ series, plot }: { series: ChartSeries; plot: Plot }
           d={linePath}
           fill="none"
           stroke={color}
-          strokeWidth={series.isDashed ? 2 : 2.5}
-          strokeDasharray={series.isDashed ? [4, 5] : undefined}
+          strokeWidth={2.5}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

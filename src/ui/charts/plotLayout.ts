@@ -1,3 +1,4 @@
+import { formatNumber } from '@domain/numberText';
 import {
   calculateRange,
   calculateTicks,
@@ -29,7 +30,6 @@ type PlotOptions = {
   height: number;
   includesZero: boolean;
   hasMarkerLabels: boolean;
-  formatYTick(y: number): string;
 };
 
 /** Returns null if no point has a value. */
@@ -40,7 +40,7 @@ export function calculatePlot(points: readonly ChartPoint[], options: PlotOption
 
   const rangeWithZero = { min: Math.min(yRange.min, 0), max: Math.max(yRange.max, 0) };
   const tickValues = calculateTicks(options.includesZero ? rangeWithZero : yRange);
-  const yTicks = tickValues.map((y) => ({ y, label: options.formatYTick(y) }));
+  const yTicks = tickValues.map((y) => ({ y, label: formatNumber(y, 2) }));
   const left = Math.max(...yTicks.map(({ label }) => estimateLabelWidth(label)));
   const right = options.width - DOT_CLEARANCE;
   const top = LABEL_SPACE;

@@ -29,7 +29,6 @@ type Props<Values, Result> = {
   editor: EditorState<Values>;
   title: string;
   subtitle?: string;
-  saveLabel?: string;
   onSave(values: Values): Promise<Result>;
   /** Defaults to closing the editor. */
   onSaved?(result: Result): void;
@@ -44,7 +43,6 @@ export function Editor<Values, Result>({
   editor,
   title,
   subtitle,
-  saveLabel = 'Save',
   onSave,
   onSaved = closeScreen,
   deletion,
@@ -112,12 +110,7 @@ export function Editor<Values, Result>({
       subtitle={subtitle}
       left={<HeaderButton label="Cancel" onPress={closeScreen} />}
       right={
-        <HeaderButton
-          label={saveLabel}
-          variant="primary"
-          onPress={save.run}
-          isDisabled={isWriting}
-        />
+        <HeaderButton label="Save" variant="primary" onPress={save.run} isDisabled={isWriting} />
       }
       toolbar={
         saveFailure && <Banner severity="error" title="Couldn’t save" message={saveFailure} />

@@ -20,7 +20,6 @@ type Props<Values> = FieldProps<Values, number> & {
   /** The unit of a number that is not converted, such as "hp". */
   suffix?: string;
   placeholder?: string;
-  autoFocus?: boolean;
 };
 
 /** The user types in their own units; the form holds the stored unit. */
@@ -31,7 +30,6 @@ export function NumberField<Values>({
   quantity,
   suffix,
   placeholder,
-  autoFocus,
 }: Props<Values>) {
   const field: Field<number> = useField(editor, name);
   const unit = createInputUnit(quantity, useProfile().units, suffix);
@@ -50,7 +48,6 @@ export function NumberField<Values>({
           inputMode={isIntegerSchema(field.valueSchema) ? 'numeric' : 'decimal'}
           enterKeyHint="done"
           placeholder={placeholder ?? (field.isOptional ? 'Optional' : 'Required')}
-          autoFocus={autoFocus}
           value={text}
           onChangeText={setText}
           style={styles.input}

@@ -16,7 +16,7 @@ const CONVERTED_DIGITS = 2;
 const FLOAT_TOLERANCE = 1e-9;
 
 /** The unit in which a number field is typed. */
-export type InputUnit = {
+type InputUnit = {
   symbol?: string;
   convertToDisplay(storedValue: number): number;
   convertToStored(displayValue: number): number;

@@ -1,7 +1,8 @@
 import { findStation, type StationKind } from '@domain/conditions/stations';
 import { DAY_MS } from '@domain/durations';
+import type { TimeRange } from '@domain/timeRange';
 import { HttpError, type HttpClient } from '../httpClient';
-import { getKeyPeriod, type Period } from '../keyPeriod';
+import { getKeyPeriod } from '../keyPeriod';
 import { memoizeLoader } from '../memoizeLoader';
 import { createProvider, type Provider } from '../provider';
 import {
@@ -26,7 +27,7 @@ function formatDate(timeMs: number): string {
 }
 
 /** `end_date` includes its whole day. */
-function getDateParameters({ startMs, endMs }: Period) {
+function getDateParameters({ startMs, endMs }: TimeRange) {
   return { begin_date: formatDate(startMs), end_date: formatDate(endMs - 1) };
 }
 
@@ -35,7 +36,7 @@ function buildDataUrl(kind: StationKind, stationId: string, parameters: Record<s
   return `${DATA_URL}&${new URLSearchParams({ station: stationId, ...parameters })}`;
 }
 
-function buildPredictionsUrl(stationId: string, period: Period, interval: string): string {
+function buildPredictionsUrl(stationId: string, period: TimeRange, interval: string): string {
   const parameters = { product: 'predictions', datum: 'MLLW', interval };
   return buildDataUrl('tide', stationId, { ...parameters, ...getDateParameters(period) });
 }
@@ -55,7 +56,7 @@ export function createCoopsProviders(httpClient: HttpClient, getTimeMs: () => nu
     return { source: SOURCE, issuedAt, payload };
   }
 
-  async function fetchCurrentEvents(stationId: string, period: Period) {
+  async function fetchCurrentEvents(stationId: string, period: TimeRange) {
     const bin = (await loadCurrentBins()).get(stationId);
     if (bin === undefined) throw new Error(`Station ${stationId} has no bin with predictions`);
     const parameters = { product: 'currents_predictions', interval: 'MAX_SLACK', bin: String(bin) };

@@ -12,7 +12,7 @@ import { fetchDatasetTile, formatTimeValue } from './griddap';
 // The pressure trend compares the present with earlier steps.
 const PAST_STEP_COUNT = 2;
 
-export type DatasetResult = { dataset: Dataset; result: ProviderResult<'tile'> };
+type DatasetResult = { dataset: Dataset; result: ProviderResult<'tile'> };
 
 /**
  * Fetches the newest data of the first of `datasets` that answers and is current. If all that

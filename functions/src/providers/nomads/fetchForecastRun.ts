@@ -10,7 +10,7 @@ import type { ForecastModel } from './models';
 const FILTER_BASE_URL = 'https://nomads.ncep.noaa.gov/cgi-bin';
 const MAX_ATTEMPT_COUNT = 3;
 
-export type ForecastRequest = { model: ForecastModel; cycleMs: number; bounds: Bounds };
+type ForecastRequest = { model: ForecastModel; cycleMs: number; bounds: Bounds };
 
 /** Resolves to one grid per forecast step, or to null if the cycle is not complete yet. */
 export async function fetchForecastRun(

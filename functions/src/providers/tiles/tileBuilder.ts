@@ -11,7 +11,7 @@ export const COORDINATE_TOLERANCE_DEG = 1e-4;
  * Cell centers lie at `offsetDeg` plus a multiple of `cellSizeDeg`. All tiles of a source share
  * this lattice, so that neighbors agree where their margins overlap.
  */
-export type TileShape = {
+type TileShape = {
   cellSizeDeg: number;
   offsetDeg?: number;
   timesMs: number[];

@@ -4,7 +4,7 @@ import type { HourStatus } from '../../assessHours';
 import type { Hour } from '../../sampleHours';
 
 /** The area of consecutive hours in a day's column, or of a legend swatch. */
-export type MarkBox = { y: number; width: number; height: number };
+type MarkBox = { y: number; width: number; height: number };
 
 const HATCH_SPACING = 6;
 
