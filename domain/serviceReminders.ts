@@ -44,12 +44,12 @@ export const observationSchema = z.object({
   date: z.string(),
 });
 
-export type Observation = z.infer<typeof observationSchema>;
+export type ReminderObservation = z.infer<typeof observationSchema>;
 
 export function createObservation(
   { due, engineHours }: ScheduleEntry,
   date: LocalDate,
-): Observation {
+): ReminderObservation {
   return { cycleId: due.cycleId, engineHours, date };
 }
 
@@ -59,7 +59,7 @@ export function createObservation(
  */
 export function isSameReminder(
   { cycleId, hours, days }: ServiceDue,
-  observation: Observation,
+  observation: ReminderObservation,
 ): boolean {
   return (
     cycleId === observation.cycleId ||

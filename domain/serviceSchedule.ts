@@ -22,7 +22,7 @@ export type ScheduleEntry = {
   due: ServiceDue;
 };
 
-/** Days are counted in the home region's zone, which every phone and the server know. */
+/** Days are counted in the home region's zone, which is the same on all devices and the server. */
 export function getServiceTimeZone({ homeLat, homeLon }: Profile): string {
   return getTimeZoneAt({ lat: homeLat, lon: homeLon });
 }

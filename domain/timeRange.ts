@@ -5,7 +5,7 @@ export function isInRange(timeMs: number, range: TimeRange): boolean {
   return timeMs >= range.startMs && timeMs < range.endMs;
 }
 
-export function rangesOverlap(first: TimeRange, second: TimeRange): boolean {
+export function doRangesOverlap(first: TimeRange, second: TimeRange): boolean {
   return first.startMs < second.endMs && second.startMs < first.endMs;
 }
 

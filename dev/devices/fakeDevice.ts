@@ -28,7 +28,7 @@ import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { TEST_LOGIN, type Login } from '../testLogin';
 
-/** The server as one device sees it. `mediaFiles` holds the fake MediaStore's uploads. */
+/** The server interfaces of one device. `mediaFiles` holds the fake MediaStore's uploads. */
 export type Backend = BackendServices & { mediaFiles: FileStore };
 
 function createFakeServices(backend: Backend, clock: FakeClock) {
@@ -103,7 +103,7 @@ export async function signInDevice(device: FakeDevice): Promise<FakeDevice> {
   return device;
 }
 
-/** Replaces `device.store` with one that knows only what was persisted. */
+/** Replaces `device.store` with one that holds only what was persisted. */
 export async function restartDevice(device: FakeDevice): Promise<void> {
   device.store = createAppStore(device.services);
   await restoreSession(device.store);

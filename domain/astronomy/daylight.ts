@@ -4,7 +4,7 @@ import {
   createRangeAround,
   expandRange,
   getMidpointMs,
-  rangesOverlap,
+  doRangesOverlap,
   type TimeRange,
 } from '../timeRange';
 import { calculateSunEvents, type AstronomyQuery } from './sunMoonEvents';
@@ -38,5 +38,5 @@ export function calculateDawnDuskIntervals(query: AstronomyQuery): DawnDuskInter
       kind: kind === 'sunrise' ? 'dawn' : 'dusk',
       ...createRangeAround(timeMs, DAWN_DUSK_RADIUS_MS),
     }))
-    .filter((interval) => rangesOverlap(interval, query));
+    .filter((interval) => doRangesOverlap(interval, query));
 }

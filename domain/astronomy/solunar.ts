@@ -4,7 +4,7 @@ import {
   expandRange,
   getMidpointMs,
   isInRange,
-  rangesOverlap,
+  doRangesOverlap,
   type TimeRange,
 } from '../timeRange';
 import { calculateMoonPhase, SYNODIC_MONTH_DAYS } from './moonPhase';
@@ -27,7 +27,7 @@ export function calculateSolunarPeriods(query: AstronomyQuery): SolunarPeriod[] 
       const kind = event.kind === 'moonrise' || event.kind === 'moonset' ? 'minor' : 'major';
       return { kind, ...createRangeAround(event.timeMs, PERIOD_RADII_MS[kind]) };
     })
-    .filter((period) => rangesOverlap(period, query));
+    .filter((period) => doRangesOverlap(period, query));
 }
 
 function countPhasePoints(timeMs: number): number {

@@ -32,7 +32,7 @@ export function calculateUpdatedAt(nowMs: number, previous: RecordVersion | unde
   return Math.max(Math.floor(nowMs), (previous?.updatedAt ?? DEFAULT_UPDATED_AT) + 1);
 }
 
-/** Ignores fields that this release does not know. */
+/** Ignores fields that are not in this release's schema. */
 export function isValidDocument(collection: CollectionName, document: RecordDocument): boolean {
   if (!metadataFields.safeParse(document).success) return false;
   return document.deleted || FIELD_SCHEMAS[collection].safeParse(document).success;

@@ -1,5 +1,5 @@
-import { DisclaimerScreen } from '@/account/components/DisclaimerScreen';
+import { SafetyAgreementScreen } from '@/account/components/SafetyAgreementScreen';
 
 export default function DisclaimerRoute() {
-  return <DisclaimerScreen />;
+  return <SafetyAgreementScreen />;
 }

@@ -21,16 +21,17 @@ export type SpeciesBests = {
 
 type Candidate = Pick<Catch, 'id' | 'species' | 'weightLb' | 'lengthIn' | 'isPersonalBest'>;
 
-type BeatenBest = Measurement & { value: number; previousValue: number };
+type ExceededBest = Measurement & { value: number; previousValue: number };
 
-/** Ignores catches with no value. The earlier catch wins a tie. */
+/** Ignores catches with no value. Of equal values, selects the earlier catch. */
 function findBestCatch(catches: readonly Catch[], field: Measurement['field']): Catch | undefined {
   let bestCatch: Catch | undefined;
   let bestValue = 0;
   for (const catchRecord of catches) {
     const value = catchRecord[field] ?? 0;
-    const winsTie = value === bestValue && bestCatch && catchRecord.caughtAt < bestCatch.caughtAt;
-    if (value > bestValue || winsTie) {
+    const isEarlierTie =
+      value === bestValue && bestCatch && catchRecord.caughtAt < bestCatch.caughtAt;
+    if (value > bestValue || isEarlierTie) {
       bestCatch = catchRecord;
       bestValue = value;
     }
@@ -55,14 +56,14 @@ export function calculatePersonalBests(catches: readonly Catch[]): SpeciesBests[
 }
 
 /**
- * Returns the first measurement in which an unmarked `candidate` beats the other catches of its
+ * Returns the first measurement in which an unmarked `candidate` exceeds the other catches of its
  * species. A measurement that is unchanged from `original` is not reported again.
  */
-export function findBeatenBest(
+export function findExceededBest(
   catches: readonly Catch[],
   candidate: Candidate,
   original?: Catch,
-): BeatenBest | undefined {
+): ExceededBest | undefined {
   if (candidate.isPersonalBest) return undefined;
   const speciesKey = getSpeciesKey(candidate.species);
   const hasSameSpecies = ({ species }: Catch) => getSpeciesKey(species) === speciesKey;
@@ -83,7 +84,11 @@ export function findBeatenBest(
 }
 
 /** Returns text such as "10.1 lb beats your heaviest Redfish, 8.2 lb." */
-export function describeBeatenBest(best: BeatenBest, species: string, units: UnitSystem): string {
+export function describeExceededBest(
+  best: ExceededBest,
+  species: string,
+  units: UnitSystem,
+): string {
   const valueText = formatQuantity(best.quantity, best.value, units);
   const previousText = formatQuantity(best.quantity, best.previousValue, units);
   return `${valueText} beats your ${best.label.toLowerCase()} ${species}, ${previousText}.`;

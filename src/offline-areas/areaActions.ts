@@ -34,11 +34,11 @@ export function refreshArea(store: AppStore, id: string): Promise<void> {
 }
 
 /** Keeps the files that have arrived. */
-export function cancelDownload(store: AppStore, id: string): Promise<void> {
+export function cancelAreaDownload(store: AppStore, id: string): Promise<void> {
   return patchArea(store, id, CANCELLED_FIELDS);
 }
 
-export async function cancelAllDownloads(store: AppStore): Promise<void> {
+export async function cancelAllAreaDownloads(store: AppStore): Promise<void> {
   const hasDownload = (area: OfflineArea) => area.download !== undefined;
   if (getAreas(store).some(hasDownload)) await patchAreas(store, hasDownload, CANCELLED_FIELDS);
 }

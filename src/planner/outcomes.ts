@@ -1,9 +1,9 @@
 import type { PlanEntry } from '@domain/records/collections';
 import { planFields } from '@domain/records/plans';
 
-export type Outcome = PlanEntry['outcome'];
+export type PlanOutcome = PlanEntry['outcome'];
 
-export const OUTCOME_LABELS: Record<Outcome, string> = {
+export const OUTCOME_LABELS: Record<PlanOutcome, string> = {
   pending: 'Pending',
   success: 'Success',
   fail: 'No luck',

@@ -22,7 +22,7 @@ export async function createSpot(store: AppStore, values: SpotValues): Promise<s
   return id;
 }
 
-/** A spot that moves far forgets its tide station, which was chosen for the old position. */
+/** A move beyond `MAX_ADJUSTMENT_NM` clears `tideStationId`, which applied to the old position. */
 export async function updateSpot(store: AppStore, spot: Spot, values: SpotValues): Promise<void> {
   const hasMovedFar = calculateDistanceNm(spot, values) > MAX_ADJUSTMENT_NM;
   const patch = hasMovedFar ? { ...values, tideStationId: undefined } : values;

@@ -48,7 +48,7 @@ export function createBackgroundTask(
   }
 
   const subscriptions = [
-    // Synchronous, so that no step of a run sees the next user's records.
+    // Synchronous, so that no step of a run reads the next user's records.
     subscribe(store.session, () => activeRun?.abort(), true),
     subscribe(store.session, requestRun),
   ];

@@ -30,7 +30,7 @@ const deviceIdState = defineLocalState({
 });
 
 export function useSession(): Readonly<Session> {
-  // Synchronous, so that signed-in screens unmount in the render in which their records vanish.
+  // Synchronous, so that signed-in screens unmount in the render that removes their records.
   return useSnapshot(useAppStore().session, { sync: true });
 }
 

@@ -2,10 +2,10 @@ import { NavigationRouteContext } from 'expo-router/react-navigation';
 import { useContext, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { closeScreen } from './navigation/closeScreen';
 import { isFullScreenRoute } from './navigation/screenPresets';
-import { SheetHeader } from './SheetHeader';
 import { SCREEN_MARGIN } from './theme/metrics';
 import { useTheme } from './theme/useTheme';
 import { ToastOutlet } from './toast/ToastOutlet';
@@ -58,7 +58,7 @@ export function Sheet({
         {Platform.OS === 'android' && !isUnderStatusBar && (
           <View style={[styles.grabber, { backgroundColor: colors.tertiaryText }]} />
         )}
-        <SheetHeader
+        <HeaderBar
           title={title}
           subtitle={subtitle}
           left={left}

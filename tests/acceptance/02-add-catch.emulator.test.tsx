@@ -2,10 +2,10 @@ import { screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signUpOnEmulator } from '@dev/devices/emulatorDevice';
 import { INITIAL_POSITION } from '@dev/fakes/fakeLocation';
-import { enterRedfish, saveEditor, takePhoto } from '@tests/catches/catchScreens';
+import { MINUTE_MS } from '@domain/durations';
+import { enterRedfish, saveEditor, takePhoto } from '@tests/catches/catchScreenActions';
 import { pressButton, renderApp } from '@tests/support/renderApp';
 import { waitUntil } from '@tests/support/waitUntil';
-import { MINUTE_MS } from '@domain/durations';
 import { getRecords } from '@/store/records';
 
 const SNAPSHOT_FIELDS = ['tideStage', 'sstF', 'waveHeightFt', 'moonPhase'];

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signUpOnEmulator } from '@dev/devices/emulatorDevice';
-import { enterRedfish, saveEditor, waitForEditorToClose } from '@tests/catches/catchScreens';
+import { enterRedfish, saveEditor, waitForEditorToClose } from '@tests/catches/catchScreenActions';
 import { pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 
 test('a heavier Redfish is suggested as a personal best and listed in Personal Bests', async () => {

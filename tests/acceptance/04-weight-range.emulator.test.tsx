@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { signUpOnEmulator } from '@dev/devices/emulatorDevice';
-import { enterRedfish } from '@tests/catches/catchScreens';
+import { enterRedfish } from '@tests/catches/catchScreenActions';
 import { pressButton, renderApp } from '@tests/support/renderApp';
 import { getRecords } from '@/store/records';
 

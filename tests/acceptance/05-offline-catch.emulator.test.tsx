@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createEmulatorDevice, createIsolatedClient } from '@dev/devices/emulatorDevice';
 import { signInDevice, signUpDevice } from '@dev/devices/fakeDevice';
 import { routeThroughNetwork } from '@dev/fakes/fakeNetwork';
-import { enterRedfish, saveEditor, takePhoto } from '@tests/catches/catchScreens';
+import { enterRedfish, saveEditor, takePhoto } from '@tests/catches/catchScreenActions';
 import { JPEG } from '@tests/photos/photoDevice';
 import { renderApp } from '@tests/support/renderApp';
 import { waitUntil } from '@tests/support/waitUntil';

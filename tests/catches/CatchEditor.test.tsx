@@ -13,7 +13,7 @@ import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/sup
 import { setUploadAttempts } from '@/photos/photoQueue';
 import { updateProfile } from '@/store/profile';
 import { getRecords, saveRecord } from '@/store/records';
-import { enterRedfish, saveEditor, takePhoto, waitForEditorToClose } from './catchScreens';
+import { enterRedfish, saveEditor, takePhoto, waitForEditorToClose } from './catchScreenActions';
 
 const SPOT_POSITION = { lat: 27.5, lon: -82.9 };
 

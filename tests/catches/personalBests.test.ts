@@ -1,7 +1,7 @@
 import {
   calculatePersonalBests,
-  describeBeatenBest,
-  findBeatenBest,
+  describeExceededBest,
+  findExceededBest,
 } from '@/catches/personalBests';
 import { buildCatches } from './buildCatches';
 
@@ -26,7 +26,7 @@ describe('calculatePersonalBests', () => {
     expect([bestCatches.weightLb.id, bestCatches.lengthIn.id]).toEqual(['catch-1', 'catch-2']);
   });
 
-  test('the earlier catch wins a tie', () => {
+  test('of two equal catches the earlier is the best', () => {
     expect(calculateBests({ weightLb: 5 }, { weightLb: 5 })[0].bestCatches.weightLb.id).toBe(
       'catch-1',
     );
@@ -51,10 +51,10 @@ describe('calculatePersonalBests', () => {
   });
 });
 
-describe('findBeatenBest', () => {
+describe('findExceededBest', () => {
   function compareWithBest(fields, originalFields) {
     const catches = buildCatches({ weightLb: 8.2, lengthIn: 27 }, fields);
-    return findBeatenBest(
+    return findExceededBest(
       catches,
       catches[1],
       originalFields && { ...catches[1], ...originalFields },
@@ -62,8 +62,8 @@ describe('findBeatenBest', () => {
   }
 
   test('reports a heavier catch that is logged under an alias', () => {
-    const beatenBest = compareWithBest({ species: 'red drum', weightLb: 10.1 });
-    expect(describeBeatenBest(beatenBest, 'Redfish', 'imperial')).toBe(
+    const exceededBest = compareWithBest({ species: 'red drum', weightLb: 10.1 });
+    expect(describeExceededBest(exceededBest, 'Redfish', 'imperial')).toBe(
       '10.1 lb beats your heaviest Redfish, 8.2 lb.',
     );
   });

@@ -14,7 +14,7 @@ export const HUDSON_CANYON = { south: 39.4, west: -72.6, north: 39.7, east: -72.
 // Predictions and tiles are slow to compute, so the devices of one test file share each result.
 const resultsById = {};
 
-// A year of tides takes seconds to compute, so Sandy Hook's stands in for every station's.
+// A year of tides takes seconds to compute, so Sandy Hook's is used for every station.
 const SANDY_HOOK_ID = '8531680';
 
 /** Returns a device with a stopped clock, whose providers answer as they would at `timeMs`. */

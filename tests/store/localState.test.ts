@@ -18,7 +18,7 @@ test.each([userCount, deviceCount])('a $scope value survives a restart', async (
   expect(getLocalState(await launchStore(services), definition)).toBe(3);
 });
 
-test('a second account sees device values but not user values', async () => {
+test('a second account reads device values but not user values', async () => {
   const { store } = await openDevice();
   await setLocalState(store, userCount, 3);
   await setLocalState(store, deviceCount, 4);

@@ -43,7 +43,7 @@ export function setUpLoopbackServer() {
     requestUrls: [],
     requestHeaders: [],
     /**
-     * Answers each URL that contains `urlPart`; the last matching call wins. `reply` is
+     * Responds to each URL that contains `urlPart`; the last matching call applies. `reply` is
      * `{ status, body, isStalled }` or a function of the URL that returns it.
      */
     setResponse(urlPart, reply) {

@@ -38,7 +38,7 @@ test('shows the name, year, type, coordinates, position quality and source', asy
   for (const text of texts) expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
-test('tells the depth over the wreck from the depth to the seabed', async () => {
+test('distinguishes the depth over the wreck from the depth to the seabed', async () => {
   await renderApp(device, WRECK_URL);
 
   expect(await screen.findByLabelText('Depth over wreck, 55 ft')).toBeOnTheScreen();

@@ -17,7 +17,7 @@ export function createHostLimiter(
   getTimeMs: () => number,
   policies: Record<string, HostPolicy> = HOST_POLICIES,
 ): HostLimiter {
-  // Reservations of one instance are made in call order, so that no caller starves.
+  // Reservations of one instance are made in call order, which prevents starvation.
   const lastReservations = new Map<string, Promise<unknown>>();
 
   async function reserveSlot(

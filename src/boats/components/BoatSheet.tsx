@@ -14,7 +14,7 @@ type Props = {
   children(boat: Boat, selectBoat: (id: string) => void): ReactNode;
 };
 
-/** A sheet about one boat. It prompts to add the first boat, and has a switcher for several. */
+/** A sheet about one boat. It prompts to add the first boat, and has a boatSelector for several. */
 export function BoatSheet({ title, boatId, renderLeft, children }: Props) {
   const { boats, boat, selectBoat } = useSelectedBoat(boatId);
   if (!boat) {
@@ -27,7 +27,7 @@ export function BoatSheet({ title, boatId, renderLeft, children }: Props) {
     );
   }
 
-  const switcher = boats.length > 1 && (
+  const boatSelector = boats.length > 1 && (
     <Chips>
       {boats.map(({ id, name }) => (
         <Chip key={id} label={name} isSelected={id === boat.id} onPress={() => selectBoat(id)} />
@@ -36,7 +36,7 @@ export function BoatSheet({ title, boatId, renderLeft, children }: Props) {
   );
 
   return (
-    <Sheet title={title} subtitle={boat.name} left={renderLeft?.(boat)} toolbar={switcher}>
+    <Sheet title={title} subtitle={boat.name} left={renderLeft?.(boat)} toolbar={boatSelector}>
       <Fragment key={boat.id}>{children(boat, selectBoat)}</Fragment>
     </Sheet>
   );

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
+import { HeaderButton } from '@/ui/HeaderBar';
 import { filterOptions } from '@/ui/options';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
-import { HeaderButton } from '@/ui/SheetHeader';
 import { useSpeciesSuggestions } from '../hooks/useSuggestions';
 import { getSpeciesKey } from '../species/speciesNames';
 

@@ -11,11 +11,11 @@ import {
   groupByWaterTemperature,
   type Category,
 } from './categories';
-import { findPattern, type Pattern } from './findPattern';
+import { findPattern, type CatchPattern } from './findPattern';
 
 type Breakdown = { title: string; icon: IconName; categories: Category[] };
 
-export type Insight = Breakdown & Pattern;
+export type Insight = Breakdown & CatchPattern;
 
 export function calculateInsights(
   catches: readonly Catch[],

@@ -5,19 +5,19 @@ import type { Category } from './categories';
 export const MIN_CATCH_COUNT = 10;
 export const MIN_DAY_COUNT = 5;
 
-/** A leader has at least this many times the catches of any other category. */
+/** A dominant category has at least this many times the catches of any other category. */
 const MIN_COUNT_RATIO = 1.5;
 
 /** Chance alone gives two equal categories a larger difference about 5% of the time. */
 const MIN_Z_SCORE = 2;
 
-export type Pattern = {
+export type CatchPattern = {
   /** The sample size: the catches that have this value, and the days on which they were made. */
   catchCount: number;
   dayCount: number;
   isSampleSufficient: boolean;
   /** Present only if the sample is sufficient and this category is clearly ahead of all others. */
-  leader?: Category;
+  dominantCategory?: Category;
 };
 
 type DailyCounts = Map<LocalDate, number>;
@@ -43,7 +43,10 @@ function calculateZScore(first: DailyCounts, second: DailyCounts, totals: DailyC
   return sum / Math.sqrt(sumOfSquares);
 }
 
-function findLeader(categories: readonly Category[], totals: DailyCounts): Category | undefined {
+function findDominantCategory(
+  categories: readonly Category[],
+  totals: DailyCounts,
+): Category | undefined {
   const [largest, ...others] = [...categories].sort((a, b) => b.samples.length - a.samples.length);
   const nextCount = others[0]?.samples.length ?? 0;
   if (!largest || largest.samples.length < nextCount * MIN_COUNT_RATIO) return undefined;
@@ -55,12 +58,14 @@ function findLeader(categories: readonly Category[], totals: DailyCounts): Categ
   return isSignificant ? largest : undefined;
 }
 
-export function findPattern(categories: readonly Category[]): Pattern {
+export function findPattern(categories: readonly Category[]): CatchPattern {
   const samples = categories.flatMap((category) => category.samples);
   const totals = countByDate(samples);
   const catchCount = samples.length;
   const dayCount = totals.size;
   const isSampleSufficient = catchCount >= MIN_CATCH_COUNT && dayCount >= MIN_DAY_COUNT;
-  const leader = isSampleSufficient ? findLeader(categories, totals) : undefined;
-  return { catchCount, dayCount, isSampleSufficient, leader };
+  const dominantCategory = isSampleSufficient
+    ? findDominantCategory(categories, totals)
+    : undefined;
+  return { catchCount, dayCount, isSampleSufficient, dominantCategory };
 }

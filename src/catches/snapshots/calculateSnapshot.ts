@@ -25,7 +25,7 @@ const MAX_TILE_HISTORY_MS = 8 * DAY_MS;
 type ReadingField = (typeof READING_FIELDS)[number];
 
 /** The values of a snapshot that depend on downloaded data. */
-export type Readings = { [Field in ReadingField]?: CatchConditions[Field] };
+export type SnapshotReadings = { [Field in ReadingField]?: CatchConditions[Field] };
 
 export type SnapshotQuery = SnapshotSubject & { tideStation?: Station };
 
@@ -50,7 +50,7 @@ export function listReadingKeys(query: SnapshotQuery): ConditionsKey[] {
 /** Lists the keys whose download can still supply a value that `known` lacks. */
 export function listBackfillKeys(
   query: SnapshotQuery,
-  known: Readings,
+  known: SnapshotReadings,
   nowMs: number,
 ): ConditionsKey[] {
   const isMissing = (field: ReadingField) => known[field] === undefined;
@@ -62,7 +62,7 @@ export function listBackfillKeys(
 }
 
 /** A value is undefined unless an entry covers both the time and the position of `query`. */
-export function calculateReadings(query: SnapshotQuery, getEntry: EntryLookup): Readings {
+export function calculateReadings(query: SnapshotQuery, getEntry: EntryLookup): SnapshotReadings {
   const { tideStation, caughtAt, lat, lon } = query;
   const prediction =
     tideStation && createTidePrediction(tideStation, createRangeAround(caughtAt, 0), getEntry);
@@ -84,7 +84,10 @@ export function isSnapshotComplete(snapshot: CatchConditions | undefined): boole
 }
 
 /** Returns the defined values of `readings` that `known` lacks. */
-export function pickNewReadings(known: Readings, readings: Readings): Readings {
+export function pickNewReadings(
+  known: SnapshotReadings,
+  readings: SnapshotReadings,
+): SnapshotReadings {
   const newFields = READING_FIELDS.filter(
     (field) => known[field] === undefined && readings[field] !== undefined,
   );

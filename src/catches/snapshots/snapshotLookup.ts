@@ -13,7 +13,7 @@ function roundToMicrodegrees(degrees: number): number {
 
 /**
  * Each time and position of a catch has its own record. Concurrent edits on two devices therefore
- * never overwrite each other's snapshot, whichever edit wins.
+ * never overwrite each other's snapshot, whichever edit is newer.
  */
 export function getSnapshotId({ catchId, caughtAt, lat, lon }: SnapshotSubject): string {
   return [catchId, caughtAt, roundToMicrodegrees(lat), roundToMicrodegrees(lon)].join('_');

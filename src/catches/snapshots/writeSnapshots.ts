@@ -11,7 +11,7 @@ import {
   listBackfillKeys,
   listReadingKeys,
   pickNewReadings,
-  type Readings,
+  type SnapshotReadings,
   type SnapshotQuery,
 } from './calculateSnapshot';
 import { getSnapshot, getSnapshotId, type SnapshotSubject } from './snapshotLookup';
@@ -23,7 +23,10 @@ function createQuery(store: AppStore, subject: SnapshotSubject): SnapshotQuery {
   return { ...subject, tideStation: selectTideStation(subject, spot?.tideStationId) };
 }
 
-async function readCachedReadings(store: AppStore, query: SnapshotQuery): Promise<Readings> {
+async function readCachedReadings(
+  store: AppStore,
+  query: SnapshotQuery,
+): Promise<SnapshotReadings> {
   return calculateReadings(query, await readCachedConditions(store, listReadingKeys(query)));
 }
 
@@ -49,7 +52,7 @@ async function addCachedReadings(store: AppStore, queries: SnapshotQuery[], sign
   }
 }
 
-/** `isFinal` tells other devices, and later launches, not to repeat the backfill. */
+/** `isFinal` prevents other devices, and later launches, from repeating the backfill. */
 async function finalizeSnapshots(store: AppStore, subjects: SnapshotSubject[]): Promise<void> {
   for (const subject of subjects) {
     if (isSnapshotComplete(getSnapshot(store, subject))) continue;

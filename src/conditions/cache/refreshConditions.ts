@@ -40,18 +40,18 @@ function getOutcome(slot: CacheSlot, isCancelled = false): RefreshOutcome {
   };
 }
 
-/** While the key is in progress, `finishers` holds the function that ends the wait for it. */
+/** While the key is in progress, `finishCallbacks` holds the function that ends the wait for it. */
 function refreshKey(
   cache: ConditionsCache,
   key: ConditionsKey,
-  finishers: Set<() => void>,
+  finishCallbacks: Set<() => void>,
   signal?: AbortSignal,
 ): Promise<RefreshOutcome> {
   return new Promise((resolve) => {
     const slot = acquireSlot(cache, key, finishIfSettled);
 
     function finishKey() {
-      finishers.delete(finishKey);
+      finishCallbacks.delete(finishKey);
       releaseSlot(cache, slot, finishIfSettled);
       resolve(getOutcome(slot, signal?.aborted));
     }
@@ -63,7 +63,7 @@ function refreshKey(
     }
 
     if (signal?.aborted) return finishKey();
-    finishers.add(finishKey);
+    finishCallbacks.add(finishKey);
     void updateSlot(cache, slot).then(finishIfSettled);
   });
 }
@@ -88,12 +88,12 @@ export async function refreshConditions(
   { signal, isThrottled, onOutcome }: RefreshOptions = {},
 ): Promise<RefreshOutcome[]> {
   const cache = getConditionsCache(store);
-  const finishers = new Set<() => void>();
-  const finishAllKeys = () => finishers.forEach((finishKey) => finishKey());
+  const finishCallbacks = new Set<() => void>();
+  const finishAllKeys = () => finishCallbacks.forEach((finishKey) => finishKey());
   signal?.addEventListener('abort', finishAllKeys);
 
   async function refreshAndReport(key: ConditionsKey): Promise<RefreshOutcome> {
-    const outcome = await refreshKey(cache, key, finishers, signal);
+    const outcome = await refreshKey(cache, key, finishCallbacks, signal);
     onOutcome?.(outcome);
     return outcome;
   }

@@ -6,7 +6,7 @@ import {
 } from '@domain/conditions/requestCost';
 import type { Clock } from '@/services/system';
 
-/** The app cannot know which keys the server has cached, so it assumes none. */
+/** The app cannot determine which keys the server has cached, so it assumes none. */
 export const FIRST_REQUEST_COST = COST_PER_KEY + COST_PER_FETCH;
 
 // Together these are 85% of the server's limit, which leaves the rest for the open screens.
@@ -16,7 +16,7 @@ const DRAIN_PER_MS = (0.6 * MAX_COST_PER_WINDOW) / RATE_WINDOW_MS;
 /** A leaky bucket that estimates how much of the server's rate limit this device has used. */
 export type RequestBudget = {
   addCost(cost: number): void;
-  /** Holds room for `cost` until the returned function is called. Returns null if there is none. */
+  /** Reserves `cost` until the returned function is called. Returns null if over capacity. */
   reserveCost(cost: number): (() => void) | null;
 };
 

@@ -1,26 +1,29 @@
 import { groupItems } from '@domain/arrays';
 import { getLocalDate, type LocalDate } from '@domain/time/localDates';
-import { calculateRange, type Range } from '@/ui/charts/chartGeometry';
+import { calculateRange, type ValueRange } from '@/ui/charts/chartGeometry';
 import type { ForecastStep, ForecastStepWithTrend } from './forecast';
 import type { LocationTime } from './locationTime';
 
 export type ForecastDay = {
   date: LocalDate;
   steps: ForecastStepWithTrend[];
-  windKt?: Range;
+  windKt?: ValueRange;
   /** The direction of the day's strongest wind. */
   windFromDeg?: number;
   maxGustKt?: number;
-  waveHeightFt?: Range;
+  waveHeightFt?: ValueRange;
   /** The period and direction of the day's highest waves. */
   wavePeriodS?: number;
   waveFromDeg?: number;
-  airTemperatureF?: Range;
+  airTemperatureF?: ValueRange;
 };
 
 export const FORECAST_DAY_COUNT = 7;
 
-function calculateFieldRange(steps: ForecastStep[], field: keyof ForecastStep): Range | undefined {
+function calculateFieldRange(
+  steps: ForecastStep[],
+  field: keyof ForecastStep,
+): ValueRange | undefined {
   return calculateRange(steps.map((step) => step[field] ?? NaN)) ?? undefined;
 }
 

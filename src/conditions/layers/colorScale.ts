@@ -1,6 +1,6 @@
-import type { Range } from '@/ui/charts/chartGeometry';
+import type { ValueRange } from '@/ui/charts/chartGeometry';
 
-export type ColorScale = Range & { isLogarithmic?: boolean };
+export type ColorScale = ValueRange & { isLogarithmic?: boolean };
 
 export const TRANSPARENT_INDEX = 0;
 export const MIN_COLOR_INDEX = 1;

@@ -1,13 +1,13 @@
 import { proxy } from 'valtio';
 import type { AppStore } from '@/store/appStore';
 import { defineFeatureState } from '@/store/featureState';
-import type { Range } from '@/ui/charts/chartGeometry';
+import type { ValueRange } from '@/ui/charts/chartGeometry';
 
 type LayerState = {
   /** Null follows the present. */
   selectedTimeMs: number | null;
   /** Null fits the range to the visible water. */
-  customSstRangeF: Range | null;
+  customSstRangeF: ValueRange | null;
   hasDrawingFailed: boolean;
 };
 

@@ -1,6 +1,6 @@
 import type { ThemeMode } from '@/ui/theme/themes';
 
-/** Colors of arrows and break lines: `light` stands out on dark water, and `dark` on light water. */
+/** Colors of arrows and break lines: `light` is for dark water, and `dark` for light water. */
 export const LINE_COLORS: Record<ThemeMode, { light: string; dark: string }> = {
   day: { light: '#FFFFFF', dark: '#12303F' },
   dusk: { light: '#EDF2F5', dark: '#0A1219' },

@@ -2,7 +2,7 @@ import { getGridCoordinates } from '@domain/conditions/tileSampling';
 import { normalizeLon } from '@domain/geo';
 import { convertToDisplay, convertToStored, type UnitSystem } from '@domain/units';
 import type { MapRegion } from '@/services/mapView';
-import type { Range } from '@/ui/charts/chartGeometry';
+import type { ValueRange } from '@/ui/charts/chartGeometry';
 import { findTileAt, getLoadedBounds, type LoadedTile } from './viewTiles';
 
 /** In displayed degrees, so that the limits are round numbers in either unit. */
@@ -34,13 +34,13 @@ function listVisibleTemperaturesF(tiles: LoadedTile[], region: MapRegion): numbe
   return temperaturesF.filter(Number.isFinite);
 }
 
-export function convertRangeToDisplay({ min, max }: Range, units: UnitSystem): Range {
+export function convertRangeToDisplay({ min, max }: ValueRange, units: UnitSystem): ValueRange {
   const convertLimit = (limitF: number) =>
     Math.round(convertToDisplay('temperature', limitF, units) / RANGE_STEP) * RANGE_STEP;
   return { min: convertLimit(min), max: convertLimit(max) };
 }
 
-export function convertRangeToStored({ min, max }: Range, units: UnitSystem): Range {
+export function convertRangeToStored({ min, max }: ValueRange, units: UnitSystem): ValueRange {
   const convertLimit = (limit: number) => convertToStored('temperature', limit, units);
   return { min: convertLimit(min), max: convertLimit(max) };
 }
@@ -50,7 +50,7 @@ export function fitSstRange(
   tiles: LoadedTile[],
   region: MapRegion,
   units: UnitSystem,
-): Range | undefined {
+): ValueRange | undefined {
   const sortedF = Float32Array.from(listVisibleTemperaturesF(tiles, region)).sort();
   if (sortedF.length === 0) return undefined;
 
@@ -62,7 +62,11 @@ export function fitSstRange(
 }
 
 /** Moves one limit of a displayed range, and the other if that is needed to stay 1° apart. */
-export function moveRangeLimit(range: Range, limit: keyof Range, value: number): Range {
+export function moveRangeLimit(
+  range: ValueRange,
+  limit: keyof ValueRange,
+  value: number,
+): ValueRange {
   return limit === 'min'
     ? { min: value, max: Math.max(range.max, value + MIN_RANGE_SPAN) }
     : { min: Math.min(range.min, value - MIN_RANGE_SPAN), max: value };

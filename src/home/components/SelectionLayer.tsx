@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { SelectedPin } from '@/map/components/markers';
 import { revealPosition } from '@/map/homeCamera';
 import { useAppStore } from '@/store/StoreContext';
-import { selectionSchema, useSelection, type SelectionParams } from '../hooks/useSelection';
+import { selectionSchema, useSelectedPoint, type SelectionParams } from '../hooks/useSelectedPoint';
 
 function SelectionPin(params: SelectionParams) {
   const store = useAppStore();
-  const { position, spot } = useSelection(params);
+  const { position, spot } = useSelectedPoint(params);
   useEffect(() => revealPosition(store, position), [store, position]);
   return <SelectedPin position={position} label="Selected position" color={spot && 'spots'} />;
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Button, ButtonRow } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import type { SelectionParams } from '../hooks/useSelection';
+import type { SelectionParams } from '../hooks/useSelectedPoint';
 
 export function SpotActions(params: SelectionParams) {
   return (

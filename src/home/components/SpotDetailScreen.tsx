@@ -16,12 +16,12 @@ import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { useSelection, type SelectionParams } from '../hooks/useSelection';
+import { useSelectedPoint, type SelectionParams } from '../hooks/useSelectedPoint';
 import { SpotActions } from './SpotActions';
 
 export function SpotDetailScreen(params: SelectionParams) {
   const store = useAppStore();
-  const { position, spot } = useSelection(params);
+  const { position, spot } = useSelectedPoint(params);
   // Another tap on the map reuses this screen, so the choice is stored with its position.
   const [stationChoice, setStationChoice] = useState<{ position: Position; stationId: string }>();
   const unsavedStationId =

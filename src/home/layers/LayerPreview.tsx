@@ -67,7 +67,7 @@ function LayerArtwork({ layerId, mode }: { layerId: OceanLayerId; mode: ThemeMod
   );
 }
 
-/** Draws an imaginary coast in the colors of `layerId`, or the bare base map. Fills its parent. */
+/** Draws a synthetic coast in the colors of `layerId`, or the bare base map. Fills its parent. */
 export function LayerPreview({ layerId }: { layerId: OceanLayerId | null }) {
   const { mode } = useTheme();
   const { water, land } = BASE_MAP_COLORS[mode];

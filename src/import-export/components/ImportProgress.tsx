@@ -1,9 +1,9 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { HeaderButton } from '@/ui/HeaderBar';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
-import { HeaderButton } from '@/ui/SheetHeader';
 import { Text } from '@/ui/Text';
 
 type Props = { label: string; fraction: number; onStop(): void };

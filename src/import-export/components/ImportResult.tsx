@@ -5,10 +5,10 @@ import { getHomeCamera } from '@/map/homeCamera';
 import { fitRegionToPositions } from '@/map/regions';
 import { useAppStore } from '@/store/StoreContext';
 import { Button } from '@/ui/Button';
+import { HeaderButton } from '@/ui/HeaderBar';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Sheet } from '@/ui/Sheet';
-import { HeaderButton } from '@/ui/SheetHeader';
 import { EmptyState } from '@/ui/States';
 import type { ImportPlan } from '../importing/planImport';
 

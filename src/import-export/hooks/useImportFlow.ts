@@ -17,13 +17,13 @@ import { resolveUnsignedLongitudes } from '../importing/unsignedLongitudes';
 import type { ProgressOptions } from '../steps';
 import { useAbortSignal } from './useAbortSignal';
 
-type ImportState =
+type ImportFlowState =
   | { stage: 'idle' }
   | { stage: 'running'; label: string; fraction: number }
   | { stage: 'preview'; fileName: string; plan: ImportPlan }
   | { stage: 'result'; plan: ImportPlan; savedCount: number };
 
-const IDLE_STATE: ImportState = { stage: 'idle' };
+const IDLE_STATE: ImportFlowState = { stage: 'idle' };
 
 export function useImportFlow() {
   const store = useAppStore();
@@ -46,7 +46,7 @@ export function useImportFlow() {
   }
 
   /** Reports what the store holds, which is only part of `plan` after a stop or a failure. */
-  function showResult(plan: ImportPlan, stateIfNoneSaved: ImportState) {
+  function showResult(plan: ImportPlan, stateIfNoneSaved: ImportFlowState) {
     const savedCount = countSavedSpots(store, plan.newSpots);
     setState(savedCount > 0 ? { stage: 'result', plan, savedCount } : stateIfNoneSaved);
   }

@@ -113,7 +113,7 @@ function findAxisColumns(titles: string[], axis: Axis): AxisColumns | undefined 
 
   const wholeDegrees = findPart('minutes') === undefined ? undefined : findPart('degrees');
   const angle = indexes.find((index) => ['angle', 'degrees'].includes(identifyPart(titles[index])));
-  // A lone column holds the whole angle, even if its title is "Latitude (decimal minutes)".
+  // A single column holds the whole angle, even if its title is "Latitude (decimal minutes)".
   const degrees = wholeDegrees ?? angle ?? indexes[0];
   if (degrees === undefined) return undefined;
   return {

@@ -17,8 +17,8 @@ const FIELD_NAMES_BY_PATH = new Map<string, FieldName>([
   ['gpx/wpt/extensions/saltmark:tideStation', 'tideStationId'],
 ]);
 
-const EXPORT_ADVICE = 'On your plotter or app, export your waypoints (or marks) as GPX.';
-const NOT_GPX_MESSAGE = `This isn’t a GPX file. ${EXPORT_ADVICE}`;
+const EXPORT_HINT = 'On your plotter or app, export your waypoints (or marks) as GPX.';
+const NOT_GPX_MESSAGE = `This isn’t a GPX file. ${EXPORT_HINT}`;
 
 function readNote({ name, comment, description }: Fields): string | undefined {
   // Converters fill both fields with the name when a waypoint has no note.
@@ -80,7 +80,7 @@ export function* parseGpx(text: string): Steps<ParsedWaypoints> {
   const otherContent = describeRoutesAndTracks(counts.route, counts.track);
   if (countEntries(result) === 0) {
     const content = otherContent ? `${otherContent} but no waypoints` : 'no waypoints';
-    throw new InputError(`This file has ${content}. ${EXPORT_ADVICE}`);
+    throw new InputError(`This file has ${content}. ${EXPORT_HINT}`);
   }
   if (otherContent)
     result.warnings.push(`Only waypoints are imported, not this file’s ${otherContent}.`);

@@ -3,7 +3,7 @@ import {
   createObservation,
   formatReminder,
   getReminderTimeMs,
-  type Observation,
+  type ReminderObservation,
   type ReminderKind,
 } from '@domain/serviceReminders';
 import type { ScheduleEntry } from '@domain/serviceSchedule';
@@ -14,7 +14,7 @@ export type Reminder = {
   notification: LocalNotification;
   kind: ReminderKind;
   due: ServiceDue;
-  observation: Observation;
+  observation: ReminderObservation;
   timeMs: number;
   /** False if the server pushes this reminder, or if the overdue reminder supersedes it. */
   isLocal: boolean;

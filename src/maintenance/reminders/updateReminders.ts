@@ -29,7 +29,7 @@ function getReminders(store: AppStore, nowMs: number): Reminder[] {
   );
 }
 
-/** Tells the server not to push the overdue reminders shown before this device had a token. */
+/** Prevents a server push of the overdue reminders shown before this device had a token. */
 async function reportRemindedCycles(store: AppStore): Promise<void> {
   const cycleIds = getLocalState(store, reminderLogState)
     .filter(({ kind, isLocal }) => kind === 'overdue' && isLocal)

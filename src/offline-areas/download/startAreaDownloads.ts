@@ -6,7 +6,7 @@ import { createBackgroundTask, type BackgroundTask } from '@/store/backgroundTas
 import { StorageError } from '@/store/errors';
 import { subscribeToEvent } from '@/store/events';
 import { addSignOutHandler } from '@/store/session';
-import { cancelAllDownloads } from '../areaActions';
+import { cancelAllAreaDownloads } from '../areaActions';
 import { isComplete } from '../areaStatus';
 import { getAreas, type OfflineArea } from '../offlineAreas';
 import { downloadArea, patchDownload } from './downloadArea';
@@ -79,7 +79,7 @@ export function startAreaDownloads(store: AppStore): Unsubscribe {
   const resumeTasks = () => tasks.forEach((task) => task.requestRun());
   const subscriptions = [
     subscribeToEvent(store, 'localState', reconcileTasks),
-    addSignOutHandler(store, () => cancelAllDownloads(store)),
+    addSignOutHandler(store, () => cancelAllAreaDownloads(store)),
     network.subscribe(resumeTasks),
     lifecycle.subscribeToForeground(resumeTasks),
   ];

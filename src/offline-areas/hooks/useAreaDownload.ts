@@ -1,13 +1,13 @@
 import { useSnapshot } from 'valtio';
 import { useAppStore } from '@/store/StoreContext';
 import { useAction } from '@/ui/hooks/useAction';
-import { cancelDownload, refreshArea } from '../areaActions';
+import { cancelAreaDownload, refreshArea } from '../areaActions';
 import { getAreaStatus, type AreaStatus } from '../areaStatus';
 import { getInterruptions } from '../download/interruptions';
 import type { OfflineArea } from '../offlineAreas';
 
 const COMMANDS = {
-  cancel: { label: 'Cancel Download', icon: 'stop-circle-outline', action: cancelDownload },
+  cancel: { label: 'Cancel Download', icon: 'stop-circle-outline', action: cancelAreaDownload },
   resume: { label: 'Resume Download', icon: 'download', action: refreshArea },
   refresh: { label: 'Refresh', icon: 'refresh', action: refreshArea },
 } as const;

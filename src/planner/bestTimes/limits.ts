@@ -18,11 +18,11 @@ export const LIMITED_VARIABLES = [
 
 export type LimitedVariable = (typeof LIMITED_VARIABLES)[number];
 
-export type Readings = Partial<Record<LimitedVariable['name'], number>>;
+export type HourReadings = Partial<Record<LimitedVariable['name'], number>>;
 
 /** Returns the maximum of each variable. It is absent if any of `samples` lacks the variable. */
-export function calculateMaxReadings(samples: readonly Readings[]): Readings {
-  const maxReadings: Readings = {};
+export function calculateMaxReadings(samples: readonly HourReadings[]): HourReadings {
+  const maxReadings: HourReadings = {};
   for (const { name } of LIMITED_VARIABLES) {
     const maxValue = Math.max(...samples.map((sample) => sample[name] ?? NaN));
     if (Number.isFinite(maxValue)) maxReadings[name] = maxValue;
@@ -30,11 +30,11 @@ export function calculateMaxReadings(samples: readonly Readings[]): Readings {
   return maxReadings;
 }
 
-export function listMissingVariables(readings: Readings): LimitedVariable[] {
+export function listMissingVariables(readings: HourReadings): LimitedVariable[] {
   return LIMITED_VARIABLES.filter(({ name }) => readings[name] === undefined);
 }
 
-export function listExceededVariables(readings: Readings, limits: Limits): LimitedVariable[] {
+export function listExceededVariables(readings: HourReadings, limits: Limits): LimitedVariable[] {
   return LIMITED_VARIABLES.filter(({ name, limitName }) => {
     const value = readings[name];
     return value !== undefined && value > limits[limitName];

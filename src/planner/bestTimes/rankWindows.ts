@@ -1,10 +1,10 @@
 import { HOUR_MS } from '@domain/durations';
-import { expandRange, rangesOverlap, type TimeRange } from '@domain/timeRange';
+import { expandRange, doRangesOverlap, type TimeRange } from '@domain/timeRange';
 import type { AssessedHour } from './assessHours';
 import { calculateMaxReadings, LIMITED_VARIABLES, type Limits } from './limits';
-import type { Hour } from './sampleHours';
+import type { SampledHour } from './sampleHours';
 
-export type FishingWindow = TimeRange & { hours: Hour[] };
+export type FishingWindow = TimeRange & { hours: SampledHour[] };
 
 export const WINDOW_HOUR_COUNT = 3;
 
@@ -19,7 +19,7 @@ const MOVING_TIDE_POINTS = 2;
 /** Awarded in full for no wind and no waves, and falling to zero as a reading nears its limit. */
 const CALM_POINTS = 3;
 
-function countActivityPoints({ light, solunarPeriod, movingTide }: Hour): number {
+function countActivityPoints({ light, solunarPeriod, movingTide }: SampledHour): number {
   const solunarPoints = solunarPeriod ? SOLUNAR_POINTS[solunarPeriod] : 0;
   return LIGHT_POINTS[light] + solunarPoints + (movingTide ? MOVING_TIDE_POINTS : 0);
 }
@@ -43,7 +43,7 @@ function listEligibleWindows(allHours: readonly AssessedHour[]): FishingWindow[]
   });
 }
 
-/** Returns the best few windows in the ordered `hours`, best first. The earlier wins a tie. */
+/** Returns the best few windows in the ordered `hours`, best first. Ties are ordered by time. */
 export function rankWindows(hours: readonly AssessedHour[], limits: Limits): FishingWindow[] {
   const candidates = listEligibleWindows(hours)
     .map((window) => ({ window, score: calculateScore(window, limits) }))
@@ -52,7 +52,8 @@ export function rankWindows(hours: readonly AssessedHour[], limits: Limits): Fis
   const bestWindows: FishingWindow[] = [];
   for (const { window } of candidates) {
     const rangeWithGap = expandRange(window, MIN_WINDOW_GAP_MS);
-    if (!bestWindows.some((other) => rangesOverlap(other, rangeWithGap))) bestWindows.push(window);
+    if (!bestWindows.some((other) => doRangesOverlap(other, rangeWithGap)))
+      bestWindows.push(window);
   }
   return bestWindows.slice(0, MAX_WINDOW_COUNT);
 }

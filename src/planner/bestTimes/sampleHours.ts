@@ -6,11 +6,11 @@ import { getMidpointMs, isInRange, type TimeRange } from '@domain/timeRange';
 import { floorToStep, sampleForecast } from '@/conditions/calculations/forecast';
 import type { MarinePoint } from '@/conditions/calculations/marinePoint';
 import type { TidePrediction } from '@/conditions/calculations/tides';
-import { calculateMaxReadings, type Readings } from './limits';
+import { calculateMaxReadings, type HourReadings } from './limits';
 
 /** One clock hour. Each reading is the hour's maximum. */
-export type Hour = TimeRange &
-  Readings & {
+export type SampledHour = TimeRange &
+  HourReadings & {
     light: 'dawn' | 'day' | 'dusk' | 'night';
     solunarPeriod?: SolunarPeriod['kind'];
     /** Absent around high and low water, on a weak tide, and without a prediction. */
@@ -32,7 +32,7 @@ function listSampleTimesMs({ startMs, endMs }: TimeRange): number[] {
   return [startMs, Math.max(startMs, floorToStep(endMs)), endMs];
 }
 
-function listMaxReadings(point: MarinePoint, ranges: TimeRange[]): Readings[] {
+function listMaxReadings(point: MarinePoint, ranges: TimeRange[]): HourReadings[] {
   const timesMs = [...new Set(ranges.flatMap(listSampleTimesMs))];
   const stepsByTime = new Map(timesMs.map((timeMs) => [timeMs, sampleForecast(point, timeMs)]));
   return ranges.map((range) =>
@@ -46,7 +46,7 @@ function listMovingTides({ getHeightFt }: TidePrediction, ranges: TimeRange[]) {
   );
   const maxChangeFt = Math.max(0, ...changesFt.filter(Number.isFinite).map(Math.abs));
   const thresholdFt = maxChangeFt * MIN_MOVING_TIDE_FRACTION;
-  return changesFt.map((changeFt): Hour['movingTide'] => {
+  return changesFt.map((changeFt): SampledHour['movingTide'] => {
     if (changeFt > thresholdFt) return 'incoming';
     return changeFt < -thresholdFt ? 'outgoing' : undefined;
   });
@@ -57,7 +57,7 @@ export function sampleHours(
   query: AstronomyQuery,
   point: MarinePoint,
   prediction: TidePrediction | undefined,
-): Hour[] {
+): SampledHour[] {
   const ranges = splitIntoHours(query);
   const maxReadings = listMaxReadings(point, ranges);
   const movingTides = prediction ? listMovingTides(prediction, ranges) : [];

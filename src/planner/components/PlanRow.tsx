@@ -10,16 +10,16 @@ import { Chip } from '@/ui/Chips';
 import { useAction } from '@/ui/hooks/useAction';
 import { Row, type RowProps } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { OUTCOME_LABELS, type Outcome } from '../outcomes';
+import { OUTCOME_LABELS, type PlanOutcome } from '../outcomes';
 import { openPlan } from '../planRoutes';
 
-const OUTCOME_ICONS: Record<Outcome, Pick<RowProps, 'icon' | 'iconColor'>> = {
+const OUTCOME_ICONS: Record<PlanOutcome, Pick<RowProps, 'icon' | 'iconColor'>> = {
   pending: { icon: 'calendar', iconColor: 'plans' },
   success: { icon: 'check-bold', iconColor: 'success' },
   fail: { icon: 'fish-off', iconColor: 'secondaryText' },
 };
 
-const OTHER_OUTCOMES: Record<Outcome, [Outcome, Outcome]> = {
+const OTHER_OUTCOMES: Record<PlanOutcome, [PlanOutcome, PlanOutcome]> = {
   pending: ['success', 'fail'],
   success: ['fail', 'pending'],
   fail: ['success', 'pending'],
@@ -37,12 +37,12 @@ function DetailLine({ text }: { text?: string }) {
 export function PlanRow({ plan, today }: { plan: PlanEntry; today: LocalDate }) {
   const store = useAppStore();
   const spot = useRecord('spots', plan.spotId);
-  const outcomeChange = useAction('Couldn’t save the outcome', (outcome: Outcome) =>
+  const outcomeChange = useAction('Couldn’t save the outcome', (outcome: PlanOutcome) =>
     updateRecord(store, 'plans', plan.id, { outcome }),
   );
 
   function showOutcomeMenu() {
-    const createAction = (outcome: Outcome) => ({
+    const createAction = (outcome: PlanOutcome) => ({
       label: OUTCOME_LABELS[outcome],
       onPress: () => outcomeChange.run(outcome),
     });

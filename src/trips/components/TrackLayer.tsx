@@ -1,7 +1,7 @@
 import { useRecordedTrack } from '../hooks/useRecording';
-import { TrackLine } from './TrackLine';
+import { TrackPolyline } from './TrackPolyline';
 
 /** The track that this device is recording. */
 export function TrackLayer() {
-  return <TrackLine points={useRecordedTrack().points} />;
+  return <TrackPolyline points={useRecordedTrack().points} />;
 }

@@ -3,7 +3,7 @@ import type { Position } from '@domain/geo';
 import type { Catch } from '@domain/records/collections';
 import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
 import { DiscMarker } from '@/map/components/markers';
-import { TrackLine } from './TrackLine';
+import { TrackPolyline } from './TrackPolyline';
 
 type Props = { points: readonly Position[]; catches: readonly Catch[] };
 
@@ -12,7 +12,7 @@ export function TripMapContent({ points, catches }: Props) {
   const endPoint = points.at(-1);
   return (
     <>
-      <TrackLine points={points} />
+      <TrackPolyline points={points} />
       {endPoint && (
         <DiscMarker position={endPoint} label="End of trip" color="trips" icon="flag-checkered" />
       )}

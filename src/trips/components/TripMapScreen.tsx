@@ -7,7 +7,7 @@ import { fitRegionToPositions } from '@/map/regions';
 import { useServices } from '@/services/ServicesContext';
 import { Sheet } from '@/ui/Sheet';
 import { ErrorState, LoadingState } from '@/ui/States';
-import { useTrack } from '../hooks/useTrack';
+import { useTrackPoints } from '../hooks/useTrackPoints';
 import { useTripCatches } from '../hooks/useTripCatches';
 import { formatTripDay, formatTripTimes } from '../tripText';
 import { TripMapContent } from './TripMapContent';
@@ -27,7 +27,7 @@ function TripMap({ trip, points }: { trip: Trip; points: readonly Position[] }) 
 
 export function TripMapScreen({ trip }: { trip: Trip }) {
   const { clock } = useServices();
-  const { status, points } = useTrack(trip.id);
+  const { status, points } = useTrackPoints(trip.id);
   return (
     <Sheet title={formatTripDay(trip, clock)} subtitle={formatTripTimes(trip, clock)}>
       {status === 'loading' && <LoadingState label="Loading track…" />}

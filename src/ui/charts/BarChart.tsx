@@ -16,7 +16,7 @@ export type ChartBar = {
 };
 
 type Props = {
-  /** The chart's subject. Screen readers hear it, followed by every bar. */
+  /** The chart's subject. Screen readers announce it, followed by every bar. */
   accessibilityLabel: string;
   bars: readonly ChartBar[];
   color?: ThemeColor;

@@ -1,7 +1,7 @@
 /** A `y` of NaN is a gap in the line. */
 export type ChartPoint = { x: number; y: number };
 
-export type Range = { min: number; max: number };
+export type ValueRange = { min: number; max: number };
 
 /** Maps a data value to a pixel offset. */
 export type Scale = (value: number) => number;
@@ -9,20 +9,20 @@ export type Scale = (value: number) => number;
 const MAX_TICK_INTERVAL_COUNT = 4;
 
 /** Returns the range of the finite `values`, or null if there are none. */
-export function calculateRange(values: readonly number[]): Range | null {
+export function calculateRange(values: readonly number[]): ValueRange | null {
   const finiteValues = values.filter(Number.isFinite);
   if (finiteValues.length === 0) return null;
   return { min: Math.min(...finiteValues), max: Math.max(...finiteValues) };
 }
 
 /** Maps `range` onto [start, end]. A range of one value maps to the midpoint. */
-export function createScale({ min, max }: Range, start: number, end: number): Scale {
+export function createScale({ min, max }: ValueRange, start: number, end: number): Scale {
   return (value) => start + (max === min ? 0.5 : (value - min) / (max - min)) * (end - start);
 }
 
 /** Returns ascending multiples of 1, 2 or 5 times a power of ten that enclose `range`. */
 export function calculateTicks(
-  { min, max }: Range,
+  { min, max }: ValueRange,
   maxIntervalCount = MAX_TICK_INTERVAL_COUNT,
 ): number[] {
   const minStep = (max - min || Math.abs(max) || 1) / maxIntervalCount;

@@ -8,7 +8,7 @@ import {
 } from './chartGeometry';
 import { estimateLabelWidth, LABEL_HEIGHT } from './chartLabels';
 
-/** Room for one label and its gap from the point or edge that it describes. */
+/** The height of one label and its gap from the point or edge that it describes. */
 export const LABEL_SPACE = LABEL_HEIGHT + 6;
 const DOT_CLEARANCE = 6;
 

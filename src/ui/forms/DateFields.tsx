@@ -17,7 +17,7 @@ type PickerRowProps<Value> = {
   children: ReactNode;
 };
 
-/** Native pickers cannot be empty, so an Add button stands in for them until there is a value. */
+/** Native pickers cannot be empty, so an Add button replaces them until there is a value. */
 function PickerRow<Value>({ label, field, createValue, children }: PickerRowProps<Value>) {
   const hasValue = field.value !== undefined;
   return (

@@ -6,7 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useBodyStyle } from '../ScrollBody';
 
-// Leaves room for suggestions or an error between the caret and the keyboard.
+// Reserves space for suggestions or an error between the caret and the keyboard.
 const KEYBOARD_GAP = 72;
 
 type Props = Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'> & {

@@ -8,7 +8,7 @@ type TextCodec<Value> = {
 
 /**
  * Keeps the text exactly as typed while the form holds its parsed value. A value set from
- * elsewhere replaces the text. Formatting rounds, so the initial text always stands for the
+ * elsewhere replaces the text. Formatting rounds, so the initial text always represents the
  * initial value.
  */
 export function useDraftText<Value>(

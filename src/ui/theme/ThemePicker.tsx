@@ -3,11 +3,11 @@ import { useAppStore } from '@/store/StoreContext';
 import { useAction } from '../hooks/useAction';
 import type { Option } from '../options';
 import { SegmentedControl } from '../SegmentedControl';
-import { themePreferenceState } from './useThemeMode';
+import { themeSettingState } from './useThemeMode';
 
-type ThemePreference = typeof themePreferenceState.defaultValue;
+type ThemeSetting = typeof themeSettingState.defaultValue;
 
-const OPTIONS: Option<ThemePreference>[] = [
+const OPTIONS: Option<ThemeSetting>[] = [
   { value: 'auto', label: 'Auto' },
   { value: 'day', label: 'Day' },
   { value: 'dusk', label: 'Dusk' },
@@ -16,9 +16,9 @@ const OPTIONS: Option<ThemePreference>[] = [
 
 export function ThemePicker() {
   const store = useAppStore();
-  const preference = useLocalState(themePreferenceState);
-  const changeTheme = useAction('Couldn’t change the theme', (value: ThemePreference) =>
-    setLocalState(store, themePreferenceState, value),
+  const preference = useLocalState(themeSettingState);
+  const changeTheme = useAction('Couldn’t change the theme', (value: ThemeSetting) =>
+    setLocalState(store, themeSettingState, value),
   );
   return (
     <SegmentedControl

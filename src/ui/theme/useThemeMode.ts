@@ -8,7 +8,7 @@ import { useNow } from '../hooks/useNow';
 import { calculateSunThemeMode } from './sunThemeMode';
 import type { ThemeMode } from './themes';
 
-export const themePreferenceState = defineLocalState({
+export const themeSettingState = defineLocalState({
   name: 'themePreference',
   scope: 'device',
   schema: z.enum(['auto', 'day', 'dusk', 'night']),
@@ -32,7 +32,7 @@ export async function saveThemePosition(store: AppStore, { lat, lon }: Position)
 
 /** Returns the user's override, or the mode for the sun at the last known or home position. */
 export function useThemeMode(): ThemeMode {
-  const preference = useLocalState(themePreferenceState);
+  const preference = useLocalState(themeSettingState);
   const lastPosition = useLocalState(themePositionState);
   const { homeLat, homeLon } = useProfile();
   const nowMs = useNow();

@@ -95,7 +95,7 @@ describe('background location', () => {
     expect(await runTask({ data: null, error: { code: 1 } })).not.toHaveBeenCalled();
   });
 
-  test('starts with the options that keep a recording alive', async () => {
+  test('starts with the options that prevent the suspension of a recording', async () => {
     await backgroundLocation.startUpdates(30_000);
 
     expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({

@@ -88,7 +88,7 @@ describe('conclusions', () => {
   test('names a category that leads on many days', () => {
     const entries = [...buildDailyCatches('Shrimp', 12), ...buildDailyCatches('Jig', 3, 12)];
     expect(calculateInsight('Bait', entries)).toMatchObject({
-      leader: { label: 'Shrimp' },
+      dominantCategory: { label: 'Shrimp' },
       catchCount: 15,
       dayCount: 15,
     });
@@ -98,7 +98,7 @@ describe('conclusions', () => {
     const entries = ['Shrimp', 'Shrimp', 'Shrimp', 'Jig'].flatMap((bait) =>
       buildDailyCatches(bait, 6),
     );
-    expect(calculateInsight('Bait', entries).leader.label).toBe('Shrimp');
+    expect(calculateInsight('Bait', entries).dominantCategory.label).toBe('Shrimp');
   });
 
   test.each([
@@ -117,6 +117,6 @@ describe('conclusions', () => {
       [...buildSameDayCatches('Spoon', 40), ...buildDailyCatches('Jig', 6)],
     ],
   ])('draws no conclusion from %s', (_description, entries) => {
-    expect(calculateInsight('Bait', entries).leader).toBeUndefined();
+    expect(calculateInsight('Bait', entries).dominantCategory).toBeUndefined();
   });
 });

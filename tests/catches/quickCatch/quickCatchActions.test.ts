@@ -40,7 +40,7 @@ function getPrompt() {
   );
 }
 
-const answerPrompt = (values) =>
+const submitPrompt = (values) =>
   updateDrafts(
     device.store,
     getPrompt().drafts.map(({ id }) => id),
@@ -100,7 +100,7 @@ test('with no recent catch, a tap asks only for the species', async () => {
   device.services.clock.advanceTime(DAY_MS);
   await logQuickCatch(device.store);
   expect(getPrompt().missingField).toBe('species');
-  expect(await answerPrompt({ species: 'Cobia' })).toMatchObject({
+  expect(await submitPrompt({ species: 'Cobia' })).toMatchObject({
     species: 'Cobia',
     bait: undefined,
     ...INITIAL_POSITION,
@@ -110,7 +110,7 @@ test('with no recent catch, a tap asks only for the species', async () => {
 test('a species of more than 60 characters is refused with a message', async () => {
   device.services.clock.advanceTime(DAY_MS);
   await logQuickCatch(device.store);
-  await expect(answerPrompt({ species: 'a'.repeat(61) })).rejects.toThrow('60 characters or fewer');
+  await expect(submitPrompt({ species: 'a'.repeat(61) })).rejects.toThrow('60 characters or fewer');
 });
 
 test.each([
@@ -122,7 +122,7 @@ test.each([
   device.services.clock.advanceTime(5 * MINUTE_MS);
   const position = { lat: 27.5, lon: -83 };
   expect(getPrompt().missingField).toBe('position');
-  expect(await answerPrompt({ position })).toMatchObject({ ...position, caughtAt: TAP_TIME_MS });
+  expect(await submitPrompt({ position })).toMatchObject({ ...position, caughtAt: TAP_TIME_MS });
 });
 
 test('a fix from an hour after the tap is not used', async () => {

@@ -205,7 +205,7 @@ describe('storage', () => {
     expect(readBytes.mock.calls).toEqual([[getFilePath(device, keys[0])]]);
   });
 
-  test('another account on the phone does not see the copy', async () => {
+  test('another account on the phone cannot read the copy', async () => {
     await refreshKey();
 
     await openSession(device.store, { uid: 'other-user', email: null, provider: 'password' });

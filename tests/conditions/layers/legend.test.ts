@@ -7,7 +7,7 @@ test('the unit follows the user’s units', () => {
   expect([getLayerUnit(waves, 'imperial'), getLayerUnit(waves, 'metric')]).toEqual(['ft', 'm']);
 });
 
-test('a metric label stands at the position of its value in feet', () => {
+test('a metric label is at the position of its value in feet', () => {
   const ticks = listLegendTicks(waves, waves.scale, 'metric');
 
   expect(ticks.map(({ label }) => label)).toEqual(['0', '1', '2', '3']);

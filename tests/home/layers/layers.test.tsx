@@ -76,7 +76,7 @@ describe('the time slider', () => {
     expect(screen.queryByLabelText('Forecast time')).not.toBeOnTheScreen();
   });
 
-  test('tells a screen reader the day and time of each step', async () => {
+  test('exposes the day and time of each step to a screen reader', async () => {
     await renderMap({ oceanLayer: 'wind' });
     await waitForOverlay();
 

@@ -8,7 +8,12 @@ import {
 } from '@domain/conditions/requestCost';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { getConditionsCache, MAX_CACHE_SIZE_BYTES } from '@/conditions/cache/conditionsCache';
-import { cancelDownload, createArea, deleteArea, refreshArea } from '@/offline-areas/areaActions';
+import {
+  cancelAreaDownload,
+  createArea,
+  deleteArea,
+  refreshArea,
+} from '@/offline-areas/areaActions';
 import { calculateSizeBytes, getAreaStatus } from '@/offline-areas/areaStatus';
 import { describeMissingParts } from '@/offline-areas/areaText';
 import { getInterruptions } from '@/offline-areas/download/interruptions';
@@ -201,7 +206,7 @@ describe('an interrupted download', () => {
   }
 
   test('sends no request after it is cancelled', async () => {
-    await cancelDownload(device.store, await saveAreaPartly());
+    await cancelAreaDownload(device.store, await saveAreaPartly());
     await advanceTime(5 * MINUTE_MS);
 
     expect(server.requests).toEqual([]);
@@ -209,7 +214,7 @@ describe('an interrupted download', () => {
   });
 
   test('stays cancelled after a restart', async () => {
-    await cancelDownload(device.store, await saveAreaPartly());
+    await cancelAreaDownload(device.store, await saveAreaPartly());
     await restartApp();
     await advanceTime();
 
@@ -218,7 +223,7 @@ describe('an interrupted download', () => {
 
   test('resumes without requesting the saved tiles again', async () => {
     const id = await saveAreaPartly();
-    await cancelDownload(device.store, id);
+    await cancelAreaDownload(device.store, id);
 
     await refreshArea(device.store, id);
     await advanceTime();
@@ -356,7 +361,7 @@ describe('full storage', () => {
 });
 
 describe('the files of an area', () => {
-  async function overfillCache() {
+  async function exceedCacheLimit() {
     const { files } = getConditionsCache(device.store);
     await files.writeFile('filler', new Uint8Array(MAX_CACHE_SIZE_BYTES + 1));
   }
@@ -366,7 +371,7 @@ describe('the files of an area', () => {
     const paths = listConditionsPaths();
 
     await restartApp();
-    await overfillCache();
+    await exceedCacheLimit();
 
     expect(listConditionsPaths()).toEqual(paths);
   });
@@ -376,7 +381,7 @@ describe('the files of an area', () => {
     const paths = listConditionsPaths();
 
     await deleteArea(device.store, await saveArea(OVERLAPPING_AREA));
-    await overfillCache();
+    await exceedCacheLimit();
 
     expect(listConditionsPaths()).toEqual(paths);
   });

@@ -70,7 +70,7 @@ test('one rejected write blocks no other', async () => {
   });
 });
 
-test("a second account neither sees nor uploads the first account's records", async () => {
+test("a second account neither reads nor uploads the first account's records", async () => {
   const device = await signUpOnEmulator();
   const otherPhone = await addEmulatorDevice(device);
   await saveSpot(device.store, 'secret');

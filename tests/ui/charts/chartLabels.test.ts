@@ -7,7 +7,7 @@ test('a label at the right edge stays inside the chart', () => {
   expect(left + width).toBe(CHART_WIDTH);
 });
 
-test('crowded axis labels are thinned', () => {
+test('overlapping axis labels are removed', () => {
   const labels = ['3 am', '6 am', '9 am'].map((text, index) =>
     positionLabel(text, 100 + index * 20, 0, CHART_WIDTH),
   );

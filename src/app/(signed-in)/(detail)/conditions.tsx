@@ -1,5 +1,5 @@
 import { SpotDetailScreen } from '@/home/components/SpotDetailScreen';
-import { selectionSchema } from '@/home/hooks/useSelection';
+import { selectionSchema } from '@/home/hooks/useSelectedPoint';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 

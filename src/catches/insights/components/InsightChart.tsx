@@ -9,15 +9,15 @@ import type { Insight } from '../calculateInsights';
 /** Only the list of baits can be longer. */
 const MAX_BAR_COUNT = 20;
 
-function describePattern({ leader, isSampleSufficient }: Insight): string {
-  if (leader) return `${leader.label} stands out`;
+function describePattern({ dominantCategory, isSampleSufficient }: Insight): string {
+  if (dominantCategory) return `${dominantCategory.label} stands out`;
   return isSampleSufficient ? 'No single favorite' : 'Too few to tell';
 }
 
 type Props = { insight: Insight; totalCatchCount: number };
 
 export function InsightChart({ insight, totalCatchCount }: Props) {
-  const { title, categories, leader, catchCount, dayCount } = insight;
+  const { title, categories, dominantCategory, catchCount, dayCount } = insight;
   if (catchCount === 0) {
     return (
       <Section title={title} variant="padded">
@@ -29,7 +29,7 @@ export function InsightChart({ insight, totalCatchCount }: Props) {
   const bars = categories.slice(0, MAX_BAR_COUNT).map((category): ChartBar => ({
     label: category.label,
     value: category.samples.length,
-    color: category === leader ? 'catches' : 'tertiaryText',
+    color: category === dominantCategory ? 'catches' : 'tertiaryText',
   }));
   const sampleText = joinText([
     `${formatCatchCount(catchCount)} on ${formatCount(dayCount, 'day')}`,
@@ -39,7 +39,7 @@ export function InsightChart({ insight, totalCatchCount }: Props) {
   ]);
   return (
     <Section title={title} variant="padded" footer={sampleText}>
-      <Text variant="rowTitle" color={leader ? 'catches' : 'secondaryText'}>
+      <Text variant="rowTitle" color={dominantCategory ? 'catches' : 'secondaryText'}>
         {describePattern(insight)}
       </Text>
       <BarChart accessibilityLabel={`Catches by ${title.toLowerCase()}`} bars={bars} />

@@ -23,7 +23,7 @@ export function PatternSummary({ insights }: { insights: Insight[] }) {
       />
     );
   }
-  if (!insights.some(({ leader }) => leader)) {
+  if (!insights.some(({ dominantCategory }) => dominantCategory)) {
     return (
       <Banner
         title="Nothing stands out yet"
@@ -37,14 +37,14 @@ export function PatternSummary({ insights }: { insights: Insight[] }) {
       footer="These count fish, not hours fished, so they also reflect when and how you tend to go."
     >
       {insights.map(
-        ({ title, icon, leader, catchCount }) =>
-          leader && (
+        ({ title, icon, dominantCategory, catchCount }) =>
+          dominantCategory && (
             <Row
               key={title}
               icon={icon}
               iconColor="catches"
-              title={leader.label}
-              subtitle={describeShare(leader, catchCount)}
+              title={dominantCategory.label}
+              subtitle={describeShare(dominantCategory, catchCount)}
             />
           ),
       )}

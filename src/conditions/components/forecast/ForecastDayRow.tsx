@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatDay, formatMonthDay, formatWeekday } from '@domain/time/timeText';
 import { formatQuantityParts, type Quantity, type UnitSystem } from '@domain/units';
-import type { Range } from '@/ui/charts/chartGeometry';
+import type { ValueRange } from '@/ui/charts/chartGeometry';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { useTheme } from '@/ui/theme/useTheme';
 import {
@@ -22,7 +22,7 @@ import { WindBars } from './WindBars';
 type Props = { day: ForecastDay; time: LocationTime };
 
 /** Returns "8–14", or one number if both limits round to it. */
-function formatRangeParts(quantity: Quantity, range: Range | undefined, units: UnitSystem) {
+function formatRangeParts(quantity: Quantity, range: ValueRange | undefined, units: UnitSystem) {
   const min = formatQuantityParts(quantity, range?.min, units);
   const max = formatQuantityParts(quantity, range?.max, units);
   return { value: joinText([min.value, max.value], '–'), unit: max.unit };

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { clampNumber } from '@domain/numbers';
 import { useAppStore } from '@/store/StoreContext';
 import { Button } from '@/ui/Button';
-import type { Range } from '@/ui/charts/chartGeometry';
+import type { ValueRange } from '@/ui/charts/chartGeometry';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { useColorScale, type LayerView } from '../hooks/useLayerView';
 import { updateLayerState } from '../layerState';
@@ -20,7 +20,7 @@ const LIMITS = [
   { limit: 'max', label: 'Warmest' },
 ] as const;
 
-/** Spreads the colors over fewer degrees, so that a small change stands out. */
+/** Spreads the colors over fewer degrees, so that a small change is visible. */
 export function SstRangeControls({ view }: { view: LayerView }) {
   const store = useAppStore();
   const { units, formatQuantity } = useUnits();
@@ -29,7 +29,7 @@ export function SstRangeControls({ view }: { view: LayerView }) {
   const range = convertRangeToDisplay(rangeF, units);
   const fittedRange = convertRangeToDisplay(fittedRangeF, units);
 
-  function changeLimit(limit: keyof Range, value: number) {
+  function changeLimit(limit: keyof ValueRange, value: number) {
     const customSstRangeF = convertRangeToStored(moveRangeLimit(range, limit, value), units);
     updateLayerState(store, { customSstRangeF });
   }

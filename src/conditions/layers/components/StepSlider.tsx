@@ -1,10 +1,10 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import type { Range } from '@/ui/charts/chartGeometry';
+import type { ValueRange } from '@/ui/charts/chartGeometry';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 
-type Props = Range & {
+type Props = ValueRange & {
   label: string;
   /** What a screen reader says for `value`. */
   valueText: string;

@@ -4,7 +4,7 @@ import type { Station } from '@domain/conditions/stations';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import type { MapRegion } from '@/services/mapView';
 import { useAppStore } from '@/store/StoreContext';
-import type { Range } from '@/ui/charts/chartGeometry';
+import type { ValueRange } from '@/ui/charts/chartGeometry';
 import { useUnits } from '@/ui/hooks/useUnits';
 import type { ConditionsRequest } from '../../cache/conditionsState';
 import { detectBreaks, type BreakLine, type BreakSensitivity } from '../breaks/detectBreaks';
@@ -25,7 +25,7 @@ export type LayerView = {
   /** The part of `tiles` that is from the other level. */
   substitutes: SubstituteTile[];
   request: ConditionsRequest;
-  fittedSstRangeF?: Range;
+  fittedSstRangeF?: ValueRange;
   /** Undefined while breaks are switched off. */
   breakLines?: BreakLine[];
   currentStations: Station[];

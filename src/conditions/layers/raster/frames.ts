@@ -6,7 +6,7 @@ import type { MapRegion } from '@/services/mapView';
 import { getLoadedBounds, selectTileLevel } from '../viewTiles';
 
 /** The area and pixel size of one overlay. Rows run north to south, evenly spaced in Mercator. */
-export type Frame = { bounds: Bounds; width: number; height: number };
+export type RasterFrame = { bounds: Bounds; width: number; height: number };
 
 /** `right` and `bottom` are exclusive. */
 type PixelArea = { left: number; right: number; top: number; bottom: number };
@@ -47,7 +47,7 @@ function getMercatorHeight({ south, north }: Bounds): number {
 }
 
 /** One image covers all tiles of a view, so it has no seams. The antimeridian splits it in two. */
-export function listFrames(region: MapRegion): Frame[] {
+export function listFrames(region: MapRegion): RasterFrame[] {
   const pixelsPerDegree = PIXELS_PER_VIEW_WIDTH / region.lonSpan;
   return splitAtAntimeridian(getDrawnBounds(region)).map((bounds) => ({
     bounds,
@@ -56,17 +56,17 @@ export function listFrames(region: MapRegion): Frame[] {
   }));
 }
 
-export function getPixelCenterLon({ bounds, width }: Frame, x: number): number {
+export function getPixelCenterLon({ bounds, width }: RasterFrame, x: number): number {
   return bounds.west + ((x + 0.5) / width) * (bounds.east - bounds.west);
 }
 
-export function getPixelCenterLat({ bounds, height }: Frame, y: number): number {
+export function getPixelCenterLat({ bounds, height }: RasterFrame, y: number): number {
   const offset = ((y + 0.5) / height) * getMercatorHeight(bounds);
   return convertMercatorYToLat(convertLatToMercatorY(bounds.north) - offset);
 }
 
 /** Returns the pixels whose centers lie in `area`. Adjacent areas neither overlap nor leave a gap. */
-export function getPixelArea({ bounds, width, height }: Frame, area: Bounds): PixelArea {
+export function getPixelArea({ bounds, width, height }: RasterFrame, area: Bounds): PixelArea {
   const roundEdge = (fraction: number, size: number) =>
     Math.round(clampNumber(fraction, 0, 1) * size);
   const getX = (lon: number) => roundEdge((lon - bounds.west) / (bounds.east - bounds.west), width);

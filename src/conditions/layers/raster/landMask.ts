@@ -3,14 +3,14 @@ import type { Bounds } from '@domain/geo';
 import { TRANSPARENT_INDEX } from '../colorScale';
 import { OCEAN_LAYERS } from '../oceanLayers';
 import type { LoadedTile } from '../viewTiles';
-import { getPixelArea, type Frame } from './frames';
+import { getPixelArea, type RasterFrame } from './frames';
 import { createRaster, paintTile, type Raster } from './paintTile';
 
 /** Consecutive pixels. `end` is exclusive. */
 type PixelRun = { start: number; end: number };
 
 /** The land in `frame`, known only inside `squares`. Runs make it cheap to apply at every step. */
-export type LandMask = { frame: Frame; squares: Bounds[]; landRuns: PixelRun[] };
+export type LandMask = { frame: RasterFrame; squares: Bounds[]; landRuns: PixelRun[] };
 
 function listTransparentRuns({ frame, pixels }: Raster, square: Bounds): PixelRun[] {
   const { left, right, top, bottom } = getPixelArea(frame, square);
@@ -27,7 +27,7 @@ function listTransparentRuns({ frame, pixels }: Raster, square: Bounds): PixelRu
 }
 
 /** The SST analysis has no cloud gaps, so its missing cells are land. */
-export function createLandMask(frame: Frame, sstTiles: LoadedTile[]): LandMask {
+export function createLandMask(frame: RasterFrame, sstTiles: LoadedTile[]): LandMask {
   const raster = createRaster(frame);
   for (const sstTile of sstTiles) {
     const cells = getTimeSlice(sstTile.tile, 'sstF');
@@ -48,6 +48,6 @@ export function isSquareMasked(
   );
 }
 
-export function eraseLand({ pixels }: Raster, { landRuns }: LandMask): void {
+export function applyLandMask({ pixels }: Raster, { landRuns }: LandMask): void {
   for (const { start, end } of landRuns) pixels.fill(TRANSPARENT_INDEX, start, end);
 }

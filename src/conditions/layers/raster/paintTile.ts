@@ -1,9 +1,9 @@
 import { getColorIndex, TRANSPARENT_INDEX, type ColorScale } from '../colorScale';
 import type { LoadedTile } from '../viewTiles';
-import { getPixelArea, getPixelCenterLat, getPixelCenterLon, type Frame } from './frames';
+import { getPixelArea, getPixelCenterLat, getPixelCenterLon, type RasterFrame } from './frames';
 
 /** `pixels` holds one palette index per pixel of `frame`. */
-export type Raster = { frame: Frame; pixels: Uint8ClampedArray };
+export type Raster = { frame: RasterFrame; pixels: Uint8ClampedArray };
 
 /** Locates a row of pixels between two rows of cells, which hold unrounded palette indexes. */
 type RowSampling = {
@@ -18,7 +18,7 @@ type RowSampling = {
 // outlines a coast with curves, where the edges of the cells would form steps.
 const MIN_COVERAGE = 0.5;
 
-export function createRaster(frame: Frame): Raster {
+export function createRaster(frame: RasterFrame): Raster {
   return { frame, pixels: new Uint8ClampedArray(frame.width * frame.height) };
 }
 

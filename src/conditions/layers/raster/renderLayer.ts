@@ -2,7 +2,7 @@ import type { ColorScale } from '../colorScale';
 import { extrapolateToShore, getLayerCells } from '../layerCells';
 import type { OceanLayer } from '../oceanLayers';
 import type { LoadedTile } from '../viewTiles';
-import { eraseLand, isSquareMasked, type LandMask } from './landMask';
+import { applyLandMask, isSquareMasked, type LandMask } from './landMask';
 import { createRaster, paintTile, type Raster } from './paintTile';
 
 /** What the map shows. An observed layer has no `timeMs`. */
@@ -27,6 +27,6 @@ export function renderLayer(
     const reachesShore = layer.id === 'waves' && isSquareMasked(landMask, bounds);
     paintTile(raster, loadedTile, reachesShore ? extrapolateToShore(tile, cells) : cells, scale);
   }
-  eraseLand(raster, landMask);
+  applyLandMask(raster, landMask);
   return raster;
 }

@@ -1,10 +1,14 @@
-import { selectionSchema, useSelection, type SelectionParams } from '@/home/hooks/useSelection';
+import {
+  selectionSchema,
+  useSelectedPoint,
+  type SelectionParams,
+} from '@/home/hooks/useSelectedPoint';
 import { BestTimesScreen } from '@/planner/bestTimes/components/BestTimesScreen';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
 function SelectionBestTimes(params: SelectionParams) {
-  return <BestTimesScreen {...useSelection(params)} />;
+  return <BestTimesScreen {...useSelectedPoint(params)} />;
 }
 
 export default function BestTimesRoute() {

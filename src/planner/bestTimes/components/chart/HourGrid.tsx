@@ -9,7 +9,7 @@ import type { ChartDay } from '../../chartDays';
 import { groupRuns } from '../../groupRuns';
 import type { FishingWindow } from '../../rankWindows';
 import { RankBadge } from '../RankBadge';
-import { ChartRow, ChartText } from './ChartRow';
+import { DayColumns, ChartText } from './DayColumns';
 import { LightMark, SolunarMark, StatusMark, TideMark } from './marks';
 
 const HOUR_HEIGHT = 9;
@@ -87,7 +87,7 @@ export function HourGrid({ days, ...columnProps }: ColumnProps & { days: ChartDa
     </ChartText>
   ));
   return (
-    <ChartRow
+    <DayColumns
       days={days}
       axis={axis}
       renderDay={(day) => <DayColumn {...columnProps} day={day} />}

@@ -5,7 +5,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { useTheme } from '@/ui/theme/useTheme';
 import { findDayMaximum, type ChartDay } from '../../chartDays';
 import type { LimitedVariable } from '../../limits';
-import { ChartRow, ChartText } from './ChartRow';
+import { DayColumns, ChartText } from './DayColumns';
 
 const PLOT_HEIGHT = 26;
 /** The top of the plot, as a multiple of the limit, unless a reading is higher. */
@@ -61,7 +61,7 @@ export function LimitPlot({ days, variable, limit, columnWidth }: Props) {
       <ChartText style={styles.limit}>{formatQuantity(quantity, limit)}</ChartText>
     </>
   );
-  return <ChartRow days={days} axis={axis} renderDay={renderDay} />;
+  return <DayColumns days={days} axis={axis} renderDay={renderDay} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { describeDay, groupByDay } from '../../chartDays';
 import { LIMITED_VARIABLES, type Limits } from '../../limits';
 import type { FishingWindow } from '../../rankWindows';
 import { ChartLegend } from './ChartLegend';
-import { AXIS_WIDTH, ChartRow, ChartText, COLUMN_GAP } from './ChartRow';
+import { AXIS_WIDTH, DayColumns, ChartText, COLUMN_GAP } from './DayColumns';
 import { HourGrid } from './HourGrid';
 import { LimitPlot } from './LimitPlot';
 
@@ -23,7 +23,7 @@ export const WeekChart = memo(function WeekChart({ hours, windows, limits, timeZ
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart} onLayout={onLayout}>
-      <ChartRow
+      <DayColumns
         days={days}
         renderDay={({ date }) => <ChartText variant="label">{formatWeekday(date)}</ChartText>}
       />

@@ -1,7 +1,7 @@
 import { Circle, Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { HourStatus } from '../../assessHours';
-import type { Hour } from '../../sampleHours';
+import type { SampledHour } from '../../sampleHours';
 
 /** The area of consecutive hours in a day's column, or of a legend swatch. */
 type MarkBox = { y: number; width: number; height: number };
@@ -39,7 +39,7 @@ export function StatusMark({ status, box }: { status: HourStatus; box: MarkBox }
 }
 
 /** Shades the night, and draws a line at sunrise or sunset. */
-export function LightMark({ light, box }: { light: Hour['light']; box: MarkBox }) {
+export function LightMark({ light, box }: { light: SampledHour['light']; box: MarkBox }) {
   const { colors, isDark } = useTheme();
   if (light === 'day') return null;
   const shade = isDark ? { fill: colors.page } : { fill: colors.text, opacity: 0.12 };
@@ -62,7 +62,7 @@ export function LightMark({ light, box }: { light: Hour['light']; box: MarkBox }
 
 type SymbolProps<Kind> = { kind: NonNullable<Kind>; box: MarkBox; x: number };
 
-export function TideMark({ kind, box, x }: SymbolProps<Hour['movingTide']>) {
+export function TideMark({ kind, box, x }: SymbolProps<SampledHour['movingTide']>) {
   const { colors } = useTheme();
   const arrowHeight = kind === 'incoming' ? 7 : -7;
   const tipY = box.y + (box.height - arrowHeight) / 2;
@@ -81,7 +81,7 @@ export function TideMark({ kind, box, x }: SymbolProps<Hour['movingTide']>) {
   );
 }
 
-export function SolunarMark({ kind, box, x }: SymbolProps<Hour['solunarPeriod']>) {
+export function SolunarMark({ kind, box, x }: SymbolProps<SampledHour['solunarPeriod']>) {
   const { colors } = useTheme();
   const shape = kind === 'major' ? { r: 4, fill: colors.text } : { r: 3, fill: colors.grouped };
   return (

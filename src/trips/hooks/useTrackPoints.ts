@@ -10,7 +10,7 @@ type TrackResult = { status: 'loading' | 'loaded' | 'failed'; points: readonly T
 const NO_TRACK: TrackResult = { status: 'loaded', points: [] };
 
 /** Loads the points of an ended trip for display, without GPS outliers. */
-export function useTrack(tripId: string): TrackResult {
+export function useTrackPoints(tripId: string): TrackResult {
   const store = useAppStore();
   const writeId = useRecord('tracks', tripId)?.writeId;
   const [result, setResult] = useState<TrackResult>({ status: 'loading', points: [] });

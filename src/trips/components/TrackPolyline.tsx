@@ -3,7 +3,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/ui/theme/useTheme';
 
 /** The outline keeps the line visible on the colors of a conditions layer. */
-export function TrackLine({ points }: { points: readonly Position[] }) {
+export function TrackPolyline({ points }: { points: readonly Position[] }) {
   const { Polyline } = useServices().map;
   const { colors } = useTheme();
   if (points.length < 2) return null;

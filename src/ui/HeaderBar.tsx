@@ -6,7 +6,7 @@ import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE } from './theme/metrics';
 
 type Props = { title: string; subtitle?: string; left?: ReactNode; right?: ReactNode };
 
-export function SheetHeader({ title, subtitle, left, right }: Props) {
+export function HeaderBar({ title, subtitle, left, right }: Props) {
   // Both sides take the width of the wider one, which keeps the title centered.
   const [sideWidth, setSideWidth] = useState(MIN_TARGET_SIZE);
 

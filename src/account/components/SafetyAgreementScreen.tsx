@@ -7,7 +7,7 @@ import { useTheme } from '@/ui/theme/useTheme';
 import { acceptDisclaimer } from '../disclaimer';
 import { SafetyNotice } from './SafetyNotice';
 
-export function DisclaimerScreen() {
+export function SafetyAgreementScreen() {
   const store = useAppStore();
   const { colors } = useTheme();
   const accept = useAction('Couldn’t continue', () => acceptDisclaimer(store));

@@ -13,7 +13,7 @@ export const selectionSchema = z.object({
 export type SelectionParams = z.infer<typeof selectionSchema>;
 
 /** A saved spot's position overrides the parameters, because the editor can move the spot. */
-export function useSelection(params: SelectionParams) {
+export function useSelectedPoint(params: SelectionParams) {
   const spot = useRecord('spots', params.spotId);
   const { lat, lon } = spot ?? params;
   const position = useMemo(() => ({ lat, lon }), [lat, lon]);

@@ -14,7 +14,7 @@ export function ChartText(props: ComponentProps<typeof Text>) {
 type Props = { days: ChartDay[]; axis?: ReactNode; renderDay(day: ChartDay): ReactNode };
 
 /** An axis cell and one column for each day, aligned with those of the other rows. */
-export function ChartRow({ days, axis, renderDay }: Props) {
+export function DayColumns({ days, axis, renderDay }: Props) {
   return (
     <View style={styles.row}>
       <View style={styles.axis}>{axis}</View>

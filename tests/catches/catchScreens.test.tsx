@@ -6,7 +6,7 @@ import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/sup
 import { DAY_MS, MINUTE_MS } from '@domain/durations';
 import { getRecords, saveRecord, saveRecords } from '@/store/records';
 import { buildCatches } from './buildCatches';
-import { saveEditor } from './catchScreens';
+import { saveEditor } from './catchScreenActions';
 
 const NOW_MS = Date.parse('2026-06-15T18:55-06:00');
 const DENVER = { lat: 39.74, lon: -104.99 };
