@@ -1,5 +1,10 @@
 import { METERS_PER_NM } from './geo';
-import { formatNumber, isFiniteNumber, MISSING_VALUE, type OptionalNumber } from './numberText';
+import {
+  formatNumber,
+  isFiniteNumber,
+  MISSING_VALUE,
+  type OptionalNumber,
+} from './text/numberText';
 
 export type UnitSystem = 'imperial' | 'metric';
 

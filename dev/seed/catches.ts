@@ -2,7 +2,7 @@ import type { ConditionsKey } from '@domain/conditions/keys';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import type { Spot } from '@domain/records/collections';
 import { addDays, getInstantMs, getLocalDate } from '@domain/time/localDates';
-import { createRangeAround } from '@domain/timeRange';
+import { createRangeAround } from '@domain/time/timeRange';
 import { calculateMoonValues, calculateReadings } from '@/catches/snapshots/calculateSnapshot';
 import {
   getSnapshotId,

@@ -6,7 +6,7 @@ import {
   getMidpointMs,
   doRangesOverlap,
   type TimeRange,
-} from '../timeRange';
+} from '../time/timeRange';
 import { calculateSunEvents, type AstronomyQuery } from './sunMoonEvents';
 
 type DawnDuskInterval = TimeRange & { kind: 'dawn' | 'dusk' };

@@ -6,7 +6,7 @@ import {
   isInRange,
   doRangesOverlap,
   type TimeRange,
-} from '../timeRange';
+} from '../time/timeRange';
 import { calculateMoonPhase, SYNODIC_MONTH_DAYS } from './moonPhase';
 import { calculateMoonEvents, calculateSunEvents, type AstronomyQuery } from './sunMoonEvents';
 

@@ -1,7 +1,7 @@
 import { getMoonTimes, getTimes } from 'suncalc';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import type { Position } from '../geo';
-import { isInRange, type TimeRange } from '../timeRange';
+import { isInRange, type TimeRange } from '../time/timeRange';
 
 export type AstronomyQuery = Position & TimeRange;
 

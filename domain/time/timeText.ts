@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
-import { formatCount, isFiniteNumber, MISSING_VALUE, type OptionalNumber } from '../numberText';
+import {
+  formatCount,
+  isFiniteNumber,
+  MISSING_VALUE,
+  type OptionalNumber,
+} from '../text/numberText';
 import { countDaysBetween, getLocalDate, getTimeOfDayMs, type LocalDate } from './localDates';
 
 export const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');

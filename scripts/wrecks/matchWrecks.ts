@@ -5,7 +5,7 @@ import {
   sortByDistance,
   type Position,
 } from '@domain/geo';
-import { normalizeSearchText } from '@domain/searchText';
+import { normalizeSearchText } from '@domain/text/searchText';
 import type { Wreck } from '@domain/wrecks';
 
 /** Records of different sources that lie this close can describe one wreck. */

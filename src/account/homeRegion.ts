@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { formatCoordinates } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
 import { PROFILE_ID } from '@domain/records/account';
 import type { Profile } from '@domain/records/collections';
 import { DEFAULT_UPDATED_AT } from '@domain/records/documents';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, setLocalState, useLocalState } from '@/store/localState';
 import { updateProfile } from '@/store/profile';

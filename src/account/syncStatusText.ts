@@ -1,5 +1,5 @@
-import { formatCount } from '@domain/numberText';
 import type { CollectionName } from '@domain/records/collections';
+import { formatCount } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
 import type { UploadCounts } from '@/photos/photoQueue';
 import type { SyncStatus } from '@/store/sync/syncStatus';

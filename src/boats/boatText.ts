@@ -1,6 +1,6 @@
-import type { BoatLocation } from '@domain/boatLocation';
-import { formatNumber } from '@domain/numberText';
+import type { BoatLocation } from '@domain/boats/boatLocation';
 import type { Boat } from '@domain/records/collections';
+import { formatNumber } from '@domain/text/numberText';
 import { formatDateTime } from '@domain/time/timeText';
 import { getTimeZoneAt, getZoneLabel } from '@domain/time/timeZones';
 import type { Clock } from '@/services/system';

@@ -1,6 +1,6 @@
 import { groupItems } from '@domain/arrays';
-import { formatCount } from '@domain/numberText';
 import type { Catch, Spot } from '@domain/records/collections';
+import { formatCount } from '@domain/text/numberText';
 import { getStartOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { sortSpotsByName } from '@/spots/spotList';
 import type { Option } from '@/ui/options';

@@ -1,6 +1,6 @@
 import { groupItems } from '@domain/arrays';
 import type { Catch } from '@domain/records/collections';
-import { normalizeSearchText } from '@domain/searchText';
+import { normalizeSearchText } from '@domain/text/searchText';
 import type { Option } from '@/ui/options';
 import { SPECIES_ALIASES } from './species/speciesAliases';
 import { getSpeciesKey, getSpeciesName } from './species/speciesNames';

@@ -1,4 +1,4 @@
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import { countDaysBetween, type LocalDate } from '@domain/time/localDates';
 import { formatDate } from '@domain/time/timeText';
 

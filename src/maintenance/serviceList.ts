@@ -1,6 +1,10 @@
+import {
+  compareCompletions,
+  getLeadingInterval,
+  SERVICE_STATUSES,
+} from '@domain/maintenance/serviceDue';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { ServiceItem, ServiceRecord } from '@domain/records/collections';
-import { compareCompletions, getLeadingInterval, SERVICE_STATUSES } from '@domain/serviceDue';
-import type { ScheduleEntry } from '@domain/serviceSchedule';
 
 function getElapsedFraction({ due }: ScheduleEntry): number {
   return getLeadingInterval(due)?.elapsedFraction ?? 0;

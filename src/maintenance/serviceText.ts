@@ -1,8 +1,8 @@
-import { formatHours } from '@domain/engineHours';
-import { formatCount, MISSING_VALUE } from '@domain/numberText';
-import type { IntervalProgress } from '@domain/serviceDue';
-import { formatNextDue } from '@domain/serviceReminders';
-import type { ScheduleEntry } from '@domain/serviceSchedule';
+import { formatHours } from '@domain/boats/engineHours';
+import type { IntervalProgress } from '@domain/maintenance/serviceDue';
+import { formatNextDue } from '@domain/maintenance/serviceReminders';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
+import { formatCount, MISSING_VALUE } from '@domain/text/numberText';
 import type { LocalDate } from '@domain/time/localDates';
 import { formatDate } from '@domain/time/timeText';
 import type { ItemValues } from './serviceActions';

@@ -1,4 +1,4 @@
-import type { ScheduleEntry } from '@domain/serviceSchedule';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { ItemValues } from './serviceActions';
 
 const ANNUAL_SERVICE = { intervalHours: 100, intervalDays: 365 };

@@ -1,6 +1,6 @@
-import { parseCoordinatePair } from '@domain/coordinateText';
 import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
+import { parseCoordinatePair } from '@domain/text/coordinateText';
 import type { MapRegion } from '@/services/mapView';
 import { getViewCenter } from './regions';
 

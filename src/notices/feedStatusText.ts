@@ -1,7 +1,7 @@
 import { DAY_MS } from '@domain/durations';
 import type { DistrictNotices, StoredFeed } from '@domain/notices/districtNotices';
 import { NOTICE_SOURCES, type NoticeSource } from '@domain/notices/notice';
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
 import type { DistrictState, NoticesStatus } from './noticeCache';
 

@@ -1,6 +1,6 @@
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Notice, NoticeKind, NoticeSource } from '@domain/notices/notice';
-import { createSearchKey, createSearchMatcher } from '@domain/searchText';
+import { createSearchKey, createSearchMatcher } from '@domain/text/searchText';
 
 export type NoticeFilter = 'all' | NoticeSource | NoticeKind;
 

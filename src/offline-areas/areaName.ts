@@ -1,6 +1,6 @@
 import { COASTAL_REGIONS } from '@domain/coastalRegions';
-import { formatCoordinates } from '@domain/coordinateText';
 import { calculateDistanceNm, isInBounds, type Bounds } from '@domain/geo';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { getAreaCenter } from './areaBounds';
 
 const MAX_REGION_DISTANCE_NM = 150;

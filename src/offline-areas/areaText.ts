@@ -1,4 +1,4 @@
-import { formatNumber } from '@domain/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
 import type { UnitSystem } from '@domain/units';
 import { formatRoundedQuantity, joinText } from '@/conditions/calculations/conditionsText';

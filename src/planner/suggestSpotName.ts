@@ -1,6 +1,6 @@
-import { formatCoordinates } from '@domain/coordinateText';
 import { calculateBearingDeg, type Position } from '@domain/geo';
 import { nameField } from '@domain/records/fields';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { formatCompassPoint, formatQuantity, type UnitSystem } from '@domain/units';
 import { selectTideStation } from '@/conditions/calculations/nearbyStations';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Spot } from '@domain/records/collections';
-import { createSearchKey, createSearchMatcher, normalizeSearchText } from '@domain/searchText';
+import { createSearchKey, createSearchMatcher, normalizeSearchText } from '@domain/text/searchText';
 import { defineLocalState } from '@/store/localState';
 
 const PADDED_DIGIT_COUNT = 10;

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { countTripsSinceLastFill, hasFuel } from '@domain/fuelEfficiency';
+import { countTripsSinceLastFill, hasFuel } from '@domain/boats/fuelEfficiency';
 import type { Trip } from '@domain/records/collections';
 import { timeField } from '@domain/records/fields';
 import { tripFields } from '@domain/records/trips';

@@ -1,7 +1,7 @@
-import { formatHours } from '@domain/engineHours';
-import { hasFuel, type TripFuel } from '@domain/fuelEfficiency';
-import { formatCount } from '@domain/numberText';
+import { formatHours } from '@domain/boats/engineHours';
+import { hasFuel, type TripFuel } from '@domain/boats/fuelEfficiency';
 import type { Trip } from '@domain/records/collections';
+import { formatCount } from '@domain/text/numberText';
 import { getLocalDate } from '@domain/time/localDates';
 import {
   formatDate,

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { normalizeSearchText } from '@domain/searchText';
+import { normalizeSearchText } from '@domain/text/searchText';
 import { List } from './List';
 import { ModalSheet } from './ModalSheet';
 import { filterOptions, type Option } from './options';

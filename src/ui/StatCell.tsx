@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MISSING_VALUE } from '@domain/numberText';
+import { MISSING_VALUE } from '@domain/text/numberText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { CARD_RADIUS } from './theme/metrics';

@@ -1,4 +1,4 @@
-import { createSearchKey, createSearchMatcher } from '@domain/searchText';
+import { createSearchKey, createSearchMatcher } from '@domain/text/searchText';
 
 /** One choice of a segmented control or a picker. */
 export type Option<Value> = { value: Value; label: string; subtitle?: string };

@@ -1,7 +1,7 @@
-import { formatCoordinates } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
 import type { Spot } from '@domain/records/collections';
 import { nameField } from '@domain/records/fields';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import type { Wreck } from '@domain/wrecks';
 import { createSpot } from '@/spots/spotActions';
 import type { AppStore } from '@/store/appStore';

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { signUpOnEmulator } from '@dev/devices/emulatorDevice';
+import { HOUR_MS } from '@domain/durations';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 import { buildFixes, deliverTrack, saveBoat } from '@tests/trips/tripSupport';
-import { formatCoordinates } from '@domain/coordinateText';
-import { HOUR_MS } from '@domain/durations';
 
 test('a 40 nm trip of 4 h on 20 gal gives the efficiency, the engine hours and the boat’s location', async () => {
   const device = await signUpOnEmulator();

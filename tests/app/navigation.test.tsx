@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
-import { formatCoordinates } from '@domain/coordinateText';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { buildSpotFields } from '@tests/support/recordFields';
 import { findMap, pressButton, renderApp } from '@tests/support/renderApp';
 import { saveRecord } from '@/store/records';

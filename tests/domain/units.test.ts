@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from '@domain/numberText';
+import { formatCount, formatNumber } from '@domain/text/numberText';
 import {
   convertToDisplay,
   convertToStored,

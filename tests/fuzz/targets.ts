@@ -1,9 +1,9 @@
 import { constants, deflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import { decodeTile } from '@domain/conditions/tileCodec';
-import { parseCoordinateText } from '@domain/coordinateText';
-import { parseDecimalText } from '@domain/decimalText';
 import { InputError } from '@domain/InputError';
+import { parseCoordinateText } from '@domain/text/coordinateText';
+import { parseDecimalText } from '@domain/text/decimalText';
 import { decodeGribFields } from '@functions/providers/nomads/decodeGribFields';
 import { extractZoneForecast } from '@functions/providers/nws/extractZoneForecast';
 import { createGribMessage } from '@tests/support/gribMessage';

@@ -1,4 +1,4 @@
-import { calculateServiceSchedule } from '@domain/serviceSchedule';
+import { calculateServiceSchedule } from '@domain/maintenance/serviceSchedule';
 import { buildBoatFields, buildRecord, buildServiceItemFields } from '@tests/support/recordFields';
 import {
   calculateTotalCost,

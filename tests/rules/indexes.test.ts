@@ -1,4 +1,4 @@
-import { REMINDER_COLLECTIONS } from '@domain/serviceReminders';
+import { REMINDER_COLLECTIONS } from '@domain/maintenance/serviceReminders';
 import { fieldOverrides, indexes as compositeIndexes } from '../../firestore.indexes.json';
 
 // An override replaces a field's automatic indexes, and the emulator does not enforce indexes.

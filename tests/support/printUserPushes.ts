@@ -1,7 +1,7 @@
 // Runs the scheduled function twice for the user in `argv[2]` and prints its pushes as JSON.
 // It is a separate process because the Admin SDK does not load under the phone presets.
 import { DEV_PROJECT_ID } from '@dev/emulatorSettings';
-import { REMINDER_COLLECTIONS } from '@domain/serviceReminders';
+import { REMINDER_COLLECTIONS } from '@domain/maintenance/serviceReminders';
 import { connectAdminApp } from './adminApp';
 import { createReminderBackend } from './reminderBackend';
 

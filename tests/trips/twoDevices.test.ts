@@ -1,6 +1,6 @@
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { applyTrackDistances } from '@domain/boats/tripLog';
 import { TRACK_START_MS } from '@tests/support/syntheticTracks';
-import { applyTrackDistances } from '@domain/tripLog';
 import { deleteRecord, getRecord, getRecords, updateRecord } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
 import {

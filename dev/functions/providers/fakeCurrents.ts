@@ -2,7 +2,7 @@ import type { CurrentData, Station } from '@neaps/tide-database';
 import { createTidePredictor } from '@neaps/tide-predictor';
 import type { CurrentEvent } from '@domain/conditions/payloads';
 import { DAY_MS, MINUTE_MS } from '@domain/durations';
-import type { TimeRange } from '@domain/timeRange';
+import type { TimeRange } from '@domain/time/timeRange';
 import { getHarmonicStation, getNoaaStation } from './harmonicStations';
 
 const SAMPLE_INTERVAL_S = 180;

@@ -2,7 +2,7 @@ import type { Station } from '@neaps/tide-database';
 import { createTidePredictor } from '@neaps/tide-predictor';
 import type { TideCurve, TideExtreme, WaterLevel } from '@domain/conditions/payloads';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
-import type { TimeRange } from '@domain/timeRange';
+import type { TimeRange } from '@domain/time/timeRange';
 import { METERS_PER_FOOT } from '@domain/units';
 import { CURVE_STEP_MINUTES } from '@functions/providers/coops/coopsParsers';
 import { calculateWeather } from './grids/weatherField';

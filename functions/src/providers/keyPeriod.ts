@@ -1,4 +1,4 @@
-import type { TimeRange } from '@domain/timeRange';
+import type { TimeRange } from '@domain/time/timeRange';
 
 /** Returns the UTC month of a key, or its UTC year if it has no month. */
 export function getKeyPeriod({ year, month }: { year: number; month?: number }): TimeRange {

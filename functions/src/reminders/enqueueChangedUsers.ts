@@ -1,7 +1,7 @@
 import { Timestamp, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { MINUTE_MS } from '@domain/durations';
+import { REMINDER_COLLECTIONS } from '@domain/maintenance/serviceReminders';
 import type { CollectionName } from '@domain/records/collections';
-import { REMINDER_COLLECTIONS } from '@domain/serviceReminders';
 import { enqueueUser } from './reminderQueue';
 
 // A write can become visible after writes with a later `syncedAt`, so scans overlap.

@@ -4,12 +4,12 @@ import {
   formatReminder,
   getReminderTimeMs,
   isSameReminder,
-} from '@domain/serviceReminders';
+} from '@domain/maintenance/serviceReminders';
 import {
   calculateServiceSchedule,
   getServiceTimeZone,
   type ScheduleEntry,
-} from '@domain/serviceSchedule';
+} from '@domain/maintenance/serviceSchedule';
 import { getLocalDate } from '@domain/time/localDates';
 import type { PushGateway } from './pushGateway';
 import type { UserRecords } from './readUserRecords';

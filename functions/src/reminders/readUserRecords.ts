@@ -1,8 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import type { ScheduleRecords } from '@domain/maintenance/serviceSchedule';
 import { PROFILE_ID } from '@domain/records/account';
 import type { CollectionName, LiveRecord, Profile } from '@domain/records/collections';
 import { isValidDocument, type RecordDocument } from '@domain/records/documents';
-import type { ScheduleRecords } from '@domain/serviceSchedule';
 
 export type UserRecords = ScheduleRecords & {
   profile: Profile;

@@ -1,7 +1,7 @@
 import type { DocumentReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { MINUTE_MS } from '@domain/durations';
-import { observationSchema } from '@domain/serviceReminders';
+import { observationSchema } from '@domain/maintenance/serviceReminders';
 import { writeIfUnchanged } from '../writeIfUnchanged';
 
 const COLLECTION_NAME = 'serviceReminders';

@@ -1,5 +1,5 @@
-import { formatCount, formatNumber } from '@domain/numberText';
 import type { RecordReference } from '@domain/records/relations';
+import { formatCount, formatNumber } from '@domain/text/numberText';
 import { formatDateTime } from '@domain/time/timeText';
 import { useUploadCounts } from '@/photos/hooks/useUploadState';
 import { retryAllUploads } from '@/photos/photoQueue';

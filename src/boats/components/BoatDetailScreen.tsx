@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { findBoatLocation } from '@domain/boatLocation';
-import { formatNumber, MISSING_VALUE } from '@domain/numberText';
+import { findBoatLocation } from '@domain/boats/boatLocation';
 import type { Boat } from '@domain/records/collections';
+import { formatNumber, MISSING_VALUE } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
 import { useRecord } from '@/store/useRecords';
 import { HeaderButton } from '@/ui/HeaderBar';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BoatLocation } from '@domain/boatLocation';
+import type { BoatLocation } from '@domain/boats/boatLocation';
 import type { Position } from '@domain/geo';
 import type { Boat } from '@domain/records/collections';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findBoatLocation } from '@domain/boatLocation';
+import { findBoatLocation } from '@domain/boats/boatLocation';
 import type { Boat } from '@domain/records/collections';
 import { showRegion } from '@/map/camera';
 import { MapControls } from '@/map/components/MapControls';

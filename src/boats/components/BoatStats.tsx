@@ -1,4 +1,8 @@
-import { calculateAverageEfficiency, calculateRangeNm, type FillUp } from '@domain/fuelEfficiency';
+import {
+  calculateAverageEfficiency,
+  calculateRangeNm,
+  type FillUp,
+} from '@domain/boats/fuelEfficiency';
 import type { Boat } from '@domain/records/collections';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Section } from '@/ui/Section';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { calculateEngineHours } from '@domain/engineHours';
+import { calculateEngineHours } from '@domain/boats/engineHours';
 import type { Boat } from '@domain/records/collections';
 import { useRecords } from '@/store/useRecords';
 

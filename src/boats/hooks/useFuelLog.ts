@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { calculateFillUps, indexFuelByTrip } from '@domain/fuelEfficiency';
-import { applyTrackDistances, getEndedTrips } from '@domain/tripLog';
+import { calculateFillUps, indexFuelByTrip } from '@domain/boats/fuelEfficiency';
+import { applyTrackDistances, getEndedTrips } from '@domain/boats/tripLog';
 import { useRecords } from '@/store/useRecords';
 
 /** Returns a boat's ended trips and its fill-ups, both oldest first. */

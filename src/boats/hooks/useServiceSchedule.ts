@@ -3,7 +3,7 @@ import {
   calculateServiceSchedule,
   getServiceTimeZone,
   type ScheduleEntry,
-} from '@domain/serviceSchedule';
+} from '@domain/maintenance/serviceSchedule';
 import { getLocalDate } from '@domain/time/localDates';
 import { useProfile } from '@/store/profile';
 import { useRecords } from '@/store/useRecords';

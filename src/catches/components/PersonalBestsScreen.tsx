@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import { useRecords } from '@/store/useRecords';
 import { RecordList } from '@/ui/RecordList';
 import { Sheet } from '@/ui/Sheet';

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { formatNumber } from '@domain/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import { useRecords } from '@/store/useRecords';
 import { filterCatches, formatCatchCount, type CatchFilter } from '../catchLog';
 

@@ -5,7 +5,7 @@ import type { Station } from '@domain/conditions/stations';
 import { DAY_MS } from '@domain/durations';
 import type { CatchConditions } from '@domain/records/collections';
 import { getLocalDate } from '@domain/time/localDates';
-import { createRangeAround } from '@domain/timeRange';
+import { createRangeAround } from '@domain/time/timeRange';
 import type { EntryLookup } from '@/conditions/cache/conditionsState';
 import { getDayRange } from '@/conditions/calculations/dayRange';
 import { sampleForecast } from '@/conditions/calculations/forecast';

@@ -1,5 +1,5 @@
 import { groupItems } from '@domain/arrays';
-import { createSearchKey } from '@domain/searchText';
+import { createSearchKey } from '@domain/text/searchText';
 import { SPECIES_ALIASES } from './speciesAliases';
 
 type SpeciesGroup<Item> = { key: string; name: string; items: Item[] };

@@ -1,6 +1,6 @@
 import type { CurrentEvent } from '@domain/conditions/payloads';
 import type { Station } from '@domain/conditions/stations';
-import type { TimeRange } from '@domain/timeRange';
+import type { TimeRange } from '@domain/time/timeRange';
 import type { EntryLookup } from '../cache/conditionsState';
 import { findSegment, interpolateHalfCosine, type Segment } from './interpolation';
 import { listCurrentKeys } from './requiredKeys';

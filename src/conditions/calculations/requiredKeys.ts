@@ -3,7 +3,7 @@ import type { Station } from '@domain/conditions/stations';
 import { getTileKey } from '@domain/conditions/tileGrid';
 import { DAY_MS } from '@domain/durations';
 import { calculateDistanceNm, normalizeLon, type Position } from '@domain/geo';
-import { expandRange, type TimeRange } from '@domain/timeRange';
+import { expandRange, type TimeRange } from '@domain/time/timeRange';
 
 /** A value at the edge of a range depends on the predicted events up to this far outside it. */
 export const PREDICTION_MARGIN_MS = 2 * DAY_MS;

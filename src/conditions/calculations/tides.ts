@@ -1,7 +1,7 @@
 import type { TideExtreme } from '@domain/conditions/payloads';
 import type { Station } from '@domain/conditions/stations';
 import { MINUTE_MS } from '@domain/durations';
-import { expandRange, isInRange, type TimeRange } from '@domain/timeRange';
+import { expandRange, isInRange, type TimeRange } from '@domain/time/timeRange';
 import type { EntryLookup } from '../cache/conditionsState';
 import { findSegment } from './interpolation';
 import { listTideCurveKeys, listTideExtremesKeys, PREDICTION_MARGIN_MS } from './requiredKeys';

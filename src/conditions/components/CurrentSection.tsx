@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
-import { createRangeAround } from '@domain/timeRange';
+import { createRangeAround } from '@domain/time/timeRange';
 import { formatCompassPoint } from '@domain/units';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';

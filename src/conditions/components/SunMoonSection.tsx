@@ -9,10 +9,10 @@ import {
 } from '@domain/astronomy/solunar';
 import { calculateSunMoonEvents, calculateTwilightEvents } from '@domain/astronomy/sunMoonEvents';
 import type { Position } from '@domain/geo';
-import { formatNumber } from '@domain/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import type { LocalDate } from '@domain/time/localDates';
+import { getMidpointMs, isInRange } from '@domain/time/timeRange';
 import { formatDay, formatTime } from '@domain/time/timeText';
-import { getMidpointMs, isInRange } from '@domain/timeRange';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';

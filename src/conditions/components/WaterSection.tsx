@@ -1,6 +1,6 @@
 import { getTileKey } from '@domain/conditions/tileGrid';
 import type { Position } from '@domain/geo';
-import { formatNumber, MISSING_VALUE } from '@domain/numberText';
+import { formatNumber, MISSING_VALUE } from '@domain/text/numberText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import type { IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Row';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Station } from '@domain/conditions/stations';
-import type { TimeRange } from '@domain/timeRange';
+import type { TimeRange } from '@domain/time/timeRange';
 import type { ConditionsSet } from '../cache/conditionsObserver';
 import { useConditionsSet } from '../cache/useConditions';
 import { listTideKeys } from '../calculations/requiredKeys';

@@ -1,4 +1,4 @@
-import { formatNumber } from '@domain/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import { convertToDisplay, getUnitSymbol, type UnitSystem } from '@domain/units';
 import { calculateTicks } from '@/ui/charts/chartGeometry';
 import { getScaleFraction, type ColorScale } from './colorScale';

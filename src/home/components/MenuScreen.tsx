@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ComponentProps } from 'react';
-import { formatNumber } from '@domain/numberText';
 import type { CollectionName } from '@domain/records/collections';
+import { formatNumber } from '@domain/text/numberText';
 import { SyncStatusRow } from '@/account/components/SyncStatusRow';
 import { OverdueServiceBadge } from '@/boats/components/OverdueServiceBadge';
 import { useExpiringItemCount } from '@/checklists/hooks/useExpiringItemCount';

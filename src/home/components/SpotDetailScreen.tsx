@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { formatCoordinates } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { NearbyCatchesSection } from '@/catches/insights/components/NearbyCatchesSection';
 import { ConditionsReport } from '@/conditions/components/ConditionsReport';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { formatCoordinates } from '@domain/coordinateText';
+import { getTileKey } from '@domain/conditions/tileGrid';
 import type { Position } from '@domain/geo';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatMonthDay } from '@domain/time/timeText';
 import { formatCompassPoint } from '@domain/units';
-import { getTileKey } from '@domain/conditions/tileGrid';
 import type { ConditionsEntry, ConditionsRequest } from '@/conditions/cache/conditionsState';
 import { describeSource } from '@/conditions/calculations/conditionsText';
 import { useLocationTime } from '@/conditions/hooks/useLocationTime';

@@ -1,5 +1,5 @@
-import { formatCoordinates } from '@domain/coordinateText';
 import { calculateDistanceNm, type Position } from '@domain/geo';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import type { UnitSystem } from '@domain/units';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row, type RowProps } from '@/ui/Row';

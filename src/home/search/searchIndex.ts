@@ -1,9 +1,9 @@
-import { parseCoordinatePair } from '@domain/coordinateText';
 import { sortByDistance, type Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Spot } from '@domain/records/collections';
-import { createSearchKey, createSearchMatcher } from '@domain/searchText';
+import { parseCoordinatePair } from '@domain/text/coordinateText';
+import { createSearchKey, createSearchMatcher } from '@domain/text/searchText';
 import type { Wreck } from '@domain/wrecks';
 
 const MAX_NAME_MATCH_COUNT = 50;

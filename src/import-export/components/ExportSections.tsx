@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatNumber } from '@domain/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { useAction } from '@/ui/hooks/useAction';

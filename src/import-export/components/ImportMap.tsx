@@ -1,4 +1,4 @@
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
 import { MapPreview } from '@/map/components/MapPreview';
 import type { ImportedSpot } from '../importing/importedSpots';

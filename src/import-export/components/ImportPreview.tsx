@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { formatCoordinates } from '@domain/coordinateText';
-import { formatCount } from '@domain/numberText';
+import { formatCoordinates } from '@domain/text/coordinateText';
+import { formatCount } from '@domain/text/numberText';
 import { Banner } from '@/ui/Banner';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { List, ListHeading } from '@/ui/List';

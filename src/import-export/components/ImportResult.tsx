@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { formatCount, formatNumber } from '@domain/numberText';
+import { formatCount, formatNumber } from '@domain/text/numberText';
 import { showRegion } from '@/map/camera';
 import { getHomeCamera } from '@/map/homeCamera';
 import { fitRegionToPositions } from '@/map/regions';

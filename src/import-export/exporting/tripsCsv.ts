@@ -3,9 +3,9 @@ import {
   calculatePurchaseCost,
   hasFuel,
   indexFuelByTrip,
-} from '@domain/fuelEfficiency';
+} from '@domain/boats/fuelEfficiency';
+import { applyTrackDistances, calculateTripHours, getEndedTrips } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
-import { applyTrackDistances, calculateTripHours, getEndedTrips } from '@domain/tripLog';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecord, getRecords } from '@/store/records';

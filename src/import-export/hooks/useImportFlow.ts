@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import type { PickedDocument } from '@/services/files';
 import { useAppStore } from '@/store/StoreContext';
 import { confirmAction } from '@/ui/confirmations';

@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from '@domain/numberText';
+import { formatCount, formatNumber } from '@domain/text/numberText';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords } from '@/store/records';
 import {

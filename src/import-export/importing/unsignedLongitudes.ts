@@ -1,4 +1,4 @@
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import type { Dialogs } from '@/services/dialogs';
 import type { ParsedWaypoints } from '../parsing/waypoints';
 

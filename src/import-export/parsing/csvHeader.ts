@@ -1,5 +1,5 @@
-import type { Axis } from '@domain/coordinateText';
-import { normalizeSearchText } from '@domain/searchText';
+import type { Axis } from '@domain/text/coordinateText';
+import { normalizeSearchText } from '@domain/text/searchText';
 
 /** The column indexes of one latitude or longitude. */
 type AxisColumns = {

@@ -1,5 +1,5 @@
-import { parseCoordinatePair, type Axis, type ParsedPosition } from '@domain/coordinateText';
 import { InputError } from '@domain/InputError';
+import { parseCoordinatePair, type Axis, type ParsedPosition } from '@domain/text/coordinateText';
 import type { CombinedColumn, CsvLayout, SeparateColumns } from './csvHeader';
 import { AXIS_NAMES, createCoordinateError, readDegrees } from './readDegrees';
 

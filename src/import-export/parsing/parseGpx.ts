@@ -1,6 +1,6 @@
 import { InputError } from '@domain/InputError';
-import { formatCount } from '@domain/numberText';
 import { idField, timeField } from '@domain/records/fields';
+import { formatCount } from '@domain/text/numberText';
 import type { Steps } from '../steps';
 import { parseXml, type XmlElement } from './parseXml';
 import { readDegrees } from './readDegrees';

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { InputError } from '@domain/InputError';
-import { formatNumber } from '@domain/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import type { Steps } from '../steps';
 
 const CHUNK_LENGTH = 32 * 1024;

@@ -1,5 +1,5 @@
-import { parseAxisText, type Axis } from '@domain/coordinateText';
 import { InputError } from '@domain/InputError';
+import { parseAxisText, type Axis } from '@domain/text/coordinateText';
 import { truncateText } from '../truncateText';
 import { describeEncodingProblem } from './encodingProblems';
 

@@ -1,6 +1,6 @@
-import type { ParsedPosition } from '@domain/coordinateText';
 import { InputError } from '@domain/InputError';
-import { formatNumber } from '@domain/numberText';
+import type { ParsedPosition } from '@domain/text/coordinateText';
+import { formatNumber } from '@domain/text/numberText';
 
 // A 20 MB file can hold millions of entries, more than a phone can keep in memory.
 const MAX_ENTRY_COUNT = 100_000;

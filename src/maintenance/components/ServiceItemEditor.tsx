@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { Boat } from '@domain/records/collections';
-import type { ScheduleEntry } from '@domain/serviceSchedule';
 import { updateOrRestoreRecord } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ScheduleEntry } from '@domain/serviceSchedule';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { describeSchedule } from '../serviceText';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { ServiceRecord } from '@domain/records/collections';
-import type { ScheduleEntry } from '@domain/serviceSchedule';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { ListHeading } from '@/ui/List';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { formatHours } from '@domain/engineHours';
-import type { ScheduleEntry } from '@domain/serviceSchedule';
+import { formatHours } from '@domain/boats/engineHours';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import { formatDate } from '@domain/time/timeText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';

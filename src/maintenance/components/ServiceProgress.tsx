@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { getLeadingInterval, type ServiceStatus } from '@domain/serviceDue';
-import type { ScheduleEntry } from '@domain/serviceSchedule';
+import { getLeadingInterval, type ServiceStatus } from '@domain/maintenance/serviceDue';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import { Badge } from '@/ui/Badge';
 import type { IconName } from '@/ui/Icon';
 import { ProgressBar } from '@/ui/ProgressBar';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { ServiceItem, ServiceRecord } from '@domain/records/collections';
-import type { ScheduleEntry } from '@domain/serviceSchedule';
 import { formatDate } from '@domain/time/timeText';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { updateOrRestoreRecord } from '@/store/editorSaves';

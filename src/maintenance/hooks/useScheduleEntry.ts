@@ -1,4 +1,4 @@
-import type { ScheduleEntry } from '@domain/serviceSchedule';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 
 export function useScheduleEntry(itemId: string | undefined): ScheduleEntry | undefined {

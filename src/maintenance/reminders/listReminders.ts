@@ -1,12 +1,12 @@
-import type { ServiceDue } from '@domain/serviceDue';
+import type { ServiceDue } from '@domain/maintenance/serviceDue';
 import {
   createObservation,
   formatReminder,
   getReminderTimeMs,
   type ReminderObservation,
   type ReminderKind,
-} from '@domain/serviceReminders';
-import type { ScheduleEntry } from '@domain/serviceSchedule';
+} from '@domain/maintenance/serviceReminders';
+import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { LocalDate } from '@domain/time/localDates';
 import type { LocalNotification } from '@/services/notifications';
 

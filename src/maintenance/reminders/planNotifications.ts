@@ -1,4 +1,4 @@
-import { isSameReminder } from '@domain/serviceReminders';
+import { isSameReminder } from '@domain/maintenance/serviceReminders';
 import type { LocalNotification } from '@/services/notifications';
 import type { Reminder } from './listReminders';
 import type { ReminderLogEntry } from './reminderLog';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { observationSchema } from '@domain/serviceReminders';
+import { observationSchema } from '@domain/maintenance/serviceReminders';
 import { defineLocalState } from '@/store/localState';
 
 const logEntrySchema = z.object({

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@domain/durations';
-import { REMINDER_COLLECTIONS } from '@domain/serviceReminders';
+import { REMINDER_COLLECTIONS } from '@domain/maintenance/serviceReminders';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { createBackgroundTask } from '@/store/backgroundTask';

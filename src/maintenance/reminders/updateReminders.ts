@@ -1,4 +1,4 @@
-import { calculateServiceSchedule, getServiceTimeZone } from '@domain/serviceSchedule';
+import { calculateServiceSchedule, getServiceTimeZone } from '@domain/maintenance/serviceSchedule';
 import { getLocalDate } from '@domain/time/localDates';
 import type { LocalNotification } from '@/services/notifications';
 import type { AppStore } from '@/store/appStore';

@@ -1,5 +1,5 @@
-import { formatCoordinates } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { useServices } from '@/services/ServicesContext';
 import { useAction } from '@/ui/hooks/useAction';
 import { Icon } from '@/ui/Icon';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Modal, StyleSheet } from 'react-native';
-import { formatCoordinates } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { Banner } from '@/ui/Banner';
 import { describeError } from '@/ui/errorText';
 import { FloatingCard } from '@/ui/Floating';

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import { formatNumber } from '@domain/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import { FloatingCard } from '@/ui/Floating';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';

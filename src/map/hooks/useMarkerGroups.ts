@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { formatNumber } from '@domain/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import type { ThemeColor } from '@/ui/theme/themes';
 import { clusterItems, type MapItem } from '../clusterItems';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import { useLocalState } from '@/store/localState';
 import { IconButton } from '@/ui/IconButton';
 import { ScrollBody } from '@/ui/ScrollBody';

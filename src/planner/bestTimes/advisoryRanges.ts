@@ -1,6 +1,6 @@
 import type { Advisory, MarineForecast } from '@domain/conditions/payloads';
 import { DAY_MS } from '@domain/durations';
-import type { TimeRange } from '@domain/timeRange';
+import type { TimeRange } from '@domain/time/timeRange';
 import type { ConditionsEntry } from '@/conditions/cache/conditionsState';
 import { getAdvisoryRange, listRecentHeadlines } from '@/conditions/calculations/advisories';
 

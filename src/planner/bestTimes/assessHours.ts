@@ -1,4 +1,4 @@
-import { doRangesOverlap, type TimeRange } from '@domain/timeRange';
+import { doRangesOverlap, type TimeRange } from '@domain/time/timeRange';
 import { listExceededVariables, listMissingVariables, type Limits } from './limits';
 import type { SampledHour } from './sampleHours';
 

@@ -1,4 +1,4 @@
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import { getLocalDate, type LocalDate } from '@domain/time/localDates';
 import { formatWeekday } from '@domain/time/timeText';
 import { formatQuantity, type UnitSystem } from '@domain/units';

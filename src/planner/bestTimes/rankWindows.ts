@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@domain/durations';
-import { expandRange, doRangesOverlap, type TimeRange } from '@domain/timeRange';
+import { expandRange, doRangesOverlap, type TimeRange } from '@domain/time/timeRange';
 import type { AssessedHour } from './assessHours';
 import { calculateMaxReadings, LIMITED_VARIABLES, type Limits } from './limits';
 import type { SampledHour } from './sampleHours';

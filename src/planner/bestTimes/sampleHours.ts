@@ -2,7 +2,7 @@ import { calculateDawnDuskIntervals, calculateNightIntervals } from '@domain/ast
 import { calculateSolunarPeriods, type SolunarPeriod } from '@domain/astronomy/solunar';
 import type { AstronomyQuery } from '@domain/astronomy/sunMoonEvents';
 import { HOUR_MS } from '@domain/durations';
-import { getMidpointMs, isInRange, type TimeRange } from '@domain/timeRange';
+import { getMidpointMs, isInRange, type TimeRange } from '@domain/time/timeRange';
 import { floorToStep, sampleForecast } from '@/conditions/calculations/forecast';
 import type { MarinePoint } from '@/conditions/calculations/marinePoint';
 import type { TidePrediction } from '@/conditions/calculations/tides';

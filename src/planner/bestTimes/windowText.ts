@@ -1,7 +1,7 @@
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import { getLocalDate } from '@domain/time/localDates';
+import type { TimeRange } from '@domain/time/timeRange';
 import { formatHour, formatWeekday } from '@domain/time/timeText';
-import type { TimeRange } from '@domain/timeRange';
 import { formatQuantity, type UnitSystem } from '@domain/units';
 import { describeGusts, joinText } from '@/conditions/calculations/conditionsText';
 import type { AssessedHour, HourStatus } from './assessHours';

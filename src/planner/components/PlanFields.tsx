@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { formatCoordinates } from '@domain/coordinateText';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { SpeciesField } from '@/catches/components/SpeciesField';
 import { useSuggestions } from '@/catches/hooks/useSuggestions';
 import { DayConditions } from '@/conditions/components/DayConditions';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import { useRecords } from '@/store/useRecords';
 import { Button } from '@/ui/Button';
 import { useToday } from '@/ui/hooks/useToday';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { formatCount } from '@domain/numberText';
+import { formatCount } from '@domain/text/numberText';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useUserPosition } from '@/map/hooks/useUserLocation';
 import { setLocalState, useLocalState } from '@/store/localState';

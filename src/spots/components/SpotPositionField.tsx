@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { formatCoordinates } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { LocationPicker } from '@/map/components/LocationPicker';
 import { FieldFrame } from '@/ui/forms/FieldFrame';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { formatCoordinates } from '@domain/coordinateText';
 import type { Spot } from '@domain/records/collections';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { moveCamera } from '@/map/homeCamera';
 import { useRangeAndBearing } from '@/map/hooks/useRangeAndBearing';
 import { LON_SPANS } from '@/map/regions';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { FillUp } from '@domain/fuelEfficiency';
+import type { FillUp } from '@domain/boats/fuelEfficiency';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatMonthDay } from '@domain/time/timeText';
 import { convertToDisplay, getUnitSymbol } from '@domain/units';

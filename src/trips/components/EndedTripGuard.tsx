@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
+import { applyTrackDistances } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
-import { applyTrackDistances } from '@domain/tripLog';
 import { useRecord } from '@/store/useRecords';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';

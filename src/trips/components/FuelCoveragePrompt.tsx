@@ -1,4 +1,4 @@
-import { findAmbiguousFill } from '@domain/fuelEfficiency';
+import { findAmbiguousFill } from '@domain/boats/fuelEfficiency';
 import type { Trip } from '@domain/records/collections';
 import { updateRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';

@@ -4,9 +4,9 @@ import {
   hasFuel,
   indexFuelByTrip,
   type FuelTrip,
-} from '@domain/fuelEfficiency';
-import { formatCount } from '@domain/numberText';
+} from '@domain/boats/fuelEfficiency';
 import type { Trip } from '@domain/records/collections';
+import { formatCount } from '@domain/text/numberText';
 import { SwitchField } from '@/ui/forms/ChoiceFields';
 import { FieldFrame } from '@/ui/forms/FieldFrame';
 import { NumberField } from '@/ui/forms/NumberField';

@@ -1,5 +1,5 @@
+import { hasHoursOverlap } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
-import { hasHoursOverlap } from '@domain/tripLog';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { NumberField } from '@/ui/forms/NumberField';

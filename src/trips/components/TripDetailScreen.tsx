@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { hasFuel } from '@domain/fuelEfficiency';
+import { hasFuel } from '@domain/boats/fuelEfficiency';
+import { calculateTripHours } from '@domain/boats/tripLog';
 import type { Catch, Trip } from '@domain/records/collections';
 import { formatTime } from '@domain/time/timeText';
-import { calculateTripHours } from '@domain/tripLog';
 import { useFuelLog } from '@/boats/hooks/useFuelLog';
 import { useServices } from '@/services/ServicesContext';
 import { useRecord } from '@/store/useRecords';

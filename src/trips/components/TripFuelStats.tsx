@@ -1,4 +1,4 @@
-import type { TripFuel } from '@domain/fuelEfficiency';
+import type { TripFuel } from '@domain/boats/fuelEfficiency';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { StatCell, StatGrid } from '@/ui/StatCell';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { formatCount } from '@domain/numberText';
 import type { Boat } from '@domain/records/collections';
+import { formatCount } from '@domain/text/numberText';
 import { BoatSheet } from '@/boats/components/BoatSheet';
 import { BoatStats } from '@/boats/components/BoatStats';
 import { useFuelLog } from '@/boats/hooks/useFuelLog';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { hasFuel, type TripFuel } from '@domain/fuelEfficiency';
-import { MISSING_VALUE } from '@domain/numberText';
+import { hasFuel, type TripFuel } from '@domain/boats/fuelEfficiency';
 import type { Trip } from '@domain/records/collections';
+import { MISSING_VALUE } from '@domain/text/numberText';
 import { useServices } from '@/services/ServicesContext';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';

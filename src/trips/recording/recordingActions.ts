@@ -1,5 +1,5 @@
+import { calculateEngineHours } from '@domain/boats/engineHours';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
-import { calculateEngineHours } from '@domain/engineHours';
 import type { TimedPosition } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import type { Boat, Trip } from '@domain/records/collections';

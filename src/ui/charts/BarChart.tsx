@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { formatNumber } from '@domain/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import { Text } from '../Text';
 import type { ThemeColor } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';

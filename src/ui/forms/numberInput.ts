@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { parseDecimalText } from '@domain/decimalText';
 import { InputError } from '@domain/InputError';
 import { roundToDigits } from '@domain/numbers';
-import { formatNumber, isFiniteNumber } from '@domain/numberText';
+import { parseDecimalText } from '@domain/text/decimalText';
+import { formatNumber, isFiniteNumber } from '@domain/text/numberText';
 import {
   convertToDisplay,
   convertToStored,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { formatNumber } from '@domain/numberText';
-import { createSearchKey, createSearchMatcher } from '@domain/searchText';
+import { formatNumber } from '@domain/text/numberText';
+import { createSearchKey, createSearchMatcher } from '@domain/text/searchText';
 import type { Field } from './useField';
 
 const MAX_SUGGESTION_COUNT = 8;

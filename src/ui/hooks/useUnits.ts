@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { OptionalNumber } from '@domain/numberText';
+import type { OptionalNumber } from '@domain/text/numberText';
 import { formatQuantity, formatQuantityParts, type Quantity } from '@domain/units';
 import { useProfile } from '@/store/profile';
 

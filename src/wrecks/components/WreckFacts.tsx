@@ -1,4 +1,4 @@
-import { MISSING_VALUE } from '@domain/numberText';
+import { MISSING_VALUE } from '@domain/text/numberText';
 import type { PositionQuality, Wreck } from '@domain/wrecks';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
 import { Row } from '@/ui/Row';

@@ -1,4 +1,4 @@
-import { createSearchKey } from '@domain/searchText';
+import { createSearchKey } from '@domain/text/searchText';
 import { SPECIES_ALIASES } from '@/catches/species/speciesAliases';
 import { groupBySpecies } from '@/catches/species/speciesNames';
 

@@ -1,5 +1,5 @@
 import { conditionsKeySchema, getCacheId } from '@domain/conditions/keys';
-import { createRangeAround } from '@domain/timeRange';
+import { createRangeAround } from '@domain/time/timeRange';
 import { listNearbyMarineZoneKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
 
 function listTideIds(station, time) {

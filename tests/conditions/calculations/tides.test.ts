@@ -1,7 +1,7 @@
 import { predictTideCurve, predictTideExtremes } from '@dev/functions/providers/fakeTides';
 import { findStation } from '@domain/conditions/stations';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
-import { createRangeAround, isInRange } from '@domain/timeRange';
+import { createRangeAround, isInRange } from '@domain/time/timeRange';
 import { getKeyPeriod } from '@functions/providers/keyPeriod';
 import { buildEntryLookup } from '@tests/support/conditionsEntries';
 import { listTideKeys } from '@/conditions/calculations/requiredKeys';

@@ -1,6 +1,6 @@
 import { createMemoryPushGateway } from '@dev/functions/memoryPushGateway';
 import { SECOND_MS } from '@domain/durations';
-import { REMINDER_COLLECTIONS } from '@domain/serviceReminders';
+import { REMINDER_COLLECTIONS } from '@domain/maintenance/serviceReminders';
 import { createReminderFunctions } from '@functions/reminders/createReminderFunctions';
 import { LEASE_DURATION_MS } from '@functions/reminders/reminderQueue';
 import { fieldOverrides } from '../../../firestore.indexes.json';

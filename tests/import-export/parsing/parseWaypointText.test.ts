@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { formatCoordinates } from '@domain/coordinateText';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { parseWaypointText } from '@/import-export/parsing/parseWaypointText';
 
 const getMinutes = (degrees) => ((Math.abs(degrees) % 1) * 60).toFixed(4);

@@ -1,6 +1,6 @@
 import { findStation, type StationKind } from '@domain/conditions/stations';
 import { DAY_MS } from '@domain/durations';
-import type { TimeRange } from '@domain/timeRange';
+import type { TimeRange } from '@domain/time/timeRange';
 import { HttpError, type HttpClient } from '../httpClient';
 import { getKeyPeriod } from '../keyPeriod';
 import { memoizeLoader } from '../memoizeLoader';

@@ -1,5 +1,5 @@
 import { MAX_SOLUNAR_RATING } from '@domain/astronomy/solunar';
-import { MISSING_VALUE } from '@domain/numberText';
+import { MISSING_VALUE } from '@domain/text/numberText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';

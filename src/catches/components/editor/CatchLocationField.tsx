@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCoordinates } from '@domain/coordinateText';
 import type { Spot } from '@domain/records/collections';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { joinText } from '@/conditions/calculations/conditionsText';
 import { LocationPicker } from '@/map/components/LocationPicker';
 import { explainFixFailure } from '@/map/explainFixFailure';

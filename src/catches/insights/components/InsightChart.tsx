@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from '@domain/numberText';
+import { formatCount, formatNumber } from '@domain/text/numberText';
 import { joinText } from '@/conditions/calculations/conditionsText';
 import { BarChart, type ChartBar } from '@/ui/charts/BarChart';
 import { Section } from '@/ui/Section';

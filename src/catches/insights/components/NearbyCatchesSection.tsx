@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Position } from '@domain/geo';
-import { formatNumber } from '@domain/numberText';
 import type { Catch } from '@domain/records/collections';
+import { formatNumber } from '@domain/text/numberText';
 import { useRecords } from '@/store/useRecords';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '@domain/conditions/stations';
+import { createRangeAround } from '@domain/time/timeRange';
 import { formatAge, formatTime } from '@domain/time/timeText';
-import { createRangeAround } from '@domain/timeRange';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';

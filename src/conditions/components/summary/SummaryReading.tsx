@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { MISSING_VALUE } from '@domain/numberText';
+import { MISSING_VALUE } from '@domain/text/numberText';
 import { Text } from '@/ui/Text';
 import type { ThemeColor } from '@/ui/theme/themes';
 import { joinText } from '../../calculations/conditionsText';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { formatCoordinates } from '@domain/coordinateText';
 import type { Position } from '@domain/geo';
 import type { Spot } from '@domain/records/collections';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { describeSource, describeWaveCell } from '@/conditions/calculations/conditionsText';
 import { describeTimeZone } from '@/conditions/calculations/locationTime';
 import { ConditionsSection } from '@/conditions/components/ConditionsSection';

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { formatCoordinates } from '@domain/coordinateText';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { getViewCenter } from '@/map/regions';
 import { useSortedSpots } from '@/spots/hooks/useSortedSpots';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { HOUR_MS } from '@domain/durations';
 import { getTimeOfDayMs } from '@domain/time/localDates';
-import { isInRange } from '@domain/timeRange';
+import { isInRange } from '@domain/time/timeRange';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { AssessedHour } from '../../assessHours';
 import type { ChartDay } from '../../chartDays';

@@ -1,4 +1,4 @@
-import { hasHoursOverlap } from '@domain/tripLog';
+import { hasHoursOverlap } from '@domain/boats/tripLog';
 
 test.each([
   { startHours: 100, endHours: 108, expected: true },

@@ -1,4 +1,4 @@
-import { parseDecimalText } from '@domain/decimalText';
+import { parseDecimalText } from '@domain/text/decimalText';
 
 test.each([
   ['8.2', 8.2],

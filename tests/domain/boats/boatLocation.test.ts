@@ -1,5 +1,5 @@
+import { findBoatLocation } from '@domain/boats/boatLocation';
 import { buildBoatFields, buildRecord, buildTripFields } from '@tests/support/recordFields';
-import { findBoatLocation } from '@domain/boatLocation';
 
 const pinnedBoat = buildRecord(
   'boat-1',

@@ -1,7 +1,7 @@
-import { roundHours } from './engineHours';
-import { memoizeByIdentity } from './memoizeByIdentity';
-import type { ServiceItem, ServiceRecord } from './records/collections';
-import { addDays, countDaysBetween, type LocalDate } from './time/localDates';
+import { roundHours } from '../boats/engineHours';
+import { memoizeByIdentity } from '../memoizeByIdentity';
+import type { ServiceItem, ServiceRecord } from '../records/collections';
+import { addDays, countDaysBetween, type LocalDate } from '../time/localDates';
 
 /** Most urgent first. `unknown` means that an interval has no last-done value to count from. */
 export const SERVICE_STATUSES = ['overdue', 'dueSoon', 'unknown', 'ok'] as const;

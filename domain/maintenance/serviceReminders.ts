@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { HOUR_MS } from './durations';
-import { formatHours } from './engineHours';
-import type { CollectionName } from './records/collections';
+import { formatHours } from '../boats/engineHours';
+import { HOUR_MS } from '../durations';
+import type { CollectionName } from '../records/collections';
+import { getInstantMs, type LocalDate } from '../time/localDates';
+import { formatDate } from '../time/timeText';
 import type { ServiceDue } from './serviceDue';
 import type { ScheduleEntry } from './serviceSchedule';
-import { getInstantMs, type LocalDate } from './time/localDates';
-import { formatDate } from './time/timeText';
 
 export type ReminderKind = 'dueSoon' | 'overdue';
 

@@ -1,4 +1,4 @@
-import { InputError } from './InputError';
+import { InputError } from '../InputError';
 import { normalizePastedText } from './pastedText';
 
 // A valid number under both conventions: "1,200" is 1200 or 1.2.

@@ -5,7 +5,7 @@ import {
   countTripsSinceLastFill,
   findAmbiguousFill,
   indexFuelByTrip,
-} from '@domain/fuelEfficiency';
+} from '@domain/boats/fuelEfficiency';
 
 const buildTrips = (trips) =>
   trips.map((trip, index) => ({ id: `trip-${index}`, startAt: index, ...trip }));

@@ -1,5 +1,5 @@
-import type { TimedPosition } from './geo';
-import type { Boat, Trip } from './records/collections';
+import type { TimedPosition } from '../geo';
+import type { Boat, Trip } from '../records/collections';
 import { getEndedTrips } from './tripLog';
 
 export type BoatLocation = TimedPosition & { source: 'pin' | 'gps' | 'tripEnd' };

@@ -1,4 +1,4 @@
-import { calculateServiceDue, getLeadingInterval } from '@domain/serviceDue';
+import { calculateServiceDue, getLeadingInterval } from '@domain/maintenance/serviceDue';
 import {
   buildRecord,
   buildServiceItemFields,

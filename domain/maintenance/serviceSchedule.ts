@@ -1,10 +1,10 @@
-import { groupItems } from './arrays';
-import { calculateEngineHours } from './engineHours';
-import { memoizeByIdentity } from './memoizeByIdentity';
-import type { Boat, Profile, ServiceItem, ServiceRecord, Trip } from './records/collections';
+import { groupItems } from '../arrays';
+import { calculateEngineHours } from '../boats/engineHours';
+import { memoizeByIdentity } from '../memoizeByIdentity';
+import type { Boat, Profile, ServiceItem, ServiceRecord, Trip } from '../records/collections';
+import type { LocalDate } from '../time/localDates';
+import { getTimeZoneAt } from '../time/timeZones';
 import { calculateServiceDue, type ServiceDue } from './serviceDue';
-import type { LocalDate } from './time/localDates';
-import { getTimeZoneAt } from './time/timeZones';
 
 export type ScheduleRecords = {
   boats: readonly Boat[];

@@ -1,6 +1,6 @@
-import { buildBoatFields, buildRecord, buildTripFields } from '@tests/support/recordFields';
+import { calculateEngineHours } from '@domain/boats/engineHours';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
-import { calculateEngineHours } from '@domain/engineHours';
+import { buildBoatFields, buildRecord, buildTripFields } from '@tests/support/recordFields';
 
 const READ_AT = Date.UTC(2026, 5, 1);
 const boat = buildRecord(

@@ -1,7 +1,7 @@
-import { roundToDigits } from './numbers';
-import type { Boat, Trip } from './records/collections';
+import { roundToDigits } from '../numbers';
+import type { Boat, Trip } from '../records/collections';
+import { formatQuantity } from '../units';
 import { calculateTripHours, getEndedTrips } from './tripLog';
-import { formatQuantity } from './units';
 
 const FRACTION_DIGIT_COUNT = 6;
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatCoordinates, parseAxisText, parseCoordinateText } from '@domain/coordinateText';
+import { formatCoordinates, parseAxisText, parseCoordinateText } from '@domain/text/coordinateText';
 
 const positions = fc.record({
   lat: fc.integer({ min: -90e6, max: 90e6 }).map((microdegrees) => microdegrees / 1e6),

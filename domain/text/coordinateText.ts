@@ -1,7 +1,7 @@
 import { CoordinateFormat } from 'coordinate-format';
+import type { Position } from '../geo';
+import { InputError } from '../InputError';
 import { extractGeneratedPosition, normalizeCoordinateText } from './coordinateNotation';
-import type { Position } from './geo';
-import { InputError } from './InputError';
 
 export type Axis = keyof Position;
 

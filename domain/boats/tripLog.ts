@@ -1,4 +1,4 @@
-import type { LiveRecord, Trip } from './records/collections';
+import type { LiveRecord, Trip } from '../records/collections';
 
 type TripTimes = Pick<Trip, 'boatId' | 'state' | 'startAt' | 'createdAt'>;
 

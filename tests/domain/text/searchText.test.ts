@@ -1,4 +1,4 @@
-import { createSearchKey, createSearchMatcher, normalizeSearchText } from '@domain/searchText';
+import { createSearchKey, createSearchMatcher, normalizeSearchText } from '@domain/text/searchText';
 
 test.each([
   [' REDFISH ', 'redfish'],

@@ -1,4 +1,4 @@
-import type { Trip } from './records/collections';
+import type { Trip } from '../records/collections';
 import { calculateTripHours } from './tripLog';
 
 const RESERVE_FRACTION = 1 / 3;
