@@ -14,7 +14,7 @@ type Props = {
   children(boat: Boat, selectBoat: (id: string) => void): ReactNode;
 };
 
-/** A sheet about one boat. It prompts to add the first boat, and has a boatSelector for several. */
+/** A sheet about one boat. It prompts to add the first boat, and has a selector for several. */
 export function BoatSheet({ title, boatId, renderLeft, children }: Props) {
   const { boats, boat, selectBoat } = useSelectedBoat(boatId);
   if (!boat) {
