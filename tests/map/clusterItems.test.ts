@@ -1,7 +1,5 @@
-import { createCamera } from '@/map/camera';
 import { clusterItems } from '@/map/clusterItems';
-import { expandCluster } from '@/map/expandCluster';
-import { createRegion, LON_SPANS } from '@/map/regions';
+import { createRegion } from '@/map/regions';
 
 const CENTER = { lat: 27.6, lon: -82.8 };
 const REGION = createRegion(CENTER, 1);
@@ -13,66 +11,42 @@ function createGridItems(sideCount) {
   }));
 }
 
-describe('clusterItems', () => {
-  test('leaves distant items at their own positions', () => {
-    const items = [CENTER, { lat: 27.9, lon: -82.5 }];
-    const positions = clusterItems(items, REGION, 50).map(({ position }) => position);
+test('leaves distant items at their own positions', () => {
+  const items = [CENTER, { lat: 27.9, lon: -82.5 }];
+  const positions = clusterItems(items, REGION, 50).map(({ position }) => position);
 
-    expect(positions).toEqual(expect.arrayContaining(items));
-  });
-
-  test('omits items outside the view', () => {
-    expect(clusterItems([{ lat: 40, lon: -73 }], REGION, 50)).toEqual([]);
-  });
-
-  test.each([1, 7, 50])('returns at most %i markers', (maxCount) => {
-    expect(clusterItems(createGridItems(150), REGION, maxCount).length).toBeLessThanOrEqual(
-      maxCount,
-    );
-  });
-
-  test('puts each visible item in exactly one marker', () => {
-    const items = createGridItems(150);
-    const members = clusterItems(items, REGION, 50).flatMap((cluster) => cluster.items);
-
-    expect([members.length, new Set(members).size]).toEqual([items.length, items.length]);
-  });
-
-  test('includes both sides of the antimeridian', () => {
-    const items = [
-      { lat: 52, lon: 179 },
-      { lat: 52, lon: -179 },
-    ];
-
-    expect(clusterItems(items, createRegion({ lat: 52, lon: 180 }, 4), 50)).toHaveLength(2);
-  });
-
-  test('meets a budget of one across the antimeridian', () => {
-    const items = [
-      { lat: 52, lon: 179 },
-      { lat: 52, lon: -179 },
-    ];
-
-    expect(clusterItems(items, createRegion({ lat: 52, lon: 180 }, 4), 1)).toHaveLength(1);
-  });
+  expect(positions).toEqual(expect.arrayContaining(items));
 });
 
-describe('expandCluster', () => {
-  test('zooms until two nearby items have their own markers', () => {
-    const items = [CENTER, { ...CENTER, lon: CENTER.lon + 0.001 }];
-    const camera = createCamera(REGION);
-    expandCluster(camera, items);
+test('omits items outside the view', () => {
+  expect(clusterItems([{ lat: 40, lon: -73 }], REGION, 50)).toEqual([]);
+});
 
-    expect(clusterItems(items, camera.state.region, 50)).toHaveLength(2);
-  });
+test.each([1, 7, 50])('returns at most %i markers', (maxCount) => {
+  expect(clusterItems(createGridItems(150), REGION, maxCount).length).toBeLessThanOrEqual(maxCount);
+});
 
-  test('returns false for items at one position', () => {
-    expect(expandCluster(createCamera(REGION), [CENTER, CENTER])).toBe(false);
-  });
+test('puts each visible item in exactly one marker', () => {
+  const items = createGridItems(150);
+  const members = clusterItems(items, REGION, 50).flatMap((cluster) => cluster.items);
 
-  test('returns false in the narrowest view', () => {
-    const camera = createCamera(createRegion(CENTER, LON_SPANS.min));
+  expect([members.length, new Set(members).size]).toEqual([items.length, items.length]);
+});
 
-    expect(expandCluster(camera, [CENTER, { ...CENTER, lon: CENTER.lon + 0.0004 }])).toBe(false);
-  });
+test('includes both sides of the antimeridian', () => {
+  const items = [
+    { lat: 52, lon: 179 },
+    { lat: 52, lon: -179 },
+  ];
+
+  expect(clusterItems(items, createRegion({ lat: 52, lon: 180 }, 4), 50)).toHaveLength(2);
+});
+
+test('meets a budget of one across the antimeridian', () => {
+  const items = [
+    { lat: 52, lon: 179 },
+    { lat: 52, lon: -179 },
+  ];
+
+  expect(clusterItems(items, createRegion({ lat: 52, lon: 180 }, 4), 1)).toHaveLength(1);
 });

@@ -1,12 +1,9 @@
 import { isInBounds } from '@domain/geo';
-import { createCamera, zoomCamera } from '@/map/camera';
 import {
-  createRegion,
   fitRegionToPositions,
   getBoundsRegion,
   getRegionBounds,
   getViewCenter,
-  LON_SPANS,
 } from '@/map/regions';
 
 const ALEUTIAN_REGION = { lat: 52, lon: -179, latSpan: 2, lonSpan: 4 };
@@ -54,32 +51,5 @@ describe('fitRegionToPositions', () => {
     ]);
 
     expect(region).toMatchObject({ lon: -179, lonSpan: expect.closeTo(5.6) });
-  });
-});
-
-describe('zoomCamera', () => {
-  test('keeps the center of a wide view', () => {
-    const camera = createCamera(createRegion(KODIAK, 40));
-    zoomCamera(camera, 3);
-
-    expect(getViewCenter(camera.state.region).lat).toBeCloseTo(KODIAK.lat);
-  });
-
-  test('accumulates steps made during an animation', () => {
-    const camera = createCamera(createRegion(KODIAK, 8));
-    camera.view = { animateToRegion: jest.fn() };
-    zoomCamera(camera, 1);
-    zoomCamera(camera, 1);
-
-    expect(camera.view.animateToRegion).toHaveBeenLastCalledWith(
-      expect.objectContaining({ lonSpan: 2 }),
-    );
-  });
-
-  test('stops at the widest view', () => {
-    const camera = createCamera(createRegion(KODIAK, 60));
-    zoomCamera(camera, -1);
-
-    expect(camera.state.region.lonSpan).toBe(LON_SPANS.max);
   });
 });

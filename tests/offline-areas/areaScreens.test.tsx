@@ -129,7 +129,7 @@ describe('a saved area', () => {
   test('can be shown on the map', async () => {
     await pressButton('Show on Map');
 
-    await waitFor(() => expect(screen.queryByText(AREA_NAME)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(AREA_NAME)).not.toBeOnTheScreen());
     const center = { lat: expect.closeTo(39.55), lon: expect.closeTo(-72.4) };
     expect((await findMap()).props.region).toMatchObject(center);
   });

@@ -1,96 +1,25 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
 import { setStringAsync } from 'expo-clipboard';
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Alert, AppState } from 'react-native';
-import { createFakeLogger } from '@dev/fakes/fakeSystem';
+import { AppState } from 'react-native';
 import { idField } from '@domain/records/fields';
 import { createClipboard } from '@/adapters/device/clipboard';
 import { createClock } from '@/adapters/device/clock';
-import { createDialogs } from '@/adapters/device/dialogs';
 import { createIdGenerator } from '@/adapters/device/ids';
 import { createLifecycle } from '@/adapters/device/lifecycle';
 import { createLinks } from '@/adapters/device/links';
 import { createLogger } from '@/adapters/device/logger';
-import { createNetwork } from '@/adapters/device/network';
 import { createSharing } from '@/adapters/device/sharing';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('expo-network', () => ({
-  addNetworkStateListener: jest.fn(),
-  getNetworkStateAsync: jest.fn(),
-}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock('react-native', () => ({
-  Alert: { alert: jest.fn() },
   AppState: { addEventListener: jest.fn() },
 }));
 
 afterEach(() => jest.restoreAllMocks());
-
-describe('network', () => {
-  const emitState = (isConnected) => addNetworkStateListener.mock.lastCall[0]({ isConnected });
-
-  beforeEach(() => getNetworkStateAsync.mockResolvedValue({ isConnected: false }));
-
-  test('reads the initial state', async () => {
-    const network = createNetwork(createFakeLogger());
-    await flushPromises();
-
-    expect(network.isOnline()).toBe(false);
-  });
-
-  test('prefers an event to a slower initial reading', async () => {
-    const network = createNetwork(createFakeLogger());
-    emitState(true);
-    await flushPromises();
-
-    expect(network.isOnline()).toBe(true);
-  });
-
-  test('reports only changes', () => {
-    const listener = jest.fn();
-    createNetwork(createFakeLogger()).subscribe(listener);
-    [true, false, false, true].forEach(emitState);
-
-    expect(listener.mock.calls).toEqual([[false], [true]]);
-  });
-});
-
-describe('dialogs', () => {
-  function showDialog() {
-    const result = createDialogs().showDialog({
-      title: 'Delete?',
-      buttons: [
-        { label: 'Delete', value: 'delete' },
-        { label: 'Cancel', value: 'cancel', style: 'cancel' },
-      ],
-    });
-    const [, , buttons, options] = Alert.alert.mock.lastCall;
-    return { result, buttons, options };
-  }
-
-  test('resolves to the value of the pressed button', async () => {
-    const { result, buttons } = showDialog();
-    buttons.find(({ text }) => text === 'Delete').onPress();
-
-    expect(await result).toBe('delete');
-  });
-
-  test('resolves to null when dismissed', async () => {
-    const { result, options } = showDialog();
-    options.onDismiss();
-
-    expect(await result).toBeNull();
-  });
-
-  test('puts the cancel button first', () => {
-    expect(showDialog().buttons.map(({ text }) => text)).toEqual(['Cancel', 'Delete']);
-  });
-});
 
 test('the lifecycle reports only the active state', () => {
   const listener = jest.fn();

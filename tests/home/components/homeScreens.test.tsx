@@ -55,7 +55,7 @@ describe('the map hint', () => {
   ])('does not return after %s', async (_, performAction) => {
     await renderApp(device);
     await performAction();
-    await waitFor(() => expect(screen.queryByText(HINT)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(HINT)).not.toBeOnTheScreen());
 
     await restartApp(device);
 
@@ -113,7 +113,7 @@ describe('the selection pin', () => {
 
     await pressButton('Close');
 
-    await waitFor(() => expect(queryPin()).toBeNull());
+    await waitFor(() => expect(queryPin()).not.toBeOnTheScreen());
   });
 
   test('follows a spot that is moved', async () => {
