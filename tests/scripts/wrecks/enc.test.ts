@@ -1,5 +1,4 @@
 import { utils, write } from '@e965/xlsx';
-import Papa from 'papaparse';
 import { parseEncWorkbook } from '../../../scripts/wrecks/enc';
 
 function parseEncRow(cells = {}) {

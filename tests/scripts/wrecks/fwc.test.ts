@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import { parseFwcDeployments } from '../../../scripts/wrecks/fwc';
 
 function parseFwcRow(fields = {}) {
