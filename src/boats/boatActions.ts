@@ -32,9 +32,10 @@ export function updateBoat(
   initialHours: number,
 ): Promise<void> {
   const reading = { engineHours, engineHoursReadAt: store.services.clock.getTimeMs() };
-  // A restored boat has lost the trips that `initialHours` included.
-  const isNewReading = engineHours !== initialHours || isRecordDeleted(store, 'boats', boat.id);
-  const patch = isNewReading ? { ...details, ...reading } : details;
+  // A deleted boat is restored without its photo and the trips that `initialHours` included.
+  const isDeleted = isRecordDeleted(store, 'boats', boat.id);
+  const patch = isDeleted || engineHours !== initialHours ? { ...details, ...reading } : details;
+  if (isDeleted && patch.photoId === boat.photoId) patch.photoId = undefined;
   return updateOrRestoreRecord(store, 'boats', boat, patch);
 }
 
