@@ -10,3 +10,8 @@ export function roundToDigits(value: number, fractionDigitCount: number): number
 export function interpolateLinear(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
+
+// Adding 0 turns -0 into 0.
+export function floorToMultiple(value: number, multiple: number): number {
+  return Math.floor(value / multiple) * multiple + 0;
+}

@@ -1,5 +1,5 @@
 import { normalizeLon, type Bounds, type Position } from '../geo';
-import { clampNumber } from '../numbers';
+import { clampNumber, floorToMultiple } from '../numbers';
 import { TILE_SIZES_DEG, type TileKey, type TileLayer, type TileLevel } from './keys';
 
 // Lets a bay near the edge of a tile find its nearest sea cell in the same tile.
@@ -45,9 +45,4 @@ function listTileEdges(startDeg: number, endDeg: number, sizeDeg: number): numbe
   const firstDeg = floorToMultiple(startDeg, sizeDeg);
   const tileCount = Math.max(Math.ceil(Math.min(endDeg - firstDeg, 360) / sizeDeg), 1);
   return Array.from({ length: tileCount }, (_, index) => firstDeg + index * sizeDeg);
-}
-
-// Adding 0 turns -0 into 0.
-function floorToMultiple(value: number, multiple: number): number {
-  return Math.floor(value / multiple) * multiple + 0;
 }

@@ -1,4 +1,6 @@
 import { DAY_MS } from '../durations';
+import { floorToMultiple } from '../numbers';
+import type { TimeRange } from './timeRange';
 import { getUtcOffsetMs } from './timeZones';
 
 /** A calendar date with no time zone, as YYYY-MM-DD. String order is chronological order. */
@@ -24,7 +26,7 @@ export function getLocalDate(timeMs: number, timeZone: string): LocalDate {
 /** Returns the wall-clock time as milliseconds after 00:00. */
 export function getTimeOfDayMs(timeMs: number, timeZone: string): number {
   const wallClockMs = timeMs + getUtcOffsetMs(timeMs, timeZone);
-  return wallClockMs - Math.floor(wallClockMs / DAY_MS) * DAY_MS;
+  return wallClockMs - floorToMultiple(wallClockMs, DAY_MS);
 }
 
 /**
@@ -52,4 +54,12 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 /** The result is negative if `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Returns `dayCount` local days, beginning with `date`. */
+export function getDayRange(date: LocalDate, timeZone: string, dayCount = 1): TimeRange {
+  return {
+    startMs: getStartOfDayMs(date, timeZone),
+    endMs: getStartOfDayMs(addDays(date, dayCount), timeZone),
+  };
 }

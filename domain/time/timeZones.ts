@@ -1,7 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { DAY_MS, SECOND_MS } from '../durations';
 import { normalizeLon, type Position } from '../geo';
-import { clampNumber } from '../numbers';
+import { clampNumber, floorToMultiple } from '../numbers';
 
 type ZoneCache = {
   wallClockFormat: Intl.DateTimeFormat;
@@ -42,7 +42,7 @@ function readUtcOffsetMs(timeMs: number, cache: ZoneCache): number {
   const [month = NaN, day, year = NaN, hour = NaN, minute, second] = fields;
   // With `hour12: false`, some engines write midnight as hour 24.
   const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute, second);
-  return wallClockMs - Math.floor(timeMs / SECOND_MS) * SECOND_MS;
+  return wallClockMs - floorToMultiple(timeMs, SECOND_MS);
 }
 
 function getIntervalStartOffsetMs(intervalIndex: number, cache: ZoneCache): number {

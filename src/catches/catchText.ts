@@ -1,6 +1,6 @@
 import type { Catch } from '@domain/records/collections';
+import { joinText } from '@domain/text/joinText';
 import { formatQuantity, type UnitSystem } from '@domain/units';
-import { joinText } from '@/conditions/calculations/conditionsText';
 
 /** Returns text such as "8.2 lb · 27.5 in", which is empty for a catch with no measurement. */
 export function describeSize(

@@ -1,10 +1,9 @@
 import type { Position } from '@domain/geo';
 import type { Catch } from '@domain/records/collections';
-import { getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { joinText } from '@domain/text/joinText';
+import { getDayRange, getLocalDate, type LocalDate } from '@domain/time/localDates';
 import { formatTime } from '@domain/time/timeText';
 import { getZoneLabel } from '@domain/time/timeZones';
-import { joinText } from '@/conditions/calculations/conditionsText';
-import { getDayRange } from '@/conditions/calculations/dayRange';
 import { getLocationTimeZone } from '@/conditions/calculations/nearbyStations';
 import type { Clock } from '@/services/system';
 

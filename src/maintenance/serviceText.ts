@@ -2,6 +2,7 @@ import { formatHours } from '@domain/boats/engineHours';
 import type { IntervalProgress } from '@domain/maintenance/serviceDue';
 import { formatNextDue } from '@domain/maintenance/serviceReminders';
 import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
+import { joinText } from '@domain/text/joinText';
 import { formatCount, MISSING_VALUE } from '@domain/text/numberText';
 import type { LocalDate } from '@domain/time/localDates';
 import { formatDate } from '@domain/time/timeText';
@@ -45,7 +46,7 @@ export function formatRemaining({ unit, remaining }: IntervalProgress): string {
 /** Returns text such as "Jan 9, 2027 · 230 h". */
 export function formatCompletion(doneAt: LocalDate | undefined, hours: number | undefined): string {
   const parts = [doneAt && formatDate(doneAt), hours !== undefined && formatHours(hours)];
-  return parts.filter(Boolean).join(' · ') || MISSING_VALUE;
+  return joinText(parts) || MISSING_VALUE;
 }
 
 /** Names the last-done values that the item's intervals lack, if any. */

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@domain/durations';
 import type { DistrictNotices, StoredFeed } from '@domain/notices/districtNotices';
 import { NOTICE_SOURCES, type NoticeSource } from '@domain/notices/notice';
+import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
 import type { DistrictState, NoticesStatus } from './noticeCache';
@@ -27,7 +28,7 @@ export function formatUpdateStatus({ status, content }: DistrictState, nowMs: nu
   if (!content) return '';
   const fetchTimes = listFetchTimes(content.feeds);
   const age = fetchTimes.length > 0 && `Updated ${formatAge(Math.max(...fetchTimes), nowMs)}`;
-  return [STATUS_LABELS[status], age].filter(Boolean).join(' · ');
+  return joinText([STATUS_LABELS[status], age]);
 }
 
 function describeSourceGap(

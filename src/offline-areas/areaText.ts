@@ -1,7 +1,8 @@
+import { joinText } from '@domain/text/joinText';
 import { formatNumber } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
 import type { UnitSystem } from '@domain/units';
-import { formatRoundedQuantity, joinText } from '@/conditions/calculations/conditionsText';
+import { formatRoundedQuantity } from '@/conditions/calculations/conditionsText';
 import { FORECAST_DURATION_MS } from '@/conditions/calculations/forecast';
 import { PART_NAMES } from './areaParts';
 import {

@@ -1,8 +1,8 @@
 import type { Catch, CatchConditions, RecordFields } from '@domain/records/collections';
+import { joinText } from '@domain/text/joinText';
 import { formatDate, formatTime } from '@domain/time/timeText';
 import { formatQuantity, type UnitSystem } from '@domain/units';
 import { getCatchDate, getCatchTimeZone } from '@/catches/catchTimes';
-import { joinText } from '@/conditions/calculations/conditionsText';
 
 export const COPIED_FIELD_NAMES = [
   'species',

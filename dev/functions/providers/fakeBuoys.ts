@@ -1,6 +1,7 @@
 import type { BuoyReading } from '@domain/conditions/payloads';
 import { MINUTE_MS } from '@domain/durations';
 import { normalizeLon, type Bounds } from '@domain/geo';
+import { floorToMultiple } from '@domain/numbers';
 import { isLand } from './grids/landMask';
 import { calculateSstF } from './grids/oceanFields';
 import { calculateSeaState } from './seaState';
@@ -8,7 +9,7 @@ import { calculateSeaState } from './seaState';
 const REPORT_INTERVAL_MS = 30 * MINUTE_MS;
 
 export function getBuoyReportTimeMs(nowMs: number): number {
-  return Math.floor(nowMs / REPORT_INTERVAL_MS) * REPORT_INTERVAL_MS;
+  return floorToMultiple(nowMs, REPORT_INTERVAL_MS);
 }
 
 /** Simulates a buoy at the center of each 1° cell of `bounds` that is at sea. */

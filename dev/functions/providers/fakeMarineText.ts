@@ -1,5 +1,6 @@
 import type { Advisory, MarineForecast } from '@domain/conditions/payloads';
 import { HOUR_MS } from '@domain/durations';
+import { floorToMultiple } from '@domain/numbers';
 import { addDays, getInstantMs, getLocalDate } from '@domain/time/localDates';
 import { formatWeekday } from '@domain/time/timeText';
 import { formatCompassPoint } from '@domain/units';
@@ -17,11 +18,11 @@ const ADVISORY_SEAS_FT = 7;
 const ADVISORY_HOUR_COUNT = 36;
 
 export function getIssueTimeMs(nowMs: number): number {
-  return Math.floor(nowMs / ISSUE_INTERVAL_MS) * ISSUE_INTERVAL_MS;
+  return floorToMultiple(nowMs, ISSUE_INTERVAL_MS);
 }
 
 function formatRange(value: number, step: number, unit: string): string {
-  const lower = Math.floor(value / step) * step;
+  const lower = floorToMultiple(value, step);
   return lower === 0 ? `${step} ${unit} or less` : `${lower} to ${lower + step} ${unit}`;
 }
 

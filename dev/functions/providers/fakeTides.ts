@@ -2,6 +2,7 @@ import type { Station } from '@neaps/tide-database';
 import { createTidePredictor } from '@neaps/tide-predictor';
 import type { TideCurve, TideExtreme, WaterLevel } from '@domain/conditions/payloads';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
+import { floorToMultiple } from '@domain/numbers';
 import type { TimeRange } from '@domain/time/timeRange';
 import { METERS_PER_FOOT } from '@domain/units';
 import { CURVE_STEP_MINUTES } from '@functions/providers/coops/coopsParsers';
@@ -59,7 +60,7 @@ export function predictTideCurve(stationId: string, { startMs, endMs }: TimeRang
 export function simulateWaterLevel(stationId: string, nowMs: number): WaterLevel | null {
   const station = getNoaaStation(stationId);
   if (station.offsets) return null;
-  const timeMs = Math.floor(nowMs / STEP_MS) * STEP_MS;
+  const timeMs = floorToMultiple(nowMs, STEP_MS);
   const { level } = createMllwPredictor(station).getWaterLevelAtTime({ time: new Date(timeMs) });
   const { pressureHpa } = calculateWeather(
     { lat: station.latitude, lon: station.longitude },

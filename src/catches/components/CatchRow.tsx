@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Catch } from '@domain/records/collections';
+import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
-import { joinText } from '@/conditions/calculations/conditionsText';
 import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
 import { UploadBadge } from '@/photos/components/UploadBadge';
 import { useServices } from '@/services/ServicesContext';

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
-import { joinText } from '@/conditions/calculations/conditionsText';
 import { Chip, Chips } from '@/ui/Chips';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { StatCell, StatGrid } from '@/ui/StatCell';

@@ -1,6 +1,6 @@
 import type { Catch } from '@domain/records/collections';
+import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
-import { joinText } from '@/conditions/calculations/conditionsText';
 import type { MarkerLayer } from '@/map/hooks/useMarkerGroups';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/store/useRecords';

@@ -1,6 +1,6 @@
 import { useSnapshot } from 'valtio';
 import type { Catch } from '@domain/records/collections';
-import { joinText } from '@/conditions/calculations/conditionsText';
+import { joinText } from '@domain/text/joinText';
 import { useLocalState } from '@/store/localState';
 import { deleteRecord, getRecords } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';

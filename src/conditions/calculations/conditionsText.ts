@@ -1,3 +1,4 @@
+import { joinText } from '@domain/text/joinText';
 import { formatNumber } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
 import {
@@ -12,14 +13,7 @@ import {
 import type { ConditionsEntry } from '../cache/conditionsState';
 import type { MarinePoint } from './marinePoint';
 
-export type OptionalText = string | false | undefined;
-
 const UPPERCASE_WORD_PATTERN = /^([AP]M|([ACEHMPS]|AK|CH)[SD]T|UTC)$/;
-
-/** Joins the parts that are present, each once. */
-export function joinText(parts: OptionalText[], separator = ' · '): string {
-  return [...new Set(parts.filter(Boolean))].join(separator);
-}
 
 export function describeDirection(directionDeg?: number): string | undefined {
   return directionDeg === undefined ? undefined : formatCompassPoint(directionDeg);

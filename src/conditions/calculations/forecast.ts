@@ -1,6 +1,7 @@
 import type { TileVariable } from '@domain/conditions/payloads';
 import { sampleTile, sampleVelocity } from '@domain/conditions/tileSampling';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { floorToMultiple } from '@domain/numbers';
 import type { MarinePoint, TileSource } from './marinePoint';
 
 /** A value is absent on land, in a data gap, and outside the forecast's time range. */
@@ -32,7 +33,7 @@ function sampleSource(source: TileSource | undefined, variable: TileVariable, ti
 }
 
 export function floorToStep(timeMs: number): number {
-  return Math.floor(timeMs / FORECAST_STEP_MS) * FORECAST_STEP_MS;
+  return floorToMultiple(timeMs, FORECAST_STEP_MS);
 }
 
 export function sampleForecast({ waves, weather }: MarinePoint, timeMs: number): ForecastStep {

@@ -1,4 +1,5 @@
 import type { Position } from '@domain/geo';
+import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
@@ -8,7 +9,7 @@ import {
   findNearestMeasurement,
   type NearbyMeasurement,
 } from '../calculations/buoys';
-import { describeWaves, describeWind, joinText } from '../calculations/conditionsText';
+import { describeWaves, describeWind } from '../calculations/conditionsText';
 import { getBuoysKey } from '../calculations/requiredKeys';
 import { ConditionsSection, MissingDataRow } from './ConditionsSection';
 

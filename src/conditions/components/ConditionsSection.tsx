@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { OptionalText } from '@domain/text/joinText';
 import type { ButtonAction } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { ConditionsRequest } from '../cache/conditionsState';
-import type { OptionalText } from '../calculations/conditionsText';
 import { RetryButton, UpdateStatus } from './UpdateStatus';
 
 type SectionProps = {

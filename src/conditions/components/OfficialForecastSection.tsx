@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { formatTitleCase, joinText } from '../calculations/conditionsText';
+import { formatTitleCase } from '../calculations/conditionsText';
 import { listRemainingPeriods } from '../calculations/forecastPeriods';
 import {
   describeTimeZone,

@@ -9,15 +9,14 @@ import {
 } from '@domain/astronomy/solunar';
 import { calculateSunMoonEvents, calculateTwilightEvents } from '@domain/astronomy/sunMoonEvents';
 import type { Position } from '@domain/geo';
+import { joinText } from '@domain/text/joinText';
 import { formatNumber } from '@domain/text/numberText';
-import type { LocalDate } from '@domain/time/localDates';
+import { getDayRange, type LocalDate } from '@domain/time/localDates';
 import { getMidpointMs, isInRange } from '@domain/time/timeRange';
 import { formatDay, formatTime } from '@domain/time/timeText';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { joinText } from '../calculations/conditionsText';
-import { getDayRange } from '../calculations/dayRange';
 import { describeTimeZone, type LocationTime } from '../calculations/locationTime';
 
 type Props = { position: Position; date: LocalDate; time: LocationTime };

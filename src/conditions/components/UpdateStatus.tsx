@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { joinText, type OptionalText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import type { ConditionsRequest, ConditionsStatus } from '../cache/conditionsState';
-import { joinText, type OptionalText } from '../calculations/conditionsText';
 
 type Props = {
   /** Names the part in the label of its retry button. */

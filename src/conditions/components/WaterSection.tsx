@@ -1,5 +1,6 @@
 import { getTileKey } from '@domain/conditions/tileGrid';
 import type { Position } from '@domain/geo';
+import { joinText, type OptionalText } from '@domain/text/joinText';
 import { formatNumber, MISSING_VALUE } from '@domain/text/numberText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import type { IconName } from '@/ui/Icon';
@@ -10,12 +11,7 @@ import {
   type ConditionsStatus,
 } from '../cache/conditionsState';
 import { useConditionsSet } from '../cache/useConditions';
-import {
-  describeSource,
-  formatRoundedQuantity,
-  joinText,
-  type OptionalText,
-} from '../calculations/conditionsText';
+import { describeSource, formatRoundedQuantity } from '../calculations/conditionsText';
 import { sampleSstF, type MarinePoint } from '../calculations/marinePoint';
 import { getWaterColorName, sampleOceanColor } from '../calculations/waterColor';
 import { ConditionsSection, MissingDataRow } from './ConditionsSection';

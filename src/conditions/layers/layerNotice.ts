@@ -1,6 +1,6 @@
+import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import type { ConditionsEntry, ConditionsRequest } from '../cache/conditionsState';
-import { joinText } from '../calculations/conditionsText';
 import { getLayerCells } from './layerCells';
 import type { OceanLayer } from './oceanLayers';
 import type { SubstituteTile } from './substituteTiles';

@@ -1,8 +1,8 @@
 import { clampNumber } from '@domain/numbers';
+import { joinText } from '@domain/text/joinText';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatHour, formatMonthDay, formatWeekday } from '@domain/time/timeText';
 import { getZoneLabel } from '@domain/time/timeZones';
-import { joinText } from '../calculations/conditionsText';
 import { floorToStep, FORECAST_DURATION_MS, FORECAST_STEP_MS } from '../calculations/forecast';
 import type { LocationTime } from '../calculations/locationTime';
 

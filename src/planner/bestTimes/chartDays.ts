@@ -1,8 +1,8 @@
+import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
 import { getLocalDate, type LocalDate } from '@domain/time/localDates';
 import { formatWeekday } from '@domain/time/timeText';
 import { formatQuantity, type UnitSystem } from '@domain/units';
-import { joinText } from '@/conditions/calculations/conditionsText';
 import { calculateRange } from '@/ui/charts/chartGeometry';
 import type { AssessedHour } from './assessHours';
 import { groupRuns } from './groupRuns';

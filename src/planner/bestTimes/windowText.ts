@@ -1,9 +1,10 @@
+import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
 import { getLocalDate } from '@domain/time/localDates';
 import type { TimeRange } from '@domain/time/timeRange';
 import { formatHour, formatWeekday } from '@domain/time/timeText';
 import { formatQuantity, type UnitSystem } from '@domain/units';
-import { describeGusts, joinText } from '@/conditions/calculations/conditionsText';
+import { describeGusts } from '@/conditions/calculations/conditionsText';
 import type { AssessedHour, HourStatus } from './assessHours';
 import {
   calculateMaxReadings,

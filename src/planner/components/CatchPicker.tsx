@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { Catch } from '@domain/records/collections';
+import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
 import { sortNewestFirst } from '@/catches/catchOrder';
 import { describeSize } from '@/catches/catchText';
@@ -7,7 +8,6 @@ import { getCatchDate } from '@/catches/catchTimes';
 import { CatchFilterBar } from '@/catches/components/CatchFilterBar';
 import { NoMatchingCatches } from '@/catches/components/NoCatches';
 import { useFilteredCatches } from '@/catches/hooks/useFilteredCatches';
-import { joinText } from '@/conditions/calculations/conditionsText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { List } from '@/ui/List';
 import { ModalSheet } from '@/ui/ModalSheet';

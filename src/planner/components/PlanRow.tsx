@@ -1,7 +1,7 @@
 import type { PlanEntry } from '@domain/records/collections';
+import { joinText } from '@domain/text/joinText';
 import type { LocalDate } from '@domain/time/localDates';
 import { formatDay } from '@domain/time/timeText';
-import { joinText } from '@/conditions/calculations/conditionsText';
 import { updateRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@domain/durations';
+import { getDayRange } from '@domain/time/localDates';
 import { createTile } from '@tests/support/tiles';
-import { getDayRange } from '@/conditions/calculations/dayRange';
 import { groupByDay } from '@/planner/bestTimes/chartDays';
 import { sampleHours } from '@/planner/bestTimes/sampleHours';
 

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { floorToMultiple } from '@domain/numbers';
 
 export const FORECAST_STEP_MS = 3 * HOUR_MS;
 
@@ -14,7 +15,7 @@ const STEP_COUNT = (MAX_CYCLE_AGE_MS + 7 * DAY_MS) / FORECAST_STEP_MS + 1;
 
 /** Returns the time of the newest model run that can be complete at `nowMs`. */
 export function getLatestCycleMs(nowMs: number): number {
-  return Math.floor((nowMs - MIN_PUBLICATION_DELAY_MS) / CYCLE_INTERVAL_MS) * CYCLE_INTERVAL_MS;
+  return floorToMultiple(nowMs - MIN_PUBLICATION_DELAY_MS, CYCLE_INTERVAL_MS);
 }
 
 /** A current cycle's steps cover `nowMs` to 7 days later. */

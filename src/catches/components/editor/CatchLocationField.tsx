@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
-import { joinText } from '@/conditions/calculations/conditionsText';
+import { joinText } from '@domain/text/joinText';
 import { LocationPicker } from '@/map/components/LocationPicker';
 import { explainFixFailure } from '@/map/explainFixFailure';
 import { requestLocationPermission } from '@/map/userLocation';

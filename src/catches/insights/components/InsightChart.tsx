@@ -1,5 +1,5 @@
+import { joinText } from '@domain/text/joinText';
 import { formatCount, formatNumber } from '@domain/text/numberText';
-import { joinText } from '@/conditions/calculations/conditionsText';
 import { BarChart, type ChartBar } from '@/ui/charts/BarChart';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { joinText } from '@domain/text/joinText';
 import { formatDay, formatMonthDay, formatWeekday } from '@domain/time/timeText';
 import { formatQuantityParts, type Quantity, type UnitSystem } from '@domain/units';
 import type { ValueRange } from '@/ui/charts/chartGeometry';
@@ -10,7 +11,6 @@ import {
   describeWaves,
   describeWind,
   formatDegrees,
-  joinText,
 } from '../../calculations/conditionsText';
 import type { ForecastDay } from '../../calculations/forecastDays';
 import type { LocationTime } from '../../calculations/locationTime';

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { joinText } from '@domain/text/joinText';
 import type { LocalDate } from '@domain/time/localDates';
 import { getUnitSymbol } from '@domain/units';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { describeSource, describeWaveCell, joinText } from '../../calculations/conditionsText';
+import { describeSource, describeWaveCell } from '../../calculations/conditionsText';
 import { listForecastSteps } from '../../calculations/forecast';
 import { summarizeForecastDays } from '../../calculations/forecastDays';
 import { describeTimeZone, type LocationTime } from '../../calculations/locationTime';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { joinText } from '@domain/text/joinText';
 import { formatHour } from '@domain/time/timeText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import {
@@ -6,7 +7,6 @@ import {
   describeWaves,
   describeWind,
   formatDegrees,
-  joinText,
 } from '../../calculations/conditionsText';
 import type { ForecastStepWithTrend } from '../../calculations/forecast';
 import { getWaveColor, getWindColor } from '../severityColors';

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Advisory } from '@domain/conditions/payloads';
+import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import { Text } from '@/ui/Text';
 import { combineStatuses } from '../../cache/conditionsState';
@@ -8,7 +9,7 @@ import {
   hasRecentForecast,
   listRecentHeadlines,
 } from '../../calculations/advisories';
-import { formatTitleCase, joinText } from '../../calculations/conditionsText';
+import { formatTitleCase } from '../../calculations/conditionsText';
 import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
 import type { ZoneConditions } from '../../hooks/useZoneConditions';
 import { RetryButton, UpdateStatus } from '../UpdateStatus';

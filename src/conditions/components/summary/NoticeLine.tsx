@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import type { OptionalText } from '@domain/text/joinText';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { CARD_RADIUS, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { getTint, type ThemeColor } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
-import type { OptionalText } from '../../calculations/conditionsText';
 
 type Props = {
   icon: IconName;

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '@domain/conditions/stations';
+import { joinText } from '@domain/text/joinText';
 import { createRangeAround } from '@domain/time/timeRange';
 import { formatAge, formatTime } from '@domain/time/timeText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { describeWaves, describeWind, joinText } from '../../calculations/conditionsText';
+import { describeWaves, describeWind } from '../../calculations/conditionsText';
 import { calculatePressureTrend, sampleForecast } from '../../calculations/forecast';
 import type { LocationTime } from '../../calculations/locationTime';
 import { sampleSstF } from '../../calculations/marinePoint';

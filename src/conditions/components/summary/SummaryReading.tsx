@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { joinText } from '@domain/text/joinText';
 import { MISSING_VALUE } from '@domain/text/numberText';
 import { Text } from '@/ui/Text';
 import type { ThemeColor } from '@/ui/theme/themes';
-import { joinText } from '../../calculations/conditionsText';
 import { DirectionArrow } from '../DirectionArrow';
 
 type Props = {

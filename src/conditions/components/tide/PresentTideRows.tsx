@@ -1,12 +1,12 @@
 import { isReferenceStation, type Station } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
+import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Separator } from '@/ui/Section';
 import { useConditions } from '../../cache/useConditions';
-import { joinText } from '../../calculations/conditionsText';
 import { calculateTideState, type TidePrediction } from '../../calculations/tides';
 
 type Props = { station: Station; prediction: TidePrediction; nowMs: number };

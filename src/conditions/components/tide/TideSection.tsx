@@ -2,14 +2,13 @@ import type { TideExtreme } from '@domain/conditions/payloads';
 import type { NearbyStation } from '@domain/conditions/stations';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
-import { getLocalDate, getTimeOfDayMs, type LocalDate } from '@domain/time/localDates';
+import { getDayRange, getLocalDate, getTimeOfDayMs, type LocalDate } from '@domain/time/localDates';
 import type { TimeRange } from '@domain/time/timeRange';
 import { formatTime } from '@domain/time/timeText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { getDayRange } from '../../calculations/dayRange';
 import {
   describeTimeZone,
   formatWeekdayTime,

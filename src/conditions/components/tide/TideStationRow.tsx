@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
 import { calculateBearingDeg, type Position } from '@domain/geo';
+import { joinText } from '@domain/text/joinText';
 import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { OptionPicker } from '@/ui/OptionPicker';
 import { Row } from '@/ui/Row';
-import { describeDirection, joinText } from '../../calculations/conditionsText';
+import { describeDirection } from '../../calculations/conditionsText';
 import { TIDE_STATION_RADIUS_NM } from '../../calculations/nearbyStations';
 
 type Props = {

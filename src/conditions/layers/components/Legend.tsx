@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import { useNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { useTheme } from '@/ui/theme/useTheme';
-import { joinText } from '../../calculations/conditionsText';
 import { useColorScale, type LayerView } from '../hooks/useLayerView';
 import { listShownEntries } from '../layerNotice';
 import { getLayerUnit, listLegendTicks } from '../legend';

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '@domain/conditions/stations';
+import { joinText } from '@domain/text/joinText';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useServices } from '@/services/ServicesContext';
 import { useNow } from '@/ui/hooks/useNow';
@@ -8,7 +9,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import { useConditionsSet } from '../../cache/useConditions';
-import { describeDirection, joinText } from '../../calculations/conditionsText';
+import { describeDirection } from '../../calculations/conditionsText';
 import {
   calculateCurrentState,
   listCurrentEvents,

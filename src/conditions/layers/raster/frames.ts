@@ -1,6 +1,6 @@
 import { TILE_SIZES_DEG } from '@domain/conditions/keys';
 import type { Bounds } from '@domain/geo';
-import { clampNumber } from '@domain/numbers';
+import { clampNumber, floorToMultiple } from '@domain/numbers';
 import { convertLatToMercatorY, convertMercatorYToLat } from '@/map/mercator';
 import type { MapRegion } from '@/services/mapView';
 import { getLoadedBounds, selectTileLevel } from '../viewTiles';
@@ -23,7 +23,7 @@ function getDrawnBounds(region: MapRegion): Bounds {
   const tileSizeDeg = TILE_SIZES_DEG[selectTileLevel(region)];
   const marginDeg = region.lonSpan * MARGIN_FRACTION;
   const extendDown = (degrees: number) =>
-    Math.max(degrees - marginDeg, Math.floor(degrees / tileSizeDeg) * tileSizeDeg);
+    Math.max(degrees - marginDeg, floorToMultiple(degrees, tileSizeDeg));
   const extendUp = (degrees: number) =>
     Math.min(degrees + marginDeg, Math.ceil(degrees / tileSizeDeg) * tileSizeDeg);
   return {

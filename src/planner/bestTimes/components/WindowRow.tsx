@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { joinText } from '@/conditions/calculations/conditionsText';
+import { joinText } from '@domain/text/joinText';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Position } from '@domain/geo';
+import { getDayRange } from '@domain/time/localDates';
 import { createAdvisoryReport, hasRecentForecast } from '@/conditions/calculations/advisories';
-import { getDayRange } from '@/conditions/calculations/dayRange';
 import { FORECAST_DAY_COUNT } from '@/conditions/calculations/forecastDays';
 import { useLocationTime } from '@/conditions/hooks/useLocationTime';
 import { useMarinePoint } from '@/conditions/hooks/useMarinePoint';

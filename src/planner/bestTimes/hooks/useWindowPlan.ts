@@ -1,6 +1,6 @@
 import type { Position } from '@domain/geo';
+import { joinText } from '@domain/text/joinText';
 import { getLocalDate } from '@domain/time/localDates';
-import { joinText } from '@/conditions/calculations/conditionsText';
 import { deleteRecord, saveRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
