@@ -173,7 +173,7 @@ describe('quick catch', () => {
     expect(getCatches()).toContainEqual(expect.objectContaining({ lat: 27.5, lon: -82.9 }));
   });
 
-  test('going back from the question discards the tap, and Undo restores it', async () => {
+  test('going back from the prompt discards the tap, and Undo restores it', async () => {
     await renderWithCatches('/');
     await pressButton('Quick catch');
     await screen.findByText('Which Species?');

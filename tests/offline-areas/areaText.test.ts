@@ -18,7 +18,7 @@ test('an area with no files has neither an age nor a size', () => {
   expect(describeArea({ parts: [] }, 'offline', 0)).toBe('Nothing saved yet');
 });
 
-test('a complete area has a warning only once its forecast has run out', () => {
+test('a complete area has a warning only once its forecast has expired', () => {
   expect(getWarning({ fetchedAt: 0 }, 'complete', 6 * DAY_MS)).toBeUndefined();
   expect(getWarning({ fetchedAt: 0 }, 'complete', 7 * DAY_MS)).toMatch(/^The forecast has run out/);
 });

@@ -16,7 +16,7 @@ beforeEach(async () => {
   await setSpotTideStation(device.store, spotId, '8726347');
 });
 
-test('a spot remembers its tide station after a restart', async () => {
+test('a spot keeps its tide station after a restart', async () => {
   await restartDevice(device);
   expect(getSpot().tideStationId).toBe('8726347');
 });

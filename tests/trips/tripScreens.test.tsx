@@ -123,7 +123,7 @@ test('the chart has a point for each fill-up', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the switcher shows another boat’s trips', async () => {
+test('the boat selector shows another boat’s trips', async () => {
   await saveBoat(device, { name: 'Tender' }, 'boat-2');
   await saveTrip(1, { boatId: 'boat-2' });
   await renderApp(device, '/trips');

@@ -10,7 +10,7 @@ import type { Clock } from '@/services/system';
 export const FIRST_REQUEST_COST = COST_PER_KEY + COST_PER_FETCH;
 
 // Together these are 85% of the server's limit, which leaves the rest for the open screens.
-const CAPACITY = 0.25 * MAX_COST_PER_WINDOW;
+const BUCKET_CAPACITY = 0.25 * MAX_COST_PER_WINDOW;
 const DRAIN_PER_MS = (0.6 * MAX_COST_PER_WINDOW) / RATE_WINDOW_MS;
 
 /** A leaky bucket that estimates how much of the server's rate limit this device has used. */
@@ -39,7 +39,7 @@ export function createRequestBudget(clock: Clock): RequestBudget {
     },
     reserveCost(cost) {
       drainBucket();
-      if (level + reservedCost + cost > CAPACITY) return null;
+      if (level + reservedCost + cost > BUCKET_CAPACITY) return null;
       reservedCost += cost;
       return () => {
         reservedCost -= cost;

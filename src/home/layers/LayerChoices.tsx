@@ -8,7 +8,7 @@ import { LayerPreview } from './LayerPreview';
 
 type Props = { value: OceanLayerId | null; onChange(layerId: OceanLayerId | null): void };
 
-const CHOICES = [...OCEAN_LAYER_IDS, null];
+const LAYER_CHOICES = [...OCEAN_LAYER_IDS, null];
 const SQUARE_GAP = 8;
 
 function LayerChoice({ layerId, value, onChange }: Props & { layerId: OceanLayerId | null }) {
@@ -51,7 +51,7 @@ function LayerChoice({ layerId, value, onChange }: Props & { layerId: OceanLayer
 export function LayerChoices(props: Props) {
   return (
     <View role="radiogroup" aria-label="Ocean layer" style={styles.grid}>
-      {CHOICES.map((layerId) => (
+      {LAYER_CHOICES.map((layerId) => (
         <LayerChoice key={layerId} layerId={layerId} {...props} />
       ))}
     </View>

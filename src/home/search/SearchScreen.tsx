@@ -11,7 +11,7 @@ import { SearchResultRow } from './SearchResultRow';
 import { useOpenSearchResult } from './useOpenSearchResult';
 import { useSearch } from './useSearch';
 
-const INTRODUCTION = 'Find a saved spot or a wreck by name, even with no signal.';
+const EMPTY_QUERY_MESSAGE = 'Find a saved spot or a wreck by name, even with no signal.';
 const NO_MATCH_MESSAGE = 'No saved spot or wreck has that name. Try a part of the name.';
 
 export function SearchScreen() {
@@ -58,7 +58,9 @@ export function SearchScreen() {
       ) : (
         <ScrollBody>
           {!coordinateError && (
-            <Text color="secondaryText">{query.trim() ? NO_MATCH_MESSAGE : INTRODUCTION}</Text>
+            <Text color="secondaryText">
+              {query.trim() ? NO_MATCH_MESSAGE : EMPTY_QUERY_MESSAGE}
+            </Text>
           )}
           <CoordinateExamples />
         </ScrollBody>

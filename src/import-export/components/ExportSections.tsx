@@ -12,7 +12,7 @@ import { hasInitialService } from '../exporting/serviceCsv';
 import { shareExport, type ExportKind } from '../exporting/shareExport';
 import { useAbortSignal } from '../hooks/useAbortSignal';
 
-const ROWS: Record<ExportKind, { title: string; icon: IconName; iconColor: ThemeColor }> = {
+const EXPORT_ROWS: Record<ExportKind, { title: string; icon: IconName; iconColor: ThemeColor }> = {
   spots: { title: 'Spots', icon: 'map-marker', iconColor: 'spots' },
   tracks: { title: 'Tracks', icon: 'map-marker-path', iconColor: 'trips' },
   catches: { title: 'Catches', icon: 'fish', iconColor: 'catches' },
@@ -46,12 +46,12 @@ export function ExportSections() {
   );
 
   function renderRow(kind: ExportKind) {
-    const { title } = ROWS[kind];
+    const { title } = EXPORT_ROWS[kind];
     const hasRecords = counts[kind] > 0;
     const countText = hasRecords ? formatNumber(counts[kind]) : 'None yet';
     return (
       <Row
-        {...ROWS[kind]}
+        {...EXPORT_ROWS[kind]}
         value={countText}
         hasChevron={hasRecords}
         accessibilityLabel={`Export ${title}, ${countText}`}

@@ -14,13 +14,13 @@ import type { SkippedEntry } from '../parsing/waypoints';
 import { truncateText } from '../truncateText';
 import { ImportMap } from './ImportMap';
 
-const GROUPS = [
+const WAYPOINT_GROUPS = [
   { name: 'newSpots', singular: 'new', plural: 'new' },
   { name: 'duplicates', singular: 'duplicate', plural: 'duplicates' },
   { name: 'invalidEntries', singular: 'problem', plural: 'problems' },
 ] as const;
 
-type GroupName = (typeof GROUPS)[number]['name'];
+type GroupName = (typeof WAYPOINT_GROUPS)[number]['name'];
 
 function EntryRow({
   entry,
@@ -60,7 +60,7 @@ type Props = {
 };
 
 export function ImportPreview({ fileName, plan, onImport, onCancel, onChooseFile }: Props) {
-  const options = GROUPS.filter(({ name }) => plan[name].length > 0).map(
+  const options = WAYPOINT_GROUPS.filter(({ name }) => plan[name].length > 0).map(
     ({ name, singular, plural }) => ({
       value: name,
       label: formatCount(plan[name].length, singular, plural),

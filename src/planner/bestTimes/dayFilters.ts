@@ -8,14 +8,14 @@ type DayFilter = { label: string; weekdays?: string[] };
 
 export const ANY_DAY: DayFilter = { label: 'Any day' };
 
-const WEEKEND: DayFilter = { label: 'Weekend', weekdays: ['Sat', 'Sun'] };
+const WEEKEND_FILTER: DayFilter = { label: 'Weekend', weekdays: ['Sat', 'Sun'] };
 
 export function listDayFilters(today: LocalDate): DayFilter[] {
   const singleDays = Array.from({ length: FORECAST_DAY_COUNT }, (_, index) => {
     const weekday = formatWeekday(addDays(today, index));
     return { label: weekday, weekdays: [weekday] };
   });
-  return [ANY_DAY, WEEKEND, ...singleDays];
+  return [ANY_DAY, WEEKEND_FILTER, ...singleDays];
 }
 
 export function filterHoursByDay(

@@ -7,7 +7,7 @@ import { themeSettingState } from './useThemeMode';
 
 type ThemeSetting = typeof themeSettingState.defaultValue;
 
-const OPTIONS: Option<ThemeSetting>[] = [
+const THEME_OPTIONS: Option<ThemeSetting>[] = [
   { value: 'auto', label: 'Auto' },
   { value: 'day', label: 'Day' },
   { value: 'dusk', label: 'Dusk' },
@@ -23,7 +23,7 @@ export function ThemePicker() {
   return (
     <SegmentedControl
       label="Theme"
-      options={OPTIONS}
+      options={THEME_OPTIONS}
       value={preference}
       onChange={changeTheme.run}
     />

@@ -11,12 +11,13 @@ const POSITION_QUALITY_LABELS: Record<PositionQuality, string> = {
   approximate: 'Approximate',
 };
 
-const CAUTION = 'Not for navigation. Wrecks shift and break up, so confirm with your sounder.';
+const CAUTION_MESSAGE =
+  'Not for navigation. Wrecks shift and break up, so confirm with your sounder.';
 
 export function WreckFacts({ wreck }: { wreck: Wreck }) {
   const { positionQuality, yearSunk, type, source } = wreck;
   return (
-    <Section footer={CAUTION}>
+    <Section footer={CAUTION_MESSAGE}>
       <CoordinatesRow position={wreck} />
       <Row
         title="Position quality"

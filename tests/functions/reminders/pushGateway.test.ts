@@ -46,7 +46,7 @@ test.each([302, 404, 503])('HTTP %d rejects with a message that omits the URL', 
   });
 });
 
-test('a webhook that does not answer times out', async () => {
+test('a webhook that does not respond times out', async () => {
   const { url } = await startWebhook(undefined);
   await expect(
     createWebhookPushGateway(url, 200).send('token-1', 'Title', 'Body'),

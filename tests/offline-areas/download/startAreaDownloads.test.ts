@@ -155,7 +155,7 @@ describe('a slow provider', () => {
 });
 
 describe('a failing provider', () => {
-  test('is reported as missing once the attempts are used up', async () => {
+  test('is reported as missing once the attempts are exhausted', async () => {
     setServerStatus('advisories', 'failed');
     await saveArea();
     await advanceTime(10 * MINUTE_MS);

@@ -34,7 +34,7 @@ test('a line shows the value that was read', async () => {
   expect(lines).toEqual(['PASS ERDDAP sst jplMURSST41: sstF 71.6, ageHours 1']);
 });
 
-test('every ERDDAP dataset is requested although the primary ones answer', async () => {
+test('every ERDDAP dataset is requested although the primary ones respond', async () => {
   await runMatchingChecks('ERDDAP');
   const requestedIds = server.requestUrls.flatMap((url) => /(\w+)\.nc\?/.exec(url)?.[1] ?? []);
   expect(requestedIds).toEqual(

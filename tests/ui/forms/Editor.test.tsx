@@ -109,7 +109,7 @@ async function saveAndGetValues(onSave) {
 }
 
 describe('saving', () => {
-  test('a successful save closes the editor without a question', async () => {
+  test('a successful save closes the editor without a confirmation', async () => {
     await openEditor();
     await typeText('Species', 'Snook');
     await pressControl('Save');

@@ -14,10 +14,10 @@ import {
   parseWaterLevel,
 } from './coopsParsers';
 
-const SOURCE = 'NOAA Tides and Currents';
-const ORIGIN = 'https://api.tidesandcurrents.noaa.gov';
-const DATA_URL = `${ORIGIN}/api/prod/datagetter?format=json&time_zone=gmt&units=english&application=Saltmark`;
-const CURRENT_STATIONS_URL = `${ORIGIN}/mdapi/prod/webapi/stations.json?type=currentpredictions&units=english`;
+const SOURCE_NAME = 'NOAA Tides and Currents';
+const PROVIDER_ORIGIN = 'https://api.tidesandcurrents.noaa.gov';
+const DATA_URL = `${PROVIDER_ORIGIN}/api/prod/datagetter?format=json&time_zone=gmt&units=english&application=Saltmark`;
+const CURRENT_STATIONS_URL = `${PROVIDER_ORIGIN}/mdapi/prod/webapi/stations.json?type=currentpredictions&units=english`;
 
 const NO_READING_PATTERN = /No data was found|There is no MLLW/;
 const MAX_GAUGE_OUTAGE_MS = DAY_MS;
@@ -53,7 +53,7 @@ export function createCoopsProviders(httpClient: HttpClient, getTimeMs: () => nu
   );
 
   function createResult<Payload>(payload: Payload, issuedAt = getTimeMs()) {
-    return { source: SOURCE, issuedAt, payload };
+    return { source: SOURCE_NAME, issuedAt, payload };
   }
 
   async function fetchCurrentEvents(stationId: string, period: TimeRange) {

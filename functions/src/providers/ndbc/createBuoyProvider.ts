@@ -13,8 +13,8 @@ import {
   type Measurements,
 } from './ndbcParsers';
 
-const SOURCE = 'NOAA National Data Buoy Center';
-const ORIGIN = 'https://www.ndbc.noaa.gov';
+const SOURCE_NAME = 'NOAA National Data Buoy Center';
+const PROVIDER_ORIGIN = 'https://www.ndbc.noaa.gov';
 const MAX_READING_AGE_MS = 3 * HOUR_MS;
 const LATEST_OBSERVATIONS_MAX_AGE_MS = 10 * MINUTE_MS;
 
@@ -50,16 +50,16 @@ export function createBuoyProvider(
   getTimeMs: () => number,
 ): Provider<'buoys'> {
   async function fetchLatestObservations() {
-    const text = await httpClient.getText(`${ORIGIN}/data/latest_obs/latest_obs.txt`);
+    const text = await httpClient.getText(`${PROVIDER_ORIGIN}/data/latest_obs/latest_obs.txt`);
     return parseLatestObservations(text, getTimeMs() - MAX_READING_AGE_MS);
   }
 
   async function fetchNames() {
-    return parseStationNames(await httpClient.getText(`${ORIGIN}/activestations.xml`));
+    return parseStationNames(await httpClient.getText(`${PROVIDER_ORIGIN}/activestations.xml`));
   }
 
   async function fetchHistory(stationId: string) {
-    const text = await httpClient.getText(`${ORIGIN}/data/realtime2/${stationId}.txt`);
+    const text = await httpClient.getText(`${PROVIDER_ORIGIN}/data/realtime2/${stationId}.txt`);
     return parseStationHistory(text, getTimeMs() - MAX_READING_AGE_MS);
   }
 
@@ -98,6 +98,6 @@ export function createBuoyProvider(
     const payload = await fetchReadings(getBuoyBounds(key));
     const timesMs = payload.flatMap(listMeasurementTimes);
     const issuedAt = timesMs.length > 0 ? Math.max(...timesMs) : getTimeMs();
-    return { source: SOURCE, issuedAt, payload };
+    return { source: SOURCE_NAME, issuedAt, payload };
   }, 'ndbc');
 }

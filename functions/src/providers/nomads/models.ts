@@ -30,7 +30,7 @@ export type ForecastModel = {
   fields: ModelField[];
 };
 
-const SURFACE: Level = { name: 'surface', type: 1 };
+const SURFACE_LEVEL: Level = { name: 'surface', type: 1 };
 const WIND_LEVEL: Level = { name: '10_m_above_ground', type: 103 };
 
 export const FORECAST_MODELS: ForecastModel[] = [
@@ -47,11 +47,11 @@ export const FORECAST_MODELS: ForecastModel[] = [
         variable: 'waveHeightFt',
         name: 'HTSGW',
         parameterId: '10.0.3',
-        level: SURFACE,
+        level: SURFACE_LEVEL,
         convertValue: convertMetersToFeet,
       },
-      { variable: 'wavePeriodS', name: 'PERPW', parameterId: '10.0.11', level: SURFACE },
-      { variable: 'waveFromDeg', name: 'DIRPW', parameterId: '10.0.10', level: SURFACE },
+      { variable: 'wavePeriodS', name: 'PERPW', parameterId: '10.0.11', level: SURFACE_LEVEL },
+      { variable: 'waveFromDeg', name: 'DIRPW', parameterId: '10.0.10', level: SURFACE_LEVEL },
     ],
   },
   {
@@ -80,7 +80,7 @@ export const FORECAST_MODELS: ForecastModel[] = [
         variable: 'gustKt',
         name: 'GUST',
         parameterId: '0.2.22',
-        level: SURFACE,
+        level: SURFACE_LEVEL,
         convertValue: convertMetersPerSecondToKnots,
       },
       {

@@ -12,8 +12,8 @@ import {
 } from './nwsParsers';
 import { listProductPaths } from './productPaths';
 
-const SOURCE = 'National Weather Service';
-const ORIGIN = 'https://api.weather.gov';
+const SOURCE_NAME = 'National Weather Service';
+const PROVIDER_ORIGIN = 'https://api.weather.gov';
 
 // Docks, some bays and points that round onto land are in no zone; their surroundings are probed.
 const PROBE_DISTANCES_DEG = [0.05, 0.1, 0.2];
@@ -80,28 +80,31 @@ async function fetchForecast(
     const remarksName = periods.length > 0 ? 'REMARKS' : 'FORECAST';
     if (remarks.length > 0) periods.push({ name: remarksName, text: remarks.join(' ') });
     if (periods.length === 0) continue;
-    return { source: SOURCE, issuedAt, payload: { zoneName: zone.name, headlines, periods } };
+    return { source: SOURCE_NAME, issuedAt, payload: { zoneName: zone.name, headlines, periods } };
   }
   throw new Error(`No NWS product contains a forecast for zone ${zoneId}`);
 }
 
 export function createNwsProviders(httpClient: HttpClient, getTimeMs: () => number) {
   function createPathFetcher(signal?: AbortSignal): FetchPath {
-    return (path) => httpClient.getJson(ORIGIN + path, signal);
+    return (path) => httpClient.getJson(PROVIDER_ORIGIN + path, signal);
   }
 
   return {
     marineZone: createProvider<'marineZone'>(async ({ latTenths, lonTenths }, signal) => {
       const position = { lat: latTenths / 10, lon: lonTenths / 10 };
       const payload = await fetchZone(createPathFetcher(signal), position);
-      return { source: SOURCE, issuedAt: getTimeMs(), payload };
+      return { source: SOURCE_NAME, issuedAt: getTimeMs(), payload };
     }),
     marineForecast: createProvider<'marineForecast'>(({ zoneId }, signal) =>
       fetchForecast(createPathFetcher(signal), zoneId),
     ),
     advisories: createProvider<'advisories'>(async ({ zoneId }, signal) => {
-      const body = await httpClient.getJson(`${ORIGIN}/alerts/active?zone=${zoneId}`, signal);
-      return { source: SOURCE, issuedAt: getTimeMs(), payload: parseAdvisories(body) };
+      const body = await httpClient.getJson(
+        `${PROVIDER_ORIGIN}/alerts/active?zone=${zoneId}`,
+        signal,
+      );
+      return { source: SOURCE_NAME, issuedAt: getTimeMs(), payload: parseAdvisories(body) };
     }),
   };
 }

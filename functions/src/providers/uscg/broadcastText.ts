@@ -1,8 +1,11 @@
 import type { NoticeKind } from '@domain/notices/notice';
 
-const REFERENCE = String.raw`(?:SEC )?[A-Z][A-Z0-9-]* BNM \d+-\d\d`;
-const TITLE_REFERENCE_PATTERN = new RegExp(`(${REFERENCE})(?: UPDATE-\\d+)?$`);
-const LISTED_REFERENCE_PATTERN = new RegExp(`${REFERENCE}(?=(?: UPDATE-\\d+)? DTG)`, 'g');
+const REFERENCE_EXPRESSION = String.raw`(?:SEC )?[A-Z][A-Z0-9-]* BNM \d+-\d\d`;
+const TITLE_REFERENCE_PATTERN = new RegExp(`(${REFERENCE_EXPRESSION})(?: UPDATE-\\d+)?$`);
+const LISTED_REFERENCE_PATTERN = new RegExp(
+  `${REFERENCE_EXPRESSION}(?=(?: UPDATE-\\d+)? DTG)`,
+  'g',
+);
 const MESSAGE_TYPE_PATTERN = /^(SAFETY|URGENT|SCHEDULED|UPDATE|CANCELLATION)(?: - MULTIPLE)? ?\//;
 const EXPIRY_PATTERN = /CANCEL AT\s*\/\/\s*(\d\d)(\d\d)(\d\d)Z ([A-Z]{3}) (\d\d)/;
 
@@ -20,7 +23,7 @@ const KIND_PATTERNS: [NoticeKind, RegExp][] = [
 
 type BroadcastTitle = { messageType?: string; area: string; kind: NoticeKind; reference?: string };
 
-/** Parses `TYPE/AREA/SUBJECT/REFERENCE`. A title in any other form is returned as the `area`. */
+/** Parses `TYPE/AREA/SUBJECT/REFERENCE_EXPRESSION`. A title in any other form is returned as the `area`. */
 export function parseBroadcastTitle(title: string): BroadcastTitle {
   const messageType = MESSAGE_TYPE_PATTERN.exec(title)?.[1];
   const reference = TITLE_REFERENCE_PATTERN.exec(title)?.[1];

@@ -15,7 +15,7 @@ import {
 import { PanelText } from './PanelText';
 import { StepSlider } from './StepSlider';
 
-const LIMITS = [
+const LIMIT_SLIDERS = [
   { limit: 'min', label: 'Coolest' },
   { limit: 'max', label: 'Warmest' },
 ] as const;
@@ -36,7 +36,7 @@ export function SstRangeControls({ view }: { view: LayerView }) {
 
   return (
     <View>
-      {LIMITS.map(({ limit, label }) => (
+      {LIMIT_SLIDERS.map(({ limit, label }) => (
         <View key={limit} style={styles.row}>
           <View aria-hidden style={styles.reading}>
             <PanelText variant="axis">{label}</PanelText>

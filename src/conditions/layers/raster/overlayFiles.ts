@@ -1,7 +1,7 @@
 import type { AppStore } from '@/store/appStore';
 import { defineFeatureState } from '@/store/featureState';
 
-const DIRECTORY = 'overlays';
+const OVERLAY_DIRECTORY = 'overlays';
 
 // The map reads a file some time after it is mounted, so the few latest files are kept.
 const MAX_FILE_COUNT = 8;
@@ -13,7 +13,7 @@ function removePath({ services }: AppStore, path: string): Promise<void> {
 }
 
 const getOverlayFiles = defineFeatureState((store) => ({
-  previousLaunchCleanup: removePath(store, DIRECTORY),
+  previousLaunchCleanup: removePath(store, OVERLAY_DIRECTORY),
   paths: [] as string[],
 }));
 
@@ -23,7 +23,7 @@ export async function writeOverlayFile(store: AppStore, png: Uint8Array): Promis
   const { previousLaunchCleanup, paths } = getOverlayFiles(store);
   await previousLaunchCleanup;
 
-  const path = `${DIRECTORY}/${ids.createId()}.png`;
+  const path = `${OVERLAY_DIRECTORY}/${ids.createId()}.png`;
   await cacheFiles.writeBytes(path, png);
   paths.push(path);
   if (paths.length > MAX_FILE_COUNT) await removePath(store, paths.shift()!);

@@ -10,7 +10,7 @@ import type { BestTimes } from '../hooks/useBestTimes';
 import { listNoWindowReasons } from '../windowText';
 import { WindowRow } from './WindowRow';
 
-const GUIDANCE =
+const FOOTER_MESSAGE =
   'Wind and seas are the highest in each window. A guide only: forecasts change, and an advisory can still be issued for any day. Check again before you leave.';
 
 type Props = {
@@ -57,7 +57,7 @@ export function WindowsSection({ bestTimes, forecast, position, spotId }: Props)
     <Section
       title="Best windows"
       variant="plain"
-      footer={windows.length > 0 ? GUIDANCE : undefined}
+      footer={windows.length > 0 ? FOOTER_MESSAGE : undefined}
     >
       {hasForecast && <DayChips bestTimes={bestTimes} />}
       <Section>

@@ -93,7 +93,7 @@ test('a cancelled feature is left out', async () => {
 test.each([
   ['HTTP 404', { status: 404 }],
   ['a non-JSON body', { body: '<html></html>' }],
-])('a line file that answers with %s is unpublished', async (_description, reply) => {
+])('a line file that responds with %s is unpublished', async (_description, reply) => {
   server.setResponse('safeZoneLine_1', reply);
 
   expect(await fetchFeed('safeZoneLine_')).toBeNull();

@@ -4,19 +4,19 @@ import { Text } from '@/ui/Text';
 import { LightMark, SolunarMark, StatusMark, TideMark } from './marks';
 
 const SWATCH_SIZE = 14;
-const BOX = { y: 0, width: SWATCH_SIZE, height: SWATCH_SIZE };
+const SWATCH_BOX = { y: 0, width: SWATCH_SIZE, height: SWATCH_SIZE };
 const CENTER_X = SWATCH_SIZE / 2;
 
 const MARKS_BY_LABEL = {
-  'In limits': <StatusMark status="withinLimits" box={BOX} />,
-  'Over a limit': <StatusMark status="overLimit" box={BOX} />,
-  Advisory: <StatusMark status="advisory" box={BOX} />,
-  'Tide in': <TideMark kind="incoming" box={BOX} x={CENTER_X} />,
-  'Major period': <SolunarMark kind="major" box={BOX} x={CENTER_X} />,
-  'No forecast': <StatusMark status="noForecast" box={BOX} />,
-  'Tide out': <TideMark kind="outgoing" box={BOX} x={CENTER_X} />,
-  'Minor period': <SolunarMark kind="minor" box={BOX} x={CENTER_X} />,
-  'Dawn, dusk': <LightMark light="dawn" box={BOX} />,
+  'In limits': <StatusMark status="withinLimits" box={SWATCH_BOX} />,
+  'Over a limit': <StatusMark status="overLimit" box={SWATCH_BOX} />,
+  Advisory: <StatusMark status="advisory" box={SWATCH_BOX} />,
+  'Tide in': <TideMark kind="incoming" box={SWATCH_BOX} x={CENTER_X} />,
+  'Major period': <SolunarMark kind="major" box={SWATCH_BOX} x={CENTER_X} />,
+  'No forecast': <StatusMark status="noForecast" box={SWATCH_BOX} />,
+  'Tide out': <TideMark kind="outgoing" box={SWATCH_BOX} x={CENTER_X} />,
+  'Minor period': <SolunarMark kind="minor" box={SWATCH_BOX} x={CENTER_X} />,
+  'Dawn, dusk': <LightMark light="dawn" box={SWATCH_BOX} />,
 };
 
 export function ChartLegend() {
