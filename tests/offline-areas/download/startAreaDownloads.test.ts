@@ -252,7 +252,7 @@ describe('an interrupted download', () => {
   });
 
   test.each(['unavailable', 'unauthenticated'])(
-    'does not use up its attempts while requests fail as %s',
+    'does not exhaust its attempts while requests fail as %s',
     async (errorKind) => {
       server.error = new RemoteError(errorKind, 'Request failed');
       await saveArea();

@@ -23,7 +23,7 @@ const KIND_PATTERNS: [NoticeKind, RegExp][] = [
 
 type BroadcastTitle = { messageType?: string; area: string; kind: NoticeKind; reference?: string };
 
-/** Parses `TYPE/AREA/SUBJECT/REFERENCE_EXPRESSION`. A title in any other form is returned as the `area`. */
+/** Parses `TYPE/AREA/SUBJECT/REFERENCE`. A title in any other form is returned as the `area`. */
 export function parseBroadcastTitle(title: string): BroadcastTitle {
   const messageType = MESSAGE_TYPE_PATTERN.exec(title)?.[1];
   const reference = TITLE_REFERENCE_PATTERN.exec(title)?.[1];
