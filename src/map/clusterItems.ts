@@ -4,6 +4,9 @@ import { isInBounds, type Position } from '@domain/geo';
 import type { MapRegion } from '@/services/mapView';
 import { getRegionBounds, getRegionZoom } from './regions';
 
+// A map stays smooth with about 150 markers, shared by three layers and the current stations.
+export const DEFAULT_MAX_MARKER_COUNT = 45;
+
 export type MapItem = Position & { id: string };
 
 /** One marker: a single item, or several near `position`. */

@@ -2,12 +2,9 @@ import { useMemo } from 'react';
 import { formatNumber } from '@domain/text/numberText';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import type { ThemeColor } from '@/ui/theme/themes';
-import { clusterItems, type MapItem } from '../clusterItems';
+import { clusterItems, DEFAULT_MAX_MARKER_COUNT, type MapItem } from '../clusterItems';
 import type { MarkerChoice, MarkerGlyph, MarkerGroup } from '../markerGroups';
 import { useMapRegion } from './useMapRegion';
-
-// A map stays smooth with about 150 markers, shared by three layers and the current stations.
-const DEFAULT_MAX_MARKER_COUNT = 45;
 
 type ItemDescription = Partial<MarkerGlyph> & {
   label: string;
