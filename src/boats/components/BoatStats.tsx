@@ -13,7 +13,7 @@ function describeRange({ fuelCapacityGal }: Boat, fillUpCount: number): string {
   if (fillUpCount === 0) return 'Log a trip’s distance and fuel to see economy and range.';
   if (fuelCapacityGal === undefined) return 'Add the boat’s fuel capacity to see its range.';
   const fillUpsText = fillUpCount === 1 ? 'fill-up' : `${fillUpCount} fill-ups`;
-  return `ValueRange is the total distance on a full tank, keeping one-third in reserve, based on your last ${fillUpsText}. Seas and load can cut it.`;
+  return `Range is the total distance on a full tank, keeping one-third in reserve, based on your last ${fillUpsText}. Seas and load can cut it.`;
 }
 
 export function BoatStats({ boat, fillUps }: { boat: Boat; fillUps: readonly FillUp[] }) {
