@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import { formatNumber } from '@domain/text/numberText';
 import { Text } from '../Text';
 import type { ThemeColor } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 
-const BAR_HEIGHT = 18;
 const VALUE_CHARACTER_WIDTH = 10;
 
 export type ChartBar = {
@@ -46,18 +44,18 @@ export function BarChart({ accessibilityLabel, bars, color = 'action' }: Props) 
           <Text variant="caption" color="text" style={styles.label}>
             {bar.label}
           </Text>
-          <View style={styles.bar}>
-            <Svg width="100%" height={BAR_HEIGHT}>
-              <Rect width="100%" height={BAR_HEIGHT} rx={4} fill={colors.fill} />
-              {bar.value > 0 && (
-                <Rect
-                  width={`${(bar.value / maxValue) * 100}%`}
-                  height={BAR_HEIGHT}
-                  rx={4}
-                  fill={colors[bar.color ?? color]}
-                />
-              )}
-            </Svg>
+          <View style={[styles.track, { backgroundColor: colors.fill }]}>
+            {bar.value > 0 && (
+              <View
+                style={[
+                  styles.bar,
+                  {
+                    width: `${(bar.value / maxValue) * 100}%`,
+                    backgroundColor: colors[bar.color ?? color],
+                  },
+                ]}
+              />
+            )}
           </View>
           <Text variant="label" align="right" style={{ minWidth: valueWidth }}>
             {getValueLabel(bar)}
@@ -72,5 +70,6 @@ const styles = StyleSheet.create({
   chart: { gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   label: { width: '38%' },
-  bar: { flex: 1 },
+  track: { flex: 1, height: 18, borderRadius: 4 },
+  bar: { height: '100%', borderRadius: 4 },
 });
