@@ -26,6 +26,14 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
   background-color: light-dark(#fff, #000) !important;
 }
 
+/* The track of a switch encloses its thumb, as on iOS. */
+div:has(> input[role='switch']) > div:first-child {
+  inset: -3px;
+  width: auto;
+  height: auto;
+  border-radius: 13px !important;
+}
+
 /* A phone's alerts follow the app's color scheme. */
 html[style*='dark'] [data-testid='dialog'] {
   filter: invert(0.88) hue-rotate(180deg);

@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { Platform, Switch } from 'react-native';
 import { Row, type RowProps } from './Row';
 import { useTheme } from './theme/useTheme';
 
@@ -10,6 +10,11 @@ type Props = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor' | 'isDis
 export function SwitchRow({ isOn, onChange, ...rowProps }: Props) {
   const { colors, isDark } = useTheme();
   const offThumbColor = isDark ? colors.secondaryText : colors.grouped;
+  // Android's thumb is larger than its track, so it must contrast with the card as well.
+  const onColors =
+    Platform.OS === 'android'
+      ? { thumb: colors.action, track: `${colors.action}80` }
+      : { thumb: colors.onAccent, track: colors.action };
   return (
     <Row
       {...rowProps}
@@ -20,8 +25,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: Props) {
           value={isOn}
           disabled={rowProps.isDisabled}
           onValueChange={onChange}
-          thumbColor={isOn ? colors.onAccent : offThumbColor}
-          trackColor={{ true: colors.action, false: colors.divider }}
+          thumbColor={isOn ? onColors.thumb : offThumbColor}
+          trackColor={{ true: onColors.track, false: colors.divider }}
           ios_backgroundColor={colors.divider}
         />
       }
