@@ -5,6 +5,7 @@ import { useIsDisclaimerAccepted } from '@/account/disclaimer';
 import { startPushUnregistration } from '@/account/pushRegistration';
 import { restoreSession, useSession } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
+import { CenteredPage } from '@/ui/CenteredPage';
 import { ErrorState } from '@/ui/States';
 import { useThemeMode } from '@/ui/theme/useThemeMode';
 import { UiProvider } from '@/ui/UiProvider';
@@ -45,11 +46,13 @@ export default function RootLayout() {
   return (
     <UiProvider mode={themeMode}>
       {status === 'failed' ? (
-        <ErrorState
-          title="Couldn’t open your records"
-          message="Nothing has been deleted. Free some space on this phone, then try again."
-          onRetry={() => restoreSession(store)}
-        />
+        <CenteredPage>
+          <ErrorState
+            title="Couldn’t open your records"
+            message="Nothing has been deleted. Free some space on this phone, then try again."
+            onRetry={() => restoreSession(store)}
+          />
+        </CenteredPage>
       ) : (
         <RootStack />
       )}

@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
+import { CenteredPage } from './CenteredPage';
 import { ErrorState } from './States';
 import { Text } from './Text';
 import { THEMES } from './theme/themes';
@@ -10,10 +11,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps) {
   const theme = useColorScheme() === 'dark' ? THEMES.dusk : THEMES.day;
   return (
     <ThemeContext value={theme}>
-      <ScrollView
-        style={{ backgroundColor: theme.colors.page }}
-        contentContainerStyle={styles.content}
-      >
+      <CenteredPage>
         <ErrorState
           title="Something went wrong"
           message="Everything you saved is still on this phone. If this keeps happening, close Saltmark and open it again."
@@ -22,11 +20,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps) {
         <Text selectable variant="caption" color="tertiaryText" align="center">
           {error.message}
         </Text>
-      </ScrollView>
+      </CenteredPage>
     </ThemeContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 64 },
-});
