@@ -30,7 +30,7 @@ function ItemEditor({ item }: { item: ChecklistItem }) {
       }}
     >
       <Section
-        footer={`For flares, extinguishers, registration or a license. The item is flagged from ${EXPIRY_WARNING_DAYS} days before.`}
+        footer={`For flares, extinguishers, registration or a license. The item is flagged ${EXPIRY_WARNING_DAYS} days before it expires.`}
       >
         <TextField
           editor={editor}

@@ -16,8 +16,8 @@ const EXPORT_ROWS: Record<ExportKind, { title: string; icon: IconName; iconColor
   spots: { title: 'Spots', icon: 'map-marker', iconColor: 'spots' },
   tracks: { title: 'Tracks', icon: 'map-marker-path', iconColor: 'trips' },
   catches: { title: 'Catches', icon: 'fish', iconColor: 'catches' },
-  trips: { title: 'Trips and Fuel', icon: 'gas-station', iconColor: 'trips' },
-  service: { title: 'Service History', icon: 'wrench', iconColor: 'service' },
+  trips: { title: 'Trips and fuel', icon: 'gas-station', iconColor: 'trips' },
+  service: { title: 'Service history', icon: 'wrench', iconColor: 'service' },
 };
 
 function useExportCounts(): Record<ExportKind, number> {

@@ -38,7 +38,7 @@ export function ImportExportScreen() {
       return (
         <Sheet title="Import and Export">
           <ScrollBody>
-            <Section title="Import Waypoints" variant="padded">
+            <Section title="Import waypoints" variant="padded">
               <Text variant="caption">
                 Choose a GPX file from your plotter or another app, or a CSV list, up to{' '}
                 {MAX_FILE_SIZE_MB} MB. You’ll see a preview before anything is saved.

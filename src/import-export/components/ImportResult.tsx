@@ -17,7 +17,7 @@ function describeSkippedEntries({ duplicates, invalidEntries }: ImportPlan): str
     duplicates.length > 0 && formatCount(duplicates.length, 'duplicate'),
     invalidEntries.length > 0 && `${formatCount(invalidEntries.length, 'waypoint')} with a problem`,
   ].filter(Boolean);
-  return counts.length > 0 ? `Skipped ${counts.join(' and ')}.` : 'No waypoint was skipped.';
+  return counts.length > 0 ? `Skipped ${counts.join(' and ')}.` : 'No waypoints were skipped.';
 }
 
 type Props = {

@@ -23,7 +23,7 @@ export function LastDoneSection({ editor, boat, footer }: Props) {
 
   return (
     <Section
-      title="Last Done"
+      title="Last done"
       footer={footer}
       action={{ label: 'Just Done', onPress: setDoneToday }}
     >

@@ -77,7 +77,7 @@ function NewRecordEditor({ entry: { item, engineHours } }: { entry: ScheduleEntr
       <RecordFields editor={editor} />
       {relatedEntries.length > 0 && (
         <TaskSwitches
-          title="Also Done"
+          title="Also done"
           footer="These get the same date and hours. The cost is counted once."
           tasks={relatedEntries.map((entry) => ({
             id: entry.item.id,

@@ -35,7 +35,7 @@ export function EfficiencyChart({ fillUps }: { fillUps: readonly FillUp[] }) {
   const tickStep = Math.ceil(points.length / MAX_TICK_COUNT);
 
   return (
-    <Section title="Efficiency by Fill-Up" variant="padded">
+    <Section title="Efficiency by fill-up" variant="padded">
       <SegmentedControl
         label="Efficiency measure"
         options={QUANTITIES.map((value) => ({ value, label: getUnitSymbol(value, units) }))}

@@ -35,7 +35,7 @@ function useDraftTrip(editor: TripEditorState): FuelTrip {
 function CoverageQuestion({ editor, tripCount }: { editor: TripEditorState; tripCount: number }) {
   const coverage = useFieldValue(editor, 'fuelCoverage');
   return (
-    <Section title="What Does This Fuel Cover?">
+    <Section title="What does this fuel cover?">
       <FieldFrame editor={editor} name="fuelCoverage" invalidMessage="Choose what this fuel covers">
         <Row
           title="All trips since the last fill-up"

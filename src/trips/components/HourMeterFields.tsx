@@ -21,7 +21,7 @@ export function HourMeterFields({ editor, otherTrips }: Props) {
 
   return (
     <>
-      <Section title="Hour Meter">
+      <Section title="Hour meter">
         <NumberField editor={editor} name="startHours" label="Start hours" quantity="engineHours" />
         <NumberField editor={editor} name="endHours" label="End hours" quantity="engineHours" />
       </Section>
