@@ -44,6 +44,7 @@ export function SyncScreen() {
   const uploadCounts = useUploadCounts();
   const nowMs = useNow();
   const { failure, lastSyncedAt, rejectedRecords, unreadableCount } = status;
+  const isSignInExpired = failure === 'signInExpired';
   const timeZone = store.services.clock.getTimeZone();
   const hiddenRowCount = rejectedRecords.length - MAX_REJECTED_ROW_COUNT;
   const sync = useAction('Couldn’t sync', async () => {
@@ -57,6 +58,12 @@ export function SyncScreen() {
           <Banner
             severity={failure === 'offline' ? 'info' : 'warning'}
             message={FAILURE_MESSAGES[failure]}
+          />
+        )}
+        {isSignInExpired && (
+          <ReauthenticationForm
+            submitLabel="Sign In Again"
+            onSubmit={(credential) => renewSignIn(store, credential)}
           />
         )}
         {unreadableCount > 0 && (
@@ -75,12 +82,7 @@ export function SyncScreen() {
             value={lastSyncedAt === null ? 'Never' : formatDateTime(lastSyncedAt, timeZone, nowMs)}
           />
         </Section>
-        {failure === 'signInExpired' ? (
-          <ReauthenticationForm
-            submitLabel="Sign In Again"
-            onSubmit={(credential) => renewSignIn(store, credential)}
-          />
-        ) : (
+        {!isSignInExpired && (
           <Button label="Sync Now" icon="sync" isPending={status.isSyncing} onPress={sync.run} />
         )}
         {rejectedRecords.length > 0 && (
