@@ -6,12 +6,15 @@ import { useTheme } from '@/ui/theme/useTheme';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen() {
-  const { colors } = useTheme();
+  const { colors, mode } = useTheme();
   return (
     <SafeAreaView edges={['top']} style={[styles.screen, { backgroundColor: colors.page }]}>
       <FormBody contentStyle={styles.content}>
         <View style={styles.brand}>
-          <Image source={require('@assets/brand/icon.png')} style={styles.icon} aria-hidden />
+          {/* The icon is blue and white; the night theme has only reds and ambers. */}
+          {mode !== 'night' && (
+            <Image source={require('@assets/brand/icon.png')} style={styles.icon} aria-hidden />
+          )}
           <Text role="heading" variant="display">
             Saltmark
           </Text>
