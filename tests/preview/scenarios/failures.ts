@@ -1,0 +1,18 @@
+export async function captureEmpty(app) {
+  await app.signIn();
+  await app.openRoute('/unknown-route');
+  await app.captureScreen('failures-invalid-link');
+  await app.pressButton('Close');
+  await app.openRoute('/trips/detail?id=deleted-trip');
+  await app.captureScreen('failures-missing-record');
+  await app.pressButton('Close');
+
+  // Ends the Firebase session while the app's session stays open, as a revoked token does.
+  await app.page.evaluate(() => window.preview.services.auth.signOut());
+  await app.openRoute('/settings/sync');
+  await app.pressButton('Sync Now');
+  await app.page.getByRole('button', { name: 'Sign In Again' }).waitFor();
+  await app.captureScreen('failures-expired-sign-in-form');
+  await app.pressButton('Close');
+  await app.captureScreen('failures-expired-sign-in-card');
+}
