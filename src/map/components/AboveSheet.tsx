@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
+import { useWindowDimensions, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
@@ -21,9 +21,5 @@ export function AboveSheet({ style, ...viewProps }: ViewProps) {
     [offset],
   );
 
-  return <Animated.View {...viewProps} style={[styles.container, style, offsetStyle]} />;
+  return <Animated.View {...viewProps} pointerEvents="box-none" style={[style, offsetStyle]} />;
 }
-
-const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
-});
