@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { clampNumber } from '@domain/numbers';
 import { Text } from '../Text';
 import type { ChartPoint } from './chartGeometry';
 import {
   LABEL_HEIGHT,
+  moveLabelOffLine,
   positionLabel,
   removeOverlappingLabels,
   type ChartLabel,
@@ -35,8 +37,9 @@ function createLabels({ plot, xTicks, markers, nowX }: Props): ChartLabel[] {
   const xLabels = xTicks.map(({ x, label }) => positionBelow(label, x, bottom));
   const markerLabels = markers.flatMap(({ x, y, label, isLabelBelow }): ChartLabel[] => {
     if (!label) return [];
-    const box = (isLabelBelow ? positionBelow : positionAbove)(label, x, scaleY(y));
-    return [{ ...box, left: Math.max(box.left, left), color: 'text' }];
+    const centeredBox = (isLabelBelow ? positionBelow : positionAbove)(label, x, scaleY(y));
+    const box = nowX === undefined ? centeredBox : moveLabelOffLine(centeredBox, scaleX(nowX));
+    return [{ ...box, left: clampNumber(box.left, left, chartWidth - box.width), color: 'text' }];
   });
   const labels = [
     ...yLabels,

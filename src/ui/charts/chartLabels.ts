@@ -28,6 +28,13 @@ export function positionLabel(
   return { text, top, width, left: clampNumber(centerX - width / 2, 0, chartWidth - width) };
 }
 
+/** Moves `label` to the nearer side of a vertical line at `lineX`, if the line crosses it. */
+export function moveLabelOffLine(label: ChartLabel, lineX: number): ChartLabel {
+  const { left, width } = label;
+  if (lineX <= left || lineX >= left + width) return label;
+  return { ...label, left: lineX > left + width / 2 ? lineX - width : lineX };
+}
+
 function isOverlapping(first: ChartLabel, second: ChartLabel): boolean {
   return (
     Math.abs(first.top - second.top) < LABEL_HEIGHT &&
