@@ -10,7 +10,7 @@ const CAMERA_TOLERANCE = 0.003;
 export function parseTypedPosition(text: string): Position {
   const position = parseCoordinatePair(text);
   if (!position) {
-    throw new InputError('Enter a latitude and a longitude, such as 27 35.5 N, 82 48.2 W.');
+    throw new InputError('Enter a latitude and a longitude, such as\n27 35.5 N, 82 48.2 W.');
   }
   if (position.isLonUnsigned) throw new InputError('Add E or W to the longitude.');
   return { lat: position.lat, lon: position.lon };

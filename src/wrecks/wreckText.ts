@@ -1,14 +1,14 @@
+import { joinText } from '@domain/text/joinText';
 import { formatQuantity, type UnitSystem } from '@domain/units';
 import type { Wreck } from '@domain/wrecks';
 
-/** Returns the known facts in one line: "Tugboat · Sunk 1987 · 80 ft to seabed". */
+/** Returns the known facts, such as "Tugboat · Sunk 1987", then each depth on its own line. */
 export function summarizeWreck(wreck: Wreck, units: UnitSystem): string {
   const { type, yearSunk, leastDepthFt, seabedDepthFt } = wreck;
-  const facts = [
-    type,
-    yearSunk && `Sunk ${yearSunk}`,
-    leastDepthFt && `${formatQuantity('depth', leastDepthFt, units)} over wreck`,
-    seabedDepthFt && `${formatQuantity('depth', seabedDepthFt, units)} to seabed`,
+  const lines = [
+    joinText([type, !!yearSunk && `Sunk ${yearSunk}`]),
+    !!leastDepthFt && `${formatQuantity('depth', leastDepthFt, units)} over wreck`,
+    !!seabedDepthFt && `${formatQuantity('depth', seabedDepthFt, units)} to seabed`,
   ];
-  return facts.filter(Boolean).join(' · ');
+  return joinText(lines, '\n');
 }

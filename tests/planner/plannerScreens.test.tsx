@@ -90,7 +90,7 @@ function findWindowButtons() {
 
 async function planBestWindow() {
   await screen.findByText('No marine advisories');
-  await screen.findAllByText(/(incoming|outgoing) tide/);
+  await screen.findAllByText(/(Incoming|Outgoing) tide/);
   fireEvent.press((await findWindowButtons())[0]);
 }
 

@@ -15,7 +15,7 @@ test("the spot has the wreck's name and position, and its facts as a note", asyn
   await saveWreckAsSpot(store, buildWreck(facts));
 
   expect(getRecords(store, 'spots')).toMatchObject([
-    { name: 'Gray Tern', lat: 27.5, lon: -83, note: 'Tugboat · Sunk 1987 · 80 ft to seabed' },
+    { name: 'Gray Tern', lat: 27.5, lon: -83, note: 'Tugboat · Sunk 1987\n80 ft to seabed' },
   ]);
 });
 

@@ -43,15 +43,15 @@ export const CatchRow = memo(function CatchRow({
 }) {
   const { clock } = useServices();
   const { units } = useUnits();
+  const timeText = joinText([
+    hasDate && formatDate(getCatchDate(catchRecord)),
+    formatCatchTime(catchRecord, clock.getTimeZone()),
+  ]);
   return (
     <Row
       leading={<CatchThumbnail catchRecord={catchRecord} />}
       title={catchRecord.species}
-      subtitle={joinText([
-        hasDate && formatDate(getCatchDate(catchRecord)),
-        formatCatchTime(catchRecord, clock.getTimeZone()),
-        catchRecord.bait,
-      ])}
+      subtitle={joinText([timeText, catchRecord.bait], hasDate ? '\n' : ' · ')}
       value={describeSize(catchRecord, units, '\n')}
       onPress={() => openCatch(catchRecord)}
     >

@@ -7,7 +7,7 @@ export function NoCatches() {
       icon="fish"
       color="catches"
       title="No catches yet"
-      message="Add one here, or tap the fish on the map when you land one. Both work with no signal."
+      message="Add one here, or tap the fish on the map when you land one. Both work offline."
       action={{ label: 'Add Catch', onPress: openNewCatch }}
     />
   );

@@ -66,7 +66,12 @@ export function SpotDetailScreen(params: SelectionParams) {
           <CoordinatesRow position={position} />
         </Section>
         {spot && (
-          <Button label="Delete spot" variant="destructive" onPress={() => deletion.run(spot)} />
+          <Button
+            label="Delete spot"
+            icon="trash-can-outline"
+            variant="destructive"
+            onPress={() => deletion.run(spot)}
+          />
         )}
       </ScrollBody>
     </Sheet>

@@ -53,7 +53,7 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
       <ButtonRow>
         <Button label="Save spot" icon="map-marker-plus" onPress={openSpotEditor} />
         <Button
-          label="Spot Detail"
+          label="Conditions"
           icon="waves"
           variant="secondary"
           onPress={() => openMapDetail({ pathname: '/conditions', ...position })}

@@ -44,7 +44,7 @@ export function NearbyCatchesSection({ position: { lat, lon } }: { position: Pos
       ))}
       {catches.length > rowCount && (
         <Row
-          title="Show More"
+          title="Show more catches"
           titleColor="action"
           onPress={() => setRowCount(rowCount + ADDITIONAL_ROW_COUNT)}
         />

@@ -8,6 +8,8 @@ import { getWindColor } from '../severityColors';
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_HEIGHT = 34;
 const FULL_SCALE_KT = 25;
+// The night theme's action and warning colors are similar, so light wind is also dimmer.
+const LIGHT_WIND_OPACITY = 0.65;
 
 type Props = { steps: ForecastStep[]; timeZone: string };
 
@@ -24,8 +26,12 @@ export function WindBars({ steps, timeZone }: Props) {
       {speedsKt.map((speedKt, index) => {
         const color = speedKt === undefined ? 'divider' : (getWindColor(speedKt) ?? 'action');
         const height = Math.min((speedKt ?? 0) / FULL_SCALE_KT, 1) * MAX_BAR_HEIGHT;
+        const opacity = color === 'action' ? LIGHT_WIND_OPACITY : 1;
         return (
-          <View key={index} style={[styles.bar, { height, backgroundColor: colors[color] }]} />
+          <View
+            key={index}
+            style={[styles.bar, { height, opacity, backgroundColor: colors[color] }]}
+          />
         );
       })}
     </View>

@@ -46,8 +46,8 @@ export function AdvisoryLine({ zoneConditions, time }: Props) {
   if (advisory) {
     const otherCount = advisories.length - 1;
     const detail = joinText([
-      zoneNote,
       listPeriodTexts(advisory, time)[0],
+      zoneNote,
       otherCount > 0 && `${otherCount} more`,
       !isCurrent && 'may have changed',
     ]);

@@ -17,6 +17,10 @@ import { RankBadge } from './RankBadge';
 
 type Props = { window: FishingWindow; rank: number; context: WindowContext };
 
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function WindowRow({ window, rank, context }: Props) {
   const { units } = useUnits();
   const { isPlanned, planWindow } = useWindowPlan(window, context);
@@ -25,7 +29,10 @@ export function WindowRow({ window, rank, context }: Props) {
     <Row
       leading={<RankBadge rank={rank} style={styles.rank} />}
       title={timeText}
-      subtitle={joinText([describeActivity(window), describeWeather(window, units)], '\n')}
+      subtitle={joinText(
+        [capitalizeText(describeActivity(window)), describeWeather(window, units)],
+        '\n',
+      )}
       trailing={
         <Button
           variant="secondary"
@@ -44,5 +51,6 @@ export function WindowRow({ window, rank, context }: Props) {
 
 const styles = StyleSheet.create({
   rank: { width: 32, height: 32 },
-  button: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 12, marginLeft: -8 },
+  // `minWidth` fits both labels, so that planning a window does not rewrap its text.
+  button: { minWidth: 60, minHeight: MIN_TARGET_SIZE, paddingHorizontal: 8, marginLeft: -8 },
 });
