@@ -1,5 +1,6 @@
 import { Platform, Switch } from 'react-native';
 import { Row, type RowProps } from './Row';
+import { getStrongTint } from './theme/themes';
 import { useTheme } from './theme/useTheme';
 
 type Props = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor' | 'isDisabled'> & {
@@ -13,7 +14,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: Props) {
   // Android's thumb is larger than its track, so it must contrast with the card as well.
   const onColors =
     Platform.OS === 'android'
-      ? { thumb: colors.action, track: `${colors.action}80` }
+      ? { thumb: colors.action, track: getStrongTint(colors.action) }
       : { thumb: colors.onAccent, track: colors.action };
   return (
     <Row

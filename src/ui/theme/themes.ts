@@ -107,3 +107,8 @@ export const THEMES: Record<ThemeMode, Theme> = {
 export function getTint(hexColor: string): string {
   return `${hexColor}1F`;
 }
+
+/** Returns the opaque `hexColor` at 40% opacity. */
+export function getStrongTint(hexColor: string): string {
+  return `${hexColor}66`;
+}
