@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center' },
   filledButton: { minHeight: MIN_TARGET_SIZE, borderRadius: MIN_TARGET_SIZE / 2, marginRight: 8 },
   title: { flex: 1, marginVertical: 8 },
-  subtitle: { paddingHorizontal: 8 },
+  subtitle: { paddingHorizontal: 8, marginTop: 2 },
 });
