@@ -2,6 +2,7 @@ import { act, fireEventAsync, render, screen, within } from '@testing-library/re
 import { Platform, RefreshControl, View } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { HOUR_MS } from '@domain/durations';
+import { closeSession } from '@/store/session';
 import { Button } from '@/ui/Button';
 import { BarChart } from '@/ui/charts/BarChart';
 import { LineChart } from '@/ui/charts/LineChart';
@@ -171,6 +172,14 @@ describe('theme mode', () => {
     const guam = { lat: 13.44, lon: 144.66 };
     await act(() => saveThemePosition(store, guam));
     expect(screen.getByText('Mode: night')).toBeVisible();
+  });
+
+  test('it is dusk instead of night while nobody is signed in', async () => {
+    const store = await renderUi(<ThemeScreen />);
+    store.services.clock.advanceTime(12 * HOUR_MS);
+    act(() => store.services.lifecycle.enterForeground());
+    await act(() => closeSession(store));
+    expect(await screen.findByText('Mode: dusk')).toBeVisible();
   });
 
   test('the override takes precedence over the sun', async () => {

@@ -4,6 +4,7 @@ import { latField, lonField } from '@domain/records/fields';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, setLocalState, useLocalState } from '@/store/localState';
 import { useProfile } from '@/store/profile';
+import { useSession } from '@/store/session';
 import { useNow } from '../hooks/useNow';
 import { calculateSunThemeMode } from './sunThemeMode';
 import type { ThemeMode } from './themes';
@@ -35,7 +36,10 @@ export function useThemeMode(): ThemeMode {
   const preference = useLocalState(themeSettingState);
   const lastPosition = useLocalState(themePositionState);
   const { homeLat, homeLon } = useProfile();
+  const isSignedIn = useSession().status === 'signedIn';
   const nowMs = useNow();
   if (preference !== 'auto') return preference;
-  return calculateSunThemeMode(lastPosition ?? { lat: homeLat, lon: homeLon }, nowMs);
+  const sunMode = calculateSunThemeMode(lastPosition ?? { lat: homeLat, lon: homeLon }, nowMs);
+  // Before sign-in the position is the default one, and the night theme is illegible in daylight.
+  return sunMode === 'night' && !isSignedIn ? 'dusk' : sunMode;
 }
