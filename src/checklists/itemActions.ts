@@ -1,5 +1,6 @@
 import type { ChecklistItem } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
+import { assertParentNotDeleted } from '@/store/editorSaves';
 import { getRecords, saveRecord, updateRecord } from '@/store/records';
 import { calculateMove, listSortedItems } from './itemOrder';
 
@@ -8,7 +9,8 @@ function getItems(store: AppStore, checklistId: string): ChecklistItem[] {
 }
 
 /** Appends an unchecked item. */
-export function addItem(store: AppStore, checklistId: string, text: string): Promise<void> {
+export async function addItem(store: AppStore, checklistId: string, text: string): Promise<void> {
+  assertParentNotDeleted(store, 'checklists', checklistId);
   const order = (getItems(store, checklistId).at(-1)?.order ?? -1) + 1;
   const fields = { checklistId, text: text.trim(), checked: false, order };
   return saveRecord(store, 'checklistItems', store.services.ids.createId(), fields);

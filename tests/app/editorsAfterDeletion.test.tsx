@@ -85,3 +85,14 @@ test.each([
     expect(screen.getByLabelText(label)).toHaveDisplayValue('42');
   },
 );
+
+test('a checklist keeps its new item and refuses to add it after the checklist is deleted', async () => {
+  await renderApp(device, '/checklists/detail?id=checklist-1');
+  await fillField('New item', 'Ice');
+
+  await deleteOutsideEditor('checklists');
+  await pressButton('Add');
+
+  await screen.findByText('The checklist this belongs to was deleted', { exact: false });
+  expect(screen.getByLabelText('New item')).toHaveDisplayValue('Ice');
+});

@@ -4,10 +4,12 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Checklist, ChecklistItem } from '@domain/records/collections';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord, useRecords } from '@/store/useRecords';
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { FormBody } from '@/ui/forms/FormBody';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useAction } from '@/ui/hooks/useAction';
+import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { useToday } from '@/ui/hooks/useToday';
 import { IconButton } from '@/ui/IconButton';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
@@ -25,7 +27,9 @@ import { CheckableItemRow, EditableItemRow } from './ItemRows';
 const SAFETY_FOOTER =
   'Tap Edit to give flares, extinguishers and papers an expiry date. This list is a reminder, not proof of compliance: the rules depend on your boat and your state.';
 
-function ChecklistSheet({ checklist: { id, kind, title } }: { checklist: Checklist }) {
+type SheetProps = { checklist: Checklist; isDeleted: boolean };
+
+function ChecklistSheet({ checklist: { id, kind, title }, isDeleted }: SheetProps) {
   const store = useAppStore();
   const today = useToday();
   const allItems = useRecords('checklistItems');
@@ -62,6 +66,7 @@ function ChecklistSheet({ checklist: { id, kind, title } }: { checklist: Checkli
       toolbar={toolbar}
     >
       <FormBody {...scrollControl.bodyProps}>
+        {isDeleted && <Banner severity="warning" message="This checklist was deleted." />}
         <Section footer={kind === 'safety' && !isEditing ? SAFETY_FOOTER : undefined}>
           {isEditing && items.length > 0 ? (
             <ReorderableList
@@ -92,9 +97,10 @@ function ChecklistSheet({ checklist: { id, kind, title } }: { checklist: Checkli
 }
 
 export function ChecklistScreen({ id }: { id: string }) {
-  const checklist = useRecord('checklists', id);
+  const liveChecklist = useRecord('checklists', id);
+  const checklist = useRetainedValue(liveChecklist);
   return checklist ? (
-    <ChecklistSheet checklist={checklist} />
+    <ChecklistSheet checklist={checklist} isDeleted={!liveChecklist} />
   ) : (
     <MissingRecord recordType="checklist" />
   );
