@@ -3,6 +3,8 @@ const { compilerOptions } = require('./tsconfig.json');
 // Keeps Node's fetch, which can reach the emulators, instead of Expo's native implementation.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
+const FETCH_SETUP_FILE = '<rootDir>/tests/support/disableKeepAlive.ts';
+
 // Packages that ship only ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -47,7 +49,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhoneTests.ts'],
+    setupFilesAfterEnv: [FETCH_SETUP_FILE, '<rootDir>/tests/support/setUpPhoneTests.ts'],
     moduleNameMapper,
     ...createTransformOptions(platform, [...TRANSFORMED_PACKAGES, 'firebase/', '@firebase']),
   };
@@ -56,6 +58,7 @@ function createPhoneProject(platform) {
 const nodeProject = {
   displayName: 'node',
   testMatch: ['<rootDir>/tests/**/*.test.ts'],
+  setupFilesAfterEnv: [FETCH_SETUP_FILE],
   moduleNameMapper,
   ...createTransformOptions('ios', TRANSFORMED_PACKAGES),
 };
