@@ -1,9 +1,4 @@
-import { startEmulators } from '../launcher/emulators';
-import { runCommand, runProcess } from '../launcher/processes';
-import { selectTestPorts } from '../launcher/toolEnvironment';
+import { runJest } from '../launcher/jest';
+import { runCommand } from '../launcher/processes';
 
-runCommand(async () => {
-  selectTestPorts();
-  await startEmulators();
-  await runProcess('jest', process.argv.slice(2));
-});
+runCommand(() => runJest(process.argv.slice(2)));

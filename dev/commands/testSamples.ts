@@ -1,8 +1,9 @@
-import { runCommand, runProcess } from '../launcher/processes';
+import { runJest } from '../launcher/jest';
+import { runCommand } from '../launcher/processes';
 
 runCommand(async () => {
   const [samplesDirectory, ...jestArgs] = process.argv.slice(2);
   if (!samplesDirectory) throw new Error('Usage: npm run test:samples -- <directory>');
   process.env.SAMPLES_DIRECTORY = samplesDirectory;
-  await runProcess('jest', jestArgs);
+  await runJest(jestArgs);
 });

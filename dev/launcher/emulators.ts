@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 import firebaseConfig from '../../firebase.json';
@@ -8,7 +8,7 @@ import { DEV_PROJECT_ID, getPorts, LOOPBACK_HOST } from '../emulatorSettings';
 import { findSystemExecutable } from './executables';
 import { DEV_FUNCTIONS_BUNDLE } from './functionsBundle';
 import { startServer } from './processes';
-import { ROOT_DIRECTORY } from './toolEnvironment';
+import { getEmulatorsReadyPath, ROOT_DIRECTORY } from './toolEnvironment';
 
 /** Prefers a system CLI of the pinned version, which may already have the Firestore emulator. */
 function selectFirebaseCli(): string {
@@ -46,6 +46,7 @@ export async function startEmulators(host = LOOPBACK_HOST): Promise<void> {
   if (!findSystemExecutable('java')) {
     throw new Error('The Firestore emulator requires Java 17 or later on PATH');
   }
+  rmSync(getEmulatorsReadyPath(), { force: true });
   console.log('Starting the Firebase emulators…');
   await build(DEV_FUNCTIONS_BUNDLE);
   await startServer({
@@ -59,4 +60,5 @@ export async function startEmulators(host = LOOPBACK_HOST): Promise<void> {
     ],
     readyPattern: /All emulators ready/,
   });
+  writeFileSync(getEmulatorsReadyPath(), '');
 }

@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { LOOPBACK_HOST } from '../emulatorSettings';
+import { getPorts, LOOPBACK_HOST } from '../emulatorSettings';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
@@ -35,4 +35,9 @@ export function configureToolEnvironment(): void {
 /** Moves this process and its children off the ports of `npm run dev`. */
 export function selectTestPorts(): void {
   process.env.EXPO_PUBLIC_PORT_OFFSET ??= String(TEST_PORT_OFFSET);
+}
+
+/** This file is written when the emulators accept requests. Test workers wait for it. */
+export function getEmulatorsReadyPath(): string {
+  return path.join(CACHE_DIRECTORY, `emulators-${getPorts().hub}.ready`);
 }

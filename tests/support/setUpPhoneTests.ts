@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
+import { TextDecoder } from 'node:util';
 import { configure } from '@testing-library/react-native';
+
+// @exodus/bytes selects its Node build under Jest, which requires Node's decoder, not Expo's.
+globalThis.TextDecoder = TextDecoder;
 
 // Queries that wait for the emulators need more than the default of one second.
 configure({ asyncUtilTimeout: 30_000 });
