@@ -32,7 +32,6 @@ const INJECTED_GLOBALS = [
   'JSON',
   'Map',
   'Math',
-  'NaN',
   'Number',
   'Object',
   'Uint8Array',
