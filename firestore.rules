@@ -135,12 +135,18 @@ service cloud.firestore {
     match /users/{uid}/spots/{id} {
       function isLiveRecord(data) {
         return !data.deleted
-          && hasOnlyFields(data, ['name', 'lat', 'lon', 'note', 'tideStationId',
+          && hasOnlyFields(data, ['name', 'lat', 'lon', 'note', 'symbol',
+            'color', 'depthFt', 'group', 'isFavorite', 'tideStationId',
             'createdAt'])
           && isText(data.name, 1, 60)
           && isNumber(data.lat, -90, 90)
           && isNumber(data.lon, -180, 180)
           && (!('note' in data) || isText(data.note, 1, 4000))
+          && (!('symbol' in data) || data.symbol in ['fish', 'wreck', 'reef', 'rock', 'hump', 'hole', 'grass', 'bridge', 'pier', 'ramp', 'buoy', 'anchor', 'dive', 'danger'])
+          && (!('color' in data) || data.color in ['red', 'orange', 'yellow', 'green', 'aqua', 'blue', 'purple', 'white', 'black'])
+          && (!('depthFt' in data) || isNumber(data.depthFt, 0, 36500))
+          && (!('group' in data) || isText(data.group, 1, 60))
+          && (!('isFavorite' in data) || data.isFavorite is bool)
           && (!('tideStationId' in data) || data.tideStationId.matches('^[A-Za-z0-9_-]{1,128}$'))
           && isInteger(data.createdAt, 0, 253370764800000);
       }
