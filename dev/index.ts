@@ -11,6 +11,7 @@ import { LOOPBACK_HOST } from './emulatorSettings';
 import { createDirectoryMediaStore } from './fakes/directoryMediaStore';
 import { createFakePushGateway } from './fakes/fakeNotifications';
 import { createFakeSocialSignIn } from './fakes/fakeSocialSignIn';
+import { createSampleConditions } from './fakes/sampleConditions';
 import { SampleDataFrame } from './SampleDataFrame';
 
 // The emulators run on the computer that serves this bundle.
@@ -21,6 +22,7 @@ const client = createEmulatorClient(emulatorHost, getReactNativePersistence(devi
 const services = {
   ...device,
   ...createBackendServices(client),
+  remoteConditions: createSampleConditions(client),
   bundledData,
   socialSignIn: createFakeSocialSignIn('angler'),
   mediaStore: createDirectoryMediaStore(device.documentFiles, readFileUri),

@@ -7,6 +7,7 @@ import { createEmulatorClient } from '../emulatorClient';
 import { LOOPBACK_HOST } from '../emulatorSettings';
 import { createFakeClock } from '../fakes/fakeSystem';
 import { createMemoryFiles } from '../fakes/memoryFiles';
+import { createSampleConditions } from '../fakes/sampleConditions';
 import type { Login } from '../testLogin';
 import { createFakeDevice, signInDevice, signUpDevice, type FakeDevice } from './fakeDevice';
 
@@ -20,8 +21,10 @@ export function createIsolatedClient(): FirebaseClient {
 /** Returns a signed-out device that uses the production Firebase adapters on the emulators. */
 export function createEmulatorDevice(options: EmulatorDeviceOptions = {}): FakeDevice {
   const clock = createFakeClock();
+  const client = options.client ?? createIsolatedClient();
   const backend = {
-    ...createBackendServices(options.client ?? createIsolatedClient()),
+    ...createBackendServices(client),
+    remoteConditions: createSampleConditions(client),
     mediaFiles: options.mediaFiles ?? createMemoryFiles(clock, 'file:///server'),
   };
   return createFakeDevice(backend, clock, options.login);

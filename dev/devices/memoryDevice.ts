@@ -1,11 +1,13 @@
-import type { ConditionsProviders } from '@functions/providers/provider';
 import { createFakeClock, type FakeClock } from '../fakes/fakeSystem';
 import { createMemoryAuth } from '../fakes/memoryAuth';
 import { createMemoryConditions } from '../fakes/memoryConditions';
 import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createMemoryNotices } from '../fakes/memoryNotices';
 import { createMemoryRecordServer } from '../fakes/memoryRecordServer';
-import { createFakeProviders } from '../functions/providers/createFakeProviders';
+import {
+  createFakeProviders,
+  type FakeProviders,
+} from '../functions/providers/createFakeProviders';
 import { createFakeNoticeProviders } from '../functions/providers/fakeNotices';
 import { createFakeDevice, signInDevice, signUpDevice, type FakeDevice } from './fakeDevice';
 
@@ -14,7 +16,7 @@ type MemoryDeviceOptions = {
   timeMs?: number;
   timeZone?: string;
   /** Replaces some of the fake conditions providers. */
-  providers?: Partial<ConditionsProviders>;
+  providers?: Partial<FakeProviders>;
 };
 
 /** Returns a signed-out device with its own in-process server. */

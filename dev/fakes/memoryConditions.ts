@@ -1,39 +1,63 @@
-import type { CacheDocument, RefreshResult } from '@domain/conditions/cacheDocument';
-import { isOutdated } from '@domain/conditions/freshness';
-import { getCacheId, type ConditionsKey, type ConditionsType } from '@domain/conditions/keys';
-import { encodePayload } from '@domain/conditions/payloadCodec';
-import type { ConditionsProviders, Provider } from '@functions/providers/provider';
+import {
+  createCacheDocument,
+  type CacheDocument,
+  type RefreshResult,
+  type VersionIndex,
+} from '@domain/conditions/cacheDocument';
+import {
+  getCacheId,
+  getProductId,
+  isOutdated,
+  isScheduledKey,
+  type ConditionsKey,
+} from '@domain/conditions/keys';
+import { getProvider } from '@functions/providers/provider';
 import type { RemoteConditions } from '@/services/remoteConditions';
+import type { FakeProviders } from '../functions/providers/createFakeProviders';
 
-/** Serves `providers` in this process, without Cloud Functions or Firestore. */
+/**
+ * Serves `providers` in this process, without Cloud Functions or Firestore. No schedule runs: a
+ * scheduled key is stored when it is first read, and again when its index is read.
+ */
 export function createMemoryConditions(
-  providers: ConditionsProviders,
+  providers: FakeProviders,
   getTimeMs: () => number,
 ): RemoteConditions {
-  const documents = new Map<string, CacheDocument>();
+  const entries = new Map<string, { key: ConditionsKey; document: CacheDocument }>();
+  const getDocument = (key: ConditionsKey) => entries.get(getCacheId(key))?.document ?? null;
 
-  async function fetchDocument(key: ConditionsKey): Promise<void> {
-    const provider = providers[key.type] as Provider<ConditionsType>;
-    for await (const result of provider.fetchResults(key, null)) {
-      const payload = encodePayload(key, result.payload);
-      documents.set(getCacheId(key), { ...result, payload, fetchedAt: getTimeMs() });
-    }
+  async function fetchIfOutdated(key: ConditionsKey): Promise<void> {
+    const document = getDocument(key);
+    if (document && !isOutdated(key, document.fetchedAt, getTimeMs())) return;
+    const result = await getProvider(providers, key)(key);
+    entries.set(getCacheId(key), { key, document: createCacheDocument(key, result, getTimeMs()) });
   }
 
   async function refreshKey(key: ConditionsKey): Promise<RefreshResult> {
-    const stored = documents.get(getCacheId(key));
-    if (stored && !isOutdated(key, stored.fetchedAt, getTimeMs())) {
-      return { status: 'fresh', fetchedAt: stored.fetchedAt };
-    }
-    const [outcome] = await Promise.allSettled([fetchDocument(key)]);
+    const [outcome] = await Promise.allSettled([fetchIfOutdated(key)]);
+    const document = getDocument(key);
     return {
       status: outcome.status === 'fulfilled' ? 'fresh' : 'failed',
-      fetchedAt: documents.get(getCacheId(key))?.fetchedAt ?? null,
+      metadata: document && { version: document.version, fetchedAt: document.fetchedAt },
     };
   }
 
   return {
-    refreshKeys: (keys) => Promise.all(keys.map(refreshKey)),
-    readDocument: async (key) => documents.get(getCacheId(key)) ?? null,
+    refreshKeys: ({ keys }) => Promise.all(keys.map(refreshKey)),
+
+    async readVersionIndex(productId) {
+      const index: VersionIndex = {};
+      for (const [cacheId, { key }] of entries) {
+        if (!isScheduledKey(key) || getProductId(key) !== productId) continue;
+        const { metadata } = await refreshKey(key);
+        if (metadata) index[cacheId] = metadata.version;
+      }
+      return index;
+    },
+
+    async readDocument(key) {
+      if (isScheduledKey(key)) await refreshKey(key);
+      return getDocument(key);
+    },
   };
 }

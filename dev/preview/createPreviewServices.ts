@@ -17,6 +17,7 @@ import { createFakeBackgroundLocation, createFakeLocation } from '../fakes/fakeL
 import { createFakeNotifications, createFakePushGateway } from '../fakes/fakeNotifications';
 import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
 import { createFakeLinks } from '../fakes/fakeSystem';
+import { createSampleConditions } from '../fakes/sampleConditions';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { loadBrowserFiles, readBrowserUri } from './standIns/browserFiles';
 import {
@@ -31,8 +32,10 @@ export async function createPreviewServices() {
   const clock = createClock();
   const logger = createLogger();
   const documentFiles = await loadBrowserFiles(clock, 'documents');
+  const client = createEmulatorClient(LOOPBACK_HOST, browserLocalPersistence);
   return {
-    ...createBackendServices(createEmulatorClient(LOOPBACK_HOST, browserLocalPersistence)),
+    ...createBackendServices(client),
+    remoteConditions: createSampleConditions(client),
     bundledData,
     socialSignIn: createFakeSocialSignIn('angler'),
     mediaStore: createDirectoryMediaStore(documentFiles, readBrowserUri),

@@ -1,14 +1,20 @@
 import { z } from 'zod';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 
 export const TILE_LAYERS = [
   'waves',
   'weather',
   'sst',
+  'sstForecast',
   'chlorophyll',
   'clarity',
   'currents',
 ] as const;
 export type TileLayer = (typeof TILE_LAYERS)[number];
+
+/** These layers also have a dated tile for each of their last `HISTORY_DAY_COUNT` days. */
+export const HISTORY_LAYERS: readonly TileLayer[] = ['sst', 'chlorophyll'];
+export const HISTORY_DAY_COUNT = 7;
 
 export const TILE_LEVELS = ['detail', 'overview'] as const;
 export type TileLevel = (typeof TILE_LEVELS)[number];
@@ -55,6 +61,8 @@ export const conditionsKeySchema = z.discriminatedUnion('type', [
       level: z.enum(TILE_LEVELS),
       south,
       west,
+      /** The UTC day of an image. Without it, the key is that of the newest tile. */
+      date: z.iso.date().optional(),
     })
     .refine((key) => isAlignedToGrid(key, key.level), ALIGNMENT_MESSAGE),
 ]);
@@ -64,28 +72,117 @@ export type ConditionsType = ConditionsKey['type'];
 export type ConditionsKeyOf<Type extends ConditionsType> = Extract<ConditionsKey, { type: Type }>;
 export type TileKey = ConditionsKeyOf<'tile'>;
 
-function getKeyParts(key: ConditionsKey): (string | number)[] {
-  switch (key.type) {
-    case 'tideExtremes':
-      return [key.stationId, key.year];
-    case 'tideCurve':
-    case 'currentEvents':
-      return [key.stationId, key.year, key.month];
-    case 'waterLevel':
-      return [key.stationId];
-    case 'buoys':
-      return [key.south, key.west];
-    case 'marineZone':
-      return [key.latTenths, key.lonTenths];
-    case 'marineForecast':
-    case 'advisories':
-      return [key.zoneId];
-    case 'tile':
-      return [key.layer, key.level, key.south, key.west];
-  }
+type KeyDescriptor<Key> = {
+  /** The time after which a copy is checked again. With `Infinity` it never expires. */
+  refreshIntervalMs: number;
+  /** Part of stored document ids and file names, so a change needs a migration. */
+  listIdParts(key: Key): (string | number)[];
+} & (
+  | {
+      /** The `refreshConditions` function fetches the key when an app requests it. */
+      supply: 'onDemand';
+    }
+  | {
+      /** A schedule stores the key, and the app only reads documents. */
+      supply: 'scheduled';
+      /** The keys of one product share a version index. */
+      getProductId(key: Key): string;
+    }
+);
+
+// Predictions change only when NOAA revises a station's constants.
+const PREDICTION_REFRESH_INTERVAL_MS = 90 * DAY_MS;
+
+const KEY_DESCRIPTORS = {
+  tideExtremes: {
+    supply: 'onDemand',
+    refreshIntervalMs: PREDICTION_REFRESH_INTERVAL_MS,
+    listIdParts: (key) => [key.stationId, key.year],
+  },
+  tideCurve: {
+    supply: 'onDemand',
+    refreshIntervalMs: PREDICTION_REFRESH_INTERVAL_MS,
+    listIdParts: (key) => [key.stationId, key.year, key.month],
+  },
+  currentEvents: {
+    supply: 'onDemand',
+    refreshIntervalMs: PREDICTION_REFRESH_INTERVAL_MS,
+    listIdParts: (key) => [key.stationId, key.year, key.month],
+  },
+  waterLevel: {
+    supply: 'onDemand',
+    refreshIntervalMs: 15 * MINUTE_MS,
+    listIdParts: (key) => [key.stationId],
+  },
+  buoys: {
+    supply: 'onDemand',
+    refreshIntervalMs: 30 * MINUTE_MS,
+    listIdParts: (key) => [key.south, key.west],
+  },
+  marineZone: {
+    supply: 'onDemand',
+    refreshIntervalMs: 7 * DAY_MS,
+    listIdParts: (key) => [key.latTenths, key.lonTenths],
+  },
+  marineForecast: {
+    supply: 'onDemand',
+    refreshIntervalMs: HOUR_MS,
+    listIdParts: (key) => [key.zoneId],
+  },
+  advisories: {
+    supply: 'onDemand',
+    refreshIntervalMs: 10 * MINUTE_MS,
+    listIdParts: (key) => [key.zoneId],
+  },
+  tile: {
+    supply: 'scheduled',
+    refreshIntervalMs: HOUR_MS,
+    listIdParts: ({ layer, level, south, west, date }) =>
+      date ? [layer, level, south, west, date] : [layer, level, south, west],
+    getProductId: ({ layer, date }) => (date ? `${layer}_${date}` : layer),
+  },
+} satisfies { [Type in ConditionsType]: KeyDescriptor<ConditionsKeyOf<Type>> };
+
+export type OnDemandType = {
+  [Type in ConditionsType]: (typeof KEY_DESCRIPTORS)[Type]['supply'] extends 'onDemand'
+    ? Type
+    : never;
+}[ConditionsType];
+export type OnDemandKey = ConditionsKeyOf<OnDemandType>;
+export type ScheduledKey = Exclude<ConditionsKey, OnDemandKey>;
+
+function getDescriptor(key: ConditionsKey): KeyDescriptor<ConditionsKey> {
+  return KEY_DESCRIPTORS[key.type];
+}
+
+export function isScheduledKey(key: ConditionsKey): key is ScheduledKey {
+  return getDescriptor(key).supply === 'scheduled';
+}
+
+export function isOnDemandKey(key: ConditionsKey): key is OnDemandKey {
+  return !isScheduledKey(key);
 }
 
 /** Returns the Firestore document id and local file name of `key`. */
 export function getCacheId(key: ConditionsKey): string {
-  return [key.type, ...getKeyParts(key)].join('_');
+  return [key.type, ...getDescriptor(key).listIdParts(key)].join('_');
+}
+
+export function getProductId(key: ScheduledKey): string {
+  const descriptor: { getProductId(key: ScheduledKey): string } = KEY_DESCRIPTORS[key.type];
+  return descriptor.getProductId(key);
+}
+
+export function getRefreshIntervalMs(key: ConditionsKey): number {
+  return getDescriptor(key).refreshIntervalMs;
+}
+
+/** Returns whether a copy of `key` that was current at `fetchedAt` is due for a check. */
+export function isOutdated(key: ConditionsKey, fetchedAt: number, nowMs: number): boolean {
+  return nowMs - fetchedAt >= getRefreshIntervalMs(key);
+}
+
+/** Returns the key of the same tile in the image of the UTC day that contains `timeMs`. */
+export function getDatedTileKey(key: TileKey, timeMs: number): TileKey {
+  return { ...key, date: new Date(timeMs).toISOString().slice(0, 10) };
 }

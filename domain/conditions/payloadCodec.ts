@@ -52,27 +52,22 @@ function decodeExtremes(bytes: Uint8Array): TideExtreme[] {
   });
 }
 
-const JSON_CODEC = { encode: compressJson, decode: decompressJson };
-
-const CODECS: { [Type in ConditionsType]: Codec<ConditionsPayloads[Type]> } = {
+const COMPACT_CODECS: { [Type in ConditionsType]?: Codec<ConditionsPayloads[Type]> } = {
   tideExtremes: { encode: encodeExtremes, decode: decodeExtremes },
   tideCurve: { encode: encodeCurve, decode: decodeCurve },
-  currentEvents: JSON_CODEC,
-  waterLevel: JSON_CODEC,
-  buoys: JSON_CODEC,
-  marineZone: JSON_CODEC,
-  marineForecast: JSON_CODEC,
-  advisories: JSON_CODEC,
   tile: { encode: encodeTile, decode: decodeTile },
 };
+
+function getCodec<Type extends ConditionsType>(type: Type): Codec<ConditionsPayloads[Type]> {
+  return COMPACT_CODECS[type] ?? { encode: compressJson, decode: decompressJson };
+}
 
 /** Returns one format version byte followed by the compressed payload. */
 export function encodePayload<Key extends ConditionsKey>(
   key: Key,
   payload: ConditionsPayloads[Key['type']],
 ): Uint8Array {
-  const type: Key['type'] = key.type;
-  const body = CODECS[type].encode(payload);
+  const body = getCodec<Key['type']>(key.type).encode(payload);
   const bytes = new Uint8Array(1 + body.length);
   bytes[0] = FORMAT_VERSION;
   bytes.set(body, 1);
@@ -87,6 +82,5 @@ export function decodePayload<Key extends ConditionsKey>(
   if (bytes[0] !== FORMAT_VERSION) {
     throw new Error(`Payload format version is ${bytes[0]}; expected ${FORMAT_VERSION}`);
   }
-  const type: Key['type'] = key.type;
-  return CODECS[type].decode(bytes.subarray(1));
+  return getCodec<Key['type']>(key.type).decode(bytes.subarray(1));
 }

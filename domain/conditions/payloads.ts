@@ -47,6 +47,7 @@ export const TILE_VARIABLES = {
   waves: ['waveHeightFt', 'wavePeriodS', 'waveFromDeg'],
   weather: ['windEastKt', 'windNorthKt', 'gustKt', 'airTemperatureF', 'pressureHpa'],
   sst: ['sstF'],
+  sstForecast: ['sstF'],
   chlorophyll: ['chlorophyllMgM3'],
   clarity: ['visibilityFt'],
   currents: ['currentEastKt', 'currentNorthKt'],

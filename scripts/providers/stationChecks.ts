@@ -1,8 +1,8 @@
-import type { ConditionsKey } from '@domain/conditions/keys';
+import type { OnDemandKey } from '@domain/conditions/keys';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { createLiveProviders } from '@functions/providers/createLiveProviders';
 import type { HttpClient } from '@functions/providers/httpClient';
-import { getProvider, type ProviderResult } from '@functions/providers/provider';
+import { getProvider } from '@functions/providers/provider';
 import { checkAge, checkRange, type ProviderCheck } from './providerCheck';
 
 // St. Petersburg, the Tampa Bay entrance, a point off that entrance, and the central Gulf.
@@ -17,11 +17,8 @@ export function listStationChecks(httpClient: HttpClient, nowMs: number): Provid
   const year = new Date(nowMs).getUTCFullYear();
   const month = new Date(nowMs).getUTCMonth() + 1;
 
-  async function fetchResult<Key extends ConditionsKey>(key: Key) {
-    for await (const result of getProvider(providers, key).fetchResults(key, null)) {
-      return result as ProviderResult<Key['type']>;
-    }
-    throw new Error(`The ${key.type} provider yielded no result`);
+  function fetchResult<Key extends OnDemandKey>(key: Key) {
+    return getProvider(providers, key)(key);
   }
 
   async function checkTideExtremes() {

@@ -36,6 +36,7 @@ const PART_IDS_BY_KIND: Record<KeyKind, PartId> = {
   waves: 'forecast',
   weather: 'forecast',
   sst: 'sst',
+  sstForecast: 'sst',
   chlorophyll: 'chlorophyll',
   clarity: 'clarity',
   currents: 'surfaceCurrents',

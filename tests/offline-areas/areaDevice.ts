@@ -1,8 +1,6 @@
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { createFakeProviders } from '@dev/functions/providers/createFakeProviders';
 import { getCacheId } from '@domain/conditions/keys';
-import { createProvider } from '@functions/providers/provider';
-import { fetchLastResult } from '@tests/support/collectResults';
 
 export const START_MS = Date.parse('2027-07-09T15:00Z');
 
@@ -20,11 +18,11 @@ const SANDY_HOOK_ID = '8531680';
 /** Returns a device with a stopped clock, whose providers answer as they would at `timeMs`. */
 export function createAreaDevice(timeMs = START_MS) {
   const fakeProviders = createFakeProviders(() => timeMs);
-  const provider = createProvider((requestedKey) => {
+  const provider = (requestedKey) => {
     const isTide = requestedKey.type.startsWith('tide');
     const key = isTide ? { ...requestedKey, stationId: SANDY_HOOK_ID } : requestedKey;
-    return (resultsById[`${timeMs} ${getCacheId(key)}`] ??= fetchLastResult(fakeProviders, key));
-  });
+    return (resultsById[`${timeMs} ${getCacheId(key)}`] ??= fakeProviders[key.type](key));
+  };
   const providers = Object.fromEntries(Object.keys(fakeProviders).map((type) => [type, provider]));
   return signUpInMemory({ timeMs, providers });
 }

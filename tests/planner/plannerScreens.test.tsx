@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
-import { createProvider } from '@functions/providers/provider';
 import { createFixedProvider, failingProvider } from '@tests/support/fixedProviders';
 import {
   buildCatchConditionsFields,
@@ -34,7 +33,7 @@ const TIDE_EXTREMES = Array.from({ length: 40 }, (_, index) => ({
 }));
 
 // Each tile has one cell, at `POSITION`, whose values are constant all week.
-const tileProvider = createProvider(async ({ layer }) => {
+const tileProvider = async ({ layer }) => {
   const steps = Object.entries(TILE_VALUES[layer]).map(([name, value]) => [
     name,
     [[[value]], [[value]]],
@@ -45,7 +44,7 @@ const tileProvider = createProvider(async ({ layer }) => {
     timesMs: [NOW_MS, NOW_MS + 8 * DAY_MS],
   });
   return { source: 'Test source', issuedAt: NOW_MS, payload };
-});
+};
 
 /** Returns a device with one spot, a calm week and no advisories. */
 async function createDevice(providers = {}) {

@@ -1,16 +1,16 @@
 import { getTileKey } from '@domain/conditions/tileGrid';
-import { createTileProvider } from '@functions/providers/tiles/createTileProvider';
-
-import { collectResults } from './collectResults';
+import { fetchErddapResults } from '@functions/providers/erddap/fetchErddapResults';
 
 export const NOW_MS = Date.parse('2027-01-07T13:00:00Z');
 export const GULF_POSITION = { lat: 27, lon: -83 };
 
-/** Returns the results of the live tile provider at `NOW_MS`. */
-export function fetchTileResults(httpClient, layer, options = {}) {
-  const { level = 'detail', position = GULF_POSITION, previous, waitForIdleQueue } = options;
-  const provider = createTileProvider(httpClient, () => NOW_MS);
-  return collectResults(provider, getTileKey(layer, level, position), previous, {
-    waitForIdleQueue,
-  });
+/** Returns the results of ERDDAP at `NOW_MS`. */
+export async function fetchTileResults(httpClient, layer, options = {}) {
+  const { level = 'detail', position = GULF_POSITION, previous = null } = options;
+  const key = getTileKey(layer, level, position);
+  const results = [];
+  for await (const result of fetchErddapResults(httpClient, key, previous, NOW_MS, options)) {
+    results.push(result);
+  }
+  return results;
 }

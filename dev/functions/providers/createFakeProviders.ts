@@ -2,11 +2,7 @@ import type { ConditionsKeyOf, ConditionsType } from '@domain/conditions/keys';
 import type { ConditionsPayloads } from '@domain/conditions/payloads';
 import { getKeyPeriod } from '@functions/providers/keyPeriod';
 import { getBuoyBounds } from '@functions/providers/ndbc/buoyBounds';
-import {
-  createProvider,
-  type ConditionsProviders,
-  type Provider,
-} from '@functions/providers/provider';
+import type { Provider } from '@functions/providers/provider';
 import { getBuoyReportTimeMs, simulateBuoyReadings } from './fakeBuoys';
 import { predictCurrentEvents } from './fakeCurrents';
 import { getIssueTimeMs, simulateAdvisories, simulateForecast } from './fakeMarineText';
@@ -14,18 +10,21 @@ import { predictTideCurve, predictTideExtremes, simulateWaterLevel } from './fak
 import { findZone } from './fakeZones';
 import { createSyntheticTileProvider } from './grids/createSyntheticTileProvider';
 
+/** Includes the scheduled types, whose samples are computed on first use instead of in advance. */
+export type FakeProviders = { [Type in ConditionsType]: Provider<Type> };
+
 function createFakeProvider<Type extends ConditionsType>(
   getIssuedAt: () => number,
   createPayload: (key: ConditionsKeyOf<Type>, issuedAt: number) => ConditionsPayloads[Type],
 ): Provider<Type> {
-  return createProvider<Type>(async (key) => {
+  return async (key) => {
     const issuedAt = getIssuedAt();
     return { source: 'Sample data', issuedAt, payload: createPayload(key, issuedAt) };
-  });
+  };
 }
 
-/** Creates providers that compute every payload locally. None of them uses a queue. */
-export function createFakeProviders(getTimeMs: () => number): ConditionsProviders {
+/** Creates providers that compute every payload locally. */
+export function createFakeProviders(getTimeMs: () => number): FakeProviders {
   const getTextIssueTimeMs = () => getIssueTimeMs(getTimeMs());
   const getBuoyTimeMs = () => getBuoyReportTimeMs(getTimeMs());
   return {

@@ -1,44 +1,121 @@
 import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { CONDITIONS_COLLECTION, type CacheDocument } from '@domain/conditions/cacheDocument';
-import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
-import { decodePayload, encodePayload } from '@domain/conditions/payloadCodec';
+import { groupItems } from '@domain/arrays';
+import { compressJson, decompressJson } from '@domain/compressedJson';
+import {
+  CONDITIONS_COLLECTION,
+  createCacheDocument,
+  getVersionIndexId,
+  type CacheDocument,
+  type DocumentMetadata,
+  type ProviderResult,
+  type VersionIndex,
+} from '@domain/conditions/cacheDocument';
+import {
+  getCacheId,
+  getProductId,
+  getRefreshIntervalMs,
+  HISTORY_DAY_COUNT,
+  isScheduledKey,
+  type ConditionsKey,
+  type ConditionsKeyOf,
+  type ScheduledKey,
+} from '@domain/conditions/keys';
+import { decodePayload } from '@domain/conditions/payloadCodec';
 import { DAY_MS } from '@domain/durations';
-import type { ProviderResult } from '../providers/provider';
 
-// The TTL policy on `expiresAt` deletes documents that are no longer refreshed.
-const DOCUMENT_TTL_MS = 120 * DAY_MS;
+const ON_DEMAND_TTL_MS = 120 * DAY_MS;
 
-function getCacheRef(firestore: Firestore, key: ConditionsKey): DocumentReference {
-  return firestore.collection(CONDITIONS_COLLECTION).doc(getCacheId(key));
+// Twice the history's length, so that the history outlasts a week's outage of its source.
+const DATED_TILE_TTL_MS = 2 * HISTORY_DAY_COUNT * DAY_MS;
+
+const CONCURRENT_WRITE_COUNT = 20;
+
+export type StoreDependencies = { firestore: Firestore; getTimeMs(): number };
+
+export type ScheduledResult = {
+  [Type in ScheduledKey['type']]: { key: ConditionsKeyOf<Type> } & ProviderResult<Type>;
+}[ScheduledKey['type']];
+
+type KeyVersion = { key: ScheduledKey; version: number };
+
+function getCacheRef(firestore: Firestore, documentId: string): DocumentReference {
+  return firestore.collection(CONDITIONS_COLLECTION).doc(documentId);
 }
 
-function getExpiresAt(fetchedAt: number): Timestamp {
-  return Timestamp.fromMillis(fetchedAt + DOCUMENT_TTL_MS);
+/** A TTL policy deletes a document at its `expiresAt`, and keeps one in which that is null. */
+function getExpiresAt(key: ConditionsKey, nowMs: number): Timestamp | null {
+  if (key.type === 'tile' && key.date) return Timestamp.fromMillis(nowMs + DATED_TILE_TTL_MS);
+  if (isScheduledKey(key) || getRefreshIntervalMs(key) === Infinity) return null;
+  return Timestamp.fromMillis(nowMs + ON_DEMAND_TTL_MS);
 }
 
+/** Writes no version index. A schedule calls `storeScheduledResults` instead. */
 export async function storeResult<Key extends ConditionsKey>(
   firestore: Firestore,
   key: Key,
-  { source, issuedAt, payload }: ProviderResult<Key['type']>,
+  result: ProviderResult<Key['type']>,
   fetchedAt: number,
-): Promise<void> {
-  const document: CacheDocument = {
-    source,
-    issuedAt,
-    fetchedAt,
-    payload: encodePayload(key, payload),
-  };
-  await getCacheRef(firestore, key).set({ ...document, expiresAt: getExpiresAt(fetchedAt) });
+): Promise<DocumentMetadata> {
+  const document = createCacheDocument(key, result, fetchedAt);
+  const expiresAt = getExpiresAt(key, fetchedAt);
+  await getCacheRef(firestore, getCacheId(key)).set({ ...document, expiresAt });
+  return { version: document.version, fetchedAt };
 }
 
-/** Marks the stored result as current. Keeps its payload, which a schedule may just have replaced. */
-export async function renewResult(
-  firestore: Firestore,
-  key: ConditionsKey,
-  fetchedAt: number,
+/** `keyVersions` belong to one product, which two schedules can write at the same time. */
+function updateVersionIndex(
+  { firestore, getTimeMs }: StoreDependencies,
+  keyVersions: [KeyVersion, ...KeyVersion[]],
 ): Promise<void> {
-  await getCacheRef(firestore, key).update({ fetchedAt, expiresAt: getExpiresAt(fetchedAt) });
+  const [{ key: firstKey }] = keyVersions;
+  const indexRef = getCacheRef(firestore, getVersionIndexId(getProductId(firstKey)));
+  return firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(indexRef);
+    const index = snapshot.exists ? decompressJson<VersionIndex>(snapshot.get('payload')) : {};
+    for (const { key, version } of keyVersions) index[getCacheId(key)] = version;
+    const expiresAt = getExpiresAt(firstKey, getTimeMs());
+    transaction.set(indexRef, { payload: compressJson(index), expiresAt });
+  });
+}
+
+/**
+ * Stores each result and then the version indexes, so that an index never lists a version that
+ * cannot be read yet. A key with no result keeps its document. Consumes `results` in batches, so
+ * a generator bounds the number of payloads in memory.
+ */
+export async function storeScheduledResults(
+  dependencies: StoreDependencies,
+  results: Iterable<ScheduledResult> | AsyncIterable<ScheduledResult>,
+): Promise<void> {
+  const { firestore, getTimeMs } = dependencies;
+
+  async function storeDocument({ key, ...result }: ScheduledResult): Promise<KeyVersion> {
+    const { version } = await storeResult(firestore, key, result, getTimeMs());
+    return { key, version };
+  }
+
+  const keyVersions: KeyVersion[] = [];
+  for await (const batch of iterateBatches(results, CONCURRENT_WRITE_COUNT)) {
+    keyVersions.push(...(await Promise.all(batch.map(storeDocument))));
+  }
+  for (const group of groupItems(keyVersions, ({ key }) => getProductId(key)).values()) {
+    await updateVersionIndex(dependencies, group);
+  }
+}
+
+async function* iterateBatches<Item>(
+  items: Iterable<Item> | AsyncIterable<Item>,
+  maxLength: number,
+) {
+  let batch: Item[] = [];
+  for await (const item of items) {
+    batch.push(item);
+    if (batch.length < maxLength) continue;
+    yield batch;
+    batch = [];
+  }
+  yield batch;
 }
 
 /** Resolves to null if no document exists or if its payload has an unsupported format. */
@@ -46,7 +123,7 @@ export async function readResult<Key extends ConditionsKey>(
   firestore: Firestore,
   key: Key,
 ): Promise<ProviderResult<Key['type']> | null> {
-  const snapshot = await getCacheRef(firestore, key).get();
+  const snapshot = await getCacheRef(firestore, getCacheId(key)).get();
   if (!snapshot.exists) return null;
   const { source, issuedAt, payload } = snapshot.data() as CacheDocument;
   try {
@@ -57,12 +134,12 @@ export async function readResult<Key extends ConditionsKey>(
   }
 }
 
-/** Reads `fetchedAt` without downloading the payload. */
-export async function readFetchedAt(
+/** Does not download the payload. Resolves to null if no document with a version exists. */
+export async function readMetadata(
   firestore: Firestore,
   key: ConditionsKey,
-): Promise<number | null> {
-  const cacheRef = getCacheRef(firestore, key);
-  const [snapshot] = await firestore.getAll(cacheRef, { fieldMask: ['fetchedAt'] });
-  return snapshot?.get('fetchedAt') ?? null;
+): Promise<DocumentMetadata | null> {
+  const cacheRef = getCacheRef(firestore, getCacheId(key));
+  const [snapshot] = await firestore.getAll(cacheRef, { fieldMask: ['version', 'fetchedAt'] });
+  return snapshot?.get('version') === undefined ? null : (snapshot.data() as DocumentMetadata);
 }

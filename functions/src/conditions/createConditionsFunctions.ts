@@ -1,17 +1,13 @@
-import { onDocumentWritten } from 'firebase-functions/firestore';
 import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/https';
-import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 import { MAX_REFRESH_KEY_COUNT, type RefreshResult } from '@domain/conditions/cacheDocument';
-import { conditionsKeySchema } from '@domain/conditions/keys';
-import type { ConditionsDependencies } from './dependencies';
-import { processQueue, WORKER_TIMEOUT_S } from './queue';
-import { refreshKeys } from './refreshKeys';
-import { refreshRecentTiles } from './refreshRecentTiles';
-import { QUEUES_COLLECTION } from './signalQueues';
+import { conditionsKeySchema, isOnDemandKey } from '@domain/conditions/keys';
+import { refreshKeys, type ConditionsDependencies } from './refreshKeys';
 
 const refreshRequestSchema = z.object({
   keys: z.array(conditionsKeySchema).min(1).max(MAX_REFRESH_KEY_COUNT),
+  // The callable protocol encodes an undefined field as null.
+  isManualRetry: z.boolean().nullish(),
 });
 
 async function handleRefreshRequest(
@@ -21,7 +17,11 @@ async function handleRefreshRequest(
   if (!auth) throw new HttpsError('unauthenticated', 'refreshConditions requires a signed-in user');
   const request = refreshRequestSchema.safeParse(data);
   if (!request.success) throw new HttpsError('invalid-argument', z.prettifyError(request.error));
-  return refreshKeys(dependencies, auth.uid, request.data.keys);
+  const { keys, isManualRetry } = request.data;
+  if (!keys.every(isOnDemandKey)) {
+    throw new HttpsError('invalid-argument', 'keys includes a key that only a schedule stores');
+  }
+  return refreshKeys(dependencies, auth.uid, { keys, isManualRetry: isManualRetry ?? false });
 }
 
 export function createConditionsFunctions(dependencies: ConditionsDependencies) {
@@ -29,17 +29,6 @@ export function createConditionsFunctions(dependencies: ConditionsDependencies) 
     refreshConditions: onCall(
       { timeoutSeconds: 60, concurrency: 40, maxInstances: 20 },
       (request) => handleRefreshRequest(dependencies, request),
-    ),
-    processConditionsQueue: onDocumentWritten(
-      {
-        document: `${QUEUES_COLLECTION}/{queueName}`,
-        timeoutSeconds: WORKER_TIMEOUT_S,
-        memory: '1GiB',
-      },
-      (event) => processQueue(dependencies, event.params.queueName),
-    ),
-    refreshRecentTiles: onSchedule({ schedule: 'every 6 hours', timeoutSeconds: 300 }, () =>
-      refreshRecentTiles(dependencies),
     ),
   };
 }

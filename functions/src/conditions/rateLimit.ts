@@ -2,14 +2,14 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { MAX_COST_PER_WINDOW, RATE_WINDOW_MS } from '@domain/conditions/requestCost';
 import { writeIfUnchanged } from '../writeIfUnchanged';
-import type { ConditionsDependencies } from './dependencies';
+import type { StoreDependencies } from './cacheStore';
 
 /** `expiresAt` is the end of the window and has a TTL policy. */
 type Usage = { cost: number; expiresAt: Timestamp };
 
 /** Adds `cost` to the user's current window. Throws `resource-exhausted` if the window is full. */
 export async function consumeQuota(
-  { firestore, getTimeMs }: ConditionsDependencies,
+  { firestore, getTimeMs }: StoreDependencies,
   uid: string,
   cost: number,
 ): Promise<void> {

@@ -1,62 +1,141 @@
-import type { RefreshResult } from '@domain/conditions/cacheDocument';
-import type { ConditionsKey } from '@domain/conditions/keys';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import type {
+  DocumentMetadata,
+  RefreshRequest,
+  RefreshResult,
+} from '@domain/conditions/cacheDocument';
+import { getCacheId, isOutdated, type OnDemandKey } from '@domain/conditions/keys';
 import { COST_PER_FETCH, COST_PER_KEY } from '@domain/conditions/requestCost';
-import { HOUR_MS, SECOND_MS } from '@domain/durations';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
+import { withTimeout } from '@domain/withTimeout';
+import { getProvider, type ConditionsProviders } from '../providers/provider';
 import { writeIfUnchanged } from '../writeIfUnchanged';
-import type { ConditionsDependencies } from './dependencies';
-import type { Job } from './jobs';
-import { readKeyState, type KeyState } from './keyState';
+import { readMetadata, readResult, storeResult, type StoreDependencies } from './cacheStore';
 import { consumeQuota } from './rateLimit';
-import { signalQueues } from './signalQueues';
-import { startJobs } from './startJobs';
 
-// How old `requestedAt` gets before a request rewrites it, so that polling rarely writes.
-const REQUEST_TIME_RESOLUTIONS_MS: Record<Job['state'], number> = {
-  queued: 15 * SECOND_MS,
-  running: HOUR_MS,
-  idle: HOUR_MS,
+// Covers all requests of one key. Both times are shorter than the app's timeout for the call.
+const FETCH_TIMEOUT_MS = 20 * SECOND_MS;
+const LEASE_DURATION_MS = 25 * SECOND_MS;
+const LEASE_CHECK_INTERVAL_MS = 500;
+
+const MIN_RETRY_DELAY_MS = MINUTE_MS;
+const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
+const JOB_TTL_MS = DAY_MS;
+
+export type ConditionsDependencies = StoreDependencies & { providers: ConditionsProviders };
+
+/** The fetch state of one key. It has no uid, because a key reveals where a user fishes. */
+type Job = {
+  /** Until this time, one caller is fetching the key. */
+  leaseExpiresAt: number;
+  /** Number of consecutive failed fetches. */
+  failureCount: number;
+  retryAt: number;
 };
 
-/** Keeps a polled key at the head of its queue, and restarts a queue whose worker crashed. */
-async function recordRequests(dependencies: ConditionsDependencies, states: KeyState[]) {
-  const requestedAt = dependencies.getTimeMs();
-  const queuedJobs: Job[] = [];
-  await Promise.all(
-    states.map(async ({ jobSnapshot }) => {
-      const job = jobSnapshot.data();
-      if (!job || requestedAt - job.requestedAt < REQUEST_TIME_RESOLUTIONS_MS[job.state]) return;
-      const isWritten = await writeIfUnchanged(jobSnapshot, { requestedAt });
-      if (isWritten && job.state === 'queued') queuedJobs.push(job);
-    }),
-  );
-  await signalQueues(dependencies.firestore, queuedJobs);
+const IDLE_JOB: Job = { leaseExpiresAt: 0, failureCount: 0, retryAt: 0 };
+
+type KeyState = {
+  key: OnDemandKey;
+  status: 'fresh' | 'fetching' | 'backoff' | 'due';
+  metadata: DocumentMetadata | null;
+  job: Job;
+  jobSnapshot: DocumentSnapshot;
+};
+
+function getJobStatus(job: Job, nowMs: number): KeyState['status'] {
+  if (nowMs < job.leaseExpiresAt) return 'fetching';
+  return nowMs < job.retryAt ? 'backoff' : 'due';
 }
 
-async function fetchDueKeys(dependencies: ConditionsDependencies, uid: string, states: KeyState[]) {
-  if (states.length === 0) return;
-  await consumeQuota(dependencies, uid, states.length * COST_PER_FETCH);
-  await startJobs(dependencies, states, 'user');
+async function readKeyState(
+  { firestore, getTimeMs }: StoreDependencies,
+  key: OnDemandKey,
+): Promise<KeyState> {
+  // The job is read first: a fetch that ends after either read then invalidates `jobSnapshot`,
+  // so that no caller repeats that fetch.
+  const jobSnapshot = await firestore.collection('conditionsJobs').doc(getCacheId(key)).get();
+  const job = (jobSnapshot.data() as Job | undefined) ?? IDLE_JOB;
+  const metadata = await readMetadata(firestore, key);
+  const nowMs = getTimeMs();
+  const isFresh = metadata !== null && !isOutdated(key, metadata.fetchedAt, nowMs);
+  return { key, status: isFresh ? 'fresh' : getJobStatus(job, nowMs), metadata, job, jobSnapshot };
 }
 
-/** Starts a fetch for each outdated key and returns the results in the order of `keys`. */
+/** Resolves to the result of the fetch that another caller has started. */
+async function waitForFetch(
+  dependencies: StoreDependencies,
+  key: OnDemandKey,
+): Promise<RefreshResult> {
+  let state: KeyState;
+  do {
+    await sleep(LEASE_CHECK_INTERVAL_MS);
+    state = await readKeyState(dependencies, key);
+  } while (state.status === 'fetching');
+  return { status: state.status === 'fresh' ? 'fresh' : 'failed', metadata: state.metadata };
+}
+
+async function fetchIntoCache(
+  { firestore, getTimeMs, providers }: ConditionsDependencies,
+  key: OnDemandKey,
+): Promise<DocumentMetadata> {
+  const previous = await readResult(firestore, key);
+  const request = getProvider(providers, key)(key, AbortSignal.timeout(FETCH_TIMEOUT_MS), previous);
+  // A provider does not abort a download that several keys share, such as a station list.
+  const result = await withTimeout(getCacheId(key), FETCH_TIMEOUT_MS, request);
+  return storeResult(firestore, key, result, getTimeMs());
+}
+
+function calculateRetryDelayMs(failureCount: number): number {
+  return Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+}
+
+/** Of several concurrent callers with one key, one fetches it and the others wait. */
+async function fetchKey(
+  dependencies: ConditionsDependencies,
+  { key, metadata, job, jobSnapshot }: KeyState,
+): Promise<RefreshResult> {
+  const { getTimeMs } = dependencies;
+  const hasLease = await writeIfUnchanged(jobSnapshot, {
+    ...job,
+    leaseExpiresAt: getTimeMs() + LEASE_DURATION_MS,
+    expiresAt: Timestamp.fromMillis(getTimeMs() + JOB_TTL_MS),
+  });
+  if (!hasLease) return waitForFetch(dependencies, key);
+
+  try {
+    const fetchedMetadata = await fetchIntoCache(dependencies, key);
+    await jobSnapshot.ref.update(IDLE_JOB);
+    return { status: 'fresh', metadata: fetchedMetadata };
+  } catch (error) {
+    logger.warn(`Fetching ${getCacheId(key)} failed`, error);
+    const failureCount = job.failureCount + 1;
+    const retryAt = getTimeMs() + calculateRetryDelayMs(failureCount);
+    await jobSnapshot.ref.update({ leaseExpiresAt: 0, failureCount, retryAt } satisfies Job);
+    return { status: 'failed', metadata };
+  }
+}
+
+/** Fetches each missing or outdated key and returns the results in the order of `keys`. */
 export async function refreshKeys(
   dependencies: ConditionsDependencies,
   uid: string,
-  keys: ConditionsKey[],
+  { keys, isManualRetry = false }: RefreshRequest,
 ): Promise<RefreshResult[]> {
+  const isDue = ({ status }: KeyState) =>
+    status === 'due' || (status === 'backoff' && isManualRetry);
+
+  async function resolveKey(state: KeyState): Promise<RefreshResult> {
+    if (isDue(state)) return fetchKey(dependencies, state);
+    if (state.status === 'fetching') return waitForFetch(dependencies, state.key);
+    return { status: state.status === 'fresh' ? 'fresh' : 'failed', metadata: state.metadata };
+  }
+
   await consumeQuota(dependencies, uid, keys.length * COST_PER_KEY);
   const states = await Promise.all(keys.map((key) => readKeyState(dependencies, key)));
-  const dueStates = states.filter((state) => state.status === 'due');
-  const otherStates = states.filter((state) => state.status !== 'due');
-  await Promise.all([
-    fetchDueKeys(dependencies, uid, dueStates),
-    recordRequests(dependencies, otherStates),
-  ]);
-  return Promise.all(
-    states.map(async (state) => {
-      const { status, fetchedAt } =
-        state.status === 'due' ? await readKeyState(dependencies, state.key) : state;
-      return { status: status === 'due' ? 'pending' : status, fetchedAt };
-    }),
-  );
+  const dueCount = states.filter(isDue).length;
+  if (dueCount > 0) await consumeQuota(dependencies, uid, dueCount * COST_PER_FETCH);
+  return Promise.all(states.map(resolveKey));
 }

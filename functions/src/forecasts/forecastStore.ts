@@ -21,6 +21,8 @@ export function createForecastStore(firestore: Firestore, getTimeMs: () => numbe
     async writeCycleMs(layer, cycleMs) {
       await getCycleRef(layer).set({ cycleMs });
     },
-    writeTile: (key, result) => storeResult(firestore, key, result, getTimeMs()),
+    async writeTile(key, result) {
+      await storeResult(firestore, key, result, getTimeMs());
+    },
   };
 }

@@ -3,7 +3,6 @@ import type { HttpClient } from './httpClient';
 import { createBuoyProvider } from './ndbc/createBuoyProvider';
 import { createNwsProviders } from './nws/createNwsProviders';
 import type { ConditionsProviders } from './provider';
-import { createTileProvider } from './tiles/createTileProvider';
 
 export function createLiveProviders(
   httpClient: HttpClient,
@@ -13,6 +12,5 @@ export function createLiveProviders(
     ...createCoopsProviders(httpClient, getTimeMs),
     ...createNwsProviders(httpClient, getTimeMs),
     buoys: createBuoyProvider(httpClient, getTimeMs),
-    tile: createTileProvider(httpClient, getTimeMs),
   };
 }

@@ -1,56 +1,33 @@
-import type { ConditionsKey, ConditionsKeyOf, ConditionsType } from '@domain/conditions/keys';
-import type { ConditionsPayloads } from '@domain/conditions/payloads';
+import type { ProviderResult } from '@domain/conditions/cacheDocument';
+import type {
+  ConditionsKey,
+  ConditionsKeyOf,
+  ConditionsType,
+  OnDemandType,
+} from '@domain/conditions/keys';
 
-export type ProviderResult<Type extends ConditionsType> = {
-  /** Provider name, as shown to the user. */
-  source: string;
-  /** Issue time of a forecast or observation time of a measurement. */
-  issuedAt: number;
-  payload: ConditionsPayloads[Type];
-};
+export type { ProviderResult };
 
-export type FetchOptions = {
-  /** Given to a provider with no queue, which must pass it to each of its requests. */
-  signal?: AbortSignal;
-  /**
-   * Awaited before each request that only improves a stored result. Resolves once no other key of
-   * the queue is more urgent. If it rejects, the key is fetched again later.
-   */
-  waitForIdleQueue?(): Promise<void>;
-};
+export type FetchOptions = { waitForIdleQueue?(): Promise<void> };
 
-export type Provider<Type extends ConditionsType> = {
-  /**
-   * Yields one or more results, each of which replaces the stored one. `previous` is the stored
-   * result; yielding it again marks it as still current. Throws if the source fails.
-   */
-  fetchResults(
-    key: ConditionsKeyOf<Type>,
-    previous: ProviderResult<Type> | null,
-    options?: FetchOptions,
-  ): AsyncIterable<ProviderResult<Type>>;
-  /** Defined by a slow provider, whose keys are fetched by the worker of the named queue. */
-  getQueueName?(key: ConditionsKeyOf<Type>): string;
-};
+type KeyProvider<Key, Result> = (
+  key: Key,
+  signal?: AbortSignal,
+  previous?: Result | null,
+) => Promise<Result>;
 
-export type ConditionsProviders = { [Type in ConditionsType]: Provider<Type> };
+/** Fetches one key, and rejects if the source fails. `previous` is the stored result. */
+export type Provider<Type extends ConditionsType> = KeyProvider<
+  ConditionsKeyOf<Type>,
+  ProviderResult<Type>
+>;
 
-export function getProvider(
-  providers: ConditionsProviders,
-  key: ConditionsKey,
-): Provider<ConditionsType> {
-  return providers[key.type] as Provider<ConditionsType>;
-}
+export type ConditionsProviders = { [Type in OnDemandType]: Provider<Type> };
 
-/** Creates a provider that has one result per key. */
-export function createProvider<Type extends ConditionsType>(
-  fetchResult: (key: ConditionsKeyOf<Type>, signal?: AbortSignal) => Promise<ProviderResult<Type>>,
-  queueName?: string,
-): Provider<Type> {
-  return {
-    async *fetchResults(key, _previous, options) {
-      yield await fetchResult(key, options?.signal);
-    },
-    getQueueName: queueName === undefined ? undefined : () => queueName,
-  };
+export function getProvider<Key extends ConditionsKey>(
+  providers: NoInfer<{ [Type in Key['type']]: Provider<Type> }>,
+  key: Key,
+): KeyProvider<Key, ProviderResult<Key['type']>> {
+  // TypeScript cannot relate the provider of a generic key to that key.
+  return providers[key.type as Key['type']] as never;
 }

@@ -1,11 +1,15 @@
 import { doc, getDoc, type Bytes } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
+import { decompressJson } from '@domain/compressedJson';
 import {
   CONDITIONS_COLLECTION,
+  getVersionIndexId,
   type CacheDocument,
+  type RefreshRequest,
   type RefreshResult,
+  type VersionIndex,
 } from '@domain/conditions/cacheDocument';
-import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
+import { getCacheId } from '@domain/conditions/keys';
 import type { RemoteConditions } from '@/services/remoteConditions';
 import type { FirebaseClient } from './firebaseClient';
 import { sendRequest } from './sendRequest';
@@ -13,26 +17,32 @@ import { sendRequest } from './sendRequest';
 type StoredDocument = Omit<CacheDocument, 'payload'> & { payload: Bytes };
 
 export function createRemoteConditions(client: FirebaseClient): RemoteConditions {
-  const refreshConditions = httpsCallable<{ keys: ConditionsKey[] }, RefreshResult[]>(
+  const refreshConditions = httpsCallable<RefreshRequest, RefreshResult[]>(
     client.functions,
     'refreshConditions',
   );
 
-  return {
-    refreshKeys: (keys) =>
-      sendRequest(client, 'refreshConditions', async () => {
-        const response = await refreshConditions({ keys });
-        return response.data;
-      }),
+  async function readFields<Fields>(documentId: string): Promise<Fields | undefined> {
+    const snapshot = await sendRequest(client, 'readConditionsDocument', () =>
+      getDoc(doc(client.firestore, CONDITIONS_COLLECTION, documentId)),
+    );
+    return snapshot.data() as Fields | undefined;
+  }
 
-    readDocument: (key) =>
-      sendRequest(client, 'readConditionsDocument', async () => {
-        const snapshot = await getDoc(
-          doc(client.firestore, CONDITIONS_COLLECTION, getCacheId(key)),
-        );
-        if (!snapshot.exists()) return null;
-        const { source, issuedAt, fetchedAt, payload } = snapshot.data() as StoredDocument;
-        return { source, issuedAt, fetchedAt, payload: payload.toUint8Array() };
-      }),
+  return {
+    refreshKeys: (request) =>
+      sendRequest(client, 'refreshConditions', async () => (await refreshConditions(request)).data),
+
+    async readVersionIndex(productId) {
+      const fields = await readFields<{ payload: Bytes }>(getVersionIndexId(productId));
+      return fields ? decompressJson<VersionIndex>(fields.payload.toUint8Array()) : {};
+    },
+
+    async readDocument(key) {
+      const fields = await readFields<StoredDocument>(getCacheId(key));
+      if (!fields) return null;
+      const { source, issuedAt, version, fetchedAt, payload } = fields;
+      return { source, issuedAt, version, fetchedAt, payload: payload.toUint8Array() };
+    },
   };
 }

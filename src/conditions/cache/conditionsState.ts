@@ -3,7 +3,7 @@ import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
 import type { ConditionsPayloads } from '@domain/conditions/payloads';
 
 /** A cache document with its payload decoded. */
-export type ConditionsEntry<Payload = unknown> = Omit<CacheDocument, 'payload'> & {
+export type ConditionsEntry<Payload = unknown> = Omit<CacheDocument, 'payload' | 'version'> & {
   payload: Payload;
 };
 

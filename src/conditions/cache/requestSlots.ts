@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@domain/arrays';
 import { MAX_REFRESH_KEY_COUNT, type RefreshResult } from '@domain/conditions/cacheDocument';
-import { isOutdated } from '@domain/conditions/freshness';
+import { isOnDemandKey, isOutdated } from '@domain/conditions/keys';
 import { COST_PER_KEY } from '@domain/conditions/requestCost';
 import { RemoteError, type RemoteErrorKind } from '@/services/RemoteError';
 import { decodeCacheFile, encodeCacheFile } from './cacheFileCodec';
@@ -8,9 +8,6 @@ import type { CacheSlot, ConditionsCache } from './conditionsCache';
 import type { ConditionsStatus } from './conditionsState';
 import { FIRST_REQUEST_COST } from './requestBudget';
 import { setSlotState } from './slots';
-
-/** About ten minutes of polling, which exceeds the server's timeout for one key. */
-const MAX_PENDING_COUNT = 120;
 
 function setResultStatus(
   slot: CacheSlot,
@@ -42,8 +39,9 @@ async function downloadDocument({ services }: ConditionsCache, slot: CacheSlot):
 async function applyResult(
   cache: ConditionsCache,
   slot: CacheSlot,
-  { status, fetchedAt }: RefreshResult,
+  { status, metadata }: RefreshResult,
 ): Promise<void> {
+  const fetchedAt = metadata?.fetchedAt ?? null;
   const localFetchedAt = slot.state.entry?.fetchedAt ?? -Infinity;
   if (fetchedAt !== null && fetchedAt > localFetchedAt) await downloadDocument(cache, slot);
 
@@ -52,8 +50,7 @@ async function applyResult(
     slot.confirmedAt = isOutdated(slot.key, fetchedAt, nowMs) ? nowMs : undefined;
     setResultStatus(slot, 'ready');
   } else {
-    const isPolling = status === 'pending' && slot.pendingCount < MAX_PENDING_COUNT;
-    setResultStatus(slot, isPolling ? 'loading' : 'failed');
+    setResultStatus(slot, 'failed');
   }
 }
 
@@ -74,16 +71,19 @@ export async function requestSlots(cache: ConditionsCache, slots: CacheSlot[]): 
     cache.budget.addCost(slot.pendingCount > 0 ? COST_PER_KEY : FIRST_REQUEST_COST);
     setSlotState(slot, { status: 'loading' });
   }
-  try {
-    const results = await remoteConditions.refreshKeys(slots.map((slot) => slot.key));
-    await Promise.all(
-      slots.map((slot, index) =>
-        applyResult(cache, slot, results[index]!).catch((error) =>
-          handleFailure(cache, [slot], error),
-        ),
-      ),
-    );
-  } catch (error) {
-    handleFailure(cache, slots, error);
+  const keys = slots.map((slot) => slot.key).filter(isOnDemandKey);
+  const results = keys.length > 0 ? remoteConditions.refreshKeys({ keys }) : [];
+
+  async function requestSlot(slot: CacheSlot): Promise<void> {
+    if (isOnDemandKey(slot.key)) {
+      return applyResult(cache, slot, (await results)[keys.indexOf(slot.key)]!);
+    }
+    await downloadDocument(cache, slot);
+    slot.confirmedAt = cache.services.clock.getTimeMs();
+    setResultStatus(slot, 'ready');
   }
+
+  await Promise.all(
+    slots.map((slot) => requestSlot(slot).catch((error) => handleFailure(cache, [slot], error))),
+  );
 }

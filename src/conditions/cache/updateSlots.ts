@@ -1,4 +1,4 @@
-import { isOutdated } from '@domain/conditions/freshness';
+import { isOutdated } from '@domain/conditions/keys';
 import { SECOND_MS } from '@domain/durations';
 import type { CacheSlot, ConditionsCache } from './conditionsCache';
 import { requestSlots, splitIntoRequests } from './requestSlots';

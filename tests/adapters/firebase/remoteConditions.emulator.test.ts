@@ -1,33 +1,43 @@
 import { createEmulatorDevice, signUpOnEmulator } from '@dev/devices/emulatorDevice';
-import { decodePayload } from '@domain/conditions/payloadCodec';
-import { waitUntil } from '@tests/support/waitUntil';
+import { calculateVersion } from '@domain/conditions/cacheDocument';
+import { getCacheId } from '@domain/conditions/keys';
 
-const KEY = { type: 'marineZone', latTenths: 412, lonTenths: -711 };
+const KEY = { type: 'waterLevel', stationId: '8452660' };
+const TILE_KEY = { type: 'tile', layer: 'chlorophyll', level: 'detail', south: 40, west: -72 };
 
-test('a refreshed key has a document with the reported time and a decodable payload', async () => {
-  const { remoteConditions } = (await signUpOnEmulator()).backend;
-  let result;
-  await waitUntil(async () => {
-    [result] = await remoteConditions.refreshKeys([KEY]);
-    return result.status === 'fresh';
-  });
+let remoteConditions;
+
+beforeAll(async () => {
+  ({ remoteConditions } = (await signUpOnEmulator()).backend);
+});
+
+test('a refreshed key has a document whose content has the reported version', async () => {
+  const [{ metadata }] = await remoteConditions.refreshKeys({ keys: [KEY] });
 
   const document = await remoteConditions.readDocument(KEY);
 
-  expect(document.fetchedAt).toBe(result.fetchedAt);
-  expect(decodePayload(KEY, document.payload).zoneId).toMatch(/^[A-Z]{2}Z\d{3}$/);
+  expect(document).toMatchObject(metadata);
+  expect(calculateVersion(document)).toBe(metadata.version);
 });
 
 test('a key that was never refreshed has no document', async () => {
-  const { remoteConditions } = (await signUpOnEmulator()).backend;
+  expect(await remoteConditions.readDocument({ ...KEY, stationId: '000' })).toBeNull();
+});
 
-  expect(await remoteConditions.readDocument({ ...KEY, latTenths: -899 })).toBeNull();
+test("the index of a product lists a stored document's version", async () => {
+  const { version } = await remoteConditions.readDocument(TILE_KEY);
+
+  const index = await remoteConditions.readVersionIndex('chlorophyll');
+
+  expect(index[getCacheId(TILE_KEY)]).toBe(version);
+});
+
+test('a product that was never stored has an empty index', async () => {
+  expect(await remoteConditions.readVersionIndex('sst_1999-01-01')).toEqual({});
 });
 
 test('a refresh while signed out is rejected as unauthenticated', async () => {
-  const { remoteConditions } = createEmulatorDevice().backend;
+  const request = createEmulatorDevice().backend.remoteConditions.refreshKeys({ keys: [KEY] });
 
-  await expect(remoteConditions.refreshKeys([KEY])).rejects.toMatchObject({
-    kind: 'unauthenticated',
-  });
+  await expect(request).rejects.toMatchObject({ kind: 'unauthenticated' });
 });

@@ -4,11 +4,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { createFakeProviders } from '@dev/functions/providers/createFakeProviders';
-import { getCacheId } from '@domain/conditions/keys';
 import { findStation } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
-import { createProvider } from '@functions/providers/provider';
-import { fetchLastResult } from '@tests/support/collectResults';
 import { createFixedProvider, failingProvider } from '@tests/support/fixedProviders';
 import { ConditionsReport } from '@/conditions/components/ConditionsReport';
 import { DayConditions } from '@/conditions/components/DayConditions';
@@ -22,18 +19,8 @@ const NEARBY_POINT = { lat: 27.5, lon: -83.1 };
 const OLD_TAMPA_BAY = { lat: 27.95, lon: -82.63 };
 const ST_PETERSBURG = findStation('tide', '8726520');
 
-// Predictions and tiles are slow to compute, so the tests share each result.
-const fakeProviders = createFakeProviders(() => NOW_MS);
-const resultsByCacheId = {};
-const memoizedProvider = createProvider(
-  (key) => (resultsByCacheId[getCacheId(key)] ??= fetchLastResult(fakeProviders, key)),
-);
-
 function createDevice(providers = {}, timeZone?) {
-  const defaults = Object.fromEntries(
-    Object.keys(fakeProviders).map((type) => [type, memoizedProvider]),
-  );
-  return signUpInMemory({ timeMs: NOW_MS, timeZone, providers: { ...defaults, ...providers } });
+  return signUpInMemory({ timeMs: NOW_MS, timeZone, providers });
 }
 
 function createZoneProviders(advisories, headlines = []) {
@@ -335,12 +322,12 @@ describe('a cached report', () => {
   });
 
   test('attributes a gap in its image to clouds, not to being offline', async () => {
-    const tile = createProvider(async (key) => {
-      const result = await fetchLastResult({ tile: memoizedProvider }, key);
+    const tile = async (key) => {
+      const result = await createFakeProviders(() => NOW_MS).tile(key);
       if (key.layer !== 'clarity') return result;
       const visibilityFt = result.payload.values.visibilityFt.map(() => NaN);
       return { ...result, payload: { ...result.payload, values: { visibilityFt } } };
-    });
+    };
     const device = await cacheReport(OFF_TAMPA_BAY, { tile });
     device.services.network.setState('offline');
     device.services.clock.advanceTime(30 * HOUR_MS);

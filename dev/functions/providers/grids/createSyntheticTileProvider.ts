@@ -3,7 +3,7 @@ import { TILE_VARIABLES, type Tile, type TileVariable } from '@domain/conditions
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
 import { getLatestCycleMs, listStepTimesMs } from '@functions/providers/nomads/cycles';
-import { createProvider, type Provider } from '@functions/providers/provider';
+import type { Provider } from '@functions/providers/provider';
 import { createEmptyTile, getTileAxes } from '@functions/providers/tiles/tileBuilder';
 
 import { getLandFraction } from './landFraction';
@@ -41,6 +41,10 @@ const LAYERS: Record<TileLayer, SyntheticLayer> = {
     lagDays: 1,
     calculateValues: (position, timeMs) => ({ sstF: calculateSstF(position, timeMs) }),
   },
+  sstForecast: {
+    cellSizesDeg: { detail: 0.08, overview: 0.32 },
+    calculateValues: (position, timeMs) => ({ sstF: calculateSstF(position, timeMs) }),
+  },
   chlorophyll: {
     cellSizesDeg: { detail: 0.0375, overview: 0.1125 },
     lagDays: 2,
@@ -63,14 +67,14 @@ const LAYERS: Record<TileLayer, SyntheticLayer> = {
 };
 
 export function createSyntheticTileProvider(getTimeMs: () => number): Provider<'tile'> {
-  return createProvider<'tile'>(async (key) => {
+  return async (key) => {
     const nowMs = getTimeMs();
     return {
       source: 'Sample data',
       issuedAt: getIssueTimeMs(key.layer, nowMs),
       payload: createSyntheticTile(key, nowMs),
     };
-  });
+  };
 }
 
 /** Returns the tile that is current at `nowMs`, in the shape that the real source gives it. */

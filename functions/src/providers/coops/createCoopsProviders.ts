@@ -4,7 +4,7 @@ import type { TimeRange } from '@domain/time/timeRange';
 import { HttpError, type HttpClient } from '../httpClient';
 import { getKeyPeriod } from '../keyPeriod';
 import { memoizeLoader } from '../memoizeLoader';
-import { createProvider, type Provider } from '../provider';
+import type { Provider } from '../provider';
 import {
   CURVE_STEP_MINUTES,
   parseCurrentBins,
@@ -56,12 +56,12 @@ export function createCoopsProviders(httpClient: HttpClient, getTimeMs: () => nu
     return { source: SOURCE_NAME, issuedAt, payload };
   }
 
-  async function fetchCurrentEvents(stationId: string, period: TimeRange) {
+  async function fetchCurrentEvents(stationId: string, period: TimeRange, signal?: AbortSignal) {
     const bin = (await loadCurrentBins()).get(stationId);
     if (bin === undefined) throw new Error(`Station ${stationId} has no bin with predictions`);
     const parameters = { product: 'currents_predictions', interval: 'MAX_SLACK', bin: String(bin) };
     const url = buildDataUrl('current', stationId, { ...parameters, ...getDateParameters(period) });
-    return parseCurrentEvents(await httpClient.getJson(url));
+    return parseCurrentEvents(await httpClient.getJson(url, signal));
   }
 
   async function fetchWaterLevel(stationId: string, signal?: AbortSignal) {
@@ -75,33 +75,28 @@ export function createCoopsProviders(httpClient: HttpClient, getTimeMs: () => nu
     }
   }
 
-  const tideExtremes = createProvider<'tideExtremes'>(async (key, signal) => {
+  const tideExtremes: Provider<'tideExtremes'> = async (key, signal) => {
     const url = buildPredictionsUrl(key.stationId, getKeyPeriod(key), 'hilo');
     return createResult(parseTideExtremes(await httpClient.getJson(url, signal)));
-  });
+  };
 
-  const tideCurve = createProvider<'tideCurve'>(async (key, signal) => {
+  const tideCurve: Provider<'tideCurve'> = async (key, signal) => {
     const interval = String(CURVE_STEP_MINUTES);
     const url = buildPredictionsUrl(key.stationId, getKeyPeriod(key), interval);
     return createResult(parseTideCurve(await httpClient.getJson(url, signal)));
-  });
+  };
 
-  // Queued because the station list that holds the bins is 4 MB.
-  const currentEvents = createProvider<'currentEvents'>(
-    async (key) => createResult(await fetchCurrentEvents(key.stationId, getKeyPeriod(key))),
-    'coops',
-  );
+  const currentEvents: Provider<'currentEvents'> = async (key, signal) =>
+    createResult(await fetchCurrentEvents(key.stationId, getKeyPeriod(key), signal));
 
-  const waterLevel: Provider<'waterLevel'> = {
-    async *fetchResults({ stationId }, previous, options) {
-      const reading = await fetchWaterLevel(stationId, options?.signal);
-      // CO-OPS reports an outage and the absence of a gauge with the same message.
-      const previousAgeMs = getTimeMs() - (previous?.payload?.timeMs ?? 0);
-      if (!reading && previousAgeMs < MAX_GAUGE_OUTAGE_MS) {
-        throw new Error(`Gauge ${stationId} has no recent reading`);
-      }
-      yield createResult(reading, reading?.timeMs);
-    },
+  const waterLevel: Provider<'waterLevel'> = async ({ stationId }, signal, previous) => {
+    const reading = await fetchWaterLevel(stationId, signal);
+    // CO-OPS reports an outage and the absence of a gauge with the same message.
+    const previousAgeMs = getTimeMs() - (previous?.payload?.timeMs ?? 0);
+    if (!reading && previousAgeMs < MAX_GAUGE_OUTAGE_MS) {
+      throw new Error(`Gauge ${stationId} has no recent reading`);
+    }
+    return createResult(reading, reading?.timeMs);
   };
 
   return { tideExtremes, tideCurve, currentEvents, waterLevel };

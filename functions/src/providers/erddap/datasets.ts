@@ -81,6 +81,9 @@ const CLARITY_FIELD: DatasetField = {
 
 /** The datasets of each layer, in order of preference. */
 export const DATASETS: Record<TileLayer, [Dataset, ...Dataset[]]> = {
+  get sstForecast() {
+    return this.sst;
+  },
   waves: [
     {
       ...PACIOOS_FORECAST,

@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { isInBounds, normalizeLon, sortByDistance, type Bounds } from '@domain/geo';
 import type { HttpClient } from '../httpClient';
 import { memoizeLoader } from '../memoizeLoader';
-import { createProvider, type Provider } from '../provider';
+import type { Provider } from '../provider';
 import { getBuoyBounds } from './buoyBounds';
 import {
   parseLatestObservations,
@@ -94,10 +94,10 @@ export function createBuoyProvider(
       .map((reading) => ({ ...reading, name: names?.get(reading.stationId) }));
   }
 
-  return createProvider<'buoys'>(async (key) => {
+  return async (key) => {
     const payload = await fetchReadings(getBuoyBounds(key));
     const timesMs = payload.flatMap(listMeasurementTimes);
     const issuedAt = timesMs.length > 0 ? Math.max(...timesMs) : getTimeMs();
     return { source: SOURCE_NAME, issuedAt, payload };
-  }, 'ndbc');
+  };
 }

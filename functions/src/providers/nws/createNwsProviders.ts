@@ -1,7 +1,7 @@
 import type { MarineZone } from '@domain/conditions/payloads';
 import { normalizeLon, type Position } from '@domain/geo';
 import { ignoreNotFound, type HttpClient } from '../httpClient';
-import { createProvider, type ProviderResult } from '../provider';
+import type { ConditionsProviders, ProviderResult } from '../provider';
 import { extractZoneForecast } from './extractZoneForecast';
 import {
   parseAdvisories,
@@ -91,20 +91,18 @@ export function createNwsProviders(httpClient: HttpClient, getTimeMs: () => numb
   }
 
   return {
-    marineZone: createProvider<'marineZone'>(async ({ latTenths, lonTenths }, signal) => {
+    marineZone: async ({ latTenths, lonTenths }, signal) => {
       const position = { lat: latTenths / 10, lon: lonTenths / 10 };
       const payload = await fetchZone(createPathFetcher(signal), position);
       return { source: SOURCE_NAME, issuedAt: getTimeMs(), payload };
-    }),
-    marineForecast: createProvider<'marineForecast'>(({ zoneId }, signal) =>
-      fetchForecast(createPathFetcher(signal), zoneId),
-    ),
-    advisories: createProvider<'advisories'>(async ({ zoneId }, signal) => {
+    },
+    marineForecast: ({ zoneId }, signal) => fetchForecast(createPathFetcher(signal), zoneId),
+    advisories: async ({ zoneId }, signal) => {
       const body = await httpClient.getJson(
         `${PROVIDER_ORIGIN}/alerts/active?zone=${zoneId}`,
         signal,
       );
       return { source: SOURCE_NAME, issuedAt: getTimeMs(), payload: parseAdvisories(body) };
-    }),
-  };
+    },
+  } satisfies Partial<ConditionsProviders>;
 }

@@ -5,7 +5,6 @@ import { getTileKey } from '@domain/conditions/tileGrid';
 import { sampleTile } from '@domain/conditions/tileSampling';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { calculateDistanceNm } from '@domain/geo';
-import { fetchLastResult } from '@tests/support/collectResults';
 
 const NOW_MS = Date.parse('2027-01-07T12:00Z');
 const JANUARY = { year: 2027, month: 1 };
@@ -15,7 +14,7 @@ const GULF_ZONE_KEY = { type: 'marineZone', latTenths: 275, lonTenths: -832 };
 
 async function fetchPayload(key, nowMs = NOW_MS) {
   const providers = createFakeProviders(() => nowMs);
-  return (await fetchLastResult(providers, key)).payload;
+  return (await providers[key.type](key)).payload;
 }
 
 function fetchExtremes(stationId) {
@@ -24,7 +23,7 @@ function fetchExtremes(stationId) {
 
 test('results are labelled as sample data', async () => {
   const providers = createFakeProviders(() => NOW_MS);
-  expect((await fetchLastResult(providers, GULF_ZONE_KEY)).source).toBe('Sample data');
+  expect((await providers.marineZone(GULF_ZONE_KEY)).source).toBe('Sample data');
 });
 
 test('a curve spans exactly its UTC month', async () => {

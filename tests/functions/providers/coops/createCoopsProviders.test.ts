@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { createCoopsProviders } from '@functions/providers/coops/createCoopsProviders';
-import { collectResults } from '@tests/support/collectResults';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 
 const NOW_MS = Date.parse('2027-01-07T12:00Z');
@@ -12,7 +11,7 @@ const server = setUpLoopbackServer();
 async function fetchPayload(key, reply, previous = null) {
   server.setResponse('/datagetter', reply);
   const provider = createCoopsProviders(server.httpClient, () => NOW_MS)[key.type];
-  const [result] = await collectResults(provider, key, previous);
+  const result = await provider(key, undefined, previous);
   return result.payload;
 }
 

@@ -1,5 +1,4 @@
 import { createBuoyProvider } from '@functions/providers/ndbc/createBuoyProvider';
-import { collectResults } from '@tests/support/collectResults';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 
 jest.mock('firebase-functions/logger');
@@ -46,7 +45,7 @@ function createProvider() {
 }
 
 async function fetchReadings(key = KEY) {
-  const [result] = await collectResults(createProvider(), key);
+  const result = await createProvider()(key);
   return result.payload;
 }
 
@@ -77,7 +76,7 @@ test('a reading has its station name and is in feet, knots and °F', async () =>
 
 test('all tiles share one download of each file', async () => {
   const provider = createProvider();
-  await Promise.all([KEY, { ...KEY, south: 28 }].map((key) => collectResults(provider, key)));
+  await Promise.all([KEY, { ...KEY, south: 28 }].map((key) => provider(key)));
   expect(server.requestUrls).toEqual([LATEST_URL, NAMES_URL]);
 });
 

@@ -1,5 +1,4 @@
 import { createNwsProviders } from '@functions/providers/nws/createNwsProviders';
-import { fetchLastResult } from '@tests/support/collectResults';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 
 const ORIGIN = 'https://api.weather.gov';
@@ -11,7 +10,7 @@ function createFeatureReply(...propertiesList) {
 }
 
 async function fetchPayload(key) {
-  return (await fetchLastResult(providers, key)).payload;
+  return (await providers[key.type](key)).payload;
 }
 
 describe('marineZone', () => {
@@ -86,7 +85,7 @@ describe('marineForecast', () => {
       'GMZ830',
       '...GALE WATCH...\n\n.TODAY...Windy.\n\nHigher in storms.',
     );
-    expect(await fetchLastResult(providers, setUpZone('GMZ830', 'coastal', 'TBW'))).toEqual({
+    expect(await providers.marineForecast(setUpZone('GMZ830', 'coastal', 'TBW'))).toEqual({
       source: 'National Weather Service',
       issuedAt: Date.parse('2027-01-07T09:00Z'),
       payload: {

@@ -8,7 +8,6 @@ import { TILE_VARIABLES } from '@domain/conditions/payloads';
 import { getTileKey } from '@domain/conditions/tileGrid';
 import { findNearestSeaCell, sampleTile, sampleVelocity } from '@domain/conditions/tileSampling';
 import { DAY_MS } from '@domain/durations';
-import { collectResults } from '@tests/support/collectResults';
 
 const NOW_MS = Date.parse('2027-01-07T13:00:00Z');
 const GULF = { lat: 27.5, lon: -83.75 };
@@ -22,7 +21,7 @@ describe.each(TILE_LAYERS)('%s', (layer) => {
   test.each(TILE_LEVELS)('the %s tile has every variable at sea', async (level) => {
     const provider = createSyntheticTileProvider(() => NOW_MS);
 
-    const [{ payload }] = await collectResults(provider, getTileKey(layer, level, GULF));
+    const { payload } = await provider(getTileKey(layer, level, GULF));
 
     for (const variable of TILE_VARIABLES[layer]) {
       expect(sampleTile(payload, variable, GULF, NOW_MS)).toEqual(expect.any(Number));

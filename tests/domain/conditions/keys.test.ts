@@ -1,4 +1,4 @@
-import { isOutdated } from '@domain/conditions/freshness';
+import { isOutdated } from '@domain/conditions/keys';
 import { DAY_MS, MINUTE_MS } from '@domain/durations';
 
 test('a forecast is outdated after 60 minutes', () => {

@@ -1,8 +1,0 @@
-import type { Firestore } from 'firebase-admin/firestore';
-import type { ConditionsProviders } from '../providers/provider';
-
-export type ConditionsDependencies = {
-  firestore: Firestore;
-  getTimeMs(): number;
-  providers: ConditionsProviders;
-};
