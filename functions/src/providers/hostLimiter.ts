@@ -2,8 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { writeIfUnchanged } from '../writeIfUnchanged';
-import { HOST_POLICIES, type HostPolicy } from './hostPolicies';
-import { HttpError, REQUEST_TIMEOUT_MS, type HostLimiter } from './httpClient';
+import { getRequestTimeoutMs, HOST_POLICIES, type HostPolicy } from './hostPolicies';
+import { HttpError, type HostLimiter } from './httpClient';
 
 const HOSTS_COLLECTION = 'providerHosts';
 const POLL_INTERVAL_MS = SECOND_MS;
@@ -27,7 +27,8 @@ export function createHostLimiter(
     signal?: AbortSignal,
   ) {
     // An exclusive slot outlasts its request, and so also expires if the instance crashes.
-    const durationMs = policy.intervalMs + (policy.isExclusive ? REQUEST_TIMEOUT_MS : 0);
+    const durationMs =
+      policy.intervalMs + (policy.isExclusive ? getRequestTimeoutMs(hostRef.id) : 0);
     while (getTimeMs() < deadlineMs) {
       signal?.throwIfAborted();
       const snapshot = await hostRef.get();
@@ -64,7 +65,7 @@ export function createHostLimiter(
       try {
         return await sendRequest();
       } catch (error) {
-        if (error instanceof HttpError && error.status === policy.throttling?.status) {
+        if (error instanceof HttpError && policy.throttling?.statuses.includes(error.status)) {
           await hostRef.update({ throttledUntil: getTimeMs() + policy.throttling.backoffMs });
         }
         throw error;

@@ -1,6 +1,4 @@
-import { SECOND_MS } from '@domain/durations';
-
-export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+import { getRequestTimeoutMs } from './hostPolicies';
 
 /** A response whose status is not 2xx. */
 export class HttpError extends Error {
@@ -36,15 +34,16 @@ type HttpClientOptions = {
   contact: string;
   hostLimiter: HostLimiter;
   fetch(url: string, init: RequestInit): Promise<Response>;
+  /** Replaces the timeout of every host. */
   timeoutMs?: number;
 };
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
-  const { contact, hostLimiter, fetch, timeoutMs = REQUEST_TIMEOUT_MS } = options;
+  const { contact, hostLimiter, fetch, timeoutMs } = options;
   const headers = { 'User-Agent': `Saltmark (${contact})` };
 
   async function downloadBody(url: string, callerSignal?: AbortSignal): Promise<Uint8Array> {
-    const timeoutSignal = AbortSignal.timeout(timeoutMs);
+    const timeoutSignal = AbortSignal.timeout(timeoutMs ?? getRequestTimeoutMs(new URL(url).host));
     const signal = callerSignal ? AbortSignal.any([timeoutSignal, callerSignal]) : timeoutSignal;
     // The signal also aborts a body that stalls after the headers have arrived.
     const response = await fetch(url, { headers, signal });

@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS } from '../providers/httpClient';
+import { REQUEST_TIMEOUT_MS } from '../providers/hostPolicies';
 
 /** The server half of PushGateway. The app implements `register()`. */
 export type PushGateway = {

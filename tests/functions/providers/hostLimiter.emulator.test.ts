@@ -9,7 +9,7 @@ const HOST = 'provider.test';
 const THROTTLING_POLICY = {
   intervalMs: 0,
   isExclusive: false,
-  throttling: { status: 403, backoffMs: MINUTE_MS },
+  throttling: { statuses: [403], backoffMs: MINUTE_MS },
 };
 
 let adminApp;
