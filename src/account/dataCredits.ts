@@ -11,8 +11,13 @@ export const DATA_CREDITS: { title: string; credits: DataCredit[] }[] = [
       },
       {
         source: 'Neaps tide database',
-        usage: 'Station names and positions',
+        usage: 'Stations, and the constants for computed tides and currents',
         url: 'https://github.com/openwatersio/tide-database',
+      },
+      {
+        source: '© OpenStreetMap contributors',
+        usage: 'Coastline, under the Open Database License (ODbL)',
+        url: 'https://www.openstreetmap.org/copyright',
       },
       {
         source: 'National Weather Service',

@@ -1,0 +1,125 @@
+import { NM_PER_DEGREE_LAT, normalizeLon, RADIANS_PER_DEGREE, type Position } from '../geo';
+import { clampNumber } from '../numbers';
+import { STEPS_PER_DEGREE } from './coastlineFormat';
+import {
+  getCellCoastEdges,
+  getCellIndex,
+  getCoastlineTile,
+  STEPS_PER_CELL,
+  type CoastlineTile,
+  type Edge,
+} from './coastlineTiles';
+import { isOnLand } from './land';
+
+export type CoastPoint = Position & { distanceNm: number };
+
+/** `line` is in the tile's steps, and can extend beyond the tile. */
+type TileLine = { tile: CoastlineTile; line: Edge };
+
+const NM_PER_STEP = NM_PER_DEGREE_LAT / STEPS_PER_DEGREE;
+const FIRST_SEARCH_RADIUS_NM = 1;
+
+/** Lists the tiles with land that overlap the bounding box of the line from `from` to `to`. */
+function listTileLines(from: Position, to: Position): TileLine[] {
+  const toLon = from.lon + normalizeLon(to.lon - from.lon);
+  const north = Math.max(from.lat, to.lat);
+  const east = Math.max(from.lon, toLon);
+  const tileLines: TileLine[] = [];
+  for (let south = Math.floor(Math.min(from.lat, to.lat)); south <= north; south++) {
+    for (let west = Math.floor(Math.min(from.lon, toLon)); west <= east; west++) {
+      const tile = getCoastlineTile(south, west);
+      if (!tile) continue;
+      const line = {
+        x1: (from.lon - west) * STEPS_PER_DEGREE,
+        y1: (from.lat - south) * STEPS_PER_DEGREE,
+        x2: (toLon - west) * STEPS_PER_DEGREE,
+        y2: (to.lat - south) * STEPS_PER_DEGREE,
+      };
+      tileLines.push({ tile, line });
+    }
+  }
+  return tileLines;
+}
+
+function listTileCrossings({ tile, line: { x1, y1, x2, y2 } }: TileLine): number[] {
+  const deltaX = x2 - x1;
+  const deltaY = y2 - y1;
+  const getLineX = (y: number) => x1 + deltaX * clampNumber((y - y1) / deltaY, 0, 1);
+  // An edge can be in several cells.
+  const fractionsByEdge = new Map<Edge, number>();
+  const lastRow = getCellIndex(Math.max(y1, y2));
+  for (let row = getCellIndex(Math.min(y1, y2)); row <= lastRow; row++) {
+    const southX = deltaY === 0 ? x1 : getLineX(row * STEPS_PER_CELL);
+    const northX = deltaY === 0 ? x2 : getLineX((row + 1) * STEPS_PER_CELL);
+    const lastColumn = getCellIndex(Math.max(southX, northX));
+    for (let column = getCellIndex(Math.min(southX, northX)); column <= lastColumn; column++) {
+      for (const edge of getCellCoastEdges(tile, row, column) ?? []) {
+        // The sign of each cross product is the side of the line on which that end lies.
+        const startSide = deltaX * (edge.y1 - y1) - deltaY * (edge.x1 - x1);
+        const endSide = deltaX * (edge.y2 - y1) - deltaY * (edge.x2 - x1);
+        if (startSide > 0 === endSide > 0) continue;
+        const area = (edge.x1 - x1) * (edge.y2 - y1) - (edge.y1 - y1) * (edge.x2 - x1);
+        const fraction = area / (endSide - startSide);
+        if (fraction >= 0 && fraction <= 1) fractionsByEdge.set(edge, fraction);
+      }
+    }
+  }
+  return [...fractionsByEdge.values()];
+}
+
+/** Returns where the straight line from `from` to `to` crosses the coast, as ascending fractions. */
+export function listCoastCrossings(from: Position, to: Position): number[] {
+  return listTileLines(from, to)
+    .flatMap(listTileCrossings)
+    .sort((first, second) => first - second);
+}
+
+/** Returns whether any part of the straight line from `from` to `to` is on land. */
+export function doesLineCrossLand(from: Position, to: Position): boolean {
+  return isOnLand(from) || listCoastCrossings(from, to).length > 0;
+}
+
+function searchNearestCoast({ lat, lon }: Position, radiusNm: number): CoastPoint | undefined {
+  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
+  const latRadius = radiusNm / NM_PER_DEGREE_LAT;
+  const lonRadius = Math.min(latRadius / lonScale, 89);
+  const southWest = { lat: lat - latRadius, lon: lon - lonRadius };
+  const northEast = { lat: lat + latRadius, lon: lon + lonRadius };
+  let nearest: CoastPoint | undefined;
+
+  for (const { tile, line } of listTileLines(southWest, northEast)) {
+    const x = (line.x1 + line.x2) / 2;
+    const y = (line.y1 + line.y2) / 2;
+    for (let row = getCellIndex(line.y1); row <= getCellIndex(line.y2); row++) {
+      for (let column = getCellIndex(line.x1); column <= getCellIndex(line.x2); column++) {
+        for (const edge of getCellCoastEdges(tile, row, column) ?? []) {
+          const startX = (edge.x1 - x) * lonScale;
+          const startY = edge.y1 - y;
+          const deltaX = (edge.x2 - edge.x1) * lonScale;
+          const deltaY = edge.y2 - edge.y1;
+          const squaredLength = deltaX * deltaX + deltaY * deltaY;
+          const fraction = clampNumber(-(startX * deltaX + startY * deltaY) / squaredLength, 0, 1);
+          const eastSteps = startX + fraction * deltaX;
+          const northSteps = startY + fraction * deltaY;
+          const distanceNm = Math.sqrt(eastSteps ** 2 + northSteps ** 2) * NM_PER_STEP;
+          if (distanceNm <= (nearest?.distanceNm ?? radiusNm)) {
+            nearest = {
+              lat: lat + northSteps / STEPS_PER_DEGREE,
+              lon: normalizeLon(lon + eastSteps / lonScale / STEPS_PER_DEGREE),
+              distanceNm,
+            };
+          }
+        }
+      }
+    }
+  }
+  return nearest;
+}
+
+/** Returns the nearest point of the coast within `radiusNm`, from land or from water. */
+export function findNearestCoast(position: Position, radiusNm: number): CoastPoint | undefined {
+  // Most positions are near the coast, where a small search is enough.
+  const nearCoast =
+    radiusNm > FIRST_SEARCH_RADIUS_NM ? findNearestCoast(position, radiusNm / 3) : undefined;
+  return nearCoast ?? searchNearestCoast(position, radiusNm);
+}
