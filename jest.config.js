@@ -22,6 +22,7 @@ const TRANSFORMED_PACKAGES = [
   '@exodus/bytes',
   'p-limit',
   'yocto-queue',
+  'lineclip',
 ];
 
 // Reading a global through Jest's sandbox is slow enough to dominate a numeric loop.
