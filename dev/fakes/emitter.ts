@@ -1,14 +1,14 @@
+import mitt from 'mitt';
 import type { Unsubscribe } from '@/services/system';
 
+/** Adapts an emitter of one event to the `subscribe` signature of the services. */
 export function createEmitter<Event = void>() {
-  const listeners = new Set<(event: Event) => void>();
+  const emitter = mitt<{ event: Event }>();
   return {
     subscribe(listener: (event: Event) => void): Unsubscribe {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+      emitter.on('event', listener);
+      return () => emitter.off('event', listener);
     },
-    emitEvent(event: Event): void {
-      [...listeners].forEach((listener) => listener(event));
-    },
+    emitEvent: (event: Event) => emitter.emit('event', event),
   };
 }

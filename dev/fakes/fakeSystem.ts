@@ -4,10 +4,17 @@ import { createEmitter } from './emitter';
 /** Follows real time unless `initialTimeMs` is given or `setTimeMs` is called. */
 export function createFakeClock(initialTimeMs?: number, timeZone = 'America/New_York') {
   let fixedTimeMs = initialTimeMs;
-  const clock: Clock = { getTimeMs: () => fixedTimeMs ?? Date.now(), getTimeZone: () => timeZone };
+  let totalJumpMs = 0;
+  const clock: Clock = {
+    getTimeMs: () => fixedTimeMs ?? Date.now(),
+    getMonotonicTimeMs: () => clock.getTimeMs() - totalJumpMs,
+    getTimeZone: () => timeZone,
+  };
   return {
     ...clock,
+    /** Sets the clock, as a user would. `advanceTime` also moves the monotonic time. */
     setTimeMs(timeMs: number): void {
+      totalJumpMs += timeMs - clock.getTimeMs();
       fixedTimeMs = timeMs;
     },
     advanceTime(durationMs: number): void {

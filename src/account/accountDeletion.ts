@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { AuthError, type AppleAuthorization, type SignInCredential } from '@/services/auth';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
+import { startTask } from '@/store/backgroundTask';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { getUserId, removeLocalUserData, restoreSession } from '@/store/session';
 import { clearDeviceSignIn } from './signOut';
@@ -62,10 +63,10 @@ function findPossiblyDeletedUserId(store: AppStore): string | undefined {
 }
 
 async function recoverDeletion(store: AppStore): Promise<void> {
-  const { auth, network } = store.services;
+  const { auth } = store.services;
   await restoreSession(store);
   const uid = findPossiblyDeletedUserId(store);
-  if (!uid || !network.isOnline()) return;
+  if (!uid) return;
 
   if (await auth.resumeAccountDeletion(uid)) await removeLocalAccount(store, uid);
   else await clearDeletingUserId(store, uid);
@@ -76,17 +77,15 @@ async function recoverDeletion(store: AppStore): Promise<void> {
  * the local copy is removed only after the server confirms that the account is deleted.
  */
 export function startDeletionRecovery(store: AppStore): Unsubscribe {
-  const { lifecycle, network, logger } = store.services;
-
-  function requestRecovery(): void {
-    recoverDeletion(store).catch((error) => logger.logError('Recover an account deletion', error));
-  }
-
-  const subscriptions = [
-    subscribeKey(store.syncStatus, 'failure', requestRecovery),
-    lifecycle.subscribeToForeground(requestRecovery),
-    network.subscribe(requestRecovery),
-  ];
-  requestRecovery();
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return startTask(store, {
+    operation: 'Recover an account deletion',
+    scope: 'device',
+    triggers: [
+      'foreground',
+      'reconnect',
+      (listener) => subscribeKey(store.syncStatus, 'failure', listener),
+    ],
+    requiresNetwork: true,
+    runTask: () => recoverDeletion(store),
+  }).stopTask;
 }

@@ -11,5 +11,6 @@ export const AUTH_ERROR_MESSAGES: Record<Exclude<AuthErrorKind, 'unknown'>, stri
   userDisabled: 'This account has been turned off and can’t sign in.',
   userMismatch: 'That’s a different account. Choose the one you use with Saltmark.',
   recentSignInRequired: 'Your sign-in couldn’t be confirmed. Please try again.',
+  serverError: 'Saltmark’s server had a problem. Try again in a few minutes.',
   rateLimited: 'Too many tries. Wait a few minutes and try again.',
 };

@@ -1,13 +1,18 @@
-import { subscribe } from 'valtio';
+import { proxy } from 'valtio';
+import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
 import type { PermissionStatus, Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
+import { startTask } from '@/store/backgroundTask';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { deleteRecord, getRecord, saveRecord } from '@/store/records';
 import { getDeviceId } from '@/store/session';
+import { defineDeviceState, defineSessionState } from '@/store/sessionScope';
 
-const getRegistration = defineFeatureState(() => ({ isSuspended: false }));
+const getRegistration = defineSessionState(() => ({ isSuspended: false }));
+
+/** A valtio proxy that counts the answered permission prompts. */
+const getPermissionPrompts = defineDeviceState(() => proxy({ count: 0 }));
 
 /** True from a registration with the push service until `unregister` succeeds. */
 const isRegisteredState = defineLocalState({
@@ -17,15 +22,12 @@ const isRegisteredState = defineLocalState({
   defaultValue: false,
 });
 
-async function updatePushToken(store: AppStore): Promise<void> {
-  const { notifications, pushGateway, network } = store.services;
-  const uid = store.session.user?.uid;
-  if (!uid || !network.isOnline()) return;
-
+async function updatePushToken(store: AppStore, signal: AbortSignal): Promise<void> {
+  const { notifications, pushGateway } = store.services;
   const isPermitted = (await notifications.getPermission()) === 'granted';
   const token = isPermitted ? await pushGateway.register() : null;
   if (token !== null) await setLocalState(store, isRegisteredState, true);
-  if (store.session.user?.uid !== uid || getRegistration(store).isSuspended) return;
+  if (signal.aborted || getRegistration(store).isSuspended) return;
 
   const deviceId = getDeviceId(store);
   if (token === null) {
@@ -35,38 +37,28 @@ async function updatePushToken(store: AppStore): Promise<void> {
   }
 }
 
-function requestTokenUpdate(store: AppStore): void {
-  updatePushToken(store).catch((error) => {
-    store.services.logger.logError('Update the push token', error);
-  });
-}
-
 /** Keeps this device's `pushTokens` record current. It exists only while pushes are permitted. */
 export function startPushRegistration(store: AppStore): Unsubscribe {
-  const { lifecycle, network } = store.services;
-
-  function resumeRegistration(): void {
-    getRegistration(store).isSuspended = false;
-    requestTokenUpdate(store);
-  }
-
-  const subscriptions = [
-    subscribe(store.session, resumeRegistration),
-    lifecycle.subscribeToForeground(() => requestTokenUpdate(store)),
-    network.subscribe(() => requestTokenUpdate(store)),
-  ];
-  resumeRegistration();
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return startTask(store, {
+    operation: 'Update the push token',
+    triggers: [
+      'foreground',
+      'reconnect',
+      (listener) => subscribeKey(getPermissionPrompts(store), 'count', listener),
+    ],
+    requiresNetwork: true,
+    runTask: (signal) => updatePushToken(store, signal),
+  }).stopTask;
 }
 
 /** Shows the system prompt if the user has not answered it, then registers for pushes. */
 export async function requestNotificationPermission(store: AppStore): Promise<PermissionStatus> {
   const permission = await store.services.notifications.requestPermission();
-  requestTokenUpdate(store);
+  getPermissionPrompts(store).count += 1;
   return permission;
 }
 
-/** Deletes this device's record and suspends registration until the session changes. */
+/** Deletes this device's record and suspends registration for the rest of the session. */
 export function removePushToken(store: AppStore): Promise<void> {
   getRegistration(store).isSuspended = true;
   return deleteRecord(store, 'pushTokens', getDeviceId(store));
@@ -84,17 +76,10 @@ async function unregisterIfSignedOut(store: AppStore): Promise<void> {
  * offline sign-out, the server still has the token and would keep sending that user's reminders.
  */
 export function startPushUnregistration(store: AppStore): Unsubscribe {
-  const { lifecycle, network, logger } = store.services;
-
-  function requestUnregistration(): void {
-    unregisterIfSignedOut(store).catch((error) => logger.logError('Unregister from pushes', error));
-  }
-
-  const subscriptions = [
-    subscribe(store.session, requestUnregistration),
-    lifecycle.subscribeToForeground(requestUnregistration),
-    network.subscribe(requestUnregistration),
-  ];
-  requestUnregistration();
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return startTask(store, {
+    operation: 'Unregister from pushes',
+    scope: 'device',
+    triggers: ['foreground', 'reconnect'],
+    runTask: () => unregisterIfSignedOut(store),
+  }).stopTask;
 }

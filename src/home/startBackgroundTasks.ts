@@ -7,6 +7,7 @@ import { startAreaDownloads } from '@/offline-areas/download/startAreaDownloads'
 import { startPhotoSync } from '@/photos/startPhotoSync';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
+import { combineSubscriptions } from '@/store/backgroundTask';
 import { startSync } from '@/store/sync/startSync';
 import { startTripRecording } from '@/trips/recording/startTripRecording';
 
@@ -24,6 +25,5 @@ const TASK_STARTERS = [
 
 /** Starts the work that continues, whichever screen is open, while a user is signed in. */
 export function startBackgroundTasks(store: AppStore): Unsubscribe {
-  const stopFunctions = TASK_STARTERS.map((startTask) => startTask(store));
-  return () => stopFunctions.forEach((stopTask) => stopTask());
+  return combineSubscriptions(TASK_STARTERS.map((startTasks) => startTasks(store)));
 }

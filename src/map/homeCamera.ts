@@ -5,10 +5,10 @@ import { PROFILE_ID } from '@domain/records/account';
 import { latField, lonField } from '@domain/records/fields';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { getProfile } from '@/store/profile';
 import { getRecord, subscribeToRecords } from '@/store/records';
+import { defineSessionState } from '@/store/sessionScope';
 import { createCamera, getTargetRegion, type MapCamera, showPosition } from './camera';
 import { createRegion, getRegionBounds, getViewCenter, LON_SPANS } from './regions';
 import { requestUserFix } from './userLocation';
@@ -33,25 +33,16 @@ const savedRegionState = defineLocalState({
   defaultValue: null,
 });
 
-const getCamerasByUid = defineFeatureState(() => new Map<string | undefined, MapCamera>());
-
 export function getHomePosition(store: AppStore): Position {
   const { homeLat, homeLon } = getProfile(store);
   return { lat: homeLat, lon: homeLon };
 }
 
 /** Returns the camera of the signed-in user's Conditions Map. */
-export function getHomeCamera(store: AppStore): MapCamera {
-  const cameras = getCamerasByUid(store);
-  const uid = store.session.user?.uid;
-  let camera = cameras.get(uid);
-  if (!camera) {
-    const savedRegion = getLocalState(store, savedRegionState);
-    camera = createCamera(savedRegion ?? createRegion(getHomePosition(store), LON_SPANS.area));
-    cameras.set(uid, camera);
-  }
-  return camera;
-}
+export const getHomeCamera = defineSessionState((store): MapCamera => {
+  const savedRegion = getLocalState(store, savedRegionState);
+  return createCamera(savedRegion ?? createRegion(getHomePosition(store), LON_SPANS.area));
+});
 
 /** Moves the Conditions Map to `position`. Keeps the zoom unless `lonSpan` is given. */
 export function moveCamera(
@@ -80,6 +71,7 @@ export function revealPosition(store: AppStore, position: Position): void {
 /** Chooses the launch position, follows the home region and stores each stop of the camera. */
 export function startHomeCamera(store: AppStore): Unsubscribe {
   const { location, logger } = store.services;
+  const { scope } = store;
   const camera = getHomeCamera(store);
   const hasProfileRecord = () => getRecord(store, 'profiles', PROFILE_ID) !== undefined;
 
@@ -88,7 +80,7 @@ export function startHomeCamera(store: AppStore): Unsubscribe {
   let automaticCenter = getViewCenter(camera.state.region);
   let previousProfile = { home: getHomePosition(store), hasRecord: hasProfileRecord() };
 
-  const isActive = () => !isStopped && camera === getHomeCamera(store);
+  const isActive = () => !isStopped && !scope?.signal.aborted;
 
   function centerOn(position: Position) {
     automaticCenter = position;

@@ -1,12 +1,12 @@
 import { proxy } from 'valtio';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
+import { defineSessionState } from '@/store/sessionScope';
 import { getScreenOptions } from '@/ui/navigation/screenPresets';
 
 /** A valtio proxy with the detent of the focused sheet, or 0 when the focus is not on a sheet. */
-export const getSheetState = defineFeatureState(() => proxy({ heightFraction: 0 }));
+export const getSheetState = defineSessionState(() => proxy({ heightFraction: 0 }));
 
-const getDetentIndexesByRouteKey = defineFeatureState(() => new Map<string, number>());
+const getDetentIndexesByRouteKey = defineSessionState(() => new Map<string, number>());
 
 /** Returns the Stack's `screenListeners` for `route`, which keep `getSheetState` current. */
 export function createSheetListeners(store: AppStore, route: { key: string; name: string }) {

@@ -4,7 +4,8 @@ import { calculateDistanceNm, METERS_PER_NM, type Position } from '@domain/geo';
 import type { LocationFix } from '@/services/location';
 import type { PermissionStatus, Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
+import { subscribeToEvent } from '@/store/events';
+import { defineDeviceState } from '@/store/sessionScope';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 // Rejects fixes from cell towers and from the phone's approximate-location setting.
@@ -17,7 +18,7 @@ export type FixFailure = 'denied' | 'unavailable';
 type FixResult = { status: 'located'; fix: LocationFix } | { status: FixFailure };
 
 /** A valtio proxy, which is current while `watchUserLocation` has a subscriber. */
-export const getUserLocationState = defineFeatureState(() =>
+export const getUserLocationState = defineDeviceState(() =>
   proxy<{ permission: PermissionStatus; position: Position | null }>({
     permission: 'undetermined',
     position: null,
@@ -32,7 +33,7 @@ type Watch = {
   expiresAt: number;
 };
 
-const getWatch = defineFeatureState((): Watch => ({ subscriberCount: 0, expiresAt: 0 }));
+const getWatch = defineDeviceState((): Watch => ({ subscriberCount: 0, expiresAt: 0 }));
 
 function clearPosition(store: AppStore): void {
   clearTimeout(getWatch(store).expiryTimer);
@@ -79,8 +80,7 @@ export function watchUserLocation(store: AppStore): Unsubscribe {
   const watch = getWatch(store);
   watch.subscriberCount += 1;
   if (watch.subscriberCount === 1) {
-    const { lifecycle } = store.services;
-    watch.unsubscribeFromForeground = lifecycle.subscribeToForeground(() =>
+    watch.unsubscribeFromForeground = subscribeToEvent(store, 'foreground', () =>
       refreshPermission(store),
     );
     void refreshPermission(store);

@@ -4,7 +4,7 @@ import type { DistrictId } from '@domain/notices/districts';
 import type { FileEntry } from '@/services/files';
 import { RemoteError } from '@/services/RemoteError';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
+import { defineDeviceState } from '@/store/sessionScope';
 
 // Notices are public and there are nine files at most, so they are neither per user nor evicted.
 const CACHE_DIRECTORY = 'notices';
@@ -22,13 +22,11 @@ export type DistrictState = { status: NoticesStatus; content?: DistrictNotices }
 // `ref` keeps valtio from creating a proxy for every notice.
 type DistrictStateRef = ReturnType<typeof ref<DistrictState>>;
 
-export const getDistrictStates = defineFeatureState(() =>
+export const getDistrictStates = defineDeviceState(() =>
   proxy<Partial<Record<DistrictId, DistrictStateRef>>>({}),
 );
 
-const getRunningRefreshes = defineFeatureState(
-  () => new Map<DistrictId, Promise<NoticesOutcome>>(),
-);
+const getRunningRefreshes = defineDeviceState(() => new Map<DistrictId, Promise<NoticesOutcome>>());
 
 const getFileName = (districtId: DistrictId) => `district-${districtId}.bin`;
 const getFilePath = (districtId: DistrictId) => `${CACHE_DIRECTORY}/${getFileName(districtId)}`;

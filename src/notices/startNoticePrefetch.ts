@@ -2,15 +2,14 @@ import { HOUR_MS } from '@domain/durations';
 import { findDistrictId } from '@domain/notices/districts';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
+import { startTask } from '@/store/backgroundTask';
 import { getProfile } from '@/store/profile';
-import { subscribeToRecords } from '@/store/records';
 import { findNoticesFile, refreshNotices } from './noticeCache';
 
 const PREFETCH_INTERVAL_MS = HOUR_MS;
 
 async function prefetchHomeDistrict(store: AppStore): Promise<void> {
-  const { network, clock } = store.services;
-  if (!store.session.user || !network.isOnline()) return;
+  const { clock } = store.services;
   const { homeLat, homeLon } = getProfile(store);
   const districtId = findDistrictId({ lat: homeLat, lon: homeLon });
   if (districtId === undefined) return;
@@ -22,17 +21,10 @@ async function prefetchHomeDistrict(store: AppStore): Promise<void> {
 
 /** Keeps the home district cached for a user who first opens Notices with no signal. */
 export function startNoticePrefetch(store: AppStore): Unsubscribe {
-  const { lifecycle, network, logger } = store.services;
-
-  function requestPrefetch(): void {
-    prefetchHomeDistrict(store).catch((error) => logger.logError('Prefetch notices', error));
-  }
-
-  const subscriptions = [
-    subscribeToRecords(store, 'profiles', requestPrefetch),
-    lifecycle.subscribeToForeground(requestPrefetch),
-    network.subscribe(requestPrefetch),
-  ];
-  requestPrefetch();
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return startTask(store, {
+    operation: 'Prefetch notices',
+    triggers: ['profiles', 'foreground', 'reconnect'],
+    requiresNetwork: true,
+    runTask: () => prefetchHomeDistrict(store),
+  }).stopTask;
 }

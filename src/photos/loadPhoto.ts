@@ -1,16 +1,16 @@
 import { strToU8 } from 'fflate';
 import { RemoteError } from '@/services/RemoteError';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
 import { getRecord } from '@/store/records';
 import { getUserId } from '@/store/session';
+import { defineSessionState } from '@/store/sessionScope';
 import { getDraftPath, getPhotoPath } from './photoPaths';
 
 /** `absent`: the photo was deleted, or the phone that took it has not uploaded it yet. */
 export type PhotoFile =
   { status: 'ready'; uri: string } | { status: 'loading' | 'absent' | 'offline' | 'failed' };
 
-const getDownloadQueue = defineFeatureState(() => ({ tail: Promise.resolve<unknown>(undefined) }));
+const getDownloadQueue = defineSessionState(() => ({ tail: Promise.resolve<unknown>(undefined) }));
 
 async function findLocalFile({ services }: AppStore, uid: string, photoId: string) {
   const candidates = [

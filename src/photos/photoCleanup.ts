@@ -1,8 +1,8 @@
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
 import { getLocalState } from '@/store/localState';
 import { getOrphanRecords } from '@/store/records';
 import { getUserId } from '@/store/session';
+import { defineSessionState } from '@/store/sessionScope';
 import { getTombstoneIds, isDeletedOrAbsent, saveTombstones } from '@/store/tombstones';
 import { getPhotoPath } from './photoPaths';
 import {
@@ -16,7 +16,7 @@ import {
 const OWNER_COLLECTIONS = { catch: 'catches', boat: 'boats' } as const;
 
 /** The deleted photos whose files have been removed since launch. */
-const getCleanedIds = defineFeatureState(() => new Set<string>());
+const getCleanedIds = defineSessionState(() => new Set<string>());
 
 export function hasOwner(store: AppStore, { ownerType, ownerId }: PhotoUpload): boolean {
   return !isDeletedOrAbsent(store, OWNER_COLLECTIONS[ownerType], ownerId);

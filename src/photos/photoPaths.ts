@@ -1,4 +1,4 @@
-import { getUserDirectory } from '@/store/session';
+import { getUserDirectory } from '@/store/sessionScope';
 
 /**
  * Returns the path of a photo's original in `documentFiles`, and of its download in `cacheFiles`.

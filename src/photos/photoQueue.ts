@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { idField } from '@domain/records/fields';
 import { photoFields, type PhotoOwner } from '@domain/records/photos';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
+import { defineDeviceState } from '@/store/sessionScope';
 
 const MAX_UPLOAD_ATTEMPT_COUNT = 5;
 const NO_ATTEMPTS = { attemptCount: 0, retryAt: 0 };
@@ -26,7 +26,7 @@ export const photoQueueState = defineLocalState({
 });
 
 /** Counts the saves that have queued uploads but may not have written their files or owner yet. */
-export const getActiveSaves = defineFeatureState(() => proxy({ count: 0 }));
+export const getActiveSaves = defineDeviceState(() => proxy({ count: 0 }));
 
 /** Returns the queued uploads, or none while a save is in progress. */
 export function getCommittedUploads(store: AppStore): PhotoUpload[] {

@@ -2,10 +2,10 @@ import { SECOND_MS } from '@domain/durations';
 import { getMediaHandle } from '@/services/media';
 import { RemoteError } from '@/services/RemoteError';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
 import { getLocalState } from '@/store/localState';
 import { addDefaultRecords } from '@/store/records';
 import { getUserId } from '@/store/session';
+import { defineSessionState } from '@/store/sessionScope';
 import { saveTombstones } from '@/store/tombstones';
 import { hasOwner } from './photoCleanup';
 import { getPhotoPath } from './photoPaths';
@@ -24,7 +24,7 @@ export const MIN_RETRY_DELAY_MS = 15 * SECOND_MS;
 const RETRY_DELAY_FACTOR = 4;
 
 /** The handles of uploads that are not recorded yet, so that full storage does not repeat them. */
-const getUnrecordedHandles = defineFeatureState(() => new Map<string, string>());
+const getUnrecordedHandles = defineSessionState(() => new Map<string, string>());
 
 async function uploadPhoto(store: AppStore, upload: PhotoUpload, signal: AbortSignal) {
   const { documentFiles, mediaStore } = store.services;

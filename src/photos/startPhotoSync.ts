@@ -2,10 +2,9 @@ import { subscribe } from 'valtio';
 import { MINUTE_MS } from '@domain/durations';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
-import { createBackgroundTask } from '@/store/backgroundTask';
+import { combineSubscriptions, startTask } from '@/store/backgroundTask';
 import { subscribeToEvent } from '@/store/events';
 import { getLocalState } from '@/store/localState';
-import { subscribeToRecords } from '@/store/records';
 import { cleanUpPhotos } from './photoCleanup';
 import { getDraftDirectory } from './photoPaths';
 import { getActiveSaves, photoQueueState } from './photoQueue';
@@ -31,35 +30,24 @@ function subscribeToQueue(store: AppStore, listener: () => void): Unsubscribe {
 
 /** Uploads saved photos and removes deleted ones, beginning with the work of earlier launches. */
 export function startPhotoSync(store: AppStore): Unsubscribe {
-  const { network, lifecycle } = store.services;
+  const queueTriggers = [
+    (listener: () => void) => subscribeToQueue(store, listener),
+    (listener: () => void) => subscribe(getActiveSaves(store), listener),
+  ];
+  removeAbandonedDrafts(store);
   // Separate tasks, so that a slow transfer does not delay the removal of local files.
-  const cleanup = createBackgroundTask(store, {
+  const cleanup = startTask(store, {
     operation: 'Clean up photos',
+    // `photos` also reports the deletion of an owner.
+    triggers: [...queueTriggers, 'photos'],
     retryDelayMs: MINUTE_MS,
     runTask: (signal) => cleanUpPhotos(store, signal),
   });
-  const transfers = createBackgroundTask(store, {
+  const transfers = startTask(store, {
     operation: 'Transfer photos',
+    triggers: [...queueTriggers, 'foreground', 'reconnect'],
     retryDelayMs: MIN_RETRY_DELAY_MS,
     runTask: (signal) => transferPhotos(store, signal),
   });
-
-  function requestRuns(): void {
-    cleanup.requestRun();
-    transfers.requestRun();
-  }
-
-  const stopFunctions = [
-    subscribeToQueue(store, requestRuns),
-    subscribe(getActiveSaves(store), requestRuns),
-    // Also reports the deletion of a catch or a boat.
-    subscribeToRecords(store, 'photos', cleanup.requestRun),
-    network.subscribe(transfers.requestRun),
-    lifecycle.subscribeToForeground(transfers.requestRun),
-    cleanup.stopTask,
-    transfers.stopTask,
-  ];
-  removeAbandonedDrafts(store);
-  requestRuns();
-  return () => stopFunctions.forEach((stopFunction) => stopFunction());
+  return combineSubscriptions([cleanup.stopTask, transfers.stopTask]);
 }

@@ -22,7 +22,7 @@ export type SignInCredential =
   { provider: 'password'; email: string; password: string } | SocialCredential;
 
 export type AuthErrorKind =
-  /** No connection, a timeout or a server fault. The request may or may not have been applied. */
+  /** No connection, or a timeout. The request may or may not have been applied. */
   | 'unavailable'
   | 'invalidEmail'
   /** The password is wrong, or the email has no account. */
@@ -34,6 +34,7 @@ export type AuthErrorKind =
   | 'userMismatch'
   | 'recentSignInRequired'
   | 'rateLimited'
+  | 'serverError'
   | 'unknown';
 
 export class AuthError extends Error {

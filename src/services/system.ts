@@ -4,6 +4,8 @@ export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export type Clock = {
   getTimeMs(): number;
+  /** Unaffected by setting the clock. Has no fixed origin, and can stop while the phone sleeps. */
+  getMonotonicTimeMs(): number;
   /** Returns the phone's IANA time zone. */
   getTimeZone(): string;
 };

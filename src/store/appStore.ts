@@ -1,8 +1,10 @@
+import mitt, { type Emitter } from 'mitt';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { proxy } from 'valtio';
 import type { AuthUser } from '@/services/auth';
 import type { Services } from '@/services/services';
-import type { StoreEvent } from './events';
-import type { RecordTables } from './recordTables';
+import { forwardSystemEvents, type StoreEvent } from './events';
+import type { SessionScope } from './sessionScope';
 import { createSyncStatus, type SyncStatus } from './sync/syncStatus';
 
 export type Session = {
@@ -13,40 +15,32 @@ export type Session = {
 /** Serialized local state values by name. `value` caches the result of parsing `text`. */
 export type LocalValues = Map<string, { text: string; value?: unknown }>;
 
-/** The memory of one session. Operations compare its identity to detect an account switch. */
-export type UserData = {
-  readonly uid: string;
-  readonly tables: RecordTables;
-  readonly localValues: LocalValues;
-  runningSync?: Promise<void>;
-  queuedSync?: Promise<void>;
-};
-
-/** Features use `services`, `session` and `syncStatus`. The rest is private to src/store. */
+/** Features use `services`, `session`, `scope` and `syncStatus`. The rest is private to src/store. */
 export type AppStore = {
   readonly services: Services;
   /** A valtio proxy. */
   readonly session: Session;
   /** A valtio proxy. */
   readonly syncStatus: SyncStatus;
-  readonly listeners: Map<StoreEvent, Set<() => void>>;
-  readonly signOutHandlers: Set<() => Promise<void> | void>;
+  readonly emitter: Emitter<Record<StoreEvent, undefined>>;
+  readonly storageQueue: LimitFunction;
   deviceValues: LocalValues;
-  userData: UserData | null;
+  /** Null while no user is signed in. */
+  scope: SessionScope | null;
   sessionRestoration: Promise<void> | null;
-  storageQueue: Promise<unknown>;
 };
 
 export function createAppStore(services: Services): AppStore {
-  return {
+  const store: AppStore = {
     services,
     session: proxy<Session>({ status: 'loading', user: null }),
     syncStatus: proxy(createSyncStatus()),
-    listeners: new Map(),
-    signOutHandlers: new Set(),
+    emitter: mitt(),
+    storageQueue: pLimit(1),
     deviceValues: new Map(),
-    userData: null,
+    scope: null,
     sessionRestoration: null,
-    storageQueue: Promise.resolve(),
   };
+  forwardSystemEvents(store);
+  return store;
 }

@@ -1,64 +1,180 @@
-import { subscribe } from 'valtio';
+import { MINUTE_MS } from '@domain/durations';
+import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from './appStore';
+import { reportFailure } from './errors';
+import { subscribeToEvent, type StoreEvent } from './events';
+
+const DEFAULT_RETRY_DELAY_MS = MINUTE_MS;
+const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
+
+type Trigger =
+  | StoreEvent
+  /** The events of the following `delayMs` share one run. */
+  | { event: StoreEvent; delayMs: number }
+  | ((listener: () => void) => Unsubscribe);
 
 type TaskDefinition = {
   /** Names the task in the error log. */
   operation: string;
-  /** The delay after a run that rejected or resolved to `incomplete`. */
-  retryDelayMs: number;
-  /** `signal` aborts when the task stops or the session changes. The run must then write nothing. */
+  /** A `device` task also runs while no user is signed in, and a sign-out does not abort it. */
+  scope?: 'session' | 'device';
+  /** Every task also runs when it starts and when the session changes. */
+  triggers: readonly Trigger[];
+  /** The delay between a completed run and the next. Without it, the task waits for a trigger. */
+  intervalMs?: number;
+  /** Defers an automatic run until this long after the start of the previous run. */
+  minIntervalMs?: number;
+  /** The delay after a run that rejected or was `incomplete`. It doubles, up to ten minutes. */
+  retryDelayMs?: number;
+  /** While the phone reports no connection, an automatic run calls only `onOffline`. */
+  requiresNetwork?: boolean;
+  onOffline?(): void;
+  /** `signal` aborts when the task stops or its session closes. The run must then write nothing. */
   runTask(signal: AbortSignal): Promise<'incomplete' | void>;
 };
 
 export type BackgroundTask = {
-  /** Requests made during a run cause one more run. Ignored while no user is signed in. */
+  /** Requests an automatic run. Requests made during a run cause one more run. */
   requestRun(): void;
+  /**
+   * For a user's action: ignores the reported connection, `minIntervalMs` and the backoff. Resolves
+   * after a run that started no earlier than the call, and never rejects.
+   */
+  runNow(): Promise<void>;
   stopTask(): void;
 };
 
-/** Creates a task that runs on request and after each sign-in, one run at a time. */
-export function createBackgroundTask(
-  store: AppStore,
-  { operation, retryDelayMs, runTask }: TaskDefinition,
-): BackgroundTask {
+type TimerName = 'nextRun' | 'triggerDelay' | 'minInterval';
+
+function waitForAbort(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => signal.addEventListener('abort', () => resolve()));
+}
+
+/** Runs `definition.runTask` now and at each of its triggers, one run at a time. */
+export function startTask(store: AppStore, definition: TaskDefinition): BackgroundTask {
+  const { network, logger } = store.services;
+  const {
+    operation,
+    intervalMs,
+    minIntervalMs,
+    retryDelayMs = DEFAULT_RETRY_DELAY_MS,
+  } = definition;
+  const isDeviceTask = definition.scope === 'device';
+  const timers = new Map<TimerName, ReturnType<typeof setTimeout>>();
+  // Aborted when its run ends for any reason.
   let activeRun: AbortController | undefined;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
   let isRequested = false;
   let isStopped = false;
 
-  async function executeRun({ signal }: AbortController): Promise<void> {
-    const outcome = await runTask(signal).catch((error) => {
-      if (!signal.aborted) store.services.logger.logError(operation, error);
-      return 'incomplete';
+  const canRun = () => !isStopped && (isDeviceTask || store.scope !== null);
+
+  function startTimer(name: TimerName, delayMs: number, onElapsed: () => void): void {
+    if (timers.has(name)) return;
+    const timer = setTimeout(() => {
+      timers.delete(name);
+      onElapsed();
+    }, delayMs);
+    timers.set(name, timer);
+  }
+
+  function clearTimers(): void {
+    timers.forEach((timer) => clearTimeout(timer));
+    timers.clear();
+  }
+
+  function scheduleNextRun(isComplete: boolean): void {
+    const backoffMs = Math.min(retryDelayMs * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    const delayMs = isComplete ? intervalMs : backoffMs;
+    failureCount = isComplete ? 0 : failureCount + 1;
+    if (delayMs !== undefined) startTimer('nextRun', delayMs, requestRun);
+  }
+
+  async function executeRun(run: AbortController): Promise<void> {
+    let isComplete = false;
+    try {
+      isComplete = (await definition.runTask(run.signal)) !== 'incomplete';
+    } catch (error) {
+      if (!run.signal.aborted) reportFailure(logger, operation, error);
+    }
+    if (run.signal.aborted) return;
+    scheduleNextRun(isComplete);
+    run.abort();
+    runIfRequested();
+  }
+
+  function startRun(): AbortController {
+    const run = new AbortController();
+    const sessionSignal = isDeviceTask ? undefined : store.scope?.signal;
+    const abortRun = () => run.abort();
+    sessionSignal?.addEventListener('abort', abortRun);
+    // A request that hangs in a closed session must not delay the runs of the next one.
+    run.signal.addEventListener('abort', () => {
+      sessionSignal?.removeEventListener('abort', abortRun);
+      activeRun = undefined;
     });
-    activeRun = undefined;
-    if (isRequested) requestRun();
-    else if (outcome === 'incomplete' && !isStopped) {
-      retryTimer = setTimeout(requestRun, retryDelayMs);
+
+    activeRun = run;
+    isRequested = false;
+    clearTimers();
+    if (minIntervalMs) startTimer('minInterval', minIntervalMs, runIfRequested);
+    void executeRun(run);
+    return run;
+  }
+
+  function runIfRequested(): void {
+    if (!isRequested || activeRun || !canRun()) return;
+    if (definition.requiresNetwork && !network.isOnline()) {
+      isRequested = false;
+      if (intervalMs !== undefined) startTimer('nextRun', intervalMs, requestRun);
+      definition.onOffline?.();
+    } else if (!timers.has('minInterval')) {
+      startRun();
     }
   }
 
   function requestRun(): void {
-    if (isStopped || store.session.status !== 'signedIn') return;
-    isRequested = activeRun !== undefined;
-    if (isRequested) return;
-    clearTimeout(retryTimer);
-    activeRun = new AbortController();
-    void executeRun(activeRun);
+    isRequested = true;
+    runIfRequested();
   }
 
-  const subscriptions = [
-    // Synchronous, so that no step of a run reads the next user's records.
-    subscribe(store.session, () => activeRun?.abort(), true),
-    subscribe(store.session, requestRun),
-  ];
+  async function runNow(): Promise<void> {
+    if (activeRun) await waitForAbort(activeRun.signal);
+    if (!canRun()) return;
+    failureCount = 0;
+    await waitForAbort((activeRun ?? startRun()).signal);
+  }
+
+  function restartSchedule(): void {
+    clearTimers();
+    failureCount = 0;
+    requestRun();
+  }
+
+  function subscribeToTrigger(trigger: Trigger): Unsubscribe {
+    if (typeof trigger === 'function') return trigger(requestRun);
+    if (typeof trigger === 'string') return subscribeToEvent(store, trigger, requestRun);
+    return subscribeToEvent(store, trigger.event, () =>
+      startTimer('triggerDelay', trigger.delayMs, requestRun),
+    );
+  }
+
+  const unsubscribe = combineSubscriptions([
+    subscribeToEvent(store, 'session', restartSchedule),
+    ...definition.triggers.map(subscribeToTrigger),
+  ]);
 
   function stopTask(): void {
     isStopped = true;
     activeRun?.abort();
-    clearTimeout(retryTimer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    clearTimers();
+    unsubscribe();
   }
 
-  return { requestRun, stopTask };
+  requestRun();
+  return { requestRun, runNow, stopTask };
+}
+
+export function combineSubscriptions(subscriptions: readonly Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

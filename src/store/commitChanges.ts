@@ -1,11 +1,12 @@
 import type { CollectionName } from '@domain/records/collections';
 import type { RecordDocument } from '@domain/records/documents';
 import { getDescendantCollections } from '@domain/records/relations';
-import type { AppStore, UserData } from './appStore';
+import type { AppStore } from './appStore';
 import { StorageError } from './errors';
 import { emitEvent } from './events';
 import { serializeEntry, type RecordEntry } from './recordEntry';
 import { isDeleted, setEntry } from './recordTables';
+import { type SessionScope } from './sessionScope';
 import { getRecordPrefix, getTrackPointsKey } from './storageKeys';
 import { countEntries } from './sync/syncStatus';
 
@@ -20,7 +21,7 @@ type PreparedChange = {
   pointsItem?: [string, string];
 };
 
-function prepareChange({ uid, tables }: UserData, change: RecordChange): PreparedChange {
+function prepareChange({ uid, tables }: SessionScope, change: RecordChange): PreparedChange {
   const { collection, state, document } = change;
   const key = getRecordPrefix(uid, collection) + document.id;
   const previous = tables[collection].entries.get(document.id);
@@ -81,7 +82,11 @@ async function removeReplacedPoints(
   await storage.multiRemove(keys).catch((error) => logger.logError('Remove track points', error));
 }
 
-function publishChanges(store: AppStore, { tables }: UserData, changes: PreparedChange[]): void {
+function publishChanges(
+  store: AppStore,
+  { tables }: SessionScope,
+  changes: PreparedChange[],
+): void {
   const changedCollections = new Set<CollectionName>();
   for (const { collection, entry, previous } of changes) {
     const reference = { collection, id: entry.document.id };
@@ -108,12 +113,12 @@ function publishChanges(store: AppStore, { tables }: UserData, changes: Prepared
 /** Writes `changes` to storage, then to memory. Must run inside the storage queue. */
 export async function commitChanges(
   store: AppStore,
-  userData: UserData,
+  scope: SessionScope,
   changes: RecordChange[],
 ): Promise<void> {
   if (changes.length === 0) return;
-  const preparedChanges = changes.map((change) => prepareChange(userData, change));
+  const preparedChanges = changes.map((change) => prepareChange(scope, change));
   await storeChanges(store, preparedChanges);
-  publishChanges(store, userData, preparedChanges);
-  await removeReplacedPoints(store, userData.uid, preparedChanges);
+  publishChanges(store, scope, preparedChanges);
+  await removeReplacedPoints(store, scope.uid, preparedChanges);
 }

@@ -1,3 +1,8 @@
+import { TimeoutError } from '@domain/withTimeout';
+import { AuthError } from '@/services/auth';
+import { RemoteError, type RemoteErrorKind } from '@/services/RemoteError';
+import type { Logger } from '@/services/system';
+
 /** A write to the device's storage failed, usually because it is full. Nothing was changed. */
 export class StorageError extends Error {
   constructor(cause: unknown) {
@@ -16,4 +21,48 @@ export class SessionClosedError extends Error {
 
 export function throwStorageError(cause: unknown): never {
   throw new StorageError(cause);
+}
+
+/** The cause of a failure, as the app reports it. Only a connection failure is `offline`. */
+export type FailureKind =
+  | 'offline'
+  | 'signInExpired'
+  | 'storageFull'
+  | Exclude<RemoteErrorKind, 'unavailable' | 'unauthenticated'>;
+
+// File writes on Android and iOS report a full disk only in the error's text.
+const STORAGE_FULL_PATTERN = /ENOSPC|no space left|out of space|enough space/i;
+
+function isStorageFull(error: unknown): boolean {
+  if (error instanceof StorageError) return true;
+  return (
+    error instanceof Error &&
+    (STORAGE_FULL_PATTERN.test(error.message) || isStorageFull(error.cause))
+  );
+}
+
+export function classifyError(error: unknown): FailureKind {
+  if (error instanceof RemoteError || error instanceof AuthError) {
+    switch (error.kind) {
+      case 'unavailable':
+        return 'offline';
+      case 'unauthenticated':
+      case 'recentSignInRequired':
+        return 'signInExpired';
+      case 'rateLimited':
+      case 'quotaExceeded':
+      case 'rejected':
+      case 'serverError':
+        return error.kind;
+    }
+  }
+  if (error instanceof TimeoutError) return 'offline';
+  return isStorageFull(error) ? 'storageFull' : 'unexpected';
+}
+
+/** Classifies `error`, and logs it unless it is a normal part of using a phone. */
+export function reportFailure(logger: Logger, operation: string, error: unknown): FailureKind {
+  const kind = classifyError(error);
+  if (kind !== 'offline' && kind !== 'signInExpired') logger.logError(operation, error);
+  return kind;
 }

@@ -2,11 +2,11 @@ import type { CollectionName } from '@domain/records/collections';
 import { isValidDocument } from '@domain/records/documents';
 import type { RecordReference } from '@domain/records/relations';
 import type { Services } from '@/services/services';
-import type { UserData } from './appStore';
 import { loadLocalValues } from './localState';
 import { readPrefixedValues } from './readPrefixedValues';
 import { parseEntry, type RecordEntry } from './recordEntry';
 import { createRecordTables, setEntry, type RecordTables } from './recordTables';
+import type { UserData } from './sessionScope';
 import {
   getAllRecordsPrefix,
   getRecordPrefix,

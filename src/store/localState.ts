@@ -43,7 +43,7 @@ function parseValue<Value>(store: AppStore, definition: LocalState<Value>, text:
 
 /** Returns `defaultValue` if no valid value is stored, or for a user's value when signed out. */
 export function getLocalState<Value>(store: AppStore, definition: LocalState<Value>): Value {
-  const values = definition.scope === 'device' ? store.deviceValues : store.userData?.localValues;
+  const values = definition.scope === 'device' ? store.deviceValues : store.scope?.localValues;
   const stored = values?.get(definition.name);
   if (!stored) return definition.defaultValue;
   if (!('value' in stored)) stored.value = parseValue(store, definition, stored.text);

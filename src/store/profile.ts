@@ -4,11 +4,11 @@ import { DEFAULT_COASTAL_REGION } from '@domain/coastalRegions';
 import { PROFILE_ID, profileFields } from '@domain/records/account';
 import type { Profile } from '@domain/records/collections';
 import { DEFAULT_UPDATED_AT } from '@domain/records/documents';
-import type { AppStore, UserData } from './appStore';
+import type { AppStore } from './appStore';
 import { emitEvent } from './events';
 import { defineLocalState, getLocalState, setLocalState, useLocalState } from './localState';
 import { addDefaultRecords, getRecord, updateRecord } from './records';
-import { assertSessionOpen } from './storageQueue';
+import { assertSessionOpen, type SessionScope } from './sessionScope';
 import { useRecord } from './useRecords';
 
 const DEFAULT_PROFILE: Profile = {
@@ -83,17 +83,17 @@ export async function updateProfile(store: AppStore, patch: ProfilePatch): Promi
 }
 
 /** After a pull, creates the profile if the account has none and moves the draft into it. */
-export async function reconcileProfile(store: AppStore, userData: UserData): Promise<void> {
+export async function reconcileProfile(store: AppStore, scope: SessionScope): Promise<void> {
   const createdAt = store.services.clock.getTimeMs();
-  const fields = { ...DEFAULT_PROFILE, authId: userData.uid, createdAt };
-  assertSessionOpen(store, userData);
+  const fields = { ...DEFAULT_PROFILE, authId: scope.uid, createdAt };
+  assertSessionOpen(scope);
   await addDefaultRecords(store, 'profiles', [{ id: PROFILE_ID, fields }]);
 
-  assertSessionOpen(store, userData);
+  assertSessionOpen(scope);
   const draft = getLocalState(store, draftState);
   if (!draft || !getRecord(store, 'profiles', PROFILE_ID)) return;
   await updateRecord(store, 'profiles', PROFILE_ID, convertToPatch(draft));
 
-  assertSessionOpen(store, userData);
+  assertSessionOpen(scope);
   await setLocalState(store, draftState, (latest) => (latest === draft ? null : latest));
 }

@@ -10,13 +10,13 @@ import type { RecordReference } from '@domain/records/relations';
 import type { AppStore } from './appStore';
 import { commitChanges, type RecordChange } from './commitChanges';
 import { emitEvent } from './events';
-import { getUserData } from './storageQueue';
+import { getSessionScope } from './sessionScope';
 
 function getStoredDocument(
   store: AppStore,
   { collection, id }: RecordReference,
 ): RecordDocument | undefined {
-  return getUserData(store).tables[collection].entries.get(id)?.document;
+  return getSessionScope(store).tables[collection].entries.get(id)?.document;
 }
 
 function buildNextVersion(
@@ -28,7 +28,7 @@ function buildNextVersion(
   const document = {
     ...content,
     id: idField.parse(reference.id),
-    userId: getUserData(store).uid,
+    userId: getSessionScope(store).uid,
     updatedAt: calculateUpdatedAt(clock.getTimeMs(), getStoredDocument(store, reference)),
     writeId: ids.createId(),
   };
@@ -79,6 +79,6 @@ export async function commitEdits(store: AppStore, edits: RecordChange[]): Promi
   const editsByPath = new Map(
     edits.map((edit) => [`${edit.collection}/${edit.document.id}`, edit]),
   );
-  await commitChanges(store, getUserData(store), [...editsByPath.values()]);
+  await commitChanges(store, getSessionScope(store), [...editsByPath.values()]);
   emitEvent(store, 'localEdit');
 }

@@ -29,38 +29,38 @@ function castToRecords<Name extends CollectionName>(documents: readonly RecordMe
 
 /** Returns the live records in no defined order. The array is replaced only by a change. */
 export function getRecords<Name extends CollectionName>(
-  { userData }: AppStore,
+  { scope }: AppStore,
   collection: Name,
 ): readonly LiveRecord<Name>[] {
-  if (!userData) return NO_RECORDS;
-  return castToRecords(getLiveDocuments(userData.tables, collection));
+  if (!scope) return NO_RECORDS;
+  return castToRecords(getLiveDocuments(scope.tables, collection));
 }
 
 export function getRecord<Name extends CollectionName>(
-  { userData }: AppStore,
+  { scope }: AppStore,
   collection: Name,
   id: string,
 ): LiveRecord<Name> | undefined {
-  if (!userData) return undefined;
-  return getLiveDocument(userData.tables, { collection, id }) as LiveRecord<Name> | undefined;
+  if (!scope) return undefined;
+  return getLiveDocument(scope.tables, { collection, id }) as LiveRecord<Name> | undefined;
 }
 
 /** True if the record or an ancestor has a tombstone; false for one that has not arrived yet. */
 export function isRecordDeleted(
-  { userData }: AppStore,
+  { scope }: AppStore,
   collection: CollectionName,
   id: string,
 ): boolean {
-  return userData !== null && isDeleted(userData.tables, { collection, id });
+  return scope !== null && isDeleted(scope.tables, { collection, id });
 }
 
 /** Returns the records that have no tombstone but are hidden by an ancestor's. */
 export function getOrphanRecords<Name extends CollectionName>(
-  { userData }: AppStore,
+  { scope }: AppStore,
   collection: Name,
 ): readonly LiveRecord<Name>[] {
-  if (!userData) return NO_RECORDS;
-  return castToRecords(findOrphans(userData.tables, collection));
+  if (!scope) return NO_RECORDS;
+  return castToRecords(findOrphans(scope.tables, collection));
 }
 
 /** Reports local edits, pulled changes, sign-in and sign-out. */

@@ -4,14 +4,21 @@ import { COLLECTION_NAMES } from '@domain/records/collections';
 import { idField } from '@domain/records/fields';
 import type { AuthUser } from '@/services/auth';
 import type { Unsubscribe } from '@/services/system';
-import type { AppStore, Session, UserData } from './appStore';
+import type { AppStore, Session } from './appStore';
 import { throwStorageError } from './errors';
 import { emitEvent } from './events';
 import { loadUserData } from './loadUserData';
 import { defineLocalState, getLocalState, loadLocalValues, setLocalState } from './localState';
 import { findUnsyncedEntries } from './recordTables';
+import {
+  createSessionScope,
+  defineDeviceState,
+  getSessionScope,
+  getUserDirectory,
+  type SessionScope,
+} from './sessionScope';
 import { DEVICE_STATE_PREFIX, getUserStorageKey, SESSION_KEY } from './storageKeys';
-import { enqueueTask, getUserData } from './storageQueue';
+import { enqueueTask } from './storageQueue';
 import { useAppStore } from './StoreContext';
 import { lastSyncedAtState } from './sync/syncProgress';
 import { countEntries, createSyncStatus } from './sync/syncStatus';
@@ -29,6 +36,14 @@ const deviceIdState = defineLocalState({
   defaultValue: null,
 });
 
+type SignOutHandler = () => Promise<void> | void;
+type SignOutWarning = () => string | undefined;
+
+const getSignOutHooks = defineDeviceState(() => ({
+  handlers: new Set<SignOutHandler>(),
+  warnings: new Set<SignOutWarning>(),
+}));
+
 export function useSession(): Readonly<Session> {
   // Synchronous, so that signed-in screens unmount in the render that removes their records.
   return useSnapshot(useAppStore().session, { sync: true });
@@ -36,12 +51,7 @@ export function useSession(): Readonly<Session> {
 
 /** Throws `SessionClosedError` when no user is signed in. */
 export function getUserId(store: AppStore): string {
-  return getUserData(store).uid;
-}
-
-/** Returns the directory, in either file store, that is removed with the user's data. */
-export function getUserDirectory(uid: string): string {
-  return `users/${uid}`;
+  return getSessionScope(store).uid;
 }
 
 export function getDeviceId(store: AppStore): string {
@@ -50,17 +60,23 @@ export function getDeviceId(store: AppStore): string {
   return deviceId;
 }
 
-function publishSession(store: AppStore, user: AuthUser | null, userData: UserData | null): void {
-  if (userData !== store.userData) {
-    store.userData = userData;
+async function loadScope({ services }: AppStore, uid: string): Promise<SessionScope> {
+  return createSessionScope(await loadUserData(services, uid));
+}
+
+function publishSession(store: AppStore, user: AuthUser | null, scope: SessionScope | null): void {
+  if (scope !== store.scope) {
+    store.scope?.disposeScope();
+    store.scope = scope;
     Object.assign(store.syncStatus, {
       ...createSyncStatus(),
-      ...countEntries(userData ? findUnsyncedEntries(userData.tables) : []),
+      ...countEntries(scope ? findUnsyncedEntries(scope.tables) : []),
       lastSyncedAt: getLocalState(store, lastSyncedAtState),
     });
   }
   store.session.user = user && { ...user };
   store.session.status = user ? 'signedIn' : 'signedOut';
+  emitEvent(store, 'session');
   emitEvent(store, 'localState');
   for (const collection of COLLECTION_NAMES) emitEvent(store, collection);
 }
@@ -85,7 +101,7 @@ async function loadStoredSession(store: AppStore): Promise<void> {
   await setLocalState(store, deviceIdState, (deviceId) => deviceId ?? ids.createId());
   await enqueueTask(store, async () => {
     const user = await readStoredUser(store);
-    publishSession(store, user, user && (await loadUserData(store.services, user.uid)));
+    publishSession(store, user, user && (await loadScope(store, user.uid)));
   });
 }
 
@@ -105,38 +121,55 @@ export function restoreSession(store: AppStore): Promise<void> {
 export async function openSession(store: AppStore, user: AuthUser): Promise<void> {
   await restoreSession(store);
   if (store.session.status === 'failed') throwStorageError('session.status is failed');
-  if (store.userData && store.userData.uid !== user.uid) await closeSession(store);
+  if (store.scope && store.scope.uid !== user.uid) await closeSession(store);
   await enqueueTask(store, async () => {
     const { services } = store;
-    const userData =
-      store.userData?.uid === user.uid ? store.userData : await loadUserData(services, user.uid);
+    const scope = store.scope?.uid === user.uid ? store.scope : await loadScope(store, user.uid);
     await services.storage.setItem(SESSION_KEY, JSON.stringify(user)).catch(throwStorageError);
-    publishSession(store, user, userData);
+    publishSession(store, user, scope);
   });
 }
 
-/** `closeSession` awaits `handler` while the user's records are still writable. */
-export function addSignOutHandler(
-  store: AppStore,
-  handler: () => Promise<void> | void,
-): Unsubscribe {
-  store.signOutHandlers.add(handler);
-  return () => {
-    store.signOutHandlers.delete(handler);
-  };
+/**
+ * Sign-out awaits `handler` before its last upload, and again when the session closes. The user's
+ * records are writable both times.
+ */
+export function addSignOutHandler(store: AppStore, handler: SignOutHandler): Unsubscribe {
+  const { handlers } = getSignOutHooks(store);
+  handlers.add(handler);
+  return () => void handlers.delete(handler);
+}
+
+/** The confirmation of a sign-out shows the sentence that `getWarning` returns, if any. */
+export function addSignOutWarning(store: AppStore, getWarning: SignOutWarning): Unsubscribe {
+  const { warnings } = getSignOutHooks(store);
+  warnings.add(getWarning);
+  return () => void warnings.delete(getWarning);
+}
+
+export function listSignOutWarnings(store: AppStore): string[] {
+  return [...getSignOutHooks(store).warnings].flatMap((getWarning) => getWarning() ?? []);
+}
+
+/** Never rejects. Resolves to false if a handler failed, and so may have left work unsaved. */
+export async function runSignOutHandlers(store: AppStore): Promise<boolean> {
+  let isComplete = true;
+  for (const handler of store.scope ? [...getSignOutHooks(store).handlers] : []) {
+    try {
+      await handler();
+    } catch (error) {
+      store.services.logger.logError('Run a sign-out handler', error);
+      isComplete = false;
+    }
+  }
+  return isComplete;
 }
 
 /** Keeps the user's records, including pending ones, for the next sign-in on this device. */
 export async function closeSession(store: AppStore): Promise<void> {
-  const { storage, logger } = store.services;
+  const { storage } = store.services;
   await restoreSession(store);
-  for (const handler of store.userData ? [...store.signOutHandlers] : []) {
-    try {
-      await handler();
-    } catch (error) {
-      logger.logError('Run a sign-out handler', error);
-    }
-  }
+  await runSignOutHandlers(store);
   await enqueueTask(store, async () => {
     await storage.removeItem(SESSION_KEY).catch(throwStorageError);
     publishSession(store, null, null);
@@ -147,7 +180,7 @@ export async function closeSession(store: AppStore): Promise<void> {
 export async function removeLocalUserData(store: AppStore, uid: string): Promise<void> {
   const { storage, documentFiles, cacheFiles } = store.services;
   await restoreSession(store);
-  if (store.userData?.uid === uid) await closeSession(store);
+  if (store.scope?.uid === uid) await closeSession(store);
   await enqueueTask(store, async () => {
     const prefix = getUserStorageKey(uid, '');
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));

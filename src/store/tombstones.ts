@@ -3,18 +3,18 @@ import type { AppStore } from './appStore';
 import { buildTombstone, commitEdits } from './recordEdits';
 import { enqueueUserTask } from './storageQueue';
 
-export function getTombstoneIds({ userData }: AppStore, collection: CollectionName): string[] {
-  const entries = Array.from(userData?.tables[collection].entries.values() ?? []);
+export function getTombstoneIds({ scope }: AppStore, collection: CollectionName): string[] {
+  const entries = Array.from(scope?.tables[collection].entries.values() ?? []);
   return entries.filter(({ document }) => document.deleted).map(({ document }) => document.id);
 }
 
 /** False for a live record, and for one that only a newer release can read. */
 export function isDeletedOrAbsent(
-  { userData }: AppStore,
+  { scope }: AppStore,
   collection: CollectionName,
   id: string,
 ): boolean {
-  return userData?.tables[collection].entries.get(id)?.document.deleted ?? true;
+  return scope?.tables[collection].entries.get(id)?.document.deleted ?? true;
 }
 
 /** Unlike `deleteRecords`, also deletes records that have not arrived, and no descendants. */

@@ -7,7 +7,8 @@ import { buildSpotFields } from '@tests/support/recordFields';
 import { waitUntil } from '@tests/support/waitUntil';
 import { deleteAccount, startDeletionRecovery } from '@/account/accountDeletion';
 import { saveRecord } from '@/store/records';
-import { getUserDirectory, getUserId } from '@/store/session';
+import { getUserId } from '@/store/session';
+import { getUserDirectory } from '@/store/sessionScope';
 import { syncNow } from '@/store/sync/syncNow';
 
 const { firestore, disconnect } = connectAdminApp(DEV_PROJECT_ID);

@@ -169,7 +169,7 @@ describe('upload', () => {
     network.setState('online');
     await runTasks(HOUR_MS);
     storage.setFull(false);
-    await runTasks(MINUTE_MS);
+    await runTasks(10 * MINUTE_MS);
     expect(put).toHaveBeenCalledTimes(1);
     expect(getUploadStates(device)).toEqual([]);
   });

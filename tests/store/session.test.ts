@@ -2,7 +2,6 @@ import {
   addSignOutHandler,
   closeSession,
   getDeviceId,
-  getUserDirectory,
   openSession,
   removeLocalUserData,
   restoreSession,
@@ -12,6 +11,7 @@ import { syncNow } from '@/store/sync/syncNow';
 import { createMemoryRecordServer } from '@dev/fakes/memoryRecordServer';
 import { createFakeClock } from '@dev/fakes/fakeSystem';
 import { HOUR_MS } from '@domain/durations';
+import { getUserDirectory } from '@/store/sessionScope';
 import {
   buildUser,
   createStoreServices,

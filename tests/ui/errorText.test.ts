@@ -1,7 +1,7 @@
 import { InputError } from '@domain/InputError';
 import { RemoteError } from '@/services/RemoteError';
 import { StorageError } from '@/store/errors';
-import { describeError } from '@/ui/errorText';
+import { formatError } from '@/ui/errorText';
 
 test.each([
   [new InputError('End the trip first.'), 'End the trip first.'],
@@ -10,5 +10,5 @@ test.each([
   [new RemoteError('unavailable', 'fetch failed'), 'Check your connection'],
   [new TypeError('record is undefined'), 'Something went wrong'],
 ])('%s is described as %j', (error, expected) => {
-  expect(describeError(error)).toContain(expected);
+  expect(formatError(error)).toContain(expected);
 });

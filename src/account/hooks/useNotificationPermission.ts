@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { PermissionStatus } from '@/services/system';
+import { subscribeToEvent } from '@/store/events';
 import { useAppStore } from '@/store/StoreContext';
 import { requestNotificationPermission } from '../pushRegistration';
 
@@ -9,14 +10,14 @@ export function useNotificationPermission() {
   const [permission, setPermission] = useState<PermissionStatus>();
 
   useEffect(() => {
-    const { notifications, lifecycle, logger } = store.services;
+    const { notifications, logger } = store.services;
     function readPermission() {
       notifications
         .getPermission()
         .then(setPermission, (error) => logger.logError('Read the notification permission', error));
     }
     readPermission();
-    return lifecycle.subscribeToForeground(readPermission);
+    return subscribeToEvent(store, 'foreground', readPermission);
   }, [store]);
 
   async function requestPermission() {

@@ -5,6 +5,7 @@ export function createClock(): Clock {
 
   return {
     getTimeMs: () => Date.now(),
+    getMonotonicTimeMs: () => performance.now(),
     getTimeZone() {
       // Creating a DateTimeFormat is slow on Hermes, so the zone is read once per UTC offset.
       const offsetMinutes = new Date().getTimezoneOffset();

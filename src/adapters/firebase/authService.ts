@@ -14,7 +14,7 @@ import {
 } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
-import { TimeoutError, withTimeout } from '@domain/withTimeout';
+import { withTimeout } from '@domain/withTimeout';
 import {
   AuthError,
   type AuthErrorKind,
@@ -23,12 +23,12 @@ import {
 } from '@/services/auth';
 import type { FirebaseClient } from './firebaseClient';
 import { revokeAppleAuthorization } from './revokeAppleAuthorization';
+import { classifyFirebaseError } from './sendRequest';
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 const DELETION_TIMEOUT_MS = MINUTE_MS;
 
 const ERROR_KINDS: Record<string, AuthErrorKind> = {
-  'auth/network-request-failed': 'unavailable',
   'auth/invalid-email': 'invalidEmail',
   'auth/invalid-credential': 'invalidCredential',
   'auth/user-not-found': 'invalidCredential',
@@ -41,16 +41,17 @@ const ERROR_KINDS: Record<string, AuthErrorKind> = {
   'auth/login-blocked': 'userMismatch',
   'auth/user-mismatch': 'userMismatch',
   'auth/too-many-requests': 'rateLimited',
-  'functions/deadline-exceeded': 'unavailable',
-  'functions/internal': 'unavailable',
-  'functions/unavailable': 'unavailable',
+  'auth/internal-error': 'serverError',
+  'functions/deadline-exceeded': 'serverError',
+  'functions/internal': 'serverError',
+  'functions/unavailable': 'serverError',
   'functions/failed-precondition': 'recentSignInRequired',
   'functions/unauthenticated': 'recentSignInRequired',
 };
 
 function getErrorKind(error: unknown): AuthErrorKind {
-  if (error instanceof FirebaseError) return ERROR_KINDS[error.code] ?? 'unknown';
-  return error instanceof TimeoutError ? 'unavailable' : 'unknown';
+  if (classifyFirebaseError(error) === 'unavailable') return 'unavailable';
+  return (error instanceof FirebaseError && ERROR_KINDS[error.code]) || 'unknown';
 }
 
 async function sendAuthRequest<Result>(

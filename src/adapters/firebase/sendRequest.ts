@@ -1,10 +1,17 @@
 import { FirebaseError } from 'firebase/app';
 import { SECOND_MS } from '@domain/durations';
-import { withTimeout } from '@domain/withTimeout';
+import { TimeoutError, withTimeout } from '@domain/withTimeout';
 import { RemoteError, type RemoteErrorKind } from '@/services/RemoteError';
 import type { FirebaseClient } from './firebaseClient';
 
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
+// 8 kbit/s, of which base64 takes a quarter.
+const MIN_PAYLOAD_BYTES_PER_SECOND = 750;
+
+// The SDKs give a failed `fetch` the same code as HTTP 500, so only the text distinguishes them.
+// Firestore repeats the runtime's message, and Functions appends the HTTP status 0.
+const CONNECTION_FAILURE_PATTERN =
+  /fetch failed|failed to fetch|network[ -](request|error|connection)|^TypeError: terminated$|\[0\]$/i;
 
 // Keyed by the error code without its `auth/` or `functions/` prefix.
 const ERROR_KINDS: Record<string, RemoteErrorKind> = {
@@ -12,6 +19,7 @@ const ERROR_KINDS: Record<string, RemoteErrorKind> = {
   'invalid-argument': 'rejected',
   'failed-precondition': 'rejected',
   'resource-exhausted': 'rateLimited',
+  'too-many-requests': 'rateLimited',
   unauthenticated: 'unauthenticated',
   'invalid-refresh-token': 'unauthenticated',
   'invalid-user-token': 'unauthenticated',
@@ -19,11 +27,27 @@ const ERROR_KINDS: Record<string, RemoteErrorKind> = {
   'user-token-expired': 'unauthenticated',
 };
 
+/** Classifies an error that a Firebase SDK threw. */
+export function classifyFirebaseError(error: unknown): RemoteErrorKind {
+  if (error instanceof TimeoutError || CONNECTION_FAILURE_PATTERN.test(String(error))) {
+    return 'unavailable';
+  }
+  if (error instanceof FirebaseError) {
+    return ERROR_KINDS[error.code.replace(/^\w+\//, '')] ?? 'serverError';
+  }
+  // Firestore parses every response as JSON, including a gateway's HTML error page.
+  return String(error).startsWith('SyntaxError') ? 'serverError' : 'unexpected';
+}
+
 function convertToRemoteError(operation: string, error: unknown): RemoteError {
   if (error instanceof RemoteError) return error;
-  const code = error instanceof FirebaseError ? error.code.replace(/^\w+\//, '') : 'unknown';
-  const kind = ERROR_KINDS[code] ?? 'unavailable';
-  return new RemoteError(kind, `${operation} failed: ${String(error)}`, { cause: error });
+  const message = `${operation} failed: ${String(error)}`;
+  return new RemoteError(classifyFirebaseError(error), message, { cause: error });
+}
+
+/** The SDKs report no progress, so a transfer gets the time that the slowest usable link needs. */
+export function calculateTransferTimeoutMs(sizeBytes: number): number {
+  return DEFAULT_TIMEOUT_MS + Math.ceil(sizeBytes / MIN_PAYLOAD_BYTES_PER_SECOND) * SECOND_MS;
 }
 
 async function getSignedInUid({ auth }: FirebaseClient): Promise<string> {

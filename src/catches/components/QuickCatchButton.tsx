@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '@/store/StoreContext';
-import { describeError } from '@/ui/errorText';
+import { formatError } from '@/ui/errorText';
 import { FloatingButton } from '@/ui/Floating';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { Icon } from '@/ui/Icon';
@@ -45,7 +45,7 @@ export function QuickCatchButton() {
     } catch (error) {
       store.services.logger.logError('Log a quick catch', error);
       playHaptic('warning');
-      showToast({ message: `Couldn’t log the catch. ${describeError(error)}` });
+      showToast({ message: `Couldn’t log the catch. ${formatError(error)}` });
     }
   }
 

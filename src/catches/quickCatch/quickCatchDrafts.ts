@@ -2,8 +2,8 @@ import { proxy } from 'valtio';
 import { z } from 'zod';
 import { catchFields } from '@domain/records/catches';
 import { idField } from '@domain/records/fields';
-import { defineFeatureState } from '@/store/featureState';
 import { defineLocalState } from '@/store/localState';
+import { defineSessionState } from '@/store/sessionScope';
 
 const draftSchema = catchFields
   .pick({ caughtAt: true, species: true, bait: true, technique: true })
@@ -24,7 +24,7 @@ export const quickCatchDraftsState = defineLocalState({
 });
 
 /** A valtio proxy with the drafts whose GPS request is pending. */
-export const getFixRequests = defineFeatureState(() => proxy({ draftIds: [] as string[] }));
+export const getFixRequests = defineSessionState(() => proxy({ draftIds: [] as string[] }));
 
 /** Returns the next value that only the user can supply, and the drafts that lack it. */
 export function findQuickCatchPrompt(

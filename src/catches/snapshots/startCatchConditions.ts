@@ -2,8 +2,7 @@ import { subscribeKey } from 'valtio/utils';
 import { MINUTE_MS } from '@domain/durations';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
-import { createBackgroundTask } from '@/store/backgroundTask';
-import { subscribeToRecords } from '@/store/records';
+import { combineSubscriptions, startTask } from '@/store/backgroundTask';
 import { enqueueIncompleteSnapshots } from './enqueueIncompleteSnapshots';
 import { pruneSnapshotQueue } from './snapshotQueue';
 import { backfillSnapshots, createSnapshots } from './writeSnapshots';
@@ -12,15 +11,21 @@ const RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /** Writes the `catchConditions` of every catch. Never changes a catch. */
 export function startCatchConditions(store: AppStore): Unsubscribe {
-  const { network, lifecycle, logger } = store.services;
+  const { logger } = store.services;
+  if (store.scope) {
+    pruneSnapshotQueue(store).catch((error) => logger.logError('Prune the snapshot queue', error));
+  }
   // Separate tasks, so that a stalled download does not delay the snapshot of the next catch.
-  const creation = createBackgroundTask(store, {
+  const creation = startTask(store, {
     operation: 'Create catch snapshots',
+    triggers: ['catches'],
     retryDelayMs: RETRY_DELAY_MS,
     runTask: (signal) => createSnapshots(store, signal),
   });
-  const backfill = createBackgroundTask(store, {
+  const backfill = startTask(store, {
     operation: 'Backfill catch snapshots',
+    triggers: ['catchConditions', 'foreground', 'reconnect'],
+    requiresNetwork: true,
     retryDelayMs: RETRY_DELAY_MS,
     runTask: (signal) => backfillSnapshots(store, signal),
   });
@@ -37,18 +42,9 @@ export function startCatchConditions(store: AppStore): Unsubscribe {
       .catch((error) => logger.logError('Queue incomplete snapshots', error));
   }
 
-  const stopFunctions = [
+  return combineSubscriptions([
     subscribeKey(store.syncStatus, 'lastSyncedAt', checkSyncedCatches),
-    subscribeToRecords(store, 'catches', creation.requestRun),
-    subscribeToRecords(store, 'catchConditions', backfill.requestRun),
-    network.subscribe(backfill.requestRun),
-    lifecycle.subscribeToForeground(backfill.requestRun),
     creation.stopTask,
     backfill.stopTask,
-  ];
-  if (store.session.user) {
-    pruneSnapshotQueue(store).catch((error) => logger.logError('Prune the snapshot queue', error));
-  }
-  requestRuns();
-  return () => stopFunctions.forEach((stopFunction) => stopFunction());
+  ]);
 }

@@ -69,8 +69,7 @@ export async function backfillSnapshots(
   store: AppStore,
   signal: AbortSignal,
 ): Promise<'incomplete' | void> {
-  const { clock, network } = store.services;
-  if (!network.isOnline()) return;
+  const { clock } = store.services;
   const queries = listQueuedSubjects(store)
     .filter((subject) => getSnapshot(store, subject))
     .map((subject) => createQuery(store, subject));

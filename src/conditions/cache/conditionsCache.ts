@@ -1,10 +1,8 @@
-import { subscribe } from 'valtio/vanilla';
 import type { ConditionsKey } from '@domain/conditions/keys';
 import type { RemoteErrorKind } from '@/services/RemoteError';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
-import { getUserDirectory, getUserId } from '@/store/session';
+import { defineSessionState, getSessionScope } from '@/store/sessionScope';
 import type { ConditionsState } from './conditionsState';
 import { createFileCache, type FileCache } from './fileCache';
 import { getPinnedCacheIds } from './pinnedKeys';
@@ -41,49 +39,29 @@ export type ConditionsCache = {
   /** Collects the slots for which an update is requested in the current tick. */
   openBatch?: { slots: CacheSlot[]; completion: Promise<void> };
   pollTimer?: ReturnType<typeof setTimeout>;
-  /** Set at sign-out, after which the cache sends no request and writes no file. */
-  isClosed: boolean;
+  /** Aborts at sign-out, after which the cache sends no request and writes no file. */
+  readonly signal: AbortSignal;
 };
 
 function createConditionsCache(store: AppStore): ConditionsCache {
   const { services } = store;
+  const { directory, signal } = getSessionScope(store);
   const files = createFileCache({
     // The system can clear `cacheFiles`, which would lose pinned keys.
     files: services.documentFiles,
     clock: services.clock,
     // File names reveal where the user fishes, so they are removed with the account.
-    directory: `${getUserDirectory(getUserId(store))}/conditions`,
+    directory: `${directory}/conditions`,
     maxSizeBytes: MAX_CACHE_SIZE_BYTES,
     createEvictionFilter() {
       // A write can complete after sign-out, when the store no longer has this user's pinned keys.
       const pinnedIds = getPinnedCacheIds(store);
-      return (cacheId) => !cache.isClosed && !pinnedIds.has(cacheId);
+      return (cacheId) => !signal.aborted && !pinnedIds.has(cacheId);
     },
   });
   const budget = createRequestBudget(services.clock);
-  const cache: ConditionsCache = { services, files, budget, slots: new Map(), isClosed: false };
-  return cache;
+  return { services, files, budget, slots: new Map(), signal };
 }
-
-const getCachesByUid = defineFeatureState((store) => {
-  const caches = new Map<string, ConditionsCache>();
-  function closeInactiveCaches() {
-    for (const [uid, cache] of caches) {
-      if (uid === store.session.user?.uid) continue;
-      cache.isClosed = true;
-      caches.delete(uid);
-    }
-  }
-  const isSynchronous = true;
-  subscribe(store.session, closeInactiveCaches, isSynchronous);
-  return caches;
-});
 
 /** Returns the signed-in user's cache. */
-export function getConditionsCache(store: AppStore): ConditionsCache {
-  const uid = getUserId(store);
-  const caches = getCachesByUid(store);
-  const cache = caches.get(uid) ?? createConditionsCache(store);
-  caches.set(uid, cache);
-  return cache;
-}
+export const getConditionsCache = defineSessionState(createConditionsCache);

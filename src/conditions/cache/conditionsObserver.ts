@@ -2,6 +2,7 @@ import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
 import { MINUTE_MS } from '@domain/durations';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
+import { startTask } from '@/store/backgroundTask';
 import { getConditionsCache } from './conditionsCache';
 import {
   combineStatuses,
@@ -57,16 +58,15 @@ export function createConditionsObserver<Key extends ConditionsKey>(
 
   return {
     subscribe(listener) {
-      const { network, lifecycle } = store.services;
       const slots = keys.map((key) => acquireSlot(cache, key, listener));
-      const timer = setInterval(updateKeys, FRESHNESS_CHECK_INTERVAL_MS);
-      const unsubscribeFromNetwork = network.subscribe(updateKeys);
-      const unsubscribeFromForeground = lifecycle.subscribeToForeground(updateKeys);
-      updateKeys();
+      const { stopTask } = startTask(store, {
+        operation: 'Update observed conditions',
+        triggers: ['foreground', 'reconnect', 'disconnect'],
+        intervalMs: FRESHNESS_CHECK_INTERVAL_MS,
+        runTask: async () => updateKeys(),
+      });
       return () => {
-        clearInterval(timer);
-        unsubscribeFromNetwork();
-        unsubscribeFromForeground();
+        stopTask();
         for (const slot of slots) releaseSlot(cache, slot, listener);
       };
     },

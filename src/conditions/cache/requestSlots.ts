@@ -62,7 +62,7 @@ export function splitIntoRequests<Item>(items: readonly Item[]): Item[][] {
 /** Makes one `refreshKeys` call and downloads each newer document. Never rejects. */
 export async function requestSlots(cache: ConditionsCache, slots: CacheSlot[]): Promise<void> {
   const { network, remoteConditions } = cache.services;
-  if (cache.isClosed || !network.isOnline()) {
+  if (cache.signal.aborted || !network.isOnline()) {
     for (const slot of slots) setResultStatus(slot, 'offline', 'unavailable');
     return;
   }

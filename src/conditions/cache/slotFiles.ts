@@ -30,7 +30,7 @@ export async function saveSlot(
   cache: ConditionsCache,
   { cacheId, file }: CacheSlot,
 ): Promise<void> {
-  if (!file || cache.isClosed) return;
+  if (!file || cache.signal.aborted) return;
   try {
     if (file.isWritten) await cache.files.touchFile(cacheId, file.bytes);
     else await cache.files.writeFile(cacheId, file.bytes);

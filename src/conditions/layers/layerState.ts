@@ -1,6 +1,6 @@
 import { proxy } from 'valtio';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
+import { defineSessionState } from '@/store/sessionScope';
 import type { ValueRange } from '@/ui/charts/chartGeometry';
 
 type LayerState = {
@@ -12,7 +12,7 @@ type LayerState = {
 };
 
 /** A valtio proxy. It is not persisted: an old time or range would mislead at the next launch. */
-export const getLayerState = defineFeatureState(() =>
+export const getLayerState = defineSessionState(() =>
   proxy<LayerState>({ selectedTimeMs: null, customSstRangeF: null, hasDrawingFailed: false }),
 );
 

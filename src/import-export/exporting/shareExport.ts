@@ -1,8 +1,7 @@
 import { strToU8 } from 'fflate';
 import { getLocalDate } from '@domain/time/localDates';
 import type { AppStore } from '@/store/appStore';
-import { getUserDirectory } from '@/store/session';
-import { assertSessionOpen, getUserData } from '@/store/storageQueue';
+import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
 import { runSteps, type ProgressOptions, type Steps } from '../steps';
 import { buildCatchesCsv } from './catchesCsv';
 import { buildSpotsGpx, buildTracksGpx } from './gpxExports';
@@ -34,12 +33,12 @@ export async function shareExport(
 ): Promise<void> {
   const { cacheFiles, clock, sharing } = store.services;
   const { extension, buildText }: ExportDefinition = EXPORTS[kind];
-  const userData = getUserData(store);
+  const scope = getSessionScope(store);
   const text = await runSteps(await buildText(store), options);
   if (text === null) return;
-  assertSessionOpen(store, userData);
+  assertSessionOpen(scope);
 
-  const directory = `${getUserDirectory(userData.uid)}/exports/${kind}`;
+  const directory = `${scope.directory}/exports/${kind}`;
   const today = getLocalDate(clock.getTimeMs(), clock.getTimeZone());
   const path = `${directory}/saltmark-${kind}-${today}.${extension}`;
   // The receiving app can read the file after the share sheet closes, so the next export removes it.

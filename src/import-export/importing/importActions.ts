@@ -1,6 +1,6 @@
 import type { AppStore } from '@/store/appStore';
 import { addMissingRecords, deleteRecords, getRecord } from '@/store/records';
-import { assertSessionOpen, getUserData } from '@/store/storageQueue';
+import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
 import { reportProgress, type ProgressOptions } from '../steps';
 import type { ImportedSpot } from './importedSpots';
 
@@ -14,11 +14,11 @@ async function writeInBatches(
   { onProgress, signal }: ProgressOptions,
   writeBatch: (batch: ImportedSpot[]) => Promise<void>,
 ): Promise<void> {
-  const userData = getUserData(store);
+  const scope = getSessionScope(store);
   const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(spots.length / MAX_BATCH_COUNT));
   for (let start = 0; start < spots.length && !signal?.aborted; start += batchSize) {
     // The remaining spots must not reach an account that signed in meanwhile.
-    assertSessionOpen(store, userData);
+    assertSessionOpen(scope);
     const batch = spots.slice(start, start + batchSize);
     await writeBatch(batch);
     await reportProgress((start + batch.length) / spots.length, onProgress);

@@ -2,9 +2,8 @@ import { MINUTE_MS } from '@domain/durations';
 import { REMINDER_COLLECTIONS } from '@domain/maintenance/serviceReminders';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
-import { createBackgroundTask } from '@/store/backgroundTask';
+import { combineSubscriptions, startTask } from '@/store/backgroundTask';
 import { setLocalState } from '@/store/localState';
-import { subscribeToRecords } from '@/store/records';
 import { addSignOutHandler } from '@/store/session';
 import { reminderLogState } from './reminderLog';
 import { updateReminders } from './updateReminders';
@@ -19,19 +18,16 @@ function removeUndeliveredEntries(store: AppStore): Promise<void> {
 
 /** Shows "due soon" notifications, and "overdue" ones while this device has no push token. */
 export function startServiceReminders(store: AppStore): Unsubscribe {
-  const { requestRun, stopTask } = createBackgroundTask(store, {
+  const { stopTask } = startTask(store, {
     operation: 'Update the service reminders',
+    // The app also enters the foreground when the system's permission prompt closes.
+    triggers: [...REMINDER_COLLECTIONS, 'foreground'],
     retryDelayMs: 5 * MINUTE_MS,
     runTask: (signal) => updateReminders(store, signal),
   });
 
-  const stopFunctions = [
+  return combineSubscriptions([
     stopTask,
-    ...REMINDER_COLLECTIONS.map((collection) => subscribeToRecords(store, collection, requestRun)),
-    // The app also enters the foreground when the system's permission prompt closes.
-    store.services.lifecycle.subscribeToForeground(requestRun),
     addSignOutHandler(store, () => removeUndeliveredEntries(store)),
-  ];
-  requestRun();
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

@@ -3,7 +3,7 @@ import { Modal, StyleSheet } from 'react-native';
 import type { Position } from '@domain/geo';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { Banner } from '@/ui/Banner';
-import { describeError } from '@/ui/errorText';
+import { formatError } from '@/ui/errorText';
 import { FloatingCard } from '@/ui/Floating';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { SearchField } from '@/ui/SearchField';
@@ -60,7 +60,7 @@ export function LocationPickerPage({
     try {
       position = parseTypedPosition(entry.text);
     } catch (error) {
-      setEntry({ text: entry.text, failure: describeError(error) });
+      setEntry({ text: entry.text, failure: formatError(error) });
       return;
     }
     handlePosition(position);

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 import type { DistrictId } from '@domain/notices/districts';
+import { startTask } from '@/store/backgroundTask';
 import { useAppStore } from '@/store/StoreContext';
 import { getDistrictStates, refreshNotices, type DistrictState } from '../noticeCache';
 
@@ -11,14 +12,12 @@ export function useDistrictNotices(districtId: DistrictId): DistrictState {
   const store = useAppStore();
 
   useEffect(() => {
-    const { lifecycle, network } = store.services;
-    const requestRefresh = () => void refreshNotices(store, districtId);
-    const subscriptions = [
-      lifecycle.subscribeToForeground(requestRefresh),
-      network.subscribe(requestRefresh),
-    ];
-    requestRefresh();
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    const { stopTask } = startTask(store, {
+      operation: 'Refresh notices',
+      triggers: ['foreground', 'reconnect', 'disconnect'],
+      runTask: async () => void (await refreshNotices(store, districtId)),
+    });
+    return stopTask;
   }, [store, districtId]);
 
   return useSnapshot(getDistrictStates(store))[districtId] ?? INITIAL_STATE;

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@domain/durations';
 import { RemoteError } from '@/services/RemoteError';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
-import { createBackgroundTask, type BackgroundTask } from '@/store/backgroundTask';
+import { startTask, type BackgroundTask } from '@/store/backgroundTask';
 import { StorageError } from '@/store/errors';
 import { subscribeToEvent } from '@/store/events';
 import { addSignOutHandler } from '@/store/session';
@@ -33,16 +33,20 @@ function getInterruption(error: unknown): Interruption {
 }
 
 /** The task repeats until it is stopped, which happens when its download is no longer stored. */
-function createDownloadTask(store: AppStore, downloadId: string): BackgroundTask {
+function startDownloadTask(store: AppStore, downloadId: string): BackgroundTask {
   const interruptions = getInterruptions(store);
-  return createBackgroundTask(store, {
+  return startTask(store, {
     operation: 'Download an offline area',
+    triggers: ['foreground', 'reconnect', 'disconnect'],
     retryDelayMs: RETRY_DELAY_MS,
+    requiresNetwork: true,
+    onOffline() {
+      interruptions[downloadId] = 'offline';
+    },
     async runTask(signal) {
       const area = getAreas(store).find(({ download }) => download?.id === downloadId);
-      const isOnline = store.services.network.isOnline();
-      interruptions[downloadId] = isOnline ? undefined : 'offline';
-      if (!area || !isOnline) return;
+      interruptions[downloadId] = undefined;
+      if (!area) return;
       try {
         await runAttempt(store, area, signal);
         interruptions[downloadId] = 'retrying';
@@ -59,7 +63,6 @@ function createDownloadTask(store: AppStore, downloadId: string): BackgroundTask
 
 /** Keeps one task running for each stored download. Actions only change what is stored. */
 export function startAreaDownloads(store: AppStore): Unsubscribe {
-  const { network, lifecycle } = store.services;
   const tasks = new Map<string, BackgroundTask>();
 
   function reconcileTasks(): void {
@@ -70,18 +73,13 @@ export function startAreaDownloads(store: AppStore): Unsubscribe {
       tasks.delete(downloadId);
     }
     for (const downloadId of downloadIds.filter((id) => !tasks.has(id))) {
-      const task = createDownloadTask(store, downloadId);
-      tasks.set(downloadId, task);
-      task.requestRun();
+      tasks.set(downloadId, startDownloadTask(store, downloadId));
     }
   }
 
-  const resumeTasks = () => tasks.forEach((task) => task.requestRun());
   const subscriptions = [
     subscribeToEvent(store, 'localState', reconcileTasks),
     addSignOutHandler(store, () => cancelAllAreaDownloads(store)),
-    network.subscribe(resumeTasks),
-    lifecycle.subscribeToForeground(resumeTasks),
   ];
   reconcileTasks();
 

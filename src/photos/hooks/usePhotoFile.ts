@@ -1,4 +1,5 @@
 import { useEffect, useReducer, useState } from 'react';
+import { subscribeToEvent } from '@/store/events';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { loadPhoto, type PhotoFile } from '../loadPhoto';
@@ -25,7 +26,7 @@ export function usePhotoFile(photoId: string): { file: PhotoFile; retryLoad(): v
 
   useEffect(() => {
     if (file.status !== 'offline') return;
-    return store.services.network.subscribe((isOnline) => isOnline && retryLoad());
+    return subscribeToEvent(store, 'reconnect', retryLoad);
   }, [store, file.status]);
 
   return { file, retryLoad };

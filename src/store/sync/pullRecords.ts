@@ -3,10 +3,11 @@ import { MINUTE_MS } from '@domain/durations';
 import { COLLECTION_NAMES, type CollectionName } from '@domain/records/collections';
 import { compareVersions, DEFAULT_UPDATED_AT, isValidDocument } from '@domain/records/documents';
 import type { PageCursor, RemoteDocument } from '@/services/remoteRecords';
-import type { AppStore, UserData } from '../appStore';
+import type { AppStore } from '../appStore';
 import { commitChanges, type RecordChange } from '../commitChanges';
 import { getLocalState, setLocalState } from '../localState';
-import { assertSessionOpen, enqueueUserTask } from '../storageQueue';
+import { assertSessionOpen, type SessionScope } from '../sessionScope';
+import { enqueueUserTask } from '../storageQueue';
 import { watermarksState } from './syncProgress';
 import { waitForAll } from './waitForAll';
 
@@ -26,7 +27,7 @@ const versionSchema = z.object({
 
 /** Returns the change that `remote` causes on this device, if any. */
 function mergeDocument(
-  { uid, tables }: UserData,
+  { uid, tables }: SessionScope,
   collection: CollectionName,
   { id, data }: RemoteDocument,
 ): RecordChange | undefined {
@@ -46,7 +47,7 @@ function mergeDocument(
 
 async function pullCollection(
   store: AppStore,
-  userData: UserData,
+  scope: SessionScope,
   collection: CollectionName,
   watermarks: Record<string, number>,
   nextWatermarkMs: number,
@@ -56,11 +57,11 @@ async function pullCollection(
   let after: PageCursor | undefined;
   do {
     const query = { collection, sinceMs, after, maxCount };
-    const page = await store.services.remoteRecords.readPage(userData.uid, query);
-    assertSessionOpen(store, userData);
+    const page = await store.services.remoteRecords.readPage(scope.uid, query);
+    assertSessionOpen(scope);
     await enqueueUserTask(store, () => {
-      const changes = page.flatMap((remote) => mergeDocument(userData, collection, remote) ?? []);
-      return commitChanges(store, userData, changes);
+      const changes = page.flatMap((remote) => mergeDocument(scope, collection, remote) ?? []);
+      return commitChanges(store, scope, changes);
     });
     after = page[maxCount - 1];
     const pulledUntilMs = after ? Math.floor(after.syncedAtMicros / 1000) : Infinity;
@@ -74,18 +75,18 @@ async function pullCollection(
  */
 export async function pullRecords(
   store: AppStore,
-  userData: UserData,
+  scope: SessionScope,
   serverTimeMs: number,
 ): Promise<void> {
-  assertSessionOpen(store, userData);
+  assertSessionOpen(scope);
   const watermarks = { ...getLocalState(store, watermarksState) };
   const pulls = COLLECTION_NAMES.map((collection) =>
-    pullCollection(store, userData, collection, watermarks, serverTimeMs - PULL_OVERLAP_MS),
+    pullCollection(store, scope, collection, watermarks, serverTimeMs - PULL_OVERLAP_MS),
   );
   try {
     await waitForAll(pulls);
   } finally {
-    assertSessionOpen(store, userData);
+    assertSessionOpen(scope);
     await setLocalState(store, watermarksState, watermarks);
   }
 }

@@ -1,13 +1,17 @@
 import { RemoteError } from '@/services/RemoteError';
-import type { AppStore, UserData } from '../appStore';
+import type { AppStore } from '../appStore';
 import { StorageError } from '../errors';
 import { setLocalState } from '../localState';
 import { reconcileProfile } from '../profile';
-import { assertSessionOpen } from '../storageQueue';
+import { assertSessionOpen, defineSessionState, type SessionScope } from '../sessionScope';
 import { pullRecords } from './pullRecords';
 import { pushRecords } from './pushRecords';
 import { lastSyncedAtState } from './syncProgress';
 import type { SyncFailure, SyncStatus } from './syncStatus';
+
+const getSyncRuns = defineSessionState(
+  (): { runningSync?: Promise<void>; queuedSync?: Promise<void> } => ({}),
+);
 
 function classifyFailure(error: unknown): SyncFailure {
   if (error instanceof StorageError) return 'storageFull';
@@ -16,40 +20,39 @@ function classifyFailure(error: unknown): SyncFailure {
   return 'unexpected';
 }
 
-async function exchangeRecords(store: AppStore, userData: UserData): Promise<Partial<SyncStatus>> {
-  const serverTimeMs = await store.services.remoteRecords.readServerTimeMs(userData.uid);
+async function exchangeRecords(store: AppStore, scope: SessionScope): Promise<Partial<SyncStatus>> {
+  const serverTimeMs = await store.services.remoteRecords.readServerTimeMs(scope.uid);
   try {
-    await pullRecords(store, userData, serverTimeMs);
-    await reconcileProfile(store, userData);
+    await pullRecords(store, scope, serverTimeMs);
+    await reconcileProfile(store, scope);
   } catch (error) {
     // Pending records exist only on this device, so full storage must not prevent their upload.
-    await pushRecords(store, userData);
+    await pushRecords(store, scope);
     throw error;
   }
-  const refusedWrites = await pushRecords(store, userData);
+  const refusedWrites = await pushRecords(store, scope);
   // The server also refuses a write that became stale after the pull. Another pull resolves those.
-  if (refusedWrites.length > 0) await pullRecords(store, userData, serverTimeMs);
+  if (refusedWrites.length > 0) await pullRecords(store, scope, serverTimeMs);
   const rejectedRecords = refusedWrites.filter(
-    ({ collection, id }) => userData.tables[collection].entries.get(id)?.state === 'pending',
+    ({ collection, id }) => scope.tables[collection].entries.get(id)?.state === 'pending',
   );
 
   const lastSyncedAt = store.services.clock.getTimeMs();
-  assertSessionOpen(store, userData);
+  assertSessionOpen(scope);
   await setLocalState(store, lastSyncedAtState, lastSyncedAt);
   return { rejectedRecords, lastSyncedAt };
 }
 
-async function runSync(store: AppStore, userData: UserData): Promise<void> {
-  const isSessionOpen = () => store.userData === userData;
+async function runSync(store: AppStore, scope: SessionScope): Promise<void> {
+  const isSessionOpen = () => !scope.signal.aborted;
   const updateStatus = (patch: Partial<SyncStatus>) => {
     if (isSessionOpen()) Object.assign(store.syncStatus, patch);
   };
 
-  if (!isSessionOpen()) return;
   if (!store.services.network.isOnline()) return updateStatus({ failure: 'offline' });
   updateStatus({ isSyncing: true });
   try {
-    updateStatus({ ...(await exchangeRecords(store, userData)), failure: null, isSyncing: false });
+    updateStatus({ ...(await exchangeRecords(store, scope)), failure: null, isSyncing: false });
   } catch (error) {
     const failure = classifyFailure(error);
     updateStatus({ failure, isSyncing: false });
@@ -57,12 +60,14 @@ async function runSync(store: AppStore, userData: UserData): Promise<void> {
   }
 }
 
-function startRun(store: AppStore, userData: UserData): Promise<void> {
-  userData.queuedSync = undefined;
-  userData.runningSync = runSync(store, userData).finally(() => {
-    userData.runningSync = undefined;
+async function startRun(store: AppStore, scope: SessionScope): Promise<void> {
+  if (scope.signal.aborted) return;
+  const runs = getSyncRuns(store);
+  runs.queuedSync = undefined;
+  runs.runningSync = runSync(store, scope).finally(() => {
+    runs.runningSync = undefined;
   });
-  return userData.runningSync;
+  return runs.runningSync;
 }
 
 /**
@@ -70,8 +75,9 @@ function startRun(store: AppStore, userData: UserData): Promise<void> {
  * Never rejects: `store.syncStatus` has the outcome.
  */
 export async function syncNow(store: AppStore): Promise<void> {
-  const { userData } = store;
-  if (!userData) return;
-  userData.queuedSync ??= userData.runningSync?.then(() => startRun(store, userData));
-  await (userData.queuedSync ?? startRun(store, userData));
+  const { scope } = store;
+  if (!scope) return;
+  const runs = getSyncRuns(store);
+  runs.queuedSync ??= runs.runningSync?.then(() => startRun(store, scope));
+  await (runs.queuedSync ?? startRun(store, scope));
 }

@@ -1,11 +1,12 @@
+import pLimit from 'p-limit';
 import { proxy, ref } from 'valtio';
 import { SECOND_MS } from '@domain/durations';
 import type { TimedPosition } from '@domain/geo';
 import type { Trip } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
 import { getRecords } from '@/store/records';
 import { getDeviceId } from '@/store/session';
+import { defineDeviceState, defineSessionState } from '@/store/sessionScope';
 import { readChunks, type TrackChunk, type TripReference } from './trackChunks';
 
 export const POINT_INTERVAL_MS = 30 * SECOND_MS;
@@ -27,21 +28,18 @@ type RecordingState = {
 };
 
 /** A valtio proxy. */
-export const getRecordingState = defineFeatureState(() =>
+export const getRecordingState = defineSessionState(() =>
   proxy<RecordingState>({ liveTrack: null, failure: null, deletedTrips: [] }),
 );
 
-const getQueue = defineFeatureState(() => ({ tail: Promise.resolve<unknown>(undefined) }));
+const getQueue = defineDeviceState(() => pLimit(1));
 
 /** Runs `task` after all earlier ones, so that no point is appended while a trip starts or ends. */
 export function enqueueRecordingTask<Result>(
   store: AppStore,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  const queue = getQueue(store);
-  const result = queue.tail.then(task);
-  queue.tail = Promise.allSettled([result]);
-  return result;
+  return getQueue(store)(task);
 }
 
 export function isRecordedByDevice(store: AppStore, trip: Trip): boolean {

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
+import { subscribeToEvent } from '@/store/events';
 import { subscribeToRecords } from '@/store/records';
 import { addSignOutHandler } from '@/store/session';
 import { reconcileRecording } from './reconcileRecording';
@@ -32,7 +33,7 @@ export function startTripRecording(store: AppStore): Unsubscribe {
       enqueueRecordingTask(store, () => reconcileAfterTripChange(store)),
     ),
     // The user may have changed the location permission in the system settings.
-    store.services.lifecycle.subscribeToForeground(requestReconciliation),
+    subscribeToEvent(store, 'foreground', requestReconciliation),
     addSignOutHandler(store, () => stopForSignOut(store)),
   ];
   requestReconciliation();

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { InputError } from '@domain/InputError';
 import { useServices } from '@/services/ServicesContext';
-import { describeError } from '../errorText';
+import { formatError } from '../errorText';
 
 /**
  * Wraps an async `action` for an event handler. `run` ignores calls while one is pending and never
@@ -19,7 +19,7 @@ export function useAction<Args extends unknown[]>(
 
   function reportFailure(error: unknown) {
     if (!(error instanceof InputError)) logger.logError(failureTitle, error);
-    const message = describeError(error);
+    const message = formatError(error);
     if (showFailure) showFailure(message);
     else
       void dialogs.showDialog({

@@ -28,7 +28,7 @@ test.each([
   ['functions/invalid-argument', 'rejected'],
   ['functions/resource-exhausted', 'rateLimited'],
   ['functions/unauthenticated', 'unauthenticated'],
-  ['functions/internal', 'unavailable'],
+  ['functions/internal', 'serverError'],
   ['auth/network-request-failed', 'unavailable'],
 ])('reports the code %s as %s', async (code, expectedKind) => {
   const result = sendRequest(createClient(), 'readSpots', () => rejectWithCode(code));

@@ -2,7 +2,8 @@ import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { getCacheId } from '@domain/conditions/keys';
 import { encodePayload } from '@domain/conditions/payloadCodec';
 import { readCachedConditions } from '@/conditions/cache/readCachedConditions';
-import { getUserDirectory, getUserId } from '@/store/session';
+import { getUserId } from '@/store/session';
+import { getUserDirectory } from '@/store/sessionScope';
 
 export const START_MS = Date.parse('2027-01-07T15:00Z');
 

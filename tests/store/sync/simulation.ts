@@ -8,7 +8,7 @@ import type { RecordWrite } from '@/services/remoteRecords';
 import type { AppStore } from '@/store/appStore';
 import { StorageError } from '@/store/errors';
 import { deleteRecord, saveRecord, subscribeToRecords } from '@/store/records';
-import { getUserData } from '@/store/storageQueue';
+import { getSessionScope } from '@/store/sessionScope';
 import { syncNow } from '@/store/sync/syncNow';
 import { launchStore, openDevice, saveSpot, START_MS } from '../storeDevice';
 
@@ -73,7 +73,7 @@ async function runOperation(store: AppStore, operation: Operation): Promise<void
 
 /** Returns the device's documents, including tombstones, by `collection/id`. */
 export function getDocumentsByPath(store: AppStore): Record<string, RecordDocument> {
-  const { tables } = getUserData(store);
+  const { tables } = getSessionScope(store);
   return Object.fromEntries(
     SIMULATED_COLLECTIONS.flatMap((collection) =>
       [...tables[collection].entries].map(([id, entry]) => [`${collection}/${id}`, entry.document]),

@@ -1,7 +1,5 @@
 import type { AppStore } from '@/store/appStore';
-import { defineFeatureState } from '@/store/featureState';
-
-const OVERLAY_DIRECTORY = 'overlays';
+import { assertSessionOpen, defineSessionState, getSessionScope } from '@/store/sessionScope';
 
 // The map reads a file some time after it is mounted, so the few latest files are kept.
 const MAX_FILE_COUNT = 8;
@@ -12,18 +10,21 @@ function removePath({ services }: AppStore, path: string): Promise<void> {
     .catch((error) => services.logger.logError(`Remove ${path}`, error));
 }
 
-const getOverlayFiles = defineFeatureState((store) => ({
-  previousLaunchCleanup: removePath(store, OVERLAY_DIRECTORY),
-  paths: [] as string[],
-}));
+const getOverlayFiles = defineSessionState((store) => {
+  const scope = getSessionScope(store);
+  const directory = `${scope.directory}/overlays`;
+  const paths: string[] = [];
+  return { scope, directory, paths, previousLaunchCleanup: removePath(store, directory) };
+});
 
 /** Returns the URI of the new file. Names are never reused, because the map caches images by URI. */
 export async function writeOverlayFile(store: AppStore, png: Uint8Array): Promise<string> {
   const { cacheFiles, ids } = store.services;
-  const { previousLaunchCleanup, paths } = getOverlayFiles(store);
+  const { scope, directory, previousLaunchCleanup, paths } = getOverlayFiles(store);
   await previousLaunchCleanup;
+  assertSessionOpen(scope);
 
-  const path = `${OVERLAY_DIRECTORY}/${ids.createId()}.png`;
+  const path = `${directory}/${ids.createId()}.png`;
   await cacheFiles.writeBytes(path, png);
   paths.push(path);
   if (paths.length > MAX_FILE_COUNT) await removePath(store, paths.shift()!);
