@@ -50,7 +50,7 @@ export function createMemoryConditions(
       for (const [cacheId, { key }] of entries) {
         if (!isScheduledKey(key) || getProductId(key) !== productId) continue;
         const { metadata } = await refreshKey(key);
-        if (metadata) index[cacheId] = metadata.version;
+        if (metadata) index[cacheId] = metadata;
       }
       return index;
     },

@@ -28,15 +28,15 @@ type DocumentContent = {
 export type DocumentMetadata = {
   /** The checksum of the content. It is unchanged by a fetch that finds the same content. */
   version: number;
-  /** When the content was last known to be current. */
+  /** When the server last fetched the content from its provider. */
   fetchedAt: number;
 };
 
 /** The stored result of one key. It exists only after a successful fetch. */
 export type CacheDocument = DocumentContent & DocumentMetadata;
 
-/** The version of each document of one scheduled product, by cache id. */
-export type VersionIndex = Record<string, number>;
+/** Describes each document of one scheduled product. Keyed by cache id. */
+export type VersionIndex = Record<string, DocumentMetadata>;
 
 export type RefreshRequest = {
   keys: OnDemandKey[];

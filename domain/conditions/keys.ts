@@ -88,6 +88,10 @@ type KeyDescriptor<Key> = {
       /** The keys of one product share a version index. */
       getProductId(key: Key): string;
     }
+  | {
+      /** The server no longer has the key. The app reads the files of an earlier release. */
+      supply: 'retired';
+    }
 );
 
 // Predictions change only when NOAA revises a station's constants.
@@ -160,7 +164,7 @@ export function isScheduledKey(key: ConditionsKey): key is ScheduledKey {
 }
 
 export function isOnDemandKey(key: ConditionsKey): key is OnDemandKey {
-  return !isScheduledKey(key);
+  return getDescriptor(key).supply === 'onDemand';
 }
 
 /** Returns the Firestore document id and local file name of `key`. */
@@ -177,9 +181,10 @@ export function getRefreshIntervalMs(key: ConditionsKey): number {
   return getDescriptor(key).refreshIntervalMs;
 }
 
-/** Returns whether a copy of `key` that was current at `fetchedAt` is due for a check. */
-export function isOutdated(key: ConditionsKey, fetchedAt: number, nowMs: number): boolean {
-  return nowMs - fetchedAt >= getRefreshIntervalMs(key);
+/** Returns whether a copy of `key` that was current at `checkedAt` is due for a check. */
+export function isOutdated(key: ConditionsKey, checkedAt: number, nowMs: number): boolean {
+  // A `checkedAt` in the future means that a clock was wrong, so the age is unknown.
+  return Math.abs(nowMs - checkedAt) >= getRefreshIntervalMs(key);
 }
 
 /** Returns the key of the same tile in the image of the UTC day that contains `timeMs`. */

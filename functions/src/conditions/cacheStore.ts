@@ -37,7 +37,7 @@ export type ScheduledResult = {
   [Type in ScheduledKey['type']]: { key: ConditionsKeyOf<Type> } & ProviderResult<Type>;
 }[ScheduledKey['type']];
 
-type KeyVersion = { key: ScheduledKey; version: number };
+type IndexEntry = { key: ScheduledKey; metadata: DocumentMetadata };
 
 function getCacheRef(firestore: Firestore, documentId: string): DocumentReference {
   return firestore.collection(CONDITIONS_COLLECTION).doc(documentId);
@@ -63,17 +63,17 @@ export async function storeResult<Key extends ConditionsKey>(
   return { version: document.version, fetchedAt };
 }
 
-/** `keyVersions` belong to one product, which two schedules can write at the same time. */
+/** `entries` belong to one product, which two schedules can write at the same time. */
 function updateVersionIndex(
   { firestore, getTimeMs }: StoreDependencies,
-  keyVersions: [KeyVersion, ...KeyVersion[]],
+  entries: [IndexEntry, ...IndexEntry[]],
 ): Promise<void> {
-  const [{ key: firstKey }] = keyVersions;
+  const [{ key: firstKey }] = entries;
   const indexRef = getCacheRef(firestore, getVersionIndexId(getProductId(firstKey)));
   return firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(indexRef);
     const index = snapshot.exists ? decompressJson<VersionIndex>(snapshot.get('payload')) : {};
-    for (const { key, version } of keyVersions) index[getCacheId(key)] = version;
+    for (const { key, metadata } of entries) index[getCacheId(key)] = metadata;
     const expiresAt = getExpiresAt(firstKey, getTimeMs());
     transaction.set(indexRef, { payload: compressJson(index), expiresAt });
   });
@@ -88,18 +88,18 @@ export async function storeScheduledResults(
   dependencies: StoreDependencies,
   results: Iterable<ScheduledResult> | AsyncIterable<ScheduledResult>,
 ): Promise<void> {
-  const { firestore, getTimeMs } = dependencies;
+  // One time for all documents keeps the compressed index small.
+  const fetchedAt = dependencies.getTimeMs();
 
-  async function storeDocument({ key, ...result }: ScheduledResult): Promise<KeyVersion> {
-    const { version } = await storeResult(firestore, key, result, getTimeMs());
-    return { key, version };
+  async function storeDocument({ key, ...result }: ScheduledResult): Promise<IndexEntry> {
+    return { key, metadata: await storeResult(dependencies.firestore, key, result, fetchedAt) };
   }
 
-  const keyVersions: KeyVersion[] = [];
+  const entries: IndexEntry[] = [];
   for await (const batch of iterateBatches(results, CONCURRENT_WRITE_COUNT)) {
-    keyVersions.push(...(await Promise.all(batch.map(storeDocument))));
+    entries.push(...(await Promise.all(batch.map(storeDocument))));
   }
-  for (const group of groupItems(keyVersions, ({ key }) => getProductId(key)).values()) {
+  for (const group of groupItems(entries, ({ key }) => getProductId(key)).values()) {
     await updateVersionIndex(dependencies, group);
   }
 }

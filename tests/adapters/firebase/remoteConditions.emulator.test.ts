@@ -25,11 +25,11 @@ test('a key that was never refreshed has no document', async () => {
 });
 
 test("the index of a product lists a stored document's version", async () => {
-  const { version } = await remoteConditions.readDocument(TILE_KEY);
+  const { version, fetchedAt } = await remoteConditions.readDocument(TILE_KEY);
 
   const index = await remoteConditions.readVersionIndex('chlorophyll');
 
-  expect(index[getCacheId(TILE_KEY)]).toBe(version);
+  expect(index[getCacheId(TILE_KEY)]).toEqual({ version, fetchedAt });
 });
 
 test('a product that was never stored has an empty index', async () => {

@@ -26,9 +26,14 @@ const readDocument = (key) => backend.readDocument('conditionsCache', key);
 test("each product's index lists the versions of its documents", async () => {
   await storeScheduledResults(backend, [createSstResult(KEY, 70), createSstResult(DATED_KEY, 69)]);
 
-  expect(await readIndex('sst')).toEqual({ [getCacheId(KEY)]: (await readDocument(KEY)).version });
+  expect(await readIndex('sst')).toEqual({
+    [getCacheId(KEY)]: { version: (await readDocument(KEY)).version, fetchedAt: START_MS },
+  });
   expect(await readIndex('sst_2027-01-06')).toEqual({
-    [getCacheId(DATED_KEY)]: (await readDocument(DATED_KEY)).version,
+    [getCacheId(DATED_KEY)]: {
+      version: (await readDocument(DATED_KEY)).version,
+      fetchedAt: START_MS,
+    },
   });
 });
 
