@@ -45,13 +45,28 @@ export type Advisory = {
 /** The variables of each tile layer. A tile omits a variable that its source lacks. */
 export const TILE_VARIABLES = {
   waves: ['waveHeightFt', 'wavePeriodS', 'waveFromDeg'],
-  weather: ['windEastKt', 'windNorthKt', 'gustKt', 'airTemperatureF', 'pressureHpa'],
+  weather: [
+    'windEastKt',
+    'windNorthKt',
+    'gustKt',
+    'airTemperatureF',
+    'pressureHpa',
+    'rainInPerH',
+    'cloudCoverPercent',
+    'airVisibilityNm',
+    // 1 in a cell in which the model signals a thunderstorm, otherwise 0.
+    'thunderSignal',
+  ],
   sst: ['sstF'],
   sstForecast: ['sstF'],
-  chlorophyll: ['chlorophyllMgM3'],
-  clarity: ['visibilityFt'],
+  // These two are composites. A cell was imaged `cellAgeDays` before the tile's time.
+  chlorophyll: ['chlorophyllMgM3', 'cellAgeDays'],
+  clarity: ['visibilityFt', 'cellAgeDays'],
   currents: ['currentEastKt', 'currentNorthKt'],
 } as const;
+
+/** The source of the currents and the SST forecast, and of `sst` while no satellite supplies it. */
+export const OCEAN_MODEL_SOURCE = 'NOAA RTOFS model';
 
 export type TileVariable = (typeof TILE_VARIABLES)[keyof typeof TILE_VARIABLES][number];
 

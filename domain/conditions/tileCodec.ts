@@ -1,6 +1,7 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 
+import { calculateChecksum } from '../checksum';
 import { TILE_VARIABLES, type Tile, type TileVariable } from './payloads';
 import { MAX_BYTES_PER_VALUE, readValues, writeValues, type ValueLayout } from './tileValueCodec';
 
@@ -15,7 +16,7 @@ const NEWLINE = 0x0a;
 // Bounds the memory that decoding allocates. The largest real tile is about 20 times smaller.
 const MAX_BODY_LENGTH = 2 ** 21;
 
-const VARIABLES = [...new Set(Object.values(TILE_VARIABLES).flat())];
+const VARIABLES = [...new Set([...new Set(Object.values(TILE_VARIABLES).flat())])];
 
 // originLat, originLon, cellSizeDeg, rowCount, columnCount, timesMs, variables.
 const metadataSchema = z.tuple([
@@ -99,7 +100,7 @@ function compressBody(body: Uint8Array): Uint8Array {
   bytes[0] = FORMAT_VERSION;
   bytes.set(deflated, BODY_OFFSET);
   view.setUint32(BODY_LENGTH_OFFSET, body.length);
-  view.setUint32(CHECKSUM_OFFSET, calculateChecksum(bytes));
+  view.setUint32(CHECKSUM_OFFSET, calculateBodyChecksum(bytes));
   return bytes;
 }
 
@@ -109,7 +110,7 @@ function decompressBody(bytes: Uint8Array): Uint8Array {
     throw new Error(`format version is ${bytes[0]}, expected ${FORMAT_VERSION}`);
   }
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  if (view.getUint32(CHECKSUM_OFFSET) !== calculateChecksum(bytes)) {
+  if (view.getUint32(CHECKSUM_OFFSET) !== calculateBodyChecksum(bytes)) {
     throw new Error('checksum mismatch');
   }
   const bodyLength = view.getUint32(BODY_LENGTH_OFFSET);
@@ -123,11 +124,7 @@ function assertBodyLength(bodyLength: number): void {
   }
 }
 
-// FNV-1a. fflate verifies no checksum, and one wrong delta would shift every later value.
-function calculateChecksum(bytes: Uint8Array): number {
-  let hash = 0x811c9dc5;
-  for (let offset = BODY_LENGTH_OFFSET; offset < bytes.length; offset++) {
-    hash = Math.imul(hash ^ bytes[offset]!, 0x01000193);
-  }
-  return hash >>> 0;
+// fflate verifies no checksum, and one wrong delta would shift every later value.
+function calculateBodyChecksum(bytes: Uint8Array): number {
+  return calculateChecksum(bytes.subarray(BODY_LENGTH_OFFSET));
 }

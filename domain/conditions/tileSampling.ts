@@ -6,7 +6,8 @@ import {
   RADIANS_PER_DEGREE,
   type Position,
 } from '../geo';
-import { clampNumber } from '../numbers';
+import { memoizeByIdentity } from '../memoizeByIdentity';
+import { clampNumber, interpolateLinear } from '../numbers';
 import type { Tile, TileVariable } from './payloads';
 
 const MAX_SEA_CELL_DISTANCE_NM = 30;
@@ -20,6 +21,7 @@ const OBSERVATION_TOLERANCES_MS: Partial<Record<TileVariable, number>> = {
   sstF: 5 * DAY_MS,
   chlorophyllMgM3: 14 * DAY_MS,
   visibilityFt: 14 * DAY_MS,
+  cellAgeDays: 14 * DAY_MS,
   currentEastKt: 14 * DAY_MS,
   currentNorthKt: 14 * DAY_MS,
 };
@@ -36,25 +38,41 @@ export function sampleTile(
 ): number | undefined {
   const steps = findEnclosingSteps(tile, variable, timeMs);
   if (!steps) return undefined;
-  const { rowCount, columnCount } = tile;
   const { row, column } = getGridCoordinates(tile, position);
+  const readCell = (cellIndex: number) => interpolateSteps(variable, steps, cellIndex);
+  const value = calculateMean(variable, (transform) =>
+    interpolateCells(tile, row, column, (cellIndex) => transform(readCell(cellIndex))),
+  );
+  return Number.isNaN(value) ? undefined : value;
+}
 
-  const readCell = (rowIndex: number, columnIndex: number) =>
-    rowIndex >= 0 && rowIndex < rowCount && columnIndex >= 0 && columnIndex < columnCount
-      ? interpolateSteps(variable, steps, rowIndex * columnCount + columnIndex)
-      : NaN;
-  // A position has a value only if the cell that contains it has one.
-  if (Number.isNaN(readCell(Math.round(row), Math.round(column)))) return undefined;
-
-  const corners: WeightedValue[] = [];
-  for (let rowIndex = Math.floor(row); rowIndex <= Math.ceil(row); rowIndex++) {
-    for (let columnIndex = Math.floor(column); columnIndex <= Math.ceil(column); columnIndex++) {
-      const value = readCell(rowIndex, columnIndex);
+/**
+ * Interpolates bilinearly at the fractional `row` and `column`, giving missing cells no weight.
+ * Returns NaN if the cell that contains the point is missing or outside `tile`.
+ */
+export function interpolateCells(
+  { rowCount, columnCount }: Tile,
+  row: number,
+  column: number,
+  readCell: (cellIndex: number) => number,
+): number {
+  let weightedSum = 0;
+  let totalWeight = 0;
+  for (let rowIndex = Math.floor(row); rowIndex < row + 1; rowIndex++) {
+    for (let columnIndex = Math.floor(column); columnIndex < column + 1; columnIndex++) {
+      const isInTile =
+        rowIndex >= 0 && rowIndex < rowCount && columnIndex >= 0 && columnIndex < columnCount;
+      const value = isInTile ? readCell(rowIndex * columnCount + columnIndex) : NaN;
+      if (Number.isNaN(value)) {
+        if (rowIndex === Math.round(row) && columnIndex === Math.round(column)) return NaN;
+        continue;
+      }
       const weight = (1 - Math.abs(row - rowIndex)) * (1 - Math.abs(column - columnIndex));
-      if (!Number.isNaN(value)) corners.push({ value, weight });
+      weightedSum += weight * value;
+      totalWeight += weight;
     }
   }
-  return calculateMean(variable, corners);
+  return weightedSum / totalWeight;
 }
 
 /**
@@ -141,6 +159,19 @@ export function sampleVelocity(
   return calculateVelocity(eastKt, northKt);
 }
 
+// A wave height of 0 with a period of 0 is a fill value, and would otherwise read as a flat calm.
+const getValidValues = memoizeByIdentity(({ values }: Tile): Tile['values'] => {
+  const { waveHeightFt, wavePeriodS, waveFromDeg } = values;
+  if (!waveHeightFt || !wavePeriodS?.includes(0)) return values;
+  const maskFillValue = (value: number, index: number) =>
+    waveHeightFt[index] === 0 && wavePeriodS[index] === 0 ? NaN : value;
+  return {
+    waveHeightFt: waveHeightFt.map(maskFillValue),
+    wavePeriodS: wavePeriodS.map(maskFillValue),
+    waveFromDeg: waveFromDeg?.map(maskFillValue),
+  };
+});
+
 type EnclosingSteps = {
   previousCells: Float32Array;
   nextCells: Float32Array;
@@ -153,9 +184,10 @@ function findEnclosingSteps(
   timeMs = tile.timesMs[0]!,
 ): EnclosingSteps | undefined {
   const { timesMs } = tile;
-  const values = tile.values[variable];
+  const values = getValidValues(tile)[variable];
   const clampedMs = clampNumber(timeMs, timesMs[0]!, timesMs[timesMs.length - 1]!);
-  const toleranceMs = OBSERVATION_TOLERANCES_MS[variable] ?? FORECAST_TOLERANCE_MS;
+  const isObserved = timesMs.length === 1;
+  const toleranceMs = (isObserved && OBSERVATION_TOLERANCES_MS[variable]) || FORECAST_TOLERANCE_MS;
   if (!values || !(Math.abs(timeMs - clampedMs) <= toleranceMs)) return undefined;
 
   const cellCount = tile.rowCount * tile.columnCount;
@@ -173,23 +205,26 @@ function findEnclosingSteps(
 function interpolateSteps(variable: TileVariable, steps: EnclosingSteps, cellIndex: number) {
   const { previousCells, nextCells, previousWeight } = steps;
   if (previousWeight === 0) return nextCells[cellIndex]!;
-  return calculateMean(variable, [
-    { value: previousCells[cellIndex]!, weight: previousWeight },
-    { value: nextCells[cellIndex]!, weight: 1 - previousWeight },
-  ]);
+  return calculateMean(variable, (transform) =>
+    interpolateLinear(
+      transform(nextCells[cellIndex]!),
+      transform(previousCells[cellIndex]!),
+      previousWeight,
+    ),
+  );
 }
 
-type WeightedValue = { value: number; weight: number };
+type Transform = (value: number) => number;
 
-// Directions are averaged as unit vectors: the mean of 350° and 10° is 0°.
-function calculateMean(variable: TileVariable, samples: WeightedValue[]): number {
-  if (samples.length === 1) return samples[0]!.value;
-  const sumWeighted = (transform: (value: number) => number) =>
-    samples.reduce((sum, { value, weight }) => sum + weight * transform(value), 0);
-  if (variable !== 'waveFromDeg') return sumWeighted((value) => value) / sumWeighted(() => 1);
+/**
+ * `averageSamples` returns the weighted mean of its samples after `transform`. Directions are
+ * averaged as unit vectors: the mean of 350° and 10° is 0°.
+ */
+function calculateMean(variable: TileVariable, averageSamples: (transform: Transform) => number) {
+  if (variable !== 'waveFromDeg') return averageSamples((value) => value);
   return calculateDirectionDeg(
-    sumWeighted((degrees) => Math.sin(degrees * RADIANS_PER_DEGREE)),
-    sumWeighted((degrees) => Math.cos(degrees * RADIANS_PER_DEGREE)),
+    averageSamples((degrees) => Math.sin(degrees * RADIANS_PER_DEGREE)),
+    averageSamples((degrees) => Math.cos(degrees * RADIANS_PER_DEGREE)),
   );
 }
 

@@ -15,6 +15,13 @@ export type ForecastStep = {
   gustKt?: number;
   airTemperatureF?: number;
   pressureHpa?: number;
+  /** Any precipitation, as liquid water. */
+  rainInPerH?: number;
+  cloudCoverPercent?: number;
+  /** The model's maximum of 13 nm means that distance or more. */
+  airVisibilityNm?: number;
+  /** Never false: the model misses single storms, so the lack of a signal rules nothing out. */
+  isThunderPossible?: true;
 };
 
 type PressureTrend = 'rising' | 'falling' | 'steady';
@@ -50,6 +57,11 @@ export function sampleForecast({ waves, weather }: MarinePoint, timeMs: number):
     gustKt: gustKt === undefined ? undefined : Math.max(gustKt, wind?.speedKt ?? 0),
     airTemperatureF: sampleSource(weather, 'airTemperatureF', timeMs),
     pressureHpa: sampleSource(weather, 'pressureHpa', timeMs),
+    rainInPerH: sampleSource(weather, 'rainInPerH', timeMs),
+    cloudCoverPercent: sampleSource(weather, 'cloudCoverPercent', timeMs),
+    airVisibilityNm: sampleSource(weather, 'airVisibilityNm', timeMs),
+    // The interpolated signal is nonzero if an adjacent cell has it at either enclosing step.
+    isThunderPossible: sampleSource(weather, 'thunderSignal', timeMs) ? true : undefined,
   };
 }
 

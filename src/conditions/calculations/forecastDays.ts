@@ -22,7 +22,7 @@ export const FORECAST_DAY_COUNT = 7;
 
 function calculateFieldRange(
   steps: ForecastStep[],
-  field: keyof ForecastStep,
+  field: Exclude<keyof ForecastStep, 'isThunderPossible'>,
 ): ValueRange | undefined {
   return calculateRange(steps.map((step) => step[field] ?? NaN)) ?? undefined;
 }

@@ -21,8 +21,14 @@ export type MarinePoint = {
 /** A dock or a creek is narrower than an SST cell, so a water cell this near counts. */
 const SHORE_TOLERANCE_NM = 1;
 
-/** A tide station this near is evidence of water, when no SST tile is available. */
+/** A tide station this near is evidence of water, when no land mask is available. */
 const TIDAL_WATER_RADIUS_NM = 3;
+
+/** A satellite SST grid is fine enough to serve as the land mask. The ocean model's is not. */
+const MAX_LAND_MASK_CELL_SIZE_DEG = 0.02;
+
+/** The ocean model can end about one of its cells short of the shore. */
+const MODEL_SHORE_TOLERANCE_NM = 5;
 
 function hasTideStation(position: Position, radiusNm: number): boolean {
   return findNearbyStations('tide', position, radiusNm).length > 0;
@@ -33,15 +39,17 @@ export function locateMarinePoint(position: Position, getEntry: EntryLookup): Ma
     (key) => getEntry(key)?.payload,
   );
   const waveCell = wavesTile && findNearestSeaCell(wavesTile, 'waveHeightFt', position);
-  const sstCell = sstTile && findNearestSeaCell(sstTile, 'sstF', position, SHORE_TOLERANCE_NM);
+  const hasLandMask = sstTile !== undefined && sstTile.cellSizeDeg <= MAX_LAND_MASK_CELL_SIZE_DEG;
+  const sstToleranceNm = hasLandMask ? SHORE_TOLERANCE_NM : MODEL_SHORE_TOLERANCE_NM;
+  const sstCell = sstTile && findNearestSeaCell(sstTile, 'sstF', position, sstToleranceNm);
   const weather = weatherTile && { tile: weatherTile, position, distanceNm: 0 };
 
-  // The SST grid is 25 times finer than the wave grid, so it serves as the land mask.
-  const isWater = sstTile
+  const isInSeaCell = waveCell?.distanceNm === 0 || sstCell?.distanceNm === 0;
+  const isWater = hasLandMask
     ? sstCell !== undefined || hasTideStation(position, SHORE_TOLERANCE_NM)
-    : waveCell?.distanceNm === 0 || hasTideStation(position, TIDAL_WATER_RADIUS_NM);
+    : isInSeaCell || hasTideStation(position, TIDAL_WATER_RADIUS_NM);
   if (!isWater) {
-    const isLand = sstTile !== undefined || (wavesTile !== undefined && !waveCell);
+    const isLand = hasLandMask || (wavesTile !== undefined && !waveCell);
     return { surface: isLand ? 'land' : 'unknown', weather };
   }
   return {

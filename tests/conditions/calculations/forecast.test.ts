@@ -68,3 +68,29 @@ test.each([
 
   expect(calculatePressureTrend(point, HOUR_MS)).toBe(expectedTrend);
 });
+
+test('rain, cloud and visibility are interpolated between steps', () => {
+  const point = buildPoint({
+    rainInPerH: [0, 0.5],
+    cloudCoverPercent: [20, 100],
+    airVisibilityNm: [13, 1],
+  });
+
+  expect(sampleForecast(point, 1.5 * HOUR_MS)).toMatchObject({
+    rainInPerH: 0.25,
+    cloudCoverPercent: 60,
+    airVisibilityNm: 7,
+  });
+});
+
+test('a tile without rain data gives no rain rate instead of 0', () => {
+  expect(sampleForecast(buildPoint(WEST_WIND), 0).rainInPerH).toBeUndefined();
+});
+
+test('thunder is possible from the step before a signal until the step after it', () => {
+  const point = buildPoint({ thunderSignal: [0, 1, 0] });
+
+  expect(
+    [0, 1, 3, 5, 6].map((hour) => sampleForecast(point, hour * HOUR_MS).isThunderPossible),
+  ).toEqual([undefined, true, true, true, undefined]);
+});

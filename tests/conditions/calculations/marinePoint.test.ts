@@ -1,8 +1,12 @@
 import { createSyntheticTile } from '@dev/functions/providers/grids/createSyntheticTileProvider';
+import { DAY_MS } from '@domain/durations';
+import { LIMITS } from '@tests/support/forecastHours';
 import { buildEntryLookup } from '@tests/support/conditionsEntries';
 import { sampleForecast } from '@/conditions/calculations/forecast';
 import { locateMarinePoint, sampleSstF } from '@/conditions/calculations/marinePoint';
 import { listForecastKeys } from '@/conditions/calculations/requiredKeys';
+import { assessHours } from '@/planner/bestTimes/assessHours';
+import { sampleHours } from '@/planner/bestTimes/sampleHours';
 
 const NOW_MS = Date.parse('2027-01-07T15:00Z');
 const OPEN_GULF = { lat: 27.5, lon: -83.2 };
@@ -47,4 +51,30 @@ test.each([
   ['a point far inland', 'land', DENVER],
 ])('without the SST tile, the surface of %s is %s', (_, expectedSurface, position) => {
   expect(locatePoint(position, 'sst').surface).toBe(expectedSurface);
+});
+
+test('a coarse SST tile from the ocean model does not turn a bay into land', () => {
+  const [wavesKey, , sstKey] = listForecastKeys(OLD_TAMPA_BAY);
+  const modelTile = createSyntheticTile({ ...sstKey, layer: 'sstForecast' }, NOW_MS);
+  modelTile.values.sstF.fill(NaN);
+  const getEntry = buildEntryLookup([
+    [wavesKey, createSyntheticTile(wavesKey, NOW_MS)],
+    [sstKey, modelTile],
+  ]);
+
+  expect(locateMarinePoint(OLD_TAMPA_BAY, getEntry).surface).not.toBe('land');
+});
+
+test('Best Times has no hour within limits when every wave height and period is 0', () => {
+  const pairs = listForecastKeys(OPEN_GULF).map((key) => [key, createSyntheticTile(key, NOW_MS)]);
+  const [[, wavesTile]] = pairs;
+  for (const values of Object.values(wavesTile.values)) values.fill(0);
+  const point = locateMarinePoint(OPEN_GULF, buildEntryLookup(pairs));
+
+  const hours = assessHours(
+    sampleHours({ ...OPEN_GULF, startMs: NOW_MS, endMs: NOW_MS + 5 * DAY_MS }, point),
+    { limits: LIMITS, advisoryRanges: [], nowMs: NOW_MS },
+  );
+
+  expect(new Set(hours.map(({ status }) => status))).toEqual(new Set(['noForecast', 'overLimit']));
 });

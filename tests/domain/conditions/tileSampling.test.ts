@@ -73,6 +73,27 @@ describe('sampleTile', () => {
     expect(values).toEqual([undefined, 2, 5, undefined]);
   });
 
+  test('ends a current forecast where the model ends', () => {
+    const tile = createTile({ currentEastKt: [[[1]], [[2]]] });
+
+    expect(sampleTile(tile, 'currentEastKt', ORIGIN, 6 * HOUR_MS)).toBeUndefined();
+  });
+
+  test.each([
+    [0, undefined],
+    [4, 0],
+  ])('reads a wave height of 0 with a period of %d s as %s', (periodS, expectedHeightFt) => {
+    const tile = createTile({ waveHeightFt: [[[0]]], wavePeriodS: [[[periodS]]] });
+
+    expect(sampleTile(tile, 'waveHeightFt', ORIGIN)).toBe(expectedHeightFt);
+  });
+
+  test('gives no weight to a neighboring cell with no wave height and no period', () => {
+    const tile = createTile({ waveHeightFt: [[[6, 0]]], wavePeriodS: [[[8, 0]]] });
+
+    expect(sampleTile(tile, 'waveHeightFt', { lat: 0, lon: 0.25 })).toBe(6);
+  });
+
   test('applies an SST image to the following days but not to the next month', () => {
     expect(sampleTile(SST_TILE, 'sstF', ORIGIN, 3 * DAY_MS)).toBe(70);
     expect(sampleTile(SST_TILE, 'sstF', ORIGIN, 30 * DAY_MS)).toBeUndefined();

@@ -1,16 +1,26 @@
-import type { TileKey, TileLayer, TileLevel } from '@domain/conditions/keys';
+import type { TileKey, TileLayer } from '@domain/conditions/keys';
 import { TILE_VARIABLES, type Tile, type TileVariable } from '@domain/conditions/payloads';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
-import { getLatestCycleMs, listStepTimesMs } from '@functions/providers/nomads/cycles';
+import { floorToMultiple } from '@domain/numbers';
+import {
+  getLatestCycleMs,
+  listStepTimesMs,
+  RTOFS_FORECAST_HOURS,
+} from '@functions/providers/nomads/cycles';
 import type { Provider } from '@functions/providers/provider';
-import { createEmptyTile, getTileAxes } from '@functions/providers/tiles/tileBuilder';
+import {
+  createEmptyTile,
+  getTileAxes,
+  TILE_LATTICES,
+} from '@functions/providers/tiles/tileBuilder';
 
 import { getLandFraction } from './landFraction';
 import { rasterizeLand } from './landMask';
 import {
   calculateChlorophyllMgM3,
   calculateCurrent,
+  calculateModelSstF,
   calculateSstF,
   calculateVisibilityFt,
 } from './oceanFields';
@@ -20,48 +30,68 @@ import { calculateWeather } from './weatherField';
 // Like the real wave model, the synthetic one has no cells in bays.
 const MAX_WAVE_LAND_FRACTION = 0.45;
 
-type SyntheticLayer = {
-  cellSizesDeg: Record<TileLevel, number>;
-  /** Age of the newest image of an observed layer. Forecast layers omit it. */
-  lagDays?: number;
+const IMAGE_TIME_OF_DAY_MS = 12 * HOUR_MS;
+const OCEAN_MODEL_DELAY_MS = 17 * HOUR_MS;
+
+type Timing = {
+  getIssueTimeMs(nowMs: number): number;
+  listTimesMs(issuedAt: number): number[];
+};
+
+type SyntheticLayer = Timing & {
   calculateValues(position: Position, timeMs: number): Partial<Record<TileVariable, number>>;
 };
 
+const GFS_TIMING: Timing = { getIssueTimeMs: getLatestCycleMs, listTimesMs: listStepTimesMs };
+
+function createImageTiming(lagDays: number): Timing {
+  return {
+    getIssueTimeMs: (nowMs) =>
+      floorToMultiple(nowMs, DAY_MS) - lagDays * DAY_MS + IMAGE_TIME_OF_DAY_MS,
+    listTimesMs: (issuedAt) => [issuedAt],
+  };
+}
+
+function createOceanModelTiming(forecastHours: number[]): Timing {
+  return {
+    getIssueTimeMs: (nowMs) => floorToMultiple(nowMs - OCEAN_MODEL_DELAY_MS, DAY_MS),
+    listTimesMs: (issuedAt) => forecastHours.map((hour) => issuedAt + hour * HOUR_MS),
+  };
+}
+
 const LAYERS: Record<TileLayer, SyntheticLayer> = {
   waves: {
-    cellSizesDeg: { detail: 0.25, overview: 0.5 },
+    ...GFS_TIMING,
     calculateValues: (position, timeMs) =>
       getLandFraction(position, 'coast') > MAX_WAVE_LAND_FRACTION
         ? {}
         : calculateWaves(position, timeMs),
   },
-  weather: { cellSizesDeg: { detail: 0.25, overview: 1 }, calculateValues: calculateWeather },
+  weather: { ...GFS_TIMING, calculateValues: calculateWeather },
   sst: {
-    cellSizesDeg: { detail: 0.01, overview: 0.1 },
-    lagDays: 1,
+    ...createImageTiming(1),
     calculateValues: (position, timeMs) => ({ sstF: calculateSstF(position, timeMs) }),
   },
   sstForecast: {
-    cellSizesDeg: { detail: 0.08, overview: 0.32 },
-    calculateValues: (position, timeMs) => ({ sstF: calculateSstF(position, timeMs) }),
+    ...createOceanModelTiming(RTOFS_FORECAST_HOURS.sstForecast),
+    calculateValues: (position, timeMs) => ({ sstF: calculateModelSstF(position, timeMs) }),
   },
   chlorophyll: {
-    cellSizesDeg: { detail: 0.0375, overview: 0.1125 },
-    lagDays: 2,
+    ...createImageTiming(2),
     calculateValues: (position, timeMs) => ({
       chlorophyllMgM3: calculateChlorophyllMgM3(position, timeMs),
+      cellAgeDays: 0,
     }),
   },
   clarity: {
-    cellSizesDeg: { detail: 0.015, overview: 0.1125 },
-    lagDays: 2,
+    ...createImageTiming(2),
     calculateValues: (position, timeMs) => ({
       visibilityFt: calculateVisibilityFt(position, timeMs),
+      cellAgeDays: 0,
     }),
   },
   currents: {
-    cellSizesDeg: { detail: 0.25, overview: 0.25 },
-    lagDays: 2,
+    ...createOceanModelTiming(RTOFS_FORECAST_HOURS.currents),
     calculateValues: calculateCurrent,
   },
 };
@@ -71,7 +101,7 @@ export function createSyntheticTileProvider(getTimeMs: () => number): Provider<'
     const nowMs = getTimeMs();
     return {
       source: 'Sample data',
-      issuedAt: getIssueTimeMs(key.layer, nowMs),
+      issuedAt: getIssueTimeMs(key, nowMs),
       payload: createSyntheticTile(key, nowMs),
     };
   };
@@ -79,11 +109,12 @@ export function createSyntheticTileProvider(getTimeMs: () => number): Provider<'
 
 /** Returns the tile that is current at `nowMs`, in the shape that the real source gives it. */
 export function createSyntheticTile(key: TileKey, nowMs: number): Tile {
-  const { cellSizesDeg, lagDays, calculateValues } = LAYERS[key.layer];
-  const issuedAt = getIssueTimeMs(key.layer, nowMs);
-  const timesMs = lagDays === undefined ? listStepTimesMs(issuedAt) : [issuedAt];
+  const { listTimesMs, calculateValues } = LAYERS[key.layer];
+  const { cellSizesDeg, offsetDeg } = TILE_LATTICES[key.layer];
+  const cellSizeDeg = cellSizesDeg[key.level];
+  const timesMs = listTimesMs(getIssueTimeMs(key, nowMs));
   const variables = TILE_VARIABLES[key.layer];
-  const tile = createEmptyTile(key, { cellSizeDeg: cellSizesDeg[key.level], timesMs, variables });
+  const tile = createEmptyTile(key, { cellSizeDeg, offsetDeg, timesMs, variables });
 
   const { lats, lons } = getTileAxes(tile);
   const landMask = key.layer === 'weather' ? undefined : rasterizeLand(lats, lons);
@@ -100,8 +131,6 @@ export function createSyntheticTile(key: TileKey, nowMs: number): Tile {
   return tile;
 }
 
-function getIssueTimeMs(layer: TileLayer, nowMs: number): number {
-  const { lagDays } = LAYERS[layer];
-  if (lagDays === undefined) return getLatestCycleMs(nowMs);
-  return (Math.floor(nowMs / DAY_MS) - lagDays) * DAY_MS + 12 * HOUR_MS;
+function getIssueTimeMs({ layer, date }: TileKey, nowMs: number): number {
+  return date ? Date.parse(date) + IMAGE_TIME_OF_DAY_MS : LAYERS[layer].getIssueTimeMs(nowMs);
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
 
 import { addFront, calculateAdvectedPosition, calculateCirculation } from './circulation';
@@ -7,11 +8,18 @@ import { getLandFraction } from './landFraction';
 const { PI, cos, exp, max, sin, sqrt } = Math;
 
 const SEAWATER_FREEZING_POINT_F = 28.8;
+const MODEL_SST_CYCLE_MS = 11 * DAY_MS;
 
 export function calculateSstF(position: Position, timeMs: number): number {
   const { origin, anomaly, shelf, coast } = calculateWaterMass(position, timeMs);
   const normalF = calculateNormalTemperatureF(origin.lat, timeMs);
   return max(normalF + 5.5 * anomaly - 5 * shelf - 2.5 * coast, SEAWATER_FREEZING_POINT_F);
+}
+
+/** Like the real model, this lacks the satellite's fine structure. It drifts by a degree or two. */
+export function calculateModelSstF({ lat, lon }: Position, timeMs: number): number {
+  const phase = 2 * PI * (timeMs / MODEL_SST_CYCLE_MS + lon / 12) + lat / 2;
+  return max(calculateNormalTemperatureF(lat, timeMs) + sin(phase), SEAWATER_FREEZING_POINT_F);
 }
 
 export function calculateChlorophyllMgM3(position: Position, timeMs: number): number {

@@ -3,7 +3,7 @@ import type { Position } from '@domain/geo';
 
 import { calculateNormalTemperatureF } from './climate';
 
-const { PI, cos, sin } = Math;
+const { PI, cos, max, min, sin } = Math;
 
 // A low passes from west to east at this interval, so every forecast has calm and rough days.
 const SYSTEM_PERIOD_MS = 5.3 * DAY_MS;
@@ -22,11 +22,17 @@ export function calculateWeather({ lat, lon }: Position, timeMs: number) {
   const speedKt = (6 + 17 * intensity + 1.5 * diurnal) * (1 + 0.12 * variation);
   const fromRad = systemPhase + 1.2 * PI + 0.2 * variation;
   const normalF = calculateNormalTemperatureF(lat, timeMs);
+  // Rain falls only near the center of a low.
+  const rainInPerH = max(intensity - 0.7, 0) * (0.8 + 0.5 * variation);
   return {
     windEastKt: -speedKt * sin(fromRad),
     windNorthKt: -speedKt * cos(fromRad),
     gustKt: 1.25 * speedKt + 1.5,
     airTemperatureF: normalF - 3 + 3 * diurnal - 4 * cos(fromRad),
     pressureHpa: 1016 - 8 * sin(systemPhase + 0.8) - 0.6 * diurnal,
+    rainInPerH,
+    cloudCoverPercent: min(15 + 130 * intensity + 15 * variation, 100),
+    airVisibilityNm: 13 / (1 + 20 * rainInPerH),
+    thunderSignal: Number(rainInPerH > 0.15 && diurnal > 0),
   };
 }

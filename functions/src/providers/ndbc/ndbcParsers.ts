@@ -49,9 +49,10 @@ function readTimeMs(row: Row): number {
 
 function readWaves(row: Row): BuoyReading['waves'] {
   const heightFt = readNumber(row, 'WVHT', convertMetersToFeet);
-  if (heightFt === undefined) return undefined;
+  const reportedPeriodS = readNumber(row, 'DPD');
+  if (heightFt === undefined || (heightFt === 0 && reportedPeriodS === 0)) return undefined;
   // Some stations report an unknown period as 0.
-  const periodS = readNumber(row, 'DPD') || undefined;
+  const periodS = reportedPeriodS || undefined;
   return { timeMs: readTimeMs(row), heightFt, periodS, fromDeg: readNumber(row, 'MWD') };
 }
 

@@ -1,4 +1,4 @@
-import type { TileKey } from '@domain/conditions/keys';
+import type { TileKey, TileLayer, TileLevel } from '@domain/conditions/keys';
 import type { Tile, TileVariable } from '@domain/conditions/payloads';
 import { getTileBoundsWithMargin } from '@domain/conditions/tileGrid';
 import { normalizeLon } from '@domain/geo';
@@ -16,6 +16,25 @@ type TileShape = {
   offsetDeg?: number;
   timesMs: number[];
   variables: readonly TileVariable[];
+};
+
+export type TileLattice = { cellSizesDeg: Record<TileLevel, number>; offsetDeg?: number };
+
+const OCEAN_MODEL_LATTICE: TileLattice = { cellSizesDeg: { detail: 0.08, overview: 0.32 } };
+const OCEAN_COLOR_LATTICE: TileLattice = {
+  cellSizesDeg: { detail: 1 / 24, overview: 1 / 8 },
+  offsetDeg: 1 / 48,
+};
+
+/** The cells of a detail tile are the grid points of its layer's primary source. */
+export const TILE_LATTICES: Record<TileLayer, TileLattice> = {
+  waves: { cellSizesDeg: { detail: 0.25, overview: 0.5 } },
+  weather: { cellSizesDeg: { detail: 0.25, overview: 1 } },
+  sst: { cellSizesDeg: { detail: 0.01, overview: 0.1 } },
+  sstForecast: OCEAN_MODEL_LATTICE,
+  chlorophyll: OCEAN_COLOR_LATTICE,
+  clarity: OCEAN_COLOR_LATTICE,
+  currents: OCEAN_MODEL_LATTICE,
 };
 
 /** Like `Tile`, but each axis has its own even spacing and can descend. */

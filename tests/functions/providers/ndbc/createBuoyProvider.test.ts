@@ -133,3 +133,9 @@ test('a file that is no longer updated fails instead of reporting no buoys', asy
   setLatestRows({ DD: '05' });
   await expect(fetchReadings()).rejects.toThrow('has no row since');
 });
+
+test('a wave height of 0 with a period of 0 is missing', async () => {
+  setLatestRows({ WVHT: '0.0', DPD: '0' });
+  const [reading] = await fetchReadings();
+  expect(reading.waves).toBeUndefined();
+});

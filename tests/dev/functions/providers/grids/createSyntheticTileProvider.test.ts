@@ -3,7 +3,7 @@ import {
   createSyntheticTileProvider,
 } from '@dev/functions/providers/grids/createSyntheticTileProvider';
 import { isLand } from '@dev/functions/providers/grids/landMask';
-import { TILE_LAYERS, TILE_LEVELS } from '@domain/conditions/keys';
+import { getDatedTileKey, TILE_LAYERS, TILE_LEVELS } from '@domain/conditions/keys';
 import { TILE_VARIABLES } from '@domain/conditions/payloads';
 import { getTileKey } from '@domain/conditions/tileGrid';
 import { findNearestSeaCell, sampleTile, sampleVelocity } from '@domain/conditions/tileSampling';
@@ -87,4 +87,10 @@ test('water is less clear in a bay than offshore', () => {
 
   expect(sampleTile(tile, 'visibilityFt', TAMPA_BAY)).toBeLessThan(20);
   expect(sampleTile(tile, 'visibilityFt', GULF)).toBeGreaterThan(40);
+});
+
+test('a dated key gives the image of its day', () => {
+  const key = getDatedTileKey(getTileKey('chlorophyll', 'detail', GULF), NOW_MS - 5 * DAY_MS);
+
+  expect(createSyntheticTile(key, NOW_MS).timesMs).toEqual([Date.parse('2027-01-02T12:00Z')]);
 });
