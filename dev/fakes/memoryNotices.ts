@@ -1,4 +1,5 @@
-import { buildDistrictPayload } from '@functions/notices/buildDistrictPayload';
+import { encodeDistrictNotices } from '@domain/notices/districtNotices';
+import { buildDistrictNotices } from '@functions/notices/buildDistrictNotices';
 import { fetchFeeds } from '@functions/notices/fetchFeeds';
 import type { NoticeProviders } from '@functions/providers/noticeProvider';
 import type { RemoteNotices } from '@/services/remoteNotices';
@@ -11,7 +12,9 @@ export function createMemoryNotices(
   return {
     async readPayload(districtId) {
       const results = await fetchFeeds(providers);
-      return buildDistrictPayload({ districtId, results, storedFeeds: [], nowMs: getTimeMs() });
+      return encodeDistrictNotices(
+        buildDistrictNotices({ districtId, results, storedFeeds: [], nowMs: getTimeMs() }),
+      );
     },
   };
 }

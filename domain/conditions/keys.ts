@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
+import { DISTRICT_IDS } from '../notices/districts';
+import { NOTICE_POLL_MINUTES } from '../notices/notice';
 
 export const TILE_LAYERS = [
   'waves',
@@ -52,8 +54,10 @@ export const conditionsKeySchema = z.discriminatedUnion('type', [
     .object({ type: z.literal('buoys'), south, west })
     .refine((key) => isAlignedToGrid(key, 'detail'), ALIGNMENT_MESSAGE),
   z.object({ type: z.literal('marineZone'), latTenths, lonTenths }),
+  z.object({ type: z.literal('zonePolygons'), south, west }),
   z.object({ type: z.literal('marineForecast'), zoneId }),
   z.object({ type: z.literal('advisories'), zoneId }),
+  z.object({ type: z.literal('notices'), districtId: z.literal(DISTRICT_IDS) }),
   z
     .object({
       type: z.literal('tile'),
@@ -128,6 +132,12 @@ const KEY_DESCRIPTORS = {
     refreshIntervalMs: 7 * DAY_MS,
     listIdParts: (key) => [key.latTenths, key.lonTenths],
   },
+  zonePolygons: {
+    supply: 'scheduled',
+    refreshIntervalMs: DAY_MS,
+    listIdParts: (key) => [key.south, key.west],
+    getProductId: (key) => key.type,
+  },
   marineForecast: {
     supply: 'onDemand',
     refreshIntervalMs: HOUR_MS,
@@ -137,6 +147,12 @@ const KEY_DESCRIPTORS = {
     supply: 'onDemand',
     refreshIntervalMs: 10 * MINUTE_MS,
     listIdParts: (key) => [key.zoneId],
+  },
+  notices: {
+    supply: 'scheduled',
+    refreshIntervalMs: NOTICE_POLL_MINUTES * MINUTE_MS,
+    listIdParts: (key) => [key.districtId],
+    getProductId: (key) => key.type,
   },
   tile: {
     supply: 'scheduled',

@@ -1,4 +1,6 @@
 import type { Position } from '../geo';
+import type { DistrictNotices } from '../notices/notice';
+import type { ZoneCell } from '../zones/zoneCells';
 
 /** Heights are relative to MLLW. */
 export type TideExtreme = { kind: 'high' | 'low'; timeMs: number; heightFt: number };
@@ -99,7 +101,9 @@ export type ConditionsPayloads = {
   /** Stations in the key's square or within 1° of it. */
   buoys: BuoyReading[];
   marineZone: MarineZone | null;
+  zonePolygons: ZoneCell;
   marineForecast: MarineForecast;
   advisories: Advisory[];
+  notices: DistrictNotices;
   tile: Tile;
 };

@@ -1,29 +1,11 @@
 import { compressJson, decompressJson } from '../compressedJson';
 import type { DistrictId } from './districts';
-import type { FeedContent, NoticeSource } from './notice';
+import type { DistrictNotices, StoredFeed } from './notice';
 
 const FORMAT_VERSION = 1;
 
-export const NOTICE_POLL_MINUTES = 15;
-
-/** The last good content of one feed. */
-export type StoredFeed = FeedContent & {
-  id: string;
-  source: NoticeSource;
-  /** Time of the last successful fetch, or null if there has been none. */
-  fetchedAt: number | null;
-  /** True if the most recent fetch failed. */
-  hasFailed: boolean;
-};
-
-/** Everything stored for one district, so that a client needs one read. */
-export type DistrictNotices = {
-  /** Time at which the server last tried the feeds. */
-  checkedAt: number;
-  feeds: StoredFeed[];
-  /** Number of notices, the oldest, that were dropped to fit the document. */
-  omittedCount: number;
-};
+export { NOTICE_POLL_MINUTES } from './notice';
+export type { DistrictNotices, StoredFeed };
 
 type VersionedNotices = { version: number; content: DistrictNotices };
 

@@ -1,6 +1,8 @@
 import type { Position } from '../geo';
 import type { DistrictId } from './districts';
 
+export const NOTICE_POLL_MINUTES = 15;
+
 /** Broadcast Notices to Mariners and Local Notices to Mariners. */
 export const NOTICE_SOURCES = ['broadcast', 'local'] as const;
 
@@ -18,18 +20,42 @@ export type Notice = {
   /** The whole notice as plain text. */
   text: string;
   isUrgent?: boolean;
+  /** True for an aid that has itself become a hazard to navigation. */
+  isHazard?: boolean;
   /** Issuer and number of a broadcast, such as "SEC SNY BNM 0556-26". Its updates share it. */
   reference?: string;
   publishedAt?: number;
   expiresAt?: number;
   url?: string;
+  /** For a line or an area, its center. */
   position?: Position;
+  /** The distance that a line or an area extends from `position`. */
+  radiusNm?: number;
 };
 
 /** Withdraws the notices with this `reference` that were published before `issuedAt`. */
 export type Cancellation = { reference: string; issuedAt: number };
 
 export type FeedContent = { notices: Notice[]; cancellations: Cancellation[] };
+
+/** The last good content of one feed. */
+export type StoredFeed = FeedContent & {
+  id: string;
+  source: NoticeSource;
+  /** Time of the last successful fetch, or null if there has been none. */
+  fetchedAt: number | null;
+  /** True if the most recent fetch failed. */
+  hasFailed: boolean;
+};
+
+/** Everything stored for one district, so that a client needs one document. */
+export type DistrictNotices = {
+  feeds: StoredFeed[];
+  /** The names in `listIssuers` for which the server has no feed. */
+  missingIssuers: string[];
+  /** Number of notices, the oldest, that were dropped to fit the document. */
+  omittedCount: number;
+};
 
 function isExpired({ expiresAt }: Notice, nowMs: number): boolean {
   return expiresAt !== undefined && expiresAt <= nowMs;

@@ -47,7 +47,9 @@ const PART_IDS_BY_KIND: Record<KeyKind, PartId> = {
   buoys: 'buoys',
   marineZone: 'zones',
   marineForecast: 'zones',
+  zonePolygons: 'zones',
   advisories: 'zones',
+  notices: 'notices',
 };
 
 export function getKeyKind(key: ConditionsKey): KeyKind {

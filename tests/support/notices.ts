@@ -24,5 +24,30 @@ export function buildStoredFeed(overrides = {}) {
 }
 
 export function buildDistrictNotices(feeds) {
-  return { checkedAt: 0, omittedCount: 0, feeds };
+  return { feeds, missingIssuers: [], omittedCount: 0 };
+}
+
+function buildItem({
+  guid = 1,
+  title = 'SAFETY/HAWK CHANNEL/ATON/SEC SKW BNM 0012-27',
+  pubDate = 'Tue, 05 Jan 2027 09:30:00 -0600',
+  html = '<p>LIGHT 45 IS EXTINGUISHED.</p>',
+}) {
+  return `<item><pubDate>${pubDate}</pubDate><title>${title}</title>
+    <guid isPermaLink="false">${guid}</guid><link>https://example.com/bulletins/${guid}</link>
+    <description><![CDATA[${html}]]></description></item>`;
+}
+
+export function buildBroadcastFeed(items) {
+  return `<?xml version="1.0"?><rss version="2.0"><channel><title>Sector</title>${items.map(buildItem).join('')}</channel></rss>`;
+}
+
+/** Makes a loopback server respond as navcen.uscg.gov does, with one page for each file prefix. */
+export function serveLocalNotices(server, featuresByPrefix) {
+  const index = { hazNav_: { counter: 0 } };
+  for (const [prefix, features] of Object.entries(featuresByPrefix)) {
+    index[prefix] = { counter: 1 };
+    server.setResponse(`/${prefix}1.geojson`, { body: { type: 'FeatureCollection', features } });
+  }
+  server.setResponse('/fileIndexNew.json', { body: index });
 }

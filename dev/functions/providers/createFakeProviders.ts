@@ -1,13 +1,15 @@
 import type { ConditionsKeyOf, ConditionsType } from '@domain/conditions/keys';
 import type { ConditionsPayloads } from '@domain/conditions/payloads';
+import { findZones } from '@domain/zones/findZones';
 import { getKeyPeriod } from '@functions/providers/keyPeriod';
 import { getBuoyBounds } from '@functions/providers/ndbc/buoyBounds';
 import type { Provider } from '@functions/providers/provider';
 import { getBuoyReportTimeMs, simulateBuoyReadings } from './fakeBuoys';
 import { predictCurrentEvents } from './fakeCurrents';
 import { getIssueTimeMs, simulateAdvisories, simulateForecast } from './fakeMarineText';
+import { createSampleNotices } from './fakeNotices';
 import { predictTideCurve, predictTideExtremes, simulateWaterLevel } from './fakeTides';
-import { findZone } from './fakeZones';
+import { getSampleZoneCell } from './fakeZones';
 import { createSyntheticTileProvider } from './grids/createSyntheticTileProvider';
 
 /** Includes the scheduled types, whose samples are computed on first use instead of in advance. */
@@ -43,15 +45,23 @@ export function createFakeProviders(getTimeMs: () => number): FakeProviders {
     buoys: createFakeProvider(getBuoyTimeMs, (key, timeMs) =>
       simulateBuoyReadings(getBuoyBounds(key), timeMs),
     ),
-    marineZone: createFakeProvider(getTimeMs, (key) =>
-      findZone({ lat: key.latTenths / 10, lon: key.lonTenths / 10 }),
+    marineZone: createFakeProvider(
+      getTimeMs,
+      (key) =>
+        findZones({ lat: key.latTenths / 10, lon: key.lonTenths / 10 }, getSampleZoneCell)!.zone,
     ),
+    zonePolygons: createFakeProvider(() => 0, getSampleZoneCell),
     marineForecast: createFakeProvider(getTextIssueTimeMs, (key, issuedAt) =>
       simulateForecast(key.zoneId, issuedAt),
     ),
     advisories: createFakeProvider(getTextIssueTimeMs, (key, issuedAt) =>
       simulateAdvisories(key.zoneId, issuedAt),
     ),
+    notices: async ({ districtId }) => ({
+      source: 'Sample data',
+      issuedAt: getTimeMs(),
+      payload: await createSampleNotices(districtId, getTimeMs()),
+    }),
     tile: createSyntheticTileProvider(getTimeMs),
   };
 }

@@ -4,7 +4,7 @@ import { floorToMultiple } from '@domain/numbers';
 import { addDays, getInstantMs, getLocalDate } from '@domain/time/localDates';
 import { formatWeekday } from '@domain/time/timeText';
 import { formatCompassPoint } from '@domain/units';
-import { describeZone, getZoneCenter } from './fakeZones';
+import { getZoneDetails, getZoneCenter } from './fakeZones';
 import { calculateSeaState, type SeaState } from './seaState';
 
 const ISSUE_INTERVAL_MS = 6 * HOUR_MS;
@@ -26,7 +26,7 @@ function formatRange(value: number, step: number, unit: string): string {
   return lower === 0 ? `${step} ${unit} or less` : `${lower} to ${lower + step} ${unit}`;
 }
 
-function describeSeaState({ wind, waves }: SeaState): string {
+function formatSeaState({ wind, waves }: SeaState): string {
   return [
     `${formatCompassPoint(wind.fromDeg)} winds ${formatRange(wind.speedKt, 5, 'kt')}.`,
     `Seas ${formatRange(waves.heightFt, 1, 'ft')}.`,
@@ -65,7 +65,7 @@ export function simulateAdvisories(zoneId: string, issuedAt: number): Advisory[]
     {
       id: `${zoneId}-${issuedAt}`,
       event: ADVISORY_EVENT,
-      description: `* WHAT...${describeSeaState(first)}\n\n* WHERE...${describeZone(zoneId).name}.`,
+      description: `* WHAT...${formatSeaState(first)}\n\n* WHERE...${getZoneDetails(zoneId).name}.`,
       instruction: 'Operators of small boats should stay in sheltered water.',
       onsetMs: first.wind.timeMs,
       endMs: last.wind.timeMs + HOUR_MS,
@@ -74,14 +74,14 @@ export function simulateAdvisories(zoneId: string, issuedAt: number): Advisory[]
 }
 
 export function simulateForecast(zoneId: string, issuedAt: number): MarineForecast {
-  const zone = describeZone(zoneId);
+  const zone = getZoneDetails(zoneId);
   const center = getZoneCenter(zoneId);
   return {
     zoneName: zone.name,
     headlines: simulateAdvisories(zoneId, issuedAt).map(({ event }) => event.toUpperCase()),
     periods: listPeriods(issuedAt, zone.timeZone).map(({ name, middleMs }) => ({
       name,
-      text: describeSeaState(calculateSeaState(center, middleMs)),
+      text: formatSeaState(calculateSeaState(center, middleMs)),
     })),
   };
 }

@@ -5,11 +5,20 @@ import {
 } from '@domain/coastalRegions';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { sortByDistance } from '@domain/geo';
-import { DISTRICT_IDS, findDistrictId, type DistrictId } from '@domain/notices/districts';
-import type { Notice, NoticeSource } from '@domain/notices/notice';
-import type { NoticeProvider, NoticeProviders } from '@functions/providers/noticeProvider';
+import {
+  DISTRICT_IDS,
+  findDistrictId,
+  listIssuers,
+  type DistrictId,
+} from '@domain/notices/districts';
+import type { DistrictNotices, Notice, NoticeSource } from '@domain/notices/notice';
+import { buildDistrictNotices } from '@functions/notices/buildDistrictNotices';
+import { fetchFeeds } from '@functions/notices/fetchFeeds';
+import type { NoticeFeed, NoticeProviders } from '@functions/providers/noticeProvider';
 
-type Sample = Pick<Notice, 'kind' | 'title' | 'text' | 'isUrgent'> & { ageHours: number };
+type Sample = Pick<Notice, 'kind' | 'title' | 'text' | 'isUrgent' | 'isHazard'> & {
+  ageHours: number;
+};
 
 const SAMPLE_PAGE_URL = 'https://www.navcen.uscg.gov/msi';
 const SAMPLE_WARNING = 'Sample notice. Not for navigation.';
@@ -67,6 +76,13 @@ const SAMPLES: Record<NoticeSource, Sample[]> = {
       ageHours: 260,
       text: 'A safety zone extends 200 yards around a salvage barge near the north jetty. Entry requires permission from the Captain of the Port.',
     },
+    {
+      kind: 'aid',
+      title: 'Daybeacon 14',
+      isHazard: true,
+      ageHours: 400,
+      text: 'Structure destroyed. Hazard to navigation. Temporarily replaced by a lighted buoy.',
+    },
   ],
 };
 
@@ -96,27 +112,37 @@ function buildNotices(source: NoticeSource, districtId: DistrictId, nowMs: numbe
   });
 }
 
-/** As with the real feeds, the Arctic District (17) has no broadcasts. */
+/** As with the real feeds, each district lacks some sectors, and the Arctic District (17) all. */
 export function createFakeNoticeProviders(getTimeMs: () => number): NoticeProviders {
-  const createSampleProvider = (
+  const createFeed = (
     source: NoticeSource,
-    districtIds: readonly DistrictId[],
-  ): NoticeProvider => ({
-    listFeeds: () => [
-      {
-        id: `${source}-sample`,
-        districtIds,
-        fetchContent: async () => ({
-          notices: districtIds.flatMap((id) => buildNotices(source, id, getTimeMs())),
-          cancellations: [],
-        }),
-      },
-    ],
+    districtId: DistrictId,
+    issuer?: string,
+  ): NoticeFeed => ({
+    id: `${source}-sample-${issuer ?? districtId}`,
+    districtIds: [districtId],
+    issuer,
+    fetchContent: async () => ({
+      notices: buildNotices(source, districtId, getTimeMs()),
+      cancellations: [],
+    }),
   });
-  const broadcastDistrictIds = DISTRICT_IDS.filter((id) => id !== 17);
+  const listBroadcastFeeds = (districtId: DistrictId) =>
+    listIssuers(districtId)
+      .slice(0, districtId === 17 ? 0 : -2)
+      .map((issuer) => createFeed('broadcast', districtId, issuer));
 
   return {
-    broadcast: createSampleProvider('broadcast', broadcastDistrictIds),
-    local: createSampleProvider('local', DISTRICT_IDS),
+    broadcast: { listFeeds: () => DISTRICT_IDS.flatMap(listBroadcastFeeds) },
+    local: { listFeeds: () => DISTRICT_IDS.map((districtId) => createFeed('local', districtId)) },
   };
+}
+
+/** Returns what the schedule would store for the district. */
+export async function createSampleNotices(
+  districtId: DistrictId,
+  nowMs: number,
+): Promise<DistrictNotices> {
+  const results = await fetchFeeds(createFakeNoticeProviders(() => nowMs));
+  return buildDistrictNotices({ districtId, results, storedFeeds: [], nowMs });
 }

@@ -1,56 +1,44 @@
-import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
-import {
-  decodeDistrictNotices,
-  getNoticesDocumentPath,
-  NOTICE_POLL_MINUTES,
-  type StoredFeed,
-} from '@domain/notices/districtNotices';
 import { DISTRICT_IDS, type DistrictId } from '@domain/notices/districts';
+import { NOTICE_POLL_MINUTES } from '@domain/notices/notice';
+import {
+  readResult,
+  storeScheduledResults,
+  type ScheduledResult,
+  type StoreDependencies,
+} from '../conditions/cacheStore';
 import type { NoticeProviders } from '../providers/noticeProvider';
-import { buildDistrictPayload } from './buildDistrictPayload';
+import { buildDistrictNotices } from './buildDistrictNotices';
 import { fetchFeeds, type FeedResult } from './fetchFeeds';
 
-type NoticeDependencies = {
-  firestore: Firestore;
-  noticeProviders: NoticeProviders;
-  getTimeMs(): number;
-};
+type NoticeDependencies = StoreDependencies & { noticeProviders: NoticeProviders };
 
-function decodeStoredFeeds(snapshot: DocumentSnapshot): StoredFeed[] {
-  if (!snapshot.exists) return [];
-  try {
-    return decodeDistrictNotices(snapshot.get('payload')).feeds;
-  } catch (error) {
-    logger.warn(`Decoding the stored notices of ${snapshot.id} failed`, error);
-    return [];
-  }
+async function createDistrictResult(
+  { firestore, getTimeMs }: NoticeDependencies,
+  districtId: DistrictId,
+  results: FeedResult[],
+): Promise<ScheduledResult> {
+  const key = { type: 'notices', districtId } as const;
+  const storedFeeds = (await readResult(firestore, key))?.payload.feeds ?? [];
+  const nowMs = getTimeMs();
+  const payload = buildDistrictNotices({ districtId, results, storedFeeds, nowMs });
+  return { key, source: 'US Coast Guard', issuedAt: nowMs, payload };
 }
 
-export function createNoticeFunctions({
-  firestore,
-  noticeProviders,
-  getTimeMs,
-}: NoticeDependencies) {
-  async function storeDistrict(districtId: DistrictId, results: FeedResult[]): Promise<void> {
-    const documentRef = firestore.doc(getNoticesDocumentPath(districtId));
-    const storedFeeds = decodeStoredFeeds(await documentRef.get());
-    const payload = buildDistrictPayload({ districtId, results, storedFeeds, nowMs: getTimeMs() });
-    await documentRef.set({ payload });
+async function ingestNotices(dependencies: NoticeDependencies): Promise<void> {
+  const results = await fetchFeeds(dependencies.noticeProviders);
+  for (const result of results) {
+    if (result.status === 'failed') logger.warn(`Fetching ${result.feed.id} failed`, result.error);
   }
+  const districtResults = await Promise.all(
+    DISTRICT_IDS.map((districtId) => createDistrictResult(dependencies, districtId, results)),
+  );
+  await storeScheduledResults(dependencies, districtResults);
+}
 
-  async function ingestNotices(): Promise<void> {
-    const results = await fetchFeeds(noticeProviders);
-    for (const result of results) {
-      if (result.status === 'failed')
-        logger.warn(`Fetching ${result.feed.id} failed`, result.error);
-    }
-    await Promise.all(DISTRICT_IDS.map((districtId) => storeDistrict(districtId, results)));
-  }
-
+export function createNoticeFunctions(dependencies: NoticeDependencies) {
   return {
-    // The timeout lets each of a source's roughly 35 requests take its full 10 s.
     ingestNotices: onSchedule(
       {
         schedule: `every ${NOTICE_POLL_MINUTES} minutes`,
@@ -58,7 +46,7 @@ export function createNoticeFunctions({
         memory: '512MiB',
         maxInstances: 1,
       },
-      ingestNotices,
+      () => ingestNotices(dependencies),
     ),
   };
 }

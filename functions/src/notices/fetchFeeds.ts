@@ -1,5 +1,9 @@
+import pLimit from 'p-limit';
 import { NOTICE_SOURCES, type FeedContent, type NoticeSource } from '@domain/notices/notice';
 import type { NoticeFeed, NoticeProviders } from '../providers/noticeProvider';
+
+// With fewer, a source whose every request times out would outlast the function's timeout.
+const CONCURRENT_FEED_COUNT = 3;
 
 type FetchOutcome =
   | { status: 'fetched'; content: FeedContent }
@@ -17,15 +21,14 @@ async function fetchFeed(feed: NoticeFeed): Promise<FetchOutcome> {
   }
 }
 
-/** Fetches every feed, with one request at a time to each source. Never rejects. */
+/** Fetches every feed. Never rejects. */
 export async function fetchFeeds(providers: NoticeProviders): Promise<FeedResult[]> {
-  async function fetchSource(source: NoticeSource): Promise<FeedResult[]> {
-    const results: FeedResult[] = [];
-    for (const feed of providers[source].listFeeds()) {
-      results.push({ feed, source, ...(await fetchFeed(feed)) });
-    }
-    return results;
-  }
+  const fetchSource = (source: NoticeSource): Promise<FeedResult[]> =>
+    pLimit(CONCURRENT_FEED_COUNT).map(providers[source].listFeeds(), async (feed) => ({
+      feed,
+      source,
+      ...(await fetchFeed(feed)),
+    }));
 
   return (await Promise.all(NOTICE_SOURCES.map(fetchSource))).flat();
 }

@@ -5,6 +5,8 @@ import type { FeedContent, NoticeSource } from '@domain/notices/notice';
 export type NoticeFeed = {
   id: string;
   districtIds: readonly DistrictId[];
+  /** For a broadcast feed, its name in `listIssuers`. */
+  issuer?: string;
   /** Resolves to null if the publisher lists the feed but does not serve it. */
   fetchContent(): Promise<FeedContent | null>;
 };

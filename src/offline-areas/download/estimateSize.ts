@@ -18,7 +18,9 @@ const FILE_SIZES_BYTES: Record<KeyKind, number> = {
   buoys: 1500,
   marineZone: 150,
   marineForecast: 1000,
+  zonePolygons: 40_000,
   advisories: 500,
+  notices: 100_000,
 };
 
 const OVERVIEW_SIZES_BYTES: Record<TileLayer, number> = {

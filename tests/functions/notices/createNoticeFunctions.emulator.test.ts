@@ -1,63 +1,83 @@
-import { decodeDistrictNotices, getNoticesDocumentPath } from '@domain/notices/districtNotices';
-import { createFakeNoticeProviders } from '@dev/functions/providers/fakeNotices';
+import { DISTRICT_IDS } from '@domain/notices/districts';
+import { listActiveNotices } from '@domain/notices/notice';
+import { readResult } from '@functions/conditions/cacheStore';
 import { createNoticeFunctions } from '@functions/notices/createNoticeFunctions';
+import { createUscgProviders } from '@functions/providers/uscg/createUscgProviders';
 import { connectAdminApp } from '@tests/support/adminApp';
+import { setUpLoopbackServer } from '@tests/support/loopbackServer';
+import { buildBroadcastFeed, serveLocalNotices } from '@tests/support/notices';
 
 jest.mock('firebase-functions/logger');
 
-const FIRST_RUN_MS = Date.parse('2027-01-07T12:00:00Z');
-const SECOND_RUN_MS = Date.parse('2027-01-07T12:15:00Z');
+const NOW_MS = Date.parse('2027-01-07T12:00:00Z');
 
+const server = setUpLoopbackServer();
 const { firestore, disconnect } = connectAdminApp();
-const districtRef = firestore.doc(getNoticesDocumentPath(7));
 
-function runSchedule(timeMs, failingSource) {
-  const getTimeMs = () => timeMs;
-  const noticeProviders = createFakeNoticeProviders(getTimeMs);
-  if (failingSource) {
-    const [feed] = noticeProviders[failingSource].listFeeds();
-    const fetchContent = () => Promise.reject(new Error('HTTP 503'));
-    noticeProviders[failingSource] = { listFeeds: () => [{ ...feed, fetchContent }] };
-  }
-  return createNoticeFunctions({ firestore, noticeProviders, getTimeMs }).ingestNotices.run({});
+function runSchedule(httpClient = server.httpClient) {
+  const noticeProviders = createUscgProviders(httpClient);
+  const dependencies = { firestore, noticeProviders, getTimeMs: () => NOW_MS };
+  return createNoticeFunctions(dependencies).ingestNotices.run({});
 }
 
-async function readFeed(source) {
-  const { feeds } = decodeDistrictNotices((await districtRef.get()).get('payload'));
-  return feeds.find((feed) => feed.source === source);
+const readDistrict = (districtId) => readResult(firestore, { type: 'notices', districtId });
+
+async function readTitles() {
+  const { feeds } = (await readDistrict(7)).payload;
+  return listActiveNotices(feeds, NOW_MS).map(({ title }) => title);
 }
+
+function serveBroadcast(guid, area) {
+  const title = `SAFETY/${area}/ATON/SEC SKW BNM 000${guid}-27`;
+  server.setResponse('USDHSCG_427', { body: buildBroadcastFeed([{ guid, title }]) });
+}
+
+function serveDiscrepancy(name) {
+  const properties = { LNM_UID: 1, ATU: 7, NAME: name, DISCREP_STATUS: 'MISSING' };
+  serveLocalNotices(server, { discFedAid_: [{ properties }] });
+}
+
+beforeEach(async () => {
+  await firestore.recursiveDelete(firestore.collection('conditionsCache'));
+  server.setResponse('feed.rss', { body: buildBroadcastFeed([]) });
+  serveBroadcast(1, 'HAWK CHANNEL');
+  serveDiscrepancy('Buoy 3');
+  await runSchedule();
+});
 
 afterAll(disconnect);
 
-test('a run stores one document for each district', async () => {
-  await runSchedule(FIRST_RUN_MS);
+test('a run stores a document for each district', async () => {
+  expect(await Promise.all(DISTRICT_IDS.map(readDistrict))).not.toContain(null);
+});
 
-  expect(await districtRef.parent.listDocuments()).toHaveLength(9);
+test('a later run keeps the broadcasts and replaces the local notices', async () => {
+  serveBroadcast(2, 'BOCA CHICA');
+  serveDiscrepancy('Buoy 5');
+
+  await runSchedule();
+
+  expect(await readTitles()).toEqual(['HAWK CHANNEL', 'BOCA CHICA', 'Buoy 5']);
 });
 
 test.each([
-  ['broadcast', 'local'],
-  ['local', 'broadcast'],
-])(
-  'when %s notices fail, they are kept and %s notices are updated',
-  async (failingSource, otherSource) => {
-    await runSchedule(FIRST_RUN_MS);
-    const goodFeed = await readFeed(failingSource);
+  ['refuses', { status: 403 }],
+  ['fails', { status: 503 }],
+  ['hangs', { isStalled: true }],
+])('if the source of local notices %s, they stay and broadcasts arrive', async (_verb, reply) => {
+  server.setResponse('navcen.uscg.gov', reply);
+  serveBroadcast(2, 'BOCA CHICA');
 
-    await runSchedule(SECOND_RUN_MS, failingSource);
+  await runSchedule(server.createClient({ timeoutMs: 2000 }));
 
-    expect(await readFeed(failingSource)).toEqual({ ...goodFeed, hasFailed: true });
-    expect(await readFeed(otherSource)).toMatchObject({
-      fetchedAt: SECOND_RUN_MS,
-      hasFailed: false,
-    });
-  },
-);
+  expect(await readTitles()).toEqual(['HAWK CHANNEL', 'BOCA CHICA', 'Buoy 3']);
+});
 
-test('an undecodable document is replaced', async () => {
-  await districtRef.set({ payload: Buffer.from([1, 2, 3]) });
+test('if the broadcast feeds fail, their notices stay and local notices arrive', async () => {
+  server.setResponse('feed.rss', { status: 503 });
+  serveDiscrepancy('Buoy 5');
 
-  await runSchedule(FIRST_RUN_MS);
+  await runSchedule();
 
-  expect((await readFeed('local')).notices).toHaveLength(4);
+  expect(await readTitles()).toEqual(['HAWK CHANNEL', 'Buoy 5']);
 });

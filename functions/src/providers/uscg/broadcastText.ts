@@ -1,4 +1,7 @@
+import type { Position } from '@domain/geo';
+import { InputError } from '@domain/InputError';
 import type { NoticeKind } from '@domain/notices/notice';
+import { parseCoordinateText } from '@domain/text/coordinateText';
 
 const REFERENCE_EXPRESSION = String.raw`(?:SEC )?[A-Z][A-Z0-9-]* BNM \d+-\d\d`;
 const TITLE_REFERENCE_PATTERN = new RegExp(`(${REFERENCE_EXPRESSION})(?: UPDATE-\\d+)?$`);
@@ -8,6 +11,13 @@ const LISTED_REFERENCE_PATTERN = new RegExp(
 );
 const MESSAGE_TYPE_PATTERN = /^(SAFETY|URGENT|SCHEDULED|UPDATE|CANCELLATION)(?: - MULTIPLE)? ?\//;
 const EXPIRY_PATTERN = /CANCEL AT\s*\/\/\s*(\d\d)(\d\d)(\d\d)Z ([A-Z]{3}) (\d\d)/;
+
+// Matches 38-55.35 N 075-06.01 W, and 40° 49’ 04” N, 73° 45’ 29” W.
+const ANGLE_EXPRESSION = String.raw`\d{1,3}[-°.][-\d.°'’"” ]{2,16}`;
+const POSITION_PATTERN = new RegExp(
+  `${ANGLE_EXPRESSION}[NS][\\s,/]{0,3}${ANGLE_EXPRESSION}[EW]\\b`,
+  'g',
+);
 
 // The first match applies.
 const KIND_PATTERNS: [NoticeKind, RegExp][] = [
@@ -48,4 +58,16 @@ export function parseExpiryMs(text: string): number | undefined {
   const [, day, hour, minute, month, year] = match;
   const timeMs = Date.parse(`${day} ${month} 20${year} ${hour}:${minute} GMT`);
   return Number.isNaN(timeMs) ? undefined : timeMs;
+}
+
+/** Lists the positions that `text` states, except mistyped ones. */
+export function listPositions(text: string): Position[] {
+  return (text.match(POSITION_PATTERN) ?? []).flatMap((positionText) => {
+    try {
+      return parseCoordinateText(positionText) ?? [];
+    } catch (error) {
+      if (error instanceof InputError) return [];
+      throw error;
+    }
+  });
 }

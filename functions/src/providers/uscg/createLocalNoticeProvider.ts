@@ -1,15 +1,17 @@
 import { z } from 'zod';
 import { DISTRICT_IDS } from '@domain/notices/districts';
-import type { FeedContent, Notice, NoticeKind } from '@domain/notices/notice';
+import type { FeedContent, NoticeKind } from '@domain/notices/notice';
 import { HttpError, type HttpClient } from '../httpClient';
 import type { NoticeFeed, NoticeProvider } from '../noticeProvider';
-import { parseLocalNotices } from './parseLocalNotices';
+import { extractFeatures, parseAidNotices, parseTextNotices } from './parseLocalNotices';
 
 const BASE_URL = 'https://navcen.uscg.gov/sites/default/files/msi';
 
-// The layers of discrepant aids are omitted: their thousands of records have codes but no text.
+// `discPriAid`, the discrepancies of private aids, is omitted: it would double the download.
 const KINDS_BY_LAYER: Record<string, NoticeKind> = {
   hazNav: 'hazard',
+  discFedAid: 'aid',
+  tmpChange: 'aid',
   safeZone: 'zone',
   bridge: 'bridge',
   marCon: 'construction',
@@ -20,7 +22,7 @@ const KINDS_BY_LAYER: Record<string, NoticeKind> = {
   misc: 'other',
 };
 
-// Each layer has separate files for its points, lines and polygons.
+// Each text layer has separate files for its points, lines and polygons.
 const POINT_SUFFIX = '_';
 const GEOMETRY_SUFFIXES = [POINT_SUFFIX, 'Line_', 'Poly_'];
 
@@ -43,11 +45,12 @@ export function createLocalNoticeProvider(httpClient: HttpClient): NoticeProvide
     pageCount: number,
     kind: NoticeKind,
   ): Promise<FeedContent> {
-    const notices: Notice[] = [];
+    const features: unknown[] = [];
     for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
       const body = await httpClient.getJson(`${BASE_URL}/${filePrefix}${pageNumber}.geojson`);
-      notices.push(...parseLocalNotices(body, kind));
+      features.push(...extractFeatures(body));
     }
+    const notices = kind === 'aid' ? parseAidNotices(features) : parseTextNotices(features, kind);
     return { notices, cancellations: [] };
   }
 
@@ -69,9 +72,10 @@ export function createLocalNoticeProvider(httpClient: HttpClient): NoticeProvide
       },
     });
 
-    return Object.entries(KINDS_BY_LAYER).flatMap(([layer, kind]) =>
-      GEOMETRY_SUFFIXES.map((suffix) => createFeed(layer, suffix, kind)),
-    );
+    return Object.entries(KINDS_BY_LAYER).flatMap(([layer, kind]) => {
+      const suffixes = kind === 'aid' ? [POINT_SUFFIX] : GEOMETRY_SUFFIXES;
+      return suffixes.map((suffix) => createFeed(layer, suffix, kind));
+    });
   }
 
   return { listFeeds };

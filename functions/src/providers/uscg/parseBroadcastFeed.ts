@@ -4,7 +4,13 @@ import { z } from 'zod';
 import { DAY_MS } from '@domain/durations';
 import type { DistrictId } from '@domain/notices/districts';
 import type { FeedContent } from '@domain/notices/notice';
-import { listCancelledReferences, parseBroadcastTitle, parseExpiryMs } from './broadcastText';
+import {
+  listCancelledReferences,
+  listPositions,
+  parseBroadcastTitle,
+  parseExpiryMs,
+} from './broadcastText';
+import { calculateLocation } from './calculateLocation';
 import { parseValidItems } from './parseValidItems';
 
 /** Applies to the many broadcasts that state no expiry. */
@@ -74,6 +80,7 @@ export function parseBroadcastFeed(xml: string, districtId: DistrictId): FeedCon
       publishedAt: pubDate,
       expiresAt: calculateExpiresAt(text, pubDate),
       url: link,
+      ...calculateLocation(listPositions(text)),
     });
   }
   return content;

@@ -1,7 +1,9 @@
+import * as logger from 'firebase-functions/logger';
 import { DAY_MS } from '@domain/durations';
 import { listActiveNotices } from '@domain/notices/notice';
 import { createBroadcastProvider } from '@functions/providers/uscg/createBroadcastProvider';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
+import { buildBroadcastFeed } from '@tests/support/notices';
 
 jest.mock('firebase-functions/logger');
 
@@ -12,23 +14,8 @@ const server = setUpLoopbackServer();
 const feeds = createBroadcastProvider(server.httpClient).listFeeds();
 const keyWestFeed = feeds.find(({ id }) => id === 'broadcast-427');
 
-function buildItem({
-  guid = 1,
-  title = 'SAFETY/HAWK CHANNEL/ATON/SEC SKW BNM 0012-27',
-  pubDate = 'Tue, 05 Jan 2027 09:30:00 -0600',
-  html = '<p>LIGHT 45 IS EXTINGUISHED.</p>',
-}) {
-  return `<item><pubDate>${pubDate}</pubDate><title>${title}</title>
-    <guid isPermaLink="false">${guid}</guid><link>https://example.com/bulletins/${guid}</link>
-    <description><![CDATA[${html}]]></description></item>`;
-}
-
-function buildRss(items) {
-  return `<?xml version="1.0"?><rss version="2.0"><channel><title>Sector</title>${items.map(buildItem).join('')}</channel></rss>`;
-}
-
 async function fetchActiveNotices(...items) {
-  server.setResponse('feed.rss', { body: buildRss(items) });
+  server.setResponse('feed.rss', { body: buildBroadcastFeed(items) });
   return listActiveNotices([await keyWestFeed.fetchContent()], PUBLISHED_AT);
 }
 
@@ -131,8 +118,8 @@ test('a feed with no bulletins is empty', async () => {
 test.each([
   ['HTTP 503', { status: 503 }],
   ['an HTML page', { body: '<html><body>Maintenance</body></html>' }],
-  ['a truncated feed', { body: buildRss([{}]).replace('</channel></rss>', '') }],
-  ['only malformed bulletins', { body: buildRss([{ pubDate: 'unknown' }]) }],
+  ['a truncated feed', { body: buildBroadcastFeed([{}]).replace('</channel></rss>', '') }],
+  ['only malformed bulletins', { body: buildBroadcastFeed([{ pubDate: 'unknown' }]) }],
 ])('a response with %s is a failure', async (_description, reply) => {
   server.setResponse('feed.rss', reply);
 
@@ -141,4 +128,41 @@ test.each([
 
 test('no feed covers the Arctic District', () => {
   expect(feeds.flatMap(({ districtIds }) => districtIds)).not.toContain(17);
+});
+
+test.each([
+  'IN APPROX POSITION 24-33.0 N 081-48.0 W, SHOWING FL W',
+  'AT POSITION 24&deg;33.000&rsquo;N 81&deg;48.000&rsquo;W AND',
+  'LLNR 14830 24-33-00.000N/081-48-00.000W.',
+  'POSITION 24&deg; 33&rsquo; 00&rdquo; N, 81&deg; 48&rsquo; 00&rdquo; W',
+])('the text %j gives a bulletin its position', async (html) => {
+  expect(await fetchActiveNotices({ html })).toMatchObject([
+    { position: { lat: 24.55, lon: -81.8 } },
+  ]);
+});
+
+test('a bulletin with a mistyped position has none', async () => {
+  const [notice] = await fetchActiveNotices({ html: 'IN POSITION 24-93.0N 081-48.0W' });
+
+  expect(notice.position).toBeUndefined();
+});
+
+describe('USCG_FEED_IDS', () => {
+  function listAddedFeeds(feedIdsText) {
+    return createBroadcastProvider(server.httpClient, feedIdsText)
+      .listFeeds()
+      .filter(({ id }) => !feeds.some((feed) => feed.id === id));
+  }
+
+  test('adds the feeds of a sector and a district', () => {
+    expect(listAddedFeeds('Sector St Petersburg = 9001, arctic district=USDHSCG_9002,')).toMatchObject([
+      { id: 'broadcast-9001', districtIds: [7], issuer: 'St. Petersburg' },
+      { id: 'broadcast-9002', districtIds: [17], issuer: 'Arctic District' },
+    ]);
+  });
+
+  test('logs an unknown name and keeps the other entries', () => {
+    expect(listAddedFeeds('Tampa=9001,Miami=9002')).toMatchObject([{ issuer: 'Miami' }]);
+    expect(logger.error).toHaveBeenCalledWith(expect.stringContaining('"Tampa=9001"'));
+  });
 });

@@ -1,5 +1,6 @@
 import { createLocalNoticeProvider } from '@functions/providers/uscg/createLocalNoticeProvider';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
+import { serveLocalNotices } from '@tests/support/notices';
 
 const BASE_URL = 'https://navcen.uscg.gov/sites/default/files/msi';
 
@@ -30,8 +31,8 @@ function fetchFeed(prefix) {
 
 beforeEach(() => setIndex({ hazNav_: 1, safeZoneLine_: 1 }));
 
-test('a run requests the index once, then only the listed pages of the text layers', async () => {
-  setIndex({ hazNav_: 2, marConPoly_: 1, discFedAid_: 3 });
+test('a run requests the index once, then only the listed pages of its layers', async () => {
+  setIndex({ hazNav_: 2, marConPoly_: 1, discFedAid_: 1, discFedAidCor_: 1 });
   server.setResponse('.geojson', { body: { features: [] } });
 
   for (const feed of provider.listFeeds()) await feed.fetchContent();
@@ -40,6 +41,7 @@ test('a run requests the index once, then only the listed pages of the text laye
     `${BASE_URL}/fileIndexNew.json`,
     `${BASE_URL}/hazNav_1.geojson`,
     `${BASE_URL}/hazNav_2.geojson`,
+    `${BASE_URL}/discFedAid_1.geojson`,
     `${BASE_URL}/marConPoly_1.geojson`,
   ]);
 });
@@ -79,8 +81,8 @@ test('a feature becomes a notice of its district', async () => {
 test('a feature whose properties are null is kept, with no expiry or position', async () => {
   setPage('hazNav_1', { TYPE: null, DESCRIPTION: null, END_DATE: null, DECIMAL_LATITUDE: null });
 
-  expect((await fetchFeed('hazNav_')).notices).toMatchObject([
-    { title: 'Local notice', text: '', expiresAt: undefined, position: undefined },
+  expect((await fetchFeed('hazNav_')).notices).toEqual([
+    { id: 'local-1', districtId: 7, source: 'local', kind: 'hazard', title: 'Local notice', text: '' },
   ]);
 });
 
@@ -113,4 +115,88 @@ test('an index in an unknown format is a failure', async () => {
   server.setResponse('fileIndexNew.json', { body: { files: [] } });
 
   await expect(fetchFeed('marEvent_')).rejects.toThrow('hazNav_');
+});
+
+describe('geometry', () => {
+  function buildLine(coordinates, properties = {}) {
+    return {
+      geometry: { type: 'LineString', coordinates },
+      properties: { MSI_UID: 1, ATU: 7, ...properties },
+    };
+  }
+
+  const SOUTHERN_LINE = [[-82.6, 27.5], [-82.6, 27.6]];
+  const NORTHERN_LINE = [[-82.6, 27.8], [-82.6, 27.9]];
+
+  async function fetchNotices(...features) {
+    serveLocalNotices(server, { marConLine_: features });
+    return (await fetchFeed('marConLine_')).notices;
+  }
+
+  test('gives a notice its center and extent', async () => {
+    expect(await fetchNotices(buildLine(SOUTHERN_LINE))).toMatchObject([
+      { position: { lat: 27.55, lon: -82.6 }, radiusNm: 3 },
+    ]);
+  });
+
+  test('of several features with one id gives one notice that covers them all', async () => {
+    expect(await fetchNotices(buildLine(SOUTHERN_LINE), buildLine(NORTHERN_LINE))).toMatchObject([
+      { position: { lat: 27.7, lon: -82.6 }, radiusNm: 12 },
+    ]);
+  });
+
+  test('gives the district of a feature that names none', async () => {
+    expect(await fetchNotices(buildLine(SOUTHERN_LINE, { ATU: null }))).toMatchObject([
+      { districtId: 7 },
+    ]);
+  });
+});
+
+describe('aids to navigation', () => {
+  async function fetchAidNotice(prefix, properties) {
+    const geometry = { type: 'Point', coordinates: [-82.79999999999994, 28.10000000000004] };
+    serveLocalNotices(server, {
+      [prefix]: [{ geometry, properties: { LNM_UID: 42, ATU: 7, ...properties } }],
+    });
+    return (await fetchFeed(prefix)).notices[0];
+  }
+
+  test('a discrepancy becomes a notice in plain words', async () => {
+    const notice = await fetchAidNotice('discFedAid_', {
+      NAME: 'St Joseph Sound Daybeacon 12',
+      DISCREP_STATUS: 'STRUCT DEST/HAZ NAV/TRLB',
+      WATERWAY_NAME: 'St Joseph Sound',
+      LLNR: 36826.700000000004,
+      CREATE_DATE: 1000,
+    });
+
+    expect(notice).toEqual({
+      id: 'discrepancy-42',
+      districtId: 7,
+      source: 'local',
+      kind: 'aid',
+      title: 'St Joseph Sound Daybeacon 12',
+      text: [
+        'Structure destroyed. Hazard to navigation. Temporarily replaced by a lighted buoy.',
+        'Waterway: St Joseph Sound.',
+        'Light List number: 36826.7.',
+      ].join('\n'),
+      isHazard: true,
+      publishedAt: 1000,
+      position: { lat: 28.1, lon: -82.8 },
+    });
+  });
+
+  test('a temporary change says that it is one', async () => {
+    expect(await fetchAidNotice('tmpChange_', { TC_STATUS: 'Reduced Intensity' })).toMatchObject({
+      id: 'change-42',
+      text: 'Temporary change: Light dimmer than normal.',
+    });
+  });
+
+  test('an unknown code is shown as it is', async () => {
+    const { text } = await fetchAidNotice('discFedAid_', { DISCREP_STATUS: 'LT EXT/NEW CODE' });
+
+    expect(text).toBe('Light out. NEW CODE.');
+  });
 });
