@@ -63,6 +63,8 @@ function createAppConfig(options) {
     },
     plugins: [
       ['expo-router', { sitemap: false }],
+      // A build with the iOS 27 SDK crashes at launch without the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         { image: `${brandDirectory}/splash.png`, imageWidth: 180, backgroundColor: BRAND_COLOR },

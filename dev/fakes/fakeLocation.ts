@@ -1,5 +1,12 @@
+import { HOUR_MS, SECOND_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
-import type { BackgroundLocation, LocationFix, LocationService } from '@/services/location';
+import { estimateDestination } from '@domain/tracks/trackMath';
+import type {
+  BackgroundLocation,
+  LocationFix,
+  LocationRestriction,
+  LocationService,
+} from '@/services/location';
 import type { Clock, PermissionStatus } from '@/services/system';
 import { createEmitter } from './emitter';
 import { createFakePermission } from './fakePermission';
@@ -7,20 +14,31 @@ import { createFakePermission } from './fakePermission';
 /** The mouth of Tampa Bay. */
 export const INITIAL_POSITION: Position = { lat: 27.6, lon: -82.8 };
 
+type FixValues = Omit<LocationFix, 'timeMs'>;
+
 type FakeLocation = LocationService & {
   setPermission(status: PermissionStatus): void;
   /** `null` simulates a receiver with no fix. */
-  setPosition(position: Position | null): void;
+  setPosition(position: FixValues | null): void;
+  /** Moves at the speed and course that `setPosition` gave, and reports the new fix. */
+  advancePosition(durationMs: number): void;
+  setRestriction(restriction: LocationRestriction | null): void;
 };
 
 export function createFakeLocation(clock: Clock): FakeLocation {
   const permission = createFakePermission();
   const emitter = createEmitter<LocationFix>();
-  let currentPosition: Position | null = INITIAL_POSITION;
+  let currentPosition: FixValues | null = { ...INITIAL_POSITION, speedKt: 0 };
+  let currentRestriction: LocationRestriction | null = null;
+
+  async function getRestriction(): Promise<LocationRestriction | null> {
+    const isGranted = (await permission.getPermission()) === 'granted';
+    return isGranted ? currentRestriction : 'permissionDenied';
+  }
 
   async function getCurrentFix(): Promise<LocationFix | null> {
-    if ((await permission.getPermission()) !== 'granted' || !currentPosition) return null;
-    return { ...currentPosition, timeMs: clock.getTimeMs(), accuracyM: 5 };
+    if ((await getRestriction()) || !currentPosition) return null;
+    return { accuracyM: 5, ...currentPosition, timeMs: clock.getTimeMs() };
   }
 
   async function emitCurrentFix(): Promise<void> {
@@ -30,6 +48,7 @@ export function createFakeLocation(clock: Clock): FakeLocation {
 
   return {
     ...permission,
+    getRestriction,
     getCurrentFix,
     watchFixes(listener) {
       void emitCurrentFix();
@@ -38,6 +57,18 @@ export function createFakeLocation(clock: Clock): FakeLocation {
     setPosition(position) {
       currentPosition = position;
       void emitCurrentFix();
+    },
+    advancePosition(durationMs) {
+      if (currentPosition?.speedKt) {
+        const { speedKt, courseDeg = 0 } = currentPosition;
+        const distanceNm = (speedKt * durationMs) / HOUR_MS;
+        const position = estimateDestination(currentPosition, courseDeg, distanceNm);
+        currentPosition = { ...currentPosition, ...position };
+      }
+      void emitCurrentFix();
+    },
+    setRestriction(restriction) {
+      currentRestriction = restriction;
     },
   };
 }
@@ -66,4 +97,13 @@ export function createFakeBackgroundLocation(): FakeBackgroundLocation {
       if (isRunning) await taskHandler?.(fixes);
     },
   };
+}
+
+/** Returns both location services, and feeds them a fix per second as a phone does. */
+export function startSimulatedReceiver(clock: Clock) {
+  const location = createFakeLocation(clock);
+  const backgroundLocation = createFakeBackgroundLocation();
+  location.watchFixes((fix) => backgroundLocation.deliverFixes([fix]));
+  setInterval(() => location.advancePosition(SECOND_MS), SECOND_MS);
+  return { location, backgroundLocation };
 }

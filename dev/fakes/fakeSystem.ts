@@ -41,6 +41,7 @@ export function createFakeClipboard(): Clipboard & { copiedTexts: string[] } {
 }
 
 export const APP_SETTINGS_URL = 'app-settings:';
+export const LOCATION_SETTINGS_URL = 'location-settings:';
 
 export function createFakeLinks(): Links & { openedUrls: string[] } {
   const openedUrls: string[] = [];
@@ -48,5 +49,6 @@ export function createFakeLinks(): Links & { openedUrls: string[] } {
     openedUrls,
     openWebPage: async (url) => void openedUrls.push(url),
     openAppSettings: async () => void openedUrls.push(APP_SETTINGS_URL),
+    openLocationSettings: async () => void openedUrls.push(LOCATION_SETTINGS_URL),
   };
 }

@@ -2,7 +2,7 @@ import { createElement, useEffect, useEffectEvent, useImperativeHandle, useState
 import { PROVIDER_NAMES } from '@/account/authText';
 import type { SignInButtonProps } from '@/services/auth';
 import type { DateTimePickerProps } from '@/services/dialogs';
-import type { MapComponents, MapViewProps } from '@/services/mapView';
+import type { MapComponents, MapRegion, MapViewProps } from '@/services/mapView';
 
 // These render a host element that carries their props, for tests to inspect and invoke. They name
 // the element instead of importing it, so that a fake device also loads in plain Node.
@@ -13,7 +13,13 @@ function FakeMapView({ ref, onRegionChange, ...props }: MapViewProps) {
   const reportRegion = useEffectEvent(() => onRegionChange?.(region));
   useEffect(() => void reportRegion(), [region]);
   useImperativeHandle(ref, () => ({ animateToRegion: setRegion }));
-  return createElement(HOST_VIEW, { ...props, testID: 'map', region, onPan: setRegion });
+
+  function panMap(nextRegion: MapRegion) {
+    props.onGesture?.();
+    setRegion(nextRegion);
+  }
+
+  return createElement(HOST_VIEW, { ...props, testID: 'map', region, onPan: panMap });
 }
 
 export const fakeMap: MapComponents = {

@@ -13,7 +13,7 @@ import { createEmulatorClient } from '../emulatorClient';
 import { LOOPBACK_HOST } from '../emulatorSettings';
 import { createDirectoryMediaStore } from '../fakes/directoryMediaStore';
 import { createFakeDialogs } from '../fakes/fakeDialogs';
-import { createFakeBackgroundLocation, createFakeLocation } from '../fakes/fakeLocation';
+import { startSimulatedReceiver } from '../fakes/fakeLocation';
 import { createFakeNotifications, createFakePushGateway } from '../fakes/fakeNotifications';
 import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
 import { createFakeLinks } from '../fakes/fakeSystem';
@@ -31,6 +31,7 @@ import { leafletMap } from './standIns/leafletMap';
 export async function createPreviewServices() {
   const clock = createClock();
   const logger = createLogger();
+  const lifecycle = createLifecycle();
   const documentFiles = await loadBrowserFiles(clock, 'documents');
   const client = createEmulatorClient(LOOPBACK_HOST, browserLocalPersistence);
   return {
@@ -45,11 +46,10 @@ export async function createPreviewServices() {
     cacheFiles: await loadBrowserFiles(clock, 'cache'),
     clock,
     ids: createIdGenerator(),
-    network: createNetwork(logger),
-    lifecycle: createLifecycle(),
+    network: createNetwork(lifecycle, logger),
+    lifecycle,
     logger,
-    location: createFakeLocation(clock),
-    backgroundLocation: createFakeBackgroundLocation(),
+    ...startSimulatedReceiver(clock),
     photoPicker: browserPhotoPicker,
     documentPicker: browserDocumentPicker,
     sharing: browserSharing,

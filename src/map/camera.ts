@@ -1,26 +1,49 @@
 import { proxy, ref } from 'valtio';
-import type { Position } from '@domain/geo';
+import { normalizeLon, type Position } from '@domain/geo';
 import { clampNumber } from '@domain/numbers';
 import type { MapRegion, MapViewHandle } from '@/services/mapView';
 import { createRegion, getAspectRatio, getViewCenter, LON_SPANS } from './regions';
 
+// The middle of the part of the view that the instruments and the legend leave, from the top.
+const FOLLOW_TOP_FRACTION = 0.58;
+// Every stop of the camera redraws the layers, so it waits for a move of this fraction of the view.
+const FOLLOW_TOLERANCES = { lat: 0.05, lon: 0.1 };
+// A gesture that changes the width of the view by less than this fraction is a pan.
+const MIN_ZOOM_CHANGE = 0.05;
+
 export type MapCamera = {
-  /** A valtio proxy with the region at which the camera last stopped. */
-  readonly state: { region: MapRegion };
+  /** A valtio proxy. `region` is the one at which the camera last stopped. */
+  readonly state: { region: MapRegion; isFollowing: boolean };
   /** The destination of the running animation. */
   target: MapRegion | null;
+  followedPosition: Position | null;
+  isGestureActive: boolean;
   view: MapViewHandle | null;
 };
 
 export function createCamera(region: MapRegion): MapCamera {
-  return { state: proxy({ region: ref(region) }), target: null, view: null };
+  return {
+    state: proxy({ region: ref(region), isFollowing: false }),
+    target: null,
+    followedPosition: null,
+    isGestureActive: false,
+    view: null,
+  };
 }
 
 export function attachView(camera: MapCamera, view: MapViewHandle | null): void {
   camera.view = view;
 }
 
+export function beginGesture(camera: MapCamera): void {
+  camera.isGestureActive = true;
+}
+
+/** Records a stop of the camera. A pan by the user ends following, and a zoom does not. */
 export function setCameraRegion(camera: MapCamera, region: MapRegion): void {
+  const zoomChange = Math.abs(region.lonSpan / camera.state.region.lonSpan - 1);
+  if (camera.isGestureActive && zoomChange < MIN_ZOOM_CHANGE) stopFollowing(camera);
+  camera.isGestureActive = false;
   camera.target = null;
   camera.state.region = ref(region);
 }
@@ -29,10 +52,27 @@ export function getTargetRegion(camera: MapCamera): MapRegion {
   return camera.target ?? camera.state.region;
 }
 
-export function showRegion(camera: MapCamera, region: MapRegion): void {
+function animateCamera(camera: MapCamera, region: MapRegion): void {
   if (!camera.view) return setCameraRegion(camera, region);
   camera.target = region;
   camera.view.animateToRegion(region);
+}
+
+function createCameraRegion(
+  camera: MapCamera,
+  position: Position,
+  lonSpan?: number,
+  topFraction?: number,
+): MapRegion {
+  const region = getTargetRegion(camera);
+  const clampedSpan = clampNumber(lonSpan ?? region.lonSpan, LON_SPANS.min, LON_SPANS.max);
+  return createRegion(position, clampedSpan, { aspectRatio: getAspectRatio(region), topFraction });
+}
+
+/** Ends following. */
+export function showRegion(camera: MapCamera, region: MapRegion): void {
+  stopFollowing(camera);
+  animateCamera(camera, region);
 }
 
 /** Keeps the zoom unless `lonSpan` is given. `topFraction` is as in `createRegion`. */
@@ -42,10 +82,7 @@ export function showPosition(
   lonSpan?: number,
   topFraction?: number,
 ): void {
-  const region = getTargetRegion(camera);
-  const clampedSpan = clampNumber(lonSpan ?? region.lonSpan, LON_SPANS.min, LON_SPANS.max);
-  const aspectRatio = getAspectRatio(region);
-  showRegion(camera, createRegion(position, clampedSpan, { aspectRatio, topFraction }));
+  showRegion(camera, createCameraRegion(camera, position, lonSpan, topFraction));
 }
 
 /** Centers on `position`, and zooms in if the view is wider than `maxLonSpan`. */
@@ -56,5 +93,38 @@ export function zoomToPosition(camera: MapCamera, position: Position, maxLonSpan
 /** A positive `levelCount` zooms in. Each level halves the width of the view. */
 export function zoomCamera(camera: MapCamera, levelCount: number): void {
   const region = getTargetRegion(camera);
-  showPosition(camera, getViewCenter(region), region.lonSpan / 2 ** levelCount);
+  const lonSpan = region.lonSpan / 2 ** levelCount;
+  if (camera.followedPosition) startFollowing(camera, camera.followedPosition, lonSpan);
+  else animateCamera(camera, createCameraRegion(camera, getViewCenter(region), lonSpan));
+}
+
+/** Without a `position`, the camera waits for the first call of `followPosition`. */
+export function startFollowing(
+  camera: MapCamera,
+  position: Position | null,
+  lonSpan?: number,
+): void {
+  camera.state.isFollowing = true;
+  camera.followedPosition = position;
+  // A map that is still gliding after a pan must not end following when it stops.
+  camera.isGestureActive = false;
+  if (!position) return;
+  animateCamera(camera, createCameraRegion(camera, position, lonSpan, FOLLOW_TOP_FRACTION));
+}
+
+export function stopFollowing(camera: MapCamera): void {
+  camera.state.isFollowing = false;
+  camera.followedPosition = null;
+}
+
+/** Keeps `position` near the middle of a camera that is following. */
+export function followPosition(camera: MapCamera, position: Position): void {
+  if (!camera.state.isFollowing || camera.isGestureActive) return;
+  camera.followedPosition = position;
+  const { lat, lon, latSpan, lonSpan } = getTargetRegion(camera);
+  const region = createCameraRegion(camera, position, lonSpan, FOLLOW_TOP_FRACTION);
+  const hasMoved =
+    Math.abs(region.lat - lat) > latSpan * FOLLOW_TOLERANCES.lat ||
+    Math.abs(normalizeLon(region.lon - lon)) > lonSpan * FOLLOW_TOLERANCES.lon;
+  if (hasMoved) animateCamera(camera, region);
 }

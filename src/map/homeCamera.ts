@@ -1,4 +1,4 @@
-import { subscribe } from 'valtio';
+import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
 import { calculateDistanceNm, isInBounds, type Position } from '@domain/geo';
 import { PROFILE_ID } from '@domain/records/account';
@@ -9,9 +9,16 @@ import { defineLocalState, getLocalState, setLocalState } from '@/store/localSta
 import { getProfile } from '@/store/profile';
 import { getRecord, subscribeToRecords } from '@/store/records';
 import { defineSessionState } from '@/store/sessionScope';
-import { createCamera, getTargetRegion, type MapCamera, showPosition } from './camera';
+import {
+  createCamera,
+  followPosition,
+  getTargetRegion,
+  type MapCamera,
+  showPosition,
+  startFollowing,
+} from './camera';
 import { createRegion, getRegionBounds, getViewCenter, LON_SPANS } from './regions';
-import { requestUserFix } from './userLocation';
+import { getUserLocationState, requestUserFix } from './userLocation';
 
 // The part of the view between the search box and a half-height sheet, measured from the top.
 const UNCOVERED_FRACTIONS = { top: 0.16, center: 0.32, bottom: 0.48 };
@@ -68,7 +75,14 @@ export function revealPosition(store: AppStore, position: Position): void {
   moveCamera(store, position, undefined, { isAboveSheet: true });
 }
 
-/** Chooses the launch position, follows the home region and stores each stop of the camera. */
+/** Makes the Conditions Map follow the phone. By default it zooms in only from a wide view. */
+export function followUser(store: AppStore, lonSpan?: number): void {
+  const camera = getHomeCamera(store);
+  const defaultSpan = Math.min(getTargetRegion(camera).lonSpan, LON_SPANS.area);
+  startFollowing(camera, getUserLocationState(store).position, lonSpan ?? defaultSpan);
+}
+
+/** Chooses the launch position, follows the phone and the home region, and stores each stop. */
 export function startHomeCamera(store: AppStore): Unsubscribe {
   const { location, logger } = store.services;
   const { scope } = store;
@@ -82,7 +96,7 @@ export function startHomeCamera(store: AppStore): Unsubscribe {
 
   const isActive = () => !isStopped && !scope?.signal.aborted;
 
-  function centerOn(position: Position) {
+  function showAutomaticCenter(position: Position) {
     automaticCenter = position;
     showPosition(camera, position, LON_SPANS.area);
   }
@@ -101,7 +115,8 @@ export function startHomeCamera(store: AppStore): Unsubscribe {
     const position = await findLaunchPosition();
     const center = getViewCenter(getTargetRegion(camera));
     const hasUserPanned = calculateDistanceNm(center, automaticCenter) >= MIN_PAN_DISTANCE_NM;
-    if (position && isActive() && !hasUserPanned) centerOn(position);
+    if (!position || !isActive() || hasUserPanned || camera.state.isFollowing) return;
+    showAutomaticCenter(position);
   }
 
   function followHomeRegion() {
@@ -111,7 +126,7 @@ export function startHomeCamera(store: AppStore): Unsubscribe {
       calculateDistanceNm(profile.home, previousProfile.home) >= MIN_PAN_DISTANCE_NM;
     const isFirstPull = profile.hasRecord && !previousProfile.hasRecord;
     previousProfile = profile;
-    if (hasHomeChanged && !(isFirstPull && isCenteredOnUser)) centerOn(profile.home);
+    if (hasHomeChanged && !(isFirstPull && isCenteredOnUser)) showAutomaticCenter(profile.home);
   }
 
   function saveRegion() {
@@ -123,7 +138,8 @@ export function startHomeCamera(store: AppStore): Unsubscribe {
 
   const subscriptions = [
     subscribeToRecords(store, 'profiles', followHomeRegion),
-    subscribe(camera.state, saveRegion),
+    subscribeKey(camera.state, 'region', saveRegion),
+    subscribeKey(getUserLocationState(store), 'fix', (fix) => fix && followPosition(camera, fix)),
   ];
   showLaunchPosition().catch((error) => logger.logError('Find the launch position', error));
 

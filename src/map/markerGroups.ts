@@ -2,7 +2,7 @@ import { normalizeLon, type Position } from '@domain/geo';
 import type { MapRegion } from '@/services/mapView';
 import type { IconName } from '@/ui/Icon';
 import type { ThemeColor } from '@/ui/theme/themes';
-import { convertLatToMercatorY } from './mercator';
+import { convertLatToMercatorY } from '@domain/mercator';
 
 export type MarkerGlyph = { icon: IconName; color: ThemeColor };
 

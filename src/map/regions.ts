@@ -1,7 +1,12 @@
 import { type Bounds, normalizeLon, type Position } from '@domain/geo';
+import {
+  convertLatToMercatorY,
+  convertMercatorYToLat,
+  projectLatRange,
+  unprojectLatRange,
+} from '@domain/mercator';
 import { clampNumber } from '@domain/numbers';
 import type { MapRegion } from '@/services/mapView';
-import { convertLatToMercatorY, convertMercatorYToLat } from './mercator';
 
 /** Widths of the view, in degrees of longitude. */
 export const LON_SPANS = { min: 0.002, spot: 0.08, area: 0.9, max: 80 };
@@ -30,20 +35,14 @@ export function getBoundsRegion({ south, west, north, east }: Bounds): MapRegion
   };
 }
 
-function projectRegion({ lat, latSpan }: MapRegion) {
-  const southY = convertLatToMercatorY(lat - latSpan / 2);
-  const northY = convertLatToMercatorY(lat + latSpan / 2);
-  return { centerY: (southY + northY) / 2, height: northY - southY };
-}
-
 /** Returns the position at the middle of the view, which is nearer the pole than `region.lat`. */
 export function getViewCenter(region: MapRegion): Position {
-  return { lat: convertMercatorYToLat(projectRegion(region).centerY), lon: region.lon };
+  return { lat: convertMercatorYToLat(projectLatRange(region).centerY), lon: region.lon };
 }
 
 /** Returns the view's height divided by its width. */
 export function getAspectRatio(region: MapRegion): number {
-  return projectRegion(region).height / region.lonSpan;
+  return projectLatRange(region).height / region.lonSpan;
 }
 
 /** Returns the fractional tile zoom level at which a phone shows `region`. */
@@ -58,10 +57,8 @@ export function createRegion(
   { aspectRatio = PORTRAIT_ASPECT_RATIO, topFraction = 0.5 } = {},
 ): MapRegion {
   const height = lonSpan * aspectRatio;
-  const northY = convertLatToMercatorY(position.lat) + height * topFraction;
-  const north = convertMercatorYToLat(northY);
-  const south = convertMercatorYToLat(northY - height);
-  return { lat: (south + north) / 2, lon: position.lon, latSpan: north - south, lonSpan };
+  const centerY = convertLatToMercatorY(position.lat) + height * (topFraction - 0.5);
+  return { ...unprojectLatRange({ centerY, height }), lon: position.lon, lonSpan };
 }
 
 /** Crosses the antimeridian when that gives narrower bounds. Returns null for no positions. */
@@ -92,6 +89,6 @@ export function fitRegionToPositions(
   const region = getBoundsRegion(bounds);
   // Native maps read a span of 180° or more as the opposite side of the globe.
   const lonSpan = clampNumber(region.lonSpan * FIT_MARGIN_FACTOR, minSpan, 179);
-  const height = Math.max(minSpan, projectRegion(region).height * FIT_MARGIN_FACTOR);
+  const height = Math.max(minSpan, projectLatRange(region).height * FIT_MARGIN_FACTOR);
   return createRegion(getViewCenter(region), lonSpan, { aspectRatio: height / lonSpan });
 }

@@ -10,6 +10,7 @@ import { defineDeviceState } from '@/store/sessionScope';
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 // Rejects fixes from cell towers and from the phone's approximate-location setting.
 const MAX_FIX_ERROR_M = 500;
+const FIX_LIFETIME_MS = 10 * SECOND_MS;
 const POSITION_LIFETIME_MS = 2 * MINUTE_MS;
 // Smaller moves are GPS noise, and would render every list of distances again each second.
 const MIN_MOVE_NM = 20 / METERS_PER_NM;
@@ -17,11 +18,22 @@ const MIN_MOVE_NM = 20 / METERS_PER_NM;
 export type FixFailure = 'denied' | 'unavailable';
 type FixResult = { status: 'located'; fix: LocationFix } | { status: FixFailure };
 
+type UserLocationState = {
+  permission: PermissionStatus;
+  /** For lists of distances: it ignores small moves, and is null once it is two minutes old. */
+  position: Position | null;
+  /** The latest fix, however old. Its `timeMs` is the phone's time at its arrival. */
+  fix: LocationFix | null;
+  isFixStale: boolean;
+};
+
 /** A valtio proxy, which is current while `watchUserLocation` has a subscriber. */
 export const getUserLocationState = defineDeviceState(() =>
-  proxy<{ permission: PermissionStatus; position: Position | null }>({
+  proxy<UserLocationState>({
     permission: 'undetermined',
     position: null,
+    fix: null,
+    isFixStale: false,
   }),
 );
 
@@ -29,37 +41,47 @@ type Watch = {
   subscriberCount: number;
   unsubscribeFromForeground?: Unsubscribe;
   unsubscribeFromFixes?: Unsubscribe;
+  staleTimer?: ReturnType<typeof setTimeout>;
   expiryTimer?: ReturnType<typeof setTimeout>;
-  expiresAt: number;
 };
 
-const getWatch = defineDeviceState((): Watch => ({ subscriberCount: 0, expiresAt: 0 }));
+const getWatch = defineDeviceState((): Watch => ({ subscriberCount: 0 }));
+
+function markFixStale(store: AppStore): void {
+  clearTimeout(getWatch(store).staleTimer);
+  getUserLocationState(store).isFixStale = true;
+}
 
 function clearPosition(store: AppStore): void {
   clearTimeout(getWatch(store).expiryTimer);
   getUserLocationState(store).position = null;
 }
 
-function publishFix(store: AppStore, { lat, lon, timeMs }: LocationFix): void {
+function publishFix(store: AppStore, fix: LocationFix): void {
   const watch = getWatch(store);
+  clearTimeout(watch.staleTimer);
   clearTimeout(watch.expiryTimer);
+  watch.staleTimer = setTimeout(() => markFixStale(store), FIX_LIFETIME_MS);
   watch.expiryTimer = setTimeout(() => clearPosition(store), POSITION_LIFETIME_MS);
-  watch.expiresAt = timeMs + POSITION_LIFETIME_MS;
 
   const state = getUserLocationState(store);
-  if (state.position && calculateDistanceNm(state.position, { lat, lon }) < MIN_MOVE_NM) return;
-  state.position = ref({ lat, lon });
+  state.fix = ref({ ...fix, timeMs: store.services.clock.getTimeMs() });
+  state.isFixStale = false;
+  if (state.position && calculateDistanceNm(state.position, fix) < MIN_MOVE_NM) return;
+  state.position = ref({ lat: fix.lat, lon: fix.lon });
 }
 
 /** Always resubscribes, because a subscription made with location services off stays silent. */
 function restartFixes(store: AppStore): void {
   const { location, clock } = store.services;
   const watch = getWatch(store);
-  const isEnabled =
-    watch.subscriberCount > 0 && getUserLocationState(store).permission === 'granted';
+  const { permission, fix } = getUserLocationState(store);
+  const isEnabled = watch.subscriberCount > 0 && permission === 'granted';
 
-  // `expiryTimer` does not run while the app is suspended.
-  if (!isEnabled || clock.getTimeMs() >= watch.expiresAt) clearPosition(store);
+  // The timers do not run while the app is suspended.
+  const fixAgeMs = isEnabled && fix ? Math.abs(clock.getTimeMs() - fix.timeMs) : Infinity;
+  if (fixAgeMs >= FIX_LIFETIME_MS) markFixStale(store);
+  if (fixAgeMs >= POSITION_LIFETIME_MS) clearPosition(store);
   watch.unsubscribeFromFixes?.();
   watch.unsubscribeFromFixes = isEnabled
     ? location.watchFixes((fix) => publishFix(store, fix))

@@ -15,21 +15,28 @@ export type MapViewProps = {
   showsUserLocation?: boolean;
   /** Disables pan and zoom, for a map inside a scroll view. */
   isStatic?: boolean;
+  /** The covered height at the bottom, in points. The provider's logo is drawn above it. */
+  bottomInset?: number;
   onPress?(position: Position): void;
   onLongPress?(position: Position): void;
   /** Called after the first layout and whenever the camera stops. */
   onRegionChange?(region: MapRegion): void;
   /** Called on every frame of a pan, zoom or animation. */
   onCameraMove?(region: MapRegion): void;
+  /** Called during a pan or zoom that the user makes. */
+  onGesture?(): void;
   children?: ReactNode;
 };
 
 export type MapMarkerProps = {
   position: Position;
+  /** Google's markers do not expose it, so whatever a marker opens must also be in a list. */
   accessibilityLabel: string;
   /** The point of the content that lies on `position`. Defaults to `center`. */
   anchor?: 'center' | 'bottom';
   zIndex?: number;
+  /** Clockwise around the anchor. Changing it does not redraw the bitmap. */
+  rotationDeg?: number;
   /** Native markers are bitmaps of `children`, redrawn only when this value changes. */
   contentKey: string;
   onPress?(): void;

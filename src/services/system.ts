@@ -34,6 +34,8 @@ export type Links = {
   openWebPage(url: string): Promise<void>;
   /** Opens the app's page in the system settings. */
   openAppSettings(): Promise<void>;
+  /** Opens the phone's location switch. iOS has no link to it, and opens the app's page. */
+  openLocationSettings(): Promise<void>;
 };
 
 export type Logger = {

@@ -51,6 +51,10 @@ describe('a release build', () => {
     expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
   });
 
+  test('adopts the iOS scene life cycle', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
+  });
+
   test('has the push and Apple sign-in entitlements', () => {
     expect(Object.keys(ios.entitlements).sort()).toEqual([
       'aps-environment',

@@ -1,4 +1,12 @@
-import { createCamera, zoomCamera } from '@/map/camera';
+import {
+  beginGesture,
+  createCamera,
+  followPosition,
+  setCameraRegion,
+  showPosition,
+  startFollowing,
+  zoomCamera,
+} from '@/map/camera';
 import { createRegion, getViewCenter, LON_SPANS } from '@/map/regions';
 
 const KODIAK = { lat: 57.8, lon: -152.4 };
@@ -27,5 +35,58 @@ describe('zoomCamera', () => {
     zoomCamera(camera, -1);
 
     expect(camera.state.region.lonSpan).toBe(LON_SPANS.max);
+  });
+});
+
+describe('a following camera', () => {
+  const EAST_OF_KODIAK = { ...KODIAK, lon: KODIAK.lon + 0.2 };
+  let camera;
+
+  beforeEach(() => {
+    camera = createCamera(createRegion(KODIAK, 1));
+    startFollowing(camera, KODIAK);
+  });
+
+  test('stays still for a small move', () => {
+    const { region } = camera.state;
+    followPosition(camera, { ...KODIAK, lon: KODIAK.lon + 0.05 });
+
+    expect(camera.state.region).toBe(region);
+  });
+
+  test('moves to a position that has left the middle', () => {
+    followPosition(camera, EAST_OF_KODIAK);
+
+    expect(camera.state.region.lon).toBe(EAST_OF_KODIAK.lon);
+  });
+
+  test('does not move during a gesture', () => {
+    beginGesture(camera);
+    followPosition(camera, EAST_OF_KODIAK);
+
+    expect(camera.state.region.lon).toBe(KODIAK.lon);
+  });
+
+  test.each([
+    ['pan', false, 1],
+    ['pinch', true, 0.5],
+  ])('after a %s has isFollowing %s', (_gesture, expected, lonSpan) => {
+    beginGesture(camera);
+    setCameraRegion(camera, createRegion(EAST_OF_KODIAK, lonSpan));
+
+    expect(camera.state.isFollowing).toBe(expected);
+  });
+
+  test('zooms around the followed position', () => {
+    followPosition(camera, { ...KODIAK, lon: -152.35 });
+    zoomCamera(camera, 1);
+
+    expect(camera.state).toMatchObject({ isFollowing: true, region: { lon: -152.35 } });
+  });
+
+  test('stops following to show another position', () => {
+    showPosition(camera, EAST_OF_KODIAK);
+
+    expect(camera.state.isFollowing).toBe(false);
   });
 });

@@ -33,7 +33,7 @@ describe('watchUserLocation', () => {
     lifecycle.enterForeground();
     await flushPromises();
 
-    expect(state).toEqual({ permission: 'denied', position: null });
+    expect(state).toMatchObject({ permission: 'denied', position: null, isFixStale: true });
   });
 
   test('clears the position when fixes stop', async () => {
@@ -41,6 +41,24 @@ describe('watchUserLocation', () => {
     await jest.advanceTimersByTimeAsync(3 * MINUTE_MS);
 
     expect(state.position).toBeNull();
+  });
+
+  test('keeps the last fix, as a stale one, when fixes stop', async () => {
+    const { state } = await startWatching();
+    expect(state.isFixStale).toBe(false);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(state).toMatchObject({ fix: INITIAL_POSITION, isFixStale: true });
+  });
+
+  test('marks a fix as stale when the app resumes before its timer has run', async () => {
+    const { state, location, lifecycle, clock } = await startWatching();
+    location.setPosition(null);
+    clock.advanceTime(MINUTE_MS);
+    lifecycle.enterForeground();
+    await flushPromises();
+
+    expect(state.isFixStale).toBe(true);
   });
 
   test('clears a position that expired while the app was suspended', async () => {

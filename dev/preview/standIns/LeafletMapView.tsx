@@ -15,7 +15,7 @@ import { createLandLayer } from './landLayer';
 const MAP_COLORS = {
   day: { water: '#BBDDEE', land: '#F1EEE4', coast: '#8FA9B5' },
   dusk: { water: '#122433', land: '#28333C', coast: '#4B5E6C' },
-  night: { water: '#050000', land: '#220807', coast: '#5C1A14' },
+  night: { water: '#050000', land: '#40130D', coast: '#74251A' },
 };
 
 export const LeafletMapContext = createContext<Leaflet.Map | null>(null);
@@ -55,6 +55,7 @@ export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
   const reportLongPress = useEffectEvent((position: Position) => props.onLongPress?.(position));
   const reportRegion = useEffectEvent((region: MapRegion) => props.onRegionChange?.(region));
   const reportMove = useEffectEvent((region: MapRegion) => props.onCameraMove?.(region));
+  const reportGesture = useEffectEvent(() => props.onGesture?.());
   const createMap = useEffectEvent((container: HTMLElement) =>
     Leaflet.map(container, {
       attributionControl: false,
@@ -78,6 +79,7 @@ export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
       const visibleMap = (createdMap ??= createMap(container)
         .on('click', ({ latlng }) => reportPress(convertToPosition(latlng)))
         .on('contextmenu', ({ latlng }) => reportLongPress(convertToPosition(latlng)))
+        .on('drag', () => reportGesture())
         .on('move', ({ target }) => reportMove(getRegion(target)))
         .on('moveend', ({ target }) => reportRegion(getRegion(target))));
       visibleMap.invalidateSize();

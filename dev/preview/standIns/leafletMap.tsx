@@ -21,6 +21,7 @@ function Marker({
   position,
   anchor,
   zIndex = 0,
+  rotationDeg = 0,
   accessibilityLabel,
   onPress,
   children,
@@ -43,7 +44,7 @@ function Marker({
     return () => void marker.off('click');
   }, [marker, onPress]);
 
-  const transform = `translate(-50%, ${anchor === 'bottom' ? '-100%' : '-50%'})`;
+  const transform = `translate(-50%, ${anchor === 'bottom' ? '-100%' : '-50%'}) rotate(${rotationDeg}deg)`;
   return createPortal(
     <div
       role={isInteractive ? 'button' : 'img'}

@@ -28,6 +28,7 @@ import { createSharing } from './sharing';
 export function createDeviceServices(): DeviceServices {
   const clock = createClock();
   const logger = createLogger();
+  const lifecycle = createLifecycle();
 
   return {
     storage: AsyncStorage,
@@ -35,8 +36,8 @@ export function createDeviceServices(): DeviceServices {
     cacheFiles: createFileStore(Paths.cache),
     clock,
     ids: createIdGenerator(),
-    network: createNetwork(logger),
-    lifecycle: createLifecycle(),
+    network: createNetwork(lifecycle, logger),
+    lifecycle,
     logger,
     location: createLocationService(clock, logger),
     backgroundLocation: createBackgroundLocation(logger),

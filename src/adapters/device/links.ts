@@ -1,5 +1,5 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Links } from '@/services/system';
 
 export function createLinks(): Links {
@@ -8,5 +8,9 @@ export function createLinks(): Links {
       await openBrowserAsync(url);
     },
     openAppSettings: () => Linking.openSettings(),
+    openLocationSettings: () =>
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : Linking.openSettings(),
   };
 }

@@ -1,51 +1,57 @@
 import * as Location from 'expo-location';
-import { SECOND_MS } from '@domain/durations';
-import type { LocationFix, LocationService } from '@/services/location';
+import { HOUR_MS, SECOND_MS } from '@domain/durations';
+import { METERS_PER_NM } from '@domain/geo';
+import { correctWeekRollover, createLiveFixFilter } from '@domain/tracks/fixTimes';
+import { isAccurateFix, type LocationFix, type LocationService } from '@/services/location';
 import type { Clock, Logger, Unsubscribe } from '@/services/system';
 
-// Both platforms can start a subscription with a cached fix, or a coarse one from cell towers.
-const MAX_FIX_AGE_MS = 15 * SECOND_MS;
-const TARGET_ACCURACY_M = 100;
+const KNOTS_PER_METER_PER_SECOND = HOUR_MS / SECOND_MS / METERS_PER_NM;
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
-  timeInterval: 5 * SECOND_MS,
+  timeInterval: SECOND_MS,
   // With no distance filter, a missing fix means a lost signal and not a stationary boat.
   distanceInterval: 0,
+  // Android would ask for Google Location Accuracy, which GPS does not need, and fail if declined.
   mayShowUserSettingsDialog: false,
 };
 
-const SINGLE_FIX_OPTIONS: Location.LocationOptions = {
-  accuracy: Location.Accuracy.High,
-  timeInterval: SECOND_MS,
-  distanceInterval: 0,
-};
-
 export function convertLocationToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+  // A missing speed or course is -1 on iOS and 0 on Android.
+  const { speed, heading } = coords;
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     // iOS reports fractional milliseconds.
     timeMs: Math.round(timestamp),
     accuracyM: coords.accuracy ?? undefined,
+    speedKt: speed !== null && speed >= 0 ? speed * KNOTS_PER_METER_PER_SECOND : undefined,
+    courseDeg: heading !== null && heading > 0 ? heading : undefined,
   };
 }
 
 export function createLocationService(clock: Clock, logger: Logger): LocationService {
   function subscribeToFixes(
-    options: Location.LocationOptions,
     listener: (fix: LocationFix) => void,
     onStartFailure?: () => void,
   ): Unsubscribe {
     let isActive = true;
-    const pendingSubscription = Location.watchPositionAsync(options, (location) => {
-      const isRecent = clock.getTimeMs() - location.timestamp <= MAX_FIX_AGE_MS;
-      if (isActive && isRecent) listener(convertLocationToFix(location));
-    }).catch((error) => {
-      logger.logError('watchPositionAsync', error);
-      onStartFailure?.();
-      return null;
-    });
+    const isLiveFix = createLiveFixFilter();
+
+    function handleLocation(location: Location.LocationObject) {
+      const fix = convertLocationToFix(location);
+      const nowMs = clock.getTimeMs();
+      const timeMs = correctWeekRollover(fix.timeMs, nowMs);
+      if (isActive && isLiveFix(timeMs, nowMs)) listener({ ...fix, timeMs });
+    }
+
+    const pendingSubscription = Location.watchPositionAsync(WATCH_OPTIONS, handleLocation).catch(
+      (error) => {
+        logger.logError('watchPositionAsync', error);
+        onStartFailure?.();
+        return null;
+      },
+    );
 
     return () => {
       isActive = false;
@@ -58,11 +64,11 @@ export function createLocationService(clock: Clock, logger: Logger): LocationSer
     return new Promise((resolve) => {
       let latestFix: LocationFix | null = null;
       const timer = setTimeout(finishRequest, timeoutMs);
-      const unsubscribe = subscribeToFixes(SINGLE_FIX_OPTIONS, handleFix, finishRequest);
+      const unsubscribe = subscribeToFixes(handleFix, finishRequest);
 
       function handleFix(fix: LocationFix) {
         latestFix = fix;
-        if ((fix.accuracyM ?? 0) <= TARGET_ACCURACY_M) finishRequest();
+        if (isAccurateFix(fix)) finishRequest();
       }
 
       function finishRequest() {
@@ -76,7 +82,14 @@ export function createLocationService(clock: Clock, logger: Logger): LocationSer
   return {
     getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
     requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+    async getRestriction() {
+      // With the services off, iOS also reports the permission as denied.
+      if (!(await Location.hasServicesEnabledAsync())) return 'servicesDisabled';
+      const { granted, ios, android } = await Location.getForegroundPermissionsAsync();
+      if (!granted) return 'permissionDenied';
+      return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : null;
+    },
     getCurrentFix,
-    watchFixes: (listener) => subscribeToFixes(WATCH_OPTIONS, listener),
+    watchFixes: (listener) => subscribeToFixes(listener),
   };
 }

@@ -1,7 +1,7 @@
 import type { Tile } from '@domain/conditions/payloads';
 import { sampleTile, sampleVelocity } from '@domain/conditions/tileSampling';
 import { normalizeLon, RADIANS_PER_DEGREE, type Position } from '@domain/geo';
-import { convertLatToMercatorY, convertMercatorYToLat } from '@/map/mercator';
+import { convertLatToMercatorY, convertMercatorYToLat } from '@domain/mercator';
 import { getRegionBounds } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
 import { getScaleFraction } from './colorScale';

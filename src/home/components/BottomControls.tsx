@@ -17,7 +17,6 @@ type Props = { camera: MapCamera; layerView: LayerView | null };
 // Google's terms require its logo, at the bottom left of the map, to stay visible.
 const MAP_LOGO_HEIGHT = 32;
 
-const SHEET_GAP = 8;
 const QUICK_CATCH_BUTTON_SIZE = 64;
 
 export function BottomControls({ camera, layerView }: Props) {
@@ -26,7 +25,7 @@ export function BottomControls({ camera, layerView }: Props) {
   const pathname = usePathname();
   const isSheetOpen = pathname !== '/';
   const showsPanel = !isSheetOpen || pathname === '/layers';
-  const bottom = insets.bottom + (isSheetOpen ? SHEET_GAP : MAP_LOGO_HEIGHT);
+  const bottom = insets.bottom + MAP_LOGO_HEIGHT;
 
   return (
     <AboveSheet style={[styles.controls, { bottom }]}>

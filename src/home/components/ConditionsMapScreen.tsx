@@ -41,6 +41,7 @@ export function ConditionsMapScreen() {
       <ThemedMap
         camera={camera}
         accessibilityLabel="Conditions map"
+        isUnderSheets
         onPress={openDetail}
         onLongPress={dropPin}
       >

@@ -8,14 +8,19 @@ import { getSheetState } from '../sheetOffset';
 // A taller sheet dims the map, so the controls stay behind it.
 const MAX_HEIGHT_FRACTION = 0.5;
 
-/** Raises controls that rest on the bottom safe-area inset by the height of the open sheet. */
-export function AboveSheet({ style, ...viewProps }: ViewProps) {
+/** Returns the height that the open sheet covers above the bottom safe-area inset. */
+export function useSheetHeight(): number {
   const { heightFraction } = useSnapshot(getSheetState(useAppStore()));
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   const maxSheetHeight = height - insets.top - insets.bottom;
-  const offset = Math.min(heightFraction, MAX_HEIGHT_FRACTION) * maxSheetHeight;
+  return Math.min(heightFraction, MAX_HEIGHT_FRACTION) * maxSheetHeight;
+}
+
+/** Raises controls that rest on the bottom safe-area inset by the height of the open sheet. */
+export function AboveSheet({ style, ...viewProps }: ViewProps) {
+  const offset = useSheetHeight();
   const offsetStyle = useAnimatedStyle(
     () => ({ transform: [{ translateY: withTiming(-offset) }] }),
     [offset],

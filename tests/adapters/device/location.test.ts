@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { createFakeClock, createFakeLogger } from '@dev/fakes/fakeSystem';
+import { DAY_MS } from '@domain/durations';
 import { createBackgroundLocation } from '@/adapters/device/backgroundLocation';
 import { createLocationService } from '@/adapters/device/location';
 
@@ -8,6 +9,8 @@ jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   ActivityType: { OtherNavigation: 4 },
   watchPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
@@ -19,8 +22,8 @@ const TIMEOUT_MS = 10_000;
 const subscription = { remove: jest.fn() };
 const location = createLocationService(createFakeClock(NOW_MS), createFakeLogger());
 
-function buildLocation({ timestamp = NOW_MS, accuracy = 5 } = {}) {
-  return { coords: { latitude: 27.6, longitude: -82.8, accuracy }, timestamp };
+function buildLocation({ timestamp = NOW_MS, accuracy = 5, speed = -1, heading = -1 } = {}) {
+  return { coords: { latitude: 27.6, longitude: -82.8, accuracy, speed, heading }, timestamp };
 }
 
 async function requestFix(...reportedLocations) {
@@ -48,8 +51,39 @@ describe('getCurrentFix', () => {
     expect(await requestFix(buildLocation({ accuracy: 2000 }))).toMatchObject({ accuracyM: 2000 });
   });
 
-  test('ignores a cached fix', async () => {
-    expect(await requestFix(buildLocation({ timestamp: NOW_MS - 60_000 }))).toBeNull();
+  test('ignores cached fixes', async () => {
+    const locations = [60_000, 59_000].map((ageMs) => buildLocation({ timestamp: NOW_MS - ageMs }));
+
+    expect(await requestFix(...locations)).toBeNull();
+  });
+
+  test('corrects a fix that is dated 1,024 weeks early', async () => {
+    const fix = await requestFix(buildLocation({ timestamp: NOW_MS - 7168 * DAY_MS }));
+
+    expect(fix.timeMs).toBe(NOW_MS);
+  });
+
+  test('accepts the third fix on a phone whose clock is a day ahead', async () => {
+    const timesMs = [0, 1000, 2000].map((delayMs) => NOW_MS - DAY_MS + delayMs);
+    const fix = await requestFix(...timesMs.map((timestamp) => buildLocation({ timestamp })));
+
+    expect(fix.timeMs).toBe(timesMs[2]);
+  });
+
+  test('gives the speed in knots and the course', async () => {
+    const fix = await requestFix(buildLocation({ speed: 10, heading: 218 }));
+
+    expect(fix).toMatchObject({ speedKt: expect.closeTo(19.44), courseDeg: 218 });
+  });
+
+  test('succeeds for an Android user who declines Google Location Accuracy', async () => {
+    Location.watchPositionAsync.mockImplementation(async (options, reportLocation) => {
+      if (options.mayShowUserSettingsDialog ?? true) throw new Error('Settings unsatisfied');
+      setTimeout(() => reportLocation(buildLocation()), 1000);
+      return subscription;
+    });
+
+    expect(await requestFix()).toMatchObject({ lat: 27.6 });
   });
 
   test('stops the receiver at the timeout', async () => {
@@ -63,6 +97,19 @@ describe('getCurrentFix', () => {
 
     expect(await location.getCurrentFix(TIMEOUT_MS)).toBeNull();
   });
+});
+
+test.each([
+  ['servicesDisabled', false, { granted: false }],
+  ['permissionDenied', true, { granted: false }],
+  ['approximate', true, { granted: true, ios: { accuracy: 'reduced' } }],
+  ['approximate', true, { granted: true, android: { accuracy: 'coarse' } }],
+  [null, true, { granted: true, android: { accuracy: 'fine' } }],
+])('the restriction is %s with services %s and %j', async (expected, isEnabled, permission) => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(isEnabled);
+  Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
+
+  expect(await location.getRestriction()).toBe(expected);
 });
 
 test('watchFixes removes a subscription that starts after unsubscribing', async () => {

@@ -1,27 +1,38 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { createFakeLogger } from '@dev/fakes/fakeSystem';
+import { createFakeLifecycle, createFakeLogger } from '@dev/fakes/fakeSystem';
 import { createNetwork } from '@/adapters/device/network';
 
 jest.mock('expo-network', () => ({
+  NetworkStateType: { UNKNOWN: 'UNKNOWN' },
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),
 }));
 
-const emitState = (isConnected) => addNetworkStateListener.mock.lastCall[0]({ isConnected });
+const CONNECTED = { isConnected: true, type: 'CELLULAR' };
+const DISCONNECTED = { isConnected: false, type: 'NONE' };
 
-beforeEach(() => getNetworkStateAsync.mockResolvedValue({ isConnected: false }));
+const emitState = (state) => addNetworkStateListener.mock.lastCall[0](state);
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
-test('reads the initial state', async () => {
-  const network = createNetwork(createFakeLogger());
+let lifecycle;
+let network;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  getNetworkStateAsync.mockResolvedValue(DISCONNECTED);
+  lifecycle = createFakeLifecycle();
+  network = createNetwork(lifecycle, createFakeLogger());
   await flushPromises();
+});
+afterEach(() => jest.useRealTimers());
 
+test('reads the initial state', () => {
   expect(network.isOnline()).toBe(false);
 });
 
-test('prefers an event to a slower initial reading', async () => {
-  const network = createNetwork(createFakeLogger());
-  emitState(true);
+test('prefers an event to a slower reading', async () => {
+  lifecycle.enterForeground();
+  emitState(CONNECTED);
   await flushPromises();
 
   expect(network.isOnline()).toBe(true);
@@ -29,8 +40,32 @@ test('prefers an event to a slower initial reading', async () => {
 
 test('reports only changes', () => {
   const listener = jest.fn();
-  createNetwork(createFakeLogger()).subscribe(listener);
-  [true, false, false, true].forEach(emitState);
+  network.subscribe(listener);
+  [DISCONNECTED, CONNECTED, CONNECTED, DISCONNECTED].forEach(emitState);
 
-  expect(listener.mock.calls).toEqual([[false], [true]]);
+  expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
+test('counts an unlisted transport as a connection', () => {
+  emitState({ isConnected: false, type: 'UNKNOWN' });
+
+  expect(network.isOnline()).toBe(true);
+});
+
+describe('a connection whose event was lost', () => {
+  beforeEach(() => getNetworkStateAsync.mockResolvedValue(CONNECTED));
+
+  test('is found on foreground', async () => {
+    lifecycle.enterForeground();
+    await flushPromises();
+
+    expect(network.isOnline()).toBe(true);
+  });
+
+  test('is found within 15 seconds, which ends the polling', async () => {
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(network.isOnline()).toBe(true);
+    expect(jest.getTimerCount()).toBe(0);
+  });
 });

@@ -11,6 +11,7 @@ import { GoogleMapView } from '@/adapters/device/map/GoogleMapView';
 import { GoogleMarker } from '@/adapters/device/map/GoogleMarker';
 import { GooglePolyline } from '@/adapters/device/map/GooglePolyline';
 import { NativeSignInButton } from '@/adapters/device/NativeSignInButton';
+import { createRegion, getViewCenter } from '@/map/regions';
 
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual('react');
@@ -54,6 +55,7 @@ jest.mock('expo-apple-authentication', () => ({
 }));
 
 jest.mock('expo-network', () => ({
+  NetworkStateType: {},
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: async () => ({}),
 }));
@@ -69,8 +71,50 @@ describe('map view', () => {
     render(
       <GoogleMapView accessibilityLabel="Map" initialRegion={REGION} themeMode="day" {...props} />,
     );
-    return screen.root.props;
+    fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
+    return screen.getByLabelText('Map').props;
   }
+
+  test('raises the logo without moving the center of the padded area', () => {
+    expect(renderMap({ bottomInset: 420 }).mapPadding).toMatchObject({ top: 420, bottom: 420 });
+  });
+
+  test.each([928, 88])('reports the frame’s region when %i points are unpadded', (height) => {
+    const onRegionChange = jest.fn();
+    // At 0.001° per point. The native view's center is 64 points above the frame's.
+    renderMap({ onRegionChange }).onRegionChangeComplete({
+      latitude: 0.064,
+      longitude: -83,
+      latitudeDelta: height / 1000,
+      longitudeDelta: 0.4,
+    });
+
+    expect(onRegionChange).toHaveBeenCalledWith({
+      lat: expect.closeTo(0, 4),
+      lon: -83,
+      latSpan: expect.closeTo(0.8, 4),
+      lonSpan: 0.4,
+    });
+  });
+
+  test('centers the frame, and so a crosshair, on the requested position', () => {
+    const onRegionChange = jest.fn();
+    const map = renderMap({ initialRegion: createRegion(POSITION, 5), onRegionChange });
+    map.onRegionChangeComplete(map.initialRegion);
+
+    expect(getViewCenter(onRegionChange.mock.lastCall[0]).lat).toBeCloseTo(POSITION.lat, 8);
+  });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('when isGesture is %s, reports %i gestures', (isGesture, expectedCount) => {
+    const onGesture = jest.fn();
+    const map = renderMap({ onGesture });
+    map.onRegionChange(map.initialRegion, { isGesture });
+
+    expect(onGesture).toHaveBeenCalledTimes(expectedCount);
+  });
 
   test('uses Google with rotation and tilt off', () => {
     expect(renderMap()).toMatchObject({
@@ -113,22 +157,18 @@ describe('map view', () => {
       ...longitudes,
     });
 
-    expect(onRegionChange).toHaveBeenCalledWith({ lat: 52, lon: -179, latSpan: 5, lonSpan: 4 });
+    expect(onRegionChange.mock.lastCall[0]).toMatchObject({ lon: -179, lonSpan: 4 });
   });
 
   test('delays a camera command until the map is ready', () => {
     const animateToRegion = jest.spyOn(NativeMapView.prototype, 'animateToRegion');
     const ref = createRef();
-    const { onMapReady } = renderMap({ ref });
+    const { onMapReady, initialRegion } = renderMap({ ref });
 
     ref.current.animateToRegion(REGION);
     expect(animateToRegion).not.toHaveBeenCalled();
     onMapReady();
-    expect(animateToRegion.mock.lastCall[0]).toEqual({
-      ...COORDINATE,
-      latitudeDelta: 2,
-      longitudeDelta: 1,
-    });
+    expect(animateToRegion.mock.lastCall[0]).toEqual(initialRegion);
   });
 });
 

@@ -1,8 +1,14 @@
-import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import NativeMapView, { type LatLng, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import type { MapRegion, MapViewProps } from '@/services/mapView';
-import { convertFromLatLng, convertFromNativeRegion, convertToNativeRegion } from './conversions';
+import {
+  convertFromLatLng,
+  convertFromNativeRegion,
+  convertToNativeRegion,
+  TOP_OVERFLOW,
+  type FrameSize,
+} from './conversions';
 import { createMapStyle, MAP_PALETTES } from './mapStyles';
 
 const ANIMATION_DURATION_MS = 350;
@@ -14,24 +20,36 @@ const MAX_ZOOM = 20;
 
 type PressEvent = { nativeEvent: { coordinate: LatLng; action?: string } };
 
-function reportRegion(region: Region, listener?: (region: MapRegion) => void) {
-  // A map that has no layout yet reports an empty region.
-  if (region.latitudeDelta > 0) listener?.(convertFromNativeRegion(region));
+export function GoogleMapView(props: MapViewProps) {
+  const [frame, setFrame] = useState<FrameSize>();
+
+  function measureFrame({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.width > 0 && layout.height > 0) setFrame(layout);
+  }
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.frame]} onLayout={measureFrame}>
+      {frame && <MeasuredMapView {...props} frame={frame} />}
+    </View>
+  );
 }
 
-export function GoogleMapView({
+function MeasuredMapView({
+  frame,
   ref,
   accessibilityLabel,
   initialRegion,
   themeMode,
   showsUserLocation = false,
   isStatic = false,
+  bottomInset = 0,
   onPress,
   onLongPress,
   onRegionChange,
   onCameraMove,
+  onGesture,
   children,
-}: MapViewProps) {
+}: MapViewProps & { frame: FrameSize }) {
   const nativeMap = useRef<NativeMapView>(null);
   const isReady = useRef(false);
   const pendingRegion = useRef<MapRegion | null>(null);
@@ -39,7 +57,10 @@ export function GoogleMapView({
   // The native map discards camera commands until it is ready.
   function animateToRegion(region: MapRegion) {
     if (isReady.current) {
-      nativeMap.current?.animateToRegion(convertToNativeRegion(region), ANIMATION_DURATION_MS);
+      nativeMap.current?.animateToRegion(
+        convertToNativeRegion(region, frame),
+        ANIMATION_DURATION_MS,
+      );
     } else {
       pendingRegion.current = region;
     }
@@ -58,13 +79,24 @@ export function GoogleMapView({
     if (nativeEvent.action !== 'marker-press') onPress?.(convertFromLatLng(nativeEvent.coordinate));
   }
 
+  function reportRegion(region: Region, listener?: (region: MapRegion) => void) {
+    // A map that has no layout yet reports an empty region.
+    if (region.latitudeDelta > 0) listener?.(convertFromNativeRegion(region, frame));
+  }
+
+  function handleCameraMove(region: Region, { isGesture }: { isGesture?: boolean }) {
+    if (isGesture) onGesture?.();
+    reportRegion(region, onCameraMove);
+  }
+
   return (
     <NativeMapView
       ref={nativeMap}
       provider={PROVIDER_GOOGLE}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.map]}
       accessibilityLabel={accessibilityLabel}
-      initialRegion={convertToNativeRegion(initialRegion)}
+      initialRegion={convertToNativeRegion(initialRegion, frame)}
+      mapPadding={{ top: bottomInset, bottom: bottomInset, left: 0, right: 0 }}
       customMapStyle={createMapStyle(MAP_PALETTES[themeMode])}
       loadingBackgroundColor={MAP_PALETTES[themeMode].water}
       userInterfaceStyle={themeMode === 'day' ? 'light' : 'dark'}
@@ -86,10 +118,15 @@ export function GoogleMapView({
       onPress={handlePress}
       onPoiClick={handlePress}
       onLongPress={({ nativeEvent }) => onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
-      onRegionChange={(region) => reportRegion(region, onCameraMove)}
+      onRegionChange={handleCameraMove}
       onRegionChangeComplete={(region) => reportRegion(region, onRegionChange)}
     >
       {children}
     </NativeMapView>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  map: { top: -TOP_OVERFLOW },
+});

@@ -15,7 +15,7 @@ export function GoogleMarker(props: MapMarkerProps) {
 
 /** A marker that tracks its view is rasterized on every frame, so tracking ends after mounting. */
 function BitmapMarker(props: MapMarkerProps) {
-  const { position, accessibilityLabel, anchor = 'center', zIndex, onPress, children } = props;
+  const { position, anchor = 'center', zIndex, rotationDeg, onPress, children } = props;
   const [isTrackingView, setIsTrackingView] = useState(true);
 
   useEffect(() => {
@@ -28,7 +28,7 @@ function BitmapMarker(props: MapMarkerProps) {
       coordinate={convertToLatLng(position)}
       anchor={ANCHOR_POINTS[anchor]}
       zIndex={zIndex}
-      accessibilityLabel={accessibilityLabel}
+      rotation={rotationDeg}
       tracksViewChanges={isTrackingView}
       tappable={onPress !== undefined}
       stopPropagation

@@ -22,10 +22,10 @@ export const MAP_PALETTES: Record<MapViewProps['themeMode'], MapPalette> = {
   },
   night: {
     water: '#050000',
-    land: '#240907',
-    road: '#38100C',
-    border: '#571A13',
-    label: '#EE5D4B',
+    land: '#40130D',
+    road: '#521A12',
+    border: '#74251A',
+    label: '#FF7A66',
     waterLabel: '#EE5D4B',
   },
 };

@@ -1,7 +1,7 @@
 import { TILE_SIZES_DEG } from '@domain/conditions/keys';
 import type { Bounds } from '@domain/geo';
 import { clampNumber, floorToMultiple } from '@domain/numbers';
-import { convertLatToMercatorY, convertMercatorYToLat } from '@/map/mercator';
+import { convertLatToMercatorY, convertMercatorYToLat } from '@domain/mercator';
 import type { MapRegion } from '@/services/mapView';
 import { getLoadedBounds, selectTileLevel } from '../viewTiles';
 
