@@ -4,7 +4,7 @@ import type { Catch } from '@domain/records/collections';
 import { getLocalDate } from '@domain/time/localDates';
 import type { AppStore } from '@/store/appStore';
 import { getRecords, saveRecord } from '@/store/records';
-import { POINT_INTERVAL_MS } from '@/trips/recording/recordingState';
+import { POINT_INTERVAL_MS } from '@domain/tracks/fixTimes';
 import { measureTrack, saveTrack } from '@/trips/trackRecords';
 import { seedRecords as seedCatches } from './catches';
 

@@ -51,3 +51,13 @@ export function summarizeLiveTrack(points: readonly TimedPosition[]): TrackSumma
     distanceNm: sumDistancesNm(summaries),
   };
 }
+
+/** A trip lasts at least as long as its track, also if the clock was set back since `startAt`. */
+export function calculateTripDurationMs(
+  startAt: number,
+  points: readonly TimedPosition[],
+  nowMs: number,
+): number {
+  const trackDurationMs = (points.at(-1)?.timeMs ?? 0) - (points[0]?.timeMs ?? 0);
+  return Math.max(0, nowMs - startAt, trackDurationMs);
+}

@@ -9,6 +9,8 @@ import type { RecordingFailure } from '../recording/recordingState';
 const FAILURE_MESSAGES: Record<RecordingFailure, string> = {
   permissionDenied:
     'Recording is paused because location access is off. Your track so far is saved.',
+  servicesDisabled: 'Recording is paused because Location is off on this phone.',
+  approximate: 'Recording is paused because Precise Location is off for Saltmark.',
   locationUnavailable: 'Recording is paused. Check that location is turned on for this phone.',
   storageFull: 'This phone’s storage is full. Free up some space to save the rest of your track.',
 };

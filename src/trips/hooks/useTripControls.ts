@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { z } from 'zod';
 import type { Boat, Trip } from '@domain/records/collections';
-import { explainFixFailure } from '@/map/explainFixFailure';
+import { explainRestriction } from '@/map/explainFixFailure';
 import { requestLocationPermission } from '@/map/userLocation';
 import type { AppStore } from '@/store/appStore';
+import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
 import { confirmAction } from '@/ui/confirmations';
 import { useAction } from '@/ui/hooks/useAction';
@@ -10,11 +13,30 @@ import { useHaptics } from '@/ui/hooks/useHaptics';
 import { endTrip, startTrip } from '../recording/recordingActions';
 import { isRecordedByDevice } from '../recording/recordingState';
 
-/** Resolves to true if location is allowed. Otherwise it explains why a trip needs it. */
+const hasRequestedNotificationsState = defineLocalState({
+  name: 'hasRequestedRecordingNotifications',
+  scope: 'device',
+  schema: z.boolean(),
+  defaultValue: false,
+});
+
+/** Without this permission, Android 13 and later record a trip but hide its notification. */
+async function requestNotificationPermissionOnce(store: AppStore): Promise<void> {
+  if (Platform.OS !== 'android' || getLocalState(store, hasRequestedNotificationsState)) return;
+  try {
+    await store.services.notifications.requestPermission();
+    await setLocalState(store, hasRequestedNotificationsState, true);
+  } catch (error) {
+    store.services.logger.logError('Request the notification permission', error);
+  }
+}
+
+/** Resolves to true if the phone's settings allow GPS fixes. Otherwise it offers to open them. */
 export async function requestRecordingPermission(store: AppStore): Promise<boolean> {
-  const isGranted = await requestLocationPermission(store);
-  if (!isGranted) await explainFixFailure(store, 'denied', 'record a trip');
-  return isGranted;
+  await requestLocationPermission(store);
+  const restriction = await store.services.location.getRestriction();
+  if (restriction) await explainRestriction(store, restriction, 'record a trip');
+  return restriction === null;
 }
 
 export function useStartTrip() {
@@ -22,6 +44,7 @@ export function useStartTrip() {
   const playHaptic = useHaptics();
   return useAction('Couldn’t start the trip', async (boat: Boat) => {
     if (!(await requestRecordingPermission(store))) return;
+    await requestNotificationPermissionOnce(store);
     await startTrip(store, boat);
     playHaptic('success');
   });

@@ -1,29 +1,42 @@
+import { POINT_INTERVAL_MS } from '@domain/tracks/fixTimes';
 import type { AppStore } from '@/store/appStore';
 import { StorageError } from '@/store/errors';
 import { getRecord, isRecordDeleted } from '@/store/records';
 import { saveTrack } from '../trackRecords';
-import { appendPoints } from './appendPoints';
 import {
+  appendPoints,
   findRecordedTrip,
   getRecordingState,
   loadLiveTrack,
-  POINT_INTERVAL_MS,
   type RecordingFailure,
 } from './recordingState';
-import { listTripsWithChunks, readChunks, removeChunks, type TripReference } from './trackChunks';
+import {
+  listTripsWithChunks,
+  readChunks,
+  removeChunks,
+  writeActiveTrip,
+  type TripReference,
+} from './trackChunks';
 
 /** Resolves to null once location updates are running. */
 export async function startLocationUpdates({
   services,
 }: AppStore): Promise<RecordingFailure | null> {
   try {
-    if ((await services.location.getPermission()) !== 'granted') return 'permissionDenied';
+    // Under a restriction the updates would start, and deliver no usable fix.
+    const restriction = await services.location.getRestriction();
+    if (restriction) return restriction;
     await services.backgroundLocation.startUpdates(POINT_INTERVAL_MS);
     return null;
   } catch (error) {
     services.logger.logError('Start location updates', error);
     return 'locationUnavailable';
   }
+}
+
+export async function stopRecording(store: AppStore): Promise<void> {
+  await store.services.backgroundLocation.stopUpdates();
+  await writeActiveTrip(store, null);
 }
 
 async function moveChunksToTrack(store: AppStore, trip: TripReference): Promise<void> {
@@ -47,8 +60,9 @@ async function processInactiveChunks(store: AppStore): Promise<void> {
 /** Retries the write of the points that did not fit in the storage. Resolves to what still fails. */
 async function storePendingPoints(store: AppStore): Promise<RecordingFailure | null> {
   const state = getRecordingState(store);
-  const trip = state.liveTrack?.openChunk && getRecord(store, 'trips', state.liveTrack.tripId);
-  if (!trip || !state.failure) return null;
+  if (!state.failure || !state.liveTrack?.openChunk.points.length) return null;
+  const trip = getRecord(store, 'trips', state.liveTrack.tripId);
+  if (!trip) return null;
   await appendPoints(store, trip, []);
   return state.failure;
 }
@@ -58,7 +72,7 @@ async function storePendingPoints(store: AppStore): Promise<RecordingFailure | n
  * so it also completes whatever a killed process left. Must run inside the recording queue.
  */
 export async function reconcileRecording(store: AppStore): Promise<void> {
-  const { backgroundLocation, logger } = store.services;
+  const { logger } = store.services;
   const state = getRecordingState(store);
   try {
     const storageFailure = await storePendingPoints(store);
@@ -66,10 +80,11 @@ export async function reconcileRecording(store: AppStore): Promise<void> {
     if (trip) {
       state.failure = (await startLocationUpdates(store)) ?? storageFailure;
       await loadLiveTrack(store, trip);
+      await writeActiveTrip(store, trip);
     } else {
       state.failure = null;
       state.liveTrack = null;
-      await backgroundLocation.stopUpdates();
+      await stopRecording(store);
     }
     if (store.session.status === 'signedIn') await processInactiveChunks(store);
   } catch (error) {

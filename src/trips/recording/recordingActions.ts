@@ -3,14 +3,16 @@ import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import type { TimedPosition } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import type { Boat, Trip } from '@domain/records/collections';
+import { calculateTripDurationMs } from '@domain/tracks/liveTrack';
 import { removeOutliers } from '@domain/tracks/trackOutliers';
+import { isAccurateFix } from '@/services/location';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
 import { getDeviceId } from '@/store/session';
 import { measureTrack } from '../trackRecords';
-import { appendPoints, isUsableFix } from './appendPoints';
 import { reconcileRecording, startLocationUpdates } from './reconcileRecording';
 import {
+  appendPoints,
   enqueueRecordingTask,
   findRecordedTrip,
   isRecordedByDevice,
@@ -70,14 +72,11 @@ function summarizeTrack(points: readonly TimedPosition[], endPosition: TimedPosi
   return { distanceNm: measureTrack(points), endLat: endPosition?.lat, endLon: endPosition?.lon };
 }
 
-async function requestEndFix(
-  { services }: AppStore,
-  trip: Trip,
-): Promise<TimedPosition | undefined> {
+async function requestEndFix({ services }: AppStore): Promise<TimedPosition | undefined> {
   try {
-    if ((await services.location.getPermission()) !== 'granted') return undefined;
+    if (await services.location.getRestriction()) return undefined;
     const fix = await services.location.getCurrentFix(END_FIX_TIMEOUT_MS);
-    return fix && isUsableFix(fix, trip) ? fix : undefined;
+    return fix && isAccurateFix(fix) ? fix : undefined;
   } catch (error) {
     services.logger.logError('Request the final fix of a trip', error);
     return undefined;
@@ -85,12 +84,18 @@ async function requestEndFix(
 }
 
 async function finishTrack(store: AppStore, trip: Trip) {
-  const endFix = await requestEndFix(store, trip);
+  const endFix = await requestEndFix(store);
   if (endFix) await appendPoints(store, trip, [endFix]);
   const { points, openChunk } = await loadLiveTrack(store, trip);
   // Rejects if the storage is full, so that the trip cannot end with points only in memory.
-  if (openChunk) await writeChunk(store, trip, openChunk);
-  return summarizeTrack(points, endFix ?? findEndPoint(points, store.services.clock.getTimeMs()));
+  if (openChunk.points.length > 0) await writeChunk(store, trip, openChunk);
+  const endAt = store.services.clock.getTimeMs();
+  return {
+    ...summarizeTrack(points, endFix ?? findEndPoint(points, endAt)),
+    // Differs from `trip.startAt` only if the clock was set back during the trip.
+    startAt: endAt - calculateTripDurationMs(trip.startAt, points, endAt),
+    endAt,
+  };
 }
 
 /**
@@ -101,9 +106,10 @@ export function endTrip(store: AppStore, tripId: string): Promise<void> {
   return changeRecording(store, async () => {
     const trip = getRecord(store, 'trips', tripId);
     if (trip?.state !== 'active') return;
-    const trackSummary = isRecordedByDevice(store, trip) ? await finishTrack(store, trip) : {};
-    const endAt = Math.max(store.services.clock.getTimeMs(), trip.startAt);
-    await updateRecord(store, 'trips', tripId, { ...trackSummary, state: 'ended', endAt });
+    const patch = isRecordedByDevice(store, trip)
+      ? await finishTrack(store, trip)
+      : { endAt: Math.max(store.services.clock.getTimeMs(), trip.startAt) };
+    await updateRecord(store, 'trips', tripId, { ...patch, state: 'ended' });
   });
 }
 

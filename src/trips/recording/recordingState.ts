@@ -1,23 +1,30 @@
 import pLimit from 'p-limit';
 import { proxy, ref } from 'valtio';
-import { SECOND_MS } from '@domain/durations';
 import type { TimedPosition } from '@domain/geo';
 import type { Trip } from '@domain/records/collections';
+import { alignTrackTimes } from '@domain/tracks/fixTimes';
+import type { LocationRestriction } from '@/services/location';
 import type { AppStore } from '@/store/appStore';
 import { getRecords } from '@/store/records';
 import { getDeviceId } from '@/store/session';
 import { defineDeviceState, defineSessionState } from '@/store/sessionScope';
-import { readChunks, type TrackChunk, type TripReference } from './trackChunks';
+import {
+  getOpenChunk,
+  readStoredTrack,
+  writeChunk,
+  type TrackChunk,
+  type TripReference,
+} from './trackChunks';
 
-export const POINT_INTERVAL_MS = 30 * SECOND_MS;
-
-export type RecordingFailure = 'permissionDenied' | 'locationUnavailable' | 'storageFull';
+export type RecordingFailure = LocationRestriction | 'locationUnavailable' | 'storageFull';
 
 type LiveTrack = {
   tripId: string;
   points: readonly TimedPosition[];
   /** The chunk that receives the next points. It has every point that is not yet stored. */
-  openChunk?: TrackChunk;
+  openChunk: TrackChunk;
+  /** The phone's time at the arrival of the last point, which can differ from that point's. */
+  updatedAt?: number;
 };
 
 type RecordingState = {
@@ -52,10 +59,40 @@ export function findRecordedTrip(store: AppStore): Trip | undefined {
 }
 
 /** Reads the chunks of `trip` on first use. Must run inside the recording queue. */
-export async function loadLiveTrack(store: AppStore, trip: Trip): Promise<LiveTrack> {
+export async function loadLiveTrack(store: AppStore, trip: TripReference): Promise<LiveTrack> {
   const state = getRecordingState(store);
   if (state.liveTrack?.tripId !== trip.id) {
-    state.liveTrack = ref({ tripId: trip.id, points: await readChunks(store, trip) });
+    state.liveTrack = ref({ tripId: trip.id, ...(await readStoredTrack(store, trip)) });
   }
   return state.liveTrack;
+}
+
+/**
+ * Rewrites only the open chunk. If that fails, the points stay in it for the next write. Must run
+ * inside the recording queue.
+ */
+export async function appendPoints(
+  store: AppStore,
+  trip: TripReference,
+  newPoints: TimedPosition[],
+): Promise<void> {
+  const { clock, logger } = store.services;
+  const state = getRecordingState(store);
+  const liveTrack = await loadLiveTrack(store, trip);
+  let openChunk = { ...liveTrack.openChunk, points: liveTrack.openChunk.points.concat(newPoints) };
+
+  try {
+    await writeChunk(store, trip, openChunk);
+    openChunk = getOpenChunk(openChunk);
+    state.failure = null;
+  } catch (error) {
+    logger.logError('Store track points', error);
+    state.failure = 'storageFull';
+  }
+  state.liveTrack = ref({
+    tripId: trip.id,
+    points: alignTrackTimes(liveTrack.points.concat(newPoints)),
+    openChunk,
+    updatedAt: clock.getTimeMs(),
+  });
 }

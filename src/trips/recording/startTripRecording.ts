@@ -1,11 +1,13 @@
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
-import { subscribeToEvent } from '@/store/events';
+import { combineSubscriptions, startTask } from '@/store/backgroundTask';
 import { subscribeToRecords } from '@/store/records';
-import { addSignOutHandler } from '@/store/session';
-import { reconcileRecording } from './reconcileRecording';
-import { endTrip } from './recordingActions';
-import { enqueueRecordingTask, findRecordedTrip, getRecordingState } from './recordingState';
+import { addSignOutHandler, addSignOutWarning } from '@/store/session';
+import { stopRecording } from './reconcileRecording';
+import { endTrip, resumeRecording } from './recordingActions';
+import { findRecordedTrip, getRecordingState } from './recordingState';
+
+const SIGN_OUT_WARNING = 'A trip is being recorded. Signing out ends it and saves its track.';
 
 /** Ends the trip, so that a sign-in days later does not resume it from wherever the phone is. */
 async function stopForSignOut(store: AppStore): Promise<void> {
@@ -13,29 +15,28 @@ async function stopForSignOut(store: AppStore): Promise<void> {
   try {
     if (trip) await endTrip(store, trip.id);
   } finally {
-    getRecordingState(store).deletedTrips = [];
-    await store.services.backgroundLocation.stopUpdates();
+    await stopRecording(store);
   }
 }
 
-async function reconcileAfterTripChange(store: AppStore): Promise<void> {
-  const { liveTrack, deletedTrips } = getRecordingState(store);
-  const hasRecordingChanged = findRecordedTrip(store)?.id !== liveTrack?.tripId;
-  if (hasRecordingChanged || deletedTrips.length > 0) await reconcileRecording(store);
+function subscribeToRecordedTrip(store: AppStore, listener: () => void): Unsubscribe {
+  return subscribeToRecords(store, 'trips', () => {
+    const { liveTrack, deletedTrips } = getRecordingState(store);
+    if (findRecordedTrip(store)?.id !== liveTrack?.tripId || deletedTrips.length > 0) listener();
+  });
 }
 
 /** Resumes this device's active trip, and stops recording when any device ends or deletes it. */
 export function startTripRecording(store: AppStore): Unsubscribe {
-  const requestReconciliation = () =>
-    void enqueueRecordingTask(store, () => reconcileRecording(store));
-  const subscriptions = [
-    subscribeToRecords(store, 'trips', () =>
-      enqueueRecordingTask(store, () => reconcileAfterTripChange(store)),
-    ),
-    // The user may have changed the location permission in the system settings.
-    subscribeToEvent(store, 'foreground', requestReconciliation),
+  const { stopTask } = startTask(store, {
+    operation: 'Resume the trip recording',
+    // In the background, the user may have changed the location settings.
+    triggers: ['foreground', (listener) => subscribeToRecordedTrip(store, listener)],
+    runTask: () => resumeRecording(store),
+  });
+  return combineSubscriptions([
+    stopTask,
+    addSignOutWarning(store, () => findRecordedTrip(store) && SIGN_OUT_WARNING),
     addSignOutHandler(store, () => stopForSignOut(store)),
-  ];
-  requestReconciliation();
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import type { TimedPosition } from '@domain/geo';
+import { alignTrackTimes } from '@domain/tracks/fixTimes';
 import { decodeTrack, encodeTrack } from '@domain/tracks/trackCodec';
 import { sortTrackPoints } from '@domain/tracks/trackOutliers';
 import type { AppStore } from '@/store/appStore';
@@ -7,42 +9,108 @@ import { readPrefixedValues } from '@/store/readPrefixedValues';
 import { getUserId } from '@/store/session';
 import { getUserStorageKey } from '@/store/storageKeys';
 
-/** Chunk keys include `boatId`, because the tombstone of a deleted trip does not. */
-export type TripReference = { id: string; boatId: string };
+// A full chunk exceeds 1,024 characters. iOS rewrites every shorter value at each write.
+const CHUNK_POINT_COUNT = 180;
 
-function getRootPrefix(store: AppStore): string {
-  return getUserStorageKey(getUserId(store), 'trackChunks/');
+const ACTIVE_TRIP_KEY = 'device/activeTrip';
+
+/**
+ * Chunk keys include `boatId`, because the tombstone of a deleted trip does not. `uid` defaults to
+ * that of the signed-in user.
+ */
+export type TripReference = { id: string; boatId: string; uid?: string };
+
+/** `points` are in order of arrival, with the times that their fixes had. */
+export type TrackChunk = { index: number; points: TimedPosition[] };
+
+const activeTripSchema = z.object({
+  uid: z.string(),
+  id: z.string(),
+  boatId: z.string(),
+  startAt: z.number(),
+});
+
+/** What the location task needs of the trip that it records. */
+export type ActiveTrip = TripReference & { startAt: number };
+
+/** Reads one key, and needs no session. */
+export async function readActiveTrip({ services }: AppStore): Promise<ActiveTrip | undefined> {
+  try {
+    const text = await services.storage.getItem(ACTIVE_TRIP_KEY);
+    return text === null ? undefined : activeTripSchema.parse(JSON.parse(text));
+  } catch (error) {
+    services.logger.logError(`Read ${ACTIVE_TRIP_KEY}`, error);
+    return undefined;
+  }
 }
 
-function getTripPrefix(store: AppStore, { boatId, id }: TripReference): string {
-  return `${getRootPrefix(store)}${boatId}/${id}/`;
+export async function writeActiveTrip(store: AppStore, trip: ActiveTrip | null): Promise<void> {
+  const { storage } = store.services;
+  const text = trip && JSON.stringify(activeTripSchema.parse({ ...trip, uid: getUserId(store) }));
+  if (text === (await storage.getItem(ACTIVE_TRIP_KEY))) return;
+  const write = text ? storage.setItem(ACTIVE_TRIP_KEY, text) : storage.removeItem(ACTIVE_TRIP_KEY);
+  await write.catch(throwStorageError);
+}
+
+function getRootPrefix(uid: string): string {
+  return getUserStorageKey(uid, 'trackChunks/');
+}
+
+function getTripPrefix(store: AppStore, { uid, boatId, id }: TripReference): string {
+  return `${getRootPrefix(uid ?? getUserId(store))}${boatId}/${id}/`;
 }
 
 async function listKeys({ services }: AppStore, prefix: string): Promise<string[]> {
   return (await services.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-export type TrackChunk = { id: string; points: TimedPosition[] };
+/** Returns the chunk that receives the points after those of `storedChunk`. */
+export function getOpenChunk(storedChunk: TrackChunk): TrackChunk {
+  const isFull = storedChunk.points.length >= CHUNK_POINT_COUNT;
+  return isFull ? { index: storedChunk.index + 1, points: [] } : storedChunk;
+}
 
 export function writeChunk(store: AppStore, trip: TripReference, chunk: TrackChunk): Promise<void> {
-  const key = getTripPrefix(store, trip) + chunk.id;
+  const key = getTripPrefix(store, trip) + chunk.index;
   return store.services.storage.setItem(key, encodeTrack(chunk.points)).catch(throwStorageError);
 }
 
-/** Resolves to the points of all chunks of `trip` in time order. Skips a corrupt chunk. */
-export async function readChunks(store: AppStore, trip: TripReference): Promise<TimedPosition[]> {
-  const { storage, logger } = store.services;
+function decodeChunk({ services }: AppStore, name: string, text: string): TrackChunk {
+  try {
+    return { index: Number(name), points: decodeTrack(text) };
+  } catch (error) {
+    services.logger.logError(`Decode track chunk ${name}`, error);
+    return { index: Number(name), points: [] };
+  }
+}
+
+/** The times of the resolved `points` ascend. A corrupt chunk is skipped. */
+export async function readStoredTrack(
+  store: AppStore,
+  trip: TripReference,
+): Promise<{ points: TimedPosition[]; openChunk: TrackChunk }> {
+  const { storage } = store.services;
   const prefix = getTripPrefix(store, trip);
-  const chunks = await readPrefixedValues(storage, await storage.getAllKeys(), prefix);
-  const points = chunks.flatMap(({ name, text }) => {
-    try {
-      return decodeTrack(text);
-    } catch (error) {
-      logger.logError(`Decode track chunk ${name}`, error);
-      return [];
-    }
-  });
-  return sortTrackPoints(points);
+  const values = await readPrefixedValues(storage, await storage.getAllKeys(), prefix);
+  const chunks = values.map(({ name, text }) => decodeChunk(store, name, text));
+
+  // Format 1 named its chunks with random ids, and ordered their points by time.
+  const format1Chunks = chunks.filter(({ index }) => Number.isNaN(index));
+  const indexedChunks = chunks
+    .filter(({ index }) => index >= 0)
+    .sort((first, second) => first.index - second.index);
+  const points = alignTrackTimes([
+    ...sortTrackPoints(format1Chunks.flatMap((chunk) => chunk.points)),
+    ...indexedChunks.flatMap((chunk) => chunk.points),
+  ]);
+  return {
+    points: sortTrackPoints(points),
+    openChunk: getOpenChunk(indexedChunks.at(-1) ?? { index: 0, points: [] }),
+  };
+}
+
+export async function readChunks(store: AppStore, trip: TripReference): Promise<TimedPosition[]> {
+  return (await readStoredTrack(store, trip)).points;
 }
 
 export async function removeChunks(store: AppStore, trip: TripReference): Promise<void> {
@@ -51,7 +119,7 @@ export async function removeChunks(store: AppStore, trip: TripReference): Promis
 }
 
 export async function listTripsWithChunks(store: AppStore): Promise<TripReference[]> {
-  const prefix = getRootPrefix(store);
+  const prefix = getRootPrefix(getUserId(store));
   const tripsById = new Map<string, TripReference>();
   for (const key of await listKeys(store, prefix)) {
     const [boatId, id] = key.slice(prefix.length).split('/');
