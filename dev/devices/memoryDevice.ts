@@ -1,13 +1,11 @@
 import { createFakeClock, type FakeClock } from '../fakes/fakeSystem';
+import { createMemoizedProviders } from '../fakes/memoizedProviders';
 import { createMemoryAuth } from '../fakes/memoryAuth';
 import { createMemoryConditions } from '../fakes/memoryConditions';
 import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createMemoryNotices } from '../fakes/memoryNotices';
 import { createMemoryRecordServer } from '../fakes/memoryRecordServer';
-import {
-  createFakeProviders,
-  type FakeProviders,
-} from '../functions/providers/createFakeProviders';
+import type { FakeProviders } from '../functions/providers/createFakeProviders';
 import { createFakeNoticeProviders } from '../functions/providers/fakeNotices';
 import { createFakeDevice, signInDevice, signUpDevice, type FakeDevice } from './fakeDevice';
 
@@ -22,7 +20,7 @@ type MemoryDeviceOptions = {
 /** Returns a signed-out device with its own in-process server. */
 export function createMemoryDevice(options: MemoryDeviceOptions = {}): FakeDevice {
   const clock = createFakeClock(options.timeMs, options.timeZone);
-  const providers = { ...createFakeProviders(clock.getTimeMs), ...options.providers };
+  const providers = { ...createMemoizedProviders(clock.getTimeMs), ...options.providers };
   const backend = {
     auth: createMemoryAuth(),
     remoteRecords: createMemoryRecordServer(clock.getTimeMs),

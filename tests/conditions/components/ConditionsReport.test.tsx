@@ -277,9 +277,9 @@ describe('a failed source', () => {
   });
 
   test('loads when the user tries again', async () => {
-    const buoys = { ...failingProvider };
+    const buoys = jest.fn(failingProvider);
     await renderReport(OFF_TAMPA_BAY, await createDevice({ buoys }));
-    Object.assign(buoys, memoizedProvider);
+    buoys.mockImplementation(createFakeProviders(() => NOW_MS).buoys);
 
     fireEvent.press(screen.getByLabelText('Try Again: buoy readings'));
 

@@ -1,3 +1,4 @@
+import { rasterizeLand } from '@domain/coastline/land';
 import type { TileKey, TileLayer } from '@domain/conditions/keys';
 import { TILE_VARIABLES, type Tile, type TileVariable } from '@domain/conditions/payloads';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
@@ -16,7 +17,6 @@ import {
 } from '@functions/providers/tiles/tileBuilder';
 
 import { getLandFraction } from './landFraction';
-import { rasterizeLand } from './landMask';
 import {
   calculateChlorophyllMgM3,
   calculateCurrent,

@@ -1,7 +1,7 @@
+import { rasterizeLand } from '@domain/coastline/land';
 import type { Position } from '@domain/geo';
 
 import { interpolateLinear } from '@domain/numbers';
-import { rasterizeLand } from './landMask';
 
 const { exp, floor } = Math;
 
