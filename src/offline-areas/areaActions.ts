@@ -1,6 +1,6 @@
 import type { Bounds } from '@domain/geo';
 import { InputError } from '@domain/InputError';
-import { removePinnedFiles } from '@/conditions/cache/removePinnedFiles';
+import { removePinnedFiles } from '@/conditions/cache/pinnedKeys';
 import type { AppStore } from '@/store/appStore';
 import { setLocalState } from '@/store/localState';
 import { isAreaTooLarge } from './areaBounds';

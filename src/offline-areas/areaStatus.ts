@@ -21,10 +21,10 @@ export function getAreaStatus(area: OfflineArea, interruption?: Interruption): A
   return area.isCancelled ? 'cancelled' : 'incomplete';
 }
 
-/** Parts weigh equally, because a few satellite tiles take longer than hundreds of stations. */
 export function calculateProgress(parts: readonly AreaPart[]): number {
-  const fractionSum = parts.reduce((sum, part) => sum + part.updatedCount / part.fileCount, 0);
-  return parts.length > 0 ? fractionSum / parts.length : 0;
+  const fileCount = parts.reduce((sum, part) => sum + part.fileCount, 0);
+  const updatedCount = parts.reduce((sum, part) => sum + part.updatedCount, 0);
+  return fileCount > 0 ? updatedCount / fileCount : 0;
 }
 
 export function calculateSizeBytes(parts: readonly AreaPart[]): number {

@@ -36,7 +36,7 @@ export function formatProgress(parts: readonly AreaPart[]): string {
 }
 
 /** Returns text such as "Updated 30 h ago · 1.2 MB" or "Downloading · 40% · 350 KB". */
-export function describeArea(area: OfflineArea, status: AreaStatus, nowMs: number): string {
+export function formatAreaSummary(area: OfflineArea, status: AreaStatus, nowMs: number): string {
   const sizeBytes = calculateSizeBytes(area.parts);
   const size = sizeBytes > 0 && formatFileSize(sizeBytes);
   if (status === 'downloading') return joinText(['Downloading', formatProgress(area.parts), size]);
@@ -50,7 +50,7 @@ function listPartNames(heading: string, parts: readonly AreaPart[]): string | un
 }
 
 /** Names the parts that the user cannot rely on yet. Empty if there are none. */
-export function describeMissingParts({ parts }: OfflineArea, status: AreaStatus): string {
+export function formatMissingParts({ parts }: OfflineArea, status: AreaStatus): string {
   const filterParts = (...statuses: PartStatus[]) =>
     parts.filter((part) => statuses.includes(getPartStatus(part)));
   if (status === 'downloading') {

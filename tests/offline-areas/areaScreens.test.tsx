@@ -110,8 +110,7 @@ describe('a saved area', () => {
 
   test('marks the parts that a refresh could not update', async () => {
     device.services.clock.advanceTime(2 * HOUR_MS);
-    device.services.remoteConditions.refreshKeys = async (keys) =>
-      keys.map(() => ({ status: 'failed', fetchedAt: null }));
+    device.services.remoteConditions.readVersionIndex = () => Promise.reject(new Error('HTTP 500'));
 
     await pressButton('Refresh');
 

@@ -1,5 +1,10 @@
 import { DAY_MS } from '@domain/durations';
-import { describeArea, formatFileSize, formatProgress, getWarning } from '@/offline-areas/areaText';
+import {
+  formatAreaSummary,
+  formatFileSize,
+  formatProgress,
+  getWarning,
+} from '@/offline-areas/areaText';
 
 test.each([
   [140, '1 KB'],
@@ -15,7 +20,7 @@ test('progress stays below 100% while a file is missing', () => {
 });
 
 test('an area with no files has neither an age nor a size', () => {
-  expect(describeArea({ parts: [] }, 'offline', 0)).toBe('Nothing saved yet');
+  expect(formatAreaSummary({ parts: [] }, 'offline', 0)).toBe('Nothing saved yet');
 });
 
 test('a complete area has a warning only once its forecast has expired', () => {

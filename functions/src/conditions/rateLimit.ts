@@ -1,8 +1,16 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import { MAX_COST_PER_WINDOW, RATE_WINDOW_MS } from '@domain/conditions/requestCost';
+import { MINUTE_MS } from '@domain/durations';
 import { writeIfUnchanged } from '../writeIfUnchanged';
 import type { StoreDependencies } from './cacheStore';
+
+const RATE_WINDOW_MS = MINUTE_MS;
+export const MAX_COST_PER_WINDOW = 12_000;
+
+export const COST_PER_KEY = 1;
+
+/** Added for each key that the server has to fetch from its provider. */
+export const COST_PER_FETCH = 20;
 
 /** `expiresAt` is the end of the window and has a TTL policy. */
 type Usage = { cost: number; expiresAt: Timestamp };

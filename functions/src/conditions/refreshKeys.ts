@@ -7,13 +7,12 @@ import type {
   RefreshResult,
 } from '@domain/conditions/cacheDocument';
 import { getCacheId, isOutdated, type OnDemandKey } from '@domain/conditions/keys';
-import { COST_PER_FETCH, COST_PER_KEY } from '@domain/conditions/requestCost';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { withTimeout } from '@domain/withTimeout';
 import { getProvider, type ConditionsProviders } from '../providers/provider';
 import { writeIfUnchanged } from '../writeIfUnchanged';
 import { readMetadata, readResult, storeResult, type StoreDependencies } from './cacheStore';
-import { consumeQuota } from './rateLimit';
+import { consumeQuota, COST_PER_FETCH, COST_PER_KEY } from './rateLimit';
 
 // Covers all requests of one key. Both times are shorter than the app's timeout for the call.
 const FETCH_TIMEOUT_MS = 20 * SECOND_MS;

@@ -2,6 +2,7 @@ import { doc, getDoc, type Bytes } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import { decompressJson } from '@domain/compressedJson';
 import {
+  calculateVersion,
   CONDITIONS_COLLECTION,
   getVersionIndexId,
   type CacheDocument,
@@ -14,7 +15,11 @@ import type { RemoteConditions } from '@/services/remoteConditions';
 import type { FirebaseClient } from './firebaseClient';
 import { sendRequest } from './sendRequest';
 
-type StoredDocument = Omit<CacheDocument, 'payload'> & { payload: Bytes };
+/** A document that release 1.0 stored has no `version`. */
+type StoredDocument = Omit<CacheDocument, 'payload' | 'version'> & {
+  payload: Bytes;
+  version?: number;
+};
 
 export function createRemoteConditions(client: FirebaseClient): RemoteConditions {
   const refreshConditions = httpsCallable<RefreshRequest, RefreshResult[]>(
@@ -42,7 +47,8 @@ export function createRemoteConditions(client: FirebaseClient): RemoteConditions
       const fields = await readFields<StoredDocument>(getCacheId(key));
       if (!fields) return null;
       const { source, issuedAt, version, fetchedAt, payload } = fields;
-      return { source, issuedAt, version, fetchedAt, payload: payload.toUint8Array() };
+      const content = { source, issuedAt, payload: payload.toUint8Array() };
+      return { ...content, version: version ?? calculateVersion(content), fetchedAt };
     },
   };
 }

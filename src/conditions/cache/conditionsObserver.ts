@@ -1,21 +1,16 @@
-import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
+import type { ConditionsKey } from '@domain/conditions/keys';
 import { MINUTE_MS } from '@domain/durations';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
-import { startTask } from '@/store/backgroundTask';
+import { combineSubscriptions, startTask } from '@/store/backgroundTask';
 import { getConditionsCache } from './conditionsCache';
 import {
   combineStatuses,
   createEntryLookup,
-  INITIAL_STATE,
   type ConditionsRequest,
   type EntryLookup,
   type PayloadOf,
 } from './conditionsState';
-import { acquireSlot, releaseSlot } from './slots';
-import { updateSlot } from './updateSlots';
-
-const FRESHNESS_CHECK_INTERVAL_MS = MINUTE_MS;
 
 /** `states` has the order of the keys. `getEntry` keeps its identity until an entry changes. */
 export type ConditionsSet<Key extends ConditionsKey = ConditionsKey> = {
@@ -34,41 +29,27 @@ export function createConditionsObserver<Key extends ConditionsKey>(
   keys: readonly Key[],
 ): ConditionsObserver<Key> {
   const cache = getConditionsCache(store);
-  const cacheIds = keys.map(getCacheId);
+  const getStates = () => keys.map(cache.getState) as ConditionsSet<Key>['states'];
+  const retry = () => void cache.refreshKeys(keys, { isManualRetry: true });
   let snapshot = createSnapshot(getStates());
-
-  function getStates() {
-    const states = cacheIds.map((cacheId) => cache.slots.get(cacheId)?.state ?? INITIAL_STATE);
-    return states as ConditionsSet<Key>['states'];
-  }
 
   function createSnapshot(
     states: ConditionsSet<Key>['states'],
     getEntry = createEntryLookup(keys, states),
   ): ConditionsSet<Key> {
-    return { states, status: combineStatuses(states), getEntry, retry: updateKeys };
-  }
-
-  function updateKeys() {
-    for (const cacheId of cacheIds) {
-      const slot = cache.slots.get(cacheId);
-      if (slot) void updateSlot(cache, slot);
-    }
+    return { states, status: combineStatuses(states), getEntry, retry };
   }
 
   return {
     subscribe(listener) {
-      const slots = keys.map((key) => acquireSlot(cache, key, listener));
+      const unsubscribe = cache.subscribe(keys, listener);
       const { stopTask } = startTask(store, {
-        operation: 'Update observed conditions',
-        triggers: ['foreground', 'reconnect', 'disconnect'],
-        intervalMs: FRESHNESS_CHECK_INTERVAL_MS,
-        runTask: async () => updateKeys(),
+        operation: 'Refresh conditions',
+        triggers: ['foreground', 'reconnect', 'serverTime'],
+        intervalMs: MINUTE_MS,
+        runTask: async () => void (await cache.refreshKeys(keys)),
       });
-      return () => {
-        stopTask();
-        for (const slot of slots) releaseSlot(cache, slot, listener);
-      };
+      return combineSubscriptions([stopTask, unsubscribe]);
     },
 
     getSnapshot() {

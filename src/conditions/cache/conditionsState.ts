@@ -1,6 +1,7 @@
 import type { CacheDocument } from '@domain/conditions/cacheDocument';
 import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
 import type { ConditionsPayloads } from '@domain/conditions/payloads';
+import type { FailureKind } from '@/store/errors';
 
 /** A cache document with its payload decoded. */
 export type ConditionsEntry<Payload = unknown> = Omit<CacheDocument, 'payload' | 'version'> & {
@@ -15,6 +16,8 @@ export type ConditionsStatus = 'loading' | 'offline' | 'failed' | 'ready';
 export type ConditionsState<Payload = unknown> = {
   status: ConditionsStatus;
   entry?: ConditionsEntry<Payload>;
+  /** Set if the request to the server failed, as opposed to the key's provider. */
+  failure?: FailureKind;
 };
 
 /** The progress of a group of keys. `status` is `ready` only if that of every key is. */

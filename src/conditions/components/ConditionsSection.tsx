@@ -65,6 +65,7 @@ export function MissingDataRow({ subject, data, emptyText }: MissingDataProps) {
           leading={<Icon name="cloud-off-outline" color="secondaryText" />}
           title="Not available offline"
           subtitle={`Reconnect to load ${subject}.`}
+          trailing={!hasEntry && <RetryButton subject={subject} data={data} />}
         />
       );
     case 'failed':

@@ -20,8 +20,9 @@ const STATUS_TEXTS: Record<ConditionsStatus, string | undefined> = {
   ready: undefined,
 };
 
+/** Also offered offline, because a phone can report no connection while it has one. */
 export function RetryButton({ subject, data }: Pick<Props, 'subject' | 'data'>) {
-  if (data.status !== 'failed') return null;
+  if (data.status === 'loading' || data.status === 'ready') return null;
   return (
     <Button
       variant="plain"

@@ -1,6 +1,6 @@
 import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
-import type { ConditionsEntry, ConditionsRequest } from '../cache/conditionsState';
+import type { ConditionsEntry, ConditionsRequest, ConditionsState } from '../cache/conditionsState';
 import { getLayerCells } from './layerCells';
 import type { OceanLayer } from './oceanLayers';
 import type { SubstituteTile } from './substituteTiles';
@@ -14,12 +14,20 @@ export function listShownEntries({ request, substitutes }: LayerData): Condition
   return [...request.states, ...substitutes].flatMap(({ entry }) => entry ?? []);
 }
 
+function hasNonNetworkFailure({ failure }: ConditionsState): boolean {
+  return failure !== undefined && failure !== 'offline';
+}
+
 /** Says why the layer is absent, incomplete or old. */
-export function describeFailure(data: LayerData, nowMs: number): string | undefined {
+export function formatFailure(data: LayerData, nowMs: number): string | undefined {
   const { status, states } = data.request;
   if (status === 'loading' || status === 'ready') return undefined;
   const fetchTimesMs = listShownEntries(data).map((entry) => entry.fetchedAt);
-  if (fetchTimesMs.length === 0) return 'Offline – layer unavailable';
+  if (fetchTimesMs.length === 0) {
+    return states.some(hasNonNetworkFailure)
+      ? 'Couldn’t load this layer'
+      : 'Offline – layer unavailable';
+  }
   const missingCount = states.filter(({ entry }) => !entry).length;
   // An overview tile fills the square of a detail tile, but not the reverse.
   const filledCount = data.substitutes.filter(({ level }) => level === 'overview').length;
@@ -31,7 +39,7 @@ export function describeFailure(data: LayerData, nowMs: number): string | undefi
 }
 
 /** Says why loaded `tiles` color nothing. */
-export function describeEmptyTiles(
+export function formatEmptyTiles(
   layer: OceanLayer,
   tiles: LoadedTile[],
   timeMs?: number,

@@ -23,7 +23,7 @@ function listCandidates(missingKey: TileKey): Candidate[] {
   const square = getTileBounds(missingKey);
   const level = missingKey.level === 'detail' ? 'overview' : 'detail';
   return listTileKeys(missingKey.layer, level, square).map((key) => ({
-    key,
+    key: { ...key, date: missingKey.date },
     missingKey,
     bounds: level === 'detail' ? getTileBounds(key) : square,
   }));

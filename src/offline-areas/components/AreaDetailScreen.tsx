@@ -1,11 +1,11 @@
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { useNow } from '@/ui/hooks/useNow';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
-import { BASE_MAP_NOTE, describeArea, getWarning } from '../areaText';
+import { BASE_MAP_NOTE, formatAreaSummary, getWarning } from '../areaText';
 import { useArea } from '../hooks/useArea';
 import { useAreaDownload } from '../hooks/useAreaDownload';
 import type { OfflineArea } from '../offlineAreas';
@@ -17,7 +17,7 @@ const DOWNLOAD_NOTE =
   'Each part works offline as soon as it’s saved. Satellite images can take half an hour or more.';
 
 function AreaDetail({ area }: { area: OfflineArea }) {
-  const nowMs = useNow();
+  const nowMs = useCorrectedNow();
   const { status, button } = useAreaDownload(area);
   const isDownloading = status === 'downloading';
   const warning = getWarning(area, status, nowMs);
@@ -25,7 +25,7 @@ function AreaDetail({ area }: { area: OfflineArea }) {
   return (
     <Sheet
       title={area.name}
-      subtitle={describeArea(area, status, nowMs)}
+      subtitle={formatAreaSummary(area, status, nowMs)}
       toolbar={isDownloading && <AreaProgress area={area} />}
     >
       <ScrollBody>

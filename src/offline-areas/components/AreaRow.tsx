@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useNow } from '@/ui/hooks/useNow';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { IconButton } from '@/ui/IconButton';
 import { Row, type RowProps } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { describeArea, describeMissingParts, getWarning } from '../areaText';
+import { formatAreaSummary, formatMissingParts, getWarning } from '../areaText';
 import { useAreaDownload } from '../hooks/useAreaDownload';
 import type { OfflineArea } from '../offlineAreas';
 import { AreaProgress } from './AreaProgress';
@@ -16,17 +16,17 @@ function getIconProps(isDownloading: boolean, warning?: string): Partial<RowProp
 }
 
 export function AreaRow({ area }: { area: OfflineArea }) {
-  const nowMs = useNow();
+  const nowMs = useCorrectedNow();
   const { status, button } = useAreaDownload(area);
   const isDownloading = status === 'downloading';
   const warning = getWarning(area, status, nowMs);
-  const missingText = describeMissingParts(area, status);
+  const missingText = formatMissingParts(area, status);
 
   return (
     <Row
       {...getIconProps(isDownloading, warning)}
       title={area.name}
-      subtitle={describeArea(area, status, nowMs)}
+      subtitle={formatAreaSummary(area, status, nowMs)}
       trailing={<IconButton {...button} label={`${button.label}: ${area.name}`} />}
       onPress={() => router.push(`/offline-areas/detail?id=${area.id}`)}
     >

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COVERAGE_TEXT, isPositionCovered } from '@domain/conditions/coverage';
 import type { Bounds } from '@domain/geo';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
@@ -12,10 +13,10 @@ import { closeScreen } from '@/ui/navigation/closeScreen';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { createArea } from '../areaActions';
-import { calculateWidthNm, isAreaTooLarge, MAX_AREA_WIDTH_NM } from '../areaBounds';
+import { calculateWidthNm, getAreaCenter, isAreaTooLarge, MAX_AREA_WIDTH_NM } from '../areaBounds';
 import { suggestAreaName } from '../areaName';
 import { BASE_MAP_NOTE, formatFileSize, formatWidth } from '../areaText';
-import { createAreaPlan } from '../download/areaPlan';
+import { listAreaKeys } from '../download/areaPlan';
 import { estimateSizeBytes } from '../download/estimateSize';
 import { getAreas } from '../offlineAreas';
 
@@ -25,7 +26,7 @@ function useEstimatedSizeBytes(bounds: Bounds): number | undefined {
   const nowMs = useNow();
   return useMemo(() => {
     if (isAreaTooLarge(bounds)) return undefined;
-    return estimateSizeBytes(createAreaPlan(bounds, spots, nowMs));
+    return estimateSizeBytes(listAreaKeys(bounds, spots, nowMs));
   }, [bounds, spots, nowMs]);
 }
 
@@ -40,6 +41,9 @@ export function NewAreaPanel({ bounds }: { bounds: Bounds }) {
   const sizeBytes = useEstimatedSizeBytes(bounds);
   const isTooLarge = sizeBytes === undefined;
   const width = `${formatWidth(calculateWidthNm(bounds), units)} across`;
+  const contents = isPositionCovered(getAreaCenter(bounds))
+    ? 'Every layer, forecasts, tides and notices.'
+    : COVERAGE_TEXT;
 
   const save = useAction('Couldn’t save the area', async () => {
     await createArea(store, bounds);
@@ -61,7 +65,7 @@ export function NewAreaPanel({ bounds }: { bounds: Bounds }) {
           ? `${width} · Zoom in to ${formatWidth(MAX_AREA_WIDTH_NM, units)}`
           : `${width} · About ${formatFileSize(sizeBytes)}`}
       </Text>
-      <Text variant="caption">{`Every layer, forecasts, tides and notices. ${BASE_MAP_NOTE}`}</Text>
+      <Text variant="caption">{`${contents} ${BASE_MAP_NOTE}`}</Text>
       <Button
         label="Download"
         icon="download"

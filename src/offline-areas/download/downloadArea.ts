@@ -1,147 +1,117 @@
-import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
-import type { DistrictId } from '@domain/notices/districts';
-import { setPinnedKeys } from '@/conditions/cache/pinnedKeys';
+import { groupItems, splitIntoChunks } from '@domain/arrays';
+import { MAX_REFRESH_KEY_COUNT } from '@domain/conditions/cacheDocument';
+import { getRefreshIntervalMs, type ConditionsKey } from '@domain/conditions/keys';
+import { DAY_MS } from '@domain/durations';
+import { listZoneCellKeys } from '@domain/zones/zoneCells';
+import { addPinnedKeys, setPinnedKeys } from '@/conditions/cache/pinnedKeys';
 import { readCachedConditions, readCachedSizes } from '@/conditions/cache/readCachedConditions';
 import { refreshConditions, type RefreshOutcome } from '@/conditions/cache/refreshConditions';
-import { splitIntoRequests } from '@/conditions/cache/requestSlots';
-import { findNoticesFile, refreshNotices } from '@/notices/noticeCache';
-import { RemoteError } from '@/services/RemoteError';
 import type { AppStore } from '@/store/appStore';
-import { StorageError } from '@/store/errors';
 import { getRecords } from '@/store/records';
-import { patchAreas, type OfflineArea } from '../offlineAreas';
-import { createAreaPlan, type AreaPlan } from './areaPlan';
-import {
-  listManifestKeys,
-  setDistrictState,
-  setKeyState,
-  summarizeManifest,
-  type Manifest,
-} from './manifest';
+import { getCorrectedTimeMs } from '@/store/serverClock';
+import { getPartId, PART_IDS, type PartId } from '../areaParts';
+import { isComplete } from '../areaStatus';
+import { patchAreas, type AreaContents, type AreaPart, type OfflineArea } from '../offlineAreas';
+import { listAreaKeys } from './areaPlan';
+import { getInterruption, type Interruption } from './interruptions';
 
-type Attempt = { store: AppStore; area: OfflineArea; manifest: Manifest; signal: AbortSignal };
-
-// React Native's AbortSignal has no `throwIfAborted`.
-function throwIfAborted({ signal, area }: Attempt): void {
-  if (signal.aborted) throw new Error(`The download of area ${area.id} was aborted`);
-}
+/** With `incomplete`, every file was requested and the provider of some failed. */
+export type AttemptResult = 'complete' | 'incomplete' | Interruption;
 
 /** Has no effect once the download of `area` has been cancelled or replaced. */
 export function patchDownload(store: AppStore, area: OfflineArea, patch: Partial<OfflineArea>) {
   return patchAreas(store, ({ download }) => download?.id === area.download?.id, patch);
 }
 
-function saveProgress({ store, area, manifest }: Attempt): Promise<void> {
-  return patchDownload(store, area, summarizeManifest(manifest, area.fetchedAt));
+function isUpdated({ key, status, sizeBytes }: RefreshOutcome): boolean {
+  // An old copy of predictions or boundaries is as good as a new one.
+  const rarelyChanges = getRefreshIntervalMs(key) >= DAY_MS;
+  return sizeBytes > 0 && (status === 'ready' || rarelyChanges);
 }
 
-/** Pins `keys` before they are downloaded, so that they are never evictable. */
-async function addKeys(attempt: Attempt, keys: ConditionsKey[]): Promise<void> {
-  const { store, area, manifest } = attempt;
+function summarizePart(id: PartId, files: RefreshOutcome[]): AreaPart {
+  return {
+    id,
+    fileCount: files.length,
+    savedCount: files.filter(({ sizeBytes }) => sizeBytes > 0).length,
+    updatedCount: files.filter(isUpdated).length,
+    sizeBytes: files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+  };
+}
+
+function summarizeFiles(files: RefreshOutcome[]): AreaContents {
+  const filesByPartId = groupItems(files, ({ key }) => getPartId(key));
+  const parts = PART_IDS.map((id) => summarizePart(id, filesByPartId.get(id) ?? []));
+  const fetchTimesMs = (filesByPartId.get('forecast') ?? [])
+    .filter(({ sizeBytes }) => sizeBytes > 0)
+    .flatMap(({ fetchedAt }) => fetchedAt ?? []);
+  return {
+    parts: parts.filter(({ fileCount }) => fileCount > 0),
+    fetchedAt: fetchTimesMs.length > 0 ? Math.min(...fetchTimesMs) : undefined,
+  };
+}
+
+/** Describes each key's file before its refresh. An unread file has the age of `area`. */
+async function readInitialFiles(store: AppStore, area: OfflineArea, keys: ConditionsKey[]) {
   const sizes = await readCachedSizes(store, keys);
-  throwIfAborted(attempt);
-  keys.forEach((key, index) => setKeyState(manifest, key, { sizeBytes: sizes[index]! }));
-  await setPinnedKeys(store, area.id, listManifestKeys(manifest));
+  return new Map<ConditionsKey, RefreshOutcome>(
+    keys.map((key, index) => [
+      key,
+      { key, status: 'loading', fetchedAt: area.fetchedAt, sizeBytes: sizes[index]! },
+    ]),
+  );
 }
 
-/** Lists the forecasts and advisories that the saved lookups among `keys` add to the manifest. */
-async function listNewZoneKeys({ store, manifest }: Attempt, keys: ConditionsKey[]) {
-  const lookupKeys = keys.filter((key) => key.type === 'marineZone');
-  const getEntry = await readCachedConditions(store, lookupKeys);
-  const zoneIds = new Set(lookupKeys.flatMap((key) => getEntry(key)?.payload?.zoneId ?? []));
-  return [...zoneIds]
-    .flatMap((zoneId): ConditionsKey[] => [
-      { type: 'marineForecast', zoneId },
-      { type: 'advisories', zoneId },
-    ])
-    .filter((key) => !manifest.has(getCacheId(key)));
+/** Returns the reason why further requests would fail too. */
+function findInterruption(outcomes: RefreshOutcome[]): Interruption | undefined {
+  if (outcomes.some(({ status }) => status === 'storageFull')) return 'storageFull';
+  return outcomes.map(({ failure }) => failure && getInterruption(failure)).find(Boolean);
 }
 
-/** Fills the manifest from the device's files. Resolves to the keys of the zones known so far. */
-async function loadManifest(attempt: Attempt, plan: AreaPlan): Promise<ConditionsKey[]> {
-  const zoneKeys = await listNewZoneKeys(attempt, plan.pointKeys);
-  await addKeys(attempt, [...plan.tileKeys, ...plan.pointKeys, ...zoneKeys]);
-  for (const districtId of plan.districtIds) {
-    const file = await findNoticesFile(attempt.store, districtId);
-    setDistrictState(attempt.manifest, districtId, { sizeBytes: file?.sizeBytes ?? 0 });
-  }
-  await saveProgress(attempt);
-  return zoneKeys;
-}
-
-/** Rejects if an outcome shows that further requests would fail too. */
-async function recordOutcomes(attempt: Attempt, outcomes: RefreshOutcome[]): Promise<void> {
-  throwIfAborted(attempt);
-  // A failed write leaves the previous file, and so its state, in place.
-  const storedOutcomes = outcomes.filter(({ status }) => status !== 'storageFull');
-  for (const outcome of storedOutcomes) setKeyState(attempt.manifest, outcome.key, outcome);
-  await saveProgress(attempt);
-  if (storedOutcomes.length < outcomes.length) throw new StorageError('conditions file');
-  for (const { key, errorKind } of outcomes) {
-    if (errorKind === 'unavailable' || errorKind === 'unauthenticated') {
-      throw new RemoteError(errorKind, `The request for a ${key.type} key failed: ${errorKind}`);
-    }
-  }
-}
-
-/** Requests every tile without waiting for the pending ones, and records each as it arrives. */
-function downloadTiles(attempt: Attempt, keys: ConditionsKey[]): Promise<void> {
-  return new Promise((resolve, reject) => {
-    refreshConditions(attempt.store, keys, {
-      signal: attempt.signal,
-      isThrottled: true,
-      onOutcome: (outcome) => recordOutcomes(attempt, [outcome]).catch(reject),
-    })
-      .then((outcomes) => recordOutcomes(attempt, outcomes))
-      .then(resolve, reject);
-  });
-}
-
-/** Completes each request before the next, which keeps the providers' backlogs short. */
-async function downloadInSequence(attempt: Attempt, keys: ConditionsKey[]): Promise<void> {
-  const { store, signal } = attempt;
-  for (const batch of splitIntoRequests(keys)) {
-    const outcomes = await refreshConditions(store, batch, { signal, isThrottled: true });
-    // Zones are added before their lookups are recorded, or the part would seem complete.
-    const zoneKeys = await listNewZoneKeys(attempt, batch);
-    if (zoneKeys.length > 0) await addKeys(attempt, zoneKeys);
-    await recordOutcomes(attempt, outcomes);
-    await downloadInSequence(attempt, zoneKeys);
-  }
-}
-
-async function downloadNotices(attempt: Attempt, districtIds: DistrictId[]): Promise<void> {
-  for (const districtId of districtIds) {
-    throwIfAborted(attempt);
-    const outcome = await refreshNotices(attempt.store, districtId);
-    throwIfAborted(attempt);
-    setDistrictState(attempt.manifest, districtId, outcome);
-    await saveProgress(attempt);
-    if (outcome.status === 'storageFull') throw new StorageError('notices file');
-  }
+// React Native's AbortSignal has no `throwIfAborted`.
+function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error('The download of an area was aborted');
 }
 
 /**
- * Makes one attempt at every file of `area`. A file that is up to date causes no request, so a
- * second call resumes the first. Rejects with `StorageError` if storage is full, with `RemoteError`
- * if the server is unreachable or the sign-in has expired, and when `signal` aborts.
+ * Makes one attempt at every file of `area`. A file that is up to date is not downloaded, so a
+ * second call resumes the first. Rejects if `signal` aborts or the progress cannot be stored.
  */
-export async function downloadArea(store: AppStore, area: OfflineArea, signal: AbortSignal) {
-  const controller = new AbortController();
-  signal.addEventListener('abort', () => controller.abort());
-  const attempt: Attempt = { store, area, manifest: new Map(), signal: controller.signal };
-  const nowMs = store.services.clock.getTimeMs();
-  const plan = createAreaPlan(area.bounds, getRecords(store, 'spots'), nowMs);
-  try {
-    const zoneKeys = await loadManifest(attempt, plan);
-    await Promise.all([
-      downloadTiles(attempt, plan.tileKeys),
-      downloadInSequence(attempt, [...zoneKeys, ...plan.pointKeys]),
-      downloadNotices(attempt, plan.districtIds),
-    ]);
-    return summarizeManifest(attempt.manifest).parts;
-  } finally {
-    // After a rejection, stops the two sequences that are still running.
-    controller.abort();
+export async function downloadArea(
+  store: AppStore,
+  area: OfflineArea,
+  signal: AbortSignal,
+): Promise<AttemptResult> {
+  const options = { signal, isManualRetry: area.download?.failedAttemptCount === 0 };
+
+  // The zone polygons determine which forecasts and advisories the area needs.
+  const cellKeys = listZoneCellKeys(area.bounds);
+  await refreshConditions(store, cellKeys, options);
+  const getEntry = await readCachedConditions(store, cellKeys);
+  const spots = getRecords(store, 'spots');
+  const keys = listAreaKeys(area.bounds, spots, getCorrectedTimeMs(store), getEntry);
+  const files = await readInitialFiles(store, area, keys);
+  const getContents = () => summarizeFiles([...files.values()]);
+
+  throwIfAborted(signal);
+  await addPinnedKeys(store, area.id, keys);
+  await patchDownload(store, area, getContents());
+
+  for (const batch of splitIntoChunks(keys, MAX_REFRESH_KEY_COUNT)) {
+    const outcomes = await refreshConditions(store, batch, options);
+    throwIfAborted(signal);
+    for (const [index, outcome] of outcomes.entries()) {
+      // A failed write leaves the previous file in place.
+      if (outcome.status !== 'storageFull') files.set(batch[index]!, outcome);
+    }
+    await patchDownload(store, area, getContents());
+    const interruption = findInterruption(outcomes);
+    if (interruption) return interruption;
   }
+  if (!isComplete(getContents().parts)) return 'incomplete';
+
+  // Only now are the files of earlier downloads, such as last month's tides, no longer needed.
+  throwIfAborted(signal);
+  await setPinnedKeys(store, area.id, keys);
+  return 'complete';
 }

@@ -1,61 +1,49 @@
-import { MINUTE_MS } from '@domain/durations';
-import { RemoteError } from '@/services/RemoteError';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { startTask, type BackgroundTask } from '@/store/backgroundTask';
-import { StorageError } from '@/store/errors';
+import { reportFailure } from '@/store/errors';
 import { subscribeToEvent } from '@/store/events';
 import { addSignOutHandler } from '@/store/session';
 import { cancelAllAreaDownloads } from '../areaActions';
-import { isComplete } from '../areaStatus';
 import { getAreas, type OfflineArea } from '../offlineAreas';
 import { downloadArea, patchDownload } from './downloadArea';
-import { getInterruptions, type Interruption } from './interruptions';
+import { getInterruption, getInterruptions, type Interruption } from './interruptions';
 
-const RETRY_DELAY_MS = MINUTE_MS;
+const OPERATION = 'Download an offline area';
 
-/** An attempt waits ten minutes for a pending tile, and a large area's tiles can take an hour. */
-const MAX_ATTEMPT_COUNT = 6;
+/** With the task's backoff, a failing provider is tried for 7 minutes. */
+const MAX_ATTEMPT_COUNT = 4;
 
-/** Ends the download if the area is complete or the attempts are used up. */
-async function runAttempt(store: AppStore, area: OfflineArea, signal: AbortSignal) {
-  const parts = await downloadArea(store, area, signal);
+/** Ends the download if the area is complete or no attempt is left. An interruption uses none. */
+async function runAttempt(
+  store: AppStore,
+  area: OfflineArea,
+  signal: AbortSignal,
+): Promise<Interruption | undefined> {
+  const result = await downloadArea(store, area, signal);
+  if (result !== 'complete' && result !== 'incomplete') return result;
   const { id, failedAttemptCount } = area.download!;
-  const isLastAttempt = isComplete(parts) || failedAttemptCount + 1 >= MAX_ATTEMPT_COUNT;
+  const isLastAttempt = result === 'complete' || failedAttemptCount + 1 >= MAX_ATTEMPT_COUNT;
   const download = isLastAttempt ? undefined : { id, failedAttemptCount: failedAttemptCount + 1 };
   await patchDownload(store, area, { download });
-}
-
-function getInterruption(error: unknown): Interruption {
-  if (error instanceof StorageError) return 'storageFull';
-  if (!(error instanceof RemoteError)) return 'retrying';
-  return error.kind === 'unauthenticated' ? 'signInExpired' : 'offline';
+  return isLastAttempt ? undefined : 'retrying';
 }
 
 /** The task repeats until it is stopped, which happens when its download is no longer stored. */
 function startDownloadTask(store: AppStore, downloadId: string): BackgroundTask {
   const interruptions = getInterruptions(store);
   return startTask(store, {
-    operation: 'Download an offline area',
-    triggers: ['foreground', 'reconnect', 'disconnect'],
-    retryDelayMs: RETRY_DELAY_MS,
-    requiresNetwork: true,
-    onOffline() {
-      interruptions[downloadId] = 'offline';
-    },
+    operation: OPERATION,
+    triggers: ['foreground', 'reconnect'],
     async runTask(signal) {
       const area = getAreas(store).find(({ download }) => download?.id === downloadId);
-      interruptions[downloadId] = undefined;
       if (!area) return;
-      try {
-        await runAttempt(store, area, signal);
-        interruptions[downloadId] = 'retrying';
-      } catch (error) {
-        interruptions[downloadId] = getInterruption(error);
-        // Freeing storage takes the user out of the app, so the next foreground event resumes.
-        if (error instanceof StorageError) return;
-        if (!(error instanceof RemoteError)) throw error;
-      }
+      interruptions[downloadId] = undefined;
+      interruptions[downloadId] = await runAttempt(store, area, signal).catch((error) => {
+        if (signal.aborted) return undefined;
+        const failure = reportFailure(store.services.logger, OPERATION, error);
+        return getInterruption(failure) ?? 'retrying';
+      });
       return 'incomplete';
     },
   });

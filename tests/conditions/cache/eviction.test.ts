@@ -1,7 +1,6 @@
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { DAY_MS } from '@domain/durations';
-import { MAX_CACHE_SIZE_BYTES } from '@/conditions/cache/conditionsCache';
-import { setPinnedKeys } from '@/conditions/cache/pinnedKeys';
+import { MAX_UNPINNED_SIZE_BYTES, setPinnedKeys } from '@/conditions/cache/pinnedKeys';
 import { refreshConditions } from '@/conditions/cache/refreshConditions';
 import { createCacheDevice, createKeys, getFilePath } from './cacheDevice';
 
@@ -13,7 +12,7 @@ beforeEach(async () => {
   device = await createCacheDevice();
   const [{ sizeBytes }] = await refreshConditions(device.store, [SMALL_KEY]);
   jest.advanceTimersByTime(DAY_MS);
-  const bytes = new Uint8Array(MAX_CACHE_SIZE_BYTES - sizeBytes);
+  const bytes = new Uint8Array(MAX_UNPINNED_SIZE_BYTES - sizeBytes);
   await device.services.documentFiles.writeBytes(getFilePath(device, LARGE_KEY), bytes);
   jest.advanceTimersByTime(DAY_MS);
 });

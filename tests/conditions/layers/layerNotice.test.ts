@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { buildEntry } from '@tests/support/conditionsEntries';
 import { createViewTiles } from '@tests/support/layerTiles';
-import { describeEmptyTiles, describeFailure } from '@/conditions/layers/layerNotice';
+import { formatEmptyTiles, formatFailure } from '@/conditions/layers/layerNotice';
 import { OCEAN_LAYERS } from '@/conditions/layers/oceanLayers';
 
 const REGION = { lat: 27, lon: -83, latSpan: 1, lonSpan: 0.5 };
@@ -11,15 +11,21 @@ test.each(['offline', 'failed'])(
   (status) => {
     const request = { status, states: [{ status }] };
 
-    expect(describeFailure({ request, substitutes: [] }, 0)).toBe('Offline – layer unavailable');
+    expect(formatFailure({ request, substitutes: [] }, 0)).toBe('Offline – layer unavailable');
   },
 );
+
+test.each(['serverError', 'unexpected'])('a failure of the kind %s is not offline', (failure) => {
+  const request = { status: 'failed', states: [{ status: 'failed', failure }] };
+
+  expect(formatFailure({ request, substitutes: [] }, 0)).toBe('Couldn’t load this layer');
+});
 
 test('a partly cached view says that part of it is missing', () => {
   const states = [{ status: 'offline', entry: buildEntry({}) }, { status: 'offline' }];
 
   expect(
-    describeFailure({ request: { status: 'offline', states }, substitutes: [] }, 5 * HOUR_MS),
+    formatFailure({ request: { status: 'offline', states }, substitutes: [] }, 5 * HOUR_MS),
   ).toBe('Offline · Updated 5 h ago · Part of this area is missing');
 });
 
@@ -30,17 +36,17 @@ test.each([
   const request = { status: 'offline', states: [{ status: 'offline' }] };
   const substitutes = [{ level, entry: buildEntry({}) }];
 
-  expect(describeFailure({ request, substitutes }, 5 * HOUR_MS)).toBe(
+  expect(formatFailure({ request, substitutes }, 5 * HOUR_MS)).toBe(
     `Offline · Updated 5 h ago · ${expectedNote}`,
   );
 });
 
 test('a time after the end of a cached forecast is explained', () => {
   const tiles = createViewTiles('waves', REGION, () => ({ waveHeightFt: 2 }));
-  expect(describeEmptyTiles(OCEAN_LAYERS.waves, tiles, DAY_MS)).toBe('No forecast for this time');
+  expect(formatEmptyTiles(OCEAN_LAYERS.waves, tiles, DAY_MS)).toBe('No forecast for this time');
 });
 
 test('tiles without values are explained', () => {
   const tiles = createViewTiles('chlorophyll', REGION, () => ({}));
-  expect(describeEmptyTiles(OCEAN_LAYERS.chlorophyll, tiles)).toBe('No data in this area');
+  expect(formatEmptyTiles(OCEAN_LAYERS.chlorophyll, tiles)).toBe('No data in this area');
 });

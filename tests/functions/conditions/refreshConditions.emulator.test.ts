@@ -1,7 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { storeResult } from '@functions/conditions/cacheStore';
-import { MAX_COST_PER_WINDOW } from '@domain/conditions/requestCost';
-import { consumeQuota } from '@functions/conditions/rateLimit';
+import { consumeQuota, MAX_COST_PER_WINDOW } from '@functions/conditions/rateLimit';
 import { createCoopsProviders } from '@functions/providers/coops/createCoopsProviders';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 import { waitUntil } from '@tests/support/waitUntil';

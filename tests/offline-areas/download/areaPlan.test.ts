@@ -2,14 +2,10 @@ import { conditionsKeySchema, getCacheId, TILE_LAYERS, TILE_LEVELS } from '@doma
 import { getTileKey } from '@domain/conditions/tileGrid';
 import { DAY_MS } from '@domain/durations';
 import { normalizeLon } from '@domain/geo';
+import { getZoneCellKey } from '@domain/zones/zoneCells';
 import { selectCurrentStation, selectTideStation } from '@/conditions/calculations/nearbyStations';
-import {
-  getBuoysKey,
-  getMarineZoneKey,
-  listCurrentKeys,
-  listTideKeys,
-} from '@/conditions/calculations/requiredKeys';
-import { createAreaPlan } from '@/offline-areas/download/areaPlan';
+import { getBuoysKey, listCurrentKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
+import { listAreaKeys } from '@/offline-areas/download/areaPlan';
 import { CANYON_RUN, START_MS } from '../areaDevice';
 
 const OFFSHORE = { south: 39.5, west: -73.7, north: 40.2, east: -72.8 };
@@ -18,8 +14,7 @@ const MID_ATLANTIC = { south: 35, west: -50, north: 36, east: -49 };
 const ATLANTIC_CITY_ID = '8534720';
 
 function listPlanKeys(bounds, spots = [], nowMs = START_MS) {
-  const { tileKeys, pointKeys } = createAreaPlan(bounds, spots, nowMs);
-  return [...tileKeys, ...pointKeys];
+  return listAreaKeys(bounds, spots, nowMs);
 }
 
 function listGridPoints({ south, west, north, east }) {
@@ -43,7 +38,7 @@ function listPointKeys(position) {
     ...(tideStation ? listTideKeys(tideStation, range) : []),
     ...(currentStation ? listCurrentKeys(currentStation, range) : []),
     getBuoysKey(position),
-    getMarineZoneKey(position),
+    getZoneCellKey(position),
   ];
 }
 
@@ -84,14 +79,11 @@ test('predictions cover both years in the last week of December', () => {
   expect(new Set(years)).toEqual(new Set([2027, 2028]));
 });
 
-test('the forecast is requested first and the satellite composites last', () => {
-  const layers = createAreaPlan(CANYON_RUN, [], START_MS).tileKeys.map(({ layer }) => layer);
-  expect([...new Set(layers)]).toEqual([
-    'waves',
-    'weather',
-    'sst',
-    'currents',
-    'chlorophyll',
-    'clarity',
-  ]);
+test('an area outside the covered waters has no tiles', () => {
+  expect(listPlanKeys(MID_ATLANTIC).filter(({ type }) => type === 'tile')).toEqual([]);
+});
+
+test('the forecast is requested first', () => {
+  const kinds = listPlanKeys(CANYON_RUN).map(({ layer, type }) => layer ?? type);
+  expect([...new Set(kinds)].slice(0, 2)).toEqual(['waves', 'weather']);
 });

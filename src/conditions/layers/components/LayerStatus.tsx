@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
+import { COVERAGE_TEXT, isPositionCovered } from '@domain/conditions/coverage';
 import { useAppStore } from '@/store/StoreContext';
-import { useNow } from '@/ui/hooks/useNow';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { RetryButton } from '../../components/UpdateStatus';
 import type { LayerView } from '../hooks/useLayerView';
 import { useSelectedTimeMs } from '../hooks/useSelectedTimeMs';
-import { describeEmptyTiles, describeFailure } from '../layerNotice';
+import { formatEmptyTiles, formatFailure } from '../layerNotice';
 import { getLayerState } from '../layerState';
 import { isPartlyLoaded } from '../viewTiles';
 import { PanelText } from './PanelText';
@@ -21,10 +22,11 @@ function LoadingProgress({ view: { layer, request } }: { view: LayerView }) {
 function useHint({ layer, region, tiles, request, breakLines }: LayerView): string | undefined {
   const selectedTimeMs = useSelectedTimeMs();
   const timeMs = layer.isForecast ? selectedTimeMs : undefined;
-  const emptyText = useMemo(() => describeEmptyTiles(layer, tiles, timeMs), [layer, tiles, timeMs]);
+  const emptyText = useMemo(() => formatEmptyTiles(layer, tiles, timeMs), [layer, tiles, timeMs]);
 
   if (request.status === 'loading') return tiles.length === 0 ? 'Loading…' : undefined;
-  if (tiles.length === 0 || emptyText) return emptyText;
+  if (tiles.length === 0) return isPositionCovered(region) ? undefined : COVERAGE_TEXT;
+  if (emptyText) return emptyText;
   if (isPartlyLoaded(region)) return 'Zoom in to fill the map';
   const hasEveryTile = request.states.every(({ entry }) => entry);
   return hasEveryTile && breakLines?.length === 0 ? 'No breaks in view' : undefined;
@@ -32,12 +34,14 @@ function useHint({ layer, region, tiles, request, breakLines }: LayerView): stri
 
 /** Shows progress, or says why the layer is not complete and current. */
 export function LayerStatus({ view }: { view: LayerView }) {
-  const nowMs = useNow();
+  const nowMs = useCorrectedNow();
   const { hasDrawingFailed } = useSnapshot(getLayerState(useAppStore()));
   const hint = useHint(view);
   const failure = hasDrawingFailed
     ? 'Couldn’t draw this layer. Check your phone’s free storage.'
-    : describeFailure(view, nowMs);
+    : formatFailure(view, nowMs);
+  // This state lasts all day offshore, where the button would only cover the map.
+  const isUsableOffline = view.request.status === 'offline' && view.tiles.length > 0;
 
   return (
     <>
@@ -48,7 +52,7 @@ export function LayerStatus({ view }: { view: LayerView }) {
       )}
       {hint && <PanelText variant="caption">{hint}</PanelText>}
       {view.request.status === 'loading' && <LoadingProgress view={view} />}
-      <RetryButton subject={view.layer.name} data={view.request} />
+      {!isUsableOffline && <RetryButton subject={view.layer.name} data={view.request} />}
     </>
   );
 }

@@ -32,12 +32,12 @@ function useSubstituteTiles(missingKeys: TileKey[], region: MapRegion): Substitu
 
 /**
  * Loads the tiles of `tileLayer` in `region`, or none without a layer. `tiles` consists of
- * `requestedTiles` and of `substitutes` for those that are missing.
+ * `requestedTiles` and of `substitutes` for those that are missing. `date` selects an earlier image.
  */
-export function useViewTiles(tileLayer: TileLayer | undefined, region: MapRegion) {
+export function useViewTiles(tileLayer: TileLayer | undefined, region: MapRegion, date?: string) {
   const keys = useMemo(
-    () => (tileLayer ? listViewKeys(tileLayer, region) : []),
-    [tileLayer, region],
+    () => (tileLayer ? listViewKeys(tileLayer, region).map((key) => ({ ...key, date })) : []),
+    [tileLayer, region, date],
   );
   const request = useConditionsSet(keys);
   const { getEntry } = request;
