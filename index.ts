@@ -23,6 +23,7 @@ startApp({
   ...device,
   ...createBackendServices(client),
   bundledData,
+  privacyPolicyUrl: environment.privacyPolicyUrl,
   socialSignIn: createSocialSignIn(environment),
   mediaStore: createFirestoreMediaStore(client, readFileUri),
   pushGateway: requirePushAvailability(client, createPushGateway()),

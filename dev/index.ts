@@ -5,12 +5,13 @@ import { bundledData } from '@/adapters/bundledData';
 import { createDeviceServices } from '@/adapters/device/createDeviceServices';
 import { readFileUri } from '@/adapters/device/readFileUri';
 import { createBackendServices } from '@/adapters/firebase/createBackendServices';
+import { createFirestoreMediaStore } from '@/adapters/firebase/firestoreMediaStore';
 import { startApp } from '@/startApp';
 import { createEmulatorClient } from './emulatorClient';
 import { LOOPBACK_HOST } from './emulatorSettings';
-import { createDirectoryMediaStore } from './fakes/directoryMediaStore';
 import { createFakePushGateway } from './fakes/fakeNotifications';
 import { createFakeSocialSignIn } from './fakes/fakeSocialSignIn';
+import { DEV_PRIVACY_POLICY_URL } from './fakes/fakeSystem';
 import { createSampleConditions } from './fakes/sampleConditions';
 import { SampleDataFrame } from './SampleDataFrame';
 
@@ -24,8 +25,9 @@ const services = {
   ...createBackendServices(client),
   remoteConditions: createSampleConditions(client),
   bundledData,
+  privacyPolicyUrl: DEV_PRIVACY_POLICY_URL,
   socialSignIn: createFakeSocialSignIn('angler'),
-  mediaStore: createDirectoryMediaStore(device.documentFiles, readFileUri),
+  mediaStore: createFirestoreMediaStore(client, readFileUri),
   pushGateway: createFakePushGateway('dev-phone'),
 };
 

@@ -2,16 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { inMemoryPersistence } from 'firebase/auth';
 import { createBackendServices } from '@/adapters/firebase/createBackendServices';
 import type { FirebaseClient } from '@/adapters/firebase/firebaseClient';
-import type { FileStore } from '@/services/files';
+import { createFirestoreMediaStore } from '@/adapters/firebase/firestoreMediaStore';
 import { createEmulatorClient } from '../emulatorClient';
 import { LOOPBACK_HOST } from '../emulatorSettings';
 import { createFakeClock } from '../fakes/fakeSystem';
-import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createSampleConditions } from '../fakes/sampleConditions';
 import type { Login } from '../testLogin';
 import { createFakeDevice, signInDevice, signUpDevice, type FakeDevice } from './fakeDevice';
 
-type EmulatorDeviceOptions = { login?: Login; mediaFiles?: FileStore; client?: FirebaseClient };
+type EmulatorDeviceOptions = { login?: Login; client?: FirebaseClient };
 
 /** Returns a client that shares no state with the other clients in this process. */
 export function createIsolatedClient(): FirebaseClient {
@@ -25,7 +24,7 @@ export function createEmulatorDevice(options: EmulatorDeviceOptions = {}): FakeD
   const backend = {
     ...createBackendServices(client),
     remoteConditions: createSampleConditions(client),
-    mediaFiles: options.mediaFiles ?? createMemoryFiles(clock, 'file:///server'),
+    createMediaStore: createFirestoreMediaStore.bind(null, client),
   };
   return createFakeDevice(backend, clock, options.login);
 }
@@ -35,6 +34,6 @@ export function signUpOnEmulator(options?: EmulatorDeviceOptions): Promise<FakeD
 }
 
 /** Signs a new phone in to the account of `firstDevice`. It has not synchronized yet. */
-export function addEmulatorDevice({ login, backend }: FakeDevice): Promise<FakeDevice> {
-  return signInDevice(createEmulatorDevice({ login, mediaFiles: backend.mediaFiles }));
+export function addEmulatorDevice({ login }: FakeDevice): Promise<FakeDevice> {
+  return signInDevice(createEmulatorDevice({ login }));
 }

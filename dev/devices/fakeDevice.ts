@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { AuthError } from '@/services/auth';
-import type { FileStore } from '@/services/files';
+import type { MediaStore } from '@/services/media';
 import { RemoteError } from '@/services/RemoteError';
 import type { BackendServices, Services } from '@/services/services';
 import { createAppStore, type AppStore } from '@/store/appStore';
 import { openSession, restoreSession } from '@/store/session';
-import { createDirectoryMediaStore } from '../fakes/directoryMediaStore';
 import { createFakeDialogs } from '../fakes/fakeDialogs';
 import { createFakeBackgroundLocation, createFakeLocation } from '../fakes/fakeLocation';
 import { createFakeNetwork, routeThroughNetwork } from '../fakes/fakeNetwork';
@@ -21,6 +20,7 @@ import {
   createFakeLifecycle,
   createFakeLinks,
   createFakeLogger,
+  DEV_PRIVACY_POLICY_URL,
   type FakeClock,
 } from '../fakes/fakeSystem';
 import { FakeDateTimePicker, fakeMap, FakeSignInButton } from '../fakes/fakeViews';
@@ -28,16 +28,25 @@ import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { TEST_LOGIN, type Login } from '../testLogin';
 
-/** The server interfaces of one device. `mediaFiles` holds the fake MediaStore's uploads. */
-export type Backend = BackendServices & { mediaFiles: FileStore };
+/** The server interfaces of one device. */
+export type Backend = BackendServices & {
+  createMediaStore(readUri: (uri: string) => Promise<Uint8Array>): MediaStore;
+};
 
 function createFakeServices(backend: Backend, clock: FakeClock) {
   const network = createFakeNetwork();
   const documentFiles = createMemoryFiles(clock, `file:///${randomUUID()}/documents`);
   const cacheFiles = createMemoryFiles(clock, `file:///${randomUUID()}/cache`);
-  const mediaStore = createDirectoryMediaStore(backend.mediaFiles, documentFiles.readUri);
   const createRemoteError = () => new RemoteError('unavailable', 'The network is offline');
   const createAuthError = () => new AuthError('unavailable', 'The network is offline');
+  const readUri = (uri: string) =>
+    (uri.startsWith(cacheFiles.rootUri) ? cacheFiles : documentFiles).readUri(uri);
+  // An upload's argument is only a URI, so its file crosses the link when it is read.
+  const mediaStore = backend.createMediaStore(async (uri) => {
+    const bytes = await readUri(uri);
+    if (!(await network.transferPayload(bytes))) throw createRemoteError();
+    return bytes;
+  });
 
   return {
     auth: routeThroughNetwork(backend.auth, network, createAuthError),
@@ -48,6 +57,7 @@ function createFakeServices(backend: Backend, clock: FakeClock) {
     socialSignIn: createFakeSocialSignIn(randomUUID()),
     pushGateway: createFakePushGateway(`token-${randomUUID()}`),
     bundledData: { loadWreckFiles: () => [require('@assets/wrecks/notable.json')] },
+    privacyPolicyUrl: DEV_PRIVACY_POLICY_URL,
     storage: createMemoryStorage(),
     documentFiles,
     cacheFiles,
@@ -58,7 +68,7 @@ function createFakeServices(backend: Backend, clock: FakeClock) {
     logger: createFakeLogger(),
     location: createFakeLocation(clock),
     backgroundLocation: createFakeBackgroundLocation(),
-    photoPicker: createFakePhotoPicker(),
+    photoPicker: createFakePhotoPicker(readUri),
     documentPicker: createFakeDocumentPicker(),
     sharing: createFakeSharing(cacheFiles.readUri),
     clipboard: createFakeClipboard(),

@@ -1,3 +1,4 @@
+import { createDirectoryMediaStore } from '../fakes/directoryMediaStore';
 import { createFakeClock, type FakeClock } from '../fakes/fakeSystem';
 import { createMemoizedProviders } from '../fakes/memoizedProviders';
 import { createMemoryAuth } from '../fakes/memoryAuth';
@@ -21,12 +22,14 @@ type MemoryDeviceOptions = {
 export function createMemoryDevice(options: MemoryDeviceOptions = {}): FakeDevice {
   const clock = createFakeClock(options.timeMs, options.timeZone);
   const providers = { ...createMemoizedProviders(clock.getTimeMs), ...options.providers };
+  const mediaFiles = createMemoryFiles(clock, 'file:///server');
   const backend = {
     auth: createMemoryAuth(),
     remoteRecords: createMemoryRecordServer(clock.getTimeMs),
     remoteConditions: createMemoryConditions(providers, clock.getTimeMs),
     remoteNotices: createMemoryNotices(createFakeNoticeProviders(clock.getTimeMs), clock.getTimeMs),
-    mediaFiles: createMemoryFiles(clock, 'file:///server'),
+    mediaFiles,
+    createMediaStore: createDirectoryMediaStore.bind(null, mediaFiles),
   };
   return createFakeDevice(backend, clock);
 }

@@ -1,12 +1,20 @@
 import type { DocumentPicker, Sharing } from '@/services/files';
 import type { PhotoPicker, PhotoPickResult } from '@/services/photoPicker';
 
-/** Each pick takes the first of `queuedResults`, or is cancelled if there is none. */
-export function createFakePhotoPicker(): PhotoPicker & { queuedResults: PhotoPickResult[] } {
+const THUMBNAIL_SIZE_BYTES = 15_000;
+
+/**
+ * Each pick takes the first of `queuedResults`, or is cancelled if there is none. A thumbnail is
+ * the start of its file.
+ */
+export function createFakePhotoPicker(
+  readUri: (uri: string) => Promise<Uint8Array>,
+): PhotoPicker & { queuedResults: PhotoPickResult[] } {
   const queuedResults: PhotoPickResult[] = [];
   return {
     queuedResults,
     pickPhotos: async () => queuedResults.shift() ?? { status: 'cancelled' },
+    createThumbnail: async (uri) => (await readUri(uri)).slice(0, THUMBNAIL_SIZE_BYTES),
   };
 }
 

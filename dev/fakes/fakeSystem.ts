@@ -40,6 +40,7 @@ export function createFakeClipboard(): Clipboard & { copiedTexts: string[] } {
   return { copiedTexts, copyText: async (text) => void copiedTexts.push(text) };
 }
 
+export const DEV_PRIVACY_POLICY_URL = 'https://example.com/privacy';
 export const APP_SETTINGS_URL = 'app-settings:';
 export const LOCATION_SETTINGS_URL = 'location-settings:';
 

@@ -1,10 +1,33 @@
 import { AuthError, type AuthService, type AuthUser, type SignInCredential } from '@/services/auth';
 
+type MemoryAuth = AuthService & {
+  /** The verification and address change emails, oldest first. */
+  sentEmails: { recipient: string; openLink(): void }[];
+};
+
 /** Accounts for tests that run without the Auth emulator. It tracks one current user. */
-export function createMemoryAuth(): AuthService {
+export function createMemoryAuth(): MemoryAuth {
   const accounts = new Map<string, { user: AuthUser; password?: string }>();
   const deletedUids = new Set<string>();
+  const sentEmails: MemoryAuth['sentEmails'] = [];
   let currentUser: AuthUser | null = null;
+
+  function getAccount(uid: string | undefined) {
+    const entry = [...accounts].find(([, { user }]) => user.uid === uid);
+    if (!entry) throw new AuthError('recentSignInRequired', `No account has the uid ${uid}`);
+    return { email: entry[0], ...entry[1] };
+  }
+
+  async function sendLink(newEmail?: string): Promise<void> {
+    const { email, user, password } = getAccount(currentUser?.uid);
+    const recipient = newEmail ?? email;
+    function openLink(): void {
+      accounts.delete(email);
+      const verifiedUser = { ...user, email: recipient, isEmailVerified: true };
+      accounts.set(recipient, { user: verifiedUser, password });
+    }
+    sentEmails.push({ recipient, openLink });
+  }
 
   function addAccount(email: string, provider: AuthUser['provider'], password?: string): AuthUser {
     const user = { uid: `user-${accounts.size + deletedUids.size + 1}`, email, provider };
@@ -38,16 +61,24 @@ export function createMemoryAuth(): AuthService {
       const user = verifyCredential(credential);
       if (user.uid !== uid) throw new AuthError('userMismatch', `${user.uid} is not ${uid}`);
       currentUser = user;
+      return user;
     },
     async sendPasswordReset() {},
+    sentEmails,
+    sendVerificationEmail: () => sendLink(),
+    sendEmailChangeLink: sendLink,
+    async readEmailStatus(uid) {
+      const { email, user } = getAccount(uid);
+      return { email, isEmailVerified: user.isEmailVerified };
+    },
     async signOut() {
       currentUser = null;
     },
     async revokeAppleAuthorization() {},
     async deleteAccount() {
-      if (!currentUser?.email) throw new AuthError('recentSignInRequired', 'currentUser is null');
-      accounts.delete(currentUser.email);
-      deletedUids.add(currentUser.uid);
+      const { email, user } = getAccount(currentUser?.uid);
+      accounts.delete(email);
+      deletedUids.add(user.uid);
     },
     resumeAccountDeletion: async (uid) => deletedUids.has(uid),
   };

@@ -8,15 +8,15 @@ import { createLifecycle } from '@/adapters/device/lifecycle';
 import { createLogger } from '@/adapters/device/logger';
 import { createNetwork } from '@/adapters/device/network';
 import { createBackendServices } from '@/adapters/firebase/createBackendServices';
+import { createFirestoreMediaStore } from '@/adapters/firebase/firestoreMediaStore';
 import type { Services } from '@/services/services';
 import { createEmulatorClient } from '../emulatorClient';
 import { LOOPBACK_HOST } from '../emulatorSettings';
-import { createDirectoryMediaStore } from '../fakes/directoryMediaStore';
 import { createFakeDialogs } from '../fakes/fakeDialogs';
 import { startSimulatedReceiver } from '../fakes/fakeLocation';
 import { createFakeNotifications, createFakePushGateway } from '../fakes/fakeNotifications';
 import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
-import { createFakeLinks } from '../fakes/fakeSystem';
+import { createFakeLinks, DEV_PRIVACY_POLICY_URL } from '../fakes/fakeSystem';
 import { createSampleConditions } from '../fakes/sampleConditions';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { loadBrowserFiles, readBrowserUri } from './standIns/browserFiles';
@@ -38,8 +38,9 @@ export async function createPreviewServices() {
     ...createBackendServices(client),
     remoteConditions: createSampleConditions(client),
     bundledData,
+    privacyPolicyUrl: DEV_PRIVACY_POLICY_URL,
     socialSignIn: createFakeSocialSignIn('angler'),
-    mediaStore: createDirectoryMediaStore(documentFiles, readBrowserUri),
+    mediaStore: createFirestoreMediaStore(client, readBrowserUri),
     pushGateway: createFakePushGateway('preview'),
     storage: AsyncStorage,
     documentFiles,

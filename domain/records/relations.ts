@@ -1,6 +1,6 @@
 import type { CollectionName } from './collections';
 import type { RecordDocument } from './documents';
-import type { PhotoOwnerType } from './photos';
+import { PHOTO_OWNER_TYPES, PHOTO_OWNERS, type PhotoOwnerType } from './photos';
 
 export type RecordReference = { collection: CollectionName; id: string };
 
@@ -9,10 +9,11 @@ type ParentRelation = { parent: CollectionName; foreignKey: string; ownerType?: 
 // A spot is not a parent: its catches and plans outlive it.
 const PARENT_RELATIONS: Partial<Record<CollectionName, ParentRelation[]>> = {
   catchConditions: [{ parent: 'catches', foreignKey: 'catchId' }],
-  photos: [
-    { parent: 'catches', foreignKey: 'ownerId', ownerType: 'catch' },
-    { parent: 'boats', foreignKey: 'ownerId', ownerType: 'boat' },
-  ],
+  photos: PHOTO_OWNER_TYPES.map((ownerType) => ({
+    parent: PHOTO_OWNERS[ownerType].collection,
+    foreignKey: 'ownerId',
+    ownerType,
+  })),
   trips: [{ parent: 'boats', foreignKey: 'boatId' }],
   tracks: [{ parent: 'trips', foreignKey: 'tripId' }],
   serviceItems: [{ parent: 'boats', foreignKey: 'boatId' }],

@@ -73,8 +73,14 @@ service cloud.firestore {
           && data.jpeg.size() <= {{maxPhotoSizeBytes}};
       }
 
+      // Only the function reservePhotoUpload, which enforces the quota, writes that document.
+      function isReserved() {
+        return id in get(/databases/$(database)/documents/users/$(uid)/quotas/photos).data.reservedHandles;
+      }
+
       allow get, delete: if isOwner(uid);
-      allow create, update: if isOwner(uid) && isPhotoFile(request.resource.data);
+      allow create: if isOwner(uid) && isPhotoFile(request.resource.data) && isReserved();
+      allow update: if isOwner(uid) && isPhotoFile(request.resource.data);
     }
 
     // Everything below is derived from the schemas. Clients write tombstones and never delete.

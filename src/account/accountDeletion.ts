@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
 import { AuthError, type AppleAuthorization, type SignInCredential } from '@/services/auth';
@@ -5,8 +6,9 @@ import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { startTask } from '@/store/backgroundTask';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
-import { getUserId, removeLocalUserData, restoreSession } from '@/store/session';
-import { clearDeviceSignIn } from './signOut';
+import { closeSession, getUserId, removeLocalUserData, restoreSession } from '@/store/session';
+import { defineDeviceState } from '@/store/sessionScope';
+import { clearDeviceSignIn, getSignOutReport } from './signOut';
 
 /** Set from before the request until the local copy is removed, so that it outlasts a crash. */
 const deletingUserIdState = defineLocalState({
@@ -16,13 +18,20 @@ const deletingUserIdState = defineLocalState({
   defaultValue: null,
 });
 
+/** Keeps the recovery from taking a deletion in progress for an interrupted one. */
+const getDeletionQueue = defineDeviceState(() => pLimit(1));
+
 function clearDeletingUserId(store: AppStore, uid: string): Promise<void> {
   return setLocalState(store, deletingUserIdState, (stored) => (stored === uid ? null : stored));
 }
 
 async function removeLocalAccount(store: AppStore, uid: string): Promise<void> {
+  if (store.scope?.uid === uid) await closeSession(store);
+  if (!store.scope) {
+    getSignOutReport(store).outcome = 'accountDeleted';
+    await clearDeviceSignIn(store);
+  }
   await removeLocalUserData(store, uid);
-  if (!store.session.user) await clearDeviceSignIn(store);
   await clearDeletingUserId(store, uid);
 }
 
@@ -36,11 +45,8 @@ async function disconnectAppleAccount({ services }: AppStore, authorization: App
   }
 }
 
-/** Deletes the server's data, the login and the local copy. Safe to repeat after any failure. */
-export async function deleteAccount(store: AppStore, credential: SignInCredential): Promise<void> {
+async function runDeletion(store: AppStore, uid: string, credential: SignInCredential) {
   const { auth } = store.services;
-  const uid = getUserId(store);
-
   // An earlier attempt may have deleted the login, after which `credential` would be refused.
   const isDeleted = await auth.resumeAccountDeletion(uid);
   if (!isDeleted) {
@@ -52,6 +58,11 @@ export async function deleteAccount(store: AppStore, credential: SignInCredentia
     await auth.deleteAccount();
   }
   await removeLocalAccount(store, uid);
+}
+
+/** Deletes the server's data, the login and the local copy. Safe to repeat after any failure. */
+export async function deleteAccount(store: AppStore, credential: SignInCredential): Promise<void> {
+  await getDeletionQueue(store)(runDeletion, store, getUserId(store), credential);
 }
 
 /** Returns the uid of an interrupted deletion, or of a session that the server now refuses. */
@@ -86,6 +97,6 @@ export function startDeletionRecovery(store: AppStore): Unsubscribe {
       (listener) => subscribeKey(store.syncStatus, 'failure', listener),
     ],
     requiresNetwork: true,
-    runTask: () => recoverDeletion(store),
+    runTask: () => getDeletionQueue(store)(recoverDeletion, store),
   }).stopTask;
 }

@@ -9,9 +9,7 @@ export const emailSchema = z.object({
   }),
 });
 
-export const passwordSchema = z.object({ password: z.string('Enter your password') });
-
-export const signInSchema = emailSchema.extend(passwordSchema.shape);
+export const signInSchema = emailSchema.extend({ password: z.string('Enter your password') });
 
 export const signUpSchema = emailSchema.extend({
   password: z.string(`Use at least ${MIN_PASSWORD_LENGTH} characters`).min(MIN_PASSWORD_LENGTH),

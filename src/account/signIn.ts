@@ -1,10 +1,18 @@
+import { retryAllUploads } from '@/photos/photoQueue';
 import type { SignInCredential, SocialProvider } from '@/services/auth';
 import type { AppStore } from '@/store/appStore';
+import { reportFailure } from '@/store/errors';
 import { getUserId, openSession } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
+import { saveAuthUser } from './emailAddress';
 
 export async function signUp(store: AppStore, email: string, password: string): Promise<void> {
-  await openSession(store, await store.services.auth.signUp(email, password));
+  const { auth, logger } = store.services;
+  await openSession(store, await auth.signUp(email, password));
+  // Not awaited: verification blocks nothing, and Settings can send the email again.
+  auth
+    .sendVerificationEmail()
+    .catch((error) => reportFailure(logger, 'Send the verification email', error));
 }
 
 export async function signIn(store: AppStore, credential: SignInCredential): Promise<void> {
@@ -19,6 +27,6 @@ export async function signInWithProvider(store: AppStore, provider: SocialProvid
 
 /** Renews an expired sign-in. The session stays open, so its pending records are then sent. */
 export async function renewSignIn(store: AppStore, credential: SignInCredential): Promise<void> {
-  await store.services.auth.reauthenticate(getUserId(store), credential);
-  await syncNow(store);
+  await saveAuthUser(store, await store.services.auth.reauthenticate(getUserId(store), credential));
+  await Promise.all([syncNow(store), retryAllUploads(store)]);
 }

@@ -4,6 +4,7 @@ type Environment = {
   firebase: FirebaseOptions;
   googleWebClientId: string;
   googleIosClientId: string;
+  privacyPolicyUrl: string;
 };
 
 export function readEnvironment(): Environment {
@@ -14,6 +15,7 @@ export function readEnvironment(): Environment {
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
     EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
   };
 
   function getVariable(name: keyof typeof variables): string {
@@ -30,5 +32,6 @@ export function readEnvironment(): Environment {
     },
     googleWebClientId: getVariable('EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID'),
     googleIosClientId: getVariable('EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID'),
+    privacyPolicyUrl: getVariable('EXPO_PUBLIC_PRIVACY_POLICY_URL'),
   };
 }

@@ -1,4 +1,6 @@
+import { startEmailVerificationCheck } from '@/account/emailAddress';
 import { startPushRegistration } from '@/account/pushRegistration';
+import { protectQuickCatchDrafts } from '@/catches/quickCatch/quickCatchDrafts';
 import { startCatchConditions } from '@/catches/snapshots/startCatchConditions';
 import { startNotificationRouting } from '@/maintenance/reminders/startNotificationRouting';
 import { startServiceReminders } from '@/maintenance/reminders/startServiceReminders';
@@ -14,7 +16,9 @@ import { startTripRecording } from '@/trips/recording/startTripRecording';
 const TASK_STARTERS = [
   startSync,
   startPushRegistration,
+  startEmailVerificationCheck,
   startPhotoSync,
+  protectQuickCatchDrafts,
   startCatchConditions,
   startNoticePrefetch,
   startServiceReminders,

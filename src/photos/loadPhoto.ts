@@ -1,72 +1,134 @@
 import { strToU8 } from 'fflate';
+import pLimit from 'p-limit';
+import { MAX_PHOTO_SIZE_BYTES, MAX_THUMBNAIL_SIZE_BYTES } from '@/services/photoPicker';
 import { RemoteError } from '@/services/RemoteError';
 import type { AppStore } from '@/store/appStore';
+import { reportFailure, type FailureKind } from '@/store/errors';
+import { subscribeToEvent } from '@/store/events';
 import { getRecord } from '@/store/records';
-import { getUserId } from '@/store/session';
-import { defineSessionState } from '@/store/sessionScope';
-import { getDraftPath, getPhotoPath } from './photoPaths';
+import { assertSessionOpen, defineSessionState, getSessionScope } from '@/store/sessionScope';
+import { cachePhoto, findPhotoUri, prepareThumbnail } from './photoCache';
+import { getDraftPath, getPhotoHandle, getPhotoPath, type PhotoVariant } from './photoPaths';
 
-/** `absent`: the photo was deleted, or the phone that took it has not uploaded it yet. */
+const MAX_SIZES_BYTES = { original: MAX_PHOTO_SIZE_BYTES, thumbnail: MAX_THUMBNAIL_SIZE_BYTES };
+
 export type PhotoFile =
-  { status: 'ready'; uri: string } | { status: 'loading' | 'absent' | 'offline' | 'failed' };
+  | { status: 'ready'; uri: string }
+  /** `absent`: the photo was deleted, or the phone that took it has not uploaded it yet. */
+  | { status: 'loading' | 'absent' }
+  | { status: 'failed'; failure: FailureKind };
 
-const getDownloadQueue = defineSessionState(() => ({ tail: Promise.resolve<unknown>(undefined) }));
+type LoadOptions = {
+  variant?: PhotoVariant;
+  /** Skips a download that has not started, such as that of a row that has scrolled away. */
+  signal?: AbortSignal;
+  /** Downloads at once, even if another download hangs or the phone reports no connection. */
+  isManual?: boolean;
+};
 
-async function findLocalFile({ services }: AppStore, uid: string, photoId: string) {
-  const candidates = [
-    { files: services.documentFiles, path: getPhotoPath(uid, photoId) },
-    { files: services.cacheFiles, path: getPhotoPath(uid, photoId) },
-    { files: services.cacheFiles, path: getDraftPath(uid, photoId) },
-  ];
-  for (const { files, path } of candidates) {
-    if (await files.hasFile(path)) return { status: 'ready', uri: files.getUri(path) } as const;
-  }
-  return undefined;
+const createDownloadQueues = () => ({ original: pLimit(1), thumbnail: pLimit(3) });
+
+const getDownloadQueues = defineSessionState((store) => {
+  const queues = createDownloadQueues();
+  // On Android, a response that loses its connection stays pending until its timeout.
+  const unsubscribe = subscribeToEvent(store, 'disconnect', () =>
+    Object.assign(queues, createDownloadQueues()),
+  );
+  getSessionScope(store).signal.addEventListener('abort', unsubscribe);
+  return queues;
+});
+
+function isUploaded(store: AppStore, photoId: string): boolean {
+  return getRecord(store, 'photos', photoId)?.remoteHandle !== undefined;
 }
 
-function decodeDataUrl(url: string): Uint8Array {
+async function downloadJpeg(store: AppStore, photoId: string, variant: PhotoVariant) {
+  const scope = getSessionScope(store);
+  const handle = getPhotoHandle(scope.uid, photoId, variant);
+  const url = await store.services.mediaStore.url(handle, MAX_SIZES_BYTES[variant]);
+  assertSessionOpen(scope);
   const isLatin1 = true;
   return strToU8(atob(url.slice(url.indexOf(',') + 1)), isLatin1);
 }
 
-async function downloadPhoto(store: AppStore, uid: string, photoId: string): Promise<PhotoFile> {
-  const { mediaStore, cacheFiles, network } = store.services;
-  const remoteHandle = getRecord(store, 'photos', photoId)?.remoteHandle;
-  if (!remoteHandle) return { status: 'absent' };
-  if (!network.isOnline()) return { status: 'offline' };
+function downloadPhoto(
+  store: AppStore,
+  photoId: string,
+  variant: PhotoVariant,
+  { signal, isManual }: LoadOptions,
+): PhotoFile | Promise<PhotoFile> {
+  if (!isUploaded(store, photoId)) return { status: 'absent' };
+  const scope = getSessionScope(store);
 
-  const url = await mediaStore.url(remoteHandle);
-  // The photo can be deleted, or its user signed out, during the download.
-  if (!getRecord(store, 'photos', photoId)) return { status: 'absent' };
-  const path = getPhotoPath(uid, photoId);
-  await cacheFiles.writeBytes(path, decodeDataUrl(url));
-  return { status: 'ready', uri: cacheFiles.getUri(path) };
+  async function downloadToCache(): Promise<PhotoFile> {
+    if (signal?.aborted) return { status: 'loading' };
+    // Another view of the photo can have downloaded it meanwhile.
+    const uri = await findPhotoUri(store, photoId, variant);
+    assertSessionOpen(scope);
+    if (uri) return { status: 'ready', uri };
+    const jpeg = await downloadJpeg(store, photoId, variant);
+    if (!isUploaded(store, photoId)) return { status: 'absent' };
+    return { status: 'ready', uri: await cachePhoto(store, photoId, variant, jpeg) };
+  }
+
+  if (isManual) return downloadToCache();
+  if (!store.services.network.isOnline()) return { status: 'failed', failure: 'offline' };
+  return getDownloadQueues(store)[variant](downloadToCache);
 }
 
-/** One download runs at a time, so those of rows that have scrolled away never start. */
-function enqueueDownload(store: AppStore, uid: string, photoId: string, signal?: AbortSignal) {
-  const queue = getDownloadQueue(store);
-  const download = queue.tail.then(async (): Promise<PhotoFile> => {
-    if (signal?.aborted) return { status: 'loading' };
-    return (await findLocalFile(store, uid, photoId)) ?? downloadPhoto(store, uid, photoId);
-  });
-  queue.tail = Promise.allSettled([download]);
-  return download;
+async function findOriginalOrDraft(store: AppStore, photoId: string) {
+  const { cacheFiles } = store.services;
+  const draftPath = getDraftPath(getSessionScope(store).uid, photoId);
+  const originalUri = await findPhotoUri(store, photoId, 'original');
+  if (originalUri) return originalUri;
+  return (await cacheFiles.hasFile(draftPath)) ? cacheFiles.getUri(draftPath) : undefined;
+}
+
+async function downloadThumbnail(
+  store: AppStore,
+  photoId: string,
+  options: LoadOptions,
+): Promise<PhotoFile> {
+  try {
+    return await downloadPhoto(store, photoId, 'thumbnail', options);
+  } catch (error) {
+    if (!(error instanceof RemoteError && error.kind === 'rejected')) throw error;
+  }
+  // The server has no thumbnail of a photo that release 1.0 uploaded.
+  const original = await downloadPhoto(store, photoId, 'original', options);
+  const uri = await prepareThumbnail(store, photoId);
+  return uri ? { status: 'ready', uri } : original;
 }
 
 /** Resolves to this device's file of the photo, after downloading it if necessary. Never rejects. */
 export async function loadPhoto(
   store: AppStore,
   photoId: string,
-  signal?: AbortSignal,
+  options: LoadOptions = {},
 ): Promise<PhotoFile> {
+  const { scope } = store;
+  const isThumbnail = options.variant === 'thumbnail';
   try {
-    const uid = getUserId(store);
-    const localFile = await findLocalFile(store, uid, photoId);
-    return localFile ?? (await enqueueDownload(store, uid, photoId, signal));
+    const uri =
+      (isThumbnail && (await prepareThumbnail(store, photoId, options.signal))) ||
+      (await findOriginalOrDraft(store, photoId));
+    if (uri) return { status: 'ready', uri };
+    if (isThumbnail) return await downloadThumbnail(store, photoId, options);
+    return await downloadPhoto(store, photoId, 'original', options);
   } catch (error) {
-    if (error instanceof RemoteError && error.kind === 'unavailable') return { status: 'offline' };
-    store.services.logger.logError(`Load photo ${photoId}`, error);
-    return { status: 'failed' };
+    if (!scope || scope.signal.aborted) return { status: 'absent' };
+    const failure = reportFailure(store.services.logger, `Load photo ${photoId}`, error);
+    return { status: 'failed', failure };
   }
+}
+
+/**
+ * Resolves to the photo at full size, or to null if neither this device nor the server has it. A
+ * download is not cached, so reading every photo evicts none. Rejects if the download fails.
+ */
+export async function readPhotoJpeg(store: AppStore, photoId: string): Promise<Uint8Array | null> {
+  const { documentFiles, cacheFiles } = store.services;
+  const path = getPhotoPath(getSessionScope(store).uid, photoId);
+  const jpeg = (await documentFiles.readBytes(path)) ?? (await cacheFiles.readBytes(path));
+  return jpeg ?? (isUploaded(store, photoId) ? downloadJpeg(store, photoId, 'original') : null);
 }

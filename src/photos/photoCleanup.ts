@@ -1,25 +1,24 @@
+import { PHOTO_OWNERS, type PhotoOwner } from '@domain/records/photos';
 import type { AppStore } from '@/store/appStore';
 import { getLocalState } from '@/store/localState';
-import { getOrphanRecords } from '@/store/records';
+import { getOrphanRecords, isRecordDeleted } from '@/store/records';
 import { getUserId } from '@/store/session';
 import { defineSessionState } from '@/store/sessionScope';
-import { getTombstoneIds, isDeletedOrAbsent, saveTombstones } from '@/store/tombstones';
-import { getPhotoPath } from './photoPaths';
+import { getTombstoneIds, saveTombstones } from '@/store/tombstones';
+import { getPhotoPath, PHOTO_VARIANTS } from './photoPaths';
 import {
-  dequeueUpload,
+  dequeueUploads,
   enqueueRemovals,
   getCommittedUploads,
   photoQueueState,
-  type PhotoUpload,
 } from './photoQueue';
-
-const OWNER_COLLECTIONS = { catch: 'catches', boat: 'boats' } as const;
 
 /** The deleted photos whose files have been removed since launch. */
 const getCleanedIds = defineSessionState(() => new Set<string>());
 
-export function hasOwner(store: AppStore, { ownerType, ownerId }: PhotoUpload): boolean {
-  return !isDeletedOrAbsent(store, OWNER_COLLECTIONS[ownerType], ownerId);
+/** False for an owner that is merely absent: its record can be unreadable, or not pulled yet. */
+export function isOwnerDeleted(store: AppStore, { ownerType, ownerId }: PhotoOwner): boolean {
+  return isRecordDeleted(store, PHOTO_OWNERS[ownerType].collection, ownerId);
 }
 
 async function findOriginalIds(store: AppStore, uid: string, photoIds: string[]) {
@@ -32,13 +31,13 @@ async function findOriginalIds(store: AppStore, uid: string, photoIds: string[])
 
 async function cancelOwnerlessUploads(store: AppStore, uid: string): Promise<void> {
   const findOwnerlessId = () =>
-    getCommittedUploads(store).find((upload) => !hasOwner(store, upload))?.photoId;
+    getCommittedUploads(store).find((upload) => isOwnerDeleted(store, upload))?.photoId;
 
   for (let photoId = findOwnerlessId(); photoId; photoId = findOwnerlessId()) {
     const hasFile = await store.services.documentFiles.hasFile(getPhotoPath(uid, photoId));
     if (photoId !== findOwnerlessId()) continue;
     // A photo with no file belongs to a failed save, which the user can repeat with the same id.
-    await (hasFile ? enqueueRemovals(store, [photoId]) : dequeueUpload(store, photoId));
+    await (hasFile ? enqueueRemovals(store, [photoId]) : dequeueUploads(store, [photoId]));
   }
 }
 
@@ -64,7 +63,9 @@ export async function cleanUpPhotos(store: AppStore, signal: AbortSignal): Promi
   for (const id of [...deletedIds, ...removalIds]) {
     if (cleanedIds.has(id)) continue;
     await documentFiles.removePath(getPhotoPath(uid, id));
-    await cacheFiles.removePath(getPhotoPath(uid, id));
+    for (const variant of PHOTO_VARIANTS) {
+      await cacheFiles.removePath(getPhotoPath(uid, id, variant));
+    }
     cleanedIds.add(id);
   }
 }

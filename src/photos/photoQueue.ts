@@ -6,12 +6,12 @@ import type { AppStore } from '@/store/appStore';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { defineDeviceState } from '@/store/sessionScope';
 
-const MAX_UPLOAD_ATTEMPT_COUNT = 5;
-const NO_ATTEMPTS = { attemptCount: 0, retryAt: 0 };
+export const MAX_UPLOAD_ATTEMPT_COUNT = 5;
+const NO_ATTEMPTS = { attemptCount: 0, isOverQuota: false };
 
 const uploadSchema = photoFields
   .pick({ ownerType: true, ownerId: true })
-  .extend({ photoId: idField, attemptCount: z.int(), retryAt: z.number() });
+  .extend({ photoId: idField, attemptCount: z.int(), isOverQuota: z.boolean().default(false) });
 
 export type PhotoUpload = z.infer<typeof uploadSchema>;
 export type UploadState = 'pending' | 'failed';
@@ -25,16 +25,24 @@ export const photoQueueState = defineLocalState({
   defaultValue: { uploads: [], removalIds: [] },
 });
 
-/** Counts the saves that have queued uploads but may not have written their files or owner yet. */
-export const getActiveSaves = defineDeviceState(() => proxy({ count: 0 }));
+/** A valtio proxy. */
+export const getQueueActivity = defineDeviceState(() =>
+  proxy({
+    /** The saves that have queued uploads but may not have written their files or owner yet. */
+    activeSaveCount: 0,
+    manualRetryCount: 0,
+  }),
+);
 
 /** Returns the queued uploads, or none while a save is in progress. */
 export function getCommittedUploads(store: AppStore): PhotoUpload[] {
-  return getActiveSaves(store).count > 0 ? [] : getLocalState(store, photoQueueState).uploads;
+  return getQueueActivity(store).activeSaveCount > 0
+    ? []
+    : getLocalState(store, photoQueueState).uploads;
 }
 
-export function getUploadState({ attemptCount }: PhotoUpload): UploadState {
-  return attemptCount < MAX_UPLOAD_ATTEMPT_COUNT ? 'pending' : 'failed';
+export function getUploadState({ attemptCount, isOverQuota }: PhotoUpload): UploadState {
+  return attemptCount < MAX_UPLOAD_ATTEMPT_COUNT && !isOverQuota ? 'pending' : 'failed';
 }
 
 export function countUploads(uploads: readonly PhotoUpload[]): UploadCounts {
@@ -64,8 +72,8 @@ export function enqueueUploads(
   ]);
 }
 
-export function dequeueUpload(store: AppStore, photoId: string): Promise<void> {
-  return setUploads(store, (uploads) => omitUploads(uploads, [photoId]));
+export function dequeueUploads(store: AppStore, photoIds: readonly string[]): Promise<void> {
+  return setUploads(store, (uploads) => omitUploads(uploads, photoIds));
 }
 
 export function setUploadAttempts(
@@ -80,12 +88,16 @@ export function setUploadAttempts(
   );
 }
 
+/** Attempts the uploads at once, even if the phone reports no connection or is full. */
 export function retryUploads(store: AppStore, photoIds: readonly string[]): Promise<void> {
-  return setUploadAttempts(store, photoIds, NO_ATTEMPTS);
+  return setUploadAttempts(store, photoIds, NO_ATTEMPTS).finally(() => {
+    getQueueActivity(store).manualRetryCount += 1;
+  });
 }
 
 export function retryAllUploads(store: AppStore): Promise<void> {
-  return setUploads(store, (uploads) => uploads.map((upload) => ({ ...upload, ...NO_ATTEMPTS })));
+  const photoIds = getLocalState(store, photoQueueState).uploads.map(({ photoId }) => photoId);
+  return retryUploads(store, photoIds);
 }
 
 /** Also cancels the uploads of `photoIds`. */

@@ -1,109 +1,125 @@
-import { SECOND_MS } from '@domain/durations';
-import { getMediaHandle } from '@/services/media';
-import { RemoteError } from '@/services/RemoteError';
 import type { AppStore } from '@/store/appStore';
+import { reportFailure, type FailureKind } from '@/store/errors';
 import { getLocalState } from '@/store/localState';
 import { addDefaultRecords } from '@/store/records';
 import { getUserId } from '@/store/session';
 import { defineSessionState } from '@/store/sessionScope';
 import { saveTombstones } from '@/store/tombstones';
-import { hasOwner } from './photoCleanup';
-import { getPhotoPath } from './photoPaths';
+import { prepareThumbnail } from './photoCache';
+import { isOwnerDeleted } from './photoCleanup';
+import { getPhotoHandle, getPhotoPath, PHOTO_VARIANTS } from './photoPaths';
 import {
-  countUploads,
   dequeueRemoval,
-  dequeueUpload,
+  dequeueUploads,
   getCommittedUploads,
-  getUploadState,
+  MAX_UPLOAD_ATTEMPT_COUNT,
   photoQueueState,
   setUploadAttempts,
   type PhotoUpload,
 } from './photoQueue';
 
-export const MIN_RETRY_DELAY_MS = 15 * SECOND_MS;
-const RETRY_DELAY_FACTOR = 4;
+const getTransferState = defineSessionState(() => ({
+  /** The handles of uploads that are not recorded yet, so that full storage does not repeat them. */
+  unrecordedHandles: new Map<string, string>(),
+  /** Photos whose latest attempt in this session failed for a reason specific to them. */
+  refusedIds: new Set<string>(),
+}));
 
-/** The handles of uploads that are not recorded yet, so that full storage does not repeat them. */
-const getUnrecordedHandles = defineSessionState(() => new Map<string, string>());
+/** Any other failure would also fail every later transfer, so it ends the run. */
+function isSpecificToPhoto(failure: FailureKind): boolean {
+  return failure === 'rejected' || failure === 'unexpected';
+}
 
-async function uploadPhoto(store: AppStore, upload: PhotoUpload, signal: AbortSignal) {
+/** The thumbnail goes first: being small, it is a cheap test of the connection and the quota. */
+async function uploadFiles(store: AppStore, upload: PhotoUpload, signal: AbortSignal) {
   const { documentFiles, mediaStore } = store.services;
   const { photoId, ownerType, ownerId } = upload;
-  const path = getPhotoPath(getUserId(store), photoId);
+  const originalUri = documentFiles.getUri(getPhotoPath(getUserId(store), photoId));
+  const thumbnailUri = await prepareThumbnail(store, photoId, signal);
+  if (thumbnailUri && !signal.aborted) await mediaStore.put(thumbnailUri, ownerType, ownerId);
+  return signal.aborted ? undefined : mediaStore.put(originalUri, ownerType, ownerId);
+}
 
-  const hasFile = await documentFiles.hasFile(path);
+async function uploadPhoto(store: AppStore, upload: PhotoUpload, signal: AbortSignal) {
+  const { documentFiles } = store.services;
+  const { unrecordedHandles } = getTransferState(store);
+  const { photoId, ownerType, ownerId } = upload;
+
+  const hasFile = await documentFiles.hasFile(getPhotoPath(getUserId(store), photoId));
   if (signal.aborted) return;
   if (!hasFile) {
     // The save failed. If it is being repeated, `upload` is no longer committed.
-    if (getCommittedUploads(store).includes(upload)) await dequeueUpload(store, photoId);
+    if (getCommittedUploads(store).includes(upload)) await dequeueUploads(store, [photoId]);
     return;
   }
 
-  const handlesByPath = getUnrecordedHandles(store);
-  const remoteHandle =
-    handlesByPath.get(path) ??
-    (await mediaStore.put(documentFiles.getUri(path), ownerType, ownerId));
-  if (signal.aborted) return;
-  handlesByPath.set(path, remoteHandle);
+  const remoteHandle = unrecordedHandles.get(photoId) ?? (await uploadFiles(store, upload, signal));
+  if (!remoteHandle || signal.aborted) return;
+  unrecordedHandles.set(photoId, remoteHandle);
   // A default record loses to every tombstone, so it cannot restore a photo deleted elsewhere.
   const fields = { ownerType, ownerId, remoteHandle };
   await addDefaultRecords(store, 'photos', [{ id: photoId, fields }]);
-  await dequeueUpload(store, photoId);
-  handlesByPath.delete(path);
+  await dequeueUploads(store, [photoId]);
+  unrecordedHandles.delete(photoId);
 }
 
-/** True if no transfer can succeed until the phone reconnects or the user signs in again. */
-function isDisconnected(store: AppStore, error: unknown): boolean {
-  const isSignInExpired = error instanceof RemoteError && error.kind === 'unauthenticated';
-  return isSignInExpired || !store.services.network.isOnline();
+async function recordFailedAttempt(store: AppStore, upload: PhotoUpload, failure: FailureKind) {
+  const { refusedIds } = getTransferState(store);
+  if (isSpecificToPhoto(failure)) refusedIds.add(upload.photoId);
+  else refusedIds.delete(upload.photoId);
+
+  if (failure === 'signInExpired' || !store.services.network.isOnline()) return;
+  await setUploadAttempts(store, [upload.photoId], {
+    attemptCount: upload.attemptCount + 1,
+    isOverQuota: failure === 'quotaExceeded',
+  });
 }
 
-function recordFailedAttempt(store: AppStore, { photoId, attemptCount }: PhotoUpload) {
-  const delayMs = MIN_RETRY_DELAY_MS * RETRY_DELAY_FACTOR ** attemptCount;
-  const retryAt = store.services.clock.getTimeMs() + delayMs;
-  return setUploadAttempts(store, [photoId], { attemptCount: attemptCount + 1, retryAt });
+/**
+ * Returns the upload with the fewest attempts, so that none blocks the others. A photo that was
+ * refused at its last attempt waits for a manual retry or the next launch.
+ */
+function findNextUpload(store: AppStore, attemptedIds: Set<string>): PhotoUpload | undefined {
+  const { refusedIds } = getTransferState(store);
+  const isSuspended = ({ photoId, attemptCount }: PhotoUpload) =>
+    refusedIds.has(photoId) && attemptCount >= MAX_UPLOAD_ATTEMPT_COUNT;
+  return getCommittedUploads(store)
+    .filter((upload) => !attemptedIds.has(upload.photoId) && !isSuspended(upload))
+    .sort((a, b) => a.attemptCount - b.attemptCount)
+    .find((upload) => !isOwnerDeleted(store, upload));
 }
 
-function findDueUpload(store: AppStore): PhotoUpload | undefined {
-  const nowMs = store.services.clock.getTimeMs();
-  return getCommittedUploads(store).find(
-    (upload) =>
-      getUploadState(upload) === 'pending' && upload.retryAt <= nowMs && hasOwner(store, upload),
-  );
-}
-
-async function uploadDuePhotos(store: AppStore, signal: AbortSignal): Promise<void> {
+/** Resolves to false if an upload failed. */
+async function uploadPhotos(store: AppStore, signal: AbortSignal): Promise<boolean> {
+  const attemptedIds = new Set<string>();
+  let isComplete = true;
   while (!signal.aborted) {
-    const upload = findDueUpload(store);
-    if (!upload) return;
+    const upload = findNextUpload(store, attemptedIds);
+    if (!upload) break;
+    attemptedIds.add(upload.photoId);
     try {
       await uploadPhoto(store, upload, signal);
     } catch (error) {
-      if (signal.aborted || isDisconnected(store, error)) return;
-      store.services.logger.logError(`Upload photo ${upload.photoId}`, error);
-      await recordFailedAttempt(store, upload);
+      if (signal.aborted) break;
+      isComplete = false;
+      const failure = reportFailure(store.services.logger, `Upload photo ${upload.photoId}`, error);
+      // A full phone can still back up its other photos.
+      if (failure === 'storageFull') continue;
+      await recordFailedAttempt(store, upload, failure);
+      if (!isSpecificToPhoto(failure)) break;
     }
   }
+  return isComplete;
 }
 
 async function removeRemoteCopy(store: AppStore, photoId: string, signal: AbortSignal) {
-  await store.services.mediaStore.remove(getMediaHandle(getPhotoPath(getUserId(store), photoId)));
-  if (signal.aborted) return;
+  for (const variant of PHOTO_VARIANTS) {
+    await store.services.mediaStore.remove(getPhotoHandle(getUserId(store), photoId, variant));
+    if (signal.aborted) return;
+  }
   // The cleanup may not have seen this entry yet.
   await saveTombstones(store, 'photos', [photoId]);
   await dequeueRemoval(store, photoId);
-}
-
-async function removeRemoteCopies(store: AppStore, signal: AbortSignal): Promise<void> {
-  for (const photoId of getLocalState(store, photoQueueState).removalIds) {
-    if (signal.aborted) return;
-    try {
-      await removeRemoteCopy(store, photoId, signal);
-    } catch (error) {
-      if (signal.aborted || isDisconnected(store, error)) return;
-      store.services.logger.logError(`Remove the remote copy of photo ${photoId}`, error);
-    }
-  }
 }
 
 /** Makes the queued transfers one at a time, so a photo's removal never overtakes its upload. */
@@ -111,9 +127,18 @@ export async function transferPhotos(
   store: AppStore,
   signal: AbortSignal,
 ): Promise<'incomplete' | void> {
-  if (!store.services.network.isOnline()) return;
-  await uploadDuePhotos(store, signal);
-  await removeRemoteCopies(store, signal);
-  const { uploads, removalIds } = getLocalState(store, photoQueueState);
-  if (countUploads(uploads).pending > 0 || removalIds.length > 0) return 'incomplete';
+  const getRemovalIds = () => getLocalState(store, photoQueueState).removalIds;
+  // Removals go first, because they free quota.
+  for (const photoId of getRemovalIds()) {
+    if (signal.aborted) return;
+    try {
+      await removeRemoteCopy(store, photoId, signal);
+    } catch (error) {
+      if (signal.aborted) return;
+      const failure = reportFailure(store.services.logger, `Remove photo ${photoId}`, error);
+      if (!isSpecificToPhoto(failure) && failure !== 'storageFull') return 'incomplete';
+    }
+  }
+  const isComplete = await uploadPhotos(store, signal);
+  if (!isComplete || getRemovalIds().length > 0) return 'incomplete';
 }

@@ -1,53 +1,71 @@
-import { subscribe } from 'valtio';
-import { MINUTE_MS } from '@domain/durations';
+import { subscribeKey } from 'valtio/utils';
+import { SECOND_MS } from '@domain/durations';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { combineSubscriptions, startTask } from '@/store/backgroundTask';
 import { subscribeToEvent } from '@/store/events';
 import { getLocalState } from '@/store/localState';
+import { recoverUnqueuedPhotos } from './photoActions';
 import { cleanUpPhotos } from './photoCleanup';
 import { getDraftDirectory } from './photoPaths';
-import { getActiveSaves, photoQueueState } from './photoQueue';
-import { MIN_RETRY_DELAY_MS, transferPhotos } from './photoTransfers';
+import { getQueueActivity, photoQueueState } from './photoQueue';
+import { transferPhotos } from './photoTransfers';
 
 /** An editor that was open when the app was terminated could not remove its drafts. */
-function removeAbandonedDrafts({ session, services }: AppStore): void {
-  if (!session.user) return;
+function removeAbandonedDrafts({ scope, services }: AppStore): void {
+  if (!scope) return;
   services.cacheFiles
-    .removePath(getDraftDirectory(session.user.uid))
+    .removePath(getDraftDirectory(scope.uid))
     .catch((error) => services.logger.logError('Remove abandoned photo drafts', error));
 }
 
-function subscribeToQueue(store: AppStore, listener: () => void): Unsubscribe {
+/** Reports added transfers. A task that also ran at its own writes would bypass its backoff. */
+function subscribeToNewTransfers(store: AppStore, listener: () => void): Unsubscribe {
   let previousQueue = getLocalState(store, photoQueueState);
-  return subscribeToEvent(store, 'localState', () => {
-    const queue = getLocalState(store, photoQueueState);
-    if (queue === previousQueue) return;
-    previousQueue = queue;
-    listener();
-  });
+  return combineSubscriptions([
+    subscribeToEvent(store, 'localState', () => {
+      const { uploads, removalIds } = previousQueue;
+      const queue = getLocalState(store, photoQueueState);
+      previousQueue = queue;
+      if (queue.uploads.length > uploads.length || queue.removalIds.length > removalIds.length) {
+        listener();
+      }
+    }),
+    subscribeKey(getQueueActivity(store), 'activeSaveCount', (count) => {
+      if (count === 0) listener();
+    }),
+  ]);
 }
 
 /** Uploads saved photos and removes deleted ones, beginning with the work of earlier launches. */
 export function startPhotoSync(store: AppStore): Unsubscribe {
-  const queueTriggers = [
-    (listener: () => void) => subscribeToQueue(store, listener),
-    (listener: () => void) => subscribe(getActiveSaves(store), listener),
-  ];
+  const subscribeToQueue = (listener: () => void) => subscribeToNewTransfers(store, listener);
   removeAbandonedDrafts(store);
+  const recovery = startTask(store, {
+    operation: 'Recover unqueued photos',
+    // An owner that was unreadable at launch returns with a sync.
+    triggers: ['foreground'],
+    runTask: (signal) => recoverUnqueuedPhotos(store, signal),
+  });
   // Separate tasks, so that a slow transfer does not delay the removal of local files.
   const cleanup = startTask(store, {
     operation: 'Clean up photos',
     // `photos` also reports the deletion of an owner.
-    triggers: [...queueTriggers, 'photos'],
-    retryDelayMs: MINUTE_MS,
+    triggers: [subscribeToQueue, 'photos'],
     runTask: (signal) => cleanUpPhotos(store, signal),
   });
   const transfers = startTask(store, {
     operation: 'Transfer photos',
-    triggers: [...queueTriggers, 'foreground', 'reconnect'],
-    retryDelayMs: MIN_RETRY_DELAY_MS,
+    triggers: [subscribeToQueue, 'foreground', 'reconnect'],
+    retryDelayMs: 15 * SECOND_MS,
+    requiresNetwork: true,
     runTask: (signal) => transferPhotos(store, signal),
   });
-  return combineSubscriptions([cleanup.stopTask, transfers.stopTask]);
+
+  return combineSubscriptions([
+    subscribeKey(getQueueActivity(store), 'manualRetryCount', () => void transfers.runNow()),
+    recovery.stopTask,
+    cleanup.stopTask,
+    transfers.stopTask,
+  ]);
 }

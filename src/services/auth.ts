@@ -2,11 +2,9 @@ import type { ComponentType } from 'react';
 
 export type SocialProvider = 'google' | 'apple';
 
-export type AuthUser = {
-  uid: string;
-  email: string | null;
-  provider: 'password' | SocialProvider;
-};
+export type EmailStatus = { email: string | null; isEmailVerified?: boolean };
+
+export type AuthUser = EmailStatus & { uid: string; provider: 'password' | SocialProvider };
 
 /** A single-use code that Apple issued to the app `bundleId`. It expires after five minutes. */
 export type AppleAuthorization = { code: string; bundleId: string };
@@ -52,9 +50,17 @@ export type AuthService = {
   signUp(email: string, password: string): Promise<AuthUser>;
   signIn(credential: SignInCredential): Promise<AuthUser>;
   /** Renews the sign-in of `uid`, even if it has expired. Never signs in another user. */
-  reauthenticate(uid: string, credential: SignInCredential): Promise<void>;
+  reauthenticate(uid: string, credential: SignInCredential): Promise<AuthUser>;
   /** Also resolves if `email` has no account. */
   sendPasswordReset(email: string): Promise<void>;
+  sendVerificationEmail(): Promise<void>;
+  /**
+   * Opening the link makes `newEmail` the current user's address and expires every sign-in. Can
+   * also resolve if `newEmail` has an account. Requires a recent sign-in.
+   */
+  sendEmailChangeLink(newEmail: string): Promise<void>;
+  /** Asks the server for the current user's address. Rejects if that user is not `uid`. */
+  readEmailStatus(uid: string): Promise<EmailStatus>;
   signOut(): Promise<void>;
   /** Disconnects the app from the current user's Apple Account. */
   revokeAppleAuthorization(authorization: AppleAuthorization): Promise<void>;

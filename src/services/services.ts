@@ -51,6 +51,7 @@ export type BackendServices = {
 export type Services = DeviceServices &
   BackendServices & {
     bundledData: BundledData;
+    privacyPolicyUrl: string;
     socialSignIn: SocialSignIn;
     mediaStore: MediaStore;
     pushGateway: PushGateway;

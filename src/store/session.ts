@@ -9,7 +9,7 @@ import { throwStorageError } from './errors';
 import { emitEvent } from './events';
 import { loadUserData } from './loadUserData';
 import { defineLocalState, getLocalState, loadLocalValues, setLocalState } from './localState';
-import { findUnsyncedEntries } from './recordTables';
+import { findPendingRecords, findUnsyncedEntries } from './recordTables';
 import {
   createSessionScope,
   defineDeviceState,
@@ -23,9 +23,13 @@ import { useAppStore } from './StoreContext';
 import { lastSyncedAtState } from './sync/syncProgress';
 import { countEntries, createSyncStatus } from './sync/syncStatus';
 
+/** Followed by a uid, marks an account whose local data may be partly removed. */
+const ERASURE_KEY_PREFIX = 'device/erasing/';
+
 const authUserSchema = z.object({
   uid: z.string().min(1),
   email: z.string().nullable(),
+  isEmailVerified: z.boolean().optional(),
   provider: z.enum(['password', 'google', 'apple']),
 });
 
@@ -38,10 +42,12 @@ const deviceIdState = defineLocalState({
 
 type SignOutHandler = () => Promise<void> | void;
 type SignOutWarning = () => string | undefined;
+type LocalDataCheck = () => Promise<boolean> | boolean;
 
 const getSignOutHooks = defineDeviceState(() => ({
   handlers: new Set<SignOutHandler>(),
   warnings: new Set<SignOutWarning>(),
+  localDataChecks: new Set<LocalDataCheck>(),
 }));
 
 export function useSession(): Readonly<Session> {
@@ -91,12 +97,28 @@ async function readStoredUser({ services }: AppStore): Promise<AuthUser | null> 
   }
 }
 
+/** Must run inside the storage queue, with no session of `uid` open. */
+async function eraseUserData({ services }: AppStore, uid: string): Promise<void> {
+  const { storage, documentFiles, cacheFiles } = services;
+  const prefix = getUserStorageKey(uid, '');
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  if (keys.length > 0) await storage.multiRemove(keys);
+  await documentFiles.removePath(getUserDirectory(uid));
+  await cacheFiles.removePath(getUserDirectory(uid));
+  await storage.removeItem(ERASURE_KEY_PREFIX + uid);
+}
+
 async function loadStoredSession(store: AppStore): Promise<void> {
-  const { storage, ids } = store.services;
+  const { storage, ids, logger } = store.services;
   store.session.status = 'loading';
   await enqueueTask(store, async () => {
     const allKeys = await storage.getAllKeys();
     store.deviceValues = await loadLocalValues(storage, allKeys, DEVICE_STATE_PREFIX);
+    for (const key of allKeys.filter((name) => name.startsWith(ERASURE_KEY_PREFIX))) {
+      await eraseUserData(store, key.slice(ERASURE_KEY_PREFIX.length)).catch((error) =>
+        logger.logError('Complete an interrupted erasure', error),
+      );
+    }
   });
   await setLocalState(store, deviceIdState, (deviceId) => deviceId ?? ids.createId());
   await enqueueTask(store, async () => {
@@ -124,9 +146,23 @@ export async function openSession(store: AppStore, user: AuthUser): Promise<void
   if (store.scope && store.scope.uid !== user.uid) await closeSession(store);
   await enqueueTask(store, async () => {
     const { services } = store;
+    // A partial copy with its sync progress intact would never receive its missing records.
+    if (await services.storage.getItem(ERASURE_KEY_PREFIX + user.uid)) {
+      await eraseUserData(store, user.uid);
+    }
     const scope = store.scope?.uid === user.uid ? store.scope : await loadScope(store, user.uid);
     await services.storage.setItem(SESSION_KEY, JSON.stringify(user)).catch(throwStorageError);
     publishSession(store, user, scope);
+  });
+}
+
+/** Stores changed details of the signed-in user. Ignores any other `user`. */
+export function updateSessionUser(store: AppStore, user: AuthUser): Promise<void> {
+  return enqueueTask(store, async () => {
+    const text = JSON.stringify(user);
+    if (store.scope?.uid !== user.uid || text === JSON.stringify(store.session.user)) return;
+    await store.services.storage.setItem(SESSION_KEY, text).catch(throwStorageError);
+    store.session.user = { ...user };
   });
 }
 
@@ -149,6 +185,30 @@ export function addSignOutWarning(store: AppStore, getWarning: SignOutWarning): 
 
 export function listSignOutWarnings(store: AppStore): string[] {
   return [...getSignOutHooks(store).warnings].flatMap((getWarning) => getWarning() ?? []);
+}
+
+/** Sign-out keeps the account's data on this phone while `hasOnlyCopy` is true. */
+export function addLocalDataCheck(store: AppStore, hasOnlyCopy: LocalDataCheck): Unsubscribe {
+  const { localDataChecks } = getSignOutHooks(store);
+  localDataChecks.add(hasOnlyCopy);
+  return () => void localDataChecks.delete(hasOnlyCopy);
+}
+
+/** Ignores the push token, because a signed-out phone unregisters itself from the push service. */
+export function hasUnsentRecords({ tables }: SessionScope): boolean {
+  return findPendingRecords(tables).some(({ collection }) => collection !== 'pushTokens');
+}
+
+/** True if a record is unsent or quarantined, or a feature reports data that has no backup. */
+export async function hasLocalOnlyData(store: AppStore): Promise<boolean> {
+  const scope = getSessionScope(store);
+  if (hasUnsentRecords(scope)) return true;
+  for (const hasOnlyCopy of getSignOutHooks(store).localDataChecks) {
+    if (await hasOnlyCopy()) return true;
+  }
+  const quarantinePrefix = getUserStorageKey(scope.uid, 'quarantine/');
+  const keys = await store.services.storage.getAllKeys();
+  return keys.some((key) => key.startsWith(quarantinePrefix));
 }
 
 /** Never rejects. Resolves to false if a handler failed, and so may have left work unsaved. */
@@ -176,16 +236,19 @@ export async function closeSession(store: AppStore): Promise<void> {
   });
 }
 
-/** Removes the storage keys and files of `uid`, after closing its session if that is open. */
+/**
+ * Removes the storage keys and files of `uid`, after closing its session if that is open. The next
+ * launch completes an interrupted removal.
+ */
 export async function removeLocalUserData(store: AppStore, uid: string): Promise<void> {
-  const { storage, documentFiles, cacheFiles } = store.services;
+  const { storage, logger } = store.services;
   await restoreSession(store);
   if (store.scope?.uid === uid) await closeSession(store);
   await enqueueTask(store, async () => {
-    const prefix = getUserStorageKey(uid, '');
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    if (keys.length > 0) await storage.multiRemove(keys);
+    // Full storage must not prevent the removal.
+    await storage
+      .setItem(ERASURE_KEY_PREFIX + uid, 'true')
+      .catch((error) => logger.logError('Mark an erasure', error));
+    await eraseUserData(store, uid);
   });
-  await documentFiles.removePath(getUserDirectory(uid));
-  await cacheFiles.removePath(getUserDirectory(uid));
 }

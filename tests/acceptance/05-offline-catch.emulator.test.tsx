@@ -1,28 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createEmulatorDevice, createIsolatedClient } from '@dev/devices/emulatorDevice';
-import { signInDevice, signUpDevice } from '@dev/devices/fakeDevice';
-import { routeThroughNetwork } from '@dev/fakes/fakeNetwork';
+import { addEmulatorDevice, signUpOnEmulator } from '@dev/devices/emulatorDevice';
 import { enterRedfish, saveEditor, takePhoto } from '@tests/catches/catchScreenActions';
 import { JPEG } from '@tests/photos/photoDevice';
 import { renderApp } from '@tests/support/renderApp';
 import { waitUntil } from '@tests/support/waitUntil';
-import { createFirestoreMediaStore } from '@/adapters/firebase/firestoreMediaStore';
-import { RemoteError } from '@/services/RemoteError';
 import { getRecords } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
-
-/** Uses the production MediaStore, so that two devices share nothing but the emulators. */
-function createDevice(login) {
-  const client = createIsolatedClient();
-  const device = createEmulatorDevice({ client, login });
-  const { documentFiles, network } = device.services;
-  device.services.mediaStore = routeThroughNetwork(
-    createFirestoreMediaStore(client, documentFiles.readUri),
-    network,
-    () => new RemoteError('unavailable', 'The network is offline'),
-  );
-  return device;
-}
 
 async function pullCatchAndPhoto({ store }) {
   await syncNow(store);
@@ -30,9 +13,9 @@ async function pullCatchAndPhoto({ store }) {
 }
 
 test('a catch added offline reaches a second device with its photo after reconnecting', async () => {
-  const firstDevice = await signUpDevice(createDevice());
+  const firstDevice = await signUpOnEmulator();
   await syncNow(firstDevice.store);
-  const secondDevice = await signInDevice(createDevice(firstDevice.login));
+  const secondDevice = await addEmulatorDevice(firstDevice);
 
   firstDevice.services.network.setState('offline');
   await renderApp(firstDevice, '/catches');

@@ -1,10 +1,28 @@
-import { createMemoryDevice } from '@dev/devices/memoryDevice';
+import { createMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { saveCatchWithPhotos } from '@tests/photos/photoDevice';
 import { deleteAccount } from '@/account/accountDeletion';
 import { signIn } from '@/account/signIn';
+import { writeOverlayFile } from '@/conditions/layers/raster/overlayFiles';
+import { loadPhoto } from '@/photos/loadPhoto';
 import { AuthError } from '@/services/auth';
 
 const AUTHORIZATION = { code: 'code', bundleId: 'app.saltmark' };
 const CREDENTIAL = { provider: 'apple', idToken: 'token', appleAuthorization: AUTHORIZATION };
+
+test('no file remains, not even a thumbnail that was being created', async () => {
+  const device = await signUpInMemory();
+  const { store, services, login } = device;
+  await saveCatchWithPhotos(device);
+  await writeOverlayFile(store, Uint8Array.of(1));
+  jest.spyOn(services.photoPicker, 'createThumbnail').mockImplementation(async () => {
+    await deleteAccount(store, { provider: 'password', ...login });
+    return Uint8Array.of(1);
+  });
+
+  await loadPhoto(store, 'photo-1', { variant: 'thumbnail' });
+
+  expect([...services.documentFiles.contents, ...services.cacheFiles.contents]).toEqual([]);
+});
 
 describe('deleting an Apple account', () => {
   let store, revokeAuthorization;

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { addMemoryDevice, createMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { APP_SETTINGS_URL } from '@dev/fakes/fakeSystem';
 import { buildSpotFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 import { saveHomeRegion } from '@/account/homeRegion';
-import { signInWithProvider } from '@/account/signIn';
+import { signInWithProvider, signUp } from '@/account/signIn';
+import { AuthError } from '@/services/auth';
 import { RemoteError } from '@/services/RemoteError';
 import { getProfile, updateProfile } from '@/store/profile';
 import { getRecords, saveRecord } from '@/store/records';
@@ -145,9 +147,49 @@ describe('sync', () => {
     await saveSpot();
     await renderApp(device, '/settings');
     await pressButton('Sign out');
-    await screen.findByText(/^1 change not sent yet will stay on this phone/);
+    await screen.findByText(/^1 change isn’t backed up yet/);
     await pressDialogButton('Sign Out');
-    expect(await findSignInButton()).toBeOnTheScreen();
+    expect(await screen.findByText('Your records are still on this phone')).toBeOnTheScreen();
+  });
+});
+
+test('Settings and sign-in link to the privacy policy', async () => {
+  const { links, privacyPolicyUrl } = device.services;
+  await renderApp(device, '/settings');
+  await pressButton('Privacy policy');
+  await pressButton('Sign out');
+  await pressDialogButton('Sign Out');
+  await pressButton('Privacy Policy');
+  await waitFor(() => expect(links.openedUrls).toEqual([privacyPolicyUrl, privacyPolicyUrl]));
+});
+
+describe('email address', () => {
+  const findLatestEmail = () => device.backend.auth.sentEmails.at(-1);
+
+  async function openLatestLink() {
+    findLatestEmail().openLink();
+    await act(async () => device.services.lifecycle.enterForeground());
+  }
+
+  beforeEach(async () => {
+    device = createMemoryDevice();
+    await signUp(device.store, 'angler@exmaple.test', device.login.password);
+    await renderApp(device, '/settings/email');
+  });
+
+  test('the link that sign-up sends verifies it', async () => {
+    const badge = await screen.findByText('Not verified');
+    await openLatestLink();
+    await waitFor(() => expect(badge).not.toBeOnTheScreen());
+  });
+
+  test('a mistyped one can be corrected', async () => {
+    await fillField('New email', 'angler@example.test');
+    await fillField('Password', device.login.password);
+    await pressButton('Change Email');
+    await screen.findByText(/Open the link sent to angler@example.test/);
+    await openLatestLink();
+    expect(await screen.findByText('angler@example.test')).toBeOnTheScreen();
   });
 });
 
@@ -162,8 +204,21 @@ describe('account deletion', () => {
 
   test('the password and a confirmation delete the account', async () => {
     await submitDeletion(device.login.password, 'Delete');
-    await findSignInButton();
+    await screen.findByText('Your account was deleted');
     expect(device.services.auth.deleteAccount).toHaveBeenCalledTimes(1);
+  });
+
+  test('a failure is reported after the sheet has closed', async () => {
+    let rejectDeletion;
+    device.services.auth.deleteAccount = () =>
+      new Promise((_, reject) => (rejectDeletion = reject));
+    await submitDeletion(device.login.password, 'Delete');
+    await waitFor(() => expect(rejectDeletion).toBeDefined());
+    await act(async () => router.back());
+    await act(async () => rejectDeletion(new AuthError('serverError', 'HTTP 500')));
+    expect(await screen.findByTestId('dialog')).toHaveTextContent(
+      /Couldn’t delete your account.*server had a problem/,
+    );
   });
 
   test('a wrong password is explained and deletes nothing', async () => {

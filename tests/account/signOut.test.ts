@@ -1,9 +1,16 @@
-import { signInDevice } from '@dev/devices/fakeDevice';
+import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { saveCatchWithPhotos } from '@tests/photos/photoDevice';
 import { buildSpotFields } from '@tests/support/recordFields';
-import { signOut } from '@/account/signOut';
+import { formatSignOutConfirmation, getSignOutReport, signOut } from '@/account/signOut';
+import { transferPhotos } from '@/photos/photoTransfers';
 import { getRecords, saveRecord } from '@/store/records';
-import { addSignOutHandler, getDeviceId } from '@/store/session';
+import {
+  addLocalDataCheck,
+  addSignOutHandler,
+  addSignOutWarning,
+  getDeviceId,
+} from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
 
 let device;
@@ -14,6 +21,14 @@ beforeEach(async () => {
   await syncNow(device.store);
 });
 afterEach(() => jest.useRealTimers());
+
+const saveSpot = () => saveRecord(device.store, 'spots', 'spot-1', buildSpotFields());
+
+async function listUserData() {
+  const { storage, documentFiles, cacheFiles } = device.services;
+  const paths = [...documentFiles.contents.keys(), ...cacheFiles.contents.keys()];
+  return [...(await storage.getAllKeys()), ...paths].filter((name) => name.includes('user-1'));
+}
 
 async function readServerRecords(collection) {
   const { store } = await addMemoryDevice(device);
@@ -34,16 +49,82 @@ test('cancels local notifications', async () => {
   expect(notifications.scheduled.size).toBe(0);
 });
 
-test('runs the sign-out handlers', async () => {
-  const handler = jest.fn();
-  addSignOutHandler(device.store, handler);
+test('uploads what a sign-out handler saves', async () => {
+  addSignOutHandler(device.store, () => saveSpot());
   await signOut(device.store);
-  expect(handler).toHaveBeenCalledTimes(1);
+  expect(await readServerRecords('spots')).toMatchObject([{ id: 'spot-1' }]);
+});
+
+test('the confirmation starts with the warnings of features', async () => {
+  addSignOutWarning(device.store, () => 'Your trip will end.');
+  expect(await formatSignOutConfirmation(device.store)).toMatch(/^Your trip will end\.\n\nEvery/);
+});
+
+test('erases a copy that is backed up', async () => {
+  await saveCatchWithPhotos(device);
+  await transferPhotos(device.store, device.store.scope.signal);
+  await signOut(device.store);
+  expect(await listUserData()).toEqual([]);
+});
+
+test('erases a copy that is backed up, also while offline', async () => {
+  device.services.network.setState('offline');
+  await signOut(device.store);
+  expect(await listUserData()).toEqual([]);
+});
+
+test.each([
+  ['a photo is queued', () => saveCatchWithPhotos(device)],
+  [
+    'an original has no record',
+    () => device.services.documentFiles.writeBytes('users/user-1/photos/a.jpg', Uint8Array.of(1)),
+  ],
+  [
+    'the record of an uploaded photo is unsent',
+    async () => {
+      await saveCatchWithPhotos(device);
+      await syncNow(device.store);
+      await transferPhotos(device.store, device.store.scope.signal);
+      device.services.network.setState('offline');
+    },
+  ],
+  [
+    'a record is quarantined',
+    () => device.services.storage.setItem('users/user-1/quarantine/spots/a/1', '{'),
+  ],
+  ['a feature has an only copy', () => addLocalDataCheck(device.store, () => true)],
+  [
+    'a sign-out handler fails',
+    () => addSignOutHandler(device.store, () => Promise.reject(new Error('Storage is full'))),
+  ],
+])('keeps the copy and reports it if %s', async (_name, setUp) => {
+  await setUp();
+  await signOut(device.store);
+  expect(getSignOutReport(device.store).outcome).toBe('kept');
+  expect(await listUserData()).not.toEqual([]);
+});
+
+test('the next launch completes an erasure that failed', async () => {
+  const { documentFiles } = device.services;
+  await documentFiles.writeBytes('users/user-1/conditions/tile', Uint8Array.of(1));
+  jest.spyOn(documentFiles, 'removePath').mockRejectedValueOnce(new Error('EBUSY'));
+  await signOut(device.store);
+  expect(getSignOutReport(device.store).outcome).toBe('erasureFailed');
+  await restartDevice(device);
+  expect(await listUserData()).toEqual([]);
+});
+
+test('the records return at the next sign-in after an erasure', async () => {
+  await saveSpot();
+  await signOut(device.store);
+  await signInDevice(device);
+  await syncNow(device.store);
+  expect(getRecords(device.store, 'spots')).toHaveLength(1);
 });
 
 test('keeps offline changes for the next sign-in', async () => {
   device.services.network.setState('offline');
-  await saveRecord(device.store, 'spots', 'spot-1', buildSpotFields());
+  await saveSpot();
   await signOut(device.store);
 
   device.services.network.setState('online');
@@ -52,10 +133,10 @@ test('keeps offline changes for the next sign-in', async () => {
   expect(await readServerRecords('spots')).toMatchObject([{ id: 'spot-1' }]);
 });
 
-test('waits three seconds at most for a hanging network', async () => {
+test('waits ten seconds at most for a hanging network', async () => {
   jest.useFakeTimers();
   device.services.network.setState('hanging');
-  await Promise.all([signOut(device.store), jest.advanceTimersByTimeAsync(3000)]);
+  await Promise.all([signOut(device.store), jest.advanceTimersByTimeAsync(10_000)]);
   expect(device.store.session.status).toBe('signedOut');
 });
 

@@ -16,6 +16,7 @@ test('reads the variables of .env.example', () => {
     },
     googleWebClientId: 'your-web-client.apps.googleusercontent.com',
     googleIosClientId: 'your-ios-client.apps.googleusercontent.com',
+    privacyPolicyUrl: 'https://example.com/privacy',
   });
 });
 

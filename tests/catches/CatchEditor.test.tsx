@@ -189,7 +189,7 @@ describe('photos', () => {
   test('Sync Now retries every failed upload', async () => {
     const photoIds = ['photo-1', 'photo-2'];
     await saveCatchWithPhotos(device, photoIds);
-    await setUploadAttempts(device.store, photoIds, { attemptCount: 5, retryAt: 0 });
+    await setUploadAttempts(device.store, photoIds, { attemptCount: 5, isOverQuota: false });
     device.services.network.setState('online');
     await renderApp(device, '/settings/sync');
     await screen.findByText('Couldn’t upload 2 photos');
@@ -218,7 +218,7 @@ describe('photos', () => {
     });
 
     test('a failed upload can be retried', async () => {
-      await setUploadAttempts(device.store, ['photo-1'], { attemptCount: 5, retryAt: 0 });
+      await setUploadAttempts(device.store, ['photo-1'], { attemptCount: 5, isOverQuota: false });
       await pressButton('Retry Upload');
       await waitFor(() => expect(getUploadStates(device)).toEqual(['pending', 'pending']));
     });

@@ -7,8 +7,8 @@ import { saveRecord, updateRecord } from '@/store/records';
 export const JPEG = Uint8Array.of(0xff, 0xd8, 0x00, 0x80, 0xff, 0xd9);
 export const OWNER = { ownerType: 'catch', ownerId: 'catch-1' } as const;
 
-export function saveCatchWithPhotos({ store }, photoIds = ['photo-1']) {
-  const changes = { newPhotos: photoIds.map((id) => ({ id, jpeg: JPEG })), removedIds: [] };
+export function saveCatchWithPhotos({ store }, photoIds = ['photo-1'], jpeg = JPEG) {
+  const changes = { newPhotos: photoIds.map((id) => ({ id, jpeg })), removedIds: [] };
   return saveWithPhotos(store, OWNER, changes, () =>
     saveRecord(store, 'catches', 'catch-1', buildCatchFields({ photoIds })),
   );
@@ -20,14 +20,17 @@ export function removeCatchPhoto({ store }) {
   );
 }
 
-function countJpegs(files) {
-  return [...files.contents.keys()].filter((path) => path.endsWith('.jpg')).length;
+/** Counts a photo once, whether `fileStores` have its original, its thumbnail or both. */
+function countPhotos(...fileStores) {
+  const paths = fileStores.flatMap((files) => [...files.contents.keys()]);
+  const jpegPaths = paths.filter((path) => path.endsWith('.jpg'));
+  return new Set(jpegPaths.map((path) => path.split('/').at(-1).split('.')[0])).size;
 }
 
 export function countPhotoFiles({ services, backend }) {
   return {
-    local: countJpegs(services.documentFiles) + countJpegs(services.cacheFiles),
-    remote: countJpegs(backend.mediaFiles),
+    local: countPhotos(services.documentFiles, services.cacheFiles),
+    remote: countPhotos(backend.mediaFiles),
   };
 }
 

@@ -1,9 +1,11 @@
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
-import { buildBoatFields } from '@tests/support/recordFields';
-import { HOUR_MS, MINUTE_MS } from '@domain/durations';
-import { loadPhoto } from '@/photos/loadPhoto';
+import { buildBoatFields, buildCatchFields } from '@tests/support/recordFields';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
+import { openFormat1Device } from '@tests/support/format1/format1Device';
+import { loadPhoto, readPhotoJpeg } from '@/photos/loadPhoto';
 import { listPhotoIds, saveWithPhotos } from '@/photos/photoActions';
+import { MAX_CACHE_SIZES_BYTES } from '@/photos/photoCache';
 import { getDraftPath } from '@/photos/photoPaths';
 import { retryUploads } from '@/photos/photoQueue';
 import { startPhotoSync } from '@/photos/startPhotoSync';
@@ -101,23 +103,90 @@ describe('upload', () => {
     expect(countPhotoFiles(device)).toEqual({ local: 2, remote: 2 });
   });
 
-  test('an upload fails after exactly five attempts', async () => {
+  test('an upload is reported as failed at its fifth attempt', async () => {
     const put = failUploads();
+    await saveCatchWithPhotos(device);
+    while (getUploadStates(device)[0] === 'pending') await runTasks(5 * SECOND_MS);
+    expect(put).toHaveBeenCalledTimes(5);
+  });
+
+  test('a photo that the server refuses is attempted only five times', async () => {
+    const put = failUploads('rejected');
     await saveCatchWithPhotos(device);
     await runTasks(2 * HOUR_MS);
     expect(put).toHaveBeenCalledTimes(5);
-    expect(getUploadStates(device)).toEqual(['failed']);
+  });
+
+  test('30 photos upload unprompted within ten minutes of the end of a dead signal', async () => {
+    const put = failUploads();
+    for (let index = 0; index < 30; index++) await saveCatchWithPhotos(device, [`photo-${index}`]);
+    await runTasks(30 * HOUR_MS);
+    expect(new Set(getUploadStates(device))).toEqual(new Set(['failed']));
+    put.mockRestore();
+    await runTasks(10 * MINUTE_MS);
+    expect(getRecords(device.store, 'photos')).toHaveLength(30);
   });
 
   test('being offline uses none of the five attempts', async () => {
-    const put = failUploads();
     device.services.network.setState('offline');
     await saveCatchWithPhotos(device);
     await runTasks(2 * HOUR_MS);
-    put.mockClear();
-    device.services.network.setState('online');
-    await runTasks(2 * HOUR_MS);
-    expect(put).toHaveBeenCalledTimes(5);
+    expect(getUploadStates(device)).toEqual(['pending']);
+  });
+
+  test('a manual retry uploads while the phone wrongly reports no connection', async () => {
+    jest.spyOn(device.services.network, 'isOnline').mockReturnValue(false);
+    await saveCatchWithPhotos(device);
+    await retryUploads(device.store, ['photo-1']);
+    await runTasks();
+    expect(getRecords(device.store, 'photos')).toHaveLength(1);
+  });
+
+  test('a photo over the quota stays on the phone and uploads once there is room', async () => {
+    const put = failUploads('quotaExceeded');
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    expect(getUploadStates(device)).toEqual(['failed']);
+    put.mockRestore();
+    await runTasks(MINUTE_MS);
+    expect(getRecords(device.store, 'photos')).toHaveLength(1);
+  });
+
+  test('a photo that cannot be resized is uploaded without a thumbnail', async () => {
+    const { photoPicker } = device.services;
+    jest.spyOn(photoPicker, 'createThumbnail').mockRejectedValue(new Error('Out of memory'));
+    await saveCatchWithPhotos(device);
+    await runTasks();
+    expect([...device.backend.mediaFiles.contents.keys()]).toEqual(['fake-media/photo-1.jpg']);
+  });
+
+  test('the photo of a record that is absent but not deleted is kept and uploaded', async () => {
+    const changes = { newPhotos: [{ id: 'photo-1', jpeg: JPEG }], removedIds: [] };
+    await saveWithPhotos(device.store, OWNER, changes, async () => {});
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual({ local: 1, remote: 1 });
+  });
+
+  test('a photo is uploaded although its queue has become unreadable', async () => {
+    const { network, storage } = device.services;
+    network.setState('offline');
+    await saveCatchWithPhotos(device);
+    device.stopPhotoSync();
+    await storage.setItem('users/user-1/state/photoQueue', '{"value":{"uplo');
+    network.setState('online');
+    await restartDevice(device);
+    expect(getUploadStates(device)).toEqual([]);
+    startPhotoSync(device.store);
+    await runTasks();
+    expect(getRecords(device.store, 'photos')).toMatchObject([{ id: 'photo-1', ...OWNER }]);
+  });
+
+  test('the transfers that release 1.0 queued are completed', async () => {
+    const { store, backend } = await openFormat1Device();
+    startPhotoSync(store);
+    await runTasks();
+    expect(await backend.mediaFiles.hasFile('fake-media/photo-queued.jpg')).toBe(true);
+    expect(await backend.mediaFiles.hasFile('fake-media/photo-removed.jpg')).toBe(false);
   });
 
   test('losing the connection during an upload uses no attempt', async () => {
@@ -170,7 +239,8 @@ describe('upload', () => {
     await runTasks(HOUR_MS);
     storage.setFull(false);
     await runTasks(10 * MINUTE_MS);
-    expect(put).toHaveBeenCalledTimes(1);
+    // The thumbnail and the original.
+    expect(put).toHaveBeenCalledTimes(2);
     expect(getUploadStates(device)).toEqual([]);
   });
 
@@ -232,6 +302,18 @@ describe('a failed save', () => {
     expect(getUploadStates(device)).toEqual([]);
   });
 
+  test('keeps the photo if the record was written before the failure', async () => {
+    const changes = { newPhotos: [{ id: 'photo-1', jpeg: JPEG }], removedIds: [] };
+    const fields = buildCatchFields({ photoIds: ['photo-1'] });
+    const save = saveWithPhotos(device.store, OWNER, changes, async () => {
+      await saveRecord(device.store, 'catches', 'catch-1', fields);
+      throw new Error('A later step failed');
+    });
+    await expect(save).rejects.toThrow('A later step failed');
+    await runTasks();
+    expect(countPhotoFiles(device)).toEqual({ local: 1, remote: 1 });
+  });
+
   test('can be repeated with the same photo', async () => {
     await failSave();
     await saveCatchWithPhotos(device);
@@ -257,6 +339,43 @@ describe('a second device', () => {
     expect(await secondDevice.services.cacheFiles.readUri(uri)).toEqual(JPEG);
   });
 
+  test('downloads only the thumbnail for a list', async () => {
+    await loadPhoto(secondDevice.store, 'photo-1', { variant: 'thumbnail' });
+    expect([...secondDevice.services.cacheFiles.contents.keys()]).toEqual([
+      'users/user-1/thumbnails/photo-1.thumbnail.jpg',
+    ]);
+  });
+
+  test('creates the thumbnail of a photo that was uploaded without one', async () => {
+    await device.services.mediaStore.remove('photo-1.thumbnail.jpg');
+    const { uri } = await loadPhoto(secondDevice.store, 'photo-1', { variant: 'thumbnail' });
+    expect(uri).toMatch(/photo-1\.thumbnail\.jpg$/);
+  });
+
+  test('evicts its oldest downloads beyond the size limit', async () => {
+    const limit = jest.replaceProperty(MAX_CACHE_SIZES_BYTES, 'original', 3 * JPEG.length);
+    const photoIds = ['photo-2', 'photo-3', 'photo-4', 'photo-5'];
+    await saveCatchWithPhotos(device, photoIds);
+    await syncDevices(device, secondDevice);
+    for (const photoId of photoIds) await loadPhoto(secondDevice.store, photoId);
+    limit.restore();
+    const files = await secondDevice.services.cacheFiles.listFiles('users/user-1/photos');
+    expect(files.map(({ name }) => name)).toEqual(['photo-4.jpg', 'photo-5.jpg']);
+  });
+
+  test('reads a photo at full size without caching it', async () => {
+    expect(await readPhotoJpeg(secondDevice.store, 'photo-1')).toEqual(JPEG);
+    expect(countPhotoFiles(secondDevice).local).toBe(0);
+  });
+
+  test('reports a server error as such', async () => {
+    const { mediaStore } = secondDevice.services;
+    jest.spyOn(mediaStore, 'url').mockRejectedValue(new RemoteError('serverError', 'HTTP 500'));
+    expect(await loadPhoto(secondDevice.store, 'photo-1')).toMatchObject({
+      failure: 'serverError',
+    });
+  });
+
   test('downloads a photo once for two views', async () => {
     const url = jest.spyOn(secondDevice.services.mediaStore, 'url');
     await Promise.all([
@@ -267,13 +386,16 @@ describe('a second device', () => {
   });
 
   test('skips the download of a view that has closed', async () => {
-    await loadPhoto(secondDevice.store, 'photo-1', AbortSignal.abort());
+    await loadPhoto(secondDevice.store, 'photo-1', { signal: AbortSignal.abort() });
     expect(countPhotoFiles(secondDevice).local).toBe(0);
   });
 
   test('reports a photo as offline until it has been downloaded', async () => {
     secondDevice.services.network.setState('offline');
-    expect(await loadPhoto(secondDevice.store, 'photo-1')).toEqual({ status: 'offline' });
+    expect(await loadPhoto(secondDevice.store, 'photo-1')).toEqual({
+      status: 'failed',
+      failure: 'offline',
+    });
   });
 
   test.each([

@@ -12,7 +12,7 @@ import {
 } from 'firebase/firestore/lite';
 import { setUpRulesProject } from './rulesEnvironment';
 
-const { owner, otherUser, deletedUser, signedOut } = setUpRulesProject();
+const { owner, otherUser, deletedUser, signedOut, server } = setUpRulesProject();
 
 const UNAUTHORIZED_CLIENTS = [
   ['another user', otherUser, 'user-1'],
@@ -30,6 +30,7 @@ test.each([
   'serviceReminders',
   'reminderRuns',
   'users/user-1/roles',
+  'users/user-1/quotas',
 ])('a client has no access to %s', async (path) => {
   await assertFails(getDoc(doc(owner, path, 'user-1')));
   await assertFails(getDocs(collection(owner, path)));
@@ -78,6 +79,16 @@ describe('photoFiles', () => {
   const path = 'users/user-1/photoFiles/photo-1';
   const buildJpeg = (sizeBytes: number) => Bytes.fromUint8Array(new Uint8Array(sizeBytes));
   const file = { userId: 'user-1', ownerType: 'catch', ownerId: 'catch-1', jpeg: buildJpeg(1) };
+
+  beforeAll(async () => {
+    for (const uid of ['user-1', 'user-3']) {
+      await setDoc(doc(server, `users/${uid}/quotas/photos`), { reservedHandles: ['photo-1'] });
+    }
+  });
+
+  test('a file that the server has not reserved is denied', async () => {
+    await assertFails(setDoc(doc(owner, 'users/user-1/photoFiles/photo-2'), file));
+  });
 
   test('the owner creates, replaces, gets and deletes a file', async () => {
     await assertSucceeds(setDoc(doc(owner, path), file));

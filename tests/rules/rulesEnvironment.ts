@@ -38,5 +38,6 @@ export function setUpRulesProject() {
     otherUser: createClient({ sub: 'user-2' }),
     deletedUser: createClient({ sub: 'user-3' }),
     signedOut: createClient(),
+    server: createClient('owner'),
   };
 }

@@ -2,6 +2,7 @@ import type { DocumentPicker, Sharing } from '@/services/files';
 import type { PhotoPicker } from '@/services/photoPicker';
 
 const PHOTO_WIDTH_PX = 1200;
+const THUMBNAIL_WIDTH_PX = 360;
 const JPEG_QUALITY = 0.7;
 
 function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
@@ -21,8 +22,8 @@ async function readBlob(blob: Blob): Promise<Uint8Array> {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-async function convertToJpeg(file: File): Promise<Uint8Array> {
-  const bitmap = await createImageBitmap(file, { resizeWidth: PHOTO_WIDTH_PX });
+async function convertToJpeg(image: Blob, widthPx: number): Promise<Uint8Array> {
+  const bitmap = await createImageBitmap(image, { resizeWidth: widthPx });
   const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
   return readBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }));
@@ -34,8 +35,14 @@ export const browserPhotoPicker: PhotoPicker = {
     if (files.length === 0) return { status: 'cancelled' };
     return {
       status: 'picked',
-      jpegs: await Promise.all(files.slice(0, maxCount).map(convertToJpeg)),
+      jpegs: await Promise.all(
+        files.slice(0, maxCount).map((file) => convertToJpeg(file, PHOTO_WIDTH_PX)),
+      ),
     };
+  },
+  async createThumbnail(uri) {
+    const response = await fetch(uri);
+    return convertToJpeg(await response.blob(), THUMBNAIL_WIDTH_PX);
   },
 };
 

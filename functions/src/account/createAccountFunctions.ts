@@ -5,6 +5,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { idField } from '@domain/records/fields';
+import { createPhotoReservationFunction } from './photoQuota';
 
 type AccountDependencies = { firestore: Firestore; auth: Auth; getTimeMs(): number };
 
@@ -75,5 +76,10 @@ export function createAccountFunctions({ firestore, auth, getTimeMs }: AccountDe
     },
   );
 
-  return { deleteAccount, resumeAccountDeletion, completeAccountDeletions };
+  return {
+    deleteAccount,
+    resumeAccountDeletion,
+    completeAccountDeletions,
+    reservePhotoUpload: createPhotoReservationFunction(firestore),
+  };
 }

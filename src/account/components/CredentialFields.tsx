@@ -7,11 +7,14 @@ import { MIN_PASSWORD_LENGTH } from '../credentialSchemas';
 
 type Props<Values> = Omit<FieldProps<Values, string>, 'label'> & { onSubmitEditing(): void };
 
-export function EmailField<Values>(props: Props<Values> & { returnKeyType: 'next' | 'send' }) {
+export function EmailField<Values>({
+  label = 'Email',
+  ...props
+}: Props<Values> & { label?: string; returnKeyType: 'next' | 'send' }) {
   return (
     <TextField
       {...props}
-      label="Email"
+      label={label}
       placeholder="name@example.com"
       inputMode="email"
       autoComplete="email"

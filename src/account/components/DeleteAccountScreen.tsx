@@ -32,6 +32,7 @@ export function DeleteAccountScreen() {
         />
         <ReauthenticationForm
           submitLabel="Delete My Account"
+          failureTitle="Couldn’t delete your account"
           submitVariant="destructive"
           onSubmit={confirmAndDelete}
         />

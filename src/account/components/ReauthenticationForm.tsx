@@ -1,35 +1,53 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import type { SignInCredential } from '@/services/auth';
 import { useServices } from '@/services/ServicesContext';
+import { useLocalState } from '@/store/localState';
 import { useSession } from '@/store/session';
+import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { Banner } from '@/ui/Banner';
 import { Button, type ButtonProps } from '@/ui/Button';
-import { useEditor } from '@/ui/forms/useEditor';
+import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { Section } from '@/ui/Section';
 import { PROVIDER_NAMES } from '../authText';
-import { passwordSchema } from '../credentialSchemas';
+import { signInSchema } from '../credentialSchemas';
+import { pendingEmailState } from '../emailAddress';
 import { useAuthAction } from '../hooks/useAuthAction';
 import { AccountRow } from './AccountRow';
-import { PasswordField } from './CredentialFields';
+import { EmailField, PasswordField } from './CredentialFields';
 import { PasswordResetButton } from './PasswordResetButton';
 
 type Props = {
   submitLabel: string;
+  /** Titles the dialog that reports a failure after the form has closed. */
+  failureTitle?: string;
   submitVariant?: ButtonProps['variant'];
   onSubmit(credential: SignInCredential): Promise<void>;
 };
 
 /** Asks the signed-in user for a new credential from the provider of their session. */
-export function ReauthenticationForm({ submitLabel, submitVariant, onSubmit }: Props) {
+export function ReauthenticationForm({
+  submitLabel,
+  failureTitle = 'Couldn’t sign in',
+  submitVariant,
+  onSubmit,
+}: Props) {
   const { socialSignIn } = useServices();
   const { user } = useSession();
-  const editor = useEditor({ schema: passwordSchema });
+  const pendingEmail = useLocalState(pendingEmailState);
+  const isSignInExpired = useSyncStatus().failure === 'signInExpired';
+  // A change of address expires the sign-in. It can be made on another phone, so this is editable.
+  const expectedEmail = (isSignInExpired && pendingEmail) || user?.email || undefined;
+  const editor = useEditor({ schema: signInSchema, defaultValues: { email: expectedEmail } });
+  const typedEmail = useFieldValue(editor, 'email');
+  const passwordRef = useRef<TextInput>(null);
   const socialProvider = user?.provider === 'password' ? undefined : user?.provider;
 
-  const submitPassword = editor.form.handleSubmit(({ password }) =>
-    onSubmit({ provider: 'password', email: user?.email ?? '', password }),
+  const submitPassword = editor.form.handleSubmit(({ email, password }) =>
+    onSubmit({ provider: 'password', email, password }),
   );
 
-  const submit = useAuthAction(submitLabel, async () => {
+  const submit = useAuthAction(failureTitle, async () => {
     if (!socialProvider) return submitPassword();
     const credential = await socialSignIn.requestCredential(socialProvider);
     if (credential) await onSubmit(credential);
@@ -40,9 +58,23 @@ export function ReauthenticationForm({ submitLabel, submitVariant, onSubmit }: P
       <Section
         footer={socialProvider && `${PROVIDER_NAMES[socialProvider]} will confirm it’s you.`}
       >
-        <AccountRow />
+        {socialProvider ? (
+          <AccountRow />
+        ) : (
+          <EmailField
+            editor={editor}
+            name="email"
+            returnKeyType="next"
+            onSubmitEditing={() => passwordRef.current?.focus()}
+          />
+        )}
         {!socialProvider && (
-          <PasswordField editor={editor} name="password" onSubmitEditing={submit.run} />
+          <PasswordField
+            ref={passwordRef}
+            editor={editor}
+            name="password"
+            onSubmitEditing={submit.run}
+          />
         )}
       </Section>
       {!!submit.failure && <Banner severity="error" message={submit.failure} />}
@@ -52,7 +84,7 @@ export function ReauthenticationForm({ submitLabel, submitVariant, onSubmit }: P
         isPending={submit.isPending}
         onPress={submit.run}
       />
-      {!socialProvider && <PasswordResetButton initialEmail={user?.email ?? undefined} />}
+      {!socialProvider && <PasswordResetButton initialEmail={typedEmail} />}
     </Section>
   );
 }

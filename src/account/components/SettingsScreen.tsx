@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import type { UnitSystem } from '@domain/units';
 import { updateProfile, useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
+import { confirmAction } from '@/ui/confirmations';
 import { useAction } from '@/ui/hooks/useAction';
+import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
 import type { Option } from '@/ui/options';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
@@ -11,10 +13,10 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
 import { ThemePicker } from '@/ui/theme/ThemePicker';
 import { getAppVersion } from '../appVersion';
+import { formatSignOutConfirmation, signOut } from '../signOut';
 import { AccountRow } from './AccountRow';
 import { HomeRegionSection } from './HomeRegionSection';
 import { ReminderSection } from './ReminderSection';
-import { SignOutRow } from './SignOutRow';
 import { SyncStatusRow } from './SyncStatusRow';
 
 const UNIT_OPTIONS: Option<UnitSystem>[] = [
@@ -22,9 +24,32 @@ const UNIT_OPTIONS: Option<UnitSystem>[] = [
   { value: 'metric', label: 'Metric' },
 ];
 
+function SignOutRow() {
+  const store = useAppStore();
+  const signOutAction = useAction('Couldn’t sign out', () => signOut(store));
+  const confirmation = useAction('Couldn’t sign out', async () => {
+    const isConfirmed = await confirmAction(store.services.dialogs, {
+      title: 'Sign out?',
+      message: await formatSignOutConfirmation(store),
+      confirmLabel: 'Sign Out',
+    });
+    if (isConfirmed) await signOutAction.run();
+  });
+
+  return (
+    <Row
+      title={signOutAction.isPending ? 'Signing out…' : 'Sign out'}
+      titleColor="action"
+      isDisabled={confirmation.isPending}
+      onPress={confirmation.run}
+    />
+  );
+}
+
 export function SettingsScreen() {
   const store = useAppStore();
   const profile = useProfile();
+  const openWebPage = useOpenWebPage();
   const changeUnits = useAction('Couldn’t change the units', (units: UnitSystem) =>
     updateProfile(store, { units }),
   );
@@ -50,13 +75,18 @@ export function SettingsScreen() {
         <HomeRegionSection />
         <ReminderSection />
         <Section title="Account">
-          <AccountRow />
+          <AccountRow onPressEmail={() => router.push('/settings/email')} />
           <SyncStatusRow />
           <SignOutRow />
         </Section>
         <Section title="About">
           <Row title="Safety notice" hasChevron onPress={() => router.push('/settings/safety')} />
           <Row title="Data credits" hasChevron onPress={() => router.push('/settings/credits')} />
+          <Row
+            title="Privacy policy"
+            hasChevron
+            onPress={() => openWebPage(store.services.privacyPolicyUrl)}
+          />
           <Row title="Version" value={getAppVersion()} />
         </Section>
         <Section>

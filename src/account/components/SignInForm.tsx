@@ -1,21 +1,54 @@
 import { useRef, useState } from 'react';
-import { Keyboard, Platform, StyleSheet, View, type TextInput } from 'react-native';
+import {
+  ActivityIndicator,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+  type TextInput,
+} from 'react-native';
 import type { SocialProvider } from '@/services/auth';
+import { useServices } from '@/services/ServicesContext';
 import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { Section } from '@/ui/Section';
+import { DISABLED_OPACITY } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
 import { signInSchema, signUpSchema } from '../credentialSchemas';
 import { useAuthAction } from '../hooks/useAuthAction';
 import { signIn, signInWithProvider, signUp } from '../signIn';
 import { EmailField, PasswordField } from './CredentialFields';
 import { PasswordResetButton } from './PasswordResetButton';
-import { ProviderButton } from './ProviderButton';
 
 type SignInMethod = 'password' | SocialProvider;
 
 const SOCIAL_PROVIDERS: SocialProvider[] = Platform.OS === 'ios' ? ['apple', 'google'] : ['google'];
+
+type ProviderButtonProps = {
+  provider: SocialProvider;
+  isPending: boolean;
+  isDisabled: boolean;
+  onPress(): void;
+};
+
+/** Adds the pending and disabled states to a provider's own button. */
+function ProviderButton({ provider, isPending, isDisabled, onPress }: ProviderButtonProps) {
+  const { SignInButton } = useServices();
+  const { colors, isDark } = useTheme();
+  if (isPending) {
+    return (
+      <ActivityIndicator aria-label="Signing in" color={colors.text} style={styles.provider} />
+    );
+  }
+
+  return (
+    <View style={[styles.provider, isDisabled && styles.disabled]}>
+      <SignInButton provider={provider} isDark={isDark} onPress={onPress} />
+    </View>
+  );
+}
 
 export function SignInForm() {
   const store = useAppStore();
@@ -31,7 +64,7 @@ export function SignInForm() {
       : signIn(store, { provider: 'password', email, password }),
   );
 
-  const submit = useAuthAction('Sign in', (method: SignInMethod) => {
+  const submit = useAuthAction('Couldn’t sign in', (method: SignInMethod) => {
     // The keyboard would cover a failure.
     Keyboard.dismiss();
     setLastMethod(method);
@@ -98,5 +131,7 @@ const styles = StyleSheet.create({
     marginTop: -6,
     marginBottom: 6,
   },
+  provider: { minHeight: 48, justifyContent: 'center' },
+  disabled: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
   singleLink: { justifyContent: 'center' },
 });

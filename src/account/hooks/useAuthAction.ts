@@ -7,25 +7,26 @@ import { AUTH_ERROR_MESSAGES } from '../authText';
 
 const OFFLINE_MESSAGE = 'You’re offline. Connect to the internet and try again.';
 
-function throwInputError(error: unknown): never {
-  if (!(error instanceof AuthError) || error.kind === 'unknown') throw error;
-  throw new InputError(AUTH_ERROR_MESSAGES[error.kind]);
-}
-
 /** `useAction` for a request to the sign-in service. `failure` explains the last run's error. */
 export function useAuthAction<Args extends unknown[]>(
-  operation: string,
+  failureTitle: string,
   action: (...args: Args) => Promise<unknown>,
 ) {
   const { network } = useServices();
   const [failure, setFailure] = useState<string>();
   const clearFailure = () => setFailure(undefined);
 
+  function throwInputError(error: unknown): never {
+    if (!(error instanceof AuthError)) throw error;
+    const isOffline = error.kind === 'unavailable' && !network.isOnline();
+    const message = isOffline ? OFFLINE_MESSAGE : AUTH_ERROR_MESSAGES[error.kind];
+    throw message ? new InputError(message) : error;
+  }
+
   async function runAction(...args: Args) {
     clearFailure();
-    if (!network.isOnline()) throw new InputError(OFFLINE_MESSAGE);
     await action(...args).catch(throwInputError);
   }
 
-  return { ...useAction(operation, runAction, setFailure), failure, clearFailure };
+  return { ...useAction(failureTitle, runAction, setFailure), failure, clearFailure };
 }

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import type { PhotoPicker, PhotoSource } from '@/services/photoPicker';
-import { encodeJpeg } from './encodeJpeg';
+import { encodeJpeg, PHOTO_FORMAT, THUMBNAIL_FORMAT } from './encodeJpeg';
 import { deleteIfExists } from './fileStore';
 
 export function createPhotoPicker(): PhotoPicker {
@@ -20,12 +20,15 @@ export function createPhotoPicker(): PhotoPicker {
         // One at a time, because a decoded photo takes 50 MB or more. Android's fallback picker
         // ignores `selectionLimit`.
         const jpegs: Uint8Array[] = [];
-        for (const { uri } of result.assets.slice(0, maxCount)) jpegs.push(await encodeJpeg(uri));
+        for (const { uri } of result.assets.slice(0, maxCount)) {
+          jpegs.push(await encodeJpeg(uri, PHOTO_FORMAT));
+        }
         return { status: 'picked', jpegs };
       } finally {
         result.assets.forEach(deleteCachedCopy);
       }
     },
+    createThumbnail: (uri) => encodeJpeg(uri, THUMBNAIL_FORMAT),
   };
 }
 

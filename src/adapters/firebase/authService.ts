@@ -6,11 +6,15 @@ import {
   GoogleAuthProvider,
   OAuthProvider,
   reauthenticateWithCredential,
+  reload,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
   signOut,
+  verifyBeforeUpdateEmail,
   type Auth,
   type AuthCredential,
+  type User,
 } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
@@ -19,6 +23,7 @@ import {
   AuthError,
   type AuthErrorKind,
   type AuthService,
+  type AuthUser,
   type SignInCredential,
 } from '@/services/auth';
 import type { FirebaseClient } from './firebaseClient';
@@ -30,6 +35,7 @@ const DELETION_TIMEOUT_MS = MINUTE_MS;
 
 const ERROR_KINDS: Record<string, AuthErrorKind> = {
   'auth/invalid-email': 'invalidEmail',
+  'auth/invalid-new-email': 'invalidEmail',
   'auth/invalid-credential': 'invalidCredential',
   'auth/user-not-found': 'invalidCredential',
   'auth/wrong-password': 'invalidCredential',
@@ -40,6 +46,9 @@ const ERROR_KINDS: Record<string, AuthErrorKind> = {
   'auth/user-disabled': 'userDisabled',
   'auth/login-blocked': 'userMismatch',
   'auth/user-mismatch': 'userMismatch',
+  'auth/invalid-user-token': 'recentSignInRequired',
+  'auth/requires-recent-login': 'recentSignInRequired',
+  'auth/user-token-expired': 'recentSignInRequired',
   'auth/too-many-requests': 'rateLimited',
   'auth/internal-error': 'serverError',
   'functions/deadline-exceeded': 'serverError',
@@ -62,6 +71,7 @@ async function sendAuthRequest<Result>(
   try {
     return await withTimeout(operation, timeoutMs, request());
   } catch (error) {
+    if (error instanceof AuthError) throw error;
     const message = `${operation} failed: ${String(error)}`;
     throw new AuthError(getErrorKind(error), message, { cause: error });
   }
@@ -99,15 +109,14 @@ async function sendCredential<Result>(
 async function reauthenticateUser(auth: Auth, uid: string, credential: AuthCredential) {
   await auth.authStateReady();
   if (auth.currentUser?.uid === uid) {
-    await reauthenticateWithCredential(auth.currentUser, credential);
-    return;
+    return reauthenticateWithCredential(auth.currentUser, credential);
   }
 
   // Firebase signs out a user whose session was revoked, so this is a new sign-in.
   const unsubscribe = beforeAuthStateChanged(auth, (user) => {
     if (user && user.uid !== uid) throw new Error(`Expected uid ${uid}, received ${user.uid}`);
   });
-  await signInWithCredential(auth, credential).finally(unsubscribe);
+  return signInWithCredential(auth, credential).finally(unsubscribe);
 }
 
 async function sendResetEmail(auth: Auth, email: string) {
@@ -119,27 +128,56 @@ async function sendResetEmail(auth: Auth, email: string) {
   }
 }
 
+function convertToAuthUser(user: User, provider: AuthUser['provider']): AuthUser {
+  return { uid: user.uid, email: user.email, isEmailVerified: user.emailVerified, provider };
+}
+
+async function getCurrentUser(auth: Auth): Promise<User> {
+  await auth.authStateReady();
+  if (!auth.currentUser) throw new AuthError('recentSignInRequired', 'auth.currentUser is null');
+  return auth.currentUser;
+}
+
 export function createAuthService({ auth, functions }: FirebaseClient): AuthService {
   return {
     signUp: (email, password) =>
       sendAuthRequest('signUp', async () => {
         const { user } = await createUserWithEmailAndPassword(auth, email, password);
-        return { uid: user.uid, email: user.email, provider: 'password' };
+        return convertToAuthUser(user, 'password');
       }),
 
     signIn: (credential) =>
       sendCredential('signIn', credential, async (firebaseCredential) => {
         const { user } = await signInWithCredential(auth, firebaseCredential);
-        return { uid: user.uid, email: user.email, provider: credential.provider };
+        return convertToAuthUser(user, credential.provider);
       }),
 
     reauthenticate: (uid, credential) =>
-      sendCredential('reauthenticate', credential, (firebaseCredential) =>
-        reauthenticateUser(auth, uid, firebaseCredential),
-      ),
+      sendCredential('reauthenticate', credential, async (firebaseCredential) => {
+        const { user } = await reauthenticateUser(auth, uid, firebaseCredential);
+        return convertToAuthUser(user, credential.provider);
+      }),
 
     sendPasswordReset: (email) =>
       sendAuthRequest('sendPasswordReset', () => sendResetEmail(auth, email)),
+
+    sendVerificationEmail: () =>
+      sendAuthRequest('sendVerificationEmail', async () =>
+        sendEmailVerification(await getCurrentUser(auth)),
+      ),
+
+    sendEmailChangeLink: (newEmail) =>
+      sendAuthRequest('sendEmailChangeLink', async () =>
+        verifyBeforeUpdateEmail(await getCurrentUser(auth), newEmail),
+      ),
+
+    readEmailStatus: (uid) =>
+      sendAuthRequest('readEmailStatus', async () => {
+        const user = await getCurrentUser(auth);
+        if (user.uid !== uid) throw new AuthError('userMismatch', `uid ${uid} is not signed in`);
+        await reload(user);
+        return { email: user.email, isEmailVerified: user.emailVerified };
+      }),
 
     signOut: () => sendAuthRequest('signOut', () => signOut(auth)),
 

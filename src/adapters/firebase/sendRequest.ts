@@ -9,9 +9,14 @@ const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
 const MIN_PAYLOAD_BYTES_PER_SECOND = 750;
 
 // The SDKs give a failed `fetch` the same code as HTTP 500, so only the text distinguishes them.
-// Firestore repeats the runtime's message, and Functions appends the HTTP status 0.
-const CONNECTION_FAILURE_PATTERN =
-  /fetch failed|failed to fetch|network[ -](request|error|connection)|^TypeError: terminated$|\[0\]$/i;
+const CONNECTION_FAILURE_PATTERNS = [
+  // Firestore repeats the message of the runtime.
+  /fetch failed|failed to fetch|network[ -](request|error|connection)/i,
+  // Firestore wraps the runtime's error for an interrupted response, whose text iOS localizes.
+  /\[code=unknown\]: (Type)?Error: /,
+  // Functions reports the HTTP status 0, or an interrupted response as malformed.
+  /\[0\]$|Response is not valid JSON object/,
+];
 
 // Keyed by the error code without its `auth/` or `functions/` prefix.
 const ERROR_KINDS: Record<string, RemoteErrorKind> = {
@@ -29,14 +34,11 @@ const ERROR_KINDS: Record<string, RemoteErrorKind> = {
 
 /** Classifies an error that a Firebase SDK threw. */
 export function classifyFirebaseError(error: unknown): RemoteErrorKind {
-  if (error instanceof TimeoutError || CONNECTION_FAILURE_PATTERN.test(String(error))) {
-    return 'unavailable';
-  }
-  if (error instanceof FirebaseError) {
-    return ERROR_KINDS[error.code.replace(/^\w+\//, '')] ?? 'serverError';
-  }
-  // Firestore parses every response as JSON, including a gateway's HTML error page.
-  return String(error).startsWith('SyntaxError') ? 'serverError' : 'unexpected';
+  const text = String(error);
+  const isConnectionFailure = CONNECTION_FAILURE_PATTERNS.some((pattern) => pattern.test(text));
+  if (isConnectionFailure || error instanceof TimeoutError) return 'unavailable';
+  if (!(error instanceof FirebaseError)) return 'unexpected';
+  return ERROR_KINDS[error.code.replace(/^\w+\//, '')] ?? 'serverError';
 }
 
 function convertToRemoteError(operation: string, error: unknown): RemoteError {

@@ -15,7 +15,7 @@ export function BoatPhoto({ photoId }: { photoId: string }) {
         onPress={() => setIsViewerOpen(true)}
         style={({ pressed }) => [styles.button, pressed && { opacity: PRESSED_OPACITY }]}
       >
-        <PhotoThumbnail photoId={photoId} style={styles.photo} />
+        <PhotoThumbnail photoId={photoId} variant="original" style={styles.photo} />
         <UploadBadge photoIds={[photoId]} />
       </Pressable>
       {isViewerOpen && <PhotoViewer photoIds={[photoId]} onClose={() => setIsViewerOpen(false)} />}

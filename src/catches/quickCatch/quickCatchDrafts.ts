@@ -2,7 +2,10 @@ import { proxy } from 'valtio';
 import { z } from 'zod';
 import { catchFields } from '@domain/records/catches';
 import { idField } from '@domain/records/fields';
-import { defineLocalState } from '@/store/localState';
+import type { Unsubscribe } from '@/services/system';
+import type { AppStore } from '@/store/appStore';
+import { defineLocalState, getLocalState } from '@/store/localState';
+import { addLocalDataCheck } from '@/store/session';
 import { defineSessionState } from '@/store/sessionScope';
 
 const draftSchema = catchFields
@@ -22,6 +25,11 @@ export const quickCatchDraftsState = defineLocalState({
   schema: z.array(draftSchema),
   defaultValue: [],
 });
+
+/** Drafts are not synchronized, so sign-out must not erase them. */
+export function protectQuickCatchDrafts(store: AppStore): Unsubscribe {
+  return addLocalDataCheck(store, () => getLocalState(store, quickCatchDraftsState).length > 0);
+}
 
 /** A valtio proxy with the drafts whose GPS request is pending. */
 export const getFixRequests = defineSessionState(() => proxy({ draftIds: [] as string[] }));

@@ -4,6 +4,7 @@ import { Icon } from '@/ui/Icon';
 import { CARD_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import { usePhotoFile } from '../hooks/usePhotoFile';
+import type { PhotoVariant } from '../photoPaths';
 
 const PLACEHOLDER_ICONS = {
   loading: 'image-outline',
@@ -12,12 +13,18 @@ const PLACEHOLDER_ICONS = {
   failed: 'image-broken-variant',
 } as const;
 
-type Props = { photoId: string; size?: number; style?: StyleProp<ViewStyle> };
+type Props = {
+  photoId: string;
+  size?: number;
+  variant?: PhotoVariant;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A cropped photo. The control that contains it carries the accessibility label. */
-export function PhotoThumbnail({ photoId, size = 48, style }: Props) {
+export function PhotoThumbnail({ photoId, size = 48, variant = 'thumbnail', style }: Props) {
   const { colors } = useTheme();
-  const { file } = usePhotoFile(photoId);
+  const { file } = usePhotoFile(photoId, variant);
+  const isOffline = file.status === 'failed' && file.failure === 'offline';
   return (
     <View
       style={[styles.frame, { width: size, height: size, backgroundColor: colors.fill }, style]}
@@ -32,7 +39,7 @@ export function PhotoThumbnail({ photoId, size = 48, style }: Props) {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name={PLACEHOLDER_ICONS[file.status]} color="secondaryText" />
+        <Icon name={PLACEHOLDER_ICONS[isOffline ? 'offline' : file.status]} color="secondaryText" />
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRecord } from '@/store/useRecords';
+import { FAILURE_MESSAGES } from '@/ui/errorText';
 import { FloatingButton } from '@/ui/Floating';
 import { Sheet } from '@/ui/Sheet';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
@@ -14,7 +15,7 @@ import { ZoomablePhoto } from './ZoomablePhoto';
 type PageProps = { photoId: string; label: string; onSwipe(indexOffset: number): void };
 
 function PhotoPage({ photoId, ...photoProps }: PageProps) {
-  const { file, retryLoad } = usePhotoFile(photoId);
+  const { file, retryLoad } = usePhotoFile(photoId, 'original');
   switch (file.status) {
     case 'ready':
       return <ZoomablePhoto {...photoProps} uri={file.uri} />;
@@ -28,12 +29,11 @@ function PhotoPage({ photoId, ...photoProps }: PageProps) {
           message="Open Saltmark with a signal on the phone that took this photo."
         />
       );
-    case 'offline':
     case 'failed':
       return (
         <ErrorState
           title="Couldn’t download this photo"
-          message="Check your connection and this phone’s free space, then try again."
+          message={FAILURE_MESSAGES[file.failure]}
           onRetry={retryLoad}
         />
       );

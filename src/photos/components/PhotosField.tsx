@@ -1,15 +1,19 @@
 import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { PhotoSource } from '@/services/photoPicker';
-import { useAppStore } from '@/store/StoreContext';
+import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { Button, ButtonRow } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
+import { IconDisc } from '@/ui/Icon';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
 import type { PhotoEditor } from '../hooks/usePhotoEditor';
 import { useUploadState } from '../hooks/useUploadState';
-import { retryUploads } from '../photoQueue';
-import { PhotoTiles } from './PhotoTiles';
+import { PhotoThumbnail } from './PhotoThumbnail';
+import { PhotoViewer } from './PhotoViewer';
+import { UploadFailureBanner } from './UploadFailureBanner';
 
 const DENIAL_TEXTS = {
   camera: {
@@ -24,26 +28,61 @@ const DENIAL_TEXTS = {
 
 const PENDING_MESSAGE = 'Saved on this phone. Photos upload when you have a signal.';
 
+const TILE_SIZE = 90;
+
+type TilesProps = { photoIds: readonly string[]; onRemove(photoId: string): void };
+
+function PhotoTiles({ photoIds, onRemove }: TilesProps) {
+  const [openIndex, setOpenIndex] = useState<number>();
+  return (
+    <View style={styles.tiles}>
+      {photoIds.map((photoId, index) => (
+        <View key={photoId}>
+          <Pressable
+            role="button"
+            aria-label={`View photo ${index + 1}`}
+            onPress={() => setOpenIndex(index)}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            <PhotoThumbnail photoId={photoId} size={TILE_SIZE} />
+          </Pressable>
+          <Pressable
+            role="button"
+            aria-label={`Remove photo ${index + 1}`}
+            onPress={() => onRemove(photoId)}
+            style={({ pressed }) => [styles.removeButton, pressed && styles.pressed]}
+          >
+            <IconDisc name="close" size={26} color="secondaryText" />
+          </Pressable>
+        </View>
+      ))}
+      {openIndex !== undefined && (
+        <PhotoViewer
+          photoIds={photoIds}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
 /** A section of an editor, in which the user adds, views and removes photos. */
 export function PhotosField({ photos }: { photos: PhotoEditor }) {
   const { photoIds, maxCount } = photos;
-  const store = useAppStore();
-  const { photoPicker, links } = store.services;
+  const { links } = useServices();
   const uploadState = useUploadState(photoIds);
   const [deniedSource, setDeniedSource] = useState<PhotoSource>();
-  const availableCount = maxCount === 1 ? 1 : maxCount - photoIds.length;
+  const canAddPhoto = maxCount === 1 || photoIds.length < maxCount;
 
   async function pickPhotos(source: PhotoSource) {
-    const result = await photoPicker.pickPhotos(source, availableCount);
+    const result = await photos.pickPhotos(source);
     setDeniedSource(result.status === 'denied' ? source : undefined);
-    if (result.status !== 'picked') return;
-    for (const jpeg of result.jpegs) await photos.addPhoto(jpeg);
   }
 
   const camera = useAction('Couldn’t take the photo', () => pickPhotos('camera'));
   const library = useAction('Couldn’t add the photo', () => pickPhotos('library'));
   const settings = useAction('Couldn’t open Settings', () => links.openAppSettings());
-  const retry = useAction('Couldn’t retry the upload', () => retryUploads(store, photoIds));
 
   return (
     <Section
@@ -52,7 +91,7 @@ export function PhotosField({ photos }: { photos: PhotoEditor }) {
       footer={uploadState === 'pending' ? PENDING_MESSAGE : undefined}
     >
       {photoIds.length > 0 && <PhotoTiles photoIds={photoIds} onRemove={photos.removePhoto} />}
-      {availableCount > 0 ? (
+      {canAddPhoto ? (
         <ButtonRow>
           <Button
             variant="secondary"
@@ -81,14 +120,21 @@ export function PhotosField({ photos }: { photos: PhotoEditor }) {
           action={{ label: 'Open Settings', onPress: settings.run }}
         />
       )}
-      {uploadState === 'failed' && (
-        <Banner
-          severity="warning"
-          title="Upload failed"
-          message="A photo is saved only on this phone. Try again with a stronger signal."
-          action={{ label: 'Retry Upload', onPress: retry.run }}
-        />
-      )}
+      <UploadFailureBanner photoIds={photoIds} />
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  pressed: { opacity: PRESSED_OPACITY },
+  removeButton: {
+    position: 'absolute',
+    top: -12,
+    right: -12,
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,91 +1,121 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { proxy, useSnapshot } from 'valtio';
 import type { PhotoOwner } from '@domain/records/photos';
-import { getUserId } from '@/store/session';
+import type { PhotoPickResult, PhotoSource } from '@/services/photoPicker';
+import type { Unsubscribe } from '@/services/system';
+import type { AppStore } from '@/store/appStore';
+import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
 import { useAppStore } from '@/store/StoreContext';
 import { listPhotoIds, saveWithPhotos } from '../photoActions';
 import { getDraftPath } from '../photoPaths';
 
 type Options = PhotoOwner & {
-  /** The ids in the owner's record. Read on the first render. */
+  /** The ids in the owner's record. */
   savedIds: readonly string[];
   maxCount: number;
 };
 
+type SaveOwner = (photoIds: string[]) => Promise<unknown>;
+
 export type PhotoEditor = {
+  /** Can exceed `maxCount` after photos were added on two phones. */
   photoIds: readonly string[];
   maxCount: number;
   hasChanges: boolean;
-  /** With a `maxCount` of 1, the new photo replaces the previous one. */
-  addPhoto(jpeg: Uint8Array): Promise<void>;
+  /** Adds the picked photos. With a `maxCount` of 1, the new photo replaces the previous one. */
+  pickPhotos(source: PhotoSource): Promise<PhotoPickResult>;
   removePhoto(photoId: string): void;
-  /** Stores the changes together with the owner's record, which `saveOwner` writes. */
-  savePhotos(saveOwner: (photoIds: string[]) => Promise<unknown>): Promise<void>;
+  /**
+   * Waits for the photos that are being prepared, then stores the changes together with the
+   * owner's record, which `saveOwner` writes.
+   */
+  savePhotos(saveOwner: SaveOwner): Promise<void>;
 };
 
-/** Returns a function that writes a draft file. The files are removed when the editor closes. */
-function useDraftFiles(): (photoId: string, jpeg: Uint8Array) => Promise<void> {
-  const store = useAppStore();
-  const { cacheFiles, logger } = store.services;
-  const pathsRef = useRef<string[] | null>(null);
+const excludeIds = (ids: readonly string[], excludedIds: readonly string[]) =>
+  ids.filter((id) => !excludedIds.includes(id));
 
-  useEffect(() => {
-    const paths: string[] = [];
-    pathsRef.current = paths;
+function createPhotoDraft(store: AppStore, { savedIds, maxCount, ...owner }: Options) {
+  const { photoPicker, cacheFiles, ids, logger } = store.services;
+  const scope = getSessionScope(store);
+  const ownedIds = listPhotoIds(store, owner, savedIds);
+  const initialIds = maxCount === 1 ? ownedIds.slice(0, 1) : ownedIds;
+  const state = proxy({ storedIds: initialIds, photoIds: [...initialIds], isPicking: false });
+  // Kept in memory, because the system can remove a draft file at any time.
+  const jpegsById = new Map<string, Uint8Array>();
+  let activePick: Promise<unknown> | undefined;
+  let isOpen = false;
+
+  async function addPickedPhotos(source: PhotoSource): Promise<PhotoPickResult> {
+    const availableCount = maxCount === 1 ? 1 : maxCount - state.photoIds.length;
+    const result = await photoPicker.pickPhotos(source, availableCount);
+    for (const jpeg of result.status === 'picked' ? result.jpegs.slice(0, availableCount) : []) {
+      // The picker can finish resizing a photo after the editor was discarded.
+      if (!isOpen) break;
+      const id = ids.createId();
+      jpegsById.set(id, jpeg);
+      await cacheFiles.writeBytes(getDraftPath(scope.uid, id), jpeg);
+      state.photoIds = maxCount === 1 ? [id] : [...state.photoIds, id];
+    }
+    return result;
+  }
+
+  function pickPhotos(source: PhotoSource): Promise<PhotoPickResult> {
+    state.isPicking = true;
+    const pick = addPickedPhotos(source).finally(() => {
+      state.isPicking = false;
+      activePick = undefined;
+    });
+    activePick = pick;
+    return pick;
+  }
+
+  function removePhoto(photoId: string): void {
+    state.photoIds = excludeIds(state.photoIds, [photoId]);
+  }
+
+  async function savePhotos(saveOwner: SaveOwner): Promise<void> {
+    await activePick;
+    assertSessionOpen(scope);
+    const photoIds = [...state.photoIds];
+    const removedIds = excludeIds(state.storedIds, photoIds);
+    const newPhotos = excludeIds(photoIds, state.storedIds).map((id) => ({
+      id,
+      jpeg: jpegsById.get(id)!,
+    }));
+    await saveWithPhotos(store, owner, { newPhotos, removedIds }, async () => {
+      // A photo beyond `maxCount` stays attached through its own record.
+      await saveOwner(photoIds.slice(0, maxCount));
+      // If a later step fails, the next attempt must not treat the stored photos as new.
+      state.storedIds = [...photoIds, ...removedIds];
+    });
+  }
+
+  /** Returns the function that closes the draft and removes its files. */
+  function openDraft(): Unsubscribe {
+    isOpen = true;
     return () => {
-      pathsRef.current = null;
+      isOpen = false;
+      const paths = [...jpegsById.keys()].map((id) => getDraftPath(scope.uid, id));
       Promise.all(paths.map((path) => cacheFiles.removePath(path))).catch((error) =>
         logger.logError('Remove photo drafts', error),
       );
     };
-  }, [cacheFiles, logger]);
+  }
 
-  return async (photoId, jpeg) => {
-    // The picker can finish resizing a photo after the editor has closed.
-    if (!pathsRef.current) return;
-    const path = getDraftPath(getUserId(store), photoId);
-    pathsRef.current.push(path);
-    await cacheFiles.writeBytes(path, jpeg);
-  };
+  return { state, openDraft, actions: { pickPhotos, removePhoto, savePhotos } };
 }
 
-/** Holds an editor's photo changes, none of which is permanent before `savePhotos`. */
-export function usePhotoEditor({ savedIds, maxCount, ...owner }: Options): PhotoEditor {
+/**
+ * Holds an editor's photo changes, none of which is permanent before `savePhotos`. `options` is
+ * read on the first render.
+ */
+export function usePhotoEditor(options: Options): PhotoEditor {
   const store = useAppStore();
-  const writeDraftFile = useDraftFiles();
-  const [storedIds, setStoredIds] = useState(() =>
-    listPhotoIds(store, owner, savedIds).slice(0, maxCount),
-  );
-  const [photoIds, setPhotoIds] = useState(storedIds);
-  // Kept in memory, because the system can remove a draft file at any time.
-  const [jpegsById] = useState(() => new Map<string, Uint8Array>());
+  const [draft] = useState(() => createPhotoDraft(store, options));
+  const { photoIds, storedIds, isPicking } = useSnapshot(draft.state, { sync: true });
+  useEffect(() => draft.openDraft(), [draft]);
 
-  const removedIds = storedIds.filter((id) => !photoIds.includes(id));
-  const addedIds = photoIds.filter((id) => !storedIds.includes(id));
-
-  async function addPhoto(jpeg: Uint8Array) {
-    const id = store.services.ids.createId();
-    await writeDraftFile(id, jpeg);
-    jpegsById.set(id, jpeg);
-    setPhotoIds((ids) => (maxCount === 1 ? [id] : [...ids, id].slice(0, maxCount)));
-  }
-
-  async function savePhotos(saveOwner: (photoIds: string[]) => Promise<unknown>) {
-    const newPhotos = Array.from(jpegsById, ([id, jpeg]) => ({ id, jpeg })).filter(({ id }) =>
-      addedIds.includes(id),
-    );
-    await saveWithPhotos(store, owner, { newPhotos, removedIds }, async () => {
-      await saveOwner(photoIds);
-      // If a later step fails, the next attempt must not treat the stored photos as new.
-      setStoredIds([...photoIds, ...removedIds]);
-    });
-  }
-
-  return {
-    photoIds,
-    maxCount,
-    hasChanges: addedIds.length > 0 || removedIds.length > 0,
-    addPhoto,
-    removePhoto: (photoId) => setPhotoIds((ids) => ids.filter((id) => id !== photoId)),
-    savePhotos,
-  };
+  const hasChanges = isPicking || photoIds.join() !== storedIds.join();
+  return { ...draft.actions, photoIds, maxCount: options.maxCount, hasChanges };
 }

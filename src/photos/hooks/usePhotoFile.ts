@@ -1,33 +1,49 @@
-import { useEffect, useReducer, useState } from 'react';
-import { subscribeToEvent } from '@/store/events';
+import { useEffect, useState } from 'react';
+import { combineSubscriptions } from '@/store/backgroundTask';
+import { subscribeToEvent, type StoreEvent } from '@/store/events';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { loadPhoto, type PhotoFile } from '../loadPhoto';
+import type { PhotoVariant } from '../photoPaths';
 
 const LOADING_FILE: PhotoFile = { status: 'loading' };
 
-/** Loads a photo, and tries again when its upload is announced or the phone reconnects. */
-export function usePhotoFile(photoId: string): { file: PhotoFile; retryLoad(): void } {
+const RETRY_EVENTS: Record<PhotoFile['status'], StoreEvent[]> = {
+  loading: ['reconnect'],
+  failed: ['reconnect', 'foreground'],
+  absent: [],
+  ready: [],
+};
+
+/** Loads a photo, and tries again when its upload is announced and at each of `RETRY_EVENTS`. */
+export function usePhotoFile(
+  photoId: string,
+  variant: PhotoVariant,
+): { file: PhotoFile; retryLoad(): void } {
   const store = useAppStore();
   const remoteHandle = useRecord('photos', photoId)?.remoteHandle;
-  const [retryCount, retryLoad] = useReducer((count: number) => count + 1, 0);
-  const [result, setResult] = useState<{ requestKey: string; file: PhotoFile }>();
+  // Replaced by a new object for each retry.
+  const [attempt, setAttempt] = useState({ isManual: false });
+  const [result, setResult] = useState<{ photoId: string; attempt: object; file: PhotoFile }>();
   // A list reuses a row for another photo, whose result must not be shown.
-  const requestKey = `${photoId}/${retryCount}`;
-  const file = result?.requestKey === requestKey ? result.file : LOADING_FILE;
+  const isCurrent = result?.photoId === photoId && result.attempt === attempt;
+  const file = isCurrent ? result.file : LOADING_FILE;
 
   useEffect(() => {
     const controller = new AbortController();
-    void loadPhoto(store, photoId, controller.signal).then((loadedFile) => {
-      if (!controller.signal.aborted) setResult({ requestKey, file: loadedFile });
+    const { signal } = controller;
+    void loadPhoto(store, photoId, { ...attempt, variant, signal }).then((loadedFile) => {
+      if (!signal.aborted) setResult({ photoId, attempt, file: loadedFile });
     });
     return () => controller.abort();
-  }, [store, photoId, remoteHandle, requestKey]);
+  }, [store, photoId, variant, remoteHandle, attempt]);
 
   useEffect(() => {
-    if (file.status !== 'offline') return;
-    return subscribeToEvent(store, 'reconnect', retryLoad);
+    const retryAutomatically = () => setAttempt({ isManual: false });
+    return combineSubscriptions(
+      RETRY_EVENTS[file.status].map((event) => subscribeToEvent(store, event, retryAutomatically)),
+    );
   }, [store, file.status]);
 
-  return { file, retryLoad };
+  return { file, retryLoad: () => setAttempt({ isManual: true }) };
 }

@@ -2,10 +2,11 @@ import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { combineSubscriptions, startTask } from '@/store/backgroundTask';
 import { subscribeToRecords } from '@/store/records';
-import { addSignOutHandler, addSignOutWarning } from '@/store/session';
+import { addLocalDataCheck, addSignOutHandler, addSignOutWarning } from '@/store/session';
 import { stopRecording } from './reconcileRecording';
 import { endTrip, resumeRecording } from './recordingActions';
 import { findRecordedTrip, getRecordingState } from './recordingState';
+import { listTripsWithChunks } from './trackChunks';
 
 const SIGN_OUT_WARNING = 'A trip is being recorded. Signing out ends it and saves its track.';
 
@@ -37,6 +38,7 @@ export function startTripRecording(store: AppStore): Unsubscribe {
   return combineSubscriptions([
     stopTask,
     addSignOutWarning(store, () => findRecordedTrip(store) && SIGN_OUT_WARNING),
+    addLocalDataCheck(store, async () => (await listTripsWithChunks(store)).length > 0),
     addSignOutHandler(store, () => stopForSignOut(store)),
   ]);
 }

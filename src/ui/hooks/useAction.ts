@@ -1,26 +1,36 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { InputError } from '@domain/InputError';
-import { useServices } from '@/services/ServicesContext';
+import { reportFailure } from '@/store/errors';
+import { useAppStore } from '@/store/StoreContext';
 import { formatError } from '../errorText';
 
 /**
  * Wraps an async `action` for an event handler. `run` ignores calls while one is pending and never
- * rejects: a failure goes to `showFailure`, or by default to a dialog titled `failureTitle`.
+ * rejects: a failure goes to `showFailure`, or to a dialog titled `failureTitle` if there is none
+ * or its screen has closed.
  */
 export function useAction<Args extends unknown[]>(
   failureTitle: string,
   action: (...args: Args) => Promise<unknown>,
   showFailure?: (message: string) => void,
 ): { run(...args: Args): Promise<void>; isPending: boolean } {
-  const { dialogs, logger } = useServices();
+  const store = useAppStore();
+  const { dialogs, logger } = store.services;
   const [isPending, setIsPending] = useState(false);
   // State alone would miss a second tap that arrives before the next render.
   const isPendingRef = useRef(false);
+  const isMountedRef = useRef(false);
 
-  function reportFailure(error: unknown) {
-    if (!(error instanceof InputError)) logger.logError(failureTitle, error);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  function showError(error: unknown) {
     const message = formatError(error);
-    if (showFailure) showFailure(message);
+    if (showFailure && isMountedRef.current) showFailure(message);
     else
       void dialogs.showDialog({
         title: failureTitle,
@@ -33,10 +43,13 @@ export function useAction<Args extends unknown[]>(
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setIsPending(true);
+    const { scope } = store;
     try {
       await action(...args);
     } catch (error) {
-      reportFailure(error);
+      if (!(error instanceof InputError)) reportFailure(logger, failureTitle, error);
+      // The next account must not see a failure of the previous one.
+      if (!scope?.signal.aborted) showError(error);
     } finally {
       isPendingRef.current = false;
       setIsPending(false);

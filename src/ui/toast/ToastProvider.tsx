@@ -8,6 +8,8 @@ import {
   type ReactNode,
 } from 'react';
 import { SECOND_MS } from '@domain/durations';
+import type { SessionScope } from '@/store/sessionScope';
+import { useStoreValue } from '@/store/useStoreValue';
 import type { ButtonAction } from '../Button';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
@@ -27,8 +29,17 @@ type OutletState = {
 const ShowToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 export const ToastOutletContext = createContext<OutletState | null>(null);
 
+/** A toast belongs to the session in which its `showToast` was obtained. */
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const [toast, setToast] = useState<Toast | null>(null);
+  const scope = useStoreValue('session', (store) => store.scope);
+  const [latest, setLatest] = useState<{ scope: SessionScope | null; toast: Toast | null }>();
+  const toast = latest?.scope === scope ? latest.toast : null;
+  const setToast = useCallback(
+    (nextToast: Toast | null) => {
+      if (!scope?.signal.aborted) setLatest({ scope, toast: nextToast });
+    },
+    [scope],
+  );
   const [outletIds, setOutletIds] = useState<string[]>([]);
   useAnnouncement(toast?.message);
 
@@ -37,7 +48,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     const durationMs = toast.actions ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, setToast]);
 
   const registerOutlet = useCallback((outletId: string) => {
     setOutletIds((ids) => [...ids, outletId]);
@@ -51,7 +62,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       registerOutlet,
       dismissToast: () => setToast(null),
     }),
-    [toast, outletIds, registerOutlet],
+    [toast, outletIds, registerOutlet, setToast],
   );
 
   return (

@@ -14,7 +14,7 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
-const { pickPhotos } = createPhotoPicker();
+const { pickPhotos, createThumbnail } = createPhotoPicker();
 
 /** Makes the library return `photoCount` photos, and returns the sizes at which they are saved. */
 function mockLibrary({ width = 3000, height = 4000, bytesPerPixel = 0.1, photoCount = 1 } = {}) {
@@ -64,6 +64,13 @@ test('reduces a detailed photo until it is below the size limit', async () => {
   const { jpegs } = await pickPhotos('library', 1);
 
   expect(jpegs[0].length).toBeLessThan(MAX_PHOTO_SIZE_BYTES);
+});
+
+test('a thumbnail has a long edge of 360 px', async () => {
+  const savedSizes = mockLibrary();
+  await createThumbnail('file:///picked/0');
+
+  expect(savedSizes).toEqual([{ width: 270, height: 360 }]);
 });
 
 test('returns at most maxCount photos', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
+import { applyActionCode, connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
 import { createIsolatedClient } from '@dev/devices/emulatorDevice';
 import { DEV_PROJECT_ID, getPorts, LOOPBACK_HOST } from '@dev/emulatorSettings';
 import { createFakeSocialSignIn } from '@dev/fakes/fakeSocialSignIn';
@@ -31,6 +31,7 @@ describe('signIn', () => {
     expect(await createSignedOutService().signIn(credential)).toEqual({
       uid: user.uid,
       email: credential.email,
+      isEmailVerified: false,
       provider: 'password',
     });
   });
@@ -185,6 +186,35 @@ describe('revokeAppleAuthorization', () => {
     fetch.mockRejectedValue(new TypeError('fetch failed'));
     await expect(auth.revokeAppleAuthorization(AUTHORIZATION)).rejects.toMatchObject({
       kind: 'unavailable',
+    });
+  });
+});
+
+describe('emailed links', () => {
+  async function openLink(recipient) {
+    const origin = `http://${LOOPBACK_HOST}:${getPorts().auth}`;
+    const response = await fetch(`${origin}/emulator/v1/projects/${DEV_PROJECT_ID}/oobCodes`);
+    const { oobCodes } = await response.json();
+    const { oobCode } = oobCodes.findLast((code) => (code.newEmail ?? code.email) === recipient);
+    await applyActionCode(createIsolatedClient().auth, oobCode);
+  }
+
+  test('the verification link verifies the address', async () => {
+    const { auth, user } = await signUpUser();
+    await auth.sendVerificationEmail();
+    await openLink(user.email);
+    expect(await auth.readEmailStatus(user.uid)).toMatchObject({ isEmailVerified: true });
+  });
+
+  test('after the change link is opened, the new address renews the sign-in', async () => {
+    const { auth, user, credential } = await signUpUser();
+    const email = `corrected-${user.email}`;
+    await auth.sendEmailChangeLink(email);
+    await openLink(email);
+    expect(await auth.reauthenticate(user.uid, { ...credential, email })).toEqual({
+      ...user,
+      email,
+      isEmailVerified: true,
     });
   });
 });

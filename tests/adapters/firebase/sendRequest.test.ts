@@ -44,3 +44,9 @@ test.each([
 
   await expect(result).rejects.toMatchObject({ kind: 'unavailable' });
 });
+
+test('reports a program error as unexpected', async () => {
+  const result = sendRequest(createClient(), 'readSpots', async () => new Array(-1));
+
+  await expect(result).rejects.toMatchObject({ kind: 'unexpected' });
+});

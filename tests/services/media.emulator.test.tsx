@@ -24,6 +24,11 @@ const IMPLEMENTATIONS = {
 
 const createDataUrl = (bytes) => `data:image/jpeg;base64,${Buffer.from(bytes).toString('base64')}`;
 
+// Only that build fails on a large bytes field, unless the patch in patches/ is applied.
+test('these tests load the React Native build of Firestore', () => {
+  expect(require.resolve('@firebase/firestore/lite')).toMatch(/\.rn\./);
+});
+
 describe.each(Object.entries(IMPLEMENTATIONS))('the %s MediaStore', (_name, createMediaStore) => {
   const files = createMemoryFiles(createFakeClock(), 'file:///phone');
   let mediaStore, uid;

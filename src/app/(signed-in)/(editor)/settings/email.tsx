@@ -1,0 +1,5 @@
+import { EmailScreen } from '@/account/components/EmailScreen';
+
+export default function EmailRoute() {
+  return <EmailScreen />;
+}
