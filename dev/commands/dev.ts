@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { context } from 'esbuild';
-import { MINUTE_MS } from '@domain/durations';
+import { HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { NOTICE_POLL_MINUTES } from '@domain/notices/districtNotices';
 import { signUpOnEmulator } from '../devices/emulatorDevice';
 import { getPorts, LOOPBACK_HOST } from '../emulatorSettings';
@@ -12,6 +12,16 @@ import { runCommand, runProcess } from '../launcher/processes';
 import { seedAccount } from '../launcher/seedAccount';
 import { triggerSchedule } from '../launcher/triggerSchedule';
 import { TEST_LOGIN } from '../testLogin';
+
+const LIVE_GRID_FUNCTIONS = [
+  'ingestGfsWeather',
+  'ingestGfsWaves',
+  'ingestRtofs',
+  'ingestRtofsSst',
+  'ingestMur',
+  'ingestViirsChlorophyll',
+  'ingestViirsClarity',
+];
 
 async function generateMissingWreckCatalog(): Promise<void> {
   if (existsSync('assets/wrecks/catalog.json')) return;
@@ -47,7 +57,7 @@ runCommand(async () => {
   await functionsBundle.watch();
   repeatSchedule('ingestNotices', NOTICE_POLL_MINUTES * MINUTE_MS);
   repeatSchedule('sendServiceReminders', MINUTE_MS);
-  if (flags.live) repeatSchedule('ingestForecasts', 30 * MINUTE_MS);
+  if (flags.live) LIVE_GRID_FUNCTIONS.forEach((name) => repeatSchedule(name, HOUR_MS));
 
   console.log(`
 Saltmark is running with ${flags.live ? 'live' : 'sample'} conditions.

@@ -5,10 +5,6 @@ import type { Dependencies } from '@functions/createFunctions';
 import { createFakeProviders } from './providers/createFakeProviders';
 import { createFakeNoticeProviders } from './providers/fakeNotices';
 
-async function rejectRequest(url: string): Promise<never> {
-  throw new Error(`GET ${url} requires the --live option`);
-}
-
 export function createFakeDependencies(): Omit<Dependencies, 'pushGateway'> {
   const app = initializeApp();
   const getTimeMs = Date.now;
@@ -16,7 +12,7 @@ export function createFakeDependencies(): Omit<Dependencies, 'pushGateway'> {
     firestore: getFirestore(app),
     auth: getAuth(app),
     getTimeMs,
-    httpClient: { getBytes: rejectRequest, getText: rejectRequest, getJson: rejectRequest },
+    gridSources: {},
     providers: createFakeProviders(getTimeMs),
     noticeProviders: createFakeNoticeProviders(getTimeMs),
   };

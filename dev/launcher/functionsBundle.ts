@@ -11,7 +11,8 @@ function createBundleOptions(entryPath: string, packageDirectory: string): Build
     platform: 'node',
     format: 'cjs',
     target: 'node20',
-    external: ['firebase-admin', 'firebase-functions'],
+    // h5wasm needs `import.meta`, which a CommonJS bundle lacks.
+    external: ['firebase-admin', 'firebase-functions', 'h5wasm'],
   };
 }
 

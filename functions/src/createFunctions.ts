@@ -2,19 +2,17 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import { createAccountFunctions } from './account/createAccountFunctions';
 import { createConditionsFunctions } from './conditions/createConditionsFunctions';
-import { createForecastFunctions } from './forecasts/createForecastFunctions';
+import { createGridFunctions, type GridDependencies } from './grids/createGridFunctions';
 import { createNoticeFunctions } from './notices/createNoticeFunctions';
-import type { HttpClient } from './providers/httpClient';
 import type { NoticeProviders } from './providers/noticeProvider';
 import type { ConditionsProviders } from './providers/provider';
 import { createReminderFunctions } from './reminders/createReminderFunctions';
 import type { PushGateway } from './reminders/pushGateway';
 
-export type Dependencies = {
+export type Dependencies = GridDependencies & {
   firestore: Firestore;
   auth: Auth;
   getTimeMs(): number;
-  httpClient: HttpClient;
   providers: ConditionsProviders;
   noticeProviders: NoticeProviders;
   /** Null in a deployment with no push webhook. */
@@ -25,7 +23,7 @@ export function createFunctions(dependencies: Dependencies) {
   return {
     ...createAccountFunctions(dependencies),
     ...createConditionsFunctions(dependencies),
-    ...createForecastFunctions(dependencies),
+    ...createGridFunctions(dependencies),
     ...createNoticeFunctions(dependencies),
     ...createReminderFunctions(dependencies),
   };

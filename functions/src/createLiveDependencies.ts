@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { Dependencies } from './createFunctions';
+import { createGridSources, readGridSourceOptions } from './providers/createGridSources';
 import { createLiveProviders } from './providers/createLiveProviders';
 import { createHostLimiter } from './providers/hostLimiter';
 import { createHttpClient } from './providers/httpClient';
@@ -18,7 +19,7 @@ export function createLiveDependencies(contact: string): Omit<Dependencies, 'pus
     firestore,
     auth: getAuth(app),
     getTimeMs,
-    httpClient,
+    gridSources: createGridSources(httpClient, readGridSourceOptions(process.env), getTimeMs),
     providers: createLiveProviders(httpClient, getTimeMs),
     noticeProviders: createUscgProviders(httpClient),
   };

@@ -1,5 +1,5 @@
 import { setGlobalOptions } from 'firebase-functions/options';
-import { defineString } from 'firebase-functions/params';
+import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
 import { createLiveDependencies } from './createLiveDependencies';
 import { createWebhookPushGateway } from './reminders/pushGateway';
@@ -16,9 +16,15 @@ defineString('PUSH_WEBHOOK_URL', {
   description: 'URL that receives each push as JSON. Leave it empty to disable pushes',
   default: '',
 });
+defineBoolean('HAS_COASTWATCH_PERMISSION', {
+  description: 'Whether NOAA CoastWatch permits your scheduled requests to its ERDDAP servers',
+  default: false,
+});
+const earthdataLogin = defineSecret('EARTHDATA_LOGIN');
 
 // The variables are unset while the CLI loads this module to list its functions.
 module.exports = createFunctions({
   ...createLiveDependencies(process.env.PROVIDER_CONTACT ?? ''),
+  earthdataSecrets: [earthdataLogin],
   pushGateway: createWebhookPushGateway(process.env.PUSH_WEBHOOK_URL ?? ''),
 });

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+import { readGridSourceOptions } from '@functions/providers/createGridSources';
 import { createHttpClient } from '@functions/providers/httpClient';
 import { listChecks } from './listChecks';
 import { runChecks } from './providerCheck';
@@ -15,6 +16,7 @@ async function checkProviders(): Promise<void> {
   const checks = listChecks(
     (options) => createHttpClient({ contact, fetch, hostLimiter, ...options }),
     Date.now(),
+    readGridSourceOptions(process.env),
   ).filter(({ name }) => name.includes(only));
   if (checks.length === 0) throw new Error(`--only ${only} matches no check name`);
 

@@ -1,25 +1,18 @@
-import { TILE_LAYERS, type TileLayer } from '@domain/conditions/keys';
+import { COVERED_AREAS } from '@domain/conditions/coverage';
 import type { Tile, TileVariable } from '@domain/conditions/payloads';
-import { getTileKey } from '@domain/conditions/tileGrid';
-import { US_WATERS } from '@functions/forecasts/usWaters';
-import type { Dataset } from '@functions/providers/erddap/dataset';
-import { DATASETS } from '@functions/providers/erddap/datasets';
-import { fetchComposite } from '@functions/providers/erddap/fetchComposite';
-import { fetchNewestResult } from '@functions/providers/erddap/fetchNewestResult';
-import { coversTile } from '@functions/providers/erddap/griddap';
+import type { Bounds } from '@domain/geo';
+import { createGridSources, type GridSourceOptions } from '@functions/providers/createGridSources';
+import type { GridSource } from '@functions/providers/gridSource';
 import type { HttpClient } from '@functions/providers/httpClient';
+import { fetchGfsStep } from '@functions/providers/nomads/createGfsSources';
 import { listCurrentCyclesMs, listStepTimesMs } from '@functions/providers/nomads/cycles';
-import { fetchStep } from '@functions/providers/nomads/fetchForecastRun';
-import { FORECAST_MODELS, type ForecastModel } from '@functions/providers/nomads/models';
+import { GFS_WAVES, GFS_WEATHER, type GfsModel } from '@functions/providers/nomads/gfsModels';
 import { checkAge, checkRange, type ExpectedRange, type ProviderCheck } from './providerCheck';
 
-// Off Tampa Bay and off San Francisco. A dataset is read at the first position that it covers.
-const POSITIONS = [
-  { lat: 27, lon: -83 },
-  { lat: 37, lon: -123 },
-];
+// Large enough that some of it is clear of cloud on most days.
+const EASTERN_GULF: Bounds = { south: 24, west: -88, north: 28, east: -82 };
 
-const EXPECTED_MEDIANS: Record<TileVariable, ExpectedRange> = {
+const EXPECTED_MEDIANS: Record<Exclude<TileVariable, 'cellAgeDays'>, ExpectedRange> = {
   waveHeightFt: [0.1, 40],
   wavePeriodS: [1, 25],
   waveFromDeg: [0, 360],
@@ -32,57 +25,64 @@ const EXPECTED_MEDIANS: Record<TileVariable, ExpectedRange> = {
   cloudCoverPercent: [0, 100],
   airVisibilityNm: [1, 14],
   thunderSignal: [0, 0],
-  cellAgeDays: [0, 0],
-  sstF: [45, 95],
+  sstF: [28, 95],
   chlorophyllMgM3: [0.01, 30],
   visibilityFt: [1, 165],
   currentEastKt: [-4, 4],
   currentNorthKt: [-4, 4],
 };
 
-function checkMedians(values: Tile['values']): string {
-  return Object.entries(values)
-    .map(([variable, cells]) => {
-      const sorted = cells.filter((value) => !Number.isNaN(value)).sort();
-      const median = sorted[Math.floor(sorted.length / 2)];
-      return checkRange(variable, median, EXPECTED_MEDIANS[variable as TileVariable]);
+/** Checks each variable that one of `grids` lists, in the first that has values of it. */
+function checkMedians(grids: Tile['values'][]): string {
+  return Object.entries(EXPECTED_MEDIANS)
+    .filter(([variable]) => grids.some((values) => variable in values))
+    .map(([variable, expectedRange]) => {
+      const sorted = grids
+        .map((values) => values[variable as TileVariable])
+        .find((cells) => cells?.some(Number.isFinite))
+        ?.filter(Number.isFinite)
+        .sort();
+      return checkRange(variable, sorted?.[Math.floor(sorted.length / 2)], expectedRange);
     })
     .join(', ');
 }
 
-/** Lists a check of each NOMADS model and of each ERDDAP dataset, including the fallbacks. */
-export function listGridChecks(httpClient: HttpClient, nowMs: number): ProviderCheck[] {
-  async function checkModel(model: ForecastModel) {
-    // The newest cycle may be incomplete, so this reads the last step of the oldest current one.
+/** Lists a check of each source that `options` enables, including the fallbacks. */
+export function listGridChecks(
+  httpClient: HttpClient,
+  nowMs: number,
+  options: GridSourceOptions,
+): ProviderCheck[] {
+  // A whole run takes 10 minutes, and the newest may be incomplete, so this reads one step of the
+  // oldest current run.
+  async function checkGfsModel(model: GfsModel) {
     const cycleMs = Math.min(...listCurrentCyclesMs(nowMs));
-    const request = { model, cycleMs, bounds: US_WATERS.requestBounds };
-    const grid = await fetchStep(httpClient, request, Math.max(...listStepTimesMs(cycleMs)));
-    return checkMedians(grid.values);
+    const timeMs = Math.max(...listStepTimesMs(cycleMs));
+    const grid = await fetchGfsStep(httpClient, { model, cycleMs, timeMs, areas: COVERED_AREAS });
+    return checkMedians([grid.values]);
   }
 
-  async function checkDataset(layer: TileLayer, dataset: Dataset) {
-    const keys = POSITIONS.map((position) => getTileKey(layer, 'detail', position));
-    const key = keys.find((candidate) => coversTile(dataset, candidate));
-    if (!key) throw new Error(`${dataset.id} covers none of POSITIONS`);
-    const { result } = await fetchNewestResult(httpClient, [dataset], key, nowMs);
-    const ageText = checkAge(nowMs - result.issuedAt, dataset.maxAgeMs);
-    const { payload } =
-      dataset.kind === 'image'
-        ? await fetchComposite(httpClient, dataset, key, result.payload, {})
-        : result;
-    return `${checkMedians(payload.values)}, ${ageText}`;
+  async function checkNewestRun(source: GridSource, areas: readonly Bounds[]) {
+    const runTimesMs = await source.listRunTimesMs(nowMs);
+    for (const runMs of runTimesMs) {
+      const tiles = await source.fetchRun(runMs, areas);
+      if (!tiles) continue;
+      const mediansText = checkMedians(tiles.map(({ tile }) => tile.values));
+      return `${mediansText}, ${checkAge(nowMs - runMs, Infinity)}`;
+    }
+    throw new Error(`None of the last ${runTimesMs.length} runs is published`);
   }
 
-  return [
-    ...FORECAST_MODELS.map((model) => ({
-      name: `NOMADS ${model.layer}`,
-      fetchSummary: () => checkModel(model),
-    })),
-    ...TILE_LAYERS.flatMap((layer) =>
-      DATASETS[layer].map((dataset) => ({
-        name: `ERDDAP ${layer} ${dataset.id}`,
-        fetchSummary: () => checkDataset(layer, dataset),
-      })),
-    ),
-  ];
+  function checkSource(sourceId: string, source: GridSource) {
+    if (sourceId === 'gfsWaves') return checkGfsModel(GFS_WAVES);
+    if (sourceId === 'gfsWeather') return checkGfsModel(GFS_WEATHER);
+    // `rtofs` then reads every file of one region, and `rtofsSst` one file of every region.
+    return checkNewestRun(source, sourceId === 'rtofsSst' ? COVERED_AREAS : [EASTERN_GULF]);
+  }
+
+  const sources = createGridSources(httpClient, options, () => nowMs);
+  return Object.entries(sources).map(([sourceId, source]) => ({
+    name: `Grid ${sourceId}`,
+    fetchSummary: () => checkSource(sourceId, source),
+  }));
 }

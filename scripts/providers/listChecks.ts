@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@domain/durations';
+import type { GridSourceOptions } from '@functions/providers/createGridSources';
 import type { HttpClient } from '@functions/providers/httpClient';
 import { listGridChecks } from './gridChecks';
 import { listNoticeChecks } from './noticeChecks';
@@ -12,11 +13,12 @@ const WRECK_TIMEOUT_MS = MINUTE_MS;
 export function listChecks(
   createClient: (options?: { timeoutMs: number }) => HttpClient,
   nowMs: number,
+  gridOptions: GridSourceOptions,
 ): ProviderCheck[] {
   const httpClient = createClient();
   return [
     ...listStationChecks(httpClient, nowMs),
-    ...listGridChecks(httpClient, nowMs),
+    ...listGridChecks(httpClient, nowMs, gridOptions),
     ...listNoticeChecks(httpClient),
     ...listWreckChecks(createClient({ timeoutMs: WRECK_TIMEOUT_MS })),
   ];

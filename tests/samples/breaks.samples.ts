@@ -2,7 +2,7 @@ import { decodeTile, encodeTile } from '@domain/conditions/tileCodec';
 import { getTileBounds, listTileKeys } from '@domain/conditions/tileGrid';
 import { calculateDistanceNm } from '@domain/geo';
 import { formatCompassPoint } from '@domain/units';
-import { DATASETS } from '@functions/providers/erddap/datasets';
+import { DATASETS } from '@functions/providers/erddap/createErddapSources';
 import { parseNetcdfGrid } from '@functions/providers/erddap/parseNetcdfGrid';
 import { createEmptyTile, fillMissingValues } from '@functions/providers/tiles/tileBuilder';
 import { detectBreaks } from '@/conditions/layers/breaks/detectBreaks';
@@ -11,9 +11,9 @@ import { measureBreak } from '@/conditions/layers/breaks/measureBreak';
 import { readSampleBytes, readSampleJson } from './readSample';
 
 function readMontereyGrid() {
-  const dataset = { ...DATASETS.sst[0], landMaskName: undefined };
-  const grid = parseNetcdfGrid(readSampleBytes('erddap/mur-sst-grid.nc'), dataset);
-  return { ...grid, cellSizeDeg: 0.01 };
+  const field = { ...DATASETS.sst.field, landMaskName: undefined };
+  const grid = parseNetcdfGrid(readSampleBytes('erddap/mur-sst-grid.nc'), field);
+  return { ...grid, timesMs: [0], cellSizeDeg: 0.01 };
 }
 
 function readNewYorkBightGrid() {

@@ -1,5 +1,5 @@
 import { decodeGribFields } from '@functions/providers/nomads/decodeGribFields';
-import { FORECAST_MODELS } from '@functions/providers/nomads/models';
+import { GFS_WAVES, GFS_WEATHER } from '@functions/providers/nomads/gfsModels';
 
 import { readSampleBytes } from './readSample';
 
@@ -12,8 +12,8 @@ function decodeSample(fileName) {
 }
 
 function findField(fileName, name) {
-  const modelFields = FORECAST_MODELS.flatMap((model) => model.fields);
-  const { parameterId, level } = modelFields.find((field) => field.name === name);
+  const parameters = [...GFS_WAVES.parameters, ...GFS_WEATHER.parameters];
+  const { parameterId, level } = parameters.find((parameter) => parameter.name === name);
   return decodeSample(fileName).find(
     (field) => field.parameterId === parameterId && field.levelType === level.type,
   );

@@ -1,3 +1,8 @@
+const TIME_UNIT_HOUR = 1;
+
+// Sections 0, 1 and 3 precede the product section.
+const FORECAST_HOUR_OFFSET = 16 + 21 + 72 + 18;
+
 function createSection(sectionNumber, length) {
   const section = Buffer.alloc(length);
   section.writeUInt32BE(length);
@@ -10,22 +15,28 @@ function encodeSignMagnitude(value, bitCount) {
 }
 
 function packBits(integers, bitCount) {
-  if (bitCount === 0) return [];
-  const bits = integers.map((integer) => integer.toString(2).padStart(bitCount, '0')).join('');
-  return bits.match(/.{1,8}/g).map((byte) => parseInt(byte.padEnd(8, '0'), 2));
+  const bytes = new Uint8Array(Math.ceil((integers.length * bitCount) / 8));
+  let bitOffset = 0;
+  for (const integer of integers) {
+    for (let shift = bitCount - 1; shift >= 0; shift--, bitOffset++) {
+      bytes[bitOffset >> 3] |= ((integer >>> shift) & 1) << (7 - (bitOffset & 7));
+    }
+  }
+  return bytes;
 }
 
 function createGridSection(options) {
   const { rows, firstLat = 0, firstLon = 0, gridTemplate = 0, scanMode = 0x40 } = options;
+  const { stepDeg = 0.25 } = options;
   const section = createSection(3, 72);
   section.writeUInt32BE(rows.length * rows[0].length, 6);
   section.writeUInt16BE(gridTemplate, 12);
   section.writeUInt32BE(rows[0].length, 30);
   section.writeUInt32BE(rows.length, 34);
-  section.writeUInt32BE(encodeSignMagnitude(firstLat * 1e6, 32), 46);
-  section.writeUInt32BE(firstLon * 1e6, 50);
-  section.writeUInt32BE(250_000, 63);
-  section.writeUInt32BE(250_000, 67);
+  section.writeUInt32BE(encodeSignMagnitude(Math.round(firstLat * 1e6), 32), 46);
+  section.writeUInt32BE(Math.round(firstLon * 1e6), 50);
+  section.writeUInt32BE(Math.round(stepDeg * 1e6), 63);
+  section.writeUInt32BE(Math.round(stepDeg * 1e6), 67);
   section[71] = scanMode;
   return section;
 }
@@ -54,12 +65,14 @@ function createDataSections(options) {
   return [packing, bitmap, data];
 }
 
-/** Encodes one GRIB2 message on a 0.25° grid. `rows` holds packed integers, or null if masked. */
+/** Encodes one GRIB2 message. `rows` holds packed integers, or null if masked. */
 export function createGribMessage(options) {
-  const { parameterId = '10.0.3', levelType = 1 } = options;
+  const { parameterId = '10.0.3', levelType = 1, productTemplate = 0 } = options;
   const [discipline, ...parameter] = parameterId.split('.').map(Number);
   const product = createSection(4, 34);
+  product.writeUInt16BE(productTemplate, 7);
   product.set(parameter, 9);
+  product[17] = TIME_UNIT_HOUR;
   product[22] = levelType;
 
   const message = Buffer.concat([
@@ -73,4 +86,11 @@ export function createGribMessage(options) {
   message.set([discipline, 2], 6);
   message.writeUInt32BE(message.length, 12);
   return message;
+}
+
+/** Returns a copy of a message from `createGribMessage`, which is of hour 0. */
+export function copyAtForecastHour(message, forecastHour) {
+  const copy = Buffer.from(message);
+  copy.writeUInt32BE(forecastHour, FORECAST_HOUR_OFFSET);
+  return copy;
 }

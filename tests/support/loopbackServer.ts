@@ -18,12 +18,12 @@ function writeResponse(response, { status = 200, body = '', isStalled = false })
 export function setUpLoopbackServer() {
   let routes = [];
 
-  const server = createServer((request, response) => {
+  const server = createServer(async (request, response) => {
     const url = decodeURIComponent(request.url.slice(1));
     loopback.requestUrls.push(url);
     loopback.requestHeaders.push(request.headers);
     const reply = routes.findLast((route) => url.includes(route.urlPart))?.reply ?? { status: 404 };
-    writeResponse(response, typeof reply === 'function' ? reply(url) : reply);
+    writeResponse(response, typeof reply === 'function' ? await reply(url, request) : reply);
   });
 
   function createClient(options = {}) {
@@ -44,7 +44,7 @@ export function setUpLoopbackServer() {
     requestHeaders: [],
     /**
      * Responds to each URL that contains `urlPart`; the last matching call applies. `reply` is
-     * `{ status, body, isStalled }` or a function of the URL that returns it.
+     * `{ status, body, isStalled }` or a function of the URL and the request that returns it.
      */
     setResponse(urlPart, reply) {
       routes.push({ urlPart, reply });

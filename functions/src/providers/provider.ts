@@ -8,8 +8,6 @@ import type {
 
 export type { ProviderResult };
 
-export type FetchOptions = { waitForIdleQueue?(): Promise<void> };
-
 type KeyProvider<Key, Result> = (
   key: Key,
   signal?: AbortSignal,

@@ -1,16 +1,16 @@
-import { DAY_MS } from '@domain/durations';
-import { DATASETS } from '@functions/providers/erddap/datasets';
+import { GRID_SCHEDULES } from '@functions/grids/createGridFunctions';
+import { createMurResponse, GRID_SOURCE_OPTIONS } from '@tests/support/gridProviders';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 import { listChecks } from '../../../scripts/providers/listChecks';
 import { runChecks } from '../../../scripts/providers/providerCheck';
-import { NOW_MS, setDatasetResponse, setProviderResponses } from './providerResponses';
+import { NOW_MS, setProviderResponses } from './providerResponses';
 
 jest.mock('firebase-functions/logger');
 
 const server = setUpLoopbackServer();
 
 async function runMatchingChecks(namePart = '') {
-  const checks = listChecks(server.createClient, NOW_MS).filter(({ name }) =>
+  const checks = listChecks(server.createClient, NOW_MS, GRID_SOURCE_OPTIONS).filter(({ name }) =>
     name.includes(namePart),
   );
   const lines = [];
@@ -20,7 +20,7 @@ async function runMatchingChecks(namePart = '') {
 
 beforeEach(() => setProviderResponses(server));
 
-test.each(['CO-OPS', 'NDBC', 'NWS', 'NOMADS', 'ERDDAP', 'USCG', 'Wrecks'])(
+test.each(['CO-OPS', 'NDBC', 'NWS', 'USCG', 'Wrecks'])(
   'plausible %s responses pass',
   async (provider) => {
     const { lines } = await runMatchingChecks(provider);
@@ -29,27 +29,27 @@ test.each(['CO-OPS', 'NDBC', 'NWS', 'NOMADS', 'ERDDAP', 'USCG', 'Wrecks'])(
   },
 );
 
-test('a line shows the value that was read', async () => {
-  const { lines } = await runMatchingChecks('MUR');
-  expect(lines).toEqual(['PASS ERDDAP sst jplMURSST41: sstF 71.6, ageHours 1']);
-});
-
-test('every ERDDAP dataset is requested although the primary ones respond', async () => {
-  await runMatchingChecks('ERDDAP');
-  const requestedIds = server.requestUrls.flatMap((url) => /(\w+)\.nc\?/.exec(url)?.[1] ?? []);
-  expect(requestedIds).toEqual(
-    Object.values(DATASETS).flatMap((datasets) => datasets.map(({ id }) => id)),
+test('every grid source has a check, which plausible responses pass', async () => {
+  const { lines } = await runMatchingChecks('Grid');
+  expect(lines.map((line) => line.split(':')[0]).sort()).toEqual(
+    Object.keys(GRID_SCHEDULES)
+      .map((sourceId) => `PASS Grid ${sourceId}`)
+      .sort(),
   );
 });
 
+test('a line shows the value that was read', async () => {
+  const { lines } = await runMatchingChecks('Grid mur');
+  expect(lines).toEqual(['PASS Grid mur: sstF 71.6, ageHours 28']);
+});
+
 test.each([
-  ['another unit', { value: 295 }, 'sstF 563; expected 45 to 95'],
-  ['no values', { value: NaN }, 'sstF is missing'],
-  ['outdated data', { ageMs: 10 * DAY_MS }, 'ageHours 240; expected -1 to 96'],
-])('a dataset with %s fails', async (_name, options, message) => {
-  setDatasetResponse(server, DATASETS.sst[0], options);
-  const { lines } = await runMatchingChecks('MUR');
-  expect(lines).toEqual([`FAIL ERDDAP sst jplMURSST41: ${message}`]);
+  ['an implausible value', () => createMurResponse(50), 'sstF 122; expected 28 to 95'],
+  ['no published file', { status: 404 }, 'None of the last 7 runs is published'],
+])('a source with %s fails', async (_name, reply, message) => {
+  server.setResponse('podaac', reply);
+  const { lines } = await runMatchingChecks('Grid mur');
+  expect(lines).toEqual([`FAIL Grid mur: ${message}`]);
 });
 
 test('a failed request fails only its own check', async () => {

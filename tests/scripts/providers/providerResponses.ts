@@ -1,13 +1,6 @@
-import { HOUR_MS } from '@domain/durations';
-import { DATASETS } from '@functions/providers/erddap/datasets';
-import { FORECAST_MODELS } from '@functions/providers/nomads/models';
-import { createGribMessage } from '@tests/support/gribMessage';
-import { createNetcdfResponse } from '@tests/support/netcdfResponse';
+import { setGridResponses } from '@tests/support/gridProviders';
 
 export const NOW_MS = Date.parse('2027-01-07T13:00Z');
-
-// In source units. 1 is plausible for every other variable.
-const SOURCE_VALUES = { airTemperatureF: 290, pressureHpa: 101_500, sstF: 22 };
 
 const BUOY_TABLE = `#STN LAT LON YYYY MM DD hh mm WSPD WVHT WTMP
 42099 27.3 -83.5 2027 01 07 12 00 5.0 1.0 20.0`;
@@ -59,40 +52,10 @@ const BODIES_BY_URL_PART = {
   '/query?': { features: [WRECK_FEATURE], exceededTransferLimit: true },
 };
 
-export function setDatasetResponse(server, dataset, { ageMs = HOUR_MS, value = undefined } = {}) {
-  const [lat, lon] = dataset.id === 'ucsdHfrW6' ? [37, -123] : [27, -83];
-  const getNearestGridPoint = (degrees) => {
-    const cellSizeDeg = dataset.spacingDeg * dataset.strides.detail;
-    return dataset.offsetDeg + Math.round(degrees / cellSizeDeg) * cellSizeDeg;
-  };
-  const valuesByName = dataset.fields.map(({ name, variable }) => [
-    name,
-    [value ?? SOURCE_VALUES[variable] ?? 1],
-  ]);
-  const reply = createNetcdfResponse({
-    timesMs: [NOW_MS - ageMs + (dataset.horizonMs ?? 0)],
-    lats: [getNearestGridPoint(lat)],
-    lons: [getNearestGridPoint(lon)],
-    mask: Uint8Array.of(1),
-    ...Object.fromEntries(valuesByName),
-  });
-  server.setResponse(`/${dataset.id}.nc`, reply);
-}
-
 /** Makes `server` answer like every provider, with plausible values. */
 export function setProviderResponses(server) {
   for (const [urlPart, body] of Object.entries(BODIES_BY_URL_PART)) {
     server.setResponse(urlPart, { body });
   }
-  for (const dataset of Object.values(DATASETS).flat()) setDatasetResponse(server, dataset);
-  for (const { script, fields } of FORECAST_MODELS) {
-    const messages = fields.map(({ variable, parameterId, level }) =>
-      createGribMessage({
-        parameterId,
-        levelType: level.type,
-        rows: [[SOURCE_VALUES[variable] ?? 1]],
-      }),
-    );
-    server.setResponse(script, { body: Buffer.concat(messages) });
-  }
+  setGridResponses(server);
 }

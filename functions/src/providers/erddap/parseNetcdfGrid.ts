@@ -1,36 +1,21 @@
 import { NetCDFReader } from 'netcdfjs';
 
-import { SECOND_MS } from '@domain/durations';
-
+import { convertImageValues, type ImageField } from '../tiles/imageField';
 import type { SourceGrid } from '../tiles/tileBuilder';
-import type { Dataset } from './dataset';
 
-const LAND_FLAG = 2;
-
-/** Parses a griddap `.nc` response into tile units, with NaN for fill values and land. */
-export function parseNetcdfGrid(
-  bytes: Uint8Array,
-  { fields, landMaskName }: Pick<Dataset, 'fields' | 'landMaskName'>,
-): SourceGrid {
+/** Parses a griddap `.nc` response of one time into tile units, with NaN for fill values and land. */
+export function parseNetcdfGrid(bytes: Uint8Array, field: ImageField): SourceGrid {
   const reader = new NetCDFReader(bytes);
-  const timesMs = readVariable(reader, 'time').map((seconds) => Math.round(seconds) * SECOND_MS);
   const lats = readVariable(reader, 'latitude');
   const lons = readVariable(reader, 'longitude');
-  const landMask = landMaskName ? readVariable(reader, landMaskName) : [];
-  const expectedCount = timesMs.length * lats.length * lons.length;
+  const values = convertImageValues(field, (name) => new Float32Array(readVariable(reader, name)));
 
-  const values: SourceGrid['values'] = {};
-  for (const { variable, name, convertValue } of fields) {
-    const sourceValues = readVariable(reader, name);
-    if (sourceValues.length !== expectedCount) {
-      throw new Error(`${name} has ${sourceValues.length} values, expected ${expectedCount}`);
-    }
-    values[variable] = Float32Array.from(sourceValues, (value, index) => {
-      if ((landMask[index] ?? 0) & LAND_FLAG) return NaN;
-      return convertValue ? convertValue(value) : value;
-    });
+  const expectedCount = lats.length * lons.length;
+  const valueCount = Object.values(values)[0]?.length;
+  if (valueCount !== expectedCount) {
+    throw new Error(`${field.name} has ${valueCount} values, expected ${expectedCount}`);
   }
-  return { timesMs, lats, lons, values };
+  return { lats, lons, values };
 }
 
 function readVariable(reader: NetCDFReader, name: string): number[] {

@@ -1,3 +1,4 @@
+import { listCoordinates } from '../tiles/tileBuilder';
 import { splitFieldSections, type FieldSections } from './gribSections';
 
 // Byte offsets in this file are the octet numbers of the WMO GRIB2 templates, minus one.
@@ -5,6 +6,9 @@ import { splitFieldSections, type FieldSections } from './gribSections';
 const MICRODEGREES_PER_DEGREE = 1e6;
 const SCAN_NORTH_TO_SOUTH = 0x00;
 const SCAN_SOUTH_TO_NORTH = 0x40;
+const INSTANT_TEMPLATE = 0;
+const STATISTIC_TEMPLATE = 8;
+const TIME_UNIT_HOUR = 1;
 const BITMAP_PRESENT = 0;
 const BITMAP_ABSENT = 255;
 const BITMAP_OFFSET = 6;
@@ -14,10 +18,17 @@ const MAX_BITS_PER_VALUE = 32;
 // Bounds memory: a constant field can declare any size in a few bytes.
 const MAX_TOTAL_VALUE_COUNT = 2 ** 24;
 
-export type GribField = {
+export type GribProduct = {
   /** `discipline.category.number`, such as `10.0.3` for significant wave height. */
   parameterId: string;
   levelType: number;
+  /** NaN if the field's time is not in hours. */
+  forecastHour: number;
+  /** True for a mean or a sum over time, false for an instant. */
+  isStatistic: boolean;
+};
+
+export type GribField = GribProduct & {
   columnCount: number;
   rowCount: number;
   firstLat: number;
@@ -31,24 +42,37 @@ export type GribField = {
 };
 
 /**
- * Decodes GRIB2 as the NOMADS filter returns it for a subregion: latitude-longitude grids (template
- * 3.0) with simple packing (template 5.0). Throws `Invalid GRIB2: <cause>` for any other input.
+ * Decodes the fields that `isSelected` accepts. Supports GRIB2 as RTOFS and the NOMADS subregion
+ * filter write it: latitude-longitude grids (template 3.0) with simple packing (template 5.0).
+ * Throws `Invalid GRIB2: <cause>` for any other input.
  */
-export function decodeGribFields(bytes: Uint8Array): GribField[] {
+export function decodeGribFields(
+  bytes: Uint8Array,
+  isSelected: (product: GribProduct) => boolean = () => true,
+): GribField[] {
   try {
     let totalValueCount = 0;
-    return splitFieldSections(bytes).map((sections) => {
+    return splitFieldSections(bytes).flatMap((sections) => {
+      const product = parseProduct(sections);
+      if (!isSelected(product)) return [];
       const grid = parseGrid(sections.grid);
       const cellCount = grid.columnCount * grid.rowCount;
       totalValueCount += cellCount;
       if (totalValueCount > MAX_TOTAL_VALUE_COUNT) {
         throw new Error(`value count ${totalValueCount} exceeds ${MAX_TOTAL_VALUE_COUNT}`);
       }
-      return { ...parseProduct(sections), ...grid, values: unpackValues(sections, cellCount) };
+      return { ...product, ...grid, values: unpackValues(sections, cellCount) };
     });
   } catch (error) {
     throw new Error(`Invalid GRIB2: ${(error as Error).message}`, { cause: error });
   }
+}
+
+export function getFieldAxes(field: GribField): { lats: number[]; lons: number[] } {
+  return {
+    lats: listCoordinates(field.firstLat, field.latStepDeg, field.rowCount),
+    lons: listCoordinates(field.firstLon, field.lonStepDeg, field.columnCount),
+  };
 }
 
 function parseGrid(grid: DataView) {
@@ -73,11 +97,14 @@ function parseGrid(grid: DataView) {
 }
 
 // Template 4.8, a statistic over time, extends template 4.0.
-function parseProduct({ discipline, product }: FieldSections) {
-  assertSupported('product template', product.getUint16(7), [0, 8]);
+function parseProduct({ discipline, product }: FieldSections): GribProduct {
+  const template = product.getUint16(7);
+  assertSupported('product template', template, [INSTANT_TEMPLATE, STATISTIC_TEMPLATE]);
   return {
     parameterId: [discipline, product.getUint8(9), product.getUint8(10)].join('.'),
     levelType: product.getUint8(22),
+    forecastHour: product.getUint8(17) === TIME_UNIT_HOUR ? product.getUint32(18) : NaN,
+    isStatistic: template === STATISTIC_TEMPLATE,
   };
 }
 
@@ -111,11 +138,14 @@ function unpackValues({ packing, bitmap, data }: FieldSections, cellCount: numbe
 }
 
 function readBits(view: DataView, bitOffset: number, bitCount: number): number {
-  let value = 0;
-  for (let bitIndex = bitOffset; bitIndex < bitOffset + bitCount; bitIndex++) {
-    value = value * 2 + ((view.getUint8(bitIndex >>> 3) >> (7 - (bitIndex & 7))) & 1);
-  }
-  return value;
+  if (bitCount === 0) return 0;
+  const endOffset = bitOffset + bitCount;
+  let byteIndex = bitOffset >>> 3;
+  let value = view.getUint8(byteIndex++) & (0xff >> (bitOffset & 7));
+  // Multiplies, because 32 bits can span 5 bytes and a shift would overflow.
+  while (byteIndex * 8 < endOffset) value = value * 256 + view.getUint8(byteIndex++);
+  const excessBitCount = byteIndex * 8 - endOffset;
+  return Math.floor(value / (1 << excessBitCount));
 }
 
 function decodeSignMagnitude(encoded: number, bitCount: number): number {

@@ -1,11 +1,12 @@
+import { listCoveredTileKeys } from '@domain/conditions/coverage';
 import type { TileKey, TileLayer, TileLevel } from '@domain/conditions/keys';
-import type { Tile, TileVariable } from '@domain/conditions/payloads';
+import { TILE_VARIABLES, type Tile, type TileVariable } from '@domain/conditions/payloads';
 import { getTileBoundsWithMargin } from '@domain/conditions/tileGrid';
-import { normalizeLon } from '@domain/geo';
+import { normalizeLon, type Bounds } from '@domain/geo';
 import { clampNumber } from '@domain/numbers';
 
 // Covers the rounding error of coordinates that a source stores as 32-bit floats.
-export const COORDINATE_TOLERANCE_DEG = 1e-4;
+const COORDINATE_TOLERANCE_DEG = 1e-4;
 
 /**
  * Cell centers lie at `offsetDeg` plus a multiple of `cellSizeDeg`. All tiles of a source share
@@ -20,7 +21,7 @@ type TileShape = {
 
 export type TileLattice = { cellSizesDeg: Record<TileLevel, number>; offsetDeg?: number };
 
-const OCEAN_MODEL_LATTICE: TileLattice = { cellSizesDeg: { detail: 0.08, overview: 0.32 } };
+export const OCEAN_MODEL_LATTICE: TileLattice = { cellSizesDeg: { detail: 0.08, overview: 0.32 } };
 const OCEAN_COLOR_LATTICE: TileLattice = {
   cellSizesDeg: { detail: 1 / 24, overview: 1 / 8 },
   offsetDeg: 1 / 48,
@@ -37,8 +38,10 @@ export const TILE_LATTICES: Record<TileLayer, TileLattice> = {
   currents: OCEAN_MODEL_LATTICE,
 };
 
-/** Like `Tile`, but each axis has its own even spacing and can descend. */
-export type SourceGrid = Pick<Tile, 'timesMs' | 'values'> & { lats: number[]; lons: number[] };
+/** Like one time step of a `Tile`, but each axis has its own even spacing and can descend. */
+export type SourceGrid = { lats: number[]; lons: number[]; values: Tile['values'] };
+
+export type KeyedTile = { key: TileKey; tile: Tile };
 
 /** Creates the tile of `key` with every value missing. */
 export function createEmptyTile(key: TileKey, shape: TileShape): Tile {
@@ -65,53 +68,82 @@ export function createEmptyTile(key: TileKey, shape: TileShape): Tile {
   };
 }
 
+/** Creates each tile of `layer` that overlaps `areas`, with the variables that a source supplies. */
+export function createEmptyTiles(
+  layer: TileLayer,
+  areas: readonly Bounds[],
+  timesMs: number[],
+  { cellSizesDeg, offsetDeg } = TILE_LATTICES[layer],
+): KeyedTile[] {
+  const variables = TILE_VARIABLES[layer].filter((variable) => variable !== 'cellAgeDays');
+  return listCoveredTileKeys(layer, areas).map((key) => {
+    const cellSizeDeg = cellSizesDeg[key.level];
+    return { key, tile: createEmptyTile(key, { cellSizeDeg, offsetDeg, timesMs, variables }) };
+  });
+}
+
+export function listCoordinates(firstDeg: number, stepDeg: number, length: number): number[] {
+  return Array.from({ length }, (_, index) => firstDeg + index * stepDeg);
+}
+
 /** Returns the ascending cell centers of `tile`. Longitudes are not normalized. */
 export function getTileAxes(tile: Tile): { lats: number[]; lons: number[] } {
-  const listCenters = (originDeg: number, length: number) =>
-    Array.from({ length }, (_, index) => originDeg + index * tile.cellSizeDeg);
   return {
-    lats: listCenters(tile.originLat, tile.rowCount),
-    lons: listCenters(tile.originLon, tile.columnCount),
+    lats: listCoordinates(tile.originLat, tile.cellSizeDeg, tile.rowCount),
+    lons: listCoordinates(tile.originLon, tile.cellSizeDeg, tile.columnCount),
   };
 }
 
 /**
- * Sets each missing value of `tile` to that of the nearest point of `grid` within its cell, and
- * returns the number of values set. The grid's time steps are written from `firstTimeIndex` on.
+ * Returns the parts of `bounds` plus `marginDeg` that lie in `extent`, in the longitudes of
+ * `extent`. A margin across the antimeridian gives a second part.
  */
-export function fillMissingValues(tile: Tile, grid: SourceGrid, firstTimeIndex = 0): number {
+export function clipBounds(bounds: Bounds, extent: Bounds, marginDeg = 0): Bounds[] {
+  return [0, -360, 360]
+    .map((shiftDeg) => ({
+      south: Math.max(bounds.south - marginDeg, extent.south),
+      west: Math.max(bounds.west - marginDeg + shiftDeg, extent.west),
+      north: Math.min(bounds.north + marginDeg, extent.north),
+      east: Math.min(bounds.east + marginDeg + shiftDeg, extent.east),
+    }))
+    .filter(({ south, west, north, east }) => south < north && west < east);
+}
+
+/** Sets each missing value of `tile` at `timeIndex` to that of the nearest point of `grid`. */
+export function fillMissingValues(tile: Tile, grid: SourceGrid, timeIndex = 0): void {
+  const { cellSizeDeg, rowCount, columnCount } = tile;
   const { lats, lons } = getTileAxes(tile);
-  const gridRows = lats.map((lat) => findAxisIndex(grid.lats, lat, tile.cellSizeDeg));
-  const gridColumns = lons.map((lon) => findAxisIndex(grid.lons, lon, tile.cellSizeDeg));
-  let filledCount = 0;
+  const gridRows = lats.map((lat) => findAxisIndex(grid.lats, lat, cellSizeDeg));
+  const gridColumns = lons.map((lon) => findAxisIndex(grid.lons, lon, cellSizeDeg));
 
   for (const [variable, tileValues] of Object.entries(tile.values)) {
     const gridValues = grid.values[variable as TileVariable];
-    let tileIndex = firstTimeIndex * tile.rowCount * tile.columnCount;
-    for (const timeIndex of grid.timesMs.keys()) {
-      for (const row of gridRows) {
-        for (const column of gridColumns) {
-          const gridIndex = (timeIndex * grid.lats.length + row) * grid.lons.length + column;
-          const value = row < 0 || column < 0 ? NaN : (gridValues?.[gridIndex] ?? NaN);
-          if (Number.isNaN(tileValues[tileIndex]) && !Number.isNaN(value)) {
-            tileValues[tileIndex] = value;
-            filledCount++;
-          }
-          tileIndex++;
-        }
-      }
-    }
+    if (!gridValues) continue;
+    gridRows.forEach((gridRow, rowIndex) => {
+      if (gridRow < 0) return;
+      const rowStart = (timeIndex * rowCount + rowIndex) * columnCount;
+      gridColumns.forEach((gridColumn, columnIndex) => {
+        if (gridColumn < 0 || !Number.isNaN(tileValues[rowStart + columnIndex])) return;
+        tileValues[rowStart + columnIndex] = gridValues[gridRow * grid.lons.length + gridColumn]!;
+      });
+    });
   }
-  return filledCount;
 }
 
-// Returns -1 if no point of `axis` lies in the cell. Differences wrap, so 359° matches -1°.
+// Returns -1 if the cell is beyond the ends of `axis`. Differences wrap, so 359° matches -1°.
 function findAxisIndex(axis: number[], centerDeg: number, cellSizeDeg: number): number {
-  const firstDeg = axis[0]!;
   const lastIndex = axis.length - 1;
-  const spacingDeg = lastIndex > 0 ? (axis[lastIndex]! - firstDeg) / lastIndex : cellSizeDeg;
-  const unclampedIndex = Math.round(normalizeLon(centerDeg - firstDeg) / spacingDeg);
-  const index = clampNumber(unclampedIndex, 0, lastIndex);
+  const spanDeg = axis[lastIndex]! - axis[0]!;
+  const spacingDeg = lastIndex > 0 ? spanDeg / lastIndex : cellSizeDeg;
+  // Measured from the middle, so that an axis can span more than 180°.
+  const offsetDeg = spanDeg / 2 + normalizeLon(centerDeg - axis[0]! - spanDeg / 2);
+  // The tolerance makes every cell that is midway between two points select the same side.
+  const index = clampNumber(
+    Math.round((offsetDeg + COORDINATE_TOLERANCE_DEG) / spacingDeg),
+    0,
+    lastIndex,
+  );
   const distanceDeg = Math.abs(normalizeLon(centerDeg - axis[index]!));
-  return distanceDeg <= cellSizeDeg / 2 ? index : -1;
+  const maxDistanceDeg = Math.max(cellSizeDeg, Math.abs(spacingDeg)) / 2;
+  return distanceDeg <= maxDistanceDeg + COORDINATE_TOLERANCE_DEG ? index : -1;
 }

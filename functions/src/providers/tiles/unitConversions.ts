@@ -2,6 +2,8 @@ import { convertToStored } from '@domain/units';
 
 const KMH_PER_METER_PER_SECOND = 3.6;
 const ZERO_CELSIUS_K = 273.15;
+const SECONDS_PER_HOUR = 3600;
+const MILLIMETERS_PER_INCH = 25.4;
 
 // Secchi depth is about 1.7 / Kd (Poole and Atkins, 1929), which overestimates the clearest water.
 const SECCHI_COEFFICIENT = 1.7;
@@ -21,6 +23,10 @@ export function convertCelsiusToFahrenheit(celsius: number): number {
 
 export function convertKelvinToFahrenheit(kelvin: number): number {
   return convertCelsiusToFahrenheit(kelvin - ZERO_CELSIUS_K);
+}
+
+export function convertMillimetersPerSecondToInchesPerHour(millimetersPerSecond: number): number {
+  return (millimetersPerSecond * SECONDS_PER_HOUR) / MILLIMETERS_PER_INCH;
 }
 
 export function convertPascalsToHectopascals(pascals: number): number {

@@ -1,5 +1,5 @@
 import { decodeGribFields } from '@functions/providers/nomads/decodeGribFields';
-import { createGribMessage } from '@tests/support/gribMessage';
+import { copyAtForecastHour, createGribMessage } from '@tests/support/gribMessage';
 
 const GRID_SECTION_OFFSET = 37;
 const rows = [
@@ -80,4 +80,15 @@ test('rejects a constant field that declares billions of points', () => {
   message.writeUInt32BE(4e9, GRID_SECTION_OFFSET + 30);
 
   expect(() => decodeGribFields(message)).toThrow('value count 4000000000 exceeds');
+});
+
+test('unpacks only the selected fields', () => {
+  const bytes = Buffer.concat([
+    copyAtForecastHour(createGribMessage({ rows, packingTemplate: 40 }), 1),
+    copyAtForecastHour(createGribMessage({ rows }), 2),
+  ]);
+
+  const fields = decodeGribFields(bytes, ({ forecastHour }) => forecastHour === 2);
+
+  expect(fields).toMatchObject([{ forecastHour: 2 }]);
 });

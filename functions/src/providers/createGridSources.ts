@@ -1,0 +1,34 @@
+import { createErddapSources } from './erddap/createErddapSources';
+import type { GridSources } from './gridSource';
+import type { HttpClient } from './httpClient';
+import { createNasaSources } from './nasa/createNasaSources';
+import type { EarthdataOptions } from './nasa/earthdataFiles';
+import { createGfsSources } from './nomads/createGfsSources';
+import { createRtofsSources } from './nomads/createRtofsSources';
+
+export type GridSourceOptions = EarthdataOptions & {
+  /** CoastWatch closes its ERDDAP servers to robots, unless the operator has its permission. */
+  hasCoastWatchPermission: boolean;
+};
+
+export function createGridSources(
+  httpClient: HttpClient,
+  options: GridSourceOptions,
+  getTimeMs: () => number,
+): Partial<GridSources> {
+  return {
+    ...createGfsSources(httpClient),
+    ...createRtofsSources(httpClient),
+    ...createNasaSources(httpClient, options, getTimeMs),
+    ...(options.hasCoastWatchPermission && createErddapSources(httpClient)),
+  };
+}
+
+/** Cloud Functions passes parameters and secrets as environment variables. */
+export function readGridSourceOptions(environment: NodeJS.ProcessEnv): GridSourceOptions {
+  return {
+    earthdataLogin: environment.EARTHDATA_LOGIN ?? '',
+    hasCoastWatchPermission: environment.HAS_COASTWATCH_PERMISSION === 'true',
+    importH5wasm: () => import('h5wasm/node'),
+  };
+}
