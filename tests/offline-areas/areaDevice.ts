@@ -6,6 +6,9 @@ export const START_MS = Date.parse('2027-07-09T15:00Z');
 /** From Manasquan Inlet (40.10, -74.03) to Hudson Canyon (39.55, -72.45). */
 export const CANYON_RUN = { south: 39.13, west: -74.15, north: 40.52, east: -72.33 };
 
+/** An area of the largest size, on the coast with the most stations. */
+export const AROUND_NEW_YORK = { south: 39, west: -75.2, north: 41.49, east: -72 };
+
 export const HUDSON_CANYON = { south: 39.4, west: -72.6, north: 39.7, east: -72.2 };
 
 const SANDY_HOOK_ID = '8531680';

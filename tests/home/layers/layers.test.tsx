@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { COVERAGE_TEXT } from '@domain/conditions/coverage';
 import { HOUR_MS } from '@domain/durations';
 import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
 import { findMap, pressButton, renderApp, restartApp } from '@tests/support/renderApp';
@@ -48,6 +49,14 @@ describe('the legend', () => {
     expect(screen.getByText('SST °F')).toBeOnTheScreen();
     expect(screen.getByText('Sample data')).toBeOnTheScreen();
     expect(screen.getByLabelText('Imaged 28 h ago')).toBeOnTheScreen();
+  });
+
+  test('names the covered waters when the map is outside them', async () => {
+    await renderMap();
+
+    await panMap(createRegion({ lat: 35, lon: -50 }, 0.9));
+
+    expect(await screen.findByText(COVERAGE_TEXT)).toBeOnTheScreen();
   });
 
   test('shows progress while tiles load', async () => {

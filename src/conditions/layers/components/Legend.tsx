@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
-import { useNow } from '@/ui/hooks/useNow';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { useTheme } from '@/ui/theme/useTheme';
 import { useColorScale, type LayerView } from '../hooks/useLayerView';
@@ -58,7 +58,7 @@ function ColorBar({ view, unit }: { view: LayerView; unit: string }) {
 /** The age is that of the oldest image or model run in view, not of its download. */
 export function Legend({ view }: { view: LayerView }) {
   const { layer } = view;
-  const nowMs = useNow();
+  const nowMs = useCorrectedNow();
   const unit = getLayerUnit(layer, useUnits().units);
   const entries = listShownEntries(view);
   if (entries.length === 0) return <PanelText variant="label">{layer.name}</PanelText>;
