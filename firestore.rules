@@ -198,14 +198,15 @@ service cloud.firestore {
       function isLiveRecord(data) {
         return !data.deleted
           && hasOnlyFields(data, ['catchId', 'caughtAt', 'lat', 'lon', 'tideStage',
-            'tideHeightFt', 'sstF', 'waveHeightFt', 'windKt', 'moonPhase',
-            'solunarRating', 'isFinal'])
+            'tideHeightFt', 'isTideComputed', 'sstF', 'waveHeightFt', 'windKt',
+            'moonPhase', 'solunarRating', 'isFinal'])
           && data.catchId.matches('^[A-Za-z0-9_-]{1,128}$')
           && isInteger(data.caughtAt, 0, 253370764800000)
           && isNumber(data.lat, -90, 90)
           && isNumber(data.lon, -180, 180)
           && (!('tideStage' in data) || data.tideStage in ['rising', 'falling', 'high', 'low'])
           && (!('tideHeightFt' in data) || isNumber(data.tideHeightFt, -30, 70))
+          && (!('isTideComputed' in data) || data.isTideComputed is bool)
           && (!('sstF' in data) || isNumber(data.sstF, 20, 115))
           && (!('waveHeightFt' in data) || isNumber(data.waveHeightFt, 0, 120))
           && (!('windKt' in data) || isNumber(data.windKt, 0, 250))

@@ -4,6 +4,9 @@ const BROWSER_MESSAGE = 'This works only in the browser preview.';
 const IOS_ONLY_MESSAGE = 'This API does not exist on Android.';
 const ENTRY_MESSAGE = 'Pass the implementation from the entry point.';
 
+const TIDE_PREDICTOR_MESSAGE =
+  "Hermes miscompiles this library's search for extremes in release builds. Use domain/tides.";
+
 const MISSING_GLOBALS = [
   'Atomics',
   'Buffer',
@@ -44,7 +47,16 @@ const ITERATOR_HELPER_PATTERN =
 const BROWSER_STYLE_PATTERN =
   /^(backdropFilter|backgroundImage|grid(Auto|Template)\w+|overflow[XY]|textOverflow|touchAction|wordWrap)$/;
 
+// With optimization on, Hermes can apply one branch's assignments on both branches of such a loop.
+const ENDLESS_LOOP_SELECTOR =
+  ':matches(WhileStatement[test.type="Literal"], DoWhileStatement[test.type="Literal"], ForStatement:not([test]))';
+
 const RESTRICTED_SYNTAX = [
+  {
+    selector: `${ENDLESS_LOOP_SELECTOR} > BlockStatement > IfStatement[alternate]:last-child`,
+    message:
+      'Hermes miscompiles a loop with no condition that ends in if/else. Give it a condition.',
+  },
   {
     selector: `MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name=${ITERATOR_HELPER_PATTERN}]`,
     message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
@@ -79,11 +91,20 @@ const PHONE_RULES = {
   'no-restricted-imports': [
     'error',
     { name: 'react-native', importNames: ['ActionSheetIOS'], message: IOS_ONLY_MESSAGE },
+    {
+      name: '@neaps/tide-predictor',
+      allowImportNames: ['astro', 'constituents'],
+      message: TIDE_PREDICTOR_MESSAGE,
+    },
+    { name: '@neaps/tide-database', message: 'This package has 12 MB. Use assets/stations.' },
     { name: '@expo/ui/swift-ui', message: IOS_ONLY_MESSAGE },
   ],
   'no-restricted-properties': [
     'error',
     { object: 'Alert', property: 'prompt', message: IOS_ONLY_MESSAGE },
+    ...['getExtremesPrediction', 'getTimelinePrediction', 'getWaterLevelAtTime'].map(
+      (property) => ({ property, message: TIDE_PREDICTOR_MESSAGE }),
+    ),
     ...MISSING_METHODS.map((property) => ({ property, message: RUNTIME_MESSAGE })),
     ...Object.entries(MISSING_PROPERTIES_BY_OBJECT).flatMap(([object, properties]) =>
       properties.map((property) => ({ object, property, message: RUNTIME_MESSAGE })),

@@ -1,4 +1,4 @@
-import { getDistance, getGreatCircleBearing } from 'geolib';
+import { getGreatCircleBearing } from 'geolib';
 
 /** Degrees north and east, with `lon` in [-180, 180]. */
 export type Position = { lat: number; lon: number };
@@ -12,18 +12,18 @@ export const METERS_PER_NM = 1852;
 export const NM_PER_DEGREE_LAT = 60;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
-const DISTANCE_PRECISION_M = 0.01;
+const EARTH_RADIUS_NM = 6_378_137 / METERS_PER_NM;
 
-export function calculateDistanceNm(from: Position, to: Position): number {
-  return getDistance(from, to, DISTANCE_PRECISION_M) / METERS_PER_NM;
-}
-
-/** Increases with the great-circle distance, and costs a fraction of `calculateDistanceNm`. */
+/** Increases with the great-circle distance. */
 function calculateHaversine(from: Position, to: Position): number {
   const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
   const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
   const lonScale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
   return latSine * latSine + lonScale * lonSine * lonSine;
+}
+
+export function calculateDistanceNm(from: Position, to: Position): number {
+  return 2 * EARTH_RADIUS_NM * Math.asin(Math.min(1, Math.sqrt(calculateHaversine(from, to))));
 }
 
 /** Returns a copy of `items` with the nearest to `origin` first. */
@@ -40,6 +40,17 @@ export function sortByDistance<Item extends Position>(
 /** Returns the initial great-circle bearing in degrees true. */
 export function calculateBearingDeg(from: Position, to: Position): number {
   return getGreatCircleBearing(from, to);
+}
+
+/** Treats the earth as flat, which is accurate enough within about 100 nm. */
+export function movePosition(start: Position, bearingDeg: number, distanceNm: number): Position {
+  const distanceDeg = distanceNm / NM_PER_DEGREE_LAT;
+  const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
+  const lonScale = Math.cos(start.lat * RADIANS_PER_DEGREE);
+  return {
+    lat: start.lat + distanceDeg * Math.cos(bearingRad),
+    lon: normalizeLon(start.lon + (distanceDeg * Math.sin(bearingRad)) / lonScale),
+  };
 }
 
 /** Returns the equivalent longitude in [-180, 180). */

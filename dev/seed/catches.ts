@@ -1,19 +1,15 @@
-import type { ConditionsKey } from '@domain/conditions/keys';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import type { Spot } from '@domain/records/collections';
 import { addDays, getInstantMs, getLocalDate } from '@domain/time/localDates';
-import { createRangeAround } from '@domain/time/timeRange';
 import { calculateMoonValues, calculateReadings } from '@/catches/snapshots/calculateSnapshot';
 import {
   getSnapshotId,
   getSnapshotSubject,
   type SnapshotSubject,
 } from '@/catches/snapshots/snapshotLookup';
-import type { EntryLookup } from '@/conditions/cache/conditionsState';
 import { selectTideStation } from '@/conditions/calculations/nearbyStations';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, saveRecords } from '@/store/records';
-import { predictTideExtremes } from '../functions/providers/fakeTides';
 import { seedRecords as seedSpots } from './spots';
 
 const TIME_ZONE = 'America/New_York';
@@ -133,17 +129,13 @@ function buildFishFields(key: keyof typeof SPECIES, catchNumber: number) {
 /** Tides and the moon are calculated; temperature, wind and waves are synthetic. */
 function buildSnapshotFields(subject: SnapshotSubject) {
   const { caughtAt, lon } = subject;
-  const getTideEntry = (key: ConditionsKey) =>
-    key.type === 'tideExtremes' && key.year === new Date(caughtAt).getUTCFullYear()
-      ? { payload: predictTideExtremes(key.stationId, createRangeAround(caughtAt, 2 * DAY_MS)) }
-      : undefined;
   const query = { ...subject, tideStation: selectTideStation(subject) };
   const dayFraction = getFraction(Math.floor(caughtAt / DAY_MS));
   const windKt = 4 + 10 * dayFraction;
   const isInGulf = lon < -82.75;
   return {
     ...subject,
-    ...calculateReadings(query, getTideEntry as EntryLookup),
+    ...calculateReadings(query, () => undefined),
     ...calculateMoonValues(subject),
     sstF: (MONTHLY_SST_F[new Date(caughtAt).getUTCMonth()] as number) + 2 - 4 * dayFraction,
     windKt,

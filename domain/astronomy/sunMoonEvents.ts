@@ -1,7 +1,7 @@
 import { getMoonTimes, getTimes } from 'suncalc';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import type { Position } from '../geo';
-import { isInRange, type TimeRange } from '../time/timeRange';
+import { compareByTime, isInRange, type TimeRange } from '../time/timeRange';
 
 export type AstronomyQuery = Position & TimeRange;
 
@@ -19,10 +19,6 @@ type DayCalculator<Kind> = (
 
 const WINDOW_STEP_MS = 12 * HOUR_MS;
 const DUPLICATE_TOLERANCE_MS = 30 * MINUTE_MS;
-
-function compareByTime(first: { timeMs: number }, second: { timeMs: number }): number {
-  return first.timeMs - second.timeMs;
-}
 
 /**
  * suncalc returns at most one event of a kind per day, but 24 hours can contain two. Days that

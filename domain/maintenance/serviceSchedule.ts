@@ -3,7 +3,7 @@ import { calculateEngineHours } from '../boats/engineHours';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import type { Boat, Profile, ServiceItem, ServiceRecord, Trip } from '../records/collections';
 import type { LocalDate } from '../time/localDates';
-import { getTimeZoneAt } from '../time/timeZones';
+import { getLocationTimeZone } from '../time/timeZones';
 import { calculateServiceDue, type ServiceDue } from './serviceDue';
 
 export type ScheduleRecords = {
@@ -24,7 +24,7 @@ export type ScheduleEntry = {
 
 /** Days are counted in the home region's zone, which is the same on all devices and the server. */
 export function getServiceTimeZone({ homeLat, homeLon }: Profile): string {
-  return getTimeZoneAt({ lat: homeLat, lon: homeLon });
+  return getLocationTimeZone({ lat: homeLat, lon: homeLon });
 }
 
 // The store replaces its array of records only when a record changes.

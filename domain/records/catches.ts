@@ -31,6 +31,8 @@ export const catchConditionsFields = z.object({
   lon: lonField,
   tideStage: z.enum(['rising', 'falling', 'high', 'low']).optional(),
   tideHeightFt: z.number().min(-30).max(70).optional(),
+  /** True if the tide comes from the bundled constants and not from NOAA's predictions. */
+  isTideComputed: z.boolean().optional(),
   sstF: z.number().min(20).max(115).optional(),
   waveHeightFt: z.number().min(0).max(120).optional(),
   windKt: z.number().min(0).max(250).optional(),

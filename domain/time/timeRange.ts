@@ -20,3 +20,7 @@ export function createRangeAround(timeMs: number, radiusMs: number): TimeRange {
 export function getMidpointMs({ startMs, endMs }: TimeRange): number {
   return (startMs + endMs) / 2;
 }
+
+export function compareByTime(first: { timeMs: number }, second: { timeMs: number }): number {
+  return first.timeMs - second.timeMs;
+}

@@ -1,7 +1,14 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
+import { strToU8 } from 'fflate';
+import { decompressJson } from '../compressedJson';
 import { DAY_MS, SECOND_MS } from '../durations';
 import { normalizeLon, type Position } from '../geo';
-import { clampNumber, floorToMultiple } from '../numbers';
+import { floorToMultiple } from '../numbers';
+
+/** A square in one zone, on the high seas (null), or split into its SW, SE, NW and NE quarters. */
+export type ZoneTree = string | null | ZoneTree[];
+
+/** Compressed trees in base 64, by `getZoneTreeId`. An absent tree is on the high seas. */
+export type ZoneTreeFile = Record<string, string>;
 
 type ZoneCache = {
   wallClockFormat: Intl.DateTimeFormat;
@@ -12,10 +19,10 @@ type ZoneCache = {
 // No zone changes its offset and changes it back within this interval.
 const CACHE_INTERVAL_MS = 7 * DAY_MS;
 
-const SEARCH_RADII_DEG = [0.5, 1, 1.5, 2, 3];
-const SEARCH_ANGLES_RAD = Array.from({ length: 8 }, (_, index) => (index * Math.PI) / 4);
+export const ZONE_TREE_SIZE_DEG = 8;
 
 const zoneCaches = new Map<string, ZoneCache>();
+const zoneTrees = new Map<string, ZoneTree>();
 
 function getZoneCache(timeZone: string): ZoneCache {
   let cache = zoneCaches.get(timeZone);
@@ -63,25 +70,47 @@ export function getUtcOffsetMs(timeMs: number, timeZone: string): number {
   return startOffsetMs === endOffsetMs ? startOffsetMs : readUtcOffsetMs(timeMs, cache);
 }
 
-function isNauticalZone(timeZone: string): boolean {
-  return timeZone.startsWith('Etc/');
+export function getZoneTreeId(south: number, west: number): string {
+  return `${south},${west}`;
+}
+
+function getZoneTree(treeId: string): ZoneTree {
+  // `require` defers the evaluation of the file until its first use.
+  const file: ZoneTreeFile = require('../../assets/timeZones/trees.json');
+  const encodedTree = file[treeId];
+  if (encodedTree && !zoneTrees.has(treeId)) {
+    zoneTrees.set(treeId, decompressJson(strToU8(atob(encodedTree), true)));
+  }
+  return zoneTrees.get(treeId) ?? null;
+}
+
+/** `x` and `y` are fractions of the tree's square, from its south-west corner. */
+function findTreeZone(tree: ZoneTree, x: number, y: number): string | null {
+  if (!Array.isArray(tree)) return tree;
+  const column = x < 0.5 ? 0 : 1;
+  const row = y < 0.5 ? 0 : 1;
+  return findTreeZone(tree[2 * row + column] ?? null, 2 * x - column, 2 * y - row);
+}
+
+/** The sign in the name of an `Etc` zone is the opposite of its offset. */
+function getNauticalZone(lon: number): string {
+  const offsetHours = Math.round(lon / 15);
+  return offsetHours === 0
+    ? 'UTC'
+    : `Etc/GMT${offsetHours < 0 ? '+' : '-'}${Math.abs(offsetHours)}`;
 }
 
 /**
- * Returns the IANA zone at `position`. Boats keep the time of the coast, so a nautical zone such as
- * `Etc/GMT+6` is returned only if no civil zone lies within the search radii.
+ * Returns the IANA zone in which times at `position` are shown. Boats keep the time of the nearest
+ * coast, so a nautical zone such as `Etc/GMT+3` applies only from about 250 nm offshore.
  */
-export function getTimeZoneAt({ lat, lon }: Position): string {
-  const ownZone = lookUpTimeZone(lat, normalizeLon(lon));
-  if (!isNauticalZone(ownZone)) return ownZone;
-  for (const radiusDeg of SEARCH_RADII_DEG) {
-    for (const angleRad of SEARCH_ANGLES_RAD) {
-      const nearbyLat = clampNumber(lat + radiusDeg * Math.sin(angleRad), -90, 90);
-      const zone = lookUpTimeZone(nearbyLat, normalizeLon(lon + radiusDeg * Math.cos(angleRad)));
-      if (!isNauticalZone(zone)) return zone;
-    }
-  }
-  return ownZone;
+export function getLocationTimeZone(position: Position): string {
+  const lon = normalizeLon(position.lon);
+  const south = floorToMultiple(position.lat, ZONE_TREE_SIZE_DEG);
+  const west = floorToMultiple(lon, ZONE_TREE_SIZE_DEG);
+  const x = (lon - west) / ZONE_TREE_SIZE_DEG;
+  const y = (position.lat - south) / ZONE_TREE_SIZE_DEG;
+  return findTreeZone(getZoneTree(getZoneTreeId(south, west)), x, y) ?? getNauticalZone(lon);
 }
 
 /** Returns an abbreviation such as "EDT", or undefined if `phoneTimeZone` shows the same time. */

@@ -2,7 +2,7 @@ import type { BoatLocation } from '@domain/boats/boatLocation';
 import type { Boat } from '@domain/records/collections';
 import { formatNumber } from '@domain/text/numberText';
 import { formatDateTime } from '@domain/time/timeText';
-import { getTimeZoneAt, getZoneLabel } from '@domain/time/timeZones';
+import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
 import type { Clock } from '@/services/system';
 
 const SOURCE_LABELS: Record<BoatLocation['source'], string> = {
@@ -30,7 +30,7 @@ export function formatEngines({ engineCount, engineMake, engineModel, engineHp }
 
 /** Returns when and how `location` was recorded. */
 export function describeBoatLocation(location: BoatLocation, clock: Clock): string {
-  const timeZone = getTimeZoneAt(location);
+  const timeZone = getLocationTimeZone(location);
   const timeText = joinWords([
     formatDateTime(location.timeMs, timeZone, clock.getTimeMs()),
     getZoneLabel(location.timeMs, timeZone, clock.getTimeZone()),

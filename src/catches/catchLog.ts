@@ -2,11 +2,12 @@ import { groupItems } from '@domain/arrays';
 import type { Catch, Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
 import { getStartOfDayMs, type LocalDate } from '@domain/time/localDates';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 import { sortSpotsByName } from '@/spots/spotList';
 import type { Option } from '@/ui/options';
 import { sortNewestFirst } from './catchOrder';
 import { createSpotFinder } from './catchSpots';
-import { getCatchDate, getCatchTimeZone } from './catchTimes';
+import { getCatchDate } from './catchTimes';
 import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
 
 const PAGE_SIZE = 200;
@@ -42,7 +43,7 @@ export function listLogPages(catches: readonly Catch[], pageCount: number): read
   const lastTimeMs = timesMs[timesMs.length - pageCount * PAGE_SIZE];
   const lastCatch = catches.find(({ caughtAt }) => caughtAt === lastTimeMs);
   const startMs = lastCatch
-    ? getStartOfDayMs(getCatchDate(lastCatch), getCatchTimeZone(lastCatch))
+    ? getStartOfDayMs(getCatchDate(lastCatch), getLocationTimeZone(lastCatch))
     : 0;
   return sortNewestFirst(catches.filter(({ caughtAt }) => caughtAt >= startMs));
 }

@@ -1,8 +1,9 @@
 import type { Catch, CatchConditions, RecordFields } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatDate, formatTime } from '@domain/time/timeText';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 import { formatQuantity, type UnitSystem } from '@domain/units';
-import { getCatchDate, getCatchTimeZone } from '@/catches/catchTimes';
+import { getCatchDate } from '@/catches/catchTimes';
 
 export const COPIED_FIELD_NAMES = [
   'species',
@@ -33,7 +34,7 @@ export function describeCatchConditions(
   units: UnitSystem,
 ): string {
   const dateText = formatDate(getCatchDate(catchRecord));
-  const timeText = formatTime(catchRecord.caughtAt, getCatchTimeZone(catchRecord));
+  const timeText = formatTime(catchRecord.caughtAt, getLocationTimeZone(catchRecord));
   const subject = `${catchRecord.species} on ${dateText} at ${timeText}`;
   return joinText([subject, snapshot && describeSnapshot(snapshot, units)], ': ');
 }

@@ -10,13 +10,13 @@ import {
   formatDuration,
   formatTime,
 } from '@domain/time/timeText';
-import { getTimeZoneAt, getZoneLabel } from '@domain/time/timeZones';
+import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
 import type { Clock } from '@/services/system';
 
 /** Returns the zone in which the trip ended, or the phone's if the trip has no position. */
 export function getTripTimeZone({ endLat, endLon }: Trip, clock: Clock): string {
   if (endLat === undefined || endLon === undefined) return clock.getTimeZone();
-  return getTimeZoneAt({ lat: endLat, lon: endLon });
+  return getLocationTimeZone({ lat: endLat, lon: endLon });
 }
 
 export function formatTripDay(trip: Trip, clock: Clock): string {

@@ -16,13 +16,20 @@ test.each([
   'createStyle({ overflowY: "auto" })',
   'createStyle({ position: "fixed" })',
   'Platform.OS === "web"',
+  'import { createTidePredictor } from "@neaps/tide-predictor"',
+  'predictor.getExtremesPrediction(span)',
+  'while (true) { if (isLow) start = middle; else end = middle; }',
+  'for (;;) { if (isLow) start = middle; else end = middle; }',
 ])('rejects %s', (code) => {
   expect(listViolatedRules(code)).toEqual([expect.stringMatching(/^no-restricted-/)]);
 });
 
-test.each(['Object.values(spots).map(getName)', 'new TextDecoder()', 'new TextDecoder("utf-8")'])(
-  'accepts %s',
-  (code) => {
-    expect(listViolatedRules(code)).toEqual([]);
-  },
-);
+test.each([
+  'import { astro } from "@neaps/tide-predictor"',
+  'while (start < end) { if (isLow) start = middle; else end = middle; }',
+  'Object.values(spots).map(getName)',
+  'new TextDecoder()',
+  'new TextDecoder("utf-8")',
+])('accepts %s', (code) => {
+  expect(listViolatedRules(code)).toEqual([]);
+});

@@ -1,7 +1,4 @@
 import { findStation } from '@domain/conditions/stations';
-import { MINUTE_MS } from '@domain/durations';
-import { predictCurrentEvents } from '@dev/functions/providers/fakeCurrents';
-import { predictTideExtremes } from '@dev/functions/providers/fakeTides';
 import {
   parseCurrentBins,
   parseCurrentEvents,
@@ -9,7 +6,6 @@ import {
   parseTideExtremes,
   parseWaterLevel,
 } from '@functions/providers/coops/coopsParsers';
-import { getKeyPeriod } from '@functions/providers/keyPeriod';
 import { readSampleJson } from './readSample';
 
 const BOSTON_EXTREMES = 'coops/predictions-hilo-8443970-13-months-english.json';
@@ -69,32 +65,4 @@ test('the bundled index lacks only three of the listed tide stations', () => {
   const missingIds = stations.map(({ id }) => id).filter((id) => !findStation('tide', id));
   // The first names itself as its reference station. The database has no MLLW datum for the others.
   expect(missingIds).toEqual(['1841275', '8764311', '9450623']);
-});
-
-describe('the fake providers', () => {
-  const period = getKeyPeriod({ year: 2025, month: 6 });
-
-  function calculateMaxError(predicted, official, field) {
-    const expected = official.filter(
-      ({ timeMs }) => timeMs >= period.startMs && timeMs < period.endMs,
-    );
-    expect(predicted.map(({ kind }) => kind)).toEqual(expected.map(({ kind }) => kind));
-    return Math.max(
-      ...predicted.map((event, index) => Math.abs(event[field] - expected[index][field])),
-    );
-  }
-
-  test('match the official tides at Boston', () => {
-    const official = parseTideExtremes(readSampleJson(BOSTON_EXTREMES));
-    const predicted = predictTideExtremes('8443970', period);
-    expect(calculateMaxError(predicted, official, 'timeMs')).toBeLessThanOrEqual(5 * MINUTE_MS);
-    expect(calculateMaxError(predicted, official, 'heightFt')).toBeLessThanOrEqual(0.1);
-  });
-
-  test('match the official currents at Eastport, a subordinate station', () => {
-    const official = parseCurrentEvents(readSampleJson(EASTPORT_CURRENTS));
-    const predicted = predictCurrentEvents('ACT0091', period);
-    expect(calculateMaxError(predicted, official, 'timeMs')).toBeLessThanOrEqual(15 * MINUTE_MS);
-    expect(calculateMaxError(predicted, official, 'speedKt')).toBeLessThanOrEqual(0.1);
-  });
 });

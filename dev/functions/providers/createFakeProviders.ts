@@ -1,14 +1,15 @@
 import type { ConditionsKeyOf, ConditionsType } from '@domain/conditions/keys';
 import type { ConditionsPayloads } from '@domain/conditions/payloads';
 import { findZones } from '@domain/zones/findZones';
+import { calculateCurrentEvents } from '@domain/tides/currentEvents';
+import { calculateTideExtremes } from '@domain/tides/tideExtremes';
 import { getKeyPeriod } from '@functions/providers/keyPeriod';
 import { getBuoyBounds } from '@functions/providers/ndbc/buoyBounds';
 import type { Provider } from '@functions/providers/provider';
 import { getBuoyReportTimeMs, simulateBuoyReadings } from './fakeBuoys';
-import { predictCurrentEvents } from './fakeCurrents';
 import { getIssueTimeMs, simulateAdvisories, simulateForecast } from './fakeMarineText';
 import { createSampleNotices } from './fakeNotices';
-import { predictTideCurve, predictTideExtremes, simulateWaterLevel } from './fakeTides';
+import { predictTideCurve, simulateWaterLevel } from './fakeTides';
 import { getSampleZoneCell } from './fakeZones';
 import { createSyntheticTileProvider } from './grids/createSyntheticTileProvider';
 
@@ -31,13 +32,13 @@ export function createFakeProviders(getTimeMs: () => number): FakeProviders {
   const getBuoyTimeMs = () => getBuoyReportTimeMs(getTimeMs());
   return {
     tideExtremes: createFakeProvider(getTimeMs, (key) =>
-      predictTideExtremes(key.stationId, getKeyPeriod(key)),
+      calculateTideExtremes({ ...key, ...getKeyPeriod(key) }),
     ),
     tideCurve: createFakeProvider(getTimeMs, (key) =>
       predictTideCurve(key.stationId, getKeyPeriod(key)),
     ),
     currentEvents: createFakeProvider(getTimeMs, (key) =>
-      predictCurrentEvents(key.stationId, getKeyPeriod(key)),
+      calculateCurrentEvents({ ...key, ...getKeyPeriod(key) }),
     ),
     waterLevel: createFakeProvider(getTimeMs, (key, nowMs) =>
       simulateWaterLevel(key.stationId, nowMs),

@@ -1,8 +1,8 @@
+import { isOnLand } from '@domain/coastline/land';
 import type { BuoyReading } from '@domain/conditions/payloads';
 import { MINUTE_MS } from '@domain/durations';
 import { normalizeLon, type Bounds } from '@domain/geo';
 import { floorToMultiple } from '@domain/numbers';
-import { isLand } from './grids/landMask';
 import { calculateSstF } from './grids/oceanFields';
 import { calculateSeaState } from './seaState';
 
@@ -18,7 +18,7 @@ export function simulateBuoyReadings(bounds: Bounds, timeMs: number): BuoyReadin
   for (let south = bounds.south; south < bounds.north; south += 1) {
     for (let west = bounds.west; west < bounds.east; west += 1) {
       const position = { lat: south + 0.5, lon: normalizeLon(west + 0.5) };
-      if (isLand(position)) continue;
+      if (isOnLand(position)) continue;
       const stationId = String((south + 90) * 360 + normalizeLon(west) + 180);
       readings.push({
         stationId,

@@ -1,6 +1,7 @@
 import { rasterizeLand } from '@domain/coastline/land';
 import { findNearbyStations } from '@domain/conditions/stations';
 import { normalizeLon, type Position } from '@domain/geo';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 import {
   encodeRing,
   ZONE_CELL_SIZE_DEG,
@@ -50,7 +51,7 @@ export function getZoneCenter(zoneId: string): Position {
 export function getZoneDetails(zoneId: string): { name?: string; timeZone: string } {
   const [station] = findNearbyStations('tide', getZoneCenter(zoneId), MAX_STATION_DISTANCE_NM);
   return station
-    ? { name: `Waters off ${station.name}`, timeZone: station.timeZone }
+    ? { name: `Waters off ${station.name}`, timeZone: getLocationTimeZone(station) }
     : { timeZone: 'UTC' };
 }
 

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch, CatchConditions } from '@domain/records/collections';
 import { getLocalDate, getTimeOfDayMs, type LocalDate } from '@domain/time/localDates';
-import { getCatchTimeZone } from '../catchTimes';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 
 type LocalTime = { date: LocalDate; timeOfDayMs: number };
 
@@ -10,13 +10,8 @@ export type CatchSample = LocalTime &
   Pick<Catch, 'bait'> &
   Pick<CatchConditions, 'tideStage' | 'sstF'>;
 
-function roundToTenths(degrees: number): number {
-  return Math.round(degrees * 10) / 10;
-}
-
-// Finding a zone searches the tide stations, so a whole log is resolved on a 0.1° grid.
 function calculateLocalTime({ caughtAt, lat, lon }: Catch): LocalTime {
-  const timeZone = getCatchTimeZone({ lat: roundToTenths(lat), lon: roundToTenths(lon) });
+  const timeZone = getLocationTimeZone({ lat, lon });
   return {
     date: getLocalDate(caughtAt, timeZone),
     timeOfDayMs: getTimeOfDayMs(caughtAt, timeZone),

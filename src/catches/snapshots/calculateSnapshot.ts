@@ -6,12 +6,12 @@ import { DAY_MS } from '@domain/durations';
 import type { CatchConditions } from '@domain/records/collections';
 import { getDayRange, getLocalDate } from '@domain/time/localDates';
 import { createRangeAround } from '@domain/time/timeRange';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 import type { EntryLookup } from '@/conditions/cache/conditionsState';
 import { sampleForecast } from '@/conditions/calculations/forecast';
 import { locateMarinePoint, sampleSstF } from '@/conditions/calculations/marinePoint';
 import { listForecastKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
 import { calculateTideState, createTidePrediction } from '@/conditions/calculations/tides';
-import { getCatchTimeZone } from '../catchTimes';
 import type { SnapshotSubject } from './snapshotLookup';
 
 const TIDE_FIELDS = ['tideStage', 'tideHeightFt'] as const;
@@ -24,12 +24,12 @@ const MAX_TILE_HISTORY_MS = 8 * DAY_MS;
 type ReadingField = (typeof READING_FIELDS)[number];
 
 /** The values of a snapshot that depend on downloaded data. */
-export type SnapshotReadings = { [Field in ReadingField]?: CatchConditions[Field] };
+export type SnapshotReadings = Pick<CatchConditions, ReadingField | 'isTideComputed'>;
 
 export type SnapshotQuery = SnapshotSubject & { tideStation?: Station };
 
 export function calculateMoonValues({ caughtAt, lat, lon }: SnapshotSubject) {
-  const timeZone = getCatchTimeZone({ lat, lon });
+  const timeZone = getLocationTimeZone({ lat, lon });
   const dayRange = getDayRange(getLocalDate(caughtAt, timeZone), timeZone);
   return {
     moonPhase: calculateMoonPhase(caughtAt).name,
@@ -60,7 +60,7 @@ export function listBackfillKeys(
   ];
 }
 
-/** A value is undefined unless an entry covers both the time and the position of `query`. */
+/** The tide needs only a station. Other values need an entry that covers the time and position. */
 export function calculateReadings(query: SnapshotQuery, getEntry: EntryLookup): SnapshotReadings {
   const { tideStation, caughtAt, lat, lon } = query;
   const prediction =
@@ -71,6 +71,7 @@ export function calculateReadings(query: SnapshotQuery, getEntry: EntryLookup): 
   return {
     tideStage: tide?.stage,
     tideHeightFt: tide?.heightFt,
+    isTideComputed: prediction?.isComputed,
     sstF: sampleSstF(point, caughtAt),
     waveHeightFt,
     windKt,
@@ -90,5 +91,8 @@ export function pickNewReadings(
   const newFields = READING_FIELDS.filter(
     (field) => known[field] === undefined && readings[field] !== undefined,
   );
-  return Object.fromEntries(newFields.map((field) => [field, readings[field]]));
+  return {
+    ...Object.fromEntries(newFields.map((field) => [field, readings[field]])),
+    ...(newFields.includes('tideStage') && { isTideComputed: readings.isTideComputed }),
+  };
 }

@@ -1,3 +1,4 @@
+import { rankStationsByWater } from '@domain/coastline/sameWater';
 import type { BuoyReading } from '@domain/conditions/payloads';
 import { HOUR_MS } from '@domain/durations';
 import { calculateDistanceNm, type Position } from '@domain/geo';
@@ -8,25 +9,29 @@ export type NearbyMeasurement<Kind extends MeasurementKind = MeasurementKind> = 
   buoy: BuoyReading;
   distanceNm: number;
   measurement: NonNullable<BuoyReading[Kind]>;
+  /** True for a buoy at sea when the position is in a bay, and the reverse. */
+  isInOtherWater: boolean;
 };
 
 export const BUOY_RADIUS_NM = 60;
 
 const MAX_MEASUREMENT_AGE_MS = 3 * HOUR_MS;
 
-/** Most stations lack some sensor, so each kind of measurement has its own nearest station. */
+/** Prefers the same water. Most stations lack some sensor, so each `kind` has its own station. */
 export function findNearestMeasurement<Kind extends MeasurementKind>(
   buoys: BuoyReading[],
   kind: Kind,
   position: Position,
   nowMs: number,
 ): NearbyMeasurement<Kind> | undefined {
-  return buoys
+  const stations = buoys
     .flatMap((buoy) => {
-      const measurement = buoy[kind];
+      const { lat, lon, [kind]: measurement } = buoy;
       if (!measurement || nowMs - measurement.timeMs > MAX_MEASUREMENT_AGE_MS) return [];
-      return { buoy, measurement, distanceNm: calculateDistanceNm(position, buoy) };
+      return { lat, lon, buoy, measurement, distanceNm: calculateDistanceNm(position, buoy) };
     })
     .filter(({ distanceNm }) => distanceNm <= BUOY_RADIUS_NM)
-    .sort((first, second) => first.distanceNm - second.distanceNm)[0];
+    .sort((first, second) => first.distanceNm - second.distanceNm);
+  const [nearest] = rankStationsByWater(position, stations);
+  return nearest && { ...nearest.station, isInOtherWater: nearest.isInOtherWater };
 }

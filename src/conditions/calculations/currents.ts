@@ -1,9 +1,17 @@
 import type { CurrentEvent } from '@domain/conditions/payloads';
 import type { Station } from '@domain/conditions/stations';
-import type { TimeRange } from '@domain/time/timeRange';
+import { calculateCurrentEvents } from '@domain/tides/currentEvents';
+import { expandRange, type TimeRange } from '@domain/time/timeRange';
 import type { EntryLookup } from '../cache/conditionsState';
 import { findSegment, interpolateHalfCosine, type Segment } from './interpolation';
-import { listCurrentKeys } from './requiredKeys';
+import { joinOfficialEvents, listCurrentKeys, PREDICTION_MARGIN_MS } from './requiredKeys';
+
+export type CurrentPrediction = {
+  /** The slacks and peaks, ascending, including two days on each side of the range. */
+  events: CurrentEvent[];
+  /** True if `events` comes from the bundled constants and not from NOAA's predictions. */
+  isComputed: boolean;
+};
 
 export type CurrentState = Omit<CurrentEvent, 'timeMs'> & {
   nextSlack?: CurrentEvent;
@@ -12,12 +20,19 @@ export type CurrentState = Omit<CurrentEvent, 'timeMs'> & {
 
 const MAX_SLACK_SPEED_KT = 0.1;
 
-export function listCurrentEvents(
-  station: Station,
+/** Uses NOAA's predictions if `getEntry` has them for all of `range`, and computes them otherwise. */
+export function createCurrentPrediction(
+  station: Pick<Station, 'id'>,
   range: TimeRange,
   getEntry: EntryLookup,
-): CurrentEvent[] {
-  return listCurrentKeys(station, range).flatMap((key) => getEntry(key)?.payload ?? []);
+): CurrentPrediction {
+  const rangeWithMargin = expandRange(range, PREDICTION_MARGIN_MS);
+  const months = listCurrentKeys(station, range).map((key) => getEntry(key)?.payload);
+  const officialEvents = joinOfficialEvents(months, rangeWithMargin);
+  return {
+    events: officialEvents ?? calculateCurrentEvents({ stationId: station.id, ...rangeWithMargin }),
+    isComputed: !officialEvents,
+  };
 }
 
 /** Flood is positive and ebb negative. */

@@ -1,3 +1,4 @@
+import { isOpenSea, isShelteredWater } from '@domain/coastline/exposure';
 import type { Tile } from '@domain/conditions/payloads';
 import { findNearbyStations } from '@domain/conditions/stations';
 import { findNearestSeaCell, sampleTile, type SeaCell } from '@domain/conditions/tileSampling';
@@ -15,6 +16,8 @@ export type MarinePoint = {
   weather?: TileSource;
   /** `distanceNm` is positive in a bay that the wave model treats as land. */
   waves?: TileSource;
+  /** True where `waves` describes open water outside, and not the position itself. */
+  isSheltered?: boolean;
   sst?: TileSource;
 };
 
@@ -32,6 +35,11 @@ const MODEL_SHORE_TOLERANCE_NM = 5;
 
 function hasTideStation(position: Position, radiusNm: number): boolean {
   return findNearbyStations('tide', position, radiusNm).length > 0;
+}
+
+/** A bay that is too large to count as sheltered can still lie outside the wave model. */
+function isShelteredFromCell(position: Position, waveCell: SeaCell): boolean {
+  return isShelteredWater(position) || (waveCell.distanceNm > 0 && !isOpenSea(position));
 }
 
 export function locateMarinePoint(position: Position, getEntry: EntryLookup): MarinePoint {
@@ -56,6 +64,7 @@ export function locateMarinePoint(position: Position, getEntry: EntryLookup): Ma
     surface: 'water',
     weather,
     waves: waveCell && { tile: wavesTile, ...waveCell },
+    isSheltered: waveCell && isShelteredFromCell(position, waveCell),
     sst: sstCell && { tile: sstTile, ...sstCell },
   };
 }

@@ -1,35 +1,77 @@
+import { findNearestCoast } from '@domain/coastline/coast';
+import { isOpenSea } from '@domain/coastline/exposure';
+import { isOnLand } from '@domain/coastline/land';
+import { rankStationsByWater, STATION_SITE_RADIUS_NM } from '@domain/coastline/sameWater';
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
-import type { Position } from '@domain/geo';
-import { getTimeZoneAt } from '@domain/time/timeZones';
+import { MINUTE_MS } from '@domain/durations';
+import { calculateDistanceNm, type Position } from '@domain/geo';
+import { calculateTideLagMs } from '@domain/tides/tideLag';
 
 export const TIDE_STATION_RADIUS_NM = 50;
 
 /** Currents differ from one channel to the next, so a distant station says nothing. */
-export const CURRENT_STATION_RADIUS_NM = 5;
+const CURRENT_STATION_RADIUS_NM = 5;
 
-const COASTAL_TIME_ZONE_RADIUS_NM = 10;
-const OFFSHORE_TIME_ZONE_RADIUS_NM = 200;
+const MAX_INLAND_DISTANCE_NM = 5;
 
-/** Returns the station `preferredId` if it is in range, otherwise the nearest one in range. */
+// On the open sea, the tides of this many stations of a similar cost are compared.
+const COMPARED_STATION_COUNT = 6;
+const COMPARED_COST_TOLERANCE_NM = 20;
+
+// The most by which the tide differs between two stations on an open coast.
+const MAX_OPEN_COAST_LAG_MS = 30 * MINUTE_MS;
+const MAX_OPEN_COAST_LAG_MS_PER_NM = 0.5 * MINUTE_MS;
+
+/** A station is evidence of a tidal river that the coastline draws as land. */
+function isInland(position: Position, nearestStation: NearbyStation): boolean {
+  return (
+    nearestStation.distanceNm > MAX_INLAND_DISTANCE_NM &&
+    isOnLand(position) &&
+    !findNearestCoast(position, MAX_INLAND_DISTANCE_NM)
+  );
+}
+
+/**
+ * The listed position of a bay station can fall on the sea side of a narrow island. Its tide shows
+ * where it is: behind an inlet, the tide arrives later than on the coast nearby.
+ */
+function selectOpenSeaStation(position: Position, stations: NearbyStation[]) {
+  const candidates = rankStationsByWater(position, stations, COMPARED_COST_TOLERANCE_NM)
+    .slice(0, COMPARED_STATION_COUNT)
+    .map(({ station }) => station);
+  const isDelayed = (station: NearbyStation) =>
+    candidates.some(
+      (other) =>
+        calculateTideLagMs(station.id, other.id) >
+        MAX_OPEN_COAST_LAG_MS + MAX_OPEN_COAST_LAG_MS_PER_NM * calculateDistanceNm(station, other),
+    );
+  return candidates.find((station) => !isDelayed(station)) ?? candidates[0];
+}
+
+/**
+ * Returns the station `preferredId` if it is within 50 nm, otherwise the nearest one in the same
+ * water. A position over 5 nm inland from both the coast and any station has none.
+ */
 export function selectTideStation(
   position: Position,
   preferredId?: string,
 ): NearbyStation | undefined {
   const stations = findNearbyStations('tide', position, TIDE_STATION_RADIUS_NM);
-  return stations.find((station) => station.id === preferredId) ?? stations[0];
+  const preferredStation = preferredId && stations.find((station) => station.id === preferredId);
+  if (preferredStation) return preferredStation;
+
+  const [nearestStation] = stations;
+  if (!nearestStation || isInland(position, nearestStation)) return undefined;
+  if (nearestStation.distanceNm <= STATION_SITE_RADIUS_NM) return nearestStation;
+  return isOpenSea(position)
+    ? selectOpenSeaStation(position, stations)
+    : rankStationsByWater(position, stations)[0]?.station;
 }
 
+/** Returns the nearest station in the same water. Land in between counts against the radius. */
 export function selectCurrentStation(position: Position): NearbyStation | undefined {
-  return findNearbyStations('current', position, CURRENT_STATION_RADIUS_NM)[0];
-}
-
-/**
- * Returns the zone in which times at `position` are shown. A station's zone is more accurate near
- * borders than the lookup, and a boat offshore keeps the time of the coast, not nautical time.
- */
-export function getLocationTimeZone(position: Position): string {
-  const timeZone = getTimeZoneAt(position);
-  const isNautical = timeZone.startsWith('Etc/');
-  const radiusNm = isNautical ? OFFSHORE_TIME_ZONE_RADIUS_NM : COASTAL_TIME_ZONE_RADIUS_NM;
-  return findNearbyStations('tide', position, radiusNm)[0]?.timeZone ?? timeZone;
+  const stations = findNearbyStations('current', position, CURRENT_STATION_RADIUS_NM);
+  return rankStationsByWater(position, stations).find(
+    ({ costNm }) => costNm <= CURRENT_STATION_RADIUS_NM,
+  )?.station;
 }

@@ -1,9 +1,9 @@
 import type { ConditionsKey, ConditionsKeyOf, TileKey } from '@domain/conditions/keys';
-import type { Station } from '@domain/conditions/stations';
+import { isReferenceStation, type Station } from '@domain/conditions/stations';
 import { getTileKey } from '@domain/conditions/tileGrid';
 import { DAY_MS } from '@domain/durations';
 import { calculateDistanceNm, normalizeLon, type Position } from '@domain/geo';
-import { expandRange, type TimeRange } from '@domain/time/timeRange';
+import { expandRange, isInRange, type TimeRange } from '@domain/time/timeRange';
 
 /** A value at the edge of a range depends on the predicted events up to this far outside it. */
 export const PREDICTION_MARGIN_MS = 2 * DAY_MS;
@@ -28,8 +28,18 @@ function listPredictionMonths(range: TimeRange): { year: number; month: number }
   return months.filter(({ year }) => year >= MIN_YEAR && year <= MAX_YEAR);
 }
 
+/** Joins the payloads of consecutive prediction keys. Returns undefined unless every key has one. */
+export function joinOfficialEvents<Event extends { timeMs: number }>(
+  payloads: (Event[] | undefined)[],
+  range: TimeRange,
+): Event[] | undefined {
+  if (payloads.length === 0 || !payloads.every((payload) => payload !== undefined))
+    return undefined;
+  return payloads.flat().filter(({ timeMs }) => isInRange(timeMs, range));
+}
+
 export function listTideExtremesKeys(
-  stationId: string,
+  { id: stationId }: Station,
   range: TimeRange,
 ): ConditionsKeyOf<'tideExtremes'>[] {
   const years = new Set(listPredictionMonths(range).map(({ year }) => year));
@@ -37,24 +47,21 @@ export function listTideExtremesKeys(
 }
 
 export function listTideCurveKeys(
-  stationId: string,
+  station: Station,
   range: TimeRange,
 ): ConditionsKeyOf<'tideCurve'>[] {
-  return listPredictionMonths(range).map((period) => ({ type: 'tideCurve', stationId, ...period }));
+  const months = isReferenceStation(station) ? listPredictionMonths(range) : [];
+  return months.map((period) => ({ type: 'tideCurve', stationId: station.id, ...period }));
 }
 
 /** Lists the keys that `createTidePrediction` reads. */
-export function listTideKeys({ id, referenceId }: Station, range: TimeRange): ConditionsKey[] {
-  return [
-    ...listTideExtremesKeys(id, range),
-    ...(referenceId ? listTideExtremesKeys(referenceId, range) : []),
-    ...listTideCurveKeys(referenceId ?? id, range),
-  ];
+export function listTideKeys(station: Station, range: TimeRange): ConditionsKey[] {
+  return [...listTideExtremesKeys(station, range), ...listTideCurveKeys(station, range)];
 }
 
-/** Lists the keys that `listCurrentEvents` reads. */
+/** Lists the keys that `createCurrentPrediction` reads. */
 export function listCurrentKeys(
-  { id: stationId }: Station,
+  { id: stationId }: Pick<Station, 'id'>,
   range: TimeRange,
 ): ConditionsKeyOf<'currentEvents'>[] {
   const months = listPredictionMonths(range);

@@ -1,10 +1,16 @@
 import type { TideExtreme } from '@domain/conditions/payloads';
 import type { Station } from '@domain/conditions/stations';
 import { MINUTE_MS } from '@domain/durations';
-import { expandRange, isInRange, type TimeRange } from '@domain/time/timeRange';
+import { calculateTideExtremes } from '@domain/tides/tideExtremes';
+import { expandRange, type TimeRange } from '@domain/time/timeRange';
 import type { EntryLookup } from '../cache/conditionsState';
 import { findSegment } from './interpolation';
-import { listTideCurveKeys, listTideExtremesKeys, PREDICTION_MARGIN_MS } from './requiredKeys';
+import {
+  joinOfficialEvents,
+  listTideCurveKeys,
+  listTideExtremesKeys,
+  PREDICTION_MARGIN_MS,
+} from './requiredKeys';
 import {
   createCosineCurve,
   createOfficialCurve,
@@ -13,9 +19,11 @@ import {
 } from './tideCurves';
 
 export type TidePrediction = {
-  /** The official highs and lows, ascending, including two days on each side of the range. */
+  /** The highs and lows, ascending, including two days on each side of the range. */
   extremes: TideExtreme[];
   getHeightFt: HeightFunction;
+  /** True if `extremes` comes from the bundled constants and not from NOAA's predictions. */
+  isComputed: boolean;
   /** True unless NOAA's own curve for the station covers the whole range. */
   isEstimated: boolean;
 };
@@ -34,33 +42,42 @@ const SERIES_STEP_MS = 10 * MINUTE_MS;
 const EXTREME_STAGE_RADIUS_MS = 30 * MINUTE_MS;
 const SLOPE_INTERVAL_MS = 30 * MINUTE_MS;
 
-function listExtremes(stationId: string, range: TimeRange, getEntry: EntryLookup): TideExtreme[] {
-  const rangeWithMargin = expandRange(range, PREDICTION_MARGIN_MS);
-  return listTideExtremesKeys(stationId, range)
-    .flatMap((key) => getEntry(key)?.payload ?? [])
-    .filter((extreme) => isInRange(extreme.timeMs, rangeWithMargin));
-}
-
-/** Returns undefined if the entries of `listTideKeys` cover neither end of `range`. */
+/**
+ * Uses NOAA's predictions if `getEntry` has them for all of `range`, and computes the tide
+ * otherwise. Returns undefined if neither covers an end of `range`.
+ */
 export function createTidePrediction(
-  { id, referenceId }: Station,
+  station: Station,
   range: TimeRange,
   getEntry: EntryLookup,
 ): TidePrediction | undefined {
-  const extremes = listExtremes(id, range, getEntry);
+  const rangeWithMargin = expandRange(range, PREDICTION_MARGIN_MS);
+  const years = listTideExtremesKeys(station, range).map((key) => getEntry(key)?.payload);
+  const officialExtremes = joinOfficialEvents(years, rangeWithMargin);
+  const extremes =
+    officialExtremes ?? calculateTideExtremes({ stationId: station.id, ...rangeWithMargin });
+
   const getOfficialFt = createOfficialCurve(
-    listTideCurveKeys(referenceId ?? id, range).flatMap((key) => getEntry(key)?.payload ?? []),
+    listTideCurveKeys(station, range).flatMap((key) => getEntry(key)?.payload ?? []),
   );
-  const getCurveFt = referenceId
-    ? createStretchedCurve(extremes, listExtremes(referenceId, range, getEntry), getOfficialFt)
-    : getOfficialFt;
+  const getStretchedFt = createStretchedCurve(station.id, extremes);
   const getCosineFt = createCosineCurve(extremes);
-  const getHeightFt = (timeMs: number) => getCurveFt(timeMs) ?? getCosineFt(timeMs);
+  const getHeightFt = (timeMs: number) =>
+    getOfficialFt(timeMs) ?? getStretchedFt(timeMs) ?? getCosineFt(timeMs);
 
   const endsMs = [range.startMs, range.endMs];
   if (endsMs.every((timeMs) => getHeightFt(timeMs) === undefined)) return undefined;
-  const isOfficial = !referenceId && endsMs.every((timeMs) => getOfficialFt(timeMs) !== undefined);
-  return { extremes, getHeightFt, isEstimated: !isOfficial };
+  const isEstimated = endsMs.some((timeMs) => getOfficialFt(timeMs) === undefined);
+  return { extremes, getHeightFt, isComputed: !officialExtremes, isEstimated };
+}
+
+/** Returns text such as "Tide at Cedar Run (computed)". */
+export function formatTideSource(
+  station?: Station,
+  prediction?: TidePrediction,
+): string | undefined {
+  if (!station || !prediction) return undefined;
+  return `Tide at ${station.name}${prediction.isComputed ? ' (computed)' : ''}`;
 }
 
 /** Samples `range` every 10 minutes, including both ends. Times with no data are omitted. */

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
 import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
@@ -13,18 +14,30 @@ import { describeWaves, describeWind } from '../calculations/conditionsText';
 import { getBuoysKey } from '../calculations/requiredKeys';
 import { ConditionsSection, MissingDataRow } from './ConditionsSection';
 
-export function BuoySection({ position, nowMs }: { position: Position; nowMs: number }) {
+export function BuoySection({
+  position: { lat, lon },
+  nowMs,
+}: {
+  position: Position;
+  nowMs: number;
+}) {
   const { units, formatQuantity } = useUnits();
-  const data = useConditions(getBuoysKey(position));
-  const buoys = data.entry?.payload ?? [];
-  const waves = findNearestMeasurement(buoys, 'waves', position, nowMs);
-  const wind = findNearestMeasurement(buoys, 'wind', position, nowMs);
-  const water = findNearestMeasurement(buoys, 'water', position, nowMs);
+  const data = useConditions(getBuoysKey({ lat, lon }));
+  const { entry } = data;
+  const { waves, wind, water } = useMemo(() => {
+    const buoys = entry?.payload ?? [];
+    return {
+      waves: findNearestMeasurement(buoys, 'waves', { lat, lon }, nowMs),
+      wind: findNearestMeasurement(buoys, 'wind', { lat, lon }, nowMs),
+      water: findNearestMeasurement(buoys, 'water', { lat, lon }, nowMs),
+    };
+  }, [entry, lat, lon, nowMs]);
 
-  function describeOrigin({ buoy, distanceNm, measurement }: NearbyMeasurement): string {
+  function formatOrigin({ buoy, distanceNm, measurement, isInOtherWater }: NearbyMeasurement) {
     const name = buoy.name ?? `Station ${buoy.stationId}`;
-    const distance = formatQuantity('distance', distanceNm);
-    return `${name}\n${distance} away · ${formatAge(measurement.timeMs, nowMs)}`;
+    const distance = `${formatQuantity('distance', distanceNm)} away`;
+    const location = joinText([distance, isInOtherWater && 'across land'], ', ');
+    return `${name}\n${location} · ${formatAge(measurement.timeMs, nowMs)}`;
   }
 
   return (
@@ -36,7 +49,7 @@ export function BuoySection({ position, nowMs }: { position: Position; nowMs: nu
             `Waves ${formatQuantity('height', waves.measurement.heightFt)}`,
             describeWaves(waves.measurement.fromDeg, waves.measurement.periodS),
           ])}
-          subtitle={describeOrigin(waves)}
+          subtitle={formatOrigin(waves)}
         />
       )}
       {wind && (
@@ -46,14 +59,14 @@ export function BuoySection({ position, nowMs }: { position: Position; nowMs: nu
             `Wind ${formatQuantity('windSpeed', wind.measurement.speedKt)}`,
             describeWind(wind.measurement.fromDeg, wind.measurement.gustKt, units),
           ])}
-          subtitle={describeOrigin(wind)}
+          subtitle={formatOrigin(wind)}
         />
       )}
       {water && (
         <Row
           icon="thermometer-water"
           title={`Water ${formatQuantity('temperature', water.measurement.temperatureF)}`}
-          subtitle={describeOrigin(water)}
+          subtitle={formatOrigin(water)}
         />
       )}
       {!waves && !wind && !water && (

@@ -20,6 +20,9 @@ type SectionProps = {
   children: ReactNode;
 };
 
+/** The source of a tide or a current for which the phone has no official prediction. */
+export const COMPUTED_SOURCE = 'Computed on your phone from NOAA data';
+
 /** A card of rows, above the age and source of its data. */
 export function ConditionsSection(props: SectionProps) {
   const { title, data, nowMs, notes = [], action, children } = props;
@@ -30,7 +33,7 @@ export function ConditionsSection(props: SectionProps) {
       <Section title={title} action={action}>
         {children}
       </Section>
-      {entries.length > 0 && (
+      {(entries.length > 0 || sources.some(Boolean)) && (
         <UpdateStatus subject={title} data={data} nowMs={nowMs} notes={[...sources, ...notes]} />
       )}
     </View>

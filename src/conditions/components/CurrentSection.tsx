@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
-import { createRangeAround } from '@domain/time/timeRange';
+import { getDayRange } from '@domain/time/localDates';
 import { formatCompassPoint } from '@domain/units';
+import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { useConditionsSet } from '../cache/useConditions';
 import {
   calculateCurrentState,
-  listCurrentEvents,
+  createCurrentPrediction,
   type CurrentState,
 } from '../calculations/currents';
 import {
@@ -18,7 +19,7 @@ import {
 } from '../calculations/locationTime';
 import { selectCurrentStation } from '../calculations/nearbyStations';
 import { listCurrentKeys } from '../calculations/requiredKeys';
-import { ConditionsSection, MissingDataRow } from './ConditionsSection';
+import { COMPUTED_SOURCE, ConditionsSection, MissingDataRow } from './ConditionsSection';
 import { DirectionArrow } from './DirectionArrow';
 
 type Props = { position: Position; time: LocationTime };
@@ -46,11 +47,17 @@ function CurrentRow({ title, current }: { title: string; current: CurrentState }
 export function CurrentSection({ position: { lat, lon }, time }: Props) {
   const { formatQuantity } = useUnits();
   const station = useMemo(() => selectCurrentStation({ lat, lon }), [lat, lon]);
-  const range = createRangeAround(time.nowMs, 0);
+  const { today, timeZone } = time;
+  const range = useMemo(() => getDayRange(today, timeZone), [today, timeZone]);
   const data = useConditionsSet(station ? listCurrentKeys(station, range) : []);
-  if (!station) return null;
+  const { getEntry } = data;
+  const prediction = useMemo(
+    () => station && createCurrentPrediction(station, range, getEntry),
+    [station, range, getEntry],
+  );
+  if (!station || !prediction) return null;
 
-  const state = calculateCurrentState(listCurrentEvents(station, range, data.getEntry), time.nowMs);
+  const state = calculateCurrentState(prediction.events, time.nowMs);
   const upcomingEvents = [state?.nextSlack, state?.nextPeak]
     .filter((event) => event !== undefined)
     .sort((first, second) => first.timeMs - second.timeMs);
@@ -60,12 +67,12 @@ export function CurrentSection({ position: { lat, lon }, time }: Props) {
       title="Current"
       data={data}
       nowMs={time.nowMs}
+      sources={prediction.isComputed ? [COMPUTED_SOURCE] : undefined}
       notes={[describeTimeZone(time)]}
     >
-      <Row
-        title={station.name}
-        subtitle={`${formatQuantity('distance', station.distanceNm)} away`}
-      />
+      <Row title={station.name} subtitle={`${formatQuantity('distance', station.distanceNm)} away`}>
+        {prediction.isComputed && <Badge label="Computed" />}
+      </Row>
       {state ? (
         <CurrentRow title={`Now · ${STATE_NAMES[state.kind]}`} current={state} />
       ) : (

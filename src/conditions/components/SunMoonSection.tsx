@@ -12,12 +12,16 @@ import type { Position } from '@domain/geo';
 import { joinText } from '@domain/text/joinText';
 import { formatNumber } from '@domain/text/numberText';
 import { getDayRange, type LocalDate } from '@domain/time/localDates';
-import { getMidpointMs, isInRange } from '@domain/time/timeRange';
+import { getMidpointMs } from '@domain/time/timeRange';
 import { formatDay, formatTime } from '@domain/time/timeText';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { describeTimeZone, type LocationTime } from '../calculations/locationTime';
+import {
+  describeTimeZone,
+  formatWeekdayTime,
+  type LocationTime,
+} from '../calculations/locationTime';
 
 type Props = { position: Position; date: LocalDate; time: LocationTime };
 
@@ -49,11 +53,7 @@ function calculateAlmanac(position: Position, date: LocalDate, timeZone: string)
     events: [...calculateSunMoonEvents(day), ...calculateTwilightEvents(day)],
     moon: calculateMoonPhase(noonMs),
     rating: calculateSolunarRating(day),
-    // A period that spans midnight is listed once, on the day of its peak. A start on the
-    // previous evening would read as this evening, so it is clipped.
-    periods: calculateSolunarPeriods(day)
-      .filter((period) => isInRange(getMidpointMs(period), day))
-      .map((period) => ({ ...period, startMs: Math.max(period.startMs, day.startMs) })),
+    periods: calculateSolunarPeriods(day),
   };
 }
 
@@ -78,7 +78,7 @@ export const SunMoonSection = memo(function SunMoonSection({
     [lat, lon, date, timeZone],
   );
 
-  function describeEvent(kind: keyof typeof EVENT_NAMES): string {
+  function formatEvent(kind: keyof typeof EVENT_NAMES): string {
     const name = EVENT_NAMES[kind];
     const times = events
       .filter((event) => event.kind === kind)
@@ -86,12 +86,12 @@ export const SunMoonSection = memo(function SunMoonSection({
     return times.length > 0 ? `${name} ${times.join(' and ')}` : `No ${name.toLowerCase()}`;
   }
 
-  function describePeriods(kind: SolunarPeriod['kind']): string {
+  // A period that spans midnight is listed on both days, with the weekday of its other end.
+  function formatPeriods(kind: SolunarPeriod['kind']): string {
+    const formatEnd = (timeMs: number) => formatWeekdayTime(timeMs, { ...time, today: date });
     const lines = periods
       .filter((period) => period.kind === kind)
-      .map(
-        ({ startMs, endMs }) => `${formatTime(startMs, timeZone)} – ${formatTime(endMs, timeZone)}`,
-      );
+      .map(({ startMs, endMs }) => `${formatEnd(startMs)} – ${formatEnd(endMs)}`);
     return lines.join('\n') || 'None';
   }
 
@@ -107,22 +107,22 @@ export const SunMoonSection = memo(function SunMoonSection({
         title={`Fish activity · ${rating} of ${MAX_SOLUNAR_RATING}`}
         trailing={<RatingIcons rating={rating} />}
       />
-      <Row title="Major periods" value={describePeriods('major')} />
-      <Row title="Minor periods" value={describePeriods('minor')} />
+      <Row title="Major periods" value={formatPeriods('major')} />
+      <Row title="Minor periods" value={formatPeriods('minor')} />
       <Row
         leading={<Icon name="weather-sunset-up" color="personalBests" />}
-        title={describeEvent('sunrise')}
-        subtitle={describeEvent('dawn')}
+        title={formatEvent('sunrise')}
+        subtitle={formatEvent('dawn')}
       />
       <Row
         leading={<Icon name="weather-sunset-down" color="personalBests" />}
-        title={describeEvent('sunset')}
-        subtitle={describeEvent('dusk')}
+        title={formatEvent('sunset')}
+        subtitle={formatEvent('dusk')}
       />
       <Row
         leading={<Icon name={MOON_ICONS[moon.name]} color="personalBests" />}
         title={`${moon.name} · ${formatNumber(moon.illuminatedFraction * 100)}% lit`}
-        subtitle={joinText([describeEvent('moonrise'), describeEvent('moonset')], '\n')}
+        subtitle={joinText([formatEvent('moonrise'), formatEvent('moonset')], '\n')}
       />
     </Section>
   );

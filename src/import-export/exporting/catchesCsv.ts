@@ -1,7 +1,7 @@
 import { MAX_SOLUNAR_RATING } from '@domain/astronomy/solunar';
 import type { Catch } from '@domain/records/collections';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 import { sortNewestFirst } from '@/catches/catchOrder';
-import { getCatchTimeZone } from '@/catches/catchTimes';
 import { indexCatchConditions } from '@/catches/snapshots/snapshotLookup';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
@@ -13,7 +13,7 @@ export function buildCatchesCsv(store: AppStore): Steps<string> {
   const catches = sortNewestFirst(getRecords(store, 'catches'));
   const conditions = indexCatchConditions(catches, getRecords(store, 'catchConditions'));
   const columns: CsvColumn<Catch>[] = [
-    ...createTimeColumns<Catch>('Caught', (item) => item.caughtAt, getCatchTimeZone),
+    ...createTimeColumns<Catch>('Caught', (item) => item.caughtAt, getLocationTimeZone),
     { title: 'Species', getValue: (item) => item.species },
     { title: 'Weight', quantity: 'weight', getValue: (item) => item.weightLb },
     { title: 'Length', quantity: 'fishLength', getValue: (item) => item.lengthIn },

@@ -78,13 +78,14 @@ test('a catch saved offline gets the cached values', async () => {
   expect(getSnapshot(device, 'catch-2')).toMatchObject(ALL_VALUES);
 });
 
-test('a catch saved offline with no cache gets only the moon', async () => {
+test('a catch saved offline with no cache gets only the moon and a computed tide', async () => {
   await setNetworkState('offline');
   await saveAndWait();
   expect(getSnapshot()).toMatchObject({
     moonPhase: 'New moon',
     solunarRating: 4,
-    tideStage: undefined,
+    ...TIDE_VALUES,
+    isTideComputed: true,
     sstF: undefined,
   });
 });

@@ -30,3 +30,21 @@ test('a measurement older than three hours is skipped', () => {
 test('a station more than 60 nm away is skipped', () => {
   expect(findWaveStationId([{ ...FAR_BUOY, lat: 28.1 }])).toBeUndefined();
 });
+
+describe('across a barrier island', () => {
+  const bayBuoy = { stationId: 'bay', lat: 39.85, lon: -74.11, waves: WAVES };
+  const oceanBuoy = { stationId: 'ocean', lat: 39.77, lon: -73.77, waves: WAVES };
+  const findAtSea = (buoys) =>
+    findNearestMeasurement(buoys, 'waves', { lat: 39.85, lon: -74.07 }, NOW_MS);
+
+  test('a farther station in the same water is preferred', () => {
+    expect(findAtSea([bayBuoy, oceanBuoy])).toMatchObject({
+      buoy: oceanBuoy,
+      isInOtherWater: false,
+    });
+  });
+
+  test('the only station is marked as being in other water', () => {
+    expect(findAtSea([bayBuoy]).isInOtherWater).toBe(true);
+  });
+});

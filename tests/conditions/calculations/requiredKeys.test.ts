@@ -6,11 +6,9 @@ function listTideIds(station, time) {
   return listTideKeys(station, createRangeAround(Date.parse(time), 0)).map(getCacheId);
 }
 
-test('a subordinate station needs the extremes and curve of its reference', () => {
+test('a subordinate station needs only its own extremes', () => {
   expect(listTideIds({ id: 'sub', referenceId: 'ref' }, '2027-03-15')).toEqual([
     'tideExtremes_sub_2027',
-    'tideExtremes_ref_2027',
-    'tideCurve_ref_2027_3',
   ]);
 });
 

@@ -1,6 +1,7 @@
-import { predictTideCurve, predictTideExtremes } from '@dev/functions/providers/fakeTides';
+import { predictTideCurve } from '@dev/functions/providers/fakeTides';
 import { findStation } from '@domain/conditions/stations';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
+import { calculateTideExtremes } from '@domain/tides/tideExtremes';
 import { createRangeAround, isInRange } from '@domain/time/timeRange';
 import { getKeyPeriod } from '@functions/providers/keyPeriod';
 import { buildEntryLookup } from '@tests/support/conditionsEntries';
@@ -27,10 +28,11 @@ function predictFromExtremes(extremes) {
 }
 
 function listHarmonicPayloads(station) {
-  const predictors = { tideExtremes: predictTideExtremes, tideCurve: predictTideCurve };
   return listTideKeys(station, RANGE).map((key) => [
     key,
-    predictors[key.type](key.stationId, getKeyPeriod(key)),
+    key.type === 'tideCurve'
+      ? predictTideCurve(key.stationId, getKeyPeriod(key))
+      : calculateTideExtremes({ ...key, ...getKeyPeriod(key) }),
   ]);
 }
 
@@ -76,29 +78,53 @@ describe('a subordinate station', () => {
     }
   });
 
-  test.each([-2, 1, 8, 11])(
-    'has the shape of its reference when it lags by %d hours',
-    (lagHours) => {
-      const lagMs = lagHours * HOUR_MS;
-      const reference = predictFromHarmonics(ST_PETERSBURG);
-      const extremes = reference.extremes.map(({ kind, timeMs, heightFt }) => ({
-        kind,
-        timeMs: timeMs + lagMs,
-        heightFt: heightFt / 2,
-      }));
-      const pairs = [...listHarmonicPayloads(ST_PETERSBURG), [getExtremesKey(), extremes]];
-      const station = { ...STATION, referenceId: ST_PETERSBURG.id };
+  // NOAA's offsets for these stations are the same for highs and lows.
+  test.each([
+    ['8761108', 244, 1.16],
+    ['TEC4727', -600, 1.43],
+  ])(
+    '%s has the shape of its reference, %d minutes later',
+    (stationId, delayMinutes, heightRatio) => {
+      const station = findStation('tide', stationId);
+      const reference = predictFromHarmonics(findStation('tide', station.referenceId));
 
-      const prediction = createTidePrediction(station, RANGE, buildEntryLookup(pairs));
+      const series = calculateTideSeries(predictFromHarmonics(station), RANGE);
 
-      for (const { timeMs, heightFt } of calculateTideSeries(prediction, RANGE)) {
-        expect(heightFt).toBeCloseTo(reference.getHeightFt(timeMs - lagMs) / 2, 1);
+      for (const { timeMs, heightFt } of series) {
+        const referenceFt = reference.getHeightFt(timeMs - delayMinutes * MINUTE_MS);
+        expect(heightFt).toBeCloseTo(referenceFt * heightRatio, 1);
       }
     },
   );
 });
 
-describe('with no cached curve', () => {
+describe('the source of the highs and lows', () => {
+  const officialExtremes = [buildExtreme('low', 0, -1), buildExtreme('high', 6, 3)];
+  const getEntry = buildEntryLookup([
+    [{ ...getExtremesKey(), stationId: CEDAR_RUN.id }, officialExtremes],
+  ]);
+
+  test("is NOAA's saved prediction if there is one", () => {
+    expect(createTidePrediction(CEDAR_RUN, RANGE, getEntry)).toMatchObject({
+      extremes: officialExtremes,
+      isComputed: false,
+    });
+  });
+
+  test.each(['1965-07-04', '2027-12-31', '2040-02-29'])(
+    'is the bundled constants around %s',
+    (date) => {
+      const range = createRangeAround(Date.parse(date), 24 * HOUR_MS);
+
+      const prediction = createTidePrediction(CEDAR_RUN, range, getEntry);
+
+      expect(prediction.isComputed).toBe(true);
+      expect(calculateTideSeries(prediction, range)).toHaveLength(48 * 6 + 1);
+    },
+  );
+});
+
+describe('a station with no saved curve and no constants', () => {
   const extremes = [buildExtreme('low', 0, -1), buildExtreme('high', 6, 3)];
 
   test('the height follows a half cosine and is marked as estimated', () => {

@@ -1,11 +1,10 @@
-import currentStationFile from '@assets/stations/current.json';
-import tideStationFile from '@assets/stations/tide.json';
 import { conditionsKeySchema } from '@domain/conditions/keys';
-import { findNearbyStations, findStation, isReferenceStation } from '@domain/conditions/stations';
-
-function listIds(stationFile) {
-  return Object.values(stationFile).flatMap((rows) => rows.map(([id]) => id));
-}
+import {
+  findNearbyStations,
+  findStation,
+  isReferenceStation,
+  listStations,
+} from '@domain/conditions/stations';
 
 test('a subordinate station names its reference station', () => {
   expect(findStation('tide', '8533941')).toEqual({
@@ -13,7 +12,6 @@ test('a subordinate station names its reference station', () => {
     name: 'Cedar Run',
     lat: 39.6533,
     lon: -74.2567,
-    timeZone: 'America/New_York',
     referenceId: '8531680',
   });
 });
@@ -40,15 +38,14 @@ test('the search crosses the antimeridian', () => {
 });
 
 test('every reference id belongs to a bundled reference station', () => {
-  const referenceIds = listIds(tideStationFile).flatMap(
-    (id) => findStation('tide', id).referenceId ?? [],
-  );
+  const referenceIds = listStations('tide').flatMap(({ referenceId }) => referenceId ?? []);
   expect(referenceIds.filter((id) => !isReferenceStation(findStation('tide', id)))).toEqual([]);
 });
 
 test('every bundled id is valid in a conditions key', () => {
-  const invalidIds = [...listIds(tideStationFile), ...listIds(currentStationFile)].filter(
-    (stationId) => !conditionsKeySchema.safeParse({ type: 'waterLevel', stationId }).success,
+  const invalidStations = [...listStations('tide'), ...listStations('current')].filter(
+    ({ id: stationId }) =>
+      !conditionsKeySchema.safeParse({ type: 'waterLevel', stationId }).success,
   );
-  expect(invalidIds).toEqual([]);
+  expect(invalidStations).toEqual([]);
 });

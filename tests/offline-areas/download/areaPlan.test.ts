@@ -1,17 +1,17 @@
 import { conditionsKeySchema, getCacheId, TILE_LAYERS, TILE_LEVELS } from '@domain/conditions/keys';
 import { getTileKey } from '@domain/conditions/tileGrid';
-import { DAY_MS } from '@domain/durations';
 import { normalizeLon } from '@domain/geo';
 import { getZoneCellKey } from '@domain/zones/zoneCells';
-import { selectCurrentStation, selectTideStation } from '@/conditions/calculations/nearbyStations';
-import { getBuoysKey, listCurrentKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
+import { selectTideStation } from '@/conditions/calculations/nearbyStations';
+import { getBuoysKey } from '@/conditions/calculations/requiredKeys';
+import { getAreaCenter } from '@/offline-areas/areaBounds';
 import { listAreaKeys } from '@/offline-areas/download/areaPlan';
 import { CANYON_RUN, START_MS } from '../areaDevice';
 
 const OFFSHORE = { south: 39.5, west: -73.7, north: 40.2, east: -72.8 };
 const ACROSS_ANTIMERIDIAN = { south: 51.1, west: 178.9, north: 52.3, east: 181.3 };
 const MID_ATLANTIC = { south: 35, west: -50, north: 36, east: -49 };
-const ATLANTIC_CITY_ID = '8534720';
+const CEDAR_RUN_ID = '8533941';
 
 function listPlanKeys(bounds, spots = [], nowMs = START_MS) {
   return listAreaKeys(bounds, spots, nowMs);
@@ -28,15 +28,10 @@ function listGridPoints({ south, west, north, east }) {
 }
 
 function listPointKeys(position) {
-  const range = { startMs: START_MS, endMs: START_MS + 9 * DAY_MS };
-  const tideStation = selectTideStation(position);
-  const currentStation = selectCurrentStation(position);
   return [
     ...TILE_LAYERS.flatMap((layer) =>
       TILE_LEVELS.map((level) => getTileKey(layer, level, position)),
     ),
-    ...(tideStation ? listTideKeys(tideStation, range) : []),
-    ...(currentStation ? listCurrentKeys(currentStation, range) : []),
     getBuoysKey(position),
     getZoneCellKey(position),
   ];
@@ -47,7 +42,7 @@ describe.each([
   ['with every station outside it', OFFSHORE],
   ['across the antimeridian', ACROSS_ANTIMERIDIAN],
 ])('an area %s', (_, bounds) => {
-  test('has every key that its points read', () => {
+  test('has every tile, buoy and zone key that its points read', () => {
     const plannedIds = new Set(listPlanKeys(bounds).map(getCacheId));
     const requiredIds = listGridPoints(bounds).flatMap(listPointKeys).map(getCacheId);
 
@@ -60,13 +55,18 @@ describe.each([
   });
 });
 
-test('a station in range that is never the nearest is left out', () => {
-  expect(listPlanKeys(OFFSHORE).map((key) => key.stationId)).not.toContain(ATLANTIC_CITY_ID);
+test('an area with no station inside has the tide station of its center', () => {
+  const { id } = selectTideStation(getAreaCenter(OFFSHORE));
+  expect(listPlanKeys(OFFSHORE).map((key) => key.stationId)).toContain(id);
+});
+
+test('an offshore area has no bay station', () => {
+  expect(listPlanKeys(OFFSHORE).map((key) => key.stationId)).not.toContain(CEDAR_RUN_ID);
 });
 
 test('the station chosen for a spot in the area is included', () => {
-  const spot = { lat: 39.55, lon: -73.65, tideStationId: ATLANTIC_CITY_ID };
-  expect(listPlanKeys(OFFSHORE, [spot]).map((key) => key.stationId)).toContain(ATLANTIC_CITY_ID);
+  const spot = { lat: 39.55, lon: -73.65, tideStationId: CEDAR_RUN_ID };
+  expect(listPlanKeys(OFFSHORE, [spot]).map((key) => key.stationId)).toContain(CEDAR_RUN_ID);
 });
 
 test('the open ocean has no stations', () => {

@@ -1,4 +1,5 @@
 import { MAX_SOLUNAR_RATING } from '@domain/astronomy/solunar';
+import { joinText } from '@domain/text/joinText';
 import { MISSING_VALUE } from '@domain/text/numberText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
@@ -16,6 +17,8 @@ const STATUS_TEXTS = {
   ready: 'From predictions, forecasts and satellite images for this time and location.',
 };
 
+const COMPUTED_TIDE_TEXT = 'The tide is computed from NOAA data.';
+
 type Props = { subject: SnapshotSubject; spotId?: string };
 
 export function CatchConditionsSection({ subject, spotId }: Props) {
@@ -28,7 +31,10 @@ export function CatchConditionsSection({ subject, spotId }: Props) {
     <Section
       title="Conditions"
       variant="plain"
-      footer={STATUS_TEXTS[status]}
+      footer={joinText(
+        [STATUS_TEXTS[status], conditions.isTideComputed && COMPUTED_TIDE_TEXT],
+        ' ',
+      )}
       action={status === 'failed' ? { label: 'Try Again', onPress: retry } : undefined}
     >
       <StatGrid>

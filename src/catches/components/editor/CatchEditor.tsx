@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { MAX_CATCH_PHOTO_COUNT } from '@domain/records/catches';
 import type { Catch } from '@domain/records/collections';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 import { PhotosField } from '@/photos/components/PhotosField';
 import { usePhotoEditor } from '@/photos/hooks/usePhotoEditor';
 import { deleteRecord } from '@/store/records';
@@ -17,7 +18,6 @@ import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
 import { catchFormSchema, saveCatchEdits, type CatchValues } from '../../catchActions';
 import type { CatchLocation } from '../../catchSpots';
-import { getCatchTimeZone } from '../../catchTimes';
 import { useEditorPosition } from '../../hooks/useCatchLocation';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import { suggestPersonalBest } from '../../suggestPersonalBest';
@@ -93,7 +93,7 @@ export function CatchEditor({ original, initialLocation }: Props) {
           editor={editor}
           name="caughtAt"
           label="Caught"
-          timeZone={position && getCatchTimeZone(position)}
+          timeZone={position && getLocationTimeZone(position)}
           maxTimeMs={Math.max(nowMs, original?.caughtAt ?? 0)}
         />
         <CatchLocationField editor={editor} />

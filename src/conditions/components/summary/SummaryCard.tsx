@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '@domain/conditions/stations';
 import { joinText } from '@domain/text/joinText';
-import { createRangeAround } from '@domain/time/timeRange';
+import { getDayRange } from '@domain/time/localDates';
 import { formatAge, formatTime } from '@domain/time/timeText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Section } from '@/ui/Section';
@@ -12,7 +12,11 @@ import { describeWaves, describeWind } from '../../calculations/conditionsText';
 import { calculatePressureTrend, sampleForecast } from '../../calculations/forecast';
 import type { LocationTime } from '../../calculations/locationTime';
 import { sampleSstF } from '../../calculations/marinePoint';
-import { calculateTideState } from '../../calculations/tides';
+import {
+  calculateTideState,
+  formatTideSource,
+  type TidePrediction,
+} from '../../calculations/tides';
 import type { MarinePointData } from '../../hooks/useMarinePoint';
 import { useTidePrediction } from '../../hooks/useTidePrediction';
 import { getWaveColor, getWindColor } from '../severityColors';
@@ -20,9 +24,10 @@ import { SummaryReading } from './SummaryReading';
 
 type Props = { data: MarinePointData; tideStation?: Station; time: LocationTime };
 
-function TideReading({ tideStation, time }: Omit<Props, 'data'>) {
+type TideReadingProps = { hasStation: boolean; prediction?: TidePrediction; time: LocationTime };
+
+function TideReading({ hasStation, prediction, time }: TideReadingProps) {
   const { formatQuantityParts } = useUnits();
-  const { prediction } = useTidePrediction(tideStation, createRangeAround(time.nowMs, 0));
   const tide = prediction && calculateTideState(prediction, time.nowMs);
   const { value, unit } = formatQuantityParts('tideHeight', tide?.heightFt);
   const next = tide?.nextExtreme;
@@ -32,7 +37,7 @@ function TideReading({ tideStation, time }: Omit<Props, 'data'>) {
       label="Tide"
       value={value}
       unit={joinText([unit, tide?.direction], ' ')}
-      detail={tideStation ? nextText : 'no station'}
+      detail={hasStation ? nextText : 'no station'}
     />
   );
 }
@@ -44,17 +49,29 @@ export function SummaryCard({ data: { point, states }, tideStation, time }: Prop
   const pressure = formatQuantity('pressure', step.pressureHpa);
   const [, , sstState] = states;
   const sstImage = point.sst && sstState?.entry;
+  const waveHeight = formatQuantityParts('height', step.waveHeightFt);
+  const waveColor = getWaveColor(step.waveHeightFt);
+  const { prediction } = useTidePrediction(tideStation, getDayRange(time.today, time.timeZone));
+  const airText =
+    step.pressureHpa !== undefined &&
+    joinText([
+      `Air ${formatQuantity('airTemperature', step.airTemperatureF)}`,
+      joinText([`Pressure ${pressure}`, calculatePressureTrend(point, nowMs)], ', '),
+    ]);
+  const notes = joinText([formatTideSource(tideStation, prediction), airText], '\n');
 
   return (
     <Section>
       <View style={styles.grid}>
-        <SummaryReading
-          label="Waves"
-          {...formatQuantityParts('height', step.waveHeightFt)}
-          detail={describeWaves(step.waveFromDeg, step.wavePeriodS)}
-          fromDeg={step.waveFromDeg}
-          color={getWaveColor(step.waveHeightFt)}
-        />
+        {!point.isSheltered && (
+          <SummaryReading
+            label="Waves"
+            {...waveHeight}
+            detail={describeWaves(step.waveFromDeg, step.wavePeriodS)}
+            fromDeg={step.waveFromDeg}
+            color={waveColor}
+          />
+        )}
         <SummaryReading
           label="Wind"
           {...formatQuantityParts('windSpeed', step.windKt)}
@@ -62,19 +79,19 @@ export function SummaryCard({ data: { point, states }, tideStation, time }: Prop
           fromDeg={step.windFromDeg}
           color={getWindColor(step.windKt)}
         />
-        <TideReading tideStation={tideStation} time={time} />
+        <TideReading hasStation={tideStation !== undefined} prediction={prediction} time={time} />
         <SummaryReading
           label="Water"
           {...formatQuantityParts('temperature', sampleSstF(point))}
           detail={sstImage && formatAge(sstImage.issuedAt, nowMs)}
         />
+        {point.isSheltered && (
+          <SummaryReading label="Open-water waves" {...waveHeight} color={waveColor} />
+        )}
       </View>
-      {step.pressureHpa !== undefined && (
-        <Text variant="caption" style={styles.airLine}>
-          {joinText([
-            `Air ${formatQuantity('airTemperature', step.airTemperatureF)}`,
-            joinText([`Pressure ${pressure}`, calculatePressureTrend(point, nowMs)], ', '),
-          ])}
+      {notes !== '' && (
+        <Text variant="caption" style={styles.notes}>
+          {notes}
         </Text>
       )}
     </Section>
@@ -90,5 +107,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     gap: 8,
   },
-  airLine: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  notes: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
 });

@@ -22,7 +22,7 @@ export function PresentTideRows({ station, prediction, nowMs }: Props) {
     isReferenceStation(station) ? { type: 'waterLevel', stationId: station.id } : undefined,
   ).entry?.payload;
 
-  function describeDifference(observedFt: number, predictedFt: number | undefined) {
+  function formatDifference(observedFt: number, predictedFt: number | undefined) {
     if (predictedFt === undefined) return undefined;
     const differenceFt = Math.abs(observedFt - predictedFt);
     if (differenceFt < MIN_NOTABLE_DIFFERENCE_FT) return 'As predicted';
@@ -43,7 +43,7 @@ export function PresentTideRows({ station, prediction, nowMs }: Props) {
           <Row
             leading={<Icon name="ruler" color="secondaryText" />}
             title={`Observed · ${formatAge(level.timeMs, nowMs)}`}
-            subtitle={describeDifference(level.heightFt, prediction.getHeightFt(level.timeMs))}
+            subtitle={formatDifference(level.heightFt, prediction.getHeightFt(level.timeMs))}
             value={formatQuantity('tideHeight', level.heightFt)}
           />
         </>

@@ -15,7 +15,7 @@ import {
   type LocationTime,
 } from '../../calculations/locationTime';
 import { useTidePrediction } from '../../hooks/useTidePrediction';
-import { ConditionsSection, MissingDataRow } from '../ConditionsSection';
+import { COMPUTED_SOURCE, ConditionsSection, MissingDataRow } from '../ConditionsSection';
 import { DateStepper } from './DateStepper';
 import { PresentTideRows } from './PresentTideRows';
 import { TideChart } from './TideChart';
@@ -67,7 +67,7 @@ export function TideSection(props: Props) {
   if (!station) {
     return (
       <Section title="Tides">
-        <Row title="No tide station nearby" titleColor="secondaryText" />
+        <TideStationRow position={position} onStationChange={onStationChange} />
       </Section>
     );
   }
@@ -76,6 +76,7 @@ export function TideSection(props: Props) {
       title="Tides"
       data={data}
       nowMs={time.nowMs}
+      sources={prediction?.isComputed ? [COMPUTED_SOURCE] : undefined}
       notes={[describeTimeZone(time, range.endMs)]}
       action={
         onDateChange && !isToday
@@ -86,7 +87,7 @@ export function TideSection(props: Props) {
       <TideStationRow
         position={position}
         station={station}
-        isEstimated={prediction?.isEstimated ?? false}
+        prediction={prediction}
         onStationChange={onStationChange}
       />
       {onDateChange && <DateStepper date={date} onChange={onDateChange} />}

@@ -1,54 +1,82 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
 import { calculateBearingDeg, type Position } from '@domain/geo';
 import { joinText } from '@domain/text/joinText';
+import { formatCompassPoint } from '@domain/units';
 import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { OptionPicker } from '@/ui/OptionPicker';
 import { Row } from '@/ui/Row';
-import { describeDirection } from '../../calculations/conditionsText';
 import { TIDE_STATION_RADIUS_NM } from '../../calculations/nearbyStations';
+import type { TidePrediction } from '../../calculations/tides';
 
 type Props = {
   position: Position;
-  station: NearbyStation;
-  isEstimated: boolean;
+  station?: NearbyStation;
+  prediction?: TidePrediction;
   /** Lets the user choose another station. */
   onStationChange?(stationId: string): void;
 };
 
-export function TideStationRow({ position, station, isEstimated, onStationChange }: Props) {
+function getBadgeLabel(prediction?: TidePrediction): string | undefined {
+  if (prediction?.isComputed) return 'Computed';
+  return prediction?.isEstimated ? 'Estimated curve' : undefined;
+}
+
+export function TideStationRow({
+  position: { lat, lon },
+  station,
+  prediction,
+  onStationChange,
+}: Props) {
   const { formatQuantity } = useUnits();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const stations = useMemo(
+    () => findNearbyStations('tide', { lat, lon }, TIDE_STATION_RADIUS_NM),
+    [lat, lon],
+  );
+  const canChoose = onStationChange !== undefined && stations.length > 0;
+  const openPicker = canChoose ? () => setIsPickerOpen(true) : undefined;
 
-  function describeOffset(target: NearbyStation): string {
-    const direction = describeDirection(calculateBearingDeg(position, target));
+  function formatOffset(target: NearbyStation): string {
+    const direction = formatCompassPoint(calculateBearingDeg({ lat, lon }, target));
     return `${formatQuantity('distance', target.distanceNm)} ${direction}`;
   }
 
-  const subtitle = `${describeOffset(station)} · Heights above MLLW`;
-  const spokenParts = ['Tide station', station.name, subtitle, isEstimated && 'estimated curve'];
+  const subtitle = station && `${formatOffset(station)} · Heights above MLLW`;
+  const badgeLabel = getBadgeLabel(prediction);
 
   return (
     <>
-      <Row
-        title={station.name}
-        subtitle={subtitle}
-        accessibilityLabel={joinText(spokenParts, ', ')}
-        hasChevron={onStationChange !== undefined}
-        onPress={onStationChange && (() => setIsPickerOpen(true))}
-      >
-        {isEstimated && <Badge label="Estimated curve" />}
-      </Row>
+      {station ? (
+        <Row
+          title={station.name}
+          subtitle={subtitle}
+          accessibilityLabel={joinText(['Tide station', station.name, subtitle, badgeLabel], ', ')}
+          hasChevron={canChoose}
+          onPress={openPicker}
+        >
+          {badgeLabel !== undefined && <Badge label={badgeLabel} />}
+        </Row>
+      ) : (
+        // The coastline draws tidal lakes as land, so an inland point can still have a tide.
+        <Row
+          title="No tide station nearby"
+          titleColor="secondaryText"
+          subtitle={canChoose ? 'On tidal water? Choose a station.' : undefined}
+          hasChevron={canChoose}
+          onPress={openPicker}
+        />
+      )}
       {isPickerOpen && onStationChange && (
         <OptionPicker
           title="Tide Station"
-          options={findNearbyStations('tide', position, TIDE_STATION_RADIUS_NM).map((option) => ({
+          options={stations.map((option) => ({
             value: option.id,
             label: option.name,
-            subtitle: describeOffset(option),
+            subtitle: formatOffset(option),
           }))}
-          value={station.id}
+          value={station?.id}
           onSelect={onStationChange}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,19 +1,23 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '@domain/conditions/stations';
+import { DAY_MS } from '@domain/durations';
+import { floorToMultiple } from '@domain/numbers';
 import { joinText } from '@domain/text/joinText';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useServices } from '@/services/ServicesContext';
-import { useNow } from '@/ui/hooks/useNow';
+import { useAppStore } from '@/store/StoreContext';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
-import { useConditionsSet } from '../../cache/useConditions';
+import { readCachedConditions } from '../../cache/readCachedConditions';
 import { describeDirection } from '../../calculations/conditionsText';
 import {
   calculateCurrentState,
-  listCurrentEvents,
-  type CurrentState,
+  createCurrentPrediction,
+  type CurrentPrediction,
 } from '../../calculations/currents';
 import { FORECAST_DURATION_MS } from '../../calculations/forecast';
 import { listCurrentKeys } from '../../calculations/requiredKeys';
@@ -21,17 +25,43 @@ import { DirectionArrow } from '../../components/DirectionArrow';
 
 const KIND_NAMES = { flood: 'Flood', ebb: 'Ebb', slack: 'Slack' };
 
-function StationMarker({ station, current }: { station: Station; current: CurrentState }) {
+/** Reads only the device's copy of NOAA's predictions, so that opening the layer sends no request. */
+function useLocalPrediction(stationId: string): CurrentPrediction | undefined {
+  const store = useAppStore();
+  const startMs = floorToMultiple(useCorrectedNow(), DAY_MS);
+  const [prediction, setPrediction] = useState<CurrentPrediction>();
+  useEffect(() => {
+    const station = { id: stationId };
+    // Predicting the slider's whole range keeps the work out of a step.
+    const range = { startMs, endMs: startMs + FORECAST_DURATION_MS };
+    let isMounted = true;
+    void readCachedConditions(store, listCurrentKeys(station, range)).then((getEntry) => {
+      if (isMounted) setPrediction(createCurrentPrediction(station, range, getEntry));
+    });
+    return () => {
+      isMounted = false;
+    };
+  }, [store, stationId, startMs]);
+  return prediction;
+}
+
+function StationMarker({ station, timeMs }: { station: Station; timeMs: number }) {
   const { Marker } = useServices().map;
   const { mode, colors } = useTheme();
   const { formatQuantity } = useUnits();
   const openMapDetail = useOpenMapDetail();
+  const prediction = useLocalPrediction(station.id);
+  const current = prediction && calculateCurrentState(prediction.events, timeMs);
+  if (!current) return null;
 
   const kindName = KIND_NAMES[current.kind];
   const isSlack = current.kind === 'slack';
   const reading = isSlack ? kindName : formatQuantity('speed', current.speedKt);
   const towardDeg = isSlack ? undefined : current.towardDeg;
-  const description = joinText([kindName, reading, describeDirection(towardDeg)], ' ');
+  const description = joinText(
+    [kindName, reading, describeDirection(towardDeg), prediction.isComputed && '(computed)'],
+    ' ',
+  );
 
   return (
     <Marker
@@ -55,17 +85,9 @@ function StationMarker({ station, current }: { station: Station; current: Curren
 }
 
 export function StationCurrents({ stations, timeMs }: { stations: Station[]; timeMs: number }) {
-  const nowMs = useNow();
-  // Loading the slider's whole range keeps requests out of a step.
-  const range = { startMs: nowMs, endMs: nowMs + FORECAST_DURATION_MS };
-  const { getEntry } = useConditionsSet(
-    stations.flatMap((station) => listCurrentKeys(station, range)),
-  );
-
-  return stations.map((station) => {
-    const current = calculateCurrentState(listCurrentEvents(station, range, getEntry), timeMs);
-    return current && <StationMarker key={station.id} station={station} current={current} />;
-  });
+  return stations.map((station) => (
+    <StationMarker key={station.id} station={station} timeMs={timeMs} />
+  ));
 }
 
 const styles = StyleSheet.create({

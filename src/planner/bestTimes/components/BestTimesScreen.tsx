@@ -4,6 +4,7 @@ import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { describeSource, describeWaveCell } from '@/conditions/calculations/conditionsText';
 import { describeTimeZone } from '@/conditions/calculations/locationTime';
+import { formatTideSource } from '@/conditions/calculations/tides';
 import { ConditionsSection } from '@/conditions/components/ConditionsSection';
 import { AdvisoryLine } from '@/conditions/components/summary/AdvisoryLine';
 import { getForecastRequest } from '@/conditions/hooks/useMarinePoint';
@@ -41,7 +42,11 @@ function BestTimesReport({ position, spot }: Props) {
           data={forecast}
           nowMs={time.nowMs}
           sources={forecast.states.map(({ entry }) => describeSource(entry, 'issued', time.nowMs))}
-          notes={[describeWaveCell(marine.point, units), describeTimeZone(time)]}
+          notes={[
+            describeWaveCell(marine.point, units),
+            formatTideSource(bestTimes.tideStation, bestTimes.tide.prediction),
+            describeTimeZone(time),
+          ]}
           action={{ label: 'Edit Limits', onPress: () => router.navigate('/best-times/limits') }}
         >
           <WeekChart hours={hours} windows={windows} limits={limits} timeZone={time.timeZone} />
