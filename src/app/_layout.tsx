@@ -3,8 +3,10 @@ import { useEffect } from 'react';
 import { startDeletionRecovery } from '@/account/accountDeletion';
 import { useIsDisclaimerAccepted } from '@/account/disclaimer';
 import { startPushUnregistration } from '@/account/pushRegistration';
+import { useIsBoatMoving } from '@/navigation/hooks/useNavigationState';
 import { restoreSession, useSession } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
+import { useRecordedTrip } from '@/trips/hooks/useRecording';
 import { CenteredPage } from '@/ui/CenteredPage';
 import { ErrorState } from '@/ui/States';
 import { useThemeMode } from '@/ui/theme/useThemeMode';
@@ -33,7 +35,9 @@ function RootStack() {
 export default function RootLayout() {
   const store = useAppStore();
   const { status } = useSession();
-  const themeMode = useThemeMode();
+  const isRecording = useRecordedTrip() !== undefined;
+  const isBoatMoving = useIsBoatMoving();
+  const themeMode = useThemeMode(isRecording || isBoatMoving);
 
   useEffect(() => void restoreSession(store), [store]);
   useEffect(() => startDeletionRecovery(store), [store]);

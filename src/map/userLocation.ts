@@ -16,7 +16,7 @@ const POSITION_LIFETIME_MS = 2 * MINUTE_MS;
 const MIN_MOVE_NM = 20 / METERS_PER_NM;
 
 export type FixFailure = 'denied' | 'unavailable';
-type FixResult = { status: 'located'; fix: LocationFix } | { status: FixFailure };
+export type FixResult = { status: 'located'; fix: LocationFix } | { status: FixFailure };
 
 type UserLocationState = {
   permission: PermissionStatus;

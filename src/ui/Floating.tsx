@@ -1,7 +1,8 @@
 import { ActivityIndicator, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
-import { MIN_TARGET_SIZE, PRESSED_OPACITY } from './theme/metrics';
+import { Text } from './Text';
+import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY } from './theme/metrics';
 import type { ThemeColor } from './theme/themes';
 import { useTheme } from './theme/useTheme';
 
@@ -11,6 +12,8 @@ type FloatingButtonProps = ButtonAction & {
   color?: ThemeColor;
   isFilled?: boolean;
   isPending?: boolean;
+  /** Prints `label` by the glyph, which makes the button a capsule. */
+  labelPosition?: 'beside' | 'below';
   size?: number;
 };
 
@@ -22,6 +25,7 @@ export function FloatingButton({
   color = 'text',
   isFilled = false,
   isPending = false,
+  labelPosition,
   size = MIN_TARGET_SIZE,
 }: FloatingButtonProps) {
   const { colors } = useTheme();
@@ -37,6 +41,7 @@ export function FloatingButton({
         styles.surface,
         styles.button,
         { width: size, height: size, borderRadius: size / 2 },
+        labelPosition && styles[labelPosition],
         { backgroundColor: colors[isFilled ? color : 'floating'], borderColor: colors.divider },
         pressed && { opacity: PRESSED_OPACITY },
       ]}
@@ -45,6 +50,15 @@ export function FloatingButton({
         <ActivityIndicator color={colors[glyphColor]} />
       ) : (
         <Icon name={icon} size={Math.round(size * 0.54)} color={glyphColor} />
+      )}
+      {labelPosition && (
+        <Text
+          variant="label"
+          color={isFilled ? 'onAccent' : 'text'}
+          maxFontSizeMultiplier={labelPosition === 'beside' ? MAX_FIXED_TEXT_SCALE : 1}
+        >
+          {label}
+        </Text>
       )}
     </Pressable>
   );
@@ -60,5 +74,7 @@ export function FloatingCard({ style, ...viewProps }: ViewProps) {
 const styles = StyleSheet.create({
   surface: { borderWidth: StyleSheet.hairlineWidth, boxShadow: '0 2px 8px rgba(0, 0, 0, 0.18)' },
   button: { alignItems: 'center', justifyContent: 'center' },
+  beside: { width: 'auto', flexDirection: 'row', gap: 4, paddingLeft: 10, paddingRight: 16 },
+  below: { height: 72, gap: 2 },
   card: { borderRadius: 24, padding: 16 },
 });

@@ -7,19 +7,20 @@ import type { MapCamera } from '@/map/camera';
 import { AboveSheet } from '@/map/components/AboveSheet';
 import { LocateButton } from '@/map/components/LocateButton';
 import { ZoomCapsule } from '@/map/components/ZoomCapsule';
+import { MarkButton } from '@/navigation/components/MarkButton';
 import { FloatingButton } from '@/ui/Floating';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { LayerPanel } from '../layers/LayerPanel';
 import { LayersButton } from '../layers/LayersButton';
 
-type Props = { camera: MapCamera; layerView: LayerView | null };
+type Props = { camera: MapCamera; layerView: LayerView | null; isUnderWay: boolean };
 
 // Google's terms require its logo, at the bottom left of the map, to stay visible.
 const MAP_LOGO_HEIGHT = 32;
 
 const QUICK_CATCH_BUTTON_SIZE = 64;
 
-export function BottomControls({ camera, layerView }: Props) {
+export function BottomControls({ camera, layerView, isUnderWay }: Props) {
   const insets = useSafeAreaInsets();
   // Above a sheet, the larger controls would cover the selected position and the top controls.
   const pathname = usePathname();
@@ -29,9 +30,12 @@ export function BottomControls({ camera, layerView }: Props) {
 
   return (
     <AboveSheet style={[styles.controls, { bottom }]}>
-      <LayersButton />
+      <View style={styles.leftColumn}>
+        {isUnderWay && !isSheetOpen && <MarkButton />}
+        <LayersButton />
+      </View>
       {layerView && showsPanel && <LayerPanel view={layerView} showsControls={!isSheetOpen} />}
-      <View style={styles.column}>
+      <View style={styles.rightColumn}>
         <View style={isSheetOpen && styles.hidden}>
           <QuickCatchButton />
         </View>
@@ -53,8 +57,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
+  leftColumn: { gap: SCREEN_MARGIN, pointerEvents: 'box-none' },
   // The wide button is above the panel, so it takes none of the panel's width.
-  column: {
+  rightColumn: {
     width: QUICK_CATCH_BUTTON_SIZE,
     marginLeft: MIN_TARGET_SIZE - QUICK_CATCH_BUTTON_SIZE,
     alignItems: 'flex-end',

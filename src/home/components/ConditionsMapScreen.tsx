@@ -1,13 +1,23 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
 import type { Position } from '@domain/geo';
 import { findTappedBreak } from '@/conditions/layers/breaks/detectBreaks';
 import { useLayerView } from '@/conditions/layers/hooks/useLayerView';
+import { stopFollowing, type MapCamera } from '@/map/camera';
 import { ThemedMap } from '@/map/components/ThemedMap';
+import { followUser } from '@/map/homeCamera';
 import { useHomeCamera } from '@/map/hooks/useHomeCamera';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
-import { useLocalState } from '@/store/localState';
+import { NavigationLayer } from '@/navigation/components/NavigationLayer';
+import { useDestination } from '@/navigation/hooks/useNavigationState';
+import { startNavigation } from '@/navigation/navigationState';
 import { AreaOutlines } from '@/offline-areas/components/AreaOutlines';
+import { useLocalState } from '@/store/localState';
+import { useAppStore } from '@/store/StoreContext';
 import { TrackLayer } from '@/trips/components/TrackLayer';
+import { useRecordedTrip } from '@/trips/hooks/useRecording';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { layerSelectionState } from '../layers/layerSelection';
 import { MapLayers } from '../layers/MapLayers';
@@ -15,8 +25,32 @@ import { BottomControls } from './BottomControls';
 import { SelectionLayer } from './SelectionLayer';
 import { TopControls } from './TopControls';
 
+/** Runs the navigation. Returns true during a trip or a Go To, and while the camera follows. */
+function useUnderWayMode(camera: MapCamera): boolean {
+  const store = useAppStore();
+  const isRecording = useRecordedTrip() !== undefined;
+  const hasDestination = useDestination() !== null;
+  const { isFollowing } = useSnapshot(camera.state);
+
+  useEffect(() => startNavigation(store), [store, camera]);
+  useEffect(() => {
+    if (!isRecording) return;
+    followUser(store);
+    return () => stopFollowing(camera);
+  }, [store, camera, isRecording]);
+
+  return isRecording || hasDestination || isFollowing;
+}
+
+function ScreenWakeLock() {
+  // Android rejects the deactivation if the activity is already destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 export function ConditionsMapScreen() {
   const camera = useHomeCamera();
+  const isUnderWay = useUnderWayMode(camera);
   const openMapDetail = useOpenMapDetail();
   const playHaptic = useHaptics();
   const selection = useLocalState(layerSelectionState);
@@ -42,16 +76,19 @@ export function ConditionsMapScreen() {
         camera={camera}
         accessibilityLabel="Conditions map"
         isUnderSheets
+        showsUserLocation={!isUnderWay}
         onPress={openDetail}
         onLongPress={dropPin}
       >
         <MapLayers selection={selection} layerView={layerView} />
         <AreaOutlines />
         <TrackLayer />
+        {isUnderWay && <NavigationLayer />}
         <SelectionLayer />
       </ThemedMap>
-      <TopControls />
-      <BottomControls camera={camera} layerView={layerView} />
+      {isUnderWay && <ScreenWakeLock />}
+      <TopControls isUnderWay={isUnderWay} />
+      <BottomControls camera={camera} layerView={layerView} isUnderWay={isUnderWay} />
     </View>
   );
 }

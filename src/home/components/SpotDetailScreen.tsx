@@ -54,7 +54,7 @@ export function SpotDetailScreen(params: SelectionParams) {
           tideStationId={spot ? spot.tideStationId : unsavedStationId}
           onTideStationChange={stationChange.run}
         >
-          <SpotActions {...position} spotId={spot?.id} />
+          <SpotActions {...position} spotId={spot?.id} name={spot?.name ?? 'Selected point'} />
           {!!spot?.note && (
             <Section title="Note" variant="padded">
               <Text>{spot.note}</Text>

@@ -1,10 +1,13 @@
-import { usePathname } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { router, usePathname } from 'expo-router';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeRegionPrompt } from '@/account/components/HomeRegionPrompt';
-import { ActiveTripCard } from '@/trips/components/ActiveTripCard';
+import { InstrumentPanel } from '@/navigation/components/InstrumentPanel';
 import { RecordButton } from '@/trips/components/RecordButton';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { RecordingAlert } from '@/trips/components/RecordingAlert';
+import { FloatingButton, FloatingCard } from '@/ui/Floating';
+import { Text } from '@/ui/Text';
+import { MIN_TARGET_SIZE, PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { ToastOutlet } from '@/ui/toast/ToastOutlet';
 import { SearchBar } from '../search/SearchBar';
 import { ExpiredSignInCard } from './ExpiredSignInCard';
@@ -12,19 +15,51 @@ import { MapHint } from './MapHint';
 
 const CONTROL_GAP = 8;
 
-export function TopControls() {
+function EmergencyButton() {
+  return (
+    <Pressable
+      role="button"
+      aria-label="SOS, emergency"
+      onPress={() => router.navigate('/emergency')}
+      style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
+    >
+      <FloatingCard style={styles.emergencyButton}>
+        <Text variant="label" color="danger" allowFontScaling={false} style={styles.emergencyText}>
+          SOS
+        </Text>
+      </FloatingCard>
+    </Pressable>
+  );
+}
+
+/** Under way, the instruments replace the search bar and the prompts. */
+export function TopControls({ isUnderWay }: { isUnderWay: boolean }) {
   const insets = useSafeAreaInsets();
   // Two controls open a modal, which iOS cannot present from under an open sheet.
   const isSheetOpen = usePathname() !== '/';
   return (
     <View style={[styles.controls, { top: insets.top + CONTROL_GAP }]}>
-      <SearchBar />
-      <ActiveTripCard />
-      {!isSheetOpen && <HomeRegionPrompt />}
+      {isUnderWay && !isSheetOpen ? <InstrumentPanel /> : <SearchBar />}
+      {!isSheetOpen && (
+        <View style={styles.buttonRow}>
+          <RecordButton />
+          <View style={styles.buttonRow}>
+            {isUnderWay && (
+              <FloatingButton
+                icon="magnify"
+                label="Search"
+                onPress={() => router.navigate('/search')}
+              />
+            )}
+            <EmergencyButton />
+          </View>
+        </View>
+      )}
+      <RecordingAlert />
+      {!isSheetOpen && !isUnderWay && <HomeRegionPrompt />}
       {!isSheetOpen && <ExpiredSignInCard />}
-      <MapHint />
+      {!isUnderWay && <MapHint />}
       <ToastOutlet />
-      {!isSheetOpen && <RecordButton />}
     </View>
   );
 }
@@ -35,6 +70,22 @@ const styles = StyleSheet.create({
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     gap: CONTROL_GAP,
+    // On a small phone, a toast under the instruments reaches the bottom controls.
+    zIndex: 1,
     pointerEvents: 'box-none',
   },
+  buttonRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: CONTROL_GAP,
+    pointerEvents: 'box-none',
+  },
+  emergencyButton: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    padding: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  emergencyText: { fontWeight: '800' },
 });

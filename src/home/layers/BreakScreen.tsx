@@ -19,6 +19,7 @@ import { selectTileLevel } from '@/conditions/layers/viewTiles';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
+import { GoToButton } from '@/navigation/components/GoToButton';
 import { Button, ButtonRow } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { ScrollBody } from '@/ui/ScrollBody';
@@ -52,6 +53,7 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
       </Text>
       <ButtonRow>
         <Button label="Save spot" icon="map-marker-plus" onPress={openSpotEditor} />
+        <GoToButton name="Temperature break" {...position} />
         <Button
           label="Conditions"
           icon="waves"

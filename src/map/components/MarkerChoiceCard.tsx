@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   card: {
     position: 'absolute',
     // Above the map's controls, which are later siblings.
-    zIndex: 1,
+    zIndex: 2,
     top: '22%',
     left: SCREEN_MARGIN / 2,
     right: SCREEN_MARGIN / 2,

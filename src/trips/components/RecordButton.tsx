@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import type { Trip } from '@domain/records/collections';
 import { useBoats } from '@/boats/hooks/useBoats';
 import { useAppStore } from '@/store/StoreContext';
-import { FloatingButton } from '@/ui/Floating';
+import { FloatingButton, FloatingCard } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';
+import { IconButton } from '@/ui/IconButton';
 import { OptionPicker } from '@/ui/OptionPicker';
-import { useRecordedTrip } from '../hooks/useRecording';
+import { Text } from '@/ui/Text';
+import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { useRecordedTrip, useRecordingSummary } from '../hooks/useRecording';
 import { requestRecordingPermission, useEndTrip, useStartTrip } from '../hooks/useTripControls';
 
-/** The map's red dot, which starts a trip and then ends it. */
-export function RecordButton() {
+function StartTripButton() {
   const store = useAppStore();
   const boats = useBoats();
-  const trip = useRecordedTrip();
   const startTrip = useStartTrip();
-  const endTrip = useEndTrip();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const chooseBoat = useAction('Couldn’t start the trip', async () => {
@@ -24,23 +26,12 @@ export function RecordButton() {
     else router.push('/trips');
   });
 
-  if (trip) {
-    return (
-      <FloatingButton
-        icon="stop"
-        label="End Trip"
-        color="danger"
-        isFilled
-        isPending={endTrip.isPending}
-        onPress={() => endTrip.run(trip)}
-      />
-    );
-  }
   return (
-    <>
+    <View>
       <FloatingButton
         icon="record"
         label="Start Trip"
+        labelPosition="beside"
         color="danger"
         isPending={startTrip.isPending}
         onPress={chooseBoat.run}
@@ -53,6 +44,53 @@ export function RecordButton() {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+function RecordingCapsule({ trip }: { trip: Trip }) {
+  const endTrip = useEndTrip();
+  const { status, duration, distance } = useRecordingSummary(trip);
+  const isRecording = status === 'Recording';
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE };
+
+  return (
+    <FloatingCard style={styles.capsule}>
+      {endTrip.isPending ? (
+        <ActivityIndicator style={styles.spinner} />
+      ) : (
+        <IconButton icon="stop" label="End Trip" color="danger" onPress={() => endTrip.run(trip)} />
+      )}
+      <Pressable
+        role="button"
+        accessibilityHint="Opens Trips"
+        onPress={() => router.navigate(`/trips?boatId=${trip.boatId}`)}
+        style={({ pressed }) => [styles.readings, pressed && { opacity: PRESSED_OPACITY }]}
+      >
+        <Text variant="label" {...textProps}>
+          {isRecording ? distance : status}
+        </Text>
+        <Text variant="axis" {...textProps}>
+          {duration}
+        </Text>
+      </Pressable>
+    </FloatingCard>
+  );
+}
+
+/** The map's Start Trip button. During a trip it shows the distance and time, and ends the trip. */
+export function RecordButton() {
+  const trip = useRecordedTrip();
+  return trip ? <RecordingCapsule trip={trip} /> : <StartTripButton />;
+}
+
+const styles = StyleSheet.create({
+  capsule: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, padding: 0 },
+  spinner: { width: MIN_TARGET_SIZE },
+  readings: {
+    flexShrink: 1,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingRight: 18,
+  },
+});

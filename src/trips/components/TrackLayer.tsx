@@ -1,7 +1,7 @@
+import { OutlinedPolyline } from '@/map/components/OutlinedPolyline';
 import { useRecordedTrack } from '../hooks/useRecording';
-import { TrackPolyline } from './TrackPolyline';
 
 /** The track that this device is recording. */
 export function TrackLayer() {
-  return <TrackPolyline points={useRecordedTrack().points} />;
+  return <OutlinedPolyline points={useRecordedTrack().points} color="trips" />;
 }

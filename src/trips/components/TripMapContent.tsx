@@ -3,7 +3,7 @@ import type { Position } from '@domain/geo';
 import type { Catch } from '@domain/records/collections';
 import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
 import { DiscMarker } from '@/map/components/markers';
-import { TrackPolyline } from './TrackPolyline';
+import { OutlinedPolyline } from '@/map/components/OutlinedPolyline';
 
 type Props = { points: readonly Position[]; catches: readonly Catch[] };
 
@@ -12,7 +12,7 @@ export function TripMapContent({ points, catches }: Props) {
   const endPoint = points.at(-1);
   return (
     <>
-      <TrackPolyline points={points} />
+      <OutlinedPolyline points={points} color="trips" />
       {endPoint && (
         <DiscMarker position={endPoint} label="End of trip" color="trips" icon="flag-checkered" />
       )}

@@ -10,6 +10,7 @@ export const DISABLED_OPACITY = 0.4;
 export const MAX_FIXED_TEXT_SCALE = 1.35;
 
 export const TEXT_STYLES = {
+  instrument: { fontSize: 42, fontWeight: '700' },
   display: { fontSize: 34, fontWeight: '700' },
   value: { fontSize: 24, fontWeight: '700' },
   title: { fontSize: 20, fontWeight: '700' },
@@ -19,5 +20,11 @@ export const TEXT_STYLES = {
   unit: { fontSize: 16 },
   label: { fontSize: 15, fontWeight: '600' },
   caption: { fontSize: 15 },
+  instrumentLabel: {
+    fontSize: 12,
+    fontWeight: '700',
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
   axis: { fontSize: 13 },
 } satisfies Record<string, TextStyle>;

@@ -1,13 +1,16 @@
+import { getPosition } from 'suncalc';
 import { z } from 'zod';
 import type { Position } from '@domain/geo';
 import { latField, lonField } from '@domain/records/fields';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, setLocalState, useLocalState } from '@/store/localState';
 import { useProfile } from '@/store/profile';
-import { useSession } from '@/store/session';
 import { useNow } from '../hooks/useNow';
-import { calculateSunThemeMode } from './sunThemeMode';
 import type { ThemeMode } from './themes';
+
+// suncalc includes refraction. These correspond to geometric altitudes of -0.833° and -6°.
+const SUNSET_ALTITUDE_DEG = -0.35;
+const CIVIL_TWILIGHT_ALTITUDE_DEG = -5.52;
 
 export const themeSettingState = defineLocalState({
   name: 'themePreference',
@@ -31,15 +34,23 @@ export async function saveThemePosition(store: AppStore, { lat, lon }: Position)
   );
 }
 
+/** The night theme is for the helm. Ashore, its red map is only harder to read. */
+export function calculateAutoThemeMode(
+  { lat, lon }: Position,
+  timeMs: number,
+  isUnderWay: boolean,
+): ThemeMode {
+  const { altitude } = getPosition(new Date(timeMs), lat, lon);
+  if (altitude > SUNSET_ALTITUDE_DEG) return 'day';
+  return altitude <= CIVIL_TWILIGHT_ALTITUDE_DEG && isUnderWay ? 'night' : 'dusk';
+}
+
 /** Returns the user's override, or the mode for the sun at the last known or home position. */
-export function useThemeMode(): ThemeMode {
+export function useThemeMode(isUnderWay: boolean): ThemeMode {
   const preference = useLocalState(themeSettingState);
   const lastPosition = useLocalState(themePositionState);
   const { homeLat, homeLon } = useProfile();
-  const isSignedIn = useSession().status === 'signedIn';
   const nowMs = useNow();
   if (preference !== 'auto') return preference;
-  const sunMode = calculateSunThemeMode(lastPosition ?? { lat: homeLat, lon: homeLon }, nowMs);
-  // Before sign-in the position is the default one, and the night theme is illegible in daylight.
-  return sunMode === 'night' && !isSignedIn ? 'dusk' : sunMode;
+  return calculateAutoThemeMode(lastPosition ?? { lat: homeLat, lon: homeLon }, nowMs, isUnderWay);
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
+import { GoToButton } from '@/navigation/components/GoToButton';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { Button, ButtonRow } from '@/ui/Button';
@@ -57,6 +58,7 @@ export function WreckDetail({ id, lat, lon }: Position & { id: string }) {
         </StatGrid>
         <ButtonRow>
           <SaveWreckButton wreck={wreck} spotId={spotId} />
+          <GoToButton name={wreck.name ?? 'Wreck'} lat={wreck.lat} lon={wreck.lon} />
           <Button {...conditionsAction} variant="secondary" icon="waves" />
         </ButtonRow>
         <WreckFacts wreck={wreck} />

@@ -15,6 +15,7 @@ export async function captureSeeded(app) {
     (fixes) => window.preview.services.backgroundLocation.deliverFixes(fixes),
     fixes,
   );
+  await app.page.evaluate((fix) => window.preview.services.location.setPosition(fix), fixes.at(-1));
   await app.captureScreen('trips-recording');
   await app.openRoute('/trips');
   await app.captureScreen('trips-list', { height: 1200 });

@@ -1,5 +1,5 @@
-import { calculateSunThemeMode } from '@/ui/theme/sunThemeMode';
 import { getTint, THEMES } from '@/ui/theme/themes';
+import { calculateAutoThemeMode } from '@/ui/theme/useThemeMode';
 
 const MIN_CONTRAST = 4.5;
 
@@ -77,11 +77,11 @@ test('the night theme has only reds and ambers', () => {
 });
 
 test.each([
-  ['17:40', 'day'],
-  ['18:00', 'dusk'],
-  ['18:30', 'night'],
-])('Tampa Bay at %s in January is %s', (time, expected) => {
-  expect(
-    calculateSunThemeMode({ lat: 27.7, lon: -82.6 }, Date.parse(`2027-01-07T${time}-05:00`)),
-  ).toBe(expected);
+  ['17:40', true, 'day'],
+  ['18:00', true, 'dusk'],
+  ['18:30', true, 'night'],
+  ['18:30', false, 'dusk'],
+])('Tampa Bay at %s in January with isUnderWay %s is %s', (time, isUnderWay, expected) => {
+  const timeMs = Date.parse(`2027-01-07T${time}-05:00`);
+  expect(calculateAutoThemeMode({ lat: 27.7, lon: -82.6 }, timeMs, isUnderWay)).toBe(expected);
 });

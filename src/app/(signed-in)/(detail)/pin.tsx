@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PinScreen } from '@/spots/components/PinScreen';
+import { PinScreen } from '@/home/components/PinScreen';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { latParam, lonParam, useRouteParams } from '@/ui/navigation/routeParams';
 

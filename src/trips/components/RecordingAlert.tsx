@@ -4,10 +4,13 @@ import { Button, ButtonRow } from '@/ui/Button';
 import { FloatingCard } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';
 import { Text } from '@/ui/Text';
+import { CARD_RADIUS } from '@/ui/theme/metrics';
+import { useRecordedTrip, useRecordingState } from '../hooks/useRecording';
 import { discardDeletedTrip, restoreDeletedTrip } from '../recording/recordingActions';
 import type { TripReference } from '../recording/trackChunks';
+import { RecordingFailureBanner } from './RecordingFailureBanner';
 
-export function DeletedTripCard({ trip }: { trip: TripReference }) {
+function DeletedTripCard({ trip }: { trip: TripReference }) {
   const store = useAppStore();
   const restore = useAction('Couldn’t keep the trip', () => restoreDeletedTrip(store, trip));
   const discard = useAction('Couldn’t discard the trip', () => discardDeletedTrip(store, trip));
@@ -32,4 +35,20 @@ export function DeletedTripCard({ trip }: { trip: TripReference }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 8 } });
+/** The map's card for a recording that needs attention. Otherwise it renders nothing. */
+export function RecordingAlert() {
+  const trip = useRecordedTrip();
+  const { failure, deletedTrips } = useRecordingState();
+  if (!trip) return deletedTrips[0] && <DeletedTripCard trip={deletedTrips[0]} />;
+  if (!failure) return null;
+  return (
+    <FloatingCard style={styles.failureCard}>
+      <RecordingFailureBanner />
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  failureCard: { padding: 0, borderRadius: CARD_RADIUS },
+});

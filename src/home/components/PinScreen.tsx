@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { Position } from '@domain/geo';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
+import { GoToButton } from '@/navigation/components/GoToButton';
 import { Button, ButtonRow } from '@/ui/Button';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
@@ -19,6 +20,7 @@ export function PinScreen({ position }: { position: Position }) {
             icon="map-marker-plus"
             onPress={() => router.push({ pathname: '/spots/edit', params: position })}
           />
+          <GoToButton name="Dropped pin" {...position} />
           <Button
             label="Spot Detail"
             icon="waves"

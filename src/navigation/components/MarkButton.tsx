@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { explainFixFailure } from '@/map/explainFixFailure';
+import { deleteSpot } from '@/spots/spotActions';
+import { useAppStore } from '@/store/StoreContext';
+import { FloatingButton } from '@/ui/Floating';
+import { useAction } from '@/ui/hooks/useAction';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { useToast } from '@/ui/toast/ToastProvider';
+import { locateBoat, saveMark } from '../navigationActions';
+
+/** Saves the boat's position as a spot in one tap. */
+export function MarkButton() {
+  const store = useAppStore();
+  const playHaptic = useHaptics();
+  const showToast = useToast();
+  const undo = useAction('Couldn’t undo the mark', (id: string) => deleteSpot(store, id));
+
+  const mark = useAction('Couldn’t save the mark', async () => {
+    const result = await locateBoat(store);
+    if (result.status !== 'located') {
+      return explainFixFailure(store, result.status, 'mark where you are');
+    }
+    const id = await saveMark(store, result.fix);
+    playHaptic('success');
+    showToast({
+      message: 'Position marked',
+      actions: [
+        { label: 'Undo', onPress: () => undo.run(id) },
+        { label: 'Edit', onPress: () => router.push({ pathname: '/spots/edit', params: { id } }) },
+      ],
+    });
+  });
+
+  return (
+    <FloatingButton
+      icon="map-marker-plus"
+      label="Mark"
+      labelPosition="below"
+      color="spots"
+      isFilled
+      isPending={mark.isPending}
+      onPress={mark.run}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  calculateDistanceNm,
+  METERS_PER_NM,
+  NM_PER_DEGREE_LAT,
+  RADIANS_PER_DEGREE,
+  type Position,
+} from '@domain/geo';
+import { getLocalDate } from '@domain/time/localDates';
+import { formatMonthDay, formatTime } from '@domain/time/timeText';
+import { followUser } from '@/map/homeCamera';
+import { getUserLocationState, requestUserFix, type FixResult } from '@/map/userLocation';
+import { isAccurateFix } from '@/services/location';
+import { createSpot } from '@/spots/spotActions';
+import type { AppStore } from '@/store/appStore';
+import { getRecord } from '@/store/records';
+import { getNavigationState, setDestination, type Destination } from './navigationState';
+
+// At this width, a destination in any direction is clear of the controls of a small phone.
+const VIEW_WIDTH_PER_RANGE = 3.5;
+const MIN_GO_TO_LON_SPAN = 0.008;
+
+// A second tap at the same position saves no second spot.
+const MIN_MARK_SPACING_NM = 10 / METERS_PER_NM;
+
+/** Resolves at once if the instruments have a current GPS fix. Otherwise it requests one. */
+export async function locateBoat(store: AppStore, timeoutMs?: number): Promise<FixResult> {
+  const { fix, isFixStale } = getUserLocationState(store);
+  if (fix && !isFixStale && isAccurateFix(fix)) return { status: 'located', fix };
+  return requestUserFix(store, timeoutMs);
+}
+
+function calculateGoToLonSpan(from: Position, to: Position): number {
+  const nmPerDegreeLon = NM_PER_DEGREE_LAT * Math.cos(from.lat * RADIANS_PER_DEGREE);
+  const lonSpan = (calculateDistanceNm(from, to) * VIEW_WIDTH_PER_RANGE) / nmPerDegreeLon;
+  return Math.max(MIN_GO_TO_LON_SPAN, lonSpan);
+}
+
+/** Also follows the boat, at a zoom that shows `destination`. */
+export function startGoTo(store: AppStore, destination: Destination): void {
+  const { position } = getUserLocationState(store);
+  setDestination(store, destination);
+  followUser(store, position ? calculateGoToLonSpan(position, destination) : undefined);
+}
+
+/** Resolves to the id of a spot with a name such as "Mark, Jan 9, 6:05 am". */
+function createTimedSpot(store: AppStore, title: string, { lat, lon }: Position): Promise<string> {
+  const timeMs = store.services.clock.getTimeMs();
+  const timeZone = store.services.clock.getTimeZone();
+  const day = formatMonthDay(getLocalDate(timeMs, timeZone));
+  return createSpot(store, { name: `${title}, ${day}, ${formatTime(timeMs, timeZone)}`, lat, lon });
+}
+
+/** Resolves to the id of the spot at `position`. */
+export async function saveMark(store: AppStore, position: Position): Promise<string> {
+  const state = getNavigationState(store);
+  const lastMark = state.lastMarkId && getRecord(store, 'spots', state.lastMarkId);
+  if (lastMark && calculateDistanceNm(lastMark, position) < MIN_MARK_SPACING_NM) return lastMark.id;
+  const spotId = await createTimedSpot(store, 'Mark', position);
+  state.lastMarkId = spotId;
+  return spotId;
+}
+
+/** Starts Go To without waiting for storage. The spot keeps the position after Go To ends. */
+export function markManOverboard(store: AppStore, { lat, lon }: Position): void {
+  const { clock, logger } = store.services;
+  const name = 'Man overboard';
+  startGoTo(store, { name, lat, lon, manOverboardAt: clock.getTimeMs() });
+  createTimedSpot(store, name, { lat, lon }).catch((error) =>
+    logger.logError('Save the man overboard spot', error),
+  );
+}
