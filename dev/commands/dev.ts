@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { context } from 'esbuild';
-import { HOUR_MS, MINUTE_MS } from '@domain/durations';
-import { NOTICE_POLL_MINUTES } from '@domain/notices/districtNotices';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
+import { NOTICE_POLL_MINUTES } from '@domain/notices/notice';
 import { signUpOnEmulator } from '../devices/emulatorDevice';
 import { getPorts, LOOPBACK_HOST } from '../emulatorSettings';
 import { startEmulators } from '../launcher/emulators';
@@ -57,6 +57,7 @@ runCommand(async () => {
   await functionsBundle.watch();
   repeatSchedule('ingestNotices', NOTICE_POLL_MINUTES * MINUTE_MS);
   repeatSchedule('sendServiceReminders', MINUTE_MS);
+  if (flags.live) repeatSchedule('ingestMarineZones', DAY_MS);
   if (flags.live) LIVE_GRID_FUNCTIONS.forEach((name) => repeatSchedule(name, HOUR_MS));
 
   console.log(`

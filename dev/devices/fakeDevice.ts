@@ -52,7 +52,6 @@ function createFakeServices(backend: Backend, clock: FakeClock) {
     auth: routeThroughNetwork(backend.auth, network, createAuthError),
     remoteRecords: routeThroughNetwork(backend.remoteRecords, network, createRemoteError),
     remoteConditions: routeThroughNetwork(backend.remoteConditions, network, createRemoteError),
-    remoteNotices: routeThroughNetwork(backend.remoteNotices, network, createRemoteError),
     mediaStore: routeThroughNetwork(mediaStore, network, createRemoteError),
     socialSignIn: createFakeSocialSignIn(randomUUID()),
     pushGateway: createFakePushGateway(`token-${randomUUID()}`),

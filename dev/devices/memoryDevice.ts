@@ -4,10 +4,8 @@ import { createMemoizedProviders } from '../fakes/memoizedProviders';
 import { createMemoryAuth } from '../fakes/memoryAuth';
 import { createMemoryConditions } from '../fakes/memoryConditions';
 import { createMemoryFiles } from '../fakes/memoryFiles';
-import { createMemoryNotices } from '../fakes/memoryNotices';
 import { createMemoryRecordServer } from '../fakes/memoryRecordServer';
 import type { FakeProviders } from '../functions/providers/createFakeProviders';
-import { createFakeNoticeProviders } from '../functions/providers/fakeNotices';
 import { createFakeDevice, signInDevice, signUpDevice, type FakeDevice } from './fakeDevice';
 
 type MemoryDeviceOptions = {
@@ -27,7 +25,6 @@ export function createMemoryDevice(options: MemoryDeviceOptions = {}): FakeDevic
     auth: createMemoryAuth(),
     remoteRecords: createMemoryRecordServer(clock.getTimeMs),
     remoteConditions: createMemoryConditions(providers, clock.getTimeMs),
-    remoteNotices: createMemoryNotices(createFakeNoticeProviders(clock.getTimeMs), clock.getTimeMs),
     mediaFiles,
     createMediaStore: createDirectoryMediaStore.bind(null, mediaFiles),
   };

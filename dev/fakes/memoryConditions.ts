@@ -13,7 +13,7 @@ import {
 } from '@domain/conditions/keys';
 import { getProvider } from '@functions/providers/provider';
 import type { RemoteConditions } from '@/services/remoteConditions';
-import type { FakeProviders } from '../functions/providers/createFakeProviders';
+import type { FakeProviders, ServedKey } from '../functions/providers/createFakeProviders';
 
 /**
  * Serves `providers` in this process, without Cloud Functions or Firestore. No schedule runs: a
@@ -23,17 +23,17 @@ export function createMemoryConditions(
   providers: FakeProviders,
   getTimeMs: () => number,
 ): RemoteConditions {
-  const entries = new Map<string, { key: ConditionsKey; document: CacheDocument }>();
+  const entries = new Map<string, { key: ServedKey; document: CacheDocument }>();
   const getDocument = (key: ConditionsKey) => entries.get(getCacheId(key))?.document ?? null;
 
-  async function fetchIfOutdated(key: ConditionsKey): Promise<void> {
+  async function fetchIfOutdated(key: ServedKey): Promise<void> {
     const document = getDocument(key);
     if (document && !isOutdated(key, document.fetchedAt, getTimeMs())) return;
     const result = await getProvider(providers, key)(key);
     entries.set(getCacheId(key), { key, document: createCacheDocument(key, result, getTimeMs()) });
   }
 
-  async function refreshKey(key: ConditionsKey): Promise<RefreshResult> {
+  async function refreshKey(key: ServedKey): Promise<RefreshResult> {
     const [outcome] = await Promise.allSettled([fetchIfOutdated(key)]);
     const document = getDocument(key);
     return {

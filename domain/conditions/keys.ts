@@ -128,8 +128,8 @@ const KEY_DESCRIPTORS = {
     listIdParts: (key) => [key.south, key.west],
   },
   marineZone: {
-    supply: 'onDemand',
-    refreshIntervalMs: 7 * DAY_MS,
+    supply: 'retired',
+    refreshIntervalMs: Infinity,
     listIdParts: (key) => [key.latTenths, key.lonTenths],
   },
   zonePolygons: {
@@ -163,13 +163,13 @@ const KEY_DESCRIPTORS = {
   },
 } satisfies { [Type in ConditionsType]: KeyDescriptor<ConditionsKeyOf<Type>> };
 
-export type OnDemandType = {
-  [Type in ConditionsType]: (typeof KEY_DESCRIPTORS)[Type]['supply'] extends 'onDemand'
-    ? Type
-    : never;
+type TypeWithSupply<Supply> = {
+  [Type in ConditionsType]: (typeof KEY_DESCRIPTORS)[Type]['supply'] extends Supply ? Type : never;
 }[ConditionsType];
+
+export type OnDemandType = TypeWithSupply<'onDemand'>;
 export type OnDemandKey = ConditionsKeyOf<OnDemandType>;
-export type ScheduledKey = Exclude<ConditionsKey, OnDemandKey>;
+export type ScheduledKey = ConditionsKeyOf<TypeWithSupply<'scheduled'>>;
 
 function getDescriptor(key: ConditionsKey): KeyDescriptor<ConditionsKey> {
   return KEY_DESCRIPTORS[key.type];

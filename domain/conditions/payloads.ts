@@ -29,6 +29,7 @@ export type BuoyReading = Position & {
 export type MarineZone = { zoneId: string; name?: string };
 
 export type MarineForecast = {
+  /** Only in files of release 1.0, whose offshore zones have no other name. */
   zoneName?: string;
   headlines: string[];
   periods: { name: string; text: string }[];

@@ -3,6 +3,9 @@ import type { DistrictId } from './districts';
 
 export const NOTICE_POLL_MINUTES = 15;
 
+/** The provider's name, as shown to the user. */
+export const NOTICE_SOURCE_NAME = 'US Coast Guard';
+
 /** Broadcast Notices to Mariners and Local Notices to Mariners. */
 export const NOTICE_SOURCES = ['broadcast', 'local'] as const;
 

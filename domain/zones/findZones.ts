@@ -46,26 +46,34 @@ type Polyline = { vertices: Vertex[]; bounds: Bounds };
 const NO_ZONE: ZoneMatch = { zone: null, isNearby: false, neighbors: [] };
 
 /** Splits the rings into short polylines, most of which a lookup skips by their bounds. */
-const listPolylines = memoizeByIdentity(({ rings }: ZonePolygon): Polyline[] =>
-  rings.map(decodeRing).flatMap((ring) => {
+const indexPolygon = memoizeByIdentity(({ rings }: ZonePolygon) => {
+  const polylines = rings.map(decodeRing).flatMap((ring) => {
     const closedRing = [...ring, ring[0]!];
     return Array.from({ length: Math.ceil(ring.length / SEGMENTS_PER_POLYLINE) }, (_, index) => {
       const startIndex = index * SEGMENTS_PER_POLYLINE;
       const vertices = closedRing.slice(startIndex, startIndex + SEGMENTS_PER_POLYLINE + 1);
       return { vertices, bounds: calculateVertexBounds(vertices) };
     });
-  }),
-);
+  });
+  return {
+    polylines,
+    bounds: calculateVertexBounds(polylines.flatMap(({ vertices }) => vertices)),
+  };
+});
 
 /** Returns 0 inside `polygon`. A result above `maxDistanceNm` can exceed the true distance. */
 function measureDistanceNm(polygon: ZonePolygon, { lat, lon }: Position, maxDistanceNm: number) {
   const marginDeg = maxDistanceNm / NM_PER_DEGREE_LAT;
   const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
+  const isNearEastwardRay = ({ south, north, east }: Bounds) =>
+    lat >= south - marginDeg && lat <= north + marginDeg && (lon - east) * lonScale <= marginDeg;
+
+  const { polylines, bounds } = indexPolygon(polygon);
+  if (!isNearEastwardRay(bounds) || (bounds.west - lon) * lonScale > marginDeg) return Infinity;
+
   let crossingCount = 0;
-  let distanceDeg = Infinity;
-  for (const { vertices, bounds } of listPolylines(polygon)) {
-    if (lat < bounds.south - marginDeg || lat > bounds.north + marginDeg) continue;
-    if ((lon - bounds.east) * lonScale > marginDeg) continue;
+  let squaredDistance = Infinity;
+  for (const { vertices } of polylines.filter((polyline) => isNearEastwardRay(polyline.bounds))) {
     for (let index = 1; index < vertices.length; index++) {
       // The segment, on a plane whose origin is the position and whose unit is 1° of latitude.
       const x1 = (vertices[index - 1]![0] - lon) * lonScale;
@@ -77,10 +85,12 @@ function measureDistanceNm(polygon: ZonePolygon, { lat, lon }: Position, maxDist
       const crossesEastwardRay = y1 > 0 !== y2 > 0 && x1 - (y1 * dx) / dy > 0;
       if (crossesEastwardRay) crossingCount += 1;
       const fraction = clampNumber(-(x1 * dx + y1 * dy) / (dx * dx + dy * dy || 1), 0, 1);
-      distanceDeg = Math.min(distanceDeg, Math.hypot(x1 + fraction * dx, y1 + fraction * dy));
+      const nearestX = x1 + fraction * dx;
+      const nearestY = y1 + fraction * dy;
+      squaredDistance = Math.min(squaredDistance, nearestX * nearestX + nearestY * nearestY);
     }
   }
-  return crossingCount % 2 === 1 ? 0 : distanceDeg * NM_PER_DEGREE_LAT;
+  return crossingCount % 2 === 1 ? 0 : Math.sqrt(squaredDistance) * NM_PER_DEGREE_LAT;
 }
 
 function getZone({ zoneId, name }: ZonePolygon): MarineZone {
@@ -178,10 +188,13 @@ export function listZonesInBounds(bounds: Bounds, getCell: GetZoneCell): MarineZ
   const cells = listZoneCellKeys(bounds).map((key) => getCell(key));
   if (!perimeterZones || !cells.every((cell) => cell !== undefined)) return undefined;
 
-  const hasVertexInBounds = ({ vertices }: Polyline) =>
-    vertices.some(([lon, lat]) => isInBounds({ lat, lon: normalizeLon(lon) }, bounds));
+  // A ring that does not cross the perimeter is wholly inside or outside, so one vertex decides.
+  const startsInBounds = ({ vertices }: Polyline) => {
+    const [lon, lat] = vertices[0]!;
+    return isInBounds({ lat, lon: normalizeLon(lon) }, bounds);
+  };
   const innerPolygons = cells
     .flat()
-    .filter((polygon) => listPolylines(polygon).some(hasVertexInBounds));
+    .filter((polygon) => indexPolygon(polygon).polylines.some(startsInBounds));
   return removeDuplicateZones([...innerPolygons.map(getZone), ...perimeterZones]);
 }

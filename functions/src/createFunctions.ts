@@ -8,16 +8,18 @@ import type { NoticeProviders } from './providers/noticeProvider';
 import type { ConditionsProviders } from './providers/provider';
 import { createReminderFunctions } from './reminders/createReminderFunctions';
 import type { PushGateway } from './reminders/pushGateway';
+import { createZoneFunctions, type ZoneDependencies } from './zones/createZoneFunctions';
 
-export type Dependencies = GridDependencies & {
-  firestore: Firestore;
-  auth: Auth;
-  getTimeMs(): number;
-  providers: ConditionsProviders;
-  noticeProviders: NoticeProviders;
-  /** Null in a deployment with no push webhook. */
-  pushGateway: PushGateway | null;
-};
+export type Dependencies = GridDependencies &
+  ZoneDependencies & {
+    firestore: Firestore;
+    auth: Auth;
+    getTimeMs(): number;
+    providers: ConditionsProviders;
+    noticeProviders: NoticeProviders;
+    /** Null in a deployment with no push webhook. */
+    pushGateway: PushGateway | null;
+  };
 
 export function createFunctions(dependencies: Dependencies) {
   return {
@@ -26,5 +28,6 @@ export function createFunctions(dependencies: Dependencies) {
     ...createGridFunctions(dependencies),
     ...createNoticeFunctions(dependencies),
     ...createReminderFunctions(dependencies),
+    ...createZoneFunctions(dependencies),
   };
 }

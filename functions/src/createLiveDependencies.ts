@@ -6,6 +6,7 @@ import { createGridSources, readGridSourceOptions } from './providers/createGrid
 import { createLiveProviders } from './providers/createLiveProviders';
 import { createHostLimiter } from './providers/hostLimiter';
 import { createHttpClient } from './providers/httpClient';
+import { fetchZoneOutlines } from './providers/nws/zoneFiles';
 import { createUscgProviders } from './providers/uscg/createUscgProviders';
 
 /** `contact` is the operator's email address or URL, which providers ask for in the User-Agent. */
@@ -21,6 +22,7 @@ export function createLiveDependencies(contact: string): Omit<Dependencies, 'pus
     getTimeMs,
     gridSources: createGridSources(httpClient, readGridSourceOptions(process.env), getTimeMs),
     providers: createLiveProviders(httpClient, getTimeMs),
-    noticeProviders: createUscgProviders(httpClient),
+    noticeProviders: createUscgProviders(httpClient, process.env.USCG_FEED_IDS),
+    fetchZones: () => fetchZoneOutlines(httpClient, getTimeMs()),
   };
 }

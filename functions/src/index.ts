@@ -16,6 +16,10 @@ defineString('PUSH_WEBHOOK_URL', {
   description: 'URL that receives each push as JSON. Leave it empty to disable pushes',
   default: '',
 });
+defineString('USCG_FEED_IDS', {
+  description: 'Further Coast Guard broadcast feeds, as sector=id pairs separated by commas',
+  default: '',
+});
 defineBoolean('HAS_COASTWATCH_PERMISSION', {
   description: 'Whether NOAA CoastWatch permits your scheduled requests to its ERDDAP servers',
   default: false,

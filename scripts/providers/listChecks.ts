@@ -3,6 +3,7 @@ import type { GridSourceOptions } from '@functions/providers/createGridSources';
 import type { HttpClient } from '@functions/providers/httpClient';
 import { listGridChecks } from './gridChecks';
 import { listNoticeChecks } from './noticeChecks';
+import { listNwsChecks } from './nwsChecks';
 import type { ProviderCheck } from './providerCheck';
 import { listStationChecks } from './stationChecks';
 import { listWreckChecks } from './wreckChecks';
@@ -18,6 +19,7 @@ export function listChecks(
   const httpClient = createClient();
   return [
     ...listStationChecks(httpClient, nowMs),
+    ...listNwsChecks(httpClient, nowMs),
     ...listGridChecks(httpClient, nowMs, gridOptions),
     ...listNoticeChecks(httpClient),
     ...listWreckChecks(createClient({ timeoutMs: WRECK_TIMEOUT_MS })),

@@ -52,10 +52,6 @@ service cloud.firestore {
       allow get: if isSignedIn();
     }
 
-    match /noticeFeeds/{id} {
-      allow read: if isSignedIn();
-    }
-
     // A client writes this document and reads it back to learn the server's time.
     match /users/{uid}/sync/clock {
       allow get: if isOwner(uid);

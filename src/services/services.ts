@@ -8,7 +8,6 @@ import type { MediaStore } from './media';
 import type { LocalNotifications, PushGateway } from './notifications';
 import type { PhotoPicker } from './photoPicker';
 import type { RemoteConditions } from './remoteConditions';
-import type { RemoteNotices } from './remoteNotices';
 import type { RemoteRecords } from './remoteRecords';
 import type { KeyValueStorage } from './storage';
 import type { AppLifecycle, Clipboard, Clock, IdGenerator, Links, Logger, Network } from './system';
@@ -44,7 +43,6 @@ export type BackendServices = {
   auth: AuthService;
   remoteRecords: RemoteRecords;
   remoteConditions: RemoteConditions;
-  remoteNotices: RemoteNotices;
 };
 
 /** Everything that an entry point passes to `startApp`. */

@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { DAY_MS } from '@domain/durations';
-import { encodeDistrictNotices } from '@domain/notices/districtNotices';
-import { refreshNotices } from '@/notices/noticeCache';
+import { refreshConditions } from '@/conditions/cache/refreshConditions';
 import { updateProfile } from '@/store/profile';
+import { createFixedProvider } from '@tests/support/fixedProviders';
 import { buildDistrictNotices, buildStoredFeed } from '@tests/support/notices';
 import { fillField, pressButton, renderApp } from '@tests/support/renderApp';
 
@@ -14,6 +14,9 @@ async function openNotices(url = '/notices') {
   await renderApp(device, url);
   await screen.findByRole('button', { name: 'Refresh notices', disabled: false });
 }
+
+const cacheHomeDistrict = () =>
+  refreshConditions(device.store, [{ type: 'notices', districtId: 7 }]);
 
 const expectNoticeCount = (count) =>
   waitFor(() => expect(screen.queryAllByText(/\(sample\)$/)).toHaveLength(count));
@@ -42,7 +45,7 @@ test('tapping a notice with no page shows its stored text', async () => {
 test.each(['offline', 'hanging'])(
   'while the network is %s, a broadcast shows its stored text',
   async (networkState) => {
-    await refreshNotices(device.store, 7);
+    await cacheHomeDistrict();
     await restartDevice(device);
     device.services.network.setState(networkState);
     await renderApp(device, '/notices');
@@ -58,7 +61,7 @@ test('a kind and a search narrow the list', async () => {
   await openNotices();
 
   await pressButton('Hazards');
-  await expectNoticeCount(2);
+  await expectNoticeCount(3);
   await fillField('Search notices', 'daybeacons');
   await expectNoticeCount(1);
 });
@@ -73,7 +76,7 @@ test('another district can be chosen', async () => {
 });
 
 test('cached notices that have since expired are left out', async () => {
-  await refreshNotices(device.store, 7);
+  await cacheHomeDistrict();
   device.services.network.setState('offline');
   device.services.clock.advanceTime(8 * DAY_MS);
 
@@ -83,18 +86,40 @@ test('cached notices that have since expired are left out', async () => {
   expect(screen.getByText('Offline – notices unavailable')).toBeOnTheScreen();
 });
 
-test('a district with no broadcast feed says so', async () => {
+test('the sectors with no feed are named', async () => {
+  await openNotices();
+
+  expect(
+    screen.getByText('Broadcasts from Sectors St. Petersburg and San Juan aren’t listed.'),
+  ).toBeOnTheScreen();
+});
+
+test('the official search opens for the district that is shown', async () => {
   await openNotices('/notices?districtId=17');
 
-  expect(screen.getByText(/^No feed of safety broadcasts is known/)).toBeOnTheScreen();
+  await pressButton('Search Official Broadcasts');
+
+  expect(device.services.links.openedUrls).toEqual([
+    'https://www.navcen.uscg.gov/broadcast-notice-to-mariners-search?district=17',
+  ]);
+});
+
+test('Near My Home Region hides a distant notice and gives the distance of a near one', async () => {
+  await openNotices();
+  await screen.findByText(/Safety zone/);
+
+  await pressButton('Near My Home Region');
+
+  expect(await screen.findByText(/^Local notice · \d+ h ago · [\d.]+ nm$/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Safety zone/)).not.toBeOnTheScreen();
 });
 
 test('failed feeds do not read as no notices', async () => {
   const feeds = ['broadcast', 'local'].map((source) =>
     buildStoredFeed({ source, fetchedAt: null, hasFailed: true }),
   );
-  const payload = encodeDistrictNotices(buildDistrictNotices(feeds));
-  jest.spyOn(device.services.remoteNotices, 'readPayload').mockResolvedValue(payload);
+  const notices = createFixedProvider(buildDistrictNotices(feeds));
+  device = await signUpInMemory({ providers: { notices } });
 
   await openNotices();
 
@@ -109,7 +134,7 @@ test('a district that is unavailable offline loads on reconnecting', async () =>
 
   device.services.network.setState('online');
 
-  await expectNoticeCount(8);
+  await expectNoticeCount(9);
 });
 
 test('a home region outside every district says that it has no feed', async () => {

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@domain/durations';
-import { describeGaps, formatUpdateStatus } from '@/notices/feedStatusText';
+import { formatGaps, formatMissingIssuers, formatUpdateStatus } from '@/notices/feedStatusText';
 import { buildDistrictNotices, buildStoredFeed } from '@tests/support/notices';
 
 const NOW_MS = 10 * HOUR_MS;
@@ -10,20 +10,19 @@ const FAILED_FEED = buildStoredFeed({ fetchedAt: NOW_MS - 5 * HOUR_MS, hasFailed
 test('the age is that of the last successful fetch', () => {
   const content = buildDistrictNotices([FAILED_FEED]);
 
-  expect(formatUpdateStatus({ status: 'ready', content }, NOW_MS)).toBe('Updated 5 h ago');
+  expect(formatUpdateStatus('ready', content, NOW_MS)).toBe('Updated 5 h ago');
 });
 
 test('a failed refresh is stated beside the age', () => {
   const content = buildDistrictNotices([LOCAL_FEED]);
 
-  expect(formatUpdateStatus({ status: 'failed', content }, NOW_MS + HOUR_MS)).toBe(
+  expect(formatUpdateStatus('failed', content, NOW_MS + HOUR_MS)).toBe(
     'Couldn’t refresh · Updated 1 h ago',
   );
 });
 
 test.each([
   ['', [BROADCAST_FEED]],
-  ['No feed of safety broadcasts is known for this district.', []],
   ['Couldn’t get safety broadcasts from the Coast Guard.', [{ ...FAILED_FEED, fetchedAt: null }]],
   ['Couldn’t get safety broadcasts from the Coast Guard (last received 5 h ago).', [FAILED_FEED]],
   [
@@ -31,7 +30,7 @@ test.each([
     [BROADCAST_FEED, FAILED_FEED],
   ],
 ])('the state of the broadcast feeds is described as %j', (expectedText, broadcastFeeds) => {
-  expect(describeGaps(buildDistrictNotices([LOCAL_FEED, ...broadcastFeeds]), NOW_MS)).toBe(
+  expect(formatGaps(buildDistrictNotices([LOCAL_FEED, ...broadcastFeeds]), NOW_MS)).toBe(
     expectedText,
   );
 });
@@ -39,13 +38,28 @@ test.each([
 test('omitted notices are counted', () => {
   const content = { ...buildDistrictNotices([LOCAL_FEED, BROADCAST_FEED]), omittedCount: 3 };
 
-  expect(describeGaps(content, NOW_MS)).toBe('3 older notices didn’t fit in this list.');
+  expect(formatGaps(content, NOW_MS)).toBe('3 older notices didn’t fit in this list.');
 });
 
 test('a feed that has not been fetched for over a day is a gap', () => {
   const oldFeed = { ...BROADCAST_FEED, fetchedAt: NOW_MS - 25 * HOUR_MS };
 
-  expect(describeGaps(buildDistrictNotices([LOCAL_FEED, oldFeed]), NOW_MS)).toBe(
+  expect(formatGaps(buildDistrictNotices([LOCAL_FEED, oldFeed]), NOW_MS)).toBe(
     'Couldn’t get safety broadcasts from the Coast Guard (last received 25 h ago).',
   );
+});
+
+test.each([
+  [[], ''],
+  [['Miami'], 'Broadcasts from Sector Miami aren’t listed.'],
+  [
+    ['Miami', 'St. Petersburg', 'San Juan'],
+    'Broadcasts from Sectors Miami, St. Petersburg and San Juan aren’t listed.',
+  ],
+  [
+    ['Southeast District', 'Miami'],
+    'Broadcasts from the district office and from Sector Miami aren’t listed.',
+  ],
+])('the missing issuers %j read as %j', (missingIssuers, expectedText) => {
+  expect(formatMissingIssuers({ missingIssuers }, 7)).toBe(expectedText);
 });

@@ -36,3 +36,20 @@ test('only filters that match a notice are offered', () => {
 test('the selected filter is offered after its last notice has expired', () => {
   expect(listFilters(NOTICES, 'bridge')).toContain('bridge');
 });
+
+test('an aid that has become a hazard is listed under Hazards', () => {
+  const aids = [buildNotice({ kind: 'aid', isHazard: true }), buildNotice({ kind: 'aid' })];
+
+  expect(filterNotices(aids, 'hazard', '')).toEqual([aids[0]]);
+});
+
+test.each([
+  ['54 nm away', { position: { lat: 28.5, lon: -82.8 } }, true],
+  ['66 nm away', { position: { lat: 28.7, lon: -82.8 } }, false],
+  ['whose area reaches within 60 nm', { position: { lat: 28.7, lon: -82.8 }, radiusNm: 10 }, true],
+  ['with no position', {}, true],
+])('near an origin, a notice %s is kept: %j, %j', (_description, fields, isKept) => {
+  const matches = filterNotices([buildNotice(fields)], 'all', '', { lat: 27.6, lon: -82.8 });
+
+  expect(matches.length > 0).toBe(isKept);
+});

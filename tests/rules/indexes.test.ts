@@ -13,7 +13,6 @@ test.each([
   ['tracks', 'encodedPoints'],
   ['photoFiles', 'jpeg'],
   ['conditionsCache', 'payload'],
-  ['noticeFeeds', 'payload'],
 ])('%s.%s is exempt from indexing', (collectionGroup, fieldPath) => {
   expect(fieldOverrides).toContainEqual({ collectionGroup, fieldPath, indexes: [] });
 });

@@ -1,7 +1,15 @@
 import { listActiveNotices } from '@domain/notices/notice';
+import { buildDistrictNotices } from '@functions/notices/buildDistrictNotices';
+import { fetchFeeds } from '@functions/notices/fetchFeeds';
+import { createUscgProviders } from '@functions/providers/uscg/createUscgProviders';
 import { parseBroadcastFeed } from '@functions/providers/uscg/parseBroadcastFeed';
-import { parseLocalNotices } from '@functions/providers/uscg/parseLocalNotices';
+import { parseTextNotices } from '@functions/providers/uscg/parseLocalNotices';
+import { setUpLoopbackServer } from '@tests/support/loopbackServer';
+import { filterNotices } from '@/notices/noticeFilters';
 import { readSampleJson, readSampleText } from './readSample';
+import { serveUscgSamples } from './serveMarineSamples';
+
+const server = setUpLoopbackServer();
 
 const parseDelawareBay = () =>
   parseBroadcastFeed(readSampleText('uscg/bnm-sector-delaware-bay.rss'), 5);
@@ -51,7 +59,7 @@ test('every recorded broadcast subject has a kind', () => {
 });
 
 test('local hazards keep their district, end date and position, where they have them', () => {
-  const notices = parseLocalNotices(readSampleJson('uscg/lnm-hazNav.geojson'), 'hazard');
+  const notices = parseTextNotices(readSampleJson('uscg/lnm-hazNav.geojson').features, 'hazard');
 
   expect(notices).toMatchObject([
     {
@@ -63,15 +71,62 @@ test('local hazards keep their district, end date and position, where they have 
     },
     { id: 'local-61' },
     { id: 'local-85' },
-    { districtId: 1, title: 'Obstructions', expiresAt: undefined, position: undefined },
+    { districtId: 1, title: 'Obstructions', expiresAt: undefined },
   ]);
 });
 
 test('local events belong to the district that issued them', () => {
-  const notices = parseLocalNotices(readSampleJson('uscg/lnm-marEvent.geojson'), 'event');
+  const notices = parseTextNotices(readSampleJson('uscg/lnm-marEvent.geojson').features, 'event');
 
   expect(notices).toMatchObject([
     { districtId: 14, title: 'Ala Wai Boat Harbor: Fireworks' },
     { districtId: 8, title: 'Choctawhatchee Bay: Fireworks' },
   ]);
+});
+
+test('every broadcast that states a position has it', () => {
+  const notices = [...parseDelawareBay().notices, ...parseNewYork().notices];
+
+  expect(notices.flatMap(({ position }) => position?.lat.toFixed(3) ?? []).sort()).toEqual([
+    '38.922',
+    '39.823',
+    '40.090',
+    '40.660',
+    '40.818',
+    '40.868',
+  ]);
+});
+
+describe('recorded aids to navigation', () => {
+  async function fetchAidNotices(districtId) {
+    const nowMs = Date.parse('2026-11-16T12:00Z');
+    serveUscgSamples(server);
+    const results = await fetchFeeds(createUscgProviders(server.httpClient));
+    const { feeds } = buildDistrictNotices({ districtId, results, storedFeeds: [], nowMs });
+    return listActiveNotices(feeds, nowMs).filter(
+      ({ source, kind }) => source === 'local' && kind === 'aid',
+    );
+  }
+
+  test('all 32 are listed, and none keeps a code', async () => {
+    const notices = (await Promise.all([1, 5, 7, 8].map(fetchAidNotices))).flat();
+
+    expect(notices).toHaveLength(32);
+    expect(notices.filter(({ text }) => /[A-Z]{2}/.test(text))).toEqual([]);
+  });
+
+  test('a destroyed light is among the hazards near Miami', async () => {
+    const notices = filterNotices(await fetchAidNotices(7), 'hazard', '', {
+      lat: 25.76,
+      lon: -80.13,
+    });
+
+    expect(notices).toMatchObject([
+      {
+        title: 'Fishermans Channel Light 3',
+        text: expect.stringMatching(/^Structure destroyed\. Hazard to navigation\./),
+        position: { lat: 25.76443, lon: -80.14563 },
+      },
+    ]);
+  });
 });

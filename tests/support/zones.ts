@@ -62,8 +62,10 @@ function encodeTable(columnNames, rows) {
 /** Encodes a zipped shapefile, without the bounding boxes and the index that no reader needs. */
 export function encodeZoneArchive(outlines, nameColumn) {
   const rows = outlines.map(({ zoneId, name = '' }) => [zoneId, name]);
+  const header = Buffer.alloc(100);
+  header.writeInt32LE(POLYGON_SHAPE_TYPE, 32);
   const files = {
-    'zones.shp': Buffer.concat([Buffer.alloc(100), ...outlines.map(encodeShape)]),
+    'zones.shp': Buffer.concat([header, ...outlines.map(encodeShape)]),
     'zones.dbf': encodeTable(['ID', nameColumn], rows),
   };
   return zipSync(files, { level: 0 });
@@ -77,4 +79,22 @@ export function serveZoneFiles(server, { coastal, offshore }) {
   server.setResponse('/gis/MarineZones', { body: links.join('\n') });
   server.setResponse('/mz16ap26.zip', { body: encodeZoneArchive(coastal, 'NAME') });
   server.setResponse('/oz16ap26.zip', { body: encodeZoneArchive(offshore, 'Name') });
+}
+
+/** Returns files of a plausible size: the given zones, and hundreds more in the open Pacific. */
+export function buildZoneFiles(coastal, offshore) {
+  const buildFillers = (prefix, south) =>
+    Array.from({ length: 300 }, (_, index) => {
+      const west = -170 + index / 10;
+      return buildOutline(prefix + (100 + index), {
+        south,
+        west,
+        north: south + 1,
+        east: west + 0.1,
+      });
+    });
+  return {
+    coastal: [...coastal, ...buildFillers('PHZ', 1)],
+    offshore: [...offshore, ...buildFillers('PMZ', 2)],
+  };
 }

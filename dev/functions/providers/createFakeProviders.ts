@@ -1,6 +1,10 @@
-import type { ConditionsKeyOf, ConditionsType } from '@domain/conditions/keys';
+import type {
+  ConditionsKeyOf,
+  ConditionsType,
+  OnDemandKey,
+  ScheduledKey,
+} from '@domain/conditions/keys';
 import type { ConditionsPayloads } from '@domain/conditions/payloads';
-import { findZones } from '@domain/zones/findZones';
 import { calculateCurrentEvents } from '@domain/tides/currentEvents';
 import { calculateTideExtremes } from '@domain/tides/tideExtremes';
 import { getKeyPeriod } from '@functions/providers/keyPeriod';
@@ -13,8 +17,10 @@ import { predictTideCurve, simulateWaterLevel } from './fakeTides';
 import { getSampleZoneCell } from './fakeZones';
 import { createSyntheticTileProvider } from './grids/createSyntheticTileProvider';
 
+export type ServedKey = OnDemandKey | ScheduledKey;
+
 /** Includes the scheduled types, whose samples are computed on first use instead of in advance. */
-export type FakeProviders = { [Type in ConditionsType]: Provider<Type> };
+export type FakeProviders = { [Type in ServedKey['type']]: Provider<Type> };
 
 function createFakeProvider<Type extends ConditionsType>(
   getIssuedAt: () => number,
@@ -45,11 +51,6 @@ export function createFakeProviders(getTimeMs: () => number): FakeProviders {
     ),
     buoys: createFakeProvider(getBuoyTimeMs, (key, timeMs) =>
       simulateBuoyReadings(getBuoyBounds(key), timeMs),
-    ),
-    marineZone: createFakeProvider(
-      getTimeMs,
-      (key) =>
-        findZones({ lat: key.latTenths / 10, lon: key.lonTenths / 10 }, getSampleZoneCell)!.zone,
     ),
     zonePolygons: createFakeProvider(() => 0, getSampleZoneCell),
     marineForecast: createFakeProvider(getTextIssueTimeMs, (key, issuedAt) =>

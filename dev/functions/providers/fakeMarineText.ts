@@ -77,7 +77,6 @@ export function simulateForecast(zoneId: string, issuedAt: number): MarineForeca
   const zone = getZoneDetails(zoneId);
   const center = getZoneCenter(zoneId);
   return {
-    zoneName: zone.name,
     headlines: simulateAdvisories(zoneId, issuedAt).map(({ event }) => event.toUpperCase()),
     periods: listPeriods(issuedAt, zone.timeZone).map(({ name, middleMs }) => ({
       name,

@@ -1,13 +1,14 @@
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { DISTRICT_IDS, type DistrictId } from '@domain/notices/districts';
-import { NOTICE_POLL_MINUTES } from '@domain/notices/notice';
+import { NOTICE_POLL_MINUTES, NOTICE_SOURCE_NAME } from '@domain/notices/notice';
 import {
   readResult,
   storeScheduledResults,
   type ScheduledResult,
   type StoreDependencies,
 } from '../conditions/cacheStore';
+import { HttpError } from '../providers/httpClient';
 import type { NoticeProviders } from '../providers/noticeProvider';
 import { buildDistrictNotices } from './buildDistrictNotices';
 import { fetchFeeds, type FeedResult } from './fetchFeeds';
@@ -23,13 +24,20 @@ async function createDistrictResult(
   const storedFeeds = (await readResult(firestore, key))?.payload.feeds ?? [];
   const nowMs = getTimeMs();
   const payload = buildDistrictNotices({ districtId, results, storedFeeds, nowMs });
-  return { key, source: 'US Coast Guard', issuedAt: nowMs, payload };
+  return { key, source: NOTICE_SOURCE_NAME, issuedAt: nowMs, payload };
+}
+
+/** A refusal lasts until the operator acts, so it is an error. Other failures usually pass. */
+function logFailure(feedId: string, error: unknown): void {
+  const isRefusal = error instanceof HttpError && error.status === 403;
+  const writeLog = isRefusal ? logger.error : logger.warn;
+  writeLog(`Fetching ${feedId} failed`, error);
 }
 
 async function ingestNotices(dependencies: NoticeDependencies): Promise<void> {
   const results = await fetchFeeds(dependencies.noticeProviders);
   for (const result of results) {
-    if (result.status === 'failed') logger.warn(`Fetching ${result.feed.id} failed`, result.error);
+    if (result.status === 'failed') logFailure(result.feed.id, result.error);
   }
   const districtResults = await Promise.all(
     DISTRICT_IDS.map((districtId) => createDistrictResult(dependencies, districtId, results)),

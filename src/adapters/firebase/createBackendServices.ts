@@ -2,7 +2,6 @@ import type { BackendServices } from '@/services/services';
 import { createAuthService } from './authService';
 import type { FirebaseClient } from './firebaseClient';
 import { createRemoteConditions } from './remoteConditions';
-import { createRemoteNotices } from './remoteNotices';
 import { createRemoteRecords } from './remoteRecords';
 
 export function createBackendServices(client: FirebaseClient): BackendServices {
@@ -10,6 +9,5 @@ export function createBackendServices(client: FirebaseClient): BackendServices {
     auth: createAuthService(client),
     remoteRecords: createRemoteRecords(client),
     remoteConditions: createRemoteConditions(client),
-    remoteNotices: createRemoteNotices(client),
   };
 }

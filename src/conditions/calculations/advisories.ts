@@ -1,21 +1,46 @@
-import type { Advisory, MarineForecast } from '@domain/conditions/payloads';
-import { DAY_MS, HOUR_MS } from '@domain/durations';
+import type { Advisory, MarineForecast, MarineZone } from '@domain/conditions/payloads';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import type { TimeRange } from '@domain/time/timeRange';
 import type { ConditionsEntry } from '../cache/conditionsState';
-
-type AdvisoryReport = {
-  /** Those in effect or still to begin: warnings first, then by onset. */
-  advisories: Advisory[];
-  /** False if the list is missing or old. An empty `advisories` then means unknown, not none. */
-  isCurrent: boolean;
-};
+import { parseHeadlineEndMs } from './forecastPeriods';
+import type { LocationTime } from './locationTime';
 
 const MAX_LIST_AGE_MS = HOUR_MS;
-const MAX_HEADLINE_AGE_MS = DAY_MS;
+const MAX_FORECAST_AGE_MS = DAY_MS;
+
+/** A forecast can announce an advisory this long before the list has it. */
+const LIST_DELAY_MS = 30 * MINUTE_MS;
+
+const WITHDRAWAL_PATTERN = /(HAS EXPIRED|CANCELL?ED)$/i;
+
+type Time = Pick<LocationTime, 'nowMs' | 'timeZone'>;
+
+/** `endMs` is absent if `text` states no end. */
+export type Headline = { text: string; issuedAt: number; endMs?: number };
+
+/** The hazards of one zone that are in effect or still to begin. */
+export type AdvisoryReport = {
+  /** Warnings first, then by onset. */
+  advisories: Advisory[];
+  /** Offshore warnings and cautions can appear only as headlines of the forecast text. */
+  headlines: Headline[];
+  /** False if the list of advisories is missing or old. */
+  isCurrent: boolean;
+  /** False if the list or the forecast is missing or old. No hazards then means unknown. */
+  isComplete: boolean;
+};
+
+export function formatZoneName({ zoneId, name }: MarineZone): string {
+  return name ?? `Zone ${zoneId}`;
+}
 
 /** A missing onset or end leaves that side of the range unbounded. */
 export function getAdvisoryRange({ onsetMs, endMs }: Advisory): TimeRange {
   return { startMs: onsetMs ?? 0, endMs: endMs ?? Infinity };
+}
+
+export function isAnnouncedBy({ event }: Advisory, { text }: Headline): boolean {
+  return text.toUpperCase().includes(event.toUpperCase());
 }
 
 function compareByUrgency(first: Advisory, second: Advisory): number {
@@ -24,25 +49,46 @@ function compareByUrgency(first: Advisory, second: Advisory): number {
   return getRank(first) - getRank(second) || onsetDifferenceMs;
 }
 
-export function createAdvisoryReport(
-  entry: ConditionsEntry<Advisory[]> | undefined,
+/** Only a list that is newer than `headline` can show that it has ended. */
+function isEndedByList(
+  headline: Headline,
+  { fetchedAt, payload }: ConditionsEntry<Advisory[]>,
   nowMs: number,
+): boolean {
+  const delayMs = fetchedAt - headline.issuedAt;
+  const advisories = payload.filter((advisory) => isAnnouncedBy(advisory, headline));
+  if (advisories.length > 0) {
+    const haveEnded = advisories.every((advisory) => getAdvisoryRange(advisory).endMs <= nowMs);
+    return haveEnded && delayMs >= 0;
+  }
+  // The list can lack an offshore warning, so absence from it ends only an advisory.
+  return delayMs >= LIST_DELAY_MS && /ADVISORY (IN EFFECT|EXPIRES)/i.test(headline.text);
+}
+
+function listHeadlines(
+  { issuedAt, payload }: ConditionsEntry<MarineForecast>,
+  { nowMs, timeZone }: Time,
+): Headline[] {
+  return payload.headlines
+    .filter((text) => !WITHDRAWAL_PATTERN.test(text))
+    .map((text) => ({ text, issuedAt, endMs: parseHeadlineEndMs(text, issuedAt, timeZone) }))
+    .filter(({ endMs = issuedAt + MAX_FORECAST_AGE_MS }) => endMs > nowMs);
+}
+
+export function createAdvisoryReport(
+  listEntry: ConditionsEntry<Advisory[]> | undefined,
+  forecastEntry: ConditionsEntry<MarineForecast> | undefined,
+  time: Time,
 ): AdvisoryReport {
-  if (!entry) return { advisories: [], isCurrent: false };
-  const advisories = entry.payload
+  const { nowMs } = time;
+  const advisories = (listEntry?.payload ?? [])
     .filter((advisory) => getAdvisoryRange(advisory).endMs > nowMs)
     .sort(compareByUrgency);
-  return { advisories, isCurrent: nowMs - entry.fetchedAt < MAX_LIST_AGE_MS };
-}
-
-export function hasRecentForecast(entry: ConditionsEntry | undefined, nowMs: number): boolean {
-  return entry !== undefined && nowMs - entry.issuedAt < MAX_HEADLINE_AGE_MS;
-}
-
-/** Offshore warnings and cautions can appear only as headlines of the forecast text. */
-export function listRecentHeadlines(
-  entry: ConditionsEntry<MarineForecast> | undefined,
-  nowMs: number,
-): string[] {
-  return entry && hasRecentForecast(entry, nowMs) ? entry.payload.headlines : [];
+  const headlines = (forecastEntry ? listHeadlines(forecastEntry, time) : []).filter(
+    (headline) => !listEntry || !isEndedByList(headline, listEntry, nowMs),
+  );
+  const isCurrent = listEntry !== undefined && nowMs - listEntry.fetchedAt < MAX_LIST_AGE_MS;
+  const hasRecentForecast =
+    forecastEntry !== undefined && nowMs - forecastEntry.issuedAt < MAX_FORECAST_AGE_MS;
+  return { advisories, headlines, isCurrent, isComplete: isCurrent && hasRecentForecast };
 }

@@ -2,7 +2,7 @@ import type { ConditionsKey, ConditionsKeyOf, TileKey } from '@domain/conditions
 import { isReferenceStation, type Station } from '@domain/conditions/stations';
 import { getTileKey } from '@domain/conditions/tileGrid';
 import { DAY_MS } from '@domain/durations';
-import { calculateDistanceNm, normalizeLon, type Position } from '@domain/geo';
+import type { Position } from '@domain/geo';
 import { expandRange, isInRange, type TimeRange } from '@domain/time/timeRange';
 
 /** A value at the edge of a range depends on the predicted events up to this far outside it. */
@@ -11,8 +11,6 @@ export const PREDICTION_MARGIN_MS = 2 * DAY_MS;
 // The server refuses a whole request if one of its keys has a year outside these limits.
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2100;
-
-const ZONE_FALLBACK_OFFSETS_DEG = [-0.3, -0.2, -0.1, 0, 0.1, 0.2, 0.3];
 
 function getMonthIndex(timeMs: number): number {
   const date = new Date(timeMs);
@@ -78,25 +76,4 @@ export function getBuoysKey(position: Position): ConditionsKeyOf<'buoys'> {
   // Buoys are grouped by the squares of the detail tiles.
   const { south, west } = getTileKey('waves', 'detail', position);
   return { type: 'buoys', south, west };
-}
-
-export function getMarineZoneKey({ lat, lon }: Position): ConditionsKeyOf<'marineZone'> {
-  return { type: 'marineZone', latTenths: Math.round(lat * 10), lonTenths: Math.round(lon * 10) };
-}
-
-/** Lists the zone keys within 0.3° of latitude and longitude of `position`, nearest first. */
-export function listNearbyMarineZoneKeys(position: Position): ConditionsKeyOf<'marineZone'>[] {
-  const keys = ZONE_FALLBACK_OFFSETS_DEG.flatMap((latOffset) =>
-    ZONE_FALLBACK_OFFSETS_DEG.map((lonOffset) =>
-      getMarineZoneKey({
-        lat: position.lat + latOffset,
-        lon: normalizeLon(position.lon + lonOffset),
-      }),
-    ),
-  );
-  const calculateKeyDistanceNm = (key: ConditionsKeyOf<'marineZone'>) =>
-    calculateDistanceNm(position, { lat: key.latTenths / 10, lon: key.lonTenths / 10 });
-  return keys.sort(
-    (first, second) => calculateKeyDistanceNm(first) - calculateKeyDistanceNm(second),
-  );
 }

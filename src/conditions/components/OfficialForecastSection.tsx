@@ -4,6 +4,7 @@ import { formatAge } from '@domain/time/timeText';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { formatZoneName } from '../calculations/advisories';
 import { formatTitleCase } from '../calculations/conditionsText';
 import { listRemainingPeriods } from '../calculations/forecastPeriods';
 import {
@@ -20,8 +21,8 @@ const COLLAPSED_PERIOD_COUNT = 3;
 
 export function OfficialForecastSection({ zoneConditions, time }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { zone, isNearby, forecast: data } = zoneConditions;
-  const { zoneName, headlines = [] } = data.entry?.payload ?? {};
+  const { zone, isNearby, reports, forecast: data } = zoneConditions;
+  const headlines = reports[0]?.headlines ?? [];
   const periods = data.entry ? listRemainingPeriods(data.entry, time) : [];
   const shownPeriods = isExpanded ? periods : periods.slice(0, COLLAPSED_PERIOD_COUNT);
 
@@ -34,9 +35,9 @@ export function OfficialForecastSection({ zoneConditions, time }: Props) {
     >
       {zone && data.entry ? (
         <Row
-          title={zone.name ?? zoneName ?? `Zone ${zone.zoneId}`}
+          title={formatZoneName({ name: data.entry.payload.zoneName, ...zone })}
           subtitle={joinText([
-            isNearby && 'Nearest saved zone; may not cover this point',
+            isNearby && 'Nearest zone; may not cover this point',
             `Issued ${formatWeekdayTime(data.entry.issuedAt, time)}`,
             formatAge(data.entry.issuedAt, time.nowMs),
           ])}
@@ -50,11 +51,18 @@ export function OfficialForecastSection({ zoneConditions, time }: Props) {
       )}
       {headlines.map((headline) => (
         <Row
-          key={headline}
+          key={headline.text}
           leading={<Icon name="alert" color="warning" />}
-          title={formatTitleCase(headline)}
+          title={formatTitleCase(headline.text)}
         />
       ))}
+      {data.entry && periods.length === 0 && (
+        <Row
+          leading={<Icon name="clock-alert-outline" color="warning" />}
+          title="This forecast has expired"
+          subtitle="All of its periods have passed."
+        />
+      )}
       {shownPeriods.map((period, index) => (
         <Row key={index} title={formatTitleCase(period.name)}>
           <Text>{period.text}</Text>

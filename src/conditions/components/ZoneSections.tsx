@@ -18,7 +18,7 @@ type Props = {
 
 /** The summary and the official forecast, which both depend on the marine zone. */
 export function ZoneSections({ position, pointData, tideStation, time, children }: Props) {
-  const zoneConditions = useZoneConditions(position);
+  const zoneConditions = useZoneConditions(position, time);
   const isInland = pointData.point.surface === 'land' && !zoneConditions.zone;
   return (
     <>

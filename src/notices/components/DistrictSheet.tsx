@@ -1,49 +1,137 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { z } from 'zod';
 import { DISTRICTS, type DistrictId } from '@domain/notices/districts';
 import { listActiveNotices } from '@domain/notices/notice';
+import { joinText } from '@domain/text/joinText';
+import type { ConditionsRequest } from '@/conditions/cache/conditionsState';
+import { useConditions } from '@/conditions/cache/useConditions';
+import { defineLocalState, setLocalState, useLocalState } from '@/store/localState';
+import { useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
+import { Banner } from '@/ui/Banner';
 import { Chip, Chips } from '@/ui/Chips';
-import { useNow } from '@/ui/hooks/useNow';
+import { useAction } from '@/ui/hooks/useAction';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
+import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
 import { IconButton } from '@/ui/IconButton';
+import { ListHeader } from '@/ui/ListHeader';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
-import { describeGaps, formatUpdateStatus } from '../feedStatusText';
-import { useDistrictNotices } from '../hooks/useDistrictNotices';
-import { refreshNotices } from '../noticeCache';
-import { FILTER_LABELS, filterNotices, listFilters, type NoticeFilter } from '../noticeFilters';
+import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
+import { formatGaps, formatMissingIssuers, formatUpdateStatus } from '../feedStatusText';
+import {
+  FILTER_LABELS,
+  filterNotices,
+  isNearPosition,
+  listFilters,
+  type NoticeFilter,
+} from '../noticeFilters';
+import { getBroadcastSearchUrl } from '../noticeLinks';
 import { NoticeList } from './NoticeList';
-import { NoCurrentNotices, NoMatchingNotices, NoticesUnavailable } from './NoticeStates';
 
 type Props = { districtId: DistrictId; onChangeDistrict(): void };
 
+const isNearHomeState = defineLocalState({
+  name: 'noticesNearHome',
+  scope: 'user',
+  schema: z.boolean(),
+  defaultValue: false,
+});
+
+function NoticesUnavailable({ status, retry }: Pick<ConditionsRequest, 'status' | 'retry'>) {
+  if (status === 'loading') return <LoadingState label="Loading notices…" />;
+  return status === 'offline' ? (
+    <ErrorState
+      title="Offline – notices unavailable"
+      message="This district’s current notices aren’t saved on this phone. They’ll load when you have a signal."
+      onRetry={retry}
+    />
+  ) : (
+    <ErrorState
+      title="Couldn’t load notices"
+      message="There may be notices in force. Try again in a few minutes."
+      onRetry={retry}
+    />
+  );
+}
+
 export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
   const store = useAppStore();
-  const nowMs = useNow();
-  const { status, content } = useDistrictNotices(districtId);
+  const nowMs = useCorrectedNow();
+  const openWebPage = useOpenWebPage();
+  const { homeLat, homeLon } = useProfile();
+  const { status, entry, retry } = useConditions({ type: 'notices', districtId });
+  const isNearHomeSelected = useLocalState(isNearHomeState);
   const [selectedFilter, setSelectedFilter] = useState<NoticeFilter>('all');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
+  // An urgent broadcast can be newer than a copy that is not yet outdated.
+  useEffect(() => retry(), [retry]);
+
+  const content = entry?.payload;
+  const home = useMemo(() => ({ lat: homeLat, lon: homeLon }), [homeLat, homeLon]);
   const notices = useMemo(() => listActiveNotices(content?.feeds ?? [], nowMs), [content, nowMs]);
-  const matches = useMemo(
-    () => filterNotices(notices, selectedFilter, deferredQuery),
-    [notices, selectedFilter, deferredQuery],
-  );
   const hasNotices = notices.length > 0;
-  const warning = content ? describeGaps(content, nowMs) : '';
-  const requestRefresh = () => void refreshNotices(store, districtId);
+  const hasNoticesNearHome = useMemo(
+    () => notices.some((notice) => isNearPosition(notice, home)),
+    [notices, home],
+  );
+  const origin = isNearHomeSelected && hasNoticesNearHome ? home : undefined;
+  const matches = useMemo(
+    () => filterNotices(notices, selectedFilter, deferredQuery, origin),
+    [notices, selectedFilter, deferredQuery, origin],
+  );
+  const gapsText = content ? formatGaps(content, nowMs) : '';
+  const issuersText = content ? formatMissingIssuers(content, districtId) : '';
+
+  const selectNearHome = useAction('Couldn’t change the filter', (isSelected: boolean) =>
+    setLocalState(store, isNearHomeState, () => isSelected),
+  );
 
   function clearFilters() {
     setSelectedFilter('all');
     setQuery('');
+    void selectNearHome.run(false);
   }
 
   function renderEmptyState() {
-    if (hasNotices) return <NoMatchingNotices onShowAll={clearFilters} />;
-    // Only a current and complete list may read as "no notices".
-    if (status !== 'ready') return <NoticesUnavailable status={status} onRetry={requestRefresh} />;
-    return warning ? null : <NoCurrentNotices />;
+    if (hasNotices) {
+      return (
+        <EmptyState
+          icon="magnify"
+          title="No matching notices"
+          message="Try fewer words or another kind."
+          action={{ label: 'Show All', onPress: clearFilters }}
+        />
+      );
+    }
+    // Only a current list from every feed may read as "no notices".
+    if (status !== 'ready') return <NoticesUnavailable status={status} retry={retry} />;
+    if (gapsText) return null;
+    return (
+      <EmptyState
+        icon="bullhorn"
+        color="notices"
+        title="No current notices"
+        message="Nothing from the last update is still in force. Refresh before you leave the dock."
+      />
+    );
   }
+
+  const header = (
+    <ListHeader>
+      <Banner
+        severity={gapsText ? 'warning' : 'info'}
+        title={gapsText && 'Notices may be missing'}
+        message={joinText([gapsText, issuersText], ' ')}
+        action={{
+          label: 'Search Official Broadcasts',
+          onPress: () => openWebPage(getBroadcastSearchUrl(districtId)),
+        }}
+      />
+    </ListHeader>
+  );
 
   const toolbar = (
     <>
@@ -57,6 +145,13 @@ export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
       )}
       <Chips>
         <Chip label={DISTRICTS[districtId].name} hasMenu onPress={onChangeDistrict} />
+        {hasNoticesNearHome && (
+          <Chip
+            label="Near My Home Region"
+            isSelected={isNearHomeSelected}
+            onPress={() => selectNearHome.run(!isNearHomeSelected)}
+          />
+        )}
         {hasNotices &&
           listFilters(notices, selectedFilter).map((filter) => (
             <Chip
@@ -73,24 +168,25 @@ export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
   return (
     <Sheet
       title="Notices"
-      subtitle={formatUpdateStatus({ status, content }, nowMs)}
+      subtitle={content && formatUpdateStatus(status, content, nowMs)}
       left={
         <IconButton
           icon="refresh"
           label="Refresh notices"
           isDisabled={status === 'loading'}
-          onPress={requestRefresh}
+          onPress={retry}
         />
       }
       toolbar={toolbar}
     >
       <NoticeList
         notices={matches}
-        selectionKey={`${districtId}/${selectedFilter}/${deferredQuery}`}
+        selectionKey={[districtId, selectedFilter, isNearHomeSelected, deferredQuery].join('/')}
         nowMs={nowMs}
-        warning={warning}
-        // Until a refresh has finished, the connection may be one that only hangs.
-        canLoadPages={status !== 'offline' && status !== 'loading'}
+        origin={origin}
+        // Until a refresh has succeeded, the connection may be one that only hangs.
+        canLoadPages={status === 'ready'}
+        header={gapsText || issuersText ? header : null}
         emptyState={renderEmptyState()}
       />
     </Sheet>

@@ -1,33 +1,101 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { Notice } from '@domain/notices/notice';
-import { Banner } from '@/ui/Banner';
-import { List } from '@/ui/List';
-import { ListHeader } from '@/ui/ListHeader';
+import { StyleSheet, View } from 'react-native';
+import { calculateDistanceNm, type Position } from '@domain/geo';
+import type { Notice, NoticeKind } from '@domain/notices/notice';
+import { joinText } from '@domain/text/joinText';
+import { formatAge } from '@domain/time/timeText';
+import { useServices } from '@/services/ServicesContext';
+import { Badge } from '@/ui/Badge';
+import { Button } from '@/ui/Button';
 import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
-import { getPageUrl } from '../noticeLinks';
-import { NoticeListFooter } from './NoticeListFooter';
-import { NoticeRow } from './NoticeRow';
+import { useUnits } from '@/ui/hooks/useUnits';
+import type { IconName } from '@/ui/Icon';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { COAST_GUARD_NOTICES_URL, getPageUrl } from '../noticeLinks';
 import { NoticeSheet } from './NoticeSheet';
+
+const MAX_SUMMARY_LENGTH = 200;
+
+const KIND_ICONS: Record<NoticeKind, IconName> = {
+  hazard: 'alert',
+  aid: 'lighthouse',
+  zone: 'cancel',
+  bridge: 'bridge',
+  construction: 'excavator',
+  event: 'flag-variant',
+  military: 'target',
+  space: 'rocket-launch',
+  other: 'bullhorn',
+};
 
 type Props = {
   notices: Notice[];
   /** Identifies the district and filters. A change returns the list to its top. */
   selectionKey: string;
   nowMs: number;
-  warning: string;
+  /** Each row shows its distance from this position. */
+  origin?: Position;
   canLoadPages: boolean;
+  header: ReactElement | null;
   emptyState: ReactElement | null;
 };
 
-export function NoticeList({
-  notices,
-  selectionKey,
-  nowMs,
-  warning,
-  canLoadPages,
-  emptyState,
-}: Props) {
+type RowProps = Pick<Props, 'nowMs' | 'origin'> & {
+  notice: Notice;
+  onPress(): void;
+  onLongPress(): void;
+};
+
+function NoticeRow({ notice, nowMs, origin, onPress, onLongPress }: RowProps) {
+  const { formatQuantity } = useUnits();
+  const { title, text, kind, source, isUrgent, isHazard, publishedAt, position } = notice;
+  return (
+    <Row
+      icon={KIND_ICONS[kind]}
+      iconColor={isUrgent ? 'danger' : 'notices'}
+      title={title}
+      subtitle={joinText([
+        source === 'broadcast' ? 'Broadcast' : 'Local notice',
+        publishedAt !== undefined && formatAge(publishedAt, nowMs),
+        origin && position && formatQuantity('distance', calculateDistanceNm(origin, position)),
+        origin && !position && 'No position given',
+      ])}
+      hasChevron
+      onPress={onPress}
+      onLongPress={onLongPress}
+    >
+      {isUrgent && <Badge label="Urgent" color="danger" icon="alert-octagon" />}
+      {isHazard && <Badge label="Hazard" color="warning" icon="alert" />}
+      <Text variant="caption" color="text" numberOfLines={2}>
+        {text.slice(0, MAX_SUMMARY_LENGTH).replace(/\s+/g, ' ')}
+      </Text>
+    </Row>
+  );
+}
+
+function ListFooter() {
+  const openWebPage = useOpenWebPage();
+  return (
+    <View style={styles.footer}>
+      <Text variant="caption" align="center">
+        Faults of privately maintained markers aren’t listed. Keep a listening watch on VHF 16.
+      </Text>
+      <Button
+        variant="plain"
+        label="Coast Guard Website"
+        onPress={() => openWebPage(COAST_GUARD_NOTICES_URL)}
+      />
+    </View>
+  );
+}
+
+export function NoticeList(props: Props) {
+  const { notices, selectionKey, nowMs, origin, canLoadPages, header, emptyState } = props;
+  const { network } = useServices();
   const openWebPage = useOpenWebPage();
   const [selectedNotice, setSelectedNotice] = useState<Notice>();
   const listRef = useRef<FlashListRef<Notice>>(null);
@@ -38,15 +106,9 @@ export function NoticeList({
 
   function openNotice(notice: Notice) {
     const pageUrl = getPageUrl(notice);
-    if (pageUrl && canLoadPages) void openWebPage(pageUrl);
+    if (pageUrl && canLoadPages && network.isOnline()) void openWebPage(pageUrl);
     else setSelectedNotice(notice);
   }
-
-  const header = (
-    <ListHeader>
-      <Banner severity="warning" title="Notices may be missing" message={warning} />
-    </ListHeader>
-  );
 
   return (
     <>
@@ -58,13 +120,14 @@ export function NoticeList({
           <NoticeRow
             notice={item}
             nowMs={nowMs}
+            origin={origin}
             onPress={() => openNotice(item)}
             onLongPress={() => setSelectedNotice(item)}
           />
         )}
-        ListHeaderComponent={warning ? header : null}
+        ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={NoticeListFooter}
+        ListFooterComponent={ListFooter}
       />
       {selectedNotice && (
         <NoticeSheet
@@ -76,3 +139,7 @@ export function NoticeList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { padding: SCREEN_MARGIN, alignItems: 'center' },
+});

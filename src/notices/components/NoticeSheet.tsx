@@ -9,6 +9,7 @@ import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
+import { useUnits } from '@/ui/hooks/useUnits';
 import { COAST_GUARD_NOTICES_URL, getPageUrl } from '../noticeLinks';
 
 type Props = { notice: Notice; nowMs: number; onClose(): void };
@@ -16,8 +17,9 @@ type Props = { notice: Notice; nowMs: number; onClose(): void };
 /** The stored full text of a notice. */
 export function NoticeSheet({ notice, nowMs, onClose }: Props) {
   const { clock } = useServices();
+  const { formatQuantity } = useUnits();
   const openWebPage = useOpenWebPage();
-  const { title, text, source, reference, publishedAt, position } = notice;
+  const { title, text, source, reference, publishedAt, position, radiusNm } = notice;
   const pageUrl = getPageUrl(notice);
 
   return (
@@ -41,6 +43,9 @@ export function NoticeSheet({ notice, nowMs, onClose }: Props) {
             />
           )}
           {position && <CoordinatesRow position={position} />}
+          {!!radiusNm && (
+            <Row title="Extent from this position" value={formatQuantity('distance', radiusNm)} />
+          )}
         </Section>
         <Button
           variant="secondary"

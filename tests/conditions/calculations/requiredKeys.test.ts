@@ -1,6 +1,6 @@
-import { conditionsKeySchema, getCacheId } from '@domain/conditions/keys';
+import { getCacheId } from '@domain/conditions/keys';
 import { createRangeAround } from '@domain/time/timeRange';
-import { listNearbyMarineZoneKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
+import { listTideKeys } from '@/conditions/calculations/requiredKeys';
 
 function listTideIds(station, time) {
   return listTideKeys(station, createRangeAround(Date.parse(time), 0)).map(getCacheId);
@@ -23,16 +23,4 @@ test('a time at the end of a year also needs the next year and month', () => {
 
 test('a year that the server refuses has no keys', () => {
   expect(listTideIds({ id: 'ref' }, '1950-06-01')).toEqual([]);
-});
-
-test('nearby zone keys start with the key of the position', () => {
-  const [nearestKey] = listNearbyMarineZoneKeys({ lat: 27.52, lon: -82.87 });
-
-  expect(getCacheId(nearestKey)).toBe('marineZone_275_-829');
-});
-
-test('nearby zone keys are valid across the antimeridian', () => {
-  const keys = listNearbyMarineZoneKeys({ lat: 52, lon: 179.9 });
-
-  expect(keys.filter((key) => !conditionsKeySchema.safeParse(key).success)).toEqual([]);
 });

@@ -6,7 +6,10 @@ import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { createFakeProviders } from '@dev/functions/providers/createFakeProviders';
 import { findStation } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
+import { getZoneCellKey } from '@domain/zones/zoneCells';
 import { createFixedProvider, failingProvider } from '@tests/support/fixedProviders';
+import { openFormat1Device } from '@tests/support/format1/format1Device';
+import { buildOutline, createCellLookup } from '@tests/support/zones';
 import { ConditionsReport } from '@/conditions/components/ConditionsReport';
 import { DayConditions } from '@/conditions/components/DayConditions';
 import { updateProfile } from '@/store/profile';
@@ -15,7 +18,6 @@ import { UiProvider } from '@/ui/UiProvider';
 
 const NOW_MS = Date.parse('2027-01-07T10:00-05:00');
 const OFF_TAMPA_BAY = { lat: 27.6, lon: -82.9 };
-const NEARBY_POINT = { lat: 27.5, lon: -83.1 };
 const OLD_TAMPA_BAY = { lat: 27.95, lon: -82.63 };
 const ST_PETERSBURG = findStation('tide', '8726520');
 
@@ -172,7 +174,7 @@ describe('advisories', () => {
     expect(screen.queryByText('No marine advisories')).toBeNull();
   });
 
-  test.each(['advisories', 'marineZone', 'marineForecast'])(
+  test.each(['advisories', 'zonePolygons', 'marineForecast'])(
     'a failed %s source reads as unavailable',
     async (type) => {
       const providers = { ...createZoneProviders([]), [type]: failingProvider };
@@ -377,49 +379,73 @@ describe('a cached report', () => {
     expect(screen.getAllByText(/^Under clouds/)).not.toHaveLength(0);
   });
 
-  test('supplies its zone to a nearby point that is first opened offline', async () => {
-    const device = await cacheReport(OFF_TAMPA_BAY);
+  test('says that its official forecast has expired once every period has passed', async () => {
+    const headlines = ['SMALL CRAFT ADVISORY IN EFFECT THROUGH FRIDAY MORNING'];
+    const device = await cacheReport(OFF_TAMPA_BAY, createZoneProviders([], headlines));
     device.services.network.setState('offline');
+    device.services.clock.advanceTime(72 * HOUR_MS);
 
-    await renderReport(NEARBY_POINT, device);
+    await renderReport(OFF_TAMPA_BAY, device);
 
-    expect(await screen.findByText(/^Nearest saved zone/)).toBeOnTheScreen();
-    expect(screen.getByText(/^Waters off /)).toBeOnTheScreen();
+    expect(screen.getByText('This forecast has expired')).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Tonight|Small Craft)/)).toBeNull();
+  });
+});
+
+describe('beside a bay', () => {
+  // The bay begins at longitude -82.76. Both points round to -82.8.
+  const BAY_POINT = { lat: 27.6, lon: -82.755 };
+  const OCEAN_POINT = { lat: 27.6, lon: -82.84 };
+  const getCell = createCellLookup([
+    buildOutline('GMZ830', { south: 27, west: -82.76, north: 28, east: -82.4 }, 'Tampa Bay waters'),
+    buildOutline('GMZ853', { south: 27, west: -83.2, north: 28, east: -82.76 }, 'Coastal waters'),
+  ]);
+  const gale = { id: '1', event: 'Gale Warning', description: 'Gale.' };
+
+  function createProviders(oceanAdvisories) {
+    const providers = createZoneProviders([]);
+    return {
+      ...providers,
+      zonePolygons: createFixedProvider(getCell(getZoneCellKey(BAY_POINT))),
+      advisories: ({ zoneId }) =>
+        zoneId === 'GMZ853' ? oceanAdvisories() : providers.advisories(),
+    };
+  }
+
+  test('a point within 1 nm of the ocean shows its warning by name, and no all-clear', async () => {
+    await renderReport(BAY_POINT, await createDevice(createProviders(createFixedProvider([gale]))));
+
+    expect(screen.getByRole('button', { name: /Gale Warning/ })).toHaveTextContent(
+      /next zone: Coastal waters/,
+    );
+    expect(screen.queryByText('No marine advisories')).toBeNull();
   });
 
-  test('supplies its zone to a nearby point while the network hangs', async () => {
-    const device = await cacheReport(OFF_TAMPA_BAY);
-    device.services.network.setState('hanging');
-
-    startRendering(device, <StatefulReport position={NEARBY_POINT} />);
-
-    expect(await screen.findByText(/^Nearest saved zone/)).toBeOnTheScreen();
-  });
-
-  test.each([
-    [
-      'an advisory',
-      createZoneProviders([{ id: '1', event: 'Gale Warning', description: 'Gale.' }]),
-    ],
-    ['a headline', createZoneProviders([], ['GALE WARNING'])],
-  ])('marks %s as that of another zone at a nearby point', async (_, providers) => {
-    const device = await cacheReport(OFF_TAMPA_BAY, providers);
-    device.services.network.setState('offline');
-
-    await renderReport(NEARBY_POINT, device);
-
-    expect(await screen.findByText('in the nearest saved zone')).toBeOnTheScreen();
-  });
-
-  test('does not claim that a nearby point has no advisories', async () => {
-    const device = await cacheReport(OFF_TAMPA_BAY, createZoneProviders([]));
-    device.services.network.setState('offline');
-
-    await renderReport(NEARBY_POINT, device);
-    await screen.findByText(/^Nearest saved zone/);
+  test('the unavailable advisories of a neighbor do not read as none', async () => {
+    await renderReport(BAY_POINT, await createDevice(createProviders(failingProvider)));
 
     expect(screen.getByText('Advisories unavailable')).toBeOnTheScreen();
+    expect(screen.getByText('next zone: Coastal waters')).toBeOnTheScreen();
   });
+
+  test('a point that is first opened offline gets its own zone', async () => {
+    const device = await cacheReport(BAY_POINT, createProviders(createFixedProvider([])));
+    device.services.network.setState('offline');
+
+    await renderReport(OCEAN_POINT, device);
+
+    expect(screen.getByText('Coastal waters')).toBeOnTheScreen();
+  });
+});
+
+test('an offline area of release 1.0, which has no polygons, keeps its official forecast', async () => {
+  const device = await openFormat1Device();
+  device.services.network.setState('offline');
+
+  await renderReport({ lat: 27.58, lon: -82.85 }, device);
+
+  expect(await screen.findByText(/^Nearest zone/)).toBeOnTheScreen();
+  expect(screen.getByText('Tonight')).toBeOnTheScreen();
 });
 
 describe('DayConditions', () => {

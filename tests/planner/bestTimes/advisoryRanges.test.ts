@@ -1,14 +1,13 @@
 import { DAY_MS, HOUR_MS } from '@domain/durations';
-import { buildEntry } from '@tests/support/conditionsEntries';
 import { listAdvisoryRanges } from '@/planner/bestTimes/advisoryRanges';
 
-const STATED_END_HEADLINE = 'SMALL CRAFT ADVISORY IN EFFECT THROUGH SUNDAY';
+const STATED_END_HEADLINE = {
+  text: 'SMALL CRAFT ADVISORY IN EFFECT THROUGH SUNDAY',
+  issuedAt: 0,
+  endMs: 3 * DAY_MS,
+};
 
-/** The forecast is issued at time 0. */
-function listRanges(advisories, headlines = [], listFetchedAt = HOUR_MS) {
-  const advisoriesEntry = buildEntry(advisories, { fetchedAt: listFetchedAt });
-  return listAdvisoryRanges(advisoriesEntry, buildEntry({ headlines, periods: [] }), HOUR_MS);
-}
+const listRanges = (advisories, headlines = []) => listAdvisoryRanges({ advisories, headlines });
 
 test('an advisory with no end applies indefinitely', () => {
   expect(listRanges([{ event: 'Hurricane Watch', onsetMs: DAY_MS }])).toEqual([
@@ -17,17 +16,13 @@ test('an advisory with no end applies indefinitely', () => {
 });
 
 test('a warning that is only a forecast headline applies for two days', () => {
-  expect(listRanges([], ['GALE WARNING'])).toEqual([{ startMs: 0, endMs: 2 * DAY_MS }]);
-});
-
-test('a headline with an end in words applies indefinitely if the list is older', () => {
-  expect(listRanges([], [STATED_END_HEADLINE], -HOUR_MS)).toEqual([
-    { startMs: 0, endMs: Infinity },
+  expect(listRanges([], [{ text: 'GALE WARNING', issuedAt: 0 }])).toEqual([
+    { startMs: 0, endMs: 2 * DAY_MS },
   ]);
 });
 
-test('a headline with an end in words has ended if a newer list omits it', () => {
-  expect(listRanges([], [STATED_END_HEADLINE])).toEqual([]);
+test('a headline applies until its stated end', () => {
+  expect(listRanges([], [STATED_END_HEADLINE])).toEqual([{ startMs: 0, endMs: 3 * DAY_MS }]);
 });
 
 test('a listed advisory’s own times replace its headline', () => {
@@ -38,5 +33,6 @@ test('a listed advisory’s own times replace its headline', () => {
 });
 
 test('a caution statement is not an advisory', () => {
-  expect(listRanges([], ['SMALL CRAFT SHOULD EXERCISE CAUTION'])).toEqual([]);
+  const headline = { text: 'SMALL CRAFT SHOULD EXERCISE CAUTION', issuedAt: 0 };
+  expect(listRanges([], [headline])).toEqual([]);
 });

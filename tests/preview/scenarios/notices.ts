@@ -6,6 +6,8 @@ export async function captureSeeded(app) {
   await app.openRoute('/notices');
   await app.page.getByText(/^Updated/).waitFor();
   await app.captureScreen('notices-list');
+  await app.pressButton('Near My Home Region');
+  await app.captureScreen('notices-near-home');
   await app.pressButton(/Shoaling reported/);
   await app.captureScreen('notices-full-text');
 }
@@ -14,7 +16,7 @@ export async function captureEmpty(app) {
   await triggerSchedule('ingestNotices');
   await app.signIn();
   await app.openRoute('/notices?districtId=17');
-  await app.page.getByText('Notices may be missing').waitFor();
+  await app.page.getByText(/^Broadcasts from the district office/).waitFor();
   await app.page.context().setOffline(true);
   await app.captureScreen('notices-no-feed-offline');
   await app.pressButton('Arctic District');

@@ -1,4 +1,6 @@
 import { setGridResponses } from '@tests/support/gridProviders';
+import { serveLocalNotices } from '@tests/support/notices';
+import { buildOutline, buildZoneFiles, serveZoneFiles } from '@tests/support/zones';
 
 export const NOW_MS = Date.parse('2027-01-07T13:00Z');
 
@@ -11,6 +13,8 @@ const BROADCAST_FEED = `<rss><channel><item><guid>1</guid><link>https://example.
 
 const TIME_TEXT = '2027-01-07 12:00';
 const ZONE = { id: 'GMZ853', name: 'Coastal waters', type: 'coastal', gridIdentifier: 'TBW' };
+const ZONE_OUTLINE = buildOutline(ZONE.id, { south: 26, west: -91, north: 28, east: -82 });
+const AID_FEATURES = [{ properties: { LNM_UID: 1, ATU: 7 } }];
 
 const WRECK_FIELD_NAMES = [
   ...['record', 'vesselTerm', 'positionQu', 'depth', 'soundingTy', 'yearSunk'],
@@ -44,7 +48,6 @@ const BODIES_BY_URL_PART = {
   'weather.gov/alerts': { features: [] },
   '.json?time': { table: { rows: [] } },
   'feed.rss': BROADCAST_FEED,
-  'fileIndexNew.json': { hazNav_: { counter: 0 } },
   '?f=json': {
     layers: [{ id: 1, name: 'Coastal.Wreck_point' }],
     fields: [{ name: 'FID', type: 'esriFieldTypeOID' }],
@@ -58,4 +61,6 @@ export function setProviderResponses(server) {
     server.setResponse(urlPart, { body });
   }
   setGridResponses(server);
+  serveZoneFiles(server, buildZoneFiles([ZONE_OUTLINE], []));
+  serveLocalNotices(server, { discFedAid_: AID_FEATURES, tmpChange_: AID_FEATURES });
 }

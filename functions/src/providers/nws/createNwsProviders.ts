@@ -1,108 +1,59 @@
-import type { MarineZone } from '@domain/conditions/payloads';
-import { normalizeLon, type Position } from '@domain/geo';
+import { HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { ignoreNotFound, type HttpClient } from '../httpClient';
+import { memoizeLoader } from '../memoizeLoader';
 import type { ConditionsProviders, ProviderResult } from '../provider';
 import { extractZoneForecast } from './extractZoneForecast';
-import {
-  parseAdvisories,
-  parseFirstZone,
-  parsePointZone,
-  parseProduct,
-  parseZoneMetadata,
-} from './nwsParsers';
+import { parseAdvisories, parseProduct, parseZoneList } from './nwsParsers';
 import { listProductPaths } from './productPaths';
 
-const SOURCE_NAME = 'National Weather Service';
+export const NWS_SOURCE_NAME = 'National Weather Service';
+
 const PROVIDER_ORIGIN = 'https://api.weather.gov';
+const ZONE_LIST_MAX_AGE_MS = HOUR_MS;
+const PRODUCT_MAX_AGE_MS = 5 * MINUTE_MS;
 
-// Docks, some bays and points that round onto land are in no zone; their surroundings are probed.
-const PROBE_DISTANCES_DEG = [0.05, 0.1, 0.2];
+export function createNwsProviders(
+  httpClient: HttpClient,
+  getTimeMs: () => number,
+): Pick<ConditionsProviders, 'marineForecast' | 'advisories'> {
+  const loadersByPath = new Map<string, () => Promise<unknown>>();
 
-/** Resolves to the JSON body of an API path. */
-type FetchPath = (path: string) => Promise<unknown>;
-
-function formatPoint({ lat, lon }: Position): string {
-  // The API redirects a coordinate with trailing zeros.
-  return [lat, normalizeLon(lon)].map((degrees) => Number(degrees.toFixed(2))).join(',');
-}
-
-function listProbePositions({ lat, lon }: Position, distanceDeg: number): Position[] {
-  return [
-    { lat, lon: lon - distanceDeg },
-    { lat, lon: lon + distanceDeg },
-    { lat: lat - distanceDeg, lon },
-    { lat: lat + distanceDeg, lon },
-  ];
-}
-
-async function fetchCoastalZone(fetchPath: FetchPath, position: Position) {
-  const path = `/zones?type=coastal&point=${formatPoint(position)}`;
-  return parseFirstZone(await fetchPath(path));
-}
-
-async function fetchOffshoreZone(fetchPath: FetchPath, position: Position) {
-  const body = await ignoreNotFound(fetchPath(`/points/${formatPoint(position)}`));
-  return body === null ? null : parsePointZone(body);
-}
-
-async function fetchNearbyZone(fetchPath: FetchPath, position: Position) {
-  for (const distanceDeg of PROBE_DISTANCES_DEG) {
-    const probes = listProbePositions(position, distanceDeg);
-    const zones = await Promise.all(probes.map((probe) => fetchCoastalZone(fetchPath, probe)));
-    const zone = zones.find((candidate) => candidate !== null);
-    if (zone) return zone;
+  /** One response serves many zones, so an offline area requests it once. Null means HTTP 404. */
+  function loadSharedBody(path: string, maxAgeMs: number): Promise<unknown> {
+    const fetchBody = () => ignoreNotFound(httpClient.getJson(PROVIDER_ORIGIN + path));
+    const loadBody = loadersByPath.get(path) ?? memoizeLoader(fetchBody, maxAgeMs, getTimeMs);
+    loadersByPath.set(path, loadBody);
+    return loadBody();
   }
-  return null;
-}
 
-async function fetchZone(fetchPath: FetchPath, position: Position): Promise<MarineZone | null> {
-  return (
-    (await fetchCoastalZone(fetchPath, position)) ??
-    (await fetchOffshoreZone(fetchPath, position)) ??
-    (await fetchNearbyZone(fetchPath, position))
-  );
-}
-
-async function fetchForecast(
-  fetchPath: FetchPath,
-  zoneId: string,
-): Promise<ProviderResult<'marineForecast'>> {
-  const zonePath = `/zones/forecast?id=${zoneId}&include_geometry=false`;
-  const zone = parseZoneMetadata(await fetchPath(zonePath));
-  if (!zone) throw new Error(`Unknown zone ${zoneId}`);
-  for (const path of listProductPaths(zone)) {
-    const body = await ignoreNotFound(fetchPath(path));
-    if (body === null) continue;
-    const { issuedAt, text } = parseProduct(body);
-    const forecast = extractZoneForecast(text, zoneId);
-    if (!forecast) continue;
-    const { headlines, periods, remarks } = forecast;
-    const remarksName = periods.length > 0 ? 'REMARKS' : 'FORECAST';
-    if (remarks.length > 0) periods.push({ name: remarksName, text: remarks.join(' ') });
-    if (periods.length === 0) continue;
-    return { source: SOURCE_NAME, issuedAt, payload: { zoneName: zone.name, headlines, periods } };
-  }
-  throw new Error(`No NWS product contains a forecast for zone ${zoneId}`);
-}
-
-export function createNwsProviders(httpClient: HttpClient, getTimeMs: () => number) {
-  function createPathFetcher(signal?: AbortSignal): FetchPath {
-    return (path) => httpClient.getJson(PROVIDER_ORIGIN + path, signal);
+  async function fetchForecast(zoneId: string): Promise<ProviderResult<'marineForecast'>> {
+    // The first two letters of a zone id are its marine area.
+    const listPath = `/zones?type=coastal&area=${zoneId.slice(0, 2)}`;
+    const zones = parseZoneList(await loadSharedBody(listPath, ZONE_LIST_MAX_AGE_MS));
+    const office = zones.find(({ id }) => id === zoneId)?.gridIdentifier;
+    for (const path of listProductPaths(zoneId, office)) {
+      const body = await loadSharedBody(path, PRODUCT_MAX_AGE_MS);
+      if (body === null) continue;
+      const { issuedAt, text } = parseProduct(body);
+      const forecast = extractZoneForecast(text, zoneId);
+      if (!forecast) continue;
+      const { headlines, periods, remarks } = forecast;
+      const remarksName = periods.length > 0 ? 'REMARKS' : 'FORECAST';
+      if (remarks.length > 0) periods.push({ name: remarksName, text: remarks.join(' ') });
+      if (periods.length === 0) continue;
+      return { source: NWS_SOURCE_NAME, issuedAt, payload: { headlines, periods } };
+    }
+    throw new Error(`No NWS product contains a forecast for zone ${zoneId}`);
   }
 
   return {
-    marineZone: async ({ latTenths, lonTenths }, signal) => {
-      const position = { lat: latTenths / 10, lon: lonTenths / 10 };
-      const payload = await fetchZone(createPathFetcher(signal), position);
-      return { source: SOURCE_NAME, issuedAt: getTimeMs(), payload };
-    },
-    marineForecast: ({ zoneId }, signal) => fetchForecast(createPathFetcher(signal), zoneId),
+    marineForecast: ({ zoneId }) => fetchForecast(zoneId),
     advisories: async ({ zoneId }, signal) => {
       const body = await httpClient.getJson(
         `${PROVIDER_ORIGIN}/alerts/active?zone=${zoneId}`,
         signal,
       );
-      return { source: SOURCE_NAME, issuedAt: getTimeMs(), payload: parseAdvisories(body) };
+      return { source: NWS_SOURCE_NAME, issuedAt: getTimeMs(), payload: parseAdvisories(body) };
     },
-  } satisfies Partial<ConditionsProviders>;
+  };
 }

@@ -1,22 +1,16 @@
 import { z } from 'zod';
-import type { Advisory, MarineZone } from '@domain/conditions/payloads';
+import type { Advisory } from '@domain/conditions/payloads';
 
 const timeSchema = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
 
 const zoneSchema = z.object({
   properties: z.object({
     id: z.string(),
-    name: z.string(),
-    type: z.string(),
     gridIdentifier: z.string().nullish(),
   }),
 });
 
 const zoneListSchema = z.object({ features: z.array(zoneSchema) });
-
-const pointSchema = z.object({
-  properties: z.object({ type: z.string(), forecastZone: z.string().nullish() }),
-});
 
 const productSchema = z.object({ issuanceTime: timeSchema, productText: z.string() });
 
@@ -30,26 +24,14 @@ const alertSchema = z.object({
   instruction: z.string().nullish(),
   onset: timeSchema.nullish(),
   ends: timeSchema.nullish(),
+  expires: timeSchema.nullish(),
 });
 
 const alertListSchema = z.object({ features: z.array(z.object({ properties: alertSchema })) });
 
-export type ZoneMetadata = z.infer<typeof zoneSchema>['properties'];
-
-export function parseZoneMetadata(body: unknown): ZoneMetadata | undefined {
-  return zoneListSchema.parse(body).features[0]?.properties;
-}
-
-export function parseFirstZone(body: unknown): MarineZone | null {
-  const zone = parseZoneMetadata(body);
-  return zone ? { zoneId: zone.id, name: zone.name } : null;
-}
-
-/** Returns null for a point on land. */
-export function parsePointZone(body: unknown): MarineZone | null {
-  const { type, forecastZone } = pointSchema.parse(body).properties;
-  const zoneId = forecastZone?.split('/').at(-1);
-  return type === 'marine' && zoneId ? { zoneId } : null;
+/** `gridIdentifier` names the office that forecasts the zone. */
+export function parseZoneList(body: unknown): z.infer<typeof zoneSchema>['properties'][] {
+  return zoneListSchema.parse(body).features.map(({ properties }) => properties);
 }
 
 export function parseProduct(body: unknown): { issuedAt: number; text: string } {
@@ -62,7 +44,12 @@ function unwrapLines(text: string): string {
   return text.replace(/(?<!\n)\n(?!\n)/g, ' ');
 }
 
-/** Omits test messages and cancellations. `expires` is ignored: it can precede `onset`. */
+/** `expires` belongs to the message and can precede `onset`. Only a statement ends with it. */
+function getEndMs({ event, ends, expires }: z.infer<typeof alertSchema>): number | undefined {
+  return ends ?? (event.endsWith('Statement') ? expires : null) ?? undefined;
+}
+
+/** Omits test messages and cancellations. */
 export function parseAdvisories(body: unknown): Advisory[] {
   return alertListSchema
     .parse(body)
@@ -75,6 +62,6 @@ export function parseAdvisories(body: unknown): Advisory[] {
       description: unwrapLines(alert.description ?? ''),
       instruction: alert.instruction ? unwrapLines(alert.instruction) : undefined,
       onsetMs: alert.onset ?? undefined,
-      endMs: alert.ends ?? undefined,
+      endMs: getEndMs(alert),
     }));
 }

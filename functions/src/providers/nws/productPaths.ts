@@ -1,5 +1,3 @@
-import type { ZoneMetadata } from './nwsParsers';
-
 // Offices whose coastal forecasts are not filed under their own identifier alone.
 const COASTAL_LOCATIONS_BY_OFFICE: Record<string, string[]> = {
   AFG: ['WCZ', 'NSB'],
@@ -25,10 +23,10 @@ function formatPaths(productType: string, locations: string[]): string[] {
   return locations.map((location) => `/products/types/${productType}/locations/${location}/latest`);
 }
 
-/** Returns the API paths of the products that can contain the zone's forecast. */
-export function listProductPaths({ id, type, gridIdentifier: office }: ZoneMetadata): string[] {
-  const prefix = id.slice(0, 3);
-  if (type === 'offshore' || !office) {
+/** Lists the paths of the products that can contain the forecast. Offshore, `office` is absent. */
+export function listProductPaths(zoneId: string, office?: string | null): string[] {
+  const prefix = zoneId.slice(0, 3);
+  if (!office) {
     return formatPaths('OFF', OFFSHORE_LOCATIONS_BY_PREFIX[prefix] ?? []);
   }
   if (GREAT_LAKES_PREFIXES.includes(prefix)) return formatPaths('NSH', [office]);

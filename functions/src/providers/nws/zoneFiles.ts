@@ -32,7 +32,7 @@ const attributesSchema = z.object({
   Name: z.string().nullish(),
 });
 
-export type ZoneFile = { url: string; effectiveAt: number; minZoneCount: number };
+type ZoneFile = { url: string; effectiveAt: number; minZoneCount: number };
 
 /** Lists links such as `/source/gis/Shapefiles/WSOM/mz16ap26.zip`, newest first. */
 function listFileLinks(html: string, prefix: string): { url: string; effectiveAt: number }[] {
@@ -50,7 +50,7 @@ function listFileLinks(html: string, prefix: string): { url: string; effectiveAt
 }
 
 /** Resolves to the coastal and the offshore file in effect. NWS posts the next ones weeks early. */
-export async function findZoneFiles(httpClient: HttpClient, nowMs: number): Promise<ZoneFile[]> {
+async function findZoneFiles(httpClient: HttpClient, nowMs: number): Promise<ZoneFile[]> {
   const html = await httpClient.getText(PAGE_URL);
   return FILE_KINDS.map(({ prefix, minZoneCount }) => {
     const link = listFileLinks(html, prefix).find(({ effectiveAt }) => effectiveAt <= nowMs);
@@ -87,7 +87,7 @@ function parseOutline({ properties, geometry }: Feature): ZoneOutline {
 }
 
 /** Downloads a zipped shapefile. Simplifies each record before it reads the next, to save memory. */
-export async function fetchZoneOutlines(
+async function fetchZoneFile(
   httpClient: HttpClient,
   { url, minZoneCount }: ZoneFile,
 ): Promise<ZoneOutline[]> {
@@ -101,4 +101,12 @@ export async function fetchZoneOutlines(
     throw new Error(`${url} has ${outlines.length} zones; expected at least ${minZoneCount}`);
   }
   return outlines;
+}
+
+/** Resolves to every zone in effect at `nowMs`, and the time since which it has been. */
+export async function fetchZoneOutlines(httpClient: HttpClient, nowMs: number) {
+  const files = await findZoneFiles(httpClient, nowMs);
+  const outlines: ZoneOutline[] = [];
+  for (const file of files) outlines.push(...(await fetchZoneFile(httpClient, file)));
+  return { outlines, effectiveAt: Math.max(...files.map(({ effectiveAt }) => effectiveAt)) };
 }

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { Position } from '@domain/geo';
 import { getDayRange } from '@domain/time/localDates';
-import { createAdvisoryReport, hasRecentForecast } from '@/conditions/calculations/advisories';
 import { FORECAST_DAY_COUNT } from '@/conditions/calculations/forecastDays';
 import { useLocationTime } from '@/conditions/hooks/useLocationTime';
 import { useMarinePoint } from '@/conditions/hooks/useMarinePoint';
@@ -38,27 +37,18 @@ export function useBestTimes(position: Position, tideStationId?: string) {
     [week, marine.point, tide.prediction],
   );
 
-  const zoneConditions = useZoneConditions(position);
-  const advisoriesEntry = zoneConditions.advisories.entry;
-  const forecastEntry = zoneConditions.forecast.entry;
-  const { isNearby } = zoneConditions;
+  const zoneConditions = useZoneConditions(position, time);
+  const { reports, areAdvisoriesKnown } = zoneConditions;
   const ranking = useMemo(() => {
-    const { isCurrent } = createAdvisoryReport(advisoriesEntry, nowMs);
-    const advisoryRanges = listAdvisoryRanges(advisoriesEntry, forecastEntry, nowMs);
+    const advisoryRanges = reports.flatMap(listAdvisoryRanges);
     const hours = assessHours(sampledHours, { limits, advisoryRanges, nowMs });
-    // A neighboring zone says nothing about this point, and a missing forecast can hide a headline.
-    const areAdvisoriesKnown = isCurrent && !isNearby && hasRecentForecast(forecastEntry, nowMs);
     const selectedHours = filterHoursByDay(hours, dayFilter, timeZone);
-    return {
-      hours,
-      selectedHours,
-      windows: rankWindows(selectedHours, limits),
-      areAdvisoriesKnown,
-    };
-  }, [sampledHours, advisoriesEntry, forecastEntry, isNearby, limits, nowMs, dayFilter, timeZone]);
+    return { hours, selectedHours, windows: rankWindows(selectedHours, limits) };
+  }, [sampledHours, reports, limits, nowMs, dayFilter, timeZone]);
 
   return {
     ...ranking,
+    areAdvisoriesKnown,
     dayFilter,
     setDayFilter,
     limits,

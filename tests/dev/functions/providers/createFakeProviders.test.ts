@@ -1,16 +1,17 @@
 import { createFakeProviders } from '@dev/functions/providers/createFakeProviders';
-import { getZoneCenter } from '@dev/functions/providers/fakeZones';
+import { getSampleZoneCell, getZoneCenter } from '@dev/functions/providers/fakeZones';
 import { calculateSeaState } from '@dev/functions/providers/seaState';
 import { getTileKey } from '@domain/conditions/tileGrid';
 import { sampleTile } from '@domain/conditions/tileSampling';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { calculateDistanceNm } from '@domain/geo';
+import { findZones } from '@domain/zones/findZones';
 
 const NOW_MS = Date.parse('2027-01-07T12:00Z');
 const JANUARY = { year: 2027, month: 1 };
 const ST_PETERSBURG_ID = '8726520';
 const CEDAR_RUN_ID = '8533941';
-const GULF_ZONE_KEY = { type: 'marineZone', latTenths: 275, lonTenths: -832 };
+const { zoneId } = findZones({ lat: 27.5, lon: -83.2 }, getSampleZoneCell).zone;
 
 async function fetchPayload(key, nowMs = NOW_MS) {
   const providers = createFakeProviders(() => nowMs);
@@ -23,7 +24,7 @@ function fetchExtremes(stationId) {
 
 test('results are labelled as sample data', async () => {
   const providers = createFakeProviders(() => NOW_MS);
-  expect((await providers.marineZone(GULF_ZONE_KEY)).source).toBe('Sample data');
+  expect((await providers.advisories({ zoneId })).source).toBe('Sample data');
 });
 
 test('a curve spans exactly its UTC month', async () => {
@@ -66,16 +67,14 @@ test('a subordinate current station has its own flood direction', async () => {
 });
 
 test('an inland point has no zone', async () => {
-  expect(await fetchPayload({ type: 'marineZone', latTenths: 382, lonTenths: -927 })).toBeNull();
+  expect(findZones({ lat: 28.54, lon: -81.38 }, getSampleZoneCell).zone).toBeNull();
 });
 
 test('a zone id gives a position near the point that it was found for', async () => {
-  const { zoneId } = await fetchPayload(GULF_ZONE_KEY);
   expect(calculateDistanceNm(getZoneCenter(zoneId), { lat: 27.5, lon: -83.2 })).toBeLessThan(22);
 });
 
 test('the forecast periods start on the local day of issue', async () => {
-  const { zoneId } = await fetchPayload(GULF_ZONE_KEY);
   const { periods } = await fetchPayload({ type: 'marineForecast', zoneId });
   expect(periods.slice(0, 4).map(({ name }) => name)).toEqual([
     'TODAY',
@@ -86,7 +85,6 @@ test('the forecast periods start on the local day of issue', async () => {
 });
 
 test('a Small Craft Advisory is in effect while the synthetic wind exceeds 20 kt', async () => {
-  const { zoneId } = await fetchPayload(GULF_ZONE_KEY);
   const timeMs = Array.from({ length: 365 }, (_, index) => NOW_MS + index * DAY_MS).find(
     (candidateMs) => calculateSeaState(getZoneCenter(zoneId), candidateMs).wind.speedKt > 20,
   );

@@ -1,9 +1,11 @@
+import { MINUTE_MS } from '@domain/durations';
 import { createNwsProviders } from '@functions/providers/nws/createNwsProviders';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 
 const ORIGIN = 'https://api.weather.gov';
 const server = setUpLoopbackServer();
-const providers = createNwsProviders(server.httpClient, () => Date.parse('2027-01-07T12:00Z'));
+let nowMs;
+let providers;
 
 function createFeatureReply(...propertiesList) {
   return { body: { features: propertiesList.map((properties) => ({ properties })) } };
@@ -13,55 +15,15 @@ async function fetchPayload(key) {
   return (await providers[key.type](key)).payload;
 }
 
-describe('marineZone', () => {
-  const key = { type: 'marineZone', latTenths: 277, lonTenths: -826 };
-  const zoneReply = createFeatureReply({ id: 'GMZ830', name: 'Tampa Bay waters', type: 'coastal' });
-
-  function setPointResponse(type, zoneId) {
-    const properties = { type, forecastZone: `${ORIGIN}/zones/forecast/${zoneId}` };
-    server.setResponse('/points/27.7,-82.6', { body: { properties } });
-  }
-
-  beforeEach(() => {
-    server.setResponse('/zones?', createFeatureReply());
-    setPointResponse('land', 'FLZ050');
-  });
-
-  test('resolves a coastal point with one request', async () => {
-    server.setResponse('/zones?', zoneReply);
-    expect(await fetchPayload(key)).toEqual({ zoneId: 'GMZ830', name: 'Tampa Bay waters' });
-    expect(server.requestUrls).toEqual([`${ORIGIN}/zones?type=coastal&point=27.7,-82.6`]);
-  });
-
-  test('resolves an offshore point', async () => {
-    setPointResponse('marine', 'GMZ057');
-    expect(await fetchPayload(key)).toEqual({ zoneId: 'GMZ057' });
-  });
-
-  test('gives a point on the shore the zone beside it', async () => {
-    server.setResponse('point=27.7,-82.7', zoneReply);
-    expect(await fetchPayload(key)).toMatchObject({ zoneId: 'GMZ830' });
-  });
-
-  test('is null inland', async () => {
-    expect(await fetchPayload(key)).toBeNull();
-  });
-
-  test('is null beyond NWS coverage', async () => {
-    server.setResponse('/points/', { status: 404 });
-    expect(await fetchPayload(key)).toBeNull();
-  });
-
-  test('fails on a server error instead of reporting no zone', async () => {
-    server.setResponse('/points/', { status: 500 });
-    await expect(fetchPayload(key)).rejects.toThrow('HTTP 500');
-  });
+beforeEach(() => {
+  nowMs = Date.parse('2027-01-07T12:00Z');
+  providers = createNwsProviders(server.httpClient, () => nowMs);
 });
 
 describe('marineForecast', () => {
   function setUpZone(id, type, gridIdentifier) {
-    const properties = { id, name: 'Test waters', type, gridIdentifier };
-    server.setResponse(`/zones/forecast?id=${id}`, createFeatureReply(properties));
+    const coastalZones = type === 'coastal' ? [{ id, gridIdentifier }] : [];
+    server.setResponse('/zones?', createFeatureReply(...coastalZones));
     return { type: 'marineForecast', zoneId: id };
   }
 
@@ -74,7 +36,7 @@ describe('marineForecast', () => {
     setProductResponse('/products/', 'GMZ830');
     await fetchPayload(setUpZone('GMZ830', 'coastal', 'TBW'));
     expect(server.requestUrls).toEqual([
-      `${ORIGIN}/zones/forecast?id=GMZ830&include_geometry=false`,
+      `${ORIGIN}/zones?type=coastal&area=GM`,
       `${ORIGIN}/products/types/CWF/locations/TBW/latest`,
     ]);
   });
@@ -89,7 +51,6 @@ describe('marineForecast', () => {
       source: 'National Weather Service',
       issuedAt: Date.parse('2027-01-07T09:00Z'),
       payload: {
-        zoneName: 'Test waters',
         headlines: ['GALE WATCH'],
         periods: [
           { name: 'TODAY', text: 'Windy.' },
@@ -114,6 +75,33 @@ describe('marineForecast', () => {
     setProductResponse('/products/', 'PZZ110', 'Rough during the ebb.');
     const { periods } = await fetchPayload(setUpZone('PZZ110', 'coastal', 'SEW'));
     expect(periods).toEqual([{ name: 'FORECAST', text: 'Rough during the ebb.' }]);
+  });
+
+  test('requests a product again after five minutes', async () => {
+    const key = setUpZone('GMZ830', 'coastal', 'TBW');
+    setProductResponse('/products/', 'GMZ830');
+    await fetchPayload(key);
+    setProductResponse('/products/', 'GMZ830', '.TODAY...Amended.');
+
+    nowMs += 5 * MINUTE_MS;
+
+    expect((await fetchPayload(key)).periods[0].text).toBe('Amended.');
+  });
+
+  test('60 zones of six offices, with their advisories, cause 67 requests', async () => {
+    const zones = Array.from({ length: 60 }, (_, index) => ({
+      id: `ANZ${500 + index}`,
+      gridIdentifier: `OF${index % 6}`,
+    }));
+    server.setResponse('/zones?', createFeatureReply(...zones));
+    server.setResponse('/alerts/', createFeatureReply());
+    setProductResponse('/products/', 'ANZ500>559');
+
+    for (const type of ['marineForecast', 'advisories']) {
+      await Promise.all(zones.map(({ id }) => fetchPayload({ type, zoneId: id })));
+    }
+
+    expect(server.requestUrls).toHaveLength(67);
   });
 
   test('fails if no product contains the zone', async () => {
@@ -158,6 +146,14 @@ describe('advisories', () => {
     ]);
   });
 
+  test.each([
+    ['Marine Weather Statement', Date.parse(alert.expires)],
+    ['Hurricane Warning', undefined],
+  ])('a %s with no stated end has the end %s', async (event, expectedEndMs) => {
+    server.setResponse('/alerts/', createFeatureReply({ ...alert, event, ends: null }));
+    expect((await fetchPayload(key))[0].endMs).toBe(expectedEndMs);
+  });
+
   test.each([{ status: 'Test' }, { messageType: 'Cancel' }])(
     'omits an alert with %j',
     async (fields) => {
@@ -169,5 +165,23 @@ describe('advisories', () => {
   test('fails on an error body instead of reporting no advisories', async () => {
     server.setResponse('/alerts/', { body: { title: 'Unexpected Problem', status: 500 } });
     await expect(fetchPayload(key)).rejects.toThrow('features');
+  });
+});
+
+describe.each(['marineForecast', 'advisories'])('%s', (type) => {
+  test.each([
+    ['refuses', { status: 403 }],
+    ['fails', { status: 503 }],
+  ])('rejects if NWS %s', async (_verb, reply) => {
+    server.setResponse(ORIGIN, reply);
+    await expect(fetchPayload({ type, zoneId: 'GMZ830' })).rejects.toMatchObject(reply);
+  });
+
+  test('times out if NWS hangs', async () => {
+    providers = createNwsProviders(server.createClient({ timeoutMs: 50 }), () => nowMs);
+    server.setResponse(ORIGIN, { isStalled: true });
+    await expect(fetchPayload({ type, zoneId: 'GMZ830' })).rejects.toMatchObject({
+      name: 'TimeoutError',
+    });
   });
 });
