@@ -63,6 +63,8 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
   const timers = new Map<TimerName, ReturnType<typeof setTimeout>>();
   // Aborted when its run ends for any reason.
   let activeRun: AbortController | undefined;
+  // That of the session in which the latest run started.
+  let sessionSignal: AbortSignal | undefined;
   let failureCount = 0;
   let isRequested = false;
   let isStopped = false;
@@ -105,16 +107,11 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
 
   function startRun(): AbortController {
     const run = new AbortController();
-    const sessionSignal = isDeviceTask ? undefined : store.scope?.signal;
-    const abortRun = () => run.abort();
-    sessionSignal?.addEventListener('abort', abortRun);
-    // A request that hangs in a closed session must not delay the runs of the next one.
     run.signal.addEventListener('abort', () => {
-      sessionSignal?.removeEventListener('abort', abortRun);
       activeRun = undefined;
     });
-
     activeRun = run;
+    sessionSignal = isDeviceTask ? undefined : store.scope?.signal;
     isRequested = false;
     clearTimers();
     if (minIntervalMs) startTimer('minInterval', minIntervalMs, runIfRequested);
@@ -123,12 +120,12 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
   }
 
   function runIfRequested(): void {
-    if (!isRequested || activeRun || !canRun()) return;
+    if (!isRequested || !canRun()) return;
     if (definition.requiresNetwork && !network.isOnline()) {
       isRequested = false;
       if (intervalMs !== undefined) startTimer('nextRun', intervalMs, requestRun);
       definition.onOffline?.();
-    } else if (!timers.has('minInterval')) {
+    } else if (!activeRun && !timers.has('minInterval')) {
       startRun();
     }
   }
@@ -146,6 +143,8 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
   }
 
   function restartSchedule(): void {
+    // A request that hangs in a closed session must not delay the runs of the next one.
+    if (sessionSignal?.aborted) activeRun?.abort();
     clearTimers();
     failureCount = 0;
     requestRun();

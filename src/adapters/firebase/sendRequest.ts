@@ -13,7 +13,7 @@ const CONNECTION_FAILURE_PATTERNS = [
   // Firestore repeats the message of the runtime.
   /fetch failed|failed to fetch|network[ -](request|error|connection)/i,
   // Firestore wraps the runtime's error for an interrupted response, whose text iOS localizes.
-  /\[code=unknown\]: (Type)?Error: /,
+  /^(Type)?Error: /,
   // Functions reports the HTTP status 0, or an interrupted response as malformed.
   /\[0\]$|Response is not valid JSON object/,
 ];
@@ -34,10 +34,11 @@ const ERROR_KINDS: Record<string, RemoteErrorKind> = {
 
 /** Classifies an error that a Firebase SDK threw. */
 export function classifyFirebaseError(error: unknown): RemoteErrorKind {
-  const text = String(error);
-  const isConnectionFailure = CONNECTION_FAILURE_PATTERNS.some((pattern) => pattern.test(text));
-  if (isConnectionFailure || error instanceof TimeoutError) return 'unavailable';
+  if (error instanceof TimeoutError) return 'unavailable';
   if (!(error instanceof FirebaseError)) return 'unexpected';
+  if (CONNECTION_FAILURE_PATTERNS.some((pattern) => pattern.test(error.message))) {
+    return 'unavailable';
+  }
   return ERROR_KINDS[error.code.replace(/^\w+\//, '')] ?? 'serverError';
 }
 

@@ -6,6 +6,21 @@ export async function captureSeeded(app) {
     await app.openRoute(`/settings/${name}`);
     await app.captureScreen(`settings-${name}`);
   }
+
+  await app.openRoute('/settings/email');
+  await app.captureScreen('settings-email');
+  await app.fillField('New email', `corrected-${app.device.login.email}`);
+  await app.fillField('Password', app.device.login.password);
+  await app.pressButton('Change Email');
+  await app.page.getByText('Check your email').waitFor();
+  await app.captureScreen('settings-email-pending', { height: 900 });
+
+  await app.openRoute('/settings');
+  await app.pressButton('Sign out');
+  await app.captureScreen('settings-sign-out');
+  await app.pressButton('Sign Out');
+  await app.page.getByText('Signed out').waitFor();
+  await app.captureScreen('account-signed-out');
 }
 
 export async function captureEmpty(app) {
