@@ -66,7 +66,7 @@ const WARNINGS: Partial<Record<AreaStatus, string>> = {
   offline: 'No connection. The download continues when you’re back online.',
   signInExpired: 'Your sign-in has expired. The download continues when you sign in again.',
   storageFull: 'This phone’s storage is full. Free up some space to continue.',
-  retrying: 'Some sources are slow or down. Trying again in a minute.',
+  retrying: 'Some sources are slow or down. Trying again shortly.',
   cancelled: 'Download canceled.',
   incomplete: 'Some sources didn’t answer. Refresh to try again.',
 };

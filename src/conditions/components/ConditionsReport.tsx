@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { COVERAGE_TEXT, isPositionCovered } from '@domain/conditions/coverage';
 import type { Position } from '@domain/geo';
 import type { LocalDate } from '@domain/time/localDates';
 import { useLocationTime } from '../hooks/useLocationTime';
@@ -7,6 +8,7 @@ import { useTideStation } from '../hooks/useTideStation';
 import { BuoySection } from './BuoySection';
 import { CurrentSection } from './CurrentSection';
 import { ForecastSection } from './forecast/ForecastSection';
+import { NoticeLine } from './summary/NoticeLine';
 import { SunMoonSection } from './SunMoonSection';
 import { TideSection } from './tide/TideSection';
 import { WaterSection } from './WaterSection';
@@ -38,6 +40,14 @@ export function ConditionsReport({
 
   return (
     <>
+      {!isPositionCovered(position) && (
+        <NoticeLine
+          icon="map-marker-off"
+          color="secondaryText"
+          title="Outside Saltmark’s coverage"
+          detail={COVERAGE_TEXT}
+        />
+      )}
       <ZoneSections position={position} pointData={pointData} tideStation={tideStation} time={time}>
         {children}
         <ForecastSection data={pointData} time={time} />

@@ -1,6 +1,11 @@
 import { isTileCovered } from '@domain/conditions/coverage';
 import { getCacheId, TILE_LAYERS, TILE_LEVELS, type ConditionsKey } from '@domain/conditions/keys';
-import { findStation, type Station } from '@domain/conditions/stations';
+import {
+  findStation,
+  listStations,
+  type Station,
+  type StationKind,
+} from '@domain/conditions/stations';
 import { listTileKeys } from '@domain/conditions/tileGrid';
 import { DAY_MS } from '@domain/durations';
 import { isInBounds, type Bounds } from '@domain/geo';
@@ -10,8 +15,11 @@ import { listZoneCellKeys } from '@domain/zones/zoneCells';
 import { listZonesInBounds } from '@domain/zones/findZones';
 import type { EntryLookup } from '@/conditions/cache/conditionsState';
 import { FORECAST_DURATION_MS } from '@/conditions/calculations/forecast';
+import { selectCurrentStation, selectTideStation } from '@/conditions/calculations/nearbyStations';
 import { getBuoysKey, listCurrentKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
-import { listAreaStations } from './areaStations';
+import { getAreaCenter, listOutlinePoints } from '../areaBounds';
+
+const STATION_SELECTORS = { tide: selectTideStation, current: selectCurrentStation };
 
 function listAreaTileKeys(bounds: Bounds): ConditionsKey[] {
   return TILE_LAYERS.flatMap((layer) =>
@@ -37,6 +45,18 @@ function listBuoysKeys(bounds: Bounds): ConditionsKey[] {
   );
 }
 
+/**
+ * Lists the stations inside `bounds` and those of its corners and center, possibly twice. A point
+ * that uses another station gets computed predictions.
+ */
+function listAreaStations(kind: StationKind, bounds: Bounds): Station[] {
+  const points = [getAreaCenter(bounds), ...listOutlinePoints(bounds)];
+  return [
+    ...listStations(kind).filter((station) => isInBounds(station, bounds)),
+    ...points.flatMap((point) => STATION_SELECTORS[kind](point) ?? []),
+  ];
+}
+
 function listChosenStations(bounds: Bounds, spots: readonly Spot[]): Station[] {
   const stationIds = spots
     .filter((spot) => isInBounds(spot, bounds))
@@ -52,7 +72,6 @@ function listStationKeys(bounds: Bounds, spots: readonly Spot[], nowMs: number):
     ...tideStations.flatMap((station) => listTideKeys(station, range)),
     ...listAreaStations('current', bounds).flatMap((station) => listCurrentKeys(station, range)),
   ];
-  // Subordinate stations share the keys of their reference station.
   return [...new Map(keys.map((key) => [getCacheId(key), key])).values()];
 }
 

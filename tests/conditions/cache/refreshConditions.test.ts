@@ -2,7 +2,7 @@ import { restartDevice } from '@dev/devices/fakeDevice';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { openFormat1Device } from '@tests/support/format1/format1Device';
 import { MAX_IDLE_ITEM_COUNT } from '@/conditions/cache/conditionsCache';
-import { readCachedSizes } from '@/conditions/cache/readCachedConditions';
+import { readCachedConditions, readCachedSizes } from '@/conditions/cache/readCachedConditions';
 import { importConditions, refreshConditions } from '@/conditions/cache/refreshConditions';
 import { RemoteError } from '@/services/RemoteError';
 import { recordServerTime } from '@/store/serverClock';
@@ -305,12 +305,23 @@ describe('storage', () => {
     expect(readBytes.mock.calls).toEqual([[getFilePath(device, keys[0])]]);
   });
 
-  test('a file of release 1.0 is readable', async () => {
+  test('the files of release 1.0 are readable', async () => {
     jest.useRealTimers();
+    const layers = ['waves', 'weather', 'sst', 'chlorophyll', 'clarity', 'currents'];
+    const keys = [
+      ...layers.map((layer) => ({ ...TILE_KEY, layer })),
+      { type: 'tideExtremes', stationId: '8726520', year: 2026 },
+      { type: 'tideCurve', stationId: '8726520', year: 2026, month: 6 },
+      { type: 'currentEvents', stationId: 'ACT8401', year: 2026, month: 6 },
+      { type: 'buoys', south: 26, west: -84 },
+      { type: 'marineZone', latTenths: 276, lonTenths: -828 },
+      { type: 'marineForecast', zoneId: 'GNZ394' },
+      { type: 'advisories', zoneId: 'GNZ394' },
+    ];
 
-    const tile = await readCachedPayload(await openFormat1Device(), TILE_KEY);
+    const getEntry = await readCachedConditions((await openFormat1Device()).store, keys);
 
-    expect(tile.values.sstF).toHaveLength(tile.rowCount * tile.columnCount);
+    expect(keys.filter((key) => !getEntry(key))).toEqual([]);
   });
 
   test('an import adds a missing entry and replaces none', async () => {

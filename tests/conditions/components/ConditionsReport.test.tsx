@@ -4,6 +4,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { createFakeProviders } from '@dev/functions/providers/createFakeProviders';
+import { COVERAGE_TEXT } from '@domain/conditions/coverage';
 import { findStation } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
 import { getZoneCellKey } from '@domain/zones/zoneCells';
@@ -13,6 +14,7 @@ import { buildOutline, createCellLookup } from '@tests/support/zones';
 import { ConditionsReport } from '@/conditions/components/ConditionsReport';
 import { DayConditions } from '@/conditions/components/DayConditions';
 import { updateProfile } from '@/store/profile';
+import { recordServerTime } from '@/store/serverClock';
 import { StoreProvider } from '@/store/StoreContext';
 import { UiProvider } from '@/ui/UiProvider';
 
@@ -329,7 +331,26 @@ describe('a failed source', () => {
   });
 });
 
+test('a point outside the covered waters names those waters', async () => {
+  await renderReport({ lat: 35, lon: -50 }, await createDevice());
+
+  expect(screen.getByText(COVERAGE_TEXT, { exact: false })).toBeOnTheScreen();
+});
+
 describe('a cached report', () => {
+  test('states the true age of advisories when the clock is a day behind', async () => {
+    const device = await cacheReport(OFF_TAMPA_BAY, createZoneProviders([]));
+    const serverTimeMs = NOW_MS + 20 * HOUR_MS;
+    device.services.clock.setTimeMs(serverTimeMs - 24 * HOUR_MS);
+    await recordServerTime(device.store, serverTimeMs);
+    device.services.network.setState('offline');
+
+    await renderReport(OFF_TAMPA_BAY, device);
+
+    expect(screen.getByText(/last checked 20 h ago/)).toBeOnTheScreen();
+    expect(screen.queryByText('No marine advisories')).toBeNull();
+  });
+
   test('renders with no request', async () => {
     const device = await cacheReport(OFF_TAMPA_BAY);
     const refreshKeys = jest.spyOn(device.services.remoteConditions, 'refreshKeys');

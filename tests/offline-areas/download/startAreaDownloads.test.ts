@@ -1,5 +1,5 @@
 import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { getConditionsFiles, MAX_UNPINNED_SIZE_BYTES } from '@/conditions/cache/pinnedKeys';
 import {
   cancelAreaDownload,
@@ -334,6 +334,19 @@ describe('the files of an area', () => {
     const paths = listConditionsPaths();
 
     await restartApp();
+    await exceedCacheLimit();
+
+    expect(listConditionsPaths()).toEqual(paths);
+  });
+
+  test("include last month's tides until a refresh completes", async () => {
+    const id = await saveArea();
+    const paths = listConditionsPaths();
+    device.services.clock.advanceTime(40 * DAY_MS);
+    device.services.network.setState('offline');
+
+    await refreshArea(device.store, id);
+    await advanceTime();
     await exceedCacheLimit();
 
     expect(listConditionsPaths()).toEqual(paths);
