@@ -13,6 +13,7 @@ const SOURCE_LAYERS = [
   'conditions',
   'notices',
   'spots',
+  'navigation',
   'wrecks',
   'catches',
   'planner',

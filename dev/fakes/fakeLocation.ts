@@ -1,6 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@domain/durations';
-import type { Position } from '@domain/geo';
-import { estimateDestination } from '@domain/tracks/trackMath';
+import { movePosition, type Position } from '@domain/geo';
 import type {
   BackgroundLocation,
   LocationFix,
@@ -62,7 +61,7 @@ export function createFakeLocation(clock: Clock): FakeLocation {
       if (currentPosition?.speedKt) {
         const { speedKt, courseDeg = 0 } = currentPosition;
         const distanceNm = (speedKt * durationMs) / HOUR_MS;
-        const position = estimateDestination(currentPosition, courseDeg, distanceNm);
+        const position = movePosition(currentPosition, courseDeg, distanceNm);
         currentPosition = { ...currentPosition, ...position };
       }
       void emitCurrentFix();

@@ -20,21 +20,6 @@ export function estimateOffset(from: Position, to: Position): Vector {
   };
 }
 
-/** Returns the position at `distanceNm` from `origin` on `bearingDeg` true, on the same plane. */
-export function estimateDestination(
-  origin: Position,
-  bearingDeg: number,
-  distanceNm: number,
-): Position {
-  const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
-  const distanceDeg = distanceNm / NM_PER_DEGREE_LAT;
-  const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
-  return {
-    lat: origin.lat + distanceDeg * Math.cos(bearingRad),
-    lon: normalizeLon(origin.lon + (distanceDeg * Math.sin(bearingRad)) / lonScale),
-  };
-}
-
 export function addVectors(first: Vector, second: Vector): Vector {
   return { x: first.x + second.x, y: first.y + second.y };
 }

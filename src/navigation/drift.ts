@@ -3,11 +3,11 @@ import {
   calculateBearingDeg,
   calculateDistanceNm,
   METERS_PER_NM,
+  movePosition,
   RADIANS_PER_DEGREE,
   type Position,
   type TimedPosition,
 } from '@domain/geo';
-import { estimateDestination } from '@domain/tracks/trackMath';
 
 const SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
 const SAMPLE_WINDOW_MS = 5 * MINUTE_MS;
@@ -108,5 +108,5 @@ export function createDriftTracker(): (fix: TimedPosition) => Drift | null {
 export function calculateDriftStart(drift: Drift, mark: Position): Position | undefined {
   if (calculateDistanceNm(drift.end, mark) > DRIFT_RADIUS_NM) return undefined;
   const leadDistanceNm = (drift.speedKt * LEAD_DURATION_MS) / HOUR_MS;
-  return estimateDestination(mark, drift.directionDeg + 180, leadDistanceNm);
+  return movePosition(mark, drift.directionDeg + 180, leadDistanceNm);
 }

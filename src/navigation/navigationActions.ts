@@ -16,7 +16,7 @@ import { getRecord } from '@/store/records';
 import { getNavigationState, setDestination, type Destination } from './navigationState';
 
 // At this width, a destination in any direction is clear of the controls of a small phone.
-const VIEW_WIDTH_PER_RANGE = 3.5;
+const VIEW_WIDTH_PER_RANGE = 4.5;
 const MIN_GO_TO_LON_SPAN = 0.008;
 
 // A second tap at the same position saves no second spot.

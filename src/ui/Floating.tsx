@@ -2,7 +2,12 @@ import { ActivityIndicator, Pressable, StyleSheet, View, type ViewProps } from '
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY } from './theme/metrics';
+import {
+  MAX_FIXED_TEXT_SCALE,
+  MIN_TARGET_SIZE,
+  PRESSED_OPACITY,
+  TEXT_STYLES,
+} from './theme/metrics';
 import type { ThemeColor } from './theme/themes';
 import { useTheme } from './theme/useTheme';
 
@@ -56,6 +61,7 @@ export function FloatingButton({
           variant="label"
           color={isFilled ? 'onAccent' : 'text'}
           maxFontSizeMultiplier={labelPosition === 'beside' ? MAX_FIXED_TEXT_SCALE : 1}
+          style={labelPosition === 'below' && TEXT_STYLES.axis}
         >
           {label}
         </Text>

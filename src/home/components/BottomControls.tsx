@@ -18,7 +18,7 @@ type Props = { camera: MapCamera; layerView: LayerView | null; isUnderWay: boole
 // Google's terms require its logo, at the bottom left of the map, to stay visible.
 const MAP_LOGO_HEIGHT = 32;
 
-const QUICK_CATCH_BUTTON_SIZE = 64;
+export const QUICK_CATCH_BUTTON_SIZE = 64;
 
 export function BottomControls({ camera, layerView, isUnderWay }: Props) {
   const insets = useSafeAreaInsets();

@@ -10,6 +10,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { ToastOutlet } from '@/ui/toast/ToastOutlet';
 import { SearchBar } from '../search/SearchBar';
+import { QUICK_CATCH_BUTTON_SIZE } from './BottomControls';
 import { ExpiredSignInCard } from './ExpiredSignInCard';
 import { MapHint } from './MapHint';
 
@@ -55,11 +56,13 @@ export function TopControls({ isUnderWay }: { isUnderWay: boolean }) {
           </View>
         </View>
       )}
-      <RecordingAlert />
-      {!isSheetOpen && !isUnderWay && <HomeRegionPrompt />}
-      {!isSheetOpen && <ExpiredSignInCard />}
-      {!isUnderWay && <MapHint />}
-      <ToastOutlet />
+      <View style={[styles.cards, isUnderWay && styles.narrowCards]}>
+        <RecordingAlert />
+        {!isSheetOpen && !isUnderWay && <HomeRegionPrompt />}
+        {!isSheetOpen && <ExpiredSignInCard />}
+        {!isUnderWay && <MapHint />}
+      </View>
+      <ToastOutlet style={isUnderWay && styles.coveringToast} />
     </View>
   );
 }
@@ -70,9 +73,20 @@ const styles = StyleSheet.create({
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     gap: CONTROL_GAP,
-    // On a small phone, a toast under the instruments reaches the bottom controls.
+    // On a small phone, the SOS button can reach the bottom controls.
     zIndex: 1,
     pointerEvents: 'box-none',
+  },
+  cards: { gap: CONTROL_GAP, pointerEvents: 'box-none' },
+  // Below the instruments, a card or a toast would take the taps meant for Quick Catch.
+  narrowCards: { marginRight: QUICK_CATCH_BUTTON_SIZE + CONTROL_GAP },
+  coveringToast: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    minHeight: 70,
+    alignContent: 'center',
   },
   buttonRow: {
     flexDirection: 'row',

@@ -184,7 +184,7 @@ function MaydaySection() {
     >
       <Text variant="caption" style={styles.instructions}>
         If life or the boat is in danger: life jackets on, hold the radio’s red DISTRESS button if
-        it has one, then say:
+        it has one, then say on channel 16:
       </Text>
       {boats.length > 1 && (
         <Chips>

@@ -109,9 +109,8 @@ const styles = StyleSheet.create({
   stopButton: { position: 'absolute', top: -8, right: 0 },
   readings: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: 8,
-    paddingHorizontal: 12,
+    paddingLeft: 12,
+    paddingRight: 4,
     paddingVertical: 5,
   },
 });

@@ -125,7 +125,7 @@ export function InstrumentPanel() {
 const styles = StyleSheet.create({
   panel: { padding: 0, borderRadius: PANEL_RADIUS, overflow: 'hidden' },
   cells: { flexDirection: 'row' },
-  cell: { flex: 1, paddingLeft: 12, paddingRight: 4, paddingTop: 8 },
+  cell: { flex: 1, flexDirection: 'row', paddingLeft: 12, paddingRight: 4, paddingTop: 8 },
   leftCell: { borderRightWidth: StyleSheet.hairlineWidth },
   position: { borderTopWidth: StyleSheet.hairlineWidth, paddingHorizontal: 8, paddingVertical: 3 },
   drift: {

@@ -62,7 +62,8 @@ export function WarningBand({ icon, message }: { icon: IconName; message: string
 }
 
 const styles = StyleSheet.create({
-  reading: { flexShrink: 1 },
+  // Equal widths keep a column still when its neighbor's digits change.
+  reading: { flex: 1 },
   // The font's own leading would separate the number from its label.
   valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: 3, marginTop: -2 },
   value: { flexShrink: 1, includeFontPadding: false },

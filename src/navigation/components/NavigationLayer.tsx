@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
-import type { Position } from '@domain/geo';
-import { estimateDestination } from '@domain/tracks/trackMath';
+import { movePosition, type Position } from '@domain/geo';
 import { SelectedPin } from '@/map/components/markers';
 import { OutlinedPolyline } from '@/map/components/OutlinedPolyline';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
@@ -75,7 +74,7 @@ function BoatMarker({ destination }: { destination: Destination | null }) {
       )}
       {hasCourse && (
         <Polyline
-          points={[fix, estimateDestination(fix, courseDeg, courseLineNm)]}
+          points={[fix, movePosition(fix, courseDeg, courseLineNm)]}
           color={colors.text}
           width={2}
           zIndex={LINE_Z_INDEXES.course}
