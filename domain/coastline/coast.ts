@@ -2,8 +2,9 @@ import { NM_PER_DEGREE_LAT, normalizeLon, RADIANS_PER_DEGREE, type Position } fr
 import { clampNumber } from '../numbers';
 import { STEPS_PER_DEGREE } from './coastlineFormat';
 import {
-  getCellCoastEdges,
+  CELLS_PER_DEGREE,
   getCellIndex,
+  getCoastEdgesByCell,
   getCoastlineTile,
   STEPS_PER_CELL,
   type CoastlineTile,
@@ -45,33 +46,45 @@ function listTileCrossings({ tile, line: { x1, y1, x2, y2 } }: TileLine): number
   const deltaX = x2 - x1;
   const deltaY = y2 - y1;
   const getLineX = (y: number) => x1 + deltaX * clampNumber((y - y1) / deltaY, 0, 1);
-  // An edge can be in several cells.
-  const fractionsByEdge = new Map<Edge, number>();
+  // The cross product of the line's direction with a point exceeds this to the left of the line.
+  const lineProduct = deltaX * y1 - deltaY * x1;
+  const edgesByCell = getCoastEdgesByCell(tile);
+  const crossedEdges: Edge[] = [];
+  const fractions: number[] = [];
+
   const lastRow = getCellIndex(Math.max(y1, y2));
   for (let row = getCellIndex(Math.min(y1, y2)); row <= lastRow; row++) {
     const southX = deltaY === 0 ? x1 : getLineX(row * STEPS_PER_CELL);
     const northX = deltaY === 0 ? x2 : getLineX((row + 1) * STEPS_PER_CELL);
-    const lastColumn = getCellIndex(Math.max(southX, northX));
-    for (let column = getCellIndex(Math.min(southX, northX)); column <= lastColumn; column++) {
-      for (const edge of getCellCoastEdges(tile, row, column) ?? []) {
-        // The sign of each cross product is the side of the line on which that end lies.
-        const startSide = deltaX * (edge.y1 - y1) - deltaY * (edge.x1 - x1);
-        const endSide = deltaX * (edge.y2 - y1) - deltaY * (edge.x2 - x1);
+    const westX = southX < northX ? southX : northX;
+    const eastX = southX < northX ? northX : southX;
+    if (eastX < 0 || westX > STEPS_PER_DEGREE) continue;
+    const lastColumn = getCellIndex(eastX);
+    for (let column = getCellIndex(westX); column <= lastColumn; column++) {
+      const edges = edgesByCell[row * CELLS_PER_DEGREE + column];
+      // Without a JIT, an indexed loop is faster than `for...of`.
+      for (let index = 0; edges && index < edges.length; index++) {
+        const edge = edges[index]!;
+        const startSide = deltaX * edge.y1 - deltaY * edge.x1 - lineProduct;
+        const endSide = deltaX * edge.y2 - deltaY * edge.x2 - lineProduct;
         if (startSide > 0 === endSide > 0) continue;
         const area = (edge.x1 - x1) * (edge.y2 - y1) - (edge.y1 - y1) * (edge.x2 - x1);
         const fraction = area / (endSide - startSide);
-        if (fraction >= 0 && fraction <= 1) fractionsByEdge.set(edge, fraction);
+        // An edge can be in several cells.
+        if (fraction < 0 || fraction > 1 || crossedEdges.includes(edge)) continue;
+        crossedEdges.push(edge);
+        fractions.push(fraction);
       }
     }
   }
-  return [...fractionsByEdge.values()];
+  return fractions;
 }
 
 /** Returns where the straight line from `from` to `to` crosses the coast, as ascending fractions. */
 export function listCoastCrossings(from: Position, to: Position): number[] {
-  return listTileLines(from, to)
-    .flatMap(listTileCrossings)
-    .sort((first, second) => first - second);
+  const fractions: number[] = [];
+  for (const tileLine of listTileLines(from, to)) fractions.push(...listTileCrossings(tileLine));
+  return fractions.sort((first, second) => first - second);
 }
 
 /** Returns whether any part of the straight line from `from` to `to` is on land. */
@@ -88,11 +101,12 @@ function searchNearestCoast({ lat, lon }: Position, radiusNm: number): CoastPoin
   let nearest: CoastPoint | undefined;
 
   for (const { tile, line } of listTileLines(southWest, northEast)) {
+    const edgesByCell = getCoastEdgesByCell(tile);
     const x = (line.x1 + line.x2) / 2;
     const y = (line.y1 + line.y2) / 2;
     for (let row = getCellIndex(line.y1); row <= getCellIndex(line.y2); row++) {
       for (let column = getCellIndex(line.x1); column <= getCellIndex(line.x2); column++) {
-        for (const edge of getCellCoastEdges(tile, row, column) ?? []) {
+        for (const edge of edgesByCell[row * CELLS_PER_DEGREE + column] ?? []) {
           const startX = (edge.x1 - x) * lonScale;
           const startY = edge.y1 - y;
           const deltaX = (edge.x2 - edge.x1) * lonScale;

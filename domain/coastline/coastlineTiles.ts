@@ -16,7 +16,7 @@ export type CoastlineTile = {
   rings: Edge[][];
   /** The edges that touch each row of cells. */
   edgesByRow: Edge[][];
-  /** The coast edges whose bounding box touches each cell. Built on first use. */
+  /** Built on first use. */
   coastEdgesByCell?: (Edge[] | undefined)[];
 };
 
@@ -88,12 +88,7 @@ function indexCoastEdges({ edgesByRow }: CoastlineTile): Edge[][] {
   return edgesByCell;
 }
 
-/** Returns undefined for a cell with no coast. */
-export function getCellCoastEdges(
-  tile: CoastlineTile,
-  row: number,
-  column: number,
-): Edge[] | undefined {
-  tile.coastEdgesByCell ??= indexCoastEdges(tile);
-  return tile.coastEdgesByCell[row * CELLS_PER_DEGREE + column];
+/** Returns the coast edges whose bounding box touches each cell, row by row from the south-west. */
+export function getCoastEdgesByCell(tile: CoastlineTile): (Edge[] | undefined)[] {
+  return (tile.coastEdgesByCell ??= indexCoastEdges(tile));
 }

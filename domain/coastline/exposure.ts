@@ -2,6 +2,15 @@ import { calculateBearingDeg, movePosition, type Position } from '../geo';
 import { findNearestCoast, listCoastCrossings } from './coast';
 import { isOnLand } from './land';
 
+export type Exposure = {
+  /** The position itself, or the water beside it. Absent farther inland. */
+  water?: Position;
+  /** False in a bay, a sound or a river, however large, and on land. */
+  isOpenSea: boolean;
+  /** The direction away from land, on the open sea. */
+  seawardDeg?: number;
+};
+
 /** `rayCount` adjacent rays, 22.5° apart, that cross no coast within `lengthNm`. */
 type Sector = { rayCount: number; lengthNm: number };
 
@@ -20,7 +29,7 @@ const SHORE_TOLERANCE_NM = 0.1;
 const SHORE_CLEARANCE_NM = 0.02;
 
 /** Returns `position` if it is on water, otherwise the nearest water within `radiusNm`. */
-export function findNearestWater(
+function findNearestWater(
   position: Position,
   radiusNm = SHORE_TOLERANCE_NM,
 ): Position | undefined {
@@ -40,25 +49,26 @@ function findOpenSectorBearingDeg(water: Position, sector: Sector): number | und
           .length === 0,
     ));
 
+  // Every sector that is wide enough contains one of these rays.
+  const probeRayIndexes = Array.from({ length: RAY_COUNT / sector.rayCount }, (_, index) => index * sector.rayCount);
+  if (!probeRayIndexes.some(isRayOpen)) return undefined;
+
   let widest = { firstRayIndex: 0, rayCount: 0 };
   for (let firstRayIndex = 0; firstRayIndex < RAY_COUNT; firstRayIndex++) {
     let rayCount = 0;
     while (rayCount < RAY_COUNT && isRayOpen(firstRayIndex + rayCount)) rayCount++;
     if (rayCount > widest.rayCount) widest = { firstRayIndex, rayCount };
+    firstRayIndex += rayCount;
   }
   if (widest.rayCount < sector.rayCount) return undefined;
   return ((widest.firstRayIndex + Math.floor(widest.rayCount / 2)) % RAY_COUNT) * RAY_SPACING_DEG;
 }
 
-/** Returns the direction away from land, or undefined if `water` is not on the open sea. */
-export function findSeawardBearingDeg(water: Position): number | undefined {
-  return findOpenSectorBearingDeg(water, OPEN_SEA_SECTOR);
-}
-
-/** False in a bay, a sound or a river, however large, and on land. */
-export function isOpenSea(position: Position): boolean {
-  const water = findNearestWater(position);
-  return water !== undefined && findSeawardBearingDeg(water) !== undefined;
+/** Land within `shoreToleranceNm` of the coast counts as the water beside it. */
+export function calculateExposure(position: Position, shoreToleranceNm?: number): Exposure {
+  const water = findNearestWater(position, shoreToleranceNm);
+  const seawardDeg = water && findOpenSectorBearingDeg(water, OPEN_SEA_SECTOR);
+  return { water, seawardDeg, isOpenSea: seawardDeg !== undefined };
 }
 
 /**

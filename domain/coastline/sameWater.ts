@@ -1,6 +1,6 @@
 import { calculateDistanceNm, movePosition, type Position } from '../geo';
 import { listCoastCrossings } from './coast';
-import { findNearestWater, findSeawardBearingDeg } from './exposure';
+import { calculateExposure, type Exposure } from './exposure';
 
 type NearbyPosition = Position & { distanceNm: number };
 
@@ -13,7 +13,6 @@ export type RankedStation<Station> = {
 };
 
 type Separation = { penaltyNm: number; isInOtherWater: boolean };
-type StationSite = { water: Position; isOnOpenSea: boolean };
 
 /** A position this near a station is at the station, on whichever side of the coast it is drawn. */
 export const STATION_SITE_RADIUS_NM = 0.1;
@@ -35,18 +34,13 @@ const SEAWARD_OFFSET_NM = 3;
 
 const NO_SEPARATION: Separation = { penaltyNm: 0, isInOtherWater: false };
 
-const sitesByCoordinates = new Map<string, StationSite>();
+const stationExposures = new Map<string, Exposure>();
 
-function getStationSite({ lat, lon }: Position): StationSite {
+function getStationExposure({ lat, lon }: Position): Exposure {
   const coordinates = `${lat},${lon}`;
-  let site = sitesByCoordinates.get(coordinates);
-  if (!site) {
-    const water = findNearestWater({ lat, lon }, STATION_TOLERANCE_NM);
-    const isOnOpenSea = water !== undefined && findSeawardBearingDeg(water) !== undefined;
-    site = { water: water ?? { lat, lon }, isOnOpenSea };
-    sitesByCoordinates.set(coordinates, site);
-  }
-  return site;
+  const exposure = stationExposures.get(coordinates) ?? calculateExposure({ lat, lon }, STATION_TOLERANCE_NM);
+  stationExposures.set(coordinates, exposure);
+  return exposure;
 }
 
 function calculateLandPenaltyNm(water: Position, target: Position): number {
@@ -61,52 +55,43 @@ function calculateLandPenaltyNm(water: Position, target: Position): number {
   );
 }
 
-function createSeparationCalculator(position: Position): (site: StationSite) => Separation {
-  const water = findNearestWater(position);
+function calculateSeparation({ water, seawardDeg, isOpenSea }: Exposure, station: NearbyPosition): Separation {
+  if (station.distanceNm <= STATION_SITE_RADIUS_NM) return NO_SEPARATION;
+  const { water: target = station, isOpenSea: isStationAtSea } = getStationExposure(station);
   // The coastline draws most tidal rivers as land, so land in between says nothing about them.
   if (!water) {
-    return ({ isOnOpenSea }) =>
-      isOnOpenSea ? { penaltyNm: RIVER_TO_SEA_PENALTY_NM, isInOtherWater: true } : NO_SEPARATION;
+    return isStationAtSea ? { penaltyNm: RIVER_TO_SEA_PENALTY_NM, isInOtherWater: true } : NO_SEPARATION;
   }
-  const seawardDeg = findSeawardBearingDeg(water);
-  const isOnOpenSea = seawardDeg !== undefined;
-  const origins = isOnOpenSea
-    ? [water, movePosition(water, seawardDeg, SEAWARD_OFFSET_NM)]
-    : [water];
-  const factor = isOnOpenSea ? OPEN_SEA_PENALTY_FACTOR : 1;
-  return (site) => {
-    const landPenaltyNm =
-      factor * Math.min(...origins.map((origin) => calculateLandPenaltyNm(origin, site.water)));
-    const isInOtherWater = landPenaltyNm > 0 && site.isOnOpenSea !== isOnOpenSea;
-    return {
-      penaltyNm: landPenaltyNm + (isInOtherWater ? OTHER_WATER_PENALTY_NM : 0),
-      isInOtherWater,
-    };
-  };
+  let penaltyNm = calculateLandPenaltyNm(water, target);
+  if (penaltyNm > 0 && seawardDeg !== undefined) {
+    const offshore = movePosition(water, seawardDeg, SEAWARD_OFFSET_NM);
+    penaltyNm = OPEN_SEA_PENALTY_FACTOR * Math.min(penaltyNm, calculateLandPenaltyNm(offshore, target));
+  }
+  const isInOtherWater = penaltyNm > 0 && isStationAtSea !== isOpenSea;
+  return { penaltyNm: penaltyNm + (isInOtherWater ? OTHER_WATER_PENALTY_NM : 0), isInOtherWater };
 }
 
 /**
- * Returns the station that is nearest to `position` in the same water, followed by those that cost
- * at most `toleranceNm` more. `stations` must be in ascending order of distance.
+ * Returns the nearest station in the same water as the position of `exposure`, followed by those
+ * that cost at most `toleranceNm` more. `stations` must be in ascending order of distance.
  */
 export function rankStationsByWater<Station extends NearbyPosition>(
-  position: Position,
+  exposure: Exposure,
   stations: readonly Station[],
   toleranceNm = 0,
 ): RankedStation<Station>[] {
-  if (stations.length === 0) return [];
-  const calculateSeparation = createSeparationCalculator(position);
   const rankedStations: RankedStation<Station>[] = [];
   let maxCostNm = Infinity;
+  let hasStationInSight = false;
   for (const station of stations) {
     if (station.distanceNm > maxCostNm) break;
-    const { penaltyNm, isInOtherWater } =
-      station.distanceNm <= STATION_SITE_RADIUS_NM
-        ? NO_SEPARATION
-        : calculateSeparation(getStationSite(station));
+    // Tracing a line to each of the many bay stations behind a beach would dominate the run time.
+    if (hasStationInSight && getStationExposure(station).isOpenSea !== exposure.isOpenSea) continue;
+    const { penaltyNm, isInOtherWater } = calculateSeparation(exposure, station);
     const costNm = station.distanceNm + penaltyNm;
     rankedStations.push({ station, costNm, isInOtherWater });
     maxCostNm = Math.min(maxCostNm, costNm + toleranceNm);
+    hasStationInSight ||= penaltyNm === 0;
   }
   return rankedStations
     .filter(({ costNm }) => costNm <= maxCostNm)

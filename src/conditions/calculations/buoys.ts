@@ -1,3 +1,4 @@
+import { calculateExposure } from '@domain/coastline/exposure';
 import { rankStationsByWater } from '@domain/coastline/sameWater';
 import type { BuoyReading } from '@domain/conditions/payloads';
 import { HOUR_MS } from '@domain/durations';
@@ -32,6 +33,6 @@ export function findNearestMeasurement<Kind extends MeasurementKind>(
     })
     .filter(({ distanceNm }) => distanceNm <= BUOY_RADIUS_NM)
     .sort((first, second) => first.distanceNm - second.distanceNm);
-  const [nearest] = rankStationsByWater(position, stations);
+  const [nearest] = rankStationsByWater(calculateExposure(position), stations);
   return nearest && { ...nearest.station, isInOtherWater: nearest.isInOtherWater };
 }

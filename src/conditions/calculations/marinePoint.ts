@@ -1,4 +1,4 @@
-import { isOpenSea, isShelteredWater } from '@domain/coastline/exposure';
+import { calculateExposure, isShelteredWater } from '@domain/coastline/exposure';
 import type { Tile } from '@domain/conditions/payloads';
 import { findNearbyStations } from '@domain/conditions/stations';
 import { findNearestSeaCell, sampleTile, type SeaCell } from '@domain/conditions/tileSampling';
@@ -39,7 +39,7 @@ function hasTideStation(position: Position, radiusNm: number): boolean {
 
 /** A bay that is too large to count as sheltered can still lie outside the wave model. */
 function isShelteredFromCell(position: Position, waveCell: SeaCell): boolean {
-  return isShelteredWater(position) || (waveCell.distanceNm > 0 && !isOpenSea(position));
+  return isShelteredWater(position) || (waveCell.distanceNm > 0 && !calculateExposure(position).isOpenSea);
 }
 
 export function locateMarinePoint(position: Position, getEntry: EntryLookup): MarinePoint {

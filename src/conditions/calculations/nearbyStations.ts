@@ -1,5 +1,5 @@
 import { findNearestCoast } from '@domain/coastline/coast';
-import { isOpenSea } from '@domain/coastline/exposure';
+import { calculateExposure, type Exposure } from '@domain/coastline/exposure';
 import { isOnLand } from '@domain/coastline/land';
 import { rankStationsByWater, STATION_SITE_RADIUS_NM } from '@domain/coastline/sameWater';
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
@@ -35,8 +35,8 @@ function isInland(position: Position, nearestStation: NearbyStation): boolean {
  * The listed position of a bay station can fall on the sea side of a narrow island. Its tide shows
  * where it is: behind an inlet, the tide arrives later than on the coast nearby.
  */
-function selectOpenSeaStation(position: Position, stations: NearbyStation[]) {
-  const candidates = rankStationsByWater(position, stations, COMPARED_COST_TOLERANCE_NM)
+function selectOpenSeaStation(exposure: Exposure, stations: NearbyStation[]) {
+  const candidates = rankStationsByWater(exposure, stations, COMPARED_COST_TOLERANCE_NM)
     .slice(0, COMPARED_STATION_COUNT)
     .map(({ station }) => station);
   const isDelayed = (station: NearbyStation) =>
@@ -63,15 +63,17 @@ export function selectTideStation(
   const [nearestStation] = stations;
   if (!nearestStation || isInland(position, nearestStation)) return undefined;
   if (nearestStation.distanceNm <= STATION_SITE_RADIUS_NM) return nearestStation;
-  return isOpenSea(position)
-    ? selectOpenSeaStation(position, stations)
-    : rankStationsByWater(position, stations)[0]?.station;
+  const exposure = calculateExposure(position);
+  return exposure.isOpenSea
+    ? selectOpenSeaStation(exposure, stations)
+    : rankStationsByWater(exposure, stations)[0]?.station;
 }
 
 /** Returns the nearest station in the same water. Land in between counts against the radius. */
 export function selectCurrentStation(position: Position): NearbyStation | undefined {
   const stations = findNearbyStations('current', position, CURRENT_STATION_RADIUS_NM);
-  return rankStationsByWater(position, stations).find(
+  if (stations.length === 0) return undefined;
+  return rankStationsByWater(calculateExposure(position), stations).find(
     ({ costNm }) => costNm <= CURRENT_STATION_RADIUS_NM,
   )?.station;
 }

@@ -1,4 +1,4 @@
-import { isOpenSea, isShelteredWater } from '@domain/coastline/exposure';
+import { calculateExposure, isShelteredWater } from '@domain/coastline/exposure';
 
 test.each([
   ['Barnegat Bay', 39.85, -74.11],
@@ -25,5 +25,5 @@ test.each([
 test('lower Chesapeake Bay is neither sheltered nor open sea', () => {
   const position = { lat: 37.3, lon: -76.15 };
 
-  expect([isShelteredWater(position), isOpenSea(position)]).toEqual([false, false]);
+  expect([isShelteredWater(position), calculateExposure(position).isOpenSea]).toEqual([false, false]);
 });
