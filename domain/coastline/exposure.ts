@@ -29,10 +29,7 @@ const SHORE_TOLERANCE_NM = 0.1;
 const SHORE_CLEARANCE_NM = 0.02;
 
 /** Returns `position` if it is on water, otherwise the nearest water within `radiusNm`. */
-function findNearestWater(
-  position: Position,
-  radiusNm = SHORE_TOLERANCE_NM,
-): Position | undefined {
+function findNearestWater(position: Position, radiusNm = SHORE_TOLERANCE_NM): Position | undefined {
   if (!isOnLand(position)) return position;
   const coast = findNearestCoast(position, radiusNm);
   return coast && movePosition(coast, calculateBearingDeg(position, coast), SHORE_CLEARANCE_NM);
@@ -50,7 +47,10 @@ function findOpenSectorBearingDeg(water: Position, sector: Sector): number | und
     ));
 
   // Every sector that is wide enough contains one of these rays.
-  const probeRayIndexes = Array.from({ length: RAY_COUNT / sector.rayCount }, (_, index) => index * sector.rayCount);
+  const probeRayIndexes = Array.from(
+    { length: RAY_COUNT / sector.rayCount },
+    (_, index) => index * sector.rayCount,
+  );
   if (!probeRayIndexes.some(isRayOpen)) return undefined;
 
   let widest = { firstRayIndex: 0, rayCount: 0 };

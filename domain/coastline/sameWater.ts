@@ -38,7 +38,8 @@ const stationExposures = new Map<string, Exposure>();
 
 function getStationExposure({ lat, lon }: Position): Exposure {
   const coordinates = `${lat},${lon}`;
-  const exposure = stationExposures.get(coordinates) ?? calculateExposure({ lat, lon }, STATION_TOLERANCE_NM);
+  const exposure =
+    stationExposures.get(coordinates) ?? calculateExposure({ lat, lon }, STATION_TOLERANCE_NM);
   stationExposures.set(coordinates, exposure);
   return exposure;
 }
@@ -55,17 +56,23 @@ function calculateLandPenaltyNm(water: Position, target: Position): number {
   );
 }
 
-function calculateSeparation({ water, seawardDeg, isOpenSea }: Exposure, station: NearbyPosition): Separation {
+function calculateSeparation(
+  { water, seawardDeg, isOpenSea }: Exposure,
+  station: NearbyPosition,
+): Separation {
   if (station.distanceNm <= STATION_SITE_RADIUS_NM) return NO_SEPARATION;
   const { water: target = station, isOpenSea: isStationAtSea } = getStationExposure(station);
   // The coastline draws most tidal rivers as land, so land in between says nothing about them.
   if (!water) {
-    return isStationAtSea ? { penaltyNm: RIVER_TO_SEA_PENALTY_NM, isInOtherWater: true } : NO_SEPARATION;
+    return isStationAtSea
+      ? { penaltyNm: RIVER_TO_SEA_PENALTY_NM, isInOtherWater: true }
+      : NO_SEPARATION;
   }
   let penaltyNm = calculateLandPenaltyNm(water, target);
   if (penaltyNm > 0 && seawardDeg !== undefined) {
     const offshore = movePosition(water, seawardDeg, SEAWARD_OFFSET_NM);
-    penaltyNm = OPEN_SEA_PENALTY_FACTOR * Math.min(penaltyNm, calculateLandPenaltyNm(offshore, target));
+    penaltyNm =
+      OPEN_SEA_PENALTY_FACTOR * Math.min(penaltyNm, calculateLandPenaltyNm(offshore, target));
   }
   const isInOtherWater = penaltyNm > 0 && isStationAtSea !== isOpenSea;
   return { penaltyNm: penaltyNm + (isInOtherWater ? OTHER_WATER_PENALTY_NM : 0), isInOtherWater };

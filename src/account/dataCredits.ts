@@ -16,7 +16,7 @@ export const DATA_CREDITS: { title: string; credits: DataCredit[] }[] = [
       },
       {
         source: '© OpenStreetMap contributors',
-        usage: 'Coastline, under the Open Database License (ODbL)',
+        usage: 'Coastline and time zones, under the Open Database License (ODbL)',
         url: 'https://www.openstreetmap.org/copyright',
       },
       {

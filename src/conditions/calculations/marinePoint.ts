@@ -39,7 +39,10 @@ function hasTideStation(position: Position, radiusNm: number): boolean {
 
 /** A bay that is too large to count as sheltered can still lie outside the wave model. */
 function isShelteredFromCell(position: Position, waveCell: SeaCell): boolean {
-  return isShelteredWater(position) || (waveCell.distanceNm > 0 && !calculateExposure(position).isOpenSea);
+  return (
+    isShelteredWater(position) ||
+    (waveCell.distanceNm > 0 && !calculateExposure(position).isOpenSea)
+  );
 }
 
 export function locateMarinePoint(position: Position, getEntry: EntryLookup): MarinePoint {

@@ -46,12 +46,9 @@ export function createStretchedCurve(stationId: string, extremes: TideExtreme[])
   const constants = findTideConstants(stationId);
   if (!constants) return () => undefined;
   const getReferenceFt = getHarmonicCurve(constants.harmonics).getValue;
-  const getReferenceMs = ({ kind, timeMs }: TideExtreme) => {
-    const [delayMinutes] = constants[kind];
-    return timeMs - delayMinutes * MINUTE_MS;
-  };
   const anchors = extremes.map((extreme) => {
-    const referenceMs = getReferenceMs(extreme);
+    const [delayMinutes] = constants[extreme.kind];
+    const referenceMs = extreme.timeMs - delayMinutes * MINUTE_MS;
     return { ...extreme, referenceMs, referenceFt: getReferenceFt(referenceMs) };
   });
 
@@ -60,7 +57,9 @@ export function createStretchedCurve(stationId: string, extremes: TideExtreme[])
     if (!segment) return undefined;
     const { previous, next, progress } = segment;
     const changeFt = next.referenceFt - previous.referenceFt;
-    if (Math.abs(changeFt) < MIN_REFERENCE_CHANGE_FT) return undefined;
+    // The reference can move the other way if NOAA has revised the station since it was bundled.
+    const direction = Math.sign(next.heightFt - previous.heightFt);
+    if (direction * changeFt < MIN_REFERENCE_CHANGE_FT) return undefined;
     const referenceMs = interpolateLinear(previous.referenceMs, next.referenceMs, progress);
     const fraction = (getReferenceFt(referenceMs) - previous.referenceFt) / changeFt;
     return interpolateLinear(previous.heightFt, next.heightFt, clampNumber(fraction, 0, 1));

@@ -25,5 +25,8 @@ test.each([
 test('lower Chesapeake Bay is neither sheltered nor open sea', () => {
   const position = { lat: 37.3, lon: -76.15 };
 
-  expect([isShelteredWater(position), calculateExposure(position).isOpenSea]).toEqual([false, false]);
+  expect([isShelteredWater(position), calculateExposure(position).isOpenSea]).toEqual([
+    false,
+    false,
+  ]);
 });

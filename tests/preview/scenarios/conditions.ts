@@ -28,6 +28,10 @@ export async function captureEmpty(app) {
 
   await app.page.context().setOffline(true);
   await app.pressButton('Close');
-  await app.openRoute('/conditions?lat=27.5&lon=-82.9');
+  await app.openRoute('/conditions?lat=27.6&lon=-82.9');
   await app.captureScreen('spot-detail-offline');
+  await scrollToHeading(app, 'Tides');
+  await app.captureScreen('spot-detail-computed-tides');
+  await scrollToHeading(app, 'Current');
+  await app.captureScreen('spot-detail-computed-current');
 }

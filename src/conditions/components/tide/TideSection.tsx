@@ -1,12 +1,21 @@
+import { StyleSheet, View } from 'react-native';
 import type { TideExtreme } from '@domain/conditions/payloads';
 import type { NearbyStation } from '@domain/conditions/stations';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
-import { getDayRange, getLocalDate, getTimeOfDayMs, type LocalDate } from '@domain/time/localDates';
+import {
+  addDays,
+  getDayRange,
+  getLocalDate,
+  getTimeOfDayMs,
+  type LocalDate,
+} from '@domain/time/localDates';
 import type { TimeRange } from '@domain/time/timeRange';
 import { formatTime } from '@domain/time/timeText';
+import { DatePicker } from '@/ui/DatePicker';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import {
@@ -16,7 +25,6 @@ import {
 } from '../../calculations/locationTime';
 import { useTidePrediction } from '../../hooks/useTidePrediction';
 import { COMPUTED_SOURCE, ConditionsSection, MissingDataRow } from '../ConditionsSection';
-import { DateStepper } from './DateStepper';
 import { PresentTideRows } from './PresentTideRows';
 import { TideChart } from './TideChart';
 import { TideStationRow } from './TideStationRow';
@@ -52,6 +60,24 @@ function listShownExtremes(extremes: TideExtreme[], { date, time }: Props): Tide
   return date === time.today
     ? extremes.filter(({ timeMs }) => timeMs > time.nowMs).slice(0, UPCOMING_EXTREME_COUNT)
     : extremes.filter(({ timeMs }) => getLocalDate(timeMs, time.timeZone) === date);
+}
+
+function DateStepper({ date, onChange }: { date: LocalDate; onChange(date: LocalDate): void }) {
+  return (
+    <View style={styles.dateStepper}>
+      <IconButton
+        icon="chevron-left"
+        label="Previous day"
+        onPress={() => onChange(addDays(date, -1))}
+      />
+      <DatePicker label="Tide date" date={date} onChange={onChange} />
+      <IconButton
+        icon="chevron-right"
+        label="Next day"
+        onPress={() => onChange(addDays(date, 1))}
+      />
+    </View>
+  );
 }
 
 export function TideSection(props: Props) {
@@ -110,3 +136,12 @@ export function TideSection(props: Props) {
     </ConditionsSection>
   );
 }
+
+const styles = StyleSheet.create({
+  dateStepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: 4,
+  },
+});

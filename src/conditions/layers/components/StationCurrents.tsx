@@ -57,6 +57,7 @@ function StationMarker({ station, timeMs }: { station: Station; timeMs: number }
   const kindName = KIND_NAMES[current.kind];
   const isSlack = current.kind === 'slack';
   const reading = isSlack ? kindName : formatQuantity('speed', current.speedKt);
+  const label = prediction.isComputed ? `~${reading}` : reading;
   const towardDeg = isSlack ? undefined : current.towardDeg;
   const description = joinText(
     [kindName, reading, describeDirection(towardDeg), prediction.isComputed && '(computed)'],
@@ -67,7 +68,7 @@ function StationMarker({ station, timeMs }: { station: Station; timeMs: number }
     <Marker
       position={station}
       accessibilityLabel={`Tidal current at ${station.name}: ${description}`}
-      contentKey={[mode, reading, towardDeg].join()}
+      contentKey={[mode, label, towardDeg].join()}
       onPress={() => openMapDetail({ pathname: '/conditions', lat: station.lat, lon: station.lon })}
     >
       <View style={styles.target}>
@@ -76,7 +77,7 @@ function StationMarker({ station, timeMs }: { station: Station; timeMs: number }
         >
           {towardDeg !== undefined && <DirectionArrow towardDeg={towardDeg} size={16} />}
           <Text variant="label" allowFontScaling={false}>
-            {reading}
+            {label}
           </Text>
         </View>
       </View>
