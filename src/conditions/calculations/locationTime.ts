@@ -18,7 +18,7 @@ export function formatWeekdayTime(timeMs: number, { today, timeZone }: LocationT
 }
 
 /** Returns "Times in EDT", or undefined if the phone shows the same time at `timeMs`. */
-export function describeTimeZone(time: LocationTime, timeMs = time.nowMs): string | undefined {
+export function formatTimeZoneNote(time: LocationTime, timeMs = time.nowMs): string | undefined {
   const label = getZoneLabel(timeMs, time.timeZone, time.phoneTimeZone);
   return label && `Times in ${label}`;
 }

@@ -13,7 +13,7 @@ import {
   type CurrentState,
 } from '../calculations/currents';
 import {
-  describeTimeZone,
+  formatTimeZoneNote,
   formatWeekdayTime,
   type LocationTime,
 } from '../calculations/locationTime';
@@ -68,7 +68,7 @@ export function CurrentSection({ position: { lat, lon }, time }: Props) {
       data={data}
       nowMs={time.nowMs}
       sources={prediction.isComputed ? [COMPUTED_SOURCE] : undefined}
-      notes={[describeTimeZone(time)]}
+      notes={[formatTimeZoneNote(time)]}
     >
       <Row title={station.name} subtitle={`${formatQuantity('distance', station.distanceNm)} away`}>
         {prediction.isComputed && <Badge label="Computed" />}

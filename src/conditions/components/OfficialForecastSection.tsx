@@ -8,7 +8,7 @@ import { formatZoneName } from '../calculations/advisories';
 import { formatTitleCase } from '../calculations/conditionsText';
 import { listRemainingPeriods } from '../calculations/forecastPeriods';
 import {
-  describeTimeZone,
+  formatTimeZoneNote,
   formatWeekdayTime,
   type LocationTime,
 } from '../calculations/locationTime';
@@ -31,7 +31,7 @@ export function OfficialForecastSection({ zoneConditions, time }: Props) {
       title="Official marine forecast"
       data={data}
       nowMs={time.nowMs}
-      notes={[describeTimeZone(time)]}
+      notes={[formatTimeZoneNote(time)]}
     >
       {zone && data.entry ? (
         <Row

@@ -18,7 +18,7 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import {
-  describeTimeZone,
+  formatTimeZoneNote,
   formatWeekdayTime,
   type LocationTime,
 } from '../calculations/locationTime';
@@ -100,15 +100,15 @@ export const SunMoonSection = memo(function SunMoonSection({
       title={joinText(['Sun and moon', date !== time.today && formatDay(date, time.today)])}
       footer={joinText([
         'Solunar times and rating are a guide only',
-        describeTimeZone(time, noonMs),
+        formatTimeZoneNote(time, noonMs),
       ])}
     >
       <Row
         title={`Fish activity · ${rating} of ${MAX_SOLUNAR_RATING}`}
         trailing={<RatingIcons rating={rating} />}
       />
-      <Row title="Major periods" value={formatPeriods('major')} />
-      <Row title="Minor periods" value={formatPeriods('minor')} />
+      <Row title="Major periods" subtitle={formatPeriods('major')} />
+      <Row title="Minor periods" subtitle={formatPeriods('minor')} />
       <Row
         leading={<Icon name="weather-sunset-up" color="personalBests" />}
         title={formatEvent('sunrise')}

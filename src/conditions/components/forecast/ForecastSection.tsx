@@ -9,7 +9,7 @@ import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { describeSource, describeWaveCell } from '../../calculations/conditionsText';
 import { listForecastSteps } from '../../calculations/forecast';
 import { summarizeForecastDays } from '../../calculations/forecastDays';
-import { describeTimeZone, type LocationTime } from '../../calculations/locationTime';
+import { formatTimeZoneNote, type LocationTime } from '../../calculations/locationTime';
 import { getForecastRequest, type MarinePointData } from '../../hooks/useMarinePoint';
 import { ConditionsSection, MissingDataRow } from '../ConditionsSection';
 import { ForecastCell, ForecastColumns } from './ForecastColumns';
@@ -42,7 +42,7 @@ export function ForecastSection({ data: marineData, time, date }: Props) {
       data={data}
       nowMs={nowMs}
       sources={data.states.map(({ entry }) => describeSource(entry, 'issued', nowMs))}
-      notes={[describeWaveCell(point, units), describeTimeZone(time)]}
+      notes={[describeWaveCell(point, units), formatTimeZoneNote(time)]}
     >
       {days.length > 0 ? (
         <ForecastColumns

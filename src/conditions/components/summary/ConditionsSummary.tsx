@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Station } from '@domain/conditions/stations';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { describeWaveCell } from '../../calculations/conditionsText';
-import { describeTimeZone, type LocationTime } from '../../calculations/locationTime';
+import { formatTimeZoneNote, type LocationTime } from '../../calculations/locationTime';
 import type { MarinePointData } from '../../hooks/useMarinePoint';
 import type { ZoneConditions } from '../../hooks/useZoneConditions';
 import { UpdateStatus } from '../UpdateStatus';
@@ -32,7 +32,7 @@ export function ConditionsSummary({ data, zoneConditions, tideStation, time }: P
         subject="present conditions"
         data={data}
         nowMs={time.nowMs}
-        notes={[describeWaveCell(data.point, units), describeTimeZone(time)]}
+        notes={[describeWaveCell(data.point, units), formatTimeZoneNote(time)]}
       />
     </View>
   );

@@ -19,7 +19,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import {
-  describeTimeZone,
+  formatTimeZoneNote,
   formatWeekdayTime,
   type LocationTime,
 } from '../../calculations/locationTime';
@@ -103,7 +103,7 @@ export function TideSection(props: Props) {
       data={data}
       nowMs={time.nowMs}
       sources={prediction?.isComputed ? [COMPUTED_SOURCE] : undefined}
-      notes={[describeTimeZone(time, range.endMs)]}
+      notes={[formatTimeZoneNote(time, range.endMs)]}
       action={
         onDateChange && !isToday
           ? { label: 'Today', onPress: () => onDateChange(time.today) }

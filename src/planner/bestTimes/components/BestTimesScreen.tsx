@@ -3,7 +3,7 @@ import type { Position } from '@domain/geo';
 import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { describeSource, describeWaveCell } from '@/conditions/calculations/conditionsText';
-import { describeTimeZone } from '@/conditions/calculations/locationTime';
+import { formatTimeZoneNote } from '@/conditions/calculations/locationTime';
 import { formatTideSource } from '@/conditions/calculations/tides';
 import { ConditionsSection } from '@/conditions/components/ConditionsSection';
 import { AdvisoryLine } from '@/conditions/components/summary/AdvisoryLine';
@@ -45,7 +45,7 @@ function BestTimesReport({ position, spot }: Props) {
           notes={[
             describeWaveCell(marine.point, units),
             formatTideSource(bestTimes.tideStation, bestTimes.tide.prediction),
-            describeTimeZone(time),
+            formatTimeZoneNote(time),
           ]}
           action={{ label: 'Edit Limits', onPress: () => router.navigate('/best-times/limits') }}
         >
