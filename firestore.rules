@@ -30,10 +30,11 @@ service cloud.firestore {
         && (value.size() <= maxLength || value.replace('(?s).', '_').size() <= maxLength);
     }
 
-    // Versions are ordered by (updatedAt, writeId). An equal version is a repeated write.
-    function isNotStale(next, stored) {
-      return next.updatedAt > stored.updatedAt
-        || (next.updatedAt == stored.updatedAt && next.writeId >= stored.writeId);
+    // A client that did not have the stored version must merge it first. An unchanged document is
+    // a repeated write.
+    function isBasedOn(next, stored) {
+      return next.get('baseWriteId', '') == stored.writeId
+        || next.diff(stored).affectedKeys().hasOnly(['syncedAt']);
     }
 
     function canWriteRecord(uid, data) {
@@ -41,7 +42,7 @@ service cloud.firestore {
         && data.userId == uid
         && data.syncedAt == request.time
         && hasValidMetadata(data)
-        && (resource == null || isNotStale(data, resource.data));
+        && (resource == null || isBasedOn(data, resource.data));
     }
 
     function isTombstone(data) {
@@ -53,12 +54,14 @@ service cloud.firestore {
       allow get: if isSignedIn();
     }
 
-    // A client writes this document and reads it back to learn the server's time.
-    match /users/{uid}/sync/clock {
+    // Each batch of records also counts its writes here. Batches therefore commit in the order of
+    // their syncedAt, and a pull can resume exactly where it stopped.
+    match /users/{uid}/sync/marker {
       allow get: if isOwner(uid);
       allow create, update: if isOwner(uid)
-        && request.resource.data.keys().hasOnly(['syncedAt'])
-        && request.resource.data.syncedAt == request.time;
+        && hasOnlyWriteCounts(request.resource.data)
+        && request.resource.data.syncedAt == request.time
+        && (resource == null || request.time > resource.data.syncedAt);
     }
 
     match /users/{uid}/photoFiles/{id} {
@@ -84,14 +87,39 @@ service cloud.firestore {
 
     function hasOnlyFields(data, contentNames) {
       return data.keys().hasOnly(
-        contentNames.concat(['userId', 'updatedAt', 'writeId', 'deleted', 'syncedAt']));
+        contentNames.concat(['userId', 'updatedAt', 'writeId', 'deleted', 'editedAt',
+          'addedAt', 'actionId', 'baseWriteId', 'syncedAt']));
     }
 
     function hasValidMetadata(data) {
       return isText(data.userId, 1, 128)
         && isInteger(data.updatedAt, 0, 9007199254740991)
         && data.writeId.matches('^[A-Za-z0-9_-]{1,128}$')
-        && data.deleted is bool;
+        && data.deleted is bool
+        && (!('editedAt' in data) || data.editedAt is map)
+        && (!('addedAt' in data) || isInteger(data.addedAt, 0, 9007199254740991))
+        && (!('actionId' in data) || data.actionId.matches('^[A-Za-z0-9_-]{1,128}$'))
+        && (!('baseWriteId' in data) || data.baseWriteId.matches('^[A-Za-z0-9_-]{1,128}$'));
+    }
+
+    function hasOnlyWriteCounts(data) {
+      return data.keys().hasOnly(['profiles', 'pushTokens', 'plans', 'boats', 'trips',
+          'serviceRecords', 'checklistItems', 'serviceItems', 'checklists', 'catches',
+          'spots', 'catchConditions', 'photos', 'tracks', 'syncedAt'])
+        && data.get('profiles', 0) is int
+        && data.get('pushTokens', 0) is int
+        && data.get('plans', 0) is int
+        && data.get('boats', 0) is int
+        && data.get('trips', 0) is int
+        && data.get('serviceRecords', 0) is int
+        && data.get('checklistItems', 0) is int
+        && data.get('serviceItems', 0) is int
+        && data.get('checklists', 0) is int
+        && data.get('catches', 0) is int
+        && data.get('spots', 0) is int
+        && data.get('catchConditions', 0) is int
+        && data.get('photos', 0) is int
+        && data.get('tracks', 0) is int;
     }
 
     function hasValidPhotoOwner(data) {
@@ -127,102 +155,6 @@ service cloud.firestore {
           && hasOnlyFields(data, ['token', 'remindedCycleIds'])
           && isText(data.token, 1, 4096)
           && (!('remindedCycleIds' in data) || isText(data.remindedCycleIds, 1, 40000));
-      }
-
-      allow read: if isOwner(uid);
-      allow create, update: if canWriteRecord(uid, request.resource.data)
-        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
-    }
-
-    match /users/{uid}/spots/{id} {
-      function isLiveRecord(data) {
-        return !data.deleted
-          && hasOnlyFields(data, ['name', 'lat', 'lon', 'note', 'symbol',
-            'color', 'depthFt', 'group', 'isFavorite', 'tideStationId',
-            'createdAt'])
-          && isText(data.name, 1, 60)
-          && isNumber(data.lat, -90, 90)
-          && isNumber(data.lon, -180, 180)
-          && (!('note' in data) || isText(data.note, 1, 4000))
-          && (!('symbol' in data) || data.symbol in ['fish', 'wreck', 'reef', 'rock', 'hump', 'hole', 'grass', 'bridge', 'pier', 'ramp', 'buoy', 'anchor', 'dive', 'danger'])
-          && (!('color' in data) || data.color in ['red', 'orange', 'yellow', 'green', 'aqua', 'blue', 'purple', 'white', 'black'])
-          && (!('depthFt' in data) || isNumber(data.depthFt, 0, 36500))
-          && (!('group' in data) || isText(data.group, 1, 60))
-          && (!('isFavorite' in data) || data.isFavorite is bool)
-          && (!('tideStationId' in data) || data.tideStationId.matches('^[A-Za-z0-9_-]{1,128}$'))
-          && isInteger(data.createdAt, 0, 253370764800000);
-      }
-
-      allow read: if isOwner(uid);
-      allow create, update: if canWriteRecord(uid, request.resource.data)
-        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
-    }
-
-    match /users/{uid}/catches/{id} {
-      function isLiveRecord(data) {
-        return !data.deleted
-          && hasOnlyFields(data, ['species', 'weightLb', 'lengthIn', 'caughtAt', 'lat',
-            'lon', 'spotId', 'bait', 'technique', 'notes',
-            'disposition', 'isPersonalBest', 'photoIds'])
-          && isText(data.species, 1, 60)
-          && (!('weightLb' in data) || isNumber(data.weightLb, 0.01, 2000))
-          && (!('lengthIn' in data) || isNumber(data.lengthIn, 0.5, 200))
-          && isInteger(data.caughtAt, 0, 253370764800000)
-          && isNumber(data.lat, -90, 90)
-          && isNumber(data.lon, -180, 180)
-          && (!('spotId' in data) || data.spotId.matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (!('bait' in data) || isText(data.bait, 1, 60))
-          && (!('technique' in data) || isText(data.technique, 1, 60))
-          && (!('notes' in data) || isText(data.notes, 1, 4000))
-          && (!('disposition' in data) || data.disposition in ['kept', 'released'])
-          && data.isPersonalBest is bool
-          && data.photoIds is list
-          && data.photoIds.size() <= 5
-          && (data.photoIds.size() <= 0 || data.photoIds[0].matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (data.photoIds.size() <= 1 || data.photoIds[1].matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (data.photoIds.size() <= 2 || data.photoIds[2].matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (data.photoIds.size() <= 3 || data.photoIds[3].matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (data.photoIds.size() <= 4 || data.photoIds[4].matches('^[A-Za-z0-9_-]{1,128}$'));
-      }
-
-      allow read: if isOwner(uid);
-      allow create, update: if canWriteRecord(uid, request.resource.data)
-        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
-    }
-
-    match /users/{uid}/catchConditions/{id} {
-      function isLiveRecord(data) {
-        return !data.deleted
-          && hasOnlyFields(data, ['catchId', 'caughtAt', 'lat', 'lon', 'tideStage',
-            'tideHeightFt', 'isTideComputed', 'sstF', 'waveHeightFt', 'windKt',
-            'moonPhase', 'solunarRating', 'isFinal'])
-          && data.catchId.matches('^[A-Za-z0-9_-]{1,128}$')
-          && isInteger(data.caughtAt, 0, 253370764800000)
-          && isNumber(data.lat, -90, 90)
-          && isNumber(data.lon, -180, 180)
-          && (!('tideStage' in data) || data.tideStage in ['rising', 'falling', 'high', 'low'])
-          && (!('tideHeightFt' in data) || isNumber(data.tideHeightFt, -30, 70))
-          && (!('isTideComputed' in data) || data.isTideComputed is bool)
-          && (!('sstF' in data) || isNumber(data.sstF, 20, 115))
-          && (!('waveHeightFt' in data) || isNumber(data.waveHeightFt, 0, 120))
-          && (!('windKt' in data) || isNumber(data.windKt, 0, 250))
-          && isText(data.moonPhase, 1, 60)
-          && isInteger(data.solunarRating, 1, 4)
-          && (!('isFinal' in data) || data.isFinal is bool);
-      }
-
-      allow read: if isOwner(uid);
-      allow create, update: if canWriteRecord(uid, request.resource.data)
-        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
-    }
-
-    match /users/{uid}/photos/{id} {
-      function isLiveRecord(data) {
-        return !data.deleted
-          && hasOnlyFields(data, ['ownerType', 'ownerId', 'remoteHandle'])
-          && data.ownerType in ['catch', 'boat']
-          && data.ownerId.matches('^[A-Za-z0-9_-]{1,128}$')
-          && (!('remoteHandle' in data) || isText(data.remoteHandle, 1, 512));
       }
 
       allow read: if isOwner(uid);
@@ -312,14 +244,31 @@ service cloud.firestore {
         && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
     }
 
-    match /users/{uid}/tracks/{id} {
+    match /users/{uid}/serviceRecords/{id} {
       function isLiveRecord(data) {
         return !data.deleted
-          && hasOnlyFields(data, ['tripId', 'pointCount', 'distanceNm', 'encodedPoints'])
-          && data.tripId.matches('^[A-Za-z0-9_-]{1,128}$')
-          && isInteger(data.pointCount, 0, 1000000)
-          && (!('distanceNm' in data) || isNumber(data.distanceNm, 0, 20000))
-          && isText(data.encodedPoints, 0, 900000);
+          && hasOnlyFields(data, ['serviceItemId', 'doneAt', 'hours', 'cost', 'note'])
+          && data.serviceItemId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && data.doneAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
+          && (!('hours' in data) || isNumber(data.hours, 0, 100000))
+          && (!('cost' in data) || isNumber(data.cost, 0, 1000000))
+          && (!('note' in data) || isText(data.note, 1, 4000));
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/checklistItems/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['checklistId', 'text', 'checked', 'order', 'expiresOn'])
+          && data.checklistId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && isText(data.text, 1, 200)
+          && data.checked is bool
+          && isNumber(data.order, -1000000000, 1000000000)
+          && (!('expiresOn' in data) || data.expiresOn.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$'));
       }
 
       allow read: if isOwner(uid);
@@ -345,22 +294,6 @@ service cloud.firestore {
         && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
     }
 
-    match /users/{uid}/serviceRecords/{id} {
-      function isLiveRecord(data) {
-        return !data.deleted
-          && hasOnlyFields(data, ['serviceItemId', 'doneAt', 'hours', 'cost', 'note'])
-          && data.serviceItemId.matches('^[A-Za-z0-9_-]{1,128}$')
-          && data.doneAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
-          && (!('hours' in data) || isNumber(data.hours, 0, 100000))
-          && (!('cost' in data) || isNumber(data.cost, 0, 1000000))
-          && (!('note' in data) || isText(data.note, 1, 4000));
-      }
-
-      allow read: if isOwner(uid);
-      allow create, update: if canWriteRecord(uid, request.resource.data)
-        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
-    }
-
     match /users/{uid}/checklists/{id} {
       function isLiveRecord(data) {
         return !data.deleted
@@ -374,15 +307,120 @@ service cloud.firestore {
         && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
     }
 
-    match /users/{uid}/checklistItems/{id} {
+    match /users/{uid}/catches/{id} {
       function isLiveRecord(data) {
         return !data.deleted
-          && hasOnlyFields(data, ['checklistId', 'text', 'checked', 'order', 'expiresOn'])
-          && data.checklistId.matches('^[A-Za-z0-9_-]{1,128}$')
-          && isText(data.text, 1, 200)
-          && data.checked is bool
-          && isNumber(data.order, -1000000000, 1000000000)
-          && (!('expiresOn' in data) || data.expiresOn.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$'));
+          && hasOnlyFields(data, ['species', 'weightLb', 'lengthIn', 'caughtAt', 'lat',
+            'lon', 'spotId', 'bait', 'technique', 'notes',
+            'disposition', 'isPersonalBest', 'photoIds'])
+          && isText(data.species, 1, 60)
+          && (!('weightLb' in data) || isNumber(data.weightLb, 0.01, 2000))
+          && (!('lengthIn' in data) || isNumber(data.lengthIn, 0.5, 200))
+          && isInteger(data.caughtAt, 0, 253370764800000)
+          && isNumber(data.lat, -90, 90)
+          && isNumber(data.lon, -180, 180)
+          && (!('spotId' in data) || data.spotId.matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (!('bait' in data) || isText(data.bait, 1, 60))
+          && (!('technique' in data) || isText(data.technique, 1, 60))
+          && (!('notes' in data) || isText(data.notes, 1, 4000))
+          && (!('disposition' in data) || data.disposition in ['kept', 'released'])
+          && data.isPersonalBest is bool
+          && data.photoIds is list
+          && isNumber(data.photoIds.size(), 0, 15)
+          && (data.photoIds.size() <= 0 || data.photoIds[0].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 1 || data.photoIds[1].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 2 || data.photoIds[2].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 3 || data.photoIds[3].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 4 || data.photoIds[4].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 5 || data.photoIds[5].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 6 || data.photoIds[6].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 7 || data.photoIds[7].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 8 || data.photoIds[8].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 9 || data.photoIds[9].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 10 || data.photoIds[10].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 11 || data.photoIds[11].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 12 || data.photoIds[12].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 13 || data.photoIds[13].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (data.photoIds.size() <= 14 || data.photoIds[14].matches('^[A-Za-z0-9_-]{1,128}$'));
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/spots/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['name', 'lat', 'lon', 'note', 'symbol',
+            'color', 'depthFt', 'group', 'isFavorite', 'tideStationId',
+            'createdAt'])
+          && isText(data.name, 1, 60)
+          && isNumber(data.lat, -90, 90)
+          && isNumber(data.lon, -180, 180)
+          && (!('note' in data) || isText(data.note, 1, 4000))
+          && (!('symbol' in data) || data.symbol in ['fish', 'wreck', 'reef', 'rock', 'hump', 'hole', 'grass', 'bridge', 'pier', 'ramp', 'buoy', 'anchor', 'dive', 'danger'])
+          && (!('color' in data) || data.color in ['red', 'orange', 'yellow', 'green', 'aqua', 'blue', 'purple', 'white', 'black'])
+          && (!('depthFt' in data) || isNumber(data.depthFt, 0, 36500))
+          && (!('group' in data) || isText(data.group, 1, 60))
+          && (!('isFavorite' in data) || data.isFavorite is bool)
+          && (!('tideStationId' in data) || data.tideStationId.matches('^[A-Za-z0-9_-]{1,128}$'))
+          && isInteger(data.createdAt, 0, 253370764800000);
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/catchConditions/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['catchId', 'caughtAt', 'lat', 'lon', 'tideStage',
+            'tideHeightFt', 'isTideComputed', 'sstF', 'waveHeightFt', 'windKt',
+            'moonPhase', 'solunarRating', 'isFinal'])
+          && data.catchId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && isInteger(data.caughtAt, 0, 253370764800000)
+          && isNumber(data.lat, -90, 90)
+          && isNumber(data.lon, -180, 180)
+          && (!('tideStage' in data) || data.tideStage in ['rising', 'falling', 'high', 'low'])
+          && (!('tideHeightFt' in data) || isNumber(data.tideHeightFt, -30, 70))
+          && (!('isTideComputed' in data) || data.isTideComputed is bool)
+          && (!('sstF' in data) || isNumber(data.sstF, 20, 115))
+          && (!('waveHeightFt' in data) || isNumber(data.waveHeightFt, 0, 120))
+          && (!('windKt' in data) || isNumber(data.windKt, 0, 250))
+          && isText(data.moonPhase, 1, 60)
+          && isInteger(data.solunarRating, 1, 4)
+          && (!('isFinal' in data) || data.isFinal is bool);
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/photos/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['ownerType', 'ownerId', 'remoteHandle'])
+          && data.ownerType in ['catch', 'boat']
+          && data.ownerId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && (!('remoteHandle' in data) || isText(data.remoteHandle, 1, 512));
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/tracks/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['tripId', 'pointCount', 'distanceNm', 'encodedPoints'])
+          && data.tripId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && isInteger(data.pointCount, 0, 1000000)
+          && (!('distanceNm' in data) || isNumber(data.distanceNm, 0, 20000))
+          && isText(data.encodedPoints, 0, 900000);
       }
 
       allow read: if isOwner(uid);

@@ -5,6 +5,7 @@ import { RemoteError } from '@/services/RemoteError';
 import type { BackendServices, Services } from '@/services/services';
 import { createAppStore, type AppStore } from '@/store/appStore';
 import { openSession, restoreSession } from '@/store/session';
+import { markAccountAsNew } from '@/store/sync/syncProgress';
 import { createFakeDialogs } from '../fakes/fakeDialogs';
 import { createFakeBackgroundLocation, createFakeLocation } from '../fakes/fakeLocation';
 import { createFakeNetwork, routeThroughNetwork } from '../fakes/fakeNetwork';
@@ -102,6 +103,7 @@ export async function signUpDevice(device: FakeDevice): Promise<FakeDevice> {
   const { services, store, login } = device;
   await restoreSession(store);
   await openSession(store, await services.auth.signUp(login.email, login.password));
+  await markAccountAsNew(store);
   return device;
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_COASTAL_REGION } from '../coastalRegions';
 import { latField, lonField, nameField, timeField } from './fields';
 
 /** Each account has one User record, with this id. */
@@ -17,6 +18,19 @@ export const profileFields = z.object({
   maxWaveHeightFt: z.number().min(0.5).max(30),
   createdAt: timeField,
 });
+
+export type Settings = Omit<z.infer<typeof profileFields>, 'authId' | 'createdAt'>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  units: 'imperial',
+  homeLat: DEFAULT_COASTAL_REGION.lat,
+  homeLon: DEFAULT_COASTAL_REGION.lon,
+  homeName: DEFAULT_COASTAL_REGION.name,
+  areServiceRemindersEnabled: true,
+  maxWindKt: 15,
+  maxGustKt: 20,
+  maxWaveHeightFt: 3,
+};
 
 /** The record id is the device id. */
 export const pushTokenFields = z.object({

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { idField, latField, lonField, nameField, noteField, timeField } from './fields';
 
+/** The editor adds no more photos than this. */
 export const MAX_CATCH_PHOTO_COUNT = 5;
+
+// A merge keeps the photos that several phones added concurrently.
+const MAX_MERGED_PHOTO_COUNT = 3 * MAX_CATCH_PHOTO_COUNT;
 
 export const catchFields = z.object({
   species: nameField,
@@ -16,7 +20,7 @@ export const catchFields = z.object({
   notes: noteField.optional(),
   disposition: z.enum(['kept', 'released']).optional(),
   isPersonalBest: z.boolean(),
-  photoIds: z.array(idField).max(MAX_CATCH_PHOTO_COUNT),
+  photoIds: z.array(idField).max(MAX_MERGED_PHOTO_COUNT),
 });
 
 /**

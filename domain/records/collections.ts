@@ -4,36 +4,184 @@ import { boatFields } from './boats';
 import { catchConditionsFields, catchFields } from './catches';
 import { checklistFields, checklistItemFields } from './checklists';
 import { serviceItemFields, serviceRecordFields } from './maintenance';
-import { photoFields } from './photos';
+import { PHOTO_OWNER_TYPES, PHOTO_OWNERS, photoFields } from './photos';
 import { planFields } from './plans';
 import { spotFields } from './spots';
 import { trackFields, tripFields } from './trips';
 
-/** The synchronized collections under `users/{uid}`, with the schema of each record's content. */
-export const FIELD_SCHEMAS = {
-  profiles: profileFields,
-  pushTokens: pushTokenFields,
-  spots: spotFields,
-  catches: catchFields,
-  catchConditions: catchConditionsFields,
-  photos: photoFields,
-  plans: planFields,
-  boats: boatFields,
-  trips: tripFields,
-  tracks: trackFields,
-  serviceItems: serviceItemFields,
-  serviceRecords: serviceRecordFields,
-  checklists: checklistFields,
-  checklistItems: checklistItemFields,
+/** Everything that the store, the sync and the rules know about a collection. */
+type Descriptor<Fields, ParentName, FieldName = keyof Fields & string> = {
+  /** What the user calls one record. */
+  typeName: string;
+  /** The field by which the user recognizes a record. */
+  nameField?: FieldName;
+  /** Collections are pulled and pushed in ascending order. */
+  pullOrder: number;
+  /** A record is deleted with its parent: the first of these whose `where` it matches. */
+  parents?: { collection: ParentName; foreignKey: FieldName; where?: Partial<Fields> }[];
+  /** The fields of a group form one value, such as a position, and merge as one. */
+  fieldGroups?: FieldName[][];
+  /** These fields merge as one only if merging them separately would fail `isSatisfied`. */
+  constraints?: { fieldNames: FieldName[]; isSatisfied(fields: Fields): boolean }[];
+  /** Lists of ids that merge element by element. */
+  setFields?: FieldName[];
+  /** A string that is kept in a file and loaded on demand. Its record merges as a whole. */
+  largeField?: FieldName;
+  /** The app writes these records by itself, so the user does not regard them as changes. */
+  isAutomatic?: boolean;
+  /** Deleting the parent only hides the record. Its feature deletes it after a cleanup. */
+  keepsOrphans?: boolean;
 };
 
-export type CollectionName = keyof typeof FIELD_SCHEMAS;
+function defineCollection<Schema extends z.ZodObject, const ParentName extends string = never>(
+  schema: Schema,
+  descriptor: Descriptor<z.infer<Schema>, ParentName>,
+) {
+  return { schema, ...descriptor };
+}
 
-export const COLLECTION_NAMES = Object.keys(FIELD_SCHEMAS) as CollectionName[];
+/** The synchronized collections under `users/{uid}`. */
+export const COLLECTIONS = {
+  profiles: defineCollection(profileFields, {
+    typeName: 'Settings',
+    pullOrder: 1,
+    fieldGroups: [['homeLat', 'homeLon', 'homeName']],
+  }),
+  pushTokens: defineCollection(pushTokenFields, {
+    typeName: 'Reminders on this phone',
+    pullOrder: 1,
+    isAutomatic: true,
+  }),
+  spots: defineCollection(spotFields, {
+    typeName: 'Spot',
+    nameField: 'name',
+    pullOrder: 5,
+    fieldGroups: [['lat', 'lon']],
+  }),
+  catches: defineCollection(catchFields, {
+    typeName: 'Catch',
+    nameField: 'species',
+    pullOrder: 4,
+    fieldGroups: [['lat', 'lon', 'spotId']],
+    setFields: ['photoIds'],
+  }),
+  catchConditions: defineCollection(catchConditionsFields, {
+    typeName: 'Catch conditions',
+    pullOrder: 6,
+    parents: [{ collection: 'catches', foreignKey: 'catchId' }],
+    fieldGroups: [
+      ['lat', 'lon'],
+      ['tideStage', 'tideHeightFt', 'isTideComputed'],
+    ],
+    isAutomatic: true,
+  }),
+  photos: defineCollection(photoFields, {
+    typeName: 'Photo',
+    pullOrder: 6,
+    parents: PHOTO_OWNER_TYPES.map((ownerType) => ({
+      collection: PHOTO_OWNERS[ownerType].collection,
+      foreignKey: 'ownerId' as const,
+      where: { ownerType },
+    })),
+    fieldGroups: [['ownerType', 'ownerId']],
+    isAutomatic: true,
+    keepsOrphans: true,
+  }),
+  plans: defineCollection(planFields, { typeName: 'Plan', nameField: 'species', pullOrder: 2 }),
+  boats: defineCollection(boatFields, {
+    typeName: 'Boat',
+    nameField: 'name',
+    pullOrder: 2,
+    fieldGroups: [
+      ['engineHours', 'engineHoursReadAt'],
+      ['lastLat', 'lastLon', 'lastLocatedAt', 'lastLocationSource'],
+    ],
+  }),
+  trips: defineCollection(tripFields, {
+    typeName: 'Trip',
+    pullOrder: 2,
+    parents: [{ collection: 'boats', foreignKey: 'boatId' }],
+    fieldGroups: [['endLat', 'endLon']],
+    constraints: [
+      {
+        fieldNames: ['startAt', 'endAt'],
+        isSatisfied: ({ startAt, endAt = Infinity }) => endAt >= startAt,
+      },
+      {
+        fieldNames: ['startHours', 'endHours'],
+        isSatisfied: ({ startHours = 0, endHours = Infinity }) => endHours >= startHours,
+      },
+    ],
+  }),
+  tracks: defineCollection(trackFields, {
+    typeName: 'Trip track',
+    pullOrder: 7,
+    parents: [{ collection: 'trips', foreignKey: 'tripId' }],
+    largeField: 'encodedPoints',
+    isAutomatic: true,
+  }),
+  serviceItems: defineCollection(serviceItemFields, {
+    typeName: 'Service task',
+    nameField: 'task',
+    // After its history, without which an item would be reminded as overdue.
+    pullOrder: 3,
+    parents: [{ collection: 'boats', foreignKey: 'boatId' }],
+    constraints: [
+      {
+        fieldNames: ['intervalHours', 'intervalDays'],
+        isSatisfied: (item) => item.intervalHours !== undefined || item.intervalDays !== undefined,
+      },
+    ],
+  }),
+  serviceRecords: defineCollection(serviceRecordFields, {
+    typeName: 'Service entry',
+    pullOrder: 2,
+    parents: [{ collection: 'serviceItems', foreignKey: 'serviceItemId' }],
+  }),
+  checklists: defineCollection(checklistFields, {
+    typeName: 'Checklist',
+    nameField: 'title',
+    pullOrder: 3,
+  }),
+  checklistItems: defineCollection(checklistItemFields, {
+    typeName: 'Checklist item',
+    nameField: 'text',
+    pullOrder: 2,
+    parents: [{ collection: 'checklists', foreignKey: 'checklistId' }],
+  }),
+};
 
-export type RecordFields<Name extends CollectionName> = z.infer<(typeof FIELD_SCHEMAS)[Name]>;
+export type CollectionName = keyof typeof COLLECTIONS;
 
-export type RecordMetadata = { id: string; userId: string; updatedAt: number; writeId: string };
+export function getDescriptor(
+  collection: CollectionName,
+): { schema: z.ZodObject } & Descriptor<Record<string, unknown>, CollectionName> {
+  return COLLECTIONS[collection];
+}
+
+/** In pull order. */
+export const COLLECTION_NAMES = (Object.keys(COLLECTIONS) as CollectionName[]).sort(
+  (first, second) => COLLECTIONS[first].pullOrder - COLLECTIONS[second].pullOrder,
+);
+
+export type RecordFields<Name extends CollectionName> = z.infer<
+  (typeof COLLECTIONS)[Name]['schema']
+>;
+
+export type RecordMetadata = {
+  id: string;
+  userId: string;
+  /** The time of the latest edit. */
+  updatedAt: number;
+  /** Identifies this version of the record. */
+  writeId: string;
+  /** When each field was last edited. If absent, every field with a value has `updatedAt`. */
+  editedAt?: Record<string, number>;
+  /** When the user last created, imported or restored the record. Absent for a default. */
+  addedAt?: number;
+  /** The action that alone added the record, or whose undo wrote the tombstone. */
+  actionId?: string;
+};
 
 /** A record that has not been deleted. A track's `encodedPoints` is loaded separately. */
 export type LiveRecord<Name extends CollectionName> = Readonly<

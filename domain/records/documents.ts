@@ -1,49 +1,62 @@
 import { z } from 'zod';
-import { FIELD_SCHEMAS, type CollectionName, type RecordMetadata } from './collections';
+import { getDescriptor, type CollectionName, type RecordMetadata } from './collections';
 import { idField } from './fields';
 
-/** The fields of every Firestore record, apart from the server timestamp `syncedAt`. */
+const editTimeField = z.int().min(0);
+
+/** The fields of every Firestore record, apart from `syncedAt` and `baseWriteId`. */
 export const metadataFields = z.object({
   userId: z.string().min(1).max(128),
-  updatedAt: z.int().min(0),
+  updatedAt: editTimeField,
   writeId: idField,
   deleted: z.boolean(),
+  editedAt: z.record(z.string(), editTimeField).optional(),
+  addedAt: editTimeField.optional(),
+  actionId: idField.optional(),
 });
 
+export type RecordContent = Record<string, unknown>;
+
 /** A record as it is stored and synchronized. A tombstone has `deleted: true` and no content. */
-export type RecordDocument = Readonly<
-  RecordMetadata & { deleted: boolean; [field: string]: unknown }
->;
+export type RecordDocument = Readonly<RecordMetadata & { deleted: boolean } & RecordContent>;
 
-type RecordVersion = Pick<RecordMetadata, 'updatedAt' | 'writeId'>;
-
-/** The `updatedAt` of a default record, which every edit supersedes. */
+/** The edit time of a default or derived value, which every other edit supersedes. */
 export const DEFAULT_UPDATED_AT = 0;
 
-/** Orders versions by `(updatedAt, writeId)`, as firestore.rules does. */
-export function compareVersions(first: RecordVersion, second: RecordVersion): number {
-  if (first.updatedAt !== second.updatedAt) return first.updatedAt - second.updatedAt;
-  if (first.writeId === second.writeId) return 0;
-  return first.writeId < second.writeId ? -1 : 1;
-}
-
-/** The result supersedes `previous` even when the device's clock is behind. */
-export function calculateUpdatedAt(nowMs: number, previous: RecordVersion | undefined): number {
-  return Math.max(Math.floor(nowMs), (previous?.updatedAt ?? DEFAULT_UPDATED_AT) + 1);
-}
+/** The edit time of an imported value, which supersedes only a default. */
+export const IMPORTED_UPDATED_AT = 1;
 
 /** Ignores fields that are not in this release's schema. */
 export function isValidDocument(collection: CollectionName, document: RecordDocument): boolean {
   if (!metadataFields.safeParse(document).success) return false;
-  return document.deleted || FIELD_SCHEMAS[collection].safeParse(document).success;
+  return document.deleted || getDescriptor(collection).schema.safeParse(document).success;
+}
+
+/** Returns the fields of `document` without its metadata. */
+export function getContent(document: RecordDocument): RecordContent {
+  const isMetadata = (name: string) => name === 'id' || name in metadataFields.shape;
+  return Object.fromEntries(Object.entries(document).filter(([name]) => !isMetadata(name)));
 }
 
 /** Returns the fields of `document` that a newer release added. */
 export function getUnknownFields(
   collection: CollectionName,
   document: RecordDocument,
-): Record<string, unknown> {
-  const isKnownField = (name: string) =>
-    name === 'id' || name in metadataFields.shape || name in FIELD_SCHEMAS[collection].shape;
-  return Object.fromEntries(Object.entries(document).filter(([name]) => !isKnownField(name)));
+): RecordContent {
+  const { shape } = getDescriptor(collection).schema;
+  return Object.fromEntries(
+    Object.entries(getContent(document)).filter(([name]) => !(name in shape)),
+  );
+}
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Compares JSON values. Key order and undefined properties do not count, as in Firestore. */
+export function areValuesEqual(first: unknown, second: unknown): boolean {
+  if (!isObject(first) || !isObject(second)) return first === second;
+  return Object.keys({ ...first, ...second }).every((key) =>
+    areValuesEqual(first[key], second[key]),
+  );
 }

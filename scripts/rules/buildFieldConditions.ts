@@ -13,9 +13,24 @@ const scalarSchema = z.union([
   }),
 ]);
 
+// Each checked list item costs about 15 of a write's 1,000 expressions.
+const MAX_CHECKED_ITEM_COUNT = 15;
+
+const itemObjectSchema = z.object({
+  type: z.literal('object'),
+  properties: z.record(z.string(), scalarSchema),
+});
+
 const fieldSchema = z.union([
   scalarSchema,
-  z.strictObject({ type: z.literal('array'), items: scalarSchema, maxItems: z.number() }),
+  z.strictObject({
+    type: z.literal('array'),
+    items: z.union([scalarSchema, itemObjectSchema]),
+    minItems: z.number().default(0),
+    maxItems: z.number(),
+  }),
+  // A map with any keys, such as `editedAt`.
+  z.object({ type: z.literal('object'), propertyNames: z.object({}) }),
 ]);
 
 const objectSchema = z.object({
@@ -23,9 +38,14 @@ const objectSchema = z.object({
   required: z.array(z.string()).default([]),
 });
 
-export type FieldConstraint = z.infer<typeof fieldSchema>;
+export type FieldConstraint = z.infer<typeof fieldSchema | typeof itemObjectSchema>;
 
-export function describeFields(
+/** Rules have no loops, so only the schema checks the items of a long list or a list of objects. */
+export function areItemsChecked(list: { items: FieldConstraint; maxItems: number }): boolean {
+  return list.items.type !== 'object' && list.maxItems <= MAX_CHECKED_ITEM_COUNT;
+}
+
+export function listFields(
   schema: z.ZodObject,
 ): { name: string; isRequired: boolean; constraint: FieldConstraint }[] {
   const { properties, required } = objectSchema.parse(z.toJSONSchema(schema));
@@ -42,13 +62,16 @@ export function quoteString(text: string): string {
 
 function buildValueConditions(value: string, constraint: FieldConstraint): string[] {
   if (constraint.type === 'boolean') return [`${value} is bool`];
+  if (constraint.type === 'object') return [`${value} is map`];
   if (constraint.type === 'array') {
-    // Rules have no loops, so each index gets its own condition.
-    const itemConditions = Array.from({ length: constraint.maxItems }, (_, index) => {
-      const conditions = buildValueConditions(`${value}[${index}]`, constraint.items);
+    const { items, minItems, maxItems } = constraint;
+    const checkedCount = areItemsChecked(constraint) ? maxItems : 0;
+    const itemConditions = Array.from({ length: checkedCount }, (_, index) => {
+      const conditions = buildValueConditions(`${value}[${index}]`, items);
       return `(${value}.size() <= ${index} || ${conditions.join(' && ')})`;
     });
-    return [`${value} is list`, `${value}.size() <= ${constraint.maxItems}`, ...itemConditions];
+    const sizeCondition = `isNumber(${value}.size(), ${minItems}, ${maxItems})`;
+    return [`${value} is list`, sizeCondition, ...itemConditions];
   }
   if (constraint.type !== 'string') {
     const functionName = constraint.type === 'integer' ? 'isInteger' : 'isNumber';
@@ -61,7 +84,7 @@ function buildValueConditions(value: string, constraint: FieldConstraint): strin
 
 /** Returns rule expressions that all hold when the map `data` satisfies `schema`. */
 export function buildFieldConditions(schema: z.ZodObject): string[] {
-  return describeFields(schema).flatMap(({ name, isRequired, constraint }) => {
+  return listFields(schema).flatMap(({ name, isRequired, constraint }) => {
     const conditions = buildValueConditions(`data.${name}`, constraint);
     return isRequired ? conditions : [`(!('${name}' in data) || ${conditions.join(' && ')})`];
   });

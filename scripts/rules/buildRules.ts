@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { COLLECTION_NAMES, FIELD_SCHEMAS, type CollectionName } from '@domain/records/collections';
+import { COLLECTION_NAMES, COLLECTIONS, type CollectionName } from '@domain/records/collections';
 import { metadataFields } from '@domain/records/documents';
+import { idField } from '@domain/records/fields';
 import { photoFields } from '@domain/records/photos';
 import { MAX_PHOTO_SIZE_BYTES } from '@/services/photoPicker';
 import { buildFieldConditions, quoteString } from './buildFieldConditions';
@@ -35,7 +36,7 @@ function buildFunction(signature: string, conditions: string[]): string {
 
 // One match per collection keeps a request below the limit of 1,000 evaluated expressions.
 function buildCollectionMatch(collection: CollectionName): string {
-  const schema = FIELD_SCHEMAS[collection];
+  const { schema } = COLLECTIONS[collection];
   const body = [
     buildFunction('isLiveRecord(data)', [
       '!data.deleted',
@@ -52,13 +53,18 @@ function buildCollectionMatch(collection: CollectionName): string {
 
 /** Returns the content of firestore.rules. */
 export function buildRules(): string {
-  const metadataNames = formatNameList([...Object.keys(metadataFields.shape), 'syncedAt']);
+  const writeFields = metadataFields.extend({ baseWriteId: idField.optional() });
+  const metadataNames = formatNameList([...Object.keys(writeFields.shape), 'syncedAt']);
   const photoOwnerFields = photoFields.pick({ ownerType: true, ownerId: true });
   const blocks = [
     buildFunction('hasOnlyFields(data, contentNames)', [
       `data.keys().hasOnly(\n    contentNames.concat(${metadataNames}))`,
     ]),
-    buildFunction('hasValidMetadata(data)', buildFieldConditions(metadataFields)),
+    buildFunction('hasValidMetadata(data)', buildFieldConditions(writeFields)),
+    buildFunction('hasOnlyWriteCounts(data)', [
+      `data.keys().hasOnly(${formatNameList([...COLLECTION_NAMES, 'syncedAt'])})`,
+      ...COLLECTION_NAMES.map((name) => `data.get(${quoteString(name)}, 0) is int`),
+    ]),
     buildFunction('hasValidPhotoOwner(data)', buildFieldConditions(photoOwnerFields)),
     ...COLLECTION_NAMES.map(buildCollectionMatch),
   ];

@@ -29,10 +29,11 @@ service cloud.firestore {
         && (value.size() <= maxLength || value.replace('(?s).', '_').size() <= maxLength);
     }
 
-    // Versions are ordered by (updatedAt, writeId). An equal version is a repeated write.
-    function isNotStale(next, stored) {
-      return next.updatedAt > stored.updatedAt
-        || (next.updatedAt == stored.updatedAt && next.writeId >= stored.writeId);
+    // A client that did not have the stored version must merge it first. An unchanged document is
+    // a repeated write.
+    function isBasedOn(next, stored) {
+      return next.get('baseWriteId', '') == stored.writeId
+        || next.diff(stored).affectedKeys().hasOnly(['syncedAt']);
     }
 
     function canWriteRecord(uid, data) {
@@ -40,7 +41,7 @@ service cloud.firestore {
         && data.userId == uid
         && data.syncedAt == request.time
         && hasValidMetadata(data)
-        && (resource == null || isNotStale(data, resource.data));
+        && (resource == null || isBasedOn(data, resource.data));
     }
 
     function isTombstone(data) {
@@ -52,12 +53,14 @@ service cloud.firestore {
       allow get: if isSignedIn();
     }
 
-    // A client writes this document and reads it back to learn the server's time.
-    match /users/{uid}/sync/clock {
+    // Each batch of records also counts its writes here. Batches therefore commit in the order of
+    // their syncedAt, and a pull can resume exactly where it stopped.
+    match /users/{uid}/sync/marker {
       allow get: if isOwner(uid);
       allow create, update: if isOwner(uid)
-        && request.resource.data.keys().hasOnly(['syncedAt'])
-        && request.resource.data.syncedAt == request.time;
+        && hasOnlyWriteCounts(request.resource.data)
+        && request.resource.data.syncedAt == request.time
+        && (resource == null || request.time > resource.data.syncedAt);
     }
 
     match /users/{uid}/photoFiles/{id} {

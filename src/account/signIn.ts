@@ -4,11 +4,13 @@ import type { AppStore } from '@/store/appStore';
 import { reportFailure } from '@/store/errors';
 import { getUserId, openSession } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
+import { markAccountAsNew } from '@/store/sync/syncProgress';
 import { saveAuthUser } from './emailAddress';
 
 export async function signUp(store: AppStore, email: string, password: string): Promise<void> {
   const { auth, logger } = store.services;
   await openSession(store, await auth.signUp(email, password));
+  await markAccountAsNew(store);
   // Not awaited: verification blocks nothing, and Settings can send the email again.
   auth
     .sendVerificationEmail()

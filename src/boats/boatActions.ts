@@ -3,7 +3,7 @@ import type { Position } from '@domain/geo';
 import { boatFields } from '@domain/records/boats';
 import type { Boat } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
-import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { saveChangedFields, type FormEdit } from '@/store/editorSaves';
 import { isRecordDeleted, saveRecord, updateRecord } from '@/store/records';
 
 export const boatFormSchema = boatFields.omit({
@@ -22,21 +22,23 @@ export function createBoat(store: AppStore, id: string, values: BoatValues): Pro
 }
 
 /**
- * Records a meter reading only if `engineHours` differs from the `initialHours` that the editor
- * showed. A reading supersedes the earlier trips, including any that have not synchronized yet.
+ * Records a meter reading only if the user changed `engineHours`. A reading supersedes the earlier
+ * trips, including any that have not synchronized yet.
  */
 export function updateBoat(
   store: AppStore,
   boat: Boat,
-  { engineHours, ...details }: BoatValues,
-  initialHours: number,
+  { values, initialValues }: FormEdit<BoatValues>,
 ): Promise<void> {
+  const { engineHours } = values;
   const reading = { engineHours, engineHoursReadAt: store.services.clock.getTimeMs() };
-  // A deleted boat is restored without its photo and the trips that `initialHours` included.
+  // A deleted boat is added again without its photo and the trips that its hours included.
   const isDeleted = isRecordDeleted(store, 'boats', boat.id);
-  const patch = isDeleted || engineHours !== initialHours ? { ...details, ...reading } : details;
-  if (isDeleted && patch.photoId === boat.photoId) patch.photoId = undefined;
-  return updateOrRestoreRecord(store, 'boats', boat, patch);
+  const record = isDeleted ? { ...boat, ...reading, photoId: undefined } : boat;
+  return saveChangedFields(store, 'boats', record, {
+    values: engineHours === initialValues.engineHours ? values : { ...values, ...reading },
+    initialValues,
+  });
 }
 
 export function setBoatLocation(

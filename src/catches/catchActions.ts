@@ -5,6 +5,7 @@ import { InputError } from '@domain/InputError';
 import { catchFields } from '@domain/records/catches';
 import type { Catch, RecordFields } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
+import { createPatch, saveChangedFields } from '@/store/editorSaves';
 import { getRecord, getRecords, saveRecord } from '@/store/records';
 import { createSpotFinder, type CatchLocation } from './catchSpots';
 import { getSnapshotSubject, isSubjectCurrent } from './snapshots/snapshotLookup';
@@ -24,42 +25,36 @@ export function createCatchLocation(store: AppStore, { lat, lon }: Position): Ca
   return { lat, lon, spotId: findSpot({ lat, lon })?.id };
 }
 
-/** Creates or replaces a catch. A new time or position queues a conditions snapshot. */
-export async function saveCatch(store: AppStore, id: string, fields: CatchFields): Promise<void> {
+/** Must precede the save, so that an interruption cannot leave the catch with no snapshot. */
+async function enqueueSnapshotIfMoved(store: AppStore, id: string, fields: CatchFields) {
   const subject = getSnapshotSubject({ ...fields, id });
-  // Queued first, so that an interruption cannot leave the catch with no snapshot.
   if (!isSubjectCurrent(subject, getRecord(store, 'catches', id))) {
     await enqueueSnapshots(store, [subject]);
   }
+}
+
+/** Creates or replaces a catch. A new time or position queues a conditions snapshot. */
+export async function saveCatch(store: AppStore, id: string, fields: CatchFields): Promise<void> {
+  await enqueueSnapshotIfMoved(store, id, fields);
   await saveRecord(store, 'catches', id, fields);
 }
 
-function pickChangedFields(
-  original: Partial<CatchFields>,
-  fields: CatchFields,
-): Partial<CatchFields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(original[name as keyof CatchFields]),
-    ),
-  );
-}
-
-/**
- * Saves an editor that was opened with `original`, if any. Only the fields that the user changed
- * are written, which preserves the changes that sync delivered in the meantime.
- */
+/** Saves an editor that was opened with `original`, or with no record for a new catch. */
 export async function saveCatchEdits(
   store: AppStore,
   id: string,
   fields: CatchFields,
   original?: Catch,
 ): Promise<void> {
-  const changes = pickChangedFields(original ?? {}, fields);
-  if (Object.keys(changes).length === 0) return;
-  if ((changes.caughtAt ?? 0) > store.services.clock.getTimeMs() + MAX_CLOCK_ERROR_MS) {
+  const isFuture = fields.caughtAt > store.services.clock.getTimeMs() + MAX_CLOCK_ERROR_MS;
+  if (isFuture && fields.caughtAt !== original?.caughtAt) {
     throw new InputError('The time of this catch is in the future. Check its date and time.');
   }
-  await saveCatch(store, id, { ...(getRecord(store, 'catches', id) ?? fields), ...changes });
+  if (!original) return saveCatch(store, id, fields);
+
+  // The photos of a deleted catch were deleted with it.
+  const latest = getRecord(store, 'catches', id) ?? { ...original, photoIds: [] };
+  const edit = { values: fields, initialValues: original };
+  await enqueueSnapshotIfMoved(store, id, { ...latest, ...createPatch('catches', latest, edit) });
+  await saveChangedFields(store, 'catches', latest, edit);
 }

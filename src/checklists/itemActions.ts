@@ -1,7 +1,7 @@
 import type { ChecklistItem } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
 import { assertParentNotDeleted } from '@/store/editorSaves';
-import { getRecords, saveRecord, updateRecord } from '@/store/records';
+import { getRecords, saveRecord, updateRecord, updateRecords } from '@/store/records';
 import { calculateMove, listSortedItems } from './itemOrder';
 
 function getItems(store: AppStore, checklistId: string): ChecklistItem[] {
@@ -21,7 +21,7 @@ export async function setItemsChecked(
   ids: readonly string[],
   checked: boolean,
 ): Promise<void> {
-  await Promise.all(ids.map((id) => updateRecord(store, 'checklistItems', id, { checked })));
+  await updateRecords(store, 'checklistItems', ids, { checked });
 }
 
 /** Unchecks every item, and resolves to the ids of those that were checked. */

@@ -3,7 +3,7 @@ import { calculateDistanceNm } from '@domain/geo';
 import type { Spot } from '@domain/records/collections';
 import { spotFields } from '@domain/records/spots';
 import type { AppStore } from '@/store/appStore';
-import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { saveChangedFields, type FormEdit } from '@/store/editorSaves';
 import { deleteRecord, saveRecord, updateRecord } from '@/store/records';
 
 const MAX_ADJUSTMENT_NM = 1;
@@ -23,10 +23,17 @@ export async function createSpot(store: AppStore, values: SpotValues): Promise<s
 }
 
 /** A move beyond `MAX_ADJUSTMENT_NM` clears `tideStationId`, which applied to the old position. */
-export async function updateSpot(store: AppStore, spot: Spot, values: SpotValues): Promise<void> {
-  const hasMovedFar = calculateDistanceNm(spot, values) > MAX_ADJUSTMENT_NM;
-  const patch = hasMovedFar ? { ...values, tideStationId: undefined } : values;
-  await updateOrRestoreRecord(store, 'spots', spot, patch);
+export function updateSpot(
+  store: AppStore,
+  spot: Spot,
+  { values, initialValues }: FormEdit<SpotValues>,
+): Promise<void> {
+  const original = { ...spot, ...initialValues };
+  const hasMovedFar = calculateDistanceNm(original, values) > MAX_ADJUSTMENT_NM;
+  return saveChangedFields(store, 'spots', spot, {
+    values: hasMovedFar ? { ...values, tideStationId: undefined } : values,
+    initialValues: original,
+  });
 }
 
 /** An undefined `tideStationId` restores the nearest station. */

@@ -1,85 +1,51 @@
-import type { CollectionName } from '@domain/records/collections';
+import { getDescriptor, type CollectionName } from '@domain/records/collections';
 import type { RecordDocument } from '@domain/records/documents';
-import { getDescendantCollections } from '@domain/records/relations';
+import { getDescendantCollections, type RecordReference } from '@domain/records/relations';
 import type { AppStore } from './appStore';
-import { StorageError } from './errors';
+import { throwStorageError } from './errors';
 import { emitEvent } from './events';
-import { serializeEntry, type RecordEntry } from './recordEntry';
-import { isDeleted, setEntry } from './recordTables';
-import { type SessionScope } from './sessionScope';
-import { getRecordPrefix, getTrackPointsKey } from './storageKeys';
+import { encodeLargeField, removeLargeFieldFile, writeLargeFieldFile } from './largeFieldFiles';
+import { storeEntries } from './recordPages';
+import { isDeleted, setEntry, type RecordEntry } from './recordTables';
+import type { SessionScope } from './sessionScope';
 import { countEntries } from './sync/syncStatus';
 
-export type RecordChange = RecordEntry & { collection: CollectionName };
+/** If `document` omits the collection's large field, the record keeps its stored value. */
+export type RecordChange = Omit<RecordEntry, 'checksum'> & { collection: CollectionName };
 
-type PreparedChange = {
-  collection: CollectionName;
-  key: string;
+type PreparedChange = RecordReference & {
   entry: RecordEntry;
   previous: RecordEntry | undefined;
-  /** The key and value of a track's `encodedPoints`, which `entry` omits. */
-  pointsItem?: [string, string];
+  /** The content of the file with the large field, if the change has a value for it. */
+  fileBytes?: Uint8Array;
 };
 
-function prepareChange({ uid, tables }: SessionScope, change: RecordChange): PreparedChange {
-  const { collection, state, document } = change;
-  const key = getRecordPrefix(uid, collection) + document.id;
-  const previous = tables[collection].entries.get(document.id);
-  if (collection !== 'tracks' || typeof document.encodedPoints !== 'string') {
-    return { collection, key, previous, entry: { state, document } };
+function prepareChange({ tables }: SessionScope, change: RecordChange): PreparedChange {
+  const { collection, state, document, base } = change;
+  const { id } = document;
+  const { largeField } = getDescriptor(collection);
+  const previous = tables[collection].entries.get(id);
+  if (!largeField || typeof document[largeField] !== 'string') {
+    const checksum = document.deleted ? undefined : previous?.checksum;
+    return { collection, id, previous, entry: { state, document, base, checksum } };
   }
-  const { encodedPoints, ...track } = document;
-  const pointsItem: [string, string] = [getTrackPointsKey(uid, document), encodedPoints];
-  return {
-    collection,
-    key,
-    previous,
-    pointsItem,
-    entry: { state, document: track as RecordDocument },
-  };
+  const { [largeField]: value, ...otherFields } = document;
+  const { bytes, checksum } = encodeLargeField(value as string);
+  const entry = { state, document: otherFields as RecordDocument, base, checksum };
+  return { collection, id, previous, entry, fileBytes: bytes };
 }
 
-/** `multiSet` is not atomic on iOS: part of a failed save would appear after the next launch. */
-async function rollBackChanges(store: AppStore, changes: PreparedChange[]): Promise<void> {
-  const { storage, logger } = store.services;
-  try {
-    for (const { key, entry, previous, pointsItem } of changes) {
-      if ((await storage.getItem(key)) === serializeEntry(entry)) {
-        await (previous ? storage.setItem(key, serializeEntry(previous)) : storage.removeItem(key));
-      }
-      if (pointsItem) await storage.removeItem(pointsItem[0]);
-    }
-  } catch (error) {
-    logger.logError('Roll back a failed save', error);
-  }
-}
-
-async function storeChanges(store: AppStore, changes: PreparedChange[]): Promise<void> {
-  const { storage } = store.services;
-  try {
-    for (const { pointsItem } of changes) {
-      if (pointsItem) await storage.setItem(...pointsItem);
-    }
-    await storage.multiSet(changes.map(({ key, entry }) => [key, serializeEntry(entry)]));
-  } catch (error) {
-    await rollBackChanges(store, changes);
-    throw new StorageError(error);
-  }
-}
-
-async function removeReplacedPoints(
-  store: AppStore,
-  uid: string,
+async function storeChanges(
+  { services }: AppStore,
+  scope: SessionScope,
   changes: PreparedChange[],
 ): Promise<void> {
-  const { storage, logger } = store.services;
-  const keys = changes.flatMap(({ collection, entry, previous }) =>
-    collection === 'tracks' && previous && previous.document.writeId !== entry.document.writeId
-      ? [getTrackPointsKey(uid, previous.document)]
-      : [],
-  );
-  if (keys.length === 0) return;
-  await storage.multiRemove(keys).catch((error) => logger.logError('Remove track points', error));
+  for (const { collection, id, entry, fileBytes } of changes) {
+    if (!fileBytes) continue;
+    const file = { uid: scope.uid, collection, id, checksum: entry.checksum };
+    await writeLargeFieldFile(services, file, fileBytes).catch(throwStorageError);
+  }
+  await storeEntries(services, scope, changes);
 }
 
 function publishChanges(
@@ -88,12 +54,12 @@ function publishChanges(
   changes: PreparedChange[],
 ): void {
   const changedCollections = new Set<CollectionName>();
-  for (const { collection, entry, previous } of changes) {
-    const reference = { collection, id: entry.document.id };
-    const wasDeleted = isDeleted(tables, reference);
+  for (const change of changes) {
+    const { collection, entry, previous } = change;
+    const wasDeleted = isDeleted(tables, change);
     setEntry(tables[collection], entry);
     if (entry.document !== previous?.document) changedCollections.add(collection);
-    if (isDeleted(tables, reference) !== wasDeleted) {
+    if (isDeleted(tables, change) !== wasDeleted) {
       getDescendantCollections(collection).forEach((name) => changedCollections.add(name));
     }
   }
@@ -110,6 +76,21 @@ function publishChanges(
   for (const collection of changedCollections) emitEvent(store, collection);
 }
 
+/** Removes the replaced files after a commit, and the new files after a failed one. */
+async function removeUnusedFiles(
+  { services }: AppStore,
+  { uid, tables }: SessionScope,
+  changes: PreparedChange[],
+): Promise<void> {
+  for (const { collection, id, entry, previous } of changes) {
+    if (entry.checksum === previous?.checksum) continue;
+    const isCommitted = tables[collection].entries.get(id) === entry;
+    const checksum = isCommitted ? previous?.checksum : entry.checksum;
+    if (checksum === undefined) continue;
+    await removeLargeFieldFile(services, { uid, collection, id, checksum });
+  }
+}
+
 /** Writes `changes` to storage, then to memory. Must run inside the storage queue. */
 export async function commitChanges(
   store: AppStore,
@@ -118,7 +99,10 @@ export async function commitChanges(
 ): Promise<void> {
   if (changes.length === 0) return;
   const preparedChanges = changes.map((change) => prepareChange(scope, change));
-  await storeChanges(store, preparedChanges);
-  publishChanges(store, scope, preparedChanges);
-  await removeReplacedPoints(store, scope.uid, preparedChanges);
+  try {
+    await storeChanges(store, scope, preparedChanges);
+    publishChanges(store, scope, preparedChanges);
+  } finally {
+    await removeUnusedFiles(store, scope, preparedChanges);
+  }
 }

@@ -1,16 +1,21 @@
 import { InputError } from '@domain/InputError';
-import type { CollectionName, LiveRecord, RecordFields } from '@domain/records/collections';
+import {
+  getDescriptor,
+  type CollectionName,
+  type LiveRecord,
+  type RecordFields,
+} from '@domain/records/collections';
+import { areValuesEqual, type RecordContent } from '@domain/records/documents';
+import { getFieldGroup } from '@domain/records/mergeDocuments';
 import { getParentReference } from '@domain/records/relations';
 import type { AppStore } from './appStore';
-import { buildEdit, commitEdits } from './recordEdits';
+import { buildAddition, buildEdit, commitEdits } from './recordEdits';
 import { getRecord, isRecordDeleted } from './records';
 import { enqueueUserTask } from './storageQueue';
+import { isDeletedOrAbsent } from './tombstones';
 
-const PARENT_TYPE_NAMES: Partial<Record<CollectionName, string>> = {
-  boats: 'boat',
-  serviceItems: 'service task',
-  checklists: 'checklist',
-};
+/** What a form holds when it is saved, and what it showed when it opened. */
+export type FormEdit<Values> = { values: Values; initialValues: Partial<Values> };
 
 /** Throws `InputError` if the record `id` is deleted, because a child saved under it is hidden. */
 export function assertParentNotDeleted(
@@ -19,27 +24,78 @@ export function assertParentNotDeleted(
   id: string,
 ): void {
   if (!isRecordDeleted(store, collection, id)) return;
+  const typeName = getDescriptor(collection).typeName.toLowerCase();
   throw new InputError(
-    `The ${PARENT_TYPE_NAMES[collection] ?? 'record'} this belongs to was deleted on another phone. Copy anything you want to keep.`,
+    `The ${typeName} this belongs to was deleted on another phone. Copy anything you want to keep.`,
+  );
+}
+
+/** Applies the user's additions and removals to the `latest` elements of a set field. */
+function mergeElements(latest: unknown, edited: unknown, initial: unknown): unknown[] {
+  const createSet = (value: unknown) => new Set(Array.isArray(value) ? value : []);
+  const latestSet = createSet(latest);
+  const editedSet = createSet(edited);
+  const initialSet = createSet(initial);
+  return [...new Set([...editedSet, ...latestSet])].filter(
+    (element) => !initialSet.has(element) || (editedSet.has(element) && latestSet.has(element)),
   );
 }
 
 /**
- * Patches the latest value of `record`. If another device deleted it while its editor was open,
- * restores it, without its children. Rejects with `InputError` if its parent is deleted.
+ * Returns the patch of `latest` with only what the user changed, and the form's other values that
+ * those changes depend on.
  */
-export function updateOrRestoreRecord<Name extends Exclude<CollectionName, 'tracks'>>(
+export function createPatch<Values extends RecordContent>(
+  collection: CollectionName,
+  latest: Readonly<RecordContent>,
+  { values, initialValues }: FormEdit<Values>,
+): Partial<Values> {
+  const { setFields, constraints = [] } = getDescriptor(collection);
+  const patch: RecordContent = {};
+  function copyValues(names: readonly string[]): void {
+    for (const name of names) if (name in values) patch[name] = values[name];
+  }
+
+  for (const [name, value] of Object.entries(values)) {
+    if (areValuesEqual(value, initialValues[name])) continue;
+    if (setFields?.includes(name)) {
+      patch[name] = mergeElements(latest[name], value, initialValues[name]);
+    } else {
+      copyValues(getFieldGroup(collection, name));
+    }
+  }
+  for (const { fieldNames, isSatisfied } of constraints) {
+    if (!isSatisfied({ ...latest, ...patch })) copyValues(fieldNames);
+  }
+  return patch as Partial<Values>;
+}
+
+/**
+ * Saves the editor of an existing `record`. It writes only the fields that the user changed, which
+ * preserves those that sync delivered meanwhile. If the record was deleted, it is added again,
+ * without its children. Rejects with `InputError` if its parent is deleted.
+ */
+export function saveChangedFields<Name extends CollectionName>(
   store: AppStore,
   collection: Name,
   record: LiveRecord<Name>,
-  patch: Partial<RecordFields<Name>>,
+  edit: FormEdit<Partial<RecordFields<Name>>>,
 ): Promise<void> {
   return enqueueUserTask(store, async () => {
-    const { id } = record;
-    const latest = getRecord(store, collection, id) ?? record;
-    const edit = buildEdit(store, { collection, id }, { ...latest, ...patch });
-    const parent = getParentReference(collection, edit.document);
+    const reference = { collection, id: record.id };
+    const parent = getParentReference(collection, record);
     if (parent) assertParentNotDeleted(store, parent.collection, parent.id);
-    await commitEdits(store, [edit]);
+    if (isDeletedOrAbsent(store, collection, record.id)) {
+      await commitEdits(store, [buildAddition(store, reference, record, record)]);
+    }
+
+    const latest = getRecord(store, collection, record.id);
+    if (!latest) {
+      throw new InputError('A newer version of Saltmark changed this. Update the app to edit it.');
+    }
+    const patch = createPatch(collection, latest, edit);
+    const names = Object.keys(patch);
+    if (names.length === 0) return;
+    await commitEdits(store, [buildEdit(store, reference, { ...latest, ...patch }, names)]);
   });
 }

@@ -13,6 +13,7 @@ export type StoreEvent =
   | 'localState'
   /** A change to upload. */
   | 'localEdit'
+  | 'editorOpen'
   /** A sign-in, a sign-out, or the restoration of either at launch. */
   | 'session'
   /** The correction that `getCorrectedTimeMs` applies was measured again. */

@@ -1,43 +1,43 @@
-import type { CollectionName } from '@domain/records/collections';
+import { getDescriptor, type CollectionName } from '@domain/records/collections';
 import { isValidDocument } from '@domain/records/documents';
-import type { RecordReference } from '@domain/records/relations';
 import type { Services } from '@/services/services';
 import { loadLocalValues } from './localState';
+import { migrateFormat1 } from './migrateFormat1';
 import { readPrefixedValues } from './readPrefixedValues';
-import { parseEntry, type RecordEntry } from './recordEntry';
-import { createRecordTables, setEntry, type RecordTables } from './recordTables';
-import type { UserData } from './sessionScope';
 import {
-  getAllRecordsPrefix,
-  getRecordPrefix,
-  getTrackPointsKey,
-  getTrackPointsPrefix,
-  getUserStatePrefix,
-  getUserStorageKey,
-} from './storageKeys';
-import { watermarksState } from './sync/syncProgress';
+  ENTRY_SEPARATOR,
+  getPageKey,
+  getPagesPrefix,
+  parseEntry,
+  serializePage,
+  setPage,
+} from './recordPages';
+import {
+  createRecordTables,
+  findUnsyncedEntries,
+  setEntry,
+  type RecordTable,
+  type RecordTables,
+} from './recordTables';
+import type { UserData } from './sessionScope';
+import { getUserStatePrefix } from './storageKeys';
+import { quarantineValue } from './sync/syncProgress';
 
-/** Moves `text` to a quarantine key and resets the watermarks, to pull the server's copy again. */
-async function quarantineValue(
-  { storage, ids, logger }: Services,
-  uid: string,
-  { collection, id }: RecordReference,
-  text: string,
-): Promise<void> {
-  try {
-    const key = getUserStorageKey(uid, `quarantine/${collection}/${id}/${ids.createId()}`);
-    await storage.setItem(key, text);
-    await storage.removeItem(getUserStatePrefix(uid) + watermarksState.name);
-    await storage.removeItem(getRecordPrefix(uid, collection) + id);
-  } catch (error) {
-    logger.logError(`Quarantine ${collection}/${id}`, error);
+/** Loads every line of `text` that parses, and returns the errors of the others. */
+function loadPage(table: RecordTable, index: number, text: string): unknown[] {
+  const ids = [];
+  const errors = [];
+  for (const line of text.split(ENTRY_SEPARATOR)) {
+    try {
+      const entry = parseEntry(line);
+      setEntry(table, entry);
+      ids.push(entry.document.id);
+    } catch (error) {
+      errors.push(error);
+    }
   }
-}
-
-/** An app update can make a record valid that the previous release could not read. */
-function revalidateEntry(collection: CollectionName, entry: RecordEntry): RecordEntry {
-  const isValid = isValidDocument(collection, { ...entry.document, encodedPoints: '' });
-  return isValid ? { ...entry, state: 'synced' } : entry;
+  setPage(table, index, { ids, textLength: text.length });
+  return errors;
 }
 
 async function loadTables(
@@ -45,47 +45,52 @@ async function loadTables(
   uid: string,
   allKeys: readonly string[],
 ): Promise<RecordTables> {
+  const { storage, logger } = services;
   const tables = createRecordTables();
-  const values = await readPrefixedValues(services.storage, allKeys, getAllRecordsPrefix(uid));
-  for (const { name, text } of values) {
-    const separatorIndex = name.indexOf('/');
-    const collection = name.slice(0, separatorIndex) as CollectionName;
-    const id = name.slice(separatorIndex + 1);
-    try {
-      const entry = parseEntry(text, id);
-      const isUnreadable = entry.state === 'unreadable';
-      setEntry(tables[collection], isUnreadable ? revalidateEntry(collection, entry) : entry);
-    } catch (error) {
-      services.logger.logError(`Load ${name}`, error);
-      await quarantineValue(services, uid, { collection, id }, text);
-    }
+
+  async function repairPage(collection: CollectionName, index: number, text: string) {
+    await quarantineValue(services, uid, collection, text);
+    const key = getPageKey(uid, collection, index);
+    const repairedText = serializePage(tables[collection], index);
+    await (repairedText ? storage.setItem(key, repairedText) : storage.removeItem(key));
+  }
+
+  for (const { name, text } of await readPrefixedValues(storage, allKeys, getPagesPrefix(uid))) {
+    const [collection, indexText] = name.split('/') as [CollectionName, string];
+    if (!(collection in tables)) continue;
+    const errors = loadPage(tables[collection], Number(indexText), text);
+    if (errors.length === 0) continue;
+    logger.logError(`Load page ${name}`, errors[0]);
+    await repairPage(collection, Number(indexText), text).catch((error) =>
+      logger.logError(`Repair page ${name}`, error),
+    );
   }
   return tables;
 }
 
-/** Removes the points that an interrupted save or delete left beside a track's current version. */
-async function removeObsoletePoints(
-  { storage, logger }: Services,
-  uid: string,
-  allKeys: readonly string[],
-  tables: RecordTables,
-): Promise<void> {
-  const prefix = getTrackPointsPrefix(uid);
-  const obsoleteKeys = allKeys.filter((key) => {
-    if (!key.startsWith(prefix)) return false;
-    const track = tables.tracks.entries.get(key.slice(prefix.length, key.lastIndexOf('/')));
-    return track !== undefined && key !== getTrackPointsKey(uid, track.document);
-  });
-  if (obsoleteKeys.length === 0) return;
-  await storage
-    .multiRemove(obsoleteKeys)
-    .catch((error) => logger.logError('Remove obsolete track points', error));
+/** An app update can make a record valid that the previous release could not read. */
+function revalidateEntries(tables: RecordTables): void {
+  for (const { collection, entry } of findUnsyncedEntries(tables)) {
+    if (entry.state !== 'unreadable') continue;
+    const { largeField } = getDescriptor(collection);
+    const document = largeField ? { ...entry.document, [largeField]: '' } : entry.document;
+    if (isValidDocument(collection, document)) {
+      setEntry(tables[collection], { ...entry, state: 'synced' });
+    }
+  }
 }
 
 export async function loadUserData(services: Services, uid: string): Promise<UserData> {
-  const allKeys = await services.storage.getAllKeys();
+  const { storage } = services;
+  const allKeys = await storage.getAllKeys();
   const tables = await loadTables(services, uid, allKeys);
-  await removeObsoletePoints(services, uid, allKeys, tables);
-  const localValues = await loadLocalValues(services.storage, allKeys, getUserStatePrefix(uid));
-  return { uid, tables, localValues };
+  await migrateFormat1(services, { uid, tables }, allKeys);
+  revalidateEntries(tables);
+  // The migration can add state keys.
+  const keys = await storage.getAllKeys();
+  return {
+    uid,
+    tables,
+    localValues: await loadLocalValues(storage, keys, getUserStatePrefix(uid)),
+  };
 }

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { KeyValueStorage } from '@/services/storage';
+import { MAX_INLINE_VALUE_LENGTH, type KeyValueStorage } from '@/services/storage';
 import type { AppStore, LocalValues } from './appStore';
 import { throwStorageError } from './errors';
 import { emitEvent } from './events';
@@ -63,8 +63,12 @@ export function setLocalState<Value>(
         : valueOrUpdater,
     );
     const text = JSON.stringify({ value });
-    if (text === values.get(definition.name)?.text) return;
-    await store.services.storage.setItem(prefix + definition.name, text).catch(throwStorageError);
+    if (text === values.get(definition.name)?.text.trimEnd()) return;
+    // Padded, so that iOS writes one small file instead of its whole manifest.
+    const paddedText = text.padEnd(MAX_INLINE_VALUE_LENGTH + 1);
+    await store.services.storage
+      .setItem(prefix + definition.name, paddedText)
+      .catch(throwStorageError);
     values.set(definition.name, { text, value });
     emitEvent(store, 'localState');
   }

@@ -1,17 +1,36 @@
-import { COLLECTION_NAMES, type CollectionName } from '@domain/records/collections';
+import { COLLECTION_NAMES, getDescriptor, type CollectionName } from '@domain/records/collections';
 import type { RecordDocument } from '@domain/records/documents';
 import {
   getChildCollections,
   getParentReference,
-  hasParentCollection,
   type RecordReference,
 } from '@domain/records/relations';
-import type { RecordEntry } from './recordEntry';
 
-type RecordTable = {
+/** A record with its state on this device. */
+export type RecordEntry = Readonly<{
+  /** `pending` entries are the upload queue. An `unreadable` one failed validation when pulled. */
+  state: 'pending' | 'synced' | 'unreadable';
+  /** Omits the collection's large field. */
+  document: RecordDocument;
+  /** The server's version that a pending `document` was made from, if any. */
+  base?: RecordDocument;
+  /** That of the file with the large field. */
+  checksum?: number;
+}>;
+
+/** The entries that share one storage value of `textLength` characters. */
+export type RecordPage = { ids: string[]; textLength: number };
+
+export type RecordTable = {
   readonly entries: Map<string, RecordEntry>;
   /** The documents of `entries` that are neither tombstones nor unreadable. */
   readonly documents: Map<string, RecordDocument>;
+  /** Those of `entries` that are pending or unreadable. */
+  readonly unsyncedEntries: Map<string, RecordEntry>;
+  /** The ids of the synchronized tombstones that an undo wrote. */
+  readonly undoneIds: Set<string>;
+  readonly pages: RecordPage[];
+  readonly pageIndexesById: Map<string, number>;
   /** The cached result of `getLiveDocuments`. */
   liveDocuments?: readonly RecordDocument[];
 };
@@ -19,18 +38,26 @@ type RecordTable = {
 export type RecordTables = Record<CollectionName, RecordTable>;
 
 export function createRecordTables(): RecordTables {
-  const tables = COLLECTION_NAMES.map((name) => [
-    name,
-    { entries: new Map(), documents: new Map() },
-  ]);
-  return Object.fromEntries(tables) as RecordTables;
+  const createTable = (): RecordTable => ({
+    entries: new Map(),
+    documents: new Map(),
+    unsyncedEntries: new Map(),
+    undoneIds: new Set(),
+    pages: [],
+    pageIndexesById: new Map(),
+  });
+  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, createTable()])) as RecordTables;
 }
 
-export function setEntry({ entries, documents }: RecordTable, entry: RecordEntry): void {
+export function setEntry(table: RecordTable, entry: RecordEntry): void {
   const { state, document } = entry;
-  entries.set(document.id, entry);
-  if (document.deleted || state === 'unreadable') documents.delete(document.id);
-  else documents.set(document.id, document);
+  table.entries.set(document.id, entry);
+  if (document.deleted || state === 'unreadable') table.documents.delete(document.id);
+  else table.documents.set(document.id, document);
+  if (state === 'synced') table.unsyncedEntries.delete(document.id);
+  else table.unsyncedEntries.set(document.id, entry);
+  if (state === 'synced' && document.deleted && document.actionId) table.undoneIds.add(document.id);
+  else table.undoneIds.delete(document.id);
 }
 
 function hasDeletedAncestor(
@@ -67,7 +94,7 @@ export function getLiveDocuments(
   const table = tables[collection];
   if (!table.liveDocuments) {
     const documents = getDocuments(tables, collection);
-    table.liveDocuments = hasParentCollection(collection)
+    table.liveDocuments = getDescriptor(collection).parents
       ? documents.filter((document) => !hasDeletedAncestor(tables, collection, document))
       : documents;
   }
@@ -85,16 +112,17 @@ export function findDescendants(
   tables: RecordTables,
   collection: CollectionName,
   ids: readonly string[],
-): { collection: CollectionName; document: RecordDocument }[] {
+): RecordReference[] {
   const parentIds = new Set(ids);
   return getChildCollections(collection).flatMap((childCollection) => {
-    const children = getDocuments(tables, childCollection).filter((document) => {
-      const parent = getParentReference(childCollection, document);
-      return parent?.collection === collection && parentIds.has(parent.id);
-    });
-    const childIds = children.map(({ id }) => id);
+    const childIds = getDocuments(tables, childCollection)
+      .filter((document) => {
+        const parent = getParentReference(childCollection, document);
+        return parent?.collection === collection && parentIds.has(parent.id);
+      })
+      .map(({ id }) => id);
     return [
-      ...children.map((document) => ({ collection: childCollection, document })),
+      ...childIds.map((id) => ({ collection: childCollection, id })),
       ...findDescendants(tables, childCollection, childIds),
     ];
   });
@@ -102,14 +130,11 @@ export function findDescendants(
 
 export function findUnsyncedEntries(tables: RecordTables) {
   return COLLECTION_NAMES.flatMap((collection) =>
-    Array.from(tables[collection].entries.values())
-      .filter(({ state }) => state !== 'synced')
-      .map((entry) => ({ collection, entry })),
+    Array.from(tables[collection].unsyncedEntries.values(), (entry) => ({ collection, entry })),
   );
 }
 
-export function findPendingRecords(tables: RecordTables): RecordReference[] {
-  return findUnsyncedEntries(tables)
-    .filter(({ entry }) => entry.state === 'pending')
-    .map(({ collection, entry }) => ({ collection, id: entry.document.id }));
+/** Returns the upload queue, in pull order. */
+export function findPendingEntries(tables: RecordTables) {
+  return findUnsyncedEntries(tables).filter(({ entry }) => entry.state === 'pending');
 }

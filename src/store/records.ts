@@ -4,18 +4,13 @@ import type {
   RecordFields,
   RecordMetadata,
 } from '@domain/records/collections';
+import { DEFAULT_UPDATED_AT } from '@domain/records/documents';
+import { getFieldVersions } from '@domain/records/editTimes';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from './appStore';
 import { subscribeToEvent } from './events';
-import { buildAddition, buildDefault, buildEdit, buildTombstone, commitEdits } from './recordEdits';
-import {
-  findDescendants,
-  findOrphans,
-  getLiveDocument,
-  getLiveDocuments,
-  isDeleted,
-} from './recordTables';
-import { getTrackPointsKey } from './storageKeys';
+import { buildDefault, buildEdit, commitDeletions, commitEdits } from './recordEdits';
+import { findOrphans, getLiveDocument, getLiveDocuments, isDeleted } from './recordTables';
 import { enqueueUserTask } from './storageQueue';
 
 export type RecordInput<Name extends CollectionName> = { id: string; fields: RecordFields<Name> };
@@ -72,14 +67,6 @@ export function subscribeToRecords(
   return subscribeToEvent(store, collection, listener);
 }
 
-/** Resolves to the `encodedPoints` of the track `id`, or null if it is not a live record. */
-export function loadEncodedPoints(store: AppStore, id: string): Promise<string | null> {
-  return enqueueUserTask(store, async ({ uid }) => {
-    const track = getRecord(store, 'tracks', id);
-    return track ? store.services.storage.getItem(getTrackPointsKey(uid, track)) : null;
-  });
-}
-
 /** Creates or replaces all of `records`, or none. Rejects with `ZodError` or `StorageError`. */
 export function saveRecords<Name extends CollectionName>(
   store: AppStore,
@@ -101,17 +88,54 @@ export function saveRecord<Name extends CollectionName>(
   return saveRecords(store, collection, [{ id, fields }]);
 }
 
-/** Patches the latest value. `undefined` clears a field. Ignores a record that is not live. */
-export function updateRecord<Name extends Exclude<CollectionName, 'tracks'>>(
+/** Edits the fields in `patch`, where `undefined` clears one. Ignores a record that is not live. */
+export function updateRecord<Name extends CollectionName>(
   store: AppStore,
   collection: Name,
   id: string,
   patch: Partial<RecordFields<Name>>,
 ): Promise<void> {
-  return enqueueUserTask(store, async () => {
-    const record = getRecord(store, collection, id);
-    if (!record) return;
-    await commitEdits(store, [buildEdit(store, { collection, id }, { ...record, ...patch })]);
+  return updateRecords(store, collection, [id], patch);
+}
+
+/** Like `updateRecord`, for all of `ids` or none. */
+export function updateRecords<Name extends CollectionName>(
+  store: AppStore,
+  collection: Name,
+  ids: readonly string[],
+  patch: Partial<RecordFields<Name>>,
+): Promise<void> {
+  return enqueueUserTask(store, () => {
+    const edits = ids.flatMap((id) => {
+      const record = getRecord(store, collection, id);
+      if (!record) return [];
+      return buildEdit(store, { collection, id }, { ...record, ...patch }, Object.keys(patch));
+    });
+    return commitEdits(store, edits);
+  });
+}
+
+/**
+ * Fills those fields of a live record that never had a value. Any value that is entered or cleared
+ * on any device supersedes them.
+ */
+export function saveDerivedValues<Name extends CollectionName>(
+  store: AppStore,
+  collection: Name,
+  id: string,
+  values: Partial<RecordFields<Name>>,
+): Promise<void> {
+  return enqueueUserTask(store, async ({ tables }) => {
+    const document = getLiveDocument(tables, { collection, id });
+    if (!document) return;
+    const versions = getFieldVersions(collection, document);
+    const newEntries = Object.entries(values).filter(
+      ([name, value]) => value !== undefined && !versions.has(name),
+    );
+    if (newEntries.length === 0) return;
+    const fields = { ...document, ...Object.fromEntries(newEntries) };
+    const edit = buildEdit(store, { collection, id }, fields, [], DEFAULT_UPDATED_AT);
+    await commitEdits(store, [edit]);
   });
 }
 
@@ -129,48 +153,13 @@ export function addDefaultRecords<Name extends CollectionName>(
   });
 }
 
-/**
- * Adds those of `records` that are not live, for ids that another device can also derive. Unlike
- * `saveRecords`, it never overwrites that device's edit; unlike defaults, it restores a deleted id.
- */
-export function addMissingRecords<Name extends CollectionName>(
-  store: AppStore,
-  collection: Name,
-  records: readonly RecordInput<Name>[],
-): Promise<void> {
-  return enqueueUserTask(store, () => {
-    const additions = records
-      .filter(({ id }) => !getRecord(store, collection, id))
-      .map(({ id, fields }) => buildAddition(store, { collection, id }, fields));
-    return commitEdits(store, additions);
-  });
-}
-
-/**
- * Replaces the records and their descendants with tombstones. An uploaded photo among the
- * descendants becomes an orphan instead, because removing its file requires its `remoteHandle`.
- */
+/** Also deletes their descendants. The delete holds against any edit that did not know of it. */
 export function deleteRecords(
   store: AppStore,
   collection: CollectionName,
   ids: readonly string[],
 ): Promise<void> {
-  return enqueueUserTask(store, async ({ tables }) => {
-    const tombstones = ids
-      .filter((id) => tables[collection].entries.get(id)?.document.deleted === false)
-      .map((id) => buildTombstone(store, { collection, id }));
-    await commitEdits(store, tombstones);
-
-    // The descendants are already hidden, so the delete holds even if this write fails.
-    const descendantTombstones = findDescendants(tables, collection, ids)
-      .filter(({ document }) => document.remoteHandle === undefined)
-      .map((child) =>
-        buildTombstone(store, { collection: child.collection, id: child.document.id }),
-      );
-    await commitEdits(store, descendantTombstones).catch((error) =>
-      store.services.logger.logError(`Delete the descendants of ${collection}`, error),
-    );
-  });
+  return enqueueUserTask(store, () => commitDeletions(store, collection, ids));
 }
 
 export function deleteRecord(
@@ -180,3 +169,5 @@ export function deleteRecord(
 ): Promise<void> {
   return deleteRecords(store, collection, [id]);
 }
+
+export { addMissingRecords } from './additions';

@@ -9,7 +9,7 @@ import { throwStorageError } from './errors';
 import { emitEvent } from './events';
 import { loadUserData } from './loadUserData';
 import { defineLocalState, getLocalState, loadLocalValues, setLocalState } from './localState';
-import { findPendingRecords, findUnsyncedEntries } from './recordTables';
+import { findPendingEntries, findUnsyncedEntries } from './recordTables';
 import {
   createSessionScope,
   defineDeviceState,
@@ -196,7 +196,7 @@ export function addLocalDataCheck(store: AppStore, hasOnlyCopy: LocalDataCheck):
 
 /** Ignores the push token, because a signed-out phone unregisters itself from the push service. */
 export function hasUnsentRecords({ tables }: SessionScope): boolean {
-  return findPendingRecords(tables).some(({ collection }) => collection !== 'pushTokens');
+  return findPendingEntries(tables).some(({ collection }) => collection !== 'pushTokens');
 }
 
 /** True if a record is unsent or quarantined, or a feature reports data that has no backup. */

@@ -3,7 +3,8 @@ import { MAX_TRIP_DISTANCE_NM } from '@domain/records/trips';
 import { decodeTrack, encodeTrack } from '@domain/tracks/trackCodec';
 import { calculateTrackDistanceNm } from '@domain/tracks/trackDistance';
 import type { AppStore } from '@/store/appStore';
-import { loadEncodedPoints, saveRecord } from '@/store/records';
+import { loadLargeField } from '@/store/loadLargeField';
+import { saveRecord } from '@/store/records';
 
 /** Returns the distance to 0.01 nm, or undefined if `points` do not determine a valid one. */
 export function measureTrack(points: readonly TimedPosition[]): number | undefined {
@@ -25,7 +26,7 @@ export function saveTrack(
   });
 }
 
-/** Resolves to no points if the trip has no track. */
+/** Resolves to no points if the trip has no track. A corrupt track is fetched again. */
 export async function loadTrack(store: AppStore, tripId: string): Promise<TimedPosition[]> {
-  return decodeTrack((await loadEncodedPoints(store, tripId)) ?? '');
+  return (await loadLargeField(store, 'tracks', tripId, decodeTrack)) ?? [];
 }

@@ -1,8 +1,14 @@
 import type { FlashListProps } from '@shopify/flash-list';
+import type { ComponentProps } from 'react';
+import type { CollectionName } from '@domain/records/collections';
 import { useAppStore } from '@/store/StoreContext';
 import { syncNow } from '@/store/sync/syncNow';
+import { useIsCollectionPulled } from '@/store/sync/syncProgress';
+import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { FAILURE_MESSAGES } from './errorText';
 import { useAction } from './hooks/useAction';
 import { List } from './List';
+import { EmptyState } from './States';
 import { useToast } from './toast/ToastProvider';
 
 /** A list of the user's records. On iOS, pulling it down synchronizes them. */
@@ -18,4 +24,25 @@ export function RecordList<Item>(props: Omit<FlashListProps<Item>, 'onRefresh' |
   });
 
   return <List {...props} onRefresh={refreshRecords.run} refreshing={refreshRecords.isPending} />;
+}
+
+type NoRecordsProps = ComponentProps<typeof EmptyState> & { collection: CollectionName };
+
+/** The empty state of a list of `collection`, unless this phone has yet to get those records. */
+export function NoRecords({ collection, ...emptyState }: NoRecordsProps) {
+  const isPulled = useIsCollectionPulled(collection);
+  const { failure } = useSyncStatus();
+  if (isPulled) return <EmptyState {...emptyState} />;
+  return (
+    <EmptyState
+      {...emptyState}
+      icon={failure ? 'cloud-off-outline' : 'cloud-download-outline'}
+      title={failure ? 'Waiting to get your records' : 'Getting your records'}
+      message={
+        failure
+          ? FAILURE_MESSAGES[failure]
+          : 'Anything saved in your account appears as it arrives.'
+      }
+    />
+  );
 }

@@ -128,7 +128,7 @@ describe('sync', () => {
 
   test('signing in again after an expired session sends the waiting changes', async () => {
     const requestSpy = jest
-      .spyOn(device.services.remoteRecords, 'readServerTimeMs')
+      .spyOn(device.services.remoteRecords, 'writeRecords')
       .mockRejectedValue(new RemoteError('unauthenticated', 'Token revoked'));
     await saveSpot();
     await renderApp(device, '/settings/sync');

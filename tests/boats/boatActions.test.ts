@@ -11,7 +11,10 @@ async function restoreBoat(changes = {}) {
   await saveRecord(store, 'boats', 'boat-1', buildBoatFields({ ...FORM_VALUES, engineHours: 100 }));
   const boat = getRecord(store, 'boats', 'boat-1');
   await deleteRecord(store, 'boats', 'boat-1');
-  await updateBoat(store, boat, { ...FORM_VALUES, ...changes }, FORM_VALUES.engineHours);
+  await updateBoat(store, boat, {
+    values: { ...FORM_VALUES, ...changes },
+    initialValues: FORM_VALUES,
+  });
   return getRecord(store, 'boats', 'boat-1');
 }
 

@@ -65,7 +65,9 @@ test.each(['boats', 'trips', 'tracks', 'serviceItems', 'serviceRecords', 'photos
 
 test('deleting a boat leaves no track points in any device’s storage', async () => {
   const keys = await Promise.all(devices.map(({ services }) => services.storage.getAllKeys()));
-  expect(keys.flat().filter((key) => /trackPoints|trackChunks/.test(key))).toEqual([]);
+  const paths = devices.flatMap(({ services }) => [...services.documentFiles.contents.keys()]);
+  expect(keys.flat().filter((key) => key.includes('trackChunks'))).toEqual([]);
+  expect(paths.filter((path) => path.includes('tracks'))).toEqual([]);
 });
 
 test('deleting a boat removes its uploaded photo', async () => {

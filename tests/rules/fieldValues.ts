@@ -1,18 +1,64 @@
-import { FIELD_SCHEMAS, type CollectionName } from '@domain/records/collections';
-import { describeFields, type FieldConstraint } from '../../scripts/rules/buildFieldConditions';
+import { COLLECTIONS, type CollectionName } from '@domain/records/collections';
+import {
+  areItemsChecked,
+  listFields,
+  type FieldConstraint,
+} from '../../scripts/rules/buildFieldConditions';
 
-// A field with a new pattern needs an example here. Every other case follows from its schema.
-const PATTERN_EXAMPLES = ['Az09_-', '2026-12-31'];
+/** A field with a new pattern needs an example here. Every other case follows from its schema. */
+function getPatternExample(pattern: string, seed = 0) {
+  const examples = [`Az09_-${seed}`, `${2026 + seed}-12-31`];
+  return examples.find((text) => new RegExp(pattern).test(text));
+}
+
+function mapProperties({ properties }, getValue) {
+  return Object.fromEntries(
+    Object.entries(properties).map(([name, constraint]) => [name, getValue(constraint)]),
+  );
+}
+
+/** Returns a valid value, which differs for each `seed` as far as the constraint allows. */
+function getExampleValue(constraint: FieldConstraint, seed: number) {
+  if (constraint.type === 'boolean') return seed % 2 === 0;
+  if (constraint.type === 'object') {
+    return mapProperties(constraint, (property) => getExampleValue(property, seed));
+  }
+  if (constraint.type === 'array') {
+    return Array(Math.max(constraint.minItems, 1)).fill(getExampleValue(constraint.items, seed));
+  }
+  if (constraint.type !== 'string') {
+    return constraint.minimum + (seed % (constraint.maximum - constraint.minimum));
+  }
+  if ('enum' in constraint) return constraint.enum[seed % constraint.enum.length];
+  if ('pattern' in constraint) return getPatternExample(constraint.pattern, seed);
+  return String(seed).padEnd(constraint.minLength, 'x');
+}
+
+/** Returns a value for every field of a collection. */
+export function buildExampleContent(collection: CollectionName, seed: number) {
+  const fields = listFields(COLLECTIONS[collection].schema);
+  return Object.fromEntries(
+    fields.map(({ name, constraint }) => [name, getExampleValue(constraint, seed)]),
+  );
+}
 
 type FieldValues = { lowest: unknown; highest: unknown; invalid: unknown[] };
 
 function getFieldValues(constraint: FieldConstraint): FieldValues {
   if (constraint.type === 'boolean') return { lowest: false, highest: true, invalid: ['true'] };
+  if (constraint.type === 'object') {
+    return {
+      lowest: mapProperties(constraint, (property) => getFieldValues(property).lowest),
+      highest: mapProperties(constraint, (property) => getFieldValues(property).highest),
+      invalid: [''],
+    };
+  }
   if (constraint.type === 'array') {
     const item = getFieldValues(constraint.items);
     const highest = Array(constraint.maxItems).fill(item.highest);
-    const invalid = ['', [...highest, item.highest], [...highest.slice(1), item.invalid[0]]];
-    return { lowest: [], highest, invalid };
+    const invalid = ['', [...highest, item.highest]];
+    if (areItemsChecked(constraint)) invalid.push([...highest.slice(1), item.invalid[0]]);
+    return { lowest: Array(constraint.minItems).fill(item.lowest), highest, invalid };
   }
   if (constraint.type !== 'string') {
     const { minimum, maximum } = constraint;
@@ -23,7 +69,7 @@ function getFieldValues(constraint: FieldConstraint): FieldValues {
     return { lowest: constraint.enum[0], highest: constraint.enum.at(-1), invalid: ['unknown'] };
   }
   if ('pattern' in constraint) {
-    const example = PATTERN_EXAMPLES.find((text) => new RegExp(constraint.pattern).test(text));
+    const example = getPatternExample(constraint.pattern);
     return { lowest: example, highest: example, invalid: [`${example}/`, 1] };
   }
   const { minLength, maxLength } = constraint;
@@ -36,7 +82,7 @@ function getFieldValues(constraint: FieldConstraint): FieldValues {
 
 /** Returns the boundary cases of a collection's schema. */
 export function buildContentCases(collection: CollectionName) {
-  const fields = describeFields(FIELD_SCHEMAS[collection]).map((field) => ({
+  const fields = listFields(COLLECTIONS[collection].schema).map((field) => ({
     ...field,
     ...getFieldValues(field.constraint),
   }));

@@ -57,17 +57,18 @@ test('a client cannot list conditionsCache', async () => {
   await assertFails(getDocs(collection(owner, 'conditionsCache')));
 });
 
-describe('the sync clock', () => {
-  const path = 'users/user-1/sync/clock';
+describe('the sync marker', () => {
+  const path = 'users/user-1/sync/marker';
 
-  test("accepts only the server's time", async () => {
-    await assertSucceeds(setDoc(doc(owner, path), { syncedAt: serverTimestamp() }));
+  test("accepts only the server's time and write counts", async () => {
+    await assertSucceeds(setDoc(doc(owner, path), { syncedAt: serverTimestamp(), spots: 1 }));
+    await assertFails(setDoc(doc(owner, path), { syncedAt: serverTimestamp(), spots: 'many' }));
     await assertFails(setDoc(doc(owner, path), { syncedAt: Timestamp.fromMillis(0) }));
     await assertFails(setDoc(doc(owner, path), { syncedAt: serverTimestamp(), plan: 'pro' }));
   });
 
   test.each(UNAUTHORIZED_CLIENTS)('is closed to %s', async (_, client, userId) => {
-    const reference = doc(client, 'users', userId, 'sync/clock');
+    const reference = doc(client, 'users', userId, 'sync/marker');
     await assertFails(setDoc(reference, { syncedAt: serverTimestamp() }));
     await assertFails(getDoc(reference));
   });

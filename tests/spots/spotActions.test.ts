@@ -22,12 +22,18 @@ test('a spot keeps its tide station after a restart', async () => {
 });
 
 test('a small change of position keeps the tide station', async () => {
-  await updateSpot(device.store, getSpot(), { ...VALUES, lat: 27.601 });
+  await updateSpot(device.store, getSpot(), {
+    values: { ...VALUES, lat: 27.601 },
+    initialValues: VALUES,
+  });
   expect(getSpot()).toMatchObject({ lat: 27.601, tideStationId: '8726347' });
 });
 
 test('moving a spot more than a mile clears its tide station', async () => {
-  await updateSpot(device.store, getSpot(), { ...VALUES, lat: 26.6 });
+  await updateSpot(device.store, getSpot(), {
+    values: { ...VALUES, lat: 26.6 },
+    initialValues: VALUES,
+  });
   expect(getSpot().tideStationId).toBeUndefined();
 });
 

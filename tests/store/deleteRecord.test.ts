@@ -35,7 +35,7 @@ function getDescendantIds(store: AppStore) {
   return BOAT_DESCENDANTS.flatMap((collection) => getRecordIds(store, collection));
 }
 
-test('deleting a boat uploads a tombstone without content for each descendant', async () => {
+test('deleting a boat uploads a tombstone without content for each descendant but its photo', async () => {
   const server = createMemoryRecordServer();
   const { store } = await openDevice(server);
   await saveBoatWithDescendants(store);
@@ -43,6 +43,7 @@ test('deleting a boat uploads a tombstone without content for each descendant', 
   await deleteRecord(store, 'boats', 'boat-1');
   await syncNow(store);
 
+  const collections = BOAT_DESCENDANTS.filter((name) => name !== 'photos');
   const tombstone = {
     id: expect.any(String),
     userId: UID,
@@ -50,8 +51,8 @@ test('deleting a boat uploads a tombstone without content for each descendant', 
     writeId: expect.any(String),
     deleted: true,
   };
-  expect(BOAT_DESCENDANTS.flatMap((name) => server.getDocuments(UID, name))).toEqual(
-    Array(5).fill(tombstone),
+  expect(collections.flatMap((name) => server.getDocuments(UID, name))).toEqual(
+    Array(4).fill(tombstone),
   );
 });
 
@@ -120,13 +121,13 @@ describe('after another device deleted the boat', () => {
     expect(isRecordDeleted(store, 'trips', 'trip-2')).toBe(true);
   });
 
-  test('a later edit restores the boat but not its descendants', async () => {
+  test('a later edit does not bring it back', async () => {
     const { store } = await openOutdatedDevice();
     await updateRecord(store, 'boats', 'boat-1', { name: 'Renamed' });
 
     await syncNow(store);
 
-    expect(getRecordIds(store, 'boats')).toEqual(['boat-1']);
+    expect(getRecordIds(store, 'boats')).toEqual([]);
     expect(getDescendantIds(store)).toEqual([]);
   });
 });

@@ -1,13 +1,18 @@
+import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice } from '@dev/devices/memoryDevice';
 import account from '@tests/support/format1/account.json';
-import { openFormat1Device } from '@tests/support/format1/format1Device';
+import {
+  createFormat1Device,
+  FORMAT_1_UID,
+  openFormat1Device,
+} from '@tests/support/format1/format1Device';
 import { quickCatchDraftsState } from '@/catches/quickCatch/quickCatchDrafts';
 import { reminderLogState } from '@/maintenance/reminders/reminderLog';
 import { getAreas } from '@/offline-areas/offlineAreas';
 import { loadPhoto } from '@/photos/loadPhoto';
 import { photoQueueState } from '@/photos/photoQueue';
 import { getLocalState } from '@/store/localState';
-import { getRecord } from '@/store/records';
+import { deleteRecord, getRecord, updateRecord } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
 import { endTrip } from '@/trips/recording/recordingActions';
 import { loadTrack } from '@/trips/trackRecords';
@@ -85,4 +90,99 @@ test('the reminder log is kept', () => {
 
 test('the offline area is kept', () => {
   expect(getAreas(device.store)).toMatchObject([{ id: 'area-egmont', name: 'Near Tampa Bay' }]);
+});
+
+test('the first sync downloads only what changed', async () => {
+  await syncNow(device.store);
+  const { readCount } = device.backend.remoteRecords.usage;
+  expect(readCount).toBeLessThan(Object.keys(account.serverRecords).length / 2);
+});
+
+describe('after a phone with this release changed the account', () => {
+  let newDevice;
+
+  beforeEach(async () => {
+    newDevice = await addMemoryDevice(device);
+    await syncNow(newDevice.store);
+  });
+
+  test('a pending edit merges with its edit', async () => {
+    await updateRecord(newDevice.store, 'catches', 'catch-snook', { bait: 'Shrimp' });
+    await syncNow(newDevice.store);
+    await syncNow(device.store);
+    expect(getRecord(device.store, 'catches', 'catch-snook')).toMatchObject({
+      bait: 'Shrimp',
+      weightLb: 6.5,
+    });
+  });
+
+  test('a pending edit does not undo its delete', async () => {
+    await deleteRecord(newDevice.store, 'catches', 'catch-snook');
+    await syncNow(newDevice.store);
+    await syncNow(device.store);
+    expect(getRecord(device.store, 'catches', 'catch-snook')).toBeUndefined();
+  });
+});
+
+test('a field that a pending edit cleared stays cleared', async () => {
+  const oldDevice = await createFormat1Device();
+  const key = `users/${FORMAT_1_UID}/records/catches/catch-redfish`;
+  await oldDevice.services.storage.setItem(
+    key,
+    account.storage[key].replace('"bait":"Pinfish",', ''),
+  );
+  await restartDevice(oldDevice);
+
+  await syncNow(oldDevice.store);
+
+  expect(getRecord(oldDevice.store, 'catches', 'catch-redfish').bait).toBeUndefined();
+});
+
+test("a corrupt record is replaced by the server's copy", async () => {
+  const oldDevice = await createFormat1Device();
+  await oldDevice.services.storage.setItem(`users/${FORMAT_1_UID}/records/spots/spot-ledge`, '{');
+  await restartDevice(oldDevice);
+
+  await syncNow(oldDevice.store);
+
+  expectRecords(oldDevice, SYNCED_RECORDS);
+});
+
+test('the phone opens every record when its storage is too full to migrate them', async () => {
+  const fullDevice = await createFormat1Device();
+  fullDevice.services.storage.setFull(true);
+  await restartDevice(fullDevice);
+  expectRecords(fullDevice, PHONE_RECORDS);
+});
+
+async function hasFormat1Keys({ services }) {
+  return (await services.storage.getAllKeys()).some((key) => /\/(records|trackPoints)\//.test(key));
+}
+
+test('a migration that is killed at any write loses nothing', async () => {
+  let isInterrupted = true;
+  for (let keyCount = 0; isInterrupted; keyCount++) {
+    const killedDevice = await createFormat1Device();
+    killedDevice.services.storage.interruptAfter(keyCount);
+    await restartDevice(killedDevice);
+    isInterrupted = await hasFormat1Keys(killedDevice);
+    killedDevice.services.storage.resumeWrites();
+
+    await restartDevice(killedDevice);
+
+    expect(killedDevice.store.scope.tables).toEqual(device.store.scope.tables);
+    expect(await loadTrack(killedDevice.store, 'trip-pending')).toHaveLength(6);
+    expect(await hasFormat1Keys(killedDevice)).toBe(false);
+  }
+});
+
+test('a migration that is killed at a file write loses no track', async () => {
+  const killedDevice = await createFormat1Device();
+  killedDevice.services.documentFiles.isFull = true;
+  await restartDevice(killedDevice);
+  killedDevice.services.documentFiles.isFull = false;
+
+  await restartDevice(killedDevice);
+
+  expect(await loadTrack(killedDevice.store, 'trip-pending')).toHaveLength(6);
 });

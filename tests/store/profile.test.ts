@@ -26,10 +26,8 @@ test("the first sync creates the account's profile", async () => {
 test('a field cleared before the first pull stays cleared after a restart', async () => {
   const { store, services } = await openDevice();
   await updateProfile(store, { homeLat: 30, homeName: undefined });
-  expect(getProfile(await launchStore(services))).toMatchObject({
-    homeLat: 30,
-    homeName: undefined,
-  });
+  const { homeLat, homeName } = getProfile(await launchStore(services));
+  expect([homeLat, homeName]).toEqual([30, undefined]);
 });
 
 test("a setting changed before the first pull keeps the account's other settings", async () => {

@@ -6,11 +6,7 @@ import {
   removeLocalUserData,
   restoreSession,
 } from '@/store/session';
-import { getRecordPrefix, getUserStorageKey } from '@/store/storageKeys';
-import { syncNow } from '@/store/sync/syncNow';
-import { createMemoryRecordServer } from '@dev/fakes/memoryRecordServer';
-import { createFakeClock } from '@dev/fakes/fakeSystem';
-import { HOUR_MS } from '@domain/durations';
+import { getUserStorageKey } from '@/store/storageKeys';
 import { getUserDirectory } from '@/store/sessionScope';
 import {
   buildUser,
@@ -19,7 +15,6 @@ import {
   launchStore,
   openDevice,
   saveSpot,
-  START_MS,
   UID,
 } from './storeDevice';
 
@@ -58,53 +53,6 @@ describe('restoreSession', () => {
     await restoreSession(store);
 
     expect(store.session.status).toBe('signedIn');
-  });
-});
-
-describe('an unreadable stored value', () => {
-  const key = `${getRecordPrefix(UID, 'spots')}corrupt`;
-
-  test.each(['{"formatVersion":1,"sta', 'null', '{"formatVersion":2}', '{"formatVersion":1}'])(
-    '%s is quarantined and the rest loads',
-    async (text) => {
-      const { store, services } = await openDevice();
-      await saveSpot(store, 'reef');
-      await services.storage.setItem(key, text);
-
-      const restarted = await launchStore(services);
-
-      const items = await services.storage.multiGet(await services.storage.getAllKeys());
-      expect(items.filter(([, value]) => value === text)).toEqual([
-        [expect.stringContaining('/quarantine/spots/corrupt/'), text],
-      ]);
-      expect(getRecordIds(restarted, 'spots')).toEqual(['reef']);
-    },
-  );
-
-  test('stays in place when storage is too full to quarantine it', async () => {
-    const { services } = await openDevice();
-    await services.storage.setItem(key, '{');
-    services.storage.setFull(true);
-
-    const restarted = await launchStore(services);
-
-    expect(restarted.session.status).toBe('signedIn');
-    expect(await services.storage.getItem(key)).toBe('{');
-  });
-
-  test("is replaced by the server's copy at the next sync", async () => {
-    const serverClock = createFakeClock(START_MS);
-    const { store, services } = await openDevice(createMemoryRecordServer(serverClock.getTimeMs));
-    await saveSpot(store, 'corrupt');
-    await syncNow(store);
-    serverClock.advanceTime(HOUR_MS);
-    await syncNow(store);
-    await services.storage.setItem(key, '{');
-
-    const restarted = await launchStore(services);
-    await syncNow(restarted);
-
-    expect(getRecordIds(restarted, 'spots')).toEqual(['corrupt']);
   });
 });
 

@@ -11,6 +11,7 @@ import type { Services } from '@/services/services';
 import { createAppStore, type AppStore } from '@/store/appStore';
 import { getRecords, saveRecord } from '@/store/records';
 import { openSession, restoreSession } from '@/store/session';
+import { syncNow } from '@/store/sync/syncNow';
 
 export const UID = 'user-1';
 export const START_MS = Date.UTC(2026, 5, 15);
@@ -70,4 +71,20 @@ export function getRecordIds(store: AppStore, collection: CollectionName): strin
   return getRecords(store, collection)
     .map(({ id }) => id)
     .sort();
+}
+
+/** Returns two devices of one account, neither of which has synchronized. */
+export async function openDevicePair() {
+  const serverClock = createFakeClock(START_MS);
+  const server = createMemoryRecordServer(serverClock.getTimeMs);
+  const first = (await openDevice(server, 'a')).store;
+  const second = (await openDevice(server, 'b')).store;
+  const clocks = [serverClock, first.services.clock, second.services.clock];
+  const advanceTime = (durationMs) => clocks.forEach((clock) => clock.advanceTime(durationMs));
+  return { first, second, advanceTime };
+}
+
+/** Syncs `stores` in order, twice, so that each has the changes of all. */
+export async function syncStores(...stores: AppStore[]) {
+  for (const store of [...stores, ...stores]) await syncNow(store);
 }

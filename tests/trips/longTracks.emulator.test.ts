@@ -44,11 +44,13 @@ test('forty 30-hour trips load after a restart that reads none of their points',
     jest.spyOn(device.services.storage, method),
   );
 
+  readSpies.push(jest.spyOn(device.services.documentFiles, 'readBytes'));
+
   await restartDevice(device);
   await launchRecording(device);
 
   const readKeys = readSpies.flatMap((spy) => spy.mock.calls.flat(2));
-  expect(readKeys.filter((key) => /trackPoints|trackChunks/.test(key))).toEqual([]);
+  expect(readKeys.filter((key) => /records\/tracks|trackChunks/.test(key))).toEqual([]);
   expect(getRecords(device.store, 'trips')).toHaveLength(40);
   for (const tripId of tripIds) expect(await loadTrack(device.store, tripId)).toHaveLength(3601);
 });

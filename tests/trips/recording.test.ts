@@ -259,7 +259,7 @@ describe('ending', () => {
 
   test('with an expired sign-in keeps the track', async () => {
     jest
-      .spyOn(device.services.remoteRecords, 'readServerTimeMs')
+      .spyOn(device.services.remoteRecords, 'readMarker')
       .mockRejectedValue(new RemoteError('unauthenticated', 'The token has expired'));
     await syncNow(device.store);
     await endTrip(device.store, tripId);

@@ -1,48 +1,59 @@
+import { getDescriptor } from '@domain/records/collections';
+import type { RecordContent } from '@domain/records/documents';
 import type { RecordReference } from '@domain/records/relations';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import { formatDateTime } from '@domain/time/timeText';
+import { UploadFailureBanner } from '@/photos/components/UploadFailureBanner';
 import { useUploadCounts } from '@/photos/hooks/useUploadState';
 import { retryAllUploads } from '@/photos/photoQueue';
+import type { FailureKind } from '@/store/errors';
 import { useAppStore } from '@/store/StoreContext';
 import { syncNow } from '@/store/sync/syncNow';
-import type { SyncFailure } from '@/store/sync/syncStatus';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { useRecord } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { FormBody } from '@/ui/forms/FormBody';
 import { useAction } from '@/ui/hooks/useAction';
-import { useNow } from '@/ui/hooks/useNow';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { renewSignIn } from '../signIn';
-import { getRecordName, RECORD_TYPE_NAMES, summarizeSyncStatus } from '../syncStatusText';
+import { summarizeSyncStatus } from '../syncStatusText';
 import { ReauthenticationForm } from './ReauthenticationForm';
 
 const MAX_REJECTED_ROW_COUNT = 30;
 
-const FAILURE_MESSAGES: Record<SyncFailure, string> = {
+const FAILURE_MESSAGES: Record<FailureKind, string> = {
   offline: 'There’s no connection. Your changes are safe on this phone and sync when it’s back.',
   signInExpired:
     'Your sign-in has expired. Your changes are safe on this phone and sync once you sign in again.',
   storageFull: 'Free up some space on this phone, then sync again.',
-  unexpected: 'Your changes are safe on this phone. Saltmark keeps trying.',
+  rateLimited:
+    'The server is busy. Your changes are safe on this phone, and Saltmark keeps trying.',
+  quotaExceeded: 'Your account is full. Your changes are safe on this phone.',
+  rejected:
+    'The server refused to sync. Your changes are safe on this phone. Check for an app update.',
+  serverError:
+    'The problem is with Saltmark’s server, not your signal. Your changes are safe on this phone, and Saltmark keeps trying.',
+  unexpected:
+    'Something went wrong in the app. Your changes are safe on this phone, and Saltmark keeps trying.',
 };
 
 function RejectedRecordRow({ collection, id }: RecordReference) {
-  const record = useRecord(collection, id);
-  const typeName = RECORD_TYPE_NAMES[collection];
+  const record: RecordContent | undefined = useRecord(collection, id);
+  const { typeName, nameField } = getDescriptor(collection);
   if (!record) return <Row title={typeName} value="Deleted" />;
-  const name = getRecordName(record);
-  return name ? <Row title={name} value={typeName} /> : <Row title={typeName} />;
+  const name = nameField && record[nameField];
+  return name ? <Row title={String(name)} value={typeName} /> : <Row title={typeName} />;
 }
 
 export function SyncScreen() {
   const store = useAppStore();
   const status = useSyncStatus();
   const uploadCounts = useUploadCounts();
-  const nowMs = useNow();
+  const nowMs = useCorrectedNow();
   const { failure, lastSyncedAt, rejectedRecords, unreadableCount } = status;
   const isSignInExpired = failure === 'signInExpired';
   const timeZone = store.services.clock.getTimeZone();
@@ -66,6 +77,7 @@ export function SyncScreen() {
             onSubmit={(credential) => renewSignIn(store, credential)}
           />
         )}
+        <UploadFailureBanner />
         {unreadableCount > 0 && (
           <Banner
             message={`Update Saltmark to see ${formatCount(unreadableCount, 'record')} saved by a newer version.`}

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useUploadCounts } from '@/photos/hooks/useUploadState';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
-import { useNow } from '@/ui/hooks/useNow';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { Row, type RowProps } from '@/ui/Row';
-import { describeLastSync, summarizeSyncStatus, type SyncSummary } from '../syncStatusText';
+import { formatLastSync, summarizeSyncStatus, type SyncSummary } from '../syncStatusText';
 
 const STATE_ICONS: Record<SyncSummary['state'], Pick<RowProps, 'icon' | 'iconColor'>> = {
   synced: { icon: 'cloud-check', iconColor: 'success' },
@@ -15,14 +15,14 @@ const STATE_ICONS: Record<SyncSummary['state'], Pick<RowProps, 'icon' | 'iconCol
 /** Summarizes the sync status, and opens the Sync screen. */
 export function SyncStatusRow() {
   const status = useSyncStatus();
-  const nowMs = useNow();
+  const nowMs = useCorrectedNow();
   const { state, title } = summarizeSyncStatus(status, useUploadCounts());
 
   return (
     <Row
       {...STATE_ICONS[state]}
       title={title}
-      subtitle={describeLastSync(status.lastSyncedAt, nowMs)}
+      subtitle={formatLastSync(status.lastSyncedAt, nowMs)}
       hasChevron
       onPress={() => router.push('/settings/sync')}
     />

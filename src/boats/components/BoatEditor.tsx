@@ -13,10 +13,10 @@ import { boatFormSchema, createBoat, updateBoat, type BoatValues } from '../boat
 import { useEngineHours } from '../hooks/useEngineHours';
 import { BoatFields } from './BoatFields';
 
-type Props = Pick<Parameters<typeof Editor>[0], 'title' | 'deletion'> & {
+type Props = Pick<Parameters<typeof Editor>[0], 'title' | 'record' | 'deletion'> & {
   id: string;
   defaultValues: Partial<BoatValues>;
-  onSave(values: BoatValues): Promise<void>;
+  onSave(values: BoatValues, initialValues: Partial<BoatValues>): Promise<void>;
 };
 
 function BoatEditor({ id, defaultValues, onSave, ...editorProps }: Props) {
@@ -28,7 +28,9 @@ function BoatEditor({ id, defaultValues, onSave, ...editorProps }: Props) {
       {...editorProps}
       editor={editor}
       hasOtherChanges={photos.hasChanges}
-      onSave={(values) => photos.savePhotos(([photoId]) => onSave({ ...values, photoId }))}
+      onSave={(values, initialValues) =>
+        photos.savePhotos(([photoId]) => onSave({ ...values, photoId }, initialValues))
+      }
     >
       <BoatFields editor={editor} photos={photos} />
     </Editor>
@@ -50,14 +52,14 @@ export function NewBoatScreen() {
 
 function SavedBoatEditor({ boat }: { boat: Boat }) {
   const store = useAppStore();
-  // A trip that arrives by sync must not make the untouched field count as a new reading.
-  const [initialHours] = useState(useEngineHours(boat));
+  const engineHours = useEngineHours(boat);
   return (
     <BoatEditor
       id={boat.id}
       title="Edit Boat"
-      defaultValues={{ ...boat, engineHours: initialHours }}
-      onSave={(values) => updateBoat(store, boat, values, initialHours)}
+      defaultValues={{ ...boat, engineHours }}
+      record={{ collection: 'boats', id: boat.id }}
+      onSave={(values, initialValues) => updateBoat(store, boat, { values, initialValues })}
       deletion={{
         label: 'Delete Boat',
         recordName: boat.name,

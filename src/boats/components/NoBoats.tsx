@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { EmptyState } from '@/ui/States';
+import { NoRecords } from '@/ui/RecordList';
 
 export function NoBoats() {
   return (
-    <EmptyState
+    <NoRecords
+      collection="boats"
       icon="sail-boat"
       color="boats"
       title="No boats yet"

@@ -1,9 +1,11 @@
+import { NoRecords } from '@/ui/RecordList';
 import { EmptyState } from '@/ui/States';
 import { openNewCatch } from '../catchRoutes';
 
 export function NoCatches() {
   return (
-    <EmptyState
+    <NoRecords
+      collection="catches"
       icon="fish"
       color="catches"
       title="No catches yet"

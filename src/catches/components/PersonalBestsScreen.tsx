@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import { formatCount } from '@domain/text/numberText';
 import { useRecords } from '@/store/useRecords';
-import { RecordList } from '@/ui/RecordList';
+import { NoRecords, RecordList } from '@/ui/RecordList';
 import { Sheet } from '@/ui/Sheet';
-import { EmptyState } from '@/ui/States';
 import { openNewCatch } from '../catchRoutes';
 import { calculatePersonalBests } from '../personalBests';
 import { SpeciesBestsRow } from './SpeciesBestsRow';
 
 function NoBests() {
   return (
-    <EmptyState
+    <NoRecords
+      collection="catches"
       icon="trophy"
       color="personalBests"
       title="No personal bests yet"

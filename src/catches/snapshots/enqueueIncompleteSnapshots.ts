@@ -11,14 +11,17 @@ const checkedCatches = new WeakSet<Catch>();
 /**
  * Queues the snapshots that another device left incomplete, or that were deleted with a catch that
  * an edit then restored. Requires a completed sync, because a catch is pulled before its snapshot.
+ * Resolves to true if there were any.
  */
-export async function enqueueIncompleteSnapshots(store: AppStore): Promise<void> {
+export async function enqueueIncompleteSnapshots(store: AppStore): Promise<boolean> {
   const catches = getRecords(store, 'catches').filter(
     (catchRecord) => !checkedCatches.has(catchRecord),
   );
   const subjects = catches
     .map(getSnapshotSubject)
-    .filter((subject) => !isSnapshotComplete(getSnapshot(store, subject)));
+    .filter((subject) => !isSnapshotComplete(getSnapshot(store, subject)))
+    .map((subject) => ({ ...subject, isDerived: true }));
   if (subjects.length > 0) await enqueueSnapshots(store, subjects);
   for (const catchRecord of catches) checkedCatches.add(catchRecord);
+  return subjects.length > 0;
 }

@@ -5,31 +5,39 @@ import { defineLocalState, getLocalState, setLocalState } from '@/store/localSta
 import { getRecord } from '@/store/records';
 import { getSnapshotId, isSubjectCurrent, type SnapshotSubject } from './snapshotLookup';
 
+const queuedSnapshotSchema = catchConditionsFields
+  .pick({ catchId: true, caughtAt: true, lat: true, lon: true })
+  .extend({
+    /** True if another device logged the catch. Its values supersede this device's. */
+    isDerived: z.boolean().optional(),
+  });
+
+export type QueuedSnapshot = z.infer<typeof queuedSnapshotSchema>;
+
 /** The snapshots that this device has yet to complete. */
 const snapshotQueueState = defineLocalState({
   name: 'catchSnapshotQueue',
   scope: 'user',
-  schema: z.array(
-    catchConditionsFields.pick({ catchId: true, caughtAt: true, lat: true, lon: true }),
-  ),
+  schema: z.array(queuedSnapshotSchema),
   defaultValue: [],
 });
 
-function omitSubjects(queue: SnapshotSubject[], subjects: SnapshotSubject[]): SnapshotSubject[] {
+function omitSubjects(queue: QueuedSnapshot[], subjects: SnapshotSubject[]): QueuedSnapshot[] {
   const omittedIds = new Set(subjects.map(getSnapshotId));
   return queue.filter((subject) => !omittedIds.has(getSnapshotId(subject)));
 }
 
-function filterCurrentSubjects(store: AppStore, subjects: SnapshotSubject[]): SnapshotSubject[] {
+function filterCurrentSubjects(store: AppStore, subjects: QueuedSnapshot[]): QueuedSnapshot[] {
   return subjects.filter((subject) =>
     isSubjectCurrent(subject, getRecord(store, 'catches', subject.catchId)),
   );
 }
 
-export function enqueueSnapshots(store: AppStore, subjects: SnapshotSubject[]): Promise<void> {
+/** Ignores those of `subjects` that are already queued. */
+export function enqueueSnapshots(store: AppStore, subjects: QueuedSnapshot[]): Promise<void> {
   return setLocalState(store, snapshotQueueState, (queue) => [
-    ...omitSubjects(queue, subjects),
-    ...subjects,
+    ...queue,
+    ...omitSubjects(subjects, queue),
   ]);
 }
 
@@ -38,7 +46,7 @@ export function dequeueSnapshots(store: AppStore, subjects: SnapshotSubject[]): 
 }
 
 /** Omits the subjects of catches that are unsaved, deleted or changed. */
-export function listQueuedSubjects(store: AppStore): SnapshotSubject[] {
+export function listQueuedSubjects(store: AppStore): QueuedSnapshot[] {
   return filterCurrentSubjects(store, getLocalState(store, snapshotQueueState));
 }
 

@@ -38,7 +38,7 @@ export function startCatchConditions(store: AppStore): Unsubscribe {
   function checkSyncedCatches(lastSyncedAt: number | null): void {
     if (lastSyncedAt === null) return;
     enqueueIncompleteSnapshots(store)
-      .then(requestRuns)
+      .then((hasIncomplete) => hasIncomplete && requestRuns())
       .catch((error) => logger.logError('Queue incomplete snapshots', error));
   }
 

@@ -2,8 +2,9 @@ import { getCacheId } from '@domain/conditions/keys';
 import { readCachedConditions } from '@/conditions/cache/readCachedConditions';
 import { refreshConditions } from '@/conditions/cache/refreshConditions';
 import { selectTideStation } from '@/conditions/calculations/nearbyStations';
+import { addMissingRecords } from '@/store/additions';
 import type { AppStore } from '@/store/appStore';
-import { getRecord, saveRecord, updateRecord } from '@/store/records';
+import { getRecord, saveDerivedValues, saveRecord, updateRecord } from '@/store/records';
 import {
   calculateMoonValues,
   calculateReadings,
@@ -15,9 +16,11 @@ import {
   type SnapshotQuery,
 } from './calculateSnapshot';
 import { getSnapshot, getSnapshotId, type SnapshotSubject } from './snapshotLookup';
-import { dequeueSnapshots, listQueuedSubjects } from './snapshotQueue';
+import { dequeueSnapshots, listQueuedSubjects, type QueuedSnapshot } from './snapshotQueue';
 
-function createQuery(store: AppStore, subject: SnapshotSubject): SnapshotQuery {
+type QueuedQuery = SnapshotQuery & QueuedSnapshot;
+
+function createQuery(store: AppStore, subject: QueuedSnapshot): QueuedQuery {
   const spotId = getRecord(store, 'catches', subject.catchId)?.spotId;
   const spot = spotId ? getRecord(store, 'spots', spotId) : undefined;
   return { ...subject, tideStation: selectTideStation(subject, spot?.tideStationId) };
@@ -38,17 +41,20 @@ export async function createSnapshots(store: AppStore, signal: AbortSignal): Pro
     if (signal.aborted) return;
     if (!getRecord(store, 'catches', subject.catchId)) continue;
     const fields = { ...subject, ...readings, ...calculateMoonValues(subject) };
-    await saveRecord(store, 'catchConditions', getSnapshotId(subject), fields);
+    const id = getSnapshotId(subject);
+    if (subject.isDerived) await addMissingRecords(store, 'catchConditions', [{ id, fields }]);
+    else await saveRecord(store, 'catchConditions', id, fields);
   }
 }
 
-async function addCachedReadings(store: AppStore, queries: SnapshotQuery[], signal: AbortSignal) {
+async function addCachedReadings(store: AppStore, queries: QueuedQuery[], signal: AbortSignal) {
   for (const query of queries) {
     const readings = await readCachedReadings(store, query);
     if (signal.aborted) return;
     const newReadings = pickNewReadings(getSnapshot(store, query) ?? {}, readings);
     if (Object.keys(newReadings).length === 0) continue;
-    await updateRecord(store, 'catchConditions', getSnapshotId(query), newReadings);
+    const saveReadings = query.isDerived ? saveDerivedValues : updateRecord;
+    await saveReadings(store, 'catchConditions', getSnapshotId(query), newReadings);
   }
 }
 

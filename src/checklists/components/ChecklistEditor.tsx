@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { checklistFields } from '@domain/records/checklists';
 import type { Checklist } from '@domain/records/collections';
-import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -54,7 +54,10 @@ function SavedChecklistEditor({ checklist }: { checklist: Checklist }) {
     <Editor
       editor={editor}
       title="Edit Checklist"
-      onSave={(values) => updateOrRestoreRecord(store, 'checklists', checklist, values)}
+      record={{ collection: 'checklists', id: checklist.id }}
+      onSave={(values, initialValues) =>
+        saveChangedFields(store, 'checklists', checklist, { values, initialValues })
+      }
       deletion={{
         label: 'Delete Checklist',
         recordName: checklist.title,

@@ -6,10 +6,10 @@ import { useRecords } from '@/store/useRecords';
 import { useToday } from '@/ui/hooks/useToday';
 import { IconButton } from '@/ui/IconButton';
 import { ProgressBar } from '@/ui/ProgressBar';
-import { RecordList } from '@/ui/RecordList';
+import { NoRecords, RecordList } from '@/ui/RecordList';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
-import { EmptyState, LoadingState } from '@/ui/States';
+import { LoadingState } from '@/ui/States';
 import {
   calculateProgress,
   listChecklistSummaries,
@@ -55,7 +55,8 @@ function ChecklistRow({ checklist, items, today }: ChecklistSummary & { today: L
 
 function NoChecklists() {
   return (
-    <EmptyState
+    <NoRecords
+      collection="checklists"
       icon={KIND_ICONS.custom}
       color="checklists"
       title="No checklists"

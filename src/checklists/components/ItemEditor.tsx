@@ -1,6 +1,6 @@
 import { checklistItemFields } from '@domain/records/checklists';
 import type { ChecklistItem } from '@domain/records/collections';
-import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -22,7 +22,10 @@ function ItemEditor({ item }: { item: ChecklistItem }) {
     <Editor
       editor={editor}
       title="Edit Item"
-      onSave={(values) => updateOrRestoreRecord(store, 'checklistItems', item, values)}
+      record={{ collection: 'checklistItems', id: item.id }}
+      onSave={(values, initialValues) =>
+        saveChangedFields(store, 'checklistItems', item, { values, initialValues })
+      }
       deletion={{
         label: 'Delete Item',
         recordName: item.text,

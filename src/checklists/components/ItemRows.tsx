@@ -3,7 +3,8 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import type { ChecklistItem } from '@domain/records/collections';
 import type { LocalDate } from '@domain/time/localDates';
-import { deleteRecord, saveRecord } from '@/store/records';
+import { restoreRecords } from '@/store/additions';
+import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
@@ -91,7 +92,7 @@ export function EditableItemRow({ item, today }: Props) {
   const store = useAppStore();
   const showToast = useToast();
   const restoration = useAction('Couldn’t restore the item', () =>
-    saveRecord(store, 'checklistItems', item.id, item),
+    restoreRecords(store, 'checklistItems', [item]),
   );
   const deletion = useAction('Couldn’t delete the item', async () => {
     await deleteRecord(store, 'checklistItems', item.id);

@@ -4,12 +4,14 @@ import { decodeTrack } from '@domain/tracks/trackCodec';
 import { removeOutliers } from '@domain/tracks/trackOutliers';
 import { sortSpotsByName } from '@/spots/spotList';
 import type { AppStore } from '@/store/appStore';
-import { getRecord, getRecords, loadEncodedPoints } from '@/store/records';
+import { loadLargeField } from '@/store/loadLargeField';
+import { getRecord, getRecords } from '@/store/records';
 import { getTripTimeZone } from '@/trips/tripText';
 import type { Steps } from '../steps';
 import { formatGpx, formatGpxTrack, formatGpxWaypoint } from './gpxText';
 
 const TRACKS_PER_STEP = 1;
+const UNREADABLE_TRACK_NOTE = 'This track couldn’t be read. Export again when you’re online.';
 
 export function buildSpotsGpx(store: AppStore): Steps<string> {
   return formatGpx(sortSpotsByName(getRecords(store, 'spots')), formatGpxWaypoint);
@@ -23,11 +25,22 @@ function getTrackedTrips(store: AppStore): Trip[] {
     .sort((first, second) => first.startAt - second.startAt);
 }
 
-function formatTripTrack(store: AppStore, trip: Trip, encodedPoints: string | null): string {
+/** Resolves to undefined if the track is corrupt and cannot be fetched again. */
+function loadEncodedPoints(store: AppStore, tripId: string): Promise<string | undefined> {
+  function validatePoints(encodedPoints: string): string {
+    decodeTrack(encodedPoints);
+    return encodedPoints;
+  }
+
+  return loadLargeField(store, 'tracks', tripId, validatePoints).catch(() => undefined);
+}
+
+function formatTripTrack(store: AppStore, trip: Trip, encodedPoints: string | undefined): string {
   const date = getLocalDate(trip.startAt, getTripTimeZone(trip, store.services.clock));
   const boat = getRecord(store, 'boats', trip.boatId);
   const points = removeOutliers(decodeTrack(encodedPoints ?? ''));
-  return formatGpxTrack(boat ? `${date} ${boat.name}` : date, trip.notes, points);
+  const notes = encodedPoints === undefined ? UNREADABLE_TRACK_NOTE : trip.notes;
+  return formatGpxTrack(boat ? `${date} ${boat.name}` : date, notes, points);
 }
 
 export async function buildTracksGpx(store: AppStore): Promise<Steps<string>> {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { Boat } from '@domain/records/collections';
-import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -52,7 +52,10 @@ function SavedItemEditor({ entry: { item, boat, due } }: { entry: ScheduleEntry 
       editor={editor}
       title="Edit Task"
       subtitle={boat.name}
-      onSave={(values) => updateOrRestoreRecord(store, 'serviceItems', item, values)}
+      record={{ collection: 'serviceItems', id: item.id }}
+      onSave={(values, initialValues) =>
+        saveChangedFields(store, 'serviceItems', item, { values, initialValues })
+      }
       deletion={{
         label: 'Delete Task',
         recordName: item.task,

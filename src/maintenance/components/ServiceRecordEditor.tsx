@@ -3,7 +3,7 @@ import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { ServiceItem, ServiceRecord } from '@domain/records/collections';
 import { formatDate } from '@domain/time/timeText';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
-import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -108,7 +108,10 @@ function SavedRecordEditor({ item, record }: { item: ServiceItem; record: Servic
       editor={editor}
       title="Edit Entry"
       subtitle={item.task}
-      onSave={(values) => updateOrRestoreRecord(store, 'serviceRecords', record, values)}
+      record={{ collection: 'serviceRecords', id: record.id }}
+      onSave={(values, initialValues) =>
+        saveChangedFields(store, 'serviceRecords', record, { values, initialValues })
+      }
       deletion={{
         label: 'Delete Entry',
         recordName: `${item.task}, ${formatDate(record.doneAt)}`,

@@ -8,9 +8,8 @@ import { Button } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeader } from '@/ui/ListHeader';
-import { RecordList } from '@/ui/RecordList';
+import { NoRecords, RecordList } from '@/ui/RecordList';
 import { StatCell, StatGrid } from '@/ui/StatCell';
-import { EmptyState } from '@/ui/States';
 import { calculateTotalCost, sortByUrgency } from '../serviceList';
 import { listMissingStarterItems } from '../starterSchedule';
 import { PermissionPrompt } from './PermissionPrompt';
@@ -55,7 +54,8 @@ function ServiceList({ boat }: { boat: Boat }) {
       ListHeaderComponent={entries.length > 0 ? header : null}
       ListFooterComponent={listMissingStarterItems(schedule).length > 0 ? starterButton : null}
       ListEmptyComponent={
-        <EmptyState
+        <NoRecords
+          collection="serviceItems"
           icon="wrench"
           color="service"
           title="No service tasks yet"

@@ -84,8 +84,7 @@ function createPhotoDraft(store: AppStore, { savedIds, maxCount, ...owner }: Opt
       jpeg: jpegsById.get(id)!,
     }));
     await saveWithPhotos(store, owner, { newPhotos, removedIds }, async () => {
-      // A photo beyond `maxCount` stays attached through its own record.
-      await saveOwner(photoIds.slice(0, maxCount));
+      await saveOwner(photoIds);
       // If a later step fails, the next attempt must not treat the stored photos as new.
       state.storedIds = [...photoIds, ...removedIds];
     });

@@ -4,6 +4,7 @@ import { getLocalDate } from '@domain/time/localDates';
 import { formatDate } from '@domain/time/timeText';
 import { createSpot, type SpotValues } from '@/spots/spotActions';
 import type { AppStore } from '@/store/appStore';
+import { saveChangedFields } from '@/store/editorSaves';
 import { getProfile } from '@/store/profile';
 import { deleteRecord, getRecord, saveRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
@@ -70,7 +71,10 @@ function SavedPlanEditor({ plan }: { plan: PlanEntry }) {
     <Editor
       editor={editor}
       title="Edit Plan"
-      onSave={(values) => saveRecord(store, 'plans', plan.id, values)}
+      record={{ collection: 'plans', id: plan.id }}
+      onSave={(values, initialValues) =>
+        saveChangedFields(store, 'plans', plan, { values, initialValues })
+      }
       deletion={{
         label: 'Delete Plan',
         recordName: `${plan.species ?? 'Trip'} on ${formatDate(plan.date)}`,

@@ -6,16 +6,16 @@ import { Button } from '@/ui/Button';
 import { useToday } from '@/ui/hooks/useToday';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeading } from '@/ui/List';
-import { RecordList } from '@/ui/RecordList';
+import { NoRecords, RecordList } from '@/ui/RecordList';
 import { Sheet } from '@/ui/Sheet';
-import { EmptyState } from '@/ui/States';
 import { listPlanItems } from '../planList';
 import { openNewPlan } from '../planRoutes';
 import { PlanRow } from './PlanRow';
 
 function NoPlans() {
   return (
-    <EmptyState
+    <NoRecords
+      collection="plans"
       icon="calendar"
       color="plans"
       title="No plans yet"

@@ -69,7 +69,8 @@ function SavedSpotEditor({ spot }: { spot: Spot }) {
     <Editor
       editor={editor}
       title="Edit Spot"
-      onSave={(values) => updateSpot(store, spot, values)}
+      record={{ collection: 'spots', id: spot.id }}
+      onSave={(values, initialValues) => updateSpot(store, spot, { values, initialValues })}
       deletion={{
         label: 'Delete Spot',
         recordName: spot.name,

@@ -8,7 +8,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { useAction } from '@/ui/hooks/useAction';
 import { IconButton } from '@/ui/IconButton';
 import type { Option } from '@/ui/options';
-import { RecordList } from '@/ui/RecordList';
+import { NoRecords, RecordList } from '@/ui/RecordList';
 import { SearchField } from '@/ui/SearchField';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
@@ -25,7 +25,8 @@ const ORDER_OPTIONS: Option<SpotOrder>[] = [
 
 function NoSpots() {
   return (
-    <EmptyState
+    <NoRecords
+      collection="spots"
       icon="map-marker"
       color="spots"
       title="No spots yet"

@@ -1,92 +1,92 @@
-import { z } from 'zod';
-import { MINUTE_MS } from '@domain/durations';
-import { COLLECTION_NAMES, type CollectionName } from '@domain/records/collections';
-import { compareVersions, DEFAULT_UPDATED_AT, isValidDocument } from '@domain/records/documents';
-import type { PageCursor, RemoteDocument } from '@/services/remoteRecords';
+import { SECOND_MS } from '@domain/durations';
+import { COLLECTION_NAMES, getDescriptor, type CollectionName } from '@domain/records/collections';
+import type { PageCursor, RemoteDocument, SyncMarker } from '@/services/remoteRecords';
 import type { AppStore } from '../appStore';
-import { commitChanges, type RecordChange } from '../commitChanges';
 import { getLocalState, setLocalState } from '../localState';
-import { assertSessionOpen, type SessionScope } from '../sessionScope';
-import { enqueueUserTask } from '../storageQueue';
-import { watermarksState } from './syncProgress';
-import { waitForAll } from './waitForAll';
+import { assertSessionOpen, defineSessionState, type SessionScope } from '../sessionScope';
+import { applyRemoteDocuments } from './remoteChanges';
+import { getProgressState } from './syncProgress';
 
-/** A write can become visible after writes with a later `syncedAt`, so pulls overlap. */
-export const PULL_OVERLAP_MS = 5 * MINUTE_MS;
+const MIN_PAGE_SIZE = 5;
+const INITIAL_PAGE_LIMITS = { pageSize: 25, maxPageSize: 500 };
+const TARGET_PAGE_DURATION_MS = 10 * SECOND_MS;
+/** A record with a large field counts as this many others. */
+const LARGE_RECORD_WEIGHT = 25;
 
-const PAGE_SIZE = 500;
-// A track has up to 900 KB.
-const TRACK_PAGE_SIZE = 20;
+/** Kept after a failed pull, so that the next one does not repeat a page that was too large. */
+const getPageLimits = defineSessionState(() => ({ ...INITIAL_PAGE_LIMITS }));
 
-// A document with malformed metadata is kept as unreadable, with the lowest version.
-const versionSchema = z.object({
-  updatedAt: z.number().catch(-1),
-  writeId: z.string().catch(''),
-  deleted: z.boolean().catch(false),
-});
-
-/** Returns the change that `remote` causes on this device, if any. */
-function mergeDocument(
-  { uid, tables }: SessionScope,
+/** Reads one page, and sizes the next to take about `TARGET_PAGE_DURATION_MS` on this link. */
+async function readNextPage(
+  store: AppStore,
+  scope: SessionScope,
   collection: CollectionName,
-  { id, data }: RemoteDocument,
-): RecordChange | undefined {
-  const document = { ...data, ...versionSchema.parse(data), id, userId: uid };
-  const local = tables[collection].entries.get(id);
-  if (local) {
-    const order = compareVersions(document, local.document);
-    const isPending = local.state === 'pending';
-    // The server has this pending version: its acknowledgement was lost.
-    if (order === 0 && isPending) return { collection, state: 'synced', document: local.document };
-    const isUnsentDefault = isPending && local.document.updatedAt === DEFAULT_UPDATED_AT;
-    if (order <= 0 && !isUnsentDefault) return undefined;
+  after: PageCursor | undefined,
+): Promise<{ documents: RemoteDocument[]; isLast: boolean }> {
+  assertSessionOpen(scope);
+  const { remoteRecords, clock } = store.services;
+  const limits = getPageLimits(store);
+  const weight = getDescriptor(collection).largeField ? LARGE_RECORD_WEIGHT : 1;
+  const maxCount = Math.ceil(limits.pageSize / weight);
+  function scalePageSize(factor: number): void {
+    const pageSize = Math.min(limits.pageSize * factor, limits.maxPageSize);
+    limits.pageSize = Math.max(pageSize, MIN_PAGE_SIZE);
   }
-  const state = isValidDocument(collection, document) ? 'synced' : 'unreadable';
-  return { collection, state, document };
+
+  try {
+    const startMs = clock.getMonotonicTimeMs();
+    const documents = await remoteRecords.readPage(scope.uid, { collection, after, maxCount });
+    const durationMs = Math.max(clock.getMonotonicTimeMs() - startMs, 1);
+    const isLast = documents.length < maxCount;
+    if (!isLast) scalePageSize(Math.min(TARGET_PAGE_DURATION_MS / durationMs, 2));
+    return { documents, isLast };
+  } catch (error) {
+    scalePageSize(1 / 2);
+    limits.maxPageSize = Math.max(limits.pageSize, INITIAL_PAGE_LIMITS.pageSize);
+    throw error;
+  }
 }
 
 async function pullCollection(
   store: AppStore,
   scope: SessionScope,
   collection: CollectionName,
-  watermarks: Record<string, number>,
-  nextWatermarkMs: number,
+  marker: SyncMarker,
 ): Promise<void> {
-  const sinceMs = watermarks[collection] ?? 0;
-  const maxCount = collection === 'tracks' ? TRACK_PAGE_SIZE : PAGE_SIZE;
-  let after: PageCursor | undefined;
-  do {
-    const query = { collection, sinceMs, after, maxCount };
-    const page = await store.services.remoteRecords.readPage(scope.uid, query);
+  const progressState = getProgressState(collection);
+  function saveProgress(progress: typeof progressState.defaultValue): Promise<void> {
     assertSessionOpen(scope);
-    await enqueueUserTask(store, () => {
-      const changes = page.flatMap((remote) => mergeDocument(scope, collection, remote) ?? []);
-      return commitChanges(store, scope, changes);
-    });
-    after = page[maxCount - 1];
-    const pulledUntilMs = after ? Math.floor(after.syncedAtMicros / 1000) : Infinity;
-    watermarks[collection] = Math.min(pulledUntilMs, nextWatermarkMs);
-  } while (after);
+    return setLocalState(store, progressState, progress);
+  }
+
+  assertSessionOpen(scope);
+  const progress = getLocalState(store, progressState);
+  const writeCount = marker.writeCounts[collection] ?? 0;
+  if (writeCount === progress.writeCount) return;
+
+  let { cursor } = progress;
+  // If this device made all of the new writes, it need not read them back.
+  let isComplete = writeCount - (progress.ownWriteCount ?? 0) === progress.writeCount;
+  while (!isComplete) {
+    const { documents, isLast } = await readNextPage(store, scope, collection, cursor);
+    await applyRemoteDocuments(store, scope, collection, documents);
+    const last = documents.at(-1);
+    if (last) cursor = { syncedAtMicros: last.syncedAtMicros, id: last.id };
+    if (!isLast) await saveProgress({ ...progress, cursor });
+    isComplete = isLast;
+  }
+
+  const { syncedAtMicros } = marker;
+  const isPastMarker = cursor && cursor.syncedAtMicros > syncedAtMicros;
+  await saveProgress({ writeCount, cursor: isPastMarker ? cursor : { syncedAtMicros } });
 }
 
 /**
- * Merges the server's changes into the device. A failed pull resumes at its last stored page.
- * `serverTimeMs` must have been read before the call.
+ * Reads the marker, and merges the collections that changed into the device. A failed or killed
+ * pull resumes after its last stored page.
  */
-export async function pullRecords(
-  store: AppStore,
-  scope: SessionScope,
-  serverTimeMs: number,
-): Promise<void> {
-  assertSessionOpen(scope);
-  const watermarks = { ...getLocalState(store, watermarksState) };
-  const pulls = COLLECTION_NAMES.map((collection) =>
-    pullCollection(store, scope, collection, watermarks, serverTimeMs - PULL_OVERLAP_MS),
-  );
-  try {
-    await waitForAll(pulls);
-  } finally {
-    assertSessionOpen(scope);
-    await setLocalState(store, watermarksState, watermarks);
-  }
+export async function pullRecords(store: AppStore, scope: SessionScope): Promise<void> {
+  const marker = await store.services.remoteRecords.readMarker(scope.uid);
+  for (const collection of COLLECTION_NAMES) await pullCollection(store, scope, collection, marker);
+  Object.assign(getPageLimits(store), INITIAL_PAGE_LIMITS);
 }

@@ -1,100 +1,195 @@
-import { splitIntoChunks } from '@domain/arrays';
+import { groupItems, splitIntoChunks } from '@domain/arrays';
+import { MINUTE_MS } from '@domain/durations';
+import { getDescriptor } from '@domain/records/collections';
+import { correctFutureTimes } from '@domain/records/editTimes';
 import type { RecordReference } from '@domain/records/relations';
 import { RemoteError } from '@/services/RemoteError';
 import type { RecordWrite } from '@/services/remoteRecords';
 import type { AppStore } from '../appStore';
 import { commitChanges, type RecordChange } from '../commitChanges';
 import { StorageError } from '../errors';
-import { findPendingRecords } from '../recordTables';
-import { assertSessionOpen, type SessionScope } from '../sessionScope';
-import { getTrackPointsKey } from '../storageKeys';
+import { readLargeFieldFile } from '../largeFieldFiles';
+import { setLocalState } from '../localState';
+import { findPendingEntries, type RecordEntry } from '../recordTables';
+import { getCorrectedTimeMs } from '../serverClock';
+import { assertSessionOpen, defineSessionState, type SessionScope } from '../sessionScope';
 import { enqueueUserTask } from '../storageQueue';
-import { waitForAll } from './waitForAll';
+import { applyRemoteDocuments } from './remoteChanges';
+import { getProgressState } from './syncProgress';
 
-// Rules allow 20 document lookups per batch, and each write makes one.
-const BATCH_SIZE = 20;
-const CONCURRENT_BATCH_COUNT = 4;
+// Rules allow 20 document lookups per batch. Each record makes one, and so does the marker.
+const PUSH_BATCH_SIZE = 19;
+const REJECTION_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
-async function readWrites(
-  store: AppStore,
-  { uid, tables }: SessionScope,
-  batch: RecordReference[],
-): Promise<RecordWrite[]> {
-  const writes = [];
-  for (const { collection, id } of batch) {
-    let document = tables[collection].entries.get(id)?.document;
-    if (!document) continue;
-    if (collection === 'tracks' && !document.deleted) {
-      const encodedPoints = await store.services.storage.getItem(getTrackPointsKey(uid, document));
-      document = { ...document, encodedPoints };
-    }
-    writes.push({ collection, document });
-  }
-  return writes;
+/** A pending entry, and the write that uploads it. */
+type Upload = RecordReference & { entry: RecordEntry; write: RecordWrite };
+
+/** By `writeId`, the monotonic time before which a rejected version is not sent again. */
+export const getRetryTimes = defineSessionState(() => new Map<string, number>());
+
+function getPendingEntry({ tables }: SessionScope, { collection, id }: RecordReference) {
+  const entry = tables[collection].entries.get(id);
+  return entry?.state === 'pending' ? entry : undefined;
 }
 
-/** A record that was edited during its upload has another `writeId` and stays pending. */
-function markAsSynced(store: AppStore, scope: SessionScope, writes: RecordWrite[]): Promise<void> {
-  const changes = writes.flatMap(({ collection, document: { id, writeId } }): RecordChange[] => {
-    const document = scope.tables[collection].entries.get(id)?.document;
-    return document?.writeId === writeId ? [{ collection, state: 'synced', document }] : [];
-  });
-  return commitChanges(store, scope, changes);
-}
-
-/** Resolves to those of `writes` that the server rejected. */
-async function sendWrites(
-  store: AppStore,
-  scope: SessionScope,
-  writes: RecordWrite[],
-): Promise<RecordWrite[]> {
+function deferUpload(store: AppStore, scope: SessionScope, record: RecordReference): void {
   assertSessionOpen(scope);
-  try {
-    await store.services.remoteRecords.writeRecords(scope.uid, writes);
-    return [];
-  } catch (error) {
-    if (!(error instanceof RemoteError && error.kind === 'rejected')) throw error;
-    if (writes.length === 1) return writes;
-    const rejectedWrites = [];
-    for (const write of writes) {
-      rejectedWrites.push(...(await sendWrites(store, scope, [write])));
+  const entry = getPendingEntry(scope, record);
+  const retryTimeMs = store.services.clock.getMonotonicTimeMs() + REJECTION_RETRY_DELAY_MS;
+  if (entry) getRetryTimes(store).set(entry.document.writeId, retryTimeMs);
+}
+
+/** Omits a record whose file is corrupt, which stays pending. Must run inside the storage queue. */
+async function prepareUploads(
+  store: AppStore,
+  scope: SessionScope,
+  batch: RecordReference[],
+): Promise<Upload[]> {
+  const { services } = store;
+  const uploads = [];
+  for (const { collection, id } of batch) {
+    const entry = getPendingEntry(scope, { collection, id });
+    if (!entry) continue;
+    const { largeField } = getDescriptor(collection);
+    const file = { uid: scope.uid, collection, id, checksum: entry.checksum };
+    try {
+      const document =
+        largeField && !entry.document.deleted
+          ? { ...entry.document, [largeField]: await readLargeFieldFile(services, file) }
+          : entry.document;
+      const write = { collection, document, baseWriteId: entry.base?.writeId };
+      uploads.push({ collection, id, entry, write });
+    } catch (error) {
+      services.logger.logError(`Read ${collection}/${id} for its upload`, error);
+      deferUpload(store, scope, { collection, id });
     }
-    return rejectedWrites;
+  }
+  return uploads;
+}
+
+/** A record that was edited during its upload stays pending, based on the uploaded version. */
+function buildAcknowledgement(scope: SessionScope, upload: Upload): RecordChange {
+  const { collection, entry } = upload;
+  const { document } = getPendingEntry(scope, upload) ?? entry;
+  return document === entry.document
+    ? { collection, state: 'synced', document }
+    : { collection, state: 'pending', document, base: entry.document };
+}
+
+async function acknowledgeUploads(
+  store: AppStore,
+  scope: SessionScope,
+  uploads: Upload[],
+): Promise<void> {
+  assertSessionOpen(scope);
+  await enqueueUserTask(store, () => {
+    const changes = uploads.map((upload) => buildAcknowledgement(scope, upload));
+    return commitChanges(store, scope, changes);
+  });
+  for (const [collection, { length }] of groupItems(uploads, (upload) => upload.collection)) {
+    assertSessionOpen(scope);
+    await setLocalState(store, getProgressState(collection), (progress) => ({
+      ...progress,
+      ownWriteCount: (progress.ownWriteCount ?? 0) + length,
+    }));
   }
 }
 
-/** Uploads the pending records. Resolves to those that the server rejected, which stay pending. */
-export async function pushRecords(
+/** Sends those of `batch` that are pending. Resolves to false if the server rejected them. */
+async function sendBatch(
   store: AppStore,
   scope: SessionScope,
-): Promise<RecordReference[]> {
-  const rejectedWrites: RecordWrite[] = [];
-  let storageError: StorageError | undefined;
+  batch: RecordReference[],
+): Promise<boolean> {
+  assertSessionOpen(scope);
+  const uploads = await enqueueUserTask(store, () => prepareUploads(store, scope, batch));
+  if (uploads.length === 0) return true;
+  try {
+    const writes = uploads.map(({ write }) => write);
+    await store.services.remoteRecords.writeRecords(scope.uid, writes);
+  } catch (error) {
+    if (error instanceof RemoteError && error.kind === 'rejected') return false;
+    throw error;
+  }
+  await acknowledgeUploads(store, scope, uploads);
+  return true;
+}
 
-  async function pushBatch(batch: RecordReference[]): Promise<void> {
+async function mergeServerVersions(
+  store: AppStore,
+  scope: SessionScope,
+  batch: RecordReference[],
+): Promise<void> {
+  for (const [collection, references] of groupItems(batch, (record) => record.collection)) {
     assertSessionOpen(scope);
-    const writes = await enqueueUserTask(store, () => readWrites(store, scope, batch));
-    rejectedWrites.push(...(await sendWrites(store, scope, writes)));
-    const acceptedWrites = writes.filter((write) => !rejectedWrites.includes(write));
-    assertSessionOpen(scope);
+    const ids = references.map(({ id }) => id);
+    const documents = await store.services.remoteRecords.readRecords(scope.uid, collection, ids);
+    await applyRemoteDocuments(store, scope, collection, documents);
+  }
+}
+
+/** The server rejects a whole batch if one record is invalid or not based on its stored version. */
+async function pushBatch(
+  store: AppStore,
+  scope: SessionScope,
+  batch: RecordReference[],
+): Promise<void> {
+  if (await sendBatch(store, scope, batch)) return;
+  await mergeServerVersions(store, scope, batch);
+  if (await sendBatch(store, scope, batch)) return;
+  for (const record of batch) {
+    if (!(await sendBatch(store, scope, [record]))) deferUpload(store, scope, record);
+  }
+}
+
+/** Records with a large field go last and singly, so that a slow upload delays no others. */
+function splitIntoBatches(records: RecordReference[]): RecordReference[][] {
+  const isLarge = ({ collection }: RecordReference) => !!getDescriptor(collection).largeField;
+  const smallRecords = records.filter((record) => !isLarge(record));
+  return [
+    ...splitIntoChunks(smallRecords, PUSH_BATCH_SIZE),
+    ...splitIntoChunks(records.filter(isLarge), 1),
+  ];
+}
+
+/** Edits made while the clock was ahead would otherwise supersede later concurrent edits. */
+export function correctPendingEditTimes(store: AppStore): Promise<void> {
+  return enqueueUserTask(store, (scope) => {
+    const nowMs = getCorrectedTimeMs(store);
+    const offsetMs = nowMs - store.services.clock.getTimeMs();
+    const changes = findPendingEntries(scope.tables).flatMap(({ collection, entry }) => {
+      const document = correctFutureTimes(entry.document, nowMs, offsetMs);
+      return document === entry.document ? [] : { ...entry, collection, document };
+    });
+    return commitChanges(store, scope, changes);
+  });
+}
+
+/** Uploads the pending records, apart from those that the server rejected recently. */
+export async function pushRecords(store: AppStore, scope: SessionScope): Promise<void> {
+  const retryTimes = getRetryTimes(store);
+  const nowMs = store.services.clock.getMonotonicTimeMs();
+  const dueRecords = findPendingEntries(scope.tables)
+    .filter(({ entry }) => (retryTimes.get(entry.document.writeId) ?? nowMs) <= nowMs)
+    .map(({ collection, entry }) => ({ collection, id: entry.document.id }));
+
+  let storageError: StorageError | undefined;
+  for (const batch of splitIntoBatches(dueRecords)) {
     try {
-      await enqueueUserTask(store, () => markAsSynced(store, scope, acceptedWrites));
+      await pushBatch(store, scope, batch);
     } catch (error) {
       // Thrown after the last batch, so that a full device still uploads every record.
       if (!(error instanceof StorageError)) throw error;
       storageError = error;
     }
   }
-
-  const pendingRecords = findPendingRecords(scope.tables);
-  const tracks = pendingRecords.filter(({ collection }) => collection === 'tracks');
-  const otherRecords = pendingRecords.filter(({ collection }) => collection !== 'tracks');
-  const batches = splitIntoChunks(otherRecords, BATCH_SIZE);
-  for (const concurrentBatches of splitIntoChunks(batches, CONCURRENT_BATCH_COUNT)) {
-    await waitForAll(concurrentBatches.map(pushBatch));
-  }
-  // Tracks go last and singly: they are large, and a slow upload must not delay other records.
-  for (const track of tracks) await pushBatch([track]);
   if (storageError) throw storageError;
-  return rejectedWrites.map(({ collection, document }) => ({ collection, id: document.id }));
+}
+
+/** Returns the pending records whose present version could not be uploaded. */
+export function listRejectedRecords(store: AppStore, scope: SessionScope): RecordReference[] {
+  const retryTimes = getRetryTimes(store);
+  return findPendingEntries(scope.tables)
+    .filter(({ entry }) => retryTimes.has(entry.document.writeId))
+    .map(({ collection, entry }) => ({ collection, id: entry.document.id }));
 }

@@ -2,9 +2,11 @@ import { SECOND_MS } from '@domain/durations';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '../appStore';
 import { startTask } from '../backgroundTask';
-import { syncNow } from './syncNow';
+import { requestSync } from './syncNow';
 
 const EDIT_DELAY_MS = 2 * SECOND_MS;
+// Under a minute, including the time that a check takes.
+const CHECK_INTERVAL_MS = 55 * SECOND_MS;
 
 export function startSync(store: AppStore): Unsubscribe {
   const { syncStatus } = store;
@@ -14,8 +16,10 @@ export function startSync(store: AppStore): Unsubscribe {
       'foreground',
       'reconnect',
       'disconnect',
+      'editorOpen',
       { event: 'localEdit', delayMs: EDIT_DELAY_MS },
     ],
+    intervalMs: CHECK_INTERVAL_MS,
     minIntervalMs: SECOND_MS,
     retryDelayMs: 5 * SECOND_MS,
     requiresNetwork: true,
@@ -23,8 +27,8 @@ export function startSync(store: AppStore): Unsubscribe {
       syncStatus.failure = 'offline';
     },
     async runTask() {
-      await syncNow(store);
-      if (syncStatus.failure !== null || syncStatus.pendingCount > 0) return 'incomplete';
+      await requestSync(store);
+      if (syncStatus.failure !== null) return 'incomplete';
     },
   }).stopTask;
 }

@@ -1,83 +1,80 @@
-import { RemoteError } from '@/services/RemoteError';
+import pLimit from 'p-limit';
+import { removeUndoneRecords } from '../additions';
 import type { AppStore } from '../appStore';
-import { StorageError } from '../errors';
-import { setLocalState } from '../localState';
-import { reconcileProfile } from '../profile';
+import { reportFailure } from '../errors';
+import { getLocalState, setLocalState } from '../localState';
+import { addDefaultProfile } from '../profile';
+import { getCorrectedTimeMs, isServerTimeNeeded, recordServerTime } from '../serverClock';
 import { assertSessionOpen, defineSessionState, type SessionScope } from '../sessionScope';
 import { pullRecords } from './pullRecords';
-import { pushRecords } from './pushRecords';
+import {
+  correctPendingEditTimes,
+  getRetryTimes,
+  listRejectedRecords,
+  pushRecords,
+} from './pushRecords';
 import { lastSyncedAtState } from './syncProgress';
-import type { SyncFailure, SyncStatus } from './syncStatus';
 
-const getSyncRuns = defineSessionState(
-  (): { runningSync?: Promise<void>; queuedSync?: Promise<void> } => ({}),
-);
+const getSyncQueue = defineSessionState(() => ({
+  runSerially: pLimit(1),
+  /** The sync that has been requested and has not started. */
+  waitingSync: undefined as Promise<void> | undefined,
+}));
 
-function classifyFailure(error: unknown): SyncFailure {
-  if (error instanceof StorageError) return 'storageFull';
-  if (error instanceof RemoteError && error.kind === 'unavailable') return 'offline';
-  if (error instanceof RemoteError && error.kind === 'unauthenticated') return 'signInExpired';
-  return 'unexpected';
+async function measureClockOffset(store: AppStore, { uid }: SessionScope): Promise<void> {
+  if (!isServerTimeNeeded(store)) return;
+  await recordServerTime(store, await store.services.remoteRecords.readServerTimeMs(uid));
 }
 
-async function exchangeRecords(store: AppStore, scope: SessionScope): Promise<Partial<SyncStatus>> {
-  const serverTimeMs = await store.services.remoteRecords.readServerTimeMs(scope.uid);
-  try {
-    await pullRecords(store, scope, serverTimeMs);
-    await reconcileProfile(store, scope);
-  } catch (error) {
-    // Pending records exist only on this device, so full storage must not prevent their upload.
-    await pushRecords(store, scope);
-    throw error;
-  }
-  const refusedWrites = await pushRecords(store, scope);
-  // The server also refuses a write that became stale after the pull. Another pull resolves those.
-  if (refusedWrites.length > 0) await pullRecords(store, scope, serverTimeMs);
-  const rejectedRecords = refusedWrites.filter(
-    ({ collection, id }) => scope.tables[collection].entries.get(id)?.state === 'pending',
-  );
-
-  const lastSyncedAt = store.services.clock.getTimeMs();
-  assertSessionOpen(scope);
-  await setLocalState(store, lastSyncedAtState, lastSyncedAt);
-  return { rejectedRecords, lastSyncedAt };
-}
+const SYNC_STEPS: ((store: AppStore, scope: SessionScope) => Promise<void>)[] = [
+  measureClockOffset,
+  correctPendingEditTimes,
+  // Pending records exist only on this device, so they go first.
+  pushRecords,
+  pullRecords,
+  addDefaultProfile,
+  // Sends a new account's profile, and the edits that were made or merged during the pull.
+  pushRecords,
+  removeUndoneRecords,
+  (store) => setLocalState(store, lastSyncedAtState, getCorrectedTimeMs(store)),
+];
 
 async function runSync(store: AppStore, scope: SessionScope): Promise<void> {
-  const isSessionOpen = () => !scope.signal.aborted;
-  const updateStatus = (patch: Partial<SyncStatus>) => {
-    if (isSessionOpen()) Object.assign(store.syncStatus, patch);
-  };
-
-  if (!store.services.network.isOnline()) return updateStatus({ failure: 'offline' });
-  updateStatus({ isSyncing: true });
-  try {
-    updateStatus({ ...(await exchangeRecords(store, scope)), failure: null, isSyncing: false });
-  } catch (error) {
-    const failure = classifyFailure(error);
-    updateStatus({ failure, isSyncing: false });
-    if (failure === 'unexpected' && isSessionOpen()) store.services.logger.logError('Sync', error);
-  }
-}
-
-async function startRun(store: AppStore, scope: SessionScope): Promise<void> {
   if (scope.signal.aborted) return;
-  const runs = getSyncRuns(store);
-  runs.queuedSync = undefined;
-  runs.runningSync = runSync(store, scope).finally(() => {
-    runs.runningSync = undefined;
-  });
-  return runs.runningSync;
+  const { syncStatus, services } = store;
+  syncStatus.isSyncing = true;
+  try {
+    for (const runStep of SYNC_STEPS) {
+      await runStep(store, scope);
+      assertSessionOpen(scope);
+    }
+    syncStatus.failure = null;
+    syncStatus.lastSyncedAt = getLocalState(store, lastSyncedAtState);
+    syncStatus.rejectedRecords = listRejectedRecords(store, scope);
+  } catch (error) {
+    if (scope.signal.aborted) return;
+    syncStatus.failure = reportFailure(services.logger, 'Sync', error);
+  }
+  syncStatus.isSyncing = false;
 }
 
 /**
  * Resolves after a sync that started no earlier than this call; concurrent calls share one.
  * Never rejects: `store.syncStatus` has the outcome.
  */
-export async function syncNow(store: AppStore): Promise<void> {
+export async function requestSync(store: AppStore): Promise<void> {
   const { scope } = store;
   if (!scope) return;
-  const runs = getSyncRuns(store);
-  runs.queuedSync ??= runs.runningSync?.then(() => startRun(store, scope));
-  await (runs.queuedSync ?? startRun(store, scope));
+  const queue = getSyncQueue(store);
+  queue.waitingSync ??= queue.runSerially(() => {
+    queue.waitingSync = undefined;
+    return runSync(store, scope);
+  });
+  await queue.waitingSync;
+}
+
+/** Like `requestSync`, for a user's action: it also retries recently rejected records. */
+export function syncNow(store: AppStore): Promise<void> {
+  getRetryTimes(store).clear();
+  return requestSync(store);
 }

@@ -1,13 +1,29 @@
 import { z } from 'zod';
-import { defineLocalState } from '../localState';
+import type { CollectionName } from '@domain/records/collections';
+import type { Services } from '@/services/services';
+import type { AppStore } from '../appStore';
+import { defineLocalState, setLocalState, useLocalState } from '../localState';
+import { getUserStatePrefix, getUserStorageKey } from '../storageKeys';
 
-/** By collection, the server time before which every change has been pulled. */
-export const watermarksState = defineLocalState({
-  name: 'syncWatermarks',
-  scope: 'user',
-  schema: z.record(z.string(), z.number()),
-  defaultValue: {},
+const progressSchema = z.object({
+  /** This device has every change up to here. */
+  cursor: z.object({ syncedAtMicros: z.number(), id: z.string().optional() }).optional(),
+  /** The marker's write count at the last complete pull. */
+  writeCount: z.number().optional(),
+  /** The writes that this device has made since then. */
+  ownWriteCount: z.number().optional(),
 });
+
+const NO_PROGRESS: z.infer<typeof progressSchema> = {};
+
+export function getProgressState(collection: CollectionName) {
+  return defineLocalState({
+    name: `syncProgress/${collection}`,
+    scope: 'user',
+    schema: progressSchema,
+    defaultValue: NO_PROGRESS,
+  });
+}
 
 export const lastSyncedAtState = defineLocalState({
   name: 'lastSyncedAt',
@@ -15,3 +31,37 @@ export const lastSyncedAtState = defineLocalState({
   schema: z.number().nullable(),
   defaultValue: null,
 });
+
+const isAccountNewState = defineLocalState({
+  name: 'isAccountNew',
+  scope: 'user',
+  schema: z.boolean(),
+  defaultValue: false,
+});
+
+/** An account that this device created has no records to wait for. */
+export function markAccountAsNew(store: AppStore): Promise<void> {
+  return setLocalState(store, isAccountNewState, true);
+}
+
+/** False on a new device, until it has all of the account's records in `collection`. */
+export function useIsCollectionPulled(collection: CollectionName): boolean {
+  const isAccountNew = useLocalState(isAccountNewState);
+  const hasSynced = useLocalState(lastSyncedAtState) !== null;
+  const { writeCount } = useLocalState(getProgressState(collection));
+  return isAccountNew || hasSynced || writeCount !== undefined;
+}
+
+/**
+ * Keeps a stored value that failed to parse, and makes the next sync pull `collection` again. Must
+ * run before the user's local state is loaded.
+ */
+export async function quarantineValue(
+  { storage, ids }: Services,
+  uid: string,
+  collection: CollectionName,
+  text: string,
+): Promise<void> {
+  await storage.removeItem(getUserStatePrefix(uid) + getProgressState(collection).name);
+  await storage.setItem(getUserStorageKey(uid, `quarantine/${collection}/${ids.createId()}`), text);
+}

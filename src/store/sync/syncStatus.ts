@@ -1,17 +1,8 @@
-import type { CollectionName } from '@domain/records/collections';
+import { getDescriptor, type CollectionName } from '@domain/records/collections';
 import { DEFAULT_UPDATED_AT } from '@domain/records/documents';
 import type { RecordReference } from '@domain/records/relations';
-import type { RecordEntry } from '../recordEntry';
-
-/** The app writes these records by itself, so the user does not regard them as changes. */
-const AUTOMATIC_COLLECTIONS = new Set<CollectionName>([
-  'catchConditions',
-  'photos',
-  'pushTokens',
-  'tracks',
-]);
-
-export type SyncFailure = 'offline' | 'signInExpired' | 'storageFull' | 'unexpected';
+import type { FailureKind } from '../errors';
+import type { RecordEntry } from '../recordTables';
 
 export type SyncStatus = {
   /** Records that the server has not acknowledged. Unedited defaults are not counted. */
@@ -22,11 +13,11 @@ export type SyncStatus = {
   rejectedRecords: readonly RecordReference[];
   /** Server records that this release cannot validate. They are stored but not shown. */
   unreadableCount: number;
-  /** The device's time at the end of the last complete sync. */
+  /** The corrected time at the end of the last complete sync. */
   lastSyncedAt: number | null;
   isSyncing: boolean;
   /** Null if the last sync completed. */
-  failure: SyncFailure | null;
+  failure: FailureKind | null;
 };
 
 export function createSyncStatus(): SyncStatus {
@@ -48,10 +39,12 @@ export function countEntries(
   const counts = { pendingCount: 0, pendingEditCount: 0, unreadableCount: 0 };
   for (const { collection, entry } of entries) {
     if (entry?.state === 'unreadable') counts.unreadableCount += 1;
-    if (entry?.state === 'pending' && entry.document.updatedAt !== DEFAULT_UPDATED_AT) {
-      counts.pendingCount += 1;
-      if (!AUTOMATIC_COLLECTIONS.has(collection)) counts.pendingEditCount += 1;
-    }
+    if (entry?.state !== 'pending') continue;
+    const { updatedAt, addedAt } = entry.document;
+    const isDefault = updatedAt === DEFAULT_UPDATED_AT && addedAt === undefined;
+    const { isAutomatic } = getDescriptor(collection);
+    if (isAutomatic || !isDefault) counts.pendingCount += 1;
+    if (!isAutomatic && !isDefault) counts.pendingEditCount += 1;
   }
   return counts;
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { Trip } from '@domain/records/collections';
-import { updateOrRestoreRecord } from '@/store/editorSaves';
+import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
 import { getDeviceId } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
@@ -36,7 +36,10 @@ export function EditTripScreen({ trip, hasJustEnded }: { trip: Trip; hasJustEnde
       editor={editor}
       title={hasJustEnded ? 'Trip Ended' : 'Edit Trip'}
       subtitle={boat?.name}
-      onSave={(values) => updateOrRestoreRecord(store, 'trips', trip, values)}
+      record={{ collection: 'trips', id: trip.id }}
+      onSave={(values, initialValues) =>
+        saveChangedFields(store, 'trips', trip, { values, initialValues })
+      }
       onSaved={hasJustEnded ? () => router.replace(`/trips/detail?id=${trip.id}`) : closeScreen}
       deletion={{
         label: 'Delete Trip',

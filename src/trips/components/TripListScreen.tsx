@@ -8,8 +8,7 @@ import { useFuelLog } from '@/boats/hooks/useFuelLog';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeading } from '@/ui/List';
 import { ListHeader } from '@/ui/ListHeader';
-import { RecordList } from '@/ui/RecordList';
-import { EmptyState } from '@/ui/States';
+import { NoRecords, RecordList } from '@/ui/RecordList';
 import { EfficiencyChart } from './EfficiencyChart';
 import { FuelCoveragePrompt } from './FuelCoveragePrompt';
 import { TripControls } from './TripControls';
@@ -37,7 +36,8 @@ function TripList({ boat }: { boat: Boat }) {
         </>
       }
       ListEmptyComponent={
-        <EmptyState
+        <NoRecords
+          collection="trips"
           icon="map-marker-path"
           color="trips"
           title="No past trips yet"

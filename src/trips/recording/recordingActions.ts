@@ -7,7 +7,13 @@ import { calculateTripDurationMs } from '@domain/tracks/liveTrack';
 import { removeOutliers } from '@domain/tracks/trackOutliers';
 import { isAccurateFix } from '@/services/location';
 import type { AppStore } from '@/store/appStore';
-import { getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
+import {
+  getRecord,
+  getRecords,
+  saveDerivedValues,
+  saveRecord,
+  updateRecord,
+} from '@/store/records';
 import { getDeviceId } from '@/store/session';
 import { measureTrack } from '../trackRecords';
 import { reconcileRecording, startLocationUpdates } from './reconcileRecording';
@@ -106,10 +112,14 @@ export function endTrip(store: AppStore, tripId: string): Promise<void> {
   return changeRecording(store, async () => {
     const trip = getRecord(store, 'trips', tripId);
     if (trip?.state !== 'active') return;
-    const patch = isRecordedByDevice(store, trip)
+    const { distanceNm, ...patch }: Partial<Trip> = isRecordedByDevice(store, trip)
       ? await finishTrack(store, trip)
       : { endAt: Math.max(store.services.clock.getTimeMs(), trip.startAt) };
     await updateRecord(store, 'trips', tripId, { ...patch, state: 'ended' });
+    // The track has the distance too, so the trip is complete without this write.
+    await saveDerivedValues(store, 'trips', tripId, { distanceNm }).catch((error) =>
+      store.services.logger.logError('Save the distance of a trip', error),
+    );
   });
 }
 

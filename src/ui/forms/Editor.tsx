@@ -1,9 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldErrors } from 'react-hook-form';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { InputError } from '@domain/InputError';
-import { useServices } from '@/services/ServicesContext';
+import { getDescriptor } from '@domain/records/collections';
+import { getParentReference, type RecordReference } from '@domain/records/relations';
+import { emitEvent } from '@/store/events';
+import { getRecord, isRecordDeleted } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { useStoreValue } from '@/store/useStoreValue';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { confirmDeletion } from '../confirmations';
@@ -29,7 +34,10 @@ type Props<Values, Result> = {
   editor: EditorState<Values>;
   title: string;
   subtitle?: string;
-  onSave(values: Values): Promise<Result>;
+  /** The existing record that the form edits. */
+  record?: RecordReference;
+  /** For an existing record, pass both arguments to `saveChangedFields`. */
+  onSave(values: Values, initialValues: Partial<Values>): Promise<Result>;
   /** Defaults to closing the editor. */
   onSaved?(result: Result): void;
   deletion?: Deletion;
@@ -38,26 +46,47 @@ type Props<Values, Result> = {
   children: ReactNode;
 };
 
+/** Returns the text that says what Save does now that `record` is deleted, if it is. */
+function useDeletionWarning(record: RecordReference | undefined): string | undefined {
+  const store = useAppStore();
+  const [parent] = useState(() => {
+    const fields = record && getRecord(store, record.collection, record.id);
+    return fields && getParentReference(record.collection, fields);
+  });
+  return useStoreValue(record?.collection ?? 'session', () => {
+    if (!record || !isRecordDeleted(store, record.collection, record.id)) return undefined;
+    const typeName = getDescriptor(record.collection).typeName.toLowerCase();
+    const isParentDeleted = parent && isRecordDeleted(store, parent.collection, parent.id);
+    const outcome = isParentDeleted ? 'It can’t be saved.' : 'Saving adds it again.';
+    return `This ${typeName} was deleted on another phone. ${outcome}`;
+  });
+}
+
 /** The frame of every record editor: Cancel, Save, failures, the exit guard and Delete. */
 export function Editor<Values, Result>({
   editor,
   title,
   subtitle,
+  record,
   onSave,
   onSaved = closeScreen,
   deletion,
   hasOtherChanges = false,
   children,
 }: Props<Values, Result>) {
-  const { dialogs } = useServices();
+  const store = useAppStore();
+  const { dialogs } = store.services;
   const { isDirty } = useFormState({ control: editor.form.control });
   const [saveFailure, setSaveFailure] = useState<string>();
+  const [isDeletedHere, setIsDeletedHere] = useState(false);
   const isFinishedRef = useRef(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
+  useEffect(() => emitEvent(store, 'editorOpen'), [store]);
+
   async function saveValues(values: Values) {
-    const result = await onSave(values);
+    const result = await onSave(values, editor.getDefaultValues());
     isFinishedRef.current = true;
     onSaved(result);
   }
@@ -96,11 +125,14 @@ export function Editor<Values, Result>({
     async ({ recordName, message, onDelete, onDeleted = closeScreen }: Deletion) => {
       if (isFinishedRef.current || !(await confirmDeletion(dialogs, recordName, message))) return;
       await onDelete();
+      setIsDeletedHere(true);
       isFinishedRef.current = true;
       onDeleted();
     },
   );
 
+  const deletionWarning = useDeletionWarning(record);
+  const isDeletedElsewhere = deletionWarning !== undefined && !remove.isPending && !isDeletedHere;
   const isWriting = save.isPending || remove.isPending;
   useExitGuard({ hasUnsavedChanges: isDirty || hasOtherChanges, isWriting, isFinishedRef });
 
@@ -113,7 +145,11 @@ export function Editor<Values, Result>({
         <HeaderButton label="Save" variant="primary" onPress={save.run} isDisabled={isWriting} />
       }
       toolbar={
-        saveFailure && <Banner severity="error" title="Couldn’t save" message={saveFailure} />
+        saveFailure ? (
+          <Banner severity="error" title="Couldn’t save" message={saveFailure} />
+        ) : (
+          isDeletedElsewhere && <Banner severity="warning" message={deletionWarning} />
+        )
       }
     >
       <FormBody scrollRef={scrollRef} contentRef={contentRef}>

@@ -18,6 +18,8 @@ export type EditorState<Values> = {
   setValue<Name extends keyof Values & string>(name: Name, value: Values[Name] | undefined): void;
   /** Changes the values that count as unedited, for defaults that arrive after the first render. */
   setDefaultValues(values: Partial<Values>): void;
+  /** Returns the values that count as unedited. */
+  getDefaultValues(): Partial<Values>;
 };
 
 /** The names of the fields of `Values` that hold a `Value`. */
@@ -68,7 +70,11 @@ export function useEditor<Values extends FormValues>({
     form.resetDefaultValues(pickValues(names, { ...initialValues, ...values }, null));
   }
 
-  return { form, schema, fieldViews, setValue, setDefaultValues };
+  function getDefaultValues() {
+    return pickValues(names, form.formState.defaultValues ?? {}, undefined) as Partial<Values>;
+  }
+
+  return { form, schema, fieldViews, setValue, setDefaultValues, getDefaultValues };
 }
 
 /** Returns a field's current value, which is not yet validated. Unparsable number text is NaN. */

@@ -11,7 +11,7 @@ function getDocuments(uid) {
   const paths = [
     `users/${uid}/spots/spot-1`,
     `users/${uid}/photoFiles/photo-1`,
-    `users/${uid}/sync/clock`,
+    `users/${uid}/sync/marker`,
     `rateLimits/${uid}`,
     `serviceReminders/${uid}`,
   ];

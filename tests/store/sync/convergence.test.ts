@@ -1,69 +1,69 @@
 import fc from 'fast-check';
-import { HOUR_MS, MINUTE_MS } from '@domain/durations';
-import { compareVersions } from '@domain/records/documents';
-import { getRecords, loadEncodedPoints } from '@/store/records';
-import {
-  getDocumentsByPath,
-  runSimulation,
-  SIMULATED_COLLECTIONS,
-  type Operation,
-  type Step,
-} from './simulation';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
+import { COLLECTION_NAMES, getDescriptor } from '@domain/records/collections';
+import { getContent } from '@domain/records/documents';
+import { loadLargeField } from '@/store/loadLargeField';
+import { getRecord } from '@/store/records';
+import { RECORD_ID, runSimulation, type Step } from './simulation';
 
-const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 100);
+const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 10);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 
 const deviceIndex = fc.integer({ min: 0, max: 2 });
-const target = fc.record({
-  collection: fc.constantFrom(...SIMULATED_COLLECTIONS),
-  id: fc.constantFrom('a', 'b'),
-});
-const operation: fc.Arbitrary<Operation> = fc.oneof(
-  fc.record({ deviceIndex, kind: fc.constant('edit'), target, value: fc.nat(1000) }),
-  fc.record({ deviceIndex, kind: fc.constant('delete'), target }),
-  fc.record({ deviceIndex, kind: fc.constant('sync') }),
+const kind = fc.oneof(
+  { arbitrary: fc.constant('edit'), weight: 70 },
+  { arbitrary: fc.constant('clear'), weight: 29 },
+  { arbitrary: fc.constant('delete'), weight: 1 },
 );
 const step: fc.Arbitrary<Step> = fc.record({
-  operations: fc.array(operation, { minLength: 1, maxLength: 3 }),
-  writeFault: fc.constantFrom(
-    'none',
-    'none',
-    'lostRequest',
-    'lostAcknowledgement',
-    'delayed',
-    'editedInFlight',
-  ),
+  operation: fc.record({ deviceIndex, kind, fieldIndex: fc.nat(1000) }),
+  syncingIndexes: fc.subarray([0, 1, 2], { maxLength: 2 }),
+  microtaskCount: fc.nat(100),
+  writeFault: fc.constantFrom('none', 'none', 'lostRequest', 'lostAcknowledgement', 'delayed'),
   crash: fc.option(fc.record({ deviceIndex, keyCount: fc.nat(6) }), { freq: 2 }),
-  elapsedMs: fc.constantFrom(0, 1, MINUTE_MS, HOUR_MS),
+  elapsedMs: fc.constantFrom(SECOND_MS, MINUTE_MS, HOUR_MS),
 });
+const steps = fc.noBias(fc.array(step, { maxLength: 50, size: 'max' }));
 
-// A tombstone is a version, so this also proves that no older edit undoes a delete.
-async function expectConvergence(steps: Step[]) {
-  const { stores, versionsByPath } = await runSimulation(steps);
-
-  const latestVersions = Object.fromEntries(
-    Object.entries(versionsByPath).map(([path, versions]) => [
-      path,
-      [...versions].sort(compareVersions).at(-1),
-    ]),
-  );
-  for (const store of stores) {
-    expect(getDocumentsByPath(store)).toEqual(latestVersions);
-    expect(store.syncStatus.pendingCount).toBe(0);
-    for (const track of getRecords(store, 'tracks')) {
-      expect(await loadEncodedPoints(store, track.id)).toBe(`${track.pointCount}`);
-    }
-  }
+async function readContent(store, collection) {
+  const { largeField } = getDescriptor(collection);
+  const record = getRecord(store, collection, RECORD_ID);
+  if (!record) return undefined;
+  const content = getContent(record);
+  if (largeField) content[largeField] = await loadLargeField(store, collection, RECORD_ID, String);
+  return content;
 }
 
-test(
-  'three devices converge on the latest version that any of them stored',
-  () => {
-    const steps = fc.array(step, { maxLength: 40, size: 'max' });
-    return fc.assert(fc.asyncProperty(steps, expectConvergence), {
-      numRuns: RUN_COUNT,
-      seed: SEED,
+/** Sorts the sets, and omits the constrained fields, whose latest edits can be incompatible. */
+function normalizeContent(collection, content) {
+  if (!content) return undefined;
+  const { setFields = [], constraints = [] } = getDescriptor(collection);
+  const normalized = { ...content };
+  for (const name of setFields) normalized[name] = [...content[name]].sort();
+  for (const name of constraints.flatMap(({ fieldNames }) => fieldNames)) delete normalized[name];
+  return normalized;
+}
+
+function listViolatedConstraints(collection, content) {
+  const { constraints = [] } = getDescriptor(collection);
+  return constraints.filter(({ isSatisfied }) => content && !isSatisfied(content));
+}
+
+test.each(COLLECTION_NAMES)(
+  'in %s, each field ends with its latest edit on every device, and a delete holds',
+  (collection) => {
+    const property = fc.asyncProperty(steps, async (generatedSteps) => {
+      const { stores, expected } = await runSimulation(collection, generatedSteps);
+      const contents = await Promise.all(stores.map((store) => readContent(store, collection)));
+
+      expect(normalizeContent(collection, contents[0])).toEqual(
+        normalizeContent(collection, expected),
+      );
+      expect(listViolatedConstraints(collection, contents[0])).toEqual([]);
+      expect(contents).toEqual(stores.map(() => contents[0]));
+      expect(stores.map(({ syncStatus }) => syncStatus.pendingCount)).toEqual([0, 0, 0]);
     });
+    return fc.assert(property, { numRuns: RUN_COUNT, seed: SEED });
   },
-  4 * MINUTE_MS + RUN_COUNT * 200,
+  MINUTE_MS + RUN_COUNT * 200,
 );

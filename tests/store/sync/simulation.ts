@@ -1,147 +1,131 @@
 import { createFakeClock } from '@dev/fakes/fakeSystem';
 import { createMemoryRecordServer } from '@dev/fakes/memoryRecordServer';
-import { DAY_MS, MINUTE_MS } from '@domain/durations';
-import type { RecordDocument } from '@domain/records/documents';
-import { buildBoatFields, buildTrackFields, buildTripFields } from '@tests/support/recordFields';
+import { DAY_MS } from '@domain/durations';
+import { getDescriptor } from '@domain/records/collections';
+import { getFieldGroup } from '@domain/records/mergeDocuments';
+import { buildExampleContent } from '@tests/rules/fieldValues';
 import { RemoteError } from '@/services/RemoteError';
-import type { RecordWrite } from '@/services/remoteRecords';
-import type { AppStore } from '@/store/appStore';
 import { StorageError } from '@/store/errors';
-import { deleteRecord, saveRecord, subscribeToRecords } from '@/store/records';
-import { getSessionScope } from '@/store/sessionScope';
+import { deleteRecord, getRecord, saveRecord, updateRecord } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
-import { launchStore, openDevice, saveSpot, START_MS } from '../storeDevice';
+import { launchStore, openDevice, START_MS } from '../storeDevice';
 
-export const SIMULATED_COLLECTIONS = ['spots', 'boats', 'trips', 'tracks'] as const;
+export const RECORD_ID = 'record';
 
 const CLOCK_OFFSETS_MS = [-365 * DAY_MS, 0, 365 * DAY_MS];
+const MAX_ADDED_ELEMENT_COUNT = 4;
 
-// A delayed write becomes visible this long after its `syncedAt`.
-const VISIBILITY_DELAY_MS = MINUTE_MS;
-
-type Target = { collection: (typeof SIMULATED_COLLECTIONS)[number]; id: string };
-
-/** A `delayed` write times out and reaches the server during a later step. */
-type WriteFault = 'none' | 'lostRequest' | 'lostAcknowledgement' | 'delayed' | 'editedInFlight';
-
-export type Operation = { deviceIndex: number } & (
-  | { kind: 'edit'; target: Target; value: number }
-  | { kind: 'delete'; target: Target }
-  | { kind: 'sync' }
-);
+/** `clear` removes an element of a set field, and `edit` adds one. */
+type Operation = { deviceIndex: number; kind: 'edit' | 'clear' | 'delete'; fieldIndex: number };
 
 export type Step = {
-  /** These run concurrently. */
-  operations: Operation[];
-  writeFault: WriteFault;
+  operation: Operation;
+  /** These devices sync, and the operation starts `microtaskCount` microtasks later. */
+  syncingIndexes: number[];
+  microtaskCount: number;
+  /** A `delayed` write times out and reaches the server after the next step. */
+  writeFault: 'none' | 'lostRequest' | 'lostAcknowledgement' | 'delayed';
   /** Kills one device after `keyCount` storage writes, and restarts it after the step. */
   crash: { deviceIndex: number; keyCount: number } | null;
   elapsedMs: number;
 };
 
-/** A boat, its trip and that trip's track share one id. */
-function saveValue(store: AppStore, { collection, id }: Target, value: number): Promise<void> {
-  switch (collection) {
-    case 'spots':
-      return saveSpot(store, id, `Spot ${value}`);
-    case 'boats':
-      return saveRecord(store, collection, id, buildBoatFields({ engineHours: value }));
-    case 'trips':
-      return saveRecord(store, collection, id, buildTripFields({ boatId: id, fuelGal: value }));
-    case 'tracks': {
-      const fields = buildTrackFields({ tripId: id, pointCount: value, encodedPoints: `${value}` });
-      return saveRecord(store, collection, id, fields);
+/** Applies operations to a device, and in true time order to `model.expected`. */
+function createModel(collection) {
+  const { schema, setFields = [], constraints = [] } = getDescriptor(collection);
+  const fieldNames = Object.keys(schema.shape);
+  const model = { expected: buildExampleContent(collection, 0), isDeleted: false, runOperation };
+  let addedElementCount = 0;
+
+  async function editSet(store, record, name, kind, seed) {
+    const isAddition = kind === 'edit' && addedElementCount++ < MAX_ADDED_ELEMENT_COUNT;
+    const applyChange = (elements) =>
+      isAddition ? [...elements, `id-${seed}`] : elements.filter((id) => id !== record[name][0]);
+    await updateRecord(store, collection, RECORD_ID, { [name]: applyChange(record[name]) });
+    model.expected[name] = applyChange(model.expected[name]);
+  }
+
+  async function editGroup(store, record, names, kind, seed) {
+    const example = buildExampleContent(collection, seed);
+    const canClear = (name) =>
+      record[name] !== undefined && schema.shape[name].safeParse(undefined).success;
+    const isCleared = kind === 'clear' && names.every(canClear);
+    const patch = Object.fromEntries(
+      names.map((name) => [name, isCleared ? undefined : example[name]]),
+    );
+    if (!constraints.every(({ isSatisfied }) => isSatisfied({ ...record, ...patch }))) return;
+    await updateRecord(store, collection, RECORD_ID, patch);
+    Object.assign(model.expected, patch);
+  }
+
+  async function runOperation(store, { kind, fieldIndex }: Operation, seed) {
+    const record = getRecord(store, collection, RECORD_ID);
+    if (!record) return;
+    const name = fieldNames[fieldIndex % fieldNames.length];
+    if (kind === 'delete') {
+      await deleteRecord(store, collection, RECORD_ID);
+      model.isDeleted = true;
+    } else if (setFields.includes(name)) {
+      await editSet(store, record, name, kind, seed);
+    } else {
+      await editGroup(store, record, getFieldGroup(collection, name), kind, seed);
     }
   }
+
+  return model;
 }
 
-async function editRecordInFlight(store: AppStore, writes: RecordWrite[]): Promise<void> {
-  const { collection, document } = writes.at(-1)!;
-  if (collection === 'profiles') return;
-  await saveValue(store, { collection, id: document.id } as Target, 0);
+function ignoreStorageError(error) {
+  if (!(error instanceof StorageError)) throw error;
 }
 
-async function runOperation(store: AppStore, operation: Operation): Promise<void> {
-  try {
-    if (operation.kind === 'sync') await syncNow(store);
-    else if (operation.kind === 'edit') await saveValue(store, operation.target, operation.value);
-    else await deleteRecord(store, operation.target.collection, operation.target.id);
-  } catch (error) {
-    if (!(error instanceof StorageError)) throw error;
-  }
-}
-
-/** Returns the device's documents, including tombstones, by `collection/id`. */
-export function getDocumentsByPath(store: AppStore): Record<string, RecordDocument> {
-  const { tables } = getSessionScope(store);
-  return Object.fromEntries(
-    SIMULATED_COLLECTIONS.flatMap((collection) =>
-      [...tables[collection].entries].map(([id, entry]) => [`${collection}/${id}`, entry.document]),
-    ),
-  );
-}
-
-/** Runs `steps` on three devices, then syncs them without faults and restarts them. */
-export async function runSimulation(steps: Step[]) {
+/** Runs `steps` on one record that three devices share, then syncs and restarts them. */
+export async function runSimulation(collection, steps: Step[]) {
   const serverClock = createFakeClock(START_MS);
   const server = createMemoryRecordServer(serverClock.getTimeMs);
-  const delayedWrites: (() => Promise<void>)[] = [];
-  const versionsByPath: Record<string, Set<RecordDocument>> = {};
-  let writeFault: WriteFault = 'none';
+  const model = createModel(collection);
+  const delayedWrites = [];
+  let writeFault = 'none';
 
-  function observeVersions(store: AppStore): AppStore {
-    const collectVersions = () => {
-      for (const [path, document] of Object.entries(getDocumentsByPath(store))) {
-        (versionsByPath[path] ??= new Set()).add(document);
-      }
-    };
-    for (const name of SIMULATED_COLLECTIONS) subscribeToRecords(store, name, collectVersions);
-    return store;
-  }
-
-  async function writeWithFault(store: AppStore, uid: string, writes: RecordWrite[]) {
-    if (writeFault === 'editedInFlight') await editRecordInFlight(store, writes);
-    if (writeFault === 'none' || writeFault === 'editedInFlight')
-      return server.writeRecords(uid, writes);
+  async function writeWithFault(uid, writes) {
+    if (writeFault === 'none') return server.writeRecords(uid, writes);
     if (writeFault === 'lostAcknowledgement') await server.writeRecords(uid, writes);
     if (writeFault === 'delayed') delayedWrites.push(() => server.writeRecords(uid, writes));
     throw new RemoteError('unavailable', writeFault);
   }
 
-  const devices = await Promise.all(
-    CLOCK_OFFSETS_MS.map(async (offsetMs, index) => {
-      const device = await openDevice(server, `device${index}`);
-      const { clock, remoteRecords } = device.services;
-      clock.advanceTime(offsetMs);
-      remoteRecords.writeRecords = (uid, writes) => writeWithFault(device.store, uid, writes);
-      observeVersions(device.store);
-      return device;
-    }),
-  );
+  const devices = [];
+  for (const [index, offsetMs] of CLOCK_OFFSETS_MS.entries()) {
+    const device = await openDevice({ ...server, writeRecords: writeWithFault }, `device${index}`);
+    device.services.clock.setTimeMs(START_MS + offsetMs);
+    if (index === 0) await saveRecord(device.store, collection, RECORD_ID, model.expected);
+    await syncNow(device.store);
+    devices.push(device);
+  }
 
-  for (const step of steps) {
+  for (const [stepIndex, step] of steps.entries()) {
+    serverClock.advanceTime(step.elapsedMs);
+    for (const { services } of devices) services.clock.advanceTime(step.elapsedMs);
     const dueWrites = delayedWrites.splice(0);
     const crashedDevice = step.crash && devices[step.crash.deviceIndex];
     writeFault = step.writeFault;
-    crashedDevice?.services.storage.interruptAfter(step.crash!.keyCount);
-    await Promise.all(
-      step.operations.map((operation) =>
-        runOperation(devices[operation.deviceIndex]!.store, operation),
-      ),
-    );
-    serverClock.advanceTime(-VISIBILITY_DELAY_MS);
+    crashedDevice?.services.storage.interruptAfter(step.crash.keyCount);
+
+    const syncs = step.syncingIndexes.map((index) => syncNow(devices[index].store));
+    for (let count = 0; count < step.microtaskCount; count++) await Promise.resolve();
+    const { store } = devices[step.operation.deviceIndex];
+    await model.runOperation(store, step.operation, stepIndex + 1).catch(ignoreStorageError);
+    await Promise.all(syncs);
     await Promise.allSettled(dueWrites.map((sendWrite) => sendWrite()));
-    serverClock.advanceTime(VISIBILITY_DELAY_MS);
+
     if (crashedDevice) {
       crashedDevice.services.storage.resumeWrites();
-      crashedDevice.store = observeVersions(await launchStore(crashedDevice.services));
+      crashedDevice.store = await launchStore(crashedDevice.services);
     }
-    serverClock.advanceTime(step.elapsedMs);
-    for (const { services } of devices) services.clock.advanceTime(step.elapsedMs);
   }
 
   writeFault = 'none';
   for (const { store } of [...devices, ...devices]) await syncNow(store);
   const stores = await Promise.all(devices.map(({ services }) => launchStore(services)));
-  return { stores, versionsByPath };
+  return { stores, expected: model.isDeleted ? undefined : model.expected };
 }

@@ -1,54 +1,58 @@
-import { HOUR_MS } from '@domain/durations';
+import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { RemoteError } from '@/services/RemoteError';
-import { openSession } from '@/store/session';
+import { getRecords, saveRecords } from '@/store/records';
+import { getUserId, openSession } from '@/store/session';
 import { startSync } from '@/store/sync/startSync';
-import { buildUser, openDevice, saveSpot } from '../storeDevice';
+import { syncNow } from '@/store/sync/syncNow';
+import { buildSpotInputs, buildUser, openDevice, saveSpot } from '../storeDevice';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** Each sync calls `readServerTimeMs` once. */
+/** Each sync calls `readMarker` once. */
 async function startIdleSync() {
   const { store, services } = await openDevice();
   const stopSync = startSync(store);
-  await jest.advanceTimersByTimeAsync(HOUR_MS);
-  const readServerTimeMs = jest.spyOn(services.remoteRecords, 'readServerTimeMs');
-  return { store, services, stopSync, readServerTimeMs };
+  await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+  const readMarker = jest.spyOn(services.remoteRecords, 'readMarker');
+  return { store, services, stopSync, readMarker };
 }
 
-test('syncs at launch, then schedules nothing', async () => {
-  const { store } = await startIdleSync();
+test('checks for changes every minute', async () => {
+  const { readMarker } = await startIdleSync();
 
-  expect(store.syncStatus.lastSyncedAt).not.toBeNull();
-  expect(jest.getTimerCount()).toBe(0);
+  await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+  expect(readMarker).toHaveBeenCalledTimes(5);
 });
 
 test('syncs on foreground', async () => {
-  const { services, readServerTimeMs } = await startIdleSync();
+  const { services, readMarker } = await startIdleSync();
 
   services.lifecycle.enterForeground();
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(readServerTimeMs).toHaveBeenCalledTimes(1);
+  expect(readMarker).toHaveBeenCalledTimes(1);
 });
 
 test.each(['user-1', 'user-2'])('syncs when %s signs in', async (uid) => {
-  const { store, readServerTimeMs } = await startIdleSync();
+  const { store, readMarker } = await startIdleSync();
 
   await openSession(store, buildUser(uid));
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(readServerTimeMs.mock.calls).toEqual([[uid]]);
+  expect(readMarker.mock.calls).toEqual([[uid]]);
 });
 
 test('uploads a burst of edits in one sync', async () => {
-  const { store, readServerTimeMs } = await startIdleSync();
+  const { store, readMarker } = await startIdleSync();
 
   await saveSpot(store, 'reef');
   await saveSpot(store, 'ledge');
   await jest.advanceTimersByTimeAsync(2000);
 
-  expect(readServerTimeMs).toHaveBeenCalledTimes(1);
+  expect(readMarker).toHaveBeenCalledTimes(1);
   expect(store.syncStatus.pendingCount).toBe(0);
 });
 
@@ -66,10 +70,10 @@ test('uploads an offline edit on reconnect', async () => {
 });
 
 test('doubles the delay between failed attempts', async () => {
-  const { store, readServerTimeMs } = await startIdleSync();
+  const { store, readMarker } = await startIdleSync();
   const startMs = Date.now();
   const attemptTimesMs: number[] = [];
-  readServerTimeMs.mockImplementation(async () => {
+  readMarker.mockImplementation(async () => {
     attemptTimesMs.push(Date.now() - startMs);
     throw new RemoteError('unavailable', 'request timed out');
   });
@@ -81,12 +85,57 @@ test('doubles the delay between failed attempts', async () => {
 });
 
 test('does not sync after it was stopped', async () => {
-  const { store, services, stopSync, readServerTimeMs } = await startIdleSync();
+  const { store, services, stopSync, readMarker } = await startIdleSync();
   await saveSpot(store, 'reef');
 
   stopSync();
   services.lifecycle.enterForeground();
   await jest.advanceTimersByTimeAsync(HOUR_MS);
 
-  expect(readServerTimeMs).not.toHaveBeenCalled();
+  expect(readMarker).not.toHaveBeenCalled();
+});
+
+test('does not send a rejected record with every check', async () => {
+  const { store, services } = await startIdleSync();
+  services.remoteRecords.rejectedIds.add('reef');
+  await saveSpot(store, 'reef');
+  await jest.advanceTimersByTimeAsync(5 * SECOND_MS);
+  const writeRecords = jest.spyOn(services.remoteRecords, 'writeRecords');
+
+  await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+  expect(writeRecords).not.toHaveBeenCalled();
+  expect(store.syncStatus.rejectedRecords).toHaveLength(1);
+});
+
+test('a signal that flaps every 5 seconds causes under 200 requests an hour', async () => {
+  const { store, services } = await signUpInMemory();
+  const { network } = services;
+  startSync(store);
+
+  for (let elapsedMs = 0; elapsedMs < HOUR_MS; elapsedMs += 5 * SECOND_MS) {
+    network.setState(network.isOnline() ? 'offline' : 'online');
+    if (elapsedMs === HOUR_MS / 2) await saveSpot(store, 'reef');
+    await jest.advanceTimersByTimeAsync(5 * SECOND_MS);
+  }
+
+  expect(network.traffic.requestCount).toBeLessThan(200);
+  expect(store.syncStatus.pendingCount).toBe(0);
+});
+
+test('at 20 kbit/s a first sync delivers records within 10 seconds, and moves them once', async () => {
+  const oldPhone = await signUpInMemory();
+  await saveRecords(oldPhone.store, 'spots', buildSpotInputs(500));
+  await syncNow(oldPhone.store);
+  const { store, services, backend } = await addMemoryDevice(oldPhone);
+  services.network.setBandwidth(20_000);
+
+  startSync(store);
+  await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+  expect(getRecords(store, 'spots')).not.toHaveLength(0);
+  await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+  const documents = backend.remoteRecords.getDocuments(getUserId(store), 'spots');
+  expect(getRecords(store, 'spots')).toHaveLength(500);
+  expect(services.network.traffic.byteCount).toBeLessThan(2 * JSON.stringify(documents).length);
 });

@@ -5,14 +5,22 @@ import {
   signUpOnEmulator,
 } from '@dev/devices/emulatorDevice';
 import { restartDevice, signUpDevice, type FakeDevice } from '@dev/devices/fakeDevice';
-import { COLLECTION_NAMES, FIELD_SCHEMAS } from '@domain/records/collections';
+import { DAY_MS, MINUTE_MS } from '@domain/durations';
+import { COLLECTION_NAMES, COLLECTIONS } from '@domain/records/collections';
 import { buildContentCases } from '@tests/rules/fieldValues';
-import { buildRecord, buildSpotFields } from '@tests/support/recordFields';
+import { buildCatchFields, buildRecord, buildSpotFields } from '@tests/support/recordFields';
 import { getProfile, updateProfile } from '@/store/profile';
-import { serializeEntry } from '@/store/recordEntry';
-import { deleteRecord, getRecords, saveRecords } from '@/store/records';
+import { getPageKey } from '@/store/recordPages';
+import {
+  deleteRecord,
+  getRecord,
+  getRecords,
+  saveRecord,
+  saveRecords,
+  updateRecord,
+} from '@/store/records';
+import { getCorrectedTimeMs } from '@/store/serverClock';
 import { closeSession, getUserId } from '@/store/session';
-import { getRecordPrefix } from '@/store/storageKeys';
 import { syncNow } from '@/store/sync/syncNow';
 import { buildSpotInputs, getRecordIds, saveSpot } from '../storeDevice';
 
@@ -24,40 +32,61 @@ function buildSpotDocument(userId: string, id: string, overrides = {}) {
 }
 
 async function readServerSpotIds({ store, services }: FakeDevice) {
-  const query = { collection: 'spots', sinceMs: 0, maxCount: 100 } as const;
+  const query = { collection: 'spots', maxCount: 100 } as const;
   return (await services.remoteRecords.readPage(getUserId(store), query)).map(({ id }) => id);
 }
 
-test('pulls during 1,000 concurrent writes miss none', async () => {
-  const writer = await signUpOnEmulator();
-  const reader = await addEmulatorDevice(writer);
-  const uid = getUserId(writer.store);
-  async function writeSpots(writerIndex: number) {
-    for (let batchIndex = 0; batchIndex < 10; batchIndex++) {
-      const writes = buildSpotInputs(10, `spot-${writerIndex}-${batchIndex}`).map(({ id }) => ({
-        collection: 'spots' as const,
-        document: buildSpotDocument(uid, id),
-      }));
-      await writer.services.remoteRecords.writeRecords(uid, writes);
-    }
-  }
+test('three phones that upload and pull at once miss nothing', async () => {
+  const first = await signUpOnEmulator();
+  const stores = [first, await addEmulatorDevice(first), await addEmulatorDevice(first)].map(
+    ({ store }) => store,
+  );
 
-  let isWriting = true;
-  const writers = Array.from({ length: 10 }, (_, index) => writeSpots(index));
-  const writing = Promise.all(writers).finally(() => (isWriting = false));
-  while (isWriting) await syncNow(reader.store);
-  await writing;
-  await syncNow(reader.store);
+  await Promise.all(
+    stores.map(async (store, storeIndex) => {
+      for (let round = 0; round < 5; round++) {
+        await saveRecords(store, 'spots', buildSpotInputs(20, `spot-${storeIndex}-${round}`));
+        await syncNow(store);
+      }
+    }),
+  );
+  for (const store of [...stores, ...stores]) await syncNow(store);
 
-  expect(getRecords(reader.store, 'spots')).toHaveLength(1000);
+  expect(stores.map((store) => getRecords(store, 'spots').length)).toEqual([300, 300, 300]);
+});
+
+test('concurrent edits of one catch are merged', async () => {
+  const first = await signUpOnEmulator();
+  const second = await addEmulatorDevice(first);
+  await saveRecord(first.store, 'catches', 'id', buildCatchFields());
+  for (const { store } of [first, second]) await syncNow(store);
+
+  await updateRecord(first.store, 'catches', 'id', { weightLb: 8.2, photoIds: ['a'] });
+  await updateRecord(second.store, 'catches', 'id', { notes: 'On a crab', photoIds: ['b'] });
+  for (const { store } of [first, second, first]) await syncNow(store);
+
+  expect(getRecord(first.store, 'catches', 'id')).toMatchObject({
+    weightLb: 8.2,
+    notes: 'On a crab',
+    photoIds: ['a', 'b'],
+  });
+});
+
+test('a sync measures how far the clock is off', async () => {
+  const { store, services } = await signUpOnEmulator();
+  services.clock.setTimeMs(Date.now() - DAY_MS);
+
+  await syncNow(store);
+
+  expect(Math.abs(getCorrectedTimeMs(store) - Date.now())).toBeLessThan(MINUTE_MS);
 });
 
 test('one rejected write blocks no other', async () => {
   const device = await signUpOnEmulator();
   const uid = getUserId(device.store);
   const document = buildSpotDocument(uid, 'invalid', { lat: 91 });
-  const key = getRecordPrefix(uid, 'spots') + document.id;
-  await device.services.storage.setItem(key, serializeEntry({ state: 'pending', document }));
+  const key = getPageKey(uid, 'spots', 0);
+  await device.services.storage.setItem(key, JSON.stringify({ state: 'pending', document }));
   await restartDevice(device);
   await saveRecords(device.store, 'spots', buildSpotInputs(25));
 
@@ -140,13 +169,13 @@ test('a name with half of an emoji is uploaded', async () => {
 test("a full batch of fully populated records stays within the rules' limits", async () => {
   const { store, services } = await signUpOnEmulator();
   await syncNow(store);
-  const collections = COLLECTION_NAMES.filter((name) => name !== 'tracks');
+  const collections = COLLECTION_NAMES.filter((name) => !COLLECTIONS[name].largeField);
   for (const name of collections) {
-    const fields = FIELD_SCHEMAS[name].parse(buildContentCases(name).fullyPopulated[1]);
+    const fields = COLLECTIONS[name].schema.parse(buildContentCases(name).fullyPopulated[1]);
     await saveRecords(
       store,
       name,
-      Array.from({ length: 20 }, (_, index) => ({ id: `id-${index}`, fields })),
+      Array.from({ length: 19 }, (_, index) => ({ id: `id-${index}`, fields })),
     );
   }
   const writeRecords = jest.spyOn(services.remoteRecords, 'writeRecords');

@@ -35,12 +35,15 @@ async function writeFiles({ services, backend }) {
 }
 
 function writeServerRecords({ services, backend }) {
-  for (const [path, text] of Object.entries(account.serverRecords)) {
+  const records = Object.entries(account.serverRecords)
+    .map(([path, text]) => ({ path, ...JSON.parse(text) }))
+    .sort((first, second) => first.syncedAt - second.syncedAt);
+  for (const { path, syncedAt, ...data } of records) {
     const [collection, id] = path.split('/');
-    const { syncedAt, ...data } = JSON.parse(text);
     services.clock.setTimeMs(syncedAt);
     backend.remoteRecords.putDocument(FORMAT_1_UID, { collection, document: { ...data, id } });
   }
+  backend.remoteRecords.removeMarker(FORMAT_1_UID);
 }
 
 /** Returns the phone before the first launch of this release, which `restartDevice` performs. */

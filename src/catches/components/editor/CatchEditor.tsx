@@ -77,6 +77,7 @@ export function CatchEditor({ original, initialLocation }: Props) {
     <Editor
       editor={editor}
       title={original ? 'Edit Catch' : 'New Catch'}
+      record={original && { collection: 'catches', id }}
       hasOtherChanges={photos.hasChanges}
       onSave={saveValues}
       deletion={deletion}

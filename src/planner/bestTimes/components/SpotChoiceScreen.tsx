@@ -5,11 +5,11 @@ import { getViewCenter } from '@/map/regions';
 import { useSortedSpots } from '@/spots/hooks/useSortedSpots';
 import { searchSpots } from '@/spots/spotList';
 import { List } from '@/ui/List';
+import { NoRecords } from '@/ui/RecordList';
 import { Row } from '@/ui/Row';
 import { SearchField } from '@/ui/SearchField';
 import { Separator } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
-import { EmptyState } from '@/ui/States';
 import { openBestTimes } from '../../planRoutes';
 
 function MapCenterRow() {
@@ -56,7 +56,8 @@ export function SpotChoiceScreen() {
         )}
         ListHeaderComponent={MapCenterRow}
         ListEmptyComponent={
-          <EmptyState
+          <NoRecords
+            collection="spots"
             icon="map-marker"
             color="spots"
             title={hasSpots ? 'No matching spots' : 'No spots yet'}

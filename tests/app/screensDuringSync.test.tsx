@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { router } from 'expo-router';
+import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import {
   buildBoatFields,
   buildCatchFields,
@@ -12,7 +13,8 @@ import {
   buildTripFields,
 } from '@tests/support/recordFields';
 import { fillField, pressButton, renderApp } from '@tests/support/renderApp';
-import { deleteRecord, getRecord, saveRecord } from '@/store/records';
+import { deleteRecord, getRecord, saveRecord, updateRecord } from '@/store/records';
+import { syncNow } from '@/store/sync/syncNow';
 
 const RECORDS = {
   spots: { id: 'spot-1', fields: buildSpotFields() },
@@ -59,6 +61,7 @@ test.each([
     await fillField(label, 'Typed text');
 
     await deleteOutsideEditor(collection);
+    await screen.findByText(/was deleted on another phone. Saving adds it again.$/);
     await pressButton('Save');
 
     await waitFor(() => expect(screen.queryByLabelText(label)).not.toBeOnTheScreen());
@@ -95,4 +98,81 @@ test('a checklist keeps its new item and refuses to add it after the checklist i
 
   await screen.findByText('The checklist this belongs to was deleted', { exact: false });
   expect(screen.getByLabelText('New item')).toHaveDisplayValue('Ice');
+});
+
+/** Resolves once the server has the edit. */
+async function editOnSecondPhone(collection, id, patch) {
+  const secondPhone = await addMemoryDevice(device);
+  await syncNow(secondPhone.store);
+  await updateRecord(secondPhone.store, collection, id, patch);
+  await syncNow(secondPhone.store);
+}
+
+describe('with a second phone', () => {
+  beforeEach(async () => {
+    device.services.network.setState('online');
+    await syncNow(device.store);
+  });
+
+  test.each([
+    ['spots', '/spots/edit', 'Name', { name: '12' }, { note: 'Synced' }],
+    ['catches', '/catches/edit', 'Notes', { notes: '12' }, { weightLb: 8, photoIds: ['synced'] }],
+    ['plans', '/plans/edit', 'Bait', { bait: '12' }, { outcome: 'success' }],
+    ['boats', '/boats/edit', 'Name', { name: '12' }, { engineHours: 250, registration: 'FL 1' }],
+    ['trips', '/trips/edit', 'Notes', { notes: '12' }, { distanceNm: 40 }],
+    ['serviceItems', '/service/edit', 'Task', { task: '12' }, { intervalDays: 180 }],
+    ['serviceRecords', '/service/log', 'Note', { note: '12' }, { cost: 90 }],
+    ['checklists', '/checklists/edit', 'Title', { title: '12' }, { kind: 'safety' }],
+    ['checklistItems', '/checklists/item', 'Item', { text: '12' }, { expiresOn: '2027-08-31' }],
+    ['profiles', '/best-times/limits', 'Wind', { maxWindKt: 12 }, { maxGustKt: 28 }],
+  ])(
+    'the editor of %s keeps a change that arrives while it is open',
+    async (collection, path, label, typedPatch, syncedPatch) => {
+      const id = RECORDS[collection]?.id ?? 'profile';
+      await renderApp(device, `${path}?id=${id}`);
+      await fillField(label, '12');
+
+      await editOnSecondPhone(collection, id, syncedPatch);
+      await act(() => syncNow(device.store));
+      await pressButton('Save');
+
+      await waitFor(() =>
+        expect(getRecord(device.store, collection, id)).toMatchObject(typedPatch),
+      );
+      expect(getRecord(device.store, collection, id)).toMatchObject(syncedPatch);
+    },
+  );
+
+  test('opening an editor checks for changes', async () => {
+    await renderApp(device, '/spots');
+    await act(() => syncNow(device.store));
+    await editOnSecondPhone('spots', 'spot-1', { note: 'Synced' });
+
+    act(() => router.push('/spots/edit?id=spot-1'));
+
+    await waitFor(() => expect(getRecord(device.store, 'spots', 'spot-1').note).toBe('Synced'));
+  });
+});
+
+describe('on a new phone', () => {
+  test.each(['/catches', '/boats', '/spots', '/plans'])(
+    '%s says that it is getting the records',
+    async (url) => {
+      const newPhone = await addMemoryDevice(device);
+      newPhone.services.network.setState('hanging');
+      await renderApp(newPhone, url);
+      expect(await screen.findByText('Getting your records')).toBeOnTheScreen();
+    },
+  );
+
+  test('an offline list claims to be empty only after its first sync', async () => {
+    const newPhone = await addMemoryDevice(device);
+    newPhone.services.network.setState('offline');
+    await renderApp(newPhone, '/catches');
+    await screen.findByText('Waiting to get your records');
+
+    act(() => newPhone.services.network.setState('online'));
+
+    expect(await screen.findByText('No catches yet')).toBeOnTheScreen();
+  });
 });
