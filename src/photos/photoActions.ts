@@ -49,7 +49,8 @@ function getListedPhotoIds(
   ownerType: PhotoOwnerType,
   record: Record<string, unknown> | undefined,
 ): string[] {
-  return [record?.[PHOTO_OWNERS[ownerType].photoField] ?? []].flat() as string[];
+  const value = record?.[PHOTO_OWNERS[ownerType].photoField] as string | string[] | undefined;
+  return typeof value === 'string' ? [value] : (value ?? []);
 }
 
 /** Keeps those of `photoIds` that the owner lists, since a save can fail after writing it. */
@@ -114,10 +115,12 @@ export async function recoverUnqueuedPhotos(store: AppStore, signal: AbortSignal
     return !removalIds.includes(photoId) && !uploads.some((upload) => upload.photoId === photoId);
   }
 
+  // Excludes nearly every photo without the slower lookups of `isUntracked`.
+  const recordedIds = new Set(getRecords(store, 'photos').map(({ id }) => id));
   const untrackedPhotos = PHOTO_OWNER_TYPES.flatMap((ownerType) =>
     getRecords(store, PHOTO_OWNERS[ownerType].collection).flatMap((record) =>
       getListedPhotoIds(ownerType, record)
-        .filter(isUntracked)
+        .filter((photoId) => !recordedIds.has(photoId) && isUntracked(photoId))
         .map((photoId) => ({ photoId, ownerType, ownerId: record.id })),
     ),
   );

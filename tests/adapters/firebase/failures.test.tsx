@@ -56,7 +56,8 @@ describe.each([
     [
       'a connection lost during the response',
       'unavailable',
-      (response) => response.write('{', () => response.destroy()),
+      (response) =>
+        response.writeHead(200, { 'Content-Length': 100 }).write('{', () => response.destroy()),
     ],
   ])('reports %s as %s', async (_name, expectedKind, respond) => {
     handleRequest = respond;
