@@ -1,5 +1,6 @@
 // Expo transpiles app.config.ts but not the modules that it imports, so config/ is CommonJS.
 const { version } = require('../package.json');
+const { DOCUMENT_INFO_PLIST, DOCUMENT_INTENT_FILTER } = require('./documentTypes');
 const { withAsyncStorageSize, withoutBackgroundFetch } = require('./plugins');
 
 const APP_ID = 'app.saltmark';
@@ -47,6 +48,7 @@ function createAppConfig(options) {
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },
+      infoPlist: { ...DOCUMENT_INFO_PLIST },
     },
     android: {
       package: APP_ID,
@@ -54,6 +56,7 @@ function createAppConfig(options) {
       // AsyncStorage excludes itself from backups on iOS.
       allowBackup: false,
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+      intentFilters: [DOCUMENT_INTENT_FILTER],
       googleServicesFile: options.googleServicesFile,
       adaptiveIcon: {
         foregroundImage: `${brandDirectory}/adaptive-icon.png`,

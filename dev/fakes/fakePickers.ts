@@ -1,4 +1,4 @@
-import type { DocumentPicker, Sharing } from '@/services/files';
+import type { DocumentPicker, PickedDocument, Sharing } from '@/services/files';
 import type { PhotoPicker, PhotoPickResult } from '@/services/photoPicker';
 
 const THUMBNAIL_SIZE_BYTES = 15_000;
@@ -20,15 +20,30 @@ export function createFakePhotoPicker(
 
 type NamedFile = { name: string; bytes: Uint8Array };
 
+function convertToDocument({ name, bytes }: NamedFile): PickedDocument {
+  return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
+}
+
+type FakeDocumentPicker = DocumentPicker & {
+  queuedFiles: NamedFile[];
+  filesByUri: Map<string, NamedFile>;
+};
+
 /** Each pick takes the first of `queuedFiles`, or is cancelled if there is none. */
-export function createFakeDocumentPicker(): DocumentPicker & { queuedFiles: NamedFile[] } {
+export function createFakeDocumentPicker(): FakeDocumentPicker {
   const queuedFiles: NamedFile[] = [];
+  const filesByUri = new Map<string, NamedFile>();
   return {
     queuedFiles,
+    filesByUri,
     async pickDocument() {
       const file = queuedFiles.shift();
-      if (!file) return null;
-      return { name: file.name, sizeBytes: file.bytes.length, readBytes: async () => file.bytes };
+      return file ? convertToDocument(file) : null;
+    },
+    async openDocument(uri) {
+      const file = filesByUri.get(uri);
+      if (!file) throw new Error(`filesByUri has no file for uri ${uri}`);
+      return convertToDocument(file);
     },
   };
 }

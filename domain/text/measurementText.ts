@@ -1,4 +1,5 @@
 import { numericQuantity } from 'numeric-quantity';
+import type { z } from 'zod';
 import { InputError } from '../InputError';
 import { catchFields } from '../records/catches';
 import { spotFields } from '../records/spots';
@@ -7,51 +8,51 @@ import { parseDecimalText } from './decimalText';
 import { formatNumber } from './numberText';
 import { normalizePastedText } from './pastedText';
 
-/** `size` is in the stored unit. `subunit` is what a trailing number counts, as the 4 of "8 lb 4". */
-type Unit = { pattern: RegExp; size: number; subunit?: Unit };
-
-const OUNCE: Unit = { pattern: /^(ozs?|ounces?)$/, size: 1 / 16 };
-const GRAM: Unit = { pattern: /^(gr?|grams?)$/, size: convertToStored('weight', 0.001, 'metric') };
-const INCH: Unit = { pattern: /^("|ins?|inch|inches)$/, size: 1 };
-const CENTIMETER: Unit = {
-  pattern: /^(cms?|centimet(er|re)s?)$/,
-  size: convertToStored('fishLength', 1, 'metric'),
+const UNIT_PATTERNS = {
+  lb: /^(#|lbs?|pounds?)$/,
+  oz: /^(ozs?|ounces?)$/,
+  kg: /^(kgs?|kilos?|kilograms?)$/,
+  g: /^(gr?|grams?)$/,
+  ft: /^('|ft|foot|feet)$/,
+  in: /^("|ins?|inch|inches)$/,
+  m: /^(m|met(er|re)s?)$/,
+  cm: /^(cms?|centimet(er|re)s?)$/,
+  mm: /^(mm|millimet(er|re)s?)$/,
+  fm: /^(fms?|fath|fathoms?)$/,
 };
-const FOOT_PATTERN = /^('|ft|foot|feet)$/;
-const METER_PATTERN = /^(m|met(er|re)s?)$/;
+
+export type UnitSymbol = keyof typeof UNIT_PATTERNS;
+
+/** The unit of a second number, as the 4 of "8 lb 4 oz". */
+const SUBUNITS: Partial<Record<UnitSymbol, UnitSymbol>> = { lb: 'oz', kg: 'g', ft: 'in', m: 'cm' };
+
+const KILOGRAM_LB = convertToStored('weight', 1, 'metric');
+const CENTIMETER_IN = convertToStored('fishLength', 1, 'metric');
+
+type Measurement = {
+  name: string;
+  field: z.ZodNumber;
+  /** In the stored unit. */
+  unitSizes: Partial<Record<UnitSymbol, number>>;
+};
 
 const MEASUREMENTS = {
   weight: {
     name: 'Weight',
     field: catchFields.shape.weightLb.unwrap(),
-    units: [
-      { pattern: /^(#|lbs?|pounds?)$/, size: 1, subunit: OUNCE },
-      { pattern: /^(kgs?|kilos?|kilograms?)$/, size: 1000 * GRAM.size, subunit: GRAM },
-      OUNCE,
-      GRAM,
-    ],
+    unitSizes: { lb: 1, oz: 1 / 16, kg: KILOGRAM_LB, g: KILOGRAM_LB / 1000 },
   },
   fishLength: {
     name: 'Length',
     field: catchFields.shape.lengthIn.unwrap(),
-    units: [
-      { pattern: FOOT_PATTERN, size: 12, subunit: INCH },
-      { pattern: METER_PATTERN, size: 100 * CENTIMETER.size, subunit: CENTIMETER },
-      { pattern: /^(mm|millimet(er|re)s?)$/, size: CENTIMETER.size / 10 },
-      INCH,
-      CENTIMETER,
-    ],
+    unitSizes: { in: 1, ft: 12, cm: CENTIMETER_IN, mm: CENTIMETER_IN / 10, m: CENTIMETER_IN * 100 },
   },
   depth: {
     name: 'Depth',
     field: spotFields.shape.depthFt.unwrap(),
-    units: [
-      { pattern: FOOT_PATTERN, size: 1 },
-      { pattern: METER_PATTERN, size: convertToStored('depth', 1, 'metric') },
-      { pattern: /^(fms?|fath|fathoms?)$/, size: 6 },
-    ],
+    unitSizes: { ft: 1, m: convertToStored('depth', 1, 'metric'), fm: 6 },
   },
-};
+} satisfies Record<string, Measurement>;
 
 export type MeasuredQuantity = keyof typeof MEASUREMENTS;
 
@@ -89,14 +90,16 @@ function parseAmount(paddedText: string): number | null {
   return numericQuantity(text.replace(/[ -]+/g, ' '), { round: false });
 }
 
-function findUnit(quantity: MeasuredQuantity, name: string): Unit | undefined {
-  const units: Unit[] = MEASUREMENTS[quantity].units;
-  return units.find(({ pattern }) => pattern.test(name));
+function findUnit(quantity: MeasuredQuantity, name: string) {
+  const units = Object.entries(MEASUREMENTS[quantity].unitSizes) as [UnitSymbol, number][];
+  const unit = units.find(([symbol]) => UNIT_PATTERNS[symbol].test(name));
+  return unit && { symbol: unit[0], size: unit[1] };
 }
 
-/** Returns whether the lowercase `name`, such as "kg" or "inches", is a unit of `quantity`. */
-export function isUnitName(quantity: MeasuredQuantity, name: string): boolean {
-  return findUnit(quantity, name) !== undefined;
+/** Returns the units of `quantity` that the words of `text` name, as "kg" for "weightKilos". */
+export function findUnitSymbols(quantity: MeasuredQuantity, text: string): UnitSymbol[] {
+  const words = text.slice(0, MAX_TEXT_LENGTH).match(/[A-Z]*[a-z]+|[A-Z]+/g) ?? [];
+  return words.flatMap((word) => findUnit(quantity, word.toLowerCase())?.symbol ?? []);
 }
 
 function parseStoredValue(
@@ -112,13 +115,12 @@ function parseStoredValue(
   const direction = sign === '-' ? -1 : 1;
   if (subamountText === undefined) return direction * amount * unit.size;
 
-  const { subunit } = unit;
+  const subunitSymbol = SUBUNITS[unit.symbol];
+  // "8 lb 4" is clear, but "3 kg 5" could be 3.5 kg or 3.005 kg.
+  const impliedName = subunitSymbol === 'oz' || subunitSymbol === 'in' ? subunitSymbol : '';
+  const subunit = findUnit(quantity, subunitName ?? impliedName);
   const subamount = parseAmount(subamountText);
-  // "3 kg 5" could be 3.5 kg or 3.005 kg.
-  const isSubunitClear = subunitName
-    ? subunit?.pattern.test(subunitName)
-    : subunit === OUNCE || subunit === INCH;
-  if (!subunit || subamount === null || !isSubunitClear) return null;
+  if (!subunit || subunit.symbol !== subunitSymbol || subamount === null) return null;
   const subunitCount = Math.round(unit.size / subunit.size);
   if (subamount >= subunitCount && amount > 0) {
     throw new InputError(`In “${text}”, the second number must be less than ${subunitCount}.`);

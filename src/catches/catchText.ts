@@ -4,7 +4,7 @@ import { formatQuantity, type UnitSystem } from '@domain/units';
 
 /** Returns text such as "8.2 lb · 27.5 in", which is empty for a catch with no measurement. */
 export function describeSize(
-  { weightLb, lengthIn }: Catch,
+  { weightLb, lengthIn }: Pick<Catch, 'weightLb' | 'lengthIn'>,
   units: UnitSystem,
   separator?: string,
 ): string {

@@ -2,6 +2,8 @@ import { startEmailVerificationCheck } from '@/account/emailAddress';
 import { startPushRegistration } from '@/account/pushRegistration';
 import { protectQuickCatchDrafts } from '@/catches/quickCatch/quickCatchDrafts';
 import { startCatchConditions } from '@/catches/snapshots/startCatchConditions';
+import { startImportRecovery } from '@/import-export/importing/importActions';
+import { startOpenedFileRouting } from '@/import-export/openedFile';
 import { startNotificationRouting } from '@/maintenance/reminders/startNotificationRouting';
 import { startServiceReminders } from '@/maintenance/reminders/startServiceReminders';
 import { startNoticePrefetch } from '@/notices/startNoticePrefetch';
@@ -25,6 +27,8 @@ const TASK_STARTERS = [
   startNotificationRouting,
   startTripRecording,
   startAreaDownloads,
+  startImportRecovery,
+  startOpenedFileRouting,
 ];
 
 /** Starts the work that continues, whichever screen is open, while a user is signed in. */

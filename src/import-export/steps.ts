@@ -7,16 +7,24 @@ type ProgressListener = (fraction: number) => void;
 
 export type ProgressOptions = { onProgress?: ProgressListener; signal?: AbortSignal };
 
-export function* forEachInSteps<Item>(
-  items: readonly Item[],
-  visitItem: (item: Item) => void,
+export function* repeatInSteps(
+  count: number,
+  visitIndex: (index: number) => void,
   itemsPerStep = DEFAULT_ITEMS_PER_STEP,
 ): Steps<void> {
-  for (let start = 0; start < items.length; start += itemsPerStep) {
-    const end = Math.min(start + itemsPerStep, items.length);
-    items.slice(start, end).forEach((item) => visitItem(item));
-    yield end / items.length;
+  for (let start = 0; start < count; start += itemsPerStep) {
+    const end = Math.min(start + itemsPerStep, count);
+    for (let index = start; index < end; index++) visitIndex(index);
+    yield end / count;
   }
+}
+
+export function forEachInSteps<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item) => void,
+  itemsPerStep?: number,
+): Steps<void> {
+  return repeatInSteps(items.length, (index) => visitItem(items[index]!), itemsPerStep);
 }
 
 /** Maps the progress of `steps` to the part of a longer calculation from `start` to `end`. */

@@ -23,6 +23,8 @@ export type PickedDocument = { name: string; sizeBytes: number; readBytes(): Pro
 export type DocumentPicker = {
   /** Resolves to null if the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
+  /** Resolves to the file at `uri`, which another app opened in this one. It can be read once. */
+  openDocument(uri: string): Promise<PickedDocument>;
 };
 
 export type Sharing = {

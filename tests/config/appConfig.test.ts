@@ -72,9 +72,30 @@ describe('a release build', () => {
 
   test('opens links with its URL scheme on Android', () => {
     const [activity] = android.manifest.manifest.application[0].activity;
-    const linkPatterns = activity['intent-filter'].flatMap(({ data = [] }) => data);
+    // A filter that names a MIME type matches no link.
+    const linkPatterns = activity['intent-filter']
+      .map(({ data = [] }) => data)
+      .filter((data) => data.every(({ $ }) => !$['android:mimeType']))
+      .flat();
 
     expect(linkPatterns).toContainEqual({ $: { 'android:scheme': 'saltmark' } });
+  });
+
+  test('opens GPX files from other apps on iOS', () => {
+    expect(ios.infoPlist.CFBundleDocumentTypes).toContainEqual(
+      expect.objectContaining({ LSItemContentTypes: ['com.topografix.gpx'] }),
+    );
+    expect(ios.infoPlist.UTImportedTypeDeclarations).toContainEqual(
+      expect.objectContaining({ UTTypeIdentifier: 'com.topografix.gpx' }),
+    );
+  });
+
+  test('opens GPX files from other apps on Android', () => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+
+    expect(activity['intent-filter'].flatMap(({ data = [] }) => data)).toContainEqual({
+      $: { 'android:scheme': 'content', 'android:mimeType': 'application/gpx+xml' },
+    });
   });
 
   test('declares only the Android permissions that it uses', () => {

@@ -13,7 +13,7 @@ export function corruptBytes(bytes) {
   });
 }
 
-function corruptText(validText, fragments) {
+export function corruptText(validText, fragments) {
   const edit = fc.tuple(fc.nat(validText.length), fc.nat(4), fc.constantFrom('', ...fragments));
   const applyEdit = (text, [index, removedCount, fragment]) =>
     text.slice(0, index) + fragment + text.slice(index + removedCount);

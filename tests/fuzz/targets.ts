@@ -1,28 +1,19 @@
-import { constants, deflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import { decodeTile } from '@domain/conditions/tileCodec';
 import { InputError } from '@domain/InputError';
 import { parseCoordinateText } from '@domain/text/coordinateText';
 import { parseDecimalText } from '@domain/text/decimalText';
+import { parseLengthIn, parseWeightLb } from '@domain/text/measurementText';
 import { decodeGribFields } from '@functions/providers/nomads/decodeGribFields';
 import { extractZoneForecast } from '@functions/providers/nws/extractZoneForecast';
+import { createDeflateBomb } from '@tests/import-export/createZipBomb';
 import { createGribMessage } from '@tests/support/gribMessage';
 import { createBody, wrapBody, wrapDeflatedBody } from '@tests/support/tileBytes';
-import { parseWaypointText } from '@/import-export/parsing/parseWaypointText';
+import { IMPORT_TARGETS } from './importTargets';
 import { corruptBytes, createTextInputs } from './inputs';
 
 const isInputError = (error) => error instanceof InputError;
 const isPosition = ({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-
-function createWaypointTarget(format, textInputs) {
-  return {
-    ...textInputs,
-    parseInput: (text) => parseWaypointText(text, format),
-    isValidResult: ({ waypoints }) =>
-      waypoints.every((waypoint) => waypoint.name && isPosition(waypoint)),
-    isExpectedError: isInputError,
-  };
-}
 
 const GRIB_MESSAGE = createGribMessage({
   rows: [
@@ -39,8 +30,7 @@ function createGribBomb() {
 
 /** The body inflates to 512 MB, but the header declares 100 bytes. */
 function createTileBomb() {
-  const block = deflateRawSync(Buffer.alloc(2 ** 20), { finishFlush: constants.Z_FULL_FLUSH });
-  return wrapDeflatedBody(Buffer.concat([...Array(512).fill(block), deflateRawSync('')]), 100);
+  return wrapDeflatedBody(createDeflateBomb(512), 100);
 }
 
 /** Each parser must return a valid result or throw an expected error, whatever its input. */
@@ -70,6 +60,16 @@ export const FUZZ_TARGETS = {
     isValidResult: (number) => number === null || Number.isFinite(number),
     isExpectedError: isInputError,
   },
+  measurements: {
+    ...createTextInputs({
+      validTexts: ['8 lb 4 oz', '27 1/2"', '4\'-2½"', '3,5 kg'],
+      fragments: ['0', '9', 'lb', ' and', '½', ...'.,-/ "\''],
+      longTextPrefixes: ['', '8 lb '],
+    }),
+    parseInput: (text) => parseWeightLb(text, 'imperial') ?? parseLengthIn(text, 'metric'),
+    isValidResult: (value) => value === null || (value > 0 && value <= 2000),
+    isExpectedError: isInputError,
+  },
   zoneText: {
     ...createTextInputs({
       validTexts: [
@@ -82,28 +82,7 @@ export const FUZZ_TARGETS = {
     isValidResult: (forecast) => forecast === null || forecast.periods.every(({ name }) => name),
     isExpectedError: () => false,
   },
-  gpx: createWaypointTarget(
-    'gpx',
-    createTextInputs({
-      validTexts: [
-        '<?xml version="1.0"?><gpx><wpt lat="27.5" lon="-82.5"><name>A &amp; B</name><desc><![CDATA[x]]></desc></wpt><wpt lat="1" lon="2"/></gpx>',
-        '<!DOCTYPE gpx [<!ENTITY a "&b;&b;"><!ENTITY b "&a;&a;">]><gpx><wpt lat="1" lon="2"><name>&a;</name></wpt></gpx>',
-      ],
-      fragments: ['&#', ']]>', '<!--', '<a>', ' a="1"', 'e9', '9', '\0', '\ud83d', ...'"\n <>/&-.'],
-      longTextPrefixes: ['<gpx>', '<gpx><wpt lat="', '<gpx><wpt', '<gpx><wpt><name>'],
-    }),
-  ),
-  csv: createWaypointTarget(
-    'csv',
-    createTextInputs({
-      validTexts: [
-        'Title\nName,Lat,Lat Min,Lon,Lon Min,Notes\n"A, B",27,30.5,-82,45.1,"x\ny"\nC,28,1.5,-83,2.5,\n',
-        '-82.5,27.5,Reef\n-82.6,27.6,Ledge',
-      ],
-      fragments: ['e9', '9', ' "', '\0', '\ud83d', ...'"\',;\n -.W'],
-      longTextPrefixes: ['', 'Name,Lat,Lon\nA,', 'Name,Position\nA,"'],
-    }),
-  ),
+  ...IMPORT_TARGETS,
   grib: {
     arbitrary: corruptBytes(GRIB_MESSAGE),
     generateLargeInputs: () => [createGribBomb(), Buffer.concat(Array(20_000).fill(GRIB_MESSAGE))],

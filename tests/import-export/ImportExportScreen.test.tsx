@@ -1,8 +1,25 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
-import { findMap, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
-import { getRecords } from '@/store/records';
-import { createCsvFile, createFile, createNumberedCsvFile, importFile } from './importFile';
+import { buildBoatFields } from '@tests/support/recordFields';
+import {
+  fillField,
+  findMap,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+} from '@tests/support/renderApp';
+import { redirectSystemPath } from '@/app/+native-intent';
+import { getRecords, saveRecord } from '@/store/records';
+import { closeSession } from '@/store/session';
+import {
+  createCsvFile,
+  createFile,
+  createNumberedCsvFile,
+  createTrackFile,
+  importFile,
+  loadFixtureFile,
+} from './importFile';
 
 const REEF_FILE = createCsvFile('Reef,40.1,-73.9');
 let device;
@@ -29,7 +46,7 @@ describe('the preview', () => {
       ),
     );
     await screen.findByText('Bob & Al');
-    expect(screen.getByLabelText('Map of 1 new spot')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Map of the new spots')).toBeOnTheScreen();
     expect(getSpots()).toEqual([]);
   });
 
@@ -43,7 +60,7 @@ describe('the preview', () => {
   test('offers no import for a file that is already imported', async () => {
     await importFile(device.store, REEF_FILE);
     await chooseFile(REEF_FILE);
-    await screen.findByText('You already have every waypoint in this file.');
+    await screen.findByText('You already have everything in this file.');
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
   });
 });
@@ -53,7 +70,7 @@ test.each([
   ['East', 82.5],
 ])('answering %s applies only to unsigned longitudes', async (answer, expectedLon) => {
   await chooseFile(createCsvFile('Reef,27.5,82.5', 'Ledge,27.6,-82.6'));
-  await pressDialogButton(answer);
+  await pressButton(new RegExp(`^${answer}`));
   await pressButton('Import');
   await screen.findByText('2 spots imported');
   expect(getSpots()).toMatchObject([{ lon: expectedLon }, { lon: -82.6 }]);
@@ -62,26 +79,24 @@ test.each([
 test('the result counts what was skipped', async () => {
   await chooseFile(createCsvFile('Reef,27.5,-82.5', 'Reef,27.5,-82.5', 'Ledge,27.6,'));
   await pressButton('Import');
-  expect(
-    await screen.findByText('Skipped 1 duplicate and 1 waypoint with a problem.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Skipped 1 duplicate and 1 with a problem.')).toBeOnTheScreen();
 });
 
-test('a file with only a track says what to export instead', async () => {
+test('a file with only an undated track says what to export instead', async () => {
   await chooseFile(createFile('trail.gpx', '<gpx><trk/></gpx>'));
   expect(
-    await screen.findByText(/1 track but no waypoints.*export your waypoints/),
+    await screen.findByText(/1 undated track but no waypoints.*export your waypoints/),
   ).toBeOnTheScreen();
 });
 
-test('reading shows progress and can be stopped', async () => {
+test('reading shows progress and can be cancelled', async () => {
   let resolveBytes;
   await chooseFile({
     ...REEF_FILE,
     readBytes: () => new Promise((resolve) => (resolveBytes = resolve)),
   });
   await screen.findByRole('progressbar', { name: 'Reading the file' });
-  await pressButton('Stop');
+  await pressButton('Cancel');
   await act(async () => resolveBytes(REEF_FILE.bytes));
   expect(await screen.findByRole('button', { name: 'Choose File' })).toBeOnTheScreen();
 });
@@ -122,6 +137,132 @@ test('Undo Import removes only the spots of that import', async () => {
   await pressDialogButton('Remove');
   await screen.findByRole('button', { name: 'Choose File' });
   expect(getSpots()).toMatchObject([{ name: 'Reef' }]);
+});
+
+test('the last import can be undone after a restart', async () => {
+  await importFile(device.store, REEF_FILE);
+  await restartDevice(device);
+  await renderApp(device, '/import-export');
+  await pressButton(/^1 spot imported/);
+  await pressButton('Undo Import');
+  await pressDialogButton('Remove');
+  await screen.findByText('Import undone');
+  expect(getSpots()).toEqual([]);
+});
+
+describe('columns', () => {
+  async function chooseRole(columnPattern, roleName) {
+    await pressButton(columnPattern);
+    await fillField('Search', roleName);
+    fireEvent.press(await screen.findByRole('radio', { name: roleName }));
+  }
+
+  test('are shown with their roles, and the unused ones are named', async () => {
+    await chooseFile(loadFixtureFile('reef-list.xlsx'));
+    await screen.findByLabelText('Depth is read as Depth, feet');
+    expect(screen.getByText('Not imported: Lat (DM), Long (DM)')).toBeOnTheScreen();
+  });
+
+  test('can be changed to read the second of two lists', async () => {
+    await chooseFile(loadFixtureFile('side-by-side.csv'));
+    await pressButton('Change');
+    await chooseRole(/B · D/, 'Name');
+    await chooseRole(/27\.5 · 27\.2/, 'Latitude');
+    await chooseRole(/-83\.5/, 'Longitude');
+    await pressButton('Done');
+    await pressButton('Import');
+    await screen.findByText('2 spots imported');
+    expect(getSpots()).toMatchObject([
+      { name: 'B', lat: 27.5, lon: -83.5 },
+      { name: 'D', lat: 27.2, lon: -83.5 },
+    ]);
+  });
+
+  test('can be chosen for a file whose titles are not recognized', async () => {
+    await chooseFile(createFile('log.csv', 'Fecha,Pez\n2026-06-13,Robalo'));
+    await pressButton('Choose Columns');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Catches' }));
+    await chooseRole(/^Fecha/, 'Date');
+    await chooseRole(/^Pez/, 'Species');
+    await pressButton('Done');
+    expect(await screen.findByText(/has 1 catch with no position/)).toBeOnTheScreen();
+  });
+});
+
+describe('a catch log', () => {
+  test('is recognized and imported with no question', async () => {
+    await chooseFile(loadFixtureFile('catch-log.csv'));
+    await screen.findByText('Jun 13, 2026, 7:42 am\n8.25 lb · 27.5 in');
+    await pressButton('Import');
+    await pressButton('Show Catch Log');
+    expect(await screen.findByRole('button', { name: /Snook/ })).toBeOnTheScreen();
+    expect(getSpots()).toEqual([]);
+  });
+
+  test('with ambiguous dates and no positions takes one answer for each', async () => {
+    await chooseFile(createFile('log.csv', 'Date,Species\n3/4/2025,Snook\n5/4/2025,Tarpon'));
+    await pressButton(/^Day first/);
+    await pressButton(/^Choose a location/);
+    await fillField('Coordinates', '27.5, -82.5');
+    await pressButton('Done');
+    await pressButton('Import');
+    await screen.findByText('2 catches imported');
+    expect(getRecords(device.store, 'catches')).toMatchObject([
+      { lat: 27.5, lon: -82.5, caughtAt: Date.parse('2025-04-03T12:00-04:00') },
+      { lat: 27.5, lon: -82.5, caughtAt: Date.parse('2025-04-05T12:00-04:00') },
+    ]);
+  });
+});
+
+test('tracks become trips of the boat that the user chooses', async () => {
+  await saveRecord(device.store, 'boats', 'boat-1', buildBoatFields());
+  await saveRecord(device.store, 'boats', 'boat-2', buildBoatFields({ name: 'Reel Time' }));
+  await chooseFile(createTrackFile('2026-06-13T11:00Z'));
+  await pressButton(/^Save 1 track as a trip/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Reel Time' }));
+  await pressButton('Import');
+  await screen.findByText('1 trip imported');
+  expect(getRecords(device.store, 'trips')).toMatchObject([{ boatId: 'boat-2' }]);
+});
+
+describe('a file that another app opens', () => {
+  const FILE_URI = 'content://mail/attachments/7';
+
+  /** Returns the route that the router would open. */
+  function openFile({ isLaunch }) {
+    device.services.documentPicker.filesByUri.set(FILE_URI, REEF_FILE);
+    return redirectSystemPath({ path: FILE_URI, initial: isLaunch });
+  }
+
+  test('is previewed when it launches the app', async () => {
+    await renderApp(device, openFile({ isLaunch: true }));
+    expect(await screen.findByText('1 spot to import')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['/catches', 'Catch Log'],
+    ['/import-export', 'Import and Export'],
+  ])('is previewed while the app shows %s', async (route, title) => {
+    await renderApp(device, route);
+    await screen.findByRole('heading', { name: title });
+    expect(openFile({ isLaunch: false })).toBeNull();
+    expect(await screen.findByText('1 spot to import')).toBeOnTheScreen();
+  });
+
+  test('waits until the user has signed in', async () => {
+    await closeSession(device.store);
+    await renderApp(device, openFile({ isLaunch: true }));
+    await screen.findByLabelText('Email');
+    device.services.network.setState('online');
+    await signInDevice(device);
+    expect(await screen.findByText('1 spot to import')).toBeOnTheScreen();
+  });
+
+  test('does not affect the app’s own links', () => {
+    expect(redirectSystemPath({ path: 'saltmark://catches', initial: true })).toBe(
+      'saltmark://catches',
+    );
+  });
 });
 
 describe('an export row', () => {

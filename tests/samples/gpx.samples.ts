@@ -1,5 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
-import { readWaypointFile } from '@/import-export/importing/readWaypointFile';
+import { readWaypointFile } from '@/import-export/importing/readImportFile';
 import { createFile } from '../import-export/importFile';
 import { readSampleBytes, readSampleText } from './readSample';
 
@@ -34,17 +34,43 @@ test.each([
 test.each([
   ['opencpn-route-carolinas.gpx', /1 route but no waypoints/],
   ['raymarine-tracks.gpx', /tracks? but no waypoints/],
-  ['lowrance-native.usr', /Lowrance.*GPX/],
-  ['humminbird-native.hwr', /Humminbird.*GPX/],
 ])('%s gets advice on what to export', async (fileName, expectedMessage) => {
   await expect(readSample(fileName)).rejects.toThrow(expectedMessage);
 });
 
-test.each(['lowrance-native.usr', 'humminbird-native.hwr'])(
-  '%s is recognized as binary when renamed',
-  async (fileName) => {
-    await expect(readSample(fileName, 'renamed.gpx')).rejects.toThrow(
-      /can’t read this kind of file/,
-    );
-  },
-);
+test.each([
+  ['lowrance-native.usr', 'lowrance-converted.gpx'],
+  ['humminbird-native.hwr', 'humminbird-converted.gpx'],
+])('%s has the waypoints of its conversion by GPSBabel', async (nativeName, convertedName) => {
+  const expectedWaypoints = (await readSample(convertedName)).waypoints.map(
+    ({ name, lat, lon, symbol, createdAt }) => ({
+      lat: expect.closeTo(lat, 6),
+      lon: expect.closeTo(lon, 6),
+      symbol,
+      // An event marker has neither a name nor a time.
+      ...(!name.startsWith('Event Marker') && { name, createdAt }),
+    }),
+  );
+  expect((await readSample(nativeName, 'renamed.gpx')).waypoints).toMatchObject(expectedWaypoints);
+});
+
+test.each([
+  [
+    'fwc-artificial-reefs.xlsx',
+    4548,
+    {
+      name: 'RESTORE Rubble 9 & 10',
+      lat: expect.closeTo(30.10777, 4),
+      lon: expect.closeTo(-85.83298, 4),
+      depthFt: 72,
+    },
+  ],
+  ['enc-wrecks.xls', 11_495, { lat: 9.5690002, lon: -79.0378342 }],
+])('%s has %i waypoints and no unreadable row', async (fileName, expectedCount, expectedFirst) => {
+  const { waypoints, skippedEntries } = await readWaypointFile(
+    createFile(fileName, readSampleBytes(`wrecks/${fileName}`)),
+  );
+  expect(skippedEntries).toEqual([]);
+  expect(waypoints.length).toBe(expectedCount);
+  expect(waypoints[0]).toMatchObject(expectedFirst);
+});

@@ -51,6 +51,7 @@ export const browserDocumentPicker: DocumentPicker = {
     const [file] = await chooseFiles('', false);
     return file ? { name: file.name, sizeBytes: file.size, readBytes: () => readBlob(file) } : null;
   },
+  openDocument: (uri) => Promise.reject(new Error(`A browser cannot read the uri ${uri}`)),
 };
 
 export const browserSharing: Sharing = {

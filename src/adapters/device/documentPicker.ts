@@ -1,6 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { InputError } from '@domain/InputError';
 import type { DocumentPicker } from '@/services/files';
+
+// iOS copies an opened file to this directory of the app, and never removes the copy.
+const INBOX_URI_PATTERN = /^file:.*[/-]Inbox\/[^/]+$/;
 
 export function createDocumentPicker(): DocumentPicker {
   return {
@@ -12,6 +16,26 @@ export function createDocumentPicker(): DocumentPicker {
 
       const cachedCopy = new File(asset.uri);
       return { name: asset.name, sizeBytes: cachedCopy.size, readBytes: () => cachedCopy.bytes() };
+    },
+
+    async openDocument(uri) {
+      const file = new File(uri);
+      // Android withdraws the permission for a content URI when the app's task ends.
+      if (!file.exists) {
+        throw new InputError(
+          'Saltmark can’t reach that file. Save it to your phone, then tap Choose File.',
+        );
+      }
+      return {
+        // A content URI can end in a database id instead of a name.
+        name: /[^/:]+\.\w+$/.exec(file.name)?.[0] ?? '',
+        sizeBytes: file.size,
+        async readBytes() {
+          const bytes = await file.bytes();
+          if (INBOX_URI_PATTERN.test(uri)) file.delete();
+          return bytes;
+        },
+      };
     },
   };
 }

@@ -1,46 +1,100 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import type { Position } from '@domain/geo';
 import { formatCoordinates } from '@domain/text/coordinateText';
+import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
+import { getLocalDate } from '@domain/time/localDates';
+import { getLocationTimeZone } from '@domain/time/timeZones';
+import { formatDate, formatDuration, formatTime } from '@domain/time/timeText';
+import { formatQuantity, type UnitSystem } from '@domain/units';
+import { useBoats } from '@/boats/hooks/useBoats';
+import { describeSize } from '@/catches/catchText';
+import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
+import { MapPreview } from '@/map/components/MapPreview';
+import { useProfile } from '@/store/profile';
 import { Banner } from '@/ui/Banner';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { List, ListHeading } from '@/ui/List';
 import { ListHeader } from '@/ui/ListHeader';
 import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
-import { MAX_NAME_LENGTH, type ImportedSpot } from '../importing/importedSpots';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { countItems, formatItemCounts, type ImportItem } from '../importing/importItems';
 import type { ImportPlan } from '../importing/planImport';
-import type { SkippedEntry } from '../parsing/waypoints';
-import { truncateText } from '../truncateText';
-import { ImportMap } from './ImportMap';
+import { MAX_NAME_LENGTH, truncateText, type SkippedEntry } from '../parsing/entries';
+import { findLayoutProblem } from '../tables/tableLayout';
+import { ChoiceRow, ColumnEditor, ColumnSummary } from './ImportColumns';
+import { FallbackLocationPicker, type DraftProps } from './ImportQuestion';
 
-const WAYPOINT_GROUPS = [
-  { name: 'newSpots', singular: 'new', plural: 'new' },
+const MAX_MARKER_COUNT = 20;
+
+const ITEM_ICONS = { spots: 'map-marker', catches: 'fish', trips: 'map-marker-path' } as const;
+
+const ENTRY_GROUPS = [
+  { name: 'items', singular: 'new', plural: 'new' },
   { name: 'duplicates', singular: 'duplicate', plural: 'duplicates' },
   { name: 'invalidEntries', singular: 'problem', plural: 'problems' },
 ] as const;
 
-type GroupName = (typeof WAYPOINT_GROUPS)[number]['name'];
+type GroupName = (typeof ENTRY_GROUPS)[number]['name'];
+
+/** Includes the year and names the month, so that a misread date is plain to see. */
+function formatLocalDateTime(timeMs: number, position: Position): string {
+  const timeZone = getLocationTimeZone(position);
+  return `${formatDate(getLocalDate(timeMs, timeZone))}, ${formatTime(timeMs, timeZone)}`;
+}
+
+function formatItemTexts(item: ImportItem, units: UnitSystem): { title: string; subtitle: string } {
+  switch (item.collection) {
+    case 'spots': {
+      const { name, depthFt, group } = item.fields;
+      const details = joinText([
+        depthFt !== undefined && formatQuantity('depth', depthFt, units),
+        group,
+      ]);
+      return { title: name, subtitle: joinText([formatCoordinates(item.fields), details], '\n') };
+    }
+    case 'catches': {
+      const timeText = formatLocalDateTime(item.fields.caughtAt, item.fields);
+      return {
+        title: item.fields.species,
+        subtitle: joinText([timeText, describeSize(item.fields, units)], '\n'),
+      };
+    }
+    case 'trips': {
+      const { startAt, endAt = startAt, endLat: lat = 0, endLon: lon = 0 } = item.fields;
+      return {
+        title: formatLocalDateTime(startAt, { lat, lon }),
+        subtitle: joinText([
+          formatQuantity('distance', item.track.distanceNm, units),
+          formatDuration(endAt - startAt),
+        ]),
+      };
+    }
+  }
+}
 
 function EntryRow({
   entry,
-  groupName,
+  isDuplicate,
 }: {
-  entry: ImportedSpot | SkippedEntry;
-  groupName: GroupName;
+  entry: ImportItem | SkippedEntry;
+  isDuplicate: boolean;
 }) {
-  if ('id' in entry) {
+  const { units } = useProfile();
+  if ('collection' in entry) {
     return (
       <Row
-        icon="map-marker"
-        iconColor="spots"
-        title={entry.name}
-        subtitle={formatCoordinates(entry)}
+        icon={ITEM_ICONS[entry.collection]}
+        iconColor={entry.collection}
+        {...formatItemTexts(entry, units)}
       />
     );
   }
   const { label, name, reason } = entry;
-  const isDuplicate = groupName === 'duplicates';
   return (
     <Row
       icon={isDuplicate ? 'content-copy' : 'alert'}
@@ -51,48 +105,196 @@ function EntryRow({
   );
 }
 
-type Props = {
-  fileName: string;
-  plan: ImportPlan;
-  onImport(): void;
-  onCancel(): void;
-  onChooseFile(): void;
-};
+/** Maps the new catches, or else the new spots. */
+function ItemMap({ items }: { items: ImportItem[] }) {
+  const collection = items[0]?.collection ?? 'spots';
+  const markers = useMemo(
+    () =>
+      items.flatMap((item) =>
+        item.collection === collection && item.collection !== 'trips'
+          ? { id: item.id, lat: item.fields.lat, lon: item.fields.lon }
+          : [],
+      ),
+    [items, collection],
+  );
+  if (markers.length === 0) return null;
+  return (
+    <MapPreview accessibilityLabel={`Map of the new ${collection}`} positions={markers}>
+      <ClusteredMarkers
+        items={markers}
+        icon={ITEM_ICONS[collection]}
+        color={collection}
+        pluralName={collection}
+        maxMarkerCount={MAX_MARKER_COUNT}
+        describeItem={(marker) => ({ label: formatCoordinates(marker) })}
+        // The preview receives no touches.
+        onPressItem={() => {}}
+      />
+    </MapPreview>
+  );
+}
 
-export function ImportPreview({ fileName, plan, onImport, onCancel, onChooseFile }: Props) {
-  const options = WAYPOINT_GROUPS.filter(({ name }) => plan[name].length > 0).map(
+function TrackOptions({ draft: { plan, choices }, onChange }: DraftProps) {
+  const boats = useBoats();
+  const title = `Save ${formatCount(plan.trackCount, 'track as a trip', 'tracks as trips')}`;
+  return (
+    <Section>
+      {boats.length === 0 ? (
+        <Row
+          title={title}
+          subtitle="Trips belong to a boat."
+          value="Add Boat"
+          hasChevron
+          onPress={() => router.push('/boats/edit')}
+        />
+      ) : (
+        <ChoiceRow
+          title={title}
+          options={[
+            { value: null, label: 'Don’t save' },
+            ...boats.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={plan.boatId ?? null}
+          onSelect={(boatId) => onChange({ ...choices, boatId })}
+        />
+      )}
+    </Section>
+  );
+}
+
+function CatchOptions({ draft, onChange }: DraftProps) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { plan, choices } = draft;
+  return (
+    <>
+      <Section>
+        {plan.unlocatedCatchCount > 0 && (
+          <Row
+            title={`Location for ${formatCount(plan.unlocatedCatchCount, 'catch', 'catches')}`}
+            subtitle={
+              choices.fallbackPosition
+                ? formatCoordinates(choices.fallbackPosition)
+                : 'Left out until you choose one'
+            }
+            hasChevron
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+        {plan.catchSpotCount > 0 && (
+          <SwitchRow
+            title={`Also save ${formatCount(plan.catchSpotCount, 'named spot')}`}
+            isOn={choices.savesCatchSpots ?? false}
+            onChange={(savesCatchSpots) => onChange({ ...choices, savesCatchSpots })}
+          />
+        )}
+      </Section>
+      {isPickerOpen && (
+        <FallbackLocationPicker
+          draft={draft}
+          onChange={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function formatEmptyPlanReason({ duplicates, invalidEntries }: ImportPlan): string {
+  if (duplicates.length > 0) {
+    return `You already have everything in this file${invalidEntries.length > 0 ? ' that can be read' : ''}.`;
+  }
+  return invalidEntries.length > 0
+    ? 'The problems are listed below.'
+    : 'This file has column titles but nothing under them.';
+}
+
+type EmptyPlanProps = { plan: ImportPlan; onEditColumns(): void; onChooseFile(): void };
+
+function EmptyPlanBanner({ plan, onEditColumns, onChooseFile }: EmptyPlanProps) {
+  const layoutProblem = plan.layout && findLayoutProblem(plan.layout);
+  if (layoutProblem) {
+    return (
+      <Banner
+        severity="warning"
+        message={layoutProblem}
+        action={{ label: 'Choose Columns', onPress: onEditColumns }}
+      />
+    );
+  }
+  if (plan.trackCount > 0 && !plan.boatId)
+    return <Banner message="Choose a boat to import this file’s tracks." />;
+
+  return (
+    <Banner
+      title="Nothing to import"
+      message={formatEmptyPlanReason(plan)}
+      action={{ label: 'Choose Another File', onPress: onChooseFile }}
+    />
+  );
+}
+
+type Props = DraftProps & { onImport(): void; onCancel(): void; onChooseFile(): void };
+
+export function ImportPreview({ onImport, onCancel, onChooseFile, ...draftProps }: Props) {
+  const { fileName, source, choices, plan } = draftProps.draft;
+  const options = ENTRY_GROUPS.filter(({ name }) => plan[name].length > 0).map(
     ({ name, singular, plural }) => ({
       value: name,
       label: formatCount(plan[name].length, singular, plural),
     }),
   );
-  const [groupName, setGroupName] = useState<GroupName>(options[0]?.value ?? 'newSpots');
-  const hasNewSpots = plan.newSpots.length > 0;
+  const [selectedGroupName, selectGroupName] = useState<GroupName>('items');
+  const [isEditingColumns, setIsEditingColumns] = useState(false);
+  const groupName =
+    plan[selectedGroupName].length > 0 ? selectedGroupName : (options[0]?.value ?? 'items');
+  const hasItems = plan.items.length > 0;
+  const editColumns = () => setIsEditingColumns(true);
 
+  if (isEditingColumns && source.kind === 'tables') {
+    return (
+      <ColumnEditor
+        fileName={fileName}
+        tables={source.tables}
+        initialChoices={choices}
+        onDone={(newChoices) => {
+          setIsEditingColumns(false);
+          draftProps.onChange(newChoices);
+        }}
+        onCancel={() => setIsEditingColumns(false)}
+      />
+    );
+  }
+
+  const skippedLabels = options.filter(({ value }) => value !== 'items').map(({ label }) => label);
   const header = (
     <>
       <ListHeader>
-        {!hasNewSpots && (
-          <Banner
-            title="Nothing to import"
-            message={
-              plan.invalidEntries.length > 0
-                ? 'Correct the problems in the file, then choose it again.'
-                : 'You already have every waypoint in this file.'
-            }
-            action={{ label: 'Choose Another File', onPress: onChooseFile }}
-          />
+        {!hasItems && (
+          <EmptyPlanBanner plan={plan} onEditColumns={editColumns} onChooseFile={onChooseFile} />
         )}
         {plan.warnings.map((warning) => (
           <Banner key={warning} severity="warning" message={warning} />
         ))}
-        {hasNewSpots && <ImportMap spots={plan.newSpots} />}
+        {hasItems && (
+          <Section
+            title={`${formatItemCounts(countItems(plan.items))} to import`}
+            variant="plain"
+            footer={
+              skippedLabels.length > 0 ? `Leaves out ${skippedLabels.join(' and ')}.` : undefined
+            }
+          >
+            <ItemMap items={plan.items} />
+          </Section>
+        )}
+        {plan.trackCount > 0 && <TrackOptions {...draftProps} />}
+        {plan.unlocatedCatchCount + plan.catchSpotCount > 0 && <CatchOptions {...draftProps} />}
+        {plan.layout && <ColumnSummary layout={plan.layout} onEdit={editColumns} />}
         {options.length > 1 && (
           <SegmentedControl
-            label="Waypoints in the file"
+            label="Entries in the file"
             options={options}
             value={groupName}
-            onChange={setGroupName}
+            onChange={selectGroupName}
           />
         )}
       </ListHeader>
@@ -107,19 +309,15 @@ export function ImportPreview({ fileName, plan, onImport, onCancel, onChooseFile
       subtitle={fileName}
       left={<HeaderButton label="Cancel" onPress={onCancel} />}
       right={
-        <HeaderButton
-          label="Import"
-          variant="primary"
-          isDisabled={!hasNewSpots}
-          onPress={onImport}
-        />
+        <HeaderButton label="Import" variant="primary" isDisabled={!hasItems} onPress={onImport} />
       }
       onClose={onCancel}
     >
-      <List<ImportedSpot | SkippedEntry>
+      <List<ImportItem | SkippedEntry>
         data={plan[groupName]}
-        keyExtractor={(entry) => ('id' in entry ? entry.id : entry.label)}
-        renderItem={({ item }) => <EntryRow entry={item} groupName={groupName} />}
+        renderItem={({ item }) => (
+          <EntryRow entry={item} isDuplicate={groupName === 'duplicates'} />
+        )}
         ListHeaderComponent={header}
       />
     </Sheet>

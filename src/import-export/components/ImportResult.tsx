@@ -1,68 +1,126 @@
 import { router } from 'expo-router';
+import { joinText } from '@domain/text/joinText';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import { showRegion } from '@/map/camera';
 import { getHomeCamera } from '@/map/homeCamera';
 import { fitRegionToPositions } from '@/map/regions';
+import { listAddedIds } from '@/store/additions';
+import { getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
-import { Button } from '@/ui/Button';
+import { useStoreValue } from '@/store/useStoreValue';
+import { Button, type ButtonAction } from '@/ui/Button';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Sheet } from '@/ui/Sheet';
 import { EmptyState } from '@/ui/States';
-import type { ImportPlan } from '../importing/planImport';
+import type { LastImport } from '../importing/importActions';
+import {
+  formatItemCounts,
+  IMPORTED_COLLECTIONS,
+  sumItemCounts,
+  type ImportedCollection,
+} from '../importing/importItems';
 
-function describeSkippedEntries({ duplicates, invalidEntries }: ImportPlan): string {
-  const counts = [
-    duplicates.length > 0 && formatCount(duplicates.length, 'duplicate'),
-    invalidEntries.length > 0 && `${formatCount(invalidEntries.length, 'waypoint')} with a problem`,
-  ].filter(Boolean);
-  return counts.length > 0 ? `Skipped ${counts.join(' and ')}.` : 'No waypoints were skipped.';
+function useAddedCount(collection: ImportedCollection, actionId: string): number {
+  return useStoreValue(collection, (store) => listAddedIds(store, collection, actionId).length);
+}
+
+/** Counts what the store holds, which is only part of the plan after a stop or a failure. */
+export function useImportSummary({ actionId, plannedCounts, status }: LastImport) {
+  const savedCounts = {
+    catches: useAddedCount('catches', actionId),
+    spots: useAddedCount('spots', actionId),
+    trips: useAddedCount('trips', actionId),
+  };
+  const isUnfinished = status === 'saving' || status === 'stopped';
+  const countText = isUnfinished
+    ? `${formatNumber(sumItemCounts(savedCounts))} of ${formatItemCounts(plannedCounts)}`
+    : formatItemCounts(savedCounts);
+  return {
+    savedCounts,
+    isUnfinished,
+    title: countText ? `${countText} imported` : 'Nothing left to undo',
+  };
+}
+
+function formatSkippedCounts({ duplicateCount, problemCount }: LastImport): string {
+  const countText = joinText(
+    [
+      duplicateCount > 0 && formatCount(duplicateCount, 'duplicate'),
+      problemCount > 0 && `${formatNumber(problemCount)} with a problem`,
+    ],
+    ' and ',
+  );
+  return countText ? `Skipped ${countText}.` : 'There were no duplicates or problems.';
 }
 
 type Props = {
-  plan: ImportPlan;
-  savedCount: number;
+  lastImport: LastImport;
   onResume(): void;
-  onUndo(): void;
+  onUndo(countText: string): void;
   onDone(): void;
 };
 
-export function ImportResult({ plan, savedCount, onResume, onUndo, onDone }: Props) {
+export function ImportResult({ lastImport, onResume, onUndo, onDone }: Props) {
   const store = useAppStore();
-  const spots = plan.newSpots;
-  const isComplete = savedCount === spots.length;
-  const totalText = `${formatCount(spots.length, 'spot')} imported`;
-  const title = isComplete ? totalText : `${formatNumber(savedCount)} of ${totalText}`;
+  const { savedCounts, isUnfinished, title } = useImportSummary(lastImport);
   useAnnouncement(title);
 
-  function showOnMap() {
-    const region = fitRegionToPositions(spots);
+  function listAddedRecords<Name extends ImportedCollection>(collection: Name) {
+    return listAddedIds(store, collection, lastImport.actionId)
+      .map((id) => getRecord(store, collection, id))
+      .filter((record) => record !== undefined);
+  }
+
+  function showSpotsOnMap() {
+    const region = fitRegionToPositions(listAddedRecords('spots'));
     if (region) showRegion(getHomeCamera(store), region);
     router.dismissTo('/');
   }
 
+  const viewActions: Record<ImportedCollection, ButtonAction> = {
+    catches: { label: 'Show Catch Log', onPress: () => router.replace('/catches') },
+    spots: { label: 'Show on Map', onPress: showSpotsOnMap },
+    trips: {
+      label: 'Show Trips',
+      onPress: () => router.replace(`/trips?boatId=${listAddedRecords('trips')[0]?.boatId}`),
+    },
+  };
+  const savedCollection = IMPORTED_COLLECTIONS.find((collection) => savedCounts[collection] > 0);
+
   return (
-    <Sheet title="Import" right={<HeaderButton label="Done" onPress={onDone} />} onClose={onDone}>
+    <Sheet
+      title="Import"
+      subtitle={lastImport.fileName}
+      right={<HeaderButton label="Done" onPress={onDone} />}
+      onClose={onDone}
+    >
       <ScrollBody>
-        {isComplete ? (
-          <EmptyState
-            icon="check"
-            color="success"
-            title={title}
-            message={describeSkippedEntries(plan)}
-            action={{ label: 'Show on Map', onPress: showOnMap }}
-          />
-        ) : (
+        {isUnfinished ? (
           <EmptyState
             icon="pause"
             color="warning"
             title={title}
-            message="Continue now, or choose the same file later. Nothing is added twice."
+            message="Continue now or later. Nothing is added twice."
             action={{ label: 'Import the Rest', onPress: onResume }}
           />
+        ) : (
+          <EmptyState
+            icon="check"
+            color="success"
+            title={title}
+            message={formatSkippedCounts(lastImport)}
+            action={savedCollection && viewActions[savedCollection]}
+          />
         )}
-        <Button label="Undo Import" variant="plain" onPress={onUndo} />
+        {savedCollection && (
+          <Button
+            label="Undo Import"
+            variant="plain"
+            onPress={() => onUndo(formatItemCounts(savedCounts))}
+          />
+        )}
       </ScrollBody>
     </Sheet>
   );

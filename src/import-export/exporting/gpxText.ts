@@ -1,11 +1,14 @@
 import { escapeUTF8 } from 'entities/escape';
 import type { Position, TimedPosition } from '@domain/geo';
+import { roundToDigits } from '@domain/numbers';
 import type { Spot } from '@domain/records/collections';
+import { METERS_PER_FOOT } from '@domain/units';
+import { formatSymbolName } from '../plotterSymbols';
 import { forEachInSteps, type Steps } from '../steps';
 
 const GPX_START =
   '<?xml version="1.0" encoding="UTF-8"?>\n' +
-  '<gpx version="1.1" creator="Saltmark" xmlns="http://www.topografix.com/GPX/1/1" xmlns:saltmark="urn:saltmark:gpx:1">\n';
+  '<gpx version="1.1" creator="Saltmark" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxx="http://www.garmin.com/xmlschemas/GpxExtensions/v3" xmlns:saltmark="urn:saltmark:gpx:1">\n';
 
 // XML 1.0 forbids these characters, even as references.
 const FORBIDDEN_CHARACTER_PATTERN = /[^\t\n\r -\ufffd]/g;
@@ -29,14 +32,34 @@ function formatTimeElement(timeMs: number): string {
   return `<time>${new Date(timeMs).toISOString().replace('.000', '')}</time>`;
 }
 
+function formatParentElement(name: string, children: string[]): string {
+  const content = children.join('');
+  return content && `<${name}>${content}</${name}>`;
+}
+
+/** GPX has no depth or folder. Garmin's extension for them is the one that other programs read. */
+function formatWaypointExtensions(spot: Spot): string {
+  const depthM =
+    spot.depthFt === undefined ? undefined : roundToDigits(spot.depthFt * METERS_PER_FOOT, 4);
+  return formatParentElement('extensions', [
+    formatParentElement('gpxx:WaypointExtension', [
+      formatElement('gpxx:Depth', depthM?.toString()),
+      formatParentElement('gpxx:Categories', [formatElement('gpxx:Category', spot.group)]),
+    ]),
+    formatElement('saltmark:color', spot.color),
+    formatElement('saltmark:favorite', spot.isFavorite ? 'true' : undefined),
+    formatElement('saltmark:tideStation', spot.tideStationId),
+  ]);
+}
+
 /** The children are in the order that the GPX schema requires. */
 export function formatGpxWaypoint(spot: Spot): string {
-  const tideStation = formatElement('saltmark:tideStation', spot.tideStationId);
   const children = [
     formatTimeElement(spot.createdAt),
     formatElement('name', spot.name),
     formatElement('desc', spot.note),
-    tideStation && `<extensions>${tideStation}</extensions>`,
+    formatElement('sym', formatSymbolName(spot)),
+    formatWaypointExtensions(spot),
   ];
   return `  <wpt ${formatPositionAttributes(spot)}>${children.join('')}</wpt>\n`;
 }

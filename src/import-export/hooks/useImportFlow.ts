@@ -1,29 +1,38 @@
-import { useState } from 'react';
-import { formatCount } from '@domain/text/numberText';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useSnapshot } from 'valtio';
 import type { PickedDocument } from '@/services/files';
+import { getLocalState, useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
 import { confirmAction } from '@/ui/confirmations';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { useToast } from '@/ui/toast/ToastProvider';
 import {
-  countSavedSpots,
-  deleteImportedSpots,
-  saveImportedSpots,
+  getImportJobState,
+  lastImportState,
+  resumeImport,
+  saveImport,
+  stopImportJob,
+  undoImport,
 } from '../importing/importActions';
-import { planImport, type ImportPlan } from '../importing/planImport';
-import { readWaypointFile } from '../importing/readWaypointFile';
-import { resolveUnsignedLongitudes } from '../importing/unsignedLongitudes';
+import { planImport, type ImportChoices, type ImportPlan } from '../importing/planImport';
+import { readImportFile, type ImportSource } from '../importing/readImportFile';
+import { openedFile, takeOpenedFileUri } from '../openedFile';
 import type { ProgressOptions } from '../steps';
 import { useAbortSignal } from './useAbortSignal';
 
-type ImportFlowState =
-  | { stage: 'idle' }
-  | { stage: 'running'; label: string; fraction: number }
-  | { stage: 'preview'; fileName: string; plan: ImportPlan }
-  | { stage: 'result'; plan: ImportPlan; savedCount: number };
+const JOB_LABELS = { save: 'Importing', undo: 'Undoing the import' };
 
-const IDLE_STATE: ImportFlowState = { stage: 'idle' };
+/** A file that has been read but not saved. */
+export type ImportDraft = {
+  fileName: string;
+  source: ImportSource;
+  choices: ImportChoices;
+  plan: ImportPlan;
+};
+
+export type ImportProgress = { label: string; fraction: number };
 
 export function useImportFlow() {
   const store = useAppStore();
@@ -31,64 +40,110 @@ export function useImportFlow() {
   const playHaptic = useHaptics();
   const showToast = useToast();
   const { createSignal, abortTask } = useAbortSignal();
-  const [state, setState] = useState(IDLE_STATE);
+  const lastImport = useLocalState(lastImportState);
+  const job = useSnapshot(getImportJobState(store), { sync: true });
+  const [readingProgress, setReadingProgress] = useState<ImportProgress | null>(null);
+  const [draft, setDraft] = useState<ImportDraft | null>(null);
+  const [isResultShown, setIsResultShown] = useState(false);
 
-  function startTask(label: string): ProgressOptions {
-    const onProgress = (fraction: number) => setState({ stage: 'running', label, fraction });
-    onProgress(0);
-    return { onProgress, signal: createSignal() };
+  /** Shows the draft that `createDraft` resolves to, or keeps the present one if it is cancelled. */
+  async function replaceDraft(
+    createDraft: (startStage: (label: string) => ProgressOptions) => Promise<ImportDraft | null>,
+  ) {
+    const signal = createSignal();
+    function startStage(label: string): ProgressOptions {
+      const onProgress = (fraction: number) => setReadingProgress({ label, fraction });
+      onProgress(0);
+      return { onProgress, signal };
+    }
+    await createDraft(startStage)
+      .then((newDraft) => newDraft && setDraft(newDraft))
+      .finally(() => setReadingProgress(null));
   }
 
-  async function loadPlan(file: PickedDocument): Promise<ImportPlan | null> {
-    const parsed = await readWaypointFile(file, startTask('Reading the file'));
-    const resolved = parsed && (await resolveUnsignedLongitudes(dialogs, parsed));
-    return resolved && planImport(store, resolved, startTask('Checking for duplicates'));
-  }
-
-  /** Reports what the store holds, which is only part of `plan` after a stop or a failure. */
-  function showResult(plan: ImportPlan, stateIfNoneSaved: ImportFlowState) {
-    const savedCount = countSavedSpots(store, plan.newSpots);
-    setState(savedCount > 0 ? { stage: 'result', plan, savedCount } : stateIfNoneSaved);
+  function loadFile(file: PickedDocument) {
+    return replaceDraft(async (startStage) => {
+      const source = await readImportFile(file, startStage('Reading the file'));
+      const plan =
+        source && (await planImport(store, source, {}, startStage('Preparing the preview')));
+      return source && plan && { fileName: file.name, source, choices: {}, plan };
+    });
   }
 
   const chooseFile = useAction('Couldn’t import that file', async () => {
     const file = await documentPicker.pickDocument();
-    if (!file) return;
-    let plan: ImportPlan | null = null;
-    try {
-      plan = await loadPlan(file);
-    } finally {
-      setState(plan ? { stage: 'preview', fileName: file.name, plan } : IDLE_STATE);
-    }
+    if (file) await loadFile(file);
   });
 
-  const saveSpots = useAction('Couldn’t finish the import', async (plan: ImportPlan) => {
-    const task = startTask('Saving spots');
-    await saveImportedSpots(store, plan.newSpots, task).finally(() => showResult(plan, state));
-    if (!task.signal?.aborted) playHaptic('success');
+  const loadOpenedFile = useAction('Couldn’t import that file', async () => {
+    const uri = takeOpenedFileUri();
+    if (uri) await loadFile(await documentPicker.openDocument(uri));
   });
 
-  const undoImport = useAction('Couldn’t undo the import', async (plan: ImportPlan) => {
+  const changeChoices = useAction('Couldn’t update the preview', (choices: ImportChoices) =>
+    replaceDraft(async (startStage) => {
+      const plan =
+        draft &&
+        (await planImport(store, draft.source, choices, startStage('Preparing the preview')));
+      return draft && plan && { ...draft, choices, plan };
+    }),
+  );
+
+  const saveDraft = useAction(
+    'Couldn’t finish the import',
+    async ({ fileName, plan }: ImportDraft) => {
+      await saveImport(store, fileName, plan).finally(() => {
+        const newImport = getLocalState(store, lastImportState);
+        // If the plan itself could not be stored, the preview stays for another try.
+        if (newImport?.actionId === lastImport?.actionId) return;
+        if (newImport?.status === 'saved') playHaptic('success');
+        setDraft(null);
+        setIsResultShown(true);
+      });
+    },
+  );
+
+  const resumeLastImport = useAction('Couldn’t finish the import', () => resumeImport(store));
+
+  const undoLastImport = useAction('Couldn’t undo the import', async (countText: string) => {
     const isConfirmed = await confirmAction(dialogs, {
-      title: `Remove ${formatCount(countSavedSpots(store, plan.newSpots), 'imported spot')}?`,
-      message: 'Your other spots stay.',
+      title: `Remove ${countText}?`,
+      message:
+        'This removes what the import added, with any changes you made to it since. Everything else stays.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const task = startTask('Removing spots');
-    await deleteImportedSpots(store, plan.newSpots, task).finally(() =>
-      showResult(plan, IDLE_STATE),
-    );
-    if (!task.signal?.aborted) showToast({ message: 'Import undone' });
+    await undoImport(store);
+    if (!getLocalState(store, lastImportState)) showToast({ message: 'Import undone' });
   });
 
+  // The job ends just before the draft is cleared, and the preview must not reappear in between.
+  const operation = saveDraft.isPending ? 'save' : job.operation;
+  const progress = operation
+    ? { label: JOB_LABELS[operation], fraction: job.fraction }
+    : readingProgress;
+
+  const hasOpenedFile = useSnapshot(openedFile).uri !== null;
+  const isFocused = useIsFocused();
+  const canLoadOpenedFile = hasOpenedFile && isFocused && !progress && !loadOpenedFile.isPending;
+  const handleOpenedFile = useEffectEvent(() => void loadOpenedFile.run());
+  useEffect(() => {
+    if (canLoadOpenedFile) handleOpenedFile();
+  }, [canLoadOpenedFile]);
+
   return {
-    state,
+    progress,
+    draft,
+    lastImport,
+    isResultShown,
+    setIsResultShown,
     chooseFile: chooseFile.run,
-    saveSpots: saveSpots.run,
-    undoImport: undoImport.run,
-    abortTask,
-    resetFlow: () => setState(IDLE_STATE),
+    changeChoices: changeChoices.run,
+    saveDraft: saveDraft.run,
+    discardDraft: () => setDraft(null),
+    resumeLastImport: resumeLastImport.run,
+    undoLastImport: undoLastImport.run,
+    cancelTask: () => (job.operation ? stopImportJob(store) : abortTask()),
   };
 }

@@ -1,102 +1,127 @@
+import { DAY_MS } from '@domain/durations';
+import type { Position } from '@domain/geo';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import type { AppStore } from '@/store/appStore';
-import { getRecord, getRecords } from '@/store/records';
+import { getProfile } from '@/store/profile';
+import { getRecords } from '@/store/records';
 import {
-  ANTARCTIC_LAT,
-  type ParsedWaypoints,
-  type SkippedEntry,
-  type Waypoint,
-} from '../parsing/waypoints';
-import { forEachInSteps, runSteps, scaleSteps, type ProgressOptions, type Steps } from '../steps';
-import { createDuplicateIndex } from './duplicateIndex';
-import {
-  buildImportedSpot,
-  getFullNote,
-  getImportedSpotId,
-  getNameKey,
+  hasPosition,
   MAX_NOTE_LENGTH,
-  type ImportedSpot,
-} from './importedSpots';
+  type ParsedCatch,
+  type ParsedEntries,
+  type Waypoint,
+} from '../parsing/entries';
+import { runSteps, scaleSteps, type ProgressOptions, type Steps } from '../steps';
+import type { TableChoices, TableLayout } from '../tables/tableLayout';
+import type { PlannedItems } from './importItems';
+import { planCatches } from './planCatches';
+import { planSpots } from './planSpots';
+import { planTrips } from './planTrips';
+import { readSourceEntries, type ImportSource } from './readImportFile';
 
-export type ImportPlan = {
-  newSpots: ImportedSpot[];
-  duplicates: SkippedEntry[];
-  invalidEntries: SkippedEntry[];
-  warnings: string[];
+/** For `fallbackPosition` and `boatId`, null means that the user chose none. */
+export type ImportChoices = TableChoices & {
+  /** For the catches that have no location of their own. */
+  fallbackPosition?: Position | null;
+  /** The boat whose trips the tracks become. */
+  boatId?: string | null;
+  /** Also saves the named positions of the catches as spots. */
+  savesCatchSpots?: boolean;
 };
 
-/** What a duplicate repeats: a saved spot, or an earlier waypoint of the file, which has a label. */
-type Original = { name: string; label?: string };
+export type ImportPlan = PlannedItems & {
+  warnings: string[];
+  /** Present if the source is a table. */
+  layout?: TableLayout;
+  boatId?: string;
+  trackCount: number;
+  catchSpotCount: number;
+  unlocatedCatchCount: number;
+};
 
-function describeOriginal({ name, label }: Original): string {
-  return label ? `Repeats ${label.toLowerCase()}.` : `Already saved as “${name}”.`;
+/** Returns one waypoint for each spot name, at the position of the first catch there. */
+function listCatchSpots(catches: readonly ParsedCatch[]): Waypoint[] {
+  const waypointsByName = new Map<string, Waypoint>();
+  for (const { spotName: name, label, lat, lon } of catches.filter(hasPosition)) {
+    if (name && !waypointsByName.has(name))
+      waypointsByName.set(name, { name, label, lat, lon, isNameGenerated: false });
+  }
+  return [...waypointsByName.values()];
 }
 
-function findWarnings(waypoints: Waypoint[]): string[] {
+/** A plotter exports its tracks along with its waypoints, so those tracks are left out by default. */
+function findDefaultBoatId(store: AppStore, { waypoints }: ParsedEntries): string | undefined {
+  const boats = getRecords(store, 'boats');
+  return waypoints.length === 0 && boats.length === 1 ? boats[0]?.id : undefined;
+}
+
+function findPlanWarnings(
+  store: AppStore,
+  { catches }: ParsedEntries,
+  { truncatedNoteCount }: PlannedItems,
+): string[] {
   const warnings: string[] = [];
-  const antarcticCount = waypoints.filter(({ lat }) => lat < ANTARCTIC_LAT).length;
-  if (antarcticCount > 0) {
+  const maxTimeMs = store.services.clock.getTimeMs() + DAY_MS;
+  const futureCatches = catches.filter(({ caughtAt }) => caughtAt > maxTimeMs);
+  if (futureCatches[0]) {
+    const countText = formatCount(futureCatches.length, 'catch is', 'catches are');
     warnings.push(
-      `This file puts ${formatCount(antarcticCount, 'waypoint')} in the Antarctic. Check that latitude and longitude aren’t swapped.`,
+      `${countText} dated in the future, starting with ${futureCatches[0].label.toLowerCase()}.`,
     );
   }
-  const longNoteCount = waypoints.filter(
-    (waypoint) => (getFullNote(waypoint)?.length ?? 0) > MAX_NOTE_LENGTH,
-  ).length;
-  if (longNoteCount > 0) {
+  if (truncatedNoteCount > 0) {
     warnings.push(
-      `${formatCount(longNoteCount, 'note')} will be cut to ${formatNumber(MAX_NOTE_LENGTH)} characters.`,
+      `${formatCount(truncatedNoteCount, 'note')} will be cut to ${formatNumber(MAX_NOTE_LENGTH)} characters.`,
     );
   }
   return warnings;
 }
 
-function* buildPlan(store: AppStore, parsed: ParsedWaypoints): Steps<ImportPlan> {
-  const nowMs = store.services.clock.getTimeMs();
-  const originals = createDuplicateIndex<Original>();
-  const plan: ImportPlan = {
-    newSpots: [],
+function* buildPlan(
+  store: AppStore,
+  source: ImportSource,
+  choices: ImportChoices,
+): Steps<ImportPlan> {
+  const entries = yield* scaleSteps(
+    readSourceEntries(source, choices, getProfile(store).units),
+    0,
+    0.6,
+  );
+  const { waypoints, catches, tracks, skippedEntries, layout } = entries;
+  const plan: PlannedItems = {
+    items: [],
     duplicates: [],
-    invalidEntries: [...parsed.skippedEntries],
-    warnings: [...parsed.warnings, ...findWarnings(parsed.waypoints)],
+    invalidEntries: [...skippedEntries],
+    truncatedNoteCount: 0,
   };
 
-  function classifyWaypoint(waypoint: Waypoint): void {
-    const { label, name, lat, lon } = waypoint;
-    const id = getImportedSpotId(waypoint);
-    const nameKey = getNameKey(waypoint);
-    // The id also finds a spot that was renamed or moved after an earlier import.
-    const importedSpot = getRecord(store, 'spots', id);
-    const original = importedSpot ?? originals.findValue(nameKey, waypoint);
+  const catchSteps = planCatches(store, plan, catches, choices.fallbackPosition ?? undefined);
+  const unlocatedCatchCount = yield* scaleSteps(catchSteps, 0.6, 0.75);
+  const catchSpots = listCatchSpots(catches);
+  const spots = choices.savesCatchSpots ? [...waypoints, ...catchSpots] : waypoints;
+  yield* scaleSteps(planSpots(store, plan, spots), 0.75, 0.9);
+  const { boatId = findDefaultBoatId(store, entries) } = choices;
+  // In a file that has only tracks, the earlier stages report no progress.
+  const tripsStart = spots.length > 0 ? 0.9 : 0;
+  if (boatId) yield* scaleSteps(planTrips(store, plan, tracks, boatId), tripsStart, 1);
 
-    if (lat === 0 && lon === 0) {
-      plan.invalidEntries.push({
-        label,
-        name,
-        reason: 'Its position is 0°, 0°, which means none was recorded.',
-      });
-    } else if (original) {
-      plan.duplicates.push({ label, name, reason: describeOriginal(original) });
-      if (importedSpot) originals.addValue(nameKey, waypoint, importedSpot);
-    } else {
-      plan.newSpots.push(buildImportedSpot(id, waypoint, nowMs));
-      originals.addValue(nameKey, waypoint, waypoint);
-    }
-  }
-
-  const indexingSteps = forEachInSteps(getRecords(store, 'spots'), (spot) =>
-    originals.addValue(getNameKey(spot), spot, spot),
-  );
-  yield* scaleSteps(indexingSteps, 0, 0.5);
-  yield* scaleSteps(forEachInSteps(parsed.waypoints, classifyWaypoint), 0.5, 1);
-  return plan;
+  return {
+    ...plan,
+    warnings: [...entries.warnings, ...findPlanWarnings(store, entries, plan)],
+    layout,
+    boatId: boatId ?? undefined,
+    trackCount: tracks.length,
+    catchSpotCount: catchSpots.length,
+    unlocatedCatchCount,
+  };
 }
 
-/** Determines what importing `parsed` would add, without saving. Resolves to null if aborted. */
+/** Determines what importing `source` would add, without saving. Resolves to null if aborted. */
 export function planImport(
   store: AppStore,
-  parsed: ParsedWaypoints,
+  source: ImportSource,
+  choices: ImportChoices = {},
   options: ProgressOptions = {},
 ): Promise<ImportPlan | null> {
-  return runSteps(buildPlan(store, parsed), options);
+  return runSteps(buildPlan(store, source, choices), options);
 }

@@ -26,3 +26,28 @@ test('resolves to null when the user cancels', async () => {
 
   expect(await createDocumentPicker().pickDocument()).toBeNull();
 });
+
+test('removes the copy that iOS made of an opened file once it is read', async () => {
+  filesByUri.set('file:///app/Documents/Inbox/reefs.gpx', BYTES);
+  const document = await createDocumentPicker().openDocument(
+    'file:///app/Documents/Inbox/reefs.gpx',
+  );
+
+  expect(document.name).toBe('reefs.gpx');
+  expect(await document.readBytes()).toEqual(BYTES);
+  expect(filesByUri.size).toBe(0);
+});
+
+test('leaves an opened file that belongs to another app', async () => {
+  filesByUri.set('content://mail/Inbox/7', BYTES);
+  const document = await createDocumentPicker().openDocument('content://mail/Inbox/7');
+
+  expect(await document.readBytes()).toEqual(BYTES);
+  expect(filesByUri.size).toBe(1);
+});
+
+test('explains an opened file that is no longer readable', async () => {
+  await expect(createDocumentPicker().openDocument('content://mail/7')).rejects.toThrow(
+    'Save it to your phone',
+  );
+});

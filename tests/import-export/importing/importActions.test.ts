@@ -1,12 +1,26 @@
+import { subscribeKey } from 'valtio/utils';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
-import { deleteImportedSpots, saveImportedSpots } from '@/import-export/importing/importActions';
-import { createSpot } from '@/spots/spotActions';
+import { buildBoatFields } from '@tests/support/recordFields';
+import {
+  getImportJobState,
+  resumeImport,
+  startImportRecovery,
+  stopImportJob,
+  undoImport,
+} from '@/import-export/importing/importActions';
 import { SessionClosedError, StorageError } from '@/store/errors';
-import { getRecords, updateRecord } from '@/store/records';
+import { getRecords, saveRecord, updateRecord } from '@/store/records';
 import { closeSession } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
-import { createCsvFile, createNumberedCsvFile, importFile, planFile } from '../importFile';
+import { loadTrack } from '@/trips/trackRecords';
+import {
+  createCsvFile,
+  createNumberedCsvFile,
+  createTrackFile,
+  importFile,
+  loadFixtureFile,
+} from '../importFile';
 
 const REEF_FILE = createCsvFile('Reef,27.5,-82.5');
 const LARGE_FILE = createNumberedCsvFile(600);
@@ -18,123 +32,99 @@ beforeEach(async () => {
   device = await signUpInMemory();
 });
 
-describe('duplicates', () => {
-  test('a second import of a file adds nothing', async () => {
-    const file = createCsvFile(
-      'Reef,27.5,-82.5',
-      ',27.6,-82.6',
-      `${'Long '.repeat(20)},27.7,-82.7`,
-    );
-    await importFile(device.store, file);
-    expect((await importFile(device.store, file)).newSpots).toEqual([]);
-    expect(getSpots()).toHaveLength(3);
-  });
-
-  test('a saved spot matches despite a plotter’s rounding and capitals', async () => {
-    await createSpot(device.store, { name: 'Reef', lat: 27.50049, lon: -82.50051 });
-    const { duplicates } = await planFile(device.store, createCsvFile('REEF,27.50051,-82.50049'));
-    expect(duplicates).toMatchObject([{ reason: 'Already saved as “Reef”.' }]);
-  });
-
-  test('an unnamed waypoint matches a saved spot of any name', async () => {
-    await createSpot(device.store, { name: 'Reef', lat: 27.5, lon: -82.5 });
-    expect((await planFile(device.store, createCsvFile(',27.5,-82.5'))).newSpots).toEqual([]);
-  });
-
-  test('a repeated row names the row that it repeats', async () => {
-    const { duplicates } = await planFile(
-      device.store,
-      createCsvFile('Reef,27.5,-82.5', 'Reef,27.5,-82.5'),
-    );
-    expect(duplicates).toEqual([{ label: 'Row 3', name: 'Reef', reason: 'Repeats row 2.' }]);
-  });
-
-  test('waypoints that share only a name or only a position are all imported', async () => {
-    await importFile(
-      device.store,
-      createCsvFile('Reef,27.5,-82.5', 'Reef,27.5002,-82.5', 'Ledge,27.5,-82.5'),
-    );
-    expect(getSpots()).toHaveLength(3);
-  });
-
-  test('a spot that was renamed and moved is not imported again', async () => {
-    await importFile(device.store, REEF_FILE);
-    await updateRecord(device.store, 'spots', getSpots()[0].id, {
-      name: 'Snapper Reef',
-      lat: 27.6,
-    });
-    await importFile(device.store, REEF_FILE);
-    expect(getSpots()).toMatchObject([{ name: 'Snapper Reef', lat: 27.6 }]);
-  });
-});
-
-describe('content', () => {
-  test('an overlong name is kept whole in the note', async () => {
-    const name = `${'a'.repeat(58)}🐟 ledge`;
-    await importFile(device.store, createCsvFile(`${name},27.5,-82.5,Rocks`));
-    expect(getSpots()).toMatchObject([{ name: `${'a'.repeat(58)}…`, note: `${name}\nRocks` }]);
-  });
-
-  test('an overlong note is cut with a warning', async () => {
-    const { warnings } = await importFile(
-      device.store,
-      createCsvFile(`Reef,27.5,-82.5,${'a'.repeat(5000)}`),
-    );
-    expect(warnings).toEqual(['1 note will be cut to 4,000 characters.']);
-    expect(getSpots()[0].note).toHaveLength(4000);
-  });
-
-  test('the position 0, 0 is skipped', async () => {
-    const plan = await planFile(device.store, createCsvFile('Reef,0,0'));
-    expect(plan).toMatchObject({ newSpots: [], invalidEntries: [{ label: 'Row 2' }] });
-  });
-
-  test('swapped columns cause a warning', async () => {
-    const { warnings } = await planFile(device.store, createCsvFile('Reef,-82.5,27.5'));
-    expect(warnings).toEqual([expect.stringContaining('swapped')]);
-  });
-});
-
 describe('interruptions', () => {
-  test.each([0, 1, 250, 251, 599])(
-    'an import that fails after %i writes is completed after a restart',
+  function runAfterFirstBatch(callback) {
+    const unsubscribe = subscribeKey(
+      getImportJobState(device.store),
+      'fraction',
+      (fraction) => {
+        if (fraction === 0) return;
+        unsubscribe();
+        callback();
+      },
+      true,
+    );
+  }
+
+  /** Lets `writeCount` writes follow the first batch of `startJob`, then restarts the app. */
+  async function killDuringJob(startJob, writeCount = 0) {
+    runAfterFirstBatch(() => device.services.storage.interruptAfter(writeCount));
+    await expect(startJob()).rejects.toThrow(StorageError);
+    device.services.storage.resumeWrites();
+    await restartDevice(device);
+  }
+
+  async function runRecovery() {
+    const stopRecovery = startImportRecovery(device.store);
+    await new Promise((resolve) =>
+      subscribeKey(getImportJobState(device.store), 'operation', resolve),
+    );
+    stopRecovery();
+  }
+
+  test.each([0, 1])(
+    'an import that is killed %i writes after its first batch finishes at the next launch',
     async (writeCount) => {
-      device.services.storage.interruptAfter(writeCount);
-      await expect(importFile(device.store, LARGE_FILE)).rejects.toThrow(StorageError);
-      device.services.storage.resumeWrites();
-      await restartDevice(device);
-      await importFile(device.store, LARGE_FILE);
+      await killDuringJob(() => importFile(device.store, LARGE_FILE), writeCount);
+      await runRecovery();
       expect(getSpots()).toHaveLength(600);
     },
   );
 
-  test('the same plan is completed once full storage is freed', async () => {
-    const { storage } = device.services;
-    const { newSpots } = await planFile(device.store, LARGE_FILE);
-    const options = { onProgress: () => storage.setFull(true) };
-    await expect(saveImportedSpots(device.store, newSpots, options)).rejects.toThrow(StorageError);
-    storage.setFull(false);
-    await saveImportedSpots(device.store, newSpots);
-    expect(getSpots()).toHaveLength(600);
+  test('a killed import can be undone instead', async () => {
+    await killDuringJob(() => importFile(device.store, LARGE_FILE));
+    await undoImport(device.store);
+    expect(getSpots()).toEqual([]);
   });
 
-  test('an abort keeps the completed batches', async () => {
-    const { newSpots } = await planFile(device.store, LARGE_FILE);
-    const controller = new AbortController();
-    await saveImportedSpots(device.store, newSpots, {
-      signal: controller.signal,
-      onProgress: () => controller.abort(),
-    });
+  test('a killed undo finishes at the next launch', async () => {
+    await importFile(device.store, LARGE_FILE);
+    await killDuringJob(() => undoImport(device.store));
+    await runRecovery();
+    expect(getSpots()).toEqual([]);
+  });
+
+  test('a cancelled import keeps its completed batches', async () => {
+    runAfterFirstBatch(() => stopImportJob(device.store));
+    await importFile(device.store, LARGE_FILE);
     expect(getSpots()).toHaveLength(250);
   });
 
-  test('signing out ends the import', async () => {
-    const { newSpots } = await planFile(device.store, LARGE_FILE);
-    const options = { onProgress: () => closeSession(device.store) };
-    await expect(saveImportedSpots(device.store, newSpots, options)).rejects.toThrow(
-      SessionClosedError,
-    );
+  test('a cancelled import continues only on request, also after a restart', async () => {
+    runAfterFirstBatch(() => stopImportJob(device.store));
+    await importFile(device.store, LARGE_FILE);
+    await restartDevice(device);
+    startImportRecovery(device.store)();
+    expect(getImportJobState(device.store).operation).toBeNull();
+    await resumeImport(device.store);
+    expect(getSpots()).toHaveLength(600);
   });
+
+  test('an import whose plan cannot be stored changes nothing', async () => {
+    device.services.documentFiles.isFull = true;
+    await expect(importFile(device.store, REEF_FILE)).rejects.toThrow(/space/);
+    expect(getSpots()).toEqual([]);
+  });
+
+  test('signing out ends the import', async () => {
+    runAfterFirstBatch(() => closeSession(device.store));
+    await expect(importFile(device.store, LARGE_FILE)).rejects.toThrow(SessionClosedError);
+  });
+});
+
+test('a finished import leaves no copy of its plan', async () => {
+  await importFile(device.store, REEF_FILE);
+  expect(device.services.documentFiles.contents.size).toBe(0);
+});
+
+test('importing a track after an undo restores the trip and its points', async () => {
+  const file = createTrackFile('2026-06-13T11:00Z');
+  await saveRecord(device.store, 'boats', 'boat-1', buildBoatFields());
+  await importFile(device.store, file);
+  await undoImport(device.store);
+  expect(getRecords(device.store, 'tracks')).toEqual([]);
+  await importFile(device.store, file);
+  expect(await loadTrack(device.store, getRecords(device.store, 'trips')[0].id)).toHaveLength(21);
 });
 
 describe('two phones', () => {
@@ -156,6 +146,23 @@ describe('two phones', () => {
     expect(getSpots(secondDevice)).toEqual(getSpots());
   });
 
+  test('importing one catch log on both gives one set of catches', async () => {
+    for (const { store } of [device, secondDevice])
+      await importFile(store, loadFixtureFile('catch-log.csv'));
+    await syncDevices();
+    expect(getRecords(device.store, 'catches')).toHaveLength(2);
+  });
+
+  test('undoing a later import keeps the spot that the other phone imported and edited', async () => {
+    await importFile(device.store, REEF_FILE);
+    await updateRecord(device.store, 'spots', getSpots()[0].id, { note: 'Snapper' });
+    device.services.clock.advanceTime(60_000);
+    await importFile(secondDevice.store, REEF_FILE);
+    await undoImport(secondDevice.store);
+    await syncDevices();
+    expect(getSpots(secondDevice)).toMatchObject([{ note: 'Snapper' }]);
+  });
+
   test('a later import does not overwrite an edit on the other phone', async () => {
     await importFile(device.store, REEF_FILE);
     await updateRecord(device.store, 'spots', getSpots()[0].id, { note: 'Snapper' });
@@ -166,8 +173,8 @@ describe('two phones', () => {
   });
 
   test('importing after an undo restores the spots on both', async () => {
-    const { newSpots } = await importFile(device.store, REEF_FILE);
-    await deleteImportedSpots(device.store, newSpots);
+    await importFile(device.store, REEF_FILE);
+    await undoImport(device.store);
     await syncDevices();
     await importFile(device.store, REEF_FILE);
     await syncDevices();

@@ -17,6 +17,22 @@ const LONG_WAYPOINT_LIST = Array.from({ length: 900 }, (_, index) => {
   return `${lon},${lat},Snag ${index + 1} inshore of the Hudson Canyon where the sea bass hold in November`;
 }).join('\n');
 
+const CATCH_LOG = [
+  'Date,Time,Fish,Weight,Length (in),Where,Lure,Angler,Water temp',
+  '3/4/2025,7:42 am,Redfish,8 lb 4 oz,27 1/2,Grass flat,Gold spoon,Me,68',
+  '3/4/2025,9:10 am,Spotted Seatrout,,19,Grass flat,Shrimp,Me,68',
+  '5/4/2025,6:05 pm,Snook,about 9,31,The bridge,Pinfish,Crew,74',
+].join('\n');
+
+const TRACK = `<gpx><trk><name>Ledges</name><trkseg>
+  <trkpt lat="27.6" lon="-82.8"><time>2019-06-13T11:00:00Z</time></trkpt>
+  <trkpt lat="27.6" lon="-83.1"><time>2019-06-13T11:50:00Z</time></trkpt>
+</trkseg></trk></gpx>`;
+
+function pressRow(app, namePattern) {
+  return app.page.getByRole('button', { name: namePattern }).click();
+}
+
 async function chooseFile(app, name, text) {
   const chooserPromise = app.page.waitForEvent('filechooser');
   await app.pressButton('Choose File');
@@ -30,7 +46,7 @@ export async function captureSeeded(app) {
   await app.captureScreen('import-export');
   await chooseFile(app, 'gulf-numbers.csv', WAYPOINT_LIST);
   await app.captureScreen('import-hemisphere');
-  await app.pressButton('West');
+  await pressRow(app, /^West/);
   await app.captureScreen('import-preview');
   await app.page.getByRole('radio', { name: '2 problems' }).click();
   await app.captureScreen('import-problems');
@@ -38,8 +54,24 @@ export async function captureSeeded(app) {
   await app.captureScreen('import-result');
   await app.pressButton('Done');
   await chooseFile(app, 'gulf-numbers.csv', WAYPOINT_LIST);
-  await app.pressButton('West');
+  await pressRow(app, /^West/);
   await app.captureScreen('import-duplicates');
+  await app.pressButton('Cancel');
+  await app.captureScreen('import-last');
+
+  await chooseFile(app, 'fishing-log.csv', CATCH_LOG);
+  await pressRow(app, /^Month first/);
+  await app.captureScreen('import-location');
+  await pressRow(app, /^Choose a location/);
+  await app.pressButton('Done');
+  await app.captureScreen('import-catches', { height: 1300 });
+  await app.pressButton('Change');
+  await app.captureScreen('import-columns', { height: 1300 });
+  await app.pressButton('Cancel');
+  await app.pressButton('Cancel');
+
+  await chooseFile(app, 'tracks.gpx', TRACK);
+  await app.captureScreen('import-tracks');
 }
 
 export async function captureEmpty(app) {
@@ -54,6 +86,6 @@ export async function captureEmpty(app) {
   await app.page.getByText('900 spots imported').waitFor();
   await app.captureScreen('import-result-long');
   await app.pressButton('Done');
-  await chooseFile(app, 'waypoints.usr', '\0');
+  await chooseFile(app, 'USERDATA.ADM', '\0');
   await app.captureScreen('import-plotter-file');
 }
