@@ -29,7 +29,7 @@ export const GRID_SCHEDULES: Record<GridSourceId, GridSchedule> = {
   rtofs: { startMinute: 10, timeoutSeconds: 1800, memory: '2GiB' },
   rtofsSst: { startMinute: 25, timeoutSeconds: 1200, memory: '1GiB' },
   mur: { startMinute: 45, timeoutSeconds: 1200, memory: '4GiB' },
-  erddapSst: { startMinute: 5, timeoutSeconds: 1200, memory: '1GiB' },
+  erddapSst: { startMinute: 5, timeoutSeconds: 1200, memory: '2GiB' },
   viirsChlorophyll: { startMinute: 0, timeoutSeconds: 1200, memory: '1GiB' },
   erddapChlorophyll: { startMinute: 30, timeoutSeconds: 1800, memory: '1GiB' },
   viirsClarity: { startMinute: 30, timeoutSeconds: 1200, memory: '1GiB' },

@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
+import { unzipSync } from 'fflate';
 
 import { decodeTile, encodeTile } from '@domain/conditions/tileCodec';
 import { createBody, wrapBody } from '@tests/support/tileBytes';
@@ -27,6 +29,18 @@ test('stored tiles of format version 1 stay readable', () => {
 
   expect([...tile.values.sstF]).toEqual([70, 71, NaN, 72]);
 });
+
+test.each(['waves', 'weather', 'sst', 'chlorophyll', 'clarity', 'currents'])(
+  'a %s tile that release 1.0 stored decodes without loss',
+  (layer) => {
+    const files = unzipSync(readFileSync(require.resolve('@tests/support/format1/files.zip')));
+    const file = files[`documents/users/user-1/conditions/tile_${layer}_detail_26_-84`];
+    // A line of metadata and the payload's version byte precede the tile.
+    const bytes = file.subarray(file.indexOf(0x0a) + 2);
+
+    expect([...encodeTile(decodeTile(bytes))]).toEqual([...bytes]);
+  },
+);
 
 test('a tile decodes from a view into a larger buffer', () => {
   const prefixed = Uint8Array.from([7, ...encodeTile(FORECAST_TILE)]);
