@@ -104,11 +104,11 @@ test('the official search opens for the district that is shown', async () => {
   ]);
 });
 
-test('Near My Home Region hides a distant notice and gives the distance of a near one', async () => {
+test('Near Home hides a distant notice and gives the distance of a near one', async () => {
   await openNotices();
   await screen.findByText(/Safety zone/);
 
-  await pressButton('Near My Home Region');
+  await pressButton('Near Home');
 
   expect(await screen.findByText(/^Local notice · \d+ h ago · [\d.]+ nm$/)).toBeOnTheScreen();
   expect(screen.queryByText(/Safety zone/)).not.toBeOnTheScreen();

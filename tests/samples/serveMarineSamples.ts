@@ -3,7 +3,7 @@ import { serveLocalNotices } from '@tests/support/notices';
 import { serveZoneFiles } from '@tests/support/zones';
 import { readSampleBytes, readSampleJson, readSampleText } from './readSample';
 
-// The sample does not say which file a zone came from. These ids are those of offshore zones.
+// The sample does not say which file a zone came from. These ids approximate the offshore file.
 const OFFSHORE_ID_PATTERN = /^(AMZ0|GMZ0[45][5-9]|ANZ[89]|PZZ[89]|PMZ0|PKZ[345]|PHZ180)/;
 
 /** Returns the real polygons. The sample has no names, so each zone is named after its id. */

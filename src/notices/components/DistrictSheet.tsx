@@ -67,7 +67,9 @@ export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
   const deferredQuery = useDeferredValue(query);
 
   // An urgent broadcast can be newer than a copy that is not yet outdated.
-  useEffect(() => retry(), [retry]);
+  useEffect(() => {
+    if (store.services.network.isOnline()) retry();
+  }, [store, retry]);
 
   const content = entry?.payload;
   const home = useMemo(() => ({ lat: homeLat, lon: homeLon }), [homeLat, homeLon]);
@@ -147,7 +149,7 @@ export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
         <Chip label={DISTRICTS[districtId].name} hasMenu onPress={onChangeDistrict} />
         {hasNoticesNearHome && (
           <Chip
-            label="Near My Home Region"
+            label="Near Home"
             isSelected={isNearHomeSelected}
             onPress={() => selectNearHome.run(!isNearHomeSelected)}
           />

@@ -62,7 +62,7 @@ function NoticeRow({ notice, nowMs, origin, onPress, onLongPress }: RowProps) {
         source === 'broadcast' ? 'Broadcast' : 'Local notice',
         publishedAt !== undefined && formatAge(publishedAt, nowMs),
         origin && position && formatQuantity('distance', calculateDistanceNm(origin, position)),
-        origin && !position && 'No position given',
+        origin && !position && 'Distance unknown',
       ])}
       hasChevron
       onPress={onPress}

@@ -6,7 +6,7 @@ export async function captureSeeded(app) {
   await app.openRoute('/notices');
   await app.page.getByText(/^Updated/).waitFor();
   await app.captureScreen('notices-list');
-  await app.pressButton('Near My Home Region');
+  await app.pressButton('Near Home');
   await app.captureScreen('notices-near-home');
   await app.pressButton(/Shoaling reported/);
   await app.captureScreen('notices-full-text');
