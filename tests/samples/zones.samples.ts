@@ -30,10 +30,10 @@ test.each([
   expect(findZones({ lat, lon }, getCell)).toMatchObject({ zone: { zoneId }, isNearby: false });
 });
 
-test('San Diego Bay, which is in no zone, gets the nearest', () => {
+test('water in San Diego Bay, 0.3 nm outside the simplified polygon, gets its zone', () => {
   expect(findZones({ lat: 32.66, lon: -117.12 }, getCell)).toMatchObject({
     zone: { zoneId: 'PZZ740' },
-    isNearby: true,
+    isNearby: false,
   });
 });
 
