@@ -60,7 +60,7 @@ function formatUnsentWork(store: AppStore): string {
 /** Resolves to the text that tells the user what `signOut` will do. */
 export async function formatSignOutConfirmation(store: AppStore): Promise<string> {
   const backupText = (await isEverythingBackedUp(store))
-    ? 'Everything that’s backed up stays in your account. This phone’s copy and its offline areas are removed.'
+    ? 'Your records stay in your account. This phone’s copy and its offline areas are removed.'
     : `${formatUnsentWork(store)} backed up yet. Whatever can’t be sent now stays on this phone and syncs the next time you sign in here.`;
   return [...listSignOutWarnings(store), backupText].join('\n\n');
 }

@@ -57,7 +57,7 @@ test('uploads what a sign-out handler saves', async () => {
 
 test('the confirmation starts with the warnings of features', async () => {
   addSignOutWarning(device.store, () => 'Your trip will end.');
-  expect(await formatSignOutConfirmation(device.store)).toMatch(/^Your trip will end\.\n\nEvery/);
+  expect(await formatSignOutConfirmation(device.store)).toMatch(/^Your trip will end\.\n\nYour/);
 });
 
 test('erases a copy that is backed up', async () => {

@@ -8,6 +8,7 @@ import { addServiceItems, logService } from '@/maintenance/serviceActions';
 import { updateProfile } from '@/store/profile';
 import { deleteRecord, getRecord, saveRecord, updateRecord } from '@/store/records';
 import { getDeviceId } from '@/store/session';
+import { syncNow } from '@/store/sync/syncNow';
 
 const NOW_MS = Date.parse('2026-06-15T12:00:00-04:00');
 const DUE_SOON_MS = Date.parse('2026-11-26T09:00:00-05:00');
@@ -159,6 +160,7 @@ describe('an interval in days', () => {
     await applyChange(signOut);
     device.services.clock.setTimeMs(OVERDUE_MS + 1);
     await applyChange(() => signInDevice(device));
+    await applyChange(syncNow);
     expect(getDeliveredTitles()).toEqual(['Overdue: Oil change']);
   });
 
