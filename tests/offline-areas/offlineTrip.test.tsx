@@ -4,7 +4,7 @@ import { getSampleZoneCell } from '@dev/functions/providers/fakeZones';
 import { HOUR_MS } from '@domain/durations';
 import { isInBounds } from '@domain/geo';
 import { findZones } from '@domain/zones/findZones';
-import { openFormat1Device } from '@tests/support/format1/format1Device';
+import { createFormat1Device } from '@tests/support/format1/format1Device';
 import { findMap, pressButton, renderApp } from '@tests/support/renderApp';
 import { updateLayerSelection } from '@/home/layers/layerSelection';
 import { createRegion } from '@/map/regions';
@@ -130,9 +130,12 @@ describe('an area that release 1.0 saved, offline 30 hours later', () => {
   let device;
 
   beforeEach(async () => {
-    device = await openFormat1Device();
+    device = await createFormat1Device();
+    // The unfinished catch would reopen over every screen.
+    await device.services.storage.multiRemove(['users/user-1/state/quickCatchDrafts']);
     device.services.network.setState('offline');
     device.services.clock.advanceTime(30 * HOUR_MS);
+    await restartDevice(device);
   });
 
   test('is listed as complete', async () => {

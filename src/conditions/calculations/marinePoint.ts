@@ -1,4 +1,6 @@
 import { calculateExposure, isShelteredWater } from '@domain/coastline/exposure';
+import { isOnLand } from '@domain/coastline/land';
+import { isPositionCovered } from '@domain/conditions/coverage';
 import type { Tile } from '@domain/conditions/payloads';
 import { findNearbyStations } from '@domain/conditions/stations';
 import { findNearestSeaCell, sampleTile, type SeaCell } from '@domain/conditions/tileSampling';
@@ -46,6 +48,9 @@ function isShelteredFromCell(position: Position, waveCell: SeaCell): boolean {
 }
 
 export function locateMarinePoint(position: Position, getEntry: EntryLookup): MarinePoint {
+  // The continental interior has no tiles that could identify it as land.
+  if (!isPositionCovered(position) && isOnLand(position)) return { surface: 'land' };
+
   const [wavesTile, weatherTile, sstTile] = listForecastKeys(position).map(
     (key) => getEntry(key)?.payload,
   );

@@ -51,17 +51,6 @@ function summarizeFiles(files: RefreshOutcome[]): AreaContents {
   };
 }
 
-/** Describes each key's file before its refresh. An unread file has the age of `area`. */
-async function readInitialFiles(store: AppStore, area: OfflineArea, keys: ConditionsKey[]) {
-  const sizes = await readCachedSizes(store, keys);
-  return new Map<ConditionsKey, RefreshOutcome>(
-    keys.map((key, index) => [
-      key,
-      { key, status: 'loading', fetchedAt: area.fetchedAt, sizeBytes: sizes[index]! },
-    ]),
-  );
-}
-
 /** Returns the reason why further requests would fail too. */
 function findInterruption(outcomes: RefreshOutcome[]): Interruption | undefined {
   if (outcomes.some(({ status }) => status === 'storageFull')) return 'storageFull';
@@ -71,6 +60,26 @@ function findInterruption(outcomes: RefreshOutcome[]): Interruption | undefined 
 // React Native's AbortSignal has no `throwIfAborted`.
 function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('The download of an area was aborted');
+}
+
+/**
+ * Pins the keys that `area` is known to need, and records the state of their files before the
+ * refresh. A file that has not been read has the age of the area.
+ */
+async function planFiles(store: AppStore, area: OfflineArea, signal: AbortSignal) {
+  const getEntry = await readCachedConditions(store, listZoneCellKeys(area.bounds));
+  const spots = getRecords(store, 'spots');
+  const keys = listAreaKeys(area.bounds, spots, getCorrectedTimeMs(store), getEntry);
+  const sizes = await readCachedSizes(store, keys);
+  const files = new Map<ConditionsKey, RefreshOutcome>();
+  for (const [index, key] of keys.entries()) {
+    files.set(key, { key, status: 'loading', fetchedAt: area.fetchedAt, sizeBytes: sizes[index]! });
+  }
+
+  throwIfAborted(signal);
+  await addPinnedKeys(store, area.id, keys);
+  await patchDownload(store, area, summarizeFiles([...files.values()]));
+  return files;
 }
 
 /**
@@ -84,18 +93,12 @@ export async function downloadArea(
 ): Promise<AttemptResult> {
   const options = { signal, isManualRetry: area.download?.failedAttemptCount === 0 };
 
-  // The zone polygons determine which forecasts and advisories the area needs.
-  const cellKeys = listZoneCellKeys(area.bounds);
-  await refreshConditions(store, cellKeys, options);
-  const getEntry = await readCachedConditions(store, cellKeys);
-  const spots = getRecords(store, 'spots');
-  const keys = listAreaKeys(area.bounds, spots, getCorrectedTimeMs(store), getEntry);
-  const files = await readInitialFiles(store, area, keys);
+  // The plan is made twice, because the zone polygons add forecasts and advisories to it.
+  await planFiles(store, area, signal);
+  await refreshConditions(store, listZoneCellKeys(area.bounds), options);
+  const files = await planFiles(store, area, signal);
+  const keys = [...files.keys()];
   const getContents = () => summarizeFiles([...files.values()]);
-
-  throwIfAborted(signal);
-  await addPinnedKeys(store, area.id, keys);
-  await patchDownload(store, area, getContents());
 
   for (const batch of splitIntoChunks(keys, MAX_REFRESH_KEY_COUNT)) {
     const outcomes = await refreshConditions(store, batch, options);

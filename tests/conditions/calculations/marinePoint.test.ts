@@ -40,6 +40,13 @@ test.each([DENVER, ORLANDO, EAST_OF_SARASOTA])('%j is land with no marine values
   expect(sampleSstF(point)).toBeUndefined();
 });
 
+test.each([
+  ['land', DENVER],
+  ['unknown', { lat: 35, lon: -50 }],
+])('a point outside the covered waters has the surface %s', (surface, position) => {
+  expect(locateMarinePoint(position, buildEntryLookup([])).surface).toBe(surface);
+});
+
 test('land has a wind forecast', () => {
   expect(sampleForecast(locatePoint(ORLANDO), NOW_MS).windKt).toBeGreaterThan(0);
 });

@@ -160,9 +160,9 @@ describe('a refresh', () => {
 
 describe('an interrupted download', () => {
   async function saveAreaPartly() {
-    setServerStatus('tideCurve', 'hanging');
+    setServerStatus('tideExtremes', 'hanging');
     const id = await saveArea();
-    setServerStatus('tideCurve', undefined);
+    setServerStatus('tideExtremes', undefined);
     server.requestedKeys = [];
     return id;
   }
@@ -339,7 +339,7 @@ describe('the files of an area', () => {
     expect(listConditionsPaths()).toEqual(paths);
   });
 
-  test("include last month's tides until a refresh completes", async () => {
+  test("include last month's currents until a refresh completes", async () => {
     const id = await saveArea();
     const paths = listConditionsPaths();
     device.services.clock.advanceTime(40 * DAY_MS);
