@@ -10,7 +10,7 @@ import { getUserStorageKey } from './storageKeys';
  * On iOS, AsyncStorage rewrites one file with all keys and all small values whenever one of them
  * changes. Records are therefore packed into pages, with one entry per line.
  */
-const MAX_PAGE_TEXT_LENGTH = 40_000;
+const MAX_PAGE_TEXT_LENGTH = 35_000;
 const MAX_PAGE_ENTRY_COUNT = 100;
 
 export const ENTRY_SEPARATOR = '\n';

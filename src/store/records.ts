@@ -169,5 +169,3 @@ export function deleteRecord(
 ): Promise<void> {
   return deleteRecords(store, collection, [id]);
 }
-
-export { addMissingRecords } from './additions';

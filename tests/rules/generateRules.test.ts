@@ -11,3 +11,12 @@ test('a constraint without a translation fails the generator', () => {
   const schema = z.object({ count: z.number().min(0).max(10).multipleOf(2) });
   expect(() => buildFieldConditions(schema)).toThrow('multipleOf');
 });
+
+test('a list of objects is checked for its length only', () => {
+  const waypoint = z.object({ lat: z.number().min(-90).max(90) });
+  const schema = z.object({ waypoints: z.array(waypoint).min(2).max(200) });
+  expect(buildFieldConditions(schema)).toEqual([
+    'data.waypoints is list',
+    'isNumber(data.waypoints.size(), 2, 200)',
+  ]);
+});

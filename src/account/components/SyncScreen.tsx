@@ -100,7 +100,7 @@ export function SyncScreen() {
         {rejectedRecords.length > 0 && (
           <Section
             title="Not accepted"
-            footer="The server refused these changes. They stay on this phone and are sent again with each sync. Check for an app update."
+            footer="These changes couldn’t be sent. They stay on this phone, and Saltmark keeps trying. Check for an app update."
           >
             {rejectedRecords.slice(0, MAX_REJECTED_ROW_COUNT).map(({ collection, id }) => (
               <RejectedRecordRow key={`${collection}/${id}`} collection={collection} id={id} />

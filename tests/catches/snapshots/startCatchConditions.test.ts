@@ -8,6 +8,7 @@ import { startCatchConditions } from '@/catches/snapshots/startCatchConditions';
 import { refreshConditions } from '@/conditions/cache/refreshConditions';
 import { listForecastKeys } from '@/conditions/calculations/requiredKeys';
 import { RemoteError } from '@/services/RemoteError';
+import { restoreRecords } from '@/store/additions';
 import { deleteRecord, getRecord, getRecords, updateRecord } from '@/store/records';
 import { openSession } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
@@ -238,12 +239,31 @@ describe('with a second device that has the catch before its backfill', () => {
     expect(getSnapshot(secondDevice)).toMatchObject(ALL_VALUES);
   });
 
-  test('a deleted catch that an edit there restores gets a new snapshot', async () => {
+  test('a deleted catch that is restored there gets a new snapshot', async () => {
+    const copy = getRecord(secondDevice.store, 'catches', 'catch-1');
     await deleteRecord(device.store, 'catches', 'catch-1');
-    await runTasks();
-    await updateRecord(secondDevice.store, 'catches', 'catch-1', { notes: 'Later edit' });
+    await syncDevices(device, secondDevice);
+    await restoreRecords(secondDevice.store, 'catches', [copy]);
     await relaunchDevice();
     await syncDevices(secondDevice, device);
     expect(getSnapshot()).toMatchObject(ALL_VALUES);
   });
+});
+
+test('recorded conditions replace those that another phone derived before they arrived', async () => {
+  await saveAndWait();
+  const { windKt, waveHeightFt, sstF, id } = getSnapshot();
+  const { rejectedIds } = device.backend.remoteRecords;
+  rejectedIds.add(id);
+  await syncDevices(device);
+  await runTasks(8 * HOUR_MS);
+  const secondDevice = await addMemoryDevice(device);
+  startCatchConditions(secondDevice.store);
+  await syncDevices(secondDevice);
+  expect(getSnapshot(secondDevice).windKt).not.toBe(windKt);
+
+  rejectedIds.clear();
+  await syncDevices(secondDevice, device, secondDevice);
+
+  expect(getSnapshot(secondDevice)).toMatchObject({ windKt, waveHeightFt, sstF });
 });

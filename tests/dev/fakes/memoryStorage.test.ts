@@ -18,3 +18,22 @@ test('an interrupted multiSet keeps its first keys', async () => {
 
   expect(await storage.getAllKeys()).toEqual(['first']);
 });
+
+describe('beside 100 kB of small values', () => {
+  async function measureOverwriteBytes(valueLength) {
+    const storage = createMemoryStorage();
+    const items = Array.from({ length: 100 }, (_, index) => [`key-${index}`, 'x'.repeat(1000)]);
+    await storage.multiSet([...items, ['key', 'a'.repeat(valueLength)]]);
+    const initialByteCount = storage.getWrittenByteCount();
+    await storage.setItem('key', 'b'.repeat(valueLength));
+    return storage.getWrittenByteCount() - initialByteCount;
+  }
+
+  test('overwriting a value of 1,024 characters rewrites all of them', async () => {
+    expect(await measureOverwriteBytes(1024)).toBeGreaterThan(100_000);
+  });
+
+  test('overwriting a longer value writes only that', async () => {
+    expect(await measureOverwriteBytes(1025)).toBe(1025);
+  });
+});
