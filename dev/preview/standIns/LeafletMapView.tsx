@@ -15,7 +15,7 @@ import { createLandLayer } from './landLayer';
 const MAP_COLORS = {
   day: { water: '#BBDDEE', land: '#F1EEE4', coast: '#8FA9B5' },
   dusk: { water: '#122433', land: '#28333C', coast: '#4B5E6C' },
-  night: { water: '#050000', land: '#40130D', coast: '#74251A' },
+  night: { water: '#050000', land: '#33220A', coast: '#634416' },
 };
 
 export const LeafletMapContext = createContext<Leaflet.Map | null>(null);

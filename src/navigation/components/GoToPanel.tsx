@@ -66,21 +66,24 @@ function DestinationReadings({ destination }: Props) {
 /** The part of the instrument panel that leads to `destination`. */
 export function GoToPanel({ destination }: Props) {
   const store = useAppStore();
-  const { colors } = useTheme();
+  const { mode, colors } = useTheme();
   const nowMs = useNow();
   const { name, manOverboardAt } = destination;
   const { icon, color } = getDestinationGlyph(destination);
+  // A bright band that stays for the whole run would cost night vision.
+  const isDimmed = mode === 'night' && manOverboardAt === undefined;
+  const contentColor = isDimmed ? color : 'onAccent';
   const stop = useAction('Couldn’t stop Go To', async () => {
     if (await confirmDestinationChange(store)) setDestination(store, null);
   });
 
   return (
     <View>
-      <View style={[styles.header, { backgroundColor: colors[color] }]}>
-        <Icon name={icon} size={18} color="onAccent" />
+      <View style={[styles.header, { backgroundColor: colors[isDimmed ? 'fill' : color] }]}>
+        <Icon name={icon} size={18} color={contentColor} />
         <InstrumentText
           variant="rowTitle"
-          color="onAccent"
+          color={contentColor}
           adjustsFontSizeToFit={false}
           style={styles.name}
         >
@@ -89,7 +92,7 @@ export function GoToPanel({ destination }: Props) {
       </View>
       <DestinationReadings destination={destination} />
       <View style={styles.stopButton}>
-        <IconButton icon="close" label="Stop Go To" color="onAccent" onPress={stop.run} />
+        <IconButton icon="close" label="Stop Go To" color={contentColor} onPress={stop.run} />
       </View>
     </View>
   );

@@ -96,10 +96,11 @@ async function finishTrack(store: AppStore, trip: Trip) {
   // Rejects if the storage is full, so that the trip cannot end with points only in memory.
   if (openChunk.points.length > 0) await writeChunk(store, trip, openChunk);
   const endAt = store.services.clock.getTimeMs();
+  const startAt = endAt - calculateTripDurationMs(trip.startAt, points, endAt);
   return {
     ...summarizeTrack(points, endFix ?? findEndPoint(points, endAt)),
-    // Differs from `trip.startAt` only if the clock was set back during the trip.
-    startAt: endAt - calculateTripDurationMs(trip.startAt, points, endAt),
+    // The clock was set back during the trip.
+    ...(startAt < trip.startAt && { startAt }),
     endAt,
   };
 }

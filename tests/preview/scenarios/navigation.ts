@@ -21,11 +21,11 @@ export async function captureSeeded(app) {
   await app.pressButton('Start Trip');
   await app.page.getByRole('button', { name: 'End Trip' }).waitFor();
   const fixes = buildTrack({ speedKt: 24, durationMs: 25 * MINUTE_MS, startMs: Date.now() });
+  await setPosition(app, { ...fixes.at(-1), speedKt: 24.6, courseDeg: 307 });
   await app.page.evaluate(
     (fixes) => window.preview.services.backgroundLocation.deliverFixes(fixes),
     fixes,
   );
-  await setPosition(app, { ...fixes.at(-1), speedKt: 24.6, courseDeg: 307 });
   await app.captureScreen('navigation-instruments');
 
   await app.openRoute('/pin?lat=27.8&lon=-82.55');

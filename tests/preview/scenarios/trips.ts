@@ -11,11 +11,11 @@ export async function captureSeeded(app) {
     startMs: Date.now(),
     course: createCircleCourse(-9000),
   });
+  await app.page.evaluate((fix) => window.preview.services.location.setPosition(fix), fixes.at(-1));
   await app.page.evaluate(
     (fixes) => window.preview.services.backgroundLocation.deliverFixes(fixes),
     fixes,
   );
-  await app.page.evaluate((fix) => window.preview.services.location.setPosition(fix), fixes.at(-1));
   await app.captureScreen('trips-recording');
   await app.openRoute('/trips');
   await app.captureScreen('trips-list', { height: 1200 });

@@ -22,9 +22,10 @@ export const MAP_PALETTES: Record<MapViewProps['themeMode'], MapPalette> = {
   },
   night: {
     water: '#050000',
-    land: '#40130D',
-    road: '#521A12',
-    border: '#74251A',
+    // Brown, because a dim red is also the low end of every night layer.
+    land: '#33220A',
+    road: '#45300F',
+    border: '#634416',
     label: '#FF7A66',
     waterLabel: '#EE5D4B',
   },
