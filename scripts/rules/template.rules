@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Paths without a match below are closed to clients: deletedUsers, conditionsJobs, conditionsQueues,
-// forecastCycles, providerHosts, rateLimits, serviceReminders, reminderRuns and users/{uid} itself.
+// ingestWatermarks, providerHosts, rateLimits, serviceReminders, reminderRuns and users/{uid} itself.
 service cloud.firestore {
   match /databases/{database}/documents {
     // An ID token stays valid for up to an hour after its account is deleted.

@@ -31,18 +31,13 @@ export const DATA_CREDITS: { title: string; credits: DataCredit[] }[] = [
       },
       {
         source: 'NOAA NCEP',
-        usage: 'GFS and GFS-Wave forecast models',
+        usage: 'GFS, GFS-Wave and RTOFS forecast models',
         url: 'https://nomads.ncep.noaa.gov',
-      },
-      {
-        source: 'PacIOOS, University of Hawaii',
-        usage: 'Wave and wind forecasts',
-        url: 'https://www.pacioos.hawaii.edu',
       },
     ],
   },
   {
-    title: 'Satellites and radar',
+    title: 'Satellites',
     credits: [
       {
         source: 'NASA JPL and MEaSUREs',
@@ -51,18 +46,13 @@ export const DATA_CREDITS: { title: string; credits: DataCredit[] }[] = [
       },
       {
         source: 'NOAA CoastWatch',
-        usage: 'Chlorophyll and clarity; surface currents with Copernicus and AVISO+',
+        usage: 'Backup source of satellite images',
         url: 'https://coastwatch.noaa.gov',
       },
       {
-        source: 'NASA Ocean Color',
-        usage: 'MODIS water clarity',
+        source: 'NASA Ocean Biology DAAC',
+        usage: 'VIIRS chlorophyll and water clarity',
         url: 'https://oceancolor.gsfc.nasa.gov',
-      },
-      {
-        source: 'NOAA IOOS',
-        usage: 'Coastal radar currents',
-        url: 'https://ioos.noaa.gov',
       },
     ],
   },
