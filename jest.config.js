@@ -23,6 +23,7 @@ const TRANSFORMED_PACKAGES = [
   'p-limit',
   'yocto-queue',
   'lineclip',
+  'quick-lru',
 ];
 
 // Reading a global through Jest's sandbox is slow enough to dominate a numeric loop.

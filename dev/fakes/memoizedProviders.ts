@@ -24,6 +24,7 @@ export function createMemoizedProviders(getTimeMs: () => number): FakeProviders 
   return {
     ...createFakeProviders(getTimeMs),
     tile: fetchMemoized,
+    depth: fetchMemoized,
     tideExtremes: fetchMemoized,
     tideCurve: fetchMemoized,
     currentEvents: fetchMemoized,

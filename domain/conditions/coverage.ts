@@ -36,11 +36,15 @@ const AREAS_BY_NAME: Record<string, Bounds> = {
 /** The areas whose tiles the schedules store. */
 export const COVERED_AREAS: readonly Bounds[] = Object.values(AREAS_BY_NAME);
 
-export function isTileCovered(key: TileKey): boolean {
-  const { south, west, north, east } = getTileBounds(key);
+/** Returns whether any part of the area is covered. It must not cross the antimeridian. */
+export function isAreaCovered({ south, west, north, east }: Bounds): boolean {
   return COVERED_AREAS.some(
     (area) => south < area.north && north > area.south && west < area.east && east > area.west,
   );
+}
+
+export function isTileCovered(key: TileKey): boolean {
+  return isAreaCovered(getTileBounds(key));
 }
 
 export function isPositionCovered(position: Position): boolean {

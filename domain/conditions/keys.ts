@@ -23,6 +23,16 @@ export type TileLevel = (typeof TILE_LEVELS)[number];
 
 export const TILE_SIZES_DEG: Record<TileLevel, number> = { detail: 2, overview: 10 };
 
+export const DEPTH_LEVELS = ['fine', 'coarse', 'overview'] as const;
+export type DepthLevel = (typeof DEPTH_LEVELS)[number];
+
+/** A cell is about 90 m, 460 m or 1,850 m high. */
+export const DEPTH_GRIDS: Record<DepthLevel, { sizeDeg: number; cellsPerSide: number }> = {
+  fine: { sizeDeg: 0.25, cellsPerSide: 300 },
+  coarse: { sizeDeg: 1, cellsPerSide: 240 },
+  overview: { sizeDeg: 5, cellsPerSide: 300 },
+};
+
 const stationId = z.string().regex(/^[A-Za-z0-9]{3,12}$/);
 const zoneId = z.string().regex(/^[A-Z]{2}Z[0-9]{3}$/);
 
@@ -38,8 +48,7 @@ const west = z.int().min(-180).max(178);
 const latTenths = z.int().min(-900).max(900);
 const lonTenths = z.int().min(-1800).max(1800);
 
-function isAlignedToGrid(corner: { south: number; west: number }, level: TileLevel): boolean {
-  const sizeDeg = TILE_SIZES_DEG[level];
+function isAlignedToGrid(corner: { south: number; west: number }, sizeDeg: number): boolean {
   return corner.south % sizeDeg === 0 && corner.west % sizeDeg === 0;
 }
 
@@ -52,7 +61,7 @@ export const conditionsKeySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('waterLevel'), stationId }),
   z
     .object({ type: z.literal('buoys'), south, west })
-    .refine((key) => isAlignedToGrid(key, 'detail'), ALIGNMENT_MESSAGE),
+    .refine((key) => isAlignedToGrid(key, TILE_SIZES_DEG.detail), ALIGNMENT_MESSAGE),
   z.object({ type: z.literal('marineZone'), latTenths, lonTenths }),
   z.object({ type: z.literal('zonePolygons'), south, west }),
   z.object({ type: z.literal('marineForecast'), zoneId }),
@@ -68,13 +77,22 @@ export const conditionsKeySchema = z.discriminatedUnion('type', [
       /** The UTC day of an image. Without it, the key is that of the newest tile. */
       date: z.iso.date().optional(),
     })
-    .refine((key) => isAlignedToGrid(key, key.level), ALIGNMENT_MESSAGE),
+    .refine((key) => isAlignedToGrid(key, TILE_SIZES_DEG[key.level]), ALIGNMENT_MESSAGE),
+  z
+    .object({
+      type: z.literal('depth'),
+      level: z.enum(DEPTH_LEVELS),
+      south: z.number().min(-90).lt(90),
+      west: z.number().min(-180).lt(180),
+    })
+    .refine((key) => isAlignedToGrid(key, DEPTH_GRIDS[key.level].sizeDeg), ALIGNMENT_MESSAGE),
 ]);
 
 export type ConditionsKey = z.infer<typeof conditionsKeySchema>;
 export type ConditionsType = ConditionsKey['type'];
 export type ConditionsKeyOf<Type extends ConditionsType> = Extract<ConditionsKey, { type: Type }>;
 export type TileKey = ConditionsKeyOf<'tile'>;
+export type DepthKey = ConditionsKeyOf<'depth'>;
 
 type KeyDescriptor<Key> = {
   /** The time after which a copy is checked again. With `Infinity` it never expires. */
@@ -160,6 +178,11 @@ const KEY_DESCRIPTORS = {
     listIdParts: ({ layer, level, south, west, date }) =>
       date ? [layer, level, south, west, date] : [layer, level, south, west],
     getProductId: ({ layer, date }) => (date ? `${layer}_${date}` : layer),
+  },
+  depth: {
+    supply: 'onDemand',
+    refreshIntervalMs: Infinity,
+    listIdParts: (key) => [key.level, key.south, key.west],
   },
 } satisfies { [Type in ConditionsType]: KeyDescriptor<ConditionsKeyOf<Type>> };
 

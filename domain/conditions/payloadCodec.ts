@@ -56,6 +56,7 @@ const COMPACT_CODECS: { [Type in ConditionsType]?: Codec<ConditionsPayloads[Type
   tideExtremes: { encode: encodeExtremes, decode: decodeExtremes },
   tideCurve: { encode: encodeCurve, decode: decodeCurve },
   tile: { encode: encodeTile, decode: decodeTile },
+  depth: { encode: encodeTile, decode: decodeTile },
 };
 
 function getCodec<Type extends ConditionsType>(type: Type): Codec<ConditionsPayloads[Type]> {

@@ -66,6 +66,8 @@ export const TILE_VARIABLES = {
   chlorophyll: ['chlorophyllMgM3', 'cellAgeDays'],
   clarity: ['visibilityFt', 'cellAgeDays'],
   currents: ['currentEastKt', 'currentNorthKt'],
+  // Negative on land, so in a depth tile NaN marks only a missing cell.
+  depth: ['depthFt'],
 } as const;
 
 /** The source of the currents and the SST forecast, and of `sst` while no satellite supplies it. */
@@ -107,4 +109,5 @@ export type ConditionsPayloads = {
   advisories: Advisory[];
   notices: DistrictNotices;
   tile: Tile;
+  depth: Tile;
 };

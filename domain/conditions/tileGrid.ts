@@ -5,21 +5,30 @@ import { TILE_SIZES_DEG, type TileKey, type TileLayer, type TileLevel } from './
 // Lets a bay near the edge of a tile find its nearest sea cell in the same tile.
 const WAVE_MARGIN_DEG = 0.75;
 
-/** Returns the key of the tile that contains `position`. */
-export function getTileKey(layer: TileLayer, level: TileLevel, position: Position): TileKey {
-  const sizeDeg = TILE_SIZES_DEG[level];
-  const lat = clampNumber(position.lat, -90, 90 - sizeDeg);
-  const south = floorToMultiple(lat, sizeDeg);
-  const west = normalizeLon(floorToMultiple(position.lon, sizeDeg));
-  return { type: 'tile', layer, level, south, west };
+type TileCorner = Pick<Bounds, 'south' | 'west'>;
+
+function getTileCorner({ lat, lon }: Position, sizeDeg: number): TileCorner {
+  return {
+    south: floorToMultiple(clampNumber(lat, -90, 90 - sizeDeg), sizeDeg),
+    west: normalizeLon(floorToMultiple(lon, sizeDeg)),
+  };
 }
 
-/** Lists each tile that overlaps `bounds` once, south to north and west to east. */
-export function listTileKeys(layer: TileLayer, level: TileLevel, bounds: Bounds): TileKey[] {
-  const sizeDeg = TILE_SIZES_DEG[level];
+/** Lists each square of `sizeDeg` that overlaps `bounds` once, south to north and west to east. */
+export function listTileCorners(bounds: Bounds, sizeDeg: number): TileCorner[] {
   const lats = listTileEdges(Math.max(bounds.south, -90), Math.min(bounds.north, 90), sizeDeg);
   const lons = listTileEdges(bounds.west, bounds.east, sizeDeg);
-  return lats.flatMap((lat) => lons.map((lon) => getTileKey(layer, level, { lat, lon })));
+  return lats.flatMap((lat) => lons.map((lon) => getTileCorner({ lat, lon }, sizeDeg)));
+}
+
+/** Returns the key of the tile that contains `position`. */
+export function getTileKey(layer: TileLayer, level: TileLevel, position: Position): TileKey {
+  return { type: 'tile', layer, level, ...getTileCorner(position, TILE_SIZES_DEG[level]) };
+}
+
+export function listTileKeys(layer: TileLayer, level: TileLevel, bounds: Bounds): TileKey[] {
+  const corners = listTileCorners(bounds, TILE_SIZES_DEG[level]);
+  return corners.map((corner) => ({ type: 'tile', layer, level, ...corner }));
 }
 
 /** Returns the square of `key`, without the margin. */

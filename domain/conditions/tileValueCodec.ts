@@ -23,6 +23,7 @@ const QUANTIZATIONS: Record<TileVariable, Quantization> = {
   cellAgeDays: { step: 1 },
   currentEastKt: { step: 0.02 },
   currentNorthKt: { step: 0.02 },
+  depthFt: { step: 1 },
 };
 
 // Keeps every residual within MAX_BYTES_PER_VALUE. Physical values are far below it.

@@ -12,7 +12,7 @@ import { checkAge, checkRange, type ExpectedRange, type ProviderCheck } from './
 // Large enough that some of it is clear of cloud on most days.
 const EASTERN_GULF: Bounds = { south: 24, west: -88, north: 28, east: -82 };
 
-const EXPECTED_MEDIANS: Record<Exclude<TileVariable, 'cellAgeDays'>, ExpectedRange> = {
+const EXPECTED_MEDIANS: Record<Exclude<TileVariable, 'cellAgeDays' | 'depthFt'>, ExpectedRange> = {
   waveHeightFt: [0.1, 40],
   wavePeriodS: [1, 25],
   waveFromDeg: [0, 360],

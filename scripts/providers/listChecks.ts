@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@domain/durations';
 import type { GridSourceOptions } from '@functions/providers/createGridSources';
 import type { HttpClient } from '@functions/providers/httpClient';
+import { listDepthChecks } from './depthChecks';
 import { listGridChecks } from './gridChecks';
 import { listNoticeChecks } from './noticeChecks';
 import { listNwsChecks } from './nwsChecks';
@@ -21,6 +22,7 @@ export function listChecks(
     ...listStationChecks(httpClient, nowMs),
     ...listNwsChecks(httpClient, nowMs),
     ...listGridChecks(httpClient, nowMs, gridOptions),
+    ...listDepthChecks(httpClient, nowMs),
     ...listNoticeChecks(httpClient),
     ...listWreckChecks(createClient({ timeoutMs: WRECK_TIMEOUT_MS })),
   ];

@@ -11,6 +11,9 @@ import type { MapRegion } from '@/services/mapView';
 /** Reaches from any inlet to its canyons, and keeps a download to a few megabytes. */
 export const MAX_AREA_WIDTH_NM = 150;
 
+/** Up to this width an area includes fine depths, which then take about 2 MB. */
+export const MAX_FINE_DEPTH_WIDTH_NM = 100;
+
 /** The side of the square frame, as a fraction of the map's shorter side. */
 export const FRAME_FRACTION = 0.9;
 
@@ -32,6 +35,10 @@ export function calculateWidthNm({ south, north, west }: Bounds): number {
 
 export function isAreaTooLarge(bounds: Bounds): boolean {
   return Math.round(calculateWidthNm(bounds)) > MAX_AREA_WIDTH_NM;
+}
+
+export function hasFineDepths(bounds: Bounds): boolean {
+  return Math.round(calculateWidthNm(bounds)) <= MAX_FINE_DEPTH_WIDTH_NM;
 }
 
 /** Returns the middle square of `region`, zoomed in if its frame would be too large to save. */

@@ -5,6 +5,7 @@ export const PART_IDS = [
   'forecast',
   'zones',
   'tides',
+  'depth',
   'sst',
   'chlorophyll',
   'clarity',
@@ -26,6 +27,7 @@ export const PART_NAMES: Record<PartId, string> = {
   surfaceCurrents: 'Surface currents',
   stationCurrents: 'Station currents',
   buoys: 'Buoys',
+  depth: 'Depth',
   notices: 'Coast Guard notices',
 };
 
@@ -50,6 +52,7 @@ const PART_IDS_BY_KIND: Record<KeyKind, PartId> = {
   zonePolygons: 'zones',
   advisories: 'zones',
   notices: 'notices',
+  depth: 'depth',
 };
 
 export function getKeyKind(key: ConditionsKey): KeyKind {

@@ -15,6 +15,7 @@ import { getIssueTimeMs, simulateAdvisories, simulateForecast } from './fakeMari
 import { createSampleNotices } from './fakeNotices';
 import { predictTideCurve, simulateWaterLevel } from './fakeTides';
 import { getSampleZoneCell } from './fakeZones';
+import { createSampleDepthTile } from './grids/createSampleDepthTile';
 import { createSyntheticTileProvider } from './grids/createSyntheticTileProvider';
 
 export type ServedKey = OnDemandKey | ScheduledKey;
@@ -65,5 +66,6 @@ export function createFakeProviders(getTimeMs: () => number): FakeProviders {
       payload: await createSampleNotices(districtId, getTimeMs()),
     }),
     tile: createSyntheticTileProvider(getTimeMs),
+    depth: createFakeProvider(() => 0, createSampleDepthTile),
   };
 }

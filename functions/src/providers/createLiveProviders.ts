@@ -1,5 +1,6 @@
 import { createCoopsProviders } from './coops/createCoopsProviders';
 import type { HttpClient } from './httpClient';
+import { createDepthProvider } from './ncei/createDepthProvider';
 import { createBuoyProvider } from './ndbc/createBuoyProvider';
 import { createNwsProviders } from './nws/createNwsProviders';
 import type { ConditionsProviders } from './provider';
@@ -12,5 +13,6 @@ export function createLiveProviders(
     ...createCoopsProviders(httpClient, getTimeMs),
     ...createNwsProviders(httpClient, getTimeMs),
     buoys: createBuoyProvider(httpClient, getTimeMs),
+    depth: createDepthProvider(httpClient, getTimeMs),
   };
 }

@@ -27,6 +27,11 @@ export const HOST_POLICIES: Record<string, HostPolicy> = {
     isExclusive: false,
     throttling: { statuses: [403, 429], backoffMs: 5 * SECOND_MS },
   },
+  'gis.ngdc.noaa.gov': {
+    intervalMs: 200,
+    isExclusive: false,
+    throttling: { statuses: [403, 429], backoffMs: MINUTE_MS },
+  },
   'nomads.ncep.noaa.gov': { intervalMs: 10 * SECOND_MS, isExclusive: false },
   'coastwatch.pfeg.noaa.gov': ERDDAP_POLICY,
   'coastwatch.noaa.gov': ERDDAP_POLICY,

@@ -1,4 +1,5 @@
 import { isTileCovered } from '@domain/conditions/coverage';
+import { listDepthKeys } from '@domain/conditions/depthTiles';
 import { getCacheId, TILE_LAYERS, TILE_LEVELS, type ConditionsKey } from '@domain/conditions/keys';
 import {
   findStation,
@@ -17,7 +18,7 @@ import type { EntryLookup } from '@/conditions/cache/conditionsState';
 import { FORECAST_DURATION_MS } from '@/conditions/calculations/forecast';
 import { selectCurrentStation, selectTideStation } from '@/conditions/calculations/nearbyStations';
 import { getBuoysKey, listCurrentKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
-import { getAreaCenter, listOutlinePoints } from '../areaBounds';
+import { getAreaCenter, hasFineDepths, listOutlinePoints } from '../areaBounds';
 
 const STATION_SELECTORS = { tide: selectTideStation, current: selectCurrentStation };
 
@@ -25,6 +26,14 @@ function listAreaTileKeys(bounds: Bounds): ConditionsKey[] {
   return TILE_LAYERS.flatMap((layer) =>
     TILE_LEVELS.flatMap((level) => listTileKeys(layer, level, bounds).filter(isTileCovered)),
   );
+}
+
+function listAreaDepthKeys(bounds: Bounds): ConditionsKey[] {
+  return [
+    ...listDepthKeys('coarse', bounds),
+    ...listDepthKeys('overview', bounds),
+    ...(hasFineDepths(bounds) ? listDepthKeys('fine', bounds) : []),
+  ];
 }
 
 function listZoneTextKeys(bounds: Bounds, getEntry: EntryLookup): ConditionsKey[] {
@@ -91,6 +100,7 @@ export function listAreaKeys(
     ...listZoneCellKeys(bounds),
     ...(getEntry ? listZoneTextKeys(bounds, getEntry) : []),
     ...listBuoysKeys(bounds),
+    ...listAreaDepthKeys(bounds),
     ...listStationKeys(bounds, spots, nowMs),
   ];
 }

@@ -20,6 +20,7 @@ const FILE_SIZES_BYTES: Record<KeyKind, number> = {
   zonePolygons: 40_000,
   advisories: 500,
   notices: 100_000,
+  depth: 22_000,
 };
 
 const OVERVIEW_SIZES_BYTES: Record<TileLayer, number> = {

@@ -88,7 +88,7 @@ describe('a download', () => {
   test('saves every part', async () => {
     await saveArea();
 
-    expect(getArea().parts).toHaveLength(10);
+    expect(getArea().parts).toHaveLength(11);
     expect(getStatus()).toBe('complete');
     expect(device.services.logger.entries).toEqual([]);
   });

@@ -20,7 +20,7 @@ async function runMatchingChecks(namePart = '') {
 
 beforeEach(() => setProviderResponses(server));
 
-test.each(['CO-OPS', 'NDBC', 'NWS', 'USCG', 'Wrecks'])(
+test.each(['CO-OPS', 'NCEI', 'NDBC', 'NWS', 'USCG', 'Wrecks'])(
   'plausible %s responses pass',
   async (provider) => {
     const { lines } = await runMatchingChecks(provider);

@@ -1,3 +1,4 @@
+import { serveElevations } from '@tests/support/elevationImages';
 import { setGridResponses } from '@tests/support/gridProviders';
 import { serveLocalNotices } from '@tests/support/notices';
 import { buildOutline, buildZoneFiles, serveZoneFiles } from '@tests/support/zones';
@@ -61,6 +62,7 @@ export function setProviderResponses(server) {
     server.setResponse(urlPart, { body });
   }
   setGridResponses(server);
+  serveElevations(server, () => -25);
   serveZoneFiles(server, buildZoneFiles([ZONE_OUTLINE], []));
   serveLocalNotices(server, { discFedAid_: AID_FEATURES, tmpChange_: AID_FEATURES });
 }
