@@ -1,0 +1,45 @@
+import { isInBounds, type Bounds, type Position } from '../geo';
+import type { StateCode } from './states';
+
+export type PlaceKind = 'inlet' | 'bay' | 'town' | 'fishingGround';
+
+export type Place = Position & {
+  id: string;
+  name: string;
+  kind: PlaceKind;
+  /** From 1, a local name, to 4, a name that orients a view of several states. */
+  importance: number;
+  state?: StateCode;
+  /** Other names that anglers use. */
+  aliases?: string[];
+};
+
+/** A row of `assets/places/coastal.json`. */
+export type CoastalPlaceRow = [
+  name: string,
+  kind: PlaceKind,
+  state: StateCode,
+  lat: number,
+  lon: number,
+  importance: number,
+];
+
+let loadedPlaces: readonly Place[] | undefined;
+
+// `require` defers the evaluation of each file until its first use.
+function readPlaces(): Place[] {
+  const rows: CoastalPlaceRow[] = require('../../assets/places/coastal.json');
+  return rows.map(([name, kind, state, lat, lon, importance], index) => {
+    return { id: `coastal-${index}`, name, kind, state, lat, lon, importance };
+  });
+}
+
+/** Returns every bundled place, the most important first. */
+export function listPlaces(): readonly Place[] {
+  return (loadedPlaces ??= readPlaces());
+}
+
+/** Returns the places in `bounds`, the most important first. The order does not depend on `bounds`. */
+export function listPlacesInBounds(bounds: Bounds): Place[] {
+  return listPlaces().filter((place) => isInBounds(place, bounds));
+}
