@@ -107,6 +107,7 @@ function createAppConfig(options) {
           defaultChannel: 'service-reminders',
         },
       ],
+      'expo-background-task',
       ...(options.plugins ?? []),
     ],
   };

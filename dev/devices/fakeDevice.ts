@@ -17,6 +17,7 @@ import {
 } from '../fakes/fakePickers';
 import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
 import {
+  createFakeBackgroundRefresh,
   createFakeClipboard,
   createFakeLifecycle,
   createFakeLinks,
@@ -65,6 +66,7 @@ function createFakeServices(backend: Backend, clock: FakeClock) {
     ids: { createId: randomUUID },
     network,
     lifecycle: createFakeLifecycle(),
+    backgroundRefresh: createFakeBackgroundRefresh(),
     logger: createFakeLogger(),
     location: createFakeLocation(clock),
     backgroundLocation: createFakeBackgroundLocation(),

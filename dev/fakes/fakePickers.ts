@@ -52,10 +52,16 @@ type SharedFile = { uri: string; mimeType: string; bytes: Uint8Array };
 
 export function createFakeSharing(
   readUri: (uri: string) => Promise<Uint8Array>,
-): Sharing & { sharedFiles: SharedFile[] } {
+): Sharing & { sharedFiles: SharedFile[]; sharedTexts: string[] } {
   const sharedFiles: SharedFile[] = [];
+  const sharedTexts: string[] = [];
   return {
     sharedFiles,
+    sharedTexts,
+    async shareText(_subject, text) {
+      sharedTexts.push(text);
+      return true;
+    },
     async shareFile(uri, mimeType) {
       sharedFiles.push({ uri, mimeType, bytes: await readUri(uri) });
     },

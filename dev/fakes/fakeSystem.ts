@@ -1,4 +1,11 @@
-import type { AppLifecycle, Clipboard, Clock, Links, Logger } from '@/services/system';
+import type {
+  AppLifecycle,
+  BackgroundRefresh,
+  Clipboard,
+  Clock,
+  Links,
+  Logger,
+} from '@/services/system';
 import { createEmitter } from './emitter';
 
 /** Follows real time unless `initialTimeMs` is given or `setTimeMs` is called. */
@@ -28,6 +35,32 @@ export type FakeClock = ReturnType<typeof createFakeClock>;
 export function createFakeLifecycle(): AppLifecycle & { enterForeground(): void } {
   const { subscribe, emitEvent } = createEmitter();
   return { subscribeToForeground: subscribe, enterForeground: emitEvent };
+}
+
+type FakeBackgroundRefresh = BackgroundRefresh & {
+  isRegistered(): boolean;
+  /** Runs the task as the system would: only while it is registered. */
+  triggerTask(): Promise<void>;
+};
+
+export function createFakeBackgroundRefresh(): FakeBackgroundRefresh {
+  let taskHandler: (() => Promise<void>) | undefined;
+  let isRegistered = false;
+  return {
+    defineTask(handleRefresh) {
+      taskHandler = handleRefresh;
+    },
+    async registerTask() {
+      isRegistered = true;
+    },
+    async unregisterTask() {
+      isRegistered = false;
+    },
+    isRegistered: () => isRegistered,
+    async triggerTask() {
+      if (isRegistered) await taskHandler?.();
+    },
+  };
 }
 
 export function createFakeLogger(): Logger & { entries: { operation: string; error: unknown }[] } {

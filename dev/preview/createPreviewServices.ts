@@ -16,7 +16,11 @@ import { createFakeDialogs } from '../fakes/fakeDialogs';
 import { startSimulatedReceiver } from '../fakes/fakeLocation';
 import { createFakeNotifications, createFakePushGateway } from '../fakes/fakeNotifications';
 import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
-import { createFakeLinks, DEV_PRIVACY_POLICY_URL } from '../fakes/fakeSystem';
+import {
+  createFakeBackgroundRefresh,
+  createFakeLinks,
+  DEV_PRIVACY_POLICY_URL,
+} from '../fakes/fakeSystem';
 import { createSampleConditions } from '../fakes/sampleConditions';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { loadBrowserFiles, readBrowserUri } from './standIns/browserFiles';
@@ -49,6 +53,7 @@ export async function createPreviewServices() {
     ids: createIdGenerator(),
     network: createNetwork(lifecycle, logger),
     lifecycle,
+    backgroundRefresh: createFakeBackgroundRefresh(),
     logger,
     ...startSimulatedReceiver(clock),
     photoPicker: browserPhotoPicker,

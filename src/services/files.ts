@@ -29,4 +29,6 @@ export type DocumentPicker = {
 
 export type Sharing = {
   shareFile(uri: string, mimeType: string): Promise<void>;
+  /** Resolves to false if the user cancels. Android does not report that, and resolves to true. */
+  shareText(subject: string, text: string): Promise<boolean>;
 };

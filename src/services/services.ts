@@ -10,7 +10,16 @@ import type { PhotoPicker } from './photoPicker';
 import type { RemoteConditions } from './remoteConditions';
 import type { RemoteRecords } from './remoteRecords';
 import type { KeyValueStorage } from './storage';
-import type { AppLifecycle, Clipboard, Clock, IdGenerator, Links, Logger, Network } from './system';
+import type {
+  AppLifecycle,
+  BackgroundRefresh,
+  Clipboard,
+  Clock,
+  IdGenerator,
+  Links,
+  Logger,
+  Network,
+} from './system';
 
 /** Services that the phone provides. */
 export type DeviceServices = {
@@ -23,6 +32,7 @@ export type DeviceServices = {
   ids: IdGenerator;
   network: Network;
   lifecycle: AppLifecycle;
+  backgroundRefresh: BackgroundRefresh;
   logger: Logger;
   location: LocationService;
   backgroundLocation: BackgroundLocation;

@@ -25,6 +25,15 @@ export type AppLifecycle = {
   subscribeToForeground(listener: () => void): Unsubscribe;
 };
 
+/** A task that the system runs at times of its choosing, possibly never, with the app closed. */
+export type BackgroundRefresh = {
+  /** Must be called at every launch, before `registerTask`. */
+  defineTask(handleRefresh: () => Promise<void>): void;
+  /** Lasts across launches. Does nothing if the task is registered or the system forbids it. */
+  registerTask(minIntervalMs: number): Promise<void>;
+  unregisterTask(): Promise<void>;
+};
+
 export type Clipboard = {
   copyText(text: string): Promise<void>;
 };

@@ -47,8 +47,8 @@ describe('a release build', () => {
     ]);
   });
 
-  test('runs in the iOS background only for location', () => {
-    expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
+  test('runs in the iOS background only for location and the refresh task', () => {
+    expect(new Set(ios.infoPlist.UIBackgroundModes)).toEqual(new Set(['location', 'processing']));
   });
 
   test('adopts the iOS scene life cycle', () => {

@@ -58,6 +58,26 @@ export const buildPhotoFields = defineBuilder<'photos'>({ ownerType: 'catch', ow
 
 export const buildPlanFields = defineBuilder<'plans'>({ date: '2026-06-20', outcome: 'pending' });
 
+export const buildRunFields = defineBuilder<'runs'>({
+  dockName: 'Pass-a-Grille',
+  dockLat: 27.67,
+  dockLon: -82.76,
+  waypoints: [],
+  destinationName: 'The Ledge',
+  destinationLat: 27.67,
+  destinationLon: -83.3,
+  departAt: TIME_MS,
+  returnAt: TIME_MS + 8 * 3_600_000,
+  cruiseSpeedKt: 28,
+});
+
+export const buildFloatPlanFields = defineBuilder<'floatPlans'>({
+  runId: 'run-1',
+  skipperName: 'Test Skipper',
+  personCount: 3,
+  overdueDelayHours: 2,
+});
+
 export const buildBoatFields = defineBuilder<'boats'>({
   name: 'Skiff',
   engineCount: 1,

@@ -61,4 +61,5 @@ export const browserSharing: Sharing = {
       download: uri.split('/').at(-1),
     }).click();
   },
+  shareText: async (_subject, text) => window.confirm(text),
 };

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { DeviceServices } from '@/services/services';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { createBackgroundLocation } from './backgroundLocation';
+import { createBackgroundRefresh } from './backgroundRefresh';
 import { createClipboard } from './clipboard';
 import { createClock } from './clock';
 import { createDialogs } from './dialogs';
@@ -38,6 +39,7 @@ export function createDeviceServices(): DeviceServices {
     ids: createIdGenerator(),
     network: createNetwork(lifecycle, logger),
     lifecycle,
+    backgroundRefresh: createBackgroundRefresh(logger),
     logger,
     location: createLocationService(clock, logger),
     backgroundLocation: createBackgroundLocation(logger),

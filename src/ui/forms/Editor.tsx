@@ -34,6 +34,8 @@ type Props<Values, Result> = {
   editor: EditorState<Values>;
   title: string;
   subtitle?: string;
+  /** Defaults to "Save". */
+  saveLabel?: string;
   /** The existing record that the form edits. */
   record?: RecordReference;
   /** For an existing record, pass both arguments to `saveChangedFields`. */
@@ -67,6 +69,7 @@ export function Editor<Values, Result>({
   editor,
   title,
   subtitle,
+  saveLabel = 'Save',
   record,
   onSave,
   onSaved = closeScreen,
@@ -142,7 +145,12 @@ export function Editor<Values, Result>({
       subtitle={subtitle}
       left={<HeaderButton label="Cancel" onPress={closeScreen} />}
       right={
-        <HeaderButton label="Save" variant="primary" onPress={save.run} isDisabled={isWriting} />
+        <HeaderButton
+          label={saveLabel}
+          variant="primary"
+          onPress={save.run}
+          isDisabled={isWriting}
+        />
       }
       toolbar={
         saveFailure ? (
