@@ -24,6 +24,9 @@ export async function captureSeeded(app) {
   await app.page.unroute(QUERY_URL_PATTERN);
   await app.pressButton('Sync Now');
   await app.page.getByText('Up to date').waitFor();
+  // The app logs each HTTP 500, as it should.
+  const otherErrors = app.errors.filter((message) => !message.includes('Internal error'));
+  app.errors.splice(0, Infinity, ...otherErrors);
   await app.pressButton('Close');
 
   // The editor's own check for changes finds the delete.
