@@ -27,7 +27,7 @@ import type { ImportPlan } from '../importing/planImport';
 import { MAX_NAME_LENGTH, truncateText, type SkippedEntry } from '../parsing/entries';
 import { findLayoutProblem } from '../tables/tableLayout';
 import { ChoiceRow, ColumnEditor, ColumnSummary } from './ImportColumns';
-import { FallbackLocationPicker, type DraftProps } from './ImportQuestion';
+import { FallbackLocationRow, type DraftProps } from './ImportQuestion';
 
 const MAX_MARKER_COUNT = 20;
 
@@ -163,39 +163,28 @@ function TrackOptions({ draft: { plan, choices }, onChange }: DraftProps) {
 }
 
 function CatchOptions({ draft, onChange }: DraftProps) {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { plan, choices } = draft;
+  const { fallbackPosition, savesCatchSpots = false } = choices;
   return (
-    <>
-      <Section>
-        {plan.unlocatedCatchCount > 0 && (
-          <Row
-            title={`Location for ${formatCount(plan.unlocatedCatchCount, 'catch', 'catches')}`}
-            subtitle={
-              choices.fallbackPosition
-                ? formatCoordinates(choices.fallbackPosition)
-                : 'Left out until you choose one'
-            }
-            hasChevron
-            onPress={() => setIsPickerOpen(true)}
-          />
-        )}
-        {plan.catchSpotCount > 0 && (
-          <SwitchRow
-            title={`Also save ${formatCount(plan.catchSpotCount, 'named spot')}`}
-            isOn={choices.savesCatchSpots ?? false}
-            onChange={(savesCatchSpots) => onChange({ ...choices, savesCatchSpots })}
-          />
-        )}
-      </Section>
-      {isPickerOpen && (
-        <FallbackLocationPicker
+    <Section>
+      {plan.unlocatedCatchCount > 0 && (
+        <FallbackLocationRow
           draft={draft}
           onChange={onChange}
-          onClose={() => setIsPickerOpen(false)}
+          title={`Location for ${formatCount(plan.unlocatedCatchCount, 'catch', 'catches')}`}
+          subtitle={
+            fallbackPosition ? formatCoordinates(fallbackPosition) : 'Left out until you choose one'
+          }
         />
       )}
-    </>
+      {plan.catchSpotCount > 0 && (
+        <SwitchRow
+          title={`Also save ${formatCount(plan.catchSpotCount, 'named spot')}`}
+          isOn={savesCatchSpots}
+          onChange={(isOn) => onChange({ ...choices, savesCatchSpots: isOn })}
+        />
+      )}
+    </Section>
   );
 }
 

@@ -4,7 +4,7 @@ import { formatCount } from '@domain/text/numberText';
 import { LocationPicker } from '@/map/components/LocationPicker';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
-import { Row } from '@/ui/Row';
+import { Row, type RowProps } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
@@ -80,55 +80,51 @@ function FormatChoice({
   );
 }
 
-/** Picks the position of the catches that have no location. Mount it to open it. */
-export function FallbackLocationPicker({
+/** A row that opens a map to pick the position of the catches that have no location. */
+export function FallbackLocationRow({
   draft: { plan, choices },
   onChange,
-  onClose,
-}: DraftProps & { onClose(): void }) {
-  return (
-    <LocationPicker
-      subtitle={`For ${formatCount(plan.unlocatedCatchCount, 'catch', 'catches')}`}
-      initialPosition={choices.fallbackPosition ?? undefined}
-      onPick={(fallbackPosition) => onChange({ ...choices, fallbackPosition })}
-      onClose={onClose}
-    />
-  );
-}
-
-function LocationChoice({ draft, onChange }: DraftProps) {
+  ...rowProps
+}: DraftProps & RowProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const countText = formatCount(draft.plan.unlocatedCatchCount, 'catch', 'catches');
   return (
     <>
-      <QuestionBody
-        title="Where were you fishing?"
-        message={`This file has ${countText} with no position and no name of a saved spot.`}
-      >
-        <Row
-          icon="map-marker"
-          iconColor="catches"
-          title="Choose a location"
-          subtitle="You can move each catch later"
-          hasChevron
-          onPress={() => setIsPickerOpen(true)}
-        />
-        <Row
-          icon="close"
-          iconColor="secondaryText"
-          title={`Leave out ${countText}`}
-          hasChevron
-          onPress={() => onChange({ ...draft.choices, fallbackPosition: null })}
-        />
-      </QuestionBody>
+      <Row {...rowProps} hasChevron onPress={() => setIsPickerOpen(true)} />
       {isPickerOpen && (
-        <FallbackLocationPicker
-          draft={draft}
-          onChange={onChange}
+        <LocationPicker
+          subtitle={`For ${formatCount(plan.unlocatedCatchCount, 'catch', 'catches')}`}
+          initialPosition={choices.fallbackPosition ?? undefined}
+          onPick={(fallbackPosition) => onChange({ ...choices, fallbackPosition })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>
+  );
+}
+
+function LocationChoice({ draft, onChange }: DraftProps) {
+  const countText = formatCount(draft.plan.unlocatedCatchCount, 'catch', 'catches');
+  return (
+    <QuestionBody
+      title="Where were you fishing?"
+      message={`This file has ${countText} with no position and no name of a saved spot.`}
+    >
+      <FallbackLocationRow
+        draft={draft}
+        onChange={onChange}
+        icon="map-marker"
+        iconColor="catches"
+        title="Choose a location"
+        subtitle="You can move each catch later"
+      />
+      <Row
+        icon="close"
+        iconColor="secondaryText"
+        title={`Leave out ${countText}`}
+        hasChevron
+        onPress={() => onChange({ ...draft.choices, fallbackPosition: null })}
+      />
+    </QuestionBody>
   );
 }
 

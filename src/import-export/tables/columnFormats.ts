@@ -44,9 +44,9 @@ export function findTitleHemispheres(title: string, pattern: RegExp): string[] {
 
 function findAngleNotations({ title, values }: FormatEvidence): string[] {
   if (matchesMajority(values, /^\D{0,2}[01]?\d\d[0-5]\d[.,]\d+\D{0,2}$/)) return ['joinedMinutes'];
-  if (!matchesMajority(values, /^\D{0,2}\d{1,3}[.,]\d+\D{0,2}$/)) return [];
   if (/d[.,]mm\.?s/i.test(title)) return ['packedSeconds'];
   if (/d[.,]mm/i.test(title)) return ['packedMinutes'];
+  if (!matchesMajority(values, /^\D{0,2}\d{1,3}[.,]\d+\D{0,2}$/)) return [];
   const hasMinutesTitle = /\b(dd?m+s*|min\w*|mm+)\b/.test(normalizeTitle(title));
   const canBeMinutes = !values.some((value) => /[.,][6-9]/.test(value));
   return hasMinutesTitle && canBeMinutes
@@ -89,9 +89,9 @@ function findDateOrders({ title, values }: FormatEvidence): string[] {
 
 /** A plain number is in the unit of the title, or else in that of the user's settings. */
 function findUnits(quantity: MeasuredQuantity, { title, values, units }: FormatEvidence): string[] {
-  if (!values.some((value) => /^[^a-z"'#″”]+$/i.test(value))) return [];
   const titleUnit = findUnitSymbols(quantity, title).at(-1);
   if (titleUnit) return [titleUnit];
+  if (!values.some((value) => /^[^a-z"'#″”]+$/i.test(value))) return [];
   const ownUnit = getUnitSymbol(quantity, units);
   const otherUnit = getUnitSymbol(quantity, units === 'metric' ? 'imperial' : 'metric');
   const hasOtherUnit = values.some((value) => findUnitSymbols(quantity, value)[0] === otherUnit);
@@ -145,7 +145,7 @@ function findYesMeanings({ title, values }: FormatEvidence): string[] {
 const FORMAT_DESCRIPTORS = {
   angleNotation: {
     label: 'Coordinates',
-    roles: ['lat', 'lon'],
+    roles: ['lat', 'lon', 'position'],
     question: 'What follows the decimal point?',
     options: {
       degrees: { label: 'Decimal degrees', subtitle: '27.3612 is 27.3612°' },

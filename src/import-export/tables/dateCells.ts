@@ -1,3 +1,4 @@
+import type { ParsedComponents } from 'chrono-node';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { InputError } from '@domain/InputError';
 import { normalizePastedText } from '@domain/text/pastedText';
@@ -13,6 +14,7 @@ type DateCell = Pick<WallClockTime, 'date'> & Partial<TimeOfDay>;
 export const NUMERIC_DATE_PATTERN = /(?<![\d:./-])(\d{1,2})[/.-](\d{1,2})[/.-](\d{4}|\d{2})\b/;
 
 const MAX_TEXT_LENGTH = 60;
+const MAX_CACHED_TEXT_COUNT = 5000;
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2100;
 // Spreadsheets count days from the end of 1899. These are 1970-01-01 and 9999-12-31.
@@ -44,24 +46,36 @@ export function formatSerialDate(serial: number): string {
   return Number.isInteger(serial) ? date : `${date} ${time}`;
 }
 
+// A log repeats its dates and times, and is read again after each answer or change of columns.
+const componentsByText = new Map<string, ParsedComponents | undefined>();
+
 /** Returns the components of `text`, or undefined unless all of it is one date. */
-function parseComponents(text: string) {
+function parseComponents(text: string): ParsedComponents | undefined {
   if (text.length > MAX_TEXT_LENGTH) return undefined;
+  if (componentsByText.has(text)) return componentsByText.get(text);
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loads on first use.
   const { strict }: typeof import('chrono-node/en') = require('chrono-node/en');
   const [result] = strict.parse(text, REFERENCE_DATE);
-  return result?.text === text && !result.end ? result.start : undefined;
+  const components = result?.text === text && !result.end ? result.start : undefined;
+  if (componentsByText.size >= MAX_CACHED_TEXT_COUNT) componentsByText.clear();
+  componentsByText.set(text, components);
+  return components;
 }
 
-function readTimeOfDay(components: ReturnType<typeof parseComponents>): TimeOfDay | undefined {
+function findNamedZone(text: string): string | undefined {
+  return Object.entries(ZONE_NAME_PATTERNS).find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+function parseTimeOfDay(text: string): TimeOfDay | undefined {
+  const components = parseComponents(text);
   if (!components?.isCertain('hour')) return undefined;
   const getValue = (name: 'hour' | 'minute' | 'second' | 'timezoneOffset') =>
     components.get(name) ?? 0;
   const timeOfDayMs =
     getValue('hour') * HOUR_MS + getValue('minute') * MINUTE_MS + getValue('second') * SECOND_MS;
-  return components.isCertain('timezoneOffset')
-    ? { timeOfDayMs, zone: getValue('timezoneOffset') * MINUTE_MS }
-    : { timeOfDayMs };
+  if (!components.isCertain('timezoneOffset')) return { timeOfDayMs };
+  const namedZone = findNamedZone(text.split(' ').at(-1) ?? '');
+  return { timeOfDayMs, zone: namedZone ?? getValue('timezoneOffset') * MINUTE_MS };
 }
 
 /** Rewrites the forms that programs write and the date library does not read. */
@@ -92,8 +106,8 @@ function convertToMonthFirst(text: string, order: DateOrder): string {
 
 /** Reads a date, with the time and UTC offset if it has them. Throws `InputError`. */
 export function parseDateCell(cell: string, order: DateOrder = 'monthFirst'): DateCell {
-  const text = normalizeDateText(normalizePastedText(cell));
-  const components = parseComponents(convertToMonthFirst(text, order));
+  const text = convertToMonthFirst(normalizeDateText(normalizePastedText(cell)), order);
+  const components = parseComponents(text);
   // "2 days ago" also yields a date, relative to the reference.
   const isRelative = /\b(ago|later|before|after|in|within)\b/i.test(text);
   if (!components?.isCertain('day') || isRelative) throw createValueError('date', cell);
@@ -107,7 +121,7 @@ export function parseDateCell(cell: string, order: DateOrder = 'monthFirst'): Da
     throw new InputError(`The year of ${quoteText(cell)} must be from ${MIN_YEAR} to ${MAX_YEAR}.`);
   }
   const date = new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
-  return { date, ...readTimeOfDay(components) };
+  return { date, ...parseTimeOfDay(text) };
 }
 
 /** Reads "7:42 am", "7:42p", "19:42", "0742" or a spreadsheet's fraction of a day. */
@@ -116,7 +130,7 @@ export function parseTimeCell(cell: string): TimeOfDay | undefined {
     .replace(/^0[.,]\d+$/, (fraction) => formatSerialDate(Number(fraction.replace(',', '.'))))
     .replace(/^(\d{1,2})(\d\d)(?= ?[ap]|$)/i, '$1:$2')
     .replace(/(\d ?[ap])$/i, '$1m');
-  return readTimeOfDay(parseComponents(`1/15/2000 ${text}`) ?? parseComponents(text));
+  return parseTimeOfDay(`1/15/2000 ${text}`) ?? parseTimeOfDay(text);
 }
 
 /** Reads a zone's name, also with Anglers' Log's spaces, or a UTC offset in hours. */
@@ -130,8 +144,8 @@ export function parseZoneCell(cell: string): WallClockTime['zone'] {
     if (magnitudeMs > MAX_UTC_OFFSET_MS) return undefined;
     return sign === '-' ? -magnitudeMs : magnitudeMs;
   }
-  const namedZone = Object.entries(ZONE_NAME_PATTERNS).find(([, pattern]) => pattern.test(text));
-  if (namedZone || !text.includes('/')) return namedZone?.[0];
+  const namedZone = findNamedZone(text);
+  if (namedZone || !text.includes('/')) return namedZone;
 
   const timeZone = text.replaceAll(' ', '_');
   try {

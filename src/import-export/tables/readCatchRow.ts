@@ -46,16 +46,11 @@ export function calculateCaughtAt(
 
 function readTime({ getValue, readOptionalValue, layout }: RowReader): WallClockTime {
   const { dateOrder, clock } = layout.formats;
-  const time = {
-    ...parseDateCell(getValue('date'), dateOrder),
-    ...readOptionalValue('time', parseTimeCell),
-  };
+  const dateCell = parseDateCell(getValue('date'), dateOrder);
+  const { timeOfDayMs = DEFAULT_TIME_OF_DAY_MS, zone } =
+    readOptionalValue('time', parseTimeCell) ?? dateCell;
   const columnZone = clock === 'utc' ? 0 : readOptionalValue('timeZone', parseZoneCell);
-  return {
-    date: time.date,
-    timeOfDayMs: time.timeOfDayMs ?? DEFAULT_TIME_OF_DAY_MS,
-    zone: time.zone ?? columnZone,
-  };
+  return { date: dateCell.date, timeOfDayMs, zone: zone ?? columnZone };
 }
 
 function readOptionalPosition(reader: RowReader): ParsedPosition | undefined {

@@ -12,6 +12,8 @@ const HEMISPHERE_WORD_PATTERN = /^(north|south|east|west)$/i;
 const DIRECTION_PATTERN = /^[+−–-]|(?<![a-z])([NSEW]|north|south|east|west)(?![a-z])/i;
 const NEGATIVE_NUMBER_PATTERN = /^[−–-]\d/;
 const DECIMAL_ANGLE_PATTERN = /^(\D{0,2}\d{1,3})[.,](\d+)(?=\D{0,2}$)/;
+const DECIMAL_PAIR_PATTERN =
+  /^([NSEW-]?\d{1,3}\.\d+ ?[NSEW]?)[,; ]+([NSEW-]?\d{1,3}\.\d+ ?[NSEW]?)$/;
 const JOINED_ANGLE_PATTERN = /^(\D{0,2}\d{2,3})(\d\d(?:[.,]\d+)?)(?=\D{0,2}$)/;
 const SUBMINUTE_DIGIT_COUNTS = { thousandths: 3, hundredths: 2 };
 // A row can omit a few empty cells at its end. One that lacks more belongs to another table.
@@ -107,7 +109,9 @@ function readSeparateColumns(reader: RowReader): ParsedPosition {
 }
 
 function readCombinedColumn({ getValue, layout }: RowReader): ParsedPosition {
-  const text = getValue('position');
+  const text = getValue('position').replace(DECIMAL_PAIR_PATTERN, (_match, first, second) =>
+    [first, second].map((angle) => unpackAngle(angle, layout.formats.angleNotation)).join(', '),
+  );
   const needsLabel = layout.formats.positionOrder === 'lonFirst' && !/[a-z]/i.test(text);
   const position = parseCoordinatePair(needsLabel ? `lon ${text}` : text);
   if (!position) throw createValueError('position', text);

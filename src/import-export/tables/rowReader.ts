@@ -21,6 +21,7 @@ export function parseYesOrNo(text: string): boolean | undefined {
 /** Returns a function that gives access to the cells of a row by role. */
 export function createRowReaderFactory(layout: TableLayout, units: UnitSystem) {
   const { columns, roles, formats } = layout;
+  const indexesByRole = new Map(roles.map((role, index) => [role, index]));
   // A value from a column such as "Angler" means nothing without its title.
   const noteColumns = columns
     .filter(({ index }) => roles[index] === 'note')
@@ -42,7 +43,11 @@ export function createRowReaderFactory(layout: TableLayout, units: UnitSystem) {
   return function createRowReader(row: TableRow) {
     const extraNoteParts: string[] = [];
     const valueProblems: string[] = [];
-    const getValue = (role: ColumnRole) => getCellValue(row, roles.indexOf(role));
+
+    function getValue(role: ColumnRole): string {
+      const index = indexesByRole.get(role);
+      return index === undefined ? '' : getCellValue(row, index);
+    }
 
     function keepInNote(role: ColumnRole): void {
       const column = columns[roles.indexOf(role)];

@@ -60,6 +60,7 @@ test.each([
   ['a running time titled Min', 'Name,Lat,Lon,Min\nReef,27.51,-82.76,45'],
   ['a county before the name', 'County Name,Deployment Name,Lat,Lon\nPinellas,Reef,27.51,-82.76'],
   ['minutes after the point', 'Name,Lat (DD.MMmmm),Lon (DD.MMmmm)\nReef,27.306,-82.456'],
+  ['minutes after the point in one column', 'Name,GPS (DD.MMmmm)\nReef,27.306 -82.456'],
   ['seconds after the point', 'Name,Lat DD.MMSS,Lon DD.MMSS\nReef,27.3036,-82.4536'],
   ['joined degrees and minutes', 'Name,Lat,Lon\nReef,2730.600,-8245.600'],
   ['the species found at each spot', 'Name,Lat,Lon,Species,Date\nReef,27.51,-82.76,Gag,2026-06-13'],
