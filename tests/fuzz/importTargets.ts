@@ -5,9 +5,9 @@ import { catchFields } from '@domain/records/catches';
 import { spotFields } from '@domain/records/spots';
 import { createZipBomb } from '@tests/import-export/createZipBomb';
 import { loadFixtureBytes } from '@tests/import-export/loadFixtureBytes';
+import { runStepsSync } from '@domain/steps';
 import { parseFileBytes, readSourceEntries } from '@/import-export/importing/readImportFile';
 import { convertDescriptionToText } from '@/import-export/parsing/descriptionText';
-import { runStepsSync } from '@/import-export/steps';
 import { corruptBytes, corruptText, createTextInputs } from './inputs';
 
 // Long text is shortened later, when the import is planned.

@@ -1,12 +1,12 @@
 import { MAX_SOLUNAR_RATING } from '@domain/astronomy/solunar';
 import type { Catch } from '@domain/records/collections';
+import type { Steps } from '@domain/steps';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import { sortNewestFirst } from '@/catches/catchOrder';
 import { indexCatchConditions } from '@/catches/snapshots/snapshotLookup';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecord, getRecords } from '@/store/records';
-import type { Steps } from '../steps';
 import { createTimeColumns, formatCsv, type CsvColumn } from './csvText';
 
 export function buildCatchesCsv(store: AppStore): Steps<string> {

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { HOUR_MS } from '@domain/durations';
+import { forEachInSteps, type Steps } from '@domain/steps';
 import { getUtcOffsetMs } from '@domain/time/timeZones';
 import { convertToDisplay, getUnitSymbol, type Quantity, type UnitSystem } from '@domain/units';
-import { forEachInSteps, type Steps } from '../steps';
 
 // Without it Excel reads the file in a legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';

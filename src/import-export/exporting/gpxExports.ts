@@ -1,4 +1,5 @@
 import type { Trip } from '@domain/records/collections';
+import type { Steps } from '@domain/steps';
 import { getLocalDate } from '@domain/time/localDates';
 import { decodeTrack } from '@domain/tracks/trackCodec';
 import { removeOutliers } from '@domain/tracks/trackOutliers';
@@ -7,7 +8,6 @@ import type { AppStore } from '@/store/appStore';
 import { loadLargeField } from '@/store/loadLargeField';
 import { getRecord, getRecords } from '@/store/records';
 import { getTripTimeZone } from '@/trips/tripText';
-import type { Steps } from '../steps';
 import { formatGpx, formatGpxTrack, formatGpxWaypoint } from './gpxText';
 
 const TRACKS_PER_STEP = 1;

@@ -2,9 +2,9 @@ import { escapeUTF8 } from 'entities/escape';
 import type { Position, TimedPosition } from '@domain/geo';
 import { roundToDigits } from '@domain/numbers';
 import type { Spot } from '@domain/records/collections';
+import { forEachInSteps, type Steps } from '@domain/steps';
 import { METERS_PER_FOOT } from '@domain/units';
 import { formatSymbolName } from '../plotterSymbols';
-import { forEachInSteps, type Steps } from '../steps';
 
 const GPX_START =
   '<?xml version="1.0" encoding="UTF-8"?>\n' +

@@ -1,8 +1,8 @@
 import type { ServiceItem, ServiceRecord } from '@domain/records/collections';
+import type { Steps } from '@domain/steps';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecord, getRecords } from '@/store/records';
-import type { Steps } from '../steps';
 import { formatCsv, type CsvColumn } from './csvText';
 
 type ServiceRow = Partial<ServiceRecord> & { item?: ServiceItem };

@@ -1,8 +1,8 @@
 import { strToU8 } from 'fflate';
+import { runSteps, type ProgressOptions, type Steps } from '@domain/steps';
 import { getLocalDate } from '@domain/time/localDates';
 import type { AppStore } from '@/store/appStore';
 import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
-import { runSteps, type ProgressOptions, type Steps } from '../steps';
 import { buildCatchesCsv } from './catchesCsv';
 import { buildSpotsGpx, buildTracksGpx } from './gpxExports';
 import { buildServiceCsv } from './serviceCsv';

@@ -6,11 +6,11 @@ import {
 } from '@domain/boats/fuelEfficiency';
 import { applyTrackDistances, calculateTripHours, getEndedTrips } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
+import type { Steps } from '@domain/steps';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecord, getRecords } from '@/store/records';
 import { getTripTimeZone } from '@/trips/tripText';
-import type { Steps } from '../steps';
 import { createTimeColumns, formatCsv, type CsvColumn } from './csvText';
 
 export function buildTripsCsv(store: AppStore): Steps<string> {

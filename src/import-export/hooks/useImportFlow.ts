@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSnapshot } from 'valtio';
+import type { ProgressOptions } from '@domain/steps';
 import type { PickedDocument } from '@/services/files';
 import { getLocalState, useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
@@ -19,7 +20,6 @@ import {
 import { planImport, type ImportChoices, type ImportPlan } from '../importing/planImport';
 import { readImportFile, type ImportSource } from '../importing/readImportFile';
 import { openedFile, takeOpenedFileUri } from '../openedFile';
-import type { ProgressOptions } from '../steps';
 import { useAbortSignal } from './useAbortSignal';
 
 const JOB_LABELS = { save: 'Importing', undo: 'Undoing the import' };

@@ -3,6 +3,7 @@ import { proxy } from 'valtio';
 import { z } from 'zod';
 import { splitIntoChunks } from '@domain/arrays';
 import { idField } from '@domain/records/fields';
+import { reportProgress } from '@domain/steps';
 import type { Unsubscribe } from '@/services/system';
 import { addMissingRecords, listAddedIds, undoAdditions } from '@/store/additions';
 import type { AppStore } from '@/store/appStore';
@@ -14,7 +15,6 @@ import {
   getSessionScope,
   type SessionScope,
 } from '@/store/sessionScope';
-import { reportProgress } from '../steps';
 import {
   countItems,
   IMPORTED_COLLECTIONS,

@@ -3,13 +3,13 @@ import { groupItems } from '@domain/arrays';
 import { MINUTE_MS } from '@domain/durations';
 import { calculateDistanceNm, type Position } from '@domain/geo';
 import type { Catch, RecordFields, Spot } from '@domain/records/collections';
+import { forEachInSteps, scaleSteps, type Steps } from '@domain/steps';
 import { createSearchKey } from '@domain/text/searchText';
 import type { CatchLocation } from '@/catches/catchSpots';
 import { getSpeciesKey } from '@/catches/species/speciesNames';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords } from '@/store/records';
 import { hasPosition, joinNoteParts, type ParsedCatch } from '../parsing/entries';
-import { forEachInSteps, scaleSteps, type Steps } from '../steps';
 import { calculateCaughtAt } from '../tables/readCatchRow';
 import { truncateNote, type PlannedItems } from './importItems';
 

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
+import { runSteps, scaleSteps, type ProgressOptions, type Steps } from '@domain/steps';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
@@ -11,7 +12,6 @@ import {
   type ParsedEntries,
   type Waypoint,
 } from '../parsing/entries';
-import { runSteps, scaleSteps, type ProgressOptions, type Steps } from '../steps';
 import type { TableChoices, TableLayout } from '../tables/tableLayout';
 import type { PlannedItems } from './importItems';
 import { planCatches } from './planCatches';

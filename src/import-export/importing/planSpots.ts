@@ -1,5 +1,6 @@
 import { str as calculateCrc32 } from 'crc-32';
 import type { RecordFields } from '@domain/records/collections';
+import { forEachInSteps, scaleSteps, type Steps } from '@domain/steps';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords } from '@/store/records';
 import {
@@ -9,7 +10,6 @@ import {
   truncateText,
   type Waypoint,
 } from '../parsing/entries';
-import { forEachInSteps, scaleSteps, type Steps } from '../steps';
 import { ANY_NAME_KEY, createDuplicateIndex } from './duplicateIndex';
 import { truncateNote, type PlannedItems } from './importItems';
 

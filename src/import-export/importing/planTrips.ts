@@ -1,12 +1,12 @@
 import { HOUR_MS, SECOND_MS } from '@domain/durations';
 import type { TimedPosition } from '@domain/geo';
+import { forEachInSteps, type Steps } from '@domain/steps';
 import { encodeTrack } from '@domain/tracks/trackCodec';
 import { sortTrackPoints } from '@domain/tracks/trackOutliers';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords } from '@/store/records';
 import { measureTrack } from '@/trips/trackRecords';
 import { joinNoteParts, type ParsedTrack } from '../parsing/entries';
-import { forEachInSteps, type Steps } from '../steps';
 import { truncateNote, type PlannedItems } from './importItems';
 
 // A plotter appends to one track all season, and pauses it while switched off.

@@ -1,5 +1,12 @@
 import { zipSync } from 'fflate';
 import { InputError } from '@domain/InputError';
+import {
+  runSteps,
+  runStepsSync,
+  scaleSteps,
+  type ProgressOptions,
+  type Steps,
+} from '@domain/steps';
 import type { UnitSystem } from '@domain/units';
 import type { PickedDocument } from '@/services/files';
 import { BYTES_PER_MB, decodeText, hasSignature } from '../parsing/bytes';
@@ -14,7 +21,6 @@ import {
   ZIP_SIGNATURE,
   type ArchiveEntry,
 } from '../parsing/zipArchive';
-import { runSteps, runStepsSync, scaleSteps, type ProgressOptions, type Steps } from '../steps';
 import type { TableKind } from '../tables/columnRoles';
 import { parseCsvTable } from '../tables/parseCsvTable';
 import { readTable } from '../tables/readTable';

@@ -1,11 +1,11 @@
 import type { TimedPosition } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import { idField } from '@domain/records/fields';
+import type { Steps } from '@domain/steps';
 import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
 import { METERS_PER_FOOT } from '@domain/units';
 import { parseColorName, parseSymbolName } from '../plotterSymbols';
-import type { Steps } from '../steps';
 import { convertDescriptionToText } from './descriptionText';
 import {
   addWaypoint,

@@ -2,8 +2,8 @@ import { SECOND_MS } from '@domain/durations';
 import { RADIANS_PER_DEGREE } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import type { SpotSymbol } from '@domain/records/spots';
+import { forEachInSteps, type Steps } from '@domain/steps';
 import { METERS_PER_FOOT } from '@domain/units';
-import { forEachInSteps, type Steps } from '../steps';
 import { createCorruptFileError, createDataView, decodeText } from './bytes';
 import {
   addWaypoint,

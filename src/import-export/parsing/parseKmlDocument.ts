@@ -1,8 +1,8 @@
 import { InputError } from '@domain/InputError';
+import { forEachInSteps, scaleSteps, type Steps } from '@domain/steps';
 import { findUnitSymbols, parseMeasurement } from '@domain/text/measurementText';
 import { formatCount } from '@domain/text/numberText';
 import { parseColorName, parseSymbolName } from '../plotterSymbols';
-import { forEachInSteps, scaleSteps, type Steps } from '../steps';
 import { convertDescriptionToText } from './descriptionText';
 import {
   addWaypoint,

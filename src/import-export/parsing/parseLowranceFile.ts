@@ -2,7 +2,7 @@ import { DAY_MS, SECOND_MS } from '@domain/durations';
 import { RADIANS_PER_DEGREE, type Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import type { SpotColor, SpotSymbol } from '@domain/records/spots';
-import { repeatInSteps, scaleSteps, type Steps } from '../steps';
+import { repeatInSteps, scaleSteps, type Steps } from '@domain/steps';
 import { createByteReader, decodeText, decodeUtf16Le, type ByteReader } from './bytes';
 import {
   addWaypoint,

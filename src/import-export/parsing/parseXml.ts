@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { InputError } from '@domain/InputError';
+import type { Steps } from '@domain/steps';
 import { formatNumber } from '@domain/text/numberText';
-import type { Steps } from '../steps';
 
 const CHUNK_LENGTH = 32 * 1024;
 // KML with nested folders is about 15 levels deep. The parser's time per tag grows with depth.

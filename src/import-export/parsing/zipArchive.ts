@@ -3,8 +3,8 @@
 import { buf as calculateCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 import { InputError } from '@domain/InputError';
+import type { Steps } from '@domain/steps';
 import { formatNumber } from '@domain/text/numberText';
-import type { Steps } from '../steps';
 import {
   BYTES_PER_MB,
   createByteReader,

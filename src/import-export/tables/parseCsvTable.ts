@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { InputError } from '@domain/InputError';
-import type { Steps } from '../steps';
+import type { Steps } from '@domain/steps';
 import { addTableRow, createTable, HEADER_SEARCH_ROW_COUNT, type Table } from './table';
 import { findHeaderRow } from './tableHeader';
 

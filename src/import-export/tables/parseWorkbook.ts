@@ -1,7 +1,7 @@
 import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { InputError } from '@domain/InputError';
+import { forEachInSteps, scaleSteps, type Steps } from '@domain/steps';
 import { createCorruptFileError } from '../parsing/bytes';
-import { forEachInSteps, scaleSteps, type Steps } from '../steps';
 import { formatSerialDate } from './dateCells';
 import { addTableRow, createTable, MAX_COLUMN_COUNT, type Table } from './table';
 

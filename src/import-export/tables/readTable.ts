@@ -1,3 +1,4 @@
+import { forEachInSteps, type Steps } from '@domain/steps';
 import { formatCount } from '@domain/text/numberText';
 import type { UnitSystem } from '@domain/units';
 import { convertDescriptionToText } from '../parsing/descriptionText';
@@ -11,7 +12,6 @@ import {
   type WaypointDetails,
 } from '../parsing/entries';
 import { parseColorName, parseSymbolName } from '../plotterSymbols';
-import { forEachInSteps, type Steps } from '../steps';
 import { readCatchRow } from './readCatchRow';
 import { createExtraCellsError, readRowPosition } from './readRowPosition';
 import { createRowReaderFactory, parseYesOrNo, type RowReader } from './rowReader';

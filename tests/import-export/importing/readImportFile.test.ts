@@ -1,10 +1,10 @@
 import { strToU8, zipSync } from 'fflate';
+import { runStepsSync } from '@domain/steps';
 import {
   readImportFile,
   readSourceEntries,
   readWaypointFile,
 } from '@/import-export/importing/readImportFile';
-import { runStepsSync } from '@/import-export/steps';
 import { createFile, createNumberedCsvFile, loadFixtureFile } from '../importFile';
 
 function buildExpectedWaypoint(name, lat, lon) {

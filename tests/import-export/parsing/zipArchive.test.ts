@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, Zip, ZipPassThrough, zipSync } from 'fflate';
+import { runStepsSync } from '@domain/steps';
 import { readImportFile } from '@/import-export/importing/readImportFile';
 import { extractArchiveEntry, listArchiveEntries } from '@/import-export/parsing/zipArchive';
-import { runStepsSync } from '@/import-export/steps';
 import { createZipBomb } from '../createZipBomb';
 import { createFile, loadFixtureFile } from '../importFile';
 

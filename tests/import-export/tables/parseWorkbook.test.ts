@@ -1,5 +1,5 @@
+import { runStepsSync } from '@domain/steps';
 import { readImportFile, readSourceEntries } from '@/import-export/importing/readImportFile';
-import { runStepsSync } from '@/import-export/steps';
 import { createWorkbookFile } from '../createWorkbookFile';
 
 const JUNE_13_SERIAL = 46_186;
