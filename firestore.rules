@@ -92,7 +92,7 @@ service cloud.firestore {
     }
 
     function hasValidMetadata(data) {
-      return isText(data.userId, 1, 128)
+      return data.userId.matches('(?s).{1,128}')
         && isInteger(data.updatedAt, 0, 9007199254740991)
         && data.writeId.matches('^[A-Za-z0-9_-]{1,128}$')
         && data.deleted is bool
@@ -103,17 +103,22 @@ service cloud.firestore {
     }
 
     function hasOnlyWriteCounts(data) {
-      return data.keys().hasOnly(['profiles', 'pushTokens', 'plans', 'boats', 'trips',
-          'serviceRecords', 'checklistItems', 'serviceItems', 'checklists', 'catches',
-          'spots', 'catchConditions', 'photos', 'tracks', 'syncedAt'])
+      return data.keys().hasOnly(['profiles', 'pushTokens', 'plans', 'boats', 'meterReadings',
+          'trips', 'serviceRecords', 'fuelPurchases', 'papers', 'checklistItems',
+          'serviceItems', 'expenses', 'checklists', 'catches', 'spots',
+          'catchConditions', 'photos', 'tracks', 'syncedAt'])
         && data.get('profiles', 0) is int
         && data.get('pushTokens', 0) is int
         && data.get('plans', 0) is int
         && data.get('boats', 0) is int
+        && data.get('meterReadings', 0) is int
         && data.get('trips', 0) is int
         && data.get('serviceRecords', 0) is int
+        && data.get('fuelPurchases', 0) is int
+        && data.get('papers', 0) is int
         && data.get('checklistItems', 0) is int
         && data.get('serviceItems', 0) is int
+        && data.get('expenses', 0) is int
         && data.get('checklists', 0) is int
         && data.get('catches', 0) is int
         && data.get('spots', 0) is int
@@ -123,7 +128,7 @@ service cloud.firestore {
     }
 
     function hasValidPhotoOwner(data) {
-      return data.ownerType in ['catch', 'boat']
+      return data.ownerType in ['catch', 'boat', 'fuelPurchase', 'expense', 'serviceRecord', 'paper']
         && data.ownerId.matches('^[A-Za-z0-9_-]{1,128}$');
     }
 
@@ -132,15 +137,20 @@ service cloud.firestore {
         return !data.deleted
           && hasOnlyFields(data, ['authId', 'units', 'homeLat', 'homeLon', 'homeName',
             'areServiceRemindersEnabled', 'maxWindKt', 'maxGustKt', 'maxWaveHeightFt', 'createdAt'])
-          && isText(data.authId, 1, 128)
+          && data.authId.matches('(?s).{1,128}')
           && data.units in ['imperial', 'metric']
-          && isNumber(data.homeLat, -90, 90)
-          && isNumber(data.homeLon, -180, 180)
-          && (!('homeName' in data) || isText(data.homeName, 1, 60))
+          && data.homeLat >= -90
+          && data.homeLat <= 90
+          && data.homeLon >= -180
+          && data.homeLon <= 180
+          && (!('homeName' in data) || data.homeName.matches('(?s).{1,60}'))
           && data.areServiceRemindersEnabled is bool
-          && isNumber(data.maxWindKt, 1, 60)
-          && isNumber(data.maxGustKt, 1, 80)
-          && isNumber(data.maxWaveHeightFt, 0.5, 30)
+          && data.maxWindKt >= 1
+          && data.maxWindKt <= 60
+          && data.maxGustKt >= 1
+          && data.maxGustKt <= 80
+          && data.maxWaveHeightFt >= 0.5
+          && data.maxWaveHeightFt <= 30
           && isInteger(data.createdAt, 0, 253370764800000);
       }
 
@@ -168,10 +178,10 @@ service cloud.firestore {
           && hasOnlyFields(data, ['date', 'species', 'spotId', 'bait', 'technique',
             'conditionsNote', 'outcome'])
           && data.date.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
-          && (!('species' in data) || isText(data.species, 1, 60))
+          && (!('species' in data) || data.species.matches('(?s).{1,60}'))
           && (!('spotId' in data) || data.spotId.matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (!('bait' in data) || isText(data.bait, 1, 60))
-          && (!('technique' in data) || isText(data.technique, 1, 60))
+          && (!('bait' in data) || data.bait.matches('(?s).{1,60}'))
+          && (!('technique' in data) || data.technique.matches('(?s).{1,60}'))
           && (!('conditionsNote' in data) || isText(data.conditionsNote, 1, 4000))
           && data.outcome in ['pending', 'success', 'fail'];
       }
@@ -186,27 +196,57 @@ service cloud.firestore {
         return !data.deleted
           && hasOnlyFields(data, ['name', 'make', 'model', 'year', 'lengthFt',
             'hullId', 'registration', 'engineMake', 'engineModel', 'engineHp',
-            'engineCount', 'fuelCapacityGal', 'engineHours', 'engineHoursReadAt', 'lastLat',
-            'lastLon', 'lastLocatedAt', 'lastLocationSource', 'photoId'])
-          && isText(data.name, 1, 60)
-          && (!('make' in data) || isText(data.make, 1, 60))
-          && (!('model' in data) || isText(data.model, 1, 60))
+            'engineCount', 'engineName1', 'engineName2', 'engineName3', 'engineName4',
+            'engineName5', 'engineName6', 'engineName7', 'engineName8', 'fuelCapacityGal',
+            'engineHours', 'engineHoursReadAt', 'lastLat', 'lastLon', 'lastLocatedAt',
+            'lastLocationSource', 'photoId'])
+          && data.name.matches('(?s).{1,60}')
+          && (!('make' in data) || data.make.matches('(?s).{1,60}'))
+          && (!('model' in data) || data.model.matches('(?s).{1,60}'))
           && (!('year' in data) || isInteger(data.year, 1850, 2100))
-          && (!('lengthFt' in data) || isNumber(data.lengthFt, 4, 500))
-          && (!('hullId' in data) || isText(data.hullId, 1, 60))
-          && (!('registration' in data) || isText(data.registration, 1, 60))
-          && (!('engineMake' in data) || isText(data.engineMake, 1, 60))
-          && (!('engineModel' in data) || isText(data.engineModel, 1, 60))
-          && (!('engineHp' in data) || isNumber(data.engineHp, 0.1, 10000))
+          && (!('lengthFt' in data) || data.lengthFt >= 4 && data.lengthFt <= 500)
+          && (!('hullId' in data) || data.hullId.matches('(?s).{1,60}'))
+          && (!('registration' in data) || data.registration.matches('(?s).{1,60}'))
+          && (!('engineMake' in data) || data.engineMake.matches('(?s).{1,60}'))
+          && (!('engineModel' in data) || data.engineModel.matches('(?s).{1,60}'))
+          && (!('engineHp' in data) || data.engineHp >= 0.1 && data.engineHp <= 10000)
           && isInteger(data.engineCount, 0, 8)
-          && (!('fuelCapacityGal' in data) || isNumber(data.fuelCapacityGal, 0.1, 50000))
-          && isNumber(data.engineHours, 0, 100000)
+          && (!('engineName1' in data) || data.engineName1.matches('(?s).{1,60}'))
+          && (!('engineName2' in data) || data.engineName2.matches('(?s).{1,60}'))
+          && (!('engineName3' in data) || data.engineName3.matches('(?s).{1,60}'))
+          && (!('engineName4' in data) || data.engineName4.matches('(?s).{1,60}'))
+          && (!('engineName5' in data) || data.engineName5.matches('(?s).{1,60}'))
+          && (!('engineName6' in data) || data.engineName6.matches('(?s).{1,60}'))
+          && (!('engineName7' in data) || data.engineName7.matches('(?s).{1,60}'))
+          && (!('engineName8' in data) || data.engineName8.matches('(?s).{1,60}'))
+          && (!('fuelCapacityGal' in data) || data.fuelCapacityGal >= 0.1 && data.fuelCapacityGal <= 50000)
+          && data.engineHours >= 0
+          && data.engineHours <= 100000
           && isInteger(data.engineHoursReadAt, 0, 253370764800000)
-          && (!('lastLat' in data) || isNumber(data.lastLat, -90, 90))
-          && (!('lastLon' in data) || isNumber(data.lastLon, -180, 180))
+          && (!('lastLat' in data) || data.lastLat >= -90 && data.lastLat <= 90)
+          && (!('lastLon' in data) || data.lastLon >= -180 && data.lastLon <= 180)
           && (!('lastLocatedAt' in data) || isInteger(data.lastLocatedAt, 0, 253370764800000))
           && (!('lastLocationSource' in data) || data.lastLocationSource in ['pin', 'gps'])
           && (!('photoId' in data) || data.photoId.matches('^[A-Za-z0-9_-]{1,128}$'));
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/meterReadings/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['boatId', 'engineNumber', 'readAt', 'hours', 'oldMeterHours',
+            'isNewEngine'])
+          && data.boatId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && isInteger(data.engineNumber, 1, 8)
+          && isInteger(data.readAt, 0, 253370764800000)
+          && data.hours >= 0
+          && data.hours <= 100000
+          && (!('oldMeterHours' in data) || data.oldMeterHours >= 0 && data.oldMeterHours <= 100000)
+          && (!('isNewEngine' in data) || data.isNewEngine is bool);
       }
 
       allow read: if isOwner(uid);
@@ -218,24 +258,46 @@ service cloud.firestore {
       function isLiveRecord(data) {
         return !data.deleted
           && hasOnlyFields(data, ['boatId', 'state', 'startAt', 'endAt', 'startHours',
-            'endHours', 'distanceNm', 'fuelGal', 'fuelPrice', 'fuelCoverage',
-            'isPartialFill', 'notes', 'recordingDeviceId', 'endLat', 'endLon',
-            'createdAt'])
+            'endHours', 'startHours1', 'startHours2', 'startHours3', 'startHours4',
+            'startHours5', 'startHours6', 'startHours7', 'startHours8', 'endHours1',
+            'endHours2', 'endHours3', 'endHours4', 'endHours5', 'endHours6',
+            'endHours7', 'endHours8', 'distanceNm', 'fuelGal', 'fuelPrice',
+            'fuelCoverage', 'fuelTripCount', 'fuelChecksum', 'isPartialFill', 'notes',
+            'recordingDeviceId', 'endLat', 'endLon', 'trackEndAt', 'createdAt'])
           && data.boatId.matches('^[A-Za-z0-9_-]{1,128}$')
           && data.state in ['active', 'ended']
           && isInteger(data.startAt, 0, 253370764800000)
           && (!('endAt' in data) || isInteger(data.endAt, 0, 253370764800000))
-          && (!('startHours' in data) || isNumber(data.startHours, 0, 100000))
-          && (!('endHours' in data) || isNumber(data.endHours, 0, 100000))
-          && (!('distanceNm' in data) || isNumber(data.distanceNm, 0, 20000))
-          && (!('fuelGal' in data) || isNumber(data.fuelGal, 0, 50000))
-          && (!('fuelPrice' in data) || isNumber(data.fuelPrice, 0, 1000))
+          && (!('startHours' in data) || data.startHours >= 0 && data.startHours <= 100000)
+          && (!('endHours' in data) || data.endHours >= 0 && data.endHours <= 100000)
+          && (!('startHours1' in data) || data.startHours1 >= 0 && data.startHours1 <= 100000)
+          && (!('startHours2' in data) || data.startHours2 >= 0 && data.startHours2 <= 100000)
+          && (!('startHours3' in data) || data.startHours3 >= 0 && data.startHours3 <= 100000)
+          && (!('startHours4' in data) || data.startHours4 >= 0 && data.startHours4 <= 100000)
+          && (!('startHours5' in data) || data.startHours5 >= 0 && data.startHours5 <= 100000)
+          && (!('startHours6' in data) || data.startHours6 >= 0 && data.startHours6 <= 100000)
+          && (!('startHours7' in data) || data.startHours7 >= 0 && data.startHours7 <= 100000)
+          && (!('startHours8' in data) || data.startHours8 >= 0 && data.startHours8 <= 100000)
+          && (!('endHours1' in data) || data.endHours1 >= 0 && data.endHours1 <= 100000)
+          && (!('endHours2' in data) || data.endHours2 >= 0 && data.endHours2 <= 100000)
+          && (!('endHours3' in data) || data.endHours3 >= 0 && data.endHours3 <= 100000)
+          && (!('endHours4' in data) || data.endHours4 >= 0 && data.endHours4 <= 100000)
+          && (!('endHours5' in data) || data.endHours5 >= 0 && data.endHours5 <= 100000)
+          && (!('endHours6' in data) || data.endHours6 >= 0 && data.endHours6 <= 100000)
+          && (!('endHours7' in data) || data.endHours7 >= 0 && data.endHours7 <= 100000)
+          && (!('endHours8' in data) || data.endHours8 >= 0 && data.endHours8 <= 100000)
+          && (!('distanceNm' in data) || data.distanceNm >= 0 && data.distanceNm <= 20000)
+          && (!('fuelGal' in data) || data.fuelGal >= 0 && data.fuelGal <= 50000)
+          && (!('fuelPrice' in data) || data.fuelPrice >= 0 && data.fuelPrice <= 1000)
           && (!('fuelCoverage' in data) || data.fuelCoverage in ['trip', 'sinceLastFill'])
+          && (!('fuelTripCount' in data) || isInteger(data.fuelTripCount, 0, 100000))
+          && (!('fuelChecksum' in data) || isInteger(data.fuelChecksum, 0, 4294967295))
           && (!('isPartialFill' in data) || data.isPartialFill is bool)
           && (!('notes' in data) || isText(data.notes, 1, 4000))
           && (!('recordingDeviceId' in data) || data.recordingDeviceId.matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (!('endLat' in data) || isNumber(data.endLat, -90, 90))
-          && (!('endLon' in data) || isNumber(data.endLon, -180, 180))
+          && (!('endLat' in data) || data.endLat >= -90 && data.endLat <= 90)
+          && (!('endLon' in data) || data.endLon >= -180 && data.endLon <= 180)
+          && (!('trackEndAt' in data) || isInteger(data.trackEndAt, 0, 253370764800000))
           && isInteger(data.createdAt, 0, 253370764800000);
       }
 
@@ -247,12 +309,66 @@ service cloud.firestore {
     match /users/{uid}/serviceRecords/{id} {
       function isLiveRecord(data) {
         return !data.deleted
-          && hasOnlyFields(data, ['serviceItemId', 'doneAt', 'hours', 'cost', 'note'])
+          && hasOnlyFields(data, ['serviceItemId', 'doneAt', 'hours', 'hours1', 'hours2',
+            'hours3', 'hours4', 'hours5', 'hours6', 'hours7',
+            'hours8', 'cost', 'vendor', 'note', 'photoIds'])
           && data.serviceItemId.matches('^[A-Za-z0-9_-]{1,128}$')
           && data.doneAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
-          && (!('hours' in data) || isNumber(data.hours, 0, 100000))
-          && (!('cost' in data) || isNumber(data.cost, 0, 1000000))
-          && (!('note' in data) || isText(data.note, 1, 4000));
+          && (!('hours' in data) || data.hours >= 0 && data.hours <= 100000)
+          && (!('hours1' in data) || data.hours1 >= 0 && data.hours1 <= 100000)
+          && (!('hours2' in data) || data.hours2 >= 0 && data.hours2 <= 100000)
+          && (!('hours3' in data) || data.hours3 >= 0 && data.hours3 <= 100000)
+          && (!('hours4' in data) || data.hours4 >= 0 && data.hours4 <= 100000)
+          && (!('hours5' in data) || data.hours5 >= 0 && data.hours5 <= 100000)
+          && (!('hours6' in data) || data.hours6 >= 0 && data.hours6 <= 100000)
+          && (!('hours7' in data) || data.hours7 >= 0 && data.hours7 <= 100000)
+          && (!('hours8' in data) || data.hours8 >= 0 && data.hours8 <= 100000)
+          && (!('cost' in data) || data.cost >= 0 && data.cost <= 1000000)
+          && (!('vendor' in data) || data.vendor.matches('(?s).{1,60}'))
+          && (!('note' in data) || isText(data.note, 1, 4000))
+          && (!('photoIds' in data) || data.photoIds is list && isNumber(data.photoIds.size(), 0, 10) && (data.photoIds.size() <= 0 || data.photoIds[0].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 1 || data.photoIds[1].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 2 || data.photoIds[2].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 3 || data.photoIds[3].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 4 || data.photoIds[4].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 5 || data.photoIds[5].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 6 || data.photoIds[6].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 7 || data.photoIds[7].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 8 || data.photoIds[8].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 9 || data.photoIds[9].matches('^[A-Za-z0-9_-]{1,128}$')));
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/fuelPurchases/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['boatId', 'purchasedAt', 'fuelGal', 'isPartialFill', 'fuelTripCount',
+            'fuelChecksum', 'cost', 'vendor', 'note', 'photoIds'])
+          && data.boatId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && isInteger(data.purchasedAt, 0, 253370764800000)
+          && data.fuelGal >= 0.01
+          && data.fuelGal <= 50000
+          && (!('isPartialFill' in data) || data.isPartialFill is bool)
+          && (!('fuelTripCount' in data) || isInteger(data.fuelTripCount, 0, 100000))
+          && (!('fuelChecksum' in data) || isInteger(data.fuelChecksum, 0, 4294967295))
+          && (!('cost' in data) || data.cost >= 0 && data.cost <= 1000000)
+          && (!('vendor' in data) || data.vendor.matches('(?s).{1,60}'))
+          && (!('note' in data) || isText(data.note, 1, 4000))
+          && (!('photoIds' in data) || data.photoIds is list && isNumber(data.photoIds.size(), 0, 10) && (data.photoIds.size() <= 0 || data.photoIds[0].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 1 || data.photoIds[1].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 2 || data.photoIds[2].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 3 || data.photoIds[3].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 4 || data.photoIds[4].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 5 || data.photoIds[5].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 6 || data.photoIds[6].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 7 || data.photoIds[7].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 8 || data.photoIds[8].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 9 || data.photoIds[9].matches('^[A-Za-z0-9_-]{1,128}$')));
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/papers/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['kind', 'name', 'boatId', 'number', 'expiresOn',
+            'note', 'photoIds'])
+          && data.kind in ['registration', 'insurance', 'towing', 'license', 'other']
+          && (!('name' in data) || data.name.matches('(?s).{1,60}'))
+          && (!('boatId' in data) || data.boatId.matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (!('number' in data) || data.number.matches('(?s).{1,60}'))
+          && (!('expiresOn' in data) || data.expiresOn.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$'))
+          && (!('note' in data) || isText(data.note, 1, 4000))
+          && (!('photoIds' in data) || data.photoIds is list && isNumber(data.photoIds.size(), 0, 10) && (data.photoIds.size() <= 0 || data.photoIds[0].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 1 || data.photoIds[1].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 2 || data.photoIds[2].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 3 || data.photoIds[3].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 4 || data.photoIds[4].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 5 || data.photoIds[5].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 6 || data.photoIds[6].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 7 || data.photoIds[7].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 8 || data.photoIds[8].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 9 || data.photoIds[9].matches('^[A-Za-z0-9_-]{1,128}$')));
       }
 
       allow read: if isOwner(uid);
@@ -265,9 +381,10 @@ service cloud.firestore {
         return !data.deleted
           && hasOnlyFields(data, ['checklistId', 'text', 'checked', 'order', 'expiresOn'])
           && data.checklistId.matches('^[A-Za-z0-9_-]{1,128}$')
-          && isText(data.text, 1, 200)
+          && data.text.matches('(?s).{1,200}')
           && data.checked is bool
-          && isNumber(data.order, -1000000000, 1000000000)
+          && data.order >= -1000000000
+          && data.order <= 1000000000
           && (!('expiresOn' in data) || data.expiresOn.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$'));
       }
 
@@ -279,14 +396,45 @@ service cloud.firestore {
     match /users/{uid}/serviceItems/{id} {
       function isLiveRecord(data) {
         return !data.deleted
-          && hasOnlyFields(data, ['boatId', 'task', 'intervalHours', 'intervalDays', 'lastDoneAt',
-            'lastDoneHours'])
+          && hasOnlyFields(data, ['boatId', 'task', 'engineNumbers', 'intervalHours', 'intervalDays',
+            'lastDoneAt', 'lastDoneHours', 'lastDoneHours1', 'lastDoneHours2', 'lastDoneHours3',
+            'lastDoneHours4', 'lastDoneHours5', 'lastDoneHours6', 'lastDoneHours7', 'lastDoneHours8'])
           && data.boatId.matches('^[A-Za-z0-9_-]{1,128}$')
-          && isText(data.task, 1, 60)
-          && (!('intervalHours' in data) || isNumber(data.intervalHours, 1, 20000))
+          && data.task.matches('(?s).{1,60}')
+          && (!('engineNumbers' in data) || data.engineNumbers is list && isNumber(data.engineNumbers.size(), 0, 8) && (data.engineNumbers.size() <= 0 || isInteger(data.engineNumbers[0], 1, 8)) && (data.engineNumbers.size() <= 1 || isInteger(data.engineNumbers[1], 1, 8)) && (data.engineNumbers.size() <= 2 || isInteger(data.engineNumbers[2], 1, 8)) && (data.engineNumbers.size() <= 3 || isInteger(data.engineNumbers[3], 1, 8)) && (data.engineNumbers.size() <= 4 || isInteger(data.engineNumbers[4], 1, 8)) && (data.engineNumbers.size() <= 5 || isInteger(data.engineNumbers[5], 1, 8)) && (data.engineNumbers.size() <= 6 || isInteger(data.engineNumbers[6], 1, 8)) && (data.engineNumbers.size() <= 7 || isInteger(data.engineNumbers[7], 1, 8)))
+          && (!('intervalHours' in data) || data.intervalHours >= 1 && data.intervalHours <= 20000)
           && (!('intervalDays' in data) || isInteger(data.intervalDays, 1, 7300))
           && (!('lastDoneAt' in data) || data.lastDoneAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$'))
-          && (!('lastDoneHours' in data) || isNumber(data.lastDoneHours, 0, 100000));
+          && (!('lastDoneHours' in data) || data.lastDoneHours >= 0 && data.lastDoneHours <= 100000)
+          && (!('lastDoneHours1' in data) || data.lastDoneHours1 >= 0 && data.lastDoneHours1 <= 100000)
+          && (!('lastDoneHours2' in data) || data.lastDoneHours2 >= 0 && data.lastDoneHours2 <= 100000)
+          && (!('lastDoneHours3' in data) || data.lastDoneHours3 >= 0 && data.lastDoneHours3 <= 100000)
+          && (!('lastDoneHours4' in data) || data.lastDoneHours4 >= 0 && data.lastDoneHours4 <= 100000)
+          && (!('lastDoneHours5' in data) || data.lastDoneHours5 >= 0 && data.lastDoneHours5 <= 100000)
+          && (!('lastDoneHours6' in data) || data.lastDoneHours6 >= 0 && data.lastDoneHours6 <= 100000)
+          && (!('lastDoneHours7' in data) || data.lastDoneHours7 >= 0 && data.lastDoneHours7 <= 100000)
+          && (!('lastDoneHours8' in data) || data.lastDoneHours8 >= 0 && data.lastDoneHours8 <= 100000);
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/expenses/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['boatId', 'category', 'date', 'title', 'engineNumber',
+            'cost', 'vendor', 'note', 'photoIds'])
+          && data.boatId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && data.category in ['repair', 'service', 'gear', 'storage', 'insurance', 'fees', 'supplies', 'other']
+          && data.date.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
+          && (!('title' in data) || data.title.matches('(?s).{1,60}'))
+          && (!('engineNumber' in data) || isInteger(data.engineNumber, 1, 8))
+          && (!('cost' in data) || data.cost >= 0 && data.cost <= 1000000)
+          && (!('vendor' in data) || data.vendor.matches('(?s).{1,60}'))
+          && (!('note' in data) || isText(data.note, 1, 4000))
+          && (!('photoIds' in data) || data.photoIds is list && isNumber(data.photoIds.size(), 0, 10) && (data.photoIds.size() <= 0 || data.photoIds[0].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 1 || data.photoIds[1].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 2 || data.photoIds[2].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 3 || data.photoIds[3].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 4 || data.photoIds[4].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 5 || data.photoIds[5].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 6 || data.photoIds[6].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 7 || data.photoIds[7].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 8 || data.photoIds[8].matches('^[A-Za-z0-9_-]{1,128}$')) && (data.photoIds.size() <= 9 || data.photoIds[9].matches('^[A-Za-z0-9_-]{1,128}$')));
       }
 
       allow read: if isOwner(uid);
@@ -299,7 +447,7 @@ service cloud.firestore {
         return !data.deleted
           && hasOnlyFields(data, ['kind', 'title'])
           && data.kind in ['sandbar', 'safety', 'custom']
-          && isText(data.title, 1, 60);
+          && data.title.matches('(?s).{1,60}');
       }
 
       allow read: if isOwner(uid);
@@ -313,15 +461,17 @@ service cloud.firestore {
           && hasOnlyFields(data, ['species', 'weightLb', 'lengthIn', 'caughtAt', 'lat',
             'lon', 'spotId', 'bait', 'technique', 'notes',
             'disposition', 'isPersonalBest', 'photoIds'])
-          && isText(data.species, 1, 60)
-          && (!('weightLb' in data) || isNumber(data.weightLb, 0.01, 2000))
-          && (!('lengthIn' in data) || isNumber(data.lengthIn, 0.5, 200))
+          && data.species.matches('(?s).{1,60}')
+          && (!('weightLb' in data) || data.weightLb >= 0.01 && data.weightLb <= 2000)
+          && (!('lengthIn' in data) || data.lengthIn >= 0.5 && data.lengthIn <= 200)
           && isInteger(data.caughtAt, 0, 253370764800000)
-          && isNumber(data.lat, -90, 90)
-          && isNumber(data.lon, -180, 180)
+          && data.lat >= -90
+          && data.lat <= 90
+          && data.lon >= -180
+          && data.lon <= 180
           && (!('spotId' in data) || data.spotId.matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (!('bait' in data) || isText(data.bait, 1, 60))
-          && (!('technique' in data) || isText(data.technique, 1, 60))
+          && (!('bait' in data) || data.bait.matches('(?s).{1,60}'))
+          && (!('technique' in data) || data.technique.matches('(?s).{1,60}'))
           && (!('notes' in data) || isText(data.notes, 1, 4000))
           && (!('disposition' in data) || data.disposition in ['kept', 'released'])
           && data.isPersonalBest is bool
@@ -355,14 +505,16 @@ service cloud.firestore {
           && hasOnlyFields(data, ['name', 'lat', 'lon', 'note', 'symbol',
             'color', 'depthFt', 'group', 'isFavorite', 'tideStationId',
             'createdAt'])
-          && isText(data.name, 1, 60)
-          && isNumber(data.lat, -90, 90)
-          && isNumber(data.lon, -180, 180)
+          && data.name.matches('(?s).{1,60}')
+          && data.lat >= -90
+          && data.lat <= 90
+          && data.lon >= -180
+          && data.lon <= 180
           && (!('note' in data) || isText(data.note, 1, 4000))
           && (!('symbol' in data) || data.symbol in ['fish', 'wreck', 'reef', 'rock', 'hump', 'hole', 'grass', 'bridge', 'pier', 'ramp', 'buoy', 'anchor', 'dive', 'danger'])
           && (!('color' in data) || data.color in ['red', 'orange', 'yellow', 'green', 'aqua', 'blue', 'purple', 'white', 'black'])
-          && (!('depthFt' in data) || isNumber(data.depthFt, 0, 36500))
-          && (!('group' in data) || isText(data.group, 1, 60))
+          && (!('depthFt' in data) || data.depthFt >= 0 && data.depthFt <= 36500)
+          && (!('group' in data) || data.group.matches('(?s).{1,60}'))
           && (!('isFavorite' in data) || data.isFavorite is bool)
           && (!('tideStationId' in data) || data.tideStationId.matches('^[A-Za-z0-9_-]{1,128}$'))
           && isInteger(data.createdAt, 0, 253370764800000);
@@ -381,15 +533,17 @@ service cloud.firestore {
             'moonPhase', 'solunarRating', 'isFinal'])
           && data.catchId.matches('^[A-Za-z0-9_-]{1,128}$')
           && isInteger(data.caughtAt, 0, 253370764800000)
-          && isNumber(data.lat, -90, 90)
-          && isNumber(data.lon, -180, 180)
+          && data.lat >= -90
+          && data.lat <= 90
+          && data.lon >= -180
+          && data.lon <= 180
           && (!('tideStage' in data) || data.tideStage in ['rising', 'falling', 'high', 'low'])
-          && (!('tideHeightFt' in data) || isNumber(data.tideHeightFt, -30, 70))
+          && (!('tideHeightFt' in data) || data.tideHeightFt >= -30 && data.tideHeightFt <= 70)
           && (!('isTideComputed' in data) || data.isTideComputed is bool)
-          && (!('sstF' in data) || isNumber(data.sstF, 20, 115))
-          && (!('waveHeightFt' in data) || isNumber(data.waveHeightFt, 0, 120))
-          && (!('windKt' in data) || isNumber(data.windKt, 0, 250))
-          && isText(data.moonPhase, 1, 60)
+          && (!('sstF' in data) || data.sstF >= 20 && data.sstF <= 115)
+          && (!('waveHeightFt' in data) || data.waveHeightFt >= 0 && data.waveHeightFt <= 120)
+          && (!('windKt' in data) || data.windKt >= 0 && data.windKt <= 250)
+          && data.moonPhase.matches('(?s).{1,60}')
           && isInteger(data.solunarRating, 1, 4)
           && (!('isFinal' in data) || data.isFinal is bool);
       }
@@ -403,9 +557,9 @@ service cloud.firestore {
       function isLiveRecord(data) {
         return !data.deleted
           && hasOnlyFields(data, ['ownerType', 'ownerId', 'remoteHandle'])
-          && data.ownerType in ['catch', 'boat']
+          && data.ownerType in ['catch', 'boat', 'fuelPurchase', 'expense', 'serviceRecord', 'paper']
           && data.ownerId.matches('^[A-Za-z0-9_-]{1,128}$')
-          && (!('remoteHandle' in data) || isText(data.remoteHandle, 1, 512));
+          && (!('remoteHandle' in data) || data.remoteHandle.matches('(?s).{1,512}'));
       }
 
       allow read: if isOwner(uid);
@@ -419,7 +573,7 @@ service cloud.firestore {
           && hasOnlyFields(data, ['tripId', 'pointCount', 'distanceNm', 'encodedPoints'])
           && data.tripId.matches('^[A-Za-z0-9_-]{1,128}$')
           && isInteger(data.pointCount, 0, 1000000)
-          && (!('distanceNm' in data) || isNumber(data.distanceNm, 0, 20000))
+          && (!('distanceNm' in data) || data.distanceNm >= 0 && data.distanceNm <= 20000)
           && isText(data.encodedPoints, 0, 900000);
       }
 

@@ -1,9 +1,12 @@
 import type { z } from 'zod';
 import { profileFields, pushTokenFields } from './account';
-import { boatFields } from './boats';
+import { boatFields, meterReadingFields } from './boats';
 import { catchConditionsFields, catchFields } from './catches';
 import { checklistFields, checklistItemFields } from './checklists';
+import { ENGINE_NUMBERS } from './engineFields';
+import { expenseFields, fuelPurchaseFields } from './ledger';
 import { serviceItemFields, serviceRecordFields } from './maintenance';
+import { paperFields } from './papers';
 import { PHOTO_OWNER_TYPES, PHOTO_OWNERS, photoFields } from './photos';
 import { planFields } from './plans';
 import { spotFields } from './spots';
@@ -97,11 +100,19 @@ export const COLLECTIONS = {
       ['lastLat', 'lastLon', 'lastLocatedAt', 'lastLocationSource'],
     ],
   }),
+  meterReadings: defineCollection(meterReadingFields, {
+    typeName: 'Hour meter reading',
+    pullOrder: 2,
+    parents: [{ collection: 'boats', foreignKey: 'boatId' }],
+  }),
   trips: defineCollection(tripFields, {
     typeName: 'Trip',
     pullOrder: 2,
     parents: [{ collection: 'boats', foreignKey: 'boatId' }],
-    fieldGroups: [['endLat', 'endLon']],
+    fieldGroups: [
+      ['endLat', 'endLon', 'trackEndAt'],
+      ['fuelTripCount', 'fuelChecksum'],
+    ],
     constraints: [
       {
         fieldNames: ['startAt', 'endAt'],
@@ -111,6 +122,12 @@ export const COLLECTIONS = {
         fieldNames: ['startHours', 'endHours'],
         isSatisfied: ({ startHours = 0, endHours = Infinity }) => endHours >= startHours,
       },
+      ...ENGINE_NUMBERS.map((number) => ({
+        fieldNames: [`startHours${number}` as const, `endHours${number}` as const],
+        isSatisfied: (trip: z.infer<typeof tripFields>) =>
+          (trip[`endHours${number}`] ?? trip.endHours ?? Infinity) >=
+          (trip[`startHours${number}`] ?? trip.startHours ?? 0),
+      })),
     ],
   }),
   tracks: defineCollection(trackFields, {
@@ -137,6 +154,28 @@ export const COLLECTIONS = {
     typeName: 'Service entry',
     pullOrder: 2,
     parents: [{ collection: 'serviceItems', foreignKey: 'serviceItemId' }],
+    setFields: ['photoIds'],
+  }),
+  fuelPurchases: defineCollection(fuelPurchaseFields, {
+    typeName: 'Fill-up',
+    pullOrder: 2,
+    parents: [{ collection: 'boats', foreignKey: 'boatId' }],
+    fieldGroups: [['fuelTripCount', 'fuelChecksum']],
+    setFields: ['photoIds'],
+  }),
+  expenses: defineCollection(expenseFields, {
+    typeName: 'Expense',
+    nameField: 'title',
+    pullOrder: 3,
+    parents: [{ collection: 'boats', foreignKey: 'boatId' }],
+    setFields: ['photoIds'],
+  }),
+  papers: defineCollection(paperFields, {
+    typeName: 'Paper',
+    nameField: 'name',
+    pullOrder: 2,
+    parents: [{ collection: 'boats', foreignKey: 'boatId' }],
+    setFields: ['photoIds'],
   }),
   checklists: defineCollection(checklistFields, {
     typeName: 'Checklist',

@@ -5,6 +5,10 @@ import { idField } from './fields';
 export const PHOTO_OWNERS = {
   catch: { collection: 'catches', photoField: 'photoIds' },
   boat: { collection: 'boats', photoField: 'photoId' },
+  fuelPurchase: { collection: 'fuelPurchases', photoField: 'photoIds' },
+  expense: { collection: 'expenses', photoField: 'photoIds' },
+  serviceRecord: { collection: 'serviceRecords', photoField: 'photoIds' },
+  paper: { collection: 'papers', photoField: 'photoIds' },
 } as const;
 
 export type PhotoOwnerType = keyof typeof PHOTO_OWNERS;

@@ -22,8 +22,6 @@ export function getChildCollections(collection: CollectionName): CollectionName[
 }
 
 export function getDescendantCollections(collection: CollectionName): CollectionName[] {
-  return getChildCollections(collection).flatMap((child) => [
-    child,
-    ...getDescendantCollections(child),
-  ]);
+  const children = getChildCollections(collection);
+  return [...new Set([...children, ...children.flatMap(getDescendantCollections)])];
 }

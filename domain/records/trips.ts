@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { defineEngineFields } from './engineFields';
 import { engineHoursField, idField, latField, lonField, noteField, timeField } from './fields';
+import { fuelAnswerFields } from './ledger';
 
 export const MAX_TRIP_DISTANCE_NM = 20_000;
 
@@ -12,18 +14,23 @@ export const tripFields = z.object({
   endAt: timeField.optional(),
   startHours: engineHoursField.optional(),
   endHours: engineHoursField.optional(),
+  ...defineEngineFields('startHours', engineHoursField),
+  ...defineEngineFields('endHours', engineHoursField),
   distanceNm: distanceField.optional(),
   fuelGal: z.number().min(0).max(50_000).optional(),
   /** Price per US gallon. */
   fuelPrice: z.number().min(0).max(1000).optional(),
   /** The trips that burned `fuelGal`. Absent means this trip only. */
   fuelCoverage: z.enum(['trip', 'sinceLastFill']).optional(),
+  ...fuelAnswerFields.shape,
   isPartialFill: z.boolean().optional(),
   notes: noteField.optional(),
   /** The only device that appends track points. Absent for a trip entered manually. */
   recordingDeviceId: idField.optional(),
   endLat: latField.optional(),
   endLon: lonField.optional(),
+  /** The time of the last point of a trimmed track. The later points stay stored. */
+  trackEndAt: timeField.optional(),
   createdAt: timeField,
 });
 

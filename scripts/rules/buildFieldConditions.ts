@@ -16,6 +16,9 @@ const scalarSchema = z.union([
 // Each checked list item costs about 15 of a write's 1,000 expressions.
 const MAX_CHECKED_ITEM_COUNT = 15;
 
+// The largest repetition count that the rules' regular expressions accept.
+const MAX_REPETITION_COUNT = 1000;
+
 const itemObjectSchema = z.object({
   type: z.literal('object'),
   properties: z.record(z.string(), scalarSchema),
@@ -74,12 +77,18 @@ function buildValueConditions(value: string, constraint: FieldConstraint): strin
     return [`${value} is list`, sizeCondition, ...itemConditions];
   }
   if (constraint.type !== 'string') {
-    const functionName = constraint.type === 'integer' ? 'isInteger' : 'isNumber';
-    return [`${functionName}(${value}, ${constraint.minimum}, ${constraint.maximum})`];
+    const { type, minimum, maximum } = constraint;
+    if (type === 'integer') return [`isInteger(${value}, ${minimum}, ${maximum})`];
+    // Comparing a value of another type is an error, which denies the write.
+    return [`${value} >= ${minimum}`, `${value} <= ${maximum}`];
   }
   if ('enum' in constraint) return [`${value} in [${constraint.enum.map(quoteString).join(', ')}]`];
   if ('pattern' in constraint) return [`${value}.matches(${quoteString(constraint.pattern)})`];
-  return [`isText(${value}, ${constraint.minLength}, ${constraint.maxLength})`];
+  const { minLength, maxLength } = constraint;
+  // A pattern takes far fewer of a write's 1,000 expressions than the function does.
+  return maxLength <= MAX_REPETITION_COUNT
+    ? [`${value}.matches('(?s).{${minLength},${maxLength}}')`]
+    : [`isText(${value}, ${minLength}, ${maxLength})`];
 }
 
 /** Returns rule expressions that all hold when the map `data` satisfies `schema`. */

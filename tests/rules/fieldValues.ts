@@ -63,7 +63,8 @@ function getFieldValues(constraint: FieldConstraint): FieldValues {
   if (constraint.type !== 'string') {
     const { minimum, maximum } = constraint;
     const wrongType = constraint.type === 'integer' ? minimum + 0.5 : NaN;
-    return { lowest: minimum, highest: maximum, invalid: [minimum - 1, maximum + 1, wrongType] };
+    const invalid = [minimum - 1, maximum + 1, wrongType, String(minimum)];
+    return { lowest: minimum, highest: maximum, invalid };
   }
   if ('enum' in constraint) {
     return { lowest: constraint.enum[0], highest: constraint.enum.at(-1), invalid: ['unknown'] };

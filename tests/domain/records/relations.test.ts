@@ -14,6 +14,10 @@ test.each([
 
 test('the descendants of boats include their grandchildren', () => {
   expect(getDescendantCollections('boats').sort()).toEqual([
+    'expenses',
+    'fuelPurchases',
+    'meterReadings',
+    'papers',
     'photos',
     'serviceItems',
     'serviceRecords',
