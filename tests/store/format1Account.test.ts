@@ -7,7 +7,7 @@ import {
   openFormat1Device,
 } from '@tests/support/format1/format1Device';
 import { quickCatchDraftsState } from '@/catches/quickCatch/quickCatchDrafts';
-import { reminderLogState } from '@/maintenance/reminders/reminderLog';
+import { getReminderLog } from '@/reminders/updateReminders';
 import { getAreas } from '@/offline-areas/offlineAreas';
 import { loadPhoto } from '@/photos/loadPhoto';
 import { photoQueueState } from '@/photos/photoQueue';
@@ -83,7 +83,7 @@ test('the quick catch draft is kept', () => {
 });
 
 test('the reminder log is kept', () => {
-  expect(getLocalState(device.store, reminderLogState)).toContainEqual(
+  expect(getReminderLog(device.store, 'service')).toContainEqual(
     expect.objectContaining({ id: 'service-overdue-service-impeller' }),
   );
 });

@@ -26,7 +26,7 @@ export function ReminderSection() {
           icon="bell"
           iconColor="service"
           title="Service reminders"
-          subtitle="When boat service is due"
+          subtitle="When service is due, or papers or gear expire"
           isOn={isEnabled}
           onChange={setEnabled.run}
         />

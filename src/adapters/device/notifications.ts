@@ -82,7 +82,7 @@ export function createLocalNotifications(clock: Clock): LocalNotifications {
 async function createAndroidChannel() {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Service reminders',
+    name: 'Reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }

@@ -12,7 +12,7 @@ import { NoRecords, RecordList } from '@/ui/RecordList';
 import { StatCell, StatGrid } from '@/ui/StatCell';
 import { calculateTotalCost, sortByUrgency } from '../serviceList';
 import { listMissingStarterItems } from '../starterSchedule';
-import { PermissionPrompt } from './PermissionPrompt';
+import { PermissionPrompt } from '@/reminders/PermissionPrompt';
 import { ServiceItemRow } from './ServiceItemRow';
 
 function openItemEditor(boat: Boat) {
@@ -35,7 +35,7 @@ function ServiceList({ boat }: { boat: Boat }) {
         <StatCell label="Engine hours" {...formatQuantityParts('engineHours', engineHours)} />
         <StatCell label="Total cost" {...formatQuantityParts('money', totalCost)} />
       </StatGrid>
-      <PermissionPrompt />
+      <PermissionPrompt message="Get a reminder on this phone when service is due." />
     </ListHeader>
   );
   const starterButton = (

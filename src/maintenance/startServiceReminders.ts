@@ -1,0 +1,108 @@
+import { MINUTE_MS } from '@domain/durations';
+import {
+  createObservation,
+  formatReminder,
+  getReminderTimeMs,
+  isSameReminder,
+  REMINDER_COLLECTIONS,
+  type ReminderKind,
+} from '@domain/maintenance/serviceReminders';
+import {
+  calculateServiceSchedule,
+  getServiceTimeZone,
+  type ScheduleEntry,
+} from '@domain/maintenance/serviceSchedule';
+import { getLocalDate } from '@domain/time/localDates';
+import {
+  getReminderLog,
+  removeScheduledEntries,
+  updateReminders,
+  type Reminder,
+} from '@/reminders/updateReminders';
+import type { Unsubscribe } from '@/services/system';
+import type { AppStore } from '@/store/appStore';
+import { combineSubscriptions, startTask } from '@/store/backgroundTask';
+import { getProfile } from '@/store/profile';
+import { getRecord, getRecords, updateRecord } from '@/store/records';
+import { addSignOutHandler, getDeviceId } from '@/store/session';
+
+const ID_PREFIXES: Record<ReminderKind, string> = {
+  dueSoon: 'service-dueSoon-',
+  overdue: 'service-overdue-',
+};
+
+function getPushTokenRecord(store: AppStore) {
+  return getRecord(store, 'pushTokens', getDeviceId(store));
+}
+
+function needsDueSoonNotification({ due }: ScheduleEntry): boolean {
+  if (due.status === 'overdue') return false;
+  // An interval of fewer than 10 days has no due-soon day.
+  return due.status === 'dueSoon' || due.days?.dueSoonDate !== due.days?.dueDate;
+}
+
+/** Returns the reminders of the current service cycles whose time is known. */
+function listReminders(store: AppStore): Reminder[] {
+  const timeZone = getServiceTimeZone(getProfile(store));
+  const today = getLocalDate(store.services.clock.getTimeMs(), timeZone);
+  const hasPushToken = getPushTokenRecord(store) !== undefined;
+
+  function createReminder(entry: ScheduleEntry, kind: ReminderKind): Reminder | undefined {
+    const timeMs = getReminderTimeMs(entry.due, kind, timeZone);
+    if (timeMs === undefined) return undefined;
+    const id = ID_PREFIXES[kind] + entry.item.id;
+    return {
+      ...formatReminder(entry, kind),
+      id,
+      href: `/service/item?id=${entry.item.id}`,
+      timeMs,
+      isLocal: kind === 'overdue' ? !hasPushToken : needsDueSoonNotification(entry),
+      observation: createObservation(entry, today),
+      isRepeatOf: (delivered) =>
+        delivered.id === id &&
+        !!delivered.observation &&
+        isSameReminder(entry.due, delivered.observation),
+    };
+  }
+
+  const records = {
+    boats: getRecords(store, 'boats'),
+    trips: getRecords(store, 'trips'),
+    serviceItems: getRecords(store, 'serviceItems'),
+    serviceRecords: getRecords(store, 'serviceRecords'),
+  };
+  return calculateServiceSchedule(records, today)
+    .flatMap((entry) => [createReminder(entry, 'dueSoon'), createReminder(entry, 'overdue')])
+    .filter((reminder) => reminder !== undefined);
+}
+
+/** Prevents a server push of the overdue reminders shown before this device had a token. */
+async function reportRemindedCycles(store: AppStore): Promise<void> {
+  const cycleIds = getReminderLog(store, 'service')
+    .filter(({ id, isLocal }) => id.startsWith(ID_PREFIXES.overdue) && isLocal)
+    .filter(({ timeMs }) => timeMs <= store.services.clock.getTimeMs())
+    .flatMap(({ observation }) => (observation ? observation.cycleId : []));
+  const remindedCycleIds = cycleIds.sort().join(' ') || undefined;
+  const record = getPushTokenRecord(store);
+  if (!record || record.remindedCycleIds === remindedCycleIds) return;
+  await updateRecord(store, 'pushTokens', record.id, { remindedCycleIds });
+}
+
+/** Shows "due soon" notifications, and "overdue" ones while this device has no push token. */
+export function startServiceReminders(store: AppStore): Unsubscribe {
+  const { stopTask } = startTask(store, {
+    operation: 'Update the service reminders',
+    // The app also enters the foreground when the system's permission prompt closes.
+    triggers: [...REMINDER_COLLECTIONS, 'foreground'],
+    retryDelayMs: 5 * MINUTE_MS,
+    async runTask(signal) {
+      await updateReminders(store, 'service', listReminders(store), signal);
+      if (!signal.aborted) await reportRemindedCycles(store);
+    },
+  });
+
+  return combineSubscriptions([
+    stopTask,
+    addSignOutHandler(store, () => removeScheduledEntries(store, 'service')),
+  ]);
+}
