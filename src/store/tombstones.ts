@@ -8,6 +8,15 @@ export function getTombstoneIds({ scope }: AppStore, collection: CollectionName)
   return entries.filter(({ document }) => document.deleted).map(({ document }) => document.id);
 }
 
+/** Returns when the user last deleted a record of `collection`, or 0. An undo does not count. */
+export function getLastDeletionMs({ scope }: AppStore, collection: CollectionName): number {
+  let timeMs = 0;
+  scope?.tables[collection].entries.forEach(({ document }) => {
+    if (document.deleted && !document.actionId) timeMs = Math.max(timeMs, document.updatedAt);
+  });
+  return timeMs;
+}
+
 /** False for a live record, and for one that only a newer release can read. */
 export function isDeletedOrAbsent(
   { scope }: AppStore,

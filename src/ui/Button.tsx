@@ -1,13 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  Pressable,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, PRESSED_OPACITY } from './theme/metrics';
 import { getTint } from './theme/themes';

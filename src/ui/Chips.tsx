@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, PRESSED_OPACITY, SCREEN_MARGIN } from './theme/metrics';
 import { useTheme } from './theme/useTheme';
@@ -9,17 +10,25 @@ import { useTheme } from './theme/useTheme';
 type ChipProps = ButtonAction & {
   icon?: IconName;
   isSelected?: boolean;
+  accessibilityLabel?: string;
   /** Shows that the chip opens a picker. */
   hasMenu?: boolean;
 };
 
-export function Chip({ label, onPress, icon, isSelected, hasMenu }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected,
+  hasMenu,
+  accessibilityLabel = label,
+}: ChipProps) {
   const { colors } = useTheme();
   const contentColor = isSelected ? 'onAccent' : 'text';
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && { opacity: PRESSED_OPACITY }]}

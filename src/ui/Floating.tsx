@@ -1,6 +1,7 @@
-import { ActivityIndicator, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import {
   MAX_FIXED_TEXT_SCALE,

@@ -1,15 +1,27 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import type { ThemeColor } from './theme/themes';
 import { useTheme } from './theme/useTheme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap | 'powerboat';
+
+// The icon font has no powerboat. This is a center console with a T-top and an outboard.
+const POWERBOAT_PATH =
+  'M4.4 13.6 23.6 11.2C22.6 15.4 19.8 18.6 15.6 18.6H5.2Z M7 5H16.4V6.7H7Z M8.6 6.7H10V12.3L8.6 12.5Z M12.6 6.7H14L14.5 8.9H15.6L16.8 11.4 11.4 12.1V9.6L13 8.9Z M0.5 10.6H3.8V14H3.2V19.4H1.6V14H0.5Z';
 
 type Props = { name: IconName; size?: number; color?: ThemeColor };
 
 /** Hidden from screen readers: the control that contains it carries the label. */
 export function Icon({ name, size = 24, color = 'text' }: Props) {
   const { colors } = useTheme();
+  if (name === 'powerboat') {
+    return (
+      <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+        <Path d={POWERBOAT_PATH} fill={colors[color]} />
+      </Svg>
+    );
+  }
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
 }
 

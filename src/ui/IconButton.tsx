@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE } from './theme/metrics';
 import type { ThemeColor } from './theme/themes';
 import { useTheme } from './theme/useTheme';

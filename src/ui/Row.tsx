@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { Icon, IconDisc, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { DISABLED_OPACITY, SCREEN_MARGIN } from './theme/metrics';
 import type { ThemeColor } from './theme/themes';

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useHaptics } from './hooks/useHaptics';
 import type { Option } from './options';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { CARD_RADIUS, MIN_TARGET_SIZE } from './theme/metrics';
 import { useTheme } from './theme/useTheme';

@@ -10,6 +10,8 @@ import { waitUntil } from '../support/waitUntil';
 const BUNDLE_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = 20_000;
 const IDLE_DURATION_MS = 400;
+// The app takes a quicker second press at one position for a double tap.
+const PRESS_INTERVAL_MS = 400;
 
 async function createAccount({ isSeeded, units }) {
   const device = await signUpOnEmulator();
@@ -73,7 +75,11 @@ export async function openPreview(browser, options) {
     page.goto(getPreviewUrl(), { timeout: BUNDLE_TIMEOUT_MS }),
   ]);
 
-  const pressButton = (name) => page.getByRole('button', { name, exact: true }).last().click();
+  async function pressButton(name) {
+    await page.waitForTimeout(PRESS_INTERVAL_MS);
+    await page.getByRole('button', { name, exact: true }).last().click();
+  }
+
   const fillField = (label, text) => page.getByLabel(label, { exact: true }).last().fill(text);
 
   return {

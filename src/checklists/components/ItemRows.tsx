@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import type { ChecklistItem } from '@domain/records/collections';
 import type { LocalDate } from '@domain/time/localDates';
 import { restoreRecords } from '@/store/additions';
@@ -10,6 +10,7 @@ import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
+import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PhotoSource } from '@/services/photoPicker';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { Button, ButtonRow } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
 import { IconDisc } from '@/ui/Icon';
+import { Pressable } from '@/ui/Pressable';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
@@ -68,7 +69,7 @@ function PhotoTiles({ photoIds, onRemove }: TilesProps) {
 }
 
 /** A section of an editor, in which the user adds, views and removes photos. */
-export function PhotosField({ photos }: { photos: PhotoEditor }) {
+export function PhotosField({ photos, title }: { photos: PhotoEditor; title?: string }) {
   const { photoIds, maxCount } = photos;
   const { links } = useServices();
   const uploadState = useUploadState(photoIds);
@@ -86,7 +87,7 @@ export function PhotosField({ photos }: { photos: PhotoEditor }) {
 
   return (
     <Section
-      title={maxCount === 1 ? 'Photo' : 'Photos'}
+      title={title ?? (maxCount === 1 ? 'Photo' : 'Photos')}
       variant="padded"
       footer={uploadState === 'pending' ? PENDING_MESSAGE : undefined}
     >

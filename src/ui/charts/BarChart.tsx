@@ -10,6 +10,8 @@ export type ChartBar = {
   label: string;
   /** Zero or greater. */
   value: number;
+  /** Replaces the plain number beside the bar. */
+  valueText?: string;
   color?: ThemeColor;
 };
 
@@ -21,7 +23,7 @@ type Props = {
 };
 
 function getValueLabel(bar: ChartBar): string {
-  return formatNumber(bar.value, 1);
+  return bar.valueText ?? formatNumber(bar.value, 1);
 }
 
 /** Bars are horizontal, so that long category names stay readable on a narrow screen. */

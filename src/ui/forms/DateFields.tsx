@@ -71,6 +71,8 @@ type DateTimeFieldProps<Values> = FieldProps<Values, number> & {
   /** Defaults to the phone's zone. Any other zone is named beside the time. */
   timeZone?: string;
   maxTimeMs?: number;
+  /** Called after the user changed the value with the date picker or the time picker. */
+  onChange?(timeMs: number, mode: 'date' | 'time'): void;
 };
 
 export function DateTimeField<Values>({
@@ -78,6 +80,7 @@ export function DateTimeField<Values>({
   name,
   label,
   maxTimeMs,
+  onChange,
   ...props
 }: DateTimeFieldProps<Values>) {
   const { clock } = useServices();
@@ -85,27 +88,27 @@ export function DateTimeField<Values>({
   const timeMs = field.value;
   const timeZone = props.timeZone ?? clock.getTimeZone();
   const zoneLabel = timeMs !== undefined && getZoneLabel(timeMs, timeZone, clock.getTimeZone());
-  const pickerProps = { timeZone, maxTimeMs, onChange: field.setValue };
+
+  function changeValue(nextTimeMs: number, mode: 'date' | 'time') {
+    field.setValue(nextTimeMs);
+    onChange?.(nextTimeMs, mode);
+  }
 
   return (
     <FieldFrame editor={editor} name={name} invalidMessage="Choose a valid date and time">
       <PickerRow label={label} field={field} createValue={() => clock.getTimeMs()}>
-        {timeMs !== undefined && (
-          <>
+        {timeMs !== undefined &&
+          (['date', 'time'] as const).map((mode) => (
             <InstantPicker
-              {...pickerProps}
-              mode="date"
+              key={mode}
+              mode={mode}
               timeMs={timeMs}
-              accessibilityLabel={`${label} date`}
+              timeZone={timeZone}
+              maxTimeMs={maxTimeMs}
+              accessibilityLabel={`${label} ${mode}`}
+              onChange={(nextTimeMs) => changeValue(nextTimeMs, mode)}
             />
-            <InstantPicker
-              {...pickerProps}
-              mode="time"
-              timeMs={timeMs}
-              accessibilityLabel={`${label} time`}
-            />
-          </>
-        )}
+          ))}
         {!!zoneLabel && <Text variant="caption">{zoneLabel}</Text>}
       </PickerRow>
     </FieldFrame>

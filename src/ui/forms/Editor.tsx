@@ -38,8 +38,11 @@ type Props<Values, Result> = {
   saveLabel?: string;
   /** The existing record that the form edits. */
   record?: RecordReference;
-  /** For an existing record, pass both arguments to `saveChangedFields`. */
-  onSave(values: Values, initialValues: Partial<Values>): Promise<Result>;
+  /**
+   * For an existing record, pass both arguments to `saveChangedFields`. `cancelled` keeps the editor
+   * open, as after the user declined a confirmation.
+   */
+  onSave(values: Values, initialValues: Partial<Values>): Promise<Result | 'cancelled'>;
   /** Defaults to closing the editor. */
   onSaved?(result: Result): void;
   deletion?: Deletion;
@@ -90,6 +93,7 @@ export function Editor<Values, Result>({
 
   async function saveValues(values: Values) {
     const result = await onSave(values, editor.getDefaultValues());
+    if (result === 'cancelled') return;
     isFinishedRef.current = true;
     onSaved(result);
   }

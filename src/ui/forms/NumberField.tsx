@@ -20,6 +20,7 @@ type Props<Values> = FieldProps<Values, number> & {
   /** The unit of a number that is not converted, such as "hp". */
   suffix?: string;
   placeholder?: string;
+  autoFocus?: boolean;
 };
 
 /** The user types in their own units; the form holds the stored unit. */
@@ -30,6 +31,7 @@ export function NumberField<Values>({
   quantity,
   suffix,
   placeholder,
+  autoFocus,
 }: Props<Values>) {
   const field: Field<number> = useField(editor, name);
   const unit = createInputUnit(quantity, useProfile().units, suffix);
@@ -47,6 +49,7 @@ export function NumberField<Values>({
           accessibilityHint={unit.symbol && `In ${unit.symbol}`}
           inputMode={isIntegerSchema(field.valueSchema) ? 'numeric' : 'decimal'}
           enterKeyHint="done"
+          autoFocus={autoFocus}
           placeholder={placeholder ?? (field.isOptional ? 'Optional' : 'Required')}
           value={text}
           onChangeText={setText}
