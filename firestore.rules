@@ -103,13 +103,15 @@ service cloud.firestore {
     }
 
     function hasOnlyWriteCounts(data) {
-      return data.keys().hasOnly(['profiles', 'pushTokens', 'plans', 'boats', 'meterReadings',
-          'trips', 'serviceRecords', 'fuelPurchases', 'papers', 'checklistItems',
-          'serviceItems', 'expenses', 'checklists', 'catches', 'spots',
-          'catchConditions', 'photos', 'tracks', 'syncedAt'])
+      return data.keys().hasOnly(['profiles', 'pushTokens', 'plans', 'runs', 'boats',
+          'meterReadings', 'trips', 'serviceRecords', 'fuelPurchases', 'papers',
+          'checklistItems', 'floatPlans', 'serviceItems', 'expenses', 'checklists',
+          'catches', 'spots', 'catchConditions', 'photos', 'tracks',
+          'syncedAt'])
         && data.get('profiles', 0) is int
         && data.get('pushTokens', 0) is int
         && data.get('plans', 0) is int
+        && data.get('runs', 0) is int
         && data.get('boats', 0) is int
         && data.get('meterReadings', 0) is int
         && data.get('trips', 0) is int
@@ -117,6 +119,7 @@ service cloud.firestore {
         && data.get('fuelPurchases', 0) is int
         && data.get('papers', 0) is int
         && data.get('checklistItems', 0) is int
+        && data.get('floatPlans', 0) is int
         && data.get('serviceItems', 0) is int
         && data.get('expenses', 0) is int
         && data.get('checklists', 0) is int
@@ -175,15 +178,49 @@ service cloud.firestore {
     match /users/{uid}/plans/{id} {
       function isLiveRecord(data) {
         return !data.deleted
-          && hasOnlyFields(data, ['date', 'species', 'spotId', 'bait', 'technique',
-            'conditionsNote', 'outcome'])
+          && hasOnlyFields(data, ['date', 'windowStartMinute', 'windowEndMinute', 'species', 'spotId',
+            'bait', 'technique', 'conditionsNote', 'outcome'])
           && data.date.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
+          && (!('windowStartMinute' in data) || isInteger(data.windowStartMinute, 0, 1439))
+          && (!('windowEndMinute' in data) || isInteger(data.windowEndMinute, 0, 1439))
           && (!('species' in data) || data.species.matches('(?s).{1,60}'))
           && (!('spotId' in data) || data.spotId.matches('^[A-Za-z0-9_-]{1,128}$'))
           && (!('bait' in data) || data.bait.matches('(?s).{1,60}'))
           && (!('technique' in data) || data.technique.matches('(?s).{1,60}'))
           && (!('conditionsNote' in data) || isText(data.conditionsNote, 1, 4000))
           && data.outcome in ['pending', 'success', 'fail'];
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/runs/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['boatId', 'dockName', 'dockLat', 'dockLon', 'waypoints',
+            'destinationName', 'destinationLat', 'destinationLon', 'departAt', 'returnAt',
+            'cruiseSpeedKt', 'nmPerGal', 'fishingFuelGal'])
+          && (!('boatId' in data) || data.boatId.matches('^[A-Za-z0-9_-]{1,128}$'))
+          && data.dockName.matches('(?s).{1,60}')
+          && data.dockLat >= -90
+          && data.dockLat <= 90
+          && data.dockLon >= -180
+          && data.dockLon <= 180
+          && data.waypoints is list
+          && isNumber(data.waypoints.size(), 0, 20)
+          && data.destinationName.matches('(?s).{1,60}')
+          && data.destinationLat >= -90
+          && data.destinationLat <= 90
+          && data.destinationLon >= -180
+          && data.destinationLon <= 180
+          && isInteger(data.departAt, 0, 253370764800000)
+          && isInteger(data.returnAt, 0, 253370764800000)
+          && data.cruiseSpeedKt >= 1
+          && data.cruiseSpeedKt <= 100
+          && (!('nmPerGal' in data) || data.nmPerGal >= 0.05 && data.nmPerGal <= 100)
+          && (!('fishingFuelGal' in data) || data.fishingFuelGal >= 0 && data.fishingFuelGal <= 50000);
       }
 
       allow read: if isOwner(uid);
@@ -386,6 +423,32 @@ service cloud.firestore {
           && data.order >= -1000000000
           && data.order <= 1000000000
           && (!('expiresOn' in data) || data.expiresOn.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$'));
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/floatPlans/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['runId', 'skipperName', 'skipperPhone', 'personCount', 'crew',
+            'boatDescription', 'safetyGear', 'vehicle', 'rescuePhone', 'overdueDelayHours',
+            'checkInAt', 'runChecksum'])
+          && data.runId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && data.skipperName.matches('(?s).{1,60}')
+          && (!('skipperPhone' in data) || data.skipperPhone.matches('(?s).{1,60}'))
+          && isInteger(data.personCount, 1, 200)
+          && (!('crew' in data) || isText(data.crew, 1, 4000))
+          && (!('boatDescription' in data) || isText(data.boatDescription, 1, 4000))
+          && (!('safetyGear' in data) || isText(data.safetyGear, 1, 4000))
+          && (!('vehicle' in data) || isText(data.vehicle, 1, 4000))
+          && (!('rescuePhone' in data) || data.rescuePhone.matches('(?s).{1,60}'))
+          && data.overdueDelayHours >= 0.25
+          && data.overdueDelayHours <= 24
+          && (!('checkInAt' in data) || isInteger(data.checkInAt, 0, 253370764800000))
+          && (!('runChecksum' in data) || isInteger(data.runChecksum, 0, 4294967295));
       }
 
       allow read: if isOwner(uid);

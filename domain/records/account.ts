@@ -21,6 +21,10 @@ export const profileFields = z.object({
 
 export type Settings = Omit<z.infer<typeof profileFields>, 'authId' | 'createdAt'>;
 
+export function isGustLimitValid(limits: Pick<Settings, 'maxWindKt' | 'maxGustKt'>): boolean {
+  return limits.maxGustKt >= limits.maxWindKt;
+}
+
 export const DEFAULT_SETTINGS: Settings = {
   units: 'imperial',
   homeLat: DEFAULT_COASTAL_REGION.lat,

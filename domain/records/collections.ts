@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { profileFields, pushTokenFields } from './account';
+import { isGustLimitValid, profileFields, pushTokenFields } from './account';
 import { boatFields, meterReadingFields } from './boats';
 import { catchConditionsFields, catchFields } from './catches';
 import { checklistFields, checklistItemFields } from './checklists';
@@ -9,6 +9,7 @@ import { serviceItemFields, serviceRecordFields } from './maintenance';
 import { paperFields } from './papers';
 import { PHOTO_OWNER_TYPES, PHOTO_OWNERS, photoFields } from './photos';
 import { planFields } from './plans';
+import { floatPlanFields, runFields } from './runs';
 import { spotFields } from './spots';
 import { trackFields, tripFields } from './trips';
 
@@ -49,6 +50,7 @@ export const COLLECTIONS = {
     typeName: 'Settings',
     pullOrder: 1,
     fieldGroups: [['homeLat', 'homeLon', 'homeName']],
+    constraints: [{ fieldNames: ['maxWindKt', 'maxGustKt'], isSatisfied: isGustLimitValid }],
   }),
   pushTokens: defineCollection(pushTokenFields, {
     typeName: 'Reminders on this phone',
@@ -90,7 +92,28 @@ export const COLLECTIONS = {
     isAutomatic: true,
     keepsOrphans: true,
   }),
-  plans: defineCollection(planFields, { typeName: 'Plan', nameField: 'species', pullOrder: 2 }),
+  plans: defineCollection(planFields, {
+    typeName: 'Plan',
+    nameField: 'species',
+    pullOrder: 2,
+    fieldGroups: [['windowStartMinute', 'windowEndMinute']],
+  }),
+  runs: defineCollection(runFields, {
+    typeName: 'Run',
+    nameField: 'destinationName',
+    pullOrder: 2,
+    fieldGroups: [
+      ['dockName', 'dockLat', 'dockLon'],
+      ['destinationName', 'destinationLat', 'destinationLon'],
+      ['departAt', 'returnAt'],
+    ],
+  }),
+  floatPlans: defineCollection(floatPlanFields, {
+    typeName: 'Float plan',
+    pullOrder: 3,
+    parents: [{ collection: 'runs', foreignKey: 'runId' }],
+    fieldGroups: [['checkInAt', 'runChecksum']],
+  }),
   boats: defineCollection(boatFields, {
     typeName: 'Boat',
     nameField: 'name',
@@ -232,6 +255,8 @@ export type Spot = LiveRecord<'spots'>;
 export type Catch = LiveRecord<'catches'>;
 export type CatchConditions = LiveRecord<'catchConditions'>;
 export type PlanEntry = LiveRecord<'plans'>;
+export type PlannedRun = LiveRecord<'runs'>;
+export type FloatPlan = LiveRecord<'floatPlans'>;
 export type Boat = LiveRecord<'boats'>;
 export type Trip = LiveRecord<'trips'>;
 export type ServiceItem = LiveRecord<'serviceItems'>;
