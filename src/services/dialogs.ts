@@ -15,6 +15,7 @@ export type DateTimePickerProps = {
   timeMs: number;
   /** IANA zone in which the value is shown and edited. */
   timeZone: string;
+  /** Applies to the `date` mode. */
   maxTimeMs?: number;
   accessibilityLabel: string;
   appearance: { isDark: boolean; textColor: string; accentColor: string; fillColor: string };

@@ -16,8 +16,7 @@ export function AndroidDateTimePicker(props: DateTimePickerProps) {
       value: new Date(timeMs),
       maximumDate: maxTimeMs === undefined ? undefined : new Date(maxTimeMs),
       timeZoneName: timeZone,
-      // The time dialog ignores `maximumDate`.
-      onValueChange: (_event, date) => onChange(Math.min(date.getTime(), maxTimeMs ?? Infinity)),
+      onValueChange: (_event, date) => onChange(date.getTime()),
     });
   }
 

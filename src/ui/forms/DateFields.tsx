@@ -1,9 +1,14 @@
-import type { ReactNode } from 'react';
-import { getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  getInstantMs,
+  getLocalDate,
+  getTimeOfDayMs,
+  type LocalDate,
+} from '@domain/time/localDates';
 import { getZoneLabel } from '@domain/time/timeZones';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '../Button';
-import { DatePicker, InstantPicker } from '../DatePicker';
+import { DateAndTimePickers, DatePicker } from '../DatePicker';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { FieldFrame, InlineField } from './FieldFrame';
@@ -67,10 +72,27 @@ export function DateField<Values>({ editor, name, label, maxDate }: DateFieldPro
   );
 }
 
+/** While `isTyped`, a change of `timeZone` changes the instant and keeps the displayed time. */
+function usePreservedLocalTime(field: Field<number>, timeZone: string, isTyped: boolean) {
+  const timeMs = field.value;
+  const displayedRef = useRef({ timeMs, timeZone });
+  useEffect(() => {
+    const previous = displayedRef.current;
+    displayedRef.current = { timeMs, timeZone };
+    const isOnlyZoneChanged = timeZone !== previous.timeZone && timeMs === previous.timeMs;
+    if (!isTyped || !isOnlyZoneChanged || timeMs === undefined) return;
+    const date = getLocalDate(timeMs, previous.timeZone);
+    field.setValue(getInstantMs(date, getTimeOfDayMs(timeMs, previous.timeZone), timeZone));
+  });
+}
+
 type DateTimeFieldProps<Values> = FieldProps<Values, number> & {
   /** Defaults to the phone's zone. Any other zone is named beside the time. */
   timeZone?: string;
+  /** An edited time that is after both this and the present blocks the save. */
   maxTimeMs?: number;
+  /** True if the user typed the initial value, as opposed to a clock recording it. */
+  isInitiallyTyped?: boolean;
   /** Called after the user changed the value with the date picker or the time picker. */
   onChange?(timeMs: number, mode: 'date' | 'time'): void;
 };
@@ -80,14 +102,28 @@ export function DateTimeField<Values>({
   name,
   label,
   maxTimeMs,
+  isInitiallyTyped = false,
   onChange,
   ...props
 }: DateTimeFieldProps<Values>) {
   const { clock } = useServices();
   const field: Field<number> = useField(editor, name);
   const timeMs = field.value;
+  const [initialTimeMs] = useState(timeMs);
   const timeZone = props.timeZone ?? clock.getTimeZone();
   const zoneLabel = timeMs !== undefined && getZoneLabel(timeMs, timeZone, clock.getTimeZone());
+  usePreservedLocalTime(field, timeZone, isInitiallyTyped || timeMs !== initialTimeMs);
+
+  const { fieldRules } = editor;
+  useEffect(() => {
+    if (maxTimeMs === undefined) return;
+    fieldRules.set(name, (value) =>
+      value !== initialTimeMs && Number(value) > Math.max(maxTimeMs, clock.getTimeMs())
+        ? 'This time is in the future. Check the date and time.'
+        : undefined,
+    );
+    return () => void fieldRules.delete(name);
+  }, [fieldRules, name, initialTimeMs, maxTimeMs, clock]);
 
   function changeValue(nextTimeMs: number, mode: 'date' | 'time') {
     field.setValue(nextTimeMs);
@@ -97,18 +133,15 @@ export function DateTimeField<Values>({
   return (
     <FieldFrame editor={editor} name={name} invalidMessage="Choose a valid date and time">
       <PickerRow label={label} field={field} createValue={() => clock.getTimeMs()}>
-        {timeMs !== undefined &&
-          (['date', 'time'] as const).map((mode) => (
-            <InstantPicker
-              key={mode}
-              mode={mode}
-              timeMs={timeMs}
-              timeZone={timeZone}
-              maxTimeMs={maxTimeMs}
-              accessibilityLabel={`${label} ${mode}`}
-              onChange={(nextTimeMs) => changeValue(nextTimeMs, mode)}
-            />
-          ))}
+        {timeMs !== undefined && (
+          <DateAndTimePickers
+            label={label}
+            timeMs={timeMs}
+            timeZone={timeZone}
+            maxTimeMs={maxTimeMs}
+            onChange={changeValue}
+          />
+        )}
         {!!zoneLabel && <Text variant="caption">{zoneLabel}</Text>}
       </PickerRow>
     </FieldFrame>

@@ -1,12 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Quantity } from '@domain/units';
 import { useProfile } from '@/store/profile';
+import { KeypadKey } from '../KeypadKey';
 import { Text } from '../Text';
 import { TextInput } from '../TextInput';
 import { FieldFrame, InlineField } from './FieldFrame';
 import {
   createInputUnit,
-  describeNumberRule,
+  formatNumberRule,
   formatNumberInput,
   isIntegerSchema,
   parseNumberInput,
@@ -39,7 +41,10 @@ export function NumberField<Values>({
     formatValue: (storedValue) => formatNumberInput(storedValue, unit),
     parseText: (typedText) => parseNumberInput(typedText, unit).storedValue,
   });
-  const invalidMessage = describeNumberRule(label, text, field.valueSchema, unit);
+  const invalidMessage = formatNumberRule(label, text, field.valueSchema, unit);
+  // The keys stay after a blur, so that the next field does not move under the user's thumb.
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const hasTypedUnit = /[a-z"]/i.test(text);
 
   return (
     <FieldFrame editor={editor} name={name} invalidMessage={invalidMessage}>
@@ -53,10 +58,23 @@ export function NumberField<Values>({
           placeholder={placeholder ?? (field.isOptional ? 'Optional' : 'Required')}
           value={text}
           onChangeText={setText}
+          onFocus={() => setHasBeenFocused(true)}
           style={styles.input}
         />
-        {!!unit.symbol && <Text variant="unit">{unit.symbol}</Text>}
+        {!!unit.symbol && !hasTypedUnit && <Text variant="unit">{unit.symbol}</Text>}
       </InlineField>
+      {hasBeenFocused && unit.extraKeys.length > 0 && (
+        <View style={styles.keys}>
+          {unit.extraKeys.map((key) => (
+            <KeypadKey
+              key={key.label}
+              label={key.label}
+              style={styles.key}
+              onPress={() => setText(key.applyKey(text))}
+            />
+          ))}
+        </View>
+      )}
     </FieldFrame>
   );
 }
@@ -64,4 +82,6 @@ export function NumberField<Values>({
 const styles = StyleSheet.create({
   // A fixed width keeps the layout from changing with the text.
   input: { flexGrow: 1, width: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8, paddingBottom: 8 },
+  key: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { InputError } from '@domain/InputError';
 import { roundToDigits } from '@domain/numbers';
 import { parseDecimalText } from '@domain/text/decimalText';
+import { parseMeasurement } from '@domain/text/measurementText';
 import { formatNumber, isFiniteNumber } from '@domain/text/numberText';
 import {
   convertToDisplay,
@@ -19,8 +20,33 @@ const FLOAT_TOLERANCE = 1e-9;
 type InputUnit = {
   symbol?: string;
   convertToDisplay(storedValue: number): number;
-  convertToStored(displayValue: number): number;
+  /** Returns the stored value, or null if `text` is not a value. Can throw `InputError`. */
+  parseText(text: string): number | null;
+  extraKeys: ExtraKey[];
 };
+
+/** A key that the phone's decimal keypad lacks. */
+type ExtraKey = { label: string; applyKey(text: string): string };
+
+const IMPERIAL_EXTRA_KEYS: Partial<Record<Quantity, ExtraKey[]>> = {
+  weight: ['lb', 'oz'].map((symbol) => ({
+    label: symbol,
+    // Follows the last digit, replacing any unit that is there.
+    applyKey: (text) => text.replace(/(\d)[a-z ]*$/, `$1 ${symbol} `),
+  })),
+  fishLength: [...'⅛¼⅜½⅝¾⅞'].map((fraction) => ({
+    label: fraction,
+    // Replaces any fraction or decimals that are there.
+    applyKey: (text) => text.replace(/(\d+\/\d+|[.,]\d*|[¼-¾⅛-⅞])\s*$/, '').trim() + fraction,
+  })),
+};
+
+function parseQuantityText(quantity: Quantity, text: string, units: UnitSystem): number | null {
+  const displayValue = parseDecimalText(text);
+  if (displayValue !== null) return convertToStored(quantity, displayValue, units);
+  const acceptsUnits = quantity === 'weight' || quantity === 'fishLength' || quantity === 'depth';
+  return acceptsUnits ? parseMeasurement(quantity, text, units) : null;
+}
 
 export function createInputUnit(
   quantity: Quantity | undefined,
@@ -30,7 +56,9 @@ export function createInputUnit(
   return {
     symbol: quantity ? getUnitSymbol(quantity, units) : suffix,
     convertToDisplay: (value) => (quantity ? convertToDisplay(quantity, value, units) : value),
-    convertToStored: (value) => (quantity ? convertToStored(quantity, value, units) : value),
+    parseText: (text) =>
+      quantity ? parseQuantityText(quantity, text, units) : parseDecimalText(text),
+    extraKeys: (quantity && units === 'imperial' && IMPERIAL_EXTRA_KEYS[quantity]) || [],
   };
 }
 
@@ -58,14 +86,14 @@ export function parseNumberInput(
 ): { storedValue: number | undefined; message?: string } {
   if (text.trim() === '') return { storedValue: undefined };
   try {
-    return { storedValue: unit.convertToStored(parseDecimalText(text) ?? NaN) };
+    return { storedValue: unit.parseText(text) ?? NaN };
   } catch (error) {
     if (error instanceof InputError) return { storedValue: NaN, message: error.message };
     throw error;
   }
 }
 
-function describeRange(schema: z.ZodNumber, unit: InputUnit): string {
+function formatRange(schema: z.ZodNumber, unit: InputUnit): string {
   const factor = 10 ** CONVERTED_DIGITS;
   // Limits are rounded inward, so that both numbers in the message are accepted.
   const min =
@@ -84,7 +112,7 @@ export function isIntegerSchema(schema: unknown): boolean {
 }
 
 /** Explains, in the user's units, why `schema` would reject `text`. */
-export function describeNumberRule(
+export function formatNumberRule(
   label: string,
   text: string,
   schema: unknown,
@@ -96,5 +124,5 @@ export function describeNumberRule(
     return message ?? `${label} must be a number`;
   if (isIntegerSchema(schema) && !Number.isInteger(storedValue))
     return `${label} must be a whole number`;
-  return `${label} must be ${describeRange(schema, unit)}`;
+  return `${label} must be ${formatRange(schema, unit)}`;
 }

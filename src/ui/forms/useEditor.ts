@@ -9,11 +9,16 @@ type FormValues = Record<string, unknown>;
 
 type EditorSchema<Values> = z.ZodType<Values, FormValues> & { shape: Record<string, z.ZodType> };
 
+/** Returns the message for `value` if it is invalid. */
+type FieldRule = (value: unknown) => string | undefined;
+
 export type EditorState<Values> = {
   form: UseFormReturn<FormValues, unknown, Values>;
   schema: EditorSchema<Values>;
   /** The mounted fields by name, for scrolling to an error. */
   fieldViews: Map<string, View>;
+  /** Rules that depend on a mounted field's props. */
+  fieldRules: Map<string, FieldRule>;
   /** Changes a field as if the user had edited it. */
   setValue<Name extends keyof Values & string>(name: Name, value: Values[Name] | undefined): void;
   /** Changes the values that count as unedited, for defaults that arrive after the first render. */
@@ -38,7 +43,7 @@ function pickValues(names: string[], values: FormValues, emptyValue: null | unde
   return Object.fromEntries(names.map((name) => [name, values[name] ?? emptyValue]));
 }
 
-/** Creates a form whose only rules are `schema`. `defaultValues` is read on the first render. */
+/** Creates a form that `schema` validates. `defaultValues` is read on the first render. */
 export function useEditor<Values extends FormValues>({
   schema,
   defaultValues = {},
@@ -48,9 +53,16 @@ export function useEditor<Values extends FormValues>({
 }): EditorState<Values> {
   const names = Object.keys(schema.shape);
   const [fieldViews] = useState(() => new Map<string, View>());
+  const [fieldRules] = useState(() => new Map<string, FieldRule>());
   const [initialValues] = useState(() => pickValues(names, defaultValues, null));
+  const fullSchema = schema.superRefine((values, context) =>
+    fieldRules.forEach((validateField, name) => {
+      const message = validateField(values[name]);
+      if (message) context.addIssue({ code: 'custom', path: [name], message });
+    }),
+  );
   // An issue keeps a message only if the schema declares one. Otherwise its field words it.
-  const resolveValues = zodResolver(schema, { error: () => '' });
+  const resolveValues = zodResolver(fullSchema, { error: () => '' });
   const form = useForm<FormValues, unknown, Values>({
     defaultValues: initialValues,
     resolver: (values, context, options) =>
@@ -74,7 +86,7 @@ export function useEditor<Values extends FormValues>({
     return pickValues(names, form.formState.defaultValues ?? {}, undefined) as Partial<Values>;
   }
 
-  return { form, schema, fieldViews, setValue, setDefaultValues, getDefaultValues };
+  return { form, schema, fieldViews, fieldRules, setValue, setDefaultValues, getDefaultValues };
 }
 
 /** Returns a field's current value, which is not yet validated. Unparsable number text is NaN. */

@@ -8,7 +8,9 @@ import {
   type ReactNode,
 } from 'react';
 import { SECOND_MS } from '@domain/durations';
+import { subscribeToEvent } from '@/store/events';
 import type { SessionScope } from '@/store/sessionScope';
+import { useAppStore } from '@/store/StoreContext';
 import { useStoreValue } from '@/store/useStoreValue';
 import type { ButtonAction } from '../Button';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -31,7 +33,8 @@ export const ToastOutletContext = createContext<OutletState | null>(null);
 
 /** A toast belongs to the session in which its `showToast` was obtained. */
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const scope = useStoreValue('session', (store) => store.scope);
+  const store = useAppStore();
+  const scope = useStoreValue('session', () => store.scope);
   const [latest, setLatest] = useState<{ scope: SessionScope | null; toast: Toast | null }>();
   const toast = latest?.scope === scope ? latest.toast : null;
   const setToast = useCallback(
@@ -49,6 +52,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast, setToast]);
+
+  // An action such as Edit would replace the editor and discard what was typed in it.
+  useEffect(() => {
+    if (toast?.actions) return subscribeToEvent(store, 'editorOpen', () => setToast(null));
+  }, [store, toast, setToast]);
 
   const registerOutlet = useCallback((outletId: string) => {
     setOutletIds((ids) => [...ids, outletId]);

@@ -1,15 +1,17 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { useState } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { z } from 'zod';
+import { DAY_MS } from '@domain/durations';
 import { catchFields } from '@domain/records/catches';
 import { checklistItemFields } from '@domain/records/checklists';
 import { tripFields } from '@domain/records/trips';
 import { StorageError } from '@/store/errors';
 import { Button } from '@/ui/Button';
 import { SegmentedField, SelectField, SwitchField } from '@/ui/forms/ChoiceFields';
-import { DateField } from '@/ui/forms/DateFields';
+import { DateField, DateTimeField } from '@/ui/forms/DateFields';
 import { Editor } from '@/ui/forms/Editor';
 import { NumberField } from '@/ui/forms/NumberField';
 import { TextField } from '@/ui/forms/TextField';
@@ -82,6 +84,28 @@ function HoursForm(editorProps) {
     <Editor editor={editor} title="Edit Trip" {...editorProps}>
       <NumberField editor={editor} name="startHours" label="Start" quantity="engineHours" />
       <NumberField editor={editor} name="endHours" label="End" quantity="engineHours" />
+    </Editor>
+  );
+}
+
+const NOON_MS = Date.parse('2027-01-07T12:00-05:00');
+
+function TimeForm(editorProps) {
+  const [timeZone, setTimeZone] = useState('America/New_York');
+  const editor = useEditor({
+    schema: catchFields.pick({ caughtAt: true }),
+    defaultValues: { caughtAt: NOON_MS },
+  });
+  return (
+    <Editor editor={editor} title="Edit Catch" {...editorProps}>
+      <DateTimeField
+        editor={editor}
+        name="caughtAt"
+        label="Caught"
+        timeZone={timeZone}
+        maxTimeMs={NOON_MS}
+      />
+      <Button label="Move to Hawaii" onPress={() => setTimeZone('Pacific/Honolulu')} />
     </Editor>
   );
 }
@@ -265,6 +289,50 @@ describe('fields', () => {
     const onSave = await openEditor({ defaultValues: { expiresOn: '2027-03-01' } });
     await pressControl('Clear Expiry');
     expect(await saveAndGetValues(onSave)).toHaveProperty('expiresOn', undefined);
+  });
+});
+
+describe('a date and time', () => {
+  let onSave;
+
+  /** Applies the maximum, as the platform's picker does. */
+  function pickTime(label, timeText) {
+    const picker = screen.getByLabelText(label);
+    const timeMs = Math.min(Date.parse(timeText), picker.props.maxTimeMs ?? Infinity);
+    return fireEventAsync(picker, 'change', timeMs);
+  }
+
+  beforeEach(async () => {
+    onSave = await openEditor({ Form: TimeForm });
+  });
+
+  test('11:15 pm is kept when an earlier date is chosen afterwards', async () => {
+    await pickTime('Caught time', '2027-01-07T23:15-05:00');
+    const previousDayMs = screen.getByLabelText('Caught date').props.timeMs - DAY_MS;
+    await pickTime('Caught date', new Date(previousDayMs).toISOString());
+    expect(await saveAndGetValues(onSave)).toEqual({
+      caughtAt: Date.parse('2027-01-06T23:15-05:00'),
+    });
+  });
+
+  test('a time that is left in the future blocks the save', async () => {
+    await pickTime('Caught time', '2027-01-07T23:15-05:00');
+    await pressControl('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(/in the future/);
+    expect(onSave).not.toHaveBeenCalled();
+  });
+
+  test('a typed time stays as typed in another zone', async () => {
+    await pickTime('Caught time', '2027-01-07T06:30-05:00');
+    await pressControl('Move to Hawaii');
+    expect(await saveAndGetValues(onSave)).toEqual({
+      caughtAt: Date.parse('2027-01-07T06:30-10:00'),
+    });
+  });
+
+  test('the default time stays the same instant in another zone', async () => {
+    await pressControl('Move to Hawaii');
+    expect(await saveAndGetValues(onSave)).toEqual({ caughtAt: NOON_MS });
   });
 });
 

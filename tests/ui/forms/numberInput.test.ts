@@ -2,7 +2,7 @@ import { boatFields } from '@domain/records/boats';
 import { catchFields } from '@domain/records/catches';
 import {
   createInputUnit,
-  describeNumberRule,
+  formatNumberRule,
   formatNumberInput,
   parseNumberInput,
 } from '@/ui/forms/numberInput';
@@ -40,11 +40,11 @@ test.each([
   [' ', 'Weight is required'],
   ['1,200', expect.stringContaining('Type 1200 or 1.2')],
 ])('the message for %j is %j', (text, expected) => {
-  expect(describeNumberRule('Weight', text, weightSchema, pounds)).toEqual(expected);
+  expect(formatNumberRule('Weight', text, weightSchema, pounds)).toEqual(expected);
 });
 
 test('a metric range is rounded inward', () => {
-  expect(describeNumberRule('Weight', '908', weightSchema, kilograms)).toBe(
+  expect(formatNumberRule('Weight', '908', weightSchema, kilograms)).toBe(
     'Weight must be between 0.01 and 907.18 kg',
   );
 });
@@ -54,5 +54,28 @@ test.each([
   ['2019.5', 'Year must be a whole number'],
 ])('the message for year %s is %j', (text, expected) => {
   const unit = createInputUnit(undefined, 'imperial');
-  expect(describeNumberRule('Year', text, boatFields.shape.year.unwrap(), unit)).toBe(expected);
+  expect(formatNumberRule('Year', text, boatFields.shape.year.unwrap(), unit)).toBe(expected);
+});
+
+test.each([
+  ['weight', '8 lb 4 oz', 8.25],
+  ['weight', '12 oz', 0.75],
+  ['fishLength', '27 1/2', 27.5],
+  ['fishLength', '27.5"', 27.5],
+])('the %s %j is stored as %d', (quantity, text, expected) => {
+  expect(parseNumberInput(text, createInputUnit(quantity, 'imperial')).storedValue).toBe(expected);
+});
+
+test.each([
+  ['weight', '8', 'lb', '8 lb '],
+  ['weight', '8 lb 4', 'oz', '8 lb 4 oz '],
+  ['weight', '12 lb ', 'oz', '12 oz '],
+  ['weight', '', 'lb', ''],
+  ['fishLength', '27', '½', '27½'],
+  ['fishLength', '27½', '⅜', '27⅜'],
+  ['fishLength', '27.5', '¼', '27¼'],
+  ['fishLength', '27 1/2', '¾', '27¾'],
+])('in the %s %j, the key %s gives %j', (quantity, text, keyLabel, expected) => {
+  const { extraKeys } = createInputUnit(quantity, 'imperial');
+  expect(extraKeys.find(({ label }) => label === keyLabel).applyKey(text)).toBe(expected);
 });

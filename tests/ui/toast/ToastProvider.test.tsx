@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildUser } from '@tests/store/storeDevice';
+import { emitEvent } from '@/store/events';
 import { openSession } from '@/store/session';
 import { ToastOutlet } from '@/ui/toast/ToastOutlet';
 import { useToast } from '@/ui/toast/ToastProvider';
@@ -32,4 +33,14 @@ test('work that the previous account started cannot show a toast', async () => {
   await switchAccount();
   await act(async () => showToast(TOAST));
   expect(screen.queryByText(TOAST.message)).toBeNull();
+});
+
+test('opening an editor dismisses a toast whose action could replace it', async () => {
+  const onRender = jest.fn();
+  const store = await renderUi(<ToastScreen onRender={onRender} />);
+  const [showToast] = onRender.mock.lastCall;
+  await act(async () => showToast({ ...TOAST, actions: [{ label: 'Edit', onPress() {} }] }));
+  const editButton = screen.getByRole('button', { name: 'Edit' });
+  await act(async () => emitEvent(store, 'editorOpen'));
+  expect(editButton).not.toBeOnTheScreen();
 });
