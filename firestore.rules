@@ -523,7 +523,8 @@ service cloud.firestore {
         return !data.deleted
           && hasOnlyFields(data, ['species', 'weightLb', 'lengthIn', 'caughtAt', 'lat',
             'lon', 'spotId', 'bait', 'technique', 'notes',
-            'disposition', 'isPersonalBest', 'photoIds'])
+            'disposition', 'isPersonalBest', 'photoIds', 'tideStage', 'sstF',
+            'waveHeightFt', 'windKt', 'windFromDeg', 'pressureHpa', 'depthFt'])
           && data.species.matches('(?s).{1,60}')
           && (!('weightLb' in data) || data.weightLb >= 0.01 && data.weightLb <= 2000)
           && (!('lengthIn' in data) || data.lengthIn >= 0.5 && data.lengthIn <= 200)
@@ -554,7 +555,14 @@ service cloud.firestore {
           && (data.photoIds.size() <= 11 || data.photoIds[11].matches('^[A-Za-z0-9_-]{1,128}$'))
           && (data.photoIds.size() <= 12 || data.photoIds[12].matches('^[A-Za-z0-9_-]{1,128}$'))
           && (data.photoIds.size() <= 13 || data.photoIds[13].matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (data.photoIds.size() <= 14 || data.photoIds[14].matches('^[A-Za-z0-9_-]{1,128}$'));
+          && (data.photoIds.size() <= 14 || data.photoIds[14].matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (!('tideStage' in data) || data.tideStage in ['rising', 'falling', 'high', 'low'])
+          && (!('sstF' in data) || data.sstF >= 20 && data.sstF <= 115)
+          && (!('waveHeightFt' in data) || data.waveHeightFt >= 0 && data.waveHeightFt <= 120)
+          && (!('windKt' in data) || data.windKt >= 0 && data.windKt <= 250)
+          && (!('windFromDeg' in data) || data.windFromDeg >= 0 && data.windFromDeg <= 360)
+          && (!('pressureHpa' in data) || data.pressureHpa >= 850 && data.pressureHpa <= 1100)
+          && (!('depthFt' in data) || data.depthFt >= 0 && data.depthFt <= 36500);
       }
 
       allow read: if isOwner(uid);
@@ -592,8 +600,9 @@ service cloud.firestore {
       function isLiveRecord(data) {
         return !data.deleted
           && hasOnlyFields(data, ['catchId', 'caughtAt', 'lat', 'lon', 'tideStage',
-            'tideHeightFt', 'isTideComputed', 'sstF', 'waveHeightFt', 'windKt',
-            'moonPhase', 'solunarRating', 'isFinal'])
+            'sstF', 'waveHeightFt', 'windKt', 'windFromDeg', 'pressureHpa',
+            'depthFt', 'tideHeightFt', 'isTideComputed', 'moonPhase', 'solunarRating',
+            'isFinal'])
           && data.catchId.matches('^[A-Za-z0-9_-]{1,128}$')
           && isInteger(data.caughtAt, 0, 253370764800000)
           && data.lat >= -90
@@ -601,11 +610,14 @@ service cloud.firestore {
           && data.lon >= -180
           && data.lon <= 180
           && (!('tideStage' in data) || data.tideStage in ['rising', 'falling', 'high', 'low'])
-          && (!('tideHeightFt' in data) || data.tideHeightFt >= -30 && data.tideHeightFt <= 70)
-          && (!('isTideComputed' in data) || data.isTideComputed is bool)
           && (!('sstF' in data) || data.sstF >= 20 && data.sstF <= 115)
           && (!('waveHeightFt' in data) || data.waveHeightFt >= 0 && data.waveHeightFt <= 120)
           && (!('windKt' in data) || data.windKt >= 0 && data.windKt <= 250)
+          && (!('windFromDeg' in data) || data.windFromDeg >= 0 && data.windFromDeg <= 360)
+          && (!('pressureHpa' in data) || data.pressureHpa >= 850 && data.pressureHpa <= 1100)
+          && (!('depthFt' in data) || data.depthFt >= 0 && data.depthFt <= 36500)
+          && (!('tideHeightFt' in data) || data.tideHeightFt >= -30 && data.tideHeightFt <= 70)
+          && (!('isTideComputed' in data) || data.isTideComputed is bool)
           && data.moonPhase.matches('(?s).{1,60}')
           && isInteger(data.solunarRating, 1, 4)
           && (!('isFinal' in data) || data.isFinal is bool);

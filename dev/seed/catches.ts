@@ -4,8 +4,8 @@ import { addDays, getInstantMs, getLocalDate } from '@domain/time/localDates';
 import { calculateMoonValues, calculateReadings } from '@/catches/snapshots/calculateSnapshot';
 import {
   getSnapshotId,
-  getSnapshotSubject,
-  type SnapshotSubject,
+  getSnapshotKey,
+  type SnapshotKey,
 } from '@/catches/snapshots/snapshotLookup';
 import { selectTideStation } from '@/conditions/calculations/nearbyStations';
 import type { AppStore } from '@/store/appStore';
@@ -127,7 +127,7 @@ function buildFishFields(key: keyof typeof SPECIES, catchNumber: number) {
 }
 
 /** Tides and the moon are calculated; temperature, wind and waves are synthetic. */
-function buildSnapshotFields(subject: SnapshotSubject) {
+function buildSnapshotFields(subject: SnapshotKey) {
   const { caughtAt, lon } = subject;
   const query = { ...subject, tideStation: selectTideStation(subject) };
   const dayFraction = getFraction(Math.floor(caughtAt / DAY_MS));
@@ -164,7 +164,7 @@ export async function seedRecords(store: AppStore): Promise<void> {
     };
   });
   const snapshots = catches
-    .map(({ id, fields }) => getSnapshotSubject({ ...fields, id }))
+    .map(({ id, fields }) => getSnapshotKey({ ...fields, id }))
     .map((subject) => ({ id: getSnapshotId(subject), fields: buildSnapshotFields(subject) }));
 
   await saveRecords(store, 'catches', catches);

@@ -7,9 +7,12 @@ import type { Catch, RecordFields } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
 import { createPatch, saveChangedFields } from '@/store/editorSaves';
 import { getRecord, getRecords, saveRecord } from '@/store/records';
+import { confirmAction } from '@/ui/confirmations';
 import { createSpotFinder, type CatchLocation } from './catchSpots';
-import { getSnapshotSubject, isSubjectCurrent } from './snapshots/snapshotLookup';
+import { areSnapshotsNearby, pickWeather } from './snapshots/calculateSnapshot';
+import { getSnapshot, getSnapshotKey, isSnapshotCurrent } from './snapshots/snapshotLookup';
 import { enqueueSnapshots } from './snapshots/snapshotQueue';
+import { saveSnapshotWithWeather } from './snapshots/writeSnapshots';
 
 const MAX_CLOCK_ERROR_MS = 5 * MINUTE_MS;
 
@@ -27,9 +30,9 @@ export function createCatchLocation(store: AppStore, { lat, lon }: Position): Ca
 
 /** Must precede the save, so that an interruption cannot leave the catch with no snapshot. */
 async function enqueueSnapshotIfMoved(store: AppStore, id: string, fields: CatchFields) {
-  const subject = getSnapshotSubject({ ...fields, id });
-  if (!isSubjectCurrent(subject, getRecord(store, 'catches', id))) {
-    await enqueueSnapshots(store, [subject]);
+  const key = getSnapshotKey({ ...fields, id });
+  if (!isSnapshotCurrent(key, getRecord(store, 'catches', id))) {
+    await enqueueSnapshots(store, [key]);
   }
 }
 
@@ -37,6 +40,37 @@ async function enqueueSnapshotIfMoved(store: AppStore, id: string, fields: Catch
 export async function saveCatch(store: AppStore, id: string, fields: CatchFields): Promise<void> {
   await enqueueSnapshotIfMoved(store, id, fields);
   await saveRecord(store, 'catches', id, fields);
+}
+
+/**
+ * If `values` move the catch too far for its recorded weather to apply, asks whether to keep that
+ * weather. Must precede the save.
+ */
+export async function confirmWeatherReplacement(
+  store: AppStore,
+  values: CatchValues,
+  original: Catch,
+): Promise<void> {
+  const latest = getRecord(store, 'catches', original.id);
+  const snapshot = latest && getSnapshot(store, getSnapshotKey(latest));
+  if (!snapshot) return;
+  const weather = pickWeather(snapshot);
+  const edited = {
+    ...latest,
+    ...createPatch('catches', latest, { values, initialValues: original }),
+  };
+  const hasWeather = Object.keys(weather).length > 0;
+  if (!hasWeather || areSnapshotsNearby(snapshot, getSnapshotKey(edited))) return;
+
+  const shouldReplace = await confirmAction(store.services.dialogs, {
+    title: 'Keep the recorded conditions?',
+    message:
+      'The water, waves and wind were recorded for another time or place. New ones can’t be looked up for an older catch, so replacing them can leave blanks.',
+    cancelLabel: 'Keep',
+    confirmLabel: 'Replace',
+    isDestructive: true,
+  });
+  if (!shouldReplace) await saveSnapshotWithWeather(store, edited, weather);
 }
 
 /** Saves an editor that was opened with `original`, or with no record for a new catch. */

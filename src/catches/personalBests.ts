@@ -84,11 +84,7 @@ export function findExceededBest(
 }
 
 /** Returns text such as "10.1 lb beats your heaviest Redfish, 8.2 lb." */
-export function describeExceededBest(
-  best: ExceededBest,
-  species: string,
-  units: UnitSystem,
-): string {
+export function formatExceededBest(best: ExceededBest, species: string, units: UnitSystem): string {
   const valueText = formatQuantity(best.quantity, best.value, units);
   const previousText = formatQuantity(best.quantity, best.previousValue, units);
   return `${valueText} beats your ${best.label.toLowerCase()} ${species}, ${previousText}.`;

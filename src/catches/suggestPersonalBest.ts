@@ -3,7 +3,7 @@ import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecord, getRecords, updateRecord } from '@/store/records';
 import { confirmAction } from '@/ui/confirmations';
-import { describeExceededBest, findExceededBest } from './personalBests';
+import { formatExceededBest, findExceededBest } from './personalBests';
 
 /** Offers to mark the saved catch `id` if it is a new maximum. `original` precedes the save. */
 export async function suggestPersonalBest(
@@ -18,7 +18,7 @@ export async function suggestPersonalBest(
 
   const isAccepted = await confirmAction(store.services.dialogs, {
     title: 'New personal best?',
-    message: describeExceededBest(exceededBest, savedCatch.species, getProfile(store).units),
+    message: formatExceededBest(exceededBest, savedCatch.species, getProfile(store).units),
     confirmLabel: 'Mark as Best',
     cancelLabel: 'Not Now',
   });

@@ -1,6 +1,6 @@
 import {
   calculatePersonalBests,
-  describeExceededBest,
+  formatExceededBest,
   findExceededBest,
 } from '@/catches/personalBests';
 import { buildCatches } from './buildCatches';
@@ -63,7 +63,7 @@ describe('findExceededBest', () => {
 
   test('reports a heavier catch that is logged under an alias', () => {
     const exceededBest = compareWithBest({ species: 'red drum', weightLb: 10.1 });
-    expect(describeExceededBest(exceededBest, 'Redfish', 'imperial')).toBe(
+    expect(formatExceededBest(exceededBest, 'Redfish', 'imperial')).toBe(
       '10.1 lb beats your heaviest Redfish, 8.2 lb.',
     );
   });

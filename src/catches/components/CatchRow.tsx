@@ -13,7 +13,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { IconDisc } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { openCatch } from '../catchRoutes';
-import { describeSize } from '../catchText';
+import { formatCatchSize } from '../catchText';
 import { formatCatchTime, getCatchDate } from '../catchTimes';
 
 const THUMBNAIL_SIZE = 48;
@@ -52,7 +52,7 @@ export const CatchRow = memo(function CatchRow({
       leading={<CatchThumbnail catchRecord={catchRecord} />}
       title={catchRecord.species}
       subtitle={joinText([timeText, catchRecord.bait], hasDate ? '\n' : ' · ')}
-      value={describeSize(catchRecord, units, '\n')}
+      value={formatCatchSize(catchRecord, units, '\n')}
       onPress={() => openCatch(catchRecord)}
     >
       {catchRecord.isPersonalBest && (

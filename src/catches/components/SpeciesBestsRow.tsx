@@ -9,7 +9,7 @@ import { PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { formatCatchCount } from '../catchLog';
 import { sortNewestFirst } from '../catchOrder';
 import { openCatch } from '../catchRoutes';
-import { describeSize } from '../catchText';
+import { formatCatchSize } from '../catchText';
 import { getCatchDate } from '../catchTimes';
 import { MEASUREMENTS, type Measurement, type SpeciesBests } from '../personalBests';
 
@@ -70,7 +70,7 @@ export function SpeciesBestsRow({ bests }: { bests: SpeciesBests }) {
             <Chip
               key={trophy.id}
               icon="trophy"
-              label={`Trophy · ${describeSize(trophy, units) || formatDate(getCatchDate(trophy))}`}
+              label={`Trophy · ${formatCatchSize(trophy, units) || formatDate(getCatchDate(trophy))}`}
               onPress={() => openCatch(trophy)}
             />
           ))}

@@ -7,7 +7,7 @@ import { useRecords } from '@/store/useRecords';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { sortNewestFirst } from '../catchOrder';
 import { openCatch } from '../catchRoutes';
-import { describeSize } from '../catchText';
+import { formatCatchSize } from '../catchText';
 import { formatCatchTime, getCatchDate } from '../catchTimes';
 
 const PERSONAL_BEST_GLYPH = { icon: 'trophy', color: 'personalBests' } as const;
@@ -24,7 +24,7 @@ export function useCatchMarkerLayer(isShown = true): MarkerLayer<Catch> {
     describeItem: (catchRecord) => ({
       label: joinText([catchRecord.species, catchRecord.isPersonalBest && 'personal best'], ', '),
       subtitle: joinText([
-        describeSize(catchRecord, units),
+        formatCatchSize(catchRecord, units),
         `${formatDate(getCatchDate(catchRecord))}, ${formatCatchTime(catchRecord, phoneTimeZone)}`,
       ]),
       ...(catchRecord.isPersonalBest && PERSONAL_BEST_GLYPH),

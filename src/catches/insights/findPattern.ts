@@ -49,7 +49,9 @@ function findDominantCategory(
 ): Category | undefined {
   const [largest, ...others] = [...categories].sort((a, b) => b.samples.length - a.samples.length);
   const nextCount = others[0]?.samples.length ?? 0;
-  if (!largest || largest.samples.length < nextCount * MIN_COUNT_RATIO) return undefined;
+  // A category with every catch shows only how the user fishes, because nothing else was tried.
+  if (!largest || nextCount === 0) return undefined;
+  if (largest.samples.length < nextCount * MIN_COUNT_RATIO) return undefined;
 
   const largestCounts = countByDate(largest.samples);
   const isSignificant = others.every(

@@ -3,7 +3,7 @@ import { catchConditionsFields } from '@domain/records/catches';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { getRecord } from '@/store/records';
-import { getSnapshotId, isSubjectCurrent, type SnapshotSubject } from './snapshotLookup';
+import { getSnapshotId, isSnapshotCurrent, type SnapshotKey } from './snapshotLookup';
 
 const queuedSnapshotSchema = catchConditionsFields
   .pick({ catchId: true, caughtAt: true, lat: true, lon: true })
@@ -22,37 +22,30 @@ const snapshotQueueState = defineLocalState({
   defaultValue: [],
 });
 
-function omitSubjects(queue: QueuedSnapshot[], subjects: SnapshotSubject[]): QueuedSnapshot[] {
-  const omittedIds = new Set(subjects.map(getSnapshotId));
-  return queue.filter((subject) => !omittedIds.has(getSnapshotId(subject)));
+function omitKeys(queue: QueuedSnapshot[], keys: SnapshotKey[]): QueuedSnapshot[] {
+  const omittedIds = new Set(keys.map(getSnapshotId));
+  return queue.filter((key) => !omittedIds.has(getSnapshotId(key)));
 }
 
-function filterCurrentSubjects(store: AppStore, subjects: QueuedSnapshot[]): QueuedSnapshot[] {
-  return subjects.filter((subject) =>
-    isSubjectCurrent(subject, getRecord(store, 'catches', subject.catchId)),
-  );
+function filterCurrentKeys(store: AppStore, keys: QueuedSnapshot[]): QueuedSnapshot[] {
+  return keys.filter((key) => isSnapshotCurrent(key, getRecord(store, 'catches', key.catchId)));
 }
 
-/** Ignores those of `subjects` that are already queued. */
-export function enqueueSnapshots(store: AppStore, subjects: QueuedSnapshot[]): Promise<void> {
-  return setLocalState(store, snapshotQueueState, (queue) => [
-    ...queue,
-    ...omitSubjects(subjects, queue),
-  ]);
+/** Ignores those of `keys` that are already queued. */
+export function enqueueSnapshots(store: AppStore, keys: QueuedSnapshot[]): Promise<void> {
+  return setLocalState(store, snapshotQueueState, (queue) => [...queue, ...omitKeys(keys, queue)]);
 }
 
-export function dequeueSnapshots(store: AppStore, subjects: SnapshotSubject[]): Promise<void> {
-  return setLocalState(store, snapshotQueueState, (queue) => omitSubjects(queue, subjects));
+export function dequeueSnapshots(store: AppStore, keys: SnapshotKey[]): Promise<void> {
+  return setLocalState(store, snapshotQueueState, (queue) => omitKeys(queue, keys));
 }
 
-/** Omits the subjects of catches that are unsaved, deleted or changed. */
-export function listQueuedSubjects(store: AppStore): QueuedSnapshot[] {
-  return filterCurrentSubjects(store, getLocalState(store, snapshotQueueState));
+/** Omits the keys of catches that are unsaved, deleted or changed. */
+export function listQueuedSnapshots(store: AppStore): QueuedSnapshot[] {
+  return filterCurrentKeys(store, getLocalState(store, snapshotQueueState));
 }
 
-/** Removes what `listQueuedSubjects` omits. Must not run while a catch is being saved. */
+/** Removes what `listQueuedSnapshots` omits. Must not run while a catch is being saved. */
 export function pruneSnapshotQueue(store: AppStore): Promise<void> {
-  return setLocalState(store, snapshotQueueState, (subjects) =>
-    filterCurrentSubjects(store, subjects),
-  );
+  return setLocalState(store, snapshotQueueState, (keys) => filterCurrentKeys(store, keys));
 }

@@ -1,50 +1,121 @@
-import { getCacheId } from '@domain/conditions/keys';
+import { groupItems } from '@domain/arrays';
+import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
+import type { Catch } from '@domain/records/collections';
+import { reportProgress } from '@domain/steps';
 import { readCachedConditions } from '@/conditions/cache/readCachedConditions';
 import { refreshConditions } from '@/conditions/cache/refreshConditions';
+import { listPositionDepthKeys } from '@/conditions/calculations/depth';
 import { selectTideStation } from '@/conditions/calculations/nearbyStations';
 import { addMissingRecords } from '@/store/additions';
 import type { AppStore } from '@/store/appStore';
-import { getRecord, saveDerivedValues, saveRecord, updateRecord } from '@/store/records';
+import {
+  getRecord,
+  getRecords,
+  saveDerivedValues,
+  saveRecord,
+  updateRecord,
+  updateRecords,
+  type RecordInput,
+} from '@/store/records';
+import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
 import {
   calculateMoonValues,
   calculateReadings,
   isSnapshotComplete,
   listBackfillKeys,
   listReadingKeys,
+  pickNearbyWeather,
   pickNewReadings,
   type SnapshotReadings,
   type SnapshotQuery,
 } from './calculateSnapshot';
-import { getSnapshot, getSnapshotId, type SnapshotSubject } from './snapshotLookup';
-import { dequeueSnapshots, listQueuedSubjects, type QueuedSnapshot } from './snapshotQueue';
+import { getSnapshot, getSnapshotId, getSnapshotKey, type SnapshotKey } from './snapshotLookup';
+import { dequeueSnapshots, listQueuedSnapshots, type QueuedSnapshot } from './snapshotQueue';
+
+/** The event loop runs after this many, because each one predicts a tide. */
+const SNAPSHOTS_PER_STEP = 5;
 
 type QueuedQuery = SnapshotQuery & QueuedSnapshot;
 
-function createQuery(store: AppStore, subject: QueuedSnapshot): QueuedQuery {
-  const spotId = getRecord(store, 'catches', subject.catchId)?.spotId;
+function createQuery(
+  store: AppStore,
+  snapshot: QueuedSnapshot,
+  { spotId }: Pick<Catch, 'spotId'> = getRecord(store, 'catches', snapshot.catchId) ?? {},
+): QueuedQuery {
   const spot = spotId ? getRecord(store, 'spots', spotId) : undefined;
-  return { ...subject, tideStation: selectTideStation(subject, spot?.tideStationId) };
+  return { ...snapshot, tideStation: selectTideStation(snapshot, spot?.tideStationId) };
 }
 
-async function readCachedReadings(
+/** Only the device that logs a catch gets its depth, so an import downloads no depth tiles. */
+function listQueryDepthKeys(query: QueuedQuery): ConditionsKey[] {
+  return query.isDerived ? [] : listPositionDepthKeys(query);
+}
+
+function listMissingKeys(
   store: AppStore,
-  query: SnapshotQuery,
-): Promise<SnapshotReadings> {
-  return calculateReadings(query, await readCachedConditions(store, listReadingKeys(query)));
+  query: QueuedQuery,
+  known: SnapshotReadings = getSnapshot(store, query) ?? {},
+): ConditionsKey[] {
+  return [
+    ...listBackfillKeys(query, known, store.services.clock.getTimeMs()),
+    ...(known.depthFt === undefined ? listQueryDepthKeys(query) : []),
+  ];
+}
+
+async function readCachedReadings(store: AppStore, query: QueuedQuery): Promise<SnapshotReadings> {
+  const keys = [...listReadingKeys(query), ...listQueryDepthKeys(query)];
+  return calculateReadings(query, await readCachedConditions(store, keys));
+}
+
+async function buildSnapshot(
+  store: AppStore,
+  query: QueuedQuery,
+  weather: SnapshotReadings,
+): Promise<RecordInput<'catchConditions'>> {
+  const readings = { ...(await readCachedReadings(store, query)), ...weather };
+  const isFinal = listMissingKeys(store, query, readings).length === 0 || undefined;
+  return {
+    id: getSnapshotId(query),
+    fields: { ...query, ...readings, ...calculateMoonValues(query), isFinal },
+  };
+}
+
+/** Writes the snapshot of `catchRecord` with the `weather` of another time or position. */
+export async function saveSnapshotWithWeather(
+  store: AppStore,
+  catchRecord: Catch,
+  weather: SnapshotReadings,
+): Promise<void> {
+  const scope = getSessionScope(store);
+  const query = createQuery(store, getSnapshotKey(catchRecord), catchRecord);
+  const { id, fields } = await buildSnapshot(store, query, weather);
+  assertSessionOpen(scope);
+  await saveRecord(store, 'catchConditions', id, fields);
 }
 
 /** Writes each queued snapshot that does not exist yet, without using the network. */
 export async function createSnapshots(store: AppStore, signal: AbortSignal): Promise<void> {
-  for (const subject of listQueuedSubjects(store)) {
-    if (getSnapshot(store, subject)) continue;
-    const readings = await readCachedReadings(store, createQuery(store, subject));
+  const missing = listQueuedSnapshots(store).filter((key) => !getSnapshot(store, key));
+  if (missing.length === 0) return;
+  const catchIds = new Set(missing.map(({ catchId }) => catchId));
+  const earlierSnapshots = groupItems(getRecords(store, 'catchConditions'), ({ catchId }) =>
+    catchIds.has(catchId) ? catchId : undefined,
+  );
+
+  const derivedRecords: RecordInput<'catchConditions'>[] = [];
+  for (const [index, key] of missing.entries()) {
+    if (index > 0 && index % SNAPSHOTS_PER_STEP === 0) await reportProgress(index / missing.length);
+    const weather = pickNearbyWeather(key, earlierSnapshots.get(key.catchId) ?? []);
+    const record = await buildSnapshot(store, createQuery(store, key), weather);
     if (signal.aborted) return;
-    if (!getRecord(store, 'catches', subject.catchId)) continue;
-    const fields = { ...subject, ...readings, ...calculateMoonValues(subject) };
-    const id = getSnapshotId(subject);
-    if (subject.isDerived) await addMissingRecords(store, 'catchConditions', [{ id, fields }]);
-    else await saveRecord(store, 'catchConditions', id, fields);
+    if (!getRecord(store, 'catches', key.catchId)) continue;
+    if (key.isDerived) derivedRecords.push(record);
+    else await saveRecord(store, 'catchConditions', record.id, record.fields);
   }
+  if (signal.aborted) return;
+  await addMissingRecords(store, 'catchConditions', derivedRecords);
+  const finalKeys = missing.filter((key) => getSnapshot(store, key)?.isFinal);
+  if (finalKeys.length > 0) await dequeueSnapshots(store, finalKeys);
 }
 
 async function addCachedReadings(store: AppStore, queries: QueuedQuery[], signal: AbortSignal) {
@@ -59,12 +130,10 @@ async function addCachedReadings(store: AppStore, queries: QueuedQuery[], signal
 }
 
 /** `isFinal` prevents other devices, and later launches, from repeating the backfill. */
-async function finalizeSnapshots(store: AppStore, subjects: SnapshotSubject[]): Promise<void> {
-  for (const subject of subjects) {
-    if (isSnapshotComplete(getSnapshot(store, subject))) continue;
-    await updateRecord(store, 'catchConditions', getSnapshotId(subject), { isFinal: true });
-  }
-  await dequeueSnapshots(store, subjects);
+async function finalizeSnapshots(store: AppStore, keys: SnapshotKey[]): Promise<void> {
+  const ids = keys.filter((key) => !isSnapshotComplete(getSnapshot(store, key))).map(getSnapshotId);
+  await updateRecords(store, 'catchConditions', ids, { isFinal: true });
+  await dequeueSnapshots(store, keys);
 }
 
 /**
@@ -75,13 +144,11 @@ export async function backfillSnapshots(
   store: AppStore,
   signal: AbortSignal,
 ): Promise<'incomplete' | void> {
-  const { clock } = store.services;
-  const queries = listQueuedSubjects(store)
-    .filter((subject) => getSnapshot(store, subject))
-    .map((subject) => createQuery(store, subject));
+  const queries = listQueuedSnapshots(store)
+    .filter((key) => getSnapshot(store, key))
+    .map((key) => createQuery(store, key));
   if (queries.length === 0) return;
-  const listKeys = (query: SnapshotQuery) =>
-    listBackfillKeys(query, getSnapshot(store, query) ?? {}, clock.getTimeMs());
+  const listKeys = (query: QueuedQuery) => listMissingKeys(store, query);
 
   // A cached forecast can cover a past time that its replacement does not.
   await addCachedReadings(store, queries, signal);

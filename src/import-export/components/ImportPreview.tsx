@@ -9,7 +9,7 @@ import { getLocationTimeZone } from '@domain/time/timeZones';
 import { formatDate, formatDuration, formatTime } from '@domain/time/timeText';
 import { formatQuantity, type UnitSystem } from '@domain/units';
 import { useBoats } from '@/boats/hooks/useBoats';
-import { describeSize } from '@/catches/catchText';
+import { formatCatchSize } from '@/catches/catchText';
 import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
 import { MapPreview } from '@/map/components/MapPreview';
 import { useProfile } from '@/store/profile';
@@ -61,7 +61,7 @@ function formatItemTexts(item: ImportItem, units: UnitSystem): { title: string; 
       const timeText = formatLocalDateTime(item.fields.caughtAt, item.fields);
       return {
         title: item.fields.species,
-        subtitle: joinText([timeText, describeSize(item.fields, units)], '\n'),
+        subtitle: joinText([timeText, formatCatchSize(item.fields, units)], '\n'),
       };
     }
     case 'trips': {

@@ -3,7 +3,7 @@ import type { Catch } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
 import { sortNewestFirst } from '@/catches/catchOrder';
-import { describeSize } from '@/catches/catchText';
+import { formatCatchSize } from '@/catches/catchText';
 import { getCatchDate } from '@/catches/catchTimes';
 import { CatchFilterBar } from '@/catches/components/CatchFilterBar';
 import { NoMatchingCatches } from '@/catches/components/NoCatches';
@@ -38,7 +38,7 @@ export function CatchPicker({ onSelect, onClose }: Props) {
               [joinText([item.bait, item.technique]), formatDate(getCatchDate(item))],
               '\n',
             )}
-            value={describeSize(item, units, '\n')}
+            value={formatCatchSize(item, units, '\n')}
             onPress={() => onSelect(item)}
           />
         )}

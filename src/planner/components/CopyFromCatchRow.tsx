@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Catch } from '@domain/records/collections';
-import { getSnapshot, getSnapshotSubject } from '@/catches/snapshots/snapshotLookup';
+import { getCatchConditions } from '@/catches/snapshots/snapshotLookup';
 import { getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
@@ -23,7 +23,7 @@ export function CopyFromCatchRow({ editor }: { editor: EditorState<PlanValues> }
   };
 
   function copyCatch(catchRecord: Catch) {
-    const snapshot = getSnapshot(store, getSnapshotSubject(catchRecord));
+    const snapshot = getCatchConditions(store, catchRecord);
     const conditionsText = describeCatchConditions(catchRecord, snapshot, units);
     // A catch keeps the id of a deleted spot.
     const spotId = catchRecord.spotId && getRecord(store, 'spots', catchRecord.spotId)?.id;

@@ -101,8 +101,15 @@ describe('conclusions', () => {
     expect(calculateInsight('Bait', entries).dominantCategory.label).toBe('Shrimp');
   });
 
+  test('does not name the only month that was fished', () => {
+    expect(
+      calculateInsight('Month', buildDailyCatches('Jig', 20)).dominantCategory,
+    ).toBeUndefined();
+  });
+
   test.each([
-    ['nine catches', buildDailyCatches('Shrimp', 9)],
+    ['the only bait that was used', buildDailyCatches('Shrimp', 20)],
+    ['nine catches', [...buildDailyCatches('Shrimp', 8), ...buildDailyCatches('Jig', 1, 8)]],
     ['forty catches on one day', buildSameDayCatches('Spoon', 40)],
     ['an even spread', [...buildDailyCatches('Shrimp', 20), ...buildDailyCatches('Jig', 20, 20)]],
     [

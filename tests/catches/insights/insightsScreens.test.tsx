@@ -42,7 +42,11 @@ test('What Works charts a few catches without a conclusion', async () => {
 });
 
 test('What Works states the pattern of the chosen species with its sample size', async () => {
-  const catches = [...buildCatches(12, 'Snook', 'Jig'), ...buildCatches(12, 'Redfish', 'Crab')];
+  const catches = [
+    ...buildCatches(11, 'Snook', 'Jig'),
+    ...buildCatches(1, 'Snook', 'Crab'),
+    ...buildCatches(12, 'Redfish', 'Crab'),
+  ];
   await renderApp(await createDevice(catches), '/catches/insights');
 
   await pressButton('Species');

@@ -1,5 +1,6 @@
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { FORMAT_1_TIME_MS, openFormat1Device } from '@tests/support/format1/format1Device';
 import { buildCatchFields } from '@tests/support/recordFields';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { saveCatch } from '@/catches/catchActions';
@@ -8,8 +9,14 @@ import { startCatchConditions } from '@/catches/snapshots/startCatchConditions';
 import { refreshConditions } from '@/conditions/cache/refreshConditions';
 import { listForecastKeys } from '@/conditions/calculations/requiredKeys';
 import { RemoteError } from '@/services/RemoteError';
-import { restoreRecords } from '@/store/additions';
-import { deleteRecord, getRecord, getRecords, updateRecord } from '@/store/records';
+import { addMissingRecords, restoreRecords } from '@/store/additions';
+import {
+  deleteRecord,
+  getRecord,
+  getRecords,
+  subscribeToRecords,
+  updateRecord,
+} from '@/store/records';
 import { openSession } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
 
@@ -20,6 +27,8 @@ const ALL_VALUES = {
   sstF: expect.any(Number),
   waveHeightFt: expect.any(Number),
   windKt: expect.any(Number),
+  windFromDeg: expect.any(Number),
+  pressureHpa: expect.any(Number),
 };
 
 let device;
@@ -51,6 +60,12 @@ async function relaunchDevice() {
   await runTasks();
 }
 
+function relaunchWithEmptyCache() {
+  device.services.cacheFiles.contents.clear();
+  device.services.documentFiles.contents.clear();
+  return relaunchDevice();
+}
+
 async function syncDevices(...devices) {
   for (const { store } of devices) await syncNow(store);
   await runTasks();
@@ -69,7 +84,11 @@ afterEach(() => {
 
 test('a catch saved online gets every value', async () => {
   await saveAndWait();
-  expect(getSnapshot()).toMatchObject({ ...ALL_VALUES, moonPhase: 'New moon' });
+  expect(getSnapshot()).toMatchObject({
+    ...ALL_VALUES,
+    moonPhase: 'New moon',
+    depthFt: expect.any(Number),
+  });
 });
 
 test('a catch saved offline gets the cached values', async () => {
@@ -153,6 +172,85 @@ test.each([
   expect(getSnapshot().tideHeightFt).not.toBe(tideHeightFt);
 });
 
+test.each([
+  ['by 40 m', { lat: FIELDS.lat + 0.00036 }],
+  ['by an hour', { caughtAt: FIELDS.caughtAt - HOUR_MS }],
+])('moving a month-old catch %s keeps its weather', async (_name, changes) => {
+  await saveAndWait();
+  const { sstF, waveHeightFt, windKt, windFromDeg, pressureHpa } = getSnapshot();
+  jest.setSystemTime(FIELDS.caughtAt + 30 * DAY_MS);
+  await relaunchWithEmptyCache();
+  await saveAndWait(changes);
+  expect(getSnapshot()).toMatchObject({
+    ...changes,
+    sstF,
+    waveHeightFt,
+    windKt,
+    windFromDeg,
+    pressureHpa,
+  });
+});
+
+test('imported old catches get their snapshots in one write and with no download', async () => {
+  const records = Array.from({ length: 12 }, (_, index) => ({
+    id: `imported-${index}`,
+    fields: { ...FIELDS, caughtAt: FIELDS.caughtAt - (30 + index) * DAY_MS },
+  }));
+  const { remoteConditions } = device.services;
+  const downloadSpies = Object.keys(remoteConditions).map((name) =>
+    jest.spyOn(remoteConditions, name),
+  );
+  const onWrite = jest.fn();
+  subscribeToRecords(device.store, 'catchConditions', onWrite);
+  await addMissingRecords(device.store, 'catches', records);
+  await syncDevices(device);
+
+  expect(getRecords(device.store, 'catchConditions')).toMatchObject(Array(12).fill(TIDE_VALUES));
+  expect(onWrite).toHaveBeenCalledTimes(1);
+  for (const downloadSpy of downloadSpies) expect(downloadSpy).not.toHaveBeenCalled();
+});
+
+describe('a snapshot that release 1.0 stored', () => {
+  const WEATHER = {
+    sstF: 74.9000015258789,
+    waveHeightFt: 1.3267653700454145,
+    windKt: 7.39376268199158,
+  };
+
+  beforeEach(async () => {
+    stopTasks();
+    jest.setSystemTime(FORMAT_1_TIME_MS);
+    device = await openFormat1Device();
+    stopTasks = startCatchConditions(device.store);
+    await syncDevices(device);
+  });
+
+  test('stays whole and is not rewritten', () => {
+    expect(getSnapshot(device, 'catch-redfish')).toMatchObject({
+      ...WEATHER,
+      tideStage: 'high',
+      tideHeightFt: 1.31,
+      moonPhase: 'Waning gibbous',
+      solunarRating: 2,
+      writeId: 'id-0084',
+    });
+  });
+
+  test('gives its weather to a position 40 m away', async () => {
+    const fields = { ...getRecord(device.store, 'catches', 'catch-redfish'), lat: 27.58036 };
+    await saveAndWait(fields, 'catch-redfish');
+    expect(getSnapshot(device, 'catch-redfish')).toMatchObject({ ...WEATHER, lat: 27.58036 });
+  });
+
+  test('keeps its values while its queued backfill adds the new ones', () => {
+    expect(getSnapshot(device, 'catch-pending')).toMatchObject({
+      sstF: 75.6500015258789,
+      windKt: 4.944259766944015,
+      pressureHpa: expect.any(Number),
+    });
+  });
+});
+
 test('editing a note leaves the snapshot unchanged', async () => {
   await saveAndWait();
   const snapshot = getSnapshot();
@@ -221,6 +319,13 @@ describe('with a second device that has the catch before its backfill', () => {
     await backfillAndSync();
     expect(getRecord(device.store, 'catches', 'catch-1').notes).toBe('Edited offline');
     expect(getSnapshot(secondDevice)).toMatchObject(ALL_VALUES);
+  });
+
+  test('the backfill does not replace a temperature that was entered there earlier', async () => {
+    await updateRecord(secondDevice.store, 'catches', 'catch-1', { sstF: 61 });
+    await backfillAndSync();
+    expect(getSnapshot(device)).toMatchObject({ ...ALL_VALUES, sstF: 61 });
+    expect(getSnapshot(secondDevice).sstF).toBe(61);
   });
 
   test('the backfill does not restore a catch deleted there', async () => {

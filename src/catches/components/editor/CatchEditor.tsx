@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { MINUTE_MS } from '@domain/durations';
 import { MAX_CATCH_PHOTO_COUNT } from '@domain/records/catches';
 import type { Catch } from '@domain/records/collections';
 import { getLocationTimeZone } from '@domain/time/timeZones';
@@ -16,7 +17,12 @@ import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { useNow } from '@/ui/hooks/useNow';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
-import { catchFormSchema, saveCatchEdits, type CatchValues } from '../../catchActions';
+import {
+  catchFormSchema,
+  confirmWeatherReplacement,
+  saveCatchEdits,
+  type CatchValues,
+} from '../../catchActions';
 import type { CatchLocation } from '../../catchSpots';
 import { useEditorPosition } from '../../hooks/useCatchLocation';
 import { useSuggestions } from '../../hooks/useSuggestions';
@@ -52,11 +58,11 @@ export function CatchEditor({ original, initialLocation }: Props) {
   });
   const position = useEditorPosition(editor);
   const caughtAt = useFieldValue(editor, 'caughtAt');
-  const spotId = useFieldValue(editor, 'spotId');
   const baits = useSuggestions('bait');
   const techniques = useSuggestions('technique');
 
   async function saveValues(values: CatchValues) {
+    if (original) await confirmWeatherReplacement(store, values, original);
     await photos.savePhotos((photoIds) =>
       saveCatchEdits(store, id, { ...values, photoIds }, original),
     );
@@ -96,6 +102,8 @@ export function CatchEditor({ original, initialLocation }: Props) {
           label="Caught"
           timeZone={position && getLocationTimeZone(position)}
           maxTimeMs={Math.max(nowMs, original?.caughtAt ?? 0)}
+          // The picker and an import give whole minutes; the phone's clock gives milliseconds.
+          isInitiallyTyped={original && original.caughtAt % MINUTE_MS === 0}
         />
         <CatchLocationField editor={editor} />
       </Section>
@@ -111,7 +119,11 @@ export function CatchEditor({ original, initialLocation }: Props) {
         <TextField editor={editor} name="notes" label="Notes" multiline />
       </Section>
       {position && caughtAt !== undefined && (
-        <CatchConditionsSection subject={{ catchId: id, caughtAt, ...position }} spotId={spotId} />
+        <CatchConditionsSection
+          editor={editor}
+          snapshotKey={{ catchId: id, caughtAt, ...position }}
+          original={original}
+        />
       )}
     </Editor>
   );

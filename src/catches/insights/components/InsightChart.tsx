@@ -9,9 +9,11 @@ import type { Insight } from '../calculateInsights';
 /** Only the list of baits can be longer. */
 const MAX_BAR_COUNT = 20;
 
-function describePattern({ dominantCategory, isSampleSufficient }: Insight): string {
+function formatPattern({ categories, dominantCategory, isSampleSufficient }: Insight): string {
   if (dominantCategory) return `${dominantCategory.label} stands out`;
-  return isSampleSufficient ? 'No single favorite' : 'Too few to tell';
+  if (!isSampleSufficient) return 'Too few to tell';
+  const barCount = categories.filter(({ samples }) => samples.length > 0).length;
+  return barCount > 1 ? 'No single favorite' : 'Nothing to compare it with yet';
 }
 
 type Props = { insight: Insight; totalCatchCount: number };
@@ -40,7 +42,7 @@ export function InsightChart({ insight, totalCatchCount }: Props) {
   return (
     <Section title={title} variant="padded" footer={sampleText}>
       <Text variant="rowTitle" color={dominantCategory ? 'catches' : 'secondaryText'}>
-        {describePattern(insight)}
+        {formatPattern(insight)}
       </Text>
       <BarChart accessibilityLabel={`Catches by ${title.toLowerCase()}`} bars={bars} />
     </Section>

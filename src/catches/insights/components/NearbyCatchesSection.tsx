@@ -15,7 +15,7 @@ const INITIAL_ROW_COUNT = 3;
 const ADDITIONAL_ROW_COUNT = 10;
 
 /** Returns text such as "8 Redfish, 3 Snook". */
-function describeSpeciesCounts(catches: readonly Catch[]): string {
+function formatSpeciesCounts(catches: readonly Catch[]): string {
   return groupBySpecies(catches)
     .map(({ name, items }) => `${formatNumber(items.length)} ${name}`)
     .join(', ');
@@ -37,7 +37,7 @@ export function NearbyCatchesSection({ position: { lat, lon } }: { position: Pos
     <Section title="Your catches nearby">
       <Row
         title={`${formatCatchCount(catches.length)} within ${radiusText}`}
-        subtitle={describeSpeciesCounts(catches)}
+        subtitle={formatSpeciesCounts(catches)}
       />
       {catches.slice(0, rowCount).map((catchRecord) => (
         <CatchRow key={catchRecord.id} catchRecord={catchRecord} hasDate />

@@ -9,7 +9,7 @@ import type { Category } from '../categories';
 import { MIN_CATCH_COUNT, MIN_DAY_COUNT } from '../findPattern';
 
 /** Returns text such as "14 of 20 catches, on 8 days". */
-function describeShare({ samples }: Category, catchCount: number): string {
+function formatShare({ samples }: Category, catchCount: number): string {
   const dayText = formatCount(countDays(samples), 'day');
   return `${formatNumber(samples.length)} of ${formatCatchCount(catchCount)}, on ${dayText}`;
 }
@@ -44,7 +44,7 @@ export function PatternSummary({ insights }: { insights: Insight[] }) {
               icon={icon}
               iconColor="catches"
               title={dominantCategory.label}
-              subtitle={describeShare(dominantCategory, catchCount)}
+              subtitle={formatShare(dominantCategory, catchCount)}
             />
           ),
       )}
