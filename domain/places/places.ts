@@ -24,14 +24,23 @@ export type CoastalPlaceRow = [
   importance: number,
 ];
 
+type FishingGroundFile = { fishingGrounds: Omit<Place, 'id' | 'kind'>[] };
+
 let loadedPlaces: readonly Place[] | undefined;
 
 // `require` defers the evaluation of each file until its first use.
 function readPlaces(): Place[] {
   const rows: CoastalPlaceRow[] = require('../../assets/places/coastal.json');
-  return rows.map(([name, kind, state, lat, lon, importance], index) => {
+  const { fishingGrounds }: FishingGroundFile = require('../../assets/places/fishingGrounds.json');
+  const grounds = fishingGrounds.map(({ name, aliases, lat, lon, importance }, index): Place => {
+    return { id: `ground-${index}`, name, aliases, kind: 'fishingGround', lat, lon, importance };
+  });
+  const coastalPlaces = rows.map(([name, kind, state, lat, lon, importance], index): Place => {
     return { id: `coastal-${index}`, name, kind, state, lat, lon, importance };
   });
+  return [...grounds, ...coastalPlaces].sort(
+    (first, second) => second.importance - first.importance,
+  );
 }
 
 /** Returns every bundled place, the most important first. */

@@ -1,4 +1,5 @@
 import { CoordinateFormat } from 'coordinate-format';
+import { isPositionCovered } from '../conditions/coverage';
 import type { Position } from '../geo';
 import { InputError } from '../InputError';
 import { extractGeneratedPosition, normalizeCoordinateText } from './coordinateNotation';
@@ -8,6 +9,13 @@ export type Axis = keyof Position;
 export type ParsedPosition = Position & {
   /** `lon` is positive only because the text gives it neither a sign nor a hemisphere. */
   isLonUnsigned?: boolean;
+};
+
+type ParsedPair = {
+  position: Position;
+  isLonUnsigned: boolean;
+  hasLatHemisphere: boolean;
+  hasSpacedDash: boolean;
 };
 
 /** One latitude or longitude whose syntax is valid. Its ranges are not yet checked. */
@@ -27,6 +35,8 @@ const AXES = {
   lon: { name: 'Longitude', maxDeg: 180, positive: 'E', negative: 'W' },
 };
 
+export const UNSIGNED_LON_MESSAGE = 'Add E or W to the longitude.';
+
 const MAX_TEXT_LENGTH = 160;
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
 const LABEL = '(?:(LAT|LATITUDE|LON|LONG|LONGITUDE|LNG)[.:= ]*)?';
@@ -36,6 +46,8 @@ const ANGLE_PATTERN = new RegExp(`^${LABEL}([NSEW])? ?([+-])?${MAGNITUDE}(?:[ ,]
 const NMEA_PATTERN = /^(\d{2,3})(\d{2}(?:\.\d+)?)$/;
 // A separator, or the empty string on either side of a hemisphere letter.
 const PAIR_SEPARATOR_PATTERN = / ?[,;/|] ?| |(?=[NSEW])|(?<=[NSEW])/g;
+// In 27 35.1 - 82 48.4 the dash can be a separator or a sign. In 27 - 35.1 it precedes minutes.
+const SPACED_DASH_PATTERN = /(?<!^[NSEW ]*\d+°?) - /;
 // Seconds never have three digits: 27 30 125 is 27° 30.125′.
 const THOUSANDTHS_PATTERN = /^\d{3}$/;
 // In 27.30.50 the last group can be seconds or hundredths of a minute.
@@ -112,8 +124,7 @@ function matchAnglePair(text: string): [Angle, Angle] | null {
   );
 }
 
-/** Like `parseCoordinateText`, for callers that ask about a longitude with no sign or hemisphere. */
-export function parseCoordinatePair(text: string): ParsedPosition | null {
+function parsePairText(text: string): ParsedPair | null {
   const pairText = extractGeneratedPosition(text.trim()) ?? normalizeShortText(text);
   if (OTHER_NUMBERS_PATTERN.test(pairText) || matchAngle(pairText)) return null;
   if (DOTTED_PAIR_PATTERN.test(pairText)) {
@@ -121,7 +132,7 @@ export function parseCoordinatePair(text: string): ParsedPosition | null {
       'The last two digits could be seconds or decimals. Write 27 30 50 for seconds, or 27 30.50 for decimal minutes.',
     );
   }
-  const pair = matchAnglePair(pairText);
+  const pair = matchAnglePair(pairText.replace(SPACED_DASH_PATTERN, '; '));
   if (!pair) return null;
 
   const [first, second] = pair;
@@ -132,12 +143,40 @@ export function parseCoordinatePair(text: string): ParsedPosition | null {
     lon: convertToDegrees(lonAngle, 'lon'),
   };
   const hasLonDirection = Boolean(lonAngle.hemisphere ?? lonAngle.sign);
+  return {
+    position,
+    isLonUnsigned: position.lon > 0 && !hasLonDirection,
+    hasLatHemisphere: latAngle.hemisphere !== undefined,
+    hasSpacedDash: SPACED_DASH_PATTERN.test(pairText),
+  };
+}
+
+/** Returns the readings of an unsigned longitude that are in US waters, or both. West is first. */
+function listLonReadings({ lat, lon }: Position): Position[] {
+  const readings = [-lon, lon].map((signedLon) => ({ lat, lon: signedLon }));
+  const coveredReadings = readings.filter(isPositionCovered);
+  return coveredReadings.length > 0 ? coveredReadings : readings;
+}
+
+/** Like `parseCoordinateText`, for callers that ask about a longitude with no sign or hemisphere. */
+export function parseCoordinatePair(text: string): ParsedPosition | null {
+  const pair = parsePairText(text);
+  if (!pair) return null;
+  const { position, isLonUnsigned, hasLatHemisphere, hasSpacedDash } = pair;
+  if (isLonUnsigned && hasSpacedDash) return listLonReadings(position)[0]!;
   // Reading "27 30 N, 82 30" as east would put a Florida position in Nepal.
-  if (latAngle.hemisphere && !hasLonDirection) {
-    throw new InputError('Add E or W to the longitude.');
-  }
-  const isLonUnsigned = position.lon > 0 && !hasLonDirection;
+  if (isLonUnsigned && hasLatHemisphere) throw new InputError(UNSIGNED_LON_MESSAGE);
   return { ...position, isLonUnsigned };
+}
+
+/**
+ * Like `parseCoordinateText`, for callers that show the result. An unsigned longitude takes the side
+ * in US waters; if that does not decide it, there are two positions. Other text gives none.
+ */
+export function parseTypedPositions(text: string): Position[] {
+  const pair = parsePairText(text);
+  if (!pair) return [];
+  return pair.isLonUnsigned ? listLonReadings(pair.position) : [pair.position];
 }
 
 /**
@@ -164,11 +203,11 @@ function roundToDisplayStep(degrees: number): number {
   return Math.round(degrees * DISPLAY_STEPS_PER_DEGREE) / DISPLAY_STEPS_PER_DEGREE;
 }
 
-/** Returns degrees and decimal minutes: "27° 30.000′ N, 82° 30.000′ W". */
+/** Returns degrees and two-digit decimal minutes, as on a plotter: "27° 05.000′ N, 82° 30.000′ W". */
 export function formatCoordinates({ lat, lon }: Position): string {
   const [lonText, latText] = MINUTES_FORMAT.format(
     roundToDisplayStep(lon),
     roundToDisplayStep(lat),
   );
-  return `${latText}, ${lonText}`;
+  return `${latText}, ${lonText}`.replace(/° (?=\d\.)/g, '° 0');
 }

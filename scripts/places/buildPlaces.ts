@@ -1,4 +1,5 @@
 import { groupItems } from '@domain/arrays';
+import type { CoastalRegion } from '@domain/coastalRegions';
 import { isOnLand } from '@domain/coastline/land';
 import { calculateDistanceNm, sortByDistance, type Position } from '@domain/geo';
 import type { Place } from '@domain/places/places';
@@ -28,6 +29,7 @@ type Mention = Town & {
 const SAME_WATER_RADIUS_NM = 40;
 const SAME_TOWN_RADIUS_NM = 15;
 const INLET_IMPORTANCE = 3;
+const LARGE_WATER_IMPORTANCE = 4;
 
 const ABBREVIATIONS: [pattern: RegExp, replacement: string][] = [
   [/\bHbr\b\.?/g, 'Harbor'],
@@ -42,7 +44,7 @@ const ABBREVIATIONS: [pattern: RegExp, replacement: string][] = [
 ];
 
 const WATER_NAME_PATTERN =
-  /^(?:Entrance to )?((?:(?:St\.|[A-Z][a-zA-Z'-]+) ){1,3}?(?:Inlet|Pass|Cut|Bay|Sound|Harbor|Strait|Lagoon))(?: (?:Entrance|Bridge|Channel|Marina|Jetty|Approach))*$/;
+  /^(?:Entrance to )?((?:(?:St\.|[A-Z][a-zA-Z'-]+) ){1,3}?(?:Inlet|Pass|Cut|Bay|Sound|Harbor|Strait|Lagoon))(?: (?:Entrance|Bridge|Channel|Marina|Jetty|Approach|Reach))*$/;
 // These describe a station's position: "Off Johns Pass", "Inner Harbor".
 const RELATIVE_NAME_PATTERN =
   /^(?:Above|Below|Between|Entrance|Inner|Inside|Near|Off|Outer|Outside|Upper|Lower|Yacht) /;
@@ -100,6 +102,15 @@ function createWater(mentions: Mention[]): CoastalPlace {
   const importance =
     kind === 'inlet' ? INLET_IMPORTANCE : calculateImportance(radiusNm, [0, 4, 15]);
   return { name, kind, state, lat, lon, importance };
+}
+
+/** Station names rarely mention the largest waters, because NOAA lists stations under them. */
+export function buildLargeWaters(regions: readonly CoastalRegion[]): CoastalPlace[] {
+  return regions.flatMap(({ name, states: [state], lat, lon }) =>
+    state && WATER_NAME_PATTERN.test(name)
+      ? { name, kind: 'bay', state, lat, lon, importance: LARGE_WATER_IMPORTANCE }
+      : [],
+  );
 }
 
 /** Returns one place for each inlet or bay that the names of `stations` mention. */

@@ -2,13 +2,20 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { allStations } from '@neaps/tide-database';
 import { groupItems } from '@domain/arrays';
+import { COASTAL_REGIONS } from '@domain/coastalRegions';
 import { findNearestCoast } from '@domain/coastline/coast';
 import { findNearbyStations } from '@domain/conditions/stations';
 import { calculateDistanceNm, sortByDistance, type Position } from '@domain/geo';
 import { roundToDigits } from '@domain/numbers';
 import type { CoastalPlaceRow } from '@domain/places/places';
 import { isStateCode, type StateCode } from '@domain/places/states';
-import { buildTowns, buildWaters, type NamedStation, type Town } from './buildPlaces';
+import {
+  buildLargeWaters,
+  buildTowns,
+  buildWaters,
+  type NamedStation,
+  type Town,
+} from './buildPlaces';
 
 const OUTPUT_PATH = path.resolve(__dirname, '../../assets/places/coastal.json');
 const TERRITORY_CODES = ['AS', 'GU', 'MP', 'PR', 'VI'];
@@ -68,7 +75,11 @@ function readStations(towns: Town[]): NamedStation[] {
 
 const towns = readCoastalTowns();
 const stations = readStations(towns);
-const rows = [...buildWaters(stations), ...buildTowns(towns, stations)]
+const largeWaters = buildLargeWaters(COASTAL_REGIONS);
+const otherWaters = buildWaters(stations).filter(
+  ({ name }) => !largeWaters.some((largeWater) => largeWater.name.endsWith(name)),
+);
+const rows = [...largeWaters, ...otherWaters, ...buildTowns(towns, stations)]
   .sort((first, second) => second.importance - first.importance)
   .map(({ name, kind, state, lat, lon, importance }): CoastalPlaceRow => [
     name,

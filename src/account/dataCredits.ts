@@ -57,8 +57,13 @@ export const DATA_CREDITS: { title: string; credits: DataCredit[] }[] = [
     ],
   },
   {
-    title: 'Wrecks and notices',
+    title: 'Places, wrecks and notices',
     credits: [
+      {
+        source: 'GeoNames',
+        usage: 'Towns, canyons and banks, under CC BY 4.0',
+        url: 'https://www.geonames.org',
+      },
       {
         source: 'NOAA Office of Coast Survey',
         usage: 'Charted and surveyed wrecks',

@@ -12,27 +12,39 @@ export type MapItem = Position & { id: string };
 /** One marker: a single item, or several near `position`. */
 type Cluster<Item> = { position: Position; items: [Item, ...Item[]] };
 
-type Cell<Item> = Cluster<Item>['items'];
-
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 40;
+const CLUSTER_RADIUS = 32;
+const RADIUS_GROWTH_FACTOR = 1.4;
 const CELL_SIZE = 16;
+// More clusters than this would hide the water and say nothing more about it.
+const MAX_CLUSTER_COUNT = 20;
 // Markers just outside the view are included, so that a short pan reveals no gap.
 const VIEW_MARGIN_FACTOR = 1.2;
 
-/** Groups the items in `region` into at most `maxCount` markers. */
-export function clusterItems<Item extends Position>(
+/**
+ * Groups the items in `region` into at most `maxCount` markers. The item `selectedId` is never
+ * grouped, and has one further marker.
+ */
+export function clusterItems<Item extends MapItem>(
   items: readonly Item[],
   region: MapRegion,
   maxCount: number,
+  selectedId?: string,
 ): Cluster<Item>[] {
   const zoom = Math.max(0, Math.floor(getRegionZoom(region)));
-  const cells = groupVisibleItems(items, region, zoom);
+  const selectedItem = selectedId ? items.find(({ id }) => id === selectedId) : undefined;
+  const otherItems = selectedItem ? items.filter((item) => item !== selectedItem) : items;
 
-  for (let radius = CLUSTER_RADIUS; ; radius *= 1.4) {
-    const clusters = clusterCells(cells, zoom, radius);
-    if (clusters.length <= Math.max(1, maxCount)) return clusters;
-  }
+  let clusters = groupVisibleItems(otherItems, region, zoom);
+  let radius = CLUSTER_RADIUS;
+  do {
+    clusters = mergeClusters(clusters, zoom, radius);
+    radius *= RADIUS_GROWTH_FACTOR;
+  } while (
+    clusters.length > Math.max(1, maxCount) ||
+    clusters.filter((cluster) => cluster.items.length > 1).length > MAX_CLUSTER_COUNT
+  );
+  return selectedItem ? [{ position: selectedItem, items: [selectedItem] }, ...clusters] : clusters;
 }
 
 /**
@@ -43,7 +55,7 @@ function groupVisibleItems<Item extends Position>(
   items: readonly Item[],
   region: MapRegion,
   zoom: number,
-): Cell<Item>[] {
+): Cluster<Item>[] {
   const bounds = getRegionBounds({
     ...region,
     latSpan: region.latSpan * VIEW_MARGIN_FACTOR,
@@ -56,29 +68,30 @@ function groupVisibleItems<Item extends Position>(
     ({ lat, lon }) =>
       Math.floor(lat * cellsPerDegree) * columnCount + Math.floor(lon * cellsPerDegree),
   );
-  return [...cellsByIndex.values()];
+  return [...cellsByIndex.values()].map((cell) => ({ position: cell[0], items: cell }));
 }
 
-function clusterCells<Item extends Position>(
-  cells: Cell<Item>[],
+function mergeClusters<Item>(
+  clusters: Cluster<Item>[],
   zoom: number,
   radius: number,
 ): Cluster<Item>[] {
-  const points = cells.map((cell): PointFeature<{ cell: Cell<Item> }> => ({
+  const points = clusters.map((member): PointFeature<{ member: Cluster<Item> }> => ({
     type: 'Feature',
-    geometry: { type: 'Point', coordinates: [cell[0].lon, cell[0].lat] },
-    properties: { cell },
+    geometry: { type: 'Point', coordinates: [member.position.lon, member.position.lat] },
+    properties: { member },
   }));
   const options = { minZoom: zoom, maxZoom: zoom, radius, extent: TILE_SIZE };
-  const index = new Supercluster<{ cell: Cell<Item> }, object>(options).load(points);
+  const index = new Supercluster<{ member: Cluster<Item> }, object>(options).load(points);
 
   return index.getClusters([-180, -90, 180, 90], zoom).map(({ geometry, properties }) => {
-    if ('cell' in properties) return { position: properties.cell[0], items: properties.cell };
+    if ('member' in properties) return properties.member;
 
     const [lon, lat] = geometry.coordinates as [number, number];
-    const leafCells = index
+    const itemLists = index
       .getLeaves(properties.cluster_id, Infinity)
-      .map((leaf) => leaf.properties.cell);
-    return { position: { lat, lon }, items: ([] as Item[]).concat(...leafCells) as Cell<Item> };
+      .map((leaf) => leaf.properties.member.items);
+    const items = ([] as Item[]).concat(...itemLists) as Cluster<Item>['items'];
+    return { position: { lat, lon }, items };
   });
 }

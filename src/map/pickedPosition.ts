@@ -1,6 +1,6 @@
 import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
-import { parseCoordinatePair } from '@domain/text/coordinateText';
+import { parseTypedPositions, UNSIGNED_LON_MESSAGE } from '@domain/text/coordinateText';
 import type { MapRegion } from '@/services/mapView';
 import { getViewCenter } from './regions';
 
@@ -8,12 +8,12 @@ import { getViewCenter } from './regions';
 const CAMERA_TOLERANCE = 0.003;
 
 export function parseTypedPosition(text: string): Position {
-  const position = parseCoordinatePair(text);
+  const [position, otherPosition] = parseTypedPositions(text);
   if (!position) {
     throw new InputError('Enter a latitude and a longitude, such as\n27 35.5 N, 82 48.2 W.');
   }
-  if (position.isLonUnsigned) throw new InputError('Add E or W to the longitude.');
-  return { lat: position.lat, lon: position.lon };
+  if (otherPosition) throw new InputError(UNSIGNED_LON_MESSAGE);
+  return position;
 }
 
 /**

@@ -1,38 +1,71 @@
 import type { z } from 'zod';
-import { calculateDistanceNm } from '@domain/geo';
+import { groupItems } from '@domain/arrays';
+import { calculateDistanceNm, type Position } from '@domain/geo';
+import { InputError } from '@domain/InputError';
 import type { Spot } from '@domain/records/collections';
+import { nameField } from '@domain/records/fields';
 import { spotFields } from '@domain/records/spots';
 import type { AppStore } from '@/store/appStore';
 import { saveChangedFields, type FormEdit } from '@/store/editorSaves';
-import { deleteRecord, saveRecord, updateRecord } from '@/store/records';
+import { deleteRecord, getRecords, saveRecord, updateRecord, updateRecords } from '@/store/records';
+import { revealSpots } from './spotFilter';
+import { listSpotGroups } from './spotList';
 
 const MAX_ADJUSTMENT_NM = 1;
 
-export const spotFormSchema = spotFields.pick({ name: true, note: true, lat: true, lon: true });
+export const spotFormSchema = spotFields.omit({ tideStationId: true, createdAt: true });
 
 export type SpotValues = z.infer<typeof spotFormSchema>;
 
 export const SPOT_DELETION_MESSAGE = 'Catches logged here keep their coordinates.';
 
-/** Resolves to the id of the new spot. */
-export async function createSpot(store: AppStore, values: SpotValues): Promise<string> {
+/** True if a tide station that the user chose at `from` still applies at `to`. */
+export function keepsTideStation(from: Position, to: Position): boolean {
+  return calculateDistanceNm(from, to) <= MAX_ADJUSTMENT_NM;
+}
+
+/**
+ * Returns the spelling of `group` that the spots other than `editedIds` use, so that typing
+ * "offshore" does not create a second group beside "Offshore".
+ */
+function resolveGroup(
+  store: AppStore,
+  group: string | undefined,
+  editedIds: readonly string[] = [],
+): string | undefined {
+  if (group === undefined) return undefined;
+  const idSet = new Set(editedIds);
+  const groups = listSpotGroups(getRecords(store, 'spots').filter(({ id }) => !idSet.has(id)));
+  if (groups.includes(group)) return group;
+  return groups.find((other) => other.toLowerCase() === group.toLowerCase()) ?? group;
+}
+
+/** Also makes the spot visible in the list and on the map. Resolves to its id. */
+export async function createSpot(
+  store: AppStore,
+  values: SpotValues & Pick<Spot, 'tideStationId'>,
+): Promise<string> {
   const { ids, clock } = store.services;
   const id = ids.createId();
-  await saveRecord(store, 'spots', id, { ...values, createdAt: clock.getTimeMs() });
+  const fields = {
+    ...values,
+    group: resolveGroup(store, values.group),
+    createdAt: clock.getTimeMs(),
+  };
+  await saveRecord(store, 'spots', id, fields);
+  await revealSpots(store, [fields]);
   return id;
 }
 
 /** A move beyond `MAX_ADJUSTMENT_NM` clears `tideStationId`, which applied to the old position. */
-export function updateSpot(
-  store: AppStore,
-  spot: Spot,
-  { values, initialValues }: FormEdit<SpotValues>,
-): Promise<void> {
-  const original = { ...spot, ...initialValues };
-  const hasMovedFar = calculateDistanceNm(original, values) > MAX_ADJUSTMENT_NM;
+export function updateSpot(store: AppStore, spot: Spot, edit: FormEdit<SpotValues>): Promise<void> {
+  const initialValues = { ...spot, ...edit.initialValues };
+  const values = { ...edit.values, group: resolveGroup(store, edit.values.group, [spot.id]) };
   return saveChangedFields(store, 'spots', spot, {
-    values: hasMovedFar ? { ...values, tideStationId: undefined } : values,
-    initialValues: original,
+    values: keepsTideStation(initialValues, values)
+      ? values
+      : { ...values, tideStationId: undefined },
+    initialValues,
   });
 }
 
@@ -43,6 +76,33 @@ export function setSpotTideStation(
   tideStationId: string | undefined,
 ): Promise<void> {
   return updateRecord(store, 'spots', id, { tideStationId });
+}
+
+function setSpotsGroup(store: AppStore, spots: readonly Spot[], group?: string): Promise<void> {
+  const ids = spots.map(({ id }) => id);
+  return updateRecords(store, 'spots', ids, { group });
+}
+
+/** An undefined `group` removes `spots` from their groups. Resolves to the group as it is stored. */
+export async function moveSpots(
+  store: AppStore,
+  spots: readonly Spot[],
+  group: string | undefined,
+): Promise<string | undefined> {
+  if (!spotFields.shape.group.safeParse(group).success) {
+    throw new InputError(`A group’s name must be ${nameField.maxLength} characters or fewer.`);
+  }
+  const ids = spots.map(({ id }) => id);
+  const storedGroup = resolveGroup(store, group, ids);
+  await setSpotsGroup(store, spots, storedGroup);
+  return storedGroup;
+}
+
+/** Returns each spot to its group. `spots` are the records that were passed to `moveSpots`. */
+export async function undoSpotMove(store: AppStore, spots: readonly Spot[]): Promise<void> {
+  for (const members of groupItems(spots, ({ group }) => group ?? null).values()) {
+    await setSpotsGroup(store, members, members[0].group);
+  }
 }
 
 export function deleteSpot(store: AppStore, id: string): Promise<void> {

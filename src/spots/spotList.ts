@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Spot } from '@domain/records/collections';
-import { createSearchKey, createSearchMatcher, normalizeSearchText } from '@domain/text/searchText';
+import {
+  createSearchRanker,
+  createSearchTerms,
+  normalizeSearchText,
+} from '@domain/text/searchText';
 import { defineLocalState } from '@/store/localState';
 
 const PADDED_DIGIT_COUNT = 10;
@@ -13,15 +17,17 @@ export const spotOrderState = defineLocalState({
   defaultValue: 'name',
 });
 
-export type SpotOrder = typeof spotOrderState.defaultValue;
-
 // Padding puts "Reef 2" before "Reef 10". Hermes calls platform code for each collator comparison.
-const getNameSortKey = memoizeByIdentity(({ name }: Spot) =>
-  normalizeSearchText(name).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0')),
-);
+function createSortKey(name: string): string {
+  return normalizeSearchText(name).replace(/\d+/g, (digits) =>
+    digits.padStart(PADDED_DIGIT_COUNT, '0'),
+  );
+}
 
-const getSearchKey = memoizeByIdentity(
-  ({ name, note = '' }: Spot) => `${createSearchKey(name)} ${createSearchKey(note)}`,
+const getNameSortKey = memoizeByIdentity(({ name }: Spot) => createSortKey(name));
+
+export const getSpotSearchTerms = memoizeByIdentity(({ name, note, group, symbol }: Spot) =>
+  createSearchTerms(name, [note, group, symbol].join(' ')),
 );
 
 export function sortSpotsByName(spots: readonly Spot[]): Spot[] {
@@ -34,9 +40,18 @@ export function sortSpotsByName(spots: readonly Spot[]): Spot[] {
     .map(({ spot }) => spot);
 }
 
-/** Keeps the spots whose name or note contains every word of `query`. */
+/** Keeps, in their order, the spots whose name, note, group or symbol matches `query`. */
 export function searchSpots(spots: readonly Spot[], query: string): readonly Spot[] {
   if (query.trim() === '') return spots;
-  const isMatch = createSearchMatcher(query);
-  return spots.filter((spot) => isMatch(getSearchKey(spot)));
+  const calculateCost = createSearchRanker(query);
+  return spots.filter((spot) => calculateCost(getSpotSearchTerms(spot)) < Infinity);
 }
+
+/** Returns the groups that have a spot, sorted by name. */
+export const listSpotGroups = memoizeByIdentity((spots: readonly Spot[]): readonly string[] =>
+  [...new Set(spots.map(({ group }) => group))]
+    .filter((group) => group !== undefined)
+    .map((group) => ({ group, key: createSortKey(group) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ group }) => group),
+);

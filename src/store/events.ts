@@ -14,6 +14,8 @@ export type StoreEvent =
   /** A change to upload. */
   | 'localEdit'
   | 'editorOpen'
+  /** The map must show the saved spots, because the user added or searched for one. */
+  | 'spotReveal'
   /** A sign-in, a sign-out, or the restoration of either at launch. */
   | 'session'
   /** The correction that `getCorrectedTimeMs` applies was measured again. */

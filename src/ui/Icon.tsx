@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { ThemeColor } from './theme/themes';
+import { getDiscColors, type DiscColor, type ThemeColor } from './theme/themes';
 import { useTheme } from './theme/useTheme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap | 'powerboat';
@@ -12,25 +12,43 @@ const POWERBOAT_PATH =
 
 type Props = { name: IconName; size?: number; color?: ThemeColor };
 
-/** Hidden from screen readers: the control that contains it carries the label. */
-export function Icon({ name, size = 24, color = 'text' }: Props) {
-  const { colors } = useTheme();
+type DiscProps = Omit<Props, 'color'> & { color?: DiscColor };
+
+function renderGlyph(name: IconName, size: number, hexColor: string) {
   if (name === 'powerboat') {
     return (
       <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
-        <Path d={POWERBOAT_PATH} fill={colors[color]} />
+        <Path d={POWERBOAT_PATH} fill={hexColor} />
       </Svg>
     );
   }
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={hexColor} />;
 }
 
-export function IconDisc({ name, size = 32, color = 'action' }: Props) {
-  const { colors } = useTheme();
-  const shape = { width: size, height: size, borderRadius: size / 2 };
+/** Hidden from screen readers: the control that contains it carries the label. */
+export function Icon({ name, size = 24, color = 'text' }: Props) {
+  return renderGlyph(name, size, useTheme().colors[color]);
+}
+
+/** An icon that is readable on a surface of `color`. */
+export function DiscGlyph({ name, size = 24, color = 'action' }: DiscProps) {
+  return renderGlyph(name, size, getDiscColors(useTheme(), color).glyph);
+}
+
+export function IconDisc({ name, size = 32, color = 'action' }: DiscProps) {
+  const theme = useTheme();
+  const appearance = {
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    backgroundColor: getDiscColors(theme, color).fill,
+    // These two can equal the background.
+    borderWidth: color === 'white' || color === 'black' ? 1 : 0,
+    borderColor: theme.colors.tertiaryText,
+  };
   return (
-    <View style={[styles.disc, shape, { backgroundColor: colors[color] }]}>
-      <Icon name={name} size={Math.round(size * 0.6)} color="onAccent" />
+    <View style={[styles.disc, appearance]}>
+      <DiscGlyph name={name} size={Math.round(size * 0.6)} color={color} />
     </View>
   );
 }

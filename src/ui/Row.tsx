@@ -4,7 +4,7 @@ import { Icon, IconDisc, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { DISABLED_OPACITY, SCREEN_MARGIN } from './theme/metrics';
-import type { ThemeColor } from './theme/themes';
+import type { DiscColor, ThemeColor } from './theme/themes';
 import { useTheme } from './theme/useTheme';
 
 type ContentProps = {
@@ -13,12 +13,14 @@ type ContentProps = {
   subtitle?: string;
   value?: string;
   icon?: IconName;
-  iconColor?: ThemeColor;
+  iconColor?: DiscColor;
   /** Replaces the icon disc, for example with a thumbnail. */
   leading?: ReactNode;
   hasChevron?: boolean;
   /** Makes the row one choice of several, with a checkmark when true. */
   isSelected?: boolean;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
   /** Content under the subtitle, such as badges. */
   children?: ReactNode;
 };
@@ -59,6 +61,8 @@ function RowContent(props: ContentProps) {
         </Text>
       )}
       {props.isSelected && <Icon name="check" color="action" />}
+      {props.isChecked === true && <Icon name="check-circle" color="action" />}
+      {props.isChecked === false && <Icon name="circle-outline" color="tertiaryText" />}
       {props.hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={22} color="tertiaryText" />
@@ -66,6 +70,11 @@ function RowContent(props: ContentProps) {
       )}
     </>
   );
+}
+
+function getRole({ isSelected, isChecked }: ContentProps) {
+  if (isSelected !== undefined) return 'radio';
+  return isChecked === undefined ? 'button' : 'checkbox';
 }
 
 export function Row({
@@ -87,8 +96,8 @@ export function Row({
       {onPress || onLongPress ? (
         <Pressable
           {...accessibilityProps}
-          role={contentProps.isSelected === undefined ? 'button' : 'radio'}
-          aria-checked={contentProps.isSelected}
+          role={getRole(contentProps)}
+          aria-checked={contentProps.isSelected ?? contentProps.isChecked}
           disabled={isDisabled}
           onPress={() => onPress?.()}
           onLongPress={onLongPress && (() => onLongPress())}

@@ -4,7 +4,9 @@ import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useAppStore } from '@/store/StoreContext';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { getWrecks } from './wreckCatalog';
-import { summarizeWreck } from './wreckText';
+import { formatWreckFacts } from './wreckText';
+
+export const WRECK_GLYPH = { icon: 'sail-boat-sink', color: 'wrecks' } as const;
 
 /** The catalog is not loaded until `isShown` is true. */
 export function useWreckMarkerLayer(isShown: boolean): MarkerLayer<Wreck> {
@@ -13,12 +15,12 @@ export function useWreckMarkerLayer(isShown: boolean): MarkerLayer<Wreck> {
   const openMapDetail = useOpenMapDetail();
   return {
     items: isShown ? getWrecks(store) : undefined,
-    icon: 'sail-boat-sink',
-    color: 'wrecks',
+    ...WRECK_GLYPH,
     pluralName: 'wrecks',
     describeItem: (wreck) => ({
       label: wreck.name ?? 'Unknown wreck',
-      subtitle: summarizeWreck(wreck, units),
+      name: wreck.name,
+      subtitle: formatWreckFacts(wreck, units),
     }),
     onPressItem: ({ id, lat, lon }) => openMapDetail({ pathname: '/wreck', id, lat, lon }),
   };

@@ -7,7 +7,7 @@ import { createSpot } from '@/spots/spotActions';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecords } from '@/store/records';
-import { summarizeWreck } from './wreckText';
+import { formatWreckFacts } from './wreckText';
 
 // About 5 m, which covers the rounding of coordinates that were typed or exported.
 const SAME_POSITION_TOLERANCE_DEG = 0.00005;
@@ -29,6 +29,8 @@ export async function saveWreckAsSpot(store: AppStore, wreck: Wreck): Promise<vo
     name: name.slice(0, nameField.maxLength ?? undefined),
     lat: wreck.lat,
     lon: wreck.lon,
-    note: summarizeWreck(wreck, getProfile(store).units) || undefined,
+    symbol: 'wreck',
+    depthFt: wreck.seabedDepthFt,
+    note: formatWreckFacts(wreck, getProfile(store).units) || undefined,
   });
 }

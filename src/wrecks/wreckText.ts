@@ -3,7 +3,7 @@ import { formatQuantity, type UnitSystem } from '@domain/units';
 import type { Wreck } from '@domain/wrecks';
 
 /** Returns the known facts, such as "Tugboat · Sunk 1987", then each depth on its own line. */
-export function summarizeWreck(wreck: Wreck, units: UnitSystem): string {
+export function formatWreckFacts(wreck: Wreck, units: UnitSystem): string {
   const { type, yearSunk, leastDepthFt, seabedDepthFt } = wreck;
   const lines = [
     joinText([type, !!yearSunk && `Sunk ${yearSunk}`]),

@@ -50,3 +50,18 @@ test('meets a budget of one across the antimeridian', () => {
 
   expect(clusterItems(items, createRegion({ lat: 52, lon: 180 }, 4), 1)).toHaveLength(1);
 });
+
+test('a dense field gives at most 20 clusters', () => {
+  const clusters = clusterItems(createGridItems(150), REGION, 150);
+  expect(clusters.filter(({ items }) => items.length > 1).length).toBeLessThanOrEqual(20);
+});
+
+test('the selected item is a marker of its own among others at its position', () => {
+  const items = ['first', 'second', 'third'].map((id) => ({ ...CENTER, id }));
+  const clusters = clusterItems(items, REGION, 50, 'second');
+
+  expect(clusters.map((cluster) => cluster.items.map(({ id }) => id))).toEqual([
+    ['second'],
+    ['first', 'third'],
+  ]);
+});

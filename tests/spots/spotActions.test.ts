@@ -1,7 +1,14 @@
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildCatchFields } from '@tests/support/recordFields';
-import { createSpot, deleteSpot, setSpotTideStation, updateSpot } from '@/spots/spotActions';
+import {
+  createSpot,
+  deleteSpot,
+  moveSpots,
+  setSpotTideStation,
+  undoSpotMove,
+  updateSpot,
+} from '@/spots/spotActions';
 import { getRecord, saveRecord } from '@/store/records';
 
 const POSITION = { lat: 27.6, lon: -82.8 };
@@ -35,6 +42,33 @@ test('moving a spot more than a mile clears its tide station', async () => {
     initialValues: VALUES,
   });
   expect(getSpot().tideStationId).toBeUndefined();
+});
+
+test('a group that is typed in another case is the existing group', async () => {
+  await createSpot(device.store, { ...VALUES, group: 'Offshore' });
+  await moveSpots(device.store, [getSpot()], 'offshore');
+  expect(getSpot().group).toBe('Offshore');
+});
+
+test('moving all spots of a group can change the case of its name', async () => {
+  await moveSpots(device.store, [getSpot()], 'offshore');
+  await moveSpots(device.store, [getSpot()], 'Offshore');
+  expect(getSpot().group).toBe('Offshore');
+});
+
+test('a group name of 61 characters is refused', async () => {
+  await expect(moveSpots(device.store, [getSpot()], 'a'.repeat(61))).rejects.toThrow(
+    '60 characters or fewer',
+  );
+});
+
+test('undoing a move returns each spot to its own group, or to none', async () => {
+  const ids = [spotId, await createSpot(device.store, { ...VALUES, group: 'Bay' })];
+  const listSpots = () => ids.map((id) => getRecord(device.store, 'spots', id));
+  const spots = listSpots();
+  await moveSpots(device.store, spots, 'Offshore');
+  await undoSpotMove(device.store, spots);
+  expect(listSpots().map(({ group }) => group)).toEqual([undefined, 'Bay']);
 });
 
 test('deleting a spot leaves its catches with their coordinates', async () => {

@@ -8,6 +8,8 @@ import {
   pressDialogButton,
   renderApp,
 } from '@tests/support/renderApp';
+import { parseWaypointText } from '@/import-export/importing/readImportFile';
+import { updateSpotFilter } from '@/spots/spotFilter';
 import { getRecord, getRecords, saveRecords } from '@/store/records';
 
 const PIN_POSITION = { lat: 27.5, lon: -82.9 };
@@ -25,7 +27,16 @@ async function renderWithSpots(url) {
       id: 'near',
       fields: buildSpotFields({ name: 'Rock Pile', note: 'Snapper', lat: 27.66, lon: -82.8 }),
     },
-    { id: 'far', fields: buildSpotFields({ name: 'Amberjack Ledge', lat: 26, lon: -84 }) },
+    {
+      id: 'far',
+      fields: buildSpotFields({
+        name: 'Amberjack Ledge',
+        lat: 26,
+        lon: -84,
+        group: 'Offshore',
+        depthFt: 180,
+      }),
+    },
   ]);
   await renderApp(device, url);
 }
@@ -34,6 +45,10 @@ async function expectListedNames(expectedNames) {
   const getNames = () =>
     screen.queryAllByText(/^(Rock Pile|Amberjack Ledge)$/).map(({ props }) => props.children);
   await waitFor(() => expect(getNames()).toEqual(expectedNames));
+}
+
+async function chooseOption(name) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 describe('a new spot', () => {
@@ -59,6 +74,28 @@ describe('a new spot', () => {
     await fillField('Name', name);
     await pressButton('Save');
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('stores its symbol, color, depth, group and favorite flag', async () => {
+    await renderEditor();
+    await fillField('Name', 'Grouper Hole');
+    await fillField('Depth', '62');
+    await fillField('Group', 'Offshore');
+    fireEvent(screen.getByRole('switch', { name: 'Favorite' }), 'valueChange', true);
+    fireEvent.press(screen.getByRole('radio', { name: 'Reef' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'Yellow' }));
+    await pressButton('Save');
+    await screen.findByRole('heading', { name: 'Grouper Hole' });
+    expect(getRecords(device.store, 'spots')).toMatchObject([
+      { symbol: 'reef', color: 'yellow', depthFt: 62, group: 'Offshore', isFavorite: true },
+    ]);
+  });
+
+  test('keeps the tide station that was chosen before saving', async () => {
+    await renderApp(device, '/spots/edit?lat=27.5&lon=-82.9&name=Barge&tideStationId=8726347');
+    await pressButton('Save');
+    await screen.findByRole('heading', { name: 'Barge' });
+    expect(getRecords(device.store, 'spots')).toMatchObject([{ tideStationId: '8726347' }]);
   });
 
   test('needs a position', async () => {
@@ -91,6 +128,12 @@ test('the coordinates of a pin can be copied', async () => {
   expect(device.services.clipboard.copiedTexts).toEqual(['27° 30.000′ N, 82° 54.000′ W']);
 });
 
+test('a pin states its approximate depth', async () => {
+  device.services.network.setState('online');
+  await renderApp(device, '/pin?lat=27.5&lon=-83.2');
+  expect(await screen.findByText(/^Depth about \d+ ft$/)).toBeOnTheScreen();
+});
+
 test('a marker opens the detail of its spot', async () => {
   await renderWithSpots('/');
   await pressButton('Rock Pile');
@@ -99,7 +142,7 @@ test('a marker opens the detail of its spot', async () => {
 
 test('a spot can be moved to typed coordinates', async () => {
   await renderWithSpots('/spots');
-  await pressButton('Actions for Rock Pile');
+  fireEvent(await screen.findByText('Rock Pile'), 'longPress');
   await pressDialogButton('Edit Spot');
   await pressButton(/^Position/);
   await fillField('Coordinates', '27 45.000 N 83 15.000 W');
@@ -115,7 +158,7 @@ test('a spot can be moved to typed coordinates', async () => {
 
 test('deleting in the editor returns to the list', async () => {
   await renderWithSpots('/spots');
-  await pressButton('Actions for Rock Pile');
+  fireEvent(await screen.findByText('Rock Pile'), 'longPress');
   await pressDialogButton('Edit Spot');
   await screen.findByLabelText('Name');
   await pressButton('Delete Spot');
@@ -143,7 +186,7 @@ describe('the list', () => {
   test('sorts by name or by distance', async () => {
     await renderWithSpots('/spots');
     await expectListedNames(['Amberjack Ledge', 'Rock Pile']);
-    fireEvent.press(screen.getByRole('radio', { name: 'Nearest' }));
+    await pressButton('A to Z');
     await expectListedNames(['Rock Pile', 'Amberjack Ledge']);
   });
 
@@ -151,6 +194,32 @@ describe('the list', () => {
     await renderWithSpots('/spots');
     await fillField('Search spots', 'snap');
     await expectListedNames(['Rock Pile']);
+  });
+
+  test('shows a spot’s depth and group', async () => {
+    await renderWithSpots('/spots');
+    expect(await screen.findByText(/180 ft · Offshore/)).toBeOnTheScreen();
+  });
+
+  test('one tap makes a favorite, which the Favorites filter keeps', async () => {
+    await renderWithSpots('/spots');
+    await pressButton('Add Rock Pile to favorites');
+    await pressButton('Favorites');
+    await expectListedNames(['Rock Pile']);
+  });
+
+  test('narrows to a group', async () => {
+    await renderWithSpots('/spots');
+    await pressButton('Group');
+    await chooseOption(/^Offshore/);
+    await expectListedNames(['Amberjack Ledge']);
+  });
+
+  test('a filter that matches nothing can be cleared', async () => {
+    await renderWithSpots('/spots');
+    await pressButton('Favorites');
+    await pressButton('Show All Spots');
+    await expectListedNames(['Amberjack Ledge', 'Rock Pile']);
   });
 
   test('a tap moves the map and opens Spot Detail', async () => {
@@ -167,5 +236,70 @@ describe('the list', () => {
     await screen.findByText('Delete “Rock Pile”?');
     await pressDialogButton('Delete');
     await expectListedNames(['Amberjack Ledge']);
+  });
+});
+
+describe('selected spots', () => {
+  const listGroups = () => ['near', 'far'].map((id) => getRecord(device.store, 'spots', id).group);
+
+  async function selectAllSpots() {
+    await renderWithSpots('/spots');
+    await pressButton('Select spots');
+    await pressButton('Select all');
+  }
+
+  async function moveToNewGroup() {
+    await pressButton('Move');
+    await fillField('Search', 'Winter');
+    await chooseOption('Use “Winter”');
+    await screen.findByText('Moved 2 spots to Winter');
+  }
+
+  async function deleteSelection() {
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+    await screen.findByText(/^Deleted/);
+  }
+
+  test('move to a new group', async () => {
+    await selectAllSpots();
+    await moveToNewGroup();
+    expect(listGroups()).toEqual(['Winter', 'Winter']);
+  });
+
+  test('return to their groups after Undo', async () => {
+    await selectAllSpots();
+    await moveToNewGroup();
+    await pressButton('Undo');
+    await waitFor(() => expect(listGroups()).toEqual([undefined, 'Offshore']));
+  });
+
+  test('do not include those that the filter hides', async () => {
+    await updateSpotFilter(device.store, { group: 'Offshore' });
+    await selectAllSpots();
+    await deleteSelection();
+    expect(getRecords(device.store, 'spots')).toMatchObject([{ name: 'Rock Pile' }]);
+  });
+
+  test('come back when their deletion is undone', async () => {
+    await selectAllSpots();
+    await deleteSelection();
+    await pressButton('Undo');
+    await expectListedNames(['Amberjack Ledge', 'Rock Pile']);
+  });
+
+  test('are the only ones in the exported file', async () => {
+    const { sharing, cacheFiles } = device.services;
+    const writeBytes = jest.spyOn(cacheFiles, 'writeBytes');
+    await renderWithSpots('/spots');
+    await pressButton('Select spots');
+    fireEvent.press(await screen.findByRole('checkbox', { name: /^Rock Pile/ }));
+    await pressButton('Export');
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+
+    const [, bytes] = writeBytes.mock.calls.find(([path]) => path.endsWith('.gpx'));
+    expect(parseWaypointText(Buffer.from(bytes).toString(), 'gpx').waypoints).toMatchObject([
+      { name: 'Rock Pile' },
+    ]);
   });
 });

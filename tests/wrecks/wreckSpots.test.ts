@@ -19,6 +19,11 @@ test("the spot has the wreck's name and position, and its facts as a note", asyn
   ]);
 });
 
+test('the spot has the wreck symbol and the depth to the seabed', async () => {
+  await saveWreckAsSpot(store, buildWreck({ leastDepthFt: 55, seabedDepthFt: 80 }));
+  expect(getRecords(store, 'spots')).toMatchObject([{ symbol: 'wreck', depthFt: 80 }]);
+});
+
 test('a wreck with no name is saved under its coordinates', async () => {
   await saveWreckAsSpot(store, buildWreck());
   expect(getRecords(store, 'spots')[0].name).toMatch(/^Wreck at 27° 30.000′ N/);

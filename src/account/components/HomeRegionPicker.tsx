@@ -1,4 +1,5 @@
 import { COASTAL_REGIONS } from '@domain/coastalRegions';
+import { STATE_NAMES } from '@domain/places/states';
 import { LocationPicker } from '@/map/components/LocationPicker';
 import { useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
@@ -11,7 +12,8 @@ export type HomeRegionSource = 'list' | 'map';
 const REGION_OPTIONS = COASTAL_REGIONS.map((region) => ({
   value: region,
   label: region.name,
-  subtitle: region.state,
+  subtitle: region.states.map((code) => STATE_NAMES[code]).join(' and '),
+  abbreviations: region.states,
 }));
 
 /** Saves the home region that the user picks from `source`. Mount it to open it. */

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { Position } from '@domain/geo';
+import { useDepth } from '@/conditions/hooks/useDepth';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { GoToButton } from '@/navigation/components/GoToButton';
@@ -10,9 +11,10 @@ import { Sheet } from '@/ui/Sheet';
 
 export function PinScreen({ position }: { position: Position }) {
   const openMapDetail = useOpenMapDetail();
+  const depthText = useDepth(position).text;
 
   return (
-    <Sheet title="Dropped Pin">
+    <Sheet title="Dropped Pin" subtitle={depthText && `Depth ${depthText}`}>
       <ScrollBody>
         <ButtonRow>
           <Button

@@ -1,19 +1,22 @@
-import { useGlobalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { SelectedPin } from '@/map/components/markers';
 import { revealPosition } from '@/map/homeCamera';
+import { getSpotGlyph } from '@/spots/spotAppearance';
 import { useAppStore } from '@/store/StoreContext';
-import { selectionSchema, useSelectedPoint, type SelectionParams } from '../hooks/useSelectedPoint';
+import { WRECK_GLYPH } from '@/wrecks/useWreckMarkerLayer';
+import { useMapSelection, type MapSelection } from '../hooks/useMapSelection';
+import { useSelectedPoint } from '../hooks/useSelectedPoint';
 
-function SelectionPin(params: SelectionParams) {
+function SelectionPin({ wreckId, ...params }: MapSelection) {
   const store = useAppStore();
   const { position, spot } = useSelectedPoint(params);
+  const glyph = wreckId === undefined ? spot && getSpotGlyph(spot) : WRECK_GLYPH;
   useEffect(() => revealPosition(store, position), [store, position]);
-  return <SelectedPin position={position} label="Selected position" color={spot && 'spots'} />;
+  return <SelectedPin {...glyph} position={position} label="Selected position" />;
 }
 
-/** Marks the position in the parameters of the open sheet. */
+/** Marks the position of the open sheet. */
 export function SelectionLayer() {
-  const params = selectionSchema.safeParse(useGlobalSearchParams());
-  return params.success ? <SelectionPin {...params.data} /> : null;
+  const selection = useMapSelection();
+  return selection ? <SelectionPin {...selection} /> : null;
 }

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeRegionPrompt } from '@/account/components/HomeRegionPrompt';
 import { InstrumentPanel } from '@/navigation/components/InstrumentPanel';
+import { SpotFilterNotice } from '@/spots/components/SpotFilterNotice';
 import { RecordButton } from '@/trips/components/RecordButton';
 import { RecordingAlert } from '@/trips/components/RecordingAlert';
 import { FloatingButton, FloatingCard } from '@/ui/Floating';
@@ -61,6 +62,7 @@ export function TopControls({ isUnderWay }: { isUnderWay: boolean }) {
         {!isSheetOpen && !isUnderWay && <HomeRegionPrompt />}
         {!isSheetOpen && <ExpiredSignInCard />}
         {!isUnderWay && <MapHint />}
+        {!isSheetOpen && !isUnderWay && <SpotFilterNotice />}
       </View>
       <ToastOutlet style={isUnderWay && styles.coveringToast} />
     </View>

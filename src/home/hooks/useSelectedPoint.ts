@@ -8,6 +8,8 @@ export const selectionSchema = z.object({
   lat: latParam,
   lon: lonParam,
   spotId: idField.optional(),
+  /** The name of a searched place. */
+  name: z.string().optional(),
 });
 
 export type SelectionParams = z.infer<typeof selectionSchema>;

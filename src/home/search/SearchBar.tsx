@@ -5,7 +5,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
 
-export const SEARCH_PLACEHOLDER = 'Spots, wrecks or coordinates';
+export const SEARCH_PLACEHOLDER = 'Places, spots or coordinates';
 
 /** Looks like a search field over the map, and opens the search screen. */
 export function SearchBar() {

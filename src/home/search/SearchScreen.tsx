@@ -1,33 +1,145 @@
-import { useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { calculateDistanceNm } from '@domain/geo';
+import { listPlaces, type PlaceKind } from '@domain/places/places';
+import { STATE_NAMES } from '@domain/places/states';
+import { runSteps } from '@domain/steps';
+import { formatCoordinates } from '@domain/text/coordinateText';
+import { joinText } from '@domain/text/joinText';
+import type { UnitSystem } from '@domain/units';
+import { useMapRegion } from '@/map/hooks/useMapRegion';
+import { useUserPosition } from '@/map/hooks/useUserLocation';
+import { getViewCenter } from '@/map/regions';
+import { formatSpotFacts, getSpotGlyph } from '@/spots/spotAppearance';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecords } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
+import { useUnits } from '@/ui/hooks/useUnits';
+import type { IconName } from '@/ui/Icon';
 import { List, ListHeading } from '@/ui/List';
+import { Row, type RowProps } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { SearchField } from '@/ui/SearchField';
+import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
+import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { CoordinateExamples } from './CoordinateExamples';
+import { getWrecks } from '@/wrecks/wreckCatalog';
+import { formatWreckFacts } from '@/wrecks/wreckText';
 import { SEARCH_PLACEHOLDER } from './SearchBar';
-import { SearchResultRow } from './SearchResultRow';
+import {
+  buildSearchIndex,
+  PLACE_KIND_LABELS,
+  querySearchIndex,
+  type SearchIndex,
+  type SearchResult,
+} from './searchIndex';
 import { useOpenSearchResult } from './useOpenSearchResult';
-import { useSearch } from './useSearch';
 
-const EMPTY_QUERY_MESSAGE = 'Find a saved spot or a wreck by name, even with no signal.';
-const NO_MATCH_MESSAGE = 'No saved spot or wreck has that name. Try a part of the name.';
+const EMPTY_QUERY_MESSAGE =
+  'Find an inlet, bay, town, canyon, wreck or saved spot, even with no signal.';
+const NO_MATCH_MESSAGE = 'No place, wreck or saved spot matches. Try a part of the name.';
+
+const COORDINATE_EXAMPLES = [
+  { text: '27 30.000 N 82 30.000 W', format: 'Degrees and minutes' },
+  { text: '27.5, -82.5', format: 'Decimal degrees' },
+  { text: '27°30′00″N 82°30′00″W', format: 'Degrees, minutes and seconds' },
+];
+
+const PLACE_ICONS: Record<PlaceKind, IconName> = {
+  inlet: 'lighthouse',
+  bay: 'waves',
+  town: 'home-city',
+  fishingGround: 'terrain',
+};
+
+/** Returns undefined until the index is built, which happens in steps while the keyboard opens. */
+function useSearchIndex(): SearchIndex | undefined {
+  const store = useAppStore();
+  const spots = useRecords('spots');
+  const [index, setIndex] = useState<SearchIndex>();
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const steps = buildSearchIndex({ spots, places: listPlaces(), wrecks: getWrecks(store) });
+    void runSteps(steps, { signal: controller.signal }).then(
+      (result) => result && setIndex(result),
+    );
+    return () => controller.abort();
+  }, [store, spots]);
+
+  return index;
+}
+
+function getRowProps({ kind, target }: SearchResult, units: UnitSystem): RowProps {
+  switch (kind) {
+    case 'coordinates':
+      return { title: formatCoordinates(target), subtitle: 'Go to position', icon: 'crosshairs' };
+    case 'place':
+      return {
+        title: target.name,
+        subtitle: target.state
+          ? STATE_NAMES[target.state]
+          : joinText([PLACE_KIND_LABELS[target.kind], target.aliases?.[0]]),
+        icon: PLACE_ICONS[target.kind],
+        iconColor: 'boats',
+      };
+    case 'spot': {
+      const { icon, color } = getSpotGlyph(target);
+      return {
+        title: target.name,
+        subtitle: joinText(['Saved spot', formatSpotFacts(target, units)]),
+        icon,
+        iconColor: color,
+        children: target.note !== undefined && (
+          <Text variant="caption" numberOfLines={1}>
+            {target.note}
+          </Text>
+        ),
+      };
+    }
+    case 'wreck':
+      return {
+        title: target.name ?? 'Unknown',
+        subtitle: formatWreckFacts(target, units) || 'Wreck',
+        icon: 'sail-boat-sink',
+        iconColor: 'wrecks',
+      };
+  }
+}
 
 export function SearchScreen() {
+  const { units, formatQuantity } = useUnits();
   const openResult = useOpenSearchResult();
+  const index = useSearchIndex();
   const [query, setQuery] = useState('');
-  const { results, isTruncated, coordinateError, origin, isOriginUser } = useSearch(query);
+  const deferredQuery = useDeferredValue(query);
+  // The initial values are kept, so that results do not reorder on a moving boat.
+  const [userPosition] = useState(useUserPosition());
+  const [mapCenter] = useState(getViewCenter(useMapRegion()));
+  const origin = userPosition ?? mapCenter;
+
+  const { results, isTruncated, coordinateError } = useMemo(
+    () => querySearchIndex(index ?? [], deferredQuery, origin),
+    [index, deferredQuery, origin],
+  );
 
   function openOnlyResult() {
-    const [result, ...otherResults] = results;
-    if (result && otherResults.length === 0) openResult(result);
+    // `results` can still be those of an earlier keystroke.
+    const [result, otherResult] = querySearchIndex(index ?? [], query, origin).results;
+    if (result && !otherResult) openResult(result);
   }
 
-  const countText = isTruncated ? `The ${results.length} nearest` : 'Nearest';
-  const originText = isOriginUser ? 'you' : 'the center of the map';
-  const isPosition = results[0]?.kind === 'coordinates';
-  const heading = isPosition ? `Distance from ${originText}` : `${countText} to ${originText}`;
+  function renderMessage() {
+    if (deferredQuery.trim() === '')
+      return <Text color="secondaryText">{EMPTY_QUERY_MESSAGE}</Text>;
+    if (!index) return <LoadingState label="Searching…" />;
+    return !coordinateError && <Text color="secondaryText">{NO_MATCH_MESSAGE}</Text>;
+  }
+
+  const heading = joinText([
+    isTruncated && `Best ${results.length}`,
+    `Distance from ${userPosition ? 'you' : 'the map’s center'}`,
+  ]);
 
   return (
     <Sheet
@@ -48,21 +160,25 @@ export function SearchScreen() {
       {results.length > 0 ? (
         <List
           // A new query starts at the top of its results.
-          key={query}
+          key={deferredQuery}
           data={results}
           ListHeaderComponent={<ListHeading title={heading} />}
           renderItem={({ item }) => (
-            <SearchResultRow result={item} origin={origin} onPress={() => openResult(item)} />
+            <Row
+              {...getRowProps(item, units)}
+              value={formatQuantity('distance', calculateDistanceNm(origin, item.target))}
+              onPress={() => openResult(item)}
+            />
           )}
         />
       ) : (
         <ScrollBody>
-          {!coordinateError && (
-            <Text color="secondaryText">
-              {query.trim() ? NO_MATCH_MESSAGE : EMPTY_QUERY_MESSAGE}
-            </Text>
-          )}
-          <CoordinateExamples />
+          {renderMessage()}
+          <Section title="Type or paste coordinates like these">
+            {COORDINATE_EXAMPLES.map(({ text, format }) => (
+              <Row key={text} title={text} subtitle={format} />
+            ))}
+          </Section>
         </ScrollBody>
       )}
     </Sheet>

@@ -1,79 +1,136 @@
-import { sortByDistance, type Position } from '@domain/geo';
+import { calculateDistanceNm, type Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
-import { memoizeByIdentity } from '@domain/memoizeByIdentity';
+import type { Place, PlaceKind } from '@domain/places/places';
+import { STATE_NAMES } from '@domain/places/states';
 import type { Spot } from '@domain/records/collections';
-import { parseCoordinatePair } from '@domain/text/coordinateText';
-import { createSearchKey, createSearchMatcher } from '@domain/text/searchText';
+import { forEachInSteps, type Steps } from '@domain/steps';
+import { parseTypedPositions } from '@domain/text/coordinateText';
+import {
+  createSearchKey,
+  createSearchRanker,
+  createSearchTerms,
+  type SearchTerms,
+} from '@domain/text/searchText';
 import type { Wreck } from '@domain/wrecks';
+import { getSpotSearchTerms } from '@/spots/spotList';
 
 const MAX_NAME_MATCH_COUNT = 50;
+const ITEMS_PER_STEP = 2000;
+// Far greater than any distance on Earth, so that distance only orders matches of equal cost.
+const NM_PER_MATCH_COST = 100_000;
+
+export const PLACE_KIND_LABELS: Record<PlaceKind, string> = {
+  inlet: 'Inlet',
+  bay: 'Bay',
+  town: 'Town',
+  fishingGround: 'Fishing ground',
+};
+
+const ALTERNATE_SPELLINGS = Object.entries({ 'St. ': 'Saint', 'Fort ': 'Ft', Point: 'Pt' });
 
 export type SearchResult =
   | { kind: 'coordinates'; target: Position }
   | { kind: 'spot'; target: Spot }
+  | { kind: 'place'; target: Place }
   | { kind: 'wreck'; target: Wreck };
 
-type IndexEntry = Position & { result: SearchResult; searchKey: string };
+type IndexEntry = { result: SearchResult; terms: SearchTerms };
+
+export type SearchIndex = readonly IndexEntry[];
+
+type SearchSources = { spots: readonly Spot[]; places: readonly Place[]; wrecks: readonly Wreck[] };
 
 type SearchOutcome = {
   results: SearchResult[];
-  /** True if farther matches were left out. */
+  /** True if weaker or farther matches were left out. */
   isTruncated: boolean;
   /** Why text that has the form of coordinates is not a position. */
   coordinateError?: string;
 };
 
-function createEntry(name: string, result: SearchResult): IndexEntry {
-  const { lat, lon } = result.target;
-  return { lat, lon, result, searchKey: createSearchKey(name) };
+function createSpotEntry(spot: Spot): IndexEntry {
+  return { result: { kind: 'spot', target: spot }, terms: getSpotSearchTerms(spot) };
 }
 
-const getSpotEntries = memoizeByIdentity((spots: readonly Spot[]) =>
-  spots.map((spot) => createEntry(spot.name, { kind: 'spot', target: spot })),
-);
-
-const getWreckEntries = memoizeByIdentity((wrecks: readonly Wreck[]) =>
-  wrecks.flatMap((wreck) =>
-    wreck.name ? createEntry(wreck.name, { kind: 'wreck', target: wreck }) : [],
-  ),
-);
-
-/** Orders the spots and named wrecks by distance from `origin`, so that a query needs no sort. */
-export function createSearchIndex(
-  spots: readonly Spot[],
-  wrecks: readonly Wreck[],
-  origin: Position,
-): IndexEntry[] {
-  return sortByDistance([...getSpotEntries(spots), ...getWreckEntries(wrecks)], origin);
+function createPlaceEntry(place: Place): IndexEntry {
+  const { name, kind, state, aliases } = place;
+  const spellings = ALTERNATE_SPELLINGS.map(([word, other]) => (name.includes(word) ? other : ''));
+  const details = [PLACE_KIND_LABELS[kind], state, state && STATE_NAMES[state], aliases, spellings];
+  return {
+    result: { kind: 'place', target: place },
+    terms: createSearchTerms(name, details.join()),
+  };
 }
 
-function searchNames(index: IndexEntry[], query: string): SearchOutcome {
-  const results: SearchResult[] = [];
-  // A query of only punctuation would match every name.
-  if (createSearchKey(query) === '') return { results, isTruncated: false };
+function createWreckEntry(wreck: Wreck): IndexEntry | undefined {
+  if (!wreck.name) return undefined;
+  const terms = createSearchTerms(wreck.name, `wreck shipwreck ${wreck.type ?? ''}`);
+  return { result: { kind: 'wreck', target: wreck }, terms };
+}
 
-  const isMatch = createSearchMatcher(query);
-  for (const { result, searchKey } of index) {
-    if (!isMatch(searchKey)) continue;
-    if (results.length === MAX_NAME_MATCH_COUNT) return { results, isTruncated: true };
-    results.push(result);
+const entriesByItems = new WeakMap<readonly object[], IndexEntry[]>();
+
+function* indexItems<Item extends object>(
+  items: readonly Item[],
+  createEntry: (item: Item) => IndexEntry | undefined,
+): Steps<IndexEntry[]> {
+  const cachedEntries = entriesByItems.get(items);
+  if (cachedEntries) return cachedEntries;
+
+  const entries: IndexEntry[] = [];
+  function addEntry(item: Item) {
+    const entry = createEntry(item);
+    if (entry) entries.push(entry);
   }
-  return { results, isTruncated: false };
+  yield* forEachInSteps(items, addEntry, ITEMS_PER_STEP);
+  entriesByItems.set(items, entries);
+  return entries;
 }
 
-/** Anglers often omit the minus sign, so an unsigned longitude is offered as west and as east. */
-function searchCoordinates(query: string): SearchResult[] {
-  const position = parseCoordinatePair(query);
-  if (!position) return [];
-  const lons = position.isLonUnsigned ? [-position.lon, position.lon] : [position.lon];
-  return lons.map((lon) => ({ kind: 'coordinates', target: { lat: position.lat, lon } }));
+export function* buildSearchIndex({ spots, places, wrecks }: SearchSources): Steps<SearchIndex> {
+  const spotEntries = yield* indexItems(spots, createSpotEntry);
+  const placeEntries = yield* indexItems(places, createPlaceEntry);
+  const wreckEntries = yield* indexItems(wrecks, createWreckEntry);
+  return spotEntries.concat(placeEntries, wreckEntries);
 }
 
-/** Returns the position that `query` spells, if any, followed by the nearest name matches. */
-export function runSearch(index: IndexEntry[], query: string): SearchOutcome {
-  const outcome = searchNames(index, query);
+/** Keeps only the best matches in order, because one letter can match too many names to sort. */
+function searchNames(index: SearchIndex, query: string, origin: Position): SearchOutcome {
+  // A query of only punctuation would match every name.
+  if (createSearchKey(query) === '') return { results: [], isTruncated: false };
+
+  const calculateCost = createSearchRanker(query);
+  const matches: { result: SearchResult; rank: number }[] = [];
+  let matchCount = 0;
+  for (const { result, terms } of index) {
+    const cost = calculateCost(terms);
+    if (cost === Infinity) continue;
+    matchCount++;
+    const rank = cost * NM_PER_MATCH_COST + calculateDistanceNm(origin, result.target);
+    if (rank >= (matches[MAX_NAME_MATCH_COUNT - 1]?.rank ?? Infinity)) continue;
+    const nextIndex = matches.findIndex((match) => match.rank > rank);
+    matches.splice(nextIndex === -1 ? matches.length : nextIndex, 0, { result, rank });
+    matches.splice(MAX_NAME_MATCH_COUNT);
+  }
+  return { results: matches.map(({ result }) => result), isTruncated: matchCount > matches.length };
+}
+
+/**
+ * Returns the position that `query` spells, if any, followed by the best name matches. Equally good
+ * matches are ordered by distance from `origin`.
+ */
+export function querySearchIndex(
+  index: SearchIndex,
+  query: string,
+  origin: Position,
+): SearchOutcome {
+  const outcome = searchNames(index, query, origin);
   try {
-    return { ...outcome, results: [...searchCoordinates(query), ...outcome.results] };
+    const positionResults = parseTypedPositions(query).map((target): SearchResult => ({
+      kind: 'coordinates',
+      target,
+    }));
+    return { ...outcome, results: [...positionResults, ...outcome.results] };
   } catch (error) {
     if (!(error instanceof InputError)) throw error;
     return { ...outcome, coordinateError: error.message };

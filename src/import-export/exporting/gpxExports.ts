@@ -13,8 +13,8 @@ import { formatGpx, formatGpxTrack, formatGpxWaypoint } from './gpxText';
 const TRACKS_PER_STEP = 1;
 const UNREADABLE_TRACK_NOTE = 'This track couldn’t be read. Export again when you’re online.';
 
-export function buildSpotsGpx(store: AppStore): Steps<string> {
-  return formatGpx(sortSpotsByName(getRecords(store, 'spots')), formatGpxWaypoint);
+export function buildSpotsGpx(store: AppStore, spots = getRecords(store, 'spots')): Steps<string> {
+  return formatGpx(sortSpotsByName(spots), formatGpxWaypoint);
 }
 
 /** Returns the trips whose track has points, oldest first. */

@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import type { Spot } from '@domain/records/collections';
 import { runSteps, type ProgressOptions, type Steps } from '@domain/steps';
 import { getLocalDate } from '@domain/time/localDates';
 import type { AppStore } from '@/store/appStore';
@@ -26,13 +27,14 @@ const EXPORTS = {
 export type ExportKind = keyof typeof EXPORTS;
 
 /** Writes the export to the user's cache directory, which account deletion removes, and shares it. */
-export async function shareExport(
+async function shareExportFile(
   store: AppStore,
   kind: ExportKind,
+  buildText: ExportDefinition['buildText'],
   options: ProgressOptions = {},
 ): Promise<void> {
   const { cacheFiles, clock, sharing } = store.services;
-  const { extension, buildText }: ExportDefinition = EXPORTS[kind];
+  const { extension } = EXPORTS[kind];
   const scope = getSessionScope(store);
   const text = await runSteps(await buildText(store), options);
   if (text === null) return;
@@ -45,4 +47,18 @@ export async function shareExport(
   await cacheFiles.removePath(directory);
   await cacheFiles.writeBytes(path, strToU8(text));
   await sharing.shareFile(cacheFiles.getUri(path), MIME_TYPES[extension]);
+}
+
+/** Shares every record of `kind` as one file. */
+export function shareExport(
+  store: AppStore,
+  kind: ExportKind,
+  options?: ProgressOptions,
+): Promise<void> {
+  return shareExportFile(store, kind, EXPORTS[kind].buildText, options);
+}
+
+/** Shares only `spots`, as GPX. */
+export function shareSpots(store: AppStore, spots: readonly Spot[]): Promise<void> {
+  return shareExportFile(store, 'spots', () => buildSpotsGpx(store, spots));
 }

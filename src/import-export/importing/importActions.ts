@@ -5,6 +5,7 @@ import { splitIntoChunks } from '@domain/arrays';
 import { idField } from '@domain/records/fields';
 import { reportProgress } from '@domain/steps';
 import type { Unsubscribe } from '@/services/system';
+import { revealSpots } from '@/spots/spotFilter';
 import { addMissingRecords, listAddedIds, undoAdditions } from '@/store/additions';
 import type { AppStore } from '@/store/appStore';
 import { startTask } from '@/store/backgroundTask';
@@ -120,6 +121,10 @@ async function saveItems(
   const { store } = job;
   const { actionId } = lastImport;
   await storeLastImport(job, { ...lastImport, status: 'saving' });
+  await revealSpots(
+    store,
+    items.flatMap((item) => (item.collection === 'spots' ? item.fields : [])),
+  );
   const isComplete = await writeInBatches(
     job,
     (collection) => items.filter((item) => item.collection === collection),

@@ -1,16 +1,26 @@
+import { Fragment } from 'react';
 import { expandCluster } from '../expandCluster';
 import { useMapContext } from '../hooks/useMapContext';
 import { useMapRegion } from '../hooks/useMapRegion';
-import { stackMarkerGroups, type MarkerGroup, type MarkerStack } from '../markerGroups';
-import { DiscMarker } from './markers';
+import {
+  selectNamedGroups,
+  stackMarkerGroups,
+  type MarkerGroup,
+  type MarkerStack,
+} from '../markerGroups';
+import { DiscMarker, NameMarker } from './markers';
 
 // Catches are scattered around their spot by the drift. Within this span they are listed with it.
 const MAX_LISTED_LON_SPAN = 0.015;
+const MAX_BADGE_COUNT = 2;
 
 /** Draws `groups` so that none hides another. Where they overlap, the earliest is on top. */
 export function StackedMarkers({ groups }: { groups: readonly MarkerGroup[] }) {
   const { camera, showChoices } = useMapContext();
   const region = useMapRegion();
+  const stacks = stackMarkerGroups(groups, region);
+  const topGroups = stacks.map((stack) => stack[0]);
+  const namedGroups = selectNamedGroups(topGroups, region);
 
   function openStack(stack: MarkerStack) {
     const items = stack.flatMap((group) => group.items);
@@ -22,20 +32,25 @@ export function StackedMarkers({ groups }: { groups: readonly MarkerGroup[] }) {
     else choices[0]?.onPress();
   }
 
-  return stackMarkerGroups(groups, region).map((stack) => {
-    const [{ id, position, icon, color, items }, ...coveredGroups] = stack;
+  return stacks.map((stack) => {
+    const [topGroup, ...coveredGroups] = stack;
+    const { id, position, icon, color, items, name } = topGroup;
     const badgesByKind = new Map(coveredGroups.map((group) => [group.kind, group]));
     return (
-      <DiscMarker
-        key={id}
-        position={position}
-        icon={icon}
-        color={color}
-        count={items.length}
-        badges={[...badgesByKind.values()]}
-        label={stack.map((group) => group.label).join(' and ')}
-        onPress={() => openStack(stack)}
-      />
+      <Fragment key={id}>
+        <DiscMarker
+          position={position}
+          icon={icon}
+          color={color}
+          count={items.length}
+          badges={[...badgesByKind.values()].slice(0, MAX_BADGE_COUNT)}
+          label={stack.map((group) => group.label).join(' and ')}
+          onPress={() => openStack(stack)}
+        />
+        {name !== undefined && namedGroups.has(topGroup) && (
+          <NameMarker position={position} name={name} onPress={() => openStack(stack)} />
+        )}
+      </Fragment>
     );
   });
 }

@@ -1,22 +1,27 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Position } from '@domain/geo';
 import { useServices } from '@/services/ServicesContext';
-import { Icon, type IconName } from '@/ui/Icon';
+import { DiscGlyph, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
-import type { ThemeColor } from '@/ui/theme/themes';
+import { getDiscColors, type DiscColor } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
-import type { MarkerGlyph } from '../markerGroups';
+import { DISC_SIZE, NAME_SIZE, type MarkerGlyph } from '../markerGroups';
 
-const Z_INDEXES = { disc: 10, cluster: 20, pin: 30 };
+const MARKER_LAYOUTS = {
+  name: { anchor: 'bottom', zIndex: 9 },
+  cluster: { anchor: 'center', zIndex: 10 },
+  disc: { anchor: 'center', zIndex: 20 },
+  pin: { anchor: 'bottom', zIndex: 30 },
+} as const;
 
-type MarkerProps = { position: Position; label: string; color: ThemeColor; onPress?(): void };
+type MarkerProps = { position: Position; label: string; onPress?(): void };
 
 type ShapedMarkerProps = MarkerProps & {
-  shape: keyof typeof Z_INDEXES;
-  /** Identifies `children`, which are rendered and redrawn only when it changes. */
-  glyphKey: string;
+  shape: keyof typeof MARKER_LAYOUTS;
+  /** Identifies `children`, which are rendered and rasterized only when it changes. */
+  appearanceKey: string;
   children: ReactNode;
 };
 
@@ -31,78 +36,115 @@ const MarkerContent = memo(
 function ShapedMarker({
   position,
   label,
-  color,
   onPress,
   shape,
-  glyphKey,
+  appearanceKey,
   children,
 }: ShapedMarkerProps) {
   const { Marker } = useServices().map;
-  const { mode, colors } = useTheme();
-  const appearance = { backgroundColor: colors[color], borderColor: colors.onAccent };
-  const contentKey = [mode, color, shape, glyphKey].join();
-
+  const contentKey = [useTheme().mode, shape, appearanceKey].join();
   return (
     <Marker
+      {...MARKER_LAYOUTS[shape]}
       position={position}
       accessibilityLabel={label}
-      anchor={shape === 'pin' ? 'bottom' : 'center'}
-      zIndex={Z_INDEXES[shape]}
       contentKey={contentKey}
       onPress={onPress}
     >
-      <MarkerContent contentKey={contentKey}>
-        <View style={shape === 'pin' && styles.pinFrame}>
-          <View style={styles.target}>
-            <View style={[styles.circle, styles[shape], appearance]} />
-            {children}
-          </View>
-        </View>
-      </MarkerContent>
+      <MarkerContent contentKey={contentKey}>{children}</MarkerContent>
     </Marker>
   );
 }
 
-function MarkerBadge({ icon, color }: MarkerGlyph) {
-  const { colors } = useTheme();
+type SurfaceProps = { color: DiscColor; style: StyleProp<ViewStyle>; children?: ReactNode };
+
+/** A shape of `color` with a contrasting ring. */
+function MarkerSurface({ color, style, children }: SurfaceProps) {
+  const { fill, glyph } = getDiscColors(useTheme(), color);
   return (
-    <View style={[styles.badge, { backgroundColor: colors[color], borderColor: colors.onAccent }]}>
-      <Icon name={icon} size={12} color="onAccent" />
+    <View style={[styles.surface, style, { backgroundColor: fill, borderColor: glyph }]}>
+      {children}
     </View>
   );
 }
 
-type DiscMarkerProps = MarkerProps & {
-  icon: IconName;
-  /** The number of items in a cluster. */
-  count?: number;
-  /** Up to two other kinds of item that lie under the marker. */
-  badges?: MarkerGlyph[];
-};
+type DiscMarkerProps = MarkerProps &
+  MarkerGlyph & {
+    /** The number of items in a cluster. */
+    count?: number;
+    /** Up to two kinds of item that lie under the marker. */
+    badges?: MarkerGlyph[];
+  };
 
-export function DiscMarker({ icon, count = 1, badges = [], ...markerProps }: DiscMarkerProps) {
-  const isCluster = count > 1;
+export function DiscMarker({
+  icon,
+  color,
+  count = 1,
+  badges = [],
+  ...markerProps
+}: DiscMarkerProps) {
+  const shape = count > 1 ? 'cluster' : 'disc';
   const countText = count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
-  const glyphKey = [icon, countText, badges.map((badge) => [badge.icon, badge.color])].join();
+  const badgeKeys = badges.map((badge) => `${badge.icon} ${badge.color}`);
 
   return (
-    <ShapedMarker {...markerProps} shape={isCluster ? 'cluster' : 'disc'} glyphKey={glyphKey}>
-      <Icon name={icon} size={isCluster ? 13 : 18} color="onAccent" />
-      {isCluster && (
-        <Text variant="label" color="onAccent" allowFontScaling={false} style={styles.count}>
-          {countText}
-        </Text>
-      )}
-      <View style={styles.badges}>
-        {badges.map((badge) => (
-          <MarkerBadge key={badge.icon} icon={badge.icon} color={badge.color} />
+    <ShapedMarker
+      {...markerProps}
+      shape={shape}
+      appearanceKey={[icon, color, countText, badgeKeys].join()}
+    >
+      <View style={styles.target}>
+        <MarkerSurface color={color} style={styles[shape]}>
+          <DiscGlyph name={icon} size={shape === 'cluster' ? 11 : 16} color={color} />
+          {shape === 'cluster' && (
+            <Text variant="label" color="onAccent" allowFontScaling={false} style={styles.text}>
+              {countText}
+            </Text>
+          )}
+        </MarkerSurface>
+        {badges.map((badge, index) => (
+          <MarkerSurface
+            key={badgeKeys[index]}
+            color={badge.color}
+            style={[styles.badge, index === 0 ? styles.rightBadge : styles.leftBadge]}
+          >
+            <DiscGlyph name={badge.icon} size={11} color={badge.color} />
+          </MarkerSurface>
         ))}
       </View>
     </ShapedMarker>
   );
 }
 
-type SelectedPinProps = Omit<MarkerProps, 'color'> & { color?: ThemeColor; icon?: IconName };
+/**
+ * Prints `name` above the disc at `position`. It is a separate marker because a native marker takes
+ * taps on its whole bitmap, and because the disc is then not rasterized again when the name appears.
+ */
+export function NameMarker({
+  name,
+  ...markerProps
+}: Omit<MarkerProps, 'label'> & { name: string }) {
+  const { colors } = useTheme();
+  return (
+    <ShapedMarker {...markerProps} label={`Label: ${name}`} shape="name" appearanceKey={name}>
+      <View style={styles.nameFrame}>
+        <View style={[styles.name, { backgroundColor: colors.floating }]}>
+          <Text
+            aria-hidden
+            variant="label"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.text}
+          >
+            {name}
+          </Text>
+        </View>
+      </View>
+    </ShapedMarker>
+  );
+}
+
+type SelectedPinProps = MarkerProps & { color?: DiscColor; icon?: IconName };
 
 export function SelectedPin({
   color = 'action',
@@ -110,46 +152,53 @@ export function SelectedPin({
   ...markerProps
 }: SelectedPinProps) {
   return (
-    <ShapedMarker {...markerProps} color={color} shape="pin" glyphKey={icon}>
-      <Icon name={icon} color="onAccent" />
+    <ShapedMarker {...markerProps} shape="pin" appearanceKey={[icon, color].join()}>
+      <View style={styles.pinFrame}>
+        <View style={styles.target}>
+          <MarkerSurface color={color} style={styles.pin} />
+          <DiscGlyph name={icon} color={color} />
+        </View>
+      </View>
     </ShapedMarker>
   );
 }
 
 const styles = StyleSheet.create({
-  // A native marker is clipped to its view, so the width includes the badges.
+  // A native marker is clipped to its view, so the badges stay inside it.
   target: {
-    width: MIN_TARGET_SIZE + 10,
+    minWidth: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  circle: { position: 'absolute', borderWidth: 2, borderRadius: MIN_TARGET_SIZE / 2 },
-  disc: { width: 32, height: 32 },
-  cluster: { width: 40, height: 40 },
-  count: { lineHeight: 16, marginBottom: 2 },
-  badges: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    flexDirection: 'row-reverse',
-    justifyContent: 'space-between',
-  },
-  badge: {
-    width: 20,
-    height: 20,
-    borderWidth: 1.5,
-    borderRadius: 10,
+  surface: {
+    flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: MIN_TARGET_SIZE / 2,
+  },
+  disc: { width: DISC_SIZE, height: DISC_SIZE, borderWidth: 2 },
+  cluster: { height: 19, paddingLeft: 3, paddingRight: 5, gap: 1, borderWidth: 1 },
+  text: { fontSize: 12, lineHeight: 15 },
+  badge: { position: 'absolute', bottom: 0, width: 17, height: 17, borderWidth: 1 },
+  rightBadge: { right: 1 },
+  leftBadge: { left: 1 },
+  nameFrame: { paddingBottom: NAME_SIZE.offset },
+  name: {
+    height: NAME_SIZE.height,
+    maxWidth: NAME_SIZE.maxWidth,
+    paddingHorizontal: NAME_SIZE.padding,
+    borderRadius: 5,
     justifyContent: 'center',
   },
   // A circle with one square corner, rotated so that the corner points down.
   pin: {
+    position: 'absolute',
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
+    borderWidth: 2,
     borderBottomRightRadius: 2,
     transform: [{ rotate: '45deg' }],
   },
-  pinFrame: { height: Math.ceil((MIN_TARGET_SIZE / 2) * (1 + Math.SQRT2)) },
+  pinFrame: { height: Math.ceil((MIN_TARGET_SIZE / 2) * (1 + Math.SQRT2)), paddingHorizontal: 2 },
 });

@@ -6,8 +6,10 @@ import { clusterItems, DEFAULT_MAX_MARKER_COUNT, type MapItem } from '../cluster
 import type { MarkerChoice, MarkerGlyph, MarkerGroup } from '../markerGroups';
 import { useMapRegion } from './useMapRegion';
 
-type ItemDescription = Partial<MarkerGlyph> & {
+type ItemAppearance = Partial<MarkerGlyph> & {
   label: string;
+  /** Printed by the marker when there is room. */
+  name?: string;
   /** Distinguishes the item in a list of the items at one position. */
   subtitle?: string;
 };
@@ -18,7 +20,7 @@ export type MarkerLayer<Item> = MarkerGlyph & {
   /** Completes a cluster's label, as in "12 catches". */
   pluralName: string;
   maxMarkerCount?: number;
-  describeItem(item: Item): ItemDescription;
+  describeItem(item: Item): ItemAppearance;
   /** Overrides `color` for one cluster. */
   getClusterColor?(items: Item[]): ThemeColor | undefined;
   /** Orders the list of the items at one position. The default order is by label. */
@@ -26,14 +28,17 @@ export type MarkerLayer<Item> = MarkerGlyph & {
   onPressItem(item: Item): void;
 };
 
-/** Clusters the items of `layer` that are in view. */
-export function useMarkerGroups<Item extends MapItem>(layer: MarkerLayer<Item>): MarkerGroup[] {
+/** Clusters the items of `layer` that are in view. The item `selectedId` is a group of its own. */
+export function useMarkerGroups<Item extends MapItem>(
+  layer: MarkerLayer<Item>,
+  selectedId?: string,
+): MarkerGroup[] {
   const { items, pluralName, maxMarkerCount = DEFAULT_MAX_MARKER_COUNT } = layer;
   const region = useMapRegion();
   const playHaptic = useHaptics();
   const clusters = useMemo(
-    () => (items ? clusterItems(items, region, maxMarkerCount) : []),
-    [items, region, maxMarkerCount],
+    () => (items ? clusterItems(items, region, maxMarkerCount, selectedId) : []),
+    [items, region, maxMarkerCount, selectedId],
   );
 
   function createChoice(item: Item): MarkerChoice {
@@ -45,11 +50,10 @@ export function useMarkerGroups<Item extends MapItem>(layer: MarkerLayer<Item>):
     return { title: label, subtitle, icon, color, onPress: selectItem };
   }
 
-  function describeCluster(members: Item[]) {
+  function getClusterAppearance(members: Item[]): ItemAppearance {
     return {
-      title: `${formatNumber(members.length)} ${pluralName}`,
-      icon: layer.icon,
-      color: layer.getClusterColor?.(members) ?? layer.color,
+      label: `${formatNumber(members.length)} ${pluralName}`,
+      color: layer.getClusterColor?.(members),
     };
   }
 
@@ -61,14 +65,16 @@ export function useMarkerGroups<Item extends MapItem>(layer: MarkerLayer<Item>):
 
   return clusters.map(({ position, items: members }) => {
     const [firstItem] = members;
-    const { title, icon, color } =
-      members.length > 1 ? describeCluster(members) : createChoice(firstItem);
+    const appearance =
+      members.length > 1 ? getClusterAppearance(members) : layer.describeItem(firstItem);
     return {
       id: `${pluralName}/${firstItem.id}`,
       kind: pluralName,
-      label: title,
-      icon,
-      color,
+      label: appearance.label,
+      name: appearance.name,
+      icon: appearance.icon ?? layer.icon,
+      color: appearance.color ?? layer.color,
+      isSelected: firstItem.id === selectedId,
       position,
       items: members,
       listChoices: () => listChoices(members),

@@ -8,14 +8,16 @@ export type MapDetail = Position & {
   spotId?: string;
   /** The wreck's id. */
   id?: string;
+  /** The name of a searched place. */
+  name?: string;
 };
 
 /** Returns a function that shows `detail` as the only sheet, reusing the open one if it matches. */
 export function useOpenMapDetail(): (detail: MapDetail) => void {
   const navigation = useNavigationContainerRef();
   return useCallback(
-    ({ pathname, lat, lon, spotId, id }) => {
-      const params = { lat: String(lat), lon: String(lon), spotId, id };
+    ({ pathname, lat, lon, spotId, id, name }) => {
+      const params = { lat: String(lat), lon: String(lon), spotId, id, name };
       const openRoute = navigation.getCurrentRoute() as { name: string } | undefined;
       if (openRoute?.name.endsWith(pathname)) {
         router.setParams(params);

@@ -10,6 +10,7 @@ import { useUserFix } from '@/map/hooks/useUserLocation';
 import type { MarkerGlyph } from '@/map/markerGroups';
 import { useServices } from '@/services/ServicesContext';
 import { Text } from '@/ui/Text';
+import type { ThemeColor } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
 import { useDestination, useDriftPlan } from '../hooks/useNavigationState';
 import type { Destination } from '../navigationState';
@@ -25,7 +26,9 @@ const MARKER_Z_INDEXES = { driftStart: 40, boat: 50 };
 const HULL_PATH = 'M0 -19C7 -12 10 -4 10 5L8.5 16H-8.5L-10 5C-10 -4 -7 -12 0 -19Z';
 const WINDSHIELD_PATH = 'M-4.5 1L0 -3L4.5 1';
 
-export function getDestinationGlyph({ manOverboardAt }: Destination): MarkerGlyph {
+export function getDestinationGlyph({
+  manOverboardAt,
+}: Destination): MarkerGlyph & { color: ThemeColor } {
   return manOverboardAt === undefined
     ? { icon: 'flag-checkered', color: 'action' }
     : { icon: 'lifebuoy', color: 'danger' };

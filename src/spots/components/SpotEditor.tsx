@@ -2,61 +2,40 @@ import type { Spot } from '@domain/records/collections';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
-import { TextField } from '@/ui/forms/TextField';
-import { useEditor, type EditorState } from '@/ui/forms/useEditor';
+import { useEditor } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
-import { Section } from '@/ui/Section';
+import { useUndoableSpotDeletion } from '../hooks/useDeleteSpot';
 import { useOpenSpot } from '../hooks/useOpenSpot';
 import {
   createSpot,
-  deleteSpot,
+  keepsTideStation,
   SPOT_DELETION_MESSAGE,
   spotFormSchema,
   updateSpot,
   type SpotValues,
 } from '../spotActions';
-import { SpotPositionField } from './SpotPositionField';
+import { SpotFields } from './SpotFields';
 
-function SpotFields({
-  editor,
-  autoFocus,
-}: {
-  editor: EditorState<SpotValues>;
-  autoFocus?: boolean;
-}) {
-  return (
-    <Section>
-      <TextField
-        editor={editor}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        autoFocus={autoFocus}
-      />
-      <SpotPositionField editor={editor} />
-      <TextField
-        editor={editor}
-        name="note"
-        label="Note"
-        placeholder="Depth, bottom, best tide"
-        multiline
-      />
-    </Section>
-  );
-}
+type NewSpotProps = {
+  initialValues: Partial<SpotValues>;
+  /** The station that the user chose in Spot Detail for the initial position. */
+  tideStationId?: string;
+};
 
-export function NewSpotScreen({ initialValues }: { initialValues: Partial<SpotValues> }) {
+export function NewSpotScreen({ initialValues, tideStationId }: NewSpotProps) {
   const store = useAppStore();
   const openSpot = useOpenSpot();
   const editor = useEditor({ schema: spotFormSchema, defaultValues: initialValues });
+
+  async function saveSpot(values: SpotValues) {
+    const { lat = values.lat, lon = values.lon } = initialValues;
+    const fields = keepsTideStation({ lat, lon }, values) ? { ...values, tideStationId } : values;
+    return { ...values, id: await createSpot(store, fields) };
+  }
+
   return (
-    <Editor
-      editor={editor}
-      title="Save spot"
-      onSave={async (values) => ({ ...values, id: await createSpot(store, values) })}
-      onSaved={openSpot}
-    >
+    <Editor editor={editor} title="Save spot" onSave={saveSpot} onSaved={openSpot}>
       <SpotFields editor={editor} autoFocus={!initialValues.name} />
     </Editor>
   );
@@ -64,6 +43,7 @@ export function NewSpotScreen({ initialValues }: { initialValues: Partial<SpotVa
 
 function SavedSpotEditor({ spot }: { spot: Spot }) {
   const store = useAppStore();
+  const deleteSpots = useUndoableSpotDeletion();
   const editor = useEditor({ schema: spotFormSchema, defaultValues: spot });
   return (
     <Editor
@@ -75,7 +55,7 @@ function SavedSpotEditor({ spot }: { spot: Spot }) {
         label: 'Delete Spot',
         recordName: spot.name,
         message: SPOT_DELETION_MESSAGE,
-        onDelete: () => deleteSpot(store, spot.id),
+        onDelete: () => deleteSpots([spot]),
       }}
     >
       <SpotFields editor={editor} />

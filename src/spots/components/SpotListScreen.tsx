@@ -1,27 +1,66 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
-import { formatCount } from '@domain/text/numberText';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Spot } from '@domain/records/collections';
+import { forEachInSteps, runSteps } from '@domain/steps';
+import { formatCount, formatNumber } from '@domain/text/numberText';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useUserPosition } from '@/map/hooks/useUserLocation';
 import { setLocalState, useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
+import { Chip } from '@/ui/Chips';
+import { HeaderButton } from '@/ui/HeaderBar';
 import { useAction } from '@/ui/hooks/useAction';
 import { IconButton } from '@/ui/IconButton';
-import type { Option } from '@/ui/options';
 import { NoRecords, RecordList } from '@/ui/RecordList';
 import { SearchField } from '@/ui/SearchField';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
 import { EmptyState } from '@/ui/States';
 import { Text } from '@/ui/Text';
+import { useFilteredSpots } from '../hooks/useFilteredSpots';
 import { useSortedSpots } from '../hooks/useSortedSpots';
-import { searchSpots, spotOrderState, type SpotOrder } from '../spotList';
+import { clearSpotFilter, spotFilterState } from '../spotFilter';
+import { getSpotSearchTerms, searchSpots, spotOrderState } from '../spotList';
+import { SpotFilterBar } from './SpotFilterBar';
 import { SpotRow } from './SpotRow';
+import { SpotSelectionBar, type SpotExporter } from './SpotSelectionBar';
 
-const ORDER_OPTIONS: Option<SpotOrder>[] = [
-  { value: 'name', label: 'A to Z' },
-  { value: 'distance', label: 'Nearest' },
-];
+function useSpotSearch(spots: readonly Spot[], query: string): readonly Spot[] {
+  // Fills the cache of search terms in steps, so that the first keystroke does not do it at once.
+  useEffect(() => {
+    const controller = new AbortController();
+    void runSteps(forEachInSteps(spots, getSpotSearchTerms), { signal: controller.signal });
+    return () => controller.abort();
+  }, [spots]);
+
+  const deferredQuery = useDeferredValue(query);
+  return useMemo(() => searchSpots(spots, deferredQuery), [spots, deferredQuery]);
+}
+
+/** `ids` is undefined unless the user is selecting. `spots` has only those that are still listed. */
+function useSpotSelection(listedSpots: readonly Spot[]) {
+  const [ids, setIds] = useState<ReadonlySet<string>>();
+  const spots = useMemo(
+    () => (ids ? listedSpots.filter(({ id }) => ids.has(id)) : []),
+    [listedSpots, ids],
+  );
+  const toggleSpot = useCallback((id: string) => {
+    setIds((previousIds) => {
+      const nextIds = new Set(previousIds);
+      if (!nextIds.delete(id)) nextIds.add(id);
+      return nextIds;
+    });
+  }, []);
+
+  return {
+    ids,
+    spots,
+    toggleSpot,
+    selectNone: () => setIds(new Set()),
+    selectAll: () => setIds(new Set(listedSpots.map(({ id }) => id))),
+    stopSelecting: () => setIds(undefined),
+  };
+}
 
 function NoSpots() {
   return (
@@ -36,69 +75,132 @@ function NoSpots() {
   );
 }
 
-function NoMatches() {
+function NoMatches({ onShowAll }: { onShowAll(): void }) {
   return (
     <EmptyState
       icon="magnify"
       title="No matching spots"
-      message="Check the spelling or try fewer words."
+      message="Try fewer words or filters."
+      action={{ label: 'Show All Spots', onPress: onShowAll }}
     />
   );
 }
 
-export function SpotListScreen() {
+function formatListedCount(listedCount: number, totalCount: number): string | undefined {
+  if (totalCount === 0) return undefined;
+  const totalText = formatCount(totalCount, 'spot');
+  return listedCount === totalCount ? totalText : `${formatNumber(listedCount)} of ${totalText}`;
+}
+
+export function SpotListScreen({ exportSpots }: { exportSpots: SpotExporter }) {
   const store = useAppStore();
-  const order = useLocalState(spotOrderState);
+  const isNearestFirst = useLocalState(spotOrderState) === 'distance';
+  const filter = useLocalState(spotFilterState);
   const userPosition = useUserPosition();
   const mapRegion = useMapRegion();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
-  const spots = useSortedSpots(order === 'distance' ? (userPosition ?? mapRegion) : null);
-  const matches = useMemo(() => searchSpots(spots, deferredQuery), [spots, deferredQuery]);
+  const spots = useSortedSpots(isNearestFirst ? (userPosition ?? mapRegion) : null);
+  const listedSpots = useSpotSearch(useFilteredSpots(spots), query);
+  const selection = useSpotSelection(listedSpots);
   const hasSpots = spots.length > 0;
 
-  const changeOrder = useAction('Couldn’t change the order', (value: SpotOrder) =>
-    setLocalState(store, spotOrderState, value),
+  const toggleOrder = useAction('Couldn’t change the order', () =>
+    setLocalState(store, spotOrderState, isNearestFirst ? 'name' : 'distance'),
   );
+  const showAll = useAction('Couldn’t clear the filter', () => {
+    setQuery('');
+    return clearSpotFilter(store);
+  });
 
-  const toolbar = (
-    <>
-      <SearchField
-        label="Search spots"
-        placeholder="Search names and notes"
-        value={query}
-        onChange={setQuery}
+  const browsingHeader = {
+    title: 'Saved Spots',
+    left: (
+      <>
+        <IconButton icon="plus" label="Add spot" onPress={() => router.push('/spots/edit')} />
+        {hasSpots && (
+          <IconButton
+            icon="checkbox-multiple-marked-circle-outline"
+            label="Select spots"
+            isDisabled={listedSpots.length === 0}
+            onPress={selection.selectNone}
+          />
+        )}
+      </>
+    ),
+    toolbar: hasSpots && (
+      <>
+        <View style={styles.searchRow}>
+          <View style={styles.searchField}>
+            <SearchField
+              label="Search spots"
+              placeholder="Names and notes"
+              value={query}
+              onChange={setQuery}
+            />
+          </View>
+          <Chip
+            icon="sort"
+            label={isNearestFirst ? 'Nearest' : 'A to Z'}
+            onPress={toggleOrder.run}
+          />
+        </View>
+        <SpotFilterBar />
+        {isNearestFirst && !userPosition && (
+          <Text variant="caption" align="center">
+            No GPS position. Nearest the map’s center first.
+          </Text>
+        )}
+      </>
+    ),
+  };
+
+  const selectingHeader = {
+    title: `${formatNumber(selection.spots.length)} Selected`,
+    left:
+      selection.spots.length === listedSpots.length ? (
+        <HeaderButton
+          label="None"
+          accessibilityLabel="Select none"
+          onPress={selection.selectNone}
+        />
+      ) : (
+        <HeaderButton label="All" accessibilityLabel="Select all" onPress={selection.selectAll} />
+      ),
+    right: <HeaderButton label="Done" onPress={selection.stopSelecting} />,
+    toolbar: (
+      <SpotSelectionBar
+        selectedSpots={selection.spots}
+        exportSpots={exportSpots}
+        onFinished={selection.stopSelecting}
       />
-      <SegmentedControl
-        label="Sort order"
-        options={ORDER_OPTIONS}
-        value={order}
-        onChange={changeOrder.run}
-      />
-      {order === 'distance' && !userPosition && (
-        <Text variant="caption" align="center">
-          No GPS position. Nearest the map’s center first.
-        </Text>
-      )}
-    </>
-  );
+    ),
+  };
 
   return (
     <Sheet
-      title="Saved Spots"
-      subtitle={hasSpots ? formatCount(spots.length, 'spot') : undefined}
-      left={<IconButton icon="plus" label="Add spot" onPress={() => router.push('/spots/edit')} />}
-      toolbar={hasSpots && toolbar}
+      {...(selection.ids ? selectingHeader : browsingHeader)}
+      subtitle={formatListedCount(listedSpots.length, spots.length)}
     >
       <RecordList
-        // A new order starts at the top of the list.
-        key={order}
-        data={matches}
+        // A new order or filter starts at the top of the list.
+        key={JSON.stringify([isNearestFirst, filter])}
+        data={listedSpots}
         keyExtractor={(spot) => spot.id}
-        renderItem={({ item }) => <SpotRow spot={item} />}
-        ListEmptyComponent={hasSpots ? NoMatches : NoSpots}
+        renderItem={({ item }) => (
+          <SpotRow
+            spot={item}
+            isChecked={selection.ids?.has(item.id)}
+            onToggle={selection.toggleSpot}
+          />
+        )}
+        ListEmptyComponent={hasSpots ? <NoMatches onShowAll={showAll.run} /> : <NoSpots />}
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  searchField: { flex: 1 },
+});

@@ -2,21 +2,35 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
+import { joinText } from '@domain/text/joinText';
 import { moveCamera } from '@/map/homeCamera';
 import { useRangeAndBearing } from '@/map/hooks/useRangeAndBearing';
 import { LON_SPANS } from '@/map/regions';
 import { useAppStore } from '@/store/StoreContext';
 import { showActionMenu } from '@/ui/actionMenu';
-import { IconButton } from '@/ui/IconButton';
+import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { useDeleteSpot } from '../hooks/useDeleteSpot';
 import { useOpenSpot } from '../hooks/useOpenSpot';
+import { formatSpotFacts, getSpotGlyph } from '../spotAppearance';
+import { FavoriteButton } from './FavoriteButton';
 
-export const SpotRow = memo(function SpotRow({ spot }: { spot: Spot }) {
+type Props = {
+  spot: Spot;
+  /** Defined while the user selects spots. A press then calls `onToggle`. */
+  isChecked?: boolean;
+  onToggle(id: string): void;
+};
+
+export const SpotRow = memo(function SpotRow({ spot, isChecked, onToggle }: Props) {
   const store = useAppStore();
-  const rangeAndBearing = useRangeAndBearing(spot);
+  const { units } = useUnits();
+  const positionText = useRangeAndBearing(spot) ?? formatCoordinates(spot);
   const openSpot = useOpenSpot();
   const deletion = useDeleteSpot();
+  const { icon, color } = getSpotGlyph(spot);
+  const subtitle = joinText([positionText, formatSpotFacts(spot, units)], '\n');
+  const content = { icon, iconColor: color, title: spot.name, subtitle };
 
   function showOnMap() {
     moveCamera(store, spot, LON_SPANS.spot, { isAboveSheet: true });
@@ -30,20 +44,13 @@ export const SpotRow = memo(function SpotRow({ spot }: { spot: Spot }) {
     ]);
   }
 
+  if (isChecked !== undefined) {
+    return <Row {...content} isChecked={isChecked} onPress={() => onToggle(spot.id)} />;
+  }
   return (
     <Row
-      icon="map-marker"
-      iconColor="spots"
-      title={spot.name}
-      subtitle={rangeAndBearing ?? formatCoordinates(spot)}
-      trailing={
-        <IconButton
-          icon="dots-horizontal"
-          label={`Actions for ${spot.name}`}
-          color="secondaryText"
-          onPress={showActions}
-        />
-      }
+      {...content}
+      trailing={<FavoriteButton spot={spot} />}
       onPress={showOnMap}
       onLongPress={showActions}
     />

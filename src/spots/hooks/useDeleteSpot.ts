@@ -1,15 +1,55 @@
 import type { Spot } from '@domain/records/collections';
+import { formatCount } from '@domain/text/numberText';
+import { restoreRecords } from '@/store/additions';
+import { deleteRecords, getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
-import { confirmDeletion } from '@/ui/confirmations';
+import { confirmAction } from '@/ui/confirmations';
 import { useAction } from '@/ui/hooks/useAction';
-import { deleteSpot, SPOT_DELETION_MESSAGE } from '../spotActions';
+import { useToast } from '@/ui/toast/ToastProvider';
+import { SPOT_DELETION_MESSAGE } from '../spotActions';
 
-/** Returns an action that deletes a spot if the user confirms. */
-export function useDeleteSpot(onDeleted?: () => void) {
+function formatSpotNames(spots: readonly Spot[]): string {
+  return spots.length === 1 ? `“${spots[0]?.name}”` : formatCount(spots.length, 'spot');
+}
+
+/** Returns a function that deletes spots at once, then offers Undo. */
+export function useUndoableSpotDeletion(): (spots: readonly Spot[]) => Promise<void> {
   const store = useAppStore();
-  return useAction('Couldn’t delete the spot', async (spot: Spot) => {
-    if (!(await confirmDeletion(store.services.dialogs, spot.name, SPOT_DELETION_MESSAGE))) return;
-    await deleteSpot(store, spot.id);
+  const showToast = useToast();
+  const undo = useAction('Couldn’t restore the spots', (spots: readonly Spot[]) =>
+    restoreRecords(store, 'spots', spots),
+  );
+
+  return async (spots) => {
+    const ids = spots.map(({ id }) => id);
+    // A sync can change a spot while the confirmation is open.
+    const latestSpots = ids.flatMap((id) => getRecord(store, 'spots', id) ?? []);
+    await deleteRecords(store, 'spots', ids);
+    showToast({
+      message: `Deleted ${formatSpotNames(spots)}`,
+      actions: [{ label: 'Undo', onPress: () => undo.run(latestSpots) }],
+    });
+  };
+}
+
+/** Returns an action that deletes spots if the user confirms, then offers Undo. */
+export function useDeleteSpots(onDeleted?: () => void) {
+  const { dialogs } = useAppStore().services;
+  const deleteSpots = useUndoableSpotDeletion();
+  return useAction('Couldn’t delete', async (spots: readonly Spot[]) => {
+    const isConfirmed = await confirmAction(dialogs, {
+      title: `Delete ${formatSpotNames(spots)}?`,
+      message: SPOT_DELETION_MESSAGE,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteSpots(spots);
     onDeleted?.();
   });
+}
+
+export function useDeleteSpot(onDeleted?: () => void) {
+  const { run, isPending } = useDeleteSpots(onDeleted);
+  return { run: (spot: Spot) => run([spot]), isPending };
 }

@@ -1,16 +1,25 @@
+import { useDeferredValue } from 'react';
 import type { Spot } from '@domain/records/collections';
 import type { MarkerLayer } from '@/map/hooks/useMarkerGroups';
 import { useRecords } from '@/store/useRecords';
+import { getSpotGlyph } from '../spotAppearance';
+import { useFilteredSpots } from './useFilteredSpots';
 import { useOpenSpot } from './useOpenSpot';
 
 export function useSpotMarkerLayer(isShown: boolean): MarkerLayer<Spot> {
-  const spots = useRecords('spots');
+  // Deferred, so that the list and the map follow a new filter in separate renders.
+  const spots = useDeferredValue(useFilteredSpots(useRecords('spots')));
   return {
     items: isShown ? spots : undefined,
     icon: 'map-marker',
     color: 'spots',
     pluralName: 'spots',
-    describeItem: (spot) => ({ label: spot.name, subtitle: spot.note }),
+    describeItem: (spot) => ({
+      ...getSpotGlyph(spot),
+      label: spot.name,
+      name: spot.name,
+      subtitle: spot.note,
+    }),
     onPressItem: useOpenSpot(),
   };
 }

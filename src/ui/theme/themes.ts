@@ -1,3 +1,5 @@
+import type { SpotColor } from '@domain/records/spots';
+
 export type ThemeMode = 'day' | 'dusk' | 'night';
 
 const DAY_COLORS = {
@@ -35,6 +37,11 @@ const DAY_COLORS = {
 export type ThemeColor = keyof typeof DAY_COLORS;
 
 export type Theme = { mode: ThemeMode; isDark: boolean; colors: Record<ThemeColor, string> };
+
+/** The color of a marker or of a row's icon. */
+export type DiscColor = ThemeColor | SpotColor;
+
+type DiscColors = { fill: string; glyph: string };
 
 const DUSK_COLORS: Theme['colors'] = {
   page: '#111A22',
@@ -102,6 +109,31 @@ export const THEMES: Record<ThemeMode, Theme> = {
   dusk: { mode: 'dusk', isDark: true, colors: DUSK_COLORS },
   night: { mode: 'night', isDark: true, colors: NIGHT_COLORS },
 };
+
+const LIGHT_GLYPH = '#FFFFFF';
+const DARK_GLYPH = '#0A1821';
+
+const SPOT_DISC_COLORS: Record<SpotColor, DiscColors> = {
+  red: { fill: '#D32F2F', glyph: LIGHT_GLYPH },
+  orange: { fill: '#FB8C00', glyph: DARK_GLYPH },
+  yellow: { fill: '#FDD835', glyph: DARK_GLYPH },
+  green: { fill: '#2E7D32', glyph: LIGHT_GLYPH },
+  aqua: { fill: '#26C6DA', glyph: DARK_GLYPH },
+  blue: { fill: '#1565C0', glyph: LIGHT_GLYPH },
+  purple: { fill: '#6A3FC8', glyph: LIGHT_GLYPH },
+  white: { fill: '#FFFFFF', glyph: DARK_GLYPH },
+  black: { fill: '#000000', glyph: LIGHT_GLYPH },
+};
+
+function isSpotColor(color: DiscColor): color is SpotColor {
+  return color in SPOT_DISC_COLORS;
+}
+
+/** At night, every color that a user chose for a spot is replaced by the hue of spots. */
+export function getDiscColors({ mode, colors }: Theme, color: DiscColor): DiscColors {
+  if (isSpotColor(color) && mode !== 'night') return SPOT_DISC_COLORS[color];
+  return { fill: colors[isSpotColor(color) ? 'spots' : color], glyph: colors.onAccent };
+}
 
 /** Returns the opaque `hexColor` at 12% opacity, as a background for text of that color. */
 export function getTint(hexColor: string): string {

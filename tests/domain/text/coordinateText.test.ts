@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { formatCoordinates, parseAxisText, parseCoordinateText } from '@domain/text/coordinateText';
+import {
+  formatCoordinates,
+  parseAxisText,
+  parseCoordinateText,
+  parseTypedPositions,
+} from '@domain/text/coordinateText';
 
 const positions = fc.record({
   lat: fc.integer({ min: -90e6, max: 90e6 }).map((microdegrees) => microdegrees / 1e6),
@@ -41,6 +46,10 @@ test.each([
   '27.5N -82.5',
   '27.5, - 82.5',
   '27 30.000 N - 82 30.000 W',
+  '27 30.000 - 82 30.000',
+  "27°30.000' – 82°30.000'",
+  'N27 30.000 - W82 30.000',
+  '27.5 - 82.5',
   '27 30.000 N., 82 30.000 W.',
   'N: 27.5 | W: 82.5',
   'GPS: "27.5, -82.5".',
@@ -72,6 +81,7 @@ test.each([
   ['27 -82', 27, -82],
   ['37 30 122 30', 37.5, 122.5],
   ['13 30 north 144 45 east', 13.5, 144.75],
+  ['13 30.0 - 144 45.0', 13.5, 144.75],
   ['90, -180', 90, -180],
   ['0 S, 0 W', 0, 0],
 ])('%j is %d, %d', (text, lat, lon) => {
@@ -86,6 +96,8 @@ test.each([
   '10 mile reef',
   '20 30 ft ledge',
   '20/30',
+  '20 - 30',
+  '27 - 35.123 N',
   'North 40',
   '27.5,-82,10',
   '27.5',
@@ -141,8 +153,29 @@ test('a longitude in a latitude column is refused', () => {
   expect(() => parseAxisText('82 30.0 W', 'lat')).toThrow('Latitude must be N or S');
 });
 
+test.each([
+  ['Florida', '27 30.0 82 30.0', [-82.5]],
+  ['Florida, after a latitude with N', '27 30.0 N 82 30.0', [-82.5]],
+  ['Hawaii', '21.2, 157.9', [-157.9]],
+  ['Guam', '13 30.0 144 45.0', [144.75]],
+  ['the Aleutians, which lie on both sides', '52, 175', [-175, 175]],
+  ['no US waters', '9.5, 84.5', [-84.5, 84.5]],
+])('the unsigned longitude of a position in %s, %j, is read as %j', (_, text, expectedLons) => {
+  expect(parseTypedPositions(text).map(({ lon }) => lon)).toEqual(expectedLons);
+});
+
+test('a typed east longitude is kept, also where west is in US waters', () => {
+  expect(parseTypedPositions('27.5 N 82.5 E')).toEqual([{ lat: 27.5, lon: 82.5 }]);
+});
+
+test('minutes keep their leading zero', () => {
+  expect(formatCoordinates(parseCoordinateText('40 06.102 N 74 02.005 W'))).toBe(
+    '40° 06.102′ N, 74° 02.005′ W',
+  );
+});
+
 test('minutes that round to 60 carry into the degrees', () => {
-  expect(formatCoordinates({ lat: 27.9999999, lon: -82.5 })).toBe('28° 0.000′ N, 82° 30.000′ W');
+  expect(formatCoordinates({ lat: 27.9999999, lon: -82.5 })).toBe('28° 00.000′ N, 82° 30.000′ W');
 });
 
 test('a formatted position parses to within half of its last digit', () => {

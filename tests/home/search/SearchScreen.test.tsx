@@ -5,7 +5,7 @@ import { buildWreck, setBundledWrecks } from '@tests/support/wrecks';
 import { createRegion } from '@/map/regions';
 import { createSpot } from '@/spots/spotActions';
 
-const FIELD_LABEL = 'Spots, wrecks or coordinates';
+const FIELD_LABEL = 'Places, spots or coordinates';
 
 let device;
 
@@ -40,11 +40,11 @@ test('without location access, distances are from the center of the map', async 
   device.services.location.setPermission('denied');
   await enterQuery('tern');
 
-  expect(await screen.findByText('Nearest to the center of the map')).toBeOnTheScreen();
+  expect(await screen.findByText(/Distance from the map’s center/)).toBeOnTheScreen();
 });
 
 test('a wreck result closes search and opens Wreck Detail', async () => {
-  await enterQuery('gray');
+  await enterQuery('gray tern');
   await pressButton(/Gray Tern/);
 
   expect(await screen.findByRole('button', { name: 'Save as spot' })).toBeOnTheScreen();
@@ -52,12 +52,20 @@ test('a wreck result closes search and opens Wreck Detail', async () => {
 });
 
 test('a result moves the map to its position', async () => {
-  await enterQuery('gray');
+  await enterQuery('gray tern');
   await pressButton(/Gray Tern/);
   const map = await findMap();
 
   await waitFor(() => expect(map.props.region.lon).toBeCloseTo(-73.5));
   expect(map.props.region.lat).toBeCloseTo(40, 1);
+});
+
+test('a canyon is shown in a wide view', async () => {
+  await enterQuery('Hudson Canyon');
+  await pressButton(/^Hudson Canyon/);
+  const map = await findMap();
+
+  await waitFor(() => expect(map.props.region).toMatchObject({ lon: -72.2, lonSpan: 0.9 }));
 });
 
 test('a spot result opens the conditions at the spot', async () => {
@@ -95,6 +103,6 @@ test('a latitude of 95 gives a message and no result', async () => {
 });
 
 test('a name with no match says what to try', async () => {
-  await enterQuery('albatross');
-  expect(await screen.findByText(/^No saved spot or wreck has that name/)).toBeOnTheScreen();
+  await enterQuery('xylophone');
+  expect(await screen.findByText(/^No place, wreck or saved spot matches/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-const SEARCH_LABEL = 'Spots, wrecks or coordinates';
+const SEARCH_LABEL = 'Places, spots or coordinates';
 
 export async function captureSeeded(app) {
   await app.signIn();

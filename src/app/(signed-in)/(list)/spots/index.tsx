@@ -1,5 +1,6 @@
+import { shareSpots } from '@/import-export/exporting/shareExport';
 import { SpotListScreen } from '@/spots/components/SpotListScreen';
 
 export default function SpotListRoute() {
-  return <SpotListScreen />;
+  return <SpotListScreen exportSpots={shareSpots} />;
 }

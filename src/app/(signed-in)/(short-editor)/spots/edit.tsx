@@ -5,7 +5,14 @@ import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { latParam, lonParam, useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = z
-  .object({ id: idField, lat: latParam, lon: lonParam, name: z.string(), note: z.string() })
+  .object({
+    id: idField,
+    lat: latParam,
+    lon: lonParam,
+    name: z.string(),
+    note: z.string(),
+    tideStationId: idField,
+  })
   .partial();
 
 export default function SpotEditorRoute() {
@@ -15,6 +22,7 @@ export default function SpotEditorRoute() {
   return (
     <NewSpotScreen
       initialValues={{ ...params, name: params.name || undefined, note: params.note || undefined }}
+      tideStationId={params.tideStationId}
     />
   );
 }

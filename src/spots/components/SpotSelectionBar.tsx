@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import type { Spot } from '@domain/records/collections';
+import { formatCount } from '@domain/text/numberText';
+import type { AppStore } from '@/store/appStore';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecords } from '@/store/useRecords';
+import { Button, ButtonRow } from '@/ui/Button';
+import { useAction } from '@/ui/hooks/useAction';
+import { OptionPicker } from '@/ui/OptionPicker';
+import { useToast } from '@/ui/toast/ToastProvider';
+import { useDeleteSpots } from '../hooks/useDeleteSpot';
+import { moveSpots, undoSpotMove } from '../spotActions';
+import { listSpotGroups } from '../spotList';
+
+/** Passed in by the route, because exporting is a higher layer than spots. */
+export type SpotExporter = (store: AppStore, spots: readonly Spot[]) => Promise<void>;
+
+type Props = {
+  selectedSpots: readonly Spot[];
+  exportSpots: SpotExporter;
+  /** Called after a move or a delete. */
+  onFinished(): void;
+};
+
+function GroupPicker(pickerProps: { onSelect(group: string | null): void; onClose(): void }) {
+  const groups = listSpotGroups(useRecords('spots'));
+  return (
+    <OptionPicker<string | null>
+      {...pickerProps}
+      title="Move to Group"
+      options={[...groups, null].map((group) => ({ value: group, label: group ?? 'No group' }))}
+      createCustomValue={(text) => text}
+    />
+  );
+}
+
+export function SpotSelectionBar({ selectedSpots, exportSpots, onFinished }: Props) {
+  const store = useAppStore();
+  const showToast = useToast();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const undoMove = useAction('Couldn’t undo the move', () => undoSpotMove(store, selectedSpots));
+  const move = useAction('Couldn’t move the spots', async (group: string | null) => {
+    const storedGroup = await moveSpots(store, selectedSpots, group ?? undefined);
+    const countText = formatCount(selectedSpots.length, 'spot');
+    showToast({
+      message: storedGroup ? `Moved ${countText} to ${storedGroup}` : `Ungrouped ${countText}`,
+      actions: [{ label: 'Undo', onPress: undoMove.run }],
+    });
+    onFinished();
+  });
+  const share = useAction('Couldn’t export', () => exportSpots(store, selectedSpots));
+  const deletion = useDeleteSpots(onFinished);
+  const isDisabled = selectedSpots.length === 0;
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          label="Move"
+          variant="secondary"
+          isDisabled={isDisabled}
+          isPending={move.isPending}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <Button
+          label="Export"
+          variant="secondary"
+          isDisabled={isDisabled}
+          isPending={share.isPending}
+          onPress={share.run}
+        />
+        <Button
+          label="Delete"
+          variant="destructive"
+          isDisabled={isDisabled}
+          isPending={deletion.isPending}
+          onPress={() => deletion.run(selectedSpots)}
+        />
+      </ButtonRow>
+      {isPickerOpen && <GroupPicker onSelect={move.run} onClose={() => setIsPickerOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Spot } from '@domain/records/collections';
+import type { SpotColor, SpotSymbol } from '@domain/records/spots';
+import { joinText } from '@domain/text/joinText';
+import { formatQuantity, type UnitSystem } from '@domain/units';
+import type { MarkerGlyph } from '@/map/markerGroups';
+import type { IconName } from '@/ui/Icon';
+
+const SYMBOL_ICONS: Record<SpotSymbol, IconName> = {
+  fish: 'hook',
+  wreck: 'sail-boat-sink',
+  reef: 'dots-hexagon',
+  rock: 'hexagon-multiple',
+  hump: 'terrain',
+  hole: 'arrow-collapse-down',
+  grass: 'grass',
+  bridge: 'bridge',
+  pier: 'pier',
+  ramp: 'slope-downhill',
+  buoy: 'lighthouse',
+  anchor: 'anchor',
+  dive: 'diving-scuba-flag',
+  danger: 'alert',
+};
+
+export function getSpotGlyph({ symbol, color }: Pick<Spot, 'symbol' | 'color'>): MarkerGlyph {
+  return { icon: symbol ? SYMBOL_ICONS[symbol] : 'map-marker', color: color ?? 'spots' };
+}
+
+function capitalizeWord(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
+export function formatSpotSymbol(symbol: SpotSymbol | null | undefined): string {
+  return capitalizeWord(symbol ?? 'mark');
+}
+
+export function formatSpotColor(color: SpotColor | null | undefined): string {
+  return capitalizeWord(color ?? 'standard');
+}
+
+/** Returns text such as "62 ft · Offshore", which is empty if the spot has no depth or group. */
+export function formatSpotFacts({ depthFt, group }: Spot, units: UnitSystem): string {
+  return joinText([depthFt !== undefined && formatQuantity('depth', depthFt, units), group]);
+}
