@@ -35,6 +35,11 @@ const DOCUMENT_TYPES = [
     identifier: 'com.microsoft.excel.xls',
     mimeTypes: ['application/vnd.ms-excel'],
   },
+  {
+    name: 'Saltmark backup',
+    identifier: 'public.zip-archive',
+    mimeTypes: ['application/zip', 'application/x-zip-compressed'],
+  },
 ];
 
 // Android reports a plotter's file, and usually GPX, as this type.

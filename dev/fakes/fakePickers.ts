@@ -1,4 +1,4 @@
-import type { DocumentPicker, PickedDocument, Sharing } from '@/services/files';
+import type { DocumentCopy, DocumentPicker, Sharing } from '@/services/files';
 import type { PhotoPicker, PhotoPickResult } from '@/services/photoPicker';
 
 const THUMBNAIL_SIZE_BYTES = 15_000;
@@ -20,8 +20,14 @@ export function createFakePhotoPicker(
 
 type NamedFile = { name: string; bytes: Uint8Array };
 
-function convertToDocument({ name, bytes }: NamedFile): PickedDocument {
-  return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
+export function convertToDocument({ name, bytes }: NamedFile): DocumentCopy {
+  return {
+    name,
+    sizeBytes: bytes.length,
+    readBytes: async () => bytes,
+    readRange: (start, end) => bytes.subarray(start, end),
+    removeCopy() {},
+  };
 }
 
 type FakeDocumentPicker = DocumentPicker & {

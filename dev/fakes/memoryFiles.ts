@@ -1,4 +1,4 @@
-import type { FileStore } from '@/services/files';
+import type { AppendBytes, FileStore } from '@/services/files';
 import type { Clock } from '@/services/system';
 
 export type MemoryFile = { bytes: Uint8Array; modifiedAt: number };
@@ -13,6 +13,21 @@ type MemoryFiles = FileStore & {
   readUri(uri: string): Promise<Uint8Array>;
 };
 
+/** Resolves to all the bytes that `writeContent` appends. */
+export async function collectStream(
+  writeContent: (appendBytes: AppendBytes) => Promise<void>,
+): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  await writeContent((chunk) => chunks.push(chunk));
+  const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 export function createMemoryFiles(clock: Clock, rootUri: string): MemoryFiles {
   const contents = new Map<string, MemoryFile>();
   const files: MemoryFiles = {
@@ -24,6 +39,8 @@ export function createMemoryFiles(clock: Clock, rootUri: string): MemoryFiles {
       if (files.isFull) throw new Error(`No space left on device: ${path}`);
       contents.set(path, { bytes: bytes.slice(), modifiedAt: clock.getTimeMs() });
     },
+    writeStream: async (path, writeContent) =>
+      files.writeBytes(path, await collectStream(writeContent)),
     hasFile: async (path) => contents.has(path),
     async removePath(path) {
       for (const filePath of contents.keys()) {

@@ -10,7 +10,8 @@ type SeedModule = { seedRecords(store: AppStore): Promise<void> };
 /** Saves the sample records of every module in `dev/seed/` and uploads them. */
 export async function seedAccount(store: AppStore): Promise<void> {
   for (const fileName of readdirSync(SEED_DIRECTORY)) {
-    const seedModule: SeedModule = await import(path.join(SEED_DIRECTORY, fileName));
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest has no dynamic import.
+    const seedModule: SeedModule = require(path.join(SEED_DIRECTORY, fileName));
     await seedModule.seedRecords(store);
   }
   await syncNow(store);

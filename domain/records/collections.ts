@@ -33,6 +33,8 @@ type Descriptor<Fields, ParentName, FieldName = keyof Fields & string> = {
   largeField?: FieldName;
   /** The app writes these records by itself, so the user does not regard them as changes. */
   isAutomatic?: boolean;
+  /** Each record belongs to one device, so a backup omits it. */
+  isDeviceSpecific?: boolean;
   /** Deleting the parent only hides the record. Its feature deletes it after a cleanup. */
   keepsOrphans?: boolean;
 };
@@ -56,6 +58,7 @@ export const COLLECTIONS = {
     typeName: 'Reminders on this phone',
     pullOrder: 1,
     isAutomatic: true,
+    isDeviceSpecific: true,
   }),
   spots: defineCollection(spotFields, {
     typeName: 'Spot',

@@ -15,7 +15,11 @@ import {
   enqueueUploads,
   getQueueActivity,
   photoQueueState,
+  type OwnedPhoto,
 } from './photoQueue';
+
+// The queue is one storage value, which each upload rewrites and which Android limits to 2 MB.
+export const MAX_RECOVERED_QUEUE_LENGTH = 2000;
 
 type NewPhoto = { id: string; jpeg: Uint8Array };
 
@@ -30,7 +34,7 @@ export function listPhotoIds(
   owner: PhotoOwner,
   listedIds: readonly string[],
 ): string[] {
-  const { uploads, removalIds } = getLocalState(store, photoQueueState);
+  const { uploads } = getLocalState(store, photoQueueState);
   const hasOwner = ({ ownerType, ownerId }: PhotoOwner) =>
     ownerId === owner.ownerId && ownerType === owner.ownerType;
   const photoIds = new Set([
@@ -40,9 +44,7 @@ export function listPhotoIds(
       .map(({ id }) => id),
     ...uploads.filter(hasOwner).map(({ photoId }) => photoId),
   ]);
-  return [...photoIds].filter(
-    (id) => !removalIds.includes(id) && !isRecordDeleted(store, 'photos', id),
-  );
+  return [...photoIds].filter((id) => !isPhotoDeleted(store, id));
 }
 
 function getListedPhotoIds(
@@ -53,11 +55,53 @@ function getListedPhotoIds(
   return typeof value === 'string' ? [value] : (value ?? []);
 }
 
+/** Returns the ids in the photo field of the owner's record. */
+export function getOwnerPhotoIds(store: AppStore, { ownerType, ownerId }: PhotoOwner): string[] {
+  return getListedPhotoIds(
+    ownerType,
+    getRecord(store, PHOTO_OWNERS[ownerType].collection, ownerId),
+  );
+}
+
+/** Returns the photos that a live record lists and that have no record of their own. */
+function listUnrecordedPhotos(store: AppStore): OwnedPhoto[] {
+  const recordedIds = new Set(getRecords(store, 'photos').map(({ id }) => id));
+  return PHOTO_OWNER_TYPES.flatMap((ownerType) =>
+    getRecords(store, PHOTO_OWNERS[ownerType].collection).flatMap((record) =>
+      getListedPhotoIds(ownerType, record)
+        .filter((photoId) => !recordedIds.has(photoId))
+        .map((photoId) => ({ photoId, ownerType, ownerId: record.id })),
+    ),
+  );
+}
+
+/** The id of a deleted photo cannot be used again, because every device removes its files. */
+export function isPhotoDeleted(store: AppStore, photoId: string): boolean {
+  const { removalIds } = getLocalState(store, photoQueueState);
+  return removalIds.includes(photoId) || isRecordDeleted(store, 'photos', photoId);
+}
+
+/** Like `listPhotoIds`, for every live owner. */
+export function listAccountPhotos(store: AppStore): OwnedPhoto[] {
+  const photos = [
+    ...getRecords(store, 'photos').map((photo) => ({ ...photo, photoId: photo.id })),
+    ...getLocalState(store, photoQueueState).uploads,
+    ...listUnrecordedPhotos(store),
+  ];
+  const photosById = new Map(
+    photos.map(({ photoId, ownerType, ownerId }) => [photoId, { photoId, ownerType, ownerId }]),
+  );
+  return [...photosById.values()].filter(
+    ({ photoId, ownerType, ownerId }) =>
+      getRecord(store, PHOTO_OWNERS[ownerType].collection, ownerId) &&
+      !isPhotoDeleted(store, photoId),
+  );
+}
+
 /** Keeps those of `photoIds` that the owner lists, since a save can fail after writing it. */
 async function discardUnsavedPhotos(store: AppStore, owner: PhotoOwner, photoIds: string[]) {
   const { uid } = getSessionScope(store);
-  const record = getRecord(store, PHOTO_OWNERS[owner.ownerType].collection, owner.ownerId);
-  const listedIds = getListedPhotoIds(owner.ownerType, record);
+  const listedIds = getOwnerPhotoIds(store, owner);
   const unsavedIds = photoIds.filter((id) => !listedIds.includes(id));
   for (const id of unsavedIds) await store.services.documentFiles.removePath(getPhotoPath(uid, id));
   await dequeueUploads(store, unsavedIds);
@@ -80,7 +124,10 @@ export async function saveWithPhotos(
 
   activity.activeSaveCount += 1;
   try {
-    await enqueueUploads(store, owner, newIds);
+    await enqueueUploads(
+      store,
+      newIds.map((photoId) => ({ ...owner, photoId })),
+    );
     for (const { id, jpeg } of newPhotos) {
       assertSessionOpen(scope);
       await documentFiles.writeBytes(getPhotoPath(scope.uid, id), jpeg);
@@ -102,33 +149,34 @@ export async function saveWithPhotos(
 /** True if the server has the photo, or the user has deleted it. */
 function isUploadedOrDeleted(store: AppStore, photoId: string): boolean {
   const isUploaded = getRecord(store, 'photos', photoId)?.remoteHandle !== undefined;
-  return isUploaded || isRecordDeleted(store, 'photos', photoId);
+  return isUploaded || isPhotoDeleted(store, photoId);
 }
 
-/** Queues the originals that are neither uploaded nor queued, as after a loss of the queue. */
+/**
+ * Queues the originals that are neither uploaded nor queued, as after a restore or a loss of the
+ * queue. Those beyond `MAX_RECOVERED_QUEUE_LENGTH` wait for a later call.
+ */
 export async function recoverUnqueuedPhotos(store: AppStore, signal: AbortSignal): Promise<void> {
   const { uid } = getSessionScope(store);
+  const getUploads = () => getLocalState(store, photoQueueState).uploads;
 
-  function isUntracked(photoId: string): boolean {
-    if (isUploadedOrDeleted(store, photoId)) return false;
-    const { uploads, removalIds } = getLocalState(store, photoQueueState);
-    return !removalIds.includes(photoId) && !uploads.some((upload) => upload.photoId === photoId);
+  function selectUntracked(photos: OwnedPhoto[]): OwnedPhoto[] {
+    const queuedIds = new Set(getUploads().map(({ photoId }) => photoId));
+    return photos.filter(
+      ({ photoId }) => !queuedIds.has(photoId) && !isUploadedOrDeleted(store, photoId),
+    );
   }
 
-  // Excludes nearly every photo without the slower lookups of `isUntracked`.
-  const recordedIds = new Set(getRecords(store, 'photos').map(({ id }) => id));
-  const untrackedPhotos = PHOTO_OWNER_TYPES.flatMap((ownerType) =>
-    getRecords(store, PHOTO_OWNERS[ownerType].collection).flatMap((record) =>
-      getListedPhotoIds(ownerType, record)
-        .filter((photoId) => !recordedIds.has(photoId) && isUntracked(photoId))
-        .map((photoId) => ({ photoId, ownerType, ownerId: record.id })),
-    ),
-  );
-  for (const { photoId, ...owner } of untrackedPhotos) {
-    const hasFile = await store.services.documentFiles.hasFile(getPhotoPath(uid, photoId));
+  const storedPhotos: OwnedPhoto[] = [];
+  for (const photo of selectUntracked(listUnrecordedPhotos(store))) {
+    if (getUploads().length + storedPhotos.length >= MAX_RECOVERED_QUEUE_LENGTH) break;
+    const hasFile = await store.services.documentFiles.hasFile(getPhotoPath(uid, photo.photoId));
     if (signal.aborted) return;
-    if (hasFile && isUntracked(photoId)) await enqueueUploads(store, owner, [photoId]);
+    if (hasFile) storedPhotos.push(photo);
   }
+  // A save or a delete can have changed the queue during the file checks.
+  const untrackedPhotos = selectUntracked(storedPhotos);
+  if (untrackedPhotos.length > 0) await enqueueUploads(store, untrackedPhotos);
 }
 
 /** True while a transfer is queued, or this phone has an original that the server lacks. */

@@ -13,6 +13,7 @@ const uploadSchema = photoFields
   .pick({ ownerType: true, ownerId: true })
   .extend({ photoId: idField, attemptCount: z.int(), isOverQuota: z.boolean().default(false) });
 
+export type OwnedPhoto = PhotoOwner & { photoId: string };
 export type PhotoUpload = z.infer<typeof uploadSchema>;
 export type UploadState = 'pending' | 'failed';
 export type UploadCounts = Record<UploadState, number>;
@@ -61,14 +62,11 @@ function setUploads(store: AppStore, updateUploads: (uploads: PhotoUpload[]) => 
   }));
 }
 
-export function enqueueUploads(
-  store: AppStore,
-  owner: PhotoOwner,
-  photoIds: readonly string[],
-): Promise<void> {
+export function enqueueUploads(store: AppStore, photos: readonly OwnedPhoto[]): Promise<void> {
+  const photoIds = photos.map(({ photoId }) => photoId);
   return setUploads(store, (uploads) => [
     ...omitUploads(uploads, photoIds),
-    ...photoIds.map((photoId) => ({ ...owner, photoId, ...NO_ATTEMPTS })),
+    ...photos.map((photo) => ({ ...photo, ...NO_ATTEMPTS })),
   ]);
 }
 

@@ -1,5 +1,7 @@
 export type FileEntry = { name: string; sizeBytes: number; modifiedAt: number };
 
+export type AppendBytes = (bytes: Uint8Array) => void;
+
 /**
  * Files under one root directory. Paths are relative and use `/`. Persist paths, never URIs:
  * iOS changes the absolute root when the app is updated.
@@ -9,6 +11,11 @@ export type FileStore = {
   readBytes(path: string): Promise<Uint8Array | null>;
   /** Creates parent directories. An interrupted write never leaves a partial file at `path`. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Like `writeBytes`, for a file too large for memory. It is complete when `writeContent` resolves. */
+  writeStream(
+    path: string,
+    writeContent: (appendBytes: AppendBytes) => Promise<void>,
+  ): Promise<void>;
   hasFile(path: string): Promise<boolean>;
   /** Removes a file, or a directory with its contents. A missing `path` is not an error. */
   removePath(path: string): Promise<void>;
@@ -20,11 +27,18 @@ export type FileStore = {
 
 export type PickedDocument = { name: string; sizeBytes: number; readBytes(): Promise<Uint8Array> };
 
+/** The app's temporary copy of a picked file. */
+export type DocumentCopy = PickedDocument & {
+  /** Returns the bytes from offset `start` to just before `end`, or to the end of the file. */
+  readRange(start: number, end: number): Uint8Array;
+  removeCopy(): void;
+};
+
 export type DocumentPicker = {
   /** Resolves to null if the user cancels. */
-  pickDocument(): Promise<PickedDocument | null>;
-  /** Resolves to the file at `uri`, which another app opened in this one. It can be read once. */
-  openDocument(uri: string): Promise<PickedDocument>;
+  pickDocument(): Promise<DocumentCopy | null>;
+  /** Takes the file at `uri`, which another app opened in this one. */
+  openDocument(uri: string): Promise<DocumentCopy>;
 };
 
 export type Sharing = {

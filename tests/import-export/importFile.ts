@@ -1,3 +1,4 @@
+import { convertToDocument } from '@dev/fakes/fakePickers';
 import { saveImport } from '@/import-export/importing/importActions';
 import { planImport } from '@/import-export/importing/planImport';
 import { readImportFile } from '@/import-export/importing/readImportFile';
@@ -5,7 +6,7 @@ import { loadFixtureBytes } from './loadFixtureBytes';
 
 export function createFile(name, content) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return { name, bytes, sizeBytes: bytes.length, readBytes: async () => bytes };
+  return { ...convertToDocument({ name, bytes }), bytes };
 }
 
 export function loadFixtureFile(name) {

@@ -1,7 +1,7 @@
 import { createStore, delMany, entries, set } from 'idb-keyval';
 import type { FileStore } from '@/services/files';
 import type { Clock } from '@/services/system';
-import { createMemoryFiles, type MemoryFile } from '../../fakes/memoryFiles';
+import { collectStream, createMemoryFiles, type MemoryFile } from '../../fakes/memoryFiles';
 
 /** Persists to IndexedDB and keeps every file in memory, because `getUri` is synchronous. */
 export async function loadBrowserFiles(clock: Clock, rootName: string): Promise<FileStore> {
@@ -12,12 +12,15 @@ export async function loadBrowserFiles(clock: Clock, rootName: string): Promise<
     files.contents.set(path, file);
   }
 
+  async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+    await files.writeBytes(path, bytes);
+    await set(path, { bytes, modifiedAt: clock.getTimeMs() }, database);
+  }
+
   return {
     ...files,
-    async writeBytes(path, bytes) {
-      await files.writeBytes(path, bytes);
-      await set(path, { bytes, modifiedAt: clock.getTimeMs() }, database);
-    },
+    writeBytes,
+    writeStream: async (path, writeContent) => writeBytes(path, await collectStream(writeContent)),
     async removePath(path) {
       const previousPaths = [...files.contents.keys()];
       await files.removePath(path);

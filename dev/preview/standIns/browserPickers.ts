@@ -1,5 +1,6 @@
 import type { DocumentPicker, Sharing } from '@/services/files';
 import type { PhotoPicker } from '@/services/photoPicker';
+import { convertToDocument } from '../../fakes/fakePickers';
 
 const PHOTO_WIDTH_PX = 1200;
 const THUMBNAIL_WIDTH_PX = 360;
@@ -49,7 +50,7 @@ export const browserPhotoPicker: PhotoPicker = {
 export const browserDocumentPicker: DocumentPicker = {
   async pickDocument() {
     const [file] = await chooseFiles('', false);
-    return file ? { name: file.name, sizeBytes: file.size, readBytes: () => readBlob(file) } : null;
+    return file ? convertToDocument({ name: file.name, bytes: await readBlob(file) }) : null;
   },
   openDocument: (uri) => Promise.reject(new Error(`A browser cannot read the uri ${uri}`)),
 };

@@ -1,4 +1,4 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 import type { FileStore } from '@/services/files';
 
 const TEMPORARY_SUFFIX = '.partial';
@@ -18,6 +18,19 @@ export function createFileStore(root: Directory): FileStore {
       try {
         temporaryFile.write(bytes);
         temporaryFile.moveSync(file, { overwrite: true });
+      } catch (error) {
+        deleteIfExists(temporaryFile);
+        throw error;
+      }
+    },
+
+    async writeStream(path, writeContent) {
+      const temporaryFile = new File(root, path + TEMPORARY_SUFFIX);
+      try {
+        temporaryFile.create({ intermediates: true, overwrite: true });
+        const handle = temporaryFile.open(FileMode.WriteOnly);
+        await writeContent((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+        temporaryFile.moveSync(new File(root, path), { overwrite: true });
       } catch (error) {
         deleteIfExists(temporaryFile);
         throw error;

@@ -1,18 +1,26 @@
-import { useState } from 'react';
-import { formatNumber } from '@domain/text/numberText';
-import { useAppStore } from '@/store/StoreContext';
+import { useKeepAwake } from 'expo-keep-awake';
+import { formatCount, formatNumber } from '@domain/text/numberText';
+import { isCollectionPulled } from '@/store/sync/syncProgress';
+import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { useRecords } from '@/store/useRecords';
-import { useAction } from '@/ui/hooks/useAction';
+import { useStoreValue } from '@/store/useStoreValue';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
 import type { ThemeColor } from '@/ui/theme/themes';
+import { BACKUP_COLLECTIONS } from '../backup/backupFormat';
+import type { ExportFileKind } from '../exporting/exportFiles';
 import { hasInitialService } from '../exporting/serviceCsv';
-import { shareExport, type ExportKind } from '../exporting/shareExport';
-import { useAbortSignal } from '../hooks/useAbortSignal';
+import type { ExportFlow } from '../hooks/useExportFlow';
 
-const EXPORT_ROWS: Record<ExportKind, { title: string; icon: IconName; iconColor: ThemeColor }> = {
+const EXPORT_ROWS: Record<
+  ExportFileKind,
+  { title: string; icon: IconName; iconColor: ThemeColor }
+> = {
   spots: { title: 'Spots', icon: 'map-marker', iconColor: 'spots' },
   tracks: { title: 'Tracks', icon: 'map-marker-path', iconColor: 'trips' },
   catches: { title: 'Catches', icon: 'fish', iconColor: 'catches' },
@@ -20,7 +28,7 @@ const EXPORT_ROWS: Record<ExportKind, { title: string; icon: IconName; iconColor
   service: { title: 'Service history', icon: 'wrench', iconColor: 'service' },
 };
 
-function useExportCounts(): Record<ExportKind, number> {
+function useExportCounts(): Record<ExportFileKind, number> {
   return {
     spots: useRecords('spots').length,
     tracks: useRecords('tracks').filter(({ pointCount }) => pointCount > 0).length,
@@ -32,21 +40,72 @@ function useExportCounts(): Record<ExportKind, number> {
   };
 }
 
-export function ExportSections() {
-  const store = useAppStore();
-  const counts = useExportCounts();
-  const { createSignal } = useAbortSignal();
-  const [progress, setProgress] = useState<{ kind: ExportKind; fraction: number } | null>(null);
+function ExportProgressBar({ fraction, title }: { fraction: number; title: string }) {
+  // A locked phone suspends the export.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <ProgressBar fraction={fraction} label={`Exporting ${title}`} />;
+}
 
-  const share = useAction('Couldn’t export', (kind: ExportKind) =>
-    shareExport(store, kind, {
-      onProgress: (fraction) => setProgress({ kind, fraction }),
-      signal: createSignal(),
-    }).finally(() => setProgress(null)),
+/** Warns if the account has records that this phone cannot export. */
+function MissingRecordsBanner() {
+  const { unreadableCount } = useSyncStatus();
+  const isAccountPulled = useStoreValue('localState', (store) =>
+    BACKUP_COLLECTIONS.every((collection) => isCollectionPulled(store, collection)),
   );
+  if (isAccountPulled && unreadableCount === 0) return null;
+  const message = isAccountPulled
+    ? `This version of Saltmark can’t read or export ${formatCount(unreadableCount, 'record')}. Check for an app update.`
+    : 'This phone is still getting your records. An export has only those that have arrived.';
+  return <Banner severity="warning" message={message} />;
+}
 
-  function renderRow(kind: ExportKind) {
+function BackupSection({ progress, startExport, cancelExport }: ExportFlow) {
+  return (
+    <Section
+      title="Backup"
+      variant="padded"
+      footer="It has your exact positions and no password, so keep it private."
+    >
+      <Text variant="caption">
+        One ZIP file with every record, track and photo, and the GPX and CSV files below. Import it
+        to restore it in any account.
+      </Text>
+      <MissingRecordsBanner />
+      {progress?.label === 'backup' ? (
+        <>
+          <Text variant="rowTitle">Exporting… {Math.round(progress.fraction * 100)}%</Text>
+          <ExportProgressBar fraction={progress.fraction} title="everything" />
+          <Button label="Cancel" variant="secondary" onPress={cancelExport} />
+        </>
+      ) : (
+        <Button
+          label="Export Everything"
+          icon="folder-zip"
+          variant="secondary"
+          isDisabled={progress !== null}
+          onPress={() => startExport('backup')}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function ExportSections(flow: ExportFlow) {
+  const { progress, startExport, cancelExport } = flow;
+  const counts = useExportCounts();
+
+  function renderRow(kind: ExportFileKind) {
     const { title } = EXPORT_ROWS[kind];
+    if (progress?.label === kind) {
+      return (
+        <Row
+          {...EXPORT_ROWS[kind]}
+          trailing={<Button label="Cancel" variant="plain" onPress={cancelExport} />}
+        >
+          <ExportProgressBar fraction={progress.fraction} title={title} />
+        </Row>
+      );
+    }
     const hasRecords = counts[kind] > 0;
     const countText = hasRecords ? formatNumber(counts[kind]) : 'None yet';
     return (
@@ -54,18 +113,16 @@ export function ExportSections() {
         {...EXPORT_ROWS[kind]}
         value={countText}
         hasChevron={hasRecords}
+        isDisabled={progress !== null}
         accessibilityLabel={`Export ${title}, ${countText}`}
-        onPress={hasRecords ? () => share.run(kind) : undefined}
-      >
-        {progress?.kind === kind && (
-          <ProgressBar fraction={progress.fraction} label={`Exporting ${title}`} />
-        )}
-      </Row>
+        onPress={hasRecords ? () => startExport(kind) : undefined}
+      />
     );
   }
 
   return (
     <>
+      <BackupSection {...flow} />
       <Section title="Export as GPX" footer="For plotters and navigation apps.">
         {renderRow('spots')}
         {renderRow('tracks')}

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { Button } from '@/ui/Button';
 import { HeaderButton } from '@/ui/HeaderBar';
@@ -7,17 +8,24 @@ import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { useImportFlow, type ImportProgress } from '../hooks/useImportFlow';
+import { useExportFlow } from '../hooks/useExportFlow';
+import { useImportFlow } from '../hooks/useImportFlow';
+import type { TaskProgress } from '../hooks/useProgressTask';
 import type { LastImport } from '../importing/importActions';
+import type { ImportChoices } from '../importing/planImport';
 import { MAX_FILE_SIZE_MB } from '../importing/readImportFile';
+import { ExportOmissions } from './ExportOmissions';
 import { ExportSections } from './ExportSections';
 import { ImportPreview } from './ImportPreview';
 import { hasOpenQuestion, ImportQuestion } from './ImportQuestion';
 import { ImportResult, useImportSummary } from './ImportResult';
+import { RestorePreview, RestoreResult, UnfinishedRestoreBanner } from './RestoreScreens';
 
-function ProgressSheet({ label, fraction, onCancel }: ImportProgress & { onCancel(): void }) {
+function ProgressSheet({ label, fraction, onCancel }: TaskProgress & { onCancel(): void }) {
   // A swipe or Back cancels the task but keeps the sheet, so that a partial import is reported.
   usePreventRemove(true, onCancel);
+  // A locked phone suspends the task.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <Sheet
@@ -55,11 +63,27 @@ function LastImportSection({ lastImport, onPress }: { lastImport: LastImport; on
 
 export function ImportExportScreen() {
   const flow = useImportFlow();
-  const { progress, draft, lastImport } = flow;
+  const exportFlow = useExportFlow();
+  const { progress, draft, restoredCounts, lastImport } = flow;
+  const { incompleteExport } = exportFlow;
 
   if (progress) return <ProgressSheet {...progress} onCancel={flow.cancelTask} />;
+  if (draft && 'backup' in draft) {
+    return (
+      <RestorePreview
+        fileName={draft.file.name}
+        backup={draft.backup}
+        onRestore={() => flow.restoreDraft(draft)}
+        onCancel={flow.discardDraft}
+      />
+    );
+  }
   if (draft) {
-    const draftProps = { draft, onChange: flow.changeChoices, onCancel: flow.discardDraft };
+    const draftProps = {
+      draft,
+      onChange: (choices: ImportChoices) => flow.changeChoices(draft, choices),
+      onCancel: flow.discardDraft,
+    };
     return hasOpenQuestion(draft) ? (
       <ImportQuestion {...draftProps} />
     ) : (
@@ -67,6 +91,18 @@ export function ImportExportScreen() {
         {...draftProps}
         onImport={() => flow.saveDraft(draft)}
         onChooseFile={flow.chooseFile}
+      />
+    );
+  }
+  if (restoredCounts) {
+    return <RestoreResult counts={restoredCounts} onDone={flow.dismissRestoredCounts} />;
+  }
+  if (incompleteExport) {
+    return (
+      <ExportOmissions
+        omissions={incompleteExport.omissions}
+        onRetry={() => exportFlow.startExport(incompleteExport.kind)}
+        onDone={exportFlow.dismissOmissions}
       />
     );
   }
@@ -83,21 +119,22 @@ export function ImportExportScreen() {
   return (
     <Sheet title="Import and Export">
       <ScrollBody>
+        <UnfinishedRestoreBanner message="Choose the same backup again to add the rest." />
         <Section
           title="Import"
           variant="padded"
-          footer={`GPX, CSV, Excel, KML, KMZ, Lowrance .usr or Humminbird .hwr, up to ${MAX_FILE_SIZE_MB} MB.`}
+          footer={`GPX, CSV, Excel, KML, KMZ, Lowrance .usr or Humminbird .hwr, up to ${MAX_FILE_SIZE_MB} MB. A backup can be larger.`}
         >
           <Text variant="caption">
-            Bring in spots and tracks from your plotter, or catches from a spreadsheet or another
-            app. You’ll see a preview before anything is saved.
+            Bring in spots and tracks from your plotter, catches from a spreadsheet or another app,
+            or a Saltmark backup. You’ll see a preview before anything is saved.
           </Text>
           <Button label="Choose File" icon="file-import" onPress={flow.chooseFile} />
         </Section>
         {lastImport && (
           <LastImportSection lastImport={lastImport} onPress={() => flow.setIsResultShown(true)} />
         )}
-        <ExportSections />
+        <ExportSections {...exportFlow} />
       </ScrollBody>
     </Sheet>
   );

@@ -1,20 +1,22 @@
 import type { Trip } from '@domain/records/collections';
-import type { Steps } from '@domain/steps';
+import { forEachInSteps, type Steps } from '@domain/steps';
 import { getLocalDate } from '@domain/time/localDates';
-import { decodeTrack } from '@domain/tracks/trackCodec';
 import { removeOutliers } from '@domain/tracks/trackOutliers';
 import { sortSpotsByName } from '@/spots/spotList';
 import type { AppStore } from '@/store/appStore';
-import { loadLargeField } from '@/store/loadLargeField';
 import { getRecord, getRecords } from '@/store/records';
+import { loadTrack } from '@/trips/trackRecords';
 import { getTripTimeZone } from '@/trips/tripText';
-import { formatGpx, formatGpxTrack, formatGpxWaypoint } from './gpxText';
+import { visitItems } from '../stages';
+import { addOmission, waitUnlessCancelled, type ExportJob, type TextWriter } from './exportJob';
+import { formatGpxTrack, formatGpxWaypoint, GPX_END, GPX_START } from './gpxText';
 
-const TRACKS_PER_STEP = 1;
-const UNREADABLE_TRACK_NOTE = 'This track couldn’t be read. Export again when you’re online.';
+const ESTIMATED_TRACK_MS = 60;
 
-export function buildSpotsGpx(store: AppStore, spots = getRecords(store, 'spots')): Steps<string> {
-  return formatGpx(sortSpotsByName(spots), formatGpxWaypoint);
+export function* buildSpotsGpx(store: AppStore, spots = getRecords(store, 'spots')): Steps<string> {
+  const elements: string[] = [];
+  yield* forEachInSteps(sortSpotsByName(spots), (spot) => elements.push(formatGpxWaypoint(spot)));
+  return GPX_START + elements.join('') + GPX_END;
 }
 
 /** Returns the trips whose track has points, oldest first. */
@@ -25,34 +27,29 @@ function getTrackedTrips(store: AppStore): Trip[] {
     .sort((first, second) => first.startAt - second.startAt);
 }
 
-/** Resolves to undefined if the track is corrupt and cannot be fetched again. */
-function loadEncodedPoints(store: AppStore, tripId: string): Promise<string | undefined> {
-  function validatePoints(encodedPoints: string): string {
-    decodeTrack(encodedPoints);
-    return encodedPoints;
-  }
-
-  return loadLargeField(store, 'tracks', tripId, validatePoints).catch(() => undefined);
-}
-
-function formatTripTrack(store: AppStore, trip: Trip, encodedPoints: string | undefined): string {
+/** Rejects if the track is corrupt and cannot be fetched again. */
+async function buildTrackElement(store: AppStore, trip: Trip): Promise<string> {
   const date = getLocalDate(trip.startAt, getTripTimeZone(trip, store.services.clock));
   const boat = getRecord(store, 'boats', trip.boatId);
-  const points = removeOutliers(decodeTrack(encodedPoints ?? ''));
-  const notes = encodedPoints === undefined ? UNREADABLE_TRACK_NOTE : trip.notes;
-  return formatGpxTrack(boat ? `${date} ${boat.name}` : date, notes, points);
+  const points = removeOutliers(await loadTrack(store, trip.id));
+  return formatGpxTrack(boat ? `${date} ${boat.name}` : date, trip.notes, points);
 }
 
-export async function buildTracksGpx(store: AppStore): Promise<Steps<string>> {
-  const tracks = await Promise.all(
-    getTrackedTrips(store).map(async (trip) => ({
-      trip,
-      encodedPoints: await loadEncodedPoints(store, trip.id),
-    })),
-  );
-  return formatGpx(
-    tracks,
-    ({ trip, encodedPoints }) => formatTripTrack(store, trip, encodedPoints),
-    TRACKS_PER_STEP,
-  );
+export function createTracksGpxWriter(job: ExportJob): TextWriter {
+  const trips = getTrackedTrips(job.store);
+  return {
+    estimatedMs: trips.length * ESTIMATED_TRACK_MS,
+    async writeText(appendText, options) {
+      async function appendTrack(trip: Trip): Promise<void> {
+        const element = await waitUnlessCancelled(job, buildTrackElement(job.store, trip)).catch(
+          () => addOmission(job, 'damagedTrack', trip.id, { collection: 'trips', id: trip.id }),
+        );
+        if (element) appendText(element);
+      }
+
+      appendText(GPX_START);
+      await visitItems(trips, appendTrack, options);
+      appendText(GPX_END);
+    },
+  };
 }

@@ -2,13 +2,13 @@ import { escapeUTF8 } from 'entities/escape';
 import type { Position, TimedPosition } from '@domain/geo';
 import { roundToDigits } from '@domain/numbers';
 import type { Spot } from '@domain/records/collections';
-import { forEachInSteps, type Steps } from '@domain/steps';
 import { METERS_PER_FOOT } from '@domain/units';
 import { formatSymbolName } from '../plotterSymbols';
 
-const GPX_START =
+export const GPX_START =
   '<?xml version="1.0" encoding="UTF-8"?>\n' +
   '<gpx version="1.1" creator="Saltmark" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxx="http://www.garmin.com/xmlschemas/GpxExtensions/v3" xmlns:saltmark="urn:saltmark:gpx:1">\n';
+export const GPX_END = '</gpx>\n';
 
 // XML 1.0 forbids these characters, even as references.
 const FORBIDDEN_CHARACTER_PATTERN = /[^\t\n\r -\ufffd]/g;
@@ -75,14 +75,4 @@ export function formatGpxTrack(
   );
   const details = formatElement('name', name) + formatElement('desc', note);
   return `  <trk>${details}<trkseg>\n${pointLines.join('')}  </trkseg></trk>\n`;
-}
-
-export function* formatGpx<Item>(
-  items: readonly Item[],
-  formatItem: (item: Item) => string,
-  itemsPerStep?: number,
-): Steps<string> {
-  const elements: string[] = [];
-  yield* forEachInSteps(items, (item) => elements.push(formatItem(item)), itemsPerStep);
-  return `${GPX_START}${elements.join('')}</gpx>\n`;
 }

@@ -1,64 +1,80 @@
 import { strToU8 } from 'fflate';
 import type { Spot } from '@domain/records/collections';
-import { runSteps, type ProgressOptions, type Steps } from '@domain/steps';
+import type { ProgressOptions } from '@domain/steps';
 import { getLocalDate } from '@domain/time/localDates';
+import type { AppendBytes } from '@/services/files';
 import type { AppStore } from '@/store/appStore';
 import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
-import { buildCatchesCsv } from './catchesCsv';
-import { buildSpotsGpx, buildTracksGpx } from './gpxExports';
-import { buildServiceCsv } from './serviceCsv';
-import { buildTripsCsv } from './tripsCsv';
+import { writeBackup } from '../backup/writeBackup';
+import { defineSmallFile, EXPORT_FILES, type ExportFile, type ExportFileKind } from './exportFiles';
+import type { ExportJob, Omission } from './exportJob';
+import { buildSpotsGpx } from './gpxExports';
 
-const MIME_TYPES = { gpx: 'application/gpx+xml', csv: 'text/csv' };
+const MIME_TYPES = { gpx: 'application/gpx+xml', csv: 'text/csv', zip: 'application/zip' };
 
-type ExportDefinition = {
+export type ExportKind = ExportFileKind | 'backup';
+
+type ExportContent = {
   extension: keyof typeof MIME_TYPES;
-  buildText(store: AppStore): Steps<string> | Promise<Steps<string>>;
+  writeContent(job: ExportJob, appendBytes: AppendBytes, options: ProgressOptions): Promise<void>;
 };
 
-const EXPORTS = {
-  spots: { extension: 'gpx', buildText: buildSpotsGpx },
-  tracks: { extension: 'gpx', buildText: buildTracksGpx },
-  catches: { extension: 'csv', buildText: buildCatchesCsv },
-  trips: { extension: 'csv', buildText: buildTripsCsv },
-  service: { extension: 'csv', buildText: buildServiceCsv },
-} satisfies Record<string, ExportDefinition>;
+function createTextContent({ extension, createWriter }: ExportFile): ExportContent {
+  return {
+    extension,
+    writeContent: (job, appendBytes, options) =>
+      createWriter(job).writeText((text) => appendBytes(strToU8(text)), options),
+  };
+}
 
-export type ExportKind = keyof typeof EXPORTS;
-
-/** Writes the export to the user's cache directory, which account deletion removes, and shares it. */
-async function shareExportFile(
+/** Streams the content to the user's cache directory, which account deletion removes, and shares it. */
+async function shareContent(
   store: AppStore,
   kind: ExportKind,
-  buildText: ExportDefinition['buildText'],
-  options: ProgressOptions = {},
-): Promise<void> {
+  { extension, writeContent }: ExportContent,
+  options: ProgressOptions,
+): Promise<Omission[] | null> {
   const { cacheFiles, clock, sharing } = store.services;
-  const { extension } = EXPORTS[kind];
   const scope = getSessionScope(store);
-  const text = await runSteps(await buildText(store), options);
-  if (text === null) return;
-  assertSessionOpen(scope);
-
+  const job: ExportJob = { store, signal: options.signal, omissions: new Map() };
   const directory = `${scope.directory}/exports/${kind}`;
   const today = getLocalDate(clock.getTimeMs(), clock.getTimeZone());
   const path = `${directory}/saltmark-${kind}-${today}.${extension}`;
+
   // The receiving app can read the file after the share sheet closes, so the next export removes it.
   await cacheFiles.removePath(directory);
-  await cacheFiles.writeBytes(path, strToU8(text));
+  await cacheFiles.writeStream(path, (appendBytes) => {
+    function appendSessionBytes(bytes: Uint8Array): void {
+      // After a sign-out, the store can hold another account's records.
+      assertSessionOpen(scope);
+      appendBytes(bytes);
+    }
+    return writeContent(job, appendSessionBytes, options);
+  });
+  if (options.signal?.aborted) {
+    await cacheFiles.removePath(directory);
+    return null;
+  }
+  assertSessionOpen(scope);
   await sharing.shareFile(cacheFiles.getUri(path), MIME_TYPES[extension]);
+  return [...job.omissions.values()];
 }
 
-/** Shares every record of `kind` as one file. */
+/** Resolves to the photos and tracks that the shared file lacks, or to null if the signal aborts. */
 export function shareExport(
   store: AppStore,
   kind: ExportKind,
-  options?: ProgressOptions,
-): Promise<void> {
-  return shareExportFile(store, kind, EXPORTS[kind].buildText, options);
+  options: ProgressOptions = {},
+): Promise<Omission[] | null> {
+  const content: ExportContent =
+    kind === 'backup'
+      ? { extension: 'zip', writeContent: writeBackup }
+      : createTextContent(EXPORT_FILES[kind]);
+  return shareContent(store, kind, content, options);
 }
 
 /** Shares only `spots`, as GPX. */
-export function shareSpots(store: AppStore, spots: readonly Spot[]): Promise<void> {
-  return shareExportFile(store, 'spots', () => buildSpotsGpx(store, spots));
+export async function shareSpots(store: AppStore, spots: readonly Spot[]): Promise<void> {
+  const file = defineSmallFile('gpx', () => buildSpotsGpx(store, spots));
+  await shareContent(store, 'spots', createTextContent(file), {});
 }

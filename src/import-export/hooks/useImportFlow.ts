@@ -1,14 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSnapshot } from 'valtio';
-import type { ProgressOptions } from '@domain/steps';
-import type { PickedDocument } from '@/services/files';
+import { runSteps } from '@domain/steps';
+import type { DocumentCopy } from '@/services/files';
+import type { AppStore } from '@/store/appStore';
 import { getLocalState, useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
 import { confirmAction } from '@/ui/confirmations';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { useToast } from '@/ui/toast/ToastProvider';
+import { openBackupArchive, validateBackup, type Backup } from '../backup/readBackup';
+import { restoreBackup, type RestoredCounts } from '../backup/restoreBackup';
 import {
   getImportJobState,
   lastImportState,
@@ -20,7 +23,7 @@ import {
 import { planImport, type ImportChoices, type ImportPlan } from '../importing/planImport';
 import { readImportFile, type ImportSource } from '../importing/readImportFile';
 import { openedFile, takeOpenedFileUri } from '../openedFile';
-import { useAbortSignal } from './useAbortSignal';
+import { useProgressTask, type StartStage } from './useProgressTask';
 
 const JOB_LABELS = { save: 'Importing', undo: 'Undoing the import' };
 
@@ -32,60 +35,89 @@ export type ImportDraft = {
   plan: ImportPlan;
 };
 
-export type ImportProgress = { label: string; fraction: number };
+/** A validated backup. Its content stays in `file` until it is restored. */
+type BackupDraft = { file: DocumentCopy; backup: Backup };
+
+/** Resolves to null if it is cancelled. */
+async function createDraft(
+  store: AppStore,
+  file: DocumentCopy,
+  startStage: StartStage,
+): Promise<ImportDraft | BackupDraft | null> {
+  const archive = openBackupArchive(file);
+  if (archive) {
+    const backup = await runSteps(validateBackup(archive), startStage('Checking the backup'));
+    return backup && { file, backup };
+  }
+  const source = await readImportFile(file, startStage('Reading the file'));
+  const plan = source && (await planImport(store, source, {}, startStage('Preparing the preview')));
+  return source && plan && { fileName: file.name, source, choices: {}, plan };
+}
+
+/** Like `createDraft`, but removes the copy of the file unless the draft still reads from it. */
+async function loadDraft(store: AppStore, file: DocumentCopy, startStage: StartStage) {
+  let draft: ImportDraft | BackupDraft | null = null;
+  try {
+    draft = await createDraft(store, file, startStage);
+    return draft;
+  } finally {
+    if (!(draft && 'backup' in draft)) file.removeCopy();
+  }
+}
 
 export function useImportFlow() {
   const store = useAppStore();
   const { dialogs, documentPicker } = store.services;
   const playHaptic = useHaptics();
   const showToast = useToast();
-  const { createSignal, abortTask } = useAbortSignal();
+  const { progress: taskProgress, runTask, abortTask } = useProgressTask();
   const lastImport = useLocalState(lastImportState);
   const job = useSnapshot(getImportJobState(store), { sync: true });
-  const [readingProgress, setReadingProgress] = useState<ImportProgress | null>(null);
-  const [draft, setDraft] = useState<ImportDraft | null>(null);
+  const [draft, setDraft] = useState<ImportDraft | BackupDraft | null>(null);
   const [isResultShown, setIsResultShown] = useState(false);
+  const [restoredCounts, setRestoredCounts] = useState<RestoredCounts | null>(null);
 
-  /** Shows the draft that `createDraft` resolves to, or keeps the present one if it is cancelled. */
-  async function replaceDraft(
-    createDraft: (startStage: (label: string) => ProgressOptions) => Promise<ImportDraft | null>,
-  ) {
-    const signal = createSignal();
-    function startStage(label: string): ProgressOptions {
-      const onProgress = (fraction: number) => setReadingProgress({ label, fraction });
-      onProgress(0);
-      return { onProgress, signal };
-    }
-    await createDraft(startStage)
-      .then((newDraft) => newDraft && setDraft(newDraft))
-      .finally(() => setReadingProgress(null));
-  }
+  const backupFile = draft && 'backup' in draft ? draft.file : undefined;
+  useEffect(() => () => backupFile?.removeCopy(), [backupFile]);
 
-  function loadFile(file: PickedDocument) {
-    return replaceDraft(async (startStage) => {
-      const source = await readImportFile(file, startStage('Reading the file'));
-      const plan =
-        source && (await planImport(store, source, {}, startStage('Preparing the preview')));
-      return source && plan && { fileName: file.name, source, choices: {}, plan };
-    });
+  /** Keeps the present draft if loading `file` is cancelled. */
+  async function showDraft(file: DocumentCopy, startStage: StartStage) {
+    const newDraft = await loadDraft(store, file, startStage);
+    if (newDraft) setDraft(newDraft);
   }
 
   const chooseFile = useAction('Couldn’t import that file', async () => {
     const file = await documentPicker.pickDocument();
-    if (file) await loadFile(file);
+    if (file) await runTask((startStage) => showDraft(file, startStage));
   });
 
   const loadOpenedFile = useAction('Couldn’t import that file', async () => {
     const uri = takeOpenedFileUri();
-    if (uri) await loadFile(await documentPicker.openDocument(uri));
+    if (!uri) return;
+    await runTask(async (startStage) => {
+      startStage('Opening the file');
+      await showDraft(await documentPicker.openDocument(uri), startStage);
+    });
   });
 
-  const changeChoices = useAction('Couldn’t update the preview', (choices: ImportChoices) =>
-    replaceDraft(async (startStage) => {
-      const plan =
-        draft &&
-        (await planImport(store, draft.source, choices, startStage('Preparing the preview')));
-      return draft && plan && { ...draft, choices, plan };
+  const changeChoices = useAction(
+    'Couldn’t update the preview',
+    (previousDraft: ImportDraft, choices: ImportChoices) =>
+      runTask(async (startStage) => {
+        const options = startStage('Preparing the preview');
+        const plan = await planImport(store, previousDraft.source, choices, options);
+        if (plan) setDraft({ ...previousDraft, choices, plan });
+      }),
+  );
+
+  // After a stop or a failure the preview stays, so that Restore continues.
+  const restoreDraft = useAction('Couldn’t finish the restore', ({ backup }: BackupDraft) =>
+    runTask(async (startStage) => {
+      const counts = await restoreBackup(store, backup, startStage('Restoring'));
+      if (!counts) return;
+      playHaptic('success');
+      setDraft(null);
+      setRestoredCounts(counts);
     }),
   );
 
@@ -122,7 +154,7 @@ export function useImportFlow() {
   const operation = saveDraft.isPending ? 'save' : job.operation;
   const progress = operation
     ? { label: JOB_LABELS[operation], fraction: job.fraction }
-    : readingProgress;
+    : taskProgress;
 
   const hasOpenedFile = useSnapshot(openedFile).uri !== null;
   const isFocused = useIsFocused();
@@ -135,12 +167,15 @@ export function useImportFlow() {
   return {
     progress,
     draft,
+    restoredCounts,
     lastImport,
     isResultShown,
     setIsResultShown,
     chooseFile: chooseFile.run,
     changeChoices: changeChoices.run,
     saveDraft: saveDraft.run,
+    restoreDraft: restoreDraft.run,
+    dismissRestoredCounts: () => setRestoredCounts(null),
     discardDraft: () => setDraft(null),
     resumeLastImport: resumeLastImport.run,
     undoLastImport: undoLastImport.run,

@@ -22,7 +22,7 @@ const END_RECORD_SIGNATURE = [0x50, 0x4b, 0x05, 0x06];
 const ZIP64_END_RECORD_SIGNATURE = [0x50, 0x4b, 0x06, 0x06];
 // The end records, followed by a comment of up to 64 KB.
 const MAX_TRAILER_LENGTH = 65 * 1024;
-const MAX_DIRECTORY_LENGTH = 8 * BYTES_PER_MB;
+const MAX_DIRECTORY_LENGTH = 16 * BYTES_PER_MB;
 const LOCAL_HEADER_LENGTH = 30;
 // Stands for a value that a ZIP64 record holds. Some programs write those for small files too.
 const ZIP64_PLACEHOLDER = 0xffffffff;

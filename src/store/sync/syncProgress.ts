@@ -2,8 +2,9 @@ import { z } from 'zod';
 import type { CollectionName } from '@domain/records/collections';
 import type { Services } from '@/services/services';
 import type { AppStore } from '../appStore';
-import { defineLocalState, setLocalState, useLocalState } from '../localState';
+import { defineLocalState, getLocalState, setLocalState } from '../localState';
 import { getUserStatePrefix, getUserStorageKey } from '../storageKeys';
+import { useStoreValue } from '../useStoreValue';
 
 const progressSchema = z.object({
   /** This device has every change up to here. */
@@ -45,11 +46,16 @@ export function markAccountAsNew(store: AppStore): Promise<void> {
 }
 
 /** False on a new device, until it has all of the account's records in `collection`. */
+export function isCollectionPulled(store: AppStore, collection: CollectionName): boolean {
+  return (
+    getLocalState(store, isAccountNewState) ||
+    getLocalState(store, lastSyncedAtState) !== null ||
+    getLocalState(store, getProgressState(collection)).writeCount !== undefined
+  );
+}
+
 export function useIsCollectionPulled(collection: CollectionName): boolean {
-  const isAccountNew = useLocalState(isAccountNewState);
-  const hasSynced = useLocalState(lastSyncedAtState) !== null;
-  const { writeCount } = useLocalState(getProgressState(collection));
-  return isAccountNew || hasSynced || writeCount !== undefined;
+  return useStoreValue('localState', (store) => isCollectionPulled(store, collection));
 }
 
 /**

@@ -27,7 +27,7 @@ test('resolves to null when the user cancels', async () => {
   expect(await createDocumentPicker().pickDocument()).toBeNull();
 });
 
-test('removes the copy that iOS made of an opened file once it is read', async () => {
+test('removes the copy that iOS made of an opened file', async () => {
   filesByUri.set('file:///app/Documents/Inbox/reefs.gpx', BYTES);
   const document = await createDocumentPicker().openDocument(
     'file:///app/Documents/Inbox/reefs.gpx',
@@ -35,6 +35,7 @@ test('removes the copy that iOS made of an opened file once it is read', async (
 
   expect(document.name).toBe('reefs.gpx');
   expect(await document.readBytes()).toEqual(BYTES);
+  document.removeCopy();
   expect(filesByUri.size).toBe(0);
 });
 
@@ -42,8 +43,15 @@ test('leaves an opened file that belongs to another app', async () => {
   filesByUri.set('content://mail/Inbox/7', BYTES);
   const document = await createDocumentPicker().openDocument('content://mail/Inbox/7');
 
-  expect(await document.readBytes()).toEqual(BYTES);
-  expect(filesByUri.size).toBe(1);
+  document.removeCopy();
+  expect([...filesByUri.keys()]).toEqual(['content://mail/Inbox/7']);
+});
+
+test('reads a range of a file that has a content URI', async () => {
+  filesByUri.set('content://mail/7', BYTES);
+  const document = await createDocumentPicker().openDocument('content://mail/7');
+
+  expect(document.readRange(1, 2)).toEqual(Uint8Array.of(2));
 });
 
 test('explains an opened file that is no longer readable', async () => {

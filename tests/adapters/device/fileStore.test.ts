@@ -1,6 +1,6 @@
 import { createFileStore } from '@/adapters/device/fileStore';
 import { readFileUri } from '@/adapters/device/readFileUri';
-import { Directory, File, filesByUri, resetFileSystem } from './mockFileSystem';
+import { Directory, File, filesByUri, openHandles, resetFileSystem } from './mockFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./mockFileSystem'));
 
@@ -35,6 +35,26 @@ describe('file store', () => {
 
     await expect(files.writeBytes('tiles/a', Uint8Array.of(9, 9))).rejects.toThrow('No space');
     expect([...filesByUri]).toEqual([[files.getUri('tiles/a'), BYTES]]);
+  });
+
+  test('joins the chunks of a stream', async () => {
+    await files.writeStream('exports/a', async (appendBytes) => {
+      appendBytes(BYTES);
+      appendBytes(Uint8Array.of(4));
+    });
+
+    expect(await files.readBytes('exports/a')).toEqual(Uint8Array.of(1, 2, 3, 4));
+  });
+
+  test('leaves no file and no open handle after a failed stream', async () => {
+    const write = files.writeStream('exports/a', async (appendBytes) => {
+      appendBytes(BYTES);
+      throw new Error('No space left on device');
+    });
+
+    await expect(write).rejects.toThrow('No space');
+    expect([...filesByUri.keys()]).toEqual([files.getUri('tiles/a')]);
+    expect(openHandles.size).toBe(0);
   });
 
   test('lists neither directories nor interrupted writes', async () => {

@@ -1,0 +1,48 @@
+import { groupItems } from '@domain/arrays';
+import { formatCount } from '@domain/text/numberText';
+import { HeaderButton } from '@/ui/HeaderBar';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { EmptyState } from '@/ui/States';
+import type { Omission } from '../exporting/exportJob';
+
+const ITEM_ICONS = { photo: 'image-off', track: 'map-marker-path' } as const;
+
+type Props = { omissions: Omission[]; onRetry(): void; onDone(): void };
+
+/** Lists the photos and tracks that a finished export lacks. */
+export function ExportOmissions({ omissions, onRetry, onDone }: Props) {
+  const countTexts = Array.from(
+    groupItems(omissions, ({ itemType }) => itemType),
+    ([itemType, { length }]) => formatCount(length, itemType),
+  );
+  const title = `Exported without ${countTexts.join(' and ')}`;
+  useAnnouncement(title);
+
+  return (
+    <Sheet title="Export" right={<HeaderButton label="Done" onPress={onDone} />} onClose={onDone}>
+      <List
+        data={omissions}
+        ListHeaderComponent={
+          <EmptyState
+            icon="alert"
+            color="warning"
+            title={title}
+            message="Everything else is in the file. Keep any older export that has these."
+            action={{ label: 'Export Again', onPress: onRetry }}
+          />
+        }
+        renderItem={({ item }) => (
+          <Row
+            icon={ITEM_ICONS[item.itemType]}
+            iconColor="warning"
+            title={item.title}
+            subtitle={item.text}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { getDescriptor } from '@domain/records/collections';
+import type { RecordContent } from '@domain/records/documents';
+import { getParentReference, type RecordReference } from '@domain/records/relations';
+import type { ProgressOptions } from '@domain/steps';
+import { joinText } from '@domain/text/joinText';
+import { getLocalDate } from '@domain/time/localDates';
+import { formatDate } from '@domain/time/timeText';
+import type { AppStore } from '@/store/appStore';
+import { getRecord } from '@/store/records';
+
+const OMISSION_REASONS = {
+  damagedTrack: {
+    itemType: 'track',
+    text: 'The track is damaged on this phone, and couldn’t be downloaded again.',
+  },
+  activeTrack: { itemType: 'track', text: 'The track is still being recorded.' },
+  photoNotDownloaded: {
+    itemType: 'photo',
+    text: 'The photo isn’t on this phone, and couldn’t be downloaded.',
+  },
+  photoNotUploaded: {
+    itemType: 'photo',
+    text: 'The photo isn’t on this phone. The phone that took it hasn’t uploaded it.',
+  },
+} as const;
+
+// The fields that date a record, as a time or a calendar date.
+const DATE_FIELD_NAMES = ['caughtAt', 'startAt', 'purchasedAt', 'doneAt', 'date'];
+
+/** A photo or a track that an export lacks. `title` names the record that it belongs to. */
+export type Omission = { itemType: 'photo' | 'track'; title: string; text: string };
+
+export type ExportJob = {
+  store: AppStore;
+  signal?: AbortSignal;
+  /** By the id of the photo or track. */
+  omissions: Map<string, Omission>;
+};
+
+/** Produces the text of one file, in pieces. */
+export type TextWriter = {
+  estimatedMs: number;
+  writeText(appendText: (text: string) => void, options: ProgressOptions): Promise<void>;
+};
+
+/** Returns the name of the record, or else that of its nearest ancestor that has one. */
+function findRecordName(store: AppStore, { collection, id }: RecordReference): string | undefined {
+  const record: RecordContent = getRecord(store, collection, id) ?? {};
+  const { nameField } = getDescriptor(collection);
+  if (nameField && record[nameField]) return String(record[nameField]);
+  const parent = getParentReference(collection, record);
+  return parent && findRecordName(store, parent);
+}
+
+/** Returns text such as "Catch · Snook · Jun 13, 2026". */
+function formatRecordTitle(store: AppStore, reference: RecordReference): string {
+  const record: RecordContent = getRecord(store, reference.collection, reference.id) ?? {};
+  const value = DATE_FIELD_NAMES.map((name) => record[name]).find(Boolean);
+  const date =
+    typeof value === 'number' ? getLocalDate(value, store.services.clock.getTimeZone()) : value;
+  return joinText([
+    getDescriptor(reference.collection).typeName,
+    findRecordName(store, reference),
+    typeof date === 'string' && formatDate(date),
+  ]);
+}
+
+export function addOmission(
+  { store, omissions }: ExportJob,
+  reason: keyof typeof OMISSION_REASONS,
+  itemId: string,
+  owner: RecordReference,
+): void {
+  omissions.set(itemId, { ...OMISSION_REASONS[reason], title: formatRecordTitle(store, owner) });
+}
+
+/** Resolves to undefined as soon as the job is cancelled, so that Cancel waits for no download. */
+export function waitUnlessCancelled<Value>(
+  { signal }: ExportJob,
+  promise: Promise<Value>,
+): Promise<Value | undefined> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => resolve(undefined);
+    if (signal?.aborted) handleAbort();
+    signal?.addEventListener('abort', handleAbort);
+    promise.finally(() => signal?.removeEventListener('abort', handleAbort)).then(resolve, reject);
+  });
+}

@@ -1,0 +1,34 @@
+import { reportProgress, type ProgressOptions } from '@domain/steps';
+
+/** One part of a long task. `estimatedMs` sets only its share of the progress. */
+export type Stage = { estimatedMs: number; runStage(options: ProgressOptions): Promise<void> };
+
+/** Runs `stages` in order, reporting their combined progress, until `signal` aborts. */
+export async function runStages(
+  stages: readonly Stage[],
+  { onProgress, signal }: ProgressOptions,
+): Promise<void> {
+  const totalMs = stages.reduce((sum, { estimatedMs }) => sum + estimatedMs, 0);
+  let completedMs = 0;
+  for (const { estimatedMs, runStage } of stages) {
+    if (signal?.aborted) return;
+    await runStage({
+      onProgress: (fraction) => onProgress?.((completedMs + fraction * estimatedMs) / totalMs),
+      signal,
+    });
+    completedMs += estimatedMs;
+  }
+}
+
+/** Visits one item at a time, so that only one item's data is in memory, until `signal` aborts. */
+export async function visitItems<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item) => Promise<void>,
+  { onProgress, signal }: ProgressOptions,
+): Promise<void> {
+  for (const [index, item] of items.entries()) {
+    if (signal?.aborted) return;
+    await visitItem(item);
+    await reportProgress((index + 1) / items.length, onProgress);
+  }
+}
