@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';
 import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
+import { defineRefreshTask } from '@/planner/plannerTasks';
 import type { Services } from '@/services/services';
 import { createAppStore } from '@/store/appStore';
 import { StoreProvider } from '@/store/StoreContext';
@@ -13,6 +14,7 @@ export function startApp(
 ): void {
   const store = createAppStore(services);
   defineTrackTask(store);
+  defineRefreshTask(store);
   const routes = require.context('./app');
   void SplashScreen.preventAutoHideAsync();
 

@@ -8,6 +8,7 @@ import { startServiceReminders } from '@/maintenance/startServiceReminders';
 import { startNoticePrefetch } from '@/notices/startNoticePrefetch';
 import { startAreaDownloads } from '@/offline-areas/download/startAreaDownloads';
 import { startPhotoSync } from '@/photos/startPhotoSync';
+import { startPlannerTasks } from '@/planner/plannerTasks';
 import { startNotificationRouting } from '@/reminders/startNotificationRouting';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
@@ -27,6 +28,7 @@ const TASK_STARTERS = [
   startNotificationRouting,
   startTripRecording,
   startAreaDownloads,
+  startPlannerTasks,
   startImportRecovery,
   startOpenedFileRouting,
 ];

@@ -62,7 +62,7 @@ export function createRegion(
 }
 
 /** Crosses the antimeridian when that gives narrower bounds. Returns null for no positions. */
-function getEnclosingBounds(positions: readonly Position[]): Bounds | null {
+export function getEnclosingBounds(positions: readonly Position[]): Bounds | null {
   const [origin] = positions;
   if (!origin) return null;
 

@@ -3,6 +3,7 @@ import { InputError } from '@domain/InputError';
 import { removePinnedFiles } from '@/conditions/cache/pinnedKeys';
 import type { AppStore } from '@/store/appStore';
 import { setLocalState } from '@/store/localState';
+import { getCorrectedTimeMs } from '@/store/serverClock';
 import { isAreaTooLarge } from './areaBounds';
 import { suggestAreaName } from './areaName';
 import { areasState, getAreas, patchAreas, type OfflineArea } from './offlineAreas';
@@ -13,8 +14,12 @@ function patchArea(store: AppStore, id: string, patch: Partial<OfflineArea>): Pr
   return patchAreas(store, (area) => area.id === id, patch);
 }
 
-function createDownloadFields({ services }: AppStore) {
-  return { download: { id: services.ids.createId(), failedAttemptCount: 0 }, isCancelled: false };
+function createDownloadFields(store: AppStore) {
+  return {
+    download: { id: store.services.ids.createId(), failedAttemptCount: 0 },
+    isCancelled: false,
+    requestedAt: Math.round(getCorrectedTimeMs(store)),
+  };
 }
 
 /** Stores the area with a download, which `startAreaDownloads` then runs. Resolves to its id. */
@@ -26,6 +31,19 @@ export async function createArea(store: AppStore, bounds: Bounds): Promise<strin
     ...areas,
   ]);
   return id;
+}
+
+/** Stores a download of the area of `runId`. An existing area keeps its name and takes `bounds`. */
+export function saveRunArea(
+  store: AppStore,
+  { runId, name, bounds }: { runId: string; name: string; bounds: Bounds },
+): Promise<void> {
+  const fields = { runId, bounds, ...createDownloadFields(store) };
+  return setLocalState(store, areasState, (areas) =>
+    areas.some((area) => area.runId === runId)
+      ? areas.map((area) => (area.runId === runId ? { ...area, ...fields } : area))
+      : [{ id: store.services.ids.createId(), name, parts: [], ...fields }, ...areas],
+  );
 }
 
 /** Downloads whatever is missing or outdated, so it also resumes a cancelled download. */

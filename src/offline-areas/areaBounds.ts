@@ -1,8 +1,15 @@
-import { calculateDistanceNm, normalizeLon, type Bounds, type Position } from '@domain/geo';
+import {
+  calculateDistanceNm,
+  movePosition,
+  normalizeLon,
+  type Bounds,
+  type Position,
+} from '@domain/geo';
 import {
   createRegion,
   getAspectRatio,
   getBoundsRegion,
+  getEnclosingBounds,
   getRegionBounds,
   getViewCenter,
 } from '@/map/regions';
@@ -17,6 +24,9 @@ export const MAX_FINE_DEPTH_WIDTH_NM = 100;
 /** The side of the square frame, as a fraction of the map's shorter side. */
 export const FRAME_FRACTION = 0.9;
 
+/** Leaves room to follow the fish or to avoid weather. */
+const ROUTE_MARGIN_NM = 15;
+
 /** Returns the largest square in the middle of `region`, with its side multiplied by `scale`. */
 function createSquareRegion(region: MapRegion, scale: number): MapRegion {
   const lonSpan = region.lonSpan * Math.min(getAspectRatio(region), 1) * scale;
@@ -28,7 +38,15 @@ export function getFramedBounds(region: MapRegion): Bounds {
   return getRegionBounds(createSquareRegion(region, FRAME_FRACTION));
 }
 
-/** An area is square, so its width is measured along a meridian, where the scale is constant. */
+/** `points` must not be empty. Unlike a framed area, the result can be of any shape and size. */
+export function getRouteBounds(points: readonly Position[]): Bounds {
+  const marginPoints = points.flatMap((point) =>
+    [0, 90, 180, 270].map((bearingDeg) => movePosition(point, bearingDeg, ROUTE_MARGIN_NM)),
+  );
+  return getEnclosingBounds(marginPoints)!;
+}
+
+/** A framed area is square, so its width is measured along a meridian, where the scale is constant. */
 export function calculateWidthNm({ south, north, west }: Bounds): number {
   return calculateDistanceNm({ lat: south, lon: west }, { lat: north, lon: west });
 }

@@ -5,7 +5,7 @@ import { getAreaCenter } from './areaBounds';
 
 const MAX_REGION_DISTANCE_NM = 150;
 
-function describeLocation(bounds: Bounds): string {
+function formatLocation(bounds: Bounds): string {
   const center = getAreaCenter(bounds);
   const [region] = COASTAL_REGIONS.map((candidate) => ({
     ...candidate,
@@ -17,11 +17,11 @@ function describeLocation(bounds: Bounds): string {
   return isInBounds(region, bounds) ? region.name : `Near ${region.name}`;
 }
 
-/** Names an area after the nearest coastal region, with a number if that name is taken. */
+/** Names an area after the nearest coastal region, with a number if that name exists. */
 export function suggestAreaName(bounds: Bounds, areas: readonly { name: string }[]): string {
-  const takenNames = new Set(areas.map((area) => area.name));
-  const baseName = describeLocation(bounds);
+  const existingNames = new Set(areas.map((area) => area.name));
+  const baseName = formatLocation(bounds);
   let name = baseName;
-  for (let suffix = 2; takenNames.has(name); suffix++) name = `${baseName} ${suffix}`;
+  for (let suffix = 2; existingNames.has(name); suffix++) name = `${baseName} ${suffix}`;
   return name;
 }

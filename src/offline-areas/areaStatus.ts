@@ -1,7 +1,11 @@
+import { DAY_MS } from '@domain/durations';
 import type { Interruption } from './download/interruptions';
 import type { AreaPart, OfflineArea } from './offlineAreas';
 
 export type AreaStatus = Interruption | 'downloading' | 'cancelled' | 'incomplete' | 'complete';
+
+/** Four newer forecasts have been issued by then. */
+const MAX_READY_AGE_MS = DAY_MS;
 
 /** An `outdated` part has every file, but the latest download did not refresh them all. */
 export type PartStatus = 'missing' | 'outdated' | 'complete';
@@ -13,6 +17,10 @@ export function getPartStatus({ fileCount, savedCount, updatedCount }: AreaPart)
 
 export function isComplete(parts: readonly AreaPart[]): boolean {
   return parts.length > 0 && parts.every((part) => getPartStatus(part) === 'complete');
+}
+
+export function isAreaOutdated({ fetchedAt }: OfflineArea, nowMs: number): boolean {
+  return fetchedAt !== undefined && nowMs - fetchedAt >= MAX_READY_AGE_MS;
 }
 
 export function getAreaStatus(area: OfflineArea, interruption?: Interruption): AreaStatus {

@@ -26,6 +26,10 @@ export const areaSchema = z.object({
   /** Set until the download ends, so that it continues after a restart. */
   download: z.object({ id: idField, failedAttemptCount: z.int() }).optional(),
   isCancelled: z.boolean(),
+  /** When the latest download was requested. Absent in an area saved by release 1.0. */
+  requestedAt: timeField.optional(),
+  /** The planned run whose route the area follows, and which keeps it refreshed. */
+  runId: idField.optional(),
 });
 
 export type OfflineArea = z.infer<typeof areaSchema>;

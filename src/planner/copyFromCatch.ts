@@ -15,7 +15,7 @@ export const COPIED_FIELD_NAMES = [
 
 type CopiedFields = Pick<RecordFields<'plans'>, (typeof COPIED_FIELD_NAMES)[number]>;
 
-function describeSnapshot(snapshot: CatchConditions, units: UnitSystem): string {
+function formatSnapshot(snapshot: CatchConditions, units: UnitSystem): string {
   const { tideStage, sstF, waveHeightFt, windKt, moonPhase } = snapshot;
   const parts = [
     tideStage && `${tideStage} tide`,
@@ -28,7 +28,7 @@ function describeSnapshot(snapshot: CatchConditions, units: UnitSystem): string 
 }
 
 /** Returns text such as "Redfish on Jun 1, 2026 at 7:15 am: rising tide, full moon". */
-export function describeCatchConditions(
+export function formatCatchConditions(
   catchRecord: Catch,
   snapshot: CatchConditions | undefined,
   units: UnitSystem,
@@ -36,7 +36,7 @@ export function describeCatchConditions(
   const dateText = formatDate(getCatchDate(catchRecord));
   const timeText = formatTime(catchRecord.caughtAt, getLocationTimeZone(catchRecord));
   const subject = `${catchRecord.species} on ${dateText} at ${timeText}`;
-  return joinText([subject, snapshot && describeSnapshot(snapshot, units)], ': ');
+  return joinText([subject, snapshot && formatSnapshot(snapshot, units)], ': ');
 }
 
 /**

@@ -8,7 +8,7 @@ import { useTheme } from './theme/useTheme';
 const NOON_MS = 12 * HOUR_MS;
 
 /** The platform's picker in the theme's colors. */
-function InstantPicker(props: Omit<DateTimePickerProps, 'appearance'>) {
+export function InstantPicker(props: Omit<DateTimePickerProps, 'appearance'>) {
   const { DateTimePicker } = useServices();
   const { colors, isDark } = useTheme();
   const appearance = {

@@ -1,5 +1,5 @@
 import { buildCatchConditionsFields, buildCatchFields } from '@tests/support/recordFields';
-import { describeCatchConditions, mergeCatchIntoPlan } from '@/planner/copyFromCatch';
+import { formatCatchConditions, mergeCatchIntoPlan } from '@/planner/copyFromCatch';
 
 const CATCH = buildCatchFields({
   species: 'Redfish',
@@ -11,7 +11,7 @@ const CATCH = buildCatchFields({
   technique: 'Casting',
 });
 
-describe('describeCatchConditions', () => {
+describe('formatCatchConditions', () => {
   test('gives the local time and the snapshot in the user’s units', () => {
     const snapshot = buildCatchConditionsFields({
       tideStage: 'rising',
@@ -20,20 +20,18 @@ describe('describeCatchConditions', () => {
       windKt: 10,
       moonPhase: 'Full moon',
     });
-    expect(describeCatchConditions(CATCH, snapshot, 'metric')).toBe(
+    expect(formatCatchConditions(CATCH, snapshot, 'metric')).toBe(
       'Redfish on Jun 1, 2026 at 7:15 am: rising tide, water 25.0 °C, waves 0.6 m, wind 19 km/h, full moon',
     );
   });
 
   test('keeps a reading of zero and omits missing readings', () => {
     const snapshot = buildCatchConditionsFields({ windKt: 0, moonPhase: 'New moon' });
-    expect(describeCatchConditions(CATCH, snapshot, 'imperial')).toMatch(
-      /am: wind 0 kt, new moon$/,
-    );
+    expect(formatCatchConditions(CATCH, snapshot, 'imperial')).toMatch(/am: wind 0 kt, new moon$/);
   });
 
   test('gives only the time for a catch with no snapshot', () => {
-    expect(describeCatchConditions(CATCH, undefined, 'imperial')).toBe(
+    expect(formatCatchConditions(CATCH, undefined, 'imperial')).toBe(
       'Redfish on Jun 1, 2026 at 7:15 am',
     );
   });

@@ -1,65 +1,46 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { signUpInMemory } from '@dev/devices/memoryDevice';
-import { DAY_MS, HOUR_MS } from '@domain/durations';
-import { createFixedProvider, failingProvider } from '@tests/support/fixedProviders';
+import { HOUR_MS } from '@domain/durations';
+import { failingProvider } from '@tests/support/fixedProviders';
 import {
+  buildBoatFields,
   buildCatchConditionsFields,
   buildCatchFields,
   buildPlanFields,
   buildSpotFields,
 } from '@tests/support/recordFields';
-import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
-import { createTile } from '@tests/support/tiles';
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+  restartApp,
+} from '@tests/support/renderApp';
 import { getSnapshotId } from '@/catches/snapshots/snapshotLookup';
-import { getProfile } from '@/store/profile';
+import { updateLayerSelection } from '@/home/layers/layerSelection';
+import { getAreas } from '@/offline-areas/offlineAreas';
+import { getProfile, updateProfile } from '@/store/profile';
 import { deleteRecord, getRecords, saveRecord, subscribeToRecords } from '@/store/records';
+import {
+  buildAdvisory,
+  CANYON_RUN,
+  createScenarioDevice,
+  FRONT,
+  getJanuaryMs,
+  NOW_MS,
+} from './plannerConditions';
 
-const NOW_MS = Date.parse('2027-01-07T10:00-05:00');
 const POSITION = { lat: 27.6, lon: -82.9 };
 const POINT_QUERY = 'lat=27.6&lon=-82.9';
 const SPOT_QUERY = `${POINT_QUERY}&spotId=spot-1`;
 const PLAN_WINDOW_LABEL = /^Plan \w{3} \d/;
 
-const TILE_VALUES = {
-  waves: { waveHeightFt: 1 },
-  weather: { windEastKt: 8, windNorthKt: 0, gustKt: 11 },
-  sst: { sstF: 65 },
-};
+const MORNING_WINDOW = { windowStartMinute: 6 * 60, windowEndMinute: 9 * 60 };
+const ADVISORY_SCENARIO = { advisories: { GMZ853: [buildAdvisory()] } };
 
-const TIDE_EXTREMES = Array.from({ length: 40 }, (_, index) => ({
-  kind: index % 2 === 0 ? 'low' : 'high',
-  timeMs: NOW_MS - DAY_MS + index * 6 * HOUR_MS,
-  heightFt: index % 2,
-}));
-
-// Each tile has one cell, at `POSITION`, whose values are constant all week.
-const tileProvider = async ({ layer }) => {
-  const steps = Object.entries(TILE_VALUES[layer]).map(([name, value]) => [
-    name,
-    [[[value]], [[value]]],
-  ]);
-  const payload = createTile(Object.fromEntries(steps), {
-    originLat: POSITION.lat,
-    originLon: POSITION.lon,
-    timesMs: [NOW_MS, NOW_MS + 8 * DAY_MS],
-  });
-  return { source: 'Test source', issuedAt: NOW_MS, payload };
-};
-
-/** Returns a device with one spot, a calm week and no advisories. */
-async function createDevice(providers = {}) {
-  const device = await signUpInMemory({
-    timeMs: NOW_MS,
-    timeZone: 'America/New_York',
-    providers: {
-      tile: tileProvider,
-      tideExtremes: createFixedProvider(TIDE_EXTREMES),
-      tideCurve: createFixedProvider({ startMs: 0, stepMs: HOUR_MS, heightsFt: [0, 0] }),
-      advisories: createFixedProvider([]),
-      marineForecast: createFixedProvider({ headlines: [], periods: [] }, NOW_MS),
-      ...providers,
-    },
-  });
+/** Returns a device with one spot. By default the week is calm and has no advisories. */
+async function createDevice(scenario?, providers?) {
+  const device = await createScenarioDevice(scenario, providers);
+  await updateLayerSelection(device.store, { oceanLayer: null });
   await saveRecord(
     device.store,
     'spots',
@@ -89,7 +70,6 @@ function findWindowButtons() {
 
 async function planBestWindow() {
   await screen.findByText('No marine advisories');
-  await screen.findAllByText(/(Incoming|Outgoing) tide/);
   fireEvent.press((await findWindowButtons())[0]);
 }
 
@@ -124,7 +104,7 @@ describe('Planner', () => {
 
   test('sets the outcome from the list', async () => {
     const device = await createDevice();
-    await savePlan(device);
+    await savePlan(device, { date: '2027-01-06' });
     await renderApp(device, '/plans');
 
     await pressButton('Pending');
@@ -133,12 +113,39 @@ describe('Planner', () => {
     await expectPlans(device, [{ outcome: 'fail' }]);
   });
 
-  test('shows the forecast for a plan within seven days', async () => {
+  test('shows a moved plan the forecast of its new day, in the present units', async () => {
+    const device = await createDevice({
+      getValues: ({ timeMs }) => timeMs > getJanuaryMs('12T00:00') && FRONT,
+    });
+    await savePlan(device, MORNING_WINDOW);
+    await updateProfile(device.store, { units: 'metric' });
+    await renderApp(device, '/plans/edit?id=plan-1');
+    await screen.findByLabelText('Wind: W 15 km/h, gusts 20');
+
+    fireEvent(screen.getByLabelText('Date'), 'change', getJanuaryMs('13T12:00'));
+
+    await screen.findByRole('heading', { name: 'Forecast for Wed 6–9 am' });
+    expect(screen.getByLabelText('Wind: N 46 km/h, gusts 59')).toBeOnTheScreen();
+  });
+
+  test('saves the time of a plan', async () => {
     const device = await createDevice();
-    await savePlan(device);
+    await savePlan(device, { spotId: undefined });
     await renderApp(device, '/plans/edit?id=plan-1');
 
-    expect(await screen.findByRole('heading', { name: 'Forecast' })).toBeOnTheScreen();
+    await pressButton('Add Time');
+    fireEvent(await screen.findByLabelText('End time'), 'change', 9.5 * HOUR_MS);
+    await pressButton('Save');
+
+    await expectPlans(device, [{ windowStartMinute: 360, windowEndMinute: 570 }]);
+  });
+
+  test('marks a plan in the list that is over the limits', async () => {
+    const device = await createDevice({ getValues: () => ({ waveHeightFt: 5 }) });
+    await savePlan(device);
+    await renderApp(device, '/plans');
+
+    expect(await screen.findByText('Over your limits: seas')).toBeOnTheScreen();
   });
 
   test('edits a plan whose spot was deleted', async () => {
@@ -190,6 +197,23 @@ describe('Planner', () => {
         conditionsNote: expect.stringContaining('rising tide'),
       },
     ]);
+  });
+
+  test('copies the spot that was saved after the catch', async () => {
+    const device = await createDevice();
+    await saveRecord(
+      device.store,
+      'catches',
+      'catch-1',
+      buildCatchFields({ bait: 'Crab', technique: 'Jig', ...POSITION }),
+    );
+    await renderApp(device, '/plans/edit');
+
+    await pressButton(/Copy from catch/);
+    await pressButton(/Crab · Jig/);
+    await pressButton('Save');
+
+    await expectPlans(device, [{ spotId: 'spot-1' }]);
   });
 
   test('offers the newest catch first for copying', async () => {
@@ -250,14 +274,57 @@ describe('Planner', () => {
   });
 });
 
+describe('the grid', () => {
+  const SATURDAY_LABEL =
+    /^Ledge, Sat: within your limits; wind W 8 kt; seas 1.0 ft at 6 s; (high|low) tide .*; best (.*)$/;
+
+  test('opens a day in Best Times, which ranks the same window first', async () => {
+    await renderApp(await createDevice(), '/plans');
+    const cell = await screen.findByLabelText(SATURDAY_LABEL);
+    const [, , windowText] = cell.props.accessibilityLabel.match(SATURDAY_LABEL);
+
+    fireEvent.press(cell);
+
+    expect((await findWindowButtons())[0]).toHaveAccessibleName(`Plan Sat ${windowText}`);
+  });
+
+  test('compares the nearest spots until one is a favorite', async () => {
+    const device = await createDevice();
+    await saveRecord(device.store, 'spots', 'spot-2', buildSpotFields({ name: 'Reef' }));
+    await renderApp(device, '/plans');
+    await screen.findByLabelText(/^Reef, Sat/);
+
+    await pressButton('Choose');
+    await pressButton('Add Ledge to favorites');
+    await screen.findByLabelText('Remove Ledge from favorites');
+    await pressButton('Close');
+
+    await screen.findByText('Favorite spots');
+    expect(screen.queryByLabelText(/^Reef, Sat/)).toBeNull();
+  });
+
+  test('works offline on the saved forecast', async () => {
+    const device = await createDevice();
+    await renderApp(device, '/plans');
+    await screen.findByLabelText(SATURDAY_LABEL);
+
+    device.services.network.setState('offline');
+    device.services.clock.advanceTime(20 * HOUR_MS);
+    await restartApp(device, '/plans');
+
+    await screen.findByLabelText(SATURDAY_LABEL);
+    expect(await screen.findByText(/^Offline · Updated 20 h ago/)).toBeOnTheScreen();
+  });
+});
+
 describe('Best Times', () => {
   test('opens from the Planner for a chosen spot', async () => {
     await renderApp(await createDevice(), '/plans');
 
-    await pressButton('Find Best Times');
-    await pressButton(/Ledge/);
+    await pressButton('Best Times');
+    await pressButton('Ledge');
 
-    const dayLabel = /Sat: Wind up to 8 kt, Gusts up to 11 kt, Seas up to 1.0 ft, 24 hours within/;
+    const dayLabel = 'Sat: 24 hours within your limits; wind W 8 kt, gusts 11; seas 1.0 ft at 6 s';
     expect(await screen.findByRole('img', { name: dayLabel })).toBeOnTheScreen();
   });
 
@@ -266,7 +333,7 @@ describe('Best Times', () => {
 
     await pressButton(/Center of the map/);
 
-    await waitFor(() => expect(screen.queryByText('Choose a spot')).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByText(/^Open a spot/)).not.toBeOnTheScreen());
     expect(screen.getByText('Best Times')).toBeOnTheScreen();
   });
 
@@ -276,9 +343,10 @@ describe('Best Times', () => {
 
     await planBestWindow();
 
-    const conditionsNote = expect.stringMatching(/^\w{3} \d.*m: .*tide.*, 8 kt, gusts 11, 1.0 ft$/);
-    await expectPlans(device, [{ spotId: 'spot-1', outcome: 'pending', conditionsNote }]);
-    expect(await screen.findByText('Planned')).toBeOnTheScreen();
+    await screen.findByText('Planned');
+    const [plan] = getRecords(device.store, 'plans');
+    expect(plan).toMatchObject({ spotId: 'spot-1', windowEndMinute: plan.windowStartMinute + 180 });
+    expect(plan.conditionsNote).toBeUndefined();
   });
 
   test('removes that plan on Undo', async () => {
@@ -302,29 +370,53 @@ describe('Best Times', () => {
   });
 
   test('says why the chosen day has no window', async () => {
-    const advisories = createFixedProvider([{ id: '1', event: 'Gale Warning', description: '' }]);
-    await renderApp(await createDevice({ advisories }), `/best-times?${SPOT_QUERY}`);
+    await renderApp(await createDevice(ADVISORY_SCENARIO), `/best-times?${SPOT_QUERY}`);
 
     await pressButton('Sun');
 
-    await screen.findByText('No window on Sun');
+    await screen.findByText('Best windows on Sun');
     expect(await screen.findByText('24 hours under an advisory')).toBeOnTheScreen();
   });
 
-  test('suggests a spot name when planning a window at an unsaved point', async () => {
-    await renderApp(await createDevice(), `/best-times?${POINT_QUERY}`);
+  test('makes one spot for two windows at an unsaved point', async () => {
+    const device = await createDevice();
+    await deleteRecord(device.store, 'spots', 'spot-1');
+    await renderApp(device, `/best-times?${POINT_QUERY}`);
 
     await planBestWindow();
+    await pressButton('Save');
+    await screen.findByText('Planned');
+    await planBestWindow();
 
-    expect(await screen.findByLabelText('Spot name')).toHaveDisplayValue(/nm W of Egmont Key/);
-    expect(screen.getByLabelText('Conditions notes')).toHaveDisplayValue(/8 kt, gusts 11/);
+    const [spot, ...otherSpots] = getRecords(device.store, 'spots');
+    await expectPlans(device, [{ spotId: spot.id }, { spotId: spot.id }]);
+    expect(otherSpots).toEqual([]);
+  });
+
+  test('says that it ignores the seas in sheltered water', async () => {
+    const device = await createDevice({ getValues: () => ({ waveHeightFt: 6 }) });
+    await renderApp(device, '/best-times?lat=27.95&lon=-82.63');
+
+    expect(await findWindowButtons()).toHaveLength(4);
+    expect(screen.getByText(/^Sheltered water: judged on wind and gusts/)).toBeOnTheScreen();
+  });
+
+  test('refuses a gust limit below the wind limit', async () => {
+    const device = await createDevice();
+    await renderApp(device, '/best-times/limits');
+
+    await fillField('Wind', '25');
+    await pressButton('Save');
+
+    await screen.findByText('Your gust limit can’t be below your wind limit');
+    expect(getProfile(device.store).maxWindKt).toBe(15);
   });
 
   test('says why no window fits newly saved limits', async () => {
     const device = await createDevice();
     await renderApp(device, `/best-times?${SPOT_QUERY}`);
 
-    await pressButton('Edit Limits');
+    await pressButton(/Your limits/);
     await fillField('Wind', '5');
     await pressButton('Save');
 
@@ -333,8 +425,7 @@ describe('Best Times', () => {
   });
 
   test('recommends nothing under an advisory', async () => {
-    const advisories = createFixedProvider([{ id: '1', event: 'Gale Warning', description: '' }]);
-    await renderApp(await createDevice({ advisories }), `/best-times?${SPOT_QUERY}`);
+    await renderApp(await createDevice(ADVISORY_SCENARIO), `/best-times?${SPOT_QUERY}`);
 
     expect(await screen.findByText('158 hours under an advisory')).toBeOnTheScreen();
     expect(screen.queryAllByRole('button', { name: PLAN_WINDOW_LABEL })).toEqual([]);
@@ -343,7 +434,10 @@ describe('Best Times', () => {
   test.each(['advisories', 'marineForecast'])(
     'marks every window as unchecked when the %s provider fails',
     async (type) => {
-      await renderApp(await createDevice({ [type]: failingProvider }), `/best-times?${SPOT_QUERY}`);
+      await renderApp(
+        await createDevice({}, { [type]: failingProvider }),
+        `/best-times?${SPOT_QUERY}`,
+      );
 
       await screen.findByText('Advisories unavailable');
       const windowButtons = await findWindowButtons();
@@ -364,5 +458,151 @@ describe('Best Times', () => {
     await renderApp(await createDevice(), '/best-times?lat=39.7&lon=-105');
 
     expect(await screen.findByText('No marine data at this point')).toBeOnTheScreen();
+  });
+});
+
+describe('a run', () => {
+  const RUN_URL = '/runs/detail?id=run-1';
+
+  async function createRunDevice(scenario?) {
+    const device = await createDevice(scenario);
+    const boat = buildBoatFields({ registration: 'NY 0000 ZZ', fuelCapacityGal: 300 });
+    await saveRecord(device.store, 'boats', 'boat-1', boat);
+    await saveRecord(device.store, 'runs', 'run-1', { ...CANYON_RUN, boatId: 'boat-1' });
+    return device;
+  }
+
+  async function pickCoordinates(text) {
+    await fillField('Coordinates', text);
+    await pressButton('Done');
+  }
+
+  async function sendFloatPlan() {
+    await pressButton(/Send Float Plan/);
+    await fillField('Skipper', 'Test Skipper');
+    await fillField('People aboard', '3');
+    await pressButton('Send');
+  }
+
+  test('is planned from a dock, through a waypoint, to a spot', async () => {
+    const device = await createDevice();
+    await renderApp(device, `/runs/edit?${SPOT_QUERY}`);
+
+    await pressButton(/^Dock/);
+    await pressDialogButton('Pick on Map');
+    await pickCoordinates('27.7695, -82.6205');
+    await screen.findByText('Crosses land');
+    await pressButton('Add waypoint');
+    await pickCoordinates('27.6, -82.62');
+    await fillField('Cruise speed', '22');
+    await pressButton('Save');
+
+    await screen.findByText('The whole run');
+    expect(getRecords(device.store, 'runs')).toMatchObject([
+      { dockLat: 27.7695, waypoints: [{ lat: 27.6, lon: -82.62 }], destinationName: 'Ledge' },
+    ]);
+  });
+
+  test('names what is missing from an empty form', async () => {
+    await renderApp(await createDevice(), '/runs/edit');
+
+    await pressButton('Save');
+
+    await screen.findByText('Choose the dock');
+    expect(screen.getByText('Choose the destination')).toBeOnTheScreen();
+  });
+
+  test('keeps its duration when the day of departure changes', async () => {
+    const device = await createRunDevice();
+    await renderApp(device, '/runs/edit?id=run-1');
+
+    fireEvent(await screen.findByLabelText('Leave date'), 'change', getJanuaryMs('12T05:00'));
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(getRecords(device.store, 'runs')).toMatchObject([
+        { returnAt: getJanuaryMs('12T18:00') },
+      ]),
+    );
+  });
+
+  test('shows a front on the way home, also offline after a restart', async () => {
+    const getValues = ({ timeMs, lat }) =>
+      timeMs >= getJanuaryMs('09T16:00') && lat >= 40.25 && FRONT;
+    const device = await createRunDevice({ getValues });
+    await renderApp(device, RUN_URL);
+    await screen.findByText('Home');
+
+    device.services.network.setState('offline');
+    await restartApp(device, RUN_URL);
+
+    expect(await screen.findByLabelText('Seas: 7.0 ft at 6 s, on the bow')).toBeOnTheScreen();
+  });
+
+  test('shows its time and fuel with no forecast', async () => {
+    const device = await createRunDevice();
+    device.services.network.setState('offline');
+    await renderApp(device, RUN_URL);
+
+    await screen.findByText('Reconnect to load the forecast.');
+    for (const text of ['6 h 32 min', 'Fuel: 203 gal', 'Uses your fuel reserve']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('moves to a ranked departure', async () => {
+    const device = await createRunDevice();
+    await renderApp(device, '/runs/departures?id=run-1');
+
+    await pressButton('Use Mon 3:00 am');
+
+    const times = { departAt: getJanuaryMs('11T03:00'), returnAt: getJanuaryMs('11T16:00') };
+    await waitFor(() => expect(getRecords(device.store, 'runs')).toMatchObject([times]));
+  });
+
+  test('saves its offline area with one tap', async () => {
+    const device = await createRunDevice();
+    device.services.network.setState('hanging');
+    await renderApp(device, RUN_URL);
+
+    await pressButton(/Save Offline Area/);
+
+    await screen.findByText(/^Downloading/);
+    expect(getAreas(device.store)).toMatchObject([{ name: 'Run to The Canyon', runId: 'run-1' }]);
+  });
+
+  test('shares its float plan and then asks for a check-in', async () => {
+    const device = await createRunDevice();
+    await renderApp(device, RUN_URL);
+
+    await sendFloatPlan();
+
+    await screen.findByText('Check in at Sat 6:00 pm');
+    expect(device.services.sharing.sharedTexts).toEqual([
+      expect.stringMatching(/Registration: NY 0000 ZZ.*PEOPLE ABOARD: 3/s),
+    ]);
+  });
+
+  test('does not count a cancelled float plan as sent', async () => {
+    const device = await createRunDevice();
+    const shareText = jest.spyOn(device.services.sharing, 'shareText').mockResolvedValue(false);
+    await renderApp(device, RUN_URL);
+
+    await sendFloatPlan();
+
+    await waitFor(() => expect(shareText).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Send', disabled: false });
+    expect(getRecords(device.store, 'floatPlans')[0].checkInAt).toBeUndefined();
+  });
+
+  test('warns when it changes after its float plan was sent', async () => {
+    await renderApp(await createRunDevice(), RUN_URL);
+    await sendFloatPlan();
+
+    await pressButton('Edit Run');
+    fireEvent(await screen.findByLabelText('Back time'), 'change', getJanuaryMs('09T21:00'));
+    await pressButton('Save');
+
+    expect(await screen.findByText('Your float plan is out of date')).toBeOnTheScreen();
   });
 });

@@ -5,6 +5,7 @@ import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
+import { isAreaOutdated } from '../areaStatus';
 import { BASE_MAP_NOTE, formatAreaSummary, getWarning } from '../areaText';
 import { useArea } from '../hooks/useArea';
 import { useAreaDownload } from '../hooks/useAreaDownload';
@@ -35,7 +36,12 @@ function AreaDetail({ area }: { area: OfflineArea }) {
         {area.parts.length > 0 && (
           <Section title="On this phone" footer={isDownloading ? DOWNLOAD_NOTE : BASE_MAP_NOTE}>
             {area.parts.map((part) => (
-              <PartRow key={part.id} part={part} isDownloading={isDownloading} />
+              <PartRow
+                key={part.id}
+                part={part}
+                isDownloading={isDownloading}
+                isAreaOutdated={isAreaOutdated(area, nowMs)}
+              />
             ))}
           </Section>
         )}

@@ -15,7 +15,7 @@ function getIconProps(isDownloading: boolean, warning?: string): Partial<RowProp
     : { icon: 'check', iconColor: 'success' };
 }
 
-export function AreaRow({ area }: { area: OfflineArea }) {
+export function AreaRow({ area, title = area.name }: { area: OfflineArea; title?: string }) {
   const nowMs = useCorrectedNow();
   const { status, button } = useAreaDownload(area);
   const isDownloading = status === 'downloading';
@@ -25,7 +25,7 @@ export function AreaRow({ area }: { area: OfflineArea }) {
   return (
     <Row
       {...getIconProps(isDownloading, warning)}
-      title={area.name}
+      title={title}
       subtitle={formatAreaSummary(area, status, nowMs)}
       trailing={<IconButton {...button} label={`${button.label}: ${area.name}`} />}
       onPress={() => router.push(`/offline-areas/detail?id=${area.id}`)}

@@ -1,14 +1,21 @@
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
-import { PART_NAMES } from '../areaParts';
+import { PART_NAMES, type PartId } from '../areaParts';
 import { getPartStatus } from '../areaStatus';
 import { formatFileSize, formatProgress } from '../areaText';
 import type { AreaPart } from '../offlineAreas';
 
-type Props = { part: AreaPart; isDownloading: boolean };
+type Props = { part: AreaPart; isDownloading: boolean; isAreaOutdated: boolean };
 
-function describePart({ part, isDownloading }: Props) {
+/** These are as good after a week as on the day of their download. */
+const STATIC_PART_IDS: readonly PartId[] = ['tides', 'stationCurrents', 'depth'];
+
+function getPartAppearance({ part, isDownloading, isAreaOutdated }: Props) {
   const status = getPartStatus(part);
+  const hasAged = isAreaOutdated && !isDownloading && !STATIC_PART_IDS.includes(part.id);
+  if (status === 'complete' && hasAged) {
+    return { icon: 'history', color: 'warning', text: 'Out of date' } as const;
+  }
   if (status === 'complete') {
     return {
       icon: 'check-circle',
@@ -26,7 +33,7 @@ function describePart({ part, isDownloading }: Props) {
 }
 
 export function PartRow(props: Props) {
-  const { icon, color, text } = describePart(props);
+  const { icon, color, text } = getPartAppearance(props);
   const name = PART_NAMES[props.part.id];
   return (
     <Row

@@ -4,6 +4,7 @@ import { startTask, type BackgroundTask } from '@/store/backgroundTask';
 import { reportFailure } from '@/store/errors';
 import { subscribeToEvent } from '@/store/events';
 import { addSignOutHandler } from '@/store/session';
+import { defineDeviceState } from '@/store/sessionScope';
 import { cancelAllAreaDownloads } from '../areaActions';
 import { getAreas, type OfflineArea } from '../offlineAreas';
 import { downloadArea, patchDownload } from './downloadArea';
@@ -49,30 +50,41 @@ function startDownloadTask(store: AppStore, downloadId: string): BackgroundTask 
   });
 }
 
+/** Keyed by download id. The open app and the system's background task share them. */
+const getDownloadTasks = defineDeviceState(() => new Map<string, BackgroundTask>());
+
+function reconcileTasks(store: AppStore): void {
+  const tasks = getDownloadTasks(store);
+  const downloadIds = getAreas(store).flatMap(({ download }) => download?.id ?? []);
+  for (const [downloadId, task] of tasks) {
+    if (downloadIds.includes(downloadId)) continue;
+    task.stopTask();
+    tasks.delete(downloadId);
+  }
+  for (const downloadId of downloadIds.filter((id) => !tasks.has(id))) {
+    tasks.set(downloadId, startDownloadTask(store, downloadId));
+  }
+}
+
+/** Resolves after an attempt at each stored download, with or without `startAreaDownloads`. */
+export async function attemptAreaDownloads(store: AppStore): Promise<void> {
+  reconcileTasks(store);
+  await Promise.all([...getDownloadTasks(store).values()].map((task) => task.runNow()));
+  reconcileTasks(store);
+}
+
 /** Keeps one task running for each stored download. Actions only change what is stored. */
 export function startAreaDownloads(store: AppStore): Unsubscribe {
-  const tasks = new Map<string, BackgroundTask>();
-
-  function reconcileTasks(): void {
-    const downloadIds = getAreas(store).flatMap(({ download }) => download?.id ?? []);
-    for (const [downloadId, task] of tasks) {
-      if (downloadIds.includes(downloadId)) continue;
-      task.stopTask();
-      tasks.delete(downloadId);
-    }
-    for (const downloadId of downloadIds.filter((id) => !tasks.has(id))) {
-      tasks.set(downloadId, startDownloadTask(store, downloadId));
-    }
-  }
-
+  const tasks = getDownloadTasks(store);
   const subscriptions = [
-    subscribeToEvent(store, 'localState', reconcileTasks),
+    subscribeToEvent(store, 'localState', () => reconcileTasks(store)),
     addSignOutHandler(store, () => cancelAllAreaDownloads(store)),
   ];
-  reconcileTasks();
+  reconcileTasks(store);
 
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     tasks.forEach((task) => task.stopTask());
+    tasks.clear();
   };
 }

@@ -1,43 +1,65 @@
 import { calculateDawnDuskIntervals, calculateNightIntervals } from '@domain/astronomy/daylight';
 import { calculateSolunarPeriods, type SolunarPeriod } from '@domain/astronomy/solunar';
 import type { AstronomyQuery } from '@domain/astronomy/sunMoonEvents';
+import type { Station } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
-import { getMidpointMs, isInRange, type TimeRange } from '@domain/time/timeRange';
-import { floorToStep, sampleForecast } from '@/conditions/calculations/forecast';
+import type { Position } from '@domain/geo';
+import { floorToMultiple } from '@domain/numbers';
+import { getDayRange, type LocalDate } from '@domain/time/localDates';
+import { getMidpointMs, type TimeRange } from '@domain/time/timeRange';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 import type { MarinePoint } from '@/conditions/calculations/marinePoint';
-import type { TidePrediction } from '@/conditions/calculations/tides';
-import { calculateMaxReadings, type HourReadings } from './limits';
+import { createTidePrediction, type TidePrediction } from '@/conditions/calculations/tides';
+import { createWeatherLookup, type Weather } from '@/conditions/calculations/weather';
 
-/** One clock hour. Each reading is the hour's maximum. */
-export type SampledHour = TimeRange &
-  HourReadings & {
-    light: 'dawn' | 'day' | 'dusk' | 'night';
-    solunarPeriod?: SolunarPeriod['kind'];
-    /** Absent around high and low water, on a weak tide, and without a prediction. */
-    movingTide?: 'incoming' | 'outgoing';
-  };
+/** One clock hour. */
+export type SampledHour = TimeRange & {
+  /** The worst of the hour. */
+  weather: Weather;
+  light: 'dawn' | 'day' | 'dusk' | 'night';
+  solunarPeriod?: SolunarPeriod['kind'];
+  /** Absent around high and low water, on a weak tide, and without a prediction. */
+  movingTide?: 'rising' | 'falling';
+};
+
+export const WEEK_DAY_COUNT = 7;
 
 /** The tide is moving when its hourly change is at least this fraction of the largest one. */
 const MIN_MOVING_TIDE_FRACTION = 0.4;
+
+// The moon costs more than all the rest of a week, so the spots in a square of this size share its
+// periods. At mid-latitudes that moves them by under ten minutes.
+const SOLUNAR_SQUARE_SIZE_DEG = 2;
+
+const solunarPeriodsByQuery = new Map<string, SolunarPeriod[]>();
+
+/** Returns the seven local days at `position` that begin with `today`. */
+export function createWeekQuery({ lat, lon }: Position, today: LocalDate): AstronomyQuery {
+  return { lat, lon, ...getDayRange(today, getLocationTimeZone({ lat, lon }), WEEK_DAY_COUNT) };
+}
+
+/** Rankings use only computed tides, so they need no download and agree on every screen. */
+export function computeTide(station: Station | undefined, range: TimeRange) {
+  return station && createTidePrediction(station, range, () => undefined);
+}
+
+function getSquareCenterDeg(degrees: number): number {
+  return floorToMultiple(degrees, SOLUNAR_SQUARE_SIZE_DEG) + SOLUNAR_SQUARE_SIZE_DEG / 2;
+}
+
+function getSolunarPeriods({ lat, lon, startMs, endMs }: AstronomyQuery): SolunarPeriod[] {
+  const query = { lat: getSquareCenterDeg(lat), lon: getSquareCenterDeg(lon), startMs, endMs };
+  const cacheKey = JSON.stringify(query);
+  const periods = solunarPeriodsByQuery.get(cacheKey) ?? calculateSolunarPeriods(query);
+  solunarPeriodsByQuery.set(cacheKey, periods);
+  return periods;
+}
 
 function splitIntoHours({ startMs, endMs }: TimeRange): TimeRange[] {
   return Array.from({ length: Math.floor((endMs - startMs) / HOUR_MS) }, (_, index) => ({
     startMs: startMs + index * HOUR_MS,
     endMs: startMs + (index + 1) * HOUR_MS,
   }));
-}
-
-// The forecast is interpolated between steps, so its maximum is at a step or an end of the hour.
-function listSampleTimesMs({ startMs, endMs }: TimeRange): number[] {
-  return [startMs, Math.max(startMs, floorToStep(endMs)), endMs];
-}
-
-function listMaxReadings(point: MarinePoint, ranges: TimeRange[]): HourReadings[] {
-  const timesMs = [...new Set(ranges.flatMap(listSampleTimesMs))];
-  const stepsByTime = new Map(timesMs.map((timeMs) => [timeMs, sampleForecast(point, timeMs)]));
-  return ranges.map((range) =>
-    calculateMaxReadings(listSampleTimesMs(range).map((timeMs) => stepsByTime.get(timeMs) ?? {})),
-  );
 }
 
 function listMovingTides({ getHeightFt }: TidePrediction, ranges: TimeRange[]) {
@@ -47,8 +69,8 @@ function listMovingTides({ getHeightFt }: TidePrediction, ranges: TimeRange[]) {
   const maxChangeFt = Math.max(0, ...changesFt.filter(Number.isFinite).map(Math.abs));
   const thresholdFt = maxChangeFt * MIN_MOVING_TIDE_FRACTION;
   return changesFt.map((changeFt): SampledHour['movingTide'] => {
-    if (changeFt > thresholdFt) return 'incoming';
-    return changeFt < -thresholdFt ? 'outgoing' : undefined;
+    if (changeFt > thresholdFt) return 'rising';
+    return changeFt < -thresholdFt ? 'falling' : undefined;
   });
 }
 
@@ -59,18 +81,21 @@ export function sampleHours(
   prediction: TidePrediction | undefined,
 ): SampledHour[] {
   const ranges = splitIntoHours(query);
-  const maxReadings = listMaxReadings(point, ranges);
+  const findWorstWeather = createWeatherLookup(query, point);
   const movingTides = prediction ? listMovingTides(prediction, ranges) : [];
-  const solunarPeriods = calculateSolunarPeriods(query);
+  const solunarPeriods = getSolunarPeriods(query);
   const dawnDuskIntervals = calculateDawnDuskIntervals(query);
   const nightIntervals = calculateNightIntervals(query);
 
   return ranges.map((range, index) => {
-    const containsHour = (interval: TimeRange) => isInRange(getMidpointMs(range), interval);
+    const midpointMs = getMidpointMs(range);
+    const containsHour = ({ startMs, endMs }: TimeRange) =>
+      startMs <= midpointMs && midpointMs < endMs;
     const dayOrNight = nightIntervals.some(containsHour) ? 'night' : 'day';
     return {
-      ...range,
-      ...maxReadings[index],
+      startMs: range.startMs,
+      endMs: range.endMs,
+      weather: findWorstWeather(range),
       light: dawnDuskIntervals.find(containsHour)?.kind ?? dayOrNight,
       solunarPeriod: solunarPeriods.find(containsHour)?.kind,
       movingTide: movingTides[index],

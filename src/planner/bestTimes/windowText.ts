@@ -1,75 +1,76 @@
 import { joinText } from '@domain/text/joinText';
-import { formatCount } from '@domain/text/numberText';
+import { formatCount, formatNumber } from '@domain/text/numberText';
 import { getLocalDate } from '@domain/time/localDates';
 import type { TimeRange } from '@domain/time/timeRange';
-import { formatHour, formatWeekday } from '@domain/time/timeText';
-import { formatQuantity, type UnitSystem } from '@domain/units';
-import { describeGusts } from '@/conditions/calculations/conditionsText';
-import type { AssessedHour, HourStatus } from './assessHours';
+import { formatTime, formatWeekday } from '@domain/time/timeText';
+import { capitalizeText } from '../forecast/forecastText';
 import {
-  calculateMaxReadings,
-  LIMITED_VARIABLES,
+  formatVariables,
   listExceededVariables,
   listMissingVariables,
-  type LimitedVariable,
   type Limits,
-} from './limits';
+} from '@/conditions/calculations/limits';
+import type { AssessedHour, HourStatus } from './assessHours';
+import type { LogPattern } from './logPatterns';
 import { WINDOW_HOUR_COUNT, type FishingWindow } from './rankWindows';
 
-export const UNCHECKED_ADVISORIES_TEXT = 'Advisories not checked';
-
-/** Returns text such as "Sat 6–9 am" or "Sat 10 am–1 pm". */
-export function formatWindowTime({ startMs, endMs }: TimeRange, timeZone: string): string {
-  const startText = formatHour(startMs, timeZone);
-  const endText = formatHour(endMs, timeZone);
-  const [startHour, startPeriod] = startText.split(' ');
+/** Returns text such as "6–9 am" or "10:30 am–1 pm". */
+export function formatTimeRange({ startMs, endMs }: TimeRange, timeZone: string): string {
+  const startText = formatTime(startMs, timeZone).replace(':00', '');
+  const endText = formatTime(endMs, timeZone).replace(':00', '');
+  const [startClock, startPeriod] = startText.split(' ');
   const [, endPeriod] = endText.split(' ');
-  const weekday = formatWeekday(getLocalDate(startMs, timeZone));
-  return `${weekday} ${startPeriod === endPeriod ? startHour : startText}–${endText}`;
+  const isSameDay = getLocalDate(startMs, timeZone) === getLocalDate(endMs, timeZone);
+  return `${isSameDay && startPeriod === endPeriod ? startClock : startText}–${endText}`;
 }
 
-/** Returns text such as "incoming tide, major period, dawn". It can be empty. */
-export function describeActivity({ hours }: FishingWindow): string {
-  const reasons = [
-    ...hours.map(({ movingTide }) => movingTide && `${movingTide} tide`),
-    ...hours.map(({ solunarPeriod }) => solunarPeriod && `${solunarPeriod} period`),
+/** Returns text such as "Sat 6–9 am". */
+export function formatWindowTime(range: TimeRange, timeZone: string): string {
+  const weekday = formatWeekday(getLocalDate(range.startMs, timeZone));
+  return `${weekday} ${formatTimeRange(range, timeZone)}`;
+}
+
+/** Returns text such as "Rising tide, like 48 of your 73 fish". */
+function formatPattern({ label, matchCount, catchCount }: LogPattern): string {
+  return `${label}, like ${formatNumber(matchCount)} of your ${formatNumber(catchCount)} fish`;
+}
+
+/** Lists the patterns of the log, then text such as "Rising tide, major solunar period, dawn". */
+export function listWindowReasons({ hours, patterns }: FishingWindow): string[] {
+  const hasTidePattern = patterns.some(({ factor }) => factor === 'tide');
+  const generalReasons = [
+    ...hours.map(({ movingTide }) => !hasTidePattern && movingTide && `${movingTide} tide`),
+    ...hours.map(({ solunarPeriod }) => solunarPeriod && `${solunarPeriod} solunar period`),
     ...hours.map(({ light }) => (light === 'dawn' || light === 'dusk') && light),
   ];
-  return joinText(reasons, ', ');
+  const generalText = capitalizeText(joinText(generalReasons, ', '));
+  return [...patterns.map(formatPattern), generalText].filter(Boolean);
 }
 
-/** Returns the window's maximum readings, such as "8 kt, gusts 11, 1.0 ft". */
-export function describeWeather({ hours }: FishingWindow, units: UnitSystem): string {
-  const { windKt, gustKt, waveHeightFt } = calculateMaxReadings(hours);
-  const wind = formatQuantity('windSpeed', windKt, units);
-  const seas = formatQuantity('height', waveHeightFt, units);
-  return joinText([wind, describeGusts(gustKt, units), seas], ', ');
-}
-
-export function describeWindow(window: FishingWindow, timeZone: string, units: UnitSystem): string {
-  const reasons = joinText([describeActivity(window), describeWeather(window, units)], ', ');
-  return `${formatWindowTime(window, timeZone)}: ${reasons}`;
-}
-
-function formatVariables(variables: LimitedVariable[]): string {
-  return LIMITED_VARIABLES.filter((variable) => variables.includes(variable))
-    .map(({ label }) => label.toLowerCase())
-    .join(', ');
+/** Returns the word for an hour that cannot be recommended, such as "Gusts". */
+export function formatExclusion(
+  { status, weather }: Pick<AssessedHour, 'status' | 'weather'>,
+  limits: Limits,
+) {
+  if (status === 'advisory') return 'Advisory';
+  if (status === 'noForecast') return 'No forecast';
+  return status === 'overLimit' ? listExceededVariables(weather, limits)[0]?.label : undefined;
 }
 
 /** Accounts for every remaining hour of a week that has no window, with one line for each cause. */
 export function listNoWindowReasons(hours: readonly AssessedHour[], limits: Limits): string[] {
-  const filterHours = (status: HourStatus) => hours.filter((hour) => hour.status === status);
-  const exceeded = filterHours('overLimit').flatMap((hour) => listExceededVariables(hour, limits));
-  const missing = filterHours('noForecast').flatMap(listMissingVariables);
+  const listWeather = (status: HourStatus) =>
+    hours.filter((hour) => hour.status === status).map(({ weather }) => weather);
+  const exceeded = listWeather('overLimit').flatMap((item) => listExceededVariables(item, limits));
+  const missingText = formatVariables(listWeather('noForecast').flatMap(listMissingVariables));
   const causes: [HourStatus, string][] = [
     ['advisory', 'under an advisory'],
     ['overLimit', `over your limits (${formatVariables(exceeded)})`],
-    ['noForecast', `with no forecast (${formatVariables(missing)})`],
+    ['noForecast', missingText ? `with no forecast (${missingText})` : 'with no forecast'],
     ['withinLimits', `within your limits, but never ${WINDOW_HOUR_COUNT} in a row`],
   ];
   return causes.flatMap(([status, cause]) => {
-    const hourCount = filterHours(status).length;
+    const hourCount = listWeather(status).length;
     return hourCount > 0 ? `${formatCount(hourCount, 'hour')} ${cause}` : [];
   });
 }

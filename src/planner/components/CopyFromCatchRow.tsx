@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import type { Catch } from '@domain/records/collections';
+import { createSpotFinder } from '@/catches/catchSpots';
 import { getCatchConditions } from '@/catches/snapshots/snapshotLookup';
-import { getRecord } from '@/store/records';
+import { getRecords } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
-import { COPIED_FIELD_NAMES, describeCatchConditions, mergeCatchIntoPlan } from '../copyFromCatch';
+import { COPIED_FIELD_NAMES, formatCatchConditions, mergeCatchIntoPlan } from '../copyFromCatch';
 import type { PlanValues } from '../planForm';
 import { CatchPicker } from './CatchPicker';
 
@@ -24,9 +25,8 @@ export function CopyFromCatchRow({ editor }: { editor: EditorState<PlanValues> }
 
   function copyCatch(catchRecord: Catch) {
     const snapshot = getCatchConditions(store, catchRecord);
-    const conditionsText = describeCatchConditions(catchRecord, snapshot, units);
-    // A catch keeps the id of a deleted spot.
-    const spotId = catchRecord.spotId && getRecord(store, 'spots', catchRecord.spotId)?.id;
+    const conditionsText = formatCatchConditions(catchRecord, snapshot, units);
+    const spotId = createSpotFinder(getRecords(store, 'spots'))(catchRecord)?.id;
     const values = mergeCatchIntoPlan(currentValues, { ...catchRecord, spotId }, conditionsText);
     for (const name of COPIED_FIELD_NAMES) editor.setValue(name, values[name]);
     setIsPickerOpen(false);

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import type { PlanEntry } from '@domain/records/collections';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatDate } from '@domain/time/timeText';
+import { createSpotFinder } from '@/catches/catchSpots';
 import { createSpot, type SpotValues } from '@/spots/spotActions';
 import type { AppStore } from '@/store/appStore';
 import { saveChangedFields } from '@/store/editorSaves';
 import { getProfile } from '@/store/profile';
-import { deleteRecord, getRecord, saveRecord } from '@/store/records';
+import { deleteRecord, getRecords, saveRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
@@ -19,26 +20,31 @@ import type { NewPlanParams } from '../planRoutes';
 import { suggestSpotName } from '../suggestSpotName';
 import { PlanFields } from './PlanFields';
 
-/** A plan refers to a saved spot, so any other position is saved as a spot together with it. */
-function prepareNewSpot(store: AppStore, params: NewPlanParams): SpotValues | undefined {
-  const { lat, lon, spotId } = params;
-  const savedSpot = spotId && getRecord(store, 'spots', spotId);
-  if (savedSpot || lat === undefined || lon === undefined) return undefined;
-  return { lat, lon, name: suggestSpotName({ lat, lon }, getProfile(store).units) };
+/** A plan refers to a saved spot, so a position that has none is saved as one with the plan. */
+function selectInitialSpot(
+  store: AppStore,
+  { lat, lon, spotId }: NewPlanParams,
+): { spotId?: string; newSpot?: SpotValues } {
+  if (lat === undefined || lon === undefined) return { spotId };
+  const savedSpot = createSpotFinder(getRecords(store, 'spots'))({ lat, lon, spotId });
+  if (savedSpot) return { spotId: savedSpot.id };
+  const name = suggestSpotName({ lat, lon }, getProfile(store).units);
+  return { spotId: NEW_SPOT_ID, newSpot: { lat, lon, name } };
 }
 
 export function NewPlanScreen(params: NewPlanParams) {
   const store = useAppStore();
   const { clock, ids } = store.services;
   const showToast = useToast();
-  const [newSpot] = useState(() => prepareNewSpot(store, params));
+  const [{ spotId: initialSpotId, newSpot }] = useState(() => selectInitialSpot(store, params));
   const editor = useEditor({
     schema: planFormSchema,
     defaultValues: {
       date: params.date ?? getLocalDate(clock.getTimeMs(), clock.getTimeZone()),
-      spotId: newSpot ? NEW_SPOT_ID : params.spotId,
+      windowStartMinute: params.windowStartMinute,
+      windowEndMinute: params.windowEndMinute,
+      spotId: initialSpotId,
       newSpotName: newSpot?.name,
-      conditionsNote: params.conditionsNote,
       outcome: 'pending',
     },
   });

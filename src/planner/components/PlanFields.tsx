@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 import { formatCoordinates } from '@domain/text/coordinateText';
+import type { LocalDate } from '@domain/time/localDates';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 import { SpeciesField } from '@/catches/components/SpeciesField';
 import { useSuggestions } from '@/catches/hooks/useSuggestions';
 import { DayConditions } from '@/conditions/components/DayConditions';
@@ -12,9 +14,14 @@ import { TextField } from '@/ui/forms/TextField';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import type { Option } from '@/ui/options';
 import { Section } from '@/ui/Section';
+import { formatWindowTime } from '../bestTimes/windowText';
+import { AssessmentDetails, ForecastGuard } from '../forecast/AssessmentViews';
+import { useAssessment } from '../forecast/useSiteConditions';
 import { OUTCOME_OPTIONS } from '../outcomes';
 import { NEW_SPOT_ID, type PlanValues } from '../planForm';
+import { getPlanVisit } from '../planTime';
 import { CopyFromCatchRow } from './CopyFromCatchRow';
+import { WindowField } from './WindowField';
 
 function useSpotOptions(selectedId: string | undefined, hasNewSpot: boolean): Option<string>[] {
   const spots = useSortedSpots(null);
@@ -37,6 +44,29 @@ function getSpotHint(spot: SpotValues | undefined, isNewSpot: boolean): string |
 
 type Props = { editor: EditorState<PlanValues>; newSpot?: SpotValues };
 
+type ForecastProps = { editor: EditorState<PlanValues>; spot: SpotValues; date: LocalDate };
+
+/** The present forecast for the time in the form. Renders nothing once that time has passed. */
+function PlanForecast({ editor, spot, date }: ForecastProps) {
+  const windowStartMinute = useFieldValue(editor, 'windowStartMinute');
+  const windowEndMinute = useFieldValue(editor, 'windowEndMinute');
+  const visits = useMemo(
+    () => [getPlanVisit({ date, windowStartMinute, windowEndMinute }, spot)] as const,
+    [date, windowStartMinute, windowEndMinute, spot],
+  );
+  const { assessment, request, nowMs } = useAssessment(visits);
+  if (!assessment) return null;
+
+  const title = `Forecast for ${formatWindowTime(visits[0], getLocationTimeZone(spot))}`;
+  return (
+    <ForecastGuard request={request} nowMs={nowMs}>
+      <Section title={title} variant="padded">
+        <AssessmentDetails assessment={assessment} />
+      </Section>
+    </ForecastGuard>
+  );
+}
+
 export function PlanFields({ editor, newSpot }: Props) {
   const date = useFieldValue(editor, 'date');
   const spotId = useFieldValue(editor, 'spotId');
@@ -50,8 +80,10 @@ export function PlanFields({ editor, newSpot }: Props) {
 
   return (
     <>
+      {spot && !!date && <PlanForecast editor={editor} spot={spot} date={date} />}
       <Section footer={getSpotHint(spot, isNewSpot)}>
         <DateField editor={editor} name="date" label="Date" />
+        <WindowField editor={editor} />
         <SelectField editor={editor} name="spotId" label="Spot" options={spotOptions} />
         {isNewSpot && (
           <TextField

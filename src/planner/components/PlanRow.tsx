@@ -1,4 +1,5 @@
-import type { PlanEntry } from '@domain/records/collections';
+import { useMemo } from 'react';
+import type { PlanEntry, Spot } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import type { LocalDate } from '@domain/time/localDates';
 import { formatDay } from '@domain/time/timeText';
@@ -10,8 +11,10 @@ import { Chip } from '@/ui/Chips';
 import { useAction } from '@/ui/hooks/useAction';
 import { Row, type RowProps } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { VisitStatus } from '../forecast/AssessmentViews';
 import { OUTCOME_LABELS, type PlanOutcome } from '../outcomes';
 import { openPlan } from '../planRoutes';
+import { formatPlanWindow, getPlanVisit } from '../planTime';
 
 const OUTCOME_ICONS: Record<PlanOutcome, Pick<RowProps, 'icon' | 'iconColor'>> = {
   pending: { icon: 'calendar', iconColor: 'plans' },
@@ -34,9 +37,15 @@ function DetailLine({ text }: { text?: string }) {
   );
 }
 
+function PlanStatus({ plan, spot }: { plan: PlanEntry; spot: Spot }) {
+  const visits = useMemo(() => [getPlanVisit(plan, spot)], [plan, spot]);
+  return <VisitStatus visits={visits} />;
+}
+
 export function PlanRow({ plan, today }: { plan: PlanEntry; today: LocalDate }) {
   const store = useAppStore();
   const spot = useRecord('spots', plan.spotId);
+  const isPending = plan.outcome === 'pending';
   const outcomeChange = useAction('Couldn’t save the outcome', (outcome: PlanOutcome) =>
     updateRecord(store, 'plans', plan.id, { outcome }),
   );
@@ -56,13 +65,18 @@ export function PlanRow({ plan, today }: { plan: PlanEntry; today: LocalDate }) 
   return (
     <Row
       {...OUTCOME_ICONS[plan.outcome]}
-      title={formatDay(plan.date, today)}
+      title={joinText([formatDay(plan.date, today), formatPlanWindow(plan)])}
       subtitle={joinText([plan.species, spot?.name], ' at ')}
-      trailing={<Chip label={OUTCOME_LABELS[plan.outcome]} hasMenu onPress={showOutcomeMenu} />}
+      trailing={
+        (plan.date <= today || !isPending) && (
+          <Chip label={OUTCOME_LABELS[plan.outcome]} hasMenu onPress={showOutcomeMenu} />
+        )
+      }
       onPress={() => openPlan(plan.id)}
     >
       <DetailLine text={joinText([plan.bait, plan.technique])} />
       <DetailLine text={plan.conditionsNote} />
+      {spot && isPending && plan.date >= today && <PlanStatus plan={plan} spot={spot} />}
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { latField, lonField } from '@domain/records/fields';
 
 // `z.coerce.number()` would read an empty parameter as 0.
-const numberParam = z.string().trim().min(1).transform(Number);
+export const numberParam = z.string().trim().min(1).transform(Number);
 
 export const latParam = numberParam.pipe(latField);
 export const lonParam = numberParam.pipe(lonField);

@@ -1,27 +1,33 @@
-import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
 import type { Position } from '@domain/geo';
 import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
-import { describeSource, describeWaveCell } from '@/conditions/calculations/conditionsText';
+import type { LocalDate } from '@domain/time/localDates';
+import { createSpotFinder } from '@/catches/catchSpots';
 import { formatTimeZoneNote } from '@/conditions/calculations/locationTime';
 import { formatTideSource } from '@/conditions/calculations/tides';
-import { ConditionsSection } from '@/conditions/components/ConditionsSection';
 import { AdvisoryLine } from '@/conditions/components/summary/AdvisoryLine';
 import { getForecastRequest } from '@/conditions/hooks/useMarinePoint';
-import { useUnits } from '@/ui/hooks/useUnits';
+import { useRecords } from '@/store/useRecords';
 import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
-import { EmptyState } from '@/ui/States';
-import { useBestTimes } from '../hooks/useBestTimes';
-import { WeekChart } from './chart/WeekChart';
+import { EmptyState, LoadingState } from '@/ui/States';
+import { ForecastGuard } from '../../forecast/AssessmentViews';
+import { LimitsRow } from '../../forecast/LimitsScreen';
+import { rankWindows } from '../rankWindows';
+import { useBestTimes } from '../useBestTimes';
+import { ANY_DAY, createDayFilter, DayChips, filterHoursByDay } from './DayChips';
+import { WeekChart } from './WeekChart';
 import { WindowsSection } from './WindowsSection';
 
-type Props = { position: Position; spot?: Spot };
+/** With `date`, the screen opens with only that day ranked. */
+type Props = { position: Position; spot?: Spot; date?: LocalDate };
 
-function BestTimesReport({ position, spot }: Props) {
-  const { units } = useUnits();
+function BestTimesReport({ position, spot, date }: Props) {
+  const [dayFilter, setDayFilter] = useState(date ? createDayFilter(date) : ANY_DAY);
   const bestTimes = useBestTimes(position, spot?.tideStationId);
-  const { hours, windows, limits, time, marine, zoneConditions } = bestTimes;
+  const { hours, patterns, limits, time, marine, tideStation, tide, zoneConditions } = bestTimes;
   const forecast = getForecastRequest(marine);
 
   if (marine.point.surface === 'land') {
@@ -33,40 +39,49 @@ function BestTimesReport({ position, spot }: Props) {
       />
     );
   }
+  if (!patterns) return <LoadingState />;
+
+  const selectedHours = filterHoursByDay(hours, dayFilter, time.timeZone);
+  const windows = rankWindows(selectedHours, limits, patterns);
+  const sources = forecast.states.map(({ entry }) => entry?.source);
+  const notes = [...sources, formatTideSource(tideStation, tide), formatTimeZoneNote(time)];
   return (
     <>
       <AdvisoryLine zoneConditions={zoneConditions} time={time} />
-      {forecast.states.some(({ entry }) => entry) && (
-        <ConditionsSection
+      <ForecastGuard request={forecast} nowMs={time.nowMs} notes={notes}>
+        <Section title={`Best windows ${dayFilter.daysText}`} variant="plain">
+          <DayChips today={time.today} selectedFilter={dayFilter} onSelect={setDayFilter} />
+          <WindowsSection
+            windows={windows}
+            hours={selectedHours}
+            bestTimes={bestTimes}
+            position={position}
+            spotId={spot?.id}
+          />
+        </Section>
+        <Section
           title="Next seven days"
-          data={forecast}
-          nowMs={time.nowMs}
-          sources={forecast.states.map(({ entry }) => describeSource(entry, 'issued', time.nowMs))}
-          notes={[
-            describeWaveCell(marine.point, units),
-            formatTideSource(bestTimes.tideStation, bestTimes.tide.prediction),
-            formatTimeZoneNote(time),
-          ]}
-          action={{ label: 'Edit Limits', onPress: () => router.navigate('/best-times/limits') }}
+          footer="Colored hours are within your limits. A guide only: forecasts change, and they can miss a thunderstorm. Check again before you leave."
         >
           <WeekChart hours={hours} windows={windows} limits={limits} timeZone={time.timeZone} />
-        </ConditionsSection>
-      )}
-      <WindowsSection
-        bestTimes={bestTimes}
-        forecast={forecast}
-        position={position}
-        spotId={spot?.id}
-      />
+          <LimitsRow />
+        </Section>
+      </ForecastGuard>
     </>
   );
 }
 
-export function BestTimesScreen({ position, spot }: Props) {
+export function BestTimesScreen({ position, spot: selectedSpot, date }: Props) {
+  const spots = useRecords('spots');
+  // Planning a window saves the point as a spot, to which the next window then belongs.
+  const spot = useMemo(
+    () => selectedSpot ?? createSpotFinder(spots)(position),
+    [selectedSpot, spots, position],
+  );
   return (
     <Sheet title="Best Times" subtitle={spot?.name ?? formatCoordinates(position)}>
       <ScrollBody>
-        <BestTimesReport position={position} spot={spot} />
+        <BestTimesReport position={position} spot={spot} date={date} />
       </ScrollBody>
     </Sheet>
   );

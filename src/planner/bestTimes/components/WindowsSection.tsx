@@ -1,85 +1,134 @@
 import type { Position } from '@domain/geo';
-import type { ConditionsRequest } from '@/conditions/cache/conditionsState';
-import { MissingDataRow } from '@/conditions/components/ConditionsSection';
-import { Chip, Chips } from '@/ui/Chips';
+import { joinText } from '@domain/text/joinText';
+import { formatQuantity, type UnitSystem } from '@domain/units';
+import { deleteRecord, saveRecord } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecords } from '@/store/useRecords';
+import { Badge } from '@/ui/Badge';
+import { useAction } from '@/ui/hooks/useAction';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { listDayFilters } from '../dayFilters';
-import type { BestTimes } from '../hooks/useBestTimes';
-import { listNoWindowReasons } from '../windowText';
-import { WindowRow } from './WindowRow';
+import { useToast } from '@/ui/toast/ToastProvider';
+import { RankBadge, RankedRowButton } from '../../components/rankedRows';
+import { CautionBadges } from '../../forecast/AssessmentViews';
+import { formatWindAndSeas } from '../../forecast/forecastText';
+import { openNewPlan, openPlan } from '../../planRoutes';
+import { convertRangeToPlanTime } from '../../planTime';
+import type { AssessedHour } from '../assessHours';
+import type { FishingWindow } from '../rankWindows';
+import type { BestTimes } from '../useBestTimes';
+import { formatWindowTime, listNoWindowReasons, listWindowReasons } from '../windowText';
 
-const FOOTER_MESSAGE =
-  'Wind and seas are the highest in each window. A guide only: forecasts change, and an advisory can still be issued for any day. Check again before you leave.';
+type PointProps = { bestTimes: BestTimes; position: Position; spotId?: string };
 
-type Props = {
-  bestTimes: BestTimes;
-  forecast: ConditionsRequest;
-  position: Position;
-  spotId?: string;
-};
-
-function DayChips({ bestTimes: { dayFilter, setDayFilter, time } }: Pick<Props, 'bestTimes'>) {
-  return (
-    <Chips>
-      {listDayFilters(time.today).map((filter) => (
-        <Chip
-          key={filter.label}
-          label={filter.label}
-          isSelected={filter.label === dayFilter.label}
-          onPress={() => setDayFilter(filter)}
-        />
-      ))}
-    </Chips>
+/**
+ * `planWindow` saves a plan for `window`, or opens the one that exists. Without a saved spot it
+ * opens the editor, which asks for the spot's name.
+ */
+function useWindowPlan(window: FishingWindow, { bestTimes, position, spotId }: PointProps) {
+  const store = useAppStore();
+  const showToast = useToast();
+  const playHaptic = useHaptics();
+  const { timeZone } = bestTimes.time;
+  const planTime = convertRangeToPlanTime(window, timeZone);
+  const existingPlan = useRecords('plans').find(
+    (plan) =>
+      spotId !== undefined &&
+      plan.spotId === spotId &&
+      plan.date === planTime.date &&
+      plan.windowStartMinute === planTime.windowStartMinute,
   );
+
+  const removal = useAction('Couldn’t remove the plan', (id: string) =>
+    deleteRecord(store, 'plans', id),
+  );
+  const creation = useAction('Couldn’t save the plan', async () => {
+    const id = store.services.ids.createId();
+    await saveRecord(store, 'plans', id, { ...planTime, spotId, outcome: 'pending' });
+    playHaptic('success');
+    showToast({
+      message: `${formatWindowTime(window, timeZone)} planned`,
+      actions: [
+        { label: 'Undo', onPress: () => removal.run(id) },
+        { label: 'Edit', onPress: () => openPlan(id) },
+      ],
+    });
+  });
+
+  function planWindow() {
+    if (existingPlan) openPlan(existingPlan.id);
+    else if (spotId) void creation.run();
+    else openNewPlan({ ...position, ...planTime });
+  }
+
+  return { isPlanned: existingPlan !== undefined, planWindow };
 }
 
-function NoWindowRow({
-  bestTimes: { dayFilter, selectedHours, limits },
-}: Pick<Props, 'bestTimes'>) {
-  const daysText = dayFilter.weekdays
-    ? `on ${dayFilter.weekdays.join(' or ')}`
-    : 'in these seven days';
+function WindowRow({
+  window,
+  rank,
+  ...pointProps
+}: PointProps & { window: FishingWindow; rank: number }) {
+  const { units } = useUnits();
+  const { isPlanned, planWindow } = useWindowPlan(window, pointProps);
+  const { time, zoneConditions } = pointProps.bestTimes;
+  const { weather } = window;
+  const timeText = formatWindowTime(window, time.timeZone);
   return (
-    <Row icon="calendar-remove" iconColor="warning" title={`No window ${daysText}`}>
-      <Text variant="caption">{listNoWindowReasons(selectedHours, limits).join('\n')}</Text>
+    <Row
+      leading={<RankBadge rank={rank} />}
+      title={timeText}
+      trailing={
+        <RankedRowButton
+          label={isPlanned ? 'Open' : 'Plan'}
+          accessibilityLabel={`${isPlanned ? 'Open the plan for' : 'Plan'} ${timeText}`}
+          onPress={planWindow}
+        />
+      }
+    >
+      {listWindowReasons(window).map((reason) => (
+        <Text key={reason} variant="caption" color="text">
+          {reason}
+        </Text>
+      ))}
+      <Text variant="caption">{formatWindAndSeas(weather, units)}</Text>
+      <CautionBadges weather={weather} areAdvisoriesKnown={zoneConditions.areAdvisoriesKnown} />
+      {isPlanned && <Badge label="Planned" icon="calendar-check" color="plans" />}
     </Row>
   );
 }
 
-export function WindowsSection({ bestTimes, forecast, position, spotId }: Props) {
-  const { windows, time, tide, tideStation, areAdvisoriesKnown } = bestTimes;
-  const context = { position, spotId, timeZone: time.timeZone, areAdvisoriesKnown };
-  const hasForecast = forecast.states.every(({ entry }) => entry);
+/** Says which of wind, seas and tide the ranking used. */
+function formatBasis({ hours, marine, tide }: BestTimes, units: UnitSystem): string {
+  const distanceNm = marine.point.waves?.distanceNm;
+  const seasText = distanceNm
+    ? `open-water seas ${formatQuantity('distance', distanceNm, units)} away`
+    : 'seas';
+  const weatherText = hours[0]?.weather.isSheltered
+    ? 'Sheltered water: judged on wind and gusts, not on the seas outside. Wind can still raise a chop.'
+    : `Judged on wind, gusts and ${seasText}, at the worst moment of each window.`;
+  return joinText([weatherText, !tide && 'No tide station nearby.'], ' ');
+}
 
+/** `hours` are those among which `windows` were ranked. */
+type Props = PointProps & { windows: FishingWindow[]; hours: AssessedHour[] };
+
+export function WindowsSection({ windows, hours, ...pointProps }: Props) {
+  const { units } = useUnits();
+  const { bestTimes } = pointProps;
   return (
-    <Section
-      title="Best windows"
-      variant="plain"
-      footer={windows.length > 0 ? FOOTER_MESSAGE : undefined}
-    >
-      {hasForecast && <DayChips bestTimes={bestTimes} />}
-      <Section>
-        {!hasForecast && (
-          <MissingDataRow
-            subject="the forecast"
-            data={forecast}
-            emptyText="No forecast for this point"
-          />
-        )}
-        {hasForecast && windows.length === 0 && <NoWindowRow bestTimes={bestTimes} />}
-        {windows.map((window, index) => (
-          <WindowRow key={window.startMs} window={window} rank={index + 1} context={context} />
-        ))}
-        {windows.length > 0 && !tide.prediction && (
-          <MissingDataRow
-            subject="the tide"
-            data={tide}
-            emptyText={tideStation ? 'No tide prediction for these days' : 'No tide station nearby'}
-          />
-        )}
-      </Section>
+    <Section footer={formatBasis(bestTimes, units)}>
+      {windows.length === 0 && (
+        <Row icon="calendar-remove" iconColor="warning" title="No window">
+          <Text variant="caption">{listNoWindowReasons(hours, bestTimes.limits).join('\n')}</Text>
+        </Row>
+      )}
+      {windows.map((window, index) => (
+        <WindowRow key={window.startMs} {...pointProps} window={window} rank={index + 1} />
+      ))}
     </Section>
   );
 }

@@ -1,17 +1,17 @@
-import {
-  selectionSchema,
-  useSelectedPoint,
-  type SelectionParams,
-} from '@/home/hooks/useSelectedPoint';
+import type { z } from 'zod';
+import { dateField } from '@domain/records/fields';
+import { selectionSchema, useSelectedPoint } from '@/home/hooks/useSelectedPoint';
 import { BestTimesScreen } from '@/planner/bestTimes/components/BestTimesScreen';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
-function SelectionBestTimes(params: SelectionParams) {
-  return <BestTimesScreen {...useSelectedPoint(params)} />;
+const paramsSchema = selectionSchema.extend({ date: dateField.optional() });
+
+function SelectionBestTimes(params: z.infer<typeof paramsSchema>) {
+  return <BestTimesScreen {...useSelectedPoint(params)} date={params.date} />;
 }
 
 export default function BestTimesRoute() {
-  const params = useRouteParams(selectionSchema);
+  const params = useRouteParams(paramsSchema);
   return params ? <SelectionBestTimes {...params} /> : <InvalidLink />;
 }

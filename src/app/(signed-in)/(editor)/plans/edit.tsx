@@ -1,12 +1,20 @@
 import { idField } from '@domain/records/fields';
-import { planFields } from '@domain/records/plans';
+import { minuteOfDayField, planFields } from '@domain/records/plans';
 import { EditPlanScreen, NewPlanScreen } from '@/planner/components/PlanEditor';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
-import { latParam, lonParam, useRouteParams } from '@/ui/navigation/routeParams';
+import { latParam, lonParam, numberParam, useRouteParams } from '@/ui/navigation/routeParams';
+
+const minuteParam = numberParam.pipe(minuteOfDayField);
 
 const paramsSchema = planFields
-  .pick({ spotId: true, date: true, conditionsNote: true })
-  .extend({ id: idField, lat: latParam, lon: lonParam })
+  .pick({ spotId: true, date: true })
+  .extend({
+    id: idField,
+    lat: latParam,
+    lon: lonParam,
+    windowStartMinute: minuteParam,
+    windowEndMinute: minuteParam,
+  })
   .partial();
 
 export default function PlanEditorRoute() {

@@ -1,5 +1,5 @@
-import { PlanListScreen } from '@/planner/components/PlanListScreen';
+import { PlannerScreen } from '@/planner/components/PlannerScreen';
 
-export default function PlanListRoute() {
-  return <PlanListScreen />;
+export default function PlannerRoute() {
+  return <PlannerScreen />;
 }

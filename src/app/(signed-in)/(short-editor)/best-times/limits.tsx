@@ -1,4 +1,4 @@
-import { LimitsScreen } from '@/planner/bestTimes/components/LimitsScreen';
+import { LimitsScreen } from '@/planner/forecast/LimitsScreen';
 
 export default function LimitsRoute() {
   return <LimitsScreen />;

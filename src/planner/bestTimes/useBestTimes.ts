@@ -1,0 +1,45 @@
+import { useCallback, useMemo } from 'react';
+import type { Position } from '@domain/geo';
+import { useLocationTime } from '@/conditions/hooks/useLocationTime';
+import { useMarinePoint } from '@/conditions/hooks/useMarinePoint';
+import { useTideStation } from '@/conditions/hooks/useTideStation';
+import { useZoneConditions } from '@/conditions/hooks/useZoneConditions';
+import { useProfile } from '@/store/profile';
+import { useRecords } from '@/store/useRecords';
+import { listAdvisoryRanges } from '@/conditions/calculations/advisoryRanges';
+import { useSteps } from '../useSteps';
+import { assessHours } from './assessHours';
+import { findLogPatterns, matchPatterns, type LogPattern } from './logPatterns';
+import { computeTide, createWeekQuery, sampleHours } from './sampleHours';
+
+export type BestTimes = ReturnType<typeof useBestTimes>;
+
+/** Returns undefined until the catch log has been examined. */
+export function useLogPatterns(): LogPattern[] | undefined {
+  const catches = useRecords('catches');
+  const snapshots = useRecords('catchConditions');
+  return useSteps(useCallback(() => findLogPatterns(catches, snapshots), [catches, snapshots]));
+}
+
+/** Assesses each hour of the week at `position`. `hours` and `patterns` are for `rankWindows`. */
+export function useBestTimes(position: Position, tideStationId?: string) {
+  const limits = useProfile();
+  const logPatterns = useLogPatterns();
+  const time = useLocationTime(position);
+  const marine = useMarinePoint(position);
+  const tideStation = useTideStation(position, tideStationId);
+  const zoneConditions = useZoneConditions(position, time);
+  const { nowMs, today, timeZone } = time;
+
+  const week = useMemo(() => createWeekQuery(position, today), [position, today]);
+  const tide = useMemo(() => computeTide(tideStation, week), [tideStation, week]);
+  const sampledHours = useMemo(
+    () => sampleHours(week, marine.point, tide),
+    [week, marine.point, tide],
+  );
+
+  const advisoryRanges = zoneConditions.reports.flatMap(listAdvisoryRanges);
+  const hours = assessHours(sampledHours, { limits, advisoryRanges, nowMs });
+  const patterns = logPatterns && matchPatterns(logPatterns, hours, tide, timeZone);
+  return { hours, patterns, limits, time, marine, tideStation, tide, zoneConditions };
+}

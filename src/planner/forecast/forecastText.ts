@@ -1,0 +1,66 @@
+import { joinText } from '@domain/text/joinText';
+import { formatNumber } from '@domain/text/numberText';
+import {
+  formatCompassPoint,
+  formatQuantity,
+  formatQuantityParts,
+  type UnitSystem,
+} from '@domain/units';
+import { LIMITED_VARIABLES, type Limits } from '@/conditions/calculations/limits';
+import type { Weather } from '@/conditions/calculations/weather';
+
+export const UNCHECKED_ADVISORIES_TEXT = 'Advisories not checked';
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns text such as "NE 12 kt". */
+export function formatSustainedWind({ windKt, windFromDeg }: Weather, units: UnitSystem): string {
+  const hasDirection = windKt !== undefined && windFromDeg !== undefined;
+  const speed = formatQuantity('windSpeed', windKt, units);
+  return hasDirection ? `${formatCompassPoint(windFromDeg)} ${speed}` : speed;
+}
+
+/** Returns text such as "NE 12 kt, gusts 16". */
+export function formatWind(weather: Weather, units: UnitSystem): string {
+  const gusts = formatQuantityParts('windSpeed', weather.gustKt, units);
+  return joinText(
+    [formatSustainedWind(weather, units), gusts.unit && `gusts ${gusts.value}`],
+    ', ',
+  );
+}
+
+/** Returns text such as "2.1 ft at 6 s" or "sheltered, 4.0 ft outside". */
+export function formatSeas(weather: Weather, units: UnitSystem): string {
+  const { waveHeightFt, wavePeriodS, isSheltered } = weather;
+  const height = formatQuantity('height', waveHeightFt, units);
+  if (waveHeightFt === undefined) return isSheltered ? 'sheltered' : height;
+  if (isSheltered) return `sheltered, ${height} outside`;
+  return wavePeriodS === undefined ? height : `${height} at ${formatNumber(wavePeriodS)} s`;
+}
+
+/** Returns text such as "NE 12 kt, gusts 16 · 2.1 ft", with only the values that were judged. */
+export function formatWindAndSeas(weather: Weather, units: UnitSystem): string {
+  const { windKt, waveHeightFt, isSheltered } = weather;
+  return joinText([
+    windKt !== undefined && formatWind(weather, units),
+    waveHeightFt !== undefined && !isSheltered && formatQuantity('height', waveHeightFt, units),
+  ]);
+}
+
+/** Says where wind or seas from `fromDeg` meet a boat on `headingDeg`, by thirds of each side. */
+export function formatRelativeDirection(fromDeg?: number, headingDeg?: number): string | undefined {
+  if (fromDeg === undefined || headingDeg === undefined) return undefined;
+  const angleOffBowDeg = Math.abs(((fromDeg - headingDeg + 540) % 360) - 180);
+  if (angleOffBowDeg <= 60) return 'on the bow';
+  return angleOffBowDeg < 120 ? 'on the beam' : 'on the stern';
+}
+
+/** Returns text such as "wind 15 kt, gusts 20 kt, seas 3.0 ft". */
+export function formatLimits(limits: Limits, units: UnitSystem): string {
+  return LIMITED_VARIABLES.map(
+    ({ label, quantity, limitName }) =>
+      `${label.toLowerCase()} ${formatQuantity(quantity, limits[limitName], units)}`,
+  ).join(', ');
+}
