@@ -25,7 +25,12 @@ import {
   DEV_PRIVACY_POLICY_URL,
   type FakeClock,
 } from '../fakes/fakeSystem';
-import { FakeDateTimePicker, fakeMap, FakeSignInButton } from '../fakes/fakeViews';
+import {
+  createFakeViewCapture,
+  FakeDateTimePicker,
+  fakeMap,
+  FakeSignInButton,
+} from '../fakes/fakeViews';
 import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { TEST_LOGIN, type Login } from '../testLogin';
@@ -73,6 +78,7 @@ function createFakeServices(backend: Backend, clock: FakeClock) {
     photoPicker: createFakePhotoPicker(readUri),
     documentPicker: createFakeDocumentPicker(),
     sharing: createFakeSharing(cacheFiles.readUri),
+    viewCapture: createFakeViewCapture(),
     clipboard: createFakeClipboard(),
     links: createFakeLinks(),
     notifications: createFakeNotifications(),

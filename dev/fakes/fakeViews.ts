@@ -3,6 +3,7 @@ import { PROVIDER_NAMES } from '@/account/authText';
 import type { SignInButtonProps } from '@/services/auth';
 import type { DateTimePickerProps } from '@/services/dialogs';
 import type { MapComponents, MapRegion, MapViewProps } from '@/services/mapView';
+import type { ViewCapture } from '@/services/viewCapture';
 
 // These render a host element that carries their props, for tests to inspect and invoke. They name
 // the element instead of importing it, so that a fake device also loads in plain Node.
@@ -47,4 +48,9 @@ export function FakeSignInButton({ provider, onPress }: SignInButtonProps) {
     accessibilityLabel,
     onPress,
   });
+}
+
+/** A capture has only the start and end markers of a JPEG. */
+export function createFakeViewCapture(): ViewCapture {
+  return { captureJpeg: async () => Uint8Array.of(0xff, 0xd8, 0xff, 0xd9) };
 }

@@ -7,6 +7,7 @@ import { createIdGenerator } from '@/adapters/device/ids';
 import { createLifecycle } from '@/adapters/device/lifecycle';
 import { createLogger } from '@/adapters/device/logger';
 import { createNetwork } from '@/adapters/device/network';
+import { createViewCapture } from '@/adapters/device/viewCapture';
 import { createBackendServices } from '@/adapters/firebase/createBackendServices';
 import { createFirestoreMediaStore } from '@/adapters/firebase/firestoreMediaStore';
 import type { Services } from '@/services/services';
@@ -59,6 +60,7 @@ export async function createPreviewServices() {
     photoPicker: browserPhotoPicker,
     documentPicker: browserDocumentPicker,
     sharing: browserSharing,
+    viewCapture: createViewCapture(),
     clipboard: createClipboard(),
     links: {
       ...createFakeLinks(),

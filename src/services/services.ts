@@ -20,6 +20,7 @@ import type {
   Logger,
   Network,
 } from './system';
+import type { ViewCapture } from './viewCapture';
 
 /** Services that the phone provides. */
 export type DeviceServices = {
@@ -39,6 +40,7 @@ export type DeviceServices = {
   photoPicker: PhotoPicker;
   documentPicker: DocumentPicker;
   sharing: Sharing;
+  viewCapture: ViewCapture;
   clipboard: Clipboard;
   links: Links;
   notifications: LocalNotifications;

@@ -25,6 +25,7 @@ import { createNetwork } from './network';
 import { createLocalNotifications } from './notifications';
 import { createPhotoPicker } from './photoPicker';
 import { createSharing } from './sharing';
+import { createViewCapture } from './viewCapture';
 
 export function createDeviceServices(): DeviceServices {
   const clock = createClock();
@@ -46,6 +47,7 @@ export function createDeviceServices(): DeviceServices {
     photoPicker: createPhotoPicker(),
     documentPicker: createDocumentPicker(),
     sharing: createSharing(),
+    viewCapture: createViewCapture(),
     clipboard: createClipboard(),
     links: createLinks(),
     notifications: createLocalNotifications(clock),
