@@ -24,6 +24,10 @@ type Props = {
 export function PhotoThumbnail({ photoId, size = 48, variant = 'thumbnail', style }: Props) {
   const { colors } = useTheme();
   const { file } = usePhotoFile(photoId, variant);
+  if (variant === 'original' && file.status !== 'ready') {
+    // The thumbnail arrives sooner, and is often on a phone that has no signal for the original.
+    return <PhotoThumbnail photoId={photoId} size={size} style={style} />;
+  }
   const isOffline = file.status === 'failed' && file.failure === 'offline';
   return (
     <View
