@@ -1,4 +1,5 @@
 import { MAX_SOLUNAR_RATING } from '@domain/astronomy/solunar';
+import type { Readings } from '@domain/records/catches';
 import type { Catch } from '@domain/records/collections';
 import type { Steps } from '@domain/steps';
 import { getLocationTimeZone } from '@domain/time/timeZones';
@@ -12,6 +13,8 @@ import { createTimeColumns, formatCsv, type CsvColumn } from './csvText';
 export function buildCatchesCsv(store: AppStore): Steps<string> {
   const catches = sortNewestFirst(getRecords(store, 'catches'));
   const conditions = indexCatchConditions(catches, getRecords(store, 'catchConditions'));
+  // A catch has the readings that the user entered before it has a snapshot.
+  const getReadings = (item: Catch): Readings => conditions.get(item.id) ?? item;
   const columns: CsvColumn<Catch>[] = [
     ...createTimeColumns<Catch>('Caught', (item) => item.caughtAt, getLocationTimeZone),
     { title: 'Species', getValue: (item) => item.species },
@@ -24,7 +27,7 @@ export function buildCatchesCsv(store: AppStore): Steps<string> {
     { title: 'Technique', getValue: (item) => item.technique },
     { title: 'Kept or released', getValue: (item) => item.disposition },
     { title: 'Personal best', getValue: (item) => item.isPersonalBest },
-    { title: 'Tide', getValue: ({ id }) => conditions.get(id)?.tideStage },
+    { title: 'Tide', getValue: (item) => getReadings(item).tideStage },
     {
       title: 'Tide height',
       quantity: 'tideHeight',
@@ -33,16 +36,20 @@ export function buildCatchesCsv(store: AppStore): Steps<string> {
     {
       title: 'Water temperature',
       quantity: 'temperature',
-      getValue: ({ id }) => conditions.get(id)?.sstF,
+      getValue: (item) => getReadings(item).sstF,
     },
-    { title: 'Waves', quantity: 'height', getValue: ({ id }) => conditions.get(id)?.waveHeightFt },
-    { title: 'Wind', quantity: 'windSpeed', getValue: ({ id }) => conditions.get(id)?.windKt },
+    { title: 'Waves', quantity: 'height', getValue: (item) => getReadings(item).waveHeightFt },
+    { title: 'Wind', quantity: 'windSpeed', getValue: (item) => getReadings(item).windKt },
     { title: 'Moon', getValue: ({ id }) => conditions.get(id)?.moonPhase },
     {
       title: `Solunar activity (1 to ${MAX_SOLUNAR_RATING})`,
       getValue: ({ id }) => conditions.get(id)?.solunarRating,
     },
     { title: 'Notes', getValue: (item) => item.notes },
+    // New columns go last, so that users' formulas keep their references.
+    { title: 'Wind from (°)', getValue: (item) => getReadings(item).windFromDeg },
+    { title: 'Pressure', quantity: 'pressure', getValue: (item) => getReadings(item).pressureHpa },
+    { title: 'Depth', quantity: 'depth', getValue: (item) => getReadings(item).depthFt },
   ];
   return formatCsv(catches, columns, getProfile(store).units);
 }

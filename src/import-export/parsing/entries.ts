@@ -1,6 +1,7 @@
 import { isInBounds, type Bounds, type Position, type TimedPosition } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import { roundToDigits } from '@domain/numbers';
+import type { Readings } from '@domain/records/catches';
 import type { RecordFields } from '@domain/records/collections';
 import { nameField, noteField, timeField } from '@domain/records/fields';
 import { MAX_SPOT_DEPTH_FT } from '@domain/records/spots';
@@ -47,6 +48,7 @@ export type WallClockTime = { date: LocalDate; timeOfDayMs: number; zone?: strin
 /** One fish. If it has no position and `time` has no zone, `caughtAt` assumes US Eastern time. */
 export type ParsedCatch = FileEntry &
   Partial<ParsedPosition> &
+  Readings &
   Pick<
     RecordFields<'catches'>,
     | 'species'

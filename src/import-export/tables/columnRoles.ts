@@ -10,6 +10,8 @@ type RoleDescriptor = {
   kind?: TableKind;
   /** Test normalized titles, in order of preference. Absent if other columns determine the role. */
   titlePatterns?: RegExp[];
+  /** If present, a column gets the role by its title only if its first values all match. */
+  samplePattern?: RegExp;
 };
 
 const SPOT_WORDS = '(waypoint|wpt|wp|spot|mark|marker|site|reef|wreck|place|deployment)s?';
@@ -123,6 +125,36 @@ const ROLE_DESCRIPTORS = {
     titlePatterns: [/^(personal best|pb|trophy)$/],
   },
 
+  // Named after the fields of `Readings`. A measurement is detected only if its title has a unit.
+  tideStage: {
+    label: 'Tide',
+    kind: 'catches',
+    titlePatterns: [/^tide( stage)?$/],
+    samplePattern: /^(rising|falling|high|low)$/i,
+  },
+  sstF: {
+    label: 'Water temperature',
+    kind: 'catches',
+    titlePatterns: [/^water temp(erature)? [fc]$/],
+  },
+  waveHeightFt: {
+    label: 'Waves',
+    kind: 'catches',
+    titlePatterns: [/^(waves|wave height) (ft|m)$/],
+  },
+  windKt: {
+    label: 'Wind speed',
+    kind: 'catches',
+    titlePatterns: [/^wind( speed)? (kts?|km h|mph)$/],
+  },
+  windFromDeg: { label: 'Wind direction', kind: 'catches', titlePatterns: [/^wind from$/] },
+  pressureHpa: {
+    label: 'Pressure',
+    kind: 'catches',
+    titlePatterns: [/^pressure (in ?hg|h ?pa|mb)$/],
+  },
+  depthFt: { label: 'Depth', kind: 'catches', titlePatterns: [/^(water )?depth (ft|m)$/] },
+
   note: { label: 'Notes', titlePatterns: [NOTE_TITLE_PATTERN] },
   lat: { label: 'Latitude' },
   lon: { label: 'Longitude' },
@@ -194,7 +226,10 @@ export function detectRolesByTitle(
   }
   for (const role of listRoles(kind)) {
     const unusedColumns = columns.filter(({ index }) => !roles[index]);
-    const matches = findColumns(unusedColumns, getRoleDescriptor(role).titlePatterns ?? []);
+    const { titlePatterns = [], samplePattern } = getRoleDescriptor(role);
+    const matches = findColumns(unusedColumns, titlePatterns).filter(
+      ({ samples }) => !samplePattern || samples.every((sample) => samplePattern.test(sample)),
+    );
     const maxCount = REPEATABLE_ROLES.includes(role) ? matches.length : 1;
     for (const { index } of matches.slice(0, maxCount)) roles[index] = role;
   }

@@ -19,6 +19,7 @@ import {
 import { POUNDS_AND_OUNCES_PATTERN } from './columnFormats';
 import type { ColumnRole } from './columnRoles';
 import { parseDateCell, parseTimeCell, parseZoneCell } from './dateCells';
+import { readConditions } from './readConditions';
 import { readRowPosition } from './readRowPosition';
 import { parseYesOrNo, type RowReader } from './rowReader';
 
@@ -149,6 +150,7 @@ export function readCatchRow(reader: RowReader): ParsedCatch[] {
     technique: readName(reader, 'technique'),
     disposition: readDisposition(reader),
     isPersonalBest: reader.readOptionalValue('personalBest', parseYesOrNo) ?? false,
+    ...readConditions(reader),
     notes: reader.readNote(),
   };
   const otherFish: ParsedCatch = {

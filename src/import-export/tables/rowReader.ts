@@ -98,9 +98,11 @@ export function createRowReaderFactory(layout: TableLayout, units: UnitSystem) {
     return {
       row,
       layout,
+      units,
       label: `Row ${row.number}`,
       valueProblems,
       getValue,
+      normalizeNumber,
       keepInNote,
       readOptionalValue,
       parseMeasuredValue,

@@ -1,5 +1,9 @@
 import { signUpInMemory } from '@dev/devices/memoryDevice';
-import { buildBoatFields, buildCatchFields } from '@tests/support/recordFields';
+import {
+  buildBoatFields,
+  buildCatchConditionsFields,
+  buildCatchFields,
+} from '@tests/support/recordFields';
 import { shareExport } from '@/import-export/exporting/shareExport';
 import { createSpot } from '@/spots/spotActions';
 import { updateProfile } from '@/store/profile';
@@ -134,6 +138,26 @@ describe('catches', () => {
       expect(getRecords(store, 'catches')).toMatchObject([
         { ...FIELDS, weightLb: expect.closeTo(8.125), lengthIn: expect.closeTo(27.375) },
       ]);
+    });
+
+    test('keep their recorded conditions', async () => {
+      const readings = {
+        sstF: 71.3,
+        waveHeightFt: 2.4,
+        windKt: 0,
+        windFromDeg: 215,
+        pressureHpa: 1016.2,
+        depthFt: 62,
+      };
+      const snapshot = { ...readings, tideStage: 'falling', caughtAt: FIELDS.caughtAt };
+      await saveRecord(device.store, 'catchConditions', 'a', buildCatchConditionsFields(snapshot));
+      const { store } = await signUpInMemory();
+      await importFile(store, await exportFile('catches'));
+
+      const [imported] = getRecords(store, 'catches');
+      expect(imported.tideStage).toBe('falling');
+      for (const [name, value] of Object.entries(readings))
+        expect(imported[name]).toBeCloseTo(value, 1);
     });
 
     test('add nothing to the same account', async () => {

@@ -225,3 +225,26 @@ test.each([';', '0;0'])('the position "%s" is absent, not a problem', (row) => {
 test('names the column that it cannot find', () => {
   expect(() => parseCatchText('Species,Weight\nSnook,8')).toThrow('which column holds the date');
 });
+
+describe('conditions', () => {
+  test.each([
+    ['Wind (mph)', '23', { windKt: 19.99 }],
+    ['Wind km/h', '18.52', { windKt: 10 }],
+    ['Wind (kt)', '23 mph', { windKt: 19.99 }],
+    ['WaterTempC', '20', { sstF: 68 }],
+    ['Water temp (°C)', '-1,5', { sstF: 29.3 }],
+    ['Wind from', 'ssw', { windFromDeg: 202.5 }],
+  ])('under %s, %s is converted', (title, cell, expectedFields) => {
+    expect(parseColumns(title, [cell]).catches).toMatchObject([expectedFields]);
+  });
+
+  test.each(['10-15', '900', '5 m/s'])('the wind %s is kept in the notes', (cell) => {
+    expect(parseColumns('Wind (kt)', [cell]).catches).toMatchObject([
+      { windKt: undefined, notes: `Wind (kt): ${cell}` },
+    ]);
+  });
+
+  test('a Tide column in the angler’s own words is not used', () => {
+    expect(parseColumns('Tide', ['Slack']).catches).toMatchObject([{ notes: undefined }]);
+  });
+});
