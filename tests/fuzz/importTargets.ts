@@ -1,11 +1,19 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { convertToDocument } from '@dev/fakes/fakePickers';
 import { InputError } from '@domain/InputError';
 import { catchFields } from '@domain/records/catches';
+import { getDescriptor } from '@domain/records/collections';
+import { idField } from '@domain/records/fields';
 import { spotFields } from '@domain/records/spots';
 import { createZipBomb } from '@tests/import-export/createZipBomb';
 import { loadFixtureBytes } from '@tests/import-export/loadFixtureBytes';
 import { runStepsSync } from '@domain/steps';
+import {
+  openBackupArchive,
+  readRecordFile,
+  validateBackup,
+} from '@/import-export/backup/readBackup';
 import { parseFileBytes, readSourceEntries } from '@/import-export/importing/readImportFile';
 import { convertDescriptionToText } from '@/import-export/parsing/descriptionText';
 import { corruptBytes, corruptText, createTextInputs } from './inputs';
@@ -46,7 +54,54 @@ function replaceSheet(sheetText) {
   return zipSync({ ...WORKBOOK_PARTS, [SHEET_PATH]: strToU8(sheetText) }, { level: 0 });
 }
 
+const BACKUP_BYTES = loadFixtureBytes('backup-v1.zip');
+const BACKUP_FILES = unzipSync(BACKUP_BYTES, { filter: ({ name }) => !/\.(csv|gpx)$/.test(name) });
+const CATCHES_PATH = 'records/catches/1.jsonl';
+const JSON_FRAGMENTS = ['null', '"__proto__":1,', '../', 'e99', '9', ...'[]{}",:-\n'];
+
+function replaceBackupFile(path, text, level = 0) {
+  return zipSync({ ...BACKUP_FILES, [path]: strToU8(text) }, { level });
+}
+
+function hasValidRecords({ archive, recordFiles, photos }) {
+  const isValidFile = (file) => {
+    const { schema } = getDescriptor(file.collection);
+    return readRecordFile(archive, file).copies.every(
+      (copy) => idField.safeParse(copy.id).success && schema.safeParse(copy).success,
+    );
+  };
+  return (
+    recordFiles.every(isValidFile) &&
+    photos.every(({ photoId }) => idField.safeParse(photoId).success)
+  );
+}
+
 export const IMPORT_TARGETS = {
+  backup: {
+    runCountScale: 0.25,
+    arbitrary: fc.oneof(
+      corruptBytes(BACKUP_BYTES),
+      corruptBytes(zipSync(BACKUP_FILES)),
+      ...['saltmark-backup.json', CATCHES_PATH, 'records/photos/1.jsonl'].map((path) =>
+        corruptText(strFromU8(BACKUP_FILES[path]), JSON_FRAGMENTS).map((text) =>
+          replaceBackupFile(path, text),
+        ),
+      ),
+    ),
+    generateLargeInputs: () => [
+      createZipBomb('saltmark-backup.json', 2000),
+      createZipBomb('saltmark-backup.json', 1000, 100),
+      ...['['.repeat(2e6), '\n{}'.repeat(6e5), `{"photoIds":[${'0,'.repeat(1e6)}0]}`].map((text) =>
+        replaceBackupFile(CATCHES_PATH, text, 1),
+      ),
+    ],
+    parseInput(bytes) {
+      const archive = openBackupArchive(convertToDocument({ name: 'backup.zip', bytes }));
+      return archive && runStepsSync(validateBackup(archive));
+    },
+    isValidResult: (backup) => backup === undefined || hasValidRecords(backup),
+    isExpectedError: (error) => error instanceof InputError,
+  },
   gpx: createFileTarget(
     createTextInputs({
       validTexts: [
@@ -71,6 +126,7 @@ export const IMPORT_TARGETS = {
     createTextInputs({
       validTexts: [
         'Date,Time,Time Zone,Species,Weight,Qty,Lat,Lon\n"Jun 13, 2026",7:42 AM,America/New York,Snook,8 lb 4 oz,2,27.7,-82.5\n1/1/70,0.5,+14,Cod,8-4,1,,',
+        'Date,Species,Tide,Wind (kt),Wind from,Pressure (hPa),Depth (m)\n1/1/26,Cod,low,12 mph,SW,1016,9.5',
       ],
       fragments: ['9', '0', '½', ' pm', ...'",/:\n -.'],
       longTextPrefixes: [

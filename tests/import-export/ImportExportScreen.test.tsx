@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
-import { buildBoatFields } from '@tests/support/recordFields';
+import { saveCatchWithPhotos } from '@tests/photos/photoDevice';
+import { buildBoatFields, buildCatchFields } from '@tests/support/recordFields';
 import {
   fillField,
   findMap,
@@ -10,7 +11,7 @@ import {
   renderApp,
 } from '@tests/support/renderApp';
 import { redirectSystemPath } from '@/app/+native-intent';
-import { getRecords, saveRecord } from '@/store/records';
+import { deleteRecord, getRecords, saveRecord } from '@/store/records';
 import { closeSession } from '@/store/session';
 import {
   createCsvFile,
@@ -265,6 +266,52 @@ describe('a file that another app opens', () => {
   });
 });
 
+describe('a backup', () => {
+  test('that Export Everything shared is restored through Choose File', async () => {
+    await saveCatchWithPhotos(device);
+    await renderApp(device, '/import-export');
+    await pressButton('Export Everything');
+    const { sharing, documentPicker } = device.services;
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+    await deleteRecord(device.store, 'catches', 'catch-1');
+
+    documentPicker.queuedFiles.push({ name: 'backup.zip', bytes: sharing.sharedFiles[0].bytes });
+    await pressButton('Choose File');
+    await pressButton('Restore');
+    await screen.findByText('Backup restored');
+    expect(getRecords(device.store, 'catches')).toMatchObject([{ id: 'catch-1' }]);
+  });
+
+  test('can be restored again after the storage was full', async () => {
+    await chooseFile(loadFixtureFile('backup-v1.zip'));
+    device.services.documentFiles.isFull = true;
+    await pressButton('Restore');
+    await pressDialogButton('OK');
+    await screen.findByText('Your last restore didn’t finish');
+
+    device.services.documentFiles.isFull = false;
+    await pressButton('Restore');
+    expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+  });
+
+  test('leaves no copy on the phone once its preview is cancelled', async () => {
+    const removeCopy = jest.fn();
+    await chooseFile({ ...loadFixtureFile('backup-v1.zip'), removeCopy });
+    await screen.findByText('In this backup');
+    expect(removeCopy).not.toHaveBeenCalled();
+    await pressButton('Cancel');
+    await waitFor(() => expect(removeCopy).toHaveBeenCalled());
+  });
+
+  test('names the catch whose photo is not on the phone', async () => {
+    await saveRecord(device.store, 'catches', 'catch-1', buildCatchFields({ photoIds: ['a'] }));
+    await renderApp(device, '/import-export');
+    await pressButton('Export Everything');
+    await screen.findByText('Exported without 1 photo');
+    expect(await screen.findByText('Catch · Redfish · Jun 15, 2026')).toBeOnTheScreen();
+  });
+});
+
 describe('an export row', () => {
   test('opens the share sheet', async () => {
     await importFile(device.store, REEF_FILE);
@@ -284,6 +331,6 @@ describe('an export row', () => {
   test('is not a button while it has no records', async () => {
     await renderApp(device, '/import-export');
     await screen.findByLabelText('Export Catches, None yet');
-    expect(screen.queryByRole('button', { name: /^Export/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Export .*,/ })).toBeNull();
   });
 });

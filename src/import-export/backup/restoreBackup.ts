@@ -11,11 +11,12 @@ import {
 } from '@/photos/photoActions';
 import { getPhotoPath } from '@/photos/photoPaths';
 import type { OwnedPhoto } from '@/photos/photoQueue';
+import { revealSpots } from '@/spots/spotFilter';
 import { restoreRecords, type RecordCopy } from '@/store/additions';
 import type { AppStore } from '@/store/appStore';
 import { loadLargeField } from '@/store/loadLargeField';
 import { defineLocalState, setLocalState } from '@/store/localState';
-import { getRecord, saveRecord, updateRecord } from '@/store/records';
+import { getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
 import { getDeviceId } from '@/store/session';
 import { assertSessionOpen, getSessionScope, type SessionScope } from '@/store/sessionScope';
 import { runStages, visitItems, type Stage } from '../stages';
@@ -167,5 +168,6 @@ export async function restoreBackup(
   if (options.signal?.aborted) return null;
   assertSessionOpen(scope);
   await setLocalState(store, isRestoreUnfinishedState, false);
+  if (job.counts.spots) await revealSpots(store, getRecords(store, 'spots'));
   return job.counts;
 }
