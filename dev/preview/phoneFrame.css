@@ -38,3 +38,8 @@ div:has(> input[role='switch']) > div:first-child {
 html[style*='dark'] [data-testid='dialog'] {
   filter: invert(0.88) hue-rotate(180deg);
 }
+
+/* On a phone, SVG text has the system font. */
+svg text {
+  font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif;
+}

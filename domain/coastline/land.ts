@@ -12,6 +12,9 @@ import {
 /** `corner` is the south-west corner of the ring's tile. */
 type TileRing = { corner: Position; edges: Edge[] };
 
+/** A stretch of one parallel. */
+export type LonInterval = { west: number; east: number };
+
 /** Returns the `x` of each crossing of the line at `y`, unsorted. Land follows an odd number. */
 function listRowCrossings(tile: CoastlineTile, y: number): number[] {
   const crossingXs: number[] = [];
@@ -59,6 +62,26 @@ export function rasterizeLand(lats: readonly number[], lons: readonly number[]):
     });
   }
   return raster;
+}
+
+/** Lists the land along the parallel `lat` within `lons`, from west to east. */
+export function listLandIntervals(lat: number, lons: LonInterval): LonInterval[] {
+  const intervals: LonInterval[] = [];
+  for (let tileWest = Math.floor(lons.west); tileWest < lons.east; tileWest++) {
+    const tile = getCoastlineTile(Math.floor(lat), tileWest);
+    if (!tile) continue;
+    const crossingXs = listRowCrossings(tile, getStepsInTile(lat));
+    crossingXs.sort((first, second) => first - second);
+    for (let index = 0; index < crossingXs.length; index += 2) {
+      const west = Math.max(tileWest + crossingXs[index]! / STEPS_PER_DEGREE, lons.west);
+      const east = Math.min(tileWest + crossingXs[index + 1]! / STEPS_PER_DEGREE, lons.east);
+      if (west >= east) continue;
+      const previous = intervals.at(-1);
+      if (previous?.east === west) previous.east = east;
+      else intervals.push({ west, east });
+    }
+  }
+  return intervals;
 }
 
 function listTileRings({ south, west, north, east }: Bounds): TileRing[] {

@@ -7,11 +7,54 @@ export type MapRegion = Position & { latSpan: number; lonSpan: number };
 /** A command that arrives before the map is ready runs once it is. */
 export type MapViewHandle = { animateToRegion(region: MapRegion): void };
 
+export const BASE_MAP_TYPES = ['standard', 'satellite'] as const;
+export type BaseMapType = (typeof BASE_MAP_TYPES)[number];
+
+export type BaseMapColors = Record<
+  'water' | 'land' | 'offlineLand' | 'road' | 'border' | 'label' | 'waterLabel',
+  string
+>;
+
+/** The style of the provider's map, and of the bundled coastline that replaces it offline. */
+export const BASE_MAP_COLORS: Record<MapViewProps['themeMode'], BaseMapColors> = {
+  day: {
+    water: '#BFDDEE',
+    land: '#F1E9D2',
+    // Stronger, because it is translucent and has no roads.
+    offlineLand: '#EBDBA8',
+    road: '#DDD2B4',
+    border: '#B3A888',
+    label: '#44545F',
+    waterLabel: '#1D5478',
+  },
+  dusk: {
+    water: '#0F2637',
+    land: '#3A4248',
+    offlineLand: '#475158',
+    road: '#4A545C',
+    border: '#66747F',
+    label: '#AEBDC8',
+    waterLabel: '#84B4D8',
+  },
+  night: {
+    water: '#050000',
+    // Brown, because a dim red is also the low end of every night layer.
+    land: '#33220A',
+    offlineLand: '#4A310C',
+    road: '#45300F',
+    border: '#634416',
+    label: '#FF7A66',
+    waterLabel: '#EE5D4B',
+  },
+};
+
 export type MapViewProps = {
   ref?: Ref<MapViewHandle>;
   accessibilityLabel: string;
   initialRegion: MapRegion;
   themeMode: 'day' | 'dusk' | 'night';
+  /** Defaults to `standard`. */
+  baseMap?: BaseMapType;
   showsUserLocation?: boolean;
   /** Disables pan and zoom, for a map inside a scroll view. */
   isStatic?: boolean;
@@ -39,6 +82,7 @@ export type MapMarkerProps = {
   rotationDeg?: number;
   /** Native markers are bitmaps of `children`, redrawn only when this value changes. */
   contentKey: string;
+  /** Without it, a tap on the marker is a tap on the map. */
   onPress?(): void;
   children: ReactNode;
 };
@@ -50,7 +94,7 @@ export type MapPolylineProps = {
   points: readonly Position[];
   color: string;
   width: number;
-  /** Orders polylines among themselves. */
+  /** Orders polylines among themselves, from -1 upward. */
   zIndex?: number;
 };
 

@@ -2,7 +2,7 @@ import { createMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { saveCatchWithPhotos } from '@tests/photos/photoDevice';
 import { deleteAccount } from '@/account/accountDeletion';
 import { signIn } from '@/account/signIn';
-import { writeOverlayFile } from '@/conditions/layers/raster/overlayFiles';
+import { writeOverlayFile } from '@/map/raster/overlayFiles';
 import { loadPhoto } from '@/photos/loadPhoto';
 import { AuthError } from '@/services/auth';
 

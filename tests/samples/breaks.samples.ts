@@ -5,6 +5,7 @@ import { formatCompassPoint } from '@domain/units';
 import { DATASETS } from '@functions/providers/erddap/createErddapSources';
 import { parseNetcdfGrid } from '@functions/providers/erddap/parseNetcdfGrid';
 import { createEmptyTile, fillMissingValues } from '@functions/providers/tiles/tileBuilder';
+import { runStepsSync } from '@domain/steps';
 import { detectBreaks } from '@/conditions/layers/breaks/detectBreaks';
 import { measureBreak } from '@/conditions/layers/breaks/measureBreak';
 
@@ -46,7 +47,7 @@ function createTiles(grid) {
 
 function detectLines(grid, sensitivity) {
   const tiles = createTiles(grid).map(({ tile }) => tile);
-  return detectBreaks(tiles, getGridBounds(grid), sensitivity);
+  return runStepsSync(detectBreaks(tiles, getGridBounds(grid), sensitivity));
 }
 
 /** `getSstF` receives each recorded temperature of the water, and its latitude. */

@@ -10,13 +10,7 @@ import {
 } from 'react';
 import { normalizeLon, type Position } from '@domain/geo';
 import type { MapRegion, MapViewProps } from '@/services/mapView';
-import { createLandLayer } from './landLayer';
-
-const MAP_COLORS = {
-  day: { water: '#BBDDEE', land: '#F1EEE4', coast: '#8FA9B5' },
-  dusk: { water: '#122433', land: '#28333C', coast: '#4B5E6C' },
-  night: { water: '#050000', land: '#33220A', coast: '#634416' },
-};
+import { useBaseMap } from './useBaseMap';
 
 export const LeafletMapContext = createContext<Leaflet.Map | null>(null);
 
@@ -49,7 +43,7 @@ export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const pendingRegionRef = useRef<MapRegion | null>(props.initialRegion);
   const [map, setMap] = useState<Leaflet.Map | null>(null);
-  const colors = MAP_COLORS[props.themeMode];
+  const background = useBaseMap(map, props);
 
   const reportPress = useEffectEvent((position: Position) => props.onPress?.(position));
   const reportLongPress = useEffectEvent((position: Position) => props.onLongPress?.(position));
@@ -95,14 +89,6 @@ export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
     };
   }, []);
 
-  useEffect(() => {
-    if (!map) return;
-    const style = { color: colors.coast, weight: 1, fillColor: colors.land, fillOpacity: 1 };
-    // The tile pane is below image overlays, as Google's base map is.
-    const layer = createLandLayer({ ...style, pane: 'tilePane', interactive: false }).addTo(map);
-    return () => void layer.remove();
-  }, [map, colors]);
-
   useImperativeHandle(ref, () => ({
     animateToRegion(region) {
       if (map?.getContainer().clientHeight) showRegion(map, region);
@@ -114,7 +100,7 @@ export function LeafletMapView({ ref, children, ...props }: MapViewProps) {
     <div
       ref={containerRef}
       aria-label={props.accessibilityLabel}
-      style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.water }}
+      style={{ position: 'absolute', inset: 0, zIndex: 0, background }}
     >
       {map && <LeafletMapContext value={map}>{children}</LeafletMapContext>}
     </div>

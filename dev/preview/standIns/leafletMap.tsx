@@ -49,7 +49,7 @@ function Marker({
     <div
       role={isInteractive ? 'button' : 'img'}
       aria-label={accessibilityLabel}
-      style={{ position: 'absolute', width: 'max-content', transform }}
+      style={{ position: 'absolute', display: 'flex', width: 'max-content', transform }}
     >
       {children}
     </div>,
@@ -68,12 +68,22 @@ function ImageOverlay({ uri, bounds: { south, west, north, east } }: MapImageOve
   return null;
 }
 
-function Polyline({ points, color, width }: MapPolylineProps) {
+/** Leaflet orders lines only by pane. These panes lie between its overlays and its markers. */
+function getLinePaneName(map: Leaflet.Map, zIndex: number): string {
+  const name = `lines${zIndex}`;
+  if (!map.getPane(name)) map.createPane(name).style.zIndex = String(450 + zIndex);
+  return name;
+}
+
+function Polyline({ points, color, width, zIndex = 0 }: MapPolylineProps) {
+  const map = useContext(LeafletMapContext)!;
   useLayer(
     useMemo(() => {
       const latLngs = points.map(({ lat, lon }) => Leaflet.latLng(lat, lon));
-      return Leaflet.polyline(latLngs, { color, weight: width, interactive: false });
-    }, [points, color, width]),
+      const pane = getLinePaneName(map, zIndex);
+      const options = { color, weight: width, pane, smoothFactor: 0, interactive: false };
+      return Leaflet.polyline(latLngs, options);
+    }, [map, points, color, width, zIndex]),
   );
   return null;
 }

@@ -42,6 +42,7 @@ export function createConditionsObserver<Key extends ConditionsKey>(
 
   return {
     subscribe(listener) {
+      if (keys.length === 0) return () => {};
       const unsubscribe = cache.subscribe(keys, listener);
       const { stopTask } = startTask(store, {
         operation: 'Refresh conditions',

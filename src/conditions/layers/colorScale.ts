@@ -1,10 +1,7 @@
+import { EMPTY_INDEX, MAX_COLOR_INDEX, MIN_COLOR_INDEX } from '@/map/raster/palette';
 import type { ValueRange } from '@/ui/charts/chartGeometry';
 
 export type ColorScale = ValueRange & { isLogarithmic?: boolean };
-
-export const TRANSPARENT_INDEX = 0;
-export const MIN_COLOR_INDEX = 1;
-export const MAX_COLOR_INDEX = 255;
 
 /** Returns the position of `value` on `scale`, clamped to [0, 1]. */
 export function getScaleFraction({ min, max, isLogarithmic }: ColorScale, value: number): number {
@@ -15,6 +12,6 @@ export function getScaleFraction({ min, max, isLogarithmic }: ColorScale, value:
 
 /** Returns the palette index of `value`, unrounded so that it can be interpolated. */
 export function getColorIndex(scale: ColorScale, value: number): number {
-  if (Number.isNaN(value)) return TRANSPARENT_INDEX;
+  if (Number.isNaN(value)) return EMPTY_INDEX;
   return MIN_COLOR_INDEX + getScaleFraction(scale, value) * (MAX_COLOR_INDEX - MIN_COLOR_INDEX);
 }

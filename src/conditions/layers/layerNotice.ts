@@ -1,10 +1,10 @@
+import { OCEAN_MODEL_SOURCE } from '@domain/conditions/payloads';
 import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import type { ConditionsEntry, ConditionsRequest, ConditionsState } from '../cache/conditionsState';
-import { getLayerCells } from './layerCells';
-import type { OceanLayer } from './oceanLayers';
+import { getFieldCells } from './layerCells';
+import type { LayerScene, OceanLayer } from './layerTypes';
 import type { SubstituteTile } from './substituteTiles';
-import type { LoadedTile } from './viewTiles';
 
 type LayerData = { request: ConditionsRequest; substitutes: SubstituteTile[] };
 
@@ -14,12 +14,27 @@ export function listShownEntries({ request, substitutes }: LayerData): Condition
   return [...request.states, ...substitutes].flatMap(({ entry }) => entry ?? []);
 }
 
+/** An SST tile is from the ocean model while no satellite supplies it. */
+export function isFromOceanModel({ source }: ConditionsEntry): boolean {
+  return source === OCEAN_MODEL_SOURCE;
+}
+
+function hasUnfilledTile({ request, substitutes }: LayerData): boolean {
+  // A tile outside the covered waters is `ready` without an entry.
+  const missingStates = request.states.filter(({ entry, status }) => !entry && status !== 'ready');
+  return substitutes.filter(({ isCoarser }) => isCoarser).length < missingStates.length;
+}
+
 function hasNonNetworkFailure({ failure }: ConditionsState): boolean {
   return failure !== undefined && failure !== 'offline';
 }
 
 /** Says why the layer is absent, incomplete or old. */
-export function formatFailure(data: LayerData, nowMs: number): string | undefined {
+export function formatFailure(
+  layer: OceanLayer,
+  data: LayerData,
+  nowMs: number,
+): string | undefined {
   const { status, states } = data.request;
   if (status === 'loading' || status === 'ready') return undefined;
   const fetchTimesMs = listShownEntries(data).map((entry) => entry.fetchedAt);
@@ -28,24 +43,27 @@ export function formatFailure(data: LayerData, nowMs: number): string | undefine
       ? 'Couldn’t load this layer'
       : 'Offline – layer unavailable';
   }
-  const missingCount = states.filter(({ entry }) => !entry).length;
-  // An overview tile fills the square of a detail tile, but not the reverse.
-  const filledCount = data.substitutes.filter(({ level }) => level === 'overview').length;
+  const hasLessDetail = data.substitutes.some(({ isCoarser }) => isCoarser);
   return joinText([
     OUTDATED_TEXTS[status],
-    `Updated ${formatAge(Math.min(...fetchTimesMs), nowMs)}`,
-    filledCount < missingCount ? 'Part of this area is missing' : filledCount > 0 && 'Less detail',
+    layer.kind !== 'survey' && `Updated ${formatAge(Math.min(...fetchTimesMs), nowMs)}`,
+    hasUnfilledTile(data) ? 'Part of this area is missing' : hasLessDetail && 'Less detail',
   ]);
 }
 
-/** Says why loaded `tiles` color nothing. */
-export function formatEmptyTiles(
-  layer: OceanLayer,
-  tiles: LoadedTile[],
-  timeMs?: number,
-): string | undefined {
+/** Says that contours are missing, since their absence would otherwise read as a flat bottom. */
+export function formatContourFailure(depths: LayerData): string | undefined {
+  const { status, states } = depths.request;
+  if (status === 'loading' || !hasUnfilledTile(depths)) return undefined;
+  return states.some(hasNonNetworkFailure)
+    ? 'Couldn’t load all contours'
+    : 'Contours not saved here';
+}
+
+/** Says why the loaded tiles of a scene color nothing. */
+export function formatEmptyTiles({ layer, tiles, timeMs }: LayerScene): string | undefined {
   if (tiles.length === 0) return undefined;
-  const slices = tiles.map(({ tile }) => getLayerCells(layer, tile, timeMs));
+  const slices = tiles.map(({ tile }) => getFieldCells(layer.field, tile, timeMs));
   if (slices.every((cells) => !cells)) return 'No forecast for this time';
   return slices.some((cells) => cells?.some(Number.isFinite)) ? undefined : 'No data in this area';
 }

@@ -3,19 +3,31 @@ import type { AppStore } from '@/store/appStore';
 import { defineSessionState } from '@/store/sessionScope';
 import type { ValueRange } from '@/ui/charts/chartGeometry';
 
-type LayerState = {
-  /** Null follows the present. */
+/** The slider's position. With neither value, it follows the present. */
+export type SelectedTime = {
   selectedTimeMs: number | null;
-  /** Null fits the range to the visible water. */
-  customSstRangeF: ValueRange | null;
+  /** The UTC day of an earlier image. */
+  imageDate: string | null;
+};
+
+type LayerState = SelectedTime & {
+  /** The ranges that the user has set, by layer name. */
+  customRanges: Record<string, ValueRange | undefined>;
   hasDrawingFailed: boolean;
 };
 
+export const PRESENT_TIME: SelectedTime = { selectedTimeMs: null, imageDate: null };
+
 /** A valtio proxy. It is not persisted: an old time or range would mislead at the next launch. */
 export const getLayerState = defineSessionState(() =>
-  proxy<LayerState>({ selectedTimeMs: null, customSstRangeF: null, hasDrawingFailed: false }),
+  proxy<LayerState>({ ...PRESENT_TIME, customRanges: {}, hasDrawingFailed: false }),
 );
 
 export function updateLayerState(store: AppStore, patch: Partial<LayerState>): void {
   Object.assign(getLayerState(store), patch);
+}
+
+/** With no `range`, the layer returns to its default range. */
+export function setCustomRange(store: AppStore, layerName: string, range?: ValueRange): void {
+  getLayerState(store).customRanges[layerName] = range;
 }

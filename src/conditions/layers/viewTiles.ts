@@ -1,4 +1,12 @@
-import type { TileKey, TileLayer, TileLevel } from '@domain/conditions/keys';
+import { getDepthTileBounds, listDepthKeys } from '@domain/conditions/depthTiles';
+import {
+  DEPTH_LEVELS,
+  type DepthKey,
+  type DepthLevel,
+  type TileKey,
+  type TileLayer,
+  type TileLevel,
+} from '@domain/conditions/keys';
 import type { Tile } from '@domain/conditions/payloads';
 import { getTileBounds, listTileKeys } from '@domain/conditions/tileGrid';
 import { isInBounds, type Bounds, type Position } from '@domain/geo';
@@ -6,45 +14,63 @@ import { getRegionBounds } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
 import type { EntryLookup } from '../cache/conditionsState';
 
+/** Any data that the map loads as tiles. */
+export type GridLayer = TileLayer | 'depth';
+export type GridKey = TileKey | DepthKey;
+
 /** A tile with the square that it is drawn in. */
 export type LoadedTile = { tile: Tile; bounds: Bounds };
 
-// A view overlaps at most 3 by 4 detail tiles, or 4 by 5 overview tiles.
-const MAX_SPANS_DEG = {
-  detail: { lonSpan: 3, latSpan: 6 },
-  overview: { lonSpan: 30, latSpan: 40 },
-};
+// The widest view of each level, which can be twice as high. It overlaps at most 20 tiles.
+const MAX_TILE_LON_SPANS: Record<TileLevel, number> = { detail: 3, overview: 20 };
+const MAX_DEPTH_LON_SPANS: Record<DepthLevel, number> = { fine: 0.3, coarse: 2, overview: 10 };
 
-function exceedsLevel({ lonSpan, latSpan }: MapRegion, level: TileLevel): boolean {
-  return lonSpan > MAX_SPANS_DEG[level].lonSpan || latSpan > MAX_SPANS_DEG[level].latSpan;
+function fitsLonSpan({ lonSpan, latSpan }: MapRegion, maxLonSpan: number): boolean {
+  return lonSpan <= maxLonSpan && latSpan <= 2 * maxLonSpan;
 }
 
 export function selectTileLevel(region: MapRegion): TileLevel {
-  return exceedsLevel(region, 'detail') ? 'overview' : 'detail';
+  return fitsLonSpan(region, MAX_TILE_LON_SPANS.detail) ? 'detail' : 'overview';
 }
 
-export function isPartlyLoaded(region: MapRegion): boolean {
-  return exceedsLevel(region, 'overview');
+export function selectDepthLevel(region: MapRegion): DepthLevel {
+  const fitsLevel = (level: DepthLevel) => fitsLonSpan(region, MAX_DEPTH_LON_SPANS[level]);
+  return DEPTH_LEVELS.find(fitsLevel) ?? 'overview';
+}
+
+function getMaxLoadedLonSpan(layer: GridLayer): number {
+  return (layer === 'depth' ? MAX_DEPTH_LON_SPANS : MAX_TILE_LON_SPANS).overview;
+}
+
+export function isPartlyLoaded(layer: GridLayer, region: MapRegion): boolean {
+  return !fitsLonSpan(region, getMaxLoadedLonSpan(layer));
 }
 
 /** Returns the part of `region` whose tiles are loaded: all of it, or the middle of a wide one. */
-export function getLoadedBounds(region: MapRegion): Bounds {
-  const { overview } = MAX_SPANS_DEG;
+export function getLoadedBounds(layer: GridLayer, region: MapRegion): Bounds {
+  const maxLonSpan = getMaxLoadedLonSpan(layer);
   return getRegionBounds({
     ...region,
-    lonSpan: Math.min(region.lonSpan, overview.lonSpan),
-    latSpan: Math.min(region.latSpan, overview.latSpan),
+    lonSpan: Math.min(region.lonSpan, maxLonSpan),
+    latSpan: Math.min(region.latSpan, 2 * maxLonSpan),
   });
 }
 
-export function listViewKeys(tileLayer: TileLayer, region: MapRegion): TileKey[] {
-  return listTileKeys(tileLayer, selectTileLevel(region), getLoadedBounds(region));
+/** `date` selects an earlier image. */
+export function listViewKeys(layer: GridLayer, region: MapRegion, date?: string): GridKey[] {
+  const bounds = getLoadedBounds(layer, region);
+  if (layer === 'depth') return listDepthKeys(selectDepthLevel(region), bounds);
+  return listTileKeys(layer, selectTileLevel(region), bounds).map((key) => ({ ...key, date }));
 }
 
-export function listLoadedTiles(keys: TileKey[], getEntry: EntryLookup): LoadedTile[] {
+export function getKeyBounds(key: GridKey): Bounds {
+  return key.type === 'depth' ? getDepthTileBounds(key) : getTileBounds(key);
+}
+
+export function listLoadedTiles(keys: GridKey[], getEntry: EntryLookup): LoadedTile[] {
   return keys.flatMap((key) => {
     const tile = getEntry(key)?.payload;
-    return tile ? { tile, bounds: getTileBounds(key) } : [];
+    return tile ? { tile, bounds: getKeyBounds(key) } : [];
   });
 }
 

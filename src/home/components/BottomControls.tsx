@@ -6,19 +6,31 @@ import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
 import type { MapCamera } from '@/map/camera';
 import { AboveSheet } from '@/map/components/AboveSheet';
 import { LocateButton } from '@/map/components/LocateButton';
+import { MAP_FOOTER_HEIGHT, MapFooter } from '@/map/components/MapFooter';
 import { ZoomCapsule } from '@/map/components/ZoomCapsule';
 import { MarkButton } from '@/navigation/components/MarkButton';
 import { FloatingButton } from '@/ui/Floating';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { LayerPanel } from '../layers/LayerPanel';
-import { LayersButton } from '../layers/LayersButton';
+import { useLayerSelection } from '../layers/layerSelection';
 
 type Props = { camera: MapCamera; layerView: LayerView | null; isUnderWay: boolean };
 
-// Google's terms require its logo, at the bottom left of the map, to stay visible.
-const MAP_LOGO_HEIGHT = 32;
-
 export const QUICK_CATCH_BUTTON_SIZE = 64;
+
+function CrosshairButton() {
+  const { selection, updateSelection } = useLayerSelection();
+  const isOn = selection.showsCrosshair;
+  return (
+    <FloatingButton
+      icon="eyedropper-variant"
+      label={isOn ? 'Hide crosshair' : 'Show crosshair'}
+      color={isOn ? 'action' : 'text'}
+      isFilled={isOn}
+      onPress={() => updateSelection({ showsCrosshair: !isOn })}
+    />
+  );
+}
 
 export function BottomControls({ camera, layerView, isUnderWay }: Props) {
   const insets = useSafeAreaInsets();
@@ -26,15 +38,16 @@ export function BottomControls({ camera, layerView, isUnderWay }: Props) {
   const pathname = usePathname();
   const isSheetOpen = pathname !== '/';
   const showsPanel = !isSheetOpen || pathname === '/layers';
-  const bottom = insets.bottom + MAP_LOGO_HEIGHT;
+  const bottom = insets.bottom + MAP_FOOTER_HEIGHT;
 
   return (
     <AboveSheet style={[styles.controls, { bottom }]}>
       <View style={styles.leftColumn}>
         {isUnderWay && !isSheetOpen && <MarkButton />}
-        <LayersButton />
+        {!isSheetOpen && <CrosshairButton />}
+        <FloatingButton icon="layers" label="Layers" onPress={() => router.navigate('/layers')} />
       </View>
-      {layerView && showsPanel && <LayerPanel view={layerView} showsControls={!isSheetOpen} />}
+      {showsPanel && <LayerPanel view={layerView} showsControls={!isSheetOpen} />}
       <View style={styles.rightColumn}>
         <View style={isSheetOpen && styles.hidden}>
           <QuickCatchButton />
@@ -43,6 +56,7 @@ export function BottomControls({ camera, layerView, isUnderWay }: Props) {
         <LocateButton camera={camera} />
         <FloatingButton icon="menu" label="Menu" onPress={() => router.navigate('/menu')} />
       </View>
+      <MapFooter />
     </AboveSheet>
   );
 }

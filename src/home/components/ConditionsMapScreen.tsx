@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import type { Position } from '@domain/geo';
 import { findTappedBreak } from '@/conditions/layers/breaks/detectBreaks';
+import { OceanLayers } from '@/conditions/layers/components/OceanLayers';
 import { useLayerView } from '@/conditions/layers/hooks/useLayerView';
 import { stopFollowing, type MapCamera } from '@/map/camera';
 import { ThemedMap } from '@/map/components/ThemedMap';
@@ -19,8 +20,9 @@ import { useAppStore } from '@/store/StoreContext';
 import { TrackLayer } from '@/trips/components/TrackLayer';
 import { useRecordedTrip } from '@/trips/hooks/useRecording';
 import { useHaptics } from '@/ui/hooks/useHaptics';
+import { CrosshairReadout, moveCrosshair } from '../layers/CrosshairReadout';
 import { layerSelectionState } from '../layers/layerSelection';
-import { MapLayers } from '../layers/MapLayers';
+import { MapMarkers } from '../layers/MapMarkers';
 import { BottomControls } from './BottomControls';
 import { SelectionLayer } from './SelectionLayer';
 import { TopControls } from './TopControls';
@@ -49,6 +51,7 @@ function ScreenWakeLock() {
 }
 
 export function ConditionsMapScreen() {
+  const store = useAppStore();
   const camera = useHomeCamera();
   const isUnderWay = useUnderWayMode(camera);
   const openMapDetail = useOpenMapDetail();
@@ -60,7 +63,7 @@ export function ConditionsMapScreen() {
   function openDetail(position: Position) {
     playHaptic('selection');
     const breakPosition =
-      layerView?.breakLines && findTappedBreak(layerView.breakLines, position, layerView.region);
+      layerView && findTappedBreak(layerView.breaks.lines, position, layerView.region);
     if (breakPosition) openMapDetail({ pathname: '/temperature-break', ...breakPosition });
     else openMapDetail({ pathname: '/conditions', ...position });
   }
@@ -75,12 +78,21 @@ export function ConditionsMapScreen() {
       <ThemedMap
         camera={camera}
         accessibilityLabel="Conditions map"
+        baseMap={selection.baseMap}
+        hasRasterOverlay
         isUnderSheets
         showsUserLocation={!isUnderWay}
         onPress={openDetail}
         onLongPress={dropPin}
+        onCameraMove={(region) => moveCrosshair(store, region)}
       >
-        <MapLayers selection={selection} layerView={layerView} />
+        <OceanLayers
+          view={layerView}
+          opacity={selection.opacity}
+          baseMap={selection.baseMap}
+          showsContours={selection.showsContours}
+        />
+        <MapMarkers selection={selection} />
         <AreaOutlines />
         <TrackLayer />
         {isUnderWay && <NavigationLayer />}
@@ -89,6 +101,9 @@ export function ConditionsMapScreen() {
       {isUnderWay && <ScreenWakeLock />}
       <TopControls isUnderWay={isUnderWay} />
       <BottomControls camera={camera} layerView={layerView} isUnderWay={isUnderWay} />
+      {selection.showsCrosshair && (
+        <CrosshairReadout layerView={layerView} isUnderWay={isUnderWay} />
+      )}
     </View>
   );
 }

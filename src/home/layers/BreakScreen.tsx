@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { useSnapshot } from 'valtio';
 import { getTileKey } from '@domain/conditions/tileGrid';
 import type { Position } from '@domain/geo';
 import { formatCoordinates } from '@domain/text/coordinateText';
@@ -8,20 +9,24 @@ import { formatMonthDay } from '@domain/time/timeText';
 import { formatCompassPoint } from '@domain/units';
 import type { ConditionsEntry, ConditionsRequest } from '@/conditions/cache/conditionsState';
 import { describeSource } from '@/conditions/calculations/conditionsText';
+import { useDepth } from '@/conditions/hooks/useDepth';
 import { useLocationTime } from '@/conditions/hooks/useLocationTime';
 import {
-  describeBreak,
+  formatBreak,
   measureBreak,
   type BreakMeasurement,
 } from '@/conditions/layers/breaks/measureBreak';
 import { useViewTiles } from '@/conditions/layers/hooks/useViewTiles';
+import { getLayerState } from '@/conditions/layers/layerState';
 import { selectTileLevel } from '@/conditions/layers/viewTiles';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { GoToButton } from '@/navigation/components/GoToButton';
+import { useAppStore } from '@/store/StoreContext';
 import { Button, ButtonRow } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';
+import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
@@ -35,8 +40,9 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
   const { coolF, warmF, warmSideDeg } = measurement;
   const { units, formatQuantity, formatQuantityParts } = useUnits();
   const { nowMs, timeZone } = useLocationTime(position);
+  const { text: depthText } = useDepth(position);
   const openMapDetail = useOpenMapDetail();
-  const change = describeBreak(measurement, units);
+  const change = formatBreak(measurement, units);
   const warmSide = formatCompassPoint(warmSideDeg);
 
   // A break moves from day to day, so the spot is named after the image's date.
@@ -76,6 +82,7 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
         </StatGrid>
       </Section>
       <Section>
+        {depthText !== undefined && <Row title="Depth" value={depthText} />}
         <CoordinatesRow position={position} />
       </Section>
     </>
@@ -93,13 +100,14 @@ function MissingBreak({ request }: { request: ConditionsRequest }) {
   );
 }
 
-/** Measures in tiles of the level that the map shows, which are already on the device. */
+/** Measures in tiles of the level and day that the map shows, which are already on the device. */
 export function BreakScreen({ position }: { position: Position }) {
   const { lat, lon } = position;
   const { latSpan, lonSpan } = useMapRegion();
   const region = useMemo(() => ({ lat, lon, latSpan, lonSpan }), [lat, lon, latSpan, lonSpan]);
-  const { tiles, request } = useViewTiles('sst', region);
-  const entry = request.getEntry(getTileKey('sst', selectTileLevel(region), position));
+  const date = useSnapshot(getLayerState(useAppStore())).imageDate ?? undefined;
+  const { tiles, request } = useViewTiles('sst', region, date);
+  const entry = request.getEntry({ ...getTileKey('sst', selectTileLevel(region), position), date });
   const measurement = measureBreak(tiles, position);
 
   return (

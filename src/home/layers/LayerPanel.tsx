@@ -1,36 +1,73 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionArrow } from '@/conditions/components/DirectionArrow';
+import { AdjustableLegend, RangeSliders } from '@/conditions/layers/components/AdjustableLegend';
 import { LayerStatus } from '@/conditions/layers/components/LayerStatus';
 import { Legend } from '@/conditions/layers/components/Legend';
 import { PanelText } from '@/conditions/layers/components/PanelText';
-import { SstLegend } from '@/conditions/layers/components/SstLegend';
 import { TimeSlider } from '@/conditions/layers/components/TimeSlider';
 import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
+import { useViewTiles } from '@/conditions/layers/hooks/useViewTiles';
+import { formatContourFailure } from '@/conditions/layers/layerNotice';
+import { useMapRegion } from '@/map/hooks/useMapRegion';
+import { useLocalState } from '@/store/localState';
 import { FloatingCard } from '@/ui/Floating';
 import { useTheme } from '@/ui/theme/useTheme';
+import { layerSelectionState } from './layerSelection';
 
-type Props = { view: LayerView; showsControls: boolean };
+type Props = { view: LayerView | null; showsControls: boolean };
 
-export function LayerPanel({ view, showsControls }: Props) {
-  const { layer, region, tiles, currentStations } = view;
-  const { colors } = useTheme();
-  const hasTiles = tiles.length > 0;
-  const hasStations = currentStations.length > 0;
-  const hasRange = layer.id === 'sst' && hasTiles;
-  const hasTime = (layer.isForecast && hasTiles) || hasStations;
+function LayerControls({ view, showsControls }: Props & { view: LayerView }) {
+  const [isRangeOpen, setIsRangeOpen] = useState(false);
+  const { layer, region, timeline, step, tiles, currentStations } = view;
+  const rangeControl = showsControls && tiles.length > 0 ? layer.rangeControl : undefined;
+  // A small phone has no room for both the range and the time.
+  const showsRange = rangeControl !== undefined && isRangeOpen;
+  const showsTime = showsControls && !showsRange && timeline.length > 1;
 
-  // The panel is opaque, because arrows and lines would show through its small text.
   return (
-    <FloatingCard style={[styles.panel, { backgroundColor: colors.grouped }]}>
-      {showsControls && hasRange ? <SstLegend view={view} /> : <Legend view={view} />}
-      {hasStations && (
+    <>
+      {rangeControl ? (
+        <AdjustableLegend
+          view={view}
+          control={rangeControl}
+          isExpanded={isRangeOpen}
+          onToggle={() => setIsRangeOpen(!isRangeOpen)}
+        />
+      ) : (
+        <Legend view={view} />
+      )}
+      {currentStations.length > 0 && (
         <View style={styles.stationKey}>
           <DirectionArrow towardDeg={45} size={14} />
           <PanelText variant="axis">Predicted tidal current</PanelText>
         </View>
       )}
       <LayerStatus view={view} />
-      {showsControls && hasTime && <TimeSlider position={region} />}
+      {showsRange && <RangeSliders view={view} control={rangeControl} />}
+      {showsTime && step && <TimeSlider timeline={timeline} step={step} position={region} />}
+    </>
+  );
+}
+
+export function LayerPanel({ view, showsControls }: Props) {
+  const { colors } = useTheme();
+  const { showsContours } = useLocalState(layerSelectionState);
+  // The Depth layer reports on the same tiles itself.
+  const hasSeparateContours = showsContours && view?.layer.tileLayer !== 'depth';
+  const depths = useViewTiles(hasSeparateContours ? 'depth' : undefined, useMapRegion());
+  const contourFailure = formatContourFailure(depths);
+  if (!view && !contourFailure) return null;
+
+  // The panel is opaque, because arrows and lines would show through its small text.
+  return (
+    <FloatingCard style={[styles.panel, { backgroundColor: colors.grouped }]}>
+      {contourFailure && (
+        <PanelText role="alert" variant="caption" color="warning">
+          {contourFailure}
+        </PanelText>
+      )}
+      {view && <LayerControls key={view.layer.name} view={view} showsControls={showsControls} />}
     </FloatingCard>
   );
 }

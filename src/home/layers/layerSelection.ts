@@ -1,16 +1,25 @@
 import { z } from 'zod';
 import { BREAK_SENSITIVITIES } from '@/conditions/layers/breaks/detectBreaks';
-import { OCEAN_LAYER_IDS } from '@/conditions/layers/oceanLayers';
+import { PRESENT_TIME, updateLayerState } from '@/conditions/layers/layerState';
+import { OCEAN_LAYER_IDS, OCEAN_LAYERS, type OceanLayerId } from '@/conditions/layers/oceanLayers';
+import { BASE_MAP_TYPES } from '@/services/mapView';
 import type { AppStore } from '@/store/appStore';
-import { defineLocalState, setLocalState } from '@/store/localState';
+import { defineLocalState, getLocalState, setLocalState, useLocalState } from '@/store/localState';
+import { useAppStore } from '@/store/StoreContext';
+import { useAction } from '@/ui/hooks/useAction';
 
+// The defaults also complete a selection that an earlier release stored.
 const selectionSchema = z.object({
-  oceanLayer: z.enum(OCEAN_LAYER_IDS).nullable(),
-  showsBreaks: z.boolean(),
-  breakSensitivity: z.enum(BREAK_SENSITIVITIES),
-  showsWrecks: z.boolean(),
-  showsSpots: z.boolean(),
-  showsCatches: z.boolean(),
+  oceanLayer: z.enum(OCEAN_LAYER_IDS).nullable().default('sst'),
+  opacity: z.number().min(0).max(1).default(0.9),
+  baseMap: z.enum(BASE_MAP_TYPES).default('standard'),
+  showsContours: z.boolean().default(false),
+  showsBreaks: z.boolean().default(false),
+  breakSensitivity: z.enum(BREAK_SENSITIVITIES).default('medium'),
+  showsCrosshair: z.boolean().default(false),
+  showsWrecks: z.boolean().default(false),
+  showsSpots: z.boolean().default(true),
+  showsCatches: z.boolean().default(true),
 });
 
 export type LayerSelection = z.infer<typeof selectionSchema>;
@@ -19,19 +28,30 @@ export const layerSelectionState = defineLocalState({
   name: 'layerSelection',
   scope: 'user',
   schema: selectionSchema,
-  defaultValue: {
-    oceanLayer: 'sst',
-    showsBreaks: false,
-    breakSensitivity: 'medium',
-    showsWrecks: false,
-    showsSpots: true,
-    showsCatches: true,
-  },
+  defaultValue: selectionSchema.parse({}),
 });
 
+function isForecastLayer(layerId: OceanLayerId | null): boolean {
+  return layerId !== null && OCEAN_LAYERS[layerId].kind === 'forecast';
+}
+
+/** A change of layer returns the slider to the present, unless both layers have the same steps. */
 export function updateLayerSelection(
   store: AppStore,
   patch: Partial<LayerSelection>,
 ): Promise<void> {
+  const previousId = getLocalState(store, layerSelectionState).oceanLayer;
+  const { oceanLayer: layerId = previousId } = patch;
+  const keepsTime = layerId === previousId || [previousId, layerId].every(isForecastLayer);
+  if (!keepsTime) updateLayerState(store, PRESENT_TIME);
   return setLocalState(store, layerSelectionState, (selection) => ({ ...selection, ...patch }));
+}
+
+export function useLayerSelection() {
+  const store = useAppStore();
+  const selection = useLocalState(layerSelectionState);
+  const update = useAction('Couldn’t change the layers', (patch: Partial<LayerSelection>) =>
+    updateLayerSelection(store, patch),
+  );
+  return { selection, updateSelection: update.run };
 }

@@ -12,17 +12,29 @@ import {
   type MapCamera,
   setCameraRegion,
 } from '../camera';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { MapContext } from '../hooks/useMapContext';
 import { useLocationPermission } from '../hooks/useUserLocation';
 import type { MarkerChoice } from '../markerGroups';
 import { useSheetHeight } from './AboveSheet';
+import { MapCredit } from './MapFooter';
 import { MarkerChoiceCard } from './MarkerChoiceCard';
+import { PlaceLabels } from './PlaceLabels';
+import { RasterOverlay } from './RasterOverlay';
 
 type Props = Pick<
   MapViewProps,
-  'accessibilityLabel' | 'isStatic' | 'showsUserLocation' | 'onPress' | 'onLongPress' | 'children'
+  | 'accessibilityLabel'
+  | 'baseMap'
+  | 'isStatic'
+  | 'showsUserLocation'
+  | 'onPress'
+  | 'onLongPress'
+  | 'children'
 > & {
   camera: MapCamera;
+  /** The children include a RasterOverlay, and the screen a MapFooter, in place of the map's own. */
+  hasRasterOverlay?: boolean;
   /** Keeps the provider's logo above the open sheet. */
   isUnderSheets?: boolean;
   /** Receives the region during a gesture and at each stop, and the target during an animation. */
@@ -32,14 +44,17 @@ type Props = Pick<
 /** Fills its parent. Children are markers, overlays and polylines, never plain views. */
 export function ThemedMap({
   camera,
+  hasRasterOverlay = false,
   isUnderSheets = false,
   showsUserLocation = true,
   onPress,
   onCameraMove,
+  children,
   ...mapProps
 }: Props) {
   const { MapView } = useServices().map;
   const { mode } = useTheme();
+  const isOffline = useIsOffline();
   const permission = useLocationPermission();
   const insets = useSafeAreaInsets();
   const sheetHeight = useSheetHeight();
@@ -74,8 +89,15 @@ export function ThemedMap({
             onPress={handlePress}
             onCameraMove={onCameraMove && ((region) => onCameraMove(camera.target ?? region))}
             onRegionChange={handleCameraStop}
-          />
+          >
+            {!hasRasterOverlay && <RasterOverlay />}
+            {!mapProps.isStatic && <PlaceLabels />}
+            {children}
+          </MapView>
         </MapContext>
+        {isOffline && !hasRasterOverlay && (
+          <MapCredit bottom={mapProps.isStatic ? 0 : bottomInset} />
+        )}
       </View>
       {choices && <MarkerChoiceCard choices={choices} onClose={() => setChoices(null)} />}
     </>

@@ -13,7 +13,14 @@ import { closeScreen } from '@/ui/navigation/closeScreen';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { createArea } from '../areaActions';
-import { calculateWidthNm, getAreaCenter, isAreaTooLarge, MAX_AREA_WIDTH_NM } from '../areaBounds';
+import {
+  calculateWidthNm,
+  getAreaCenter,
+  hasFineDepths,
+  isAreaTooLarge,
+  MAX_AREA_WIDTH_NM,
+  MAX_FINE_DEPTH_WIDTH_NM,
+} from '../areaBounds';
 import { suggestAreaName } from '../areaName';
 import { BASE_MAP_NOTE, formatFileSize, formatWidth } from '../areaText';
 import { listAreaKeys } from '../download/areaPlan';
@@ -41,8 +48,11 @@ export function NewAreaPanel({ bounds }: { bounds: Bounds }) {
   const sizeBytes = useEstimatedSizeBytes(bounds);
   const isTooLarge = sizeBytes === undefined;
   const width = `${formatWidth(calculateWidthNm(bounds), units)} across`;
+  const depthNote = hasFineDepths(bounds)
+    ? 'Includes close-up depths.'
+    : `Zoom in to ${formatWidth(MAX_FINE_DEPTH_WIDTH_NM, units)} for close-up depths.`;
   const contents = isPositionCovered(getAreaCenter(bounds))
-    ? 'Every layer, forecasts, tides and notices.'
+    ? `Every layer, forecasts, tides and notices. ${depthNote}`
     : COVERAGE_TEXT;
 
   const save = useAction('Couldn’t save the area', async () => {

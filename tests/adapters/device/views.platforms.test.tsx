@@ -137,6 +137,16 @@ describe('map view', () => {
     expect(onPress).toHaveBeenCalledWith(POSITION);
   });
 
+  test('treats a press on a marker without an action as a press on the map', () => {
+    const onPress = jest.fn();
+    const label = <GoogleMarker position={POSITION} accessibilityLabel="30 ft" contentKey="" />;
+    renderMap({ onPress, children: label });
+
+    screen.UNSAFE_getByType('Marker').props.onPress();
+
+    expect(onPress).toHaveBeenCalledWith(POSITION);
+  });
+
   test('ignores a press that bubbles from a marker', () => {
     const onPress = jest.fn();
     renderMap({ onPress }).onPress({

@@ -47,3 +47,32 @@ test('a forecast tile has the cells of the satellite and the interpolated change
 
   expect([...tile.values.sstF]).toEqual([71, 73, NaN, NaN, NaN]);
 });
+
+test('a forecast tile agrees with the forecast at each of its cells, also beside land', () => {
+  const modelTile = createTile(
+    {
+      sstF: [
+        [
+          [60, 60],
+          [60, NaN],
+        ],
+        [
+          [61, 64],
+          [58, NaN],
+        ],
+      ],
+    },
+    { timesMs: [0, DAY_MS] },
+  );
+  const sstTile = createTile(
+    { sstF: [Array(4).fill([70, 71, 72, 73])] },
+    { cellSizeDeg: 0.3, timesMs: [0] },
+  );
+  const expectedF = Array.from({ length: 16 }, (_, index) => {
+    const position = { lat: 0.3 * Math.floor(index / 4), lon: 0.3 * (index % 4) };
+    const valueF = sampleSstForecastF({ sst: { tile: sstTile, position } }, modelTile, DAY_MS);
+    return valueF === undefined ? NaN : expect.closeTo(valueF, 3);
+  });
+
+  expect([...calculateSstForecastTile(sstTile, modelTile, DAY_MS).values.sstF]).toEqual(expectedF);
+});

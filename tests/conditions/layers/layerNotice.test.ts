@@ -11,42 +11,52 @@ test.each(['offline', 'failed'])(
   (status) => {
     const request = { status, states: [{ status }] };
 
-    expect(formatFailure({ request, substitutes: [] }, 0)).toBe('Offline – layer unavailable');
+    expect(formatFailure(OCEAN_LAYERS.sst, { request, substitutes: [] }, 0)).toBe(
+      'Offline – layer unavailable',
+    );
   },
 );
 
 test.each(['serverError', 'unexpected'])('a failure of the kind %s is not offline', (failure) => {
   const request = { status: 'failed', states: [{ status: 'failed', failure }] };
 
-  expect(formatFailure({ request, substitutes: [] }, 0)).toBe('Couldn’t load this layer');
+  expect(formatFailure(OCEAN_LAYERS.sst, { request, substitutes: [] }, 0)).toBe(
+    'Couldn’t load this layer',
+  );
 });
 
 test('a partly cached view says that part of it is missing', () => {
   const states = [{ status: 'offline', entry: buildEntry({}) }, { status: 'offline' }];
 
   expect(
-    formatFailure({ request: { status: 'offline', states }, substitutes: [] }, 5 * HOUR_MS),
+    formatFailure(
+      OCEAN_LAYERS.sst,
+      { request: { status: 'offline', states }, substitutes: [] },
+      5 * HOUR_MS,
+    ),
   ).toBe('Offline · Updated 5 h ago · Part of this area is missing');
 });
 
 test.each([
-  ['overview', 'Less detail'],
-  ['detail', 'Part of this area is missing'],
-])('a substitute of the %s level is dated and marked "%s"', (level, expectedNote) => {
+  ['coarser', true, 'Less detail'],
+  ['finer', false, 'Part of this area is missing'],
+])('a substitute of a %s level is dated and marked', (_, isCoarser, expectedNote) => {
   const request = { status: 'offline', states: [{ status: 'offline' }] };
-  const substitutes = [{ level, entry: buildEntry({}) }];
+  const substitutes = [{ isCoarser, entry: buildEntry({}) }];
 
-  expect(formatFailure({ request, substitutes }, 5 * HOUR_MS)).toBe(
+  expect(formatFailure(OCEAN_LAYERS.sst, { request, substitutes }, 5 * HOUR_MS)).toBe(
     `Offline · Updated 5 h ago · ${expectedNote}`,
   );
 });
 
 test('a time after the end of a cached forecast is explained', () => {
   const tiles = createViewTiles('waves', REGION, () => ({ waveHeightFt: 2 }));
-  expect(formatEmptyTiles(OCEAN_LAYERS.waves, tiles, DAY_MS)).toBe('No forecast for this time');
+  expect(formatEmptyTiles({ layer: OCEAN_LAYERS.waves, tiles, timeMs: DAY_MS })).toBe(
+    'No forecast for this time',
+  );
 });
 
 test('tiles without values are explained', () => {
   const tiles = createViewTiles('chlorophyll', REGION, () => ({}));
-  expect(formatEmptyTiles(OCEAN_LAYERS.chlorophyll, tiles)).toBe('No data in this area');
+  expect(formatEmptyTiles({ layer: OCEAN_LAYERS.chlorophyll, tiles })).toBe('No data in this area');
 });

@@ -9,13 +9,13 @@ test.each([
   expect(selectTileLevel(createRegion({ lat: 27, lon: -83 }, lonSpan))).toBe(expected);
 });
 
-test('no view needs more than 20 tiles', () => {
+test.each(['sst', 'depth'])('no view needs more than 20 %s tiles', (layer) => {
   const createNumber = (min, max) => fc.double({ min, max, noNaN: true });
   const position = fc.record({ lat: createNumber(-80, 80), lon: createNumber(-180, 180) });
 
   fc.assert(
     fc.property(position, createNumber(0.002, 179), (center, lonSpan) => {
-      expect(listViewKeys('sst', createRegion(center, lonSpan)).length).toBeLessThanOrEqual(20);
+      expect(listViewKeys(layer, createRegion(center, lonSpan)).length).toBeLessThanOrEqual(20);
     }),
     { seed: 1 },
   );

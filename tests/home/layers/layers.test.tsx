@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { createMemoizedProviders } from '@dev/fakes/memoizedProviders';
 import { COVERAGE_TEXT } from '@domain/conditions/coverage';
+import { OCEAN_MODEL_SOURCE } from '@domain/conditions/payloads';
 import { HOUR_MS } from '@domain/durations';
+import { readOverlayColor } from '@tests/support/layerTiles';
 import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
 import { findMap, pressButton, renderApp, restartApp } from '@tests/support/renderApp';
-import { updateLayerSelection } from '@/home/layers/layerSelection';
+import { layerSelectionState, updateLayerSelection } from '@/home/layers/layerSelection';
 import { createRegion } from '@/map/regions';
 import { getRecords, saveRecord } from '@/store/records';
 
@@ -12,8 +15,8 @@ const NOW_MS = Date.parse('2027-06-05T16:00:00Z');
 const HUDSON_CANYON = { lat: 39.55, lon: -72.45 };
 const OFFSHORE = createRegion({ lat: 27, lon: -83.4 }, 0.9);
 
-async function renderMap(selection = {}, { networkState = 'online' } = {}) {
-  const device = await signUpInMemory({ timeMs: NOW_MS, timeZone: 'America/New_York' });
+async function renderMap(selection = {}, { networkState = 'online', providers } = {}) {
+  const device = await signUpInMemory({ timeMs: NOW_MS, timeZone: 'America/New_York', providers });
   await updateLayerSelection(device.store, selection);
   device.services.network.setState(networkState);
   await renderApp(device);
@@ -32,6 +35,16 @@ function waitForOverlay(previousUri?) {
     expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
     expect(overlay.props.uri).not.toBe(previousUri);
     return overlay;
+  });
+}
+
+/** Waits until the map shows one image, of `region`, with `alpha` at its center. */
+function waitForAlpha({ cacheFiles }, region, alpha) {
+  return waitFor(async () => {
+    const { uri, bounds } = screen.getByTestId('map-overlay').props;
+    const png = await cacheFiles.readUri(uri);
+    expect(Math.floor((bounds.east - bounds.west) / region.lonSpan)).toBe(1);
+    expect(readOverlayColor([{ png, bounds }], region)[3]).toBe(alpha);
   });
 }
 
@@ -59,6 +72,24 @@ describe('the legend', () => {
     expect(await screen.findByText(COVERAGE_TEXT)).toBeOnTheScreen();
   });
 
+  test('does not call SST from the ocean model an image', async () => {
+    const { tile: fetchTile } = createMemoizedProviders(() => NOW_MS);
+    const tile = async (key) => ({ ...(await fetchTile(key)), source: OCEAN_MODEL_SOURCE });
+
+    await renderMap({}, { providers: { tile } });
+
+    expect(await screen.findByText('No satellite image · NOAA RTOFS model')).toBeOnTheScreen();
+  });
+
+  test('narrows the chlorophyll range', async () => {
+    await renderMap({ oceanLayer: 'chlorophyll' });
+
+    await pressButton('Chlorophyll range');
+    incrementSlider('Bluest color');
+
+    expect(await screen.findByLabelText(/^Color scale from 0.1 to/)).toBeOnTheScreen();
+  });
+
   test('shows progress while tiles load', async () => {
     await renderMap({}, { networkState: 'hanging' });
     expect(await screen.findByRole('progressbar', { name: 'Loading SST' })).toBeOnTheScreen();
@@ -78,11 +109,51 @@ describe('the legend', () => {
 });
 
 describe('the time slider', () => {
-  test('is hidden for an observed layer', async () => {
-    await renderMap({ oceanLayer: 'chlorophyll' });
+  test('is hidden for a layer with one image', async () => {
+    await renderMap({ oceanLayer: 'clarity' });
     await waitForOverlay();
 
-    expect(screen.queryByLabelText('Forecast time')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('adjustable')).not.toBeOnTheScreen();
+  });
+
+  test('steps back to the chlorophyll image of the day before', async () => {
+    await renderMap({ oceanLayer: 'chlorophyll' });
+
+    await pressButton('1 day earlier');
+
+    expect(await screen.findByLabelText('Imaged 3 days ago')).toBeOnTheScreen();
+    expect(screen.getByText('Past, Wed Jun 2')).toBeOnTheScreen();
+  });
+
+  test('says that a day has no image, and colors nothing', async () => {
+    const { services } = await renderMap({ oceanLayer: 'chlorophyll' });
+    await waitForOverlay();
+    jest.spyOn(services.remoteConditions, 'readDocument').mockResolvedValue(null);
+
+    await pressButton('1 day earlier');
+
+    expect(await screen.findByText('No image for this day')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByTestId('map-overlay')).not.toBeOnTheScreen());
+  });
+
+  test('steps forward to the SST forecast, which has no breaks', async () => {
+    await renderMap({ showsBreaks: true });
+    await screen.findAllByTestId('map-polyline');
+
+    await pressButton('1 day later');
+
+    expect(await screen.findByText('Forecast, Sat Jun 5')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Issued 40 h ago')).toBeOnTheScreen();
+    expect(screen.queryByTestId('map-polyline')).not.toBeOnTheScreen();
+  });
+
+  test('returns to the latest image when the layer changes', async () => {
+    const { store } = await renderMap({ oceanLayer: 'chlorophyll' });
+    await pressButton('1 day earlier');
+
+    await updateLayerSelection(store, { oceanLayer: 'sst' });
+
+    expect(await screen.findByText('Latest, Fri Jun 4')).toBeOnTheScreen();
   });
 
   test('exposes the day and time of each step to a screen reader', async () => {
@@ -128,7 +199,18 @@ describe('offline', () => {
     await renderMap({}, { networkState: 'offline' });
 
     expect(await screen.findByText('Offline – layer unavailable')).toBeOnTheScreen();
-    expect(screen.queryByTestId('map-overlay')).not.toBeOnTheScreen();
+  });
+
+  test('the bundled coast and its names are drawn', async () => {
+    await renderMap({ oceanLayer: null }, { networkState: 'offline' });
+
+    expect(await screen.findByLabelText('St. Petersburg')).toBeOnTheScreen();
+    expect(await waitForOverlay()).toBeOnTheScreen();
+  });
+
+  test('missing contours are explained', async () => {
+    await renderMap({ oceanLayer: null, showsContours: true }, { networkState: 'offline' });
+    expect(await screen.findByText('Contours not saved here')).toBeOnTheScreen();
   });
 
   test('an unavailable layer loads on reconnection', async () => {
@@ -137,7 +219,7 @@ describe('offline', () => {
 
     act(() => services.network.setState('online'));
 
-    expect(await waitForOverlay()).toBeOnTheScreen();
+    expect(await screen.findByText('SST °F')).toBeOnTheScreen();
   });
 
   test.each([
@@ -146,7 +228,7 @@ describe('offline', () => {
   ])('zooming %s keeps the cached tiles on the map', async (_, fromSpan, toSpan, expectedNote) => {
     const { services } = await renderMap({ oceanLayer: 'chlorophyll' });
     await panMap(createRegion(HUDSON_CANYON, fromSpan));
-    const { uri } = (await waitForOverlay()).props;
+    await waitForOverlay();
     await act(async () => services.network.setState('offline'));
 
     await panMap(createRegion(HUDSON_CANYON, toSpan));
@@ -154,7 +236,8 @@ describe('offline', () => {
     expect(
       await screen.findByText(`Offline · Updated just now · ${expectedNote}`),
     ).toBeOnTheScreen();
-    expect(await waitForOverlay(uri)).toBeOnTheScreen();
+    // The layer over the offline base map, which alone has an alpha of 204.
+    await waitForAlpha(services, createRegion(HUDSON_CANYON, toSpan), 250);
   });
 
   test('cached tiles show with their age after a restart', async () => {
@@ -179,6 +262,56 @@ test('full storage is reported instead of leaving the colors of another time', a
 
   expect(await screen.findByText(/^Couldn’t draw this layer/)).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByTestId('map-overlay')).not.toBeOnTheScreen());
+});
+
+describe('the crosshair', () => {
+  const findReadout = () =>
+    screen.findByRole('button', {
+      name: /^At the crosshair: SST [\d.]+ °F, Chlorophyll [\d.]+ mg\/m³, Depth about \d+ ft, From you [\d.]+ nm · \d{3}°/,
+    });
+
+  beforeEach(async () => {
+    await renderMap({ oceanLayer: null });
+    await panMap(OFFSHORE);
+    await pressButton('Show crosshair');
+  });
+
+  test('reads the water while the map is still moving', async () => {
+    await findReadout();
+
+    fireEvent(await findMap(), 'cameraMove', createRegion({ lat: 27.1, lon: -83.1 }, 0.9));
+
+    expect(await screen.findByText(/^27° 0?6.000′ N, 83° 0?6.000′ W$/)).toBeOnTheScreen();
+    expect(await findReadout()).toBeOnTheScreen();
+  });
+
+  test('drops a pin when its readout is pressed', async () => {
+    fireEvent.press(await findReadout());
+    expect(await screen.findByRole('button', { name: 'Go To' })).toBeOnTheScreen();
+  });
+});
+
+test('the opacity chosen in Layers is that of the image', async () => {
+  const { services } = await renderMap({ oceanLayer: 'wind' });
+  await panMap(OFFSHORE);
+
+  await pressButton('Layers');
+  fireEvent.press(await screen.findByRole('radio', { name: '50%' }));
+  await pressButton('Close');
+
+  await waitForAlpha(services, OFFSHORE, 128);
+});
+
+test('the selection of release 1.0 is kept', () => {
+  const storedSelection = {
+    oceanLayer: null,
+    showsBreaks: true,
+    breakSensitivity: 'high',
+    showsWrecks: true,
+    showsSpots: false,
+    showsCatches: false,
+  };
+  expect(layerSelectionState.schema.parse(storedSelection)).toMatchObject(storedSelection);
 });
 
 test('the selection and the camera survive a restart', async () => {
@@ -213,14 +346,29 @@ test.each([
   );
 });
 
-test('a tap on a temperature break gives its change and saves it as a spot', async () => {
-  const { store } = await renderMap({ showsBreaks: true });
+/** Turns breaks on once the view has loaded, and taps the strongest. Returns that position. */
+async function pressBreak(store) {
   await panMap(OFFSHORE);
   await waitForOverlay();
-  const { points } = screen.getAllByTestId('map-polyline')[0].props;
+  await updateLayerSelection(store, { showsBreaks: true });
+  const { points } = (await screen.findAllByTestId('map-polyline'))[0].props;
   const position = points[Math.floor(points.length / 2)];
-
   fireEvent(await findMap(), 'press', position);
+  return position;
+}
+
+test('a temperature break over Chlorophyll states its depth', async () => {
+  const { store } = await renderMap({ oceanLayer: 'chlorophyll' });
+
+  await pressBreak(store);
+
+  expect(await screen.findByText(/^about [\d,]+ ft$/)).toBeOnTheScreen();
+});
+
+test('a tap on a temperature break gives its change and saves it as a spot', async () => {
+  const { store } = await renderMap();
+
+  const position = await pressBreak(store);
   const change = (await screen.findByText(/^\d+\.\d °F in \d+ nm$/)).props.children;
   await pressButton('Save spot');
   await pressButton('Save');

@@ -2,11 +2,12 @@ import { conditionsKeySchema, getCacheId, TILE_LAYERS, TILE_LEVELS } from '@doma
 import { getTileKey } from '@domain/conditions/tileGrid';
 import { normalizeLon } from '@domain/geo';
 import { getZoneCellKey } from '@domain/zones/zoneCells';
+import { listPositionDepthKeys } from '@/conditions/calculations/depth';
 import { selectTideStation } from '@/conditions/calculations/nearbyStations';
 import { getBuoysKey } from '@/conditions/calculations/requiredKeys';
 import { getAreaCenter } from '@/offline-areas/areaBounds';
 import { listAreaKeys } from '@/offline-areas/download/areaPlan';
-import { CANYON_RUN, START_MS } from '../areaDevice';
+import { AROUND_NEW_YORK, CANYON_RUN, START_MS } from '../areaDevice';
 
 const OFFSHORE = { south: 39.5, west: -73.7, north: 40.2, east: -72.8 };
 const ACROSS_ANTIMERIDIAN = { south: 51.1, west: 178.9, north: 52.3, east: 181.3 };
@@ -32,6 +33,7 @@ function listPointKeys(position) {
     ...TILE_LAYERS.flatMap((layer) =>
       TILE_LEVELS.map((level) => getTileKey(layer, level, position)),
     ),
+    ...listPositionDepthKeys(position),
     getBuoysKey(position),
     getZoneCellKey(position),
   ];
@@ -42,7 +44,7 @@ describe.each([
   ['with every station outside it', OFFSHORE],
   ['across the antimeridian', ACROSS_ANTIMERIDIAN],
 ])('an area %s', (_, bounds) => {
-  test('has every tile, buoy and zone key that its points read', () => {
+  test('has every tile, depth, buoy and zone key that its points read', () => {
     const plannedIds = new Set(listPlanKeys(bounds).map(getCacheId));
     const requiredIds = listGridPoints(bounds).flatMap(listPointKeys).map(getCacheId);
 
@@ -81,6 +83,11 @@ test('predictions cover both years in the last week of December', () => {
 
 test('an area outside the covered waters has no tiles', () => {
   expect(listPlanKeys(MID_ATLANTIC).filter(({ type }) => type === 'tile')).toEqual([]);
+});
+
+test('an area wider than 100 nm has no fine depths', () => {
+  const depthKeys = listPlanKeys(AROUND_NEW_YORK).filter(({ type }) => type === 'depth');
+  expect(new Set(depthKeys.map(({ level }) => level))).toEqual(new Set(['coarse', 'overview']));
 });
 
 test('the forecast is requested first', () => {

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import NativeMapView, { type LatLng, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
-import type { MapRegion, MapViewProps } from '@/services/mapView';
+import { BASE_MAP_COLORS, type MapRegion, type MapViewProps } from '@/services/mapView';
 import {
   convertFromLatLng,
   convertFromNativeRegion,
@@ -9,7 +9,8 @@ import {
   TOP_OVERFLOW,
   type FrameSize,
 } from './conversions';
-import { createMapStyle, MAP_PALETTES } from './mapStyles';
+import { MapPressContext } from './GoogleMarker';
+import { createMapStyle } from './mapStyles';
 
 const ANIMATION_DURATION_MS = 350;
 
@@ -40,6 +41,7 @@ function MeasuredMapView({
   accessibilityLabel,
   initialRegion,
   themeMode,
+  baseMap,
   showsUserLocation = false,
   isStatic = false,
   bottomInset = 0,
@@ -97,8 +99,9 @@ function MeasuredMapView({
       accessibilityLabel={accessibilityLabel}
       initialRegion={convertToNativeRegion(initialRegion, frame)}
       mapPadding={{ top: bottomInset, bottom: bottomInset, left: 0, right: 0 }}
-      customMapStyle={createMapStyle(MAP_PALETTES[themeMode])}
-      loadingBackgroundColor={MAP_PALETTES[themeMode].water}
+      mapType={baseMap === 'satellite' ? 'hybrid' : 'standard'}
+      customMapStyle={createMapStyle(BASE_MAP_COLORS[themeMode])}
+      loadingBackgroundColor={BASE_MAP_COLORS[themeMode].water}
       userInterfaceStyle={themeMode === 'day' ? 'light' : 'dark'}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}
@@ -121,7 +124,7 @@ function MeasuredMapView({
       onRegionChange={handleCameraMove}
       onRegionChangeComplete={(region) => reportRegion(region, onRegionChange)}
     >
-      {children}
+      <MapPressContext value={onPress}>{children}</MapPressContext>
     </NativeMapView>
   );
 }

@@ -3,8 +3,8 @@ import { Polyline } from 'react-native-maps';
 import type { MapPolylineProps } from '@/services/mapView';
 import { convertToLatLng } from './conversions';
 
-// Draws lines above image overlays.
-const POLYLINE_Z_INDEX = 2;
+// Draws even the lowest line above image overlays.
+const POLYLINE_Z_INDEX = 3;
 
 export function GooglePolyline({ points, color, width, zIndex = 0 }: MapPolylineProps) {
   const coordinates = useMemo(() => points.map(convertToLatLng), [points]);

@@ -1,38 +1,8 @@
 import type { MapStyleElement } from 'react-native-maps';
-import type { MapViewProps } from '@/services/mapView';
-
-type MapPalette = Record<'water' | 'land' | 'road' | 'border' | 'label' | 'waterLabel', string>;
-
-export const MAP_PALETTES: Record<MapViewProps['themeMode'], MapPalette> = {
-  day: {
-    water: '#BFDDEE',
-    land: '#F1E9D2',
-    road: '#DDD2B4',
-    border: '#B3A888',
-    label: '#44545F',
-    waterLabel: '#1D5478',
-  },
-  dusk: {
-    water: '#0F2637',
-    land: '#2A333A',
-    road: '#3A454E',
-    border: '#56646F',
-    label: '#AEBDC8',
-    waterLabel: '#84B4D8',
-  },
-  night: {
-    water: '#050000',
-    // Brown, because a dim red is also the low end of every night layer.
-    land: '#33220A',
-    road: '#45300F',
-    border: '#634416',
-    label: '#FF7A66',
-    waterLabel: '#EE5D4B',
-  },
-};
+import type { BaseMapColors } from '@/services/mapView';
 
 /** Resembles a nautical chart: flat land, faint roads, named waters and no businesses. */
-export function createMapStyle(palette: MapPalette): MapStyleElement[] {
+export function createMapStyle(palette: BaseMapColors): MapStyleElement[] {
   const hidden = [{ visibility: 'off' }];
   const createColorRule = (featureType: string, elementType: string, color: string) => ({
     featureType,

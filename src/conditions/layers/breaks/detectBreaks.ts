@@ -3,6 +3,7 @@ import { getCellCenter } from '@domain/conditions/tileSampling';
 import { normalizeLon, type Bounds, type Position } from '@domain/geo';
 import { clampNumber } from '@domain/numbers';
 import { convertLatToMercatorY } from '@domain/mercator';
+import type { Steps } from '@domain/steps';
 import type { MapRegion } from '@/services/mapView';
 import { calculateGradient } from './gradient';
 import type { RidgePoint } from './ridgePoints';
@@ -41,21 +42,22 @@ function smoothRidge(grid: Tile, ridge: RidgePoint[]): Position[] {
 }
 
 /** Returns the lines in `bounds` across which the temperature changes fastest, strongest first. */
-export function detectBreaks(
+export function* detectBreaks(
   sstTiles: Tile[],
   bounds: Bounds,
   sensitivity: BreakSensitivity,
-): BreakLine[] {
+): Steps<BreakLine[]> {
   const minPeakFPerNm = MIN_PEAKS_F_PER_NM[sensitivity];
-  return createSstMosaics(sstTiles, bounds)
-    .flatMap((mosaic) =>
-      traceRidges(calculateGradient(mosaic), minPeakFPerNm * HYSTERESIS_FACTOR)
-        .filter((ridge) => ridge.length >= MIN_POINT_COUNT)
-        .map((ridge) => ({
-          points: smoothRidge(mosaic.grid, ridge),
-          peakFPerNm: Math.max(...ridge.map((point) => point.magnitude)),
-        })),
-    )
+  const lines: BreakLine[] = [];
+  for (const mosaic of createSstMosaics(sstTiles, bounds)) {
+    const gradient = yield* calculateGradient(mosaic);
+    const ridges = yield* traceRidges(gradient, minPeakFPerNm * HYSTERESIS_FACTOR);
+    for (const ridge of ridges.filter(({ length }) => length >= MIN_POINT_COUNT)) {
+      const peakFPerNm = Math.max(...ridge.map((point) => point.magnitude));
+      lines.push({ points: smoothRidge(mosaic.grid, ridge), peakFPerNm });
+    }
+  }
+  return lines
     .filter((line) => line.peakFPerNm >= minPeakFPerNm)
     .sort((first, second) => second.peakFPerNm - first.peakFPerNm)
     .slice(0, MAX_LINE_COUNT);

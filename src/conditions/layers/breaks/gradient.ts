@@ -1,5 +1,6 @@
 import type { Tile } from '@domain/conditions/payloads';
 import { NM_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@domain/geo';
+import type { Steps } from '@domain/steps';
 import type { SstMosaic } from './sstMosaics';
 
 /** In °F per nautical mile, per cell of `grid`. */
@@ -18,7 +19,7 @@ export function getNmPerDegreeLon(lat: number): number {
 }
 
 /** Averages each cell with its eight neighbors. */
-function smoothTemperatures({ grid, temperaturesF }: SstMosaic): Float32Array {
+function* smoothTemperatures({ grid, temperaturesF }: SstMosaic): Steps<Float32Array> {
   const { rowCount, columnCount } = grid;
   const smoothedF = new Float32Array(temperaturesF.length).fill(NaN);
   for (let row = 1; row < rowCount - 1; row++) {
@@ -34,16 +35,17 @@ function smoothTemperatures({ grid, temperaturesF }: SstMosaic): Float32Array {
       westSum = centerSum;
       centerSum = eastSum;
     }
+    yield row / rowCount;
   }
   return smoothedF;
 }
 
 /** NaN propagates, so no gradient exists next to land, a missing cell or the edge of the data. */
-export function calculateGradient(mosaic: SstMosaic): Gradient {
+export function* calculateGradient(mosaic: SstMosaic): Steps<Gradient> {
   const { grid } = mosaic;
   const { rowCount, columnCount, cellSizeDeg } = grid;
   const isFine = cellSizeDeg < MIN_UNSMOOTHED_CELL_SIZE_DEG;
-  const cells = isFine ? smoothTemperatures(mosaic) : mosaic.temperaturesF;
+  const cells = isFine ? yield* smoothTemperatures(mosaic) : mosaic.temperaturesF;
   const radius = isFine ? 2 : 1;
   const rowStride = radius * columnCount;
   const heightNm = 2 * radius * cellSizeDeg * NM_PER_DEGREE_LAT;
@@ -62,6 +64,7 @@ export function calculateGradient(mosaic: SstMosaic): Gradient {
       north[index] = northSlope;
       magnitudes[index] = Math.sqrt(eastSlope * eastSlope + northSlope * northSlope);
     }
+    yield row / rowCount;
   }
   return { grid, east, north, magnitudes };
 }

@@ -66,7 +66,7 @@ export function measureBreak(
 }
 
 /** Returns text such as "3.1 °F in 2 nm". */
-export function describeBreak(measurement: BreakMeasurement, units: UnitSystem): string {
+export function formatBreak(measurement: BreakMeasurement, units: UnitSystem): string {
   const { coolF, warmF, distanceNm } = measurement;
   const change = formatQuantity('temperatureDifference', warmF - coolF, units);
   return `${change} in ${formatQuantity('distance', distanceNm, units)}`;

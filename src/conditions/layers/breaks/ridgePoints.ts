@@ -1,3 +1,4 @@
+import type { Steps } from '@domain/steps';
 import type { Gradient } from './gradient';
 
 /** A cell where the gradient peaks. `row` and `column` are fractional, and locate the peak. */
@@ -54,7 +55,10 @@ function locatePeak(
 }
 
 /** Returns, by cell index, the points where the gradient is a maximum across the isotherms. */
-export function findRidgePoints(gradient: Gradient, minMagnitude: number): Map<number, RidgePoint> {
+export function* findRidgePoints(
+  gradient: Gradient,
+  minMagnitude: number,
+): Steps<Map<number, RidgePoint>> {
   const { magnitudes } = gradient;
   const { rowCount, columnCount } = gradient.grid;
   const points = new Map<number, RidgePoint>();
@@ -66,6 +70,7 @@ export function findRidgePoints(gradient: Gradient, minMagnitude: number): Map<n
   }
 
   for (let index = 0; index < rowCount * columnCount; index++) {
+    if (index % columnCount === 0) yield index / magnitudes.length;
     const magnitude = magnitudes[index]!;
     if (!(magnitude >= minMagnitude)) continue;
     // Most cells have a higher neighbor, and need no measurement of their flanks.

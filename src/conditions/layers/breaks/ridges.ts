@@ -1,3 +1,4 @@
+import type { Steps } from '@domain/steps';
 import type { Gradient } from './gradient';
 import { findRidgePoints, type RidgePoint } from './ridgePoints';
 
@@ -10,9 +11,9 @@ const LINK_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 const MIN_LINK_ALIGNMENT = 0.6;
 
 /** Joins the ridge points of at least `minMagnitude` into lines, the strongest line first. */
-export function traceRidges(gradient: Gradient, minMagnitude: number): RidgePoint[][] {
+export function* traceRidges(gradient: Gradient, minMagnitude: number): Steps<RidgePoint[][]> {
   const { columnCount } = gradient.grid;
-  const unlinkedPoints = findRidgePoints(gradient, minMagnitude);
+  const unlinkedPoints = yield* findRidgePoints(gradient, minMagnitude);
   const points = [...unlinkedPoints.values()];
   const cellOffsets = LINK_OFFSETS.flatMap((rowOffset) =>
     LINK_OFFSETS.map((columnOffset) => rowOffset * columnCount + columnOffset),
@@ -61,6 +62,7 @@ export function traceRidges(gradient: Gradient, minMagnitude: number): RidgePoin
         unlinkedPoints.delete(cellIndex + stride);
     }
     lines.push(line);
+    yield 1 - unlinkedPoints.size / points.length;
   }
   return lines;
 }

@@ -6,7 +6,6 @@ import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { RetryButton } from '../../components/UpdateStatus';
 import type { LayerView } from '../hooks/useLayerView';
-import { useSelectedTimeMs } from '../hooks/useSelectedTimeMs';
 import { formatEmptyTiles, formatFailure } from '../layerNotice';
 import { getLayerState } from '../layerState';
 import { isPartlyLoaded } from '../viewTiles';
@@ -19,17 +18,18 @@ function LoadingProgress({ view: { layer, request } }: { view: LayerView }) {
   return <ProgressBar fraction={fraction} label={`Loading ${layer.name}`} />;
 }
 
-function useHint({ layer, region, tiles, request, breakLines }: LayerView): string | undefined {
-  const selectedTimeMs = useSelectedTimeMs();
-  const timeMs = layer.isForecast ? selectedTimeMs : undefined;
-  const emptyText = useMemo(() => formatEmptyTiles(layer, tiles, timeMs), [layer, tiles, timeMs]);
+function useHint({ layer, region, scene, step, request, breaks }: LayerView): string | undefined {
+  const emptyText = useMemo(() => formatEmptyTiles(scene), [scene]);
+  const hasTiles = scene.tiles.length > 0;
 
-  if (request.status === 'loading') return tiles.length === 0 ? 'Loading…' : undefined;
-  if (tiles.length === 0) return isPositionCovered(region) ? undefined : COVERAGE_TEXT;
+  if (request.status === 'loading') return hasTiles ? undefined : 'Loading…';
+  if (!hasTiles && !isPositionCovered(region)) return COVERAGE_TEXT;
+  if (!hasTiles) {
+    const isSkippedDay = step?.kind === 'pastImage' && request.status === 'ready';
+    return isSkippedDay ? 'No image for this day' : undefined;
+  }
   if (emptyText) return emptyText;
-  if (isPartlyLoaded(region)) return 'Zoom in to fill the map';
-  const hasEveryTile = request.states.every(({ entry }) => entry);
-  return hasEveryTile && breakLines?.length === 0 ? 'No breaks in view' : undefined;
+  return isPartlyLoaded(layer.tileLayer, region) ? 'Zoom in to fill the map' : breaks.hint;
 }
 
 /** Shows progress, or says why the layer is not complete and current. */
@@ -39,7 +39,7 @@ export function LayerStatus({ view }: { view: LayerView }) {
   const hint = useHint(view);
   const failure = hasDrawingFailed
     ? 'Couldn’t draw this layer. Check your phone’s free storage.'
-    : formatFailure(view, nowMs);
+    : formatFailure(view.layer, view, nowMs);
   // This state lasts all day offshore, where the button would only cover the map.
   const isUsableOffline = view.request.status === 'offline' && view.tiles.length > 0;
 

@@ -1,27 +1,26 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import type { ValueRange } from '@/ui/charts/chartGeometry';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 
-type Props = ValueRange & {
+type Props = {
   label: string;
-  /** What a screen reader says for `value`. */
+  /** What a screen reader says for the step at `index`. */
   valueText: string;
-  value: number;
-  step: number;
-  onChange(value: number): void;
+  index: number;
+  stepCount: number;
+  onChange(index: number): void;
 };
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A screen reader moves it one step at a time; the native slider alone would read a percentage. */
-export function StepSlider({ label, valueText, value, min, max, step, onChange }: Props) {
+export function StepSlider({ label, valueText, index, stepCount, onChange }: Props) {
   const { colors } = useTheme();
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent) {
-    const nextValue = value + (nativeEvent.actionName === 'increment' ? step : -step);
-    if (nextValue >= min && nextValue <= max) onChange(nextValue);
+    const nextIndex = index + (nativeEvent.actionName === 'increment' ? 1 : -1);
+    if (nextIndex >= 0 && nextIndex < stepCount) onChange(nextIndex);
   }
 
   return (
@@ -36,10 +35,10 @@ export function StepSlider({ label, valueText, value, min, max, step, onChange }
       <Slider
         importantForAccessibility="no-hide-descendants"
         tapToSeek
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
+        value={index}
+        minimumValue={0}
+        maximumValue={stepCount - 1}
+        step={1}
         onValueChange={onChange}
         minimumTrackTintColor={colors.action}
         maximumTrackTintColor={colors.divider}

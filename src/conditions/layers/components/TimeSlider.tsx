@@ -1,58 +1,69 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { groupItems } from '@domain/arrays';
 import type { Position } from '@domain/geo';
+import { formatWeekday } from '@domain/time/timeText';
 import { useAppStore } from '@/store/StoreContext';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { IconButton } from '@/ui/IconButton';
 import { useTheme } from '@/ui/theme/useTheme';
-import type { LocationTime } from '../../calculations/locationTime';
 import { useLocationTime } from '../../hooks/useLocationTime';
-import { useSelectedTimeMs } from '../hooks/useSelectedTimeMs';
 import { updateLayerState } from '../layerState';
-import {
-  formatStep,
-  getStepIndex,
-  getStepTimeMs,
-  LAST_STEP_INDEX,
-  listSliderDays,
-} from '../sliderSteps';
+import { formatStep, getStepDate, getStepSelection, type TimelineStep } from '../timeline';
 import { PanelText } from './PanelText';
 import { StepSlider } from './StepSlider';
 
-// A day with fewer steps on the slider is too narrow for its initial.
-const MIN_LABELED_STEP_COUNT = 4;
+type Props = { timeline: TimelineStep[]; step: TimelineStep; position: Position };
 
-function DayScale({ time }: { time: LocationTime }) {
+type DayScaleProps = { timeline: TimelineStep[]; timeZone: string; isHourly: boolean };
+
+// A day with less of the slider is too narrow for its initial.
+const MIN_LABELED_FRACTION = 0.06;
+
+const DayScale = memo(function DayScale({ timeline, timeZone, isHourly }: DayScaleProps) {
   const { colors } = useTheme();
-  const days = useMemo(() => listSliderDays(time), [time]);
+  const days = [...groupItems(timeline, (step) => getStepDate(step, timeZone))];
   return (
     <View aria-hidden style={styles.days}>
-      {days.map(({ date, initial, stepCount }, index) => (
-        <View
-          key={date}
-          style={[{ flex: stepCount, borderColor: colors.divider }, index > 0 && styles.laterDay]}
-        >
-          <PanelText variant="axis" align="center" allowFontScaling={false}>
-            {stepCount >= MIN_LABELED_STEP_COUNT && initial}
-          </PanelText>
-        </View>
-      ))}
+      {days.map(([date, steps], index) => {
+        const isLatestImage = steps[0].kind === 'latestImage';
+        return (
+          <View
+            key={date}
+            style={[
+              { flex: steps.length, borderColor: colors.divider },
+              isHourly && index > 0 && styles.laterDay,
+            ]}
+          >
+            <PanelText
+              variant="axis"
+              align="center"
+              allowFontScaling={false}
+              color={isLatestImage ? 'action' : undefined}
+              style={isLatestImage && styles.latestDay}
+            >
+              {steps.length / timeline.length >= MIN_LABELED_FRACTION && formatWeekday(date)[0]}
+            </PanelText>
+          </View>
+        );
+      })}
     </View>
   );
-}
+});
 
 /** Shows times in the time zone of `position`. */
-export function TimeSlider({ position }: { position: Position }) {
+export function TimeSlider({ timeline, step, position }: Props) {
   const store = useAppStore();
   const playHaptic = useHaptics();
   const time = useLocationTime(position);
-  const stepIndex = getStepIndex(useSelectedTimeMs(), time.nowMs);
-  const stepText = formatStep(stepIndex, time);
+  const stepIndex = timeline.indexOf(step);
+  const stepText = formatStep(step, time);
+  const isHourly = timeline[0]?.kind === 'now';
+  const intervalText = isHourly ? '3 hours' : '1 day';
 
   function selectStep(index: number) {
     playHaptic('selection');
-    const selectedTimeMs = index === 0 ? null : getStepTimeMs(index, time.nowMs);
-    updateLayerState(store, { selectedTimeMs });
+    updateLayerState(store, getStepSelection(timeline[index] ?? step));
   }
 
   return (
@@ -60,7 +71,7 @@ export function TimeSlider({ position }: { position: Position }) {
       <View style={styles.stepper}>
         <IconButton
           icon="chevron-left"
-          label="3 hours earlier"
+          label={`${intervalText} earlier`}
           isDisabled={stepIndex === 0}
           onPress={() => selectStep(stepIndex - 1)}
         />
@@ -69,21 +80,19 @@ export function TimeSlider({ position }: { position: Position }) {
         </PanelText>
         <IconButton
           icon="chevron-right"
-          label="3 hours later"
-          isDisabled={stepIndex === LAST_STEP_INDEX}
+          label={`${intervalText} later`}
+          isDisabled={stepIndex === timeline.length - 1}
           onPress={() => selectStep(stepIndex + 1)}
         />
       </View>
       <StepSlider
-        label="Forecast time"
+        label={isHourly ? 'Forecast time' : 'Day'}
         valueText={stepText}
-        value={stepIndex}
-        min={0}
-        max={LAST_STEP_INDEX}
-        step={1}
+        index={stepIndex}
+        stepCount={timeline.length}
         onChange={selectStep}
       />
-      <DayScale time={time} />
+      <DayScale timeline={timeline} timeZone={time.timeZone} isHourly={isHourly} />
     </View>
   );
 }
@@ -95,11 +104,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: -12,
     marginTop: -10,
-    marginBottom: -10,
+    marginBottom: -14,
     zIndex: 1,
     pointerEvents: 'box-none',
   },
-  stepText: { flex: 1, marginHorizontal: -8, pointerEvents: 'none' },
-  days: { flexDirection: 'row', marginTop: -12, marginHorizontal: 12, pointerEvents: 'none' },
+  stepText: { flex: 1, marginHorizontal: -12, pointerEvents: 'none' },
+  days: { flexDirection: 'row', marginTop: -12, marginHorizontal: 6, pointerEvents: 'none' },
   laterDay: { borderLeftWidth: 1 },
+  latestDay: { fontWeight: '700' },
 });

@@ -1,35 +1,75 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 import type { Station } from '@domain/conditions/stations';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import type { MapRegion } from '@/services/mapView';
 import { useAppStore } from '@/store/StoreContext';
 import type { ValueRange } from '@/ui/charts/chartGeometry';
+import { useSteps } from '@/ui/hooks/useSteps';
 import { useUnits } from '@/ui/hooks/useUnits';
-import type { ConditionsRequest } from '../../cache/conditionsState';
 import { detectBreaks, type BreakLine, type BreakSensitivity } from '../breaks/detectBreaks';
-import type { ColorScale } from '../colorScale';
+import { isFromOceanModel } from '../layerNotice';
 import { getLayerState } from '../layerState';
-import { OCEAN_LAYERS, type OceanLayer, type OceanLayerId } from '../oceanLayers';
-import { fitSstRange } from '../sstRange';
-import type { SubstituteTile } from '../substituteTiles';
+import type { LayerScene, OceanLayer } from '../layerTypes';
+import { OCEAN_LAYERS, type OceanLayerId } from '../oceanLayers';
+import { measureVisibleRanges } from '../scaleRanges';
+import type { TimelineStep } from '../timeline';
 import { selectViewStations } from '../viewStations';
 import { getLoadedBounds, type LoadedTile } from '../viewTiles';
+import { useTimelineTiles, type TimelineTiles } from './useTimelineTiles';
 import { useViewTiles } from './useViewTiles';
 
-/** A layer in the visible region. The map and its legend share it, and no slider changes it. */
-export type LayerView = {
+/** `hint` says why there are no lines. */
+type Breaks = { lines: BreakLine[]; hint?: string };
+
+/** A layer in the visible region at the slider's time. The map and its legend share it. */
+export type LayerView = TimelineTiles & {
   layer: OceanLayer;
   region: MapRegion;
-  tiles: LoadedTile[];
-  /** The part of `tiles` that is from the other level. */
-  substitutes: SubstituteTile[];
-  request: ConditionsRequest;
-  fittedSstRangeF?: ValueRange;
-  /** Undefined while breaks are switched off. */
-  breakLines?: BreakLine[];
+  /** Keeps its identity until the map has to be redrawn. */
+  scene: LayerScene;
+  /** The range of the scale unless the user has set one. */
+  defaultRange: ValueRange;
+  hasCustomRange: boolean;
+  breaks: Breaks;
   currentStations: Station[];
 };
+
+const NO_LINES: BreakLine[] = [];
+
+/** Detects the breaks in the SST image of `step`. With no `sensitivity`, it loads nothing. */
+function useBreaks(region: MapRegion, step?: TimelineStep, sensitivity?: BreakSensitivity): Breaks {
+  const date = step?.kind === 'pastImage' ? step.date : undefined;
+  // A substitute is too coarse to locate a break, or too fine to search in a wide view.
+  const { requestedTiles, request } = useViewTiles(sensitivity && 'sst', region, date);
+  const entries = request.states.flatMap(({ entry }) => entry ?? []);
+  const isModel = step?.kind === 'forecastDay' || entries.some(isFromOceanModel);
+  const findLines = useCallback(() => {
+    const sstTiles = requestedTiles.map(({ tile }) => tile);
+    return detectBreaks(sstTiles, getLoadedBounds('sst', region), sensitivity!);
+  }, [requestedTiles, region, sensitivity]);
+  const lines = useSteps(sensitivity && !isModel ? findLines : undefined);
+
+  function getHint(): string | undefined {
+    if (!sensitivity || request.status === 'loading') return undefined;
+    if (isModel) return 'Breaks need a satellite image';
+    if (entries.length === 0) return 'No SST for breaks here';
+    const hasEveryTile = entries.length === request.states.length;
+    return hasEveryTile && lines?.length === 0 ? 'No breaks in view' : undefined;
+  }
+
+  return { lines: lines ?? NO_LINES, hint: getHint() };
+}
+
+/** The range is fitted to the newest tiles, so that a color keeps its value along the slider. */
+function useDefaultRange(layer: OceanLayer | null, newestTiles: LoadedTile[], region: MapRegion) {
+  const { units } = useUnits();
+  return useMemo(() => {
+    if (!layer?.fitRange) return layer?.scale;
+    const visibleRanges = measureVisibleRanges(layer.field, newestTiles, region);
+    return visibleRanges ? layer.fitRange(visibleRanges.typical, units) : layer.scale;
+  }, [layer, newestTiles, region, units]);
+}
 
 /** Without `breakSensitivity`, no breaks are detected. */
 export function useLayerView(
@@ -37,39 +77,33 @@ export function useLayerView(
   breakSensitivity?: BreakSensitivity,
 ): LayerView | null {
   const region = useMapRegion();
-  const { units } = useUnits();
+  const { customRanges } = useSnapshot(getLayerState(useAppStore()));
   const layer = layerId && OCEAN_LAYERS[layerId];
-  const { tiles, requestedTiles, substitutes, request } = useViewTiles(layer?.tileLayer, region);
-
-  const fittedSstRangeF = useMemo(
-    () => (layerId === 'sst' ? fitSstRange(tiles, region, units) : undefined),
-    [layerId, tiles, region, units],
-  );
-  const breakLines = useMemo(() => {
-    if (layerId !== 'sst' || !breakSensitivity) return undefined;
-    // A substitute is too coarse to locate a break, or too fine to search in a wide view.
-    const sstTiles = requestedTiles.map(({ tile }) => tile);
-    return detectBreaks(sstTiles, getLoadedBounds(region), breakSensitivity);
-  }, [layerId, requestedTiles, region, breakSensitivity]);
   const currentStations = useMemo(
-    () => (layerId === 'currents' ? selectViewStations(region) : []),
-    [layerId, region],
+    () => (layer?.showsCurrentStations ? selectViewStations(region) : []),
+    [layer, region],
+  );
+  const timelineTiles = useTimelineTiles(layer, region, currentStations.length > 0);
+  const { tiles, newestTiles, step, timeMs } = timelineTiles;
+  const breaks = useBreaks(region, step, layer?.allowsBreaks ? breakSensitivity : undefined);
+
+  const defaultRange = useDefaultRange(layer, newestTiles, region);
+  const customRange = layer ? customRanges[layer.name] : undefined;
+  const { min = 0, max = 0 } = customRange ?? defaultRange ?? {};
+  const scene = useMemo(
+    () => layer && { layer, tiles, timeMs, scale: { ...layer.scale, min, max } },
+    [layer, tiles, timeMs, min, max],
   );
 
-  if (!layer) return null;
+  if (!layer || !scene || !defaultRange) return null;
   return {
+    ...timelineTiles,
     layer,
     region,
-    tiles,
-    substitutes,
-    request,
-    fittedSstRangeF,
-    breakLines,
+    scene,
+    defaultRange,
+    hasCustomRange: customRange !== undefined,
+    breaks,
     currentStations,
   };
-}
-
-export function useColorScale({ layer, fittedSstRangeF }: LayerView): ColorScale {
-  const { customSstRangeF } = useSnapshot(getLayerState(useAppStore()));
-  return layer.id === 'sst' ? (customSstRangeF ?? fittedSstRangeF ?? layer.scale) : layer.scale;
 }

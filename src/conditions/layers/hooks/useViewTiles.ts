@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
-import { getCacheId, type TileKey, type TileLayer } from '@domain/conditions/keys';
+import { getCacheId } from '@domain/conditions/keys';
 import type { MapRegion } from '@/services/mapView';
 import { useAppStore } from '@/store/StoreContext';
 import { useConditionsSet } from '../../cache/useConditions';
 import { readSubstituteTiles, type SubstituteTile } from '../substituteTiles';
-import { listLoadedTiles, listViewKeys } from '../viewTiles';
+import { listLoadedTiles, listViewKeys, type GridKey, type GridLayer } from '../viewTiles';
 
-function useSubstituteTiles(missingKeys: TileKey[], region: MapRegion): SubstituteTile[] {
+function useSubstituteTiles(missingKeys: GridKey[], region: MapRegion): SubstituteTile[] {
   const store = useAppStore();
   const [substitutes, setSubstitutes] = useState<SubstituteTile[]>([]);
 
@@ -34,9 +34,9 @@ function useSubstituteTiles(missingKeys: TileKey[], region: MapRegion): Substitu
  * Loads the tiles of `tileLayer` in `region`, or none without a layer. `tiles` consists of
  * `requestedTiles` and of `substitutes` for those that are missing. `date` selects an earlier image.
  */
-export function useViewTiles(tileLayer: TileLayer | undefined, region: MapRegion, date?: string) {
+export function useViewTiles(tileLayer: GridLayer | undefined, region: MapRegion, date?: string) {
   const keys = useMemo(
-    () => (tileLayer ? listViewKeys(tileLayer, region).map((key) => ({ ...key, date })) : []),
+    () => (tileLayer ? listViewKeys(tileLayer, region, date) : []),
     [tileLayer, region, date],
   );
   const request = useConditionsSet(keys);

@@ -1,7 +1,8 @@
 import { calculateDistanceNm, normalizeLon } from '@domain/geo';
+import { runStepsSync } from '@domain/steps';
 import { createViewTiles } from '@tests/support/layerTiles';
 import { detectBreaks, findTappedBreak } from '@/conditions/layers/breaks/detectBreaks';
-import { describeBreak, measureBreak } from '@/conditions/layers/breaks/measureBreak';
+import { formatBreak, measureBreak } from '@/conditions/layers/breaks/measureBreak';
 import { getRegionBounds } from '@/map/regions';
 
 // Four tiles meet at its center.
@@ -14,11 +15,8 @@ function createSstTiles(getSstF, region = REGION, cellSizeDeg?) {
 }
 
 function detectLines(tiles, { sensitivity = 'high', region = REGION } = {}) {
-  return detectBreaks(
-    tiles.map(({ tile }) => tile),
-    getRegionBounds(region),
-    sensitivity,
-  );
+  const sstTiles = tiles.map(({ tile }) => tile);
+  return runStepsSync(detectBreaks(sstTiles, getRegionBounds(region), sensitivity));
 }
 
 /** Returns water that is `changeF` warmer south of 40.2°N, with most of the change within 2 nm. */
@@ -135,7 +133,7 @@ describe('measurement', () => {
     [6, 'imperial', '3.1 °F in 6 nm'],
     [1, 'metric', '1.7 °C in 3.7 km'],
   ])('a front %d nm wide reads in %s units as "%s"', (widthNm, units, expected) => {
-    expect(describeBreak(measureBreak(createRampTiles(widthNm), REGION), units)).toBe(expected);
+    expect(formatBreak(measureBreak(createRampTiles(widthNm), REGION), units)).toBe(expected);
   });
 
   test('it gives the direction of the warm side', () => {

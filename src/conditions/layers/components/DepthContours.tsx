@@ -1,0 +1,84 @@
+import { memo, useCallback } from 'react';
+import type { Position } from '@domain/geo';
+import { MapLabel } from '@/map/components/MapLabel';
+import { sampleRamp, type Rgb } from '@/map/raster/palette';
+import type { MapRegion } from '@/services/mapView';
+import { useServices } from '@/services/ServicesContext';
+import { useSteps } from '@/ui/hooks/useSteps';
+import { useUnits } from '@/ui/hooks/useUnits';
+import type { ThemeMode } from '@/ui/theme/themes';
+import { useTheme } from '@/ui/theme/useTheme';
+import { getScaleFraction } from '../colorScale';
+import { traceContours } from '../depth/contours';
+import { createFieldSampler } from '../layerCells';
+import type { LayerScene } from '../layerTypes';
+import { getColorRamp, getLineColor } from '../palettes';
+import type { LoadedTile } from '../viewTiles';
+
+type Props = {
+  tiles: LoadedTile[];
+  region: MapRegion;
+  /** The layer under the lines, unless it is too transparent to matter. */
+  scene?: LayerScene;
+  /** The color of a line where no layer is under it. */
+  defaultColor: string;
+};
+
+const LINE_WIDTH = 1;
+
+// A hex alpha that keeps contours fainter than temperature breaks.
+const LINE_ALPHA = '99';
+
+const COLOR_SAMPLE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
+
+/** Returns a function that gives the median color of `scene` along a line. */
+function createBackgroundSampler({ layer, tiles, scale, timeMs }: LayerScene, mode: ThemeMode) {
+  const sampleField = createFieldSampler(layer.field, tiles, timeMs);
+  const ramp = getColorRamp(layer.colors, mode);
+  return (points: Position[]): Rgb | undefined => {
+    const values = COLOR_SAMPLE_FRACTIONS.map((fraction) =>
+      sampleField(points[Math.floor(fraction * points.length)]!),
+    ).filter(Number.isFinite);
+    const median = values.sort((first, second) => first - second)[Math.floor(values.length / 2)];
+    return median === undefined ? undefined : sampleRamp(ramp, getScaleFraction(scale, median));
+  };
+}
+
+export const DepthContours = memo(function DepthContours(props: Props) {
+  const { tiles, region, scene, defaultColor } = props;
+  const { Polyline } = useServices().map;
+  const { mode, colors } = useTheme();
+  const { units } = useUnits();
+  const contours = useSteps(
+    useCallback(() => traceContours(tiles, region, units), [tiles, region, units]),
+  );
+  const sampleBackground = scene && createBackgroundSampler(scene, mode);
+
+  // Index keys reuse the native lines after a pan.
+  return (
+    <>
+      {contours?.lines.map(({ points }, index) => {
+        const background = sampleBackground?.(points);
+        const color = background ? getLineColor(background, mode) : defaultColor;
+        return (
+          <Polyline
+            key={index}
+            points={points}
+            color={color + LINE_ALPHA}
+            width={LINE_WIDTH}
+            zIndex={-1}
+          />
+        );
+      })}
+      {contours?.labels.map((label, index) => (
+        <MapLabel
+          key={index}
+          {...label}
+          fontSize={11}
+          color={colors.text}
+          haloColor={colors.onAccent}
+        />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,113 @@
+import { Fragment, memo, useCallback, useMemo } from 'react';
+import { RasterOverlay } from '@/map/components/RasterOverlay';
+import { useIsOffline } from '@/map/hooks/useIsOffline';
+import { useMapRegion } from '@/map/hooks/useMapRegion';
+import type { Raster } from '@/map/raster/frames';
+import type { BaseMapType } from '@/services/mapView';
+import { useServices } from '@/services/ServicesContext';
+import { useAppStore } from '@/store/StoreContext';
+import { useTheme } from '@/ui/theme/useTheme';
+import { MIN_PEAKS_F_PER_NM, type BreakLine } from '../breaks/detectBreaks';
+import { createDepthLandSource } from '../depth/depthLand';
+import type { LayerView } from '../hooks/useLayerView';
+import { useViewTiles } from '../hooks/useViewTiles';
+import { updateLayerState } from '../layerState';
+import type { LayerScene } from '../layerTypes';
+import { paintLayer } from '../paintLayer';
+import { getColorRamp, LINE_COLORS } from '../palettes';
+import { selectDepthLevel, type LoadedTile } from '../viewTiles';
+import { DepthContours } from './DepthContours';
+import { FlowSymbols } from './FlowSymbols';
+import { StationCurrents } from './StationCurrents';
+
+type ImageProps = { scene?: LayerScene; opacity: number; fineDepthTiles?: LoadedTile[] };
+
+type Props = {
+  view: LayerView | null;
+  opacity: number;
+  baseMap: BaseMapType;
+  showsContours: boolean;
+};
+
+// Below this opacity, the base map decides how light the water looks.
+const MIN_DOMINANT_OPACITY = 0.6;
+
+// Sets a break off from the palest colors.
+const BREAK_OUTLINE_COLOR = 'rgba(0, 0, 0, 0.45)';
+const BREAK_OUTLINE_WIDTH = 1;
+
+function getBreakWidth({ peakFPerNm }: BreakLine): number {
+  if (peakFPerNm >= MIN_PEAKS_F_PER_NM.low) return 3;
+  return peakFPerNm >= MIN_PEAKS_F_PER_NM.medium ? 2 : 1.25;
+}
+
+const BreakLines = memo(function BreakLines({ lines }: { lines: BreakLine[] }) {
+  const { Polyline } = useServices().map;
+  const color = LINE_COLORS[useTheme().mode].light;
+  return lines.map((line, index) => (
+    <Fragment key={index}>
+      <Polyline
+        points={line.points}
+        color={BREAK_OUTLINE_COLOR}
+        width={getBreakWidth(line) + 2 * BREAK_OUTLINE_WIDTH}
+      />
+      <Polyline points={line.points} color={color} width={getBreakWidth(line)} zIndex={1} />
+    </Fragment>
+  ));
+});
+
+function LayerImage({ scene, opacity, fineDepthTiles }: ImageProps) {
+  const store = useAppStore();
+  const { mode } = useTheme();
+  const water = useMemo(() => {
+    if (!scene?.tiles.length) return undefined;
+    const paintWater = (raster: Raster) => paintLayer(raster, scene);
+    return { ramp: getColorRamp(scene.layer.colors, mode), opacity, paintWater };
+  }, [scene, mode, opacity]);
+  const listLand = useMemo(
+    () => (fineDepthTiles?.length ? createDepthLandSource(fineDepthTiles) : undefined),
+    [fineDepthTiles],
+  );
+  const reportFailure = useCallback(
+    (hasDrawingFailed: boolean) => updateLayerState(store, { hasDrawingFailed }),
+    [store],
+  );
+  return <RasterOverlay water={water} listLand={listLand} onFailureChange={reportFailure} />;
+}
+
+/** Everything that is drawn on the water. A child of a ThemedMap with `hasRasterOverlay`. */
+export function OceanLayers({ view, opacity, baseMap, showsContours }: Props) {
+  const { mode } = useTheme();
+  const region = useMapRegion();
+  const isOffline = useIsOffline();
+  const scene = view?.scene;
+  const hasContours = showsContours || scene?.layer.tileLayer === 'depth';
+  const isFineView = selectDepthLevel(region) === 'fine';
+  // Offline, saved fine depths give a better shore than the bundled coastline.
+  const needsDepths = hasContours || (isOffline && isFineView);
+  const depths = useViewTiles(needsDepths ? 'depth' : undefined, region);
+  const fineDepthTiles = isFineView ? depths.requestedTiles : undefined;
+  const isBaseMapLight = mode === 'day' && (baseMap === 'standard' || isOffline);
+
+  return (
+    <>
+      {/* The key discards the previous layer's drawing, which does not match the new legend. */}
+      <Fragment key={scene?.layer.name}>
+        <LayerImage scene={scene} opacity={opacity} fineDepthTiles={fineDepthTiles} />
+        {scene && <FlowSymbols scene={scene} region={region} />}
+      </Fragment>
+      {hasContours && (
+        <DepthContours
+          tiles={depths.tiles}
+          region={region}
+          scene={opacity >= MIN_DOMINANT_OPACITY ? scene : undefined}
+          defaultColor={LINE_COLORS[mode][isBaseMapLight ? 'dark' : 'light']}
+        />
+      )}
+      {view && <BreakLines lines={view.breaks.lines} />}
+      {view?.timeMs !== undefined && (
+        <StationCurrents stations={view.currentStations} timeMs={view.timeMs} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import simplify from 'simplify-js';
+import { isInBounds, normalizeLon, RADIANS_PER_DEGREE, type Position } from '@domain/geo';
+import { repeatInSteps, type Steps } from '@domain/steps';
+import type { UnitSystem } from '@domain/units';
+import {
+  getPixelCenterLat,
+  getPixelCenterLon,
+  listFrames,
+  type RasterFrame,
+} from '@/map/raster/frames';
+import { EMPTY_INDEX } from '@/map/raster/palette';
+import { getRegionBounds } from '@/map/regions';
+import type { MapRegion } from '@/services/mapView';
+import { resampleTile } from '../paintLayer';
+import { measureVisibleRanges } from '../scaleRanges';
+import type { LoadedTile } from '../viewTiles';
+import { selectContourLevels, type ContourLevel } from './contourLevels';
+import { traceIsolines, type GridPoint, type Isoline, type ValueGrid } from './isolines';
+
+export type ContourLine = { depthFt: number; points: Position[] };
+
+export type ContourLabel = { text: string; position: Position; rotationDeg: number };
+
+export type Contours = { lines: ContourLine[]; labels: ContourLabel[] };
+
+type LabelCandidate = GridPoint & { levelIndex: number; rotationDeg: number };
+
+// Lengths are in samples, which are about 2.5 points apart.
+const SAMPLES_PER_VIEW_WIDTH = 150;
+const SIMPLIFICATION_TOLERANCE = 0.1;
+const MIN_LABEL_CHORD_LENGTH = 9;
+const MIN_LABEL_DISTANCE = 20;
+const MIN_REPEATED_LABEL_DISTANCE = 80;
+
+// A shorter line is a speck around one cell.
+const MIN_POINT_COUNT = 16;
+const MAX_LINE_COUNT = 100;
+
+// A label spans about twice this many points of its line.
+const LABEL_POINT_RADIUS = 7;
+const MAX_LABEL_COUNT = 18;
+
+// The part of the view that can hold a label without cutting it off or hiding it under a control.
+const LABELED_VIEW_FRACTIONS = { width: 0.8, height: 0.62 };
+
+// Depths are whole feet, and a line at a whole number would zigzag around the cells that equal it.
+const LEVEL_OFFSET_FT = 0.5;
+
+/** Resamples `tiles` to `frame`, and averages each sample with the four beside it. */
+function* createDepthGrid(tiles: LoadedTile[], frame: RasterFrame): Steps<ValueGrid> {
+  const { width, height } = frame;
+  const pixels = new Float32Array(width * height).fill(NaN);
+  for (const loadedTile of tiles) {
+    const depthsFt = loadedTile.tile.values.depthFt!;
+    yield* resampleTile({ frame, pixels }, loadedTile, (startIndex, length) =>
+      depthsFt.subarray(startIndex, startIndex + length).map((depthFt) => depthFt || EMPTY_INDEX),
+    );
+  }
+
+  const values = new Float32Array(pixels.length).fill(NaN);
+  function smoothRow(y: number): void {
+    for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
+      const rowSum = pixels[index - 1]! + 2 * pixels[index]! + pixels[index + 1]!;
+      values[index] = (rowSum + pixels[index - width]! + pixels[index + width]!) / 6;
+    }
+  }
+  yield* repeatInSteps(height, smoothRow, 10);
+  return { values, width };
+}
+
+function getPosition(frame: RasterFrame, { x, y }: GridPoint): Position {
+  return { lat: getPixelCenterLat(frame, y), lon: normalizeLon(getPixelCenterLon(frame, x)) };
+}
+
+/** Lists the stretches of a line that are straight enough for a label, nearest its middle first. */
+function listLabelCandidates({ levelIndex, points }: Isoline): LabelCandidate[] {
+  const candidates: (LabelCandidate & { middleDistance: number })[] = [];
+  const endIndex = points.length - LABEL_POINT_RADIUS;
+  for (let index = LABEL_POINT_RADIUS; index < endIndex; index += LABEL_POINT_RADIUS) {
+    const start = points[index - LABEL_POINT_RADIUS]!;
+    const end = points[index + LABEL_POINT_RADIUS]!;
+    if (Math.hypot(end.x - start.x, end.y - start.y) < MIN_LABEL_CHORD_LENGTH) continue;
+    // Within ±90°, so that the text is never upside down.
+    const rotationDeg = Math.atan((end.y - start.y) / (end.x - start.x)) / RADIANS_PER_DEGREE;
+    const middleDistance = Math.abs(index - points.length / 2);
+    candidates.push({ ...points[index]!, levelIndex, rotationDeg, middleDistance });
+  }
+  return candidates.sort((first, second) => first.middleDistance - second.middleDistance);
+}
+
+/** Labels each level once where there is room, and then repeats labels far from their like. */
+function selectLabels(candidates: LabelCandidate[]): LabelCandidate[] {
+  const labels: LabelCandidate[] = [];
+  for (const minRepeatDistance of [Infinity, MIN_REPEATED_LABEL_DISTANCE]) {
+    for (const candidate of candidates) {
+      const hasRoom = labels.every(({ x, y, levelIndex }) => {
+        const isRepeat = levelIndex === candidate.levelIndex;
+        const distance = Math.hypot(x - candidate.x, y - candidate.y);
+        return distance >= (isRepeat ? minRepeatDistance : MIN_LABEL_DISTANCE);
+      });
+      if (hasRoom) labels.push(candidate);
+      if (labels.length === MAX_LABEL_COUNT) return labels;
+    }
+  }
+  return labels;
+}
+
+function* traceFrame(
+  tiles: LoadedTile[],
+  frame: RasterFrame,
+  levels: ContourLevel[],
+  region: MapRegion,
+): Steps<Contours> {
+  const grid = yield* createDepthGrid(tiles, frame);
+  const thresholdsFt = levels.map(({ depthFt }) => depthFt - LEVEL_OFFSET_FT);
+  const isolines = (yield* traceIsolines(grid, thresholdsFt))
+    .filter(({ points }) => points.length >= MIN_POINT_COUNT)
+    .sort((first, second) => second.points.length - first.points.length)
+    .slice(0, MAX_LINE_COUNT);
+
+  const labeledBounds = getRegionBounds({
+    ...region,
+    lonSpan: region.lonSpan * LABELED_VIEW_FRACTIONS.width,
+    latSpan: region.latSpan * LABELED_VIEW_FRACTIONS.height,
+  });
+  const isLabeled = (point: GridPoint) => isInBounds(getPosition(frame, point), labeledBounds);
+  const lines: ContourLine[] = [];
+  const candidates: LabelCandidate[] = [];
+  for (const isoline of isolines) {
+    const points = simplify(isoline.points, SIMPLIFICATION_TOLERANCE, true);
+    const { depthFt } = levels[isoline.levelIndex]!;
+    lines.push({ depthFt, points: points.map((point) => getPosition(frame, point)) });
+    candidates.push(...listLabelCandidates(isoline).filter(isLabeled));
+    yield lines.length / isolines.length;
+  }
+
+  const labels = selectLabels(candidates).map((label) => ({
+    text: levels[label.levelIndex]!.label,
+    position: getPosition(frame, label),
+    rotationDeg: label.rotationDeg,
+  }));
+  return { lines, labels };
+}
+
+/** Returns the longest contours of the depth `tiles` in `region`, at intervals that suit it. */
+export function* traceContours(
+  tiles: LoadedTile[],
+  region: MapRegion,
+  units: UnitSystem,
+): Steps<Contours> {
+  const contours: Contours = { lines: [], labels: [] };
+  const visibleRanges = measureVisibleRanges({ variable: 'depthFt' }, tiles, region);
+  if (!visibleRanges) return contours;
+
+  const levels = selectContourLevels(visibleRanges.full, units);
+  for (const frame of listFrames(region, SAMPLES_PER_VIEW_WIDTH)) {
+    const { lines, labels } = yield* traceFrame(tiles, frame, levels, region);
+    contours.lines.push(...lines);
+    contours.labels.push(...labels);
+  }
+  return contours;
+}

@@ -1,0 +1,154 @@
+import { router, usePathname } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { proxy, ref, useSnapshot } from 'valtio';
+import { sampleTile } from '@domain/conditions/tileSampling';
+import type { Position } from '@domain/geo';
+import { formatCoordinates } from '@domain/text/coordinateText';
+import { MISSING_VALUE } from '@domain/text/numberText';
+import { useConditionsSet } from '@/conditions/cache/useConditions';
+import {
+  calculateDepth,
+  formatApproximateDepth,
+  listPositionDepthKeys,
+} from '@/conditions/calculations/depth';
+import { sampleOceanColor } from '@/conditions/calculations/waterColor';
+import { PanelText } from '@/conditions/layers/components/PanelText';
+import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
+import { useViewTiles } from '@/conditions/layers/hooks/useViewTiles';
+import { formatLayerValue } from '@/conditions/layers/legend';
+import { OCEAN_LAYERS } from '@/conditions/layers/oceanLayers';
+import { findTileAt, listViewKeys, selectDepthLevel } from '@/conditions/layers/viewTiles';
+import { Crosshair } from '@/map/components/Crosshair';
+import { useMapRegion } from '@/map/hooks/useMapRegion';
+import { useRangeAndBearing } from '@/map/hooks/useRangeAndBearing';
+import { getViewCenter } from '@/map/regions';
+import type { MapRegion } from '@/services/mapView';
+import type { AppStore } from '@/store/appStore';
+import { defineSessionState } from '@/store/sessionScope';
+import { useAppStore } from '@/store/StoreContext';
+import { FloatingCard } from '@/ui/Floating';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Icon } from '@/ui/Icon';
+import { Pressable } from '@/ui/Pressable';
+import { PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
+
+/** Under way the card is below the crosshair, because the instruments are above it. */
+type Props = { layerView: LayerView | null; isUnderWay: boolean };
+
+const CROSSHAIR_RADIUS = 36;
+
+/** A valtio proxy, so that a frame of a pan renders nothing but the readout. */
+const getCrosshairState = defineSessionState(() => proxy<{ position?: Position }>({}));
+
+export function moveCrosshair(store: AppStore, region: MapRegion): void {
+  getCrosshairState(store).position = ref(getViewCenter(region));
+}
+
+/** Returns the tiles that the map shows, or else the images of the same day. */
+function useImageTiles(layerId: 'sst' | 'chlorophyll', layerView: LayerView | null) {
+  const isShown = layerView?.layer === OCEAN_LAYERS[layerId];
+  const date = layerView?.step?.kind === 'pastImage' ? layerView.step.date : undefined;
+  const { tiles } = useViewTiles(isShown ? undefined : layerId, useMapRegion(), date);
+  return isShown ? layerView.tiles : tiles;
+}
+
+/** Reads the tiles of the view during a pan, and the fine tile once the map has stopped. */
+function useCrosshairDepthFt(position: Position): number | undefined {
+  const region = useMapRegion();
+  const { getEntry } = useConditionsSet([
+    ...listPositionDepthKeys(getViewCenter(region)),
+    ...(selectDepthLevel(region) === 'overview' ? [] : listViewKeys('depth', region)),
+  ]);
+  return calculateDepth(position, getEntry)?.depthFt;
+}
+
+function useReadings(position: Position, layerView: LayerView | null) {
+  const { units } = useUnits();
+  const sstTile = findTileAt(useImageTiles('sst', layerView), position);
+  const sstF = sstTile && sampleTile(sstTile, 'sstF', position);
+  const chlorophyllTile = findTileAt(useImageTiles('chlorophyll', layerView), position);
+  const chlorophyllMgM3 = sampleOceanColor(chlorophyllTile, 'chlorophyllMgM3', position);
+  const depthFt = useCrosshairDepthFt(position);
+  const formatValue = (layerId: 'sst' | 'chlorophyll', value?: number) =>
+    value === undefined ? undefined : formatLayerValue(OCEAN_LAYERS[layerId], value, units);
+
+  return [
+    {
+      label: layerView?.step?.kind === 'forecastDay' ? 'Forecast SST' : 'SST',
+      text: formatValue('sst', sstF),
+    },
+    { label: 'Chlorophyll', text: formatValue('chlorophyll', chlorophyllMgM3) },
+    { label: 'Depth', text: depthFt ? formatApproximateDepth(depthFt, units) : undefined },
+    { label: 'From you', text: useRangeAndBearing(position) },
+  ];
+}
+
+function ReadoutCard({ layerView }: Pick<Props, 'layerView'>) {
+  const { colors } = useTheme();
+  const region = useMapRegion();
+  const { position = getViewCenter(region) } = useSnapshot(getCrosshairState(useAppStore()));
+  const readings = useReadings(position, layerView);
+  const spokenReadings = readings.map(({ label, text }) => `${label} ${text ?? 'not available'}`);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`At the crosshair: ${spokenReadings.join(', ')}`}
+      onPress={() => router.push({ pathname: '/pin', params: position })}
+      style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
+    >
+      <FloatingCard style={[styles.card, { backgroundColor: colors.grouped }]}>
+        {readings.map(({ label, text = MISSING_VALUE }, index) => (
+          <View key={label} style={index % 2 === 0 ? styles.leftReading : styles.rightReading}>
+            <PanelText variant="axis">{label}</PanelText>
+            <PanelText variant="label" numberOfLines={1} adjustsFontSizeToFit>
+              {text}
+            </PanelText>
+          </View>
+        ))}
+        <View style={styles.coordinates}>
+          <PanelText variant="axis">{formatCoordinates(position)}</PanelText>
+          <Icon name="chevron-right" size={16} color="action" />
+        </View>
+      </FloatingCard>
+    </Pressable>
+  );
+}
+
+/** Marks the center of the Conditions Map and reads the water there. A tap on it drops a pin. */
+export function CrosshairReadout({ layerView, isUnderWay }: Props) {
+  const isSheetOpen = usePathname() !== '/';
+  if (isSheetOpen) return null;
+  return (
+    <>
+      <Crosshair />
+      <View style={[styles.container, isUnderWay ? styles.below : styles.above]}>
+        <ReadoutCard layerView={layerView} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', alignSelf: 'center', pointerEvents: 'box-none' },
+  above: { bottom: '50%', marginBottom: CROSSHAIR_RADIUS },
+  below: { top: '50%', marginTop: CROSSHAIR_RADIUS },
+  card: {
+    width: 264,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 4,
+    borderRadius: 18,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
+  leftReading: { width: '46%' },
+  rightReading: { width: '54%' },
+  coordinates: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

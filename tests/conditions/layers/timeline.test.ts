@@ -1,0 +1,89 @@
+import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { PRESENT_TIME } from '@/conditions/layers/layerState';
+import {
+  findStepIndex,
+  formatStep,
+  getStepSelection,
+  listForecastTimeline,
+  listImageTimeline,
+} from '@/conditions/layers/timeline';
+
+const NOW_MS = Date.parse('2027-06-05T13:20:00Z');
+const TIME = {
+  nowMs: NOW_MS,
+  today: '2027-06-05',
+  timeZone: 'America/New_York',
+  phoneTimeZone: 'America/New_York',
+};
+const IMAGE_OPTIONS = {
+  latestImageMs: Date.parse('2027-06-04T09:00Z'),
+  selectedDate: null,
+  nowMs: NOW_MS,
+  modelEndMs: Date.parse('2027-06-08T00:00Z'),
+};
+
+const formatSteps = (timeline) => timeline.map((step) => formatStep(step, TIME));
+
+test('a forecast runs from now through 3-hour steps to the end of its model', () => {
+  const timeline = listForecastTimeline(NOW_MS, Date.parse('2027-06-05T21:00Z'));
+  expect(formatSteps(timeline)).toEqual(['Now', 'Today, 11 am', 'Today, 2 pm', 'Today, 5 pm']);
+});
+
+test('a longer forecast ends after seven days', () => {
+  const timeline = listForecastTimeline(NOW_MS, NOW_MS + 9 * DAY_MS);
+  expect(formatSteps(timeline).at(-1)).toBe('Sat Jun 12, 8 am');
+});
+
+test('a forecast that has run out has only the present', () => {
+  expect(formatSteps(listForecastTimeline(NOW_MS, NOW_MS - DAY_MS))).toEqual(['Now']);
+});
+
+test('seven images are followed by a daily forecast to the end of its model', () => {
+  expect(formatSteps(listImageTimeline(IMAGE_OPTIONS))).toEqual([
+    'Past, Sat May 29',
+    'Past, Sun May 30',
+    'Past, Mon May 31',
+    'Past, Tue Jun 1',
+    'Past, Wed Jun 2',
+    'Past, Thu Jun 3',
+    'Latest, Fri Jun 4',
+    'Forecast, Sat Jun 5',
+    'Forecast, Sun Jun 6',
+    'Forecast, Mon Jun 7',
+  ]);
+});
+
+test('the selected image stays on the timeline when it is over a week old', () => {
+  const timeline = listImageTimeline({ ...IMAGE_OPTIONS, selectedDate: '2027-05-28' });
+  expect(formatSteps(timeline)[0]).toBe('Past, Fri May 28');
+});
+
+test.each([
+  ['forecast', listForecastTimeline(NOW_MS, Infinity)],
+  ['image', listImageTimeline(IMAGE_OPTIONS)],
+])('selecting any step of the %s timeline finds that step', (_, timeline) => {
+  const indexes = timeline.map((step) => findStepIndex(timeline, getStepSelection(step), NOW_MS));
+  expect(indexes).toEqual([...timeline.keys()]);
+});
+
+test.each([
+  [6, 3],
+  [24, 0],
+])('%d hours after step 5 is selected, it is step %d', (hourCount, expectedIndex) => {
+  const selection = getStepSelection(listForecastTimeline(NOW_MS, Infinity)[5]);
+  const laterMs = NOW_MS + hourCount * HOUR_MS;
+
+  const stepIndex = findStepIndex(listForecastTimeline(laterMs, Infinity), selection, laterMs);
+
+  expect(stepIndex).toBe(expectedIndex);
+});
+
+test('the present of an image layer is its latest image', () => {
+  const timeline = listImageTimeline(IMAGE_OPTIONS);
+  expect(timeline[findStepIndex(timeline, PRESENT_TIME, NOW_MS)].kind).toBe('latestImage');
+});
+
+test('a step names the time zone when the phone is in another', () => {
+  const [, step] = listForecastTimeline(NOW_MS, Infinity);
+  expect(formatStep(step, { ...TIME, phoneTimeZone: 'America/Chicago' })).toBe('Today, 11 am EDT');
+});
