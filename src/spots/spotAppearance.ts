@@ -11,7 +11,7 @@ const SYMBOL_ICONS: Record<SpotSymbol, IconName> = {
   reef: 'dots-hexagon',
   rock: 'hexagon-multiple',
   hump: 'terrain',
-  hole: 'arrow-collapse-down',
+  hole: 'circle-double',
   grass: 'grass',
   bridge: 'bridge',
   pier: 'pier',

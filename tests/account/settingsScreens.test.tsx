@@ -59,6 +59,14 @@ describe('home region', () => {
     expect(getProfile(device.store)).toMatchObject({ homeName: 'Casco Bay', homeLat: 43.64 });
   });
 
+  test('a search for "NC" lists only the regions of North Carolina', async () => {
+    await renderApp(device);
+    await pressButton('Choose Region');
+    await fillField('Search', 'NC');
+    expect(screen.getAllByRole('radio')).toHaveLength(3);
+    expect(screen.getAllByRole('radio', { name: /North Carolina/ })).toHaveLength(3);
+  });
+
   test('the offer can be skipped', async () => {
     await renderApp(device);
     await pressButton('Skip home region');

@@ -25,11 +25,14 @@ type Props = {
 export const SpotRow = memo(function SpotRow({ spot, isChecked, onToggle }: Props) {
   const store = useAppStore();
   const { units } = useUnits();
-  const positionText = useRangeAndBearing(spot) ?? formatCoordinates(spot);
+  const rangeAndBearing = useRangeAndBearing(spot);
   const openSpot = useOpenSpot();
   const deletion = useDeleteSpot();
   const { icon, color } = getSpotGlyph(spot);
-  const subtitle = joinText([positionText, formatSpotFacts(spot, units)], '\n');
+  const facts = formatSpotFacts(spot, units);
+  const subtitle = rangeAndBearing
+    ? joinText([rangeAndBearing, facts])
+    : joinText([formatCoordinates(spot), facts], '\n');
   const content = { icon, iconColor: color, title: spot.name, subtitle };
 
   function showOnMap() {

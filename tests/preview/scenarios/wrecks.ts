@@ -8,7 +8,7 @@ export async function captureSeeded(app) {
   await app.captureScreen('search-invalid-coordinates');
   await app.fillField(SEARCH_LABEL, '27 30.0 N 83 10.0 W');
   await app.captureScreen('search-coordinates');
-  await app.fillField(SEARCH_LABEL, 'ge');
+  await app.fillField(SEARCH_LABEL, 'hudson');
   await app.captureScreen('search-results');
 
   await app.fillField(SEARCH_LABEL, 'blackthorn');

@@ -1,4 +1,5 @@
-import { getTint, THEMES } from '@/ui/theme/themes';
+import { SPOT_COLORS } from '@domain/records/spots';
+import { getDiscColors, getTint, THEMES } from '@/ui/theme/themes';
 import { calculateAutoThemeMode } from '@/ui/theme/useThemeMode';
 
 const MIN_CONTRAST = 4.5;
@@ -66,6 +67,15 @@ describe.each(Object.values(THEMES))('$mode theme', ({ colors }) => {
       ]),
     ).toEqual([]);
   });
+});
+
+test.each(SPOT_COLORS)('the glyph of a %s spot is readable', (color) => {
+  const { fill, glyph } = getDiscColors(THEMES.day, color);
+  expect(calculateContrast(glyph, [fill])).toBeGreaterThanOrEqual(MIN_CONTRAST);
+});
+
+test('at night, a white spot has the hue of spots', () => {
+  expect(getDiscColors(THEMES.night, 'white').fill).toBe(THEMES.night.colors.spots);
 });
 
 test('the night theme has only reds and ambers', () => {
