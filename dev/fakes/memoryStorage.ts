@@ -1,6 +1,6 @@
 import { MAX_INLINE_VALUE_LENGTH, type KeyValueStorage } from '@/services/storage';
 
-// Android cannot read a row that exceeds its cursor window.
+// Android stores a row that exceeds its cursor window, but cannot read it.
 const MAX_VALUE_SIZE_BYTES = 2 * 1024 * 1024;
 
 type MemoryStorage = KeyValueStorage & {
@@ -26,6 +26,7 @@ function formatManifestEntry(key: string, value: string | undefined): string {
 /** As on iOS, a multi-key write is not atomic. */
 export function createMemoryStorage(): MemoryStorage {
   const values = new Map<string, string>();
+  const oversizedKeys = new Set<string>();
   let isStorageFull = false;
   let remainingKeyCount = Infinity;
   let writtenByteCount = 0;
@@ -34,14 +35,13 @@ export function createMemoryStorage(): MemoryStorage {
   /** An undefined `value` removes the key. Returns true if the manifest must be rewritten. */
   function writeValue(key: string, value: string | undefined): boolean {
     const sizeBytes = encoder.encode(value).length;
-    if (sizeBytes > MAX_VALUE_SIZE_BYTES) {
-      throw new Error(`${key} has ${sizeBytes} bytes; the limit is ${MAX_VALUE_SIZE_BYTES}`);
-    }
     if (isStorageFull && value !== undefined) {
       throw new Error('database or disk is full (code 13 SQLITE_FULL)');
     }
     if (remainingKeyCount <= 0) throw new Error(`The write of ${key} was interrupted`);
     remainingKeyCount -= 1;
+    if (sizeBytes > MAX_VALUE_SIZE_BYTES) oversizedKeys.add(key);
+    else oversizedKeys.delete(key);
 
     const previousEntry = formatManifestEntry(key, values.get(key));
     const entry = formatManifestEntry(key, value);
@@ -58,12 +58,17 @@ export function createMemoryStorage(): MemoryStorage {
     if (manifestChanges.includes(true)) writtenByteCount += manifestLength;
   }
 
+  function readValue(key: string): string | null {
+    if (oversizedKeys.has(key)) throw new Error(`Row ${key} is too big to fit into CursorWindow`);
+    return values.get(key) ?? null;
+  }
+
   return {
-    getItem: async (key) => values.get(key) ?? null,
+    getItem: async (key) => readValue(key),
     setItem: (key, value) => writeValues([[key, value]]),
     removeItem: (key) => writeValues([[key, undefined]]),
     getAllKeys: async () => [...values.keys()],
-    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null] as const),
+    multiGet: async (keys) => keys.map((key) => [key, readValue(key)] as const),
     multiSet: writeValues,
     multiRemove: (keys) => writeValues(keys.map((key) => [key, undefined])),
     setFull(isFull) {

@@ -21,17 +21,17 @@ type PreparedChange = RecordReference & {
 };
 
 function prepareChange({ tables }: SessionScope, change: RecordChange): PreparedChange {
-  const { collection, state, document, base } = change;
+  const { collection, document, ...syncState } = change;
   const { id } = document;
   const { largeField } = getDescriptor(collection);
   const previous = tables[collection].entries.get(id);
   if (!largeField || typeof document[largeField] !== 'string') {
     const checksum = document.deleted ? undefined : previous?.checksum;
-    return { collection, id, previous, entry: { state, document, base, checksum } };
+    return { collection, id, previous, entry: { ...syncState, document, checksum } };
   }
   const { [largeField]: value, ...otherFields } = document;
   const { bytes, checksum } = encodeLargeField(value as string);
-  const entry = { state, document: otherFields as RecordDocument, base, checksum };
+  const entry = { ...syncState, document: otherFields as RecordDocument, checksum };
   return { collection, id, previous, entry, fileBytes: bytes };
 }
 

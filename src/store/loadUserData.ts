@@ -3,7 +3,6 @@ import { isValidDocument } from '@domain/records/documents';
 import type { Services } from '@/services/services';
 import { loadLocalValues } from './localState';
 import { migrateFormat1 } from './migrateFormat1';
-import { readPrefixedValues } from './readPrefixedValues';
 import {
   ENTRY_SEPARATOR,
   getPageKey,
@@ -21,15 +20,17 @@ import {
 } from './recordTables';
 import type { UserData } from './sessionScope';
 import { getUserStatePrefix } from './storageKeys';
+import { readPrefixedValues } from './storageValues';
 import { quarantineValue } from './sync/syncProgress';
 
-/** Loads every line of `text` that parses, and returns the errors of the others. */
+/** Loads the records of `text` that `table` lacks, and returns the errors of its corrupt lines. */
 function loadPage(table: RecordTable, index: number, text: string): unknown[] {
   const ids = [];
   const errors = [];
   for (const line of text.split(ENTRY_SEPARATOR)) {
     try {
       const entry = parseEntry(line);
+      if (table.entries.has(entry.document.id)) continue;
       setEntry(table, entry);
       ids.push(entry.document.id);
     } catch (error) {
@@ -55,13 +56,20 @@ async function loadTables(
     await (repairedText ? storage.setItem(key, repairedText) : storage.removeItem(key));
   }
 
-  for (const { name, text } of await readPrefixedValues(storage, allKeys, getPagesPrefix(uid))) {
+  const values = await readPrefixedValues(storage, allKeys, getPagesPrefix(uid));
+  const pages = values.map(({ name, text }) => {
     const [collection, indexText] = name.split('/') as [CollectionName, string];
+    return { name, collection, index: Number(indexText), text };
+  });
+  // A kill can leave an outdated copy of a moved record on an earlier page.
+  pages.sort((first, second) => second.index - first.index);
+
+  for (const { name, collection, index, text } of pages) {
     if (!(collection in tables)) continue;
-    const errors = loadPage(tables[collection], Number(indexText), text);
+    const errors = loadPage(tables[collection], index, text);
     if (errors.length === 0) continue;
     logger.logError(`Load page ${name}`, errors[0]);
-    await repairPage(collection, Number(indexText), text).catch((error) =>
+    await repairPage(collection, index, text).catch((error) =>
       logger.logError(`Repair page ${name}`, error),
     );
   }

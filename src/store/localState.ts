@@ -1,11 +1,11 @@
 import type { z } from 'zod';
-import { MAX_INLINE_VALUE_LENGTH, type KeyValueStorage } from '@/services/storage';
+import type { KeyValueStorage } from '@/services/storage';
 import type { AppStore, LocalValues } from './appStore';
 import { throwStorageError } from './errors';
 import { emitEvent } from './events';
-import { readPrefixedValues } from './readPrefixedValues';
 import { DEVICE_STATE_PREFIX, getUserStatePrefix } from './storageKeys';
 import { enqueueTask, enqueueUserTask } from './storageQueue';
+import { createStorageValue, readPrefixedValues } from './storageValues';
 import { useStoreValue } from './useStoreValue';
 
 /** A JSON value that is persisted on this device and never synchronized. */
@@ -64,10 +64,8 @@ export function setLocalState<Value>(
     );
     const text = JSON.stringify({ value });
     if (text === values.get(definition.name)?.text.trimEnd()) return;
-    // Padded, so that iOS writes one small file instead of its whole manifest.
-    const paddedText = text.padEnd(MAX_INLINE_VALUE_LENGTH + 1);
     await store.services.storage
-      .setItem(prefix + definition.name, paddedText)
+      .setItem(prefix + definition.name, createStorageValue(text))
       .catch(throwStorageError);
     values.set(definition.name, { text, value });
     emitEvent(store, 'localState');

@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { SECOND_MS } from '@domain/durations';
 import { DEFAULT_SETTINGS, PROFILE_ID, profileFields } from '@domain/records/account';
 import { COLLECTION_NAMES, getDescriptor, type CollectionName } from '@domain/records/collections';
-import { DEFAULT_UPDATED_AT, type RecordDocument } from '@domain/records/documents';
+import { areValuesEqual, DEFAULT_UPDATED_AT, type RecordDocument } from '@domain/records/documents';
 import { applyEdit, getElementKey, getFieldVersions } from '@domain/records/editTimes';
 import type { RecordReference } from '@domain/records/relations';
 import type { Services } from '@/services/services';
 import { encodeLargeField, writeLargeFieldFile } from './largeFieldFiles';
-import { readPrefixedValues } from './readPrefixedValues';
 import { parseEntry, storeEntries } from './recordPages';
 import { setEntry, type RecordEntry, type RecordTables } from './recordTables';
 import { getUserStatePrefix, getUserStorageKey } from './storageKeys';
+import { readPrefixedValues } from './storageValues';
 import { getProgressState, quarantineValue } from './sync/syncProgress';
 
 /** Format 1 had one key per record and per track, and one edit time per record. */
@@ -91,6 +91,40 @@ function addEditTimes(
   return { ...document, editedAt, addedAt: knownUntilMs };
 }
 
+/** Returns the earliest edit time of a required field. An optional one can have a derived value. */
+function getOriginalTimeMs(collection: CollectionName, { editedAt, updatedAt }: RecordDocument) {
+  const timesMs = Object.entries(getDescriptor(collection).schema.shape)
+    .filter(([, fieldSchema]) => !fieldSchema.safeParse(undefined).success)
+    .map(([name]) => editedAt?.[name] ?? updatedAt);
+  return Math.min(...timesMs);
+}
+
+/**
+ * Corrects the times that `addEditTimes` assumed, once the server's version is known. A field counts
+ * as unedited if `remote` has the same value, or an edit of that field, which release 1.0 cannot
+ * have seen.
+ */
+export function correctAssumedEditTimes(
+  collection: CollectionName,
+  { document, format1UpdatedAt }: RecordEntry,
+  remote: RecordDocument,
+): RecordDocument {
+  if (format1UpdatedAt === undefined || document.deleted || remote.deleted) return document;
+  const remoteVersions = getFieldVersions(collection, remote);
+  const originalTimeMs = getOriginalTimeMs(collection, remote);
+
+  const editedAt: Record<string, number> = {};
+  for (const [key, version] of getFieldVersions(collection, document)) {
+    const remoteVersion = remoteVersions.get(key);
+    const isAssumed = version.editedAt <= format1UpdatedAt;
+    const isEqual = areValuesEqual(version.value, remoteVersion?.value);
+    const isEditedRemotely = remoteVersion !== undefined && remoteVersion.editedAt > originalTimeMs;
+    const correctVersion = isAssumed && (isEqual || isEditedRemotely) ? remoteVersion : version;
+    if (correctVersion) editedAt[key] = correctVersion.editedAt;
+  }
+  return { ...document, editedAt };
+}
+
 async function convertRecords(
   services: Services,
   uid: string,
@@ -106,7 +140,7 @@ async function convertRecords(
     const { collection, entry } = record;
     if (entry.document.deleted || entry.document.updatedAt === DEFAULT_UPDATED_AT) continue;
     const document = addEditTimes(collection, entry.document, lastSyncedAt, removedPhotoIds);
-    record.entry = { ...entry, document };
+    record.entry = { ...entry, document, format1UpdatedAt: document.updatedAt };
   }
 
   for (const track of records.filter(({ collection }) => collection === 'tracks')) {

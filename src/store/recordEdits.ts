@@ -50,6 +50,7 @@ export function buildChange(
       writeId: store.services.ids.createId(),
     },
     base: previous?.state === 'pending' ? previous.base : previous?.document,
+    format1UpdatedAt: previous?.format1UpdatedAt,
   };
 }
 

@@ -5,13 +5,18 @@ import type { Services } from '@/services/services';
 import { StorageError } from './errors';
 import type { RecordEntry, RecordPage, RecordTable, RecordTables } from './recordTables';
 import { getUserStorageKey } from './storageKeys';
+import { createStorageValue } from './storageValues';
 
 /*
  * On iOS, AsyncStorage rewrites one file with all keys and all small values whenever one of them
  * changes. Records are therefore packed into pages, with one entry per line.
  */
-const MAX_PAGE_TEXT_LENGTH = 35_000;
-const MAX_PAGE_ENTRY_COUNT = 100;
+const FULL_PAGE_TEXT_LENGTH = 35_000;
+const FULL_PAGE_ENTRY_COUNT = 100;
+// Edits lengthen a full page. Android reads at most 2 MB, and a character takes up to 3 bytes.
+const MAX_PAGE_TEXT_LENGTH = 600_000;
+
+const EMPTY_PAGE: RecordPage = { ids: [], textLength: 0 };
 
 export const ENTRY_SEPARATOR = '\n';
 
@@ -45,9 +50,13 @@ export function parseEntry(text: string): RecordEntry {
   return entry;
 }
 
+function joinLines(lines: string[]): string {
+  return lines.length === 0 ? '' : createStorageValue(lines.join(ENTRY_SEPARATOR));
+}
+
 export function serializePage({ pages, entries }: RecordTable, index: number): string {
-  const ids = pages[index]?.ids ?? [];
-  return ids.map((id) => JSON.stringify(entries.get(id))).join(ENTRY_SEPARATOR);
+  const { ids } = pages[index] ?? EMPTY_PAGE;
+  return joinLines(ids.map((id) => JSON.stringify(entries.get(id))));
 }
 
 export function setPage(table: RecordTable, index: number, page: RecordPage): void {
@@ -56,37 +65,44 @@ export function setPage(table: RecordTable, index: number, page: RecordPage): vo
   table.pages[index] = page;
 }
 
-/** Returns the ids on each page that `linesById` changes. New records fill the last page. */
-function assignPages(table: RecordTable, linesById: Map<string, string>): Map<number, string[]> {
-  const idsByIndex = new Map<number, string[]>();
-  function getPageIds(index: number): string[] {
-    const ids = idsByIndex.get(index) ?? [...(table.pages[index]?.ids ?? [])];
-    idsByIndex.set(index, ids);
-    return ids;
-  }
-
-  const lastPage = table.pages.at(-1);
-  let tail = {
-    index: Math.max(table.pages.length - 1, 0),
-    entryCount: lastPage?.ids.length ?? 0,
-    textLength: lastPage?.textLength ?? 0,
-  };
-  for (const [id, line] of linesById) {
-    const index = table.pageIndexesById.get(id);
-    if (index !== undefined) {
-      getPageIds(index);
-      continue;
-    }
-    if (tail.entryCount >= MAX_PAGE_ENTRY_COUNT || tail.textLength >= MAX_PAGE_TEXT_LENGTH) {
-      tail = { index: tail.index + 1, entryCount: 0, textLength: 0 };
-    }
-    getPageIds(tail.index).push(id);
-    tail.entryCount += 1;
-    tail.textLength += line.length;
-  }
-  return idsByIndex;
+function isFull({ ids, textLength }: RecordPage): boolean {
+  return ids.length >= FULL_PAGE_ENTRY_COUNT || textLength >= FULL_PAGE_TEXT_LENGTH;
 }
 
+/**
+ * Returns the pages that `linesById` changes, by index, with an upper bound of each `textLength`.
+ * A new record goes to the last page, and so does one that no longer fits on its own.
+ */
+function assignPages(table: RecordTable, linesById: Map<string, string>): Map<number, RecordPage> {
+  const pagesByIndex = new Map<number, RecordPage>();
+  const getPage = (index: number) => pagesByIndex.get(index) ?? table.pages[index] ?? EMPTY_PAGE;
+  let lastIndex = Math.max(table.pages.length - 1, 0);
+
+  function appendLine(id: string, line: string): void {
+    if (isFull(getPage(lastIndex))) lastIndex += 1;
+    const { ids, textLength } = getPage(lastIndex);
+    pagesByIndex.set(lastIndex, { ids: [...ids, id], textLength: textLength + line.length });
+  }
+
+  function replaceLine(index: number, id: string, line: string): void {
+    const { ids, textLength } = getPage(index);
+    if (textLength + line.length <= MAX_PAGE_TEXT_LENGTH) {
+      pagesByIndex.set(index, { ids, textLength: textLength + line.length });
+    } else {
+      pagesByIndex.set(index, { ids: ids.filter((otherId) => otherId !== id), textLength });
+      appendLine(id, line);
+    }
+  }
+
+  for (const [id, line] of linesById) {
+    const index = table.pageIndexesById.get(id);
+    if (index === undefined) appendLine(id, line);
+    else replaceLine(index, id, line);
+  }
+  return pagesByIndex;
+}
+
+/** Ordered by index, so the page that a record leaves precedes the one that it moves to. */
 function buildPageWrites(
   tables: RecordTables,
   collection: CollectionName,
@@ -96,11 +112,26 @@ function buildPageWrites(
   const linesById = new Map(
     writes.map(({ id, entry }) => [id, entry ? JSON.stringify(entry) : '']),
   );
-  return Array.from(assignPages(table, linesById), ([index, assignedIds]) => {
-    const ids = assignedIds.filter((id) => linesById.get(id) !== '');
+  return Array.from(assignPages(table, linesById), ([index, page]) => {
+    const ids = page.ids.filter((id) => linesById.get(id) !== '');
     const lines = ids.map((id) => linesById.get(id) ?? JSON.stringify(table.entries.get(id)));
-    return { collection, index, ids, text: lines.join(ENTRY_SEPARATOR) };
-  });
+    return { collection, index, ids, text: joinLines(lines) };
+  }).sort((first, second) => first.index - second.index);
+}
+
+async function writePages(
+  { storage }: Services,
+  uid: string,
+  pageWrites: PageWrite[],
+): Promise<void> {
+  const items = pageWrites.map(({ collection, index, text }): [string, string] => [
+    getPageKey(uid, collection, index),
+    text,
+  ]);
+  const filledItems = items.filter(([, text]) => text !== '');
+  const emptyKeys = items.filter(([, text]) => text === '').map(([key]) => key);
+  if (filledItems.length > 0) await storage.multiSet(filledItems);
+  if (emptyKeys.length > 0) await storage.multiRemove(emptyKeys);
 }
 
 /** `multiSet` is not atomic on iOS: part of a failed save would appear after the next launch. */
@@ -131,20 +162,18 @@ export async function storeEntries(
   { uid, tables }: { uid: string; tables: RecordTables },
   writes: readonly EntryWrite[],
 ): Promise<void> {
-  const { storage } = services;
   const pageWrites = [...groupItems(writes, ({ collection }) => collection)].flatMap(
     ([collection, collectionWrites]) => buildPageWrites(tables, collection, collectionWrites),
   );
-  const items = pageWrites.map(({ collection, index, text }): [string, string] => [
-    getPageKey(uid, collection, index),
-    text,
-  ]);
-  const filledItems = items.filter(([, text]) => text !== '');
-  const emptyKeys = items.filter(([, text]) => text === '').map(([key]) => key);
+  const losesRecords = ({ collection, index, ids }: PageWrite) =>
+    ids.length < (tables[collection].pages[index] ?? EMPTY_PAGE).ids.length;
+  // In this order, a kill leaves a moved record on both of its pages and never on neither.
+  const firstWrites = pageWrites.filter((write) => !losesRecords(write));
+  const lastWrites = pageWrites.filter(losesRecords);
 
   try {
-    if (filledItems.length > 0) await storage.multiSet(filledItems);
-    if (emptyKeys.length > 0) await storage.multiRemove(emptyKeys);
+    await writePages(services, uid, firstWrites);
+    await writePages(services, uid, lastWrites);
   } catch (error) {
     await rollBackPages(services, uid, tables, pageWrites);
     throw new StorageError(error);

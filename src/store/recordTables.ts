@@ -14,6 +14,8 @@ export type RecordEntry = Readonly<{
   document: RecordDocument;
   /** The server's version that a pending `document` was made from, if any. */
   base?: RecordDocument;
+  /** Set for a pending edit of release 1.0. The edit times up to this one are assumptions. */
+  format1UpdatedAt?: number;
   /** That of the file with the large field. */
   checksum?: number;
 }>;

@@ -1,5 +1,6 @@
-import { restartDevice } from '@dev/devices/fakeDevice';
+import { createFakeDevice, restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice } from '@dev/devices/memoryDevice';
+import { HOUR_MS } from '@domain/durations';
 import account from '@tests/support/format1/account.json';
 import {
   createFormat1Device,
@@ -121,6 +122,63 @@ describe('after a phone with this release changed the account', () => {
     await syncNow(newDevice.store);
     await syncNow(device.store);
     expect(getRecord(device.store, 'catches', 'catch-snook')).toBeUndefined();
+  });
+});
+
+describe('with more phones that still run release 1.0', () => {
+  const SPOT_KEY = `users/${FORMAT_1_UID}/records/spots/spot-ledge`;
+  const getSpot = ({ store }) => getRecord(store, 'spots', 'spot-ledge');
+
+  /** Returns a phone on which release 1.0 saved `patch`, an hour after the previous edit. */
+  async function editOnOldPhone(patch) {
+    const { clock, ids } = device.services;
+    clock.advanceTime(HOUR_MS);
+    const entry = JSON.parse(account.storage[SPOT_KEY]);
+    const version = { updatedAt: clock.getTimeMs(), writeId: ids.createId() };
+    const document = { ...entry.document, ...patch, ...version };
+    const text = JSON.stringify({ ...entry, state: 'pending', document });
+    const phone = createFakeDevice(device.backend, clock, device.login);
+    await phone.services.storage.multiSet(Object.entries({ ...account.storage, [SPOT_KEY]: text }));
+    return phone;
+  }
+
+  async function upgradeAndSync(phone) {
+    await restartDevice(phone);
+    await syncNow(phone.store);
+  }
+
+  test.each([
+    ['earlier', [0, 1]],
+    ['later', [1, 0]],
+  ])('two pending edits are both kept if the %s one is uploaded first', async (_name, order) => {
+    const phones = [await editOnOldPhone({ name: 'Ledge' }), await editOnOldPhone({ note: 'Ebb' })];
+
+    for (const index of order) await upgradeAndSync(phones[index]);
+    await syncNow(device.store);
+
+    expect(getSpot(device)).toMatchObject({ name: 'Ledge', note: 'Ebb' });
+  });
+
+  test('a pending edit keeps an earlier edit of an upgraded phone', async () => {
+    await updateRecord(device.store, 'spots', 'spot-ledge', { name: 'Ledge' });
+    await syncNow(device.store);
+    const phone = await editOnOldPhone({ note: 'Ebb' });
+
+    await upgradeAndSync(phone);
+
+    expect(getSpot(phone)).toMatchObject({ name: 'Ledge', note: 'Ebb' });
+  });
+
+  test('an edit between the upgrade and its first sync supersedes only its own field', async () => {
+    await updateRecord(device.store, 'spots', 'spot-ledge', { name: 'Earlier', lat: 27.5 });
+    await syncNow(device.store);
+    const phone = await editOnOldPhone({ note: 'Ebb' });
+    await restartDevice(phone);
+
+    await updateRecord(phone.store, 'spots', 'spot-ledge', { name: 'Later' });
+    await syncNow(phone.store);
+
+    expect(getSpot(phone)).toMatchObject({ name: 'Later', lat: 27.5, note: 'Ebb' });
   });
 });
 

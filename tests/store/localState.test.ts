@@ -48,3 +48,17 @@ test('a failed write leaves the value unchanged', async () => {
 
   expect(getLocalState(store, userCount)).toBe(0);
 });
+
+test('a value that Android could not read back is refused', async () => {
+  const { store } = await openDevice();
+  const textState = defineLocalState({
+    name: 'text',
+    scope: 'user',
+    schema: z.string(),
+    defaultValue: '',
+  });
+
+  await expect(setLocalState(store, textState, 'a'.repeat(2_200_000))).rejects.toThrow(
+    StorageError,
+  );
+});

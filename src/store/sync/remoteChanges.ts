@@ -6,6 +6,7 @@ import { mergeDocuments } from '@domain/records/mergeDocuments';
 import type { RemoteDocument } from '@/services/remoteRecords';
 import type { AppStore } from '../appStore';
 import { commitChanges, type RecordChange } from '../commitChanges';
+import { correctAssumedEditTimes } from '../migrateFormat1';
 import { assertSessionOpen, type SessionScope } from '../sessionScope';
 import { enqueueUserTask } from '../storageQueue';
 
@@ -45,13 +46,14 @@ function buildRemoteChange(
     return { collection, state, document: remote };
   }
 
-  const { document: local, base } = entry;
+  const { document: pending, base } = entry;
   // The server has the pending version: its acknowledgement was lost.
-  if (remote.writeId === local.writeId) return { collection, state: 'synced', document: local };
+  if (remote.writeId === pending.writeId) return { collection, state: 'synced', document: pending };
   if (remote.writeId === base?.writeId) return undefined;
   // The pending edit is the only copy. It waits for a release that can read `remote`.
   if (!isValidDocument(collection, remote)) return undefined;
 
+  const local = correctAssumedEditTimes(collection, entry, remote);
   const merged = mergeDocuments(collection, { local, remote, base });
   if (merged === remote) return { collection, state: 'synced', document: remote };
   const document = { ...merged, writeId: store.services.ids.createId() };

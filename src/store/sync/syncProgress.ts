@@ -59,8 +59,8 @@ export function useIsCollectionPulled(collection: CollectionName): boolean {
 }
 
 /**
- * Keeps a stored value that failed to parse, and makes the next sync pull `collection` again. Must
- * run before the user's local state is loaded.
+ * Keeps what is left of a stored value that failed to parse, and makes the next sync pull
+ * `collection` again. Must run before the user's local state is loaded.
  */
 export async function quarantineValue(
   { storage, ids }: Services,
@@ -69,5 +69,6 @@ export async function quarantineValue(
   text: string,
 ): Promise<void> {
   await storage.removeItem(getUserStatePrefix(uid) + getProgressState(collection).name);
+  if (text === '') return;
   await storage.setItem(getUserStorageKey(uid, `quarantine/${collection}/${ids.createId()}`), text);
 }

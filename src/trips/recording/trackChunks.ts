@@ -5,7 +5,7 @@ import { decodeTrack, encodeTrack } from '@domain/tracks/trackCodec';
 import { sortTrackPoints } from '@domain/tracks/trackOutliers';
 import type { AppStore } from '@/store/appStore';
 import { throwStorageError } from '@/store/errors';
-import { readPrefixedValues } from '@/store/readPrefixedValues';
+import { readPrefixedValues } from '@/store/storageValues';
 import { getUserId } from '@/store/session';
 import { getUserStorageKey } from '@/store/storageKeys';
 

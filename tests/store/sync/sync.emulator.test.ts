@@ -5,9 +5,13 @@ import {
   signUpOnEmulator,
 } from '@dev/devices/emulatorDevice';
 import { restartDevice, signUpDevice, type FakeDevice } from '@dev/devices/fakeDevice';
-import { DAY_MS, MINUTE_MS } from '@domain/durations';
+import { DEV_PROJECT_ID } from '@dev/emulatorSettings';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { COLLECTION_NAMES, COLLECTIONS } from '@domain/records/collections';
 import { buildContentCases } from '@tests/rules/fieldValues';
+import { connectAdminApp } from '@tests/support/adminApp';
+import account from '@tests/support/format1/account.json';
+import { FORMAT_1_UID } from '@tests/support/format1/format1Device';
 import { buildCatchFields, buildRecord, buildSpotFields } from '@tests/support/recordFields';
 import { getProfile, updateProfile } from '@/store/profile';
 import { getPageKey } from '@/store/recordPages';
@@ -18,14 +22,31 @@ import {
   saveRecord,
   saveRecords,
   updateRecord,
+  updateRecords,
 } from '@/store/records';
 import { getCorrectedTimeMs } from '@/store/serverClock';
 import { closeSession, getUserId } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
 import { buildSpotInputs, getRecordIds, saveSpot } from '../storeDevice';
 
+const { firestore, disconnect } = connectAdminApp(DEV_PROJECT_ID);
+
 // The SDK logs every denied request.
 beforeAll(() => setLogLevel('silent'));
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+afterAll(disconnect);
+
+/** Stores `[path, data]` entries without the rules, and writes no marker. */
+function putServerDocuments(uid: string, entries) {
+  const batch = firestore.batch();
+  for (const [path, { id, syncedAt = Date.now(), ...data }] of entries) {
+    batch.set(firestore.doc(`users/${uid}/${path}`), { ...data, syncedAt: new Date(syncedAt) });
+  }
+  return batch.commit();
+}
 
 function buildSpotDocument(userId: string, id: string, overrides = {}) {
   return { ...buildRecord(id, buildSpotFields(overrides)), userId, deleted: false };
@@ -182,4 +203,61 @@ test("a full batch of fully populated records stays within the rules' limits", a
 
   expect(writeRecords).toHaveBeenCalledTimes(collections.length);
   expect(store.syncStatus.pendingCount).toBe(0);
+});
+
+describe('the rules accept from an account of release 1.0', () => {
+  let store;
+
+  beforeEach(async () => {
+    const device = createEmulatorDevice();
+    const { uid } = await device.services.auth.signUp(device.login.email, device.login.password);
+    const { storage, serverRecords } = JSON.parse(
+      JSON.stringify(account).replaceAll(FORMAT_1_UID, uid),
+    );
+    const documents = Object.entries(serverRecords).map(([path, text]) => [path, JSON.parse(text)]);
+    await putServerDocuments(uid, documents);
+    await device.services.storage.multiSet(Object.entries(storage));
+    await restartDevice(device);
+    store = device.store;
+    await syncNow(store);
+  });
+
+  test('its pending edits', () => {
+    expect(store.syncStatus).toMatchObject({ failure: null, pendingCount: 0 });
+    expect(getRecord(store, 'catches', 'catch-snook').weightLb).toBe(6.5);
+  });
+
+  test('a new version of each of its records', async () => {
+    for (const name of COLLECTION_NAMES.filter((name) => !COLLECTIONS[name].largeField)) {
+      await updateRecords(store, name, getRecordIds(store, name), {});
+    }
+    await syncNow(store);
+    expect(store.syncStatus).toMatchObject({ failure: null, rejectedRecords: [] });
+  });
+});
+
+test('at 20 kbit/s a first sync of 500 catches downloads each once', async () => {
+  const bytesPerMs = 20_000 / 8 / SECOND_MS;
+  const { store } = await signUpOnEmulator();
+  const userId = getUserId(store);
+  const document = { ...buildRecord('id', buildCatchFields()), userId, deleted: false };
+  await putServerDocuments(
+    userId,
+    Array.from({ length: 500 }, (_, index) => [`catches/catch-${index}`, document]),
+  );
+  const fetchFromEmulator = globalThis.fetch;
+  const responseTexts = [];
+  jest.useFakeTimers();
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
+    const response = await fetchFromEmulator(url, init);
+    const text = await response.clone().text();
+    responseTexts.push(text);
+    jest.advanceTimersByTime(Math.ceil((init.body.length + text.length) / bytesPerMs));
+    return response;
+  });
+
+  await syncNow(store);
+
+  expect(getRecords(store, 'catches')).toHaveLength(500);
+  expect(responseTexts.join().match(/\/catches\/catch-/g)).toHaveLength(500);
 });
