@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { getCorrectedTimeMs, isServerTimeNeeded, recordServerTime } from '@/store/serverClock';
+import { syncNow } from '@/store/sync/syncNow';
 import { launchStore, openDevice, START_MS } from './storeDevice';
 
 async function openMeasuredDevice(clockErrorMs) {
@@ -46,4 +47,16 @@ test('the server time is needed again only after the clock jumps', async () => {
   expect(isServerTimeNeeded(store)).toBe(false);
   clock.setTimeMs(START_MS + DAY_MS);
   expect(isServerTimeNeeded(store)).toBe(true);
+});
+
+test('a server time that arrives after the app was suspended does not move the corrected time', async () => {
+  const { store, services } = await openDevice();
+  jest.spyOn(services.remoteRecords, 'readServerTimeMs').mockImplementation(async () => {
+    services.clock.advanceTime(20 * HOUR_MS);
+    return START_MS;
+  });
+
+  await syncNow(store);
+
+  expect(getCorrectedTimeMs(store)).toBe(START_MS + 20 * HOUR_MS);
 });

@@ -152,13 +152,15 @@ function splitIntoBatches(records: RecordReference[]): RecordReference[][] {
   ];
 }
 
-/** Edits made while the clock was ahead would otherwise supersede later concurrent edits. */
-export function correctPendingEditTimes(store: AppStore): Promise<void> {
+/**
+ * Moves the pending edits that are dated in the future back by `clockErrorMs`. They would otherwise
+ * supersede later concurrent edits.
+ */
+export function correctPendingEditTimes(store: AppStore, clockErrorMs: number): Promise<void> {
   return enqueueUserTask(store, (scope) => {
     const nowMs = getCorrectedTimeMs(store);
-    const offsetMs = nowMs - store.services.clock.getTimeMs();
     const changes = findPendingEntries(scope.tables).flatMap(({ collection, entry }) => {
-      const document = correctFutureTimes(entry.document, nowMs, offsetMs);
+      const document = correctFutureTimes(entry.document, nowMs, -clockErrorMs);
       return document === entry.document ? [] : { ...entry, collection, document };
     });
     return commitChanges(store, scope, changes);

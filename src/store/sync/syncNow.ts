@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { SECOND_MS } from '@domain/durations';
 import { removeUndoneRecords } from '../additions';
 import type { AppStore } from '../appStore';
 import { reportFailure } from '../errors';
@@ -15,20 +16,28 @@ import {
 } from './pushRecords';
 import { lastSyncedAtState } from './syncProgress';
 
+const MAX_CLOCK_REQUEST_DURATION_MS = 30 * SECOND_MS;
+
 const getSyncQueue = defineSessionState(() => ({
   runSerially: pLimit(1),
   /** The sync that has been requested and has not started. */
   waitingSync: undefined as Promise<void> | undefined,
 }));
 
-async function measureClockOffset(store: AppStore, { uid }: SessionScope): Promise<void> {
+async function correctClock(store: AppStore, scope: SessionScope): Promise<void> {
   if (!isServerTimeNeeded(store)) return;
-  await recordServerTime(store, await store.services.remoteRecords.readServerTimeMs(uid));
+  const requestedAt = getCorrectedTimeMs(store);
+  const serverTimeMs = await store.services.remoteRecords.readServerTimeMs(scope.uid);
+  const receivedAt = getCorrectedTimeMs(store);
+  // The app was suspended meanwhile, so `serverTimeMs` is outdated. The next sync reads it again.
+  if (receivedAt - requestedAt > MAX_CLOCK_REQUEST_DURATION_MS) return;
+  await recordServerTime(store, serverTimeMs);
+  assertSessionOpen(scope);
+  await correctPendingEditTimes(store, receivedAt - serverTimeMs);
 }
 
 const SYNC_STEPS: ((store: AppStore, scope: SessionScope) => Promise<void>)[] = [
-  measureClockOffset,
-  correctPendingEditTimes,
+  correctClock,
   // Pending records exist only on this device, so they go first.
   pushRecords,
   pullRecords,

@@ -17,7 +17,7 @@ import {
   saveRecord,
   updateRecord,
 } from '@/store/records';
-import { openDevicePair, START_MS, syncStores, UID } from '../storeDevice';
+import { launchStore, openDevicePair, START_MS, syncStores, UID } from '../storeDevice';
 
 const YEAR_MS = 365 * DAY_MS;
 const FLARES_ID = 'safety-distressSignals';
@@ -166,6 +166,33 @@ describe.each(['first', 'second'])('when the %s phone syncs first', (leader) => 
     first.services.clock.setTimeMs(START_MS + YEAR_MS);
     const merged = await mergePatches('spots', { name: 'Earlier' }, { name: 'Later' });
     expect(merged.name).toBe('Later');
+  });
+
+  test('an edit loses to a later edit although the clock was a year ahead only meanwhile', async () => {
+    const { clock } = first.services;
+    await shareRecord('spots', buildSpotFields());
+    clock.setTimeMs(clock.getTimeMs() + YEAR_MS);
+    await updateRecord(first, 'spots', 'id', { name: 'Earlier' });
+    clock.setTimeMs(clock.getTimeMs() - YEAR_MS);
+    advanceTime(HOUR_MS);
+    await updateRecord(second, 'spots', 'id', { name: 'Later' });
+    advanceTime(HOUR_MS);
+
+    expect((await getMergedRecord('spots')).name).toBe('Later');
+  });
+
+  test('an edit loses to a later edit after a slow clock was corrected with the app closed', async () => {
+    const { clock } = first.services;
+    clock.setTimeMs(START_MS - YEAR_MS);
+    await shareRecord('spots', buildSpotFields());
+    clock.setTimeMs(clock.getTimeMs() + YEAR_MS);
+    first = await launchStore(first.services);
+    await updateRecord(first, 'spots', 'id', { name: 'Earlier' });
+    advanceTime(HOUR_MS);
+    await updateRecord(second, 'spots', 'id', { name: 'Later' });
+    advanceTime(HOUR_MS);
+
+    expect((await getMergedRecord('spots')).name).toBe('Later');
   });
 
   test('the later edit wins on a record that a wrong clock dated a year ahead', async () => {
