@@ -30,7 +30,7 @@ const createDownloadQueues = () => ({ original: pLimit(1), thumbnail: pLimit(3) 
 
 const getDownloadQueues = defineSessionState((store) => {
   const queues = createDownloadQueues();
-  // On Android, a response that loses its connection stays pending until its timeout.
+  // A download whose connection stalls stays pending until its timeout.
   const unsubscribe = subscribeToEvent(store, 'disconnect', () =>
     Object.assign(queues, createDownloadQueues()),
   );

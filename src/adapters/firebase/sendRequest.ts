@@ -14,6 +14,8 @@ const CONNECTION_FAILURE_PATTERNS = [
   /fetch failed|failed to fetch|network[ -](request|error|connection)/i,
   // Firestore wraps the runtime's error for an interrupted response, whose text iOS localizes.
   /^(Type)?Error: /,
+  // Android delivers an interrupted response as truncated JSON. These are Hermes' errors for that.
+  /JSON Parse error: (Unexpected end|Expect )/,
   // Functions reports the HTTP status 0, or an interrupted response as malformed.
   /\[0\]$|Response is not valid JSON object/,
 ];

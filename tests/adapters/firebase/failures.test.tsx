@@ -17,14 +17,18 @@ import { MAX_PHOTO_SIZE_BYTES } from '@/services/photoPicker';
 let handleRequest;
 const server = createServer((_request, response) => handleRequest(response));
 
-function createMediaStore(readUri = async () => JPEG) {
+function createClient() {
   const app = initializeApp({ projectId: 'demo-failures' }, randomUUID());
   const currentUser = { uid: 'user-1', getIdToken: async () => 'token' };
   const auth = { authStateReady: async () => {}, currentUser };
   const client = { auth, firestore: getFirestore(app), functions: getFunctions(app) };
   connectFirestoreEmulator(client.firestore, LOOPBACK_HOST, server.address().port);
   connectFunctionsEmulator(client.functions, LOOPBACK_HOST, server.address().port);
-  return createFirestoreMediaStore(client, readUri);
+  return client;
+}
+
+function createMediaStore(readUri = async () => JPEG) {
+  return createFirestoreMediaStore(createClient(), readUri);
 }
 
 beforeAll(async () => {
@@ -62,6 +66,42 @@ describe.each([
   ])('reports %s as %s', async (_name, expectedKind, respond) => {
     handleRequest = respond;
     await expect(sendRequest()).rejects.toMatchObject({ kind: expectedKind });
+  });
+});
+
+describe('with the fetch of a phone', () => {
+  const failRequest = (message) => () => Promise.reject(new Error(`fetch failed: ${message}`));
+  const failBody = (status, error) => async () => ({
+    ok: status === 200,
+    status,
+    json: () => Promise.reject(error),
+  });
+  // Android resolves an interrupted body with the part that arrived, which Hermes then parses.
+  const failParsing = (status, message) =>
+    failBody(status, new SyntaxError(`JSON Parse error: ${message}`));
+
+  test.each([
+    ['no route on Android', 'unavailable', failRequest('Unable to resolve host')],
+    [
+      'no route on iOS',
+      'unavailable',
+      failRequest('The Internet connection appears to be offline.'),
+    ],
+    [
+      'an interrupted body on iOS',
+      'unavailable',
+      failBody(200, new Error('La conexión se perdió.')),
+    ],
+    ['a body that ends in a value', 'unavailable', failParsing(200, 'Unexpected end of input')],
+    [
+      'a body that ends before a key',
+      'unavailable',
+      failParsing(200, 'Expect a string key in JSON object'),
+    ],
+    ['an HTML error page', 'serverError', failParsing(502, 'Unexpected character: <')],
+  ])('%s is reported as %s', async (_name, expectedKind, fetchResponse) => {
+    jest.spyOn(globalThis, 'fetch').mockImplementation(fetchResponse);
+    await expect(createMediaStore().url('a.jpg')).rejects.toMatchObject({ kind: expectedKind });
   });
 });
 
