@@ -121,12 +121,13 @@ export async function saveWithPhotos(
   const scope = getSessionScope(store);
   const activity = getQueueActivity(store);
   const newIds = newPhotos.map(({ id }) => id);
+  const uploads = newIds.map((photoId) => ({ ...owner, photoId }));
 
   activity.activeSaveCount += 1;
   try {
     await enqueueUploads(
       store,
-      newIds.map((photoId) => ({ ...owner, photoId })),
+      uploads.map((upload) => ({ ...upload, isOwnerUnsaved: true })),
     );
     for (const { id, jpeg } of newPhotos) {
       assertSessionOpen(scope);
@@ -134,6 +135,10 @@ export async function saveWithPhotos(
     }
     assertSessionOpen(scope);
     await saveOwner();
+    // The flag matters only if the owner is absent, so the save is complete without this write.
+    await enqueueUploads(store, uploads).catch((error) =>
+      logger.logError('Clear isOwnerUnsaved', error),
+    );
   } catch (error) {
     assertSessionOpen(scope);
     await discardUnsavedPhotos(store, owner, newIds).catch((discardError) =>

@@ -1,24 +1,30 @@
-import { PHOTO_OWNERS, type PhotoOwner } from '@domain/records/photos';
+import { PHOTO_OWNERS } from '@domain/records/photos';
 import type { AppStore } from '@/store/appStore';
 import { getLocalState } from '@/store/localState';
 import { getOrphanRecords, isRecordDeleted } from '@/store/records';
 import { getUserId } from '@/store/session';
 import { defineSessionState } from '@/store/sessionScope';
-import { getTombstoneIds, saveTombstones } from '@/store/tombstones';
+import { getTombstoneIds, isDeletedOrAbsent, saveTombstones } from '@/store/tombstones';
 import { getPhotoPath, PHOTO_VARIANTS } from './photoPaths';
 import {
   dequeueUploads,
   enqueueRemovals,
   getCommittedUploads,
   photoQueueState,
+  type PhotoUpload,
 } from './photoQueue';
 
 /** The deleted photos whose files have been removed since launch. */
 const getCleanedIds = defineSessionState(() => new Set<string>());
 
-/** False for an owner that is merely absent: its record can be unreadable, or not pulled yet. */
-export function isOwnerDeleted(store: AppStore, { ownerType, ownerId }: PhotoOwner): boolean {
-  return isRecordDeleted(store, PHOTO_OWNERS[ownerType].collection, ownerId);
+/**
+ * True if the owner was deleted, or the app was killed before saving it. Any other absent owner can
+ * be corrupt, and return with a sync.
+ */
+export function isOwnerless(store: AppStore, upload: PhotoUpload): boolean {
+  const { collection } = PHOTO_OWNERS[upload.ownerType];
+  if (isRecordDeleted(store, collection, upload.ownerId)) return true;
+  return !!upload.isOwnerUnsaved && isDeletedOrAbsent(store, collection, upload.ownerId);
 }
 
 async function findOriginalIds(store: AppStore, uid: string, photoIds: string[]) {
@@ -31,7 +37,7 @@ async function findOriginalIds(store: AppStore, uid: string, photoIds: string[])
 
 async function cancelOwnerlessUploads(store: AppStore, uid: string): Promise<void> {
   const findOwnerlessId = () =>
-    getCommittedUploads(store).find((upload) => isOwnerDeleted(store, upload))?.photoId;
+    getCommittedUploads(store).find((upload) => isOwnerless(store, upload))?.photoId;
 
   for (let photoId = findOwnerlessId(); photoId; photoId = findOwnerlessId()) {
     const hasFile = await store.services.documentFiles.hasFile(getPhotoPath(uid, photoId));

@@ -9,9 +9,13 @@ import { defineDeviceState } from '@/store/sessionScope';
 export const MAX_UPLOAD_ATTEMPT_COUNT = 5;
 const NO_ATTEMPTS = { attemptCount: 0, isOverQuota: false };
 
-const uploadSchema = photoFields
-  .pick({ ownerType: true, ownerId: true })
-  .extend({ photoId: idField, attemptCount: z.int(), isOverQuota: z.boolean().default(false) });
+const uploadSchema = photoFields.pick({ ownerType: true, ownerId: true }).extend({
+  photoId: idField,
+  attemptCount: z.int(),
+  isOverQuota: z.boolean().default(false),
+  /** True until the save that queued the photo has written the owner's record. */
+  isOwnerUnsaved: z.boolean().optional(),
+});
 
 export type OwnedPhoto = PhotoOwner & { photoId: string };
 export type PhotoUpload = z.infer<typeof uploadSchema>;
@@ -62,7 +66,10 @@ function setUploads(store: AppStore, updateUploads: (uploads: PhotoUpload[]) => 
   }));
 }
 
-export function enqueueUploads(store: AppStore, photos: readonly OwnedPhoto[]): Promise<void> {
+export function enqueueUploads(
+  store: AppStore,
+  photos: readonly (OwnedPhoto & Pick<PhotoUpload, 'isOwnerUnsaved'>)[],
+): Promise<void> {
   const photoIds = photos.map(({ photoId }) => photoId);
   return setUploads(store, (uploads) => [
     ...omitUploads(uploads, photoIds),

@@ -6,7 +6,7 @@ import { getUserId } from '@/store/session';
 import { defineSessionState } from '@/store/sessionScope';
 import { saveTombstones } from '@/store/tombstones';
 import { prepareThumbnail } from './photoCache';
-import { isOwnerDeleted } from './photoCleanup';
+import { isOwnerless } from './photoCleanup';
 import { getPhotoHandle, getPhotoPath, PHOTO_VARIANTS } from './photoPaths';
 import {
   dequeueRemoval,
@@ -86,7 +86,7 @@ function findNextUpload(store: AppStore, attemptedIds: Set<string>): PhotoUpload
   return getCommittedUploads(store)
     .filter((upload) => !attemptedIds.has(upload.photoId) && !isSuspended(upload))
     .sort((a, b) => a.attemptCount - b.attemptCount)
-    .find((upload) => !isOwnerDeleted(store, upload));
+    .find((upload) => !isOwnerless(store, upload));
 }
 
 /** Resolves to false if an upload failed. */

@@ -390,6 +390,12 @@ describe('a second device', () => {
     expect(countPhotoFiles(secondDevice).local).toBe(0);
   });
 
+  test('a manual retry downloads while the phone wrongly reports no connection', async () => {
+    jest.spyOn(secondDevice.services.network, 'isOnline').mockReturnValue(false);
+    const file = await loadPhoto(secondDevice.store, 'photo-1', { isManual: true });
+    expect(file.status).toBe('ready');
+  });
+
   test('reports a photo as offline until it has been downloaded', async () => {
     secondDevice.services.network.setState('offline');
     expect(await loadPhoto(secondDevice.store, 'photo-1')).toEqual({
