@@ -68,7 +68,7 @@ export async function deleteAccount(store: AppStore, credential: SignInCredentia
 /** Returns the uid of an interrupted deletion, or of a session that the server now refuses. */
 function findPossiblyDeletedUserId(store: AppStore): string | undefined {
   const { failure } = store.syncStatus;
-  const isRefused = failure === 'signInExpired' || failure === 'unexpected';
+  const isRefused = failure === 'signInExpired' || failure === 'rejected';
   const refusedUserId = isRefused ? store.session.user?.uid : undefined;
   return getLocalState(store, deletingUserIdState) ?? refusedUserId;
 }

@@ -111,3 +111,13 @@ test('a second phone removes its copy after its next sync', async () => {
   await waitForNoCopies(secondDevice);
   expect(secondDevice.store.session.status).toBe('signedOut');
 });
+
+test('a second phone that stayed open removes its copy while its token is still valid', async () => {
+  const secondDevice = await addEmulatorDevice(device);
+  await syncNow(secondDevice.store);
+  stopRecovery = startDeletionRecovery(secondDevice.store);
+  await requestDeletion();
+  await syncNow(secondDevice.store);
+  await waitForNoCopies(secondDevice);
+  expect(secondDevice.store.session.status).toBe('signedOut');
+});

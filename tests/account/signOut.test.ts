@@ -3,6 +3,7 @@ import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { saveCatchWithPhotos } from '@tests/photos/photoDevice';
 import { buildSpotFields } from '@tests/support/recordFields';
 import { formatSignOutConfirmation, getSignOutReport, signOut } from '@/account/signOut';
+import { saveImport, startImportRecovery } from '@/import-export/importing/importActions';
 import { transferPhotos } from '@/photos/photoTransfers';
 import { getRecords, saveRecord } from '@/store/records';
 import {
@@ -73,6 +74,13 @@ test('erases a copy that is backed up, also while offline', async () => {
   expect(await listUserData()).toEqual([]);
 });
 
+test('erases a copy whose lost page was downloaded again', async () => {
+  await device.services.storage.setItem('users/user-1/pages/profiles/0', '');
+  await restartDevice(device);
+  await signOut(device.store);
+  expect(await listUserData()).toEqual([]);
+});
+
 test.each([
   ['a photo is queued', () => saveCatchWithPhotos(device)],
   [
@@ -89,8 +97,25 @@ test.each([
     },
   ],
   [
+    'the server rejects a record',
+    () => {
+      device.backend.remoteRecords.rejectedIds.add('spot-1');
+      return saveSpot();
+    },
+  ],
+  [
     'a record is quarantined',
     () => device.services.storage.setItem('users/user-1/quarantine/spots/a/1', '{'),
+  ],
+  [
+    'an import is unfinished',
+    async () => {
+      startImportRecovery(device.store);
+      jest.spyOn(device.services.storage, 'multiSet').mockRejectedValueOnce(new Error('Full'));
+      const items = [{ collection: 'spots', id: 'spot-1', fields: buildSpotFields() }];
+      const plan = { items, duplicates: [], invalidEntries: [] };
+      await expect(saveImport(device.store, 'spots.gpx', plan)).rejects.toThrow('Full');
+    },
   ],
   ['a feature has an only copy', () => addLocalDataCheck(device.store, () => true)],
   [

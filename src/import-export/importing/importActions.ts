@@ -8,8 +8,9 @@ import type { Unsubscribe } from '@/services/system';
 import { revealSpots } from '@/spots/spotFilter';
 import { addMissingRecords, listAddedIds, undoAdditions } from '@/store/additions';
 import type { AppStore } from '@/store/appStore';
-import { startTask } from '@/store/backgroundTask';
+import { combineSubscriptions, startTask } from '@/store/backgroundTask';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
+import { addLocalDataCheck } from '@/store/session';
 import {
   assertSessionOpen,
   defineSessionState,
@@ -196,15 +197,21 @@ export function stopImportJob(store: AppStore): void {
   getImportJobState(store).isStopRequested = true;
 }
 
-/** Finishes an import or an undo that was interrupted when the app last closed. */
+/**
+ * Finishes an import or an undo that was interrupted when the app last closed, and keeps a sign-out
+ * from erasing one that is unfinished.
+ */
 export function startImportRecovery(store: AppStore): Unsubscribe {
-  return startTask(store, {
+  const getStatus = () => getLocalState(store, lastImportState)?.status;
+  const { stopTask } = startTask(store, {
     operation: 'Finish an interrupted import',
     triggers: [],
     async runTask() {
-      const status = getLocalState(store, lastImportState)?.status;
+      const status = getStatus();
       if (status === 'saving') await resumeImport(store);
       if (status === 'undoing') await undoImport(store);
     },
-  }).stopTask;
+  });
+  const isUnfinished = () => getStatus() === 'saving' || getStatus() === 'undoing';
+  return combineSubscriptions([stopTask, addLocalDataCheck(store, isUnfinished)]);
 }
