@@ -13,6 +13,7 @@ import { createFakeNotifications, createFakePushGateway } from '../fakes/fakeNot
 import {
   createFakeDocumentPicker,
   createFakePhotoPicker,
+  createFakePrinter,
   createFakeSharing,
 } from '../fakes/fakePickers';
 import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
@@ -77,6 +78,7 @@ function createFakeServices(backend: Backend, clock: FakeClock) {
     backgroundLocation: createFakeBackgroundLocation(),
     photoPicker: createFakePhotoPicker(readUri),
     documentPicker: createFakeDocumentPicker(),
+    printer: createFakePrinter(),
     sharing: createFakeSharing(cacheFiles.readUri),
     viewCapture: createFakeViewCapture(),
     clipboard: createFakeClipboard(),

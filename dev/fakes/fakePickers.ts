@@ -1,4 +1,4 @@
-import type { DocumentCopy, DocumentPicker, Sharing } from '@/services/files';
+import type { DocumentCopy, DocumentPicker, Printer, Sharing } from '@/services/files';
 import type { PhotoPicker, PhotoPickResult } from '@/services/photoPicker';
 
 const THUMBNAIL_SIZE_BYTES = 15_000;
@@ -72,4 +72,9 @@ export function createFakeSharing(
       sharedFiles.push({ uri, mimeType, bytes: await readUri(uri) });
     },
   };
+}
+
+/** The result is the HTML itself, which a test can read. */
+export function createFakePrinter(): Printer {
+  return { createPdf: async (html) => new TextEncoder().encode(html) };
 }

@@ -30,6 +30,7 @@ import {
   browserPhotoPicker,
   browserSharing,
 } from './standIns/browserPickers';
+import { browserPrinter } from './standIns/browserPrinter';
 import { BrowserSignInButton } from './standIns/BrowserSignInButton';
 import { leafletMap } from './standIns/leafletMap';
 
@@ -59,6 +60,7 @@ export async function createPreviewServices() {
     ...startSimulatedReceiver(clock),
     photoPicker: browserPhotoPicker,
     documentPicker: browserDocumentPicker,
+    printer: browserPrinter,
     sharing: browserSharing,
     viewCapture: createViewCapture(),
     clipboard: createClipboard(),

@@ -1,16 +1,20 @@
 import { roundToDigits } from '../numbers';
-import type { Boat, Trip } from '../records/collections';
 import { formatQuantity } from '../units';
-import { calculateTripHours, getEndedTrips } from './tripLog';
 
 const FRACTION_DIGIT_COUNT = 6;
 
-type MeterReading = Pick<Boat, 'id' | 'engineHours' | 'engineHoursReadAt'>;
+// The order of events that have the same time.
+const KIND_ORDER = ['reading', 'newMeter', 'trip', 'service'];
 
-type MeteredTrip = Pick<
-  Trip,
-  'boatId' | 'state' | 'startAt' | 'endAt' | 'startHours' | 'endHours' | 'createdAt'
->;
+export type MeterEvent =
+  | { kind: 'reading' | 'newMeter' | 'service'; timeMs: number; hours: number }
+  | { kind: 'trip'; timeMs: number; startHours: number; endHours: number };
+
+/** `totalHours` is the engine's lifetime, which includes the hours on replaced meters. */
+export type MeterState = { meterHours: number; totalHours: number };
+
+/** The state of the meter after `event`. */
+export type MeterStep<Event> = MeterState & { event: Event };
 
 /** Removes floating-point error: 128.2 - 28.2 is 99.99999999999999, short of a 100 h service. */
 export function roundHours(hours: number): number {
@@ -22,24 +26,50 @@ export function formatHours(hours: number | undefined): string {
   return formatQuantity('engineHours', hours, 'imperial');
 }
 
-function applyTrip(hours: number, trip: MeteredTrip, reading: MeterReading): number {
-  const { endHours, endAt = trip.startAt } = trip;
-  if (endHours === undefined) return hours;
-  const hasEndedBeforeReading = endAt <= reading.engineHoursReadAt;
-
-  if (trip.createdAt < reading.engineHoursReadAt) {
-    // A reading typed during a trip already includes an unknown part of that trip's hours.
-    return hasEndedBeforeReading ? hours : Math.max(hours, endHours);
-  }
-  if (hasEndedBeforeReading && endHours <= reading.engineHours) return hours;
-  return Math.max(hours + (calculateTripHours(trip) ?? 0), endHours);
+/** Returns the last reading that `event` states. */
+export function getEventHours(event: MeterEvent): number {
+  return event.kind === 'trip' ? event.endHours : event.hours;
 }
 
-/** Advances the boat's last typed reading by its later trips. Ignores other boats' `trips`. */
-export function calculateEngineHours(boat: MeterReading, trips: readonly MeteredTrip[]): number {
-  const totalHours = getEndedTrips(boat.id, trips).reduce(
-    (hours, trip) => applyTrip(hours, trip, boat),
-    boat.engineHours,
+function advanceMeter(meterHours: number, event: MeterEvent): number {
+  if (event.kind === 'service') return Math.max(meterHours, event.hours);
+  if (event.kind !== 'trip') return event.hours;
+  // A trip that ends below the meter states a duration.
+  const { startHours, endHours } = event;
+  return endHours < meterHours ? meterHours + Math.max(endHours - startHours, 0) : endHours;
+}
+
+/** Follows one engine's hour meter through `events`, which can have any order. */
+export function calculateMeterHours<Event extends MeterEvent>(
+  events: readonly Event[],
+): MeterState & { steps: MeterStep<Event>[] } {
+  const sortedEvents = [...events].sort(
+    (first, second) =>
+      first.timeMs - second.timeMs ||
+      KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind) ||
+      getEventHours(first) - getEventHours(second),
   );
-  return roundHours(totalHours);
+  let state = { meterHours: 0, totalHours: 0 };
+  const steps = sortedEvents.map((event) => {
+    const meterHours = roundHours(advanceMeter(state.meterHours, event));
+    const addedHours = event.kind === 'newMeter' ? 0 : meterHours - state.meterHours;
+    state = { meterHours, totalHours: roundHours(state.totalHours + addedHours) };
+    return { ...state, event };
+  });
+  return { ...state, steps };
+}
+
+/** Returns the last of `steps` whose event is not after `timeMs`. */
+export function findStepAt<Event extends MeterEvent>(
+  steps: readonly MeterStep<Event>[],
+  timeMs: number,
+): MeterStep<Event> | undefined {
+  let startIndex = 0;
+  let endIndex = steps.length;
+  while (startIndex < endIndex) {
+    const index = Math.floor((startIndex + endIndex) / 2);
+    if (steps[index]!.event.timeMs <= timeMs) startIndex = index + 1;
+    else endIndex = index;
+  }
+  return steps[startIndex - 1];
 }

@@ -1,4 +1,5 @@
 import type { LiveRecord, Trip } from '../records/collections';
+import { getEngineValue, type Engine, type HoursValues } from './engines';
 
 type TripTimes = Pick<Trip, 'boatId' | 'state' | 'startAt' | 'createdAt'>;
 
@@ -6,7 +7,7 @@ type MeterReadings = Pick<Trip, 'startHours' | 'endHours'>;
 
 /** Returns the ended trips of the boat `boatId`, oldest first. */
 export function getEndedTrips<Item extends TripTimes>(
-  boatId: string,
+  boatId: string | undefined,
   trips: readonly Item[],
 ): Item[] {
   return trips
@@ -14,8 +15,23 @@ export function getEndedTrips<Item extends TripTimes>(
     .sort((first, second) => first.startAt - second.startAt || first.createdAt - second.createdAt);
 }
 
-export function calculateTripHours({ startHours, endHours }: MeterReadings): number | undefined {
-  return startHours === undefined || endHours === undefined ? undefined : endHours - startHours;
+export function getTripReadings(trip: HoursValues, engine: Engine): MeterReadings {
+  return {
+    startHours: getEngineValue(trip, 'startHours', engine),
+    endHours: getEngineValue(trip, 'endHours', engine),
+  };
+}
+
+/** Returns the longest time that any of `engines` ran during `trip`. */
+export function calculateTripHours(
+  trip: HoursValues,
+  engines: readonly Engine[],
+): number | undefined {
+  const durations = engines.flatMap((engine) => {
+    const { startHours, endHours } = getTripReadings(trip, engine);
+    return startHours === undefined || endHours === undefined ? [] : endHours - startHours;
+  });
+  return durations.length > 0 ? Math.max(...durations) : undefined;
 }
 
 /** True if two trips share engine time. A trip with a missing reading shares none. */

@@ -1,6 +1,8 @@
 import { roundHours } from '../boats/engineHours';
-import { memoizeByIdentity } from '../memoizeByIdentity';
+import { convertToTotalHours, getMeterOffset, type EngineLog } from '../boats/engineLog';
+import { getEngineFieldName, getEngineValue } from '../boats/engines';
 import type { ServiceItem, ServiceRecord } from '../records/collections';
+import { getFieldEditTimeMs } from '../records/editTimes';
 import { addDays, countDaysBetween, type LocalDate } from '../time/localDates';
 
 /** Most urgent first. `unknown` means that an interval has no last-done value to count from. */
@@ -19,7 +21,7 @@ export type IntervalProgress = {
   status: ServiceStatus;
 };
 
-type Completion = { id: string; doneAt?: LocalDate; hours?: number };
+type Completion = { id: string; doneAt?: LocalDate; hours?: number; enteredAt: number };
 
 export type ServiceDue = {
   status: ServiceStatus;
@@ -27,35 +29,45 @@ export type ServiceDue = {
   cycleId: string;
   lastDoneAt?: LocalDate;
   lastDoneHours?: number;
-  /** Absent without `intervalHours` or `lastDoneHours`. */
-  hours?: IntervalProgress & { dueHours: number };
+  /** Absent without `intervalHours` or `lastDoneHours`. `dueHours` is on the present meter. */
+  hours?: IntervalProgress & { dueHours: number; dueTotalHours: number };
   /** Absent without `intervalDays` or `lastDoneAt`. */
   days?: IntervalProgress & { dueDate: LocalDate; dueSoonDate: LocalDate };
 };
 
-/** Orders oldest first: by date, or by hours where the dates are equal or one is missing. */
-export function compareCompletions(first: Completion, second: Completion): number {
-  if (first.doneAt && second.doneAt && first.doneAt !== second.doneAt) {
-    return first.doneAt < second.doneAt ? -1 : 1;
-  }
-  return (first.hours ?? 0) - (second.hours ?? 0);
+/** Of two records on one day, the one entered later applies, so that logging always counts. */
+function isLater(first: Completion, second: Completion): boolean {
+  if (first.doneAt !== second.doneAt) return (first.doneAt ?? '') > (second.doneAt ?? '');
+  const order = first.enteredAt - second.enteredAt || (first.hours ?? 0) - (second.hours ?? 0);
+  // The id breaks ties, so that the phone and the server choose the same record.
+  return order === 0 ? first.id > second.id : order > 0;
 }
 
-const findLatestRecord = memoizeByIdentity((records: readonly ServiceRecord[]) => {
-  if (records.length === 0) return undefined;
-  return records.reduce((latest, record) => {
-    // The id breaks ties, so that the phone and the server choose the same record.
-    const order = compareCompletions(record, latest) || (record.id > latest.id ? 1 : -1);
-    return order > 0 ? record : latest;
-  });
-});
-
-function findLastCompletion(item: ServiceItem, records: readonly ServiceRecord[]): Completion {
-  const initial = { id: item.id, doneAt: item.lastDoneAt, hours: item.lastDoneHours };
-  const record = findLatestRecord(records);
-  if (!record) return initial;
-  const isComparable = initial.doneAt !== undefined || record.hours !== undefined;
-  return isComparable && compareCompletions(initial, record) > 0 ? initial : record;
+/** The item's own last-done values apply until a record has their date or a later one. */
+function findLastCompletion(
+  item: ServiceItem,
+  records: readonly ServiceRecord[],
+  engine: EngineLog | undefined,
+): Completion {
+  const completions = records
+    .filter(({ doneAt }) => doneAt >= (item.lastDoneAt ?? ''))
+    .map((record): Completion => ({
+      id: record.id,
+      doneAt: record.doneAt,
+      hours: engine ? getEngineValue(record, 'hours', engine) : record.hours,
+      enteredAt: getFieldEditTimeMs(record, 'doneAt') ?? 0,
+    }));
+  if (completions.length > 0) {
+    return completions.reduce((latest, other) => (isLater(other, latest) ? other : latest));
+  }
+  const fieldName = engine ? getEngineFieldName('lastDoneHours', engine, item) : 'lastDoneHours';
+  return {
+    id: item.id,
+    doneAt: item.lastDoneAt,
+    hours: engine ? getEngineValue(item, 'lastDoneHours', engine) : item.lastDoneHours,
+    enteredAt:
+      getFieldEditTimeMs(item, item[fieldName] === undefined ? 'lastDoneHours' : fieldName) ?? 0,
+  };
 }
 
 function getIntervalStatus(remaining: number, dueSoonThreshold: number): ServiceStatus {
@@ -65,15 +77,18 @@ function getIntervalStatus(remaining: number, dueSoonThreshold: number): Service
 
 function calculateHoursProgress(
   intervalHours: number | undefined,
-  lastDoneHours: number | undefined,
-  engineHours: number,
+  { hours, ...lastDone }: Completion,
+  engine: EngineLog | undefined,
 ): ServiceDue['hours'] {
-  if (intervalHours === undefined || lastDoneHours === undefined) return undefined;
-  const dueHours = roundHours(lastDoneHours + intervalHours);
-  const remaining = roundHours(dueHours - engineHours);
+  if (intervalHours === undefined || hours === undefined || !engine) return undefined;
+  const lastDoneTotalHours = convertToTotalHours(engine, { ...lastDone, hours });
+  const dueTotalHours = roundHours(lastDoneTotalHours + intervalHours);
+  const remaining = roundHours(dueTotalHours - engine.totalHours);
   return {
     unit: 'hours',
-    dueHours,
+    // A task can have been overdue before the meter was replaced.
+    dueHours: Math.max(roundHours(dueTotalHours - getMeterOffset(engine)), 0),
+    dueTotalHours,
     remaining,
     elapsedFraction: 1 - remaining / intervalHours,
     status: getIntervalStatus(remaining, roundHours((intervalHours * DUE_SOON_PERCENT) / 100)),
@@ -98,15 +113,15 @@ function calculateDaysProgress(
   };
 }
 
-/** Applies whichever interval comes first. `records` are those of `item`, in any order. */
+/** Applies whichever interval comes first. `records` are those of `item` on `engine`. */
 export function calculateServiceDue(
   item: ServiceItem,
   records: readonly ServiceRecord[],
-  engineHours: number,
+  engine: EngineLog | undefined,
   today: LocalDate,
 ): ServiceDue {
-  const lastDone = findLastCompletion(item, records);
-  const hours = calculateHoursProgress(item.intervalHours, lastDone.hours, engineHours);
+  const lastDone = findLastCompletion(item, records, engine);
+  const hours = calculateHoursProgress(item.intervalHours, lastDone, engine);
   const days = calculateDaysProgress(item.intervalDays, lastDone.doneAt, today);
 
   const statuses: ServiceStatus[] = [];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { formatHours } from '../boats/engineHours';
 import { HOUR_MS } from '../durations';
 import type { CollectionName } from '../records/collections';
+import { joinText } from '../text/joinText';
 import { getInstantMs, type LocalDate } from '../time/localDates';
 import { formatDate } from '../time/timeText';
 import type { ServiceDue } from './serviceDue';
@@ -14,13 +15,14 @@ export const REMINDER_COLLECTIONS: CollectionName[] = [
   'profiles',
   'pushTokens',
   'boats',
+  'meterReadings',
   'trips',
   'serviceItems',
   'serviceRecords',
 ];
 
 // A date interval ends at midnight, when a notification would wake the user.
-const REMINDER_TIME_OF_DAY_MS = 9 * HOUR_MS;
+export const REMINDER_TIME_OF_DAY_MS = 9 * HOUR_MS;
 
 /**
  * Returns the time from which the reminder `kind` applies: 0 if the engine hours have reached it,
@@ -40,6 +42,9 @@ export function getReminderTimeMs(
 /** The state of an item when its reminder was last seen to apply. */
 export const observationSchema = z.object({
   cycleId: z.string(),
+  /** If absent, the reminder covers every engine, as all those of release 1.0 do. */
+  engineNumber: z.number().optional(),
+  /** Lifetime hours. */
   engineHours: z.number(),
   date: z.string(),
 });
@@ -47,23 +52,30 @@ export const observationSchema = z.object({
 export type ReminderObservation = z.infer<typeof observationSchema>;
 
 export function createObservation(
-  { due, engineHours }: ScheduleEntry,
+  { due, engine }: ScheduleEntry,
   date: LocalDate,
 ): ReminderObservation {
-  return { cycleId: due.cycleId, engineHours, date };
+  const observation = { cycleId: due.cycleId, engineHours: engine?.totalHours ?? 0, date };
+  return engine?.name ? { ...observation, engineNumber: engine.number } : observation;
+}
+
+/** Returns the element of a push token's `remindedCycleIds` for a reminder. */
+export function getCycleKey(cycleId: string, engineNumber: number | undefined): string {
+  return engineNumber === undefined ? cycleId : `${cycleId}:${engineNumber}`;
 }
 
 /**
- * True if the reminder of `observation` also covers `due`. Backfilling or deleting a record changes
+ * True if the reminder of `observation` also covers `entry`. Backfilling or deleting a record changes
  * the cycle, but an item that was already past the new due point has not become overdue again.
  */
 export function isSameReminder(
-  { cycleId, hours, days }: ServiceDue,
+  { due: { cycleId, hours, days }, engine }: ScheduleEntry,
   observation: ReminderObservation,
 ): boolean {
+  if (observation.engineNumber && observation.engineNumber !== engine?.number) return false;
   return (
     cycleId === observation.cycleId ||
-    (hours !== undefined && hours.dueHours <= observation.engineHours) ||
+    (hours !== undefined && hours.dueTotalHours <= observation.engineHours) ||
     (days !== undefined && days.dueDate <= observation.date)
   );
 }
@@ -78,9 +90,9 @@ export function formatNextDue({ hours, days }: ServiceDue): string | undefined {
 }
 
 /** The text names no remaining time, because a notification can be scheduled months ahead. */
-export function formatReminder({ item, boat, due }: ScheduleEntry, kind: ReminderKind) {
+export function formatReminder({ item, boat, engine, due }: ScheduleEntry, kind: ReminderKind) {
   return {
     title: `${kind === 'overdue' ? 'Overdue' : 'Due soon'}: ${item.task}`,
-    body: [boat.name, formatNextDue(due)].join(' · '),
+    body: joinText([boat.name, engine?.name, formatNextDue(due)]),
   };
 }

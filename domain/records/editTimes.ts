@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../durations';
-import { getDescriptor, type CollectionName } from './collections';
+import { getDescriptor, type CollectionName, type RecordMetadata } from './collections';
 import {
   areValuesEqual,
   getContent,
@@ -41,6 +41,12 @@ function getValuesByKey(collection: CollectionName, content: RecordContent): Map
     }
   }
   return values;
+}
+
+/** Returns when the user last edited a field, or undefined for a default or an imported value. */
+export function getFieldEditTimeMs(record: RecordMetadata, name: string): number | undefined {
+  const timeMs = record.editedAt?.[name] ?? record.updatedAt;
+  return timeMs > IMPORTED_UPDATED_AT ? timeMs : undefined;
 }
 
 /** Includes the cleared fields and the removed set elements. */

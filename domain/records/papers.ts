@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { dateField, idField, nameField, noteField } from './fields';
 import { documentPhotoIdsField } from './ledger';
 
-export const PAPER_KINDS = ['registration', 'insurance', 'towing', 'license', 'other'] as const;
+export const PAPER_KINDS = ['license', 'registration', 'insurance', 'towing', 'other'] as const;
+
+export const PAPER_KIND_NAMES: Record<(typeof PAPER_KINDS)[number], string> = {
+  registration: 'Registration',
+  insurance: 'Insurance',
+  towing: 'Towing membership',
+  license: 'Fishing license',
+  other: 'Other paper',
+};
 
 export const paperFields = z.object({
   kind: z.enum(PAPER_KINDS),

@@ -21,10 +21,10 @@ function measureLeg(from: Sample, to: Sample) {
   const durationMs = Math.abs(to.point.timeMs - from.point.timeMs);
   const speed = (lengthM - JITTER_MARGIN_M) / durationMs;
   const isImpossible = speed > MAX_SPEED_M_PER_MS;
-  const isSudden =
+  const exceedsLocalSpeed =
     durationMs <= MAX_PLAUSIBLE_ERROR_MS &&
     speed > JUMP_RATIO * Math.max(from.localSpeed, to.localSpeed);
-  return { lengthM, durationMs, speed, isImpossible, isJump: isImpossible || isSudden };
+  return { lengthM, durationMs, speed, isImpossible, isJump: isImpossible || exceedsLocalSpeed };
 }
 
 type Leg = ReturnType<typeof measureLeg>;
@@ -70,9 +70,9 @@ function countExcursionPoints(
     startIndex,
   )) {
     const hasJumps = pointCount === 1 ? entry.isJump || exit.isJump : exit.isJump;
-    const isBrief = elapsedMs <= MAX_PLAUSIBLE_ERROR_MS;
+    const isWithinErrorDuration = elapsedMs <= MAX_PLAUSIBLE_ERROR_MS;
     const isDisplaced = entry.isImpossible && exit.isImpossible && exit.lengthM > traveledM;
-    if ((hasJumps && isBrief) || isDisplaced) {
+    if ((hasJumps && isWithinErrorDuration) || isDisplaced) {
       const detourM = entry.lengthM + exit.lengthM - estimateDistanceM(origin.point, to.point);
       const jumpM = Math.max(...[entry, exit].map((leg) => (leg.isJump ? leg.lengthM : 0)));
       if (detourM > MIN_DETOUR_RATIO * jumpM) return pointCount;
@@ -111,8 +111,11 @@ function removeLeadingOutliers(samples: readonly Sample[]): Sample[] {
     if (!leg.isJump || leg.lengthM <= JUMP_RATIO * traveledM) continue;
     // Consecutive fast legs in one direction are a real run.
     const isEndOfRun = measureLeg(samples[0] ?? to, to).lengthM > JUMP_RATIO * leg.lengthM;
-    const isBrief = elapsedMs <= MAX_PLAUSIBLE_ERROR_MS;
-    if (leg.isImpossible || (isBrief && !isEndOfRun && isIsolatedJump(samples, leg, pointCount))) {
+    const isWithinErrorDuration = elapsedMs <= MAX_PLAUSIBLE_ERROR_MS;
+    if (
+      leg.isImpossible ||
+      (isWithinErrorDuration && !isEndOfRun && isIsolatedJump(samples, leg, pointCount))
+    ) {
       outlierCount = pointCount;
     }
   }

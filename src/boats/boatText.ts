@@ -1,7 +1,12 @@
 import type { BoatLocation } from '@domain/boats/boatLocation';
+import { formatHours, getEventHours } from '@domain/boats/engineHours';
+import type { MeterConflict } from '@domain/boats/engineLog';
+import type { Engine } from '@domain/boats/engines';
+import type { EngineEvent } from '@domain/boats/meterEvents';
 import type { Boat } from '@domain/records/collections';
 import { formatNumber } from '@domain/text/numberText';
-import { formatDateTime } from '@domain/time/timeText';
+import { getLocalDate } from '@domain/time/localDates';
+import { formatDate, formatDateTime, formatDuration } from '@domain/time/timeText';
 import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
 import type { Clock } from '@/services/system';
 
@@ -9,6 +14,13 @@ const SOURCE_LABELS: Record<BoatLocation['source'], string> = {
   pin: 'Manual pin',
   gps: 'Phone GPS',
   tripEnd: 'Phone GPS at trip end',
+};
+
+const EVENT_NAMES: Record<EngineEvent['kind'], string> = {
+  reading: 'reading',
+  newMeter: 'new meter',
+  trip: 'trip',
+  service: 'service',
 };
 
 function joinWords(words: (string | number | false | undefined)[]): string | undefined {
@@ -29,11 +41,48 @@ export function formatEngines({ engineCount, engineMake, engineModel, engineHp }
 }
 
 /** Returns when and how `location` was recorded. */
-export function describeBoatLocation(location: BoatLocation, clock: Clock): string {
+export function formatBoatLocation(location: BoatLocation, clock: Clock): string {
   const timeZone = getLocationTimeZone(location);
   const timeText = joinWords([
     formatDateTime(location.timeMs, timeZone, clock.getTimeMs()),
     getZoneLabel(location.timeMs, timeZone, clock.getTimeZone()),
   ]);
   return `${timeText} · ${SOURCE_LABELS[location.source]}`;
+}
+
+/** Returns text such as "Jan 9, 2027". */
+export function formatDateOf(timeMs: number, timeZone: string): string {
+  return formatDate(getLocalDate(timeMs, timeZone));
+}
+
+/** Returns "Engine hours", or text such as "Port hours" on a boat with several engines. */
+export function formatHoursLabel({ name = 'Engine' }: Engine): string {
+  return `${name} hours`;
+}
+
+/** Puts the name of `engine`, if it has one, before `text`. */
+export function prefixEngineName(engine: Engine | undefined, text: string): string {
+  return engine?.name ? `${engine.name} ${text}` : text;
+}
+
+/** Returns text such as "the trip on Jan 9, 2027". */
+export function formatEventSource({ kind, occurredAt }: EngineEvent, timeZone: string): string {
+  return `the ${EVENT_NAMES[kind]} on ${formatDateOf(occurredAt, timeZone)}`;
+}
+
+export function formatMeterConflict(
+  { kind, event, earlier = event }: MeterConflict,
+  { name = 'The engine' }: Engine,
+  timeZone: string,
+): string {
+  const formatReading = (reading: EngineEvent) =>
+    `${formatHours(getEventHours(reading))} in ${formatEventSource(reading, timeZone)}`;
+
+  if (kind === 'exceedsTrip' && event.kind === 'trip') {
+    return `${name} went from ${formatHours(event.startHours)} to ${formatReading(event)}, which lasted ${formatDuration(event.durationMs)}.`;
+  }
+  const readings = `from ${formatReading(earlier)} to ${formatReading(event)}`;
+  return kind === 'belowEarlier'
+    ? `${name} went down ${readings}.`
+    : `${name} went ${readings}, which is more than the time between them.`;
 }

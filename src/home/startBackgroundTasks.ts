@@ -7,8 +7,10 @@ import { startOpenedFileRouting } from '@/import-export/openedFile';
 import { startServiceReminders } from '@/maintenance/startServiceReminders';
 import { startNoticePrefetch } from '@/notices/startNoticePrefetch';
 import { startAreaDownloads } from '@/offline-areas/download/startAreaDownloads';
+import { startPaperDownloads } from '@/papers/startPaperDownloads';
 import { startPhotoSync } from '@/photos/startPhotoSync';
 import { startPlannerTasks } from '@/planner/plannerTasks';
+import { startExpiryReminders } from '@/reminders/startExpiryReminders';
 import { startNotificationRouting } from '@/reminders/startNotificationRouting';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
@@ -21,10 +23,12 @@ const TASK_STARTERS = [
   startPushRegistration,
   startEmailVerificationCheck,
   startPhotoSync,
+  startPaperDownloads,
   protectQuickCatchDrafts,
   startCatchConditions,
   startNoticePrefetch,
   startServiceReminders,
+  startExpiryReminders,
   startNotificationRouting,
   startTripRecording,
   startAreaDownloads,

@@ -1,32 +1,35 @@
 import type { z } from 'zod';
+import { listEngines, type Engine } from '@domain/boats/engines';
 import { InputError } from '@domain/InputError';
-import type { ServiceItem } from '@domain/records/collections';
-import { engineHoursField } from '@domain/records/fields';
+import { selectTaskEngines } from '@domain/maintenance/serviceSchedule';
+import type { RecordFields } from '@domain/records/collections';
+import { receiptFields } from '@domain/records/ledger';
 import { serviceItemFields, serviceRecordFields } from '@domain/records/maintenance';
-import { requestNotificationPermission } from '@/account/pushRegistration';
+import { requestReminderPermission } from '@/reminders/updateReminders';
 import type { AppStore } from '@/store/appStore';
 import { assertParentNotDeleted } from '@/store/editorSaves';
-import { getProfile } from '@/store/profile';
-import { getRecords, saveRecords } from '@/store/records';
+import { getRecord, getRecords, saveRecords } from '@/store/records';
 
 export const itemFormSchema = serviceItemFields
   .omit({ boatId: true })
   .refine((item) => item.intervalHours !== undefined || item.intervalDays !== undefined, {
     path: ['intervalHours'],
     message: 'Enter an interval in hours, days or both',
+  })
+  .refine((item) => item.intervalHours === undefined || item.engineNumbers?.length !== 0, {
+    path: ['engineNumbers'],
+    message: 'An interval in hours needs an engine',
   });
 
 export type ItemValues = z.infer<typeof itemFormSchema>;
 
-const recordFormFields = serviceRecordFields.omit({ serviceItemId: true });
+export const recordFormFields = serviceRecordFields.omit({ serviceItemId: true });
 
 export type RecordValues = z.infer<typeof recordFormFields>;
 
-/** An interval in hours restarts from the record's `hours`, so such an item requires them. */
-export function createRecordFormSchema(items: readonly ServiceItem[]) {
-  return items.some(({ intervalHours }) => intervalHours !== undefined)
-    ? recordFormFields.extend({ hours: engineHoursField })
-    : recordFormFields;
+/** Returns the `engineNumbers` of a task's form. A boat with one engine offers no choice. */
+export function getEngineChoice(boatEngines: readonly Engine[], selectedEngines = boatEngines) {
+  return boatEngines.length > 1 ? selectedEngines.map(({ number }) => number) : undefined;
 }
 
 /** The account's first items also prompt for the permission that their reminders need. */
@@ -37,17 +40,30 @@ export async function addServiceItems(
 ): Promise<void> {
   if (items.length === 0) throw new InputError('Choose at least one task.');
   assertParentNotDeleted(store, 'boats', boatId);
-  const { ids, logger } = store.services;
+  const { ids } = store.services;
   const areFirstItems = getRecords(store, 'serviceItems').length === 0;
   const records = items.map((values) => ({ id: ids.createId(), fields: { ...values, boatId } }));
   await saveRecords(store, 'serviceItems', records);
+  if (areFirstItems) requestReminderPermission(store);
+}
 
-  if (areFirstItems && getProfile(store).areServiceRemindersEnabled) {
-    // Not awaited: the save has succeeded whatever the user answers.
-    requestNotificationPermission(store).catch((error) =>
-      logger.logError('Request the notification permission', error),
-    );
+/** Returns the date in `values`, and the readings of the engines that have the task. */
+function pickCompletion(
+  store: AppStore,
+  serviceItemId: string,
+  values: RecordValues,
+): RecordFields<'serviceRecords'> {
+  const completion = { serviceItemId, doneAt: values.doneAt, hours: values.hours };
+  const item = getRecord(store, 'serviceItems', serviceItemId);
+  const boat = item && getRecord(store, 'boats', item.boatId);
+  if (!boat || boat.engineCount <= 1) return completion;
+
+  const engines = selectTaskEngines(item, listEngines(boat, getRecords(store, 'meterReadings')));
+  const readings = engines.map(({ number }) => [`hours${number}`, values[`hours${number}`]]);
+  if (engines.length > 0 && readings.every(([, hours = values.hours]) => hours === undefined)) {
+    throw new InputError(`Choose an engine for “${item.task}”.`);
   }
+  return { ...completion, ...Object.fromEntries(readings) };
 }
 
 /** `otherItemIds` were done at the same time. They get no cost, which would then count again. */
@@ -56,12 +72,15 @@ export async function logService(
   serviceItemId: string,
   values: RecordValues,
   otherItemIds: readonly string[] = [],
+  recordId = store.services.ids.createId(),
 ): Promise<void> {
   assertParentNotDeleted(store, 'serviceItems', serviceItemId);
-  const { doneAt, hours } = values;
-  const records = [
-    { ...values, serviceItemId },
-    ...otherItemIds.map((id) => ({ doneAt, hours, serviceItemId: id })),
-  ].map((fields) => ({ id: store.services.ids.createId(), fields }));
-  await saveRecords(store, 'serviceRecords', records);
+  const receipt = receiptFields.parse(values);
+  await saveRecords(store, 'serviceRecords', [
+    { id: recordId, fields: { ...pickCompletion(store, serviceItemId, values), ...receipt } },
+    ...otherItemIds.map((itemId) => ({
+      id: store.services.ids.createId(),
+      fields: pickCompletion(store, itemId, values),
+    })),
+  ]);
 }

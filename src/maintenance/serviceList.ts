@@ -1,8 +1,5 @@
-import {
-  compareCompletions,
-  getLeadingInterval,
-  SERVICE_STATUSES,
-} from '@domain/maintenance/serviceDue';
+import { groupItems } from '@domain/arrays';
+import { getLeadingInterval, SERVICE_STATUSES } from '@domain/maintenance/serviceDue';
 import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { ServiceItem, ServiceRecord } from '@domain/records/collections';
 
@@ -17,6 +14,21 @@ export function sortByUrgency(entries: readonly ScheduleEntry[]): ScheduleEntry[
       getElapsedFraction(second) - getElapsedFraction(first) ||
       first.item.task.localeCompare(second.item.task),
   );
+}
+
+/** A task with its status on each of its engines. */
+export type TaskStatus = Pick<ScheduleEntry, 'item' | 'boat' | 'records'> & {
+  entries: ScheduleEntry[];
+};
+
+/** Returns the tasks of `schedule`, ordered by their most urgent engine. */
+export function groupByTask(schedule: readonly ScheduleEntry[]): TaskStatus[] {
+  const getEngineNumber = ({ engine }: ScheduleEntry) => engine?.number ?? 0;
+  return [...groupItems(sortByUrgency(schedule), ({ item }) => item).values()].map((entries) => {
+    const [{ item, boat, records }] = entries;
+    entries.sort((first, second) => getEngineNumber(first) - getEngineNumber(second));
+    return { item, boat, records, entries };
+  });
 }
 
 /** Returns the other entries that are often done with `item`: those due, or on its intervals. */
@@ -34,11 +46,15 @@ export function listRelatedEntries(
 }
 
 export function sortHistory(records: readonly ServiceRecord[]): ServiceRecord[] {
-  return [...records].sort((first, second) => compareCompletions(second, first));
+  return [...records].sort(
+    (first, second) =>
+      Date.parse(second.doneAt) - Date.parse(first.doneAt) ||
+      (second.addedAt ?? 0) - (first.addedAt ?? 0),
+  );
 }
 
 /** Returns undefined if no record has a cost. */
-export function calculateTotalCost(records: readonly ServiceRecord[]): number | undefined {
+export function calculateTotalCost(records: readonly { cost?: number }[]): number | undefined {
   const costs = records.flatMap(({ cost }) => cost ?? []);
   return costs.length > 0 ? costs.reduce((total, cost) => total + cost) : undefined;
 }

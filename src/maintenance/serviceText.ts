@@ -1,12 +1,16 @@
 import { formatHours } from '@domain/boats/engineHours';
+import { getEngineValue, type Engine, type HoursValues } from '@domain/boats/engines';
 import type { IntervalProgress } from '@domain/maintenance/serviceDue';
 import { formatNextDue } from '@domain/maintenance/serviceReminders';
-import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
+import { selectTaskEngines, type ScheduleEntry } from '@domain/maintenance/serviceSchedule';
+import type { ServiceItem } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatCount, MISSING_VALUE } from '@domain/text/numberText';
 import type { LocalDate } from '@domain/time/localDates';
 import { formatDate } from '@domain/time/timeText';
+import { prefixEngineName } from '@/boats/boatText';
 import type { ItemValues } from './serviceActions';
+import type { TaskStatus } from './serviceList';
 
 const DAYS_PER_YEAR = 365;
 // The resolution of `formatHours`. A smaller remainder would read as "0 h left".
@@ -27,9 +31,27 @@ export function formatIntervals({ intervalHours, intervalDays }: ItemValues): st
   return intervals.length > 0 ? `Every ${intervals.join(' or ')}` : 'No interval';
 }
 
-/** Says when the item is next due, or gives its intervals if that is unknown. */
-export function describeSchedule({ item, due }: ScheduleEntry): string {
-  return formatNextDue(due) ?? formatIntervals(item);
+/** Says when the task is next due, or gives its intervals if that is unknown or differs by engine. */
+export function formatSchedule({ item, entries }: TaskStatus): string {
+  const dueTexts = [...new Set(entries.map(({ due }) => formatNextDue(due)))];
+  const dueText = dueTexts.length === 1 ? dueTexts[0] : undefined;
+  const engineName = entries.length === 1 && entries[0]?.engine?.name;
+  return joinText([engineName, dueText ?? formatIntervals(item)]);
+}
+
+/** Returns text such as "230 h" or "Port 104 h, Starboard 85 h", for a service of the task `item`. */
+export function formatServiceReadings(
+  values: HoursValues,
+  name: 'hours' | 'lastDoneHours',
+  item: ServiceItem,
+  boatEngines: readonly Engine[],
+): string {
+  const engines = boatEngines.length > 1 ? selectTaskEngines(item, boatEngines) : boatEngines;
+  const readings = engines.map((engine) => {
+    const hours = getEngineValue(values, name, engine);
+    return hours !== undefined && prefixEngineName(engine, formatHours(hours));
+  });
+  return joinText(readings, ', ');
 }
 
 /** Returns text such as "26 h left" or "3 days over". */
@@ -50,7 +72,7 @@ export function formatCompletion(doneAt: LocalDate | undefined, hours: number | 
 }
 
 /** Names the last-done values that the item's intervals lack, if any. */
-export function describeMissingValues({ item, due }: ScheduleEntry): string | undefined {
+export function formatMissingValues({ item, due }: ScheduleEntry): string | undefined {
   const names = [
     item.intervalDays !== undefined && !due.days && 'date',
     item.intervalHours !== undefined && !due.hours && 'engine hours',

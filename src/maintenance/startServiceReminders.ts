@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@domain/durations';
 import {
   createObservation,
   formatReminder,
+  getCycleKey,
   getReminderTimeMs,
   isSameReminder,
   REMINDER_COLLECTIONS,
@@ -13,6 +14,7 @@ import {
   type ScheduleEntry,
 } from '@domain/maintenance/serviceSchedule';
 import { getLocalDate } from '@domain/time/localDates';
+import { getMeterRecords } from '@/boats/boatRecords';
 import {
   getReminderLog,
   removeScheduledEntries,
@@ -50,27 +52,23 @@ function listReminders(store: AppStore): Reminder[] {
   function createReminder(entry: ScheduleEntry, kind: ReminderKind): Reminder | undefined {
     const timeMs = getReminderTimeMs(entry.due, kind, timeZone);
     if (timeMs === undefined) return undefined;
-    const id = ID_PREFIXES[kind] + entry.item.id;
+    const itemReminderId = ID_PREFIXES[kind] + entry.item.id;
+    const engineReminderId = `${itemReminderId}-engine${entry.engine?.number}`;
     return {
       ...formatReminder(entry, kind),
-      id,
+      id: entry.engine?.name ? engineReminderId : itemReminderId,
       href: `/service/item?id=${entry.item.id}`,
       timeMs,
       isLocal: kind === 'overdue' ? !hasPushToken : needsDueSoonNotification(entry),
       observation: createObservation(entry, today),
-      isRepeatOf: (delivered) =>
-        delivered.id === id &&
-        !!delivered.observation &&
-        isSameReminder(entry.due, delivered.observation),
+      isRepeatOf: ({ id, observation }) =>
+        (id === itemReminderId || id === engineReminderId) &&
+        !!observation &&
+        isSameReminder(entry, observation),
     };
   }
 
-  const records = {
-    boats: getRecords(store, 'boats'),
-    trips: getRecords(store, 'trips'),
-    serviceItems: getRecords(store, 'serviceItems'),
-    serviceRecords: getRecords(store, 'serviceRecords'),
-  };
+  const records = { ...getMeterRecords(store), boats: getRecords(store, 'boats') };
   return calculateServiceSchedule(records, today)
     .flatMap((entry) => [createReminder(entry, 'dueSoon'), createReminder(entry, 'overdue')])
     .filter((reminder) => reminder !== undefined);
@@ -81,7 +79,8 @@ async function reportRemindedCycles(store: AppStore): Promise<void> {
   const cycleIds = getReminderLog(store, 'service')
     .filter(({ id, isLocal }) => id.startsWith(ID_PREFIXES.overdue) && isLocal)
     .filter(({ timeMs }) => timeMs <= store.services.clock.getTimeMs())
-    .flatMap(({ observation }) => (observation ? observation.cycleId : []));
+    .flatMap(({ observation }) => observation ?? [])
+    .map(({ cycleId, engineNumber }) => getCycleKey(cycleId, engineNumber));
   const remindedCycleIds = cycleIds.sort().join(' ') || undefined;
   const record = getPushTokenRecord(store);
   if (!record || record.remindedCycleIds === remindedCycleIds) return;

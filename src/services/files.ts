@@ -46,3 +46,8 @@ export type Sharing = {
   /** Resolves to false if the user cancels. Android does not report that, and resolves to true. */
   shareText(subject: string, text: string): Promise<boolean>;
 };
+
+export type Printer = {
+  /** Lays `html` out on US Letter pages. */
+  createPdf(html: string): Promise<Uint8Array>;
+};

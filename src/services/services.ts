@@ -1,7 +1,7 @@
 import type { AuthService, SignInButton, SocialSignIn } from './auth';
 import type { BundledData } from './bundledData';
 import type { DateTimePicker, Dialogs } from './dialogs';
-import type { DocumentPicker, FileStore, Sharing } from './files';
+import type { DocumentPicker, FileStore, Printer, Sharing } from './files';
 import type { BackgroundLocation, LocationService } from './location';
 import type { MapComponents } from './mapView';
 import type { MediaStore } from './media';
@@ -39,6 +39,7 @@ export type DeviceServices = {
   backgroundLocation: BackgroundLocation;
   photoPicker: PhotoPicker;
   documentPicker: DocumentPicker;
+  printer: Printer;
   sharing: Sharing;
   viewCapture: ViewCapture;
   clipboard: Clipboard;

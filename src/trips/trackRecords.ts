@@ -1,7 +1,9 @@
 import type { TimedPosition } from '@domain/geo';
+import type { Trip } from '@domain/records/collections';
 import { MAX_TRIP_DISTANCE_NM } from '@domain/records/trips';
 import { decodeTrack, encodeTrack } from '@domain/tracks/trackCodec';
 import { calculateTrackDistanceNm } from '@domain/tracks/trackDistance';
+import { trimTrack } from '@domain/tracks/trackParts';
 import type { AppStore } from '@/store/appStore';
 import { loadLargeField } from '@/store/loadLargeField';
 import { saveRecord } from '@/store/records';
@@ -29,4 +31,9 @@ export function saveTrack(
 /** Resolves to no points if the trip has no track. A corrupt track is fetched again. */
 export async function loadTrack(store: AppStore, tripId: string): Promise<TimedPosition[]> {
   return (await loadLargeField(store, 'tracks', tripId, decodeTrack)) ?? [];
+}
+
+/** Like `loadTrack`, without the points that the user trimmed off. */
+export async function loadTrimmedTrack(store: AppStore, trip: Trip): Promise<TimedPosition[]> {
+  return trimTrack(await loadTrack(store, trip.id), trip.trackEndAt);
 }

@@ -1,44 +1,48 @@
 import type { z } from 'zod';
-import { countTripsSinceLastFill, hasFuel } from '@domain/boats/fuelEfficiency';
+import { hasFuel } from '@domain/boats/fuelEfficiency';
+import {
+  countUnfueledTrips,
+  createTripEntry,
+  listEntriesSinceLastFill,
+  type FuelLog,
+} from '@domain/boats/fuelLog';
 import type { Trip } from '@domain/records/collections';
+import { ENGINE_NUMBERS } from '@domain/records/engineFields';
 import { timeField } from '@domain/records/fields';
 import { tripFields } from '@domain/records/trips';
 
 const editableFields = tripFields
-  .pick({
-    startAt: true,
-    startHours: true,
-    endHours: true,
-    distanceNm: true,
-    fuelGal: true,
-    fuelPrice: true,
-    fuelCoverage: true,
-    isPartialFill: true,
-    notes: true,
-  })
+  .omit({ state: true, recordingDeviceId: true, fuelChecksum: true, createdAt: true })
   .extend({ endAt: timeField });
 
 export type TripValues = z.infer<typeof editableFields>;
 
-/** `otherTrips` are the boat's ended trips without the edited one, oldest first. */
-export function getEarlierTrips(otherTrips: readonly Trip[], startAt: number): Trip[] {
-  return otherTrips.filter((trip) => trip.startAt <= startAt);
-}
+/** What identifies and orders a trip, also before it is saved. */
+export type TripIdentity = Pick<Trip, 'id' | 'createdAt'>;
 
-export function createTripFormSchema(otherTrips: readonly Trip[]) {
-  const isCoverageAmbiguous = (values: TripValues) =>
-    hasFuel(values) && countTripsSinceLastFill(getEarlierTrips(otherTrips, values.startAt)) > 0;
+/** The shared pair of readings, and that of each engine. */
+export const READING_FIELD_NAMES = (['', ...ENGINE_NUMBERS] as const).map(
+  (suffix) => [`startHours${suffix}`, `endHours${suffix}`] as const,
+);
+
+export function createTripFormSchema(fuelLog: FuelLog, identity: TripIdentity) {
+  function lacksFuelAnswer(values: TripValues): boolean {
+    if (!hasFuel(values) || values.fuelCoverage || values.fuelTripCount !== undefined) return false;
+    const draft = createTripEntry({ ...values, ...identity }, []);
+    return countUnfueledTrips(listEntriesSinceLastFill(fuelLog, draft)) > 0;
+  }
 
   return editableFields
     .refine(({ startAt, endAt }) => endAt >= startAt, {
       path: ['endAt'],
       message: 'The trip can’t end before it starts',
     })
-    .refine(({ startHours = 0, endHours = Infinity }) => endHours >= startHours, {
-      path: ['endHours'],
-      message: 'End hours can’t be less than start hours',
+    .superRefine((values, context) => {
+      for (const [startName, endName] of READING_FIELD_NAMES) {
+        if ((values[endName] ?? Infinity) >= (values[startName] ?? 0)) continue;
+        const message = 'End hours can’t be less than start hours';
+        context.addIssue({ code: 'custom', path: [endName], message });
+      }
     })
-    .refine((values) => values.fuelCoverage !== undefined || !isCoverageAmbiguous(values), {
-      path: ['fuelCoverage'],
-    });
+    .refine((values) => !lacksFuelAnswer(values), { path: ['fuelCoverage'] });
 }

@@ -1,16 +1,13 @@
 import { formatHours } from '@domain/boats/engineHours';
-import { hasFuel, type TripFuel } from '@domain/boats/fuelEfficiency';
+import type { Engine } from '@domain/boats/engines';
+import { hasFuel, type FuelTotals } from '@domain/boats/fuelEfficiency';
+import { getTripReadings } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
 import { getLocalDate } from '@domain/time/localDates';
-import {
-  formatDate,
-  formatDateTime,
-  formatDay,
-  formatDuration,
-  formatTime,
-} from '@domain/time/timeText';
+import { formatDateTime, formatDay, formatDuration, formatTime } from '@domain/time/timeText';
 import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
+import { formatDateOf, prefixEngineName } from '@/boats/boatText';
 import type { Clock } from '@/services/system';
 
 /** Returns the zone in which the trip ended, or the phone's if the trip has no position. */
@@ -26,7 +23,7 @@ export function formatTripDay(trip: Trip, clock: Clock): string {
 
 /** Returns text such as "Jan 9, 2027". Unlike "Today", it fits inside a sentence. */
 export function formatTripDate(trip: Trip, clock: Clock): string {
-  return formatDate(getLocalDate(trip.startAt, getTripTimeZone(trip, clock)));
+  return formatDateOf(trip.startAt, getTripTimeZone(trip, clock));
 }
 
 /** Returns text such as "6:05 am – 2:30 pm". An end on a later day includes its date. */
@@ -45,25 +42,36 @@ export function formatTripDuration({ startAt, endAt }: Trip): string {
   return formatDuration(endAt === undefined ? undefined : endAt - startAt);
 }
 
-/** Returns text such as "100 h to 104 h", or undefined if the trip has neither reading. */
-export function formatMeterReadings({ startHours, endHours }: Trip): string | undefined {
-  if (endHours === undefined)
-    return startHours === undefined ? undefined : `Started at ${formatHours(startHours)}`;
-  if (startHours === undefined) return `Ended at ${formatHours(endHours)}`;
-  return `${formatHours(startHours)} to ${formatHours(endHours)}`;
+function formatEngineReadings(trip: Trip, engine: Engine): string | undefined {
+  const { startHours, endHours } = getTripReadings(trip, engine);
+  const startText = formatHours(startHours);
+  if (endHours === undefined) return startHours === undefined ? undefined : `${startText} at start`;
+  const endText = formatHours(endHours);
+  return startHours === undefined ? `${endText} at end` : `${startText} to ${endText}`;
+}
+
+/** Returns text such as "100 h to 104 h" for each of `engines` that has a reading. */
+export function formatMeterReadings(trip: Trip, engines: readonly Engine[]): string[] {
+  return engines.flatMap((engine) => {
+    const text = formatEngineReadings(trip, engine);
+    return text ? prefixEngineName(engine, text) : [];
+  });
 }
 
 /** Says what the efficiency of a trip is based on, or what it lacks. */
-export function describeTripFuel(
-  trip: Pick<Trip, 'fuelGal'>,
-  fuel: TripFuel | undefined,
+export function formatFuelNote(
+  trip: Pick<Trip, 'fuelGal' | 'fuelTripCount'>,
+  fillUp: FuelTotals | undefined,
 ): string | undefined {
-  if (!fuel) {
+  if (hasFuel(trip) && trip.fuelTripCount === 0) {
+    return 'This fuel is left out of economy and range.';
+  }
+  if (!fillUp) {
     return hasFuel(trip)
       ? 'A partial fill counts toward the next full one.'
       : 'Enter the fuel when you fill up. One fill-up can cover several trips.';
   }
-  const { trips, distanceNm, hours } = fuel.fillUp;
+  const { trips, distanceNm, hours } = fillUp;
   const isComplete = distanceNm !== undefined && hours !== undefined;
   if (trips.length === 1)
     return isComplete ? undefined : 'Economy needs the distance, and burn rate the engine hours.';

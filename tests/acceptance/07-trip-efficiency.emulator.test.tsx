@@ -29,7 +29,6 @@ test('a 40 nm trip of 4 h on 20 gal gives the efficiency, the engine hours and t
   await pressButton('Close');
   await pressButton('Menu');
   await pressButton(/^Boats/);
-  await pressButton(/Skiff/);
   expect(await screen.findByLabelText('Engine hours, 104 h')).toBeOnTheScreen();
 
   await pressButton(/^Location/);

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildTripFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
@@ -66,7 +66,6 @@ describe('with a boat that has a 4-hour trip', () => {
     await saveBoat(device, { fuelCapacityGal: 90 });
     await saveTrip('trip-1', { startHours: 100, endHours: 104, distanceNm: 40, fuelGal: 20 });
     await renderApp(device, '/boats');
-    await pressButton(/Skiff/);
   });
 
   test('the detail shows the range with a one-third reserve', async () => {
@@ -76,7 +75,7 @@ describe('with a boat that has a 4-hour trip', () => {
   test('an edit of another field records no reading, even if a trip arrives meanwhile', async () => {
     await pressButton('Edit');
     await fillField('Name', 'Renamed');
-    await act(() => saveTrip('trip-2', { startHours: 100, endHours: 103 }));
+    await act(() => saveTrip('trip-2', { startHours: 104, endHours: 107 }));
     await pressButton('Save');
 
     expect(await screen.findByLabelText('Engine hours, 107 h')).toBeOnTheScreen();
@@ -87,8 +86,44 @@ describe('with a boat that has a 4-hour trip', () => {
     await pressButton('Edit');
     await fillField('Engine hours', '100');
     await pressButton('Save');
+    await pressDialogButton('Correction');
 
     expect(await screen.findByLabelText('Engine hours, 100 h')).toBeOnTheScreen();
+  });
+
+  test('lower hours can be those of a new meter', async () => {
+    await pressButton('Edit');
+    await fillField('Engine hours', '0');
+    await pressButton('Save');
+    await pressDialogButton('New Meter');
+
+    expect(await screen.findByLabelText('Engine hours, 0 h, 104 h lifetime')).toBeOnTheScreen();
+  });
+
+  test('deleting the entry of a new meter restores the hours', async () => {
+    await pressButton('Add New Hour Meter');
+    await pressButton('Save');
+    await pressButton(/^Hour meter replaced/);
+    await pressButton('Delete Entry');
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByLabelText('Engine hours, 104 h')).toBeOnTheScreen();
+  });
+
+  describe('and a trip with impossible hours', () => {
+    beforeEach(() => act(() => saveTrip('trip-2', { startHours: 104, endHours: 1080 })));
+
+    test('the boat leads to that trip', async () => {
+      await pressButton(/^Open the trip on/);
+      expect(await screen.findByText('104 h to 1,080 h')).toBeOnTheScreen();
+    });
+
+    test('confirming the hours ends the warning', async () => {
+      await pressButton('1,080 h Is Right');
+      await waitFor(() =>
+        expect(screen.queryByText('Check the engine hours')).not.toBeOnTheScreen(),
+      );
+    });
   });
 
   test('a confirmed deletion returns to the empty list', async () => {
@@ -98,6 +133,140 @@ describe('with a boat that has a 4-hour trip', () => {
 
     expect(await screen.findByText('No boats yet')).toBeOnTheScreen();
   });
+});
+
+test('each engine of a new boat can have its own hours', async () => {
+  await renderApp(device, '/boats');
+  await pressButton('Add Boat');
+  await fillField('Name', 'Twin');
+  await fillField('Engine hours', '104');
+  await fillField('Engine count', '2');
+  await fillField('Starboard hours', '85');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Starboard hours, 85 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Port hours, 104 h')).toBeOnTheScreen();
+});
+
+describe('from the map, offline', () => {
+  let tapCount;
+
+  function tapButton(name) {
+    tapCount += 1;
+    return pressButton(name);
+  }
+
+  /** A field that does not take the focus by itself costs a tap. */
+  async function typeText(label, text) {
+    if (!(await screen.findByLabelText(label)).props.autoFocus) tapCount += 1;
+    await fillField(label, text);
+  }
+
+  beforeEach(async () => {
+    tapCount = 0;
+    device.services.network.setState('offline');
+    await saveBoat(device);
+    await saveTrip('trip-1', { distanceNm: 40 });
+    await saveRecord(device.store, 'papers', 'paper-1', { kind: 'license', number: 'L-4417' });
+    await renderApp(device);
+    await tapButton('Menu');
+  });
+
+  test('a repair with a cost takes at most 6 taps', async () => {
+    await tapButton(/^Boats/);
+    await tapButton('Add Repair');
+    await typeText('Description', 'Bilge pump');
+    await typeText('Cost', '189.50');
+    await tapButton('Save');
+
+    expect(await screen.findByRole('button', { name: /^Bilge pump/ })).toHaveTextContent(
+      /\$189\.50/,
+    );
+    expect(tapCount).toBeLessThanOrEqual(6);
+  });
+
+  test('a fill-up with a cost takes at most 5 taps', async () => {
+    await tapButton(/^Boats/);
+    await tapButton('Add Fuel');
+    await typeText('Fuel added', '20');
+    await typeText('Total cost', '90');
+    await tapButton('Save');
+
+    expect(await screen.findByLabelText('Average economy, 2.0 nm/gal')).toBeOnTheScreen();
+    expect(tapCount).toBeLessThanOrEqual(5);
+  });
+
+  test('a paper is readable in 3 taps', async () => {
+    await tapButton(/^Papers/);
+    await tapButton(/^Fishing license/);
+
+    await screen.findByRole('heading', { name: 'Fishing license' });
+    expect(screen.getByText('L-4417')).toBeOnTheScreen();
+    expect(tapCount).toBeLessThanOrEqual(3);
+  });
+});
+
+describe('the ledger', () => {
+  const saveExpense = (date, cost) =>
+    saveRecord(device.store, 'expenses', date, {
+      boatId: 'boat-1',
+      category: 'storage',
+      date,
+      cost,
+    });
+
+  beforeEach(() => saveBoat(device));
+
+  test('adds an expense with a receipt', async () => {
+    device.services.photoPicker.queuedResults.push({
+      status: 'picked',
+      jpegs: [new Uint8Array([1])],
+    });
+    await renderApp(device, '/ledger');
+    await pressButton('Add entry');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Expense' }));
+    await fillField('Cost', '40');
+    await fillField('Vendor', 'Bay Marine');
+    await pressButton('Library');
+    await screen.findByRole('button', { name: 'Remove photo 1' });
+    await pressButton('Save');
+
+    expect(await screen.findByText('Jul 1 · Bay Marine · 1 receipt')).toBeOnTheScreen();
+  });
+
+  test('shows the totals of the selected year', async () => {
+    await saveExpense('2025-03-01', 400);
+    await saveExpense('2026-03-01', 450);
+    await renderApp(device, '/ledger');
+    await pressButton('2025');
+
+    expect(
+      await screen.findByLabelText('Cost by category: Slip and storage $400.00'),
+    ).toBeOnTheScreen();
+  });
+
+  test('asks before a first fill-up is spread over many trips', async () => {
+    for (const id of ['a', 'b', 'c', 'd']) await saveTrip(id, { distanceNm: 40 });
+    await renderApp(device, '/boats');
+    await pressButton('Add Fuel');
+    await fillField('Fuel added', '20');
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: 'Choose Trips' });
+    expect(screen.getByLabelText('Average economy, not available')).toBeOnTheScreen();
+  });
+});
+
+test('a fishing license belongs to no boat', async () => {
+  await saveBoat(device);
+  await renderApp(device, '/papers');
+  await pressButton('Add Paper');
+  await pressButton('Fishing license');
+  await fillField('Number', 'L-4417');
+  await pressButton('Save');
+  await screen.findByText('L-4417');
+
+  expect(getRecords(device.store, 'papers')[0].boatId).toBeUndefined();
 });
 
 describe('Boat Location', () => {

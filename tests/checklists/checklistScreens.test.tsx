@@ -1,4 +1,4 @@
-import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
@@ -183,4 +183,35 @@ test('deleting a checklist returns to the list without it', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Checklists' })).toBeOnTheScreen();
   expect(screen.queryByText('Inshore')).not.toBeOnTheScreen();
+});
+
+describe('two taps at one position', () => {
+  async function tapButton(name, timeStamp) {
+    const button = await screen.findByRole('button', { name, disabled: false });
+    await act(async () =>
+      fireEvent.press(button, { timeStamp, nativeEvent: { pageX: 30, pageY: 200 } }),
+    );
+  }
+
+  test('delete one item if they are a double tap', async () => {
+    await openEditMode();
+    await tapButton('Delete Bait', 1000);
+    await tapButton('Delete Ice', 1150);
+    await expectSequence(['Ice', 'Net']);
+  });
+
+  test('delete two items if they are half a second apart', async () => {
+    await openEditMode();
+    await tapButton('Delete Bait', 2000);
+    await tapButton('Delete Ice', 2500);
+    await expectSequence(['Net']);
+  });
+
+  test('do not undo Reset if they are a double tap', async () => {
+    await updateRecord(device.store, 'checklistItems', 'Bait', { checked: true });
+    await openChecklist();
+    await tapButton('Reset', 3000);
+    await tapButton('Undo Reset', 3150);
+    expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+  });
 });

@@ -14,7 +14,7 @@ function buildSchedule(items) {
   );
   const boats = [buildRecord('boat-1', buildBoatFields({ engineHours: 200 }))];
   return calculateServiceSchedule(
-    { boats, serviceItems, trips: [], serviceRecords: [] },
+    { boats, serviceItems, trips: [], meterReadings: [], serviceRecords: [] },
     '2026-06-15',
   );
 }

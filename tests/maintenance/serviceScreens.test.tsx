@@ -10,7 +10,7 @@ import {
 } from '@tests/support/renderApp';
 import { logService } from '@/maintenance/serviceActions';
 import { STARTER_TASKS } from '@/maintenance/starterSchedule';
-import { getRecords, saveRecord } from '@/store/records';
+import { getRecords, saveRecord, updateRecord } from '@/store/records';
 
 let device;
 
@@ -162,9 +162,86 @@ describe('an item with a history', () => {
     expect(await screen.findAllByText('10 h over')).not.toHaveLength(0);
   });
 
-  test('an entry above the boat’s hours prompts to update them', async () => {
-    await logService(device.store, 'oil', { doneAt: '2026-06-10', hours: 250 });
+  test('an entry above the boat’s hours advances them', async () => {
+    await logService(device.store, 'oil', { doneAt: '2026-06-15', hours: 250 });
+    await renderApp(device, '/service');
+    expect(await screen.findByLabelText('Engine hours, 250 h')).toBeOnTheScreen();
+  });
+});
+
+test('deleting the boat from a task’s page leaves no missing screen', async () => {
+  await saveItem({ lastDoneHours: 250 });
+  await renderApp(device, '/service/item?id=oil');
+  await pressButton('Update Engine Hours');
+  await pressButton('Delete Boat');
+  await pressDialogButton('Delete');
+
+  await screen.findByText('No boats yet');
+  expect(screen.queryByText('Not Found', { includeHiddenElements: true })).toBeNull();
+});
+
+describe('on a boat with two engines', () => {
+  const switchOff = async (name) =>
+    fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+
+  beforeEach(() => updateRecord(device.store, 'boats', 'boat-1', { engineCount: 2 }));
+
+  test('a new task has a status for each engine', async () => {
+    await renderApp(device, '/service');
+    await pressButton('Add Task');
+    await fillField('Task', 'Oil change');
+    await fillField('Hours between', '100');
+    await fillField('Port hours', '126');
+    await fillField('Starboard hours', '145');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /^Oil change/ })).toHaveTextContent(
+      /Port: Overdue4 h over.*Starboard: OK15 h left/,
+    );
+  });
+
+  test('a trailer task belongs to no engine', async () => {
+    await renderApp(device, '/service');
+    await pressButton('Add Task');
+    await fillField('Task', 'Trailer bearings');
+    await pressButton('Select None');
+    await pressButton('1 year');
+    await pressButton('Just Done');
+    await pressButton('Save');
+
+    expect(await screen.findByText('OK')).toBeOnTheScreen();
+  });
+
+  test('Log Service covers both engines with one entry', async () => {
+    await saveItem();
+    await renderApp(device, '/service');
+    await pressButton('Log service for Oil change');
+    await pressButton('Save');
+
+    expect(await screen.findAllByText('100 h left')).toHaveLength(2);
+    expect(getRecords(device.store, 'serviceRecords')).toHaveLength(1);
+  });
+
+  test('Log Service can leave an engine out', async () => {
+    await saveItem();
+    await renderApp(device, '/service');
+    await pressButton('Log service for Oil change');
+    await switchOff('Starboard');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Port: OK')).toBeOnTheScreen();
+    expect(screen.getByText('Starboard: Overdue')).toBeOnTheScreen();
+  });
+
+  test('an engine can be removed from an entry that has one reading for both', async () => {
+    await saveItem();
+    await logService(device.store, 'oil', { doneAt: '2026-06-01', hours: 220 });
     await renderApp(device, '/service/item?id=oil');
-    expect(await screen.findByText(/last done at 250 h, but Skiff shows 230 h/)).toBeOnTheScreen();
+    await pressButton(/^Jun 1, 2026/);
+    await switchOff('Starboard');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Starboard: Overdue')).toBeOnTheScreen();
+    expect(screen.getByText('Port: OK')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildCatchFields, buildTripFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
-import { saveRecord } from '@/store/records';
+import { getRecord, saveRecord } from '@/store/records';
 import { saveTrack } from '@/trips/trackRecords';
 import { buildFixes, saveBoat } from './tripSupport';
 
@@ -61,7 +61,7 @@ test('a trip entered before an existing fill-up prompts for what that fuel cover
   await saveTrip(2, { distanceNm: 40 });
   await renderApp(device, '/trips');
   await pressButton('Choose Trips');
-  await pressDialogButton('All Since the Last Fill-Up');
+  fireEvent.press(await screen.findByRole('radio', { name: /^2 trips since Jun 29/ }));
 
   expect(await screen.findByLabelText('Average economy, 2.0 nm/gal')).toBeOnTheScreen();
 });
@@ -72,7 +72,9 @@ test('the editor warns of hours that another trip already has', async () => {
   await fillField('Start hours', '100');
   await fillField('End hours', '108');
 
-  expect(await screen.findByText(/Jun 30, 2026 ran from 100 h to 104 h/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Jun 30, 2026 has some of the same hours: 100 h to 104 h/),
+  ).toBeOnTheScreen();
 });
 
 test('end hours below the start hours block the save', async () => {
@@ -160,4 +162,136 @@ test('the detail opens the track on a map', async () => {
   await pressButton('Show track on map');
 
   expect((await screen.findAllByTestId('map-polyline'))[0].props.points).toHaveLength(121);
+});
+
+describe('1,080 h after a 4-hour trip', () => {
+  beforeEach(async () => {
+    await openNewTrip();
+    await fillField('End hours', '1080');
+    await pressButton('Save');
+  });
+
+  test('is questioned before it is saved', async () => {
+    await screen.findByText(/from 100 h to 1,080 h .* which lasted 4 h/);
+    await pressDialogButton('Keep Editing');
+    await fillField('End hours', '108');
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Engine hours, 108 h')).toBeOnTheScreen();
+  });
+
+  test('can be saved anyway', async () => {
+    await pressDialogButton('Save Anyway');
+    expect(await screen.findByLabelText('Engine hours, 1,080 h')).toBeOnTheScreen();
+  });
+});
+
+test('one running time can be applied to all engines', async () => {
+  await saveBoat(device, { engineCount: 2 });
+  await openNewTrip();
+  await fillField('Starboard start', '101');
+  await fillField('Port end', '104');
+  await pressButton('Same Time for All');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Starboard hours, 105 h')).toBeOnTheScreen();
+});
+
+describe('a recorded trip of one hour at 20 knots', () => {
+  const startAt = NOW_MS - DAY_MS;
+  const getTrip = () => getRecord(device.store, 'trips', 'trip-1');
+  let fixes;
+
+  async function openEditor() {
+    await renderApp(device, '/trips/detail?id=trip-1');
+    await pressButton('Edit');
+    await screen.findByRole('button', { name: 'Trim Track' });
+  }
+
+  async function saveEditor() {
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Show track on map' });
+  }
+
+  beforeEach(async () => {
+    fixes = buildFixes(device, { startMs: startAt });
+    const { lat, lon, timeMs } = fixes.at(-1);
+    await saveTrip(1, { endAt: timeMs, endLat: lat, endLon: lon });
+    await saveTrack(device.store, 'trip-1', fixes);
+  });
+
+  describe('whose end is moved half an hour earlier', () => {
+    beforeEach(async () => {
+      await openEditor();
+      fireEvent(screen.getByLabelText('End time'), 'change', startAt + HOUR_MS / 2);
+      await saveEditor();
+    });
+
+    test('has half the distance', () => {
+      expect(screen.getByLabelText('Distance, 10 nm')).toBeOnTheScreen();
+    });
+
+    test('shows half the track', async () => {
+      const [line] = await screen.findAllByTestId('map-polyline', { includeHiddenElements: true });
+      expect(line.props.points).toHaveLength(61);
+    });
+
+    test('leaves the boat where it was then', () => {
+      const { lat, lon } = fixes[60];
+      expect(getTrip()).toMatchObject({
+        endLat: expect.closeTo(lat, 4),
+        endLon: expect.closeTo(lon, 4),
+      });
+    });
+
+    test('is restored by Undo', async () => {
+      await pressButton('Undo');
+      await screen.findByLabelText('Distance, 20 nm');
+      expect(getTrip()).toMatchObject({ endAt: startAt + HOUR_MS, endLon: fixes.at(-1).lon });
+    });
+  });
+
+  test('moving its start date moves its end, and keeps its distance', async () => {
+    await openEditor();
+    fireEvent(screen.getByLabelText('Start date'), 'change', startAt - 3 * DAY_MS);
+    await saveEditor();
+
+    expect(getTrip().endAt).toBe(startAt - 3 * DAY_MS + HOUR_MS);
+    expect(screen.getByLabelText('Distance, 20 nm')).toBeOnTheScreen();
+  });
+
+  test('it can move to another boat', async () => {
+    await saveBoat(device, { name: 'Tender' }, 'boat-2');
+    await openEditor();
+    await pressButton(/^Boat/);
+    fireEvent.press(await screen.findByRole('radio', { name: 'Tender' }));
+    await saveEditor();
+
+    expect(getTrip().boatId).toBe('boat-2');
+  });
+
+  test('the dialog for deleting it says that the boat’s location goes with it', async () => {
+    await openEditor();
+    await pressButton('Delete Trip');
+    expect(
+      await screen.findByText(/location came from this trip, so it is cleared/),
+    ).toBeOnTheScreen();
+  });
+
+  describe('with no fix for 20 minutes', () => {
+    beforeEach(() =>
+      saveTrack(device.store, 'trip-1', [...fixes.slice(0, 41), ...fixes.slice(80)]),
+    );
+
+    test('no line crosses the gap', async () => {
+      await renderApp(device, '/trips/map?id=trip-1');
+      const lines = await screen.findAllByTestId('map-polyline');
+      expect(new Set(lines.map(({ props }) => props.points.length))).toEqual(new Set([41]));
+    });
+
+    test('the editor asks for the distance to be checked', async () => {
+      await openEditor();
+      expect(screen.getByText(/no GPS positions for 20 min.*Check the distance/)).toBeOnTheScreen();
+    });
+  });
 });

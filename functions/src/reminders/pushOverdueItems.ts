@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import {
   createObservation,
   formatReminder,
+  getCycleKey,
   getReminderTimeMs,
   isSameReminder,
 } from '@domain/maintenance/serviceReminders';
@@ -23,10 +24,12 @@ async function pushToDevices(
   previous: Delivery | undefined,
 ): Promise<Pick<Delivery, 'isComplete' | 'remindedTokens'>> {
   const { cycleId } = entry.due;
+  const cycleKeys = [cycleId, getCycleKey(cycleId, entry.engine?.number)];
   const { title, body } = formatReminder(entry, 'overdue');
   const remindedTokens = new Set(previous?.remindedTokens);
   for (const { token, remindedCycleIds } of devices) {
-    if (remindedCycleIds?.split(' ').includes(cycleId)) remindedTokens.add(token);
+    if (remindedCycleIds?.split(' ').some((key) => cycleKeys.includes(key)))
+      remindedTokens.add(token);
   }
 
   async function pushToToken(token: string): Promise<void> {
@@ -70,7 +73,7 @@ export async function pushOverdueItems(
   async function advanceDelivery(entry: ScheduleEntry): Promise<Delivery | undefined> {
     const itemId = entry.item.id;
     const previous = previousDeliveries.find(
-      (delivery) => delivery.itemId === itemId && isSameReminder(entry.due, delivery.observation),
+      (delivery) => delivery.itemId === itemId && isSameReminder(entry, delivery.observation),
     );
     const needsPush = canPush && !previous?.isComplete;
     const progress = needsPush

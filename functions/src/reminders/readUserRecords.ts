@@ -3,6 +3,7 @@ import type { ScheduleRecords } from '@domain/maintenance/serviceSchedule';
 import { PROFILE_ID } from '@domain/records/account';
 import type { CollectionName, LiveRecord, Profile } from '@domain/records/collections';
 import { isValidDocument, type RecordDocument } from '@domain/records/documents';
+import { correctFutureTimes } from '@domain/records/editTimes';
 
 export type UserRecords = ScheduleRecords & {
   profile: Profile;
@@ -19,7 +20,11 @@ export async function readUserRecords(
       .collection(`users/${userId}/${collection}`)
       .where('deleted', '==', false);
     const documents: unknown[] = (await query.get()).docs
-      .map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }) as RecordDocument)
+      .map((snapshot) => {
+        const document = { ...snapshot.data(), id: snapshot.id } as RecordDocument;
+        // Edit times order the meter readings, so they are corrected as a phone's pull does.
+        return correctFutureTimes(document, snapshot.get('syncedAt').toMillis());
+      })
       .filter((document) => isValidDocument(collection, document));
     return documents as LiveRecord<Name>[];
   }
@@ -28,15 +33,17 @@ export async function readUserRecords(
   if (serviceItems.length === 0) return null;
 
   const needsEngineHours = serviceItems.some((item) => item.intervalHours !== undefined);
-  const [deletion, profiles, pushTokens, boats, trips, serviceRecords] = await Promise.all([
-    firestore.doc(`deletedUsers/${userId}`).get(),
-    readLiveRecords('profiles'),
-    readLiveRecords('pushTokens'),
-    readLiveRecords('boats'),
-    needsEngineHours ? readLiveRecords('trips') : [],
-    readLiveRecords('serviceRecords'),
-  ]);
+  const [deletion, profiles, pushTokens, boats, meterReadings, trips, serviceRecords] =
+    await Promise.all([
+      firestore.doc(`deletedUsers/${userId}`).get(),
+      readLiveRecords('profiles'),
+      readLiveRecords('pushTokens'),
+      readLiveRecords('boats'),
+      readLiveRecords('meterReadings'),
+      needsEngineHours ? readLiveRecords('trips') : [],
+      readLiveRecords('serviceRecords'),
+    ]);
   const profile = profiles.find(({ id }) => id === PROFILE_ID);
   if (deletion.exists || !profile) return null;
-  return { profile, pushTokens, boats, trips, serviceItems, serviceRecords };
+  return { profile, pushTokens, boats, meterReadings, trips, serviceItems, serviceRecords };
 }

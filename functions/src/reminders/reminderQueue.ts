@@ -12,7 +12,7 @@ export const LEASE_DURATION_MS = 6 * MINUTE_MS;
 /** The `checkAt` of a user whose records have changed since their last check started. */
 const CHANGED_CHECK_AT = 0;
 
-/** The progress of one overdue item's push. `isComplete` ends it, also for devices added later. */
+/** The push of one item on one engine. `isComplete` ends it, also for devices added later. */
 const deliverySchema = z.object({
   itemId: z.string(),
   observation: observationSchema,

@@ -24,6 +24,7 @@ import { NativeSignInButton } from './NativeSignInButton';
 import { createNetwork } from './network';
 import { createLocalNotifications } from './notifications';
 import { createPhotoPicker } from './photoPicker';
+import { createPrinter } from './printer';
 import { createSharing } from './sharing';
 import { createViewCapture } from './viewCapture';
 
@@ -46,6 +47,7 @@ export function createDeviceServices(): DeviceServices {
     backgroundLocation: createBackgroundLocation(logger),
     photoPicker: createPhotoPicker(),
     documentPicker: createDocumentPicker(),
+    printer: createPrinter(),
     sharing: createSharing(),
     viewCapture: createViewCapture(),
     clipboard: createClipboard(),

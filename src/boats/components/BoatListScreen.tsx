@@ -9,18 +9,19 @@ import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { formatBoatModel } from '../boatText';
 import { useBoats } from '../hooks/useBoats';
-import { useEngineHours } from '../hooks/useEngineHours';
+import { useEngines } from '../hooks/useEngines';
 import { NoBoats } from './NoBoats';
+import { OverdueServiceBadge } from './OverdueServiceBadge';
 
 const THUMBNAIL_SIZE = 48;
 
 function BoatRow({ boat }: { boat: Boat }) {
   const { formatQuantity } = useUnits();
-  const engineHours = useEngineHours(boat);
+  const engineHours = Math.max(...useEngines(boat).map(({ meterHours }) => meterHours));
   const thumbnail = boat.photoId ? (
     <PhotoThumbnail photoId={boat.photoId} size={THUMBNAIL_SIZE} />
   ) : (
-    <IconDisc name="sail-boat" color="boats" size={THUMBNAIL_SIZE} />
+    <IconDisc name="powerboat" color="boats" size={THUMBNAIL_SIZE} />
   );
   return (
     <Row
@@ -30,7 +31,9 @@ function BoatRow({ boat }: { boat: Boat }) {
       value={formatQuantity('engineHours', engineHours)}
       hasChevron
       onPress={() => router.push(`/boats/detail?id=${boat.id}`)}
-    />
+    >
+      <OverdueServiceBadge boatId={boat.id} />
+    </Row>
   );
 }
 

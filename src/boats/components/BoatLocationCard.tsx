@@ -14,7 +14,7 @@ import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { setBoatLocation } from '../boatActions';
-import { describeBoatLocation } from '../boatText';
+import { formatBoatLocation } from '../boatText';
 
 export function BoatLocationCard({
   boat,
@@ -44,7 +44,7 @@ export function BoatLocationCard({
       )}
       <View style={styles.footer}>
         {location && (
-          <Text variant="caption">{describeBoatLocation(location, store.services.clock)}</Text>
+          <Text variant="caption">{formatBoatLocation(location, store.services.clock)}</Text>
         )}
         <ButtonRow>
           <Button

@@ -52,7 +52,7 @@ function BoatMap({ boat, onSelectBoat }: { boat: Boat; onSelectBoat(id: string):
                 position={{ lat, lon }}
                 label={name}
                 color="boats"
-                icon="sail-boat"
+                icon="powerboat"
                 onPress={() => onSelectBoat(id)}
               />
             );

@@ -5,7 +5,7 @@ export function NoBoats() {
   return (
     <NoRecords
       collection="boats"
-      icon="sail-boat"
+      icon="powerboat"
       color="boats"
       title="No boats yet"
       message="Add your boat to record trips and keep track of fuel, range and service."

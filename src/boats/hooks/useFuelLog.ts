@@ -1,15 +1,19 @@
 import { useMemo } from 'react';
-import { calculateFillUps, indexFuelByTrip } from '@domain/boats/fuelEfficiency';
-import { applyTrackDistances, getEndedTrips } from '@domain/boats/tripLog';
-import { useRecords } from '@/store/useRecords';
+import { calculateFuelLog, type FuelLog } from '@domain/boats/fuelLog';
+import { getLastDeletionMs } from '@/store/tombstones';
+import { useRecord, useRecords } from '@/store/useRecords';
+import { useStoreValue } from '@/store/useStoreValue';
 
-/** Returns a boat's ended trips and its fill-ups, both oldest first. */
-export function useFuelLog(boatId: string) {
-  const allTrips = useRecords('trips');
+export function useFuelLog(boatId: string): FuelLog {
+  const boat = useRecord('boats', boatId);
+  const trips = useRecords('trips');
   const tracks = useRecords('tracks');
-  return useMemo(() => {
-    const trips = applyTrackDistances(getEndedTrips(boatId, allTrips), tracks);
-    const fillUps = calculateFillUps(trips);
-    return { trips, fillUps, fuelByTripId: indexFuelByTrip(fillUps) };
-  }, [boatId, allTrips, tracks]);
+  const fuelPurchases = useRecords('fuelPurchases');
+  const meterReadings = useRecords('meterReadings');
+  const lastTripDeletionMs = useStoreValue('trips', (store) => getLastDeletionMs(store, 'trips'));
+  return useMemo(
+    () =>
+      calculateFuelLog(boat, { trips, tracks, fuelPurchases, meterReadings, lastTripDeletionMs }),
+    [boat, trips, tracks, fuelPurchases, meterReadings, lastTripDeletionMs],
+  );
 }

@@ -8,17 +8,16 @@ import { getLocalDate } from '@domain/time/localDates';
 import { useProfile } from '@/store/profile';
 import { useRecords } from '@/store/useRecords';
 import { useNow } from '@/ui/hooks/useNow';
+import { useMeterRecords } from './useEngines';
 
 /** Returns the service items of the boat `boatId`, or of all boats, with their current status. */
 export function useServiceSchedule(boatId?: string): ScheduleEntry[] {
   const allBoats = useRecords('boats');
-  const trips = useRecords('trips');
-  const serviceItems = useRecords('serviceItems');
-  const serviceRecords = useRecords('serviceRecords');
+  const records = useMeterRecords();
   const today = getLocalDate(useNow(), getServiceTimeZone(useProfile()));
 
   return useMemo(() => {
     const boats = allBoats.filter(({ id }) => boatId === undefined || id === boatId);
-    return calculateServiceSchedule({ boats, trips, serviceItems, serviceRecords }, today);
-  }, [boatId, allBoats, trips, serviceItems, serviceRecords, today]);
+    return calculateServiceSchedule({ ...records, boats }, today);
+  }, [boatId, allBoats, records, today]);
 }

@@ -15,9 +15,9 @@ import {
   listChecklistSummaries,
   type ChecklistSummary,
 } from '../checklistSummaries';
-import { countByExpiryStatus } from '../expiry';
+import { countByExpiryStatus } from '@/reminders/expiry';
 import { useDefaultChecklists } from '../hooks/useDefaultChecklists';
-import { ExpiryBadge } from './ExpiryBadge';
+import { ExpiryBadge } from '@/reminders/ExpiryBadge';
 
 const KIND_ICONS = { safety: 'lifebuoy', sandbar: 'beach', custom: 'format-list-checks' } as const;
 

@@ -25,7 +25,7 @@ import { ChecklistProgress } from './ChecklistProgress';
 import { CheckableItemRow, EditableItemRow } from './ItemRows';
 
 const SAFETY_FOOTER =
-  'Tap Edit to give flares, extinguishers and papers an expiry date. This list is a reminder, not proof of compliance: the rules depend on your boat and your state.';
+  'Tap Edit to give flares and extinguishers an expiry date. This list is a reminder, not proof of compliance: the rules depend on your boat and your state.';
 
 type SheetProps = { checklist: Checklist; isDeleted: boolean };
 

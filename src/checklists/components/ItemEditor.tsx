@@ -1,5 +1,6 @@
 import { checklistItemFields } from '@domain/records/checklists';
 import type { ChecklistItem } from '@domain/records/collections';
+import { requestReminderPermission } from '@/reminders/updateReminders';
 import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
@@ -11,7 +12,7 @@ import { useEditor } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
-import { EXPIRY_WARNING_DAYS } from '../expiry';
+import { EXPIRY_WARNING_DAYS } from '@/reminders/expiry';
 
 const formSchema = checklistItemFields.pick({ text: true, expiresOn: true });
 
@@ -23,9 +24,10 @@ function ItemEditor({ item }: { item: ChecklistItem }) {
       editor={editor}
       title="Edit Item"
       record={{ collection: 'checklistItems', id: item.id }}
-      onSave={(values, initialValues) =>
-        saveChangedFields(store, 'checklistItems', item, { values, initialValues })
-      }
+      onSave={async (values, initialValues) => {
+        await saveChangedFields(store, 'checklistItems', item, { values, initialValues });
+        if (values.expiresOn && !initialValues.expiresOn) requestReminderPermission(store);
+      }}
       deletion={{
         label: 'Delete Item',
         recordName: item.text,
@@ -33,7 +35,7 @@ function ItemEditor({ item }: { item: ChecklistItem }) {
       }}
     >
       <Section
-        footer={`For flares, extinguishers, registration or a license. The item is flagged ${EXPIRY_WARNING_DAYS} days before it expires.`}
+        footer={`For flares, extinguishers and other gear. You get a reminder ${EXPIRY_WARNING_DAYS} days before it expires.`}
       >
         <TextField
           editor={editor}

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 import type { ChecklistItem } from '@domain/records/collections';
 import type { LocalDate } from '@domain/time/localDates';
+import { ExpiryLabel } from '@/reminders/ExpiryBadge';
 import { restoreRecords } from '@/store/additions';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
@@ -15,24 +16,12 @@ import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import { useToast } from '@/ui/toast/ToastProvider';
-import { formatExpiry, getExpiryStatus } from '../expiry';
 import { setItemsChecked } from '../itemActions';
-import { ExpiryBadge } from './ExpiryBadge';
 
 type Props = { item: ChecklistItem; today: LocalDate };
 
 function openItemEditor({ id }: ChecklistItem) {
   router.push(`/checklists/item?id=${id}`);
-}
-
-function ExpiryLabel({ expiresOn, today }: { expiresOn: LocalDate; today: LocalDate }) {
-  const status = getExpiryStatus(expiresOn, today);
-  const label = formatExpiry(expiresOn, today);
-  return status === 'valid' ? (
-    <Text variant="caption">{label}</Text>
-  ) : (
-    <ExpiryBadge status={status} label={label} />
-  );
 }
 
 function PressableItem({

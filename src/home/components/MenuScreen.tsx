@@ -5,6 +5,7 @@ import { formatNumber } from '@domain/text/numberText';
 import { SyncStatusRow } from '@/account/components/SyncStatusRow';
 import { OverdueServiceBadge } from '@/boats/components/OverdueServiceBadge';
 import { useExpiringItemCount } from '@/checklists/hooks/useExpiringItemCount';
+import { useExpiringPapers } from '@/papers/usePapers';
 import { useRecords } from '@/store/useRecords';
 import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Row';
@@ -25,6 +26,7 @@ function CollectionRow({ collection, ...rowProps }: MenuRowProps & { collection:
 
 export function MenuScreen() {
   const expiringCount = useExpiringItemCount();
+  const expiringPaperCount = useExpiringPapers().length;
   return (
     <Sheet title="Saltmark">
       <ScrollBody>
@@ -67,7 +69,7 @@ export function MenuScreen() {
         <Section>
           <CollectionRow
             title="Boats"
-            icon="sail-boat"
+            icon="powerboat"
             iconColor="boats"
             collection="boats"
             href="/boats"
@@ -83,6 +85,11 @@ export function MenuScreen() {
             <OverdueServiceBadge />
           </MenuRow>
           <MenuRow title="Boat Location" icon="anchor" iconColor="boats" href="/boats/location" />
+          <MenuRow title="Papers" icon="card-account-details" iconColor="boats" href="/papers">
+            {expiringPaperCount > 0 && (
+              <Badge label={`${expiringPaperCount} to renew`} color="warning" />
+            )}
+          </MenuRow>
           <MenuRow
             title="Checklists"
             icon="format-list-checks"

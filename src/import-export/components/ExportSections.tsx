@@ -26,17 +26,24 @@ const EXPORT_ROWS: Record<
   catches: { title: 'Catches', icon: 'fish', iconColor: 'catches' },
   trips: { title: 'Trips and fuel', icon: 'gas-station', iconColor: 'trips' },
   service: { title: 'Service history', icon: 'wrench', iconColor: 'service' },
+  ledger: { title: 'Boat ledger', icon: 'notebook', iconColor: 'boats' },
 };
 
 function useExportCounts(): Record<ExportFileKind, number> {
+  const tripCount = useRecords('trips').length;
+  const serviceRecordCount = useRecords('serviceRecords').length;
   return {
     spots: useRecords('spots').length,
     tracks: useRecords('tracks').filter(({ pointCount }) => pointCount > 0).length,
     catches: useRecords('catches').length,
-    trips: useRecords('trips').length,
-    service:
-      useRecords('serviceRecords').length +
-      useRecords('serviceItems').filter(hasInitialService).length,
+    trips: tripCount,
+    service: serviceRecordCount + useRecords('serviceItems').filter(hasInitialService).length,
+    ledger:
+      tripCount +
+      serviceRecordCount +
+      useRecords('fuelPurchases').length +
+      useRecords('expenses').length +
+      useRecords('meterReadings').filter(({ oldMeterHours }) => oldMeterHours !== undefined).length,
   };
 }
 
@@ -134,6 +141,7 @@ export function ExportSections(flow: ExportFlow) {
         {renderRow('catches')}
         {renderRow('trips')}
         {renderRow('service')}
+        {renderRow('ledger')}
       </Section>
     </>
   );

@@ -3,6 +3,7 @@ import type { AppStore } from '@/store/appStore';
 import { buildCatchesCsv } from './catchesCsv';
 import type { ExportJob, TextWriter } from './exportJob';
 import { buildSpotsGpx, createTracksGpxWriter } from './gpxExports';
+import { buildLedgerCsv } from './ledgerCsv';
 import { buildServiceCsv } from './serviceCsv';
 import { buildTripsCsv } from './tripsCsv';
 
@@ -34,6 +35,7 @@ export const EXPORT_FILES = {
   catches: defineSmallFile('csv', buildCatchesCsv),
   trips: defineSmallFile('csv', buildTripsCsv),
   service: defineSmallFile('csv', buildServiceCsv),
+  ledger: defineSmallFile('csv', buildLedgerCsv),
 } satisfies Record<string, ExportFile>;
 
 export type ExportFileKind = keyof typeof EXPORT_FILES;

@@ -5,7 +5,7 @@ import { removeOutliers } from '@domain/tracks/trackOutliers';
 import { sortSpotsByName } from '@/spots/spotList';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords } from '@/store/records';
-import { loadTrack } from '@/trips/trackRecords';
+import { loadTrimmedTrack } from '@/trips/trackRecords';
 import { getTripTimeZone } from '@/trips/tripText';
 import { visitItems } from '../stages';
 import { addOmission, waitUnlessCancelled, type ExportJob, type TextWriter } from './exportJob';
@@ -31,7 +31,7 @@ function getTrackedTrips(store: AppStore): Trip[] {
 async function buildTrackElement(store: AppStore, trip: Trip): Promise<string> {
   const date = getLocalDate(trip.startAt, getTripTimeZone(trip, store.services.clock));
   const boat = getRecord(store, 'boats', trip.boatId);
-  const points = removeOutliers(await loadTrack(store, trip.id));
+  const points = removeOutliers(await loadTrimmedTrack(store, trip));
   return formatGpxTrack(boat ? `${date} ${boat.name}` : date, trip.notes, points);
 }
 

@@ -1,12 +1,10 @@
-import {
-  calculateFillUps,
-  calculatePurchaseCost,
-  hasFuel,
-  indexFuelByTrip,
-} from '@domain/boats/fuelEfficiency';
-import { applyTrackDistances, calculateTripHours, getEndedTrips } from '@domain/boats/tripLog';
+import { listEngines } from '@domain/boats/engines';
+import { calculatePurchaseCost, hasFuel, indexFuelByTrip } from '@domain/boats/fuelEfficiency';
+import { applyTrackDistances, calculateTripHours, getTripReadings } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
+import { ENGINE_NUMBERS } from '@domain/records/engineFields';
 import type { Steps } from '@domain/steps';
+import { getFuelLog } from '@/boats/boatRecords';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecord, getRecords } from '@/store/records';
@@ -15,8 +13,29 @@ import { createTimeColumns, formatCsv, type CsvColumn } from './csvText';
 
 export function buildTripsCsv(store: AppStore): Steps<string> {
   const trips = applyTrackDistances(getRecords(store, 'trips'), getRecords(store, 'tracks'));
-  const fuelByTrip = indexFuelByTrip(
-    getRecords(store, 'boats').flatMap((boat) => calculateFillUps(getEndedTrips(boat.id, trips))),
+  const boats = getRecords(store, 'boats');
+  const fuelByTrip = indexFuelByTrip(boats.flatMap(({ id }) => getFuelLog(store, id).fillUps));
+  const enginesByBoatId = new Map(
+    boats.map((boat) => [boat.id, listEngines(boat, getRecords(store, 'meterReadings'))]),
+  );
+  const getEngines = (trip: Trip) => enginesByBoatId.get(trip.boatId) ?? [];
+
+  function getReadings(trip: Trip, engineNumber: number) {
+    const engine = getEngines(trip)[engineNumber - 1];
+    return engine && getTripReadings(trip, engine);
+  }
+
+  function createReadingColumns(engineNumber: number): CsvColumn<Trip>[] {
+    const name = engineNumber === 1 ? 'Engine' : `Engine ${engineNumber}`;
+    return (['start', 'end'] as const).map((point) => ({
+      title: `${name} at ${point}`,
+      quantity: 'engineHours',
+      getValue: (trip) => getReadings(trip, engineNumber)?.[`${point}Hours`],
+    }));
+  }
+
+  const furtherEngineNumbers = ENGINE_NUMBERS.slice(1).filter((number) =>
+    trips.some((trip) => trip[`endHours${number}`] !== undefined),
   );
   const getTimeZone = (trip: Trip) => getTripTimeZone(trip, store.services.clock);
   const columns: CsvColumn<Trip>[] = [
@@ -24,9 +43,12 @@ export function buildTripsCsv(store: AppStore): Steps<string> {
     ...createTimeColumns<Trip>('End', (trip) => trip.endAt, getTimeZone),
     { title: 'Boat', getValue: (trip) => getRecord(store, 'boats', trip.boatId)?.name },
     { title: 'Distance', quantity: 'distance', getValue: (trip) => trip.distanceNm },
-    { title: 'Engine at start', quantity: 'engineHours', getValue: (trip) => trip.startHours },
-    { title: 'Engine at end', quantity: 'engineHours', getValue: (trip) => trip.endHours },
-    { title: 'Engine time', quantity: 'engineHours', getValue: calculateTripHours },
+    ...createReadingColumns(1),
+    {
+      title: 'Engine time',
+      quantity: 'engineHours',
+      getValue: (trip) => calculateTripHours(trip, getEngines(trip)),
+    },
     { title: 'Fuel added', quantity: 'volume', getValue: (trip) => trip.fuelGal },
     { title: 'Fuel price', quantity: 'pricePerVolume', getValue: (trip) => trip.fuelPrice },
     { title: 'Fuel paid', quantity: 'money', getValue: calculatePurchaseCost },
@@ -47,6 +69,7 @@ export function buildTripsCsv(store: AppStore): Steps<string> {
     },
     { title: 'Trip cost', quantity: 'money', getValue: ({ id }) => fuelByTrip.get(id)?.cost },
     { title: 'Notes', getValue: (trip) => trip.notes },
+    ...furtherEngineNumbers.flatMap(createReadingColumns),
   ];
   const newestFirst = [...trips].sort((first, second) => second.startAt - first.startAt);
   return formatCsv(newestFirst, columns, getProfile(store).units);

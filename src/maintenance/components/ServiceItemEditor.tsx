@@ -1,80 +1,142 @@
 import { router } from 'expo-router';
-import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
-import type { Boat } from '@domain/records/collections';
+import { StyleSheet, View } from 'react-native';
+import { expandSharedValue, separateSharedValue } from '@domain/boats/engines';
+import { selectTaskEngines } from '@domain/maintenance/serviceSchedule';
+import type { Boat, ServiceItem } from '@domain/records/collections';
+import { useEngines } from '@/boats/hooks/useEngines';
+import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
+import { Chip, Chips } from '@/ui/Chips';
 import { Editor } from '@/ui/forms/Editor';
+import { NumberField } from '@/ui/forms/NumberField';
 import { TextField } from '@/ui/forms/TextField';
-import { useEditor } from '@/ui/forms/useEditor';
+import { useEditor, useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
-import { useScheduleEntry } from '../hooks/useScheduleEntry';
-import { addServiceItems, itemFormSchema } from '../serviceActions';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import {
+  addServiceItems,
+  getEngineChoice,
+  itemFormSchema,
+  type ItemValues,
+} from '../serviceActions';
+import { formatDayInterval } from '../serviceText';
 import { STARTER_TASKS } from '../starterSchedule';
-import { IntervalSection } from './IntervalSection';
-import { LastDoneSection } from './LastDoneSection';
+import { EnginesSection, LastDoneSection } from './TaskSections';
 
-const LAST_DONE_FOOTER = 'The interval counts from here until you log a later service.';
+const PRESET_DAY_COUNTS = [90, 180, 365, 730, 1095];
 
-function NewItemEditor({ boat }: { boat: Boat }) {
-  const store = useAppStore();
-  const editor = useEditor({ schema: itemFormSchema });
+function IntervalSection({ editor }: { editor: EditorState<ItemValues> }) {
+  const intervalDays = useFieldValue(editor, 'intervalDays');
   return (
-    <Editor
-      editor={editor}
-      title="New Task"
-      subtitle={boat.name}
-      onSave={(values) => addServiceItems(store, boat.id, [values])}
-    >
-      <Section>
-        <TextField editor={editor} name="task" label="Task" suggestions={STARTER_TASKS} />
-      </Section>
-      <IntervalSection editor={editor} />
-      <LastDoneSection editor={editor} boat={boat} footer={LAST_DONE_FOOTER} />
-    </Editor>
+    <Section title="Interval" footer="With both, whichever comes first applies.">
+      <NumberField
+        editor={editor}
+        name="intervalHours"
+        label="Hours between"
+        quantity="engineHours"
+      />
+      <View>
+        <NumberField editor={editor} name="intervalDays" label="Days between" suffix="days" />
+        <View style={styles.presets}>
+          <Chips>
+            {PRESET_DAY_COUNTS.map((dayCount) => (
+              <Chip
+                key={dayCount}
+                label={formatDayInterval(dayCount)}
+                isSelected={dayCount === intervalDays}
+                onPress={() => editor.setValue('intervalDays', dayCount)}
+              />
+            ))}
+          </Chips>
+        </View>
+      </View>
+    </Section>
   );
 }
 
-export function NewServiceItemScreen({ boatId }: { boatId: string }) {
-  const boat = useRetainedValue(useRecord('boats', boatId));
-  return boat ? <NewItemEditor boat={boat} /> : <MissingRecord recordType="boat" />;
-}
-
-function SavedItemEditor({ entry: { item, boat, due } }: { entry: ScheduleEntry }) {
+/** A new task has no `item`. */
+function ItemEditor({ boat, item }: { boat: Boat; item?: ServiceItem }) {
   const store = useAppStore();
-  const editor = useEditor({ schema: itemFormSchema, defaultValues: item });
-  const hasLaterRecord = due.cycleId !== item.id;
+  const engines = useEngines(boat);
+  const editor = useEditor({
+    schema: itemFormSchema,
+    defaultValues: {
+      ...item,
+      ...expandSharedValue('lastDoneHours', engines, item ?? {}),
+      engineNumbers: getEngineChoice(engines, item && selectTaskEngines(item, engines)),
+    },
+  });
+  const engineCount = useFieldValue(editor, 'engineNumbers')?.length || 1;
+  const loggedEngineCount = useServiceSchedule(boat.id).filter(
+    (entry) => entry.item === item && entry.due.cycleId !== item.id,
+  ).length;
+
+  function saveValues(values: ItemValues, initialValues: Partial<ItemValues>) {
+    if (!item) return addServiceItems(store, boat.id, [values]);
+    const edit = separateSharedValue('lastDoneHours', item, { values, initialValues });
+    return saveChangedFields(store, 'serviceItems', item, edit);
+  }
+
   return (
     <Editor
       editor={editor}
-      title="Edit Task"
+      title={item ? 'Edit Task' : 'New Task'}
       subtitle={boat.name}
-      record={{ collection: 'serviceItems', id: item.id }}
-      onSave={(values, initialValues) =>
-        saveChangedFields(store, 'serviceItems', item, { values, initialValues })
+      record={item && { collection: 'serviceItems', id: item.id }}
+      onSave={saveValues}
+      deletion={
+        item && {
+          label: 'Delete Task',
+          recordName: item.task,
+          message: 'Its service history, with its costs and receipts, is deleted too.',
+          onDelete: () => deleteRecord(store, 'serviceItems', item.id),
+          // Also closes the item's detail, which is under the editor.
+          onDeleted: () => router.dismiss(2),
+        }
       }
-      deletion={{
-        label: 'Delete Task',
-        recordName: item.task,
-        message: 'Its service history is deleted too.',
-        onDelete: () => deleteRecord(store, 'serviceItems', item.id),
-        // Also closes the item's detail, which is under the editor.
-        onDeleted: () => router.dismiss(2),
-      }}
     >
       <Section>
-        <TextField editor={editor} name="task" label="Task" />
+        <TextField
+          editor={editor}
+          name="task"
+          label="Task"
+          suggestions={item ? undefined : STARTER_TASKS}
+        />
       </Section>
+      <EnginesSection
+        editor={editor}
+        engines={engines}
+        footer="Each engine has its own status and reminders. For a hull or trailer task, select none."
+      />
       <IntervalSection editor={editor} />
-      {!hasLaterRecord && <LastDoneSection editor={editor} boat={boat} footer={LAST_DONE_FOOTER} />}
+      {loggedEngineCount < engineCount && (
+        <LastDoneSection
+          editor={editor}
+          engines={engines}
+          item={item}
+          footer="The interval counts from here until you log a service."
+        />
+      )}
     </Editor>
   );
 }
 
-export function EditServiceItemScreen({ id }: { id: string }) {
-  const entry = useRetainedValue(useScheduleEntry(id));
-  return entry ? <SavedItemEditor entry={entry} /> : <MissingRecord recordType="service task" />;
+/** Edits the task `id`, or adds one to the boat `boatId`. */
+export function ServiceItemEditorScreen({ id, boatId }: { id?: string; boatId?: string }) {
+  const item = useRetainedValue(useRecord('serviceItems', id));
+  const boat = useRetainedValue(useRecord('boats', id ? item?.boatId : boatId));
+  return boat ? (
+    <ItemEditor boat={boat} item={item} />
+  ) : (
+    <MissingRecord recordType={id ? 'service task' : 'boat'} />
+  );
 }
+
+const styles = StyleSheet.create({
+  presets: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+});

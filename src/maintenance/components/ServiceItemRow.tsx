@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
-import { describeSchedule } from '../serviceText';
+import type { TaskStatus } from '../serviceList';
+import { formatSchedule } from '../serviceText';
 import { ServiceProgress } from './ServiceProgress';
 
-export function ServiceItemRow({ entry }: { entry: ScheduleEntry }) {
-  const { item } = entry;
+export function ServiceItemRow({ task }: { task: TaskStatus }) {
+  const { item, entries } = task;
   return (
     <Row
       title={item.task}
-      subtitle={describeSchedule(entry)}
+      subtitle={formatSchedule(task)}
       trailing={
         <Button
           variant="plain"
@@ -21,7 +21,9 @@ export function ServiceItemRow({ entry }: { entry: ScheduleEntry }) {
       }
       onPress={() => router.push(`/service/item?id=${item.id}`)}
     >
-      <ServiceProgress entry={entry} />
+      {entries.map((entry, index) => (
+        <ServiceProgress key={index} entry={entry} />
+      ))}
     </Row>
   );
 }

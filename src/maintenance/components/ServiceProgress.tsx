@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getLeadingInterval, type ServiceStatus } from '@domain/maintenance/serviceDue';
 import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
+import { joinText } from '@domain/text/joinText';
 import { Badge } from '@/ui/Badge';
 import type { IconName } from '@/ui/Icon';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -23,7 +24,7 @@ export function ServiceProgress({ entry }: { entry: ScheduleEntry }) {
   return (
     <View style={styles.progress}>
       <View style={styles.status}>
-        <Badge {...badge} />
+        <Badge {...badge} label={joinText([entry.engine?.name, badge.label], ': ')} />
         {interval && <Text variant="label">{formatRemaining(interval)}</Text>}
       </View>
       {interval && (

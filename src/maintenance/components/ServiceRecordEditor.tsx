@@ -1,8 +1,20 @@
 import { useState } from 'react';
-import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
-import type { ServiceItem, ServiceRecord } from '@domain/records/collections';
+import {
+  buildPresentReadings,
+  expandSharedValue,
+  getEngineFieldName,
+  separateSharedValue,
+} from '@domain/boats/engines';
+import { InputError } from '@domain/InputError';
+import { isEngineCovered, selectTaskEngines } from '@domain/maintenance/serviceSchedule';
+import type { Boat, ServiceItem, ServiceRecord } from '@domain/records/collections';
+import { engineHoursField } from '@domain/records/fields';
 import { formatDate } from '@domain/time/timeText';
+import { formatHoursLabel } from '@/boats/boatText';
+import { ReceiptFields, useDocumentPhotos } from '@/boats/components/ReceiptFields';
+import { useEngines } from '@/boats/hooks/useEngines';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
+import { confirmReadings } from '@/boats/meterChecks';
 import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
@@ -10,126 +22,182 @@ import { useRecord } from '@/store/useRecords';
 import { DateField } from '@/ui/forms/DateFields';
 import { Editor } from '@/ui/forms/Editor';
 import { NumberField } from '@/ui/forms/NumberField';
-import { TextField } from '@/ui/forms/TextField';
-import { useEditor, type EditorState } from '@/ui/forms/useEditor';
+import { useEditor } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { useToday } from '@/ui/hooks/useToday';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
 import { useToast } from '@/ui/toast/ToastProvider';
-import { useScheduleEntry } from '../hooks/useScheduleEntry';
-import { createRecordFormSchema, logService, type RecordValues } from '../serviceActions';
-import { listRelatedEntries } from '../serviceList';
-import { describeSchedule } from '../serviceText';
-import { TaskSwitches } from './TaskSwitches';
+import { logService, recordFormFields, type RecordValues } from '../serviceActions';
+import { groupByTask, listRelatedEntries } from '../serviceList';
+import { formatSchedule } from '../serviceText';
+import { SwitchList } from './SwitchList';
 
-function RecordFields({ editor }: { editor: EditorState<RecordValues> }) {
-  const today = useToday();
-  return (
-    <>
-      <Section footer="For earlier work, enter what the hour meter read on that day.">
-        <DateField editor={editor} name="doneAt" label="Date" maxDate={today} />
-        <NumberField editor={editor} name="hours" label="Engine hours" quantity="engineHours" />
-      </Section>
-      <Section>
-        <NumberField editor={editor} name="cost" label="Cost" quantity="money" />
-        <TextField
-          editor={editor}
-          name="note"
-          label="Note"
-          placeholder="Parts used, who did the work"
-          multiline
-        />
-      </Section>
-    </>
+/** A new entry has no `record`. */
+type Props = { boat: Boat; item: ServiceItem; record?: ServiceRecord };
+
+/** Holds which engines an entry for `items` covers, and derives the form's readings from that. */
+function useCoveredEngines(boat: Boat, items: ServiceItem[], record: ServiceRecord | undefined) {
+  const engines = useEngines(boat);
+  const [selectedNumbers, setSelectedNumbers] = useState(() =>
+    engines
+      .filter((engine) => !record || isEngineCovered(record, engine))
+      .map(({ number }) => number),
   );
+  const choices = engines.filter(
+    (engine) => engine.name && items.some((item) => selectTaskEngines(item, [engine]).length > 0),
+  );
+  const fields = (engines.length === 1 ? engines : choices)
+    .filter(({ name, number }) => !name || selectedNumbers.includes(number))
+    .map((engine) => ({
+      name: getEngineFieldName('hours', engine, record),
+      label: formatHoursLabel(engine),
+    }));
+  // An entry of a hull task can have a reading from when the boat had a single meter.
+  if (engines.length > 1 && choices.length === 0 && record?.hours !== undefined) {
+    fields.push({ name: 'hours', label: 'Engine hours' });
+  }
+
+  // A reading restarts an interval in hours, and says which of several engines were serviced.
+  const areRequired = choices.length > 0 || items.some((item) => item.intervalHours !== undefined);
+  const requiredFields = areRequired ? fields.map(({ name }) => [name, engineHoursField]) : [];
+  const clearedReadings = choices
+    .filter(({ number }) => !selectedNumbers.includes(number))
+    .map(({ number }) => [`hours${number}`, undefined]);
+  return {
+    choices,
+    selectedNumbers,
+    setSelectedNumbers,
+    fields,
+    schema: recordFormFields.extend(Object.fromEntries(requiredFields)) as typeof recordFormFields,
+    defaultReadings: record
+      ? expandSharedValue('hours', choices, record)
+      : buildPresentReadings('hours', engines),
+    clearedReadings: Object.fromEntries(clearedReadings) as Partial<RecordValues>,
+  };
 }
 
-function NewRecordEditor({ entry: { item, engineHours } }: { entry: ScheduleEntry }) {
+function RecordEditor({ boat, item, record }: Props) {
   const store = useAppStore();
   const showToast = useToast();
-  const schedule = useServiceSchedule(item.boatId);
-  const [relatedEntries] = useState(() => listRelatedEntries(item, schedule));
+  const today = useToday();
+  const schedule = useServiceSchedule(boat.id);
+  const [id] = useState(() => record?.id ?? store.services.ids.createId());
+  const [relatedTasks] = useState(() =>
+    record ? [] : groupByTask(listRelatedEntries(item, schedule)),
+  );
   const [otherItemIds, setOtherItemIds] = useState<string[]>([]);
-  const otherItems = relatedEntries
-    .map((entry) => entry.item)
-    .filter(({ id }) => otherItemIds.includes(id));
+  const otherItems = relatedTasks
+    .map((task) => task.item)
+    .filter((other) => otherItemIds.includes(other.id));
+  const coverage = useCoveredEngines(boat, [item, ...otherItems], record);
+  const photos = useDocumentPhotos('serviceRecord', id, record);
   const editor = useEditor<RecordValues>({
-    schema: createRecordFormSchema([item, ...otherItems]),
-    defaultValues: { doneAt: useToday(), hours: engineHours },
+    schema: coverage.schema,
+    defaultValues: { doneAt: today, ...record, ...coverage.defaultReadings },
   });
 
-  async function saveValues(values: RecordValues) {
-    await logService(store, item.id, values, otherItemIds);
-    // The item's row moves down the list, often out of view.
+  // The item's row moves down the list, often out of view.
+  function announceEntry({ doneAt }: RecordValues) {
+    const isEarlierWork = schedule
+      .filter((entry) => entry.item.id === item.id)
+      .every(({ due: { lastDoneAt = '' } }) => doneAt < lastDoneAt);
     const suffix = otherItemIds.length > 0 ? ` and ${otherItemIds.length} more` : '';
-    showToast({ message: `Logged: ${item.task}${suffix}` });
+    const outcome = isEarlierWork ? 'Added as earlier work' : 'Logged';
+    showToast({ message: `${outcome}: ${item.task}${suffix}` });
+  }
+
+  async function saveValues(formValues: RecordValues, formDefaults: Partial<RecordValues>) {
+    if (coverage.choices.length > 0 && coverage.fields.length === 0) {
+      throw new InputError('Choose at least one engine.');
+    }
+    const { values, initialValues } = separateSharedValue('hours', record ?? {}, {
+      values: { ...formValues, ...coverage.clearedReadings },
+      initialValues: formDefaults,
+    });
+    const draft = { ...record, ...values, id, serviceItemId: item.id };
+    if (!(await confirmReadings(store, boat, 'serviceRecords', draft))) return 'cancelled';
+
+    await photos.savePhotos((photoIds) =>
+      record
+        ? saveChangedFields(store, 'serviceRecords', record, {
+            values: { ...values, photoIds },
+            initialValues,
+          })
+        : logService(store, item.id, { ...values, photoIds }, otherItemIds, id),
+    );
+    if (!record) announceEntry(values);
   }
 
   return (
     <Editor
       editor={editor}
-      title="Log Service"
+      title={record ? 'Edit Entry' : 'Log Service'}
       subtitle={item.task}
-      hasOtherChanges={otherItemIds.length > 0}
+      record={record && { collection: 'serviceRecords', id }}
+      hasOtherChanges={otherItemIds.length > 0 || photos.hasChanges}
       onSave={saveValues}
+      deletion={
+        record && {
+          label: 'Delete Entry',
+          recordName: `${item.task}, ${formatDate(record.doneAt)}`,
+          message: 'The interval then counts from the latest service that remains.',
+          onDelete: () => deleteRecord(store, 'serviceRecords', id),
+        }
+      }
     >
-      <RecordFields editor={editor} />
-      {relatedEntries.length > 0 && (
-        <TaskSwitches
+      {coverage.choices.length > 1 && (
+        <SwitchList
+          title="Engines"
+          rows={coverage.choices.map(({ number, name = '' }) => ({ id: number, title: name }))}
+          selectedIds={coverage.selectedNumbers}
+          onChange={coverage.setSelectedNumbers}
+        />
+      )}
+      <Section
+        footer={
+          coverage.fields.length > 0
+            ? 'For earlier work, enter what the hour meter read on that day.'
+            : undefined
+        }
+      >
+        <DateField editor={editor} name="doneAt" label="Date" maxDate={today} />
+        {coverage.fields.map((field) => (
+          <NumberField key={field.name} {...field} editor={editor} quantity="engineHours" />
+        ))}
+        <NumberField editor={editor} name="cost" label="Cost" quantity="money" />
+      </Section>
+      {relatedTasks.length > 0 && (
+        <SwitchList
           title="Also done"
           footer="These get the same date and hours. The cost is counted once."
-          tasks={relatedEntries.map((entry) => ({
-            id: entry.item.id,
-            title: entry.item.task,
-            subtitle: describeSchedule(entry),
+          rows={relatedTasks.map((task) => ({
+            id: task.item.id,
+            title: task.item.task,
+            subtitle: formatSchedule(task),
           }))}
           selectedIds={otherItemIds}
           onChange={setOtherItemIds}
         />
       )}
+      <ReceiptFields
+        editor={editor}
+        photos={photos}
+        collection="serviceRecords"
+        notePlaceholder="Parts used, what was found"
+      />
     </Editor>
   );
 }
 
-export function LogServiceScreen({ itemId }: { itemId: string }) {
-  const entry = useRetainedValue(useScheduleEntry(itemId));
-  return entry ? <NewRecordEditor entry={entry} /> : <MissingRecord recordType="service task" />;
-}
-
-function SavedRecordEditor({ item, record }: { item: ServiceItem; record: ServiceRecord }) {
-  const store = useAppStore();
-  const editor = useEditor<RecordValues>({
-    schema: createRecordFormSchema([item]),
-    defaultValues: record,
-  });
-  return (
-    <Editor
-      editor={editor}
-      title="Edit Entry"
-      subtitle={item.task}
-      record={{ collection: 'serviceRecords', id: record.id }}
-      onSave={(values, initialValues) =>
-        saveChangedFields(store, 'serviceRecords', record, { values, initialValues })
-      }
-      deletion={{
-        label: 'Delete Entry',
-        recordName: `${item.task}, ${formatDate(record.doneAt)}`,
-        message: 'The interval then counts from the latest service that remains.',
-        onDelete: () => deleteRecord(store, 'serviceRecords', record.id),
-      }}
-    >
-      <RecordFields editor={editor} />
-    </Editor>
-  );
-}
-
-export function EditServiceRecordScreen({ id }: { id: string }) {
+/** Edits the entry `id`, or logs a new one for the task `itemId`. */
+export function ServiceRecordScreen({ id, itemId }: { id?: string; itemId?: string }) {
   const record = useRetainedValue(useRecord('serviceRecords', id));
-  const item = useRetainedValue(useRecord('serviceItems', record?.serviceItemId));
-  return record && item ? (
-    <SavedRecordEditor item={item} record={record} />
+  const item = useRetainedValue(useRecord('serviceItems', id ? record?.serviceItemId : itemId));
+  const boat = useRetainedValue(useRecord('boats', item?.boatId));
+  return item && boat ? (
+    <RecordEditor boat={boat} item={item} record={record} />
   ) : (
-    <MissingRecord recordType="service entry" />
+    <MissingRecord recordType={id ? 'service entry' : 'service task'} />
   );
 }

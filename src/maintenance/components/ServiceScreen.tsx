@@ -1,18 +1,20 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import type { Boat } from '@domain/records/collections';
+import { MeterAlerts } from '@/boats/components/BoatAlerts';
 import { BoatSheet } from '@/boats/components/BoatSheet';
-import { useEngineHours } from '@/boats/hooks/useEngineHours';
+import { EngineHoursCell } from '@/boats/components/BoatStats';
+import { useEngines } from '@/boats/hooks/useEngines';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
+import { PermissionPrompt } from '@/reminders/PermissionPrompt';
 import { Button } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeader } from '@/ui/ListHeader';
 import { NoRecords, RecordList } from '@/ui/RecordList';
 import { StatCell, StatGrid } from '@/ui/StatCell';
-import { calculateTotalCost, sortByUrgency } from '../serviceList';
+import { calculateTotalCost, groupByTask } from '../serviceList';
 import { listMissingStarterItems } from '../starterSchedule';
-import { PermissionPrompt } from '@/reminders/PermissionPrompt';
 import { ServiceItemRow } from './ServiceItemRow';
 
 function openItemEditor(boat: Boat) {
@@ -21,9 +23,9 @@ function openItemEditor(boat: Boat) {
 
 function ServiceList({ boat }: { boat: Boat }) {
   const { formatQuantityParts } = useUnits();
-  const engineHours = useEngineHours(boat);
+  const engines = useEngines(boat);
   const schedule = useServiceSchedule(boat.id);
-  const entries = useMemo(() => sortByUrgency(schedule), [schedule]);
+  const tasks = useMemo(() => groupByTask(schedule), [schedule]);
   const totalCost = useMemo(
     () => calculateTotalCost(schedule.flatMap(({ records }) => records)),
     [schedule],
@@ -31,8 +33,11 @@ function ServiceList({ boat }: { boat: Boat }) {
 
   const header = (
     <ListHeader>
+      <MeterAlerts boat={boat} />
       <StatGrid>
-        <StatCell label="Engine hours" {...formatQuantityParts('engineHours', engineHours)} />
+        {engines.map((engine) => (
+          <EngineHoursCell key={engine.number} engine={engine} />
+        ))}
         <StatCell label="Total cost" {...formatQuantityParts('money', totalCost)} />
       </StatGrid>
       <PermissionPrompt message="Get a reminder on this phone when service is due." />
@@ -48,10 +53,10 @@ function ServiceList({ boat }: { boat: Boat }) {
 
   return (
     <RecordList
-      data={entries}
+      data={tasks}
       keyExtractor={({ item }) => item.id}
-      renderItem={({ item: entry }) => <ServiceItemRow entry={entry} />}
-      ListHeaderComponent={entries.length > 0 ? header : null}
+      renderItem={({ item: task }) => <ServiceItemRow task={task} />}
+      ListHeaderComponent={tasks.length > 0 ? header : null}
       ListFooterComponent={listMissingStarterItems(schedule).length > 0 ? starterButton : null}
       ListEmptyComponent={
         <NoRecords

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { Boat } from '@domain/records/collections';
+import { useEngines } from '@/boats/hooks/useEngines';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -8,15 +9,23 @@ import { Editor } from '@/ui/forms/Editor';
 import { useEditor } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
-import { addServiceItems } from '../serviceActions';
+import { addServiceItems, getEngineChoice } from '../serviceActions';
 import { formatIntervals } from '../serviceText';
 import { listMissingStarterItems } from '../starterSchedule';
-import { LastDoneSection, lastDoneSchema } from './LastDoneSection';
-import { TaskSwitches } from './TaskSwitches';
+import { SwitchList } from './SwitchList';
+import { commonTaskFields, EnginesSection, LastDoneSection } from './TaskSections';
+
+const formSchema = commonTaskFields.refine(({ engineNumbers }) => engineNumbers?.length !== 0, {
+  path: ['engineNumbers'],
+});
 
 function StarterScheduleEditor({ boat }: { boat: Boat }) {
   const store = useAppStore();
-  const editor = useEditor({ schema: lastDoneSchema });
+  const engines = useEngines(boat);
+  const editor = useEditor({
+    schema: formSchema,
+    defaultValues: { engineNumbers: getEngineChoice(engines) },
+  });
   const schedule = useServiceSchedule(boat.id);
   const [items] = useState(() => listMissingStarterItems(schedule));
   const [selectedTasks, setSelectedTasks] = useState(() => items.map(({ task }) => task));
@@ -28,23 +37,28 @@ function StarterScheduleEditor({ boat }: { boat: Boat }) {
       title="Starter Schedule"
       subtitle={boat.name}
       hasOtherChanges={selectedItems.length < items.length}
-      onSave={(lastDone) =>
+      onSave={(values) =>
         addServiceItems(
           store,
           boat.id,
-          selectedItems.map((item) => ({ ...item, ...lastDone })),
+          selectedItems.map((item) => ({ ...item, ...values })),
         )
       }
     >
       <Banner message="Typical intervals for a four-stroke outboard. Check them against your engine’s manual; you can edit each task afterward." />
+      <EnginesSection
+        editor={editor}
+        engines={engines}
+        footer="Each engine gets every task below."
+      />
       <LastDoneSection
         editor={editor}
-        boat={boat}
+        engines={engines}
         footer="Applies to every task below. Leave it empty to set each one later."
       />
-      <TaskSwitches
+      <SwitchList
         title="Tasks"
-        tasks={items.map((item) => ({
+        rows={items.map((item) => ({
           id: item.task,
           title: item.task,
           subtitle: formatIntervals(item),

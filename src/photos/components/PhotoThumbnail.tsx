@@ -17,16 +17,23 @@ type Props = {
   photoId: string;
   size?: number;
   variant?: PhotoVariant;
+  contentFit?: 'cover' | 'contain';
   style?: StyleProp<ViewStyle>;
 };
 
-/** A cropped photo. The control that contains it carries the accessibility label. */
-export function PhotoThumbnail({ photoId, size = 48, variant = 'thumbnail', style }: Props) {
+/** A photo, cropped by default. The control that contains it carries the accessibility label. */
+export function PhotoThumbnail({
+  photoId,
+  size = 48,
+  variant = 'thumbnail',
+  contentFit,
+  style,
+}: Props) {
   const { colors } = useTheme();
   const { file } = usePhotoFile(photoId, variant);
   if (variant === 'original' && file.status !== 'ready') {
     // The thumbnail arrives sooner, and is often on a phone that has no signal for the original.
-    return <PhotoThumbnail photoId={photoId} size={size} style={style} />;
+    return <PhotoThumbnail photoId={photoId} size={size} contentFit={contentFit} style={style} />;
   }
   const isOffline = file.status === 'failed' && file.failure === 'offline';
   return (
@@ -37,6 +44,7 @@ export function PhotoThumbnail({ photoId, size = 48, variant = 'thumbnail', styl
         <Image
           testID="photo"
           source={{ uri: file.uri }}
+          contentFit={contentFit}
           recyclingKey={photoId}
           // A copy in the disk cache would outlast the photo's deletion.
           cachePolicy="memory"

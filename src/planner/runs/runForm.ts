@@ -1,19 +1,18 @@
 import { findBoatLocation } from '@domain/boats/boatLocation';
-import { calculateAverageEfficiency, calculateFillUps } from '@domain/boats/fuelEfficiency';
-import { applyTrackDistances, calculateTripHours, getEndedTrips } from '@domain/boats/tripLog';
+import { calculateAverageEfficiency, isTrip, type FuelEntry } from '@domain/boats/fuelEfficiency';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import type { Position, TimedPosition } from '@domain/geo';
 import { roundToDigits } from '@domain/numbers';
-import type { Trip } from '@domain/records/collections';
 import { runFields } from '@domain/records/runs';
 import { addDays, getInstantMs, getLocalDate, type LocalDate } from '@domain/time/localDates';
 import { formatDuration } from '@domain/time/timeText';
 import { getLocationTimeZone } from '@domain/time/timeZones';
+import { getFuelLog } from '@/boats/boatRecords';
 import { createSpotFinder } from '@/catches/catchSpots';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecords } from '@/store/records';
-import { loadTrack } from '@/trips/trackRecords';
+import { loadTrimmedTrack } from '@/trips/trackRecords';
 import { suggestSpotName } from '../suggestSpotName';
 import {
   calculateRoundTripNm,
@@ -79,24 +78,22 @@ export function calculateCruiseSpeedKt(tracks: readonly TimedPosition[][]): numb
 }
 
 /** For trips with no track. The fastest average is the least affected by idling. */
-function findFastestAverageKt(trips: readonly Trip[]): number {
-  const speedsKt = trips.map(
-    (trip) => (trip.distanceNm ?? NaN) / (calculateTripHours(trip) ?? NaN),
-  );
+function findFastestAverageKt(trips: readonly FuelEntry[]): number {
+  const speedsKt = trips.map((trip) => (trip.distanceNm ?? NaN) / (trip.hours ?? NaN));
   return Math.max(...speedsKt.filter(Number.isFinite));
 }
 
 /** A value is absent if the boat's trips do not determine a plausible one. */
 export async function loadBoatPerformance(store: AppStore, boatId: string) {
-  const trips = applyTrackDistances(
-    getEndedTrips(boatId, getRecords(store, 'trips')),
-    getRecords(store, 'tracks'),
-  );
-  const fillUps = calculateFillUps(trips);
+  const { trips, entries, fillUps } = getFuelLog(store, boatId);
   const recentTrips = trips.slice(-RECENT_TRIP_COUNT);
-  const results = await Promise.allSettled(recentTrips.map(({ id }) => loadTrack(store, id)));
+  const results = await Promise.allSettled(
+    recentTrips.map((trip) => loadTrimmedTrack(store, trip)),
+  );
   const tracks = results.map((result) => (result.status === 'fulfilled' ? result.value : []));
-  const speedKt = calculateCruiseSpeedKt(tracks) ?? findFastestAverageKt(recentTrips);
+  const speedKt =
+    calculateCruiseSpeedKt(tracks) ??
+    findFastestAverageKt(entries.filter(isTrip).slice(-RECENT_TRIP_COUNT));
   const { nmPerGal } = calculateAverageEfficiency(fillUps);
   return {
     cruiseSpeedKt: runFields.shape.cruiseSpeedKt.safeParse(Math.round(speedKt)).data,

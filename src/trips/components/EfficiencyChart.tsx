@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { FillUp } from '@domain/boats/fuelEfficiency';
+import type { FillUp } from '@domain/boats/fuelLog';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatMonthDay } from '@domain/time/timeText';
 import { convertToDisplay, getUnitSymbol } from '@domain/units';
@@ -20,9 +20,9 @@ export function EfficiencyChart({ fillUps }: { fillUps: readonly FillUp[] }) {
   const [quantity, setQuantity] = useState<(typeof QUANTITIES)[number]>('fuelEconomy');
 
   const points = fillUps
-    .flatMap(({ timeMs, nmPerGal, galPerHour }) => {
+    .flatMap(({ fill: { timeMs }, nmPerGal, galPerHour, isConfirmed }) => {
       const value = quantity === 'fuelEconomy' ? nmPerGal : galPerHour;
-      return value === undefined ? [] : { timeMs, value };
+      return value === undefined || !isConfirmed ? [] : { timeMs, value };
     })
     .slice(-MAX_POINT_COUNT)
     .map(({ timeMs, value }, index) => ({

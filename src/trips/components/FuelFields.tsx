@@ -1,72 +1,80 @@
+import type { Engine } from '@domain/boats/engines';
+import { calculateFuelTotals, hasFuel } from '@domain/boats/fuelEfficiency';
 import {
-  calculateFillUps,
-  countTripsSinceLastFill,
-  hasFuel,
-  indexFuelByTrip,
-  type FuelTrip,
-} from '@domain/boats/fuelEfficiency';
-import type { Trip } from '@domain/records/collections';
+  countUnfueledTrips,
+  createTripEntry,
+  listEntriesSinceLastFill,
+  selectCoveredEntries,
+  type FuelLog,
+} from '@domain/boats/fuelLog';
 import { formatCount } from '@domain/text/numberText';
+import { FuelStats } from '@/boats/components/FuelStats';
 import { SwitchField } from '@/ui/forms/ChoiceFields';
 import { FieldFrame } from '@/ui/forms/FieldFrame';
 import { NumberField } from '@/ui/forms/NumberField';
-import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
+import type { EditorState } from '@/ui/forms/useEditor';
 import { Row } from '@/ui/Row';
 import { Section, Separator } from '@/ui/Section';
-import { getEarlierTrips, type TripValues } from '../tripForm';
-import { describeTripFuel } from '../tripText';
-import { TripFuelStats } from './TripFuelStats';
+import { useTripDraft } from '../hooks/useTripDraft';
+import type { TripIdentity, TripValues } from '../tripForm';
+import { formatFuelNote } from '../tripText';
 
-type TripEditorState = EditorState<TripValues>;
+type Props = {
+  editor: EditorState<TripValues>;
+  identity: TripIdentity;
+  engines: readonly Engine[];
+  fuelLog: FuelLog;
+};
 
-function useDraftTrip(editor: TripEditorState): FuelTrip {
-  return {
-    id: 'draft',
-    startAt: useFieldValue(editor, 'startAt') ?? Infinity,
-    startHours: useFieldValue(editor, 'startHours'),
-    endHours: useFieldValue(editor, 'endHours'),
-    distanceNm: useFieldValue(editor, 'distanceNm'),
-    fuelGal: useFieldValue(editor, 'fuelGal'),
-    fuelCoverage: useFieldValue(editor, 'fuelCoverage'),
-    isPartialFill: useFieldValue(editor, 'isPartialFill'),
-  };
-}
+function CoverageQuestion({ editor, tripCount }: Pick<Props, 'editor'> & { tripCount: number }) {
+  const { fuelCoverage, fuelTripCount } = useTripDraft(editor);
+  const hasTripCount = fuelTripCount !== undefined;
 
-function CoverageQuestion({ editor, tripCount }: { editor: TripEditorState; tripCount: number }) {
-  const coverage = useFieldValue(editor, 'fuelCoverage');
+  function selectCoverage(coverage: TripValues['fuelCoverage']) {
+    editor.setValue('fuelCoverage', coverage);
+    editor.setValue('fuelTripCount', undefined);
+  }
+
   return (
     <Section title="What does this fuel cover?">
       <FieldFrame editor={editor} name="fuelCoverage" invalidMessage="Choose what this fuel covers">
         <Row
           title="All trips since the last fill-up"
           subtitle={`This one and ${formatCount(tripCount, 'earlier trip')} with no fuel`}
-          isSelected={coverage === 'sinceLastFill'}
-          onPress={() => editor.setValue('fuelCoverage', 'sinceLastFill')}
+          isSelected={!hasTripCount && fuelCoverage === 'sinceLastFill'}
+          onPress={() => selectCoverage('sinceLastFill')}
         />
         <Separator />
         <Row
           title="This trip only"
           subtitle="The tank was full when it started"
-          isSelected={coverage === 'trip'}
-          onPress={() => editor.setValue('fuelCoverage', 'trip')}
+          isSelected={!hasTripCount && fuelCoverage === 'trip'}
+          onPress={() => selectCoverage('trip')}
         />
       </FieldFrame>
+      {hasTripCount && (
+        <Row
+          title={fuelTripCount === 0 ? 'Not sure' : formatCount(fuelTripCount, 'trip')}
+          subtitle="As you chose on the boat’s page"
+          isSelected
+        />
+      )}
     </Section>
   );
 }
 
 /** The fuel fields, with the efficiency that their present values give. */
-export function FuelFields({
-  editor,
-  otherTrips,
-}: {
-  editor: TripEditorState;
-  otherTrips: readonly Trip[];
-}) {
-  const draft = useDraftTrip(editor);
-  const earlierTrips = getEarlierTrips(otherTrips, draft.startAt);
-  const unfueledTripCount = countTripsSinceLastFill(earlierTrips);
-  const fuel = indexFuelByTrip(calculateFillUps([...earlierTrips, draft]).slice(-1)).get(draft.id);
+export function FuelFields({ editor, identity, engines, fuelLog }: Props) {
+  const draft = { ...useTripDraft(editor), ...identity };
+  const entries = hasFuel(draft)
+    ? listEntriesSinceLastFill(fuelLog, createTripEntry(draft, engines))
+    : [];
+  const unfueledTripCount = countUnfueledTrips(entries);
+  const isAnswered =
+    unfueledTripCount === 0 || !!draft.fuelCoverage || draft.fuelTripCount !== undefined;
+  const totals = draft.isPartialFill
+    ? undefined
+    : calculateFuelTotals(selectCoveredEntries(entries, draft.fuelTripCount));
 
   return (
     <>
@@ -88,12 +96,10 @@ export function FuelFields({
           subtitle="The tank wasn’t topped off"
         />
       </Section>
-      {hasFuel(draft) && unfueledTripCount > 0 && (
-        <CoverageQuestion editor={editor} tripCount={unfueledTripCount} />
-      )}
-      {hasFuel(draft) && (unfueledTripCount === 0 || draft.fuelCoverage) && (
-        <Section variant="plain" footer={describeTripFuel(draft, fuel)}>
-          <TripFuelStats fuel={fuel} />
+      {unfueledTripCount > 0 && <CoverageQuestion editor={editor} tripCount={unfueledTripCount} />}
+      {hasFuel(draft) && isAnswered && (
+        <Section variant="plain" footer={formatFuelNote(draft, totals)}>
+          <FuelStats totals={totals} />
         </Section>
       )}
     </>

@@ -1,34 +1,76 @@
-import { hasHoursOverlap } from '@domain/boats/tripLog';
+import { roundHours } from '@domain/boats/engineHours';
+import { getEngineFieldName, type Engine } from '@domain/boats/engines';
+import { getTripReadings, hasHoursOverlap } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { NumberField } from '@/ui/forms/NumberField';
-import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
+import type { EditorState } from '@/ui/forms/useEditor';
 import { Section } from '@/ui/Section';
+import { useTripDraft } from '../hooks/useTripDraft';
 import type { TripValues } from '../tripForm';
 import { formatMeterReadings, formatTripDate } from '../tripText';
 
-type Props = { editor: EditorState<TripValues>; otherTrips: readonly Trip[] };
+type Props = {
+  editor: EditorState<TripValues>;
+  engines: readonly Engine[];
+  /** The stored version of the edited trip. */
+  trip: Trip | undefined;
+  boatTrips: readonly Trip[];
+};
 
 /** An overlap does not block the save: a replaced hour meter repeats earlier readings. */
-export function HourMeterFields({ editor, otherTrips }: Props) {
+export function HourMeterFields({ editor, engines, trip, boatTrips }: Props) {
   const { clock } = useServices();
-  const startHours = useFieldValue(editor, 'startHours');
-  const endHours = useFieldValue(editor, 'endHours');
-  const overlappingTrip = otherTrips.findLast((trip) =>
-    hasHoursOverlap(trip, { startHours, endHours }),
+  const draft = useTripDraft(editor);
+  const meters = engines.map((engine) => {
+    const startName = getEngineFieldName('startHours', engine, trip);
+    const endName = getEngineFieldName('endHours', engine, trip);
+    return { engine, startName, endName, startHours: draft[startName], endHours: draft[endName] };
+  });
+  const overlappingTrip = boatTrips.findLast(
+    (other) =>
+      other.id !== trip?.id &&
+      meters.some((meter) => hasHoursOverlap(getTripReadings(other, meter.engine), meter)),
   );
+  const [firstMeter, ...otherMeters] = meters;
+  const firstRunHours = (firstMeter?.endHours ?? NaN) - (firstMeter?.startHours ?? NaN);
 
+  function copyRunHours() {
+    for (const { endName, startHours } of otherMeters) {
+      if (startHours !== undefined)
+        editor.setValue(endName, roundHours(startHours + firstRunHours));
+    }
+  }
+
+  const canCopy = otherMeters.length > 0 && firstRunHours >= 0;
   return (
     <>
-      <Section title="Hour meter">
-        <NumberField editor={editor} name="startHours" label="Start hours" quantity="engineHours" />
-        <NumberField editor={editor} name="endHours" label="End hours" quantity="engineHours" />
+      <Section
+        title="Hour meter"
+        action={canCopy ? { label: 'Same Time for All', onPress: copyRunHours } : undefined}
+      >
+        {meters.flatMap(({ engine: { name }, startName, endName }) => [
+          <NumberField
+            key={startName}
+            editor={editor}
+            name={startName}
+            label={name ? `${name} start` : 'Start hours'}
+            quantity="engineHours"
+          />,
+          <NumberField
+            key={endName}
+            editor={editor}
+            name={endName}
+            label={name ? `${name} end` : 'End hours'}
+            quantity="engineHours"
+          />,
+        ])}
       </Section>
       {overlappingTrip && (
         <Banner
           severity="warning"
-          message={`Your trip on ${formatTripDate(overlappingTrip, clock)} ran from ${formatMeterReadings(overlappingTrip)}. Check the readings so no hours count twice.`}
+          message={`Your trip on ${formatTripDate(overlappingTrip, clock)} has some of the same hours: ${formatMeterReadings(overlappingTrip, engines).join(', ')}. Check the readings.`}
         />
       )}
     </>

@@ -6,13 +6,13 @@ import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
 import { LoadingState } from '@/ui/States';
 import { useRecordingState } from '../hooks/useRecording';
-import { useTrackPoints } from '../hooks/useTrackPoints';
+import { useLoadedTrack } from '../hooks/useLoadedTrack';
 import { RecordingFailureBanner } from './RecordingFailureBanner';
 import { TripMapContent } from './TripMapContent';
 
 export function TrackPreview({ trip, catches }: { trip: Trip; catches: readonly Catch[] }) {
   const store = useAppStore();
-  const { status, points } = useTrackPoints(trip.id);
+  const { status, points } = useLoadedTrack(trip);
   const { failure } = useRecordingState();
 
   if (status === 'loading') return <LoadingState label="Loading track…" />;

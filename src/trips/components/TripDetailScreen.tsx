@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
+import { listEngines } from '@domain/boats/engines';
 import { hasFuel } from '@domain/boats/fuelEfficiency';
 import { calculateTripHours } from '@domain/boats/tripLog';
 import type { Catch, Trip } from '@domain/records/collections';
 import { formatTime } from '@domain/time/timeText';
+import { FuelStats } from '@/boats/components/FuelStats';
 import { useFuelLog } from '@/boats/hooks/useFuelLog';
 import { useServices } from '@/services/ServicesContext';
-import { useRecord } from '@/store/useRecords';
+import { useRecord, useRecords } from '@/store/useRecords';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
@@ -16,7 +18,7 @@ import { StatCell, StatGrid } from '@/ui/StatCell';
 import { Text } from '@/ui/Text';
 import { useTripCatches } from '../hooks/useTripCatches';
 import {
-  describeTripFuel,
+  formatFuelNote,
   formatMeterReadings,
   formatTripDay,
   formatTripDuration,
@@ -24,7 +26,6 @@ import {
   getTripTimeZone,
 } from '../tripText';
 import { TrackPreview } from './TrackPreview';
-import { TripFuelStats } from './TripFuelStats';
 
 function CatchesSection({ catches, timeZone }: { catches: Catch[]; timeZone: string }) {
   const { formatQuantity } = useUnits();
@@ -51,14 +52,16 @@ function CatchesSection({ catches, timeZone }: { catches: Catch[]; timeZone: str
 
 function LogSection({ trip, cost }: { trip: Trip; cost: number | undefined }) {
   const boat = useRecord('boats', trip.boatId);
+  const readings = useRecords('meterReadings');
+  const engines = boat ? listEngines(boat, readings) : [];
   const { formatQuantity } = useUnits();
   return (
     <Section>
       <Row title="Boat" value={boat?.name} />
       <Row
         title="Engine time"
-        subtitle={formatMeterReadings(trip)}
-        value={formatQuantity('engineHours', calculateTripHours(trip))}
+        subtitle={formatMeterReadings(trip, engines).join('\n')}
+        value={formatQuantity('engineHours', calculateTripHours(trip, engines))}
       />
       <Row
         title="Fuel added"
@@ -85,12 +88,12 @@ export function TripDetailScreen({ trip }: { trip: Trip }) {
     >
       <ScrollBody>
         <TrackPreview trip={trip} catches={catches} />
-        <Section variant="plain" footer={describeTripFuel(trip, fuel)}>
+        <Section variant="plain" footer={formatFuelNote(trip, fuel?.fillUp)}>
           <StatGrid>
             <StatCell label="Distance" {...formatQuantityParts('distance', trip.distanceNm)} />
             <StatCell label="Duration" value={formatTripDuration(trip)} />
           </StatGrid>
-          <TripFuelStats fuel={fuel} />
+          <FuelStats totals={fuel?.fillUp} />
         </Section>
         <LogSection trip={trip} cost={fuel?.cost} />
         <CatchesSection catches={catches} timeZone={getTripTimeZone(trip, clock)} />

@@ -1,18 +1,44 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import type { Boat } from '@domain/records/collections';
-import { formatCount } from '@domain/text/numberText';
+import { hasFuel, type TripFuel } from '@domain/boats/fuelEfficiency';
+import type { Boat, Trip } from '@domain/records/collections';
+import { formatCount, MISSING_VALUE } from '@domain/text/numberText';
+import { FuelAlert, MeterAlerts } from '@/boats/components/BoatAlerts';
 import { BoatSheet } from '@/boats/components/BoatSheet';
 import { BoatStats } from '@/boats/components/BoatStats';
 import { useFuelLog } from '@/boats/hooks/useFuelLog';
+import { useServices } from '@/services/ServicesContext';
+import { useUnits } from '@/ui/hooks/useUnits';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeading } from '@/ui/List';
 import { ListHeader } from '@/ui/ListHeader';
 import { NoRecords, RecordList } from '@/ui/RecordList';
+import { Row } from '@/ui/Row';
+import { formatTripDay, formatTripDuration } from '../tripText';
 import { EfficiencyChart } from './EfficiencyChart';
-import { FuelCoveragePrompt } from './FuelCoveragePrompt';
 import { TripControls } from './TripControls';
-import { TripRow } from './TripRow';
+
+function TripRow({ trip, fuel }: { trip: Trip; fuel: TripFuel | undefined }) {
+  const { clock } = useServices();
+  const { formatQuantity } = useUnits();
+  const facts = [
+    formatQuantity('distance', trip.distanceNm),
+    fuel?.fillUp.nmPerGal
+      ? formatQuantity('fuelEconomy', fuel.fillUp.nmPerGal)
+      : formatTripDuration(trip),
+  ];
+  return (
+    <Row
+      icon={hasFuel(trip) ? 'gas-station' : 'map-marker-path'}
+      iconColor="trips"
+      title={formatTripDay(trip, clock)}
+      subtitle={facts.filter((text) => text !== MISSING_VALUE).join(' · ')}
+      value={fuel?.cost === undefined ? undefined : formatQuantity('money', fuel.cost)}
+      hasChevron
+      onPress={() => router.push(`/trips/detail?id=${trip.id}`)}
+    />
+  );
+}
 
 function TripList({ boat }: { boat: Boat }) {
   const { trips, fillUps, fuelByTripId } = useFuelLog(boat.id);
@@ -28,7 +54,8 @@ function TripList({ boat }: { boat: Boat }) {
         <>
           <ListHeader>
             <TripControls boat={boat} />
-            <FuelCoveragePrompt trips={trips} />
+            <MeterAlerts boat={boat} />
+            <FuelAlert fillUps={fillUps} />
             {hasTrips && <BoatStats boat={boat} fillUps={fillUps} />}
             {fillUps.length > 1 && <EfficiencyChart fillUps={fillUps} />}
           </ListHeader>

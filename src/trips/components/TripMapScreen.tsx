@@ -1,4 +1,4 @@
-import type { Position } from '@domain/geo';
+import type { TimedPosition } from '@domain/geo';
 import type { Trip } from '@domain/records/collections';
 import { MapControls } from '@/map/components/MapControls';
 import { ThemedMap } from '@/map/components/ThemedMap';
@@ -7,12 +7,12 @@ import { fitRegionToPositions } from '@/map/regions';
 import { useServices } from '@/services/ServicesContext';
 import { Sheet } from '@/ui/Sheet';
 import { ErrorState, LoadingState } from '@/ui/States';
-import { useTrackPoints } from '../hooks/useTrackPoints';
+import { useLoadedTrack } from '../hooks/useLoadedTrack';
 import { useTripCatches } from '../hooks/useTripCatches';
 import { formatTripDay, formatTripTimes } from '../tripText';
 import { TripMapContent } from './TripMapContent';
 
-function TripMap({ trip, points }: { trip: Trip; points: readonly Position[] }) {
+function TripMap({ trip, points }: { trip: Trip; points: readonly TimedPosition[] }) {
   const camera = useMapCamera(() => fitRegionToPositions(points));
   const catches = useTripCatches(trip);
   return (
@@ -27,7 +27,7 @@ function TripMap({ trip, points }: { trip: Trip; points: readonly Position[] }) 
 
 export function TripMapScreen({ trip }: { trip: Trip }) {
   const { clock } = useServices();
-  const { status, points } = useTrackPoints(trip.id);
+  const { status, points } = useLoadedTrack(trip);
   return (
     <Sheet title={formatTripDay(trip, clock)} subtitle={formatTripTimes(trip, clock)}>
       {status === 'loading' && <LoadingState label="Loading track…" />}

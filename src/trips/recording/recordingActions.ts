@@ -1,10 +1,11 @@
-import { calculateEngineHours } from '@domain/boats/engineHours';
+import { buildPresentReadings } from '@domain/boats/engines';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import type { TimedPosition } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import type { Boat, Trip } from '@domain/records/collections';
 import { calculateTripDurationMs } from '@domain/tracks/liveTrack';
 import { removeOutliers } from '@domain/tracks/trackOutliers';
+import { getEngines } from '@/boats/boatRecords';
 import { isAccurateFix } from '@/services/location';
 import type { AppStore } from '@/store/appStore';
 import {
@@ -62,7 +63,7 @@ export function startTrip(store: AppStore, boat: Boat): Promise<string> {
       boatId: boat.id,
       state: 'active',
       startAt,
-      startHours: calculateEngineHours(boat, getRecords(store, 'trips')),
+      ...buildPresentReadings('startHours', getEngines(store, boat)),
       recordingDeviceId: getDeviceId(store),
       createdAt: startAt,
     });

@@ -1,62 +1,30 @@
-import { calculateEngineHours } from '@domain/boats/engineHours';
-import { DAY_MS, HOUR_MS } from '@domain/durations';
-import { buildBoatFields, buildRecord, buildTripFields } from '@tests/support/recordFields';
+import { calculateMeterHours } from '@domain/boats/engineHours';
 
-const READ_AT = Date.UTC(2026, 5, 1);
-const boat = buildRecord(
-  'boat-1',
-  buildBoatFields({ engineHours: 100, engineHoursReadAt: READ_AT }),
-);
+const buildReading = (hours) => ({ kind: 'reading', hours });
+const buildNewMeter = (hours) => ({ kind: 'newMeter', hours });
+const buildTrip = (startHours, endHours) => ({ kind: 'trip', startHours, endHours });
 
-/** `dayOffset` is relative to the reading. */
-function buildTrip(dayOffset, startHours, endHours, overrides = {}) {
-  const startAt = READ_AT + dayOffset * DAY_MS;
-  return buildTripFields({
-    startAt,
-    endAt: startAt + 6 * HOUR_MS,
-    startHours,
-    endHours,
-    createdAt: READ_AT + 10 * DAY_MS,
-    ...overrides,
+describe.each([
+  ['a trip from 98 to 104 h', [buildTrip(98, 104)], 104, 104],
+  ['trips of 100 to 104 h and 100 to 108 h', [buildTrip(100, 104), buildTrip(100, 108)], 108, 108],
+  ['a trip that states a duration', [buildTrip(0, 4)], 104, 104],
+  ['a lower reading', [buildReading(90)], 90, 90],
+  ['a new meter', [buildNewMeter(2)], 2, 100],
+  ['a new meter and a trip', [buildNewMeter(0), buildTrip(0, 4)], 4, 104],
+  [
+    'two new meters',
+    [buildNewMeter(0), buildReading(30), buildNewMeter(0), buildReading(5)],
+    5,
+    135,
+  ],
+])('after a reading of 100 h, %s', (_name, laterEvents, meterHours, totalHours) => {
+  const events = [buildReading(100), ...laterEvents].map((event, timeMs) => ({ ...event, timeMs }));
+
+  test(`gives ${meterHours} h on the meter and ${totalHours} h in total`, () => {
+    expect(calculateMeterHours(events)).toMatchObject({ meterHours, totalHours });
   });
-}
 
-test.each([
-  ['no trips leave the reading', [], 100],
-  ['a trip adds its hour difference', [buildTrip(1, 100, 104)], 104],
-  [
-    'trips of 4 h and 3 h from two offline phones both count',
-    [buildTrip(1, 100, 104), buildTrip(2, 100, 103)],
-    107,
-  ],
-  ['a trip after unlogged hours gives what the meter reads', [buildTrip(1, 106, 110)], 110],
-  ['last month’s trip, entered late, adds nothing', [buildTrip(-30, 90, 94)], 100],
-  ['an earlier trip that ended at the reading adds nothing', [buildTrip(-1, 96, 100)], 100],
-  ['an earlier trip that ended above the reading counts', [buildTrip(-1, 100, 104)], 104],
-  [
-    'trips apply in time order, not entry order',
-    [buildTrip(2, 106, 110), buildTrip(1, 100, 106)],
-    110,
-  ],
-  [
-    'a reading supersedes the trips created before it',
-    [buildTrip(-2, 900, 904, { createdAt: READ_AT - 2 * DAY_MS })],
-    100,
-  ],
-  [
-    'a trip during which the reading was typed gives its end hours',
-    [buildTrip(-0.1, 98, 102, { createdAt: READ_AT - DAY_MS })],
-    102,
-  ],
-  ['a trip with no start hours gives its end hours', [buildTrip(1, undefined, 105)], 105],
-  ['a trip with no end hours adds nothing', [buildTrip(1, 100, undefined)], 100],
-  ['an active trip adds nothing', [buildTrip(1, 100, 104, { state: 'active' })], 100],
-  ['another boat’s trip adds nothing', [buildTrip(1, 100, 104, { boatId: 'boat-2' })], 100],
-  [
-    'tenths add up exactly',
-    [buildTrip(1, 0, 0.1), buildTrip(2, 0, 0.1), buildTrip(3, 0, 0.1)],
-    100.3,
-  ],
-])('%s', (_name, trips, expectedHours) => {
-  expect(calculateEngineHours(boat, trips)).toBe(expectedHours);
+  test('does not depend on the order of the list', () => {
+    expect(calculateMeterHours([...events].reverse())).toEqual(calculateMeterHours(events));
+  });
 });

@@ -1,3 +1,4 @@
+import { calculateMeterHours } from '@domain/boats/engineHours';
 import { calculateServiceDue, getLeadingInterval } from '@domain/maintenance/serviceDue';
 import {
   buildRecord,
@@ -14,10 +15,13 @@ const BOTH_INTERVALS = {
 
 function calculateDue(fields, { history = [], engineHours = 0, today = '2026-06-15' } = {}) {
   const item = buildRecord('item', buildServiceItemFields(fields));
-  const records = history.map((record, index) =>
-    buildRecord(record.id ?? `record-${index}`, buildServiceRecordFields(record)),
-  );
-  return calculateServiceDue(item, records, engineHours, today);
+  const records = history.map((record, index) => ({
+    ...buildRecord(`record-${index}`, buildServiceRecordFields()),
+    ...record,
+  }));
+  const meter = calculateMeterHours([{ kind: 'reading', timeMs: 0, hours: engineHours }]);
+  const engine = { ...meter, number: 1, hasSharedHistory: true, newMeters: [] };
+  return calculateServiceDue(item, records, engine, today);
 }
 
 describe('status', () => {
@@ -101,7 +105,7 @@ describe('last done', () => {
     expect(calculateDue(BOTH_INTERVALS, { history }).lastDoneHours).toBe(20);
   });
 
-  test('of two records on one day, the higher reading applies', () => {
+  test('of two records entered together for one day, the higher reading applies', () => {
     const history = [{ hours: 55 }, { hours: 50 }];
     expect(calculateDue(BOTH_INTERVALS, { history }).lastDoneHours).toBe(55);
   });
@@ -112,13 +116,26 @@ describe('last done', () => {
     expect(calculateDue(BOTH_INTERVALS, { history }).cycleId).toBe(reversedDue.cycleId);
   });
 
-  test.each([
-    ['date', { lastDoneAt: '2026-01-01', lastDoneHours: 200 }],
-    ['hours', { lastDoneHours: 200 }],
-  ])('a record from before the item’s own %s changes nothing', (_description, lastDone) => {
+  test('a record from before the item’s own date changes nothing', () => {
     const history = [{ doneAt: '2025-05-01', hours: 100 }];
-    const due = calculateDue({ intervalHours: 100, ...lastDone }, { history });
+    const due = calculateDue({ ...BOTH_INTERVALS, lastDoneHours: 200 }, { history });
     expect(due).toMatchObject({ cycleId: 'item', hours: { dueHours: 300 } });
+  });
+
+  test.each([undefined, '2026-06-15'])(
+    'a record counts although the item has higher hours with the date %s',
+    (lastDoneAt) => {
+      const item = { intervalHours: 100, lastDoneHours: 500, lastDoneAt };
+      expect(calculateDue(item, { history: [{ hours: 230 }] }).hours.dueHours).toBe(330);
+    },
+  );
+
+  test('a record counts although an earlier entry of that day has higher hours', () => {
+    const history = [
+      { hours: 2300, updatedAt: 10 },
+      { hours: 230, updatedAt: 20 },
+    ];
+    expect(calculateDue(BOTH_INTERVALS, { history }).lastDoneHours).toBe(230);
   });
 
   test('a latest record with no hours leaves the interval in hours unknown', () => {

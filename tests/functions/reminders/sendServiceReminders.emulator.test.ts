@@ -222,3 +222,48 @@ describe('an item that has been pushed', () => {
     expect(await countPushesOfRun()).toBe(1);
   });
 });
+
+describe('a boat with two engines', () => {
+  const setTwinHours = (engineHours) =>
+    writeRecord('boats/boat-1', buildBoatFields({ engineHours, engineCount: 2 }));
+  const addReading = (engineNumber, hours) =>
+    writeRecord(`meterReadings/reading-${engineNumber}`, {
+      boatId: 'boat-1',
+      engineNumber,
+      hours,
+      readAt: backend.clock.getTimeMs(),
+    });
+
+  test('each engine is pushed once, when it becomes overdue', async () => {
+    await setTwinHours(50);
+    await addReading(1, 104);
+    await backend.runReminders();
+    await addReading(2, 101);
+    await backend.runReminders();
+    expect(backend.pushGateway.sentMessages.map(({ body }) => body)).toEqual([
+      'Skiff · Port · Due at 100 h',
+      'Skiff · Starboard · Due at 100 h',
+    ]);
+  });
+
+  test('a push by release 1.0 is repeated for neither engine', async () => {
+    const observation = { cycleId: 'service-item-1', engineHours: 104, date: '2026-06-15' };
+    const delivery = {
+      itemId: 'service-item-1',
+      observation,
+      remindedTokens: [],
+      isComplete: true,
+    };
+    await backend.firestore
+      .doc('serviceReminders/user-1')
+      .set({ userId: 'user-1', deliveries: [delivery] });
+    await setTwinHours(104);
+    expect([await countPushesOfRun(), await countPushesOfRun()]).toEqual([0, 0]);
+  });
+
+  test('a reminder that release 1.0 showed on the phone is pushed for neither engine', async () => {
+    await writeRecord('pushTokens/phone', { token: 'token-1', remindedCycleIds: 'service-item-1' });
+    await setTwinHours(104);
+    expect(await countPushesOfRun()).toBe(0);
+  });
+});

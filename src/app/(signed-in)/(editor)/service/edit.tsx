@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { idField } from '@domain/records/fields';
-import {
-  EditServiceItemScreen,
-  NewServiceItemScreen,
-} from '@/maintenance/components/ServiceItemEditor';
+import { ServiceItemEditorScreen } from '@/maintenance/components/ServiceItemEditor';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
@@ -11,10 +8,5 @@ const paramsSchema = z.union([z.object({ id: idField }), z.object({ boatId: idFi
 
 export default function ServiceItemEditorRoute() {
   const params = useRouteParams(paramsSchema);
-  if (!params) return <InvalidLink />;
-  return 'id' in params ? (
-    <EditServiceItemScreen {...params} />
-  ) : (
-    <NewServiceItemScreen {...params} />
-  );
+  return params ? <ServiceItemEditorScreen {...params} /> : <InvalidLink />;
 }

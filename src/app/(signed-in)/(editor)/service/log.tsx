@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { idField } from '@domain/records/fields';
-import {
-  EditServiceRecordScreen,
-  LogServiceScreen,
-} from '@/maintenance/components/ServiceRecordEditor';
+import { ServiceRecordScreen } from '@/maintenance/components/ServiceRecordEditor';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
@@ -11,10 +8,5 @@ const paramsSchema = z.union([z.object({ id: idField }), z.object({ itemId: idFi
 
 export default function LogServiceRoute() {
   const params = useRouteParams(paramsSchema);
-  if (!params) return <InvalidLink />;
-  return 'id' in params ? (
-    <EditServiceRecordScreen {...params} />
-  ) : (
-    <LogServiceScreen {...params} />
-  );
+  return params ? <ServiceRecordScreen {...params} /> : <InvalidLink />;
 }

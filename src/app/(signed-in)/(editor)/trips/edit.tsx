@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { idField } from '@domain/records/fields';
-import { EditTripScreen } from '@/trips/components/EditTripScreen';
 import { EndedTripGuard } from '@/trips/components/EndedTripGuard';
-import { NewTripScreen } from '@/trips/components/NewTripScreen';
+import { TripEditorScreen } from '@/trips/components/TripEditor';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
@@ -14,10 +13,12 @@ const paramsSchema = z.union([
 export default function TripEditorRoute() {
   const params = useRouteParams(paramsSchema);
   if (!params) return <InvalidLink />;
-  if ('boatId' in params) return <NewTripScreen boatId={params.boatId} />;
+  if ('boatId' in params) return <TripEditorScreen boatId={params.boatId} />;
   return (
     <EndedTripGuard id={params.id} isEditor>
-      {(trip) => <EditTripScreen trip={trip} hasJustEnded={params.hasJustEnded} />}
+      {(trip) => (
+        <TripEditorScreen boatId={trip.boatId} trip={trip} hasJustEnded={params.hasJustEnded} />
+      )}
     </EndedTripGuard>
   );
 }

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { idField } from '@domain/records/fields';
-import { BoatDetailScreen } from '@/boats/components/BoatDetailScreen';
+import { BoatOverviewScreen } from '@/ledger/components/BoatOverviewScreen';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = z.object({ id: idField });
 
-export default function BoatDetailRoute() {
+export default function BoatOverviewRoute() {
   const params = useRouteParams(paramsSchema);
-  if (!params) return <InvalidLink />;
-  return <BoatDetailScreen id={params.id} />;
+  return params ? <BoatOverviewScreen {...params} /> : <InvalidLink />;
 }

@@ -1,5 +1,5 @@
-import { BoatListScreen } from '@/boats/components/BoatListScreen';
+import { BoatsScreen } from '@/ledger/components/BoatOverviewScreen';
 
-export default function BoatListRoute() {
-  return <BoatListScreen />;
+export default function BoatsRoute() {
+  return <BoatsScreen />;
 }

@@ -1,0 +1,187 @@
+import { strToU8 } from 'fflate';
+import { calculateChecksum } from '../checksum';
+import type { Boat, LiveRecord, Trip } from '../records/collections';
+import { listEngines, type Engine, type MeterReading } from './engines';
+import {
+  calculateFuelTotals,
+  calculatePurchaseCost,
+  hasFuel,
+  indexFuelByTrip,
+  isTrip,
+  MAX_AVERAGED_FILL_UP_COUNT,
+  type FuelEntry,
+  type FuelTotals,
+} from './fuelEfficiency';
+import { applyTrackDistances, calculateTripHours, getEndedTrips } from './tripLog';
+
+export type FuelPurchase = LiveRecord<'fuelPurchases'>;
+
+/** A stored trip, or the values of its form. */
+type TripDraft = Partial<Trip> & Pick<Trip, 'id' | 'startAt' | 'createdAt'>;
+
+type PurchaseDraft = Partial<FuelPurchase> & Pick<FuelPurchase, 'id' | 'purchasedAt'>;
+
+export type LogEntry = FuelEntry &
+  Pick<Trip, 'isPartialFill' | 'fuelTripCount' | 'fuelChecksum'> & { trip?: TripDraft };
+
+/** A full fill, with the partial fills before it and the trips that burned their fuel. */
+export type FillUp = FuelTotals & {
+  fill: LogEntry;
+  /** Everything since the previous full fill, oldest first. The last one is `fill`. */
+  entries: LogEntry[];
+  /** False if the user has not said which of the present `entries` the fuel covers. */
+  isConfirmed: boolean;
+};
+
+/** The records, of any boats, that determine fuel efficiency. */
+export type FuelRecords = {
+  trips: readonly Trip[];
+  tracks: readonly LiveRecord<'tracks'>[];
+  fuelPurchases: readonly FuelPurchase[];
+  meterReadings: readonly MeterReading[];
+  lastTripDeletionMs: number;
+};
+
+export function createTripEntry(trip: TripDraft, engines: readonly Engine[]): LogEntry {
+  return {
+    collection: 'trips',
+    id: trip.id,
+    timeMs: trip.startAt,
+    distanceNm: trip.distanceNm,
+    hours: calculateTripHours(trip, engines),
+    fuelGal: trip.fuelGal,
+    cost: calculatePurchaseCost(trip),
+    isPartialFill: trip.isPartialFill,
+    fuelTripCount: trip.fuelTripCount,
+    fuelChecksum: trip.fuelChecksum,
+    trip,
+  };
+}
+
+export function createPurchaseEntry(purchase: PurchaseDraft): LogEntry {
+  return { ...purchase, collection: 'fuelPurchases', timeMs: purchase.purchasedAt };
+}
+
+/** Fuel bought in the first half of a trip was added on the way out, so it precedes that trip. */
+function sortEntries(entries: LogEntry[]): LogEntry[] {
+  entries.sort(
+    (first, second) =>
+      first.timeMs - second.timeMs ||
+      (first.trip?.createdAt ?? 0) - (second.trip?.createdAt ?? 0) ||
+      (first.id < second.id ? -1 : 1),
+  );
+  const sortedEntries: LogEntry[] = [];
+  for (const entry of entries) {
+    const { startAt = 0, endAt = startAt } = sortedEntries.at(-1)?.trip ?? {};
+    if (!isTrip(entry) && entry.timeMs < (startAt + endAt) / 2) sortedEntries.splice(-1, 0, entry);
+    else sortedEntries.push(entry);
+  }
+  return sortedEntries;
+}
+
+function isFullFill(entry: LogEntry): boolean {
+  return hasFuel(entry) && !entry.isPartialFill;
+}
+
+export function calculateFuelChecksum(entries: readonly LogEntry[]): number {
+  return calculateChecksum(strToU8(entries.map(({ id }) => id).join(' ')));
+}
+
+/** Returns those of a fill-up's `entries` that it covers. `tripCount` is the user's answer. */
+export function selectCoveredEntries(entries: LogEntry[], tripCount?: number): LogEntry[] {
+  if (tripCount === 0) return [];
+  if (tripCount !== undefined) {
+    const trips = entries.filter(isTrip);
+    const firstTrip = tripCount < trips.length ? trips.at(-tripCount) : undefined;
+    return firstTrip ? entries.slice(entries.indexOf(firstTrip)) : entries;
+  }
+  // Fuel for one trip alone implies an unlogged fill before it, which covered the earlier trips.
+  const startIndex = entries.findLastIndex(
+    (entry, index) =>
+      entry.trip &&
+      entry.trip.fuelCoverage !== 'sinceLastFill' &&
+      hasFuel(entry) &&
+      !hasFuel(entries[index - 1] ?? entry),
+  );
+  return entries.slice(Math.max(startIndex, 0));
+}
+
+/** For a fill from release 1.0, which has no checksum. It errs toward asking again. */
+function mayHaveChangedSince(answeredAt: number, entries: LogEntry[], lastDeletionMs: number) {
+  const isAnyLater = entries.slice(0, -1).some(({ trip }) => {
+    const { startAt = 0, boatId = 0, fuelGal = 0 } = trip?.editedAt ?? {};
+    return !trip || Math.max(trip.createdAt, startAt, boatId, fuelGal) > answeredAt;
+  });
+  // No trip was deleted from between trips whose readings follow each other.
+  const areContiguous = entries
+    .slice(1)
+    .every(({ trip }, index) => (trip?.startHours ?? NaN) === entries[index]?.trip?.endHours);
+  return isAnyLater || (lastDeletionMs > answeredAt && !areContiguous);
+}
+
+function isFillConfirmed(fill: LogEntry, entries: LogEntry[], lastDeletionMs: number): boolean {
+  const { trip, fuelTripCount, fuelChecksum } = fill;
+  const covered = selectCoveredEntries(entries, fuelTripCount);
+  if (covered.length === 0 || (covered.length === 1 && trip?.fuelCoverage === 'trip')) return true;
+  if (fuelChecksum !== undefined) return fuelChecksum === calculateFuelChecksum(entries);
+  if (entries.length === 1) return true;
+
+  const isAnswered = covered.length === entries.length || covered[0]?.trip?.fuelCoverage;
+  if (!trip || !isAnswered) return false;
+  const answeredAt = trip.editedAt?.fuelCoverage ?? trip.updatedAt ?? 0;
+  return !mayHaveChangedSince(answeredAt, covered, lastDeletionMs);
+}
+
+function calculateFillUps(sortedEntries: LogEntry[], lastDeletionMs: number): FillUp[] {
+  const fillUps: FillUp[] = [];
+  let startIndex = 0;
+  sortedEntries.forEach((fill, index) => {
+    if (!isFullFill(fill)) return;
+    const entries = sortedEntries.slice(startIndex, index + 1);
+    startIndex = index + 1;
+    const covered = selectCoveredEntries(entries, fill.fuelTripCount);
+    const isConfirmed = isFillConfirmed(fill, entries, lastDeletionMs);
+
+    // Fuel with no trip since the previous fill shows that the tank was not full then.
+    const previous = fillUps.at(-1);
+    if (previous?.isConfirmed && isConfirmed && !entries.some(isTrip)) {
+      const previousCovered = selectCoveredEntries(previous.entries, previous.fill.fuelTripCount);
+      Object.assign(previous, calculateFuelTotals([...previousCovered, ...covered]));
+    }
+    const totals = calculateFuelTotals(isConfirmed ? covered : [fill]);
+    fillUps.push({ ...totals, fill, entries, isConfirmed });
+  });
+  return fillUps;
+}
+
+/** Returns a boat's ended trips, its fuel entries and its fill-ups, all oldest first. */
+export function calculateFuelLog(boat: Boat | undefined, records: FuelRecords) {
+  const engines = boat ? listEngines(boat, records.meterReadings) : [];
+  const trips = applyTrackDistances(getEndedTrips(boat?.id, records.trips), records.tracks);
+  const entries = sortEntries([
+    ...trips.map((trip) => createTripEntry(trip, engines)),
+    ...records.fuelPurchases.filter(({ boatId }) => boatId === boat?.id).map(createPurchaseEntry),
+  ]);
+  const fillUps = calculateFillUps(entries, records.lastTripDeletionMs);
+  return { trips, entries, fillUps, fuelByTripId: indexFuelByTrip(fillUps) };
+}
+
+export type FuelLog = ReturnType<typeof calculateFuelLog>;
+
+/** Returns the entries since the full fill before `draft`, which replaces its stored version. */
+export function listEntriesSinceLastFill(log: FuelLog, draft: LogEntry): LogEntry[] {
+  const entries = sortEntries([...log.entries.filter(({ id }) => id !== draft.id), draft]);
+  const earlierEntries = entries.slice(0, entries.indexOf(draft));
+  return [...earlierEntries.slice(earlierEntries.findLastIndex(isFullFill) + 1), draft];
+}
+
+/** Counts the trips with no fuel that directly precede the last of `entries`. */
+export function countUnfueledTrips(entries: readonly LogEntry[]): number {
+  const earlierEntries = entries.slice(0, -1);
+  return earlierEntries.length - 1 - earlierEntries.findLastIndex(hasFuel);
+}
+
+/** Returns the latest unconfirmed fill-up of those that are recent enough to affect the range. */
+export function findUnconfirmedFillUp(fillUps: readonly FillUp[]): FillUp | undefined {
+  return fillUps.slice(-MAX_AVERAGED_FILL_UP_COUNT).findLast(({ isConfirmed }) => !isConfirmed);
+}

@@ -1,0 +1,5 @@
+import { PaperListScreen } from '@/papers/components/PaperListScreen';
+
+export default function PaperListRoute() {
+  return <PaperListScreen />;
+}

@@ -1,0 +1,102 @@
+import { router, type Href } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { formatHours, getEventHours } from '@domain/boats/engineHours';
+import { listMeterConflicts, type EngineLog } from '@domain/boats/engineLog';
+import { calculateFuelChecksum, findUnconfirmedFillUp, type FillUp } from '@domain/boats/fuelLog';
+import type { EngineEvent } from '@domain/boats/meterEvents';
+import type { Boat } from '@domain/records/collections';
+import { updateRecord } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { Banner } from '@/ui/Banner';
+import { useAction } from '@/ui/hooks/useAction';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { confirmPresentHours } from '../boatActions';
+import { formatDateOf, formatEventSource, formatMeterConflict } from '../boatText';
+import { useEngines } from '../hooks/useEngines';
+import { FuelCoveragePicker } from './FuelCoveragePicker';
+
+function getEditorHref(event: EngineEvent, boat: Boat, { newMeters }: EngineLog): Href {
+  const { collection, id } = event.source;
+  if (collection === 'trips') return `/trips/detail?id=${id}`;
+  if (collection === 'serviceRecords') return `/service/log?id=${id}`;
+  const isNewMeter = newMeters.some(({ source }) => source.id === id);
+  return isNewMeter ? `/boats/meter?id=${id}` : `/boats/edit?id=${boat.id}`;
+}
+
+function MeterConflictAlert({ boat, engine }: { boat: Boat; engine: EngineLog }) {
+  const store = useAppStore();
+  const timeZone = store.services.clock.getTimeZone();
+  const conflict = useMemo(
+    () => listMeterConflicts(engine).find(({ isSuperseded }) => !isSuperseded),
+    [engine],
+  );
+  const confirmation = useAction('Couldn’t save the hours', () =>
+    confirmPresentHours(store, boat.id, engine),
+  );
+  if (!conflict) return null;
+
+  const events = [conflict.earlier, conflict.event].filter((event) => event !== undefined);
+  return (
+    <Section variant="plain">
+      <Banner
+        severity="warning"
+        title="Check the engine hours"
+        message={formatMeterConflict(conflict, engine, timeZone)}
+        action={{ label: `${formatHours(engine.meterHours)} Is Right`, onPress: confirmation.run }}
+      />
+      <Section>
+        {events.map((event) => (
+          <Row
+            key={event.source.id}
+            title={`Open ${formatEventSource(event, timeZone)}`}
+            value={formatHours(getEventHours(event))}
+            hasChevron
+            onPress={() => router.push(getEditorHref(event, boat, engine))}
+          />
+        ))}
+      </Section>
+    </Section>
+  );
+}
+
+/** Shows the first reading of each engine that cannot be right. */
+export function MeterAlerts({ boat }: { boat: Boat }) {
+  return useEngines(boat).map((engine) => (
+    <MeterConflictAlert key={engine.number} boat={boat} engine={engine} />
+  ));
+}
+
+/** Asks which trips a fill-up covers, if they have changed or its editor could not ask. */
+export function FuelAlert({ fillUps }: { fillUps: readonly FillUp[] }) {
+  const store = useAppStore();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const saveAnswer = useAction(
+    'Couldn’t save your answer',
+    ({ fill, entries }: FillUp, fuelTripCount: number) =>
+      updateRecord(store, fill.collection, fill.id, {
+        fuelTripCount,
+        fuelChecksum: calculateFuelChecksum(entries),
+      }),
+  );
+
+  const fillUp = findUnconfirmedFillUp(fillUps);
+  if (!fillUp) return null;
+  const dateText = formatDateOf(fillUp.fill.timeMs, store.services.clock.getTimeZone());
+  return (
+    <>
+      <Banner
+        severity="warning"
+        message={`Which trips burned the fuel you added on ${dateText}? Until you choose, it’s left out of economy and range.`}
+        action={{ label: 'Choose Trips', onPress: () => setIsPickerOpen(true) }}
+      />
+      {isPickerOpen && (
+        <FuelCoveragePicker
+          entries={fillUp.entries}
+          onSelect={(tripCount) => saveAnswer.run(fillUp, tripCount)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,213 @@
+import { router } from 'expo-router';
+import { findBoatLocation } from '@domain/boats/boatLocation';
+import type { Boat, Trip } from '@domain/records/collections';
+import { formatNumber, MISSING_VALUE } from '@domain/text/numberText';
+import { formatAge } from '@domain/time/timeText';
+import { formatBoatModel, formatEngines } from '@/boats/boatText';
+import { FuelAlert, MeterAlerts } from '@/boats/components/BoatAlerts';
+import { BoatListScreen } from '@/boats/components/BoatListScreen';
+import { BoatStats } from '@/boats/components/BoatStats';
+import { LargePhoto } from '@/boats/components/LargePhoto';
+import { OverdueServiceBadge } from '@/boats/components/OverdueServiceBadge';
+import { useFuelLog } from '@/boats/hooks/useFuelLog';
+import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
+import { ServiceItemRow } from '@/maintenance/components/ServiceItemRow';
+import { calculateTotalCost, groupByTask } from '@/maintenance/serviceList';
+import { PaperRow } from '@/papers/components/PaperRow';
+import { useExpiringPapers } from '@/papers/usePapers';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecord, useRecords } from '@/store/useRecords';
+import { showActionMenu } from '@/ui/actionMenu';
+import { Button } from '@/ui/Button';
+import { Chip, Chips } from '@/ui/Chips';
+import { HeaderButton } from '@/ui/HeaderBar';
+import { useAction } from '@/ui/hooks/useAction';
+import { useNow } from '@/ui/hooks/useNow';
+import { useToday } from '@/ui/hooks/useToday';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { Row } from '@/ui/Row';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { shareBoatHistory } from '../historyDocument';
+import { filterByPeriod, getYear } from '../ledgerTotals';
+import { listNewEntryRoutes } from '../newEntryRoutes';
+import { useLedger } from '../useLedger';
+import { LedgerRow } from './LedgerRow';
+
+const MAX_DUE_TASK_COUNT = 3;
+const MAX_RECENT_ENTRY_COUNT = 4;
+
+function DueSection({ boat }: { boat: Boat }) {
+  const dueTasks = groupByTask(
+    useServiceSchedule(boat.id).filter(({ due }) => ['overdue', 'dueSoon'].includes(due.status)),
+  );
+  const papers = useExpiringPapers().filter(({ boatId }) => boatId === boat.id);
+  if (dueTasks.length + papers.length === 0) return null;
+
+  const showAllAction = {
+    label: `All ${dueTasks.length} Tasks`,
+    onPress: () => router.push(`/service?boatId=${boat.id}`),
+  };
+  return (
+    <Section title="Due" action={dueTasks.length > MAX_DUE_TASK_COUNT ? showAllAction : undefined}>
+      {dueTasks.slice(0, MAX_DUE_TASK_COUNT).map((task) => (
+        <ServiceItemRow key={task.item.id} task={task} />
+      ))}
+      {papers.map((paper) => (
+        <PaperRow key={paper.id} paper={paper} />
+      ))}
+    </Section>
+  );
+}
+
+function RecentSection({ boat }: { boat: Boat }) {
+  const { formatQuantity } = useUnits();
+  const entries = useLedger(boat);
+  const year = getYear({ date: useToday() });
+  const cost = calculateTotalCost(filterByPeriod(entries, year));
+  return (
+    <Section title="Recent">
+      {entries.length === 0 && (
+        <Row title="Nothing logged yet" subtitle="Add fuel, a repair or a trip above." />
+      )}
+      {entries.slice(0, MAX_RECENT_ENTRY_COUNT).map((entry) => (
+        <LedgerRow key={entry.id} entry={entry} showsYear={getYear(entry) !== year} />
+      ))}
+      <Row
+        title="Ledger and Costs"
+        titleColor="action"
+        subtitle={cost === undefined ? undefined : `${formatQuantity('money', cost)} in ${year}`}
+        hasChevron
+        onPress={() => router.push(`/ledger?boatId=${boat.id}`)}
+      />
+    </Section>
+  );
+}
+
+function LinksSection({ boat, trips }: { boat: Boat; trips: readonly Trip[] }) {
+  const nowMs = useNow();
+  const location = findBoatLocation(boat, trips);
+  return (
+    <Section>
+      <Row
+        title="Trips"
+        icon="map-marker-path"
+        iconColor="trips"
+        value={formatNumber(trips.length)}
+        hasChevron
+        onPress={() => router.push(`/trips?boatId=${boat.id}`)}
+      />
+      <Row
+        title="Service"
+        icon="wrench"
+        iconColor="service"
+        hasChevron
+        onPress={() => router.push(`/service?boatId=${boat.id}`)}
+      >
+        <OverdueServiceBadge boatId={boat.id} />
+      </Row>
+      <Row
+        title="Papers"
+        icon="card-account-details"
+        iconColor="boats"
+        hasChevron
+        onPress={() => router.push('/papers')}
+      />
+      <Row
+        title="Location"
+        icon="map-marker-radius"
+        iconColor="boats"
+        value={location ? formatAge(location.timeMs, nowMs) : 'Not set'}
+        hasChevron
+        onPress={() => router.push(`/boats/location?boatId=${boat.id}`)}
+      />
+    </Section>
+  );
+}
+
+function DetailsSection({ boat }: { boat: Boat }) {
+  const { formatQuantity } = useUnits();
+  return (
+    <Section title="Details">
+      <Row title="Length" value={formatQuantity('boatLength', boat.lengthFt)} />
+      <Row title="Engines" value={formatEngines(boat)} />
+      <Row title="Fuel capacity" value={formatQuantity('volume', boat.fuelCapacityGal)} />
+      <Row title="Hull ID" value={boat.hullId ?? MISSING_VALUE} />
+      <Row title="Registration" value={boat.registration ?? MISSING_VALUE} />
+    </Section>
+  );
+}
+
+function ShareHistoryButton({ boat }: { boat: Boat }) {
+  const store = useAppStore();
+  const sharePdf = (includesCosts: boolean) => shareBoatHistory(store, boat, { includesCosts });
+  const share = useAction('Couldn’t share the history', () =>
+    showActionMenu(store.services.dialogs, 'Share every service and repair as a PDF', [
+      { label: 'With Costs', onPress: () => sharePdf(true) },
+      { label: 'Without Costs', onPress: () => sharePdf(false) },
+    ]),
+  );
+  return (
+    <Button
+      variant="secondary"
+      icon="file-pdf-box"
+      label="Share History"
+      isPending={share.isPending}
+      onPress={share.run}
+    />
+  );
+}
+
+function BoatOverview({ boat }: { boat: Boat }) {
+  const { trips, fillUps } = useFuelLog(boat.id);
+  const addChips = listNewEntryRoutes(boat.id).map(({ label, value }) => (
+    <Chip
+      key={label}
+      icon="plus"
+      label={label}
+      accessibilityLabel={`Add ${label}`}
+      onPress={() => router.push(value)}
+    />
+  ));
+
+  return (
+    <Sheet
+      title={boat.name}
+      subtitle={formatBoatModel(boat)}
+      left={<HeaderButton label="Edit" onPress={() => router.push(`/boats/edit?id=${boat.id}`)} />}
+      toolbar={<Chips>{addChips}</Chips>}
+    >
+      <ScrollBody>
+        <MeterAlerts boat={boat} />
+        <FuelAlert fillUps={fillUps} />
+        <BoatStats boat={boat} fillUps={fillUps} />
+        <DueSection boat={boat} />
+        <RecentSection boat={boat} />
+        <LinksSection boat={boat} trips={trips} />
+        {!!boat.photoId && (
+          <LargePhoto photoId={boat.photoId} accessibilityLabel="View boat photo" height={180} />
+        )}
+        <DetailsSection boat={boat} />
+        <ShareHistoryButton boat={boat} />
+        <Button
+          variant="plain"
+          label="Add Another Boat"
+          onPress={() => router.push('/boats/edit')}
+        />
+      </ScrollBody>
+    </Sheet>
+  );
+}
+
+export function BoatOverviewScreen({ id }: { id: string }) {
+  const boat = useRecord('boats', id);
+  return boat ? <BoatOverview boat={boat} /> : <MissingRecord recordType="boat" />;
+}
+
+/** The overview of the user's only boat, or else the list of their boats. */
+export function BoatsScreen() {
+  const [boat, secondBoat] = useRecords('boats');
+  return boat && !secondBoat ? <BoatOverview boat={boat} /> : <BoatListScreen />;
+}

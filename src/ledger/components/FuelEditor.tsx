@@ -1,0 +1,157 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+import {
+  calculateAverageEfficiency,
+  calculateFuelTotals,
+  divideTerms,
+  isTrip,
+  type FuelTotals,
+} from '@domain/boats/fuelEfficiency';
+import {
+  calculateFuelChecksum,
+  createPurchaseEntry,
+  listEntriesSinceLastFill,
+  selectCoveredEntries,
+  type FillUp,
+  type FuelPurchase,
+} from '@domain/boats/fuelLog';
+import type { Boat } from '@domain/records/collections';
+import { fuelPurchaseFields } from '@domain/records/ledger';
+import { joinText } from '@domain/text/joinText';
+import { formatCount } from '@domain/text/numberText';
+import { saveBoatEntry } from '@/boats/boatActions';
+import { formatDateOf } from '@/boats/boatText';
+import { FuelCoveragePicker } from '@/boats/components/FuelCoveragePicker';
+import { FuelStats } from '@/boats/components/FuelStats';
+import { ReceiptFields, useDocumentPhotos } from '@/boats/components/ReceiptFields';
+import { useFuelLog } from '@/boats/hooks/useFuelLog';
+import { deleteRecord } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { SwitchField } from '@/ui/forms/ChoiceFields';
+import { DateTimeField } from '@/ui/forms/DateFields';
+import { Editor } from '@/ui/forms/Editor';
+import { NumberField } from '@/ui/forms/NumberField';
+import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
+import { useNow } from '@/ui/hooks/useNow';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+
+// Beyond these, a fill-up between the trips was probably not logged.
+const MAX_ECONOMY_TO_AVERAGE_RATIO = 1.4;
+const MAX_FIRST_FILL_TRIP_COUNT = 3;
+
+type FuelValues = z.infer<typeof fuelPurchaseFields>;
+
+/** True if the fuel can be taken to cover all the trips in `totals` without asking. */
+function isCoveragePlausible({ trips, nmPerGal = 0 }: FuelTotals, otherFillUps: FillUp[]): boolean {
+  const averageNmPerGal = calculateAverageEfficiency(otherFillUps).nmPerGal;
+  return averageNmPerGal === undefined
+    ? trips.length <= MAX_FIRST_FILL_TRIP_COUNT
+    : nmPerGal <= MAX_ECONOMY_TO_AVERAGE_RATIO * averageNmPerGal;
+}
+
+export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase }) {
+  const store = useAppStore();
+  const { clock, ids } = store.services;
+  const nowMs = useNow();
+  const { formatQuantity } = useUnits();
+  const fuelLog = useFuelLog(boat.id);
+  const [id] = useState(() => record?.id ?? ids.createId());
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const photos = useDocumentPhotos('fuelPurchase', id, record);
+  const editor = useEditor({
+    schema: fuelPurchaseFields,
+    defaultValues: record ?? { boatId: boat.id, purchasedAt: nowMs },
+  });
+
+  const fuelGal = useFieldValue(editor, 'fuelGal');
+  const purchasedAt = useFieldValue(editor, 'purchasedAt') ?? nowMs;
+  const isPartialFill = useFieldValue(editor, 'isPartialFill');
+  const tripCount = useFieldValue(editor, 'fuelTripCount');
+  const price = divideTerms(useFieldValue(editor, 'cost'), fuelGal);
+  const draft = createPurchaseEntry({ id, purchasedAt, fuelGal });
+  const entries = listEntriesSinceLastFill(fuelLog, draft);
+  const totals = calculateFuelTotals(selectCoveredEntries(entries, tripCount));
+  const coverageText = joinText([
+    formatCount(totals.trips.length, 'trip'),
+    !!totals.distanceNm && formatQuantity('distance', totals.distanceNm),
+  ]);
+
+  function selectTripCount(selectedCount: number) {
+    editor.setValue('fuelTripCount', selectedCount);
+    editor.setValue('fuelChecksum', calculateFuelChecksum(entries));
+  }
+
+  // Without the checksum of its present entries, the fill stays out of the range and the boat asks.
+  function getChecksum(values: FuelValues): number | undefined {
+    const otherFillUps = fuelLog.fillUps.filter(({ fill }) => fill.id !== id);
+    const needsAnswer = values.fuelChecksum === undefined && !values.isPartialFill;
+    return needsAnswer && isCoveragePlausible(totals, otherFillUps)
+      ? calculateFuelChecksum(entries)
+      : values.fuelChecksum;
+  }
+
+  return (
+    <Editor
+      editor={editor}
+      title="Fuel"
+      subtitle={boat.name}
+      record={record && { collection: 'fuelPurchases', id }}
+      hasOtherChanges={photos.hasChanges}
+      onSave={(values, initialValues) =>
+        photos.savePhotos((photoIds) =>
+          saveBoatEntry(store, 'fuelPurchases', record ?? id, {
+            values: { ...values, photoIds, fuelChecksum: getChecksum(values) },
+            initialValues,
+          }),
+        )
+      }
+      deletion={
+        record && {
+          label: 'Delete Fill-Up',
+          recordName: `Fuel, ${formatDateOf(record.purchasedAt, clock.getTimeZone())}`,
+          onDelete: () => deleteRecord(store, 'fuelPurchases', id),
+        }
+      }
+    >
+      <Section footer={price ? formatQuantity('pricePerVolume', price) : undefined}>
+        <NumberField
+          editor={editor}
+          name="fuelGal"
+          label="Fuel added"
+          quantity="volume"
+          autoFocus={!record}
+        />
+        <NumberField editor={editor} name="cost" label="Total cost" quantity="money" />
+      </Section>
+      <Section>
+        <DateTimeField editor={editor} name="purchasedAt" label="When" maxTimeMs={nowMs} />
+        <SwitchField
+          editor={editor}
+          name="isPartialFill"
+          label="Partial fill"
+          subtitle="The tank wasn’t topped off"
+        />
+        {!isPartialFill && fuelLog.trips.length > 0 && (
+          <Row
+            title="Covers"
+            value={tripCount === 0 ? 'Not sure' : coverageText}
+            hasChevron
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+      </Section>
+      {!isPartialFill && !!fuelGal && entries.some(isTrip) && <FuelStats totals={totals} />}
+      <ReceiptFields editor={editor} photos={photos} collection="fuelPurchases" />
+      {isPickerOpen && (
+        <FuelCoveragePicker
+          entries={entries}
+          tripCount={tripCount ?? Math.max(totals.trips.length, 1)}
+          onSelect={selectTripCount}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Editor>
+  );
+}

@@ -1,0 +1,182 @@
+import type { Href } from 'expo-router';
+import { formatHours } from '@domain/boats/engineHours';
+import type { MeterRecords } from '@domain/boats/engineLog';
+import { listEngines, type Engine, type MeterReading } from '@domain/boats/engines';
+import { calculatePurchaseCost } from '@domain/boats/fuelEfficiency';
+import type { FuelPurchase } from '@domain/boats/fuelLog';
+import { applyTrackDistances, getEndedTrips } from '@domain/boats/tripLog';
+import type {
+  Boat,
+  LiveRecord,
+  ServiceItem,
+  ServiceRecord,
+  Trip,
+} from '@domain/records/collections';
+import { getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { getMeterRecords } from '@/boats/boatRecords';
+import { prefixEngineName } from '@/boats/boatText';
+import { formatServiceReadings } from '@/maintenance/serviceText';
+import type { Clock } from '@/services/system';
+import type { AppStore } from '@/store/appStore';
+import { getRecords } from '@/store/records';
+import { getTripTimeZone } from '@/trips/tripText';
+import type { IconName } from '@/ui/Icon';
+import type { ThemeColor } from '@/ui/theme/themes';
+
+export type Expense = LiveRecord<'expenses'>;
+
+export type LedgerCategory = Expense['category'] | 'trip' | 'fuel';
+
+export const CATEGORIES: Record<
+  LedgerCategory,
+  { name: string; icon: IconName; color: ThemeColor }
+> = {
+  trip: { name: 'Trip', icon: 'map-marker-path', color: 'trips' },
+  fuel: { name: 'Fuel', icon: 'gas-station', color: 'trips' },
+  service: { name: 'Service', icon: 'wrench', color: 'service' },
+  repair: { name: 'Repair', icon: 'hammer-wrench', color: 'service' },
+  gear: { name: 'Parts and gear', icon: 'anchor', color: 'boats' },
+  storage: { name: 'Slip and storage', icon: 'warehouse', color: 'boats' },
+  insurance: { name: 'Insurance', icon: 'shield-check', color: 'boats' },
+  fees: { name: 'Fees', icon: 'file-document', color: 'boats' },
+  supplies: { name: 'Bait and ice', icon: 'snowflake', color: 'boats' },
+  other: { name: 'Other', icon: 'cash', color: 'boats' },
+};
+
+export type LedgerEntry = {
+  id: string;
+  category: LedgerCategory;
+  title: string;
+  date: LocalDate;
+  /** Orders the entries of one date. */
+  timeMs: number;
+  href: Href;
+  /** The engines concerned, with their readings. */
+  engineText?: string;
+  distanceNm?: number;
+  fuelGal?: number;
+  /** For a trip, that of the fuel added after it. */
+  cost?: number;
+  vendor?: string;
+  note?: string;
+  photoIds?: readonly string[];
+};
+
+/** The records, of any boats, that appear in a ledger. */
+export type LedgerRecords = MeterRecords & {
+  tracks: readonly LiveRecord<'tracks'>[];
+  fuelPurchases: readonly FuelPurchase[];
+  expenses: readonly Expense[];
+};
+
+function pickReceipt({ id, cost, vendor, note, photoIds }: Expense | FuelPurchase | ServiceRecord) {
+  return { id, cost, vendor, note, photoIds };
+}
+
+function createTripEntry(trip: Trip, clock: Clock): LedgerEntry {
+  return {
+    id: trip.id,
+    category: 'trip',
+    title: CATEGORIES.trip.name,
+    date: getLocalDate(trip.startAt, getTripTimeZone(trip, clock)),
+    timeMs: trip.startAt,
+    href: `/trips/detail?id=${trip.id}`,
+    distanceNm: trip.distanceNm,
+    fuelGal: trip.fuelGal,
+    cost: calculatePurchaseCost(trip),
+    note: trip.notes,
+  };
+}
+
+function createFuelEntry(purchase: FuelPurchase, timeZone: string): LedgerEntry {
+  return {
+    category: 'fuel',
+    title: purchase.isPartialFill ? 'Partial fill' : 'Fill-up',
+    date: getLocalDate(purchase.purchasedAt, timeZone),
+    timeMs: purchase.purchasedAt,
+    href: `/ledger/fuel?id=${purchase.id}`,
+    fuelGal: purchase.fuelGal,
+    ...pickReceipt(purchase),
+  };
+}
+
+function createServiceEntry(
+  record: ServiceRecord,
+  item: ServiceItem,
+  engines: Engine[],
+): LedgerEntry {
+  return {
+    category: 'service',
+    title: item.task,
+    date: record.doneAt,
+    timeMs: record.addedAt ?? 0,
+    href: `/service/log?id=${record.id}`,
+    engineText: formatServiceReadings(record, 'hours', item, engines),
+    ...pickReceipt(record),
+  };
+}
+
+function createExpenseEntry(expense: Expense, engines: Engine[]): LedgerEntry {
+  return {
+    category: expense.category,
+    title: expense.title ?? CATEGORIES[expense.category].name,
+    date: expense.date,
+    timeMs: expense.addedAt ?? 0,
+    href: `/ledger/expense?id=${expense.id}`,
+    engineText: engines.find(({ number }) => number === expense.engineNumber)?.name,
+    ...pickReceipt(expense),
+  };
+}
+
+function createNewMeterEntry(
+  reading: MeterReading,
+  engines: Engine[],
+  timeZone: string,
+): LedgerEntry {
+  const change = `${formatHours(reading.oldMeterHours)} to ${formatHours(reading.hours)}`;
+  return {
+    id: reading.id,
+    category: 'repair',
+    title: 'Hour meter replaced',
+    date: getLocalDate(reading.readAt, timeZone),
+    timeMs: reading.readAt,
+    href: `/boats/meter?id=${reading.id}`,
+    engineText: prefixEngineName(engines[reading.engineNumber - 1], change),
+  };
+}
+
+export function compareNewestFirst(first: LedgerEntry, second: LedgerEntry): number {
+  if (first.date === second.date) return second.timeMs - first.timeMs;
+  return first.date < second.date ? 1 : -1;
+}
+
+/** Returns the timeline of `boat`, newest first. */
+export function listLedgerEntries(boat: Boat, records: LedgerRecords, clock: Clock): LedgerEntry[] {
+  const isOfBoat = ({ boatId }: { boatId: string }) => boatId === boat.id;
+  const timeZone = clock.getTimeZone();
+  const engines = listEngines(boat, records.meterReadings);
+  const trips = applyTrackDistances(getEndedTrips(boat.id, records.trips), records.tracks);
+  const itemsById = new Map(records.serviceItems.filter(isOfBoat).map((item) => [item.id, item]));
+  return [
+    ...trips.map((trip) => createTripEntry(trip, clock)),
+    ...records.fuelPurchases.filter(isOfBoat).map((fuel) => createFuelEntry(fuel, timeZone)),
+    ...records.expenses.filter(isOfBoat).map((expense) => createExpenseEntry(expense, engines)),
+    ...records.serviceRecords.flatMap((record) => {
+      const item = itemsById.get(record.serviceItemId);
+      return item ? createServiceEntry(record, item, engines) : [];
+    }),
+    ...records.meterReadings
+      .filter((reading) => isOfBoat(reading) && reading.oldMeterHours !== undefined)
+      .map((reading) => createNewMeterEntry(reading, engines, timeZone)),
+  ].sort(compareNewestFirst);
+}
+
+export function getLedgerEntries(store: AppStore, boat: Boat): LedgerEntry[] {
+  const records = {
+    ...getMeterRecords(store),
+    tracks: getRecords(store, 'tracks'),
+    fuelPurchases: getRecords(store, 'fuelPurchases'),
+    expenses: getRecords(store, 'expenses'),
+  };
+  return listLedgerEntries(boat, records, store.services.clock);
+}

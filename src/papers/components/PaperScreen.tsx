@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { PAPER_KIND_NAMES } from '@domain/records/papers';
+import { joinText } from '@domain/text/joinText';
+import { MISSING_VALUE } from '@domain/text/numberText';
+import { LargePhoto } from '@/boats/components/LargePhoto';
+import { ExpiryLabel } from '@/reminders/ExpiryBadge';
+import { useRecord } from '@/store/useRecords';
+import { HeaderButton } from '@/ui/HeaderBar';
+import { useToday } from '@/ui/hooks/useToday';
+import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+export function PaperScreen({ id }: { id: string }) {
+  const paper = useRecord('papers', id);
+  const boat = useRecord('boats', paper?.boatId);
+  const today = useToday();
+  if (!paper) return <MissingRecord recordType="paper" />;
+
+  return (
+    <Sheet
+      title={PAPER_KIND_NAMES[paper.kind]}
+      subtitle={joinText([paper.name, boat?.name])}
+      left={<HeaderButton label="Edit" onPress={() => router.push(`/papers/edit?id=${id}`)} />}
+    >
+      <ScrollBody>
+        <Section variant="padded">
+          <View>
+            <Text variant="caption">Number</Text>
+            <Text variant="display" selectable>
+              {paper.number ?? MISSING_VALUE}
+            </Text>
+          </View>
+          {!!paper.expiresOn && <ExpiryLabel expiresOn={paper.expiresOn} today={today} />}
+        </Section>
+        {paper.photoIds?.map((photoId, index) => (
+          <LargePhoto
+            key={photoId}
+            photoId={photoId}
+            accessibilityLabel={`View photo ${index + 1}`}
+            height={300}
+            contentFit="contain"
+          />
+        ))}
+        {!!paper.note && (
+          <Section title="Note" variant="padded">
+            <Text selectable>{paper.note}</Text>
+          </Section>
+        )}
+      </ScrollBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { TimedPosition } from '@domain/geo';
+import type { Trip } from '@domain/records/collections';
+import { removeOutliers } from '@domain/tracks/trackOutliers';
+import { trimTrack } from '@domain/tracks/trackParts';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecord } from '@/store/useRecords';
+import { loadTrack } from '../trackRecords';
+
+type TrackResult = { status: 'loading' | 'loaded' | 'failed'; points: readonly TimedPosition[] };
+
+const NO_TRACK: TrackResult = { status: 'loaded', points: [] };
+
+/** Loads the points of an ended trip for display, without GPS outliers and any trimmed part. */
+export function useLoadedTrack({
+  id: tripId,
+  trackEndAt,
+}: Pick<Trip, 'id' | 'trackEndAt'>): TrackResult {
+  const store = useAppStore();
+  const writeId = useRecord('tracks', tripId)?.writeId;
+  const [result, setResult] = useState<TrackResult>({ status: 'loading', points: [] });
+
+  useEffect(() => {
+    if (!writeId) return;
+    // The storage queue completes loads in order, so the last result is the current one.
+    loadTrack(store, tripId).then(
+      (points) => setResult({ status: 'loaded', points: removeOutliers(points) }),
+      (error) => {
+        store.services.logger.logError('Load a track', error);
+        setResult({ status: 'failed', points: [] });
+      },
+    );
+  }, [store, tripId, writeId]);
+
+  const points = useMemo(() => trimTrack(result.points, trackEndAt), [result.points, trackEndAt]);
+  return writeId ? { status: result.status, points } : NO_TRACK;
+}
