@@ -91,6 +91,10 @@ const UNITS = {
     imperial: { symbol: 'inHg', scale: 1 / HPA_PER_INHG, digits: [2, 2] },
     metric: { symbol: 'hPa', digits: [0, 0] },
   },
+  rainRate: {
+    imperial: { symbol: 'in/h', digits: [2, 2] },
+    metric: { symbol: 'mm/h', scale: 10 * CENTIMETERS_PER_INCH, digits: [1, 1] },
+  },
   fuelEconomy: {
     imperial: { symbol: 'nm/gal', digits: [1, 1] },
     metric: { symbol: 'km/L', scale: KILOMETERS_PER_NM / LITERS_PER_GALLON, digits: [2, 2] },

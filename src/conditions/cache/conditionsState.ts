@@ -41,6 +41,14 @@ export function combineStatuses(states: readonly { status: ConditionsStatus }[])
   return STATUSES_BY_PRECEDENCE.find(hasStatus) ?? 'ready';
 }
 
+export function combineRequests(...requests: ConditionsRequest[]): ConditionsRequest {
+  return {
+    states: requests.flatMap(({ states }) => states),
+    status: combineStatuses(requests),
+    retry: () => requests.forEach((request) => request.retry()),
+  };
+}
+
 /** `states` has the order of `keys`. */
 export function createEntryLookup(
   keys: readonly ConditionsKey[],

@@ -1,7 +1,8 @@
 import type { Advisory, MarineForecast, MarineZone } from '@domain/conditions/payloads';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
-import type { TimeRange } from '@domain/time/timeRange';
+import { isInRange, type TimeRange } from '@domain/time/timeRange';
 import type { ConditionsEntry } from '../cache/conditionsState';
+import { formatTitleCase } from './conditionsText';
 import { parseHeadlineEndMs } from './forecastPeriods';
 import type { LocationTime } from './locationTime';
 
@@ -10,6 +11,12 @@ const MAX_FORECAST_AGE_MS = DAY_MS;
 
 /** A forecast can announce an advisory this long before the list has it. */
 const LIST_DELAY_MS = 30 * MINUTE_MS;
+
+/** How long after its issue a headline that states no end, such as "GALE WARNING", applies. */
+const DEFAULT_HEADLINE_DURATION_MS = 2 * DAY_MS;
+
+/** A change this soon after a departure can reach the boat before it is home. */
+export const LOOKAHEAD_MS = 12 * HOUR_MS;
 
 const WITHDRAWAL_PATTERN = /(HAS EXPIRED|CANCELL?ED)$/i;
 
@@ -29,6 +36,9 @@ export type AdvisoryReport = {
   /** False if the list or the forecast is missing or old. No hazards then means unknown. */
   isComplete: boolean;
 };
+
+/** `advisory` is absent for a hazard that only a headline announces. */
+export type Hazard = TimeRange & { name: string; advisory?: Advisory };
 
 export function formatZoneName({ zoneId, name }: MarineZone): string {
   return name ?? `Zone ${zoneId}`;
@@ -91,4 +101,30 @@ export function createAdvisoryReport(
   const hasRecentForecast =
     forecastEntry !== undefined && nowMs - forecastEntry.issuedAt < MAX_FORECAST_AGE_MS;
   return { advisories, headlines, isCurrent, isComplete: isCurrent && hasRecentForecast };
+}
+
+/** Lists the advisories, then the headlines that repeat none of them. */
+export function listHazards({ advisories, headlines }: AdvisoryReport): Hazard[] {
+  const listedHazards = advisories.map((advisory) => ({
+    name: advisory.event,
+    advisory,
+    ...getAdvisoryRange(advisory),
+  }));
+  const headlineHazards = headlines
+    .filter((headline) => !advisories.some((advisory) => isAnnouncedBy(advisory, headline)))
+    .map(({ text, issuedAt, endMs = issuedAt + DEFAULT_HEADLINE_DURATION_MS }) => ({
+      name: formatTitleCase(text),
+      startMs: issuedAt,
+      endMs,
+    }));
+  return [...listedHazards, ...headlineHazards];
+}
+
+/** Lists the hazards in force at `timeMs`, then those that begin within `LOOKAHEAD_MS` of it. */
+export function listHazardsAt(report: AdvisoryReport, timeMs: number): Hazard[] {
+  const hazards = listHazards(report);
+  return [
+    ...hazards.filter((hazard) => isInRange(timeMs, hazard)),
+    ...hazards.filter(({ startMs }) => startMs > timeMs && startMs <= timeMs + LOOKAHEAD_MS),
+  ];
 }

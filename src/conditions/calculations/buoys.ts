@@ -16,7 +16,7 @@ export type NearbyMeasurement<Kind extends MeasurementKind = MeasurementKind> = 
 
 export const BUOY_RADIUS_NM = 60;
 
-const MAX_MEASUREMENT_AGE_MS = 3 * HOUR_MS;
+export const MAX_MEASUREMENT_AGE_MS = 3 * HOUR_MS;
 
 /** Prefers the same water. Most stations lack some sensor, so each `kind` has its own station. */
 export function findNearestMeasurement<Kind extends MeasurementKind>(

@@ -1,3 +1,4 @@
+import type { CurrentEvent } from '@domain/conditions/payloads';
 import { joinText } from '@domain/text/joinText';
 import { formatNumber } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
@@ -11,38 +12,53 @@ import {
   type UnitSystem,
 } from '@domain/units';
 import type { ConditionsEntry } from '../cache/conditionsState';
+import type { ForecastStep } from './forecast';
 import type { MarinePoint } from './marinePoint';
 
 const UPPERCASE_WORD_PATTERN = /^([AP]M|([ACEHMPS]|AK|CH)[SD]T|UTC)$/;
 
-export function describeDirection(directionDeg?: number): string | undefined {
+export function formatDirection(directionDeg?: number): string | undefined {
   return directionDeg === undefined ? undefined : formatCompassPoint(directionDeg);
 }
 
 /** Returns text such as "SW, 6 s". */
-export function describeWaves(fromDeg?: number, periodS?: number): string {
+export function formatWaveDetail(fromDeg?: number, periodS?: number): string {
   const period = periodS !== undefined && `${formatNumber(periodS)} s`;
-  return joinText([describeDirection(fromDeg), period], ', ');
+  return joinText([formatDirection(fromDeg), period], ', ');
 }
 
 /** Says how far away the waves are sampled, if not at the point itself. */
-export function describeWaveCell({ waves }: MarinePoint, units: UnitSystem): string | undefined {
+export function formatWaveDistanceNote(
+  { waves }: MarinePoint,
+  units: UnitSystem,
+): string | undefined {
   if (!waves || waves.distanceNm === 0) return undefined;
   return `Waves are for open water ${formatQuantity('distance', waves.distanceNm, units)} away`;
 }
 
-export function describeGusts(gustKt: number | undefined, units: UnitSystem): string | undefined {
+export function formatGusts(gustKt: number | undefined, units: UnitSystem): string | undefined {
   if (gustKt === undefined) return undefined;
   return `gusts ${formatQuantityParts('windSpeed', gustKt, units).value}`;
 }
 
-/** Returns text such as "NE, gusts 18". */
-export function describeWind(
-  fromDeg: number | undefined,
-  gustKt: number | undefined,
+/** Returns text such as "NE 14 kt, gusts 18". */
+export function formatWindReading(
+  { windKt, windFromDeg, gustKt }: Pick<ForecastStep, 'windKt' | 'windFromDeg' | 'gustKt'>,
   units: UnitSystem,
 ): string {
-  return joinText([describeDirection(fromDeg), describeGusts(gustKt, units)], ', ');
+  const speed = formatQuantity('windSpeed', windKt, units);
+  const sustainedWind = joinText([formatDirection(windFromDeg), speed], ' ');
+  return joinText([sustainedWind, formatGusts(gustKt, units)], ', ');
+}
+
+/** Returns "Slack", or text such as "1.2 kt ebb toward SW". A model's current has no `kind`. */
+export function formatCurrent(
+  { kind, speedKt, towardDeg }: Partial<CurrentEvent>,
+  units: UnitSystem,
+): string {
+  if (kind === 'slack') return 'Slack';
+  const direction = towardDeg !== undefined && `toward ${formatCompassPoint(towardDeg)}`;
+  return joinText([formatQuantity('speed', speedKt, units), kind, direction], ' ');
 }
 
 /** Returns text such as "NOAA GFS, issued 5 h ago". */
@@ -68,10 +84,4 @@ export function formatRoundedQuantity(
   units: UnitSystem,
 ): string {
   return `${formatNumber(convertToDisplay(quantity, value, units))} ${getUnitSymbol(quantity, units)}`;
-}
-
-/** Returns an air temperature such as "74°", for a narrow column. */
-export function formatDegrees(temperatureF: number | undefined, units: UnitSystem): string {
-  const { value, unit } = formatQuantityParts('airTemperature', temperatureF, units);
-  return unit ? `${value}°` : value;
 }

@@ -48,6 +48,12 @@ function interpolateVelocityKt({ previous, next, progress }: Segment<CurrentEven
   return interpolateHalfCosine(getVelocityKt(previous), getVelocityKt(next), progress);
 }
 
+/** Like `calculateCurrentState`, but returns only the signed speed. */
+export function calculateVelocityKt(events: CurrentEvent[], timeMs: number): number | undefined {
+  const segment = findSegment(events, timeMs);
+  return segment && interpolateVelocityKt(segment);
+}
+
 /** Returns undefined if `events` does not cover `timeMs`, as at a weak and variable station. */
 export function calculateCurrentState(
   events: CurrentEvent[],

@@ -2,6 +2,7 @@ import type { TileVariable } from '@domain/conditions/payloads';
 import { sampleTile, sampleVelocity } from '@domain/conditions/tileSampling';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { floorToMultiple } from '@domain/numbers';
+import type { TimeRange } from '@domain/time/timeRange';
 import type { MarinePoint, TileSource } from './marinePoint';
 
 /** A value is absent on land, in a data gap, and outside the forecast's time range. */
@@ -26,8 +27,6 @@ export type ForecastStep = {
 
 type PressureTrend = 'rising' | 'falling' | 'steady';
 
-export type ForecastStepWithTrend = ForecastStep & { pressureTrend?: PressureTrend };
-
 export const FORECAST_STEP_MS = 3 * HOUR_MS;
 
 export const FORECAST_DURATION_MS = 7 * DAY_MS;
@@ -43,7 +42,10 @@ export function floorToStep(timeMs: number): number {
   return floorToMultiple(timeMs, FORECAST_STEP_MS);
 }
 
-export function sampleForecast({ waves, weather }: MarinePoint, timeMs: number): ForecastStep {
+export function sampleForecast(
+  { waves, weather }: Pick<MarinePoint, 'waves' | 'weather'>,
+  timeMs: number,
+): ForecastStep {
   const wind = weather && sampleVelocity(weather.tile, 'wind', weather.position, timeMs);
   const gustKt = sampleSource(weather, 'gustKt', timeMs);
   return {
@@ -65,16 +67,18 @@ export function sampleForecast({ waves, weather }: MarinePoint, timeMs: number):
   };
 }
 
-/** Lists seven days of 3-hour steps from the one that contains `nowMs`, omitting empty steps. */
-export function listForecastSteps(point: MarinePoint, nowMs: number): ForecastStepWithTrend[] {
-  const stepCount = FORECAST_DURATION_MS / FORECAST_STEP_MS + 1;
-  return Array.from({ length: stepCount }, (_, index) => {
-    const timeMs = floorToStep(nowMs) + index * FORECAST_STEP_MS;
-    return {
-      ...sampleForecast(point, timeMs),
-      pressureTrend: calculatePressureTrend(point, timeMs),
-    };
-  }).filter((step) => step.windKt !== undefined || step.waveHeightFt !== undefined);
+/** Lists the times of the model's 3-hour steps in `range`, which are also the slider's. */
+export function listStepTimesMs({ startMs, endMs }: TimeRange): number[] {
+  const firstStepMs = Math.ceil(startMs / FORECAST_STEP_MS) * FORECAST_STEP_MS;
+  const stepCount = Math.ceil((endMs - firstStepMs) / FORECAST_STEP_MS);
+  return Array.from({ length: stepCount }, (_, index) => firstStepMs + index * FORECAST_STEP_MS);
+}
+
+/** Omits the steps that have neither wind nor waves. */
+export function listForecastSteps(point: MarinePoint, range: TimeRange): ForecastStep[] {
+  return listStepTimesMs(range)
+    .map((timeMs) => sampleForecast(point, timeMs))
+    .filter((step) => step.windKt !== undefined || step.waveHeightFt !== undefined);
 }
 
 /** Returns the trend over the 3-hour step that contains `timeMs`. */

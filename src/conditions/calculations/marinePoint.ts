@@ -47,13 +47,13 @@ function isShelteredFromCell(position: Position, waveCell: SeaCell): boolean {
   );
 }
 
-export function locateMarinePoint(position: Position, getEntry: EntryLookup): MarinePoint {
+export function createMarinePoint(
+  position: Position,
+  { wavesTile, weatherTile, sstTile }: { wavesTile?: Tile; weatherTile?: Tile; sstTile?: Tile },
+): MarinePoint {
   // The continental interior has no tiles that could identify it as land.
   if (!isPositionCovered(position) && isOnLand(position)) return { surface: 'land' };
 
-  const [wavesTile, weatherTile, sstTile] = listForecastKeys(position).map(
-    (key) => getEntry(key)?.payload,
-  );
   const waveCell = wavesTile && findNearestSeaCell(wavesTile, 'waveHeightFt', position);
   const hasLandMask = sstTile !== undefined && sstTile.cellSizeDeg <= MAX_LAND_MASK_CELL_SIZE_DEG;
   const sstToleranceNm = hasLandMask ? SHORE_TOLERANCE_NM : MODEL_SHORE_TOLERANCE_NM;
@@ -75,6 +75,14 @@ export function locateMarinePoint(position: Position, getEntry: EntryLookup): Ma
     isSheltered: waveCell && isShelteredFromCell(position, waveCell),
     sst: sstCell && { tile: sstTile, ...sstCell },
   };
+}
+
+/** Like `createMarinePoint`, with the tiles that `getEntry` has for `position`. */
+export function locateMarinePoint(position: Position, getEntry: EntryLookup): MarinePoint {
+  const [wavesTile, weatherTile, sstTile] = listForecastKeys(position).map(
+    (key) => getEntry(key)?.payload,
+  );
+  return createMarinePoint(position, { wavesTile, weatherTile, sstTile });
 }
 
 /** With `timeMs`, an image from more than five days before or after it gives undefined. */

@@ -69,7 +69,7 @@ function interpolateValue(start: number | undefined, end: number | undefined, fr
   return interpolateLinear(start, end, fraction);
 }
 
-function hasFog({ airVisibilityNm = Infinity }: ForecastStep): boolean {
+export function hasFog({ airVisibilityNm = Infinity }: ForecastStep): boolean {
   return airVisibilityNm <= MAX_FOG_VISIBILITY_NM;
 }
 

@@ -1,36 +1,45 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Position } from '@domain/geo';
-import { countDaysBetween, type LocalDate } from '@domain/time/localDates';
-import { FORECAST_DAY_COUNT } from '../calculations/forecastDays';
-import type { LocationTime } from '../calculations/locationTime';
+import { getInstantMs, type LocalDate } from '@domain/time/localDates';
+import { isInRange } from '@domain/time/timeRange';
+import { Section } from '@/ui/Section';
+import { formatTimeZoneNote } from '../calculations/locationTime';
 import { useLocationTime } from '../hooks/useLocationTime';
-import { useMarinePoint } from '../hooks/useMarinePoint';
-import { useTideStation } from '../hooks/useTideStation';
-import { ForecastSection } from './forecast/ForecastSection';
-import { SunMoonSection } from './SunMoonSection';
+import { usePointDay } from '../hooks/usePointDay';
+import { DEFAULT_TIME_OF_DAY_MS } from '../hooks/useTimeSelection';
+import { ForecastDetails } from './details/ForecastDetails';
+import { SunMoonDetails } from './details/SunMoonDetails';
 import { TideSection } from './tide/TideSection';
+import { DayTimeline } from './timeline/DayTimeline';
+import { CombinedUpdateStatus } from './UpdateStatus';
 
-type DayProps = { position: Position; date: LocalDate };
+type Props = { position: Position; date: LocalDate; tideStationId?: string };
 
-// A separate component, so that a date outside the forecast downloads no tiles.
-function DayForecast({ position, date, time }: DayProps & { time: LocationTime }) {
-  return <ForecastSection data={useMarinePoint(position)} time={time} date={date} />;
-}
-
-/** One date's tides, sun, moon and, within seven days, forecast, as children of a `ScrollBody`. */
-export function DayConditions({
-  position,
-  date,
-  tideStationId,
-}: DayProps & { tideStationId?: string }) {
+/** One date's timeline, tides, forecast, sun and moon, as children of a `ScrollBody`. */
+export function DayConditions({ position, date, tideStationId }: Props) {
   const time = useLocationTime(position);
-  const station = useTideStation(position, tideStationId);
-  const dayIndex = countDaysBetween(time.today, date);
-  const hasForecast = dayIndex >= 0 && dayIndex < FORECAST_DAY_COUNT;
+  const { day, requests } = usePointDay(position, date, time, tideStationId);
+  const [selectedMs, setSelectedMs] = useState<number | null>(null);
+  const defaultMs =
+    date === time.today ? time.nowMs : getInstantMs(date, DEFAULT_TIME_OF_DAY_MS, time.timeZone);
+  const timeMs = selectedMs !== null && isInRange(selectedMs, day.range) ? selectedMs : defaultMs;
+
   return (
     <>
-      {hasForecast && <DayForecast position={position} date={date} time={time} />}
-      <TideSection position={position} station={station} date={date} dayCount={1} time={time} />
-      <SunMoonSection position={position} date={date} time={time} />
+      <View style={styles.group}>
+        <DayTimeline day={day} timeMs={timeMs} time={time} onChange={setSelectedMs} />
+        <CombinedUpdateStatus requests={requests} nowMs={time.nowMs} />
+      </View>
+      <TideSection day={day} time={time} />
+      <Section footer={formatTimeZoneNote(time, timeMs)}>
+        <ForecastDetails day={day} forecast={requests.forecast} nowMs={time.nowMs} />
+        <SunMoonDetails day={day} time={time} />
+      </Section>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+});

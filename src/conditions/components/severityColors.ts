@@ -1,22 +1,17 @@
+import type { IconName } from '@/ui/Icon';
 import type { ThemeColor } from '@/ui/theme/themes';
+import type { LimitStatus } from '../calculations/limits';
 
-// Typical National Weather Service criteria for "exercise caution" and a Small Craft Advisory.
-const WIND_THRESHOLDS_KT = { warning: 15, danger: 21 };
-const WAVE_THRESHOLDS_FT = { warning: 5, danger: 7 };
+export type StatusStyle = { icon: IconName; color: ThemeColor };
 
-function getSeverityColor(
-  value: number | undefined,
-  thresholds: { warning: number; danger: number },
-): ThemeColor | undefined {
-  if (value === undefined || value < thresholds.warning) return undefined;
-  return value < thresholds.danger ? 'warning' : 'danger';
-}
+export const LIMIT_STATUS_STYLES: Record<LimitStatus, StatusStyle> = {
+  advisory: { icon: 'alert', color: 'danger' },
+  overLimit: { icon: 'close-circle', color: 'danger' },
+  noForecast: { icon: 'help-circle', color: 'secondaryText' },
+  withinLimits: { icon: 'check-circle', color: 'success' },
+};
 
-// Values are rounded as displayed, so that equal numbers have equal colors.
-export function getWindColor(speedKt: number | undefined): ThemeColor | undefined {
-  return getSeverityColor(speedKt && Math.round(speedKt), WIND_THRESHOLDS_KT);
-}
-
-export function getWaveColor(heightFt: number | undefined): ThemeColor | undefined {
-  return getSeverityColor(heightFt && Math.round(heightFt * 10) / 10, WAVE_THRESHOLDS_FT);
+/** Returns a color only for a `value` over the user's `limit`. */
+export function getLimitColor(value: number | undefined, limit: number): ThemeColor | undefined {
+  return value !== undefined && value > limit ? LIMIT_STATUS_STYLES.overLimit.color : undefined;
 }

@@ -1,23 +1,35 @@
 import { useMemo } from 'react';
+import type { TileLayer } from '@domain/conditions/keys';
+import type { Tile } from '@domain/conditions/payloads';
+import { getTileKey } from '@domain/conditions/tileGrid';
 import type { Position } from '@domain/geo';
-import type { ConditionsSet } from '../cache/conditionsObserver';
-import { combineStatuses, type ConditionsRequest } from '../cache/conditionsState';
-import { useConditionsSet } from '../cache/useConditions';
-import { locateMarinePoint, type MarinePoint } from '../calculations/marinePoint';
-import { listForecastKeys } from '../calculations/requiredKeys';
+import { combineRequests, type ConditionsRequest } from '../cache/conditionsState';
+import { useConditions, type ConditionsResult } from '../cache/useConditions';
+import { createMarinePoint, type MarinePoint } from '../calculations/marinePoint';
 
-/** `states` holds the waves, weather and SST tiles, in that order. */
-export type MarinePointData = ConditionsSet & { point: MarinePoint };
+export type MarinePointData = {
+  point: MarinePoint;
+  /** The wave and weather models. */
+  forecast: ConditionsRequest;
+  sst: ConditionsResult<Tile>;
+};
 
-export function useMarinePoint({ lat, lon }: Position): MarinePointData {
-  const conditions = useConditionsSet(listForecastKeys({ lat, lon }));
-  const { getEntry } = conditions;
-  const point = useMemo(() => locateMarinePoint({ lat, lon }, getEntry), [lat, lon, getEntry]);
-  return { ...conditions, point };
+/** Loads the detail tile of `layer` that contains `position`. */
+export function usePointTile(layer: TileLayer, position: Position): ConditionsResult<Tile> {
+  return useConditions(getTileKey(layer, 'detail', position));
 }
 
-/** Returns the progress of the waves and weather tiles, without that of the SST tile. */
-export function getForecastRequest({ states, retry }: MarinePointData): ConditionsRequest {
-  const modelStates = states.slice(0, 2);
-  return { states: modelStates, status: combineStatuses(modelStates), retry };
+export function useMarinePoint({ lat, lon }: Position): MarinePointData {
+  const waves = usePointTile('waves', { lat, lon });
+  const weather = usePointTile('weather', { lat, lon });
+  const sst = usePointTile('sst', { lat, lon });
+
+  const wavesTile = waves.entry?.payload;
+  const weatherTile = weather.entry?.payload;
+  const sstTile = sst.entry?.payload;
+  const point = useMemo(
+    () => createMarinePoint({ lat, lon }, { wavesTile, weatherTile, sstTile }),
+    [lat, lon, wavesTile, weatherTile, sstTile],
+  );
+  return { point, forecast: combineRequests(waves, weather), sst };
 }

@@ -3,7 +3,7 @@ import type { MarineForecast, MarineZone } from '@domain/conditions/payloads';
 import type { Position } from '@domain/geo';
 import { findZones, listMatchedZones, type ZoneMatch } from '@domain/zones/findZones';
 import { getZoneCellKey } from '@domain/zones/zoneCells';
-import { combineStatuses, type ConditionsRequest } from '../cache/conditionsState';
+import { combineRequests, combineStatuses, type ConditionsRequest } from '../cache/conditionsState';
 import { useConditions, useConditionsSet, type ConditionsResult } from '../cache/useConditions';
 import { createAdvisoryReport, type AdvisoryReport } from '../calculations/advisories';
 import type { LocationTime } from '../calculations/locationTime';
@@ -26,14 +26,6 @@ export type ZoneConditions = {
   /** Everything that `reports` depends on. */
   request: ConditionsRequest;
 };
-
-function combineRequests(...requests: ConditionsRequest[]): ConditionsRequest {
-  return {
-    states: requests.flatMap(({ states }) => states),
-    status: combineStatuses(requests),
-    retry: () => requests.forEach((request) => request.retry()),
-  };
-}
 
 function useZoneMatch({ lat, lon }: Position) {
   const { entry, status, retry } = useConditions(getZoneCellKey({ lat, lon }));

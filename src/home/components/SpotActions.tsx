@@ -1,13 +1,23 @@
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import type { Position } from '@domain/geo';
+import type { LocalDate } from '@domain/time/localDates';
 import { GoToButton } from '@/navigation/components/GoToButton';
 import { Button, ButtonRow } from '@/ui/Button';
-import { Row } from '@/ui/Row';
-import { Section } from '@/ui/Section';
-import type { SelectionParams } from '../hooks/useSelectedPoint';
+import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 
-export function SpotActions({ name, ...params }: SelectionParams & { name: string }) {
+type Props = Position & { spotId?: string; name: string; date: LocalDate };
+
+const PLANNING_ACTIONS = [
+  { label: 'Plan trip', pathname: '/plans/edit' },
+  { label: 'Best times', pathname: '/best-times' },
+  { label: 'Plan a run', pathname: '/runs/edit' },
+] as const;
+
+/** The planning screens open on `date`. */
+export function SpotActions({ name, date, ...params }: Props) {
   return (
-    <>
+    <View style={styles.rows}>
       <ButtonRow>
         <Button
           label="Log catch here"
@@ -15,22 +25,22 @@ export function SpotActions({ name, ...params }: SelectionParams & { name: strin
         />
         <GoToButton name={name} {...params} />
       </ButtonRow>
-      <Section>
-        <Row
-          title="Plan trip"
-          icon="calendar"
-          iconColor="plans"
-          hasChevron
-          onPress={() => router.push({ pathname: '/plans/edit', params })}
-        />
-        <Row
-          title="Best times to go"
-          icon="clock-star-four-points"
-          iconColor="plans"
-          hasChevron
-          onPress={() => router.push({ pathname: '/best-times', params })}
-        />
-      </Section>
-    </>
+      <ButtonRow>
+        {PLANNING_ACTIONS.map(({ label, pathname }) => (
+          <Button
+            key={pathname}
+            label={label}
+            variant="secondary"
+            style={styles.planningButton}
+            onPress={() => router.push({ pathname, params: { ...params, date } })}
+          />
+        ))}
+      </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: 10 },
+  planningButton: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 6 },
+});

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { Position } from '@domain/geo';
-import { formatCoordinates } from '@domain/text/coordinateText';
 import { NearbyCatchesSection } from '@/catches/insights/components/NearbyCatchesSection';
-import { ConditionsReport } from '@/conditions/components/ConditionsReport';
+import { ConditionsSheet } from '@/conditions/components/ConditionsSheet';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
+import { FavoriteButton } from '@/spots/components/FavoriteButton';
 import { useDeleteSpot } from '@/spots/hooks/useDeleteSpot';
 import { setSpotTideStation } from '@/spots/spotActions';
 import { useAppStore } from '@/store/StoreContext';
@@ -12,9 +12,7 @@ import { Button } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
 import { IconButton } from '@/ui/IconButton';
 import { closeScreen } from '@/ui/navigation/closeScreen';
-import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useSelectedPoint, type SelectionParams } from '../hooks/useSelectedPoint';
 import { SpotActions } from './SpotActions';
@@ -32,48 +30,59 @@ export function SpotDetailScreen(params: SelectionParams) {
     else setStationChoice({ position, stationId });
   });
 
+  const name = spot?.name ?? params.name;
+
   function openEditor() {
-    router.push({ pathname: '/spots/edit', params: spot ? { id: spot.id } : position });
+    const newSpotParams = { ...position, name, tideStationId: unsavedStationId };
+    router.push({ pathname: '/spots/edit', params: spot ? { id: spot.id } : newSpotParams });
   }
 
   return (
-    <Sheet
-      title={spot?.name ?? 'Conditions'}
-      subtitle={formatCoordinates(position)}
-      left={
-        <IconButton
-          icon={spot ? 'pencil' : 'map-marker-plus'}
-          label={spot ? 'Edit spot' : 'Save spot'}
-          onPress={openEditor}
-        />
+    <ConditionsSheet
+      title={name ?? 'Conditions'}
+      headerButtons={
+        <>
+          <IconButton
+            icon={spot ? 'pencil' : 'map-marker-plus'}
+            label={spot ? 'Edit spot' : 'Save spot'}
+            onPress={openEditor}
+          />
+          {spot && <FavoriteButton spot={spot} />}
+        </>
       }
-    >
-      <ScrollBody>
-        <ConditionsReport
-          position={position}
-          tideStationId={spot ? spot.tideStationId : unsavedStationId}
-          onTideStationChange={stationChange.run}
-        >
-          <SpotActions {...position} spotId={spot?.id} name={spot?.name ?? 'Selected point'} />
+      position={position}
+      depthFt={spot?.depthFt}
+      tideStationId={spot ? spot.tideStationId : unsavedStationId}
+      onTideStationChange={stationChange.run}
+      onEditLimits={() => router.navigate('/best-times/limits')}
+      renderActions={({ date }) => (
+        <>
+          <SpotActions
+            {...position}
+            spotId={spot?.id}
+            name={name ?? 'Selected point'}
+            date={date}
+          />
           {!!spot?.note && (
             <Section title="Note" variant="padded">
               <Text>{spot.note}</Text>
             </Section>
           )}
-        </ConditionsReport>
-        <NearbyCatchesSection position={position} />
-        <Section title="Position">
-          <CoordinatesRow position={position} />
-        </Section>
-        {spot && (
-          <Button
-            label="Delete spot"
-            icon="trash-can-outline"
-            variant="destructive"
-            onPress={() => deletion.run(spot)}
-          />
-        )}
-      </ScrollBody>
-    </Sheet>
+        </>
+      )}
+    >
+      <NearbyCatchesSection position={position} />
+      <Section>
+        <CoordinatesRow position={position} />
+      </Section>
+      {spot && (
+        <Button
+          label="Delete spot"
+          icon="trash-can-outline"
+          variant="destructive"
+          onPress={() => deletion.run(spot)}
+        />
+      )}
+    </ConditionsSheet>
   );
 }

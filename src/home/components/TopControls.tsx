@@ -14,6 +14,7 @@ import { SearchBar } from '../search/SearchBar';
 import { QUICK_CATCH_BUTTON_SIZE } from './BottomControls';
 import { ExpiredSignInCard } from './ExpiredSignInCard';
 import { MapHint } from './MapHint';
+import { MapSummary } from './MapSummary';
 
 const CONTROL_GAP = 8;
 
@@ -57,6 +58,7 @@ export function TopControls({ isUnderWay }: { isUnderWay: boolean }) {
           </View>
         </View>
       )}
+      <MapSummary isHidden={isSheetOpen || isUnderWay} />
       <View style={[styles.cards, isUnderWay && styles.narrowCards]}>
         <RecordingAlert />
         {!isSheetOpen && !isUnderWay && <HomeRegionPrompt />}

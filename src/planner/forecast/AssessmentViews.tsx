@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { groupItems } from '@domain/arrays';
 import { joinText, type OptionalText } from '@domain/text/joinText';
 import type { ConditionsRequest } from '@/conditions/cache/conditionsState';
-import { formatStatus, type LimitStatus } from '@/conditions/calculations/limits';
+import { formatStatus } from '@/conditions/calculations/limits';
 import { FOG_TEXT, THUNDER_TEXT, type Weather } from '@/conditions/calculations/weather';
-import { MissingDataRow } from '@/conditions/components/ConditionsSection';
-import { UpdateStatus } from '@/conditions/components/UpdateStatus';
+import { LIMIT_STATUS_STYLES } from '@/conditions/components/severityColors';
+import { MissingDataRow, UpdateStatus } from '@/conditions/components/UpdateStatus';
 import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon, type IconName } from '@/ui/Icon';
@@ -22,15 +22,6 @@ import {
   UNCHECKED_ADVISORIES_TEXT,
 } from './forecastText';
 import { useAssessment } from './useSiteConditions';
-
-export type StatusStyle = { icon: IconName; color: ThemeColor };
-
-export const STATUS_STYLES: Record<LimitStatus, StatusStyle> = {
-  advisory: { icon: 'alert', color: 'danger' },
-  overLimit: { icon: 'close-circle', color: 'danger' },
-  noForecast: { icon: 'help-circle', color: 'secondaryText' },
-  withinLimits: { icon: 'check-circle', color: 'success' },
-};
 
 type CautionProps = { weather: Weather; areAdvisoriesKnown: boolean };
 
@@ -48,7 +39,7 @@ export function CautionBadges({ weather, areAdvisoriesKnown }: CautionProps) {
 export function StatusBadges({ assessment }: { assessment: Assessment }) {
   return (
     <View style={styles.badges}>
-      <Badge label={formatStatus(assessment)} {...STATUS_STYLES[assessment.status]} />
+      <Badge label={formatStatus(assessment)} {...LIMIT_STATUS_STYLES[assessment.status]} />
       {assessment.weather.windKt !== undefined && <CautionBadges {...assessment} />}
     </View>
   );

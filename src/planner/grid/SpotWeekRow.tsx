@@ -6,6 +6,7 @@ import { MISSING_VALUE } from '@domain/text/numberText';
 import type { LocalDate } from '@domain/time/localDates';
 import { formatTime, formatWeekday } from '@domain/time/timeText';
 import { FOG_TEXT, THUNDER_TEXT, type Weather } from '@/conditions/calculations/weather';
+import { LIMIT_STATUS_STYLES } from '@/conditions/components/severityColors';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
@@ -14,7 +15,6 @@ import { MAX_FIXED_TEXT_SCALE, PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme
 import { getTint } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
 import { formatTimeRange } from '../bestTimes/windowText';
-import { STATUS_STYLES } from '../forecast/AssessmentViews';
 import {
   formatSeas,
   formatSustainedWind,
@@ -24,7 +24,7 @@ import { openBestTimes } from '../planRoutes';
 import type { DayStatus, GridSpot, SpotDay, SpotWeek } from './spotWeeks';
 
 const DAY_STYLES = {
-  ...STATUS_STYLES,
+  ...LIMIT_STATUS_STYLES,
   caution: { icon: 'circle-half-full', color: 'warning' },
 } as const;
 

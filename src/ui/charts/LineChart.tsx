@@ -46,7 +46,10 @@ export function LineChart({
 }: Props) {
   const { colors } = useTheme();
   const { width, onLayout } = useChartWidth();
-  const { gesture, touchX } = useScrubGesture(describePoint !== undefined);
+  const { gesture, touchX } = useScrubGesture({
+    testId: 'chart-scrub',
+    isEnabled: describePoint !== undefined,
+  });
 
   const allPoints = series.flatMap(({ points }) => points);
   const hasMarkerLabels = markers.some(({ label }) => label);

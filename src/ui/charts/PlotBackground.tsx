@@ -1,19 +1,25 @@
 import { G, Line, Rect } from 'react-native-svg';
-import type { ThemeColor } from '../theme/themes';
+import type { Theme, ThemeColor } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import type { Plot } from './plotLayout';
 
-/** With no `color`, the band is a shade that is darker than the card in every theme. */
+/** With no `color`, the band has that of `getShadeColor`. */
 export type ChartBand = { startX: number; endX: number; color?: ThemeColor };
 
 export type ChartTick = { x: number; label: string };
 
 type Props = { plot: Plot; bands: readonly ChartBand[]; xTicks: readonly ChartTick[] };
 
+/** Returns a shade that is darker than the card in every theme. */
+export function getShadeColor({ colors, isDark }: Theme): string {
+  return isDark ? colors.page : colors.fill;
+}
+
 export function PlotBackground({ plot, bands, xTicks }: Props) {
-  const { colors, isDark } = useTheme();
+  const theme = useTheme();
+  const { colors } = theme;
   const { left, right, top, bottom, scaleX, scaleY } = plot;
-  const shadeColor = isDark ? colors.page : colors.fill;
+  const shadeColor = getShadeColor(theme);
 
   return (
     <G>

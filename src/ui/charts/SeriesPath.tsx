@@ -12,7 +12,9 @@ export type ChartSeries = {
   hasDots?: boolean;
 };
 
-export function SeriesPath({ series, plot }: { series: ChartSeries; plot: Plot }) {
+type Props = { series: ChartSeries; plot: Pick<Plot, 'scaleX' | 'scaleY' | 'bottom'> };
+
+export function SeriesPath({ series, plot }: Props) {
   const color = useTheme().colors[series.color ?? 'action'];
   const pixels = series.points.map(({ x, y }) => ({ x: plot.scaleX(x), y: plot.scaleY(y) }));
 

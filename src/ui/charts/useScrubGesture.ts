@@ -4,26 +4,42 @@ import { Gesture } from 'react-native-gesture-handler';
 const DRAG_THRESHOLD = 6;
 const HOLD_DURATION_MS = 200;
 
+type Options = {
+  testId: string;
+  isEnabled?: boolean;
+  /** Receives the offset of a tap, or that at which a drag or a hold ended. */
+  onSelect?(x: number): void;
+};
+
 /** Tracks a horizontal drag or a hold. A vertical drag is left to the sheet and its scroll view. */
-export function useScrubGesture(isEnabled: boolean) {
+export function useScrubGesture({ testId, isEnabled = true, onSelect }: Options) {
   const [touchX, setTouchX] = useState<number | null>(null);
 
   const gesture = useMemo(() => {
+    function endGesture({ x }: { x: number }, isCompleted: boolean) {
+      setTouchX(null);
+      if (isCompleted) onSelect?.(x);
+    }
     const createPan = () =>
       Gesture.Pan()
         .enabled(isEnabled)
         .runOnJS(true)
         .onStart((event) => setTouchX(event.x))
         .onUpdate((event) => setTouchX(event.x))
-        .onEnd(() => setTouchX(null));
+        .onEnd(endGesture);
     return Gesture.Race(
       createPan()
-        .withTestId('chart-scrub')
+        .withTestId(testId)
         .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
         .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
       createPan().activateAfterLongPress(HOLD_DURATION_MS),
+      Gesture.Tap()
+        .enabled(onSelect !== undefined)
+        .runOnJS(true)
+        .maxDistance(DRAG_THRESHOLD)
+        .onEnd(endGesture),
     );
-  }, [isEnabled]);
+  }, [testId, isEnabled, onSelect]);
 
   return { gesture, touchX };
 }

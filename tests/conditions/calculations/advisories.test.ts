@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@domain/durations';
 import { buildEntry } from '@tests/support/conditionsEntries';
-import { createAdvisoryReport } from '@/conditions/calculations/advisories';
+import { createAdvisoryReport, listHazardsAt } from '@/conditions/calculations/advisories';
 
 const SMALL_CRAFT = { event: 'Small Craft Advisory', onsetMs: 0, endMs: 6 * HOUR_MS };
 const GALE = { event: 'Gale Warning', onsetMs: 6 * HOUR_MS };
@@ -60,4 +60,32 @@ test.each([
   ['it is a warning that the list lacks', 'GALE WARNING THROUGH SATURDAY', buildList([], 7), 7],
 ])('a headline stays when %s', (_description, text, list, hour) => {
   expect(createReport(list, buildForecast(text), hour).headlines).toMatchObject([{ text }]);
+});
+
+describe('the hazards of an instant', () => {
+  const listNames = (report, hour) => listHazardsAt(report, hour * HOUR_MS).map(({ name }) => name);
+
+  test('begin with the one in force, before a later warning', () => {
+    const report = createReport(buildList([SMALL_CRAFT, GALE]), undefined, 0);
+
+    expect(listNames(report, 0)).toEqual(['Small Craft Advisory', 'Gale Warning']);
+  });
+
+  test('omit an advisory that has ended by then, and its headline', () => {
+    const report = createReport(buildList([SMALL_CRAFT]), buildForecast(SMALL_CRAFT_HEADLINE), 0);
+
+    expect(listNames(report, 6)).toEqual([]);
+  });
+
+  test('omit an advisory that begins over 12 hours later', () => {
+    const report = createReport(buildList([{ ...GALE, onsetMs: 13 * HOUR_MS }]), undefined, 0);
+
+    expect(listNames(report, 0)).toEqual([]);
+  });
+
+  test('include a warning that only a headline announces, beside a listed advisory', () => {
+    const report = createReport(buildList([SMALL_CRAFT]), buildForecast('STORM WARNING'), 0);
+
+    expect(listNames(report, 0)).toContain('Storm Warning');
+  });
 });

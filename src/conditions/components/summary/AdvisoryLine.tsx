@@ -1,91 +1,51 @@
 import { StyleSheet, View } from 'react-native';
-import type { Advisory } from '@domain/conditions/payloads';
 import { joinText, type OptionalText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import { Text } from '@/ui/Text';
-import type { ConditionsRequest } from '../../cache/conditionsState';
-import { formatZoneName } from '../../calculations/advisories';
-import { formatTitleCase } from '../../calculations/conditionsText';
+import {
+  formatZoneName,
+  listHazards,
+  listHazardsAt,
+  type Hazard,
+} from '../../calculations/advisories';
 import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
 import type { ZoneConditions, ZoneReport } from '../../hooks/useZoneConditions';
-import { RetryButton, UpdateStatus } from '../UpdateStatus';
+import type { StatusStyle } from '../severityColors';
+import { RetryButton } from '../UpdateStatus';
 import { NoticeLine } from './NoticeLine';
 
-type Props = { zoneConditions: ZoneConditions; time: LocationTime };
-
-type HazardProps = {
-  report: ZoneReport;
-  zoneNote: OptionalText;
-  data: ConditionsRequest;
+type Props = {
+  zoneConditions: ZoneConditions;
   time: LocationTime;
+  /** Selects the hazards of one instant. By default, all that have not ended are shown. */
+  timeMs?: number;
 };
 
-function hasHazards({ advisories, headlines }: ZoneReport): boolean {
-  return advisories.length > 0 || headlines.length > 0;
+function listShownHazards(report: ZoneReport, timeMs?: number): Hazard[] {
+  return timeMs === undefined ? listHazards(report) : listHazardsAt(report, timeMs);
 }
 
-/** Returns "from Sat 4:00 am" if the advisory has not begun, then "until Sun 7:00 pm". */
-function listPeriodTexts({ onsetMs, endMs }: Advisory, time: LocationTime): string[] {
-  const isUpcoming = onsetMs !== undefined && onsetMs > time.nowMs;
-  return [
-    ...(isUpcoming ? [`from ${formatWeekdayTime(onsetMs, time)}`] : []),
-    ...(endMs === undefined ? [] : [`until ${formatWeekdayTime(endMs, time)}`]),
-  ];
-}
-
-function AdvisoryText({ advisory, time }: { advisory: Advisory; time: LocationTime }) {
-  const { event, description, instruction } = advisory;
-  return (
-    <View style={styles.advisory}>
-      <Text variant="label">{[event, ...listPeriodTexts(advisory, time)].join(' ')}</Text>
-      <Text>{joinText([description, instruction], '\n\n')}</Text>
-    </View>
-  );
-}
-
-/** The most urgent hazard of one zone, if it has any. */
-function HazardLine({ report, zoneNote, data, time }: HazardProps) {
-  const { zone, advisories, headlines, isCurrent } = report;
-  const [advisory] = advisories;
-  if (!advisory) {
-    const title = joinText(headlines.map(({ text }) => formatTitleCase(text)));
-    return title ? (
-      <NoticeLine icon="alert" color="warning" title={title} detail={zoneNote} />
-    ) : null;
+/** Says what it means that no hazard is shown. Only known advisories give an all-clear. */
+export function getNoHazardNotice({
+  zoneConditions,
+  time,
+  timeMs = time.nowMs,
+}: Props): StatusStyle & { title: string; detail?: OptionalText } {
+  const { zone, isNearby, reports, areAdvisoriesKnown, advisories, request } = zoneConditions;
+  if (areAdvisoriesKnown) {
+    const isFuture = timeMs > time.nowMs;
+    return {
+      icon: 'check-circle',
+      color: isNearby || isFuture ? 'secondaryText' : 'success',
+      title: isFuture ? 'No advisories issued yet' : 'No marine advisories',
+      detail: isNearby && 'in the nearest zone',
+    };
   }
-
-  const detail = joinText([
-    listPeriodTexts(advisory, time)[0],
-    advisories.length > 1 && `${advisories.length - 1} more`,
-    !isCurrent && 'may have changed',
-    zoneNote,
-  ]);
-  const sources = data.states.map(({ entry }) => entry?.source);
-  return (
-    <NoticeLine icon="alert" color="danger" title={advisory.event} detail={detail}>
-      {advisories.map((item) => (
-        <AdvisoryText key={item.id} advisory={item} time={time} />
-      ))}
-      <UpdateStatus
-        subject="advisories"
-        data={data}
-        nowMs={time.nowMs}
-        notes={[...sources, zone.name]}
-      />
-    </NoticeLine>
-  );
-}
-
-/** Says why the advisories are not known. */
-function UnknownLine({ zoneConditions, time }: Props) {
-  const { zone, reports, advisories, request } = zoneConditions;
   if (zone === null) {
-    return (
-      <NoticeLine icon="help-circle" color="secondaryText" title="No advisory coverage here" />
-    );
+    return { icon: 'help-circle', color: 'secondaryText', title: 'No advisory coverage here' };
   }
   if (request.status === 'loading') {
-    return <NoticeLine icon="timer-sand" color="secondaryText" title="Checking advisories…" />;
+    return { icon: 'timer-sand', color: 'secondaryText', title: 'Checking advisories…' };
   }
 
   const index = reports.findIndex(({ isComplete }) => !isComplete);
@@ -95,57 +55,90 @@ function UnknownLine({ zoneConditions, time }: Props) {
     !report?.isCurrent && listEntry && `last checked ${formatAge(listEntry.fetchedAt, time.nowMs)}`,
     index > 0 && report && `next zone: ${formatZoneName(report.zone)}`,
   ]);
-  return (
-    <NoticeLine
-      icon="help-circle"
-      color="warning"
-      title="Advisories unavailable"
-      detail={detail}
-      trailing={<RetryButton subject="advisories" data={request} />}
-    />
-  );
+  return { icon: 'help-circle', color: 'warning', title: 'Advisories unavailable', detail };
 }
 
-function OwnZoneLine({ zoneConditions, time }: Props) {
-  const { isNearby, reports, areAdvisoriesKnown, advisories } = zoneConditions;
-  const [report] = reports;
-  const zoneNote = isNearby && 'in the nearest zone';
-  if (report && hasHazards(report)) {
-    return <HazardLine report={report} zoneNote={zoneNote} data={advisories} time={time} />;
-  }
-  if (!areAdvisoriesKnown) return <UnknownLine zoneConditions={zoneConditions} time={time} />;
-  // An all-clear would contradict the line of a neighbor's hazard.
-  if (reports.some(hasHazards)) return null;
-  return (
-    <NoticeLine
-      icon="check-circle"
-      color={isNearby ? 'secondaryText' : 'success'}
-      title="No marine advisories"
-      detail={zoneNote}
-    />
-  );
+/** Returns "from Sat 4:00 am" if it begins after `timeMs`, then "until Sun 7:00 pm". */
+function listPeriodTexts({ advisory }: Hazard, timeMs: number, time: LocationTime): string[] {
+  const { onsetMs, endMs } = advisory ?? {};
+  const isUpcoming = onsetMs !== undefined && onsetMs > timeMs;
+  return [
+    ...(isUpcoming ? [`from ${formatWeekdayTime(onsetMs, time)}`] : []),
+    ...(endMs === undefined ? [] : [`until ${formatWeekdayTime(endMs, time)}`]),
+  ];
 }
 
-/** The advisories at a position, then those of each zone that begins within 1 nm of it. */
-export function AdvisoryLine({ zoneConditions, time }: Props) {
-  const [, ...neighborReports] = zoneConditions.reports;
+/** The most urgent hazard of the position's zone, then that of each zone within 1 nm of it. */
+export function HazardLines({ zoneConditions, time, timeMs }: Props) {
+  const { reports, isNearby, advisories } = zoneConditions;
+  const shownTimeMs = timeMs ?? time.nowMs;
+
+  return reports.map((report, zoneIndex) => {
+    const hazards = listShownHazards(report, timeMs);
+    const [firstHazard] = hazards;
+    if (!firstHazard) return null;
+
+    const zoneName = formatZoneName(report.zone);
+    const listEntry = advisories.states[zoneIndex]?.entry;
+    const isAdvisoryInForce = firstHazard.advisory && firstHazard.startMs <= shownTimeMs;
+    return (
+      <NoticeLine
+        key={report.zone.zoneId}
+        icon="alert"
+        color={isAdvisoryInForce ? 'danger' : 'warning'}
+        title={firstHazard.name}
+        detail={joinText([
+          listPeriodTexts(firstHazard, shownTimeMs, time)[0],
+          hazards.length > 1 && `${hazards.length - 1} more`,
+          !report.isCurrent && 'may have changed',
+          zoneIndex > 0 ? `next zone: ${zoneName}` : isNearby && 'in the nearest zone',
+        ])}
+      >
+        {hazards.map((hazard, hazardIndex) => (
+          <View key={hazardIndex} style={styles.hazard}>
+            <Text variant="label">
+              {[hazard.name, ...listPeriodTexts(hazard, time.nowMs, time)].join(' ')}
+            </Text>
+            {hazard.advisory && (
+              <Text>
+                {joinText([hazard.advisory.description, hazard.advisory.instruction], '\n\n')}
+              </Text>
+            )}
+          </View>
+        ))}
+        <Text variant="caption">
+          {joinText([
+            zoneName,
+            listEntry &&
+              `${listEntry.source}, checked ${formatAge(listEntry.fetchedAt, time.nowMs)}`,
+          ])}
+        </Text>
+      </NoticeLine>
+    );
+  });
+}
+
+/** `HazardLines`, or why there are none. With `timeMs`, the screen has its own Try Again. */
+export function AdvisoryLine(props: Props) {
+  const { reports, areAdvisoriesKnown, request } = props.zoneConditions;
+  const hazardFlags = reports.map((report) => listShownHazards(report, props.timeMs).length > 0);
+  // An all-clear would contradict a neighbor's hazard, but an unknown own zone must be stated.
+  const hasNotice = areAdvisoriesKnown ? !hazardFlags.includes(true) : !hazardFlags[0];
+  const hasRetryButton = !areAdvisoriesKnown && props.timeMs === undefined;
   return (
     <View style={styles.lines}>
-      <OwnZoneLine zoneConditions={zoneConditions} time={time} />
-      {neighborReports.map((report) => (
-        <HazardLine
-          key={report.zone.zoneId}
-          report={report}
-          zoneNote={`next zone: ${formatZoneName(report.zone)}`}
-          data={zoneConditions.advisories}
-          time={time}
+      {hasNotice && (
+        <NoticeLine
+          {...getNoHazardNotice(props)}
+          trailing={hasRetryButton && <RetryButton subject="advisories" data={request} />}
         />
-      ))}
+      )}
+      <HazardLines {...props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   lines: { gap: 8 },
-  advisory: { gap: 4 },
+  hazard: { gap: 4 },
 });

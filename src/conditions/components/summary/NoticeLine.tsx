@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { OptionalText } from '@domain/text/joinText';
 import { Icon, type IconName } from '@/ui/Icon';
+import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import { CARD_RADIUS, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { getTint, type ThemeColor } from '@/ui/theme/themes';
@@ -63,13 +64,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
-  texts: {
-    flex: 1,
-    paddingVertical: 8,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 6,
-  },
+  texts: { flex: 1, paddingVertical: 8 },
   body: { paddingHorizontal: 12, paddingBottom: 12, gap: 12 },
 });

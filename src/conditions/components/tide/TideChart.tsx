@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateNightIntervals } from '@domain/astronomy/daylight';
 import type { Station } from '@domain/conditions/stations';
-import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { HOUR_MS } from '@domain/durations';
 import { getLocalDate, getTimeOfDayMs } from '@domain/time/localDates';
 import type { TimeRange } from '@domain/time/timeRange';
 import { formatDateTime, formatHour, formatWeekday } from '@domain/time/timeText';
@@ -14,14 +14,15 @@ import { calculateTideSeries, type TidePoint, type TidePrediction } from '../../
 
 type Props = { station: Station; prediction: TidePrediction; range: TimeRange; time: LocationTime };
 
-const TICK_INTERVAL_COUNT = 4;
+const TICK_INTERVAL_MS = 12 * HOUR_MS;
+const CHART_HEIGHT = 156;
 
 /** Labels midnight with the weekday, and other ticks with the hour. */
-function listTimeTicks({ startMs, endMs }: TimeRange, intervalMs: number, timeZone: string) {
+function listTimeTicks({ startMs, endMs }: TimeRange, timeZone: string) {
   const ticks = [];
   for (let timeMs = startMs; timeMs <= endMs; timeMs += HOUR_MS) {
     const timeOfDayMs = getTimeOfDayMs(timeMs, timeZone);
-    if (timeOfDayMs % intervalMs !== 0) continue;
+    if (timeOfDayMs % TICK_INTERVAL_MS !== 0) continue;
     const label =
       timeOfDayMs === 0
         ? formatWeekday(getLocalDate(timeMs, timeZone))
@@ -35,16 +36,14 @@ function listTimeTicks({ startMs, endMs }: TimeRange, intervalMs: number, timeZo
 export function TideChart({ station, prediction, range: { startMs, endMs }, time }: Props) {
   const { units, formatQuantity, formatQuantityParts } = useUnits();
   const { timeZone, nowMs } = time;
-  // A day on which the clocks change has 23 or 25 hours.
-  const durationMs = Math.round((endMs - startMs) / DAY_MS) * DAY_MS;
   const { points, nights, ticks } = useMemo(() => {
     const range = { startMs, endMs };
     return {
       points: calculateTideSeries(prediction, range),
       nights: calculateNightIntervals({ ...station, ...range }),
-      ticks: listTimeTicks(range, durationMs / TICK_INTERVAL_COUNT, timeZone),
+      ticks: listTimeTicks(range, timeZone),
     };
-  }, [station, prediction, startMs, endMs, durationMs, timeZone]);
+  }, [station, prediction, startMs, endMs, timeZone]);
 
   const convertToChartPoint = ({ timeMs, heightFt }: TidePoint) => ({
     x: timeMs,
@@ -54,7 +53,7 @@ export function TideChart({ station, prediction, range: { startMs, endMs }, time
   return (
     <View style={styles.chart}>
       <LineChart
-        accessibilityLabel={`${durationMs / HOUR_MS}-hour tide curve for ${station.name}`}
+        accessibilityLabel={`48-hour tide curve for ${station.name}`}
         series={[{ points: points.map(convertToChartPoint), isFilled: true }]}
         xTicks={ticks}
         includesZero
@@ -65,6 +64,7 @@ export function TideChart({ station, prediction, range: { startMs, endMs }, time
           isLabelBelow: extreme.kind === 'low',
         }))}
         nowX={nowMs}
+        height={CHART_HEIGHT}
         describePoint={({ x }, index) =>
           `${formatDateTime(x, timeZone, nowMs)} · ${formatQuantity('tideHeight', points[index]?.heightFt)}`
         }
@@ -74,5 +74,5 @@ export function TideChart({ station, prediction, range: { startMs, endMs }, time
 }
 
 const styles = StyleSheet.create({
-  chart: { paddingHorizontal: 8, paddingVertical: 10 },
+  chart: { paddingHorizontal: 8, paddingVertical: 4 },
 });

@@ -1,47 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import type { TideExtreme } from '@domain/conditions/payloads';
-import type { NearbyStation } from '@domain/conditions/stations';
-import { DAY_MS, HOUR_MS } from '@domain/durations';
-import type { Position } from '@domain/geo';
-import {
-  addDays,
-  getDayRange,
-  getLocalDate,
-  getTimeOfDayMs,
-  type LocalDate,
-} from '@domain/time/localDates';
-import type { TimeRange } from '@domain/time/timeRange';
-import { formatTime } from '@domain/time/timeText';
-import { DatePicker } from '@/ui/DatePicker';
+import { isInRange } from '@domain/time/timeRange';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
-import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import {
-  formatTimeZoneNote,
-  formatWeekdayTime,
-  type LocationTime,
-} from '../../calculations/locationTime';
-import { useTidePrediction } from '../../hooks/useTidePrediction';
-import { COMPUTED_SOURCE, ConditionsSection, MissingDataRow } from '../ConditionsSection';
-import { PresentTideRows } from './PresentTideRows';
+import { Text } from '@/ui/Text';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
+import { getTideCurveRange, type PointDay } from '../../calculations/pointDay';
 import { TideChart } from './TideChart';
 import { TideStationRow } from './TideStationRow';
 
 type Props = {
-  position: Position;
-  station?: NearbyStation;
-  date: LocalDate;
-  /** The width of the curve. */
-  dayCount: 1 | 2;
+  day: PointDay;
   time: LocationTime;
+  /** Adds the 48-hour curve. */
+  hasCurve?: boolean;
   onStationChange?(stationId: string): void;
-  onDateChange?(date: LocalDate): void;
 };
 
-/** Today's curve starts this long ago, to show where the tide has come from. */
-const HISTORY_MS = 6 * HOUR_MS;
 const UPCOMING_EXTREME_COUNT = 4;
 
 const EXTREME_KINDS = {
@@ -49,99 +27,69 @@ const EXTREME_KINDS = {
   low: { label: 'Low', icon: 'arrow-collapse-down' },
 } as const;
 
-function getCurveRange({ date, dayCount, time }: Props): TimeRange {
-  if (date !== time.today) return getDayRange(date, time.timeZone, dayCount);
-  const hourStartMs = time.nowMs - (getTimeOfDayMs(time.nowMs, time.timeZone) % HOUR_MS);
-  const startMs = hourStartMs - HISTORY_MS;
-  return { startMs, endMs: startMs + dayCount * DAY_MS };
-}
-
-function listShownExtremes(extremes: TideExtreme[], { date, time }: Props): TideExtreme[] {
+/** Today lists the next highs and lows, and another day its own. */
+function listShownExtremes({ tide, date, range }: PointDay, time: LocationTime): TideExtreme[] {
+  const extremes = tide?.extremes ?? [];
   return date === time.today
     ? extremes.filter(({ timeMs }) => timeMs > time.nowMs).slice(0, UPCOMING_EXTREME_COUNT)
-    : extremes.filter(({ timeMs }) => getLocalDate(timeMs, time.timeZone) === date);
+    : extremes.filter(({ timeMs }) => isInRange(timeMs, range));
 }
 
-function DateStepper({ date, onChange }: { date: LocalDate; onChange(date: LocalDate): void }) {
+function ExtremeLine({ extreme, time }: { extreme: TideExtreme; time: LocationTime }) {
+  const { label, icon } = EXTREME_KINDS[extreme.kind];
+  const title = `${label} · ${formatWeekdayTime(extreme.timeMs, time)}`;
+  const height = useUnits().formatQuantity('tideHeight', extreme.heightFt);
   return (
-    <View style={styles.dateStepper}>
-      <IconButton
-        icon="chevron-left"
-        label="Previous day"
-        onPress={() => onChange(addDays(date, -1))}
-      />
-      <DatePicker label="Tide date" date={date} onChange={onChange} />
-      <IconButton
-        icon="chevron-right"
-        label="Next day"
-        onPress={() => onChange(addDays(date, 1))}
-      />
+    <View accessible aria-label={`${title}, ${height}`} style={styles.extreme}>
+      <Icon name={icon} size={18} color="action" />
+      <Text variant="label" style={styles.extremeTime}>
+        {title}
+      </Text>
+      <Text variant="caption" color="text">
+        {height}
+      </Text>
     </View>
   );
 }
 
-export function TideSection(props: Props) {
-  const { position, station, date, time, onStationChange, onDateChange } = props;
-  const { formatQuantity } = useUnits();
-  const range = getCurveRange(props);
-  const data = useTidePrediction(station, range);
-  const { prediction } = data;
-  const isToday = date === time.today;
-  const formatExtremeTime = (timeMs: number) =>
-    isToday ? formatWeekdayTime(timeMs, time) : formatTime(timeMs, time.timeZone);
+export function TideSection({ day, time, hasCurve, onStationChange }: Props) {
+  const { position, date, tideStation: station, tide } = day;
+  const extremes = listShownExtremes(day, time);
 
-  if (!station) {
-    return (
-      <Section title="Tides">
-        <TideStationRow position={position} onStationChange={onStationChange} />
-      </Section>
-    );
-  }
   return (
-    <ConditionsSection
-      title="Tides"
-      data={data}
-      nowMs={time.nowMs}
-      sources={prediction?.isComputed ? [COMPUTED_SOURCE] : undefined}
-      notes={[formatTimeZoneNote(time, range.endMs)]}
-      action={
-        onDateChange && !isToday
-          ? { label: 'Today', onPress: () => onDateChange(time.today) }
-          : undefined
-      }
-    >
+    <Section title="Tides">
       <TideStationRow
         position={position}
         station={station}
-        prediction={prediction}
+        prediction={tide}
         onStationChange={onStationChange}
       />
-      {onDateChange && <DateStepper date={date} onChange={onDateChange} />}
-      {prediction ? (
-        <TideChart station={station} prediction={prediction} range={range} time={time} />
-      ) : (
-        <MissingDataRow subject="tides" data={data} emptyText="No predictions for this date" />
-      )}
-      {prediction && isToday && (
-        <PresentTideRows station={station} prediction={prediction} nowMs={time.nowMs} />
-      )}
-      {listShownExtremes(prediction?.extremes ?? [], props).map(({ kind, timeMs, heightFt }) => (
-        <Row
-          key={`${kind}${timeMs}`}
-          leading={<Icon name={EXTREME_KINDS[kind].icon} color="action" />}
-          title={`${EXTREME_KINDS[kind].label} · ${formatExtremeTime(timeMs)}`}
-          value={formatQuantity('tideHeight', heightFt)}
+      {station && !tide && <Row title="No predictions for this date" titleColor="secondaryText" />}
+      {station && tide && hasCurve && (
+        <TideChart
+          station={station}
+          prediction={tide}
+          range={getTideCurveRange(date, time)}
+          time={time}
         />
-      ))}
-    </ConditionsSection>
+      )}
+      {extremes.length > 0 && (
+        <View style={styles.extremes}>
+          {extremes.map((extreme) => (
+            <ExtremeLine
+              key={`${extreme.kind}${extreme.timeMs}`}
+              extreme={extreme}
+              time={{ ...time, today: date }}
+            />
+          ))}
+        </View>
+      )}
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  dateStepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    padding: 4,
-  },
+  extremes: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10, gap: 6 },
+  extreme: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  extremeTime: { flex: 1 },
 });

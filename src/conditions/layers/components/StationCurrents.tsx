@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import { readCachedConditions } from '../../cache/readCachedConditions';
-import { describeDirection } from '../../calculations/conditionsText';
+import { formatDirection } from '../../calculations/conditionsText';
 import {
   calculateCurrentState,
   createCurrentPrediction,
@@ -60,7 +60,7 @@ function StationMarker({ station, timeMs }: { station: Station; timeMs: number }
   const label = prediction.isComputed ? `~${reading}` : reading;
   const towardDeg = isSlack ? undefined : current.towardDeg;
   const description = joinText(
-    [kindName, reading, describeDirection(towardDeg), prediction.isComputed && '(computed)'],
+    [kindName, reading, formatDirection(towardDeg), prediction.isComputed && '(computed)'],
     ' ',
   );
 

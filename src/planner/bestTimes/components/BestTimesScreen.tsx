@@ -7,7 +7,6 @@ import { createSpotFinder } from '@/catches/catchSpots';
 import { formatTimeZoneNote } from '@/conditions/calculations/locationTime';
 import { formatTideSource } from '@/conditions/calculations/tides';
 import { AdvisoryLine } from '@/conditions/components/summary/AdvisoryLine';
-import { getForecastRequest } from '@/conditions/hooks/useMarinePoint';
 import { useRecords } from '@/store/useRecords';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
@@ -28,7 +27,7 @@ function BestTimesReport({ position, spot, date }: Props) {
   const [dayFilter, setDayFilter] = useState(date ? createDayFilter(date) : ANY_DAY);
   const bestTimes = useBestTimes(position, spot?.tideStationId);
   const { hours, patterns, limits, time, marine, tideStation, tide, zoneConditions } = bestTimes;
-  const forecast = getForecastRequest(marine);
+  const { forecast } = marine;
 
   if (marine.point.surface === 'land') {
     return (

@@ -8,6 +8,7 @@ import { formatStatus } from '@/conditions/calculations/limits';
 import { formatTimeZoneNote } from '@/conditions/calculations/locationTime';
 import { UpdateStatus } from '@/conditions/components/UpdateStatus';
 import { useLocationTime } from '@/conditions/hooks/useLocationTime';
+import { LIMIT_STATUS_STYLES } from '@/conditions/components/severityColors';
 import { useRecord } from '@/store/useRecords';
 import { Badge } from '@/ui/Badge';
 import { Banner } from '@/ui/Banner';
@@ -28,7 +29,6 @@ import {
   CautionBadges,
   hasForecast,
   MissingForecastRow,
-  STATUS_STYLES,
 } from '../../forecast/AssessmentViews';
 import { LimitsRow } from '../../forecast/LimitsScreen';
 import { useAssessment } from '../../forecast/useSiteConditions';
@@ -99,8 +99,8 @@ function RunForecast({ run, fuelPlan }: RunProps & { fuelPlan?: FuelPlan }) {
         {assessment && !isForecastAvailable && <MissingForecastRow request={request} />}
         {assessment && isForecastAvailable && (
           <Row
-            icon={STATUS_STYLES[assessment.status].icon}
-            iconColor={STATUS_STYLES[assessment.status].color}
+            icon={LIMIT_STATUS_STYLES[assessment.status].icon}
+            iconColor={LIMIT_STATUS_STYLES[assessment.status].color}
             title={formatStatus(assessment)}
             subtitle={formatDecidingParts(parts, assessment)}
           >

@@ -1,29 +1,14 @@
-import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { calculateMoonPhase, type MoonPhaseName } from '@domain/astronomy/moonPhase';
-import {
-  calculateSolunarPeriods,
-  calculateSolunarRating,
-  MAX_SOLUNAR_RATING,
-  type SolunarPeriod,
-} from '@domain/astronomy/solunar';
-import { calculateSunMoonEvents, calculateTwilightEvents } from '@domain/astronomy/sunMoonEvents';
-import type { Position } from '@domain/geo';
+import type { MoonPhaseName } from '@domain/astronomy/moonPhase';
+import { MAX_SOLUNAR_RATING, type SolunarPeriod } from '@domain/astronomy/solunar';
 import { joinText } from '@domain/text/joinText';
 import { formatNumber } from '@domain/text/numberText';
-import { getDayRange, type LocalDate } from '@domain/time/localDates';
-import { getMidpointMs } from '@domain/time/timeRange';
-import { formatDay, formatTime } from '@domain/time/timeText';
+import { formatTime } from '@domain/time/timeText';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
-import { Section } from '@/ui/Section';
-import {
-  formatTimeZoneNote,
-  formatWeekdayTime,
-  type LocationTime,
-} from '../calculations/locationTime';
-
-type Props = { position: Position; date: LocalDate; time: LocationTime };
+import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
+import type { PointDay } from '../../calculations/pointDay';
+import { DetailsRow } from './DetailsRow';
 
 const MOON_ICONS: Record<MoonPhaseName, IconName> = {
   'New moon': 'moon-new',
@@ -45,18 +30,6 @@ const EVENT_NAMES = {
   moonset: 'Moonset',
 };
 
-function calculateAlmanac(position: Position, date: LocalDate, timeZone: string) {
-  const day = { ...position, ...getDayRange(date, timeZone) };
-  const noonMs = getMidpointMs(day);
-  return {
-    noonMs,
-    events: [...calculateSunMoonEvents(day), ...calculateTwilightEvents(day)],
-    moon: calculateMoonPhase(noonMs),
-    rating: calculateSolunarRating(day),
-    periods: calculateSolunarPeriods(day),
-  };
-}
-
 function RatingIcons({ rating }: { rating: number }) {
   return (
     <View style={styles.ratingIcons}>
@@ -67,45 +40,37 @@ function RatingIcons({ rating }: { rating: number }) {
   );
 }
 
-export const SunMoonSection = memo(function SunMoonSection({
-  position: { lat, lon },
-  date,
-  time,
-}: Props) {
-  const { timeZone } = time;
-  const { noonMs, events, moon, rating, periods } = useMemo(
-    () => calculateAlmanac({ lat, lon }, date, timeZone),
-    [lat, lon, date, timeZone],
-  );
+export function SunMoonDetails({ day, time }: { day: PointDay; time: LocationTime }) {
+  const { events, moon, solunarRating, solunarPeriods } = day.almanac;
+  const ratingText = `${solunarRating} of ${MAX_SOLUNAR_RATING}`;
 
   function formatEvent(kind: keyof typeof EVENT_NAMES): string {
     const name = EVENT_NAMES[kind];
     const times = events
       .filter((event) => event.kind === kind)
-      .map((event) => formatTime(event.timeMs, timeZone));
+      .map((event) => formatTime(event.timeMs, day.timeZone));
     return times.length > 0 ? `${name} ${times.join(' and ')}` : `No ${name.toLowerCase()}`;
   }
 
   // A period that spans midnight is listed on both days, with the weekday of its other end.
   function formatPeriods(kind: SolunarPeriod['kind']): string {
-    const formatEnd = (timeMs: number) => formatWeekdayTime(timeMs, { ...time, today: date });
-    const lines = periods
+    const formatEnd = (timeMs: number) => formatWeekdayTime(timeMs, { ...time, today: day.date });
+    const lines = solunarPeriods
       .filter((period) => period.kind === kind)
       .map(({ startMs, endMs }) => `${formatEnd(startMs)} – ${formatEnd(endMs)}`);
     return lines.join('\n') || 'None';
   }
 
   return (
-    <Section
-      title={joinText(['Sun and moon', date !== time.today && formatDay(date, time.today)])}
-      footer={joinText([
-        'Solunar times and rating are a guide only',
-        formatTimeZoneNote(time, noonMs),
-      ])}
+    <DetailsRow
+      icon="theme-light-dark"
+      title="Sun and moon"
+      summary={`${moon.name} · Fish activity ${ratingText}`}
+      notes={['Solunar times and rating are a guide only']}
     >
       <Row
-        title={`Fish activity · ${rating} of ${MAX_SOLUNAR_RATING}`}
-        trailing={<RatingIcons rating={rating} />}
+        title={`Fish activity · ${ratingText}`}
+        trailing={<RatingIcons rating={solunarRating} />}
       />
       <Row title="Major periods" subtitle={formatPeriods('major')} />
       <Row title="Minor periods" subtitle={formatPeriods('minor')} />
@@ -124,9 +89,9 @@ export const SunMoonSection = memo(function SunMoonSection({
         title={`${moon.name} · ${formatNumber(moon.illuminatedFraction * 100)}% lit`}
         subtitle={joinText([formatEvent('moonrise'), formatEvent('moonset')], '\n')}
       />
-    </Section>
+    </DetailsRow>
   );
-});
+}
 
 const styles = StyleSheet.create({
   ratingIcons: { flexDirection: 'row', gap: 2, paddingRight: 4 },

@@ -1,0 +1,217 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isReferenceStation } from '@domain/conditions/stations';
+import type { Position } from '@domain/geo';
+import { formatCoordinates } from '@domain/text/coordinateText';
+import { joinText } from '@domain/text/joinText';
+import { addDays } from '@domain/time/localDates';
+import { formatDateTime, formatTime } from '@domain/time/timeText';
+import { getZoneLabel } from '@domain/time/timeZones';
+import { useProfile } from '@/store/profile';
+import { Button } from '@/ui/Button';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { IconButton } from '@/ui/IconButton';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE } from '@/ui/theme/metrics';
+import { combineRequests } from '../cache/conditionsState';
+import { useConditions } from '../cache/useConditions';
+import type { LocationTime } from '../calculations/locationTime';
+import { createOutlookLookup } from '../calculations/outlook';
+import { getBuoysKey } from '../calculations/requiredKeys';
+import { useDepth } from '../hooks/useDepth';
+import { useLocationTime } from '../hooks/useLocationTime';
+import { usePointTile } from '../hooks/useMarinePoint';
+import { usePointDay } from '../hooks/usePointDay';
+import { useTimeSelection, type TimeSelection } from '../hooks/useTimeSelection';
+import { useZoneConditions } from '../hooks/useZoneConditions';
+import { CurrentDetails } from './details/CurrentDetails';
+import { ForecastDetails } from './details/ForecastDetails';
+import { MeasurementDetails } from './details/MeasurementDetails';
+import { OfficialForecastDetails } from './details/OfficialForecastDetails';
+import { SunMoonDetails } from './details/SunMoonDetails';
+import { WaterDetails } from './details/WaterDetails';
+import { ReadingsCard } from './summary/ReadingsCard';
+import { Verdict } from './summary/Verdict';
+import { TideSection } from './tide/TideSection';
+import { DayPicker } from './timeline/DayPicker';
+import { DayTimeline } from './timeline/DayTimeline';
+import { CombinedUpdateStatus } from './UpdateStatus';
+
+function TimeBar({ selection, time }: { selection: TimeSelection; time: LocationTime }) {
+  const { timeMs, date, isNow, selectTime, selectDate } = selection;
+  const { nowMs, timeZone, phoneTimeZone } = time;
+  const timeText = isNow
+    ? `Now, ${formatTime(nowMs, timeZone)}`
+    : formatDateTime(timeMs, timeZone, nowMs);
+  return (
+    <View style={styles.timeBar}>
+      <Text
+        role="heading"
+        variant="headline"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        style={styles.timeText}
+      >
+        {joinText([timeText, getZoneLabel(timeMs, timeZone, phoneTimeZone)], ' ')}
+      </Text>
+      {!isNow && (
+        <Button
+          variant="secondary"
+          label="Now"
+          accessibilityLabel="Back to Now"
+          maxTextScale={MAX_FIXED_TEXT_SCALE}
+          style={styles.nowButton}
+          onPress={() => selectTime(null)}
+        />
+      )}
+      <IconButton
+        icon="chevron-left"
+        label="Previous day"
+        onPress={() => selectDate(addDays(date, -1))}
+      />
+      <IconButton
+        icon="chevron-right"
+        label="Next day"
+        onPress={() => selectDate(addDays(date, 1))}
+      />
+    </View>
+  );
+}
+
+type Props = {
+  title: string;
+  headerButtons?: ReactNode;
+  position: Position;
+  /** The user's own sounding, which replaces the model's depth. */
+  depthFt?: number;
+  /** Overrides the nearest tide station. */
+  tideStationId?: string;
+  onTideStationChange(stationId: string): void;
+  onEditLimits(): void;
+  /** Rendered directly after the summary. */
+  renderActions?(selection: TimeSelection): ReactNode;
+  /** Rendered last. */
+  children?: ReactNode;
+};
+
+/** The conditions at one position and one time. Sources load and fail separately. */
+export function ConditionsSheet(props: Props) {
+  const { position, depthFt, tideStationId } = props;
+  const { formatQuantity } = useUnits();
+  const limits = useProfile();
+  const time = useLocationTime(position);
+  const selection = useTimeSelection(time);
+  const { timeMs, date } = selection;
+
+  const { day, sst, surfaceCurrents, requests } = usePointDay(position, date, time, tideStationId);
+  const { tideStation } = day;
+  const isLand = day.point.surface === 'land';
+  const zoneConditions = useZoneConditions(position, time);
+  const depth = useDepth(isLand ? undefined : position);
+  const water = {
+    sst,
+    sstForecast: usePointTile('sstForecast', position),
+    chlorophyll: usePointTile('chlorophyll', position),
+    clarity: usePointTile('clarity', position),
+  };
+  const buoys = useConditions(isLand ? undefined : getBuoysKey(position));
+  const hasGauge = tideStation && isReferenceStation(tideStation);
+  const gauge = useConditions(
+    hasGauge ? { type: 'waterLevel', stationId: tideStation.id } : undefined,
+  );
+
+  const { reports } = zoneConditions;
+  const getOutlook = useMemo(
+    () => createOutlookLookup(day.position, day.point, reports, limits),
+    [day.position, day.point, reports, limits],
+  );
+  const depthText = depthFt === undefined ? depth.text : formatQuantity('depth', depthFt);
+  const hasZoneForecast = date >= time.today && !(isLand && !zoneConditions.zone);
+
+  return (
+    <Sheet
+      title={props.title}
+      subtitle={joinText([formatCoordinates(position), depthText])}
+      left={props.headerButtons}
+      toolbar={<TimeBar selection={selection} time={time} />}
+    >
+      <ScrollBody contentContainerStyle={styles.body}>
+        <View style={styles.group}>
+          <Verdict
+            day={day}
+            timeMs={timeMs}
+            time={time}
+            getOutlook={getOutlook}
+            forecastStatus={requests.forecast.status}
+            zoneConditions={zoneConditions}
+            onEditLimits={props.onEditLimits}
+          />
+          <ReadingsCard day={day} timeMs={timeMs} time={time} water={water} />
+          <CombinedUpdateStatus
+            nowMs={time.nowMs}
+            requests={{
+              ...requests,
+              advisories: zoneConditions.request,
+              water: combineRequests(...Object.values(water)),
+              depth: depth.request,
+              buoys,
+              'tide gauge': gauge,
+            }}
+          />
+        </View>
+        {props.renderActions?.(selection)}
+        <View style={styles.group}>
+          <DayPicker
+            date={date}
+            time={time}
+            getOutlook={getOutlook}
+            onChange={selection.selectDate}
+          />
+          <DayTimeline day={day} timeMs={timeMs} time={time} onChange={selection.selectTime} />
+        </View>
+        <TideSection day={day} time={time} hasCurve onStationChange={props.onTideStationChange} />
+        <Section>
+          {hasZoneForecast && (
+            <OfficialForecastDetails zoneConditions={zoneConditions} timeMs={timeMs} time={time} />
+          )}
+          <ForecastDetails day={day} forecast={requests.forecast} nowMs={time.nowMs} />
+          {!isLand && <WaterDetails day={day} timeMs={timeMs} time={time} water={water} />}
+          {!isLand && (
+            <CurrentDetails
+              day={day}
+              timeMs={timeMs}
+              time={time}
+              surfaceCurrents={surfaceCurrents}
+            />
+          )}
+          <SunMoonDetails day={day} time={time} />
+          {!isLand && date === time.today && (
+            <MeasurementDetails
+              day={day}
+              nowMs={time.nowMs}
+              buoys={buoys}
+              waterLevel={gauge.entry?.payload}
+            />
+          )}
+        </Section>
+        {props.children}
+      </ScrollBody>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Negative margins let the 44-point targets overlap the empty space around them.
+  timeBar: { flexDirection: 'row', alignItems: 'center', marginVertical: -4, marginRight: -8 },
+  timeText: { flex: 1 },
+  nowButton: {
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 10,
+    borderRadius: MIN_TARGET_SIZE / 2,
+  },
+  body: { paddingTop: 8, gap: 16 },
+  group: { gap: 8 },
+});

@@ -1,0 +1,207 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Position } from '@domain/geo';
+import { joinText } from '@domain/text/joinText';
+import { getDayRange, getLocalDate } from '@domain/time/localDates';
+import type { TimeRange } from '@domain/time/timeRange';
+import { formatHour, formatWeekday } from '@domain/time/timeText';
+import { useProfile } from '@/store/profile';
+import { useAppStore } from '@/store/StoreContext';
+import { Button } from '@/ui/Button';
+import { FloatingCard } from '@/ui/Floating';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Icon } from '@/ui/Icon';
+import { Pressable } from '@/ui/Pressable';
+import { Text } from '@/ui/Text';
+import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
+import { readCachedConditions } from '../cache/readCachedConditions';
+import { listHazardsAt } from '../calculations/advisories';
+import { formatGusts, formatWindReading } from '../calculations/conditionsText';
+import { floorToStep, sampleForecast } from '../calculations/forecast';
+import type { LocationTime } from '../calculations/locationTime';
+import { listTideKeys } from '../calculations/requiredKeys';
+import {
+  calculateTideState,
+  createTidePrediction,
+  type TidePrediction,
+} from '../calculations/tides';
+import { useLocationTime } from '../hooks/useLocationTime';
+import { usePointTile } from '../hooks/useMarinePoint';
+import { useTideStation } from '../hooks/useTideStation';
+import { useZoneConditions, type ZoneConditions } from '../hooks/useZoneConditions';
+import { useSelectedTimeMs } from '../layers/hooks/useSelectedTimeMs';
+import { updateLayerState } from '../layers/layerState';
+import { getLimitColor, type StatusStyle } from './severityColors';
+import { getNoHazardNotice } from './summary/AdvisoryLine';
+
+const FITTED_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  minimumFontScale: 0.75,
+  maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE,
+};
+
+/** Downloads nothing, because a pan along a coast passes a new station every few miles. */
+function useLocalTidePrediction(position: Position, { startMs, endMs }: TimeRange) {
+  const store = useAppStore();
+  const station = useTideStation(position);
+  const [result, setResult] = useState<{ stationId: string; prediction?: TidePrediction }>();
+
+  useEffect(() => {
+    if (!station) return;
+    const range = { startMs, endMs };
+    let isCurrent = true;
+    void readCachedConditions(store, listTideKeys(station, range)).then((getEntry) => {
+      if (!isCurrent) return;
+      setResult({
+        stationId: station.id,
+        prediction: createTidePrediction(station, range, getEntry),
+      });
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [store, station, startMs, endMs]);
+
+  return result?.stationId === station?.id ? result?.prediction : undefined;
+}
+
+/** Names the hazard that matters most at `timeMs`, or says why none is named. */
+function getAdvisoryNotice(
+  zoneConditions: ZoneConditions,
+  time: LocationTime,
+  timeMs: number,
+): StatusStyle & { title: string } {
+  const hazards = zoneConditions.reports.flatMap((report, zoneIndex) =>
+    listHazardsAt(report, timeMs).map((hazard) => ({ ...hazard, isNeighbor: zoneIndex > 0 })),
+  );
+  const hazard = hazards.find(({ startMs }) => startMs <= timeMs) ?? hazards[0];
+  if (!hazard) return getNoHazardNotice({ zoneConditions, time, timeMs });
+
+  const onset = hazard.startMs > timeMs && `from ${formatHour(hazard.startMs, time.timeZone)}`;
+  return {
+    icon: 'alert',
+    color: hazard.advisory && !onset ? 'danger' : 'warning',
+    title: joinText([hazard.name, hazard.isNeighbor && 'nearby', onset], ' '),
+  };
+}
+
+type Props = {
+  position: Position;
+  /** Dims the readings, because the map has moved away from `position`. */
+  isOutdated: boolean;
+  /** Omits the gusts and the words that the instruments leave no room for. */
+  isCompact: boolean;
+  onPress(): void;
+};
+
+/** The wind, tide and advisories at `position`, at the time of the map's slider. */
+export function MapConditionsCard({ position, isOutdated, isCompact, onPress }: Props) {
+  const store = useAppStore();
+  const { colors } = useTheme();
+  const { units, formatQuantity } = useUnits();
+  const { maxWindKt } = useProfile();
+  const time = useLocationTime(position);
+  const timeMs = Math.max(floorToStep(useSelectedTimeMs()), time.nowMs);
+  const isNow = timeMs === time.nowMs;
+  const date = getLocalDate(timeMs, time.timeZone);
+  const timeText = isNow ? 'Now' : `${formatWeekday(date)} ${formatHour(timeMs, time.timeZone)}`;
+
+  const tile = usePointTile('weather', position).entry?.payload;
+  const step = sampleForecast({ weather: tile && { tile, position, distanceNm: 0 } }, timeMs);
+  const prediction = useLocalTidePrediction(position, getDayRange(date, time.timeZone));
+  const tide = prediction && calculateTideState(prediction, timeMs);
+  const isTideComputed = tide && prediction.isComputed;
+  const tideHeight = formatQuantity('tideHeight', tide?.heightFt);
+  const notice = getAdvisoryNotice(useZoneConditions(position, time), time, timeMs);
+  const spokenParts = [
+    'Conditions at the map’s center',
+    timeText,
+    `wind ${formatWindReading(step, units)}`,
+    joinText([isTideComputed && 'computed', 'tide', tideHeight, tide?.direction], ' '),
+    notice.title,
+  ];
+
+  return (
+    <FloatingCard style={[styles.card, { backgroundColor: colors.grouped }]}>
+      <Pressable
+        role="button"
+        aria-label={spokenParts.join(', ')}
+        aria-busy={isOutdated}
+        onPress={onPress}
+        style={({ pressed }) => [
+          styles.readings,
+          (pressed || isOutdated) && { opacity: PRESSED_OPACITY },
+        ]}
+      >
+        <View style={styles.line}>
+          <Text
+            {...FITTED_TEXT_PROPS}
+            variant="label"
+            color={getLimitColor(step.windKt, maxWindKt)}
+            style={styles.flexibleText}
+          >
+            {formatWindReading({ ...step, gustKt: undefined }, units)}
+            {!isCompact && (
+              <Text variant="caption" style={styles.gusts}>
+                {' '}
+                {formatGusts(step.gustKt, units)}
+              </Text>
+            )}
+          </Text>
+          <Text {...FITTED_TEXT_PROPS} variant="caption">
+            Tide <Text variant="label">{isTideComputed ? `≈${tideHeight}` : tideHeight}</Text>
+            {!isCompact && tide && ` ${tide.direction}`}
+          </Text>
+          {isCompact && tide && (
+            <Icon name={tide.direction === 'rising' ? 'arrow-up' : 'arrow-down'} size={14} />
+          )}
+        </View>
+        <View style={styles.line}>
+          <Icon name={notice.icon} size={15} color={notice.color} />
+          <Text
+            {...FITTED_TEXT_PROPS}
+            variant="axis"
+            color={notice.color}
+            style={[styles.flexibleText, styles.notice]}
+          >
+            {notice.title}
+          </Text>
+          {!(isCompact && isNow) && (
+            <Text {...FITTED_TEXT_PROPS} variant="axis" color={isNow ? undefined : 'text'}>
+              {isNow ? 'Map center, now' : timeText}
+            </Text>
+          )}
+        </View>
+      </Pressable>
+      {!isNow && !isCompact && (
+        <Button
+          variant="plain"
+          label="Now"
+          accessibilityLabel="Back to Now"
+          maxTextScale={MAX_FIXED_TEXT_SCALE}
+          style={[styles.nowButton, { borderColor: colors.divider }]}
+          onPress={() => updateLayerState(store, { selectedTimeMs: null })}
+        />
+      )}
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0, borderRadius: 18 },
+  readings: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 12,
+    paddingVertical: 5,
+    justifyContent: 'center',
+    gap: 1,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  flexibleText: { flex: 1 },
+  gusts: { fontWeight: '400' },
+  notice: { fontWeight: '600' },
+  nowButton: { borderRadius: 0, borderLeftWidth: StyleSheet.hairlineWidth },
+});

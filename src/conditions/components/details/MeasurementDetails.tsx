@@ -1,0 +1,114 @@
+import { useMemo } from 'react';
+import type { BuoyReading, WaterLevel } from '@domain/conditions/payloads';
+import { joinText } from '@domain/text/joinText';
+import { formatAge } from '@domain/time/timeText';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Row } from '@/ui/Row';
+import type { ConditionsState } from '../../cache/conditionsState';
+import {
+  BUOY_RADIUS_NM,
+  findNearestMeasurement,
+  MAX_MEASUREMENT_AGE_MS,
+  type NearbyMeasurement,
+} from '../../calculations/buoys';
+import { formatWaveDetail, formatWindReading } from '../../calculations/conditionsText';
+import type { PointDay } from '../../calculations/pointDay';
+import { DetailsRow, formatMissingReason } from './DetailsRow';
+
+type Props = {
+  day: PointDay;
+  nowMs: number;
+  buoys: ConditionsState<BuoyReading[]>;
+  /** The reading of the tide station's gauge. */
+  waterLevel?: WaterLevel | null;
+};
+
+const MIN_NOTABLE_DIFFERENCE_FT = 0.1;
+
+function BuoyRows({ day: { position }, nowMs, buoys: { entry, status } }: Props) {
+  const { units, formatQuantity } = useUnits();
+  const { waves, wind, water } = useMemo(() => {
+    const readings = entry?.payload ?? [];
+    return {
+      waves: findNearestMeasurement(readings, 'waves', position, nowMs),
+      wind: findNearestMeasurement(readings, 'wind', position, nowMs),
+      water: findNearestMeasurement(readings, 'water', position, nowMs),
+    };
+  }, [entry, position, nowMs]);
+
+  function formatOrigin({ buoy, distanceNm, measurement, isInOtherWater }: NearbyMeasurement) {
+    const name = buoy.name ?? `Station ${buoy.stationId}`;
+    const distance = `${formatQuantity('distance', distanceNm)} away`;
+    const location = joinText([distance, isInOtherWater && 'across land'], ', ');
+    return `${name}\n${location} · ${formatAge(measurement.timeMs, nowMs)}`;
+  }
+
+  function formatMeasuredWind({ measurement }: NearbyMeasurement<'wind'>) {
+    const { speedKt: windKt, fromDeg: windFromDeg, gustKt } = measurement;
+    return formatWindReading({ windKt, windFromDeg, gustKt }, units);
+  }
+
+  if (!waves && !wind && !water) {
+    const emptyText = `No recent readings within ${formatQuantity('distance', BUOY_RADIUS_NM)}`;
+    return <Row title="Buoys" subtitle={formatMissingReason(status, emptyText)} />;
+  }
+  return (
+    <>
+      {wind && <Row title={`Wind ${formatMeasuredWind(wind)}`} subtitle={formatOrigin(wind)} />}
+      {waves && (
+        <Row
+          title={joinText(
+            [
+              `Waves ${formatQuantity('height', waves.measurement.heightFt)}`,
+              formatWaveDetail(waves.measurement.fromDeg, waves.measurement.periodS),
+            ],
+            ', ',
+          )}
+          subtitle={formatOrigin(waves)}
+        />
+      )}
+      {water && (
+        <Row
+          title={`Water ${formatQuantity('temperature', water.measurement.temperatureF)}`}
+          subtitle={formatOrigin(water)}
+        />
+      )}
+    </>
+  );
+}
+
+function GaugeRow({ day: { tide, tideStation }, nowMs, waterLevel }: Props) {
+  const { formatQuantity } = useUnits();
+  if (!waterLevel || nowMs - waterLevel.timeMs > MAX_MEASUREMENT_AGE_MS) return null;
+
+  function formatDifference({ timeMs, heightFt }: WaterLevel) {
+    const predictedFt = tide?.getHeightFt(timeMs);
+    if (predictedFt === undefined) return undefined;
+    const differenceFt = Math.abs(heightFt - predictedFt);
+    if (differenceFt < MIN_NOTABLE_DIFFERENCE_FT) return 'As predicted';
+    const side = heightFt > predictedFt ? 'above' : 'below';
+    return `${formatQuantity('tideHeight', differenceFt)} ${side} predicted`;
+  }
+
+  const detail = joinText([formatDifference(waterLevel), formatAge(waterLevel.timeMs, nowMs)]);
+  return (
+    <Row
+      title={`Tide ${formatQuantity('tideHeight', waterLevel.heightFt)}`}
+      subtitle={joinText([tideStation?.name, detail], '\n')}
+    />
+  );
+}
+
+/** The latest readings of the nearest buoys and of the tide station's gauge. */
+export function MeasurementDetails(props: Props) {
+  return (
+    <DetailsRow
+      icon="access-point"
+      title="Buoys and tide gauge"
+      notes={[props.buoys.entry?.source]}
+    >
+      <BuoyRows {...props} />
+      <GaugeRow {...props} />
+    </DetailsRow>
+  );
+}

@@ -1,0 +1,172 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinText } from '@domain/text/joinText';
+import type { LocalDate } from '@domain/time/localDates';
+import { formatDay, formatWeekday } from '@domain/time/timeText';
+import { DatePicker } from '@/ui/DatePicker';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Pressable } from '@/ui/Pressable';
+import { Text } from '@/ui/Text';
+import { CARD_RADIUS } from '@/ui/theme/metrics';
+import type { ThemeColor } from '@/ui/theme/themes';
+import { useTheme } from '@/ui/theme/useTheme';
+import { formatDirection } from '../../calculations/conditionsText';
+import type { LimitStatus } from '../../calculations/limits';
+import type { LocationTime } from '../../calculations/locationTime';
+import { listDayOutlooks, type DayOutlook, type OutlookLookup } from '../../calculations/outlook';
+import { LIMIT_STATUS_STYLES } from '../severityColors';
+
+const MAX_BAR_HEIGHT = 22;
+const FULL_SCALE_KT = 25;
+// The night theme's status colors are similar, so a bar within the limits is also dimmer.
+const WITHIN_LIMITS_OPACITY = 0.65;
+
+function formatDayStatus({ steps }: DayOutlook): string {
+  const hasStatus = (status: LimitStatus) => steps.some((step) => step?.status === status);
+  if (hasStatus('advisory')) return 'with an advisory';
+  if (!hasStatus('withinLimits'))
+    return hasStatus('overLimit') ? 'over your limits' : 'no forecast';
+  const isPartial = hasStatus('overLimit') || hasStatus('noForecast');
+  return isPartial ? 'partly within your limits' : 'within your limits';
+}
+
+/** A bar's height is the wind, on one scale for every day. Its color is the status. */
+function WindBars({ steps }: DayOutlook) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.bars}>
+      {steps.map((step, index) => {
+        const windKt = step?.weather.windKt;
+        const color =
+          step && windKt !== undefined ? LIMIT_STATUS_STYLES[step.status].color : 'divider';
+        const appearance = {
+          height: Math.min((windKt ?? 0) / FULL_SCALE_KT, 1) * MAX_BAR_HEIGHT,
+          opacity: step?.status === 'withinLimits' ? WITHIN_LIMITS_OPACITY : 1,
+          backgroundColor: colors[color],
+        };
+        return <View key={index} style={[styles.bar, appearance]} />;
+      })}
+    </View>
+  );
+}
+
+type DayTextProps = { value?: string; unit?: string; color?: ThemeColor };
+
+/** A `color` also makes the text semibold. */
+function DayText({ value, unit, color }: DayTextProps) {
+  return (
+    <Text
+      variant="axis"
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      allowFontScaling={false}
+      style={color && styles.emphasized}
+    >
+      {value}
+      {!!unit && (
+        <Text variant="axis" allowFontScaling={false} style={styles.unit}>{` ${unit}`}</Text>
+      )}
+    </Text>
+  );
+}
+
+type DayProps = { outlook: DayOutlook; today: LocalDate; isSelected: boolean; onPress(): void };
+
+function DayButton({ outlook, today, isSelected, onPress }: DayProps) {
+  const { colors } = useTheme();
+  const { formatQuantity, formatQuantityParts } = useUnits();
+  const { date, worstWeather } = outlook;
+  const { windKt, waveHeightFt, isSheltered } = worstWeather;
+  const windDirection = formatDirection(worstWeather.windFromDeg);
+  const hasWaves = waveHeightFt !== undefined && !isSheltered;
+  const spokenParts = [
+    formatDay(date, today),
+    windKt !== undefined && `wind up to ${formatQuantity('windSpeed', windKt)} ${windDirection}`,
+    hasWaves && `waves up to ${formatQuantity('height', waveHeightFt)}`,
+    formatDayStatus(outlook),
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinText(spokenParts, ', ')}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.day,
+        isSelected && { backgroundColor: colors.grouped, boxShadow: `0 0 0 2px ${colors.action}` },
+        pressed && { backgroundColor: colors.pressed },
+      ]}
+    >
+      <DayText value={date === today ? 'Today' : formatWeekday(date)} color="action" />
+      <WindBars {...outlook} />
+      {windDirection !== undefined && <DayText value={windDirection} />}
+      <DayText {...formatQuantityParts('windSpeed', windKt)} color="text" />
+      {hasWaves && <DayText {...formatQuantityParts('height', waveHeightFt)} color="text" />}
+    </Pressable>
+  );
+}
+
+type Props = {
+  date: LocalDate;
+  time: LocationTime;
+  getOutlook: OutlookLookup;
+  onChange(date: LocalDate): void;
+};
+
+/** The forecast's days with their highest wind and waves, and a calendar for any other date. */
+export function DayPicker({ date, time, getOutlook, onChange }: Props) {
+  const playHaptic = useHaptics();
+  const outlooks = useMemo(() => listDayOutlooks(getOutlook, time), [getOutlook, time]);
+
+  function selectDay(outlook: DayOutlook) {
+    playHaptic('selection');
+    onChange(outlook.date);
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="headline">
+            Pick a day
+          </Text>
+          <Text variant="caption">Highest wind and waves</Text>
+        </View>
+        <DatePicker label="Date" date={date} onChange={onChange} />
+      </View>
+      <View style={styles.days}>
+        {outlooks.map((outlook) => (
+          <DayButton
+            key={outlook.date}
+            outlook={outlook}
+            today={time.today}
+            isSelected={outlook.date === date}
+            onPress={() => selectDay(outlook)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, gap: 8 },
+  titles: { flex: 1 },
+  // Eight 44-point targets need part of the screen's margins.
+  days: { flexDirection: 'row', marginHorizontal: -12 },
+  day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: CARD_RADIUS },
+  bars: {
+    width: 32,
+    height: MAX_BAR_HEIGHT,
+    marginVertical: 3,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 1,
+  },
+  bar: { flex: 1, minHeight: 2, borderRadius: 1 },
+  emphasized: { fontWeight: '600' },
+  unit: { fontSize: 10, fontWeight: '400' },
+});

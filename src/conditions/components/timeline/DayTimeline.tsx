@@ -1,0 +1,283 @@
+import { memo, useCallback, useMemo } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Line, Rect } from 'react-native-svg';
+import { HOUR_MS, MINUTE_MS } from '@domain/durations';
+import { clampNumber, floorToMultiple, interpolateLinear } from '@domain/numbers';
+import type { TimeRange } from '@domain/time/timeRange';
+import { formatDay, formatHour, formatTime } from '@domain/time/timeText';
+import { useProfile } from '@/store/profile';
+import { calculateRange, createScale, type Scale } from '@/ui/charts/chartGeometry';
+import { estimateLabelWidth } from '@/ui/charts/chartLabels';
+import { getShadeColor } from '@/ui/charts/PlotBackground';
+import { SeriesPath } from '@/ui/charts/SeriesPath';
+import { useChartWidth } from '@/ui/charts/useChartWidth';
+import { useScrubGesture } from '@/ui/charts/useScrubGesture';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { CARD_RADIUS, SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
+import { listStepTimesMs } from '../../calculations/forecast';
+import type { LocationTime } from '../../calculations/locationTime';
+import type { PointDay } from '../../calculations/pointDay';
+import { DirectionArrow } from '../DirectionArrow';
+import { listTimelineRows, type TimelineLabel, type TimelineRow } from './timelineRows';
+
+const SELECTION_STEP_MS = 30 * MINUTE_MS;
+const LABEL_HEIGHT = 18;
+const LABEL_BOX_WIDTH = 96;
+const CURSOR_LABEL_WIDTH = 72;
+const CURSOR_WIDTH = 2;
+const CURSOR_OVERHANG = 2;
+const MIN_BAR_HEIGHT = 2;
+const FAINT_BAR_OPACITY = 0.3;
+
+/** The time axis that all rows share. */
+type Axis = { width: number; scaleX: Scale };
+
+/** Rounds `timeMs` to a selectable time of `range`. Returns null, the present, if that is nearest. */
+function snapTime(timeMs: number, { startMs, endMs }: TimeRange, nowMs: number): number | null {
+  const roundedMs = floorToMultiple(timeMs + SELECTION_STEP_MS / 2, SELECTION_STEP_MS);
+  const snappedMs = clampNumber(roundedMs, startMs, endMs - SELECTION_STEP_MS);
+  return snappedMs === floorToMultiple(nowMs, SELECTION_STEP_MS) ? null : snappedMs;
+}
+
+function PlotLabel({ label, axis }: { label: TimelineLabel; axis: Axis }) {
+  const { timeMs, text, icon, towardDeg, color = 'secondaryText', isBelow } = label;
+  // A label can extend into the card's padding, but not past its edge.
+  const inset = estimateLabelWidth(text ?? '') / 2 - SCREEN_MARGIN;
+  const left = clampNumber(axis.scaleX(timeMs), inset, axis.width - inset) - LABEL_BOX_WIDTH / 2;
+  return (
+    <View style={[styles.label, { left }, isBelow && styles.lowerLabel]}>
+      {towardDeg !== undefined && <DirectionArrow towardDeg={towardDeg} size={11} color={color} />}
+      {icon && <Icon name={icon} size={17} color={color} />}
+      {!!text && (
+        <Text variant="axis" color="text" allowFontScaling={false}>
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type PlotProps = { row: TimelineRow; nights: TimeRange[]; axis: Axis };
+
+/** Memoized, so that a drag redraws only the cursor and the readings. */
+const RowPlot = memo(function RowPlot({ row, nights, axis }: PlotProps) {
+  const theme = useTheme();
+  const { width, scaleX } = axis;
+  const { bars = [], curve, labels, referenceValue, minFullScale } = row;
+  const bottom = LABEL_HEIGHT + row.plotHeight;
+  const height = bottom + (labels.some(({ isBelow }) => isBelow) ? LABEL_HEIGHT : CURSOR_OVERHANG);
+  const values = curve ? curve.map(({ y }) => y) : [0, ...bars.map(({ value }) => value)];
+  const valueRange = calculateRange([...values, referenceValue ?? NaN, minFullScale ?? NaN]);
+  const scaleY = createScale(valueRange ?? { min: 0, max: 1 }, bottom, LABEL_HEIGHT + 1);
+  const referenceY = referenceValue === undefined ? undefined : scaleY(referenceValue);
+
+  return (
+    <>
+      <Svg width={width} height={height}>
+        {nights.map(({ startMs, endMs }) => (
+          <Rect
+            key={startMs}
+            x={scaleX(startMs)}
+            width={scaleX(endMs) - scaleX(startMs)}
+            height={height}
+            fill={getShadeColor(theme)}
+          />
+        ))}
+        {bars.map(({ startMs, endMs, value, color, isFaint }, index) => {
+          const barHeight = Math.max(bottom - scaleY(value), MIN_BAR_HEIGHT);
+          return (
+            <Rect
+              key={index}
+              x={scaleX(startMs) + 1}
+              y={bottom - barHeight}
+              width={Math.max(scaleX(endMs) - scaleX(startMs) - 2, 0)}
+              height={barHeight}
+              rx={1.5}
+              fill={theme.colors[color]}
+              fillOpacity={isFaint ? FAINT_BAR_OPACITY : 1}
+            />
+          );
+        })}
+        {curve && (
+          <SeriesPath
+            series={{ points: curve, isFilled: true }}
+            plot={{ scaleX, scaleY, bottom: referenceY ?? bottom }}
+          />
+        )}
+        {referenceY !== undefined && (
+          <Line
+            x2={width}
+            y1={referenceY}
+            y2={referenceY}
+            stroke={theme.colors.secondaryText}
+            strokeDasharray="3 3"
+          />
+        )}
+      </Svg>
+      {labels.map((label) => (
+        <PlotLabel key={label.timeMs} label={label} axis={axis} />
+      ))}
+    </>
+  );
+});
+
+const HourLabels = memo(function HourLabels({ day, axis }: { day: PointDay; axis: Axis }) {
+  return (
+    <View style={styles.hours}>
+      {listStepTimesMs(day.range).map((timeMs) => {
+        const text = formatHour(timeMs, day.timeZone).replace(' ', '');
+        return <PlotLabel key={timeMs} label={{ timeMs, text }} axis={axis} />;
+      })}
+    </View>
+  );
+});
+
+type Props = {
+  day: PointDay;
+  timeMs: number;
+  time: LocationTime;
+  /** Called after a tap or a drag. Null is the present. */
+  onChange(timeMs: number | null): void;
+};
+
+/** Aligns the day's quantities on one axis, and reads them all at the cursor. */
+export function DayTimeline({ day, timeMs, time: { nowMs, today }, onChange }: Props) {
+  const { colors } = useTheme();
+  const { units } = useUnits();
+  const limits = useProfile();
+  const { range } = day;
+  const rows = useMemo(() => listTimelineRows(day, limits, units), [day, limits, units]);
+  const { width, onLayout } = useChartWidth();
+  const axis = useMemo(
+    () => ({ width, scaleX: createScale({ min: range.startMs, max: range.endMs }, 0, width) }),
+    [range, width],
+  );
+
+  const findTimeAt = useCallback(
+    (x: number) => snapTime(interpolateLinear(range.startMs, range.endMs, x / width), range, nowMs),
+    [range, width, nowMs],
+  );
+  const onSelect = useCallback((x: number) => onChange(findTimeAt(x)), [onChange, findTimeAt]);
+  // The rest of the screen follows on release, or its changing height would move the timeline.
+  const { gesture, touchX } = useScrubGesture({ testId: 'timeline-scrub', onSelect });
+  const cursorMs = touchX === null ? timeMs : (findTimeAt(touchX) ?? nowMs);
+  const cursorX = axis.scaleX(cursorMs);
+  const cursorText = cursorMs === nowMs ? 'Now' : formatTime(cursorMs, day.timeZone);
+  const cursorLabelLeft = clampNumber(
+    cursorX - CURSOR_LABEL_WIDTH / 2,
+    0,
+    width - CURSOR_LABEL_WIDTH,
+  );
+
+  function stepCursor({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
+    onChange(snapTime(timeMs + (actionName === 'increment' ? HOUR_MS : -HOUR_MS), range, nowMs));
+  }
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.grouped }]}>
+      <GestureDetector gesture={gesture}>
+        <View onLayout={onLayout} style={styles.rows}>
+          <View
+            accessible
+            role="slider"
+            aria-label={`Timeline for ${formatDay(day.date, today)}`}
+            aria-valuetext={cursorText}
+            accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+            onAccessibilityAction={stepCursor}
+          >
+            <View
+              style={[styles.cursorLabel, { left: cursorLabelLeft, backgroundColor: colors.text }]}
+            >
+              <Text
+                variant="axis"
+                color="grouped"
+                allowFontScaling={false}
+                style={styles.cursorText}
+              >
+                {cursorText}
+              </Text>
+            </View>
+            <HourLabels day={day} axis={axis} />
+          </View>
+          {rows.map((row) => {
+            const reading = row.formatReading(cursorMs);
+            return (
+              <View key={row.title} accessible aria-label={`${row.title}: ${reading}`}>
+                <View style={styles.rowHeader}>
+                  <Text variant="caption" numberOfLines={1} style={styles.rowTitle}>
+                    {row.title}
+                  </Text>
+                  <Text
+                    variant="label"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    align="right"
+                    style={styles.reading}
+                  >
+                    {reading}
+                  </Text>
+                </View>
+                <View>
+                  <RowPlot row={row} nights={day.almanac.nights} axis={axis} />
+                  <View
+                    style={[
+                      styles.cursor,
+                      {
+                        left: cursorX,
+                        height: row.plotHeight + 2 * CURSOR_OVERHANG,
+                        backgroundColor: colors.text,
+                      },
+                    ]}
+                  />
+                </View>
+              </View>
+            );
+          })}
+        </View>
+      </GestureDetector>
+      <Text variant="axis">Drag to read any time. Red is over your limits.</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: CARD_RADIUS,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 10,
+    gap: 6,
+  },
+  rows: { gap: 6 },
+  hours: { height: LABEL_HEIGHT, marginTop: 2 },
+  rowHeader: { flexDirection: 'row', alignItems: 'baseline', gap: 8, paddingBottom: 2 },
+  rowTitle: { maxWidth: '50%' },
+  reading: { flex: 1 },
+  label: {
+    position: 'absolute',
+    width: LABEL_BOX_WIDTH,
+    height: LABEL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+  },
+  lowerLabel: { bottom: 0 },
+  cursor: {
+    position: 'absolute',
+    top: LABEL_HEIGHT - CURSOR_OVERHANG,
+    width: CURSOR_WIDTH,
+    marginLeft: -CURSOR_WIDTH / 2,
+  },
+  cursorLabel: {
+    width: CURSOR_LABEL_WIDTH,
+    height: 22,
+    borderRadius: 11,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  cursorText: { fontWeight: '600' },
+});
