@@ -62,7 +62,7 @@ export function formatCurrent(
 }
 
 /** Returns text such as "NOAA GFS, issued 5 h ago". */
-export function describeSource(
+export function formatSource(
   entry: ConditionsEntry | undefined,
   verb: 'issued' | 'imaged',
   nowMs: number,

@@ -8,7 +8,7 @@ import { getLocalDate } from '@domain/time/localDates';
 import { formatMonthDay } from '@domain/time/timeText';
 import { formatCompassPoint } from '@domain/units';
 import type { ConditionsEntry, ConditionsRequest } from '@/conditions/cache/conditionsState';
-import { describeSource } from '@/conditions/calculations/conditionsText';
+import { formatSource } from '@/conditions/calculations/conditionsText';
 import { useDepth } from '@/conditions/hooks/useDepth';
 import { useLocationTime } from '@/conditions/hooks/useLocationTime';
 import {
@@ -67,7 +67,7 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
           onPress={() => openMapDetail({ pathname: '/conditions', ...position })}
         />
       </ButtonRow>
-      <Section variant="plain" footer={describeSource(entry, 'imaged', nowMs)}>
+      <Section variant="plain" footer={formatSource(entry, 'imaged', nowMs)}>
         <StatGrid>
           <StatCell
             label="Cool side"

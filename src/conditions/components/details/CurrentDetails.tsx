@@ -6,7 +6,7 @@ import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import type { ConditionsState } from '../../cache/conditionsState';
-import { describeSource, formatCurrent } from '../../calculations/conditionsText';
+import { formatSource, formatCurrent } from '../../calculations/conditionsText';
 import { calculateCurrentState } from '../../calculations/currents';
 import type { LocationTime } from '../../calculations/locationTime';
 import { sampleSurfaceCurrent, type PointDay } from '../../calculations/pointDay';
@@ -52,7 +52,7 @@ export function CurrentDetails(props: Props) {
   const surfaceCurrent = sampleSurfaceCurrent(day, timeMs);
   const surfaceText = formatCurrent(surfaceCurrent ?? {}, units);
   const surfaceNote = surfaceCurrent
-    ? `Ocean model forecast, without the tide\n${describeSource(surfaceCurrents.entry, 'issued', time.nowMs)}`
+    ? `Ocean model forecast, without the tide\n${formatSource(surfaceCurrents.entry, 'issued', time.nowMs)}`
     : formatModelGap(surfaceCurrents, timeMs, time);
   const readings = joinText(
     [

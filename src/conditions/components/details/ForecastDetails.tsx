@@ -12,7 +12,7 @@ import type { ConditionsRequest } from '../../cache/conditionsState';
 import {
   formatDirection,
   formatGusts,
-  describeSource,
+  formatSource,
   formatWaveDistanceNote,
   formatWaveDetail,
   formatWindReading,
@@ -139,7 +139,7 @@ function StepTable({ day, forecast }: Props) {
 export function ForecastDetails(props: Props) {
   const { day, forecast, nowMs } = props;
   const { units } = useUnits();
-  const sources = forecast.states.map(({ entry }) => describeSource(entry, 'issued', nowMs));
+  const sources = forecast.states.map(({ entry }) => formatSource(entry, 'issued', nowMs));
   return (
     <DetailsRow
       icon="table-clock"

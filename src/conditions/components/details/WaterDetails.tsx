@@ -6,7 +6,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import type { ConditionsState } from '../../cache/conditionsState';
 import type { ConditionsResult } from '../../cache/useConditions';
-import { describeSource, formatRoundedQuantity } from '../../calculations/conditionsText';
+import { formatSource, formatRoundedQuantity } from '../../calculations/conditionsText';
 import type { LocationTime } from '../../calculations/locationTime';
 import { sampleSstF } from '../../calculations/marinePoint';
 import type { PointDay } from '../../calculations/pointDay';
@@ -61,7 +61,7 @@ function SstForecastRow({ day, timeMs, time, water: { sstForecast } }: Props) {
       subtitle={
         forecastF === undefined
           ? formatModelGap(sstForecast, timeMs, time)
-          : describeSource(sstForecast.entry, 'issued', time.nowMs)
+          : formatSource(sstForecast.entry, 'issued', time.nowMs)
       }
     />
   );
