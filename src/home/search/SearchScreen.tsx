@@ -1,8 +1,7 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { calculateDistanceNm } from '@domain/geo';
 import { listPlaces, type PlaceKind } from '@domain/places/places';
 import { STATE_NAMES } from '@domain/places/states';
-import { runSteps } from '@domain/steps';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { joinText } from '@domain/text/joinText';
 import type { UnitSystem } from '@domain/units';
@@ -13,6 +12,7 @@ import { formatSpotFacts, getSpotGlyph } from '@/spots/spotAppearance';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
+import { useSteps } from '@/ui/hooks/useSteps';
 import { useUnits } from '@/ui/hooks/useUnits';
 import type { IconName } from '@/ui/Icon';
 import { List, ListHeading } from '@/ui/List';
@@ -56,18 +56,12 @@ const PLACE_ICONS: Record<PlaceKind, IconName> = {
 function useSearchIndex(): SearchIndex | undefined {
   const store = useAppStore();
   const spots = useRecords('spots');
-  const [index, setIndex] = useState<SearchIndex>();
-
-  useEffect(() => {
-    const controller = new AbortController();
-    const steps = buildSearchIndex({ spots, places: listPlaces(), wrecks: getWrecks(store) });
-    void runSteps(steps, { signal: controller.signal }).then(
-      (result) => result && setIndex(result),
-    );
-    return () => controller.abort();
-  }, [store, spots]);
-
-  return index;
+  return useSteps(
+    useCallback(
+      () => buildSearchIndex({ spots, places: listPlaces(), wrecks: getWrecks(store) }),
+      [store, spots],
+    ),
+  );
 }
 
 function getRowProps({ kind, target }: SearchResult, units: UnitSystem): RowProps {

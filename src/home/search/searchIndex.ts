@@ -15,7 +15,6 @@ import type { Wreck } from '@domain/wrecks';
 import { getSpotSearchTerms } from '@/spots/spotList';
 
 const MAX_NAME_MATCH_COUNT = 50;
-const ITEMS_PER_STEP = 2000;
 // Far greater than any distance on Earth, so that distance only orders matches of equal cost.
 const NM_PER_MATCH_COST = 100_000;
 
@@ -82,7 +81,7 @@ function* indexItems<Item extends object>(
     const entry = createEntry(item);
     if (entry) entries.push(entry);
   }
-  yield* forEachInSteps(items, addEntry, ITEMS_PER_STEP);
+  yield* forEachInSteps(items, addEntry);
   entriesByItems.set(items, entries);
   return entries;
 }

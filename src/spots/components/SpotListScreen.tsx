@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Spot } from '@domain/records/collections';
-import { forEachInSteps, runSteps } from '@domain/steps';
+import { forEachInSteps } from '@domain/steps';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useUserPosition } from '@/map/hooks/useUserLocation';
@@ -11,6 +11,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { Chip } from '@/ui/Chips';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useAction } from '@/ui/hooks/useAction';
+import { useSteps } from '@/ui/hooks/useSteps';
 import { IconButton } from '@/ui/IconButton';
 import { NoRecords, RecordList } from '@/ui/RecordList';
 import { SearchField } from '@/ui/SearchField';
@@ -27,11 +28,7 @@ import { SpotSelectionBar, type SpotExporter } from './SpotSelectionBar';
 
 function useSpotSearch(spots: readonly Spot[], query: string): readonly Spot[] {
   // Fills the cache of search terms in steps, so that the first keystroke does not do it at once.
-  useEffect(() => {
-    const controller = new AbortController();
-    void runSteps(forEachInSteps(spots, getSpotSearchTerms), { signal: controller.signal });
-    return () => controller.abort();
-  }, [spots]);
+  useSteps(useCallback(() => forEachInSteps(spots, getSpotSearchTerms), [spots]));
 
   const deferredQuery = useDeferredValue(query);
   return useMemo(() => searchSpots(spots, deferredQuery), [spots, deferredQuery]);
