@@ -23,6 +23,11 @@ const IDENTITY_OFFSET: ExtremeOffset = [0, 1, 0];
 const MIN_EXTREME_INTERVAL_MS = 2 * HOUR_MS;
 const MIN_EXTREME_DIFFERENCE_FT = 0.1;
 
+const lastResultsByReference = new Map<
+  HarmonicConstants,
+  TimeRange & { extremes: TideExtreme[] }
+>();
+
 export function findTideConstants(stationId: string): TideConstants | undefined {
   // `require` defers the evaluation of the file until its first use.
   const file: ConstantsFile<TideOffsets> = require('../../assets/stations/tideConstants.json');
@@ -53,6 +58,15 @@ function calculateReferenceExtremes(harmonics: HarmonicConstants, range: TimeRan
   return extremes;
 }
 
+/** Neighboring stations share a reference, and a comparison of spots asks each for the same range. */
+function getReferenceExtremes(harmonics: HarmonicConstants, range: TimeRange): TideExtreme[] {
+  const last = lastResultsByReference.get(harmonics);
+  if (last?.startMs === range.startMs && last.endMs === range.endMs) return last.extremes;
+  const extremes = calculateReferenceExtremes(harmonics, range);
+  lastResultsByReference.set(harmonics, { ...range, extremes });
+  return extremes;
+}
+
 /**
  * Computes the highs and lows in [`startMs`, `endMs`) from the bundled constants, in ascending
  * order. Returns none for an unknown station.
@@ -61,7 +75,7 @@ export function calculateTideExtremes(query: TimeRange & { stationId: string }):
   const constants = findTideConstants(query.stationId);
   if (!constants) return [];
   // The margin covers the extremes that a delay moves into the range.
-  return calculateReferenceExtremes(constants.harmonics, expandRange(query, DAY_MS))
+  return getReferenceExtremes(constants.harmonics, expandRange(query, DAY_MS))
     .map(({ kind, timeMs, heightFt }) => {
       const [delayMinutes, heightRatio, heightAddendFt] = constants[kind];
       return {

@@ -9,6 +9,7 @@ import {
   calculateProgress,
   calculateSizeBytes,
   getPartStatus,
+  isAreaOutdated,
   type AreaStatus,
   type PartStatus,
 } from './areaStatus';
@@ -72,8 +73,8 @@ const WARNINGS: Partial<Record<AreaStatus, string>> = {
 };
 
 export function getWarning(area: OfflineArea, status: AreaStatus, nowMs: number) {
+  if (status !== 'complete') return WARNINGS[status];
   const hasExpired = area.fetchedAt !== undefined && nowMs - area.fetchedAt >= FORECAST_DURATION_MS;
-  if (status === 'complete' && hasExpired)
-    return 'The forecast has run out. Refresh before you go.';
-  return WARNINGS[status];
+  if (hasExpired) return 'The forecast has run out. Refresh before you go.';
+  return isAreaOutdated(area, nowMs) ? 'Out of date. Refresh before you go.' : undefined;
 }

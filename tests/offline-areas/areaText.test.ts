@@ -1,4 +1,4 @@
-import { DAY_MS } from '@domain/durations';
+import { HOUR_MS } from '@domain/durations';
 import {
   formatAreaSummary,
   formatFileSize,
@@ -23,7 +23,10 @@ test('an area with no files has neither an age nor a size', () => {
   expect(formatAreaSummary({ parts: [] }, 'offline', 0)).toBe('Nothing saved yet');
 });
 
-test('a complete area has a warning only once its forecast has expired', () => {
-  expect(getWarning({ fetchedAt: 0 }, 'complete', 6 * DAY_MS)).toBeUndefined();
-  expect(getWarning({ fetchedAt: 0 }, 'complete', 7 * DAY_MS)).toMatch(/^The forecast has run out/);
+test.each([
+  [23, undefined],
+  [24, 'Out of date. Refresh before you go.'],
+  [168, 'The forecast has run out. Refresh before you go.'],
+])('a complete area that is %d hours old has the warning %p', (ageHours, expectedWarning) => {
+  expect(getWarning({ fetchedAt: 0 }, 'complete', ageHours * HOUR_MS)).toBe(expectedWarning);
 });

@@ -1,16 +1,15 @@
-import { calculateDawnDuskIntervals, calculateNightIntervals } from '@domain/astronomy/daylight';
-import { calculateSolunarPeriods, type SolunarPeriod } from '@domain/astronomy/solunar';
+import type { SolunarPeriod } from '@domain/astronomy/solunar';
 import type { AstronomyQuery } from '@domain/astronomy/sunMoonEvents';
 import type { Station } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
-import { floorToMultiple } from '@domain/numbers';
 import { getDayRange, type LocalDate } from '@domain/time/localDates';
 import { getMidpointMs, type TimeRange } from '@domain/time/timeRange';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import type { MarinePoint } from '@/conditions/calculations/marinePoint';
 import { createTidePrediction, type TidePrediction } from '@/conditions/calculations/tides';
 import { createWeatherLookup, type Weather } from '@/conditions/calculations/weather';
+import { estimateSunMoonPeriods } from './sunMoonPeriods';
 
 /** One clock hour. */
 export type SampledHour = TimeRange & {
@@ -27,12 +26,6 @@ export const WEEK_DAY_COUNT = 7;
 /** The tide is moving when its hourly change is at least this fraction of the largest one. */
 const MIN_MOVING_TIDE_FRACTION = 0.4;
 
-// The moon costs more than all the rest of a week, so the spots in a square of this size share its
-// periods. At mid-latitudes that moves them by under ten minutes.
-const SOLUNAR_SQUARE_SIZE_DEG = 2;
-
-const solunarPeriodsByQuery = new Map<string, SolunarPeriod[]>();
-
 /** Returns the seven local days at `position` that begin with `today`. */
 export function createWeekQuery({ lat, lon }: Position, today: LocalDate): AstronomyQuery {
   return { lat, lon, ...getDayRange(today, getLocationTimeZone({ lat, lon }), WEEK_DAY_COUNT) };
@@ -43,18 +36,6 @@ export function computeTide(station: Station | undefined, range: TimeRange) {
   return station && createTidePrediction(station, range, () => undefined);
 }
 
-function getSquareCenterDeg(degrees: number): number {
-  return floorToMultiple(degrees, SOLUNAR_SQUARE_SIZE_DEG) + SOLUNAR_SQUARE_SIZE_DEG / 2;
-}
-
-function getSolunarPeriods({ lat, lon, startMs, endMs }: AstronomyQuery): SolunarPeriod[] {
-  const query = { lat: getSquareCenterDeg(lat), lon: getSquareCenterDeg(lon), startMs, endMs };
-  const cacheKey = JSON.stringify(query);
-  const periods = solunarPeriodsByQuery.get(cacheKey) ?? calculateSolunarPeriods(query);
-  solunarPeriodsByQuery.set(cacheKey, periods);
-  return periods;
-}
-
 function splitIntoHours({ startMs, endMs }: TimeRange): TimeRange[] {
   return Array.from({ length: Math.floor((endMs - startMs) / HOUR_MS) }, (_, index) => ({
     startMs: startMs + index * HOUR_MS,
@@ -63,9 +44,11 @@ function splitIntoHours({ startMs, endMs }: TimeRange): TimeRange[] {
 }
 
 function listMovingTides({ getHeightFt }: TidePrediction, ranges: TimeRange[]) {
-  const changesFt = ranges.map(
-    ({ startMs, endMs }) => (getHeightFt(endMs) ?? NaN) - (getHeightFt(startMs) ?? NaN),
-  );
+  const endHeightsFt = ranges.map(({ endMs }) => getHeightFt(endMs) ?? NaN);
+  const changesFt = ranges.map(({ startMs }, index) => {
+    const startHeightFt = endHeightsFt[index - 1] ?? getHeightFt(startMs) ?? NaN;
+    return endHeightsFt[index]! - startHeightFt;
+  });
   const maxChangeFt = Math.max(0, ...changesFt.filter(Number.isFinite).map(Math.abs));
   const thresholdFt = maxChangeFt * MIN_MOVING_TIDE_FRACTION;
   return changesFt.map((changeFt): SampledHour['movingTide'] => {
@@ -83,9 +66,7 @@ export function sampleHours(
   const ranges = splitIntoHours(query);
   const findWorstWeather = createWeatherLookup(query, point);
   const movingTides = prediction ? listMovingTides(prediction, ranges) : [];
-  const solunarPeriods = getSolunarPeriods(query);
-  const dawnDuskIntervals = calculateDawnDuskIntervals(query);
-  const nightIntervals = calculateNightIntervals(query);
+  const { solunarPeriods, dawnDuskIntervals, nightIntervals } = estimateSunMoonPeriods(query);
 
   return ranges.map((range, index) => {
     const midpointMs = getMidpointMs(range);

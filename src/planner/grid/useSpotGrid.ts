@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { sortByDistance } from '@domain/geo';
 import type { LocalDate } from '@domain/time/localDates';
 import { getHomeCamera } from '@/map/homeCamera';
@@ -7,9 +7,9 @@ import { sortSpotsByName } from '@/spots/spotList';
 import { useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
+import { useSteps } from '@/ui/hooks/useSteps';
 import { useLogPatterns } from '../bestTimes/useBestTimes';
 import { useSiteConditions } from '../forecast/useSiteConditions';
-import { useSteps } from '../useSteps';
 import { calculateSpotWeeks, type GridSpot } from './spotWeeks';
 
 /** Keeps the plans below the grid within a short scroll. */
@@ -48,12 +48,11 @@ export function useSpotGrid(today: LocalDate) {
   const isForecastPending = request.states.some(
     ({ status, entry }) => status === 'loading' && !entry,
   );
-  const weeks = useSteps(
-    useCallback(() => {
-      if (!logPatterns || isForecastPending) return undefined;
-      return calculateSpotWeeks(spots, { getEntry, limits, logPatterns, today, nowMs });
-    }, [spots, getEntry, limits, logPatterns, today, nowMs, isForecastPending]),
-  );
+  const createSteps = useMemo(() => {
+    if (!logPatterns || isForecastPending) return undefined;
+    return () => calculateSpotWeeks(spots, { getEntry, limits, logPatterns, today, nowMs });
+  }, [spots, getEntry, limits, logPatterns, today, nowMs, isForecastPending]);
+  const weeks = useSteps(createSteps);
 
   const hiddenSpotCount = allSpots.length - spots.length;
   const showAllSpots = () => setIsExpanded(true);

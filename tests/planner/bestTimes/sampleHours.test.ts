@@ -1,7 +1,9 @@
-import { HOUR_MS } from '@domain/durations';
+import { calculateSolunarPeriods } from '@domain/astronomy/solunar';
+import { HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { getDayRange } from '@domain/time/localDates';
 import { groupByDay } from '@/planner/bestTimes/assessHours';
 import { sampleHours } from '@/planner/bestTimes/sampleHours';
+import { estimateSunMoonPeriods } from '@/planner/bestTimes/sunMoonPeriods';
 
 const TIME_ZONE = 'America/New_York';
 const OFF_TAMPA_BAY = { lat: 27.6, lon: -82.9 };
@@ -50,4 +52,15 @@ test('places a major period at midday on the day of a new moon', () => {
 test('covers seven local days across a clock change', () => {
   const days = groupByDay(sampleDays('2027-03-12', 7), TIME_ZONE);
   expect(days.map((day) => day.hours.length)).toEqual([24, 24, 23, 24, 24, 24, 24]);
+});
+
+test('shared solunar periods are within ten minutes of the exact ones at a region’s corner', () => {
+  const query = { lat: 48.01, lon: -122.5, ...getDayRange('2027-01-07', TIME_ZONE, 28) };
+  const sharedPeriods = estimateSunMoonPeriods(query).solunarPeriods;
+
+  const errorsMs = calculateSolunarPeriods(query).map((exact) =>
+    Math.min(...sharedPeriods.map(({ startMs }) => Math.abs(startMs - exact.startMs))),
+  );
+
+  expect(Math.max(...errorsMs)).toBeLessThan(10 * MINUTE_MS);
 });
