@@ -17,7 +17,7 @@ export function useWreckMarkerLayer(isShown: boolean): MarkerLayer<Wreck> {
     items: isShown ? getWrecks(store) : undefined,
     ...WRECK_GLYPH,
     pluralName: 'wrecks',
-    describeItem: (wreck) => ({
+    getItemAppearance: (wreck) => ({
       label: wreck.name ?? 'Unknown wreck',
       name: wreck.name,
       subtitle: formatWreckFacts(wreck, units),

@@ -46,7 +46,7 @@ test('each of twelve items at one position can be opened', async () => {
         icon="fish"
         color="catches"
         pluralName="catches"
-        describeItem={({ id }) => ({ label: `Redfish ${id}` })}
+        getItemAppearance={({ id }) => ({ label: `Redfish ${id}` })}
         onPressItem={onPressItem}
       />
     </ThemedMap>,

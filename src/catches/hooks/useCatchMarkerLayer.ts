@@ -21,7 +21,7 @@ export function useCatchMarkerLayer(isShown = true): MarkerLayer<Catch> {
     icon: 'fish',
     color: 'catches',
     pluralName: 'catches',
-    describeItem: (catchRecord) => ({
+    getItemAppearance: (catchRecord) => ({
       label: joinText([catchRecord.species, catchRecord.isPersonalBest && 'personal best'], ', '),
       subtitle: joinText([
         formatCatchSize(catchRecord, units),

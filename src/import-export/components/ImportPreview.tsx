@@ -126,7 +126,7 @@ function ItemMap({ items }: { items: ImportItem[] }) {
         color={collection}
         pluralName={collection}
         maxMarkerCount={MAX_MARKER_COUNT}
-        describeItem={(marker) => ({ label: formatCoordinates(marker) })}
+        getItemAppearance={(marker) => ({ label: formatCoordinates(marker) })}
         // The preview receives no touches.
         onPressItem={() => {}}
       />

@@ -20,7 +20,7 @@ export type MarkerLayer<Item> = MarkerGlyph & {
   /** Completes a cluster's label, as in "12 catches". */
   pluralName: string;
   maxMarkerCount?: number;
-  describeItem(item: Item): ItemAppearance;
+  getItemAppearance(item: Item): ItemAppearance;
   /** Overrides `color` for one cluster. */
   getClusterColor?(items: Item[]): ThemeColor | undefined;
   /** Orders the list of the items at one position. The default order is by label. */
@@ -42,7 +42,12 @@ export function useMarkerGroups<Item extends MapItem>(
   );
 
   function createChoice(item: Item): MarkerChoice {
-    const { label, subtitle, icon = layer.icon, color = layer.color } = layer.describeItem(item);
+    const {
+      label,
+      subtitle,
+      icon = layer.icon,
+      color = layer.color,
+    } = layer.getItemAppearance(item);
     function selectItem() {
       playHaptic('selection');
       layer.onPressItem(item);
@@ -66,7 +71,7 @@ export function useMarkerGroups<Item extends MapItem>(
   return clusters.map(({ position, items: members }) => {
     const [firstItem] = members;
     const appearance =
-      members.length > 1 ? getClusterAppearance(members) : layer.describeItem(firstItem);
+      members.length > 1 ? getClusterAppearance(members) : layer.getItemAppearance(firstItem);
     return {
       id: `${pluralName}/${firstItem.id}`,
       kind: pluralName,

@@ -42,7 +42,7 @@ export function NewAreaScreen() {
             icon="map-marker"
             color="spots"
             pluralName="spots"
-            describeItem={(spot) => ({ label: spot.name })}
+            getItemAppearance={(spot) => ({ label: spot.name })}
             onPressItem={(spot) => showPosition(camera, spot)}
           />
         </ThemedMap>

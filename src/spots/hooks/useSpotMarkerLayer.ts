@@ -14,7 +14,7 @@ export function useSpotMarkerLayer(isShown: boolean): MarkerLayer<Spot> {
     icon: 'map-marker',
     color: 'spots',
     pluralName: 'spots',
-    describeItem: (spot) => ({
+    getItemAppearance: (spot) => ({
       ...getSpotGlyph(spot),
       label: spot.name,
       name: spot.name,

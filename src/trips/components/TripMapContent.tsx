@@ -22,7 +22,7 @@ export function TripMapContent({ points, catches }: Props) {
           icon="fish"
           color="catches"
           pluralName="catches"
-          describeItem={({ species }) => ({ label: species })}
+          getItemAppearance={({ species }) => ({ label: species })}
           onPressItem={({ id }) => router.push(`/catches/edit?id=${id}`)}
         />
       )}
