@@ -7,9 +7,15 @@ import {
   getSnapshotKey,
   type SnapshotKey,
 } from '@/catches/snapshots/snapshotLookup';
+import { calculatePersonalBests } from '@/catches/personalBests';
 import { selectTideStation } from '@/conditions/calculations/nearbyStations';
+import { saveWithPhotos } from '@/photos/photoActions';
+import { cachePhoto } from '@/photos/photoCache';
+import { transferPhotos } from '@/photos/photoTransfers';
 import type { AppStore } from '@/store/appStore';
-import { getRecord, saveRecords } from '@/store/records';
+import { getRecord, getRecords, saveRecords, updateRecord } from '@/store/records';
+import { getSessionScope } from '@/store/sessionScope';
+import { drawFishPhoto, type FishAppearance } from '../fakes/sampleFishPhoto';
 import { seedRecords as seedSpots } from './spots';
 
 const TIME_ZONE = 'America/New_York';
@@ -69,14 +75,23 @@ const SPECIES = {
   },
 } as const;
 
-type Outing = {
+/** The heaviest catch of each of these species has a photo. */
+const APPEARANCES: Record<string, FishAppearance> = {
+  Redfish: { backColor: [176, 98, 48], halfHeight: 0.135 },
+  'Spotted Seatrout': { backColor: [96, 122, 118], halfHeight: 0.11, hasSpots: true },
+  Snook: { backColor: [140, 134, 84], halfHeight: 0.115 },
+  'Gag Grouper': { backColor: [104, 88, 72], halfHeight: 0.17, hasSpots: true },
+  'King Mackerel': { backColor: [52, 96, 128], halfHeight: 0.09 },
+};
+
+type FishingDay = {
   ageDays: number;
   startHour: number;
   spotId: string;
   fish: (keyof typeof SPECIES)[];
 };
 
-const OUTINGS: Outing[] = [
+const FISHING_DAYS: FishingDay[] = [
   { ageDays: 1, startHour: 7, spotId: 'spot-5', fish: ['red', 'red', 'snook', 'red'] },
   { ageDays: 6, startHour: 8, spotId: 'spot-3', fish: ['trout', 'trout', 'red', 'red'] },
   { ageDays: 16, startHour: 7, spotId: 'spot-5', fish: ['red', 'red', 'red', 'trout'] },
@@ -126,28 +141,49 @@ function buildFishFields(key: keyof typeof SPECIES, catchNumber: number) {
   };
 }
 
-/** Tides and the moon are calculated; temperature, wind and waves are synthetic. */
-function buildSnapshotFields(subject: SnapshotKey) {
-  const { caughtAt, lon } = subject;
-  const query = { ...subject, tideStation: selectTideStation(subject) };
+/** Tides and the moon are calculated; the weather is synthetic. */
+function buildSnapshotFields(snapshotKey: SnapshotKey) {
+  const { caughtAt, lon } = snapshotKey;
+  const query = { ...snapshotKey, tideStation: selectTideStation(snapshotKey) };
   const dayFraction = getFraction(Math.floor(caughtAt / DAY_MS));
   const windKt = 4 + 10 * dayFraction;
   const isInGulf = lon < -82.75;
   return {
-    ...subject,
+    ...snapshotKey,
     ...calculateReadings(query, () => undefined),
-    ...calculateMoonValues(subject),
+    ...calculateMoonValues(snapshotKey),
     sstF: (MONTHLY_SST_F[new Date(caughtAt).getUTCMonth()] as number) + 2 - 4 * dayFraction,
     windKt,
+    windFromDeg: 360 * dayFraction,
+    pressureHpa: 1022 - 12 * dayFraction,
     waveHeightFt: windKt * (isInGulf ? 0.2 : 0.08),
   };
+}
+
+async function seedPhotos(store: AppStore): Promise<void> {
+  for (const [index, bests] of calculatePersonalBests(getRecords(store, 'catches')).entries()) {
+    const appearance = APPEARANCES[bests.name];
+    const ownerId = bests.bestCatches.weightLb?.id;
+    if (!appearance || !ownerId) continue;
+    const id = `photo-${ownerId}`;
+    const newPhotos = [{ id, jpeg: drawFishPhoto(appearance, index, 720) }];
+    await saveWithPhotos(
+      store,
+      { ownerType: 'catch', ownerId },
+      { newPhotos, removedIds: [] },
+      () => updateRecord(store, 'catches', ownerId, { photoIds: [id] }),
+    );
+    // The fake picker cannot resize a photo.
+    await cachePhoto(store, id, 'thumbnail', drawFishPhoto(appearance, index, 360));
+  }
+  await transferPhotos(store, getSessionScope(store).signal);
 }
 
 export async function seedRecords(store: AppStore): Promise<void> {
   await seedSpots(store);
   const today = getLocalDate(store.services.clock.getTimeMs(), TIME_ZONE);
 
-  const catches = OUTINGS.flatMap(({ ageDays, startHour, spotId, fish }) => {
+  const catches = FISHING_DAYS.flatMap(({ ageDays, startHour, spotId, fish }) => {
     const startMs = getInstantMs(addDays(today, -ageDays), startHour * HOUR_MS, TIME_ZONE);
     return fish.map((key, index) => ({
       key,
@@ -165,8 +201,12 @@ export async function seedRecords(store: AppStore): Promise<void> {
   });
   const snapshots = catches
     .map(({ id, fields }) => getSnapshotKey({ ...fields, id }))
-    .map((subject) => ({ id: getSnapshotId(subject), fields: buildSnapshotFields(subject) }));
+    .map((snapshotKey) => ({
+      id: getSnapshotId(snapshotKey),
+      fields: buildSnapshotFields(snapshotKey),
+    }));
 
   await saveRecords(store, 'catches', catches);
   await saveRecords(store, 'catchConditions', snapshots);
+  await seedPhotos(store);
 }

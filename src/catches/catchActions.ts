@@ -7,7 +7,6 @@ import type { Catch, RecordFields } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
 import { createPatch, saveChangedFields } from '@/store/editorSaves';
 import { getRecord, getRecords, saveRecord } from '@/store/records';
-import { confirmAction } from '@/ui/confirmations';
 import { createSpotFinder, type CatchLocation } from './catchSpots';
 import { areSnapshotsNearby, pickWeather } from './snapshots/calculateSnapshot';
 import { getSnapshot, getSnapshotKey, isSnapshotCurrent } from './snapshots/snapshotLookup';
@@ -21,6 +20,17 @@ export const catchFormSchema = catchFields.omit({ photoIds: true });
 export type CatchValues = z.infer<typeof catchFormSchema>;
 
 type CatchFields = RecordFields<'catches'>;
+
+export function isFutureTime(store: AppStore, timeMs: number): boolean {
+  return timeMs > store.services.clock.getTimeMs() + MAX_CLOCK_ERROR_MS;
+}
+
+/** For free text that no form has validated. Throws `InputError`. */
+export function assertValidSpecies(species: string | undefined): void {
+  const speciesField = catchFields.shape.species;
+  if (speciesField.optional().safeParse(species).success) return;
+  throw new InputError(`Species must be ${speciesField.maxLength} characters or fewer.`);
+}
 
 /** Adds the saved spot at that position, if there is one. */
 export function createCatchLocation(store: AppStore, { lat, lon }: Position): CatchLocation {
@@ -44,33 +54,36 @@ export async function saveCatch(store: AppStore, id: string, fields: CatchFields
 
 /**
  * If `values` move the catch too far for its recorded weather to apply, asks whether to keep that
- * weather. Must precede the save.
+ * weather. Must precede the save. Resolves to false if the user cancels it.
  */
 export async function confirmWeatherReplacement(
   store: AppStore,
   values: CatchValues,
   original: Catch,
-): Promise<void> {
+): Promise<boolean> {
   const latest = getRecord(store, 'catches', original.id);
   const snapshot = latest && getSnapshot(store, getSnapshotKey(latest));
-  if (!snapshot) return;
+  if (!snapshot) return true;
   const weather = pickWeather(snapshot);
   const edited = {
     ...latest,
     ...createPatch('catches', latest, { values, initialValues: original }),
   };
   const hasWeather = Object.keys(weather).length > 0;
-  if (!hasWeather || areSnapshotsNearby(snapshot, getSnapshotKey(edited))) return;
+  if (!hasWeather || areSnapshotsNearby(snapshot, getSnapshotKey(edited))) return true;
 
-  const shouldReplace = await confirmAction(store.services.dialogs, {
+  const choice = await store.services.dialogs.showDialog({
     title: 'Keep the recorded conditions?',
     message:
       'The water, waves and wind were recorded for another time or place. New ones can’t be looked up for an older catch, so replacing them can leave blanks.',
-    cancelLabel: 'Keep',
-    confirmLabel: 'Replace',
-    isDestructive: true,
+    buttons: [
+      { label: 'Cancel', value: null, style: 'cancel' },
+      { label: 'Replace', value: 'replace', style: 'destructive' },
+      { label: 'Keep', value: 'keep' },
+    ],
   });
-  if (!shouldReplace) await saveSnapshotWithWeather(store, edited, weather);
+  if (choice === 'keep') await saveSnapshotWithWeather(store, edited, weather);
+  return choice !== null;
 }
 
 /** Saves an editor that was opened with `original`, or with no record for a new catch. */
@@ -80,8 +93,7 @@ export async function saveCatchEdits(
   fields: CatchFields,
   original?: Catch,
 ): Promise<void> {
-  const isFuture = fields.caughtAt > store.services.clock.getTimeMs() + MAX_CLOCK_ERROR_MS;
-  if (isFuture && fields.caughtAt !== original?.caughtAt) {
+  if (isFutureTime(store, fields.caughtAt) && fields.caughtAt !== original?.caughtAt) {
     throw new InputError('The time of this catch is in the future. Check its date and time.');
   }
   if (!original) return saveCatch(store, id, fields);

@@ -1,6 +1,8 @@
 import { groupItems } from '@domain/arrays';
+import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch, Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
+import { createSearchKey, createSearchMatcher } from '@domain/text/searchText';
 import { getStartOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import { sortSpotsByName } from '@/spots/spotList';
@@ -8,29 +10,84 @@ import type { Option } from '@/ui/options';
 import { sortNewestFirst } from './catchOrder';
 import { createSpotFinder } from './catchSpots';
 import { getCatchDate } from './catchTimes';
-import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
+import { getSpeciesKey, getSpeciesName, groupBySpecies } from './species/speciesNames';
 
 const PAGE_SIZE = 200;
 
-export type CatchFilter = { species?: string; spotId?: string; isPersonalBest?: boolean };
+/** Includes both dates. */
+export type DateRange = { startDate: LocalDate; endDate: LocalDate };
+
+export type CatchFilter = {
+  query?: string;
+  dates?: DateRange;
+  species?: string;
+  spotId?: string;
+  isPersonalBest?: boolean;
+};
 
 export function formatCatchCount(count: number): string {
   return formatCount(count, 'catch', 'catches');
 }
 
+function getSeasonDates(year: string): DateRange {
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+/** Returns the year of a range that is one whole season. */
+export function getSeasonYear({ startDate, endDate }: DateRange): string | undefined {
+  const year = startDate.slice(0, 4);
+  const season = getSeasonDates(year);
+  return startDate === season.startDate && endDate === season.endDate ? year : undefined;
+}
+
+/** Lists the calendar years that have a catch, latest first. */
+export function listSeasons(catches: readonly Catch[]) {
+  return [...groupItems(catches, (catchRecord) => getCatchDate(catchRecord).slice(0, 4))]
+    .map(([year, items]) => ({ year, dates: getSeasonDates(year), catchCount: items.length }))
+    .sort((first, second) => Number(second.year) - Number(first.year));
+}
+
+function isInDateRange(catchRecord: Catch, { startDate, endDate }: DateRange): boolean {
+  const date = getCatchDate(catchRecord);
+  return date >= startDate && date <= endDate;
+}
+
+// A space separates the fields, so that no word matches across two of them.
+const getCatchSearchKey = memoizeByIdentity(
+  ({ species, bait = '', technique = '', notes = '' }: Catch) =>
+    [species, getSpeciesName(species), bait, technique, notes].map(createSearchKey).join(' '),
+);
+
+const getSpotSearchKey = memoizeByIdentity(({ name }: Spot) => createSearchKey(name));
+
+/** Searches the species and its aliases, the bait, technique and notes, and the spot's name. */
+function createQueryTest(query: string, findSpot: (catchRecord: Catch) => Spot | undefined) {
+  const isMatch = createSearchMatcher(query);
+  const speciesKey = getSpeciesKey(query);
+  return (catchRecord: Catch): boolean => {
+    const searchKey = getCatchSearchKey(catchRecord);
+    if (isMatch(searchKey) || getSpeciesKey(catchRecord.species) === speciesKey) return true;
+    const spot = findSpot(catchRecord);
+    return spot !== undefined && isMatch(`${searchKey} ${getSpotSearchKey(spot)}`);
+  };
+}
+
 /** Returns the catches that match every part of the filter. */
 export function filterCatches(
   catches: readonly Catch[],
-  { species, spotId, isPersonalBest }: CatchFilter,
+  { query, dates, species, spotId, isPersonalBest }: CatchFilter,
   spots: readonly Spot[],
 ): Catch[] {
-  const findSpot = createSpotFinder(spotId ? spots : []);
+  const findSpot = createSpotFinder(spotId || query ? spots : []);
+  const matchesQuery = query && createQueryTest(query, findSpot);
   const speciesKey = species && getSpeciesKey(species);
   return catches.filter(
     (catchRecord) =>
       (!isPersonalBest || catchRecord.isPersonalBest) &&
       (!spotId || findSpot(catchRecord)?.id === spotId) &&
-      (!speciesKey || getSpeciesKey(catchRecord.species) === speciesKey),
+      (!speciesKey || getSpeciesKey(catchRecord.species) === speciesKey) &&
+      (!dates || isInDateRange(catchRecord, dates)) &&
+      (!matchesQuery || matchesQuery(catchRecord)),
   );
 }
 

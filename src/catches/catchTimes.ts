@@ -1,14 +1,16 @@
+import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { getDayRange, getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { isInRange } from '@domain/time/timeRange';
 import { formatTime } from '@domain/time/timeText';
 import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
-import type { Clock } from '@/services/system';
+import { sortNewestFirst } from './catchOrder';
 
 /** Returns the date at the position of the catch. */
-export function getCatchDate(catchRecord: Catch): LocalDate {
-  return getLocalDate(catchRecord.caughtAt, getLocationTimeZone(catchRecord));
-}
+export const getCatchDate = memoizeByIdentity((catchRecord: Catch) =>
+  getLocalDate(catchRecord.caughtAt, getLocationTimeZone(catchRecord)),
+);
 
 /** Returns the time at the position of the catch, with the zone if the phone's time differs. */
 export function formatCatchTime(catchRecord: Catch, phoneTimeZone: string): string {
@@ -20,8 +22,12 @@ export function formatCatchTime(catchRecord: Catch, phoneTimeZone: string): stri
   );
 }
 
-export function countCatchesToday(catches: readonly Catch[], clock: Clock): number {
-  const timeZone = clock.getTimeZone();
-  const { startMs, endMs } = getDayRange(getLocalDate(clock.getTimeMs(), timeZone), timeZone);
-  return catches.filter(({ caughtAt }) => caughtAt >= startMs && caughtAt < endMs).length;
+/** Returns the catches of `date` in `timeZone`, oldest first. */
+export function listCatchesOfDay(
+  catches: readonly Catch[],
+  date: LocalDate,
+  timeZone: string,
+): Catch[] {
+  const dayRange = getDayRange(date, timeZone);
+  return sortNewestFirst(catches.filter(({ caughtAt }) => isInRange(caughtAt, dayRange))).reverse();
 }

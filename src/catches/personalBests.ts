@@ -3,12 +3,12 @@ import { formatQuantity, type UnitSystem } from '@domain/units';
 import { sortNewestFirst } from './catchOrder';
 import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
 
-export const MEASUREMENTS = [
+const MEASUREMENTS = [
   { field: 'weightLb', quantity: 'weight', label: 'Heaviest' },
   { field: 'lengthIn', quantity: 'fishLength', label: 'Longest' },
 ] as const;
 
-export type Measurement = (typeof MEASUREMENTS)[number];
+type Measurement = (typeof MEASUREMENTS)[number];
 
 export type SpeciesBests = {
   key: string;
@@ -19,9 +19,14 @@ export type SpeciesBests = {
   trophies: readonly Catch[];
 };
 
+/** `measurements` are those in which `catchRecord` leads its species. */
+export type BestCatch = { speciesName: string; catchRecord: Catch; measurements: Measurement[] };
+
 type Candidate = Pick<Catch, 'id' | 'species' | 'weightLb' | 'lengthIn' | 'isPersonalBest'>;
 
 type ExceededBest = Measurement & { value: number; previousValue: number };
+
+type LostBest = Measurement & { bestValue: number };
 
 /** Ignores catches with no value. Of equal values, selects the earlier catch. */
 function findBestCatch(catches: readonly Catch[], field: Measurement['field']): Catch | undefined {
@@ -56,29 +61,82 @@ export function calculatePersonalBests(catches: readonly Catch[]): SpeciesBests[
 }
 
 /**
+ * Lists the heaviest catch, the longest and the trophies, each once. A species with none of them
+ * lists its newest catch, to which the user can add a size.
+ */
+export function listBestCatches({
+  name,
+  catches,
+  bestCatches,
+  trophies,
+}: SpeciesBests): BestCatch[] {
+  const leaders = MEASUREMENTS.flatMap(({ field }) => bestCatches[field] ?? []);
+  const notableCatches = [...new Set([...leaders, ...trophies])];
+  const listedCatches =
+    notableCatches.length > 0 ? notableCatches : sortNewestFirst(catches).slice(0, 1);
+  return listedCatches.map((catchRecord) => ({
+    speciesName: name,
+    catchRecord,
+    measurements: MEASUREMENTS.filter(({ field }) => bestCatches[field] === catchRecord),
+  }));
+}
+
+function isSameSpecies(first: Candidate, second: Candidate): boolean {
+  return getSpeciesKey(first.species) === getSpeciesKey(second.species);
+}
+
+function listOthersOfSpecies(catches: readonly Catch[], candidate: Candidate): Catch[] {
+  return catches.filter((other) => other.id !== candidate.id && isSameSpecies(other, candidate));
+}
+
+/**
  * Returns the first measurement in which an unmarked `candidate` exceeds the other catches of its
- * species. A measurement that is unchanged from `original` is not reported again.
+ * species by a margin that is visible in `units`. A measurement that is unchanged from `original`
+ * is not reported again.
  */
 export function findExceededBest(
   catches: readonly Catch[],
   candidate: Candidate,
   original?: Catch,
+  units: UnitSystem = 'imperial',
 ): ExceededBest | undefined {
   if (candidate.isPersonalBest) return undefined;
-  const speciesKey = getSpeciesKey(candidate.species);
-  const hasSameSpecies = ({ species }: Catch) => getSpeciesKey(species) === speciesKey;
-  const otherCatches = catches.filter(
-    (other) => other.id !== candidate.id && hasSameSpecies(other),
-  );
+  const otherCatches = listOthersOfSpecies(catches, candidate);
+
+  for (const measurement of MEASUREMENTS) {
+    const { field, quantity } = measurement;
+    const value = candidate[field];
+    const isUnchanged = original && isSameSpecies(original, candidate) && original[field] === value;
+    if (value === undefined || isUnchanged) continue;
+    const previousValue = findBestCatch(otherCatches, field)?.[field];
+    if (previousValue === undefined || value <= previousValue) continue;
+    if (formatQuantity(quantity, value, units) !== formatQuantity(quantity, previousValue, units)) {
+      return { ...measurement, value, previousValue };
+    }
+  }
+  return undefined;
+}
+
+/**
+ * Returns the first measurement in which an edit of `original` leaves the marked `candidate` behind
+ * another catch, by reducing the measurement or changing the species.
+ */
+export function findLostBest(
+  catches: readonly Catch[],
+  candidate: Candidate,
+  original: Candidate,
+): LostBest | undefined {
+  if (!candidate.isPersonalBest || !original.isPersonalBest) return undefined;
+  const otherCatches = listOthersOfSpecies(catches, candidate);
 
   for (const measurement of MEASUREMENTS) {
     const { field } = measurement;
-    const value = candidate[field];
-    const isUnchanged = original && hasSameSpecies(original) && original[field] === value;
-    if (value === undefined || isUnchanged) continue;
-    const previousValue = findBestCatch(otherCatches, field)?.[field];
-    if (previousValue !== undefined && value > previousValue)
-      return { ...measurement, value, previousValue };
+    const value = candidate[field] ?? 0;
+    const isChanged =
+      value < (original[field] ?? 0) || (value > 0 && !isSameSpecies(original, candidate));
+    const bestValue = findBestCatch(otherCatches, field)?.[field];
+    if (isChanged && bestValue !== undefined && bestValue >= value)
+      return { ...measurement, bestValue };
   }
   return undefined;
 }

@@ -1,24 +1,21 @@
 import { groupItems } from '@domain/arrays';
+import type { Position } from '@domain/geo';
 import type { Catch } from '@domain/records/collections';
 import { normalizeSearchText } from '@domain/text/searchText';
 import type { Option } from '@/ui/options';
+import { listRegionalSpecies } from './species/regionalSpecies';
 import { SPECIES_ALIASES } from './species/speciesAliases';
 import { getSpeciesKey, getSpeciesName } from './species/speciesNames';
 
 export type SuggestionField = 'bait' | 'technique';
 
+const SUGGESTED_SPECIES_COUNT = 8;
+
+/** The species of a trip to another coast are not suggested at home. */
+const REGION_RADIUS_DEG = 4;
+
 // Follow the user's own entries, so that a first catch needs no typing either.
 const COMMON_ENTRIES = {
-  species: [
-    'Redfish',
-    'Spotted Seatrout',
-    'Striped Bass',
-    'Snook',
-    'Red Snapper',
-    'Summer Flounder',
-    'Bluefish',
-    'Mahi-Mahi',
-  ],
   bait: [
     'Live shrimp',
     'Cut bait',
@@ -69,13 +66,21 @@ function listRecentSpecies(catches: readonly Catch[]): string[] {
   return removeDuplicates(listRecentEntries(catches, 'species'), getSpeciesKey).map(getSpeciesName);
 }
 
-/** Lists the few species that get a button of their own: targets, recent ones, then common ones. */
+/** Lists the few species that get a button of their own: targets, then those of the region. */
 export function listSuggestedSpecies(
   catches: readonly Catch[],
+  { lat, lon }: Position,
   targetNames: string[] = [],
 ): string[] {
-  const names = [...targetNames, ...listRecentSpecies(catches), ...COMMON_ENTRIES.species];
-  return removeDuplicates(names, getSpeciesKey).slice(0, COMMON_ENTRIES.species.length);
+  const regionalCatches = catches.filter(
+    (other) => Math.max(Math.abs(other.lat - lat), Math.abs(other.lon - lon)) <= REGION_RADIUS_DEG,
+  );
+  const names = [
+    ...targetNames.map(getSpeciesName),
+    ...listRecentSpecies(regionalCatches),
+    ...listRegionalSpecies({ lat, lon }),
+  ];
+  return removeDuplicates(names, getSpeciesKey).slice(0, SUGGESTED_SPECIES_COUNT);
 }
 
 /** Lists the user's species, most recently caught first, then all others. */

@@ -8,8 +8,13 @@ import {
   JPEG,
   saveCatchWithPhotos,
 } from '@tests/photos/photoDevice';
-import { buildSpotFields } from '@tests/support/recordFields';
+import {
+  buildCatchConditionsFields,
+  buildCatchFields,
+  buildSpotFields,
+} from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
+import { getCatchConditions, getSnapshotId } from '@/catches/snapshots/snapshotLookup';
 import { setUploadAttempts } from '@/photos/photoQueue';
 import { updateProfile } from '@/store/profile';
 import { getRecords, saveRecord } from '@/store/records';
@@ -57,6 +62,19 @@ describe('fields', () => {
     await pressButton('Save');
     expect(await screen.findByRole('alert')).toHaveTextContent(message);
     expect(getCatches()).toEqual([]);
+  });
+
+  test('pounds, ounces and a fraction of an inch need only digits and the extra keys', async () => {
+    await openRedfishEditor('8');
+    fireEvent(screen.getByLabelText('Weight'), 'focus');
+    await pressButton('lb');
+    await fillField('Weight', `${screen.getByLabelText('Weight').props.value}4`);
+    await pressButton('oz');
+    fireEvent(screen.getByLabelText('Length'), 'focus');
+    await fillField('Length', '27');
+    await pressButton('⅜');
+    await saveEditor();
+    expect(getCatches()).toMatchObject([{ weightLb: 8.25, lengthIn: 27.375 }]);
   });
 
   test('the species is required', async () => {
@@ -151,6 +169,118 @@ describe('location', () => {
     await saveEditor();
     expect(getCatches()).toMatchObject([{ ...SPOT_POSITION, spotId: 'spot-1' }]);
   });
+});
+
+describe('an old catch with recorded weather, 40 m from its spot', () => {
+  const POSITION = { lat: 27.50036, lon: -82.9 };
+  const WEATHER = { sstF: 81, waveHeightFt: 2, windKt: 9 };
+
+  const getConditions = () => getCatchConditions(device.store, getCatches()[0]);
+
+  async function moveFarAndSave(dialogButtonName) {
+    await pressButton('Map');
+    await fillField('Coordinates', '27.9, -83.1');
+    await pressButton('Done');
+    await pressButton('Save');
+    await pressDialogButton(dialogButtonName);
+  }
+
+  beforeEach(async () => {
+    const fields = buildCatchFields({
+      ...POSITION,
+      spotId: 'spot-1',
+      weightLb: 82,
+      isPersonalBest: true,
+      notes: 'At the Ledge',
+    });
+    const snapshot = buildCatchConditionsFields({ ...POSITION, ...WEATHER });
+    await saveSpot();
+    await saveRecord(device.store, 'catches', 'catch-1', fields);
+    await saveRecord(device.store, 'catchConditions', getSnapshotId(snapshot), snapshot);
+    await renderApp(device, '/catches/edit?id=catch-1');
+  });
+
+  test('keeps the weather without a question when it moves to the spot', async () => {
+    await pressButton('Saved Spot');
+    await selectOption('Ledge');
+    await screen.findByLabelText('Water, 81.0 °F');
+    await saveEditor();
+    await waitFor(() => expect(getConditions()).toMatchObject({ ...SPOT_POSITION, ...WEATHER }));
+  });
+
+  test.each([
+    ['Keep', 81],
+    ['Replace', undefined],
+  ])('after a long move, %s gives the water temperature %s', async (buttonName, expectedSstF) => {
+    await moveFarAndSave(buttonName);
+    await waitFor(() => expect(getConditions()).toMatchObject({ lat: 27.9 }));
+    expect(getConditions().sstF).toBe(expectedSstF);
+  });
+
+  test('is not moved if the question is cancelled', async () => {
+    await moveFarAndSave('Cancel');
+    await screen.findByRole('button', { name: 'Save', disabled: false });
+    expect(getCatches()).toMatchObject([POSITION]);
+  });
+
+  test('takes corrected conditions', async () => {
+    await pressButton('Edit Values');
+    await fillField('Water', '78.5');
+    await pressButton('SW');
+    await saveEditor();
+    expect(getConditions()).toMatchObject({ ...WEATHER, sstF: 78.5, windFromDeg: 225 });
+  });
+
+  test('says why each blank is blank', async () => {
+    await screen.findByLabelText('Depth, not available, Waiting for a signal');
+    expect(
+      screen.getByLabelText('Pressure, not available, Too long ago to look up'),
+    ).toBeOnTheScreen();
+  });
+
+  test('hides its position and spot until they are tapped', async () => {
+    await screen.findByRole('heading', { name: 'Redfish' });
+    expect(screen.queryByText(/27° 30|Ledge/)).not.toBeOnTheScreen();
+    await pressButton(/^Location/);
+    expect(screen.getByText(/Ledge\s27° 30/)).toBeOnTheScreen();
+  });
+
+  test('has a card with only its badge, species, size and date', async () => {
+    await pressButton('Share');
+    expect(await screen.findByTestId('catch-card')).toHaveTextContent(
+      /^PERSONAL BESTRedfish82 lbJun \d+, 2026Saltmark$/,
+    );
+  });
+
+  test('shares the card as a picture', async () => {
+    await pressButton('Share');
+    await pressButton('Share Picture');
+    await waitFor(() =>
+      expect(device.services.sharing.sharedFiles).toMatchObject([{ mimeType: 'image/jpeg' }]),
+    );
+  });
+
+  test('reports a card that could not be captured', async () => {
+    jest.spyOn(device.services.viewCapture, 'captureJpeg').mockRejectedValue(new Error('No view'));
+    await pressButton('Share');
+    await pressButton('Share Picture');
+    expect(await screen.findByText('Couldn’t share the picture')).toBeOnTheScreen();
+  });
+
+  test('offers to remove its badge when a corrected weight is not the best', async () => {
+    await saveRecord(device.store, 'catches', 'catch-2', buildCatchFields({ weightLb: 10 }));
+    await fillField('Weight', '8.2');
+    await pressButton('Save');
+    await pressDialogButton('Remove Badge');
+    await waitForEditorToClose();
+    expect(getCatches()[0]).toMatchObject({ weightLb: 8.2, isPersonalBest: false });
+  });
+});
+
+test('a new catch states its depth', async () => {
+  device.services.network.setState('online');
+  await renderApp(device, '/catches/edit?lat=27.5&lon=-83.1');
+  expect(await screen.findByLabelText(/^Depth, about \d+ ft/)).toBeOnTheScreen();
 });
 
 describe('photos', () => {

@@ -4,6 +4,7 @@ import {
   filterCatches,
   findDayAtIndex,
   listLogPages,
+  listSeasons,
   listSpotFilterOptions,
 } from '@/catches/catchLog';
 import { formatCatchTime } from '@/catches/catchTimes';
@@ -18,8 +19,8 @@ const SPOTS = [
 
 const CATCHES = buildCatches(
   { species: 'red drum', spotId: 'spot-1', isPersonalBest: true },
-  { species: 'Snook', spotId: 'spot-1' },
-  { species: 'Redfish' },
+  { species: 'Snook', spotId: 'spot-1', bait: 'Live pinfish' },
+  { species: 'Redfish', notes: 'With José' },
 );
 
 test.each([
@@ -28,6 +29,11 @@ test.each([
   [{ spotId: 'spot-1' }, ['catch-1', 'catch-2']],
   [{ isPersonalBest: true }, ['catch-1']],
   [{ species: 'Snook', isPersonalBest: true }, []],
+  [{ query: 'redf' }, ['catch-1', 'catch-3']],
+  [{ query: 'robalo' }, ['catch-2']],
+  [{ query: 'JOSE' }, ['catch-3']],
+  [{ query: 'pinfish north reef' }, ['catch-2']],
+  [{ query: 'tarpon' }, []],
 ])('the filter %j matches %j', (filter, expectedIds) => {
   expect(filterCatches(CATCHES, filter, SPOTS).map(({ id }) => id)).toEqual(expectedIds);
 });
@@ -77,6 +83,21 @@ test('a day ends at midnight at the position of the catch, not in UTC', () => {
     { date: '2026-06-16', catchCount: 1 },
     { date: '2026-06-15', catchCount: 2 },
     undefined,
+  ]);
+});
+
+test('a season ends at midnight at the position of the catch', () => {
+  const times = ['2025-12-31T23:55-10:00', '2026-01-01T00:05-10:00'];
+  const catches = buildCatches(
+    ...times.map((time) => ({ ...HONOLULU, caughtAt: Date.parse(time) })),
+  );
+  const seasons = listSeasons(catches).map(({ year, dates }) => [
+    year,
+    filterCatches(catches, { dates }, []),
+  ]);
+  expect(seasons).toEqual([
+    ['2026', [catches[1]]],
+    ['2025', [catches[0]]],
   ]);
 });
 

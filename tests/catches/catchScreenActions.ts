@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { JPEG } from '@tests/photos/photoDevice';
 import { fillField, pressButton } from '@tests/support/renderApp';
 
@@ -23,4 +23,16 @@ export function waitForEditorToClose() {
 export async function saveEditor() {
   await pressButton('Save');
   await waitForEditorToClose();
+}
+
+export function createTapCounter() {
+  const counter = {
+    count: 0,
+    /** `index` selects among buttons with the same name. */
+    async pressButton(name, index = 0) {
+      counter.count += 1;
+      await fireEventAsync.press((await screen.findAllByRole('button', { name }))[index]);
+    },
+  };
+  return counter;
 }

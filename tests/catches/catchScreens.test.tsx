@@ -1,12 +1,15 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { JPEG } from '@tests/photos/photoDevice';
 import { buildPlanFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 import { DAY_MS, MINUTE_MS } from '@domain/durations';
+import { sortNewestFirst } from '@/catches/catchOrder';
+import { updateProfile } from '@/store/profile';
 import { getRecords, saveRecord, saveRecords } from '@/store/records';
 import { buildCatches } from './buildCatches';
-import { saveEditor } from './catchScreenActions';
+import { createTapCounter, saveEditor } from './catchScreenActions';
 
 const NOW_MS = Date.parse('2026-06-15T18:55-06:00');
 const DENVER = { lat: 39.74, lon: -104.99 };
@@ -56,6 +59,32 @@ describe('Catch Log', () => {
     expect(screen.queryByText('Snook')).not.toBeOnTheScreen();
   });
 
+  test('a search hides the catches that lack its words', async () => {
+    await renderWithCatches('/catches', { species: 'Snook', notes: 'Dock lights' }, {});
+    await fillField('Search catches', 'dock');
+    await screen.findByText('1 of 2 catches');
+    expect(screen.queryByText('Redfish')).not.toBeOnTheScreen();
+  });
+
+  test('custom dates hide an earlier catch', async () => {
+    await renderWithCatches(
+      '/catches',
+      { species: 'Snook', caughtAt: NOW_MS },
+      { caughtAt: NOW_MS - 5 * DAY_MS },
+    );
+    await pressButton('Dates');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Custom dates' }));
+    fireEvent(await screen.findByLabelText('First date'), 'change', NOW_MS - 4 * DAY_MS);
+    await screen.findByText('1 of 2 catches');
+    expect(screen.queryByText('Redfish')).not.toBeOnTheScreen();
+  });
+
+  test('Season Totals opens with the latest season', async () => {
+    await renderWithCatches('/catches', {}, {}, { caughtAt: NOW_MS - 365 * DAY_MS });
+    await pressButton('Season Totals');
+    expect(await screen.findByLabelText('Fish, 2')).toBeOnTheScreen();
+  });
+
   test('filters that match nothing can be cleared', async () => {
     await renderWithCatches('/catches', { species: 'Snook' });
     await pressButton('Personal best');
@@ -85,13 +114,13 @@ describe('Personal Bests', () => {
     await pressButton(/^Heaviest Redfish, 10\.1 lb/);
   });
 
-  test('editing the best catch updates the table', async () => {
+  test('editing the best catch updates the wall', async () => {
     await fillField('Weight', '7');
     await saveEditor();
     expect(screen.getByLabelText(/^Heaviest Redfish, 8\.2 lb/)).toBeOnTheScreen();
   });
 
-  test('deleting the best catch updates the table', async () => {
+  test('deleting the best catch updates the wall', async () => {
     await pressButton('Delete Catch');
     await pressDialogButton('Delete');
     expect(await screen.findByLabelText(/^Heaviest Redfish, 8\.2 lb/)).toBeOnTheScreen();
@@ -100,7 +129,7 @@ describe('Personal Bests', () => {
 
 test('Personal Bests opens the newest catch of a species that has no weight', async () => {
   await renderWithCatches('/catches/bests', { notes: 'Older' }, { notes: 'Newer' });
-  await pressButton('Heaviest Redfish, Add a weight');
+  await pressButton(/^Redfish, Add a size/);
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Newer');
 });
 
@@ -114,6 +143,94 @@ describe('quick catch', () => {
     for (let catchCount = 1; catchCount < 12; catchCount++) await pressButton(/^Quick catch/);
     expect(await screen.findByText('Redfish logged · 12 today')).toBeOnTheScreen();
     await waitFor(() => expect(getRecords(device.store, 'catchConditions')).toHaveLength(12));
+  });
+
+  test('twelve fish of four species, four measured and one photographed, take at most 26 taps', async () => {
+    const fish = [
+      { species: 'Redfish', lengthIn: 22 },
+      { species: 'Redfish', lengthIn: 27 },
+      { species: 'Redfish' },
+      ...Array(3).fill({ species: 'Spotted Seatrout' }),
+      { species: 'Mangrove Snapper', lengthIn: 12 },
+      ...Array(3).fill({ species: 'Mangrove Snapper' }),
+      { species: 'Snook' },
+      { species: 'Snook', lengthIn: 34, photoIds: [expect.any(String)] },
+    ];
+    const shutterTapCount = 1;
+    const taps = createTapCounter();
+    device.services.photoPicker.queuedResults.push({ status: 'picked', jpegs: [JPEG] });
+    await renderWithCatches('/');
+
+    for (const [index, { species, lengthIn, photoIds }] of fish.entries()) {
+      device.services.clock.advanceTime(MINUTE_MS);
+      await taps.pressButton('Quick catch');
+      if (species !== fish[index - 1]?.species) await taps.pressButton(species);
+      if (lengthIn)
+        for (const name of ['Add length', `${lengthIn} in`]) await taps.pressButton(name);
+      if (photoIds) await taps.pressButton('Photo');
+    }
+
+    await waitFor(() => expect(sortNewestFirst(getCatches()).reverse()).toMatchObject(fish));
+    expect(taps.count + shutterTapCount).toBeLessThanOrEqual(26);
+  });
+
+  test('the species prompt suits the position of the phone', async () => {
+    device.services.location.setPosition({ lat: 41.07, lon: -71.8 });
+    await renderWithCatches('/');
+    await pressButton('Quick catch');
+    await screen.findByRole('button', { name: 'Tautog' });
+    expect(screen.queryByText('Snook')).not.toBeOnTheScreen();
+  });
+
+  describe('tray', () => {
+    const expectLatestCatch = (fields) =>
+      waitFor(() => expect(sortNewestFirst(getCatches())[0]).toMatchObject(fields));
+
+    beforeEach(async () => {
+      await renderWithCatches('/', { ...RECENT_CATCH, lengthIn: 26 });
+      await pressButton('Quick catch');
+    });
+
+    test('counts today’s catches by species', async () => {
+      await screen.findByLabelText('Snook, 2 today');
+      await pressButton('Redfish');
+      await screen.findByLabelText('Redfish, 1 today');
+      expect(screen.getByLabelText('Snook, 1 today')).toBeOnTheScreen();
+    });
+
+    test('marks the catch as kept', async () => {
+      await pressButton('Kept');
+      await expectLatestCatch({ disposition: 'kept' });
+    });
+
+    test('adds a fraction to the length', async () => {
+      for (const name of ['Add length', '27 in', '27½']) await pressButton(name);
+      await expectLatestCatch({ lengthIn: 27.5 });
+    });
+
+    test('has further pages of lengths, in the user’s units', async () => {
+      await updateProfile(device.store, { units: 'metric' });
+      for (const name of ['Add length', 'Longer', 'Longer', '127 cm']) await pressButton(name);
+      await expectLatestCatch({ lengthIn: 50 });
+    });
+
+    test('offers to mark the longest fish', async () => {
+      for (const name of ['Add length', '27 in', 'Personal best']) await pressButton(name);
+      await expectLatestCatch({ isPersonalBest: true });
+    });
+
+    test('explains a denied camera', async () => {
+      device.services.photoPicker.queuedResults.push({ status: 'denied' });
+      await pressButton('Photo');
+      expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+    });
+
+    test('has no Edit while another catch is being edited', async () => {
+      await screen.findByText('Edit');
+      router.push('/catches/edit?id=catch-1');
+      await screen.findByLabelText('Notes');
+      expect(screen.queryByText('Edit', { includeHiddenElements: true })).not.toBeOnTheScreen();
+    });
   });
 
   test('the target species of today’s plan needs no typing', async () => {

@@ -2,6 +2,8 @@ import {
   calculatePersonalBests,
   formatExceededBest,
   findExceededBest,
+  findLostBest,
+  listBestCatches,
 } from '@/catches/personalBests';
 import { buildCatches } from './buildCatches';
 
@@ -84,7 +86,43 @@ describe('findExceededBest', () => {
     expect(compareWithBest(fields)).toBeUndefined();
   });
 
+  test('ignores a margin that the user’s units do not show', () => {
+    const catches = buildCatches({ weightLb: 6.5 }, { weightLb: 2.95 / 0.45359237 });
+    expect(findExceededBest(catches, catches[1], undefined, 'metric')).toBeUndefined();
+  });
+
   test('ignores an edit that changes only a note', () => {
     expect(compareWithBest({ weightLb: 9, notes: 'New' }, { notes: 'Old' })).toBeUndefined();
   });
+});
+
+test('the wall lists the heaviest, the longest and each other trophy once', () => {
+  const [bests] = calculateBests(
+    { weightLb: 2, isPersonalBest: true },
+    { weightLb: 9, isPersonalBest: true },
+    { lengthIn: 30 },
+    { weightLb: 5 },
+  );
+  expect(listBestCatches(bests).map(({ catchRecord }) => catchRecord.id)).toEqual([
+    'catch-2',
+    'catch-3',
+    'catch-1',
+  ]);
+});
+
+test.each([
+  ['a weight corrected to below the best', { weightLb: 8 }, 10],
+  ['a cleared weight', { weightLb: undefined }, 10],
+  ['a species that has a heavier catch', { species: 'Tarpon' }, 120],
+  ['a corrected weight that still leads', { weightLb: 12 }, undefined],
+  ['a note', { notes: 'Second longest' }, undefined],
+])('for %s (%j), a marked catch is behind the value %s', (_name, changes, expectedValue) => {
+  const catches = buildCatches(
+    { weightLb: 82, lengthIn: 20, isPersonalBest: true },
+    { weightLb: 10, lengthIn: 30 },
+    { species: 'Tarpon', weightLb: 120 },
+  );
+  expect(findLostBest(catches, { ...catches[0], ...changes }, catches[0])?.bestValue).toBe(
+    expectedValue,
+  );
 });

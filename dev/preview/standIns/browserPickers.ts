@@ -1,3 +1,5 @@
+import exifr from 'exifr';
+import { parseExifTags, type PhotoMetadata } from '@domain/photoMetadata';
 import type { DocumentPicker, Sharing } from '@/services/files';
 import type { PhotoPicker } from '@/services/photoPicker';
 import { convertToDocument } from '../../fakes/fakePickers';
@@ -30,15 +32,20 @@ async function convertToJpeg(image: Blob, widthPx: number): Promise<Uint8Array> 
   return readBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }));
 }
 
+/** Gives the tags the form that a phone's picker reports, with positions in decimal degrees. */
+export async function readPhotoMetadata(jpeg: Uint8Array): Promise<PhotoMetadata> {
+  const tags = (await exifr.parse(jpeg, { reviveValues: false }).catch(() => undefined)) ?? {};
+  return parseExifTags({ ...tags, GPSLatitude: tags.latitude, GPSLongitude: tags.longitude });
+}
+
 export const browserPhotoPicker: PhotoPicker = {
   async pickPhotos(_source, maxCount) {
-    const files = await chooseFiles('image/*', maxCount > 1);
+    const files = (await chooseFiles('image/*', maxCount > 1)).slice(0, maxCount);
     if (files.length === 0) return { status: 'cancelled' };
     return {
       status: 'picked',
-      jpegs: await Promise.all(
-        files.slice(0, maxCount).map((file) => convertToJpeg(file, PHOTO_WIDTH_PX)),
-      ),
+      jpegs: await Promise.all(files.map((file) => convertToJpeg(file, PHOTO_WIDTH_PX))),
+      metadata: await Promise.all(files.map((file) => readBlob(file).then(readPhotoMetadata))),
     };
   },
   async createThumbnail(uri) {

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { parseExifTags } from '@domain/photoMetadata';
 import type { PhotoPicker, PhotoSource } from '@/services/photoPicker';
 import { encodeJpeg, PHOTO_FORMAT, THUMBNAIL_FORMAT } from './encodeJpeg';
 import { deleteIfExists } from './fileStore';
@@ -17,13 +18,15 @@ export function createPhotoPicker(): PhotoPicker {
       if (result.canceled) return { status: 'cancelled' };
 
       try {
-        // One at a time, because a decoded photo takes 50 MB or more. Android's fallback picker
-        // ignores `selectionLimit`.
+        // Android's fallback picker ignores `selectionLimit`.
+        const assets = result.assets.slice(0, maxCount);
+        // One at a time, because a decoded photo takes 50 MB or more.
         const jpegs: Uint8Array[] = [];
-        for (const { uri } of result.assets.slice(0, maxCount)) {
+        for (const { uri } of assets) {
           jpegs.push(await encodeJpeg(uri, PHOTO_FORMAT));
         }
-        return { status: 'picked', jpegs };
+        const metadata = assets.map(({ exif }) => parseExifTags(exif ?? {}));
+        return { status: 'picked', jpegs, metadata };
       } finally {
         result.assets.forEach(deleteCachedCopy);
       }
@@ -37,6 +40,7 @@ function launchPicker(source: PhotoSource, maxCount: number) {
     ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
     : ImagePicker.launchImageLibraryAsync({
         mediaTypes: 'images',
+        exif: true,
         allowsMultipleSelection: maxCount > 1,
         selectionLimit: maxCount,
       });

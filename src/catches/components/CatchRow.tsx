@@ -6,8 +6,6 @@ import { formatDate } from '@domain/time/timeText';
 import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
 import { UploadBadge } from '@/photos/components/UploadBadge';
 import { useServices } from '@/services/ServicesContext';
-import { isRecordDeleted } from '@/store/records';
-import { useStoreValue } from '@/store/useStoreValue';
 import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconDisc } from '@/ui/Icon';
@@ -15,13 +13,12 @@ import { Row } from '@/ui/Row';
 import { openCatch } from '../catchRoutes';
 import { formatCatchSize } from '../catchText';
 import { formatCatchTime, getCatchDate } from '../catchTimes';
+import { useLeadPhotoId } from './CatchPicture';
 
 const THUMBNAIL_SIZE = 48;
 
 function CatchThumbnail({ catchRecord }: { catchRecord: Catch }) {
-  const photoId = useStoreValue('photos', (store) =>
-    catchRecord.photoIds.find((id) => !isRecordDeleted(store, 'photos', id)),
-  );
+  const photoId = useLeadPhotoId(catchRecord);
   if (photoId) return <PhotoThumbnail photoId={photoId} size={THUMBNAIL_SIZE} />;
   return (
     <View style={styles.icon}>

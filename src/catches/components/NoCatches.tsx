@@ -20,7 +20,7 @@ export function NoMatchingCatches({ onClearFilters }: { onClearFilters(): void }
     <EmptyState
       icon="filter-variant"
       title="No matching catches"
-      message="No catch fits these filters."
+      message="No catch fits this search and these filters."
       action={{ label: 'Clear Filters', onPress: onClearFilters }}
     />
   );

@@ -1,11 +1,71 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
+import { formatDate } from '@domain/time/timeText';
 import { useRecords } from '@/store/useRecords';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { IconDisc } from '@/ui/Icon';
+import { Pressable } from '@/ui/Pressable';
 import { NoRecords, RecordList } from '@/ui/RecordList';
+import { useBodyStyle } from '@/ui/ScrollBody';
 import { Sheet } from '@/ui/Sheet';
-import { openNewCatch } from '../catchRoutes';
-import { calculatePersonalBests } from '../personalBests';
-import { SpeciesBestsRow } from './SpeciesBestsRow';
+import { Text } from '@/ui/Text';
+import { CARD_RADIUS, PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
+import { openCatch, openNewCatch } from '../catchRoutes';
+import { formatCatchSize } from '../catchText';
+import { getCatchDate } from '../catchTimes';
+import { calculatePersonalBests, listBestCatches, type BestCatch } from '../personalBests';
+import { CatchPicture, useLeadPhotoId } from './CatchPicture';
+
+const TILE_MARGIN = 6;
+
+function BestTile({ speciesName, catchRecord, measurements }: BestCatch) {
+  const { colors } = useTheme();
+  const { units, formatQuantity } = useUnits();
+  const photoId = useLeadPhotoId(catchRecord);
+  const { isPersonalBest } = catchRecord;
+  const sizeText = formatCatchSize(catchRecord, units);
+  const dateText = formatDate(getCatchDate(catchRecord));
+  const rankText = joinText(measurements.map(({ label }) => label));
+  const recordTexts = measurements.map(
+    ({ label, quantity, field }) =>
+      `${label} ${speciesName}, ${formatQuantity(quantity, catchRecord[field])}`,
+  );
+  const nameTexts = recordTexts.length > 0 ? recordTexts : [speciesName, sizeText || 'Add a size'];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinText([...nameTexts, isPersonalBest && 'Trophy', dateText], ', ')}
+      onPress={() => openCatch(catchRecord)}
+      style={({ pressed }) => [
+        styles.tile,
+        { backgroundColor: colors.grouped },
+        pressed && styles.pressed,
+      ]}
+    >
+      <CatchPicture photoId={photoId} variant="thumbnail" style={styles.picture} />
+      {isPersonalBest && (
+        <View style={styles.trophy}>
+          <IconDisc name="trophy" size={28} color="personalBests" />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={2}>
+          {speciesName}
+        </Text>
+        <Text variant="rowTitle" color={sizeText ? 'catches' : 'action'}>
+          {sizeText || 'Add a size'}
+        </Text>
+        <Text variant="axis">
+          {joinText([rankText || (isPersonalBest && 'Trophy'), dateText], '\n')}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
 
 function NoBests() {
   return (
@@ -22,18 +82,31 @@ function NoBests() {
 
 export function PersonalBestsScreen() {
   const catches = useRecords('catches');
+  const { paddingBottom } = useBodyStyle();
   const bests = useMemo(() => calculatePersonalBests(catches), [catches]);
+  const tiles = useMemo(() => bests.flatMap(listBestCatches), [bests]);
   return (
     <Sheet
       title="Personal Bests"
       subtitle={bests.length > 0 ? formatCount(bests.length, 'species', 'species') : undefined}
     >
       <RecordList
-        data={bests}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <SpeciesBestsRow bests={item} />}
+        data={tiles}
+        numColumns={2}
+        keyExtractor={({ catchRecord }) => catchRecord.id}
+        renderItem={({ item }) => <BestTile {...item} />}
+        ItemSeparatorComponent={null}
         ListEmptyComponent={NoBests}
+        contentContainerStyle={{ padding: SCREEN_MARGIN - TILE_MARGIN, paddingBottom }}
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, margin: TILE_MARGIN, borderRadius: CARD_RADIUS, overflow: 'hidden' },
+  pressed: { opacity: PRESSED_OPACITY },
+  picture: { aspectRatio: 8 / 7 },
+  trophy: { position: 'absolute', top: 8, right: 8 },
+  texts: { padding: 10, gap: 2 },
+});

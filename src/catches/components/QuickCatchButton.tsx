@@ -11,6 +11,7 @@ import { useTheme } from '@/ui/theme/useTheme';
 import { useToast } from '@/ui/toast/ToastProvider';
 import { useAnnounceCatch, useQuickCatchStatus } from '../hooks/useQuickCatch';
 import { logQuickCatch, saveCompleteDrafts } from '../quickCatch/quickCatchActions';
+import { setTrayCatchId } from '../quickCatch/quickCatchDrafts';
 
 const BUTTON_SIZE = 64;
 const BADGE_SIZE = 26;
@@ -38,7 +39,8 @@ export function QuickCatchButton() {
 
   async function logCatch() {
     playHaptic('impact');
-    // The Undo of the previous catch would appear to belong to this tap.
+    // The tray or the Undo of the previous catch would appear to belong to this tap.
+    setTrayCatchId(store, undefined);
     showToast(null);
     try {
       announceCatch(await logQuickCatch(store));

@@ -57,6 +57,7 @@ export function QuickCatchScreen() {
   return prompt?.missingField === 'species' ? (
     <SpeciesPrompt
       subtitle={subtitle}
+      position={firstDraft.position}
       onSelect={(species) => update.run({ species })}
       onCancel={discard.run}
     />

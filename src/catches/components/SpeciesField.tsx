@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import type { Position } from '@domain/geo';
 import { Chip, Chips } from '@/ui/Chips';
 import { SelectField } from '@/ui/forms/ChoiceFields';
 import type { FieldProps } from '@/ui/forms/useEditor';
@@ -6,10 +7,12 @@ import { useField, type Field } from '@/ui/forms/useField';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { useSpeciesSuggestions } from '../hooks/useSuggestions';
 
+type Props<Values> = FieldProps<Values, string> & { position?: Position };
+
 /** A searchable species picker that accepts free text. Recent species take one tap. */
-export function SpeciesField<Values>(props: FieldProps<Values, string>) {
+export function SpeciesField<Values>({ position, ...props }: Props<Values>) {
   const field: Field<string> = useField(props.editor, props.name);
-  const { suggestedNames, options } = useSpeciesSuggestions();
+  const { suggestedNames, options } = useSpeciesSuggestions(position);
   return (
     <View>
       <SelectField {...props} options={options} allowsCustomText />

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Position } from '@domain/geo';
+import { useUserPosition } from '@/map/hooks/useUserLocation';
 import { Button } from '@/ui/Button';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { filterOptions } from '@/ui/options';
@@ -11,11 +13,17 @@ import { getSpeciesKey } from '../species/speciesNames';
 
 const MAX_MATCH_COUNT = 16;
 
-type Props = { subtitle: string; onSelect(species: string): void; onCancel(): void };
+type Props = {
+  subtitle: string;
+  position?: Position;
+  onSelect(species: string): void;
+  onCancel(): void;
+};
 
 /** Asks for a species, with buttons large enough for a wet thumb. */
-export function SpeciesPrompt({ subtitle, onSelect, onCancel }: Props) {
-  const { suggestedNames, options } = useSpeciesSuggestions();
+export function SpeciesPrompt({ subtitle, position, onSelect, onCancel }: Props) {
+  const userPosition = useUserPosition() ?? undefined;
+  const { suggestedNames, options } = useSpeciesSuggestions(position ?? userPosition);
   const [query, setQuery] = useState('');
   const typedText = query.trim();
   const names = typedText

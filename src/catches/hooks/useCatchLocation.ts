@@ -8,7 +8,9 @@ import type { CatchLocation } from '../catchSpots';
 
 export type GpsStatus = 'idle' | 'locating' | FixFailure;
 
-export function useEditorPosition(editor: EditorState<CatchValues>): Position | undefined {
+export type LocationEditor = ReturnType<typeof useCatchLocation>;
+
+function useEditorPosition(editor: EditorState<CatchValues>): Position | undefined {
   const lat = useFieldValue(editor, 'lat');
   const lon = useFieldValue(editor, 'lon');
   return lat === undefined || lon === undefined ? undefined : { lat, lon };
@@ -19,8 +21,10 @@ export function useCatchLocation(editor: EditorState<CatchValues>) {
   const store = useAppStore();
   const position = useEditorPosition(editor);
   const [gpsStatus, setGpsStatus] = useState<GpsStatus>(position ? 'idle' : 'locating');
+  const [isPreset] = useState(position !== undefined);
+  const [isEdited, setIsEdited] = useState(false);
 
-  function setLocation({ lat, lon, spotId }: CatchLocation) {
+  function applyLocation({ lat, lon, spotId }: CatchLocation) {
     setGpsStatus('idle');
     editor.setValue('lat', lat);
     editor.setValue('lon', lon);
@@ -31,8 +35,18 @@ export function useCatchLocation(editor: EditorState<CatchValues>) {
     const location = createCatchLocation(store, fix);
     // The first fix is a default value: closing the editor after it discards nothing of the user's.
     if (!position) editor.setDefaultValues(location);
-    setLocation(location);
+    applyLocation(location);
   });
+
+  function setLocation(location: CatchLocation) {
+    setIsEdited(true);
+    applyLocation(location);
+  }
+
+  function requestFix() {
+    setIsEdited(true);
+    setGpsStatus('locating');
+  }
 
   // Choosing another location changes `gpsStatus`, so a late fix does not replace the choice.
   useEffect(() => {
@@ -53,5 +67,5 @@ export function useCatchLocation(editor: EditorState<CatchValues>) {
     };
   }, [store, gpsStatus]);
 
-  return { position, gpsStatus, setLocation, requestFix: () => setGpsStatus('locating') };
+  return { position, gpsStatus, isPreset, isEdited, setLocation, requestFix };
 }

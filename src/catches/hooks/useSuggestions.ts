@@ -1,4 +1,6 @@
 import { useMemo } from 'react';
+import type { Position } from '@domain/geo';
+import { useProfile } from '@/store/profile';
 import { useRecords } from '@/store/useRecords';
 import { useToday } from '@/ui/hooks/useToday';
 import {
@@ -13,8 +15,10 @@ export function useSuggestions(field: SuggestionField): string[] {
   return useMemo(() => listSuggestions(catches, field), [catches, field]);
 }
 
-/** `suggestedNames` begins with the target species of today's plans. */
-export function useSpeciesSuggestions() {
+/** `suggestedNames` begins with the target species of today's plans. `position` defaults to home. */
+export function useSpeciesSuggestions(position?: Position) {
+  const { homeLat, homeLon } = useProfile();
+  const { lat, lon } = position ?? { lat: homeLat, lon: homeLon };
   const catches = useRecords('catches');
   const plans = useRecords('plans');
   const today = useToday();
@@ -23,8 +27,8 @@ export function useSpeciesSuggestions() {
       .filter(({ date }) => date === today)
       .flatMap(({ species }) => species ?? []);
     return {
-      suggestedNames: listSuggestedSpecies(catches, targetNames),
+      suggestedNames: listSuggestedSpecies(catches, { lat, lon }, targetNames),
       options: listSpeciesOptions(catches),
     };
-  }, [catches, plans, today]);
+  }, [catches, plans, today, lat, lon]);
 }

@@ -1,16 +1,20 @@
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
-import type { Catch } from '@domain/records/collections';
-import { nameField } from '@domain/records/fields';
+import { MAX_CATCH_PHOTO_COUNT } from '@domain/records/catches';
+import type { Catch, RecordFields } from '@domain/records/collections';
 import { requestUserFix } from '@/map/userLocation';
+import { explainDenial } from '@/photos/draftPhotos';
+import { saveWithPhotos } from '@/photos/photoActions';
 import type { AppStore } from '@/store/appStore';
 import { getLocalState, setLocalState } from '@/store/localState';
-import { getRecord, getRecords, isRecordDeleted } from '@/store/records';
-import { createCatchLocation, saveCatch } from '../catchActions';
+import { getRecord, getRecords, isRecordDeleted, updateRecord } from '@/store/records';
+import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
+import { assertValidSpecies, createCatchLocation, saveCatch } from '../catchActions';
+import { confirmPersonalBest } from '../personalBestPrompts';
 import { getFixRequests, quickCatchDraftsState, type QuickCatchDraft } from './quickCatchDrafts';
 
-/** Shorter than a night, so that each outing starts by asking for the species. */
+/** Shorter than a night, so that each day starts by asking for the species. */
 const MAX_PREVIOUS_CATCH_AGE_MS = 6 * HOUR_MS;
 
 /** A fix arrives much later than the tap if the app was suspended in between. */
@@ -73,9 +77,7 @@ export async function updateDrafts(
   ids: readonly string[],
   values: DraftValues,
 ): Promise<Catch | undefined> {
-  if (!nameField.optional().safeParse(values.species).success) {
-    throw new InputError(`Species must be ${nameField.maxLength} characters or fewer.`);
-  }
+  assertValidSpecies(values.species);
   await setLocalState(store, quickCatchDraftsState, (drafts) =>
     drafts.map((draft) => (ids.includes(draft.id) ? { ...draft, ...values } : draft)),
   );
@@ -99,4 +101,39 @@ export async function logQuickCatch(store: AppStore): Promise<Catch | undefined>
   } finally {
     fixRequests.draftIds = fixRequests.draftIds.filter((draftId) => draftId !== id);
   }
+}
+
+/** Saves one change from the tray. */
+export async function updateQuickCatch(
+  store: AppStore,
+  original: Catch,
+  patch: Partial<RecordFields<'catches'>>,
+): Promise<void> {
+  assertValidSpecies(patch.species);
+  await updateRecord(store, 'catches', original.id, patch);
+  await confirmPersonalBest(store, original);
+}
+
+export async function addCameraPhoto(store: AppStore, { id, photoIds }: Catch): Promise<void> {
+  if (photoIds.length >= MAX_CATCH_PHOTO_COUNT) {
+    throw new InputError(`That’s all ${MAX_CATCH_PHOTO_COUNT} photos. Tap Edit to remove one.`);
+  }
+  const scope = getSessionScope(store);
+  const result = await store.services.photoPicker.pickPhotos('camera', 1);
+  assertSessionOpen(scope);
+  if (result.status === 'denied') await explainDenial(store, 'camera');
+  if (result.status !== 'picked') return;
+
+  const newPhotos = result.jpegs.map((jpeg) => ({ id: store.services.ids.createId(), jpeg }));
+  await saveWithPhotos(
+    store,
+    { ownerType: 'catch', ownerId: id },
+    { newPhotos, removedIds: [] },
+    () => {
+      // The list can change while the camera is open.
+      const latestIds = getRecord(store, 'catches', id)?.photoIds ?? [];
+      const newIds = newPhotos.map((photo) => photo.id);
+      return updateRecord(store, 'catches', id, { photoIds: [...latestIds, ...newIds] });
+    },
+  );
 }

@@ -34,6 +34,13 @@ export function protectQuickCatchDrafts(store: AppStore): Unsubscribe {
 /** A valtio proxy with the drafts whose GPS request is pending. */
 export const getFixRequests = defineSessionState(() => proxy({ draftIds: [] as string[] }));
 
+/** A valtio proxy with the catch that the tray shows. */
+export const getTrayState = defineSessionState(() => proxy<{ catchId?: string }>({}));
+
+export function setTrayCatchId(store: AppStore, catchId: string | undefined): void {
+  getTrayState(store).catchId = catchId;
+}
+
 /** Returns the next value that only the user can supply, and the drafts that lack it. */
 export function findQuickCatchPrompt(
   drafts: readonly QuickCatchDraft[],

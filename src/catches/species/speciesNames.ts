@@ -2,7 +2,7 @@ import { groupItems } from '@domain/arrays';
 import { createSearchKey } from '@domain/text/searchText';
 import { SPECIES_ALIASES } from './speciesAliases';
 
-type SpeciesGroup<Item> = { key: string; name: string; items: Item[] };
+type SpeciesGroup<Item> = { key: string; name: string; items: [Item, ...Item[]] };
 
 let listedNamesByKey: Map<string, string> | undefined;
 

@@ -1,6 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CatchTray } from '@/catches/components/CatchTray';
 import { QuickCatchButton } from '@/catches/components/QuickCatchButton';
 import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
 import type { MapCamera } from '@/map/camera';
@@ -41,23 +42,26 @@ export function BottomControls({ camera, layerView, isUnderWay }: Props) {
   const bottom = insets.bottom + MAP_FOOTER_HEIGHT;
 
   return (
-    <AboveSheet style={[styles.controls, { bottom }]}>
-      <View style={styles.leftColumn}>
-        {isUnderWay && !isSheetOpen && <MarkButton />}
-        {!isSheetOpen && <CrosshairButton />}
-        <FloatingButton icon="layers" label="Layers" onPress={() => router.navigate('/layers')} />
-      </View>
-      {showsPanel && <LayerPanel view={layerView} showsControls={!isSheetOpen} />}
-      <View style={styles.rightColumn}>
-        <View style={isSheetOpen && styles.hidden}>
-          <QuickCatchButton />
+    <>
+      <AboveSheet style={[styles.controls, { bottom }]}>
+        <View style={styles.leftColumn}>
+          {isUnderWay && !isSheetOpen && <MarkButton />}
+          {!isSheetOpen && <CrosshairButton />}
+          <FloatingButton icon="layers" label="Layers" onPress={() => router.navigate('/layers')} />
         </View>
-        {!isSheetOpen && <ZoomCapsule camera={camera} />}
-        <LocateButton camera={camera} />
-        <FloatingButton icon="menu" label="Menu" onPress={() => router.navigate('/menu')} />
-      </View>
-      <MapFooter />
-    </AboveSheet>
+        {showsPanel && <LayerPanel view={layerView} showsControls={!isSheetOpen} />}
+        <View style={styles.rightColumn}>
+          <View style={isSheetOpen && styles.hidden}>
+            <QuickCatchButton />
+          </View>
+          {!isSheetOpen && <ZoomCapsule camera={camera} />}
+          <LocateButton camera={camera} />
+          <FloatingButton icon="menu" label="Menu" onPress={() => router.navigate('/menu')} />
+        </View>
+        <MapFooter />
+      </AboveSheet>
+      {!isSheetOpen && <CatchTray style={[styles.tray, { bottom }]} />}
+    </>
   );
 }
 
@@ -80,5 +84,6 @@ const styles = StyleSheet.create({
     gap: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
+  tray: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, zIndex: 2 },
   hidden: { display: 'none' },
 });

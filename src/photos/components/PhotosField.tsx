@@ -10,22 +10,12 @@ import { Pressable } from '@/ui/Pressable';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { DENIAL_TEXTS, type DraftPhoto } from '../draftPhotos';
 import type { PhotoEditor } from '../hooks/usePhotoEditor';
 import { useUploadState } from '../hooks/useUploadState';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { PhotoViewer } from './PhotoViewer';
 import { UploadFailureBanner } from './UploadFailureBanner';
-
-const DENIAL_TEXTS = {
-  camera: {
-    title: 'Camera access is off',
-    message: 'To take a photo, open Settings and allow Saltmark to use the camera.',
-  },
-  library: {
-    title: 'Photo access is off',
-    message: 'To choose a photo, open Settings and allow Saltmark to use your photos.',
-  },
-};
 
 const PENDING_MESSAGE = 'Saved on this phone. Photos upload when you have a signal.';
 
@@ -68,8 +58,10 @@ function PhotoTiles({ photoIds, onRemove }: TilesProps) {
   );
 }
 
+type Props = { photos: PhotoEditor; title?: string; onPick?(drafts: DraftPhoto[]): void };
+
 /** A section of an editor, in which the user adds, views and removes photos. */
-export function PhotosField({ photos, title }: { photos: PhotoEditor; title?: string }) {
+export function PhotosField({ photos, title, onPick }: Props) {
   const { photoIds, maxCount } = photos;
   const { links } = useServices();
   const uploadState = useUploadState(photoIds);
@@ -78,7 +70,8 @@ export function PhotosField({ photos, title }: { photos: PhotoEditor; title?: st
 
   async function pickPhotos(source: PhotoSource) {
     const result = await photos.pickPhotos(source);
-    setDeniedSource(result.status === 'denied' ? source : undefined);
+    setDeniedSource(result === 'denied' ? source : undefined);
+    if (result !== 'denied') onPick?.(result);
   }
 
   const camera = useAction('Couldn’t take the photo', () => pickPhotos('camera'));

@@ -7,6 +7,7 @@ import { loadPhoto, type PhotoFile } from '../loadPhoto';
 import type { PhotoVariant } from '../photoPaths';
 
 const LOADING_FILE: PhotoFile = { status: 'loading' };
+const ABSENT_FILE: PhotoFile = { status: 'absent' };
 
 const RETRY_EVENTS: Record<PhotoFile['status'], StoreEvent[]> = {
   loading: ['reconnect'],
@@ -17,7 +18,7 @@ const RETRY_EVENTS: Record<PhotoFile['status'], StoreEvent[]> = {
 
 /** Loads a photo, and tries again when its upload is announced and at each of `RETRY_EVENTS`. */
 export function usePhotoFile(
-  photoId: string,
+  photoId: string | undefined,
   variant: PhotoVariant,
 ): { file: PhotoFile; retryLoad(): void } {
   const store = useAppStore();
@@ -26,10 +27,12 @@ export function usePhotoFile(
   const [attempt, setAttempt] = useState({ isManual: false });
   const [result, setResult] = useState<{ photoId: string; attempt: object; file: PhotoFile }>();
   // A list reuses a row for another photo, whose result must not be shown.
-  const isCurrent = result?.photoId === photoId && result.attempt === attempt;
-  const file = isCurrent ? result.file : LOADING_FILE;
+  const isCurrent = result?.attempt === attempt && result.photoId === photoId;
+  const initialFile = photoId === undefined ? ABSENT_FILE : LOADING_FILE;
+  const file = isCurrent ? result.file : initialFile;
 
   useEffect(() => {
+    if (photoId === undefined) return;
     const controller = new AbortController();
     const { signal } = controller;
     void loadPhoto(store, photoId, { ...attempt, variant, signal }).then((loadedFile) => {

@@ -79,6 +79,19 @@ test('returns at most maxCount photos', async () => {
   expect((await pickPhotos('library', 2)).jpegs).toHaveLength(2);
 });
 
+test('reports the time in a photo’s EXIF tags', async () => {
+  mockLibrary();
+  ImagePicker.launchImageLibraryAsync.mockImplementation(async ({ exif }) => ({
+    assets: [
+      { uri: 'file:///picked/0', exif: exif && { DateTimeOriginal: '2026:06:13 07:42:00' } },
+    ],
+  }));
+
+  expect((await pickPhotos('library', 1)).metadata).toMatchObject([
+    { time: { date: '2026-06-13' } },
+  ]);
+});
+
 test('removes its temporary files', async () => {
   mockLibrary({ photoCount: 4 });
   await pickPhotos('library', 2);

@@ -1,34 +1,72 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { drawFishPhoto } from '@dev/fakes/sampleFishPhoto';
 
-const IMAGE_PATH = path.join(__dirname, '../../../assets/brand/icon.png');
+const TAGGED_JPEG = readFileSync(
+  path.join(__dirname, '../../catches/fixtures/photo-with-time-and-position.jpg'),
+);
+const UNTAGGED_JPEG = drawFishPhoto({ backColor: [70, 110, 130], halfHeight: 0.14 }, 1, 400);
 
-async function addPhotos(app) {
+async function choosePhotos(app, buttonName) {
   const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Library');
-  await (await fileChooser).setFiles([IMAGE_PATH, IMAGE_PATH]);
-  await app.page.getByRole('button', { name: 'View photo 2' }).waitFor();
+  await app.pressButton(buttonName);
+  const files = [TAGGED_JPEG, UNTAGGED_JPEG].map((jpeg, index) => ({
+    name: `${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from(jpeg),
+  }));
+  await (await fileChooser).setFiles(files);
+  await app.page
+    .getByRole('button', { name: /^Remove photo/ })
+    .nth(1)
+    .waitFor();
+}
+
+async function captureSavedCatch(app, name, tileName) {
+  await app.pressButton(tileName);
+  await app.captureScreen(`catches-editor-${name}`);
+  await app.pressButton('Share');
+  await app.captureScreen(`catches-share-${name}`);
+  const download = app.page.waitForEvent('download');
+  await app.pressButton('Share Picture');
+  await download;
+  await app.pressButton('Done');
+  await app.pressButton('Cancel');
 }
 
 export async function captureSeeded(app) {
   await app.signIn();
   await app.openRoute('/catches');
+  await app.captureScreen('catches-log');
+  for (const [name, link] of Object.entries({ totals: 'Season Totals', map: 'Catch Map' })) {
+    await app.pressButton(link);
+    await app.captureScreen(`catches-${name}`);
+    await app.pressButton('Close');
+  }
+  await app.pressButton('Dates');
+  await app.page.getByRole('radio', { name: 'Custom dates' }).click();
+  await app.fillField('Search catches', 'shrimp');
+  await app.captureScreen('catches-search');
+
+  await app.openRoute('/catches/bests');
+  await app.captureScreen('catches-bests', { height: 1280 });
+  await captureSavedCatch(app, 'photo', /^Heaviest Gag Grouper/);
+  await captureSavedCatch(app, 'drawing', /^Heaviest Mangrove Snapper/);
+
   await app.openRoute('/catches/edit?id=catch-4');
-  await addPhotos(app);
-  await app.captureScreen('catches-editor', { height: 1700 });
-  await app.pressButton('View photo 1');
+  await choosePhotos(app, 'Library');
+  await app.fillField('Length', '33');
+  await app.pressButton('½');
+  await app.fillField('Weight', '15 lb 4 oz');
+  await app.captureScreen('catches-editor', { height: 2560 });
+  await app.pressButton('Edit Values');
+  await app.fillField('Water', '71');
+  await app.captureScreen('catches-conditions');
+  await app.pressButton('View photo 2');
   await app.captureScreen('catches-photo');
   await app.pressButton('Close');
-  await app.page.context().setOffline(true);
-  await app.fillField('Weight', '15');
   await app.pressButton('Save');
   await app.captureScreen('catches-suggestion');
-  await app.pressButton('Mark as Best');
-  await app.captureScreen('catches-log');
-  await app.page.context().setOffline(false);
-  await app.openRoute('/catches/bests');
-  await app.captureScreen('catches-bests');
-  await app.openRoute('/catches/map');
-  await app.captureScreen('catches-map');
 }
 
 export async function captureEmpty(app) {
@@ -43,13 +81,26 @@ export async function captureEmpty(app) {
     await app.pressButton('Close');
   }
   await app.openRoute('/catches/edit');
-  await app.captureScreen('catches-new');
+  await app.captureScreen('catches-new', { height: 1920 });
   await app.pressButton('Cancel');
+
+  await app.openRoute('/catches/from-photos');
+  await app.captureScreen('catches-empty-from-photos');
+  await choosePhotos(app, 'Choose Photos');
+  await app.captureScreen('catches-from-photos');
+  await app.pressButton('Cancel');
+  await app.pressButton('Discard');
 
   await app.pressButton('Quick catch');
   await app.captureScreen('catches-quick-species');
   await app.pressButton('Redfish');
-  await app.captureScreen('catches-quick-logged');
+  await app.pressButton('Quick catch');
+  await app.pressButton('Spotted Seatrout');
+  await app.captureScreen('catches-tray');
+  await app.pressButton('Add length');
+  await app.captureScreen('catches-tray-lengths');
+  await app.pressButton('21 in');
+  await app.captureScreen('catches-tray-measured');
   await app.page.evaluate(() => window.preview.services.location.setPosition(null));
   await app.pressButton('Quick catch');
   await app.captureScreen('catches-quick-location');

@@ -48,7 +48,7 @@ type NumberReadingName = keyof typeof NUMBER_READINGS;
 type CatchEditorState = EditorState<CatchValues>;
 type ReadingsProps = ReturnType<typeof useCatchConditions> & { editor: CatchEditorState };
 
-export function useEnteredReadings(editor: CatchEditorState): Readings {
+function useEnteredReadings(editor: CatchEditorState): Readings {
   return pickReadings({
     tideStage: useFieldValue(editor, 'tideStage'),
     sstF: useFieldValue(editor, 'sstF'),

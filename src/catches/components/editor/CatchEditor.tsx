@@ -3,7 +3,6 @@ import { MINUTE_MS } from '@domain/durations';
 import { MAX_CATCH_PHOTO_COUNT } from '@domain/records/catches';
 import type { Catch } from '@domain/records/collections';
 import { getLocationTimeZone } from '@domain/time/timeZones';
-import { PhotosField } from '@/photos/components/PhotosField';
 import { usePhotoEditor } from '@/photos/hooks/usePhotoEditor';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
@@ -24,12 +23,14 @@ import {
   type CatchValues,
 } from '../../catchActions';
 import type { CatchLocation } from '../../catchSpots';
-import { useEditorPosition } from '../../hooks/useCatchLocation';
+import { useCatchLocation } from '../../hooks/useCatchLocation';
 import { useSuggestions } from '../../hooks/useSuggestions';
-import { suggestPersonalBest } from '../../suggestPersonalBest';
+import { confirmPersonalBest, suggestPersonalBest } from '../../personalBestPrompts';
 import { SpeciesField } from '../SpeciesField';
 import { CatchConditionsSection } from './CatchConditionsSection';
+import { CatchHeader } from './CatchHeader';
 import { CatchLocationField } from './CatchLocationField';
+import { CatchPhotosField } from './CatchPhotosField';
 
 const DISPOSITION_OPTIONS = [
   { value: 'released', label: 'Released' },
@@ -56,17 +57,21 @@ export function CatchEditor({ original, initialLocation }: Props) {
     savedIds: original?.photoIds ?? [],
     maxCount: MAX_CATCH_PHOTO_COUNT,
   });
-  const position = useEditorPosition(editor);
+  const location = useCatchLocation(editor);
+  const { position } = location;
+  const isSaved = original !== undefined;
   const caughtAt = useFieldValue(editor, 'caughtAt');
   const baits = useSuggestions('bait');
   const techniques = useSuggestions('technique');
 
-  async function saveValues(values: CatchValues) {
-    if (original) await confirmWeatherReplacement(store, values, original);
+  async function saveValues(values: CatchValues, initialValues: Partial<CatchValues>) {
+    const unedited = original && { ...original, ...initialValues };
+    if (unedited && !(await confirmWeatherReplacement(store, values, unedited))) return 'cancelled';
     await photos.savePhotos((photoIds) =>
-      saveCatchEdits(store, id, { ...values, photoIds }, original),
+      saveCatchEdits(store, id, { ...values, photoIds }, unedited),
     );
-    await suggestPersonalBest(store, id, original);
+    await suggestPersonalBest(store, id, unedited);
+    if (unedited) await confirmPersonalBest(store, unedited);
   }
 
   const deletion = original && {
@@ -88,13 +93,14 @@ export function CatchEditor({ original, initialLocation }: Props) {
       onSave={saveValues}
       deletion={deletion}
     >
+      {original && <CatchHeader editor={editor} original={original} photoIds={photos.photoIds} />}
       <Section>
-        <SpeciesField editor={editor} name="species" label="Species" />
+        <SpeciesField editor={editor} name="species" label="Species" position={position} />
         <NumberField editor={editor} name="weightLb" label="Weight" quantity="weight" />
         <NumberField editor={editor} name="lengthIn" label="Length" quantity="fishLength" />
         <SwitchField editor={editor} name="isPersonalBest" label="Personal best" />
       </Section>
-      <PhotosField photos={photos} />
+      <CatchPhotosField editor={editor} photos={photos} location={location} isSaved={isSaved} />
       <Section title="When and where">
         <DateTimeField
           editor={editor}
@@ -105,7 +111,7 @@ export function CatchEditor({ original, initialLocation }: Props) {
           // The picker and an import give whole minutes; the phone's clock gives milliseconds.
           isInitiallyTyped={original && original.caughtAt % MINUTE_MS === 0}
         />
-        <CatchLocationField editor={editor} />
+        <CatchLocationField editor={editor} location={location} isSaved={isSaved} />
       </Section>
       <Section title="Details">
         <TextField editor={editor} name="bait" label="Bait" suggestions={baits} />

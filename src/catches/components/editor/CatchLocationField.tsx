@@ -1,23 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { joinText } from '@domain/text/joinText';
-import { LocationPicker } from '@/map/components/LocationPicker';
 import { explainFixFailure } from '@/map/explainFixFailure';
 import { requestLocationPermission } from '@/map/userLocation';
-import { sortSpotsByName } from '@/spots/spotList';
 import { useAppStore } from '@/store/StoreContext';
-import { useRecord, useRecords } from '@/store/useRecords';
-import { Chip, Chips } from '@/ui/Chips';
+import { useRecord } from '@/store/useRecords';
+import { Chip } from '@/ui/Chips';
 import { FieldFrame } from '@/ui/forms/FieldFrame';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { useAction } from '@/ui/hooks/useAction';
-import { OptionPicker } from '@/ui/OptionPicker';
 import { Row } from '@/ui/Row';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { createCatchLocation, type CatchValues } from '../../catchActions';
-import { useCatchLocation, type GpsStatus } from '../../hooks/useCatchLocation';
+import type { CatchValues } from '../../catchActions';
+import type { GpsStatus, LocationEditor } from '../../hooks/useCatchLocation';
+import { LocationChips } from '../LocationChips';
 
 const GPS_STATUS_TEXTS: Record<GpsStatus, string | undefined> = {
   idle: undefined,
@@ -26,17 +23,19 @@ const GPS_STATUS_TEXTS: Record<GpsStatus, string | undefined> = {
   unavailable: 'No GPS position. Pick it on the map.',
 };
 
-function createSpotOption(spot: Spot) {
-  return { value: spot, label: spot.name };
-}
+type Props = { editor: EditorState<CatchValues>; location: LocationEditor; isSaved: boolean };
 
-export function CatchLocationField({ editor }: { editor: EditorState<CatchValues> }) {
+export function CatchLocationField({ editor, location, isSaved }: Props) {
   const store = useAppStore();
-  const { position, gpsStatus, setLocation, requestFix } = useCatchLocation(editor);
-  const spots = useRecords('spots');
+  const { position, gpsStatus, isEdited, setLocation, requestFix } = location;
   const spot = useRecord('spots', useFieldValue(editor, 'spotId'));
-  const [openPicker, setOpenPicker] = useState<'map' | 'spot'>();
-  const closePicker = () => setOpenPicker(undefined);
+  // Anglers hand the phone around to show a fish.
+  const [isRevealed, setIsRevealed] = useState(false);
+  const canHide = isSaved && !isEdited;
+  const locationText = joinText(
+    [spot?.name, position && formatCoordinates(position), GPS_STATUS_TEXTS[gpsStatus]],
+    '\n',
+  );
 
   const locate = useAction('Couldn’t get your position', async () => {
     if (await requestLocationPermission(store)) requestFix();
@@ -55,39 +54,17 @@ export function CatchLocationField({ editor }: { editor: EditorState<CatchValues
     >
       <Row
         title="Location"
-        subtitle={joinText(
-          [spot?.name, position && formatCoordinates(position), GPS_STATUS_TEXTS[gpsStatus]],
-          '\n',
-        )}
-        hasChevron
-        onPress={() => setOpenPicker('map')}
+        subtitle={canHide && !isRevealed ? 'Hidden. Tap to show.' : locationText}
+        onPress={canHide ? () => setIsRevealed(!isRevealed) : undefined}
       />
       <View style={styles.sources}>
-        <Chips>
+        <LocationChips
+          location={position && { ...position, spotId: spot?.id }}
+          onPick={setLocation}
+        >
           <Chip icon="crosshairs-gps" label="GPS" onPress={locate.run} />
-          <Chip icon="map" label="Map" onPress={() => setOpenPicker('map')} />
-          {spots.length > 0 && (
-            <Chip icon="map-marker" label="Saved Spot" onPress={() => setOpenPicker('spot')} />
-          )}
-        </Chips>
+        </LocationChips>
       </View>
-      {openPicker === 'map' && (
-        <LocationPicker
-          title="Catch Location"
-          initialPosition={position}
-          onPick={(pickedPosition) => setLocation(createCatchLocation(store, pickedPosition))}
-          onClose={closePicker}
-        />
-      )}
-      {openPicker === 'spot' && (
-        <OptionPicker
-          title="Saved Spots"
-          options={sortSpotsByName(spots).map(createSpotOption)}
-          value={spot}
-          onSelect={({ id, lat, lon }) => setLocation({ lat, lon, spotId: id })}
-          onClose={closePicker}
-        />
-      )}
     </FieldFrame>
   );
 }

@@ -2,11 +2,7 @@ import { useMemo } from 'react';
 import type { Catch } from '@domain/records/collections';
 import { useRecords } from '@/store/useRecords';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { ScrollBody } from '@/ui/ScrollBody';
-import { Sheet } from '@/ui/Sheet';
-import { CatchFilterBar } from '../../components/CatchFilterBar';
-import { NoCatches, NoMatchingCatches } from '../../components/NoCatches';
-import { useFilteredCatches } from '../../hooks/useFilteredCatches';
+import { CatchSummarySheet } from '../../components/CatchSummarySheet';
 import { indexCatchConditions } from '../../snapshots/snapshotLookup';
 import { calculateInsights } from '../calculateInsights';
 import { InsightChart } from './InsightChart';
@@ -30,21 +26,5 @@ function Insights({ catches }: { catches: readonly Catch[] }) {
 }
 
 export function InsightsScreen() {
-  const { matches, filter, setFilter, countText, hasCatches } = useFilteredCatches();
-
-  function renderContent() {
-    if (!hasCatches) return <NoCatches />;
-    if (matches.length > 0) return <Insights catches={matches} />;
-    return <NoMatchingCatches onClearFilters={() => setFilter({})} />;
-  }
-
-  return (
-    <Sheet
-      title="What Works"
-      subtitle={hasCatches ? countText : undefined}
-      toolbar={hasCatches && <CatchFilterBar filter={filter} onChange={setFilter} />}
-    >
-      <ScrollBody>{renderContent()}</ScrollBody>
-    </Sheet>
-  );
+  return <CatchSummarySheet title="What Works" Summary={Insights} />;
 }

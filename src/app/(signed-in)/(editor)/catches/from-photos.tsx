@@ -1,0 +1,5 @@
+import { AddFromPhotosScreen } from '@/catches/fromPhotos/AddFromPhotosScreen';
+
+export default function AddFromPhotosRoute() {
+  return <AddFromPhotosScreen />;
+}

@@ -1,0 +1,5 @@
+import { SeasonTotalsScreen } from '@/catches/components/SeasonTotalsScreen';
+
+export default function SeasonTotalsRoute() {
+  return <SeasonTotalsScreen />;
+}

@@ -1,0 +1,261 @@
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { splitIntoChunks } from '@domain/arrays';
+import { MINUTE_MS } from '@domain/durations';
+import type { Catch, RecordFields } from '@domain/records/collections';
+import { joinText } from '@domain/text/joinText';
+import { deleteRecord } from '@/store/records';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecord, useRecords } from '@/store/useRecords';
+import { confirmDeletion } from '@/ui/confirmations';
+import { FloatingCard } from '@/ui/Floating';
+import { HeaderButton } from '@/ui/HeaderBar';
+import { useAction } from '@/ui/hooks/useAction';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { useToday } from '@/ui/hooks/useToday';
+import { useUnits } from '@/ui/hooks/useUnits';
+import { IconButton } from '@/ui/IconButton';
+import { KeypadKey } from '@/ui/KeypadKey';
+import { OptionPicker } from '@/ui/OptionPicker';
+import { Text } from '@/ui/Text';
+import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/useTheme';
+import { useToast } from '@/ui/toast/ToastProvider';
+import { openCatch } from '../catchRoutes';
+import { listCatchesOfDay } from '../catchTimes';
+import { useSpeciesSuggestions } from '../hooks/useSuggestions';
+import { findExceededBest } from '../personalBests';
+import { addCameraPhoto, updateQuickCatch } from '../quickCatch/quickCatchActions';
+import { getTrayState, setTrayCatchId } from '../quickCatch/quickCatchDrafts';
+import { getSpeciesKey, groupBySpecies } from '../species/speciesNames';
+import { FractionKeys, LengthKeypad } from './LengthKeypad';
+
+const IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
+const VISIBLE_SPECIES_COUNT = 5;
+const SPECIES_ROW_COUNT = 2;
+
+type SpeciesKeysProps = {
+  catchRecord: Catch;
+  dayCatches: readonly Catch[];
+  onSelect(species: string): void;
+};
+
+/** Today's species come first, in the order of their first catch, so that the keys stay put. */
+function SpeciesKeys({ catchRecord, dayCatches, onSelect }: SpeciesKeysProps) {
+  const { suggestedNames, options } = useSpeciesSuggestions(catchRecord);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dayGroups = groupBySpecies(dayCatches).sort(
+    (first, second) => first.items[0].caughtAt - second.items[0].caughtAt,
+  );
+  const dayNames = dayGroups.map(({ name }) => name);
+  const [initialNames] = useState(() =>
+    [...new Set([...dayNames, ...suggestedNames])].slice(0, VISIBLE_SPECIES_COUNT),
+  );
+
+  const keys = [...new Set([...initialNames, ...dayNames])].map((name) => {
+    const speciesKey = getSpeciesKey(name);
+    const count = dayGroups.find(({ key }) => key === speciesKey)?.items.length;
+    return (
+      <KeypadKey
+        key={name}
+        variant="words"
+        label={name}
+        count={count}
+        accessibilityLabel={count ? `${name}, ${count} today` : name}
+        isSelected={speciesKey === getSpeciesKey(catchRecord.species)}
+        selectedColor="catches"
+        onPress={() => onSelect(name)}
+      />
+    );
+  });
+  const otherKey = (
+    <KeypadKey
+      key="picker"
+      variant="words"
+      label="Other…"
+      accessibilityLabel="Other species"
+      onPress={() => setIsPickerOpen(true)}
+    />
+  );
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.species}
+      >
+        {splitIntoChunks([...keys, otherKey], SPECIES_ROW_COUNT).map((column, index) => (
+          <View key={index} style={styles.speciesColumn}>
+            {column}
+          </View>
+        ))}
+      </ScrollView>
+      {isPickerOpen && (
+        <OptionPicker
+          title="Species"
+          options={options}
+          createCustomValue={(text) => text}
+          onSelect={onSelect}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function TrayContent({ catchRecord }: { catchRecord: Catch }) {
+  const { id, species, lengthIn, photoIds, disposition, isPersonalBest } = catchRecord;
+  const store = useAppStore();
+  const { colors } = useTheme();
+  const { units, formatQuantity } = useUnits();
+  const showToast = useToast();
+  const catches = useRecords('catches');
+  const dayCatches = listCatchesOfDay(catches, useToday(), store.services.clock.getTimeZone());
+  const [isMeasuring, setIsMeasuring] = useState(false);
+  const title = joinText([
+    `${species} logged`,
+    dayCatches.length > 1 && `${dayCatches.length} today`,
+  ]);
+  const lengthText = lengthIn !== undefined && formatQuantity('fishLength', lengthIn);
+  const isKept = disposition === 'kept';
+  const cardStyle = [styles.card, { backgroundColor: colors.grouped }];
+
+  useAnnouncement(title);
+  useEffect(() => {
+    const timer = setTimeout(() => setTrayCatchId(store, undefined), IDLE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [store, catchRecord]);
+
+  const update = useAction('Couldn’t save', (patch: Partial<RecordFields<'catches'>>) =>
+    updateQuickCatch(store, catchRecord, patch),
+  );
+  const camera = useAction('Couldn’t add the photo', () => addCameraPhoto(store, catchRecord));
+  const undo = useAction('Couldn’t undo', async () => {
+    const message = 'Its photos are deleted too.';
+    const hasPhoto = photoIds.length > 0 || camera.isPending;
+    if (hasPhoto && !(await confirmDeletion(store.services.dialogs, species, message))) return;
+    await deleteRecord(store, 'catches', id);
+    showToast({ message: `${species} removed` });
+  });
+
+  function saveLength(selectedLengthIn: number) {
+    setIsMeasuring(false);
+    void update.run({ lengthIn: selectedLengthIn });
+  }
+
+  if (isMeasuring) {
+    return (
+      <FloatingCard style={cardStyle}>
+        <LengthKeypad
+          catchRecord={catchRecord}
+          onSelect={saveLength}
+          onClose={() => setIsMeasuring(false)}
+        />
+      </FloatingCard>
+    );
+  }
+  return (
+    <>
+      {lengthIn !== undefined && (
+        <FloatingCard style={[cardStyle, styles.row, styles.lengthCard]}>
+          <FractionKeys lengthIn={lengthIn} onSelect={saveLength} />
+          {(isPersonalBest || findExceededBest(catches, catchRecord, undefined, units)) && (
+            <KeypadKey
+              variant="words"
+              icon="trophy"
+              label={isPersonalBest ? 'Best' : 'Best?'}
+              accessibilityLabel="Personal best"
+              isSelected={isPersonalBest}
+              selectedColor="personalBests"
+              style={styles.bestKey}
+              onPress={() => update.run({ isPersonalBest: !isPersonalBest })}
+            />
+          )}
+        </FloatingCard>
+      )}
+      <FloatingCard style={[cardStyle, styles.mainCard]}>
+        <View style={styles.row}>
+          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.15} style={styles.title}>
+            {title}
+          </Text>
+          <HeaderButton label="Undo" onPress={undo.run} />
+          <IconButton
+            icon="close"
+            label="Close catch tray"
+            color="secondaryText"
+            onPress={() => setTrayCatchId(store, undefined)}
+          />
+        </View>
+        <SpeciesKeys
+          catchRecord={catchRecord}
+          dayCatches={dayCatches}
+          onSelect={(name) => update.run({ species: name })}
+        />
+        <View style={[styles.row, styles.actions, { borderColor: colors.divider }]}>
+          <KeypadKey
+            variant="words"
+            icon="ruler"
+            label={lengthText || 'Length'}
+            accessibilityLabel={joinText(['Add length', lengthText], ', ')}
+            isSelected={lengthIn !== undefined}
+            style={styles.action}
+            onPress={() => setIsMeasuring(true)}
+          />
+          <KeypadKey
+            variant="words"
+            icon="camera"
+            label="Photo"
+            count={photoIds.length}
+            isSelected={photoIds.length > 0}
+            style={styles.action}
+            onPress={camera.run}
+          />
+          <KeypadKey
+            variant="words"
+            icon={isKept ? 'check-circle' : 'circle-outline'}
+            label="Kept"
+            isSelected={isKept}
+            style={styles.action}
+            onPress={() => update.run({ disposition: isKept ? undefined : 'kept' })}
+          />
+          <KeypadKey
+            variant="words"
+            icon="pencil"
+            label="Edit"
+            style={styles.action}
+            onPress={() => openCatch(catchRecord)}
+          />
+        </View>
+      </FloatingCard>
+    </>
+  );
+}
+
+/** Completes the latest quick catch. Each key saves at once. */
+export function CatchTray({ style }: { style: StyleProp<ViewStyle> }) {
+  const { catchId } = useSnapshot(getTrayState(useAppStore()), { sync: true });
+  const catchRecord = useRecord('catches', catchId);
+  if (!catchRecord) return null;
+  return (
+    <View style={[styles.tray, style]}>
+      <TrayContent key={catchRecord.id} catchRecord={catchRecord} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { gap: 6, pointerEvents: 'box-none' },
+  card: { padding: 4, borderRadius: 18 },
+  // Leaves the map's right column of buttons uncovered.
+  mainCard: { marginRight: MIN_TARGET_SIZE + 8 },
+  lengthCard: { alignSelf: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingLeft: 8 },
+  species: { flexGrow: 1 },
+  speciesColumn: { flexGrow: 1, width: 84 },
+  actions: { marginTop: 3, paddingTop: 3, borderTopWidth: StyleSheet.hairlineWidth },
+  action: { flex: 1, minHeight: 54 },
+  bestKey: { width: 56 },
+});
