@@ -96,9 +96,10 @@ async function addLargeField(
 
 function createCollectionStage(job: BackupJob, collection: CollectionName): Stage {
   const { recordFileCounts } = job.manifest;
+  const { schema, largeField } = getDescriptor(collection);
   const batches = splitIntoChunks(
     listExportedRecords(job.store, collection),
-    getDescriptor(collection).largeField ? LARGE_RECORDS_PER_STEP : RECORDS_PER_STEP,
+    largeField ? LARGE_RECORDS_PER_STEP : RECORDS_PER_STEP,
   );
   let text = '';
 
@@ -112,7 +113,10 @@ function createCollectionStage(job: BackupJob, collection: CollectionName): Stag
   async function writeBatch(records: ExportedRecord[]): Promise<void> {
     for (const record of records) {
       const fullRecord = await addLargeField(job, collection, record);
-      if (fullRecord) text += `${JSON.stringify(fullRecord)}\n`;
+      if (!fullRecord) continue;
+      // The store loads records without validation, and one invalid record would fail the restore.
+      if (schema.safeParse(fullRecord).success) text += `${JSON.stringify(fullRecord)}\n`;
+      else addOmission(job, 'invalidRecord', record.id, { collection, id: record.id });
       if (text.length >= RECORD_FILE_TEXT_LENGTH) flushText();
     }
   }

@@ -8,11 +8,11 @@ import { Sheet } from '@/ui/Sheet';
 import { EmptyState } from '@/ui/States';
 import type { Omission } from '../exporting/exportJob';
 
-const ITEM_ICONS = { photo: 'image-off', track: 'map-marker-path' } as const;
+const ITEM_ICONS = { photo: 'image-off', track: 'map-marker-path', record: 'file-alert' } as const;
 
 type Props = { omissions: Omission[]; onRetry(): void; onDone(): void };
 
-/** Lists the photos and tracks that a finished export lacks. */
+/** Lists what a finished export lacks. */
 export function ExportOmissions({ omissions, onRetry, onDone }: Props) {
   const countTexts = Array.from(
     groupItems(omissions, ({ itemType }) => itemType),

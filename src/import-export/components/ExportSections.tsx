@@ -1,9 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { formatCount, formatNumber } from '@domain/text/numberText';
-import { isCollectionPulled } from '@/store/sync/syncProgress';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { useRecords } from '@/store/useRecords';
-import { useStoreValue } from '@/store/useStoreValue';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
@@ -12,10 +10,10 @@ import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import type { ThemeColor } from '@/ui/theme/themes';
-import { BACKUP_COLLECTIONS } from '../backup/backupFormat';
 import type { ExportFileKind } from '../exporting/exportFiles';
 import { hasInitialService } from '../exporting/serviceCsv';
 import type { ExportFlow } from '../hooks/useExportFlow';
+import { useIsAccountPulled } from '../hooks/useIsAccountPulled';
 
 const EXPORT_ROWS: Record<
   ExportFileKind,
@@ -56,9 +54,7 @@ function ExportProgressBar({ fraction, title }: { fraction: number; title: strin
 /** Warns if the account has records that this phone cannot export. */
 function MissingRecordsBanner() {
   const { unreadableCount } = useSyncStatus();
-  const isAccountPulled = useStoreValue('localState', (store) =>
-    BACKUP_COLLECTIONS.every((collection) => isCollectionPulled(store, collection)),
-  );
+  const isAccountPulled = useIsAccountPulled();
   if (isAccountPulled && unreadableCount === 0) return null;
   const message = isAccountPulled
     ? `This version of Saltmark can’t read or export ${formatCount(unreadableCount, 'record')}. Check for an app update.`

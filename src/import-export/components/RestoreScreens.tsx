@@ -17,6 +17,7 @@ import { Sheet } from '@/ui/Sheet';
 import { EmptyState } from '@/ui/States';
 import type { Backup } from '../backup/readBackup';
 import { isRestoreUnfinishedState, type RestoredCounts } from '../backup/restoreBackup';
+import { useIsAccountPulled } from '../hooks/useIsAccountPulled';
 
 const LEADING_COLLECTIONS: CollectionName[] = [
   'catches',
@@ -80,6 +81,7 @@ type PreviewProps = { fileName: string; backup: Backup; onRestore(): void; onCan
 
 export function RestorePreview({ fileName, backup, onRestore, onCancel }: PreviewProps) {
   const timeZone = useAppStore().services.clock.getTimeZone();
+  const isAccountPulled = useIsAccountPulled();
   const { manifest, missingPhotoCount, hasUnknownData } = backup;
   const dateText = formatDate(getLocalDate(manifest.createdAt, timeZone));
 
@@ -97,6 +99,12 @@ export function RestorePreview({ fileName, backup, onRestore, onCancel }: Previe
           title={`Made ${dateText}, ${formatTime(manifest.createdAt, timeZone)}`}
           message="Restoring adds what this account lacks, even if you deleted it since. Your newer changes stay, and nothing is removed. It can’t be undone."
         />
+        {!isAccountPulled && (
+          <Banner
+            severity="warning"
+            message="This phone is still getting your records. If you restore now, restore again once it has them all, or photos that you had deleted will be missing."
+          />
+        )}
         {hasUnknownData && (
           <Banner
             severity="warning"

@@ -1,5 +1,6 @@
 import { getDescriptor } from '@domain/records/collections';
 import type { RecordContent } from '@domain/records/documents';
+import { dateField, timeField } from '@domain/records/fields';
 import { getParentReference, type RecordReference } from '@domain/records/relations';
 import type { ProgressOptions } from '@domain/steps';
 import { joinText } from '@domain/text/joinText';
@@ -12,6 +13,10 @@ const OMISSION_REASONS = {
   damagedTrack: {
     itemType: 'track',
     text: 'The track is damaged on this phone, and couldn’t be downloaded again.',
+  },
+  invalidRecord: {
+    itemType: 'record',
+    text: 'It’s damaged on this phone. Open it and save it again.',
   },
   activeTrack: { itemType: 'track', text: 'The track is still being recorded.' },
   photoNotDownloaded: {
@@ -27,13 +32,13 @@ const OMISSION_REASONS = {
 // The fields that date a record, as a time or a calendar date.
 const DATE_FIELD_NAMES = ['caughtAt', 'startAt', 'purchasedAt', 'doneAt', 'date'];
 
-/** A photo or a track that an export lacks. `title` names the record that it belongs to. */
-export type Omission = { itemType: 'photo' | 'track'; title: string; text: string };
+/** An item that an export lacks. `title` names the record that it belongs to. */
+export type Omission = { itemType: 'photo' | 'track' | 'record'; title: string; text: string };
 
 export type ExportJob = {
   store: AppStore;
   signal?: AbortSignal;
-  /** By the id of the photo or track. */
+  /** By the id of the item. */
   omissions: Map<string, Omission>;
 };
 
@@ -56,12 +61,14 @@ function findRecordName(store: AppStore, { collection, id }: RecordReference): s
 function formatRecordTitle(store: AppStore, reference: RecordReference): string {
   const record: RecordContent = getRecord(store, reference.collection, reference.id) ?? {};
   const value = DATE_FIELD_NAMES.map((name) => record[name]).find(Boolean);
-  const date =
-    typeof value === 'number' ? getLocalDate(value, store.services.clock.getTimeZone()) : value;
+  const timeMs = timeField.safeParse(value).data;
+  const date = timeMs
+    ? getLocalDate(timeMs, store.services.clock.getTimeZone())
+    : dateField.safeParse(value).data;
   return joinText([
     getDescriptor(reference.collection).typeName,
     findRecordName(store, reference),
-    typeof date === 'string' && formatDate(date),
+    date && formatDate(date),
   ]);
 }
 

@@ -60,7 +60,7 @@ async function shareContent(
   return [...job.omissions.values()];
 }
 
-/** Resolves to the photos and tracks that the shared file lacks, or to null if the signal aborts. */
+/** Resolves to what the shared file lacks, or to null if the signal aborts. */
 export function shareExport(
   store: AppStore,
   kind: ExportKind,

@@ -1,13 +1,15 @@
 import { strFromU8, unzipSync } from 'fflate';
+import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { JPEG, removeCatchPhoto, saveCatchWithPhotos } from '@tests/photos/photoDevice';
 import { openFormat1Device } from '@tests/support/format1/format1Device';
-import { buildPushTokenFields } from '@tests/support/recordFields';
+import { buildPushTokenFields, buildSpotFields } from '@tests/support/recordFields';
 import { waitUntil } from '@tests/support/waitUntil';
 import { EXPORT_FILES } from '@/import-export/exporting/exportFiles';
 import { shareExport } from '@/import-export/exporting/shareExport';
+import { getPageKey } from '@/store/recordPages';
 import { saveRecord } from '@/store/records';
-import { closeSession } from '@/store/session';
+import { closeSession, getUserId } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
 import { corruptTrack, exportBackup, syncDevice } from './backupDevice';
 
@@ -146,6 +148,19 @@ test.each(['tracks', 'backup'])('the %s export reports a corrupt track once', as
   expect(omissions.filter(({ text }) => text.includes('damaged'))).toMatchObject([
     { itemType: 'track', title: expect.stringMatching(/^Trip · .+ · \w+ \d+, 20\d\d$/) },
   ]);
+});
+
+test('a record that storage corrupted is reported, not exported', async () => {
+  const device = await signUpInMemory();
+  const { storage } = device.services;
+  await saveRecord(device.store, 'spots', 'a', buildSpotFields({ name: 'Reef', lat: 27 }));
+  const key = getPageKey(getUserId(device.store), 'spots', 0);
+  await storage.setItem(key, (await storage.getItem(key)).replace('"lat":27', '"lat":97'));
+  await restartDevice(device);
+  const files = unzipSync(await exportBackup(device));
+
+  expect(files['records/spots/1.jsonl']).toBeUndefined();
+  expect(strFromU8(files['not-included.txt'])).toContain('Spot · Reef');
 });
 
 test('a track that is being recorded is reported', async () => {
