@@ -101,6 +101,8 @@ const samplesProject = {
 const sampleScreensProject = {
   ...createPhoneProject('ios', ['<rootDir>/tests/samples/*.samples.tsx']),
   displayName: 'sample screens',
+  // These tests also load the Admin SDK, for which the phone preset selects uuid's ES module.
+  moduleNameMapper: { ...iosProject.moduleNameMapper, '^uuid$': require.resolve('uuid') },
 };
 
 const benchmarkProject = {
