@@ -197,7 +197,7 @@ describe('charts', () => {
         accessibilityLabel="Tide"
         series={[{ points }]}
         xTicks={[]}
-        describePoint={({ y }) => `${y} ft`}
+        formatPoint={({ y }) => `${y} ft`}
       />,
     );
     await act(async () => getByGestureTestId('chart-scrub').handlers.onUpdate({ x: 1000 }));

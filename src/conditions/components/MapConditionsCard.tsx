@@ -31,7 +31,7 @@ import { usePointTile } from '../hooks/useMarinePoint';
 import { useTideStation } from '../hooks/useTideStation';
 import { useZoneConditions, type ZoneConditions } from '../hooks/useZoneConditions';
 import { useSelectedTimeMs } from '../layers/hooks/useSelectedTimeMs';
-import { updateLayerState } from '../layers/layerState';
+import { PRESENT_TIME, updateLayerState } from '../layers/layerState';
 import { getLimitColor, type StatusStyle } from './severityColors';
 import { getNoHazardNotice } from './summary/AdvisoryLine';
 
@@ -182,7 +182,7 @@ export function MapConditionsCard({ position, isOutdated, isCompact, onPress }: 
           accessibilityLabel="Back to Now"
           maxTextScale={MAX_FIXED_TEXT_SCALE}
           style={[styles.nowButton, { borderColor: colors.divider }]}
-          onPress={() => updateLayerState(store, { selectedTimeMs: null })}
+          onPress={() => updateLayerState(store, PRESENT_TIME)}
         />
       )}
     </FloatingCard>

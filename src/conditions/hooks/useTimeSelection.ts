@@ -10,7 +10,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { floorToStep, FORECAST_DURATION_MS, FORECAST_STEP_MS } from '../calculations/forecast';
 import type { LocationTime } from '../calculations/locationTime';
 import { useSelectedTimeMs } from '../layers/hooks/useSelectedTimeMs';
-import { updateLayerState } from '../layers/layerState';
+import { PRESENT_TIME, updateLayerState } from '../layers/layerState';
 
 export type TimeSelection = {
   timeMs: number;
@@ -43,7 +43,10 @@ export function useTimeSelection({ nowMs, today, timeZone }: LocationTime): Time
   const selectTime = useCallback(
     (newTimeMs: number | null) => {
       setSelectedMs(newTimeMs);
-      updateLayerState(store, { selectedTimeMs: findSliderTimeMs(newTimeMs, nowMs) });
+      updateLayerState(store, {
+        ...PRESENT_TIME,
+        selectedTimeMs: findSliderTimeMs(newTimeMs, nowMs),
+      });
     },
     [store, nowMs],
   );

@@ -53,7 +53,7 @@ export function EfficiencyChart({ fillUps }: { fillUps: readonly FillUp[] }) {
           series={[{ points, color: 'trips', isFilled: true, hasDots: true }]}
           xTicks={points.filter(({ x }) => (points.length - 1 - x) % tickStep === 0)}
           includesZero
-          describePoint={(_point, index) => readouts[index] ?? ''}
+          formatPoint={(_point, index) => readouts[index] ?? ''}
           height={160}
         />
       )}

@@ -22,7 +22,7 @@ type Props = {
   markers?: readonly ChartMarker[];
   nowX?: number;
   /** Enables scrubbing along the first series, and returns the readout for one of its points. */
-  describePoint?(point: ChartPoint, index: number): string;
+  formatPoint?(point: ChartPoint, index: number): string;
   height?: number;
 };
 
@@ -41,14 +41,14 @@ export function LineChart({
   bands = [],
   markers = [],
   nowX,
-  describePoint,
+  formatPoint,
   height = 200,
 }: Props) {
   const { colors } = useTheme();
   const { width, onLayout } = useChartWidth();
   const { gesture, touchX } = useScrubGesture({
     testId: 'chart-scrub',
-    isEnabled: describePoint !== undefined,
+    isEnabled: formatPoint !== undefined,
   });
 
   const allPoints = series.flatMap(({ points }) => points);
@@ -119,7 +119,7 @@ export function LineChart({
             adjustsFontSizeToFit
             allowFontScaling={false}
           >
-            {describePoint?.(scrubPoint, scrubIndex)}
+            {formatPoint?.(scrubPoint, scrubIndex)}
           </Text>
         )}
       </View>

@@ -65,7 +65,7 @@ export function TideChart({ station, prediction, range: { startMs, endMs }, time
         }))}
         nowX={nowMs}
         height={CHART_HEIGHT}
-        describePoint={({ x }, index) =>
+        formatPoint={({ x }, index) =>
           `${formatDateTime(x, timeZone, nowMs)} · ${formatQuantity('tideHeight', points[index]?.heightFt)}`
         }
       />
