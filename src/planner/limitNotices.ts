@@ -7,6 +7,7 @@ import { joinText } from '@domain/text/joinText';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatWeekday } from '@domain/time/timeText';
 import type { UnitSystem } from '@domain/units';
+import { formatWindReading } from '@/conditions/calculations/conditionsText';
 import { updateReminders, type Reminder } from '@/reminders/updateReminders';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
@@ -20,7 +21,7 @@ import {
   type Assessment,
   type Visit,
 } from './forecast/assessment';
-import { formatSeas, formatWind } from './forecast/forecastText';
+import { formatSeas } from './forecast/forecastText';
 import { loadSiteConditions } from './forecast/sites';
 import { getPlanHref, getRunHref } from './planHrefs';
 import { getPlanVisit } from './planTime';
@@ -82,7 +83,7 @@ export function listUpcomingSchedules(store: AppStore): Schedule[] {
 }
 
 function formatNoticeBody({ weather, advisories }: Assessment, units: UnitSystem): string {
-  const weatherText = `Wind ${formatWind(weather, units)}. Seas ${formatSeas(weather, units)}.`;
+  const weatherText = `Wind ${formatWindReading(weather, units)}. Seas ${formatSeas(weather, units)}.`;
   return joinText([...advisories.map(({ name }) => name), weatherText], '. ');
 }
 

@@ -16,3 +16,7 @@ test('uses the coordinates where no station is in range', () => {
     '25° 30.000′ N, 88° 30.000′ W',
   );
 });
+
+test('names an offshore position after the nearest fishing ground', () => {
+  expect(suggestSpotName({ lat: 39.55, lon: -72.35 }, 'imperial')).toMatch(/ Hudson Canyon$/);
+});

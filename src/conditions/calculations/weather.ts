@@ -100,7 +100,7 @@ export function createWeatherLookup(
     const waveHeightFt = interpolateValue(previous.waveHeightFt, next.waveHeightFt, fraction);
     return {
       windKt,
-      windFromDeg,
+      windFromDeg: windKt === undefined ? undefined : windFromDeg,
       gustKt,
       waveHeightFt,
       wavePeriodS,

@@ -38,11 +38,24 @@ export function* findLogPatterns(
   yield* forEachInSteps(catches, (catchRecord) =>
     samples.push(createCatchSample(catchRecord, snapshotsByCatchId.get(catchRecord.id))),
   );
-  return GROUPINGS.flatMap((grouping) => {
+  const patterns: LogPattern[] = [];
+  for (const grouping of GROUPINGS) {
     const { dominantCategory: category, catchCount } = findPattern(grouping.groupSamples(samples));
-    if (!category) return [];
-    return { ...grouping, label: category.label, matchCount: category.samples.length, catchCount };
-  });
+    if (category) {
+      patterns.push({
+        ...grouping,
+        label: category.label,
+        matchCount: category.samples.length,
+        catchCount,
+      });
+    }
+    yield 1;
+  }
+  return patterns;
+}
+
+export function hasFactor(patterns: readonly LogPattern[], factor: LogPattern['factor']): boolean {
+  return patterns.some((pattern) => pattern.factor === factor);
 }
 
 /** Categorizes each of `hours` as What Works would a catch at its midpoint. */
@@ -53,10 +66,11 @@ export function matchPatterns(
   timeZone: string,
 ): MatchedPattern[] {
   if (patterns.length === 0) return [];
+  const tide = hasFactor(patterns, 'tide') ? prediction : undefined;
   const createSample = (timeMs: number): CatchSample => ({
     date: getLocalDate(timeMs, timeZone),
     timeOfDayMs: getTimeOfDayMs(timeMs, timeZone),
-    tideStage: prediction && calculateTideState(prediction, timeMs)?.stage,
+    tideStage: tide && calculateTideState(tide, timeMs)?.stage,
   });
   const startsBySample = new Map(
     hours.map((hour) => [createSample(getMidpointMs(hour)), hour.startMs]),

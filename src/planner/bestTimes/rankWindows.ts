@@ -7,7 +7,7 @@ import {
   type Weather,
 } from '@/conditions/calculations/weather';
 import type { AssessedHour } from './assessHours';
-import type { LogPattern, MatchedPattern } from './logPatterns';
+import { hasFactor, type LogPattern, type MatchedPattern } from './logPatterns';
 import type { SampledHour } from './sampleHours';
 
 export type FishingWindow = TimeRange & {
@@ -33,14 +33,13 @@ const CALM_POINTS = 3;
 /** A tide or a time from the user's own log outweighs dawn and a major period together. */
 const PATTERN_POINTS = { tide: 5, timeOfDay: 5, moon: 2 };
 
-/** A pattern in the log replaces the general rule for its factor, which could contradict it. */
+/** A time of day in the log replaces the points for light, which could contradict it. */
 function createScorer(limits: Limits, logPatterns: readonly LogPattern[]) {
-  const hasTidePattern = logPatterns.some(({ factor }) => factor === 'tide');
-  const hasTimePattern = logPatterns.some(({ factor }) => factor === 'timeOfDay');
+  const hasTimePattern = hasFactor(logPatterns, 'timeOfDay');
 
   function countHourPoints({ light, solunarPeriod, movingTide }: SampledHour): number {
     const lightPoints = hasTimePattern ? 0 : LIGHT_POINTS[light];
-    const tidePoints = movingTide && !hasTidePattern ? MOVING_TIDE_POINTS : 0;
+    const tidePoints = movingTide ? MOVING_TIDE_POINTS : 0;
     return lightPoints + tidePoints + (solunarPeriod ? SOLUNAR_POINTS[solunarPeriod] : 0);
   }
 

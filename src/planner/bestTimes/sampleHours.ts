@@ -9,6 +9,7 @@ import { getLocationTimeZone } from '@domain/time/timeZones';
 import type { MarinePoint } from '@/conditions/calculations/marinePoint';
 import { createTidePrediction, type TidePrediction } from '@/conditions/calculations/tides';
 import { createWeatherLookup, type Weather } from '@/conditions/calculations/weather';
+import { hasFactor, matchPatterns, type LogPattern } from './logPatterns';
 import { estimateSunMoonPeriods } from './sunMoonPeriods';
 
 /** One clock hour. */
@@ -82,4 +83,16 @@ export function sampleHours(
       movingTide: movingTides[index],
     };
   });
+}
+
+/** A tide pattern in the log replaces the general preference for a moving tide. */
+export function sampleWeek(
+  query: AstronomyQuery,
+  point: MarinePoint,
+  prediction: TidePrediction | undefined,
+  logPatterns: readonly LogPattern[],
+) {
+  const hours = sampleHours(query, point, hasFactor(logPatterns, 'tide') ? undefined : prediction);
+  const patterns = matchPatterns(logPatterns, hours, prediction, getLocationTimeZone(query));
+  return { hours, patterns };
 }

@@ -9,8 +9,8 @@ import { useRecords } from '@/store/useRecords';
 import { useSteps } from '@/ui/hooks/useSteps';
 import { listAdvisoryRanges } from '@/conditions/calculations/advisoryRanges';
 import { assessHours } from './assessHours';
-import { findLogPatterns, matchPatterns, type LogPattern } from './logPatterns';
-import { computeTide, createWeekQuery, sampleHours } from './sampleHours';
+import { findLogPatterns, type LogPattern } from './logPatterns';
+import { computeTide, createWeekQuery, sampleWeek } from './sampleHours';
 
 export type BestTimes = ReturnType<typeof useBestTimes>;
 
@@ -29,17 +29,17 @@ export function useBestTimes(position: Position, tideStationId?: string) {
   const marine = useMarinePoint(position);
   const tideStation = useTideStation(position, tideStationId);
   const zoneConditions = useZoneConditions(position, time);
-  const { nowMs, today, timeZone } = time;
+  const { nowMs, today } = time;
 
   const week = useMemo(() => createWeekQuery(position, today), [position, today]);
   const tide = useMemo(() => computeTide(tideStation, week), [tideStation, week]);
-  const sampledHours = useMemo(
-    () => sampleHours(week, marine.point, tide),
-    [week, marine.point, tide],
+  const sample = useMemo(
+    () => sampleWeek(week, marine.point, tide, logPatterns ?? []),
+    [week, marine.point, tide, logPatterns],
   );
 
   const advisoryRanges = zoneConditions.reports.flatMap(listAdvisoryRanges);
-  const hours = assessHours(sampledHours, { limits, advisoryRanges, nowMs });
-  const patterns = logPatterns && matchPatterns(logPatterns, hours, tide, timeZone);
+  const hours = assessHours(sample.hours, { limits, advisoryRanges, nowMs });
+  const patterns = logPatterns && sample.patterns;
   return { hours, patterns, limits, time, marine, tideStation, tide, zoneConditions };
 }

@@ -35,16 +35,15 @@ function formatPattern({ label, matchCount, catchCount }: LogPattern): string {
   return `${label}, like ${formatNumber(matchCount)} of your ${formatNumber(catchCount)} fish`;
 }
 
-/** Lists the patterns of the log, then text such as "Rising tide, major solunar period, dawn". */
-export function listWindowReasons({ hours, patterns }: FishingWindow): string[] {
-  const hasTidePattern = patterns.some(({ factor }) => factor === 'tide');
+/** Returns text such as "Rising tide, like 48 of your 73 fish · Major solunar period, dawn". */
+export function formatWindowReasons({ hours, patterns }: FishingWindow): string {
   const generalReasons = [
-    ...hours.map(({ movingTide }) => !hasTidePattern && movingTide && `${movingTide} tide`),
+    ...hours.map(({ movingTide }) => movingTide && `${movingTide} tide`),
     ...hours.map(({ solunarPeriod }) => solunarPeriod && `${solunarPeriod} solunar period`),
     ...hours.map(({ light }) => (light === 'dawn' || light === 'dusk') && light),
   ];
   const generalText = capitalizeText(joinText(generalReasons, ', '));
-  return [...patterns.map(formatPattern), generalText].filter(Boolean);
+  return joinText([...patterns.map(formatPattern), generalText]) || 'Within your limits';
 }
 
 /** Returns the word for an hour that cannot be recommended, such as "Gusts". */

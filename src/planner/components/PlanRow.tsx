@@ -12,7 +12,7 @@ import { useAction } from '@/ui/hooks/useAction';
 import { Row, type RowProps } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { VisitStatus } from '../forecast/AssessmentViews';
-import { OUTCOME_LABELS, type PlanOutcome } from '../outcomes';
+import { OUTCOME_LABELS, type PlanOutcome } from '../planForm';
 import { openPlan } from '../planRoutes';
 import { formatPlanWindow, getPlanVisit } from '../planTime';
 

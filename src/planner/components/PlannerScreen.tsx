@@ -105,7 +105,14 @@ export function PlannerScreen() {
     if (item.kind === 'gridFooter') return <GridFooter grid={grid} />;
     if (item.kind === 'spot') {
       const dates = listPageDates(today, dayOffset);
-      return <SpotWeekRow spot={item.spot} week={grid.weeks?.get(item.id)} dates={dates} />;
+      return (
+        <SpotWeekRow
+          spot={item.spot}
+          week={grid.weeks?.get(item.id)}
+          dates={dates}
+          isLoading={grid.request.status === 'loading'}
+        />
+      );
     }
     return (
       <>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { groupItems } from '@domain/arrays';
 import { joinText, type OptionalText } from '@domain/text/joinText';
 import type { ConditionsRequest } from '@/conditions/cache/conditionsState';
+import { formatWindReading } from '@/conditions/calculations/conditionsText';
 import { formatStatus } from '@/conditions/calculations/limits';
 import { FOG_TEXT, THUNDER_TEXT, type Weather } from '@/conditions/calculations/weather';
 import { LIMIT_STATUS_STYLES } from '@/conditions/components/severityColors';
@@ -18,7 +19,6 @@ import {
   capitalizeText,
   formatRelativeDirection,
   formatSeas,
-  formatWind,
   UNCHECKED_ADVISORIES_TEXT,
 } from './forecastText';
 import { useAssessment } from './useSiteConditions';
@@ -81,7 +81,7 @@ export function AssessmentDetails({ assessment }: { assessment: Assessment }) {
       <Reading
         icon="weather-windy"
         label="Wind"
-        text={joinText([formatWind(weather, units), windDirection], ', ')}
+        text={joinText([formatWindReading(weather, units), windDirection], ', ')}
       />
       <Reading
         icon="waves"

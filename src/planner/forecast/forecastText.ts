@@ -1,11 +1,7 @@
 import { joinText } from '@domain/text/joinText';
 import { formatNumber } from '@domain/text/numberText';
-import {
-  formatCompassPoint,
-  formatQuantity,
-  formatQuantityParts,
-  type UnitSystem,
-} from '@domain/units';
+import { formatQuantity, type UnitSystem } from '@domain/units';
+import { formatWindReading } from '@/conditions/calculations/conditionsText';
 import { LIMITED_VARIABLES, type Limits } from '@/conditions/calculations/limits';
 import type { Weather } from '@/conditions/calculations/weather';
 
@@ -17,18 +13,7 @@ export function capitalizeText(text: string): string {
 
 /** Returns text such as "NE 12 kt". */
 export function formatSustainedWind({ windKt, windFromDeg }: Weather, units: UnitSystem): string {
-  const hasDirection = windKt !== undefined && windFromDeg !== undefined;
-  const speed = formatQuantity('windSpeed', windKt, units);
-  return hasDirection ? `${formatCompassPoint(windFromDeg)} ${speed}` : speed;
-}
-
-/** Returns text such as "NE 12 kt, gusts 16". */
-export function formatWind(weather: Weather, units: UnitSystem): string {
-  const gusts = formatQuantityParts('windSpeed', weather.gustKt, units);
-  return joinText(
-    [formatSustainedWind(weather, units), gusts.unit && `gusts ${gusts.value}`],
-    ', ',
-  );
+  return formatWindReading({ windKt, windFromDeg }, units);
 }
 
 /** Returns text such as "2.1 ft at 6 s" or "sheltered, 4.0 ft outside". */
@@ -44,7 +29,7 @@ export function formatSeas(weather: Weather, units: UnitSystem): string {
 export function formatWindAndSeas(weather: Weather, units: UnitSystem): string {
   const { windKt, waveHeightFt, isSheltered } = weather;
   return joinText([
-    windKt !== undefined && formatWind(weather, units),
+    windKt !== undefined && formatWindReading(weather, units),
     waveHeightFt !== undefined && !isSheltered && formatQuantity('height', waveHeightFt, units),
   ]);
 }

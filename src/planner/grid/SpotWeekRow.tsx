@@ -74,7 +74,7 @@ function DayCell({ spot, day, timeZone }: { spot: GridSpot; day: SpotDay; timeZo
   const { colors } = useTheme();
   const { units, formatQuantity } = useUnits();
   const { date, summary, tide } = day;
-  if (!summary) return <EmptyCell date={date} text={MISSING_VALUE} />;
+  if (!summary) return <EmptyCell date={date} text="Day’s over" />;
 
   const { status, weather, window, exclusionText = 'No window' } = summary;
   const { color } = DAY_STYLES[status];
@@ -121,12 +121,13 @@ function DayCell({ spot, day, timeZone }: { spot: GridSpot; day: SpotDay; timeZo
 }
 
 /** `week` is absent while it is being calculated. */
-type Props = { spot: GridSpot; week?: SpotWeek; dates: LocalDate[] };
+type Props = { spot: GridSpot; week?: SpotWeek; dates: LocalDate[]; isLoading: boolean };
 
-export function SpotWeekRow({ spot, week, dates }: Props) {
+export function SpotWeekRow({ spot, week, dates, isLoading }: Props) {
   function renderCell(date: LocalDate) {
     const day = week?.days.find((candidate) => candidate.date === date);
-    if (!week || !day) return <EmptyCell key={date} date={date} text="Loading…" />;
+    const isAwaited = isLoading && day?.summary?.status === 'noForecast';
+    if (!week || !day || isAwaited) return <EmptyCell key={date} date={date} text="Loading…" />;
     return <DayCell key={date} spot={spot} day={day} timeZone={week.timeZone} />;
   }
 

@@ -18,9 +18,9 @@ import {
   listSummaryHours,
   type AssessedDay,
 } from '../bestTimes/assessHours';
-import { matchPatterns, type LogPattern } from '../bestTimes/logPatterns';
+import type { LogPattern } from '../bestTimes/logPatterns';
 import { rankWindows } from '../bestTimes/rankWindows';
-import { computeTide, createWeekQuery, sampleHours } from '../bestTimes/sampleHours';
+import { computeTide, createWeekQuery, sampleWeek } from '../bestTimes/sampleHours';
 import { formatExclusion } from '../bestTimes/windowText';
 import { findSiteAdvisories } from '../forecast/assessment';
 
@@ -98,16 +98,15 @@ function calculateSpotWeek(
   const timeZone = getLocationTimeZone(spot);
   const point = locateMarinePoint(spot, getEntry);
   const { advisories, areAdvisoriesKnown } = findSiteAdvisories(spot, getEntry, nowMs);
-  const sampledHours = sampleHours(createWeekQuery(spot, today), point, tide);
-  const hours = assessHours(sampledHours, { limits, advisoryRanges: advisories, nowMs });
-  const patterns = matchPatterns(logPatterns, hours, tide, timeZone);
+  const sample = sampleWeek(createWeekQuery(spot, today), point, tide, logPatterns);
+  const hours = assessHours(sample.hours, { limits, advisoryRanges: advisories, nowMs });
   const extremesByDate = groupItems(tide?.extremes ?? [], ({ timeMs }) =>
     getLocalDate(timeMs, timeZone),
   );
 
   const days = groupByDay(hours, timeZone).map((day) => {
     const { date } = day;
-    const summary = summarizeDay(day, rankWindows(day.hours, limits, patterns)[0], limits);
+    const summary = summarizeDay(day, rankWindows(day.hours, limits, sample.patterns)[0], limits);
     const midpointMs = getMidpointMs(summary?.window ?? getDayRange(date, timeZone));
     return { date, summary, tide: findNearestExtreme(extremesByDate.get(date) ?? [], midpointMs) };
   });

@@ -45,13 +45,10 @@ export function useSpotGrid(today: LocalDate) {
   const limits = useProfile();
   const logPatterns = useLogPatterns();
   const { getEntry, request, nowMs } = useSiteConditions(spots);
-  const isForecastPending = request.states.some(
-    ({ status, entry }) => status === 'loading' && !entry,
-  );
   const createSteps = useMemo(() => {
-    if (!logPatterns || isForecastPending) return undefined;
+    if (!logPatterns) return undefined;
     return () => calculateSpotWeeks(spots, { getEntry, limits, logPatterns, today, nowMs });
-  }, [spots, getEntry, limits, logPatterns, today, nowMs, isForecastPending]);
+  }, [spots, getEntry, limits, logPatterns, today, nowMs]);
   const weeks = useSteps(createSteps);
 
   const hiddenSpotCount = allSpots.length - spots.length;

@@ -8,7 +8,7 @@ import {
 } from '@tests/support/recordFields';
 import { findLogPatterns, matchPatterns } from '@/planner/bestTimes/logPatterns';
 import { rankWindows } from '@/planner/bestTimes/rankWindows';
-import { listWindowReasons } from '@/planner/bestTimes/windowText';
+import { formatWindowReasons } from '@/planner/bestTimes/windowText';
 
 // The tide falls until 12:15 and rises after it.
 const TIDE = {
@@ -21,7 +21,7 @@ const TIDE = {
 };
 
 // By the general rules, the best window begins at 6 am.
-const IDEAL_HOUR = { light: 'dawn', solunarPeriod: 'major', movingTide: 'falling' };
+const IDEAL_HOUR = { light: 'dawn', solunarPeriod: 'major' };
 const NIGHT_HOUR = { light: 'night' };
 const HOURS = buildAssessedHours({
   ...{ 6: IDEAL_HOUR, 7: IDEAL_HOUR, 8: IDEAL_HOUR },
@@ -51,7 +51,7 @@ function listTideCatches(countsByStage) {
 
 test('the tide that works outranks dawn and a major period, and is named', () => {
   const window = findBestWindow(listTideCatches({ rising: 48, falling: 25 }));
-  expect(listWindowReasons(window)).toEqual(['Rising tide, like 48 of your 73 fish']);
+  expect(formatWindowReasons(window)).toBe('Rising tide, like 48 of your 73 fish');
 });
 
 test('a pattern of low water centers the window on it', () => {
@@ -60,7 +60,7 @@ test('a pattern of low water centers the window on it', () => {
 
 test('a pattern of night fishing overrides the preference for daylight', () => {
   const window = findBestWindow([...Array(27).fill({ hour: 22 }), { hour: 7 }, { hour: 13 }]);
-  expect(listWindowReasons(window)).toEqual(['9 pm–12 am, like 27 of your 29 fish']);
+  expect(formatWindowReasons(window)).toBe('9 pm–12 am, like 27 of your 29 fish');
 });
 
 test('a log that fails the What Works test changes nothing', () => {

@@ -3,7 +3,7 @@ import { buildAssessedHours, LIMITS } from '@tests/support/forecastHours';
 import {
   formatWindowTime,
   listNoWindowReasons,
-  listWindowReasons,
+  formatWindowReasons,
 } from '@/planner/bestTimes/windowText';
 
 test.each([
@@ -23,9 +23,9 @@ test('gives each reason once', () => {
     1: { movingTide: 'rising' },
     2: { solunarPeriod: 'major' },
   });
-  expect(listWindowReasons({ hours, patterns: [] })).toEqual([
+  expect(formatWindowReasons({ hours, patterns: [] })).toBe(
     'Rising tide, major solunar period, dawn',
-  ]);
+  );
 });
 
 test('accounts for every remaining hour when no window qualifies', () => {

@@ -3,12 +3,10 @@ import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { getViewCenter } from '@/map/regions';
+import { FavoriteButton } from '@/spots/components/FavoriteButton';
 import { useSortedSpots } from '@/spots/hooks/useSortedSpots';
+import { getSpotGlyph } from '@/spots/spotAppearance';
 import { searchSpots } from '@/spots/spotList';
-import { updateRecord } from '@/store/records';
-import { useAppStore } from '@/store/StoreContext';
-import { useAction } from '@/ui/hooks/useAction';
-import { IconButton } from '@/ui/IconButton';
 import { List } from '@/ui/List';
 import { NoRecords } from '@/ui/RecordList';
 import { Row } from '@/ui/Row';
@@ -34,24 +32,14 @@ function MapCenterRow() {
 }
 
 function SpotChoiceRow({ spot }: { spot: Spot }) {
-  const store = useAppStore();
-  const { id, name, isFavorite } = spot;
-  const favoriteToggle = useAction('Couldn’t save the favorite', () =>
-    updateRecord(store, 'spots', id, { isFavorite: !isFavorite }),
-  );
+  const { icon, color } = getSpotGlyph(spot);
   return (
     <Row
-      icon="map-marker"
-      iconColor="spots"
-      title={name}
-      trailing={
-        <IconButton
-          icon={isFavorite ? 'star' : 'star-outline'}
-          label={isFavorite ? `Remove ${name} from favorites` : `Add ${name} to favorites`}
-          onPress={favoriteToggle.run}
-        />
-      }
-      onPress={() => openBestTimes(spot, id)}
+      icon={icon}
+      iconColor={color}
+      title={spot.name}
+      trailing={<FavoriteButton spot={spot} />}
+      onPress={() => openBestTimes(spot, spot.id)}
     />
   );
 }

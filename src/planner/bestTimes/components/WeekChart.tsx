@@ -4,11 +4,12 @@ import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
 import { isInRange } from '@domain/time/timeRange';
 import { formatWeekday } from '@domain/time/timeText';
+import { formatWindReading } from '@/conditions/calculations/conditionsText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/useTheme';
 import { RankBadge } from '../../components/rankedRows';
-import { formatSeas, formatSustainedWind, formatWind } from '../../forecast/forecastText';
+import { formatSeas, formatSustainedWind } from '../../forecast/forecastText';
 import type { Limits } from '@/conditions/calculations/limits';
 import { combineWorstWeather } from '@/conditions/calculations/weather';
 import { groupByDay, listSummaryHours, type AssessedDay, type AssessedHour } from '../assessHours';
@@ -70,7 +71,7 @@ function DayRow({ day, ...ranking }: Ranking & { day: AssessedDay }) {
   const summary = joinText(
     [
       `${formatWeekday(day.date)}: ${formatCount(hourCount, 'hour')} within your limits`,
-      `wind ${formatWind(weather, units)}`,
+      `wind ${formatWindReading(weather, units)}`,
       `seas ${formatSeas(weather, units)}`,
     ],
     '; ',

@@ -20,7 +20,7 @@ import { convertRangeToPlanTime } from '../../planTime';
 import type { AssessedHour } from '../assessHours';
 import type { FishingWindow } from '../rankWindows';
 import type { BestTimes } from '../useBestTimes';
-import { formatWindowTime, listNoWindowReasons, listWindowReasons } from '../windowText';
+import { formatWindowTime, formatWindowReasons, listNoWindowReasons } from '../windowText';
 
 type PointProps = { bestTimes: BestTimes; position: Position; spotId?: string };
 
@@ -89,11 +89,9 @@ function WindowRow({
         />
       }
     >
-      {listWindowReasons(window).map((reason) => (
-        <Text key={reason} variant="caption" color="text">
-          {reason}
-        </Text>
-      ))}
+      <Text variant="caption" color="text">
+        {formatWindowReasons(window)}
+      </Text>
       <Text variant="caption">{formatWindAndSeas(weather, units)}</Text>
       <CautionBadges weather={weather} areAdvisoriesKnown={zoneConditions.areAdvisoriesKnown} />
       {isPlanned && <Badge label="Planned" icon="calendar-check" color="plans" />}

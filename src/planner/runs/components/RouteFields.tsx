@@ -61,7 +61,7 @@ function PointRow({ leg, subtitle, ...rowProps }: RowProps & { leg?: Leg }) {
   const { formatQuantity } = useUnits();
   const legText = leg && `${formatQuantity('distance', leg.distanceNm)} leg`;
   return (
-    <Row {...rowProps} subtitle={joinText([subtitle, legText])}>
+    <Row {...rowProps} subtitle={joinText([subtitle, legText], '\n')}>
       {leg && doesLegCrossLand(leg) && <Badge label="Crosses land" icon="alert" color="warning" />}
     </Row>
   );
