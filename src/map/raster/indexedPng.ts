@@ -1,5 +1,5 @@
 import { buf as calculateCrc32 } from 'crc-32';
-import { strToU8, zlibSync } from 'fflate';
+import { strToU8, Zlib } from 'fflate';
 import type { Steps } from '@domain/steps';
 import type { Raster } from './frames';
 import type { Palette } from './palette';
@@ -13,6 +13,8 @@ const HEADER_LENGTH = 13;
 
 // A chunk's length, type and checksum take one field each.
 const FIELD_LENGTH = 4;
+
+const BYTES_PER_STEP = 64_000;
 
 function encodeHeader({ frame }: Raster): Uint8Array {
   const header = new DataView(new ArrayBuffer(HEADER_LENGTH));
@@ -32,7 +34,19 @@ function encodeScanlines({ frame: { width, height }, pixels }: Raster): Uint8Arr
   return scanlines;
 }
 
-function joinChunks(chunks: Chunk[]): Uint8Array {
+/** Skips compression, which would take longer than drawing. */
+function* createDataChunks(scanlines: Uint8Array): Steps<Chunk[]> {
+  const chunks: Chunk[] = [];
+  const stream = new Zlib({ level: 0 }, (data) => chunks.push(['IDAT', data]));
+  for (let start = 0; start < scanlines.length; start += BYTES_PER_STEP) {
+    const end = start + BYTES_PER_STEP;
+    stream.push(scanlines.subarray(start, end), end >= scanlines.length);
+    yield start / scanlines.length;
+  }
+  return chunks;
+}
+
+function* joinChunks(chunks: Chunk[]): Steps<Uint8Array> {
   const chunksLength = chunks.reduce((sum, [, data]) => sum + data.length + 3 * FIELD_LENGTH, 0);
   const bytes = new Uint8Array(SIGNATURE.length + chunksLength);
   const view = new DataView(bytes.buffer);
@@ -47,20 +61,19 @@ function joinChunks(chunks: Chunk[]): Uint8Array {
     bytes.set(data, typeOffset + FIELD_LENGTH);
     view.setInt32(checksumOffset, calculateCrc32(bytes.subarray(typeOffset, checksumOffset)));
     offset = checksumOffset + FIELD_LENGTH;
+    yield offset / bytes.length;
   }
   return bytes;
 }
 
-/** Skips compression, which would take longer than drawing. fast-png 6 cannot write a palette. */
+/** fast-png 6 cannot write a palette. */
 export function* encodeIndexedPng(raster: Raster, palette: Palette): Steps<Uint8Array> {
-  yield 0;
-  const imageData = zlibSync(encodeScanlines(raster), { level: 0 });
-  yield 0.5;
-  return joinChunks([
+  const dataChunks = yield* createDataChunks(encodeScanlines(raster));
+  return yield* joinChunks([
     ['IHDR', encodeHeader(raster)],
     ['PLTE', palette.colors],
     ['tRNS', palette.alphas],
-    ['IDAT', imageData],
+    ...dataChunks,
     ['IEND', new Uint8Array()],
   ]);
 }
