@@ -1,21 +1,31 @@
 import pLimit from 'p-limit';
 import { useEffect, useRef, useState } from 'react';
-import { runSteps, type Steps } from '@domain/steps';
-import { useServices } from '@/services/ServicesContext';
+import { reportProgress, type Steps } from '@domain/steps';
+import type { AppStore } from '@/store/appStore';
+import { defineDeviceState } from '@/store/sessionScope';
+import { useAppStore } from '@/store/StoreContext';
 
-// Several calculations can resume in one turn of the event loop.
+// Short steps are joined into batches, because each pause costs a timer.
 const BATCH_DURATION_MS = 16;
 
-/** Joins short steps, because each pause costs a timer. */
-function* batchSteps<Result>(steps: Steps<Result>): Steps<Result> {
-  let batchStartMs = performance.now();
+/** All calculations share one queue, so that no turn of the event loop runs two batches. */
+const getBatchQueue = defineDeviceState(() => pLimit(1));
+
+async function runBatch<Result>(steps: Steps<Result>): Promise<IteratorResult<number, Result>> {
+  await reportProgress(0);
+  const endMs = performance.now() + BATCH_DURATION_MS;
   let step = steps.next();
-  for (; !step.done; step = steps.next()) {
-    if (performance.now() - batchStartMs < BATCH_DURATION_MS) continue;
-    yield step.value;
-    batchStartMs = performance.now();
+  while (!step.done && performance.now() < endMs) step = steps.next();
+  return step;
+}
+
+/** Resolves to undefined if `signal` aborts. */
+async function runInBatches<Result>(store: AppStore, steps: Steps<Result>, signal?: AbortSignal) {
+  while (!signal?.aborted) {
+    const step = await getBatchQueue(store)(() => runBatch(steps));
+    if (step.done) return step.value;
   }
-  return step.value;
+  return undefined;
 }
 
 /**
@@ -26,7 +36,7 @@ function* batchSteps<Result>(steps: Steps<Result>): Steps<Result> {
 export function useSteps<Result>(
   createSteps: (() => Steps<Result>) | undefined,
 ): Awaited<Result> | undefined {
-  const { logger } = useServices();
+  const store = useAppStore();
   const [result, setResult] = useState<Awaited<Result>>();
   const [enqueueTask] = useState(() => pLimit(1));
   const unmountSignal = useRef<AbortSignal>(undefined);
@@ -43,13 +53,12 @@ export function useSteps<Result>(
     let isReplaced = false;
     const calculateResult = async () => {
       if (isReplaced) return;
-      const value = await runSteps(batchSteps(createSteps()), { signal: unmountSignal.current });
-      if (value !== null) setResult(value);
+      setResult(await runInBatches(store, createSteps(), unmountSignal.current));
     };
-    // The timer separates the first step from the render that requested it.
+    // The timer lets a render that follows at once replace the calculation before it starts.
     const timer = setTimeout(() => {
       enqueueTask(calculateResult).catch((error) => {
-        logger.logError('Calculate in steps', error);
+        store.services.logger.logError('Calculate in steps', error);
         setResult(undefined);
       });
     });
@@ -57,7 +66,7 @@ export function useSteps<Result>(
       isReplaced = true;
       clearTimeout(timer);
     };
-  }, [createSteps, enqueueTask, logger]);
+  }, [store, createSteps, enqueueTask]);
 
   return result;
 }
