@@ -10,6 +10,7 @@ import {
 } from '../geo';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { clampNumber, interpolateLinear } from '../numbers';
+import { forEachInSteps, type Steps } from '../steps';
 import {
   calculateVertexBounds,
   decodeRing,
@@ -28,6 +29,7 @@ const NEIGHBOR_DISTANCE_NM = 1;
 const MAX_ZONE_DISTANCE_NM = 10;
 
 const SEGMENTS_PER_POLYLINE = 32;
+const POSITIONS_PER_STEP = 100;
 
 export type ZoneMatch = {
   /** Null if no zone is within `MAX_ZONE_DISTANCE_NM`. */
@@ -175,7 +177,10 @@ export function listZonesAlongPath(
  * Lists the zones and neighbors of the positions in `bounds`. Returns undefined if a cell of
  * `listZoneCellKeys(bounds)` is unavailable.
  */
-export function listZonesInBounds(bounds: Bounds, getCell: GetZoneCell): MarineZone[] | undefined {
+export function* listZonesInBounds(
+  bounds: Bounds,
+  getCell: GetZoneCell,
+): Steps<MarineZone[] | undefined> {
   const { south, west, north, east } = bounds;
   const perimeter = [
     { lat: south, lon: west },
@@ -184,9 +189,14 @@ export function listZonesInBounds(bounds: Bounds, getCell: GetZoneCell): MarineZ
     { lat: north, lon: west },
     { lat: south, lon: west },
   ];
-  const perimeterZones = listZonesAlongPath(perimeter, getCell);
   const cells = listZoneCellKeys(bounds).map((key) => getCell(key));
-  if (!perimeterZones || !cells.every((cell) => cell !== undefined)) return undefined;
+  if (!cells.every((cell) => cell !== undefined)) return undefined;
+
+  const perimeterZones: MarineZone[] = [];
+  function addZones(position: Position): void {
+    perimeterZones.push(...listMatchedZones(findZones(position, getCell) ?? NO_ZONE));
+  }
+  yield* forEachInSteps(samplePath(perimeter), addZones, POSITIONS_PER_STEP);
 
   // A ring that does not cross the perimeter is wholly inside or outside, so one vertex decides.
   const startsInBounds = ({ vertices }: Polyline) => {

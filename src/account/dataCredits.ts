@@ -57,8 +57,13 @@ export const DATA_CREDITS: { title: string; credits: DataCredit[] }[] = [
     ],
   },
   {
-    title: 'Places, wrecks and notices',
+    title: 'Depths, places, wrecks and notices',
     credits: [
+      {
+        source: 'NOAA NCEI',
+        usage: 'Depths, from its elevation models',
+        url: 'https://www.ncei.noaa.gov',
+      },
       {
         source: 'GeoNames',
         usage: 'Towns, canyons and banks, under CC BY 4.0',

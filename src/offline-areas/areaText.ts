@@ -15,7 +15,7 @@ import {
 } from './areaStatus';
 import type { AreaPart, OfflineArea } from './offlineAreas';
 
-export const BASE_MAP_NOTE = 'Google’s base map is not included and may be blank offline.';
+export const BASE_MAP_NOTE = 'Google’s base map is not included. A built-in coastline replaces it.';
 
 const BYTES_PER_KB = 1000;
 const KB_PER_MB = 1000;

@@ -1,5 +1,6 @@
 import { COASTAL_REGIONS } from '@domain/coastalRegions';
 import { RADIANS_PER_DEGREE } from '@domain/geo';
+import { runStepsSync } from '@domain/steps';
 import { findZones, listZonesInBounds } from '@domain/zones/findZones';
 import { createNwsProviders } from '@functions/providers/nws/createNwsProviders';
 import { fetchZoneOutlines } from '@functions/providers/nws/zoneFiles';
@@ -46,7 +47,7 @@ test('no 150 nm area has more than 60 zones', () => {
       north: lat + 1.25,
       east: lon + lonRadius,
     };
-    return listZonesInBounds(bounds, getCell).length;
+    return runStepsSync(listZonesInBounds(bounds, getCell)).length;
   });
 
   expect(Math.max(...zoneCounts)).toBeLessThanOrEqual(60);

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CatchTray } from '@/catches/components/CatchTray';
 import { QuickCatchButton } from '@/catches/components/QuickCatchButton';
-import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
 import type { MapCamera } from '@/map/camera';
 import { AboveSheet } from '@/map/components/AboveSheet';
 import { LocateButton } from '@/map/components/LocateButton';
@@ -15,7 +14,7 @@ import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { LayerPanel } from '../layers/LayerPanel';
 import { useLayerSelection } from '../layers/layerSelection';
 
-type Props = { camera: MapCamera; layerView: LayerView | null; isUnderWay: boolean };
+type Props = { camera: MapCamera; isUnderWay: boolean };
 
 export const QUICK_CATCH_BUTTON_SIZE = 64;
 
@@ -33,7 +32,7 @@ function CrosshairButton() {
   );
 }
 
-export function BottomControls({ camera, layerView, isUnderWay }: Props) {
+export function BottomControls({ camera, isUnderWay }: Props) {
   const insets = useSafeAreaInsets();
   // Above a sheet, the larger controls would cover the selected position and the top controls.
   const pathname = usePathname();
@@ -49,7 +48,7 @@ export function BottomControls({ camera, layerView, isUnderWay }: Props) {
           {!isSheetOpen && <CrosshairButton />}
           <FloatingButton icon="layers" label="Layers" onPress={() => router.navigate('/layers')} />
         </View>
-        {showsPanel && <LayerPanel view={layerView} showsControls={!isSheetOpen} />}
+        {showsPanel && <LayerPanel showsControls={!isSheetOpen} />}
         <View style={styles.rightColumn}>
           <View style={isSheetOpen && styles.hidden}>
             <QuickCatchButton />
@@ -84,6 +83,6 @@ const styles = StyleSheet.create({
     gap: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
-  tray: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, zIndex: 2 },
+  tray: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN },
   hidden: { display: 'none' },
 });

@@ -1,11 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import type { Position } from '@domain/geo';
 import { findTappedBreak } from '@/conditions/layers/breaks/detectBreaks';
 import { OceanLayers } from '@/conditions/layers/components/OceanLayers';
-import { useLayerView } from '@/conditions/layers/hooks/useLayerView';
 import { stopFollowing, type MapCamera } from '@/map/camera';
 import { ThemedMap } from '@/map/components/ThemedMap';
 import { followUser } from '@/map/homeCamera';
@@ -22,6 +21,7 @@ import { useRecordedTrip } from '@/trips/hooks/useRecording';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { CrosshairReadout, moveCrosshair } from '../layers/CrosshairReadout';
 import { layerSelectionState } from '../layers/layerSelection';
+import { LayerViewProvider, useSelectedLayerView } from '../layers/LayerViewContext';
 import { MapMarkers } from '../layers/MapMarkers';
 import { BottomControls } from './BottomControls';
 import { SelectionLayer } from './SelectionLayer';
@@ -50,15 +50,14 @@ function ScreenWakeLock() {
   return null;
 }
 
-export function ConditionsMapScreen() {
+type MapProps = PropsWithChildren<{ camera: MapCamera; isUnderWay: boolean }>;
+
+function ConditionsMap({ camera, isUnderWay, children }: MapProps) {
   const store = useAppStore();
-  const camera = useHomeCamera();
-  const isUnderWay = useUnderWayMode(camera);
   const openMapDetail = useOpenMapDetail();
   const playHaptic = useHaptics();
-  const selection = useLocalState(layerSelectionState);
-  const breakSensitivity = selection.showsBreaks ? selection.breakSensitivity : undefined;
-  const layerView = useLayerView(selection.oceanLayer, breakSensitivity);
+  const { baseMap, opacity, showsContours } = useLocalState(layerSelectionState);
+  const layerView = useSelectedLayerView();
 
   function openDetail(position: Position) {
     playHaptic('selection');
@@ -74,36 +73,48 @@ export function ConditionsMapScreen() {
   }
 
   return (
+    <ThemedMap
+      camera={camera}
+      accessibilityLabel="Conditions map"
+      baseMap={baseMap}
+      hasRasterOverlay
+      isUnderSheets
+      showsUserLocation={!isUnderWay}
+      onPress={openDetail}
+      onLongPress={dropPin}
+      onCameraMove={(region) => moveCrosshair(store, region)}
+    >
+      <OceanLayers
+        view={layerView}
+        opacity={opacity}
+        baseMap={baseMap}
+        showsContours={showsContours}
+      />
+      {children}
+    </ThemedMap>
+  );
+}
+
+export function ConditionsMapScreen() {
+  const camera = useHomeCamera();
+  const isUnderWay = useUnderWayMode(camera);
+  const selection = useLocalState(layerSelectionState);
+
+  return (
     <View style={StyleSheet.absoluteFill}>
-      <ThemedMap
-        camera={camera}
-        accessibilityLabel="Conditions map"
-        baseMap={selection.baseMap}
-        hasRasterOverlay
-        isUnderSheets
-        showsUserLocation={!isUnderWay}
-        onPress={openDetail}
-        onLongPress={dropPin}
-        onCameraMove={(region) => moveCrosshair(store, region)}
-      >
-        <OceanLayers
-          view={layerView}
-          opacity={selection.opacity}
-          baseMap={selection.baseMap}
-          showsContours={selection.showsContours}
-        />
-        <MapMarkers selection={selection} />
-        <AreaOutlines />
-        <TrackLayer />
-        {isUnderWay && <NavigationLayer />}
-        <SelectionLayer />
-      </ThemedMap>
-      {isUnderWay && <ScreenWakeLock />}
-      <TopControls isUnderWay={isUnderWay} />
-      <BottomControls camera={camera} layerView={layerView} isUnderWay={isUnderWay} />
-      {selection.showsCrosshair && (
-        <CrosshairReadout layerView={layerView} isUnderWay={isUnderWay} />
-      )}
+      <LayerViewProvider>
+        <ConditionsMap camera={camera} isUnderWay={isUnderWay}>
+          <MapMarkers selection={selection} />
+          <AreaOutlines />
+          <TrackLayer />
+          {isUnderWay && <NavigationLayer />}
+          <SelectionLayer />
+        </ConditionsMap>
+        {isUnderWay && <ScreenWakeLock />}
+        <TopControls isUnderWay={isUnderWay} />
+        <BottomControls camera={camera} isUnderWay={isUnderWay} />
+        {selection.showsCrosshair && <CrosshairReadout isUnderWay={isUnderWay} />}
+      </LayerViewProvider>
     </View>
   );
 }

@@ -32,9 +32,10 @@ import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
+import { useSelectedLayerView } from './LayerViewContext';
 
 /** Under way the card is below the crosshair, because the instruments are above it. */
-type Props = { layerView: LayerView | null; isUnderWay: boolean };
+type Props = { isUnderWay: boolean };
 
 const CROSSHAIR_RADIUS = 36;
 
@@ -63,7 +64,8 @@ function useCrosshairDepthFt(position: Position): number | undefined {
   return calculateDepth(position, getEntry)?.depthFt;
 }
 
-function useReadings(position: Position, layerView: LayerView | null) {
+function useReadings(position: Position) {
+  const layerView = useSelectedLayerView();
   const { units } = useUnits();
   const sstTile = findTileAt(useImageTiles('sst', layerView), position);
   const sstF = sstTile && sampleTile(sstTile, 'sstF', position);
@@ -84,11 +86,11 @@ function useReadings(position: Position, layerView: LayerView | null) {
   ];
 }
 
-function ReadoutCard({ layerView }: Pick<Props, 'layerView'>) {
+function ReadoutCard() {
   const { colors } = useTheme();
   const region = useMapRegion();
   const { position = getViewCenter(region) } = useSnapshot(getCrosshairState(useAppStore()));
-  const readings = useReadings(position, layerView);
+  const readings = useReadings(position);
   const spokenReadings = readings.map(({ label, text }) => `${label} ${text ?? 'not available'}`);
 
   return (
@@ -117,14 +119,14 @@ function ReadoutCard({ layerView }: Pick<Props, 'layerView'>) {
 }
 
 /** Marks the center of the Conditions Map and reads the water there. A tap on it drops a pin. */
-export function CrosshairReadout({ layerView, isUnderWay }: Props) {
+export function CrosshairReadout({ isUnderWay }: Props) {
   const isSheetOpen = usePathname() !== '/';
   if (isSheetOpen) return null;
   return (
     <>
       <Crosshair />
       <View style={[styles.container, isUnderWay ? styles.below : styles.above]}>
-        <ReadoutCard layerView={layerView} />
+        <ReadoutCard />
       </View>
     </>
   );

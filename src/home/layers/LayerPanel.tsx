@@ -14,8 +14,9 @@ import { useLocalState } from '@/store/localState';
 import { FloatingCard } from '@/ui/Floating';
 import { useTheme } from '@/ui/theme/useTheme';
 import { layerSelectionState } from './layerSelection';
+import { useSelectedLayerView } from './LayerViewContext';
 
-type Props = { view: LayerView | null; showsControls: boolean };
+type Props = { showsControls: boolean };
 
 function LayerControls({ view, showsControls }: Props & { view: LayerView }) {
   const [isRangeOpen, setIsRangeOpen] = useState(false);
@@ -50,7 +51,8 @@ function LayerControls({ view, showsControls }: Props & { view: LayerView }) {
   );
 }
 
-export function LayerPanel({ view, showsControls }: Props) {
+export function LayerPanel({ showsControls }: Props) {
+  const view = useSelectedLayerView();
   const { colors } = useTheme();
   const { showsContours } = useLocalState(layerSelectionState);
   // The Depth layer reports on the same tiles itself.

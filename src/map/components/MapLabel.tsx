@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
 import type { Position } from '@domain/geo';
 import { useServices } from '@/services/ServicesContext';
@@ -20,7 +21,7 @@ const CHARACTER_WIDTH_IN_EMS = 0.62;
 // Below every marker.
 const LABEL_Z_INDEX = -1;
 
-export function estimateLabelWidth(text: string, fontSize: number): number {
+function estimateLabelWidth(text: string, fontSize: number): number {
   return Math.ceil((text.length + 1) * fontSize * CHARACTER_WIDTH_IN_EMS);
 }
 
@@ -47,7 +48,8 @@ export function HaloText({ text, color, haloColor, ...textProps }: HaloTextProps
 }
 
 /** One line of text, centered on `position`. A child of ThemedMap. */
-export function MapLabel({ position, text, rotationDeg, ...style }: MapLabelProps) {
+export const MapLabel = memo(function MapLabel(props: MapLabelProps) {
+  const { position, text, rotationDeg, ...style } = props;
   const { Marker } = useServices().map;
   const { fontSize, color } = style;
   const width = estimateLabelWidth(text, fontSize);
@@ -64,4 +66,4 @@ export function MapLabel({ position, text, rotationDeg, ...style }: MapLabelProp
       </Svg>
     </Marker>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { isTileCovered } from '@domain/conditions/coverage';
 import { listDepthKeys } from '@domain/conditions/depthTiles';
 import { getCacheId, TILE_LAYERS, TILE_LEVELS, type ConditionsKey } from '@domain/conditions/keys';
+import type { MarineZone } from '@domain/conditions/payloads';
 import {
   findStation,
   listStations,
@@ -13,8 +14,6 @@ import { isInBounds, type Bounds } from '@domain/geo';
 import { listDistrictIdsInBounds } from '@domain/notices/districts';
 import type { Spot } from '@domain/records/collections';
 import { listZoneCellKeys } from '@domain/zones/zoneCells';
-import { listZonesInBounds } from '@domain/zones/findZones';
-import type { EntryLookup } from '@/conditions/cache/conditionsState';
 import { FORECAST_DURATION_MS } from '@/conditions/calculations/forecast';
 import { selectCurrentStation, selectTideStation } from '@/conditions/calculations/nearbyStations';
 import { getBuoysKey, listCurrentKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
@@ -36,8 +35,7 @@ function listAreaDepthKeys(bounds: Bounds): ConditionsKey[] {
   ];
 }
 
-function listZoneTextKeys(bounds: Bounds, getEntry: EntryLookup): ConditionsKey[] {
-  const zones = listZonesInBounds(bounds, (key) => getEntry(key)?.payload ?? []) ?? [];
+function listZoneTextKeys(zones: readonly MarineZone[]): ConditionsKey[] {
   return zones.flatMap(({ zoneId }) => [
     { type: 'marineForecast', zoneId },
     { type: 'advisories', zoneId },
@@ -84,21 +82,18 @@ function listStationKeys(bounds: Bounds, spots: readonly Spot[], nowMs: number):
   return [...new Map(keys.map((key) => [getCacheId(key), key])).values()];
 }
 
-/**
- * Lists what an area needs, most important first. Zone forecasts and advisories are included only
- * for the zone polygons that `getEntry` has.
- */
+/** Lists what an area needs, most important first. `zones` are known once their polygons are. */
 export function listAreaKeys(
   bounds: Bounds,
   spots: readonly Spot[],
   nowMs: number,
-  getEntry?: EntryLookup,
+  zones: readonly MarineZone[] = [],
 ): ConditionsKey[] {
   return [
     ...listAreaTileKeys(bounds),
     ...listNoticesKeys(bounds),
     ...listZoneCellKeys(bounds),
-    ...(getEntry ? listZoneTextKeys(bounds, getEntry) : []),
+    ...listZoneTextKeys(zones),
     ...listBuoysKeys(bounds),
     ...listAreaDepthKeys(bounds),
     ...listStationKeys(bounds, spots, nowMs),

@@ -2,6 +2,8 @@ import { groupItems, splitIntoChunks } from '@domain/arrays';
 import { MAX_REFRESH_KEY_COUNT } from '@domain/conditions/cacheDocument';
 import { getRefreshIntervalMs, type ConditionsKey } from '@domain/conditions/keys';
 import { DAY_MS } from '@domain/durations';
+import { runSteps } from '@domain/steps';
+import { listZonesInBounds } from '@domain/zones/findZones';
 import { listZoneCellKeys } from '@domain/zones/zoneCells';
 import { addPinnedKeys, setPinnedKeys } from '@/conditions/cache/pinnedKeys';
 import { readCachedConditions, readCachedSizes } from '@/conditions/cache/readCachedConditions';
@@ -68,8 +70,11 @@ function throwIfAborted(signal: AbortSignal): void {
  */
 async function planFiles(store: AppStore, area: OfflineArea, signal: AbortSignal) {
   const getEntry = await readCachedConditions(store, listZoneCellKeys(area.bounds));
+  const zoneSteps = listZonesInBounds(area.bounds, (key) => getEntry(key)?.payload ?? []);
+  const zones = (await runSteps(zoneSteps, { signal })) ?? [];
+  throwIfAborted(signal);
   const spots = getRecords(store, 'spots');
-  const keys = listAreaKeys(area.bounds, spots, getCorrectedTimeMs(store), getEntry);
+  const keys = listAreaKeys(area.bounds, spots, getCorrectedTimeMs(store), zones);
   const sizes = await readCachedSizes(store, keys);
   const files = new Map<ConditionsKey, RefreshOutcome>();
   for (const [index, key] of keys.entries()) {

@@ -1,3 +1,4 @@
+import { runStepsSync } from '@domain/steps';
 import {
   findZones,
   listPathCellKeys,
@@ -109,5 +110,5 @@ test.each([
   ],
   ['that surrounds a zone', { south: 26, west: -82.9, north: 29, east: -82 }, ['GMZ830', 'GMZ853']],
 ])('an area %s lists its zones', (_description, bounds, expectedIds) => {
-  expect(listIds(listZonesInBounds(bounds, getCell))).toEqual(expectedIds);
+  expect(listIds(runStepsSync(listZonesInBounds(bounds, getCell)))).toEqual(expectedIds);
 });
