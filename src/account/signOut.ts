@@ -1,6 +1,5 @@
 import { proxy } from 'valtio';
 import { SECOND_MS } from '@domain/durations';
-import { formatCount } from '@domain/text/numberText';
 import { withTimeout } from '@domain/withTimeout';
 import { hasUnsentPhotos } from '@/photos/photoActions';
 import { photoQueueState } from '@/photos/photoQueue';
@@ -18,6 +17,7 @@ import {
 import { defineDeviceState } from '@/store/sessionScope';
 import { syncNow } from '@/store/sync/syncNow';
 import { removePushToken } from './pushRegistration';
+import { formatUnsentItems } from './syncStatusText';
 
 const FINAL_SYNC_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -51,10 +51,8 @@ function formatUnsentWork(store: AppStore): string {
   const changeCount = store.syncStatus.pendingEditCount;
   const photoCount = getLocalState(store, photoQueueState).uploads.length;
   if (changeCount + photoCount === 0) return 'Something isn’t';
-  const parts = [];
-  if (changeCount > 0) parts.push(formatCount(changeCount, 'change'));
-  if (photoCount > 0) parts.push(formatCount(photoCount, 'photo'));
-  return `${parts.join(' and ')} ${changeCount + photoCount === 1 ? 'isn’t' : 'aren’t'}`;
+  const verb = changeCount + photoCount === 1 ? 'isn’t' : 'aren’t';
+  return `${formatUnsentItems(changeCount, photoCount)} ${verb}`;
 }
 
 /** Resolves to the text that tells the user what `signOut` will do. */

@@ -17,7 +17,7 @@ const FAILURE_TITLES: Partial<Record<FailureKind, string>> = {
 };
 
 /** Returns text such as "3 changes and 1 photo", which is empty if both counts are 0. */
-function formatUnsentItems(changeCount: number, photoCount: number): string {
+export function formatUnsentItems(changeCount: number, photoCount: number): string {
   const parts = [];
   if (changeCount > 0) parts.push(formatCount(changeCount, 'change'));
   if (photoCount > 0) parts.push(formatCount(photoCount, 'photo'));
