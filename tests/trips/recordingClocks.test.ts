@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { buildTrack, TRACK_START_MS } from '@tests/support/syntheticTracks';
 import { createAppStore } from '@/store/appStore';
 import { getRecord } from '@/store/records';
+import { recordServerTime } from '@/store/serverClock';
 import { restoreSession } from '@/store/session';
 import { defineTrackTask } from '@/trips/recording/defineTrackTask';
 import { endTrip } from '@/trips/recording/recordingActions';
@@ -19,10 +20,12 @@ async function recordTrip({
   getPhoneErrorMs = () => 0,
   getFixErrorMs = getPhoneErrorMs,
   isHeadless = false,
+  hasSignal = false,
 }) {
   const device = await signUpInMemory({ timeMs: fixes[0].timeMs + getPhoneErrorMs(0) });
   const { clock, location, backgroundLocation } = device.services;
   await saveBoat(device);
+  if (hasSignal) await recordServerTime(device.store, fixes[0].timeMs);
   await launchRecording(device);
   const tripId = await startBoatTrip(device);
   for (const [index, fix] of fixes.entries()) {
@@ -32,6 +35,7 @@ async function recordTrip({
   }
   location.setPosition(null);
   await restoreSession(device.store);
+  if (hasSignal) await recordServerTime(device.store, fixes.at(-1).timeMs);
   await endTrip(device.store, tripId);
   return {
     trip: getRecord(device.store, 'trips', tripId),
@@ -72,6 +76,31 @@ test('a clock that is a day behind and is corrected loses no distance', async ()
   const { trip } = await recordTrip({ getPhoneErrorMs: (index) => (index < 40 ? -DAY_MS : 0) });
 
   expect(trip.distanceNm).toBeCloseTo(40, 0);
+});
+
+describe.each([
+  ['that clock', undefined],
+  ['the satellites', () => 0],
+])('a clock that is known to be a day behind is corrected, with fixes dated by %s', (_name, getFixErrorMs) => {
+  const getPhoneErrorMs = (index) => (index < 40 ? -DAY_MS : 0);
+  const options = { getPhoneErrorMs, getFixErrorMs, hasSignal: true };
+
+  test('every point has its true time', async () => {
+    expect((await recordTrip(options)).timesMs).toEqual(listTimesMs(TRUE_FIXES));
+  });
+
+  test('the trip has its true start and end', async () => {
+    expect((await recordTrip(options)).trip).toMatchObject({
+      startAt: TRACK_START_MS,
+      endAt: TRACK_START_MS + 2 * HOUR_MS,
+    });
+  });
+});
+
+test('an hour with no fix counts as trip time', async () => {
+  const { trip } = await recordTrip({ fixes: TRUE_FIXES.toSpliced(40, 120), hasSignal: true });
+
+  expect(trip.endAt - trip.startAt).toBe(2 * HOUR_MS);
 });
 
 test('one fix with a future time moves no other point', async () => {

@@ -1,8 +1,10 @@
+import type { Trip } from '@domain/records/collections';
 import { POINT_INTERVAL_MS } from '@domain/tracks/fixTimes';
 import type { AppStore } from '@/store/appStore';
 import { StorageError } from '@/store/errors';
 import { getRecord, isRecordDeleted } from '@/store/records';
 import { saveTrack } from '../trackRecords';
+import { correctForwardJump } from './clockJump';
 import {
   appendPoints,
   findRecordedTrip,
@@ -39,20 +41,22 @@ export async function stopRecording(store: AppStore): Promise<void> {
   await writeActiveTrip(store, null);
 }
 
-async function moveChunksToTrack(store: AppStore, trip: TripReference): Promise<void> {
+async function moveChunksToTrack(store: AppStore, trip: Trip): Promise<void> {
   // If the track exists, an interrupted removal has left only some of the chunks.
-  if (!getRecord(store, 'tracks', trip.id))
-    await saveTrack(store, trip.id, await readChunks(store, trip));
+  if (!getRecord(store, 'tracks', trip.id)) {
+    const { points } = correctForwardJump(store, trip, await readChunks(store, trip));
+    await saveTrack(store, trip.id, points);
+  }
   await removeChunks(store, trip);
 }
 
 async function processInactiveChunks(store: AppStore): Promise<void> {
   const deletedTrips: TripReference[] = [];
   for (const trip of await listTripsWithChunks(store)) {
+    const record = getRecord(store, 'trips', trip.id);
     if (isRecordDeleted(store, 'boats', trip.boatId)) await removeChunks(store, trip);
     else if (isRecordDeleted(store, 'trips', trip.id)) deletedTrips.push(trip);
-    else if (getRecord(store, 'trips', trip.id)?.state === 'ended')
-      await moveChunksToTrack(store, trip);
+    else if (record?.state === 'ended') await moveChunksToTrack(store, record);
   }
   getRecordingState(store).deletedTrips = deletedTrips;
 }

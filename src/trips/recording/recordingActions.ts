@@ -17,6 +17,7 @@ import {
 } from '@/store/records';
 import { getDeviceId } from '@/store/session';
 import { measureTrack } from '../trackRecords';
+import { correctForwardJump, saveRecordingStart } from './clockJump';
 import { reconcileRecording, startLocationUpdates } from './reconcileRecording';
 import {
   appendPoints,
@@ -59,6 +60,7 @@ export function startTrip(store: AppStore, boat: Boat): Promise<string> {
       throw new InputError('Check that location is turned on for this phone, then try again.');
 
     const id = ids.createId();
+    await saveRecordingStart(store, id, startAt);
     await saveRecord(store, 'trips', id, {
       boatId: boat.id,
       state: 'active',
@@ -93,15 +95,16 @@ async function requestEndFix({ services }: AppStore): Promise<TimedPosition | un
 async function finishTrack(store: AppStore, trip: Trip) {
   const endFix = await requestEndFix(store);
   if (endFix) await appendPoints(store, trip, [endFix]);
-  const { points, openChunk } = await loadLiveTrack(store, trip);
+  const { points: livePoints, openChunk } = await loadLiveTrack(store, trip);
   // Rejects if the storage is full, so that the trip cannot end with points only in memory.
   if (openChunk.points.length > 0) await writeChunk(store, trip, openChunk);
   const endAt = store.services.clock.getTimeMs();
-  const startAt = endAt - calculateTripDurationMs(trip.startAt, points, endAt);
+  const { jumpMs, points } = correctForwardJump(store, { id: trip.id, endAt }, livePoints);
+  const startAt = endAt - calculateTripDurationMs(trip.startAt + jumpMs, points, endAt);
   return {
     ...summarizeTrack(points, endFix ?? findEndPoint(points, endAt)),
-    // The clock was set back during the trip.
-    ...(startAt < trip.startAt && { startAt }),
+    // The clock was set during the trip.
+    ...(startAt !== trip.startAt && { startAt }),
     endAt,
   };
 }
