@@ -143,6 +143,45 @@ describe('with a second phone', () => {
     },
   );
 
+  describe('an open editor', () => {
+    const getPlan = () => getRecord(device.store, 'plans', 'plan-1');
+
+    async function receiveEdit(patch) {
+      await editOnSecondPhone('plans', 'plan-1', patch);
+      await act(() => syncNow(device.store));
+    }
+
+    beforeEach(async () => {
+      await receiveEdit({ bait: 'Shrimp' });
+      await renderApp(device, '/plans/edit?id=plan-1');
+    });
+
+    test('shows a change in a field that the user has not edited', async () => {
+      await receiveEdit({ bait: 'Pinfish' });
+      expect(screen.getByLabelText('Bait')).toHaveDisplayValue('Pinfish');
+    });
+
+    test('keeps typed text when a change of that field arrives', async () => {
+      await fillField('Bait', 'Crab');
+      await receiveEdit({ bait: 'Pinfish' });
+      expect(screen.getByLabelText('Bait')).toHaveDisplayValue('Crab');
+    });
+
+    test('saves the previous value when it is typed over a change', async () => {
+      await receiveEdit({ bait: 'Pinfish' });
+      await receiveEdit({ technique: 'Drifting' });
+      await fillField('Bait', 'Shrimp');
+      await pressButton('Save');
+      await waitFor(() => expect(getPlan().bait).toBe('Shrimp'));
+    });
+
+    test('closes without a question if its only change arrived by sync', async () => {
+      await receiveEdit({ bait: 'Pinfish' });
+      await pressButton('Cancel');
+      await waitFor(() => expect(screen.queryByLabelText('Bait')).not.toBeOnTheScreen());
+    });
+  });
+
   test('opening an editor checks for changes', async () => {
     await renderApp(device, '/spots');
     await act(() => syncNow(device.store));

@@ -81,21 +81,24 @@ test('a clock that is a day behind and is corrected loses no distance', async ()
 describe.each([
   ['that clock', undefined],
   ['the satellites', () => 0],
-])('a clock that is known to be a day behind is corrected, with fixes dated by %s', (_name, getFixErrorMs) => {
-  const getPhoneErrorMs = (index) => (index < 40 ? -DAY_MS : 0);
-  const options = { getPhoneErrorMs, getFixErrorMs, hasSignal: true };
+])(
+  'a clock that is known to be a day behind is corrected, with fixes dated by %s',
+  (_name, getFixErrorMs) => {
+    const getPhoneErrorMs = (index) => (index < 40 ? -DAY_MS : 0);
+    const options = { getPhoneErrorMs, getFixErrorMs, hasSignal: true };
 
-  test('every point has its true time', async () => {
-    expect((await recordTrip(options)).timesMs).toEqual(listTimesMs(TRUE_FIXES));
-  });
-
-  test('the trip has its true start and end', async () => {
-    expect((await recordTrip(options)).trip).toMatchObject({
-      startAt: TRACK_START_MS,
-      endAt: TRACK_START_MS + 2 * HOUR_MS,
+    test('every point has its true time', async () => {
+      expect((await recordTrip(options)).timesMs).toEqual(listTimesMs(TRUE_FIXES));
     });
-  });
-});
+
+    test('the trip has its true start and end', async () => {
+      expect((await recordTrip(options)).trip).toMatchObject({
+        startAt: TRACK_START_MS,
+        endAt: TRACK_START_MS + 2 * HOUR_MS,
+      });
+    });
+  },
+);
 
 test('an hour with no fix counts as trip time', async () => {
   const { trip } = await recordTrip({ fixes: TRUE_FIXES.toSpliced(40, 120), hasSignal: true });

@@ -1,9 +1,11 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldErrors } from 'react-hook-form';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { InputError } from '@domain/InputError';
 import { getDescriptor } from '@domain/records/collections';
+import { areValuesEqual, type RecordContent } from '@domain/records/documents';
+import { getFieldGroup } from '@domain/records/mergeDocuments';
 import { getParentReference, type RecordReference } from '@domain/records/relations';
 import { emitEvent } from '@/store/events';
 import { getRecord, isRecordDeleted } from '@/store/records';
@@ -67,6 +69,35 @@ function useDeletionWarning(record: RecordReference | undefined): string | undef
   });
 }
 
+/** Shows the changes of `record` that arrive by sync, in the mounted fields that are unedited. */
+function useSyncedValues<Values>(editor: EditorState<Values>, record: RecordReference | undefined) {
+  const stored = useStoreValue<RecordContent | undefined>(
+    record?.collection ?? 'session',
+    (store) => record && getRecord(store, record.collection, record.id),
+  );
+  const previousRef = useRef(stored);
+
+  const showChanges = useEffectEvent((latest: RecordContent) => {
+    const previous = previousRef.current;
+    previousRef.current = latest;
+    if (!record || !previous) return;
+    const values = editor.form.getValues();
+    const changedNames = [...editor.fieldViews.keys()]
+      .map((name) => getFieldGroup(record.collection, name).filter((member) => member in values))
+      .filter((group) =>
+        group.every((name) => areValuesEqual(values[name] ?? undefined, previous[name])),
+      )
+      .flat()
+      .filter((name) => !areValuesEqual(latest[name], previous[name]));
+    if (changedNames.length === 0) return;
+    editor.resetValues(Object.fromEntries(changedNames.map((name) => [name, latest[name]])));
+  });
+
+  useEffect(() => {
+    if (stored) showChanges(stored);
+  }, [stored]);
+}
+
 /** The frame of every record editor: Cancel, Save, failures, the exit guard and Delete. */
 export function Editor<Values, Result>({
   editor,
@@ -90,6 +121,7 @@ export function Editor<Values, Result>({
   const contentRef = useRef<View>(null);
 
   useEffect(() => emitEvent(store, 'editorOpen'), [store]);
+  useSyncedValues(editor, record);
 
   async function saveValues(values: Values) {
     const result = await onSave(values, editor.getDefaultValues());

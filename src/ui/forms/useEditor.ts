@@ -23,6 +23,8 @@ export type EditorState<Values> = {
   setValue<Name extends keyof Values & string>(name: Name, value: Values[Name] | undefined): void;
   /** Changes the values that count as unedited, for defaults that arrive after the first render. */
   setDefaultValues(values: Partial<Values>): void;
+  /** Shows `values` as unedited. The other fields keep their state. */
+  resetValues(values: FormValues): void;
   /** Returns the values that count as unedited. */
   getDefaultValues(): Partial<Values>;
 };
@@ -82,11 +84,25 @@ export function useEditor<Values extends FormValues>({
     form.resetDefaultValues(pickValues(names, { ...initialValues, ...values }, null));
   }
 
+  function resetValues(values: FormValues) {
+    setDefaultValues({ ...getDefaultValues(), ...values });
+    for (const [name, value] of Object.entries(values)) setValue(name, value);
+  }
+
   function getDefaultValues() {
     return pickValues(names, form.formState.defaultValues ?? {}, undefined) as Partial<Values>;
   }
 
-  return { form, schema, fieldViews, fieldRules, setValue, setDefaultValues, getDefaultValues };
+  return {
+    form,
+    schema,
+    fieldViews,
+    fieldRules,
+    setValue,
+    setDefaultValues,
+    resetValues,
+    getDefaultValues,
+  };
 }
 
 /** Returns a field's current value, which is not yet validated. Unparsable number text is NaN. */
