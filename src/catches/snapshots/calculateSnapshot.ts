@@ -37,13 +37,17 @@ export type SnapshotReadings = Pick<CatchConditions, ReadingField | 'isTideCompu
 
 export type SnapshotQuery = SnapshotKey & { tideStation?: Station };
 
+// The rating is half the cost of a snapshot, and consecutive catches often share a day and a spot.
+let lastRating: { key: string; value: number } | undefined;
+
 export function calculateMoonValues({ caughtAt, lat, lon }: SnapshotKey) {
   const timeZone = getLocationTimeZone({ lat, lon });
   const dayRange = getDayRange(getLocalDate(caughtAt, timeZone), timeZone);
-  return {
-    moonPhase: calculateMoonPhase(caughtAt).name,
-    solunarRating: calculateSolunarRating({ lat, lon, ...dayRange }),
-  };
+  const key = [lat, lon, dayRange.startMs].join();
+  if (lastRating?.key !== key) {
+    lastRating = { key, value: calculateSolunarRating({ lat, lon, ...dayRange }) };
+  }
+  return { moonPhase: calculateMoonPhase(caughtAt).name, solunarRating: lastRating.value };
 }
 
 function listQueryTideKeys({ tideStation, caughtAt }: SnapshotQuery): ConditionsKey[] {

@@ -22,7 +22,7 @@ const checkedCatches = new WeakSet<Catch>();
 /**
  * Finds the snapshots of imported catches, those that another device left incomplete, and those
  * deleted with a catch that an edit then restored. Requires a completed sync, because a catch is
- * pulled before its snapshot.
+ * pulled before its snapshot. The newest come first.
  */
 function findIncompleteSnapshots(store: AppStore): QueuedSnapshot[] {
   const catches = getRecords(store, 'catches').filter((record) => !checkedCatches.has(record));
@@ -30,6 +30,7 @@ function findIncompleteSnapshots(store: AppStore): QueuedSnapshot[] {
   return catches
     .map(getSnapshotKey)
     .filter((key) => !isSnapshotComplete(getSnapshot(store, key)))
+    .sort((first, second) => second.caughtAt - first.caughtAt)
     .map((key) => ({ ...key, isDerived: true }));
 }
 

@@ -32,9 +32,6 @@ import {
 import { getSnapshot, getSnapshotId, getSnapshotKey, type SnapshotKey } from './snapshotLookup';
 import { dequeueSnapshots, listQueuedSnapshots, type QueuedSnapshot } from './snapshotQueue';
 
-/** The event loop runs after this many, because each one predicts a tide. */
-const SNAPSHOTS_PER_STEP = 5;
-
 type QueuedQuery = SnapshotQuery & QueuedSnapshot;
 
 function createQuery(
@@ -104,7 +101,8 @@ export async function createSnapshots(store: AppStore, signal: AbortSignal): Pro
 
   const derivedRecords: RecordInput<'catchConditions'>[] = [];
   for (const [index, key] of missing.entries()) {
-    if (index > 0 && index % SNAPSHOTS_PER_STEP === 0) await reportProgress(index / missing.length);
+    // The tide and moon of one snapshot take about a frame, so the event loop runs in between.
+    if (index > 0) await reportProgress(index / missing.length);
     const weather = pickNearbyWeather(key, earlierSnapshots.get(key.catchId) ?? []);
     const record = await buildSnapshot(store, createQuery(store, key), weather);
     if (signal.aborted) return;
