@@ -219,6 +219,13 @@ describe('quick catch', () => {
       await expectLatestCatch({ isPersonalBest: true });
     });
 
+    test('restores a catch whose Undo was tapped by mistake', async () => {
+      for (const name of ['Add length', '27 in']) await pressButton(name);
+      await screen.findByText('27 in');
+      for (const name of ['Undo', 'Restore']) await pressButton(name);
+      await expectLatestCatch({ lengthIn: 27 });
+    });
+
     test('explains a denied camera', async () => {
       device.services.photoPicker.queuedResults.push({ status: 'denied' });
       await pressButton('Photo');

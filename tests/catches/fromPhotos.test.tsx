@@ -50,7 +50,10 @@ describe('Add from Photos', () => {
 
   // The worst case: no photo has a position, and only the first has the first species.
   test('ten fish take at most 30 taps from the map', async () => {
-    const species = ['Redfish', ...Array(3).fill(['Snook', 'Spotted Seatrout', 'Tarpon']).flat()];
+    const species = [
+      'Redfish',
+      ...Array(3).fill(['Snook', 'Spotted Seatrout', 'Gag Grouper']).flat(),
+    ];
     const systemPickerTapCount = species.length + 1;
     const taps = createTapCounter();
     queuePhotos(...species.map((_, index) => buildTimeOnlyMetadata(10 + index)));

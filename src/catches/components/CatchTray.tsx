@@ -5,7 +5,6 @@ import { splitIntoChunks } from '@domain/arrays';
 import { MINUTE_MS } from '@domain/durations';
 import type { Catch, RecordFields } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
-import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord, useRecords } from '@/store/useRecords';
 import { confirmDeletion } from '@/ui/confirmations';
@@ -17,7 +16,6 @@ import { useToday } from '@/ui/hooks/useToday';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconButton } from '@/ui/IconButton';
 import { KeypadKey } from '@/ui/KeypadKey';
-import { OptionPicker } from '@/ui/OptionPicker';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
@@ -26,10 +24,15 @@ import { openCatch } from '../catchRoutes';
 import { listCatchesOfDay } from '../catchTimes';
 import { useSpeciesSuggestions } from '../hooks/useSuggestions';
 import { findExceededBest } from '../personalBests';
-import { addCameraPhoto, updateQuickCatch } from '../quickCatch/quickCatchActions';
+import {
+  addCameraPhoto,
+  deleteQuickCatch,
+  updateQuickCatch,
+} from '../quickCatch/quickCatchActions';
 import { getTrayState, setTrayCatchId } from '../quickCatch/quickCatchDrafts';
 import { getSpeciesKey, groupBySpecies } from '../species/speciesNames';
 import { FractionKeys, LengthKeypad } from './LengthKeypad';
+import { OtherSpeciesKey } from './OtherSpeciesKey';
 
 const IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 const VISIBLE_SPECIES_COUNT = 5;
@@ -44,7 +47,6 @@ type SpeciesKeysProps = {
 /** Today's species come first, in the order of their first catch, so that the keys stay put. */
 function SpeciesKeys({ catchRecord, dayCatches, onSelect }: SpeciesKeysProps) {
   const { suggestedNames, options } = useSpeciesSuggestions(catchRecord);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dayGroups = groupBySpecies(dayCatches).sort(
     (first, second) => first.items[0].caughtAt - second.items[0].caughtAt,
   );
@@ -69,44 +71,25 @@ function SpeciesKeys({ catchRecord, dayCatches, onSelect }: SpeciesKeysProps) {
       />
     );
   });
-  const otherKey = (
-    <KeypadKey
-      key="picker"
-      variant="words"
-      label="Other…"
-      accessibilityLabel="Other species"
-      onPress={() => setIsPickerOpen(true)}
-    />
-  );
+  const otherKey = <OtherSpeciesKey key="picker" options={options} onSelect={onSelect} />;
 
   return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.species}
-      >
-        {splitIntoChunks([...keys, otherKey], SPECIES_ROW_COUNT).map((column, index) => (
-          <View key={index} style={styles.speciesColumn}>
-            {column}
-          </View>
-        ))}
-      </ScrollView>
-      {isPickerOpen && (
-        <OptionPicker
-          title="Species"
-          options={options}
-          createCustomValue={(text) => text}
-          onSelect={onSelect}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.species}
+    >
+      {splitIntoChunks([...keys, otherKey], SPECIES_ROW_COUNT).map((column, index) => (
+        <View key={index} style={styles.speciesColumn}>
+          {column}
+        </View>
+      ))}
+    </ScrollView>
   );
 }
 
 function TrayContent({ catchRecord }: { catchRecord: Catch }) {
-  const { id, species, lengthIn, photoIds, disposition, isPersonalBest } = catchRecord;
+  const { species, lengthIn, photoIds, disposition, isPersonalBest } = catchRecord;
   const store = useAppStore();
   const { colors } = useTheme();
   const { units, formatQuantity } = useUnits();
@@ -132,12 +115,16 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
     updateQuickCatch(store, catchRecord, patch),
   );
   const camera = useAction('Couldn’t add the photo', () => addCameraPhoto(store, catchRecord));
+  const restore = useAction('Couldn’t restore the catch', (restoreCatch: () => Promise<void>) =>
+    restoreCatch(),
+  );
   const undo = useAction('Couldn’t undo', async () => {
     const message = 'Its photos are deleted too.';
     const hasPhoto = photoIds.length > 0 || camera.isPending;
     if (hasPhoto && !(await confirmDeletion(store.services.dialogs, species, message))) return;
-    await deleteRecord(store, 'catches', id);
-    showToast({ message: `${species} removed` });
+    const restoreCatch = await deleteQuickCatch(store, catchRecord);
+    const actions = [{ label: 'Restore', onPress: () => restore.run(restoreCatch) }];
+    showToast({ message: `${species} removed`, actions: hasPhoto ? undefined : actions });
   });
 
   function saveLength(selectedLengthIn: number) {
@@ -147,7 +134,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
 
   if (isMeasuring) {
     return (
-      <FloatingCard style={cardStyle}>
+      <FloatingCard style={[cardStyle, styles.keypadCard]}>
         <LengthKeypad
           catchRecord={catchRecord}
           onSelect={saveLength}
@@ -250,6 +237,8 @@ const styles = StyleSheet.create({
   card: { padding: 4, borderRadius: 18 },
   // Leaves the map's right column of buttons uncovered.
   mainCard: { marginRight: MIN_TARGET_SIZE + 8 },
+  // Also covers the badge of the quick catch button.
+  keypadCard: { marginHorizontal: -6 },
   lengthCard: { alignSelf: 'flex-start' },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, paddingLeft: 8 },

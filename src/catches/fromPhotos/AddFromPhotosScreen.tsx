@@ -26,6 +26,7 @@ import {
 
 /** Every photo stays in memory until it is saved. */
 const MAX_PHOTO_COUNT = 30;
+const SUGGESTED_KEY_COUNT = 5;
 
 /** Returns a test for drafts that have the exact time of another catch, as a photo added twice has. */
 function useDuplicateTest(drafts: readonly PhotoCatch[]): (draft: PhotoCatch) => boolean {
@@ -53,10 +54,10 @@ export function AddFromPhotosScreen() {
   const { suggestedNames, options } = useSpeciesSuggestions(
     drafts.find(({ location }) => location)?.location,
   );
-  const otherNames = drafts.flatMap(({ species }) =>
-    species && !suggestedNames.includes(species) ? species : [],
-  );
-  const speciesNames = [...new Set([...otherNames, ...suggestedNames])];
+  const chosenNames = drafts.flatMap(({ species }) => species ?? []);
+  const speciesNames = [
+    ...new Set([...suggestedNames.slice(0, SUGGESTED_KEY_COUNT), ...chosenNames]),
+  ];
   useEffect(() => picker.openPicker(), [picker]);
 
   function changeDrafts(nextDrafts: PhotoCatch[]) {

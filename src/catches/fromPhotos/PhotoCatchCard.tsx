@@ -9,11 +9,11 @@ import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
 import { PhotoViewer } from '@/photos/components/PhotoViewer';
 import { useServices } from '@/services/ServicesContext';
 import { useRecord } from '@/store/useRecords';
-import { Chip, Chips } from '@/ui/Chips';
+import { Chip } from '@/ui/Chips';
 import { DateAndTimePickers } from '@/ui/DatePicker';
 import { useNow } from '@/ui/hooks/useNow';
 import { IconButton } from '@/ui/IconButton';
-import { OptionPicker } from '@/ui/OptionPicker';
+import { KeypadKey } from '@/ui/KeypadKey';
 import type { Option } from '@/ui/options';
 import { Pressable } from '@/ui/Pressable';
 import { Section } from '@/ui/Section';
@@ -21,6 +21,7 @@ import { Text } from '@/ui/Text';
 import { PRESSED_OPACITY } from '@/ui/theme/metrics';
 import type { CatchLocation } from '../catchSpots';
 import { LocationChips } from '../components/LocationChips';
+import { OtherSpeciesKey } from '../components/OtherSpeciesKey';
 import { getDraftTime, type PhotoCatch } from './photoCatches';
 
 const THUMBNAIL_SIZE = 80;
@@ -36,37 +37,26 @@ type Props = {
   onRemove(): void;
 };
 
-function SpeciesChips({ draft, speciesNames, speciesOptions, onSpeciesChange }: Props) {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+function SpeciesKeys({ draft, speciesNames, speciesOptions, onSpeciesChange }: Props) {
   return (
-    <>
-      <Chips>
-        <Chip
-          icon="magnify"
-          label="All"
-          accessibilityLabel="All species"
-          onPress={() => setIsPickerOpen(true)}
+    <View style={styles.species}>
+      {speciesNames.map((name) => (
+        <KeypadKey
+          key={name}
+          variant="words"
+          label={name}
+          isSelected={name === draft.species}
+          selectedColor="catches"
+          style={styles.speciesKey}
+          onPress={() => onSpeciesChange(name)}
         />
-        {speciesNames.map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            isSelected={name === draft.species}
-            onPress={() => onSpeciesChange(name)}
-          />
-        ))}
-      </Chips>
-      {isPickerOpen && (
-        <OptionPicker
-          title="Species"
-          options={speciesOptions}
-          value={draft.species}
-          createCustomValue={(text) => text}
-          onSelect={onSpeciesChange}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
+      ))}
+      <OtherSpeciesKey
+        options={speciesOptions}
+        style={styles.speciesKey}
+        onSelect={onSpeciesChange}
+      />
+    </View>
   );
 }
 
@@ -119,7 +109,7 @@ export function PhotoCatchCard(props: Props) {
       </View>
       {!isDuplicate && (
         <View style={styles.questions}>
-          <SpeciesChips {...props} />
+          <SpeciesKeys {...props} />
           {!photo.metadata.position && (
             <LocationChips location={location} onPick={onLocationChange} />
           )}
@@ -150,5 +140,7 @@ const styles = StyleSheet.create({
   title: { paddingRight: 28 },
   remove: { position: 'absolute', top: -12, right: -12 },
   questions: { marginVertical: -4 },
+  species: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
+  speciesKey: { width: '33.33%' },
   time: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -6,12 +6,20 @@ import type { Catch, RecordFields } from '@domain/records/collections';
 import { requestUserFix } from '@/map/userLocation';
 import { explainDenial } from '@/photos/draftPhotos';
 import { saveWithPhotos } from '@/photos/photoActions';
+import { restoreRecords } from '@/store/additions';
 import type { AppStore } from '@/store/appStore';
 import { getLocalState, setLocalState } from '@/store/localState';
-import { getRecord, getRecords, isRecordDeleted, updateRecord } from '@/store/records';
+import {
+  deleteRecord,
+  getRecord,
+  getRecords,
+  isRecordDeleted,
+  updateRecord,
+} from '@/store/records';
 import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
 import { assertValidSpecies, createCatchLocation, saveCatch } from '../catchActions';
 import { confirmPersonalBest } from '../personalBestPrompts';
+import { getSnapshot, getSnapshotKey } from '../snapshots/snapshotLookup';
 import { getFixRequests, quickCatchDraftsState, type QuickCatchDraft } from './quickCatchDrafts';
 
 /** Shorter than a night, so that each day starts by asking for the species. */
@@ -112,6 +120,19 @@ export async function updateQuickCatch(
   assertValidSpecies(patch.species);
   await updateRecord(store, 'catches', original.id, patch);
   await confirmPersonalBest(store, original);
+}
+
+/** Resolves to a function that restores the catch with its snapshot, but not its photos. */
+export async function deleteQuickCatch(
+  store: AppStore,
+  catchRecord: Catch,
+): Promise<() => Promise<void>> {
+  const snapshot = getSnapshot(store, getSnapshotKey(catchRecord));
+  await deleteRecord(store, 'catches', catchRecord.id);
+  return async () => {
+    await restoreRecords(store, 'catches', [catchRecord]);
+    if (snapshot) await restoreRecords(store, 'catchConditions', [snapshot]);
+  };
 }
 
 export async function addCameraPhoto(store: AppStore, { id, photoIds }: Catch): Promise<void> {
