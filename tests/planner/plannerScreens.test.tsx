@@ -120,12 +120,12 @@ describe('Planner', () => {
     await savePlan(device, MORNING_WINDOW);
     await updateProfile(device.store, { units: 'metric' });
     await renderApp(device, '/plans/edit?id=plan-1');
-    await screen.findByLabelText('Wind: W 15 km/h, gusts 20');
+    await screen.findByLabelText('Seas: 0.3 m at 6 s');
 
     fireEvent(screen.getByLabelText('Date'), 'change', getJanuaryMs('13T12:00'));
 
     await screen.findByRole('heading', { name: 'Forecast for Wed 6–9 am' });
-    expect(screen.getByLabelText('Wind: N 46 km/h, gusts 59')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Seas: 2.1 m at 6 s')).toBeOnTheScreen();
   });
 
   test('saves the time of a plan', async () => {
