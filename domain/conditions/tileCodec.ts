@@ -16,7 +16,7 @@ const NEWLINE = 0x0a;
 // Bounds the memory that decoding allocates. The largest real tile is about 20 times smaller.
 const MAX_BODY_LENGTH = 2 ** 21;
 
-const VARIABLES = [...new Set([...new Set(Object.values(TILE_VARIABLES).flat())])];
+const VARIABLES = [...new Set(Object.values(TILE_VARIABLES).flat())];
 
 // originLat, originLon, cellSizeDeg, rowCount, columnCount, timesMs, variables.
 const metadataSchema = z.tuple([

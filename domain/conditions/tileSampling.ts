@@ -146,17 +146,49 @@ export function calculateVelocity(eastKt: number, northKt: number): Velocity {
   return { speedKt: Math.hypot(eastKt, northKt), fromDeg: (towardDeg + 180) % 360, towardDeg };
 }
 
+type VelocityKind = 'wind' | 'current';
+
+/**
+ * Returns the reader of each cell's speed at `timeMs`. It interpolates speeds and not components,
+ * which cancel where the direction turns and would show a calm during the passage of a front.
+ */
+function createSpeedReader(tile: Tile, kind: VelocityKind, timeMs?: number) {
+  const east = findEnclosingSteps(tile, `${kind}EastKt`, timeMs);
+  const north = findEnclosingSteps(tile, `${kind}NorthKt`, timeMs);
+  if (!east || !north) return undefined;
+  return (cellIndex: number): number => {
+    const nextKt = Math.hypot(east.nextCells[cellIndex]!, north.nextCells[cellIndex]!);
+    if (east.previousWeight === 0) return nextKt;
+    const previousKt = Math.hypot(east.previousCells[cellIndex]!, north.previousCells[cellIndex]!);
+    return interpolateLinear(nextKt, previousKt, east.previousWeight);
+  };
+}
+
+/** Returns the speed in knots of every cell at `timeMs`, like `getTimeSlice`. */
+export function getSpeedSlice(
+  tile: Tile,
+  kind: VelocityKind,
+  timeMs?: number,
+): Float32Array | undefined {
+  const readSpeedKt = createSpeedReader(tile, kind, timeMs);
+  const cells = new Float32Array(tile.rowCount * tile.columnCount);
+  return readSpeedKt && cells.map((_, cellIndex) => readSpeedKt(cellIndex));
+}
+
 /** Samples the wind of a weather tile or the current of a currents tile, like `sampleTile`. */
 export function sampleVelocity(
   tile: Tile,
-  kind: 'wind' | 'current',
+  kind: VelocityKind,
   position: Position,
   timeMs?: number,
 ): Velocity | undefined {
   const eastKt = sampleTile(tile, `${kind}EastKt`, position, timeMs);
   const northKt = sampleTile(tile, `${kind}NorthKt`, position, timeMs);
-  if (eastKt === undefined || northKt === undefined) return undefined;
-  return calculateVelocity(eastKt, northKt);
+  const readSpeedKt = createSpeedReader(tile, kind, timeMs);
+  if (eastKt === undefined || northKt === undefined || !readSpeedKt) return undefined;
+  const { row, column } = getGridCoordinates(tile, position);
+  const speedKt = interpolateCells(tile, row, column, readSpeedKt);
+  return { ...calculateVelocity(eastKt, northKt), speedKt };
 }
 
 // A wave height of 0 with a period of 0 is a fill value, and would otherwise read as a flat calm.

@@ -1,6 +1,11 @@
 import { isOnLand } from '@domain/coastline/land';
 import type { Tile } from '@domain/conditions/payloads';
-import { getCellCenter, getGridCoordinates, getTimeSlice } from '@domain/conditions/tileSampling';
+import {
+  getCellCenter,
+  getGridCoordinates,
+  getSpeedSlice,
+  getTimeSlice,
+} from '@domain/conditions/tileSampling';
 import type { Position } from '@domain/geo';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import { forEachInSteps, type Steps } from '@domain/steps';
@@ -18,10 +23,9 @@ export function getFieldCells(
   tile: Tile,
   timeMs?: number,
 ): Float32Array | undefined {
-  if ('variable' in field) return getTimeSlice(tile, field.variable, timeMs);
-  const eastKt = getTimeSlice(tile, `${field.velocity}EastKt`, timeMs);
-  const northKt = getTimeSlice(tile, `${field.velocity}NorthKt`, timeMs);
-  return northKt && eastKt?.map((value, index) => Math.hypot(value, northKt[index]!));
+  return 'variable' in field
+    ? getTimeSlice(tile, field.variable, timeMs)
+    : getSpeedSlice(tile, field.velocity, timeMs);
 }
 
 /** Returns a function that reads the cell at a position, or gives NaN. It does not interpolate. */

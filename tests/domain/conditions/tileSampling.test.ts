@@ -1,6 +1,7 @@
 import {
   calculateVelocity,
   findNearestSeaCell,
+  getSpeedSlice,
   getTimeSlice,
   sampleTile,
   sampleVelocity,
@@ -146,4 +147,25 @@ test('sampleVelocity has a value only where both components have one', () => {
 
   expect(sampleVelocity(tile, 'current', ORIGIN).speedKt).toBe(5);
   expect(sampleVelocity(tile, 'current', { lat: 0, lon: 1 })).toBeUndefined();
+});
+
+describe('a 20 kt wind that a front turns from south to west', () => {
+  const tile = createTile({
+    windEastKt: [[[0, 20]], [[20, 20]]],
+    windNorthKt: [[[20, 0]], [[0, 0]]],
+  });
+
+  test.each([
+    ['two steps', ORIGIN, 1.5 * HOUR_MS],
+    ['two cells', { lat: 0, lon: 0.5 }, 0],
+  ])('is 20 kt from the south-west between %s', (_name, position, timeMs) => {
+    expect(sampleVelocity(tile, 'wind', position, timeMs)).toMatchObject({
+      speedKt: 20,
+      fromDeg: 225,
+    });
+  });
+
+  test('is 20 kt in every cell between two steps', () => {
+    expect([...getSpeedSlice(tile, 'wind', 1.5 * HOUR_MS)]).toEqual([20, 20]);
+  });
 });
