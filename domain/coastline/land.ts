@@ -1,6 +1,6 @@
 import { groupItems } from '../arrays';
 import type { Bounds, Position } from '../geo';
-import { STEPS_PER_DEGREE } from './coastlineFormat';
+import { ESTUARY_CELLS_PER_DEGREE, STEPS_PER_DEGREE, type EstuaryFile } from './coastlineFormat';
 import {
   getCellIndex,
   getCoastlineTile,
@@ -39,6 +39,18 @@ export function isOnLand({ lat, lon }: Position): boolean {
   const x = getStepsInTile(lon);
   const crossingXs = listRowCrossings(tile, getStepsInTile(lat));
   return crossingXs.filter((crossingX) => crossingX <= x).length % 2 === 1;
+}
+
+/**
+ * Returns whether `position` is in a large lagoon, tidal lake or river mouth that `isOnLand` counts
+ * as land, such as Lake Pontchartrain. Their shores can be about 1 nm off.
+ */
+export function isInEstuary({ lat, lon }: Position): boolean {
+  // `require` defers the evaluation of the file until its first use.
+  const file: EstuaryFile = require('../../assets/coastline/estuaries.json');
+  const column = Math.floor(lon * ESTUARY_CELLS_PER_DEGREE);
+  const runs = file[Math.floor(lat * ESTUARY_CELLS_PER_DEGREE)] ?? [];
+  return runs.some(([firstColumn, lastColumn]) => column >= firstColumn && column <= lastColumn);
 }
 
 /**

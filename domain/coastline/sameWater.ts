@@ -1,6 +1,7 @@
-import { calculateDistanceNm, movePosition, type Position } from '../geo';
+import { calculateBearingDeg, calculateDistanceNm, movePosition, type Position } from '../geo';
 import { listCoastCrossings } from './coast';
 import { calculateExposure, type Exposure } from './exposure';
+import { isInEstuary, isOnLand } from './land';
 
 type NearbyPosition = Position & { distanceNm: number };
 
@@ -31,6 +32,11 @@ const RIVER_TO_SEA_PENALTY_NM = 5;
 
 /** From this far out, a line to a station on the same beach clears the bends of the shore. */
 const SEAWARD_OFFSET_NM = 3;
+
+/** Covers the error of an estuary's shore, and a station a little way up a creek. */
+const MAX_ESTUARY_LAND_NM = 2;
+/** The tide weakens along a lagoon, so a station at its far end would overstate it. */
+const MAX_ESTUARY_DISTANCE_NM = 20;
 
 const NO_SEPARATION: Separation = { penaltyNm: 0, isInOtherWater: false };
 
@@ -89,18 +95,41 @@ export function rankStationsByWater<Station extends NearbyPosition>(
 ): RankedStation<Station>[] {
   const rankedStations: RankedStation<Station>[] = [];
   let maxCostNm = Infinity;
-  let hasStationInSight = false;
+  let hasUnobstructedStation = false;
   for (const station of stations) {
     if (station.distanceNm > maxCostNm) break;
     // Tracing a line to each of the many bay stations behind a beach would dominate the run time.
-    if (hasStationInSight && getStationExposure(station).isOpenSea !== exposure.isOpenSea) continue;
+    if (hasUnobstructedStation && getStationExposure(station).isOpenSea !== exposure.isOpenSea)
+      continue;
     const { penaltyNm, isInOtherWater } = calculateSeparation(exposure, station);
     const costNm = station.distanceNm + penaltyNm;
     rankedStations.push({ station, costNm, isInOtherWater });
     maxCostNm = Math.min(maxCostNm, costNm + toleranceNm);
-    hasStationInSight ||= penaltyNm === 0;
+    hasUnobstructedStation ||= penaltyNm === 0;
   }
   return rankedStations
     .filter(({ costNm }) => costNm <= maxCostNm)
     .sort((first, second) => first.costNm - second.costNm);
+}
+
+/** Samples the straight line to `station` at each nautical mile. Estuaries count as water. */
+function estimateLandLengthNm(position: Position, station: NearbyPosition): number {
+  const bearingDeg = calculateBearingDeg(position, station);
+  return Array.from({ length: Math.ceil(station.distanceNm) }, (_, distanceNm) =>
+    movePosition(position, bearingDeg, distanceNm),
+  ).filter((sample) => isOnLand(sample) && !isInEstuary(sample)).length;
+}
+
+/** Returns the first of `stations` that is in the same estuary as `position`, if it is in one. */
+export function findEstuaryStation<Station extends NearbyPosition>(
+  position: Position,
+  stations: readonly Station[],
+): Station | undefined {
+  if (!isInEstuary(position)) return undefined;
+  return stations.find(
+    (station) =>
+      station.distanceNm <= MAX_ESTUARY_DISTANCE_NM &&
+      estimateLandLengthNm(position, station) <= MAX_ESTUARY_LAND_NM &&
+      !getStationExposure(station).isOpenSea,
+  );
 }

@@ -1,5 +1,5 @@
 import { calculateExposure, isShelteredWater } from '@domain/coastline/exposure';
-import { isOnLand } from '@domain/coastline/land';
+import { isInEstuary, isOnLand } from '@domain/coastline/land';
 import { isPositionCovered } from '@domain/conditions/coverage';
 import type { Tile } from '@domain/conditions/payloads';
 import { findNearbyStations } from '@domain/conditions/stations';
@@ -64,7 +64,7 @@ export function createMarinePoint(
   const isWater = hasLandMask
     ? sstCell !== undefined || hasTideStation(position, SHORE_TOLERANCE_NM)
     : isInSeaCell || hasTideStation(position, TIDAL_WATER_RADIUS_NM);
-  if (!isWater) {
+  if (!isWater && !isInEstuary(position)) {
     const isLand = hasLandMask || (wavesTile !== undefined && !waveCell);
     return { surface: isLand ? 'land' : 'unknown', weather };
   }

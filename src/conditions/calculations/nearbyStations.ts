@@ -1,7 +1,11 @@
 import { findNearestCoast } from '@domain/coastline/coast';
 import { calculateExposure, type Exposure } from '@domain/coastline/exposure';
 import { isOnLand } from '@domain/coastline/land';
-import { rankStationsByWater, STATION_SITE_RADIUS_NM } from '@domain/coastline/sameWater';
+import {
+  findEstuaryStation,
+  rankStationsByWater,
+  STATION_SITE_RADIUS_NM,
+} from '@domain/coastline/sameWater';
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
 import { MINUTE_MS } from '@domain/durations';
 import { calculateDistanceNm, type Position } from '@domain/geo';
@@ -50,7 +54,7 @@ function selectOpenSeaStation(exposure: Exposure, stations: NearbyStation[]) {
 
 /**
  * Returns the station `preferredId` if it is within 50 nm, otherwise the nearest one in the same
- * water. A position over 5 nm inland from both the coast and any station has none.
+ * water. Land over 5 nm from both the coast and any station has none.
  */
 export function selectTideStation(
   position: Position,
@@ -61,7 +65,8 @@ export function selectTideStation(
   if (preferredStation) return preferredStation;
 
   const [nearestStation] = stations;
-  if (!nearestStation || isInland(position, nearestStation)) return undefined;
+  if (!nearestStation) return undefined;
+  if (isInland(position, nearestStation)) return findEstuaryStation(position, stations);
   if (nearestStation.distanceNm <= STATION_SITE_RADIUS_NM) return nearestStation;
   const exposure = calculateExposure(position);
   return exposure.isOpenSea

@@ -47,6 +47,12 @@ test.each([
   expect(locateMarinePoint(position, buildEntryLookup([])).surface).toBe(surface);
 });
 
+test('an estuary that the SST grid lacks is water', () => {
+  const lakePontchartrain = { lat: 30.19, lon: -90.11 };
+
+  expect(locatePoint(lakePontchartrain).surface).toBe('water');
+});
+
 test('land has a wind forecast', () => {
   expect(sampleForecast(locatePoint(ORLANDO), NOW_MS).windKt).toBeGreaterThan(0);
 });

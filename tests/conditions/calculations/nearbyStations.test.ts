@@ -9,6 +9,8 @@ test.each([
   ['the sand of Island Beach', 'Seaside Heights, Ocean', 39.88, -74.0825],
   ['Barnegat Bay', 'Island Beach', 39.85, -74.11],
   ['the Indian River, drawn as land', 'Vero Beach', 27.67, -80.378],
+  ['the middle of Lake Pontchartrain', 'New Canal USCG Station, Lake Pontchartrain', 30.19, -90.11],
+  ['the lower Neuse River', 'Oriental, Neuse River', 34.96, -76.79],
   ['Santa Rosa Sound', 'Woodlawn Beach, Santa Rosa Sound', 30.395, -86.86],
   ['the Hudson River', 'Peekskill', 41.3, -73.96],
   ['the middle of Chesapeake Bay', 'Rappahannock Light', 37.6, -76.1],
@@ -23,8 +25,13 @@ test('a bay station drawn on the ocean side is selected at its own position', ()
   expect(selectTideStation(findStation('tide', '8533345')).id).toBe('8533345');
 });
 
-test('Orlando has no tide station', () => {
-  expect(selectTideStation(ORLANDO)).toBeUndefined();
+test.each([
+  ['Orlando', ORLANDO],
+  ['Lake Okeechobee', { lat: 26.95, lon: -80.8 }],
+  ['the Pamlico River, 49 nm from the station in its sound,', { lat: 35.45, lon: -76.89 }],
+  ['Baffin Bay, whose nearest station is on the Gulf beach,', { lat: 27.27, lon: -97.51 }],
+])('%s has no tide station', (_name, position) => {
+  expect(selectTideStation(position)).toBeUndefined();
 });
 
 test('a position outside the bundled coastline has a tide station', () => {
