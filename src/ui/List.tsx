@@ -1,19 +1,29 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Separator } from './Section';
 import { Text } from './Text';
 import { SCREEN_MARGIN } from './theme/metrics';
 
+export type ListProps<Item> = FlashListProps<Item> & {
+  ref?: Ref<FlashListRef<Item>>;
+  /** A new value scrolls to the top. Unlike a new `key`, it keeps the mounted rows. */
+  scrollResetKey?: string;
+};
+
 /** The virtualized body of a sheet. */
-export function List<Item>({
-  onRefresh,
-  ...listProps
-}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export function List<Item>({ ref, scrollResetKey, onRefresh, ...listProps }: ListProps<Item>) {
   const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current!);
+  useLayoutEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       nestedScrollEnabled
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"

@@ -1,4 +1,3 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import type { ComponentProps } from 'react';
 import type { CollectionName } from '@domain/records/collections';
 import { useAppStore } from '@/store/StoreContext';
@@ -7,12 +6,12 @@ import { useIsCollectionPulled } from '@/store/sync/syncProgress';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { FAILURE_MESSAGES } from './errorText';
 import { useAction } from './hooks/useAction';
-import { List } from './List';
+import { List, type ListProps } from './List';
 import { EmptyState } from './States';
 import { useToast } from './toast/ToastProvider';
 
 /** A list of the user's records. On iOS, pulling it down synchronizes them. */
-export function RecordList<Item>(props: Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'>) {
+export function RecordList<Item>(props: Omit<ListProps<Item>, 'onRefresh' | 'refreshing'>) {
   const store = useAppStore();
   const showToast = useToast();
 

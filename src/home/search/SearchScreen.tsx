@@ -1,5 +1,5 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { calculateDistanceNm } from '@domain/geo';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { calculateDistanceNm, type Position } from '@domain/geo';
 import { listPlaces, type PlaceKind } from '@domain/places/places';
 import { STATE_NAMES } from '@domain/places/states';
 import { formatCoordinates } from '@domain/text/coordinateText';
@@ -101,8 +101,34 @@ function getRowProps({ kind, target }: SearchResult, units: UnitSystem): RowProp
   }
 }
 
-export function SearchScreen() {
+type ResultListProps = {
+  query: string;
+  heading: string;
+  results: SearchResult[];
+  origin: Position;
+};
+
+/** Memoized, so that a keystroke updates the field before the rows render. */
+const ResultList = memo(function ResultList({ query, heading, results, origin }: ResultListProps) {
   const { units, formatQuantity } = useUnits();
+  const openResult = useOpenSearchResult();
+  return (
+    <List
+      scrollResetKey={query}
+      data={results}
+      ListHeaderComponent={<ListHeading title={heading} />}
+      renderItem={({ item }) => (
+        <Row
+          {...getRowProps(item, units)}
+          value={formatQuantity('distance', calculateDistanceNm(origin, item.target))}
+          onPress={() => openResult(item)}
+        />
+      )}
+    />
+  );
+});
+
+export function SearchScreen() {
   const openResult = useOpenSearchResult();
   const index = useSearchIndex();
   const [query, setQuery] = useState('');
@@ -152,19 +178,7 @@ export function SearchScreen() {
       }
     >
       {results.length > 0 ? (
-        <List
-          // A new query starts at the top of its results.
-          key={deferredQuery}
-          data={results}
-          ListHeaderComponent={<ListHeading title={heading} />}
-          renderItem={({ item }) => (
-            <Row
-              {...getRowProps(item, units)}
-              value={formatQuantity('distance', calculateDistanceNm(origin, item.target))}
-              onPress={() => openResult(item)}
-            />
-          )}
-        />
+        <ResultList query={deferredQuery} heading={heading} results={results} origin={origin} />
       ) : (
         <ScrollBody>
           {renderMessage()}

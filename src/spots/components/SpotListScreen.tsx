@@ -180,8 +180,9 @@ export function SpotListScreen({ exportSpots }: { exportSpots: SpotExporter }) {
       subtitle={formatListedCount(listedSpots.length, spots.length)}
     >
       <RecordList
-        // A new order or filter starts at the top of the list.
-        key={JSON.stringify([isNearestFirst, filter])}
+        // Recycled rows keep their order in the view tree, so a new sort order mounts them again.
+        key={String(isNearestFirst)}
+        scrollResetKey={JSON.stringify([filter, query])}
         data={listedSpots}
         keyExtractor={(spot) => spot.id}
         renderItem={({ item }) => (
