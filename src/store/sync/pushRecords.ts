@@ -14,7 +14,7 @@ import { findPendingEntries, type RecordEntry } from '../recordTables';
 import { getCorrectedTimeMs } from '../serverClock';
 import { assertSessionOpen, defineSessionState, type SessionScope } from '../sessionScope';
 import { enqueueUserTask } from '../storageQueue';
-import { applyRemoteDocuments } from './remoteChanges';
+import { mergeServerVersions } from './remoteChanges';
 import { getProgressState } from './syncProgress';
 
 // Rules allow 20 document lookups per batch. Each record makes one, and so does the marker.
@@ -113,19 +113,6 @@ async function sendBatch(
   }
   await acknowledgeUploads(store, scope, uploads);
   return true;
-}
-
-async function mergeServerVersions(
-  store: AppStore,
-  scope: SessionScope,
-  batch: RecordReference[],
-): Promise<void> {
-  for (const [collection, references] of groupItems(batch, (record) => record.collection)) {
-    assertSessionOpen(scope);
-    const ids = references.map(({ id }) => id);
-    const documents = await store.services.remoteRecords.readRecords(scope.uid, collection, ids);
-    await applyRemoteDocuments(store, scope, collection, documents);
-  }
 }
 
 /** The server rejects a whole batch if one record is invalid or not based on its stored version. */

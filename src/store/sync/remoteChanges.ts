@@ -1,14 +1,20 @@
 import { z } from 'zod';
+import { groupItems, splitIntoChunks } from '@domain/arrays';
 import { getDescriptor, type CollectionName } from '@domain/records/collections';
 import { isValidDocument, metadataFields, type RecordDocument } from '@domain/records/documents';
 import { correctFutureTimes } from '@domain/records/editTimes';
 import { mergeDocuments } from '@domain/records/mergeDocuments';
+import { getParentReference, type RecordReference } from '@domain/records/relations';
 import type { RemoteDocument } from '@/services/remoteRecords';
 import type { AppStore } from '../appStore';
 import { commitChanges, type RecordChange } from '../commitChanges';
 import { correctAssumedEditTimes } from '../migrateFormat1';
+import { isDeleted } from '../recordTables';
 import { assertSessionOpen, type SessionScope } from '../sessionScope';
 import { enqueueUserTask } from '../storageQueue';
+
+// The limit of Firestore's `in` operator.
+const MAX_READ_ID_COUNT = 30;
 
 // A document with malformed metadata is kept as unreadable, so its entry must still load.
 const versionSchema = z.object({
@@ -60,6 +66,17 @@ function buildRemoteChange(
   return { collection, state: 'pending', document, base: omitLargeField(collection, remote) };
 }
 
+/** Returns those parents of `remoteDocuments` that are deleted on this device. */
+function findDeletedParents(
+  { tables }: SessionScope,
+  collection: CollectionName,
+  remoteDocuments: readonly RemoteDocument[],
+): RecordReference[] {
+  return remoteDocuments
+    .flatMap(({ data }) => getParentReference(collection, data) ?? [])
+    .filter((parent) => isDeleted(tables, parent));
+}
+
 /** Merges the server's versions of records into the device. */
 export async function applyRemoteDocuments(
   store: AppStore,
@@ -67,6 +84,8 @@ export async function applyRemoteDocuments(
   collection: CollectionName,
   remoteDocuments: readonly RemoteDocument[],
 ): Promise<void> {
+  // A parent can have been restored since its pull. Its photos would then be removed as orphans.
+  await mergeServerVersions(store, scope, findDeletedParents(scope, collection, remoteDocuments));
   assertSessionOpen(scope);
   await enqueueUserTask(store, () => {
     const changes = remoteDocuments
@@ -74,4 +93,21 @@ export async function applyRemoteDocuments(
       .flatMap((remote) => buildRemoteChange(store, scope, collection, remote) ?? []);
     return commitChanges(store, scope, changes);
   });
+}
+
+/** Reads the server's versions of `records`, and merges them into the device. */
+export async function mergeServerVersions(
+  store: AppStore,
+  scope: SessionScope,
+  records: readonly RecordReference[],
+): Promise<void> {
+  const { remoteRecords } = store.services;
+  for (const [collection, references] of groupItems(records, (record) => record.collection)) {
+    const allIds = [...new Set(references.map(({ id }) => id))];
+    for (const ids of splitIntoChunks(allIds, MAX_READ_ID_COUNT)) {
+      assertSessionOpen(scope);
+      const documents = await remoteRecords.readRecords(scope.uid, collection, ids);
+      await applyRemoteDocuments(store, scope, collection, documents);
+    }
+  }
 }
