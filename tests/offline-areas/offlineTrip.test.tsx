@@ -116,7 +116,7 @@ describe('30 hours after a download, offline and across the end of a year', () =
 
   test('a catch gets every reading of its snapshot', async () => {
     await renderApp(device, `/catches/edit?${POINT_QUERY}`);
-    await pressButton('Redfish');
+    await pressButton('Striped Bass');
     await pressButton('Save');
 
     await waitFor(() =>

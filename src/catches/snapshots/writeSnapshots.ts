@@ -118,6 +118,7 @@ export async function createSnapshots(store: AppStore, signal: AbortSignal): Pro
 
 async function addCachedReadings(store: AppStore, queries: QueuedQuery[], signal: AbortSignal) {
   for (const query of queries) {
+    if (listMissingKeys(store, query).length === 0) continue;
     const readings = await readCachedReadings(store, query);
     if (signal.aborted) return;
     const newReadings = pickNewReadings(getSnapshot(store, query) ?? {}, readings);

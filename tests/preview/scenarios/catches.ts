@@ -99,7 +99,7 @@ export async function captureEmpty(app) {
   await app.captureScreen('catches-tray');
   await app.pressButton('Add length');
   await app.captureScreen('catches-tray-lengths');
-  await app.pressButton('21 in');
+  await app.pressButton(/^(21 in|53 cm)$/);
   await app.captureScreen('catches-tray-measured');
   await app.page.evaluate(() => window.preview.services.location.setPosition(null));
   await app.pressButton('Quick catch');
