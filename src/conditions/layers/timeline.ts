@@ -60,12 +60,22 @@ export function listImageTimeline(options: ImageTimelineOptions): TimelineStep[]
 export function findStepIndex(
   timeline: TimelineStep[],
   { selectedTimeMs, imageDate }: SelectedTime,
-  nowMs: number,
+  { nowMs, timeZone }: Pick<LocationTime, 'nowMs' | 'timeZone'>,
 ): number {
   const imageIndex = timeline.findIndex(
     (step) => step.kind === 'pastImage' && step.date === imageDate,
   );
   if (imageIndex >= 0) return imageIndex;
+
+  // Spot Detail selects any hour, and the daily step nearest to it can be on another date.
+  if (selectedTimeMs !== null && selectedTimeMs > nowMs) {
+    const date = getLocalDate(selectedTimeMs, timeZone);
+    const dayIndex = timeline.findIndex(
+      (step) => step.kind === 'forecastDay' && getStepDate(step, timeZone) === date,
+    );
+    if (dayIndex >= 0) return dayIndex;
+  }
+
   const timesMs = timeline.map((step) => {
     if ('timeMs' in step) return step.timeMs;
     return step.kind === 'latestImage' ? nowMs : -Infinity;

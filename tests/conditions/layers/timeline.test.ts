@@ -1,8 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { addDays, getInstantMs } from '@domain/time/localDates';
 import { PRESENT_TIME } from '@/conditions/layers/layerState';
 import {
   findStepIndex,
   formatStep,
+  getStepDate,
   getStepSelection,
   listForecastTimeline,
   listImageTimeline,
@@ -62,7 +64,7 @@ test.each([
   ['forecast', listForecastTimeline(NOW_MS, Infinity)],
   ['image', listImageTimeline(IMAGE_OPTIONS)],
 ])('selecting any step of the %s timeline finds that step', (_, timeline) => {
-  const indexes = timeline.map((step) => findStepIndex(timeline, getStepSelection(step), NOW_MS));
+  const indexes = timeline.map((step) => findStepIndex(timeline, getStepSelection(step), TIME));
   expect(indexes).toEqual([...timeline.keys()]);
 });
 
@@ -73,14 +75,27 @@ test.each([
   const selection = getStepSelection(listForecastTimeline(NOW_MS, Infinity)[5]);
   const laterMs = NOW_MS + hourCount * HOUR_MS;
 
-  const stepIndex = findStepIndex(listForecastTimeline(laterMs, Infinity), selection, laterMs);
+  const stepIndex = findStepIndex(listForecastTimeline(laterMs, Infinity), selection, {
+    ...TIME,
+    nowMs: laterMs,
+  });
 
   expect(stepIndex).toBe(expectedIndex);
 });
 
 test('the present of an image layer is its latest image', () => {
   const timeline = listImageTimeline(IMAGE_OPTIONS);
-  expect(timeline[findStepIndex(timeline, PRESENT_TIME, NOW_MS)].kind).toBe('latestImage');
+  expect(timeline[findStepIndex(timeline, PRESENT_TIME, TIME)].kind).toBe('latestImage');
+});
+
+test.each([1, 23])('hour %d of a day selects the daily forecast of that day', (hour) => {
+  const timeline = listImageTimeline(IMAGE_OPTIONS);
+  const date = addDays(TIME.today, 1);
+  const selectedTimeMs = getInstantMs(date, hour * HOUR_MS, TIME.timeZone);
+
+  const step = timeline[findStepIndex(timeline, { ...PRESENT_TIME, selectedTimeMs }, TIME)];
+
+  expect(getStepDate(step, TIME.timeZone)).toBe(date);
 });
 
 test('a step names the time zone when the phone is in another', () => {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 import { HISTORY_LAYERS } from '@domain/conditions/keys';
 import type { Steps } from '@domain/steps';
+import { getLocationTimeZone } from '@domain/time/timeZones';
 import { getBoundsRegion } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
 import { useAppStore } from '@/store/StoreContext';
@@ -82,7 +83,8 @@ export function useTimelineTiles(
     const latestImageMs = newestEndMs;
     return listImageTimeline({ latestImageMs, selectedDate: imageDate, nowMs, modelEndMs });
   }, [isForecast, hasStations, historyLayer, newestEndMs, modelEndMs, imageDate, nowMs]);
-  const step = timeline[findStepIndex(timeline, { selectedTimeMs, imageDate }, nowMs)];
+  const time = { nowMs, timeZone: getLocationTimeZone(region) };
+  const step = timeline[findStepIndex(timeline, { selectedTimeMs, imageDate }, time)];
   const stepTimeMs = step && 'timeMs' in step ? step.timeMs : undefined;
 
   const forecastTiles = useSteps(
