@@ -91,7 +91,7 @@ type Props = {
   position: Position;
   /** Dims the readings, because the map has moved away from `position`. */
   isOutdated: boolean;
-  /** Omits the gusts and the words that the instruments leave no room for. */
+  /** Omits the gusts and the Now button, to fit between the map's two columns of buttons. */
   isCompact: boolean;
   onPress(): void;
 };
@@ -115,6 +115,7 @@ export function MapConditionsCard({ position, isOutdated, isCompact, onPress }: 
   const isTideComputed = tide && prediction.isComputed;
   const tideHeight = formatQuantity('tideHeight', tide?.heightFt);
   const notice = getAdvisoryNotice(useZoneConditions(position, time), time, timeMs);
+  const hasTideArrow = isCompact || !isNow;
   const spokenParts = [
     'Conditions at the map’s center',
     timeText,
@@ -150,11 +151,11 @@ export function MapConditionsCard({ position, isOutdated, isCompact, onPress }: 
               </Text>
             )}
           </Text>
-          <Text {...FITTED_TEXT_PROPS} variant="caption">
+          <Text {...FITTED_TEXT_PROPS} variant="axis">
             Tide <Text variant="label">{isTideComputed ? `≈${tideHeight}` : tideHeight}</Text>
-            {!isCompact && tide && ` ${tide.direction}`}
+            {!hasTideArrow && tide && ` ${tide.direction}`}
           </Text>
-          {isCompact && tide && (
+          {hasTideArrow && tide && (
             <Icon name={tide.direction === 'rising' ? 'arrow-up' : 'arrow-down'} size={14} />
           )}
         </View>
@@ -194,7 +195,7 @@ const styles = StyleSheet.create({
   readings: {
     flex: 1,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 12,
+    paddingHorizontal: 9,
     paddingVertical: 5,
     justifyContent: 'center',
     gap: 1,

@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CatchTray } from '@/catches/components/CatchTray';
 import { QuickCatchButton } from '@/catches/components/QuickCatchButton';
@@ -13,10 +13,14 @@ import { FloatingButton } from '@/ui/Floating';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { LayerPanel } from '../layers/LayerPanel';
 import { useLayerSelection } from '../layers/layerSelection';
+import { MapSummary } from './MapSummary';
 
 type Props = { camera: MapCamera; isUnderWay: boolean };
 
 export const QUICK_CATCH_BUTTON_SIZE = 64;
+
+// In a shorter window, the summary and a panel with a slider would cover the boat.
+const MIN_HEIGHT_FOR_SLIDER_UNDER_WAY = 740;
 
 function CrosshairButton() {
   const { selection, updateSelection } = useLayerSelection();
@@ -38,6 +42,8 @@ export function BottomControls({ camera, isUnderWay }: Props) {
   const pathname = usePathname();
   const isSheetOpen = pathname !== '/';
   const showsPanel = !isSheetOpen || pathname === '/layers';
+  const { height } = useWindowDimensions();
+  const hasRoomForSlider = !isUnderWay || height >= MIN_HEIGHT_FOR_SLIDER_UNDER_WAY;
   const bottom = insets.bottom + MAP_FOOTER_HEIGHT;
 
   return (
@@ -48,7 +54,10 @@ export function BottomControls({ camera, isUnderWay }: Props) {
           {!isSheetOpen && <CrosshairButton />}
           <FloatingButton icon="layers" label="Layers" onPress={() => router.navigate('/layers')} />
         </View>
-        {showsPanel && <LayerPanel showsControls={!isSheetOpen} />}
+        <View style={styles.centerColumn}>
+          <MapSummary isHidden={isSheetOpen || !isUnderWay} isCompact />
+          {showsPanel && <LayerPanel showsControls={!isSheetOpen && hasRoomForSlider} />}
+        </View>
         <View style={styles.rightColumn}>
           <View style={isSheetOpen && styles.hidden}>
             <QuickCatchButton />
@@ -75,6 +84,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   leftColumn: { gap: SCREEN_MARGIN, pointerEvents: 'box-none' },
+  centerColumn: { flex: 1, maxWidth: 360, gap: 4, pointerEvents: 'box-none' },
   // The wide button is above the panel, so it takes none of the panel's width.
   rightColumn: {
     width: QUICK_CATCH_BUTTON_SIZE,

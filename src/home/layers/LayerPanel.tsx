@@ -76,8 +76,6 @@ export function LayerPanel({ showsControls }: Props) {
 
 const styles = StyleSheet.create({
   panel: {
-    flex: 1,
-    maxWidth: 360,
     borderRadius: 18,
     paddingHorizontal: 12,
     paddingVertical: 10,

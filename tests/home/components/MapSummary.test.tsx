@@ -7,6 +7,7 @@ import { createFixedProvider, failingProvider } from '@tests/support/fixedProvid
 import { findMap, pressButton, renderApp } from '@tests/support/renderApp';
 import { updateLayerState } from '@/conditions/layers/layerState';
 import { updateLayerSelection } from '@/home/layers/layerSelection';
+import { followUser } from '@/map/homeCamera';
 import { createRegion, LON_SPANS } from '@/map/regions';
 
 const NOW_MS = Date.parse('2027-01-07T10:00-05:00');
@@ -91,4 +92,19 @@ test('a pan along the coast requests only the zone at its end', async () => {
   expect(new Set(requestedKeys.map(({ zoneId }) => zoneId))).toEqual(
     new Set(endZones.map(({ zoneId }) => zoneId)),
   );
+});
+
+test('under way, a GPS fix does not redraw the summary', async () => {
+  const { store, services } = await renderMap();
+  const fix = { lat: 27.6, lon: -82.9, speedKt: 20, courseDeg: 90 };
+  followUser(store);
+  await screen.findByRole('button', { name: 'Mark' });
+  services.location.setPosition(fix);
+  await screen.findByText(/^27° 36.000′ N/);
+  const { props } = await findSummary(/.* kt.* ft \w+, No marine advisories/);
+
+  services.location.setPosition({ ...fix, lat: 27.601 });
+  await screen.findByText(/^27° 36.060′ N/);
+
+  expect((await findSummary(/Now/)).props === props).toBe(true);
 });

@@ -35,7 +35,7 @@ export async function captureSeeded(app) {
   await app.page.getByText('3-hour forecast').evaluate((element) => element.scrollIntoView());
   await app.captureScreen('spot-detail-details', WHOLE_SHEET);
   await app.pressButton('Close');
-  await app.page.getByLabel(/^Conditions at the map’s center.* kt/).waitFor();
+  await app.page.getByLabel(/^Conditions at the map’s center.* (kt|km)/).waitFor();
   await app.captureScreen('map-summary-later');
 
   await openPoint(app, 'lat=27.2&lon=-83.6');
@@ -48,6 +48,11 @@ export async function captureSeeded(app) {
   await openPoint(app, `lat=${spot.lat}&lon=${spot.lon}&spotId=${spot.id}`);
   await app.captureScreen('spot-detail-sheltered');
   await app.pressButton('Close');
+
+  await openPoint(app, 'lat=27.7&lon=-82.9');
+  await app.pressButton('Go To');
+  await app.page.getByLabel(/^Conditions at the map’s center.* (kt|km)/).waitFor();
+  await app.captureScreen('map-summary-under-way');
 
   await openPoint(app, 'lat=39.74&lon=-104.99');
   await app.captureScreen('spot-detail-inland');
