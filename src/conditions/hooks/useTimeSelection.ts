@@ -51,10 +51,12 @@ export function useTimeSelection({ nowMs, today, timeZone }: LocationTime): Time
     [store, nowMs],
   );
 
-  function selectDate(date: LocalDate) {
-    const timeOfDayMs = isNow ? DEFAULT_TIME_OF_DAY_MS : getTimeOfDayMs(timeMs, timeZone);
-    selectTime(date === today ? null : getInstantMs(date, timeOfDayMs, timeZone));
-  }
+  const timeOfDayMs = isNow ? DEFAULT_TIME_OF_DAY_MS : getTimeOfDayMs(timeMs, timeZone);
+  const selectDate = useCallback(
+    (date: LocalDate) =>
+      selectTime(date === today ? null : getInstantMs(date, timeOfDayMs, timeZone)),
+    [selectTime, today, timeOfDayMs, timeZone],
+  );
 
   return { timeMs, date: getLocalDate(timeMs, timeZone), isNow, selectTime, selectDate };
 }

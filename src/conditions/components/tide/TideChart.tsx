@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateNightIntervals } from '@domain/astronomy/daylight';
 import type { Station } from '@domain/conditions/stations';
@@ -12,7 +12,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import type { LocationTime } from '../../calculations/locationTime';
 import { calculateTideSeries, type TidePoint, type TidePrediction } from '../../calculations/tides';
 
-type Props = { station: Station; prediction: TidePrediction; range: TimeRange; time: LocationTime };
+type Props = { station: Station; prediction: TidePrediction; time: LocationTime } & TimeRange;
 
 const TICK_INTERVAL_MS = 12 * HOUR_MS;
 const CHART_HEIGHT = 156;
@@ -32,8 +32,14 @@ function listTimeTicks({ startMs, endMs }: TimeRange, timeZone: string) {
   return ticks;
 }
 
-/** `range` starts on a local hour. */
-export function TideChart({ station, prediction, range: { startMs, endMs }, time }: Props) {
+/** `startMs` is on a local hour. */
+export const TideChart = memo(function TideChart({
+  station,
+  prediction,
+  startMs,
+  endMs,
+  time,
+}: Props) {
   const { units, formatQuantity, formatQuantityParts } = useUnits();
   const { timeZone, nowMs } = time;
   const { points, nights, ticks } = useMemo(() => {
@@ -71,7 +77,7 @@ export function TideChart({ station, prediction, range: { startMs, endMs }, time
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chart: { paddingHorizontal: 8, paddingVertical: 4 },

@@ -69,7 +69,7 @@ export function TideSection({ day, time, hasCurve, onStationChange }: Props) {
         <TideChart
           station={station}
           prediction={tide}
-          range={getTideCurveRange(date, time)}
+          {...getTideCurveRange(date, time)}
           time={time}
         />
       )}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinText } from '@domain/text/joinText';
 import type { LocalDate } from '@domain/time/localDates';
@@ -117,7 +117,7 @@ type Props = {
 };
 
 /** The forecast's days with their highest wind and waves, and a calendar for any other date. */
-export function DayPicker({ date, time, getOutlook, onChange }: Props) {
+export const DayPicker = memo(function DayPicker({ date, time, getOutlook, onChange }: Props) {
   const playHaptic = useHaptics();
   const outlooks = useMemo(() => listDayOutlooks(getOutlook, time), [getOutlook, time]);
 
@@ -150,7 +150,7 @@ export function DayPicker({ date, time, getOutlook, onChange }: Props) {
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, gap: 8 },

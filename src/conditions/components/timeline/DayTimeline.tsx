@@ -1,7 +1,8 @@
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
+import { groupItems } from '@domain/arrays';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { clampNumber, floorToMultiple, interpolateLinear } from '@domain/numbers';
 import type { TimeRange } from '@domain/time/timeRange';
@@ -22,7 +23,12 @@ import { listStepTimesMs } from '../../calculations/forecast';
 import type { LocationTime } from '../../calculations/locationTime';
 import type { PointDay } from '../../calculations/pointDay';
 import { DirectionArrow } from '../DirectionArrow';
-import { listTimelineRows, type TimelineLabel, type TimelineRow } from './timelineRows';
+import {
+  listTimelineRows,
+  type TimelineBar,
+  type TimelineLabel,
+  type TimelineRow,
+} from './timelineRows';
 
 const SELECTION_STEP_MS = 30 * MINUTE_MS;
 const LABEL_HEIGHT = 18;
@@ -74,6 +80,13 @@ const RowPlot = memo(function RowPlot({ row, nights, axis }: PlotProps) {
   const valueRange = calculateRange([...values, referenceValue ?? NaN, minFullScale ?? NaN]);
   const scaleY = createScale(valueRange ?? { min: 0, max: 1 }, bottom, LABEL_HEIGHT + 1);
   const referenceY = referenceValue === undefined ? undefined : scaleY(referenceValue);
+  // Each SVG element is a native view, so the bars of one style share a path.
+  const barsByStyle = groupItems(bars, ({ color, isFaint }) => `${color} ${isFaint}`);
+
+  function formatBarPath({ startMs, endMs, value }: TimelineBar): string {
+    const top = Math.min(scaleY(value), bottom - MIN_BAR_HEIGHT);
+    return `M${scaleX(startMs) + 1},${bottom}V${top}H${scaleX(endMs) - 1}V${bottom}Z`;
+  }
 
   return (
     <>
@@ -87,21 +100,14 @@ const RowPlot = memo(function RowPlot({ row, nights, axis }: PlotProps) {
             fill={getShadeColor(theme)}
           />
         ))}
-        {bars.map(({ startMs, endMs, value, color, isFaint }, index) => {
-          const barHeight = Math.max(bottom - scaleY(value), MIN_BAR_HEIGHT);
-          return (
-            <Rect
-              key={index}
-              x={scaleX(startMs) + 1}
-              y={bottom - barHeight}
-              width={Math.max(scaleX(endMs) - scaleX(startMs) - 2, 0)}
-              height={barHeight}
-              rx={1.5}
-              fill={theme.colors[color]}
-              fillOpacity={isFaint ? FAINT_BAR_OPACITY : 1}
-            />
-          );
-        })}
+        {[...barsByStyle].map(([key, sameBars]) => (
+          <Path
+            key={key}
+            d={sameBars.map(formatBarPath).join('')}
+            fill={theme.colors[sameBars[0].color]}
+            fillOpacity={sameBars[0].isFaint ? FAINT_BAR_OPACITY : 1}
+          />
+        ))}
         {curve && (
           <SeriesPath
             series={{ points: curve, isFilled: true }}
@@ -145,7 +151,12 @@ type Props = {
 };
 
 /** Aligns the day's quantities on one axis, and reads them all at the cursor. */
-export function DayTimeline({ day, timeMs, time: { nowMs, today }, onChange }: Props) {
+export const DayTimeline = memo(function DayTimeline({
+  day,
+  timeMs,
+  time: { nowMs, today },
+  onChange,
+}: Props) {
   const { colors } = useTheme();
   const { units } = useUnits();
   const limits = useProfile();
@@ -242,7 +253,7 @@ export function DayTimeline({ day, timeMs, time: { nowMs, today }, onChange }: P
       <Text variant="axis">Drag to read any time. Red is over your limits.</Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
