@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@domain/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { calculateDistanceNm, type Position, type TimedPosition } from '@domain/geo';
 import type { Catch } from '@domain/records/collections';
 import { getLocalDate } from '@domain/time/localDates';
@@ -12,6 +12,8 @@ const BOAT_ID = 'boat-1';
 const TIME_ZONE = 'America/New_York';
 const TRIP_COUNT = 12;
 const CURRENT_ENGINE_HOURS = 304;
+// With unlogged running. It agrees with the readings of the sample service history.
+const ENGINE_HOURS_PER_DAY = 0.53;
 const CRUISING_SPEED_KT = 22;
 const IDLING_HOURS = 1.2;
 const FISHING_DURATION_MS = 3.5 * HOUR_MS;
@@ -58,14 +60,23 @@ function buildRun(waypoints: Position[]): TimedPosition[] {
 }
 
 /** Runs from the harbor to `firstCatch`, fishes there, and returns. */
-function buildOuting(firstCatch: Catch) {
+function buildTrip(firstCatch: Catch) {
   const channel = SHIP_CHANNEL.filter(({ lon }) => lon > firstCatch.lon + 0.003);
   const run = buildRun([ST_PETERSBURG_HARBOR, MID_BAY, ...channel, firstCatch]);
   const runDurationMs = run.length * POINT_INTERVAL_MS;
   const startAt = firstCatch.caughtAt - 15 * MINUTE_MS - runDurationMs;
   const endAt = startAt + 2 * runDurationMs + FISHING_DURATION_MS;
+  const anchoredPoints = Array.from(
+    { length: FISHING_DURATION_MS / POINT_INTERVAL_MS },
+    (_, index) => ({
+      lat: firstCatch.lat,
+      lon: firstCatch.lon,
+      timeMs: startAt + runDurationMs + index * POINT_INTERVAL_MS,
+    }),
+  );
   const points = [
     ...run.map((point) => ({ ...point, timeMs: startAt + point.timeMs })),
+    ...anchoredPoints,
     ...run.map((point) => ({ ...point, timeMs: endAt - point.timeMs })).reverse(),
   ];
   const hours = roundToTenth((2 * runDurationMs) / HOUR_MS + IDLING_HOURS);
@@ -85,20 +96,33 @@ function findFirstCatches(store: AppStore): Catch[] {
   return [...catchesByDate.values()].slice(0, TRIP_COUNT).reverse();
 }
 
+/** Gives `trips`, which are oldest first, readings that end at `CURRENT_ENGINE_HOURS`. */
+function addReadings(trips: ReturnType<typeof buildTrip>[], nowMs: number) {
+  let nextStartHours = CURRENT_ENGINE_HOURS;
+  const newestTrips = [...trips].reverse().map(({ hours, ...trip }, index) => {
+    const ageDays = index === 0 ? 0 : (nowMs - trip.endAt) / DAY_MS;
+    const endHours = roundToTenth(
+      Math.min(nextStartHours, CURRENT_ENGINE_HOURS - ageDays * ENGINE_HOURS_PER_DAY),
+    );
+    nextStartHours = roundToTenth(endHours - hours);
+    return { ...trip, startHours: nextStartHours, endHours };
+  });
+  return newestTrips.reverse();
+}
+
 export async function seedRecords(store: AppStore): Promise<void> {
   await seedCatches(store);
-  const outings = findFirstCatches(store).map(buildOuting);
-  const engineHours = roundToTenth(
-    outings.reduce((reading, { hours }) => reading - hours, CURRENT_ENGINE_HOURS),
+  const trips = addReadings(
+    findFirstCatches(store).map(buildTrip),
+    store.services.clock.getTimeMs(),
   );
-  const engineHoursReadAt = Math.min(...outings.map(({ startAt }) => startAt));
+  const engineHours = trips[0]?.startHours ?? CURRENT_ENGINE_HOURS;
+  const engineHoursReadAt = Math.min(...trips.map(({ startAt }) => startAt));
   await saveRecord(store, 'boats', BOAT_ID, { ...BOAT_DETAILS, engineHours, engineHoursReadAt });
 
-  let startHours = engineHours;
   let burnedGal = 0;
-  for (const [index, { points, hours, ...trip }] of outings.entries()) {
+  for (const [index, { points, ...trip }] of trips.entries()) {
     const id = `trip-${index + 1}`;
-    const endHours = roundToTenth(startHours + hours);
     const nmPerGal = 2.4 + 0.3 * Math.sin(index * 2);
     burnedGal += trip.distanceNm / nmPerGal;
     const isFilled = index % 3 !== 0;
@@ -111,14 +135,11 @@ export async function seedRecords(store: AppStore): Promise<void> {
       }),
       boatId: BOAT_ID,
       state: 'ended',
-      startHours,
-      endHours,
       endLat: ST_PETERSBURG_HARBOR.lat,
       endLon: ST_PETERSBURG_HARBOR.lon,
       createdAt: trip.startAt,
     });
     await saveTrack(store, id, points);
-    startHours = endHours;
     if (isFilled) burnedGal = 0;
   }
 }

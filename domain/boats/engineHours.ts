@@ -1,7 +1,6 @@
-import { roundToDigits } from '../numbers';
 import { formatQuantity } from '../units';
 
-const FRACTION_DIGIT_COUNT = 6;
+const STEPS_PER_HOUR = 1_000_000;
 
 // The order of events that have the same time.
 const KIND_ORDER = ['reading', 'newMeter', 'trip', 'service'];
@@ -18,7 +17,7 @@ export type MeterStep<Event> = MeterState & { event: Event };
 
 /** Removes floating-point error: 128.2 - 28.2 is 99.99999999999999, short of a 100 h service. */
 export function roundHours(hours: number): number {
-  return roundToDigits(hours, FRACTION_DIGIT_COUNT);
+  return Math.round(hours * STEPS_PER_HOUR) / STEPS_PER_HOUR;
 }
 
 /** Hours read the same in both unit systems. */
@@ -53,8 +52,9 @@ export function calculateMeterHours<Event extends MeterEvent>(
   const steps = sortedEvents.map((event) => {
     const meterHours = roundHours(advanceMeter(state.meterHours, event));
     const addedHours = event.kind === 'newMeter' ? 0 : meterHours - state.meterHours;
-    state = { meterHours, totalHours: roundHours(state.totalHours + addedHours) };
-    return { ...state, event };
+    const totalHours = roundHours(state.totalHours + addedHours);
+    state = { meterHours, totalHours };
+    return { meterHours, totalHours, event };
   });
   return { ...state, steps };
 }

@@ -116,6 +116,14 @@ export function listMeterConflicts({ steps }: EngineLog): MeterConflict[] {
   }));
 }
 
+/** Returns the conflict to resolve first: the oldest, which can be the cause of the later ones. */
+export function findRemainingConflict(engine: EngineLog): MeterConflict | undefined {
+  const conflicts = listMeterConflicts(engine).filter(({ isSuperseded }) => !isSuperseded);
+  const affectsHours = ({ kind, event }: MeterConflict) =>
+    event.kind !== 'service' || kind !== 'belowEarlier';
+  return conflicts.find(affectsHours) ?? conflicts[0];
+}
+
 /** Returns the lifetime hours at which the meter read 0. */
 export function getMeterOffset({ meterHours, totalHours }: MeterState): number {
   return roundHours(totalHours - meterHours);

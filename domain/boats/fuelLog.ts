@@ -87,23 +87,20 @@ export function calculateFuelChecksum(entries: readonly LogEntry[]): number {
   return calculateChecksum(strToU8(entries.map(({ id }) => id).join(' ')));
 }
 
+/** Fuel for one trip alone implies an unlogged fill before it, which covered the earlier trips. */
+function startsWithFullTank(entry: LogEntry, index: number, trips: LogEntry[]): boolean {
+  const followsUnfueledTrip = !hasFuel(trips[index - 1] ?? entry);
+  return hasFuel(entry) && followsUnfueledTrip && entry.trip?.fuelCoverage !== 'sinceLastFill';
+}
+
 /** Returns those of a fill-up's `entries` that it covers. `tripCount` is the user's answer. */
 export function selectCoveredEntries(entries: LogEntry[], tripCount?: number): LogEntry[] {
   if (tripCount === 0) return [];
-  if (tripCount !== undefined) {
-    const trips = entries.filter(isTrip);
-    const firstTrip = tripCount < trips.length ? trips.at(-tripCount) : undefined;
-    return firstTrip ? entries.slice(entries.indexOf(firstTrip)) : entries;
-  }
-  // Fuel for one trip alone implies an unlogged fill before it, which covered the earlier trips.
-  const startIndex = entries.findLastIndex(
-    (entry, index) =>
-      entry.trip &&
-      entry.trip.fuelCoverage !== 'sinceLastFill' &&
-      hasFuel(entry) &&
-      !hasFuel(entries[index - 1] ?? entry),
-  );
-  return entries.slice(Math.max(startIndex, 0));
+  const trips = entries.filter(isTrip);
+  const startIndex =
+    tripCount === undefined ? trips.findLastIndex(startsWithFullTank) : trips.length - tripCount;
+  const firstTrip = startIndex > 0 ? trips[startIndex] : undefined;
+  return firstTrip ? entries.slice(entries.indexOf(firstTrip)) : entries;
 }
 
 /** For a fill from release 1.0, which has no checksum. It errs toward asking again. */
@@ -175,10 +172,10 @@ export function listEntriesSinceLastFill(log: FuelLog, draft: LogEntry): LogEntr
   return [...earlierEntries.slice(earlierEntries.findLastIndex(isFullFill) + 1), draft];
 }
 
-/** Counts the trips with no fuel that directly precede the last of `entries`. */
+/** Counts the trips before the last of `entries` since the latest one with fuel. */
 export function countUnfueledTrips(entries: readonly LogEntry[]): number {
-  const earlierEntries = entries.slice(0, -1);
-  return earlierEntries.length - 1 - earlierEntries.findLastIndex(hasFuel);
+  const earlierTrips = entries.slice(0, -1).filter(isTrip);
+  return earlierTrips.length - 1 - earlierTrips.findLastIndex(hasFuel);
 }
 
 /** Returns the latest unconfirmed fill-up of those that are recent enough to affect the range. */

@@ -1,6 +1,6 @@
 import { roundHours } from '../boats/engineHours';
 import { convertToTotalHours, getMeterOffset, type EngineLog } from '../boats/engineLog';
-import { getEngineFieldName, getEngineValue } from '../boats/engines';
+import { getEngineFieldName, getEngineValue, hasOwnValues } from '../boats/engines';
 import type { ServiceItem, ServiceRecord } from '../records/collections';
 import { getFieldEditTimeMs } from '../records/editTimes';
 import { addDays, countDaysBetween, type LocalDate } from '../time/localDates';
@@ -49,22 +49,28 @@ function findLastCompletion(
   records: readonly ServiceRecord[],
   engine: EngineLog | undefined,
 ): Completion {
+  const fieldName = engine ? getEngineFieldName('lastDoneHours', engine, item) : 'lastDoneHours';
+  const hours = engine ? getEngineValue(item, 'lastDoneHours', engine) : item.lastDoneHours;
+  const isDateOfOtherEngine = item[fieldName] === undefined && hasOwnValues(item, 'lastDoneHours');
   const completions = records
-    .filter(({ doneAt }) => doneAt >= (item.lastDoneAt ?? ''))
     .map((record): Completion => ({
       id: record.id,
       doneAt: record.doneAt,
       hours: engine ? getEngineValue(record, 'hours', engine) : record.hours,
       enteredAt: getFieldEditTimeMs(record, 'doneAt') ?? 0,
-    }));
+    }))
+    .filter(
+      (record) =>
+        (record.doneAt ?? '') >= (item.lastDoneAt ?? '') ||
+        (isDateOfOtherEngine && (record.hours ?? 0) >= (hours ?? 0)),
+    );
   if (completions.length > 0) {
     return completions.reduce((latest, other) => (isLater(other, latest) ? other : latest));
   }
-  const fieldName = engine ? getEngineFieldName('lastDoneHours', engine, item) : 'lastDoneHours';
   return {
     id: item.id,
     doneAt: item.lastDoneAt,
-    hours: engine ? getEngineValue(item, 'lastDoneHours', engine) : item.lastDoneHours,
+    hours,
     enteredAt:
       getFieldEditTimeMs(item, item[fieldName] === undefined ? 'lastDoneHours' : fieldName) ?? 0,
   };

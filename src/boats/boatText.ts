@@ -16,7 +16,7 @@ const SOURCE_LABELS: Record<BoatLocation['source'], string> = {
   tripEnd: 'Phone GPS at trip end',
 };
 
-const EVENT_NAMES: Record<EngineEvent['kind'], string> = {
+export const EVENT_NAMES: Record<EngineEvent['kind'], string> = {
   reading: 'reading',
   newMeter: 'new meter',
   trip: 'trip',
@@ -65,18 +65,13 @@ export function prefixEngineName(engine: Engine | undefined, text: string): stri
   return engine?.name ? `${engine.name} ${text}` : text;
 }
 
-/** Returns text such as "the trip on Jan 9, 2027". */
-export function formatEventSource({ kind, occurredAt }: EngineEvent, timeZone: string): string {
-  return `the ${EVENT_NAMES[kind]} on ${formatDateOf(occurredAt, timeZone)}`;
-}
-
 export function formatMeterConflict(
   { kind, event, earlier = event }: MeterConflict,
   { name = 'The engine' }: Engine,
   timeZone: string,
 ): string {
   const formatReading = (reading: EngineEvent) =>
-    `${formatHours(getEventHours(reading))} in ${formatEventSource(reading, timeZone)}`;
+    `${formatHours(getEventHours(reading))} in the ${EVENT_NAMES[reading.kind]} on ${formatDateOf(reading.occurredAt, timeZone)}`;
 
   if (kind === 'exceedsTrip' && event.kind === 'trip') {
     return `${name} went from ${formatHours(event.startHours)} to ${formatReading(event)}, which lasted ${formatDuration(event.durationMs)}.`;

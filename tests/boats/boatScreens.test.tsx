@@ -114,7 +114,7 @@ describe('with a boat that has a 4-hour trip', () => {
     beforeEach(() => act(() => saveTrip('trip-2', { startHours: 104, endHours: 1080 })));
 
     test('the boat leads to that trip', async () => {
-      await pressButton(/^Open the trip on/);
+      await pressButton(/^Open the trip/);
       expect(await screen.findByText('104 h to 1,080 h')).toBeOnTheScreen();
     });
 

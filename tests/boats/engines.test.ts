@@ -9,7 +9,7 @@ import { confirmTypedReadings, createBoat, updateBoat } from '@/boats/boatAction
 import { getEngines, getMeterRecords } from '@/boats/boatRecords';
 import { addServiceItems, logService } from '@/maintenance/serviceActions';
 import { startServiceReminders } from '@/maintenance/startServiceReminders';
-import { deleteRecord, getRecord, getRecords } from '@/store/records';
+import { deleteRecord, getRecord, getRecords, updateRecord } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
 import { createManualTrip, updateTrip } from '@/trips/tripActions';
 
@@ -113,6 +113,15 @@ describe('an engine at 640 h with an oil change last done at 600 h', () => {
   test('an added kicker does not get the tasks of the main engine', async () => {
     await editBoat({ engineCount: 2, engineHours2: 12 });
     expect(getRemainingHours()).toEqual([60]);
+  });
+
+  test('a later last service of an added kicker leaves that of the main engine', async () => {
+    await logOilChange({ doneAt: '2026-05-01', hours: 620 });
+    await editBoat({ engineCount: 2, engineHours2: 12 });
+    const [{ id }] = getRecords(device.store, 'serviceItems');
+    const patch = { engineNumbers: [1, 2], lastDoneAt: TODAY, lastDoneHours2: 12 };
+    await updateRecord(device.store, 'serviceItems', id, patch);
+    expect(getRemainingHours()).toEqual([80, 100]);
   });
 
   describe('and a new meter at 0 h', () => {

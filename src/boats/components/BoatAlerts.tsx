@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { formatHours, getEventHours } from '@domain/boats/engineHours';
-import { listMeterConflicts, type EngineLog } from '@domain/boats/engineLog';
+import { findRemainingConflict, type EngineLog } from '@domain/boats/engineLog';
 import { calculateFuelChecksum, findUnconfirmedFillUp, type FillUp } from '@domain/boats/fuelLog';
 import type { EngineEvent } from '@domain/boats/meterEvents';
 import type { Boat } from '@domain/records/collections';
@@ -12,7 +12,7 @@ import { useAction } from '@/ui/hooks/useAction';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { confirmPresentHours } from '../boatActions';
-import { formatDateOf, formatEventSource, formatMeterConflict } from '../boatText';
+import { EVENT_NAMES, formatDateOf, formatMeterConflict } from '../boatText';
 import { useEngines } from '../hooks/useEngines';
 import { FuelCoveragePicker } from './FuelCoveragePicker';
 
@@ -27,10 +27,7 @@ function getEditorHref(event: EngineEvent, boat: Boat, { newMeters }: EngineLog)
 function MeterConflictAlert({ boat, engine }: { boat: Boat; engine: EngineLog }) {
   const store = useAppStore();
   const timeZone = store.services.clock.getTimeZone();
-  const conflict = useMemo(
-    () => listMeterConflicts(engine).find(({ isSuperseded }) => !isSuperseded),
-    [engine],
-  );
+  const conflict = useMemo(() => findRemainingConflict(engine), [engine]);
   const confirmation = useAction('Couldn’t save the hours', () =>
     confirmPresentHours(store, boat.id, engine),
   );
@@ -49,7 +46,8 @@ function MeterConflictAlert({ boat, engine }: { boat: Boat; engine: EngineLog })
         {events.map((event) => (
           <Row
             key={event.source.id}
-            title={`Open ${formatEventSource(event, timeZone)}`}
+            title={`Open the ${EVENT_NAMES[event.kind]}`}
+            subtitle={formatDateOf(event.occurredAt, timeZone)}
             value={formatHours(getEventHours(event))}
             hasChevron
             onPress={() => router.push(getEditorHref(event, boat, engine))}

@@ -74,7 +74,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
   const entries = listEntriesSinceLastFill(fuelLog, draft);
   const totals = calculateFuelTotals(selectCoveredEntries(entries, tripCount));
   const coverageText = joinText([
-    formatCount(totals.trips.length, 'trip'),
+    totals.trips.length > 0 ? formatCount(totals.trips.length, 'trip') : 'No trips, a top-off',
     !!totals.distanceNm && formatQuantity('distance', totals.distanceNm),
   ]);
 

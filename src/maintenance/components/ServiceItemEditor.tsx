@@ -72,9 +72,12 @@ function ItemEditor({ boat, item }: { boat: Boat; item?: ServiceItem }) {
     },
   });
   const engineCount = useFieldValue(editor, 'engineNumbers')?.length || 1;
-  const loggedEngineCount = useServiceSchedule(boat.id).filter(
+  const loggedEntries = useServiceSchedule(boat.id).filter(
     (entry) => entry.item === item && entry.due.cycleId !== item.id,
-  ).length;
+  );
+  const unloggedEngines = engines.filter(({ number }) =>
+    loggedEntries.every(({ engine }) => engine?.number !== number),
+  );
 
   function saveValues(values: ItemValues, initialValues: Partial<ItemValues>) {
     if (!item) return addServiceItems(store, boat.id, [values]);
@@ -114,10 +117,10 @@ function ItemEditor({ boat, item }: { boat: Boat; item?: ServiceItem }) {
         footer="Each engine has its own status and reminders. For a hull or trailer task, select none."
       />
       <IntervalSection editor={editor} />
-      {loggedEngineCount < engineCount && (
+      {loggedEntries.length < engineCount && (
         <LastDoneSection
           editor={editor}
-          engines={engines}
+          engines={unloggedEngines}
           item={item}
           footer="The interval counts from here until you log a service."
         />

@@ -61,9 +61,9 @@ function useCoveredEngines(boat: Boat, items: ServiceItem[], record: ServiceReco
   // A reading restarts an interval in hours, and says which of several engines were serviced.
   const areRequired = choices.length > 0 || items.some((item) => item.intervalHours !== undefined);
   const requiredFields = areRequired ? fields.map(({ name }) => [name, engineHoursField]) : [];
-  const clearedReadings = choices
-    .filter(({ number }) => !selectedNumbers.includes(number))
-    .map(({ number }) => [`hours${number}`, undefined]);
+  const clearedReadings = (record ? choices : engines)
+    .map(({ number }) => [`hours${number}`, undefined])
+    .filter(([name]) => !fields.some((field) => field.name === name));
   return {
     choices,
     selectedNumbers,

@@ -47,7 +47,7 @@ export function LastDoneSection({ editor, engines, footer, item }: Props & { ite
   const today = useToday();
   const engineNumbers = useFieldValue(editor, 'engineNumbers');
   const fields = engines
-    .filter(({ number }) => engines.length === 1 || engineNumbers?.includes(number))
+    .filter(({ name, number }) => !name || engineNumbers?.includes(number))
     .map((engine) => ({ engine, name: getEngineFieldName('lastDoneHours', engine, item) }));
 
   function setDoneToday() {

@@ -210,9 +210,15 @@ describe('fuel added apart from a trip', () => {
   test('counts toward the next full fill if it is partial', () => {
     const partialFill = { purchasedAt: 60, fuelGal: 10, isPartialFill: true };
     const fuelChecksum = calculateChecksumOf('trip-0', 'fuel-0', 'trip-1');
-    expect(getAverage([trip, { ...trip, fuelGal: 30, fuelChecksum }], partialFill).nmPerGal).toBe(
-      2,
-    );
+    expect(
+      getAverage([trip, { ...trip, fuelGal: 30, ...COVERS_ALL, fuelChecksum }], partialFill)
+        .nmPerGal,
+    ).toBe(2);
+  });
+
+  test('does not pass earlier trips to the next full fill unasked if it is partial', () => {
+    const partialFill = { purchasedAt: 60, fuelGal: 10, isPartialFill: true };
+    expect(getAverage([trip, { ...trip, fuelGal: 30 }], partialFill).nmPerGal).toBeUndefined();
   });
 
   test('tops off the previous fill-up if no trip came between them', () => {

@@ -28,8 +28,10 @@ export async function captureSeeded(app) {
 
   await app.pressButton('Cancel');
   await app.pressButton('Done');
-  await app.pressButton('Reset');
+  // The second tap lands on Undo Reset, which must ignore it.
+  await app.page.getByRole('button', { name: 'Reset' }).dblclick({ delay: 60 });
   await app.captureScreen('checklists-reset');
+  await app.page.getByRole('button', { name: 'Undo Reset' }).waitFor();
 }
 
 export async function captureEmpty(app) {
