@@ -1,10 +1,10 @@
-import { normalizeLon, type Position } from '@domain/geo';
+import { normalizeLon } from '@domain/geo';
 import { clampNumber, floorToMultiple, interpolateLinear } from '@domain/numbers';
 import { convertToDisplay, convertToStored, type UnitSystem } from '@domain/units';
 import { getRegionBounds } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
 import type { ValueRange } from '@/ui/charts/chartGeometry';
-import { createFieldSampler } from './layerCells';
+import { getFieldCells } from './layerCells';
 import type { LayerField } from './layerTypes';
 import type { LoadedTile } from './viewTiles';
 
@@ -25,15 +25,10 @@ const MIN_DEPTH_RATIO = 4;
 
 const MIN_STOP_DISTANCE = 2;
 
-function listSamplePositions(region: MapRegion): Position[] {
-  const { south, west, north, east } = getRegionBounds(region);
-  const fractions = Array.from(
-    { length: SAMPLES_PER_AXIS },
-    (_, index) => (index + 0.5) / SAMPLES_PER_AXIS,
+function listSampleCoordinates(startDeg: number, endDeg: number): number[] {
+  return Array.from({ length: SAMPLES_PER_AXIS }, (_, index) =>
+    interpolateLinear(startDeg, endDeg, (index + 0.5) / SAMPLES_PER_AXIS),
   );
-  const lats = fractions.map((fraction) => interpolateLinear(south, north, fraction));
-  const lons = fractions.map((fraction) => normalizeLon(interpolateLinear(west, east, fraction)));
-  return lats.flatMap((lat) => lons.map((lon) => ({ lat, lon })));
 }
 
 /** Returns undefined if no water in `region` has a value. */
@@ -43,8 +38,21 @@ export function measureVisibleRanges(
   region: MapRegion,
   timeMs?: number,
 ): VisibleRanges | undefined {
-  if (tiles.length === 0) return undefined;
-  const values = listSamplePositions(region).map(createFieldSampler(field, tiles, timeMs));
+  const view = getRegionBounds(region);
+  const lats = listSampleCoordinates(view.south, view.north);
+  const lons = listSampleCoordinates(view.west, view.east).map(normalizeLon);
+  const values = tiles.flatMap(({ tile, bounds }) => {
+    const { originLat, originLon, cellSizeDeg, columnCount } = tile;
+    const cells = getFieldCells(field, tile, timeMs);
+    if (!cells) return [];
+    const rows = lats
+      .filter((lat) => lat >= bounds.south && lat < bounds.north)
+      .map((lat) => Math.round((lat - originLat) / cellSizeDeg));
+    const columns = lons
+      .filter((lon) => lon >= bounds.west && lon < bounds.east)
+      .map((lon) => Math.round((lon - originLon) / cellSizeDeg));
+    return rows.flatMap((row) => columns.map((column) => cells[row * columnCount + column]!));
+  });
   // Drops missing cells, and the land of a depth tile.
   const sorted = Float32Array.from(values.filter((value) => value >= 0)).sort();
   if (sorted.length === 0) return undefined;

@@ -137,16 +137,17 @@ const styles = StyleSheet.create({
   above: { bottom: '50%', marginBottom: CROSSHAIR_RADIUS },
   below: { top: '50%', marginTop: CROSSHAIR_RADIUS },
   card: {
-    width: 264,
+    // Fits between the two columns of buttons on a small phone.
+    width: 228,
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: 4,
     borderRadius: 18,
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     paddingVertical: 8,
   },
-  leftReading: { width: '46%' },
-  rightReading: { width: '54%' },
+  leftReading: { width: '47%', paddingRight: 4 },
+  rightReading: { width: '53%' },
   coordinates: {
     width: '100%',
     flexDirection: 'row',

@@ -204,7 +204,7 @@ describe('offline', () => {
   test('the bundled coast and its names are drawn', async () => {
     await renderMap({ oceanLayer: null }, { networkState: 'offline' });
 
-    expect(await screen.findByLabelText('St. Petersburg')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Tampa Bay')).toBeOnTheScreen();
     expect(await waitForOverlay()).toBeOnTheScreen();
   });
 

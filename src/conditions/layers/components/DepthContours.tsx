@@ -1,5 +1,6 @@
 import { memo, useCallback } from 'react';
 import type { Position } from '@domain/geo';
+import type { Steps } from '@domain/steps';
 import { MapLabel } from '@/map/components/MapLabel';
 import { sampleRamp, type Rgb } from '@/map/raster/palette';
 import type { MapRegion } from '@/services/mapView';
@@ -9,7 +10,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import type { ThemeMode } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
 import { getScaleFraction } from '../colorScale';
-import { traceContours } from '../depth/contours';
+import { traceContours, type ContourLine } from '../depth/contours';
 import { createFieldSampler } from '../layerCells';
 import type { LayerScene } from '../layerTypes';
 import { getColorRamp, getLineColor } from '../palettes';
@@ -23,6 +24,8 @@ type Props = {
   /** The color of a line where no layer is under it. */
   defaultColor: string;
 };
+
+type ColoredLine = { points: Position[]; color?: string };
 
 const LINE_WIDTH = 1;
 
@@ -44,32 +47,43 @@ function createBackgroundSampler({ layer, tiles, scale, timeMs }: LayerScene, mo
   };
 }
 
+function* colorLines(
+  lines: ContourLine[],
+  scene: LayerScene | undefined,
+  mode: ThemeMode,
+): Steps<ColoredLine[]> {
+  const sampleBackground = scene && createBackgroundSampler(scene, mode);
+  const coloredLines: ColoredLine[] = [];
+  for (const { points } of lines) {
+    const background = sampleBackground?.(points);
+    coloredLines.push({ points, color: background && getLineColor(background, mode) });
+    yield coloredLines.length / lines.length;
+  }
+  return coloredLines;
+}
+
+const ContourPolyline = memo(function ContourPolyline({ points, color }: Required<ColoredLine>) {
+  const { Polyline } = useServices().map;
+  return <Polyline points={points} color={color + LINE_ALPHA} width={LINE_WIDTH} zIndex={-1} />;
+});
+
 export const DepthContours = memo(function DepthContours(props: Props) {
   const { tiles, region, scene, defaultColor } = props;
-  const { Polyline } = useServices().map;
   const { mode, colors } = useTheme();
   const { units } = useUnits();
   const contours = useSteps(
     useCallback(() => traceContours(tiles, region, units), [tiles, region, units]),
   );
-  const sampleBackground = scene && createBackgroundSampler(scene, mode);
+  const lines = useSteps(
+    useCallback(() => colorLines(contours?.lines ?? [], scene, mode), [contours, scene, mode]),
+  );
 
   // Index keys reuse the native lines after a pan.
   return (
     <>
-      {contours?.lines.map(({ points }, index) => {
-        const background = sampleBackground?.(points);
-        const color = background ? getLineColor(background, mode) : defaultColor;
-        return (
-          <Polyline
-            key={index}
-            points={points}
-            color={color + LINE_ALPHA}
-            width={LINE_WIDTH}
-            zIndex={-1}
-          />
-        );
-      })}
+      {lines?.map(({ points, color = defaultColor }, index) => (
+        <ContourPolyline key={index} points={points} color={color} />
+      ))}
       {contours?.labels.map((label, index) => (
         <MapLabel
           key={index}
