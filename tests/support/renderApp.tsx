@@ -48,3 +48,8 @@ export async function fillField(label, text) {
 export async function findMap() {
   return (await screen.findAllByTestId('map', { includeHiddenElements: true })).at(-1);
 }
+
+/** Waits until the map's summary has its wind and advisories, and so has no request to send. */
+export function waitForMapSummary() {
+  return screen.findByLabelText(/^Conditions at the map’s center.* kt[^…]*$/);
+}

@@ -67,7 +67,7 @@ function useLocalTidePrediction(position: Position, { startMs, endMs }: TimeRang
   return result?.stationId === station?.id ? result?.prediction : undefined;
 }
 
-/** Names the hazard that matters most at `timeMs`, or says why none is named. */
+/** Names the first hazard in force at `timeMs`, or else one that is coming, or why there is none. */
 function getAdvisoryNotice(
   zoneConditions: ZoneConditions,
   time: LocationTime,

@@ -6,7 +6,13 @@ import { OCEAN_MODEL_SOURCE } from '@domain/conditions/payloads';
 import { HOUR_MS } from '@domain/durations';
 import { readOverlayColor } from '@tests/support/layerTiles';
 import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
-import { findMap, pressButton, renderApp, restartApp } from '@tests/support/renderApp';
+import {
+  findMap,
+  pressButton,
+  renderApp,
+  restartApp,
+  waitForMapSummary,
+} from '@tests/support/renderApp';
 import { layerSelectionState, updateLayerSelection } from '@/home/layers/layerSelection';
 import { createRegion } from '@/map/regions';
 import { getRecords, saveRecord } from '@/store/records';
@@ -171,6 +177,7 @@ describe('the time slider', () => {
     const { services } = await renderMap({ oceanLayer: 'waves' });
     const overlay = await waitForOverlay();
     const { uri } = overlay.props;
+    await waitForMapSummary();
     const requests = Object.keys(services.remoteConditions).map((methodName) =>
       jest.spyOn(services.remoteConditions, methodName),
     );
