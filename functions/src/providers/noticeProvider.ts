@@ -7,7 +7,7 @@ export type NoticeFeed = {
   districtIds: readonly DistrictId[];
   /** For a broadcast feed, its name in `listIssuers`. */
   issuer?: string;
-  /** Resolves to null if the publisher lists the feed but does not serve it. */
+  /** Resolves to null if the publisher does not serve the feed. */
   fetchContent(): Promise<FeedContent | null>;
 };
 

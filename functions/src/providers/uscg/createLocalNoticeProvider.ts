@@ -62,9 +62,11 @@ export function createLocalNoticeProvider(httpClient: HttpClient): NoticeProvide
       districtIds: DISTRICT_IDS,
       async fetchContent() {
         const index = await (indexRequest ??= fetchIndex());
-        const pageCount = indexEntrySchema.optional().parse(index[layer + suffix])?.counter ?? 0;
+        const indexEntry = indexEntrySchema.optional().parse(index[layer + suffix]);
+        // An aid layer always has hundreds of records, so its absence means that it was renamed.
+        if (!indexEntry && kind === 'aid') return null;
         try {
-          return await fetchPages(layer + suffix, pageCount, kind);
+          return await fetchPages(layer + suffix, indexEntry?.counter ?? 0, kind);
         } catch (error) {
           if (suffix !== POINT_SUFFIX && isUnpublishedFileError(error)) return null;
           throw error;

@@ -20,7 +20,8 @@ const optionalNumber = z
   .transform((value) => value ?? undefined);
 
 const sharedPropertiesSchema = z.object({
-  ATU: z.literal(DISTRICT_IDS).nullish(),
+  // The district. With any other value, the feature's position decides.
+  ATU: z.literal(DISTRICT_IDS).optional().catch(undefined),
   WATERWAY_NAME: optionalText,
   CREATE_DATE: optionalNumber,
   DECIMAL_LATITUDE: optionalNumber,

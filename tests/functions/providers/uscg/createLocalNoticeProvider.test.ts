@@ -82,7 +82,14 @@ test('a feature whose properties are null is kept, with no expiry or position', 
   setPage('hazNav_1', { TYPE: null, DESCRIPTION: null, END_DATE: null, DECIMAL_LATITUDE: null });
 
   expect((await fetchFeed('hazNav_')).notices).toEqual([
-    { id: 'local-1', districtId: 7, source: 'local', kind: 'hazard', title: 'Local notice', text: '' },
+    {
+      id: 'local-1',
+      districtId: 7,
+      source: 'local',
+      kind: 'hazard',
+      title: 'Local notice',
+      text: '',
+    },
   ]);
 });
 
@@ -111,6 +118,10 @@ test('a missing point file is a failure', async () => {
   await expect(fetchFeed('hazNav_')).rejects.toThrow('HTTP 404');
 });
 
+test('an aid layer that the index omits is unpublished, not empty', async () => {
+  expect(await fetchFeed('discFedAid_')).toBeNull();
+});
+
 test('an index in an unknown format is a failure', async () => {
   server.setResponse('fileIndexNew.json', { body: { files: [] } });
 
@@ -125,8 +136,14 @@ describe('geometry', () => {
     };
   }
 
-  const SOUTHERN_LINE = [[-82.6, 27.5], [-82.6, 27.6]];
-  const NORTHERN_LINE = [[-82.6, 27.8], [-82.6, 27.9]];
+  const SOUTHERN_LINE = [
+    [-82.6, 27.5],
+    [-82.6, 27.6],
+  ];
+  const NORTHERN_LINE = [
+    [-82.6, 27.8],
+    [-82.6, 27.9],
+  ];
 
   async function fetchNotices(...features) {
     serveLocalNotices(server, { marConLine_: features });
@@ -145,8 +162,8 @@ describe('geometry', () => {
     ]);
   });
 
-  test('gives the district of a feature that names none', async () => {
-    expect(await fetchNotices(buildLine(SOUTHERN_LINE, { ATU: null }))).toMatchObject([
+  test.each([null, 0, '07'])('gives the district of a feature whose ATU is %j', async (ATU) => {
+    expect(await fetchNotices(buildLine(SOUTHERN_LINE, { ATU }))).toMatchObject([
       { districtId: 7 },
     ]);
   });
