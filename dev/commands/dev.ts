@@ -57,8 +57,12 @@ runCommand(async () => {
   await functionsBundle.watch();
   repeatSchedule('ingestNotices', NOTICE_POLL_MINUTES * MINUTE_MS);
   repeatSchedule('sendServiceReminders', MINUTE_MS);
-  if (flags.live) repeatSchedule('ingestMarineZones', DAY_MS);
-  if (flags.live) LIVE_GRID_FUNCTIONS.forEach((name) => repeatSchedule(name, HOUR_MS));
+  if (flags.live) {
+    repeatSchedule('ingestMarineZones', DAY_MS);
+    LIVE_GRID_FUNCTIONS.forEach((name) => repeatSchedule(name, HOUR_MS));
+  } else {
+    repeatSchedule('renewSampleConditions', HOUR_MS);
+  }
 
   console.log(`
 Saltmark is running with ${flags.live ? 'live' : 'sample'} conditions.
