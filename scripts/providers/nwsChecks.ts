@@ -7,7 +7,7 @@ import type { HttpClient } from '@functions/providers/httpClient';
 import { memoizeLoader } from '@functions/providers/memoizeLoader';
 import { createNwsProviders } from '@functions/providers/nws/createNwsProviders';
 import { fetchZoneOutlines } from '@functions/providers/nws/zoneFiles';
-import { cutZoneCells } from '@functions/zones/cutZoneCells';
+import { buildZoneCells } from '@functions/zones/buildZoneCells';
 import { checkAge, checkRange, type ProviderCheck } from './providerCheck';
 
 // Off the Tampa Bay entrance, and in the central Gulf.
@@ -18,7 +18,7 @@ export function listNwsChecks(httpClient: HttpClient, nowMs: number): ProviderCh
   const getTimeMs = () => nowMs;
   const providers = createNwsProviders(httpClient, getTimeMs);
   const fetchCells = async () =>
-    cutZoneCells((await fetchZoneOutlines(httpClient, nowMs)).outlines);
+    buildZoneCells((await fetchZoneOutlines(httpClient, nowMs)).outlines);
   const loadCells = memoizeLoader(fetchCells, Infinity, getTimeMs);
 
   async function fetchZoneId(position: Position) {

@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// Paths without a match below are closed to clients: deletedUsers, conditionsJobs, conditionsQueues,
+// Paths without a match below are closed to clients: deletedUsers, conditionsJobs,
 // ingestWatermarks, providerHosts, rateLimits, serviceReminders, reminderRuns and users/{uid} itself.
 service cloud.firestore {
   match /databases/{database}/documents {

@@ -57,12 +57,19 @@ test.each(['offline', 'hanging'])(
   },
 );
 
-test('a kind and a search narrow the list', async () => {
+test('a kind narrows the list', async () => {
   await openNotices();
 
   await pressButton('Hazards');
+
   await expectNoticeCount(3);
+});
+
+test('a search narrows the list', async () => {
+  await openNotices();
+
   await fillField('Search notices', 'daybeacons');
+
   await expectNoticeCount(1);
 });
 

@@ -1,6 +1,6 @@
+import { listProductPaths } from '@functions/providers/nws/createNwsProviders';
 import { extractZoneForecast } from '@functions/providers/nws/extractZoneForecast';
 import { parseAdvisories, parseProduct, parseZoneList } from '@functions/providers/nws/nwsParsers';
-import { listProductPaths } from '@functions/providers/nws/productPaths';
 import { readSampleJson, readSampleText } from './readSample';
 
 function readProductText(name) {

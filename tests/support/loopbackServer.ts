@@ -4,9 +4,9 @@ import { createHttpClient } from '@functions/providers/httpClient';
 
 const UNLIMITED_HOSTS = { scheduleRequest: (_host, sendRequest) => sendRequest() };
 
-function writeResponse(response, { status = 200, body = '', isStalled = false }) {
+function writeResponse(response, { status = 200, headers, body = '', isStalled = false }) {
   const isSerialized = typeof body === 'string' || ArrayBuffer.isView(body);
-  response.writeHead(status);
+  response.writeHead(status, headers);
   response.write(isSerialized ? body : JSON.stringify(body));
   if (!isStalled) response.end();
 }
@@ -26,25 +26,29 @@ export function setUpLoopbackServer() {
     writeResponse(response, typeof reply === 'function' ? await reply(url, request) : reply);
   });
 
+  function getLoopbackUrl(url) {
+    return `http://127.0.0.1:${server.address().port}/${encodeURIComponent(url)}`;
+  }
+
   function createClient(options = {}) {
     return createHttpClient({
       contact: 'operator@example.com',
       hostLimiter: UNLIMITED_HOSTS,
       ...options,
-      fetch: (url, init) =>
-        fetch(`http://127.0.0.1:${server.address().port}/${encodeURIComponent(url)}`, init),
+      fetch: (url, init) => fetch(getLoopbackUrl(url), init),
     });
   }
 
   const loopback = {
     httpClient: createClient(),
     createClient,
+    getLoopbackUrl,
     /** The URLs as passed to the client, in order of arrival. */
     requestUrls: [],
     requestHeaders: [],
     /**
      * Responds to each URL that contains `urlPart`; the last matching call applies. `reply` is
-     * `{ status, body, isStalled }` or a function of the URL and the request that returns it.
+     * `{ status, headers, body, isStalled }` or a function of the URL and request that returns it.
      */
     setResponse(urlPart, reply) {
       routes.push({ urlPart, reply });

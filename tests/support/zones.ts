@@ -1,5 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
-import { cutZoneCells } from '@functions/zones/cutZoneCells';
+import { buildZoneCells } from '@functions/zones/buildZoneCells';
 
 const POLYGON_SHAPE_TYPE = 5;
 const COLUMN_WIDTH = 254;
@@ -22,7 +22,7 @@ export function buildOutline(zoneId, bounds, name = `Waters of ${zoneId}`) {
 /** Returns the `getCell` parameter of the zone lookups. */
 export function createCellLookup(outlines) {
   const cells = new Map(
-    cutZoneCells(outlines).map(({ key, payload }) => [`${key.south},${key.west}`, payload]),
+    buildZoneCells(outlines).map(({ key, payload }) => [`${key.south},${key.west}`, payload]),
   );
   return ({ south, west }) => cells.get(`${south},${west}`);
 }

@@ -7,9 +7,7 @@ import type {
 import type { ConditionsPayloads } from '@domain/conditions/payloads';
 import { calculateCurrentEvents } from '@domain/tides/currentEvents';
 import { calculateTideExtremes } from '@domain/tides/tideExtremes';
-import { getKeyPeriod } from '@functions/providers/keyPeriod';
-import { getBuoyBounds } from '@functions/providers/ndbc/buoyBounds';
-import type { Provider } from '@functions/providers/provider';
+import { getBuoyBounds, getKeyPeriod, type Provider } from '@functions/providers/provider';
 import { getBuoyReportTimeMs, simulateBuoyReadings } from './fakeBuoys';
 import { getIssueTimeMs, simulateAdvisories, simulateForecast } from './fakeMarineText';
 import { createSampleNotices } from './fakeNotices';

@@ -31,6 +31,9 @@ const DATED_TILE_TTL_MS = 2 * HISTORY_DAY_COUNT * DAY_MS;
 
 const CONCURRENT_WRITE_COUNT = 20;
 
+/** Keeps a forced run from overlapping a scheduled one, which could then store older data last. */
+export const SINGLE_RUN_OPTIONS = { maxInstances: 1, concurrency: 1 };
+
 export type StoreDependencies = { firestore: Firestore; getTimeMs(): number };
 
 export type ScheduledResult = {

@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import type {
   DocumentMetadata,
   RefreshRequest,
@@ -9,14 +8,18 @@ import type {
 import { getCacheId, isOutdated, type OnDemandKey } from '@domain/conditions/keys';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { withTimeout } from '@domain/withTimeout';
+import { logFetchFailure } from '../alerts';
+import { REQUEST_TIMEOUT_MS } from '../providers/hostPolicies';
 import { getProvider, type ConditionsProviders } from '../providers/provider';
 import { writeIfUnchanged } from '../writeIfUnchanged';
 import { readMetadata, readResult, storeResult, type StoreDependencies } from './cacheStore';
 import { consumeQuota, COST_PER_FETCH, COST_PER_KEY } from './rateLimit';
 
-// Covers all requests of one key. Both times are shorter than the app's timeout for the call.
-const FETCH_TIMEOUT_MS = 20 * SECOND_MS;
-const LEASE_DURATION_MS = 25 * SECOND_MS;
+// The keys of one call can share a host, whose requests start up to this far apart.
+const MAX_HOST_INTERVAL_MS = 400;
+
+// A lease outlasts its fetch's timeout by the time that storing the result can take.
+const LEASE_MARGIN_MS = 2 * SECOND_MS;
 const LEASE_CHECK_INTERVAL_MS = 500;
 
 const MIN_RETRY_DELAY_MS = MINUTE_MS;
@@ -76,14 +79,16 @@ async function waitForFetch(
   return { status: state.status === 'fresh' ? 'fresh' : 'failed', metadata: state.metadata };
 }
 
-async function fetchIntoCache(
+/** `timeoutMs` covers all requests of the key, and their waits for the host. */
+async function fetchAndStoreResult(
   { firestore, getTimeMs, providers }: ConditionsDependencies,
   key: OnDemandKey,
+  timeoutMs: number,
 ): Promise<DocumentMetadata> {
   const previous = await readResult(firestore, key);
-  const request = getProvider(providers, key)(key, AbortSignal.timeout(FETCH_TIMEOUT_MS), previous);
+  const request = getProvider(providers, key)(key, AbortSignal.timeout(timeoutMs), previous);
   // A provider does not abort a download that several keys share, such as a station list.
-  const result = await withTimeout(getCacheId(key), FETCH_TIMEOUT_MS, request);
+  const result = await withTimeout(getCacheId(key), timeoutMs, request);
   return storeResult(firestore, key, result, getTimeMs());
 }
 
@@ -95,21 +100,22 @@ function calculateRetryDelayMs(failureCount: number): number {
 async function fetchKey(
   dependencies: ConditionsDependencies,
   { key, metadata, job, jobSnapshot }: KeyState,
+  timeoutMs: number,
 ): Promise<RefreshResult> {
   const { getTimeMs } = dependencies;
   const hasLease = await writeIfUnchanged(jobSnapshot, {
     ...job,
-    leaseExpiresAt: getTimeMs() + LEASE_DURATION_MS,
+    leaseExpiresAt: getTimeMs() + timeoutMs + LEASE_MARGIN_MS,
     expiresAt: Timestamp.fromMillis(getTimeMs() + JOB_TTL_MS),
   });
   if (!hasLease) return waitForFetch(dependencies, key);
 
   try {
-    const fetchedMetadata = await fetchIntoCache(dependencies, key);
+    const fetchedMetadata = await fetchAndStoreResult(dependencies, key, timeoutMs);
     await jobSnapshot.ref.update(IDLE_JOB);
     return { status: 'fresh', metadata: fetchedMetadata };
   } catch (error) {
-    logger.warn(`Fetching ${getCacheId(key)} failed`, error);
+    logFetchFailure(getCacheId(key), error);
     const failureCount = job.failureCount + 1;
     const retryAt = getTimeMs() + calculateRetryDelayMs(failureCount);
     await jobSnapshot.ref.update({ leaseExpiresAt: 0, failureCount, retryAt } satisfies Job);
@@ -123,11 +129,12 @@ export async function refreshKeys(
   uid: string,
   { keys, isManualRetry = false }: RefreshRequest,
 ): Promise<RefreshResult[]> {
+  const timeoutMs = REQUEST_TIMEOUT_MS + (keys.length - 1) * MAX_HOST_INTERVAL_MS;
   const isDue = ({ status }: KeyState) =>
     status === 'due' || (status === 'backoff' && isManualRetry);
 
   async function resolveKey(state: KeyState): Promise<RefreshResult> {
-    if (isDue(state)) return fetchKey(dependencies, state);
+    if (isDue(state)) return fetchKey(dependencies, state, timeoutMs);
     if (state.status === 'fetching') return waitForFetch(dependencies, state.key);
     return { status: state.status === 'fresh' ? 'fresh' : 'failed', metadata: state.metadata };
   }

@@ -5,7 +5,7 @@ import { COVERED_AREAS } from '@domain/conditions/coverage';
 import { SECOND_MS } from '@domain/durations';
 import type { Bounds } from '@domain/geo';
 
-import type { StoreDependencies } from '../conditions/cacheStore';
+import { SINGLE_RUN_OPTIONS, type StoreDependencies } from '../conditions/cacheStore';
 import type { GridSourceId, GridSources } from '../providers/gridSource';
 import { createGridStore } from './gridStore';
 import { ingestSource } from './ingestSource';
@@ -45,7 +45,13 @@ export function createGridFunctions(dependencies: GridDependencies) {
     const source = gridSources[sourceId];
     const timeoutMs = timeoutSeconds * SECOND_MS;
     return onSchedule(
-      { schedule: `${startMinute} * * * *`, timeoutSeconds, memory, maxInstances: 1, secrets },
+      {
+        schedule: `${startMinute} * * * *`,
+        timeoutSeconds,
+        memory,
+        secrets,
+        ...SINGLE_RUN_OPTIONS,
+      },
       () =>
         source && ingestSource({ sourceId, source, store, areas: gridAreas, timeoutMs, getTimeMs }),
     );

@@ -6,6 +6,7 @@ import { TILE_VARIABLES } from '@domain/conditions/payloads';
 import { getTimeSlice } from '@domain/conditions/tileSampling';
 import type { Bounds } from '@domain/geo';
 
+import { checkWatermark, isWatermarkStale } from '../alerts';
 import type { GridSource, GridSourceId } from '../providers/gridSource';
 import type { KeyedTile } from '../providers/tiles/tileBuilder';
 import {
@@ -24,7 +25,6 @@ const PREFERRED_SOURCE_IDS: Partial<Record<GridSourceId, GridSourceId[]>> = {
   erddapClarity: ['viirsClarity'],
 };
 
-const MAX_WATERMARK_AGE_IN_CADENCES = 2;
 const CONCURRENT_READ_COUNT = 20;
 
 type Ingestion = {
@@ -43,13 +43,15 @@ type Ingestion = {
  */
 export async function ingestSource(ingestion: Ingestion): Promise<void> {
   const { sourceId, source, store, getTimeMs } = ingestion;
-  const maxAgeMs = MAX_WATERMARK_AGE_IN_CADENCES * source.cadenceMs;
-  const isStale = (watermark?: Watermark) =>
-    !watermark || getTimeMs() - watermark.storedAt > maxAgeMs;
+  const getAge = (watermark?: Watermark) => ({
+    storedAt: watermark?.storedAt,
+    cadenceMs: source.cadenceMs,
+    nowMs: getTimeMs(),
+  });
 
   const preferredIds = PREFERRED_SOURCE_IDS[sourceId] ?? [];
   const preferredWatermarks = await Promise.all(preferredIds.map((id) => store.readWatermark(id)));
-  if (!preferredWatermarks.every(isStale)) return;
+  if (!preferredWatermarks.map(getAge).every(isWatermarkStale)) return;
 
   const watermarks = [await store.readWatermark(sourceId), ...preferredWatermarks];
   try {
@@ -58,11 +60,7 @@ export async function ingestSource(ingestion: Ingestion): Promise<void> {
     logger.error(`Listing the runs of ${sourceId} failed`, error);
   }
 
-  const watermark = await store.readWatermark(sourceId);
-  if (isStale(watermark)) {
-    const storedAt = watermark ? new Date(watermark.storedAt).toISOString() : 'never';
-    logger.error(`The watermark of ${sourceId} is stale; last stored: ${storedAt}`);
-  }
+  checkWatermark(sourceId, getAge(await store.readWatermark(sourceId)));
 }
 
 async function storeNewRuns(ingestion: Ingestion, storedRunMs: number): Promise<void> {

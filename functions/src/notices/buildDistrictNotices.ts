@@ -87,7 +87,7 @@ export function buildDistrictNotices(update: DistrictUpdate): DistrictNotices {
   );
   const activeIds = listActiveNotices(feeds, nowMs).map(({ id }) => id);
 
-  function retainNewest(noticeCount: number): DistrictNotices {
+  function retainNewestNotices(noticeCount: number): DistrictNotices {
     const retainedIds = new Set(activeIds.slice(0, noticeCount));
     const content = {
       feeds: feeds.map((feed) => ({
@@ -99,8 +99,8 @@ export function buildDistrictNotices(update: DistrictUpdate): DistrictNotices {
     };
     const sizeBytes = encodePayload({ type: 'notices', districtId }, content).length;
     if (sizeBytes <= MAX_PAYLOAD_BYTES || noticeCount === 0) return content;
-    return retainNewest(Math.floor(noticeCount * RETAINED_FRACTION_PER_ATTEMPT));
+    return retainNewestNotices(Math.floor(noticeCount * RETAINED_FRACTION_PER_ATTEMPT));
   }
 
-  return retainNewest(activeIds.length);
+  return retainNewestNotices(activeIds.length);
 }

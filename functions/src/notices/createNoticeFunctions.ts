@@ -1,14 +1,19 @@
-import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { MINUTE_MS } from '@domain/durations';
 import { DISTRICT_IDS, type DistrictId } from '@domain/notices/districts';
-import { NOTICE_POLL_MINUTES, NOTICE_SOURCE_NAME } from '@domain/notices/notice';
+import {
+  NOTICE_POLL_MINUTES,
+  NOTICE_SOURCE_NAME,
+  NOTICE_SOURCES,
+  type StoredFeed,
+} from '@domain/notices/notice';
+import { checkWatermark, logFetchFailure } from '../alerts';
 import {
   readResult,
+  SINGLE_RUN_OPTIONS,
   storeScheduledResults,
-  type ScheduledResult,
   type StoreDependencies,
 } from '../conditions/cacheStore';
-import { HttpError } from '../providers/httpClient';
 import type { NoticeProviders } from '../providers/noticeProvider';
 import { buildDistrictNotices } from './buildDistrictNotices';
 import { fetchFeeds, type FeedResult } from './fetchFeeds';
@@ -19,7 +24,7 @@ async function createDistrictResult(
   { firestore, getTimeMs }: NoticeDependencies,
   districtId: DistrictId,
   results: FeedResult[],
-): Promise<ScheduledResult> {
+) {
   const key = { type: 'notices', districtId } as const;
   const storedFeeds = (await readResult(firestore, key))?.payload.feeds ?? [];
   const nowMs = getTimeMs();
@@ -27,22 +32,27 @@ async function createDistrictResult(
   return { key, source: NOTICE_SOURCE_NAME, issuedAt: nowMs, payload };
 }
 
-/** A refusal lasts until the operator acts, so it is an error. Other failures usually pass. */
-function logFailure(feedId: string, error: unknown): void {
-  const isRefusal = error instanceof HttpError && error.status === 403;
-  const writeLog = isRefusal ? logger.error : logger.warn;
-  writeLog(`Fetching ${feedId} failed`, error);
+/** The watermark of a source is the oldest successful fetch among its feeds. */
+function checkFeedWatermarks(feeds: StoredFeed[], nowMs: number): void {
+  for (const source of NOTICE_SOURCES) {
+    const sourceFeeds = feeds.filter((feed) => feed.source === source);
+    const storedAt = Math.min(...sourceFeeds.map(({ fetchedAt }) => fetchedAt ?? 0));
+    const cadenceMs = NOTICE_POLL_MINUTES * MINUTE_MS;
+    checkWatermark(`${source} notices`, { storedAt, cadenceMs, nowMs });
+  }
 }
 
 async function ingestNotices(dependencies: NoticeDependencies): Promise<void> {
   const results = await fetchFeeds(dependencies.noticeProviders);
   for (const result of results) {
-    if (result.status === 'failed') logFailure(result.feed.id, result.error);
+    if (result.status === 'failed') logFetchFailure(result.feed.id, result.error);
   }
   const districtResults = await Promise.all(
     DISTRICT_IDS.map((districtId) => createDistrictResult(dependencies, districtId, results)),
   );
   await storeScheduledResults(dependencies, districtResults);
+  const feeds = districtResults.flatMap(({ payload }) => payload.feeds);
+  checkFeedWatermarks(feeds, dependencies.getTimeMs());
 }
 
 export function createNoticeFunctions(dependencies: NoticeDependencies) {
@@ -52,7 +62,7 @@ export function createNoticeFunctions(dependencies: NoticeDependencies) {
         schedule: `every ${NOTICE_POLL_MINUTES} minutes`,
         timeoutSeconds: 540,
         memory: '512MiB',
-        maxInstances: 1,
+        ...SINGLE_RUN_OPTIONS,
       },
       () => ingestNotices(dependencies),
     ),

@@ -1,12 +1,17 @@
 import type { ProviderResult } from '@domain/conditions/cacheDocument';
-import type {
-  ConditionsKey,
-  ConditionsKeyOf,
-  ConditionsType,
-  OnDemandType,
+import {
+  TILE_SIZES_DEG,
+  type ConditionsKey,
+  type ConditionsKeyOf,
+  type ConditionsType,
+  type OnDemandType,
 } from '@domain/conditions/keys';
+import { normalizeLon, type Bounds } from '@domain/geo';
+import type { TimeRange } from '@domain/time/timeRange';
 
 export type { ProviderResult };
+
+const BUOY_MARGIN_DEG = 1;
 
 type KeyProvider<Key, Result> = (
   key: Key,
@@ -28,4 +33,18 @@ export function getProvider<Key extends ConditionsKey>(
 ): KeyProvider<Key, ProviderResult<Key['type']>> {
   // TypeScript cannot relate the provider of a generic key to that key.
   return providers[key.type as Key['type']] as never;
+}
+
+/** Returns the UTC month of a key, or its UTC year if it has no month. */
+export function getKeyPeriod({ year, month }: { year: number; month?: number }): TimeRange {
+  return month === undefined
+    ? { startMs: Date.UTC(year, 0), endMs: Date.UTC(year + 1, 0) }
+    : { startMs: Date.UTC(year, month - 1), endMs: Date.UTC(year, month) };
+}
+
+/** Returns the key's square with a margin, so that a point at its edge finds its nearest buoy. */
+export function getBuoyBounds({ south, west }: ConditionsKeyOf<'buoys'>): Bounds {
+  const sizeDeg = TILE_SIZES_DEG.detail + 2 * BUOY_MARGIN_DEG;
+  const corner = { south: south - BUOY_MARGIN_DEG, west: normalizeLon(west - BUOY_MARGIN_DEG) };
+  return { ...corner, north: corner.south + sizeDeg, east: corner.west + sizeDeg };
 }

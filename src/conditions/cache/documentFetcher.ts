@@ -48,7 +48,7 @@ export function createDocumentFetcher(
     return (await indexesByProductId[productId])[getCacheId(key)];
   }
 
-  async function readIfChanged(
+  async function readChangedDocument(
     key: ConditionsKey,
     localDocument?: CacheDocument,
     metadata?: DocumentMetadata,
@@ -57,22 +57,24 @@ export function createDocumentFetcher(
     return isUnchanged ? { ...localDocument, ...metadata } : remoteConditions.readDocument(key);
   }
 
-  async function fetchScheduled(key: ScheduledKey, localDocument?: CacheDocument) {
+  async function fetchScheduledKey(key: ScheduledKey, localDocument?: CacheDocument) {
     const metadata = localDocument && (await readIndexEntry(key));
-    const document = await readIfChanged(key, localDocument, metadata);
+    const document = await readChangedDocument(key, localDocument, metadata);
     // A source can skip a day, so a missing dated tile is not a failure.
     const isDated = key.type === 'tile' && key.date !== undefined;
     return { document, isCurrent: document !== null || isDated };
   }
 
-  async function fetchOnDemand(key: ConditionsKey, localDocument?: CacheDocument) {
+  async function fetchOnDemandKey(key: ConditionsKey, localDocument?: CacheDocument) {
     refreshResults ??= refreshOnDemandKeys();
     const keyIndex = onDemandKeys.findIndex((candidate) => candidate === key);
     const { status, metadata } = (await refreshResults)[keyIndex]!;
-    const document = metadata && (await readIfChanged(key, localDocument, metadata));
+    const document = metadata && (await readChangedDocument(key, localDocument, metadata));
     return { document, isCurrent: status === 'fresh' && document !== null };
   }
 
   return (key, localDocument) =>
-    isScheduledKey(key) ? fetchScheduled(key, localDocument) : fetchOnDemand(key, localDocument);
+    isScheduledKey(key)
+      ? fetchScheduledKey(key, localDocument)
+      : fetchOnDemandKey(key, localDocument);
 }

@@ -3,7 +3,7 @@ import { findStation } from '@domain/conditions/stations';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { calculateTideExtremes } from '@domain/tides/tideExtremes';
 import { createRangeAround, isInRange } from '@domain/time/timeRange';
-import { getKeyPeriod } from '@functions/providers/keyPeriod';
+import { getKeyPeriod } from '@functions/providers/provider';
 import { buildEntryLookup } from '@tests/support/conditionsEntries';
 import { listTideKeys } from '@/conditions/calculations/requiredKeys';
 import {

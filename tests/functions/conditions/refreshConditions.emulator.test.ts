@@ -1,7 +1,9 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
+import * as logger from 'firebase-functions/logger';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { storeResult } from '@functions/conditions/cacheStore';
 import { consumeQuota, MAX_COST_PER_WINDOW } from '@functions/conditions/rateLimit';
 import { createCoopsProviders } from '@functions/providers/coops/createCoopsProviders';
+import { HttpError } from '@functions/providers/httpClient';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 import { waitUntil } from '@tests/support/waitUntil';
 import { createResult, setUpConditionsBackend, START_MS } from './conditionsBackend';
@@ -131,6 +133,32 @@ describe('failures', () => {
       metadata: { fetchedAt },
     });
     expect(await backend.readPayload(key)).toEqual(extremes);
+  });
+
+  test('a key whose provider never answers fails after 10 s', async () => {
+    fetchForecast.mockImplementation(() => {
+      // Only the key's timeout, which is set after this call, runs on the fake clock.
+      jest.useFakeTimers();
+      void Promise.resolve().then(() => {
+        jest.advanceTimersByTime(10 * SECOND_MS);
+        jest.useRealTimers();
+      });
+      return new Promise(() => {});
+    });
+
+    expect(await backend.refreshKey(KEY)).toEqual({ status: 'failed', metadata: null });
+  });
+
+  test.each([
+    [403, 1],
+    [503, 0],
+  ])('HTTP %d is logged as %d errors', async (status, expectedCount) => {
+    logger.error.mockClear();
+    fetchForecast.mockRejectedValue(new HttpError('https://provider.test', status, ''));
+
+    await backend.refreshKey(KEY);
+
+    expect(logger.error).toHaveBeenCalledTimes(expectedCount);
   });
 
   test('a failed key is not retried at once', async () => {

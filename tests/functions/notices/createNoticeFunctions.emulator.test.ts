@@ -1,3 +1,5 @@
+import * as logger from 'firebase-functions/logger';
+import { MINUTE_MS } from '@domain/durations';
 import { DISTRICT_IDS } from '@domain/notices/districts';
 import { listActiveNotices } from '@domain/notices/notice';
 import { readResult } from '@functions/conditions/cacheStore';
@@ -14,9 +16,12 @@ const NOW_MS = Date.parse('2027-01-07T12:00:00Z');
 const server = setUpLoopbackServer();
 const { firestore, disconnect } = connectAdminApp();
 
-function runSchedule(httpClient = server.httpClient) {
-  const noticeProviders = createUscgProviders(httpClient);
-  const dependencies = { firestore, noticeProviders, getTimeMs: () => NOW_MS };
+function runSchedule({ nowMs = NOW_MS, localTimeoutMs } = {}) {
+  const noticeProviders = {
+    broadcast: createUscgProviders(server.httpClient).broadcast,
+    local: createUscgProviders(server.createClient({ timeoutMs: localTimeoutMs })).local,
+  };
+  const dependencies = { firestore, noticeProviders, getTimeMs: () => nowMs };
   return createNoticeFunctions(dependencies).ingestNotices.run({});
 }
 
@@ -38,6 +43,7 @@ function serveDiscrepancy(name) {
 }
 
 beforeEach(async () => {
+  logger.error.mockClear();
   await firestore.recursiveDelete(firestore.collection('conditionsCache'));
   server.setResponse('feed.rss', { body: buildBroadcastFeed([]) });
   serveBroadcast(1, 'HAWK CHANNEL');
@@ -68,7 +74,7 @@ test.each([
   server.setResponse('navcen.uscg.gov', reply);
   serveBroadcast(2, 'BOCA CHICA');
 
-  await runSchedule(server.createClient({ timeoutMs: 2000 }));
+  await runSchedule({ localTimeoutMs: reply.isStalled && 50 });
 
   expect(await readTitles()).toEqual(['HAWK CHANNEL', 'BOCA CHICA', 'Buoy 3']);
 });
@@ -80,4 +86,15 @@ test('if the broadcast feeds fail, their notices stay and local notices arrive',
   await runSchedule();
 
   expect(await readTitles()).toEqual(['HAWK CHANNEL', 'Buoy 5']);
+});
+
+test.each([
+  [30, []],
+  [45, [['The watermark of local notices is stale; last stored: 2027-01-07T12:00:00.000Z']]],
+])('a feed that has failed for %d minutes logs %j', async (minuteCount, expectedErrors) => {
+  server.setResponse('discFedAid_1', { status: 503 });
+
+  await runSchedule({ nowMs: NOW_MS + minuteCount * MINUTE_MS });
+
+  expect(logger.error.mock.calls).toEqual(expectedErrors);
 });

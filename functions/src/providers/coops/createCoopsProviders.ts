@@ -2,9 +2,8 @@ import { findStation, type StationKind } from '@domain/conditions/stations';
 import { DAY_MS } from '@domain/durations';
 import type { TimeRange } from '@domain/time/timeRange';
 import { HttpError, type HttpClient } from '../httpClient';
-import { getKeyPeriod } from '../keyPeriod';
 import { memoizeLoader } from '../memoizeLoader';
-import type { Provider } from '../provider';
+import { getKeyPeriod, type Provider } from '../provider';
 import {
   CURVE_STEP_MINUTES,
   parseCurrentBins,

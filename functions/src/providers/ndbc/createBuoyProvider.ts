@@ -1,11 +1,11 @@
 import * as logger from 'firebase-functions/logger';
 import type { BuoyReading } from '@domain/conditions/payloads';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { isInBounds, normalizeLon, sortByDistance, type Bounds } from '@domain/geo';
+import { withTimeout } from '@domain/withTimeout';
 import type { HttpClient } from '../httpClient';
 import { memoizeLoader } from '../memoizeLoader';
-import type { Provider } from '../provider';
-import { getBuoyBounds } from './buoyBounds';
+import { getBuoyBounds, type Provider } from '../provider';
 import {
   parseLatestObservations,
   parseStationHistory,
@@ -17,6 +17,9 @@ const SOURCE_NAME = 'NOAA National Data Buoy Center';
 const PROVIDER_ORIGIN = 'https://www.ndbc.noaa.gov';
 const MAX_READING_AGE_MS = 3 * HOUR_MS;
 const LATEST_OBSERVATIONS_MAX_AGE_MS = 10 * MINUTE_MS;
+
+// Leaves most of the key's timeout to the latest observations, which are requested first.
+const SUPPLEMENT_TIMEOUT_MS = 4 * SECOND_MS;
 
 // Each history file is 600 kB.
 const MAX_HISTORY_REQUEST_COUNT = 4;
@@ -41,8 +44,13 @@ function selectIncompleteBuoys(readings: BuoyReading[], bounds: Bounds): BuoyRea
 }
 
 /** Names and histories only supplement the readings, so their failure does not fail the key. */
-function logSupplementFailure(error: unknown): undefined {
-  logger.warn('Fetching supplementary NDBC data failed', error);
+async function waitForSupplement<Value>(request: Promise<Value>): Promise<Value | undefined> {
+  try {
+    return await withTimeout('NDBC request', SUPPLEMENT_TIMEOUT_MS, request);
+  } catch (error) {
+    logger.warn('Fetching supplementary NDBC data failed', error);
+    return undefined;
+  }
 }
 
 export function createBuoyProvider(
@@ -71,7 +79,7 @@ export function createBuoyProvider(
   const loadNames = memoizeLoader(fetchNames, DAY_MS, getTimeMs);
 
   async function completeReading(reading: BuoyReading): Promise<BuoyReading> {
-    const history = await fetchHistory(reading.stationId).catch(logSupplementFailure);
+    const history = await waitForSupplement(fetchHistory(reading.stationId));
     return {
       ...reading,
       waves: reading.waves ?? history?.waves,
@@ -83,12 +91,12 @@ export function createBuoyProvider(
   async function fetchReadings(bounds: Bounds): Promise<BuoyReading[]> {
     const latestReadings = (await loadReadings()).filter((reading) => isInBounds(reading, bounds));
     const incompleteBuoys = selectIncompleteBuoys(latestReadings, bounds);
-    const readings = await Promise.all(
-      latestReadings.map((reading) =>
+    const [names, ...readings] = await Promise.all([
+      waitForSupplement(loadNames()),
+      ...latestReadings.map((reading) =>
         incompleteBuoys.includes(reading) ? completeReading(reading) : reading,
       ),
-    );
-    const names = await loadNames().catch(logSupplementFailure);
+    ]);
     return readings
       .filter((reading) => listMeasurementTimes(reading).length > 0)
       .map((reading) => ({ ...reading, name: names?.get(reading.stationId) }));

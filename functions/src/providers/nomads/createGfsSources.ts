@@ -41,7 +41,9 @@ function createSource(httpClient: HttpClient, model: GfsModel): GridSource {
       // Steps are published in order, so starting with the last detects an incomplete cycle at once.
       for (const [timeIndex, timeMs] of [...timesMs.entries()].reverse()) {
         const request = fetchGfsStep(httpClient, { model, cycleMs, timeMs, areas });
-        const grid = await (timeMs === timesMs.at(-1) ? request.catch(ignoreUnpublished) : request);
+        const grid = await (timeMs === timesMs.at(-1)
+          ? request.catch(ignoreUnpublishedStep)
+          : request);
         if (!grid) return null;
         for (const { tile } of tiles) fillMissingValues(tile, grid, timeIndex);
         for (const variable of TILE_VARIABLES[model.layer]) {
@@ -58,7 +60,7 @@ function createSource(httpClient: HttpClient, model: GfsModel): GridSource {
 
 // NOMADS answers 404 for a step that is not published yet. It answers 403 both for a future cycle
 // and to a client that it has blocked.
-function ignoreUnpublished(error: unknown): null {
+function ignoreUnpublishedStep(error: unknown): null {
   if (error instanceof HttpError && (error.status === 404 || /future data/i.test(error.body))) {
     return null;
   }

@@ -76,9 +76,9 @@ export function getFieldAxes(field: GribField): { lats: number[]; lons: number[]
 }
 
 function parseGrid(grid: DataView) {
-  assertSupported('grid template', grid.getUint16(12), [0]);
+  assertSupportedCode('grid template', grid.getUint16(12), [0]);
   const scanMode = grid.getUint8(71);
-  assertSupported('scan mode', scanMode, [SCAN_NORTH_TO_SOUTH, SCAN_SOUTH_TO_NORTH]);
+  assertSupportedCode('scan mode', scanMode, [SCAN_NORTH_TO_SOUTH, SCAN_SOUTH_TO_NORTH]);
   const pointCount = grid.getUint32(6);
   const columnCount = grid.getUint32(30);
   const rowCount = grid.getUint32(34);
@@ -99,7 +99,7 @@ function parseGrid(grid: DataView) {
 // Template 4.8, a statistic over time, extends template 4.0.
 function parseProduct({ discipline, product }: FieldSections): GribProduct {
   const template = product.getUint16(7);
-  assertSupported('product template', template, [INSTANT_TEMPLATE, STATISTIC_TEMPLATE]);
+  assertSupportedCode('product template', template, [INSTANT_TEMPLATE, STATISTIC_TEMPLATE]);
   return {
     parameterId: [discipline, product.getUint8(9), product.getUint8(10)].join('.'),
     levelType: product.getUint8(22),
@@ -109,9 +109,9 @@ function parseProduct({ discipline, product }: FieldSections): GribProduct {
 }
 
 function unpackValues({ packing, bitmap, data }: FieldSections, cellCount: number): Float32Array {
-  assertSupported('packing template', packing.getUint16(9), [0]);
+  assertSupportedCode('packing template', packing.getUint16(9), [0]);
   const bitmapIndicator = bitmap.getUint8(5);
-  assertSupported('bitmap indicator', bitmapIndicator, [BITMAP_PRESENT, BITMAP_ABSENT]);
+  assertSupportedCode('bitmap indicator', bitmapIndicator, [BITMAP_PRESENT, BITMAP_ABSENT]);
   const expectedPackedCount = packing.getUint32(5);
   const referenceValue = packing.getFloat32(11);
   const binaryScale = 2 ** decodeSignMagnitude(packing.getUint16(15), 16);
@@ -153,6 +153,6 @@ function decodeSignMagnitude(encoded: number, bitCount: number): number {
   return encoded >= signBit ? signBit - encoded : encoded;
 }
 
-function assertSupported(name: string, code: number, supportedCodes: number[]): void {
+function assertSupportedCode(name: string, code: number, supportedCodes: number[]): void {
   if (!supportedCodes.includes(code)) throw new Error(`${name} ${code} is not supported`);
 }

@@ -4,13 +4,47 @@ import { memoizeLoader } from '../memoizeLoader';
 import type { ConditionsProviders, ProviderResult } from '../provider';
 import { extractZoneForecast } from './extractZoneForecast';
 import { parseAdvisories, parseProduct, parseZoneList } from './nwsParsers';
-import { listProductPaths } from './productPaths';
 
 export const NWS_SOURCE_NAME = 'National Weather Service';
 
 const PROVIDER_ORIGIN = 'https://api.weather.gov';
 const ZONE_LIST_MAX_AGE_MS = HOUR_MS;
 const PRODUCT_MAX_AGE_MS = 5 * MINUTE_MS;
+
+// Offices whose coastal forecasts are not filed under their own identifier alone.
+const COASTAL_LOCATIONS_BY_OFFICE: Record<string, string[]> = {
+  AFG: ['WCZ', 'NSB'],
+  AJK: ['AJK', 'YAK', 'AEG'],
+  STU: ['PPG'],
+  PQE: ['PQ1'],
+  PQW: ['PQ2'],
+};
+
+const OFFSHORE_LOCATIONS_BY_PREFIX: Record<string, string[]> = {
+  ANZ: ['NT1', 'NT2'],
+  AMZ: ['NT3', 'NT5'],
+  GMZ: ['NT4'],
+  PZZ: ['PZ5', 'PZ6'],
+  PMZ: ['PZ7', 'PZ8'],
+  PHZ: ['HFO'],
+  PKZ: ['AER', 'ALU', 'AFG', 'AJK'],
+};
+
+const GREAT_LAKES_PREFIXES = ['LCZ', 'LEZ', 'LHZ', 'LMZ', 'LOZ', 'LSZ', 'SLZ'];
+
+function formatPaths(productType: string, locations: string[]): string[] {
+  return locations.map((location) => `/products/types/${productType}/locations/${location}/latest`);
+}
+
+/** Lists the paths of the products that can contain the forecast. Offshore, `office` is absent. */
+export function listProductPaths(zoneId: string, office?: string | null): string[] {
+  const prefix = zoneId.slice(0, 3);
+  if (!office) {
+    return formatPaths('OFF', OFFSHORE_LOCATIONS_BY_PREFIX[prefix] ?? []);
+  }
+  if (GREAT_LAKES_PREFIXES.includes(prefix)) return formatPaths('NSH', [office]);
+  return formatPaths('CWF', COASTAL_LOCATIONS_BY_OFFICE[office] ?? [office]);
+}
 
 export function createNwsProviders(
   httpClient: HttpClient,

@@ -4,7 +4,7 @@ import { open as openShapefile } from 'shapefile';
 import simplify from 'simplify-js';
 import { z } from 'zod';
 import type { Vertex } from '@domain/zones/zoneCells';
-import type { ZoneOutline } from '../../zones/cutZoneCells';
+import type { ZoneOutline } from '../../zones/buildZoneCells';
 import type { HttpClient } from '../httpClient';
 
 const PAGE_URL = 'https://www.weather.gov/gis/MarineZones';

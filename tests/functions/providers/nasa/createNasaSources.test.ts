@@ -1,4 +1,6 @@
 import { existsSync } from 'node:fs';
+import { inspect } from 'node:util';
+import * as logger from 'firebase-functions/logger';
 import { DAY_MS } from '@domain/durations';
 import { setUpGridIngestion } from '@tests/support/gridIngestion';
 import {
@@ -8,6 +10,7 @@ import {
   setEarthdataResponses,
   VIIRS_POSITIONS,
 } from '@tests/support/gridProviders';
+import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 import { createNetcdf4Bytes, defineAxis } from '@tests/support/netcdf4File';
 
 jest.mock('firebase-functions/logger');
@@ -146,6 +149,41 @@ describe('Earthdata', () => {
     await runSchedule('mur');
 
     expect(listLoggedErrors()[0]).toContain('login page for a refused token');
+  });
+
+  test.each(['find_or_create_token', 'podaac'])(
+    'a refusal of %s logs no secret',
+    async (urlPart) => {
+      server.setResponse(urlPart, { status: 403 });
+
+      await runSchedule('mur');
+
+      expect(listLoggedErrors()[0]).toContain('HTTP 403');
+      expect(inspect(logger.error.mock.calls, { depth: null })).not.toMatch(
+        new RegExp(`first-token|operator:secret|${btoa('operator:secret')}`),
+      );
+    },
+  );
+
+  describe('a download that redirects to another host', () => {
+    const storageServer = setUpLoopbackServer();
+
+    beforeEach(async () => {
+      const location = storageServer.getLoopbackUrl('signed.nc');
+      server.setResponse('/20270106090000', { status: 303, headers: { location } });
+      storageServer.setResponse('signed.nc', () => createMurResponse(25));
+      await runSchedule('mur');
+    });
+
+    test('is stored', () => {
+      expect(sampleLayer('sst', 'sstF')).toBeCloseTo(77);
+    });
+
+    test('does not send the token there', () => {
+      expect(storageServer.requestHeaders).toEqual([
+        expect.not.objectContaining({ authorization: expect.anything() }),
+      ]);
+    });
   });
 });
 

@@ -40,8 +40,8 @@ function setLatestRows(...overrides) {
   });
 }
 
-function createProvider() {
-  return createBuoyProvider(server.httpClient, () => Date.parse('2027-01-07T12:00Z'));
+function createProvider(httpClient = server.httpClient) {
+  return createBuoyProvider(httpClient, () => Date.parse('2027-01-07T12:00Z'));
 }
 
 async function fetchReadings(key = KEY) {
@@ -59,6 +59,8 @@ beforeEach(() => {
     body: '<stations><station id="42099" name="Shelf &amp; Slope"/></stations>',
   });
 });
+
+afterEach(() => jest.useRealTimers());
 
 test('a reading has its station name and is in feet, knots and °F', async () => {
   expect(await fetchReadings()).toEqual([
@@ -122,6 +124,18 @@ test('readings are returned when the names and the history are unavailable', asy
   setLatestRows({ WVHT: 'MM' });
   server.setResponse(NAMES_URL, { status: 503 });
   expect(await fetchReadings()).toMatchObject([{ name: undefined, water: { temperatureF: 68 } }]);
+});
+
+test('readings arrive within 5 s when the names and the history hang', async () => {
+  jest.useFakeTimers();
+  const latestText = formatTable([{ ...ROW, WVHT: 'MM' }]);
+  const getText = (url) => new Promise((resolve) => url === LATEST_URL && resolve(latestText));
+  let readings;
+
+  void createProvider({ getText })(KEY).then(({ payload }) => (readings = payload));
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(readings).toMatchObject([{ water: { temperatureF: 68 } }]);
 });
 
 test('an HTML body fails', async () => {

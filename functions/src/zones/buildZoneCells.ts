@@ -41,7 +41,7 @@ function clipRings({ rings, bounds }: IndexedOutline, { south, west, north, east
 }
 
 /** Returns every cell of `ZONE_COVERAGE`. An empty cell tells the app that no zone exists there. */
-export function cutZoneCells(outlines: ZoneOutline[]): { key: ZoneCellKey; payload: ZoneCell }[] {
+export function buildZoneCells(outlines: ZoneOutline[]): { key: ZoneCellKey; payload: ZoneCell }[] {
   const indexedOutlines = outlines.map((outline) => ({
     ...outline,
     bounds: calculateVertexBounds(outline.rings.flat()),
