@@ -399,7 +399,7 @@ service cloud.firestore {
         return !data.deleted
           && hasOnlyFields(data, ['kind', 'name', 'boatId', 'number', 'expiresOn',
             'note', 'photoIds'])
-          && data.kind in ['registration', 'insurance', 'towing', 'license', 'other']
+          && data.kind in ['license', 'registration', 'insurance', 'towing', 'other']
           && (!('name' in data) || data.name.matches('(?s).{1,60}'))
           && (!('boatId' in data) || data.boatId.matches('^[A-Za-z0-9_-]{1,128}$'))
           && (!('number' in data) || data.number.matches('(?s).{1,60}'))
