@@ -38,6 +38,7 @@ import { useSelectedLayerView } from './LayerViewContext';
 type Props = { isUnderWay: boolean };
 
 const CROSSHAIR_RADIUS = 36;
+const CARD_WIDTH = 264;
 
 /** A valtio proxy, so that a frame of a pan renders nothing but the readout. */
 const getCrosshairState = defineSessionState(() => proxy<{ position?: Position }>({}));
@@ -134,11 +135,10 @@ export function CrosshairReadout({ isUnderWay }: Props) {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', alignSelf: 'center', pointerEvents: 'box-none' },
-  above: { bottom: '50%', marginBottom: CROSSHAIR_RADIUS },
-  below: { top: '50%', marginTop: CROSSHAIR_RADIUS },
+  above: { bottom: '50%', marginBottom: CROSSHAIR_RADIUS, width: CARD_WIDTH },
+  // Fits between the two columns of buttons on a small phone.
+  below: { top: '50%', marginTop: CROSSHAIR_RADIUS, width: '63%', maxWidth: CARD_WIDTH },
   card: {
-    // Fits between the two columns of buttons on a small phone.
-    width: 228,
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: 4,
