@@ -11,6 +11,7 @@ type ContentProps = {
   title: string;
   titleColor?: ThemeColor;
   subtitle?: string;
+  subtitleColor?: ThemeColor;
   value?: string;
   icon?: IconName;
   iconColor?: DiscColor;
@@ -49,7 +50,7 @@ function RowContent(props: ContentProps) {
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" numberOfLines={4}>
+          <Text variant="caption" color={props.subtitleColor} numberOfLines={4}>
             {subtitle}
           </Text>
         )}

@@ -197,7 +197,7 @@ describe('from the map, offline', () => {
   });
 
   test('a paper is readable in 3 taps', async () => {
-    await tapButton(/^Papers/);
+    await tapButton(/^Safety and Papers/);
     await tapButton(/^Fishing license/);
 
     await screen.findByRole('heading', { name: 'Fishing license' });

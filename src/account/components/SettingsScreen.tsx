@@ -57,6 +57,16 @@ export function SettingsScreen() {
   return (
     <Sheet title="Settings">
       <ScrollBody>
+        <Section title="Your records">
+          <SyncStatusRow />
+          <Row
+            icon="swap-vertical"
+            title="Import and Export"
+            subtitle="Spots, catches and full backups"
+            hasChevron
+            onPress={() => router.push('/import-export')}
+          />
+        </Section>
         <Section title="Units" variant="plain">
           <SegmentedControl
             label="Units"
@@ -68,7 +78,7 @@ export function SettingsScreen() {
         <Section
           title="Theme"
           variant="plain"
-          footer="Auto follows the sun and turns red after dark."
+          footer="Auto follows the sun. After dark it turns red only while you’re under way."
         >
           <ThemePicker />
         </Section>
@@ -76,7 +86,6 @@ export function SettingsScreen() {
         <ReminderSection />
         <Section title="Account">
           <AccountRow onPressEmail={() => router.push('/settings/email')} />
-          <SyncStatusRow />
           <SignOutRow />
         </Section>
         <Section title="About">

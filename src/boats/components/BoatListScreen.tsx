@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { Boat } from '@domain/records/collections';
 import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
+import { Chip, Chips } from '@/ui/Chips';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconDisc } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -14,6 +15,14 @@ import { NoBoats } from './NoBoats';
 import { OverdueServiceBadge } from './OverdueServiceBadge';
 
 const THUMBNAIL_SIZE = 48;
+
+/** Each of these screens has its own boat selector. */
+const LINKS = [
+  { label: 'Trips', href: '/trips' },
+  { label: 'Service', href: '/service' },
+  { label: 'Ledger', href: '/ledger' },
+  { label: 'Location', href: '/boats/location' },
+] as const;
 
 function BoatRow({ boat }: { boat: Boat }) {
   const { formatQuantity } = useUnits();
@@ -39,10 +48,14 @@ function BoatRow({ boat }: { boat: Boat }) {
 
 export function BoatListScreen() {
   const boats = useBoats();
+  const linkChips = LINKS.map(({ label, href }) => (
+    <Chip key={href} label={label} onPress={() => router.push(href)} />
+  ));
   return (
     <Sheet
       title="Boats"
       left={<IconButton icon="plus" label="New boat" onPress={() => router.push('/boats/edit')} />}
+      toolbar={boats.length > 0 && <Chips>{linkChips}</Chips>}
     >
       <RecordList
         data={boats}

@@ -25,7 +25,7 @@ function openNewChecklist() {
   router.push('/checklists/edit');
 }
 
-function ChecklistRow({ checklist, items, today }: ChecklistSummary & { today: LocalDate }) {
+export function ChecklistRow({ checklist, items, today }: ChecklistSummary & { today: LocalDate }) {
   const { checkedCount, fraction, label } = calculateProgress(items);
   const { expired, expiring } = countByExpiryStatus(items, today);
   return (

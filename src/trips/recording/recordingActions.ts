@@ -44,7 +44,7 @@ function assertCanStartTrip(store: AppStore, boat: Boat): void {
     getRecords(store, 'trips').some((trip) => trip.boatId === boat.id && trip.state === 'active')
   ) {
     throw new InputError(
-      `Another phone is recording a trip on ${boat.name}. End it on that phone, or under Trips in the menu.`,
+      `Another phone is recording a trip on ${boat.name}. End it on that phone, or under Menu > Boats > Trips.`,
     );
   }
 }

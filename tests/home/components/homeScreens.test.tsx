@@ -183,38 +183,3 @@ describe('Spot Detail', () => {
     );
   });
 });
-
-describe('the menu', () => {
-  test('counts the saved spots', async () => {
-    await renderApp(device, '/menu');
-    expect(await screen.findByRole('button', { name: /Saved Spots/ })).toHaveTextContent(
-      /Spots1\D*$/,
-    );
-  });
-
-  test('opens the screen of each row', async () => {
-    await renderApp(device, '/menu');
-    const titles = [
-      'Catch Log',
-      'Saved Spots',
-      'Planner',
-      'Catch Map',
-      'Personal Bests',
-      'What Works',
-      'Boats',
-      'Trips',
-      'Service',
-      'Boat Location',
-      'Checklists',
-      'Notices',
-      'Offline Areas',
-      'Import and Export',
-      'Settings',
-    ];
-    for (const title of titles) {
-      await pressButton(title);
-      expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
-      await pressButton('Close');
-    }
-  });
-});

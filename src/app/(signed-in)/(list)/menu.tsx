@@ -1,1 +1,1 @@
-export { MenuScreen as default } from '@/home/components/MenuScreen';
+export { MenuScreen as default } from '@/home/menu/MenuScreen';

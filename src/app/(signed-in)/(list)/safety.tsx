@@ -1,0 +1,1 @@
+export { SafetyOverviewScreen as default } from '@/home/menu/SafetyOverviewScreen';

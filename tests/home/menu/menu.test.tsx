@@ -1,0 +1,169 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { DAY_MS } from '@domain/durations';
+import { createFixedProvider } from '@tests/support/fixedProviders';
+import { buildDistrictNotices, buildNotice, buildStoredFeed } from '@tests/support/notices';
+import {
+  buildBoatFields,
+  buildCatchFields,
+  buildPlanFields,
+  buildServiceItemFields,
+  buildSpotFields,
+} from '@tests/support/recordFields';
+import { pressButton, renderApp } from '@tests/support/renderApp';
+import { areasState } from '@/offline-areas/offlineAreas';
+import { setLocalState } from '@/store/localState';
+import { saveRecord } from '@/store/records';
+
+const NOW_MS = Date.UTC(2026, 5, 15, 16);
+
+let device;
+const save = (collection, id, fields) => saveRecord(device.store, collection, id, fields);
+
+beforeEach(async () => {
+  device = await signUpInMemory({ timeMs: NOW_MS });
+  device.services.network.setState('offline');
+});
+
+describe('at most three taps from the map open', () => {
+  // A boat's page has a Service chip, which adds an entry, above its Service row.
+  async function pressLastButton(name) {
+    fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  }
+
+  /** Each destination is its heading, its menu row and at most one more button. */
+  async function expectDestinations(destinations) {
+    await renderApp(device);
+    for (const [heading, menuRow, button] of destinations) {
+      await pressButton('Menu');
+      await pressButton(menuRow);
+      if (button) await pressLastButton(button);
+      // The first heading is the title of the screen.
+      await waitFor(() => expect(screen.getAllByRole('heading')[0]).toHaveTextContent(heading));
+      act(() => router.dismissAll());
+    }
+  }
+
+  const BOAT_DESTINATIONS = [
+    ['Trips', 'Boats', 'Trips'],
+    ['Service', 'Boats', 'Service'],
+    ['Ledger', 'Boats', /^Ledger/],
+    ['Boat Location', 'Boats', 'Location'],
+  ];
+
+  test('every fishing screen', () =>
+    expectDestinations([
+      ['Catch Log', 'Catch Log'],
+      ['Catch Map', 'Catch Log', 'Catch Map'],
+      ['Personal Bests', 'Catch Log', 'Personal Bests'],
+      ['What Works', 'Catch Log', 'What Works'],
+      ['Season Totals', 'Catch Log', 'Season Totals'],
+      ['Add from Photos', 'Catch Log', 'Add from Photos'],
+      ['Saved Spots', 'Saved Spots'],
+      ['Planner', 'Planner'],
+      ['Best Times', 'Planner', 'Best Times'],
+      ['New Run', 'Planner', 'Plan a Run'],
+      ['Your Limits', 'Planner', 'Your limits'],
+    ]));
+
+  test('every screen of an only boat', async () => {
+    await save('boats', 'boat-1', buildBoatFields());
+    await expectDestinations([['Skiff', 'Boats'], ...BOAT_DESTINATIONS]);
+  });
+
+  test('every screen of two boats', async () => {
+    await save('boats', 'boat-1', buildBoatFields());
+    await save('boats', 'boat-2', buildBoatFields({ name: 'Tender' }));
+    await expectDestinations([['Tender', 'Boats', 'Tender'], ...BOAT_DESTINATIONS]);
+  });
+
+  test('every safety screen', () =>
+    expectDestinations([
+      ['Notices', 'Safety and Papers', 'Notices'],
+      ['Emergency', 'Safety and Papers', 'Emergency'],
+      ['Sandbar', 'Safety and Papers', 'Sandbar'],
+      ['Checklists', 'Safety and Papers', 'All Checklists'],
+      ['Papers', 'Safety and Papers', 'All Papers'],
+    ]));
+
+  test('every data and settings screen', () =>
+    expectDestinations([
+      ['Offline Areas', 'Offline Areas'],
+      ['Save an Area', 'Offline Areas', 'Save an Area'],
+      ['Import and Export', 'Settings', 'Import and Export'],
+      ['Sync', 'Settings', /synced/],
+      ['Safety Notice', 'Settings', 'Safety notice'],
+      ['Data Credits', 'Settings', 'Data credits'],
+      ['Delete Account', 'Settings', 'Delete account'],
+    ]));
+});
+
+describe('the status line', () => {
+  async function expectStatus(text) {
+    await renderApp(device, '/menu');
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+
+  test('dates the latest catch', async () => {
+    await save('catches', 'catch-1', buildCatchFields({ caughtAt: NOW_MS - DAY_MS }));
+    await save('catches', 'catch-2', buildCatchFields({ caughtAt: NOW_MS - 9 * DAY_MS }));
+    await expectStatus('2 catches · Last: Yesterday');
+  });
+
+  test('counts a spot that arrives while the menu is open', async () => {
+    await expectStatus('Save or import your numbers');
+    await act(() => save('spots', 'spot-1', buildSpotFields({ isFavorite: true })));
+    expect(await screen.findByText('1 spot · 1 favorite')).toBeOnTheScreen();
+  });
+
+  test('names the next plan, not a past or later one', async () => {
+    await save('spots', 'spot-1', buildSpotFields());
+    await save('plans', 'past', buildPlanFields({ date: '2026-06-14' }));
+    await save('plans', 'later', buildPlanFields({ date: '2026-06-20' }));
+    await save('plans', 'next', buildPlanFields({ date: '2026-06-16', spotId: 'spot-1' }));
+    await expectStatus('Tomorrow · North Reef');
+  });
+
+  test('counts overdue service', async () => {
+    const fields = buildServiceItemFields({ intervalHours: 50, lastDoneHours: 0 });
+    await save('boats', 'boat-1', buildBoatFields());
+    await save('serviceItems', 'item-1', fields);
+    await expectStatus('1 service task overdue');
+  });
+
+  test('counts a paper that is about to expire', async () => {
+    await save('papers', 'paper-1', { kind: 'license', expiresOn: '2026-06-20' });
+    await expectStatus('1 item to renew');
+  });
+
+  test('counts only the urgent notices that can be near home', async () => {
+    const urgentFields = { isUrgent: true, publishedAt: NOW_MS };
+    const notices = [
+      buildNotice({ ...urgentFields, id: 'tampa', position: { lat: 27.6, lon: -82.8 } }),
+      buildNotice({ ...urgentFields, id: 'miami', position: { lat: 25.7, lon: -80.1 } }),
+    ];
+    const provider = createFixedProvider(buildDistrictNotices([buildStoredFeed({ notices })]));
+    device = await signUpInMemory({ timeMs: NOW_MS, providers: { notices: provider } });
+    await expectStatus('1 urgent notice');
+  });
+
+  test('does not call an old offline area ready', async () => {
+    await setLocalState(device.store, areasState, [
+      {
+        id: 'area-1',
+        name: 'The Ledge',
+        bounds: { south: 27, west: -84, north: 28, east: -83 },
+        parts: [{ id: 'forecast', fileCount: 1, savedCount: 1, updatedCount: 1, sizeBytes: 1000 }],
+        fetchedAt: NOW_MS - 2 * DAY_MS,
+        isCancelled: false,
+      },
+    ]);
+    await expectStatus('1 area out of date');
+  });
+
+  test('counts the changes that wait for a signal', async () => {
+    await save('spots', 'spot-1', buildSpotFields());
+    await expectStatus('1 change waiting');
+  });
+});
