@@ -5,6 +5,12 @@ import { configure } from '@testing-library/react-native';
 // @exodus/bytes selects its Node build under Jest, which requires Node's decoder, not Expo's.
 globalThis.TextDecoder = TextDecoder;
 
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 8;
+
+// React reads this for each component, and the preset's mock function retains every call.
+performance.now = () => Date.now();
+
 // Queries that wait for the emulators need more than the default of one second.
 configure({ asyncUtilTimeout: 30_000 });
 
