@@ -1,4 +1,3 @@
-import { magvar } from 'magvar';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import {
   calculateBearingDeg,
@@ -11,6 +10,7 @@ import {
 import { formatNumber, MISSING_VALUE } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
 import { convertToDisplay, getUnitSymbol, METERS_PER_FOOT, type UnitSystem } from '@domain/units';
+import { formatMagneticDegrees, getMagneticVariationDeg } from '@/map/rangeAndBearing';
 import type { LocationFix } from '@/services/location';
 
 // At a lower speed, a receiver's course is mostly noise.
@@ -42,9 +42,7 @@ export function formatMagneticParts(
   origin: TimedPosition,
 ): ReadingParts {
   if (trueDeg === undefined) return MISSING_READING;
-  const variationDeg = magvar(origin.lat, origin.lon, 0, new Date(origin.timeMs));
-  const magneticDeg = Math.round(trueDeg - variationDeg + 360) % 360;
-  return { value: `${String(magneticDeg).padStart(3, '0')}°`, unit: 'M' };
+  return { value: formatMagneticDegrees(trueDeg, getMagneticVariationDeg(origin)), unit: 'M' };
 }
 
 /** A short range is in feet or meters. The others have three significant digits or more. */

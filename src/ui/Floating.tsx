@@ -71,10 +71,16 @@ export function FloatingButton({
   );
 }
 
+type FloatingCardProps = ViewProps & {
+  /** For small text and colors, which a layer must not show through. */
+  isOpaque?: boolean;
+};
+
 /** A translucent surface over the map. */
-export function FloatingCard({ style, ...viewProps }: ViewProps) {
+export function FloatingCard({ isOpaque, style, ...viewProps }: FloatingCardProps) {
   const { colors } = useTheme();
-  const appearance = { backgroundColor: colors.floating, borderColor: colors.divider };
+  const backgroundColor = isOpaque ? colors.grouped : colors.floating;
+  const appearance = { backgroundColor, borderColor: colors.divider };
   return <View {...viewProps} style={[styles.surface, styles.card, appearance, style]} />;
 }
 

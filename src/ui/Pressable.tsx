@@ -16,13 +16,13 @@ function acceptTap(controlKey: string, event: GestureResponderEvent | undefined)
   // A press by a screen reader or a keyboard has no position.
   if (!event?.nativeEvent?.pageX) return true;
   const { pageX: x, pageY: y } = event.nativeEvent;
-  const isMisdirected =
+  const isSecondTapOnOtherControl =
     previousTap !== undefined &&
     previousTap.controlKey !== controlKey &&
     Math.abs(event.timeStamp - previousTap.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(x - previousTap.x, y - previousTap.y) < DOUBLE_TAP_RADIUS;
-  if (!isMisdirected) previousTap = { controlKey, x, y, timeMs: event.timeStamp };
-  return !isMisdirected;
+  if (!isSecondTapOnOtherControl) previousTap = { controlKey, x, y, timeMs: event.timeStamp };
+  return !isSecondTapOnOtherControl;
 }
 
 /**

@@ -1,9 +1,11 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { ThemeProvider } from './theme/ThemeProvider';
 import { THEMES, type Theme, type ThemeMode } from './theme/themes';
+import { ThemeContext } from './theme/useTheme';
 import { ToastProvider } from './toast/ToastProvider';
 
 // The navigator paints this background behind sheets and during transitions.
@@ -17,13 +19,19 @@ export function UiProvider({ mode, children }: { mode: ThemeMode; children: Reac
   const theme = THEMES[mode];
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
+  // Alerts, pickers and the keyboard follow the app's color scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(theme.isDark ? 'dark' : 'light');
+  }, [theme.isDark]);
+
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
       <KeyboardProvider>
         <NavigationThemeProvider value={navigationTheme}>
-          <ThemeProvider mode={mode}>
+          <ThemeContext value={theme}>
+            <StatusBar style={theme.isDark ? 'light' : 'dark'} />
             <ToastProvider>{children}</ToastProvider>
-          </ThemeProvider>
+          </ThemeContext>
         </NavigationThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,17 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { addMemoryDevice, createMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { createMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { APP_SETTINGS_URL } from '@dev/fakes/fakeSystem';
 import { buildSpotFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
-import { saveHomeRegion } from '@/account/homeRegion';
 import { signInWithProvider, signUp } from '@/account/signIn';
 import { AuthError } from '@/services/auth';
 import { RemoteError } from '@/services/RemoteError';
 import { getProfile, updateProfile } from '@/store/profile';
 import { getRecords, saveRecord } from '@/store/records';
 import { getUserId } from '@/store/session';
-import { syncNow } from '@/store/sync/syncNow';
 
 let device;
 
@@ -41,8 +39,6 @@ test('a data credit opens the site of its source', async () => {
 });
 
 describe('home region', () => {
-  const PROMPT_TITLE = 'Where do you fish?';
-
   test('a map point replaces the named region', async () => {
     await renderApp(device, '/settings');
     await pressButton('Choose a point on the map');
@@ -51,35 +47,12 @@ describe('home region', () => {
     expect(await screen.findByText('24° 30.000′ N, 81° 45.000′ W')).toBeOnTheScreen();
   });
 
-  test('a new account can choose one from the map', async () => {
-    await renderApp(device);
-    await pressButton('Choose Region');
-    fireEvent.press(await screen.findByRole('radio', { name: /Casco Bay/ }));
-    await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen());
-    expect(getProfile(device.store)).toMatchObject({ homeName: 'Casco Bay', homeLat: 43.64 });
-  });
-
   test('a search for "NC" lists only the regions of North Carolina', async () => {
-    await renderApp(device);
-    await pressButton('Choose Region');
+    await renderApp(device, '/settings');
+    await pressButton('Home region');
     await fillField('Search', 'NC');
     expect(screen.getAllByRole('radio')).toHaveLength(3);
     expect(screen.getAllByRole('radio', { name: /North Carolina/ })).toHaveLength(3);
-  });
-
-  test('the offer can be skipped', async () => {
-    await renderApp(device);
-    await pressButton('Skip home region');
-    await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen());
-  });
-
-  test('a second phone receives the choice and is not asked again', async () => {
-    await saveHomeRegion(device.store, { name: 'Casco Bay', lat: 43.64, lon: -70.08 });
-    await syncNow(device.store);
-    const secondDevice = await addMemoryDevice(device);
-    await renderApp(secondDevice);
-    await waitFor(() => expect(getProfile(secondDevice.store).homeName).toBe('Casco Bay'));
-    expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
   });
 });
 

@@ -129,7 +129,7 @@ test('CoordinatesRow copies its coordinates', async () => {
 test('CoordinatesRow shows the range and bearing from the phone', async () => {
   await renderOnDevice(<CoordinatesRow position={POSITION} />);
 
-  expect(screen.getByText('6 nm · 180°T')).toBeOnTheScreen();
+  expect(screen.getByText(/^6 nm · 18[5-9]°M$/)).toBeOnTheScreen();
 });
 
 test('MapPreview centers on its position', async () => {

@@ -41,10 +41,17 @@ function trackRequests(page) {
   };
 }
 
+/** Parses text such as "360x640,430x932". */
+function parseViewports(sizeText) {
+  return sizeText.split(',').map((size) => {
+    const [width, height] = size.split('x').map(Number);
+    return { width, height };
+  });
+}
+
 async function createPhonePage(browser, { size, theme }) {
-  const [width, height] = size.split('x').map(Number);
   const page = await browser.newPage({
-    viewport: { width, height },
+    viewport: parseViewports(size)[0],
     deviceScaleFactor: 1.5,
     timezoneId: 'America/New_York',
   });
@@ -63,6 +70,7 @@ async function createPhonePage(browser, { size, theme }) {
 /** Opens the preview at its first screen and creates an account for `signIn`. */
 export async function openPreview(browser, options) {
   const page = await createPhonePage(browser, options);
+  const otherViewports = parseViewports(options.size).slice(1);
   const waitForIdle = trackRequests(page);
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
@@ -104,12 +112,15 @@ export async function openPreview(browser, options) {
     /** `height` enlarges the window, to show the whole of a scrolling screen. */
     async captureScreen(name, { height } = {}) {
       const viewport = page.viewportSize();
-      if (height) await page.setViewportSize({ ...viewport, height });
-      await waitForIdle();
-      const filePath = path.join(options.output, `${name}.png`);
-      await page.screenshot({ path: filePath });
+      for (const [index, size] of [viewport, ...otherViewports].entries()) {
+        await page.setViewportSize({ ...size, height: height ?? size.height });
+        await waitForIdle();
+        const suffix = index === 0 ? '' : `-${size.width}x${size.height}`;
+        const filePath = path.join(options.output, `${name}${suffix}.png`);
+        await page.screenshot({ path: filePath });
+        console.log(filePath);
+      }
       await page.setViewportSize(viewport);
-      console.log(filePath);
     },
   };
 }

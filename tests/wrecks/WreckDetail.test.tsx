@@ -65,7 +65,7 @@ test("shows the range and bearing from the user's position", async () => {
   device.services.location.setPosition({ lat: 27.6, lon: -83 });
   await renderApp(device, WRECK_URL);
 
-  expect(await screen.findByText('6 nm · 180°T')).toBeOnTheScreen();
+  expect(await screen.findByText(/^6 nm · 18[5-9]°M$/)).toBeOnTheScreen();
 });
 
 test('"Save as spot" adds one spot and cannot be pressed again', async () => {

@@ -5,13 +5,16 @@ import { Section } from '@/ui/Section';
 import { formatHomeRegion } from '../homeRegion';
 import { HomeRegionPicker, type HomeRegionSource } from './HomeRegionPicker';
 
-export function HomeRegionSection() {
+export function HomeRegionSection({ title }: { title?: string }) {
   const profile = useProfile();
   const [source, setSource] = useState<HomeRegionSource>();
 
   return (
     <>
-      <Section footer="Used for Coast Guard notices, and for the map when location is off.">
+      <Section
+        title={title}
+        footer="Used for Coast Guard notices, and for the map when location is off."
+      >
         <Row
           icon="home"
           iconColor="action"

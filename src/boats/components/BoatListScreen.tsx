@@ -1,28 +1,28 @@
 import { router } from 'expo-router';
 import type { Boat } from '@domain/records/collections';
 import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
-import { Chip, Chips } from '@/ui/Chips';
+import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconDisc } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
+import { ListHeader } from '@/ui/ListHeader';
 import { RecordList } from '@/ui/RecordList';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { formatBoatModel } from '../boatText';
 import { useBoats } from '../hooks/useBoats';
 import { useEngines } from '../hooks/useEngines';
+import { useServiceSchedule } from '../hooks/useServiceSchedule';
+import { BoatLinks } from './BoatLinks';
 import { NoBoats } from './NoBoats';
-import { OverdueServiceBadge } from './OverdueServiceBadge';
 
 const THUMBNAIL_SIZE = 48;
 
-/** Each of these screens has its own boat selector. */
-const LINKS = [
-  { label: 'Trips', href: '/trips' },
-  { label: 'Service', href: '/service' },
-  { label: 'Ledger', href: '/ledger' },
-  { label: 'Location', href: '/boats/location' },
-] as const;
+function OverdueServiceBadge({ boatId }: { boatId: string }) {
+  const overdueEntries = useServiceSchedule(boatId).filter(({ due }) => due.status === 'overdue');
+  const count = new Set(overdueEntries.map(({ item }) => item)).size;
+  return count > 0 ? <Badge label={`${count} overdue`} color="danger" /> : null;
+}
 
 function BoatRow({ boat }: { boat: Boat }) {
   const { formatQuantity } = useUnits();
@@ -48,19 +48,21 @@ function BoatRow({ boat }: { boat: Boat }) {
 
 export function BoatListScreen() {
   const boats = useBoats();
-  const linkChips = LINKS.map(({ label, href }) => (
-    <Chip key={href} label={label} onPress={() => router.push(href)} />
-  ));
+  const links = (
+    <ListHeader>
+      <BoatLinks />
+    </ListHeader>
+  );
   return (
     <Sheet
       title="Boats"
-      left={<IconButton icon="plus" label="New boat" onPress={() => router.push('/boats/edit')} />}
-      toolbar={boats.length > 0 && <Chips>{linkChips}</Chips>}
+      left={<IconButton icon="plus" label="Add boat" onPress={() => router.push('/boats/edit')} />}
     >
       <RecordList
         data={boats}
         keyExtractor={(boat) => boat.id}
         renderItem={({ item }) => <BoatRow boat={item} />}
+        ListHeaderComponent={boats.length > 0 ? links : null}
         ListEmptyComponent={NoBoats}
       />
     </Sheet>

@@ -1,19 +1,15 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Catch } from '@domain/records/collections';
 import { formatDay } from '@domain/time/timeText';
 import { useToday } from '@/ui/hooks/useToday';
-import { IconDisc } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
+import { LinkBar } from '@/ui/LinkBar';
 import { ListHeading } from '@/ui/List';
-import { Pressable } from '@/ui/Pressable';
+import { ListHeader } from '@/ui/ListHeader';
 import { RecordList } from '@/ui/RecordList';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
-import { PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { findDayAtIndex, formatCatchCount, listLogPages } from '../catchLog';
 import { openNewCatch } from '../catchRoutes';
 import { useFilteredCatches } from '../hooks/useFilteredCatches';
@@ -33,22 +29,9 @@ const LINKS = [
 
 function CatchLinks() {
   return (
-    <View style={styles.links}>
-      {LINKS.map(({ label, icon, color, href }) => (
-        <Pressable
-          key={href}
-          role="button"
-          aria-label={label}
-          onPress={() => router.navigate(href)}
-          style={({ pressed }) => [styles.link, pressed && { opacity: PRESSED_OPACITY }]}
-        >
-          <IconDisc name={icon} color={color} size={40} />
-          <Text variant="axis" color="text" align="center">
-            {label.replace(/ (\w+)$/, '\n$1')}
-          </Text>
-        </Pressable>
-      ))}
-    </View>
+    <ListHeader>
+      <LinkBar links={LINKS} />
+    </ListHeader>
   );
 }
 
@@ -118,14 +101,3 @@ export function CatchLogScreen() {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: 12,
-    paddingHorizontal: 8,
-    paddingTop: 12,
-  },
-  link: { flexGrow: 1, minWidth: 64, alignItems: 'center', gap: 4 },
-});

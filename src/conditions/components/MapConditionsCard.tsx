@@ -125,7 +125,7 @@ export function MapConditionsCard({ position, isOutdated, isCompact, onPress }: 
   ];
 
   return (
-    <FloatingCard style={[styles.card, { backgroundColor: colors.grouped }]}>
+    <FloatingCard isOpaque style={styles.card}>
       <Pressable
         role="button"
         aria-label={spokenParts.join(', ')}

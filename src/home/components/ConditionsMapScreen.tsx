@@ -6,25 +6,28 @@ import type { Position } from '@domain/geo';
 import { findTappedBreak } from '@/conditions/layers/breaks/detectBreaks';
 import { OceanLayers } from '@/conditions/layers/components/OceanLayers';
 import { stopFollowing, type MapCamera } from '@/map/camera';
+import { SelectedPin } from '@/map/components/markers';
 import { ThemedMap } from '@/map/components/ThemedMap';
-import { followUser } from '@/map/homeCamera';
+import { followUser, revealPosition } from '@/map/homeCamera';
 import { useHomeCamera } from '@/map/hooks/useHomeCamera';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { NavigationLayer } from '@/navigation/components/NavigationLayer';
 import { useDestination } from '@/navigation/hooks/useNavigationState';
 import { startNavigation } from '@/navigation/navigationState';
 import { AreaOutlines } from '@/offline-areas/components/AreaOutlines';
+import { getSpotGlyph } from '@/spots/spotAppearance';
 import { useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
 import { TrackLayer } from '@/trips/components/TrackLayer';
 import { useRecordedTrip } from '@/trips/hooks/useRecording';
 import { useHaptics } from '@/ui/hooks/useHaptics';
+import { WRECK_GLYPH } from '@/wrecks/useWreckMarkerLayer';
 import { CrosshairReadout, moveCrosshair } from '../layers/CrosshairReadout';
 import { layerSelectionState } from '../layers/layerSelection';
 import { LayerViewProvider, useSelectedLayerView } from '../layers/LayerViewContext';
 import { MapMarkers } from '../layers/MapMarkers';
+import { useMapSelection, useSelectedPoint, type MapSelection } from '../mapSelection';
 import { BottomControls } from './BottomControls';
-import { SelectionLayer } from './SelectionLayer';
 import { TopControls } from './TopControls';
 
 /** Runs the navigation. Returns true during a trip or a Go To, and while the camera follows. */
@@ -48,6 +51,20 @@ function ScreenWakeLock() {
   // Android rejects the deactivation if the activity is already destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
+}
+
+function SelectionPin({ wreckId, ...params }: MapSelection) {
+  const store = useAppStore();
+  const { position, spot } = useSelectedPoint(params);
+  const glyph = wreckId === undefined ? spot && getSpotGlyph(spot) : WRECK_GLYPH;
+  useEffect(() => revealPosition(store, position), [store, position]);
+  return <SelectedPin {...glyph} position={position} label="Selected position" />;
+}
+
+/** Marks the position of the open sheet. */
+function SelectionLayer() {
+  const selection = useMapSelection();
+  return selection ? <SelectionPin {...selection} /> : null;
 }
 
 type MapProps = PropsWithChildren<{ camera: MapCamera; isUnderWay: boolean }>;

@@ -24,7 +24,7 @@ export function PinScreen({ position }: { position: Position }) {
           />
           <GoToButton name="Dropped pin" {...position} />
           <Button
-            label="Spot Detail"
+            label="Conditions"
             icon="waves"
             variant="secondary"
             onPress={() => openMapDetail({ pathname: '/conditions', ...position })}

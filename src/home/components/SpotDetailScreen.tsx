@@ -14,7 +14,7 @@ import { IconButton } from '@/ui/IconButton';
 import { closeScreen } from '@/ui/navigation/closeScreen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { useSelectedPoint, type SelectionParams } from '../hooks/useSelectedPoint';
+import { useSelectedPoint, type SelectionParams } from '../mapSelection';
 import { SpotActions } from './SpotActions';
 
 export function SpotDetailScreen(params: SelectionParams) {

@@ -1,19 +1,18 @@
 import { router, usePathname } from 'expo-router';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HomeRegionPrompt } from '@/account/components/HomeRegionPrompt';
 import { InstrumentPanel } from '@/navigation/components/InstrumentPanel';
 import { SpotFilterNotice } from '@/spots/components/SpotFilterNotice';
 import { RecordButton } from '@/trips/components/RecordButton';
 import { RecordingAlert } from '@/trips/components/RecordingAlert';
 import { FloatingButton, FloatingCard } from '@/ui/Floating';
+import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { ToastOutlet } from '@/ui/toast/ToastOutlet';
 import { SearchBar } from '../search/SearchBar';
 import { QUICK_CATCH_BUTTON_SIZE } from './BottomControls';
-import { ExpiredSignInCard } from './ExpiredSignInCard';
-import { MapHint } from './MapHint';
+import { MapPrompts } from './MapPrompts';
 import { MapSummary } from './MapSummary';
 
 const CONTROL_GAP = 8;
@@ -61,9 +60,7 @@ export function TopControls({ isUnderWay }: { isUnderWay: boolean }) {
       <MapSummary isHidden={isSheetOpen || isUnderWay} />
       <View style={[styles.cards, isUnderWay && styles.narrowCards]}>
         <RecordingAlert />
-        {!isSheetOpen && !isUnderWay && <HomeRegionPrompt />}
-        {!isSheetOpen && <ExpiredSignInCard />}
-        {!isUnderWay && <MapHint />}
+        <MapPrompts isUnderWay={isUnderWay} />
         {!isSheetOpen && !isUnderWay && <SpotFilterNotice />}
       </View>
       <ToastOutlet style={isUnderWay && styles.coveringToast} />

@@ -31,7 +31,6 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { PRESSED_OPACITY } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
 import { useSelectedLayerView } from './LayerViewContext';
 
 /** Under way the card is below the crosshair, because the instruments are above it. */
@@ -88,7 +87,6 @@ function useReadings(position: Position) {
 }
 
 function ReadoutCard() {
-  const { colors } = useTheme();
   const region = useMapRegion();
   const { position = getViewCenter(region) } = useSnapshot(getCrosshairState(useAppStore()));
   const readings = useReadings(position);
@@ -101,7 +99,7 @@ function ReadoutCard() {
       onPress={() => router.push({ pathname: '/pin', params: position })}
       style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
     >
-      <FloatingCard style={[styles.card, { backgroundColor: colors.grouped }]}>
+      <FloatingCard isOpaque style={styles.card}>
         {readings.map(({ label, text = MISSING_VALUE }, index) => (
           <View key={label} style={index % 2 === 0 ? styles.leftReading : styles.rightReading}>
             <PanelText variant="axis">{label}</PanelText>

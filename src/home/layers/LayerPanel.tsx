@@ -12,7 +12,6 @@ import { formatContourFailure } from '@/conditions/layers/layerNotice';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useLocalState } from '@/store/localState';
 import { FloatingCard } from '@/ui/Floating';
-import { useTheme } from '@/ui/theme/useTheme';
 import { layerSelectionState } from './layerSelection';
 import { useSelectedLayerView } from './LayerViewContext';
 
@@ -53,7 +52,6 @@ function LayerControls({ view, showsControls }: Props & { view: LayerView }) {
 
 export function LayerPanel({ showsControls }: Props) {
   const view = useSelectedLayerView();
-  const { colors } = useTheme();
   const { showsContours } = useLocalState(layerSelectionState);
   // The Depth layer reports on the same tiles itself.
   const hasSeparateContours = showsContours && view?.layer.tileLayer !== 'depth';
@@ -63,7 +61,7 @@ export function LayerPanel({ showsControls }: Props) {
 
   // The panel is opaque, because arrows and lines would show through its small text.
   return (
-    <FloatingCard style={[styles.panel, { backgroundColor: colors.grouped }]}>
+    <FloatingCard isOpaque style={styles.panel}>
       {contourFailure && (
         <PanelText role="alert" variant="caption" color="warning">
           {contourFailure}

@@ -7,7 +7,7 @@ import type { AppStore } from '@/store/appStore';
 import { subscribeToEvent } from '@/store/events';
 import { useAppStore } from '@/store/StoreContext';
 import { useWreckMarkerLayer } from '@/wrecks/useWreckMarkerLayer';
-import { useMapSelection } from '../hooks/useMapSelection';
+import { useMapSelection } from '../mapSelection';
 import { updateLayerSelection, type LayerSelection } from './layerSelection';
 
 function showSpotLayer(store: AppStore): void {

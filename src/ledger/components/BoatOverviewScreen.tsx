@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
-import { findBoatLocation } from '@domain/boats/boatLocation';
-import type { Boat, Trip } from '@domain/records/collections';
-import { formatNumber, MISSING_VALUE } from '@domain/text/numberText';
-import { formatAge } from '@domain/time/timeText';
+import type { Boat } from '@domain/records/collections';
+import { MISSING_VALUE } from '@domain/text/numberText';
 import { formatBoatModel, formatEngines } from '@/boats/boatText';
 import { FuelAlert, MeterAlerts } from '@/boats/components/BoatAlerts';
+import { BoatLinks } from '@/boats/components/BoatLinks';
 import { BoatListScreen } from '@/boats/components/BoatListScreen';
 import { BoatStats } from '@/boats/components/BoatStats';
 import { LargePhoto } from '@/boats/components/LargePhoto';
-import { OverdueServiceBadge } from '@/boats/components/OverdueServiceBadge';
 import { useFuelLog } from '@/boats/hooks/useFuelLog';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { ServiceItemRow } from '@/maintenance/components/ServiceItemRow';
@@ -22,7 +20,6 @@ import { Button } from '@/ui/Button';
 import { Chip, Chips } from '@/ui/Chips';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useAction } from '@/ui/hooks/useAction';
-import { useNow } from '@/ui/hooks/useNow';
 import { useToday } from '@/ui/hooks/useToday';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
@@ -86,47 +83,6 @@ function RecentSection({ boat }: { boat: Boat }) {
   );
 }
 
-function LinksSection({ boat, trips }: { boat: Boat; trips: readonly Trip[] }) {
-  const nowMs = useNow();
-  const location = findBoatLocation(boat, trips);
-  return (
-    <Section>
-      <Row
-        title="Trips"
-        icon="map-marker-path"
-        iconColor="trips"
-        value={formatNumber(trips.length)}
-        hasChevron
-        onPress={() => router.push(`/trips?boatId=${boat.id}`)}
-      />
-      <Row
-        title="Service"
-        icon="wrench"
-        iconColor="service"
-        hasChevron
-        onPress={() => router.push(`/service?boatId=${boat.id}`)}
-      >
-        <OverdueServiceBadge boatId={boat.id} />
-      </Row>
-      <Row
-        title="Papers"
-        icon="card-account-details"
-        iconColor="boats"
-        hasChevron
-        onPress={() => router.push('/papers')}
-      />
-      <Row
-        title="Location"
-        icon="map-marker-radius"
-        iconColor="boats"
-        value={location ? formatAge(location.timeMs, nowMs) : 'Not set'}
-        hasChevron
-        onPress={() => router.push(`/boats/location?boatId=${boat.id}`)}
-      />
-    </Section>
-  );
-}
-
 function DetailsSection({ boat }: { boat: Boat }) {
   const { formatQuantity } = useUnits();
   return (
@@ -161,7 +117,7 @@ function ShareHistoryButton({ boat }: { boat: Boat }) {
 }
 
 function BoatOverview({ boat }: { boat: Boat }) {
-  const { trips, fillUps } = useFuelLog(boat.id);
+  const { fillUps } = useFuelLog(boat.id);
   const addChips = listNewEntryRoutes(boat.id).map(({ label, value }) => (
     <Chip
       key={label}
@@ -180,12 +136,12 @@ function BoatOverview({ boat }: { boat: Boat }) {
       toolbar={<Chips>{addChips}</Chips>}
     >
       <ScrollBody>
+        <BoatLinks boatId={boat.id} />
         <MeterAlerts boat={boat} />
         <FuelAlert fillUps={fillUps} />
         <BoatStats boat={boat} fillUps={fillUps} />
         <DueSection boat={boat} />
         <RecentSection boat={boat} />
-        <LinksSection boat={boat} trips={trips} />
         {!!boat.photoId && (
           <LargePhoto photoId={boat.photoId} accessibilityLabel="View boat photo" height={180} />
         )}

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Position } from '@domain/geo';
+import { Pressable } from '@/ui/Pressable';
 import { CARD_RADIUS, PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import { showRegion } from '../camera';

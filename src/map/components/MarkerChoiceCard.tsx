@@ -6,22 +6,19 @@ import { Row } from '@/ui/Row';
 import { Separator } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
 import type { MarkerChoice } from '../markerGroups';
 
 type Props = { choices: MarkerChoice[]; onClose(): void };
 
 /** A card and not a modal, because iOS cannot present a modal from a screen under an open sheet. */
 export function MarkerChoiceCard({ choices, onClose }: Props) {
-  const { colors } = useTheme();
-
   function selectChoice(choice: MarkerChoice) {
     onClose();
     choice.onPress();
   }
 
   return (
-    <FloatingCard style={[styles.card, { backgroundColor: colors.grouped }]}>
+    <FloatingCard isOpaque style={styles.card}>
       <View style={styles.header}>
         <Text role="heading" variant="headline" style={styles.title}>
           {formatNumber(choices.length)} at this spot

@@ -3,7 +3,7 @@ import { subscribe } from 'valtio';
 import type { Position } from '@domain/geo';
 import { useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
-import { formatRangeAndBearing } from '../rangeAndBearing';
+import { formatRangeAndBearing, getMagneticVariationDeg } from '../rangeAndBearing';
 import { getUserLocationState, watchUserLocation } from '../userLocation';
 
 /**
@@ -17,9 +17,10 @@ export function useRangeAndBearing(position: Position): string | undefined {
   useEffect(() => watchUserLocation(store), [store]);
   return useSyncExternalStore(
     useCallback((listener) => subscribe(userLocation, listener), [userLocation]),
-    () =>
-      userLocation.position
-        ? formatRangeAndBearing(userLocation.position, position, units)
-        : undefined,
+    () => {
+      const { position: origin, fix } = userLocation;
+      if (!origin || !fix) return undefined;
+      return formatRangeAndBearing(origin, position, getMagneticVariationDeg(fix), units);
+    },
   );
 }

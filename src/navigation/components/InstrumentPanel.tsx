@@ -112,9 +112,8 @@ function DriftReadings() {
 /** Opaque, so that no line of the map shows through the numbers. */
 export function InstrumentPanel() {
   const destination = useDestination();
-  const { colors } = useTheme();
   return (
-    <FloatingCard style={[styles.panel, { backgroundColor: colors.grouped }]}>
+    <FloatingCard isOpaque style={styles.panel}>
       <BoatReadings />
       {destination && <GoToPanel destination={destination} />}
       <DriftReadings />

@@ -19,7 +19,7 @@ export function PaperListScreen() {
   return (
     <Sheet
       title="Papers"
-      left={<IconButton icon="plus" label="New paper" onPress={openNewPaper} />}
+      left={<IconButton icon="plus" label="Add paper" onPress={openNewPaper} />}
     >
       <RecordList
         data={papers}

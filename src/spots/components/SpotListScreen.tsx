@@ -67,7 +67,7 @@ function NoSpots() {
       color="spots"
       title="No spots yet"
       message="Touch and hold the map to drop a pin, then tap Save spot."
-      action={{ label: 'Import Waypoints', onPress: () => router.push('/import-export') }}
+      action={{ label: 'Import Spots', onPress: () => router.push('/import-export') }}
     />
   );
 }

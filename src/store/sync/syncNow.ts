@@ -1,10 +1,12 @@
 import pLimit from 'p-limit';
 import { SECOND_MS } from '@domain/durations';
+import { PROFILE_ID } from '@domain/records/account';
 import { removeUndoneRecords } from '../additions';
 import type { AppStore } from '../appStore';
 import { reportFailure } from '../errors';
 import { getLocalState, setLocalState } from '../localState';
 import { addDefaultProfile } from '../profile';
+import { getRecord } from '../records';
 import { getCorrectedTimeMs, isServerTimeNeeded, recordServerTime } from '../serverClock';
 import { assertSessionOpen, defineSessionState, type SessionScope } from '../sessionScope';
 import { pullRecords } from './pullRecords';
@@ -14,7 +16,7 @@ import {
   listRejectedRecords,
   pushRecords,
 } from './pushRecords';
-import { lastSyncedAtState } from './syncProgress';
+import { lastSyncedAtState, markAccountAsNew } from './syncProgress';
 
 const MAX_CLOCK_REQUEST_DURATION_MS = 30 * SECOND_MS;
 
@@ -36,12 +38,19 @@ async function correctClock(store: AppStore, scope: SessionScope): Promise<void>
   await correctPendingEditTimes(store, receivedAt - serverTimeMs);
 }
 
+/** An account with no profile after a pull is new. A Google or Apple sign-in does not report that. */
+async function initializeNewAccount(store: AppStore): Promise<void> {
+  if (getRecord(store, 'profiles', PROFILE_ID)) return;
+  // The storage queue runs these in order, and both in the present session.
+  await Promise.all([markAccountAsNew(store), addDefaultProfile(store)]);
+}
+
 const SYNC_STEPS: ((store: AppStore, scope: SessionScope) => Promise<void>)[] = [
   correctClock,
   // Pending records exist only on this device, so they go first.
   pushRecords,
   pullRecords,
-  addDefaultProfile,
+  initializeNewAccount,
   // Sends a new account's profile, and the edits that were made or merged during the pull.
   pushRecords,
   removeUndoneRecords,

@@ -33,7 +33,8 @@ export const lastSyncedAtState = defineLocalState({
   defaultValue: null,
 });
 
-const isAccountNewState = defineLocalState({
+/** True on the device that created the account. */
+export const isAccountNewState = defineLocalState({
   name: 'isAccountNew',
   scope: 'user',
   schema: z.boolean(),

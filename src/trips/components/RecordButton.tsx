@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Trip } from '@domain/records/collections';
 import { useBoats } from '@/boats/hooks/useBoats';
 import { useAppStore } from '@/store/StoreContext';
@@ -8,6 +8,7 @@ import { FloatingButton, FloatingCard } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';
 import { IconButton } from '@/ui/IconButton';
 import { OptionPicker } from '@/ui/OptionPicker';
+import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { useRecordedTrip, useRecordingSummary } from '../hooks/useRecording';

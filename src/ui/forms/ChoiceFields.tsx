@@ -6,7 +6,7 @@ import { Row, type RowProps } from '../Row';
 import { SegmentedControl } from '../SegmentedControl';
 import { SwitchRow } from '../SwitchRow';
 import { FieldFrame, StackedField } from './FieldFrame';
-import { describeTextRule } from './textInput';
+import { formatTextRule } from './textInput';
 import type { FieldProps } from './useEditor';
 import { useField, type Field } from './useField';
 
@@ -74,7 +74,7 @@ export function SelectField<Values>({
   const customText = allowsCustomText ? field.value : undefined;
 
   return (
-    <FieldFrame editor={editor} name={name} invalidMessage={describeTextRule(label, field)}>
+    <FieldFrame editor={editor} name={name} invalidMessage={formatTextRule(label, field)}>
       <Row
         title={label}
         value={selectedOption?.label ?? customText ?? 'Choose'}

@@ -8,7 +8,7 @@ import {
 import { Chip, Chips } from '../Chips';
 import { TextInput } from '../TextInput';
 import { FieldFrame, StackedField } from './FieldFrame';
-import { describeTextRule, filterSuggestions } from './textInput';
+import { formatTextRule, filterSuggestions } from './textInput';
 import { useDraftText } from './useDraftText';
 import type { FieldProps } from './useEditor';
 import { useField, type Field } from './useField';
@@ -40,7 +40,7 @@ export function TextField<Values>({
   const visibleSuggestions = suggestions ? filterSuggestions(suggestions, field.value) : [];
 
   return (
-    <FieldFrame editor={editor} name={name} invalidMessage={describeTextRule(label, field)}>
+    <FieldFrame editor={editor} name={name} invalidMessage={formatTextRule(label, field)}>
       <StackedField label={label}>
         <View style={styles.inputRow}>
           <TextInput

@@ -6,7 +6,7 @@ import type { Field } from './useField';
 const MAX_SUGGESTION_COUNT = 8;
 
 /** Explains why the field's schema would reject its value. */
-export function describeTextRule(label: string, { value, valueSchema }: Field<string>): string {
+export function formatTextRule(label: string, { value, valueSchema }: Field<string>): string {
   if (value === undefined) return `${label} is required`;
   const maxLength = valueSchema instanceof z.ZodString ? valueSchema.maxLength : null;
   return maxLength !== null && value.length > maxLength

@@ -3,7 +3,6 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../Button';
 import { FloatingCard } from '../Floating';
 import { Text } from '../Text';
-import { useTheme } from '../theme/useTheme';
 import { ToastOutletContext } from './ToastProvider';
 
 /**
@@ -11,7 +10,6 @@ import { ToastOutletContext } from './ToastProvider';
  * every sheet have an outlet, and only the most recently mounted one draws.
  */
 export function ToastOutlet({ style }: { style?: StyleProp<ViewStyle> }) {
-  const { colors } = useTheme();
   const outletId = useId();
   const state = useContext(ToastOutletContext);
   const registerOutlet = state?.registerOutlet;
@@ -19,7 +17,7 @@ export function ToastOutlet({ style }: { style?: StyleProp<ViewStyle> }) {
 
   if (!state?.toast || state.activeOutletId !== outletId) return null;
   return (
-    <FloatingCard style={[styles.toast, { backgroundColor: colors.grouped }, style]}>
+    <FloatingCard isOpaque style={[styles.toast, style]}>
       <Text variant="rowTitle" style={styles.message}>
         {state.toast.message}
       </Text>

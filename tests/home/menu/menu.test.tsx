@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { DAY_MS } from '@domain/durations';
@@ -27,18 +27,13 @@ beforeEach(async () => {
 });
 
 describe('at most three taps from the map open', () => {
-  // A boat's page has a Service chip, which adds an entry, above its Service row.
-  async function pressLastButton(name) {
-    fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-  }
-
   /** Each destination is its heading, its menu row and at most one more button. */
   async function expectDestinations(destinations) {
     await renderApp(device);
     for (const [heading, menuRow, button] of destinations) {
       await pressButton('Menu');
       await pressButton(menuRow);
-      if (button) await pressLastButton(button);
+      if (button) await pressButton(button);
       // The first heading is the title of the screen.
       await waitFor(() => expect(screen.getAllByRole('heading')[0]).toHaveTextContent(heading));
       act(() => router.dismissAll());
@@ -48,7 +43,7 @@ describe('at most three taps from the map open', () => {
   const BOAT_DESTINATIONS = [
     ['Trips', 'Boats', 'Trips'],
     ['Service', 'Boats', 'Service'],
-    ['Ledger', 'Boats', /^Ledger/],
+    ['Ledger', 'Boats', 'Ledger'],
     ['Boat Location', 'Boats', 'Location'],
   ];
 

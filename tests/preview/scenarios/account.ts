@@ -42,8 +42,7 @@ export async function captureEmpty(app) {
 
   await app.pressButton('Sign Up');
   await app.pressButton('Create Account');
-  await app.page.getByText('Where do you fish?').waitFor();
-  await app.captureScreen('account-home-region-prompt');
-  await app.pressButton('Choose Region');
+  await app.pressButton(/^Set up Saltmark/);
+  await app.pressButton(/^Home region/);
   await app.captureScreen('account-home-region-picker');
 }

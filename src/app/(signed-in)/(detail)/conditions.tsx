@@ -1,5 +1,5 @@
 import { SpotDetailScreen } from '@/home/components/SpotDetailScreen';
-import { selectionSchema } from '@/home/hooks/useSelectedPoint';
+import { selectionSchema } from '@/home/mapSelection';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 

@@ -12,9 +12,9 @@ import { LIMIT_STATUS_STYLES } from '@/conditions/components/severityColors';
 import { useRecord } from '@/store/useRecords';
 import { Badge } from '@/ui/Badge';
 import { Banner } from '@/ui/Banner';
+import { HeaderButton } from '@/ui/HeaderBar';
 import { useToday } from '@/ui/hooks/useToday';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { IconButton } from '@/ui/IconButton';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
@@ -185,7 +185,9 @@ function RunDetail({ run }: RunProps) {
     <Sheet
       title={run.destinationName}
       subtitle={formatRunTimes(run, today)}
-      left={<IconButton icon="pencil" label="Edit Run" onPress={() => openEditor(run)} />}
+      left={
+        <HeaderButton label="Edit" accessibilityLabel="Edit Run" onPress={() => openEditor(run)} />
+      }
     >
       <ScrollBody>
         <FloatPlanBanner run={run} />

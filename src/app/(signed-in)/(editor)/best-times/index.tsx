@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { dateField } from '@domain/records/fields';
-import { selectionSchema, useSelectedPoint } from '@/home/hooks/useSelectedPoint';
+import { selectionSchema, useSelectedPoint } from '@/home/mapSelection';
 import { BestTimesScreen } from '@/planner/bestTimes/components/BestTimesScreen';
 import { InvalidLink } from '@/ui/navigation/InvalidLink';
 import { useRouteParams } from '@/ui/navigation/routeParams';

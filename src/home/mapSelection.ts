@@ -1,3 +1,4 @@
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { idField } from '@domain/records/fields';
@@ -13,6 +14,16 @@ export const selectionSchema = z.object({
 });
 
 export type SelectionParams = z.infer<typeof selectionSchema>;
+
+export type MapSelection = SelectionParams & { wreckId?: string };
+
+/** Returns the position in the parameters of the open sheet, with its spot or wreck. */
+export function useMapSelection(): MapSelection | undefined {
+  const params = useGlobalSearchParams<{ id?: string }>();
+  const isWreck = usePathname() === '/wreck';
+  const selection = selectionSchema.safeParse(params).data;
+  return selection && { ...selection, wreckId: isWreck ? params.id : undefined };
+}
 
 /** A saved spot's position overrides the parameters, because the editor can move the spot. */
 export function useSelectedPoint(params: SelectionParams) {
