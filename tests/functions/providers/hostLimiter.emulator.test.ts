@@ -91,3 +91,14 @@ test('another error status causes no backoff', async () => {
   await receiveStatus(500);
   expect(await scheduleRequest(THROTTLING_POLICY)).toBe('body');
 });
+
+test.each([
+  ['api.weather.gov', 429],
+  ['api.tidesandcurrents.noaa.gov', 403],
+])('by default, %s gets no request after HTTP %d', async (host, status) => {
+  const limiter = createHostLimiter(adminApp.firestore, () => 0);
+  const sendRequest = () => Promise.reject(new HttpError(host, status, ''));
+  await expect(limiter.scheduleRequest(host, sendRequest)).rejects.toThrow(`HTTP ${status}`);
+
+  await expect(limiter.scheduleRequest(host, sendRequest)).rejects.toThrow('is throttled');
+});
