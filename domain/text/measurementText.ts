@@ -12,13 +12,13 @@ const UNIT_PATTERNS = {
   lb: /^(#|lbs?|pounds?)$/,
   oz: /^(ozs?|ounces?)$/,
   kg: /^(kgs?|kilos?|kilograms?)$/,
-  g: /^(gr?|grams?)$/,
+  g: /^(gr?|gms?|grams?)$/,
   ft: /^('|ft|foot|feet)$/,
   in: /^("|ins?|inch|inches)$/,
-  m: /^(m|met(er|re)s?)$/,
+  m: /^(m|mtrs?|met(er|re)s?)$/,
   cm: /^(cms?|centimet(er|re)s?)$/,
   mm: /^(mm|millimet(er|re)s?)$/,
-  fm: /^(fms?|fath|fathoms?)$/,
+  fm: /^(fms?|fa|fa?thm?s?|fathoms?)$/,
 };
 
 export type UnitSymbol = keyof typeof UNIT_PATTERNS;

@@ -17,7 +17,7 @@ export function receiveOpenedFile(url: string): boolean {
   return isFileUrl;
 }
 
-export function takeOpenedFileUri(): string | null {
+export function consumeOpenedFileUri(): string | null {
   const { uri } = openedFile;
   openedFile.uri = null;
   return uri;

@@ -130,6 +130,15 @@ test('Show on Map moves the map to the imported spots', async () => {
   expect((await findMap()).props.region.lon).toBeCloseTo(-73.9);
 });
 
+test('a waypoint’s depth is shown in the detail of its spot', async () => {
+  await chooseFile(loadFixtureFile('waypoint-depth.gpx'));
+  await pressButton('Import');
+  await pressButton('Show on Map');
+  await pressButton('Twin Ledges');
+  await screen.findByRole('heading', { name: 'Twin Ledges' });
+  expect(screen.getByText(/\b62 ft/)).toBeOnTheScreen();
+});
+
 test('Undo Import removes only the spots of that import', async () => {
   await importFile(device.store, REEF_FILE);
   await chooseFile(createCsvFile('Reef,40.1,-73.9', 'Ledge,40.2,-73.8'));

@@ -145,7 +145,7 @@ function TrackOptions({ draft: { plan, choices }, onChange }: DraftProps) {
           subtitle="Trips belong to a boat."
           value="Add Boat"
           hasChevron
-          onPress={() => router.push('/boats/edit')}
+          onPress={() => router.navigate('/boats/edit')}
         />
       ) : (
         <ChoiceRow

@@ -22,7 +22,7 @@ import {
 } from '../importing/importActions';
 import { planImport, type ImportChoices, type ImportPlan } from '../importing/planImport';
 import { readImportFile, type ImportSource } from '../importing/readImportFile';
-import { openedFile, takeOpenedFileUri } from '../openedFile';
+import { openedFile, consumeOpenedFileUri } from '../openedFile';
 import { useProgressTask, type StartStage } from './useProgressTask';
 
 const JOB_LABELS = { save: 'Importing', undo: 'Undoing the import' };
@@ -92,7 +92,7 @@ export function useImportFlow() {
   });
 
   const loadOpenedFile = useAction('Couldn’t import that file', async () => {
-    const uri = takeOpenedFileUri();
+    const uri = consumeOpenedFileUri();
     if (!uri) return;
     await runTask(async (startStage) => {
       startStage('Opening the file');

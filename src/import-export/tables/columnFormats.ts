@@ -104,6 +104,7 @@ function findWeightUnits(evidence: FormatEvidence): string[] {
   if (titleUnits.includes('lb') && titleUnits.includes('oz')) {
     return pairs.some((pair) => /[.,]/.test(pair)) ? ['lbOz', 'lb'] : ['lbOz'];
   }
+  if (titleUnits.length === 0 && evidence.listCells('ounces').some(Boolean)) return ['lb'];
   const candidates = findUnits('weight', evidence);
   const canBePairs = candidates.includes('lb') && pairs.some((pair) => /[-: ]/.test(pair));
   return canBePairs ? [...candidates, 'lbOz'] : candidates;
@@ -124,8 +125,15 @@ function findDecimalMarks({ values, listCells }: FormatEvidence): string[] {
 
 function findSizeScopes({ title, listCells }: FormatEvidence): string[] {
   const sizeColumns = [listCells('weight'), listCells('length')];
-  const hasSharedSize = listCells('quantity').some(
-    (quantity, index) => parseInt(quantity, 10) > 1 && sizeColumns.some((cells) => cells[index]),
+  const countColumns = [listCells('quantity'), listCells('keptCount'), listCells('releasedCount')];
+  function hasSeveralFish(rowIndex: number): boolean {
+    const [quantity = 0, keptCount = 0, releasedCount = 0] = countColumns.map((cells) =>
+      Number(/\d+/.exec(cells[rowIndex] ?? '')?.[0] ?? 0),
+    );
+    return Math.max(quantity, keptCount + releasedCount) > 1;
+  }
+  const hasSharedSize = sizeColumns.some((cells) =>
+    cells.some((size, index) => size && hasSeveralFish(index)),
   );
   if (!hasSharedSize) return [];
   if (/total (weight|wt)/i.test(title)) return ['total'];
@@ -241,7 +249,7 @@ const FORMAT_DESCRIPTORS = {
   },
   decimalMark: {
     label: 'Decimal mark',
-    roles: ['weight', 'length', 'depth'],
+    roles: ['weight', 'length', 'depth', 'depthFt', 'pressureHpa'],
     question: 'How are decimals written?',
     options: {
       point: { label: 'Decimal point', subtitle: '1,250 is 1250' },

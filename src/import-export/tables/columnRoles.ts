@@ -15,8 +15,11 @@ type RoleDescriptor = {
 };
 
 const SPOT_WORDS = '(waypoint|wpt|wp|spot|mark|marker|site|reef|wreck|place|deployment)s?';
+// A title with one of these words is not a size of the fish.
+const GEAR_WORDS = '(line|leader|lure|jig|sinker|bait|hook|rod|boat|trip|fight)';
 const EXACT_NAME_PATTERN = /^((waypoint|wpt|spot) ?)?name$/;
 
+export const INTEGER_PATTERN = /^\d+([.,]0{1,2})?$/;
 export const NOTE_TITLE_PATTERN =
   /\b(notes?|comments?|cmt|desc|description|remarks?|details|memo)$/;
 
@@ -31,10 +34,14 @@ const ROLE_DESCRIPTORS = {
       /^(?!.*\b(county|state|region|city|owner|user|file|group|folder|category|icon|symbol)).*name\b/,
       new RegExp(` ${SPOT_WORDS}$`),
       /^(location|vessel|vesslterms|desc|description)$/,
-      /^((waypoint|wpt|spot) )?(id|ident|number|no)$/,
+      new RegExp(`^(${SPOT_WORDS} )?(id|ident|number|no)$`),
     ],
   },
-  depth: { label: 'Depth', kind: 'spots', titlePatterns: [/^(water )?depth\b/, /\bdepth\b/] },
+  depth: {
+    label: 'Depth',
+    kind: 'spots',
+    titlePatterns: [/^depth$|^(water|bottom) depth\b/, /^depth\b/, /\bdepth\b/],
+  },
   symbol: { label: 'Symbol', kind: 'spots', titlePatterns: [/^(sym|symbol|icon)( name)?$/] },
   color: { label: 'Color', kind: 'spots', titlePatterns: [/^((icon|symbol) )?colou?r$/] },
   group: { label: 'Group', kind: 'spots', titlePatterns: [/^(group|folder|category)( name)?$/] },
@@ -54,17 +61,26 @@ const ROLE_DESCRIPTORS = {
     label: 'Date',
     kind: 'catches',
     titlePatterns: [
-      /^((catch|caught) )?(date|date ?(and )?time|timestamp)( caught| of catch)?$/,
+      /^((catch|caught) )?(date|date ?(and )?time)( caught| of catch)?$/,
+      /^caught( at| on)( gmt| utc| local( time)?)?$/,
+      // A form or a database adds the time of entry, often as its first column.
+      /^(?!.*\b(entered|entry|added|created|modified|updated|submitted)\b).*\bdate(time)?\b/,
       /\b(date|datetime|timestamp)\b/,
-      /^(caught( at| on)?|when|day)$/,
+      /^(caught|when|day)$/,
       /^time$/,
     ],
   },
+  month: { label: 'Month', kind: 'catches', titlePatterns: [/^month$/] },
+  year: { label: 'Year', kind: 'catches', titlePatterns: [/^year$/] },
   time: {
     label: 'Time',
     kind: 'catches',
-    titlePatterns: [/^((catch|local|utc) )?time( caught| of catch| local| utc)?$/, /^time of day$/],
+    titlePatterns: [
+      /^((catch|local|utc) )?time( caught| landed| of catch| of day| local| utc| gmt| [ecp][sd]?t| 24 ?hr?)?$/,
+      /^(hour|time hooked|(hookup|start) time)$/,
+    ],
   },
+  dayPeriod: { label: 'am or pm', kind: 'catches', titlePatterns: [/^am (or )?pm$/] },
   timeZone: {
     label: 'Time zone',
     kind: 'catches',
@@ -74,9 +90,10 @@ const ROLE_DESCRIPTORS = {
     label: 'Weight',
     kind: 'catches',
     titlePatterns: [
-      /^(fish )?(weight|wt|wgt)\b/,
-      /^(?!.*\b(line|lure|jig|sinker|rod)\b).*\b(weight|wt)\b/,
-      /^(size )?(lbs?|pounds|kgs?)( oz)?$/,
+      /^(fish )?(weight|wt|wgt) (lbs?|pounds)$/,
+      /^(fish )?(weight|wt|wgt|mass)\b/,
+      new RegExp(String.raw`^(?!.*\b${GEAR_WORDS}\b).*\b(weight|wt)\b`),
+      /^(size )?(lbs?|pounds|kgs?|kilos|kilograms|grams)( oz)?$/,
     ],
   },
   ounces: {
@@ -88,17 +105,30 @@ const ROLE_DESCRIPTORS = {
     label: 'Length',
     kind: 'catches',
     titlePatterns: [
-      /^(fish )?(length|len)\b/,
-      /^(?!.*\b(line|leader|lure|rod|boat|trip|fight)\b).*\blength\b/,
+      /^(fish )?(length|len|lgth)\b/,
+      new RegExp(String.raw`^(?!.*\b${GEAR_WORDS}\b).*\blength\b`),
       /^(size|(size )?(in|inches|cm)|tl|fl)$/,
     ],
   },
+  inches: { label: 'Extra inches', kind: 'catches' },
   quantity: {
     label: 'Number of fish',
     kind: 'catches',
     titlePatterns: [
       /^(quantity|qty|(fish )?count|how many|((number|no|num) (of )?|of )(fish|caught|fish caught))$/,
     ],
+  },
+  keptCount: {
+    label: 'Number kept',
+    kind: 'catches',
+    titlePatterns: [/^((number|no|num|qty|fish) )?(kept|harvested|keepers)( number)?$/],
+    samplePattern: INTEGER_PATTERN,
+  },
+  releasedCount: {
+    label: 'Number released',
+    kind: 'catches',
+    titlePatterns: [/^((number|no|num|qty|fish) )?(released|shorts|throwbacks)( number)?$/],
+    samplePattern: INTEGER_PATTERN,
   },
   spot: {
     label: 'Spot name',
@@ -179,6 +209,8 @@ export const ROLE_QUANTITIES = { weight: 'weight', length: 'fishLength', depth: 
 // Every other role has at most one column.
 const REPEATABLE_ROLES: ColumnRoles = ['note', 'unit', undefined];
 
+const DISPOSITION_ROLES: ColumnRoles = ['keptCount', 'releasedCount', 'disposition'];
+
 export function getRoleDescriptor(role: ColumnRole): RoleDescriptor {
   return ROLE_DESCRIPTORS[role];
 }
@@ -194,10 +226,10 @@ export function assignRole(
   index: number,
   role: ColumnRole | undefined,
 ): ColumnRoles {
-  const holderIndex = REPEATABLE_ROLES.includes(role) ? -1 : roles.indexOf(role);
+  const previousIndex = REPEATABLE_ROLES.includes(role) ? -1 : roles.indexOf(role);
   return roles.map((currentRole, currentIndex) => {
     if (currentIndex === index) return role;
-    return currentIndex === holderIndex ? roles[index] : currentRole;
+    return currentIndex === previousIndex ? roles[index] : currentRole;
   });
 }
 
@@ -215,16 +247,39 @@ function isUnitColumn({ title, samples }: Column, previousRole: ColumnRole | und
   return unitSamples.length > samples.length / 2;
 }
 
+/** "Feet" is a length only if "Inches" follows it. Alone, it is usually a depth. */
+function findFeetAndInchesColumns(columns: readonly Column[]) {
+  const inches = findColumns(columns, [/^(length )?(in|inches)$/])[0];
+  const length = inches && columns[inches.index - 1];
+  return length && hasTitle(length, /^(length )?(ft|feet)$/) ? { length, inches } : {};
+}
+
+/** A single Kept or Released column that has only 0 and 1 means no and yes, not a number of fish. */
+function findBooleanCountColumn(
+  columns: readonly Column[],
+  roles: ColumnRoles,
+): Column | undefined {
+  const [column, otherColumn] = columns.filter(({ index }) =>
+    DISPOSITION_ROLES.includes(roles[index]),
+  );
+  const isBoolean = !otherColumn && column?.samples.every((sample) => /^[01]$/.test(sample));
+  return isBoolean ? column : undefined;
+}
+
 export function detectRolesByTitle(
   columns: readonly Column[],
   kind: TableKind,
   positionColumns = findPositionColumns(columns),
 ): ColumnRoles {
   const roles: (ColumnRole | undefined)[] = columns.map(() => undefined);
-  for (const [role, column] of Object.entries(positionColumns)) {
+  const groupedColumns = {
+    ...positionColumns,
+    ...(kind === 'catches' && findFeetAndInchesColumns(columns)),
+  };
+  for (const [role, column] of Object.entries(groupedColumns)) {
     if (column) roles[column.index] = role as ColumnRole;
   }
-  for (const role of listRoles(kind)) {
+  for (const role of listRoles(kind).filter((candidate) => !roles.includes(candidate))) {
     const unusedColumns = columns.filter(({ index }) => !roles[index]);
     const { titlePatterns = [], samplePattern } = getRoleDescriptor(role);
     const matches = findColumns(unusedColumns, titlePatterns).filter(
@@ -233,6 +288,8 @@ export function detectRolesByTitle(
     const maxCount = REPEATABLE_ROLES.includes(role) ? matches.length : 1;
     for (const { index } of matches.slice(0, maxCount)) roles[index] = role;
   }
+  const booleanColumn = findBooleanCountColumn(columns, roles);
+  if (booleanColumn) roles[booleanColumn.index] = 'disposition';
   return columns.map(
     (column) =>
       roles[column.index] ?? (isUnitColumn(column, roles[column.index - 1]) ? 'unit' : undefined),

@@ -23,6 +23,7 @@ const MAX_SERIAL = 2_958_465;
 // Supplies the date for a time, and keeps results independent of the phone's clock.
 const REFERENCE_DATE = new Date(Date.UTC(2000, 0, 15));
 const UTC_OFFSET_PATTERN = /^(?:utc|gmt)? ?([+-]?)(\d{1,2}(?:\.\d+)?)(?::?(\d\d))?$/i;
+const SHORT_DAY_PERIOD_PATTERN = /\d ?[ap]$/i;
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 // People write "EST" all year, so an abbreviation selects a zone and not an offset.
@@ -84,7 +85,8 @@ function normalizeDateText(text: string): string {
   if (/^1\d{9}(\d{3})?$/.test(text)) return new Date(Number(text.padEnd(13, '0'))).toISOString();
   return text
     .replace(/^(\d{4}):?(\d\d):?(\d\d)\b/, '$1-$2-$3')
-    .replace(/^([\d-]{10}) (?=[\d:.]+Z$)/, '$1T');
+    .replace(/^([\d-]{10}) (?=[\d:.]+Z$)/, '$1T')
+    .replace(SHORT_DAY_PERIOD_PATTERN, '$&m');
 }
 
 /** The library would swap a month above 12 with the day, against the order of the column. */
@@ -128,8 +130,9 @@ export function parseDateCell(cell: string, order: DateOrder = 'monthFirst'): Da
 export function parseTimeCell(cell: string): TimeOfDay | undefined {
   const text = normalizePastedText(cell)
     .replace(/^0[.,]\d+$/, (fraction) => formatSerialDate(Number(fraction.replace(',', '.'))))
+    .replace(/^(\d{4}|\d\d:\d\d) ?(h|hrs?|hours)$/i, '$1')
     .replace(/^(\d{1,2})(\d\d)(?= ?[ap]|$)/i, '$1:$2')
-    .replace(/(\d ?[ap])$/i, '$1m');
+    .replace(SHORT_DAY_PERIOD_PATTERN, '$&m');
   return parseTimeOfDay(`1/15/2000 ${text}`) ?? parseTimeOfDay(text);
 }
 
@@ -155,4 +158,10 @@ export function parseZoneCell(cell: string): WallClockTime['zone'] {
     // Intl throws for a zone that it does not know.
     return undefined;
   }
+}
+
+/** Returns the zone of a title such as "Time (PST)". Plain UTC is the `clock` format instead. */
+export function findTitleZone(title: string): WallClockTime['zone'] {
+  const words = title.match(/(utc|gmt) ?[+−-][\d:]+|[a-z]+/gi) ?? [];
+  return words.map(parseZoneCell).find((zone) => zone !== undefined && zone !== 'UTC');
 }

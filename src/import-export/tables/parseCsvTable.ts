@@ -22,7 +22,9 @@ function findDelimiter(text: string): string {
   const candidates = DELIMITERS.map((delimiter) => {
     const table = parseFirstRows(text, delimiter);
     const splitRowCount = table.rows.filter(({ cells }) => cells.length > 1).length;
-    const { titleCount } = findHeaderRow(table);
+    const header = findHeaderRow(table);
+    // With the wrong delimiter, the whole line is one title, which can contain a recognized word.
+    const titleCount = table.rows[header.index]?.cells.length === 1 ? 0 : header.titleCount;
     return { delimiter, titleCount, isInMostRows: splitRowCount > table.rows.length / 2 };
   });
   const maxCount = Math.max(...candidates.map(({ titleCount }) => titleCount));

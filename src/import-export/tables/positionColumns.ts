@@ -13,7 +13,7 @@ const ANTARCTIC_LAT = -60;
 
 // These patterns test normalized titles. Each list is in order of preference.
 const LAT_PATTERN = /\blat(t?itude)?\b/;
-const LON_PATTERN = /\b(lon|lng|long(?! name| desc)|longt?itude)\b/;
+const LON_PATTERN = /\b(lon|lng|long(?! name| desc)|longt?itu[dt]e)\b/;
 const AXIS_PATTERNS = {
   lat: [LAT_PATTERN, /^(y|n|north|n ?s)( (deg|min|sec|coord)\w*)?$/],
   lon: [LON_PATTERN, /^(x|w|west|e ?w)( (deg|min|sec|coord)\w*)?$/],
@@ -25,9 +25,11 @@ const PART_TITLE_PATTERNS = {
 };
 const POSITION_PATTERNS = [
   /\blat\w* ?(and )?(lon|lng)|\b(lon|lng)\w* ?(and )?lat/,
-  /\b(coord(inate)?s?|position|pos)\b/,
-  /^(wkt|gps|(gps )?numbers|gps location)$/,
+  /\bcoord(inate)?s?\b/,
+  /^(wkt|position|pos|numbers|gps( (position|pos|numbers?|location))?)$/,
 ];
+// "Location" and "Rod Position" usually hold words, so the values of these columns decide.
+const AMBIGUOUS_POSITION_PATTERNS = [/\b(position|pos)\b/, /^location$/];
 
 // These patterns test values.
 export const WHOLE_NUMBER_PATTERN = /^\D{0,3}\d{1,3}([.,]0+)?\D{0,3}$/;
@@ -107,11 +109,10 @@ export function findPositionColumns(columns: readonly Column[]): PositionColumns
     addFollowingParts(positionColumns, columns);
     return positionColumns;
   }
-  // "Location" holds names more often than coordinates.
-  const locationColumns = findColumns(columns, [/^location$/]).filter(({ samples }) =>
+  const pairColumn = findColumns(columns, AMBIGUOUS_POSITION_PATTERNS).find(({ samples }) =>
     matchesMajority(samples, NUMBER_PAIR_PATTERN),
   );
-  return { position: findColumns(columns, POSITION_PATTERNS)[0] ?? locationColumns[0] };
+  return { position: findColumns(columns, POSITION_PATTERNS)[0] ?? pairColumn };
 }
 
 /** Counts and depths can also be read as angles, but they are whole or have no sign. */

@@ -13,7 +13,7 @@ const KNOTS_PER_MPH = 1609.344 / METERS_PER_NM;
 const FEET_PER_FATHOM = 6;
 const FRACTION_DIGITS = 2;
 const COMPASS_DIRECTIONS_DEG = Array.from({ length: 16 }, (_, index) => index * 22.5);
-const NUMBER_AND_UNIT_PATTERN = /^(-?[\d.,]{1,20})(\D{0,20})$/;
+const NUMBER_AND_UNIT_PATTERN = /^(-?[\d.,\s]{1,20})(\D{0,20})$/;
 // The end of a normalized title, in which "km/h", "inHg" and "hPa" are two words.
 const TITLE_UNIT_PATTERN = /\b(km h|in hg|h pa|\w+)$/;
 

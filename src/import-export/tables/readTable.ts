@@ -113,7 +113,8 @@ function findLayoutWarnings(
   }
 
   const times = columns[roles.indexOf('time')]?.samples ?? [];
-  if (times.length > 0 && times.every((time) => TWELVE_HOUR_PATTERN.test(time))) {
+  const lacksDayPeriod = times.length > 0 && !roles.includes('dayPeriod');
+  if (lacksDayPeriod && times.every((time) => TWELVE_HOUR_PATTERN.test(time))) {
     warnings.push('The times have no am or pm, so 3:00 is read as 3 am.');
   }
   return warnings;

@@ -49,7 +49,7 @@ export function createRowReaderFactory(layout: TableLayout, units: UnitSystem) {
       return index === undefined ? '' : getCellValue(row, index);
     }
 
-    function keepInNote(role: ColumnRole): void {
+    function appendToNote(role: ColumnRole): void {
       const column = columns[roles.indexOf(role)];
       if (column && getValue(role))
         extraNoteParts.push(`${formatColumnName(column)}: ${getValue(role)}`);
@@ -70,7 +70,7 @@ export function createRowReaderFactory(layout: TableLayout, units: UnitSystem) {
         if (!(error instanceof InputError)) throw error;
         valueProblems.push(error.message);
       }
-      keepInNote(role);
+      appendToNote(role);
       return undefined;
     }
 
@@ -103,7 +103,7 @@ export function createRowReaderFactory(layout: TableLayout, units: UnitSystem) {
       valueProblems,
       getValue,
       normalizeNumber,
-      keepInNote,
+      appendToNote,
       readOptionalValue,
       parseMeasuredValue,
       readNote,

@@ -65,10 +65,12 @@ export function countColumns(rows: readonly TableRow[]): number {
   return rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
 }
 
-/** Also separates joined words: "LatDeg" and "LATDEG" become "lat deg". */
+/** "LatDeg" and "LATDEG" become "lat deg", and "Fish #" becomes "fish number". */
 export function normalizeTitle(title: string): string {
   if (title.length > MAX_TITLE_LENGTH) return '';
-  return normalizeSearchText(title.replace(/([a-z])([A-Z])/g, '$1 $2'))
+  return normalizeSearchText(
+    title.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/#(['’]?s\b)?/g, ' number '),
+  )
     .replace(
       /^(?:gps|dd|dec)?(lat|latitude|lon|long|longitude)(d|m|s|dd|dd?m|dms|dec|deg|min|sec|\d+)?$/,
       '$1 $2',

@@ -57,6 +57,17 @@ describe('dates', () => {
     });
   });
 
+  test.each([
+    'Timestamp,Date,Species\n7/20/2026 10:00:00,6/13/2026,Snook',
+    'Date Entered,Date of Trip,Species\n7/20/2026,6/13/2026,Snook',
+    'Year,Month,Day,Species\n2026,6,13,Snook',
+    'Year,Month,Day,Species\n2026,June,13,Snook',
+    'Year,Month,Date,Species\n2026,June,6/13/2026,Snook',
+    'caught_at_gmt,species\n2026-06-13 11:42:00,Snook',
+  ])('finds the date of the catch in %j', (text) => {
+    expect(listDates(parseCatchText(text))).toEqual(['2026-06-13']);
+  });
+
   test('one day above 12 makes the whole column day-first', () => {
     const result = parseColumns('Date', ['05/06/2026', '13/06/2026']);
     expect(listDates(result)).toEqual(['2026-06-05', '2026-06-13']);
@@ -100,7 +111,13 @@ describe('times', () => {
     ['Time', '1942', '19:42-04:00'],
     ['Time', '12:05 am', '00:05-04:00'],
     ['Time', '0.75', '18:00-04:00'],
+    ['Time', '1942 hrs', '19:42-04:00'],
+    ['Time Landed', '7:42 PM', '19:42-04:00'],
+    ['Time;AM/PM', '07:42;PM', '19:42-04:00'],
+    ['Date', '6-13-26 7:42p', '19:42-04:00'],
     ['Time (UTC)', '19:42', '19:42Z'],
+    ['Time (PST)', '19:42', '19:42-07:00'],
+    ['Time (UTC-10)', '19:42', '19:42-10:00'],
     ['Time;Lat;Lon', '19:42;32.7;-117.3', '19:42-07:00'],
     ['Time;Time Zone', '19:42;America/Los Angeles', '19:42-07:00'],
     ['Time;Time Zone', '19:42;CST', '19:42-05:00'],
@@ -119,6 +136,10 @@ describe('times', () => {
       expect.stringContaining('no am or pm'),
     ]);
   });
+
+  test('does not warn if another column has am or pm', () => {
+    expect(parseColumns('Time;AM/PM', ['1:15;pm']).warnings).toEqual([]);
+  });
 });
 
 describe('sizes', () => {
@@ -131,12 +152,33 @@ describe('sizes', () => {
     ['Weight (lb-oz)', '8-4', 8.25],
     ['Weight (kg)', '8 lb 4 oz', 8.25],
     ['Lbs;Oz', '8;4', 8.25],
+    ['Lbs;Oz', '8 lb;4 oz', 8.25],
+    ['Lbs;Oz', ';12', 0.75],
+    ['Weight (oz);Weight (lbs)', '4;8', 8.25],
+    ['Weight (lb);Weight (oz)', '0.75;12', 0.75],
+    ['Weight (kg);Weight (oz)', '1;35.3', 2.205],
+    ['Size (kilos)', '4.5', 9.921],
     ['Weight;Unit', '4.5;kg', 9.921],
   ])('reads %s of %s as %d lb', (titles, row, expectedLb) => {
     expect(parseColumns(titles, [row])).toMatchObject({
       catches: [{ weightLb: expect.closeTo(expectedLb, 3) }],
       questions: [],
     });
+  });
+
+  test.each([
+    ['Feet;Inches', '5;6'],
+    ['Length (ft);Length (in)', '5;6'],
+    ['Length (ft);Length (in)', '5.5;66'],
+    ['Feet;Bait;Inches', '12;Crab;66'],
+  ])('reads %s of %s as 66 in', (titles, row) => {
+    expect(parseColumns(titles, [row]).catches).toMatchObject([{ lengthIn: 66 }]);
+  });
+
+  test('does not take the size of the gear for that of the fish', () => {
+    expect(parseColumns('Bait Weight;Hook Length', ['2;3']).catches).toMatchObject([
+      { weightLb: undefined, lengthIn: undefined },
+    ]);
   });
 
   test('reads the units from a second row of titles', () => {
@@ -180,10 +222,24 @@ describe('a row with several fish', () => {
     expect(parseColumns('Qty', ['3'])).toMatchObject({ catches: { length: 3 }, questions: [] });
   });
 
-  test('and a weight asks whose weight it is', () => {
-    expect(parseColumns('Qty;Weight', ['2;9']).questions).toMatchObject([
-      { formatName: 'sizeScope' },
-    ]);
+  test.each([
+    ['Kept;Released', '1;2', ['kept', 'released', 'released']],
+    ['Kept;Released', '1.0;1.0', ['kept', 'released']],
+    ['# Caught;# Kept', '3;2', ['kept', 'kept', 'released']],
+    ['Qty;Released', '3;2', ['kept', 'released', 'released']],
+    ['Qty;Released', '2;1', ['released', 'released']],
+    ['Kept;Released', '0;', []],
+  ])('reads the counts %s of %s', (titles, row, expectedDispositions) => {
+    const { catches } = parseColumns(titles, [row]);
+    expect(catches.map(({ disposition }) => disposition)).toEqual(expectedDispositions);
+  });
+
+  test.each([
+    ['Qty;Weight', '2;9'],
+    ['Qty;Weight', 'x2;9'],
+    ['Kept;Released;Weight', '1;1;9'],
+  ])('asks whose weight it is in %s of %s', (titles, row) => {
+    expect(parseColumns(titles, [row]).questions).toMatchObject([{ formatName: 'sizeScope' }]);
   });
 
   test.each([
@@ -212,6 +268,8 @@ describe('a row with several fish', () => {
 test.each([
   ['Kept?', 'Y', 'kept'],
   ['Kept?', 'no', 'released'],
+  ['Kept', '0', 'released'],
+  ['Released', '0', 'kept'],
   ['Released', 'TRUE', 'released'],
   ['Disposition', 'Harvested', 'kept'],
 ])('%s of %s means %s', (title, value, disposition) => {
@@ -220,6 +278,15 @@ test.each([
 
 test.each([';', '0;0'])('the position "%s" is absent, not a problem', (row) => {
   expect(parseColumns('Lat;Lon', [row]).catches.map(({ lat }) => lat)).toEqual([undefined]);
+});
+
+test('a Rod Position column is not the position of the catch', () => {
+  expect(parseColumns('Rod Position', ['Long rigger']).catches).toHaveLength(1);
+});
+
+test('a column titled Fish # is not the species', () => {
+  const { catches } = parseCatchText('Date,Fish #,Fish\n6/13/2026,1,Snook');
+  expect(catches).toMatchObject([{ species: 'Snook' }]);
 });
 
 test('names the column that it cannot find', () => {
@@ -233,6 +300,9 @@ describe('conditions', () => {
     ['Wind (kt)', '23 mph', { windKt: 19.99 }],
     ['WaterTempC', '20', { sstF: 68 }],
     ['Water temp (°C)', '-1,5', { sstF: 29.3 }],
+    ['Weight;Depth (ft)', '180,5;1.650', { depthFt: 1650 }],
+    ['Weight;Depth (ft)', '180.5;1,650', { depthFt: 1650 }],
+    ['Pressure (hPa)', '1 013,2', { pressureHpa: 1013.2 }],
     ['Wind from', 'ssw', { windFromDeg: 202.5 }],
   ])('under %s, %s is converted', (title, cell, expectedFields) => {
     expect(parseColumns(title, [cell]).catches).toMatchObject([expectedFields]);

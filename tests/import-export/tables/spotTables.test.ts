@@ -59,6 +59,11 @@ test.each([
   ['numbered part titles', 'Name,Lat 1,Lat 2,Lon 1,Lon 2\nReef,27,30.6,-82,45.6'],
   ['a running time titled Min', 'Name,Lat,Lon,Min\nReef,27.51,-82.76,45'],
   ['a county before the name', 'County Name,Deployment Name,Lat,Lon\nPinellas,Reef,27.51,-82.76'],
+  ['a number before the name', 'Reef #,Reef,Lat,Lon\n1,Reef,27.51,-82.76'],
+  ['titles in a comment', '#name,lat,lon\nReef,27.51,-82.76'],
+  ['GPS #’s as a title', 'Name,GPS #’s\nReef,27 30.6 -82 45.6'],
+  ['a qualified Position title', 'Name,Reef Position\nReef,27 30.6 -82 45.6'],
+  ['an unknown spelling of longitude', 'Name,Latitude,Longatude\nReef,27.51,-82.76'],
   ['minutes after the point', 'Name,Lat (DD.MMmmm),Lon (DD.MMmmm)\nReef,27.306,-82.456'],
   ['minutes after the point in one column', 'Name,GPS (DD.MMmmm)\nReef,27.306 -82.456'],
   ['seconds after the point', 'Name,Lat DD.MMSS,Lon DD.MMSS\nReef,27.3036,-82.4536'],
@@ -208,6 +213,9 @@ test('removes the apostrophe that escapes a formula', () => {
 test.each([
   ['Depth (ft),Comments', '62,Rocks', { depthFt: 62, note: 'Rocks' }],
   ['Depth (m)', '-30.48', { depthFt: 100 }],
+  ['Depth (mtrs)', '30.48', { depthFt: 100 }],
+  ['Depth (fa)', '10', { depthFt: 60 }],
+  ['Depth to top,Bottom depth', '40,62', { depthFt: 62 }],
   ['Depth,Sounding Type', '10,Fathoms and tenths', { depthFt: 60 }],
   ['Depth', '60-70', { depthFt: undefined, note: 'Depth: 60-70' }],
   [
