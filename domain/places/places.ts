@@ -25,6 +25,7 @@ export type CoastalPlaceRow = [
 ];
 
 type FishingGroundFile = { fishingGrounds: Omit<Place, 'id' | 'kind'>[] };
+type WaterFile = { waters: Omit<Place, 'id' | 'kind'>[] };
 
 let loadedPlaces: readonly Place[] | undefined;
 
@@ -32,13 +33,17 @@ let loadedPlaces: readonly Place[] | undefined;
 function readPlaces(): Place[] {
   const rows: CoastalPlaceRow[] = require('../../assets/places/coastal.json');
   const { fishingGrounds }: FishingGroundFile = require('../../assets/places/fishingGrounds.json');
+  const { waters }: WaterFile = require('../../assets/places/waters.json');
   const grounds = fishingGrounds.map(({ name, aliases, lat, lon, importance }, index): Place => {
     return { id: `ground-${index}`, name, aliases, kind: 'fishingGround', lat, lon, importance };
+  });
+  const bays = waters.map(({ name, state, lat, lon, importance }, index): Place => {
+    return { id: `water-${index}`, name, kind: 'bay', state, lat, lon, importance };
   });
   const coastalPlaces = rows.map(([name, kind, state, lat, lon, importance], index): Place => {
     return { id: `coastal-${index}`, name, kind, state, lat, lon, importance };
   });
-  return [...grounds, ...coastalPlaces].sort(
+  return [...grounds, ...bays, ...coastalPlaces].sort(
     (first, second) => second.importance - first.importance,
   );
 }

@@ -35,7 +35,7 @@ const MATCH_COSTS = { nameWord: 1, insideName: 2, detailWord: 3, absent: 4 };
 const PARTIAL_NAME_COST = 0.5;
 // A shorter word occurs inside too many names: "nc" in "San Francisco".
 const MIN_INFIX_LENGTH = 3;
-// "Sheridan wreck" finds a spot named Sheridan, and "Barnegat Bay" finds Barnegat Inlet.
+// "Sheridan wreck" finds a spot named Sheridan, and "Manahawkin Bay" finds the town.
 const OPTIONAL_WORDS = ['the', 'wreck', 'bay', 'sound'];
 
 export function createSearchTerms(name: string, details: string): SearchTerms {

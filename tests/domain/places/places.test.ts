@@ -1,7 +1,8 @@
 import { fishingGrounds, sources } from '@assets/places/fishingGrounds.json';
+import { waters } from '@assets/places/waters.json';
 import { isOnLand } from '@domain/coastline/land';
 import { isPositionCovered } from '@domain/conditions/coverage';
-import { listPlacesInBounds } from '@domain/places/places';
+import { listPlaces, listPlacesInBounds } from '@domain/places/places';
 
 const NEW_YORK_BIGHT = { south: 39, west: -74.2, north: 40.2, east: -72 };
 
@@ -23,4 +24,12 @@ test('every fishing ground is on water that has forecasts', () => {
   expect(fishingGrounds.filter((ground) => isOnLand(ground) || !isPositionCovered(ground))).toEqual(
     [],
   );
+});
+
+test('no added water repeats a generated one', () => {
+  const countBays = ({ name, state }) =>
+    listPlaces().filter(
+      (place) => place.kind === 'bay' && place.name === name && place.state === state,
+    ).length;
+  expect(waters.filter((water) => countBays(water) !== 1)).toEqual([]);
 });
