@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@domain/durations';
 import { failingProvider } from '@tests/support/fixedProviders';
 import {
@@ -580,6 +580,18 @@ describe('a run', () => {
     expect(device.services.sharing.sharedTexts).toEqual([
       expect.stringMatching(/Registration: NY 0000 ZZ.*PEOPLE ABOARD: 3/s),
     ]);
+  });
+
+  test('opens one float plan for a double tap', async () => {
+    await renderApp(await createRunDevice(), RUN_URL);
+    const row = await screen.findByRole('button', { name: /Send Float Plan/ });
+
+    await act(async () => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+
+    expect(screen.getAllByText('Saltmark alerts nobody', { hidden: true }).length).toBe(1);
   });
 
   test('does not count a cancelled float plan as sent', async () => {

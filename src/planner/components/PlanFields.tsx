@@ -34,7 +34,7 @@ function useSpotOptions(selectedId: string | undefined, hasNewSpot: boolean): Op
   }, [spots, selectedId, hasNewSpot]);
 }
 
-function getSpotHint(spot: SpotValues | undefined, isNewSpot: boolean): string | undefined {
+function formatSpotHint(spot: SpotValues | undefined, isNewSpot: boolean): string | undefined {
   if (!spot) return 'Choose a spot to see that day’s tides, solunar periods and forecast.';
   return isNewSpot
     ? `${formatCoordinates(spot)}\nAdded to your saved spots with this plan.`
@@ -80,7 +80,7 @@ export function PlanFields({ editor, newSpot }: Props) {
   return (
     <>
       {spot && !!date && <PlanForecast editor={editor} spot={spot} date={date} />}
-      <Section footer={getSpotHint(spot, isNewSpot)}>
+      <Section footer={formatSpotHint(spot, isNewSpot)}>
         <DateField editor={editor} name="date" label="Date" />
         <WindowField editor={editor} />
         <SelectField editor={editor} name="spotId" label="Spot" options={spotOptions} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { addDays, type LocalDate } from '@domain/time/localDates';
+import type { PlannedRun } from '@domain/records/collections';
+import type { LocalDate } from '@domain/time/localDates';
 import { formatWeekday } from '@domain/time/timeText';
 import { UpdateStatus } from '@/conditions/components/UpdateStatus';
 import { PermissionPrompt } from '@/reminders/PermissionPrompt';
@@ -15,21 +16,20 @@ import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
+import { VisitStatus } from '../forecast/AssessmentViews';
 import { LimitsRow } from '../forecast/LimitsScreen';
 import { SpotWeekRow } from '../grid/SpotWeekRow';
 import type { GridSpot } from '../grid/spotWeeks';
 import { useSpotGrid, type SpotGrid, type SpotSource } from '../grid/useSpotGrid';
+import { getRunHref } from '../planHrefs';
 import { listPlanItems, type PlanListItem } from '../planList';
 import { openNewPlan } from '../planRoutes';
-import { RunRow } from '../runs/components/RunRow';
+import { listRunVisits } from '../runs/itinerary';
+import { formatRunTimes } from '../runs/runText';
 import { PlanRow } from './PlanRow';
 
 type Item =
   PlanListItem | { kind: 'spot'; id?: string; spot: GridSpot } | { kind: 'gridFooter'; id?: never };
-
-// The two pages share a day, so any two consecutive days can be seen side by side.
-const PAGE_DAY_COUNT = 4;
-const PAGE_DAY_OFFSETS = [0, 3];
 
 const GRID_TEXTS: Record<SpotSource, { title: string; footer?: string }> = {
   favorites: { title: 'Favorite spots' },
@@ -41,18 +41,24 @@ function openSpotChoice() {
   router.navigate('/best-times/spots');
 }
 
-function listPageDates(today: LocalDate, dayOffset: number): LocalDate[] {
-  return Array.from({ length: PAGE_DAY_COUNT }, (_, index) => addDays(today, dayOffset + index));
+function formatPageLabel(dates: LocalDate[], today: LocalDate): string {
+  const dayNames = dates.map((date) => (date === today ? 'Today' : formatWeekday(date)));
+  return `${dayNames[0]}–${dayNames.at(-1)}`;
 }
 
-function listPageOptions(today: LocalDate) {
-  return PAGE_DAY_OFFSETS.map((dayOffset) => {
-    const weekdays = listPageDates(today, dayOffset).map(formatWeekday);
-    return {
-      value: dayOffset,
-      label: `${dayOffset === 0 ? 'Today' : weekdays[0]}–${weekdays.at(-1)}`,
-    };
-  });
+function RunRow({ run, today }: { run: PlannedRun; today: LocalDate }) {
+  const visits = useMemo(() => listRunVisits(run), [run]);
+  return (
+    <Row
+      icon="map-marker-distance"
+      iconColor="plans"
+      title={formatRunTimes(run, today)}
+      subtitle={`Run to ${run.destinationName}`}
+      onPress={() => router.navigate(getRunHref(run.id))}
+    >
+      <VisitStatus visits={visits} />
+    </Row>
+  );
 }
 
 function GridFooter({
@@ -93,7 +99,7 @@ export function PlannerScreen() {
   const plans = useRecords('plans');
   const runs = useRecords('runs');
   const grid = useSpotGrid(today);
-  const [dayOffset, setDayOffset] = useState(0);
+  const [pageIndex, setPageIndex] = useState(0);
   const planItems = useMemo(() => listPlanItems(plans, runs, today), [plans, runs, today]);
   const items = useMemo((): Item[] => {
     const spotItems = grid.spots.map((spot): Item => ({ kind: 'spot', id: spot.id, spot }));
@@ -104,12 +110,11 @@ export function PlannerScreen() {
   function renderItem({ item }: { item: Item }) {
     if (item.kind === 'gridFooter') return <GridFooter grid={grid} />;
     if (item.kind === 'spot') {
-      const dates = listPageDates(today, dayOffset);
       return (
         <SpotWeekRow
           spot={item.spot}
           week={grid.weeks?.get(item.id)}
-          dates={dates}
+          dates={grid.datePages[pageIndex]!}
           isLoading={grid.request.status === 'loading'}
         />
       );
@@ -136,9 +141,12 @@ export function PlannerScreen() {
       >
         <SegmentedControl
           label="Days"
-          options={listPageOptions(today)}
-          value={dayOffset}
-          onChange={setDayOffset}
+          options={grid.datePages.map((dates, index) => ({
+            value: index,
+            label: formatPageLabel(dates, today),
+          }))}
+          value={pageIndex}
+          onChange={setPageIndex}
         />
       </Section>
     </ListHeader>

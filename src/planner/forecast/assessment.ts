@@ -96,16 +96,20 @@ export function createAssessor(getEntry: EntryLookup, limits: Limits, nowMs: num
     if (samples.length === 0) return undefined;
     const weather = samples.map((sample) => sample.weather).reduce(combineWorstWeather);
     const advisories = samples.flatMap((sample) => sample.advisories);
-    const findHeadingDeg = (name: 'windKt' | 'waveHeightFt') =>
-      samples.find((sample) => sample.weather[name] === weather[name])?.headingDeg;
+    const windSample = samples.find((sample) => sample.weather.windKt === weather.windKt);
+    // A sheltered sample has the height of the seas outside, which the boat does not meet there.
+    const seasSample = samples.find(
+      ({ weather: { waveHeightFt, isSheltered } }) =>
+        !isSheltered && waveHeightFt === weather.waveHeightFt,
+    );
     return {
       status: getLimitStatus(weather, advisories.length > 0, limits),
       weather,
       exceededVariables: listExceededVariables(weather, limits),
       advisories,
       areAdvisoriesKnown: samples.every((sample) => sample.areAdvisoriesKnown),
-      windHeadingDeg: findHeadingDeg('windKt'),
-      seasHeadingDeg: findHeadingDeg('waveHeightFt'),
+      windHeadingDeg: windSample?.headingDeg,
+      seasHeadingDeg: seasSample?.headingDeg,
     };
   };
 }

@@ -126,8 +126,8 @@ type Props = { spot: GridSpot; week?: SpotWeek; dates: LocalDate[]; isLoading: b
 export function SpotWeekRow({ spot, week, dates, isLoading }: Props) {
   function renderCell(date: LocalDate) {
     const day = week?.days.find((candidate) => candidate.date === date);
-    const isAwaited = isLoading && day?.summary?.status === 'noForecast';
-    if (!week || !day || isAwaited) return <EmptyCell key={date} date={date} text="Loading…" />;
+    const isPending = isLoading && day?.summary?.status === 'noForecast';
+    if (!week || !day || isPending) return <EmptyCell key={date} date={date} text="Loading…" />;
     return <DayCell key={date} spot={spot} day={day} timeZone={week.timeZone} />;
   }
 

@@ -3,8 +3,9 @@ import type { TideExtreme } from '@domain/conditions/payloads';
 import type { Position } from '@domain/geo';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Steps } from '@domain/steps';
-import { getDayRange, getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { addDays, getDayRange, getLocalDate, type LocalDate } from '@domain/time/localDates';
 import { getMidpointMs, type TimeRange } from '@domain/time/timeRange';
+import { formatWeekday } from '@domain/time/timeText';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import type { EntryLookup } from '@/conditions/cache/conditionsState';
 import type { Limits, LimitStatus } from '@/conditions/calculations/limits';
@@ -20,9 +21,10 @@ import {
 } from '../bestTimes/assessHours';
 import type { LogPattern } from '../bestTimes/logPatterns';
 import { rankWindows } from '../bestTimes/rankWindows';
-import { computeTide, createWeekQuery, sampleWeek } from '../bestTimes/sampleHours';
+import { computeTide, createWeekQuery, sampleWeek, WEEK_DAY_COUNT } from '../bestTimes/sampleHours';
 import { formatExclusion } from '../bestTimes/windowText';
 import { findSiteAdvisories } from '../forecast/assessment';
+import { getPlanVisit } from '../planTime';
 
 /** A saved spot, or with no `id` the center of the map. */
 export type GridSpot = Position & { id?: string; name: string; tideStationId?: string };
@@ -47,7 +49,6 @@ export type SpotWeek = {
   days: SpotDay[];
   timeZone: string;
   isLand: boolean;
-  isSheltered: boolean;
   areAdvisoriesKnown: boolean;
 };
 
@@ -58,6 +59,8 @@ type Criteria = {
   today: LocalDate;
   nowMs: number;
 };
+
+const MAX_PAGE_DAY_COUNT = 4;
 
 const STATUSES_BY_PRECEDENCE = ['advisory', 'overLimit', 'noForecast'] as const;
 
@@ -110,8 +113,7 @@ function calculateSpotWeek(
     const midpointMs = getMidpointMs(summary?.window ?? getDayRange(date, timeZone));
     return { date, summary, tide: findNearestExtreme(extremesByDate.get(date) ?? [], midpointMs) };
   });
-  const isSheltered = hours.some(({ weather }) => weather.isSheltered);
-  return { days, timeZone, isLand: point.surface === 'land', isSheltered, areAdvisoriesKnown };
+  return { days, timeZone, isLand: point.surface === 'land', areAdvisoriesKnown };
 }
 
 /** The results are keyed by spot id. */
@@ -130,4 +132,24 @@ export function* calculateSpotWeeks(
     yield (index + 1) / spots.length;
   }
   return weeks;
+}
+
+/**
+ * Splits the week into two pages, with Saturday and Sunday on the same one. `today` is omitted after
+ * sunset at the westernmost of `spots`, which must not be empty.
+ */
+export function listDatePages(
+  spots: readonly Position[],
+  today: LocalDate,
+  nowMs: number,
+): LocalDate[][] {
+  const westernmostSpot = spots.reduce((first, second) =>
+    second.lon < first.lon ? second : first,
+  );
+  const sunsetMs = getPlanVisit({ date: today }, westernmostSpot).endMs;
+  const weekDates = Array.from({ length: WEEK_DAY_COUNT }, (_, index) => addDays(today, index));
+  const dates = nowMs < sunsetMs ? weekDates : weekDates.slice(1);
+  const splitsWeekend = formatWeekday(dates[MAX_PAGE_DAY_COUNT]!) === 'Sun';
+  const firstPageLength = splitsWeekend ? MAX_PAGE_DAY_COUNT - 1 : MAX_PAGE_DAY_COUNT;
+  return [dates.slice(0, firstPageLength), dates.slice(firstPageLength)];
 }

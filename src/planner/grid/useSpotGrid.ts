@@ -10,7 +10,7 @@ import { useRecords } from '@/store/useRecords';
 import { useSteps } from '@/ui/hooks/useSteps';
 import { useLogPatterns } from '../bestTimes/useBestTimes';
 import { useSiteConditions } from '../forecast/useSiteConditions';
-import { calculateSpotWeeks, type GridSpot } from './spotWeeks';
+import { calculateSpotWeeks, listDatePages, type GridSpot } from './spotWeeks';
 
 /** Keeps the plans below the grid within a short scroll. */
 const COLLAPSED_SPOT_COUNT = 4;
@@ -51,7 +51,8 @@ export function useSpotGrid(today: LocalDate) {
   }, [spots, getEntry, limits, logPatterns, today, nowMs]);
   const weeks = useSteps(createSteps);
 
+  const datePages = listDatePages(spots, today, nowMs);
   const hiddenSpotCount = allSpots.length - spots.length;
   const showAllSpots = () => setIsExpanded(true);
-  return { source, spots, weeks, request, nowMs, hiddenSpotCount, showAllSpots };
+  return { source, spots, weeks, datePages, request, nowMs, hiddenSpotCount, showAllSpots };
 }

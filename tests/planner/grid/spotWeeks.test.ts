@@ -1,7 +1,8 @@
 import { runStepsSync } from '@domain/steps';
 import { getLocalDate } from '@domain/time/localDates';
+import { formatWeekday } from '@domain/time/timeText';
 import { LIMITS } from '@tests/support/forecastHours';
-import { calculateSpotWeeks } from '@/planner/grid/spotWeeks';
+import { calculateSpotWeeks, listDatePages } from '@/planner/grid/spotWeeks';
 import {
   buildAdvisory,
   createScenarioLookup,
@@ -58,4 +59,14 @@ test('a swell with light wind rules out the Gulf and not the bay', () => {
 test('a day has one of its own tides, with no download', () => {
   const { tide } = calculateSaturday({});
   expect(getLocalDate(tide.timeMs, 'America/New_York')).toBe('2027-01-09');
+});
+
+test.each([
+  ['Thursday before sunset', '07T17:45', ['Thu Fri Sat Sun', 'Mon Tue Wed']],
+  ['Thursday after sunset', '07T18:00', ['Fri Sat Sun Mon', 'Tue Wed']],
+  ['Wednesday before sunrise', '06T04:00', ['Wed Thu Fri', 'Sat Sun Mon Tue']],
+])('on %s (%s), the pages are %j', (_, timeText, expectedPages) => {
+  const nowMs = getJanuaryMs(timeText);
+  const pages = listDatePages([GULF_SPOT], getLocalDate(nowMs, 'America/New_York'), nowMs);
+  expect(pages.map((dates) => dates.map(formatWeekday).join(' '))).toEqual(expectedPages);
 });

@@ -130,6 +130,19 @@ test.each([
   expect(formatRelativeDirection(fromDeg, headingDeg)).toBe(expected);
 });
 
+test('the seas meet the heading in open water, not that in the bay', () => {
+  const range = { startMs: CANYON_RUN.departAt, endMs: CANYON_RUN.departAt + HOUR_MS };
+  const { seasHeadingDeg } = createAssessor(
+    createScenarioLookup(),
+    LIMITS,
+    NOW_MS,
+  )([
+    { ...range, site: { lat: 27.95, lon: -82.63 }, headingDeg: 170 },
+    { ...range, site: { lat: 27.6, lon: -82.9 }, headingDeg: 270 },
+  ]);
+  expect(seasHeadingDeg).toBe(270);
+});
+
 test('a part in which the forecast ends is not within limits', () => {
   // The last step is at 4 pm on Saturday.
   expect(listStatuses({ hourCount: 54 })).toEqual(['withinLimits', 'withinLimits', 'noForecast']);

@@ -47,8 +47,8 @@ async function saveDetails(store: AppStore, runId: string, edit: FormEdit<FloatP
 function MissingBoatBanner({ run, boat }: { run: PlannedRun; boat?: Boat }) {
   if (boat?.registration) return null;
   const action = boat
-    ? { label: 'Add Registration', onPress: () => router.push(`/boats/edit?id=${boat.id}`) }
-    : { label: 'Choose a Boat', onPress: () => router.push(`/runs/edit?id=${run.id}`) };
+    ? { label: 'Add Registration', onPress: () => router.navigate(`/boats/edit?id=${boat.id}`) }
+    : { label: 'Choose a Boat', onPress: () => router.navigate(`/runs/edit?id=${run.id}`) };
   return (
     <Banner
       severity="warning"

@@ -22,7 +22,7 @@ import { formatWeekdayAndTime } from '../runText';
 type Props = { run: PlannedRun };
 
 function openFloatPlan({ id }: PlannedRun) {
-  router.push(`/runs/float-plan?id=${id}`);
+  router.navigate(`/runs/float-plan?id=${id}`);
 }
 
 export function RunAreaRow({ run }: Props) {

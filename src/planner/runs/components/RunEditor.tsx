@@ -48,7 +48,11 @@ function BoatField({ editor }: FieldsProps) {
 
   if (boats.length === 0) {
     return (
-      <Row title="Add your boat" titleColor="action" onPress={() => router.push('/boats/edit')} />
+      <Row
+        title="Add your boat"
+        titleColor="action"
+        onPress={() => router.navigate('/boats/edit')}
+      />
     );
   }
   return (
