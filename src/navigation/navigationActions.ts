@@ -50,14 +50,19 @@ function createTimedSpot(store: AppStore, title: string, { lat, lon }: Position)
   return createSpot(store, { name: `${title}, ${day}, ${formatTime(timeMs, timeZone)}`, lat, lon });
 }
 
-/** Resolves to the id of the spot at `position`. */
-export async function saveMark(store: AppStore, position: Position): Promise<string> {
+/** Resolves to the spot at `position`. `isNew` is false if the previous mark is already there. */
+export async function saveMark(
+  store: AppStore,
+  position: Position,
+): Promise<{ id: string; isNew: boolean }> {
   const state = getNavigationState(store);
   const lastMark = state.lastMarkId && getRecord(store, 'spots', state.lastMarkId);
-  if (lastMark && calculateDistanceNm(lastMark, position) < MIN_MARK_SPACING_NM) return lastMark.id;
-  const spotId = await createTimedSpot(store, 'Mark', position);
-  state.lastMarkId = spotId;
-  return spotId;
+  if (lastMark && calculateDistanceNm(lastMark, position) < MIN_MARK_SPACING_NM) {
+    return { id: lastMark.id, isNew: false };
+  }
+  const id = await createTimedSpot(store, 'Mark', position);
+  state.lastMarkId = id;
+  return { id, isNew: true };
 }
 
 /** Starts Go To without waiting for storage. The spot keeps the position after Go To ends. */

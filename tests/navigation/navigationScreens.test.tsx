@@ -107,6 +107,15 @@ describe('while the map follows the boat', () => {
     ]);
   });
 
+  test('a second Mark at one position offers no Undo of the first', async () => {
+    await pressButton('Mark');
+    await screen.findByText('Position marked');
+    await pressButton('Mark');
+
+    await screen.findByText('Already marked here');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('Mark does not save a stale position', async () => {
     await loseSignal(MINUTE_MS);
     await pressButton('Mark');

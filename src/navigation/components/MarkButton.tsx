@@ -20,15 +20,16 @@ export function MarkButton() {
     if (result.status !== 'located') {
       return explainFixFailure(store, result.status, 'mark where you are');
     }
-    const id = await saveMark(store, result.fix);
+    const { id, isNew } = await saveMark(store, result.fix);
     playHaptic('success');
-    showToast({
-      message: 'Position marked',
-      actions: [
-        { label: 'Undo', onPress: () => undo.run(id) },
-        { label: 'Edit', onPress: () => router.push({ pathname: '/spots/edit', params: { id } }) },
-      ],
-    });
+    const undoAction = { label: 'Undo', onPress: () => undo.run(id) };
+    const editAction = { label: 'Edit', onPress: () => router.navigate(`/spots/edit?id=${id}`) };
+    // Undo must not delete an earlier mark, which can have a name and a note by now.
+    showToast(
+      isNew
+        ? { message: 'Position marked', actions: [undoAction, editAction] }
+        : { message: 'Already marked here', actions: [editAction] },
+    );
   });
 
   return (
