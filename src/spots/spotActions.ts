@@ -1,17 +1,21 @@
 import type { z } from 'zod';
-import { groupItems } from '@domain/arrays';
+import { groupItems, splitIntoChunks } from '@domain/arrays';
 import { calculateDistanceNm, type Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import type { Spot } from '@domain/records/collections';
 import { nameField } from '@domain/records/fields';
 import { spotFields } from '@domain/records/spots';
+import { reportProgress } from '@domain/steps';
+import { restoreRecords } from '@/store/additions';
 import type { AppStore } from '@/store/appStore';
 import { saveChangedFields, type FormEdit } from '@/store/editorSaves';
 import { deleteRecord, getRecords, saveRecord, updateRecord, updateRecords } from '@/store/records';
+import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
 import { revealSpots } from './spotFilter';
 import { listSpotGroups } from './spotList';
 
 const MAX_ADJUSTMENT_NM = 1;
+const WRITE_BATCH_SIZE = 300;
 
 export const spotFormSchema = spotFields.omit({ tideStationId: true, createdAt: true });
 
@@ -78,9 +82,26 @@ export function setSpotTideStation(
   return updateRecord(store, 'spots', id, { tideStationId });
 }
 
+/** Lets the event loop run between batches. After a failure, the earlier batches stay written. */
+async function writeInBatches(
+  store: AppStore,
+  spots: readonly Spot[],
+  writeBatch: (batch: Spot[]) => Promise<unknown>,
+): Promise<void> {
+  const scope = getSessionScope(store);
+  const batches = splitIntoChunks(spots, WRITE_BATCH_SIZE);
+  for (const [index, batch] of batches.entries()) {
+    if (index > 0) await reportProgress(index / batches.length);
+    assertSessionOpen(scope);
+    await writeBatch(batch);
+  }
+}
+
 function setSpotsGroup(store: AppStore, spots: readonly Spot[], group?: string): Promise<void> {
-  const ids = spots.map(({ id }) => id);
-  return updateRecords(store, 'spots', ids, { group });
+  return writeInBatches(store, spots, (batch) => {
+    const ids = batch.map(({ id }) => id);
+    return updateRecords(store, 'spots', ids, { group });
+  });
 }
 
 /** An undefined `group` removes `spots` from their groups. Resolves to the group as it is stored. */
@@ -107,4 +128,9 @@ export async function undoSpotMove(store: AppStore, spots: readonly Spot[]): Pro
 
 export function deleteSpot(store: AppStore, id: string): Promise<void> {
   return deleteRecord(store, 'spots', id);
+}
+
+/** `spots` are the records as they were before their deletion. */
+export function restoreSpots(store: AppStore, spots: readonly Spot[]): Promise<void> {
+  return writeInBatches(store, spots, (batch) => restoreRecords(store, 'spots', batch));
 }

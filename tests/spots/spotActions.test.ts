@@ -1,6 +1,6 @@
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
-import { buildCatchFields } from '@tests/support/recordFields';
+import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
 import {
   createSpot,
   deleteSpot,
@@ -9,7 +9,7 @@ import {
   undoSpotMove,
   updateSpot,
 } from '@/spots/spotActions';
-import { getRecord, saveRecord } from '@/store/records';
+import { getRecord, getRecords, saveRecord, saveRecords } from '@/store/records';
 
 const POSITION = { lat: 27.6, lon: -82.8 };
 const VALUES = { name: 'North Reef', ...POSITION };
@@ -69,6 +69,30 @@ test('undoing a move returns each spot to its own group, or to none', async () =
   await moveSpots(device.store, spots, 'Offshore');
   await undoSpotMove(device.store, spots);
   expect(listSpots().map(({ group }) => group)).toEqual([undefined, 'Bay']);
+});
+
+describe('a move of 400 spots', () => {
+  const listSpots = () => getRecords(device.store, 'spots');
+  const countMovedSpots = () => listSpots().filter(({ group }) => group === 'Offshore').length;
+
+  beforeEach(() => {
+    const records = Array.from({ length: 399 }, (_, index) => ({
+      id: `spot-${index}`,
+      fields: buildSpotFields(),
+    }));
+    return saveRecords(device.store, 'spots', records);
+  });
+
+  test('moves all of them', async () => {
+    await moveSpots(device.store, listSpots(), 'Offshore');
+    expect(countMovedSpots()).toBe(400);
+  });
+
+  test('lets a timer run before it ends', async () => {
+    const countAtTimer = new Promise((resolve) => setTimeout(() => resolve(countMovedSpots())));
+    await moveSpots(device.store, listSpots(), 'Offshore');
+    expect(await countAtTimer).toBeLessThan(400);
+  });
 });
 
 test('deleting a spot leaves its catches with their coordinates', async () => {

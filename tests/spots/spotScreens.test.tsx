@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { findStation } from '@domain/conditions/stations';
 import { buildSpotFields } from '@tests/support/recordFields';
 import {
   fillField,
@@ -92,10 +93,16 @@ describe('a new spot', () => {
   });
 
   test('keeps the tide station that was chosen before saving', async () => {
-    await renderApp(device, '/spots/edit?lat=27.5&lon=-82.9&name=Barge&tideStationId=8726347');
+    const { lat, lon } = findStation('tide', '8724405');
+    await renderApp(device, `/conditions?lat=${lat}&lon=${lon}&name=Barge`);
+    await pressButton(/^Tide station, Saddlebunch Keys/);
+    fireEvent.press(await screen.findByText('Perky'));
+    await screen.findByLabelText(/^Tide station, Perky/);
+    await pressButton('Save spot');
     await pressButton('Save');
-    await screen.findByRole('heading', { name: 'Barge' });
-    expect(getRecords(device.store, 'spots')).toMatchObject([{ tideStationId: '8726347' }]);
+    await waitFor(() =>
+      expect(getRecords(device.store, 'spots')).toMatchObject([{ tideStationId: '8724378' }]),
+    );
   });
 
   test('needs a position', async () => {
@@ -289,15 +296,14 @@ describe('selected spots', () => {
   });
 
   test('are the only ones in the exported file', async () => {
-    const { sharing, cacheFiles } = device.services;
-    const writeBytes = jest.spyOn(cacheFiles, 'writeBytes');
+    const { sharing } = device.services;
     await renderWithSpots('/spots');
     await pressButton('Select spots');
     fireEvent.press(await screen.findByRole('checkbox', { name: /^Rock Pile/ }));
     await pressButton('Export');
     await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
 
-    const [, bytes] = writeBytes.mock.calls.find(([path]) => path.endsWith('.gpx'));
+    const [{ bytes }] = sharing.sharedFiles;
     expect(parseWaypointText(Buffer.from(bytes).toString(), 'gpx').waypoints).toMatchObject([
       { name: 'Rock Pile' },
     ]);

@@ -1,12 +1,11 @@
 import type { Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
-import { restoreRecords } from '@/store/additions';
 import { deleteRecords, getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { confirmAction } from '@/ui/confirmations';
 import { useAction } from '@/ui/hooks/useAction';
 import { useToast } from '@/ui/toast/ToastProvider';
-import { SPOT_DELETION_MESSAGE } from '../spotActions';
+import { restoreSpots, SPOT_DELETION_MESSAGE } from '../spotActions';
 
 function formatSpotNames(spots: readonly Spot[]): string {
   return spots.length === 1 ? `“${spots[0]?.name}”` : formatCount(spots.length, 'spot');
@@ -17,7 +16,7 @@ export function useUndoableSpotDeletion(): (spots: readonly Spot[]) => Promise<v
   const store = useAppStore();
   const showToast = useToast();
   const undo = useAction('Couldn’t restore the spots', (spots: readonly Spot[]) =>
-    restoreRecords(store, 'spots', spots),
+    restoreSpots(store, spots),
   );
 
   return async (spots) => {
