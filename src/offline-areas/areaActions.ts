@@ -1,14 +1,38 @@
-import type { Bounds } from '@domain/geo';
+import { COASTAL_REGIONS } from '@domain/coastalRegions';
+import { calculateDistanceNm, isInBounds, type Bounds } from '@domain/geo';
 import { InputError } from '@domain/InputError';
+import { formatCoordinates } from '@domain/text/coordinateText';
 import { removePinnedFiles } from '@/conditions/cache/pinnedKeys';
 import type { AppStore } from '@/store/appStore';
 import { setLocalState } from '@/store/localState';
 import { getCorrectedTimeMs } from '@/store/serverClock';
-import { isAreaTooLarge } from './areaBounds';
-import { suggestAreaName } from './areaName';
+import { getAreaCenter, isAreaTooLarge } from './areaBounds';
 import { areasState, getAreas, patchAreas, type OfflineArea } from './offlineAreas';
 
+const MAX_REGION_DISTANCE_NM = 150;
+
 const CANCELLED_FIELDS = { download: undefined, isCancelled: true };
+
+function formatLocation(bounds: Bounds): string {
+  const center = getAreaCenter(bounds);
+  const [region] = COASTAL_REGIONS.map((candidate) => ({
+    ...candidate,
+    distanceNm: calculateDistanceNm(center, candidate),
+  }))
+    .filter(({ distanceNm }) => distanceNm <= MAX_REGION_DISTANCE_NM)
+    .sort((first, second) => first.distanceNm - second.distanceNm);
+  if (!region) return formatCoordinates(center);
+  return isInBounds(region, bounds) ? region.name : `Near ${region.name}`;
+}
+
+/** Names an area after the nearest coastal region, with a number if that name exists. */
+export function suggestAreaName(bounds: Bounds, areas: readonly { name: string }[]): string {
+  const existingNames = new Set(areas.map((area) => area.name));
+  const baseName = formatLocation(bounds);
+  let name = baseName;
+  for (let suffix = 2; existingNames.has(name); suffix++) name = `${baseName} ${suffix}`;
+  return name;
+}
 
 function patchArea(store: AppStore, id: string, patch: Partial<OfflineArea>): Promise<void> {
   return patchAreas(store, (area) => area.id === id, patch);

@@ -55,8 +55,11 @@ export function isAreaTooLarge(bounds: Bounds): boolean {
   return Math.round(calculateWidthNm(bounds)) > MAX_AREA_WIDTH_NM;
 }
 
+/** The area of a run is not square, so the limit applies to a square of the same size. */
 export function hasFineDepths(bounds: Bounds): boolean {
-  return Math.round(calculateWidthNm(bounds)) <= MAX_FINE_DEPTH_WIDTH_NM;
+  const { lat } = getAreaCenter(bounds);
+  const eastWestNm = calculateDistanceNm({ lat, lon: bounds.west }, { lat, lon: bounds.east });
+  return Math.round(Math.sqrt(eastWestNm * calculateWidthNm(bounds))) <= MAX_FINE_DEPTH_WIDTH_NM;
 }
 
 /** Returns the middle square of `region`, zoomed in if its frame would be too large to save. */

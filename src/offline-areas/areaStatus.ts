@@ -1,6 +1,28 @@
+import { proxy } from 'valtio';
 import { DAY_MS } from '@domain/durations';
-import type { Interruption } from './download/interruptions';
+import type { FailureKind } from '@/store/errors';
+import { defineSessionState } from '@/store/sessionScope';
 import type { AreaPart, OfflineArea } from './offlineAreas';
+
+/** Why a download is between two attempts. */
+export type Interruption = 'offline' | 'signInExpired' | 'storageFull' | 'retrying';
+
+const INTERRUPTIONS_BY_FAILURE: Partial<Record<FailureKind, Interruption>> = {
+  offline: 'offline',
+  signInExpired: 'signInExpired',
+  storageFull: 'storageFull',
+  rateLimited: 'retrying',
+};
+
+/** Returns undefined for a failure that need not affect the next file. */
+export function getInterruption(failure: FailureKind): Interruption | undefined {
+  return INTERRUPTIONS_BY_FAILURE[failure];
+}
+
+/** Keyed by download id. Kept in memory, because full storage could not record `storageFull`. */
+export const getInterruptions = defineSessionState(() =>
+  proxy<Record<string, Interruption | undefined>>({}),
+);
 
 export type AreaStatus = Interruption | 'downloading' | 'cancelled' | 'incomplete' | 'complete';
 
@@ -15,7 +37,7 @@ export function getPartStatus({ fileCount, savedCount, updatedCount }: AreaPart)
   return updatedCount < fileCount ? 'outdated' : 'complete';
 }
 
-export function isComplete(parts: readonly AreaPart[]): boolean {
+export function arePartsComplete(parts: readonly AreaPart[]): boolean {
   return parts.length > 0 && parts.every((part) => getPartStatus(part) === 'complete');
 }
 
@@ -25,7 +47,7 @@ export function isAreaOutdated({ fetchedAt }: OfflineArea, nowMs: number): boole
 
 export function getAreaStatus(area: OfflineArea, interruption?: Interruption): AreaStatus {
   if (area.download) return interruption ?? 'downloading';
-  if (isComplete(area.parts)) return 'complete';
+  if (arePartsComplete(area.parts)) return 'complete';
   return area.isCancelled ? 'cancelled' : 'incomplete';
 }
 

@@ -21,7 +21,7 @@ const BYTES_PER_KB = 1000;
 const KB_PER_MB = 1000;
 
 /** While more parts than this are in progress, listing them says less than the percentage. */
-const MAX_AWAITED_PART_COUNT = 4;
+const MAX_PENDING_PART_COUNT = 4;
 
 export function formatFileSize(sizeBytes: number): string {
   const sizeKb = Math.ceil(sizeBytes / BYTES_PER_KB);
@@ -45,7 +45,7 @@ export function formatAreaSummary(area: OfflineArea, status: AreaStatus, nowMs: 
   return joinText([age, size || 'Nothing saved yet']);
 }
 
-function listPartNames(heading: string, parts: readonly AreaPart[]): string | undefined {
+function formatPartNames(heading: string, parts: readonly AreaPart[]): string | undefined {
   if (parts.length === 0) return undefined;
   return `${heading}: ${parts.map(({ id }) => PART_NAMES[id]).join(', ')}`;
 }
@@ -55,12 +55,12 @@ export function formatMissingParts({ parts }: OfflineArea, status: AreaStatus): 
   const filterParts = (...statuses: PartStatus[]) =>
     parts.filter((part) => statuses.includes(getPartStatus(part)));
   if (status === 'downloading') {
-    const awaitedParts = filterParts('missing', 'outdated');
-    const isListed = awaitedParts.length <= MAX_AWAITED_PART_COUNT;
-    return joinText([isListed && listPartNames('Still to come', awaitedParts)]);
+    const pendingParts = filterParts('missing', 'outdated');
+    const isListed = pendingParts.length <= MAX_PENDING_PART_COUNT;
+    return joinText([isListed && formatPartNames('Still to come', pendingParts)]);
   }
-  const missingText = listPartNames('Missing', filterParts('missing'));
-  return joinText([missingText, listPartNames('Not updated', filterParts('outdated'))], '\n');
+  const missingText = formatPartNames('Missing', filterParts('missing'));
+  return joinText([missingText, formatPartNames('Not updated', filterParts('outdated'))], '\n');
 }
 
 const WARNINGS: Partial<Record<AreaStatus, string>> = {
@@ -72,7 +72,7 @@ const WARNINGS: Partial<Record<AreaStatus, string>> = {
   incomplete: 'Some sources didn’t answer. Refresh to try again.',
 };
 
-export function getWarning(area: OfflineArea, status: AreaStatus, nowMs: number) {
+export function formatWarning(area: OfflineArea, status: AreaStatus, nowMs: number) {
   if (status !== 'complete') return WARNINGS[status];
   const hasExpired = area.fetchedAt !== undefined && nowMs - area.fetchedAt >= FORECAST_DURATION_MS;
   if (hasExpired) return 'The forecast has run out. Refresh before you go.';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField, latField, lonField, nameField, timeField } from '@domain/records/fields';
 import type { AppStore } from '@/store/appStore';
-import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
+import { defineLocalState, getLocalState, setLocalState, useLocalState } from '@/store/localState';
 import { PART_IDS } from './areaParts';
 
 const partSchema = z.object({
@@ -46,6 +46,10 @@ export const areasState = defineLocalState({
 
 export function getAreas(store: AppStore): OfflineArea[] {
   return getLocalState(store, areasState);
+}
+
+export function useArea(id: string): OfflineArea | undefined {
+  return useLocalState(areasState).find((area) => area.id === id);
 }
 
 /** `isTarget` is evaluated after every earlier write has completed. */

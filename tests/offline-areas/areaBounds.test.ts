@@ -5,6 +5,8 @@ import {
   createFramingRegion,
   getAreaCenter,
   getFramedBounds,
+  getRouteBounds,
+  hasFineDepths,
   isAreaTooLarge,
 } from '@/offline-areas/areaBounds';
 
@@ -46,3 +48,10 @@ test.each([4, 30, 80])(
     expect(isAreaTooLarge(getFramedBounds(region))).toBe(false);
   },
 );
+
+test.each([
+  ['90 nm south', { lat: 38.5, lon: -73 }, true],
+  ['280 nm east-southeast', { lat: 39, lon: -67 }, false],
+])('the area of a run %s to %j has fine depths: %s', (_, destination, expected) => {
+  expect(hasFineDepths(getRouteBounds([CENTER, destination]))).toBe(expected);
+});

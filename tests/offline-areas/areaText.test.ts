@@ -3,7 +3,7 @@ import {
   formatAreaSummary,
   formatFileSize,
   formatProgress,
-  getWarning,
+  formatWarning,
 } from '@/offline-areas/areaText';
 
 test.each([
@@ -28,5 +28,5 @@ test.each([
   [24, 'Out of date. Refresh before you go.'],
   [168, 'The forecast has run out. Refresh before you go.'],
 ])('a complete area that is %d hours old has the warning %p', (ageHours, expectedWarning) => {
-  expect(getWarning({ fetchedAt: 0 }, 'complete', ageHours * HOUR_MS)).toBe(expectedWarning);
+  expect(formatWarning({ fetchedAt: 0 }, 'complete', ageHours * HOUR_MS)).toBe(expectedWarning);
 });

@@ -13,7 +13,7 @@ import { AreaRow } from './AreaRow';
 const DOWNLOAD_HINT = 'You can close this sheet. Downloads continue while Saltmark is open.';
 const REFRESH_HINT = 'Refresh before you leave the dock.';
 
-const openNewArea = () => router.push('/offline-areas/new');
+const openNewArea = () => router.navigate('/offline-areas/new');
 
 export function AreaListScreen() {
   const areas = useLocalState(areasState);

@@ -12,7 +12,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { closeScreen } from '@/ui/navigation/closeScreen';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { createArea } from '../areaActions';
+import { createArea, suggestAreaName } from '../areaActions';
 import {
   calculateWidthNm,
   getAreaCenter,
@@ -21,7 +21,6 @@ import {
   MAX_AREA_WIDTH_NM,
   MAX_FINE_DEPTH_WIDTH_NM,
 } from '../areaBounds';
-import { suggestAreaName } from '../areaName';
 import { BASE_MAP_NOTE, formatFileSize, formatWidth } from '../areaText';
 import { listAreaKeys } from '../download/areaPlan';
 import { estimateSizeBytes } from '../download/estimateSize';

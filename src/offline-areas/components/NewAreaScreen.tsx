@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { showPosition } from '@/map/camera';
 import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
@@ -12,16 +12,40 @@ import { useRecords } from '@/store/useRecords';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Sheet } from '@/ui/Sheet';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import type { ThemeColor } from '@/ui/theme/themes';
+import { useTheme } from '@/ui/theme/useTheme';
 import {
   createFramingRegion,
+  FRAME_FRACTION,
   getFramedBounds,
   isAreaTooLarge,
   MAX_AREA_WIDTH_NM,
 } from '../areaBounds';
 import { formatWidth } from '../areaText';
-import { AreaFrame } from './AreaFrame';
 import { AreaOutlines } from './AreaOutlines';
 import { NewAreaPanel } from './NewAreaPanel';
+
+/** Covers a map, and dims it outside the square that `getFramedBounds` describes. */
+function AreaFrame({ color }: { color: ThemeColor }) {
+  const { colors } = useTheme();
+  const [side, setSide] = useState(0);
+
+  function measureMap({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setSide(Math.min(layout.width, layout.height) * FRAME_FRACTION);
+  }
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]} onLayout={measureMap}>
+      <View style={styles.scrim} />
+      <View style={styles.row}>
+        <View style={styles.scrim} />
+        <View style={[styles.frame, { width: side, height: side, borderColor: colors[color] }]} />
+        <View style={styles.scrim} />
+      </View>
+      <View style={styles.scrim} />
+    </View>
+  );
+}
 
 export function NewAreaScreen() {
   const homeRegion = useMapRegion();
@@ -59,6 +83,10 @@ export function NewAreaScreen() {
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
+  overlay: { pointerEvents: 'none' },
+  row: { flexDirection: 'row' },
+  scrim: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.35)' },
+  frame: { borderWidth: 3 },
   controls: {
     position: 'absolute',
     right: SCREEN_MARGIN,

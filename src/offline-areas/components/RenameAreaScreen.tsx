@@ -5,8 +5,7 @@ import { useEditor } from '@/ui/forms/useEditor';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
 import { renameArea } from '../areaActions';
-import { useArea } from '../hooks/useArea';
-import { areaSchema, type OfflineArea } from '../offlineAreas';
+import { areaSchema, useArea, type OfflineArea } from '../offlineAreas';
 
 const formSchema = areaSchema.pick({ name: true });
 

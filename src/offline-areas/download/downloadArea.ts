@@ -12,10 +12,9 @@ import type { AppStore } from '@/store/appStore';
 import { getRecords } from '@/store/records';
 import { getCorrectedTimeMs } from '@/store/serverClock';
 import { getPartId, PART_IDS, type PartId } from '../areaParts';
-import { isComplete } from '../areaStatus';
+import { arePartsComplete, getInterruption, type Interruption } from '../areaStatus';
 import { patchAreas, type AreaContents, type AreaPart, type OfflineArea } from '../offlineAreas';
 import { listAreaKeys } from './areaPlan';
-import { getInterruption, type Interruption } from './interruptions';
 
 /** With `incomplete`, every file was requested and the provider of some failed. */
 export type AttemptResult = 'complete' | 'incomplete' | Interruption;
@@ -27,8 +26,8 @@ export function patchDownload(store: AppStore, area: OfflineArea, patch: Partial
 
 function isUpdated({ key, status, sizeBytes }: RefreshOutcome): boolean {
   // An old copy of predictions or boundaries is as good as a new one.
-  const rarelyChanges = getRefreshIntervalMs(key) >= DAY_MS;
-  return sizeBytes > 0 && (status === 'ready' || rarelyChanges);
+  const isStatic = getRefreshIntervalMs(key) >= DAY_MS;
+  return sizeBytes > 0 && (status === 'ready' || isStatic);
 }
 
 function summarizePart(id: PartId, files: RefreshOutcome[]): AreaPart {
@@ -116,7 +115,7 @@ export async function downloadArea(
     const interruption = findInterruption(outcomes);
     if (interruption) return interruption;
   }
-  if (!isComplete(getContents().parts)) return 'incomplete';
+  if (!arePartsComplete(getContents().parts)) return 'incomplete';
 
   // Only now are the files of earlier downloads, such as last month's tides, no longer needed.
   throwIfAborted(signal);

@@ -6,9 +6,9 @@ import { subscribeToEvent } from '@/store/events';
 import { addSignOutHandler } from '@/store/session';
 import { defineDeviceState } from '@/store/sessionScope';
 import { cancelAllAreaDownloads } from '../areaActions';
+import { getInterruption, getInterruptions, type Interruption } from '../areaStatus';
 import { getAreas, type OfflineArea } from '../offlineAreas';
 import { downloadArea, patchDownload } from './downloadArea';
-import { getInterruption, getInterruptions, type Interruption } from './interruptions';
 
 const OPERATION = 'Download an offline area';
 

@@ -7,9 +7,8 @@ import {
   deleteArea,
   refreshArea,
 } from '@/offline-areas/areaActions';
-import { calculateSizeBytes, getAreaStatus } from '@/offline-areas/areaStatus';
+import { calculateSizeBytes, getAreaStatus, getInterruptions } from '@/offline-areas/areaStatus';
 import { formatMissingParts } from '@/offline-areas/areaText';
-import { getInterruptions } from '@/offline-areas/download/interruptions';
 import { startAreaDownloads } from '@/offline-areas/download/startAreaDownloads';
 import { getAreas } from '@/offline-areas/offlineAreas';
 import { RemoteError } from '@/services/RemoteError';

@@ -1,4 +1,4 @@
-import { suggestAreaName } from '@/offline-areas/areaName';
+import { suggestAreaName } from '@/offline-areas/areaActions';
 
 const TAMPA_BAY = { south: 27.4, west: -83, north: 28, east: -82.3 };
 
