@@ -58,7 +58,7 @@ function SaveWreckButton({ wreck, spotId }: { wreck: Wreck; spotId?: string }) {
   });
 
   if (spotId) {
-    const openEditor = () => router.push({ pathname: '/spots/edit', params: { id: spotId } });
+    const openEditor = () => router.navigate({ pathname: '/spots/edit', params: { id: spotId } });
     return <Button label="Saved" icon="check" variant="secondary" onPress={openEditor} />;
   }
   return (
