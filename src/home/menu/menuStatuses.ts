@@ -12,7 +12,7 @@ import { formatCatchCount } from '@/catches/catchLog';
 import { useExpiringItemCount } from '@/checklists/hooks/useExpiringItemCount';
 import { useConditions } from '@/conditions/cache/useConditions';
 import { filterNotices } from '@/notices/noticeFilters';
-import { isAreaOutdated, isComplete } from '@/offline-areas/areaStatus';
+import { isAreaOutdated, arePartsComplete } from '@/offline-areas/areaStatus';
 import { areasState } from '@/offline-areas/offlineAreas';
 import { useExpiringPapers } from '@/papers/usePapers';
 import { useUploadCounts } from '@/photos/hooks/useUploadState';
@@ -123,7 +123,9 @@ export function useOfflineAreasStatus(): MenuStatus {
   const nowMs = useCorrectedNow();
   if (areas.length === 0) return { text: 'Save conditions for no signal' };
 
-  const unfinishedCount = areas.filter((area) => area.download || !isComplete(area.parts)).length;
+  const unfinishedCount = areas.filter(
+    (area) => area.download || !arePartsComplete(area.parts),
+  ).length;
   if (unfinishedCount > 0) {
     return { text: `${formatCount(unfinishedCount, 'area')} not fully saved`, severity: 'warning' };
   }
