@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 import { bundledData } from '@/adapters/bundledData';
 import { createDeviceServices } from '@/adapters/device/createDeviceServices';
-import { readFileUri } from '@/adapters/device/readFileUri';
+import { readFileUri } from '@/adapters/device/fileStore';
 import { createBackendServices } from '@/adapters/firebase/createBackendServices';
 import { createFirestoreMediaStore } from '@/adapters/firebase/firestoreMediaStore';
 import { startApp } from '@/startApp';

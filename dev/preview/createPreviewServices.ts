@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { bundledData } from '@/adapters/bundledData';
-import { createClipboard } from '@/adapters/device/clipboard';
-import { createClock } from '@/adapters/device/clock';
-import { createIdGenerator } from '@/adapters/device/ids';
-import { createLifecycle } from '@/adapters/device/lifecycle';
-import { createLogger } from '@/adapters/device/logger';
 import { createNetwork } from '@/adapters/device/network';
+import {
+  createClipboard,
+  createClock,
+  createIdGenerator,
+  createLifecycle,
+  createLogger,
+} from '@/adapters/device/system';
 import { createViewCapture } from '@/adapters/device/viewCapture';
 import { createBackendServices } from '@/adapters/firebase/createBackendServices';
 import { createFirestoreMediaStore } from '@/adapters/firebase/firestoreMediaStore';

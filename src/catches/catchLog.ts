@@ -1,4 +1,5 @@
 import { groupItems } from '@domain/arrays';
+import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch, Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
@@ -10,9 +11,12 @@ import type { Option } from '@/ui/options';
 import { sortNewestFirst } from './catchOrder';
 import { createSpotFinder } from './catchSpots';
 import { getCatchDate } from './catchTimes';
+import { calculatePersonalBests } from './personalBests';
 import { getSpeciesKey, getSpeciesName, groupBySpecies } from './species/speciesNames';
 
 const PAGE_SIZE = 200;
+
+export const NEARBY_RADIUS_NM = 1;
 
 /** Includes both dates. */
 export type DateRange = { startDate: LocalDate; endDate: LocalDate };
@@ -144,4 +148,39 @@ export function listSpotFilterOptions(
     label: spot.name,
     subtitle: formatCatchCount(catchesBySpot.get(spot)?.length ?? 0),
   }));
+}
+
+/** Returns the catches within `NEARBY_RADIUS_NM` of `position`, newest first. */
+export function findNearbyCatches(catches: readonly Catch[], position: Position): readonly Catch[] {
+  // Comparing latitudes excludes most of a log before the slower distance calculation.
+  const maxLatDifference = NEARBY_RADIUS_NM / NM_PER_DEGREE_LAT;
+  const nearbyCatches = catches.filter(
+    ({ lat, lon }) =>
+      Math.abs(lat - position.lat) <= maxLatDifference &&
+      calculateDistanceNm(position, { lat, lon }) <= NEARBY_RADIUS_NM,
+  );
+  return sortNewestFirst(nearbyCatches);
+}
+
+function countByDisposition(catches: readonly Catch[], disposition: Catch['disposition']): number {
+  return catches.filter((catchRecord) => catchRecord.disposition === disposition).length;
+}
+
+/** A catch with no disposition is neither kept nor released. The commonest species is first. */
+export function calculateCatchTotals(catches: readonly Catch[]) {
+  const species = calculatePersonalBests(catches).map((bests) => ({
+    name: bests.name,
+    catchCount: bests.catches.length,
+    keptCount: countByDisposition(bests.catches, 'kept'),
+    bestSize: {
+      weightLb: bests.bestCatches.weightLb?.weightLb,
+      lengthIn: bests.bestCatches.lengthIn?.lengthIn,
+    },
+  }));
+  return {
+    dayCount: new Set(catches.map(getCatchDate)).size,
+    keptCount: countByDisposition(catches, 'kept'),
+    releasedCount: countByDisposition(catches, 'released'),
+    species: species.sort((first, second) => second.catchCount - first.catchCount),
+  };
 }

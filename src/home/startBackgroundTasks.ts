@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { startEmailVerificationCheck } from '@/account/emailAddress';
 import { startPushRegistration } from '@/account/pushRegistration';
 import { protectQuickCatchDrafts } from '@/catches/quickCatch/quickCatchDrafts';
@@ -11,12 +12,16 @@ import { startPaperDownloads } from '@/papers/startPaperDownloads';
 import { startPhotoSync } from '@/photos/startPhotoSync';
 import { startPlannerTasks } from '@/planner/plannerTasks';
 import { startExpiryReminders } from '@/reminders/startExpiryReminders';
-import { startNotificationRouting } from '@/reminders/startNotificationRouting';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { combineSubscriptions } from '@/store/backgroundTask';
 import { startSync } from '@/store/sync/startSync';
 import { startTripRecording } from '@/trips/recording/startTripRecording';
+
+/** Opens the route of a tapped notification above the current screen, which keeps unsaved edits. */
+function startNotificationRouting(store: AppStore): Unsubscribe {
+  return store.services.notifications.subscribeToTaps((href) => router.push(href));
+}
 
 const TASK_STARTERS = [
   startSync,

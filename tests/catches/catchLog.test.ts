@@ -1,8 +1,10 @@
-import { buildRecord, buildSpotFields } from '@tests/support/recordFields';
 import { DAY_MS } from '@domain/durations';
+import { buildCatchFields, buildRecord, buildSpotFields } from '@tests/support/recordFields';
 import {
+  calculateCatchTotals,
   filterCatches,
   findDayAtIndex,
+  findNearbyCatches,
   listLogPages,
   listSeasons,
   listSpotFilterOptions,
@@ -107,4 +109,49 @@ test('a time names its zone when the phone is in another one', () => {
     caughtAt: Date.parse('2026-06-15T06:00-10:00'),
   });
   expect(formatCatchTime(catchRecord, 'America/Denver')).toMatch(/^6:00\sam HST$/);
+});
+
+describe('findNearbyCatches', () => {
+  const POSITION = { lat: 27.6, lon: -82.9 };
+
+  function findNearbyIds(overridesById) {
+    const catches = Object.entries(overridesById).map(([id, overrides]) =>
+      buildRecord(id, buildCatchFields({ ...POSITION, ...overrides })),
+    );
+    return findNearbyCatches(catches, POSITION).map(({ id }) => id);
+  }
+
+  test('keeps only the catches within one nautical mile', () => {
+    expect(
+      findNearbyIds({ near: { lat: 27.615 }, north: { lat: 27.62 }, east: { lon: -82.88 } }),
+    ).toEqual(['near']);
+  });
+
+  test('lists the newest catch first', () => {
+    expect(findNearbyIds({ older: { caughtAt: 1 }, newer: { caughtAt: 2 } })).toEqual([
+      'newer',
+      'older',
+    ]);
+  });
+});
+
+describe('calculateCatchTotals', () => {
+  const totals = calculateCatchTotals(
+    buildCatches(
+      { species: 'Cobia', caughtAt: Date.parse('2026-03-01T12:00Z') },
+      { species: 'red drum', weightLb: 8.2, disposition: 'kept' },
+      { species: 'Redfish', weightLb: 6, lengthIn: 27, disposition: 'released' },
+    ),
+  );
+
+  test('counts the days, and the kept and released fish', () => {
+    expect(totals).toMatchObject({ dayCount: 2, keptCount: 1, releasedCount: 1 });
+  });
+
+  test('lists the commonest species first, with its best sizes', () => {
+    expect(totals.species).toMatchObject([
+      { name: 'Redfish', catchCount: 2, keptCount: 1, bestSize: { weightLb: 8.2, lengthIn: 27 } },
+      { name: 'Cobia', catchCount: 1, keptCount: 0 },
+    ]);
+  });
 });

@@ -1,14 +1,13 @@
+import * as logger from 'firebase-functions/logger';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { splitIntoChunks } from '@domain/arrays';
 import { enqueueChangedUsers } from './enqueueChangedUsers';
-import type { PushGateway } from './pushGateway';
+import { skipReassignedTokens, type PushGateway } from './pushGateway';
 import { pushOverdueItems } from './pushOverdueItems';
 import { readUserRecords } from './readUserRecords';
 import { acquireLease, readDueStates, releaseLease } from './reminderQueue';
-import { skipReassignedTokens } from './skipReassignedTokens';
 
 type ReminderDependencies = {
   firestore: Firestore;

@@ -1,32 +1,58 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking, Platform, Share } from 'react-native';
+import type { Sharing } from '@/services/files';
 import type { DeviceServices } from '@/services/services';
-import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import type { Links } from '@/services/system';
 import { createBackgroundLocation } from './backgroundLocation';
 import { createBackgroundRefresh } from './backgroundRefresh';
-import { createClipboard } from './clipboard';
-import { createClock } from './clock';
+import { AndroidDateTimePicker, IosDateTimePicker } from './DateTimePickers';
 import { createDialogs } from './dialogs';
 import { createDocumentPicker } from './documentPicker';
 import { createFileStore } from './fileStore';
-import { createIdGenerator } from './ids';
-import { IosDateTimePicker } from './IosDateTimePicker';
-import { createLifecycle } from './lifecycle';
-import { createLinks } from './links';
 import { createLocationService } from './location';
-import { createLogger } from './logger';
-import { GoogleImageOverlay } from './map/GoogleImageOverlay';
 import { GoogleMapView } from './map/GoogleMapView';
-import { GoogleMarker } from './map/GoogleMarker';
-import { GooglePolyline } from './map/GooglePolyline';
+import { GoogleImageOverlay, GoogleMarker, GooglePolyline } from './map/GoogleOverlays';
 import { NativeSignInButton } from './NativeSignInButton';
 import { createNetwork } from './network';
 import { createLocalNotifications } from './notifications';
 import { createPhotoPicker } from './photoPicker';
 import { createPrinter } from './printer';
-import { createSharing } from './sharing';
+import {
+  createClipboard,
+  createClock,
+  createIdGenerator,
+  createLifecycle,
+  createLogger,
+} from './system';
 import { createViewCapture } from './viewCapture';
+
+function createLinks(): Links {
+  return {
+    async openWebPage(url) {
+      await openBrowserAsync(url);
+    },
+    openAppSettings: () => Linking.openSettings(),
+    openLocationSettings: () =>
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : Linking.openSettings(),
+  };
+}
+
+function createSharing(): Sharing {
+  return {
+    shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+
+    async shareText(subject, text) {
+      // Android takes an email's subject from `title`, and iOS from `subject`.
+      const { action } = await Share.share({ title: subject, message: text }, { subject });
+      return action === Share.sharedAction;
+    },
+  };
+}
 
 export function createDeviceServices(): DeviceServices {
   const clock = createClock();

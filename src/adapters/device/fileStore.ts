@@ -66,3 +66,7 @@ export function createFileStore(root: Directory): FileStore {
 export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
+
+export function readFileUri(uri: string): Promise<Uint8Array> {
+  return new File(uri).bytes();
+}

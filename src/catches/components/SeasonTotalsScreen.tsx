@@ -6,9 +6,8 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { StatCell, StatGrid } from '@/ui/StatCell';
-import { listSeasons } from '../catchLog';
+import { calculateCatchTotals, listSeasons } from '../catchLog';
 import { formatCatchSize } from '../catchText';
-import { calculateCatchTotals } from '../catchTotals';
 import { CatchSummarySheet } from './CatchSummarySheet';
 
 function Totals({ catches }: { catches: readonly Catch[] }) {

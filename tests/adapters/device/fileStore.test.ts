@@ -1,5 +1,4 @@
-import { createFileStore } from '@/adapters/device/fileStore';
-import { readFileUri } from '@/adapters/device/readFileUri';
+import { createFileStore, readFileUri } from '@/adapters/device/fileStore';
 import { Directory, File, filesByUri, openHandles, resetFileSystem } from './mockFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./mockFileSystem'));

@@ -1,15 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import NativeMapView from 'react-native-maps';
-import { AndroidDateTimePicker } from '@/adapters/device/AndroidDateTimePicker';
 import { createDeviceServices } from '@/adapters/device/createDeviceServices';
-import { IosDateTimePicker } from '@/adapters/device/IosDateTimePicker';
-import { GoogleImageOverlay } from '@/adapters/device/map/GoogleImageOverlay';
+import { AndroidDateTimePicker, IosDateTimePicker } from '@/adapters/device/DateTimePickers';
 import { GoogleMapView } from '@/adapters/device/map/GoogleMapView';
-import { GoogleMarker } from '@/adapters/device/map/GoogleMarker';
-import { GooglePolyline } from '@/adapters/device/map/GooglePolyline';
+import {
+  GoogleImageOverlay,
+  GoogleMarker,
+  GooglePolyline,
+} from '@/adapters/device/map/GoogleOverlays';
 import { NativeSignInButton } from '@/adapters/device/NativeSignInButton';
 import { createRegion, getViewCenter } from '@/map/regions';
 
@@ -281,4 +282,13 @@ test.each([
   screen.UNSAFE_getByType(nativeType).props.onPress();
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [Share.sharedAction, true],
+  [Share.dismissedAction, false],
+])('the share sheet’s %s resolves shareText to %s', async (action, expected) => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action });
+
+  expect(await createDeviceServices().sharing.shareText('Float plan', 'Text')).toBe(expected);
 });

@@ -9,6 +9,7 @@ import {
 import {
   buildBoatFields,
   buildProfileFields,
+  buildPushTokenFields,
   buildServiceItemFields,
   buildServiceRecordFields,
   buildTripFields,
@@ -74,6 +75,14 @@ test('a change behind a full page of another user’s changes is found', async (
   await Promise.all(paths.map((path) => backend.writeRecord(path, buildBoatFields())));
   await setEngineHours(104);
   expect(await countPushesOfRun()).toBe(1);
+});
+
+test('a device receives only the reminders of the user who registered its token last', async () => {
+  await backend.addUser('previous-user', { task: 'Previous task', intervalHours: 10 });
+  await backend.addUser('current-user', { task: 'Current task', intervalHours: 10 });
+  await backend.writeRecord('current-user/pushTokens/phone', buildPushTokenFields());
+  await backend.runReminders();
+  expect(backend.pushGateway.sentMessages).toMatchObject([{ title: 'Overdue: Current task' }]);
 });
 
 test('idle users add no reads', async () => {

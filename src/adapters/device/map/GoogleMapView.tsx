@@ -1,7 +1,17 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import NativeMapView, { type LatLng, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
-import { BASE_MAP_COLORS, type MapRegion, type MapViewProps } from '@/services/mapView';
+import NativeMapView, {
+  PROVIDER_GOOGLE,
+  type LatLng,
+  type MapStyleElement,
+  type Region,
+} from 'react-native-maps';
+import {
+  BASE_MAP_COLORS,
+  type BaseMapColors,
+  type MapRegion,
+  type MapViewProps,
+} from '@/services/mapView';
 import {
   convertFromLatLng,
   convertFromNativeRegion,
@@ -9,8 +19,7 @@ import {
   TOP_OVERFLOW,
   type FrameSize,
 } from './conversions';
-import { MapPressContext } from './GoogleMarker';
-import { createMapStyle } from './mapStyles';
+import { MapPressContext } from './GoogleOverlays';
 
 const ANIMATION_DURATION_MS = 350;
 
@@ -20,6 +29,31 @@ const MIN_ZOOM = 2.5;
 const MAX_ZOOM = 20;
 
 type PressEvent = { nativeEvent: { coordinate: LatLng; action?: string } };
+
+/** Resembles a nautical chart: flat land, faint roads, named waters and no businesses. */
+function createMapStyle(palette: BaseMapColors): MapStyleElement[] {
+  const hidden = [{ visibility: 'off' }];
+  const createColorRule = (featureType: string, elementType: string, color: string) => ({
+    featureType,
+    elementType,
+    stylers: [{ color }],
+  });
+
+  return [
+    createColorRule('all', 'geometry', palette.land),
+    createColorRule('all', 'labels.text.fill', palette.label),
+    createColorRule('all', 'labels.text.stroke', palette.land),
+    createColorRule('administrative', 'geometry.stroke', palette.border),
+    createColorRule('road', 'geometry', palette.road),
+    createColorRule('water', 'geometry', palette.water),
+    createColorRule('water', 'labels.text.fill', palette.waterLabel),
+    createColorRule('water', 'labels.text.stroke', palette.water),
+    { featureType: 'all', elementType: 'labels.icon', stylers: hidden },
+    { featureType: 'poi', stylers: hidden },
+    { featureType: 'transit', stylers: hidden },
+    { featureType: 'administrative.land_parcel', stylers: hidden },
+  ];
+}
 
 export function GoogleMapView(props: MapViewProps) {
   const [frame, setFrame] = useState<FrameSize>();

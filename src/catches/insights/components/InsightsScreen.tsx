@@ -1,12 +1,108 @@
 import { useMemo } from 'react';
 import type { Catch } from '@domain/records/collections';
+import { joinText } from '@domain/text/joinText';
+import { formatCount, formatNumber } from '@domain/text/numberText';
 import { useRecords } from '@/store/useRecords';
+import { Banner } from '@/ui/Banner';
+import { BarChart, type ChartBar } from '@/ui/charts/BarChart';
 import { useUnits } from '@/ui/hooks/useUnits';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { formatCatchCount } from '../../catchLog';
 import { CatchSummarySheet } from '../../components/CatchSummarySheet';
 import { indexCatchConditions } from '../../snapshots/snapshotLookup';
-import { calculateInsights } from '../calculateInsights';
-import { InsightChart } from './InsightChart';
-import { PatternSummary } from './PatternSummary';
+import { calculateInsights, type Insight } from '../calculateInsights';
+import { countDays } from '../catchSamples';
+import type { Category } from '../categories';
+import { MIN_CATCH_COUNT, MIN_DAY_COUNT } from '../findPattern';
+
+/** Only the list of baits can be longer. */
+const MAX_BAR_COUNT = 20;
+
+function formatPattern({ categories, dominantCategory, isSampleSufficient }: Insight): string {
+  if (dominantCategory) return `${dominantCategory.label} stands out`;
+  if (!isSampleSufficient) return 'Too few to tell';
+  const barCount = categories.filter(({ samples }) => samples.length > 0).length;
+  return barCount > 1 ? 'No single favorite' : 'Nothing to compare it with yet';
+}
+
+type ChartProps = { insight: Insight; totalCatchCount: number };
+
+function InsightChart({ insight, totalCatchCount }: ChartProps) {
+  const { title, categories, dominantCategory, catchCount, dayCount } = insight;
+  if (catchCount === 0) {
+    return (
+      <Section title={title} variant="padded">
+        <Text variant="caption">Not recorded for any of these catches.</Text>
+      </Section>
+    );
+  }
+
+  const bars = categories.slice(0, MAX_BAR_COUNT).map((category): ChartBar => ({
+    label: category.label,
+    value: category.samples.length,
+    color: category === dominantCategory ? 'catches' : 'tertiaryText',
+  }));
+  const sampleText = joinText([
+    `${formatCatchCount(catchCount)} on ${formatCount(dayCount, 'day')}`,
+    catchCount < totalCatchCount &&
+      `not recorded for ${formatNumber(totalCatchCount - catchCount)}`,
+    bars.length < categories.length && `top ${bars.length} shown`,
+  ]);
+  return (
+    <Section title={title} variant="padded" footer={sampleText}>
+      <Text variant="rowTitle" color={dominantCategory ? 'catches' : 'secondaryText'}>
+        {formatPattern(insight)}
+      </Text>
+      <BarChart accessibilityLabel={`Catches by ${title.toLowerCase()}`} bars={bars} />
+    </Section>
+  );
+}
+
+/** Returns text such as "14 of 20 catches, on 8 days". */
+function formatShare({ samples }: Category, catchCount: number): string {
+  const dayText = formatCount(countDays(samples), 'day');
+  return `${formatNumber(samples.length)} of ${formatCatchCount(catchCount)}, on ${dayText}`;
+}
+
+function PatternSummary({ insights }: { insights: Insight[] }) {
+  if (!insights.some(({ isSampleSufficient }) => isSampleSufficient)) {
+    return (
+      <Banner
+        title="Too early to see a pattern"
+        message={`It takes at least ${MIN_CATCH_COUNT} catches on ${MIN_DAY_COUNT} different days. Keep logging; the counts so far are below.`}
+      />
+    );
+  }
+  if (!insights.some(({ dominantCategory }) => dominantCategory)) {
+    return (
+      <Banner
+        title="Nothing stands out yet"
+        message="No tide, time or bait is clearly ahead from one day to the next."
+      />
+    );
+  }
+  return (
+    <Section
+      title="What stands out"
+      footer="These count fish, not hours fished, so they also reflect when and how you tend to go."
+    >
+      {insights.map(
+        ({ title, icon, dominantCategory, catchCount }) =>
+          dominantCategory && (
+            <Row
+              key={title}
+              icon={icon}
+              iconColor="catches"
+              title={dominantCategory.label}
+              subtitle={formatShare(dominantCategory, catchCount)}
+            />
+          ),
+      )}
+    </Section>
+  );
+}
 
 function Insights({ catches }: { catches: readonly Catch[] }) {
   const { units } = useUnits();

@@ -6,10 +6,9 @@ import { useRecords } from '@/store/useRecords';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { formatCatchCount } from '../../catchLog';
+import { findNearbyCatches, formatCatchCount, NEARBY_RADIUS_NM } from '../../catchLog';
 import { CatchRow } from '../../components/CatchRow';
 import { groupBySpecies } from '../../species/speciesNames';
-import { findNearbyCatches, NEARBY_RADIUS_NM } from '../nearbyCatches';
 
 const INITIAL_ROW_COUNT = 3;
 const ADDITIONAL_ROW_COUNT = 10;

@@ -1,13 +1,21 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Marker } from 'react-native-maps';
-import type { MapMarkerProps, MapViewProps } from '@/services/mapView';
+import { Marker, Overlay, Polyline } from 'react-native-maps';
+import type {
+  MapImageOverlayProps,
+  MapMarkerProps,
+  MapPolylineProps,
+  MapViewProps,
+} from '@/services/mapView';
 import { convertToLatLng } from './conversions';
 
 const ANCHOR_POINTS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
 // Long enough for layout and glyph rendering on a slow phone.
 const REDRAW_DURATION_MS = 700;
+
+// Draws even the lowest line above image overlays.
+const POLYLINE_Z_INDEX = 3;
 
 /** Android ignores `tappable`, so a marker with no action passes its tap to the map's handler. */
 export const MapPressContext = createContext<MapViewProps['onPress']>(undefined);
@@ -41,5 +49,35 @@ function BitmapMarker(props: MapMarkerProps) {
       {/* The bitmap takes the size of the first native child, which must not be flattened. */}
       <View collapsable={false}>{children}</View>
     </Marker>
+  );
+}
+
+/** Android ignores `opacity`, so the image supplies its own alpha. */
+export function GoogleImageOverlay({ uri, bounds }: MapImageOverlayProps) {
+  const { north, east, south, west } = bounds;
+
+  return (
+    <Overlay
+      // Images load asynchronously. Remounting keeps the previous one off the new bounds.
+      key={[north, east, south, west].join()}
+      image={{ uri }}
+      bounds={[
+        [north, east],
+        [south, west],
+      ]}
+    />
+  );
+}
+
+export function GooglePolyline({ points, color, width, zIndex = 0 }: MapPolylineProps) {
+  const coordinates = useMemo(() => points.map(convertToLatLng), [points]);
+
+  return (
+    <Polyline
+      coordinates={coordinates}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={POLYLINE_Z_INDEX + zIndex}
+    />
   );
 }

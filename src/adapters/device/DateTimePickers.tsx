@@ -1,8 +1,28 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatDate, formatTime } from '@domain/time/timeText';
 import type { DateTimePickerProps } from '@/services/dialogs';
+
+export function IosDateTimePicker(props: DateTimePickerProps) {
+  const { mode, timeMs, timeZone, maxTimeMs, accessibilityLabel, appearance, onChange } = props;
+
+  return (
+    <NativeDateTimePicker
+      display="compact"
+      mode={mode}
+      value={new Date(timeMs)}
+      maximumDate={maxTimeMs === undefined ? undefined : new Date(maxTimeMs)}
+      timeZoneName={timeZone}
+      themeVariant={appearance.isDark ? 'dark' : 'light'}
+      accentColor={appearance.accentColor}
+      accessibilityLabel={accessibilityLabel}
+      onValueChange={(_event, date) => onChange(date.getTime())}
+    />
+  );
+}
 
 /** Android has only a dialog, so this draws the button that opens it. */
 export function AndroidDateTimePicker(props: DateTimePickerProps) {
