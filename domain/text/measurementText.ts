@@ -116,11 +116,15 @@ function parseStoredValue(
   if (subamountText === undefined) return direction * amount * unit.size;
 
   const subunitSymbol = SUBUNITS[unit.symbol];
-  // "8 lb 4" is clear, but "3 kg 5" could be 3.5 kg or 3.005 kg.
-  const impliedName = subunitSymbol === 'oz' || subunitSymbol === 'in' ? subunitSymbol : '';
-  const subunit = findUnit(quantity, subunitName ?? impliedName);
+  const subunit = findUnit(quantity, subunitName ?? subunitSymbol ?? '');
   const subamount = parseAmount(subamountText);
   if (!subunit || subunit.symbol !== subunitSymbol || subamount === null) return null;
+  // "8 lb 4" is clear, but "3 kg 5" could be 3.5 kg or 3.005 kg.
+  if (!subunitName && (subunitSymbol === 'g' || subunitSymbol === 'cm')) {
+    throw new InputError(
+      `“${text}” is ambiguous. Add “${subunitSymbol}” after it, or write one decimal number.`,
+    );
+  }
   const subunitCount = Math.round(unit.size / subunit.size);
   if (subamount >= subunitCount && amount > 0) {
     throw new InputError(`In “${text}”, the second number must be less than ${subunitCount}.`);

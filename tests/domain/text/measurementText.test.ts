@@ -27,7 +27,7 @@ describe('parseWeightLb', () => {
     expect(parseWeightLb('8 lb', 'metric')).toBe(8);
   });
 
-  test.each(['', 'heavy', 'lb', '27 in', '8 oz 4 lb', '8 lb 4 g', '3 kg 5', '1/0', '1e3', '8..2'])(
+  test.each(['', 'heavy', 'lb', '27 in', '8 oz 4 lb', '8 lb 4 g', '1/0', '1e3', '8..2'])(
     'returns null for "%s"',
     (text) => {
       expect(parseWeightLb(text, 'imperial')).toBeNull();
@@ -40,6 +40,7 @@ describe('parseWeightLb', () => {
     ['1000 kg', 'Weight must be between 0.01 and 2,000 lb.'],
     ['8-4', 'For pounds and ounces, write 8 lb 4 oz.'],
     ['8 lb 16 oz', 'the second number must be less than 16'],
+    ['3 kg 5', 'Add “g” after it, or write one decimal number.'],
     ['1,200', 'the comma could mark thousands or decimals'],
   ])('names the cause when it rejects %s', (text, expectedMessage) => {
     expect(() => parseWeightLb(text, 'imperial')).toThrow(expectedMessage);
