@@ -64,7 +64,7 @@ export function SettingsScreen() {
             title="Import and Export"
             subtitle="Spots, catches and full backups"
             hasChevron
-            onPress={() => router.push('/import-export')}
+            onPress={() => router.navigate('/import-export')}
           />
         </Section>
         <Section title="Units" variant="plain">
@@ -85,12 +85,20 @@ export function SettingsScreen() {
         <HomeRegionSection />
         <ReminderSection />
         <Section title="Account">
-          <AccountRow onPressEmail={() => router.push('/settings/email')} />
+          <AccountRow onPressEmail={() => router.navigate('/settings/email')} />
           <SignOutRow />
         </Section>
         <Section title="About">
-          <Row title="Safety notice" hasChevron onPress={() => router.push('/settings/safety')} />
-          <Row title="Data credits" hasChevron onPress={() => router.push('/settings/credits')} />
+          <Row
+            title="Safety notice"
+            hasChevron
+            onPress={() => router.navigate('/settings/safety')}
+          />
+          <Row
+            title="Data credits"
+            hasChevron
+            onPress={() => router.navigate('/settings/credits')}
+          />
           <Row
             title="Privacy policy"
             hasChevron
@@ -103,7 +111,7 @@ export function SettingsScreen() {
             title="Delete account"
             titleColor="danger"
             hasChevron
-            onPress={() => router.push('/settings/delete-account')}
+            onPress={() => router.navigate('/settings/delete-account')}
           />
         </Section>
       </ScrollBody>

@@ -24,7 +24,7 @@ export function SyncStatusRow() {
       title={title}
       subtitle={formatLastSync(status.lastSyncedAt, nowMs)}
       hasChevron
-      onPress={() => router.push('/settings/sync')}
+      onPress={() => router.navigate('/settings/sync')}
     />
   );
 }

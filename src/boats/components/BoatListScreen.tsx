@@ -39,7 +39,7 @@ function BoatRow({ boat }: { boat: Boat }) {
       subtitle={formatBoatModel(boat)}
       value={formatQuantity('engineHours', engineHours)}
       hasChevron
-      onPress={() => router.push(`/boats/detail?id=${boat.id}`)}
+      onPress={() => router.navigate(`/boats/detail?id=${boat.id}`)}
     >
       <OverdueServiceBadge boatId={boat.id} />
     </Row>
@@ -56,7 +56,9 @@ export function BoatListScreen() {
   return (
     <Sheet
       title="Boats"
-      left={<IconButton icon="plus" label="Add boat" onPress={() => router.push('/boats/edit')} />}
+      left={
+        <IconButton icon="plus" label="Add boat" onPress={() => router.navigate('/boats/edit')} />
+      }
     >
       <RecordList
         data={boats}

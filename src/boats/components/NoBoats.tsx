@@ -9,7 +9,7 @@ export function NoBoats() {
       color="boats"
       title="No boats yet"
       message="Add your boat to record trips and keep track of fuel, range and service."
-      action={{ label: 'Add Boat', onPress: () => router.push('/boats/edit') }}
+      action={{ label: 'Add Boat', onPress: () => router.navigate('/boats/edit') }}
     />
   );
 }

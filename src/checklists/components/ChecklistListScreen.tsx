@@ -22,7 +22,7 @@ import { ExpiryBadge } from '@/reminders/ExpiryBadge';
 const KIND_ICONS = { safety: 'lifebuoy', sandbar: 'beach', custom: 'format-list-checks' } as const;
 
 function openNewChecklist() {
-  router.push('/checklists/edit');
+  router.navigate('/checklists/edit');
 }
 
 export function ChecklistRow({ checklist, items, today }: ChecklistSummary & { today: LocalDate }) {
@@ -35,8 +35,8 @@ export function ChecklistRow({ checklist, items, today }: ChecklistSummary & { t
       title={checklist.title}
       subtitle={label}
       hasChevron
-      onPress={() => router.push(`/checklists/detail?id=${checklist.id}`)}
-      onLongPress={() => router.push(`/checklists/edit?id=${checklist.id}`)}
+      onPress={() => router.navigate(`/checklists/detail?id=${checklist.id}`)}
+      onLongPress={() => router.navigate(`/checklists/edit?id=${checklist.id}`)}
     >
       {checkedCount > 0 && (
         <View style={styles.detail}>

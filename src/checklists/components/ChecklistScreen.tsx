@@ -88,7 +88,7 @@ function ChecklistSheet({ checklist: { id, kind, title }, isDeleted }: SheetProp
           <Button
             variant="secondary"
             label="Rename or Delete Checklist"
-            onPress={() => router.push(`/checklists/edit?id=${id}`)}
+            onPress={() => router.navigate(`/checklists/edit?id=${id}`)}
           />
         )}
       </FormBody>

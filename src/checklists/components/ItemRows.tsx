@@ -21,7 +21,7 @@ import { setItemsChecked } from '../itemActions';
 type Props = { item: ChecklistItem; today: LocalDate };
 
 function openItemEditor({ id }: ChecklistItem) {
-  router.push(`/checklists/item?id=${id}`);
+  router.navigate(`/checklists/item?id=${id}`);
 }
 
 function PressableItem({

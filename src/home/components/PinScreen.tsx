@@ -20,7 +20,7 @@ export function PinScreen({ position }: { position: Position }) {
           <Button
             label="Save spot"
             icon="map-marker-plus"
-            onPress={() => router.push({ pathname: '/spots/edit', params: position })}
+            onPress={() => router.navigate({ pathname: '/spots/edit', params: position })}
           />
           <GoToButton name="Dropped pin" {...position} />
           <Button

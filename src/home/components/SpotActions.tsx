@@ -21,7 +21,7 @@ export function SpotActions({ name, date, ...params }: Props) {
       <ButtonRow>
         <Button
           label="Log catch here"
-          onPress={() => router.push({ pathname: '/catches/edit', params })}
+          onPress={() => router.navigate({ pathname: '/catches/edit', params })}
         />
         <GoToButton name={name} {...params} />
       </ButtonRow>
@@ -32,7 +32,7 @@ export function SpotActions({ name, date, ...params }: Props) {
             label={label}
             variant="secondary"
             style={styles.planningButton}
-            onPress={() => router.push({ pathname, params: { ...params, date } })}
+            onPress={() => router.navigate({ pathname, params: { ...params, date } })}
           />
         ))}
       </ButtonRow>

@@ -34,7 +34,7 @@ export function SpotDetailScreen(params: SelectionParams) {
 
   function openEditor() {
     const newSpotParams = { ...position, name, tideStationId: unsavedStationId };
-    router.push({ pathname: '/spots/edit', params: spot ? { id: spot.id } : newSpotParams });
+    router.navigate({ pathname: '/spots/edit', params: spot ? { id: spot.id } : newSpotParams });
   }
 
   return (

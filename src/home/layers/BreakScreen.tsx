@@ -49,7 +49,7 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
   function openSpotEditor() {
     const name = `Break, ${formatMonthDay(getLocalDate(entry.issuedAt, timeZone))}`;
     const note = `${change}, warming to ${formatQuantity('temperature', warmF)} to the ${warmSide}.`;
-    router.push({ pathname: '/spots/edit', params: { ...position, name, note } });
+    router.navigate({ pathname: '/spots/edit', params: { ...position, name, note } });
   }
 
   return (

@@ -96,7 +96,7 @@ function ReadoutCard() {
     <Pressable
       role="button"
       aria-label={`At the crosshair: ${spokenReadings.join(', ')}`}
-      onPress={() => router.push({ pathname: '/pin', params: position })}
+      onPress={() => router.navigate({ pathname: '/pin', params: position })}
       style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
     >
       <FloatingCard isOpaque style={styles.card}>

@@ -29,7 +29,7 @@ function ChecklistsSection() {
         <Row
           title="Add a checklist"
           titleColor="action"
-          onPress={() => router.push('/checklists/edit')}
+          onPress={() => router.navigate('/checklists/edit')}
         />
       )}
     </Section>
@@ -51,7 +51,7 @@ function PapersSection() {
           title="Add a paper"
           titleColor="action"
           subtitle="Licenses, registration and insurance open with no signal."
-          onPress={() => router.push('/papers/edit')}
+          onPress={() => router.navigate('/papers/edit')}
         />
       )}
     </Section>

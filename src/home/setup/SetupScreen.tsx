@@ -29,7 +29,7 @@ function StepRow({ title, subtitle, icon, iconColor, resultText, href }: StepRow
       icon={isDone ? 'check' : icon}
       iconColor={isDone ? 'success' : iconColor}
       hasChevron
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     />
   );
 }

@@ -45,7 +45,7 @@ function DueSection({ boat }: { boat: Boat }) {
 
   const showAllAction = {
     label: `All ${dueTasks.length} Tasks`,
-    onPress: () => router.push(`/service?boatId=${boat.id}`),
+    onPress: () => router.navigate(`/service?boatId=${boat.id}`),
   };
   return (
     <Section title="Due" action={dueTasks.length > MAX_DUE_TASK_COUNT ? showAllAction : undefined}>
@@ -77,7 +77,7 @@ function RecentSection({ boat }: { boat: Boat }) {
         titleColor="action"
         subtitle={cost === undefined ? undefined : `${formatQuantity('money', cost)} in ${year}`}
         hasChevron
-        onPress={() => router.push(`/ledger?boatId=${boat.id}`)}
+        onPress={() => router.navigate(`/ledger?boatId=${boat.id}`)}
       />
     </Section>
   );
@@ -124,7 +124,7 @@ function BoatOverview({ boat }: { boat: Boat }) {
       icon="plus"
       label={label}
       accessibilityLabel={`Add ${label}`}
-      onPress={() => router.push(value)}
+      onPress={() => router.navigate(value)}
     />
   ));
 
@@ -132,7 +132,9 @@ function BoatOverview({ boat }: { boat: Boat }) {
     <Sheet
       title={boat.name}
       subtitle={formatBoatModel(boat)}
-      left={<HeaderButton label="Edit" onPress={() => router.push(`/boats/edit?id=${boat.id}`)} />}
+      left={
+        <HeaderButton label="Edit" onPress={() => router.navigate(`/boats/edit?id=${boat.id}`)} />
+      }
       toolbar={<Chips>{addChips}</Chips>}
     >
       <ScrollBody>
@@ -150,7 +152,7 @@ function BoatOverview({ boat }: { boat: Boat }) {
         <Button
           variant="plain"
           label="Add Another Boat"
-          onPress={() => router.push('/boats/edit')}
+          onPress={() => router.navigate('/boats/edit')}
         />
       </ScrollBody>
     </Sheet>

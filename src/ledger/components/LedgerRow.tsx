@@ -24,7 +24,7 @@ export function LedgerRow({ entry, showsYear }: { entry: LedgerEntry; showsYear?
         photoIds.length > 0 && formatCount(photoIds.length, 'receipt'),
       ])}
       value={cost === undefined ? undefined : formatQuantity('money', cost)}
-      onPress={() => router.push(entry.href)}
+      onPress={() => router.navigate(entry.href)}
     />
   );
 }

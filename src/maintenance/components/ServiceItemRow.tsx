@@ -16,10 +16,10 @@ export function ServiceItemRow({ task }: { task: TaskStatus }) {
           variant="plain"
           label="Log"
           accessibilityLabel={`Log service for ${item.task}`}
-          onPress={() => router.push(`/service/log?itemId=${item.id}`)}
+          onPress={() => router.navigate(`/service/log?itemId=${item.id}`)}
         />
       }
-      onPress={() => router.push(`/service/item?id=${item.id}`)}
+      onPress={() => router.navigate(`/service/item?id=${item.id}`)}
     >
       {entries.map((entry, index) => (
         <ServiceProgress key={index} entry={entry} />

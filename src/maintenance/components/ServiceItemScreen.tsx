@@ -40,7 +40,7 @@ function MissingValuesBanner({ entry }: { entry: ScheduleEntry }) {
       message={`${request} to see when the next one is due.`}
       action={{
         label: 'Add Last Service',
-        onPress: () => router.push(`${editorPath}?id=${cycleId}`),
+        onPress: () => router.navigate(`${editorPath}?id=${cycleId}`),
       }}
     />
   );
@@ -54,7 +54,7 @@ function OutdatedHoursBanner({ entry: { boat, engine, due } }: { entry: Schedule
       message={`This was last done at ${formatHours(due.lastDoneHours)}, but ${engine.name ?? boat.name} shows ${formatHours(engine.meterHours)}. Reminders go by the engine’s hours.`}
       action={{
         label: 'Update Engine Hours',
-        onPress: () => router.push(`/boats/edit?id=${boat.id}`),
+        onPress: () => router.navigate(`/boats/edit?id=${boat.id}`),
       }}
     />
   );
@@ -94,7 +94,7 @@ function TaskSummary({ task: { item, records, entries } }: { task: TaskStatus })
         <Button
           icon="wrench"
           label="Log Service"
-          onPress={() => router.push(`/service/log?itemId=${item.id}`)}
+          onPress={() => router.navigate(`/service/log?itemId=${item.id}`)}
         />
       </Section>
       {entries.map((entry, index) => (
@@ -121,7 +121,7 @@ function HistoryRow({ task, record, engines }: HistoryRowProps) {
       subtitle={joinText([readingsText, record.vendor, record.note])}
       value={record.cost === undefined ? undefined : formatQuantity('money', record.cost)}
       hasChevron
-      onPress={() => router.push(`/service/log?id=${record.id}`)}
+      onPress={() => router.navigate(`/service/log?id=${record.id}`)}
     />
   );
 }
@@ -138,7 +138,7 @@ function TaskDetail({ task }: { task: TaskStatus }) {
         <HeaderButton
           label="Edit"
           accessibilityLabel="Edit task"
-          onPress={() => router.push(`/service/edit?id=${item.id}`)}
+          onPress={() => router.navigate(`/service/edit?id=${item.id}`)}
         />
       }
     >

@@ -18,7 +18,7 @@ import { listMissingStarterItems } from '../starterSchedule';
 import { ServiceItemRow } from './ServiceItemRow';
 
 function openItemEditor(boat: Boat) {
-  router.push(`/service/edit?boatId=${boat.id}`);
+  router.navigate(`/service/edit?boatId=${boat.id}`);
 }
 
 function ServiceList({ boat }: { boat: Boat }) {
@@ -47,7 +47,7 @@ function ServiceList({ boat }: { boat: Boat }) {
     <Button
       variant="plain"
       label="Use Outboard Starter Schedule"
-      onPress={() => router.push(`/service/starter?boatId=${boat.id}`)}
+      onPress={() => router.navigate(`/service/starter?boatId=${boat.id}`)}
     />
   );
 

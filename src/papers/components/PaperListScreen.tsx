@@ -7,7 +7,7 @@ import { Sheet } from '@/ui/Sheet';
 import { usePapers } from '../usePapers';
 import { PaperRow } from './PaperRow';
 
-const openNewPaper = () => router.push('/papers/edit');
+const openNewPaper = () => router.navigate('/papers/edit');
 
 export function PaperListScreen() {
   const papers = usePapers();

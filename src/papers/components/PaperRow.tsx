@@ -27,7 +27,7 @@ export function PaperRow({ paper }: { paper: Paper }) {
       title={PAPER_KIND_NAMES[paper.kind]}
       subtitle={joinText([boatName, paper.name, paper.number])}
       hasChevron
-      onPress={() => router.push(`/papers/detail?id=${paper.id}`)}
+      onPress={() => router.navigate(`/papers/detail?id=${paper.id}`)}
     >
       {!!paper.expiresOn && <ExpiryLabel expiresOn={paper.expiresOn} today={today} />}
     </Row>

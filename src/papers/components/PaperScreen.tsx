@@ -24,7 +24,7 @@ export function PaperScreen({ id }: { id: string }) {
     <Sheet
       title={PAPER_KIND_NAMES[paper.kind]}
       subtitle={joinText([paper.name, boat?.name])}
-      left={<HeaderButton label="Edit" onPress={() => router.push(`/papers/edit?id=${id}`)} />}
+      left={<HeaderButton label="Edit" onPress={() => router.navigate(`/papers/edit?id=${id}`)} />}
     >
       <ScrollBody>
         <Section variant="padded">

@@ -67,7 +67,7 @@ function NoSpots() {
       color="spots"
       title="No spots yet"
       message="Touch and hold the map to drop a pin, then tap Save spot."
-      action={{ label: 'Import Spots', onPress: () => router.push('/import-export') }}
+      action={{ label: 'Import Spots', onPress: () => router.navigate('/import-export') }}
     />
   );
 }
@@ -114,7 +114,7 @@ export function SpotListScreen({ exportSpots }: { exportSpots: SpotExporter }) {
     title: 'Saved Spots',
     left: (
       <>
-        <IconButton icon="plus" label="Add spot" onPress={() => router.push('/spots/edit')} />
+        <IconButton icon="plus" label="Add spot" onPress={() => router.navigate('/spots/edit')} />
         {hasSpots && (
           <IconButton
             icon="checkbox-multiple-marked-circle-outline"

@@ -24,7 +24,7 @@ function StartTripButton() {
     if (!(await requestRecordingPermission(store))) return;
     if (boats.length > 1) setIsPickerOpen(true);
     else if (boats[0]) await startTrip.run(boats[0]);
-    else router.push('/trips');
+    else router.navigate('/trips');
   });
 
   return (

@@ -26,7 +26,7 @@ export function TrackPreview({ trip, catches }: { trip: Trip; catches: readonly 
         accessibilityLabel="Show track on map"
         positions={points}
         height={220}
-        onPress={() => router.push(`/trips/map?id=${trip.id}`)}
+        onPress={() => router.navigate(`/trips/map?id=${trip.id}`)}
       >
         <TripMapContent points={points} catches={catches} />
       </MapPreview>

@@ -23,7 +23,7 @@ export function TripMapContent({ points, catches }: Props) {
           color="catches"
           pluralName="catches"
           getItemAppearance={({ species }) => ({ label: species })}
-          onPressItem={({ id }) => router.push(`/catches/edit?id=${id}`)}
+          onPressItem={({ id }) => router.navigate(`/catches/edit?id=${id}`)}
         />
       )}
     </>

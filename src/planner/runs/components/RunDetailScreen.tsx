@@ -58,7 +58,7 @@ const FUEL_BADGES = {
 type RunProps = { run: PlannedRun };
 
 function openEditor({ id }: PlannedRun) {
-  router.push(`/runs/edit?id=${id}`);
+  router.navigate(`/runs/edit?id=${id}`);
 }
 
 function listParts(run: PlannedRun) {
@@ -113,7 +113,7 @@ function RunForecast({ run, fuelPlan }: RunProps & { fuelPlan?: FuelPlan }) {
           iconColor="plans"
           title="Best departures this week"
           hasChevron
-          onPress={() => router.push(`/runs/departures?id=${run.id}`)}
+          onPress={() => router.navigate(`/runs/departures?id=${run.id}`)}
         />
       </Section>
       <View style={styles.forecast}>
