@@ -5,6 +5,9 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const EMULATOR_SETUP_FILE = '<rootDir>/tests/support/setUpEmulatorAccess.ts';
 
+// Jest does not expand <rootDir> in the keys of `transform`.
+const APP_SOURCE_PATTERN = `^${__dirname.replace(/\W/g, '\\$&')}/src/.+\\.tsx?$`;
+
 // Packages that ship only ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -47,11 +50,12 @@ const pathAliases = Object.fromEntries(
   ]),
 );
 
+function createBabelTransform(callerOptions) {
+  const caller = { name: 'metro', bundler: 'metro', ...callerOptions };
+  return ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }];
+}
+
 function createModuleOptions(platform, packageNames) {
-  const babelOptions = {
-    presets: ['expo/internal/babel-preset'],
-    caller: { name: 'metro', bundler: 'metro', platform },
-  };
   return {
     moduleNameMapper: {
       ...pathAliases,
@@ -60,21 +64,28 @@ function createModuleOptions(platform, packageNames) {
     },
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', babelOptions],
-      '\\.mjs$': ['babel-jest', babelOptions],
+      '\\.[jt]sx?$': createBabelTransform({ platform }),
+      '\\.mjs$': createBabelTransform({ platform }),
     },
     transformIgnorePatterns: [`/node_modules/(?!(${packageNames.join('|')}))`],
   };
 }
 
 function createPhoneProject(platform, testMatch) {
+  const packageNames = [...TRANSFORMED_PACKAGES, 'firebase/', '@firebase'];
+  const moduleOptions = createModuleOptions(platform, packageNames);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [EMULATOR_SETUP_FILE, '<rootDir>/tests/support/setUpPhoneTests.ts'],
-    ...createModuleOptions(platform, [...TRANSFORMED_PACKAGES, 'firebase/', '@firebase']),
+    ...moduleOptions,
+    transform: {
+      // The first matching pattern applies. The app's source is compiled as Metro compiles it.
+      [APP_SOURCE_PATTERN]: createBabelTransform({ platform, supportsReactCompiler: true }),
+      ...moduleOptions.transform,
+    },
   };
 }
 

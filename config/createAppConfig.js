@@ -44,7 +44,7 @@ function createAppConfig(options) {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${brandDirectory}/icon.png`,
-    experiments: { typedRoutes: true },
+    experiments: { typedRoutes: true, reactCompiler: true },
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },

@@ -51,7 +51,14 @@ const BROWSER_STYLE_PATTERN =
 const ENDLESS_LOOP_SELECTOR =
   ':matches(WhileStatement[test.type="Literal"], DoWhileStatement[test.type="Literal"], ForStatement:not([test]))';
 
+const RENDER_CALL_SELECTOR =
+  ':function[id.name=/^(use)?[A-Z]/] CallExpression:not(:function :function *)';
+
 const RESTRICTED_SYNTAX = [
+  {
+    selector: `${RENDER_CALL_SELECTOR}:matches([callee.name=/^get(LocalState|Profile|Records?)$/], [callee.property.name=/^(getDefaultValues|getTimeMs|getTimeZone|getValues|isOnline)$/])`,
+    message: 'React Compiler caches this result. Read changing state through a subscribing hook.',
+  },
   {
     selector: `${ENDLESS_LOOP_SELECTOR} > BlockStatement > IfStatement[alternate]:last-child`,
     message:

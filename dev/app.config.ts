@@ -5,7 +5,7 @@ import { createAppConfig } from '../config/createAppConfig';
 // keys, is generated from the repository root. This project root has no routes to type.
 const config: ExpoConfig = {
   ...createAppConfig({ assetRoot: '../assets' }),
-  experiments: { typedRoutes: false },
+  experiments: { typedRoutes: false, reactCompiler: true },
 };
 
 export default config;

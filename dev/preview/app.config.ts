@@ -7,6 +7,7 @@ const config: ExpoConfig = {
   version: packageJson.version,
   platforms: ['web'],
   web: { bundler: 'metro', output: 'single' },
+  experiments: { reactCompiler: true },
 };
 
 export default config;

@@ -8,7 +8,7 @@ import { formatNumber } from '@domain/text/numberText';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatDate, formatDateTime, formatDuration } from '@domain/time/timeText';
 import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
-import type { Clock } from '@/services/system';
+import type { PhoneTime } from '@/ui/hooks/useNow';
 
 const SOURCE_LABELS: Record<BoatLocation['source'], string> = {
   pin: 'Manual pin',
@@ -41,11 +41,11 @@ export function formatEngines({ engineCount, engineMake, engineModel, engineHp }
 }
 
 /** Returns when and how `location` was recorded. */
-export function formatBoatLocation(location: BoatLocation, clock: Clock): string {
+export function formatBoatLocation(location: BoatLocation, phoneTime: PhoneTime): string {
   const timeZone = getLocationTimeZone(location);
   const timeText = joinWords([
-    formatDateTime(location.timeMs, timeZone, clock.getTimeMs()),
-    getZoneLabel(location.timeMs, timeZone, clock.getTimeZone()),
+    formatDateTime(location.timeMs, timeZone, phoneTime.nowMs),
+    getZoneLabel(location.timeMs, timeZone, phoneTime.timeZone),
   ]);
   return `${timeText} · ${SOURCE_LABELS[location.source]}`;
 }

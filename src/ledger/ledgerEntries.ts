@@ -16,7 +16,6 @@ import { getLocalDate, type LocalDate } from '@domain/time/localDates';
 import { getMeterRecords } from '@/boats/boatRecords';
 import { prefixEngineName } from '@/boats/boatText';
 import { formatServiceReadings } from '@/maintenance/serviceText';
-import type { Clock } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { getRecords } from '@/store/records';
 import { getTripTimeZone } from '@/trips/tripText';
@@ -73,12 +72,12 @@ function pickReceipt({ id, cost, vendor, note, photoIds }: Expense | FuelPurchas
   return { id, cost, vendor, note, photoIds };
 }
 
-function createTripEntry(trip: Trip, clock: Clock): LedgerEntry {
+function createTripEntry(trip: Trip, timeZone: string): LedgerEntry {
   return {
     id: trip.id,
     category: 'trip',
     title: CATEGORIES.trip.name,
-    date: getLocalDate(trip.startAt, getTripTimeZone(trip, clock)),
+    date: getLocalDate(trip.startAt, getTripTimeZone(trip, timeZone)),
     timeMs: trip.startAt,
     href: `/trips/detail?id=${trip.id}`,
     distanceNm: trip.distanceNm,
@@ -151,14 +150,17 @@ export function compareNewestFirst(first: LedgerEntry, second: LedgerEntry): num
 }
 
 /** Returns the timeline of `boat`, newest first. */
-export function listLedgerEntries(boat: Boat, records: LedgerRecords, clock: Clock): LedgerEntry[] {
+export function listLedgerEntries(
+  boat: Boat,
+  records: LedgerRecords,
+  timeZone: string,
+): LedgerEntry[] {
   const isOfBoat = ({ boatId }: { boatId: string }) => boatId === boat.id;
-  const timeZone = clock.getTimeZone();
   const engines = listEngines(boat, records.meterReadings);
   const trips = applyTrackDistances(getEndedTrips(boat.id, records.trips), records.tracks);
   const itemsById = new Map(records.serviceItems.filter(isOfBoat).map((item) => [item.id, item]));
   return [
-    ...trips.map((trip) => createTripEntry(trip, clock)),
+    ...trips.map((trip) => createTripEntry(trip, timeZone)),
     ...records.fuelPurchases.filter(isOfBoat).map((fuel) => createFuelEntry(fuel, timeZone)),
     ...records.expenses.filter(isOfBoat).map((expense) => createExpenseEntry(expense, engines)),
     ...records.serviceRecords.flatMap((record) => {
@@ -178,5 +180,5 @@ export function getLedgerEntries(store: AppStore, boat: Boat): LedgerEntry[] {
     fuelPurchases: getRecords(store, 'fuelPurchases'),
     expenses: getRecords(store, 'expenses'),
   };
-  return listLedgerEntries(boat, records, store.services.clock);
+  return listLedgerEntries(boat, records, store.services.clock.getTimeZone());
 }

@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
 import type { Boat } from '@domain/records/collections';
 import { useMeterRecords } from '@/boats/hooks/useEngines';
-import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/store/useRecords';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { listLedgerEntries, type LedgerEntry } from './ledgerEntries';
 
 /** Returns the timeline of `boat`, newest first. */
 export function useLedger(boat: Boat): LedgerEntry[] {
-  const { clock } = useServices();
+  const timeZone = usePhoneTimeZone();
   const meterRecords = useMeterRecords();
   const tracks = useRecords('tracks');
   const fuelPurchases = useRecords('fuelPurchases');
   const expenses = useRecords('expenses');
   return useMemo(
-    () => listLedgerEntries(boat, { ...meterRecords, tracks, fuelPurchases, expenses }, clock),
-    [boat, meterRecords, tracks, fuelPurchases, expenses, clock],
+    () => listLedgerEntries(boat, { ...meterRecords, tracks, fuelPurchases, expenses }, timeZone),
+    [boat, meterRecords, tracks, fuelPurchases, expenses, timeZone],
   );
 }

@@ -8,33 +8,33 @@ import { getLocalDate } from '@domain/time/localDates';
 import { formatDateTime, formatDay, formatDuration, formatTime } from '@domain/time/timeText';
 import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
 import { formatDateOf, prefixEngineName } from '@/boats/boatText';
-import type { Clock } from '@/services/system';
+import type { PhoneTime } from '@/ui/hooks/useNow';
 
 /** Returns the zone in which the trip ended, or the phone's if the trip has no position. */
-export function getTripTimeZone({ endLat, endLon }: Trip, clock: Clock): string {
-  if (endLat === undefined || endLon === undefined) return clock.getTimeZone();
+export function getTripTimeZone({ endLat, endLon }: Trip, phoneTimeZone: string): string {
+  if (endLat === undefined || endLon === undefined) return phoneTimeZone;
   return getLocationTimeZone({ lat: endLat, lon: endLon });
 }
 
-export function formatTripDay(trip: Trip, clock: Clock): string {
-  const timeZone = getTripTimeZone(trip, clock);
-  return formatDay(getLocalDate(trip.startAt, timeZone), getLocalDate(clock.getTimeMs(), timeZone));
+export function formatTripDay(trip: Trip, phoneTime: PhoneTime): string {
+  const timeZone = getTripTimeZone(trip, phoneTime.timeZone);
+  return formatDay(getLocalDate(trip.startAt, timeZone), getLocalDate(phoneTime.nowMs, timeZone));
 }
 
 /** Returns text such as "Jan 9, 2027". Unlike "Today", it fits inside a sentence. */
-export function formatTripDate(trip: Trip, clock: Clock): string {
-  return formatDateOf(trip.startAt, getTripTimeZone(trip, clock));
+export function formatTripDate(trip: Trip, phoneTimeZone: string): string {
+  return formatDateOf(trip.startAt, getTripTimeZone(trip, phoneTimeZone));
 }
 
 /** Returns text such as "6:05 am – 2:30 pm". An end on a later day includes its date. */
-export function formatTripTimes(trip: Trip, clock: Clock): string {
+export function formatTripTimes(trip: Trip, phoneTime: PhoneTime): string {
   const { startAt, endAt = startAt } = trip;
-  const timeZone = getTripTimeZone(trip, clock);
+  const timeZone = getTripTimeZone(trip, phoneTime.timeZone);
   const isSameDay = getLocalDate(startAt, timeZone) === getLocalDate(endAt, timeZone);
   const endText = isSameDay
     ? formatTime(endAt, timeZone)
-    : formatDateTime(endAt, timeZone, clock.getTimeMs());
-  const zoneLabel = getZoneLabel(endAt, timeZone, clock.getTimeZone());
+    : formatDateTime(endAt, timeZone, phoneTime.nowMs);
+  const zoneLabel = getZoneLabel(endAt, timeZone, phoneTime.timeZone);
   return [formatTime(startAt, timeZone), '–', endText, zoneLabel].filter(Boolean).join(' ');
 }
 

@@ -3,6 +3,7 @@ import { floorToMultiple } from '@domain/numbers';
 import { getDayRange, getInstantMs, getLocalDate, type LocalDate } from '@domain/time/localDates';
 import type { DateTimePickerProps } from '@/services/dialogs';
 import { useServices } from '@/services/ServicesContext';
+import { usePhoneTimeZone } from './hooks/useNow';
 import { useTheme } from './theme/useTheme';
 
 const NOON_MS = 12 * HOUR_MS;
@@ -28,7 +29,7 @@ type Props = {
 };
 
 export function DatePicker({ label, date, maxDate, onChange }: Props) {
-  const timeZone = useServices().clock.getTimeZone();
+  const timeZone = usePhoneTimeZone();
   return (
     <InstantPicker
       mode="date"

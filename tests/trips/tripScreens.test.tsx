@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildCatchFields, buildTripFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
@@ -64,6 +64,28 @@ test('a trip entered before an existing fill-up prompts for what that fuel cover
   fireEvent.press(await screen.findByRole('radio', { name: /^2 trips since Jun 29/ }));
 
   expect(await screen.findByLabelText('Average economy, 2.0 nm/gal')).toBeOnTheScreen();
+});
+
+test('an open list stops calling a trip today’s on the next day', async () => {
+  await saveTrip(0);
+  await renderApp(device, '/trips');
+  await screen.findByText('Today');
+
+  device.services.clock.advanceTime(DAY_MS);
+  await act(() => device.services.lifecycle.enterForeground());
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+});
+
+test('an open trip with no position follows a change of the phone’s time zone', async () => {
+  await saveTrip(1);
+  await renderApp(device, '/trips/detail?id=trip-1');
+  await screen.findByText('4:00 pm – 8:00 pm');
+
+  jest.spyOn(device.services.clock, 'getTimeZone').mockReturnValue('America/Chicago');
+  await act(() => device.services.lifecycle.enterForeground());
+
+  expect(screen.getByText('3:00 pm – 7:00 pm')).toBeOnTheScreen();
 });
 
 test('the editor warns of hours that another trip already has', async () => {

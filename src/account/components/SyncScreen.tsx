@@ -15,7 +15,7 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { FormBody } from '@/ui/forms/FormBody';
 import { useAction } from '@/ui/hooks/useAction';
-import { useCorrectedNow } from '@/ui/hooks/useNow';
+import { useCorrectedNow, usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
@@ -56,7 +56,7 @@ export function SyncScreen() {
   const nowMs = useCorrectedNow();
   const { failure, lastSyncedAt, rejectedRecords, unreadableCount } = status;
   const isSignInExpired = failure === 'signInExpired';
-  const timeZone = store.services.clock.getTimeZone();
+  const timeZone = usePhoneTimeZone();
   const hiddenRowCount = rejectedRecords.length - MAX_REJECTED_ROW_COUNT;
   const sync = useAction('Couldn’t sync', async () => {
     await Promise.all([syncNow(store), retryAllUploads(store)]);

@@ -9,6 +9,7 @@ import { updateRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
 import { useAction } from '@/ui/hooks/useAction';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { confirmPresentHours } from '../boatActions';
@@ -26,7 +27,7 @@ function getEditorHref(event: EngineEvent, boat: Boat, { newMeters }: EngineLog)
 
 function MeterConflictAlert({ boat, engine }: { boat: Boat; engine: EngineLog }) {
   const store = useAppStore();
-  const timeZone = store.services.clock.getTimeZone();
+  const timeZone = usePhoneTimeZone();
   const conflict = useMemo(() => findRemainingConflict(engine), [engine]);
   const confirmation = useAction('Couldn’t save the hours', () =>
     confirmPresentHours(store, boat.id, engine),
@@ -68,6 +69,7 @@ export function MeterAlerts({ boat }: { boat: Boat }) {
 /** Asks which trips a fill-up covers, if they have changed or its editor could not ask. */
 export function FuelAlert({ fillUps }: { fillUps: readonly FillUp[] }) {
   const store = useAppStore();
+  const timeZone = usePhoneTimeZone();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const saveAnswer = useAction(
     'Couldn’t save your answer',
@@ -80,7 +82,7 @@ export function FuelAlert({ fillUps }: { fillUps: readonly FillUp[] }) {
 
   const fillUp = findUnconfirmedFillUp(fillUps);
   if (!fillUp) return null;
-  const dateText = formatDateOf(fillUp.fill.timeMs, store.services.clock.getTimeZone());
+  const dateText = formatDateOf(fillUp.fill.timeMs, timeZone);
   return (
     <>
       <Banner

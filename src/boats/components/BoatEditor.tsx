@@ -12,7 +12,7 @@ import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
 import { NumberField } from '@/ui/forms/NumberField';
 import { TextField } from '@/ui/forms/TextField';
-import { useEditor, useFieldValue, type EditorState } from '@/ui/forms/useEditor';
+import { useDefaultValues, useEditor, useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { Section } from '@/ui/Section';
@@ -30,6 +30,7 @@ type FieldsProps = { editor: EditorState<BoatValues> };
 function EngineHoursField({ editor, number }: FieldsProps & { number: EngineNumber }) {
   const engineCount = useFieldValue(editor, 'engineCount') ?? 1;
   const name = useFieldValue(editor, `engineName${number}`);
+  const defaultValues = useDefaultValues(editor);
   const sharedHours = useFieldValue(editor, 'engineHours');
   return (
     <NumberField
@@ -37,10 +38,7 @@ function EngineHoursField({ editor, number }: FieldsProps & { number: EngineNumb
       name={`engineHours${number}`}
       label={`${name ?? getDefaultEngineName(number, engineCount)} hours`}
       quantity="engineHours"
-      placeholder={formatNumber(
-        editor.getDefaultValues()[`engineHours${number}`] ?? sharedHours,
-        1,
-      )}
+      placeholder={formatNumber(defaultValues[`engineHours${number}`] ?? sharedHours, 1)}
     />
   );
 }
@@ -49,10 +47,11 @@ function BoatFields({ editor, photos }: FieldsProps & { photos: PhotoEditor }) {
   const nameProps = { editor, autoCapitalize: 'words', autoCorrect: false } as const;
   const codeProps = { editor, autoCapitalize: 'characters', autoCorrect: false } as const;
   const engineCount = useFieldValue(editor, 'engineCount') ?? 1;
+  const defaultValues = useDefaultValues(editor);
   const numbers = listEngineNumbers(engineCount);
   // The hours of a saved boat's engines are edited often, so they come first.
   const savedNumbers = numbers.filter(
-    (number) => editor.getDefaultValues()[`engineHours${number}`] !== undefined,
+    (number) => defaultValues[`engineHours${number}`] !== undefined,
   );
 
   return (

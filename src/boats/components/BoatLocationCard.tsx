@@ -10,6 +10,7 @@ import { requestUserFix } from '@/map/userLocation';
 import { useAppStore } from '@/store/StoreContext';
 import { Button, ButtonRow } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
+import { usePhoneTime } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme/metrics';
@@ -24,6 +25,7 @@ export function BoatLocationCard({
   location: BoatLocation | undefined;
 }) {
   const store = useAppStore();
+  const phoneTime = usePhoneTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const saveUserPosition = useAction('Couldn’t update the location', async () => {
@@ -43,9 +45,7 @@ export function BoatLocationCard({
         <Row title="No location yet" subtitle="Ending a trip sets it, or you can set it here." />
       )}
       <View style={styles.footer}>
-        {location && (
-          <Text variant="caption">{formatBoatLocation(location, store.services.clock)}</Text>
-        )}
+        {location && <Text variant="caption">{formatBoatLocation(location, phoneTime)}</Text>}
         <ButtonRow>
           <Button
             label="Update to my position"

@@ -2,7 +2,7 @@ import { calculateFuelTotals, isTrip } from '@domain/boats/fuelEfficiency';
 import { selectCoveredEntries, type LogEntry } from '@domain/boats/fuelLog';
 import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
-import { useServices } from '@/services/ServicesContext';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { OptionPicker } from '@/ui/OptionPicker';
 import type { Option } from '@/ui/options';
@@ -28,14 +28,14 @@ type Props = {
 
 /** Offers each trip since the previous fill-up as the first one that a fill covers. */
 export function FuelCoveragePicker({ entries, tripCount, ...pickerProps }: Props) {
-  const { clock } = useServices();
+  const timeZone = usePhoneTimeZone();
   const { formatQuantity } = useUnits();
   const newestTrips = entries.filter(isTrip).slice(-MAX_TRIP_COUNT).reverse();
 
   const options = newestTrips.map(({ timeMs }, index): Option<number> => {
     const value = index + 1;
     const { distanceNm, nmPerGal } = calculateFuelTotals(selectCoveredEntries(entries, value));
-    const dateText = formatDateOf(timeMs, clock.getTimeZone());
+    const dateText = formatDateOf(timeMs, timeZone);
     return {
       value,
       label: `${formatCount(value, 'trip')} ${value === 1 ? 'on' : 'since'} ${dateText}`,

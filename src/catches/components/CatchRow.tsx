@@ -5,8 +5,8 @@ import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
 import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
 import { UploadBadge } from '@/photos/components/UploadBadge';
-import { useServices } from '@/services/ServicesContext';
 import { Badge } from '@/ui/Badge';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconDisc } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
@@ -38,11 +38,11 @@ export const CatchRow = memo(function CatchRow({
   catchRecord: Catch;
   hasDate?: boolean;
 }) {
-  const { clock } = useServices();
+  const phoneTimeZone = usePhoneTimeZone();
   const { units } = useUnits();
   const timeText = joinText([
     hasDate && formatDate(getCatchDate(catchRecord)),
-    formatCatchTime(catchRecord, clock.getTimeZone()),
+    formatCatchTime(catchRecord, phoneTimeZone),
   ]);
   return (
     <Row

@@ -12,6 +12,7 @@ import { FloatingCard } from '@/ui/Floating';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useAction } from '@/ui/hooks/useAction';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useToday } from '@/ui/hooks/useToday';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconButton } from '@/ui/IconButton';
@@ -95,7 +96,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
   const { units, formatQuantity } = useUnits();
   const showToast = useToast();
   const catches = useRecords('catches');
-  const dayCatches = listCatchesOfDay(catches, useToday(), store.services.clock.getTimeZone());
+  const dayCatches = listCatchesOfDay(catches, useToday(), usePhoneTimeZone());
   const [isMeasuring, setIsMeasuring] = useState(false);
   const title = joinText([
     `${species} logged`,

@@ -5,7 +5,7 @@ import { LocationPickerPage } from '@/map/components/LocationPicker';
 import { useLocationPermission } from '@/map/hooks/useUserLocation';
 import { useAppStore } from '@/store/StoreContext';
 import { useAction } from '@/ui/hooks/useAction';
-import { useNow } from '@/ui/hooks/useNow';
+import { usePhoneTime } from '@/ui/hooks/useNow';
 import { closeScreen } from '@/ui/navigation/closeScreen';
 import { useToast } from '@/ui/toast/ToastProvider';
 import { formatCatchCount } from '../catchLog';
@@ -21,7 +21,7 @@ import { SpeciesPrompt } from './SpeciesPrompt';
 /** Asks for the species or the position that a quick catch lacks, and then closes itself. */
 export function QuickCatchScreen() {
   const store = useAppStore();
-  const nowMs = useNow();
+  const { nowMs, timeZone } = usePhoneTime();
   const showToast = useToast();
   const announceCatch = useAnnounceCatch();
   const isLocationDenied = useLocationPermission() === 'denied';
@@ -52,7 +52,7 @@ export function QuickCatchScreen() {
   const subtitle =
     drafts.length > 1
       ? formatCatchCount(drafts.length)
-      : formatDateTime(firstDraft.caughtAt, store.services.clock.getTimeZone(), nowMs);
+      : formatDateTime(firstDraft.caughtAt, timeZone, nowMs);
 
   return prompt?.missingField === 'species' ? (
     <SpeciesPrompt

@@ -7,6 +7,7 @@ import { Banner } from '@/ui/Banner';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useExitGuard } from '@/ui/forms/useExitGuard';
 import { useAction } from '@/ui/hooks/useAction';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { closeScreen } from '@/ui/navigation/closeScreen';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Sheet } from '@/ui/Sheet';
@@ -30,7 +31,7 @@ const SUGGESTED_KEY_COUNT = 5;
 
 /** Returns a test for drafts that have the exact time of another catch, as a photo added twice has. */
 function useDuplicateTest(drafts: readonly PhotoCatch[]): (draft: PhotoCatch) => boolean {
-  const phoneTimeZone = useAppStore().services.clock.getTimeZone();
+  const phoneTimeZone = usePhoneTimeZone();
   const catches = useRecords('catches');
   const loggedTimesMs = useMemo(() => {
     const draftIds = new Set(drafts.map(({ id }) => id));

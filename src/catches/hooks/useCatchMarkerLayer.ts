@@ -2,8 +2,8 @@ import type { Catch } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
 import type { MarkerLayer } from '@/map/hooks/useMarkerGroups';
-import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/store/useRecords';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { sortNewestFirst } from '../catchOrder';
 import { openCatch } from '../catchRoutes';
@@ -15,7 +15,7 @@ const PERSONAL_BEST_GLYPH = { icon: 'trophy', color: 'personalBests' } as const;
 export function useCatchMarkerLayer(isShown = true): MarkerLayer<Catch> {
   const catches = useRecords('catches');
   const { units } = useUnits();
-  const phoneTimeZone = useServices().clock.getTimeZone();
+  const phoneTimeZone = usePhoneTimeZone();
   return {
     items: isShown ? catches : undefined,
     icon: 'fish',

@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
 import { getLocalDate } from '@domain/time/localDates';
 import { getLocationTimeZone } from '@domain/time/timeZones';
-import { useServices } from '@/services/ServicesContext';
-import { useCorrectedNow } from '@/ui/hooks/useNow';
+import { useCorrectedNow, usePhoneTimeZone } from '@/ui/hooks/useNow';
 import type { LocationTime } from '../calculations/locationTime';
 
 export function useLocationTime({ lat, lon }: Position): LocationTime {
-  const phoneTimeZone = useServices().clock.getTimeZone();
+  const phoneTimeZone = usePhoneTimeZone();
   const nowMs = useCorrectedNow();
   const timeZone = useMemo(() => getLocationTimeZone({ lat, lon }), [lat, lon]);
   return useMemo(

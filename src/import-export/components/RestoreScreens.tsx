@@ -10,6 +10,7 @@ import { Banner } from '@/ui/Banner';
 import { HeaderButton } from '@/ui/HeaderBar';
 import { useAction } from '@/ui/hooks/useAction';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
@@ -80,7 +81,7 @@ function listBackupIds({ recordFiles, photos }: Backup, collection: CollectionNa
 type PreviewProps = { fileName: string; backup: Backup; onRestore(): void; onCancel(): void };
 
 export function RestorePreview({ fileName, backup, onRestore, onCancel }: PreviewProps) {
-  const timeZone = useAppStore().services.clock.getTimeZone();
+  const timeZone = usePhoneTimeZone();
   const isAccountPulled = useIsAccountPulled();
   const { manifest, missingPhotoCount, hasUnknownData } = backup;
   const dateText = formatDate(getLocalDate(manifest.createdAt, timeZone));

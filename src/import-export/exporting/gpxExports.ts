@@ -29,7 +29,10 @@ function getTrackedTrips(store: AppStore): Trip[] {
 
 /** Rejects if the track is corrupt and cannot be fetched again. */
 async function buildTrackElement(store: AppStore, trip: Trip): Promise<string> {
-  const date = getLocalDate(trip.startAt, getTripTimeZone(trip, store.services.clock));
+  const date = getLocalDate(
+    trip.startAt,
+    getTripTimeZone(trip, store.services.clock.getTimeZone()),
+  );
   const boat = getRecord(store, 'boats', trip.boatId);
   const points = removeOutliers(await loadTrimmedTrack(store, trip));
   return formatGpxTrack(boat ? `${date} ${boat.name}` : date, trip.notes, points);

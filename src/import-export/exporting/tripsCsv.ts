@@ -37,7 +37,7 @@ export function buildTripsCsv(store: AppStore): Steps<string> {
   const furtherEngineNumbers = ENGINE_NUMBERS.slice(1).filter((number) =>
     trips.some((trip) => trip[`endHours${number}`] !== undefined),
   );
-  const getTimeZone = (trip: Trip) => getTripTimeZone(trip, store.services.clock);
+  const getTimeZone = (trip: Trip) => getTripTimeZone(trip, store.services.clock.getTimeZone());
   const columns: CsvColumn<Trip>[] = [
     ...createTimeColumns<Trip>('Start', (trip) => trip.startAt, getTimeZone),
     ...createTimeColumns<Trip>('End', (trip) => trip.endAt, getTimeZone),

@@ -32,7 +32,7 @@ import { DateTimeField } from '@/ui/forms/DateFields';
 import { Editor } from '@/ui/forms/Editor';
 import { NumberField } from '@/ui/forms/NumberField';
 import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
-import { useNow } from '@/ui/hooks/useNow';
+import { useNow, usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
@@ -53,11 +53,11 @@ function isCoveragePlausible({ trips, nmPerGal = 0 }: FuelTotals, otherFillUps: 
 
 export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase }) {
   const store = useAppStore();
-  const { clock, ids } = store.services;
+  const timeZone = usePhoneTimeZone();
   const nowMs = useNow();
   const { formatQuantity } = useUnits();
   const fuelLog = useFuelLog(boat.id);
-  const [id] = useState(() => record?.id ?? ids.createId());
+  const [id] = useState(() => record?.id ?? store.services.ids.createId());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const photos = useDocumentPhotos('fuelPurchase', id, record);
   const editor = useEditor({
@@ -110,7 +110,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
       deletion={
         record && {
           label: 'Delete Fill-Up',
-          recordName: `Fuel, ${formatDateOf(record.purchasedAt, clock.getTimeZone())}`,
+          recordName: `Fuel, ${formatDateOf(record.purchasedAt, timeZone)}`,
           onDelete: () => deleteRecord(store, 'fuelPurchases', id),
         }
       }

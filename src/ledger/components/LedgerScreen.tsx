@@ -7,9 +7,9 @@ import { formatCount } from '@domain/text/numberText';
 import { MONTH_NAMES } from '@domain/time/timeText';
 import { BoatSheet } from '@/boats/components/BoatSheet';
 import { useEngines } from '@/boats/hooks/useEngines';
-import { useServices } from '@/services/ServicesContext';
 import { BarChart } from '@/ui/charts/BarChart';
 import { Chip, Chips } from '@/ui/Chips';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeading } from '@/ui/List';
@@ -38,7 +38,7 @@ function insertMonthHeadings(entries: readonly LedgerEntry[]): (string | LedgerE
 type TotalsProps = { boat: Boat; entries: readonly LedgerEntry[]; year: number | undefined };
 
 function LedgerTotals({ boat, entries, year }: TotalsProps) {
-  const timeZone = useServices().clock.getTimeZone();
+  const timeZone = usePhoneTimeZone();
   const { formatQuantity, formatQuantityParts } = useUnits();
   const engines = useEngines(boat);
   const totals = useMemo(

@@ -7,7 +7,7 @@ import { useUserFix } from '@/map/hooks/useUserLocation';
 import type { LocationFix } from '@/services/location';
 import { useAppStore } from '@/store/StoreContext';
 import { useAction } from '@/ui/hooks/useAction';
-import { useNow } from '@/ui/hooks/useNow';
+import { useNow, usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -39,7 +39,7 @@ function formatArrivalParts(
 }
 
 function DestinationReadings({ destination }: Props) {
-  const timeZone = useAppStore().services.clock.getTimeZone();
+  const timeZone = usePhoneTimeZone();
   const { fix, liveFix } = useUserFix();
   const { units } = useUnits();
   const crossesLand = useMemo(

@@ -1,8 +1,8 @@
 import type { Notice } from '@domain/notices/notice';
 import { formatDateTime } from '@domain/time/timeText';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
-import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { ModalSheet } from '@/ui/ModalSheet';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
@@ -16,7 +16,7 @@ type Props = { notice: Notice; nowMs: number; onClose(): void };
 
 /** The stored full text of a notice. */
 export function NoticeSheet({ notice, nowMs, onClose }: Props) {
-  const { clock } = useServices();
+  const timeZone = usePhoneTimeZone();
   const { formatQuantity } = useUnits();
   const openWebPage = useOpenWebPage();
   const { title, text, source, reference, publishedAt, position, radiusNm } = notice;
@@ -39,7 +39,7 @@ export function NoticeSheet({ notice, nowMs, onClose }: Props) {
           {publishedAt !== undefined && (
             <Row
               title={source === 'broadcast' ? 'Issued' : 'Last revised'}
-              value={formatDateTime(publishedAt, clock.getTimeZone(), nowMs)}
+              value={formatDateTime(publishedAt, timeZone, nowMs)}
             />
           )}
           {position && <CoordinatesRow position={position} />}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { PlanEntry } from '@domain/records/collections';
-import { getLocalDate } from '@domain/time/localDates';
 import { formatDate } from '@domain/time/timeText';
 import { createSpotFinder } from '@/catches/catchSpots';
 import { createSpot, type SpotValues } from '@/spots/spotActions';
@@ -13,6 +12,7 @@ import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
 import { useEditor } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
+import { useToday } from '@/ui/hooks/useToday';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
 import { useToast } from '@/ui/toast/ToastProvider';
 import { NEW_SPOT_ID, planFormSchema, type PlanValues } from '../planForm';
@@ -34,13 +34,13 @@ function selectInitialSpot(
 
 export function NewPlanScreen(params: NewPlanParams) {
   const store = useAppStore();
-  const { clock, ids } = store.services;
+  const today = useToday();
   const showToast = useToast();
   const [{ spotId: initialSpotId, newSpot }] = useState(() => selectInitialSpot(store, params));
   const editor = useEditor({
     schema: planFormSchema,
     defaultValues: {
-      date: params.date ?? getLocalDate(clock.getTimeMs(), clock.getTimeZone()),
+      date: params.date ?? today,
       windowStartMinute: params.windowStartMinute,
       windowEndMinute: params.windowEndMinute,
       spotId: initialSpotId,
@@ -59,7 +59,7 @@ export function NewPlanScreen(params: NewPlanParams) {
 
   async function savePlan(values: PlanValues) {
     const spotId = await resolveSpotId(values);
-    await saveRecord(store, 'plans', ids.createId(), { ...values, spotId });
+    await saveRecord(store, 'plans', store.services.ids.createId(), { ...values, spotId });
     showToast({ message: 'Added to your Planner' });
   }
 

@@ -3,8 +3,8 @@ import type { FillUp } from '@domain/boats/fuelLog';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatMonthDay } from '@domain/time/timeText';
 import { convertToDisplay, getUnitSymbol } from '@domain/units';
-import { useServices } from '@/services/ServicesContext';
 import { LineChart } from '@/ui/charts/LineChart';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -15,7 +15,7 @@ const MAX_TICK_COUNT = 4;
 const QUANTITIES = ['fuelEconomy', 'fuelRate'] as const;
 
 export function EfficiencyChart({ fillUps }: { fillUps: readonly FillUp[] }) {
-  const { clock } = useServices();
+  const timeZone = usePhoneTimeZone();
   const { units, formatQuantity } = useUnits();
   const [quantity, setQuantity] = useState<(typeof QUANTITIES)[number]>('fuelEconomy');
 
@@ -28,7 +28,7 @@ export function EfficiencyChart({ fillUps }: { fillUps: readonly FillUp[] }) {
     .map(({ timeMs, value }, index) => ({
       x: index,
       y: convertToDisplay(quantity, value, units),
-      label: formatMonthDay(getLocalDate(timeMs, clock.getTimeZone())),
+      label: formatMonthDay(getLocalDate(timeMs, timeZone)),
       valueText: formatQuantity(quantity, value),
     }));
   const readouts = points.map(({ label, valueText }) => `${label} · ${valueText}`);

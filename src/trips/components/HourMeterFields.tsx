@@ -2,10 +2,10 @@ import { roundHours } from '@domain/boats/engineHours';
 import { getEngineFieldName, type Engine } from '@domain/boats/engines';
 import { getTripReadings, hasHoursOverlap } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
-import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { NumberField } from '@/ui/forms/NumberField';
 import type { EditorState } from '@/ui/forms/useEditor';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { Section } from '@/ui/Section';
 import { useTripDraft } from '../hooks/useTripDraft';
 import type { TripValues } from '../tripForm';
@@ -21,7 +21,7 @@ type Props = {
 
 /** An overlap does not block the save: a replaced hour meter repeats earlier readings. */
 export function HourMeterFields({ editor, engines, trip, boatTrips }: Props) {
-  const { clock } = useServices();
+  const phoneTimeZone = usePhoneTimeZone();
   const draft = useTripDraft(editor);
   const meters = engines.map((engine) => {
     const startName = getEngineFieldName('startHours', engine, trip);
@@ -70,7 +70,7 @@ export function HourMeterFields({ editor, engines, trip, boatTrips }: Props) {
       {overlappingTrip && (
         <Banner
           severity="warning"
-          message={`Your trip on ${formatTripDate(overlappingTrip, clock)} has some of the same hours: ${formatMeterReadings(overlappingTrip, engines).join(', ')}. Check the readings.`}
+          message={`Your trip on ${formatTripDate(overlappingTrip, phoneTimeZone)} has some of the same hours: ${formatMeterReadings(overlappingTrip, engines).join(', ')}. Check the readings.`}
         />
       )}
     </>

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { Boat, Trip } from '@domain/records/collections';
 import { formatDateTime } from '@domain/time/timeText';
-import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
+import { usePhoneTime } from '@/ui/hooks/useNow';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useRecordedTrip } from '../hooks/useRecording';
@@ -27,14 +27,12 @@ function EndTripButton({ trip }: { trip: Trip }) {
 }
 
 function RemoteTripSection({ trip }: { trip: Trip }) {
-  const { clock } = useAppStore().services;
+  const { nowMs, timeZone } = usePhoneTime();
   return (
     <Section variant="padded">
       <View accessible>
         <Text variant="rowTitle">Recording on another phone</Text>
-        <Text variant="caption">
-          Started {formatDateTime(trip.startAt, clock.getTimeZone(), clock.getTimeMs())}
-        </Text>
+        <Text variant="caption">Started {formatDateTime(trip.startAt, timeZone, nowMs)}</Text>
       </View>
       <EndTripButton trip={trip} />
     </Section>

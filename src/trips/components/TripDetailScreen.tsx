@@ -6,9 +6,9 @@ import type { Catch, Trip } from '@domain/records/collections';
 import { formatTime } from '@domain/time/timeText';
 import { FuelStats } from '@/boats/components/FuelStats';
 import { useFuelLog } from '@/boats/hooks/useFuelLog';
-import { useServices } from '@/services/ServicesContext';
 import { useRecord, useRecords } from '@/store/useRecords';
 import { HeaderButton } from '@/ui/HeaderBar';
+import { usePhoneTime } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
@@ -75,15 +75,15 @@ function LogSection({ trip, cost }: { trip: Trip; cost: number | undefined }) {
 }
 
 export function TripDetailScreen({ trip }: { trip: Trip }) {
-  const { clock } = useServices();
+  const phoneTime = usePhoneTime();
   const { formatQuantityParts } = useUnits();
   const fuel = useFuelLog(trip.boatId).fuelByTripId.get(trip.id);
   const catches = useTripCatches(trip);
 
   return (
     <Sheet
-      title={formatTripDay(trip, clock)}
-      subtitle={formatTripTimes(trip, clock)}
+      title={formatTripDay(trip, phoneTime)}
+      subtitle={formatTripTimes(trip, phoneTime)}
       left={<HeaderButton label="Edit" onPress={() => router.push(`/trips/edit?id=${trip.id}`)} />}
     >
       <ScrollBody>
@@ -96,7 +96,7 @@ export function TripDetailScreen({ trip }: { trip: Trip }) {
           <FuelStats totals={fuel?.fillUp} />
         </Section>
         <LogSection trip={trip} cost={fuel?.cost} />
-        <CatchesSection catches={catches} timeZone={getTripTimeZone(trip, clock)} />
+        <CatchesSection catches={catches} timeZone={getTripTimeZone(trip, phoneTime.timeZone)} />
         {!!trip.notes && (
           <Section title="Notes" variant="padded">
             <Text selectable>{trip.notes}</Text>

@@ -18,6 +18,7 @@ import { Editor } from '@/ui/forms/Editor';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor } from '@/ui/forms/useEditor';
 import { useAction } from '@/ui/hooks/useAction';
+import { usePhoneTime } from '@/ui/hooks/useNow';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { closeScreen } from '@/ui/navigation/closeScreen';
 import { MissingRecord } from '@/ui/navigation/MissingRecord';
@@ -102,6 +103,7 @@ function BoatChoice({ boat, onSelect }: { boat: Boat; onSelect(boat: Boat): void
 function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat }) {
   const store = useAppStore();
   const { clock, ids } = store.services;
+  const phoneTime = usePhoneTime();
   const showToast = useToast();
   const [selectedBoat, setSelectedBoat] = useState<Boat>();
   const boat = selectedBoat ?? savedBoat;
@@ -143,7 +145,7 @@ function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat
     }
   }
 
-  const timeZone = trip ? getTripTimeZone(trip, clock) : clock.getTimeZone();
+  const timeZone = trip ? getTripTimeZone(trip, phoneTime.timeZone) : phoneTime.timeZone;
   const timeFields = <TimeFields editor={editor} tripId={identity.id} timeZone={timeZone} />;
   // The fields that a recording fills in come after those that the user must enter.
   const isRecorded = trip?.recordingDeviceId !== undefined;
@@ -160,7 +162,7 @@ function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat
       deletion={
         trip && {
           label: 'Delete Trip',
-          recordName: `Trip: ${formatTripDay(trip, clock)}`,
+          recordName: `Trip: ${formatTripDay(trip, phoneTime)}`,
           message: deletionMessage,
           onDelete: () => deleteTrip(store, trip.id),
           // Except directly after End Trip, the trip's detail is under the editor.

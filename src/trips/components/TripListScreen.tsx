@@ -7,7 +7,7 @@ import { FuelAlert, MeterAlerts } from '@/boats/components/BoatAlerts';
 import { BoatSheet } from '@/boats/components/BoatSheet';
 import { BoatStats } from '@/boats/components/BoatStats';
 import { useFuelLog } from '@/boats/hooks/useFuelLog';
-import { useServices } from '@/services/ServicesContext';
+import { usePhoneTime } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { IconButton } from '@/ui/IconButton';
 import { ListHeading } from '@/ui/List';
@@ -19,7 +19,7 @@ import { EfficiencyChart } from './EfficiencyChart';
 import { TripControls } from './TripControls';
 
 function TripRow({ trip, fuel }: { trip: Trip; fuel: TripFuel | undefined }) {
-  const { clock } = useServices();
+  const phoneTime = usePhoneTime();
   const { formatQuantity } = useUnits();
   const facts = [
     formatQuantity('distance', trip.distanceNm),
@@ -31,7 +31,7 @@ function TripRow({ trip, fuel }: { trip: Trip; fuel: TripFuel | undefined }) {
     <Row
       icon={hasFuel(trip) ? 'gas-station' : 'map-marker-path'}
       iconColor="trips"
-      title={formatTripDay(trip, clock)}
+      title={formatTripDay(trip, phoneTime)}
       subtitle={facts.filter((text) => text !== MISSING_VALUE).join(' · ')}
       value={fuel?.cost === undefined ? undefined : formatQuantity('money', fuel.cost)}
       hasChevron

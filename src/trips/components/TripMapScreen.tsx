@@ -4,7 +4,7 @@ import { MapControls } from '@/map/components/MapControls';
 import { ThemedMap } from '@/map/components/ThemedMap';
 import { useMapCamera } from '@/map/hooks/useMapCamera';
 import { fitRegionToPositions } from '@/map/regions';
-import { useServices } from '@/services/ServicesContext';
+import { usePhoneTime } from '@/ui/hooks/useNow';
 import { Sheet } from '@/ui/Sheet';
 import { ErrorState, LoadingState } from '@/ui/States';
 import { useLoadedTrack } from '../hooks/useLoadedTrack';
@@ -26,10 +26,10 @@ function TripMap({ trip, points }: { trip: Trip; points: readonly TimedPosition[
 }
 
 export function TripMapScreen({ trip }: { trip: Trip }) {
-  const { clock } = useServices();
+  const phoneTime = usePhoneTime();
   const { status, points } = useLoadedTrack(trip);
   return (
-    <Sheet title={formatTripDay(trip, clock)} subtitle={formatTripTimes(trip, clock)}>
+    <Sheet title={formatTripDay(trip, phoneTime)} subtitle={formatTripTimes(trip, phoneTime)}>
       {status === 'loading' && <LoadingState label="Loading track…" />}
       {status === 'failed' && (
         <ErrorState title="Couldn’t load the track" message="Open the trip again to retry." />

@@ -9,6 +9,7 @@ import { getZoneLabel } from '@domain/time/timeZones';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '../Button';
 import { DateAndTimePickers, DatePicker } from '../DatePicker';
+import { usePhoneTimeZone } from '../hooks/useNow';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { FieldFrame, InlineField } from './FieldFrame';
@@ -110,8 +111,9 @@ export function DateTimeField<Values>({
   const field: Field<number> = useField(editor, name);
   const timeMs = field.value;
   const [initialTimeMs] = useState(timeMs);
-  const timeZone = props.timeZone ?? clock.getTimeZone();
-  const zoneLabel = timeMs !== undefined && getZoneLabel(timeMs, timeZone, clock.getTimeZone());
+  const phoneTimeZone = usePhoneTimeZone();
+  const timeZone = props.timeZone ?? phoneTimeZone;
+  const zoneLabel = timeMs !== undefined && getZoneLabel(timeMs, timeZone, phoneTimeZone);
   usePreservedLocalTime(field, timeZone, isInitiallyTyped || timeMs !== initialTimeMs);
 
   const { fieldRules } = editor;

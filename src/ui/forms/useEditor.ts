@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { View } from 'react-native';
 import type { z } from 'zod';
 
@@ -25,7 +25,7 @@ export type EditorState<Values> = {
   setDefaultValues(values: Partial<Values>): void;
   /** Shows `values` as unedited. The other fields keep their state. */
   resetValues(values: FormValues): void;
-  /** Returns the values that count as unedited. */
+  /** Returns the values that count as unedited. During render, use `useDefaultValues`. */
   getDefaultValues(): Partial<Values>;
 };
 
@@ -80,6 +80,10 @@ export function useEditor<Values extends FormValues>({
     if (isSubmitted) void form.trigger();
   }
 
+  function getDefaultValues() {
+    return pickValues(names, form.formState.defaultValues ?? {}, undefined) as Partial<Values>;
+  }
+
   function setDefaultValues(values: FormValues) {
     form.resetDefaultValues(pickValues(names, { ...initialValues, ...values }, null));
   }
@@ -87,10 +91,6 @@ export function useEditor<Values extends FormValues>({
   function resetValues(values: FormValues) {
     setDefaultValues({ ...getDefaultValues(), ...values });
     for (const [name, value] of Object.entries(values)) setValue(name, value);
-  }
-
-  function getDefaultValues() {
-    return pickValues(names, form.formState.defaultValues ?? {}, undefined) as Partial<Values>;
   }
 
   return {
@@ -112,4 +112,10 @@ export function useFieldValue<Values, Name extends keyof Values & string>(
 ): Values[Name] | undefined {
   const value = useWatch({ control: editor.form.control, name: name as string, exact: true });
   return (value ?? undefined) as Values[Name] | undefined;
+}
+
+/** Returns the values that count as unedited, which a sync can change while the editor is open. */
+export function useDefaultValues<Values>(editor: EditorState<Values>): Partial<Values> {
+  const { defaultValues = {} } = useFormState({ control: editor.form.control });
+  return pickValues(Object.keys(defaultValues), defaultValues, undefined) as Partial<Values>;
 }

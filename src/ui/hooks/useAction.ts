@@ -50,10 +50,10 @@ export function useAction<Args extends unknown[]>(
       if (!(error instanceof InputError)) reportFailure(logger, failureTitle, error);
       // The next account must not see a failure of the previous one.
       if (!scope?.signal.aborted) showError(error);
-    } finally {
-      isPendingRef.current = false;
-      setIsPending(false);
     }
+    // Not in a `finally` clause, which would make React Compiler skip this hook.
+    isPendingRef.current = false;
+    setIsPending(false);
   }
 
   return { run, isPending };

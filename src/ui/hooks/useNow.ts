@@ -5,6 +5,9 @@ import { combineSubscriptions } from '@/store/backgroundTask';
 import { subscribeToEvent, type StoreEvent } from '@/store/events';
 import { getCorrectedTimeMs } from '@/store/serverClock';
 import { useAppStore } from '@/store/StoreContext';
+import { useStoreValue } from '@/store/useStoreValue';
+
+export type PhoneTime = { nowMs: number; timeZone: string };
 
 type TimeSource = { getTimeMs(store: AppStore): number; events: readonly StoreEvent[] };
 
@@ -42,4 +45,13 @@ export function useNow(intervalMs = MINUTE_MS): number {
 /** Like `useNow`, corrected by the server's clock. Use it for the age of downloaded data. */
 export function useCorrectedNow(intervalMs = MINUTE_MS): number {
   return useTimeMs(CORRECTED_TIME, intervalMs);
+}
+
+/** Returns the phone's time zone, read on every render and when the app enters the foreground. */
+export function usePhoneTimeZone(): string {
+  return useStoreValue('foreground', (store) => store.services.clock.getTimeZone());
+}
+
+export function usePhoneTime(): PhoneTime {
+  return { nowMs: useNow(), timeZone: usePhoneTimeZone() };
 }

@@ -1,9 +1,7 @@
 import { getLocalDate, type LocalDate } from '@domain/time/localDates';
-import { useServices } from '@/services/ServicesContext';
-import { useNow } from './useNow';
+import { useNow, usePhoneTimeZone } from './useNow';
 
 /** Returns the current date in the phone's time zone. */
 export function useToday(): LocalDate {
-  const { clock } = useServices();
-  return getLocalDate(useNow(), clock.getTimeZone());
+  return getLocalDate(useNow(), usePhoneTimeZone());
 }
