@@ -51,6 +51,7 @@ const BROWSER_STYLE_PATTERN =
 const ENDLESS_LOOP_SELECTOR =
   ':matches(WhileStatement[test.type="Literal"], DoWhileStatement[test.type="Literal"], ForStatement:not([test]))';
 
+// A call in the body of a component or a hook, outside its handlers and effects.
 const RENDER_CALL_SELECTOR =
   ':function[id.name=/^(use)?[A-Z]/] CallExpression:not(:function :function *)';
 
@@ -58,6 +59,10 @@ const RESTRICTED_SYNTAX = [
   {
     selector: `${RENDER_CALL_SELECTOR}:matches([callee.name=/^get(LocalState|Profile|Records?)$/], [callee.property.name=/^(getDefaultValues|getTimeMs|getTimeZone|getValues|isOnline)$/])`,
     message: 'React Compiler caches this result. Read changing state through a subscribing hook.',
+  },
+  {
+    selector: ':not(VariableDeclarator) > CallExpression[callee.name="useRef"]',
+    message: 'React Compiler can make a nested useRef call conditional. Assign it to a variable.',
   },
   {
     selector: `${ENDLESS_LOOP_SELECTOR} > BlockStatement > IfStatement[alternate]:last-child`,

@@ -51,7 +51,7 @@ function MeterConflictAlert({ boat, engine }: { boat: Boat; engine: EngineLog })
             subtitle={formatDateOf(event.occurredAt, timeZone)}
             value={formatHours(getEventHours(event))}
             hasChevron
-            onPress={() => router.push(getEditorHref(event, boat, engine))}
+            onPress={() => router.navigate(getEditorHref(event, boat, engine))}
           />
         ))}
       </Section>

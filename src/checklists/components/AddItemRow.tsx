@@ -21,7 +21,8 @@ export function AddItemRow({ checklistId, inputRef, onInputMove }: Props) {
   const store = useAppStore();
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
-  useExitGuard({ hasUnsavedChanges: hasText, isWriting: false, isFinishedRef: useRef(false) });
+  const isFinishedRef = useRef(false);
+  useExitGuard({ hasUnsavedChanges: hasText, isWriting: false, isFinishedRef });
 
   const addition = useAction('Couldn’t add the item', async () => {
     if (!hasText) return;

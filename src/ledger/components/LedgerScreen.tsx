@@ -158,7 +158,7 @@ function AddEntryButton({ boat }: { boat: Boat }) {
         <OptionPicker
           title="Add"
           options={listNewEntryRoutes(boat.id)}
-          onSelect={(href) => router.push(href)}
+          onSelect={(href) => router.navigate(href)}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

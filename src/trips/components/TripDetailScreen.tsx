@@ -43,7 +43,7 @@ function CatchesSection({ catches, timeZone }: { catches: Catch[]; timeZone: str
           subtitle={formatTime(caughtAt, timeZone)}
           value={weightLb === undefined ? undefined : formatQuantity('weight', weightLb)}
           hasChevron
-          onPress={() => router.push(`/catches/edit?id=${id}`)}
+          onPress={() => router.navigate(`/catches/edit?id=${id}`)}
         />
       ))}
     </Section>
@@ -84,7 +84,9 @@ export function TripDetailScreen({ trip }: { trip: Trip }) {
     <Sheet
       title={formatTripDay(trip, phoneTime)}
       subtitle={formatTripTimes(trip, phoneTime)}
-      left={<HeaderButton label="Edit" onPress={() => router.push(`/trips/edit?id=${trip.id}`)} />}
+      left={
+        <HeaderButton label="Edit" onPress={() => router.navigate(`/trips/edit?id=${trip.id}`)} />
+      }
     >
       <ScrollBody>
         <TrackPreview trip={trip} catches={catches} />

@@ -35,7 +35,7 @@ function TripRow({ trip, fuel }: { trip: Trip; fuel: TripFuel | undefined }) {
       subtitle={facts.filter((text) => text !== MISSING_VALUE).join(' · ')}
       value={fuel?.cost === undefined ? undefined : formatQuantity('money', fuel.cost)}
       hasChevron
-      onPress={() => router.push(`/trips/detail?id=${trip.id}`)}
+      onPress={() => router.navigate(`/trips/detail?id=${trip.id}`)}
     />
   );
 }
@@ -84,7 +84,7 @@ export function TripListScreen({ boatId }: { boatId?: string }) {
         <IconButton
           icon="plus"
           label="Add trip"
-          onPress={() => router.push(`/trips/edit?boatId=${boat.id}`)}
+          onPress={() => router.navigate(`/trips/edit?boatId=${boat.id}`)}
         />
       )}
     >
