@@ -86,7 +86,7 @@ async function addLargeField(
   } catch {
     addOmission(
       job,
-      'damagedTrack',
+      'corruptTrack',
       id,
       getParentReference(collection, record) ?? { collection, id },
     );

@@ -10,7 +10,7 @@ import type { AppStore } from '@/store/appStore';
 import { getRecord } from '@/store/records';
 
 const OMISSION_REASONS = {
-  damagedTrack: {
+  corruptTrack: {
     itemType: 'track',
     text: 'The track is damaged on this phone, and couldn’t be downloaded again.',
   },

@@ -45,7 +45,7 @@ export function createTracksGpxWriter(job: ExportJob): TextWriter {
     async writeText(appendText, options) {
       async function appendTrack(trip: Trip): Promise<void> {
         const element = await waitUnlessCancelled(job, buildTrackElement(job.store, trip)).catch(
-          () => addOmission(job, 'damagedTrack', trip.id, { collection: 'trips', id: trip.id }),
+          () => addOmission(job, 'corruptTrack', trip.id, { collection: 'trips', id: trip.id }),
         );
         if (element) appendText(element);
       }
