@@ -20,7 +20,7 @@ import { startTripRecording } from '@/trips/recording/startTripRecording';
 
 /** Opens the route of a tapped notification above the current screen, which keeps unsaved edits. */
 function startNotificationRouting(store: AppStore): Unsubscribe {
-  return store.services.notifications.subscribeToTaps((href) => router.navigate(href));
+  return store.services.notifications.subscribeToTaps((href) => router.push(href));
 }
 
 const TASK_STARTERS = [
