@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { Boat } from '@domain/records/collections';
 import { useMeterRecords } from '@/boats/hooks/useEngines';
 import { useRecords } from '@/store/useRecords';
@@ -12,8 +11,5 @@ export function useLedger(boat: Boat): LedgerEntry[] {
   const tracks = useRecords('tracks');
   const fuelPurchases = useRecords('fuelPurchases');
   const expenses = useRecords('expenses');
-  return useMemo(
-    () => listLedgerEntries(boat, { ...meterRecords, tracks, fuelPurchases, expenses }, timeZone),
-    [boat, meterRecords, tracks, fuelPurchases, expenses, timeZone],
-  );
+  return listLedgerEntries(boat, { ...meterRecords, tracks, fuelPurchases, expenses }, timeZone);
 }

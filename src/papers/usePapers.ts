@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { LiveRecord } from '@domain/records/collections';
 import { PAPER_KINDS } from '@domain/records/papers';
 import { getExpiryStatus } from '@/reminders/expiry';
@@ -15,7 +14,7 @@ function comparePapers(first: Paper, second: Paper): number {
 /** Returns the user's papers, sorted by kind and name. */
 export function usePapers(): Paper[] {
   const papers = useRecords('papers');
-  return useMemo(() => [...papers].sort(comparePapers), [papers]);
+  return [...papers].sort(comparePapers);
 }
 
 /** Returns the papers that have expired or will expire soon. */

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -17,7 +17,7 @@ function createNavigationTheme({ isDark, colors }: Theme) {
 /** Provides the theme, gestures, keyboard tracking and toasts that the shared components need. */
 export function UiProvider({ mode, children }: { mode: ThemeMode; children: ReactNode }) {
   const theme = THEMES[mode];
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationTheme = createNavigationTheme(theme);
 
   // Alerts, pickers and the keyboard follow the app's color scheme.
   useEffect(() => {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { z } from 'zod';
 import { MAX_DOCUMENT_PHOTO_COUNT, type receiptFields } from '@domain/records/ledger';
 import type { PhotoOwnerType } from '@domain/records/photos';
@@ -29,10 +28,8 @@ type Props = {
 
 export function ReceiptFields({ editor, photos, collection, notePlaceholder = 'Optional' }: Props) {
   const records = useRecords(collection);
-  const vendors = useMemo(() => {
-    const newestRecords = [...records].sort((first, second) => second.updatedAt - first.updatedAt);
-    return [...new Set(newestRecords.flatMap(({ vendor }) => vendor ?? []))];
-  }, [records]);
+  const newestRecords = [...records].sort((first, second) => second.updatedAt - first.updatedAt);
+  const vendors = [...new Set(newestRecords.flatMap(({ vendor }) => vendor ?? []))];
 
   return (
     <>

@@ -1,12 +1,8 @@
-import { useMemo } from 'react';
 import type { Boat } from '@domain/records/collections';
 import { useRecords } from '@/store/useRecords';
 
 /** Returns the user's boats, sorted by name. */
 export function useBoats(): Boat[] {
   const boats = useRecords('boats');
-  return useMemo(
-    () => [...boats].sort((first, second) => first.name.localeCompare(second.name)),
-    [boats],
-  );
+  return [...boats].sort((first, second) => first.name.localeCompare(second.name));
 }

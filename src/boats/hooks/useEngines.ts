@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { calculateEngineLogs, type EngineLog, type MeterRecords } from '@domain/boats/engineLog';
 import type { Boat } from '@domain/records/collections';
 import { useRecords } from '@/store/useRecords';
@@ -9,15 +8,12 @@ export function useMeterRecords(): MeterRecords {
   const trips = useRecords('trips');
   const serviceItems = useRecords('serviceItems');
   const serviceRecords = useRecords('serviceRecords');
-  return useMemo(
-    () => ({ meterReadings, trips, serviceItems, serviceRecords }),
-    [meterReadings, trips, serviceItems, serviceRecords],
-  );
+  return { meterReadings, trips, serviceItems, serviceRecords };
 }
 
 /** Returns the engines of `boat` with their hours. */
 export function useEngines(boat: Boat): EngineLog[] {
   const records = useMeterRecords();
   const today = useToday();
-  return useMemo(() => calculateEngineLogs(boat, records, today), [boat, records, today]);
+  return calculateEngineLogs(boat, records, today);
 }

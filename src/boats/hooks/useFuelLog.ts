@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { calculateFuelLog, type FuelLog } from '@domain/boats/fuelLog';
 import { getLastDeletionMs } from '@/store/tombstones';
 import { useRecord, useRecords } from '@/store/useRecords';
@@ -11,9 +10,11 @@ export function useFuelLog(boatId: string): FuelLog {
   const fuelPurchases = useRecords('fuelPurchases');
   const meterReadings = useRecords('meterReadings');
   const lastTripDeletionMs = useStoreValue('trips', (store) => getLastDeletionMs(store, 'trips'));
-  return useMemo(
-    () =>
-      calculateFuelLog(boat, { trips, tracks, fuelPurchases, meterReadings, lastTripDeletionMs }),
-    [boat, trips, tracks, fuelPurchases, meterReadings, lastTripDeletionMs],
-  );
+  return calculateFuelLog(boat, {
+    trips,
+    tracks,
+    fuelPurchases,
+    meterReadings,
+    lastTripDeletionMs,
+  });
 }

@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Catch } from '@domain/records/collections';
 import { formatDay } from '@domain/time/timeText';
 import { useToday } from '@/ui/hooks/useToday';
@@ -40,7 +40,7 @@ type ListProps = { catches: readonly Catch[]; hasLinks: boolean; emptyState: Rea
 function CatchList({ catches, hasLinks, emptyState }: ListProps) {
   const today = useToday();
   const [pageCount, setPageCount] = useState(1);
-  const rows = useMemo(() => listLogPages(catches, pageCount), [catches, pageCount]);
+  const rows = listLogPages(catches, pageCount);
 
   function renderCatch({ item, index }: ListRenderItemInfo<Catch>) {
     const day = findDayAtIndex(rows, index);

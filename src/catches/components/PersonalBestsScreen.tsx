@@ -84,7 +84,7 @@ export function PersonalBestsScreen() {
   const catches = useRecords('catches');
   const { paddingBottom } = useBodyStyle();
   const bests = useMemo(() => calculatePersonalBests(catches), [catches]);
-  const tiles = useMemo(() => bests.flatMap(listBestCatches), [bests]);
+  const tiles = bests.flatMap(listBestCatches);
   return (
     <Sheet
       title="Personal Bests"

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { PhotoTime } from '@domain/photoMetadata';
 import { createDraftPicker, explainDenial } from '@/photos/draftPhotos';
 import { useAppStore } from '@/store/StoreContext';
@@ -33,10 +33,10 @@ const SUGGESTED_KEY_COUNT = 5;
 function useDuplicateTest(drafts: readonly PhotoCatch[]): (draft: PhotoCatch) => boolean {
   const phoneTimeZone = usePhoneTimeZone();
   const catches = useRecords('catches');
-  const loggedTimesMs = useMemo(() => {
-    const draftIds = new Set(drafts.map(({ id }) => id));
-    return new Set(catches.filter(({ id }) => !draftIds.has(id)).map(({ caughtAt }) => caughtAt));
-  }, [catches, drafts]);
+  const draftIds = new Set(drafts.map(({ id }) => id));
+  const loggedTimesMs = new Set(
+    catches.filter(({ id }) => !draftIds.has(id)).map(({ caughtAt }) => caughtAt),
+  );
   return (draft) => {
     const { caughtAt = NaN } = getDraftTime(draft, phoneTimeZone);
     return draft.time === draft.photo.metadata.time && loggedTimesMs.has(caughtAt);

@@ -63,10 +63,7 @@ export function useCatchConditions(
   );
   const weather = useConditionsSet(listBackfillKeys(query, known, nowMs));
   const { depth, request } = useDepth(known.depthFt === undefined ? query : undefined);
-  const newReadings = useMemo(
-    () => pickNewReadings(known, calculateReadings(query, weather.getEntry)),
-    [known, query, weather.getEntry],
-  );
+  const newReadings = pickNewReadings(known, calculateReadings(query, weather.getEntry));
 
   function getWeatherReason(): keyof typeof BLANK_REASONS {
     if (!isPositionCovered(query)) return 'uncovered';

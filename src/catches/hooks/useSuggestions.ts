@@ -12,7 +12,7 @@ import {
 
 export function useSuggestions(field: SuggestionField): string[] {
   const catches = useRecords('catches');
-  return useMemo(() => listSuggestions(catches, field), [catches, field]);
+  return listSuggestions(catches, field);
 }
 
 /** `suggestedNames` begins with the target species of today's plans. `position` defaults to home. */

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '@domain/time/localDates';
 import { useRecords } from '@/store/useRecords';
@@ -71,7 +70,7 @@ export function ChecklistListScreen() {
   const today = useToday();
   const checklists = useRecords('checklists');
   const items = useRecords('checklistItems');
-  const summaries = useMemo(() => listChecklistSummaries(checklists, items), [checklists, items]);
+  const summaries = listChecklistSummaries(checklists, items);
 
   return (
     <Sheet

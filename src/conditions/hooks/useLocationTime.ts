@@ -9,8 +9,5 @@ export function useLocationTime({ lat, lon }: Position): LocationTime {
   const phoneTimeZone = usePhoneTimeZone();
   const nowMs = useCorrectedNow();
   const timeZone = useMemo(() => getLocationTimeZone({ lat, lon }), [lat, lon]);
-  return useMemo(
-    () => ({ nowMs, today: getLocalDate(nowMs, timeZone), timeZone, phoneTimeZone }),
-    [nowMs, timeZone, phoneTimeZone],
-  );
+  return { nowMs, today: getLocalDate(nowMs, timeZone), timeZone, phoneTimeZone };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { Position } from '@domain/geo';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { joinText } from '@domain/text/joinText';
@@ -108,14 +108,10 @@ function EntryRow({
 /** Maps the new catches, or else the new spots. */
 function ItemMap({ items }: { items: ImportItem[] }) {
   const collection = items[0]?.collection ?? 'spots';
-  const markers = useMemo(
-    () =>
-      items.flatMap((item) =>
-        item.collection === collection && item.collection !== 'trips'
-          ? { id: item.id, lat: item.fields.lat, lon: item.fields.lon }
-          : [],
-      ),
-    [items, collection],
+  const markers = items.flatMap((item) =>
+    item.collection === collection && item.collection !== 'trips'
+      ? { id: item.id, lat: item.fields.lat, lon: item.fields.lon }
+      : [],
   );
   if (markers.length === 0) return null;
   return (

@@ -86,7 +86,7 @@ function Timeline({ boat }: { boat: Boat }) {
   const [selectedCategory, setCategory] = useState<LedgerCategory>();
 
   // A selection lapses when its last entry is deleted or moved.
-  const years = useMemo(() => [...new Set(entries.map(getYear))], [entries]);
+  const years = [...new Set(entries.map(getYear))];
   const year = years.find((other) => other === selectedYear);
   const periodEntries = useMemo(() => filterByPeriod(entries, year), [entries, year]);
   const categories = (Object.keys(CATEGORIES) as LedgerCategory[]).filter((other) =>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { formatHours } from '@domain/boats/engineHours';
 import type { Engine } from '@domain/boats/engines';
 import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
@@ -129,7 +128,7 @@ function HistoryRow({ task, record, engines }: HistoryRowProps) {
 function TaskDetail({ task }: { task: TaskStatus }) {
   const { item, boat, records } = task;
   const engines = useEngines(boat);
-  const history = useMemo(() => sortHistory(records), [records]);
+  const history = sortHistory(records);
   return (
     <Sheet
       title={item.task}

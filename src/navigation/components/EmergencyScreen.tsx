@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { SECOND_MS } from '@domain/durations';
 import { METERS_PER_NM } from '@domain/geo';
@@ -172,7 +172,7 @@ function findLatestTrip(trips: readonly Trip[]): Trip | undefined {
 function MaydaySection() {
   const boats = useRecords('boats');
   const trips = useRecords('trips');
-  const latestBoatId = useMemo(() => findLatestTrip(trips)?.boatId, [trips]);
+  const latestBoatId = findLatestTrip(trips)?.boatId;
   const [selectedBoatId, setSelectedBoatId] = useState<string>();
   const boat = boats.find(({ id }) => id === (selectedBoatId ?? latestBoatId)) ?? boats[0];
 

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { doesLineCrossLand } from '@domain/coastline/coast';
 import { calculateBearingDeg, calculateDistanceNm } from '@domain/geo';
@@ -42,10 +41,7 @@ function DestinationReadings({ destination }: Props) {
   const timeZone = usePhoneTimeZone();
   const { fix, liveFix } = useUserFix();
   const { units } = useUnits();
-  const crossesLand = useMemo(
-    () => fix !== null && doesLineCrossLand(fix, destination),
-    [fix, destination],
-  );
+  const crossesLand = fix !== null && doesLineCrossLand(fix, destination);
   const range = fix && formatRangeParts(calculateDistanceNm(fix, destination), units);
   const bearing = fix && formatMagneticParts(calculateBearingDeg(fix, destination), fix);
   const arrival = liveFix && formatArrivalParts(liveFix, destination, timeZone);

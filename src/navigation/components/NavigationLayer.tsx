@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
@@ -37,7 +36,7 @@ export function getDestinationGlyph({
 type BoatSymbolProps = { hasCourse: boolean; isLive: boolean };
 
 /** A hull that points up, or a dot if the boat has no course. It is hollow without a live fix. */
-const BoatSymbol = memo(function BoatSymbol({ hasCourse, isLive }: BoatSymbolProps) {
+function BoatSymbol({ hasCourse, isLive }: BoatSymbolProps) {
   const { colors } = useTheme();
   const fill = isLive ? colors.text : colors.grouped;
   const stroke = isLive ? colors.onAccent : colors.tertiaryText;
@@ -53,7 +52,7 @@ const BoatSymbol = memo(function BoatSymbol({ hasCourse, isLive }: BoatSymbolPro
       )}
     </Svg>
   );
-});
+}
 
 /** Everything on the map that moves with a fix. */
 function BoatMarker({ destination }: { destination: Destination | null }) {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 import type { Position } from '@domain/geo';
 import { useAppStore } from '@/store/StoreContext';
@@ -17,10 +16,8 @@ function useNavigationState() {
 export function useDestination(): Destination | null {
   const { destination } = useNavigationState();
   const spot = useRecord('spots', destination?.spotId);
-  return useMemo(() => {
-    if (!destination || !spot) return destination;
-    return { ...destination, name: spot.name, lat: spot.lat, lon: spot.lon };
-  }, [destination, spot]);
+  if (!destination || !spot) return destination;
+  return { ...destination, name: spot.name, lat: spot.lat, lon: spot.lon };
 }
 
 /** The mark is the destination or, if that is not nearby, the spot that Mark saved last. */

@@ -75,15 +75,9 @@ export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
   const home = useMemo(() => ({ lat: homeLat, lon: homeLon }), [homeLat, homeLon]);
   const notices = useMemo(() => listActiveNotices(content?.feeds ?? [], nowMs), [content, nowMs]);
   const hasNotices = notices.length > 0;
-  const hasNoticesNearHome = useMemo(
-    () => notices.some((notice) => isNearPosition(notice, home)),
-    [notices, home],
-  );
+  const hasNoticesNearHome = notices.some((notice) => isNearPosition(notice, home));
   const origin = isNearHomeSelected && hasNoticesNearHome ? home : undefined;
-  const matches = useMemo(
-    () => filterNotices(notices, selectedFilter, deferredQuery, origin),
-    [notices, selectedFilter, deferredQuery, origin],
-  );
+  const matches = filterNotices(notices, selectedFilter, deferredQuery, origin);
   const gapsText = content ? formatGaps(content, nowMs) : '';
   const issuersText = content ? formatMissingIssuers(content, districtId) : '';
 

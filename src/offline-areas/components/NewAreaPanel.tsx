@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COVERAGE_TEXT, isPositionCovered } from '@domain/conditions/coverage';
@@ -30,10 +30,8 @@ import { getAreas } from '../offlineAreas';
 function useEstimatedSizeBytes(bounds: Bounds): number | undefined {
   const spots = useRecords('spots');
   const nowMs = useNow();
-  return useMemo(() => {
-    if (isAreaTooLarge(bounds)) return undefined;
-    return estimateSizeBytes(listAreaKeys(bounds, spots, nowMs));
-  }, [bounds, spots, nowMs]);
+  if (isAreaTooLarge(bounds)) return undefined;
+  return estimateSizeBytes(listAreaKeys(bounds, spots, nowMs));
 }
 
 /** The name, extent and estimated size of the framed area, above its Download button. */

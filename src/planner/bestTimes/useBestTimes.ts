@@ -32,7 +32,7 @@ export function useBestTimes(position: Position, tideStationId?: string) {
   const { nowMs, today } = time;
 
   const week = useMemo(() => createWeekQuery(position, today), [position, today]);
-  const tide = useMemo(() => computeTide(tideStation, week), [tideStation, week]);
+  const tide = computeTide(tideStation, week);
   const sample = useMemo(
     () => sampleWeek(week, marine.point, tide, logPatterns ?? []),
     [week, marine.point, tide, logPatterns],

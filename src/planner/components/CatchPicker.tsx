@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { Catch } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
@@ -18,7 +17,7 @@ type Props = { onSelect(catchRecord: Catch): void; onClose(): void };
 export function CatchPicker({ onSelect, onClose }: Props) {
   const { units } = useUnits();
   const { matches, filter, setFilter, countText } = useFilteredCatches();
-  const rows = useMemo(() => sortNewestFirst(matches), [matches]);
+  const rows = sortNewestFirst(matches);
   return (
     <ModalSheet
       title="Copy from Catch"

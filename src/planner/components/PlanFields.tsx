@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import type { LocalDate } from '@domain/time/localDates';
 import { getLocationTimeZone } from '@domain/time/timeZones';
@@ -24,14 +23,12 @@ import { WindowField } from './WindowField';
 
 function useSpotOptions(selectedId: string | undefined, hasNewSpot: boolean): Option<string>[] {
   const spots = useSortedSpots(null);
-  return useMemo(() => {
-    const options = spots.map(({ id, name }) => ({ value: id, label: name }));
-    if (hasNewSpot) options.unshift({ value: NEW_SPOT_ID, label: 'New spot' });
-    if (selectedId && !options.some(({ value }) => value === selectedId)) {
-      options.unshift({ value: selectedId, label: 'Deleted spot' });
-    }
-    return options;
-  }, [spots, selectedId, hasNewSpot]);
+  const options = spots.map(({ id, name }) => ({ value: id, label: name }));
+  if (hasNewSpot) options.unshift({ value: NEW_SPOT_ID, label: 'New spot' });
+  if (selectedId && !options.some(({ value }) => value === selectedId)) {
+    options.unshift({ value: selectedId, label: 'Deleted spot' });
+  }
+  return options;
 }
 
 function formatSpotHint(spot: SpotValues | undefined, isNewSpot: boolean): string | undefined {
@@ -49,10 +46,7 @@ type ForecastProps = { editor: EditorState<PlanValues>; spot: SpotValues; date: 
 function PlanForecast({ editor, spot, date }: ForecastProps) {
   const windowStartMinute = useFieldValue(editor, 'windowStartMinute');
   const windowEndMinute = useFieldValue(editor, 'windowEndMinute');
-  const visits = useMemo(
-    () => [getPlanVisit({ date, windowStartMinute, windowEndMinute }, spot)] as const,
-    [date, windowStartMinute, windowEndMinute, spot],
-  );
+  const visits = [getPlanVisit({ date, windowStartMinute, windowEndMinute }, spot)] as const;
   const { assessment, request, nowMs } = useAssessment(visits);
   if (!assessment) return null;
 

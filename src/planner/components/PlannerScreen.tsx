@@ -47,7 +47,7 @@ function formatPageLabel(dates: LocalDate[], today: LocalDate): string {
 }
 
 function RunRow({ run, today }: { run: PlannedRun; today: LocalDate }) {
-  const visits = useMemo(() => listRunVisits(run), [run]);
+  const visits = listRunVisits(run);
   return (
     <Row
       icon="map-marker-distance"
@@ -100,7 +100,7 @@ export function PlannerScreen() {
   const runs = useRecords('runs');
   const grid = useSpotGrid(today);
   const [pageIndex, setPageIndex] = useState(0);
-  const planItems = useMemo(() => listPlanItems(plans, runs, today), [plans, runs, today]);
+  const planItems = listPlanItems(plans, runs, today);
   const items = useMemo((): Item[] => {
     const spotItems = grid.spots.map((spot): Item => ({ kind: 'spot', id: spot.id, spot }));
     return [...spotItems, { kind: 'gridFooter' }, ...planItems];

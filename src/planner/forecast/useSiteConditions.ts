@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import type { ConditionsKey } from '@domain/conditions/keys';
 import { MINUTE_MS } from '@domain/durations';
 import {
@@ -25,9 +25,9 @@ function isForecastKey(key: ConditionsKey | undefined): boolean {
  */
 export function useSiteConditions(sites: readonly Site[]) {
   const nowMs = useCorrectedNow(CLOCK_INTERVAL_MS);
-  const siteKeys = useMemo(() => listSiteKeys(sites), [sites]);
+  const siteKeys = listSiteKeys(sites);
   const { getEntry: getSiteEntry, ...siteRequest } = useConditionsSet(siteKeys);
-  const advisoryKeys = useMemo(() => listAdvisoryKeys(sites, getSiteEntry), [sites, getSiteEntry]);
+  const advisoryKeys = listAdvisoryKeys(sites, getSiteEntry);
   const { getEntry: getAdvisoryEntry, ...advisoryRequest } = useConditionsSet(advisoryKeys);
 
   const getEntry = useCallback<EntryLookup>(
@@ -50,18 +50,15 @@ export function useSiteConditions(sites: readonly Site[]) {
 export function useAssessor(sites: readonly Site[]) {
   const limits = useProfile();
   const { getEntry, request, nowMs } = useSiteConditions(sites);
-  const assessVisits = useMemo(
-    () => createAssessor(getEntry, limits, nowMs),
-    [getEntry, limits, nowMs],
-  );
+  const assessVisits = createAssessor(getEntry, limits, nowMs);
   return { assessVisits, request, nowMs };
 }
 
 /** Downloads nothing for visits that have ended or are beyond the forecast. */
 export function useAssessment(visits: readonly Visit[]) {
   const nowMs = useCorrectedNow(CLOCK_INTERVAL_MS);
-  const sites = useMemo(() => listForecastSites(visits, nowMs), [visits, nowMs]);
+  const sites = listForecastSites(visits, nowMs);
   const { assessVisits, request } = useAssessor(sites);
-  const assessment = useMemo(() => assessVisits(visits), [assessVisits, visits]);
+  const assessment = assessVisits(visits);
   return { assessment, assessVisits, request, nowMs };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Spot } from '@domain/records/collections';
 import { forEachInSteps } from '@domain/steps';
@@ -31,23 +31,21 @@ function useSpotSearch(spots: readonly Spot[], query: string): readonly Spot[] {
   useSteps(useCallback(() => forEachInSteps(spots, getSpotSearchTerms), [spots]));
 
   const deferredQuery = useDeferredValue(query);
-  return useMemo(() => searchSpots(spots, deferredQuery), [spots, deferredQuery]);
+  return searchSpots(spots, deferredQuery);
 }
 
 /** `ids` is undefined unless the user is selecting. `spots` has only those that are still listed. */
 function useSpotSelection(listedSpots: readonly Spot[]) {
   const [ids, setIds] = useState<ReadonlySet<string>>();
-  const spots = useMemo(
-    () => (ids ? listedSpots.filter(({ id }) => ids.has(id)) : []),
-    [listedSpots, ids],
-  );
-  const toggleSpot = useCallback((id: string) => {
+  const spots = ids ? listedSpots.filter(({ id }) => ids.has(id)) : [];
+
+  function toggleSpot(id: string) {
     setIds((previousIds) => {
       const nextIds = new Set(previousIds);
       if (!nextIds.delete(id)) nextIds.add(id);
       return nextIds;
     });
-  }, []);
+  }
 
   return {
     ids,

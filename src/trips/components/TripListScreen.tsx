@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { hasFuel, type TripFuel } from '@domain/boats/fuelEfficiency';
 import type { Boat, Trip } from '@domain/records/collections';
 import { formatCount, MISSING_VALUE } from '@domain/text/numberText';
@@ -42,7 +41,7 @@ function TripRow({ trip, fuel }: { trip: Trip; fuel: TripFuel | undefined }) {
 
 function TripList({ boat }: { boat: Boat }) {
   const { trips, fillUps, fuelByTripId } = useFuelLog(boat.id);
-  const newestTrips = useMemo(() => [...trips].reverse(), [trips]);
+  const newestTrips = [...trips].reverse();
   const hasTrips = trips.length > 0;
 
   return (

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { TimedPosition } from '@domain/geo';
 import type { Trip } from '@domain/records/collections';
 import { removeOutliers } from '@domain/tracks/trackOutliers';
@@ -32,6 +32,6 @@ export function useLoadedTrack({
     );
   }, [store, tripId, writeId]);
 
-  const points = useMemo(() => trimTrack(result.points, trackEndAt), [result.points, trackEndAt]);
+  const points = trimTrack(result.points, trackEndAt);
   return writeId ? { status: result.status, points } : NO_TRACK;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 const DRAG_THRESHOLD = 6;
@@ -15,31 +15,29 @@ type Options = {
 export function useScrubGesture({ testId, isEnabled = true, onSelect }: Options) {
   const [touchX, setTouchX] = useState<number | null>(null);
 
-  const gesture = useMemo(() => {
-    function endGesture({ x }: { x: number }, isCompleted: boolean) {
-      setTouchX(null);
-      if (isCompleted) onSelect?.(x);
-    }
-    const createPan = () =>
-      Gesture.Pan()
-        .enabled(isEnabled)
-        .runOnJS(true)
-        .onStart((event) => setTouchX(event.x))
-        .onUpdate((event) => setTouchX(event.x))
-        .onEnd(endGesture);
-    return Gesture.Race(
-      createPan()
-        .withTestId(testId)
-        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-        .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
-      createPan().activateAfterLongPress(HOLD_DURATION_MS),
-      Gesture.Tap()
-        .enabled(onSelect !== undefined)
-        .runOnJS(true)
-        .maxDistance(DRAG_THRESHOLD)
-        .onEnd(endGesture),
-    );
-  }, [testId, isEnabled, onSelect]);
+  function endGesture({ x }: { x: number }, isCompleted: boolean) {
+    setTouchX(null);
+    if (isCompleted) onSelect?.(x);
+  }
+  const createPan = () =>
+    Gesture.Pan()
+      .enabled(isEnabled)
+      .runOnJS(true)
+      .onStart((event) => setTouchX(event.x))
+      .onUpdate((event) => setTouchX(event.x))
+      .onEnd(endGesture);
+  const gesture = Gesture.Race(
+    createPan()
+      .withTestId(testId)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
+    createPan().activateAfterLongPress(HOLD_DURATION_MS),
+    Gesture.Tap()
+      .enabled(onSelect !== undefined)
+      .runOnJS(true)
+      .maxDistance(DRAG_THRESHOLD)
+      .onEnd(endGesture),
+  );
 
   return { gesture, touchX };
 }

@@ -4,7 +4,6 @@ import {
   notificationAsync,
   NotificationFeedbackType,
 } from 'expo-haptics';
-import { useCallback } from 'react';
 import { useServices } from '@/services/ServicesContext';
 
 const HAPTICS = {
@@ -17,10 +16,7 @@ const HAPTICS = {
 /** Returns `playHaptic`. A haptic that fails is logged and never interrupts its action. */
 export function useHaptics(): (kind: keyof typeof HAPTICS) => void {
   const { logger } = useServices();
-  return useCallback(
-    (kind) => {
-      HAPTICS[kind]().catch((error: unknown) => logger.logError('playHaptic', error));
-    },
-    [logger],
-  );
+  return (kind) => {
+    HAPTICS[kind]().catch((error: unknown) => logger.logError('playHaptic', error));
+  };
 }

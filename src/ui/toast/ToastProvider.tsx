@@ -1,12 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
 import { SECOND_MS } from '@domain/durations';
 import { subscribeToEvent } from '@/store/events';
 import type { SessionScope } from '@/store/sessionScope';
@@ -63,15 +55,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
   }, []);
 
-  const outletState = useMemo(
-    () => ({
-      toast,
-      activeOutletId: outletIds.at(-1),
-      registerOutlet,
-      dismissToast: () => setToast(null),
-    }),
-    [toast, outletIds, registerOutlet, setToast],
-  );
+  const outletState = {
+    toast,
+    activeOutletId: outletIds.at(-1),
+    registerOutlet,
+    dismissToast: () => setToast(null),
+  };
 
   return (
     <ShowToastContext value={setToast}>

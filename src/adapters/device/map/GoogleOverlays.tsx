@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Marker, Overlay, Polyline } from 'react-native-maps';
 import type {
@@ -70,7 +70,7 @@ export function GoogleImageOverlay({ uri, bounds }: MapImageOverlayProps) {
 }
 
 export function GooglePolyline({ points, color, width, zIndex = 0 }: MapPolylineProps) {
-  const coordinates = useMemo(() => points.map(convertToLatLng), [points]);
+  const coordinates = points.map(convertToLatLng);
 
   return (
     <Polyline

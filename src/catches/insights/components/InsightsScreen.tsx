@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { Catch } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatCount, formatNumber } from '@domain/text/numberText';
@@ -107,10 +106,7 @@ function PatternSummary({ insights }: { insights: Insight[] }) {
 function Insights({ catches }: { catches: readonly Catch[] }) {
   const { units } = useUnits();
   const snapshots = useRecords('catchConditions');
-  const insights = useMemo(
-    () => calculateInsights(catches, indexCatchConditions(catches, snapshots), units),
-    [catches, snapshots, units],
-  );
+  const insights = calculateInsights(catches, indexCatchConditions(catches, snapshots), units);
   return (
     <>
       <PatternSummary insights={insights} />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { Position } from '@domain/geo';
 import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
@@ -73,10 +73,7 @@ function BestTimesReport({ position, spot, date }: Props) {
 export function BestTimesScreen({ position, spot: selectedSpot, date }: Props) {
   const spots = useRecords('spots');
   // Planning a window saves the point as a spot, to which the next window then belongs.
-  const spot = useMemo(
-    () => selectedSpot ?? createSpotFinder(spots)(position),
-    [selectedSpot, spots, position],
-  );
+  const spot = selectedSpot ?? createSpotFinder(spots)(position);
   return (
     <Sheet title="Best Times" subtitle={spot?.name ?? formatCoordinates(position)}>
       <ScrollBody>

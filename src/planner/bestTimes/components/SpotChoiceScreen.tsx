@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
@@ -49,7 +49,7 @@ export function SpotChoiceScreen() {
   const spots = useSortedSpots(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => searchSpots(spots, deferredQuery), [spots, deferredQuery]);
+  const matches = searchSpots(spots, deferredQuery);
   const hasSpots = spots.length > 0;
 
   return (

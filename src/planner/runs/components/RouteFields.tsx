@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { Position } from '@domain/geo';
 import { MAX_WAYPOINT_COUNT } from '@domain/records/runs';
 import { formatCoordinates } from '@domain/text/coordinateText';
@@ -40,19 +40,16 @@ export function useDraftRoute(editor: EditorState<RunValues>): DraftRoute {
   const waypoints = useFieldValue(editor, 'waypoints');
   const destinationLat = useFieldValue(editor, 'destinationLat');
   const destinationLon = useFieldValue(editor, 'destinationLon');
-  return useMemo(
-    () => ({
-      dock: createPosition(dockLat, dockLon),
-      waypoints: waypoints ?? [],
-      destination: createPosition(destinationLat, destinationLon),
-    }),
-    [dockLat, dockLon, waypoints, destinationLat, destinationLon],
-  );
+  return {
+    dock: createPosition(dockLat, dockLon),
+    waypoints: waypoints ?? [],
+    destination: createPosition(destinationLat, destinationLon),
+  };
 }
 
 function SpotPicker({ title, onPick, onClose }: PointRequest & { onClose(): void }) {
   const spots = useSortedSpots(null);
-  const options = useMemo(() => spots.map((spot) => ({ value: spot, label: spot.name })), [spots]);
+  const options = spots.map((spot) => ({ value: spot, label: spot.name }));
   return <OptionPicker title={title} options={options} onSelect={onPick} onClose={onClose} />;
 }
 

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
 import { MapPreview } from '@/map/components/MapPreview';
 import { DiscMarker } from '@/map/components/markers';
@@ -36,7 +35,7 @@ export function RouteOverlay({ route }: { route: DraftRoute }) {
 
 /** `route` must keep its identity while it is unchanged, because a new one moves the camera. */
 export function RoutePreview({ route }: { route: DraftRoute }) {
-  const points = useMemo(() => listDraftPoints(route), [route]);
+  const points = listDraftPoints(route);
   if (points.length === 0) return null;
   return (
     <MapPreview accessibilityLabel="Map of the route" positions={points}>

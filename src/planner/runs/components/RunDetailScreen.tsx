@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlannedRun } from '@domain/records/collections';
 import { formatDuration } from '@domain/time/timeText';
@@ -83,7 +82,7 @@ function formatDecidingParts(parts: AssessedPart[], { status }: Assessment): str
 /** The verdict, then Out, Fishing and Home. Their times show with no forecast too. */
 function RunForecast({ run, fuelPlan }: RunProps & { fuelPlan?: FuelPlan }) {
   const time = useLocationTime(getDock(run));
-  const visits = useMemo(() => listRunVisits(run), [run]);
+  const visits = listRunVisits(run);
   const { assessment, assessVisits, request, nowMs } = useAssessment(visits);
   const isForecastAvailable = hasForecast(request);
   const parts = listParts(run).map((part) => ({
@@ -176,10 +175,7 @@ function RunDetail({ run }: RunProps) {
   const { formatQuantity, formatQuantityParts } = useUnits();
   const boat = useRecord('boats', run.boatId);
   const fuelPlan = calculateFuelPlan(run, boat?.fuelCapacityGal);
-  const route = useMemo(
-    () => ({ dock: getDock(run), waypoints: run.waypoints, destination: getDestination(run) }),
-    [run],
-  );
+  const route = { dock: getDock(run), waypoints: run.waypoints, destination: getDestination(run) };
 
   return (
     <Sheet
