@@ -19,6 +19,7 @@ const DEFAULT_HEADLINE_DURATION_MS = 2 * DAY_MS;
 export const LOOKAHEAD_MS = 12 * HOUR_MS;
 
 const WITHDRAWAL_PATTERN = /(HAS EXPIRED|CANCELL?ED)$/i;
+const ADVISORY_PATTERN = /ADVISORY|WARNING|WATCH/i;
 
 type Time = Pick<LocationTime, 'nowMs' | 'timeZone'>;
 
@@ -37,8 +38,13 @@ export type AdvisoryReport = {
   isComplete: boolean;
 };
 
-/** `advisory` is absent for a hazard that only a headline announces. */
-export type Hazard = TimeRange & { name: string; advisory?: Advisory };
+export type Hazard = TimeRange & {
+  name: string;
+  /** Absent for a hazard that only a headline announces. */
+  advisory?: Advisory;
+  /** True for a headline that names no advisory, watch or warning. */
+  isCaution: boolean;
+};
 
 export function formatZoneName({ zoneId, name }: MarineZone): string {
   return name ?? `Zone ${zoneId}`;
@@ -108,23 +114,37 @@ export function listHazards({ advisories, headlines }: AdvisoryReport): Hazard[]
   const listedHazards = advisories.map((advisory) => ({
     name: advisory.event,
     advisory,
+    isCaution: false,
     ...getAdvisoryRange(advisory),
   }));
   const headlineHazards = headlines
     .filter((headline) => !advisories.some((advisory) => isAnnouncedBy(advisory, headline)))
     .map(({ text, issuedAt, endMs = issuedAt + DEFAULT_HEADLINE_DURATION_MS }) => ({
       name: formatTitleCase(text),
+      isCaution: !ADVISORY_PATTERN.test(text),
       startMs: issuedAt,
       endMs,
     }));
   return [...listedHazards, ...headlineHazards];
 }
 
-/** Lists the hazards in force at `timeMs`, then those that begin within `LOOKAHEAD_MS` of it. */
+export function isAdvisoryInForce(hazard: Hazard, timeMs: number): boolean {
+  return !hazard.isCaution && isInRange(timeMs, hazard);
+}
+
+/** The order is: warnings in force at `timeMs`, other advisories in force, later ones, cautions. */
+export function sortHazards<Item extends Hazard>(hazards: Item[], timeMs: number): Item[] {
+  function getRank(hazard: Hazard): number {
+    if (isAdvisoryInForce(hazard, timeMs)) return hazard.name.includes('Warning') ? 0 : 1;
+    return hazard.isCaution ? 3 : 2;
+  }
+  return [...hazards].sort((first, second) => getRank(first) - getRank(second));
+}
+
+/** Lists the hazards that apply at `timeMs` or begin within `LOOKAHEAD_MS`, most urgent first. */
 export function listHazardsAt(report: AdvisoryReport, timeMs: number): Hazard[] {
-  const hazards = listHazards(report);
-  return [
-    ...hazards.filter((hazard) => isInRange(timeMs, hazard)),
-    ...hazards.filter(({ startMs }) => startMs > timeMs && startMs <= timeMs + LOOKAHEAD_MS),
-  ];
+  const hazards = listHazards(report).filter(
+    ({ startMs, endMs }) => endMs > timeMs && startMs <= timeMs + LOOKAHEAD_MS,
+  );
+  return sortHazards(hazards, timeMs);
 }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import type { Station } from '@domain/conditions/stations';
 import type { Position } from '@domain/geo';
 import { getDayRange, type LocalDate } from '@domain/time/localDates';
 import type { TimeRange } from '@domain/time/timeRange';
@@ -8,12 +9,20 @@ import { createCurrentPrediction } from '../calculations/currents';
 import type { LocationTime } from '../calculations/locationTime';
 import { selectCurrentStation } from '../calculations/nearbyStations';
 import { calculateAlmanac, getTideCurveRange, type PointDay } from '../calculations/pointDay';
-import { listCurrentKeys } from '../calculations/requiredKeys';
+import { listCurrentKeys, listTideKeys } from '../calculations/requiredKeys';
+import { createTidePrediction } from '../calculations/tides';
 import { useMarinePoint, usePointTile } from './useMarinePoint';
-import { useTidePrediction } from './useTidePrediction';
 import { useTideStation } from './useTideStation';
 
-export type PointDayData = ReturnType<typeof usePointDay>;
+function useTide(station: Station | undefined, { startMs, endMs }: TimeRange) {
+  const request = useConditionsSet(station ? listTideKeys(station, { startMs, endMs }) : []);
+  const { getEntry } = request;
+  const tide = useMemo(
+    () => station && createTidePrediction(station, { startMs, endMs }, getEntry),
+    [station, startMs, endMs, getEntry],
+  );
+  return { tide, request };
+}
 
 function useTidalCurrent(position: Position, range: TimeRange) {
   const currentStation = useMemo(() => selectCurrentStation(position), [position]);
@@ -41,7 +50,7 @@ export function usePointDay(
   const { point, forecast, sst } = useMarinePoint(position);
   const tideStation = useTideStation(position, tideStationId);
   const curveRange = getTideCurveRange(date, time);
-  const { prediction: tide, ...tideRequest } = useTidePrediction(tideStation, {
+  const { tide, request: tideRequest } = useTide(tideStation, {
     startMs: Math.min(range.startMs, curveRange.startMs),
     endMs: curveRange.endMs,
   });

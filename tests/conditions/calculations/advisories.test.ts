@@ -83,9 +83,15 @@ describe('the hazards of an instant', () => {
     expect(listNames(report, 0)).toEqual([]);
   });
 
-  test('include a warning that only a headline announces, beside a listed advisory', () => {
+  test('put a warning that only a headline announces before a listed advisory', () => {
     const report = createReport(buildList([SMALL_CRAFT]), buildForecast('STORM WARNING'), 0);
 
-    expect(listNames(report, 0)).toContain('Storm Warning');
+    expect(listNames(report, 0)).toEqual(['Storm Warning', 'Small Craft Advisory']);
+  });
+
+  test('put a coming warning before a call for caution', () => {
+    const report = createReport(buildList([GALE]), buildForecast('EXERCISE CAUTION'), 0);
+
+    expect(listNames(report, 0)).toEqual(['Gale Warning', 'Exercise Caution']);
   });
 });

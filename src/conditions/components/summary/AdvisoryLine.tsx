@@ -4,8 +4,10 @@ import { formatAge } from '@domain/time/timeText';
 import { Text } from '@/ui/Text';
 import {
   formatZoneName,
+  isAdvisoryInForce,
   listHazards,
   listHazardsAt,
+  sortHazards,
   type Hazard,
 } from '../../calculations/advisories';
 import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
@@ -74,18 +76,17 @@ export function HazardLines({ zoneConditions, time, timeMs }: Props) {
   const shownTimeMs = timeMs ?? time.nowMs;
 
   return reports.map((report, zoneIndex) => {
-    const hazards = listShownHazards(report, timeMs);
+    const hazards = sortHazards(listShownHazards(report, timeMs), shownTimeMs);
     const [firstHazard] = hazards;
     if (!firstHazard) return null;
 
     const zoneName = formatZoneName(report.zone);
     const listEntry = advisories.states[zoneIndex]?.entry;
-    const isAdvisoryInForce = firstHazard.advisory && firstHazard.startMs <= shownTimeMs;
     return (
       <NoticeLine
         key={report.zone.zoneId}
         icon="alert"
-        color={isAdvisoryInForce ? 'danger' : 'warning'}
+        color={isAdvisoryInForce(firstHazard, shownTimeMs) ? 'danger' : 'warning'}
         title={firstHazard.name}
         detail={joinText([
           listPeriodTexts(firstHazard, shownTimeMs, time)[0],

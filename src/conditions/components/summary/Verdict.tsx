@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { COVERAGE_TEXT, isPositionCovered } from '@domain/conditions/coverage';
 import { joinText } from '@domain/text/joinText';
-import { formatHour } from '@domain/time/timeText';
 import { useProfile } from '@/store/profile';
 import { IconButton } from '@/ui/IconButton';
 import type { ConditionsStatus } from '../../cache/conditionsState';
 import { listHazardsAt } from '../../calculations/advisories';
-import { formatStatus, listExceededVariables } from '../../calculations/limits';
+import { formatStatus } from '../../calculations/limits';
 import type { LocationTime } from '../../calculations/locationTime';
-import { findNextHourMs, type OutlookLookup } from '../../calculations/outlook';
+import {
+  formatComingChanges,
+  formatThunderAndFog,
+  type OutlookLookup,
+} from '../../calculations/outlook';
 import type { PointDay } from '../../calculations/pointDay';
-import { FOG_TEXT, THUNDER_TEXT } from '../../calculations/weather';
 import type { ZoneConditions } from '../../hooks/useZoneConditions';
 import { LIMIT_STATUS_STYLES, type StatusStyle } from '../severityColors';
 import { AdvisoryLine, getNoHazardNotice, HazardLines } from './AdvisoryLine';
@@ -28,30 +30,17 @@ type Props = {
 
 const CAUTION_STYLE: StatusStyle = { icon: 'alert-circle', color: 'warning' };
 
-/** Returns text such as "Over them by 2 pm", if the forecast soon crosses the user's limits. */
-function formatNextChange({ getOutlook, timeMs, time }: Props): string | undefined {
-  const { status } = getOutlook(timeMs);
-  if (status === 'noForecast') return undefined;
-  const isOver = status === 'overLimit';
-  const changeMs = findNextHourMs(getOutlook, timeMs, isOver ? 'withinLimits' : 'overLimit');
-  if (changeMs === undefined) return undefined;
-  return `${isOver ? 'Within' : 'Over'} them by ${formatHour(changeMs, time.timeZone)}`;
-}
-
 function LimitsLine(props: Props) {
-  const { timeMs, getOutlook, forecastStatus, zoneConditions, onEditLimits } = props;
-  const limits = useProfile();
-  const { status, weather } = getOutlook(timeMs);
+  const { timeMs, time, getOutlook, forecastStatus, zoneConditions, onEditLimits } = props;
+  const { maxWaveHeightFt } = useProfile();
+  const outlook = getOutlook(timeMs);
+  const { status, weather } = outlook;
   const { reports, areAdvisoriesKnown } = zoneConditions;
 
   const isLoading = status === 'noForecast' && forecastStatus === 'loading';
-  const statusText = isLoading
-    ? 'Loading the forecast…'
-    : formatStatus({ status, weather, exceededVariables: listExceededVariables(weather, limits) });
-  const cautionText = joinText([
-    weather.isThunderPossible && THUNDER_TEXT,
-    weather.isFogPossible && FOG_TEXT,
-  ]);
+  const statusText = isLoading ? 'Loading the forecast…' : formatStatus(outlook);
+  const cautionText = formatThunderAndFog(weather);
+  const isOverLimitOutside = weather.isSheltered && (weather.waveHeightFt ?? 0) > maxWaveHeightFt;
   const hasHazard = reports.some((report) => listHazardsAt(report, timeMs).length > 0);
   const notice = hasHazard && areAdvisoriesKnown ? undefined : getNoHazardNotice(props);
 
@@ -67,7 +56,13 @@ function LimitsLine(props: Props) {
     <NoticeLine
       {...(needsCaution ? CAUTION_STYLE : LIMIT_STATUS_STYLES[status])}
       title={title}
-      detail={joinText([subtitle, formatNextChange(props), notice?.title, notice?.detail])}
+      detail={joinText([
+        subtitle,
+        formatComingChanges(getOutlook, timeMs, time.timeZone),
+        isOverLimitOutside && 'Open-water seas are over your limit',
+        notice?.title,
+        notice?.detail,
+      ])}
       trailing={
         <View style={styles.editButton}>
           <IconButton icon="tune-variant" label="Edit your limits" onPress={onEditLimits} />

@@ -6,15 +6,22 @@ import { formatDay, formatWeekday } from '@domain/time/timeText';
 import { DatePicker } from '@/ui/DatePicker';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { useUnits } from '@/ui/hooks/useUnits';
+import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import { CARD_RADIUS } from '@/ui/theme/metrics';
 import type { ThemeColor } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
 import { formatDirection } from '../../calculations/conditionsText';
-import type { LimitStatus } from '../../calculations/limits';
+import type { LimitResult } from '../../calculations/limits';
 import type { LocationTime } from '../../calculations/locationTime';
-import { listDayOutlooks, type DayOutlook, type OutlookLookup } from '../../calculations/outlook';
+import {
+  formatDayStatus,
+  formatThunderAndFog,
+  listDayOutlooks,
+  type DayOutlook,
+  type OutlookLookup,
+} from '../../calculations/outlook';
 import { LIMIT_STATUS_STYLES } from '../severityColors';
 
 const MAX_BAR_HEIGHT = 22;
@@ -22,13 +29,11 @@ const FULL_SCALE_KT = 25;
 // The night theme's status colors are similar, so a bar within the limits is also dimmer.
 const WITHIN_LIMITS_OPACITY = 0.65;
 
-function formatDayStatus({ steps }: DayOutlook): string {
-  const hasStatus = (status: LimitStatus) => steps.some((step) => step?.status === status);
-  if (hasStatus('advisory')) return 'with an advisory';
-  if (!hasStatus('withinLimits'))
-    return hasStatus('overLimit') ? 'over your limits' : 'no forecast';
-  const isPartial = hasStatus('overLimit') || hasStatus('noForecast');
-  return isPartial ? 'partly within your limits' : 'within your limits';
+function getBarColor(step: LimitResult | undefined): ThemeColor {
+  if (step?.weather.windKt === undefined) return 'divider';
+  const { status, weather } = step;
+  const needsCaution = weather.isThunderPossible || weather.isFogPossible;
+  return status === 'withinLimits' && needsCaution ? 'warning' : LIMIT_STATUS_STYLES[status].color;
 }
 
 /** A bar's height is the wind, on one scale for every day. Its color is the status. */
@@ -38,11 +43,10 @@ function WindBars({ steps }: DayOutlook) {
     <View style={styles.bars}>
       {steps.map((step, index) => {
         const windKt = step?.weather.windKt;
-        const color =
-          step && windKt !== undefined ? LIMIT_STATUS_STYLES[step.status].color : 'divider';
+        const color = getBarColor(step);
         const appearance = {
           height: Math.min((windKt ?? 0) / FULL_SCALE_KT, 1) * MAX_BAR_HEIGHT,
-          opacity: step?.status === 'withinLimits' ? WITHIN_LIMITS_OPACITY : 1,
+          opacity: color === 'success' ? WITHIN_LIMITS_OPACITY : 1,
           backgroundColor: colors[color],
         };
         return <View key={index} style={[styles.bar, appearance]} />;
@@ -86,6 +90,7 @@ function DayButton({ outlook, today, isSelected, onPress }: DayProps) {
     windKt !== undefined && `wind up to ${formatQuantity('windSpeed', windKt)} ${windDirection}`,
     hasWaves && `waves up to ${formatQuantity('height', waveHeightFt)}`,
     formatDayStatus(outlook),
+    formatThunderAndFog(worstWeather),
   ];
 
   return (
@@ -105,6 +110,10 @@ function DayButton({ outlook, today, isSelected, onPress }: DayProps) {
       {windDirection !== undefined && <DayText value={windDirection} />}
       <DayText {...formatQuantityParts('windSpeed', windKt)} color="text" />
       {hasWaves && <DayText {...formatQuantityParts('height', waveHeightFt)} color="text" />}
+      <View style={styles.icons}>
+        {worstWeather.isThunderPossible && <Icon name="flash" size={14} color="warning" />}
+        {worstWeather.isFogPossible && <Icon name="weather-fog" size={14} color="warning" />}
+      </View>
     </Pressable>
   );
 }
@@ -167,6 +176,7 @@ const styles = StyleSheet.create({
     gap: 1,
   },
   bar: { flex: 1, minHeight: 2, borderRadius: 1 },
+  icons: { flexDirection: 'row' },
   emphasized: { fontWeight: '600' },
   unit: { fontSize: 10, fontWeight: '400' },
 });
