@@ -2,7 +2,13 @@ import { proxy, ref } from 'valtio';
 import { normalizeLon, type Position } from '@domain/geo';
 import { clampNumber } from '@domain/numbers';
 import type { MapRegion, MapViewHandle } from '@/services/mapView';
-import { createRegion, getAspectRatio, getViewCenter, LON_SPANS } from './regions';
+import {
+  createRegion,
+  fitRegionToPositions,
+  getAspectRatio,
+  getViewCenter,
+  LON_SPANS,
+} from './regions';
 
 // The middle of the part of the view that the instruments and the legend leave, from the top.
 const FOLLOW_TOP_FRACTION = 0.58;
@@ -10,6 +16,10 @@ const FOLLOW_TOP_FRACTION = 0.58;
 const FOLLOW_TOLERANCES = { lat: 0.05, lon: 0.1 };
 // A gesture that changes the width of the view by less than this fraction is a pan.
 const MIN_ZOOM_CHANGE = 0.05;
+// Markers within this span overlap even in the narrowest view.
+const INSEPARABLE_LON_SPAN = LON_SPANS.min / 5;
+// Keeps the outermost markers clear of the buttons along the sides of the map.
+const CONTROLS_MARGIN_FACTOR = 1.5;
 
 export type MapCamera = {
   /** A valtio proxy. `region` is the one at which the camera last stopped. */
@@ -88,6 +98,26 @@ export function showPosition(
 /** Centers on `position`, and zooms in if the view is wider than `maxLonSpan`. */
 export function zoomToPosition(camera: MapCamera, position: Position, maxLonSpan: number): void {
   showPosition(camera, position, Math.min(getTargetRegion(camera).lonSpan, maxLonSpan));
+}
+
+/** Zooms in on `positions`. Returns false, without moving, if they fit in `minLonSpan`. */
+export function expandCluster(
+  camera: MapCamera,
+  positions: readonly Position[],
+  minLonSpan = INSEPARABLE_LON_SPAN,
+): boolean {
+  const region = getTargetRegion(camera);
+  const fittedRegion = fitRegionToPositions(positions, INSEPARABLE_LON_SPAN / 2);
+  if (!fittedRegion) return false;
+
+  const width = fittedRegion.lonSpan;
+  const height = width * getAspectRatio(fittedRegion);
+  const isFullyZoomedIn = region.lonSpan < LON_SPANS.min * 1.5;
+  if (isFullyZoomedIn || Math.max(width, height) < minLonSpan) return false;
+
+  const lonSpan = Math.min(Math.max(width, height) * CONTROLS_MARGIN_FACTOR, region.lonSpan / 2);
+  showPosition(camera, getViewCenter(fittedRegion), lonSpan);
+  return true;
 }
 
 /** A positive `levelCount` zooms in. Each level halves the width of the view. */

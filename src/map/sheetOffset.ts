@@ -8,6 +8,12 @@ export const getSheetState = defineSessionState(() => proxy({ heightFraction: 0 
 
 const getDetentIndexesByRouteKey = defineSessionState(() => new Map<string, number>());
 
+/** True for a full-screen page and for an editor, which leave none of the map visible. */
+export function doesRouteCoverMap({ name }: { name: string }): boolean {
+  const { presentation } = getScreenOptions(name);
+  return presentation !== undefined && presentation !== 'formSheet';
+}
+
 /** Returns the Stack's `screenListeners` for `route`, which keep `getSheetState` current. */
 export function createSheetListeners(store: AppStore, route: { key: string; name: string }) {
   const detentIndexes = getDetentIndexesByRouteKey(store);

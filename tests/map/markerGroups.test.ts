@@ -1,4 +1,4 @@
-import { selectNamedGroups, stackMarkerGroups } from '@/map/markerGroups';
+import { placeMarkerNames, stackMarkerGroups } from '@/map/markerGroups';
 import { createRegion } from '@/map/regions';
 
 function listStackedKinds(lonsByKind) {
@@ -68,7 +68,7 @@ describe('names', () => {
       name,
       position: { lat: y / 100, lon: x / 100 },
     }));
-    return [...selectNamedGroups(groups, REGION)].map(({ name }) => name);
+    return placeMarkerNames(groups, REGION, []).namedGroups.map(({ name }) => name);
   }
 
   test.each([

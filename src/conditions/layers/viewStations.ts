@@ -1,21 +1,18 @@
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
-import { isInBounds, NM_PER_DEGREE_LAT, normalizeLon, type Position } from '@domain/geo';
+import { isInBounds, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
+import { createBoxAllocator, type LabelBox } from '@/map/labelLayout';
 import { getRegionBounds } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
 import { selectTileLevel } from './viewTiles';
 
-// Each station is a marker and a request.
+// Each station is a marker and a prediction.
 const MAX_STATION_COUNT = 12;
 
-// The space that one label needs, as fractions of the view.
-const LABEL_WIDTH_FRACTION = 0.3;
-const LABEL_HEIGHT_FRACTION = 0.06;
+const LABEL_SPACING = 16;
 
-function doLabelsOverlap(first: Position, second: Position, region: MapRegion): boolean {
-  return (
-    Math.abs(first.lat - second.lat) < region.latSpan * LABEL_HEIGHT_FRACTION &&
-    Math.abs(normalizeLon(first.lon - second.lon)) < region.lonSpan * LABEL_WIDTH_FRACTION
-  );
+/** The space of a label such as "↗ ~1.2 kt". */
+export function getStationBox(position: Position): LabelBox {
+  return { position, width: 92, height: 26 };
 }
 
 /** Selects the current stations to label, nearest the center first. A wide view has none. */
@@ -28,12 +25,9 @@ export function selectViewStations(region: MapRegion): NearbyStation[] {
     .filter((station) => isInBounds(station, bounds))
     .sort((first, second) => (first.id < second.id ? -1 : 1));
 
-  const stations: NearbyStation[] = [];
-  for (const candidate of candidates) {
-    const isCovered = stations.some((station) => doLabelsOverlap(station, candidate, region));
-    if (!isCovered) stations.push(candidate);
-  }
-  return stations
+  const reserveBox = createBoxAllocator(region, [], LABEL_SPACING);
+  return candidates
+    .filter((station) => reserveBox(getStationBox(station)))
     .sort((first, second) => first.distanceNm - second.distanceNm)
     .slice(0, MAX_STATION_COUNT);
 }

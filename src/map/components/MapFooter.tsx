@@ -4,7 +4,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { useTheme } from '@/ui/theme/useTheme';
 import { useMapRegion } from '../hooks/useMapRegion';
 import { calculateScaleBar } from '../scaleBar';
-import { HaloText } from './MapLabel';
+import { HaloText } from './MapLabels';
 
 /** Also that of Google's logo, which its terms require to stay visible at the left. */
 export const MAP_FOOTER_HEIGHT = 32;

@@ -1,9 +1,10 @@
 import { Fragment } from 'react';
-import { expandCluster } from '../expandCluster';
+import { expandCluster } from '../camera';
+import { useLabelObstacles, useReservedBoxes } from '../hooks/useLabelSpace';
 import { useMapContext } from '../hooks/useMapContext';
 import { useMapRegion } from '../hooks/useMapRegion';
 import {
-  selectNamedGroups,
+  placeMarkerNames,
   stackMarkerGroups,
   type MarkerGroup,
   type MarkerStack,
@@ -20,7 +21,8 @@ export function StackedMarkers({ groups }: { groups: readonly MarkerGroup[] }) {
   const region = useMapRegion();
   const stacks = stackMarkerGroups(groups, region);
   const topGroups = stacks.map((stack) => stack[0]);
-  const namedGroups = selectNamedGroups(topGroups, region);
+  const { namedGroups, boxes } = placeMarkerNames(topGroups, region, useLabelObstacles('marker'));
+  useReservedBoxes('marker', boxes);
 
   function openStack(stack: MarkerStack) {
     const items = stack.flatMap((group) => group.items);
@@ -47,7 +49,7 @@ export function StackedMarkers({ groups }: { groups: readonly MarkerGroup[] }) {
           label={stack.map((group) => group.label).join(' and ')}
           onPress={() => openStack(stack)}
         />
-        {name !== undefined && namedGroups.has(topGroup) && (
+        {name !== undefined && namedGroups.includes(topGroup) && (
           <NameMarker position={position} name={name} onPress={() => openStack(stack)} />
         )}
       </Fragment>

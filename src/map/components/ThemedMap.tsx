@@ -13,6 +13,7 @@ import {
   setCameraRegion,
 } from '../camera';
 import { useIsOffline } from '../hooks/useIsOffline';
+import { createLabelSpace, LabelSpaceContext } from '../hooks/useLabelSpace';
 import { MapContext } from '../hooks/useMapContext';
 import { useLocationPermission } from '../hooks/useUserLocation';
 import type { MarkerChoice } from '../markerGroups';
@@ -60,6 +61,7 @@ export function ThemedMap({
   const sheetHeight = useSheetHeight();
   const bottomInset = insets.bottom + (isUnderSheets ? sheetHeight : 0);
   const [initialRegion] = useState(() => getTargetRegion(camera));
+  const [labelSpace] = useState(createLabelSpace);
   const [choices, setChoices] = useState<MarkerChoice[] | null>(null);
   const context = useMemo(() => ({ camera, showChoices: setChoices }), [camera]);
   const setView = useCallback((view: MapViewHandle | null) => attachView(camera, view), [camera]);
@@ -90,9 +92,11 @@ export function ThemedMap({
             onCameraMove={onCameraMove && ((region) => onCameraMove(camera.target ?? region))}
             onRegionChange={handleCameraStop}
           >
-            {!hasRasterOverlay && <RasterOverlay />}
-            {!mapProps.isStatic && <PlaceLabels />}
-            {children}
+            <LabelSpaceContext value={labelSpace}>
+              {!hasRasterOverlay && <RasterOverlay />}
+              {!mapProps.isStatic && <PlaceLabels />}
+              {children}
+            </LabelSpaceContext>
           </MapView>
         </MapContext>
         {isOffline && !hasRasterOverlay && (

@@ -1,7 +1,7 @@
 import { memo, useCallback } from 'react';
 import type { Position } from '@domain/geo';
 import type { Steps } from '@domain/steps';
-import { MapLabel } from '@/map/components/MapLabel';
+import { MapLabels } from '@/map/components/MapLabels';
 import { sampleRamp, type Rgb } from '@/map/raster/palette';
 import type { MapRegion } from '@/services/mapView';
 import { useServices } from '@/services/ServicesContext';
@@ -69,7 +69,7 @@ const ContourPolyline = memo(function ContourPolyline({ points, color }: Require
 
 export const DepthContours = memo(function DepthContours(props: Props) {
   const { tiles, region, scene, defaultColor } = props;
-  const { mode, colors } = useTheme();
+  const { mode } = useTheme();
   const { units } = useUnits();
   const contours = useSteps(
     useCallback(() => traceContours(tiles, region, units), [tiles, region, units]),
@@ -77,6 +77,7 @@ export const DepthContours = memo(function DepthContours(props: Props) {
   const lines = useSteps(
     useCallback(() => colorLines(contours?.lines ?? [], scene, mode), [contours, scene, mode]),
   );
+  const listLabelCandidates = useCallback(() => contours?.labelCandidates ?? [], [contours]);
 
   // Index keys reuse the native lines after a pan.
   return (
@@ -84,15 +85,7 @@ export const DepthContours = memo(function DepthContours(props: Props) {
       {lines?.map(({ points, color = defaultColor }, index) => (
         <ContourPolyline key={index} points={points} color={color} />
       ))}
-      {contours?.labels.map((label, index) => (
-        <MapLabel
-          key={index}
-          {...label}
-          fontSize={11}
-          color={colors.text}
-          haloColor={colors.onAccent}
-        />
-      ))}
+      <MapLabels kind="contour" listCandidates={listLabelCandidates} />
     </>
   );
 });

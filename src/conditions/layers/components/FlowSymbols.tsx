@@ -1,5 +1,5 @@
 import { memo, useCallback } from 'react';
-import { MapLabel } from '@/map/components/MapLabel';
+import { MapLabels } from '@/map/components/MapLabels';
 import { sampleRamp } from '@/map/raster/palette';
 import type { MapRegion } from '@/services/mapView';
 import { useServices } from '@/services/ServicesContext';
@@ -18,11 +18,19 @@ const ARROW_WIDTH = 1.5;
 /** Arrows are polylines, which stay sharp at any zoom and need no native view or bitmap. */
 export const FlowSymbols = memo(function FlowSymbols({ scene, region }: Props) {
   const { Polyline } = useServices().map;
-  const { mode, colors } = useTheme();
+  const { mode } = useTheme();
   const { units } = useUnits();
   const { layer } = scene;
   const listSymbols = useCallback(() => listFlowSymbols(scene, region), [scene, region]);
   const symbols = useSteps(hasDirection(layer.field) ? listSymbols : undefined);
+  const listValueLabels = useCallback(
+    () =>
+      (symbols?.values ?? []).map(({ position, magnitude }) => ({
+        position,
+        text: formatLayerValue(layer, magnitude, units),
+      })),
+    [symbols, layer, units],
+  );
   const ramp = getColorRamp(layer.colors, mode);
 
   // Index keys reuse the native lines after a pan.
@@ -36,16 +44,7 @@ export const FlowSymbols = memo(function FlowSymbols({ scene, region }: Props) {
           width={ARROW_WIDTH}
         />
       ))}
-      {symbols?.values.map(({ position, magnitude }, index) => (
-        <MapLabel
-          key={index}
-          position={position}
-          text={formatLayerValue(layer, magnitude, units)}
-          fontSize={13}
-          color={colors.text}
-          haloColor={colors.onAccent}
-        />
-      ))}
+      <MapLabels kind="value" listCandidates={listValueLabels} />
     </>
   );
 });

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '@domain/conditions/stations';
 import { DAY_MS } from '@domain/durations';
 import { floorToMultiple } from '@domain/numbers';
 import { joinText } from '@domain/text/joinText';
+import { useReservedBoxes } from '@/map/hooks/useLabelSpace';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useServices } from '@/services/ServicesContext';
 import { useAppStore } from '@/store/StoreContext';
@@ -22,6 +23,7 @@ import {
 import { FORECAST_DURATION_MS } from '../../calculations/forecast';
 import { listCurrentKeys } from '../../calculations/requiredKeys';
 import { DirectionArrow } from '../../components/DirectionArrow';
+import { getStationBox } from '../viewStations';
 
 const KIND_NAMES = { flood: 'Flood', ebb: 'Ebb', slack: 'Slack' };
 
@@ -86,6 +88,8 @@ function StationMarker({ station, timeMs }: { station: Station; timeMs: number }
 }
 
 export function StationCurrents({ stations, timeMs }: { stations: Station[]; timeMs: number }) {
+  const boxes = useMemo(() => stations.map(getStationBox), [stations]);
+  useReservedBoxes('station', boxes);
   return stations.map((station) => (
     <StationMarker key={station.id} station={station} timeMs={timeMs} />
   ));

@@ -2,6 +2,7 @@ import simplify from 'simplify-js';
 import { isInBounds, normalizeLon, RADIANS_PER_DEGREE, type Position } from '@domain/geo';
 import { repeatInSteps, type Steps } from '@domain/steps';
 import type { UnitSystem } from '@domain/units';
+import type { TextLabel } from '@/map/labelLayout';
 import {
   getPixelCenterLat,
   getPixelCenterLon,
@@ -15,22 +16,19 @@ import { resampleTile } from '../paintLayer';
 import { measureVisibleRanges } from '../scaleRanges';
 import type { LoadedTile } from '../viewTiles';
 import { selectContourLevels, type ContourLevel } from './contourLevels';
-import { traceIsolines, type GridPoint, type Isoline, type ValueGrid } from './isolines';
+import { traceIsolines, type GridPoint, type ValueGrid } from './isolines';
 
 export type ContourLine = { depthFt: number; points: Position[] };
 
-export type ContourLabel = { text: string; position: Position; rotationDeg: number };
+/** `labelCandidates` has those of the longest line first. */
+export type Contours = { lines: ContourLine[]; labelCandidates: TextLabel[] };
 
-export type Contours = { lines: ContourLine[]; labels: ContourLabel[] };
-
-type LabelCandidate = GridPoint & { levelIndex: number; rotationDeg: number };
+type LabelAnchor = GridPoint & { rotationDeg: number; middleDistance: number };
 
 // Lengths are in samples, which are about 2.5 points apart.
 const SAMPLES_PER_VIEW_WIDTH = 150;
 const SIMPLIFICATION_TOLERANCE = 0.1;
 const MIN_LABEL_CHORD_LENGTH = 9;
-const MIN_LABEL_DISTANCE = 20;
-const MIN_REPEATED_LABEL_DISTANCE = 80;
 
 // A shorter line is a speck around one cell.
 const MIN_POINT_COUNT = 16;
@@ -38,7 +36,6 @@ const MAX_LINE_COUNT = 100;
 
 // A label spans about twice this many points of its line.
 const LABEL_POINT_RADIUS = 7;
-const MAX_LABEL_COUNT = 18;
 
 // The part of the view that can hold a label without cutting it off or hiding it under a control.
 const LABELED_VIEW_FRACTIONS = { width: 0.8, height: 0.62 };
@@ -73,8 +70,8 @@ function getPosition(frame: RasterFrame, { x, y }: GridPoint): Position {
 }
 
 /** Lists the stretches of a line that are straight enough for a label, nearest its middle first. */
-function listLabelCandidates({ levelIndex, points }: Isoline): LabelCandidate[] {
-  const candidates: (LabelCandidate & { middleDistance: number })[] = [];
+function listLabelAnchors(points: GridPoint[]): LabelAnchor[] {
+  const anchors: LabelAnchor[] = [];
   const endIndex = points.length - LABEL_POINT_RADIUS;
   for (let index = LABEL_POINT_RADIUS; index < endIndex; index += LABEL_POINT_RADIUS) {
     const start = points[index - LABEL_POINT_RADIUS]!;
@@ -83,26 +80,9 @@ function listLabelCandidates({ levelIndex, points }: Isoline): LabelCandidate[] 
     // Within ±90°, so that the text is never upside down.
     const rotationDeg = Math.atan((end.y - start.y) / (end.x - start.x)) / RADIANS_PER_DEGREE;
     const middleDistance = Math.abs(index - points.length / 2);
-    candidates.push({ ...points[index]!, levelIndex, rotationDeg, middleDistance });
+    anchors.push({ ...points[index]!, rotationDeg, middleDistance });
   }
-  return candidates.sort((first, second) => first.middleDistance - second.middleDistance);
-}
-
-/** Labels each level once where there is room, and then repeats labels far from their like. */
-function selectLabels(candidates: LabelCandidate[]): LabelCandidate[] {
-  const labels: LabelCandidate[] = [];
-  for (const minRepeatDistance of [Infinity, MIN_REPEATED_LABEL_DISTANCE]) {
-    for (const candidate of candidates) {
-      const hasRoom = labels.every(({ x, y, levelIndex }) => {
-        const isRepeat = levelIndex === candidate.levelIndex;
-        const distance = Math.hypot(x - candidate.x, y - candidate.y);
-        return distance >= (isRepeat ? minRepeatDistance : MIN_LABEL_DISTANCE);
-      });
-      if (hasRoom) labels.push(candidate);
-      if (labels.length === MAX_LABEL_COUNT) return labels;
-    }
-  }
-  return labels;
+  return anchors.sort((first, second) => first.middleDistance - second.middleDistance);
 }
 
 function* traceFrame(
@@ -123,23 +103,20 @@ function* traceFrame(
     lonSpan: region.lonSpan * LABELED_VIEW_FRACTIONS.width,
     latSpan: region.latSpan * LABELED_VIEW_FRACTIONS.height,
   });
-  const isLabeled = (point: GridPoint) => isInBounds(getPosition(frame, point), labeledBounds);
   const lines: ContourLine[] = [];
-  const candidates: LabelCandidate[] = [];
+  const labelCandidates: TextLabel[] = [];
   for (const isoline of isolines) {
     const points = simplify(isoline.points, SIMPLIFICATION_TOLERANCE, true);
-    const { depthFt } = levels[isoline.levelIndex]!;
+    const { depthFt, label: text } = levels[isoline.levelIndex]!;
     lines.push({ depthFt, points: points.map((point) => getPosition(frame, point)) });
-    candidates.push(...listLabelCandidates(isoline).filter(isLabeled));
+    for (const { rotationDeg, ...anchor } of listLabelAnchors(isoline.points)) {
+      const position = getPosition(frame, anchor);
+      if (isInBounds(position, labeledBounds))
+        labelCandidates.push({ text, position, rotationDeg });
+    }
     yield lines.length / isolines.length;
   }
-
-  const labels = selectLabels(candidates).map((label) => ({
-    text: levels[label.levelIndex]!.label,
-    position: getPosition(frame, label),
-    rotationDeg: label.rotationDeg,
-  }));
-  return { lines, labels };
+  return { lines, labelCandidates };
 }
 
 /** Returns the longest contours of the depth `tiles` in `region`, at intervals that suit it. */
@@ -148,15 +125,15 @@ export function* traceContours(
   region: MapRegion,
   units: UnitSystem,
 ): Steps<Contours> {
-  const contours: Contours = { lines: [], labels: [] };
+  const contours: Contours = { lines: [], labelCandidates: [] };
   const visibleRanges = measureVisibleRanges({ variable: 'depthFt' }, tiles, region);
   if (!visibleRanges) return contours;
 
   const levels = selectContourLevels(visibleRanges.full, units);
   for (const frame of listFrames(region, SAMPLES_PER_VIEW_WIDTH)) {
-    const { lines, labels } = yield* traceFrame(tiles, frame, levels, region);
+    const { lines, labelCandidates } = yield* traceFrame(tiles, frame, levels, region);
     contours.lines.push(...lines);
-    contours.labels.push(...labels);
+    contours.labelCandidates.push(...labelCandidates);
   }
   return contours;
 }

@@ -68,7 +68,7 @@ describe('contours', () => {
   });
 
   test('are labeled with the depth under the label', () => {
-    const { labels } = traceDepths(getSlopeFt);
+    const { labelCandidates: labels } = traceDepths(getSlopeFt);
 
     expect(labels.length).toBeGreaterThan(4);
     expect(labels.map(({ text }) => text)).toEqual(
