@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { splitIntoChunks } from '@domain/arrays';
 import { MINUTE_MS } from '@domain/durations';
@@ -221,13 +221,16 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
   );
 }
 
-/** Completes the latest quick catch. Each key saves at once. */
-export function CatchTray({ style }: { style: StyleProp<ViewStyle> }) {
+/** Returns the catch of the open tray. */
+export function useTrayCatch(): Catch | undefined {
   const { catchId } = useSnapshot(getTrayState(useAppStore()), { sync: true });
-  const catchRecord = useRecord('catches', catchId);
-  if (!catchRecord) return null;
+  return useRecord('catches', catchId);
+}
+
+/** Completes the latest quick catch. Each key saves at once. */
+export function CatchTray({ catchRecord }: { catchRecord: Catch }) {
   return (
-    <View style={[styles.tray, style]}>
+    <View style={styles.tray}>
       <TrayContent key={catchRecord.id} catchRecord={catchRecord} />
     </View>
   );

@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HOUR_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
 import { joinText } from '@domain/text/joinText';
 import { getDayRange, getLocalDate } from '@domain/time/localDates';
 import type { TimeRange } from '@domain/time/timeRange';
-import { formatHour, formatWeekday } from '@domain/time/timeText';
+import { formatAge, formatHour, formatWeekday } from '@domain/time/timeText';
+import { getZoneLabel } from '@domain/time/timeZones';
 import { useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
 import { Button } from '@/ui/Button';
@@ -16,7 +18,7 @@ import { Text } from '@/ui/Text';
 import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import { readCachedConditions } from '../cache/readCachedConditions';
-import { listHazardsAt } from '../calculations/advisories';
+import { isAdvisoryInForce, listHazardsAt, sortHazards } from '../calculations/advisories';
 import { formatGusts, formatWindReading } from '../calculations/conditionsText';
 import { floorToStep, sampleForecast } from '../calculations/forecast';
 import type { LocationTime } from '../calculations/locationTime';
@@ -41,6 +43,9 @@ const FITTED_TEXT_PROPS = {
   minimumFontScale: 0.75,
   maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE,
 };
+
+// Two runs of the weather model. An older forecast states its age.
+const MAX_UNLABELED_AGE_MS = 12 * HOUR_MS;
 
 /** Downloads nothing, because a pan along a coast passes a new station every few miles. */
 function useLocalTidePrediction(position: Position, { startMs, endMs }: TimeRange) {
@@ -67,7 +72,7 @@ function useLocalTidePrediction(position: Position, { startMs, endMs }: TimeRang
   return result?.stationId === station?.id ? result?.prediction : undefined;
 }
 
-/** Names the first hazard in force at `timeMs`, or else one that is coming, or why there is none. */
+/** Names the most urgent hazard at `timeMs` and counts the others, or says why there is none. */
 function getAdvisoryNotice(
   zoneConditions: ZoneConditions,
   time: LocationTime,
@@ -76,59 +81,78 @@ function getAdvisoryNotice(
   const hazards = zoneConditions.reports.flatMap((report, zoneIndex) =>
     listHazardsAt(report, timeMs).map((hazard) => ({ ...hazard, isNeighbor: zoneIndex > 0 })),
   );
-  const hazard = hazards.find(({ startMs }) => startMs <= timeMs) ?? hazards[0];
+  const [hazard] = sortHazards(hazards, timeMs);
   if (!hazard) return getNoHazardNotice({ zoneConditions, time, timeMs });
 
   const onset = hazard.startMs > timeMs && `from ${formatHour(hazard.startMs, time.timeZone)}`;
+  const otherCount = new Set(hazards.map(({ name }) => name)).size - 1;
   return {
     icon: 'alert',
-    color: hazard.advisory && !onset ? 'danger' : 'warning',
-    title: joinText([hazard.name, hazard.isNeighbor && 'nearby', onset], ' '),
+    color: isAdvisoryInForce(hazard, timeMs) ? 'danger' : 'warning',
+    title: joinText(
+      [hazard.name, hazard.isNeighbor && 'nearby', onset, otherCount > 0 && `+${otherCount}`],
+      ' ',
+    ),
   };
+}
+
+/** Returns text such as "Today 4 pm" or "Sat 10 am EST". Today's weekday means next week. */
+function formatForecastTime(timeMs: number, time: LocationTime): string {
+  const { today, timeZone, phoneTimeZone } = time;
+  const date = getLocalDate(timeMs, timeZone);
+  const day = date === today ? 'Today' : formatWeekday(date);
+  const zoneLabel = getZoneLabel(timeMs, timeZone, phoneTimeZone);
+  return joinText([day, formatHour(timeMs, timeZone), zoneLabel], ' ');
 }
 
 type Props = {
   position: Position;
   /** Dims the readings, because the map has moved away from `position`. */
   isOutdated: boolean;
-  /** Omits the gusts and the Now button, to fit between the map's two columns of buttons. */
-  isCompact: boolean;
+  /** Shows the present whatever the slider's time, and omits the gusts to fit a narrower space. */
+  isUnderWay: boolean;
   onPress(): void;
 };
 
 /** The wind, tide and advisories at `position`, at the time of the map's slider. */
-export function MapConditionsCard({ position, isOutdated, isCompact, onPress }: Props) {
+export function MapConditionsCard({ position, isOutdated, isUnderWay, onPress }: Props) {
   const store = useAppStore();
   const { colors } = useTheme();
   const { units, formatQuantity } = useUnits();
   const { maxWindKt } = useProfile();
   const time = useLocationTime(position);
-  const timeMs = Math.max(floorToStep(useSelectedTimeMs()), time.nowMs);
+  const sliderStepMs = floorToStep(useSelectedTimeMs());
+  const timeMs = isUnderWay ? time.nowMs : Math.max(sliderStepMs, time.nowMs);
   const isNow = timeMs === time.nowMs;
   const date = getLocalDate(timeMs, time.timeZone);
-  const timeText = isNow ? 'Now' : `${formatWeekday(date)} ${formatHour(timeMs, time.timeZone)}`;
+  const timeText = isNow ? 'Now' : formatForecastTime(timeMs, time);
 
-  const tile = usePointTile('weather', position).entry?.payload;
+  const { entry } = usePointTile('weather', position);
+  const isOld = entry && time.nowMs - entry.fetchedAt > MAX_UNLABELED_AGE_MS;
+  const age = isOld && formatAge(entry.fetchedAt, time.nowMs);
+  const caption = joinText([!isNow && timeText, age]) || (!isUnderWay && 'Map center, now');
+  const tile = entry?.payload;
   const step = sampleForecast({ weather: tile && { tile, position, distanceNm: 0 } }, timeMs);
   const prediction = useLocalTidePrediction(position, getDayRange(date, time.timeZone));
   const tide = prediction && calculateTideState(prediction, timeMs);
   const isTideComputed = tide && prediction.isComputed;
   const tideHeight = formatQuantity('tideHeight', tide?.heightFt);
   const notice = getAdvisoryNotice(useZoneConditions(position, time), time, timeMs);
-  const hasTideArrow = isCompact || !isNow;
+  const hasTideArrow = isUnderWay || !isNow;
   const spokenParts = [
     'Conditions at the map’s center',
     timeText,
     `wind ${formatWindReading(step, units)}`,
     joinText([isTideComputed && 'computed', 'tide', tideHeight, tide?.direction], ' '),
     notice.title,
+    age && `forecast updated ${age}`,
   ];
 
   return (
     <FloatingCard isOpaque style={styles.card}>
       <Pressable
         role="button"
-        aria-label={spokenParts.join(', ')}
+        aria-label={joinText(spokenParts, ', ')}
         aria-busy={isOutdated}
         onPress={onPress}
         style={({ pressed }) => [
@@ -144,7 +168,7 @@ export function MapConditionsCard({ position, isOutdated, isCompact, onPress }: 
             style={styles.flexibleText}
           >
             {formatWindReading({ ...step, gustKt: undefined }, units)}
-            {!isCompact && (
+            {!isUnderWay && (
               <Text variant="caption" style={styles.gusts}>
                 {' '}
                 {formatGusts(step.gustKt, units)}
@@ -169,14 +193,18 @@ export function MapConditionsCard({ position, isOutdated, isCompact, onPress }: 
           >
             {notice.title}
           </Text>
-          {!(isCompact && isNow) && (
-            <Text {...FITTED_TEXT_PROPS} variant="axis" color={isNow ? undefined : 'text'}>
-              {isNow ? 'Map center, now' : timeText}
+          {caption && (
+            <Text
+              {...FITTED_TEXT_PROPS}
+              variant="axis"
+              color={isNow && !isOld ? undefined : 'text'}
+            >
+              {caption}
             </Text>
           )}
         </View>
       </Pressable>
-      {!isNow && !isCompact && (
+      {!isNow && (
         <Button
           variant="plain"
           label="Now"

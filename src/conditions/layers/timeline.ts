@@ -23,9 +23,17 @@ function listFutureTimesMs(nowMs: number, stepMs: number, modelEndMs: number): n
   return Array.from({ length: stepCount }, (_, index) => firstMs + index * stepMs);
 }
 
-/** Lists the present and then the model's 3-hour steps, for seven days or until the model ends. */
-export function listForecastTimeline(nowMs: number, modelEndMs: number): TimelineStep[] {
+/**
+ * Lists the present and then the model's 3-hour steps, for seven days or until the model ends. A
+ * later `selectedTimeMs` is one more step, so that the map does not show another time in its place.
+ */
+export function listForecastTimeline(
+  nowMs: number,
+  modelEndMs: number,
+  selectedTimeMs: number | null = null,
+): TimelineStep[] {
   const timesMs = listFutureTimesMs(nowMs, FORECAST_STEP_MS, modelEndMs);
+  if (selectedTimeMs && selectedTimeMs > Math.max(modelEndMs, nowMs)) timesMs.push(selectedTimeMs);
   return [
     { kind: 'now', timeMs: nowMs },
     ...timesMs.map((timeMs): TimelineStep => ({ kind: 'forecastHour', timeMs })),

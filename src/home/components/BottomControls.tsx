@@ -1,7 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CatchTray } from '@/catches/components/CatchTray';
+import { CatchTray, useTrayCatch } from '@/catches/components/CatchTray';
 import { QuickCatchButton } from '@/catches/components/QuickCatchButton';
 import type { MapCamera } from '@/map/camera';
 import { AboveSheet } from '@/map/components/AboveSheet';
@@ -11,6 +11,7 @@ import { ZoomCapsule } from '@/map/components/ZoomCapsule';
 import { MarkButton } from '@/navigation/components/MarkButton';
 import { FloatingButton } from '@/ui/Floating';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { CrosshairReadout } from '../layers/CrosshairReadout';
 import { LayerPanel } from '../layers/LayerPanel';
 import { useLayerSelection } from '../layers/layerSelection';
 import { MapSummary } from './MapSummary';
@@ -19,8 +20,8 @@ type Props = { camera: MapCamera; isUnderWay: boolean };
 
 export const QUICK_CATCH_BUTTON_SIZE = 64;
 
-// In a shorter window, the summary and a panel with a slider would cover the boat.
-const MIN_HEIGHT_FOR_SLIDER_UNDER_WAY = 740;
+// Under way in a shorter window, a panel with a slider would push the cards above it over the boat.
+const MIN_HEIGHTS_FOR_SLIDER = { withSummary: 740, withReadout: 840 };
 
 function CrosshairButton() {
   const { selection, updateSelection } = useLayerSelection();
@@ -36,6 +37,10 @@ function CrosshairButton() {
   );
 }
 
+function LayersButton() {
+  return <FloatingButton icon="layers" label="Layers" onPress={() => router.navigate('/layers')} />;
+}
+
 export function BottomControls({ camera, isUnderWay }: Props) {
   const insets = useSafeAreaInsets();
   // Above a sheet, the larger controls would cover the selected position and the top controls.
@@ -43,19 +48,29 @@ export function BottomControls({ camera, isUnderWay }: Props) {
   const isSheetOpen = pathname !== '/';
   const showsPanel = !isSheetOpen || pathname === '/layers';
   const { height } = useWindowDimensions();
-  const hasRoomForSlider = !isUnderWay || height >= MIN_HEIGHT_FOR_SLIDER_UNDER_WAY;
+  // The instruments take the readout's usual position above the crosshair.
+  const showsReadout = useLayerSelection().selection.showsCrosshair && isUnderWay && !isSheetOpen;
+  const minHeight = MIN_HEIGHTS_FOR_SLIDER[showsReadout ? 'withReadout' : 'withSummary'];
+  const hasRoomForSlider = !isUnderWay || height >= minHeight;
+  const trayCatch = useTrayCatch();
+  const isTrayOpen = trayCatch !== undefined && !isSheetOpen;
   const bottom = insets.bottom + MAP_FOOTER_HEIGHT;
 
   return (
     <>
       <AboveSheet style={[styles.controls, { bottom }]}>
         <View style={styles.leftColumn}>
-          {isUnderWay && !isSheetOpen && <MarkButton />}
-          {!isSheetOpen && <CrosshairButton />}
-          <FloatingButton icon="layers" label="Layers" onPress={() => router.navigate('/layers')} />
+          {!isTrayOpen && (
+            <>
+              {isUnderWay && !isSheetOpen && <MarkButton labelPosition="below" />}
+              {!isSheetOpen && <CrosshairButton />}
+              <LayersButton />
+            </>
+          )}
         </View>
-        <View style={styles.centerColumn}>
-          <MapSummary isHidden={isSheetOpen || !isUnderWay} isCompact />
+        <View style={[styles.centerColumn, isTrayOpen && styles.hidden]}>
+          {showsReadout && <CrosshairReadout hasCoordinates={false} />}
+          <MapSummary isHidden={isSheetOpen || !isUnderWay} isUnderWay />
           {showsPanel && <LayerPanel showsControls={!isSheetOpen && hasRoomForSlider} />}
         </View>
         <View style={styles.rightColumn}>
@@ -68,7 +83,15 @@ export function BottomControls({ camera, isUnderWay }: Props) {
         </View>
         <MapFooter />
       </AboveSheet>
-      {!isSheetOpen && <CatchTray style={[styles.tray, { bottom }]} />}
+      {isTrayOpen && (
+        <View style={[styles.tray, { bottom }]}>
+          <View style={styles.trayButtons}>
+            <LayersButton />
+            {isUnderWay && <MarkButton labelPosition="beside" />}
+          </View>
+          <CatchTray catchRecord={trayCatch} />
+        </View>
+      )}
     </>
   );
 }
@@ -93,6 +116,13 @@ const styles = StyleSheet.create({
     gap: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
-  tray: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN },
+  tray: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+  trayButtons: { flexDirection: 'row', gap: 8, pointerEvents: 'box-none' },
   hidden: { display: 'none' },
 });

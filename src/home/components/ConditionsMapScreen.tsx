@@ -1,16 +1,19 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, type PropsWithChildren } from 'react';
+import { useNavigationState } from 'expo-router/react-navigation';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
+import { subscribeKey } from 'valtio/utils';
 import type { Position } from '@domain/geo';
 import { findTappedBreak } from '@/conditions/layers/breaks/detectBreaks';
 import { OceanLayers } from '@/conditions/layers/components/OceanLayers';
 import { stopFollowing, type MapCamera } from '@/map/camera';
 import { SelectedPin } from '@/map/components/markers';
 import { ThemedMap } from '@/map/components/ThemedMap';
-import { followUser, revealPosition } from '@/map/homeCamera';
-import { useHomeCamera } from '@/map/hooks/useHomeCamera';
+import { followUser, getHomeCamera, revealPosition, startHomeCamera } from '@/map/homeCamera';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
+import { doesRouteCoverMap } from '@/map/sheetOffset';
+import { getUserLocationState } from '@/map/userLocation';
 import { NavigationLayer } from '@/navigation/components/NavigationLayer';
 import { useDestination } from '@/navigation/hooks/useNavigationState';
 import { startNavigation } from '@/navigation/navigationState';
@@ -21,14 +24,34 @@ import { useAppStore } from '@/store/StoreContext';
 import { TrackLayer } from '@/trips/components/TrackLayer';
 import { useRecordedTrip } from '@/trips/hooks/useRecording';
 import { useHaptics } from '@/ui/hooks/useHaptics';
+import { StepsPausedContext } from '@/ui/hooks/useSteps';
+import { saveThemePosition } from '@/ui/theme/useThemeMode';
 import { WRECK_GLYPH } from '@/wrecks/useWreckMarkerLayer';
-import { CrosshairReadout, moveCrosshair } from '../layers/CrosshairReadout';
+import { MapCrosshair, moveCrosshair } from '../layers/CrosshairReadout';
 import { layerSelectionState } from '../layers/layerSelection';
 import { LayerViewProvider, useSelectedLayerView } from '../layers/LayerViewContext';
 import { MapMarkers } from '../layers/MapMarkers';
 import { useMapSelection, useSelectedPoint, type MapSelection } from '../mapSelection';
 import { BottomControls } from './BottomControls';
 import { TopControls } from './TopControls';
+
+/** Runs the camera of the Conditions Map, and passes the user's position on to the theme. */
+function useHomeCamera(): MapCamera {
+  const store = useAppStore();
+  const camera = getHomeCamera(store);
+
+  useEffect(() => startHomeCamera(store), [store, camera]);
+
+  useEffect(
+    () =>
+      subscribeKey(getUserLocationState(store), 'position', (position) => {
+        if (position && store.session.user) void saveThemePosition(store, position);
+      }),
+    [store],
+  );
+
+  return camera;
+}
 
 /** Runs the navigation. Returns true during a trip or a Go To, and while the camera follows. */
 function useUnderWayMode(camera: MapCamera): boolean {
@@ -116,22 +139,30 @@ export function ConditionsMapScreen() {
   const camera = useHomeCamera();
   const isUnderWay = useUnderWayMode(camera);
   const selection = useLocalState(layerSelectionState);
+  const isCovered = useNavigationState(({ routes }) => routes.some(doesRouteCoverMap));
+  // A link or a notification can open an editor at launch, and the map then waits until it closes.
+  const [hasBeenVisible, setHasBeenVisible] = useState(!isCovered);
+  if (!isCovered && !hasBeenVisible) setHasBeenVisible(true);
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <LayerViewProvider>
-        <ConditionsMap camera={camera} isUnderWay={isUnderWay}>
-          <MapMarkers selection={selection} />
-          <AreaOutlines />
-          <TrackLayer />
-          {isUnderWay && <NavigationLayer />}
-          <SelectionLayer />
-        </ConditionsMap>
-        {isUnderWay && <ScreenWakeLock />}
-        <TopControls isUnderWay={isUnderWay} />
-        <BottomControls camera={camera} isUnderWay={isUnderWay} />
-        {selection.showsCrosshair && <CrosshairReadout isUnderWay={isUnderWay} />}
-      </LayerViewProvider>
+      <StepsPausedContext value={isCovered}>
+        <LayerViewProvider isEnabled={hasBeenVisible}>
+          {hasBeenVisible && (
+            <ConditionsMap camera={camera} isUnderWay={isUnderWay}>
+              <MapMarkers selection={selection} />
+              <AreaOutlines />
+              <TrackLayer />
+              {isUnderWay && <NavigationLayer />}
+              <SelectionLayer />
+            </ConditionsMap>
+          )}
+          {isUnderWay && <ScreenWakeLock />}
+          {selection.showsCrosshair && <MapCrosshair hasReadout={!isUnderWay} />}
+          <TopControls isUnderWay={isUnderWay} />
+          <BottomControls camera={camera} isUnderWay={isUnderWay} />
+        </LayerViewProvider>
+      </StepsPausedContext>
     </View>
   );
 }

@@ -10,7 +10,6 @@ import { formatCompassPoint } from '@domain/units';
 import type { ConditionsEntry, ConditionsRequest } from '@/conditions/cache/conditionsState';
 import { formatSource } from '@/conditions/calculations/conditionsText';
 import { useDepth } from '@/conditions/hooks/useDepth';
-import { useLocationTime } from '@/conditions/hooks/useLocationTime';
 import {
   formatBreak,
   measureBreak,
@@ -25,6 +24,7 @@ import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { GoToButton } from '@/navigation/components/GoToButton';
 import { useAppStore } from '@/store/StoreContext';
 import { Button, ButtonRow } from '@/ui/Button';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
@@ -39,15 +39,15 @@ type ReportProps = { position: Position; measurement: BreakMeasurement; entry: C
 function BreakReport({ position, measurement, entry }: ReportProps) {
   const { coolF, warmF, warmSideDeg } = measurement;
   const { units, formatQuantity, formatQuantityParts } = useUnits();
-  const { nowMs, timeZone } = useLocationTime(position);
+  const nowMs = useCorrectedNow();
   const { text: depthText } = useDepth(position);
   const openMapDetail = useOpenMapDetail();
   const change = formatBreak(measurement, units);
   const warmSide = formatCompassPoint(warmSideDeg);
 
-  // A break moves from day to day, so the spot is named after the image's date.
+  // A break moves from day to day, so the spot is named after the image's date on the slider.
   function openSpotEditor() {
-    const name = `Break, ${formatMonthDay(getLocalDate(entry.issuedAt, timeZone))}`;
+    const name = `Break, ${formatMonthDay(getLocalDate(entry.issuedAt, 'UTC'))}`;
     const note = `${change}, warming to ${formatQuantity('temperature', warmF)} to the ${warmSide}.`;
     router.navigate({ pathname: '/spots/edit', params: { ...position, name, note } });
   }

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { proxy, ref, useSnapshot } from 'valtio';
 import { sampleTile } from '@domain/conditions/tileSampling';
@@ -20,6 +20,7 @@ import { OCEAN_LAYERS } from '@/conditions/layers/oceanLayers';
 import { findTileAt, listViewKeys, selectDepthLevel } from '@/conditions/layers/viewTiles';
 import { Crosshair } from '@/map/components/Crosshair';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
+import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useRangeAndBearing } from '@/map/hooks/useRangeAndBearing';
 import { getViewCenter } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
@@ -32,9 +33,6 @@ import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { useSelectedLayerView } from './LayerViewContext';
-
-/** Under way the card is below the crosshair, because the instruments are above it. */
-type Props = { isUnderWay: boolean };
 
 const CROSSHAIR_RADIUS = 36;
 const CARD_WIDTH = 264;
@@ -86,7 +84,9 @@ function useReadings(position: Position) {
   ];
 }
 
-function ReadoutCard() {
+/** Reads the water at the center of the map. A tap on it drops a pin. */
+export function CrosshairReadout({ hasCoordinates }: { hasCoordinates: boolean }) {
+  const openMapDetail = useOpenMapDetail();
   const region = useMapRegion();
   const { position = getViewCenter(region) } = useSnapshot(getCrosshairState(useAppStore()));
   const readings = useReadings(position);
@@ -96,7 +96,7 @@ function ReadoutCard() {
     <Pressable
       role="button"
       aria-label={`At the crosshair: ${spokenReadings.join(', ')}`}
-      onPress={() => router.navigate({ pathname: '/pin', params: position })}
+      onPress={() => openMapDetail({ pathname: '/pin', ...position })}
       style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
     >
       <FloatingCard isOpaque style={styles.card}>
@@ -108,34 +108,41 @@ function ReadoutCard() {
             </PanelText>
           </View>
         ))}
-        <View style={styles.coordinates}>
-          <PanelText variant="axis">{formatCoordinates(position)}</PanelText>
-          <Icon name="chevron-right" size={16} color="action" />
-        </View>
+        {hasCoordinates && (
+          <View style={styles.coordinates}>
+            <PanelText variant="axis">{formatCoordinates(position)}</PanelText>
+            <Icon name="chevron-right" size={16} color="action" />
+          </View>
+        )}
       </FloatingCard>
     </Pressable>
   );
 }
 
-/** Marks the center of the Conditions Map and reads the water there. A tap on it drops a pin. */
-export function CrosshairReadout({ isUnderWay }: Props) {
+/** Marks the center of the Conditions Map. */
+export function MapCrosshair({ hasReadout }: { hasReadout: boolean }) {
   const isSheetOpen = usePathname() !== '/';
   if (isSheetOpen) return null;
   return (
     <>
       <Crosshair />
-      <View style={[styles.container, isUnderWay ? styles.below : styles.above]}>
-        <ReadoutCard />
-      </View>
+      {hasReadout && (
+        <View style={styles.readout}>
+          <CrosshairReadout hasCoordinates />
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', alignSelf: 'center', pointerEvents: 'box-none' },
-  above: { bottom: '50%', marginBottom: CROSSHAIR_RADIUS, width: CARD_WIDTH },
-  // Fits between the two columns of buttons on a small phone.
-  below: { top: '50%', marginTop: CROSSHAIR_RADIUS, width: '63%', maxWidth: CARD_WIDTH },
+  readout: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: '50%',
+    marginBottom: CROSSHAIR_RADIUS,
+    width: CARD_WIDTH,
+  },
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,7 +5,7 @@ import { AdjustableLegend, RangeSliders } from '@/conditions/layers/components/A
 import { LayerStatus } from '@/conditions/layers/components/LayerStatus';
 import { Legend } from '@/conditions/layers/components/Legend';
 import { PanelText } from '@/conditions/layers/components/PanelText';
-import { TimeSlider } from '@/conditions/layers/components/TimeSlider';
+import { StepLabel, TimeSlider } from '@/conditions/layers/components/TimeSlider';
 import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
 import { useViewTiles } from '@/conditions/layers/hooks/useViewTiles';
 import { formatContourFailure } from '@/conditions/layers/layerNotice';
@@ -44,6 +44,7 @@ function LayerControls({ view, showsControls }: Props & { view: LayerView }) {
         </View>
       )}
       <LayerStatus view={view} />
+      {!showsTime && step && <StepLabel step={step} position={region} />}
       {showsRange && <RangeSliders view={view} control={rangeControl} />}
       {showsTime && step && <TimeSlider timeline={timeline} step={step} position={region} />}
     </>

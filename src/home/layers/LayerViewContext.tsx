@@ -6,9 +6,13 @@ import { layerSelectionState } from './layerSelection';
 const LayerViewContext = createContext<LayerView | null>(null);
 
 /** The view changes with every pan, tile and slider step. Only its readers render again. */
-export function LayerViewProvider({ children }: PropsWithChildren) {
+export function LayerViewProvider({
+  isEnabled,
+  children,
+}: PropsWithChildren<{ isEnabled: boolean }>) {
   const { oceanLayer, showsBreaks, breakSensitivity } = useLocalState(layerSelectionState);
-  const layerView = useLayerView(oceanLayer, showsBreaks ? breakSensitivity : undefined);
+  const layerId = isEnabled ? oceanLayer : null;
+  const layerView = useLayerView(layerId, showsBreaks ? breakSensitivity : undefined);
   return <LayerViewContext value={layerView}>{children}</LayerViewContext>;
 }
 

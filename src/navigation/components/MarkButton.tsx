@@ -8,8 +8,10 @@ import { useHaptics } from '@/ui/hooks/useHaptics';
 import { useToast } from '@/ui/toast/ToastProvider';
 import { locateBoat, saveMark } from '../navigationActions';
 
+type Props = { labelPosition: 'beside' | 'below' };
+
 /** Saves the boat's position as a spot in one tap. */
-export function MarkButton() {
+export function MarkButton({ labelPosition }: Props) {
   const store = useAppStore();
   const playHaptic = useHaptics();
   const showToast = useToast();
@@ -36,7 +38,7 @@ export function MarkButton() {
     <FloatingButton
       icon="map-marker-plus"
       label="Mark"
-      labelPosition="below"
+      labelPosition={labelPosition}
       color="spots"
       isFilled
       isPending={mark.isPending}

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { reportProgress, type Steps } from '@domain/steps';
 import type { AppStore } from '@/store/appStore';
 import { defineDeviceState } from '@/store/sessionScope';
@@ -10,6 +10,9 @@ const BATCH_DURATION_MS = 16;
 
 /** All calculations share one queue, so that no turn of the event loop runs two batches. */
 const getBatchQueue = defineDeviceState(() => pLimit(1));
+
+/** While it is true, `useSteps` keeps its result and starts no calculation. */
+export const StepsPausedContext = createContext(false);
 
 async function runBatch<Result>(steps: Steps<Result>): Promise<IteratorResult<number, Result>> {
   await reportProgress(0);
@@ -37,9 +40,11 @@ export function useSteps<Result>(
   createSteps: (() => Steps<Result>) | undefined,
 ): Awaited<Result> | undefined {
   const store = useAppStore();
+  const isPaused = useContext(StepsPausedContext);
   const [result, setResult] = useState<Awaited<Result>>();
   const [enqueueTask] = useState(() => pLimit(1));
   const unmountSignal = useRef<AbortSignal>(undefined);
+  const lastStarted = useRef<typeof createSteps>(undefined);
   if (!createSteps && result !== undefined) setResult(undefined);
 
   useEffect(() => {
@@ -49,10 +54,12 @@ export function useSteps<Result>(
   }, []);
 
   useEffect(() => {
-    if (!createSteps) return;
+    if (!createSteps) lastStarted.current = undefined;
+    if (!createSteps || isPaused || createSteps === lastStarted.current) return;
     let isReplaced = false;
     const calculateResult = async () => {
       if (isReplaced) return;
+      lastStarted.current = createSteps;
       setResult(await runInBatches(store, createSteps(), unmountSignal.current));
     };
     // The timer lets a render that follows at once replace the calculation before it starts.
@@ -66,7 +73,7 @@ export function useSteps<Result>(
       isReplaced = true;
       clearTimeout(timer);
     };
-  }, [store, createSteps, enqueueTask]);
+  }, [store, createSteps, isPaused, enqueueTask]);
 
   return result;
 }

@@ -40,6 +40,15 @@ test('a forecast that has run out has only the present', () => {
   expect(formatSteps(listForecastTimeline(NOW_MS, NOW_MS - DAY_MS))).toEqual(['Now']);
 });
 
+test('a selected time after the end of the model keeps its own step', () => {
+  const selectedTimeMs = Date.parse('2027-06-12T12:00Z');
+  const timeline = listForecastTimeline(NOW_MS, NOW_MS + 5 * DAY_MS, selectedTimeMs);
+
+  const stepIndex = findStepIndex(timeline, { ...PRESENT_TIME, selectedTimeMs }, TIME);
+
+  expect(formatSteps(timeline)[stepIndex]).toBe('Sat Jun 12, 8 am');
+});
+
 test('seven images are followed by a daily forecast to the end of its model', () => {
   expect(formatSteps(listImageTimeline(IMAGE_OPTIONS))).toEqual([
     'Past, Sat May 29',

@@ -4,7 +4,7 @@ import { getSampleZoneCell } from '@dev/functions/providers/fakeZones';
 import { HOUR_MS } from '@domain/durations';
 import { findZones, listMatchedZones } from '@domain/zones/findZones';
 import { createFixedProvider, failingProvider } from '@tests/support/fixedProviders';
-import { findMap, pressButton, renderApp } from '@tests/support/renderApp';
+import { findMap, pressButton, renderApp, restartApp } from '@tests/support/renderApp';
 import { updateLayerState } from '@/conditions/layers/layerState';
 import { updateLayerSelection } from '@/home/layers/layerSelection';
 import { followUser } from '@/map/homeCamera';
@@ -65,6 +65,29 @@ test('unavailable advisories do not read as none', async () => {
   expect(await findSummary(/.*Advisories unavailable/)).toBeOnTheScreen();
 });
 
+test('the summary leads with a warning, and counts the other advisories', async () => {
+  const advisories = ['Small Craft Advisory', 'Gale Warning'].map((event) => ({
+    id: event,
+    event,
+    description: 'Wind.',
+  }));
+
+  await renderMap(createFixedProvider(advisories));
+
+  expect(await findSummary(/.*, Gale Warning \+1$/)).toBeOnTheScreen();
+});
+
+test('an old forecast states its age', async () => {
+  const device = await renderMap();
+  await findSummary(/Now, wind [NESW]+ \d+ kt/);
+  device.services.network.setState('offline');
+  device.services.clock.advanceTime(30 * HOUR_MS);
+
+  await restartApp(device);
+
+  expect(await findSummary(/.* kt.*forecast updated 30 h ago/)).toHaveTextContent(/30 h ago/);
+});
+
 test('a press opens Spot Detail at the center', async () => {
   await renderMap();
   await findSummary(/Now/);
@@ -94,17 +117,45 @@ test('a pan along the coast requests only the zone at its end', async () => {
   );
 });
 
-test('under way, a GPS fix does not redraw the summary', async () => {
-  const { store, services } = await renderMap();
-  const fix = { lat: 27.6, lon: -82.9, speedKt: 20, courseDeg: 90 };
-  followUser(store);
-  await screen.findByRole('button', { name: 'Mark' });
-  services.location.setPosition(fix);
-  await screen.findByText(/^27° 36.000′ N/);
-  const { props } = await findSummary(/.* kt.* ft \w+, No marine advisories/);
+describe('under way', () => {
+  const FIX = { lat: 27.6, lon: -82.9, speedKt: 20, courseDeg: 90 };
 
-  services.location.setPosition({ ...fix, lat: 27.601 });
-  await screen.findByText(/^27° 36.060′ N/);
+  async function followBoat({ store, services }, lonSpan?) {
+    followUser(store, lonSpan);
+    await screen.findByLabelText('Mark');
+    services.location.setPosition(FIX);
+    await screen.findByText(/^27° 36.000′ N/);
+  }
 
-  expect((await findSummary(/Now/)).props === props).toBe(true);
+  test('a GPS fix does not redraw the summary', async () => {
+    const device = await renderMap();
+    await followBoat(device);
+    const { props } = await findSummary(/.* kt.* ft \w+, No marine advisories/);
+
+    device.services.location.setPosition({ ...FIX, lat: 27.601 });
+    await screen.findByText(/^27° 36.060′ N/);
+
+    expect((await findSummary(/Now/)).props === props).toBe(true);
+  });
+
+  test('the summary has the warning in force, although the slider is at a later time', async () => {
+    const gale = { ...SATURDAY_GALE, onsetMs: NOW_MS, endMs: NOW_MS + HOUR_MS };
+    const device = await renderMap(createFixedProvider([gale]));
+    updateLayerState(device.store, { selectedTimeMs: SATURDAY_MS });
+
+    await followBoat(device);
+
+    expect(await findSummary(/Now, .*Gale Warning/)).toBeOnTheScreen();
+  });
+
+  test('the summary follows the boat while a wide view stays still', async () => {
+    const device = await renderMap();
+    await followBoat(device);
+    followUser(device.store, 40);
+    await findSummary(/.*tide -?[\d.]+ ft/);
+
+    device.services.location.setPosition({ ...FIX, lon: -84.5 });
+
+    expect(await findSummary(/.*tide —/)).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { createMemoizedProviders } from '@dev/fakes/memoizedProviders';
 import { COVERAGE_TEXT } from '@domain/conditions/coverage';
@@ -13,6 +14,7 @@ import {
   restartApp,
   waitForMapSummary,
 } from '@tests/support/renderApp';
+import { updateLayerState } from '@/conditions/layers/layerState';
 import { layerSelectionState, updateLayerSelection } from '@/home/layers/layerSelection';
 import { createRegion } from '@/map/regions';
 import { getRecords, saveRecord } from '@/store/records';
@@ -21,11 +23,11 @@ const NOW_MS = Date.parse('2027-06-05T16:00:00Z');
 const HUDSON_CANYON = { lat: 39.55, lon: -72.45 };
 const OFFSHORE = createRegion({ lat: 27, lon: -83.4 }, 0.9);
 
-async function renderMap(selection = {}, { networkState = 'online', providers } = {}) {
+async function renderMap(selection = {}, { networkState = 'online', providers, url } = {}) {
   const device = await signUpInMemory({ timeMs: NOW_MS, timeZone: 'America/New_York', providers });
   await updateLayerSelection(device.store, selection);
   device.services.network.setState(networkState);
-  await renderApp(device);
+  await renderApp(device, url);
   return device;
 }
 
@@ -162,6 +164,16 @@ describe('the time slider', () => {
     expect(await screen.findByText('Latest, Fri Jun 4')).toBeOnTheScreen();
   });
 
+  test('is replaced by the name of its step while the range is open', async () => {
+    await renderMap();
+    await pressButton('1 day later');
+
+    await pressButton('Temperature range');
+
+    expect(await screen.findByText('Forecast, Sat Jun 5')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Day')).not.toBeOnTheScreen();
+  });
+
   test('exposes the day and time of each step to a screen reader', async () => {
     await renderMap({ oceanLayer: 'wind' });
     await waitForOverlay();
@@ -269,6 +281,46 @@ test('full storage is reported instead of leaving the colors of another time', a
 
   expect(await screen.findByText(/^Couldn’t draw this layer/)).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByTestId('map-overlay')).not.toBeOnTheScreen());
+});
+
+describe('under a full-screen page', () => {
+  const queryHidden = (testId) => screen.queryByTestId(testId, { includeHiddenElements: true });
+
+  test('that a link opened, the map waits until the page closes', async () => {
+    await renderMap({}, { url: '/emergency' });
+    await screen.findByText('Man Overboard');
+    expect(queryHidden('map')).toBeNull();
+
+    act(() => router.back());
+
+    expect(await waitForOverlay()).toBeOnTheScreen();
+  });
+
+  test('the map keeps its image, and draws a change once the page closes', async () => {
+    const { store } = await renderMap({ oceanLayer: 'waves' });
+    const { uri } = (await waitForOverlay()).props;
+    act(() => router.push('/emergency'));
+
+    jest.useFakeTimers();
+    await act(async () => updateLayerState(store, { selectedTimeMs: NOW_MS + 2 * HOUR_MS }));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    jest.useRealTimers();
+    expect(queryHidden('map-overlay').props.uri).toBe(uri);
+
+    act(() => router.back());
+    expect(await waitForOverlay(uri)).toBeOnTheScreen();
+  });
+});
+
+test('a contour label moves away from a spot that is saved on it', async () => {
+  const { store } = await renderMap({ oceanLayer: null, showsContours: true });
+  const findPositions = async () =>
+    (await screen.findAllByLabelText(/^\d+ (ft|fm)$/)).map(({ props }) => props.position);
+  const [position] = await findPositions();
+
+  await saveRecord(store, 'spots', 'spot-1', buildSpotFields(position));
+
+  await waitFor(async () => expect(await findPositions()).not.toContainEqual(position));
 });
 
 describe('the crosshair', () => {
@@ -387,4 +439,12 @@ test('a tap on a temperature break gives its change and saves it as a spot', asy
     lat: expect.closeTo(position.lat, 4),
     lon: expect.closeTo(position.lon, 4),
   });
+});
+
+test('Satellite in Layers selects the satellite base map', async () => {
+  await renderMap({ oceanLayer: null }, { url: '/layers' });
+
+  fireEvent.press(await screen.findByText('Satellite'));
+
+  await waitFor(async () => expect((await findMap()).props.baseMap).toBe('satellite'));
 });

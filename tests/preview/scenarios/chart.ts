@@ -29,10 +29,17 @@ export async function captureSeeded(app) {
   await app.pressButton('Start Trip');
   await captureChart(app, 'crosshair-under-way');
   await app.pressButton('Hide crosshair');
+  await app.pressButton('Quick catch');
+  await app.page.getByLabel('Close catch tray').waitFor();
+  await app.captureScreen('chart-tray-under-way');
+  await app.pressButton('Close catch tray');
   await selectOptions(app, 'Satellite', '30%');
   await captureChart(app, 'satellite');
 
+  await selectOptions(app, 'Wind', '90%');
+  await app.page.getByText('Wind kt').waitFor();
   await app.page.context().setOffline(true);
+  await captureChart(app, 'labels');
   await selectOptions(app, 'None');
   await captureChart(app, 'offline');
 }

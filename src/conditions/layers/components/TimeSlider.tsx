@@ -4,12 +4,20 @@ import { groupItems } from '@domain/arrays';
 import type { Position } from '@domain/geo';
 import { formatWeekday } from '@domain/time/timeText';
 import { useAppStore } from '@/store/StoreContext';
+import { Button } from '@/ui/Button';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { IconButton } from '@/ui/IconButton';
+import { MAX_FIXED_TEXT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import { useLocationTime } from '../../hooks/useLocationTime';
-import { updateLayerState } from '../layerState';
-import { formatStep, getStepDate, getStepSelection, type TimelineStep } from '../timeline';
+import { PRESENT_TIME, updateLayerState } from '../layerState';
+import {
+  formatStep,
+  getStepDate,
+  getStepSelection,
+  isPresentStep,
+  type TimelineStep,
+} from '../timeline';
 import { PanelText } from './PanelText';
 import { StepSlider } from './StepSlider';
 
@@ -97,6 +105,27 @@ export function TimeSlider({ timeline, step, position }: Props) {
   );
 }
 
+/** Replaces a hidden slider, so that the picture of another time is not read as the present. */
+export function StepLabel({ step, position }: Omit<Props, 'timeline'>) {
+  const store = useAppStore();
+  const time = useLocationTime(position);
+  if (isPresentStep(step)) return null;
+  return (
+    <View style={styles.stepLabel}>
+      <PanelText variant="label" color="warning" style={styles.stepLabelText}>
+        {formatStep(step, time)}
+      </PanelText>
+      <Button
+        variant="plain"
+        label="Now"
+        accessibilityLabel="Show the layer for now"
+        maxTextScale={MAX_FIXED_TEXT_SCALE}
+        onPress={() => updateLayerState(store, PRESENT_TIME)}
+      />
+    </View>
+  );
+}
+
 // Negative margins let the 44-point targets overlap the empty space around them.
 const styles = StyleSheet.create({
   stepper: {
@@ -109,6 +138,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   stepText: { flex: 1, marginHorizontal: -12, pointerEvents: 'none' },
+  stepLabel: { flexDirection: 'row', alignItems: 'center', marginVertical: -10, marginRight: -12 },
+  stepLabelText: { flex: 1 },
   days: { flexDirection: 'row', marginTop: -12, marginHorizontal: 6, pointerEvents: 'none' },
   laterDay: { borderLeftWidth: 1 },
   latestDay: { fontWeight: '700' },

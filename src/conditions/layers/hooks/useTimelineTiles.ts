@@ -77,12 +77,21 @@ export function useTimelineTiles(
     if (isForecast) {
       // Tidal currents are computed for any time, so they keep the slider when the model is absent.
       const hasOnlyStations = hasStations && newestEndMs <= nowMs;
-      return listForecastTimeline(nowMs, hasOnlyStations ? Infinity : newestEndMs);
+      return listForecastTimeline(nowMs, hasOnlyStations ? Infinity : newestEndMs, selectedTimeMs);
     }
     if (!historyLayer || !Number.isFinite(newestEndMs)) return [];
     const latestImageMs = newestEndMs;
     return listImageTimeline({ latestImageMs, selectedDate: imageDate, nowMs, modelEndMs });
-  }, [isForecast, hasStations, historyLayer, newestEndMs, modelEndMs, imageDate, nowMs]);
+  }, [
+    isForecast,
+    hasStations,
+    historyLayer,
+    newestEndMs,
+    modelEndMs,
+    selectedTimeMs,
+    imageDate,
+    nowMs,
+  ]);
   const time = { nowMs, timeZone: getLocationTimeZone(region) };
   const step = timeline[findStepIndex(timeline, { selectedTimeMs, imageDate }, time)];
   const stepTimeMs = step && 'timeMs' in step ? step.timeMs : undefined;
