@@ -6,7 +6,7 @@ import { GoToButton } from '@/navigation/components/GoToButton';
 import { Button, ButtonRow } from '@/ui/Button';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 
-type Props = Position & { spotId?: string; name: string; date: LocalDate };
+type Props = Position & { spotId?: string; name: string; date?: LocalDate };
 
 const PLANNING_ACTIONS = [
   { label: 'Plan trip', pathname: '/plans/edit' },
@@ -14,7 +14,7 @@ const PLANNING_ACTIONS = [
   { label: 'Plan a run', pathname: '/runs/edit' },
 ] as const;
 
-/** The planning screens open on `date`. */
+/** The planning screens open on `date`. Without one, Best Times ranks the whole week. */
 export function SpotActions({ name, date, ...params }: Props) {
   return (
     <View style={styles.rows}>

@@ -55,13 +55,13 @@ export function SpotDetailScreen(params: SelectionParams) {
       tideStationId={spot ? spot.tideStationId : unsavedStationId}
       onTideStationChange={stationChange.run}
       onEditLimits={() => router.navigate('/best-times/limits')}
-      renderActions={({ date }) => (
+      renderActions={({ date, isNow }) => (
         <>
           <SpotActions
             {...position}
             spotId={spot?.id}
             name={name ?? 'Selected point'}
-            date={date}
+            date={isNow ? undefined : date}
           />
           {!!spot?.note && (
             <Section title="Note" variant="padded">

@@ -21,7 +21,7 @@ import { useLocalState } from '@/store/localState';
 import { useProfile } from '@/store/profile';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { useRecord, useRecords } from '@/store/useRecords';
-import { useCorrectedNow } from '@/ui/hooks/useNow';
+import { useCorrectedNow, useNow } from '@/ui/hooks/useNow';
 import { useToday } from '@/ui/hooks/useToday';
 
 /**
@@ -52,12 +52,18 @@ export function useSpotsStatus(): MenuStatus {
 export function usePlannerStatus(): MenuStatus {
   const plans = useRecords('plans');
   const runs = useRecords('runs');
+  const floatPlans = useRecords('floatPlans');
+  const nowMs = useNow();
   const today = useToday();
   const nextItem = useMemo(
     () => listPlanItems(plans, runs, today).find(({ endDate }) => endDate >= today),
     [plans, runs, today],
   );
   const spot = useRecord('spots', nextItem?.kind === 'plan' ? nextItem.plan.spotId : undefined);
+
+  if (floatPlans.some(({ checkInAt }) => checkInAt !== undefined && checkInAt <= nowMs)) {
+    return { text: 'Float plan: time to check in', severity: 'warning' };
+  }
   if (!nextItem) return { text: 'Find the best day this week' };
 
   const destinationName = nextItem.kind === 'run' ? nextItem.run.destinationName : spot?.name;
@@ -141,5 +147,6 @@ export function useSettingsStatus(): MenuStatus {
   const nowMs = useCorrectedNow();
   const { state, title } = summarizeSyncStatus(syncStatus, useUploadCounts());
   if (state === 'synced') return { text: formatLastSync(syncStatus.lastSyncedAt, nowMs) };
+  if (state === 'offline') return { text: joinText(['Offline', title]) };
   return { text: title, severity: state === 'failed' ? 'warning' : undefined };
 }

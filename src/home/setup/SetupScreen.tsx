@@ -51,7 +51,10 @@ export function SetupScreen() {
     >
       <ScrollBody>
         <HomeRegionSection title="Where do you fish?" />
-        <Section title="Make it yours" footer="Nobody else who uses Saltmark sees your records.">
+        <Section
+          title="Your spots and boat"
+          footer="Your records are private, and open with no signal."
+        >
           <StepRow
             title="Import your spots"
             subtitle="From your plotter, a spreadsheet or another app"

@@ -141,8 +141,8 @@ function BoatOverview({ boat }: { boat: Boat }) {
         <BoatLinks boatId={boat.id} />
         <MeterAlerts boat={boat} />
         <FuelAlert fillUps={fillUps} />
-        <BoatStats boat={boat} fillUps={fillUps} />
         <DueSection boat={boat} />
+        <BoatStats boat={boat} fillUps={fillUps} />
         <RecentSection boat={boat} />
         {!!boat.photoId && (
           <LargePhoto photoId={boat.photoId} accessibilityLabel="View boat photo" height={180} />

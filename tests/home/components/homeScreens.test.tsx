@@ -160,6 +160,14 @@ describe('Spot Detail', () => {
     expect(await screen.findByLabelText(/^Tide station, Anna Maria Key/)).toBeOnTheScreen();
   });
 
+  test('"Best times" is not limited to today when no time was selected', async () => {
+    device.services.network.setState('online');
+    await renderApp(device, SPOT_URL);
+    await pressButton('Best times');
+
+    expect(await screen.findByText('Best windows this week')).toBeOnTheScreen();
+  });
+
   test('"Log catch here" saves a catch at the spot', async () => {
     await renderApp(device, SPOT_URL);
     await pressButton('Log catch here');

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { DAY_MS } from '@domain/durations';
@@ -7,7 +7,9 @@ import { buildDistrictNotices, buildNotice, buildStoredFeed } from '@tests/suppo
 import {
   buildBoatFields,
   buildCatchFields,
+  buildFloatPlanFields,
   buildPlanFields,
+  buildRunFields,
   buildServiceItemFields,
   buildSpotFields,
 } from '@tests/support/recordFields';
@@ -27,13 +29,18 @@ beforeEach(async () => {
 });
 
 describe('at most three taps from the map open', () => {
+  // A boat's page has a "+ Service" chip above its Service link.
+  async function pressLastButton(name) {
+    fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  }
+
   /** Each destination is its heading, its menu row and at most one more button. */
   async function expectDestinations(destinations) {
     await renderApp(device);
     for (const [heading, menuRow, button] of destinations) {
       await pressButton('Menu');
       await pressButton(menuRow);
-      if (button) await pressButton(button);
+      if (button) await pressLastButton(button);
       // The first heading is the title of the screen.
       await waitFor(() => expect(screen.getAllByRole('heading')[0]).toHaveTextContent(heading));
       act(() => router.dismissAll());
@@ -120,6 +127,12 @@ describe('the status line', () => {
     await expectStatus('Tomorrow · North Reef');
   });
 
+  test('asks for a check-in that a float plan promised', async () => {
+    await save('runs', 'run-1', buildRunFields());
+    await save('floatPlans', 'run-1', buildFloatPlanFields({ checkInAt: NOW_MS }));
+    await expectStatus('Float plan: time to check in');
+  });
+
   test('counts overdue service', async () => {
     const fields = buildServiceItemFields({ intervalHours: 50, lastDoneHours: 0 });
     await save('boats', 'boat-1', buildBoatFields());
@@ -159,6 +172,6 @@ describe('the status line', () => {
 
   test('counts the changes that wait for a signal', async () => {
     await save('spots', 'spot-1', buildSpotFields());
-    await expectStatus('1 change waiting');
+    await expectStatus('Offline · 1 change waiting');
   });
 });

@@ -27,7 +27,15 @@ async function runInshoreAngler(app) {
   await app.captureScreen('inshore-spot-detail');
   await pressButtons(app, 'Best times', /^Plan \w+ \d/);
   await app.captureScreen('inshore-planned');
-  await pressButtons(app, 'Close', 'Close', 'Quick catch', 'Add length', /^\d+ (in|cm)$/);
+  await pressButtons(
+    app,
+    'Close',
+    'Close',
+    'Quick catch',
+    'Redfish',
+    'Add length',
+    /^\d+ (in|cm)$/,
+  );
   await app.captureScreen('inshore-catch-tray');
   await pressButtons(app, 'Close catch tray', 'Menu', /^Catch Log/);
   await app.captureScreen('inshore-catch-log');

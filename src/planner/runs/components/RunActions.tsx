@@ -43,10 +43,11 @@ export function RunAreaRow({ run }: Props) {
 
 export function FloatPlanRow({ run }: Props) {
   const hasEnded = run.returnAt <= useNow();
+  const isSent = useRecord('floatPlans', run.id)?.checkInAt !== undefined;
   return (
     <Row
-      icon="lifebuoy"
-      title="Send Float Plan"
+      icon={isSent ? 'check' : 'lifebuoy'}
+      title={isSent ? 'Send Float Plan Again' : 'Send Float Plan'}
       titleColor="action"
       subtitle={
         hasEnded
