@@ -3,7 +3,7 @@ import { formatQuantity } from '../units';
 const STEPS_PER_HOUR = 1_000_000;
 
 // The order of events that have the same time.
-const KIND_ORDER = ['reading', 'newMeter', 'trip', 'service'];
+const KIND_ORDER = { reading: 0, newMeter: 1, trip: 2, service: 3 };
 
 export type MeterEvent =
   | { kind: 'reading' | 'newMeter' | 'service'; timeMs: number; hours: number }
@@ -45,7 +45,7 @@ export function calculateMeterHours<Event extends MeterEvent>(
   const sortedEvents = [...events].sort(
     (first, second) =>
       first.timeMs - second.timeMs ||
-      KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind) ||
+      KIND_ORDER[first.kind] - KIND_ORDER[second.kind] ||
       getEventHours(first) - getEventHours(second),
   );
   let state = { meterHours: 0, totalHours: 0 };

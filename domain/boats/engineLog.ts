@@ -1,5 +1,12 @@
 import { HOUR_MS } from '../durations';
-import type { Boat, ServiceItem, ServiceRecord, Trip } from '../records/collections';
+import type {
+  Boat,
+  RecordMetadata,
+  ServiceItem,
+  ServiceRecord,
+  Trip,
+} from '../records/collections';
+import { getFieldEditTimeMs } from '../records/editTimes';
 import type { LocalDate } from '../time/localDates';
 import type { TimeRange } from '../time/timeRange';
 import {
@@ -14,11 +21,17 @@ import {
   DATE_UNCERTAINTY_MS,
   isOnNewMeter,
   listMeterEvents,
+  type BoatRecords,
   type EngineEvent,
 } from './meterEvents';
 
 // Typed trip times are often rough. A wrong tens digit exceeds this.
 const TRIP_TOLERANCE_HOURS = 8;
+// Several seasons of a private boat. However much time has passed, more is probably a wrong digit.
+const MAX_PLAUSIBLE_INCREASE_HOURS = 500;
+
+// The id of the result of `createUpgradeReading`, which is never stored.
+const UPGRADE_READING_ID = 'upgrade';
 
 type Step = MeterStep<EngineEvent>;
 
@@ -35,12 +48,46 @@ export type MeterRecords = {
 
 /** A reading that cannot be right, by itself or beside the `earlier` one. */
 export type MeterConflict = {
-  kind: 'exceedsTrip' | 'exceedsElapsedTime' | 'belowEarlier';
+  kind: 'exceedsTrip' | 'exceedsElapsedTime' | 'belowEarlier' | 'upgradeMismatch';
   event: EngineEvent;
   earlier?: EngineEvent;
   /** True if a reading was typed since, so that the conflict cannot affect the present hours. */
   isSuperseded?: boolean;
 };
+
+/**
+ * Release 1.0 wrote no `addedAt`, and the migration of a pending record sets one that precedes its
+ * fields. `constantName` is a field that no later release edits.
+ */
+function isFormat1Record(record: RecordMetadata, constantName: string): boolean {
+  return (record.addedAt ?? 0) < (getFieldEditTimeMs(record, constantName) ?? 0);
+}
+
+/**
+ * In release 1.0 a service entry did not advance the hours, and so was never checked. If such entries
+ * would change the hours of `engine`, returns a reading after them with the hours that it had.
+ */
+function createUpgradeReading(
+  { boat, ...records }: BoatRecords,
+  engine: Engine,
+  today: LocalDate,
+): MeterReading | undefined {
+  if (!isFormat1Record(boat, 'engineHoursReadAt')) return undefined;
+  const trips = records.trips.filter((trip) => isFormat1Record(trip, 'createdAt'));
+  const serviceRecords = records.serviceRecords.filter((record) =>
+    isFormat1Record(record, 'serviceItemId'),
+  );
+  const events = listMeterEvents({ boat, trips, serviceRecords, meterReadings: [] }, engine, today);
+  const hours = calculateMeterHours(events.filter(({ kind }) => kind !== 'service')).meterHours;
+  if (hours === calculateMeterHours(events).meterHours) return undefined;
+
+  const readAt =
+    events.reduce((latestMs, { timeMs, enteredAt }) => Math.max(latestMs, timeMs, enteredAt), 0) +
+    1;
+  const { id: boatId, userId, writeId } = boat;
+  const metadata = { id: UPGRADE_READING_ID, userId, writeId, updatedAt: readAt };
+  return { ...metadata, boatId, engineNumber: engine.number, readAt, hours };
+}
 
 export function calculateEngineLogs(
   boat: Boat,
@@ -56,15 +103,21 @@ export function calculateEngineLogs(
     serviceRecords: serviceRecords.filter(({ serviceItemId }) => itemIds.has(serviceItemId)),
   };
   return listEngines(boat, meterReadings).map((engine) => {
-    const meter = calculateMeterHours(listMeterEvents(records, engine, today));
+    const readings = records.meterReadings.concat(
+      createUpgradeReading(records, engine, today) ?? [],
+    );
+    const meter = calculateMeterHours(
+      listMeterEvents({ ...records, meterReadings: readings }, engine, today),
+    );
     const events = meter.steps.map(({ event }) => event);
     return { ...engine, ...meter, newMeters: events.filter(({ kind }) => kind === 'newMeter') };
   });
 }
 
-/** Returns the most that an engine can have run from the event `earlier` until `timeMs`. */
+/** Returns the most that an engine has plausibly run from the event `earlier` until `timeMs`. */
 export function calculateMaxHoursSince(earlier: EngineEvent, timeMs: number): number {
-  return (Math.abs(timeMs - earlier.occurredAt) + DATE_UNCERTAINTY_MS) / HOUR_MS;
+  const elapsedMs = Math.abs(timeMs - earlier.occurredAt) + DATE_UNCERTAINTY_MS;
+  return Math.min(elapsedMs / HOUR_MS, MAX_PLAUSIBLE_INCREASE_HOURS);
 }
 
 /** `previous` is the last step before `event` that set the meter. */
@@ -77,6 +130,7 @@ function findConflict(event: EngineEvent, previous: Step | undefined): MeterConf
   if (!previous || event.kind === 'newMeter') return undefined;
 
   const { meterHours, event: earlier } = previous;
+  if (event.source.id === UPGRADE_READING_ID) return { kind: 'upgradeMismatch', event, earlier };
   const isDuration = event.kind === 'trip' && startHours === 0;
   // A shared reading is only an estimate for each engine, which the engine's own one replaces.
   const replacesEstimate = event.kind === 'reading' && earlier.isShared;

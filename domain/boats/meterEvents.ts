@@ -22,7 +22,7 @@ export type EngineEvent = MeterEvent & {
 };
 
 /** The records of one boat. `trips` are ended. */
-type BoatRecords = {
+export type BoatRecords = {
   boat: Boat;
   meterReadings: readonly MeterReading[];
   trips: readonly Trip[];
@@ -84,7 +84,7 @@ function createTripEvent(trip: Trip, engine: Engine): EngineEvent | undefined {
  * An event dated after `maxTimeMs` would override every later one. Its time is unknown, so it is
  * ordered by its hours instead, and before any reading that was typed since the last trip.
  */
-function placeFutureEvents(events: EngineEvent[], maxTimeMs: number): EngineEvent[] {
+function reorderFutureEvents(events: EngineEvent[], maxTimeMs: number): EngineEvent[] {
   const pastEvents = events.filter(({ timeMs }) => timeMs <= maxTimeMs);
   return events.map((event) => {
     if (event.timeMs <= maxTimeMs) return event;
@@ -112,7 +112,7 @@ function removeCorrectedReadings(readings: EngineEvent[]): EngineEvent[] {
 }
 
 /** A meter cannot run backward, so a trip entered after a lower reading follows that reading. */
-function placeBackdatedTrip(trip: EngineEvent, readings: EngineEvent[]): EngineEvent {
+function reorderBackdatedTrip(trip: EngineEvent, readings: EngineEvent[]): EngineEvent {
   let { timeMs } = trip;
   for (const reading of readings) {
     if (reading.timeMs <= timeMs) continue;
@@ -167,7 +167,7 @@ export function listMeterEvents(
   engine: Engine,
   today: LocalDate,
 ): EngineEvent[] {
-  const timedEvents = placeFutureEvents(
+  const timedEvents = reorderFutureEvents(
     [
       ...createReadingEvents(records, engine),
       ...records.trips.flatMap((trip) => createTripEvent(trip, engine) ?? []),
@@ -182,7 +182,7 @@ export function listMeterEvents(
   return [
     ...readings,
     ...oldMeterReadings,
-    ...trips.map((trip) => placeBackdatedTrip(trip, readings)),
+    ...trips.map((trip) => reorderBackdatedTrip(trip, readings)),
     ...records.serviceRecords.flatMap(
       (record) => createServiceEvent(record, engine, readings) ?? [],
     ),

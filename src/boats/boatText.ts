@@ -76,8 +76,11 @@ export function formatMeterConflict(
   if (kind === 'exceedsTrip' && event.kind === 'trip') {
     return `${name} went from ${formatHours(event.startHours)} to ${formatReading(event)}, which lasted ${formatDuration(event.durationMs)}.`;
   }
+  if (kind === 'upgradeMismatch') {
+    return `${name} showed ${formatHours(getEventHours(event))} before Saltmark was updated, but had ${formatReading(earlier)}.`;
+  }
   const readings = `from ${formatReading(earlier)} to ${formatReading(event)}`;
   return kind === 'belowEarlier'
     ? `${name} went down ${readings}.`
-    : `${name} went ${readings}, which is more than the time between them.`;
+    : `${name} went ${readings}, which is a lot for the time between them.`;
 }

@@ -12,10 +12,7 @@ import { confirmAction } from '@/ui/confirmations';
 import { getEngines, getMeterRecords } from './boatRecords';
 import { formatMeterConflict } from './boatText';
 
-// Several seasons of a private boat. However much time has passed, more is probably a wrong digit.
-const MAX_UNQUESTIONED_INCREASE_HOURS = 500;
-
-function confirmDespite(store: AppStore, message: string): Promise<boolean> {
+function confirmImplausibleHours(store: AppStore, message: string): Promise<boolean> {
   return confirmAction(store.services.dialogs, {
     title: 'Check the hours',
     message,
@@ -35,6 +32,7 @@ export async function confirmReadings<Name extends 'trips' | 'serviceRecords' | 
   const listMessages = (records: MeterRecords) =>
     getEngines(store, boat, records).flatMap((engine) =>
       listMeterConflicts(engine)
+        .filter(({ kind }) => kind !== 'upgradeMismatch')
         .filter(({ event, earlier }) => [event.source.id, earlier?.source.id].includes(draft.id))
         .map((conflict) => formatMeterConflict(conflict, engine, timeZone)),
     );
@@ -49,7 +47,7 @@ export async function confirmReadings<Name extends 'trips' | 'serviceRecords' | 
   const newMessage = listMessages({ ...records, [collection]: draftRecords }).find(
     (message) => !knownMessages.has(message),
   );
-  return newMessage === undefined || confirmDespite(store, newMessage);
+  return newMessage === undefined || confirmImplausibleHours(store, newMessage);
 }
 
 /** Resolves to what typed `hours` of `engine` mean, after asking if they cannot simply be right. */
@@ -74,11 +72,10 @@ export async function classifyTypedHours(
   }
 
   const lastEvent = steps.at(-1)?.event;
-  const maxIncreaseHours = Math.min(
-    lastEvent ? calculateMaxHoursSince(lastEvent, getCorrectedTimeMs(store)) : Infinity,
-    MAX_UNQUESTIONED_INCREASE_HOURS,
-  );
+  const maxIncreaseHours = lastEvent
+    ? calculateMaxHoursSince(lastEvent, getCorrectedTimeMs(store))
+    : Infinity;
   if (hours - meterHours <= maxIncreaseHours) return 'reading';
   const question = `${message} Has it run ${formatHours(hours - meterHours)} since?`;
-  return (await confirmDespite(store, question)) ? 'reading' : 'cancelled';
+  return (await confirmImplausibleHours(store, question)) ? 'reading' : 'cancelled';
 }

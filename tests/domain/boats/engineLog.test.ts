@@ -1,5 +1,11 @@
-import { calculateEngineLogs, listMeterConflicts } from '@domain/boats/engineLog';
+import fc from 'fast-check';
+import {
+  calculateEngineLogs,
+  findRemainingConflict,
+  listMeterConflicts,
+} from '@domain/boats/engineLog';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { addDays } from '@domain/time/localDates';
 import {
   buildBoatFields,
   buildRecord,
@@ -9,10 +15,11 @@ import {
 } from '@tests/support/recordFields';
 
 const READ_AT = Date.UTC(2026, 5, 1);
-const boat = buildRecord(
+const format1Boat = buildRecord(
   'boat-1',
   buildBoatFields({ engineHours: 100, engineHoursReadAt: READ_AT }),
 );
+const boat = { ...format1Boat, addedAt: format1Boat.updatedAt };
 
 /** `dayOffset` is relative to the reading. */
 function buildTrip(dayOffset, startHours, endHours, overrides = {}) {
@@ -104,7 +111,12 @@ describe('a service entry', () => {
 
 describe('with a clock that was a year ahead', () => {
   const futureMs = READ_AT + 365 * DAY_MS;
-  const futureBoat = { ...boat, engineHoursReadAt: futureMs, updatedAt: futureMs };
+  const futureBoat = {
+    ...boat,
+    engineHoursReadAt: futureMs,
+    addedAt: futureMs,
+    updatedAt: futureMs,
+  };
 
   test('a reading does not supersede later trips', () => {
     const trips = [buildTrip(-5, 90, 94), buildTrip(1, 100, 104)];
@@ -141,6 +153,11 @@ describe('conflicts', () => {
       { trips: [buildTrip(1, 1040, 1044)] },
       'exceedsElapsedTime',
     ],
+    [
+      'a service at 1,000 h after a winter at 100 h',
+      { services: [{ doneAt: '2027-04-01', hours: 1000 }], today: '2027-04-01' },
+      'exceedsElapsedTime',
+    ],
     ['a trip that ends below the meter', { trips: [buildTrip(1, 90, 94)] }, 'belowEarlier'],
     [
       'a reading below an earlier trip',
@@ -168,5 +185,70 @@ describe('conflicts', () => {
   test('a later typed reading supersedes one', () => {
     const records = { trips: [buildTrip(1, 90, 94)], readings: [{ ...laterReading, hours: 104 }] };
     expect(listMeterConflicts(getEngine(records))).toMatchObject([{ isSuperseded: true }]);
+  });
+});
+
+describe('a boat of release 1.0', () => {
+  const getFormat1Engine = (records) =>
+    getEngine({ boat: format1Boat, today: '2028-01-01', ...records });
+  const upgradedAt = format1Boat.updatedAt + 60 * DAY_MS;
+
+  describe('with a service entry above its hours', () => {
+    const services = [{ doneAt: '2026-06-10', hours: 200 }];
+
+    test('keeps the hours that it showed', () => {
+      expect(getFormat1Engine({ services }).meterHours).toBe(100);
+    });
+
+    test('has a conflict that leads to the entry', () => {
+      expect(findRemainingConflict(getFormat1Engine({ services }))).toMatchObject({
+        kind: 'upgradeMismatch',
+        earlier: { source: { id: 'service-0' } },
+      });
+    });
+
+    test.each([1, 59])('counts a trip of day %i that is entered after the upgrade', (dayOffset) => {
+      const times = { createdAt: upgradedAt, addedAt: upgradedAt, updatedAt: upgradedAt };
+      const trips = [{ ...buildTrip(dayOffset, 100, 104), ...times }];
+      expect(getFormat1Engine({ services, trips }).meterHours).toBe(104);
+    });
+
+    test.each([100, 200])('has no conflict after a typed reading of %d h', (hours) => {
+      const readings = [{ readAt: upgradedAt, updatedAt: upgradedAt, hours }];
+      expect(findRemainingConflict(getFormat1Engine({ services, readings }))).toBeUndefined();
+    });
+  });
+
+  test('whose trips have passed its service entries has no conflict', () => {
+    const records = {
+      trips: [buildTrip(1, 100, 104), buildTrip(5, 104, 108)],
+      services: [{ doneAt: '2026-06-04', hours: 104 }],
+    };
+    expect(listMeterConflicts(getFormat1Engine(records))).toEqual([]);
+  });
+
+  test('has the same hours with any service entries as with none', () => {
+    const dayOffsets = fc.integer({ min: -10, max: 10 });
+    const readings = fc.integer({ min: 90, max: 120 });
+    const trip = fc
+      .tuple(dayOffsets, readings, fc.nat(8), fc.nat(3))
+      .map(([dayOffset, startHours, durationHours, delayDays]) =>
+        buildTrip(dayOffset, startHours, startHours + durationHours, {
+          createdAt: READ_AT + (dayOffset + delayDays) * DAY_MS,
+        }),
+      );
+    const service = fc.tuple(dayOffsets, readings).map(([dayOffset, hours]) => ({
+      doneAt: addDays('2026-06-01', dayOffset),
+      updatedAt: READ_AT + (dayOffset + 1) * DAY_MS,
+      hours,
+    }));
+    fc.assert(
+      fc.property(fc.array(trip), fc.array(service), (trips, services) => {
+        expect(getFormat1Engine({ trips, services }).meterHours).toBe(
+          getFormat1Engine({ trips }).meterHours,
+        );
+      }),
+      { numRuns: 300, seed: 1 },
+    );
   });
 });
