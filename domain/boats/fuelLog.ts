@@ -131,6 +131,7 @@ function isFillConfirmed(fill: LogEntry, entries: LogEntry[], lastDeletionMs: nu
 
 function calculateFillUps(sortedEntries: LogEntry[], lastDeletionMs: number): FillUp[] {
   const fillUps: FillUp[] = [];
+  let lastWithTrips: { fillUp: FillUp; covered: LogEntry[] } | undefined;
   let startIndex = 0;
   sortedEntries.forEach((fill, index) => {
     if (!isFullFill(fill)) return;
@@ -138,15 +139,17 @@ function calculateFillUps(sortedEntries: LogEntry[], lastDeletionMs: number): Fi
     startIndex = index + 1;
     const covered = selectCoveredEntries(entries, fill.fuelTripCount);
     const isConfirmed = isFillConfirmed(fill, entries, lastDeletionMs);
-
-    // Fuel with no trip since the previous fill shows that the tank was not full then.
-    const previous = fillUps.at(-1);
-    if (previous?.isConfirmed && isConfirmed && !entries.some(isTrip)) {
-      const previousCovered = selectCoveredEntries(previous.entries, previous.fill.fuelTripCount);
-      Object.assign(previous, calculateFuelTotals([...previousCovered, ...covered]));
-    }
     const totals = calculateFuelTotals(isConfirmed ? covered : [fill]);
-    fillUps.push({ ...totals, fill, entries, isConfirmed });
+    const fillUp = { ...totals, fill, entries, isConfirmed };
+    fillUps.push(fillUp);
+
+    if (entries.some(isTrip)) {
+      lastWithTrips = { fillUp, covered };
+    } else if (lastWithTrips?.fillUp.isConfirmed && isConfirmed) {
+      // Fuel with no trip since an earlier fill shows that the tank was not full then.
+      lastWithTrips.covered = [...lastWithTrips.covered, ...covered];
+      Object.assign(lastWithTrips.fillUp, calculateFuelTotals(lastWithTrips.covered));
+    }
   });
   return fillUps;
 }

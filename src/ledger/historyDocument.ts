@@ -32,7 +32,7 @@ const STYLES = `
 /** A cell's text, or that text followed by lines of detail. */
 type Cell = OptionalText | OptionalText[];
 
-type Work = Omit<LedgerEntry, 'id' | 'date' | 'timeMs' | 'href'> & { date?: LocalDate };
+type WorkEntry = Omit<LedgerEntry, 'id' | 'date' | 'timeMs' | 'href'> & { date?: LocalDate };
 
 /** Every text passes through this function, so that none is read as markup. */
 function formatElement(tagName: string, text: OptionalText, childrenHtml = ''): string {
@@ -79,11 +79,11 @@ function formatDetails(store: AppStore, boat: Boat): string {
 }
 
 /** Returns every service and repair, newest first, with the last service that a task itself states. */
-function listWork(store: AppStore, boat: Boat): Work[] {
+function listWorkEntries(store: AppStore, boat: Boat): WorkEntry[] {
   const engines = getEngines(store, boat);
   const statedServices = getRecords(store, 'serviceItems')
     .filter(({ boatId }) => boatId === boat.id)
-    .map((item): Work => ({
+    .map((item): WorkEntry => ({
       category: 'service',
       title: item.task,
       date: item.lastDoneAt,
@@ -93,14 +93,14 @@ function listWork(store: AppStore, boat: Boat): Work[] {
   const loggedWork = getLedgerEntries(store, boat).filter(
     ({ category }) => category === 'service' || category === 'repair',
   );
-  const getTimeMs = ({ date }: Work) => (date ? Date.parse(date) : 0);
+  const getTimeMs = ({ date }: WorkEntry) => (date ? Date.parse(date) : 0);
   return [...loggedWork, ...statedServices].sort(
     (first, second) => getTimeMs(second) - getTimeMs(first),
   );
 }
 
-function formatWork(store: AppStore, boat: Boat, includesCosts: boolean): string {
-  const work = listWork(store, boat);
+function formatWorkSection(store: AppStore, boat: Boat, includesCosts: boolean): string {
+  const work = listWorkEntries(store, boat);
   const formatCost = (cost?: number) => formatQuantity('money', cost, getProfile(store).units);
   const rows = work.map(({ date, category, title, vendor, note, engineText, cost }): Cell[] => [
     formatDate(date),
@@ -140,7 +140,7 @@ export async function shareBoatHistory(
     formatElement('h1', boat.name),
     formatElement('p', joinText([formatBoatModel(boat), `History as of ${formatDate(today)}`])),
     formatDetails(store, boat),
-    formatWork(store, boat, includesCosts),
+    formatWorkSection(store, boat, includesCosts),
     formatSchedule(store, boat, today),
   ].join('\n');
   const pdf = await printer.createPdf(html);

@@ -44,6 +44,21 @@ beforeAll(async () => {
   await saveTrack(store, 'trip-1', buildFixes(device));
   await saveRecord(store, 'serviceItems', 'service-item-1', buildServiceItemFields());
   await saveRecord(store, 'serviceRecords', 'service-record-1', buildServiceRecordFields());
+  const boatId = 'boat-1';
+  await saveRecord(store, 'meterReadings', 'reading-1', {
+    boatId,
+    engineNumber: 1,
+    readAt: 1,
+    hours: 100,
+  });
+  await saveRecord(store, 'fuelPurchases', 'fuel-1', { boatId, purchasedAt: 1, fuelGal: 20 });
+  await saveRecord(store, 'expenses', 'repair-1', {
+    boatId,
+    category: 'repair',
+    date: '2026-03-01',
+  });
+  await saveRecord(store, 'papers', 'registration', { boatId, kind: 'registration' });
+  await saveRecord(store, 'papers', 'license', { kind: 'license' });
   await startBoatTrip(device);
   await deliverTrack(device, buildFixes(device));
   await waitUntil(() => getRecord(store, 'photos', 'photo-1'));
@@ -56,12 +71,23 @@ beforeAll(async () => {
 
 afterAll(() => stopPhotoSync());
 
-test.each(['boats', 'trips', 'tracks', 'serviceItems', 'serviceRecords', 'photos'])(
-  'deleting a boat leaves no %s on any device',
-  (collection) => {
-    expect(devices.flatMap(({ store }) => getRecords(store, collection))).toEqual([]);
-  },
-);
+test.each([
+  'boats',
+  'trips',
+  'tracks',
+  'serviceItems',
+  'serviceRecords',
+  'meterReadings',
+  'fuelPurchases',
+  'expenses',
+  'photos',
+])('deleting a boat leaves no %s on any device', (collection) => {
+  expect(devices.flatMap(({ store }) => getRecords(store, collection))).toEqual([]);
+});
+
+test('deleting a boat leaves only the papers that belong to no boat', () => {
+  expect(getRecords(devices[1].store, 'papers')).toMatchObject([{ id: 'license' }]);
+});
 
 test('deleting a boat leaves no track points in any device’s storage', async () => {
   const keys = await Promise.all(devices.map(({ services }) => services.storage.getAllKeys()));

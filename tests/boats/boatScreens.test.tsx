@@ -255,6 +255,20 @@ describe('the ledger', () => {
     await screen.findByRole('button', { name: 'Choose Trips' });
     expect(screen.getByLabelText('Average economy, not available')).toBeOnTheScreen();
   });
+
+  test('does not spread a fill-up over many trips because one has no distance yet', async () => {
+    await saveTrip('a', { distanceNm: 40, fuelGal: 20 });
+    for (const id of ['b', 'c', 'd']) await saveTrip(id, { distanceNm: 40 });
+    await saveTrip('e');
+    await renderApp(device, '/boats');
+    await pressButton('Add Fuel');
+    await fillField('Fuel added', '20');
+    await pressButton('Save');
+    await screen.findByRole('button', { name: /^Fill-up/ });
+    await act(() => saveTrip('e', { distanceNm: 40 }));
+
+    expect(screen.getByLabelText(/^Average economy/)).toHaveTextContent(/2\.0/);
+  });
 });
 
 test('a fishing license belongs to no boat', async () => {

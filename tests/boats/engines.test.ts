@@ -21,8 +21,8 @@ const OIL_CHANGE = { task: 'Oil change', intervalHours: 100 };
 let device, stopReminders;
 
 const getBoat = ({ store }) => getRecord(store, 'boats', BOAT_ID);
-const getMeterHours = (phone = device) =>
-  getEngines(phone.store, getBoat(phone)).map(({ meterHours }) => meterHours);
+const getMeterHours = (targetDevice = device) =>
+  getEngines(targetDevice.store, getBoat(targetDevice)).map(({ meterHours }) => meterHours);
 
 function getRemainingHours(task = OIL_CHANGE.task) {
   const records = { ...getMeterRecords(device.store), boats: [getBoat(device)] };
@@ -37,15 +37,23 @@ async function listDeliveredTexts() {
 }
 
 /** Saves the boat's editor with `changes` an hour later, and answers its question with `answer`. */
-async function editBoat(changes, answer = 'Save Anyway', phone = device) {
-  phone.services.clock.advanceTime(HOUR_MS);
-  phone.services.dialogs.showDialog = async ({ buttons }) =>
+async function editBoat(changes, answer = 'Save Anyway', targetDevice = device) {
+  targetDevice.services.clock.advanceTime(HOUR_MS);
+  targetDevice.services.dialogs.showDialog = async ({ buttons }) =>
     buttons.find(({ label }) => label === answer).value;
-  const boat = getBoat(phone);
-  const hours = getMeterHours(phone).map((value, index) => [`engineHours${index + 1}`, value]);
+  const boat = getBoat(targetDevice);
+  const hours = getMeterHours(targetDevice).map((value, index) => [
+    `engineHours${index + 1}`,
+    value,
+  ]);
   const initialValues = { ...boat, ...Object.fromEntries(hours) };
   const edit = { values: { ...initialValues, ...changes }, initialValues };
-  await updateBoat(phone.store, boat, edit, await confirmTypedReadings(phone.store, boat, edit));
+  await updateBoat(
+    targetDevice.store,
+    boat,
+    edit,
+    await confirmTypedReadings(targetDevice.store, boat, edit),
+  );
 }
 
 function logOilChange(readings) {
@@ -173,11 +181,11 @@ describe('the twin-engine boat of release 1.0', () => {
   });
 
   /** Saves the editor of the trip from 404 to 406.5 h with `changes`. */
-  function editTrip(phone, changes) {
-    const trip = getRecord(phone.store, 'trips', 'trip-recorded');
-    const engines = getEngines(phone.store, getBoat(phone));
+  function editTrip(targetDevice, changes) {
+    const trip = getRecord(targetDevice.store, 'trips', 'trip-recorded');
+    const engines = getEngines(targetDevice.store, getBoat(targetDevice));
     const initialValues = { ...trip, ...expandSharedValue('endHours', engines, trip) };
-    return updateTrip(phone.store, trip, {
+    return updateTrip(targetDevice.store, trip, {
       values: { ...initialValues, ...changes },
       initialValues,
     });
@@ -221,27 +229,27 @@ describe('the twin-engine boat of release 1.0', () => {
   });
 
   describe('on two offline phones', () => {
-    let secondPhone;
+    let secondDevice;
 
     async function listSyncedHours() {
-      for (const { store } of [device, secondPhone, device]) await syncNow(store);
-      return [getMeterHours(device), getMeterHours(secondPhone)];
+      for (const { store } of [device, secondDevice, device]) await syncNow(store);
+      return [getMeterHours(device), getMeterHours(secondDevice)];
     }
 
     beforeEach(async () => {
-      secondPhone = await addMemoryDevice(device);
+      secondDevice = await addMemoryDevice(device);
       await listSyncedHours();
     });
 
     test('readings of different engines are both kept', async () => {
       await editBoat({ engineHours1: 410 });
-      await editBoat({ engineHours2: 412 }, undefined, secondPhone);
+      await editBoat({ engineHours2: 412 }, undefined, secondDevice);
       expect(await listSyncedHours()).toEqual(Array(2).fill([410, 412]));
     });
 
     test('edits of different engines in one trip are both kept', async () => {
       await editTrip(device, { endHours1: 407 });
-      await editTrip(secondPhone, { endHours2: 405 });
+      await editTrip(secondDevice, { endHours2: 405 });
       expect(await listSyncedHours()).toEqual(Array(2).fill([407, 405]));
     });
   });

@@ -178,6 +178,17 @@ describe('CSV', () => {
     );
   });
 
+  test('the user’s text does not become a formula', async () => {
+    await updateRecord(store, 'expenses', 'repair-1', {
+      title: '=1+1',
+      vendor: '@Bay',
+      note: '-2',
+    });
+    expect(await exportRows('ledger')).toContainEqual(
+      expect.objectContaining({ Description: "'=1+1", Vendor: "'@Bay", Note: "'-2" }),
+    );
+  });
+
   test('a service of two engines has a row for each, and its cost once', async () => {
     await updateRecord(store, 'boats', boatId, { engineCount: 2 });
     await updateRecord(store, 'serviceRecords', 'service-1', { hours2: 85 });

@@ -44,9 +44,9 @@ const MAX_FIRST_FILL_TRIP_COUNT = 3;
 type FuelValues = z.infer<typeof fuelPurchaseFields>;
 
 /** True if the fuel can be taken to cover all the trips in `totals` without asking. */
-function isCoveragePlausible({ trips, nmPerGal = 0 }: FuelTotals, otherFillUps: FillUp[]): boolean {
+function isCoveragePlausible({ trips, nmPerGal }: FuelTotals, otherFillUps: FillUp[]): boolean {
   const averageNmPerGal = calculateAverageEfficiency(otherFillUps).nmPerGal;
-  return averageNmPerGal === undefined
+  return averageNmPerGal === undefined || nmPerGal === undefined
     ? trips.length <= MAX_FIRST_FILL_TRIP_COUNT
     : nmPerGal <= MAX_ECONOMY_TO_AVERAGE_RATIO * averageNmPerGal;
 }

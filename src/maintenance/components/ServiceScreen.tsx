@@ -27,8 +27,8 @@ function ServiceList({ boat }: { boat: Boat }) {
   const schedule = useServiceSchedule(boat.id);
   const tasks = useMemo(() => groupByTask(schedule), [schedule]);
   const totalCost = useMemo(
-    () => calculateTotalCost(schedule.flatMap(({ records }) => records)),
-    [schedule],
+    () => calculateTotalCost(tasks.flatMap(({ records }) => records)),
+    [tasks],
   );
 
   const header = (

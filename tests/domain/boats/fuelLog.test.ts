@@ -226,4 +226,13 @@ describe('fuel added apart from a trip', () => {
       2,
     );
   });
+
+  test('counts every top-off, as when a pump stops at a card’s limit', () => {
+    const topOffs = [
+      { purchasedAt: 60, fuelGal: 5 },
+      { purchasedAt: 61, fuelGal: 5 },
+    ];
+    const { fillUps } = buildLog([{ ...trip, fuelGal: 10 }], topOffs);
+    expect(calculateAverageEfficiency(fillUps).nmPerGal).toBe(2);
+  });
 });
