@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { buildCatchFields, buildTripFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
-import { DAY_MS, HOUR_MS } from '@domain/durations';
-import { getRecord, saveRecord } from '@/store/records';
+import { deleteRecord, getRecord, getRecords, saveRecord } from '@/store/records';
+import { defineTrackTask } from '@/trips/recording/defineTrackTask';
 import { saveTrack } from '@/trips/trackRecords';
-import { buildFixes, saveBoat } from './tripSupport';
+import { buildFixes, deliverTrack, saveBoat, startBoatTrip, waitForRecording } from './tripSupport';
 
 const NOW_MS = Date.UTC(2026, 6, 1, 20);
 
@@ -219,6 +220,23 @@ test('one running time can be applied to all engines', async () => {
   expect(await screen.findByLabelText('Starboard hours, 105 h')).toBeOnTheScreen();
 });
 
+test('moving the end of a trimmed trip whose track has not arrived keeps the trim', async () => {
+  const trim = {
+    trackEndAt: NOW_MS - DAY_MS + 4 * HOUR_MS,
+    distanceNm: 40,
+    endLat: 27.6,
+    endLon: -82.8,
+  };
+  const endAt = trim.trackEndAt - HOUR_MS;
+  await saveTrip(1, trim);
+  await renderApp(device, '/trips/edit?id=trip-1');
+  fireEvent(await screen.findByLabelText('End time'), 'change', endAt);
+  await pressButton('Save');
+  await waitFor(() => expect(screen.queryByLabelText('End time')).toBeNull());
+
+  expect(getRecord(device.store, 'trips', 'trip-1')).toMatchObject({ ...trim, endAt });
+});
+
 describe('a recorded trip of one hour at 20 knots', () => {
   const startAt = NOW_MS - DAY_MS;
   const getTrip = () => getRecord(device.store, 'trips', 'trip-1');
@@ -315,5 +333,71 @@ describe('a recorded trip of one hour at 20 knots', () => {
       await openEditor();
       expect(screen.getByText(/no GPS positions for 20 min.*Check the distance/)).toBeOnTheScreen();
     });
+  });
+});
+
+test('the record button prompts to add a boat when there is none', async () => {
+  await deleteRecord(device.store, 'boats', 'boat-1');
+  await renderApp(device);
+  await pressButton('Start Trip');
+
+  expect(await screen.findByText('No boats yet')).toBeOnTheScreen();
+});
+
+test('the record button asks which of several boats', async () => {
+  await saveBoat(device, { name: 'Tender' }, 'boat-2');
+  await renderApp(device);
+  await pressButton('Start Trip');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Tender' }));
+
+  expect(await screen.findByText('Waiting for GPS')).toBeOnTheScreen();
+  expect(getRecords(device.store, 'trips')).toMatchObject([{ boatId: 'boat-2' }]);
+});
+
+describe('an hour into a trip', () => {
+  let tripId;
+
+  beforeEach(async () => {
+    defineTrackTask(device.store);
+    tripId = await startBoatTrip(device);
+    await deliverTrack(device, buildFixes(device));
+  });
+
+  test('the map shows the track, the time and the distance', async () => {
+    await renderApp(device);
+
+    expect(await screen.findByText('20 nm')).toBeOnTheScreen();
+    expect(screen.getByText('1 h')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('map-polyline')[0].props.points).toHaveLength(121);
+  });
+
+  test('the map explains a revoked permission', async () => {
+    device.services.location.setPermission('denied');
+    await renderApp(device);
+
+    expect(await screen.findByText(/paused because location access is off/)).toBeOnTheScreen();
+  });
+
+  test('Trips also shows another phone’s active trip, and no Start Trip', async () => {
+    await saveRecord(
+      device.store,
+      'trips',
+      'trip-2',
+      buildTripFields({ state: 'active', recordingDeviceId: 'device-2' }),
+    );
+    await renderApp(device, '/trips');
+
+    expect(await screen.findByText('2 trips are under way')).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: 'End Trip' })).toHaveLength(2);
+    expect(screen.queryByRole('button', { name: 'Start Trip' })).toBeNull();
+  });
+
+  test('the map offers to keep a trip that was deleted', async () => {
+    await deleteRecord(device.store, 'trips', tripId);
+    await renderApp(device);
+    await pressButton('Keep Trip');
+    await act(() => waitForRecording(device));
+
+    expect(getRecord(device.store, 'tracks', tripId).pointCount).toBe(121);
   });
 });

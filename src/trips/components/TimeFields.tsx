@@ -55,7 +55,9 @@ export function TimeFields({ editor, tripId, timeZone }: Props) {
     return { distanceNm: measureTrack(nextPoints) ?? 0, endLat: lat, endLon: lon };
   }
 
-  function trimToTimes(times: Pick<TripValues, 'startAt' | 'endAt'>) {
+  function updateTrim(times: Pick<TripValues, 'startAt' | 'endAt'>) {
+    // The track can be loading, or not synchronized yet. An earlier trim then stays as it is.
+    if (points.length === 0) return;
     const nextTrackEndAt = findTrackEndAt(points, times);
     if (times.endAt < times.startAt || nextTrackEndAt === trackEndAt) return;
     const summary = summarizeTrim(nextTrackEndAt);
@@ -75,13 +77,13 @@ export function TimeFields({ editor, tripId, timeZone }: Props) {
     (points[0]?.timeMs ?? 0) + calculateTrackOffsetMs(points, { startAt, endAt });
   const trackDurationMs = (points.at(-1)?.timeMs ?? 0) - (points[0]?.timeMs ?? 0);
 
-  function endAfterMinutes(minuteCount: number) {
+  function setTrackMinuteCount(minuteCount: number) {
     const nextEndAt = Math.min(
       trackStartMs + minuteCount * MINUTE_MS,
       trackStartMs + trackDurationMs,
     );
     editor.setValue('endAt', nextEndAt);
-    trimToTimes({ startAt, endAt: nextEndAt });
+    updateTrim({ startAt, endAt: nextEndAt });
   }
 
   const fieldProps = { editor, timeZone, maxTimeMs: nowMs };
@@ -94,7 +96,7 @@ export function TimeFields({ editor, tripId, timeZone }: Props) {
           {...fieldProps}
           name="endAt"
           label="End"
-          onChange={(nextEndAt) => trimToTimes({ startAt, endAt: nextEndAt })}
+          onChange={(nextEndAt) => updateTrim({ startAt, endAt: nextEndAt })}
         />
         <NumberField editor={editor} name="distanceNm" label="Distance" quantity="distance" />
         {maxMinuteCount > 1 && !isTrimming && (
@@ -118,7 +120,7 @@ export function TimeFields({ editor, tripId, timeZone }: Props) {
             valueText={formatTime(endAt, timeZone)}
             index={Math.min(Math.ceil((endAt - trackStartMs) / MINUTE_MS), maxMinuteCount)}
             stepCount={maxMinuteCount + 1}
-            onChange={endAfterMinutes}
+            onChange={setTrackMinuteCount}
           />
         </Section>
       )}

@@ -124,7 +124,7 @@ function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat
   );
   const trimUndo = useAction('Couldn’t undo', (previous: Trip) => undoTrim(store, previous));
 
-  function moveToBoat(nextBoat: Boat) {
+  function selectBoat(nextBoat: Boat) {
     if (nextBoat.id === boat.id) return;
     setSelectedBoat(nextBoat);
     editor.setValue('boatId', nextBoat.id);
@@ -175,7 +175,7 @@ function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat
       <HourMeterFields editor={editor} engines={engines} trip={trip} boatTrips={fuelLog.trips} />
       <FuelFields editor={editor} identity={identity} engines={engines} fuelLog={fuelLog} />
       {isRecorded && timeFields}
-      {trip && <BoatChoice boat={boat} onSelect={moveToBoat} />}
+      {trip && <BoatChoice boat={boat} onSelect={selectBoat} />}
       <Section>
         <TextField
           editor={editor}

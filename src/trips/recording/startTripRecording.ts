@@ -11,7 +11,7 @@ import { listTripsWithChunks } from './trackChunks';
 const SIGN_OUT_WARNING = 'A trip is being recorded. Signing out ends it and saves its track.';
 
 /** Ends the trip, so that a sign-in days later does not resume it from wherever the phone is. */
-async function stopForSignOut(store: AppStore): Promise<void> {
+async function endRecordedTrip(store: AppStore): Promise<void> {
   const trip = findRecordedTrip(store);
   try {
     if (trip) await endTrip(store, trip.id);
@@ -39,6 +39,6 @@ export function startTripRecording(store: AppStore): Unsubscribe {
     stopTask,
     addSignOutWarning(store, () => findRecordedTrip(store) && SIGN_OUT_WARNING),
     addLocalDataCheck(store, async () => (await listTripsWithChunks(store)).length > 0),
-    addSignOutHandler(store, () => stopForSignOut(store)),
+    addSignOutHandler(store, () => endRecordedTrip(store)),
   ]);
 }
