@@ -133,6 +133,57 @@ test('Personal Bests opens the newest catch of a species that has no weight', as
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Newer');
 });
 
+describe('insights', () => {
+  const repeatCatch = (count, species, bait?) => Array(count).fill({ species, bait });
+
+  /** Saves one catch a day, all at one position. */
+  function renderWithDailyCatches(url, ...groups) {
+    const catches = groups
+      .flat()
+      .map((fields, index) => ({
+        ...fields,
+        lat: 27.6,
+        lon: -82.9,
+        caughtAt: NOW_MS - index * DAY_MS,
+      }));
+    return renderWithCatches(url, ...catches);
+  }
+
+  test('What Works asks for a first catch', async () => {
+    await renderApp(device, '/catches/insights');
+    expect(await screen.findByText('No catches yet')).toBeOnTheScreen();
+  });
+
+  test('What Works charts a few catches without a conclusion', async () => {
+    await renderWithDailyCatches('/catches/insights', repeatCatch(3, 'Snook', 'Jig'));
+    expect(await screen.findByRole('img', { name: 'Catches by bait: Jig 3' })).toBeOnTheScreen();
+    expect(screen.getByText('Too early to see a pattern')).toBeOnTheScreen();
+  });
+
+  test('What Works states the pattern of the chosen species with its sample size', async () => {
+    await renderWithDailyCatches(
+      '/catches/insights',
+      repeatCatch(11, 'Snook', 'Jig'),
+      repeatCatch(1, 'Snook', 'Crab'),
+      repeatCatch(12, 'Redfish', 'Crab'),
+    );
+    await pressButton('Species');
+    fireEvent.press(await screen.findByRole('radio', { name: /Snook/ }));
+    expect(await screen.findByText('Jig stands out')).toBeOnTheScreen();
+    expect(screen.getAllByText('12 catches on 12 days')[0]).toBeOnTheScreen();
+  });
+
+  test('Spot Detail summarizes earlier catches nearby', async () => {
+    await renderWithDailyCatches(
+      '/conditions?lat=27.605&lon=-82.9',
+      repeatCatch(1, 'Redfish'),
+      repeatCatch(4, 'Snook'),
+    );
+    expect(await screen.findByText('5 catches within 1 nm')).toBeOnTheScreen();
+    expect(screen.getByText('4 Snook, 1 Redfish')).toBeOnTheScreen();
+  });
+});
+
 describe('quick catch', () => {
   const RECENT_CATCH = { species: 'Snook', caughtAt: NOW_MS - MINUTE_MS };
 

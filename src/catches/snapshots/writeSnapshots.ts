@@ -43,6 +43,11 @@ function createQuery(
   return { ...snapshot, tideStation: selectTideStation(snapshot, spot?.tideStationId) };
 }
 
+/** The calculations of one snapshot take about a frame, so the event loop runs between two. */
+async function yieldToEventLoop(index: number, count: number): Promise<void> {
+  if (index > 0) await reportProgress(index / count);
+}
+
 /** Only the device that logs a catch gets its depth, so an import downloads no depth tiles. */
 function listQueryDepthKeys(query: QueuedQuery): ConditionsKey[] {
   return query.isDerived ? [] : listPositionDepthKeys(query);
@@ -101,8 +106,7 @@ export async function createSnapshots(store: AppStore, signal: AbortSignal): Pro
 
   const derivedRecords: RecordInput<'catchConditions'>[] = [];
   for (const [index, key] of missing.entries()) {
-    // The tide and moon of one snapshot take about a frame, so the event loop runs in between.
-    if (index > 0) await reportProgress(index / missing.length);
+    await yieldToEventLoop(index, missing.length);
     const weather = pickNearbyWeather(key, earlierSnapshots.get(key.catchId) ?? []);
     const record = await buildSnapshot(store, createQuery(store, key), weather);
     if (signal.aborted) return;
@@ -117,8 +121,9 @@ export async function createSnapshots(store: AppStore, signal: AbortSignal): Pro
 }
 
 async function addCachedReadings(store: AppStore, queries: QueuedQuery[], signal: AbortSignal) {
-  for (const query of queries) {
+  for (const [index, query] of queries.entries()) {
     if (listMissingKeys(store, query).length === 0) continue;
+    await yieldToEventLoop(index, queries.length);
     const readings = await readCachedReadings(store, query);
     if (signal.aborted) return;
     const newReadings = pickNewReadings(getSnapshot(store, query) ?? {}, readings);
@@ -143,10 +148,14 @@ export async function backfillSnapshots(
   store: AppStore,
   signal: AbortSignal,
 ): Promise<'incomplete' | void> {
-  const queries = listQueuedSnapshots(store)
-    .filter((key) => getSnapshot(store, key))
-    .map((key) => createQuery(store, key));
-  if (queries.length === 0) return;
+  const storedKeys = listQueuedSnapshots(store).filter((key) => getSnapshot(store, key));
+  if (storedKeys.length === 0) return;
+  const queries: QueuedQuery[] = [];
+  for (const [index, key] of storedKeys.entries()) {
+    await yieldToEventLoop(index, storedKeys.length);
+    if (signal.aborted) return;
+    queries.push(createQuery(store, key));
+  }
   const listKeys = (query: QueuedQuery) => listMissingKeys(store, query);
 
   // A cached forecast can cover a past time that its replacement does not.
