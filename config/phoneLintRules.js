@@ -3,6 +3,7 @@ const RUNTIME_MESSAGE = 'Neither Hermes nor Expo implements this API.';
 const BROWSER_MESSAGE = 'This works only in the browser preview.';
 const IOS_ONLY_MESSAGE = 'This API does not exist on Android.';
 const ENTRY_MESSAGE = 'Pass the implementation from the entry point.';
+const PRESSABLE_MESSAGE = 'Use @/ui/Pressable, which ignores the second half of a double tap.';
 
 const TIDE_PREDICTOR_MESSAGE =
   "Hermes miscompiles this library's search for extremes in release builds. Use domain/tides.";
@@ -103,6 +104,7 @@ const PHONE_RULES = {
   'no-restricted-imports': [
     'error',
     { name: 'react-native', importNames: ['ActionSheetIOS'], message: IOS_ONLY_MESSAGE },
+    { name: 'react-native', importNames: ['Pressable'], message: PRESSABLE_MESSAGE },
     {
       name: '@neaps/tide-predictor',
       allowImportNames: ['astro', 'constituents'],

@@ -145,7 +145,7 @@ export function parseMeasurement(
 ): number | null {
   if (text.trim().length > MAX_TEXT_LENGTH) return null;
   const normalizedText = normalizeMeasurementText(text);
-  const [, pounds, ounces] = /^(\d+)[ -](0?\d|1[0-5])$/.exec(normalizedText) ?? [];
+  const [, pounds, ounces] = /^(\d+)[ -](0?\d|1[0-5]) ?(?:lbs?|oz)?$/.exec(normalizedText) ?? [];
   if (quantity === 'weight' && pounds) {
     throw new InputError(
       `“${normalizedText}” is ambiguous. For pounds and ounces, write ${pounds} lb ${Number(ounces)} oz.`,

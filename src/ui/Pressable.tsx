@@ -1,5 +1,6 @@
 import { useId } from 'react';
 import {
+  // eslint-disable-next-line no-restricted-imports -- This is the wrapper that the rule requires.
   Pressable as NativePressable,
   type GestureResponderEvent,
   type PressableProps,

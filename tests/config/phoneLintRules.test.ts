@@ -17,6 +17,7 @@ test.each([
   'createStyle({ position: "fixed" })',
   'Platform.OS === "web"',
   'import { createTidePredictor } from "@neaps/tide-predictor"',
+  'import { Pressable } from "react-native"',
   'predictor.getExtremesPrediction(span)',
   'while (true) { if (isLow) start = middle; else end = middle; }',
   'for (;;) { if (isLow) start = middle; else end = middle; }',

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@domain/durations';
 import {
   fillField,
@@ -115,6 +115,21 @@ describe('a saved area', () => {
     await pressButton('Refresh');
 
     expect(await screen.findByLabelText('Waves and wind, Not updated')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Refresh does not cancel the download', async () => {
+    device.services.clock.advanceTime(2 * HOUR_MS);
+    device.services.remoteConditions.readVersionIndex = () => new Promise(() => {});
+
+    for (const [name, timeStamp] of [
+      ['Refresh', 1000],
+      ['Cancel Download', 1150],
+    ]) {
+      const button = await screen.findByRole('button', { name });
+      await fireEventAsync.press(button, { timeStamp, nativeEvent: { pageX: 30, pageY: 200 } });
+    }
+
+    expect(screen.getByRole('button', { name: 'Cancel Download' })).toBeOnTheScreen();
   });
 
   test('can be renamed', async () => {

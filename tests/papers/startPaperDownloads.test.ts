@@ -8,13 +8,13 @@ import { startPhotoSync } from '@/photos/startPhotoSync';
 import { getRecord, saveRecord } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
 
-let secondPhone, stopDownloads;
+let secondDevice, stopDownloads;
 
 async function loadPhotoOffline() {
   await flushPromises();
-  secondPhone.services.network.setState('offline');
-  secondPhone.services.cacheFiles.contents.clear();
-  return loadPhoto(secondPhone.store, 'photo-1');
+  secondDevice.services.network.setState('offline');
+  secondDevice.services.cacheFiles.contents.clear();
+  return loadPhoto(secondDevice.store, 'photo-1');
 }
 
 beforeEach(async () => {
@@ -28,22 +28,22 @@ beforeEach(async () => {
   await waitUntil(() => getRecord(store, 'photos', 'photo-1'));
   stopPhotoSync();
   await syncNow(store);
-  secondPhone = await addMemoryDevice(device);
-  await syncNow(secondPhone.store);
+  secondDevice = await addMemoryDevice(device);
+  await syncNow(secondDevice.store);
 });
 afterEach(() => stopDownloads());
 
 test('a paper’s photo opens offline on a phone that never viewed it', async () => {
-  stopDownloads = startPaperDownloads(secondPhone.store);
+  stopDownloads = startPaperDownloads(secondDevice.store);
   expect(await loadPhotoOffline()).toMatchObject({ status: 'ready' });
 });
 
 test('a failed download is repeated', async () => {
   jest
-    .spyOn(secondPhone.services.documentFiles, 'writeBytes')
+    .spyOn(secondDevice.services.documentFiles, 'writeBytes')
     .mockRejectedValueOnce(new Error('Full'));
-  stopDownloads = startPaperDownloads(secondPhone.store);
+  stopDownloads = startPaperDownloads(secondDevice.store);
   await flushPromises();
-  secondPhone.services.lifecycle.enterForeground();
+  secondDevice.services.lifecycle.enterForeground();
   expect(await loadPhotoOffline()).toMatchObject({ status: 'ready' });
 });

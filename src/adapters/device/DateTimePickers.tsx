@@ -1,6 +1,7 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
+// eslint-disable-next-line no-restricted-imports -- An adapter cannot import src/ui.
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatDate, formatTime } from '@domain/time/timeText';

@@ -39,6 +39,7 @@ describe('parseWeightLb', () => {
     ['-3', 'Weight must be between 0.01 and 2,000 lb.'],
     ['1000 kg', 'Weight must be between 0.01 and 2,000 lb.'],
     ['8-4', 'For pounds and ounces, write 8 lb 4 oz.'],
+    ['8-4 lbs', 'For pounds and ounces, write 8 lb 4 oz.'],
     ['8 lb 16 oz', 'the second number must be less than 16'],
     ['3 kg 5', 'Add “g” after it, or write one decimal number.'],
     ['1,200', 'the comma could mark thousands or decimals'],
