@@ -6,7 +6,7 @@ import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/sup
 import { deleteRecord, getRecord, getRecords, saveRecord } from '@/store/records';
 import { defineTrackTask } from '@/trips/recording/defineTrackTask';
 import { saveTrack } from '@/trips/trackRecords';
-import { buildFixes, deliverTrack, saveBoat, startBoatTrip, waitForRecording } from './tripSupport';
+import { buildFixes, deliverTrack, saveBoat, startBoatTrip } from './tripSupport';
 
 const NOW_MS = Date.UTC(2026, 6, 1, 20);
 
@@ -396,8 +396,7 @@ describe('an hour into a trip', () => {
     await deleteRecord(device.store, 'trips', tripId);
     await renderApp(device);
     await pressButton('Keep Trip');
-    await act(() => waitForRecording(device));
 
-    expect(getRecord(device.store, 'tracks', tripId).pointCount).toBe(121);
+    await waitFor(() => expect(getRecord(device.store, 'tracks', tripId)?.pointCount).toBe(121));
   });
 });

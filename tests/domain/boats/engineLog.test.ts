@@ -13,6 +13,7 @@ import {
   buildServiceRecordFields,
   buildTripFields,
 } from '@tests/support/recordFields';
+import { formatMeterConflict } from '@/boats/boatText';
 
 const READ_AT = Date.UTC(2026, 5, 1);
 const format1Boat = buildRecord(
@@ -205,6 +206,13 @@ describe('a boat of release 1.0', () => {
         kind: 'upgradeMismatch',
         earlier: { source: { id: 'service-0' } },
       });
+    });
+
+    test('is told both hours', () => {
+      const engine = getFormat1Engine({ services });
+      expect(formatMeterConflict(findRemainingConflict(engine), engine, 'UTC')).toBe(
+        'The engine showed 100 h before Saltmark was updated, but had 200 h in the service on Jun 10, 2026.',
+      );
     });
 
     test.each([1, 59])('counts a trip of day %i that is entered after the upgrade', (dayOffset) => {

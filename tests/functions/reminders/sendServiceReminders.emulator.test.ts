@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { MINUTE_MS } from '@domain/durations';
 import {
   acquireLease,
@@ -71,8 +71,12 @@ test('a write that commits after a run, with an earlier syncedAt, is found', asy
 });
 
 test('a change behind a full page of another user’s changes is found', async () => {
-  const paths = Array.from({ length: 500 }, (_, index) => `user-2/boats/boat-${index}`);
-  await Promise.all(paths.map((path) => backend.writeRecord(path, buildBoatFields())));
+  const batch = backend.firestore.batch();
+  const change = { userId: 'user-2', syncedAt: FieldValue.serverTimestamp() };
+  for (let index = 0; index < 500; index++) {
+    batch.set(backend.firestore.doc(`users/user-2/boats/boat-${index}`), change);
+  }
+  await batch.commit();
   await setEngineHours(104);
   expect(await countPushesOfRun()).toBe(1);
 });
