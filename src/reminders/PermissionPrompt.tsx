@@ -12,7 +12,7 @@ export function PermissionPrompt({ message }: { message: string }) {
   return (
     <Banner
       message={message}
-      action={{ label: 'Allow Notifications', onPress: allowNotifications.run }}
+      action={{ label: 'Allow Notifications', onPress: allowNotifications.runAction }}
     />
   );
 }

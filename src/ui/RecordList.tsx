@@ -22,7 +22,9 @@ export function RecordList<Item>(props: Omit<ListProps<Item>, 'onRefresh' | 'ref
     else if (failure) showToast({ message: 'Couldn’t sync. See Sync in Settings.' });
   });
 
-  return <List {...props} onRefresh={refreshRecords.run} refreshing={refreshRecords.isPending} />;
+  return (
+    <List {...props} onRefresh={refreshRecords.runAction} refreshing={refreshRecords.isPending} />
+  );
 }
 
 type NoRecordsProps = ComponentProps<typeof EmptyState> & { collection: CollectionName };

@@ -47,7 +47,7 @@ test('an unexpected failure of an action is logged and shown in a dialog', async
   const error = new TypeError('record is undefined');
   function ExportButton() {
     const exportSpots = useAction('Couldn’t export', () => Promise.reject(error));
-    return <Button label="Export" onPress={exportSpots.run} />;
+    return <Button label="Export" onPress={exportSpots.runAction} />;
   }
   const { services } = await renderUi(<ExportButton />);
   await pressControl('Export');

@@ -38,7 +38,7 @@ function VerificationSection() {
             title="Send a new link"
             titleColor="action"
             isDisabled={resend.isPending}
-            onPress={resend.run}
+            onPress={resend.runAction}
           />
         )}
       </Section>
@@ -74,7 +74,7 @@ function ChangeEmailForm() {
           ref={passwordRef}
           editor={editor}
           name="password"
-          onSubmitEditing={submit.run}
+          onSubmitEditing={submit.runAction}
         />
       </Section>
       {!!submit.failure && <Banner severity="error" message={submit.failure} />}
@@ -84,7 +84,7 @@ function ChangeEmailForm() {
           message={`Open the link sent to ${pendingEmail}, then sign in with that address. No link is sent to an address that already has an account.`}
         />
       )}
-      <Button label="Change Email" isPending={submit.isPending} onPress={submit.run} />
+      <Button label="Change Email" isPending={submit.isPending} onPress={submit.runAction} />
     </Section>
   );
 }

@@ -31,14 +31,14 @@ export function HomeRegionPicker({
   );
 
   if (source === 'map')
-    return <LocationPicker title="Home Region" onPick={save.run} onClose={onClose} />;
+    return <LocationPicker title="Home Region" onPick={save.runAction} onClose={onClose} />;
 
   return (
     <OptionPicker
       title="Home Region"
       options={REGION_OPTIONS}
       value={COASTAL_REGIONS.find(({ name }) => name === homeName)}
-      onSelect={save.run}
+      onSelect={save.runAction}
       onClose={onClose}
     />
   );

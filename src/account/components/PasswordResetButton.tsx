@@ -42,11 +42,11 @@ function PasswordResetSheet({ initialEmail, onClose }: Props & { onClose(): void
               editor={editor}
               name="email"
               returnKeyType="send"
-              onSubmitEditing={sendLink.run}
+              onSubmitEditing={sendLink.runAction}
             />
           </Section>
           {!!sendLink.failure && <Banner severity="error" message={sendLink.failure} />}
-          <Button label="Send Link" isPending={sendLink.isPending} onPress={sendLink.run} />
+          <Button label="Send Link" isPending={sendLink.isPending} onPress={sendLink.runAction} />
         </FormBody>
       )}
     </ModalSheet>

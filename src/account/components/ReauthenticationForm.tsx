@@ -73,7 +73,7 @@ export function ReauthenticationForm({
             ref={passwordRef}
             editor={editor}
             name="password"
-            onSubmitEditing={submit.run}
+            onSubmitEditing={submit.runAction}
           />
         )}
       </Section>
@@ -82,7 +82,7 @@ export function ReauthenticationForm({
         label={submitLabel}
         variant={submitVariant}
         isPending={submit.isPending}
-        onPress={submit.run}
+        onPress={submit.runAction}
       />
       {!socialProvider && <PasswordResetButton initialEmail={typedEmail} />}
     </Section>

@@ -28,20 +28,20 @@ export function ReminderSection() {
           title="Service reminders"
           subtitle="When service is due, or papers or gear expire"
           isOn={isEnabled}
-          onChange={setEnabled.run}
+          onChange={setEnabled.runAction}
         />
       </Section>
       {isEnabled && permission === 'undetermined' && (
         <Banner
           message="Reminders need your permission to send notifications."
-          action={{ label: 'Allow Notifications', onPress: () => setEnabled.run(true) }}
+          action={{ label: 'Allow Notifications', onPress: () => setEnabled.runAction(true) }}
         />
       )}
       {isEnabled && permission === 'denied' && (
         <Banner
           severity="warning"
           message="This phone blocks notifications from Saltmark, so you won’t get reminders."
-          action={{ label: 'Open Phone Settings', onPress: openSettings.run }}
+          action={{ label: 'Open Phone Settings', onPress: openSettings.runAction }}
         />
       )}
     </Section>

@@ -15,7 +15,7 @@ export function SafetyAgreementScreen() {
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.page }]}>
       <SafetyNotice />
-      <Button label="I Understand" onPress={accept.run} style={styles.button} />
+      <Button label="I Understand" onPress={accept.runAction} style={styles.button} />
     </SafeAreaView>
   );
 }

@@ -33,7 +33,7 @@ function SignOutRow() {
       message: await formatSignOutConfirmation(store),
       confirmLabel: 'Sign Out',
     });
-    if (isConfirmed) await signOutAction.run();
+    if (isConfirmed) await signOutAction.runAction();
   });
 
   return (
@@ -41,7 +41,7 @@ function SignOutRow() {
       title={signOutAction.isPending ? 'Signing out…' : 'Sign out'}
       titleColor="action"
       isDisabled={confirmation.isPending}
-      onPress={confirmation.run}
+      onPress={confirmation.runAction}
     />
   );
 }
@@ -72,7 +72,7 @@ export function SettingsScreen() {
             label="Units"
             options={UNIT_OPTIONS}
             value={profile.units}
-            onChange={changeUnits.run}
+            onChange={changeUnits.runAction}
           />
         </Section>
         <Section

@@ -92,14 +92,14 @@ export function SignInForm() {
           editor={editor}
           name="password"
           isNew={isNewAccount}
-          onSubmitEditing={() => submit.run('password')}
+          onSubmitEditing={() => submit.runAction('password')}
         />
       </Section>
       {!!submit.failure && <Banner severity="error" message={submit.failure} />}
       <Button
         label={isNewAccount ? 'Create Account' : 'Sign In'}
         isPending={pendingMethod === 'password'}
-        onPress={() => submit.run('password')}
+        onPress={() => submit.runAction('password')}
       />
       <View style={[styles.links, isNewAccount && styles.singleLink]}>
         {!isNewAccount && <PasswordResetButton initialEmail={typedEmail} />}
@@ -115,7 +115,7 @@ export function SignInForm() {
           provider={provider}
           isPending={pendingMethod === provider}
           isDisabled={submit.isPending}
-          onPress={() => submit.run(provider)}
+          onPress={() => submit.runAction(provider)}
         />
       ))}
     </View>

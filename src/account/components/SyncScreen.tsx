@@ -95,7 +95,12 @@ export function SyncScreen() {
           />
         </Section>
         {!isSignInExpired && (
-          <Button label="Sync Now" icon="sync" isPending={status.isSyncing} onPress={sync.run} />
+          <Button
+            label="Sync Now"
+            icon="sync"
+            isPending={status.isSyncing}
+            onPress={sync.runAction}
+          />
         )}
         {rejectedRecords.length > 0 && (
           <Section

@@ -41,7 +41,10 @@ function MeterConflictAlert({ boat, engine }: { boat: Boat; engine: EngineLog })
         severity="warning"
         title="Check the engine hours"
         message={formatMeterConflict(conflict, engine, timeZone)}
-        action={{ label: `${formatHours(engine.meterHours)} Is Right`, onPress: confirmation.run }}
+        action={{
+          label: `${formatHours(engine.meterHours)} Is Right`,
+          onPress: confirmation.runAction,
+        }}
       />
       <Section>
         {events.map((event) => (
@@ -93,7 +96,7 @@ export function FuelAlert({ fillUps }: { fillUps: readonly FillUp[] }) {
       {isPickerOpen && (
         <FuelCoveragePicker
           entries={fillUp.entries}
-          onSelect={(tripCount) => saveAnswer.run(fillUp, tripCount)}
+          onSelect={(tripCount) => saveAnswer.runAction(fillUp, tripCount)}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

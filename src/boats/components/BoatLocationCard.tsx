@@ -50,7 +50,7 @@ export function BoatLocationCard({
           <Button
             label="Update to my position"
             isPending={saveUserPosition.isPending}
-            onPress={saveUserPosition.run}
+            onPress={saveUserPosition.runAction}
           />
           <Button variant="secondary" label="Set Pin" onPress={() => setIsPickerOpen(true)} />
         </ButtonRow>
@@ -59,7 +59,7 @@ export function BoatLocationCard({
         <LocationPicker
           title={boat.name}
           initialPosition={location}
-          onPick={savePin.run}
+          onPick={savePin.runAction}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -124,13 +124,13 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
     const hasPhoto = photoIds.length > 0 || camera.isPending;
     if (hasPhoto && !(await confirmDeletion(store.services.dialogs, species, message))) return;
     const restoreCatch = await deleteQuickCatch(store, catchRecord);
-    const actions = [{ label: 'Restore', onPress: () => restore.run(restoreCatch) }];
+    const actions = [{ label: 'Restore', onPress: () => restore.runAction(restoreCatch) }];
     showToast({ message: `${species} removed`, actions: hasPhoto ? undefined : actions });
   });
 
   function saveLength(selectedLengthIn: number) {
     setIsMeasuring(false);
-    void update.run({ lengthIn: selectedLengthIn });
+    void update.runAction({ lengthIn: selectedLengthIn });
   }
 
   if (isMeasuring) {
@@ -158,7 +158,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
               isSelected={isPersonalBest}
               selectedColor="personalBests"
               style={styles.bestKey}
-              onPress={() => update.run({ isPersonalBest: !isPersonalBest })}
+              onPress={() => update.runAction({ isPersonalBest: !isPersonalBest })}
             />
           )}
         </FloatingCard>
@@ -168,7 +168,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
           <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.15} style={styles.title}>
             {title}
           </Text>
-          <HeaderButton label="Undo" onPress={undo.run} />
+          <HeaderButton label="Undo" onPress={undo.runAction} />
           <IconButton
             icon="close"
             label="Close catch tray"
@@ -179,7 +179,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
         <SpeciesKeys
           catchRecord={catchRecord}
           dayCatches={dayCatches}
-          onSelect={(name) => update.run({ species: name })}
+          onSelect={(name) => update.runAction({ species: name })}
         />
         <View style={[styles.row, styles.actions, { borderColor: colors.divider }]}>
           <KeypadKey
@@ -198,7 +198,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
             count={photoIds.length}
             isSelected={photoIds.length > 0}
             style={styles.action}
-            onPress={camera.run}
+            onPress={camera.runAction}
           />
           <KeypadKey
             variant="words"
@@ -206,7 +206,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
             label="Kept"
             isSelected={isKept}
             style={styles.action}
-            onPress={() => update.run({ disposition: isKept ? undefined : 'kept' })}
+            onPress={() => update.runAction({ disposition: isKept ? undefined : 'kept' })}
           />
           <KeypadKey
             variant="words"

@@ -38,11 +38,11 @@ export function QuickCatchScreen() {
     await removeDrafts(store, draftIds);
     showToast({
       message: `${formatCatchCount(drafts.length)} discarded`,
-      actions: [{ label: 'Undo', onPress: restore.run }],
+      actions: [{ label: 'Undo', onPress: restore.runAction }],
     });
   });
 
-  usePreventRemove(hasPrompt, () => void discard.run());
+  usePreventRemove(hasPrompt, () => void discard.runAction());
   useEffect(() => {
     if (!hasPrompt) closeScreen();
   }, [hasPrompt]);
@@ -58,15 +58,15 @@ export function QuickCatchScreen() {
     <SpeciesPrompt
       subtitle={subtitle}
       position={firstDraft.position}
-      onSelect={(species) => update.run({ species })}
-      onCancel={discard.run}
+      onSelect={(species) => update.runAction({ species })}
+      onCancel={discard.runAction}
     />
   ) : (
     <LocationPickerPage
       title="Catch Location"
       subtitle={`${isLocationDenied ? 'Location is off' : 'No GPS'} · ${subtitle}`}
-      onPick={(position) => update.run({ position })}
-      onClose={discard.run}
+      onPick={(position) => update.runAction({ position })}
+      onClose={discard.runAction}
     />
   );
 }

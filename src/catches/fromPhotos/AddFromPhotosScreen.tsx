@@ -104,7 +104,7 @@ export function AddFromPhotosScreen() {
           label="Save"
           variant="primary"
           isDisabled={newDrafts.length === 0 || save.isPending}
-          onPress={save.run}
+          onPress={save.runAction}
         />
       }
       toolbar={
@@ -119,7 +119,7 @@ export function AddFromPhotosScreen() {
             color="catches"
             title="One photo for each fish"
             message={`Choose up to ${MAX_PHOTO_COUNT}. Each becomes a catch with the photo’s own time and, if your phone provides it, position.`}
-            action={{ label: 'Choose Photos', onPress: pick.run }}
+            action={{ label: 'Choose Photos', onPress: pick.runAction }}
           />
         )}
         {newDrafts.length > 1 && (

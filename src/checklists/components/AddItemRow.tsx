@@ -44,10 +44,10 @@ export function AddItemRow({ checklistId, inputRef, onInputMove }: Props) {
         // The keyboard stays open for the next item, and closes on an empty one.
         submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
         onChangeText={setText}
-        onSubmitEditing={() => addition.run()}
+        onSubmitEditing={() => addition.runAction()}
         style={styles.input}
       />
-      {hasText && <Button variant="plain" label="Add" onPress={addition.run} />}
+      {hasText && <Button variant="plain" label="Add" onPress={addition.runAction} />}
     </View>
   );
 }

@@ -32,9 +32,14 @@ export function ChecklistProgress({ checklistId, items }: Props) {
         <ProgressBar fraction={fraction} label="Progress" color="checklists" />
       </View>
       {resetIds ? (
-        <Button variant="plain" label="Undo Reset" onPress={() => undo.run(resetIds)} />
+        <Button variant="plain" label="Undo Reset" onPress={() => undo.runAction(resetIds)} />
       ) : (
-        <Button variant="plain" label="Reset" isDisabled={checkedCount === 0} onPress={reset.run} />
+        <Button
+          variant="plain"
+          label="Reset"
+          isDisabled={checkedCount === 0}
+          onPress={reset.runAction}
+        />
       )}
     </View>
   );

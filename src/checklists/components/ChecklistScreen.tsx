@@ -72,7 +72,7 @@ function ChecklistSheet({ checklist: { id, kind, title }, isDeleted }: SheetProp
             <ReorderableList
               items={items}
               scrollControl={scrollControl}
-              onMove={move.run}
+              onMove={move.runAction}
               renderItem={(item) => <EditableItemRow item={item} today={today} />}
             />
           ) : (

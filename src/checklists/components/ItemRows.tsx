@@ -71,7 +71,7 @@ export const CheckableItemRow = memo(function CheckableItemRow({ item, today }: 
             <Icon name="circle-outline" size={28} color="tertiaryText" />
           )
         }
-        onPress={() => toggle.run()}
+        onPress={() => toggle.runAction()}
         onLongPress={() => openItemEditor(item)}
       />
     </View>
@@ -86,7 +86,10 @@ export function EditableItemRow({ item, today }: Props) {
   );
   const deletion = useAction('Couldn’t delete the item', async () => {
     await deleteRecord(store, 'checklistItems', item.id);
-    showToast({ message: 'Item deleted', actions: [{ label: 'Undo', onPress: restoration.run }] });
+    showToast({
+      message: 'Item deleted',
+      actions: [{ label: 'Undo', onPress: restoration.runAction }],
+    });
   });
 
   return (
@@ -95,7 +98,7 @@ export function EditableItemRow({ item, today }: Props) {
         icon="minus-circle"
         color="danger"
         label={`Delete ${item.text}`}
-        onPress={deletion.run}
+        onPress={deletion.runAction}
       />
       <PressableItem item={item} today={today} role="button" onPress={() => openItemEditor(item)} />
     </View>

@@ -12,7 +12,7 @@ export function useDefaultChecklists(): boolean {
   const addition = useAction('Couldn’t add the built-in checklists', () =>
     addDefaultChecklists(store),
   );
-  const addDefaults = useEffectEvent(addition.run);
+  const addDefaults = useEffectEvent(addition.runAction);
 
   useEffect(() => {
     void addDefaults();

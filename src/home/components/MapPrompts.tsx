@@ -111,7 +111,7 @@ export function MapPrompts({ isUnderWay }: { isUnderWay: boolean }) {
         title="Set up Saltmark"
         message="Your waters, spots and boat"
         onPress={() => router.navigate('/setup')}
-        dismissal={{ label: 'Skip setup', onPress: setupDismissal.run }}
+        dismissal={{ label: 'Skip setup', onPress: setupDismissal.runAction }}
       />
     );
   }

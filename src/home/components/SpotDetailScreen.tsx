@@ -53,7 +53,7 @@ export function SpotDetailScreen(params: SelectionParams) {
       position={position}
       depthFt={spot?.depthFt}
       tideStationId={spot ? spot.tideStationId : unsavedStationId}
-      onTideStationChange={stationChange.run}
+      onTideStationChange={stationChange.runAction}
       onEditLimits={() => router.navigate('/best-times/limits')}
       renderActions={({ date, isNow }) => (
         <>
@@ -80,7 +80,7 @@ export function SpotDetailScreen(params: SelectionParams) {
           label="Delete spot"
           icon="trash-can-outline"
           variant="destructive"
-          onPress={() => deletion.run(spot)}
+          onPress={() => deletion.runAction(spot)}
         />
       )}
     </ConditionsSheet>

@@ -53,5 +53,5 @@ export function useLayerSelection() {
   const update = useAction('Couldn’t change the layers', (patch: Partial<LayerSelection>) =>
     updateLayerSelection(store, patch),
   );
-  return { selection, updateSelection: update.run };
+  return { selection, updateSelection: update.runAction };
 }

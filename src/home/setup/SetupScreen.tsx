@@ -47,7 +47,7 @@ export function SetupScreen() {
     <Sheet
       title="Welcome"
       subtitle="Skip any step. They’re all in the menu."
-      right={<HeaderButton label="Done" variant="primary" onPress={completion.run} />}
+      right={<HeaderButton label="Done" variant="primary" onPress={completion.runAction} />}
     >
       <ScrollBody>
         <HomeRegionSection title="Where do you fish?" />

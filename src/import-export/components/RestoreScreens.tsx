@@ -52,7 +52,7 @@ export function UnfinishedRestoreBanner({ message }: { message: string }) {
       severity="warning"
       title="Your last restore didn’t finish"
       message={`${message} Nothing is added twice.`}
-      action={{ label: 'Dismiss', onPress: dismissal.run }}
+      action={{ label: 'Dismiss', onPress: dismissal.runAction }}
     />
   );
 }

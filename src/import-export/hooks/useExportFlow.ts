@@ -23,7 +23,7 @@ export function useExportFlow() {
   return {
     progress,
     incompleteExport,
-    startExport: exportAction.run,
+    startExport: exportAction.runAction,
     cancelExport: abortTask,
     dismissOmissions: () => setIncompleteExport(null),
   };

@@ -159,7 +159,7 @@ export function useImportFlow() {
   const hasOpenedFile = useSnapshot(openedFile).uri !== null;
   const isFocused = useIsFocused();
   const canLoadOpenedFile = hasOpenedFile && isFocused && !progress && !loadOpenedFile.isPending;
-  const handleOpenedFile = useEffectEvent(() => void loadOpenedFile.run());
+  const handleOpenedFile = useEffectEvent(() => void loadOpenedFile.runAction());
   useEffect(() => {
     if (canLoadOpenedFile) handleOpenedFile();
   }, [canLoadOpenedFile]);
@@ -171,14 +171,14 @@ export function useImportFlow() {
     lastImport,
     isResultShown,
     setIsResultShown,
-    chooseFile: chooseFile.run,
-    changeChoices: changeChoices.run,
-    saveDraft: saveDraft.run,
-    restoreDraft: restoreDraft.run,
+    chooseFile: chooseFile.runAction,
+    changeChoices: changeChoices.runAction,
+    saveDraft: saveDraft.runAction,
+    restoreDraft: restoreDraft.runAction,
     dismissRestoredCounts: () => setRestoredCounts(null),
     discardDraft: () => setDraft(null),
-    resumeLastImport: resumeLastImport.run,
-    undoLastImport: undoLastImport.run,
+    resumeLastImport: resumeLastImport.runAction,
+    undoLastImport: undoLastImport.runAction,
     cancelTask: () => (job.operation ? stopImportJob(store) : abortTask()),
   };
 }

@@ -111,7 +111,7 @@ function ShareHistoryButton({ boat }: { boat: Boat }) {
       icon="file-pdf-box"
       label="Share History"
       isPending={share.isPending}
-      onPress={share.run}
+      onPress={share.runAction}
     />
   );
 }

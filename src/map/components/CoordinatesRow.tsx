@@ -27,7 +27,7 @@ export function CoordinatesRow({ position }: { position: Position }) {
       accessibilityLabel={['Copy coordinates', coordinates, rangeAndBearing]
         .filter(Boolean)
         .join(', ')}
-      onPress={copy.run}
+      onPress={copy.runAction}
     />
   );
 }

@@ -50,7 +50,7 @@ export function LocateButton({ camera, onLocate }: Props) {
       icon={permission === 'denied' ? 'crosshairs-off' : 'crosshairs-gps'}
       label="My position"
       isPending={locate.isPending}
-      onPress={locate.run}
+      onPress={locate.runAction}
     />
   );
 }

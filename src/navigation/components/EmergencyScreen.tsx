@@ -48,7 +48,10 @@ function MissingPosition() {
       severity="warning"
       title={isGranted ? 'Searching for GPS' : 'Location is off'}
       message="Don’t wait to call. Read the position from your plotter, or give a bearing and distance from a landmark."
-      action={{ label: isGranted ? 'Check Location' : 'Turn On Location', onPress: locate.run }}
+      action={{
+        label: isGranted ? 'Check Location' : 'Turn On Location',
+        onPress: locate.runAction,
+      }}
     />
   );
 }
@@ -118,7 +121,7 @@ function ManOverboardButton() {
       role="button"
       aria-label="Man Overboard"
       aria-busy={mark.isPending}
-      onPress={() => mark.run()}
+      onPress={() => mark.runAction()}
       style={({ pressed }) => [
         styles.manOverboard,
         { backgroundColor: colors.danger },

@@ -37,5 +37,7 @@ export function GoToButton({ name, lat, lon, spotId }: Omit<Destination, 'manOve
     router.dismissTo('/');
   });
 
-  return <Button label="Go To" icon="navigation-variant" variant="secondary" onPress={goTo.run} />;
+  return (
+    <Button label="Go To" icon="navigation-variant" variant="secondary" onPress={goTo.runAction} />
+  );
 }

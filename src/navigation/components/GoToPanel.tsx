@@ -88,7 +88,7 @@ export function GoToPanel({ destination }: Props) {
       </View>
       <DestinationReadings destination={destination} />
       <View style={styles.stopButton}>
-        <IconButton icon="close" label="Stop Go To" color={contentColor} onPress={stop.run} />
+        <IconButton icon="close" label="Stop Go To" color={contentColor} onPress={stop.runAction} />
       </View>
     </View>
   );

@@ -24,7 +24,7 @@ export function MarkButton({ labelPosition }: Props) {
     }
     const { id, isNew } = await saveMark(store, result.fix);
     playHaptic('success');
-    const undoAction = { label: 'Undo', onPress: () => undo.run(id) };
+    const undoAction = { label: 'Undo', onPress: () => undo.runAction(id) };
     const editAction = { label: 'Edit', onPress: () => router.navigate(`/spots/edit?id=${id}`) };
     // Undo must not delete an earlier mark, which can have a name and a note by now.
     showToast(
@@ -42,7 +42,7 @@ export function MarkButton({ labelPosition }: Props) {
       color="spots"
       isFilled
       isPending={mark.isPending}
-      onPress={mark.run}
+      onPress={mark.runAction}
     />
   );
 }

@@ -88,7 +88,7 @@ export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
   function clearFilters() {
     setSelectedFilter('all');
     setQuery('');
-    void selectNearHome.run(false);
+    void selectNearHome.runAction(false);
   }
 
   function renderEmptyState() {
@@ -145,7 +145,7 @@ export function DistrictSheet({ districtId, onChangeDistrict }: Props) {
           <Chip
             label="Near Home"
             isSelected={isNearHomeSelected}
-            onPress={() => selectNearHome.run(!isNearHomeSelected)}
+            onPress={() => selectNearHome.runAction(!isNearHomeSelected)}
           />
         )}
         {hasNotices &&

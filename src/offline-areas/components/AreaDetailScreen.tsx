@@ -61,7 +61,7 @@ function AreaActions({ area: { id, name, bounds } }: { area: OfflineArea }) {
         iconColor="danger"
         title="Delete Area"
         titleColor="danger"
-        onPress={deletion.run}
+        onPress={deletion.runAction}
       />
     </Section>
   );

@@ -37,7 +37,7 @@ export function useAreaDownload(area: OfflineArea) {
   const status = getAreaStatus(area, area.download && interruptions[area.download.id]);
   const { label, icon, action } = COMMANDS[COMMAND_NAMES[status]];
   const command = useAction('Couldn’t update the area', () => action(store, area.id));
-  return { status, button: { label, icon, onPress: command.run } };
+  return { status, button: { label, icon, onPress: command.runAction } };
 }
 
 export function AreaProgress({ area }: { area: OfflineArea }) {

@@ -78,7 +78,7 @@ export function NewAreaPanel({ bounds }: { bounds: Bounds }) {
         icon="download"
         isDisabled={isTooLarge || isSaved}
         isPending={save.isPending}
-        onPress={save.run}
+        onPress={save.runAction}
         style={styles.button}
       />
     </ScrollView>

@@ -93,7 +93,7 @@ export function PhotosField({ photos, title, onPick }: Props) {
             label="Camera"
             isPending={camera.isPending}
             isDisabled={library.isPending}
-            onPress={camera.run}
+            onPress={camera.runAction}
           />
           <Button
             variant="secondary"
@@ -101,7 +101,7 @@ export function PhotosField({ photos, title, onPick }: Props) {
             label="Library"
             isPending={library.isPending}
             isDisabled={camera.isPending}
-            onPress={library.run}
+            onPress={library.runAction}
           />
         </ButtonRow>
       ) : (
@@ -111,7 +111,7 @@ export function PhotosField({ photos, title, onPick }: Props) {
         <Banner
           {...DENIAL_TEXTS[deniedSource]}
           severity="warning"
-          action={{ label: 'Open Settings', onPress: settings.run }}
+          action={{ label: 'Open Settings', onPress: settings.runAction }}
         />
       )}
       <UploadFailureBanner photoIds={photoIds} />

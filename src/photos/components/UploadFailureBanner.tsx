@@ -25,7 +25,7 @@ export function UploadFailureBanner({ photoIds }: { photoIds?: readonly string[]
           ? FAILURE_MESSAGES.quotaExceeded
           : 'A photo is saved only on this phone. Saltmark will try again.'
       }
-      action={{ label: 'Retry Upload', onPress: retry.run }}
+      action={{ label: 'Retry Upload', onPress: retry.runAction }}
     />
   );
 }

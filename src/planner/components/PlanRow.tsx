@@ -53,7 +53,7 @@ export function PlanRow({ plan, today }: { plan: PlanEntry; today: LocalDate }) 
   function showOutcomeMenu() {
     const createAction = (outcome: PlanOutcome) => ({
       label: OUTCOME_LABELS[outcome],
-      onPress: () => outcomeChange.run(outcome),
+      onPress: () => outcomeChange.runAction(outcome),
     });
     const [first, second] = OTHER_OUTCOMES[plan.outcome];
     void showActionMenu(store.services.dialogs, 'How did it go?', [

@@ -18,7 +18,7 @@ export function FavoriteButton({ spot: { id, name, isFavorite } }: { spot: Spot 
       icon={isFavorite ? 'star' : 'star-outline'}
       color={isFavorite ? 'personalBests' : 'secondaryText'}
       label={isFavorite ? `Remove ${name} from favorites` : `Add ${name} to favorites`}
-      onPress={toggle.run}
+      onPress={toggle.runAction}
     />
   );
 }

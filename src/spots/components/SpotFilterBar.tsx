@@ -47,7 +47,7 @@ export function SpotFilterBar() {
           label="Favorites"
           icon="star"
           isSelected={filter.isFavorite === true}
-          onPress={() => update.run({ isFavorite: filter.isFavorite ? undefined : true })}
+          onPress={() => update.runAction({ isFavorite: filter.isFavorite ? undefined : true })}
         />
         {listSpotFacets(units).map((facet) => {
           const criterionText = facet.formatCriterion(filter);
@@ -66,7 +66,7 @@ export function SpotFilterBar() {
         <FacetPicker
           facet={openFacet}
           filter={filter}
-          onSelect={update.run}
+          onSelect={update.runAction}
           onClose={() => setOpenFacet(undefined)}
         />
       )}

@@ -29,7 +29,7 @@ export function SpotFilterNotice() {
         label="Show All"
         variant="plain"
         maxTextScale={MAX_FIXED_TEXT_SCALE}
-        onPress={clear.run}
+        onPress={clear.runAction}
       />
     </FloatingCard>
   );

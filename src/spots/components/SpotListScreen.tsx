@@ -137,7 +137,7 @@ export function SpotListScreen({ exportSpots }: { exportSpots: SpotExporter }) {
           <Chip
             icon="sort"
             label={isNearestFirst ? 'Nearest' : 'A to Z'}
-            onPress={toggleOrder.run}
+            onPress={toggleOrder.runAction}
           />
         </View>
         <SpotFilterBar />
@@ -190,7 +190,7 @@ export function SpotListScreen({ exportSpots }: { exportSpots: SpotExporter }) {
             onToggle={selection.toggleSpot}
           />
         )}
-        ListEmptyComponent={hasSpots ? <NoMatches onShowAll={showAll.run} /> : <NoSpots />}
+        ListEmptyComponent={hasSpots ? <NoMatches onShowAll={showAll.runAction} /> : <NoSpots />}
       />
     </Sheet>
   );

@@ -43,7 +43,7 @@ export const SpotRow = memo(function SpotRow({ spot, isChecked, onToggle }: Prop
   function showActions() {
     void showActionMenu(store.services.dialogs, spot.name, [
       { label: 'Edit Spot', onPress: () => router.navigate(`/spots/edit?id=${spot.id}`) },
-      { label: 'Delete Spot', isDestructive: true, onPress: () => deletion.run(spot) },
+      { label: 'Delete Spot', isDestructive: true, onPress: () => deletion.runAction(spot) },
     ]);
   }
 

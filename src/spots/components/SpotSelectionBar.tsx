@@ -45,7 +45,7 @@ export function SpotSelectionBar({ selectedSpots, exportSpots, onFinished }: Pro
     const countText = formatCount(selectedSpots.length, 'spot');
     showToast({
       message: storedGroup ? `Moved ${countText} to ${storedGroup}` : `Ungrouped ${countText}`,
-      actions: [{ label: 'Undo', onPress: undoMove.run }],
+      actions: [{ label: 'Undo', onPress: undoMove.runAction }],
     });
     onFinished();
   });
@@ -68,17 +68,19 @@ export function SpotSelectionBar({ selectedSpots, exportSpots, onFinished }: Pro
           variant="secondary"
           isDisabled={isDisabled}
           isPending={share.isPending}
-          onPress={share.run}
+          onPress={share.runAction}
         />
         <Button
           label="Delete"
           variant="destructive"
           isDisabled={isDisabled}
           isPending={deletion.isPending}
-          onPress={() => deletion.run(selectedSpots)}
+          onPress={() => deletion.runAction(selectedSpots)}
         />
       </ButtonRow>
-      {isPickerOpen && <GroupPicker onSelect={move.run} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <GroupPicker onSelect={move.runAction} onClose={() => setIsPickerOpen(false)} />
+      )}
     </>
   );
 }

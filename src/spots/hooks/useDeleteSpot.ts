@@ -26,7 +26,7 @@ export function useUndoableSpotDeletion(): (spots: readonly Spot[]) => Promise<v
     await deleteRecords(store, 'spots', ids);
     showToast({
       message: `Deleted ${formatSpotNames(spots)}`,
-      actions: [{ label: 'Undo', onPress: () => undo.run(latestSpots) }],
+      actions: [{ label: 'Undo', onPress: () => undo.runAction(latestSpots) }],
     });
   };
 }
@@ -49,6 +49,6 @@ export function useDeleteSpots(onDeleted?: () => void) {
 }
 
 export function useDeleteSpot(onDeleted?: () => void) {
-  const { run, isPending } = useDeleteSpots(onDeleted);
-  return { run: (spot: Spot) => run([spot]), isPending };
+  const { runAction, isPending } = useDeleteSpots(onDeleted);
+  return { runAction: (spot: Spot) => runAction([spot]), isPending };
 }

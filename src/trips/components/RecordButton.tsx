@@ -23,7 +23,7 @@ function StartTripButton() {
   const chooseBoat = useAction('Couldn’t start the trip', async () => {
     if (!(await requestRecordingPermission(store))) return;
     if (boats.length > 1) setIsPickerOpen(true);
-    else if (boats[0]) await startTrip.run(boats[0]);
+    else if (boats[0]) await startTrip.runAction(boats[0]);
     else router.navigate('/trips');
   });
 
@@ -35,13 +35,13 @@ function StartTripButton() {
         labelPosition="beside"
         color="danger"
         isPending={startTrip.isPending}
-        onPress={chooseBoat.run}
+        onPress={chooseBoat.runAction}
       />
       {isPickerOpen && (
         <OptionPicker
           title="Which Boat?"
           options={boats.map((boat) => ({ value: boat, label: boat.name }))}
-          onSelect={startTrip.run}
+          onSelect={startTrip.runAction}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
@@ -60,7 +60,12 @@ function RecordingCapsule({ trip }: { trip: Trip }) {
       {endTrip.isPending ? (
         <ActivityIndicator style={styles.spinner} />
       ) : (
-        <IconButton icon="stop" label="End Trip" color="danger" onPress={() => endTrip.run(trip)} />
+        <IconButton
+          icon="stop"
+          label="End Trip"
+          color="danger"
+          onPress={() => endTrip.runAction(trip)}
+        />
       )}
       <Pressable
         role="button"

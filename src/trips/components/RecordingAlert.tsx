@@ -27,9 +27,9 @@ function DeletedTripCard({ trip }: { trip: TripReference }) {
           variant="destructive"
           label="Discard"
           isDisabled={isPending}
-          onPress={discard.run}
+          onPress={discard.runAction}
         />
-        <Button label="Keep Trip" isDisabled={isPending} onPress={restore.run} />
+        <Button label="Keep Trip" isDisabled={isPending} onPress={restore.runAction} />
       </ButtonRow>
     </FloatingCard>
   );

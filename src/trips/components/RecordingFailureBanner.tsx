@@ -24,6 +24,8 @@ export function RecordingFailureBanner() {
 
   if (!failure) return null;
   const action =
-    failure === 'storageFull' ? undefined : { label: 'Resume Recording', onPress: resume.run };
+    failure === 'storageFull'
+      ? undefined
+      : { label: 'Resume Recording', onPress: resume.runAction };
   return <Banner severity="warning" message={FAILURE_MESSAGES[failure]} action={action} />;
 }

@@ -21,7 +21,7 @@ function EndTripButton({ trip }: { trip: Trip }) {
       icon="stop"
       label="End Trip"
       isPending={endTrip.isPending}
-      onPress={() => endTrip.run(trip)}
+      onPress={() => endTrip.runAction(trip)}
     />
   );
 }
@@ -55,7 +55,7 @@ export function TripControls({ boat }: { boat: Boat }) {
         icon="record"
         label="Start Trip"
         isPending={startTrip.isPending}
-        onPress={() => startTrip.run(boat)}
+        onPress={() => startTrip.runAction(boat)}
       />
     );
   }

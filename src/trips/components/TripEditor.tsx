@@ -140,7 +140,7 @@ function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat
 
     await updateTrip(store, trip, { values, initialValues });
     if (values.trackEndAt !== undefined && values.trackEndAt !== initialValues.trackEndAt) {
-      const undo = { label: 'Undo', onPress: () => trimUndo.run(trip) };
+      const undo = { label: 'Undo', onPress: () => trimUndo.runAction(trip) };
       showToast({ message: 'Trip trimmed', actions: [undo] });
     }
   }

@@ -184,7 +184,7 @@ export function Editor<Values, Result>({
         <HeaderButton
           label={saveLabel}
           variant="primary"
-          onPress={save.run}
+          onPress={save.runAction}
           isDisabled={isWriting}
         />
       }
@@ -204,7 +204,7 @@ export function Editor<Values, Result>({
             icon="trash-can-outline"
             label={deletion.label}
             isDisabled={isWriting}
-            onPress={() => remove.run(deletion)}
+            onPress={() => remove.runAction(deletion)}
           />
         )}
       </FormBody>

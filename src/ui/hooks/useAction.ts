@@ -5,15 +5,15 @@ import { useAppStore } from '@/store/StoreContext';
 import { formatError } from '../errorText';
 
 /**
- * Wraps an async `action` for an event handler. `run` ignores calls while one is pending and never
- * rejects: a failure goes to `showFailure`, or to a dialog titled `failureTitle` if there is none
- * or its screen has closed.
+ * Wraps an async `action` for an event handler. `runAction` ignores calls while one is pending and
+ * never rejects: a failure goes to `showFailure`, or to a dialog titled `failureTitle` if there is
+ * none or its screen has closed.
  */
 export function useAction<Args extends unknown[]>(
   failureTitle: string,
   action: (...args: Args) => Promise<unknown>,
   showFailure?: (message: string) => void,
-): { run(...args: Args): Promise<void>; isPending: boolean } {
+): { runAction(...args: Args): Promise<void>; isPending: boolean } {
   const store = useAppStore();
   const { dialogs, logger } = store.services;
   const [isPending, setIsPending] = useState(false);
@@ -39,7 +39,7 @@ export function useAction<Args extends unknown[]>(
       });
   }
 
-  async function run(...args: Args) {
+  async function runAction(...args: Args) {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setIsPending(true);
@@ -56,5 +56,5 @@ export function useAction<Args extends unknown[]>(
     setIsPending(false);
   }
 
-  return { run, isPending };
+  return { runAction, isPending };
 }

@@ -3,5 +3,5 @@ import { useAction } from './useAction';
 
 export function useOpenWebPage(): (url: string) => Promise<void> {
   const { links } = useServices();
-  return useAction('Couldn’t open the page', (url: string) => links.openWebPage(url)).run;
+  return useAction('Couldn’t open the page', (url: string) => links.openWebPage(url)).runAction;
 }

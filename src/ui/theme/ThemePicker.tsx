@@ -25,7 +25,7 @@ export function ThemePicker() {
       label="Theme"
       options={THEME_OPTIONS}
       value={preference}
-      onChange={changeTheme.run}
+      onChange={changeTheme.runAction}
     />
   );
 }

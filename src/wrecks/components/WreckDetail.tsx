@@ -66,7 +66,7 @@ function SaveWreckButton({ wreck, spotId }: { wreck: Wreck; spotId?: string }) {
       label="Save as spot"
       icon="map-marker-plus"
       isPending={save.isPending}
-      onPress={save.run}
+      onPress={save.runAction}
     />
   );
 }

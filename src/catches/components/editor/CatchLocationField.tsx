@@ -62,7 +62,7 @@ export function CatchLocationField({ editor, location, isSaved }: Props) {
           location={position && { ...position, spotId: spot?.id }}
           onPick={setLocation}
         >
-          <Chip icon="crosshairs-gps" label="GPS" onPress={locate.run} />
+          <Chip icon="crosshairs-gps" label="GPS" onPress={locate.runAction} />
         </LocationChips>
       </View>
     </FieldFrame>

@@ -117,7 +117,7 @@ export function ShareCatchSheet({ catchRecord, photoIds, onClose }: Props) {
           label="Share"
           accessibilityLabel="Share Picture"
           isDisabled={isLoading || share.isPending}
-          onPress={share.run}
+          onPress={share.runAction}
         />
       }
       toolbar={

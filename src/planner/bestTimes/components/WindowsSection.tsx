@@ -52,7 +52,7 @@ function useWindowPlan(window: FishingWindow, { bestTimes, position, spotId }: P
     showToast({
       message: `${formatWindowTime(window, timeZone)} planned`,
       actions: [
-        { label: 'Undo', onPress: () => removal.run(id) },
+        { label: 'Undo', onPress: () => removal.runAction(id) },
         { label: 'Edit', onPress: () => openPlan(id) },
       ],
     });
@@ -60,7 +60,7 @@ function useWindowPlan(window: FishingWindow, { bestTimes, position, spotId }: P
 
   function planWindow() {
     if (existingPlan) openPlan(existingPlan.id);
-    else if (spotId) void creation.run();
+    else if (spotId) void creation.runAction();
     else openNewPlan({ ...position, ...planTime });
   }
 

@@ -48,7 +48,10 @@ function DepartureRow({ run, departure, rank }: RowProps) {
   const move = useAction('Couldn’t move the run', async () => {
     await saveTimes(departure);
     closeScreen();
-    showToast({ message: `Moved to ${timeText}`, actions: [{ label: 'Undo', onPress: undo.run }] });
+    showToast({
+      message: `Moved to ${timeText}`,
+      actions: [{ label: 'Undo', onPress: undo.runAction }],
+    });
   });
 
   return (
@@ -59,7 +62,11 @@ function DepartureRow({ run, departure, rank }: RowProps) {
       trailing={
         rank !== undefined &&
         !isPlanned && (
-          <RankedRowButton label="Use" accessibilityLabel={`Use ${timeText}`} onPress={move.run} />
+          <RankedRowButton
+            label="Use"
+            accessibilityLabel={`Use ${timeText}`}
+            onPress={move.runAction}
+          />
         )
       }
     >

@@ -36,7 +36,7 @@ export function RunAreaRow({ run }: Props) {
       title="Save Offline Area"
       titleColor="action"
       subtitle="Layers, forecasts and tides along the route. It refreshes itself in the week before you go."
-      onPress={download.run}
+      onPress={download.runAction}
     />
   );
 }
@@ -73,7 +73,7 @@ export function FloatPlanBanner({ run }: Props) {
   if (floatPlan?.checkInAt === undefined) return null;
 
   const timeText = formatWeekdayAndTime(floatPlan.checkInAt, getRunTimeZone(run));
-  const checkInAction = { label: 'I’ve Checked In', onPress: checkIn.run };
+  const checkInAction = { label: 'I’ve Checked In', onPress: checkIn.runAction };
   if (floatPlan.checkInAt <= nowMs) {
     return (
       <Banner
@@ -124,7 +124,7 @@ export function DeleteRunButton({ run }: Props) {
       variant="destructive"
       icon="trash-can-outline"
       label="Delete Run"
-      onPress={deletion.run}
+      onPress={deletion.runAction}
     />
   );
 }

@@ -68,7 +68,7 @@ function BoatField({ editor }: FieldsProps) {
           title="Boat"
           options={boats.map(({ id, name }) => ({ value: id, label: name }))}
           value={boatId}
-          onSelect={boatChange.run}
+          onSelect={boatChange.runAction}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
