@@ -100,7 +100,8 @@ describe('while the map follows the boat', () => {
   test('two taps on Mark save one spot', async () => {
     await pressButton('Mark');
     await screen.findByText('Position marked');
-    await act(() => pressButton('Mark'));
+    const markButton = await screen.findByRole('button', { name: 'Mark', disabled: false });
+    await act(async () => fireEvent.press(markButton));
 
     expect(getRecords(device.store, 'spots')).toMatchObject([
       { name: 'Mark, Jun 15, 8:00 am', ...POSITION },

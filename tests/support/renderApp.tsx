@@ -4,9 +4,21 @@ import { getMockContext } from 'expo-router/testing-library';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { FakeDialogHost } from '@dev/fakes/FakeDialogHost';
 import { acceptDisclaimer } from '@/account/disclaimer';
+import { layerSelectionState, updateLayerSelection } from '@/home/layers/layerSelection';
+import { getLocalState } from '@/store/localState';
 import { restoreSession } from '@/store/session';
 import { StoreProvider } from '@/store/StoreContext';
 import { defineTrackTask } from '@/trips/recording/defineTrackTask';
+
+// These run the app with the layer that a new account has.
+const DEFAULT_LAYER_PATH_PATTERN = /[\\/](acceptance|samples|benchmarks)[\\/][^\\/]+$/;
+
+/** Loading and drawing SST under every screen is slow. A selection that a test has stored stays. */
+async function removeDefaultLayer(store) {
+  if (!store.session.user || DEFAULT_LAYER_PATH_PATTERN.test(expect.getState().testPath)) return;
+  const isDefault = getLocalState(store, layerSelectionState) === layerSelectionState.defaultValue;
+  if (isDefault) await updateLayerSelection(store, { oceanLayer: null });
+}
 
 /**
  * Renders the whole app on `device` at `url`. Unlike `renderRouter` it keeps real timers, which the
@@ -16,6 +28,7 @@ export async function renderApp(device, url = '/', { isFirstLaunch = false } = {
   defineTrackTask(device.store);
   await restoreSession(device.store);
   if (!isFirstLaunch) await acceptDisclaimer(device.store);
+  await removeDefaultLayer(device.store);
   render(
     <StoreProvider store={device.store}>
       <ExpoRoot context={getMockContext('./src/app')} location={url} />

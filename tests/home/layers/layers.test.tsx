@@ -16,6 +16,7 @@ import {
 } from '@tests/support/renderApp';
 import { updateLayerState } from '@/conditions/layers/layerState';
 import { layerSelectionState, updateLayerSelection } from '@/home/layers/layerSelection';
+import { followUser } from '@/map/homeCamera';
 import { createRegion } from '@/map/regions';
 import { getRecords, saveRecord } from '@/store/records';
 
@@ -348,6 +349,18 @@ describe('the crosshair', () => {
     fireEvent.press(await findReadout());
     expect(await screen.findByRole('button', { name: 'Go To' })).toBeOnTheScreen();
   });
+});
+
+test('under way, Mark saves a spot while the catch tray is open', async () => {
+  const { store } = await renderMap({ oceanLayer: null });
+  followUser(store);
+  await pressButton('Quick catch');
+  await pressButton('Redfish');
+  await screen.findByLabelText('Close catch tray');
+
+  await pressButton('Mark');
+
+  await waitFor(() => expect(getRecords(store, 'spots')).toHaveLength(1));
 });
 
 test('the opacity chosen in Layers is that of the image', async () => {

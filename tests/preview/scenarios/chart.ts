@@ -30,7 +30,7 @@ export async function captureSeeded(app) {
   await captureChart(app, 'crosshair-under-way');
   await app.pressButton('Hide crosshair');
   await app.pressButton('Quick catch');
-  await app.page.getByLabel('Close catch tray').waitFor();
+  await app.pressButton(/^Redfish/);
   await app.captureScreen('chart-tray-under-way');
   await app.pressButton('Close catch tray');
   await selectOptions(app, 'Satellite', '30%');
