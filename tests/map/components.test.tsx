@@ -87,18 +87,24 @@ describe('LocationPicker', () => {
     expect(screen.getByText('28° 30.000′ N, 83° 15.000′ W')).toBeOnTheScreen();
   });
 
-  test('returns typed coordinates that were not submitted', async () => {
-    fireEvent.changeText(screen.getByLabelText('Coordinates'), '24 30 N 81 45 W');
+  test.each(['24 30 N 81 45 W', '24 30.0 81 45.0 W', '24 30.0 81 45.0'])(
+    'returns "%s", typed but not submitted',
+    async (text) => {
+      fireEvent.changeText(screen.getByLabelText('Coordinates'), text);
+      await pressButton('Done');
+
+      expect(onPick).toHaveBeenCalledWith({ lat: 24.5, lon: -81.75 });
+    },
+  );
+
+  test.each([
+    ['the reef', /Enter a latitude and a longitude/],
+    ['9 30.0 84 30.0', /Add E or W to the longitude/],
+  ])('explains why "%s" is not a position', async (text, expectedMessage) => {
+    fireEvent.changeText(screen.getByLabelText('Coordinates'), text);
     await pressButton('Done');
 
-    expect(onPick).toHaveBeenCalledWith({ lat: 24.5, lon: -81.75 });
-  });
-
-  test('explains text that is not a position', async () => {
-    fireEvent.changeText(screen.getByLabelText('Coordinates'), 'the reef');
-    await pressButton('Done');
-
-    expect(screen.getByText(/Enter a latitude and a longitude/)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(onPick).not.toHaveBeenCalled();
   });
 

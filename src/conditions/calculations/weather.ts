@@ -31,22 +31,27 @@ export const FOG_TEXT = 'Fog or low visibility';
 const MAX_FOG_VISIBILITY_NM = 1;
 
 /** Returns `first` on a tie. A missing value is lower than any other. */
-function selectHigher(first: Weather, second: Weather, name: 'windKt' | 'gustKt' | 'waveHeightFt') {
+function selectByHigherValue(
+  first: Weather,
+  second: Weather,
+  name: 'windKt' | 'gustKt' | 'waveHeightFt',
+) {
   return (second[name] ?? -1) > (first[name] ?? -1) ? second : first;
 }
 
-function selectRougher(first: Weather, second: Weather): Weather {
-  if (first.isSheltered === second.isSheltered) return selectHigher(first, second, 'waveHeightFt');
+function selectByHigherSeas(first: Weather, second: Weather): Weather {
+  if (first.isSheltered === second.isSheltered)
+    return selectByHigherValue(first, second, 'waveHeightFt');
   return first.isSheltered ? second : first;
 }
 
 export function combineWorstWeather(first: Weather, second: Weather): Weather {
-  const { windKt, windFromDeg } = selectHigher(first, second, 'windKt');
-  const { waveHeightFt, wavePeriodS, waveFromDeg, isSheltered } = selectRougher(first, second);
+  const { windKt, windFromDeg } = selectByHigherValue(first, second, 'windKt');
+  const { waveHeightFt, wavePeriodS, waveFromDeg, isSheltered } = selectByHigherSeas(first, second);
   return {
     windKt,
     windFromDeg,
-    gustKt: selectHigher(first, second, 'gustKt').gustKt,
+    gustKt: selectByHigherValue(first, second, 'gustKt').gustKt,
     waveHeightFt,
     wavePeriodS,
     waveFromDeg,

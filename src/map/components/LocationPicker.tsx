@@ -1,7 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { Modal, StyleSheet } from 'react-native';
-import type { Position } from '@domain/geo';
-import { formatCoordinates } from '@domain/text/coordinateText';
+import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
+import { InputError } from '@domain/InputError';
+import {
+  formatCoordinates,
+  parseTypedPositions,
+  UNSIGNED_LON_MESSAGE,
+} from '@domain/text/coordinateText';
+import type { MapRegion } from '@/services/mapView';
 import { Banner } from '@/ui/Banner';
 import { formatError } from '@/ui/errorText';
 import { FloatingCard } from '@/ui/Floating';
@@ -13,8 +19,7 @@ import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/useTheme';
 import { getTargetRegion, zoomToPosition } from '../camera';
 import { useMapCamera } from '../hooks/useMapCamera';
-import { getPickedPosition, parseTypedPosition } from '../pickedPosition';
-import { createRegion, LON_SPANS } from '../regions';
+import { createRegion, getViewCenter, LON_SPANS } from '../regions';
 import { Crosshair } from './Crosshair';
 import { MapControls } from './MapControls';
 import { ThemedMap } from './ThemedMap';
@@ -29,6 +34,29 @@ type Props = {
   /** Markers that help the user to orient. */
   children?: ReactNode;
 };
+
+// About two points on a phone, as a fraction of the view's height.
+const CAMERA_TOLERANCE = 0.003;
+
+function parseTypedPosition(text: string): Position {
+  const [position, otherPosition] = parseTypedPositions(text);
+  if (!position) {
+    throw new InputError('Enter a latitude and a longitude, such as\n27 35.5 N, 82 48.2 W.');
+  }
+  if (otherPosition) throw new InputError(UNSIGNED_LON_MESSAGE);
+  return position;
+}
+
+/**
+ * Returns the position under the crosshair. A native camera stops slightly off its target, so
+ * `exactPosition` (typed, tapped or from GPS) is kept until the user moves the map away from it.
+ */
+function getPickedPosition(region: MapRegion, exactPosition?: Position): Position {
+  const center = getViewCenter(region);
+  const toleranceNm = region.latSpan * NM_PER_DEGREE_LAT * CAMERA_TOLERANCE;
+  if (!exactPosition || calculateDistanceNm(center, exactPosition) > toleranceNm) return center;
+  return { lat: exactPosition.lat, lon: exactPosition.lon };
+}
 
 /** A map on which the user chooses a position, as the content of a full-screen route. */
 export function LocationPickerPage({

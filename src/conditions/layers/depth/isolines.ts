@@ -69,7 +69,7 @@ function locateCrossing({ values, width }: ValueGrid, edgeId: number, level: num
 }
 
 /** Lists the edges of the line that starts at `startId`, and removes its segments. */
-function takeLine(segments: Segments, startId: number): number[] {
+function extractLine(segments: Segments, startId: number): number[] {
   const edgeIds = [startId];
   for (let edgeId = startId; segments.has(edgeId); edgeId = edgeIds.at(-1)!) {
     edgeIds.push(segments.get(edgeId)!);
@@ -106,7 +106,7 @@ export function* traceIsolines(grid: ValueGrid, levels: number[]): Steps<Isoline
     const entryIds = [...segments.keys()];
     for (const startId of [...entryIds.filter((id) => !exitIds.has(id)), ...entryIds]) {
       if (!segments.has(startId)) continue;
-      const edgeIds = takeLine(segments, startId);
+      const edgeIds = extractLine(segments, startId);
       const points = edgeIds.map((edgeId) => locateCrossing(grid, edgeId, levels[levelIndex]!));
       isolines.push({ levelIndex, points });
       yield levelIndex / levels.length;
