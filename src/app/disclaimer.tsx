@@ -1,4 +1,4 @@
-import { SafetyAgreementScreen } from '@/account/components/SafetyAgreementScreen';
+import { SafetyAgreementScreen } from '@/account/components/SafetyScreens';
 
 export default function DisclaimerRoute() {
   return <SafetyAgreementScreen />;

@@ -1,10 +1,8 @@
-import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
-import { useExpiringItemCount } from '@/checklists/hooks/useExpiringItemCount';
 import { saveRecord, saveRecords, updateRecord } from '@/store/records';
-import { StoreProvider } from '@/store/StoreContext';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 
 const ITEM_TEXTS = ['Bait', 'Ice', 'Net'];
@@ -128,19 +126,6 @@ test('an expiry date 30 days away flags the item and its checklist', async () =>
   expect(await screen.findByText('Expires in 30 days')).toBeOnTheScreen();
   await pressButton('Close');
   expect(await screen.findByText('1 expiring soon')).toBeOnTheScreen();
-});
-
-test('the expiring count includes expired items and excludes distant dates', async () => {
-  const expiryDates = { Bait: '2027-02-01', Ice: '2027-03-31', Net: '2027-04-01' };
-  for (const [id, expiresOn] of Object.entries(expiryDates)) {
-    await updateRecord(device.store, 'checklistItems', id, { expiresOn });
-  }
-
-  const { result } = renderHook(useExpiringItemCount, {
-    wrapper: ({ children }) => <StoreProvider store={device.store}>{children}</StoreProvider>,
-  });
-
-  expect(result.current).toBe(2);
 });
 
 test('an item that cannot be saved stays in the field', async () => {

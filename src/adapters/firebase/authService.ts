@@ -21,13 +21,13 @@ import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { withTimeout } from '@domain/withTimeout';
 import {
   AuthError,
+  type AppleAuthorization,
   type AuthErrorKind,
   type AuthService,
   type AuthUser,
   type SignInCredential,
 } from '@/services/auth';
 import type { FirebaseClient } from './firebaseClient';
-import { revokeAppleAuthorization } from './revokeAppleAuthorization';
 import { classifyFirebaseError } from './sendRequest';
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
@@ -136,6 +136,32 @@ async function getCurrentUser(auth: Auth): Promise<User> {
   await auth.authStateReady();
   if (!auth.currentUser) throw new AuthError('recentSignInRequired', 'auth.currentUser is null');
   return auth.currentUser;
+}
+
+function getApiUrl({ config, emulatorConfig }: Auth): string {
+  if (!emulatorConfig) return `${config.apiScheme}://${config.apiHost}`;
+  const { protocol, host, port } = emulatorConfig;
+  return `${protocol}://${host}:${port}/${config.apiHost}`;
+}
+
+/**
+ * Calls the REST method that Firebase's iOS SDK uses. The JavaScript SDK's `revokeAccessToken`
+ * accepts only an access token, which native Apple sign-in does not return.
+ */
+async function revokeAppleAuthorization(
+  auth: Auth,
+  { code, bundleId }: AppleAuthorization,
+): Promise<void> {
+  const idToken = await auth.currentUser?.getIdToken();
+  const url = `${getApiUrl(auth)}/v2/accounts:revokeToken?key=${auth.config.apiKey}`;
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', 'X-Ios-Bundle-Identifier': bundleId },
+    body: JSON.stringify({ providerId: 'apple.com', tokenType: 'CODE', token: code, idToken }),
+  }).catch((error) => {
+    throw new FirebaseError('auth/network-request-failed', String(error));
+  });
+  if (!response.ok) throw new Error(`HTTP ${response.status}: ${await response.text()}`);
 }
 
 export function createAuthService({ auth, functions }: FirebaseClient): AuthService {

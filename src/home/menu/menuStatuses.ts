@@ -9,7 +9,6 @@ import { getLocationTimeZone } from '@domain/time/timeZones';
 import { formatLastSync, summarizeSyncStatus } from '@/account/syncStatusText';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { formatCatchCount } from '@/catches/catchLog';
-import { useExpiringItemCount } from '@/checklists/hooks/useExpiringItemCount';
 import { useConditions } from '@/conditions/cache/useConditions';
 import { filterNotices } from '@/notices/noticeFilters';
 import { isAreaOutdated, arePartsComplete } from '@/offline-areas/areaStatus';
@@ -17,6 +16,7 @@ import { areasState } from '@/offline-areas/offlineAreas';
 import { useExpiringPapers } from '@/papers/usePapers';
 import { useUploadCounts } from '@/photos/hooks/useUploadState';
 import { listPlanItems } from '@/planner/planList';
+import { countByExpiryStatus } from '@/reminders/expiry';
 import { useLocalState } from '@/store/localState';
 import { useProfile } from '@/store/profile';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
@@ -112,6 +112,12 @@ export function useNoticesStatus(): MenuStatus | undefined {
   return urgentCount > 0
     ? { text: formatCount(urgentCount, 'urgent notice'), severity: 'danger' }
     : { text: formatCount(notices.length, 'Coast Guard notice') };
+}
+
+/** Counts the items of all checklists that have expired or will expire soon. */
+function useExpiringItemCount(): number {
+  const { expiring, expired } = countByExpiryStatus(useRecords('checklistItems'), useToday());
+  return expiring + expired;
 }
 
 export function useSafetyStatus(): MenuStatus {

@@ -2,7 +2,13 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Position } from '@domain/geo';
-import type { MapRegion, MapViewHandle, MapViewProps } from '@/services/mapView';
+import type { PlaceKind } from '@domain/places/places';
+import {
+  BASE_MAP_COLORS,
+  type MapRegion,
+  type MapViewHandle,
+  type MapViewProps,
+} from '@/services/mapView';
 import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/ui/theme/useTheme';
 import {
@@ -15,13 +21,19 @@ import {
 import { useIsOffline } from '../hooks/useIsOffline';
 import { createLabelSpace, LabelSpaceContext } from '../hooks/useLabelSpace';
 import { MapContext } from '../hooks/useMapContext';
+import { useMapRegion } from '../hooks/useMapRegion';
 import { useLocationPermission } from '../hooks/useUserLocation';
+import { listViewPlaces } from '../labelLayout';
 import type { MarkerChoice } from '../markerGroups';
 import { useSheetHeight } from './AboveSheet';
 import { MapCredit } from './MapFooter';
+import { MapLabels } from './MapLabels';
 import { MarkerChoiceCard } from './MarkerChoiceCard';
-import { PlaceLabels } from './PlaceLabels';
 import { RasterOverlay } from './RasterOverlay';
+
+// Google's map names the other kinds.
+const ONLINE_PLACE_KINDS: PlaceKind[] = ['fishingGround'];
+const OFFLINE_PLACE_KINDS: PlaceKind[] = ['fishingGround', 'inlet', 'bay', 'town'];
 
 type Props = Pick<
   MapViewProps,
@@ -41,6 +53,22 @@ type Props = Pick<
   /** Receives the region during a gesture and at each stop, and the target during an animation. */
   onCameraMove?(region: MapRegion): void;
 };
+
+function PlaceLabels() {
+  const region = useMapRegion();
+  const { mode } = useTheme();
+  const kinds = useIsOffline() ? OFFLINE_PLACE_KINDS : ONLINE_PLACE_KINDS;
+  const listCandidates = useCallback(() => {
+    const townStyle = { color: BASE_MAP_COLORS[mode].label };
+    const waterStyle = { color: BASE_MAP_COLORS[mode].waterLabel, fontStyle: 'italic' } as const;
+    return listViewPlaces(region, kinds).map((place) => ({
+      position: place,
+      text: place.name,
+      ...(place.kind === 'town' ? townStyle : waterStyle),
+    }));
+  }, [region, kinds, mode]);
+  return <MapLabels kind="place" listCandidates={listCandidates} />;
+}
 
 /** Fills its parent. Children are markers, overlays and polylines, never plain views. */
 export function ThemedMap({

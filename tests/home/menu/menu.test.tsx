@@ -21,7 +21,7 @@ import { saveRecord } from '@/store/records';
 const NOW_MS = Date.UTC(2026, 5, 15, 16);
 
 let device;
-const save = (collection, id, fields) => saveRecord(device.store, collection, id, fields);
+const saveFields = (collection, id, fields) => saveRecord(device.store, collection, id, fields);
 
 beforeEach(async () => {
   device = await signUpInMemory({ timeMs: NOW_MS });
@@ -70,13 +70,13 @@ describe('at most three taps from the map open', () => {
     ]));
 
   test('every screen of an only boat', async () => {
-    await save('boats', 'boat-1', buildBoatFields());
+    await saveFields('boats', 'boat-1', buildBoatFields());
     await expectDestinations([['Skiff', 'Boats'], ...BOAT_DESTINATIONS]);
   });
 
   test('every screen of two boats', async () => {
-    await save('boats', 'boat-1', buildBoatFields());
-    await save('boats', 'boat-2', buildBoatFields({ name: 'Tender' }));
+    await saveFields('boats', 'boat-1', buildBoatFields());
+    await saveFields('boats', 'boat-2', buildBoatFields({ name: 'Tender' }));
     await expectDestinations([['Tender', 'Boats', 'Tender'], ...BOAT_DESTINATIONS]);
   });
 
@@ -108,40 +108,50 @@ describe('the status line', () => {
   }
 
   test('dates the latest catch', async () => {
-    await save('catches', 'catch-1', buildCatchFields({ caughtAt: NOW_MS - DAY_MS }));
-    await save('catches', 'catch-2', buildCatchFields({ caughtAt: NOW_MS - 9 * DAY_MS }));
+    await saveFields('catches', 'catch-1', buildCatchFields({ caughtAt: NOW_MS - DAY_MS }));
+    await saveFields('catches', 'catch-2', buildCatchFields({ caughtAt: NOW_MS - 9 * DAY_MS }));
     await expectStatus('2 catches · Last: Yesterday');
   });
 
   test('counts a spot that arrives while the menu is open', async () => {
     await expectStatus('Save or import your numbers');
-    await act(() => save('spots', 'spot-1', buildSpotFields({ isFavorite: true })));
+    await act(() => saveFields('spots', 'spot-1', buildSpotFields({ isFavorite: true })));
     expect(await screen.findByText('1 spot · 1 favorite')).toBeOnTheScreen();
   });
 
   test('names the next plan, not a past or later one', async () => {
-    await save('spots', 'spot-1', buildSpotFields());
-    await save('plans', 'past', buildPlanFields({ date: '2026-06-14' }));
-    await save('plans', 'later', buildPlanFields({ date: '2026-06-20' }));
-    await save('plans', 'next', buildPlanFields({ date: '2026-06-16', spotId: 'spot-1' }));
+    await saveFields('spots', 'spot-1', buildSpotFields());
+    await saveFields('plans', 'past', buildPlanFields({ date: '2026-06-14' }));
+    await saveFields('plans', 'later', buildPlanFields({ date: '2026-06-20' }));
+    await saveFields('plans', 'next', buildPlanFields({ date: '2026-06-16', spotId: 'spot-1' }));
     await expectStatus('Tomorrow · North Reef');
   });
 
   test('asks for a check-in that a float plan promised', async () => {
-    await save('runs', 'run-1', buildRunFields());
-    await save('floatPlans', 'run-1', buildFloatPlanFields({ checkInAt: NOW_MS }));
+    await saveFields('runs', 'run-1', buildRunFields());
+    await saveFields('floatPlans', 'run-1', buildFloatPlanFields({ checkInAt: NOW_MS }));
     await expectStatus('Float plan: time to check in');
   });
 
   test('counts overdue service', async () => {
     const fields = buildServiceItemFields({ intervalHours: 50, lastDoneHours: 0 });
-    await save('boats', 'boat-1', buildBoatFields());
-    await save('serviceItems', 'item-1', fields);
+    await saveFields('boats', 'boat-1', buildBoatFields());
+    await saveFields('serviceItems', 'item-1', fields);
     await expectStatus('1 service task overdue');
   });
 
+  test('counts checklist items that have expired or expire within 30 days', async () => {
+    await saveFields('checklists', 'checklist-1', { kind: 'custom', title: 'Safety gear' });
+    const expiryDates = { Flares: '2026-05-15', Beacon: '2026-07-15', Raft: '2026-07-16' };
+    for (const [text, expiresOn] of Object.entries(expiryDates)) {
+      const fields = { checklistId: 'checklist-1', text, checked: false, order: 0, expiresOn };
+      await saveFields('checklistItems', text, fields);
+    }
+    await expectStatus('2 items to renew');
+  });
+
   test('counts a paper that is about to expire', async () => {
-    await save('papers', 'paper-1', { kind: 'license', expiresOn: '2026-06-20' });
+    await saveFields('papers', 'paper-1', { kind: 'license', expiresOn: '2026-06-20' });
     await expectStatus('1 item to renew');
   });
 
@@ -171,7 +181,7 @@ describe('the status line', () => {
   });
 
   test('counts the changes that wait for a signal', async () => {
-    await save('spots', 'spot-1', buildSpotFields());
+    await saveFields('spots', 'spot-1', buildSpotFields());
     await expectStatus('Offline · 1 change waiting');
   });
 });

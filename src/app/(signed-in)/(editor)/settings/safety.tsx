@@ -1,4 +1,4 @@
-import { SafetyScreen } from '@/account/components/SafetyScreen';
+import { SafetyScreen } from '@/account/components/SafetyScreens';
 
 export default function SafetyRoute() {
   return <SafetyScreen />;

@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAppStore } from '@/store/StoreContext';
+import { Button } from '@/ui/Button';
+import { useAction } from '@/ui/hooks/useAction';
 import { Icon } from '@/ui/Icon';
 import { ScrollBody } from '@/ui/ScrollBody';
+import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme/useTheme';
+import { acceptDisclaimer } from '../disclaimer';
 
 const PARAGRAPHS = [
   {
@@ -22,7 +29,7 @@ const PARAGRAPHS = [
   },
 ];
 
-export function SafetyNotice() {
+function SafetyNotice() {
   return (
     <ScrollBody contentContainerStyle={styles.content}>
       <View style={styles.heading}>
@@ -43,8 +50,31 @@ export function SafetyNotice() {
   );
 }
 
+export function SafetyAgreementScreen() {
+  const store = useAppStore();
+  const { colors } = useTheme();
+  const accept = useAction('Couldn’t continue', () => acceptDisclaimer(store));
+
+  return (
+    <SafeAreaView style={[styles.screen, { backgroundColor: colors.page }]}>
+      <SafetyNotice />
+      <Button label="I Understand" onPress={accept.runAction} style={styles.button} />
+    </SafeAreaView>
+  );
+}
+
+export function SafetyScreen() {
+  return (
+    <Sheet title="Safety Notice">
+      <SafetyNotice />
+    </Sheet>
+  );
+}
+
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   content: { paddingHorizontal: 24, paddingTop: 24 },
   heading: { alignItems: 'center', gap: 8, marginBottom: 8 },
   paragraph: { gap: 4 },
+  button: { marginHorizontal: 24, marginVertical: 16 },
 });
