@@ -20,3 +20,11 @@ export function groupItems<Item, Key>(
   }
   return groups;
 }
+
+/** Keeps the first item of each key. */
+export function removeDuplicates<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  return [...groupItems(items, getKey).values()].map(([firstItem]) => firstItem);
+}

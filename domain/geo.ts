@@ -42,6 +42,10 @@ export function calculateBearingDeg(from: Position, to: Position): number {
   return getGreatCircleBearing(from, to);
 }
 
+export function getNmPerDegreeLon(lat: number): number {
+  return NM_PER_DEGREE_LAT * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 /** Treats the earth as flat, which is accurate enough within about 100 nm. */
 export function movePosition(start: Position, bearingDeg: number, distanceNm: number): Position {
   const distanceDeg = distanceNm / NM_PER_DEGREE_LAT;

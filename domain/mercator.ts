@@ -1,11 +1,11 @@
 import { RADIANS_PER_DEGREE } from './geo';
 import { clampNumber } from './numbers';
 
-const MAX_LAT = 85;
+export const MAX_MERCATOR_LAT = 85;
 
 /** Returns the Mercator ordinate of `lat`, in the same unit as a degree of longitude. */
 export function convertLatToMercatorY(lat: number): number {
-  const clampedLat = clampNumber(lat, -MAX_LAT, MAX_LAT);
+  const clampedLat = clampNumber(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT);
   return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 

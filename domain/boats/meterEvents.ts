@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '../durations';
 import type { Boat, RecordMetadata, ServiceRecord, Trip } from '../records/collections';
 import { getFieldEditTimeMs } from '../records/editTimes';
 import type { LocalDate } from '../time/localDates';
+import { compareByTime } from '../time/timeRange';
 import { getEventHours, type MeterEvent } from './engineHours';
 import { getEngineValue, type Engine, type MeterReading } from './engines';
 
@@ -101,7 +102,7 @@ function reorderFutureEvents(events: EngineEvent[], maxTimeMs: number): EngineEv
 function removeCorrectedReadings(readings: EngineEvent[]): EngineEvent[] {
   let maxHours = Infinity;
   return [...readings]
-    .sort((first, second) => first.timeMs - second.timeMs)
+    .sort(compareByTime)
     .reverse()
     .filter((reading) => {
       if (reading.kind === 'reading' && reading.hours > maxHours) return false;

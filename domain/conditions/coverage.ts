@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../arrays';
 import type { Bounds, Position } from '../geo';
 import { getCacheId, TILE_LEVELS, type TileKey, type TileLayer } from './keys';
 import { getTileBounds, getTileKey, listTileKeys } from './tileGrid';
@@ -56,5 +57,5 @@ export function listCoveredTileKeys(layer: TileLayer, areas = COVERED_AREAS): Ti
   const keys = TILE_LEVELS.flatMap((level) =>
     areas.flatMap((bounds) => listTileKeys(layer, level, bounds)),
   );
-  return [...new Map(keys.map((key) => [getCacheId(key), key])).values()];
+  return removeDuplicates(keys, getCacheId);
 }

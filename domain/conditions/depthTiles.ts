@@ -1,4 +1,5 @@
 import type { Bounds } from '../geo';
+import { clampNumber } from '../numbers';
 import { isAreaCovered } from './coverage';
 import { DEPTH_GRIDS, type DepthKey, type DepthLevel } from './keys';
 import type { Tile } from './payloads';
@@ -41,5 +42,5 @@ export function createEmptyDepthTile(
 /** Returns the stored form of `depthFt`, which is never 0: positive in water, negative on land. */
 export function roundStoredDepthFt(depthFt: number): number {
   if (depthFt > 0) return Math.max(Math.round(depthFt), 1);
-  return Math.max(Math.min(Math.round(depthFt), -1), -MAX_LAND_HEIGHT_FT);
+  return clampNumber(Math.round(depthFt), -MAX_LAND_HEIGHT_FT, -1);
 }

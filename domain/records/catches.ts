@@ -21,6 +21,8 @@ export const readingFields = z.object({
 
 export type Readings = z.infer<typeof readingFields>;
 
+export const READING_NAMES = readingFields.keyof().options;
+
 export const catchFields = z.object({
   species: nameField,
   weightLb: z.number().min(0.01).max(2000).optional(),

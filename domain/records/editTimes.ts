@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../durations';
+import { clampNumber } from '../numbers';
 import { getDescriptor, type CollectionName, type RecordMetadata } from './collections';
 import {
   areValuesEqual,
@@ -117,7 +118,7 @@ export function correctFutureTimes(
   if (![updatedAt, addedAt, ...Object.values(editedAt ?? {})].some(isFuture)) return document;
 
   const correctTime = (timeMs: number) =>
-    isFuture(timeMs) ? Math.floor(Math.max(Math.min(timeMs + offsetMs, maxTimeMs), 0)) : timeMs;
+    isFuture(timeMs) ? Math.floor(clampNumber(timeMs + offsetMs, 0, maxTimeMs)) : timeMs;
   const correctedEntries = Object.entries(editedAt ?? {}).map(([key, timeMs]) => [
     key,
     correctTime(timeMs),

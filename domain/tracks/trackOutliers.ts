@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../durations';
 import { METERS_PER_NM, type TimedPosition } from '../geo';
+import { compareByTime } from '../time/timeRange';
 import { calculateMedian, estimateDistanceM } from './trackMath';
 
 const MAX_SPEED_M_PER_MS = (120 * METERS_PER_NM) / HOUR_MS;
@@ -126,7 +127,7 @@ function removeLeadingOutliers(samples: readonly Sample[]): Sample[] {
 export function sortTrackPoints(points: readonly TimedPosition[]): TimedPosition[] {
   return points
     .filter(({ lat, lon, timeMs }) => Math.abs(lat) <= 90 && Number.isFinite(lon + timeMs))
-    .sort((first, second) => first.timeMs - second.timeMs)
+    .sort(compareByTime)
     .filter((point, index, sortedPoints) => point.timeMs !== sortedPoints[index - 1]?.timeMs);
 }
 

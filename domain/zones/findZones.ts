@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../arrays';
 import type { MarineZone } from '../conditions/payloads';
 import {
   calculateDistanceNm,
@@ -100,7 +101,7 @@ function getZone({ zoneId, name }: ZonePolygon): MarineZone {
 }
 
 function removeDuplicateZones(zones: MarineZone[]): MarineZone[] {
-  return [...new Map(zones.map((zone) => [zone.zoneId, zone])).values()];
+  return removeDuplicates(zones, (zone) => zone.zoneId);
 }
 
 function listZonesByDistance(cell: ZoneCell, position: Position, maxDistanceNm: number) {
@@ -157,7 +158,7 @@ function samplePath(path: readonly Position[]): Position[] {
 /** Lists the cells that `listZonesAlongPath` reads. */
 export function listPathCellKeys(path: readonly Position[]): ZoneCellKey[] {
   const keys = samplePath(path).flatMap((position) => getZoneCellKey(position) ?? []);
-  return [...new Map(keys.map((key) => [`${key.south},${key.west}`, key])).values()];
+  return removeDuplicates(keys, (key) => `${key.south},${key.west}`);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { groupItems } from '@domain/arrays';
+import { removeDuplicates } from '@domain/arrays';
 import type { Position } from '@domain/geo';
 import type { Catch } from '@domain/records/collections';
 import { normalizeSearchText } from '@domain/text/searchText';
@@ -47,11 +47,6 @@ function listRecentEntries(
   return [...latestTimesMs]
     .sort(([, firstTimeMs], [, secondTimeMs]) => secondTimeMs - firstTimeMs)
     .map(([entry]) => entry);
-}
-
-/** Keeps the first entry of each key. */
-function removeDuplicates(entries: string[], getKey: (entry: string) => string): string[] {
-  return [...groupItems(entries, getKey).values()].map(([firstEntry]) => firstEntry);
 }
 
 /** Lists earlier entries, most recent first and each in its latest spelling, then common ones. */

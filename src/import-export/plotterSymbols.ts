@@ -1,5 +1,6 @@
 import type { Spot } from '@domain/records/collections';
 import { SPOT_COLORS, SPOT_SYMBOLS, type SpotColor, type SpotSymbol } from '@domain/records/spots';
+import { capitalizeText } from '@domain/text/capitalizeText';
 import { normalizeSearchText } from '@domain/text/searchText';
 
 // `gpxName` is Garmin's where it has one, because other makers recognize those. `pattern` matches
@@ -81,5 +82,5 @@ export function parseColorName(name = ''): SpotColor | undefined {
 /** Returns the text of a GPX `sym` element. A plain spot with a color is a flag of that color. */
 export function formatSymbolName({ symbol, color }: Spot): string | undefined {
   if (symbol) return SYMBOL_NAMES[symbol].gpxName;
-  return color && `Flag, ${color.charAt(0).toUpperCase()}${color.slice(1)}`;
+  return color && `Flag, ${capitalizeText(color)}`;
 }

@@ -2,7 +2,7 @@ import Supercluster, { type PointFeature } from 'supercluster';
 import { groupItems } from '@domain/arrays';
 import { isInBounds, type Position } from '@domain/geo';
 import type { MapRegion } from '@/services/mapView';
-import { getRegionBounds, getRegionZoom } from './regions';
+import { getRegionBounds, getRegionZoom, TILE_SIZE } from './regions';
 
 // A map stays smooth with about 150 markers, shared by three layers and the current stations.
 export const DEFAULT_MAX_MARKER_COUNT = 45;
@@ -12,7 +12,6 @@ export type MapItem = Position & { id: string };
 /** One marker: a single item, or several near `position`. */
 type Cluster<Item> = { position: Position; items: [Item, ...Item[]] };
 
-const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 32;
 const RADIUS_GROWTH_FACTOR = 1.4;
 const CELL_SIZE = 16;

@@ -14,7 +14,7 @@ export const LON_SPANS = { min: 0.002, spot: 0.08, area: 0.9, max: 80 };
 const PORTRAIT_ASPECT_RATIO = 2;
 const FIT_MARGIN_FACTOR = 1.4;
 const TYPICAL_MAP_WIDTH = 390;
-const TILE_SIZE = 256;
+export const TILE_SIZE = 256;
 
 export function getRegionBounds({ lat, lon, latSpan, lonSpan }: MapRegion): Bounds {
   const west = normalizeLon(lon - lonSpan / 2);

@@ -1,10 +1,4 @@
-import {
-  calculateDistanceNm,
-  METERS_PER_NM,
-  NM_PER_DEGREE_LAT,
-  RADIANS_PER_DEGREE,
-  type Position,
-} from '@domain/geo';
+import { calculateDistanceNm, getNmPerDegreeLon, METERS_PER_NM, type Position } from '@domain/geo';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatMonthDay, formatTime } from '@domain/time/timeText';
 import { followUser } from '@/map/homeCamera';
@@ -30,7 +24,7 @@ export async function locateBoat(store: AppStore, timeoutMs?: number): Promise<F
 }
 
 function calculateGoToLonSpan(from: Position, to: Position): number {
-  const nmPerDegreeLon = NM_PER_DEGREE_LAT * Math.cos(from.lat * RADIANS_PER_DEGREE);
+  const nmPerDegreeLon = getNmPerDegreeLon(from.lat);
   const lonSpan = (calculateDistanceNm(from, to) * VIEW_WIDTH_PER_RANGE) / nmPerDegreeLon;
   return Math.max(MIN_GO_TO_LON_SPAN, lonSpan);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { observationSchema, type ReminderObservation } from '@domain/maintenance/serviceReminders';
+import { compareByTime } from '@domain/time/timeRange';
 import { requestNotificationPermission } from '@/account/pushRegistration';
 import type { LocalNotification } from '@/services/notifications';
 import type { AppStore } from '@/store/appStore';
@@ -64,7 +65,7 @@ function planNotifications(
   { nowMs, isEnabled, maxScheduledCount }: PlanOptions,
 ) {
   const deliveredEntries = previousLog.filter(({ timeMs }) => timeMs <= nowMs);
-  const sortedReminders = [...reminders].sort((first, second) => first.timeMs - second.timeMs);
+  const sortedReminders = [...reminders].sort(compareByTime);
 
   const log: LogEntry[] = [];
   const immediate: LocalNotification[] = [];

@@ -1,5 +1,6 @@
 import type { Spot } from '@domain/records/collections';
 import type { SpotColor, SpotSymbol } from '@domain/records/spots';
+import { capitalizeText } from '@domain/text/capitalizeText';
 import { joinText } from '@domain/text/joinText';
 import { formatQuantity, type UnitSystem } from '@domain/units';
 import type { MarkerGlyph } from '@/map/markerGroups';
@@ -26,16 +27,12 @@ export function getSpotGlyph({ symbol, color }: Pick<Spot, 'symbol' | 'color'>):
   return { icon: symbol ? SYMBOL_ICONS[symbol] : 'map-marker', color: color ?? 'spots' };
 }
 
-function capitalizeWord(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
-
 export function formatSpotSymbol(symbol: SpotSymbol | null | undefined): string {
-  return capitalizeWord(symbol ?? 'mark');
+  return capitalizeText(symbol ?? 'mark');
 }
 
 export function formatSpotColor(color: SpotColor | null | undefined): string {
-  return capitalizeWord(color ?? 'standard');
+  return capitalizeText(color ?? 'standard');
 }
 
 /** Returns text such as "62 ft · Offshore", which is empty if the spot has no depth or group. */

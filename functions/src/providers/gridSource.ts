@@ -46,8 +46,3 @@ export function listDailyRunTimesMs(nowMs: number, timing: DailyTiming): number[
   const newestMs = floorToMultiple(nowMs - minDelayMs - timeOfDayMs, DAY_MS) + timeOfDayMs;
   return Array.from({ length: dayCount }, (_, index) => newestMs - index * DAY_MS);
 }
-
-/** Returns the UTC date as file names have it, such as `20270107`. */
-export function formatFileDate(timeMs: number): string {
-  return new Date(timeMs).toISOString().slice(0, 10).replaceAll('-', '');
-}

@@ -48,3 +48,8 @@ export function getBuoyBounds({ south, west }: ConditionsKeyOf<'buoys'>): Bounds
   const corner = { south: south - BUOY_MARGIN_DEG, west: normalizeLon(west - BUOY_MARGIN_DEG) };
   return { ...corner, north: corner.south + sizeDeg, east: corner.west + sizeDeg };
 }
+
+/** Returns the UTC date as the providers' URLs have it, such as `20270107`. */
+export function formatUrlDate(timeMs: number): string {
+  return new Date(timeMs).toISOString().slice(0, 10).replaceAll('-', '');
+}

@@ -1,4 +1,4 @@
-import { readingFields, type Readings } from '@domain/records/catches';
+import { READING_NAMES, type Readings } from '@domain/records/catches';
 import type { Catch, CatchConditions } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
 import { getRecord } from '@/store/records';
@@ -6,7 +6,6 @@ import { getRecord } from '@/store/records';
 /** The time and position that a snapshot describes. */
 export type SnapshotKey = Pick<CatchConditions, 'catchId' | 'caughtAt' | 'lat' | 'lon'>;
 
-const READING_NAMES = readingFields.keyof().options;
 const MICRODEGREES_PER_DEGREE = 1_000_000;
 
 function roundToMicrodegrees(degrees: number): number {

@@ -1,14 +1,13 @@
 import { METERS_PER_NM } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import { roundToDigits } from '@domain/numbers';
-import { readingFields, type Readings } from '@domain/records/catches';
+import { READING_NAMES, readingFields, type Readings } from '@domain/records/catches';
 import { parseDecimalText } from '@domain/text/decimalText';
 import { createSearchKey } from '@domain/text/searchText';
 import { convertToStored, formatCompassPoint, type Quantity } from '@domain/units';
 import { quoteText } from '../parsing/entries';
 import type { RowReader } from './rowReader';
 
-const READING_NAMES = readingFields.keyof().options;
 const KNOTS_PER_MPH = 1609.344 / METERS_PER_NM;
 const FEET_PER_FATHOM = 6;
 const FRACTION_DIGITS = 2;

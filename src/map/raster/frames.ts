@@ -1,5 +1,5 @@
 import type { Bounds } from '@domain/geo';
-import { convertLatToMercatorY, convertMercatorYToLat } from '@domain/mercator';
+import { convertLatToMercatorY, convertMercatorYToLat, MAX_MERCATOR_LAT } from '@domain/mercator';
 import { clampNumber } from '@domain/numbers';
 import type { MapRegion } from '@/services/mapView';
 import { createRegion, getAspectRatio, getRegionBounds, getViewCenter } from '../regions';
@@ -16,15 +16,18 @@ type PixelArea = { left: number; right: number; top: number; bottom: number };
 // The part of the view's width that is drawn beyond each edge, for the start of a pan.
 const MARGIN_FRACTION = 0.2;
 
-const MAX_LAT = 85;
-
 function getDrawnBounds(region: MapRegion): Bounds {
   const widthFactor = 1 + 2 * MARGIN_FRACTION;
   const aspectRatio = (getAspectRatio(region) + 2 * MARGIN_FRACTION) / widthFactor;
   const { south, west, north, east } = getRegionBounds(
     createRegion(getViewCenter(region), region.lonSpan * widthFactor, { aspectRatio }),
   );
-  return { south: Math.max(south, -MAX_LAT), west, north: Math.min(north, MAX_LAT), east };
+  return {
+    south: Math.max(south, -MAX_MERCATOR_LAT),
+    west,
+    north: Math.min(north, MAX_MERCATOR_LAT),
+    east,
+  };
 }
 
 function splitAtAntimeridian(bounds: Bounds): Bounds[] {

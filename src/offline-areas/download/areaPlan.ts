@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@domain/arrays';
 import { isTileCovered } from '@domain/conditions/coverage';
 import { listDepthKeys } from '@domain/conditions/depthTiles';
 import { getCacheId, TILE_LAYERS, TILE_LEVELS, type ConditionsKey } from '@domain/conditions/keys';
@@ -79,7 +80,7 @@ function listStationKeys(bounds: Bounds, spots: readonly Spot[], nowMs: number):
     ...tideStations.flatMap((station) => listTideKeys(station, range)),
     ...listAreaStations('current', bounds).flatMap((station) => listCurrentKeys(station, range)),
   ];
-  return [...new Map(keys.map((key) => [getCacheId(key), key])).values()];
+  return removeDuplicates(keys, getCacheId);
 }
 
 /** Lists what an area needs, most important first. `zones` are known once their polygons are. */

@@ -4,7 +4,7 @@ import type { Station } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
 import { getDayRange, type LocalDate } from '@domain/time/localDates';
-import { getMidpointMs, type TimeRange } from '@domain/time/timeRange';
+import { getMidpointMs, isInRange, type TimeRange } from '@domain/time/timeRange';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import type { MarinePoint } from '@/conditions/calculations/marinePoint';
 import { createTidePrediction, type TidePrediction } from '@/conditions/calculations/tides';
@@ -71,8 +71,7 @@ export function sampleHours(
 
   return ranges.map((range, index) => {
     const midpointMs = getMidpointMs(range);
-    const containsHour = ({ startMs, endMs }: TimeRange) =>
-      startMs <= midpointMs && midpointMs < endMs;
+    const containsHour = (period: TimeRange) => isInRange(midpointMs, period);
     const dayOrNight = nightIntervals.some(containsHour) ? 'night' : 'day';
     return {
       startMs: range.startMs,

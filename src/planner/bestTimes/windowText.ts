@@ -1,9 +1,9 @@
+import { capitalizeText } from '@domain/text/capitalizeText';
 import { joinText } from '@domain/text/joinText';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import { getLocalDate } from '@domain/time/localDates';
 import type { TimeRange } from '@domain/time/timeRange';
 import { formatTime, formatWeekday } from '@domain/time/timeText';
-import { capitalizeText } from '../forecast/forecastText';
 import {
   formatVariables,
   listExceededVariables,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupItems } from '@domain/arrays';
+import { capitalizeText } from '@domain/text/capitalizeText';
 import { joinText, type OptionalText } from '@domain/text/joinText';
 import type { ConditionsRequest } from '@/conditions/cache/conditionsState';
 import { formatWindReading } from '@/conditions/calculations/conditionsText';
@@ -15,12 +16,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import type { ThemeColor } from '@/ui/theme/themes';
 import type { Assessment, Visit } from './assessment';
-import {
-  capitalizeText,
-  formatRelativeDirection,
-  formatSeas,
-  UNCHECKED_ADVISORIES_TEXT,
-} from './forecastText';
+import { formatRelativeDirection, formatSeas, UNCHECKED_ADVISORIES_TEXT } from './forecastText';
 import { useAssessment } from './useSiteConditions';
 
 type CautionProps = { weather: Weather; areAdvisoriesKnown: boolean };

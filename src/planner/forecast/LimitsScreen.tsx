@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { capitalizeText } from '@domain/text/capitalizeText';
 import { saveChangedSettings, useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
 import { Editor } from '@/ui/forms/Editor';
@@ -6,7 +7,7 @@ import { NumberField } from '@/ui/forms/NumberField';
 import { useEditor } from '@/ui/forms/useEditor';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { capitalizeText, formatLimits } from './forecastText';
+import { formatLimits } from './forecastText';
 import { LIMITED_VARIABLES, limitsSchema } from '@/conditions/calculations/limits';
 
 /** States the limits by which a screen judges the forecast, and opens their editor. */

@@ -7,10 +7,6 @@ import type { Weather } from '@/conditions/calculations/weather';
 
 export const UNCHECKED_ADVISORIES_TEXT = 'Advisories not checked';
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Returns text such as "NE 12 kt". */
 export function formatSustainedWind({ windKt, windFromDeg }: Weather, units: UnitSystem): string {
   return formatWindReading({ windKt, windFromDeg }, units);

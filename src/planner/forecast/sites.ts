@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@domain/arrays';
 import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
 import type { MarineZone } from '@domain/conditions/payloads';
 import type { Position } from '@domain/geo';
@@ -11,10 +12,6 @@ import type { AppStore } from '@/store/appStore';
 /** A position at which the forecast is read. It can represent a short `path` around it. */
 export type Site = Position & { path?: Position[] };
 
-function removeDuplicateKeys(keys: ConditionsKey[]): ConditionsKey[] {
-  return [...new Map(keys.map((key) => [getCacheId(key), key])).values()];
-}
-
 /** Returns undefined if `getEntry` lacks the zone polygons. */
 export function listSiteZones(site: Site, getEntry: EntryLookup): MarineZone[] | undefined {
   return listZonesAlongPath(site.path ?? [site], (key) => getEntry(key)?.payload);
@@ -22,8 +19,9 @@ export function listSiteZones(site: Site, getEntry: EntryLookup): MarineZone[] |
 
 /** Lists the forecast tiles and zone polygons of `sites`. */
 export function listSiteKeys(sites: readonly Site[]): ConditionsKey[] {
-  return removeDuplicateKeys(
+  return removeDuplicates(
     sites.flatMap((site) => [...listForecastKeys(site), ...listPathCellKeys(site.path ?? [site])]),
+    getCacheId,
   );
 }
 

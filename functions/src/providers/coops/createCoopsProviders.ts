@@ -3,7 +3,7 @@ import { DAY_MS } from '@domain/durations';
 import type { TimeRange } from '@domain/time/timeRange';
 import { HttpError, type HttpClient } from '../httpClient';
 import { memoizeLoader } from '../memoizeLoader';
-import { getKeyPeriod, type Provider } from '../provider';
+import { formatUrlDate, getKeyPeriod, type Provider } from '../provider';
 import {
   CURVE_STEP_MINUTES,
   parseCurrentBins,
@@ -21,13 +21,9 @@ const CURRENT_STATIONS_URL = `${PROVIDER_ORIGIN}/mdapi/prod/webapi/stations.json
 const NO_READING_PATTERN = /No data was found|There is no MLLW/;
 const MAX_GAUGE_OUTAGE_MS = DAY_MS;
 
-function formatDate(timeMs: number): string {
-  return new Date(timeMs).toISOString().slice(0, 10).replaceAll('-', '');
-}
-
 /** `end_date` includes its whole day. */
 function getDateParameters({ startMs, endMs }: TimeRange) {
-  return { begin_date: formatDate(startMs), end_date: formatDate(endMs - 1) };
+  return { begin_date: formatUrlDate(startMs), end_date: formatUrlDate(endMs - 1) };
 }
 
 function buildDataUrl(kind: StationKind, stationId: string, parameters: Record<string, string>) {

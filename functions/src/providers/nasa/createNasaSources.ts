@@ -3,8 +3,9 @@ import * as logger from 'firebase-functions/logger';
 import { HISTORY_DAY_COUNT } from '@domain/conditions/keys';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 
-import { formatFileDate, listDailyRunTimesMs, type GridSource } from '../gridSource';
+import { listDailyRunTimesMs, type GridSource } from '../gridSource';
 import type { HttpClient } from '../httpClient';
+import { formatUrlDate } from '../provider';
 import type { ImageField } from '../tiles/imageField';
 import { createEmptyTiles } from '../tiles/tileBuilder';
 import { convertKelvinToFahrenheit, estimateVisibilityFt } from '../tiles/unitConversions';
@@ -94,7 +95,7 @@ function createSource(readEarthdataFile: EarthdataReader, product: NasaProduct):
       const tiles = createEmptyTiles(field.layer, areas, [runMs]);
       const errors: unknown[] = [];
       let fileCount = 0;
-      for (const url of product.listUrls(formatFileDate(runMs))) {
+      for (const url of product.listUrls(formatUrlDate(runMs))) {
         try {
           const isPublished = await readEarthdataFile(url, (file) =>
             fillTilesFromNetcdf4(tiles, file, field),

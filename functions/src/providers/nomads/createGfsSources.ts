@@ -5,8 +5,9 @@ import { getTileBounds, listTileKeys } from '@domain/conditions/tileGrid';
 import { HOUR_MS } from '@domain/durations';
 import type { Bounds } from '@domain/geo';
 
-import { formatFileDate, type GridSource } from '../gridSource';
+import type { GridSource } from '../gridSource';
 import { HttpError, retryRequest, type HttpClient } from '../httpClient';
+import { formatUrlDate } from '../provider';
 import { createEmptyTiles, fillMissingValues, type SourceGrid } from '../tiles/tileBuilder';
 import { CYCLE_INTERVAL_MS, listCurrentCyclesMs, listStepTimesMs } from './cycles';
 import { decodeGribFields, getFieldAxes, type GribProduct } from './decodeGribFields';
@@ -78,7 +79,7 @@ function buildStepUrl({ model, cycleMs, timeMs, areas }: StepRequest): string {
   const forecastHour = String((timeMs - cycleMs) / HOUR_MS).padStart(3, '0');
   const { south, west, north, east } = calculateSubregion(model, areas);
   const query = new URLSearchParams({
-    dir: `/gfs.${formatFileDate(cycleMs)}/${cycleHour}/${model.directory}`,
+    dir: `/gfs.${formatUrlDate(cycleMs)}/${cycleHour}/${model.directory}`,
     file: model.getFileName(cycleHour, forecastHour),
     ...Object.fromEntries(model.parameters.map(({ name }) => [`var_${name}`, 'on'])),
     ...Object.fromEntries(model.parameters.map(({ level }) => [`lev_${level.name}`, 'on'])),

@@ -3,8 +3,9 @@ import { OCEAN_MODEL_SOURCE, TILE_VARIABLES } from '@domain/conditions/payloads'
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import type { Bounds } from '@domain/geo';
 
-import { formatFileDate, listDailyRunTimesMs, type GridSource } from '../gridSource';
+import { listDailyRunTimesMs, type GridSource } from '../gridSource';
 import { ignoreNotFound, retryRequest, type HttpClient } from '../httpClient';
+import { formatUrlDate } from '../provider';
 import {
   clipBounds,
   createEmptyTiles,
@@ -111,7 +112,7 @@ function createFileFetcher(httpClient: HttpClient, runMs: number) {
       const fileName = pattern
         .replace('{hour}', String(fileHour).padStart(3, '0'))
         .replace('{region}', regionName);
-      const url = `${BASE_URL}/rtofs.${formatFileDate(runMs)}/${fileName}`;
+      const url = `${BASE_URL}/rtofs.${formatUrlDate(runMs)}/${fileName}`;
       return retryRequest(() => httpClient.getBytes(url));
     }
 

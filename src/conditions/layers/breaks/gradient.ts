@@ -1,5 +1,5 @@
 import type { Tile } from '@domain/conditions/payloads';
-import { NM_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@domain/geo';
+import { getNmPerDegreeLon, NM_PER_DEGREE_LAT } from '@domain/geo';
 import type { Steps } from '@domain/steps';
 import type { SstMosaic } from './sstMosaics';
 
@@ -13,10 +13,6 @@ export type Gradient = {
 
 // In finer cells, the rounding of stored temperatures is comparable to a weak break.
 const MIN_UNSMOOTHED_CELL_SIZE_DEG = 0.03;
-
-export function getNmPerDegreeLon(lat: number): number {
-  return NM_PER_DEGREE_LAT * Math.cos(lat * RADIANS_PER_DEGREE);
-}
 
 /** Averages each cell with its eight neighbors. */
 function* smoothTemperatures({ grid, temperaturesF }: SstMosaic): Steps<Float32Array> {

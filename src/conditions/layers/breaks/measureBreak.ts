@@ -1,8 +1,13 @@
 import { sampleTile } from '@domain/conditions/tileSampling';
-import { NM_PER_DEGREE_LAT, normalizeLon, RADIANS_PER_DEGREE, type Position } from '@domain/geo';
+import {
+  getNmPerDegreeLon,
+  NM_PER_DEGREE_LAT,
+  normalizeLon,
+  RADIANS_PER_DEGREE,
+  type Position,
+} from '@domain/geo';
 import { formatQuantity, type UnitSystem } from '@domain/units';
 import { findTileAt, type LoadedTile } from '../viewTiles';
-import { getNmPerDegreeLon } from './gradient';
 import { isSameAnalysis } from './sstMosaics';
 
 /** The temperatures on the two sides of a break, `distanceNm` apart. */
