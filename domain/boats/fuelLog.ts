@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 import { calculateChecksum } from '../checksum';
+import { MINUTE_MS } from '../durations';
 import type { Boat, LiveRecord, Trip } from '../records/collections';
 import { listEngines, type Engine, type MeterReading } from './engines';
 import {
@@ -14,6 +15,10 @@ import {
 } from './fuelEfficiency';
 import { applyTrackDistances, calculateTripHours, getEndedTrips } from './tripLog';
 
+// Fuel bought within both of these from the start or end of a trip was bought at its dock.
+const MAX_DOCK_DURATION_MS = 15 * MINUTE_MS;
+const MAX_DOCK_TRIP_FRACTION = 0.1;
+
 export type FuelPurchase = LiveRecord<'fuelPurchases'>;
 
 /** A stored trip, or the values of its form. */
@@ -22,7 +27,11 @@ type TripDraft = Partial<Trip> & Pick<Trip, 'id' | 'startAt' | 'createdAt'>;
 type PurchaseDraft = Partial<FuelPurchase> & Pick<FuelPurchase, 'id' | 'purchasedAt'>;
 
 export type LogEntry = FuelEntry &
-  Pick<Trip, 'isPartialFill' | 'fuelTripCount' | 'fuelChecksum'> & { trip?: TripDraft };
+  Pick<Trip, 'isPartialFill' | 'fuelTripCount' | 'fuelChecksum'> & {
+    trip?: TripDraft;
+    /** A purchase that covers an unknown part of a trip. It counts as a partial fill. */
+    isMidTrip?: boolean;
+  };
 
 /** A full fill, with the partial fills before it and the trips that burned their fuel. */
 export type FillUp = FuelTotals & {
@@ -62,7 +71,7 @@ export function createPurchaseEntry(purchase: PurchaseDraft): LogEntry {
   return { ...purchase, collection: 'fuelPurchases', timeMs: purchase.purchasedAt };
 }
 
-/** Fuel bought in the first half of a trip was added on the way out, so it precedes that trip. */
+/** Also sets `isMidTrip`. Fuel bought during a trip precedes it, unless bought at its very end. */
 function sortEntries(entries: LogEntry[]): LogEntry[] {
   entries.sort(
     (first, second) =>
@@ -73,14 +82,20 @@ function sortEntries(entries: LogEntry[]): LogEntry[] {
   const sortedEntries: LogEntry[] = [];
   for (const entry of entries) {
     const { startAt = 0, endAt = startAt } = sortedEntries.at(-1)?.trip ?? {};
-    if (!isTrip(entry) && entry.timeMs < (startAt + endAt) / 2) sortedEntries.splice(-1, 0, entry);
-    else sortedEntries.push(entry);
+    const marginMs = Math.min(MAX_DOCK_DURATION_MS, MAX_DOCK_TRIP_FRACTION * (endAt - startAt));
+    if (isTrip(entry)) {
+      sortedEntries.push(entry);
+    } else if (entry.timeMs < endAt - marginMs) {
+      sortedEntries.splice(-1, 0, { ...entry, isMidTrip: entry.timeMs > startAt + marginMs });
+    } else {
+      sortedEntries.push({ ...entry, isMidTrip: false });
+    }
   }
   return sortedEntries;
 }
 
 function isFullFill(entry: LogEntry): boolean {
-  return hasFuel(entry) && !entry.isPartialFill;
+  return hasFuel(entry) && !entry.isPartialFill && !entry.isMidTrip;
 }
 
 export function calculateFuelChecksum(entries: readonly LogEntry[]): number {
@@ -100,7 +115,11 @@ export function selectCoveredEntries(entries: LogEntry[], tripCount?: number): L
   const startIndex =
     tripCount === undefined ? trips.findLastIndex(startsWithFullTank) : trips.length - tripCount;
   const firstTrip = startIndex > 0 ? trips[startIndex] : undefined;
-  return firstTrip ? entries.slice(entries.indexOf(firstTrip)) : entries;
+  if (!firstTrip) return entries;
+  // Fuel bought during `firstTrip` is sorted before it.
+  return entries.slice(
+    entries.findIndex((entry) => entry === firstTrip || entry.timeMs > firstTrip.timeMs),
+  );
 }
 
 /** For a fill from release 1.0, which has no checksum. It errs toward asking again. */
@@ -171,8 +190,9 @@ export type FuelLog = ReturnType<typeof calculateFuelLog>;
 /** Returns the entries since the full fill before `draft`, which replaces its stored version. */
 export function listEntriesSinceLastFill(log: FuelLog, draft: LogEntry): LogEntry[] {
   const entries = sortEntries([...log.entries.filter(({ id }) => id !== draft.id), draft]);
-  const earlierEntries = entries.slice(0, entries.indexOf(draft));
-  return [...earlierEntries.slice(earlierEntries.findLastIndex(isFullFill) + 1), draft];
+  const draftIndex = entries.findIndex(({ id }) => id === draft.id);
+  const lastFillIndex = entries.slice(0, draftIndex).findLastIndex(isFullFill);
+  return entries.slice(lastFillIndex + 1, draftIndex + 1);
 }
 
 /** Counts the trips before the last of `entries` since the latest one with fuel. */

@@ -41,6 +41,8 @@ import { Section } from '@/ui/Section';
 const MAX_ECONOMY_TO_AVERAGE_RATIO = 1.4;
 const MAX_FIRST_FILL_TRIP_COUNT = 3;
 
+const MID_TRIP_NOTE = 'Fuel added during a trip counts toward the next full fill.';
+
 type FuelValues = z.infer<typeof fuelPurchaseFields>;
 
 /** True if the fuel can be taken to cover all the trips in `totals` without asking. */
@@ -72,6 +74,8 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
   const price = divideTerms(useFieldValue(editor, 'cost'), fuelGal);
   const draft = createPurchaseEntry({ id, purchasedAt, fuelGal });
   const entries = listEntriesSinceLastFill(fuelLog, draft);
+  const isMidTrip = entries.at(-1)?.isMidTrip;
+  const isFullFill = !isPartialFill && !isMidTrip;
   const totals = calculateFuelTotals(selectCoveredEntries(entries, tripCount));
   const coverageText = joinText([
     totals.trips.length > 0 ? formatCount(totals.trips.length, 'trip') : 'No trips, a top-off',
@@ -86,7 +90,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
   // Without the checksum of its present entries, the fill stays out of the range and the boat asks.
   function getChecksum(values: FuelValues): number | undefined {
     const otherFillUps = fuelLog.fillUps.filter(({ fill }) => fill.id !== id);
-    const needsAnswer = values.fuelChecksum === undefined && !values.isPartialFill;
+    const needsAnswer = values.fuelChecksum === undefined && isFullFill;
     return needsAnswer && isCoveragePlausible(totals, otherFillUps)
       ? calculateFuelChecksum(entries)
       : values.fuelChecksum;
@@ -125,7 +129,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
         />
         <NumberField editor={editor} name="cost" label="Total cost" quantity="money" />
       </Section>
-      <Section>
+      <Section footer={isMidTrip ? MID_TRIP_NOTE : undefined}>
         <DateTimeField editor={editor} name="purchasedAt" label="When" maxTimeMs={nowMs} />
         <SwitchField
           editor={editor}
@@ -133,7 +137,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
           label="Partial fill"
           subtitle="The tank wasn’t topped off"
         />
-        {!isPartialFill && fuelLog.trips.length > 0 && (
+        {isFullFill && fuelLog.trips.length > 0 && (
           <Row
             title="Covers"
             value={tripCount === 0 ? 'Not sure' : coverageText}
@@ -142,7 +146,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
           />
         )}
       </Section>
-      {!isPartialFill && !!fuelGal && entries.some(isTrip) && <FuelStats totals={totals} />}
+      {isFullFill && !!fuelGal && entries.some(isTrip) && <FuelStats totals={totals} />}
       <ReceiptFields editor={editor} photos={photos} collection="fuelPurchases" />
       {isPickerOpen && (
         <FuelCoveragePicker

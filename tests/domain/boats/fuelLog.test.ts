@@ -7,8 +7,11 @@ import {
   calculateFuelChecksum,
   calculateFuelLog,
   countUnfueledTrips,
+  createPurchaseEntry,
   findUnconfirmedFillUp,
+  listEntriesSinceLastFill,
 } from '@domain/boats/fuelLog';
+import { HOUR_MS } from '@domain/durations';
 import { buildBoatFields, buildRecord, buildTripFields } from '@tests/support/recordFields';
 
 /** The trip at `index` runs from 100 × `index` for 50 ms. */
@@ -234,5 +237,41 @@ describe('fuel added apart from a trip', () => {
     ];
     const { fillUps } = buildLog([{ ...trip, fuelGal: 10 }], topOffs);
     expect(calculateAverageEfficiency(fillUps).nmPerGal).toBe(2);
+  });
+});
+
+describe('a full fill during a trip, on a boat that makes 2.0 nm/gal', () => {
+  const trip = { startAt: 10 * HOUR_MS, endAt: 20 * HOUR_MS, distanceNm: 100 };
+  const midTripFill = { purchasedAt: 16 * HOUR_MS, fuelGal: 30 };
+
+  /** Each purchase gets the checksum that the fuel editor would save with it. */
+  function calculateEconomy(trips, purchases) {
+    const savedPurchases = [];
+    for (const [index, purchase] of purchases.entries()) {
+      const draft = createPurchaseEntry({ id: `fuel-${index}`, ...purchase });
+      const entries = listEntriesSinceLastFill(buildLog(trips, savedPurchases), draft);
+      savedPurchases.push({ ...purchase, fuelChecksum: calculateFuelChecksum(entries) });
+    }
+    return calculateAverageEfficiency(buildLog(trips, savedPurchases).fillUps).nmPerGal;
+  }
+
+  test('gives no economy until the next full fill', () => {
+    expect(calculateEconomy([trip], [midTripFill])).toBeUndefined();
+  });
+
+  test('counts toward the next full fill', () => {
+    const nextFill = { purchasedAt: 21 * HOUR_MS, fuelGal: 30 };
+    expect(calculateEconomy([trip], [{ purchasedAt: 14 * HOUR_MS, fuelGal: 20 }, nextFill])).toBe(
+      2,
+    );
+  });
+
+  test('counts toward a fill that covers only that trip', () => {
+    const nextFill = { purchasedAt: 21 * HOUR_MS, fuelGal: 20, fuelTripCount: 1 };
+    expect(calculateEconomy([{ distanceNm: 40 }, trip], [midTripFill, nextFill])).toBe(2);
+  });
+
+  test('covers the trip if it was bought in its last minutes', () => {
+    expect(calculateEconomy([trip], [{ purchasedAt: 19.9 * HOUR_MS, fuelGal: 50 }])).toBe(2);
   });
 });
