@@ -137,6 +137,12 @@ export function convertToStored(
   return displayValue / scale + zeroPoint;
 }
 
+/** Splits `symbol` into the text before a number and the text after it, as in "$4.25/gal". */
+export function splitUnitSymbol(symbol: string): { prefix: string; suffix: string } {
+  const prefix = symbol.startsWith(CURRENCY_SYMBOL) ? CURRENCY_SYMBOL : '';
+  return { prefix, suffix: symbol.slice(prefix.length) };
+}
+
 /** Formats the number and the unit separately. A missing value has no `unit`. */
 export function formatQuantityParts(
   quantity: Quantity,
@@ -147,9 +153,8 @@ export function formatQuantityParts(
   const { symbol, digits } = UNITS[quantity][units];
   const [minDigits, maxDigits] = digits;
   const value = formatNumber(convertToDisplay(quantity, storedValue, units), maxDigits, minDigits);
-  return symbol.startsWith(CURRENCY_SYMBOL)
-    ? { value: CURRENCY_SYMBOL + value + symbol.slice(CURRENCY_SYMBOL.length) }
-    : { value, unit: symbol };
+  const { prefix, suffix } = splitUnitSymbol(symbol);
+  return prefix ? { value: prefix + value + suffix } : { value, unit: symbol };
 }
 
 /** Returns text such as "8.2 lb", "$4.25/gal" or "—". */

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { HOUR_MS } from '@domain/durations';
 import { buildTripFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 import { saveBoat } from '@tests/trips/tripSupport';
@@ -243,6 +244,20 @@ describe('the ledger', () => {
     expect(
       await screen.findByLabelText('Cost by category: Slip and storage $400.00'),
     ).toBeOnTheScreen();
+  });
+
+  test.each(['54', '$54'])('shows a cost typed as %s with one leading symbol', async (text) => {
+    await renderApp(device, '/ledger/fuel?boatId=boat-1');
+    await fillField('Total cost', text);
+
+    expect(screen.getByLabelText('Total cost')).toHaveDisplayValue('$54');
+  });
+
+  test('says that fuel added during a trip counts toward the next fill', async () => {
+    await saveTrip('a', { startAt: NOW_MS - HOUR_MS, endAt: NOW_MS + HOUR_MS });
+    await renderApp(device, '/ledger/fuel?boatId=boat-1');
+
+    expect(await screen.findByText(/^Fuel added during a trip counts/)).toBeOnTheScreen();
   });
 
   test('asks before a first fill-up is spread over many trips', async () => {

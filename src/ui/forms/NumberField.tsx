@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Quantity } from '@domain/units';
+import { splitUnitSymbol, type Quantity } from '@domain/units';
 import { useProfile } from '@/store/profile';
 import { KeypadKey } from '../KeypadKey';
 import { Text } from '../Text';
@@ -44,6 +44,7 @@ export function NumberField<Values>({
   const invalidMessage = formatNumberRule(label, text, field.valueSchema, unit);
   // The keys stay after a blur, so that the next field does not move under the user's thumb.
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const symbolParts = splitUnitSymbol(unit.symbol ?? '');
   const hasTypedUnit = /[a-z"]/i.test(text);
 
   return (
@@ -56,12 +57,12 @@ export function NumberField<Values>({
           enterKeyHint="done"
           autoFocus={autoFocus}
           placeholder={placeholder ?? (field.isOptional ? 'Optional' : 'Required')}
-          value={text}
-          onChangeText={setText}
+          value={text && symbolParts.prefix + text}
+          onChangeText={(typedText) => setText(typedText.replaceAll(symbolParts.prefix, ''))}
           onFocus={() => setHasBeenFocused(true)}
           style={styles.input}
         />
-        {!!unit.symbol && !hasTypedUnit && <Text variant="unit">{unit.symbol}</Text>}
+        {!!symbolParts.suffix && !hasTypedUnit && <Text variant="unit">{symbolParts.suffix}</Text>}
       </InlineField>
       {hasBeenFocused && unit.extraKeys.length > 0 && (
         <View style={styles.keys}>

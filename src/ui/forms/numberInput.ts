@@ -8,6 +8,7 @@ import {
   convertToDisplay,
   convertToStored,
   getUnitSymbol,
+  splitUnitSymbol,
   type Quantity,
   type UnitSystem,
 } from '@domain/units';
@@ -104,7 +105,9 @@ function formatRange(schema: z.ZodNumber, unit: InputUnit): string {
     factor;
   // A number with no unit can be a year, which takes no thousands separator.
   if (!unit.symbol) return `between ${min} and ${max}`;
-  return `between ${formatNumber(min, CONVERTED_DIGITS)} and ${formatNumber(max, CONVERTED_DIGITS)} ${unit.symbol}`;
+  const { prefix, suffix } = splitUnitSymbol(unit.symbol);
+  const formatLimit = (limit: number) => prefix + formatNumber(limit, CONVERTED_DIGITS);
+  return `between ${formatLimit(min)} and ${formatLimit(max)}${prefix ? '' : ' '}${suffix}`;
 }
 
 export function isIntegerSchema(schema: unknown): boolean {

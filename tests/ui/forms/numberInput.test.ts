@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { boatFields } from '@domain/records/boats';
 import { catchFields } from '@domain/records/catches';
 import {
@@ -41,6 +42,13 @@ test.each([
   ['1,200', expect.stringContaining('Type 1200 or 1.2')],
 ])('the message for %j is %j', (text, expected) => {
   expect(formatNumberRule('Weight', text, weightSchema, pounds)).toEqual(expected);
+});
+
+test('a range of money has the currency symbol before each limit', () => {
+  const dollars = createInputUnit('money', 'imperial');
+  expect(formatNumberRule('Cost', '9999', z.number().min(0).max(5000), dollars)).toBe(
+    'Cost must be between $0 and $5,000',
+  );
 });
 
 test('a metric range is rounded inward', () => {
