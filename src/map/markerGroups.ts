@@ -30,6 +30,7 @@ export type MarkerStack = [MarkerGroup, ...MarkerGroup[]];
 
 // Sizes are in points.
 export const DISC_SIZE = 28;
+export const PIN_SIZE = { width: 48, height: 54 };
 /** `offset` is from the center of the disc to the bottom of its name. */
 export const NAME_SIZE = { height: 18, maxWidth: 150, padding: 4, offset: DISC_SIZE / 2 + 2 };
 const NAME_CHARACTER_WIDTH = 7;
@@ -67,10 +68,18 @@ export function stackMarkerGroups(
   return anchors.map(({ stack }) => stack);
 }
 
-function getNameBox({ position, name = '' }: MarkerGroup): LabelBox {
+function getNameBox({ position, name = '' }: Pick<MarkerGroup, 'position' | 'name'>): LabelBox {
   const { height, maxWidth, padding, offset } = NAME_SIZE;
   const width = Math.min(maxWidth, name.length * NAME_CHARACTER_WIDTH + 2 * padding);
   return { position, width, height, offsetY: offset + height / 2 };
+}
+
+/** Returns the space of a pin at `position`, and of `name` above it. */
+export function getNamedPinBoxes(position: Position, name: string): LabelBox[] {
+  return [
+    { position, ...PIN_SIZE, offsetY: PIN_SIZE.height / 2 },
+    { ...getNameBox({ position, name }), offsetY: PIN_SIZE.height + NAME_SIZE.height / 2 },
+  ];
 }
 
 /**

@@ -7,7 +7,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { getDiscColors, type DiscColor } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
-import { DISC_SIZE, NAME_SIZE, type MarkerGlyph } from '../markerGroups';
+import { DISC_SIZE, NAME_SIZE, PIN_SIZE, type MarkerGlyph } from '../markerGroups';
 
 const MARKER_LAYOUTS = {
   name: { anchor: 'bottom', zIndex: 9 },
@@ -116,18 +116,17 @@ export function DiscMarker({
   );
 }
 
+type NameMarkerProps = Omit<MarkerProps, 'label'> & { name: string; offset?: number };
+
 /**
- * Prints `name` above the disc at `position`. It is a separate marker because a native marker takes
+ * Prints `name`, `offset` above `position`. It is a separate marker because a native marker takes
  * taps on its whole bitmap, and because the disc is then not rasterized again when the name appears.
  */
-export function NameMarker({
-  name,
-  ...markerProps
-}: Omit<MarkerProps, 'label'> & { name: string }) {
+export function NameMarker({ name, offset, ...markerProps }: NameMarkerProps) {
   const { colors } = useTheme();
   return (
     <ShapedMarker {...markerProps} label={`Label: ${name}`} shape="name" appearanceKey={name}>
-      <View style={styles.nameFrame}>
+      <View style={{ paddingBottom: offset ?? NAME_SIZE.offset }}>
         <View style={[styles.name, { backgroundColor: colors.floating }]}>
           <Text
             aria-hidden
@@ -183,7 +182,6 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute', bottom: 0, width: 17, height: 17, borderWidth: 1 },
   rightBadge: { right: 1 },
   leftBadge: { left: 1 },
-  nameFrame: { paddingBottom: NAME_SIZE.offset },
   name: {
     height: NAME_SIZE.height,
     maxWidth: NAME_SIZE.maxWidth,
@@ -200,5 +198,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 2,
     transform: [{ rotate: '45deg' }],
   },
-  pinFrame: { height: Math.ceil((MIN_TARGET_SIZE / 2) * (1 + Math.SQRT2)), paddingHorizontal: 2 },
+  pinFrame: PIN_SIZE,
 });

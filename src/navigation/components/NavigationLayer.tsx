@@ -1,12 +1,14 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { movePosition, type Position } from '@domain/geo';
-import { SelectedPin } from '@/map/components/markers';
+import { NameMarker, SelectedPin } from '@/map/components/markers';
 import { OutlinedPolyline } from '@/map/components/OutlinedPolyline';
+import { useReservedBoxes } from '@/map/hooks/useLabelSpace';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useUserFix } from '@/map/hooks/useUserLocation';
-import type { MarkerGlyph } from '@/map/markerGroups';
+import { getNamedPinBoxes, PIN_SIZE, type MarkerGlyph } from '@/map/markerGroups';
 import { useServices } from '@/services/ServicesContext';
 import { Text } from '@/ui/Text';
 import type { ThemeColor } from '@/ui/theme/themes';
@@ -126,15 +128,27 @@ function DriftLine() {
   );
 }
 
+/** The pin takes the space of its spot's name, so it prints the name above itself. */
 function DestinationPin({ destination }: { destination: Destination }) {
   const openMapDetail = useOpenMapDetail();
+  const boxes = useMemo(() => getNamedPinBoxes(destination, destination.name), [destination]);
+  useReservedBoxes('destination', boxes);
+  const openDetail = () => openMapDetail({ ...destination, pathname: '/conditions' });
   return (
-    <SelectedPin
-      {...getDestinationGlyph(destination)}
-      position={destination}
-      label={`Destination, ${destination.name}`}
-      onPress={() => openMapDetail({ ...destination, pathname: '/conditions' })}
-    />
+    <>
+      <SelectedPin
+        {...getDestinationGlyph(destination)}
+        position={destination}
+        label={`Destination, ${destination.name}`}
+        onPress={openDetail}
+      />
+      <NameMarker
+        position={destination}
+        name={destination.name}
+        offset={PIN_SIZE.height}
+        onPress={openDetail}
+      />
+    </>
   );
 }
 
