@@ -94,8 +94,10 @@ function createAppConfig(options) {
       [
         'expo-image-picker',
         {
-          cameraPermission: 'Saltmark uses the camera to photograph your catches and boats.',
-          photosPermission: 'Saltmark adds the photos you choose to your catches and boats.',
+          cameraPermission:
+            'Saltmark uses the camera to photograph your catches, boats, receipts and papers.',
+          photosPermission:
+            'Saltmark adds the photos you choose to your catches, boats, receipts and papers.',
           microphonePermission: false,
         },
       ],

@@ -27,7 +27,7 @@ export function DeleteAccountScreen() {
         <Banner
           severity="warning"
           title="This can’t be undone"
-          message="Your spots, catches, photos, plans, boats, trips, service history and checklists are erased from this phone and from Saltmark’s server. Your other phones erase their copies when they next connect."
+          message="Your spots, catches, photos, plans, boats, trips, service history, expenses, papers and checklists are erased from this phone and from Saltmark’s server. Your other phones erase their copies when they next connect."
           action={{
             label: 'Export My Data First',
             onPress: () => router.navigate('/import-export'),

@@ -29,8 +29,7 @@ import {
 import { useArea, type AreaPart, type OfflineArea } from '../offlineAreas';
 import { AreaProgress, useAreaDownload } from './AreaRow';
 
-const DOWNLOAD_NOTE =
-  'Each part works offline as soon as it’s saved. Satellite images can take half an hour or more.';
+const DOWNLOAD_NOTE = 'Each part works offline as soon as it’s saved.';
 
 const DELETION_MESSAGE = 'Its downloads are removed from this phone. Your spots and catches stay.';
 

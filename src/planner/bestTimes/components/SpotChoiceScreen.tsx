@@ -69,7 +69,7 @@ export function SpotChoiceScreen() {
             icon="map-marker"
             color="spots"
             title={hasSpots ? 'No matching spots' : 'No spots yet'}
-            message="You can also tap any water on the map, then Best times to go."
+            message="You can also tap any water on the map, then Best times."
           />
         }
       />
