@@ -37,7 +37,7 @@ import { createMemoryStorage } from '../fakes/memoryStorage';
 import { TEST_LOGIN, type Login } from '../testLogin';
 
 /** The server interfaces of one device. */
-export type Backend = BackendServices & {
+type Backend = BackendServices & {
   createMediaStore(readUri: (uri: string) => Promise<Uint8Array>): MediaStore;
 };
 

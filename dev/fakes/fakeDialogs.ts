@@ -1,7 +1,7 @@
 import { proxy, ref } from 'valtio';
 import type { Dialog, Dialogs } from '@/services/dialogs';
 
-export type OpenDialog = Dialog<unknown> & { close(value: unknown): void };
+type OpenDialog = Dialog<unknown> & { close(value: unknown): void };
 
 export type FakeDialogs = Dialogs & { state: { openDialogs: OpenDialog[] } };
 

@@ -1,4 +1,4 @@
-export const RESERVE_FRACTION = 1 / 3;
+const RESERVE_FRACTION = 1 / 3;
 
 // Fouling, load and propellers change efficiency, so old fill-ups say little about today's range.
 export const MAX_AVERAGED_FILL_UP_COUNT = 10;
@@ -39,7 +39,7 @@ function sumTerms(terms: Term[]): Term {
 }
 
 /** The quotient is undefined unless both terms are positive. */
-export function divideTerms(dividend: Term = 0, divisor: Term = 0): Term {
+export function divideIfPositive(dividend: Term = 0, divisor: Term = 0): Term {
   return dividend > 0 && divisor > 0 ? dividend / divisor : undefined;
 }
 
@@ -68,8 +68,8 @@ export function calculateFuelTotals(entries: readonly FuelEntry[]): FuelTotals {
     distanceNm,
     hours,
     cost: sumTerms(entries.filter(hasFuel).map(({ cost }) => cost)),
-    nmPerGal: divideTerms(distanceNm, fuelGal),
-    galPerHour: divideTerms(fuelGal, hours),
+    nmPerGal: divideIfPositive(distanceNm, fuelGal),
+    galPerHour: divideIfPositive(fuelGal, hours),
   };
 }
 
@@ -107,8 +107,11 @@ export function calculateAverageEfficiency(
   const withDistance = getRecentFillUps('nmPerGal');
   const withHours = getRecentFillUps('galPerHour');
   return {
-    nmPerGal: divideTerms(sumField(withDistance, 'distanceNm'), sumField(withDistance, 'fuelGal')),
-    galPerHour: divideTerms(sumField(withHours, 'fuelGal'), sumField(withHours, 'hours')),
+    nmPerGal: divideIfPositive(
+      sumField(withDistance, 'distanceNm'),
+      sumField(withDistance, 'fuelGal'),
+    ),
+    galPerHour: divideIfPositive(sumField(withHours, 'fuelGal'), sumField(withHours, 'hours')),
     /** The number of fill-ups in `nmPerGal`. */
     fillUpCount: withDistance.length,
   };

@@ -43,7 +43,7 @@ export type FillUp = FuelTotals & {
 };
 
 /** The records, of any boats, that determine fuel efficiency. */
-export type FuelRecords = {
+type FuelRecords = {
   trips: readonly Trip[];
   tracks: readonly LiveRecord<'tracks'>[];
   fuelPurchases: readonly FuelPurchase[];

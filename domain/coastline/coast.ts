@@ -12,7 +12,7 @@ import {
 } from './coastlineTiles';
 import { isOnLand } from './land';
 
-export type CoastPoint = Position & { distanceNm: number };
+type CoastPoint = Position & { distanceNm: number };
 
 /** `line` is in the tile's steps, and can extend beyond the tile. */
 type TileLine = { tile: CoastlineTile; line: Edge };

@@ -5,7 +5,7 @@ import { isInEstuary, isOnLand } from './land';
 
 type NearbyPosition = Position & { distanceNm: number };
 
-export type RankedStation<Station> = {
+type RankedStation<Station> = {
   station: Station;
   /** The distance, plus penalties for the land in between. */
   costNm: number;

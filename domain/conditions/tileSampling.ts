@@ -50,7 +50,7 @@ export function sampleTile(
  * Interpolates bilinearly at the fractional `row` and `column`, giving missing cells no weight.
  * Returns NaN if the cell that contains the point is missing or outside `tile`.
  */
-export function interpolateCells(
+function interpolateCells(
   { rowCount, columnCount }: Tile,
   row: number,
   column: number,

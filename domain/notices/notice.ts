@@ -37,7 +37,7 @@ export type Notice = {
 };
 
 /** Withdraws the notices with this `reference` that were published before `issuedAt`. */
-export type Cancellation = { reference: string; issuedAt: number };
+type Cancellation = { reference: string; issuedAt: number };
 
 export type FeedContent = { notices: Notice[]; cancellations: Cancellation[] };
 

@@ -259,7 +259,6 @@ export type Catch = LiveRecord<'catches'>;
 export type CatchConditions = LiveRecord<'catchConditions'>;
 export type PlanEntry = LiveRecord<'plans'>;
 export type PlannedRun = LiveRecord<'runs'>;
-export type FloatPlan = LiveRecord<'floatPlans'>;
 export type Boat = LiveRecord<'boats'>;
 export type Trip = LiveRecord<'trips'>;
 export type ServiceItem = LiveRecord<'serviceItems'>;

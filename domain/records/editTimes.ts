@@ -15,7 +15,7 @@ const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
 const ELEMENT_SEPARATOR = ':';
 
-export type FieldVersion = { value: unknown; editedAt: number };
+type FieldVersion = { value: unknown; editedAt: number };
 
 /** Keyed by field name. Each element of a set field has its own key, such as `photoIds:a1`. */
 export type FieldVersions = Map<string, FieldVersion>;

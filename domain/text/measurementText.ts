@@ -21,7 +21,7 @@ const UNIT_PATTERNS = {
   fm: /^(fms?|fa|fa?thm?s?|fathoms?)$/,
 };
 
-export type UnitSymbol = keyof typeof UNIT_PATTERNS;
+type UnitSymbol = keyof typeof UNIT_PATTERNS;
 
 /** The unit of a second number, as the 4 of "8 lb 4 oz". */
 const SUBUNITS: Partial<Record<UnitSymbol, UnitSymbol>> = { lb: 'oz', kg: 'g', ft: 'in', m: 'cm' };

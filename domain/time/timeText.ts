@@ -49,6 +49,11 @@ export function formatDate(date: LocalDate | undefined): string {
   return date ? `${formatMonthDay(date)}, ${date.slice(0, 4)}` : MISSING_VALUE;
 }
 
+/** Returns the date of `timeMs` in `timeZone`, such as "Jan 9, 2027". */
+export function formatInstantDate(timeMs: number, timeZone: string): string {
+  return formatDate(getLocalDate(timeMs, timeZone));
+}
+
 /** Returns "Yesterday", "Today", "Tomorrow" or "Sat, Jan 9", with the year if it is not `today`'s. */
 export function formatDay(date: LocalDate, today: LocalDate): string {
   const relativeName = RELATIVE_DAY_NAMES[countDaysBetween(today, date)];

@@ -21,11 +21,17 @@ function measureLeg(from: Sample, to: Sample) {
   const lengthM = estimateDistanceM(from.point, to.point);
   const durationMs = Math.abs(to.point.timeMs - from.point.timeMs);
   const speed = (lengthM - JITTER_MARGIN_M) / durationMs;
-  const isImpossible = speed > MAX_SPEED_M_PER_MS;
+  const exceedsMaxSpeed = speed > MAX_SPEED_M_PER_MS;
   const exceedsLocalSpeed =
     durationMs <= MAX_PLAUSIBLE_ERROR_MS &&
     speed > JUMP_RATIO * Math.max(from.localSpeed, to.localSpeed);
-  return { lengthM, durationMs, speed, isImpossible, isJump: isImpossible || exceedsLocalSpeed };
+  return {
+    lengthM,
+    durationMs,
+    speed,
+    exceedsMaxSpeed,
+    isJump: exceedsMaxSpeed || exceedsLocalSpeed,
+  };
 }
 
 type Leg = ReturnType<typeof measureLeg>;
@@ -72,7 +78,7 @@ function countExcursionPoints(
   )) {
     const hasJumps = pointCount === 1 ? entry.isJump || exit.isJump : exit.isJump;
     const isWithinErrorDuration = elapsedMs <= MAX_PLAUSIBLE_ERROR_MS;
-    const isDisplaced = entry.isImpossible && exit.isImpossible && exit.lengthM > traveledM;
+    const isDisplaced = entry.exceedsMaxSpeed && exit.exceedsMaxSpeed && exit.lengthM > traveledM;
     if ((hasJumps && isWithinErrorDuration) || isDisplaced) {
       const detourM = entry.lengthM + exit.lengthM - estimateDistanceM(origin.point, to.point);
       const jumpM = Math.max(...[entry, exit].map((leg) => (leg.isJump ? leg.lengthM : 0)));
@@ -114,7 +120,7 @@ function removeLeadingOutliers(samples: readonly Sample[]): Sample[] {
     const isEndOfRun = measureLeg(samples[0] ?? to, to).lengthM > JUMP_RATIO * leg.lengthM;
     const isWithinErrorDuration = elapsedMs <= MAX_PLAUSIBLE_ERROR_MS;
     if (
-      leg.isImpossible ||
+      leg.exceedsMaxSpeed ||
       (isWithinErrorDuration && !isEndOfRun && isIsolatedJump(samples, leg, pointCount))
     ) {
       outlierCount = pointCount;

@@ -14,8 +14,8 @@ export function listTrackGaps(points: readonly TimedPosition[]) {
     endIndex: index + 1,
     durationMs: timeMs - points[index]!.timeMs,
   }));
-  const usualIntervalMs = calculateMedian(intervals.map(({ durationMs }) => durationMs));
-  const minGapMs = Math.max(MIN_GAP_MS, MIN_GAP_TO_INTERVAL_RATIO * usualIntervalMs);
+  const medianIntervalMs = calculateMedian(intervals.map(({ durationMs }) => durationMs));
+  const minGapMs = Math.max(MIN_GAP_MS, MIN_GAP_TO_INTERVAL_RATIO * medianIntervalMs);
   return intervals.filter(({ durationMs }) => durationMs > minGapMs);
 }
 

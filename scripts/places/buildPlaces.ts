@@ -51,7 +51,7 @@ const RELATIVE_NAME_PATTERN =
 const DISTANCE_PATTERN = /\d ?(?:mile|n\.? ?m)/i;
 
 /** Removes remarks in parentheses and spells each abbreviated word one way. */
-export function normalizePlaceName(name: string): string {
+function normalizePlaceName(name: string): string {
   return ABBREVIATIONS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     name.replace(/ ?\(.*?(?:\)|$)/g, ''),

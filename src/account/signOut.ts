@@ -38,7 +38,7 @@ export async function clearDeviceSignIn({ services }: AppStore): Promise<void> {
 }
 
 /** Resolves to false if this phone has the only copy of anything, or that cannot be determined. */
-async function isEverythingBackedUp(store: AppStore): Promise<boolean> {
+async function isAllDataUploaded(store: AppStore): Promise<boolean> {
   try {
     return !(await hasLocalOnlyData(store)) && !(await hasUnsentPhotos(store));
   } catch (error) {
@@ -57,7 +57,7 @@ function formatUnsentWork(store: AppStore): string {
 
 /** Resolves to the text that tells the user what `signOut` will do. */
 export async function formatSignOutConfirmation(store: AppStore): Promise<string> {
-  const backupText = (await isEverythingBackedUp(store))
+  const backupText = (await isAllDataUploaded(store))
     ? 'Your records stay in your account. This phone’s copy and its offline areas are removed.'
     : `${formatUnsentWork(store)} backed up yet. Whatever can’t be sent now stays on this phone and syncs the next time you sign in here.`;
   return [...listSignOutWarnings(store), backupText].join('\n\n');
@@ -89,7 +89,7 @@ export async function signOut(store: AppStore): Promise<void> {
   await withTimeout('syncNow', FINAL_SYNC_TIMEOUT_MS, syncNow(store)).catch((error) =>
     reportFailure(logger, 'Sync before signing out', error),
   );
-  const isBackedUp = isWorkFinished && (await isEverythingBackedUp(store));
+  const isBackedUp = isWorkFinished && (await isAllDataUploaded(store));
   await closeSession(store);
   await clearDeviceSignIn(store);
 

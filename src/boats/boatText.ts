@@ -5,8 +5,7 @@ import type { Engine } from '@domain/boats/engines';
 import type { EngineEvent } from '@domain/boats/meterEvents';
 import type { Boat } from '@domain/records/collections';
 import { formatNumber } from '@domain/text/numberText';
-import { getLocalDate } from '@domain/time/localDates';
-import { formatDate, formatDateTime, formatDuration } from '@domain/time/timeText';
+import { formatDateTime, formatDuration, formatInstantDate } from '@domain/time/timeText';
 import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
 import type { PhoneTime } from '@/ui/hooks/useNow';
 
@@ -50,11 +49,6 @@ export function formatBoatLocation(location: BoatLocation, phoneTime: PhoneTime)
   return `${timeText} · ${SOURCE_LABELS[location.source]}`;
 }
 
-/** Returns text such as "Jan 9, 2027". */
-export function formatDateOf(timeMs: number, timeZone: string): string {
-  return formatDate(getLocalDate(timeMs, timeZone));
-}
-
 /** Returns "Engine hours", or text such as "Port hours" on a boat with several engines. */
 export function formatHoursLabel({ name = 'Engine' }: Engine): string {
   return `${name} hours`;
@@ -71,7 +65,7 @@ export function formatMeterConflict(
   timeZone: string,
 ): string {
   const formatReading = (reading: EngineEvent) =>
-    `${formatHours(getEventHours(reading))} in the ${EVENT_NAMES[reading.kind]} on ${formatDateOf(reading.occurredAt, timeZone)}`;
+    `${formatHours(getEventHours(reading))} in the ${EVENT_NAMES[reading.kind]} on ${formatInstantDate(reading.occurredAt, timeZone)}`;
 
   if (kind === 'exceedsTrip' && event.kind === 'trip') {
     return `${name} went from ${formatHours(event.startHours)} to ${formatReading(event)}, which lasted ${formatDuration(event.durationMs)}.`;

@@ -10,7 +10,7 @@ const MEASUREMENTS = [
 
 type Measurement = (typeof MEASUREMENTS)[number];
 
-export type SpeciesBests = {
+type SpeciesBests = {
   key: string;
   name: string;
   catches: readonly Catch[];

@@ -62,7 +62,7 @@ export type LedgerEntry = {
 };
 
 /** The records, of any boats, that appear in a ledger. */
-export type LedgerRecords = MeterRecords & {
+type LedgerRecords = MeterRecords & {
   tracks: readonly LiveRecord<'tracks'>[];
   fuelPurchases: readonly FuelPurchase[];
   expenses: readonly Expense[];

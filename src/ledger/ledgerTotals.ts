@@ -1,5 +1,5 @@
 import { calculateHoursRun, type EngineLog } from '@domain/boats/engineLog';
-import { divideTerms, hasFuel } from '@domain/boats/fuelEfficiency';
+import { divideIfPositive, hasFuel } from '@domain/boats/fuelEfficiency';
 import { getStartOfDayMs } from '@domain/time/localDates';
 import type { TimeRange } from '@domain/time/timeRange';
 import { calculateTotalCost } from '@/maintenance/serviceList';
@@ -52,8 +52,8 @@ export function calculateLedgerTotals(
     cost,
     hours,
     tripCount,
-    costPerHour: divideTerms(cost, hours),
-    costPerTrip: divideTerms(cost, tripCount),
+    costPerHour: divideIfPositive(cost, hours),
+    costPerTrip: divideIfPositive(cost, tripCount),
     categories: [...costsByCategory]
       .map(([category, categoryCost]) => ({ category, cost: categoryCost }))
       .sort((first, second) => second.cost - first.cost),

@@ -10,7 +10,7 @@ export type LabelBox = { position: Position; width: number; height: number; offs
 
 export type TextLabel = { position: Position; text: string; rotationDeg?: number };
 
-export type PlacementOptions = {
+type PlacementOptions = {
   fontSize: number;
   /** The least distance between the edges of two of these labels. */
   spacing: number;

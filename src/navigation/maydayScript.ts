@@ -13,9 +13,9 @@ const SPOKEN_SYMBOLS: Record<string, string> = {
 };
 
 /** The caller reads `speech` aloud, then supplies what `prompt` asks for. */
-export type ScriptLine = { speech?: string; prompt?: string };
+type ScriptLine = { speech?: string; prompt?: string };
 
-type DistressFacts = {
+type DistressContext = {
   boat?: Pick<Boat, 'name' | 'registration' | 'lengthFt' | 'make' | 'model'>;
   fix: TimedPosition | null;
   isFixStale: boolean;
@@ -27,7 +27,7 @@ function formatSpokenPosition(position: Position): string {
   return formatCoordinates(position).replace(/[°′NSEW]/g, (symbol) => SPOKEN_SYMBOLS[symbol] ?? '');
 }
 
-function buildCallLines({ boat }: DistressFacts): ScriptLine[] {
+function buildCallLines({ boat }: DistressContext): ScriptLine[] {
   if (!boat) {
     return [
       { speech: 'THIS IS', prompt: 'boat name three times, then its registration' },
@@ -43,7 +43,7 @@ function buildCallLines({ boat }: DistressFacts): ScriptLine[] {
   ];
 }
 
-function buildPositionLine({ fix, isFixStale, nowMs }: DistressFacts): ScriptLine {
+function buildPositionLine({ fix, isFixStale, nowMs }: DistressContext): ScriptLine {
   if (!fix) return { speech: 'Our position is', prompt: 'bearing and distance from a landmark' };
   const subject = isFixStale
     ? `Our last known position, ${formatAge(fix.timeMs, nowMs)}, was`
@@ -51,13 +51,13 @@ function buildPositionLine({ fix, isFixStale, nowMs }: DistressFacts): ScriptLin
   return { speech: `${subject} ${formatSpokenPosition(fix)}` };
 }
 
-function buildDistressLine({ manOverboard, nowMs }: DistressFacts): ScriptLine {
+function buildDistressLine({ manOverboard, nowMs }: DistressContext): ScriptLine {
   if (!manOverboard) return { prompt: 'What is wrong, such as sinking, fire or person overboard' };
   const age = formatAge(manOverboard.timeMs, nowMs);
   return { speech: `Person overboard ${age} at ${formatSpokenPosition(manOverboard)}` };
 }
 
-function buildDescriptionLine({ boat }: DistressFacts): ScriptLine {
+function buildDescriptionLine({ boat }: DistressContext): ScriptLine {
   const length = boat?.lengthFt && `${Math.round(boat.lengthFt)}-foot`;
   const description = [length, boat?.make, boat?.model].filter(Boolean).join(' ');
   if (!description) return { speech: 'Our boat:', prompt: 'length, type and hull color' };
@@ -65,15 +65,15 @@ function buildDescriptionLine({ boat }: DistressFacts): ScriptLine {
 }
 
 /** Follows the order of the US Coast Guard's procedure for a Mayday call on VHF channel 16. */
-export function buildMaydayScript(facts: DistressFacts): ScriptLine[] {
+export function buildMaydayScript(context: DistressContext): ScriptLine[] {
   return [
     { speech: 'MAYDAY, MAYDAY, MAYDAY' },
-    ...buildCallLines(facts),
-    buildPositionLine(facts),
-    buildDistressLine(facts),
+    ...buildCallLines(context),
+    buildPositionLine(context),
+    buildDistressLine(context),
     { speech: 'We need', prompt: 'kind of help' },
     { speech: 'People on board:', prompt: 'how many, and any injuries' },
-    buildDescriptionLine(facts),
+    buildDescriptionLine(context),
     { speech: 'OVER' },
   ];
 }

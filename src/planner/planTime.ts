@@ -29,7 +29,7 @@ export function convertRangeToPlanTime({ startMs, endMs }: TimeRange, timeZone: 
 }
 
 /** Returns undefined for a plan that has no window. */
-export function getWindowRange(plan: PlanTime, timeZone: string): TimeRange | undefined {
+function getWindowRange(plan: PlanTime, timeZone: string): TimeRange | undefined {
   const { date, windowStartMinute: startMinute, windowEndMinute: endMinute } = plan;
   if (startMinute === undefined || endMinute === undefined) return undefined;
   const endDate = endMinute > startMinute ? date : addDays(date, 1);

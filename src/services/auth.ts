@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 export type SocialProvider = 'google' | 'apple';
 
-export type EmailStatus = { email: string | null; isEmailVerified?: boolean };
+type EmailStatus = { email: string | null; isEmailVerified?: boolean };
 
 export type AuthUser = EmailStatus & { uid: string; provider: 'password' | SocialProvider };
 

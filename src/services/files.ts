@@ -1,4 +1,4 @@
-export type FileEntry = { name: string; sizeBytes: number; modifiedAt: number };
+type FileEntry = { name: string; sizeBytes: number; modifiedAt: number };
 
 export type AppendBytes = (bytes: Uint8Array) => void;
 

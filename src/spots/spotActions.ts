@@ -24,7 +24,7 @@ export type SpotValues = z.infer<typeof spotFormSchema>;
 export const SPOT_DELETION_MESSAGE = 'Catches logged here keep their coordinates.';
 
 /** True if a tide station that the user chose at `from` still applies at `to`. */
-export function keepsTideStation(from: Position, to: Position): boolean {
+export function shouldKeepTideStation(from: Position, to: Position): boolean {
   return calculateDistanceNm(from, to) <= MAX_ADJUSTMENT_NM;
 }
 
@@ -66,7 +66,7 @@ export function updateSpot(store: AppStore, spot: Spot, edit: FormEdit<SpotValue
   const initialValues = { ...spot, ...edit.initialValues };
   const values = { ...edit.values, group: resolveGroup(store, edit.values.group, [spot.id]) };
   return saveChangedFields(store, 'spots', spot, {
-    values: keepsTideStation(initialValues, values)
+    values: shouldKeepTideStation(initialValues, values)
       ? values
       : { ...values, tideStationId: undefined },
     initialValues,

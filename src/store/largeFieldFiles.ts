@@ -8,7 +8,7 @@ import { getUserDirectory } from './sessionScope';
  * The file with the value of a record's large field. It is named by its checksum, so an interrupted
  * save cannot pair a record with another version's value.
  */
-export type LargeFieldFile = RecordReference & { uid: string; checksum: number | undefined };
+type LargeFieldFile = RecordReference & { uid: string; checksum: number | undefined };
 
 function getPath({ uid, collection, id, checksum }: LargeFieldFile): string {
   return `${getUserDirectory(uid)}/records/${collection}/${id}.${checksum}`;

@@ -10,7 +10,7 @@ import { enqueueUserTask } from './storageQueue';
 import { parseRemoteDocument } from './sync/remoteChanges';
 
 /** Replaces a synchronized record and its file with the server's copy. */
-async function fetchRecordAgain(
+async function refetchRecord(
   store: AppStore,
   scope: SessionScope,
   { collection, id }: RecordReference,
@@ -55,7 +55,7 @@ export async function loadLargeField<Value>(
     assertSessionOpen(scope);
     const operation = `Read ${getDescriptor(collection).largeField} of ${collection}/${id}`;
     store.services.logger.logError(operation, error);
-    await fetchRecordAgain(store, scope, { collection, id });
+    await refetchRecord(store, scope, { collection, id });
     return readValue();
   }
 }

@@ -165,11 +165,11 @@ export async function storeEntries(
   const pageWrites = [...groupItems(writes, ({ collection }) => collection)].flatMap(
     ([collection, collectionWrites]) => buildPageWrites(tables, collection, collectionWrites),
   );
-  const losesRecords = ({ collection, index, ids }: PageWrite) =>
+  const hasRemovedRecords = ({ collection, index, ids }: PageWrite) =>
     ids.length < (tables[collection].pages[index] ?? EMPTY_PAGE).ids.length;
   // In this order, a kill leaves a moved record on both of its pages and never on neither.
-  const firstWrites = pageWrites.filter((write) => !losesRecords(write));
-  const lastWrites = pageWrites.filter(losesRecords);
+  const firstWrites = pageWrites.filter((write) => !hasRemovedRecords(write));
+  const lastWrites = pageWrites.filter(hasRemovedRecords);
 
   try {
     await writePages(services, uid, firstWrites);

@@ -26,7 +26,7 @@ export const READING_FIELD_NAMES = (['', ...ENGINE_NUMBERS] as const).map(
 );
 
 export function createTripFormSchema(fuelLog: FuelLog, identity: TripIdentity) {
-  function lacksFuelAnswer(values: TripValues): boolean {
+  function isFuelAnswerMissing(values: TripValues): boolean {
     if (!hasFuel(values) || values.fuelCoverage || values.fuelTripCount !== undefined) return false;
     const draft = createTripEntry({ ...values, ...identity }, []);
     return countUnfueledTrips(listEntriesSinceLastFill(fuelLog, draft)) > 0;
@@ -44,5 +44,5 @@ export function createTripFormSchema(fuelLog: FuelLog, identity: TripIdentity) {
         context.addIssue({ code: 'custom', path: [endName], message });
       }
     })
-    .refine((values) => !lacksFuelAnswer(values), { path: ['fuelCoverage'] });
+    .refine((values) => !isFuelAnswerMissing(values), { path: ['fuelCoverage'] });
 }

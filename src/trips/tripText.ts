@@ -5,9 +5,15 @@ import { getTripReadings } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
 import { getLocalDate } from '@domain/time/localDates';
-import { formatDateTime, formatDay, formatDuration, formatTime } from '@domain/time/timeText';
+import {
+  formatDateTime,
+  formatDay,
+  formatDuration,
+  formatInstantDate,
+  formatTime,
+} from '@domain/time/timeText';
 import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
-import { formatDateOf, prefixEngineName } from '@/boats/boatText';
+import { prefixEngineName } from '@/boats/boatText';
 import type { PhoneTime } from '@/ui/hooks/useNow';
 
 /** Returns the zone in which the trip ended, or the phone's if the trip has no position. */
@@ -23,7 +29,7 @@ export function formatTripDay(trip: Trip, phoneTime: PhoneTime): string {
 
 /** Returns text such as "Jan 9, 2027". Unlike "Today", it fits inside a sentence. */
 export function formatTripDate(trip: Trip, phoneTimeZone: string): string {
-  return formatDateOf(trip.startAt, getTripTimeZone(trip, phoneTimeZone));
+  return formatInstantDate(trip.startAt, getTripTimeZone(trip, phoneTimeZone));
 }
 
 /** Returns text such as "6:05 am – 2:30 pm". An end on a later day includes its date. */

@@ -4,7 +4,7 @@ import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useAppStore } from '@/store/StoreContext';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { getWrecks } from './wreckCatalog';
-import { formatWreckFacts } from './wreckText';
+import { formatWreckAttributes } from './wreckText';
 
 export const WRECK_GLYPH = { icon: 'sail-boat-sink', color: 'wrecks' } as const;
 
@@ -20,7 +20,7 @@ export function useWreckMarkerLayer(isShown: boolean): MarkerLayer<Wreck> {
     getItemAppearance: (wreck) => ({
       label: wreck.name ?? 'Unknown wreck',
       name: wreck.name,
-      subtitle: formatWreckFacts(wreck, units),
+      subtitle: formatWreckAttributes(wreck, units),
     }),
     onPressItem: ({ id, lat, lon }) => openMapDetail({ pathname: '/wreck', id, lat, lon }),
   };

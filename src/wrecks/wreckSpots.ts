@@ -7,7 +7,7 @@ import { createSpot } from '@/spots/spotActions';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecords } from '@/store/records';
-import { formatWreckFacts } from './wreckText';
+import { formatWreckAttributes } from './wreckText';
 
 // About 5 m, which covers the rounding of coordinates that were typed or exported.
 const SAME_POSITION_TOLERANCE_DEG = 0.00005;
@@ -31,6 +31,6 @@ export async function saveWreckAsSpot(store: AppStore, wreck: Wreck): Promise<vo
     lon: wreck.lon,
     symbol: 'wreck',
     depthFt: wreck.seabedDepthFt,
-    note: formatWreckFacts(wreck, getProfile(store).units) || undefined,
+    note: formatWreckAttributes(wreck, getProfile(store).units) || undefined,
   });
 }

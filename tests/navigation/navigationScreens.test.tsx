@@ -36,7 +36,7 @@ beforeEach(async () => {
 
 const reportFix = (fix) => act(async () => device.services.location.setPosition(fix));
 
-function loseSignal(durationMs) {
+function simulateGpsOutage(durationMs) {
   const { location, clock, lifecycle } = device.services;
   location.setPosition(null);
   clock.advanceTime(durationMs);
@@ -84,7 +84,7 @@ describe('while the map follows the boat', () => {
   });
 
   test('a stale fix shows its age and no speed', async () => {
-    await loseSignal(3 * MINUTE_MS);
+    await simulateGpsOutage(3 * MINUTE_MS);
 
     expect(await screen.findByText('No GPS · last fix 3 min ago')).toBeOnTheScreen();
     expect(screen.getByLabelText('Speed, not available')).toBeOnTheScreen();
@@ -118,7 +118,7 @@ describe('while the map follows the boat', () => {
   });
 
   test('Mark does not save a stale position', async () => {
-    await loseSignal(MINUTE_MS);
+    await simulateGpsOutage(MINUTE_MS);
     await pressButton('Mark');
 
     expect(await screen.findByText('No GPS position')).toBeOnTheScreen();
@@ -207,7 +207,7 @@ describe('the emergency card', () => {
   });
 
   test('keeps an old position, with its age', async () => {
-    await loseSignal(20 * MINUTE_MS);
+    await simulateGpsOutage(20 * MINUTE_MS);
 
     expect(await screen.findByText(/^Last fix 20 min ago/)).toBeOnTheScreen();
     expect(screen.getByText('82° 54.000′ W')).toBeOnTheScreen();
@@ -230,7 +230,7 @@ describe('the emergency card', () => {
   });
 
   test('Man Overboard falls back on a position from a minute ago', async () => {
-    await loseSignal(MINUTE_MS);
+    await simulateGpsOutage(MINUTE_MS);
     await pressButton('Man Overboard');
 
     expect(await screen.findByText('Marked your last known position')).toBeOnTheScreen();

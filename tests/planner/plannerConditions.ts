@@ -106,14 +106,14 @@ export function createScenarioLookup(scenario = {}) {
 
 /** The device's server reads `scenario` at each fetch, so a test can change the forecast. */
 export function createScenarioDevice(scenario = {}, providers = {}) {
-  const provider = async (key) => createEntry(key, scenario);
+  const fetchEntry = async (key) => createEntry(key, scenario);
   return signUpInMemory({
     timeMs: NOW_MS,
     providers: {
-      tile: provider,
-      zonePolygons: provider,
-      advisories: provider,
-      marineForecast: provider,
+      tile: fetchEntry,
+      zonePolygons: fetchEntry,
+      advisories: fetchEntry,
+      marineForecast: fetchEntry,
       ...providers,
     },
   });

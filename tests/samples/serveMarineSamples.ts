@@ -7,7 +7,7 @@ import { readSampleBytes, readSampleJson, readSampleText } from './readSample';
 const OFFSHORE_ID_PATTERN = /^(AMZ0|GMZ0[45][5-9]|ANZ[89]|PZZ[89]|PMZ0|PKZ[345]|PHZ180)/;
 
 /** Returns the real polygons. The sample has no names, so each zone is named after its id. */
-export function readZoneOutlines() {
+function readZoneOutlines() {
   const json = gunzipSync(readSampleBytes('nws/marine-zone-polygons.geojson.gz')).toString();
   return JSON.parse(json).features.map(({ properties: { id }, geometry }) => ({
     zoneId: id,

@@ -6,7 +6,7 @@ import { createNetcdfResponse } from './netcdfResponse';
 /** Every stand-in has a value here. */
 export const SEA_POSITION = { lat: 27.04, lon: -83.04 };
 
-export const ERDDAP_RUN_TIME = '2027-01-05T12:00:00Z';
+const ERDDAP_RUN_TIME = '2027-01-05T12:00:00Z';
 
 export const GRID_SOURCE_OPTIONS = {
   earthdataLogin: 'operator:secret',

@@ -3,8 +3,7 @@ import NativeDateTimePicker, {
 } from '@react-native-community/datetimepicker';
 // eslint-disable-next-line no-restricted-imports -- An adapter cannot import src/ui.
 import { Pressable, StyleSheet, Text } from 'react-native';
-import { getLocalDate } from '@domain/time/localDates';
-import { formatDate, formatTime } from '@domain/time/timeText';
+import { formatInstantDate, formatTime } from '@domain/time/timeText';
 import type { DateTimePickerProps } from '@/services/dialogs';
 
 export function IosDateTimePicker(props: DateTimePickerProps) {
@@ -29,7 +28,7 @@ export function IosDateTimePicker(props: DateTimePickerProps) {
 export function AndroidDateTimePicker(props: DateTimePickerProps) {
   const { mode, timeMs, timeZone, maxTimeMs, accessibilityLabel, appearance, onChange } = props;
   const valueText =
-    mode === 'date' ? formatDate(getLocalDate(timeMs, timeZone)) : formatTime(timeMs, timeZone);
+    mode === 'date' ? formatInstantDate(timeMs, timeZone) : formatTime(timeMs, timeZone);
 
   function openDialog() {
     DateTimePickerAndroid.open({

@@ -5,6 +5,7 @@ import { findRemainingConflict, type EngineLog } from '@domain/boats/engineLog';
 import { calculateFuelChecksum, findUnconfirmedFillUp, type FillUp } from '@domain/boats/fuelLog';
 import type { EngineEvent } from '@domain/boats/meterEvents';
 import type { Boat } from '@domain/records/collections';
+import { formatInstantDate } from '@domain/time/timeText';
 import { updateRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
@@ -13,7 +14,7 @@ import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { confirmPresentHours } from '../boatActions';
-import { EVENT_NAMES, formatDateOf, formatMeterConflict } from '../boatText';
+import { EVENT_NAMES, formatMeterConflict } from '../boatText';
 import { useEngines } from '../hooks/useEngines';
 import { FuelCoveragePicker } from './FuelCoveragePicker';
 
@@ -51,7 +52,7 @@ function MeterConflictAlert({ boat, engine }: { boat: Boat; engine: EngineLog })
           <Row
             key={event.source.id}
             title={`Open the ${EVENT_NAMES[event.kind]}`}
-            subtitle={formatDateOf(event.occurredAt, timeZone)}
+            subtitle={formatInstantDate(event.occurredAt, timeZone)}
             value={formatHours(getEventHours(event))}
             hasChevron
             onPress={() => router.navigate(getEditorHref(event, boat, engine))}
@@ -85,7 +86,7 @@ export function FuelAlert({ fillUps }: { fillUps: readonly FillUp[] }) {
 
   const fillUp = findUnconfirmedFillUp(fillUps);
   if (!fillUp) return null;
-  const dateText = formatDateOf(fillUp.fill.timeMs, timeZone);
+  const dateText = formatInstantDate(fillUp.fill.timeMs, timeZone);
   return (
     <>
       <Banner

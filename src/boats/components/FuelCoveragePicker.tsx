@@ -2,11 +2,11 @@ import { calculateFuelTotals, isTrip } from '@domain/boats/fuelEfficiency';
 import { selectCoveredEntries, type LogEntry } from '@domain/boats/fuelLog';
 import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
+import { formatInstantDate } from '@domain/time/timeText';
 import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { OptionPicker } from '@/ui/OptionPicker';
 import type { Option } from '@/ui/options';
-import { formatDateOf } from '../boatText';
 
 // No tank lasts for more trips.
 const MAX_TRIP_COUNT = 50;
@@ -35,7 +35,7 @@ export function FuelCoveragePicker({ entries, tripCount, ...pickerProps }: Props
   const options = newestTrips.map(({ timeMs }, index): Option<number> => {
     const value = index + 1;
     const { distanceNm, nmPerGal } = calculateFuelTotals(selectCoveredEntries(entries, value));
-    const dateText = formatDateOf(timeMs, timeZone);
+    const dateText = formatInstantDate(timeMs, timeZone);
     return {
       value,
       label: `${formatCount(value, 'trip')} ${value === 1 ? 'on' : 'since'} ${dateText}`,

@@ -13,7 +13,7 @@ import { Row } from '@/ui/Row';
 import { openCatch } from '../catchRoutes';
 import { formatCatchSize } from '../catchText';
 import { formatCatchTime, getCatchDate } from '../catchTimes';
-import { useLeadPhotoId } from './CatchPicture';
+import { useLeadPhotoId } from './CatchImage';
 
 const THUMBNAIL_SIZE = 48;
 

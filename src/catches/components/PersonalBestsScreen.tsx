@@ -17,7 +17,7 @@ import { openCatch, openNewCatch } from '../catchRoutes';
 import { formatCatchSize } from '../catchText';
 import { getCatchDate } from '../catchTimes';
 import { calculatePersonalBests, listBestCatches, type BestCatch } from '../personalBests';
-import { CatchPicture, useLeadPhotoId } from './CatchPicture';
+import { CatchImage, useLeadPhotoId } from './CatchImage';
 
 const TILE_MARGIN = 6;
 
@@ -46,7 +46,7 @@ function BestTile({ speciesName, catchRecord, measurements }: BestCatch) {
         pressed && styles.pressed,
       ]}
     >
-      <CatchPicture photoId={photoId} variant="thumbnail" style={styles.picture} />
+      <CatchImage photoId={photoId} variant="thumbnail" style={styles.image} />
       {isPersonalBest && (
         <View style={styles.trophy}>
           <IconDisc name="trophy" size={28} color="personalBests" />
@@ -106,7 +106,7 @@ export function PersonalBestsScreen() {
 const styles = StyleSheet.create({
   tile: { flex: 1, margin: TILE_MARGIN, borderRadius: CARD_RADIUS, overflow: 'hidden' },
   pressed: { opacity: PRESSED_OPACITY },
-  picture: { aspectRatio: 8 / 7 },
+  image: { aspectRatio: 8 / 7 },
   trophy: { position: 'absolute', top: 8, right: 8 },
   texts: { padding: 10, gap: 2 },
 });

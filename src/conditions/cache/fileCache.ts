@@ -15,7 +15,7 @@ type FileCacheOptions = {
 };
 
 /** A directory with a size limit, from which the least recently used files are evicted. */
-export type FileCache = {
+type FileCache = {
   readFile(name: string): Promise<Uint8Array | null>;
   writeFile(name: string, bytes: Uint8Array): Promise<void>;
   /** Records a use of the file whose content is `bytes`, and restores it if it was evicted. */

@@ -24,7 +24,7 @@ const ADVISORY_PATTERN = /ADVISORY|WARNING|WATCH/i;
 type Time = Pick<LocationTime, 'nowMs' | 'timeZone'>;
 
 /** `endMs` is absent if `text` states no end. */
-export type Headline = { text: string; issuedAt: number; endMs?: number };
+type Headline = { text: string; issuedAt: number; endMs?: number };
 
 /** The hazards of one zone that are in effect or still to begin. */
 export type AdvisoryReport = {
@@ -51,11 +51,11 @@ export function formatZoneName({ zoneId, name }: MarineZone): string {
 }
 
 /** A missing onset or end leaves that side of the range unbounded. */
-export function getAdvisoryRange({ onsetMs, endMs }: Advisory): TimeRange {
+function getAdvisoryRange({ onsetMs, endMs }: Advisory): TimeRange {
   return { startMs: onsetMs ?? 0, endMs: endMs ?? Infinity };
 }
 
-export function isAnnouncedBy({ event }: Advisory, { text }: Headline): boolean {
+function isAnnouncedBy({ event }: Advisory, { text }: Headline): boolean {
   return text.toUpperCase().includes(event.toUpperCase());
 }
 

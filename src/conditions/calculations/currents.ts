@@ -13,7 +13,7 @@ export type CurrentPrediction = {
   isComputed: boolean;
 };
 
-export type CurrentState = Omit<CurrentEvent, 'timeMs'> & {
+type CurrentState = Omit<CurrentEvent, 'timeMs'> & {
   nextSlack?: CurrentEvent;
   nextPeak?: CurrentEvent;
 };

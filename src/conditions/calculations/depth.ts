@@ -34,7 +34,7 @@ export function calculateDepth(position: Position, getEntry: EntryLookup): Depth
 }
 
 /** Returns text such as "62 ft", "1,240 ft" or "19 m", without digits that the model lacks. */
-export function formatRoundedDepth(depthFt: number, units: UnitSystem): string {
+function formatRoundedDepth(depthFt: number, units: UnitSystem): string {
   const depth = convertToDisplay('depth', depthFt, units);
   const fractionDigitCount = units === 'metric' && depth < MAX_FRACTIONAL_DEPTH_M ? 1 : 0;
   const roundedDepth = Number(depth.toPrecision(SIGNIFICANT_DIGIT_COUNT));

@@ -66,7 +66,7 @@ export function formatThunderAndFog({ isThunderPossible, isFogPossible }: Weathe
 }
 
 /** Returns what changes within `LOOKAHEAD_MS` after `timeMs`, such as "Over them by 2 pm". */
-export function formatComingChanges(
+export function formatUpcomingChanges(
   getOutlook: OutlookLookup,
   timeMs: number,
   timeZone: string,

@@ -7,7 +7,7 @@ import { combineRequests, type ConditionsRequest } from '../cache/conditionsStat
 import { useConditions, type ConditionsResult } from '../cache/useConditions';
 import { createMarinePoint, type MarinePoint } from '../calculations/marinePoint';
 
-export type MarinePointData = {
+type MarinePointData = {
   point: MarinePoint;
   /** The wave and weather models. */
   forecast: ConditionsRequest;

@@ -68,7 +68,7 @@ function listBorderGaps({ columnCount }: Tile, cells: Float32Array): number[] {
   return indexes;
 }
 
-function isBesideLand(tile: Tile, cellIndex: number): boolean {
+function isAdjacentToLand(tile: Tile, cellIndex: number): boolean {
   const { columnCount } = tile;
   return listNeighborhood(tile, cellIndex).some((index) =>
     isOnLand(getCellCenter(tile, Math.floor(index / columnCount), index % columnCount)),
@@ -91,7 +91,7 @@ export function* extrapolateToShore(
     const filled = previous.slice();
     const nextIndexes = new Set<number>();
     const fillGap = (gapIndex: number) => {
-      if (hasCloudGaps && !isBesideLand(tile, gapIndex)) return;
+      if (hasCloudGaps && !isAdjacentToLand(tile, gapIndex)) return;
       let sum = 0;
       let valueCount = 0;
       for (const index of listNeighborhood(tile, gapIndex)) {

@@ -38,7 +38,7 @@ export type OceanLayer = {
   scale: ColorScale;
   colors: LayerColors;
   /** The picture in the Layers sheet. `shore` and `offshore` are positions on the ramp. */
-  artwork: { shore: number; offshore: number; meander: number; arrowDeg?: number };
+  artwork: { shore: number; offshore: number; curvature: number; arrowDeg?: number };
   /** Replaces the range of `scale` with one that suits the values in view. */
   fitRange?(visibleRange: ValueRange, units: UnitSystem): ValueRange;
   rangeControl?: RangeControl;

@@ -23,7 +23,7 @@ const LAYERS_BY_ID = {
       day: '#062B5F #28309A #6533B3 #A03FA7 #D1528B #F66E60 #FF9B52 #FFC75A #FBF163',
       night: NIGHT_RAMP,
     },
-    artwork: { shore: 0.05, offshore: 1, meander: 46 },
+    artwork: { shore: 0.05, offshore: 1, curvature: 46 },
     fitRange: fitSstRange,
     rangeControl: {
       label: 'Temperature range',
@@ -47,7 +47,7 @@ const LAYERS_BY_ID = {
       day: '#1D1A6F #003397 #01598E #087790 #03958F #2FB37B #72CB5E #B9DC4E #F7E967',
       night: NIGHT_RAMP,
     },
-    artwork: { shore: 1, offshore: 0, meander: -44 },
+    artwork: { shore: 1, offshore: 0, curvature: -44 },
     rangeControl: {
       label: 'Chlorophyll range',
       limitLabels: { min: 'Bluest', max: 'Greenest' },
@@ -72,7 +72,7 @@ const LAYERS_BY_ID = {
       dusk: '#7FC4CC #5FADC0 #4496B4 #307FA5 #236893 #1A527E #133D66 #0D2A4D #071833',
       night: '#A8300A #962008 #821208 #6E0809 #590409 #440308 #300206 #1D0104 #0A0001',
     },
-    artwork: { shore: 0.05, offshore: 0.95, meander: -60 },
+    artwork: { shore: 0.05, offshore: 0.95, curvature: -60 },
     fitRange: fitDepthRange,
     createRowReader: createReliefReader,
     allowsBreaks: true,
@@ -90,7 +90,7 @@ const LAYERS_BY_ID = {
       day: '#B8F2EA #74E0E6 #3CC5F2 #49A1F6 #6B79EA #834CCC #911E8C #81004B #63021D',
       night: NIGHT_HAZARD_RAMP,
     },
-    artwork: { shore: 0.1, offshore: 0.8, meander: 6, arrowDeg: 290 },
+    artwork: { shore: 0.1, offshore: 0.8, curvature: 6, arrowDeg: 290 },
     printsValues: true,
   },
   wind: {
@@ -105,7 +105,7 @@ const LAYERS_BY_ID = {
       day: '#C0F7D8 #8DE8AE #4AD4B0 #10BABE #0B9BC9 #3576D5 #6745C6 #7C138C #710241',
       night: NIGHT_HAZARD_RAMP,
     },
-    artwork: { shore: 0.15, offshore: 0.85, meander: -22, arrowDeg: 135 },
+    artwork: { shore: 0.15, offshore: 0.85, curvature: -22, arrowDeg: 135 },
     printsValues: true,
   },
   currents: {
@@ -122,7 +122,7 @@ const LAYERS_BY_ID = {
       day: '#1E346B #174796 #0363AB #0682AC #01A0AD #08BFA8 #60D992 #B7E970 #FCF47E',
       night: NIGHT_RAMP,
     },
-    artwork: { shore: 0, offshore: 0.7, meander: 26, arrowDeg: 40 },
+    artwork: { shore: 0, offshore: 0.7, curvature: 26, arrowDeg: 40 },
     showsCurrentStations: true,
   },
   clarity: {
@@ -138,7 +138,7 @@ const LAYERS_BY_ID = {
       day: '#E8CF8C #B1C76B #60BD7D #0AA894 #058E99 #00749A #00579F #0C389D #1D1F82',
       night: NIGHT_RAMP,
     },
-    artwork: { shore: 0, offshore: 0.9, meander: 18 },
+    artwork: { shore: 0, offshore: 0.9, curvature: 18 },
     hasCloudGaps: true,
   },
 } satisfies Record<string, OceanLayer>;

@@ -9,7 +9,7 @@ import type { LayerField } from './layerTypes';
 import type { LoadedTile } from './viewTiles';
 
 /** `typical` leaves out a few extremes, so that one cold creek does not flatten the ocean. */
-export type VisibleRanges = { full: ValueRange; typical: ValueRange };
+type VisibleRanges = { full: ValueRange; typical: ValueRange };
 
 const SAMPLES_PER_AXIS = 24;
 const OUTLIER_FRACTION = 0.02;

@@ -23,16 +23,16 @@ const ARROW_CENTERS = ['78 30', '54 52', '30 76', '82 60', '60 82'];
 const BAND_COUNT = 16;
 
 /** Fills everything seaward of a curve that runs parallel to the coast. */
-function createBandPath(fraction: number, meander: number): string {
+function createBandPath(fraction: number, curvature: number): string {
   const offset = 32 + fraction * 140;
-  const bend = meander * (0.4 + 0.6 * fraction);
+  const bend = curvature * (0.4 + 0.6 * fraction);
   const curve = `C${offset - 33 + bend} 33 ${offset - 66 - bend} 66 ${offset - 100} 100`;
   return `M${offset} 0${curve}H200V0Z`;
 }
 
 function LayerArtwork({ layerId, mode }: { layerId: OceanLayerId; mode: ThemeMode }) {
   const { artwork, colors } = OCEAN_LAYERS[layerId];
-  const { shore, offshore, meander, arrowDeg } = artwork;
+  const { shore, offshore, curvature, arrowDeg } = artwork;
   const ramp = getColorRamp(colors, mode);
   const getFill = (fraction: number) =>
     formatColor(sampleRamp(ramp, shore + (offshore - shore) * fraction));
@@ -42,7 +42,7 @@ function LayerArtwork({ layerId, mode }: { layerId: OceanLayerId; mode: ThemeMod
     <>
       <Rect width={100} height={100} fill={getFill(0)} />
       {fractions.map((fraction) => (
-        <Path key={fraction} d={createBandPath(fraction, meander)} fill={getFill(fraction)} />
+        <Path key={fraction} d={createBandPath(fraction, curvature)} fill={getFill(fraction)} />
       ))}
       {arrowDeg !== undefined &&
         ARROW_CENTERS.map((center) => (

@@ -8,7 +8,7 @@ import type { UnitSystem } from '@domain/units';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useUserPosition } from '@/map/hooks/useUserLocation';
 import { getViewCenter } from '@/map/regions';
-import { formatSpotFacts, getSpotGlyph } from '@/spots/spotAppearance';
+import { formatSpotAttributes, getSpotGlyph } from '@/spots/spotAppearance';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
@@ -24,7 +24,7 @@ import { Sheet } from '@/ui/Sheet';
 import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { getWrecks } from '@/wrecks/wreckCatalog';
-import { formatWreckFacts } from '@/wrecks/wreckText';
+import { formatWreckAttributes } from '@/wrecks/wreckText';
 import { SEARCH_PLACEHOLDER } from './SearchBar';
 import {
   buildSearchIndex,
@@ -81,7 +81,7 @@ function getRowProps({ kind, target }: SearchResult, units: UnitSystem): RowProp
       const { icon, color } = getSpotGlyph(target);
       return {
         title: target.name,
-        subtitle: joinText(['Saved spot', formatSpotFacts(target, units)]),
+        subtitle: joinText(['Saved spot', formatSpotAttributes(target, units)]),
         icon,
         iconColor: color,
         children: target.note !== undefined && (
@@ -94,7 +94,7 @@ function getRowProps({ kind, target }: SearchResult, units: UnitSystem): RowProp
     case 'wreck':
       return {
         title: target.name ?? 'Unknown',
-        subtitle: formatWreckFacts(target, units) || 'Wreck',
+        subtitle: formatWreckAttributes(target, units) || 'Wreck',
         icon: 'sail-boat-sink',
         iconColor: 'wrecks',
       };

@@ -38,7 +38,7 @@ const copyMetadataSchema = metadataFields
   .extend({ id: idField });
 
 /** The keys of `entriesByPath` are relative to the directory of the manifest. */
-export type BackupArchive = { bytes: ArchiveBytes; entriesByPath: Map<string, ArchiveEntry> };
+type BackupArchive = { bytes: ArchiveBytes; entriesByPath: Map<string, ArchiveEntry> };
 
 export type RecordFile<Name = CollectionName> = { collection: Name; path: string };
 

@@ -17,7 +17,7 @@ import { MAX_FILE_SIZE_MB } from '../importing/readImportFile';
 import { ExportOmissions } from './ExportOmissions';
 import { ExportSections } from './ExportSections';
 import { ImportPreview } from './ImportPreview';
-import { hasOpenQuestion, ImportQuestion } from './ImportQuestion';
+import { hasUnansweredQuestion, ImportQuestion } from './ImportQuestion';
 import { ImportResult, useImportSummary } from './ImportResult';
 import { RestorePreview, RestoreResult, UnfinishedRestoreBanner } from './RestoreScreens';
 
@@ -84,7 +84,7 @@ export function ImportExportScreen() {
       onChange: (choices: ImportChoices) => flow.changeChoices(draft, choices),
       onCancel: flow.discardDraft,
     };
-    return hasOpenQuestion(draft) ? (
+    return hasUnansweredQuestion(draft) ? (
       <ImportQuestion {...draftProps} />
     ) : (
       <ImportPreview

@@ -4,9 +4,8 @@ import type { Position } from '@domain/geo';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
-import { getLocalDate } from '@domain/time/localDates';
 import { getLocationTimeZone } from '@domain/time/timeZones';
-import { formatDate, formatDuration, formatTime } from '@domain/time/timeText';
+import { formatDuration, formatInstantDate, formatTime } from '@domain/time/timeText';
 import { formatQuantity, type UnitSystem } from '@domain/units';
 import { useBoats } from '@/boats/hooks/useBoats';
 import { formatCatchSize } from '@/catches/catchText';
@@ -25,7 +24,7 @@ import { SwitchRow } from '@/ui/SwitchRow';
 import { countItems, formatItemCounts, type ImportItem } from '../importing/importItems';
 import type { ImportPlan } from '../importing/planImport';
 import { MAX_NAME_LENGTH, truncateText, type SkippedEntry } from '../parsing/entries';
-import { findLayoutProblem } from '../tables/tableLayout';
+import { findLayoutError } from '../tables/tableLayout';
 import { ChoiceRow, ColumnEditor, ColumnSummary } from './ImportColumns';
 import { FallbackLocationRow, type DraftProps } from './ImportQuestion';
 
@@ -44,7 +43,7 @@ type GroupName = (typeof ENTRY_GROUPS)[number]['name'];
 /** Includes the year and names the month, so that a misread date is plain to see. */
 function formatLocalDateTime(timeMs: number, position: Position): string {
   const timeZone = getLocationTimeZone(position);
-  return `${formatDate(getLocalDate(timeMs, timeZone))}, ${formatTime(timeMs, timeZone)}`;
+  return `${formatInstantDate(timeMs, timeZone)}, ${formatTime(timeMs, timeZone)}`;
 }
 
 function formatItemTexts(item: ImportItem, units: UnitSystem): { title: string; subtitle: string } {
@@ -196,12 +195,12 @@ function formatEmptyPlanReason({ duplicates, invalidEntries }: ImportPlan): stri
 type EmptyPlanProps = { plan: ImportPlan; onEditColumns(): void; onChooseFile(): void };
 
 function EmptyPlanBanner({ plan, onEditColumns, onChooseFile }: EmptyPlanProps) {
-  const layoutProblem = plan.layout && findLayoutProblem(plan.layout);
-  if (layoutProblem) {
+  const layoutError = plan.layout && findLayoutError(plan.layout);
+  if (layoutError) {
     return (
       <Banner
         severity="warning"
-        message={layoutProblem}
+        message={layoutError}
         action={{ label: 'Choose Columns', onPress: onEditColumns }}
       />
     );

@@ -22,7 +22,7 @@ import {
 
 export type DraftProps = { draft: ImportDraft; onChange(choices: ImportChoices): void };
 
-export function hasOpenQuestion({ plan, choices }: ImportDraft): boolean {
+export function hasUnansweredQuestion({ plan, choices }: ImportDraft): boolean {
   const needsLocation = plan.unlocatedCatchCount > 0 && choices.fallbackPosition === undefined;
   return needsLocation || !!plan.layout?.questions.length;
 }

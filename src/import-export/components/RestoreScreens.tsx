@@ -1,7 +1,6 @@
 import { COLLECTIONS, getDescriptor, type CollectionName } from '@domain/records/collections';
 import { formatCount, formatNumber } from '@domain/text/numberText';
-import { getLocalDate } from '@domain/time/localDates';
-import { formatDate, formatTime } from '@domain/time/timeText';
+import { formatInstantDate, formatTime } from '@domain/time/timeText';
 import { setLocalState, useLocalState } from '@/store/localState';
 import { getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
@@ -84,7 +83,7 @@ export function RestorePreview({ fileName, backup, onRestore, onCancel }: Previe
   const timeZone = usePhoneTimeZone();
   const isAccountPulled = useIsAccountPulled();
   const { manifest, missingPhotoCount, hasUnknownData } = backup;
-  const dateText = formatDate(getLocalDate(manifest.createdAt, timeZone));
+  const dateText = formatInstantDate(manifest.createdAt, timeZone);
 
   return (
     <Sheet

@@ -16,7 +16,7 @@ export type ImportItem =
 
 export type ImportedCollection = ImportItem['collection'];
 
-export type ItemCounts = Record<ImportedCollection, number>;
+type ItemCounts = Record<ImportedCollection, number>;
 
 /** What the planners of spots, catches and trips append to. */
 export type PlannedItems = {

@@ -26,7 +26,7 @@ import { parseCsvTable } from '../tables/parseCsvTable';
 import { readTable } from '../tables/readTable';
 import type { Table } from '../tables/table';
 import {
-  findLayoutProblem,
+  findLayoutError,
   type FormatQuestion,
   type TableChoices,
   type TableLayout,
@@ -189,8 +189,8 @@ function acceptDetectedEntries(
   if (!layout) return { ...entries, questions: [] };
   if (layout.kind !== expectedKind)
     throw new InputError(`This file lists ${layout.kind}, not ${expectedKind}.`);
-  const problem = findLayoutProblem(layout);
-  if (problem) throw new InputError(`${problem} Add a first row with titles.`);
+  const layoutError = findLayoutError(layout);
+  if (layoutError) throw new InputError(`${layoutError} Add a first row with titles.`);
   if (countEntries(entries) === 0)
     throw new InputError('This file has column titles but nothing under them.');
   return { ...entries, questions: layout.questions };

@@ -150,11 +150,11 @@ export function findDistanceWarnings({ waypoints, catches }: ParsedEntries): str
   const [first] = distantEntries;
   if (!first) return [];
   const isSwapped = isNearUsWaters({ lat: Math.abs(first.lon), lon: -Math.abs(first.lat) });
-  const advice = isSwapped
+  const hintText = isSwapped
     ? 'Latitude and longitude seem to be swapped.'
     : 'Check the map before you import.';
   const countText = formatCount(distantEntries.length, 'position is', 'positions are');
-  return [`${countText} far from US waters, starting with ${quoteText(first.name)}. ${advice}`];
+  return [`${countText} far from US waters, starting with ${quoteText(first.name)}. ${hintText}`];
 }
 
 /** Plotters write 0 or a very large number when they have no sounding. */

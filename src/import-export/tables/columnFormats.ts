@@ -6,7 +6,7 @@ import { arePlausiblePositions } from './positionColumns';
 import { matchesMajority, normalizeTitle } from './table';
 
 /** What the table holds for a format's roles, and for any others. Values are in row order. */
-export type FormatEvidence = {
+type FormatEvidence = {
   title: string;
   /** Without the empty cells. */
   values: string[];

@@ -5,7 +5,7 @@ import { normalizePastedText } from '@domain/text/pastedText';
 import { getUtcOffsetMs } from '@domain/time/timeZones';
 import { createValueError, quoteText, type WallClockTime } from '../parsing/entries';
 
-export type DateOrder = 'monthFirst' | 'dayFirst';
+type DateOrder = 'monthFirst' | 'dayFirst';
 
 type TimeOfDay = Omit<WallClockTime, 'date'>;
 type DateCell = Pick<WallClockTime, 'date'> & Partial<TimeOfDay>;

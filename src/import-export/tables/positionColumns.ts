@@ -37,7 +37,7 @@ const PART_VALUE_PATTERN = /^\d{1,3}([.,]\d+)?['′’"″”]? ?[NSEW]?$/i;
 const HEMISPHERE_PATTERNS = { lat: /^(n|s|north|south)\.?$/i, lon: /^(e|w|east|west)\.?$/i };
 const NUMBER_PAIR_PATTERN = /\d[.,°: -]+\d.{1,40}\d[.,°: -]+\d/;
 
-function canHoldAnglePart({ samples }: Column): boolean {
+function isAnglePartCandidate({ samples }: Column): boolean {
   return samples.length === 0 || matchesMajority(samples, PART_VALUE_PATTERN);
 }
 
@@ -49,7 +49,7 @@ function findTitledColumns(columns: readonly Column[], axis: Axis): PositionColu
   // "Lat (decimal minutes)" usually holds the whole angle, so the values decide as well.
   const findPart = (part: keyof typeof PART_TITLE_PATTERNS) =>
     matches.find(
-      (column) => hasTitle(column, PART_TITLE_PATTERNS[part]) && canHoldAnglePart(column),
+      (column) => hasTitle(column, PART_TITLE_PATTERNS[part]) && isAnglePartCandidate(column),
     );
   const parts = {
     [`${axis}Minutes`]: findPart('Minutes'),
@@ -84,7 +84,8 @@ function addFollowingParts(found: PositionColumns, columns: readonly Column[]): 
     const isPart =
       part === 'Hemisphere'
         ? matchesMajority(column.samples, HEMISPHERE_PATTERNS[axis])
-        : matchesMajority(previousColumn.samples, WHOLE_NUMBER_PATTERN) && canHoldAnglePart(column);
+        : matchesMajority(previousColumn.samples, WHOLE_NUMBER_PATTERN) &&
+          isAnglePartCandidate(column);
     return isPart ? column : undefined;
   }
 

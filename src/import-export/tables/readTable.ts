@@ -18,7 +18,7 @@ import { createRowReaderFactory, parseYesOrNo, type RowReader } from './rowReade
 import { formatColumnLetters, matchesMajority, type Table } from './table';
 import {
   createTableLayout,
-  findLayoutProblem,
+  findLayoutError,
   type TableChoices,
   type TableLayout,
 } from './tableLayout';
@@ -113,8 +113,8 @@ function findLayoutWarnings(
   }
 
   const times = columns[roles.indexOf('time')]?.samples ?? [];
-  const lacksDayPeriod = times.length > 0 && !roles.includes('dayPeriod');
-  if (lacksDayPeriod && times.every((time) => TWELVE_HOUR_PATTERN.test(time))) {
+  const isDayPeriodMissing = times.length > 0 && !roles.includes('dayPeriod');
+  if (isDayPeriodMissing && times.every((time) => TWELVE_HOUR_PATTERN.test(time))) {
     warnings.push('The times have no am or pm, so 3:00 is read as 3 am.');
   }
   return warnings;
@@ -128,7 +128,7 @@ export function* readTable(
 ): Steps<ParsedEntries & { layout: TableLayout }> {
   const layout = createTableLayout(tables, choices, units);
   const result = { ...createParsedEntries(), layout };
-  if (findLayoutProblem(layout)) return result;
+  if (findLayoutError(layout)) return result;
 
   result.warnings.push(...findLayoutWarnings(tables, layout));
   for (const { row, reason } of layout.excludedRows) {
@@ -136,16 +136,16 @@ export function* readTable(
   }
 
   const createRowReader = createRowReaderFactory(layout, units);
-  const valueProblems: string[] = [];
+  const valueErrors: string[] = [];
   yield* forEachInSteps(layout.rows, (row) => {
     const reader = createRowReader(row);
     addRow(result, reader);
     if (result.skippedEntries.at(-1)?.label === reader.label) return;
-    valueProblems.push(...reader.valueProblems.map((problem) => `${reader.label}: ${problem}`));
+    valueErrors.push(...reader.valueErrors.map((valueError) => `${reader.label}: ${valueError}`));
   });
-  if (valueProblems.length > 0) {
+  if (valueErrors.length > 0) {
     result.warnings.push(
-      `${formatCount(valueProblems.length, 'value')} will go in the notes instead. ${valueProblems[0]}`,
+      `${formatCount(valueErrors.length, 'value')} will go in the notes instead. ${valueErrors[0]}`,
     );
   }
 

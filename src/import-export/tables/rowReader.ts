@@ -42,7 +42,7 @@ export function createRowReaderFactory(layout: TableLayout, units: UnitSystem) {
 
   return function createRowReader(row: TableRow) {
     const extraNoteParts: string[] = [];
-    const valueProblems: string[] = [];
+    const valueErrors: string[] = [];
 
     function getValue(role: ColumnRole): string {
       const index = indexesByRole.get(role);
@@ -65,10 +65,10 @@ export function createRowReaderFactory(layout: TableLayout, units: UnitSystem) {
       try {
         const value = parseValue(text);
         if (value !== undefined) return value;
-        valueProblems.push(`Saltmark can’t read ${quoteText(text)}.`);
+        valueErrors.push(`Saltmark can’t read ${quoteText(text)}.`);
       } catch (error) {
         if (!(error instanceof InputError)) throw error;
-        valueProblems.push(error.message);
+        valueErrors.push(error.message);
       }
       appendToNote(role);
       return undefined;
@@ -100,7 +100,7 @@ export function createRowReaderFactory(layout: TableLayout, units: UnitSystem) {
       layout,
       units,
       label: `Row ${row.number}`,
-      valueProblems,
+      valueErrors,
       getValue,
       normalizeNumber,
       appendToNote,

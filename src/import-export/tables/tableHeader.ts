@@ -73,8 +73,10 @@ function isTotalRow({ cells }: TableRow): boolean {
 }
 
 function joinTitles(title = '', subtitle = ''): string {
-  const bareSubtitle = subtitle.replace(/[()[\]]/g, '');
-  return title && bareSubtitle ? `${title} (${bareSubtitle})` : title || bareSubtitle;
+  const unbracketedSubtitle = subtitle.replace(/[()[\]]/g, '');
+  return title && unbracketedSubtitle
+    ? `${title} (${unbracketedSubtitle})`
+    : title || unbracketedSubtitle;
 }
 
 /** Separates the titles of `table` from its rows of values. */

@@ -91,7 +91,7 @@ export function createTableLayout(
 }
 
 /** Returns a message if `layout` lacks a column that every record of its kind needs. */
-export function findLayoutProblem({ kind, roles }: TableLayout): string | undefined {
+export function findLayoutError({ kind, roles }: TableLayout): string | undefined {
   if (kind === 'spots') {
     return hasPositionRoles(roles)
       ? undefined

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import {
   calculateAverageEfficiency,
   calculateFuelTotals,
-  divideTerms,
+  divideIfPositive,
   isTrip,
   type FuelTotals,
 } from '@domain/boats/fuelEfficiency';
@@ -19,8 +19,8 @@ import type { Boat } from '@domain/records/collections';
 import { fuelPurchaseFields } from '@domain/records/ledger';
 import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
+import { formatInstantDate } from '@domain/time/timeText';
 import { saveBoatEntry } from '@/boats/boatActions';
-import { formatDateOf } from '@/boats/boatText';
 import { FuelCoveragePicker } from '@/boats/components/FuelCoveragePicker';
 import { FuelStats } from '@/boats/components/FuelStats';
 import { ReceiptFields, useDocumentPhotos } from '@/boats/components/ReceiptFields';
@@ -71,7 +71,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
   const purchasedAt = useFieldValue(editor, 'purchasedAt') ?? nowMs;
   const isPartialFill = useFieldValue(editor, 'isPartialFill');
   const tripCount = useFieldValue(editor, 'fuelTripCount');
-  const price = divideTerms(useFieldValue(editor, 'cost'), fuelGal);
+  const price = divideIfPositive(useFieldValue(editor, 'cost'), fuelGal);
   const draft = createPurchaseEntry({ id, purchasedAt, fuelGal });
   const entries = listEntriesSinceLastFill(fuelLog, draft);
   const isMidTrip = entries.at(-1)?.isMidTrip;
@@ -114,7 +114,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
       deletion={
         record && {
           label: 'Delete Fill-Up',
-          recordName: `Fuel, ${formatDateOf(record.purchasedAt, timeZone)}`,
+          recordName: `Fuel, ${formatInstantDate(record.purchasedAt, timeZone)}`,
           onDelete: () => deleteRecord(store, 'fuelPurchases', id),
         }
       }

@@ -5,7 +5,7 @@ import type { LabelBox } from '../labelLayout';
 /** Labels of each kind keep clear of the kinds before it. A map draws each kind at most once. */
 const LABEL_KINDS = ['destination', 'station', 'marker', 'place', 'value', 'contour'] as const;
 
-export type LabelKind = (typeof LABEL_KINDS)[number];
+type LabelKind = (typeof LABEL_KINDS)[number];
 
 const NO_BOXES: readonly LabelBox[] = [];
 

@@ -17,7 +17,7 @@ import { patchAreas, type AreaContents, type AreaPart, type OfflineArea } from '
 import { listAreaKeys } from './areaPlan';
 
 /** With `incomplete`, every file was requested and the provider of some failed. */
-export type AttemptResult = 'complete' | 'incomplete' | Interruption;
+type AttemptResult = 'complete' | 'incomplete' | Interruption;
 
 /** Has no effect once the download of `area` has been cancelled or replaced. */
 export function patchDownload(store: AppStore, area: OfflineArea, patch: Partial<OfflineArea>) {

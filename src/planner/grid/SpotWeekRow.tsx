@@ -113,7 +113,7 @@ function DayCell({ spot, day, timeZone }: { spot: GridSpot; day: SpotDay; timeZo
         {weather.isSheltered ? 'Sheltered' : formatQuantity('height', weather.waveHeightFt)}
       </CellText>
       <CellText>{formatTide(tide, timeZone)}</CellText>
-      <CellText color={color} style={styles.verdict}>
+      <CellText color={color} style={styles.statusText}>
         {windowText ?? exclusionText}
       </CellText>
     </Pressable>
@@ -161,5 +161,5 @@ const styles = StyleSheet.create({
     borderTopColor: 'transparent',
   },
   cellHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
-  verdict: { fontWeight: '700' },
+  statusText: { fontWeight: '700' },
 });

@@ -19,9 +19,9 @@ export type Leg = { from: Position; to: Position; distanceNm: number };
 /** A short stretch of the way out. `startNm` and `endNm` are measured from the dock. */
 type Segment = { site: Site; headingDeg: number; startNm: number; endNm: number };
 
-export type RunPart = TimeRange & { visits: Visit[] };
+type RunPart = TimeRange & { visits: Visit[] };
 
-export type Itinerary = { out: RunPart; fishing: RunPart; home: RunPart };
+type Itinerary = { out: RunPart; fishing: RunPart; home: RunPart };
 
 /** A third of a forecast cell. */
 const MAX_SEGMENT_LENGTH_NM = 5;

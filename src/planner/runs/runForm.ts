@@ -58,7 +58,7 @@ export const runFormSchema = runFields.superRefine((run, context) => {
  * Returns the speed above which the boat covered half of its distance. Unlike an average, it
  * ignores the hours spent drifting or trolling.
  */
-export function calculateCruiseSpeedKt(tracks: readonly TimedPosition[][]): number | undefined {
+function calculateCruiseSpeedKt(tracks: readonly TimedPosition[][]): number | undefined {
   const samples = tracks
     .flatMap((points) =>
       listLegs(points).map(({ distanceNm }, index) => {
@@ -102,7 +102,7 @@ export async function loadBoatPerformance(store: AppStore, boatId: string) {
 }
 
 /** Names `position` after the saved spot there, or else after a landmark. */
-export function namePosition(
+export function createNamedPosition(
   store: AppStore,
   position: Position & { spotId?: string },
 ): NamedPosition {
@@ -123,9 +123,11 @@ export async function loadNewRunValues(
   const boatLocation = boat && findBoatLocation(boat, getRecords(store, 'trips'));
   const dock = lastRun
     ? { ...getDock(lastRun), name: lastRun.dockName }
-    : boatLocation && namePosition(store, boatLocation);
+    : boatLocation && createNamedPosition(store, boatLocation);
   const destination =
-    lat === undefined || lon === undefined ? undefined : namePosition(store, { lat, lon, spotId });
+    lat === undefined || lon === undefined
+      ? undefined
+      : createNamedPosition(store, { lat, lon, spotId });
 
   const timeZone = dock ? getLocationTimeZone(dock) : clock.getTimeZone();
   const today = getLocalDate(clock.getTimeMs(), timeZone);

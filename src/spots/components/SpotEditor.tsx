@@ -9,7 +9,7 @@ import { useUndoableSpotDeletion } from '../hooks/useDeleteSpot';
 import { useOpenSpot } from '../hooks/useOpenSpot';
 import {
   createSpot,
-  keepsTideStation,
+  shouldKeepTideStation,
   SPOT_DELETION_MESSAGE,
   spotFormSchema,
   updateSpot,
@@ -30,7 +30,9 @@ export function NewSpotScreen({ initialValues, tideStationId }: NewSpotProps) {
 
   async function saveSpot(values: SpotValues) {
     const { lat = values.lat, lon = values.lon } = initialValues;
-    const fields = keepsTideStation({ lat, lon }, values) ? { ...values, tideStationId } : values;
+    const fields = shouldKeepTideStation({ lat, lon }, values)
+      ? { ...values, tideStationId }
+      : values;
     return { ...values, id: await createSpot(store, fields) };
   }
 

@@ -12,7 +12,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { useDeleteSpot } from '../hooks/useDeleteSpot';
 import { useOpenSpot } from '../hooks/useOpenSpot';
-import { formatSpotFacts, getSpotGlyph } from '../spotAppearance';
+import { formatSpotAttributes, getSpotGlyph } from '../spotAppearance';
 import { FavoriteButton } from './FavoriteButton';
 
 type Props = {
@@ -29,10 +29,10 @@ export const SpotRow = memo(function SpotRow({ spot, isChecked, onToggle }: Prop
   const openSpot = useOpenSpot();
   const deletion = useDeleteSpot();
   const { icon, color } = getSpotGlyph(spot);
-  const facts = formatSpotFacts(spot, units);
+  const attributesText = formatSpotAttributes(spot, units);
   const subtitle = rangeAndBearing
-    ? joinText([rangeAndBearing, facts])
-    : joinText([formatCoordinates(spot), facts], '\n');
+    ? joinText([rangeAndBearing, attributesText])
+    : joinText([formatCoordinates(spot), attributesText], '\n');
   const content = { icon, iconColor: color, title: spot.name, subtitle };
 
   function showOnMap() {

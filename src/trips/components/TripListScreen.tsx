@@ -20,7 +20,7 @@ import { TripControls } from './TripControls';
 function TripRow({ trip, fuel }: { trip: Trip; fuel: TripFuel | undefined }) {
   const phoneTime = usePhoneTime();
   const { formatQuantity } = useUnits();
-  const facts = [
+  const subtitleParts = [
     formatQuantity('distance', trip.distanceNm),
     fuel?.fillUp.nmPerGal
       ? formatQuantity('fuelEconomy', fuel.fillUp.nmPerGal)
@@ -31,7 +31,7 @@ function TripRow({ trip, fuel }: { trip: Trip; fuel: TripFuel | undefined }) {
       icon={hasFuel(trip) ? 'gas-station' : 'map-marker-path'}
       iconColor="trips"
       title={formatTripDay(trip, phoneTime)}
-      subtitle={facts.filter((text) => text !== MISSING_VALUE).join(' · ')}
+      subtitle={subtitleParts.filter((text) => text !== MISSING_VALUE).join(' · ')}
       value={fuel?.cost === undefined ? undefined : formatQuantity('money', fuel.cost)}
       hasChevron
       onPress={() => router.navigate(`/trips/detail?id=${trip.id}`)}

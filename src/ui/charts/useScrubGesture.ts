@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 const DRAG_THRESHOLD = 6;
-const HOLD_DURATION_MS = 200;
+const LONG_PRESS_DURATION_MS = 200;
 
 type Options = {
   testId: string;
@@ -31,7 +31,7 @@ export function useScrubGesture({ testId, isEnabled = true, onSelect }: Options)
       .withTestId(testId)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
-    createPan().activateAfterLongPress(HOLD_DURATION_MS),
+    createPan().activateAfterLongPress(LONG_PRESS_DURATION_MS),
     Gesture.Tap()
       .enabled(onSelect !== undefined)
       .runOnJS(true)

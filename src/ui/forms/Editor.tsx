@@ -115,7 +115,7 @@ export function Editor<Values, Result>({
   const { dialogs } = store.services;
   const { isDirty } = useFormState({ control: editor.form.control });
   const [saveFailure, setSaveFailure] = useState<string>();
-  const [isDeletedHere, setIsDeletedHere] = useState(false);
+  const [isDeletedByEditor, setIsDeletedByEditor] = useState(false);
   const isFinishedRef = useRef(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -164,14 +164,15 @@ export function Editor<Values, Result>({
     async ({ recordName, message, onDelete, onDeleted = closeScreen }: Deletion) => {
       if (isFinishedRef.current || !(await confirmDeletion(dialogs, recordName, message))) return;
       await onDelete();
-      setIsDeletedHere(true);
+      setIsDeletedByEditor(true);
       isFinishedRef.current = true;
       onDeleted();
     },
   );
 
   const deletionWarning = useDeletionWarning(record);
-  const isDeletedElsewhere = deletionWarning !== undefined && !remove.isPending && !isDeletedHere;
+  const isDeletedExternally =
+    deletionWarning !== undefined && !remove.isPending && !isDeletedByEditor;
   const isWriting = save.isPending || remove.isPending;
   useExitGuard({ hasUnsavedChanges: isDirty || hasOtherChanges, isWriting, isFinishedRef });
 
@@ -192,7 +193,7 @@ export function Editor<Values, Result>({
         saveFailure ? (
           <Banner severity="error" title="Couldn’t save" message={saveFailure} />
         ) : (
-          isDeletedElsewhere && <Banner severity="warning" message={deletionWarning} />
+          isDeletedExternally && <Banner severity="warning" message={deletionWarning} />
         )
       }
     >

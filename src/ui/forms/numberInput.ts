@@ -63,7 +63,7 @@ export function createInputUnit(
   };
 }
 
-function hasFewDigits(value: number, maxFractionDigits: number): boolean {
+function isRoundedToDigits(value: number, maxFractionDigits: number): boolean {
   return Math.abs(roundToDigits(value, maxFractionDigits) - value) < FLOAT_TOLERANCE;
 }
 
@@ -73,8 +73,8 @@ export function formatNumberInput(storedValue: number | undefined, unit: InputUn
   const displayValue = unit.convertToDisplay(storedValue);
   // Some conversions are exact, so few digits prove nothing: 3 ft is 0.9144 m.
   const isTypedInStoredUnit =
-    displayValue !== storedValue && hasFewDigits(storedValue, CONVERTED_DIGITS);
-  const isTypedInUnit = !isTypedInStoredUnit && hasFewDigits(displayValue, MAX_TYPED_DIGITS);
+    displayValue !== storedValue && isRoundedToDigits(storedValue, CONVERTED_DIGITS);
+  const isTypedInUnit = !isTypedInStoredUnit && isRoundedToDigits(displayValue, MAX_TYPED_DIGITS);
   const roundedValue = roundToDigits(displayValue, CONVERTED_DIGITS);
   const keepsDigits = isTypedInUnit || roundedValue === 0;
   return String(keepsDigits ? roundToDigits(displayValue, MAX_TYPED_DIGITS) : roundedValue);

@@ -30,7 +30,7 @@ export type EditorState<Values> = {
 };
 
 /** The names of the fields of `Values` that hold a `Value`. */
-export type FieldName<Values, Value> = string &
+type FieldName<Values, Value> = string &
   {
     [Name in keyof Values]-?: NonNullable<Values[Name]> extends Value ? Name : never;
   }[keyof Values];

@@ -31,7 +31,7 @@ const POSITION_QUALITY_LABELS: Record<PositionQuality, string> = {
 const CAUTION_MESSAGE =
   'Not for navigation. Wrecks shift and break up, so confirm with your sounder.';
 
-function WreckFacts({ wreck }: { wreck: Wreck }) {
+function WreckAttributes({ wreck }: { wreck: Wreck }) {
   const { positionQuality, yearSunk, type, source } = wreck;
   return (
     <Section footer={CAUTION_MESSAGE}>
@@ -117,7 +117,7 @@ export function WreckDetail({ id, lat, lon }: Position & { id: string }) {
           <GoToButton name={wreck.name ?? 'Wreck'} lat={wreck.lat} lon={wreck.lon} />
           <Button {...conditionsAction} variant="secondary" icon="waves" />
         </ButtonRow>
-        <WreckFacts wreck={wreck} />
+        <WreckAttributes wreck={wreck} />
       </ScrollBody>
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { LIMITS } from '@tests/support/forecastHours';
 import { createTile } from '@tests/support/tiles';
 import {
   createOutlookLookup,
-  formatComingChanges,
+  formatUpcomingChanges,
   formatDayStatus,
   listDayOutlooks,
 } from '@/conditions/calculations/outlook';
@@ -35,19 +35,19 @@ describe('the coming changes', () => {
     ['thunder at 6 am', { thunderSignal: [0, 0, 1] }, 'Thunderstorms possible by 4 am'],
     ['fog at 6 am', { airVisibilityNm: [9, 9, 0.5] }, 'Fog or low visibility by 4 am'],
   ])('of %s', (_, overrides, expectedText) => {
-    expect(formatComingChanges(createLookup(overrides), 0, 'UTC')).toBe(expectedText);
+    expect(formatUpcomingChanges(createLookup(overrides), 0, 'UTC')).toBe(expectedText);
   });
 
   test('give the hour at which the wind passes the limit during an advisory', () => {
     const getOutlook = createLookup({ windEastKt: [8, 20] }, [ADVISORY]);
 
-    expect(formatComingChanges(getOutlook, 0, 'UTC')).toBe('Over them by 2 am');
+    expect(formatUpcomingChanges(getOutlook, 0, 'UTC')).toBe('Over them by 2 am');
   });
 
   test('return within the limits only once an advisory has ended', () => {
     const getOutlook = createLookup({ windEastKt: [20, 8] }, [ADVISORY]);
 
-    expect(formatComingChanges(getOutlook, 0, 'UTC')).toBe('Within them by 8 am');
+    expect(formatUpcomingChanges(getOutlook, 0, 'UTC')).toBe('Within them by 8 am');
   });
 });
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { floorToMultiple } from '@domain/numbers';
 
-export const FORECAST_STEP_MS = 3 * HOUR_MS;
+const FORECAST_STEP_MS = 3 * HOUR_MS;
 
 export const CYCLE_INTERVAL_MS = 6 * HOUR_MS;
 

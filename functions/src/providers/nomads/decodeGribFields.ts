@@ -28,7 +28,7 @@ export type GribProduct = {
   isStatistic: boolean;
 };
 
-export type GribField = GribProduct & {
+type GribField = GribProduct & {
   columnCount: number;
   rowCount: number;
   firstLat: number;

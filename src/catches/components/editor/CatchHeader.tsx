@@ -12,7 +12,7 @@ import { CARD_RADIUS, PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme/metrics'
 import { useTheme } from '@/ui/theme/useTheme';
 import type { CatchValues } from '../../catchActions';
 import { formatCatchSize } from '../../catchText';
-import { CatchPicture } from '../CatchPicture';
+import { CatchImage } from '../CatchImage';
 import { ShareCatchSheet } from './ShareCatchSheet';
 
 type Props = { editor: EditorState<CatchValues>; original: Catch; photoIds: readonly string[] };
@@ -44,10 +44,10 @@ export function CatchHeader({ editor, original, photoIds }: Props) {
           onPress={() => setOpenModal('photo')}
           style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
         >
-          <CatchPicture photoId={photoId} variant="original" style={styles.photo} />
+          <CatchImage photoId={photoId} variant="original" style={styles.photo} />
         </Pressable>
       ) : (
-        <CatchPicture variant="original" style={styles.artwork} />
+        <CatchImage variant="original" style={styles.artwork} />
       )}
       <View style={styles.caption}>
         <View style={styles.texts}>

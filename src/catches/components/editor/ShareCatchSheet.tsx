@@ -20,7 +20,7 @@ import { Text } from '@/ui/Text';
 import { CARD_RADIUS } from '@/ui/theme/metrics';
 import { formatCatchSize } from '../../catchText';
 import { getCatchDate } from '../../catchTimes';
-import { FishArtwork } from '../CatchPicture';
+import { FishArtwork } from '../CatchImage';
 
 // The colors of the app's icon. A shared picture does not follow the theme.
 const CARD_COLORS = {

@@ -23,7 +23,7 @@ type Props = {
   waterLevel?: WaterLevel | null;
 };
 
-const MIN_NOTABLE_DIFFERENCE_FT = 0.1;
+const MIN_REPORTED_DIFFERENCE_FT = 0.1;
 
 function BuoyRows({ day: { position }, nowMs, buoys: { entry, status } }: Props) {
   const { units, formatQuantity } = useUnits();
@@ -85,7 +85,7 @@ function GaugeRow({ day: { tide, tideStation }, nowMs, waterLevel }: Props) {
     const predictedFt = tide?.getHeightFt(timeMs);
     if (predictedFt === undefined) return undefined;
     const differenceFt = Math.abs(heightFt - predictedFt);
-    if (differenceFt < MIN_NOTABLE_DIFFERENCE_FT) return 'As predicted';
+    if (differenceFt < MIN_REPORTED_DIFFERENCE_FT) return 'As predicted';
     const side = heightFt > predictedFt ? 'above' : 'below';
     return `${formatQuantity('tideHeight', differenceFt)} ${side} predicted`;
   }

@@ -8,7 +8,7 @@ import { listHazardsAt } from '../../calculations/advisories';
 import { formatStatus } from '../../calculations/limits';
 import type { LocationTime } from '../../calculations/locationTime';
 import {
-  formatComingChanges,
+  formatUpcomingChanges,
   formatThunderAndFog,
   type OutlookLookup,
 } from '../../calculations/outlook';
@@ -58,7 +58,7 @@ function LimitsLine(props: Props) {
       title={title}
       detail={joinText([
         subtitle,
-        formatComingChanges(getOutlook, timeMs, time.timeZone),
+        formatUpcomingChanges(getOutlook, timeMs, time.timeZone),
         isOverLimitOutside && 'Open-water seas are over your limit',
         notice?.title,
         notice?.detail,

@@ -35,9 +35,9 @@ const LABEL_HEIGHT = 18;
 const LABEL_BOX_WIDTH = 96;
 const CURSOR_LABEL_WIDTH = 72;
 const CURSOR_WIDTH = 2;
-const CURSOR_OVERHANG = 2;
+const CURSOR_OVERFLOW = 2;
 const MIN_BAR_HEIGHT = 2;
-const FAINT_BAR_OPACITY = 0.3;
+const DIMMED_BAR_OPACITY = 0.3;
 
 /** The time axis that all rows share. */
 type Axis = { width: number; scaleX: Scale };
@@ -75,13 +75,13 @@ const RowPlot = memo(function RowPlot({ row, nights, axis }: PlotProps) {
   const { width, scaleX } = axis;
   const { bars = [], curve, labels, referenceValue, minFullScale } = row;
   const bottom = LABEL_HEIGHT + row.plotHeight;
-  const height = bottom + (labels.some(({ isBelow }) => isBelow) ? LABEL_HEIGHT : CURSOR_OVERHANG);
+  const height = bottom + (labels.some(({ isBelow }) => isBelow) ? LABEL_HEIGHT : CURSOR_OVERFLOW);
   const values = curve ? curve.map(({ y }) => y) : [0, ...bars.map(({ value }) => value)];
   const valueRange = calculateRange([...values, referenceValue ?? NaN, minFullScale ?? NaN]);
   const scaleY = createScale(valueRange ?? { min: 0, max: 1 }, bottom, LABEL_HEIGHT + 1);
   const referenceY = referenceValue === undefined ? undefined : scaleY(referenceValue);
   // Each SVG element is a native view, so the bars of one style share a path.
-  const barsByStyle = groupItems(bars, ({ color, isFaint }) => `${color} ${isFaint}`);
+  const barsByStyle = groupItems(bars, ({ color, isDimmed }) => `${color} ${isDimmed}`);
 
   function formatBarPath({ startMs, endMs, value }: TimelineBar): string {
     const top = Math.min(scaleY(value), bottom - MIN_BAR_HEIGHT);
@@ -105,7 +105,7 @@ const RowPlot = memo(function RowPlot({ row, nights, axis }: PlotProps) {
             key={key}
             d={sameBars.map(formatBarPath).join('')}
             fill={theme.colors[sameBars[0].color]}
-            fillOpacity={sameBars[0].isFaint ? FAINT_BAR_OPACITY : 1}
+            fillOpacity={sameBars[0].isDimmed ? DIMMED_BAR_OPACITY : 1}
           />
         ))}
         {curve && (
@@ -239,7 +239,7 @@ export const DayTimeline = memo(function DayTimeline({
                       styles.cursor,
                       {
                         left: cursorX,
-                        height: row.plotHeight + 2 * CURSOR_OVERHANG,
+                        height: row.plotHeight + 2 * CURSOR_OVERFLOW,
                         backgroundColor: colors.text,
                       },
                     ]}
@@ -279,7 +279,7 @@ const styles = StyleSheet.create({
   lowerLabel: { bottom: 0 },
   cursor: {
     position: 'absolute',
-    top: LABEL_HEIGHT - CURSOR_OVERHANG,
+    top: LABEL_HEIGHT - CURSOR_OVERFLOW,
     width: CURSOR_WIDTH,
     marginLeft: -CURSOR_WIDTH / 2,
   },

@@ -25,7 +25,7 @@ import {
 import { calculateTideState } from '../../calculations/tides';
 import { getLimitColor } from '../severityColors';
 
-export type TimelineBar = TimeRange & { value: number; color: ThemeColor; isFaint?: boolean };
+export type TimelineBar = TimeRange & { value: number; color: ThemeColor; isDimmed?: boolean };
 
 export type TimelineLabel = {
   timeMs: number;
@@ -119,7 +119,7 @@ function createWindRow({ day, limits, units, hours, steps }: RowInput): Timeline
     .flatMap(({ timeMs, gustKt }) =>
       createHourBars(timeMs, gustKt, getLimitColor(gustKt, limits.maxGustKt)),
     )
-    .map((bar) => ({ ...bar, isFaint: true }));
+    .map((bar) => ({ ...bar, isDimmed: true }));
   const windBars = hours.flatMap(({ timeMs, windKt }) =>
     createHourBars(timeMs, windKt, getLimitColor(windKt, limits.maxWindKt)),
   );

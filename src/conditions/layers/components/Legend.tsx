@@ -83,7 +83,7 @@ export function Legend({ view }: { view: LayerView }) {
   const hasAge = layer.kind !== 'survey' && entries.length > 0;
   const age = hasAge && formatAge(Math.min(...entries.map((entry) => entry.issuedAt)), nowMs);
   const isForecast = layer.kind === 'forecast' || view.step?.kind === 'forecastDay';
-  const lacksImage = !isForecast && entries.some(isFromOceanModel);
+  const isImageMissing = !isForecast && entries.some(isFromOceanModel);
   const sources = entries.map((entry) => entry.source);
   return (
     <View style={styles.legend}>
@@ -95,7 +95,7 @@ export function Legend({ view }: { view: LayerView }) {
         {hasAge && (
           <PanelText
             variant="caption"
-            aria-label={`${isForecast || lacksImage ? 'Issued' : 'Imaged'} ${age}`}
+            aria-label={`${isForecast || isImageMissing ? 'Issued' : 'Imaged'} ${age}`}
           >
             {age}
           </PanelText>
@@ -103,7 +103,7 @@ export function Legend({ view }: { view: LayerView }) {
       </View>
       <ColorBar view={view} unit={unit} />
       <PanelText variant="axis" style={layer.rangeControl && styles.sources}>
-        {joinText([lacksImage && 'No satellite image', layer.sourceLabel, ...sources])}
+        {joinText([isImageMissing && 'No satellite image', layer.sourceLabel, ...sources])}
       </PanelText>
     </View>
   );

@@ -21,7 +21,7 @@ import { traceIsolines, type GridPoint, type ValueGrid } from './isolines';
 export type ContourLine = { depthFt: number; points: Position[] };
 
 /** `labelCandidates` has those of the longest line first. */
-export type Contours = { lines: ContourLine[]; labelCandidates: TextLabel[] };
+type Contours = { lines: ContourLine[]; labelCandidates: TextLabel[] };
 
 type LabelAnchor = GridPoint & { rotationDeg: number; middleDistance: number };
 

@@ -6,7 +6,7 @@ export type ValueGrid = { values: Float32Array; width: number };
 /** A fractional column and row. */
 export type GridPoint = { x: number; y: number };
 
-export type Isoline = { levelIndex: number; points: GridPoint[] };
+type Isoline = { levelIndex: number; points: GridPoint[] };
 
 /**
  * Maps each edge that a line enters a square by to the edge that it leaves by. The edge to the

@@ -18,7 +18,7 @@ import { OptionPicker } from '@/ui/OptionPicker';
 import { Row, type RowProps } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { doesLegCrossLand, listLegs, type Leg, type RunValues } from '../itinerary';
-import { namePosition, type NamedPosition } from '../runForm';
+import { createNamedPosition, type NamedPosition } from '../runForm';
 import { listDraftPoints, RouteOverlay, RoutePreview, type DraftRoute } from './RouteMap';
 
 type Props = { editor: EditorState<RunValues> };
@@ -187,7 +187,7 @@ export function RouteFields({ editor }: Props) {
       {mapRequest && (
         <LocationPicker
           {...mapRequest}
-          onPick={(position) => mapRequest.onPick(namePosition(store, position))}
+          onPick={(position) => mapRequest.onPick(createNamedPosition(store, position))}
           onClose={() => setMapRequest(undefined)}
         >
           <RouteOverlay route={route} />

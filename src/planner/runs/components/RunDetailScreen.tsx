@@ -79,7 +79,7 @@ function formatDecidingParts(parts: AssessedPart[], { status }: Assessment): str
   return decidingParts.map(({ name }) => name).join(' and ');
 }
 
-/** The verdict, then Out, Fishing and Home. Their times show with no forecast too. */
+/** The overall status, then Out, Fishing and Home. Their times show with no forecast too. */
 function RunForecast({ run, fuelPlan }: RunProps & { fuelPlan?: FuelPlan }) {
   const time = useLocationTime(getDock(run));
   const visits = listRunVisits(run);

@@ -60,7 +60,7 @@ export function useLeadPhotoId({ photoIds }: Catch): string | undefined {
 type Props = { photoId?: string; variant: PhotoVariant; style: StyleProp<ViewStyle> };
 
 /** A photo, or the drawing if there is none. `style` sets its size. */
-export function CatchPicture({ photoId, variant, style }: Props) {
+export function CatchImage({ photoId, variant, style }: Props) {
   const { colors } = useTheme();
   return (
     <View style={[{ backgroundColor: getTint(colors.catches) }, style]}>
