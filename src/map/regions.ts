@@ -12,6 +12,7 @@ import type { MapRegion } from '@/services/mapView';
 export const LON_SPANS = { min: 0.002, spot: 0.08, area: 0.9, max: 80 };
 
 const PORTRAIT_ASPECT_RATIO = 2;
+const MAX_ASPECT_RATIO = 2.5;
 const FIT_MARGIN_FACTOR = 1.4;
 const TYPICAL_MAP_WIDTH = 390;
 export const TILE_SIZE = 256;
@@ -46,7 +47,9 @@ export function getAspectRatio(region: MapRegion): number {
 }
 
 /** Returns the fractional tile zoom level at which a phone shows `region`. */
-export function getRegionZoom({ lonSpan }: MapRegion): number {
+export function getRegionZoom(region: MapRegion): number {
+  // A map widens a region that is too tall for it.
+  const lonSpan = region.lonSpan * Math.max(1, getAspectRatio(region) / MAX_ASPECT_RATIO);
   return Math.log2((360 / lonSpan) * (TYPICAL_MAP_WIDTH / TILE_SIZE));
 }
 

@@ -51,6 +51,12 @@ test('meets a budget of one across the antimeridian', () => {
   expect(clusterItems(items, createRegion({ lat: 52, lon: 180 }, 4), 1)).toHaveLength(1);
 });
 
+test('groups at the zoom that fits the height of a narrow region', () => {
+  const items = [CENTER, { ...CENTER, lat: CENTER.lat + 0.1 }];
+
+  expect(clusterItems(items, { ...CENTER, latSpan: 10, lonSpan: 0.02 }, 50)).toHaveLength(1);
+});
+
 test('a dense field gives at most 20 clusters', () => {
   const clusters = clusterItems(createGridItems(150), REGION, 150);
   expect(clusters.filter(({ items }) => items.length > 1).length).toBeLessThanOrEqual(20);
