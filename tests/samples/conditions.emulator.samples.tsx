@@ -186,7 +186,7 @@ test("Boston shows NOAA's next four highs and lows", async () => {
   // A computed tide is shown, with another label, until NOAA's has loaded.
   await screen.findByText(/^Tide at Boston$/i);
 
-  for (const label of expectedLabels) expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  for (const label of expectedLabels) expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 });
 
 describe('with the recorded zone polygons', () => {

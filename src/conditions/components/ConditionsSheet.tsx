@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isReferenceStation } from '@domain/conditions/stations';
 import type { Position } from '@domain/geo';
@@ -14,12 +14,14 @@ import { IconButton } from '@/ui/IconButton';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
+import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { combineRequests } from '../cache/conditionsState';
 import { useConditions } from '../cache/useConditions';
 import type { LocationTime } from '../calculations/locationTime';
 import { createOutlookLookup } from '../calculations/outlook';
+import type { PointDay } from '../calculations/pointDay';
 import { getBuoysKey } from '../calculations/requiredKeys';
 import { useDepth } from '../hooks/useDepth';
 import { useLocationTime } from '../hooks/useLocationTime';
@@ -77,6 +79,20 @@ function TimeBar({ selection, time }: { selection: TimeSelection; time: Location
         label="Next day"
         onPress={() => selectDate(addDays(date, 1))}
       />
+    </View>
+  );
+}
+
+/**
+ * Renders the `children` of a new `day` after the summary, in slices that a touch can interrupt.
+ * Any other change is immediate, or the timeline's cursor would jump back at the end of a drag.
+ */
+function DeferredSections({ day, children }: { day: PointDay; children: ReactNode }) {
+  const isPending = useDeferredValue<PointDay | null>(day, null) !== day;
+  const deferredChildren = useDeferredValue(children, <LoadingState />);
+  return (
+    <View aria-busy={isPending} style={styles.sections}>
+      {isPending ? deferredChildren : children}
     </View>
   );
 }
@@ -163,41 +179,47 @@ export function ConditionsSheet(props: Props) {
           />
         </View>
         {props.renderActions?.(selection)}
-        <View style={styles.group}>
-          <DayPicker
-            date={date}
-            time={time}
-            getOutlook={getOutlook}
-            onChange={selection.selectDate}
-          />
-          <DayTimeline day={day} timeMs={timeMs} time={time} onChange={selection.selectTime} />
-        </View>
-        <TideSection day={day} time={time} hasCurve onStationChange={props.onTideStationChange} />
-        <Section>
-          {hasZoneForecast && (
-            <OfficialForecastDetails zoneConditions={zoneConditions} timeMs={timeMs} time={time} />
-          )}
-          <ForecastDetails day={day} forecast={requests.forecast} nowMs={time.nowMs} />
-          {!isLand && <WaterDetails day={day} timeMs={timeMs} time={time} water={water} />}
-          {!isLand && (
-            <CurrentDetails
-              day={day}
-              timeMs={timeMs}
+        <DeferredSections day={day}>
+          <View style={styles.group}>
+            <DayPicker
+              date={date}
               time={time}
-              surfaceCurrents={surfaceCurrents}
+              getOutlook={getOutlook}
+              onChange={selection.selectDate}
             />
-          )}
-          <SunMoonDetails day={day} time={time} />
-          {!isLand && date === time.today && (
-            <MeasurementDetails
-              day={day}
-              nowMs={time.nowMs}
-              buoys={buoys}
-              waterLevel={gauge.entry?.payload}
-            />
-          )}
-        </Section>
-        {props.children}
+            <DayTimeline day={day} timeMs={timeMs} time={time} onChange={selection.selectTime} />
+          </View>
+          <TideSection day={day} time={time} hasCurve onStationChange={props.onTideStationChange} />
+          <Section>
+            {hasZoneForecast && (
+              <OfficialForecastDetails
+                zoneConditions={zoneConditions}
+                timeMs={timeMs}
+                time={time}
+              />
+            )}
+            <ForecastDetails day={day} forecast={requests.forecast} nowMs={time.nowMs} />
+            {!isLand && <WaterDetails day={day} timeMs={timeMs} time={time} water={water} />}
+            {!isLand && (
+              <CurrentDetails
+                day={day}
+                timeMs={timeMs}
+                time={time}
+                surfaceCurrents={surfaceCurrents}
+              />
+            )}
+            <SunMoonDetails day={day} time={time} />
+            {!isLand && date === time.today && (
+              <MeasurementDetails
+                day={day}
+                nowMs={time.nowMs}
+                buoys={buoys}
+                waterLevel={gauge.entry?.payload}
+              />
+            )}
+          </Section>
+          {props.children}
+        </DeferredSections>
       </ScrollBody>
     </Sheet>
   );
@@ -213,5 +235,6 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TARGET_SIZE / 2,
   },
   body: { paddingTop: 8, gap: 16 },
+  sections: { gap: 16 },
   group: { gap: 8 },
 });

@@ -95,7 +95,10 @@ function StatefulSheet({ position }) {
 }
 
 function waitUntilLoaded() {
-  return waitFor(() => expect(screen.queryAllByText(/…/).length).toBe(0));
+  return waitFor(() => {
+    expect(screen.queryAllByText(/…/).length).toBe(0);
+    expect(screen.root.findAllByProps({ 'aria-busy': true }).length).toBe(0);
+  });
 }
 
 async function renderOnDevice({ store }, element, selectedTime = PRESENT_TIME) {
