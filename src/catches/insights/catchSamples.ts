@@ -1,5 +1,6 @@
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch, CatchConditions } from '@domain/records/collections';
+import { forEachInSteps, type Steps } from '@domain/steps';
 import { getLocalDate, getTimeOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 
@@ -20,7 +21,7 @@ function calculateLocalTime({ caughtAt, lat, lon }: Catch): LocalTime {
 
 const getLocalTime = memoizeByIdentity(calculateLocalTime);
 
-export function createCatchSample(catchRecord: Catch, snapshot?: CatchConditions): CatchSample {
+function createCatchSample(catchRecord: Catch, snapshot?: CatchConditions): CatchSample {
   const localTime = getLocalTime(catchRecord);
   return {
     date: localTime.date,
@@ -29,6 +30,17 @@ export function createCatchSample(catchRecord: Catch, snapshot?: CatchConditions
     tideStage: snapshot?.tideStage,
     sstF: snapshot?.sstF,
   };
+}
+
+export function* createCatchSamples(
+  catches: readonly Catch[],
+  snapshotsByCatchId: ReadonlyMap<string, CatchConditions>,
+): Steps<CatchSample[]> {
+  const samples: CatchSample[] = [];
+  yield* forEachInSteps(catches, (catchRecord) =>
+    samples.push(createCatchSample(catchRecord, snapshotsByCatchId.get(catchRecord.id))),
+  );
+  return samples;
 }
 
 export function countDays(samples: readonly CatchSample[]): number {

@@ -1,8 +1,8 @@
 import type { Catch, CatchConditions } from '@domain/records/collections';
-import { forEachInSteps, type Steps } from '@domain/steps';
+import type { Steps } from '@domain/steps';
 import { getLocalDate, getTimeOfDayMs } from '@domain/time/localDates';
 import { getMidpointMs, type TimeRange } from '@domain/time/timeRange';
-import { createCatchSample, type CatchSample } from '@/catches/insights/catchSamples';
+import { createCatchSamples, type CatchSample } from '@/catches/insights/catchSamples';
 import {
   groupByMoonPhase,
   groupByTideStage,
@@ -33,11 +33,7 @@ export function* findLogPatterns(
   catches: readonly Catch[],
   snapshots: readonly CatchConditions[],
 ): Steps<LogPattern[]> {
-  const snapshotsByCatchId = indexCatchConditions(catches, snapshots);
-  const samples: CatchSample[] = [];
-  yield* forEachInSteps(catches, (catchRecord) =>
-    samples.push(createCatchSample(catchRecord, snapshotsByCatchId.get(catchRecord.id))),
-  );
+  const samples = yield* createCatchSamples(catches, indexCatchConditions(catches, snapshots));
   const patterns: LogPattern[] = [];
   for (const grouping of GROUPINGS) {
     const { dominantCategory: category, catchCount } = findPattern(grouping.groupSamples(samples));

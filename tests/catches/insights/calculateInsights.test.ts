@@ -1,4 +1,5 @@
 import { DAY_MS } from '@domain/durations';
+import { runStepsSync } from '@domain/steps';
 import { buildCatchFields, buildRecord } from '@tests/support/recordFields';
 import { calculateInsights } from '@/catches/insights/calculateInsights';
 
@@ -12,7 +13,8 @@ function calculateInsight(title, entries, units = 'imperial') {
     buildRecord(`catch-${index}`, buildCatchFields({ ...TAMPA_BAY, ...entry })),
   );
   const snapshots = new Map(catches.map(({ id }, index) => [id, entries[index]]));
-  return calculateInsights(catches, snapshots, units).find((insight) => insight.title === title);
+  const insights = runStepsSync(calculateInsights(catches, snapshots, units));
+  return insights.find((insight) => insight.title === title);
 }
 
 function countByCategory(...args) {

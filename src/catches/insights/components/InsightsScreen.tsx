@@ -1,12 +1,16 @@
-import type { Catch } from '@domain/records/collections';
+import { useCallback } from 'react';
+import type { Catch, CatchConditions } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatCount, formatNumber } from '@domain/text/numberText';
+import type { UnitSystem } from '@domain/units';
 import { useRecords } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { BarChart, type ChartBar } from '@/ui/charts/BarChart';
+import { useSteps } from '@/ui/hooks/useSteps';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
+import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { formatCatchCount } from '../../catchLog';
 import { CatchSummarySheet } from '../../components/CatchSummarySheet';
@@ -103,15 +107,31 @@ function PatternSummary({ insights }: { insights: Insight[] }) {
   );
 }
 
+/** The count is part of the result, because the charts outlast a change of `catches` briefly. */
+function* summarizeCatches(
+  catches: readonly Catch[],
+  snapshots: readonly CatchConditions[],
+  units: UnitSystem,
+) {
+  const snapshotsByCatchId = indexCatchConditions(catches, snapshots);
+  const insights = yield* calculateInsights(catches, snapshotsByCatchId, units);
+  return { insights, totalCatchCount: catches.length };
+}
+
 function Insights({ catches }: { catches: readonly Catch[] }) {
   const { units } = useUnits();
   const snapshots = useRecords('catchConditions');
-  const insights = calculateInsights(catches, indexCatchConditions(catches, snapshots), units);
+  const result = useSteps(
+    useCallback(() => summarizeCatches(catches, snapshots, units), [catches, snapshots, units]),
+  );
+  if (!result) return <LoadingState />;
+
+  const { insights, totalCatchCount } = result;
   return (
     <>
       <PatternSummary insights={insights} />
       {insights.map((insight) => (
-        <InsightChart key={insight.title} insight={insight} totalCatchCount={catches.length} />
+        <InsightChart key={insight.title} insight={insight} totalCatchCount={totalCatchCount} />
       ))}
     </>
   );
