@@ -89,11 +89,21 @@ function createUpgradeReading(
   return { ...metadata, boatId, engineNumber: engine.number, readAt, hours };
 }
 
+// Several sections of one screen ask for the same logs.
+const lastCalculationsByBoat = new WeakMap<Boat, { inputs: unknown[]; logs: EngineLog[] }>();
+
+/** Reuses its last result for the same `boat`, arrays and date. None of them may be mutated. */
 export function calculateEngineLogs(
   boat: Boat,
   { meterReadings, trips, serviceItems, serviceRecords }: MeterRecords,
   today: LocalDate,
 ): EngineLog[] {
+  const inputs = [meterReadings, trips, serviceItems, serviceRecords, today];
+  const lastCalculation = lastCalculationsByBoat.get(boat);
+  if (lastCalculation?.inputs.every((input, index) => input === inputs[index])) {
+    return lastCalculation.logs;
+  }
+
   const isOfBoat = ({ boatId }: { boatId: string }) => boatId === boat.id;
   const itemIds = new Set(serviceItems.filter(isOfBoat).map(({ id }) => id));
   const records = {
@@ -102,7 +112,7 @@ export function calculateEngineLogs(
     trips: trips.filter((trip) => isOfBoat(trip) && trip.state === 'ended'),
     serviceRecords: serviceRecords.filter(({ serviceItemId }) => itemIds.has(serviceItemId)),
   };
-  return listEngines(boat, meterReadings).map((engine) => {
+  const logs = listEngines(boat, meterReadings).map((engine) => {
     const readings = records.meterReadings.concat(
       createUpgradeReading(records, engine, today) ?? [],
     );
@@ -112,6 +122,8 @@ export function calculateEngineLogs(
     const events = meter.steps.map(({ event }) => event);
     return { ...engine, ...meter, newMeters: events.filter(({ kind }) => kind === 'newMeter') };
   });
+  lastCalculationsByBoat.set(boat, { inputs, logs });
+  return logs;
 }
 
 /** Returns the most that an engine has plausibly run from the event `earlier` until `timeMs`. */

@@ -75,13 +75,15 @@ export function getZoneTreeId(south: number, west: number): string {
 }
 
 function getZoneTree(treeId: string): ZoneTree {
-  // `require` defers the evaluation of the file until its first use.
-  const file: ZoneTreeFile = require('../../assets/timeZones/trees.json');
-  const encodedTree = file[treeId];
-  if (encodedTree && !zoneTrees.has(treeId)) {
-    zoneTrees.set(treeId, decompressJson(strToU8(atob(encodedTree), true)));
+  let tree = zoneTrees.get(treeId);
+  if (tree === undefined) {
+    // `require` defers the evaluation of the file until its first use.
+    const file: ZoneTreeFile = require('../../assets/timeZones/trees.json');
+    const encodedTree = file[treeId];
+    tree = encodedTree ? decompressJson<ZoneTree>(strToU8(atob(encodedTree), true)) : null;
+    zoneTrees.set(treeId, tree);
   }
-  return zoneTrees.get(treeId) ?? null;
+  return tree;
 }
 
 /** `x` and `y` are fractions of the tree's square, from its south-west corner. */

@@ -12,7 +12,7 @@ import { sortNewestFirst } from './catchOrder';
 import { createSpotFinder } from './catchSpots';
 import { getCatchDate } from './catchTimes';
 import { calculatePersonalBests } from './personalBests';
-import { getSpeciesKey, getSpeciesName, groupBySpecies } from './species/speciesNames';
+import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
 
 const PAGE_SIZE = 200;
 
@@ -59,7 +59,7 @@ function isInDateRange(catchRecord: Catch, { startDate, endDate }: DateRange): b
 // A space separates the fields, so that no word matches across two of them.
 const getCatchSearchKey = memoizeByIdentity(
   ({ species, bait = '', technique = '', notes = '' }: Catch) =>
-    [species, getSpeciesName(species), bait, technique, notes].map(createSearchKey).join(' '),
+    `${getSpeciesKey(species)} ${[species, bait, technique, notes].map(createSearchKey).join(' ')}`,
 );
 
 const getSpotSearchKey = memoizeByIdentity(({ name }: Spot) => createSearchKey(name));

@@ -260,3 +260,12 @@ describe('a boat of release 1.0', () => {
     );
   });
 });
+
+test('the same boat has new hours once its trips are replaced', () => {
+  const records = { trips: [], serviceItems: [], serviceRecords: [], meterReadings: [] };
+  calculateEngineLogs(boat, records, '2026-06-15');
+
+  const trips = [buildRecord('trip-1', buildTrip(1, 100, 104))];
+
+  expect(calculateEngineLogs(boat, { ...records, trips }, '2026-06-15')[0].meterHours).toBe(104);
+});
