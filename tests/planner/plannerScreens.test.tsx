@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@domain/durations';
-import { failingProvider } from '@tests/support/fixedProviders';
+import { rejectFetch } from '@tests/support/fixedProviders';
 import {
   buildBoatFields,
   buildCatchConditionsFields,
@@ -433,10 +433,7 @@ describe('Best Times', () => {
   test.each(['advisories', 'marineForecast'])(
     'marks every window as unchecked when the %s provider fails',
     async (type) => {
-      await renderApp(
-        await createDevice({}, { [type]: failingProvider }),
-        `/best-times?${SPOT_QUERY}`,
-      );
+      await renderApp(await createDevice({}, { [type]: rejectFetch }), `/best-times?${SPOT_QUERY}`);
 
       await screen.findByText('Advisories unavailable');
       const windowButtons = await findWindowButtons();

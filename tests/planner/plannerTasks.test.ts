@@ -1,7 +1,7 @@
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { isInBounds } from '@domain/geo';
-import { createFixedProvider, failingProvider } from '@tests/support/fixedProviders';
+import { createFixedProvider, rejectFetch } from '@tests/support/fixedProviders';
 import {
   buildFloatPlanFields,
   buildPlanFields,
@@ -141,7 +141,7 @@ describe('the notice of a plan outside the limits', () => {
   });
 
   test('does not come when the forecast is unavailable', async () => {
-    device = await createScenarioDevice({}, { tile: failingProvider });
+    device = await createScenarioDevice({}, { tile: rejectFetch });
     await saveRun();
 
     await checkLimits();

@@ -1,4 +1,4 @@
-export const failingProvider = () => Promise.reject(new Error('Provider timeout'));
+export const rejectFetch = () => Promise.reject(new Error('Provider timeout'));
 
 /** Creates a provider that answers every key with `payload`. */
 export function createFixedProvider(payload, issuedAt = 0) {

@@ -36,7 +36,7 @@ import { OfficialForecastDetails } from './details/OfficialForecastDetails';
 import { SunMoonDetails } from './details/SunMoonDetails';
 import { WaterDetails } from './details/WaterDetails';
 import { ReadingsCard } from './summary/ReadingsCard';
-import { Verdict } from './summary/Verdict';
+import { OutlookSummary } from './summary/OutlookSummary';
 import { TideSection } from './tide/TideSection';
 import { DayPicker } from './timeline/DayPicker';
 import { DayTimeline } from './timeline/DayTimeline';
@@ -156,7 +156,7 @@ export function ConditionsSheet(props: Props) {
     >
       <ScrollBody contentContainerStyle={styles.body}>
         <View style={styles.group}>
-          <Verdict
+          <OutlookSummary
             day={day}
             timeMs={timeMs}
             time={time}

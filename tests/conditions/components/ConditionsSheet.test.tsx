@@ -8,7 +8,7 @@ import { COVERAGE_TEXT } from '@domain/conditions/coverage';
 import { findStation } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
 import { getZoneCellKey } from '@domain/zones/zoneCells';
-import { createFixedProvider, failingProvider } from '@tests/support/fixedProviders';
+import { createFixedProvider, rejectFetch } from '@tests/support/fixedProviders';
 import { openFormat1Device } from '@tests/support/format1/format1Device';
 import { buildOutline, createCellLookup } from '@tests/support/zones';
 import { ConditionsSheet } from '@/conditions/components/ConditionsSheet';
@@ -35,8 +35,8 @@ function createZoneProviders(advisories, headlines = []) {
   return {
     advisories: createFixedProvider(advisories),
     marineForecast: createFixedProvider({ headlines, periods }, NOW_MS),
-    tile: failingProvider,
-    depth: failingProvider,
+    tile: rejectFetch,
+    depth: rejectFetch,
   };
 }
 
@@ -172,7 +172,7 @@ describe('summary', () => {
       { kind: 'low', timeMs: NOW_MS, heightFt: 0.5 },
       { kind: 'high', timeMs: NOW_MS + 6 * HOUR_MS, heightFt: 4.2 },
     ];
-    const providers = { tideExtremes: createFixedProvider(extremes), tideCurve: failingProvider };
+    const providers = { tideExtremes: createFixedProvider(extremes), tideCurve: rejectFetch };
 
     await renderSheet(ST_PETERSBURG, await createDevice(providers));
 
@@ -448,7 +448,7 @@ describe('advisories', () => {
   test.each(['advisories', 'zonePolygons', 'marineForecast'])(
     'a failed %s source reads as unavailable',
     async (type) => {
-      const providers = { ...createZoneProviders([]), [type]: failingProvider };
+      const providers = { ...createZoneProviders([]), [type]: rejectFetch };
 
       await renderSheet(OFF_TAMPA_BAY, await createDevice(providers));
 
@@ -484,7 +484,7 @@ describe('tides', () => {
       { kind: 'high', timeMs: Date.parse('2027-03-10T22:30-05:00'), heightFt: 2.3 },
       { kind: 'low', timeMs: Date.parse('2027-03-11T09:05-05:00'), heightFt: -0.6 },
     ];
-    const providers = { tideExtremes: createFixedProvider(extremes), tideCurve: failingProvider };
+    const providers = { tideExtremes: createFixedProvider(extremes), tideCurve: rejectFetch };
     await renderSheet(ST_PETERSBURG, await createDevice(providers));
 
     await selectDate('2027-03-10');
@@ -574,7 +574,7 @@ describe('details', () => {
 
 describe('a failed source', () => {
   test('leaves the other sections intact', async () => {
-    await renderSheet(OFF_TAMPA_BAY, await createDevice({ tile: failingProvider }));
+    await renderSheet(OFF_TAMPA_BAY, await createDevice({ tile: rejectFetch }));
 
     expect(screen.getByText('Couldn’t update forecast, currents, water')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^48-hour tide curve/)).toBeOnTheScreen();
@@ -582,7 +582,7 @@ describe('a failed source', () => {
   });
 
   test('loads when the user tries again', async () => {
-    const buoys = jest.fn(failingProvider);
+    const buoys = jest.fn(rejectFetch);
     await renderSheet(OFF_TAMPA_BAY, await createDevice({ buoys }));
     buoys.mockImplementation(MEMOIZED_PROVIDERS.buoys);
 
@@ -705,7 +705,7 @@ describe('beside a bay', () => {
   });
 
   test('the unavailable advisories of a neighbor do not read as none', async () => {
-    await renderSheet(BAY_POINT, await createDevice(createProviders(failingProvider)));
+    await renderSheet(BAY_POINT, await createDevice(createProviders(rejectFetch)));
 
     expect(screen.getByText(/Advisories unavailable/)).toBeOnTheScreen();
     expect(screen.getByText(/next zone: Coastal waters/)).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { getSampleZoneCell } from '@dev/functions/providers/fakeZones';
 import { HOUR_MS } from '@domain/durations';
 import { findZones, listMatchedZones } from '@domain/zones/findZones';
-import { createFixedProvider, failingProvider } from '@tests/support/fixedProviders';
+import { createFixedProvider, rejectFetch } from '@tests/support/fixedProviders';
 import { findMap, pressButton, renderApp, restartApp } from '@tests/support/renderApp';
 import { updateLayerState } from '@/conditions/layers/layerState';
 import { updateLayerSelection } from '@/home/layers/layerSelection';
@@ -60,7 +60,7 @@ test("the summary has the advisory of the slider's time, until Now is pressed", 
 });
 
 test('unavailable advisories do not read as none', async () => {
-  await renderMap(failingProvider);
+  await renderMap(rejectFetch);
 
   expect(await findSummary(/.*Advisories unavailable/)).toBeOnTheScreen();
 });

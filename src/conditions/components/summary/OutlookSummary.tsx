@@ -73,7 +73,7 @@ function LimitsLine(props: Props) {
 }
 
 /** Answers "can I go?" for `timeMs`, by the rule that the planner uses. */
-export function Verdict(props: Props) {
+export function OutlookSummary(props: Props) {
   const { day, timeMs, time, getOutlook } = props;
   if (day.point.surface === 'land') {
     return (
