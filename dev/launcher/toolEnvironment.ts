@@ -29,6 +29,8 @@ export function configureToolEnvironment(): void {
     npm_config_offline: 'true',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    // The optimizing compiler costs the Firestore emulator more CPU time than it saves.
+    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
   });
 }
 

@@ -10,5 +10,12 @@ export function connectAdminApp(projectId = `demo-${randomUUID()}`) {
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${getPorts().auth}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
   const app = initializeApp({ projectId }, randomUUID());
-  return { firestore: getFirestore(app), auth: getAuth(app), disconnect: () => deleteApp(app) };
+  const documentsUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  return {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    /** Empties the project, which is much faster than creating another. */
+    clearFirestore: () => fetch(documentsUrl, { method: 'DELETE' }),
+    disconnect: () => deleteApp(app),
+  };
 }

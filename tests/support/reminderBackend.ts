@@ -19,9 +19,8 @@ import {
 
 const START_TIME_MS = Date.parse('2026-06-15T12:00:00-04:00');
 
-/** The scheduled function with a fake gateway and clock, on an emulator project of its own. */
-export function createReminderBackend() {
-  const { firestore, disconnect } = connectAdminApp();
+/** The scheduled function with a fake gateway and clock, by default on a new emulator project. */
+export function createReminderBackend({ firestore, disconnect } = connectAdminApp()) {
   const pushGateway = createMemoryPushGateway();
   const clock = createFakeClock(START_TIME_MS);
 

@@ -14,7 +14,7 @@ export function createResult(payload) {
  * Each call runs on newly created functions, as if on another instance.
  */
 export function setUpConditionsBackend() {
-  let adminApp;
+  const adminApp = connectAdminApp();
 
   const backend = {
     getTimeMs: () => backend.nowMs,
@@ -28,11 +28,11 @@ export function setUpConditionsBackend() {
   };
 
   beforeEach(() => {
-    adminApp = connectAdminApp();
     Object.assign(backend, { firestore: adminApp.firestore, providers: {}, nowMs: START_MS });
   });
 
-  afterEach(() => adminApp.disconnect());
+  afterEach(() => adminApp.clearFirestore());
+  afterAll(() => adminApp.disconnect());
 
   return backend;
 }

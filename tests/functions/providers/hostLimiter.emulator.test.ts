@@ -12,15 +12,15 @@ const THROTTLING_POLICY = {
   throttling: { statuses: [403], backoffMs: MINUTE_MS },
 };
 
-let adminApp;
+const adminApp = connectAdminApp();
 let clockOffsetMs;
 
 beforeEach(() => {
-  adminApp = connectAdminApp();
   clockOffsetMs = 0;
 });
 
-afterEach(() => adminApp.disconnect());
+afterEach(() => adminApp.clearFirestore());
+afterAll(() => adminApp.disconnect());
 
 /** Uses a new limiter for each request, as separate function instances do. */
 function scheduleRequest(policy, sendRequest = async () => 'body', signal) {

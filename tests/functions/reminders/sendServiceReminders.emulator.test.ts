@@ -6,6 +6,7 @@ import {
   LEASE_DURATION_MS,
   readDueStates,
 } from '@functions/reminders/reminderQueue';
+import { connectAdminApp } from '@tests/support/adminApp';
 import {
   buildBoatFields,
   buildProfileFields,
@@ -21,6 +22,7 @@ jest.mock('firebase-functions/logger');
 const ITEM_PATH = 'serviceItems/service-item-1';
 const BY_DAYS = { intervalDays: 365, lastDoneAt: '2026-01-01' };
 
+const adminApp = connectAdminApp();
 let backend;
 
 const writeRecord = (path, fields) => backend.writeRecord(`user-1/${path}`, fields);
@@ -39,11 +41,12 @@ async function countPushesOfRun() {
 }
 
 beforeEach(async () => {
-  backend = createReminderBackend();
+  backend = createReminderBackend(adminApp);
   await backend.addUser('user-1');
   await backend.runReminders();
 });
-afterEach(() => backend.disconnect());
+afterEach(() => adminApp.clearFirestore());
+afterAll(() => adminApp.disconnect());
 
 test('a trip that passes the interval pushes the task and the boat', async () => {
   await writeRecord('trips/trip-1', buildTripFields({ startHours: 100, endHours: 104 }));
