@@ -49,9 +49,10 @@ describe('home region', () => {
 
   test('a search for "NC" lists only the regions of North Carolina', async () => {
     await renderApp(device, '/settings');
+    const settingsRadioCount = (await screen.findAllByRole('radio')).length;
     await pressButton('Home region');
     await fillField('Search', 'NC');
-    expect(screen.getAllByRole('radio')).toHaveLength(3);
+    expect(screen.getAllByRole('radio')).toHaveLength(settingsRadioCount + 3);
     expect(screen.getAllByRole('radio', { name: /North Carolina/ })).toHaveLength(3);
   });
 });

@@ -1,14 +1,7 @@
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
+import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { FakeDialogHost } from '@dev/fakes/FakeDialogHost';
-import { createFakeDialogs } from '@dev/fakes/fakeDialogs';
-import { createFakeNetwork } from '@dev/fakes/fakeNetwork';
-import { createFakeClock, createFakeLifecycle, createFakeLogger } from '@dev/fakes/fakeSystem';
-import { FakeDateTimePicker } from '@dev/fakes/fakeViews';
-import { createMemoryStorage } from '@dev/fakes/memoryStorage';
-import { createAppStore } from '@/store/appStore';
 import { updateProfile } from '@/store/profile';
-import { openSession } from '@/store/session';
 import { StoreProvider } from '@/store/StoreContext';
 import { UiProvider } from '@/ui/UiProvider';
 
@@ -16,18 +9,7 @@ const NOON_MS = Date.parse('2027-01-07T12:00-05:00');
 
 /** Renders `element` for a signed-in user, without the app's routes or background work. */
 export async function renderUi(element, profile = {}) {
-  const services = {
-    storage: createMemoryStorage(),
-    clock: createFakeClock(NOON_MS),
-    ids: { createId: randomUUID },
-    network: createFakeNetwork(),
-    lifecycle: createFakeLifecycle(),
-    logger: createFakeLogger(),
-    dialogs: createFakeDialogs(),
-    DateTimePicker: FakeDateTimePicker,
-  };
-  const store = createAppStore(services);
-  await openSession(store, { uid: 'user-1', email: null, provider: 'password' });
+  const { store, services } = await signUpInMemory({ timeMs: NOON_MS });
   await updateProfile(store, profile);
   render(
     <StoreProvider store={store}>
