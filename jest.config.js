@@ -130,6 +130,7 @@ function selectProjects() {
 
 module.exports = {
   projects: selectProjects(),
+  testSequencer: '<rootDir>/tests/support/testSequencer.js',
   // A cold transform cache adds minutes to the first screen test.
   testTimeout: 240_000,
   workerIdleMemoryLimit: '1500MB',
