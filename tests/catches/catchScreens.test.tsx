@@ -138,14 +138,12 @@ describe('insights', () => {
 
   /** Saves one catch a day, all at one position. */
   function renderWithDailyCatches(url, ...groups) {
-    const catches = groups
-      .flat()
-      .map((fields, index) => ({
-        ...fields,
-        lat: 27.6,
-        lon: -82.9,
-        caughtAt: NOW_MS - index * DAY_MS,
-      }));
+    const catches = groups.flat().map((fields, index) => ({
+      ...fields,
+      lat: 27.6,
+      lon: -82.9,
+      caughtAt: NOW_MS - index * DAY_MS,
+    }));
     return renderWithCatches(url, ...catches);
   }
 
