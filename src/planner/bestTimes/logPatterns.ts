@@ -33,10 +33,14 @@ export function* findLogPatterns(
   catches: readonly Catch[],
   snapshots: readonly CatchConditions[],
 ): Steps<LogPattern[]> {
-  const samples = yield* createCatchSamples(catches, indexCatchConditions(catches, snapshots));
+  const snapshotsByCatchId = indexCatchConditions(catches, snapshots);
+  yield 0;
+  const samples = yield* createCatchSamples(catches, snapshotsByCatchId);
   const patterns: LogPattern[] = [];
   for (const grouping of GROUPINGS) {
-    const { dominantCategory: category, catchCount } = findPattern(grouping.groupSamples(samples));
+    const categories = grouping.groupSamples(samples);
+    yield 1;
+    const { dominantCategory: category, catchCount } = findPattern(categories);
     if (category) {
       patterns.push({
         ...grouping,
