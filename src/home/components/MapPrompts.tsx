@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+import { useTrayCatch } from '@/catches/components/CatchTray';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, setLocalState, useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
@@ -83,6 +84,7 @@ export function MapPrompts({ isUnderWay }: { isUnderWay: boolean }) {
   const isSignInExpired = useSyncStatus().failure === 'signInExpired';
   const isSetupOffered = useIsSetupOffered();
   const isHintDismissed = useLocalState(isHintDismissedState);
+  const isTrayOpen = useTrayCatch() !== undefined;
   const setupDismissal = useAction('Couldn’t close this card', () => closeSetup(store));
 
   // A user who has opened Spot Detail no longer needs the hint.
@@ -103,7 +105,7 @@ export function MapPrompts({ isUnderWay }: { isUnderWay: boolean }) {
       />
     );
   }
-  if (isUnderWay) return null;
+  if (isUnderWay || isTrayOpen) return null;
   if (isSetupOffered) {
     return (
       <PromptCard

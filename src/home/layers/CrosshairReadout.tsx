@@ -34,7 +34,7 @@ import { Pressable } from '@/ui/Pressable';
 import { PRESSED_OPACITY } from '@/ui/theme/metrics';
 import { useSelectedLayerView } from './LayerViewContext';
 
-const CROSSHAIR_RADIUS = 36;
+const CROSSHAIR_RADIUS = 32;
 const CARD_WIDTH = 264;
 
 /** A valtio proxy, so that a frame of a pan renders nothing but the readout. */
@@ -149,7 +149,7 @@ const styles = StyleSheet.create({
     rowGap: 4,
     borderRadius: 18,
     paddingHorizontal: 10,
-    paddingVertical: 8,
+    paddingVertical: 6,
   },
   leftReading: { width: '47%', paddingRight: 4 },
   rightReading: { width: '53%' },
