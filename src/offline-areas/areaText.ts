@@ -25,7 +25,9 @@ const MAX_PENDING_PART_COUNT = 4;
 
 export function formatFileSize(sizeBytes: number): string {
   const sizeKb = Math.ceil(sizeBytes / BYTES_PER_KB);
-  return sizeKb < KB_PER_MB ? `${sizeKb} KB` : `${formatNumber(sizeKb / KB_PER_MB, 1, 1)} MB`;
+  return sizeKb < KB_PER_MB
+    ? `${sizeKb}\u00a0KB`
+    : `${formatNumber(sizeKb / KB_PER_MB, 1, 1)}\u00a0MB`;
 }
 
 export function formatWidth(widthNm: number, units: UnitSystem): string {

@@ -7,10 +7,10 @@ import {
 } from '@/offline-areas/areaText';
 
 test.each([
-  [140, '1 KB'],
-  [350_000, '350 KB'],
-  [999_500, '1.0 MB'],
-  [2_440_000, '2.4 MB'],
+  [140, '1\u00a0KB'],
+  [350_000, '350\u00a0KB'],
+  [999_500, '1.0\u00a0MB'],
+  [2_440_000, '2.4\u00a0MB'],
 ])('%d bytes read as %s', (sizeBytes, expectedText) => {
   expect(formatFileSize(sizeBytes)).toBe(expectedText);
 });

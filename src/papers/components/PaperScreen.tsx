@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { PAPER_KIND_NAMES } from '@domain/records/papers';
 import { joinText } from '@domain/text/joinText';
 import { MISSING_VALUE } from '@domain/text/numberText';
+import { formatDate } from '@domain/time/timeText';
 import { LargePhoto } from '@/boats/components/LargePhoto';
+import { getExpiryStatus } from '@/reminders/expiry';
 import { ExpiryLabel } from '@/reminders/ExpiryBadge';
 import { useRecord } from '@/store/useRecords';
 import { HeaderButton } from '@/ui/HeaderBar';
@@ -35,6 +37,9 @@ export function PaperScreen({ id }: { id: string }) {
             </Text>
           </View>
           {!!paper.expiresOn && <ExpiryLabel expiresOn={paper.expiresOn} today={today} />}
+          {!!paper.expiresOn && getExpiryStatus(paper.expiresOn, today) === 'expiring' && (
+            <Text variant="caption">Valid through {formatDate(paper.expiresOn)}</Text>
+          )}
         </Section>
         {paper.photoIds?.map((photoId, index) => (
           <LargePhoto

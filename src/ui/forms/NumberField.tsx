@@ -45,6 +45,7 @@ export function NumberField<Values>({
   // The keys stay after a blur, so that the next field does not move under the user's thumb.
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
   const symbolParts = splitUnitSymbol(unit.symbol ?? '');
+  const unitText = text ? symbolParts.suffix : unit.symbol;
   const hasTypedUnit = /[a-z"]/i.test(text);
 
   return (
@@ -62,7 +63,7 @@ export function NumberField<Values>({
           onFocus={() => setHasBeenFocused(true)}
           style={styles.input}
         />
-        {!!symbolParts.suffix && !hasTypedUnit && <Text variant="unit">{symbolParts.suffix}</Text>}
+        {!!symbolParts.suffix && !hasTypedUnit && <Text variant="unit">{unitText}</Text>}
       </InlineField>
       {hasBeenFocused && unit.extraKeys.length > 0 && (
         <View style={styles.keys}>
