@@ -17,7 +17,7 @@ const { values: options, positionals } = parseArgs({
   },
 });
 
-/** Returns the errors that the scenario threw or that the page logged. */
+/** Prints the errors that the scenario threw or that the page logged, and returns their count. */
 async function runScenario(browser, name, scenario, isSeeded) {
   const app = await openPreview(browser, { ...options, isSeeded });
   try {
@@ -27,7 +27,8 @@ async function runScenario(browser, name, scenario, isSeeded) {
     await app.captureScreen(`failed-${name}`);
   }
   await app.page.context().close();
-  return app.errors.map((message) => `${name}: ${message}`);
+  new Set(app.errors).forEach((message) => console.error(`${name}: ${message}`));
+  return app.errors.length;
 }
 
 async function captureScreens() {
@@ -35,17 +36,16 @@ async function captureScreens() {
     .map((fileName) => path.parse(fileName).name)
     .filter((name) => positionals.length === 0 || positionals.includes(name));
   const browser = await launchChromium();
-  const errors = [];
+  let errorCount = 0;
   for (const name of names) {
     const { captureSeeded, captureEmpty } = await import(
       path.join(SCENARIO_DIRECTORY, `${name}.ts`)
     );
-    if (captureSeeded) errors.push(...(await runScenario(browser, name, captureSeeded, true)));
-    if (captureEmpty) errors.push(...(await runScenario(browser, name, captureEmpty, false)));
+    if (captureSeeded) errorCount += await runScenario(browser, name, captureSeeded, true);
+    if (captureEmpty) errorCount += await runScenario(browser, name, captureEmpty, false);
   }
   await browser.close();
-  new Set(errors).forEach((message) => console.error(message));
-  process.exit(errors.length === 0 ? 0 : 1);
+  process.exit(errorCount === 0 ? 0 : 1);
 }
 
 void captureScreens();

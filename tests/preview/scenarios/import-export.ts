@@ -29,10 +29,6 @@ const TRACK = `<gpx><trk><name>Ledges</name><trkseg>
   <trkpt lat="27.6" lon="-83.1"><time>2019-06-13T11:50:00Z</time></trkpt>
 </trkseg></trk></gpx>`;
 
-function pressRow(app, namePattern) {
-  return app.page.getByRole('button', { name: namePattern }).click();
-}
-
 async function chooseFile(app, name, text) {
   const chooserPromise = app.page.waitForEvent('filechooser');
   await app.pressButton('Choose File');
@@ -46,23 +42,23 @@ export async function captureSeeded(app) {
   await app.captureScreen('import-export');
   await chooseFile(app, 'gulf-numbers.csv', WAYPOINT_LIST);
   await app.captureScreen('import-hemisphere');
-  await pressRow(app, /^West/);
+  await app.pressButton(/^West/);
   await app.captureScreen('import-preview');
   await app.page.getByRole('radio', { name: '2 problems' }).click();
-  await app.captureScreen('import-problems');
+  await app.captureScreen('import-problems', { height: 900 });
   await app.pressButton('Import');
   await app.captureScreen('import-result');
   await app.pressButton('Done');
   await chooseFile(app, 'gulf-numbers.csv', WAYPOINT_LIST);
-  await pressRow(app, /^West/);
+  await app.pressButton(/^West/);
   await app.captureScreen('import-duplicates');
   await app.pressButton('Cancel');
   await app.captureScreen('import-last');
 
   await chooseFile(app, 'fishing-log.csv', CATCH_LOG);
-  await pressRow(app, /^Month first/);
+  await app.pressButton(/^Month first/);
   await app.captureScreen('import-location');
-  await pressRow(app, /^Choose a location/);
+  await app.pressButton(/^Choose a location/);
   await app.pressButton('Done');
   await app.captureScreen('import-catches', { height: 1300 });
   await app.pressButton('Change');
