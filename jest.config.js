@@ -133,5 +133,6 @@ module.exports = {
   testSequencer: '<rootDir>/tests/support/testSequencer.js',
   // A cold transform cache adds minutes to the first screen test.
   testTimeout: 240_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
 };
