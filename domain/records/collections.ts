@@ -13,6 +13,11 @@ import { floatPlanFields, runFields } from './runs';
 import { spotFields } from './spots';
 import { trackFields, tripFields } from './trips';
 
+type Constraint<Fields, FieldName = keyof Fields & string> = {
+  fieldNames: FieldName[];
+  isSatisfied(fields: Fields): boolean;
+};
+
 /** Everything that the store, the sync and the rules know about a collection. */
 type Descriptor<Fields, ParentName, FieldName = keyof Fields & string> = {
   /** What the user calls one record. */
@@ -26,7 +31,7 @@ type Descriptor<Fields, ParentName, FieldName = keyof Fields & string> = {
   /** The fields of a group form one value, such as a position, and merge as one. */
   fieldGroups?: FieldName[][];
   /** These fields merge as one only if merging them separately would fail `isSatisfied`. */
-  constraints?: { fieldNames: FieldName[]; isSatisfied(fields: Fields): boolean }[];
+  constraints?: Constraint<Fields, FieldName>[];
   /** Lists of ids that merge element by element. */
   setFields?: FieldName[];
   /** A string that is kept in a file and loaded on demand. Its record merges as a whole. */
@@ -45,6 +50,19 @@ function defineCollection<Schema extends z.ZodObject, const ParentName extends s
 ) {
   return { schema, ...descriptor };
 }
+
+const TRIP_HOURS_CONSTRAINTS: Constraint<z.infer<typeof tripFields>>[] = [
+  {
+    fieldNames: ['startHours', 'endHours'],
+    isSatisfied: ({ startHours = 0, endHours = Infinity }) => endHours >= startHours,
+  },
+  ...ENGINE_NUMBERS.map((number) => ({
+    fieldNames: [`startHours${number}` as const, `endHours${number}` as const],
+    isSatisfied: (trip: z.infer<typeof tripFields>) =>
+      (trip[`endHours${number}`] ?? trip.endHours ?? Infinity) >=
+      (trip[`startHours${number}`] ?? trip.startHours ?? 0),
+  })),
+];
 
 /** The synchronized collections under `users/{uid}`. */
 export const COLLECTIONS = {
@@ -144,16 +162,12 @@ export const COLLECTIONS = {
         fieldNames: ['startAt', 'endAt'],
         isSatisfied: ({ startAt, endAt = Infinity }) => endAt >= startAt,
       },
+      ...TRIP_HOURS_CONSTRAINTS,
+      // An engine falls back to the shared readings, so its own pair alone may not resolve a conflict.
       {
-        fieldNames: ['startHours', 'endHours'],
-        isSatisfied: ({ startHours = 0, endHours = Infinity }) => endHours >= startHours,
+        fieldNames: TRIP_HOURS_CONSTRAINTS.flatMap(({ fieldNames }) => fieldNames),
+        isSatisfied: (trip) => TRIP_HOURS_CONSTRAINTS.every(({ isSatisfied }) => isSatisfied(trip)),
       },
-      ...ENGINE_NUMBERS.map((number) => ({
-        fieldNames: [`startHours${number}` as const, `endHours${number}` as const],
-        isSatisfied: (trip: z.infer<typeof tripFields>) =>
-          (trip[`endHours${number}`] ?? trip.endHours ?? Infinity) >=
-          (trip[`startHours${number}`] ?? trip.startHours ?? 0),
-      })),
     ],
   }),
   tracks: defineCollection(trackFields, {

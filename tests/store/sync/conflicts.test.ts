@@ -152,6 +152,12 @@ describe.each(['first', 'second'])('when the %s phone syncs first', (leader) => 
     expect(await mergePatches('trips', { startHours }, { endHours: 105 })).toMatchObject(expected);
   });
 
+  test('an engine’s end hours never merge below the shared start hours', async () => {
+    await shareRecord('trips', buildTripFields({ startHours: 100, endHours: 120 }));
+    const merged = await mergePatches('trips', { startHours: 110 }, { endHours1: 105 });
+    expect(merged).toMatchObject({ startHours: 100, endHours1: 105 });
+  });
+
   test('a derived value does not replace an entered one', async () => {
     await shareRecord('trips', buildTripFields());
     await updateRecord(first, 'trips', 'id', { distanceNm: 40 });
