@@ -39,7 +39,7 @@ const NAMED_VIEW_FRACTION = 0.82;
 /** The widest view, in degrees of longitude, that names a place of each importance. */
 const MAX_LON_SPANS: Record<number, number> = { 1: 0.5, 2: 2, 3: 6, 4: 30 };
 
-export function projectPosition({ lat, lon }: Position, region: MapRegion): MapPoint {
+export function convertToMapPoint({ lat, lon }: Position, region: MapRegion): MapPoint {
   const pointsPerDegree = MIN_MAP_WIDTH / region.lonSpan;
   return {
     x: normalizeLon(lon - region.lon) * pointsPerDegree,
@@ -78,7 +78,7 @@ export function createBoxAllocator(
   spacing = 0,
 ): (box: LabelBox) => boolean {
   function projectBox({ position, width, height, offsetY = 0 }: LabelBox): Rectangle {
-    const { x, y } = projectPosition(position, region);
+    const { x, y } = convertToMapPoint(position, region);
     return { x, y: y + offsetY, width, height };
   }
 
@@ -103,8 +103,8 @@ export function* placeLabels<Label extends TextLabel>(
   const labels: Label[] = [];
 
   function measureDistance(first: Label, second: Label): number {
-    const start = projectPosition(first.position, region);
-    const end = projectPosition(second.position, region);
+    const start = convertToMapPoint(first.position, region);
+    const end = convertToMapPoint(second.position, region);
     return Math.hypot(end.x - start.x, end.y - start.y);
   }
 

@@ -2,7 +2,7 @@ import { isInBounds, type Position } from '@domain/geo';
 import type { MapRegion } from '@/services/mapView';
 import type { IconName } from '@/ui/Icon';
 import type { DiscColor } from '@/ui/theme/themes';
-import { createBoxAllocator, projectPosition, type LabelBox, type MapPoint } from './labelLayout';
+import { createBoxAllocator, convertToMapPoint, type LabelBox, type MapPoint } from './labelLayout';
 import { getRegionBounds } from './regions';
 
 export type MarkerGlyph = { icon: IconName; color: DiscColor };
@@ -30,7 +30,7 @@ export type MarkerStack = [MarkerGroup, ...MarkerGroup[]];
 
 // Sizes are in points.
 export const DISC_SIZE = 28;
-export const PIN_SIZE = { width: 48, height: 54 };
+export const SELECTED_PIN_SIZE = { width: 48, height: 54 };
 /** `offset` is from the center of the disc to the bottom of its name. */
 export const NAME_SIZE = { height: 18, maxWidth: 150, padding: 4, offset: DISC_SIZE / 2 + 2 };
 const NAME_CHARACTER_WIDTH = 7;
@@ -50,7 +50,7 @@ export function stackMarkerGroups(
   const anchors: { point: MapPoint; stack: MarkerStack }[] = [];
   const selectedGroups = groups.filter(({ isSelected }) => isSelected);
   for (const group of new Set([...selectedGroups, ...groups])) {
-    const point = projectPosition(group.position, region);
+    const point = convertToMapPoint(group.position, region);
     let nearestStack: MarkerStack | undefined;
     let nearestDistance = OVERLAP_DISTANCE;
     for (const anchor of anchors) {
@@ -77,8 +77,8 @@ function getNameBox({ position, name = '' }: Pick<MarkerGroup, 'position' | 'nam
 /** Returns the space of a pin at `position`, and of `name` above it. */
 export function getNamedPinBoxes(position: Position, name: string): LabelBox[] {
   return [
-    { position, ...PIN_SIZE, offsetY: PIN_SIZE.height / 2 },
-    { ...getNameBox({ position, name }), offsetY: PIN_SIZE.height + NAME_SIZE.height / 2 },
+    { position, ...SELECTED_PIN_SIZE, offsetY: SELECTED_PIN_SIZE.height / 2 },
+    { ...getNameBox({ position, name }), offsetY: SELECTED_PIN_SIZE.height + NAME_SIZE.height / 2 },
   ];
 }
 

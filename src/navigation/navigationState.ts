@@ -63,7 +63,7 @@ export function setDestination(store: AppStore, destination: Destination | null)
 }
 
 /** Resumes a stored Go To, and derives the drift and `isBoatMoving` from the map's fixes. */
-export function startNavigation(store: AppStore): Unsubscribe {
+export function startMotionTracking(store: AppStore): Unsubscribe {
   const state = getNavigationState(store);
   const motion = getMotionState(store);
   const camera = getHomeCamera(store);

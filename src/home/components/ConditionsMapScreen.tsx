@@ -16,7 +16,7 @@ import { doesRouteCoverMap } from '@/map/sheetOffset';
 import { getUserLocationState } from '@/map/userLocation';
 import { NavigationLayer } from '@/navigation/components/NavigationLayer';
 import { useDestination } from '@/navigation/hooks/useNavigationState';
-import { startNavigation } from '@/navigation/navigationState';
+import { startMotionTracking } from '@/navigation/navigationState';
 import { AreaOutlines } from '@/offline-areas/components/AreaOutlines';
 import { getSpotGlyph } from '@/spots/spotAppearance';
 import { useLocalState } from '@/store/localState';
@@ -60,7 +60,7 @@ function useUnderWayMode(camera: MapCamera): boolean {
   const hasDestination = useDestination() !== null;
   const { isFollowing } = useSnapshot(camera.state);
 
-  useEffect(() => startNavigation(store), [store, camera]);
+  useEffect(() => startMotionTracking(store), [store, camera]);
   useEffect(() => {
     if (!isRecording) return;
     followUser(store);

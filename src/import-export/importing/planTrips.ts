@@ -6,7 +6,7 @@ import { sortTrackPoints } from '@domain/tracks/trackOutliers';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords } from '@/store/records';
 import { measureTrack } from '@/trips/trackRecords';
-import { joinNoteParts, type ParsedTrack } from '../parsing/entries';
+import { joinNoteParts, type ImportedTrack } from '../parsing/entries';
 import { truncateNote, type PlannedItems } from './importItems';
 
 // A plotter appends to one track all season, and pauses it while switched off.
@@ -16,10 +16,10 @@ const MIN_POINT_INTERVAL_MS = 5 * SECOND_MS;
 const MAX_POINT_COUNT = 20_000;
 const TRIPS_PER_STEP = 1;
 
-type TrackSegment = ParsedTrack & { first: TimedPosition; last: TimedPosition };
+type TrackSegment = ImportedTrack & { first: TimedPosition; last: TimedPosition };
 
 /** Returns the parts of `track` between long gaps, without any that has a single point. */
-function splitTrack(track: ParsedTrack): TrackSegment[] {
+function splitTrack(track: ImportedTrack): TrackSegment[] {
   const segments: TrackSegment[] = [];
   for (const point of sortTrackPoints(track.points)) {
     const segment = segments.at(-1);
@@ -50,7 +50,7 @@ function downsampleSegment({ points, first, last }: TrackSegment): TimedPosition
 export function* planTrips(
   store: AppStore,
   plan: PlannedItems,
-  tracks: readonly ParsedTrack[],
+  tracks: readonly ImportedTrack[],
   boatId: string,
 ): Steps<void> {
   const createdAt = store.services.clock.getTimeMs();

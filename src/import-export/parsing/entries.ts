@@ -40,7 +40,7 @@ export type WaypointDetails = ParsedPosition & Partial<Omit<RecordFields<'spots'
 
 export type Waypoint = FileEntry & WaypointDetails & { isNameGenerated: boolean };
 
-export type ParsedTrack = FileEntry & { note?: string; points: TimedPosition[] };
+export type ImportedTrack = FileEntry & { note?: string; points: TimedPosition[] };
 
 /** `zone` is an IANA name or a UTC offset in milliseconds. Without it, the time is local. */
 export type WallClockTime = { date: LocalDate; timeOfDayMs: number; zone?: string | number };
@@ -67,7 +67,7 @@ export type SkippedEntry = FileEntry & { reason: string };
 export type ParsedEntries = {
   waypoints: Waypoint[];
   catches: ParsedCatch[];
-  tracks: ParsedTrack[];
+  tracks: ImportedTrack[];
   skippedEntries: SkippedEntry[];
   warnings: string[];
 };

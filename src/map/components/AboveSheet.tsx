@@ -9,7 +9,7 @@ import { getSheetState } from '../sheetOffset';
 const MAX_HEIGHT_FRACTION = 0.5;
 
 /** Returns the height that the open sheet covers above the bottom safe-area inset. */
-export function useSheetHeight(): number {
+export function useSheetInset(): number {
   const { heightFraction } = useSnapshot(getSheetState(useAppStore()));
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -20,7 +20,7 @@ export function useSheetHeight(): number {
 
 /** Raises controls that rest on the bottom safe-area inset by the height of the open sheet. */
 export function AboveSheet({ style, ...viewProps }: ViewProps) {
-  const offset = useSheetHeight();
+  const offset = useSheetInset();
   const offsetStyle = useAnimatedStyle(
     () => ({ transform: [{ translateY: withTiming(-offset) }] }),
     [offset],

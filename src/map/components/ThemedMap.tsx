@@ -25,7 +25,7 @@ import { useMapRegion } from '../hooks/useMapRegion';
 import { useLocationPermission } from '../hooks/useUserLocation';
 import { listViewPlaces } from '../labelLayout';
 import type { MarkerChoice } from '../markerGroups';
-import { useSheetHeight } from './AboveSheet';
+import { useSheetInset } from './AboveSheet';
 import { MapCredit } from './MapFooter';
 import { MapLabels } from './MapLabels';
 import { MarkerChoiceCard } from './MarkerChoiceCard';
@@ -86,7 +86,7 @@ export function ThemedMap({
   const isOffline = useIsOffline();
   const permission = useLocationPermission();
   const insets = useSafeAreaInsets();
-  const sheetHeight = useSheetHeight();
+  const sheetHeight = useSheetInset();
   const bottomInset = insets.bottom + (isUnderSheets ? sheetHeight : 0);
   const [initialRegion] = useState(() => getTargetRegion(camera));
   const [labelSpace] = useState(createLabelSpace);

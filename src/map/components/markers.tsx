@@ -7,7 +7,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
 import { getDiscColors, type DiscColor } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
-import { DISC_SIZE, NAME_SIZE, PIN_SIZE, type MarkerGlyph } from '../markerGroups';
+import { DISC_SIZE, NAME_SIZE, SELECTED_PIN_SIZE, type MarkerGlyph } from '../markerGroups';
 
 const MARKER_LAYOUTS = {
   name: { anchor: 'bottom', zIndex: 9 },
@@ -198,5 +198,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 2,
     transform: [{ rotate: '45deg' }],
   },
-  pinFrame: PIN_SIZE,
+  pinFrame: SELECTED_PIN_SIZE,
 });

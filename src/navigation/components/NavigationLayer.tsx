@@ -8,7 +8,7 @@ import { OutlinedPolyline } from '@/map/components/OutlinedPolyline';
 import { useReservedBoxes } from '@/map/hooks/useLabelSpace';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useUserFix } from '@/map/hooks/useUserLocation';
-import { getNamedPinBoxes, PIN_SIZE, type MarkerGlyph } from '@/map/markerGroups';
+import { getNamedPinBoxes, SELECTED_PIN_SIZE, type MarkerGlyph } from '@/map/markerGroups';
 import { useServices } from '@/services/ServicesContext';
 import { Text } from '@/ui/Text';
 import type { ThemeColor } from '@/ui/theme/themes';
@@ -145,7 +145,7 @@ function DestinationPin({ destination }: { destination: Destination }) {
       <NameMarker
         position={destination}
         name={destination.name}
-        offset={PIN_SIZE.height}
+        offset={SELECTED_PIN_SIZE.height}
         onPress={openDetail}
       />
     </>

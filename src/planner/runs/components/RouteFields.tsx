@@ -19,7 +19,7 @@ import { Row, type RowProps } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { doesLegCrossLand, listLegs, type Leg, type RunValues } from '../itinerary';
 import { createNamedPosition, type NamedPosition } from '../runForm';
-import { listDraftPoints, RouteOverlay, RoutePreview, type DraftRoute } from './RouteMap';
+import { listDraftPoints, RunRouteLayer, RoutePreview, type DraftRoute } from './RouteMap';
 
 type Props = { editor: EditorState<RunValues> };
 
@@ -190,7 +190,7 @@ export function RouteFields({ editor }: Props) {
           onPick={(position) => mapRequest.onPick(createNamedPosition(store, position))}
           onClose={() => setMapRequest(undefined)}
         >
-          <RouteOverlay route={route} />
+          <RunRouteLayer route={route} />
         </LocationPicker>
       )}
     </>

@@ -11,7 +11,7 @@ export function listDraftPoints({ dock, waypoints, destination }: DraftRoute): P
 }
 
 /** The children of a map that shows a run's route. */
-export function RouteOverlay({ route }: { route: DraftRoute }) {
+export function RunRouteLayer({ route }: { route: DraftRoute }) {
   const { dock, waypoints, destination } = route;
   return (
     <>
@@ -39,7 +39,7 @@ export function RoutePreview({ route }: { route: DraftRoute }) {
   if (points.length === 0) return null;
   return (
     <MapPreview accessibilityLabel="Map of the route" positions={points}>
-      <RouteOverlay route={route} />
+      <RunRouteLayer route={route} />
     </MapPreview>
   );
 }
