@@ -21,7 +21,7 @@ import {
   type Assessment,
   type Visit,
 } from './forecast/assessment';
-import { formatSeas } from './forecast/forecastText';
+import { formatWaves } from './forecast/forecastText';
 import { loadSiteConditions } from './forecast/sites';
 import { getPlanHref, getRunHref } from './planHrefs';
 import { getPlanVisit } from './planTime';
@@ -83,7 +83,7 @@ export function listUpcomingSchedules(store: AppStore): Schedule[] {
 }
 
 function formatNoticeBody({ weather, advisories }: Assessment, units: UnitSystem): string {
-  const weatherText = `Wind ${formatWindReading(weather, units)}. Seas ${formatSeas(weather, units)}.`;
+  const weatherText = `Wind ${formatWindReading(weather, units)}. Waves ${formatWaves(weather, units)}.`;
   return joinText([...advisories.map(({ name }) => name), weatherText], '. ');
 }
 

@@ -120,12 +120,12 @@ describe('Planner', () => {
     await savePlan(device, MORNING_WINDOW);
     await updateProfile(device.store, { units: 'metric' });
     await renderApp(device, '/plans/edit?id=plan-1');
-    await screen.findByLabelText('Seas: 0.3 m at 6 s');
+    await screen.findByLabelText('Waves: 0.3 m at 6 s');
 
     fireEvent(screen.getByLabelText('Date'), 'change', getJanuaryMs('13T12:00'));
 
     await screen.findByRole('heading', { name: 'Forecast for Wed 6–9 am' });
-    expect(screen.getByLabelText('Seas: 2.1 m at 6 s')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Waves: 2.1 m at 6 s')).toBeOnTheScreen();
   });
 
   test('saves the time of a plan', async () => {
@@ -145,7 +145,7 @@ describe('Planner', () => {
     await savePlan(device);
     await renderApp(device, '/plans');
 
-    expect(await screen.findByText('Over your limits: seas')).toBeOnTheScreen();
+    expect(await screen.findByText('Over your limits: waves')).toBeOnTheScreen();
   });
 
   test('edits a plan whose spot was deleted', async () => {
@@ -276,7 +276,7 @@ describe('Planner', () => {
 
 describe('the grid', () => {
   const SATURDAY_LABEL =
-    /^Ledge, Sat: within your limits; wind W 8 kt; seas 1.0 ft at 6 s; (high|low) tide .*; best (.*)$/;
+    /^Ledge, Sat: within your limits; wind W 8 kt; waves 1.0 ft at 6 s; (high|low) tide .*; best (.*)$/;
 
   test('opens a day in Best Times, which ranks the same window first', async () => {
     await renderApp(await createDevice(), '/plans');
@@ -324,7 +324,7 @@ describe('Best Times', () => {
     await pressButton('Best Times');
     await pressButton('Ledge');
 
-    const dayLabel = 'Sat: 24 hours within your limits; wind W 8 kt, gusts 11; seas 1.0 ft at 6 s';
+    const dayLabel = 'Sat: 24 hours within your limits; wind W 8 kt, gusts 11; waves 1.0 ft at 6 s';
     expect(await screen.findByRole('img', { name: dayLabel })).toBeOnTheScreen();
   });
 
@@ -392,7 +392,7 @@ describe('Best Times', () => {
     expect(otherSpots).toEqual([]);
   });
 
-  test('says that it ignores the seas in sheltered water', async () => {
+  test('says that it ignores the waves in sheltered water', async () => {
     const device = await createDevice({ getValues: () => ({ waveHeightFt: 6 }) });
     await renderApp(device, '/best-times?lat=27.95&lon=-82.63');
 
@@ -532,7 +532,7 @@ describe('a run', () => {
     device.services.network.setState('offline');
     await restartApp(device, RUN_URL);
 
-    expect(await screen.findByLabelText('Seas: 7.0 ft at 6 s, on the bow')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Waves: 7.0 ft at 6 s, on the bow')).toBeOnTheScreen();
   });
 
   test('shows its time and fuel with no forecast', async () => {

@@ -93,7 +93,7 @@ describe('the notice of a plan outside the limits', () => {
     expect(notifications.delivered).toMatchObject([
       {
         title: 'Now outside your limits: Sat at Ledge',
-        body: 'Wind N 25 kt, gusts 32. Seas 7.0 ft at 6 s.',
+        body: 'Wind N 25 kt, gusts 32. Waves 7.0 ft at 6 s.',
         href: '/plans/edit?id=plan-1',
       },
     ]);

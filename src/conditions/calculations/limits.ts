@@ -15,7 +15,7 @@ export type Limits = z.infer<typeof limitsSchema>;
 export const LIMITED_VARIABLES = [
   { name: 'windKt', limitName: 'maxWindKt', label: 'Wind', quantity: 'windSpeed' },
   { name: 'gustKt', limitName: 'maxGustKt', label: 'Gusts', quantity: 'windSpeed' },
-  { name: 'waveHeightFt', limitName: 'maxWaveHeightFt', label: 'Seas', quantity: 'height' },
+  { name: 'waveHeightFt', limitName: 'maxWaveHeightFt', label: 'Waves', quantity: 'height' },
 ] as const;
 
 export type LimitedVariable = (typeof LIMITED_VARIABLES)[number];
@@ -63,7 +63,7 @@ export function getLimitStatus(
   return weather.isIncomplete ? 'noForecast' : 'withinLimits';
 }
 
-/** Returns text such as "wind, seas", naming each variable once. */
+/** Returns text such as "wind, waves", naming each variable once. */
 export function formatVariables(variables: readonly LimitedVariable[]): string {
   return LIMITED_VARIABLES.filter((variable) => variables.includes(variable))
     .map(({ label }) => label.toLowerCase())

@@ -39,7 +39,7 @@ function selectByHigherValue(
   return (second[name] ?? -1) > (first[name] ?? -1) ? second : first;
 }
 
-function selectByHigherSeas(first: Weather, second: Weather): Weather {
+function selectByHigherWaves(first: Weather, second: Weather): Weather {
   if (first.isSheltered === second.isSheltered)
     return selectByHigherValue(first, second, 'waveHeightFt');
   return first.isSheltered ? second : first;
@@ -47,7 +47,10 @@ function selectByHigherSeas(first: Weather, second: Weather): Weather {
 
 export function combineWorstWeather(first: Weather, second: Weather): Weather {
   const { windKt, windFromDeg } = selectByHigherValue(first, second, 'windKt');
-  const { waveHeightFt, wavePeriodS, waveFromDeg, isSheltered } = selectByHigherSeas(first, second);
+  const { waveHeightFt, wavePeriodS, waveFromDeg, isSheltered } = selectByHigherWaves(
+    first,
+    second,
+  );
   return {
     windKt,
     windFromDeg,

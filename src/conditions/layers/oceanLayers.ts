@@ -80,7 +80,7 @@ const LAYERS_BY_ID = {
   waves: {
     name: 'Waves',
     description:
-      'Forecast height of open-water seas; bays show the nearest open water. Arrows point the way the waves travel.',
+      'Forecast height of open-water waves; bays show the nearest open water. Arrows point the way they travel.',
     kind: 'forecast',
     tileLayer: 'waves',
     field: { variable: 'waveHeightFt', fromDegVariable: 'waveFromDeg' },

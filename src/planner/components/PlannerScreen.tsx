@@ -66,7 +66,7 @@ function GridFooter({
 }: {
   grid: SpotGrid;
 }) {
-  const note = 'Highest wind and seas by daylight, computed tide, best window';
+  const note = 'Highest wind and waves by daylight, computed tide, best window';
   return (
     <>
       {hiddenSpotCount > 0 && (

@@ -16,7 +16,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import type { ThemeColor } from '@/ui/theme/themes';
 import type { Assessment, Visit } from './assessment';
-import { formatRelativeDirection, formatSeas, UNCHECKED_ADVISORIES_TEXT } from './forecastText';
+import { formatRelativeDirection, formatWaves, UNCHECKED_ADVISORIES_TEXT } from './forecastText';
 import { useAssessment } from './useSiteConditions';
 
 type CautionProps = { weather: Weather; areAdvisoriesKnown: boolean };
@@ -64,13 +64,13 @@ function Reading({ icon, label, text, color }: ReadingProps) {
   );
 }
 
-/** The status, then the worst wind and seas, then each advisory with its zones. */
+/** The status, then the worst wind and waves, then each advisory with its zones. */
 export function AssessmentDetails({ assessment }: { assessment: Assessment }) {
   const { units } = useUnits();
-  const { weather, advisories, windHeadingDeg, seasHeadingDeg } = assessment;
+  const { weather, advisories, windHeadingDeg, waveHeadingDeg } = assessment;
   const windDirection = formatRelativeDirection(weather.windFromDeg, windHeadingDeg);
-  const seasDirection =
-    !weather.isSheltered && formatRelativeDirection(weather.waveFromDeg, seasHeadingDeg);
+  const waveDirection =
+    !weather.isSheltered && formatRelativeDirection(weather.waveFromDeg, waveHeadingDeg);
   return (
     <View style={styles.details}>
       <StatusBadges assessment={assessment} />
@@ -81,8 +81,8 @@ export function AssessmentDetails({ assessment }: { assessment: Assessment }) {
       />
       <Reading
         icon="waves"
-        label="Seas"
-        text={joinText([formatSeas(weather, units), seasDirection], ', ')}
+        label="Waves"
+        text={joinText([formatWaves(weather, units), waveDirection], ', ')}
       />
       {[...groupItems(advisories, ({ name }) => name)].map(([name, ranges]) => {
         const zoneNames = ranges.map(({ zoneName }) => zoneName);

@@ -33,9 +33,9 @@ export type Assessment = {
   advisories: ZoneAdvisory[];
   /** False if an advisory could apply without being in `advisories`. */
   areAdvisoriesKnown: boolean;
-  /** The boat's heading where it meets the strongest wind, and the highest seas. */
+  /** The boat's heading where it meets the strongest wind, and the highest waves. */
   windHeadingDeg?: number;
-  seasHeadingDeg?: number;
+  waveHeadingDeg?: number;
 };
 
 /** Assesses the parts of `visits` that are still to come. Returns undefined if there are none. */
@@ -97,8 +97,8 @@ export function createAssessor(getEntry: EntryLookup, limits: Limits, nowMs: num
     const weather = samples.map((sample) => sample.weather).reduce(combineWorstWeather);
     const advisories = samples.flatMap((sample) => sample.advisories);
     const windSample = samples.find((sample) => sample.weather.windKt === weather.windKt);
-    // A sheltered sample has the height of the seas outside, which the boat does not meet there.
-    const seasSample = samples.find(
+    // A sheltered sample has the height of the waves outside, which the boat does not meet there.
+    const waveSample = samples.find(
       ({ weather: { waveHeightFt, isSheltered } }) =>
         !isSheltered && waveHeightFt === weather.waveHeightFt,
     );
@@ -109,7 +109,7 @@ export function createAssessor(getEntry: EntryLookup, limits: Limits, nowMs: num
       advisories,
       areAdvisoriesKnown: samples.every((sample) => sample.areAdvisoriesKnown),
       windHeadingDeg: windSample?.headingDeg,
-      seasHeadingDeg: seasSample?.headingDeg,
+      waveHeadingDeg: waveSample?.headingDeg,
     };
   };
 }

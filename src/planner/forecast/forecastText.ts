@@ -13,7 +13,7 @@ export function formatSustainedWind({ windKt, windFromDeg }: Weather, units: Uni
 }
 
 /** Returns text such as "2.1 ft at 6 s" or "sheltered, 4.0 ft outside". */
-export function formatSeas(weather: Weather, units: UnitSystem): string {
+export function formatWaves(weather: Weather, units: UnitSystem): string {
   const { waveHeightFt, wavePeriodS, isSheltered } = weather;
   const height = formatQuantity('height', waveHeightFt, units);
   if (waveHeightFt === undefined) return isSheltered ? 'sheltered' : height;
@@ -22,7 +22,7 @@ export function formatSeas(weather: Weather, units: UnitSystem): string {
 }
 
 /** Returns text such as "NE 12 kt, gusts 16 · 2.1 ft", with only the values that were judged. */
-export function formatWindAndSeas(weather: Weather, units: UnitSystem): string {
+export function formatWindAndWaves(weather: Weather, units: UnitSystem): string {
   const { windKt, waveHeightFt, isSheltered } = weather;
   return joinText([
     windKt !== undefined && formatWindReading(weather, units),
@@ -30,7 +30,7 @@ export function formatWindAndSeas(weather: Weather, units: UnitSystem): string {
   ]);
 }
 
-/** Says where wind or seas from `fromDeg` meet a boat on `headingDeg`, by thirds of each side. */
+/** Says where wind or waves from `fromDeg` meet a boat on `headingDeg`, by thirds of each side. */
 export function formatRelativeDirection(fromDeg?: number, headingDeg?: number): string | undefined {
   if (fromDeg === undefined || headingDeg === undefined) return undefined;
   const angleOffBowDeg = Math.abs(((fromDeg - headingDeg + 540) % 360) - 180);
@@ -38,7 +38,7 @@ export function formatRelativeDirection(fromDeg?: number, headingDeg?: number): 
   return angleOffBowDeg < 120 ? 'on the beam' : 'on the stern';
 }
 
-/** Returns text such as "wind 15 kt, gusts 20 kt, seas 3.0 ft". */
+/** Returns text such as "wind 15 kt, gusts 20 kt, waves 3.0 ft". */
 export function formatLimits(limits: Limits, units: UnitSystem): string {
   return LIMITED_VARIABLES.map(
     ({ label, quantity, limitName }) =>

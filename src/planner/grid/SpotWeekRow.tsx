@@ -16,7 +16,7 @@ import { getTint } from '@/ui/theme/themes';
 import { useTheme } from '@/ui/theme/useTheme';
 import { formatTimeRange } from '../bestTimes/windowText';
 import {
-  formatSeas,
+  formatWaves,
   formatSustainedWind,
   UNCHECKED_ADVISORIES_TEXT,
 } from '../forecast/forecastText';
@@ -86,7 +86,7 @@ function DayCell({ spot, day, timeZone }: { spot: GridSpot; day: SpotDay; timeZo
       weather.isThunderPossible && THUNDER_TEXT,
       weather.isFogPossible && FOG_TEXT,
       `wind ${windText}`,
-      `seas ${formatSeas(weather, units)}`,
+      `waves ${formatWaves(weather, units)}`,
       tide && `${tide.kind} tide ${formatTime(tide.timeMs, timeZone)}`,
       windowText && `best ${windowText}`,
     ],

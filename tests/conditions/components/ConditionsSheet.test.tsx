@@ -332,7 +332,7 @@ describe('the verdict', () => {
   test('names what is over the limits', async () => {
     await renderForecast({ waveHeightFt: 5 });
 
-    expect(screen.getByText('Over your limits: seas')).toBeOnTheScreen();
+    expect(screen.getByText('Over your limits: waves')).toBeOnTheScreen();
   });
 
   test('judges a bay without the open-water waves, but mentions them', async () => {
@@ -342,7 +342,7 @@ describe('the verdict', () => {
     );
 
     expect(screen.getByText('Within your limits')).toBeOnTheScreen();
-    expect(screen.getByText(/^Open-water seas are over your limit/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Open-water waves are over your limit/)).toBeOnTheScreen();
   });
 
   test('leads with a thunder signal on a calm day', async () => {

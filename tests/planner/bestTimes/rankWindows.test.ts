@@ -28,7 +28,7 @@ describe('eligibility', () => {
     expect(rankStartHours({ 2: { isIncomplete: true } }, { hourCount: 3 })).toEqual([]);
   });
 
-  test('accepts high open-water seas in sheltered water', () => {
+  test('accepts high open-water waves in sheltered water', () => {
     const overrides = overrideWindow(0, { isSheltered: true, waveHeightFt: 9 });
     expect(rankStartHours(overrides, { hourCount: 3 })).toEqual([0]);
   });

@@ -35,7 +35,7 @@ test('accounts for every remaining hour when no window qualifies', () => {
   );
   expect(listNoWindowReasons(hours, LIMITS)).toEqual([
     '2 hours under an advisory',
-    '2 hours over your limits (wind, seas)',
+    '2 hours over your limits (wind, waves)',
     '1 hour with no forecast (gusts)',
     '1 hour within your limits, but never 3 in a row',
   ]);

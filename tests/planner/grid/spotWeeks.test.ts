@@ -52,7 +52,7 @@ test('a day with a front at midday shows the front’s wind, and a window before
 
 test('a swell with light wind rules out the Gulf and not the bay', () => {
   const scenario = { getValues: () => ({ waveHeightFt: 6 }) };
-  expect(calculateSaturday(scenario, GULF_SPOT).summary.exclusionText).toBe('Seas');
+  expect(calculateSaturday(scenario, GULF_SPOT).summary.exclusionText).toBe('Waves');
   expect(calculateSaturday(scenario, BAY_SPOT).summary.status).toBe('withinLimits');
 });
 

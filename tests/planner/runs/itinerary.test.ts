@@ -91,7 +91,7 @@ describe('a front that reaches the coast at 4 pm', () => {
     expect(listStatuses({ getValues })).toEqual(['withinLimits', 'withinLimits', 'overLimit']);
   });
 
-  test('gives the run home its wind and seas', () => {
+  test('gives the run home its wind and waves', () => {
     const [, , home] = assessParts({ getValues });
     expect(home.weather).toMatchObject({
       windKt: expect.closeTo(25),
@@ -115,9 +115,9 @@ test('thunder halfway along the path concerns Out and Home, not Fishing', () => 
   expect(parts.map(({ weather }) => weather.isThunderPossible)).toEqual([true, false, true]);
 });
 
-test('seas from the south are on the bow going out and on the stern coming home', () => {
-  const directions = assessParts({}).map(({ weather, seasHeadingDeg }) =>
-    formatRelativeDirection(weather.waveFromDeg, seasHeadingDeg),
+test('waves from the south are on the bow going out and on the stern coming home', () => {
+  const directions = assessParts({}).map(({ weather, waveHeadingDeg }) =>
+    formatRelativeDirection(weather.waveFromDeg, waveHeadingDeg),
   );
   expect(directions).toEqual(['on the bow', undefined, 'on the stern']);
 });
@@ -126,13 +126,13 @@ test.each([
   [350, 20, 'on the bow'],
   [270, 0, 'on the beam'],
   [10, 200, 'on the stern'],
-])('seas from %d° on a heading of %d° are %s', (fromDeg, headingDeg, expected) => {
+])('waves from %d° on a heading of %d° are %s', (fromDeg, headingDeg, expected) => {
   expect(formatRelativeDirection(fromDeg, headingDeg)).toBe(expected);
 });
 
-test('the seas meet the heading in open water, not that in the bay', () => {
+test('the waves meet the heading in open water, not that in the bay', () => {
   const range = { startMs: CANYON_RUN.departAt, endMs: CANYON_RUN.departAt + HOUR_MS };
-  const { seasHeadingDeg } = createAssessor(
+  const { waveHeadingDeg } = createAssessor(
     createScenarioLookup(),
     LIMITS,
     NOW_MS,
@@ -140,7 +140,7 @@ test('the seas meet the heading in open water, not that in the bay', () => {
     { ...range, site: { lat: 27.95, lon: -82.63 }, headingDeg: 170 },
     { ...range, site: { lat: 27.6, lon: -82.9 }, headingDeg: 270 },
   ]);
-  expect(seasHeadingDeg).toBe(270);
+  expect(waveHeadingDeg).toBe(270);
 });
 
 test('a part in which the forecast ends is not within limits', () => {

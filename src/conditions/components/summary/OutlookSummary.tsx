@@ -59,7 +59,7 @@ function LimitsLine(props: Props) {
       detail={joinText([
         subtitle,
         formatUpcomingChanges(getOutlook, timeMs, time.timeZone),
-        isOverLimitOutside && 'Open-water seas are over your limit',
+        isOverLimitOutside && 'Open-water waves are over your limit',
         notice?.title,
         notice?.detail,
       ])}

@@ -9,7 +9,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/useTheme';
 import { RankBadge } from '../../components/rankedRows';
-import { formatSeas, formatSustainedWind } from '../../forecast/forecastText';
+import { formatWaves, formatSustainedWind } from '../../forecast/forecastText';
 import type { Limits } from '@/conditions/calculations/limits';
 import { combineWorstWeather } from '@/conditions/calculations/weather';
 import { groupByDay, listSummaryHours, type AssessedDay, type AssessedHour } from '../assessHours';
@@ -72,7 +72,7 @@ function DayRow({ day, ...ranking }: Ranking & { day: AssessedDay }) {
     [
       `${formatWeekday(day.date)}: ${formatCount(hourCount, 'hour')} within your limits`,
       `wind ${formatWindReading(weather, units)}`,
-      `seas ${formatSeas(weather, units)}`,
+      `waves ${formatWaves(weather, units)}`,
     ],
     '; ',
   );
@@ -98,7 +98,7 @@ function DayRow({ day, ...ranking }: Ranking & { day: AssessedDay }) {
 
 type Props = Ranking & { hours: AssessedHour[]; timeZone: string };
 
-/** One bar for each day, from midnight to midnight, beside its highest wind and seas by daylight. */
+/** One bar for each day, from midnight to midnight, beside its highest wind and waves by daylight. */
 export function WeekChart({ hours, timeZone, ...ranking }: Props) {
   return (
     <View style={styles.chart}>

@@ -14,7 +14,7 @@ import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/toast/ToastProvider';
 import { RankBadge, RankedRowButton } from '../../components/rankedRows';
 import { CautionBadges } from '../../forecast/AssessmentViews';
-import { formatWindAndSeas } from '../../forecast/forecastText';
+import { formatWindAndWaves } from '../../forecast/forecastText';
 import { openNewPlan, openPlan } from '../../planRoutes';
 import { convertRangeToPlanTime } from '../../planTime';
 import type { AssessedHour } from '../assessHours';
@@ -92,22 +92,22 @@ function WindowRow({
       <Text variant="caption" color="text">
         {formatWindowReasons(window)}
       </Text>
-      <Text variant="caption">{formatWindAndSeas(weather, units)}</Text>
+      <Text variant="caption">{formatWindAndWaves(weather, units)}</Text>
       <CautionBadges weather={weather} areAdvisoriesKnown={zoneConditions.areAdvisoriesKnown} />
       {isPlanned && <Badge label="Planned" icon="calendar-check" color="plans" />}
     </Row>
   );
 }
 
-/** Says which of wind, seas and tide the ranking used. */
+/** Says which of wind, waves and tide the ranking used. */
 function formatBasis({ hours, marine, tide }: BestTimes, units: UnitSystem): string {
   const distanceNm = marine.point.waves?.distanceNm;
-  const seasText = distanceNm
-    ? `open-water seas ${formatQuantity('distance', distanceNm, units)} away`
-    : 'seas';
+  const waveText = distanceNm
+    ? `open-water waves ${formatQuantity('distance', distanceNm, units)} away`
+    : 'waves';
   const weatherText = hours[0]?.weather.isSheltered
-    ? 'Sheltered water: judged on wind and gusts, not on the seas outside. Wind can still raise a chop.'
-    : `Judged on wind, gusts and ${seasText}, at the worst moment of each window.`;
+    ? 'Sheltered water: judged on wind and gusts, not on the waves outside. Wind can still raise a chop.'
+    : `Judged on wind, gusts and ${waveText}, at the worst moment of each window.`;
   return joinText([weatherText, !tide && 'No tide station nearby.'], ' ');
 }
 

@@ -18,7 +18,7 @@ import { Sheet } from '@/ui/Sheet';
 import { useToast } from '@/ui/toast/ToastProvider';
 import { RankBadge, RankedRowButton } from '../../components/rankedRows';
 import { CautionBadges, ForecastGuard, StatusBadges } from '../../forecast/AssessmentViews';
-import { formatWindAndSeas } from '../../forecast/forecastText';
+import { formatWindAndWaves } from '../../forecast/forecastText';
 import { LimitsRow } from '../../forecast/LimitsScreen';
 import { useAssessor } from '../../forecast/useSiteConditions';
 import { getRunTimeZone, listRunSites, type RunTimes } from '../itinerary';
@@ -26,7 +26,7 @@ import { rankDepartures, type Departure } from '../rankDepartures';
 import { formatEndTime, formatWeekdayAndTime } from '../runText';
 
 const RANKING_NOTE =
-  'Each day’s best start within three hours of yours, with the worst wind and seas from dock to dock. A guide only: check again before you leave.';
+  'Each day’s best start within three hours of yours, with the worst wind and waves from dock to dock. A guide only: check again before you leave.';
 
 /** A departure with no `rank` is not recommended, and cannot be chosen here. */
 type RowProps = { run: PlannedRun; departure: Departure; rank?: number };
@@ -58,7 +58,7 @@ function DepartureRow({ run, departure, rank }: RowProps) {
     <Row
       leading={rank !== undefined && <RankBadge rank={rank} />}
       title={timeText}
-      subtitle={joinText([returnText, formatWindAndSeas(assessment.weather, units)], '\n')}
+      subtitle={joinText([returnText, formatWindAndWaves(assessment.weather, units)], '\n')}
       trailing={
         rank !== undefined &&
         !isPlanned && (

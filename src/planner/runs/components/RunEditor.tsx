@@ -100,7 +100,7 @@ function RunFields({ editor }: FieldsProps) {
         />
         <DateTimeField editor={editor} name="returnAt" label="Back" timeZone={timeZone} />
       </Section>
-      <Section footer="Speed and economy start from the boat’s recent trips. Head seas and a full load lower both.">
+      <Section footer="Speed and economy start from the boat’s recent trips. Waves on the bow and a full load lower both.">
         <BoatField editor={editor} />
         <NumberField editor={editor} name="cruiseSpeedKt" label="Cruise speed" quantity="speed" />
         <NumberField editor={editor} name="nmPerGal" label="Economy" quantity="fuelEconomy" />
