@@ -7,12 +7,11 @@ import { useIsBoatMoving } from '@/navigation/hooks/useNavigationState';
 import { restoreSession, useSession } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecordedTrip } from '@/trips/hooks/useRecording';
-import { CenteredPage } from '@/ui/CenteredPage';
-import { ErrorState } from '@/ui/States';
-import { useThemeMode } from '@/ui/theme/useThemeMode';
+import { useThemeMode } from '@/ui/hooks/useThemeMode';
+import { CenteredPage, ErrorState } from '@/ui/States';
 import { UiProvider } from '@/ui/UiProvider';
 
-export { RecoveryScreen as ErrorBoundary } from '@/ui/RecoveryScreen';
+export { RecoveryScreen as ErrorBoundary } from '@/ui/States';
 
 function RootStack() {
   const isSignedIn = useSession().status === 'signedIn';

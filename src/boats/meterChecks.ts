@@ -8,7 +8,7 @@ import {
 import type { Boat, RecordFields } from '@domain/records/collections';
 import type { AppStore } from '@/store/appStore';
 import { getCorrectedTimeMs } from '@/store/serverClock';
-import { confirmAction } from '@/ui/confirmations';
+import { confirmAction } from '@/ui/dialogs';
 import { getEngines, getMeterRecords } from './boatRecords';
 import { formatMeterConflict } from './boatText';
 

@@ -3,7 +3,7 @@ import { formatQuantity } from '@domain/units';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecord, getRecords, updateRecord } from '@/store/records';
-import { confirmAction } from '@/ui/confirmations';
+import { confirmAction } from '@/ui/dialogs';
 import { formatExceededBest, findExceededBest, findLostBest } from './personalBests';
 
 /** Offers to mark the saved catch `id` if it is a new maximum. `original` precedes the save. */

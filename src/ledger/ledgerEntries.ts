@@ -20,7 +20,7 @@ import type { AppStore } from '@/store/appStore';
 import { getRecords } from '@/store/records';
 import { getTripTimeZone } from '@/trips/tripText';
 import type { IconName } from '@/ui/Icon';
-import type { ThemeColor } from '@/ui/theme/themes';
+import type { ThemeColor } from '@/ui/theme';
 
 export type Expense = LiveRecord<'expenses'>;
 

@@ -1,6 +1,6 @@
 import type { LocationRestriction } from '@/services/location';
 import type { AppStore } from '@/store/appStore';
-import { confirmAction } from '@/ui/confirmations';
+import { confirmAction } from '@/ui/dialogs';
 import type { FixFailure } from './userLocation';
 
 function formatRestriction(restriction: LocationRestriction, purpose: string) {

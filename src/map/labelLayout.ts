@@ -1,5 +1,9 @@
-import { normalizeLon, RADIANS_PER_DEGREE, type Position } from '@domain/geo';
-import { convertLatToMercatorY } from '@domain/mercator';
+import {
+  convertLatToMercatorY,
+  normalizeLon,
+  RADIANS_PER_DEGREE,
+  type Position,
+} from '@domain/geo';
 import { listPlacesInBounds, type Place, type PlaceKind } from '@domain/places/places';
 import type { Steps } from '@domain/steps';
 import type { MapRegion } from '@/services/mapView';

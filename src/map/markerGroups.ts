@@ -1,7 +1,7 @@
 import { isInBounds, type Position } from '@domain/geo';
 import type { MapRegion } from '@/services/mapView';
 import type { IconName } from '@/ui/Icon';
-import type { DiscColor } from '@/ui/theme/themes';
+import type { DiscColor } from '@/ui/theme';
 import { createBoxAllocator, convertToMapPoint, type LabelBox, type MapPoint } from './labelLayout';
 import { getRegionBounds } from './regions';
 

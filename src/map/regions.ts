@@ -1,10 +1,12 @@
-import { type Bounds, normalizeLon, type Position } from '@domain/geo';
 import {
   convertLatToMercatorY,
   convertMercatorYToLat,
+  normalizeLon,
   projectLatRange,
   unprojectLatRange,
-} from '@domain/mercator';
+  type Bounds,
+  type Position,
+} from '@domain/geo';
 import { clampNumber } from '@domain/numbers';
 import type { MapRegion } from '@/services/mapView';
 

@@ -1,7 +1,7 @@
 import { proxy } from 'valtio';
 import type { AppStore } from '@/store/appStore';
 import { defineSessionState } from '@/store/sessionScope';
-import { getScreenOptions } from '@/ui/navigation/screenPresets';
+import { getScreenOptions } from '@/ui/navigation/presentation';
 
 /** A valtio proxy with the detent of the focused sheet, or 0 when the focus is not on a sheet. */
 export const getSheetState = defineSessionState(() => proxy({ heightFraction: 0 }));

@@ -2,7 +2,7 @@ import type { LiveRecord } from '@domain/records/collections';
 import { PAPER_KINDS } from '@domain/records/papers';
 import { getExpiryStatus } from '@/reminders/expiry';
 import { useRecords } from '@/store/useRecords';
-import { useToday } from '@/ui/hooks/useToday';
+import { useToday } from '@/ui/hooks/useNow';
 
 export type Paper = LiveRecord<'papers'>;
 

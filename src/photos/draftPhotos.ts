@@ -3,7 +3,7 @@ import type { PhotoSource } from '@/services/photoPicker';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { getSessionScope } from '@/store/sessionScope';
-import { confirmAction } from '@/ui/confirmations';
+import { confirmAction } from '@/ui/dialogs';
 import { getDraftPath } from './photoPaths';
 
 export const DENIAL_TEXTS = {

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { getTint, type ThemeColor } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+import { getTint, useTheme, type ThemeColor } from './theme';
 
 type Props = { label: string; color?: ThemeColor; icon?: IconName };
 

@@ -3,9 +3,7 @@ import { Button, type ButtonAction } from './Button';
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { CARD_RADIUS } from './theme/metrics';
-import { getTint } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+import { CARD_RADIUS, getTint, useTheme } from './theme';
 
 const SEVERITIES = {
   info: { color: 'action', icon: 'information' },

@@ -3,9 +3,14 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-import { DISABLED_OPACITY, MIN_TARGET_SIZE, PRESSED_OPACITY } from './theme/metrics';
-import { getTint } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+import {
+  DISABLED_OPACITY,
+  getTint,
+  MIN_TARGET_SIZE,
+  PRESSED_OPACITY,
+  useTheme,
+  type ThemeColor,
+} from './theme';
 
 /** A labelled command, for components that draw the button themselves. */
 export type ButtonAction = { label: string; onPress(): void };
@@ -75,6 +80,33 @@ export function ButtonRow({ children }: { children: ReactNode }) {
   );
 }
 
+type IconButtonProps = ButtonAction & { icon: IconName; color?: ThemeColor; isDisabled?: boolean };
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'action',
+  isDisabled,
+}: IconButtonProps) {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.iconButton,
+        pressed && { backgroundColor: colors.pressed },
+        isDisabled && { opacity: DISABLED_OPACITY },
+      ]}
+    >
+      <Icon name={icon} color={color} />
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: 50,
@@ -91,4 +123,11 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   rowItem: { flexGrow: 1, maxWidth: '100%' },
+  iconButton: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    borderRadius: MIN_TARGET_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

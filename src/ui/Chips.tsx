@@ -4,8 +4,7 @@ import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-import { MIN_TARGET_SIZE, PRESSED_OPACITY, SCREEN_MARGIN } from './theme/metrics';
-import { useTheme } from './theme/useTheme';
+import { MIN_TARGET_SIZE, PRESSED_OPACITY, SCREEN_MARGIN, useTheme } from './theme';
 
 type ChipProps = ButtonAction & {
   icon?: IconName;

@@ -4,7 +4,7 @@ import { getDayRange, getInstantMs, getLocalDate, type LocalDate } from '@domain
 import type { DateTimePickerProps } from '@/services/dialogs';
 import { useServices } from '@/services/ServicesContext';
 import { usePhoneTimeZone } from './hooks/useNow';
-import { useTheme } from './theme/useTheme';
+import { useTheme } from './theme';
 
 const NOON_MS = 12 * HOUR_MS;
 

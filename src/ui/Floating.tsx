@@ -8,9 +8,9 @@ import {
   MIN_TARGET_SIZE,
   PRESSED_OPACITY,
   TEXT_STYLES,
-} from './theme/metrics';
-import type { ThemeColor } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+  useTheme,
+  type ThemeColor,
+} from './theme';
 
 type FloatingButtonProps = ButtonAction & {
   icon: IconName;

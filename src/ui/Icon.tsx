@@ -1,8 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { getDiscColors, type DiscColor, type ThemeColor } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+import { getDiscColors, useTheme, type DiscColor, type ThemeColor } from './theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap | 'powerboat';
 

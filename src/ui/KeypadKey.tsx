@@ -4,9 +4,7 @@ import { useHaptics } from './hooks/useHaptics';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-import { CARD_RADIUS, MIN_TARGET_SIZE, PRESSED_OPACITY } from './theme/metrics';
-import type { ThemeColor } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+import { CARD_RADIUS, MIN_TARGET_SIZE, PRESSED_OPACITY, useTheme, type ThemeColor } from './theme';
 
 const MAX_TEXT_SCALE = 1.15;
 

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconDisc, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-import { PRESSED_OPACITY } from './theme/metrics';
-import type { ThemeColor } from './theme/themes';
+import { PRESSED_OPACITY, type ThemeColor } from './theme';
 
 export type ScreenLink = { label: string; icon: IconName; color: ThemeColor; href: Href };
 

@@ -1,12 +1,28 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ComponentProps,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { CollectionName } from '@domain/records/collections';
+import { useAppStore } from '@/store/StoreContext';
+import { syncNow } from '@/store/sync/syncNow';
+import { useIsCollectionPulled } from '@/store/sync/syncProgress';
+import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { FAILURE_MESSAGES } from './errorText';
+import { useAction } from './hooks/useAction';
 import { Separator } from './Section';
+import { EmptyState } from './States';
 import { Text } from './Text';
-import { SCREEN_MARGIN } from './theme/metrics';
+import { SCREEN_MARGIN } from './theme';
+import { useToast } from './Toast';
 
-export type ListProps<Item> = FlashListProps<Item> & {
+type ListProps<Item> = FlashListProps<Item> & {
   ref?: Ref<FlashListRef<Item>>;
   /** A new value scrolls to the top. Unlike a new `key`, it keeps the mounted rows. */
   scrollResetKey?: string;
@@ -49,6 +65,50 @@ export function ListHeading({ title }: { title: string }) {
   );
 }
 
+/** Spaces the cards above a list's edge-to-edge rows. */
+export function ListHeader({ children }: { children: ReactNode }) {
+  return <View style={styles.header}>{children}</View>;
+}
+
+/** A list of the user's records. On iOS, pulling it down synchronizes them. */
+export function RecordList<Item>(props: Omit<ListProps<Item>, 'onRefresh' | 'refreshing'>) {
+  const store = useAppStore();
+  const showToast = useToast();
+
+  const refreshRecords = useAction('Couldn’t sync', async () => {
+    await syncNow(store);
+    const { failure } = store.syncStatus;
+    if (failure === 'offline') showToast({ message: 'Offline. Changes are saved on this phone.' });
+    else if (failure) showToast({ message: 'Couldn’t sync. See Sync in Settings.' });
+  });
+
+  return (
+    <List {...props} onRefresh={refreshRecords.runAction} refreshing={refreshRecords.isPending} />
+  );
+}
+
+type NoRecordsProps = ComponentProps<typeof EmptyState> & { collection: CollectionName };
+
+/** The empty state of a list of `collection`, unless this phone has yet to get those records. */
+export function NoRecords({ collection, ...emptyState }: NoRecordsProps) {
+  const isPulled = useIsCollectionPulled(collection);
+  const { failure } = useSyncStatus();
+  if (isPulled) return <EmptyState {...emptyState} />;
+  return (
+    <EmptyState
+      {...emptyState}
+      icon={failure ? 'cloud-off-outline' : 'cloud-download-outline'}
+      title={failure ? 'Waiting to get your records' : 'Getting your records'}
+      message={
+        failure
+          ? FAILURE_MESSAGES[failure]
+          : 'Anything saved in your account appears as it arrives.'
+      }
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 6 },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 6, gap: 16 },
 });

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { normalizeSearchText } from '@domain/text/searchText';
 import { List } from './List';
-import { ModalSheet } from './ModalSheet';
 import { filterOptions, type Option } from './options';
 import { Row } from './Row';
-import { SearchField } from './SearchField';
+import { ModalSheet } from './Sheet';
 import { EmptyState } from './States';
+import { SearchField } from './TextInput';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
 

@@ -5,7 +5,7 @@ import {
   type GestureResponderEvent,
   type PressableProps,
 } from 'react-native';
-import { MIN_TARGET_SIZE } from './theme/metrics';
+import { MIN_TARGET_SIZE } from './theme';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_RADIUS = MIN_TARGET_SIZE / 2;

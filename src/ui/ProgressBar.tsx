@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { clampNumber } from '@domain/numbers';
-import type { ThemeColor } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+import { useTheme, type ThemeColor } from './theme';
 
 type Props = {
   /** Clamped to [0, 1]. NaN, as from 0 of 0 items, counts as 0. */

@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { Platform, StyleSheet, Switch, View, type AccessibilityProps } from 'react-native';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-import { DISABLED_OPACITY, SCREEN_MARGIN } from './theme/metrics';
-import type { DiscColor, ThemeColor } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+import {
+  DISABLED_OPACITY,
+  getStrongTint,
+  SCREEN_MARGIN,
+  useTheme,
+  type DiscColor,
+  type ThemeColor,
+} from './theme';
 
 type ContentProps = {
   title: string;
@@ -117,6 +122,38 @@ export function Row({
       )}
       {!!trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
+  );
+}
+
+type SwitchRowProps = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor' | 'isDisabled'> & {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+};
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  const { colors, isDark } = useTheme();
+  const offThumbColor = isDark ? colors.secondaryText : colors.grouped;
+  // Android's thumb is larger than its track, so it must contrast with the card as well.
+  const onColors =
+    Platform.OS === 'android'
+      ? { thumb: colors.action, track: getStrongTint(colors.action) }
+      : { thumb: colors.onAccent, track: colors.action };
+  return (
+    <Row
+      {...rowProps}
+      trailing={
+        <Switch
+          accessible
+          accessibilityLabel={rowProps.title}
+          value={isOn}
+          disabled={rowProps.isDisabled}
+          onValueChange={onChange}
+          thumbColor={isOn ? onColors.thumb : offThumbColor}
+          trackColor={{ true: onColors.track, false: colors.divider }}
+          ios_backgroundColor={colors.divider}
+        />
+      }
+    />
   );
 }
 

@@ -2,8 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonAction } from './Button';
 import { Text } from './Text';
-import { CARD_RADIUS, SCREEN_MARGIN } from './theme/metrics';
-import { useTheme } from './theme/useTheme';
+import { CARD_RADIUS, SCREEN_MARGIN, useTheme } from './theme';
 
 type Props = {
   title?: string;

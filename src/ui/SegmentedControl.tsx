@@ -3,8 +3,7 @@ import { useHaptics } from './hooks/useHaptics';
 import type { Option } from './options';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-import { CARD_RADIUS, MIN_TARGET_SIZE } from './theme/metrics';
-import { useTheme } from './theme/useTheme';
+import { CARD_RADIUS, MIN_TARGET_SIZE, useTheme } from './theme';
 
 type Props<Value> = {
   label: string;

@@ -1,16 +1,76 @@
 import { NavigationRouteContext } from 'expo-router/react-navigation';
-import { useContext, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useContext, useState, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HeaderBar } from './HeaderBar';
-import { IconButton } from './IconButton';
-import { closeScreen } from './navigation/closeScreen';
-import { isFullScreenRoute } from './navigation/screenPresets';
-import { SCREEN_MARGIN } from './theme/metrics';
-import { useTheme } from './theme/useTheme';
-import { ToastOutlet } from './toast/ToastOutlet';
+import { Button, IconButton, type ButtonProps } from './Button';
+import { closeScreen, isFullScreenRoute } from './navigation/presentation';
+import { Text } from './Text';
+import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, SCREEN_MARGIN, useTheme } from './theme';
+import { ToastOutlet } from './Toast';
 
-export type SheetProps = {
+type HeaderBarProps = { title: string; subtitle?: string; left?: ReactNode; right?: ReactNode };
+
+export function HeaderBar({ title, subtitle, left, right }: HeaderBarProps) {
+  // Both sides take the width of the wider one, which keeps the title centered.
+  const [sideWidth, setSideWidth] = useState(MIN_TARGET_SIZE);
+
+  function measureSide({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setSideWidth((width) => Math.max(width, layout.width));
+  }
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <View style={[styles.left, { minWidth: sideWidth }]}>
+          <View onLayout={measureSide} style={styles.actions}>
+            {left}
+          </View>
+        </View>
+        <Text
+          role="heading"
+          variant="title"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <View style={[styles.right, { minWidth: sideWidth }]}>
+          <View onLayout={measureSide} style={styles.actions}>
+            {right}
+          </View>
+        </View>
+      </View>
+      {!!subtitle && (
+        <Text
+          variant="caption"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          style={styles.subtitle}
+        >
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A text button for either side of the header. */
+export function HeaderButton({ variant = 'plain', ...buttonProps }: ButtonProps) {
+  return (
+    <Button
+      {...buttonProps}
+      variant={variant}
+      maxTextScale={MAX_FIXED_TEXT_SCALE}
+      style={variant !== 'plain' && styles.filledButton}
+    />
+  );
+}
+
+type SheetProps = {
   title: string;
   subtitle?: string;
   left?: ReactNode;
@@ -74,7 +134,37 @@ export function Sheet({
   );
 }
 
+type ModalSheetProps = Omit<SheetProps, 'isFullScreen'> & { onClose(): void };
+
+/** A sheet that is not a route, so it can return a value to its parent. Mount it to open it. */
+export function ModalSheet(props: ModalSheetProps) {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      animationType="slide"
+      presentationStyle="pageSheet"
+      allowSwipeDismissal
+      statusBarTranslucent
+      navigationBarTranslucent
+      backdropColor={colors.page}
+      onRequestClose={props.onClose}
+    >
+      <GestureHandlerRootView>
+        <Sheet {...props} isFullScreen={Platform.OS !== 'ios'} />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
 const styles = StyleSheet.create({
+  header: { paddingHorizontal: 8, paddingBottom: 8 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: MIN_TARGET_SIZE },
+  left: { alignItems: 'flex-start' },
+  right: { alignItems: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  filledButton: { minHeight: MIN_TARGET_SIZE, borderRadius: MIN_TARGET_SIZE / 2, marginRight: 8 },
+  title: { flex: 1, marginVertical: 8 },
+  subtitle: { paddingHorizontal: 8, marginTop: 2 },
   fill: { flex: 1 },
   body: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
   grabber: {

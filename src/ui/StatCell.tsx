@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MISSING_VALUE } from '@domain/text/numberText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { CARD_RADIUS } from './theme/metrics';
-import { useTheme } from './theme/useTheme';
+import { CARD_RADIUS, useTheme } from './theme';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.6;
 

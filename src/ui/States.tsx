@@ -1,9 +1,10 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { getTint, type ThemeColor } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+import { getTint, SCREEN_MARGIN, ThemeContext, THEMES, useTheme, type ThemeColor } from './theme';
 
 type EmptyStateProps = {
   icon: IconName;
@@ -59,9 +60,44 @@ export function LoadingState({ label = 'Loading…' }: { label?: string }) {
   );
 }
 
+/** A page outside the navigator. Fixed padding clears the system bars without a safe-area provider. */
+export function CenteredPage({ children }: { children: ReactNode }) {
+  const { colors } = useTheme();
+  return (
+    <ScrollView style={{ backgroundColor: colors.page }} contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The root error boundary. It needs no provider, because a provider may be what failed. */
+export function RecoveryScreen({ error, retry }: ErrorBoundaryProps) {
+  const theme = useColorScheme() === 'dark' ? THEMES.dusk : THEMES.day;
+  return (
+    <ThemeContext value={theme}>
+      <CenteredPage>
+        <ErrorState
+          title="Something went wrong"
+          message="Everything you saved is still on this phone. If this keeps happening, close Saltmark and open it again."
+          onRetry={retry}
+        />
+        <Text selectable variant="caption" color="tertiaryText" align="center">
+          {error.message}
+        </Text>
+      </CenteredPage>
+    </ThemeContext>
+  );
+}
+
 const styles = StyleSheet.create({
   state: { alignItems: 'center', padding: 24, gap: 8 },
   disc: { width: 60, height: 60, borderRadius: 30, alignItems: 'center', justifyContent: 'center' },
   message: { maxWidth: 320 },
   action: { marginTop: 8, minWidth: 180 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 64,
+  },
 });

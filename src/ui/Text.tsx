@@ -1,7 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { TEXT_STYLES } from './theme/metrics';
-import type { ThemeColor } from './theme/themes';
-import { useTheme } from './theme/useTheme';
+import { TEXT_STYLES, useTheme, type ThemeColor } from './theme';
 
 type TextVariant = keyof typeof TEXT_STYLES;
 

@@ -4,9 +4,8 @@ import { useEffect, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { THEMES, type Theme, type ThemeMode } from './theme/themes';
-import { ThemeContext } from './theme/useTheme';
-import { ToastProvider } from './toast/ToastProvider';
+import { ThemeContext, THEMES, type Theme, type ThemeMode } from './theme';
+import { ToastProvider } from './Toast';
 
 // The navigator paints this background behind sheets and during transitions.
 function createNavigationTheme({ isDark, colors }: Theme) {

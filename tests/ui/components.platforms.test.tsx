@@ -6,17 +6,16 @@ import { Button } from '@/ui/Button';
 import { BarChart } from '@/ui/charts/BarChart';
 import { LineChart } from '@/ui/charts/LineChart';
 import { useAction } from '@/ui/hooks/useAction';
+import { saveThemePosition, useThemeMode } from '@/ui/hooks/useThemeMode';
+import { RecordList } from '@/ui/List';
 import { OptionPicker } from '@/ui/OptionPicker';
 import { ProgressBar } from '@/ui/ProgressBar';
-import { RecordList } from '@/ui/RecordList';
-import { RecoveryScreen } from '@/ui/RecoveryScreen';
 import { Row } from '@/ui/Row';
 import { StatCell } from '@/ui/StatCell';
+import { RecoveryScreen } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { ThemePicker } from '@/ui/theme/ThemePicker';
-import { saveThemePosition, useThemeMode } from '@/ui/theme/useThemeMode';
-import { ToastOutlet } from '@/ui/toast/ToastOutlet';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { ThemePicker } from '@/ui/ThemePicker';
+import { ToastOutlet, useToast } from '@/ui/Toast';
 import { pressControl, renderUi } from './renderUi';
 
 test('a missing statistic is announced as not available', () => {

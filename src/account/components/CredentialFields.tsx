@@ -1,8 +1,8 @@
 import { useState, type Ref } from 'react';
 import type { TextInput } from 'react-native';
+import { IconButton } from '@/ui/Button';
 import { TextField } from '@/ui/forms/TextField';
 import type { FieldProps } from '@/ui/forms/useEditor';
-import { IconButton } from '@/ui/IconButton';
 import { MIN_PASSWORD_LENGTH } from '../credentialSchemas';
 
 type Props<Values> = Omit<FieldProps<Values, string>, 'label'> & { onSubmitEditing(): void };

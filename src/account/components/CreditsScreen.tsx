@@ -1,4 +1,4 @@
-import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
+import { useOpenWebPage } from '@/ui/hooks/useAction';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';

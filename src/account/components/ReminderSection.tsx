@@ -2,8 +2,8 @@ import { updateProfile, useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
 import { useAction } from '@/ui/hooks/useAction';
+import { SwitchRow } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
 export function ReminderSection() {

@@ -7,7 +7,7 @@ import { Icon } from '@/ui/Icon';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { acceptDisclaimer } from '../disclaimer';
 
 const PARAGRAPHS = [

@@ -5,10 +5,10 @@ import { useSnapshot } from 'valtio';
 import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { FormBody } from '@/ui/forms/FormBody';
-import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
+import { useOpenWebPage } from '@/ui/hooks/useAction';
+import { FormBody } from '@/ui/ScrollBody';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { getSignOutReport, type SignOutOutcome } from '../signOut';
 import { SignInForm } from './SignInForm';
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { startBackgroundTasks } from '@/home/startBackgroundTasks';
 import { createSheetListeners } from '@/map/sheetOffset';
 import { useAppStore } from '@/store/StoreContext';
-import { getScreenOptions } from '@/ui/navigation/screenPresets';
+import { getScreenOptions } from '@/ui/navigation/presentation';
 
 // Keeps the map underneath a sheet that a link or a notification opens.
 export const unstable_settings = { anchor: 'index' };

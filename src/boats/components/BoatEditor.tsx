@@ -14,7 +14,7 @@ import { NumberField } from '@/ui/forms/NumberField';
 import { TextField } from '@/ui/forms/TextField';
 import { useDefaultValues, useEditor, useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Section } from '@/ui/Section';
 import {
   boatFormSchema,

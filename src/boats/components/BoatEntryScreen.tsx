@@ -4,8 +4,7 @@ import { getDescriptor, type Boat, type LiveRecord } from '@domain/records/colle
 import { idField } from '@domain/records/fields';
 import { useRecord } from '@/store/useRecords';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { InvalidLink, MissingRecord } from '@/ui/navigation/NotFound';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 import type { BoatEntryCollection } from '../boatActions';
 

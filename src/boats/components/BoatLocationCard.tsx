@@ -13,7 +13,7 @@ import { useAction } from '@/ui/hooks/useAction';
 import { usePhoneTime } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import { setBoatLocation } from '../boatActions';
 import { formatBoatLocation } from '../boatText';
 

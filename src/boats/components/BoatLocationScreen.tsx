@@ -9,7 +9,7 @@ import { ThemedMap } from '@/map/components/ThemedMap';
 import { useMapCamera } from '@/map/hooks/useMapCamera';
 import { fitRegionToPositions } from '@/map/regions';
 import { useRecords } from '@/store/useRecords';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { BoatLocationCard } from './BoatLocationCard';
 import { BoatSheet } from './BoatSheet';
 

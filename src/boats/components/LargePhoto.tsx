@@ -4,7 +4,7 @@ import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
 import { PhotoViewer } from '@/photos/components/PhotoViewer';
 import { UploadBadge } from '@/photos/components/UploadBadge';
 import { Pressable } from '@/ui/Pressable';
-import { PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { PRESSED_OPACITY } from '@/ui/theme';
 
 type Props = {
   photoId: string;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { NoRecords } from '@/ui/RecordList';
+import { NoRecords } from '@/ui/List';
 
 export function NoBoats() {
   return (

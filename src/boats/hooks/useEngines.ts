@@ -1,7 +1,7 @@
 import { calculateEngineLogs, type EngineLog, type MeterRecords } from '@domain/boats/engineLog';
 import type { Boat } from '@domain/records/collections';
 import { useRecords } from '@/store/useRecords';
-import { useToday } from '@/ui/hooks/useToday';
+import { useToday } from '@/ui/hooks/useNow';
 
 export function useMeterRecords(): MeterRecords {
   const meterReadings = useRecords('meterReadings');

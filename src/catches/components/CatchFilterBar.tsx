@@ -4,7 +4,7 @@ import { addDays, type LocalDate } from '@domain/time/localDates';
 import { useRecord, useRecords } from '@/store/useRecords';
 import { Chip, Chips } from '@/ui/Chips';
 import { DatePicker } from '@/ui/DatePicker';
-import { useToday } from '@/ui/hooks/useToday';
+import { useToday } from '@/ui/hooks/useNow';
 import { OptionPicker } from '@/ui/OptionPicker';
 import { Text } from '@/ui/Text';
 import {

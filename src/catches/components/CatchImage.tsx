@@ -5,8 +5,7 @@ import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
 import type { PhotoVariant } from '@/photos/photoPaths';
 import { isRecordDeleted } from '@/store/records';
 import { useStoreValue } from '@/store/useStoreValue';
-import { getTint } from '@/ui/theme/themes';
-import { useTheme } from '@/ui/theme/useTheme';
+import { getTint, useTheme } from '@/ui/theme';
 
 const WAVE_PATHS = [
   'M0 196c50-22 90-22 140 0s90 22 140 0 80-20 120-4V300H0Z',

@@ -1,4 +1,4 @@
-import { NoRecords } from '@/ui/RecordList';
+import { NoRecords } from '@/ui/List';
 import { EmptyState } from '@/ui/States';
 import { openNewCatch } from '../catchRoutes';
 

@@ -6,8 +6,8 @@ import { useLocationPermission } from '@/map/hooks/useUserLocation';
 import { useAppStore } from '@/store/StoreContext';
 import { useAction } from '@/ui/hooks/useAction';
 import { usePhoneTime } from '@/ui/hooks/useNow';
-import { closeScreen } from '@/ui/navigation/closeScreen';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { closeScreen } from '@/ui/navigation/presentation';
+import { useToast } from '@/ui/Toast';
 import { formatCatchCount } from '../catchLog';
 import { useAnnounceCatch, useQuickCatchStatus } from '../hooks/useQuickCatch';
 import {

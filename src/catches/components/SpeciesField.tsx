@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Position } from '@domain/geo';
 import { Chip, Chips } from '@/ui/Chips';
 import { SelectField } from '@/ui/forms/ChoiceFields';
-import type { FieldProps } from '@/ui/forms/useEditor';
-import { useField, type Field } from '@/ui/forms/useField';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { useField, type Field, type FieldProps } from '@/ui/forms/useEditor';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import { useSpeciesSuggestions } from '../hooks/useSuggestions';
 
 type Props<Values> = FieldProps<Values, string> & { position?: Position };

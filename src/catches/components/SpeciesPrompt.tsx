@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Position } from '@domain/geo';
 import { useUserPosition } from '@/map/hooks/useUserLocation';
 import { Button } from '@/ui/Button';
-import { HeaderButton } from '@/ui/HeaderBar';
 import { filterOptions } from '@/ui/options';
 import { ScrollBody } from '@/ui/ScrollBody';
-import { SearchField } from '@/ui/SearchField';
-import { Sheet } from '@/ui/Sheet';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
+import { SearchField } from '@/ui/TextInput';
 import { useSpeciesSuggestions } from '../hooks/useSuggestions';
 import { getSpeciesKey } from '../species/speciesNames';
 

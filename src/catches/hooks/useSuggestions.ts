@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
 import { useProfile } from '@/store/profile';
 import { useRecords } from '@/store/useRecords';
-import { useToday } from '@/ui/hooks/useToday';
+import { useToday } from '@/ui/hooks/useNow';
 import {
   listSpeciesOptions,
   listSuggestedSpecies,

@@ -7,7 +7,7 @@ import { useExitGuard } from '@/ui/forms/useExitGuard';
 import { useAction } from '@/ui/hooks/useAction';
 import { Icon } from '@/ui/Icon';
 import { TextInput } from '@/ui/TextInput';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import { addItem } from '../itemActions';
 
 type Props = {

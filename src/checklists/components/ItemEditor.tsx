@@ -10,7 +10,7 @@ import { Editor } from '@/ui/forms/Editor';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Section } from '@/ui/Section';
 import { EXPIRY_WARNING_DAYS } from '@/reminders/expiry';
 

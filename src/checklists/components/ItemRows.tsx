@@ -7,15 +7,14 @@ import { ExpiryLabel } from '@/reminders/ExpiryBadge';
 import { restoreRecords } from '@/store/additions';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
+import { IconButton } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { Icon } from '@/ui/Icon';
-import { IconButton } from '@/ui/IconButton';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { SCREEN_MARGIN, useTheme } from '@/ui/theme';
+import { useToast } from '@/ui/Toast';
 import { setItemsChecked } from '../itemActions';
 
 type Props = { item: ChecklistItem; today: LocalDate };

@@ -2,8 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Separator } from '@/ui/Section';
-import { CARD_RADIUS } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { CARD_RADIUS, useTheme } from '@/ui/theme';
 import { DragHandle } from './DragHandle';
 import { useRowDrag, type RowDragOptions } from './useRowDrag';
 

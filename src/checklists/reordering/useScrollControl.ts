@@ -1,6 +1,6 @@
 import { useMemo, useRef, type ComponentProps } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import type { FormBody } from '@/ui/forms/FormBody';
+import type { FormBody } from '@/ui/ScrollBody';
 import type { Viewport } from './dragGeometry';
 
 export type ScrollControl = {

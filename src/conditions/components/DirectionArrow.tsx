@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from '@/ui/Icon';
-import type { ThemeColor } from '@/ui/theme/themes';
+import type { ThemeColor } from '@/ui/theme';
 
 type Props = { towardDeg: number; size: number; color?: ThemeColor };
 

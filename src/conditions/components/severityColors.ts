@@ -1,5 +1,5 @@
 import type { IconName } from '@/ui/Icon';
-import type { ThemeColor } from '@/ui/theme/themes';
+import type { ThemeColor } from '@/ui/theme';
 import type { LimitStatus } from '../calculations/limits';
 
 export type StatusStyle = { icon: IconName; color: ThemeColor };

@@ -1,8 +1,13 @@
 import { isOnLand } from '@domain/coastline/land';
 import type { Tile } from '@domain/conditions/payloads';
 import { sampleTile, sampleVelocity } from '@domain/conditions/tileSampling';
-import { normalizeLon, RADIANS_PER_DEGREE, type Position } from '@domain/geo';
-import { convertLatToMercatorY, convertMercatorYToLat } from '@domain/mercator';
+import {
+  convertLatToMercatorY,
+  convertMercatorYToLat,
+  normalizeLon,
+  RADIANS_PER_DEGREE,
+  type Position,
+} from '@domain/geo';
 import { forEachInSteps, type Steps } from '@domain/steps';
 import { getRegionBounds } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';

@@ -1,5 +1,5 @@
 import { parseHexColor, type ColorRamp, type Rgb } from '@/map/raster/palette';
-import type { ThemeMode } from '@/ui/theme/themes';
+import type { ThemeMode } from '@/ui/theme';
 
 /** Each is a list of hex colors, separated by spaces. Without `dusk`, dusk dims the day's colors. */
 export type LayerColors = { day: string; dusk?: string; night: string };

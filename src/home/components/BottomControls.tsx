@@ -10,7 +10,7 @@ import { MAP_FOOTER_HEIGHT, MapFooter } from '@/map/components/MapFooter';
 import { ZoomCapsule } from '@/map/components/ZoomCapsule';
 import { MarkButton } from '@/navigation/components/MarkButton';
 import { FloatingButton } from '@/ui/Floating';
-import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme';
 import { CrosshairReadout } from '../layers/CrosshairReadout';
 import { LayerPanel } from '../layers/LayerPanel';
 import { useLayerSelection } from '../layers/layerSelection';

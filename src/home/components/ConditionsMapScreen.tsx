@@ -25,7 +25,7 @@ import { TrackLayer } from '@/trips/components/TrackLayer';
 import { useRecordedTrip } from '@/trips/hooks/useRecording';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { StepsPausedContext } from '@/ui/hooks/useSteps';
-import { saveThemePosition } from '@/ui/theme/useThemeMode';
+import { saveThemePosition } from '@/ui/hooks/useThemeMode';
 import { WRECK_GLYPH } from '@/wrecks/useWreckMarkerLayer';
 import { MapCrosshair, moveCrosshair } from '../layers/CrosshairReadout';
 import { layerSelectionState } from '../layers/layerSelection';

@@ -7,15 +7,13 @@ import type { AppStore } from '@/store/appStore';
 import { defineLocalState, setLocalState, useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
-import type { ButtonAction } from '@/ui/Button';
+import { IconButton, type ButtonAction } from '@/ui/Button';
 import { FloatingCard } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';
 import { IconDisc, type IconName } from '@/ui/Icon';
-import { IconButton } from '@/ui/IconButton';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { MAX_FIXED_TEXT_SCALE, PRESSED_OPACITY } from '@/ui/theme/metrics';
-import type { ThemeColor } from '@/ui/theme/themes';
+import { MAX_FIXED_TEXT_SCALE, PRESSED_OPACITY, type ThemeColor } from '@/ui/theme';
 import { closeSetup, useIsSetupOffered } from '../setup/accountSetup';
 
 const isHintDismissedState = defineLocalState({

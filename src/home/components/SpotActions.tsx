@@ -4,7 +4,7 @@ import type { Position } from '@domain/geo';
 import type { LocalDate } from '@domain/time/localDates';
 import { GoToButton } from '@/navigation/components/GoToButton';
 import { Button, ButtonRow } from '@/ui/Button';
-import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
+import { MIN_TARGET_SIZE } from '@/ui/theme';
 
 type Props = Position & { spotId?: string; name: string; date?: LocalDate };
 

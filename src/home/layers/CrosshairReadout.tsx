@@ -31,7 +31,7 @@ import { FloatingCard } from '@/ui/Floating';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
-import { PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { PRESSED_OPACITY } from '@/ui/theme';
 import { useSelectedLayerView } from './LayerViewContext';
 
 const CROSSHAIR_RADIUS = 32;

@@ -7,9 +7,13 @@ import { BASE_MAP_COLORS } from '@/services/mapView';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { CARD_RADIUS, MAX_FIXED_TEXT_SCALE, PRESSED_OPACITY } from '@/ui/theme/metrics';
-import type { ThemeMode } from '@/ui/theme/themes';
-import { useTheme } from '@/ui/theme/useTheme';
+import {
+  CARD_RADIUS,
+  MAX_FIXED_TEXT_SCALE,
+  PRESSED_OPACITY,
+  useTheme,
+  type ThemeMode,
+} from '@/ui/theme';
 
 type Props = { value: OceanLayerId | null; onChange(layerId: OceanLayerId | null): void };
 

@@ -4,12 +4,12 @@ import { OCEAN_LAYERS } from '@/conditions/layers/oceanLayers';
 import type { BaseMapType } from '@/services/mapView';
 import { useUnits } from '@/ui/hooks/useUnits';
 import type { Option } from '@/ui/options';
+import { SwitchRow } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
-import { SwitchRow } from '@/ui/SwitchRow';
-import { ThemePicker } from '@/ui/theme/ThemePicker';
+import { ThemePicker } from '@/ui/ThemePicker';
 import { LayerChoices } from './LayerChoices';
 import { useLayerSelection } from './layerSelection';
 

@@ -4,7 +4,7 @@ import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
-import type { ThemeColor } from '@/ui/theme/themes';
+import type { ThemeColor } from '@/ui/theme';
 import {
   useBoatsStatus,
   useCatchLogStatus,

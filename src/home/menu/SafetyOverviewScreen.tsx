@@ -5,7 +5,7 @@ import { useDefaultChecklists } from '@/checklists/hooks/useDefaultChecklists';
 import { PaperRow } from '@/papers/components/PaperRow';
 import { usePapers } from '@/papers/usePapers';
 import { useRecords } from '@/store/useRecords';
-import { useToday } from '@/ui/hooks/useToday';
+import { useToday } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';

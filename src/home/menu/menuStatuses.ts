@@ -21,8 +21,7 @@ import { useLocalState } from '@/store/localState';
 import { useProfile } from '@/store/profile';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { useRecord, useRecords } from '@/store/useRecords';
-import { useCorrectedNow, useNow } from '@/ui/hooks/useNow';
-import { useToday } from '@/ui/hooks/useToday';
+import { useCorrectedNow, useNow, useToday } from '@/ui/hooks/useNow';
 
 /**
  * The line under a menu row. With no records it names the row's contents and never says "none",

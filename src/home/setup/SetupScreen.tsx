@@ -5,13 +5,12 @@ import { HomeRegionSection } from '@/account/components/HomeRegionSection';
 import { useBoats } from '@/boats/hooks/useBoats';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
-import { HeaderButton } from '@/ui/HeaderBar';
 import { useAction } from '@/ui/hooks/useAction';
-import { closeScreen } from '@/ui/navigation/closeScreen';
+import { closeScreen } from '@/ui/navigation/presentation';
 import { Row, type RowProps } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { closeSetup } from './accountSetup';
 
 type StepRowProps = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'> & {

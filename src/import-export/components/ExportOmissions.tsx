@@ -1,10 +1,9 @@
 import { groupItems } from '@domain/arrays';
 import { formatCount } from '@domain/text/numberText';
-import { HeaderButton } from '@/ui/HeaderBar';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
-import { Sheet } from '@/ui/Sheet';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { EmptyState } from '@/ui/States';
 import type { Omission } from '../exporting/exportJob';
 

@@ -9,7 +9,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import type { ThemeColor } from '@/ui/theme/themes';
+import type { ThemeColor } from '@/ui/theme';
 import type { ExportFileKind } from '../exporting/exportFiles';
 import { hasInitialService } from '../exporting/serviceCsv';
 import type { ExportFlow } from '../hooks/useExportFlow';

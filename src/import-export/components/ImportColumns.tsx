@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinText } from '@domain/text/joinText';
 import { useProfile } from '@/store/profile';
-import { HeaderButton } from '@/ui/HeaderBar';
 import { Icon } from '@/ui/Icon';
 import { OptionPicker } from '@/ui/OptionPicker';
 import type { Option } from '@/ui/options';
@@ -11,7 +10,7 @@ import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { Sheet } from '@/ui/Sheet';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import type { ImportChoices } from '../importing/planImport';
 import {

@@ -1,12 +1,11 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { Button } from '@/ui/Button';
-import { HeaderButton } from '@/ui/HeaderBar';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useExportFlow } from '../hooks/useExportFlow';
 import { useImportFlow } from '../hooks/useImportFlow';

@@ -9,10 +9,9 @@ import { getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useStoreValue } from '@/store/useStoreValue';
 import { Button, type ButtonAction } from '@/ui/Button';
-import { HeaderButton } from '@/ui/HeaderBar';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import { ScrollBody } from '@/ui/ScrollBody';
-import { Sheet } from '@/ui/Sheet';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { EmptyState } from '@/ui/States';
 import type { LastImport } from '../importing/importActions';
 import {

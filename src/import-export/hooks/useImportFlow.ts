@@ -6,10 +6,10 @@ import type { DocumentCopy } from '@/services/files';
 import type { AppStore } from '@/store/appStore';
 import { getLocalState, useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
-import { confirmAction } from '@/ui/confirmations';
+import { confirmAction } from '@/ui/dialogs';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { useToast } from '@/ui/Toast';
 import { openBackupArchive, validateBackup, type Backup } from '../backup/readBackup';
 import { restoreBackup, type RestoredCounts } from '../backup/restoreBackup';
 import {

@@ -9,15 +9,12 @@ import { useEngines } from '@/boats/hooks/useEngines';
 import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { HeaderButton } from '@/ui/HeaderBar';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { ListHeading } from '@/ui/List';
-import { ListHeader } from '@/ui/ListHeader';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
-import { RecordList } from '@/ui/RecordList';
+import { ListHeader, ListHeading, RecordList } from '@/ui/List';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { calculateTotalCost, groupByTask, sortHistory, type TaskStatus } from '../serviceList';
 import {
   formatCompletion,

@@ -6,7 +6,7 @@ import { Badge } from '@/ui/Badge';
 import type { IconName } from '@/ui/Icon';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import type { ThemeColor } from '@/ui/theme/themes';
+import type { ThemeColor } from '@/ui/theme';
 import { formatRemaining } from '../serviceText';
 
 const STATUS_BADGES: Record<ServiceStatus, { label: string; icon: IconName; color: ThemeColor }> = {

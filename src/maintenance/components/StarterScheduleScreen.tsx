@@ -8,7 +8,7 @@ import { Banner } from '@/ui/Banner';
 import { Editor } from '@/ui/forms/Editor';
 import { useEditor } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { addServiceItems, getEngineChoice } from '../serviceActions';
 import { formatIntervals } from '../serviceText';
 import { listMissingStarterItems } from '../starterSchedule';

@@ -1,5 +1,5 @@
+import { SwitchRow } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 type Props<Id> = {
   title: string;

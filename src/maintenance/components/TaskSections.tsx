@@ -8,7 +8,7 @@ import { DateField } from '@/ui/forms/DateFields';
 import { FieldFrame } from '@/ui/forms/FieldFrame';
 import { NumberField } from '@/ui/forms/NumberField';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
-import { useToday } from '@/ui/hooks/useToday';
+import { useToday } from '@/ui/hooks/useNow';
 import { Section } from '@/ui/Section';
 import { SwitchList } from './SwitchList';
 

@@ -4,7 +4,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useAction } from '@/ui/hooks/useAction';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { useToast } from '@/ui/Toast';
 import { useRangeAndBearing } from '../hooks/useRangeAndBearing';
 
 /** Shows coordinates over their range and bearing from the user. A press copies them. */

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { useMapRegion } from '../hooks/useMapRegion';
 import { calculateScaleBar } from '../scaleBar';
 import { HaloText } from './MapLabels';

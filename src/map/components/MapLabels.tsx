@@ -3,7 +3,7 @@ import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
 import { groupItems } from '@domain/arrays';
 import { useServices } from '@/services/ServicesContext';
 import { useSteps } from '@/ui/hooks/useSteps';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { useLabelObstacles, useReservedBoxes } from '../hooks/useLabelSpace';
 import { useMapRegion } from '../hooks/useMapRegion';
 import { estimateTextSize, getTextBox, placeLabels, type TextLabel } from '../labelLayout';

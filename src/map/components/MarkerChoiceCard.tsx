@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { formatNumber } from '@domain/text/numberText';
+import { IconButton } from '@/ui/Button';
 import { FloatingCard } from '@/ui/Floating';
-import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Separator } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import type { MarkerChoice } from '../markerGroups';
 
 type Props = { choices: MarkerChoice[]; onClose(): void };

@@ -1,7 +1,6 @@
 import type { Position } from '@domain/geo';
 import { useServices } from '@/services/ServicesContext';
-import type { ThemeColor } from '@/ui/theme/themes';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme, type ThemeColor } from '@/ui/theme';
 
 /** The outline has `zIndex`, and the line the next one. */
 type Props = { points: readonly Position[]; color: ThemeColor; zIndex?: number };

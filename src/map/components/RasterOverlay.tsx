@@ -5,7 +5,7 @@ import { useServices } from '@/services/ServicesContext';
 import type { AppStore } from '@/store/appStore';
 import { useAppStore } from '@/store/StoreContext';
 import { useSteps } from '@/ui/hooks/useSteps';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import type { Steps } from '@domain/steps';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useMapRegion } from '../hooks/useMapRegion';

@@ -10,7 +10,7 @@ import {
   type MapViewProps,
 } from '@/services/mapView';
 import { useServices } from '@/services/ServicesContext';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import {
   attachView,
   beginGesture,

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/ui/Button';
 import { FloatingCard } from '@/ui/Floating';
-import { IconButton } from '@/ui/IconButton';
-import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { MIN_TARGET_SIZE, useTheme } from '@/ui/theme';
 import { type MapCamera, zoomCamera } from '../camera';
 
 export function ZoomCapsule({ camera }: { camera: MapCamera }) {

@@ -4,9 +4,7 @@ import type { Position } from '@domain/geo';
 import { useServices } from '@/services/ServicesContext';
 import { DiscGlyph, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
-import { getDiscColors, type DiscColor } from '@/ui/theme/themes';
-import { useTheme } from '@/ui/theme/useTheme';
+import { getDiscColors, MIN_TARGET_SIZE, useTheme, type DiscColor } from '@/ui/theme';
 import { DISC_SIZE, NAME_SIZE, SELECTED_PIN_SIZE, type MarkerGlyph } from '../markerGroups';
 
 const MARKER_LAYOUTS = {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { formatNumber } from '@domain/text/numberText';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import type { ThemeColor } from '@/ui/theme/themes';
+import type { ThemeColor } from '@/ui/theme';
 import { clusterItems, DEFAULT_MAX_MARKER_COUNT, type MapItem } from '../clusterItems';
 import type { MarkerChoice, MarkerGlyph, MarkerGroup } from '../markerGroups';
 import { useMapRegion } from './useMapRegion';

@@ -1,5 +1,9 @@
-import type { Bounds } from '@domain/geo';
-import { convertLatToMercatorY, convertMercatorYToLat, MAX_MERCATOR_LAT } from '@domain/mercator';
+import {
+  convertLatToMercatorY,
+  convertMercatorYToLat,
+  MAX_MERCATOR_LAT,
+  type Bounds,
+} from '@domain/geo';
 import { clampNumber } from '@domain/numbers';
 import type { MapRegion } from '@/services/mapView';
 import { createRegion, getAspectRatio, getRegionBounds, getViewCenter } from '../regions';

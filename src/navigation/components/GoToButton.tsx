@@ -4,7 +4,7 @@ import { requestLocationPermission } from '@/map/userLocation';
 import type { AppStore } from '@/store/appStore';
 import { useAppStore } from '@/store/StoreContext';
 import { Button } from '@/ui/Button';
-import { confirmAction } from '@/ui/confirmations';
+import { confirmAction } from '@/ui/dialogs';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { startGoTo } from '../navigationActions';

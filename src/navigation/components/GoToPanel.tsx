@@ -5,12 +5,12 @@ import { formatAge, formatTime } from '@domain/time/timeText';
 import { useUserFix } from '@/map/hooks/useUserLocation';
 import type { LocationFix } from '@/services/location';
 import { useAppStore } from '@/store/StoreContext';
+import { IconButton } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
 import { useNow, usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
-import { IconButton } from '@/ui/IconButton';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { setDestination, type Destination } from '../navigationState';
 import {
   estimateTimeToGoMs,

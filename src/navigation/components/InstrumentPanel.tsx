@@ -7,7 +7,7 @@ import type { LocationFix } from '@/services/location';
 import { FloatingCard } from '@/ui/Floating';
 import { useNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { useDestination, useDriftPlan } from '../hooks/useNavigationState';
 import {
   formatFixAge,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MISSING_VALUE } from '@domain/text/numberText';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { formatReading, type ReadingParts } from '../readings';
 
 // The numbers are already large, and the panel must leave the map visible.

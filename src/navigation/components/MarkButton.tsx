@@ -5,7 +5,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { FloatingButton } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { useToast } from '@/ui/Toast';
 import { locateBoat, saveMark } from '../navigationActions';
 
 type Props = { labelPosition: 'beside' | 'below' };

@@ -9,15 +9,14 @@ import { defineLocalState, setLocalState, useLocalState } from '@/store/localSta
 import { useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
+import { IconButton } from '@/ui/Button';
 import { Chip, Chips } from '@/ui/Chips';
-import { useAction } from '@/ui/hooks/useAction';
+import { useAction, useOpenWebPage } from '@/ui/hooks/useAction';
 import { useCorrectedNow } from '@/ui/hooks/useNow';
-import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
-import { IconButton } from '@/ui/IconButton';
-import { ListHeader } from '@/ui/ListHeader';
-import { SearchField } from '@/ui/SearchField';
+import { ListHeader } from '@/ui/List';
 import { Sheet } from '@/ui/Sheet';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
+import { SearchField } from '@/ui/TextInput';
 import { formatGaps, formatMissingIssuers, formatUpdateStatus } from '../feedStatusText';
 import {
   FILTER_LABELS,

@@ -8,13 +8,13 @@ import { formatAge } from '@domain/time/timeText';
 import { useServices } from '@/services/ServicesContext';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
-import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
+import { useOpenWebPage } from '@/ui/hooks/useAction';
 import { useUnits } from '@/ui/hooks/useUnits';
 import type { IconName } from '@/ui/Icon';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import { COAST_GUARD_NOTICES_URL, getPageUrl } from '../noticeLinks';
 import { NoticeSheet } from './NoticeSheet';
 

@@ -2,13 +2,13 @@ import type { Notice } from '@domain/notices/notice';
 import { formatDateTime } from '@domain/time/timeText';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
 import { Button } from '@/ui/Button';
+import { useOpenWebPage } from '@/ui/hooks/useAction';
 import { usePhoneTimeZone } from '@/ui/hooks/useNow';
-import { ModalSheet } from '@/ui/ModalSheet';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
+import { ModalSheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { useOpenWebPage } from '@/ui/hooks/useOpenWebPage';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { COAST_GUARD_NOTICES_URL, getPageUrl } from '../noticeLinks';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { formatCount } from '@domain/text/numberText';
 import { useLocalState } from '@/store/localState';
-import { IconButton } from '@/ui/IconButton';
+import { IconButton } from '@/ui/Button';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';

@@ -1,6 +1,6 @@
 import { useServices } from '@/services/ServicesContext';
 import { useLocalState } from '@/store/localState';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { listOutlinePoints } from '../areaBounds';
 import { areasState } from '../offlineAreas';
 

@@ -9,9 +9,9 @@ import { Button } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
 import { useNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { closeScreen } from '@/ui/navigation/closeScreen';
+import { closeScreen } from '@/ui/navigation/presentation';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import { createArea, suggestAreaName } from '../areaActions';
 import {
   calculateWidthNm,

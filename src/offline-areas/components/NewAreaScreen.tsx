@@ -11,9 +11,7 @@ import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useRecords } from '@/store/useRecords';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Sheet } from '@/ui/Sheet';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import type { ThemeColor } from '@/ui/theme/themes';
-import { useTheme } from '@/ui/theme/useTheme';
+import { SCREEN_MARGIN, useTheme, type ThemeColor } from '@/ui/theme';
 import {
   createFramingRegion,
   FRAME_FRACTION,

@@ -2,7 +2,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { Editor } from '@/ui/forms/Editor';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor } from '@/ui/forms/useEditor';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Section } from '@/ui/Section';
 import { renameArea } from '../areaActions';
 import { areaSchema, useArea, type OfflineArea } from '../offlineAreas';

@@ -19,7 +19,7 @@ import { Editor } from '@/ui/forms/Editor';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Section } from '@/ui/Section';
 import type { Paper } from '../usePapers';
 

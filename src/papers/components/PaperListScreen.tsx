@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { PermissionPrompt } from '@/reminders/PermissionPrompt';
-import { IconButton } from '@/ui/IconButton';
-import { ListHeader } from '@/ui/ListHeader';
-import { NoRecords, RecordList } from '@/ui/RecordList';
+import { IconButton } from '@/ui/Button';
+import { ListHeader, NoRecords, RecordList } from '@/ui/List';
 import { Sheet } from '@/ui/Sheet';
 import { usePapers } from '../usePapers';
 import { PaperRow } from './PaperRow';

@@ -3,7 +3,7 @@ import { PAPER_KIND_NAMES } from '@domain/records/papers';
 import { joinText } from '@domain/text/joinText';
 import { ExpiryLabel } from '@/reminders/ExpiryBadge';
 import { useRecords } from '@/store/useRecords';
-import { useToday } from '@/ui/hooks/useToday';
+import { useToday } from '@/ui/hooks/useNow';
 import type { IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import type { Paper } from '../usePapers';

@@ -8,12 +8,11 @@ import { LargePhoto } from '@/boats/components/LargePhoto';
 import { getExpiryStatus } from '@/reminders/expiry';
 import { ExpiryLabel } from '@/reminders/ExpiryBadge';
 import { useRecord } from '@/store/useRecords';
-import { HeaderButton } from '@/ui/HeaderBar';
-import { useToday } from '@/ui/hooks/useToday';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { useToday } from '@/ui/hooks/useNow';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
 export function PaperScreen({ id }: { id: string }) {

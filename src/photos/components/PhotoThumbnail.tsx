@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/ui/Icon';
-import { CARD_RADIUS } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { CARD_RADIUS, useTheme } from '@/ui/theme';
 import { usePhotoFile } from '../hooks/usePhotoFile';
 import type { PhotoVariant } from '../photoPaths';
 

@@ -7,8 +7,7 @@ import { FAILURE_MESSAGES } from '@/ui/errorText';
 import { FloatingButton } from '@/ui/Floating';
 import { Sheet } from '@/ui/Sheet';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { SCREEN_MARGIN, useTheme } from '@/ui/theme';
 import { usePhotoFile } from '../hooks/usePhotoFile';
 import { ZoomablePhoto } from './ZoomablePhoto';
 

@@ -9,7 +9,7 @@ import { IconDisc } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme';
 import { DENIAL_TEXTS, type DraftPhoto } from '../draftPhotos';
 import type { PhotoEditor } from '../hooks/usePhotoEditor';
 import { useUploadState } from '../hooks/useUploadState';

@@ -9,8 +9,8 @@ import { NoMatchingCatches } from '@/catches/components/NoCatches';
 import { useFilteredCatches } from '@/catches/hooks/useFilteredCatches';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { List } from '@/ui/List';
-import { ModalSheet } from '@/ui/ModalSheet';
 import { Row } from '@/ui/Row';
+import { ModalSheet } from '@/ui/Sheet';
 
 type Props = { onSelect(catchRecord: Catch): void; onClose(): void };
 

@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@domain/durations';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { InstantPicker } from '@/ui/DatePicker';
 import { InlineField } from '@/ui/forms/FieldFrame';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
-import { IconButton } from '@/ui/IconButton';
 import type { PlanValues } from '../planForm';
 import { getMinuteOfDay } from '../planTime';
 

@@ -1,8 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Text } from '@/ui/Text';
-import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { MIN_TARGET_SIZE, useTheme } from '@/ui/theme';
 
 type BadgeProps = { rank: number; style?: StyleProp<ViewStyle> };
 

@@ -14,7 +14,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import type { ThemeColor } from '@/ui/theme/themes';
+import type { ThemeColor } from '@/ui/theme';
 import type { Assessment, Visit } from './assessment';
 import { formatRelativeDirection, formatWaves, UNCHECKED_ADVISORIES_TEXT } from './forecastText';
 import { useAssessment } from './useSiteConditions';

@@ -11,9 +11,13 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { MAX_FIXED_TEXT_SCALE, PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { getTint } from '@/ui/theme/themes';
-import { useTheme } from '@/ui/theme/useTheme';
+import {
+  getTint,
+  MAX_FIXED_TEXT_SCALE,
+  PRESSED_OPACITY,
+  SCREEN_MARGIN,
+  useTheme,
+} from '@/ui/theme';
 import { formatTimeRange } from '../bestTimes/windowText';
 import {
   formatWaves,

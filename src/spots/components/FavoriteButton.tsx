@@ -1,9 +1,9 @@
 import type { Spot } from '@domain/records/collections';
 import { updateRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
+import { IconButton } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import { IconButton } from '@/ui/IconButton';
 
 export function FavoriteButton({ spot: { id, name, isFavorite } }: { spot: Spot }) {
   const store = useAppStore();

@@ -4,7 +4,7 @@ import { useRecord } from '@/store/useRecords';
 import { Editor } from '@/ui/forms/Editor';
 import { useEditor } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { useUndoableSpotDeletion } from '../hooks/useDeleteSpot';
 import { useOpenSpot } from '../hooks/useOpenSpot';
 import {

@@ -7,7 +7,7 @@ import { FloatingCard } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { MAX_FIXED_TEXT_SCALE } from '@/ui/theme/metrics';
+import { MAX_FIXED_TEXT_SCALE } from '@/ui/theme';
 import { useFilteredSpots } from '../hooks/useFilteredSpots';
 import { clearSpotFilter } from '../spotFilter';
 

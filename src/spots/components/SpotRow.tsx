@@ -7,7 +7,7 @@ import { moveCamera } from '@/map/homeCamera';
 import { useRangeAndBearing } from '@/map/hooks/useRangeAndBearing';
 import { LON_SPANS } from '@/map/regions';
 import { useAppStore } from '@/store/StoreContext';
-import { showActionMenu } from '@/ui/actionMenu';
+import { showActionMenu } from '@/ui/dialogs';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { useDeleteSpot } from '../hooks/useDeleteSpot';

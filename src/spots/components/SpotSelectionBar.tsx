@@ -7,7 +7,7 @@ import { useRecords } from '@/store/useRecords';
 import { Button, ButtonRow } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
 import { OptionPicker } from '@/ui/OptionPicker';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { useToast } from '@/ui/Toast';
 import { useDeleteSpots } from '../hooks/useDeleteSpot';
 import { moveSpots, undoSpotMove } from '../spotActions';
 import { listSpotGroups } from '../spotList';

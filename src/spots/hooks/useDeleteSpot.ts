@@ -2,9 +2,9 @@ import type { Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
 import { deleteRecords, getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
-import { confirmAction } from '@/ui/confirmations';
+import { confirmAction } from '@/ui/dialogs';
 import { useAction } from '@/ui/hooks/useAction';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { useToast } from '@/ui/Toast';
 import { restoreSpots, SPOT_DELETION_MESSAGE } from '../spotActions';
 
 function formatSpotNames(spots: readonly Spot[]): string {

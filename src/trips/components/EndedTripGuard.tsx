@@ -4,7 +4,7 @@ import { applyTrackDistances } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
 import { useRecord } from '@/store/useRecords';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 
 type Props = {
   id: string;

@@ -4,13 +4,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Trip } from '@domain/records/collections';
 import { useBoats } from '@/boats/hooks/useBoats';
 import { useAppStore } from '@/store/StoreContext';
+import { IconButton } from '@/ui/Button';
 import { FloatingButton, FloatingCard } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';
-import { IconButton } from '@/ui/IconButton';
 import { OptionPicker } from '@/ui/OptionPicker';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme';
 import { useRecordedTrip, useRecordingSummary } from '../hooks/useRecording';
 import { requestRecordingPermission, useEndTrip, useStartTrip } from '../hooks/useTripControls';
 

@@ -4,7 +4,7 @@ import { Button, ButtonRow } from '@/ui/Button';
 import { FloatingCard } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';
 import { Text } from '@/ui/Text';
-import { CARD_RADIUS } from '@/ui/theme/metrics';
+import { CARD_RADIUS } from '@/ui/theme';
 import { useRecordedTrip, useRecordingState } from '../hooks/useRecording';
 import { discardDeletedTrip, restoreDeletedTrip } from '../recording/recordingActions';
 import type { TripReference } from '../recording/trackChunks';

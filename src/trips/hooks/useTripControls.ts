@@ -7,7 +7,7 @@ import { requestLocationPermission } from '@/map/userLocation';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
-import { confirmAction } from '@/ui/confirmations';
+import { confirmAction } from '@/ui/dialogs';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { endTrip, startTrip } from '../recording/recordingActions';

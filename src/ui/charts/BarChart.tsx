@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@domain/text/numberText';
 import { Text } from '../Text';
-import type { ThemeColor } from '../theme/themes';
-import { useTheme } from '../theme/useTheme';
+import { useTheme, type ThemeColor } from '../theme';
 
 const VALUE_CHARACTER_WIDTH = 10;
 

@@ -2,14 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { Text } from '../Text';
-import { useTheme } from '../theme/useTheme';
-import { findNearestIndex, type ChartPoint } from './chartGeometry';
-import { PlotBackground, type ChartBand, type ChartTick } from './PlotBackground';
-import { PlotLabels, type ChartMarker } from './PlotLabels';
-import { calculatePlot, type Plot } from './plotLayout';
-import { SeriesPath, type ChartSeries } from './SeriesPath';
-import { useChartWidth } from './useChartWidth';
-import { useScrubGesture } from './useScrubGesture';
+import { useTheme } from '../theme';
+import { calculatePlot, findNearestIndex, type ChartPoint, type Plot } from './chartGeometry';
+import { useChartWidth, useScrubGesture } from './chartHooks';
+import {
+  PlotBackground,
+  PlotLabels,
+  SeriesPath,
+  type ChartBand,
+  type ChartMarker,
+  type ChartSeries,
+  type ChartTick,
+} from './PlotLayers';
 
 type Props = {
   /** A summary of the data, which replaces the drawing for screen readers. */

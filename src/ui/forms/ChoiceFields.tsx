@@ -2,13 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OptionPicker } from '../OptionPicker';
 import type { Option } from '../options';
-import { Row, type RowProps } from '../Row';
+import { Row, SwitchRow, type RowProps } from '../Row';
 import { SegmentedControl } from '../SegmentedControl';
-import { SwitchRow } from '../SwitchRow';
 import { FieldFrame, StackedField } from './FieldFrame';
-import { formatTextRule } from './textInput';
-import type { FieldProps } from './useEditor';
-import { useField, type Field } from './useField';
+import { formatTextRule } from './TextField';
+import { useField, type Field, type FieldProps } from './useEditor';
 
 type SwitchFieldProps<Values> = FieldProps<Values, boolean> &
   Pick<RowProps, 'subtitle' | 'icon' | 'iconColor'>;

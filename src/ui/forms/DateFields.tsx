@@ -7,14 +7,12 @@ import {
 } from '@domain/time/localDates';
 import { getZoneLabel } from '@domain/time/timeZones';
 import { useServices } from '@/services/ServicesContext';
-import { Button } from '../Button';
+import { Button, IconButton } from '../Button';
 import { DateAndTimePickers, DatePicker } from '../DatePicker';
 import { usePhoneTimeZone } from '../hooks/useNow';
-import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { FieldFrame, InlineField } from './FieldFrame';
-import type { FieldProps } from './useEditor';
-import { useField, type Field } from './useField';
+import { useField, type Field, type FieldProps } from './useEditor';
 
 type PickerRowProps<Value> = {
   label: string;

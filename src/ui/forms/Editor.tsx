@@ -13,13 +13,12 @@ import { useAppStore } from '@/store/StoreContext';
 import { useStoreValue } from '@/store/useStoreValue';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { confirmDeletion } from '../confirmations';
-import { HeaderButton } from '../HeaderBar';
+import { confirmDeletion } from '../dialogs';
 import { useAction } from '../hooks/useAction';
-import { closeScreen } from '../navigation/closeScreen';
-import { Sheet } from '../Sheet';
-import { SCREEN_MARGIN } from '../theme/metrics';
-import { FormBody } from './FormBody';
+import { closeScreen } from '../navigation/presentation';
+import { FormBody } from '../ScrollBody';
+import { HeaderButton, Sheet } from '../Sheet';
+import { SCREEN_MARGIN } from '../theme';
 import type { EditorState } from './useEditor';
 import { useExitGuard } from './useExitGuard';
 

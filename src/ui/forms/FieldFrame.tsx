@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { SCREEN_MARGIN } from '../theme/metrics';
-import type { EditorState } from './useEditor';
-import { useField } from './useField';
+import { SCREEN_MARGIN } from '../theme';
+import { useField, type EditorState } from './useEditor';
 
 type Props<Values> = {
   editor: EditorState<Values>;

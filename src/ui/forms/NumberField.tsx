@@ -13,9 +13,7 @@ import {
   isIntegerSchema,
   parseNumberInput,
 } from './numberInput';
-import { useDraftText } from './useDraftText';
-import type { FieldProps } from './useEditor';
-import { useField, type Field } from './useField';
+import { useDraftText, useField, type Field, type FieldProps } from './useEditor';
 
 type Props<Values> = FieldProps<Values, number> & {
   quantity?: Quantity;

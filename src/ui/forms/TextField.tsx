@@ -5,13 +5,31 @@ import {
   type TextInput as NativeTextInput,
   type TextInputProps,
 } from 'react-native';
+import { z } from 'zod';
+import { formatNumber } from '@domain/text/numberText';
+import { createSearchKey, createSearchMatcher } from '@domain/text/searchText';
 import { Chip, Chips } from '../Chips';
 import { TextInput } from '../TextInput';
 import { FieldFrame, StackedField } from './FieldFrame';
-import { formatTextRule, filterSuggestions } from './textInput';
-import { useDraftText } from './useDraftText';
-import type { FieldProps } from './useEditor';
-import { useField, type Field } from './useField';
+import { useDraftText, useField, type Field, type FieldProps } from './useEditor';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+/** Explains why the field's schema would reject its value. */
+export function formatTextRule(label: string, { value, valueSchema }: Field<string>): string {
+  if (value === undefined) return `${label} is required`;
+  const maxLength = valueSchema instanceof z.ZodString ? valueSchema.maxLength : null;
+  return maxLength !== null && value.length > maxLength
+    ? `${label} must be ${formatNumber(maxLength)} characters or fewer`
+    : `${label} isn’t valid`;
+}
+
+function filterSuggestions(suggestions: readonly string[], text = ''): string[] {
+  const isMatch = createSearchMatcher(text);
+  return suggestions
+    .filter((suggestion) => suggestion !== text && isMatch(createSearchKey(suggestion)))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
 
 type Props<Values> = FieldProps<Values, string> &
   Omit<TextInputProps, 'value' | 'onChangeText' | 'style'> & {

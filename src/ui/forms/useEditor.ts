@@ -1,8 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import {
+  useController,
+  useForm,
+  useFormState,
+  useWatch,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { View } from 'react-native';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /** An empty field is null here, because react-hook-form replaces undefined with the default. */
 type FormValues = Record<string, unknown>;
@@ -118,4 +124,58 @@ export function useFieldValue<Values, Name extends keyof Values & string>(
 export function useDefaultValues<Values>(editor: EditorState<Values>): Partial<Values> {
   const { defaultValues = {} } = useFormState({ control: editor.form.control });
   return pickValues(Object.keys(defaultValues), defaultValues, undefined) as Partial<Values>;
+}
+
+export type Field<Value> = {
+  value: Value | undefined;
+  setValue(value: Value | undefined): void;
+  isOptional: boolean;
+  /** The field's schema without its optional wrapper. */
+  valueSchema: unknown;
+  /** Returns the schema's own message, else `defaultMessage`, or undefined if the field is valid. */
+  getError(defaultMessage: string): string | undefined;
+};
+
+/** Connects a field component to one value of the form. */
+export function useField<Value, Values>(editor: EditorState<Values>, name: string): Field<Value> {
+  const { field, fieldState } = useController({ control: editor.form.control, name });
+  const { error } = fieldState;
+  const declaredSchema = editor.schema.shape[name];
+  const isOptional = declaredSchema instanceof z.ZodOptional;
+
+  return {
+    value: (field.value ?? undefined) as Value | undefined,
+    // `FieldProps` has already checked that the field `name` holds a `Value`.
+    setValue: (value) => editor.setValue(name as never, value as never),
+    isOptional,
+    valueSchema: isOptional ? declaredSchema.unwrap() : declaredSchema,
+    getError: (defaultMessage) => error && (error.message || defaultMessage),
+  };
+}
+
+type TextCodec<Value> = {
+  formatValue(value: Value | undefined): string;
+  parseText(text: string): Value | undefined;
+};
+
+/**
+ * Keeps the text exactly as typed while the form holds its parsed value. A value set from
+ * elsewhere replaces the text. Formatting rounds, so the initial text always represents the
+ * initial value.
+ */
+export function useDraftText<Value>(
+  field: Field<Value>,
+  { formatValue, parseText }: TextCodec<Value>,
+) {
+  const [initialValue] = useState(field.value);
+  const [draft, setDraft] = useState<{ text: string; value: Value | undefined }>();
+
+  function setText(text: string) {
+    const value = text === formatValue(initialValue) ? initialValue : parseText(text);
+    setDraft({ text, value });
+    field.setValue(value);
+  }
+
+  const text = draft && Object.is(draft.value, field.value) ? draft.text : formatValue(field.value);
+  return { text, setText };
 }

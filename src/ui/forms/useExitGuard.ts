@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { RefObject } from 'react';
 import { useServices } from '@/services/ServicesContext';
-import { confirmAction } from '../confirmations';
+import { confirmAction } from '../dialogs';
 
 type EditorStatus = {
   hasUnsavedChanges: boolean;

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { InputError } from '@domain/InputError';
+import { useServices } from '@/services/ServicesContext';
 import { reportFailure } from '@/store/errors';
 import { useAppStore } from '@/store/StoreContext';
 import { formatError } from '../errorText';
@@ -57,4 +58,9 @@ export function useAction<Args extends unknown[]>(
   }
 
   return { runAction, isPending };
+}
+
+export function useOpenWebPage(): (url: string) => Promise<void> {
+  const { links } = useServices();
+  return useAction('Couldn’t open the page', (url: string) => links.openWebPage(url)).runAction;
 }

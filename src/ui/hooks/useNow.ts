@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { MINUTE_MS } from '@domain/durations';
+import { getLocalDate, type LocalDate } from '@domain/time/localDates';
 import type { AppStore } from '@/store/appStore';
 import { combineSubscriptions } from '@/store/backgroundTask';
 import { subscribeToEvent, type StoreEvent } from '@/store/events';
@@ -54,4 +55,9 @@ export function usePhoneTimeZone(): string {
 
 export function usePhoneTime(): PhoneTime {
   return { nowMs: useNow(), timeZone: usePhoneTimeZone() };
+}
+
+/** Returns the current date in the phone's time zone. */
+export function useToday(): LocalDate {
+  return getLocalDate(useNow(), usePhoneTimeZone());
 }

@@ -16,11 +16,11 @@ import { Editor } from '@/ui/forms/Editor';
 import { NumberField } from '@/ui/forms/NumberField';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor } from '@/ui/forms/useEditor';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
+import { getScreenOptions } from '@/ui/navigation/presentation';
 import { latParam, useRouteParams } from '@/ui/navigation/routeParams';
-import { getScreenOptions } from '@/ui/navigation/screenPresets';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import { pressControl, renderUi } from '../renderUi';
 
 const catchSchema = catchFields

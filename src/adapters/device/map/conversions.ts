@@ -1,6 +1,5 @@
 import type { LatLng, Region } from 'react-native-maps';
-import { normalizeLon, type Position } from '@domain/geo';
-import { projectLatRange, unprojectLatRange } from '@domain/mercator';
+import { normalizeLon, projectLatRange, unprojectLatRange, type Position } from '@domain/geo';
 import type { MapRegion } from '@/services/mapView';
 
 /*

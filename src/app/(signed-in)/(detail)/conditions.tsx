@@ -1,6 +1,6 @@
 import { SpotDetailScreen } from '@/home/components/SpotDetailScreen';
 import { selectionSchema } from '@/home/mapSelection';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
 export default function SpotDetailRoute() {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BreakScreen } from '@/home/layers/BreakScreen';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { latParam, lonParam, useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = z.object({ lat: latParam, lon: lonParam });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { latParam, lonParam, useRouteParams } from '@/ui/navigation/routeParams';
 import { WreckDetail } from '@/wrecks/components/WreckDetail';
 

@@ -1,1 +1,1 @@
-export { InvalidLink as default } from '@/ui/navigation/InvalidLink';
+export { InvalidLink as default } from '@/ui/navigation/NotFound';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DISTRICT_IDS } from '@domain/notices/districts';
 import { NoticesScreen } from '@/notices/components/NoticesScreen';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = z.object({

@@ -14,7 +14,7 @@ import { NumberField } from '@/ui/forms/NumberField';
 import { TextField } from '@/ui/forms/TextField';
 import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { useNow } from '@/ui/hooks/useNow';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Section } from '@/ui/Section';
 import {
   catchFormSchema,

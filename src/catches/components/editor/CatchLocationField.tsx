@@ -11,7 +11,7 @@ import { FieldFrame } from '@/ui/forms/FieldFrame';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { useAction } from '@/ui/hooks/useAction';
 import { Row } from '@/ui/Row';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import type { CatchValues } from '../../catchActions';
 import type { GpsStatus, LocationEditor } from '../../hooks/useCatchLocation';
 import { LocationChips } from '../LocationChips';

@@ -6,8 +6,7 @@ import { formatDateTime } from '@domain/time/timeText';
 import { Icon, IconDisc, type IconName } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { SCREEN_MARGIN, useTheme } from '@/ui/theme';
 import type { ConditionsState, ConditionsStatus } from '../../cache/conditionsState';
 import type { LocationTime } from '../../calculations/locationTime';
 

@@ -6,8 +6,7 @@ import { useProfile } from '@/store/profile';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { MAX_FIXED_TEXT_SCALE } from '@/ui/theme/metrics';
-import type { ThemeColor } from '@/ui/theme/themes';
+import { MAX_FIXED_TEXT_SCALE, type ThemeColor } from '@/ui/theme';
 import type { ConditionsRequest } from '../../cache/conditionsState';
 import {
   formatDirection,

@@ -4,9 +4,14 @@ import type { OptionalText } from '@domain/text/joinText';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { CARD_RADIUS, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme/metrics';
-import { getTint, type ThemeColor } from '@/ui/theme/themes';
-import { useTheme } from '@/ui/theme/useTheme';
+import {
+  CARD_RADIUS,
+  getTint,
+  MIN_TARGET_SIZE,
+  PRESSED_OPACITY,
+  useTheme,
+  type ThemeColor,
+} from '@/ui/theme';
 
 type Props = {
   icon: IconName;

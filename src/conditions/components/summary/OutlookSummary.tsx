@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { COVERAGE_TEXT, isPositionCovered } from '@domain/conditions/coverage';
 import { joinText } from '@domain/text/joinText';
 import { useProfile } from '@/store/profile';
-import { IconButton } from '@/ui/IconButton';
+import { IconButton } from '@/ui/Button';
 import type { ConditionsStatus } from '../../cache/conditionsState';
 import { listHazardsAt } from '../../calculations/advisories';
 import { formatStatus } from '../../calculations/limits';

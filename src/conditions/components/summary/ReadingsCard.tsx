@@ -7,8 +7,7 @@ import { useProfile } from '@/store/profile';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
-import type { ThemeColor } from '@/ui/theme/themes';
+import { SCREEN_MARGIN, type ThemeColor } from '@/ui/theme';
 import {
   formatDirection,
   formatGusts,

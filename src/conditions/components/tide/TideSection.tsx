@@ -6,7 +6,7 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
 import { getTideCurveRange, type PointDay } from '../../calculations/pointDay';
 import { TideChart } from './TideChart';

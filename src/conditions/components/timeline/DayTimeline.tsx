@@ -8,17 +8,18 @@ import { clampNumber, floorToMultiple, interpolateLinear } from '@domain/numbers
 import type { TimeRange } from '@domain/time/timeRange';
 import { formatDay, formatHour, formatTime } from '@domain/time/timeText';
 import { useProfile } from '@/store/profile';
-import { calculateRange, createScale, type Scale } from '@/ui/charts/chartGeometry';
-import { estimateLabelWidth } from '@/ui/charts/chartLabels';
-import { getShadeColor } from '@/ui/charts/PlotBackground';
-import { SeriesPath } from '@/ui/charts/SeriesPath';
-import { useChartWidth } from '@/ui/charts/useChartWidth';
-import { useScrubGesture } from '@/ui/charts/useScrubGesture';
+import {
+  calculateRange,
+  createScale,
+  estimateLabelWidth,
+  type Scale,
+} from '@/ui/charts/chartGeometry';
+import { useChartWidth, useScrubGesture } from '@/ui/charts/chartHooks';
+import { getShadeColor, SeriesPath } from '@/ui/charts/PlotLayers';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { CARD_RADIUS, SCREEN_MARGIN } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { CARD_RADIUS, SCREEN_MARGIN, useTheme } from '@/ui/theme';
 import { listStepTimesMs } from '../../calculations/forecast';
 import type { LocationTime } from '../../calculations/locationTime';
 import type { PointDay } from '../../calculations/pointDay';

@@ -6,7 +6,7 @@ import { formatTime } from '@domain/time/timeText';
 import { formatQuantity, formatQuantityParts, type Quantity, type UnitSystem } from '@domain/units';
 import type { ChartPoint } from '@/ui/charts/chartGeometry';
 import type { IconName } from '@/ui/Icon';
-import type { ThemeColor } from '@/ui/theme/themes';
+import type { ThemeColor } from '@/ui/theme';
 import {
   formatWaveDetail,
   formatCurrent,

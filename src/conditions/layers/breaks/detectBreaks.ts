@@ -1,8 +1,7 @@
 import type { Tile } from '@domain/conditions/payloads';
 import { getCellCenter } from '@domain/conditions/tileSampling';
-import { normalizeLon, type Bounds, type Position } from '@domain/geo';
+import { convertLatToMercatorY, normalizeLon, type Bounds, type Position } from '@domain/geo';
 import { clampNumber } from '@domain/numbers';
-import { convertLatToMercatorY } from '@domain/mercator';
 import type { Steps } from '@domain/steps';
 import type { MapRegion } from '@/services/mapView';
 import { calculateGradient } from './gradient';

@@ -5,7 +5,7 @@ import { findNearestIndex } from '@/ui/charts/chartGeometry';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
-import { PRESSED_OPACITY } from '@/ui/theme/metrics';
+import { PRESSED_OPACITY } from '@/ui/theme';
 import type { LayerView } from '../hooks/useLayerView';
 import { setCustomRange } from '../layerState';
 import type { RangeControl } from '../layerTypes';

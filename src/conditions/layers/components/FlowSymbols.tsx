@@ -5,7 +5,7 @@ import type { MapRegion } from '@/services/mapView';
 import { useServices } from '@/services/ServicesContext';
 import { useSteps } from '@/ui/hooks/useSteps';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { hasDirection, listFlowSymbols } from '../flowSymbols';
 import type { LayerScene } from '../layerTypes';
 import { formatLayerValue } from '../legend';

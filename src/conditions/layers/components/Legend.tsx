@@ -5,7 +5,7 @@ import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import type { LayerView } from '../hooks/useLayerView';
 import { isFromOceanModel, listShownEntries } from '../layerNotice';
 import { getLayerUnit, listLegendTicks } from '../legend';

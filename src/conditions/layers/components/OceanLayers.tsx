@@ -6,7 +6,7 @@ import type { Raster } from '@/map/raster/frames';
 import type { BaseMapType } from '@/services/mapView';
 import { useServices } from '@/services/ServicesContext';
 import { useAppStore } from '@/store/StoreContext';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useTheme } from '@/ui/theme';
 import { MIN_PEAKS_F_PER_NM, type BreakLine } from '../breaks/detectBreaks';
 import { createDepthLandSource } from '../depth/depthLand';
 import type { LayerView } from '../hooks/useLayerView';

@@ -11,8 +11,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Text } from '@/ui/Text';
-import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { MIN_TARGET_SIZE, useTheme } from '@/ui/theme';
 import { readCachedConditions } from '../../cache/readCachedConditions';
 import { formatDirection } from '../../calculations/conditionsText';
 import {

@@ -1,7 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { MIN_TARGET_SIZE } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { MIN_TARGET_SIZE, useTheme } from '@/ui/theme';
 
 type Props = {
   label: string;

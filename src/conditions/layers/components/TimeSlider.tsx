@@ -4,11 +4,9 @@ import { groupItems } from '@domain/arrays';
 import type { Position } from '@domain/geo';
 import { formatWeekday } from '@domain/time/timeText';
 import { useAppStore } from '@/store/StoreContext';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import { IconButton } from '@/ui/IconButton';
-import { MAX_FIXED_TEXT_SCALE } from '@/ui/theme/metrics';
-import { useTheme } from '@/ui/theme/useTheme';
+import { MAX_FIXED_TEXT_SCALE, useTheme } from '@/ui/theme';
 import { useLocationTime } from '../../hooks/useLocationTime';
 import { PRESENT_TIME, updateLayerState } from '../layerState';
 import {

@@ -7,12 +7,11 @@ import { FavoriteButton } from '@/spots/components/FavoriteButton';
 import { useSortedSpots } from '@/spots/hooks/useSortedSpots';
 import { getSpotGlyph } from '@/spots/spotAppearance';
 import { searchSpots } from '@/spots/spotList';
-import { List } from '@/ui/List';
-import { NoRecords } from '@/ui/RecordList';
+import { List, NoRecords } from '@/ui/List';
 import { Row } from '@/ui/Row';
-import { SearchField } from '@/ui/SearchField';
 import { Separator } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
+import { SearchField } from '@/ui/TextInput';
 import { openBestTimes } from '../../planRoutes';
 
 function MapCenterRow() {

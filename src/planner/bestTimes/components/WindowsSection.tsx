@@ -11,7 +11,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { useToast } from '@/ui/toast/ToastProvider';
+import { useToast } from '@/ui/Toast';
 import { RankBadge, RankedRowButton } from '../../components/rankedRows';
 import { CautionBadges } from '../../forecast/AssessmentViews';
 import { formatWindAndWaves } from '../../forecast/forecastText';

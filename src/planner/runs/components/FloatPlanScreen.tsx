@@ -13,7 +13,7 @@ import { TextField } from '@/ui/forms/TextField';
 import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Section } from '@/ui/Section';
 import {
   calculateRunChecksum,

@@ -11,17 +11,16 @@ import { LIMIT_STATUS_STYLES } from '@/conditions/components/severityColors';
 import { useRecord } from '@/store/useRecords';
 import { Badge } from '@/ui/Badge';
 import { Banner } from '@/ui/Banner';
-import { HeaderButton } from '@/ui/HeaderBar';
-import { useToday } from '@/ui/hooks/useToday';
+import { useToday } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { StatCell, StatGrid } from '@/ui/StatCell';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN } from '@/ui/theme/metrics';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import type { Assessment } from '../../forecast/assessment';
 import {
   AssessmentDetails,

@@ -13,7 +13,7 @@ import { NumberField } from '@/ui/forms/NumberField';
 import { useEditor, useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { useAction } from '@/ui/hooks/useAction';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
-import { MissingRecord } from '@/ui/navigation/MissingRecord';
+import { MissingRecord } from '@/ui/navigation/NotFound';
 import { OptionPicker } from '@/ui/OptionPicker';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';

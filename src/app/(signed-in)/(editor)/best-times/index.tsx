@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { dateField } from '@domain/records/fields';
 import { selectionSchema, useSelectedPoint } from '@/home/mapSelection';
 import { BestTimesScreen } from '@/planner/bestTimes/components/BestTimesScreen';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = selectionSchema.extend({ date: dateField.optional() });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField } from '@domain/records/fields';
 import { ChecklistScreen } from '@/checklists/components/ChecklistScreen';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = z.object({ id: idField });

@@ -1,7 +1,7 @@
 import { idField } from '@domain/records/fields';
 import { minuteOfDayField, planFields } from '@domain/records/plans';
 import { EditPlanScreen, NewPlanScreen } from '@/planner/components/PlanEditor';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { latParam, lonParam, numberParam, useRouteParams } from '@/ui/navigation/routeParams';
 
 const minuteParam = numberParam.pipe(minuteOfDayField);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateField, idField } from '@domain/records/fields';
 import { EditRunScreen, NewRunScreen } from '@/planner/runs/components/RunEditor';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { latParam, lonParam, useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = z

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField } from '@domain/records/fields';
 import { ServiceItemEditorScreen } from '@/maintenance/components/ServiceItemEditor';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = z.union([z.object({ id: idField }), z.object({ boatId: idField })]);

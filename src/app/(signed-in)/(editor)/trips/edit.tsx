@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idField } from '@domain/records/fields';
 import { EndedTripGuard } from '@/trips/components/EndedTripGuard';
 import { TripEditorScreen } from '@/trips/components/TripEditor';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = z.union([

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField } from '@domain/records/fields';
 import { EditSpotScreen, NewSpotScreen } from '@/spots/components/SpotEditor';
-import { InvalidLink } from '@/ui/navigation/InvalidLink';
+import { InvalidLink } from '@/ui/navigation/NotFound';
 import { latParam, lonParam, useRouteParams } from '@/ui/navigation/routeParams';
 
 const paramsSchema = z

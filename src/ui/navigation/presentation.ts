@@ -1,4 +1,4 @@
-import type { NativeStackNavigationOptions } from 'expo-router';
+import { router, type NativeStackNavigationOptions } from 'expo-router';
 import { Platform } from 'react-native';
 
 type ScreenOptions = NativeStackNavigationOptions;
@@ -45,4 +45,10 @@ export function getScreenOptions(routeName: string): ScreenOptions {
 export function isFullScreenRoute(routeName: string): boolean {
   const { presentation } = getScreenOptions(routeName);
   return presentation !== 'formSheet' && presentation !== 'modal';
+}
+
+/** Closes the top screen. A screen opened by a link has no history, so the map replaces it. */
+export function closeScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
 }

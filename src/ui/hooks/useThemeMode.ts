@@ -5,8 +5,8 @@ import { latField, lonField } from '@domain/records/fields';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, setLocalState, useLocalState } from '@/store/localState';
 import { useProfile } from '@/store/profile';
-import { useNow } from '../hooks/useNow';
-import type { ThemeMode } from './themes';
+import type { ThemeMode } from '../theme';
+import { useNow } from './useNow';
 
 // suncalc includes refraction. These correspond to geometric altitudes of -0.833° and -6°.
 const SUNSET_ALTITUDE_DEG = -0.35;

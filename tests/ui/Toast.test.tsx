@@ -2,9 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { buildUser } from '@tests/store/storeDevice';
 import { emitEvent } from '@/store/events';
 import { openSession } from '@/store/session';
-import { ToastOutlet } from '@/ui/toast/ToastOutlet';
-import { useToast } from '@/ui/toast/ToastProvider';
-import { renderUi } from '../renderUi';
+import { ToastOutlet, useToast } from '@/ui/Toast';
+import { renderUi } from './renderUi';
 
 const TOAST = { message: 'Redfish logged' };
 

@@ -1,9 +1,9 @@
 import { setLocalState, useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
-import { useAction } from '../hooks/useAction';
-import type { Option } from '../options';
-import { SegmentedControl } from '../SegmentedControl';
-import { themeSettingState } from './useThemeMode';
+import { useAction } from './hooks/useAction';
+import { themeSettingState } from './hooks/useThemeMode';
+import type { Option } from './options';
+import { SegmentedControl } from './SegmentedControl';
 
 type ThemeSetting = typeof themeSettingState.defaultValue;
 

@@ -1,6 +1,6 @@
 import { SPOT_COLORS } from '@domain/records/spots';
-import { getDiscColors, getTint, THEMES } from '@/ui/theme/themes';
-import { calculateAutoThemeMode } from '@/ui/theme/useThemeMode';
+import { calculateAutoThemeMode } from '@/ui/hooks/useThemeMode';
+import { getDiscColors, getTint, THEMES } from '@/ui/theme';
 
 const MIN_CONTRAST = 4.5;
 

@@ -1,11 +1,22 @@
-import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SECOND_MS } from '@domain/durations';
 import { subscribeToEvent } from '@/store/events';
 import type { SessionScope } from '@/store/sessionScope';
 import { useAppStore } from '@/store/StoreContext';
 import { useStoreValue } from '@/store/useStoreValue';
-import type { ButtonAction } from '../Button';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Button, type ButtonAction } from './Button';
+import { FloatingCard } from './Floating';
+import { useAnnouncement } from './hooks/useAnnouncement';
+import { Text } from './Text';
 
 const MESSAGE_DURATION_MS = 4 * SECOND_MS;
 const ACTION_DURATION_MS = 10 * SECOND_MS;
@@ -21,7 +32,7 @@ type OutletState = {
 };
 
 const ShowToastContext = createContext<((toast: Toast | null) => void) | null>(null);
-export const ToastOutletContext = createContext<OutletState | null>(null);
+const ToastOutletContext = createContext<OutletState | null>(null);
 
 /** A toast belongs to the session in which its `showToast` was obtained. */
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -75,3 +86,50 @@ export function useToast(): (toast: Toast | null) => void {
   if (!showToast) throw new Error('useToast requires a ToastProvider');
   return showToast;
 }
+
+/**
+ * A position at which the toast can appear. A native sheet covers the root view, so the map and
+ * every sheet have an outlet, and only the most recently mounted one draws.
+ */
+export function ToastOutlet({ style }: { style?: StyleProp<ViewStyle> }) {
+  const outletId = useId();
+  const state = useContext(ToastOutletContext);
+  const registerOutlet = state?.registerOutlet;
+  useEffect(() => registerOutlet?.(outletId), [registerOutlet, outletId]);
+
+  if (!state?.toast || state.activeOutletId !== outletId) return null;
+  return (
+    <FloatingCard isOpaque style={[styles.toast, style]}>
+      <Text variant="rowTitle" style={styles.message}>
+        {state.toast.message}
+      </Text>
+      <View style={styles.actions}>
+        {state.toast.actions?.map(({ label, onPress }) => (
+          <Button
+            key={label}
+            variant="plain"
+            label={label}
+            onPress={() => {
+              state.dismissToast();
+              onPress();
+            }}
+          />
+        ))}
+      </View>
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: 16,
+    paddingVertical: 4,
+    paddingRight: 8,
+  },
+  message: { flexGrow: 1, flexBasis: 140, paddingVertical: 12 },
+  actions: { flexDirection: 'row', gap: 4 },
+});

@@ -1,5 +1,17 @@
 import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+
+// Fits the narrowest phone. It applies only until the first layout.
+const INITIAL_WIDTH = 256;
+
+export function useChartWidth() {
+  const [width, setWidth] = useState(INITIAL_WIDTH);
+  return {
+    width,
+    onLayout: (event: LayoutChangeEvent) => setWidth(event.nativeEvent.layout.width),
+  };
+}
 
 const DRAG_THRESHOLD = 6;
 const LONG_PRESS_DURATION_MS = 200;
