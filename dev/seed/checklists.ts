@@ -1,6 +1,5 @@
 import { addDays, getLocalDate } from '@domain/time/localDates';
-import { addDefaultChecklists } from '@/checklists/checklistActions';
-import { setItemsChecked } from '@/checklists/itemActions';
+import { addDefaultChecklists, setItemsChecked } from '@/checklists/checklistActions';
 import type { AppStore } from '@/store/appStore';
 import { saveRecord, saveRecords, updateRecord } from '@/store/records';
 

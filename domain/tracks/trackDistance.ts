@@ -1,6 +1,5 @@
 import { calculateDistanceNm, type TimedPosition } from '../geo';
-import { estimateCourses, type Course, type Leg } from './trackCourses';
-import { estimateJitterM } from './trackJitter';
+import { estimateCourses, estimateJitterM, type Course, type Leg } from './trackJitter';
 import { calculateAngleRad, calculateLength, estimateOffset } from './trackMath';
 import { removeOutliers } from './trackOutliers';
 import { collapseStops } from './trackStops';

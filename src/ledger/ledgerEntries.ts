@@ -13,12 +13,14 @@ import type {
   Trip,
 } from '@domain/records/collections';
 import { getLocalDate, type LocalDate } from '@domain/time/localDates';
-import { getMeterRecords } from '@/boats/boatRecords';
+import { getMeterRecords, useMeterRecords } from '@/boats/boatRecords';
 import { prefixEngineName } from '@/boats/boatText';
 import { formatServiceReadings } from '@/maintenance/serviceText';
 import type { AppStore } from '@/store/appStore';
 import { getRecords } from '@/store/records';
+import { useRecords } from '@/store/useRecords';
 import { getTripTimeZone } from '@/trips/tripText';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import type { IconName } from '@/ui/Icon';
 import type { ThemeColor } from '@/ui/theme';
 
@@ -181,4 +183,26 @@ export function getLedgerEntries(store: AppStore, boat: Boat): LedgerEntry[] {
     expenses: getRecords(store, 'expenses'),
   };
   return listLedgerEntries(boat, records, store.services.clock.getTimeZone());
+}
+
+/** Returns the timeline of `boat`, newest first. */
+export function useLedger(boat: Boat): LedgerEntry[] {
+  const timeZone = usePhoneTimeZone();
+  const meterRecords = useMeterRecords();
+  const tracks = useRecords('tracks');
+  const fuelPurchases = useRecords('fuelPurchases');
+  const expenses = useRecords('expenses');
+  return listLedgerEntries(boat, { ...meterRecords, tracks, fuelPurchases, expenses }, timeZone);
+}
+
+/** Returns the screens that add an entry to the ledger of the boat `boatId`. */
+export function listNewEntryRoutes(boatId: string): { label: string; value: Href }[] {
+  return [
+    { label: 'Fuel', value: `/ledger/fuel?boatId=${boatId}` },
+    { label: 'Repair', value: `/ledger/repair?boatId=${boatId}` },
+    { label: 'Expense', value: `/ledger/expense?boatId=${boatId}` },
+    { label: 'Service', value: `/service?boatId=${boatId}` },
+    { label: 'Trip', value: `/trips/edit?boatId=${boatId}` },
+    { label: 'New Hour Meter', value: `/boats/meter?boatId=${boatId}` },
+  ];
 }

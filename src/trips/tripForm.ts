@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { hasFuel } from '@domain/boats/fuelEfficiency';
 import {
@@ -10,6 +11,7 @@ import type { Trip } from '@domain/records/collections';
 import { ENGINE_NUMBERS } from '@domain/records/engineFields';
 import { timeField } from '@domain/records/fields';
 import { tripFields } from '@domain/records/trips';
+import type { EditorState } from '@/ui/forms/useEditor';
 
 const editableFields = tripFields
   .omit({ state: true, recordingDeviceId: true, fuelChecksum: true, createdAt: true })
@@ -45,4 +47,10 @@ export function createTripFormSchema(fuelLog: FuelLog, identity: TripIdentity) {
       }
     })
     .refine((values) => !isFuelAnswerMissing(values), { path: ['fuelCoverage'] });
+}
+
+/** Returns the form's present values, which are not yet validated. */
+export function useTripDraft({ form }: EditorState<TripValues>): TripValues {
+  const entries = Object.entries(useWatch({ control: form.control }));
+  return Object.fromEntries(entries.filter(([, value]) => value !== null)) as TripValues;
 }

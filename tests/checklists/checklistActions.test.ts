@@ -1,7 +1,12 @@
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
-import { addDefaultChecklists, createChecklist } from '@/checklists/checklistActions';
-import { addItem, resetChecklist, setItemsChecked } from '@/checklists/itemActions';
-import { listSortedItems } from '@/checklists/itemOrder';
+import {
+  addDefaultChecklists,
+  addItem,
+  createChecklist,
+  resetChecklist,
+  setItemsChecked,
+} from '@/checklists/checklistActions';
+import { listSortedItems } from '@/checklists/checklistContents';
 import { TEMPLATES } from '@/checklists/templates';
 import { deleteRecord, getRecord, getRecords, updateRecord } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';

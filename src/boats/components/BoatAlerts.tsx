@@ -14,8 +14,8 @@ import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { confirmPresentHours } from '../boatActions';
+import { useEngines } from '../boatRecords';
 import { EVENT_NAMES, formatMeterConflict } from '../boatText';
-import { useEngines } from '../hooks/useEngines';
 import { FuelCoveragePicker } from './FuelCoveragePicker';
 
 function getEditorHref(event: EngineEvent, boat: Boat, { newMeters }: EngineLog): Href {

@@ -23,7 +23,7 @@ import {
   updateBoat,
   type BoatValues,
 } from '../boatActions';
-import { useEngines } from '../hooks/useEngines';
+import { useEngines } from '../boatRecords';
 
 type FieldsProps = { editor: EditorState<BoatValues> };
 

@@ -8,12 +8,10 @@ import { IconDisc } from '@/ui/Icon';
 import { ListHeader, RecordList } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
+import { useBoats, useEngines, useServiceSchedule } from '../boatRecords';
 import { formatBoatModel } from '../boatText';
-import { useBoats } from '../hooks/useBoats';
-import { useEngines } from '../hooks/useEngines';
-import { useServiceSchedule } from '../hooks/useServiceSchedule';
 import { BoatLinks } from './BoatLinks';
-import { NoBoats } from './NoBoats';
+import { NoBoats } from './BoatSheet';
 
 const THUMBNAIL_SIZE = 48;
 

@@ -1,17 +1,73 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findBoatLocation } from '@domain/boats/boatLocation';
+import { findBoatLocation, type BoatLocation } from '@domain/boats/boatLocation';
+import type { Position } from '@domain/geo';
 import type { Boat } from '@domain/records/collections';
 import { showRegion } from '@/map/camera';
+import { CoordinatesRow } from '@/map/components/CoordinatesRow';
+import { LocationPicker } from '@/map/components/LocationPicker';
 import { MapControls } from '@/map/components/MapControls';
 import { DiscMarker, SelectedPin } from '@/map/components/markers';
 import { ThemedMap } from '@/map/components/ThemedMap';
+import { explainFixFailure } from '@/map/explainFixFailure';
 import { useMapCamera } from '@/map/hooks/useMapCamera';
 import { fitRegionToPositions } from '@/map/regions';
+import { requestUserFix } from '@/map/userLocation';
+import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
-import { useTheme } from '@/ui/theme';
-import { BoatLocationCard } from './BoatLocationCard';
+import { Button, ButtonRow } from '@/ui/Button';
+import { useAction } from '@/ui/hooks/useAction';
+import { usePhoneTime } from '@/ui/hooks/useNow';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { SCREEN_MARGIN, useTheme } from '@/ui/theme';
+import { setBoatLocation } from '../boatActions';
+import { formatBoatLocation } from '../boatText';
 import { BoatSheet } from './BoatSheet';
+
+function BoatLocationCard({ boat, location }: { boat: Boat; location: BoatLocation | undefined }) {
+  const store = useAppStore();
+  const phoneTime = usePhoneTime();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const saveUserPosition = useAction('Couldn’t update the location', async () => {
+    const result = await requestUserFix(store);
+    if (result.status === 'located') await setBoatLocation(store, boat.id, result.fix, 'gps');
+    else await explainFixFailure(store, result.status, 'mark where the boat is');
+  });
+  const savePin = useAction('Couldn’t update the location', (position: Position) =>
+    setBoatLocation(store, boat.id, position, 'pin'),
+  );
+
+  return (
+    <View>
+      {location ? (
+        <CoordinatesRow position={location} />
+      ) : (
+        <Row title="No location yet" subtitle="Ending a trip sets it, or you can set it here." />
+      )}
+      <View style={styles.footer}>
+        {location && <Text variant="caption">{formatBoatLocation(location, phoneTime)}</Text>}
+        <ButtonRow>
+          <Button
+            label="Update to my position"
+            isPending={saveUserPosition.isPending}
+            onPress={saveUserPosition.runAction}
+          />
+          <Button variant="secondary" label="Set Pin" onPress={() => setIsPickerOpen(true)} />
+        </ButtonRow>
+      </View>
+      {isPickerOpen && (
+        <LocationPicker
+          title={boat.name}
+          initialPosition={location}
+          onPick={savePin.runAction}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
 
 function useBoatLocations() {
   const boats = useRecords('boats');
@@ -72,4 +128,7 @@ export function BoatLocationScreen({ boatId }: { boatId?: string }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth } });
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12, gap: 12 },
+  map: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
+});

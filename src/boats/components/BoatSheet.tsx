@@ -1,13 +1,14 @@
+import { router } from 'expo-router';
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
 import type { Boat } from '@domain/records/collections';
 import { idField } from '@domain/records/fields';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
 import { Chip, Chips } from '@/ui/Chips';
+import { NoRecords } from '@/ui/List';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Sheet } from '@/ui/Sheet';
-import { useBoats } from '../hooks/useBoats';
-import { NoBoats } from './NoBoats';
+import { useBoats } from '../boatRecords';
 
 const lastBoatIdState = defineLocalState({
   name: 'lastBoatId',
@@ -32,6 +33,19 @@ function useSelectedBoat(initialBoatId: string | undefined) {
   }, [store, boatId]);
 
   return { boats, boat: boats.find(({ id }) => id === boatId) ?? boats[0], selectBoat };
+}
+
+export function NoBoats() {
+  return (
+    <NoRecords
+      collection="boats"
+      icon="powerboat"
+      color="boats"
+      title="No boats yet"
+      message="Add your boat to record trips and keep track of fuel, range and service."
+      action={{ label: 'Add Boat', onPress: () => router.navigate('/boats/edit') }}
+    />
+  );
 }
 
 type Props = {

@@ -1,13 +1,17 @@
 import { formatHours } from '@domain/boats/engineHours';
 import type { EngineLog } from '@domain/boats/engineLog';
-import { calculateAverageEfficiency, calculateRangeNm } from '@domain/boats/fuelEfficiency';
+import {
+  calculateAverageEfficiency,
+  calculateRangeNm,
+  type FuelTotals,
+} from '@domain/boats/fuelEfficiency';
 import type { FillUp } from '@domain/boats/fuelLog';
 import type { Boat } from '@domain/records/collections';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Section } from '@/ui/Section';
 import { StatCell, StatGrid } from '@/ui/StatCell';
+import { useEngines } from '../boatRecords';
 import { formatHoursLabel } from '../boatText';
-import { useEngines } from '../hooks/useEngines';
 
 function formatRangeNote({ fuelCapacityGal }: Boat, fillUpCount: number): string {
   if (fillUpCount === 0) return 'Log a trip’s distance and fuel to see economy and range.';
@@ -45,5 +49,15 @@ export function BoatStats({ boat, fillUps }: { boat: Boat; fillUps: readonly Fil
         <StatCell label="Average burn" {...formatQuantityParts('fuelRate', galPerHour)} />
       </StatGrid>
     </Section>
+  );
+}
+
+export function FuelStats({ totals }: { totals: FuelTotals | undefined }) {
+  const { formatQuantityParts } = useUnits();
+  return (
+    <StatGrid>
+      <StatCell label="Economy" {...formatQuantityParts('fuelEconomy', totals?.nmPerGal)} />
+      <StatCell label="Burn rate" {...formatQuantityParts('fuelRate', totals?.galPerHour)} />
+    </StatGrid>
   );
 }

@@ -15,7 +15,7 @@ import { useNow } from '@/ui/hooks/useNow';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { saveBoatEntry } from '../boatActions';
-import { useEngines } from '../hooks/useEngines';
+import { useEngines } from '../boatRecords';
 import { confirmReadings } from '../meterChecks';
 
 const formSchema = meterReadingFields

@@ -1,24 +1,45 @@
 import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '@domain/time/localDates';
+import { countByExpiryStatus } from '@/reminders/expiry';
+import { ExpiryBadge } from '@/reminders/ExpiryBadge';
+import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { IconButton } from '@/ui/Button';
+import { useAction } from '@/ui/hooks/useAction';
 import { useToday } from '@/ui/hooks/useNow';
 import { NoRecords, RecordList } from '@/ui/List';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { LoadingState } from '@/ui/States';
+import { addDefaultChecklists } from '../checklistActions';
 import {
   calculateProgress,
   listChecklistSummaries,
   type ChecklistSummary,
-} from '../checklistSummaries';
-import { countByExpiryStatus } from '@/reminders/expiry';
-import { useDefaultChecklists } from '../hooks/useDefaultChecklists';
-import { ExpiryBadge } from '@/reminders/ExpiryBadge';
+} from '../checklistContents';
 
 const KIND_ICONS = { safety: 'lifebuoy', sandbar: 'beach', custom: 'format-list-checks' } as const;
+
+/**
+ * Adds the templates on mount, and returns true while it does. Adding them here, not at sign-in,
+ * gives a new phone time to pull the account's own versions first.
+ */
+export function useDefaultChecklists(): boolean {
+  const store = useAppStore();
+  const addition = useAction('Couldn’t add the built-in checklists', () =>
+    addDefaultChecklists(store),
+  );
+  const addDefaults = useEffectEvent(addition.runAction);
+
+  useEffect(() => {
+    void addDefaults();
+  }, []);
+
+  return addition.isPending;
+}
 
 function openNewChecklist() {
   router.navigate('/checklists/edit');

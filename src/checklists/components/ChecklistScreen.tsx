@@ -10,20 +10,55 @@ import { useAction } from '@/ui/hooks/useAction';
 import { useToday } from '@/ui/hooks/useNow';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/NotFound';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { FormBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { moveItem } from '../itemActions';
-import { listSortedItems } from '../itemOrder';
+import { moveItem, resetChecklist, setItemsChecked } from '../checklistActions';
+import { calculateProgress, listSortedItems } from '../checklistContents';
 import { ReorderableList } from '../reordering/ReorderableList';
-import { useScrollControl } from '../reordering/useScrollControl';
-import { AddItemRow } from './AddItemRow';
-import { ChecklistProgress } from './ChecklistProgress';
-import { CheckableItemRow, EditableItemRow } from './ItemRows';
+import { useScrollControl } from '../reordering/useRowDrag';
+import { AddItemRow, CheckableItemRow, EditableItemRow } from './ItemRows';
 
 const SAFETY_FOOTER =
   'Tap Edit to give flares and extinguishers an expiry date. This list is a reminder, not proof of compliance: the rules depend on your boat and your state.';
+
+type ProgressProps = { checklistId: string; items: readonly ChecklistItem[] };
+
+/** Undo replaces the Reset button. A toast would cover the first item, which is checked next. */
+function ChecklistProgress({ checklistId, items }: ProgressProps) {
+  const store = useAppStore();
+  const { checkedCount, fraction, label } = calculateProgress(items);
+  const [resetIds, setResetIds] = useState<string[] | null>(null);
+  if (resetIds && checkedCount > 0) setResetIds(null);
+
+  const undo = useAction('Couldn’t undo the reset', (ids: string[]) =>
+    setItemsChecked(store, ids, true),
+  );
+  const reset = useAction('Couldn’t reset the checklist', async () => {
+    setResetIds(await resetChecklist(store, checklistId));
+  });
+
+  return (
+    <View style={styles.progressRow}>
+      <View style={styles.progress}>
+        <Text variant="caption">{label}</Text>
+        <ProgressBar fraction={fraction} label="Progress" color="checklists" />
+      </View>
+      {resetIds ? (
+        <Button variant="plain" label="Undo Reset" onPress={() => undo.runAction(resetIds)} />
+      ) : (
+        <Button
+          variant="plain"
+          label="Reset"
+          isDisabled={checkedCount === 0}
+          onPress={reset.runAction}
+        />
+      )}
+    </View>
+  );
+}
 
 type SheetProps = { checklist: Checklist; isDeleted: boolean };
 
@@ -105,6 +140,8 @@ export function ChecklistScreen({ id }: { id: string }) {
 }
 
 const styles = StyleSheet.create({
+  progressRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  progress: { flex: 1, gap: 6 },
   toolbar: { flexDirection: 'row', alignItems: 'center', marginRight: -8 },
   hint: { flex: 1 },
 });

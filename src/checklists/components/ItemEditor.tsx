@@ -1,5 +1,6 @@
 import { checklistItemFields } from '@domain/records/checklists';
 import type { ChecklistItem } from '@domain/records/collections';
+import { EXPIRY_WARNING_DAYS } from '@/reminders/expiry';
 import { requestReminderPermission } from '@/reminders/updateReminders';
 import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
@@ -12,7 +13,6 @@ import { useEditor } from '@/ui/forms/useEditor';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Section } from '@/ui/Section';
-import { EXPIRY_WARNING_DAYS } from '@/reminders/expiry';
 
 const formSchema = checklistItemFields.pick({ text: true, expiresOn: true });
 

@@ -1,21 +1,29 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { memo, useRef, useState, type ReactNode, type RefObject } from 'react';
+import {
+  StyleSheet,
+  View,
+  type PressableProps,
+  type TextInput as NativeTextInput,
+} from 'react-native';
+import { MAX_ITEM_TEXT_LENGTH } from '@domain/records/checklists';
 import type { ChecklistItem } from '@domain/records/collections';
 import type { LocalDate } from '@domain/time/localDates';
 import { ExpiryLabel } from '@/reminders/ExpiryBadge';
 import { restoreRecords } from '@/store/additions';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
-import { IconButton } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
+import { useExitGuard } from '@/ui/forms/useExitGuard';
 import { useAction } from '@/ui/hooks/useAction';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
+import { TextInput } from '@/ui/TextInput';
 import { SCREEN_MARGIN, useTheme } from '@/ui/theme';
 import { useToast } from '@/ui/Toast';
-import { setItemsChecked } from '../itemActions';
+import { addItem, setItemsChecked } from '../checklistActions';
 
 type Props = { item: ChecklistItem; today: LocalDate };
 
@@ -104,6 +112,48 @@ export function EditableItemRow({ item, today }: Props) {
   );
 }
 
+type AddItemRowProps = {
+  checklistId: string;
+  inputRef: RefObject<NativeTextInput | null>;
+  /** Called when an added item pushes the focused input down, possibly under the keyboard. */
+  onInputMove(): void;
+};
+
+export function AddItemRow({ checklistId, inputRef, onInputMove }: AddItemRowProps) {
+  const store = useAppStore();
+  const [text, setText] = useState('');
+  const hasText = text.trim() !== '';
+  const isFinishedRef = useRef(false);
+  useExitGuard({ hasUnsavedChanges: hasText, isWriting: false, isFinishedRef });
+
+  const addition = useAction('Couldn’t add the item', async () => {
+    if (!hasText) return;
+    await addItem(store, checklistId, text);
+    // Keeps whatever was typed for the next item during the save.
+    setText((currentText) => currentText.replace(text, ''));
+  });
+
+  return (
+    <View style={styles.addRow} onLayout={() => inputRef.current?.isFocused() && onInputMove()}>
+      <Icon name="plus" size={28} color="tertiaryText" />
+      <TextInput
+        ref={inputRef}
+        aria-label="New item"
+        placeholder="New item"
+        value={text}
+        maxLength={MAX_ITEM_TEXT_LENGTH}
+        returnKeyType="done"
+        // The keyboard stays open for the next item, and closes on an empty one.
+        submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
+        onChangeText={setText}
+        onSubmitEditing={() => addition.runAction()}
+        style={styles.input}
+      />
+      {hasText && <Button variant="plain" label="Add" onPress={addition.runAction} />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   editableRow: { paddingLeft: 8, gap: 4 },
@@ -117,4 +167,13 @@ const styles = StyleSheet.create({
   },
   inset: { paddingHorizontal: SCREEN_MARGIN },
   texts: { flex: 1, gap: 4 },
+  addRow: {
+    minHeight: 52,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  input: { flex: 1 },
 });

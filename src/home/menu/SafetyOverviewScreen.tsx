@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { listChecklistSummaries } from '@/checklists/checklistSummaries';
-import { ChecklistRow } from '@/checklists/components/ChecklistListScreen';
-import { useDefaultChecklists } from '@/checklists/hooks/useDefaultChecklists';
+import { listChecklistSummaries } from '@/checklists/checklistContents';
+import { ChecklistRow, useDefaultChecklists } from '@/checklists/components/ChecklistListScreen';
 import { PaperRow } from '@/papers/components/PaperRow';
 import { usePapers } from '@/papers/usePapers';
 import { useRecords } from '@/store/useRecords';

@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
 import { HomeRegionSection } from '@/account/components/HomeRegionSection';
-import { useBoats } from '@/boats/hooks/useBoats';
+import { useBoats } from '@/boats/boatRecords';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { useAction } from '@/ui/hooks/useAction';

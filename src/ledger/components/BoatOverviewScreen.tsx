@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { Boat } from '@domain/records/collections';
 import { MISSING_VALUE } from '@domain/text/numberText';
+import { useFuelLog, useServiceSchedule } from '@/boats/boatRecords';
 import { formatBoatModel, formatEngines } from '@/boats/boatText';
 import { FuelAlert, MeterAlerts } from '@/boats/components/BoatAlerts';
 import { BoatLinks } from '@/boats/components/BoatLinks';
 import { BoatListScreen } from '@/boats/components/BoatListScreen';
 import { BoatStats } from '@/boats/components/BoatStats';
 import { LargePhoto } from '@/boats/components/LargePhoto';
-import { useFuelLog } from '@/boats/hooks/useFuelLog';
-import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { ServiceItemRow } from '@/maintenance/components/ServiceItemRow';
 import { calculateTotalCost, groupByTask } from '@/maintenance/serviceList';
 import { PaperRow } from '@/papers/components/PaperRow';
@@ -27,9 +26,8 @@ import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { shareBoatHistory } from '../historyDocument';
+import { listNewEntryRoutes, useLedger } from '../ledgerEntries';
 import { filterByPeriod, getYear } from '../ledgerTotals';
-import { listNewEntryRoutes } from '../newEntryRoutes';
-import { useLedger } from '../useLedger';
 import { LedgerRow } from './LedgerRow';
 
 const MAX_DUE_TASK_COUNT = 3;

@@ -5,8 +5,8 @@ import { formatHours } from '@domain/boats/engineHours';
 import type { Boat } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
 import { MONTH_NAMES } from '@domain/time/timeText';
+import { useEngines } from '@/boats/boatRecords';
 import { BoatSheet } from '@/boats/components/BoatSheet';
-import { useEngines } from '@/boats/hooks/useEngines';
 import { IconButton } from '@/ui/Button';
 import { BarChart } from '@/ui/charts/BarChart';
 import { Chip, Chips } from '@/ui/Chips';
@@ -17,10 +17,14 @@ import { OptionPicker } from '@/ui/OptionPicker';
 import { Section } from '@/ui/Section';
 import { StatCell, StatGrid } from '@/ui/StatCell';
 import { Text } from '@/ui/Text';
-import { CATEGORIES, type LedgerCategory, type LedgerEntry } from '../ledgerEntries';
+import {
+  CATEGORIES,
+  listNewEntryRoutes,
+  useLedger,
+  type LedgerCategory,
+  type LedgerEntry,
+} from '../ledgerEntries';
 import { calculateLedgerTotals, filterByPeriod, getYear, isInCategory } from '../ledgerTotals';
-import { listNewEntryRoutes } from '../newEntryRoutes';
-import { useLedger } from '../useLedger';
 import { LedgerRow } from './LedgerRow';
 
 /** Puts a heading such as "Jan 2027" before the entries of each month. */

@@ -5,8 +5,7 @@ import type { ScheduleEntry } from '@domain/maintenance/serviceSchedule';
 import type { ServiceRecord } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
-import { useEngines } from '@/boats/hooks/useEngines';
-import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
+import { useEngines, useServiceSchedule } from '@/boats/boatRecords';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';
@@ -23,7 +22,7 @@ import {
   formatRemaining,
   formatServiceReadings,
 } from '../serviceText';
-import { ServiceProgress } from './ServiceProgress';
+import { ServiceProgress } from './ServiceItemRow';
 
 function MissingValuesBanner({ entry }: { entry: ScheduleEntry }) {
   const request = formatMissingValues(entry);

@@ -10,10 +10,9 @@ import { isEngineCovered, selectTaskEngines } from '@domain/maintenance/serviceS
 import type { Boat, ServiceItem, ServiceRecord } from '@domain/records/collections';
 import { engineHoursField } from '@domain/records/fields';
 import { formatDate } from '@domain/time/timeText';
+import { useEngines, useServiceSchedule } from '@/boats/boatRecords';
 import { formatHoursLabel } from '@/boats/boatText';
 import { ReceiptFields, useDocumentPhotos } from '@/boats/components/ReceiptFields';
-import { useEngines } from '@/boats/hooks/useEngines';
-import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { confirmReadings } from '@/boats/meterChecks';
 import { saveChangedFields } from '@/store/editorSaves';
 import { deleteRecord } from '@/store/records';
@@ -31,7 +30,7 @@ import { useToast } from '@/ui/Toast';
 import { logService, recordFormFields, type RecordValues } from '../serviceActions';
 import { groupByTask, listRelatedEntries } from '../serviceList';
 import { formatSchedule } from '../serviceText';
-import { SwitchList } from './SwitchList';
+import { SwitchList } from './TaskSections';
 
 /** A new entry has no `record`. */
 type Props = { boat: Boat; item: ServiceItem; record?: ServiceRecord };

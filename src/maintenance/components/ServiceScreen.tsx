@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import type { Boat } from '@domain/records/collections';
+import { useEngines, useServiceSchedule } from '@/boats/boatRecords';
 import { MeterAlerts } from '@/boats/components/BoatAlerts';
 import { BoatSheet } from '@/boats/components/BoatSheet';
 import { EngineHoursCell } from '@/boats/components/BoatStats';
-import { useEngines } from '@/boats/hooks/useEngines';
-import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
 import { PermissionPrompt } from '@/reminders/PermissionPrompt';
 import { Button, IconButton } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { Boat } from '@domain/records/collections';
-import { useEngines } from '@/boats/hooks/useEngines';
-import { useServiceSchedule } from '@/boats/hooks/useServiceSchedule';
+import { useEngines, useServiceSchedule } from '@/boats/boatRecords';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
@@ -12,8 +11,7 @@ import { MissingRecord } from '@/ui/navigation/NotFound';
 import { addServiceItems, getEngineChoice } from '../serviceActions';
 import { formatIntervals } from '../serviceText';
 import { listMissingStarterItems } from '../starterSchedule';
-import { SwitchList } from './SwitchList';
-import { commonTaskFields, EnginesSection, LastDoneSection } from './TaskSections';
+import { commonTaskFields, EnginesSection, LastDoneSection, SwitchList } from './TaskSections';
 
 const formSchema = commonTaskFields.refine(({ engineNumbers }) => engineNumbers?.length !== 0, {
   path: ['engineNumbers'],

@@ -9,8 +9,45 @@ import { FieldFrame } from '@/ui/forms/FieldFrame';
 import { NumberField } from '@/ui/forms/NumberField';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { useToday } from '@/ui/hooks/useNow';
+import { SwitchRow } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { SwitchList } from './SwitchList';
+
+type SwitchListProps<Id> = {
+  title: string;
+  footer?: string;
+  rows: { id: Id; title: string; subtitle?: string }[];
+  selectedIds: Id[];
+  onChange(selectedIds: Id[]): void;
+};
+
+export function SwitchList<Id extends string | number>({
+  title,
+  footer,
+  rows,
+  selectedIds,
+  onChange,
+}: SwitchListProps<Id>) {
+  const action = rows.every(({ id }) => selectedIds.includes(id))
+    ? { label: 'Select None', onPress: () => onChange([]) }
+    : { label: 'Select All', onPress: () => onChange(rows.map(({ id }) => id)) };
+
+  function setSelected(id: Id, isSelected: boolean) {
+    onChange(isSelected ? [...selectedIds, id] : selectedIds.filter((otherId) => otherId !== id));
+  }
+
+  return (
+    <Section title={title} footer={footer} action={rows.length > 1 ? action : undefined}>
+      {rows.map(({ id, ...texts }) => (
+        <SwitchRow
+          key={id}
+          {...texts}
+          isOn={selectedIds.includes(id)}
+          onChange={(isOn) => setSelected(id, isOn)}
+        />
+      ))}
+    </Section>
+  );
+}
 
 /** The values that the tasks of a starter schedule have in common. */
 export const commonTaskFields = serviceItemFields.omit({

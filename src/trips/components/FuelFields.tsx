@@ -8,15 +8,14 @@ import {
   type FuelLog,
 } from '@domain/boats/fuelLog';
 import { formatCount } from '@domain/text/numberText';
-import { FuelStats } from '@/boats/components/FuelStats';
+import { FuelStats } from '@/boats/components/BoatStats';
 import { SwitchField } from '@/ui/forms/ChoiceFields';
 import { FieldFrame } from '@/ui/forms/FieldFrame';
 import { NumberField } from '@/ui/forms/NumberField';
 import type { EditorState } from '@/ui/forms/useEditor';
 import { Row } from '@/ui/Row';
 import { Section, Separator } from '@/ui/Section';
-import { useTripDraft } from '../hooks/useTripDraft';
-import type { TripIdentity, TripValues } from '../tripForm';
+import { useTripDraft, type TripIdentity, type TripValues } from '../tripForm';
 import { formatFuelNote } from '../tripText';
 
 type Props = {

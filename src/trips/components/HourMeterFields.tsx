@@ -7,8 +7,7 @@ import { NumberField } from '@/ui/forms/NumberField';
 import type { EditorState } from '@/ui/forms/useEditor';
 import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { Section } from '@/ui/Section';
-import { useTripDraft } from '../hooks/useTripDraft';
-import type { TripValues } from '../tripForm';
+import { useTripDraft, type TripValues } from '../tripForm';
 import { formatMeterReadings, formatTripDate } from '../tripText';
 
 type Props = {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Trip } from '@domain/records/collections';
-import { useBoats } from '@/boats/hooks/useBoats';
+import { useBoats } from '@/boats/boatRecords';
 import { useAppStore } from '@/store/StoreContext';
 import { IconButton } from '@/ui/Button';
 import { FloatingButton, FloatingCard } from '@/ui/Floating';

@@ -17,11 +17,10 @@ import type { EditorState } from '@/ui/forms/useEditor';
 import { useNow } from '@/ui/hooks/useNow';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { useLoadedTrack } from '../hooks/useLoadedTrack';
-import { useTripDraft } from '../hooks/useTripDraft';
+import { useLoadedTrack } from '../hooks/useTripContents';
 import { measureTrack } from '../trackRecords';
-import type { TripValues } from '../tripForm';
-import { TripMapContent } from './TripMapContent';
+import { useTripDraft, type TripValues } from '../tripForm';
+import { TripMapContent } from './TrackLayer';
 
 function GapWarning({ points }: { points: readonly TimedPosition[] }) {
   const gapMs = useMemo(

@@ -1,17 +1,44 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Boat, Trip } from '@domain/records/collections';
 import { formatDateTime } from '@domain/time/timeText';
-import { useRecords } from '@/store/useRecords';
+import { useRecord, useRecords } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { usePhoneTime } from '@/ui/hooks/useNow';
+import { Icon } from '@/ui/Icon';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { useRecordedTrip } from '../hooks/useRecording';
+import { useRecordedTrip, useRecordingSummary } from '../hooks/useRecording';
 import { useEndTrip, useStartTrip } from '../hooks/useTripControls';
-import { RecordingFailureBanner } from './RecordingFailureBanner';
-import { RecordingReadings } from './RecordingReadings';
+import { RecordingFailureBanner } from './RecordingAlert';
+
+/** The status, elapsed time and distance of the trip that this device records. */
+function RecordingReadings({ trip }: { trip: Trip }) {
+  const boat = useRecord('boats', trip.boatId);
+  const { status, duration, distance } = useRecordingSummary(trip);
+  const isPaused = status === 'Paused';
+
+  return (
+    <View style={styles.readings}>
+      <View style={styles.status}>
+        <Icon
+          name={isPaused ? 'pause' : 'record'}
+          size={18}
+          color={isPaused ? 'warning' : 'danger'}
+        />
+        <Text variant="label">{status}</Text>
+        <Text variant="caption" align="right" numberOfLines={1} style={styles.boatName}>
+          {boat?.name}
+        </Text>
+      </View>
+      <View style={styles.values}>
+        <Text variant="value">{duration}</Text>
+        <Text variant="value">{distance}</Text>
+      </View>
+    </View>
+  );
+}
 
 function EndTripButton({ trip }: { trip: Trip }) {
   const endTrip = useEndTrip();
@@ -83,3 +110,15 @@ export function TripControls({ boat }: { boat: Boat }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  readings: { gap: 2 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: -3 },
+  boatName: { flex: 1, marginLeft: 8 },
+  values: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 16,
+  },
+});

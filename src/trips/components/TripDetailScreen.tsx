@@ -4,9 +4,13 @@ import { hasFuel } from '@domain/boats/fuelEfficiency';
 import { calculateTripHours } from '@domain/boats/tripLog';
 import type { Catch, Trip } from '@domain/records/collections';
 import { formatTime } from '@domain/time/timeText';
-import { FuelStats } from '@/boats/components/FuelStats';
-import { useFuelLog } from '@/boats/hooks/useFuelLog';
+import { useFuelLog } from '@/boats/boatRecords';
+import { FuelStats } from '@/boats/components/BoatStats';
+import { MapPreview } from '@/map/components/MapPreview';
+import { getDeviceId } from '@/store/session';
+import { useAppStore } from '@/store/StoreContext';
 import { useRecord, useRecords } from '@/store/useRecords';
+import { Banner } from '@/ui/Banner';
 import { usePhoneTime } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
@@ -14,8 +18,10 @@ import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { StatCell, StatGrid } from '@/ui/StatCell';
+import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { useTripCatches } from '../hooks/useTripCatches';
+import { useRecordingState } from '../hooks/useRecording';
+import { useLoadedTrack, useTripCatches } from '../hooks/useTripContents';
 import {
   formatFuelNote,
   formatMeterReadings,
@@ -24,7 +30,38 @@ import {
   formatTripTimes,
   getTripTimeZone,
 } from '../tripText';
-import { TrackPreview } from './TrackPreview';
+import { RecordingFailureBanner } from './RecordingAlert';
+import { TripMapContent } from './TrackLayer';
+
+function TrackPreview({ trip, catches }: { trip: Trip; catches: readonly Catch[] }) {
+  const store = useAppStore();
+  const { status, points } = useLoadedTrack(trip);
+  const { failure } = useRecordingState();
+
+  if (status === 'loading') return <LoadingState label="Loading track…" />;
+  if (status === 'failed')
+    return (
+      <Banner severity="warning" message="Couldn’t load the track. Open the trip again to retry." />
+    );
+  if (points.length > 0) {
+    return (
+      <MapPreview
+        accessibilityLabel="Show track on map"
+        positions={points}
+        height={220}
+        onPress={() => router.navigate(`/trips/map?id=${trip.id}`)}
+      >
+        <TripMapContent points={points} catches={catches} />
+      </MapPreview>
+    );
+  }
+  if (!trip.recordingDeviceId) return null;
+  if (trip.recordingDeviceId !== getDeviceId(store)) {
+    return <Banner message="No track has arrived from the phone that recorded this trip." />;
+  }
+  if (failure === 'storageFull') return <RecordingFailureBanner />;
+  return <Banner message="No GPS positions were saved for this trip." />;
+}
 
 function CatchesSection({ catches, timeZone }: { catches: Catch[]; timeZone: string }) {
   const { formatQuantity } = useUnits();

@@ -7,10 +7,9 @@ import { fitRegionToPositions } from '@/map/regions';
 import { usePhoneTime } from '@/ui/hooks/useNow';
 import { Sheet } from '@/ui/Sheet';
 import { ErrorState, LoadingState } from '@/ui/States';
-import { useLoadedTrack } from '../hooks/useLoadedTrack';
-import { useTripCatches } from '../hooks/useTripCatches';
+import { useLoadedTrack, useTripCatches } from '../hooks/useTripContents';
 import { formatTripDay, formatTripTimes } from '../tripText';
-import { TripMapContent } from './TripMapContent';
+import { TripMapContent } from './TrackLayer';
 
 function TripMap({ trip, points }: { trip: Trip; points: readonly TimedPosition[] }) {
   const camera = useMapCamera(() => fitRegionToPositions(points));

@@ -7,8 +7,7 @@ import {
   buildTripFields,
 } from '@tests/support/recordFields';
 import { setBoatLocation } from '@/boats/boatActions';
-import { addDefaultChecklists } from '@/checklists/checklistActions';
-import { setItemsChecked } from '@/checklists/itemActions';
+import { addDefaultChecklists, setItemsChecked } from '@/checklists/checklistActions';
 import { getProfile, updateProfile } from '@/store/profile';
 import {
   deleteRecord,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { PlannedRun } from '@domain/records/collections';
 import { getLocationTimeZone } from '@domain/time/timeZones';
-import { useBoats } from '@/boats/hooks/useBoats';
+import { useBoats } from '@/boats/boatRecords';
 import { saveChangedFields } from '@/store/editorSaves';
 import { saveRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';

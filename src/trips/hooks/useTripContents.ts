@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import type { TimedPosition } from '@domain/geo';
-import type { Trip } from '@domain/records/collections';
+import type { Catch, Trip } from '@domain/records/collections';
 import { removeOutliers } from '@domain/tracks/trackOutliers';
 import { trimTrack } from '@domain/tracks/trackParts';
 import { useAppStore } from '@/store/StoreContext';
-import { useRecord } from '@/store/useRecords';
+import { useRecord, useRecords } from '@/store/useRecords';
 import { loadTrack } from '../trackRecords';
 
 type TrackResult = { status: 'loading' | 'loaded' | 'failed'; points: readonly TimedPosition[] };
@@ -34,4 +34,12 @@ export function useLoadedTrack({
 
   const points = trimTrack(result.points, trackEndAt);
   return writeId ? { status: result.status, points } : NO_TRACK;
+}
+
+/** Returns the catches made between the start and the end of a trip, oldest first. */
+export function useTripCatches({ startAt, endAt = startAt }: Trip): Catch[] {
+  const catches = useRecords('catches');
+  return catches
+    .filter(({ caughtAt }) => caughtAt >= startAt && caughtAt <= endAt)
+    .sort((first, second) => first.caughtAt - second.caughtAt);
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { calculateMove, listSortedItems } from '@/checklists/itemOrder';
+import { calculateMove, listSortedItems } from '@/checklists/checklistContents';
 
 function buildItems(orders) {
   const items = orders.map((order, index) => ({ id: `item-${index}`, checklistId: 'list', order }));
