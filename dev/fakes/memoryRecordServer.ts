@@ -17,6 +17,7 @@ type MemoryRecordServer = RemoteRecords & {
   getDocuments(uid: string, collection: CollectionName): RecordDocument[];
   /** Stores `write` without validation, as a newer release could. */
   putDocument(uid: string, write: RecordWrite): void;
+  putMarker(uid: string, marker: SyncMarker): void;
   /** Release 1.0 wrote no marker. */
   removeMarker(uid: string): void;
   /** Writes to the records with these ids are rejected. */
@@ -81,6 +82,7 @@ export function createMemoryRecordServer(getTimeMs = () => Date.now()): MemoryRe
     rejectedIds,
     usage,
     putDocument: (uid, write) => commitBatch(uid, [write]),
+    putMarker: (uid, marker) => void markers.set(uid, marker),
     removeMarker: (uid) => void markers.delete(uid),
     getDocuments: (uid, collection) =>
       [...getTable(uid, collection).values()].map(({ id, json }) => ({ ...JSON.parse(json), id })),

@@ -10,9 +10,12 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { COLLECTION_NAMES, COLLECTIONS } from '@domain/records/collections';
 import { buildContentCases } from '@tests/rules/fieldValues';
 import { connectAdminApp } from '@tests/support/adminApp';
-import account from '@tests/support/format1/account.json';
-import { FORMAT_1_UID } from '@tests/support/format1/format1Device';
 import { buildCatchFields, buildRecord, buildSpotFields } from '@tests/support/recordFields';
+import {
+  createReleasedDevice,
+  readReleasedAccount,
+  RELEASED_UID,
+} from '@tests/support/releasedDevice';
 import { getProfile, updateProfile } from '@/store/profile';
 import { getPageKey } from '@/store/recordPages';
 import {
@@ -205,20 +208,32 @@ test("a full batch of fully populated records stays within the rules' limits", a
   expect(store.syncStatus.pendingCount).toBe(0);
 });
 
-describe('the rules accept from an account of release 1.0', () => {
+/** Copies a released phone and its server documents to a new account on the emulators. */
+async function openReleasedAccount(formatNumber) {
+  const device = createEmulatorDevice();
+  const { services, login } = device;
+  const { uid } = await services.auth.signUp(login.email, login.password);
+  const { storage, serverRecords, serverMarker } = readReleasedAccount(formatNumber, uid);
+  const documents = Object.entries(serverRecords).map(([path, text]) => [path, JSON.parse(text)]);
+  if (serverMarker) {
+    const { writeCounts, syncedAtMicros } = serverMarker;
+    documents.push(['sync/marker', { ...writeCounts, syncedAt: syncedAtMicros / 1000 }]);
+  }
+  await putServerDocuments(uid, documents);
+  await services.storage.multiSet(Object.entries(storage));
+  const { documentFiles } = (await createReleasedDevice(formatNumber)).services;
+  for (const [path, { bytes }] of documentFiles.contents) {
+    await services.documentFiles.writeBytes(path.replace(RELEASED_UID, uid), bytes);
+  }
+  await restartDevice(device);
+  return device;
+}
+
+describe.each([1, 2])('the rules accept from an account of format %i', (formatNumber) => {
   let store;
 
-  beforeEach(async () => {
-    const device = createEmulatorDevice();
-    const { uid } = await device.services.auth.signUp(device.login.email, device.login.password);
-    const { storage, serverRecords } = JSON.parse(
-      JSON.stringify(account).replaceAll(FORMAT_1_UID, uid),
-    );
-    const documents = Object.entries(serverRecords).map(([path, text]) => [path, JSON.parse(text)]);
-    await putServerDocuments(uid, documents);
-    await device.services.storage.multiSet(Object.entries(storage));
-    await restartDevice(device);
-    store = device.store;
+  beforeAll(async () => {
+    ({ store } = await openReleasedAccount(formatNumber));
     await syncNow(store);
   });
 
