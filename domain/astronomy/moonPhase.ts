@@ -1,4 +1,5 @@
 import { getMoonIllumination } from 'suncalc';
+import { getMidpointMs, type TimeRange } from '../time/timeRange';
 
 const MOON_PHASE_NAMES = [
   'New moon',
@@ -14,7 +15,6 @@ const MOON_PHASE_NAMES = [
 export type MoonPhaseName = (typeof MOON_PHASE_NAMES)[number];
 
 type MoonPhase = {
-  name: MoonPhaseName;
   /** 0 at new moon, 0.25 at first quarter, 0.5 at full moon and 0.75 at last quarter. */
   cycleFraction: number;
   illuminatedFraction: number;
@@ -25,8 +25,14 @@ export const SYNODIC_MONTH_DAYS = 29.53;
 /** New moon, full moon and the quarters are instants; their names apply this long on each side. */
 const PRINCIPAL_PHASE_TOLERANCE_DAYS = 0.75;
 
-function getPhaseName(cycleFraction: number): MoonPhaseName {
-  const quarterCount = cycleFraction * 4;
+export function calculateMoonPhase(timeMs: number): MoonPhase {
+  const { phase, fraction } = getMoonIllumination(new Date(timeMs));
+  return { cycleFraction: phase, illuminatedFraction: fraction };
+}
+
+/** A local `day` has one name, that of the phase at its noon. */
+export function getMoonPhaseName(day: TimeRange): MoonPhaseName {
+  const quarterCount = calculateMoonPhase(getMidpointMs(day)).cycleFraction * 4;
   const nearestQuarter = Math.round(quarterCount);
   const offsetDays = (Math.abs(quarterCount - nearestQuarter) * SYNODIC_MONTH_DAYS) / 4;
   const nameIndex =
@@ -35,9 +41,4 @@ function getPhaseName(cycleFraction: number): MoonPhaseName {
       : 2 * Math.floor(quarterCount) + 1;
   // Index 8 is the new moon that ends the cycle.
   return MOON_PHASE_NAMES[nameIndex] ?? 'New moon';
-}
-
-export function calculateMoonPhase(timeMs: number): MoonPhase {
-  const { phase, fraction } = getMoonIllumination(new Date(timeMs));
-  return { name: getPhaseName(phase), cycleFraction: phase, illuminatedFraction: fraction };
 }

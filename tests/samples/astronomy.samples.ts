@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { calculateMoonPhase } from '@domain/astronomy/moonPhase';
+import { calculateMoonPhase, getMoonPhaseName } from '@domain/astronomy/moonPhase';
 import { calculateSunMoonEvents, calculateTwilightEvents } from '@domain/astronomy/sunMoonEvents';
 import { DAY_MS, MINUTE_MS } from '@domain/durations';
 import { getSamplePath, readSampleJson, readSampleText } from './readSample';
@@ -115,10 +115,13 @@ test.each([1975, 2026])('moon phases from %d are within two minutes of USNO', (f
 
   for (const { year, month, day, time, phase } of phasedata) {
     const timeMs = Date.UTC(year, month - 1, day, ...time.split(':').map(Number));
+    const startMs = Date.UTC(year, month - 1, day);
     const getOffset = (atMs) =>
       Math.sin(2 * Math.PI * (calculateMoonPhase(atMs).cycleFraction - CYCLE_FRACTIONS[phase]));
 
-    expect(calculateMoonPhase(timeMs).name.toLowerCase()).toBe(phase.toLowerCase());
+    expect(getMoonPhaseName({ startMs, endMs: startMs + DAY_MS }).toLowerCase()).toBe(
+      phase.toLowerCase(),
+    );
     expect(getOffset(timeMs - 2 * MINUTE_MS)).toBeLessThan(0);
     expect(getOffset(timeMs + 2 * MINUTE_MS)).toBeGreaterThan(0);
   }

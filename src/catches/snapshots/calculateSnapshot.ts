@@ -1,4 +1,4 @@
-import { calculateMoonPhase } from '@domain/astronomy/moonPhase';
+import { getMoonPhaseName } from '@domain/astronomy/moonPhase';
 import { calculateSolunarRating } from '@domain/astronomy/solunar';
 import type { ConditionsKey } from '@domain/conditions/keys';
 import type { Station } from '@domain/conditions/stations';
@@ -47,7 +47,7 @@ export function calculateMoonValues({ caughtAt, lat, lon }: SnapshotKey) {
   if (lastRating?.key !== key) {
     lastRating = { key, value: calculateSolunarRating({ lat, lon, ...dayRange }) };
   }
-  return { moonPhase: calculateMoonPhase(caughtAt).name, solunarRating: lastRating.value };
+  return { moonPhase: getMoonPhaseName(dayRange), solunarRating: lastRating.value };
 }
 
 function listQueryTideKeys({ tideStation, caughtAt }: SnapshotQuery): ConditionsKey[] {

@@ -1,5 +1,5 @@
 import { calculateNightIntervals } from '@domain/astronomy/daylight';
-import { calculateMoonPhase } from '@domain/astronomy/moonPhase';
+import { calculateMoonPhase, getMoonPhaseName } from '@domain/astronomy/moonPhase';
 import { calculateSolunarPeriods, calculateSolunarRating } from '@domain/astronomy/solunar';
 import {
   calculateSunMoonEvents,
@@ -44,7 +44,7 @@ export function calculateAlmanac(day: AstronomyQuery) {
   return {
     events: [...calculateSunMoonEvents(day), ...calculateTwilightEvents(day)],
     nights: calculateNightIntervals(day),
-    moon: calculateMoonPhase(getMidpointMs(day)),
+    moon: { name: getMoonPhaseName(day), ...calculateMoonPhase(getMidpointMs(day)) },
     solunarRating: calculateSolunarRating(day),
     solunarPeriods: calculateSolunarPeriods(day),
   };
