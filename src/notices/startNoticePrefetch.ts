@@ -9,7 +9,7 @@ import {
 } from '@domain/notices/districts';
 import { NOTICE_SOURCE_NAME, type DistrictNotices, type StoredFeed } from '@domain/notices/notice';
 import type { ConditionsEntry } from '@/conditions/cache/conditionsState';
-import { setPinnedKeys } from '@/conditions/cache/pinnedKeys';
+import { setPinnedKeys } from '@/conditions/cache/cacheFiles';
 import { readCachedConditions } from '@/conditions/cache/readCachedConditions';
 import { importConditions, refreshConditions } from '@/conditions/cache/refreshConditions';
 import type { Unsubscribe } from '@/services/system';

@@ -2,7 +2,7 @@ import { COASTAL_REGIONS } from '@domain/coastalRegions';
 import { calculateDistanceNm, isInBounds, type Bounds } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import { formatCoordinates } from '@domain/text/coordinateText';
-import { removePinnedFiles } from '@/conditions/cache/pinnedKeys';
+import { removePinnedFiles } from '@/conditions/cache/cacheFiles';
 import type { AppStore } from '@/store/appStore';
 import { setLocalState } from '@/store/localState';
 import { getCorrectedTimeMs } from '@/store/serverClock';

@@ -14,10 +14,9 @@ import type { AppStore } from '@/store/appStore';
 import { reportFailure, type FailureKind } from '@/store/errors';
 import { getCorrectedTimeMs } from '@/store/serverClock';
 import { defineSessionState, getSessionScope } from '@/store/sessionScope';
-import { decodeCacheFile, encodeCacheFile } from './cacheFileCodec';
+import { getCacheFiles } from './cacheFiles';
 import { INITIAL_STATE, type ConditionsState, type ConditionsStatus } from './conditionsState';
 import { createDocumentFetcher, type DocumentFetcher } from './documentFetcher';
-import { getConditionsFiles } from './pinnedKeys';
 
 /** A decoded tile takes up to 400 kB. Observed keys do not count toward this limit. */
 export const MAX_IDLE_ITEM_COUNT = 48;
@@ -72,7 +71,7 @@ function needsRequest(item: CacheItem, nowMs: number, isManualRetry: boolean): b
 function createConditionsCache(store: AppStore) {
   const { network, remoteConditions, logger } = store.services;
   const { signal } = getSessionScope(store);
-  const files = getConditionsFiles(store);
+  const files = getCacheFiles(store);
   const emitter = mitt<{ change: CacheItem }>();
   // Keyed by cache id, least recently used first.
   const items = new Map<string, CacheItem>();
@@ -101,24 +100,24 @@ function createConditionsCache(store: AppStore) {
   }
 
   /** Throws, and changes nothing, if the payload of `document` cannot be decoded. */
-  function setDocument(item: CacheItem, document: CacheDocument): void {
+  function setDocument(item: CacheItem, document: CacheDocument, { isSaved = false } = {}): void {
     const { source, issuedAt, version, fetchedAt } = document;
     const sameEntry = version === item.document?.version ? item.state.entry : undefined;
     if (sameEntry?.fetchedAt === fetchedAt) return;
     const payload = sameEntry ? sameEntry.payload : decodePayload(item.key, document.payload);
     item.document = document;
-    item.isSaved = false;
+    item.isSaved = isSaved;
     setState(item, { entry: { source, issuedAt, fetchedAt, payload } });
   }
 
   async function readFile(item: CacheItem): Promise<void> {
-    const bytes = await files.readFile(item.cacheId);
+    const document = await files.readDocument(item.cacheId);
     // A download can complete during a repeated read.
-    if (!bytes || item.document) return;
+    if (!document || item.document) return;
     try {
-      setDocument(item, decodeCacheFile(bytes));
-      item.isSaved = true;
+      setDocument(item, document, { isSaved: true });
     } catch (error) {
+      // A file of release 1.0 has no checksum, so only its payload shows that it is corrupt.
       await files.removeFile(item.cacheId);
       throw error;
     }
@@ -140,11 +139,11 @@ function createConditionsCache(store: AppStore) {
   async function saveItem(item: CacheItem): Promise<number> {
     const { cacheId, document, isSaved } = item;
     if (!document || signal.aborted) return 0;
-    const bytes = encodeCacheFile(document);
     try {
-      await (isSaved ? files.touchFile(cacheId, bytes) : files.writeFile(cacheId, bytes));
+      const saveDocument = isSaved ? files.touchDocument : files.writeDocument;
+      const sizeBytes = await saveDocument(cacheId, document);
       item.isSaved = item.document === document;
-      return bytes.length;
+      return sizeBytes;
     } catch (error) {
       logger.logError('Write a conditions file', error);
       return 0;
@@ -165,13 +164,15 @@ function createConditionsCache(store: AppStore) {
     item.request = undefined;
   }
 
-  function startRequests(idleItems: CacheItem[], isManualRetry: boolean): void {
+  /** Gives each item that has no request in progress either a request or its final status. */
+  function startRequests(loadedItems: CacheItem[], isManualRetry: boolean): void {
     const nowMs = getCorrectedTimeMs(store);
-    const dueItems = idleItems.filter((item) => needsRequest(item, nowMs, isManualRetry));
+    const settledItems = [...new Set(loadedItems)].filter(({ request }) => !request);
+    const dueItems = settledItems.filter((item) => needsRequest(item, nowMs, isManualRetry));
     const dueKeys = dueItems.map(({ key }) => key);
     const fetchDocument = createDocumentFetcher(remoteConditions, dueKeys, isManualRetry);
     const canRequest = !signal.aborted && (isManualRetry || network.isOnline());
-    for (const item of idleItems) {
+    for (const item of settledItems) {
       if (!dueItems.includes(item)) setStatus(item, 'ready');
       else if (canRequest) item.request = requestItem(item, fetchDocument);
       else setStatus(item, 'offline', 'offline');
@@ -216,8 +217,7 @@ function createConditionsCache(store: AppStore) {
       { isManualRetry = false }: RefreshOptions = {},
     ): Promise<RefreshOutcome[]> {
       const loadedItems = await Promise.all(keys.map(loadItem));
-      const idleItems = [...new Set(loadedItems)].filter(({ request }) => !request);
-      startRequests(idleItems, isManualRetry);
+      startRequests(loadedItems, isManualRetry);
       const outcomes = await Promise.all(loadedItems.map(waitForOutcome));
       evictIdleItems();
       return outcomes;

@@ -20,6 +20,8 @@ export type ConditionsSet<Key extends ConditionsKey = ConditionsKey> = {
 type ConditionsObserver<Key extends ConditionsKey> = {
   /** Keeps the keys up to date until the returned function is called. */
   subscribe(listener: () => void): Unsubscribe;
+  /** Like `subscribe`, but only reads the keys' files. A state's status then has no meaning. */
+  subscribeLocally(listener: () => void): Unsubscribe;
   /** Returns the same object until a key's state changes. */
   getSnapshot(): ConditionsSet<Key>;
 };
@@ -51,6 +53,11 @@ export function createConditionsObserver<Key extends ConditionsKey>(
         runTask: async () => void (await cache.refreshKeys(keys)),
       });
       return combineSubscriptions([stopTask, unsubscribe]);
+    },
+
+    subscribeLocally(listener) {
+      void cache.readStates(keys);
+      return cache.subscribe(keys, listener);
     },
 
     getSnapshot() {

@@ -1,8 +1,8 @@
 import { getCacheId, type ConditionsKey } from '@domain/conditions/keys';
 import type { AppStore } from '@/store/appStore';
+import { getCacheFiles } from './cacheFiles';
 import { getConditionsCache } from './conditionsCache';
 import { createEntryLookup, type EntryLookup } from './conditionsState';
-import { getConditionsFiles } from './pinnedKeys';
 
 /** Reads the device's copies of `keys`, whatever their age, without using the network. */
 export async function readCachedConditions(
@@ -17,6 +17,6 @@ export function readCachedSizes(
   store: AppStore,
   keys: readonly ConditionsKey[],
 ): Promise<number[]> {
-  const files = getConditionsFiles(store);
+  const files = getCacheFiles(store);
   return Promise.all(keys.map((key) => files.readFileSize(getCacheId(key))));
 }

@@ -21,14 +21,28 @@ export function listPositionDepthKeys({ lat, lon }: Position): DepthKey[] {
   return POSITION_LEVELS.flatMap((level) => listDepthKeys(level, bounds));
 }
 
+function sampleDepthFt(key: DepthKey, position: Position, getEntry: EntryLookup) {
+  const entry = getEntry(key);
+  return entry && sampleTile(entry.payload, 'depthFt', position);
+}
+
+/** Returns the finest key that can have a value: a coarse tile only fills a gap in the fine one. */
+export function findRequiredDepthKey(
+  position: Position,
+  getEntry: EntryLookup,
+): DepthKey | undefined {
+  return listPositionDepthKeys(position).find(
+    (key) => !getEntry(key) || sampleDepthFt(key, position, getEntry) !== undefined,
+  );
+}
+
 /** Reads the finest tile that has a value. Undefined on land and where no tile has one. */
 export function calculateDepth(position: Position, getEntry: EntryLookup): Depth | undefined {
   for (const key of listPositionDepthKeys(position)) {
-    const entry = getEntry(key);
-    const depthFt = entry && sampleTile(entry.payload, 'depthFt', position);
-    if (!entry || depthFt === undefined) continue;
+    const depthFt = sampleDepthFt(key, position, getEntry);
+    if (depthFt === undefined) continue;
     if (depthFt <= 0) return undefined;
-    return { depthFt: Math.max(Math.round(depthFt), 1), source: entry.source };
+    return { depthFt: Math.max(Math.round(depthFt), 1), source: getEntry(key)!.source };
   }
   return undefined;
 }

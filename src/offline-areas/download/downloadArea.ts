@@ -5,7 +5,7 @@ import { DAY_MS } from '@domain/durations';
 import { runSteps } from '@domain/steps';
 import { listZonesInBounds } from '@domain/zones/findZones';
 import { listZoneCellKeys } from '@domain/zones/zoneCells';
-import { addPinnedKeys, setPinnedKeys } from '@/conditions/cache/pinnedKeys';
+import { addPinnedKeys, setPinnedKeys } from '@/conditions/cache/cacheFiles';
 import { readCachedConditions, readCachedSizes } from '@/conditions/cache/readCachedConditions';
 import { refreshConditions, type RefreshOutcome } from '@/conditions/cache/refreshConditions';
 import type { AppStore } from '@/store/appStore';

@@ -88,6 +88,20 @@ test('other keys neither evict an observed key nor notify its listener', async (
   expect(listener).not.toHaveBeenCalled();
 });
 
+test('a local subscription publishes an outdated copy and sends no request', async () => {
+  await refreshConditions(device.store, [KEY]);
+  await restartDevice(device);
+  jest.advanceTimersByTime(2 * HOUR_MS);
+  device.refreshKeys.mockClear();
+  const { subscribeLocally, getSnapshot } = createConditionsObserver(device.store, [KEY]);
+
+  subscribeLocally(() => {});
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(getSnapshot().getEntry(KEY).payload.headlines).toEqual(['first']);
+  expect(device.refreshKeys).not.toHaveBeenCalled();
+});
+
 test('unsubscribing stops every timer', async () => {
   const { unsubscribe } = await observeKey();
 

@@ -1,6 +1,6 @@
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { DAY_MS } from '@domain/durations';
-import { MAX_UNPINNED_SIZE_BYTES, setPinnedKeys } from '@/conditions/cache/pinnedKeys';
+import { MAX_UNPINNED_SIZE_BYTES, setPinnedKeys } from '@/conditions/cache/cacheFiles';
 import { refreshConditions } from '@/conditions/cache/refreshConditions';
 import { createCacheDevice, createKeys, getFilePath } from './cacheDevice';
 

@@ -1,6 +1,6 @@
 import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
-import { getConditionsFiles, MAX_UNPINNED_SIZE_BYTES } from '@/conditions/cache/pinnedKeys';
+import { getCacheFiles, MAX_UNPINNED_SIZE_BYTES } from '@/conditions/cache/cacheFiles';
 import {
   cancelAreaDownload,
   createArea,
@@ -324,8 +324,8 @@ describe('full storage', () => {
 
 describe('the files of an area', () => {
   async function exceedCacheLimit() {
-    const files = getConditionsFiles(device.store);
-    await files.writeFile('filler', new Uint8Array(MAX_UNPINNED_SIZE_BYTES + 1));
+    const payload = new Uint8Array(MAX_UNPINNED_SIZE_BYTES);
+    await getCacheFiles(device.store).writeDocument('filler', { payload });
   }
 
   test('are never evicted', async () => {
