@@ -6,7 +6,7 @@ import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 import { readCachedConditions } from '@/conditions/cache/readCachedConditions';
 import { refreshConditions } from '@/conditions/cache/refreshConditions';
 import { calculateDepth } from '@/conditions/calculations/depth';
-import { estimateSizeBytes } from '@/offline-areas/download/estimateSize';
+import { estimateSizeBytes } from '@/offline-areas/download/areaPlan';
 import { calculateMedian } from '../../benchmarks/support/measure';
 import { readSampleBytes, readSampleJson } from './readSample';
 import { exportRecordedMosaic, OCRACOKE_EXPORT_PATH } from './recordedDepths';

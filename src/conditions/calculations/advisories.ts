@@ -148,3 +148,12 @@ export function listHazardsAt(report: AdvisoryReport, timeMs: number): Hazard[] 
   );
   return sortHazards(hazards, timeMs);
 }
+
+export type AdvisoryRange = TimeRange & { name: string };
+
+/** Lists the hazards of `report`, except for headlines that only urge caution. */
+export function listAdvisoryRanges(report: AdvisoryReport): AdvisoryRange[] {
+  return listHazards(report)
+    .filter(({ isCaution }) => !isCaution)
+    .map(({ name, startMs, endMs }) => ({ name, startMs, endMs }));
+}

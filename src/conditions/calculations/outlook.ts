@@ -5,8 +5,7 @@ import { joinText } from '@domain/text/joinText';
 import { addDays, getDayRange, type LocalDate } from '@domain/time/localDates';
 import { doRangesOverlap } from '@domain/time/timeRange';
 import { formatHour } from '@domain/time/timeText';
-import { LOOKAHEAD_MS, type AdvisoryReport } from './advisories';
-import { listAdvisoryRanges } from './advisoryRanges';
+import { listAdvisoryRanges, LOOKAHEAD_MS, type AdvisoryReport } from './advisories';
 import { floorToStep, FORECAST_STEP_MS, listStepTimesMs } from './forecast';
 import {
   getLimitStatus,

@@ -22,8 +22,7 @@ import {
   MAX_FINE_DEPTH_WIDTH_NM,
 } from '../areaBounds';
 import { BASE_MAP_NOTE, formatFileSize, formatWidth } from '../areaText';
-import { listAreaKeys } from '../download/areaPlan';
-import { estimateSizeBytes } from '../download/estimateSize';
+import { estimateSizeBytes, listAreaKeys } from '../download/areaPlan';
 import { getAreas } from '../offlineAreas';
 
 /** Undefined for an area that is too large to save. */

@@ -1,7 +1,13 @@
 import { removeDuplicates } from '@domain/arrays';
 import { isTileCovered } from '@domain/conditions/coverage';
 import { listDepthKeys } from '@domain/conditions/depthTiles';
-import { getCacheId, TILE_LAYERS, TILE_LEVELS, type ConditionsKey } from '@domain/conditions/keys';
+import {
+  getCacheId,
+  TILE_LAYERS,
+  TILE_LEVELS,
+  type ConditionsKey,
+  type TileLayer,
+} from '@domain/conditions/keys';
 import type { MarineZone } from '@domain/conditions/payloads';
 import {
   findStation,
@@ -19,6 +25,7 @@ import { FORECAST_DURATION_MS } from '@/conditions/calculations/forecast';
 import { selectCurrentStation, selectTideStation } from '@/conditions/calculations/nearbyStations';
 import { getBuoysKey, listCurrentKeys, listTideKeys } from '@/conditions/calculations/requiredKeys';
 import { getAreaCenter, hasFineDepths, listOutlinePoints } from '../areaBounds';
+import { getKeyKind, type KeyKind } from '../areaParts';
 
 const STATION_SELECTORS = { tide: selectTideStation, current: selectCurrentStation };
 
@@ -99,4 +106,45 @@ export function listAreaKeys(
     ...listAreaDepthKeys(bounds),
     ...listStationKeys(bounds, spots, nowMs),
   ];
+}
+
+// Typical file sizes. Those of tiles lie between the smooth and the noisy fields of the benchmarks.
+const FILE_SIZES_BYTES: Record<KeyKind, number> = {
+  waves: 15_000,
+  weather: 20_000,
+  sst: 10_000,
+  sstForecast: 2000,
+  chlorophyll: 2000,
+  clarity: 2000,
+  currents: 9000,
+  tideExtremes: 5500,
+  tideCurve: 3200,
+  waterLevel: 200,
+  currentEvents: 1800,
+  buoys: 1500,
+  marineZone: 150,
+  marineForecast: 1000,
+  zonePolygons: 40_000,
+  advisories: 500,
+  notices: 100_000,
+  depth: 22_000,
+};
+
+const OVERVIEW_SIZES_BYTES: Record<TileLayer, number> = {
+  waves: 30_000,
+  weather: 38_000,
+  sst: 6000,
+  sstForecast: 4000,
+  chlorophyll: 5000,
+  clarity: 5000,
+  currents: 18_000,
+};
+
+function estimateFileSize(key: ConditionsKey): number {
+  const isOverview = key.type === 'tile' && key.level === 'overview';
+  return isOverview ? OVERVIEW_SIZES_BYTES[key.layer] : FILE_SIZES_BYTES[getKeyKind(key)];
+}
+
+export function estimateSizeBytes(keys: readonly ConditionsKey[]): number {
+  return keys.reduce((sum, key) => sum + estimateFileSize(key), 0);
 }

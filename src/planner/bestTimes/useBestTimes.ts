@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import type { Position } from '@domain/geo';
+import { listAdvisoryRanges } from '@/conditions/calculations/advisories';
 import { useLocationTime } from '@/conditions/hooks/useLocationTime';
 import { useMarinePoint } from '@/conditions/hooks/useMarinePoint';
 import { useTideStation } from '@/conditions/hooks/useTideStation';
@@ -7,7 +8,6 @@ import { useZoneConditions } from '@/conditions/hooks/useZoneConditions';
 import { useProfile } from '@/store/profile';
 import { useRecords } from '@/store/useRecords';
 import { useSteps } from '@/ui/hooks/useSteps';
-import { listAdvisoryRanges } from '@/conditions/calculations/advisoryRanges';
 import { assessHours } from './assessHours';
 import { findLogPatterns, type LogPattern } from './logPatterns';
 import { computeTide, createWeekQuery, sampleWeek } from './sampleHours';

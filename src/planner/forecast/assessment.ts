@@ -2,10 +2,14 @@ import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import { doRangesOverlap, type TimeRange } from '@domain/time/timeRange';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import type { EntryLookup } from '@/conditions/cache/conditionsState';
-import { createAdvisoryReport, formatZoneName } from '@/conditions/calculations/advisories';
+import {
+  createAdvisoryReport,
+  formatZoneName,
+  listAdvisoryRanges,
+  type AdvisoryRange,
+} from '@/conditions/calculations/advisories';
 import { FORECAST_DURATION_MS } from '@/conditions/calculations/forecast';
 import { locateMarinePoint } from '@/conditions/calculations/marinePoint';
-import { listAdvisoryRanges, type AdvisoryRange } from '@/conditions/calculations/advisoryRanges';
 import {
   getLimitStatus,
   listExceededVariables,

@@ -1,6 +1,10 @@
-import { HOUR_MS } from '@domain/durations';
+import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { buildEntry } from '@tests/support/conditionsEntries';
-import { createAdvisoryReport, listHazardsAt } from '@/conditions/calculations/advisories';
+import {
+  createAdvisoryReport,
+  listAdvisoryRanges,
+  listHazardsAt,
+} from '@/conditions/calculations/advisories';
 
 const SMALL_CRAFT = { event: 'Small Craft Advisory', onsetMs: 0, endMs: 6 * HOUR_MS };
 const GALE = { event: 'Gale Warning', onsetMs: 6 * HOUR_MS };
@@ -93,5 +97,45 @@ describe('the hazards of an instant', () => {
     const report = createReport(buildList([GALE]), buildForecast('EXERCISE CAUTION'), 0);
 
     expect(listNames(report, 0)).toEqual(['Gale Warning', 'Exercise Caution']);
+  });
+});
+
+describe('advisory ranges', () => {
+  const STATED_END_HEADLINE = {
+    text: 'SMALL CRAFT ADVISORY IN EFFECT THROUGH SUNDAY',
+    issuedAt: 0,
+    endMs: 3 * DAY_MS,
+  };
+
+  const listRanges = (advisories, headlines = []) => listAdvisoryRanges({ advisories, headlines });
+
+  test('an advisory with no end applies indefinitely', () => {
+    expect(listRanges([{ event: 'Hurricane Watch', onsetMs: DAY_MS }])).toEqual([
+      { name: 'Hurricane Watch', startMs: DAY_MS, endMs: Infinity },
+    ]);
+  });
+
+  test('a warning that is only a forecast headline applies for two days', () => {
+    expect(listRanges([], [{ text: 'GALE WARNING', issuedAt: 0 }])).toEqual([
+      { name: 'Gale Warning', startMs: 0, endMs: 2 * DAY_MS },
+    ]);
+  });
+
+  test('a headline applies until its stated end', () => {
+    expect(listRanges([], [STATED_END_HEADLINE])).toMatchObject([
+      { startMs: 0, endMs: 3 * DAY_MS },
+    ]);
+  });
+
+  test('a listed advisory’s own times replace its headline', () => {
+    const advisory = { event: 'Small Craft Advisory', onsetMs: HOUR_MS, endMs: DAY_MS };
+    expect(listRanges([advisory], [STATED_END_HEADLINE])).toMatchObject([
+      { startMs: HOUR_MS, endMs: DAY_MS },
+    ]);
+  });
+
+  test('a caution statement is not an advisory', () => {
+    const headline = { text: 'SMALL CRAFT SHOULD EXERCISE CAUTION', issuedAt: 0 };
+    expect(listRanges([], [headline])).toEqual([]);
   });
 });
