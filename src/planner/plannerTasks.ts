@@ -10,7 +10,7 @@ import type { AppStore } from '@/store/appStore';
 import { combineSubscriptions, startTask } from '@/store/backgroundTask';
 import { getRecords } from '@/store/records';
 import { addSignOutHandler, restoreSession } from '@/store/session';
-import { syncNow } from '@/store/sync/syncNow';
+import { requestSync } from '@/store/sync/syncNow';
 import { listUpcomingSchedules, updateLimitNotices } from './limitNotices';
 import { getRunHref } from './planHrefs';
 import { AREA_REFRESH_INTERVAL_MS, refreshRunAreas } from './runs/runAreas';
@@ -77,7 +77,7 @@ async function refreshInBackground(store: AppStore): Promise<void> {
   if (store.session.status === 'failed') return;
   const signal = store.scope?.signal;
   if (signal) {
-    await syncNow(store);
+    await requestSync(store);
     await updateLimitNotices(store, signal);
     await refreshRunAreas(store, signal);
     await attemptAreaDownloads(store);

@@ -104,6 +104,7 @@ export function getLiveDocuments(
 }
 
 export function findOrphans(tables: RecordTables, collection: CollectionName): RecordDocument[] {
+  if (getLiveDocuments(tables, collection).length === tables[collection].documents.size) return [];
   return getDocuments(tables, collection).filter((document) =>
     hasDeletedAncestor(tables, collection, document),
   );

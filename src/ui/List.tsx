@@ -11,7 +11,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CollectionName } from '@domain/records/collections';
 import { useAppStore } from '@/store/StoreContext';
-import { syncNow } from '@/store/sync/syncNow';
+import { requestSync } from '@/store/sync/syncNow';
 import { useIsCollectionPulled } from '@/store/sync/syncProgress';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { FAILURE_MESSAGES } from './errorText';
@@ -76,7 +76,7 @@ export function RecordList<Item>(props: Omit<ListProps<Item>, 'onRefresh' | 'ref
   const showToast = useToast();
 
   const refreshRecords = useAction('Couldn’t sync', async () => {
-    await syncNow(store);
+    await requestSync(store);
     const { failure } = store.syncStatus;
     if (failure === 'offline') showToast({ message: 'Offline. Changes are saved on this phone.' });
     else if (failure) showToast({ message: 'Couldn’t sync. See Sync in Settings.' });

@@ -147,6 +147,18 @@ test('the records return at the next sign-in after an erasure', async () => {
   expect(getRecords(device.store, 'spots')).toHaveLength(1);
 });
 
+test('the server refuses no write after the next sign-in on this phone', async () => {
+  await signOut(device.store);
+  await signInDevice(device);
+  await saveRecord(device.store, 'pushTokens', getDeviceId(device.store), { token: 'token' });
+  const writeRecords = jest.spyOn(device.services.remoteRecords, 'writeRecords');
+
+  await syncNow(device.store);
+
+  const outcomes = await Promise.allSettled(writeRecords.mock.results.map(({ value }) => value));
+  expect(outcomes).toMatchObject([{ status: 'fulfilled' }]);
+});
+
 test('keeps offline changes for the next sign-in', async () => {
   device.services.network.setState('offline');
   await saveSpot();

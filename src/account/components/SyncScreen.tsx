@@ -58,8 +58,10 @@ export function SyncScreen() {
   const isSignInExpired = failure === 'signInExpired';
   const timeZone = usePhoneTimeZone();
   const hiddenRowCount = rejectedRecords.length - MAX_REJECTED_ROW_COUNT;
-  const sync = useAction('Couldn’t sync', async () => {
-    await Promise.all([syncNow(store), retryAllUploads(store)]);
+  const sync = useAction('Couldn’t sync', () => {
+    // Not awaited, so that the button works again while a track is still being transferred.
+    void syncNow(store);
+    return retryAllUploads(store);
   });
 
   return (

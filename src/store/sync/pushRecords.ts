@@ -1,6 +1,6 @@
 import { groupItems, splitIntoChunks } from '@domain/arrays';
 import { MINUTE_MS } from '@domain/durations';
-import { getDescriptor } from '@domain/records/collections';
+import { getDescriptor, type CollectionName } from '@domain/records/collections';
 import { correctFutureTimes } from '@domain/records/editTimes';
 import type { RecordReference } from '@domain/records/relations';
 import { RemoteError } from '@/services/RemoteError';
@@ -15,17 +15,21 @@ import { getCorrectedTimeMs } from '../serverClock';
 import { assertSessionOpen, defineSessionState, type SessionScope } from '../sessionScope';
 import { enqueueUserTask } from '../storageQueue';
 import { mergeServerVersions } from './remoteChanges';
-import { getProgressState } from './syncProgress';
+import { getProgressState, isCollectionPulled } from './syncProgress';
 
-// Rules allow 20 document lookups per batch. Each record makes one, and so does the marker.
-const PUSH_BATCH_SIZE = 19;
 const REJECTION_RETRY_DELAY_MS = 10 * MINUTE_MS;
+
+export type PushGroup = { collections: readonly CollectionName[]; batchSize: number };
 
 /** A pending entry, and the write that uploads it. */
 type Upload = RecordReference & { entry: RecordEntry; write: RecordWrite };
 
 /** By `writeId`, the monotonic time before which a rejected version is not sent again. */
-export const getRetryTimes = defineSessionState(() => new Map<string, number>());
+const getRetryTimes = defineSessionState(() => new Map<string, number>());
+
+export function clearRetryTimes(store: AppStore): void {
+  getRetryTimes(store).clear();
+}
 
 function getPendingEntry({ tables }: SessionScope, { collection, id }: RecordReference) {
   const entry = tables[collection].entries.get(id);
@@ -115,30 +119,6 @@ async function sendBatch(
   return true;
 }
 
-/** The server rejects a whole batch if one record is invalid or not based on its stored version. */
-async function pushBatch(
-  store: AppStore,
-  scope: SessionScope,
-  batch: RecordReference[],
-): Promise<void> {
-  if (await sendBatch(store, scope, batch)) return;
-  await mergeServerVersions(store, scope, batch);
-  if (await sendBatch(store, scope, batch)) return;
-  for (const record of batch) {
-    if (!(await sendBatch(store, scope, [record]))) deferUpload(store, scope, record);
-  }
-}
-
-/** Records with a large field go last and singly, so that a slow upload delays no others. */
-function splitIntoBatches(records: RecordReference[]): RecordReference[][] {
-  const isLarge = ({ collection }: RecordReference) => !!getDescriptor(collection).largeField;
-  const smallRecords = records.filter((record) => !isLarge(record));
-  return [
-    ...splitIntoChunks(smallRecords, PUSH_BATCH_SIZE),
-    ...splitIntoChunks(records.filter(isLarge), 1),
-  ];
-}
-
 /**
  * Moves the pending edits that are dated in the future back by `clockErrorMs`. They would otherwise
  * supersede later concurrent edits.
@@ -154,23 +134,53 @@ export function correctPendingEditTimes(store: AppStore, clockErrorMs: number): 
   });
 }
 
-/** Uploads the pending records, apart from those that the server rejected recently. */
-export async function pushRecords(store: AppStore, scope: SessionScope): Promise<void> {
+/** Returns the pending records in `collections`, apart from those that were rejected recently. */
+export function listDueRecords(
+  store: AppStore,
+  scope: SessionScope,
+  collections: readonly CollectionName[],
+): RecordReference[] {
   const retryTimes = getRetryTimes(store);
   const nowMs = store.services.clock.getMonotonicTimeMs();
-  const dueRecords = findPendingEntries(scope.tables)
+  return findPendingEntries(scope.tables)
+    .filter(({ collection }) => collections.includes(collection))
     .filter(({ entry }) => (retryTimes.get(entry.document.writeId) ?? nowMs) <= nowMs)
     .map(({ collection, entry }) => ({ collection, id: entry.document.id }));
+}
 
+/** Uploads the due records. A `StorageError` is thrown last, so that a full device uploads them all. */
+export async function pushRecords(
+  store: AppStore,
+  scope: SessionScope,
+  { collections, batchSize }: PushGroup,
+): Promise<void> {
   let storageError: StorageError | undefined;
-  for (const batch of splitIntoBatches(dueRecords)) {
-    try {
-      await pushBatch(store, scope, batch);
-    } catch (error) {
-      // Thrown after the last batch, so that a full device still uploads every record.
-      if (!(error instanceof StorageError)) throw error;
-      storageError = error;
-    }
+  function deferStorageError(error: unknown): void {
+    if (!(error instanceof StorageError)) throw error;
+    storageError = error;
+  }
+
+  /** The server rejects a whole batch if one record is invalid or not based on its stored version. */
+  async function pushBatch(batch: RecordReference[]): Promise<void> {
+    // After a sign-in, the server often has a record with a fixed id, such as this device's token.
+    const unpulledRecords = batch.filter(
+      ({ collection }) => !isCollectionPulled(store, collection),
+    );
+    await mergeServerVersions(store, scope, unpulledRecords).catch(deferStorageError);
+    if (await sendBatch(store, scope, batch)) return;
+    await mergeServerVersions(store, scope, batch).catch(deferStorageError);
+    if (await sendBatch(store, scope, batch)) return;
+    for (const record of batch) await pushRecord(record).catch(deferStorageError);
+  }
+
+  async function pushRecord(record: RecordReference): Promise<void> {
+    const isAccepted = await sendBatch(store, scope, [record]);
+    // With full storage, the cause can be a merge that was not stored.
+    if (!isAccepted && !storageError) deferUpload(store, scope, record);
+  }
+
+  for (const batch of splitIntoChunks(listDueRecords(store, scope, collections), batchSize)) {
+    await pushBatch(batch).catch(deferStorageError);
   }
   if (storageError) throw storageError;
 }

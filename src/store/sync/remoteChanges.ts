@@ -85,7 +85,10 @@ export async function applyRemoteDocuments(
   remoteDocuments: readonly RemoteDocument[],
 ): Promise<void> {
   // A parent can have been restored since its pull. Its photos would then be removed as orphans.
-  await mergeServerVersions(store, scope, findDeletedParents(scope, collection, remoteDocuments));
+  // The parent of a large record belongs to the other phase of the sync, which may be pushing it.
+  if (!getDescriptor(collection).largeField) {
+    await mergeServerVersions(store, scope, findDeletedParents(scope, collection, remoteDocuments));
+  }
   assertSessionOpen(scope);
   await enqueueUserTask(store, () => {
     const changes = remoteDocuments

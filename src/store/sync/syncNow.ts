@@ -1,30 +1,46 @@
 import pLimit from 'p-limit';
 import { SECOND_MS } from '@domain/durations';
 import { PROFILE_ID } from '@domain/records/account';
+import { COLLECTION_NAMES, getDescriptor } from '@domain/records/collections';
 import { removeUndoneRecords } from '../additions';
 import type { AppStore } from '../appStore';
 import { reportFailure } from '../errors';
-import { getLocalState, setLocalState } from '../localState';
+import { setLocalState } from '../localState';
 import { addDefaultProfile } from '../profile';
 import { getRecord } from '../records';
 import { getCorrectedTimeMs, isServerTimeNeeded, recordServerTime } from '../serverClock';
 import { assertSessionOpen, defineSessionState, type SessionScope } from '../sessionScope';
-import { pullRecords } from './pullRecords';
+import { hasRemoteChanges, pullRecords, type PullGroup } from './pullRecords';
 import {
+  clearRetryTimes,
   correctPendingEditTimes,
-  getRetryTimes,
   listRejectedRecords,
   pushRecords,
+  type PushGroup,
 } from './pushRecords';
 import { lastSyncedAtState, markAccountAsNew } from './syncProgress';
 
-const MAX_CLOCK_REQUEST_DURATION_MS = 30 * SECOND_MS;
+/*
+ * A sync has two phases with a queue each: the small records, then those with a large field, such
+ * as tracks. A large transfer can take many minutes, during which small records keep syncing.
+ */
 
-const getSyncQueue = defineSessionState(() => ({
-  runSerially: pLimit(1),
-  /** The sync that has been requested and has not started. */
-  waitingSync: undefined as Promise<void> | undefined,
-}));
+type CollectionGroup = PushGroup & PullGroup;
+
+const SMALL_RECORDS: CollectionGroup = {
+  collections: COLLECTION_NAMES.filter((name) => !getDescriptor(name).largeField),
+  // Rules allow 20 document lookups per batch. Each record makes one, and so does the marker.
+  batchSize: 19,
+  pageSizes: { min: 5, initial: 25, max: 500 },
+};
+
+const LARGE_RECORDS: CollectionGroup = {
+  collections: COLLECTION_NAMES.filter((name) => getDescriptor(name).largeField),
+  batchSize: 1,
+  pageSizes: { min: 1, initial: 1, max: 20 },
+};
+
+const MAX_CLOCK_REQUEST_DURATION_MS = 30 * SECOND_MS;
 
 async function correctClock(store: AppStore, scope: SessionScope): Promise<void> {
   if (!isServerTimeNeeded(store)) return;
@@ -38,6 +54,16 @@ async function correctClock(store: AppStore, scope: SessionScope): Promise<void>
   await correctPendingEditTimes(store, receivedAt - serverTimeMs);
 }
 
+/** Pending records exist only on this device, so they go first, and a new one interrupts the pull. */
+async function exchangeRecords(store: AppStore, scope: SessionScope, group: CollectionGroup) {
+  let isPulled = false;
+  while (!isPulled) {
+    await pushRecords(store, scope, group);
+    isPulled = await pullRecords(store, scope, group);
+  }
+  assertSessionOpen(scope);
+}
+
 /** An account with no profile after a pull is new. A Google or Apple sign-in does not report that. */
 async function initializeNewAccount(store: AppStore): Promise<void> {
   if (getRecord(store, 'profiles', PROFILE_ID)) return;
@@ -45,54 +71,84 @@ async function initializeNewAccount(store: AppStore): Promise<void> {
   await Promise.all([markAccountAsNew(store), addDefaultProfile(store)]);
 }
 
-const SYNC_STEPS: ((store: AppStore, scope: SessionScope) => Promise<void>)[] = [
-  correctClock,
-  // Pending records exist only on this device, so they go first.
-  pushRecords,
-  pullRecords,
-  initializeNewAccount,
-  // Sends a new account's profile, and the edits that were made or merged during the pull.
-  pushRecords,
-  removeUndoneRecords,
-  (store) => setLocalState(store, lastSyncedAtState, getCorrectedTimeMs(store)),
-];
-
-async function runSync(store: AppStore, scope: SessionScope): Promise<void> {
-  if (scope.signal.aborted) return;
-  const { syncStatus, services } = store;
+async function syncSmallRecords(store: AppStore, scope: SessionScope): Promise<void> {
+  const { syncStatus } = store;
   syncStatus.isSyncing = true;
   try {
-    for (const runStep of SYNC_STEPS) {
-      await runStep(store, scope);
-      assertSessionOpen(scope);
-    }
+    await correctClock(store, scope);
+    await exchangeRecords(store, scope, SMALL_RECORDS);
+    await initializeNewAccount(store);
+    // Sends a new account's profile, and the edits that were made or merged during the pull.
+    await pushRecords(store, scope, SMALL_RECORDS);
+    assertSessionOpen(scope);
     syncStatus.failure = null;
-    syncStatus.lastSyncedAt = getLocalState(store, lastSyncedAtState);
-    syncStatus.rejectedRecords = listRejectedRecords(store, scope);
-  } catch (error) {
-    if (scope.signal.aborted) return;
-    syncStatus.failure = reportFailure(services.logger, 'Sync', error);
+  } finally {
+    if (!scope.signal.aborted) syncStatus.isSyncing = false;
   }
-  syncStatus.isSyncing = false;
+}
+
+async function completeSync(store: AppStore, scope: SessionScope): Promise<void> {
+  const nowMs = getCorrectedTimeMs(store);
+  await Promise.all([removeUndoneRecords(store), setLocalState(store, lastSyncedAtState, nowMs)]);
+  assertSessionOpen(scope);
+  store.syncStatus.lastSyncedAt = nowMs;
+}
+
+/** If the small records failed to sync, it only uploads. */
+async function syncLargeRecords(store: AppStore, scope: SessionScope): Promise<void> {
+  await pushRecords(store, scope, LARGE_RECORDS);
+  assertSessionOpen(scope);
+  if (store.syncStatus.failure !== null) return;
+  if (hasRemoteChanges(store, LARGE_RECORDS)) await exchangeRecords(store, scope, LARGE_RECORDS);
+  await completeSync(store, scope);
 }
 
 /**
- * Resolves after a sync that started no earlier than this call; concurrent calls share one.
- * Never rejects: `store.syncStatus` has the outcome.
+ * Returns a function that resolves after a call of `runPhase` that started no earlier. Calls that
+ * wait at the same time share one. It never rejects: `store.syncStatus` has the outcome.
  */
-export async function requestSync(store: AppStore): Promise<void> {
-  const { scope } = store;
-  if (!scope) return;
-  const queue = getSyncQueue(store);
-  queue.waitingSync ??= queue.runSerially(() => {
-    queue.waitingSync = undefined;
-    return runSync(store, scope);
-  });
-  await queue.waitingSync;
+function definePhase(runPhase: (store: AppStore, scope: SessionScope) => Promise<void>) {
+  const getQueue = defineSessionState(() => ({
+    runSerially: pLimit(1),
+    waitingRun: undefined as Promise<void> | undefined,
+  }));
+
+  async function runAndReport(store: AppStore, scope: SessionScope): Promise<void> {
+    if (scope.signal.aborted) return;
+    try {
+      await runPhase(store, scope);
+      store.syncStatus.rejectedRecords = listRejectedRecords(store, scope);
+    } catch (error) {
+      if (scope.signal.aborted) return;
+      store.syncStatus.failure = reportFailure(store.services.logger, 'Sync', error);
+    }
+  }
+
+  return async (store: AppStore, scope: SessionScope | null): Promise<void> => {
+    if (!scope || scope.signal.aborted) return;
+    const queue = getQueue(store);
+    queue.waitingRun ??= queue.runSerially(() => {
+      queue.waitingRun = undefined;
+      return runAndReport(store, scope);
+    });
+    await queue.waitingRun;
+  };
 }
 
-/** Like `requestSync`, for a user's action: it also retries recently rejected records. */
-export function syncNow(store: AppStore): Promise<void> {
-  getRetryTimes(store).clear();
-  return requestSync(store);
+const runSmallPhase = definePhase(syncSmallRecords);
+const runLargePhase = definePhase(syncLargeRecords);
+
+/** Resolves once the small records have synced, and leaves the large ones to follow. Never rejects. */
+export async function requestSync(store: AppStore): Promise<void> {
+  const { scope } = store;
+  await runSmallPhase(store, scope);
+  void runLargePhase(store, scope);
+}
+
+/** Like `requestSync`, but retries recently rejected records and also waits for the large ones. */
+export async function syncNow(store: AppStore): Promise<void> {
+  const { scope } = store;
+  clearRetryTimes(store);
+  await runSmallPhase(store, scope);
+  await runLargePhase(store, scope);
 }

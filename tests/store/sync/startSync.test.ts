@@ -1,16 +1,25 @@
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/durations';
+import { buildTrackFields } from '@tests/support/recordFields';
 import { RemoteError } from '@/services/RemoteError';
-import { getRecords, saveRecords } from '@/store/records';
+import { getRecords, saveRecord, saveRecords } from '@/store/records';
 import { getUserId, openSession } from '@/store/session';
 import { startSync } from '@/store/sync/startSync';
 import { syncNow } from '@/store/sync/syncNow';
-import { buildSpotInputs, buildUser, openDevice, saveSpot } from '../storeDevice';
+import {
+  buildSpotInputs,
+  buildUser,
+  getRecordIds,
+  openDevice,
+  openDevicePair,
+  saveSpot,
+  UID,
+} from '../storeDevice';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** Each sync calls `readMarker` once. */
+/** Each sync calls `readMarker` once, and the first of an account once more for its tracks. */
 async function startIdleSync() {
   const { store, services } = await openDevice();
   const stopSync = startSync(store);
@@ -36,13 +45,16 @@ test('syncs on foreground', async () => {
   expect(readMarker).toHaveBeenCalledTimes(1);
 });
 
-test.each(['user-1', 'user-2'])('syncs when %s signs in', async (uid) => {
+test.each([
+  ['user-1', 1],
+  ['user-2', 2],
+])('syncs when %s signs in', async (uid, readCount) => {
   const { store, readMarker } = await startIdleSync();
 
   await openSession(store, buildUser(uid));
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(readMarker.mock.calls).toEqual([[uid]]);
+  expect(readMarker.mock.calls).toEqual(Array(readCount).fill([uid]));
 });
 
 test('uploads a burst of edits in one sync', async () => {
@@ -138,4 +150,77 @@ test('at 20 kbit/s a first sync delivers records within 10 seconds, and moves th
   const documents = backend.remoteRecords.getDocuments(getUserId(store), 'spots');
   expect(getRecords(store, 'spots')).toHaveLength(500);
   expect(services.network.traffic.byteCount).toBeLessThan(2 * JSON.stringify(documents).length);
+});
+
+describe('while the transfer of a track stalls', () => {
+  let first, second;
+
+  /** `isTrackRequest` receives the second argument of `methodName`. */
+  async function startStalledSync(store, methodName, isTrackRequest) {
+    const { remoteRecords } = store.services;
+    const sendRequest = remoteRecords[methodName];
+    remoteRecords[methodName] = (uid, argument) =>
+      isTrackRequest(argument) ? new Promise(() => {}) : sendRequest(uid, argument);
+    startSync(store);
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+  }
+
+  async function stallDownload() {
+    await saveRecord(second, 'tracks', 'trip-1', buildTrackFields());
+    await syncNow(second);
+    await startStalledSync(first, 'readPage', ({ collection }) => collection === 'tracks');
+  }
+
+  async function stallUpload() {
+    await saveRecord(first, 'tracks', 'trip-1', buildTrackFields());
+    await startStalledSync(first, 'writeRecords', ([{ collection }]) => collection === 'tracks');
+  }
+
+  beforeEach(async () => {
+    ({ first, second } = await openDevicePair());
+  });
+
+  describe.each([
+    ['a download', stallDownload],
+    ['an upload', stallUpload],
+  ])('in %s', (_name, stallTransfer) => {
+    beforeEach(stallTransfer);
+
+    test('a new record is uploaded', async () => {
+      await saveSpot(first, 'reef');
+      await jest.advanceTimersByTimeAsync(2 * SECOND_MS);
+
+      expect(first.services.remoteRecords.getDocuments(UID, 'spots')).toHaveLength(1);
+    });
+
+    test("another phone's record arrives within a minute", async () => {
+      await saveSpot(second, 'reef');
+      await syncNow(second);
+      await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+      expect(getRecordIds(first, 'spots')).toEqual(['reef']);
+    });
+
+    test('the sync does not count as complete', async () => {
+      await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+      expect(first.syncStatus.lastSyncedAt).toBeNull();
+    });
+  });
+});
+
+test('an edit during a slow first sync is uploaded after the present page', async () => {
+  const oldPhone = await signUpInMemory();
+  await saveRecords(oldPhone.store, 'spots', buildSpotInputs(500));
+  await syncNow(oldPhone.store);
+  const { store, services, backend } = await addMemoryDevice(oldPhone);
+  services.network.setBandwidth(8000);
+  startSync(store);
+  await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+
+  await saveSpot(store, 'reef');
+  await jest.advanceTimersByTimeAsync(20 * SECOND_MS);
+
+  expect(backend.remoteRecords.getDocuments(getUserId(store), 'spots')).toHaveLength(501);
+  expect(getRecords(store, 'spots').length).toBeLessThan(500);
 });

@@ -1,7 +1,12 @@
 import { createFakeClock } from '@dev/fakes/fakeSystem';
 import { createMemoryRecordServer } from '@dev/fakes/memoryRecordServer';
 import { HOUR_MS } from '@domain/durations';
-import { buildRecord, buildSpotFields, buildTrackFields } from '@tests/support/recordFields';
+import {
+  buildPhotoFields,
+  buildRecord,
+  buildSpotFields,
+  buildTrackFields,
+} from '@tests/support/recordFields';
 import { waitUntil } from '@tests/support/waitUntil';
 import { RemoteError } from '@/services/RemoteError';
 import { getPageKey } from '@/store/recordPages';
@@ -82,6 +87,31 @@ describe('push', () => {
 
     expect(server.getDocuments(UID, 'spots')).toHaveLength(200);
     expect(store.syncStatus.failure).toBe('storageFull');
+  });
+
+  describe('with full storage', () => {
+    test('a conflict holds back no other record of its batch', async () => {
+      const { store, services, server, putSpot } = await setUpSync();
+      await syncNow(store);
+      await saveRecords(store, 'spots', buildSpotInputs(19));
+      putSpot('spot-7');
+      services.storage.setFull(true);
+
+      await syncNow(store);
+
+      expect(server.getDocuments(UID, 'spots')).toHaveLength(19);
+    });
+
+    test('a track is uploaded after the other records', async () => {
+      const { store, services, server } = await setUpSync();
+      await saveSpot(store, 'reef');
+      await saveRecord(store, 'tracks', 'trip-1', buildTrackFields());
+      services.storage.setFull(true);
+
+      await syncNow(store);
+
+      expect(server.getDocuments(UID, 'tracks')).toHaveLength(1);
+    });
   });
 
   test('uploads although the pull times out', async () => {
@@ -231,6 +261,23 @@ describe('pull', () => {
     expect(server.usage.readCount).toBeLessThan(60);
   });
 
+  test("an upload between two pages does not hide another device's write", async () => {
+    const { store, server, readPage } = await setUpSync();
+    await syncNow(store);
+    const other = await uploadSpots(server, 30);
+    await saveRecord(other.store, 'photos', 'other', buildPhotoFields());
+    await syncNow(other.store);
+    readPage.mockImplementationOnce(async (uid, query) => {
+      await saveRecord(store, 'photos', 'own', buildPhotoFields());
+      return server.readPage(uid, query);
+    });
+
+    await syncNow(store);
+
+    expect(getRecordIds(store, 'photos')).toEqual(['other', 'own']);
+    expect(getRecords(store, 'spots')).toHaveLength(30);
+  });
+
   test('finishes on a link that times out on more than 10 records', async () => {
     const { store, server, readPage } = await setUpSync();
     await uploadSpots(server, 40);
@@ -364,6 +411,7 @@ test('tries although the phone reports no connection', async () => {
 
 test('calls during a sync share one further sync', async () => {
   const { store, services, server } = await setUpSync();
+  await syncNow(store);
   let laterSyncs;
   const readMarker = jest.spyOn(services.remoteRecords, 'readMarker');
   readMarker.mockImplementationOnce((uid) => {
