@@ -1,7 +1,7 @@
 // Expo transpiles app.config.ts but not the modules that it imports, so config/ is CommonJS.
 const { version } = require('../package.json');
 const { DOCUMENT_INFO_PLIST, DOCUMENT_INTENT_FILTER } = require('./documentTypes');
-const { withAsyncStorageSize, withoutBackgroundFetch } = require('./plugins');
+const { withAsyncStorageSize, withoutBackgroundFetch, withoutFileBackup } = require('./plugins');
 
 const APP_ID = 'app.saltmark';
 const BRAND_COLOR = '#0A2A43';
@@ -53,7 +53,7 @@ function createAppConfig(options) {
     android: {
       package: APP_ID,
       // A restored backup would copy the device id and the pending writes to a second phone.
-      // AsyncStorage excludes itself from backups on iOS.
+      // On iOS, AsyncStorage excludes itself and `withoutFileBackup` excludes the files.
       allowBackup: false,
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       intentFilters: [DOCUMENT_INTENT_FILTER],
@@ -114,7 +114,9 @@ function createAppConfig(options) {
     ],
   };
 
-  return withoutBackgroundFetch(withAsyncStorageSize(config, ASYNC_STORAGE_SIZE_MB));
+  return withoutFileBackup(
+    withoutBackgroundFetch(withAsyncStorageSize(config, ASYNC_STORAGE_SIZE_MB)),
+  );
 }
 
 module.exports = { createAppConfig };

@@ -1,5 +1,7 @@
 const {
   AndroidConfig,
+  CodeGenerator,
+  withAppDelegate,
   withEntitlementsPlist,
   withGradleProperties,
   withInfoPlist,
@@ -44,4 +46,36 @@ const withoutPaidEntitlements = (config) =>
     return modConfig;
   });
 
-module.exports = { withAsyncStorageSize, withoutBackgroundFetch, withoutPaidEntitlements };
+// `users` is the parent of every `getUserDirectory`. The exclusion also applies to its contents.
+const BACKUP_EXCLUSION_SWIFT = `\
+    var usersDirectory = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("users", isDirectory: true)
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: usersDirectory, withIntermediateDirectories: true)
+    try? usersDirectory.setResourceValues(resourceValues)`;
+
+/**
+ * Excludes the accounts' files from iOS device backups. expo-file-system has no API for that.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withoutFileBackup = (config) =>
+  withAppDelegate(config, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: modConfig.modResults.contents,
+      newSrc: BACKUP_EXCLUSION_SWIFT,
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      tag: 'saltmark-backup-exclusion',
+      comment: '//',
+    }).contents;
+    return modConfig;
+  });
+
+module.exports = {
+  withAsyncStorageSize,
+  withoutBackgroundFetch,
+  withoutFileBackup,
+  withoutPaidEntitlements,
+};
