@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { startCorruptionNotice } from '@/account/corruptionNotice';
 import { startEmailVerificationCheck } from '@/account/emailAddress';
 import { startPushRegistration } from '@/account/pushRegistration';
 import { protectQuickCatchDrafts } from '@/catches/quickCatch/quickCatchDrafts';
@@ -25,6 +26,7 @@ function startNotificationRouting(store: AppStore): Unsubscribe {
 
 const TASK_STARTERS = [
   startSync,
+  startCorruptionNotice,
   startPushRegistration,
   startEmailVerificationCheck,
   startPhotoSync,

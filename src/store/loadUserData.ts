@@ -1,6 +1,7 @@
 import { getDescriptor, type CollectionName } from '@domain/records/collections';
 import { isValidDocument } from '@domain/records/documents';
 import type { Services } from '@/services/services';
+import { quarantineValue, recoverEntries } from './corruptValues';
 import { loadLocalValues } from './localState';
 import { migrateFormat1 } from './migrateFormat1';
 import {
@@ -15,30 +16,38 @@ import {
   createRecordTables,
   findUnsyncedEntries,
   setEntry,
+  type RecordEntry,
   type RecordTable,
   type RecordTables,
 } from './recordTables';
 import type { UserData } from './sessionScope';
 import { getUserStatePrefix } from './storageKeys';
 import { readPrefixedValues } from './storageValues';
-import { quarantineValue } from './sync/syncProgress';
+import { resetProgress } from './sync/syncProgress';
 
-/** Loads the records of `text` that `table` lacks, and returns the errors of its corrupt lines. */
-function loadPage(table: RecordTable, index: number, text: string): unknown[] {
-  const ids = [];
-  const errors = [];
+function parsePage(uid: string, collection: CollectionName, text: string) {
+  const entries: RecordEntry[] = [];
+  const errors: unknown[] = [];
   for (const line of text.split(ENTRY_SEPARATOR)) {
     try {
-      const entry = parseEntry(line);
-      if (table.entries.has(entry.document.id)) continue;
-      setEntry(table, entry);
-      ids.push(entry.document.id);
+      entries.push(parseEntry(line));
     } catch (error) {
       errors.push(error);
+      entries.push(...recoverEntries(uid, collection, line));
     }
   }
-  setPage(table, index, { ids, textLength: text.length });
-  return errors;
+  return { entries, errors };
+}
+
+/** Adds those of `entries` that `table` lacks, and returns their ids. */
+function addMissingEntries(table: RecordTable, entries: RecordEntry[]): string[] {
+  const ids = [];
+  for (const entry of entries) {
+    if (table.entries.has(entry.document.id)) continue;
+    setEntry(table, entry);
+    ids.push(entry.document.id);
+  }
+  return ids;
 }
 
 async function loadTables(
@@ -50,6 +59,7 @@ async function loadTables(
   const tables = createRecordTables();
 
   async function repairPage(collection: CollectionName, index: number, text: string) {
+    await resetProgress(services, uid, collection);
     await quarantineValue(services, uid, collection, text);
     const key = getPageKey(uid, collection, index);
     const repairedText = serializePage(tables[collection], index);
@@ -66,7 +76,9 @@ async function loadTables(
 
   for (const { name, collection, index, text } of pages) {
     if (!(collection in tables)) continue;
-    const errors = loadPage(tables[collection], index, text);
+    const table = tables[collection];
+    const { entries, errors } = parsePage(uid, collection, text);
+    setPage(table, index, { ids: addMissingEntries(table, entries), textLength: text.length });
     if (errors.length === 0) continue;
     logger.logError(`Load page ${name}`, errors[0]);
     await repairPage(collection, index, text).catch((error) =>

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
+import type { CollectionName } from '@domain/records/collections';
 import type { KeyValueStorage } from '@/services/storage';
 import type { AppStore, LocalValues } from './appStore';
+import { parseIntactPrefix, quarantineValue } from './corruptValues';
 import { throwStorageError } from './errors';
 import { emitEvent } from './events';
 import { DEVICE_STATE_PREFIX, getUserStatePrefix } from './storageKeys';
@@ -15,6 +17,8 @@ type LocalState<Value> = {
   scope: 'device' | 'user';
   schema: z.ZodType<Value>;
   defaultValue: NoInfer<Value>;
+  /** Set for a list that is the only copy of entries that will become records of this collection. */
+  draftCollection?: CollectionName;
 };
 
 type Updater<Value> = (previous: Value) => Value;
@@ -32,12 +36,25 @@ export async function loadLocalValues(
   return new Map(values.map(({ name, text }) => [name, { text }]));
 }
 
+/** Quarantines the corrupt `text` of a list of drafts, and returns those before the corrupt part. */
+function recoverDrafts<Value>(
+  { services, scope }: AppStore,
+  { name, schema, draftCollection }: LocalState<Value>,
+  text: string,
+): Value | undefined {
+  if (!draftCollection || !scope) return undefined;
+  quarantineValue(services, scope.uid, draftCollection, text).catch((error) =>
+    services.logger.logError(`Quarantine local state ${name}`, error),
+  );
+  return schema.safeParse(parseIntactPrefix<{ value: unknown }>(text, ']}')?.value).data;
+}
+
 function parseValue<Value>(store: AppStore, definition: LocalState<Value>, text: string): Value {
   try {
     return definition.schema.parse(JSON.parse(text).value);
   } catch (error) {
     store.services.logger.logError(`Parse local state ${definition.name}`, error);
-    return definition.defaultValue;
+    return recoverDrafts(store, definition, text) ?? definition.defaultValue;
   }
 }
 

@@ -6,12 +6,13 @@ import { areValuesEqual, DEFAULT_UPDATED_AT, type RecordDocument } from '@domain
 import { applyEdit, getElementKey, getFieldVersions } from '@domain/records/editTimes';
 import type { RecordReference } from '@domain/records/relations';
 import type { Services } from '@/services/services';
+import { quarantineValue } from './corruptValues';
 import { encodeLargeField, writeLargeFieldFile } from './largeFieldFiles';
 import { parseEntry, storeEntries } from './recordPages';
 import { setEntry, type RecordEntry, type RecordTables } from './recordTables';
 import { getUserStatePrefix, getUserStorageKey } from './storageKeys';
 import { readPrefixedValues } from './storageValues';
-import { getProgressState, quarantineValue } from './sync/syncProgress';
+import { getProgressState, resetProgress } from './sync/syncProgress';
 
 /** Format 1 had one key per record and per track, and one edit time per record. */
 const FORMAT_1_SUFFIXES = [
@@ -230,6 +231,7 @@ export async function migrateFormat1(
     await storeEntries(services, account, records);
     await convertWatermarks(services, uid);
     for (const { collection, text } of corruptValues) {
+      await resetProgress(services, uid, collection);
       await quarantineValue(services, uid, collection, text);
     }
     await services.storage.multiRemove(keys);

@@ -5,6 +5,7 @@ import { idField } from '@domain/records/fields';
 import type { AuthUser } from '@/services/auth';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore, Session } from './appStore';
+import { getQuarantinePrefix } from './corruptValues';
 import { throwStorageError } from './errors';
 import { emitEvent } from './events';
 import { loadUserData } from './loadUserData';
@@ -206,9 +207,8 @@ export async function hasLocalOnlyData(store: AppStore): Promise<boolean> {
   for (const hasOnlyCopy of getSignOutHooks(store).localDataChecks) {
     if (await hasOnlyCopy()) return true;
   }
-  const quarantinePrefix = getUserStorageKey(scope.uid, 'quarantine/');
   const keys = await store.services.storage.getAllKeys();
-  return keys.some((key) => key.startsWith(quarantinePrefix));
+  return keys.some((key) => key.startsWith(getQuarantinePrefix(scope.uid)));
 }
 
 /** Never rejects. Resolves to false if a handler failed, and so may have left work unsaved. */

@@ -3,7 +3,7 @@ import type { CollectionName } from '@domain/records/collections';
 import type { Services } from '@/services/services';
 import type { AppStore } from '../appStore';
 import { defineLocalState, getLocalState, setLocalState } from '../localState';
-import { getUserStatePrefix, getUserStorageKey } from '../storageKeys';
+import { getUserStatePrefix } from '../storageKeys';
 import { useStoreValue } from '../useStoreValue';
 
 const progressSchema = z.object({
@@ -59,17 +59,7 @@ export function useIsCollectionPulled(collection: CollectionName): boolean {
   return useStoreValue('localState', (store) => isCollectionPulled(store, collection));
 }
 
-/**
- * Keeps what is left of a stored value that failed to parse, and makes the next sync pull
- * `collection` again. Must run before the user's local state is loaded.
- */
-export async function quarantineValue(
-  { storage, ids }: Services,
-  uid: string,
-  collection: CollectionName,
-  text: string,
-): Promise<void> {
-  await storage.removeItem(getUserStatePrefix(uid) + getProgressState(collection).name);
-  if (text === '') return;
-  await storage.setItem(getUserStorageKey(uid, `quarantine/${collection}/${ids.createId()}`), text);
+/** Makes the next sync pull `collection` again. Must run before the user's local state is loaded. */
+export function resetProgress({ storage }: Services, uid: string, collection: CollectionName) {
+  return storage.removeItem(getUserStatePrefix(uid) + getProgressState(collection).name);
 }

@@ -1,0 +1,29 @@
+import { getDescriptor } from '@domain/records/collections';
+import type { Unsubscribe } from '@/services/system';
+import type { AppStore } from '@/store/appStore';
+import { startTask } from '@/store/backgroundTask';
+import { readCorruptionNotices, removeCorruptionNotices } from '@/store/corruptValues';
+import { getUserId } from '@/store/session';
+
+async function showCorruptionNotice(store: AppStore, signal: AbortSignal): Promise<void> {
+  const { services } = store;
+  const uid = getUserId(store);
+  const collections = await readCorruptionNotices(services, uid);
+  if (collections.length === 0 || signal.aborted) return;
+  const typeNames = collections.map((collection) => getDescriptor(collection).typeName);
+  await services.dialogs.showDialog({
+    title: 'Some data on this phone was damaged',
+    message: `Saltmark saved what it could read, and gets anything that had synced from your account. Changes that hadn’t synced may be missing.\n\nCheck your latest: ${typeNames.join(', ')}.`,
+    buttons: [{ label: 'OK', value: null }],
+  });
+  await removeCorruptionNotices(services, uid, collections);
+}
+
+/** Tells the user once about each corrupt storage value that can have held an unsent change. */
+export function startCorruptionNotice(store: AppStore): Unsubscribe {
+  return startTask(store, {
+    operation: 'Report corrupt storage',
+    triggers: ['foreground'],
+    runTask: (signal) => showCorruptionNotice(store, signal),
+  }).stopTask;
+}
