@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { startDeletionRecovery } from '@/account/accountDeletion';
 import { useIsDisclaimerAccepted } from '@/account/disclaimer';
 import { startPushUnregistration } from '@/account/pushRegistration';
-import { useIsBoatMoving } from '@/navigation/hooks/useNavigationState';
+import { useIsBoatMoving } from '@/navigation/navigationState';
 import { restoreSession, useSession } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecordedTrip } from '@/trips/hooks/useRecording';

@@ -1,7 +1,13 @@
-import { proxy } from 'valtio';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { proxy, useSnapshot } from 'valtio';
 import type { AppStore } from '@/store/appStore';
 import { defineSessionState } from '@/store/sessionScope';
+import { useAppStore } from '@/store/StoreContext';
 import { getScreenOptions } from '@/ui/navigation/presentation';
+
+// A taller sheet dims the map, so the controls stay behind it.
+const MAX_HEIGHT_FRACTION = 0.5;
 
 /** A valtio proxy with the detent of the focused sheet, or 0 when the focus is not on a sheet. */
 export const getSheetState = defineSessionState(() => proxy({ heightFraction: 0 }));
@@ -32,4 +38,14 @@ export function createSheetListeners(store: AppStore, route: { key: string; name
       publishDetent();
     },
   };
+}
+
+/** Returns the height that the open sheet covers above the bottom safe-area inset. */
+export function useSheetInset(): number {
+  const { heightFraction } = useSnapshot(getSheetState(useAppStore()));
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+
+  const maxSheetHeight = height - insets.top - insets.bottom;
+  return Math.min(heightFraction, MAX_HEIGHT_FRACTION) * maxSheetHeight;
 }

@@ -1,7 +1,8 @@
-import { proxy, ref } from 'valtio';
+import { proxy, ref, useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
 import { MINUTE_MS } from '@domain/durations';
+import type { Position } from '@domain/geo';
 import { latField, lonField } from '@domain/records/fields';
 import { followUser, getHomeCamera } from '@/map/homeCamera';
 import { getUserLocationState } from '@/map/userLocation';
@@ -10,7 +11,9 @@ import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { defineDeviceState, defineSessionState } from '@/store/sessionScope';
-import { createDriftTracker, type Drift } from './drift';
+import { useAppStore } from '@/store/StoreContext';
+import { useRecord } from '@/store/useRecords';
+import { calculateDriftStart, createDriftTracker, type Drift } from './drift';
 
 // Faster than a walk.
 const MIN_MOVING_SPEED_KT = 4;
@@ -40,6 +43,9 @@ type NavigationState = {
   lastMarkId: string | undefined;
   drift: Drift | null;
 };
+
+/** `line` leads from where the next drift should start to the mark that it then crosses. */
+type DriftPlan = { drift: Drift; line?: [start: Position, mark: Position] };
 
 /** A valtio proxy. */
 export const getNavigationState = defineSessionState((store) => {
@@ -90,4 +96,35 @@ export function startMotionTracking(store: AppStore): Unsubscribe {
     unsubscribe();
     setIsBoatMoving(false);
   };
+}
+
+function useNavigationState() {
+  return useSnapshot(getNavigationState(useAppStore()));
+}
+
+/** A spot's present name and position override those that it had when Go To started. */
+export function useDestination(): Destination | null {
+  const { destination } = useNavigationState();
+  const spot = useRecord('spots', destination?.spotId);
+  if (!destination || !spot) return destination;
+  return { ...destination, name: spot.name, lat: spot.lat, lon: spot.lon };
+}
+
+/** The mark is the destination or, if that is not nearby, the spot that Mark saved last. */
+export function useDriftPlan(): DriftPlan | null {
+  const { drift, lastMarkId } = useNavigationState();
+  const destination = useDestination();
+  const lastMark = useRecord('spots', lastMarkId);
+  // A second target would distract from a person in the water.
+  if (!drift || destination?.manOverboardAt !== undefined) return null;
+  for (const mark of [destination, lastMark]) {
+    const start = mark && calculateDriftStart(drift, mark);
+    if (start) return { drift, line: [start, mark] };
+  }
+  return drift.isActive ? { drift } : null;
+}
+
+/** True if the boat has recently moved while the map followed it or Go To was running. */
+export function useIsBoatMoving(): boolean {
+  return useSnapshot(getMotionState(useAppStore())).isBoatMoving;
 }

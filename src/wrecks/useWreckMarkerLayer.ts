@@ -3,8 +3,7 @@ import type { MarkerLayer } from '@/map/hooks/useMarkerGroups';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useAppStore } from '@/store/StoreContext';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { getWrecks } from './wreckCatalog';
-import { formatWreckAttributes } from './wreckText';
+import { formatWreckAttributes, getWrecks } from './wrecks';
 
 export const WRECK_GLYPH = { icon: 'sail-boat-sink', color: 'wrecks' } as const;
 

@@ -8,7 +8,7 @@ import { saveBoat } from '@tests/trips/tripSupport';
 import { createRegion } from '@/map/regions';
 import { updateProfile } from '@/store/profile';
 import { getRecords } from '@/store/records';
-import { getWrecks } from '@/wrecks/wreckCatalog';
+import { getWrecks } from '@/wrecks/wrecks';
 
 describe('acceptance check 6', () => {
   const OFF_TAMPA_BAY = { lat: 27.6, lon: -82.9 };

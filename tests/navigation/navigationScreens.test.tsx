@@ -11,7 +11,7 @@ import {
 } from '@tests/support/renderApp';
 import { saveBoat } from '@tests/trips/tripSupport';
 import { getRecords, saveRecord, updateRecord } from '@/store/records';
-import { getWrecks } from '@/wrecks/wreckCatalog';
+import { getWrecks } from '@/wrecks/wrecks';
 
 const mockWakeLockTags = new Set();
 jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({

@@ -11,8 +11,8 @@ import {
 import { forEachInSteps, type Steps } from '@domain/steps';
 import { getRegionBounds } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
-import { getScaleFraction } from './colorScale';
 import type { LayerField, LayerScene } from './layerTypes';
+import { getScaleFraction } from './palettes';
 import { findTileAt } from './viewTiles';
 
 /** `points` is one polyline: tail, tip, left barb, tip, right barb. */

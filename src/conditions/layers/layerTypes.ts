@@ -2,8 +2,7 @@ import type { TileLayer } from '@domain/conditions/keys';
 import type { Tile, TileVariable } from '@domain/conditions/payloads';
 import type { Quantity, UnitSystem } from '@domain/units';
 import type { ValueRange } from '@/ui/charts/chartGeometry';
-import type { ColorScale } from './colorScale';
-import type { LayerColors } from './palettes';
+import type { ColorScale, LayerColors } from './palettes';
 import type { GridLayer, LoadedTile } from './viewTiles';
 
 /** The colored value: one variable, or the speed of a velocity. A direction adds arrows. */

@@ -2,8 +2,8 @@ import { roundToDigits } from '@domain/numbers';
 import { formatNumber } from '@domain/text/numberText';
 import { convertToDisplay, formatQuantity, getUnitSymbol, type UnitSystem } from '@domain/units';
 import { calculateTicks, type ValueRange } from '@/ui/charts/chartGeometry';
-import { getScaleFraction, type ColorScale } from './colorScale';
 import type { OceanLayer } from './layerTypes';
+import { getScaleFraction, type ColorScale } from './palettes';
 
 /** `fraction` is the label's position along the color bar. */
 type LegendTick = { label: string; fraction: number; isClippedEnd?: boolean };

@@ -6,9 +6,9 @@ import {
   type Raster,
 } from '@/map/raster/frames';
 import { EMPTY_INDEX } from '@/map/raster/palette';
-import { getColorIndex } from './colorScale';
 import { extrapolateToShore, getFieldCells } from './layerCells';
 import type { LayerScene, RowReader } from './layerTypes';
+import { getColorIndex } from './palettes';
 import type { LoadedTile } from './viewTiles';
 
 type Pixels = Uint8ClampedArray | Float32Array;

@@ -1,13 +1,13 @@
 import { router, usePathname } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CatchTray, useTrayCatch } from '@/catches/components/CatchTray';
 import { QuickCatchButton } from '@/catches/components/QuickCatchButton';
 import type { MapCamera } from '@/map/camera';
-import { AboveSheet } from '@/map/components/AboveSheet';
-import { LocateButton } from '@/map/components/LocateButton';
+import { LocateButton, ZoomCapsule } from '@/map/components/MapControls';
 import { MAP_FOOTER_HEIGHT, MapFooter } from '@/map/components/MapFooter';
-import { ZoomCapsule } from '@/map/components/ZoomCapsule';
+import { useSheetInset } from '@/map/sheetOffset';
 import { MarkButton } from '@/navigation/components/MarkButton';
 import { FloatingButton } from '@/ui/Floating';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme';
@@ -22,6 +22,17 @@ export const QUICK_CATCH_BUTTON_SIZE = 64;
 
 // Under way in a shorter window, a panel with a slider would push the cards above it over the boat.
 const MIN_HEIGHTS_FOR_SLIDER = { withSummary: 740, withReadout: 840 };
+
+/** Raises controls that rest on the bottom safe-area inset by the height of the open sheet. */
+function AboveSheet({ style, ...viewProps }: ViewProps) {
+  const offset = useSheetInset();
+  const offsetStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateY: withTiming(-offset) }] }),
+    [offset],
+  );
+
+  return <Animated.View {...viewProps} pointerEvents="box-none" style={[style, offsetStyle]} />;
+}
 
 function CrosshairButton() {
   const { selection, updateSelection } = useLayerSelection();

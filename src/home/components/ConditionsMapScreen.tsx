@@ -15,8 +15,7 @@ import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { doesRouteCoverMap } from '@/map/sheetOffset';
 import { getUserLocationState } from '@/map/userLocation';
 import { NavigationLayer } from '@/navigation/components/NavigationLayer';
-import { useDestination } from '@/navigation/hooks/useNavigationState';
-import { startMotionTracking } from '@/navigation/navigationState';
+import { startMotionTracking, useDestination } from '@/navigation/navigationState';
 import { AreaOutlines } from '@/offline-areas/components/AreaOutlines';
 import { getSpotGlyph } from '@/spots/spotAppearance';
 import { useLocalState } from '@/store/localState';
@@ -28,8 +27,11 @@ import { StepsPausedContext } from '@/ui/hooks/useSteps';
 import { saveThemePosition } from '@/ui/hooks/useThemeMode';
 import { WRECK_GLYPH } from '@/wrecks/useWreckMarkerLayer';
 import { MapCrosshair, moveCrosshair } from '../layers/CrosshairReadout';
-import { layerSelectionState } from '../layers/layerSelection';
-import { LayerViewProvider, useSelectedLayerView } from '../layers/LayerViewContext';
+import {
+  layerSelectionState,
+  LayerViewProvider,
+  useSelectedLayerView,
+} from '../layers/layerSelection';
 import { MapMarkers } from '../layers/MapMarkers';
 import { useMapSelection, useSelectedPoint, type MapSelection } from '../mapSelection';
 import { BottomControls } from './BottomControls';

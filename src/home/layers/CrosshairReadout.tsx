@@ -18,7 +18,7 @@ import { useViewTiles } from '@/conditions/layers/hooks/useViewTiles';
 import { formatLayerValue } from '@/conditions/layers/legend';
 import { OCEAN_LAYERS } from '@/conditions/layers/oceanLayers';
 import { findTileAt, listViewKeys, selectDepthLevel } from '@/conditions/layers/viewTiles';
-import { Crosshair } from '@/map/components/Crosshair';
+import { Crosshair } from '@/map/components/MapControls';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useRangeAndBearing } from '@/map/hooks/useRangeAndBearing';
@@ -32,7 +32,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { PRESSED_OPACITY } from '@/ui/theme';
-import { useSelectedLayerView } from './LayerViewContext';
+import { useSelectedLayerView } from './layerSelection';
 
 const CROSSHAIR_RADIUS = 32;
 const CARD_WIDTH = 264;

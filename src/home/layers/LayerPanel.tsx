@@ -1,19 +1,74 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { COVERAGE_TEXT, isPositionCovered } from '@domain/conditions/coverage';
 import { DirectionArrow } from '@/conditions/components/DirectionArrow';
-import { AdjustableLegend, RangeSliders } from '@/conditions/layers/components/AdjustableLegend';
-import { LayerStatus } from '@/conditions/layers/components/LayerStatus';
-import { Legend } from '@/conditions/layers/components/Legend';
+import { RetryButton } from '@/conditions/components/UpdateStatus';
+import { AdjustableLegend, Legend, RangeSliders } from '@/conditions/layers/components/Legend';
 import { PanelText } from '@/conditions/layers/components/PanelText';
 import { StepLabel, TimeSlider } from '@/conditions/layers/components/TimeSlider';
 import type { LayerView } from '@/conditions/layers/hooks/useLayerView';
 import { useViewTiles } from '@/conditions/layers/hooks/useViewTiles';
-import { formatContourFailure } from '@/conditions/layers/layerNotice';
+import {
+  formatContourFailure,
+  formatEmptyTiles,
+  formatFailure,
+} from '@/conditions/layers/layerNotice';
+import { getLayerState } from '@/conditions/layers/layerState';
+import { isPartlyLoaded } from '@/conditions/layers/viewTiles';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useLocalState } from '@/store/localState';
+import { useAppStore } from '@/store/StoreContext';
 import { FloatingCard } from '@/ui/Floating';
-import { layerSelectionState } from './layerSelection';
-import { useSelectedLayerView } from './LayerViewContext';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { layerSelectionState, useSelectedLayerView } from './layerSelection';
+
+function LoadingProgress({ view: { layer, request } }: { view: LayerView }) {
+  const finishedCount = request.states.filter(({ status }) => status !== 'loading').length;
+  // The request counts as a step, so that the bar never looks stalled at zero.
+  const fraction = (finishedCount + 1) / (request.states.length + 1);
+  return <ProgressBar fraction={fraction} label={`Loading ${layer.name}`} />;
+}
+
+function useHint({ layer, region, scene, step, request, breaks }: LayerView): string | undefined {
+  const emptyText = useMemo(() => formatEmptyTiles(scene), [scene]);
+  const hasTiles = scene.tiles.length > 0;
+
+  if (request.status === 'loading') return hasTiles ? undefined : 'Loading…';
+  if (!hasTiles && !isPositionCovered(region)) return COVERAGE_TEXT;
+  if (!hasTiles) {
+    const isSkippedDay = step?.kind === 'pastImage' && request.status === 'ready';
+    return isSkippedDay ? 'No image for this day' : undefined;
+  }
+  if (emptyText) return emptyText;
+  return isPartlyLoaded(layer.tileLayer, region) ? 'Zoom in to fill the map' : breaks.hint;
+}
+
+/** Shows progress, or says why the layer is not complete and current. */
+function LayerStatus({ view }: { view: LayerView }) {
+  const nowMs = useCorrectedNow();
+  const { hasDrawingFailed } = useSnapshot(getLayerState(useAppStore()));
+  const hint = useHint(view);
+  const failure = hasDrawingFailed
+    ? 'Couldn’t draw this layer. Check your phone’s free storage.'
+    : formatFailure(view.layer, view, nowMs);
+  // This state lasts all day offshore, where the button would only cover the map.
+  const isUsableOffline = view.request.status === 'offline' && view.tiles.length > 0;
+
+  return (
+    <>
+      {failure && (
+        <PanelText role="alert" variant="caption" color="warning">
+          {failure}
+        </PanelText>
+      )}
+      {hint && <PanelText variant="caption">{hint}</PanelText>}
+      {view.request.status === 'loading' && <LoadingProgress view={view} />}
+      {!isUsableOffline && <RetryButton subject={view.layer.name} data={view.request} />}
+    </>
+  );
+}
 
 type Props = { showsControls: boolean };
 

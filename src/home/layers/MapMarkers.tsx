@@ -1,6 +1,6 @@
 import { memo, useEffect, useState } from 'react';
 import { useCatchMarkerLayer } from '@/catches/hooks/useCatchMarkerLayer';
-import { StackedMarkers } from '@/map/components/StackedMarkers';
+import { StackedMarkers } from '@/map/components/ClusteredMarkers';
 import { useMarkerGroups } from '@/map/hooks/useMarkerGroups';
 import { useSpotMarkerLayer } from '@/spots/hooks/useSpotMarkerLayer';
 import type { AppStore } from '@/store/appStore';

@@ -23,8 +23,7 @@ import { Sheet } from '@/ui/Sheet';
 import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { SearchField } from '@/ui/TextInput';
-import { getWrecks } from '@/wrecks/wreckCatalog';
-import { formatWreckAttributes } from '@/wrecks/wreckText';
+import { formatWreckAttributes, getWrecks } from '@/wrecks/wrecks';
 import { SEARCH_PLACEHOLDER } from './SearchBar';
 import {
   buildSearchIndex,

@@ -18,8 +18,7 @@ import { SCREEN_MARGIN, useTheme } from '@/ui/theme';
 import { getTargetRegion, zoomToPosition } from '../camera';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { createRegion, getViewCenter, LON_SPANS } from '../regions';
-import { Crosshair } from './Crosshair';
-import { MapControls } from './MapControls';
+import { Crosshair, MapControls } from './MapControls';
 import { ThemedMap } from './ThemedMap';
 
 type Props = {

@@ -1,8 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Position } from '@domain/geo';
 import type { PlaceKind } from '@domain/places/places';
+import { formatNumber } from '@domain/text/numberText';
 import {
   BASE_MAP_COLORS,
   type MapRegion,
@@ -10,25 +11,28 @@ import {
   type MapViewProps,
 } from '@/services/mapView';
 import { useServices } from '@/services/ServicesContext';
-import { useTheme } from '@/ui/theme';
+import { IconButton } from '@/ui/Button';
+import { FloatingCard } from '@/ui/Floating';
+import { Row } from '@/ui/Row';
+import { Separator } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { SCREEN_MARGIN, useTheme } from '@/ui/theme';
 import {
   attachView,
   beginGesture,
   getTargetRegion,
-  type MapCamera,
   setCameraRegion,
+  type MapCamera,
 } from '../camera';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { createLabelSpace, LabelSpaceContext } from '../hooks/useLabelSpace';
-import { MapContext } from '../hooks/useMapContext';
-import { useMapRegion } from '../hooks/useMapRegion';
+import { MapContext, useMapRegion } from '../hooks/useMapRegion';
 import { useLocationPermission } from '../hooks/useUserLocation';
 import { listViewPlaces } from '../labelLayout';
 import type { MarkerChoice } from '../markerGroups';
-import { useSheetInset } from './AboveSheet';
+import { useSheetInset } from '../sheetOffset';
 import { MapCredit } from './MapFooter';
 import { MapLabels } from './MapLabels';
-import { MarkerChoiceCard } from './MarkerChoiceCard';
 import { RasterOverlay } from './RasterOverlay';
 
 // Google's map names the other kinds.
@@ -68,6 +72,41 @@ function PlaceLabels() {
     }));
   }, [region, kinds, mode]);
   return <MapLabels kind="place" listCandidates={listCandidates} />;
+}
+
+type ChoiceCardProps = { choices: MarkerChoice[]; onClose(): void };
+
+/** A card and not a modal, because iOS cannot present a modal from a screen under an open sheet. */
+function MarkerChoiceCard({ choices, onClose }: ChoiceCardProps) {
+  function selectChoice(choice: MarkerChoice) {
+    onClose();
+    choice.onPress();
+  }
+
+  return (
+    <FloatingCard isOpaque style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" variant="headline" style={styles.title}>
+          {formatNumber(choices.length)} at this spot
+        </Text>
+        <IconButton icon="close" label="Close list" color="secondaryText" onPress={onClose} />
+      </View>
+      <FlatList
+        data={choices}
+        initialNumToRender={20}
+        ItemSeparatorComponent={Separator}
+        renderItem={({ item }) => (
+          <Row
+            title={item.title}
+            subtitle={item.subtitle}
+            icon={item.icon}
+            iconColor={item.color}
+            onPress={() => selectChoice(item)}
+          />
+        )}
+      />
+    </FloatingCard>
+  );
 }
 
 /** Fills its parent. Children are markers, overlays and polylines, never plain views. */
@@ -135,3 +174,19 @@ export function ThemedMap({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    // Above the map's controls, which are later siblings.
+    zIndex: 2,
+    top: '22%',
+    left: SCREEN_MARGIN / 2,
+    right: SCREEN_MARGIN / 2,
+    maxHeight: '44%',
+    padding: 0,
+    paddingBottom: 12,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', padding: 4, paddingLeft: SCREEN_MARGIN },
+  title: { flex: 1 },
+});

@@ -26,9 +26,9 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { CARD_RADIUS, PRESSED_OPACITY, useTheme } from '@/ui/theme';
 import { useToast } from '@/ui/Toast';
-import { useDestination } from '../hooks/useNavigationState';
 import { buildMaydayScript } from '../maydayScript';
 import { locateBoat, markManOverboard } from '../navigationActions';
+import { useDestination } from '../navigationState';
 import { formatFixAge, formatRangeParts, formatReading } from '../readings';
 import { InstrumentText, WarningBand } from './InstrumentParts';
 

@@ -8,7 +8,7 @@ import { FloatingCard } from '@/ui/Floating';
 import { useNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { useTheme } from '@/ui/theme';
-import { useDestination, useDriftPlan } from '../hooks/useNavigationState';
+import { useDestination, useDriftPlan } from '../navigationState';
 import {
   formatFixAge,
   formatMagneticParts,

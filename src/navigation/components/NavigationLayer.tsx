@@ -12,8 +12,7 @@ import { getNamedPinBoxes, SELECTED_PIN_SIZE, type MarkerGlyph } from '@/map/mar
 import { useServices } from '@/services/ServicesContext';
 import { Text } from '@/ui/Text';
 import { useTheme, type ThemeColor } from '@/ui/theme';
-import { useDestination, useDriftPlan } from '../hooks/useNavigationState';
-import type { Destination } from '../navigationState';
+import { useDestination, useDriftPlan, type Destination } from '../navigationState';
 import { getCourseDeg } from '../readings';
 
 // The line ahead of the boat ends where the boat will be after this time.

@@ -18,8 +18,7 @@ import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { StatCell, StatGrid } from '@/ui/StatCell';
 import { EmptyState } from '@/ui/States';
-import { getWrecks } from '../wreckCatalog';
-import { findWreckSpot, saveWreckAsSpot } from '../wreckSpots';
+import { findWreckSpot, getWrecks, saveWreckAsSpot } from '../wrecks';
 
 const POSITION_QUALITY_LABELS: Record<PositionQuality, string> = {
   high: 'High',

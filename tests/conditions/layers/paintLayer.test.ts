@@ -6,10 +6,9 @@ import { createViewTiles, readOverlayColor, renderScene } from '@tests/support/l
 import { sampleForecast } from '@/conditions/calculations/forecast';
 import { locateMarinePoint, sampleSstF } from '@/conditions/calculations/marinePoint';
 import { sampleOceanColor } from '@/conditions/calculations/waterColor';
-import { getScaleFraction } from '@/conditions/layers/colorScale';
 import { OCEAN_LAYERS } from '@/conditions/layers/oceanLayers';
 import { paintLayer } from '@/conditions/layers/paintLayer';
-import { getColorRamp } from '@/conditions/layers/palettes';
+import { getColorRamp, getScaleFraction } from '@/conditions/layers/palettes';
 import { findTileAt } from '@/conditions/layers/viewTiles';
 import { listFrames } from '@/map/raster/frames';
 import { EMPTY_INDEX, parseHexColor, sampleRamp } from '@/map/raster/palette';

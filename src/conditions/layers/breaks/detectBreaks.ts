@@ -5,8 +5,7 @@ import { clampNumber } from '@domain/numbers';
 import type { Steps } from '@domain/steps';
 import type { MapRegion } from '@/services/mapView';
 import { calculateGradient } from './gradient';
-import type { RidgePoint } from './ridgePoints';
-import { traceRidges } from './ridges';
+import { traceRidges, type RidgePoint } from './ridges';
 import { createSstMosaics } from './sstMosaics';
 
 export const BREAK_SENSITIVITIES = ['low', 'medium', 'high'] as const;

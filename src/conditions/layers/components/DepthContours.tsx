@@ -8,11 +8,10 @@ import { useServices } from '@/services/ServicesContext';
 import { useSteps } from '@/ui/hooks/useSteps';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { useTheme, type ThemeMode } from '@/ui/theme';
-import { getScaleFraction } from '../colorScale';
 import { traceContours, type ContourLine } from '../depth/contours';
 import { createFieldSampler } from '../layerCells';
 import type { LayerScene } from '../layerTypes';
-import { getColorRamp, getLineColor } from '../palettes';
+import { getColorRamp, getLineColor, getScaleFraction } from '../palettes';
 import type { LoadedTile } from '../viewTiles';
 
 type Props = {

@@ -3,15 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
+import { useAppStore } from '@/store/StoreContext';
+import { Button } from '@/ui/Button';
+import { findNearestIndex } from '@/ui/charts/chartGeometry';
 import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { useTheme } from '@/ui/theme';
+import { Icon } from '@/ui/Icon';
+import { Pressable } from '@/ui/Pressable';
+import { PRESSED_OPACITY, useTheme } from '@/ui/theme';
 import type { LayerView } from '../hooks/useLayerView';
 import { isFromOceanModel, listShownEntries } from '../layerNotice';
-import { getLayerUnit, listLegendTicks } from '../legend';
+import { setCustomRange } from '../layerState';
+import type { RangeControl } from '../layerTypes';
+import { formatLayerValue, getLayerUnit, listLegendTicks } from '../legend';
 import { formatColor, getColorRamp } from '../palettes';
-import { measureVisibleRanges } from '../scaleRanges';
+import { measureVisibleRanges, moveRangeLimit } from '../scaleRanges';
 import { PanelText } from './PanelText';
+import { StepSlider } from './StepSlider';
 
 const BAR_HEIGHT = 10;
 const BAR_MARGIN = 8;
@@ -109,6 +117,71 @@ export function Legend({ view }: { view: LayerView }) {
   );
 }
 
+type RangeProps = { view: LayerView; control: RangeControl };
+
+type ToggleProps = RangeProps & { isExpanded: boolean; onToggle(): void };
+
+const LIMITS = ['min', 'max'] as const;
+
+/** Spreads the colors over fewer values, so that a small change is visible. */
+export function RangeSliders({ view, control }: RangeProps) {
+  const store = useAppStore();
+  const { units } = useUnits();
+  const { layer, scale } = view.scene;
+  const stops = control.listStops(view.defaultRange, units);
+
+  return (
+    <View>
+      {LIMITS.map((limit) => {
+        const valueText = formatLayerValue(layer, scale[limit], units);
+        return (
+          <View key={limit}>
+            <View aria-hidden style={styles.reading}>
+              <PanelText variant="caption">{control.limitLabels[limit]}</PanelText>
+              <PanelText variant="label">{valueText}</PanelText>
+            </View>
+            <StepSlider
+              label={`${control.limitLabels[limit]} color`}
+              valueText={valueText}
+              index={findNearestIndex(stops, scale[limit])}
+              stepCount={stops.length}
+              onChange={(index) =>
+                setCustomRange(store, layer.name, moveRangeLimit(scale, limit, stops, index))
+              }
+            />
+          </View>
+        );
+      })}
+      <Button
+        variant="plain"
+        label={control.resetLabel}
+        isDisabled={!view.hasCustomRange}
+        onPress={() => setCustomRange(store, layer.name, undefined)}
+      />
+    </View>
+  );
+}
+
+/** A legend that is also the button that shows and hides its `RangeSliders`. */
+export function AdjustableLegend({ view, control, isExpanded, onToggle }: ToggleProps) {
+  const collapsedIcon = view.hasCustomRange ? 'lock' : 'tune-variant';
+  return (
+    <View>
+      <Legend view={view} />
+      {/* It covers the legend instead of containing it, so that screen readers reach both. */}
+      <Pressable
+        role="button"
+        aria-label={control.label}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+        style={({ pressed }) => [styles.toggle, pressed && { opacity: PRESSED_OPACITY }]}
+      >
+        <Icon name={isExpanded ? 'chevron-down' : collapsedIcon} size={18} color="action" />
+      </Pressable>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   legend: { gap: 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 6 },
@@ -120,4 +193,7 @@ const styles = StyleSheet.create({
   clippedMax: { marginLeft: BAR_MARGIN - TICK_WIDTH, textAlign: 'right', fontWeight: '600' },
   // Leaves room for the icon of an adjustable legend.
   sources: { marginRight: 20 },
+  toggle: { position: 'absolute', inset: 0, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  // The negative margin lets the text overlap the empty top of the slider's 44-point target.
+  reading: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -8 },
 });

@@ -1,23 +1,28 @@
 import { Fragment, memo, useCallback, useMemo } from 'react';
+import { MapLabels } from '@/map/components/MapLabels';
 import { RasterOverlay } from '@/map/components/RasterOverlay';
 import { useIsOffline } from '@/map/hooks/useIsOffline';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import type { Raster } from '@/map/raster/frames';
-import type { BaseMapType } from '@/services/mapView';
+import { sampleRamp } from '@/map/raster/palette';
+import type { BaseMapType, MapRegion } from '@/services/mapView';
 import { useServices } from '@/services/ServicesContext';
 import { useAppStore } from '@/store/StoreContext';
+import { useSteps } from '@/ui/hooks/useSteps';
+import { useUnits } from '@/ui/hooks/useUnits';
 import { useTheme } from '@/ui/theme';
 import { MIN_PEAKS_F_PER_NM, type BreakLine } from '../breaks/detectBreaks';
 import { createDepthLandSource } from '../depth/depthLand';
+import { hasDirection, listFlowSymbols } from '../flowSymbols';
 import type { LayerView } from '../hooks/useLayerView';
 import { useViewTiles } from '../hooks/useViewTiles';
 import { updateLayerState } from '../layerState';
 import type { LayerScene } from '../layerTypes';
+import { formatLayerValue } from '../legend';
 import { paintLayer } from '../paintLayer';
-import { getColorRamp, LINE_COLORS } from '../palettes';
+import { getColorRamp, getLineColor, LINE_COLORS } from '../palettes';
 import { selectDepthLevel, type LoadedTile } from '../viewTiles';
 import { DepthContours } from './DepthContours';
-import { FlowSymbols } from './FlowSymbols';
 import { StationCurrents } from './StationCurrents';
 
 type ImageProps = { scene?: LayerScene; opacity: number; fineDepthTiles?: LoadedTile[] };
@@ -35,6 +40,8 @@ const MIN_DOMINANT_OPACITY = 0.6;
 // Sets a break off from the palest colors.
 const BREAK_OUTLINE_COLOR = 'rgba(0, 0, 0, 0.45)';
 const BREAK_OUTLINE_WIDTH = 1;
+
+const ARROW_WIDTH = 1.5;
 
 function getBreakWidth({ peakFPerNm }: BreakLine): number {
   if (peakFPerNm >= MIN_PEAKS_F_PER_NM.low) return 3;
@@ -55,6 +62,40 @@ const BreakLines = memo(function BreakLines({ lines }: { lines: BreakLine[] }) {
     </Fragment>
   ));
 });
+
+/** Arrows are polylines, which stay sharp at any zoom and need no native view or bitmap. */
+function FlowSymbols({ scene, region }: { scene: LayerScene; region: MapRegion }) {
+  const { Polyline } = useServices().map;
+  const { mode } = useTheme();
+  const { units } = useUnits();
+  const { layer } = scene;
+  const listSymbols = useCallback(() => listFlowSymbols(scene, region), [scene, region]);
+  const symbols = useSteps(hasDirection(layer.field) ? listSymbols : undefined);
+  const listValueLabels = useCallback(
+    () =>
+      (symbols?.values ?? []).map(({ position, magnitude }) => ({
+        position,
+        text: formatLayerValue(layer, magnitude, units),
+      })),
+    [symbols, layer, units],
+  );
+  const ramp = getColorRamp(layer.colors, mode);
+
+  // Index keys reuse the native lines after a pan.
+  return (
+    <>
+      {symbols?.arrows.map(({ points, scaleFraction }, index) => (
+        <Polyline
+          key={index}
+          points={points}
+          color={getLineColor(sampleRamp(ramp, scaleFraction), mode)}
+          width={ARROW_WIDTH}
+        />
+      ))}
+      <MapLabels kind="value" listCandidates={listValueLabels} />
+    </>
+  );
+}
 
 function LayerImage({ scene, opacity, fineDepthTiles }: ImageProps) {
   const store = useAppStore();

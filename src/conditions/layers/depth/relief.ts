@@ -1,8 +1,8 @@
 import type { Tile } from '@domain/conditions/payloads';
 import { clampNumber } from '@domain/numbers';
 import { MAX_COLOR_INDEX, MIN_COLOR_INDEX } from '@/map/raster/palette';
-import type { ColorScale } from '../colorScale';
 import type { RowReader } from '../layerTypes';
+import type { ColorScale } from '../palettes';
 
 // A slope is measured against its depth, so that a ridge on the shelf shows as well as a canyon
 // wall. The offset keeps the 1 ft steps of a flat from looking like ledges.

@@ -1,5 +1,7 @@
+import { createContext, useContext, type PropsWithChildren } from 'react';
 import { z } from 'zod';
 import { BREAK_SENSITIVITIES } from '@/conditions/layers/breaks/detectBreaks';
+import { useLayerView, type LayerView } from '@/conditions/layers/hooks/useLayerView';
 import { PRESENT_TIME, updateLayerState } from '@/conditions/layers/layerState';
 import { OCEAN_LAYER_IDS, OCEAN_LAYERS, type OceanLayerId } from '@/conditions/layers/oceanLayers';
 import { BASE_MAP_TYPES } from '@/services/mapView';
@@ -54,4 +56,22 @@ export function useLayerSelection() {
     updateLayerSelection(store, patch),
   );
   return { selection, updateSelection: update.runAction };
+}
+
+const LayerViewContext = createContext<LayerView | null>(null);
+
+/** The view changes with every pan, tile and slider step. Only its readers render again. */
+export function LayerViewProvider({
+  isEnabled,
+  children,
+}: PropsWithChildren<{ isEnabled: boolean }>) {
+  const { oceanLayer, showsBreaks, breakSensitivity } = useLocalState(layerSelectionState);
+  const layerId = isEnabled ? oceanLayer : null;
+  const layerView = useLayerView(layerId, showsBreaks ? breakSensitivity : undefined);
+  return <LayerViewContext value={layerView}>{children}</LayerViewContext>;
+}
+
+/** Null while no ocean layer is selected. */
+export function useSelectedLayerView(): LayerView | null {
+  return useContext(LayerViewContext);
 }

@@ -2,12 +2,23 @@ import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildWreck } from '@tests/support/wrecks';
 import { createSpot } from '@/spots/spotActions';
 import { getRecords } from '@/store/records';
-import { saveWreckAsSpot } from '@/wrecks/wreckSpots';
+import { getWrecks, saveWreckAsSpot } from '@/wrecks/wrecks';
 
 let store;
 
 beforeEach(async () => {
   ({ store } = await signUpInMemory());
+});
+
+test('the wrecks of all bundled files are combined', () => {
+  const files = ['first', 'second'].map((id) => ({ wrecks: [buildWreck({ id })] }));
+  store.services.bundledData.loadWreckFiles = () => files;
+
+  expect(getWrecks(store).map((wreck) => wreck.id)).toEqual(['first', 'second']);
+});
+
+test('the bundled files are loaded once', () => {
+  expect(getWrecks(store)).toBe(getWrecks(store));
 });
 
 test("the spot has the wreck's name and position, and its facts as a note", async () => {
