@@ -119,7 +119,10 @@ const sampleScreensProject = {
 const benchmarkProject = {
   ...createPhoneProject('ios', ['<rootDir>/benchmarks/*.tsx']),
   displayName: 'benchmark',
-  setupFiles: ['<rootDir>/benchmarks/support/renderCounter.ts'],
+  setupFiles: [
+    '<rootDir>/benchmarks/support/renderCounter.ts',
+    '<rootDir>/benchmarks/support/productionReact.js',
+  ],
 };
 
 function selectProjects() {
