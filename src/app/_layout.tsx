@@ -8,6 +8,7 @@ import { restoreSession, useSession } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecordedTrip } from '@/trips/hooks/useRecording';
 import { useThemeMode } from '@/ui/hooks/useThemeMode';
+import { useIsIconFontLoading } from '@/ui/Icon';
 import { CenteredPage, ErrorState } from '@/ui/States';
 import { UiProvider } from '@/ui/UiProvider';
 
@@ -34,6 +35,7 @@ function RootStack() {
 export default function RootLayout() {
   const store = useAppStore();
   const { status } = useSession();
+  const isLoading = useIsIconFontLoading() || status === 'loading';
   const isRecording = useRecordedTrip() !== undefined;
   const isBoatMoving = useIsBoatMoving();
   const themeMode = useThemeMode(isRecording || isBoatMoving);
@@ -42,10 +44,10 @@ export default function RootLayout() {
   useEffect(() => startDeletionRecovery(store), [store]);
   useEffect(() => startPushUnregistration(store), [store]);
   useEffect(() => {
-    if (status !== 'loading') SplashScreen.hide();
-  }, [status]);
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
 
-  if (status === 'loading') return null;
+  if (isLoading) return null;
   return (
     <UiProvider mode={themeMode}>
       {status === 'failed' ? (

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getDiscColors, useTheme, type DiscColor, type ThemeColor } from './theme';
@@ -12,6 +13,12 @@ const POWERBOAT_PATH =
 type Props = { name: IconName; size?: number; color?: ThemeColor };
 
 type DiscProps = Omit<Props, 'color'> & { color?: DiscColor };
+
+/** Until the font has loaded, icons are blank, and a marker's bitmap would stay so. */
+export function useIsIconFontLoading(): boolean {
+  const [isLoaded, error] = useFonts(MaterialCommunityIcons.font);
+  return !isLoaded && !error;
+}
 
 function renderGlyph(name: IconName, size: number, hexColor: string) {
   if (name === 'powerboat') {
@@ -36,18 +43,19 @@ export function DiscGlyph({ name, size = 24, color = 'action' }: DiscProps) {
 
 export function IconDisc({ name, size = 32, color = 'action' }: DiscProps) {
   const theme = useTheme();
+  const { fill, glyph } = getDiscColors(theme, color);
   const appearance = {
     width: size,
     height: size,
     borderRadius: size / 2,
-    backgroundColor: getDiscColors(theme, color).fill,
+    backgroundColor: fill,
     // These two can equal the background.
     borderWidth: color === 'white' || color === 'black' ? 1 : 0,
     borderColor: theme.colors.tertiaryText,
   };
   return (
     <View style={[styles.disc, appearance]}>
-      <DiscGlyph name={name} size={Math.round(size * 0.6)} color={color} />
+      {renderGlyph(name, Math.round(size * 0.6), glyph)}
     </View>
   );
 }

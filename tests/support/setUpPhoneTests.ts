@@ -25,7 +25,11 @@ jest.mock(
 );
 
 // Vector icons otherwise load their font asynchronously and update outside `act`.
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
 
 // FlashList renders no rows without layout measurements.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
