@@ -4,8 +4,11 @@ export function memoizeByIdentity<Input extends object, Result>(
 ): (input: Input) => Result {
   const results = new WeakMap<Input, Result>();
   return (input) => {
-    const result = results.get(input) ?? calculate(input);
-    results.set(input, result);
+    let result = results.get(input);
+    if (result === undefined) {
+      result = calculate(input);
+      results.set(input, result);
+    }
     return result;
   };
 }

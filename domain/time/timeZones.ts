@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { decompressJson } from '../compressedJson';
-import { DAY_MS, SECOND_MS } from '../durations';
+import { HOUR_MS, SECOND_MS } from '../durations';
 import { normalizeLon, type Position } from '../geo';
 import { floorToMultiple } from '../numbers';
 
@@ -13,11 +13,11 @@ export type ZoneTreeFile = Record<string, string>;
 type ZoneCache = {
   wallClockFormat: Intl.DateTimeFormat;
   abbreviationFormat?: Intl.DateTimeFormat;
-  offsetsByIntervalIndex: Map<number, number>;
+  offsetsByEpochHour: Map<number, number>;
 };
 
-// No zone changes its offset and changes it back within this interval.
-const CACHE_INTERVAL_MS = 7 * DAY_MS;
+// No zone changes its offset and changes it back within the longest of these intervals.
+const CACHE_INTERVALS_HOURS = [7 * 24, 24, 1];
 
 export const ZONE_TREE_SIZE_DEG = 8;
 
@@ -37,7 +37,7 @@ function getZoneCache(timeZone: string): ZoneCache {
       second: 'numeric',
       hour12: false,
     });
-    cache = { wallClockFormat, offsetsByIntervalIndex: new Map() };
+    cache = { wallClockFormat, offsetsByEpochHour: new Map() };
     zoneCaches.set(timeZone, cache);
   }
   return cache;
@@ -52,11 +52,11 @@ function readUtcOffsetMs(timeMs: number, cache: ZoneCache): number {
   return wallClockMs - floorToMultiple(timeMs, SECOND_MS);
 }
 
-function getIntervalStartOffsetMs(intervalIndex: number, cache: ZoneCache): number {
-  let offsetMs = cache.offsetsByIntervalIndex.get(intervalIndex);
+function getHourOffsetMs(epochHour: number, cache: ZoneCache): number {
+  let offsetMs = cache.offsetsByEpochHour.get(epochHour);
   if (offsetMs === undefined) {
-    offsetMs = readUtcOffsetMs(intervalIndex * CACHE_INTERVAL_MS, cache);
-    cache.offsetsByIntervalIndex.set(intervalIndex, offsetMs);
+    offsetMs = readUtcOffsetMs(epochHour * HOUR_MS, cache);
+    cache.offsetsByEpochHour.set(epochHour, offsetMs);
   }
   return offsetMs;
 }
@@ -64,10 +64,12 @@ function getIntervalStartOffsetMs(intervalIndex: number, cache: ZoneCache): numb
 /** Returns local time minus UTC. Intl is slow, so it is skipped in intervals with one offset. */
 export function getUtcOffsetMs(timeMs: number, timeZone: string): number {
   const cache = getZoneCache(timeZone);
-  const intervalIndex = Math.floor(timeMs / CACHE_INTERVAL_MS);
-  const startOffsetMs = getIntervalStartOffsetMs(intervalIndex, cache);
-  const endOffsetMs = getIntervalStartOffsetMs(intervalIndex + 1, cache);
-  return startOffsetMs === endOffsetMs ? startOffsetMs : readUtcOffsetMs(timeMs, cache);
+  for (const intervalHours of CACHE_INTERVALS_HOURS) {
+    const startHour = floorToMultiple(timeMs / HOUR_MS, intervalHours);
+    const offsetMs = getHourOffsetMs(startHour, cache);
+    if (offsetMs === getHourOffsetMs(startHour + intervalHours, cache)) return offsetMs;
+  }
+  return readUtcOffsetMs(timeMs, cache);
 }
 
 export function getZoneTreeId(south: number, west: number): string {

@@ -6,6 +6,7 @@ import {
   getInstantMs,
   getLocalDate,
   getStartOfDayMs,
+  getTimeOfDayMs,
 } from '@domain/time/localDates';
 
 const NEW_YORK = 'America/New_York';
@@ -34,6 +35,15 @@ test.each([
 ])('%s lasts %d hours in New York', (date, expectedHours) => {
   const durationMs = getStartOfDayMs(addDays(date, 1), NEW_YORK) - getStartOfDayMs(date, NEW_YORK);
   expect(durationMs).toBe(expectedHours * HOUR_MS);
+});
+
+test.each([
+  [NEW_YORK, '2026-03-08T03:00-04:00'],
+  ['America/St_Johns', '2026-03-08T03:00-02:30'],
+])('clocks in %s go from 2 am to 3 am at exactly %s', (timeZone, changeText) => {
+  const changeMs = Date.parse(changeText);
+  const timesOfDayMs = [changeMs - 1, changeMs].map((timeMs) => getTimeOfDayMs(timeMs, timeZone));
+  expect(timesOfDayMs).toEqual([2 * HOUR_MS - 1, 3 * HOUR_MS]);
 });
 
 test('a day whose midnight is skipped starts at 01:00', () => {
