@@ -4,10 +4,14 @@ import type { Position } from '@domain/geo';
 import { InputError } from '@domain/InputError';
 import { catchFields } from '@domain/records/catches';
 import type { Catch, RecordFields } from '@domain/records/collections';
+import { formatQuantity } from '@domain/units';
 import type { AppStore } from '@/store/appStore';
 import { createPatch, saveChangedFields } from '@/store/editorSaves';
-import { getRecord, getRecords, saveRecord } from '@/store/records';
-import { createSpotFinder, type CatchLocation } from './catchSpots';
+import { getProfile } from '@/store/profile';
+import { getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
+import { confirmAction } from '@/ui/dialogs';
+import { findLocationSpot, type CatchLocation } from './catchSpots';
+import { findExceededBest, findLostBest, formatExceededBest } from './personalBests';
 import { areSnapshotsNearby, pickWeather } from './snapshots/calculateSnapshot';
 import { getSnapshot, getSnapshotKey, isSnapshotCurrent } from './snapshots/snapshotLookup';
 import { enqueueSnapshots } from './snapshots/snapshotQueue';
@@ -34,8 +38,7 @@ export function assertValidSpecies(species: string | undefined): void {
 
 /** Adds the saved spot at that position, if there is one. */
 export function createCatchLocation(store: AppStore, { lat, lon }: Position): CatchLocation {
-  const findSpot = createSpotFinder(getRecords(store, 'spots'));
-  return { lat, lon, spotId: findSpot({ lat, lon })?.id };
+  return { lat, lon, spotId: findLocationSpot(getRecords(store, 'spots'), { lat, lon })?.id };
 }
 
 /** Must precede the save, so that an interruption cannot leave the catch with no snapshot. */
@@ -103,4 +106,41 @@ export async function saveCatchEdits(
   const edit = { values: fields, initialValues: original };
   await enqueueSnapshotIfMoved(store, id, { ...latest, ...createPatch('catches', latest, edit) });
   await saveChangedFields(store, 'catches', latest, edit);
+}
+
+/** Offers to mark the saved catch `id` if it is a new maximum. `original` precedes the save. */
+export async function suggestPersonalBest(
+  store: AppStore,
+  id: string,
+  original?: Catch,
+): Promise<void> {
+  const savedCatch = getRecord(store, 'catches', id);
+  const { units } = getProfile(store);
+  const exceededBest =
+    savedCatch && findExceededBest(getRecords(store, 'catches'), savedCatch, original, units);
+  if (!exceededBest) return;
+
+  const isAccepted = await confirmAction(store.services.dialogs, {
+    title: 'New personal best?',
+    message: formatExceededBest(exceededBest, savedCatch.species, units),
+    confirmLabel: 'Mark as Best',
+    cancelLabel: 'Not Now',
+  });
+  if (isAccepted) await updateRecord(store, 'catches', id, { isPersonalBest: true });
+}
+
+/** Offers to unmark a personal best if the saved edit of `original` put it behind another catch. */
+export async function confirmPersonalBest(store: AppStore, original: Catch): Promise<void> {
+  const savedCatch = getRecord(store, 'catches', original.id);
+  const lostBest = savedCatch && findLostBest(getRecords(store, 'catches'), savedCatch, original);
+  if (!lostBest) return;
+
+  const bestText = formatQuantity(lostBest.quantity, lostBest.bestValue, getProfile(store).units);
+  const shouldUnmark = await confirmAction(store.services.dialogs, {
+    title: 'Still a personal best?',
+    message: `Your ${lostBest.label.toLowerCase()} ${savedCatch.species} is now another one, ${bestText}.`,
+    confirmLabel: 'Remove Badge',
+    cancelLabel: 'Keep Badge',
+  });
+  if (shouldUnmark) await updateRecord(store, 'catches', original.id, { isPersonalBest: false });
 }

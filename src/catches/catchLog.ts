@@ -1,15 +1,17 @@
 import { groupItems } from '@domain/arrays';
+import { DAY_MS } from '@domain/durations';
 import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch, Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
-import { createSearchKey, createSearchMatcher } from '@domain/text/searchText';
+import { createSearchKey, createSearchMatcher, normalizeSearchText } from '@domain/text/searchText';
 import { getStartOfDayMs, type LocalDate } from '@domain/time/localDates';
+import { expandRange, isInRange } from '@domain/time/timeRange';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import { sortSpotsByName } from '@/spots/spotList';
 import type { Option } from '@/ui/options';
 import { sortNewestFirst } from './catchOrder';
-import { createSpotFinder } from './catchSpots';
+import { findLocationSpot } from './catchSpots';
 import { getCatchDate } from './catchTimes';
 import { calculatePersonalBests } from './personalBests';
 import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
@@ -33,6 +35,10 @@ export function formatCatchCount(count: number): string {
   return formatCount(count, 'catch', 'catches');
 }
 
+function getCatchYear(catchRecord: Catch): string {
+  return getCatchDate(catchRecord).slice(0, 4);
+}
+
 function getSeasonDates(year: string): DateRange {
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
@@ -46,32 +52,51 @@ export function getSeasonYear({ startDate, endDate }: DateRange): string | undef
 
 /** Lists the calendar years that have a catch, latest first. */
 export function listSeasons(catches: readonly Catch[]) {
-  return [...groupItems(catches, (catchRecord) => getCatchDate(catchRecord).slice(0, 4))]
+  return [...groupItems(catches, getCatchYear)]
     .map(([year, items]) => ({ year, dates: getSeasonDates(year), catchCount: items.length }))
     .sort((first, second) => Number(second.year) - Number(first.year));
 }
 
-function isInDateRange(catchRecord: Catch, { startDate, endDate }: DateRange): boolean {
-  const date = getCatchDate(catchRecord);
-  return date >= startDate && date <= endDate;
+/** Returns the season of the newest catch. */
+export function findLatestSeason(catches: readonly Catch[]): DateRange | undefined {
+  if (catches.length === 0) return undefined;
+  const newestCatch = catches.reduce((first, second) =>
+    second.caughtAt > first.caughtAt ? second : first,
+  );
+  return getSeasonDates(getCatchYear(newestCatch));
 }
 
-// A space separates the fields, so that no word matches across two of them.
+function createDateTest({ startDate, endDate }: DateRange) {
+  // No zone is a day from UTC, which excludes most of a log before the slower zone lookup.
+  const utcRange = { startMs: Date.parse(startDate), endMs: Date.parse(endDate) + DAY_MS };
+  const outerRange = expandRange(utcRange, DAY_MS);
+  return (catchRecord: Catch): boolean => {
+    if (!isInRange(catchRecord.caughtAt, outerRange)) return false;
+    const date = getCatchDate(catchRecord);
+    return date >= startDate && date <= endDate;
+  };
+}
+
+// The spaces remain, so that "eel" does not find "Free line".
 const getCatchSearchKey = memoizeByIdentity(
   ({ species, bait = '', technique = '', notes = '' }: Catch) =>
-    `${getSpeciesKey(species)} ${[species, bait, technique, notes].map(createSearchKey).join(' ')}`,
+    normalizeSearchText(`${getSpeciesKey(species)} ${species} ${bait} ${technique} ${notes}`),
 );
 
 const getSpotSearchKey = memoizeByIdentity(({ name }: Spot) => createSearchKey(name));
 
 /** Searches the species and its aliases, the bait, technique and notes, and the spot's name. */
-function createQueryTest(query: string, findSpot: (catchRecord: Catch) => Spot | undefined) {
+function createQueryTest(query: string, spots: readonly Spot[]) {
   const isMatch = createSearchMatcher(query);
   const speciesKey = getSpeciesKey(query);
+  const words = normalizeSearchText(query).split(' ');
+  const hasSpotWord = spots.some((spot) =>
+    words.some((word) => getSpotSearchKey(spot).includes(word)),
+  );
   return (catchRecord: Catch): boolean => {
     const searchKey = getCatchSearchKey(catchRecord);
     if (isMatch(searchKey) || getSpeciesKey(catchRecord.species) === speciesKey) return true;
-    const spot = findSpot(catchRecord);
+    const spot = hasSpotWord ? findLocationSpot(spots, catchRecord) : undefined;
     return spot !== undefined && isMatch(`${searchKey} ${getSpotSearchKey(spot)}`);
   };
 }
@@ -82,15 +107,15 @@ export function filterCatches(
   { query, dates, species, spotId, isPersonalBest }: CatchFilter,
   spots: readonly Spot[],
 ): Catch[] {
-  const findSpot = createSpotFinder(spotId || query ? spots : []);
-  const matchesQuery = query && createQueryTest(query, findSpot);
+  const matchesQuery = query && createQueryTest(query, spots);
+  const matchesDates = dates && createDateTest(dates);
   const speciesKey = species && getSpeciesKey(species);
   return catches.filter(
     (catchRecord) =>
       (!isPersonalBest || catchRecord.isPersonalBest) &&
-      (!spotId || findSpot(catchRecord)?.id === spotId) &&
+      (!spotId || findLocationSpot(spots, catchRecord)?.id === spotId) &&
       (!speciesKey || getSpeciesKey(catchRecord.species) === speciesKey) &&
-      (!dates || isInDateRange(catchRecord, dates)) &&
+      (!matchesDates || matchesDates(catchRecord)) &&
       (!matchesQuery || matchesQuery(catchRecord)),
   );
 }
@@ -142,7 +167,7 @@ export function listSpotFilterOptions(
   catches: readonly Catch[],
   spots: readonly Spot[],
 ): Option<string>[] {
-  const catchesBySpot = groupItems(catches, createSpotFinder(spots));
+  const catchesBySpot = groupItems(catches, (catchRecord) => findLocationSpot(spots, catchRecord));
   return sortSpotsByName([...catchesBySpot.keys()]).map((spot) => ({
     value: spot.id,
     label: spot.name,

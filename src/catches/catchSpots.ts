@@ -5,6 +5,7 @@ import {
   RADIANS_PER_DEGREE,
   type Position,
 } from '@domain/geo';
+import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch, Spot } from '@domain/records/collections';
 
 const SPOT_RADIUS_NM = 0.1;
@@ -28,23 +29,26 @@ function findNearestSpot(spots: Spot[], position: Position): Spot | undefined {
   return nearest?.spot;
 }
 
+const getSpotIndex = memoizeByIdentity((spots: readonly Spot[]) => ({
+  spotsById: new Map<string | undefined, Spot>(spots.map((spot) => [spot.id, spot])),
+  spotsByBand: groupItems(spots, getBandIndex),
+}));
+
 /**
- * Returns a function that finds the spot of a catch: its `spotId` if that spot exists, otherwise
- * the nearest within `SPOT_RADIUS_NM`. Anglers often save a spot only after catching fish there.
+ * Returns the spot `spotId` if it exists, and otherwise the nearest within `SPOT_RADIUS_NM`. Anglers
+ * often save a spot only after catching fish there.
  */
-export function createSpotFinder(
+export function findLocationSpot(
   spots: readonly Spot[],
-): (location: CatchLocation) => Spot | undefined {
-  const spotsById = new Map<string | undefined, Spot>(spots.map((spot) => [spot.id, spot]));
-  const spotsByBand = groupItems(spots, getBandIndex);
+  location: CatchLocation,
+): Spot | undefined {
+  const { spotsById, spotsByBand } = getSpotIndex(spots);
+  const chosenSpot = spotsById.get(location.spotId);
+  if (chosenSpot) return chosenSpot;
 
-  function listCandidates(position: Position): Spot[] {
-    const bandIndex = getBandIndex(position);
-    return [bandIndex - 1, bandIndex, bandIndex + 1].flatMap(
-      (index) => spotsByBand.get(index) ?? [],
-    );
-  }
-
-  return (location) =>
-    spotsById.get(location.spotId) ?? findNearestSpot(listCandidates(location), location);
+  const bandIndex = getBandIndex(location);
+  const candidates = [bandIndex - 1, bandIndex, bandIndex + 1].flatMap(
+    (index) => spotsByBand.get(index) ?? [],
+  );
+  return findNearestSpot(candidates, location);
 }

@@ -1,16 +1,27 @@
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
-import { getDayRange, getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { getDayRange, getLocalDate, getTimeOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { isInRange } from '@domain/time/timeRange';
 import { formatTime } from '@domain/time/timeText';
 import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
 import { sortNewestFirst } from './catchOrder';
 
-/** Returns the date at the position of the catch. */
-export const getCatchDate = memoizeByIdentity((catchRecord: Catch) =>
-  getLocalDate(catchRecord.caughtAt, getLocationTimeZone(catchRecord)),
-);
+export type LocalTime = { date: LocalDate; timeOfDayMs: number };
+
+/** Returns the date and the clock time at the position of the catch. */
+export const getCatchLocalTime = memoizeByIdentity((catchRecord: Catch): LocalTime => {
+  const { caughtAt } = catchRecord;
+  const timeZone = getLocationTimeZone(catchRecord);
+  return {
+    date: getLocalDate(caughtAt, timeZone),
+    timeOfDayMs: getTimeOfDayMs(caughtAt, timeZone),
+  };
+});
+
+export function getCatchDate(catchRecord: Catch): LocalDate {
+  return getCatchLocalTime(catchRecord).date;
+}
 
 /** Returns the time at the position of the catch, with the zone if the phone's time differs. */
 export function formatCatchTime(catchRecord: Catch, phoneTimeZone: string): string {

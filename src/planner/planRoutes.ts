@@ -18,3 +18,7 @@ export function openNewPlan(params: NewPlanParams = {}): void {
 export function openBestTimes({ lat, lon }: Position, spotId?: string, date?: LocalDate): void {
   router.navigate({ pathname: '/best-times', params: { lat, lon, spotId, date } });
 }
+
+export function openSpotChoice(): void {
+  router.navigate('/best-times/spots');
+}

@@ -4,6 +4,7 @@ import {
   calculateCatchTotals,
   filterCatches,
   findDayAtIndex,
+  findLatestSeason,
   findNearbyCatches,
   listLogPages,
   listSeasons,
@@ -22,8 +23,12 @@ const SPOTS = [
 const CATCHES = buildCatches(
   { species: 'red drum', spotId: 'spot-1', isPersonalBest: true },
   { species: 'Snook', spotId: 'spot-1', bait: 'Live pinfish' },
-  { species: 'Redfish', notes: 'With José' },
+  { species: 'Redfish', technique: 'Free line', notes: 'With José' },
 );
+
+function buildHonoluluCatches(times) {
+  return buildCatches(...times.map((time) => ({ ...HONOLULU, caughtAt: Date.parse(time) })));
+}
 
 test.each([
   [{}, ['catch-1', 'catch-2', 'catch-3']],
@@ -36,6 +41,7 @@ test.each([
   [{ query: 'JOSE' }, ['catch-3']],
   [{ query: 'pinfish north reef' }, ['catch-2']],
   [{ query: 'tarpon' }, []],
+  [{ query: 'eel' }, []],
 ])('the filter %j matches %j', (filter, expectedIds) => {
   expect(filterCatches(CATCHES, filter, SPOTS).map(({ id }) => id)).toEqual(expectedIds);
 });
@@ -78,9 +84,7 @@ test('the spot filter offers only spots that have a catch', () => {
 
 test('a day ends at midnight at the position of the catch, not in UTC', () => {
   const times = ['2026-06-16T00:05-10:00', '2026-06-15T23:55-10:00', '2026-06-15T06:00-10:00'];
-  const catches = buildCatches(
-    ...times.map((time) => ({ ...HONOLULU, caughtAt: Date.parse(time) })),
-  );
+  const catches = buildHonoluluCatches(times);
   expect(catches.map((_, index) => findDayAtIndex(catches, index))).toEqual([
     { date: '2026-06-16', catchCount: 1 },
     { date: '2026-06-15', catchCount: 2 },
@@ -90,9 +94,7 @@ test('a day ends at midnight at the position of the catch, not in UTC', () => {
 
 test('a season ends at midnight at the position of the catch', () => {
   const times = ['2025-12-31T23:55-10:00', '2026-01-01T00:05-10:00'];
-  const catches = buildCatches(
-    ...times.map((time) => ({ ...HONOLULU, caughtAt: Date.parse(time) })),
-  );
+  const catches = buildHonoluluCatches(times);
   const seasons = listSeasons(catches).map(({ year, dates }) => [
     year,
     filterCatches(catches, { dates }, []),
@@ -101,6 +103,12 @@ test('a season ends at midnight at the position of the catch', () => {
     ['2026', [catches[1]]],
     ['2025', [catches[0]]],
   ]);
+});
+
+test('the latest season is the local year of the newest catch', () => {
+  const times = ['2025-12-31T23:55-10:00', '2024-06-01T12:00-10:00'];
+  const catches = buildHonoluluCatches(times);
+  expect(findLatestSeason(catches)).toEqual({ startDate: '2025-01-01', endDate: '2025-12-31' });
 });
 
 test('a time names its zone when the phone is in another one', () => {

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { DAY_MS, MINUTE_MS } from '@domain/durations';
 import { JPEG } from '@tests/photos/photoDevice';
 import { buildPlanFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
-import { DAY_MS, MINUTE_MS } from '@domain/durations';
 import { sortNewestFirst } from '@/catches/catchOrder';
 import { updateProfile } from '@/store/profile';
 import { getRecords, saveRecord, saveRecords } from '@/store/records';
@@ -98,6 +98,18 @@ test('the marker of a personal best says so, and opens its catch', async () => {
   const map = within(await screen.findByLabelText('Catch map'));
   fireEvent.press(map.getByRole('button', { name: 'Redfish, personal best' }));
   expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('10.1');
+});
+
+test('the Catch Map moves to the catches of a new filter', async () => {
+  const cobia = { species: 'Cobia', lat: 37, lon: -76 };
+  await renderWithCatches('/catches/map', cobia, { species: 'Snook' });
+  await pressButton('Species');
+  fireEvent.press(await screen.findByRole('radio', { name: /^Snook/ }));
+  await screen.findByText('1 of 2 catches');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Snook' })[0]);
+  fireEvent.press(await screen.findByRole('radio', { name: /^Cobia/ }));
+  const map = within(screen.getByLabelText('Catch map'));
+  expect(await map.findByRole('button', { name: 'Cobia' })).toBeOnTheScreen();
 });
 
 test('the catches at one position are listed newest first', async () => {

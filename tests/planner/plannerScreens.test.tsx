@@ -522,6 +522,25 @@ describe('a run', () => {
     );
   });
 
+  test('keeps its clock times when the dock moves to another time zone', async () => {
+    const device = await createDevice();
+    await renderApp(device, '/runs/edit?lat=29.8&lon=-86.5&date=2027-01-09');
+
+    await pressButton(/^Dock/);
+    await pressDialogButton('Pick on Map');
+    await pickCoordinates('30.38, -86.51');
+    await fillField('Cruise speed', '22');
+    await pressButton('Save');
+
+    await screen.findByText(/^Out · /);
+    expect(getRecords(device.store, 'runs')).toMatchObject([
+      {
+        departAt: Date.parse('2027-01-09T06:00-06:00'),
+        returnAt: Date.parse('2027-01-09T16:00-06:00'),
+      },
+    ]);
+  });
+
   test('shows a front on the way home, also offline after a restart', async () => {
     const getValues = ({ timeMs, lat }) =>
       timeMs >= getJanuaryMs('09T16:00') && lat >= 40.25 && FRONT;
@@ -601,6 +620,23 @@ describe('a run', () => {
     await waitFor(() => expect(shareText).toHaveBeenCalled());
     await screen.findByRole('button', { name: 'Send', disabled: false });
     expect(getRecords(device.store, 'floatPlans')[0].checkInAt).toBeUndefined();
+  });
+
+  test('stores the crew that it sent, not that of a cancelled attempt', async () => {
+    const device = await createRunDevice();
+    const shareText = jest.spyOn(device.services.sharing, 'shareText').mockResolvedValueOnce(false);
+    await renderApp(device, '/runs/float-plan?id=run-1');
+    await fillField('Skipper', 'Test Skipper');
+    await fillField('People aboard', '2');
+    await fillField('Crew', 'One adult');
+    await pressButton('Send');
+    await waitFor(() => expect(shareText).toHaveBeenCalled());
+
+    await fillField('Crew', '');
+    await pressButton('Send');
+
+    await waitFor(() => expect(device.services.sharing.sharedTexts).toHaveLength(1));
+    expect(getRecords(device.store, 'floatPlans')[0].crew).toBeUndefined();
   });
 
   test('warns when it changes after its float plan was sent', async () => {

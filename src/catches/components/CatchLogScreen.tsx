@@ -10,10 +10,13 @@ import { Sheet } from '@/ui/Sheet';
 import { SearchField } from '@/ui/TextInput';
 import { findDayAtIndex, formatCatchCount, listLogPages } from '../catchLog';
 import { openNewCatch } from '../catchRoutes';
-import { useFilteredCatches } from '../hooks/useFilteredCatches';
-import { CatchFilterBar } from './CatchFilterBar';
+import {
+  CatchFilterBar,
+  NoCatches,
+  useFilteredCatches,
+  type FilteredCatches,
+} from './CatchFilters';
 import { CatchRow } from './CatchRow';
-import { NoCatches, NoMatchingCatches } from './NoCatches';
 
 const PRELOAD_SCREEN_COUNT = 3;
 
@@ -33,12 +36,13 @@ function CatchLinks() {
   );
 }
 
-type ListProps = { catches: readonly Catch[]; hasLinks: boolean; emptyState: ReactElement };
+type ListProps = FilteredCatches & { emptyState: ReactElement };
 
-function CatchList({ catches, hasLinks, emptyState }: ListProps) {
+function CatchList({ catches, filter, emptyState }: ListProps) {
   const today = useToday();
   const [pageCount, setPageCount] = useState(1);
   const rows = listLogPages(catches, pageCount);
+  const isFiltered = Object.values(filter).some(Boolean);
 
   function renderCatch({ item, index }: ListRenderItemInfo<Catch>) {
     const day = findDayAtIndex(rows, index);
@@ -57,11 +61,12 @@ function CatchList({ catches, hasLinks, emptyState }: ListProps) {
   return (
     <RecordList
       data={rows}
+      scrollResetKey={JSON.stringify(filter)}
       keyExtractor={({ id }) => id}
       renderItem={renderCatch}
       onEndReached={() => rows.length < catches.length && setPageCount(pageCount + 1)}
       onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
-      ListHeaderComponent={hasLinks ? CatchLinks : undefined}
+      ListHeaderComponent={isFiltered ? undefined : CatchLinks}
       ListEmptyComponent={emptyState}
     />
   );
@@ -88,13 +93,9 @@ export function CatchLogScreen() {
       toolbar={hasCatches && toolbar}
     >
       <CatchList
-        // A new filter starts at the top of the list.
-        key={JSON.stringify(appliedFilter)}
         catches={matches}
-        hasLinks={!Object.values(appliedFilter).some(Boolean)}
-        emptyState={
-          hasCatches ? <NoMatchingCatches onClearFilters={() => setFilter({})} /> : <NoCatches />
-        }
+        filter={appliedFilter}
+        emptyState={<NoCatches hasCatches={hasCatches} onClear={() => setFilter({})} />}
       />
     </Sheet>
   );

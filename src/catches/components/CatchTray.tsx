@@ -21,7 +21,7 @@ import { MIN_TARGET_SIZE, useTheme } from '@/ui/theme';
 import { useToast } from '@/ui/Toast';
 import { openCatch } from '../catchRoutes';
 import { listCatchesOfDay } from '../catchTimes';
-import { useSpeciesSuggestions } from '../hooks/useSuggestions';
+import { useSuggestedSpecies } from '../hooks/useSuggestions';
 import { findExceededBest } from '../personalBests';
 import {
   addCameraPhoto,
@@ -31,7 +31,7 @@ import {
 import { getTrayState, setTrayCatchId } from '../quickCatch/quickCatchDrafts';
 import { getSpeciesKey, groupBySpecies } from '../species/speciesNames';
 import { FractionKeys, LengthKeypad } from './LengthKeypad';
-import { OtherSpeciesKey } from './OtherSpeciesKey';
+import { OtherSpeciesKey } from './SpeciesInputs';
 
 const IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 const VISIBLE_SPECIES_COUNT = 5;
@@ -45,7 +45,7 @@ type SpeciesKeysProps = {
 
 /** Today's species come first, in the order of their first catch, so that the keys stay put. */
 function SpeciesKeys({ catchRecord, dayCatches, onSelect }: SpeciesKeysProps) {
-  const { suggestedNames, options } = useSpeciesSuggestions(catchRecord);
+  const suggestedNames = useSuggestedSpecies(catchRecord);
   const dayGroups = groupBySpecies(dayCatches).sort(
     (first, second) => first.items[0].caughtAt - second.items[0].caughtAt,
   );
@@ -70,7 +70,7 @@ function SpeciesKeys({ catchRecord, dayCatches, onSelect }: SpeciesKeysProps) {
       />
     );
   });
-  const otherKey = <OtherSpeciesKey key="picker" options={options} onSelect={onSelect} />;
+  const otherKey = <OtherSpeciesKey key="picker" onSelect={onSelect} />;
 
   return (
     <ScrollView

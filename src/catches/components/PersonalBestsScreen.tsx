@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
@@ -82,7 +81,7 @@ function NoBests() {
 export function PersonalBestsScreen() {
   const catches = useRecords('catches');
   const { paddingBottom } = useBodyStyle();
-  const bests = useMemo(() => calculatePersonalBests(catches), [catches]);
+  const bests = calculatePersonalBests(catches);
   const tiles = bests.flatMap(listBestCatches);
   return (
     <Sheet

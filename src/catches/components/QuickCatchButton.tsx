@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import type { Catch } from '@domain/records/collections';
+import { useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
 import { formatError } from '@/ui/errorText';
 import { FloatingButton } from '@/ui/Floating';
@@ -9,12 +12,34 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useToast } from '@/ui/Toast';
-import { useAnnounceCatch, useQuickCatchStatus } from '../hooks/useQuickCatch';
 import { logQuickCatch, saveCompleteDrafts } from '../quickCatch/quickCatchActions';
-import { setTrayCatchId } from '../quickCatch/quickCatchDrafts';
+import {
+  findQuickCatchPrompt,
+  getFixRequests,
+  quickCatchDraftsState,
+  setTrayCatchId,
+} from '../quickCatch/quickCatchDrafts';
 
 const BUTTON_SIZE = 64;
 const BADGE_SIZE = 26;
+
+export function useQuickCatchStatus() {
+  const drafts = useLocalState(quickCatchDraftsState);
+  // Synchronous, so that a new draft is never rendered without its fix request.
+  const { draftIds } = useSnapshot(getFixRequests(useAppStore()), { sync: true });
+  return { prompt: findQuickCatchPrompt(drafts, draftIds), locatingCount: draftIds.length };
+}
+
+/** Returns a function that confirms a saved quick catch by opening the tray. */
+export function useAnnounceCatch(): (savedCatch: Catch | undefined) => void {
+  const store = useAppStore();
+  const playHaptic = useHaptics();
+  return (savedCatch) => {
+    if (!savedCatch) return;
+    playHaptic('success');
+    setTrayCatchId(store, savedCatch.id);
+  };
+}
 
 /** Logs a catch per tap. It stays enabled while earlier taps wait for a fix, and counts them. */
 export function QuickCatchButton() {

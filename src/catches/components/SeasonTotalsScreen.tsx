@@ -1,28 +1,33 @@
 import { useMemo } from 'react';
-import type { Catch } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatNumber } from '@domain/text/numberText';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
+import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { StatCell, StatGrid } from '@/ui/StatCell';
-import { calculateCatchTotals, listSeasons } from '../catchLog';
+import { calculateCatchTotals, findLatestSeason } from '../catchLog';
 import { formatCatchSize } from '../catchText';
-import { CatchSummarySheet } from './CatchSummarySheet';
+import { FilteredCatchSheet, type FilteredCatches } from './CatchFilters';
 
-function Totals({ catches }: { catches: readonly Catch[] }) {
+function Totals({ catches }: FilteredCatches) {
   const { units } = useUnits();
   const { dayCount, keptCount, releasedCount, species } = useMemo(
     () => calculateCatchTotals(catches),
     [catches],
   );
+  const unmarkedCount = catches.length - keptCount - releasedCount;
   return (
-    <>
+    <ScrollBody>
       <StatGrid>
         <StatCell label="Fish" value={formatNumber(catches.length)} />
         <StatCell label="Days with a catch" value={formatNumber(dayCount)} />
         <StatCell label="Kept" value={formatNumber(keptCount)} />
-        <StatCell label="Released" value={formatNumber(releasedCount)} />
+        <StatCell
+          label="Released"
+          value={formatNumber(releasedCount)}
+          detail={unmarkedCount > 0 ? `${formatNumber(unmarkedCount)} not marked` : undefined}
+        />
       </StatGrid>
       <Section title={`${formatNumber(species.length)} species`}>
         {species.map((total) => {
@@ -40,16 +45,16 @@ function Totals({ catches }: { catches: readonly Catch[] }) {
           );
         })}
       </Section>
-    </>
+    </ScrollBody>
   );
 }
 
 export function SeasonTotalsScreen() {
   return (
-    <CatchSummarySheet
+    <FilteredCatchSheet
       title="Season Totals"
-      Summary={Totals}
-      createInitialFilter={(catches) => ({ dates: listSeasons(catches)[0]?.dates })}
+      Body={Totals}
+      createInitialFilter={(catches) => ({ dates: findLatestSeason(catches) })}
     />
   );
 }

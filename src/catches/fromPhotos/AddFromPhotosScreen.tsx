@@ -14,7 +14,7 @@ import { EmptyState, LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { formatCatchCount } from '../catchLog';
-import { useSpeciesSuggestions } from '../hooks/useSuggestions';
+import { useSuggestedSpecies } from '../hooks/useSuggestions';
 import { PhotoCatchCard } from './PhotoCatchCard';
 import {
   applyChoice,
@@ -51,9 +51,7 @@ export function AddFromPhotosScreen() {
   const isFinishedRef = useRef(false);
   const isDuplicate = useDuplicateTest(drafts);
   const newDrafts = drafts.filter((draft) => !isDuplicate(draft));
-  const { suggestedNames, options } = useSpeciesSuggestions(
-    drafts.find(({ location }) => location)?.location,
-  );
+  const suggestedNames = useSuggestedSpecies(drafts.find(({ location }) => location)?.location);
   const chosenNames = drafts.flatMap(({ species }) => species ?? []);
   const speciesNames = [
     ...new Set([...suggestedNames.slice(0, SUGGESTED_KEY_COUNT), ...chosenNames]),
@@ -133,7 +131,6 @@ export function AddFromPhotosScreen() {
             draft={draft}
             isDuplicate={isDuplicate(draft)}
             speciesNames={speciesNames}
-            speciesOptions={options}
             onSpeciesChange={(name) => changeDrafts(applyChoice(drafts, draft.id, 'species', name))}
             onLocationChange={(location) =>
               changeDrafts(applyChoice(drafts, draft.id, 'location', location))

@@ -13,14 +13,13 @@ import { Chip } from '@/ui/Chips';
 import { DateAndTimePickers } from '@/ui/DatePicker';
 import { useNow, usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { KeypadKey } from '@/ui/KeypadKey';
-import type { Option } from '@/ui/options';
 import { Pressable } from '@/ui/Pressable';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { PRESSED_OPACITY } from '@/ui/theme';
 import type { CatchLocation } from '../catchSpots';
 import { LocationChips } from '../components/LocationChips';
-import { OtherSpeciesKey } from '../components/OtherSpeciesKey';
+import { OtherSpeciesKey } from '../components/SpeciesInputs';
 import { getDraftTime, type PhotoCatch } from './photoCatches';
 
 const THUMBNAIL_SIZE = 80;
@@ -29,14 +28,13 @@ type Props = {
   draft: PhotoCatch;
   isDuplicate: boolean;
   speciesNames: string[];
-  speciesOptions: Option<string>[];
   onSpeciesChange(species: string): void;
   onLocationChange(location: CatchLocation): void;
   onTimeChange(time: PhotoTime): void;
   onRemove(): void;
 };
 
-function SpeciesKeys({ draft, speciesNames, speciesOptions, onSpeciesChange }: Props) {
+function SpeciesKeys({ draft, speciesNames, onSpeciesChange }: Props) {
   return (
     <View style={styles.species}>
       {speciesNames.map((name) => (
@@ -50,11 +48,7 @@ function SpeciesKeys({ draft, speciesNames, speciesOptions, onSpeciesChange }: P
           onPress={() => onSpeciesChange(name)}
         />
       ))}
-      <OtherSpeciesKey
-        options={speciesOptions}
-        style={styles.speciesKey}
-        onSelect={onSpeciesChange}
-      />
+      <OtherSpeciesKey style={styles.speciesKey} onSelect={onSpeciesChange} />
     </View>
   );
 }

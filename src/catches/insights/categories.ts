@@ -1,11 +1,16 @@
 import { groupItems } from '@domain/arrays';
 import { calculateMoonPhase } from '@domain/astronomy/moonPhase';
 import { DAY_MS } from '@domain/durations';
+import type { Catch, CatchConditions } from '@domain/records/collections';
+import { forEachInSteps, type Steps } from '@domain/steps';
 import type { LocalDate } from '@domain/time/localDates';
 import { MONTH_NAMES } from '@domain/time/timeText';
 import { convertToDisplay, getUnitSymbol, type UnitSystem } from '@domain/units';
+import { getCatchLocalTime, type LocalTime } from '../catchTimes';
 import { getEntryKey } from '../suggestions';
-import type { CatchSample } from './catchSamples';
+
+/** The values by which a catch is categorized. */
+export type CatchSample = LocalTime & Pick<Catch, 'bait' | 'tideStage' | 'sstF'>;
 
 /** One bar of a chart. A sample that lacks the chart's value is in none of its categories. */
 export type Category = { label: string; samples: CatchSample[] };
@@ -34,6 +39,28 @@ const TEMPERATURE_BIN_WIDTHS: Record<UnitSystem, number> = { imperial: 5, metric
 
 // Calculating the moon's phase would otherwise dominate the cost of a long log.
 const moonLabelIndexesByDate = new Map<LocalDate, number>();
+
+/** An imported catch has the readings that the user entered before it has a snapshot. */
+function createCatchSample(catchRecord: Catch, snapshot?: CatchConditions): CatchSample {
+  const { date, timeOfDayMs } = getCatchLocalTime(catchRecord);
+  const { tideStage, sstF } = snapshot ?? catchRecord;
+  return { date, timeOfDayMs, bait: catchRecord.bait, tideStage, sstF };
+}
+
+export function* createCatchSamples(
+  catches: readonly Catch[],
+  snapshotsByCatchId: ReadonlyMap<string, CatchConditions>,
+): Steps<CatchSample[]> {
+  const samples: CatchSample[] = [];
+  yield* forEachInSteps(catches, (catchRecord) =>
+    samples.push(createCatchSample(catchRecord, snapshotsByCatchId.get(catchRecord.id))),
+  );
+  return samples;
+}
+
+export function countDays(samples: readonly CatchSample[]): number {
+  return new Set(samples.map(({ date }) => date)).size;
+}
 
 function groupByLabelIndex(
   samples: readonly CatchSample[],

@@ -17,8 +17,12 @@ import {
   updateRecord,
 } from '@/store/records';
 import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
-import { assertValidSpecies, createCatchLocation, saveCatch } from '../catchActions';
-import { confirmPersonalBest } from '../personalBestPrompts';
+import {
+  assertValidSpecies,
+  confirmPersonalBest,
+  createCatchLocation,
+  saveCatch,
+} from '../catchActions';
 import { getSnapshot, getSnapshotKey } from '../snapshots/snapshotLookup';
 import { getFixRequests, quickCatchDraftsState, type QuickCatchDraft } from './quickCatchDrafts';
 

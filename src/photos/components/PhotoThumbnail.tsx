@@ -1,16 +1,17 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon } from '@/ui/Icon';
+import { Icon, type IconName } from '@/ui/Icon';
 import { CARD_RADIUS, useTheme } from '@/ui/theme';
 import { usePhotoFile } from '../hooks/usePhotoFile';
+import type { PhotoFile } from '../loadPhoto';
 import type { PhotoVariant } from '../photoPaths';
 
-const PLACEHOLDER_ICONS = {
-  loading: 'image-outline',
-  absent: 'image-sync-outline',
-  offline: 'cloud-off-outline',
-  failed: 'image-broken-variant',
-} as const;
+/** A photo that is loading has no icon, which would only flash before a local file appears. */
+function getPlaceholderIcon(file: PhotoFile): IconName | undefined {
+  if (file.status === 'absent') return 'image-sync-outline';
+  if (file.status !== 'failed') return undefined;
+  return file.failure === 'offline' ? 'cloud-off-outline' : 'image-broken-variant';
+}
 
 type Props = {
   photoId: string;
@@ -34,12 +35,12 @@ export function PhotoThumbnail({
     // The thumbnail arrives sooner, and is often on a phone that has no signal for the original.
     return <PhotoThumbnail photoId={photoId} size={size} contentFit={contentFit} style={style} />;
   }
-  const isOffline = file.status === 'failed' && file.failure === 'offline';
+  const icon = getPlaceholderIcon(file);
   return (
     <View
       style={[styles.frame, { width: size, height: size, backgroundColor: colors.fill }, style]}
     >
-      {file.status === 'ready' ? (
+      {file.status === 'ready' && (
         <Image
           testID="photo"
           source={{ uri: file.uri }}
@@ -49,9 +50,8 @@ export function PhotoThumbnail({
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Icon name={PLACEHOLDER_ICONS[isOffline ? 'offline' : file.status]} color="secondaryText" />
       )}
+      {icon && <Icon name={icon} color="secondaryText" />}
     </View>
   );
 }

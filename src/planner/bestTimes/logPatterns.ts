@@ -2,13 +2,14 @@ import type { Catch, CatchConditions } from '@domain/records/collections';
 import type { Steps } from '@domain/steps';
 import { getLocalDate, getTimeOfDayMs } from '@domain/time/localDates';
 import { getMidpointMs, type TimeRange } from '@domain/time/timeRange';
-import { createCatchSamples, type CatchSample } from '@/catches/insights/catchSamples';
+import { findPattern } from '@/catches/insights/calculateInsights';
 import {
+  createCatchSamples,
   groupByMoonPhase,
   groupByTideStage,
   groupByTimeOfDay,
+  type CatchSample,
 } from '@/catches/insights/categories';
-import { findPattern } from '@/catches/insights/findPattern';
 import { indexCatchConditions } from '@/catches/snapshots/snapshotLookup';
 import { calculateTideState, type TidePrediction } from '@/conditions/calculations/tides';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { PlanEntry } from '@domain/records/collections';
 import { formatDate } from '@domain/time/timeText';
-import { createSpotFinder } from '@/catches/catchSpots';
+import { findLocationSpot } from '@/catches/catchSpots';
 import { createSpot, type SpotValues } from '@/spots/spotActions';
 import type { AppStore } from '@/store/appStore';
 import { saveChangedFields } from '@/store/editorSaves';
@@ -26,7 +26,7 @@ function selectInitialSpot(
   { lat, lon, spotId }: NewPlanParams,
 ): { spotId?: string; newSpot?: SpotValues } {
   if (lat === undefined || lon === undefined) return { spotId };
-  const savedSpot = createSpotFinder(getRecords(store, 'spots'))({ lat, lon, spotId });
+  const savedSpot = findLocationSpot(getRecords(store, 'spots'), { lat, lon, spotId });
   if (savedSpot) return { spotId: savedSpot.id };
   const name = suggestSpotName({ lat, lon }, getProfile(store).units);
   return { spotId: NEW_SPOT_ID, newSpot: { lat, lon, name } };

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { PlanEntry, Spot } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import type { LocalDate } from '@domain/time/localDates';
@@ -38,8 +37,7 @@ function DetailLine({ text }: { text?: string }) {
 }
 
 function PlanStatus({ plan, spot }: { plan: PlanEntry; spot: Spot }) {
-  const visits = useMemo(() => [getPlanVisit(plan, spot)], [plan, spot]);
-  return <VisitStatus visits={visits} />;
+  return <VisitStatus visits={[getPlanVisit(plan, spot)]} />;
 }
 
 export function PlanRow({ plan, today }: { plan: PlanEntry; today: LocalDate }) {

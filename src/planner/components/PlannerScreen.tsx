@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import type { PlannedRun } from '@domain/records/collections';
 import type { LocalDate } from '@domain/time/localDates';
-import { formatWeekday } from '@domain/time/timeText';
-import { UpdateStatus } from '@/conditions/components/UpdateStatus';
 import { PermissionPrompt } from '@/reminders/PermissionPrompt';
 import { useRecords } from '@/store/useRecords';
 import { IconButton } from '@/ui/Button';
@@ -11,37 +9,31 @@ import { Chip, Chips } from '@/ui/Chips';
 import { useToday } from '@/ui/hooks/useNow';
 import { ListHeader, ListHeading, NoRecords, RecordList } from '@/ui/List';
 import { Row } from '@/ui/Row';
-import { Section } from '@/ui/Section';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
 import { VisitStatus } from '../forecast/AssessmentViews';
-import { LimitsRow } from '../forecast/LimitsScreen';
-import { SpotWeekRow } from '../grid/SpotWeekRow';
-import type { GridSpot } from '../grid/spotWeeks';
-import { useSpotGrid, type SpotGrid, type SpotSource } from '../grid/useSpotGrid';
+import { GridFooter, GridHeader, useSpotGrid, type SpotGrid } from '../grid/SpotGrid';
+import { SpotWeekRow, type SpotWeekRowProps } from '../grid/SpotWeekRow';
 import { getRunHref } from '../planHrefs';
 import { listPlanItems, type PlanListItem } from '../planList';
-import { openNewPlan } from '../planRoutes';
+import { openNewPlan, openSpotChoice } from '../planRoutes';
 import { listRunVisits } from '../runs/itinerary';
 import { formatRunTimes } from '../runs/runText';
 import { PlanRow } from './PlanRow';
 
+/** Each item holds its row's props, so that a new forecast renders only the rows of the grid. */
 type Item =
-  PlanListItem | { kind: 'spot'; id?: string; spot: GridSpot } | { kind: 'gridFooter'; id?: never };
+  | PlanListItem
+  | { kind: 'spot'; id?: string; rowProps: SpotWeekRowProps }
+  | { kind: 'gridFooter'; id?: never; grid: SpotGrid };
 
-const GRID_TEXTS: Record<SpotSource, { title: string; footer?: string }> = {
-  favorites: { title: 'Favorite spots' },
-  nearest: { title: 'Nearest spots', footer: 'Tap Choose to star the spots you want here.' },
-  mapCenter: { title: 'This week', footer: 'Save spots on the map to compare them here.' },
-};
-
-function openSpotChoice() {
-  router.navigate('/best-times/spots');
-}
-
-function formatPageLabel(dates: LocalDate[], today: LocalDate): string {
-  const dayNames = dates.map((date) => (date === today ? 'Today' : formatWeekday(date)));
-  return `${dayNames[0]}–${dayNames.at(-1)}`;
+function listGridItems(grid: SpotGrid, pageIndex: number): Item[] {
+  const dates = grid.datePages[pageIndex]!;
+  const isLoading = grid.request.status === 'loading';
+  const spotItems = grid.spots.map((spot): Item => {
+    const week = grid.weeks?.get(spot.id);
+    return { kind: 'spot', id: spot.id, rowProps: { spot, week, dates, isLoading } };
+  });
+  return [...spotItems, { kind: 'gridFooter', grid }];
 }
 
 function RunRow({ run, today }: { run: PlannedRun; today: LocalDate }) {
@@ -56,25 +48,6 @@ function RunRow({ run, today }: { run: PlannedRun; today: LocalDate }) {
     >
       <VisitStatus visits={visits} />
     </Row>
-  );
-}
-
-function GridFooter({
-  grid: { request, nowMs, hiddenSpotCount, showAllSpots },
-}: {
-  grid: SpotGrid;
-}) {
-  const note = 'Highest wind and waves by daylight, computed tide, best window';
-  return (
-    <>
-      {hiddenSpotCount > 0 && (
-        <Row title={`Show ${hiddenSpotCount} more`} titleColor="action" onPress={showAllSpots} />
-      )}
-      <ListHeader>
-        <UpdateStatus subject="the forecast" data={request} nowMs={nowMs} notes={[note]} />
-      </ListHeader>
-      <LimitsRow />
-    </>
   );
 }
 
@@ -98,25 +71,12 @@ export function PlannerScreen() {
   const runs = useRecords('runs');
   const grid = useSpotGrid(today);
   const [pageIndex, setPageIndex] = useState(0);
-  const planItems = listPlanItems(plans, runs, today);
-  const items = useMemo((): Item[] => {
-    const spotItems = grid.spots.map((spot): Item => ({ kind: 'spot', id: spot.id, spot }));
-    return [...spotItems, { kind: 'gridFooter' }, ...planItems];
-  }, [grid.spots, planItems]);
+  const planItems = useMemo(() => listPlanItems(plans, runs, today), [plans, runs, today]);
   const hasPlans = planItems.length > 0;
 
   function renderItem({ item }: { item: Item }) {
-    if (item.kind === 'gridFooter') return <GridFooter grid={grid} />;
-    if (item.kind === 'spot') {
-      return (
-        <SpotWeekRow
-          spot={item.spot}
-          week={grid.weeks?.get(item.id)}
-          dates={grid.datePages[pageIndex]!}
-          isLoading={grid.request.status === 'loading'}
-        />
-      );
-    }
+    if (item.kind === 'spot') return <SpotWeekRow {...item.rowProps} />;
+    if (item.kind === 'gridFooter') return <GridFooter {...item.grid} />;
     return (
       <>
         {!!item.heading && <ListHeading title={item.heading} />}
@@ -126,27 +86,18 @@ export function PlannerScreen() {
     );
   }
 
-  const chooseAction = { label: 'Choose', onPress: openSpotChoice };
   const gridHeader = (
     <ListHeader>
       {planItems.some(({ endDate }) => endDate >= today) && (
         <PermissionPrompt message="Get a notice when a plan’s forecast moves outside your limits." />
       )}
-      <Section
-        {...GRID_TEXTS[grid.source]}
-        variant="plain"
-        action={grid.source === 'mapCenter' ? undefined : chooseAction}
-      >
-        <SegmentedControl
-          label="Days"
-          options={grid.datePages.map((dates, index) => ({
-            value: index,
-            label: formatPageLabel(dates, today),
-          }))}
-          value={pageIndex}
-          onChange={setPageIndex}
-        />
-      </Section>
+      <GridHeader
+        source={grid.source}
+        datePages={grid.datePages}
+        today={today}
+        pageIndex={pageIndex}
+        onPageChange={setPageIndex}
+      />
     </ListHeader>
   );
 
@@ -166,7 +117,7 @@ export function PlannerScreen() {
       }
     >
       <RecordList
-        data={items}
+        data={[...listGridItems(grid, pageIndex), ...planItems]}
         keyExtractor={({ kind, id }) => `${kind} ${id}`}
         getItemType={({ kind }) => kind}
         renderItem={renderItem}

@@ -20,8 +20,8 @@ import {
 } from '@/ui/theme';
 import { formatTimeRange } from '../bestTimes/windowText';
 import {
-  formatWaves,
   formatSustainedWind,
+  formatWaves,
   UNCHECKED_ADVISORIES_TEXT,
 } from '../forecast/forecastText';
 import { openBestTimes } from '../planRoutes';
@@ -64,25 +64,25 @@ function CellText(props: ComponentProps<typeof Text>) {
   );
 }
 
-function EmptyCell({ date, text }: { date: LocalDate; text: string }) {
-  const { colors } = useTheme();
-  return (
-    <View accessible style={[styles.cell, { backgroundColor: colors.fill }]}>
-      <CellText variant="label">{formatWeekday(date)}</CellText>
-      <CellText color="secondaryText">{text}</CellText>
-    </View>
-  );
-}
-
 function DayCell({ spot, day, timeZone }: { spot: GridSpot; day: SpotDay; timeZone: string }) {
   const { colors } = useTheme();
   const { units, formatQuantity } = useUnits();
   const { date, summary, tide } = day;
-  if (!summary) return <EmptyCell date={date} text="Day’s over" />;
+  if (!summary) {
+    return (
+      <View accessible style={[styles.cell, { backgroundColor: colors.fill }]}>
+        <CellText variant="label">{formatWeekday(date)}</CellText>
+        <CellText color="secondaryText">Day’s over</CellText>
+      </View>
+    );
+  }
 
   const { status, weather, window, exclusionText = 'No window' } = summary;
   const { color } = DAY_STYLES[status];
   const windText = formatSustainedWind(weather, units);
+  const waveText = weather.isSheltered
+    ? 'Sheltered'
+    : formatQuantity('height', weather.waveHeightFt);
   const windowText = window && formatTimeRange(window, timeZone);
   const label = joinText(
     [
@@ -112,11 +112,7 @@ function DayCell({ spot, day, timeZone }: { spot: GridSpot; day: SpotDay; timeZo
         <CellText variant="label">{formatWeekday(date)}</CellText>
         <Icon name={getDayIcon(status, weather)} size={18} color={color} />
       </View>
-      <CellText>{windText}</CellText>
-      <CellText>
-        {weather.isSheltered ? 'Sheltered' : formatQuantity('height', weather.waveHeightFt)}
-      </CellText>
-      <CellText>{formatTide(tide, timeZone)}</CellText>
+      <CellText>{[windText, waveText, formatTide(tide, timeZone)].join('\n')}</CellText>
       <CellText color={color} style={styles.statusText}>
         {windowText ?? exclusionText}
       </CellText>
@@ -125,26 +121,42 @@ function DayCell({ spot, day, timeZone }: { spot: GridSpot; day: SpotDay; timeZo
 }
 
 /** `week` is absent while it is being calculated. */
-type Props = { spot: GridSpot; week?: SpotWeek; dates: LocalDate[]; isLoading: boolean };
+export type SpotWeekRowProps = {
+  spot: GridSpot;
+  week?: SpotWeek;
+  dates: LocalDate[];
+  isLoading: boolean;
+};
 
-export function SpotWeekRow({ spot, week, dates, isLoading }: Props) {
+export function SpotWeekRow({ spot, week, dates, isLoading }: SpotWeekRowProps) {
+  const { colors } = useTheme();
+  // A forecast that is still downloading must not read as missing.
+  const days = (week?.days ?? []).filter(
+    ({ summary }) => !isLoading || summary?.status !== 'noForecast',
+  );
+
   function renderCell(date: LocalDate) {
-    const day = week?.days.find((candidate) => candidate.date === date);
-    const isPending = isLoading && day?.summary?.status === 'noForecast';
-    if (!week || !day || isPending) return <EmptyCell key={date} date={date} text="Loading…" />;
-    return <DayCell key={date} spot={spot} day={day} timeZone={week.timeZone} />;
+    const day = days.find((candidate) => candidate.date === date);
+    if (week && day) return <DayCell key={date} spot={spot} day={day} timeZone={week.timeZone} />;
+    return <View key={date} style={[styles.cell, { backgroundColor: colors.fill }]} />;
+  }
+
+  function renderNote() {
+    if (week?.isLand) return <Text variant="caption">No marine data at this point</Text>;
+    if (!week || days.length === 0) return <Text variant="caption">Loading…</Text>;
+    if (week.areAdvisoriesKnown) return null;
+    return (
+      <Text variant="caption" color="warning">
+        {UNCHECKED_ADVISORIES_TEXT}
+      </Text>
+    );
   }
 
   return (
     <View style={styles.row}>
       <View style={styles.rowHeader}>
         <Text variant="rowTitle">{spot.name}</Text>
-        {week?.isLand && <Text variant="caption">No marine data at this point</Text>}
-        {week && !week.isLand && !week.areAdvisoriesKnown && (
-          <Text variant="caption" color="warning">
-            {UNCHECKED_ADVISORIES_TEXT}
-          </Text>
-        )}
+        {renderNote()}
       </View>
       {!week?.isLand && <View style={styles.cells}>{dates.map(renderCell)}</View>}
     </View>

@@ -3,12 +3,12 @@ import type { TideExtreme } from '@domain/conditions/payloads';
 import type { Position } from '@domain/geo';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Steps } from '@domain/steps';
-import { addDays, getDayRange, getLocalDate, type LocalDate } from '@domain/time/localDates';
+import { getDayRange, getLocalDate, type LocalDate } from '@domain/time/localDates';
 import { getMidpointMs, type TimeRange } from '@domain/time/timeRange';
 import { formatWeekday } from '@domain/time/timeText';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import type { EntryLookup } from '@/conditions/cache/conditionsState';
-import type { Limits, LimitStatus } from '@/conditions/calculations/limits';
+import type { LimitStatus, Limits } from '@/conditions/calculations/limits';
 import { locateMarinePoint } from '@/conditions/calculations/marinePoint';
 import { selectTideStation } from '@/conditions/calculations/nearbyStations';
 import type { TidePrediction } from '@/conditions/calculations/tides';
@@ -21,7 +21,7 @@ import {
 } from '../bestTimes/assessHours';
 import type { LogPattern } from '../bestTimes/logPatterns';
 import { rankWindows } from '../bestTimes/rankWindows';
-import { computeTide, createWeekQuery, sampleWeek, WEEK_DAY_COUNT } from '../bestTimes/sampleHours';
+import { computeTide, createWeekQuery, listWeekDates, sampleWeek } from '../bestTimes/sampleHours';
 import { formatExclusion } from '../bestTimes/windowText';
 import { findSiteAdvisories } from '../forecast/assessment';
 import { getPlanVisit } from '../planTime';
@@ -147,8 +147,7 @@ export function listDatePages(
     second.lon < first.lon ? second : first,
   );
   const sunsetMs = getPlanVisit({ date: today }, westernmostSpot).endMs;
-  const weekDates = Array.from({ length: WEEK_DAY_COUNT }, (_, index) => addDays(today, index));
-  const dates = nowMs < sunsetMs ? weekDates : weekDates.slice(1);
+  const dates = listWeekDates(today).slice(nowMs < sunsetMs ? 0 : 1);
   const splitsWeekend = formatWeekday(dates[MAX_PAGE_DAY_COUNT]!) === 'Sun';
   const firstPageLength = splitsWeekend ? MAX_PAGE_DAY_COUNT - 1 : MAX_PAGE_DAY_COUNT;
   return [dates.slice(0, firstPageLength), dates.slice(firstPageLength)];

@@ -1,10 +1,10 @@
 import { calculateNightIntervals } from '@domain/astronomy/daylight';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
-import { addDays, getInstantMs, getLocalDate, getTimeOfDayMs } from '@domain/time/localDates';
+import { getInstantMs, getLocalDate, getTimeOfDayMs } from '@domain/time/localDates';
 import { isInRange } from '@domain/time/timeRange';
 import { calculateLimitFraction, type Limits } from '@/conditions/calculations/limits';
 import { compareByHazards } from '@/conditions/calculations/weather';
-import { WEEK_DAY_COUNT } from '../bestTimes/sampleHours';
+import { listWeekDates, WEEK_DAY_COUNT } from '../bestTimes/sampleHours';
 import type { Assessment, Assessor } from '../forecast/assessment';
 import { getDock, getRunTimeZone, listRunVisits, type RunTimes, type RunValues } from './itinerary';
 
@@ -61,8 +61,7 @@ export function rankDepartures(
   }
 
   const today = getLocalDate(nowMs, timeZone);
-  const dates = Array.from({ length: WEEK_DAY_COUNT }, (_, index) => addDays(today, index));
-  const departures = dates.flatMap((date) => {
+  const departures = listWeekDates(today).flatMap((date) => {
     const plannedMs = getInstantMs(date, getTimeOfDayMs(run.departAt, timeZone), timeZone);
     const candidates = listCandidates(plannedMs);
     return candidates.filter(isWithinLimits).sort(compareCandidates)[0] ?? candidates[0] ?? [];

@@ -8,7 +8,8 @@ import { addDays, getInstantMs, getLocalDate, type LocalDate } from '@domain/tim
 import { formatDuration } from '@domain/time/timeText';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import { getFuelLog } from '@/boats/boatRecords';
-import { createSpotFinder } from '@/catches/catchSpots';
+import { findLocationSpot } from '@/catches/catchSpots';
+import { formatRoundedQuantity } from '@/conditions/calculations/conditionsText';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecords } from '@/store/records';
@@ -30,7 +31,7 @@ export type NamedPosition = Position & { name: string };
 const MAX_DURATION_MS = 3 * DAY_MS;
 
 /** Bounds the size of the run's offline area and the cost of its forecast. */
-const MAX_ROUND_TRIP_NM = 600;
+const MAX_ONE_WAY_NM = 300;
 
 const DEFAULT_DEPARTURE_TIME_MS = 6 * HOUR_MS;
 const DEFAULT_DURATION_MS = 10 * HOUR_MS;
@@ -43,8 +44,9 @@ export const runFormSchema = runFields.superRefine((run, context) => {
   const durationMs = run.returnAt - run.departAt;
   const runningTimeMs = calculateRunningTimeMs(run);
 
-  if (calculateRoundTripNm(run) > MAX_ROUND_TRIP_NM) {
-    addIssue('destinationLat', `A run can go up to ${MAX_ROUND_TRIP_NM / 2} nautical miles out`);
+  if (calculateRoundTripNm(run) > 2 * MAX_ONE_WAY_NM) {
+    const metricText = formatRoundedQuantity('distance', MAX_ONE_WAY_NM, 'metric');
+    addIssue('destinationLat', `A run can go up to ${MAX_ONE_WAY_NM} nm (${metricText}) out`);
   } else if (durationMs <= 0) {
     addIssue('returnAt', 'The run must end after it starts');
   } else if (durationMs > MAX_DURATION_MS) {
@@ -107,7 +109,7 @@ export function createNamedPosition(
   position: Position & { spotId?: string },
 ): NamedPosition {
   const { lat, lon } = position;
-  const spot = createSpotFinder(getRecords(store, 'spots'))(position);
+  const spot = findLocationSpot(getRecords(store, 'spots'), position);
   return { lat, lon, name: spot?.name ?? suggestSpotName(position, getProfile(store).units) };
 }
 

@@ -48,6 +48,12 @@ describe('categories', () => {
     expect(calculateInsight('Tide stage', [{ tideStage: 'high' }, {}]).catchCount).toBe(1);
   });
 
+  test('counts the entered tide stage of a catch that has no snapshot yet', () => {
+    const catches = [buildRecord('catch-1', buildCatchFields({ tideStage: 'low' }))];
+    const [tideInsight] = runStepsSync(calculateInsights(catches, new Map(), 'imperial'));
+    expect(tideInsight.catchCount).toBe(1);
+  });
+
   test('uses the time of day at each catch’s position', () => {
     const caughtAt = Date.parse('2026-06-01T14:00Z');
     expect(

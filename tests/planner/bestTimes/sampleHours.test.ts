@@ -2,8 +2,7 @@ import { calculateSolunarPeriods } from '@domain/astronomy/solunar';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { getDayRange } from '@domain/time/localDates';
 import { groupByDay } from '@/planner/bestTimes/assessHours';
-import { sampleHours } from '@/planner/bestTimes/sampleHours';
-import { estimateSunMoonPeriods } from '@/planner/bestTimes/sunMoonPeriods';
+import { estimateSunMoonPeriods, sampleHours } from '@/planner/bestTimes/sampleHours';
 
 const TIME_ZONE = 'America/New_York';
 const OFF_TAMPA_BAY = { lat: 27.6, lon: -82.9 };

@@ -71,9 +71,9 @@ function ReadingCells({ editor, conditions, blankReasons }: ReadingsProps) {
     return name in entered ? 'You entered this' : undefined;
   }
 
-  function getCellProps(name: NumberReadingName, blankReason = blankReasons.weather) {
+  function getCellProps(name: NumberReadingName) {
     const { label, icon, quantity } = NUMBER_READINGS[name];
-    const detail = formatDetail(name, blankReason);
+    const detail = formatDetail(name, blankReasons[name === 'depthFt' ? 'depth' : 'weather']);
     return { label, icon, detail, ...formatQuantityParts(quantity, readings[name]) };
   }
 
@@ -89,7 +89,7 @@ function ReadingCells({ editor, conditions, blankReasons }: ReadingsProps) {
         detail={formatDetail('tideStage', blankReasons.tide)}
       />
       <StatCell
-        {...getCellProps('depthFt', blankReasons.depth)}
+        {...getCellProps('depthFt')}
         {...(isDepthCharted && { value: formatApproximateDepth(depthFt, units), unit: undefined })}
       />
       <StatCell {...getCellProps('sstF')} />

@@ -18,18 +18,18 @@ import { MissingRecord } from '@/ui/navigation/NotFound';
 import { Section } from '@/ui/Section';
 import {
   catchFormSchema,
+  confirmPersonalBest,
   confirmWeatherReplacement,
   saveCatchEdits,
+  suggestPersonalBest,
   type CatchValues,
 } from '../../catchActions';
 import type { CatchLocation } from '../../catchSpots';
-import { useCatchLocation } from '../../hooks/useCatchLocation';
 import { useSuggestions } from '../../hooks/useSuggestions';
-import { confirmPersonalBest, suggestPersonalBest } from '../../personalBestPrompts';
-import { SpeciesField } from '../SpeciesField';
+import { SpeciesField } from '../SpeciesInputs';
 import { CatchConditionsSection } from './CatchConditionsSection';
 import { CatchHeader } from './CatchHeader';
-import { CatchLocationField } from './CatchLocationField';
+import { CatchLocationField, useCatchLocation } from './CatchLocationField';
 import { CatchPhotosField } from './CatchPhotosField';
 
 const DISPOSITION_OPTIONS = [

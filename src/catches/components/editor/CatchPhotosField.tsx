@@ -10,7 +10,7 @@ import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
 import { useFieldValue, type EditorState } from '@/ui/forms/useEditor';
 import { createCatchLocation, type CatchValues } from '../../catchActions';
-import type { LocationEditor } from '../../hooks/useCatchLocation';
+import type { LocationEditor } from './CatchLocationField';
 
 function formatAppliedText({ time, position }: PhotoMetadata): string {
   if (!position) return 'The time is from the photo. It has no position, so check the location.';

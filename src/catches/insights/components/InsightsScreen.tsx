@@ -9,16 +9,20 @@ import { BarChart, type ChartBar } from '@/ui/charts/BarChart';
 import { useSteps } from '@/ui/hooks/useSteps';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
+import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { formatCatchCount } from '../../catchLog';
-import { CatchSummarySheet } from '../../components/CatchSummarySheet';
+import { FilteredCatchSheet, type FilteredCatches } from '../../components/CatchFilters';
 import { indexCatchConditions } from '../../snapshots/snapshotLookup';
-import { calculateInsights, type Insight } from '../calculateInsights';
-import { countDays } from '../catchSamples';
-import type { Category } from '../categories';
-import { MIN_CATCH_COUNT, MIN_DAY_COUNT } from '../findPattern';
+import {
+  calculateInsights,
+  MIN_CATCH_COUNT,
+  MIN_DAY_COUNT,
+  type Insight,
+} from '../calculateInsights';
+import { countDays, type Category } from '../categories';
 
 /** Only the list of baits can be longer. */
 const MAX_BAR_COUNT = 20;
@@ -118,7 +122,7 @@ function* summarizeCatches(
   return { insights, totalCatchCount: catches.length };
 }
 
-function Insights({ catches }: { catches: readonly Catch[] }) {
+function Insights({ catches }: FilteredCatches) {
   const { units } = useUnits();
   const snapshots = useRecords('catchConditions');
   const result = useSteps(
@@ -128,15 +132,15 @@ function Insights({ catches }: { catches: readonly Catch[] }) {
 
   const { insights, totalCatchCount } = result;
   return (
-    <>
+    <ScrollBody>
       <PatternSummary insights={insights} />
       {insights.map((insight) => (
         <InsightChart key={insight.title} insight={insight} totalCatchCount={totalCatchCount} />
       ))}
-    </>
+    </ScrollBody>
   );
 }
 
 export function InsightsScreen() {
-  return <CatchSummarySheet title="What Works" Summary={Insights} />;
+  return <FilteredCatchSheet title="What Works" Body={Insights} />;
 }

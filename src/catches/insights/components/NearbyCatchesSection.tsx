@@ -24,11 +24,11 @@ function formatSpeciesCounts(catches: readonly Catch[]): string {
 export function NearbyCatchesSection({ position: { lat, lon } }: { position: Position }) {
   const { formatQuantity } = useUnits();
   const allCatches = useRecords('catches');
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const catches = useMemo(
     () => findNearbyCatches(allCatches, { lat, lon }),
     [allCatches, lat, lon],
   );
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (catches.length === 0) return null;
 
   const radiusText = formatQuantity('distance', NEARBY_RADIUS_NM);

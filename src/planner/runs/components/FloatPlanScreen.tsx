@@ -27,7 +27,7 @@ import { findLastEdited } from '../runForm';
 const DEFAULT_OVERDUE_DELAY_HOURS = 2;
 
 /** A new float plan starts from the last one, except for what changes from trip to trip. */
-function useDefaultValues(run: PlannedRun): Partial<FloatPlanValues> {
+function useInitialDetails(run: PlannedRun): Partial<FloatPlanValues> {
   const ownPlan = useRecord('floatPlans', run.id);
   const lastPlan = findLastEdited(useRecords('floatPlans'));
   const isSameBoat = useRecord('runs', lastPlan?.runId)?.boatId === run.boatId;
@@ -62,12 +62,14 @@ function FloatPlanEditor({ run }: { run: PlannedRun }) {
   const store = useAppStore();
   const { units } = useUnits();
   const boat = useRecord('boats', run.boatId);
-  const editor = useEditor({ schema: floatPlanFormSchema, defaultValues: useDefaultValues(run) });
+  const editor = useEditor({ schema: floatPlanFormSchema, defaultValues: useInitialDetails(run) });
   const typedDelayHours = useFieldValue(editor, 'overdueDelayHours');
   const delayHours = floatPlanFormSchema.shape.overdueDelayHours.safeParse(typedDelayHours).data;
 
   async function sendFloatPlan(values: FloatPlanValues, initialValues: Partial<FloatPlanValues>) {
     await saveDetails(store, run.id, { values, initialValues });
+    // If the share sheet is cancelled, the next attempt is an edit of what is now stored.
+    editor.setDefaultValues(values);
     await requestNotificationPermission(store);
     const text = formatFloatPlan(values, run, boat, units);
     const isShared = await store.services.sharing.shareText('Float plan', text);

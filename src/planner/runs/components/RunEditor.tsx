@@ -96,9 +96,16 @@ function RunFields({ editor }: FieldsProps) {
           name="departAt"
           label="Leave"
           timeZone={timeZone}
+          isInitiallyTyped
           onChange={moveReturnDate}
         />
-        <DateTimeField editor={editor} name="returnAt" label="Back" timeZone={timeZone} />
+        <DateTimeField
+          editor={editor}
+          name="returnAt"
+          label="Back"
+          timeZone={timeZone}
+          isInitiallyTyped
+        />
       </Section>
       <Section footer="Speed and economy start from the boat’s recent trips. Waves on the bow and a full load lower both.">
         <BoatField editor={editor} />

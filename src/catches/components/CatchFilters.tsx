@@ -1,13 +1,20 @@
-import { useState } from 'react';
+import { useDeferredValue, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Catch } from '@domain/records/collections';
+import { formatNumber } from '@domain/text/numberText';
 import { addDays, type LocalDate } from '@domain/time/localDates';
 import { useRecord, useRecords } from '@/store/useRecords';
 import { Chip, Chips } from '@/ui/Chips';
 import { DatePicker } from '@/ui/DatePicker';
 import { useToday } from '@/ui/hooks/useNow';
+import { NoRecords } from '@/ui/List';
 import { OptionPicker } from '@/ui/OptionPicker';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Sheet } from '@/ui/Sheet';
+import { EmptyState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import {
+  filterCatches,
   formatCatchCount,
   getSeasonYear,
   listSeasons,
@@ -16,9 +23,25 @@ import {
   type CatchFilter,
   type DateRange,
 } from '../catchLog';
+import { openNewCatch } from '../catchRoutes';
 
 const INITIAL_RANGE_DAY_COUNT = 30;
 const CUSTOM_RANGE_LABEL = 'Custom dates';
+
+export function useFilteredCatches(
+  createInitialFilter?: (catches: readonly Catch[]) => CatchFilter,
+) {
+  const catches = useRecords('catches');
+  const spots = useRecords('spots');
+  const [filter, setFilter] = useState(() => createInitialFilter?.(catches) ?? {});
+  // Typed text appears before a long log is searched for it.
+  const appliedFilter = useDeferredValue(filter);
+  const matches = filterCatches(catches, appliedFilter, spots);
+  const totalText = formatCatchCount(catches.length);
+  const countText =
+    matches.length < catches.length ? `${formatNumber(matches.length)} of ${totalText}` : totalText;
+  return { matches, filter, appliedFilter, setFilter, countText, hasCatches: catches.length > 0 };
+}
 
 function formatDateRange(dates: DateRange): string {
   return getSeasonYear(dates) ?? CUSTOM_RANGE_LABEL;
@@ -67,9 +90,9 @@ function DateRangePickers({
   );
 }
 
-type Props = { filter: CatchFilter; onChange(filter: CatchFilter): void };
+type BarProps = { filter: CatchFilter; onChange(filter: CatchFilter): void };
 
-export function CatchFilterBar({ filter, onChange }: Props) {
+export function CatchFilterBar({ filter, onChange }: BarProps) {
   const { dates, species, spotId, isPersonalBest = false } = filter;
   const catches = useRecords('catches');
   const spots = useRecords('spots');
@@ -143,6 +166,57 @@ export function CatchFilterBar({ filter, onChange }: Props) {
         />
       )}
     </>
+  );
+}
+
+/** The empty state of a filtered list. `hasCatches` is true if the filter hides them all. */
+export function NoCatches({ hasCatches, onClear }: { hasCatches: boolean; onClear(): void }) {
+  return hasCatches ? (
+    <EmptyState
+      icon="filter-variant"
+      title="No matching catches"
+      message="No catch fits this search and these filters."
+      action={{ label: 'Clear Filters', onPress: onClear }}
+    />
+  ) : (
+    <NoRecords
+      collection="catches"
+      icon="fish"
+      color="catches"
+      title="No catches yet"
+      message="Add one here, or tap the fish on the map when you land one. Both work offline."
+      action={{ label: 'Add Catch', onPress: openNewCatch }}
+    />
+  );
+}
+
+/** `catches` are those that match `filter`. There is at least one. */
+export type FilteredCatches = { catches: readonly Catch[]; filter: CatchFilter };
+
+type SheetProps = {
+  title: string;
+  Body: ComponentType<FilteredCatches>;
+  createInitialFilter?(catches: readonly Catch[]): CatchFilter;
+};
+
+/** A screen that shows the catches that match its filters. */
+export function FilteredCatchSheet({ title, Body, createInitialFilter }: SheetProps) {
+  const { matches, filter, appliedFilter, setFilter, countText, hasCatches } =
+    useFilteredCatches(createInitialFilter);
+  return (
+    <Sheet
+      title={title}
+      subtitle={hasCatches ? countText : undefined}
+      toolbar={hasCatches && <CatchFilterBar filter={filter} onChange={setFilter} />}
+    >
+      {matches.length > 0 ? (
+        <Body catches={matches} filter={appliedFilter} />
+      ) : (
+        <ScrollBody>
+          <NoCatches hasCatches={hasCatches} onClear={() => setFilter({})} />
+        </ScrollBody>
+      )}
+    </Sheet>
   );
 }
 

@@ -1,5 +1,5 @@
 import { buildCatchConditionsFields, buildCatchFields } from '@tests/support/recordFields';
-import { formatCatchConditions, mergeCatchIntoPlan } from '@/planner/copyFromCatch';
+import { formatCatchConditions, mergeCatchIntoPlan } from '@/planner/planForm';
 
 const CATCH = buildCatchFields({
   species: 'Redfish',
