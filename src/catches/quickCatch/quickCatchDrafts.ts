@@ -24,6 +24,7 @@ export const quickCatchDraftsState = defineLocalState({
   scope: 'user',
   schema: z.array(draftSchema),
   defaultValue: [],
+  draftCollection: 'catches',
 });
 
 /** Drafts are not synchronized, so sign-out must not erase them. */
