@@ -1,6 +1,6 @@
 import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
-import { calculateDistanceNm, isInBounds, type Position } from '@domain/geo';
+import { calculateDistanceNm, type Position } from '@domain/geo';
 import { PROFILE_ID } from '@domain/records/account';
 import { latField, lonField } from '@domain/records/fields';
 import type { Unsubscribe } from '@/services/system';
@@ -13,15 +13,16 @@ import {
   createCamera,
   followPosition,
   getTargetRegion,
-  type MapCamera,
+  selectPosition,
   showPosition,
   startFollowing,
+  type MapCamera,
 } from './camera';
-import { createRegion, getRegionBounds, getViewCenter, LON_SPANS } from './regions';
+import { createRegion, getViewCenter, LON_SPANS, type ViewPadding } from './regions';
 import { getUserLocationState, requestUserFix } from './userLocation';
 
-// The part of the view between the search box and a half-height sheet, measured from the top.
-const UNCOVERED_FRACTIONS = { top: 0.16, center: 0.32, bottom: 0.48 };
+// The search bar and a half-height sheet.
+const SHEET_PADDING: ViewPadding = { top: 0.16, bottom: 0.52, side: 0 };
 
 // A center nearer than this to its initial position means that the user has not moved the map.
 const MIN_PAN_DISTANCE_NM = 0.5;
@@ -58,28 +59,19 @@ export function moveCamera(
   lonSpan?: number,
   { isAboveSheet = false } = {},
 ): void {
-  const topFraction = isAboveSheet ? UNCOVERED_FRACTIONS.center : undefined;
-  showPosition(getHomeCamera(store), position, lonSpan, topFraction);
+  showPosition(getHomeCamera(store), position, lonSpan, isAboveSheet ? SHEET_PADDING : undefined);
 }
 
-/** Moves the Conditions Map only if `position` is off screen or under a half-height sheet. */
-export function revealPosition(store: AppStore, position: Position): void {
-  const region = getTargetRegion(getHomeCamera(store));
-  const bounds = getRegionBounds(region);
-  const uncoveredBounds = {
-    ...bounds,
-    north: bounds.north - region.latSpan * UNCOVERED_FRACTIONS.top,
-    south: bounds.north - region.latSpan * UNCOVERED_FRACTIONS.bottom,
-  };
-  if (isInBounds(position, uncoveredBounds)) return;
-  moveCamera(store, position, undefined, { isAboveSheet: true });
+/** Shows the position of a half-height sheet above it. See `selectPosition`. */
+export function revealPosition(store: AppStore, position: Position): Unsubscribe {
+  return selectPosition(getHomeCamera(store), position, SHEET_PADDING);
 }
 
 /** Makes the Conditions Map follow the phone. By default it zooms in only from a wide view. */
-export function followUser(store: AppStore, lonSpan?: number): void {
+export function followUser(store: AppStore, lonSpan?: number, destination?: Position): void {
   const camera = getHomeCamera(store);
   const defaultSpan = Math.min(getTargetRegion(camera).lonSpan, LON_SPANS.area);
-  startFollowing(camera, getUserLocationState(store).position, lonSpan ?? defaultSpan);
+  startFollowing(camera, getUserLocationState(store).position, lonSpan ?? defaultSpan, destination);
 }
 
 /** Chooses the launch position, follows the phone and the home region, and stores each stop. */
@@ -97,6 +89,7 @@ export function startHomeCamera(store: AppStore): Unsubscribe {
   const isActive = () => !isStopped && !scope?.signal.aborted;
 
   function showAutomaticCenter(position: Position) {
+    if (camera.state.isFollowing) return;
     automaticCenter = position;
     showPosition(camera, position, LON_SPANS.area);
   }
@@ -115,8 +108,7 @@ export function startHomeCamera(store: AppStore): Unsubscribe {
     const position = await findLaunchPosition();
     const center = getViewCenter(getTargetRegion(camera));
     const hasUserPanned = calculateDistanceNm(center, automaticCenter) >= MIN_PAN_DISTANCE_NM;
-    if (!position || !isActive() || hasUserPanned || camera.state.isFollowing) return;
-    showAutomaticCenter(position);
+    if (position && isActive() && !hasUserPanned) showAutomaticCenter(position);
   }
 
   function followHomeRegion() {

@@ -35,6 +35,8 @@ export const SELECTED_PIN_SIZE = { width: 48, height: 54 };
 export const NAME_SIZE = { height: 18, maxWidth: 150, padding: 4, offset: DISC_SIZE / 2 + 2 };
 const NAME_CHARACTER_WIDTH = 7;
 const OVERLAP_DISTANCE = 32;
+// Includes the badges at the lower corners.
+const DISC_BOX = { width: 42, height: 36, offsetY: -4 };
 
 // Each name is one more native bitmap.
 const MAX_NAME_COUNT = 20;
@@ -92,8 +94,7 @@ export function placeMarkerNames(
   obstacles: readonly LabelBox[],
 ): { namedGroups: MarkerGroup[]; boxes: LabelBox[] } {
   const bounds = getRegionBounds(region);
-  const discSize = { width: OVERLAP_DISTANCE, height: DISC_SIZE };
-  const discBoxes = groups.map(({ position }) => ({ position, ...discSize }));
+  const discBoxes = groups.map(({ position }) => ({ position, ...DISC_BOX }));
   const reserveBox = createBoxAllocator(region, [...obstacles, ...discBoxes]);
   const namedGroups = groups
     .filter(({ name, position }) => name && isInBounds(position, bounds))

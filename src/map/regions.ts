@@ -11,7 +11,10 @@ import { clampNumber } from '@domain/numbers';
 import type { MapRegion } from '@/services/mapView';
 
 /** Widths of the view, in degrees of longitude. */
-export const LON_SPANS = { min: 0.002, spot: 0.08, area: 0.9, max: 80 };
+export const LON_SPANS = { min: 0.002, minFit: 0.02, spot: 0.08, area: 0.9, max: 80 };
+
+/** The covered edges of a view, as fractions of its height or, for each `side`, of its width. */
+export type ViewPadding = { top: number; bottom: number; side: number };
 
 const PORTRAIT_ASPECT_RATIO = 2;
 const MAX_ASPECT_RATIO = 2.5;
@@ -27,6 +30,20 @@ export function getRegionBounds({ lat, lon, latSpan, lonSpan }: MapRegion): Boun
     west,
     east: west + Math.min(360, lonSpan),
   };
+}
+
+/** Returns the part of `region` that `padding` leaves uncovered. */
+export function getUncoveredBounds(region: MapRegion, { top, bottom, side }: ViewPadding): Bounds {
+  const { centerY, height } = projectLatRange(region);
+  const latRange = unprojectLatRange({
+    centerY: centerY + (height * (bottom - top)) / 2,
+    height: height * (1 - top - bottom),
+  });
+  return getRegionBounds({
+    ...latRange,
+    lon: region.lon,
+    lonSpan: region.lonSpan * (1 - 2 * side),
+  });
 }
 
 export function getBoundsRegion({ south, west, north, east }: Bounds): MapRegion {
@@ -86,7 +103,7 @@ export function getEnclosingBounds(positions: readonly Position[]): Bounds | nul
 /** Returns a region that shows every position with a margin, or null for no positions. */
 export function fitRegionToPositions(
   positions: readonly Position[],
-  minSpan = LON_SPANS.spot / 4,
+  minSpan = LON_SPANS.minFit,
 ): MapRegion | null {
   const bounds = getEnclosingBounds(positions);
   if (!bounds) return null;

@@ -1,4 +1,4 @@
-import { calculateDistanceNm, getNmPerDegreeLon, METERS_PER_NM, type Position } from '@domain/geo';
+import { calculateDistanceNm, METERS_PER_NM, type Position } from '@domain/geo';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatMonthDay, formatTime } from '@domain/time/timeText';
 import { followUser } from '@/map/homeCamera';
@@ -9,8 +9,6 @@ import type { AppStore } from '@/store/appStore';
 import { getRecord } from '@/store/records';
 import { getNavigationState, setDestination, type Destination } from './navigationState';
 
-// At this width, a destination in any direction is clear of the controls of a small phone.
-const VIEW_WIDTH_PER_RANGE = 4.5;
 const MIN_GO_TO_LON_SPAN = 0.008;
 
 // A second tap at the same position saves no second spot.
@@ -23,17 +21,10 @@ export async function locateBoat(store: AppStore, timeoutMs?: number): Promise<F
   return requestUserFix(store, timeoutMs);
 }
 
-function calculateGoToLonSpan(from: Position, to: Position): number {
-  const nmPerDegreeLon = getNmPerDegreeLon(from.lat);
-  const lonSpan = (calculateDistanceNm(from, to) * VIEW_WIDTH_PER_RANGE) / nmPerDegreeLon;
-  return Math.max(MIN_GO_TO_LON_SPAN, lonSpan);
-}
-
 /** Also follows the boat, at a zoom that shows `destination`. */
 export function startGoTo(store: AppStore, destination: Destination): void {
-  const { position } = getUserLocationState(store);
   setDestination(store, destination);
-  followUser(store, position ? calculateGoToLonSpan(position, destination) : undefined);
+  followUser(store, MIN_GO_TO_LON_SPAN, destination);
 }
 
 /** Resolves to the id of a spot with a name such as "Mark, Jan 9, 6:05 am". */

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { MINUTE_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
 import { latField, lonField } from '@domain/records/fields';
+import { clearFocus } from '@/map/camera';
 import { followUser, getHomeCamera } from '@/map/homeCamera';
 import { getUserLocationState } from '@/map/userLocation';
 import { isAccurateFix, type LocationFix } from '@/services/location';
@@ -63,6 +64,7 @@ export const getMotionState = defineDeviceState(() => proxy({ isBoatMoving: fals
 /** Takes effect before it is stored, so that a full storage cannot prevent Man Overboard. */
 export function setDestination(store: AppStore, destination: Destination | null): void {
   getNavigationState(store).destination = destination && ref(destination);
+  if (!destination) clearFocus(getHomeCamera(store));
   setLocalState(store, destinationState, destination).catch((error) =>
     store.services.logger.logError('Store the destination', error),
   );

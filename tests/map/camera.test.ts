@@ -1,8 +1,12 @@
+import { movePosition } from '@domain/geo';
 import {
   beginGesture,
   createCamera,
   expandCluster,
+  focusPositions,
   followPosition,
+  selectPosition,
+  setCameraPadding,
   setCameraRegion,
   showPosition,
   startFollowing,
@@ -12,6 +16,7 @@ import { clusterItems } from '@/map/clusterItems';
 import { createRegion, getViewCenter, LON_SPANS } from '@/map/regions';
 
 const KODIAK = { lat: 57.8, lon: -152.4 };
+const SHEET_PADDING = { top: 0.1, bottom: 0.6, side: 0 };
 
 describe('zoomCamera', () => {
   test('keeps the center of a wide view', () => {
@@ -90,6 +95,106 @@ describe('a following camera', () => {
     showPosition(camera, EAST_OF_KODIAK);
 
     expect(camera.state.isFollowing).toBe(false);
+  });
+
+  test('stays on a selected position', () => {
+    selectPosition(camera, KODIAK, SHEET_PADDING);
+    followPosition(camera, EAST_OF_KODIAK);
+
+    expect(camera.state.region.lon).toBe(KODIAK.lon);
+  });
+
+  test('continues once the selection has ended', () => {
+    const endSelection = selectPosition(camera, KODIAK, SHEET_PADDING);
+    endSelection();
+    followPosition(camera, EAST_OF_KODIAK);
+
+    expect(camera.state.region.lon).toBe(EAST_OF_KODIAK.lon);
+  });
+});
+
+describe('with controls over most of the view', () => {
+  const PADDING = { top: 0.57, bottom: 0.32, side: 0.38 };
+  let camera;
+
+  beforeEach(() => {
+    camera = createCamera(createRegion(KODIAK, 1));
+  });
+
+  function panCamera() {
+    beginGesture(camera);
+    setCameraRegion(camera, { ...camera.state.region, lon: KODIAK.lon + 1 });
+  }
+
+  function expectUncovered(positions) {
+    const { lat, lon, latSpan, lonSpan } = camera.state.region;
+    for (const position of positions) {
+      const topFraction = 0.5 + (lat - position.lat) / latSpan;
+      expect(topFraction).toBeGreaterThan(PADDING.top);
+      expect(topFraction).toBeLessThan(1 - PADDING.bottom);
+      expect(Math.abs(position.lon - lon) / lonSpan).toBeLessThan(0.5 - PADDING.side);
+    }
+  }
+
+  test('focused positions move out from under controls that appear later', () => {
+    const positions = [KODIAK, movePosition(KODIAK, 45, 1)];
+    focusPositions(camera, positions);
+    setCameraPadding(camera, PADDING);
+
+    expectUncovered(positions);
+  });
+
+  test('a selected position stays visible after its sheet has closed', () => {
+    const endSelection = selectPosition(camera, KODIAK, SHEET_PADDING);
+    endSelection();
+    setCameraPadding(camera, PADDING);
+
+    expectUncovered([KODIAK]);
+  });
+
+  test.each([
+    ['a pan', panCamera],
+    ['a zoom', () => zoomCamera(camera, 1)],
+  ])('new controls do not move the camera after %s', (_gesture, moveCamera) => {
+    focusPositions(camera, [KODIAK]);
+    moveCamera();
+    const { region } = camera.state;
+    setCameraPadding(camera, PADDING);
+
+    expect(camera.state.region).toBe(region);
+  });
+
+  test.each([0, 90, 225])('the boat and a destination on %d° are visible', (bearingDeg) => {
+    const destination = movePosition(KODIAK, bearingDeg, 1);
+    startFollowing(camera, KODIAK, LON_SPANS.min, destination);
+    setCameraPadding(camera, PADDING);
+
+    expectUncovered([KODIAK, destination]);
+  });
+
+  test('the view widens as the boat runs away from its destination', () => {
+    const position = movePosition(KODIAK, 0, 0.5);
+    setCameraPadding(camera, PADDING);
+    startFollowing(camera, KODIAK, LON_SPANS.min, KODIAK);
+    followPosition(camera, position);
+
+    expectUncovered([KODIAK, position]);
+  });
+
+  test('the user can zoom in until the destination is out of view', () => {
+    startFollowing(camera, KODIAK, 1, movePosition(KODIAK, 90, 10));
+    zoomCamera(camera, 3);
+    followPosition(camera, KODIAK);
+
+    expect(camera.state.region.lonSpan).toBe(1 / 8);
+  });
+
+  test('the boat is visible although its destination is too far for any view', () => {
+    setCameraPadding(camera, PADDING);
+    startFollowing(camera, KODIAK, LON_SPANS.min, { lat: 25, lon: -80 });
+    followPosition(camera, KODIAK);
+
+    expect(camera.state.region.lon).toBe(KODIAK.lon);
   });
 });
 

@@ -2,6 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import {
+  followUser,
   getHomeCamera,
   getHomePosition,
   moveCamera,
@@ -87,6 +88,15 @@ test('the camera follows a home region that arrives by sync', async () => {
   await syncNow(device.store);
 
   expectCenter(device, BARNEGAT);
+});
+
+test('a home region from another phone does not take the map away from the boat', async () => {
+  const device = await createSecondDevice();
+  await launchMap(device, 'denied');
+  followUser(device.store);
+  await syncNow(device.store);
+
+  expect(getHomeCamera(device.store).state.isFollowing).toBe(true);
 });
 
 test('the first sync leaves a map that is centered on the phone', async () => {

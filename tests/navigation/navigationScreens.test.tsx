@@ -75,6 +75,15 @@ describe('while the map follows the boat', () => {
     expect((await findMap()).props.region.lon).toBe(-83.2);
   });
 
+  test('the camera still follows after a look at Spot Detail', async () => {
+    fireEvent(await findMap(), 'press', { lat: 27.4, lon: -82.9 });
+    await pressButton('Close');
+    await screen.findByLabelText('Stop following');
+    await reportFix({ ...RUNNING_WEST, lon: -83.2 });
+
+    expect((await findMap()).props.region.lon).toBe(-83.2);
+  });
+
   test('the screen stays awake until a pan ends following', async () => {
     const map = await findMap();
     expect(mockWakeLockTags.size).toBe(1);

@@ -1,5 +1,5 @@
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
-import { isInBounds, NM_PER_DEGREE_LAT, type Position } from '@domain/geo';
+import { isInBounds, NM_PER_DEGREE_LAT } from '@domain/geo';
 import { createBoxAllocator, type LabelBox } from '@/map/labelLayout';
 import { getRegionBounds } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
@@ -10,24 +10,38 @@ const MAX_STATION_COUNT = 12;
 
 const LABEL_SPACING = 16;
 
-/** The space of a label such as "↗ ~1.2 kt". */
-export function getStationBox(position: Position): LabelBox {
-  return { position, width: 92, height: 26 };
-}
+// The space of a label such as "↗ ≈1.2 kt".
+const LABEL_SIZE = { width: 92, height: 26 };
 
-/** Selects the current stations to label, nearest the center first. A wide view has none. */
-export function selectViewStations(region: MapRegion): NearbyStation[] {
+// Where a marker is on the station, the label goes below it, or else above it.
+const LABEL_OFFSETS_Y = [0, -36, 36];
+
+export type StationLabel = LabelBox & { station: NearbyStation };
+
+/** Lists the current stations in `region`. A wide view has none. */
+export function listViewStations(region: MapRegion): NearbyStation[] {
   if (selectTileLevel(region) === 'overview') return [];
   const bounds = getRegionBounds(region);
   const radiusNm = (Math.hypot(region.latSpan, region.lonSpan) / 2) * NM_PER_DEGREE_LAT;
-  // The order of the ids does not depend on the view, so a pan keeps most of the selection.
-  const candidates = findNearbyStations('current', region, radiusNm)
+  // The order of the ids does not depend on the view, so a pan keeps most of the labels.
+  return findNearbyStations('current', region, radiusNm)
     .filter((station) => isInBounds(station, bounds))
     .sort((first, second) => (first.id < second.id ? -1 : 1));
+}
 
-  const reserveBox = createBoxAllocator(region, [], LABEL_SPACING);
-  return candidates
-    .filter((station) => reserveBox(getStationBox(station)))
-    .sort((first, second) => first.distanceNm - second.distanceNm)
+/** Labels those of `stations` that have room beside `obstacles`, nearest the center first. */
+export function placeStationLabels(
+  stations: readonly NearbyStation[],
+  region: MapRegion,
+  obstacles: readonly LabelBox[],
+): StationLabel[] {
+  const reserveStationBox = createBoxAllocator(region, [], LABEL_SPACING);
+  const reserveLabelBox = createBoxAllocator(region, obstacles);
+  const listCandidates = (station: NearbyStation): StationLabel[] =>
+    LABEL_OFFSETS_Y.map((offsetY) => ({ ...LABEL_SIZE, station, position: station, offsetY }));
+  return stations
+    .filter((station) => reserveStationBox({ ...LABEL_SIZE, position: station }))
+    .flatMap((station) => listCandidates(station).find(reserveLabelBox) ?? [])
+    .sort((first, second) => first.station.distanceNm - second.station.distanceNm)
     .slice(0, MAX_STATION_COUNT);
 }

@@ -14,13 +14,12 @@ import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '@/ui/theme';
 import { CrosshairReadout } from '../layers/CrosshairReadout';
 import { LayerPanel } from '../layers/LayerPanel';
 import { useLayerSelection } from '../layers/layerSelection';
+import { CameraPaddingView, QUICK_CATCH_BUTTON_SIZE } from './CameraPaddingView';
 import { MapSummary } from './MapSummary';
 
 type Props = { camera: MapCamera; isUnderWay: boolean };
 
-export const QUICK_CATCH_BUTTON_SIZE = 64;
-
-// Under way in a shorter window, a panel with a slider would push the cards above it over the boat.
+// Under way in a shorter window, a panel with a slider would leave no room for the boat.
 const MIN_HEIGHTS_FOR_SLIDER = { withSummary: 740, withReadout: 840 };
 
 /** Raises controls that rest on the bottom safe-area inset by the height of the open sheet. */
@@ -59,7 +58,7 @@ export function BottomControls({ camera, isUnderWay }: Props) {
   const isSheetOpen = pathname !== '/';
   const showsPanel = !isSheetOpen || pathname === '/layers';
   const { height } = useWindowDimensions();
-  // The instruments take the readout's usual position above the crosshair.
+  // The instruments take the readout's usual position at the top.
   const showsReadout = useLayerSelection().selection.showsCrosshair && isUnderWay && !isSheetOpen;
   const minHeight = MIN_HEIGHTS_FOR_SLIDER[showsReadout ? 'withReadout' : 'withSummary'];
   const hasRoomForSlider = !isUnderWay || height >= minHeight;
@@ -79,11 +78,13 @@ export function BottomControls({ camera, isUnderWay }: Props) {
             </>
           )}
         </View>
-        <View style={[styles.centerColumn, isTrayOpen && styles.hidden]}>
-          {showsReadout && <CrosshairReadout hasCoordinates={false} />}
-          <MapSummary isHidden={isSheetOpen || !isUnderWay} isUnderWay />
-          {showsPanel && <LayerPanel showsControls={!isSheetOpen && hasRoomForSlider} />}
-        </View>
+        {!isTrayOpen && (
+          <CameraPaddingView edge="bottom" offset={bottom} style={styles.centerColumn}>
+            {showsReadout && <CrosshairReadout isNarrow />}
+            <MapSummary isHidden={isSheetOpen || !isUnderWay} isUnderWay />
+            {showsPanel && <LayerPanel showsControls={!isSheetOpen && hasRoomForSlider} />}
+          </CameraPaddingView>
+        )}
         <View style={styles.rightColumn}>
           <View style={isSheetOpen && styles.hidden}>
             <QuickCatchButton />
@@ -100,7 +101,9 @@ export function BottomControls({ camera, isUnderWay }: Props) {
             <LayersButton />
             {isUnderWay && <MarkButton labelPosition="beside" />}
           </View>
-          <CatchTray catchRecord={trayCatch} />
+          <CameraPaddingView edge="bottom" offset={bottom}>
+            <CatchTray catchRecord={trayCatch} />
+          </CameraPaddingView>
         </View>
       )}
     </>

@@ -160,7 +160,7 @@ export function ConditionsMapScreen() {
             </ConditionsMap>
           )}
           {isUnderWay && <ScreenWakeLock />}
-          {selection.showsCrosshair && <MapCrosshair hasReadout={!isUnderWay} />}
+          {selection.showsCrosshair && <MapCrosshair />}
           <TopControls isUnderWay={isUnderWay} />
           <BottomControls camera={camera} isUnderWay={isUnderWay} />
         </LayerViewProvider>

@@ -76,7 +76,7 @@ function PromptCard({
 }
 
 /** Shows only the most important prompt, since a second card would cover Quick Catch on a small phone. */
-export function MapPrompts({ isUnderWay }: { isUnderWay: boolean }) {
+export function MapPrompts({ showsTips }: { showsTips: boolean }) {
   const store = useAppStore();
   const pathname = usePathname();
   const isSignInExpired = useSyncStatus().failure === 'signInExpired';
@@ -103,7 +103,7 @@ export function MapPrompts({ isUnderWay }: { isUnderWay: boolean }) {
       />
     );
   }
-  if (isUnderWay || isTrayOpen) return null;
+  if (!showsTips || isTrayOpen) return null;
   if (isSetupOffered) {
     return (
       <PromptCard

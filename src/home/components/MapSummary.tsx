@@ -16,7 +16,7 @@ const CENTER_DEBOUNCE_MS = 800;
 /** A zone this near is a neighbor, so its advisories are shown before the boat enters it. */
 const MAX_BOAT_DISTANCE_NM = 1;
 
-/** A following camera holds the boat below the middle of the view, and the boat is its center. */
+/** The center of a following camera is the boat, wherever that is in the view. */
 function getCameraCenter(camera: MapCamera): Position {
   const { lat, lon } = camera.followedPosition ?? getViewCenter(camera.state.region);
   return { lat, lon };
@@ -37,7 +37,7 @@ function useDebouncedCenter(camera: MapCamera, isPaused: boolean) {
       setIsOutdated(false);
     }
     function scheduleUpdate() {
-      if (!isPaused) timer ??= setTimeout(updateCenter, CENTER_DEBOUNCE_MS);
+      if (!isPaused && timer === undefined) timer = setTimeout(updateCenter, CENTER_DEBOUNCE_MS);
     }
     function handleCameraStop() {
       // A camera that follows a fast boat never rests, so its moves do not restart the delay.

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InstrumentPanel } from '@/navigation/components/InstrumentPanel';
 import { SpotFilterNotice } from '@/spots/components/SpotFilterNotice';
+import { useLocalState } from '@/store/localState';
 import { RecordButton } from '@/trips/components/RecordButton';
 import { RecordingAlert } from '@/trips/components/RecordingAlert';
 import { FloatingButton, FloatingCard } from '@/ui/Floating';
@@ -10,8 +11,10 @@ import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, PRESSED_OPACITY, SCREEN_MARGIN } from '@/ui/theme';
 import { ToastOutlet } from '@/ui/Toast';
+import { CrosshairReadout } from '../layers/CrosshairReadout';
+import { layerSelectionState } from '../layers/layerSelection';
 import { SearchBar } from '../search/SearchBar';
-import { QUICK_CATCH_BUTTON_SIZE } from './BottomControls';
+import { CameraPaddingView, QUICK_CATCH_BUTTON_SIZE } from './CameraPaddingView';
 import { MapPrompts } from './MapPrompts';
 import { MapSummary } from './MapSummary';
 
@@ -39,8 +42,10 @@ export function TopControls({ isUnderWay }: { isUnderWay: boolean }) {
   const insets = useSafeAreaInsets();
   // Two controls open a modal, which iOS cannot present from under an open sheet.
   const isSheetOpen = usePathname() !== '/';
+  const { showsCrosshair } = useLocalState(layerSelectionState);
+  const top = insets.top + CONTROL_GAP;
   return (
-    <View style={[styles.controls, { top: insets.top + CONTROL_GAP }]}>
+    <CameraPaddingView edge="top" offset={top} style={[styles.controls, { top }]}>
       {isUnderWay && !isSheetOpen ? <InstrumentPanel /> : <SearchBar />}
       {!isSheetOpen && (
         <View style={styles.buttonRow}>
@@ -58,13 +63,14 @@ export function TopControls({ isUnderWay }: { isUnderWay: boolean }) {
         </View>
       )}
       <MapSummary isHidden={isSheetOpen || isUnderWay} />
+      {showsCrosshair && !isSheetOpen && !isUnderWay && <CrosshairReadout />}
       <View style={[styles.cards, isUnderWay && styles.narrowCards]}>
         <RecordingAlert />
-        <MapPrompts isUnderWay={isUnderWay} />
+        <MapPrompts showsTips={!isUnderWay && !showsCrosshair} />
         {!isSheetOpen && !isUnderWay && <SpotFilterNotice />}
       </View>
       <ToastOutlet style={isUnderWay && styles.coveringToast} />
-    </View>
+    </CameraPaddingView>
   );
 }
 

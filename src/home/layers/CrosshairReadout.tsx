@@ -34,8 +34,7 @@ import { Pressable } from '@/ui/Pressable';
 import { PRESSED_OPACITY } from '@/ui/theme';
 import { useSelectedLayerView } from './layerSelection';
 
-const CROSSHAIR_RADIUS = 32;
-const CARD_WIDTH = 264;
+const NARROW_COLUMNS = [{ width: '47%', paddingRight: 4 }, { width: '53%' }] as const;
 
 /** A valtio proxy, so that a frame of a pan renders nothing but the readout. */
 const getCrosshairState = defineSessionState(() => proxy<{ position?: Position }>({}));
@@ -62,7 +61,7 @@ function useCrosshairDepthFt(position: Position): number | undefined {
   return calculateDepth(position, getEntry)?.depthFt;
 }
 
-function useReadings(position: Position) {
+function useWaterReadings(position: Position) {
   const layerView = useSelectedLayerView();
   const { units } = useUnits();
   const sstTile = findTileAt(useImageTiles('sst', layerView), position);
@@ -80,16 +79,17 @@ function useReadings(position: Position) {
     },
     { label: 'Chlorophyll', text: formatValue('chlorophyll', chlorophyllMgM3) },
     { label: 'Depth', text: depthFt ? formatApproximateDepth(depthFt, units) : undefined },
-    { label: 'From you', text: useRangeAndBearing(position) },
   ];
 }
 
 /** Reads the water at the center of the map. A tap on it drops a pin. */
-export function CrosshairReadout({ hasCoordinates }: { hasCoordinates: boolean }) {
+export function CrosshairReadout({ isNarrow = false }: { isNarrow?: boolean }) {
   const openMapDetail = useOpenMapDetail();
   const region = useMapRegion();
-  const { position = getViewCenter(region) } = useSnapshot(getCrosshairState(useAppStore()));
-  const readings = useReadings(position);
+  const position = useSnapshot(getCrosshairState(useAppStore())).position ?? getViewCenter(region);
+  const waterReadings = useWaterReadings(position);
+  const rangeAndBearing = useRangeAndBearing(position);
+  const readings = [...waterReadings, { label: 'From you', text: rangeAndBearing }];
   const spokenReadings = readings.map(({ label, text }) => `${label} ${text ?? 'not available'}`);
 
   return (
@@ -100,17 +100,22 @@ export function CrosshairReadout({ hasCoordinates }: { hasCoordinates: boolean }
       style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
     >
       <FloatingCard isOpaque style={styles.card}>
-        {readings.map(({ label, text = MISSING_VALUE }, index) => (
-          <View key={label} style={index % 2 === 0 ? styles.leftReading : styles.rightReading}>
+        {(isNarrow ? readings : waterReadings).map(({ label, text = MISSING_VALUE }, index) => (
+          <View key={label} style={isNarrow ? NARROW_COLUMNS[index % 2] : styles.wideReading}>
             <PanelText variant="axis">{label}</PanelText>
             <PanelText variant="label" numberOfLines={1} adjustsFontSizeToFit>
               {text}
             </PanelText>
           </View>
         ))}
-        {hasCoordinates && (
-          <View style={styles.coordinates}>
-            <PanelText variant="axis">{formatCoordinates(position)}</PanelText>
+        {!isNarrow && (
+          <View style={styles.footer}>
+            <PanelText variant="axis" style={styles.coordinates}>
+              {formatCoordinates(position)}
+            </PanelText>
+            <PanelText variant="axis" color="text">
+              {rangeAndBearing}
+            </PanelText>
             <Icon name="chevron-right" size={16} color="action" />
           </View>
         )}
@@ -119,44 +124,21 @@ export function CrosshairReadout({ hasCoordinates }: { hasCoordinates: boolean }
   );
 }
 
-/** Marks the center of the Conditions Map. */
-export function MapCrosshair({ hasReadout }: { hasReadout: boolean }) {
-  const isSheetOpen = usePathname() !== '/';
-  if (isSheetOpen) return null;
-  return (
-    <>
-      <Crosshair />
-      {hasReadout && (
-        <View style={styles.readout}>
-          <CrosshairReadout hasCoordinates />
-        </View>
-      )}
-    </>
-  );
+/** Marks the center of the Conditions Map while no sheet is open. */
+export function MapCrosshair() {
+  return usePathname() === '/' ? <Crosshair /> : null;
 }
 
 const styles = StyleSheet.create({
-  readout: {
-    position: 'absolute',
-    alignSelf: 'center',
-    bottom: '50%',
-    marginBottom: CROSSHAIR_RADIUS,
-    width: CARD_WIDTH,
-  },
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: 4,
     borderRadius: 18,
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     paddingVertical: 6,
   },
-  leftReading: { width: '47%', paddingRight: 4 },
-  rightReading: { width: '53%' },
-  coordinates: {
-    width: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  wideReading: { flexGrow: 1, paddingRight: 4 },
+  footer: { width: '100%', flexDirection: 'row', alignItems: 'center' },
+  coordinates: { flex: 1 },
 });

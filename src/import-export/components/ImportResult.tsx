@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { joinText } from '@domain/text/joinText';
 import { formatCount, formatNumber } from '@domain/text/numberText';
-import { showRegion } from '@/map/camera';
+import { focusPositions } from '@/map/camera';
 import { getHomeCamera } from '@/map/homeCamera';
-import { fitRegionToPositions } from '@/map/regions';
 import { listAddedIds } from '@/store/additions';
 import { getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
@@ -73,8 +72,7 @@ export function ImportResult({ lastImport, onResume, onUndo, onDone }: Props) {
   }
 
   function showSpotsOnMap() {
-    const region = fitRegionToPositions(listAddedRecords('spots'));
-    if (region) showRegion(getHomeCamera(store), region);
+    focusPositions(getHomeCamera(store), listAddedRecords('spots'));
     router.dismissTo('/');
   }
 

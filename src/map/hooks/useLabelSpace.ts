@@ -3,7 +3,7 @@ import { proxy, ref, useSnapshot } from 'valtio';
 import type { LabelBox } from '../labelLayout';
 
 /** Labels of each kind keep clear of the kinds before it. A map draws each kind at most once. */
-const LABEL_KINDS = ['destination', 'station', 'marker', 'place', 'value', 'contour'] as const;
+const LABEL_KINDS = ['destination', 'marker', 'station', 'place', 'value', 'contour'] as const;
 
 type LabelKind = (typeof LABEL_KINDS)[number];
 

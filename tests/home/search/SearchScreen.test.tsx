@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { fillField, findMap, pressButton, renderApp } from '@tests/support/renderApp';
 import { buildWreck, setBundledWrecks } from '@tests/support/wrecks';
@@ -58,6 +59,21 @@ test('a result moves the map to its position', async () => {
 
   await waitFor(() => expect(map.props.region.lon).toBeCloseTo(-73.5));
   expect(map.props.region.lat).toBeCloseTo(40, 1);
+});
+
+test('after its sheet closes, a result moves out from under the controls at the top', async () => {
+  const controlsHeight = 0.4 * Dimensions.get('window').height;
+  await enterQuery('gray tern');
+  await pressButton(/Gray Tern/);
+  await screen.findByText('Save as spot');
+  await pressButton('Close');
+
+  fireEvent(await screen.findByText('Start Trip'), 'layout', {
+    nativeEvent: { layout: { height: controlsHeight } },
+  });
+
+  const { lat, latSpan } = (await findMap()).props.region;
+  expect(0.5 + (lat - 40) / latSpan).toBeCloseTo(0.7, 1);
 });
 
 test('a canyon is shown in a wide view', async () => {

@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Station } from '@domain/conditions/stations';
+import type { NearbyStation, Station } from '@domain/conditions/stations';
 import { DAY_MS } from '@domain/durations';
 import { floorToMultiple } from '@domain/numbers';
 import { joinText } from '@domain/text/joinText';
-import { useReservedBoxes } from '@/map/hooks/useLabelSpace';
+import { useLabelObstacles, useReservedBoxes } from '@/map/hooks/useLabelSpace';
+import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useServices } from '@/services/ServicesContext';
 import { useAppStore } from '@/store/StoreContext';
@@ -22,7 +23,7 @@ import {
 import { FORECAST_DURATION_MS } from '../../calculations/forecast';
 import { listCurrentKeys } from '../../calculations/requiredKeys';
 import { DirectionArrow } from '../../components/DirectionArrow';
-import { getStationBox } from '../viewStations';
+import { placeStationLabels } from '../viewStations';
 
 const KIND_NAMES = { flood: 'Flood', ebb: 'Ebb', slack: 'Slack' };
 
@@ -34,7 +35,7 @@ function useLocalPrediction(stationId: string): CurrentPrediction | undefined {
   useEffect(() => {
     const station = { id: stationId };
     // Predicting the slider's whole range keeps the work out of a step.
-    const range = { startMs, endMs: startMs + FORECAST_DURATION_MS };
+    const range = { startMs, endMs: startMs + DAY_MS + FORECAST_DURATION_MS };
     let isMounted = true;
     void readCachedConditions(store, listCurrentKeys(station, range)).then((getEntry) => {
       if (isMounted) setPrediction(createCurrentPrediction(station, range, getEntry));
@@ -46,7 +47,9 @@ function useLocalPrediction(stationId: string): CurrentPrediction | undefined {
   return prediction;
 }
 
-function StationMarker({ station, timeMs }: { station: Station; timeMs: number }) {
+type MarkerProps = { station: Station; offsetY?: number; timeMs: number };
+
+function StationMarker({ station, offsetY = 0, timeMs }: MarkerProps) {
   const { Marker } = useServices().map;
   const { mode, colors } = useTheme();
   const { formatQuantity } = useUnits();
@@ -58,21 +61,28 @@ function StationMarker({ station, timeMs }: { station: Station; timeMs: number }
   const kindName = KIND_NAMES[current.kind];
   const isSlack = current.kind === 'slack';
   const reading = isSlack ? kindName : formatQuantity('speed', current.speedKt);
-  const label = prediction.isComputed ? `~${reading}` : reading;
+  const label = prediction.isComputed ? `≈${reading}` : reading;
   const towardDeg = isSlack ? undefined : current.towardDeg;
   const description = joinText(
-    [kindName, reading, formatDirection(towardDeg), prediction.isComputed && '(computed)'],
+    [
+      kindName,
+      !isSlack && reading,
+      formatDirection(towardDeg),
+      prediction.isComputed && '(computed)',
+    ],
     ' ',
   );
+  // The marker is centered on the station, so a margin moves the label by half of its size.
+  const offsetStyle = offsetY < 0 ? { marginTop: -2 * offsetY } : { marginBottom: 2 * offsetY };
 
   return (
     <Marker
       position={station}
       accessibilityLabel={`Tidal current at ${station.name}: ${description}`}
-      contentKey={[mode, label, towardDeg].join()}
+      contentKey={[mode, label, towardDeg, offsetY].join()}
       onPress={() => openMapDetail({ pathname: '/conditions', lat: station.lat, lon: station.lon })}
     >
-      <View style={styles.target}>
+      <View style={[styles.target, offsetStyle]}>
         <View
           style={[styles.pill, { backgroundColor: colors.grouped, borderColor: colors.divider }]}
         >
@@ -86,11 +96,13 @@ function StationMarker({ station, timeMs }: { station: Station; timeMs: number }
   );
 }
 
-export function StationCurrents({ stations, timeMs }: { stations: Station[]; timeMs: number }) {
-  const boxes = useMemo(() => stations.map(getStationBox), [stations]);
-  useReservedBoxes('station', boxes);
-  return stations.map((station) => (
-    <StationMarker key={station.id} station={station} timeMs={timeMs} />
+type Props = { stations: NearbyStation[]; timeMs: number };
+
+export function StationCurrents({ stations, timeMs }: Props) {
+  const labels = placeStationLabels(stations, useMapRegion(), useLabelObstacles('station'));
+  useReservedBoxes('station', labels);
+  return labels.map(({ station, offsetY }) => (
+    <StationMarker key={station.id} station={station} offsetY={offsetY} timeMs={timeMs} />
   ));
 }
 

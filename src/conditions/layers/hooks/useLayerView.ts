@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { useSnapshot } from 'valtio';
-import type { Station } from '@domain/conditions/stations';
+import type { NearbyStation } from '@domain/conditions/stations';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import type { MapRegion } from '@/services/mapView';
 import { useAppStore } from '@/store/StoreContext';
@@ -14,7 +14,7 @@ import type { LayerScene, OceanLayer } from '../layerTypes';
 import { OCEAN_LAYERS, type OceanLayerId } from '../oceanLayers';
 import { measureVisibleRanges } from '../scaleRanges';
 import type { TimelineStep } from '../timeline';
-import { selectViewStations } from '../viewStations';
+import { listViewStations } from '../viewStations';
 import { getLoadedBounds, type LoadedTile } from '../viewTiles';
 import { useTimelineTiles, type TimelineTiles } from './useTimelineTiles';
 import { useViewTiles } from './useViewTiles';
@@ -32,10 +32,11 @@ export type LayerView = TimelineTiles & {
   defaultRange: ValueRange;
   hasCustomRange: boolean;
   breaks: Breaks;
-  currentStations: Station[];
+  currentStations: NearbyStation[];
 };
 
 const NO_LINES: BreakLine[] = [];
+const NO_STATIONS: NearbyStation[] = [];
 
 /** Detects the breaks in the SST image of `step`. With no `sensitivity`, it loads nothing. */
 function useBreaks(region: MapRegion, step?: TimelineStep, sensitivity?: BreakSensitivity): Breaks {
@@ -79,10 +80,7 @@ export function useLayerView(
   const region = useMapRegion();
   const { customRanges } = useSnapshot(getLayerState(useAppStore()));
   const layer = layerId && OCEAN_LAYERS[layerId];
-  const currentStations = useMemo(
-    () => (layer?.showsCurrentStations ? selectViewStations(region) : []),
-    [layer, region],
-  );
+  const currentStations = layer?.showsCurrentStations ? listViewStations(region) : NO_STATIONS;
   const timelineTiles = useTimelineTiles(layer, region, currentStations.length > 0);
   const { tiles, newestTiles, step, timeMs } = timelineTiles;
   const breaks = useBreaks(region, step, layer?.allowsBreaks ? breakSensitivity : undefined);
