@@ -1,4 +1,4 @@
-import { reportProgress, type ProgressOptions } from '@domain/steps';
+import { reportProgress, scaleSteps, type ProgressOptions, type Steps } from '@domain/steps';
 
 /** One part of a long task. `estimatedMs` sets only its share of the progress. */
 export type Stage = { estimatedMs: number; runStage(options: ProgressOptions): Promise<void> };
@@ -23,12 +23,37 @@ export async function runStages(
 /** Visits one item at a time, so that only one item's data is in memory, until `signal` aborts. */
 export async function visitItems<Item>(
   items: readonly Item[],
-  visitItem: (item: Item) => Promise<void>,
+  visitItem: (item: Item, index: number) => Promise<void>,
   { onProgress, signal }: ProgressOptions,
 ): Promise<void> {
   for (const [index, item] of items.entries()) {
     if (signal?.aborted) return;
-    await visitItem(item);
+    await visitItem(item, index);
     await reportProgress((index + 1) / items.length, onProgress);
   }
+}
+
+/** Returns a stage that calls `visitItem`, which takes about `itemMs`, for each of `items`. */
+export function createItemStage<Item>(
+  items: readonly Item[],
+  itemMs: number,
+  visitItem: (item: Item, index: number) => Promise<void>,
+): Stage {
+  return {
+    estimatedMs: items.length * itemMs,
+    runStage: (options) => visitItems(items, visitItem, options),
+  };
+}
+
+/** Returns the result of the steps of each item. Each item has an equal share of the progress. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  createSteps: (item: Item) => Steps<Result>,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const [index, item] of items.entries()) {
+    const steps = scaleSteps(createSteps(item), index / items.length, (index + 1) / items.length);
+    results.push(yield* steps);
+  }
+  return results;
 }

@@ -1,4 +1,3 @@
-import { zipSync } from 'fflate';
 import { InputError } from '@domain/InputError';
 import {
   runSteps,
@@ -21,9 +20,11 @@ import {
   ZIP_SIGNATURE,
   type ArchiveEntry,
 } from '../parsing/zipArchive';
+import { mapInSteps } from '../stages';
 import type { TableKind } from '../tables/columnRoles';
 import { parseCsvTable } from '../tables/parseCsvTable';
 import { readTable } from '../tables/readTable';
+import type { WorkbookParts } from '../tables/readWorkbook';
 import type { Table } from '../tables/table';
 import {
   findLayoutError,
@@ -91,7 +92,13 @@ function identifyTextFormat(start: string): TextFormat {
 }
 
 function* parseText(rawText: string, knownFormat?: TextFormat): Steps<ImportSource> {
-  const text = rawText.replace(/^\ufeff|\0/g, '').replace(/\r\n?/g, '\n');
+  // Decoding a large file was a step of its own.
+  yield 0;
+  const text = rawText
+    .replace(/^\ufeff/, '')
+    .replaceAll('\0', '')
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n');
   const start = rawText.trimStart().slice(0, FORMAT_SEARCH_LENGTH);
   if (!start) throw new InputError(EMPTY_FILE_MESSAGE);
   if (isBinaryData(start)) {
@@ -105,35 +112,26 @@ function* parseText(rawText: string, knownFormat?: TextFormat): Steps<ImportSour
   return { kind: 'entries', entries: yield* parseDocument(text) };
 }
 
-function* parseWorkbookBytes(bytes: Uint8Array): Steps<ImportSource> {
-  // The library blocks until it has read every sheet, so the progress is drawn first.
+function* parseWorkbookFile(file: Uint8Array | WorkbookParts): Steps<ImportSource> {
+  // Loading the library blocks, so the progress is drawn first.
   yield 0;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loads on first use.
   const workbookModule: typeof import('../tables/parseWorkbook') = require('../tables/parseWorkbook');
-  return createTableSource(yield* workbookModule.parseWorkbook(bytes));
+  return createTableSource(yield* workbookModule.parseWorkbook(file));
 }
 
-/** The workbook library inflates with no limit, so it gets an uncompressed copy of the archive. */
-function* copyWorkbookParts(archive: Uint8Array, entries: ArchiveEntry[]): Steps<Uint8Array> {
+function* extractWorkbookParts(archive: Uint8Array, entries: ArchiveEntry[]): Steps<WorkbookParts> {
   const partEntries = entries.filter(({ path }) => WORKBOOK_PART_PATTERN.test(path));
-  const parts: Record<string, Uint8Array> = {};
-  for (const [index, entry] of partEntries.entries()) {
-    const steps = extractArchiveEntry(archive, entry);
-    parts[entry.path] = yield* scaleSteps(
-      steps,
-      index / partEntries.length,
-      (index + 1) / partEntries.length,
-    );
-  }
-  return zipSync(parts, { level: 0 });
+  const contents = yield* mapInSteps(partEntries, (entry) => extractArchiveEntry(archive, entry));
+  return Object.fromEntries(partEntries.map(({ path }, index) => [path, contents[index]!]));
 }
 
 /** Recognizes each format that is a ZIP archive by the paths that it contains. */
 function* parseArchive(archive: Uint8Array): Steps<ImportSource> {
   const entries = listArchiveEntries(archive, MAX_EXPANDED_SIZE_MB);
   if (entries.some(({ path }) => WORKBOOK_PATH_PATTERN.test(path))) {
-    const workbook = yield* scaleSteps(copyWorkbookParts(archive, entries), 0, EXTRACTION_FRACTION);
-    return yield* scaleSteps(parseWorkbookBytes(workbook), EXTRACTION_FRACTION, 1);
+    const parts = yield* scaleSteps(extractWorkbookParts(archive, entries), 0, EXTRACTION_FRACTION);
+    return yield* scaleSteps(parseWorkbookFile(parts), EXTRACTION_FRACTION, 1);
   }
   const kmlEntry = entries.find(({ path }) => /\.kml$/i.test(path));
   if (kmlEntry) {
@@ -146,7 +144,7 @@ function* parseArchive(archive: Uint8Array): Steps<ImportSource> {
 /** Recognizes the format by content, because Mail renames files and Android often gives no name. */
 export function* parseFileBytes(bytes: Uint8Array): Steps<ImportSource> {
   if (hasSignature(bytes, ZIP_SIGNATURE)) return yield* parseArchive(bytes);
-  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return yield* parseWorkbookBytes(bytes);
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return yield* parseWorkbookFile(bytes);
   if (isHumminbirdFile(bytes))
     return { kind: 'entries', entries: yield* parseHumminbirdFile(bytes) };
   if (isLowranceFile(bytes)) return { kind: 'entries', entries: yield* parseLowranceFile(bytes) };

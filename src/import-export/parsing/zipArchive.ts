@@ -29,8 +29,8 @@ const ZIP64_PLACEHOLDER = 0xffffffff;
 const ZIP64_EXTRA_FIELD_ID = 1;
 const ENCRYPTED_FLAG = 1;
 const STORED_METHOD = 0;
-// Deflate expands at most 1,032 times, so one chunk allocates at most 17 MB.
-const CHUNK_LENGTH = 16 * 1024;
+// Deflate expands at most 1,032 times, so one chunk allocates at most 9 MB.
+const CHUNK_LENGTH = 8 * 1024;
 const ESCAPING_PATH_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)|\0/i;
 
 /** A `Uint8Array`, or a reader of byte ranges for an archive that is too large for memory. */

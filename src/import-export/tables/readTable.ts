@@ -15,7 +15,7 @@ import { parseColorName, parseSymbolName } from '../plotterSymbols';
 import { readCatchRow } from './readCatchRow';
 import { createExtraCellsError, readRowPosition } from './readRowPosition';
 import { createRowReaderFactory, parseYesOrNo, type RowReader } from './rowReader';
-import { formatColumnLetters, matchesMajority, type Table } from './table';
+import { formatColumnLetters, matchesMajority, type Table, type TableRow } from './table';
 import {
   createTableLayout,
   findLayoutError,
@@ -23,6 +23,7 @@ import {
   type TableLayout,
 } from './tableLayout';
 
+const ROWS_PER_STEP = 200;
 // What plotters and databases write when they have no sounding.
 const NO_DEPTH_PATTERN = /^(0|65535|99999|-999|-9999|-32768)([.,]0+)?$/;
 // An hour from 1 to 12 with no leading zero, "am" or "pm".
@@ -129,6 +130,7 @@ export function* readTable(
   const layout = createTableLayout(tables, choices, units);
   const result = { ...createParsedEntries(), layout };
   if (findLayoutError(layout)) return result;
+  yield 0;
 
   result.warnings.push(...findLayoutWarnings(tables, layout));
   for (const { row, reason } of layout.excludedRows) {
@@ -137,12 +139,13 @@ export function* readTable(
 
   const createRowReader = createRowReaderFactory(layout, units);
   const valueErrors: string[] = [];
-  yield* forEachInSteps(layout.rows, (row) => {
+  function readRow(row: TableRow): void {
     const reader = createRowReader(row);
     addRow(result, reader);
     if (result.skippedEntries.at(-1)?.label === reader.label) return;
     valueErrors.push(...reader.valueErrors.map((valueError) => `${reader.label}: ${valueError}`));
-  });
+  }
+  yield* forEachInSteps(layout.rows, readRow, ROWS_PER_STEP);
   if (valueErrors.length > 0) {
     result.warnings.push(
       `${formatCount(valueErrors.length, 'value')} will go in the notes instead. ${valueErrors[0]}`,
