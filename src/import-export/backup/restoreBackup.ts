@@ -19,7 +19,7 @@ import { defineLocalState, setLocalState } from '@/store/localState';
 import { getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
 import { getDeviceId } from '@/store/session';
 import { assertSessionOpen, getSessionScope, type SessionScope } from '@/store/sessionScope';
-import { runStages, visitItems, type Stage } from '../stages';
+import { createItemStage, runStages } from '../stages';
 import { restoreDeletedDefaults } from './deletedDefaults';
 import { readPhotoFile, readRecordFile, type Backup, type RecordFile } from './readBackup';
 
@@ -146,17 +146,9 @@ export async function restoreBackup(
   const { manifest, recordFiles, photos } = backup;
   const scope = getSessionScope(store);
   const job: RestoreJob = { store, scope, backup, counts: {} };
-  const stages: Stage[] = [
-    {
-      estimatedMs: recordFiles.length * ESTIMATED_RECORD_FILE_MS,
-      runStage: (stageOptions) =>
-        visitItems(recordFiles, (file) => restoreRecordFile(job, file), stageOptions),
-    },
-    {
-      estimatedMs: photos.length * ESTIMATED_PHOTO_MS,
-      runStage: (stageOptions) =>
-        visitItems(photos, (photo) => restorePhoto(job, photo), stageOptions),
-    },
+  const stages = [
+    createItemStage(recordFiles, ESTIMATED_RECORD_FILE_MS, (file) => restoreRecordFile(job, file)),
+    createItemStage(photos, ESTIMATED_PHOTO_MS, (photo) => restorePhoto(job, photo)),
   ];
 
   await setLocalState(store, isRestoreUnfinishedState, true);

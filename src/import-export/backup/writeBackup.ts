@@ -1,4 +1,5 @@
-import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { buf as calculateCrc32 } from 'crc-32';
+import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import { splitIntoChunks } from '@domain/arrays';
 import { SECOND_MS } from '@domain/durations';
 import { getDescriptor, type CollectionName } from '@domain/records/collections';
@@ -17,9 +18,9 @@ import { reportFailure } from '@/store/errors';
 import { loadLargeField } from '@/store/loadLargeField';
 import { getRecords } from '@/store/records';
 import { getCorrectedTimeMs } from '@/store/serverClock';
-import { EXPORT_FILES } from '../exporting/exportFiles';
+import { EXPORT_FILES, writeText } from '../exporting/exportFiles';
 import { addOmission, waitUnlessCancelled, type ExportJob } from '../exporting/exportJob';
-import { runStages, visitItems, type Stage } from '../stages';
+import { createItemStage, runStages, visitItems, type Stage } from '../stages';
 import {
   BACKUP_COLLECTIONS,
   BACKUP_VERSION,
@@ -35,7 +36,9 @@ const RECORD_FILE_TEXT_LENGTH = 100_000;
 const RECORDS_PER_STEP = 500;
 const LARGE_RECORDS_PER_STEP = 5;
 const ESTIMATED_RECORD_STEP_MS = 10;
-const ESTIMATED_PHOTO_MS = 40;
+const ESTIMATED_PHOTO_MS = 20;
+const ESTIMATED_GPX_TRACK_MS = 15;
+const ESTIMATED_EXPORT_FILE_MS = 200;
 const CONCURRENT_PHOTO_COUNT = 3;
 const PHOTO_TIMEOUT_MS = 90 * SECOND_MS;
 // After this many, the connection is treated as lost and only this device's photos are exported.
@@ -45,15 +48,23 @@ type BackupJob = ExportJob & { zip: Zip; manifest: Manifest };
 
 type ExportedRecord = RecordContent & { id: string };
 
-/** Entries are not compressed: JPEGs do not shrink, and deflating is six times slower. */
-function addEntry({ zip }: BackupJob, path: string): ZipPassThrough {
-  const entry = new ZipPassThrough(path);
+/**
+ * Returns a function that appends to a new entry. It is not compressed: JPEGs do not shrink, and
+ * deflating is six times slower. fflate's `ZipPassThrough` takes twice as long for the checksum.
+ */
+function addEntry({ zip }: BackupJob, path: string) {
+  const entry: ZipInputFile = { filename: path, compression: 0, size: 0, crc: 0 };
   zip.add(entry);
-  return entry;
+  return (bytes: Uint8Array, isLast = false) => {
+    entry.size += bytes.length;
+    entry.crc = calculateCrc32(bytes, entry.crc);
+    entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, isLast);
+  };
 }
 
 function addFile(job: BackupJob, path: string, bytes: Uint8Array): void {
-  addEntry(job, path).push(bytes, true);
+  const appendToEntry = addEntry(job, path);
+  appendToEntry(bytes, true);
 }
 
 /** Omits the metadata that identifies the account and its writes. */
@@ -133,6 +144,7 @@ function createCollectionStage(job: BackupJob, collection: CollectionName): Stag
 function createPhotoStage(job: BackupJob): Stage {
   const { store } = job;
   const photos = listAccountPhotos(store);
+  let loadedJpegs: (Uint8Array | null | undefined)[] = [];
   let consecutiveFailureCount = 0;
 
   /** Resolves to null if the server lacks the photo, and to undefined if it was not downloaded. */
@@ -152,36 +164,31 @@ function createPhotoStage(job: BackupJob): Stage {
     }
   }
 
-  async function writeBatch(batch: OwnedPhoto[]): Promise<void> {
-    const jpegs = await Promise.all(batch.map(({ photoId }) => loadJpeg(photoId)));
-    for (const [index, { photoId, ownerType, ownerId }] of batch.entries()) {
-      const jpeg = jpegs[index];
-      const owner = { collection: PHOTO_OWNERS[ownerType].collection, id: ownerId };
-      if (jpeg) addFile(job, getPhotoFilePath(photoId), jpeg);
-      else
-        addOmission(job, jpeg === null ? 'photoNotUploaded' : 'photoNotDownloaded', photoId, owner);
+  async function writePhoto({ photoId, ownerType, ownerId }: OwnedPhoto, index: number) {
+    if (loadedJpegs.length === 0) {
+      const batch = photos.slice(index, index + CONCURRENT_PHOTO_COUNT);
+      loadedJpegs = await Promise.all(batch.map((photo) => loadJpeg(photo.photoId)));
     }
+    const jpeg = loadedJpegs.shift();
+    const owner = { collection: PHOTO_OWNERS[ownerType].collection, id: ownerId };
+    if (jpeg) addFile(job, getPhotoFilePath(photoId), jpeg);
+    else
+      addOmission(job, jpeg === null ? 'photoNotUploaded' : 'photoNotDownloaded', photoId, owner);
   }
 
-  return {
-    estimatedMs: photos.length * ESTIMATED_PHOTO_MS,
-    runStage: (options) =>
-      visitItems(splitIntoChunks(photos, CONCURRENT_PHOTO_COUNT), writeBatch, options),
-  };
+  return createItemStage(photos, ESTIMATED_PHOTO_MS, writePhoto);
 }
 
 function createExportFileStages(job: BackupJob): Stage[] {
-  return Object.entries(EXPORT_FILES).map(([kind, { extension, createWriter }]) => {
-    const { estimatedMs, writeText } = createWriter(job);
-    return {
-      estimatedMs,
-      async runStage(options) {
-        const entry = addEntry(job, `${kind}.${extension}`);
-        await writeText((text) => entry.push(strToU8(text)), options);
-        entry.push(new Uint8Array(), true);
-      },
-    };
-  });
+  const tracksMs = getRecords(job.store, 'tracks').length * ESTIMATED_GPX_TRACK_MS;
+  return Object.entries(EXPORT_FILES).map(([kind, { extension, buildText }]) => ({
+    estimatedMs: kind === 'tracks' ? tracksMs : ESTIMATED_EXPORT_FILE_MS,
+    async runStage(options) {
+      const appendToEntry = addEntry(job, `${kind}.${extension}`);
+      await writeText(buildText(job), appendToEntry, options);
+      appendToEntry(new Uint8Array(), true);
+    },
+  }));
 }
 
 /** The points of a recording become a track record only when its trip ends. */

@@ -1,16 +1,16 @@
 import { MAX_SOLUNAR_RATING } from '@domain/astronomy/solunar';
 import type { Readings } from '@domain/records/catches';
 import type { Catch } from '@domain/records/collections';
-import type { Steps } from '@domain/steps';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import { sortNewestFirst } from '@/catches/catchOrder';
 import { indexCatchConditions } from '@/catches/snapshots/snapshotLookup';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { getRecord, getRecords } from '@/store/records';
-import { createTimeColumns, formatCsv, type CsvColumn } from './csvText';
+import { buildCsv, createTimeColumns, type CsvColumn } from './csvText';
+import type { TextChunks } from './exportJob';
 
-export function buildCatchesCsv(store: AppStore): Steps<string> {
+export function buildCatchesCsv(store: AppStore): TextChunks {
   const catches = sortNewestFirst(getRecords(store, 'catches'));
   const conditions = indexCatchConditions(catches, getRecords(store, 'catchConditions'));
   // A catch has the readings that the user entered before it has a snapshot.
@@ -51,5 +51,5 @@ export function buildCatchesCsv(store: AppStore): Steps<string> {
     { title: 'Pressure', quantity: 'pressure', getValue: (item) => getReadings(item).pressureHpa },
     { title: 'Depth', quantity: 'depth', getValue: (item) => getReadings(item).depthFt },
   ];
-  return formatCsv(catches, columns, getProfile(store).units);
+  return buildCsv(catches, columns, getProfile(store).units);
 }

@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
+import { splitIntoChunks } from '@domain/arrays';
 import { HOUR_MS } from '@domain/durations';
-import { forEachInSteps, type Steps } from '@domain/steps';
 import { getUtcOffsetMs } from '@domain/time/timeZones';
 import { convertToDisplay, getUnitSymbol, type Quantity, type UnitSystem } from '@domain/units';
+import type { TextChunks } from './exportJob';
 
 // Without it Excel reads the file in a legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -10,6 +11,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_PATTERN = /^(\s*[=+@-]|[\t\r])/;
 const QUANTITY_FRACTION_DIGITS = 3;
 const MAX_FRACTION_DIGITS = 6;
+const ROWS_PER_CHUNK = 250;
 
 type CellValue = string | number | boolean | undefined;
 
@@ -59,25 +61,24 @@ function convertToCell(
   return Number(convertToDisplay(quantity, value, units).toFixed(QUANTITY_FRACTION_DIGITS));
 }
 
-function formatRow(cells: (string | number)[]): string {
-  return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+function formatRows(rows: (string | number)[][]): string {
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
-export function* formatCsv<Item>(
+export function buildCsv<Item>(
   items: readonly Item[],
   columns: CsvColumn<Item>[],
   units: UnitSystem,
-): Steps<string> {
+): TextChunks {
   const titles = columns.map(({ title, quantity }) =>
     quantity ? `${title} (${getUnitSymbol(quantity, units)})` : title,
   );
-  const rows = [formatRow(titles)];
-  yield* forEachInSteps(items, (item) => {
-    rows.push(
-      formatRow(
-        columns.map(({ getValue, quantity }) => convertToCell(getValue(item), quantity, units)),
-      ),
-    );
-  });
-  return BYTE_ORDER_MARK + rows.join('');
+  const listCells = (item: Item) =>
+    columns.map(({ getValue, quantity }) => convertToCell(getValue(item), quantity, units));
+  return [
+    () => BYTE_ORDER_MARK + formatRows([titles]),
+    ...splitIntoChunks(items, ROWS_PER_CHUNK).map(
+      (chunk) => () => formatRows(chunk.map(listCells)),
+    ),
+  ];
 }

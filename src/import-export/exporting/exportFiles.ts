@@ -1,41 +1,33 @@
-import { runSteps, type Steps } from '@domain/steps';
-import type { AppStore } from '@/store/appStore';
+import { strToU8 } from 'fflate';
+import type { ProgressOptions } from '@domain/steps';
+import type { AppendBytes } from '@/services/files';
+import { getRecords } from '@/store/records';
+import { visitItems } from '../stages';
+import { buildLedgerCsv, buildServiceCsv, buildTripsCsv } from './boatCsv';
 import { buildCatchesCsv } from './catchesCsv';
-import type { ExportJob, TextWriter } from './exportJob';
-import { buildSpotsGpx, createTracksGpxWriter } from './gpxExports';
-import { buildLedgerCsv } from './ledgerCsv';
-import { buildServiceCsv } from './serviceCsv';
-import { buildTripsCsv } from './tripsCsv';
-
-const ESTIMATED_FILE_MS = 200;
-
-export type ExportFile = { extension: 'gpx' | 'csv'; createWriter(job: ExportJob): TextWriter };
-
-/** For a file whose text fits in memory, because its records do. */
-export function defineSmallFile(
-  extension: ExportFile['extension'],
-  buildText: (store: AppStore) => Steps<string>,
-): ExportFile {
-  return {
-    extension,
-    createWriter: ({ store }) => ({
-      estimatedMs: ESTIMATED_FILE_MS,
-      async writeText(appendText, options) {
-        const text = await runSteps(buildText(store), options);
-        if (text !== null) appendText(text);
-      },
-    }),
-  };
-}
+import type { ExportJob, TextChunks } from './exportJob';
+import { buildSpotsGpx, buildTracksGpx } from './gpxText';
 
 /** The files for other programs. Each is an export of its own and a part of the backup. */
 export const EXPORT_FILES = {
-  spots: defineSmallFile('gpx', buildSpotsGpx),
-  tracks: { extension: 'gpx', createWriter: createTracksGpxWriter },
-  catches: defineSmallFile('csv', buildCatchesCsv),
-  trips: defineSmallFile('csv', buildTripsCsv),
-  service: defineSmallFile('csv', buildServiceCsv),
-  ledger: defineSmallFile('csv', buildLedgerCsv),
-} satisfies Record<string, ExportFile>;
+  spots: { extension: 'gpx', buildText: ({ store }) => buildSpotsGpx(getRecords(store, 'spots')) },
+  tracks: { extension: 'gpx', buildText: buildTracksGpx },
+  catches: { extension: 'csv', buildText: ({ store }) => buildCatchesCsv(store) },
+  trips: { extension: 'csv', buildText: ({ store }) => buildTripsCsv(store) },
+  service: { extension: 'csv', buildText: ({ store }) => buildServiceCsv(store) },
+  ledger: { extension: 'csv', buildText: ({ store }) => buildLedgerCsv(store) },
+} satisfies Record<string, { extension: 'gpx' | 'csv'; buildText(job: ExportJob): TextChunks }>;
 
 export type ExportFileKind = keyof typeof EXPORT_FILES;
+
+export function writeText(
+  chunks: TextChunks,
+  appendBytes: AppendBytes,
+  options: ProgressOptions,
+): Promise<void> {
+  return visitItems(
+    chunks,
+    async (formatChunk) => appendBytes(strToU8(await formatChunk())),
+    options,
+  );
+}

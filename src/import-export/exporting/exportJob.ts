@@ -2,7 +2,6 @@ import { getDescriptor } from '@domain/records/collections';
 import type { RecordContent } from '@domain/records/documents';
 import { dateField, timeField } from '@domain/records/fields';
 import { getParentReference, type RecordReference } from '@domain/records/relations';
-import type { ProgressOptions } from '@domain/steps';
 import { joinText } from '@domain/text/joinText';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatDate } from '@domain/time/timeText';
@@ -42,11 +41,8 @@ export type ExportJob = {
   omissions: Map<string, Omission>;
 };
 
-/** Produces the text of one file, in pieces. */
-export type TextWriter = {
-  estimatedMs: number;
-  writeText(appendText: (text: string) => void, options: ProgressOptions): Promise<void>;
-};
+/** The consecutive parts of a file. Each is formatted only when it is written, as one step. */
+export type TextChunks = (() => string | Promise<string>)[];
 
 /** Returns the name of the record, or else that of its nearest ancestor that has one. */
 function findRecordName(store: AppStore, { collection, id }: RecordReference): string | undefined {

@@ -1,4 +1,3 @@
-import { strToU8 } from 'fflate';
 import type { Spot } from '@domain/records/collections';
 import type { ProgressOptions } from '@domain/steps';
 import { getLocalDate } from '@domain/time/localDates';
@@ -6,39 +5,27 @@ import type { AppendBytes } from '@/services/files';
 import type { AppStore } from '@/store/appStore';
 import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
 import { writeBackup } from '../backup/writeBackup';
-import { defineSmallFile, EXPORT_FILES, type ExportFile, type ExportFileKind } from './exportFiles';
+import { EXPORT_FILES, writeText, type ExportFileKind } from './exportFiles';
 import type { ExportJob, Omission } from './exportJob';
-import { buildSpotsGpx } from './gpxExports';
+import { buildSpotsGpx } from './gpxText';
 
 const MIME_TYPES = { gpx: 'application/gpx+xml', csv: 'text/csv', zip: 'application/zip' };
 
 export type ExportKind = ExportFileKind | 'backup';
 
-type ExportContent = {
-  extension: keyof typeof MIME_TYPES;
-  writeContent(job: ExportJob, appendBytes: AppendBytes, options: ProgressOptions): Promise<void>;
-};
-
-function createTextContent({ extension, createWriter }: ExportFile): ExportContent {
-  return {
-    extension,
-    writeContent: (job, appendBytes, options) =>
-      createWriter(job).writeText((text) => appendBytes(strToU8(text)), options),
-  };
-}
-
 /** Streams the content to the user's cache directory, which account deletion removes, and shares it. */
 async function shareContent(
   store: AppStore,
   kind: ExportKind,
-  { extension, writeContent }: ExportContent,
-  options: ProgressOptions,
+  writeContent: (job: ExportJob, appendBytes: AppendBytes) => Promise<void>,
+  signal?: AbortSignal,
 ): Promise<Omission[] | null> {
   const { cacheFiles, clock, sharing } = store.services;
   const scope = getSessionScope(store);
-  const job: ExportJob = { store, signal: options.signal, omissions: new Map() };
+  const job: ExportJob = { store, signal, omissions: new Map() };
   const directory = `${scope.directory}/exports/${kind}`;
   const today = getLocalDate(clock.getTimeMs(), clock.getTimeZone());
+  const extension = kind === 'backup' ? 'zip' : EXPORT_FILES[kind].extension;
   const path = `${directory}/saltmark-${kind}-${today}.${extension}`;
 
   // The receiving app can read the file after the share sheet closes, so the next export removes it.
@@ -49,9 +36,9 @@ async function shareContent(
       assertSessionOpen(scope);
       appendBytes(bytes);
     }
-    return writeContent(job, appendSessionBytes, options);
+    return writeContent(job, appendSessionBytes);
   });
-  if (options.signal?.aborted) {
+  if (signal?.aborted) {
     await cacheFiles.removePath(directory);
     return null;
   }
@@ -66,15 +53,16 @@ export function shareExport(
   kind: ExportKind,
   options: ProgressOptions = {},
 ): Promise<Omission[] | null> {
-  const content: ExportContent =
+  const writeContent = (job: ExportJob, appendBytes: AppendBytes) =>
     kind === 'backup'
-      ? { extension: 'zip', writeContent: writeBackup }
-      : createTextContent(EXPORT_FILES[kind]);
-  return shareContent(store, kind, content, options);
+      ? writeBackup(job, appendBytes, options)
+      : writeText(EXPORT_FILES[kind].buildText(job), appendBytes, options);
+  return shareContent(store, kind, writeContent, options.signal);
 }
 
 /** Shares only `spots`, as GPX. */
 export async function shareSpots(store: AppStore, spots: readonly Spot[]): Promise<void> {
-  const file = defineSmallFile('gpx', () => buildSpotsGpx(store, spots));
-  await shareContent(store, 'spots', createTextContent(file), {});
+  await shareContent(store, 'spots', (_job, appendBytes) =>
+    writeText(buildSpotsGpx(spots), appendBytes, {}),
+  );
 }

@@ -1,19 +1,29 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { groupItems } from '@domain/arrays';
 import { formatCount, formatNumber } from '@domain/text/numberText';
+import { useAppStore } from '@/store/StoreContext';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
 import { useRecords } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
+import { useAction } from '@/ui/hooks/useAction';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import type { IconName } from '@/ui/Icon';
+import { List } from '@/ui/List';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
+import { HeaderButton, Sheet } from '@/ui/Sheet';
+import { EmptyState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import type { ThemeColor } from '@/ui/theme';
+import { hasInitialService } from '../exporting/boatCsv';
 import type { ExportFileKind } from '../exporting/exportFiles';
-import { hasInitialService } from '../exporting/serviceCsv';
-import type { ExportFlow } from '../hooks/useExportFlow';
+import type { Omission } from '../exporting/exportJob';
+import { shareExport, type ExportKind } from '../exporting/shareExport';
 import { useIsAccountPulled } from '../hooks/useIsAccountPulled';
+import { useProgressTask } from '../hooks/useProgressTask';
 
 const EXPORT_ROWS: Record<
   ExportFileKind,
@@ -26,6 +36,36 @@ const EXPORT_ROWS: Record<
   service: { title: 'Service history', icon: 'wrench', iconColor: 'service' },
   ledger: { title: 'Boat ledger', icon: 'notebook', iconColor: 'boats' },
 };
+
+const OMISSION_ICONS = {
+  photo: 'image-off',
+  track: 'map-marker-path',
+  record: 'file-alert',
+} as const;
+
+type IncompleteExport = { kind: ExportKind; omissions: Omission[] };
+
+type ExportFlow = ReturnType<typeof useExportFlow>;
+
+export function useExportFlow() {
+  const store = useAppStore();
+  const { progress, runTask, abortTask } = useProgressTask<ExportKind>();
+  const [incompleteExport, setIncompleteExport] = useState<IncompleteExport | null>(null);
+
+  const exportAction = useAction('Couldn’t export', async (kind: ExportKind) => {
+    setIncompleteExport(null);
+    const omissions = await runTask((startStage) => shareExport(store, kind, startStage(kind)));
+    if (omissions?.length) setIncompleteExport({ kind, omissions });
+  });
+
+  return {
+    progress,
+    incompleteExport,
+    startExport: exportAction.runAction,
+    cancelExport: abortTask,
+    dismissOmissions: () => setIncompleteExport(null),
+  };
+}
 
 function useExportCounts(): Record<ExportFileKind, number> {
   const tripCount = useRecords('trips').length;
@@ -140,5 +180,42 @@ export function ExportSections(flow: ExportFlow) {
         {renderRow('ledger')}
       </Section>
     </>
+  );
+}
+
+type OmissionsProps = { omissions: Omission[]; onRetry(): void; onDone(): void };
+
+/** Lists what a finished export lacks. */
+export function ExportOmissions({ omissions, onRetry, onDone }: OmissionsProps) {
+  const countTexts = Array.from(
+    groupItems(omissions, ({ itemType }) => itemType),
+    ([itemType, { length }]) => formatCount(length, itemType),
+  );
+  const title = `Exported without ${countTexts.join(' and ')}`;
+  useAnnouncement(title);
+
+  return (
+    <Sheet title="Export" right={<HeaderButton label="Done" onPress={onDone} />} onClose={onDone}>
+      <List
+        data={omissions}
+        ListHeaderComponent={
+          <EmptyState
+            icon="alert"
+            color="warning"
+            title={title}
+            message="Everything else is in the file. Keep any older export that has these."
+            action={{ label: 'Export Again', onPress: onRetry }}
+          />
+        }
+        renderItem={({ item }) => (
+          <Row
+            icon={OMISSION_ICONS[item.itemType]}
+            iconColor="warning"
+            title={item.title}
+            subtitle={item.text}
+          />
+        )}
+      />
+    </Sheet>
   );
 }
