@@ -9,9 +9,17 @@ import { reportProgress } from '@domain/steps';
 import { restoreRecords } from '@/store/additions';
 import type { AppStore } from '@/store/appStore';
 import { saveChangedFields, type FormEdit } from '@/store/editorSaves';
-import { deleteRecord, getRecords, saveRecord, updateRecord, updateRecords } from '@/store/records';
+import { getLocalState } from '@/store/localState';
+import {
+  deleteRecord,
+  deleteRecords,
+  getRecords,
+  saveRecord,
+  updateRecord,
+  updateRecords,
+} from '@/store/records';
 import { assertSessionOpen, getSessionScope } from '@/store/sessionScope';
-import { revealSpots } from './spotFilter';
+import { filterSpots, revealSpots, spotFilterState, updateSpotFilter } from './spotFilter';
 import { listSpotGroups } from './spotList';
 
 const MAX_ADJUSTMENT_NM = 1;
@@ -83,13 +91,13 @@ export function setSpotTideStation(
 }
 
 /** Lets the event loop run between batches. After a failure, the earlier batches stay written. */
-async function writeInBatches(
+async function writeInBatches<Item>(
   store: AppStore,
-  spots: readonly Spot[],
-  writeBatch: (batch: Spot[]) => Promise<unknown>,
+  items: readonly Item[],
+  writeBatch: (batch: Item[]) => Promise<unknown>,
 ): Promise<void> {
   const scope = getSessionScope(store);
-  const batches = splitIntoChunks(spots, WRITE_BATCH_SIZE);
+  const batches = splitIntoChunks(items, WRITE_BATCH_SIZE);
   for (const [index, batch] of batches.entries()) {
     if (index > 0) await reportProgress(index / batches.length);
     assertSessionOpen(scope);
@@ -98,10 +106,15 @@ async function writeInBatches(
 }
 
 function setSpotsGroup(store: AppStore, spots: readonly Spot[], group?: string): Promise<void> {
-  return writeInBatches(store, spots, (batch) => {
-    const ids = batch.map(({ id }) => id);
-    return updateRecords(store, 'spots', ids, { group });
-  });
+  const ids = spots.map(({ id }) => id);
+  return writeInBatches(store, ids, (batch) => updateRecords(store, 'spots', batch, { group }));
+}
+
+/** Moving every spot of the filter's group would otherwise leave the list and the map empty. */
+async function removeEmptyGroupFromFilter(store: AppStore): Promise<void> {
+  const { group } = getLocalState(store, spotFilterState);
+  const isGroupEmpty = filterSpots(getRecords(store, 'spots'), { group }).length === 0;
+  if (isGroupEmpty) await updateSpotFilter(store, { group: undefined });
 }
 
 /** An undefined `group` removes `spots` from their groups. Resolves to the group as it is stored. */
@@ -116,6 +129,7 @@ export async function moveSpots(
   const ids = spots.map(({ id }) => id);
   const storedGroup = resolveGroup(store, group, ids);
   await setSpotsGroup(store, spots, storedGroup);
+  await removeEmptyGroupFromFilter(store);
   return storedGroup;
 }
 
@@ -124,10 +138,15 @@ export async function undoSpotMove(store: AppStore, spots: readonly Spot[]): Pro
   for (const members of groupItems(spots, ({ group }) => group ?? null).values()) {
     await setSpotsGroup(store, members, members[0].group);
   }
+  await removeEmptyGroupFromFilter(store);
 }
 
 export function deleteSpot(store: AppStore, id: string): Promise<void> {
   return deleteRecord(store, 'spots', id);
+}
+
+export function deleteSpots(store: AppStore, ids: readonly string[]): Promise<void> {
+  return writeInBatches(store, ids, (batch) => deleteRecords(store, 'spots', batch));
 }
 
 /** `spots` are the records as they were before their deletion. */

@@ -36,6 +36,9 @@ export function formatSpotColor(color: SpotColor | null | undefined): string {
 }
 
 /** Returns text such as "62 ft · Offshore", which is empty if the spot has no depth or group. */
-export function formatSpotAttributes({ depthFt, group }: Spot, units: UnitSystem): string {
+export function formatSpotAttributes(
+  { depthFt, group }: Pick<Spot, 'depthFt' | 'group'>,
+  units: UnitSystem,
+): string {
   return joinText([depthFt !== undefined && formatQuantity('depth', depthFt, units), group]);
 }

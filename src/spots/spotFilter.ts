@@ -1,9 +1,10 @@
+import { useMemo } from 'react';
 import { z } from 'zod';
 import type { Spot } from '@domain/records/collections';
 import { SPOT_COLORS, SPOT_SYMBOLS } from '@domain/records/spots';
 import type { AppStore } from '@/store/appStore';
 import { emitEvent } from '@/store/events';
-import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
+import { defineLocalState, getLocalState, setLocalState, useLocalState } from '@/store/localState';
 
 /** An absent criterion matches every spot. Null matches the spots that have no such value. */
 const spotFilterSchema = z.object({
@@ -49,6 +50,12 @@ function matchesFilter(spot: FilteredFields, filter: SpotFilter): boolean {
 export function filterSpots(spots: readonly Spot[], filter: SpotFilter): readonly Spot[] {
   const hasCriteria = Object.values(filter).some((value) => value !== undefined);
   return hasCriteria ? spots.filter((spot) => matchesFilter(spot, filter)) : spots;
+}
+
+/** Keeps, in their order, those of `spots` that the user's filter shows. */
+export function useFilteredSpots(spots: readonly Spot[]): readonly Spot[] {
+  const filter = useLocalState(spotFilterState);
+  return useMemo(() => filterSpots(spots, filter), [spots, filter]);
 }
 
 export function updateSpotFilter(store: AppStore, patch: SpotFilter): Promise<void> {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Spot } from '@domain/records/collections';
+import { formatCount, formatNumber } from '@domain/text/numberText';
 import {
   createSearchRanker,
   createSearchTerms,
@@ -55,3 +56,9 @@ export const listSpotGroups = memoizeByIdentity((spots: readonly Spot[]): readon
     .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ group }) => group),
 );
+
+/** Returns text such as "12 spots" or "3 of 12 spots". */
+export function formatSpotCount(shownCount: number, totalCount: number): string {
+  const totalText = formatCount(totalCount, 'spot');
+  return shownCount === totalCount ? totalText : `${formatNumber(shownCount)} of ${totalText}`;
+}

@@ -1,10 +1,11 @@
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildRecord, buildSpotFields } from '@tests/support/recordFields';
-import { createSpot } from '@/spots/spotActions';
+import { createSpot, moveSpots } from '@/spots/spotActions';
 import { listSpotFacets } from '@/spots/spotFacets';
 import { filterSpots, spotFilterState, updateSpotFilter } from '@/spots/spotFilter';
 import { getLocalState } from '@/store/localState';
+import { getRecords } from '@/store/records';
 
 const SPOTS = [
   {
@@ -80,4 +81,18 @@ describe('a stored filter', () => {
     await createSpot(device.store, { name: 'Hump', lat: 27.6, lon: -84, ...FILTER });
     expect(getLocalState(device.store, spotFilterState)).toEqual(FILTER);
   });
+
+  test.each([
+    ['keeps', 'one', 1, FILTER],
+    ['loses', 'each', 2, {}],
+  ])(
+    '%s its group if %s of its two spots moves',
+    async (_verb, _countText, count, expectedFilter) => {
+      const { store } = device;
+      for (const name of ['Hump', 'Hole'])
+        await createSpot(store, buildSpotFields({ name, ...FILTER }));
+      await moveSpots(store, getRecords(store, 'spots').slice(0, count), 'Canyons');
+      expect(getLocalState(store, spotFilterState)).toEqual(expectedFilter);
+    },
+  );
 });

@@ -29,10 +29,10 @@ export function NewSpotScreen({ initialValues, tideStationId }: NewSpotProps) {
   const editor = useEditor({ schema: spotFormSchema, defaultValues: initialValues });
 
   async function saveSpot(values: SpotValues) {
-    const { lat = values.lat, lon = values.lon } = initialValues;
-    const fields = shouldKeepTideStation({ lat, lon }, values)
-      ? { ...values, tideStationId }
-      : values;
+    const { lat, lon } = initialValues;
+    const keepsTideStation =
+      lat !== undefined && lon !== undefined && shouldKeepTideStation({ lat, lon }, values);
+    const fields = keepsTideStation ? { ...values, tideStationId } : values;
     return { ...values, id: await createSpot(store, fields) };
   }
 

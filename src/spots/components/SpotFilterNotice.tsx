@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { formatCount, formatNumber } from '@domain/text/numberText';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { Button } from '@/ui/Button';
@@ -8,8 +7,8 @@ import { useAction } from '@/ui/hooks/useAction';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { MAX_FIXED_TEXT_SCALE } from '@/ui/theme';
-import { useFilteredSpots } from '../hooks/useFilteredSpots';
-import { clearSpotFilter } from '../spotFilter';
+import { clearSpotFilter, useFilteredSpots } from '../spotFilter';
+import { formatSpotCount } from '../spotList';
 
 /** Says over the map that the filter hides spots, which would otherwise seem to be lost. */
 export function SpotFilterNotice() {
@@ -23,7 +22,7 @@ export function SpotFilterNotice() {
     <FloatingCard style={styles.card}>
       <Icon name="filter-variant" size={20} color="spots" />
       <Text variant="label" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} style={styles.count}>
-        {formatNumber(shownCount)} of {formatCount(spots.length, 'spot')}
+        {formatSpotCount(shownCount, spots.length)}
       </Text>
       <Button
         label="Show All"

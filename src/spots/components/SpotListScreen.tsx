@@ -3,7 +3,7 @@ import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Spot } from '@domain/records/collections';
 import { forEachInSteps } from '@domain/steps';
-import { formatCount, formatNumber } from '@domain/text/numberText';
+import { formatNumber } from '@domain/text/numberText';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useUserPosition } from '@/map/hooks/useUserLocation';
 import { setLocalState, useLocalState } from '@/store/localState';
@@ -17,12 +17,11 @@ import { HeaderButton, Sheet } from '@/ui/Sheet';
 import { EmptyState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { SearchField } from '@/ui/TextInput';
-import { useFilteredSpots } from '../hooks/useFilteredSpots';
 import { useSortedSpots } from '../hooks/useSortedSpots';
-import { clearSpotFilter, spotFilterState } from '../spotFilter';
-import { getSpotSearchTerms, searchSpots, spotOrderState } from '../spotList';
+import { clearSpotFilter, spotFilterState, useFilteredSpots } from '../spotFilter';
+import { formatSpotCount, getSpotSearchTerms, searchSpots, spotOrderState } from '../spotList';
 import { SpotFilterBar } from './SpotFilterBar';
-import { SpotRow } from './SpotRow';
+import { SpotRow, useSpotRowHandlers } from './SpotRow';
 import { SpotSelectionBar, type SpotExporter } from './SpotSelectionBar';
 
 function useSpotSearch(spots: readonly Spot[], query: string): readonly Spot[] {
@@ -80,12 +79,6 @@ function NoMatches({ onShowAll }: { onShowAll(): void }) {
   );
 }
 
-function formatListedCount(listedCount: number, totalCount: number): string | undefined {
-  if (totalCount === 0) return undefined;
-  const totalText = formatCount(totalCount, 'spot');
-  return listedCount === totalCount ? totalText : `${formatNumber(listedCount)} of ${totalText}`;
-}
-
 export function SpotListScreen({ exportSpots }: { exportSpots: SpotExporter }) {
   const store = useAppStore();
   const isNearestFirst = useLocalState(spotOrderState) === 'distance';
@@ -97,6 +90,7 @@ export function SpotListScreen({ exportSpots }: { exportSpots: SpotExporter }) {
   const spots = useSortedSpots(isNearestFirst ? (userPosition ?? mapRegion) : null);
   const listedSpots = useSpotSearch(useFilteredSpots(spots), query);
   const selection = useSpotSelection(listedSpots);
+  const rowHandlers = useSpotRowHandlers();
   const hasSpots = spots.length > 0;
 
   const toggleOrder = useAction('Couldn’t change the order', () =>
@@ -174,7 +168,7 @@ export function SpotListScreen({ exportSpots }: { exportSpots: SpotExporter }) {
   return (
     <Sheet
       {...(selection.ids ? selectingHeader : browsingHeader)}
-      subtitle={formatListedCount(listedSpots.length, spots.length)}
+      subtitle={hasSpots ? formatSpotCount(listedSpots.length, spots.length) : undefined}
     >
       <RecordList
         // Recycled rows keep their order in the view tree, so a new sort order mounts them again.
@@ -184,6 +178,7 @@ export function SpotListScreen({ exportSpots }: { exportSpots: SpotExporter }) {
         keyExtractor={(spot) => spot.id}
         renderItem={({ item }) => (
           <SpotRow
+            {...rowHandlers}
             spot={item}
             isChecked={selection.ids?.has(item.id)}
             onToggle={selection.toggleSpot}

@@ -15,37 +15,44 @@ import { useOpenSpot } from '../hooks/useOpenSpot';
 import { formatSpotAttributes, getSpotGlyph } from '../spotAppearance';
 import { FavoriteButton } from './FavoriteButton';
 
-type Props = {
+/** The list calls this once for all of its rows. */
+export function useSpotRowHandlers() {
+  const store = useAppStore();
+  const openSpot = useOpenSpot();
+  const deleteSpot = useDeleteSpot().runAction;
+
+  function showOnMap(spot: Spot) {
+    moveCamera(store, spot, LON_SPANS.spot, { isAboveSheet: true });
+    openSpot(spot);
+  }
+
+  function showActions(spot: Spot) {
+    void showActionMenu(store.services.dialogs, spot.name, [
+      { label: 'Edit Spot', onPress: () => router.navigate(`/spots/edit?id=${spot.id}`) },
+      { label: 'Delete Spot', isDestructive: true, onPress: () => deleteSpot(spot) },
+    ]);
+  }
+
+  return { onPress: showOnMap, onLongPress: showActions };
+}
+
+type Props = ReturnType<typeof useSpotRowHandlers> & {
   spot: Spot;
   /** Defined while the user selects spots. A press then calls `onToggle`. */
   isChecked?: boolean;
   onToggle(id: string): void;
 };
 
-export const SpotRow = memo(function SpotRow({ spot, isChecked, onToggle }: Props) {
-  const store = useAppStore();
+export const SpotRow = memo(function SpotRow(props: Props) {
+  const { spot, isChecked, onToggle, onPress, onLongPress } = props;
   const { units } = useUnits();
   const rangeAndBearing = useRangeAndBearing(spot);
-  const openSpot = useOpenSpot();
-  const deletion = useDeleteSpot();
   const { icon, color } = getSpotGlyph(spot);
   const attributesText = formatSpotAttributes(spot, units);
   const subtitle = rangeAndBearing
     ? joinText([rangeAndBearing, attributesText])
     : joinText([formatCoordinates(spot), attributesText], '\n');
   const content = { icon, iconColor: color, title: spot.name, subtitle };
-
-  function showOnMap() {
-    moveCamera(store, spot, LON_SPANS.spot, { isAboveSheet: true });
-    openSpot(spot);
-  }
-
-  function showActions() {
-    void showActionMenu(store.services.dialogs, spot.name, [
-      { label: 'Edit Spot', onPress: () => router.navigate(`/spots/edit?id=${spot.id}`) },
-      { label: 'Delete Spot', isDestructive: true, onPress: () => deletion.runAction(spot) },
-    ]);
-  }
 
   if (isChecked !== undefined) {
     return <Row {...content} isChecked={isChecked} onPress={() => onToggle(spot.id)} />;
@@ -54,8 +61,8 @@ export const SpotRow = memo(function SpotRow({ spot, isChecked, onToggle }: Prop
     <Row
       {...content}
       trailing={<FavoriteButton spot={spot} />}
-      onPress={showOnMap}
-      onLongPress={showActions}
+      onPress={() => onPress(spot)}
+      onLongPress={() => onLongPress(spot)}
     />
   );
 });

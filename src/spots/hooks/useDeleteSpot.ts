@@ -1,11 +1,11 @@
 import type { Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
-import { deleteRecords, getRecord } from '@/store/records';
+import { getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { confirmAction } from '@/ui/dialogs';
 import { useAction } from '@/ui/hooks/useAction';
 import { useToast } from '@/ui/Toast';
-import { restoreSpots, SPOT_DELETION_MESSAGE } from '../spotActions';
+import { deleteSpots, restoreSpots, SPOT_DELETION_MESSAGE } from '../spotActions';
 
 function formatSpotNames(spots: readonly Spot[]): string {
   return spots.length === 1 ? `“${spots[0]?.name}”` : formatCount(spots.length, 'spot');
@@ -23,7 +23,7 @@ export function useUndoableSpotDeletion(): (spots: readonly Spot[]) => Promise<v
     const ids = spots.map(({ id }) => id);
     // A sync can change a spot while the confirmation is open.
     const latestSpots = ids.flatMap((id) => getRecord(store, 'spots', id) ?? []);
-    await deleteRecords(store, 'spots', ids);
+    await deleteSpots(store, ids);
     showToast({
       message: `Deleted ${formatSpotNames(spots)}`,
       actions: [{ label: 'Undo', onPress: () => undo.runAction(latestSpots) }],
@@ -34,7 +34,7 @@ export function useUndoableSpotDeletion(): (spots: readonly Spot[]) => Promise<v
 /** Returns an action that deletes spots if the user confirms, then offers Undo. */
 export function useDeleteSpots(onDeleted?: () => void) {
   const { dialogs } = useAppStore().services;
-  const deleteSpots = useUndoableSpotDeletion();
+  const deleteWithUndo = useUndoableSpotDeletion();
   return useAction('Couldn’t delete', async (spots: readonly Spot[]) => {
     const isConfirmed = await confirmAction(dialogs, {
       title: `Delete ${formatSpotNames(spots)}?`,
@@ -43,7 +43,7 @@ export function useDeleteSpots(onDeleted?: () => void) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteSpots(spots);
+    await deleteWithUndo(spots);
     onDeleted?.();
   });
 }

@@ -3,7 +3,7 @@ import type { Spot } from '@domain/records/collections';
 import type { MarkerLayer } from '@/map/hooks/useMarkerGroups';
 import { useRecords } from '@/store/useRecords';
 import { getSpotGlyph } from '../spotAppearance';
-import { useFilteredSpots } from './useFilteredSpots';
+import { useFilteredSpots } from '../spotFilter';
 import { useOpenSpot } from './useOpenSpot';
 
 export function useSpotMarkerLayer(isShown: boolean): MarkerLayer<Spot> {
