@@ -3,8 +3,6 @@ import { normalizePastedText } from './pastedText';
 // Applied in order, to uppercase text.
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/[º˚*]/g, '°'],
-  [/[′’‘´`]/g, "'"],
-  [/[″”“]|''/g, '"'],
 
   // The surrounding sentence: `GPS: (27.5, -82.5).`
   [/^(?:GPS|POSITION|LOCATION|COORDINATES) ?: ?|[.,;]$/g, ''],

@@ -30,7 +30,7 @@ type Angle = {
   axis?: Axis;
 };
 
-const AXES = {
+export const AXES = {
   lat: { name: 'Latitude', maxDeg: 90, positive: 'N', negative: 'S' },
   lon: { name: 'Longitude', maxDeg: 180, positive: 'E', negative: 'W' },
 };

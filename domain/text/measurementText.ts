@@ -67,14 +67,6 @@ const MEASUREMENT_PATTERN = new RegExp(
 );
 const FRACTION_PATTERN = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$|^\d*[ -]*[¼-¾⅐-⅞]$/;
 
-function normalizeMeasurementText(text: string): string {
-  return normalizePastedText(text)
-    .toLowerCase()
-    .replace(/[′’‘´`]/g, "'")
-    .replace(/[″”“]|''/g, '"')
-    .replace(/⁄/g, '/');
-}
-
 function parseAmount(paddedText: string): number | null {
   // The hyphen of "27-inch".
   const text = paddedText.replace(/[ -]+$/, '');
@@ -144,7 +136,7 @@ export function parseMeasurement(
   defaultUnitName = getUnitSymbol(quantity, units),
 ): number | null {
   if (text.trim().length > MAX_TEXT_LENGTH) return null;
-  const normalizedText = normalizeMeasurementText(text);
+  const normalizedText = normalizePastedText(text).toLowerCase().replaceAll('⁄', '/');
   const [, pounds, ounces] = /^(\d+)[ -](0?\d|1[0-5]) ?(?:lbs?|oz)?$/.exec(normalizedText) ?? [];
   if (quantity === 'weight' && pounds) {
     throw new InputError(

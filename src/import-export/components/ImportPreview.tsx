@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { Position } from '@domain/geo';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { joinText } from '@domain/text/joinText';
@@ -11,10 +11,11 @@ import { useBoats } from '@/boats/boatRecords';
 import { formatCatchSize } from '@/catches/catchText';
 import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
 import { MapPreview } from '@/map/components/MapPreview';
+import { formatSpotAttributes, getSpotGlyph } from '@/spots/spotAppearance';
 import { useProfile } from '@/store/profile';
 import { Banner } from '@/ui/Banner';
 import { List, ListHeader, ListHeading } from '@/ui/List';
-import { Row, SwitchRow } from '@/ui/Row';
+import { Row, SwitchRow, type RowProps } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { HeaderButton, Sheet } from '@/ui/Sheet';
@@ -26,8 +27,6 @@ import { ChoiceRow, ColumnEditor, ColumnSummary } from './ImportColumns';
 import { FallbackLocationRow, type DraftProps } from './ImportQuestion';
 
 const MAX_MARKER_COUNT = 20;
-
-const ITEM_ICONS = { spots: 'map-marker', catches: 'fish', trips: 'map-marker-path' } as const;
 
 const ENTRY_GROUPS = [
   { name: 'items', singular: 'new', plural: 'new' },
@@ -43,19 +42,19 @@ function formatLocalDateTime(timeMs: number, position: Position): string {
   return `${formatInstantDate(timeMs, timeZone)}, ${formatTime(timeMs, timeZone)}`;
 }
 
-function formatItemTexts(item: ImportItem, units: UnitSystem): { title: string; subtitle: string } {
+function getRowProps(item: ImportItem, units: UnitSystem): RowProps {
   switch (item.collection) {
     case 'spots': {
-      const { name, depthFt, group } = item.fields;
-      const details = joinText([
-        depthFt !== undefined && formatQuantity('depth', depthFt, units),
-        group,
-      ]);
-      return { title: name, subtitle: joinText([formatCoordinates(item.fields), details], '\n') };
+      const spot = item.fields;
+      const { icon, color } = getSpotGlyph(spot);
+      const subtitle = joinText([formatCoordinates(spot), formatSpotAttributes(spot, units)], '\n');
+      return { icon, iconColor: color, title: spot.name, subtitle };
     }
     case 'catches': {
       const timeText = formatLocalDateTime(item.fields.caughtAt, item.fields);
       return {
+        icon: 'fish',
+        iconColor: 'catches',
         title: item.fields.species,
         subtitle: joinText([timeText, formatCatchSize(item.fields, units)], '\n'),
       };
@@ -63,6 +62,8 @@ function formatItemTexts(item: ImportItem, units: UnitSystem): { title: string; 
     case 'trips': {
       const { startAt, endAt = startAt, endLat: lat = 0, endLon: lon = 0 } = item.fields;
       return {
+        icon: 'map-marker-path',
+        iconColor: 'trips',
         title: formatLocalDateTime(startAt, { lat, lon }),
         subtitle: joinText([
           formatQuantity('distance', item.track.distanceNm, units),
@@ -73,23 +74,11 @@ function formatItemTexts(item: ImportItem, units: UnitSystem): { title: string; 
   }
 }
 
-function EntryRow({
-  entry,
-  isDuplicate,
-}: {
-  entry: ImportItem | SkippedEntry;
-  isDuplicate: boolean;
-}) {
+type EntryRowProps = { entry: ImportItem | SkippedEntry; isDuplicate: boolean };
+
+function EntryRow({ entry, isDuplicate }: EntryRowProps) {
   const { units } = useProfile();
-  if ('collection' in entry) {
-    return (
-      <Row
-        icon={ITEM_ICONS[entry.collection]}
-        iconColor={entry.collection}
-        {...formatItemTexts(entry, units)}
-      />
-    );
-  }
+  if ('collection' in entry) return <Row {...getRowProps(entry, units)} />;
   const { label, name, reason } = entry;
   return (
     <Row
@@ -103,18 +92,19 @@ function EntryRow({
 
 /** Maps the new catches, or else the new spots. */
 function ItemMap({ items }: { items: ImportItem[] }) {
-  const collection = items[0]?.collection ?? 'spots';
-  const markers = items.flatMap((item) =>
-    item.collection === collection && item.collection !== 'trips'
-      ? { id: item.id, lat: item.fields.lat, lon: item.fields.lon }
-      : [],
-  );
+  const collection = items[0]?.collection === 'catches' ? 'catches' : 'spots';
+  const markers = items
+    .filter((item) => item.collection !== 'trips')
+    .filter((item) => item.collection === collection)
+    .map(({ id, fields: { lat, lon } }) => ({ id, lat, lon }));
+  // The markers follow the rest of the preview in a render of their own.
+  const showsMarkers = useDeferredValue(true, false);
   if (markers.length === 0) return null;
   return (
     <MapPreview accessibilityLabel={`Map of the new ${collection}`} positions={markers}>
       <ClusteredMarkers
-        items={markers}
-        icon={ITEM_ICONS[collection]}
+        items={showsMarkers ? markers : undefined}
+        icon={collection === 'catches' ? 'fish' : 'map-marker'}
         color={collection}
         pluralName={collection}
         maxMarkerCount={MAX_MARKER_COUNT}

@@ -127,7 +127,7 @@ function LocationChoice({ draft, onChange }: DraftProps) {
   );
 }
 
-/** Asks the first question that the file leaves open. Requires `hasOpenQuestion(draft)`. */
+/** Asks the first question that the file leaves open. Requires `hasUnansweredQuestion(draft)`. */
 export function ImportQuestion({ onCancel, ...draftProps }: DraftProps & { onCancel(): void }) {
   const { fileName, plan } = draftProps.draft;
   const question = plan.layout?.questions[0];

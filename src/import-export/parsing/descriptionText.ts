@@ -1,4 +1,5 @@
 import type { HtmlToTextOptions } from 'html-to-text';
+import { joinLines } from './entries';
 
 // Only common tags count, so that a note such as "<Reef>" or "depth <60" stays as it is.
 const HTML_PATTERN =
@@ -34,11 +35,5 @@ export function convertDescriptionToText(description: string | undefined): strin
   const { compile }: typeof import('html-to-text') = require('html-to-text');
   convertHtml ??= compile(CONVERSION_OPTIONS);
   const html = description.replace(DATA_URI_PATTERN, '').slice(0, MAX_HTML_LENGTH);
-  const lines = convertHtml(html).replaceAll('\u00a0', ' ').split('\n');
-  return (
-    lines
-      .map((line) => line.trim())
-      .filter(Boolean)
-      .join('\n') || undefined
-  );
+  return joinLines(convertHtml(html).replaceAll('\u00a0', ' '), '\n') || undefined;
 }

@@ -5,7 +5,7 @@ import type { Readings } from '@domain/records/catches';
 import type { RecordFields } from '@domain/records/collections';
 import { nameField, noteField, timeField } from '@domain/records/fields';
 import { MAX_SPOT_DEPTH_FT } from '@domain/records/spots';
-import { parseAxisText, type Axis, type ParsedPosition } from '@domain/text/coordinateText';
+import { AXES, parseAxisText, type Axis, type ParsedPosition } from '@domain/text/coordinateText';
 import { joinText, type OptionalText } from '@domain/text/joinText';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import type { LocalDate } from '@domain/time/localDates';
@@ -16,9 +16,7 @@ const MAX_QUOTED_LENGTH = 40;
 
 export const MAX_NAME_LENGTH = nameField.maxLength ?? Infinity;
 export const MAX_NOTE_LENGTH = noteField.maxLength ?? Infinity;
-export const AXIS_NAMES = { lat: 'latitude', lon: 'longitude' };
 
-const MAX_DEGREES = { lat: 90, lon: 180 };
 const NUMERIC_PATTERN = /^[\d.e+-]{1,40}$/i;
 
 // Wide enough to include inland lakes and the neighboring waters that US boats visit.
@@ -116,8 +114,8 @@ export function addWaypoint(
     if (isNullPosition(details)) {
       throw new InputError('Its position is 0°, 0°, which means none was recorded.');
     }
-    if (Math.abs(details.lon) > MAX_DEGREES.lon) {
-      throw new InputError(`Longitude can’t be more than ${MAX_DEGREES.lon}°.`);
+    if (Math.abs(details.lon) > AXES.lon.maxDeg) {
+      throw new InputError(`Longitude can’t be more than ${AXES.lon.maxDeg}°.`);
     }
     result.waypoints.push({
       ...details,
@@ -176,17 +174,18 @@ export function createValueError(valueName: string, text: string): InputError {
 /** Reads a number as programs write it, or any form that search accepts. Throws `InputError`. */
 export function readDegrees(text: string, axis: Axis): number {
   const number = NUMERIC_PATTERN.test(text) ? Number(text) : NaN;
-  const degrees = Math.abs(number) <= MAX_DEGREES[axis] ? number : parseAxisText(text, axis);
-  if (degrees === null) throw createValueError(AXIS_NAMES[axis], text);
+  const degrees = Math.abs(number) <= AXES[axis].maxDeg ? number : parseAxisText(text, axis);
+  if (degrees === null) throw createValueError(AXES[axis].name.toLowerCase(), text);
   return degrees;
 }
 
-export function joinLines(text: string): string {
+/** Joins the trimmed, non-empty lines of `text`. */
+export function joinLines(text: string, separator = ' '): string {
   return text
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean)
-    .join(' ');
+    .join(separator);
 }
 
 /** Joins the distinct, non-empty `parts` with line breaks. */

@@ -1,7 +1,12 @@
 import { InputError } from '@domain/InputError';
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
-import { parseCoordinatePair, type Axis, type ParsedPosition } from '@domain/text/coordinateText';
-import { AXIS_NAMES, createValueError, readDegrees } from '../parsing/entries';
+import {
+  AXES,
+  parseCoordinatePair,
+  type Axis,
+  type ParsedPosition,
+} from '@domain/text/coordinateText';
+import { createValueError, readDegrees } from '../parsing/entries';
 import { findTitleHemispheres, type ColumnFormats } from './columnFormats';
 import type { ColumnRole } from './columnRoles';
 import { WHOLE_NUMBER_PATTERN } from './positionColumns';
@@ -52,7 +57,7 @@ function unpackAngle(text: string, notation: ColumnFormats['angleNotation']): st
 function readMinutesText(reader: RowReader, axis: Axis): string {
   const minutes = getAngleValue(reader, `${axis}Minutes`);
   const subminutes = getAngleValue(reader, `${axis}Subminutes`);
-  if (!minutes) throw new InputError(`The ${AXIS_NAMES[axis]} has no minutes.`);
+  if (!minutes) throw new InputError(`The ${AXES[axis].name.toLowerCase()} has no minutes.`);
   if (!subminutes) return minutes;
   const { subminuteUnit = 'seconds' } = reader.layout.formats;
   // Without the mark, three digits would be read as thousandths of a minute.
