@@ -45,10 +45,10 @@ function buildCallLines({ boat }: DistressContext): ScriptLine[] {
 
 function buildPositionLine({ fix, isFixStale, nowMs }: DistressContext): ScriptLine {
   if (!fix) return { speech: 'Our position is', prompt: 'bearing and distance from a landmark' };
-  const subject = isFixStale
+  const prefix = isFixStale
     ? `Our last known position, ${formatAge(fix.timeMs, nowMs)}, was`
     : 'Our position is';
-  return { speech: `${subject} ${formatSpokenPosition(fix)}` };
+  return { speech: `${prefix} ${formatSpokenPosition(fix)}` };
 }
 
 function buildDistressLine({ manOverboard, nowMs }: DistressContext): ScriptLine {

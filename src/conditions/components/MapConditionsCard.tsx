@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HOUR_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
@@ -16,17 +15,13 @@ import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import { MAX_FIXED_TEXT_SCALE, MIN_TARGET_SIZE, PRESSED_OPACITY, useTheme } from '@/ui/theme';
-import { readCachedConditions } from '../cache/readCachedConditions';
+import { useCachedConditions } from '../cache/useConditions';
 import { isAdvisoryInForce, listHazardsAt, sortHazards } from '../calculations/advisories';
 import { formatGusts, formatWindReading } from '../calculations/conditionsText';
 import { floorToStep, sampleForecast } from '../calculations/forecast';
 import type { LocationTime } from '../calculations/locationTime';
 import { listTideKeys } from '../calculations/requiredKeys';
-import {
-  calculateTideState,
-  createTidePrediction,
-  type TidePrediction,
-} from '../calculations/tides';
+import { calculateTideState, createTidePrediction } from '../calculations/tides';
 import { useLocationTime } from '../hooks/useLocationTime';
 import { usePointTile } from '../hooks/useMarinePoint';
 import { useTideStation } from '../hooks/useTideStation';
@@ -48,27 +43,9 @@ const MAX_UNLABELED_AGE_MS = 12 * HOUR_MS;
 
 /** Downloads nothing, because a pan along a coast passes a new station every few miles. */
 function useLocalTidePrediction(position: Position, { startMs, endMs }: TimeRange) {
-  const store = useAppStore();
   const station = useTideStation(position);
-  const [result, setResult] = useState<{ stationId: string; prediction?: TidePrediction }>();
-
-  useEffect(() => {
-    if (!station) return;
-    const range = { startMs, endMs };
-    let isCurrent = true;
-    void readCachedConditions(store, listTideKeys(station, range)).then((getEntry) => {
-      if (!isCurrent) return;
-      setResult({
-        stationId: station.id,
-        prediction: createTidePrediction(station, range, getEntry),
-      });
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [store, station, startMs, endMs]);
-
-  return result?.stationId === station?.id ? result?.prediction : undefined;
+  const getEntry = useCachedConditions(station ? listTideKeys(station, { startMs, endMs }) : []);
+  return station && createTidePrediction(station, { startMs, endMs }, getEntry);
 }
 
 /** Names the most urgent hazard at `timeMs` and counts the others, or says why there is none. */
@@ -127,8 +104,8 @@ export function MapConditionsCard({ position, isOutdated, isUnderWay, onPress }:
   const timeText = isNow ? 'Now' : formatForecastTime(timeMs, time);
 
   const { entry } = usePointTile('weather', position);
-  const isOld = entry && time.nowMs - entry.fetchedAt > MAX_UNLABELED_AGE_MS;
-  const age = isOld && formatAge(entry.fetchedAt, time.nowMs);
+  const isStale = entry && time.nowMs - entry.fetchedAt > MAX_UNLABELED_AGE_MS;
+  const age = isStale && formatAge(entry.fetchedAt, time.nowMs);
   const caption = joinText([!isNow && timeText, age]) || (!isUnderWay && 'Map center, now');
   const tile = entry?.payload;
   const step = sampleForecast({ weather: tile && { tile, position, distanceNm: 0 } }, timeMs);
@@ -196,7 +173,7 @@ export function MapConditionsCard({ position, isOutdated, isUnderWay, onPress }:
             <Text
               {...FITTED_TEXT_PROPS}
               variant="axis"
-              color={isNow && !isOld ? undefined : 'text'}
+              color={isNow && !isStale ? undefined : 'text'}
             >
               {caption}
             </Text>

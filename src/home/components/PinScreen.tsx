@@ -9,27 +9,41 @@ import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 
-export function PinScreen({ position }: { position: Position }) {
-  const openMapDetail = useOpenMapDetail();
-  const depthText = useDepth(position).text;
+type ActionsProps = {
+  position: Position;
+  destinationName: string;
+  /** The initial values of the spot editor. */
+  spotFields?: { name: string; note: string };
+};
 
+/** The buttons of a position that is not a saved spot. */
+export function PositionActions({ position, destinationName, spotFields }: ActionsProps) {
+  const openMapDetail = useOpenMapDetail();
+  const params = { ...position, ...spotFields };
+  return (
+    <ButtonRow>
+      <Button
+        label="Save spot"
+        icon="map-marker-plus"
+        onPress={() => router.navigate({ pathname: '/spots/edit', params })}
+      />
+      <GoToButton name={destinationName} {...position} />
+      <Button
+        label="Conditions"
+        icon="waves"
+        variant="secondary"
+        onPress={() => openMapDetail({ pathname: '/conditions', ...position })}
+      />
+    </ButtonRow>
+  );
+}
+
+export function PinScreen({ position }: { position: Position }) {
+  const depthText = useDepth(position).text;
   return (
     <Sheet title="Dropped Pin" subtitle={depthText && `Depth ${depthText}`}>
       <ScrollBody>
-        <ButtonRow>
-          <Button
-            label="Save spot"
-            icon="map-marker-plus"
-            onPress={() => router.navigate({ pathname: '/spots/edit', params: position })}
-          />
-          <GoToButton name="Dropped pin" {...position} />
-          <Button
-            label="Conditions"
-            icon="waves"
-            variant="secondary"
-            onPress={() => openMapDetail({ pathname: '/conditions', ...position })}
-          />
-        </ButtonRow>
+        <PositionActions position={position} destinationName="Dropped pin" />
         <Section>
           <CoordinatesRow position={position} />
         </Section>

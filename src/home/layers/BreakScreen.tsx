@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 import { getTileKey } from '@domain/conditions/tileGrid';
@@ -20,10 +19,7 @@ import { getLayerState } from '@/conditions/layers/layerState';
 import { selectTileLevel } from '@/conditions/layers/viewTiles';
 import { CoordinatesRow } from '@/map/components/CoordinatesRow';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
-import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
-import { GoToButton } from '@/navigation/components/GoToButton';
 import { useAppStore } from '@/store/StoreContext';
-import { Button, ButtonRow } from '@/ui/Button';
 import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
@@ -33,6 +29,7 @@ import { Sheet } from '@/ui/Sheet';
 import { StatCell, StatGrid } from '@/ui/StatCell';
 import { ErrorState, LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
+import { PositionActions } from '../components/PinScreen';
 
 type ReportProps = { position: Position; measurement: BreakMeasurement; entry: ConditionsEntry };
 
@@ -41,32 +38,22 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
   const { units, formatQuantity, formatQuantityParts } = useUnits();
   const nowMs = useCorrectedNow();
   const { text: depthText } = useDepth(position);
-  const openMapDetail = useOpenMapDetail();
   const change = formatBreak(measurement, units);
   const warmSide = formatCompassPoint(warmSideDeg);
-
   // A break moves from day to day, so the spot is named after the image's date on the slider.
-  function openSpotEditor() {
-    const name = `Break, ${formatMonthDay(getLocalDate(entry.issuedAt, 'UTC'))}`;
-    const note = `${change}, warming to ${formatQuantity('temperature', warmF)} to the ${warmSide}.`;
-    router.navigate({ pathname: '/spots/edit', params: { ...position, name, note } });
-  }
+  const name = `Break, ${formatMonthDay(getLocalDate(entry.issuedAt, 'UTC'))}`;
+  const note = `${change}, warming to ${formatQuantity('temperature', warmF)} to the ${warmSide}.`;
 
   return (
     <>
       <Text variant="display" align="center">
         {change}
       </Text>
-      <ButtonRow>
-        <Button label="Save spot" icon="map-marker-plus" onPress={openSpotEditor} />
-        <GoToButton name="Temperature break" {...position} />
-        <Button
-          label="Conditions"
-          icon="waves"
-          variant="secondary"
-          onPress={() => openMapDetail({ pathname: '/conditions', ...position })}
-        />
-      </ButtonRow>
+      <PositionActions
+        position={position}
+        destinationName="Temperature break"
+        spotFields={{ name, note }}
+      />
       <Section variant="plain" footer={formatSource(entry, 'imaged', nowMs)}>
         <StatGrid>
           <StatCell

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { COVERAGE_TEXT, isPositionCovered } from '@domain/conditions/coverage';
@@ -31,8 +31,14 @@ function LoadingProgress({ view: { layer, request } }: { view: LayerView }) {
   return <ProgressBar fraction={fraction} label={`Loading ${layer.name}`} />;
 }
 
-function useHint({ layer, region, scene, step, request, breaks }: LayerView): string | undefined {
-  const emptyText = useMemo(() => formatEmptyTiles(scene), [scene]);
+function formatHint({
+  layer,
+  region,
+  scene,
+  step,
+  request,
+  breaks,
+}: LayerView): string | undefined {
   const hasTiles = scene.tiles.length > 0;
 
   if (request.status === 'loading') return hasTiles ? undefined : 'Loading…';
@@ -41,6 +47,7 @@ function useHint({ layer, region, scene, step, request, breaks }: LayerView): st
     const isSkippedDay = step?.kind === 'pastImage' && request.status === 'ready';
     return isSkippedDay ? 'No image for this day' : undefined;
   }
+  const emptyText = formatEmptyTiles(scene);
   if (emptyText) return emptyText;
   return isPartlyLoaded(layer.tileLayer, region) ? 'Zoom in to fill the map' : breaks.hint;
 }
@@ -49,7 +56,7 @@ function useHint({ layer, region, scene, step, request, breaks }: LayerView): st
 function LayerStatus({ view }: { view: LayerView }) {
   const nowMs = useCorrectedNow();
   const { hasDrawingFailed } = useSnapshot(getLayerState(useAppStore()));
-  const hint = useHint(view);
+  const hint = formatHint(view);
   const failure = hasDrawingFailed
     ? 'Couldn’t draw this layer. Check your phone’s free storage.'
     : formatFailure(view.layer, view, nowMs);

@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useCatchMarkerLayer } from '@/catches/hooks/useCatchMarkerLayer';
 import { StackedMarkers } from '@/map/components/ClusteredMarkers';
 import { useMarkerGroups } from '@/map/hooks/useMarkerGroups';
@@ -25,7 +25,7 @@ function useSelectedMarker(): { selectedId: string | undefined; isOpen: boolean 
   return { selectedId, isOpen: openId !== undefined };
 }
 
-export const MapMarkers = memo(function MapMarkers({ selection }: { selection: LayerSelection }) {
+export function MapMarkers({ selection }: { selection: LayerSelection }) {
   const store = useAppStore();
   const { selectedId, isOpen } = useSelectedMarker();
   const spotGroups = useMarkerGroups(useSpotMarkerLayer(selection.showsSpots), selectedId);
@@ -37,4 +37,4 @@ export const MapMarkers = memo(function MapMarkers({ selection }: { selection: L
 
   // While its sheet is open, `SelectionLayer` draws the selected item as a pin.
   return <StackedMarkers groups={isOpen ? groups.filter((group) => !group.isSelected) : groups} />;
-});
+}

@@ -1,14 +1,19 @@
-import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { findNearbyStations } from '@domain/conditions/stations';
 import { calculateDistanceNm, type Position } from '@domain/geo';
 import { listPlaces, type PlaceKind } from '@domain/places/places';
 import { STATE_NAMES } from '@domain/places/states';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { joinText } from '@domain/text/joinText';
 import type { UnitSystem } from '@domain/units';
+import { moveCamera } from '@/map/homeCamera';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
+import { useOpenMapDetail, type MapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useUserPosition } from '@/map/hooks/useUserLocation';
-import { getViewCenter } from '@/map/regions';
+import { getViewCenter, LON_SPANS } from '@/map/regions';
 import { formatSpotAttributes, getSpotGlyph } from '@/spots/spotAppearance';
+import { revealSpots } from '@/spots/spotFilter';
+import type { AppStore } from '@/store/appStore';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
@@ -24,6 +29,7 @@ import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { SearchField } from '@/ui/TextInput';
 import { formatWreckAttributes, getWrecks } from '@/wrecks/wrecks';
+import { updateLayerSelection } from '../layers/layerSelection';
 import { SEARCH_PLACEHOLDER } from './SearchBar';
 import {
   buildSearchIndex,
@@ -32,7 +38,6 @@ import {
   type SearchIndex,
   type SearchResult,
 } from './searchIndex';
-import { useOpenSearchResult } from './useOpenSearchResult';
 
 const EMPTY_QUERY_MESSAGE =
   'Find an inlet, bay, town, canyon, wreck or saved spot, even with no signal.';
@@ -51,6 +56,9 @@ const PLACE_ICONS: Record<PlaceKind, IconName> = {
   fishingGround: 'terrain',
 };
 
+const COASTAL_RADIUS_NM = 15;
+const MIN_LARGE_BAY_IMPORTANCE = 3;
+
 /** Returns undefined until the index is built, which happens in steps while the keyboard opens. */
 function useSearchIndex(): SearchIndex | undefined {
   const store = useAppStore();
@@ -61,6 +69,50 @@ function useSearchIndex(): SearchIndex | undefined {
       [store, spots],
     ),
   );
+}
+
+function needsWideView({ kind, target }: SearchResult): boolean {
+  if (kind === 'wreck') return false;
+  if (kind === 'place') {
+    const isLargeBay = target.kind === 'bay' && target.importance >= MIN_LARGE_BAY_IMPORTANCE;
+    return isLargeBay || target.kind === 'fishingGround';
+  }
+  // Offshore, a close view would show neither a coast nor the shape of an ocean layer.
+  return findNearbyStations('tide', target, COASTAL_RADIUS_NM).length === 0;
+}
+
+function getResultDetail({ kind, target }: SearchResult): MapDetail {
+  const { lat, lon } = target;
+  switch (kind) {
+    case 'coordinates':
+      return { pathname: '/conditions', lat, lon };
+    case 'place':
+      return { pathname: '/conditions', lat, lon, name: target.name };
+    case 'spot':
+      return { pathname: '/conditions', lat, lon, spotId: target.id };
+    case 'wreck':
+      return { pathname: '/wreck', lat, lon, id: target.id };
+  }
+}
+
+/** Ensures that the marker of `result` stays on the map after its sheet closes. */
+async function revealMarker(store: AppStore, { kind, target }: SearchResult): Promise<void> {
+  if (kind === 'spot') await revealSpots(store, [target]);
+  if (kind === 'wreck') await updateLayerSelection(store, { showsWrecks: true });
+}
+
+/** Returns a function that closes search and shows a result on the map, above its detail sheet. */
+function useOpenSearchResult(): (result: SearchResult) => void {
+  const store = useAppStore();
+  const openMapDetail = useOpenMapDetail();
+  return (result) => {
+    const lonSpan = needsWideView(result) ? LON_SPANS.area : LON_SPANS.spot;
+    moveCamera(store, result.target, lonSpan, { isAboveSheet: true });
+    openMapDetail(getResultDetail(result));
+    revealMarker(store, result).catch((error) =>
+      store.services.logger.logError('Show the layer of a search result', error),
+    );
+  };
 }
 
 function getRowProps({ kind, target }: SearchResult, units: UnitSystem): RowProps {
@@ -107,8 +159,7 @@ type ResultListProps = {
   origin: Position;
 };
 
-/** Memoized, so that a keystroke updates the field before the rows render. */
-const ResultList = memo(function ResultList({ query, heading, results, origin }: ResultListProps) {
+function ResultList({ query, heading, results, origin }: ResultListProps) {
   const { units, formatQuantity } = useUnits();
   const openResult = useOpenSearchResult();
   return (
@@ -125,7 +176,7 @@ const ResultList = memo(function ResultList({ query, heading, results, origin }:
       )}
     />
   );
-});
+}
 
 export function SearchScreen() {
   const openResult = useOpenSearchResult();

@@ -20,9 +20,10 @@ const MAX_BADGE_COUNT = 2;
 export function StackedMarkers({ groups }: { groups: readonly MarkerGroup[] }) {
   const { camera, showChoices } = useMapContext();
   const region = useMapRegion();
+  const obstacles = useLabelObstacles('marker');
   const stacks = stackMarkerGroups(groups, region);
   const topGroups = stacks.map((stack) => stack[0]);
-  const { namedGroups, boxes } = placeMarkerNames(topGroups, region, useLabelObstacles('marker'));
+  const { namedGroups, boxes } = placeMarkerNames(topGroups, region, obstacles);
   useReservedBoxes('marker', boxes);
 
   function openStack(stack: MarkerStack) {

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback } from 'react';
 import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
 import { groupItems } from '@domain/arrays';
 import { useServices } from '@/services/ServicesContext';
@@ -91,10 +91,7 @@ export function MapLabels({ kind, listCandidates }: Props) {
       [listCandidates, region, obstacles, options],
     ),
   );
-  const boxes = useMemo(
-    () => labels?.map((label) => getTextBox(label, fontSize)) ?? [],
-    [labels, fontSize],
-  );
+  const boxes = (labels ?? []).map((label) => getTextBox(label, fontSize));
   useReservedBoxes(kind, boxes);
 
   // These keys move a native marker that has the right text, instead of rasterizing another.

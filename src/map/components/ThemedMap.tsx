@@ -1,15 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Position } from '@domain/geo';
 import type { PlaceKind } from '@domain/places/places';
 import { formatNumber } from '@domain/text/numberText';
-import {
-  BASE_MAP_COLORS,
-  type MapRegion,
-  type MapViewHandle,
-  type MapViewProps,
-} from '@/services/mapView';
+import { BASE_MAP_COLORS, type MapRegion, type MapViewProps } from '@/services/mapView';
 import { useServices } from '@/services/ServicesContext';
 import { IconButton } from '@/ui/Button';
 import { FloatingCard } from '@/ui/Floating';
@@ -130,8 +125,6 @@ export function ThemedMap({
   const [initialRegion] = useState(() => getTargetRegion(camera));
   const [labelSpace] = useState(createLabelSpace);
   const [choices, setChoices] = useState<MarkerChoice[] | null>(null);
-  const context = useMemo(() => ({ camera, showChoices: setChoices }), [camera]);
-  const setView = useCallback((view: MapViewHandle | null) => attachView(camera, view), [camera]);
 
   function handlePress(position: Position) {
     if (choices) setChoices(null);
@@ -146,10 +139,10 @@ export function ThemedMap({
   return (
     <>
       <View style={StyleSheet.absoluteFill}>
-        <MapContext value={context}>
+        <MapContext value={{ camera, showChoices: setChoices }}>
           <MapView
             {...mapProps}
-            ref={setView}
+            ref={(view) => attachView(camera, view)}
             initialRegion={initialRegion}
             themeMode={mode}
             showsUserLocation={showsUserLocation && !mapProps.isStatic && permission === 'granted'}

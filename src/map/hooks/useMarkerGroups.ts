@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { formatNumber } from '@domain/text/numberText';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import type { ThemeColor } from '@/ui/theme';
@@ -33,7 +33,9 @@ export function useMarkerGroups<Item extends MapItem>(
   layer: MarkerLayer<Item>,
   selectedId?: string,
 ): MarkerGroup[] {
-  const { items, pluralName, maxMarkerCount = DEFAULT_MAX_MARKER_COUNT } = layer;
+  const { pluralName, maxMarkerCount = DEFAULT_MAX_MARKER_COUNT } = layer;
+  // Deferred, so that the screen that saved or filtered the items renders first.
+  const items = useDeferredValue(layer.items);
   const region = useMapRegion();
   const playHaptic = useHaptics();
   const clusters = useMemo(
@@ -42,17 +44,18 @@ export function useMarkerGroups<Item extends MapItem>(
   );
 
   function createChoice(item: Item): MarkerChoice {
-    const {
-      label,
-      subtitle,
-      icon = layer.icon,
-      color = layer.color,
-    } = layer.getItemAppearance(item);
+    const { label, subtitle, icon, color } = layer.getItemAppearance(item);
     function selectItem() {
       playHaptic('selection');
       layer.onPressItem(item);
     }
-    return { title: label, subtitle, icon, color, onPress: selectItem };
+    return {
+      title: label,
+      subtitle,
+      icon: icon ?? layer.icon,
+      color: color ?? layer.color,
+      onPress: selectItem,
+    };
   }
 
   function getClusterAppearance(members: Item[]): ItemAppearance {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
@@ -129,8 +128,7 @@ function DriftLine() {
 /** The pin takes the space of its spot's name, so it prints the name above itself. */
 function DestinationPin({ destination }: { destination: Destination }) {
   const openMapDetail = useOpenMapDetail();
-  const boxes = useMemo(() => getNamedPinBoxes(destination, destination.name), [destination]);
-  useReservedBoxes('destination', boxes);
+  useReservedBoxes('destination', getNamedPinBoxes(destination, destination.name));
   const openDetail = () => openMapDetail({ ...destination, pathname: '/conditions' });
   return (
     <>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
 import { MISSING_VALUE } from '@domain/text/numberText';
 import type { PositionQuality, Wreck } from '@domain/wrecks';
@@ -74,7 +73,7 @@ export function WreckDetail({ id, lat, lon }: Position & { id: string }) {
   const store = useAppStore();
   const { formatQuantityParts } = useUnits();
   const openMapDetail = useOpenMapDetail();
-  const wreck = useMemo(() => getWrecks(store).find((item) => item.id === id), [store, id]);
+  const wreck = getWrecks(store).find((item) => item.id === id);
   const spotId = findWreckSpot(useRecords('spots'), { lat, lon })?.id;
 
   const conditionsAction = {

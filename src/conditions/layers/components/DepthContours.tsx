@@ -65,8 +65,7 @@ const ContourPolyline = memo(function ContourPolyline({ points, color }: Require
   return <Polyline points={points} color={color + LINE_ALPHA} width={LINE_WIDTH} zIndex={-1} />;
 });
 
-export const DepthContours = memo(function DepthContours(props: Props) {
-  const { tiles, region, scene, defaultColor } = props;
+export function DepthContours({ tiles, region, scene, defaultColor }: Props) {
   const { mode } = useTheme();
   const { units } = useUnits();
   const contours = useSteps(
@@ -86,4 +85,4 @@ export const DepthContours = memo(function DepthContours(props: Props) {
       <MapLabels kind="contour" listCandidates={listLabelCandidates} />
     </>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { joinText } from '@domain/text/joinText';
@@ -30,14 +29,11 @@ function ColorBar({ view, unit }: { view: LayerView; unit: string }) {
   const { units } = useUnits();
   const { region } = view;
   const { layer, tiles, scale, timeMs } = view.scene;
-  const visibleRange = useMemo(
-    // Shading makes the colors of a survey approximate at any depth, not only beyond the ends.
-    () =>
-      layer.kind === 'survey'
-        ? undefined
-        : measureVisibleRanges(layer.field, tiles, region, timeMs)?.full,
-    [layer, tiles, region, timeMs],
-  );
+  // Shading makes the colors of a survey approximate at any depth, not only beyond the ends.
+  const visibleRange =
+    layer.kind === 'survey'
+      ? undefined
+      : measureVisibleRanges(layer.field, tiles, region, timeMs)?.full;
   const ramp = getColorRamp(layer.colors, mode);
   const ticks = listLegendTicks(layer, scale, units, visibleRange);
 

@@ -1,4 +1,4 @@
-import { Fragment, memo, useCallback, useMemo } from 'react';
+import { Fragment, useCallback, useMemo } from 'react';
 import { MapLabels } from '@/map/components/MapLabels';
 import { RasterOverlay } from '@/map/components/RasterOverlay';
 import { useIsOffline } from '@/map/hooks/useIsOffline';
@@ -48,7 +48,7 @@ function getBreakWidth({ peakFPerNm }: BreakLine): number {
   return peakFPerNm >= MIN_PEAKS_F_PER_NM.medium ? 2 : 1.25;
 }
 
-const BreakLines = memo(function BreakLines({ lines }: { lines: BreakLine[] }) {
+function BreakLines({ lines }: { lines: BreakLine[] }) {
   const { Polyline } = useServices().map;
   const color = LINE_COLORS[useTheme().mode].light;
   return lines.map((line, index) => (
@@ -61,7 +61,7 @@ const BreakLines = memo(function BreakLines({ lines }: { lines: BreakLine[] }) {
       <Polyline points={line.points} color={color} width={getBreakWidth(line)} zIndex={1} />
     </Fragment>
   ));
-});
+}
 
 /** Arrows are polylines, which stay sharp at any zoom and need no native view or bitmap. */
 function FlowSymbols({ scene, region }: { scene: LayerScene; region: MapRegion }) {
@@ -109,10 +109,8 @@ function LayerImage({ scene, opacity, fineDepthTiles }: ImageProps) {
     () => (fineDepthTiles?.length ? createDepthLandSource(fineDepthTiles) : undefined),
     [fineDepthTiles],
   );
-  const reportFailure = useCallback(
-    (hasDrawingFailed: boolean) => updateLayerState(store, { hasDrawingFailed }),
-    [store],
-  );
+  const reportFailure = (hasDrawingFailed: boolean) =>
+    updateLayerState(store, { hasDrawingFailed });
   return <RasterOverlay water={water} listLand={listLand} onFailureChange={reportFailure} />;
 }
 

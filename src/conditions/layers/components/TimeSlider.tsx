@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupItems } from '@domain/arrays';
 import type { Position } from '@domain/geo';
@@ -26,7 +25,7 @@ type DayScaleProps = { timeline: TimelineStep[]; timeZone: string; isHourly: boo
 // A day with less of the slider is too narrow for its initial.
 const MIN_LABELED_FRACTION = 0.06;
 
-const DayScale = memo(function DayScale({ timeline, timeZone, isHourly }: DayScaleProps) {
+function DayScale({ timeline, timeZone, isHourly }: DayScaleProps) {
   const { colors } = useTheme();
   const days = [...groupItems(timeline, (step) => getStepDate(step, timeZone))];
   return (
@@ -55,7 +54,7 @@ const DayScale = memo(function DayScale({ timeline, timeZone, isHourly }: DaySca
       })}
     </View>
   );
-});
+}
 
 /** Shows times in the time zone of `position`. */
 export function TimeSlider({ timeline, step, position }: Props) {

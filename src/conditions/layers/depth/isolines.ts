@@ -41,7 +41,9 @@ function addSquareSegments(
   index: number,
 ): void {
   // Both run clockwise. Edge n joins corner n to the next corner.
-  const corners = [index, index + 1, index + width + 1, index + width].map((at) => bands[at]!);
+  const corners = [index, index + 1, index + width + 1, index + width].map(
+    (cornerIndex) => bands[cornerIndex]!,
+  );
   const edgeIds = [2 * index, 2 * index + 3, 2 * (index + width), 2 * index + 1];
   const minBand = Math.min(...corners);
   const maxBand = Math.max(...corners);

@@ -51,7 +51,7 @@ function useBreaks(region: MapRegion, step?: TimelineStep, sensitivity?: BreakSe
   }, [requestedTiles, region, sensitivity]);
   const lines = useSteps(sensitivity && !isModel ? findLines : undefined);
 
-  function getHint(): string | undefined {
+  function formatHint(): string | undefined {
     if (!sensitivity || request.status === 'loading') return undefined;
     if (isModel) return 'Breaks need a satellite image';
     if (entries.length === 0) return 'No SST for breaks here';
@@ -59,17 +59,15 @@ function useBreaks(region: MapRegion, step?: TimelineStep, sensitivity?: BreakSe
     return hasEveryTile && lines?.length === 0 ? 'No breaks in view' : undefined;
   }
 
-  return { lines: lines ?? NO_LINES, hint: getHint() };
+  return { lines: lines ?? NO_LINES, hint: formatHint() };
 }
 
 /** The range is fitted to the newest tiles, so that a color keeps its value along the slider. */
 function useDefaultRange(layer: OceanLayer | null, newestTiles: LoadedTile[], region: MapRegion) {
   const { units } = useUnits();
-  return useMemo(() => {
-    if (!layer?.fitRange) return layer?.scale;
-    const visibleRanges = measureVisibleRanges(layer.field, newestTiles, region);
-    return visibleRanges ? layer.fitRange(visibleRanges.typical, units) : layer.scale;
-  }, [layer, newestTiles, region, units]);
+  if (!layer?.fitRange) return layer?.scale;
+  const visibleRanges = measureVisibleRanges(layer.field, newestTiles, region);
+  return visibleRanges ? layer.fitRange(visibleRanges.typical, units) : layer.scale;
 }
 
 /** Without `breakSensitivity`, no breaks are detected. */
