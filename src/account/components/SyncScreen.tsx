@@ -3,7 +3,7 @@ import type { RecordContent } from '@domain/records/documents';
 import type { RecordReference } from '@domain/records/relations';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import { formatDateTime } from '@domain/time/timeText';
-import { UploadFailureBanner } from '@/photos/components/UploadFailureBanner';
+import { UploadFailureBanner } from '@/photos/components/UploadStatus';
 import { useUploadCounts } from '@/photos/hooks/useUploadState';
 import { retryAllUploads } from '@/photos/photoQueue';
 import type { FailureKind } from '@/store/errors';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
 import { PhotoViewer } from '@/photos/components/PhotoViewer';
-import { UploadBadge } from '@/photos/components/UploadBadge';
+import { UploadBadge } from '@/photos/components/UploadStatus';
 import { Pressable } from '@/ui/Pressable';
 import { PRESSED_OPACITY } from '@/ui/theme';
 

@@ -4,7 +4,7 @@ import type { Catch } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
 import { PhotoThumbnail } from '@/photos/components/PhotoThumbnail';
-import { UploadBadge } from '@/photos/components/UploadBadge';
+import { UploadBadge } from '@/photos/components/UploadStatus';
 import { Badge } from '@/ui/Badge';
 import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';

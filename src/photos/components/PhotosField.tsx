@@ -15,7 +15,7 @@ import type { PhotoEditor } from '../hooks/usePhotoEditor';
 import { useUploadState } from '../hooks/useUploadState';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { PhotoViewer } from './PhotoViewer';
-import { UploadFailureBanner } from './UploadFailureBanner';
+import { UploadFailureBanner } from './UploadStatus';
 
 const PENDING_MESSAGE = 'Saved on this phone. Photos upload when you have a signal.';
 

@@ -1,9 +1,22 @@
 import { useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
+import { Badge } from '@/ui/Badge';
 import { Banner } from '@/ui/Banner';
 import { FAILURE_MESSAGES } from '@/ui/errorText';
 import { useAction } from '@/ui/hooks/useAction';
+import { useUploadState } from '../hooks/useUploadState';
 import { getUploadState, photoQueueState, retryUploads } from '../photoQueue';
+
+/** Marks a record with a photo that has no backup yet. */
+export function UploadBadge({ photoIds }: { photoIds: readonly string[] }) {
+  const uploadState = useUploadState(photoIds);
+  if (!uploadState) return null;
+  return uploadState === 'failed' ? (
+    <Badge label="Upload failed" icon="cloud-alert" color="danger" />
+  ) : (
+    <Badge label="Photo pending" icon="cloud-upload-outline" />
+  );
+}
 
 /** Explains the failed uploads among `photoIds`, or among all photos. Otherwise renders nothing. */
 export function UploadFailureBanner({ photoIds }: { photoIds?: readonly string[] }) {
