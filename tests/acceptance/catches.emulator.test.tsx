@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { addEmulatorDevice, signUpOnEmulator } from '@dev/devices/emulatorDevice';
 import { INITIAL_POSITION } from '@dev/fakes/fakeLocation';
@@ -12,12 +12,20 @@ import {
 import { JPEG } from '@tests/photos/photoDevice';
 import { pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 import { waitUntil } from '@tests/support/waitUntil';
+import { updateLayerSelection } from '@/home/layers/layerSelection';
 import { getRecords } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
 
+/** The emulator computes sample tiles one at a time, and a catch's would wait for the map's. */
+async function signUpWithoutLayer() {
+  const device = await signUpOnEmulator();
+  await updateLayerSelection(device.store, { oceanLayer: null });
+  return device;
+}
+
 describe('acceptance check 1', () => {
   test('the Catch Log of a new account says "No catches yet" and offers Add', async () => {
-    await renderApp(await signUpOnEmulator());
+    await renderApp(await signUpWithoutLayer());
     await pressButton('Menu');
     await pressButton(/^Catch Log/);
 
@@ -29,36 +37,26 @@ describe('acceptance check 1', () => {
 describe('acceptance check 2', () => {
   const SNAPSHOT_FIELDS = ['tideStage', 'sstF', 'waveHeightFt', 'moonPhase'];
 
-  let device;
-
-  beforeEach(async () => {
-    device = await signUpOnEmulator();
+  test('a new catch is in the log and on the Catch Map, with its photo and conditions', async () => {
+    const device = await signUpWithoutLayer();
+    const hasValue = (field) =>
+      getRecords(device.store, 'catchConditions')[0]?.[field] !== undefined;
     await renderApp(device, '/catches');
     await enterRedfish('8.2');
     await takePhoto(device);
     await saveEditor();
-  });
 
-  test('the catch appears in the log with its weight and photo', async () => {
     const row = within(await screen.findByRole('button', { name: /Redfish/ }));
     expect(row.getByText('8.2 lb')).toBeOnTheScreen();
     expect(await row.findByTestId('photo')).toBeOnTheScreen();
-  });
 
-  test('the catch appears on the Catch Map at the GPS position', async () => {
-    router.push('/catches/map');
+    await pressButton('Catch Map');
     const map = within(await screen.findByLabelText('Catch map'));
-    expect(map.getByRole('button', { name: 'Redfish' }).props.position).toMatchObject(
-      INITIAL_POSITION,
-    );
-  });
+    const marker = map.getByRole('button', { name: 'Redfish' });
+    expect(marker.props.position).toMatchObject(INITIAL_POSITION);
 
-  test('the catch gets a filled conditions snapshot', async () => {
-    const hasValue = (field) =>
-      getRecords(device.store, 'catchConditions')[0]?.[field] !== undefined;
     await waitUntil(() => SNAPSHOT_FIELDS.every(hasValue), 2 * MINUTE_MS);
-    await pressButton(/Redfish/);
-
+    fireEvent.press(marker);
     expect(await screen.findByLabelText(/^Tide, (Rising|Falling|High|Low)/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Water, [\d.]+ °F/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Waves, [\d.]+ ft/)).toBeOnTheScreen();
@@ -67,7 +65,7 @@ describe('acceptance check 2', () => {
 
 describe('acceptance check 3', () => {
   test('a heavier Redfish is suggested as a personal best and listed in Personal Bests', async () => {
-    await renderApp(await signUpOnEmulator(), '/catches');
+    await renderApp(await signUpWithoutLayer(), '/catches');
     await enterRedfish('8.2');
     await saveEditor();
     await enterRedfish('10.1');
@@ -88,7 +86,7 @@ describe('acceptance check 3', () => {
 
 describe('acceptance check 4', () => {
   test('a weight of 0 blocks the save with a range message', async () => {
-    const device = await signUpOnEmulator();
+    const device = await signUpWithoutLayer();
     await renderApp(device, '/catches');
     await enterRedfish('0');
     await pressButton('Save');
@@ -105,7 +103,7 @@ describe('acceptance check 5', () => {
   }
 
   test('a catch added offline reaches a second device with its photo after reconnecting', async () => {
-    const firstDevice = await signUpOnEmulator();
+    const firstDevice = await signUpWithoutLayer();
     await syncNow(firstDevice.store);
     const secondDevice = await addEmulatorDevice(firstDevice);
 
@@ -121,6 +119,7 @@ describe('acceptance check 5', () => {
     await waitUntil(() => pullCatchAndPhoto(secondDevice));
     screen.unmount();
 
+    await updateLayerSelection(secondDevice.store, { oceanLayer: null });
     await renderApp(secondDevice, '/catches');
     expect(await screen.findByText('8.2 lb')).toBeOnTheScreen();
     const [{ uri }] = (await screen.findByTestId('photo')).props.source;

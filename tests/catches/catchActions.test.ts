@@ -1,9 +1,19 @@
 import { signUpInMemory } from '@dev/devices/memoryDevice';
-import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
 import { HOUR_MS } from '@domain/durations';
-import { createCatchLocation, saveCatch, saveCatchEdits } from '@/catches/catchActions';
+import {
+  buildCatchConditionsFields,
+  buildCatchFields,
+  buildSpotFields,
+} from '@tests/support/recordFields';
+import {
+  confirmWeatherReplacement,
+  createCatchLocation,
+  saveCatch,
+  saveCatchEdits,
+} from '@/catches/catchActions';
+import { getSnapshotId } from '@/catches/snapshots/snapshotLookup';
 import { deleteSpot } from '@/spots/spotActions';
-import { deleteRecord, getRecord, saveRecord, updateRecord } from '@/store/records';
+import { deleteRecord, getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
 
 const POSITION = { lat: 27.7, lon: -82.58 };
 const FIELDS = buildCatchFields({ ...POSITION, spotId: 'spot-1', weightLb: 8.2 });
@@ -60,4 +70,16 @@ test('an edit restores a catch that was deleted while the editor was open', asyn
 
 test('a future time is refused', async () => {
   await expect(saveEdits({ caughtAt: FIELDS.caughtAt + HOUR_MS })).rejects.toThrow('in the future');
+});
+
+test('Replace lets a long move proceed without copying the recorded weather', async () => {
+  const snapshot = buildCatchConditionsFields({ ...POSITION, sstF: 81 });
+  await saveRecord(store, 'catchConditions', getSnapshotId(snapshot), snapshot);
+
+  const confirmation = confirmWeatherReplacement(store, { ...FIELDS, lat: 27.9 }, original);
+  const [dialog] = store.services.dialogs.state.openDialogs;
+  dialog.close(dialog.buttons.find(({ label }) => label === 'Replace').value);
+
+  expect(await confirmation).toBe(true);
+  expect(getRecords(store, 'catchConditions')).toMatchObject([POSITION]);
 });

@@ -1,8 +1,8 @@
 import {
   calculatePersonalBests,
-  formatExceededBest,
   findExceededBest,
   findLostBest,
+  formatExceededBest,
   listBestCatches,
 } from '@/catches/personalBests';
 import { buildCatches } from './buildCatches';
@@ -108,6 +108,11 @@ test('the wall lists the heaviest, the longest and each other trophy once', () =
     'catch-3',
     'catch-1',
   ]);
+});
+
+test('the wall lists the newest catch of a species that has no size', () => {
+  const [bests] = calculateBests({}, {});
+  expect(listBestCatches(bests)).toMatchObject([{ catchRecord: { id: 'catch-2' } }]);
 });
 
 test.each([

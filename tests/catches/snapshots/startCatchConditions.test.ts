@@ -1,8 +1,8 @@
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { FORMAT_1_TIME_MS, openFormat1Device } from '@tests/support/format1/format1Device';
 import { buildCatchFields } from '@tests/support/recordFields';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { saveCatch } from '@/catches/catchActions';
 import { indexCatchConditions } from '@/catches/snapshots/snapshotLookup';
 import { startCatchConditions } from '@/catches/snapshots/startCatchConditions';
@@ -189,6 +189,14 @@ test.each([
     windFromDeg,
     pressureHpa,
   });
+});
+
+test('moving a month-old catch by 20 nm leaves its weather blank', async () => {
+  await saveAndWait();
+  jest.setSystemTime(FIELDS.caughtAt + 30 * DAY_MS);
+  await relaunchWithEmptyCache();
+  await saveAndWait({ lat: 27.93 });
+  expect(getSnapshot()).toMatchObject({ lat: 27.93, sstF: undefined, windKt: undefined });
 });
 
 test('imported old catches get their snapshots in one write and with no download', async () => {

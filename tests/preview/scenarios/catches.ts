@@ -47,6 +47,8 @@ export async function captureSeeded(app) {
   await app.page.getByRole('radio', { name: 'Custom dates' }).click();
   await app.fillField('Search catches', 'shrimp');
   await app.captureScreen('catches-search');
+  await app.fillField('Search catches', 'marlin');
+  await app.captureScreen('catches-no-matches');
 
   await app.openRoute('/catches/bests');
   await app.captureScreen('catches-bests', { height: 1280 });
