@@ -1,4 +1,10 @@
-import { NM_PER_DEGREE_LAT, normalizeLon, RADIANS_PER_DEGREE, type Position } from '../geo';
+import {
+  calculateDistanceNm,
+  NM_PER_DEGREE_LAT,
+  normalizeLon,
+  RADIANS_PER_DEGREE,
+  type Position,
+} from '../geo';
 import { clampNumber } from '../numbers';
 import { STEPS_PER_DEGREE } from './coastlineFormat';
 import {
@@ -19,6 +25,11 @@ type TileLine = { tile: CoastlineTile; line: Edge };
 
 const NM_PER_STEP = NM_PER_DEGREE_LAT / STEPS_PER_DEGREE;
 const FIRST_SEARCH_RADIUS_NM = 1;
+
+/** The coastline can be this far off, which often puts a dock on land. */
+const MAX_SHORE_ERROR_NM = 0.15;
+/** The longest straight stretch that is assumed of a river or a canal that is drawn as land. */
+const MAX_RIVER_REACH_NM = 5;
 
 /** Lists the tiles with land that overlap the bounding box of the line from `from` to `to`. */
 function listTileLines(from: Position, to: Position): TileLine[] {
@@ -87,9 +98,18 @@ export function listCoastCrossings(from: Position, to: Position): number[] {
   return fractions.sort((first, second) => first - second);
 }
 
-/** Returns whether any part of the straight line from `from` to `to` is on land. */
+/**
+ * Returns whether the straight line between two positions of a boat crosses land. Land at an end is
+ * an error of the coastline, unless the line stays on it for long.
+ */
 export function doesLineCrossLand(from: Position, to: Position): boolean {
-  return isOnLand(from) || listCoastCrossings(from, to).length > 0;
+  const distanceNm = calculateDistanceNm(from, to);
+  const crossingsNm = listCoastCrossings(from, to).map((fraction) => fraction * distanceNm);
+  if (crossingsNm.length === 0) return isOnLand(from) && distanceNm > MAX_RIVER_REACH_NM;
+  if (isOnLand(from) && crossingsNm[0]! < MAX_SHORE_ERROR_NM) crossingsNm.shift();
+  if (isOnLand(to) && distanceNm - (crossingsNm.at(-1) ?? 0) < MAX_SHORE_ERROR_NM)
+    crossingsNm.pop();
+  return crossingsNm.length > 0;
 }
 
 function searchNearestCoast({ lat, lon }: Position, radiusNm: number): CoastPoint | undefined {

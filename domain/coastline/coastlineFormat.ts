@@ -10,11 +10,6 @@ export type Ring = Vertex[];
 /** Encoded 1° tiles by `getTileId`. A covered tile that is absent is wholly water. */
 export type CoastlineFile = Record<string, string>;
 
-/** The cells of each row. Rows and columns count from the equator and the prime meridian. */
-export type EstuaryFile = Record<number, [firstColumn: number, lastColumn: number][]>;
-
-export const ESTUARY_CELLS_PER_DEGREE = 50;
-
 /** One step is at most 11 m. */
 export const STEPS_PER_DEGREE = 10_000;
 

@@ -32,7 +32,14 @@ const SHORE_CLEARANCE_NM = 0.02;
 function findNearestWater(position: Position, radiusNm = SHORE_TOLERANCE_NM): Position | undefined {
   if (!isOnLand(position)) return position;
   const coast = findNearestCoast(position, radiusNm);
-  return coast && movePosition(coast, calculateBearingDeg(position, coast), SHORE_CLEARANCE_NM);
+  if (!coast) return undefined;
+  // At the tip of a creek, straight ahead is land again.
+  const bearingDeg = calculateBearingDeg(position, coast);
+  for (let turnDeg = 0; turnDeg < 360; turnDeg += RAY_SPACING_DEG) {
+    const candidate = movePosition(coast, bearingDeg + turnDeg, SHORE_CLEARANCE_NM);
+    if (!isOnLand(candidate)) return candidate;
+  }
+  return undefined;
 }
 
 /** Returns the middle bearing of the widest open sector at `water`, if that is at least `sector`. */
@@ -73,7 +80,7 @@ export function calculateExposure(position: Position, shoreToleranceNm?: number)
 
 /**
  * Returns whether land within 15 nm keeps open-water waves from `position`. True on land too, since
- * the coastline draws most rivers as land. Sheltered water can still have a dangerous chop.
+ * the coastline draws narrow rivers as land. Sheltered water can still have a dangerous chop.
  */
 export function isShelteredWater(position: Position): boolean {
   const water = findNearestWater(position);

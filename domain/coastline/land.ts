@@ -1,6 +1,6 @@
 import { groupItems } from '../arrays';
 import type { Bounds, Position } from '../geo';
-import { ESTUARY_CELLS_PER_DEGREE, STEPS_PER_DEGREE, type EstuaryFile } from './coastlineFormat';
+import { STEPS_PER_DEGREE } from './coastlineFormat';
 import {
   getCellIndex,
   getCoastlineTile,
@@ -30,8 +30,8 @@ function getStepsInTile(degrees: number): number {
 }
 
 /**
- * Lakes, most rivers and some narrow inlets count as land, and the shore can be 200 m off. Never
- * refuse marine data because of this result alone.
+ * Lakes, narrow rivers and some inlets count as land. The shore can be 200 m off, and 1 nm in an
+ * estuary. Never refuse marine data because of this result alone.
  */
 export function isOnLand({ lat, lon }: Position): boolean {
   const tile = getCoastlineTile(Math.floor(lat), Math.floor(lon));
@@ -39,18 +39,6 @@ export function isOnLand({ lat, lon }: Position): boolean {
   const x = getStepsInTile(lon);
   const crossingXs = listRowCrossings(tile, getStepsInTile(lat));
   return crossingXs.filter((crossingX) => crossingX <= x).length % 2 === 1;
-}
-
-/**
- * Returns whether `position` is in a large lagoon, tidal lake or river mouth that `isOnLand` counts
- * as land, such as Lake Pontchartrain. Their shores can be about 1 nm off.
- */
-export function isInEstuary({ lat, lon }: Position): boolean {
-  // `require` defers the evaluation of the file until its first use.
-  const file: EstuaryFile = require('../../assets/coastline/estuaries.json');
-  const column = Math.floor(lon * ESTUARY_CELLS_PER_DEGREE);
-  const runs = file[Math.floor(lat * ESTUARY_CELLS_PER_DEGREE)] ?? [];
-  return runs.some(([firstColumn, lastColumn]) => column >= firstColumn && column <= lastColumn);
 }
 
 /**

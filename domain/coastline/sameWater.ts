@@ -1,9 +1,8 @@
-import { calculateBearingDeg, calculateDistanceNm, movePosition, type Position } from '../geo';
+import { calculateDistanceNm, movePosition, type Position } from '../geo';
 import { listCoastCrossings } from './coast';
 import { calculateExposure, type Exposure } from './exposure';
-import { isInEstuary, isOnLand } from './land';
 
-type NearbyPosition = Position & { distanceNm: number };
+type NearbyPosition = Position & { distanceNm: number; name?: string };
 
 type RankedStation<Station> = {
   station: Station;
@@ -26,6 +25,8 @@ const CROSSING_PENALTY_NM = 0.5;
 const PENALTY_PER_LAND_NM = 4;
 /** In a bay, land in between is usually a point or a bend. At sea it is a barrier. */
 const OPEN_SEA_PENALTY_FACTOR = 8;
+/** Keeps a station beyond a cape from costing more than one in the bay behind the beach. */
+const MAX_OPEN_SEA_PENALTY_NM = 30;
 const OTHER_WATER_PENALTY_NM = 30;
 /** Lower, because a position on land can be behind a beach as well as on a river. */
 const RIVER_TO_SEA_PENALTY_NM = 5;
@@ -33,21 +34,20 @@ const RIVER_TO_SEA_PENALTY_NM = 5;
 /** From this far out, a line to a station on the same beach clears the bends of the shore. */
 const SEAWARD_OFFSET_NM = 3;
 
-/** Covers the error of an estuary's shore, and a station a little way up a creek. */
-const MAX_ESTUARY_LAND_NM = 2;
-/** The tide weakens along a lagoon, so a station at its far end would overstate it. */
-const MAX_ESTUARY_DISTANCE_NM = 20;
+/** Matches a name such as "Sargent, ICWW", whose listed position can be on the beach. */
+const INLAND_WATER_PATTERN =
+  /\b(ICWW|Lagoon|River|Creek|Slough|Inside)\b(?!.*(Entrance|Inlet|Jetty))/;
 
 const NO_SEPARATION: Separation = { penaltyNm: 0, isInOtherWater: false };
 
 const stationExposures = new Map<string, Exposure>();
 
-function getStationExposure({ lat, lon }: Position): Exposure {
+function getStationExposure({ lat, lon, name = '' }: NearbyPosition): Exposure {
   const coordinates = `${lat},${lon}`;
   const exposure =
     stationExposures.get(coordinates) ?? calculateExposure({ lat, lon }, STATION_TOLERANCE_NM);
   stationExposures.set(coordinates, exposure);
-  return exposure;
+  return exposure.isOpenSea && INLAND_WATER_PATTERN.test(name) ? { isOpenSea: false } : exposure;
 }
 
 function calculateLandPenaltyNm(water: Position, target: Position): number {
@@ -68,7 +68,7 @@ function calculateSeparation(
 ): Separation {
   if (station.distanceNm <= STATION_SITE_RADIUS_NM) return NO_SEPARATION;
   const { water: target = station, isOpenSea: isStationAtSea } = getStationExposure(station);
-  // The coastline draws most tidal rivers as land, so land in between says nothing about them.
+  // The coastline draws narrow tidal rivers as land, so land in between says nothing about them.
   if (!water) {
     return isStationAtSea
       ? { penaltyNm: RIVER_TO_SEA_PENALTY_NM, isInOtherWater: true }
@@ -77,8 +77,8 @@ function calculateSeparation(
   let penaltyNm = calculateLandPenaltyNm(water, target);
   if (penaltyNm > 0 && seawardDeg !== undefined) {
     const offshore = movePosition(water, seawardDeg, SEAWARD_OFFSET_NM);
-    penaltyNm =
-      OPEN_SEA_PENALTY_FACTOR * Math.min(penaltyNm, calculateLandPenaltyNm(offshore, target));
+    const clearestPenaltyNm = Math.min(penaltyNm, calculateLandPenaltyNm(offshore, target));
+    penaltyNm = Math.min(OPEN_SEA_PENALTY_FACTOR * clearestPenaltyNm, MAX_OPEN_SEA_PENALTY_NM);
   }
   const isInOtherWater = penaltyNm > 0 && isStationAtSea !== isOpenSea;
   return { penaltyNm: penaltyNm + (isInOtherWater ? OTHER_WATER_PENALTY_NM : 0), isInOtherWater };
@@ -110,26 +110,4 @@ export function rankStationsByWater<Station extends NearbyPosition>(
   return rankedStations
     .filter(({ costNm }) => costNm <= maxCostNm)
     .sort((first, second) => first.costNm - second.costNm);
-}
-
-/** Samples the straight line to `station` at each nautical mile. Estuaries count as water. */
-function estimateLandLengthNm(position: Position, station: NearbyPosition): number {
-  const bearingDeg = calculateBearingDeg(position, station);
-  return Array.from({ length: Math.ceil(station.distanceNm) }, (_, distanceNm) =>
-    movePosition(position, bearingDeg, distanceNm),
-  ).filter((sample) => isOnLand(sample) && !isInEstuary(sample)).length;
-}
-
-/** Returns the first of `stations` that is in the same estuary as `position`, if it is in one. */
-export function findEstuaryStation<Station extends NearbyPosition>(
-  position: Position,
-  stations: readonly Station[],
-): Station | undefined {
-  if (!isInEstuary(position)) return undefined;
-  return stations.find(
-    (station) =>
-      station.distanceNm <= MAX_ESTUARY_DISTANCE_NM &&
-      estimateLandLengthNm(position, station) <= MAX_ESTUARY_LAND_NM &&
-      !getStationExposure(station).isOpenSea,
-  );
 }

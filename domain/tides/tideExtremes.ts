@@ -15,7 +15,11 @@ type ExtremeOffset = [delayMinutes: number, heightRatio: number, heightAddendFt:
 export type TideOffsets = [referenceId: string, high: ExtremeOffset, low: ExtremeOffset];
 
 /** The harmonics of a subordinate station are those of its reference station. */
-type TideConstants = { harmonics: HarmonicConstants; high: ExtremeOffset; low: ExtremeOffset };
+export type TideConstants = {
+  harmonics: HarmonicConstants;
+  high: ExtremeOffset;
+  low: ExtremeOffset;
+};
 
 const IDENTITY_OFFSET: ExtremeOffset = [0, 1, 0];
 
@@ -36,6 +40,10 @@ export function findTideConstants(stationId: string): TideConstants | undefined 
     : [stationId, IDENTITY_OFFSET, IDENTITY_OFFSET];
   if (!Object.hasOwn(file.harmonics, referenceId)) return undefined;
   return { harmonics: file.harmonics[referenceId]!, high, low };
+}
+
+export function applyHeightOffset(heightFt: number, [, ratio, addendFt]: ExtremeOffset): number {
+  return heightFt * ratio + addendFt;
 }
 
 function areExtremesDistinct(first: TideExtreme, second: TideExtreme): boolean {
@@ -77,11 +85,11 @@ export function calculateTideExtremes(query: TimeRange & { stationId: string }):
   // The margin covers the extremes that a delay moves into the range.
   return getReferenceExtremes(constants.harmonics, expandRange(query, DAY_MS))
     .map(({ kind, timeMs, heightFt }) => {
-      const [delayMinutes, heightRatio, heightAddendFt] = constants[kind];
+      const [delayMinutes] = constants[kind];
       return {
         kind,
         timeMs: timeMs + delayMinutes * MINUTE_MS,
-        heightFt: roundToDigits(heightFt * heightRatio + heightAddendFt, 3),
+        heightFt: roundToDigits(applyHeightOffset(heightFt, constants[kind]), 3),
       };
     })
     .filter(({ timeMs }) => isInRange(timeMs, query))

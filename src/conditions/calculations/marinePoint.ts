@@ -1,5 +1,6 @@
+import { isCoastlineCovered } from '@domain/coastline/coastlineTiles';
 import { calculateExposure, isShelteredWater } from '@domain/coastline/exposure';
-import { isInEstuary, isOnLand } from '@domain/coastline/land';
+import { isOnLand } from '@domain/coastline/land';
 import { isPositionCovered } from '@domain/conditions/coverage';
 import type { Tile } from '@domain/conditions/payloads';
 import { findNearbyStations } from '@domain/conditions/stations';
@@ -64,7 +65,8 @@ export function createMarinePoint(
   const isWater = hasLandMask
     ? sstCell !== undefined || hasTideStation(position, SHORE_TOLERANCE_NM)
     : isInSeaCell || hasTideStation(position, TIDAL_WATER_RADIUS_NM);
-  if (!isWater && !isInEstuary(position)) {
+  const isCoastlineWater = isCoastlineCovered(position) && !isOnLand(position);
+  if (!isWater && !isCoastlineWater) {
     const isLand = hasLandMask || (wavesTile !== undefined && !waveCell);
     return { surface: isLand ? 'land' : 'unknown', weather };
   }

@@ -1,15 +1,10 @@
 import { findNearestCoast } from '@domain/coastline/coast';
 import { calculateExposure, type Exposure } from '@domain/coastline/exposure';
-import { isOnLand } from '@domain/coastline/land';
-import {
-  findEstuaryStation,
-  rankStationsByWater,
-  STATION_SITE_RADIUS_NM,
-} from '@domain/coastline/sameWater';
+import { rankStationsByWater, STATION_SITE_RADIUS_NM } from '@domain/coastline/sameWater';
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
 import { MINUTE_MS } from '@domain/durations';
 import { calculateDistanceNm, type Position } from '@domain/geo';
-import { calculateTideLagMs } from '@domain/tides/tideLag';
+import { calculateTideLagMs, estimateTideRangeFt } from '@domain/tides/tideComparison';
 
 export const TIDE_STATION_RADIUS_NM = 50;
 
@@ -25,53 +20,87 @@ const COMPARED_COST_TOLERANCE_NM = 20;
 // The most by which the tide differs between two stations on an open coast.
 const MAX_OPEN_COAST_LAG_MS = 30 * MINUTE_MS;
 const MAX_OPEN_COAST_LAG_MS_PER_NM = 0.5 * MINUTE_MS;
+const MAX_OPEN_COAST_RANGE_LOSS = 0.15;
+const MAX_OPEN_COAST_RANGE_LOSS_PER_NM = 0.015;
 
-/** A station is evidence of a tidal river that the coastline draws as land. */
-function isInland(position: Position, nearestStation: NearbyStation): boolean {
+/** Against a tide that is smaller by this factor, a lag can be that tide's own, of over half a cycle. */
+const MAX_COMPARABLE_RANGE_RATIO = 1.5;
+
+// A station that exceeds both values can be in other water than a sheltered position.
+const MAX_SAME_WATER_COST_NM = 30;
+const MAX_SAME_WATER_PENALTY_NM = 2;
+
+/** A station with a smaller range shows that the region has lagoons with almost no tide. */
+const MAX_LAGOON_RANGE_FT = 0.5;
+
+function isTideDelayed(station: NearbyStation, other: NearbyStation): boolean {
+  const distanceNm = calculateDistanceNm(station, other);
+  const maxLagMs = MAX_OPEN_COAST_LAG_MS + MAX_OPEN_COAST_LAG_MS_PER_NM * distanceNm;
   return (
-    nearestStation.distanceNm > MAX_INLAND_DISTANCE_NM &&
-    isOnLand(position) &&
-    !findNearestCoast(position, MAX_INLAND_DISTANCE_NM)
+    calculateTideLagMs(station.id, other.id) > maxLagMs &&
+    estimateTideRangeFt(station.id) < MAX_COMPARABLE_RANGE_RATIO * estimateTideRangeFt(other.id)
   );
+}
+
+function isTideDamped(station: NearbyStation, other: NearbyStation): boolean {
+  const distanceNm = calculateDistanceNm(station, other);
+  const maxLoss = MAX_OPEN_COAST_RANGE_LOSS + MAX_OPEN_COAST_RANGE_LOSS_PER_NM * distanceNm;
+  return estimateTideRangeFt(station.id) < (1 - maxLoss) * estimateTideRangeFt(other.id);
 }
 
 /**
  * The listed position of a bay station can fall on the sea side of a narrow island. Its tide shows
- * where it is: behind an inlet, the tide arrives later than on the coast nearby.
+ * where it is: behind an inlet, the tide is later or smaller than on the coast nearby.
  */
 function selectOpenSeaStation(exposure: Exposure, stations: NearbyStation[]) {
   const candidates = rankStationsByWater(exposure, stations, COMPARED_COST_TOLERANCE_NM)
     .slice(0, COMPARED_STATION_COUNT)
     .map(({ station }) => station);
-  const isDelayed = (station: NearbyStation) =>
-    candidates.some(
-      (other) =>
-        calculateTideLagMs(station.id, other.id) >
-        MAX_OPEN_COAST_LAG_MS + MAX_OPEN_COAST_LAG_MS_PER_NM * calculateDistanceNm(station, other),
-    );
-  return candidates.find((station) => !isDelayed(station)) ?? candidates[0];
+  const undelayed = candidates.filter(
+    (station) => !candidates.some((other) => isTideDelayed(station, other)),
+  );
+  return (
+    undelayed.find((station) => !undelayed.some((other) => isTideDamped(station, other))) ??
+    candidates[0]
+  );
+}
+
+/** A fjord or a harbor with no station has the tide of the coast outside, but a lagoon does not. */
+function selectShelteredStation(exposure: Exposure, stations: NearbyStation[]) {
+  const { station, costNm } = rankStationsByWater(exposure, stations)[0]!;
+  const penaltyNm = costNm - station.distanceNm;
+  if (costNm <= MAX_SAME_WATER_COST_NM || penaltyNm <= MAX_SAME_WATER_PENALTY_NM) return station;
+  const hasLagoons = stations.some(({ id }) => estimateTideRangeFt(id) < MAX_LAGOON_RANGE_FT);
+  return hasLagoons ? undefined : station;
+}
+
+/** `stations` must be in ascending order of distance from `position`. */
+export function selectSameWaterStation(position: Position, stations: NearbyStation[]) {
+  const [nearestStation] = stations;
+  if (!nearestStation || nearestStation.distanceNm <= STATION_SITE_RADIUS_NM) return nearestStation;
+  const exposure = calculateExposure(position);
+  if (exposure.isOpenSea) return selectOpenSeaStation(exposure, stations);
+  // A station is evidence of a tidal river that the coastline draws as land.
+  if (exposure.water || nearestStation.distanceNm <= MAX_INLAND_DISTANCE_NM) {
+    return selectShelteredStation(exposure, stations);
+  }
+  if (!findNearestCoast(position, MAX_INLAND_DISTANCE_NM)) return undefined;
+  // Land beside a bay has the bay's tide. Land behind a beach can be a lagoon that is not drawn.
+  const shoreExposure = calculateExposure(position, MAX_INLAND_DISTANCE_NM);
+  return selectShelteredStation(shoreExposure.isOpenSea ? exposure : shoreExposure, stations);
 }
 
 /**
  * Returns the station `preferredId` if it is within 50 nm, otherwise the nearest one in the same
- * water. Land over 5 nm from both the coast and any station has none.
+ * water. Land over 5 nm from both the coast and any station has none, as has a lagoon without one.
  */
 export function selectTideStation(
   position: Position,
   preferredId?: string,
 ): NearbyStation | undefined {
   const stations = findNearbyStations('tide', position, TIDE_STATION_RADIUS_NM);
-  const preferredStation = preferredId && stations.find((station) => station.id === preferredId);
-  if (preferredStation) return preferredStation;
-
-  const [nearestStation] = stations;
-  if (!nearestStation) return undefined;
-  if (isInland(position, nearestStation)) return findEstuaryStation(position, stations);
-  if (nearestStation.distanceNm <= STATION_SITE_RADIUS_NM) return nearestStation;
-  const exposure = calculateExposure(position);
-  return exposure.isOpenSea
-    ? selectOpenSeaStation(exposure, stations)
-    : rankStationsByWater(exposure, stations)[0]?.station;
+  const preferredStation = stations.find((station) => station.id === preferredId);
+  return preferredStation ?? selectSameWaterStation(position, stations);
 }
 
 /** Returns the nearest station in the same water. Land in between counts against the radius. */

@@ -26,9 +26,6 @@ type Itinerary = { out: RunPart; fishing: RunPart; home: RunPart };
 /** A third of a forecast cell. */
 const MAX_SEGMENT_LENGTH_NM = 5;
 
-/** The bundled coastline can be this far off, which often puts a dock on land. */
-const SHORE_TOLERANCE_NM = 0.15;
-
 export function getDock({ dockLat, dockLon }: RunValues): Position {
   return { lat: dockLat, lon: dockLon };
 }
@@ -60,13 +57,8 @@ function interpolateLeg({ from, to }: Leg, fraction: number): Position {
   };
 }
 
-export function doesLegCrossLand(leg: Leg): boolean {
-  const trimFraction = SHORE_TOLERANCE_NM / leg.distanceNm;
-  if (trimFraction >= 0.5) return false;
-  return doesLineCrossLand(
-    interpolateLeg(leg, trimFraction),
-    interpolateLeg(leg, 1 - trimFraction),
-  );
+export function doesLegCrossLand({ from, to }: Leg): boolean {
+  return doesLineCrossLand(from, to);
 }
 
 function listSegments(legs: readonly Leg[]): Segment[] {

@@ -8,7 +8,13 @@ test.each([
   ['the ocean off Island Beach', 'Seaside Heights, Ocean', 39.85, -74.07],
   ['the sand of Island Beach', 'Seaside Heights, Ocean', 39.88, -74.0825],
   ['Barnegat Bay', 'Island Beach', 39.85, -74.11],
-  ['the Indian River, drawn as land', 'Vero Beach', 27.67, -80.378],
+  ['the Gulf off Aransas Pass', 'Port Aransas (H. Caldwell Pier)', 27.9, -96.986],
+  ['the Gulf off Sargent', 'Freeport Harbor', 28.7, -95.705],
+  ['the Gulf off Cape Sable', 'Cape Sable, East Cape', 25.05, -81.2],
+  ['Laguna Madre', 'Realitos Pennisula, Laguna Madre', 26.56, -97.33],
+  ['Mosquito Lagoon, drawn as land,', 'Turtle Mound, Mosquito Lagoon', 28.931, -80.84],
+  ['Morro Bay, which has no station,', 'Port San Luis', 35.35, -120.85],
+  ['the Indian River', 'Vero Beach', 27.67, -80.378],
   ['the middle of Lake Pontchartrain', 'New Canal USCG Station, Lake Pontchartrain', 30.19, -90.11],
   ['the lower Neuse River', 'Oriental, Neuse River', 34.96, -76.79],
   ['Santa Rosa Sound', 'Woodlawn Beach, Santa Rosa Sound', 30.395, -86.86],
@@ -29,6 +35,8 @@ test.each([
   ['Orlando', ORLANDO],
   ['Lake Okeechobee', { lat: 26.95, lon: -80.8 }],
   ['the Pamlico River, 49 nm from the station in its sound,', { lat: 35.45, lon: -76.89 }],
+  ['Back Bay, behind the beach at Sandbridge,', { lat: 36.6, lon: -75.96 }],
+  ['the canal at Coinjock, off Currituck Sound,', { lat: 36.34, lon: -75.95 }],
   ['Baffin Bay, whose nearest station is on the Gulf beach,', { lat: 27.27, lon: -97.51 }],
 ])('%s has no tide station', (_name, position) => {
   expect(selectTideStation(position)).toBeUndefined();

@@ -14,6 +14,7 @@ function listCoordinates(startDeg, stepDeg, count) {
 test.each([
   ['Orlando', 28.54, -81.38],
   ['a tile corner in Kansas', 38, -99],
+  ['Padre Island', 27.15, -97.3725],
   ['Vancouver Island', 49.6, -125.5],
   ['Baja California', 27.5, -113.3],
   ['Andros', 24.8, -78.1],
@@ -34,6 +35,10 @@ test.each([
 test.each([
   ['Tampa Bay', 27.7, -82.58],
   ['Barnegat Bay', 39.85, -74.11],
+  ['Lake Pontchartrain', 30.19, -90.11],
+  ['Laguna Madre', 26.55, -97.37],
+  ['the Rappahannock', 37.62, -76.48],
+  ['the Choptank', 38.65, -76.23],
   ['Puget Sound', 47.73, -122.44],
   ['the middle of the Gulf', 25.5, -90.5],
 ])('%s is water', (_name, lat, lon) => {
@@ -45,12 +50,30 @@ test('open water is covered and Europe is not', () => {
   expect(isCoastlineCovered({ lat: 48.9, lon: 2.3 })).toBe(false);
 });
 
-test('a line over a barrier island crosses land', () => {
-  expect(doesLineCrossLand(OFF_ISLAND_BEACH, BARNEGAT_BAY)).toBe(true);
+test.each([
+  ['over a barrier island', OFF_ISLAND_BEACH, BARNEGAT_BAY],
+  ['from far up a river straight to the sea', { lat: 33.6, lon: -79.1 }, { lat: 33.5, lon: -78.8 }],
+  ['from one river to another', { lat: 33.6, lon: -79.1 }, { lat: 33.2, lon: -79.45 }],
+])('a line %s crosses land', (_name, from, to) => {
+  expect([doesLineCrossLand(from, to), doesLineCrossLand(to, from)]).toEqual([true, true]);
 });
 
-test('a line along the beach and into the next tile crosses no land', () => {
-  expect(doesLineCrossLand(OFF_ISLAND_BEACH, { lat: 40.2, lon: -73.9 })).toBe(false);
+test.each([
+  ['along the beach and into the next tile', OFF_ISLAND_BEACH, { lat: 40.2, lon: -73.9 }],
+  [
+    'from a dock that is drawn on the shore',
+    { lat: 39.88, lon: -74.0825 },
+    { lat: 39.88, lon: -74 },
+  ],
+  ['across Lake Pontchartrain', { lat: 30.06, lon: -90.11 }, { lat: 30.33, lon: -90.1 }],
+  [
+    'from the Rappahannock into Chesapeake Bay',
+    { lat: 37.6, lon: -76.38 },
+    { lat: 37.57, lon: -76.2 },
+  ],
+  ['along a river that is drawn as land', { lat: 41.7, lon: -73.945 }, { lat: 41.65, lon: -73.95 }],
+])('a line %s crosses no land', (_name, from, to) => {
+  expect([doesLineCrossLand(from, to), doesLineCrossLand(to, from)]).toEqual([false, false]);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../durations';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { parseConstituents, type HarmonicConstants } from './harmonics';
-import { findTideConstants } from './tideExtremes';
+import { applyHeightOffset, findTideConstants } from './tideExtremes';
 
 /** The tide is diurnal where K1 exceeds M2 by this factor. */
 const DIURNAL_AMPLITUDE_RATIO = 2;
@@ -32,4 +32,15 @@ export function calculateTideLagMs(stationId: string, baseStationId: string): nu
   const phaseLagMs = ((term.phaseDeg - baseTerm.phaseDeg) / 360) * periodMs;
   const lagMs = phaseLagMs + getMeanDelayMs(station) - getMeanDelayMs(base);
   return lagMs - periodMs * Math.round(lagMs / periodMs);
+}
+
+/** Estimates the daily range from the two main constituents. NaN for a station with no constants. */
+export function estimateTideRangeFt(stationId: string): number {
+  const constants = findTideConstants(stationId);
+  if (!constants) return NaN;
+  const [meanFt] = constants.harmonics;
+  const { M2, K1 } = getMainConstituents(constants.harmonics);
+  const amplitudeFt = (M2?.amplitude ?? 0) + (K1?.amplitude ?? 0);
+  const highFt = applyHeightOffset(meanFt + amplitudeFt, constants.high);
+  return highFt - applyHeightOffset(meanFt - amplitudeFt, constants.low);
 }
