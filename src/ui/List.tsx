@@ -1,13 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
-  useImperativeHandle,
+  useDeferredValue,
   useLayoutEffect,
   useRef,
+  useState,
   type ComponentProps,
   type ReactNode,
-  type Ref,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CollectionName } from '@domain/records/collections';
 import { useAppStore } from '@/store/StoreContext';
@@ -22,24 +23,53 @@ import { Text } from './Text';
 import { SCREEN_MARGIN } from './theme';
 import { useToast } from './Toast';
 
+// FlashList estimates the layout of every item before it draws the first one.
+const PAGE_SIZE = 500;
+const PRELOAD_SCREEN_COUNT = 3;
+
+const NO_CONTENT = {
+  data: [],
+  ListHeaderComponent: null,
+  ListEmptyComponent: null,
+  ListFooterComponent: null,
+};
+
 type ListProps<Item> = FlashListProps<Item> & {
-  ref?: Ref<FlashListRef<Item>>;
+  data: readonly Item[];
   /** A new value scrolls to the top. Unlike a new `key`, it keeps the mounted rows. */
   scrollResetKey?: string;
 };
 
 /** The virtualized body of a sheet. */
-export function List<Item>({ ref, scrollResetKey, onRefresh, ...listProps }: ListProps<Item>) {
+export function List<Item>({
+  data,
+  scrollResetKey,
+  onRefresh,
+  onEndReached,
+  ...listProps
+}: ListProps<Item>) {
   const insets = useSafeAreaInsets();
+  // Only iOS has `automaticallyAdjustKeyboardInsets`.
+  const keyboardInset = useKeyboardState(({ height }) => (Platform.OS === 'android' ? height : 0));
+  // FlashList renders all visible rows in the task that mounts them, which would delay the sheet.
+  const showsContent = useDeferredValue(true, false);
+  const [maxItemCount, setMaxItemCount] = useState(PAGE_SIZE);
   const listRef = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => listRef.current!);
   useLayoutEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
+  const hasNextPage = data.length > maxItemCount;
+
+  function showNextPage() {
+    setMaxItemCount(maxItemCount + PAGE_SIZE);
+  }
 
   return (
     <FlashList
       ref={listRef}
+      data={hasNextPage ? data.slice(0, maxItemCount) : data}
+      onEndReached={hasNextPage ? showNextPage : onEndReached}
+      onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
       nestedScrollEnabled
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
@@ -47,11 +77,14 @@ export function List<Item>({ ref, scrollResetKey, onRefresh, ...listProps }: Lis
       // FlashList's default would leave a record added at the top scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Separator}
-      contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
+      contentContainerStyle={{
+        paddingBottom: Math.max(insets.bottom, keyboardInset) + SCREEN_MARGIN,
+      }}
       // An Android sheet follows its first nested-scrolling view. That would be the refresh control,
       // which is always at its top, so the sheet would close instead of scrolling the list back up.
       onRefresh={Platform.OS === 'android' ? undefined : onRefresh}
       {...listProps}
+      {...(!showsContent && NO_CONTENT)}
     />
   );
 }

@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateDistanceNm, type Position } from '@domain/geo';
 import type { Notice, NoticeKind } from '@domain/notices/notice';
@@ -98,11 +97,6 @@ export function NoticeList(props: Props) {
   const { network } = useServices();
   const openWebPage = useOpenWebPage();
   const [selectedNotice, setSelectedNotice] = useState<Notice>();
-  const listRef = useRef<FlashListRef<Notice>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [selectionKey]);
 
   function openNotice(notice: Notice) {
     const pageUrl = getPageUrl(notice);
@@ -113,7 +107,7 @@ export function NoticeList(props: Props) {
   return (
     <>
       <List
-        ref={listRef}
+        scrollResetKey={selectionKey}
         data={notices}
         keyExtractor={(notice) => notice.id}
         renderItem={({ item }) => (
