@@ -78,12 +78,10 @@ export function useEditor<Values extends FormValues>({
     shouldFocusError: false,
   });
 
-  const { isSubmitted } = form.formState;
-
   function setValue(name: string, value: unknown) {
     form.setValue(name, value ?? null, { shouldDirty: true });
     // A rule can involve several fields, so one change can resolve another field's error.
-    if (isSubmitted) void form.trigger();
+    if (names.some((fieldName) => form.getFieldState(fieldName).invalid)) void form.trigger();
   }
 
   function getDefaultValues() {
