@@ -7,12 +7,16 @@ import {
   DISABLED_OPACITY,
   getStrongTint,
   SCREEN_MARGIN,
+  useIsLargeText,
   useTheme,
   type DiscColor,
   type ThemeColor,
 } from './theme';
 
-type ContentProps = {
+export type RowProps = Pick<
+  AccessibilityProps,
+  'role' | 'accessibilityLabel' | 'accessibilityActions' | 'onAccessibilityAction'
+> & {
   title: string;
   titleColor?: ThemeColor;
   subtitle?: string;
@@ -22,50 +26,49 @@ type ContentProps = {
   iconColor?: DiscColor;
   /** Replaces the icon disc, for example with a thumbnail. */
   leading?: ReactNode;
+  /** A control beside the row. It is outside the pressable area, so screen readers reach it. */
+  trailing?: ReactNode;
   hasChevron?: boolean;
   /** Makes the row one choice of several, with a checkmark when true. */
   isSelected?: boolean;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
+  isDisabled?: boolean;
+  onPress?(): void;
+  onLongPress?(): void;
   /** Content under the subtitle, such as badges. */
   children?: ReactNode;
 };
 
-export type RowProps = ContentProps &
-  Pick<
-    AccessibilityProps,
-    'accessibilityLabel' | 'accessibilityActions' | 'onAccessibilityAction'
-  > & {
-    /** A control beside the row. It is outside the pressable area, so screen readers reach it. */
-    trailing?: ReactNode;
-    isDisabled?: boolean;
-    onPress?(): void;
-    onLongPress?(): void;
-  };
-
-function RowContent(props: ContentProps) {
-  const { title, titleColor, subtitle, value, icon, iconColor, leading, children } = props;
-  // Beside a chevron the value only previews another screen. Otherwise it is the reading itself.
-  const valueColor = props.hasChevron ? 'secondaryText' : 'text';
+/** With `isLargeText`, no text is truncated and the value moves under the title. */
+function renderContent(props: RowProps, isLargeText: boolean) {
+  const { title, titleColor, subtitle, subtitleColor, value, icon, iconColor } = props;
+  const valueText = !!value && (
+    <Text
+      variant="unit"
+      // Beside a chevron the value only previews another screen. Otherwise it is the reading itself.
+      color={props.hasChevron ? 'secondaryText' : 'text'}
+      style={!isLargeText && styles.inlineValue}
+    >
+      {value}
+    </Text>
+  );
   return (
     <>
-      {leading || (icon && <IconDisc name={icon} color={iconColor} />)}
+      {props.leading || (icon && <IconDisc name={icon} color={iconColor} />)}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={3}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={isLargeText ? undefined : 3}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color={props.subtitleColor} numberOfLines={4}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={isLargeText ? undefined : 4}>
             {subtitle}
           </Text>
         )}
-        {children}
+        {props.children}
+        {isLargeText && valueText}
       </View>
-      {!!value && (
-        <Text variant="unit" color={valueColor} align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {props.isSelected && <Icon name="check" color="action" />}
       {props.isChecked === true && <Icon name="check-circle" color="action" />}
       {props.isChecked === false && <Icon name="circle-outline" color="tertiaryText" />}
@@ -78,49 +81,47 @@ function RowContent(props: ContentProps) {
   );
 }
 
-function getRole({ isSelected, isChecked }: ContentProps) {
+function getDefaultRole({ isSelected, isChecked }: RowProps) {
   if (isSelected !== undefined) return 'radio';
   return isChecked === undefined ? 'button' : 'checkbox';
 }
 
-export function Row({
-  trailing,
-  isDisabled,
-  onPress,
-  onLongPress,
-  accessibilityLabel,
-  accessibilityActions,
-  onAccessibilityAction,
-  ...contentProps
-}: RowProps) {
+export function Row(props: RowProps) {
+  const { trailing, isDisabled, onPress, onLongPress } = props;
+  const { accessibilityLabel, accessibilityActions, onAccessibilityAction } = props;
   const { colors } = useTheme();
+  const content = renderContent(props, useIsLargeText());
+  const contentStyle = [styles.content, !!trailing && styles.besideTrailing];
   const accessibilityProps = { accessibilityLabel, accessibilityActions, onAccessibilityAction };
-  const content = <RowContent {...contentProps} />;
 
+  const body =
+    onPress || onLongPress ? (
+      <Pressable
+        {...accessibilityProps}
+        role={props.role ?? getDefaultRole(props)}
+        aria-checked={props.isSelected ?? props.isChecked}
+        disabled={isDisabled}
+        onPress={() => onPress?.()}
+        onLongPress={onLongPress && (() => onLongPress())}
+        style={({ pressed }) => [
+          contentStyle,
+          pressed && { backgroundColor: colors.pressed },
+          isDisabled && { opacity: DISABLED_OPACITY },
+        ]}
+      >
+        {content}
+      </Pressable>
+    ) : (
+      <View {...accessibilityProps} accessible style={contentStyle}>
+        {content}
+      </View>
+    );
+
+  if (!trailing) return body;
   return (
     <View style={styles.row}>
-      {onPress || onLongPress ? (
-        <Pressable
-          {...accessibilityProps}
-          role={getRole(contentProps)}
-          aria-checked={contentProps.isSelected ?? contentProps.isChecked}
-          disabled={isDisabled}
-          onPress={() => onPress?.()}
-          onLongPress={onLongPress && (() => onLongPress())}
-          style={({ pressed }) => [
-            styles.content,
-            pressed && { backgroundColor: colors.pressed },
-            isDisabled && { opacity: DISABLED_OPACITY },
-          ]}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View {...accessibilityProps} accessible style={styles.content}>
-          {content}
-        </View>
-      )}
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {body}
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
@@ -130,6 +131,7 @@ type SwitchRowProps = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'
   onChange(isOn: boolean): void;
 };
 
+/** A press on the text also toggles the switch, which is smaller than `MIN_TARGET_SIZE`. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const { colors, isDark } = useTheme();
   const offThumbColor = isDark ? colors.secondaryText : colors.grouped;
@@ -141,6 +143,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <Row
       {...rowProps}
+      role="none"
+      onPress={() => onChange(!isOn)}
       trailing={
         <Switch
           accessible
@@ -160,7 +164,6 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
-    flex: 1,
     minHeight: 52,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 10,
@@ -168,8 +171,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
+  besideTrailing: { flex: 1 },
   texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '55%' },
+  inlineValue: { maxWidth: '55%', textAlign: 'right' },
   chevron: { marginHorizontal: -6 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
 });

@@ -1,11 +1,9 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MISSING_VALUE } from '@domain/text/numberText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { CARD_RADIUS, useTheme } from './theme';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.6;
+import { CARD_RADIUS, useIsLargeText, useTheme } from './theme';
 
 type Props = {
   label: string;
@@ -41,10 +39,9 @@ export function StatCell({ label, value, unit, detail, icon }: Props) {
   );
 }
 
-/** Lays cells out two per row, or one per row when the user's text size is very large. */
+/** Lays cells out two per row, or one per row when the user's text size is large. */
 export function StatGrid({ children }: { children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {Children.map(

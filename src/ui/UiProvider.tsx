@@ -1,10 +1,17 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { Appearance } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { ThemeContext, THEMES, type Theme, type ThemeMode } from './theme';
+import {
+  LargeTextContext,
+  MAX_INLINE_TEXT_SCALE,
+  ThemeContext,
+  THEMES,
+  type Theme,
+  type ThemeMode,
+} from './theme';
 import { ToastProvider } from './Toast';
 
 // The navigator paints this background behind sheets and during transitions.
@@ -17,6 +24,7 @@ function createNavigationTheme({ isDark, colors }: Theme) {
 export function UiProvider({ mode, children }: { mode: ThemeMode; children: ReactNode }) {
   const theme = THEMES[mode];
   const navigationTheme = createNavigationTheme(theme);
+  const { fontScale } = useWindowDimensions();
 
   // Alerts, pickers and the keyboard follow the app's color scheme.
   useEffect(() => {
@@ -29,7 +37,9 @@ export function UiProvider({ mode, children }: { mode: ThemeMode; children: Reac
         <NavigationThemeProvider value={navigationTheme}>
           <ThemeContext value={theme}>
             <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-            <ToastProvider>{children}</ToastProvider>
+            <LargeTextContext value={fontScale > MAX_INLINE_TEXT_SCALE}>
+              <ToastProvider>{children}</ToastProvider>
+            </LargeTextContext>
           </ThemeContext>
         </NavigationThemeProvider>
       </KeyboardProvider>

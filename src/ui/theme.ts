@@ -11,6 +11,9 @@ export const DISABLED_OPACITY = 0.4;
 /** Limit of text scaling in parts that cannot scroll, such as headers. */
 export const MAX_FIXED_TEXT_SCALE = 1.35;
 
+/** Above this text scale, parts that share a line are stacked. */
+export const MAX_INLINE_TEXT_SCALE = 1.45;
+
 export const TEXT_STYLES = {
   instrument: { fontSize: 42, fontWeight: '700' },
   display: { fontSize: 34, fontWeight: '700' },
@@ -180,4 +183,11 @@ export const ThemeContext = createContext(THEMES.day);
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);
+}
+
+export const LargeTextContext = createContext(false);
+
+/** True if the system's text scale exceeds `MAX_INLINE_TEXT_SCALE`. */
+export function useIsLargeText(): boolean {
+  return useContext(LargeTextContext);
 }

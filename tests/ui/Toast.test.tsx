@@ -1,45 +1,67 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { buildUser } from '@tests/store/storeDevice';
 import { emitEvent } from '@/store/events';
 import { openSession } from '@/store/session';
 import { ToastOutlet, useToast } from '@/ui/Toast';
-import { renderUi } from './renderUi';
+import { pressControl, renderUi } from './renderUi';
 
-const TOAST = { message: 'Redfish logged' };
+const MESSAGE = 'Redfish logged';
 
 function ToastScreen({ onRender }) {
   onRender(useToast());
-  return <ToastOutlet />;
+  return (
+    <>
+      <ToastOutlet />
+      <View testID="sheet">
+        <ToastOutlet />
+      </View>
+    </>
+  );
 }
 
-async function renderFirstAccount() {
+let store, showToast;
+
+beforeEach(async () => {
   const onRender = jest.fn();
-  const store = await renderUi(<ToastScreen onRender={onRender} />);
-  const [showToast] = onRender.mock.calls[0];
-  return { showToast, switchAccount: () => act(() => openSession(store, buildUser('user-2'))) };
+  store = await renderUi(<ToastScreen onRender={onRender} />);
+  [showToast] = onRender.mock.lastCall;
+});
+
+function showUndoToast(onPress = () => {}) {
+  return act(async () => showToast({ message: MESSAGE, actions: [{ label: 'Undo', onPress }] }));
 }
+
+const switchAccount = () => act(() => openSession(store, buildUser('user-2')));
+
+test('only the most recently mounted outlet draws the toast', async () => {
+  await showUndoToast();
+  expect(screen.getAllByText(MESSAGE)).toHaveLength(1);
+  expect(within(screen.getByTestId('sheet')).getByText(MESSAGE)).toBeVisible();
+});
+
+test('an action runs and dismisses the toast', async () => {
+  const onUndo = jest.fn();
+  await showUndoToast(onUndo);
+  await pressControl('Undo');
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(MESSAGE)).toBeNull();
+});
 
 test('an account switch dismisses the toast', async () => {
-  const { showToast, switchAccount } = await renderFirstAccount();
-  await act(async () => showToast(TOAST));
-  const message = screen.getByText(TOAST.message);
+  await showUndoToast();
   await switchAccount();
-  expect(message).not.toBeOnTheScreen();
+  expect(screen.queryByText(MESSAGE)).toBeNull();
 });
 
 test('work that the previous account started cannot show a toast', async () => {
-  const { showToast, switchAccount } = await renderFirstAccount();
   await switchAccount();
-  await act(async () => showToast(TOAST));
-  expect(screen.queryByText(TOAST.message)).toBeNull();
+  await showUndoToast();
+  expect(screen.queryByText(MESSAGE)).toBeNull();
 });
 
 test('opening an editor dismisses a toast whose action could replace it', async () => {
-  const onRender = jest.fn();
-  const store = await renderUi(<ToastScreen onRender={onRender} />);
-  const [showToast] = onRender.mock.lastCall;
-  await act(async () => showToast({ ...TOAST, actions: [{ label: 'Edit', onPress() {} }] }));
-  const editButton = screen.getByRole('button', { name: 'Edit' });
+  await showUndoToast();
   await act(async () => emitEvent(store, 'editorOpen'));
-  expect(editButton).not.toBeOnTheScreen();
+  expect(screen.queryByText(MESSAGE)).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { act, fireEventAsync, render, screen, within } from '@testing-library/react-native';
-import { Platform, RefreshControl, View } from 'react-native';
+import { Dimensions, Platform, RefreshControl } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { HOUR_MS } from '@domain/durations';
 import { Button } from '@/ui/Button';
@@ -7,16 +7,20 @@ import { BarChart } from '@/ui/charts/BarChart';
 import { LineChart } from '@/ui/charts/LineChart';
 import { useAction } from '@/ui/hooks/useAction';
 import { saveThemePosition, useThemeMode } from '@/ui/hooks/useThemeMode';
-import { RecordList } from '@/ui/List';
+import { List, RecordList } from '@/ui/List';
+import { getScreenOptions } from '@/ui/navigation/presentation';
 import { OptionPicker } from '@/ui/OptionPicker';
 import { ProgressBar } from '@/ui/ProgressBar';
-import { Row } from '@/ui/Row';
+import { Row, SwitchRow } from '@/ui/Row';
 import { StatCell } from '@/ui/StatCell';
 import { RecoveryScreen } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { ThemePicker } from '@/ui/ThemePicker';
-import { ToastOutlet, useToast } from '@/ui/Toast';
+import { ToastOutlet } from '@/ui/Toast';
 import { pressControl, renderUi } from './renderUi';
+
+// See `measureItemLayout` in setUpPhoneTests.ts.
+const MOCK_ROW_HEIGHT = 60;
 
 test('a missing statistic is announced as not available', () => {
   render(<StatCell label="Waves" value="—" />);
@@ -53,53 +57,58 @@ test('an unexpected failure of an action is logged and shown in a dialog', async
   expect(services.logger.entries).toMatchObject([{ error }]);
 });
 
-test('pulling a record list while offline says that changes are kept', async () => {
-  const { services } = await renderUi(
-    <>
-      <RecordList data={['Skyway']} renderItem={({ item }) => <Row title={item} />} />
-      <ToastOutlet />
-    </>,
-  );
-  services.network.setState('offline');
-  await fireEventAsync(screen.getByText('Skyway'), 'refresh');
-  expect(await screen.findByText('Offline. Changes are saved on this phone.')).toBeVisible();
+test('a short editor is a form sheet only on iOS, where a swipe can be refused', () => {
+  const expected = Platform.select({ ios: 'formSheet', android: 'transparentModal' });
+  expect(getScreenOptions('(short-editor)/spots/edit').presentation).toBe(expected);
 });
 
-test('a list has no refresh control on Android, where it would break sheet scrolling', async () => {
-  await renderUi(<RecordList data={[]} renderItem={null} />);
-  const expectedCount = Platform.select({ ios: 1, android: 0 });
-  expect(screen.UNSAFE_queryAllByType(RefreshControl)).toHaveLength(expectedCount);
-});
-
-describe('toast', () => {
-  function ToastScreen({ onUndo }) {
-    const showToast = useToast();
-    const toast = { message: 'Redfish logged', actions: [{ label: 'Undo', onPress: onUndo }] };
-    return (
-      <>
-        <Button label="Log" onPress={() => showToast(toast)} />
-        <ToastOutlet />
-        <View testID="sheet">
-          <ToastOutlet />
-        </View>
-      </>
-    );
-  }
-
-  test('only the most recently mounted outlet draws it', async () => {
-    await renderUi(<ToastScreen />);
-    await pressControl('Log');
-    expect(screen.getAllByText('Redfish logged')).toHaveLength(1);
-    expect(within(screen.getByTestId('sheet')).getByText('Redfish logged')).toBeVisible();
+describe('row', () => {
+  test('a press on the title toggles its switch', async () => {
+    const onChange = jest.fn();
+    render(<SwitchRow title="Favorite" isOn={false} onChange={onChange} />);
+    await fireEventAsync.press(screen.getByText('Favorite'));
+    expect(onChange.mock.calls).toEqual([[true]]);
   });
 
-  test('an action runs and dismisses it', async () => {
-    const onUndo = jest.fn();
-    await renderUi(<ToastScreen onUndo={onUndo} />);
-    await pressControl('Log');
-    await pressControl('Undo');
-    expect(onUndo).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText('Redfish logged')).toBeNull();
+  test.each([
+    [2, undefined],
+    [1, 3],
+  ])('at a text scale of %d, the line limit of its title is %s', async (fontScale, expected) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+    await renderUi(<Row title="Home region" value="Tampa Bay" />);
+    expect(screen.getByText('Home region').props.numberOfLines).toBe(expected);
+  });
+});
+
+describe('list', () => {
+  const renderRow = ({ item }) => <Row title={item} />;
+
+  test('a pull while offline says that changes are kept', async () => {
+    const { services } = await renderUi(
+      <>
+        <RecordList data={['Skyway']} renderItem={renderRow} />
+        <ToastOutlet />
+      </>,
+    );
+    services.network.setState('offline');
+    await fireEventAsync(screen.getByText('Skyway'), 'refresh');
+    expect(await screen.findByText('Offline. Changes are saved on this phone.')).toBeVisible();
+  });
+
+  test('it has no refresh control on Android, where that would break sheet scrolling', async () => {
+    await renderUi(<RecordList data={[]} renderItem={renderRow} />);
+    const expectedCount = Platform.select({ ios: 1, android: 0 });
+    expect(screen.UNSAFE_queryAllByType(RefreshControl)).toHaveLength(expectedCount);
+  });
+
+  test('scrolling reaches the last of 1,200 items', async () => {
+    const titles = Array.from({ length: 1200 }, (_, index) => `Spot ${index + 1}`);
+    await renderUi(<List testID="list" data={titles} renderItem={renderRow} />);
+    for (const rowIndex of [480, 980, 1190]) {
+      const nativeEvent = { contentOffset: { x: 0, y: rowIndex * MOCK_ROW_HEIGHT } };
+      await fireEventAsync.scroll(screen.getByTestId('list'), { nativeEvent });
+    }
+    expect(await screen.findByText('Spot 1200')).toBeOnTheScreen();
   });
 });
 

@@ -4,11 +4,11 @@ import { StorageError } from '@/store/errors';
 import { formatError } from '@/ui/errorText';
 
 test.each([
-  [new InputError('End the trip first.'), 'End the trip first.'],
-  [new StorageError(new Error('SQLITE_FULL')), 'storage is full'],
-  [new Error('Write failed', { cause: new Error('ENOSPC') }), 'storage is full'],
-  [new RemoteError('unavailable', 'fetch failed'), 'Check your connection'],
-  [new TypeError('record is undefined'), 'Something went wrong'],
-])('%s is described as %j', (error, expected) => {
+  ['End the trip first.', new InputError('End the trip first.')],
+  ['storage is full', new StorageError(new Error('SQLITE_FULL'))],
+  ['storage is full', new Error('Write failed', { cause: new Error('ENOSPC') })],
+  ['Check your connection', new RemoteError('unavailable', 'fetch failed')],
+  ['Something went wrong', new TypeError('record is undefined')],
+])('the text for error %# contains %j', (expected, error) => {
   expect(formatError(error)).toContain(expected);
 });

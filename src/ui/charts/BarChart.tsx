@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatNumber } from '@domain/text/numberText';
 import { Text } from '../Text';
-import { useTheme, type ThemeColor } from '../theme';
+import { useIsLargeText, useTheme, type ThemeColor } from '../theme';
 
 const VALUE_CHARACTER_WIDTH = 10;
 
@@ -28,9 +28,11 @@ function getValueLabel(bar: ChartBar): string {
 /** Bars are horizontal, so that long category names stay readable on a narrow screen. */
 export function BarChart({ accessibilityLabel, bars, color = 'action' }: Props) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const labelWidth = useIsLargeText() ? '100%' : '38%';
   const maxValue = Math.max(...bars.map(({ value }) => value));
   const valueWidth =
-    Math.max(...bars.map((bar) => getValueLabel(bar).length)) * VALUE_CHARACTER_WIDTH;
+    Math.max(...bars.map((bar) => getValueLabel(bar).length)) * VALUE_CHARACTER_WIDTH * fontScale;
   const summary = bars.map((bar) => `${bar.label} ${getValueLabel(bar)}`).join(', ');
 
   return (
@@ -42,7 +44,7 @@ export function BarChart({ accessibilityLabel, bars, color = 'action' }: Props) 
     >
       {bars.map((bar, index) => (
         <View key={index} style={styles.row}>
-          <Text variant="caption" color="text" style={styles.label}>
+          <Text variant="caption" color="text" style={{ width: labelWidth }}>
             {bar.label}
           </Text>
           <View style={[styles.track, { backgroundColor: colors.fill }]}>
@@ -69,8 +71,7 @@ export function BarChart({ accessibilityLabel, bars, color = 'action' }: Props) 
 
 const styles = StyleSheet.create({
   chart: { gap: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  label: { width: '38%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   track: { flex: 1, height: 18, borderRadius: 4 },
   bar: { height: '100%', borderRadius: 4 },
 });

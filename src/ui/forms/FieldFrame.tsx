@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { SCREEN_MARGIN } from '../theme';
+import { SCREEN_MARGIN, useIsLargeText } from '../theme';
 import { useField, type EditorState } from './useEditor';
 
 type Props<Values> = {
@@ -41,12 +41,13 @@ export function FieldFrame<Values>({ editor, name, invalidMessage, children }: P
 
 /** A label with its control on the right. The control wraps below when both do not fit. */
 export function InlineField({ label, children }: { label: string; children: ReactNode }) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.inline}>
       <Text variant="rowTitle" style={styles.inlineLabel}>
         {label}
       </Text>
-      <View style={styles.inlineControl}>{children}</View>
+      <View style={[styles.inlineControl, isLargeText && styles.fullWidth]}>{children}</View>
     </View>
   );
 }
@@ -83,5 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 6,
   },
+  fullWidth: { width: '100%' },
   stacked: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
 });
