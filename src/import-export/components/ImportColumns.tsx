@@ -1,6 +1,7 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { runStepsSync } from '@domain/steps';
 import { joinText } from '@domain/text/joinText';
 import { useProfile } from '@/store/profile';
 import { Icon } from '@/ui/Icon';
@@ -135,7 +136,7 @@ type EditorProps = {
 export function ColumnEditor({ fileName, tables, initialChoices, onDone, onCancel }: EditorProps) {
   const { units } = useProfile();
   const [choices, setChoices] = useState(initialChoices);
-  const layout = useMemo(() => createTableLayout(tables, choices, units), [tables, choices, units]);
+  const layout = useMemo(() => runStepsSync(createTableLayout(tables, choices, units)), [tables, choices, units]);
   const { tableIndex, kind, columns, roles, formats } = layout;
   const roleOptions: Option<ColumnRole | undefined>[] = [
     { value: undefined, label: 'Not imported' },

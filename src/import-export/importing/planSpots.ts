@@ -2,6 +2,8 @@ import { str as calculateCrc32 } from 'crc-32';
 import type { Position } from '@domain/geo';
 import type { RecordFields } from '@domain/records/collections';
 import { forEachInSteps, scaleSteps, type Steps } from '@domain/steps';
+import { normalizePastedText } from '@domain/text/pastedText';
+import { listSpotGroups } from '@/spots/spotList';
 import type { AppStore } from '@/store/appStore';
 import { getRecord, getRecords } from '@/store/records';
 import {
@@ -68,15 +70,17 @@ function createDuplicateIndex() {
   return { addOriginal, findOriginal };
 }
 
-/** Plotters change the case of names. Punctuation counts, because "A-1" and "A+1" can differ. */
+/** Plotters change case and quotes. Other punctuation counts, since "A-1" and "A+1" can differ. */
 function getNameKey({ name, isNameGenerated }: Original & Partial<Waypoint>): string {
-  return isNameGenerated ? ANY_NAME_KEY : name.toLowerCase();
+  return isNameGenerated ? ANY_NAME_KEY : normalizePastedText(name).toLowerCase();
 }
 
-function getSpotId(waypoint: Waypoint): string {
-  const latSteps = Math.round(waypoint.lat * ID_STEPS_PER_DEGREE);
-  const lonSteps = Math.round(waypoint.lon * ID_STEPS_PER_DEGREE);
-  return `import_${latSteps}_${lonSteps}_${calculateCrc32(getNameKey(waypoint))}`;
+/** Every release must derive the same id. */
+function getSpotId({ lat, lon, name, isNameGenerated }: Waypoint): string {
+  const latSteps = Math.round(lat * ID_STEPS_PER_DEGREE);
+  const lonSteps = Math.round(lon * ID_STEPS_PER_DEGREE);
+  const nameHash = calculateCrc32(isNameGenerated ? '' : name.toLowerCase());
+  return `import_${latSteps}_${lonSteps}_${nameHash}`;
 }
 
 function buildSpotFields(
@@ -95,6 +99,16 @@ function buildSpotFields(
   };
 }
 
+/** Returns a function that gives each group its first spelling, starting with `savedGroups`. */
+function createGroupResolver(savedGroups: readonly string[]): (group: string) => string {
+  const groupsByKey = new Map(savedGroups.map((group) => [group.toLowerCase(), group]));
+  return (group) => {
+    const resolvedGroup = groupsByKey.get(group.toLowerCase()) ?? group;
+    groupsByKey.set(group.toLowerCase(), resolvedGroup);
+    return resolvedGroup;
+  };
+}
+
 function formatDuplicateReason({ name, label }: Original): string {
   return label ? `Repeats ${label.toLowerCase()}.` : `Already saved as “${name}”.`;
 }
@@ -106,6 +120,8 @@ export function* planSpots(
 ): Steps<void> {
   if (waypoints.length === 0) return;
   const nowMs = store.services.clock.getTimeMs();
+  const savedSpots = getRecords(store, 'spots');
+  const resolveGroup = createGroupResolver(listSpotGroups(savedSpots));
   const index = createDuplicateIndex();
 
   function classifyWaypoint(waypoint: Waypoint): void {
@@ -120,12 +136,14 @@ export function* planSpots(
       plan.duplicates.push({ label, name, reason: formatDuplicateReason(original) });
       if (importedSpot) index.addOriginal(nameKey, waypoint, importedSpot);
     } else {
-      plan.items.push({ collection: 'spots', id, fields: buildSpotFields(plan, waypoint, nowMs) });
+      const fields = buildSpotFields(plan, waypoint, nowMs);
+      fields.group &&= resolveGroup(fields.group);
+      plan.items.push({ collection: 'spots', id, fields });
       index.addOriginal(nameKey, waypoint, waypoint);
     }
   }
 
-  const indexingSteps = forEachInSteps(getRecords(store, 'spots'), (spot) =>
+  const indexingSteps = forEachInSteps(savedSpots, (spot) =>
     index.addOriginal(getNameKey(spot), spot, spot),
   );
   yield* scaleSteps(indexingSteps, 0, 0.5);

@@ -126,6 +126,7 @@ function findDecimalMarks({ values, listCells }: FormatEvidence): string[] {
 function findSizeScopes({ title, listCells }: FormatEvidence): string[] {
   const sizeColumns = [listCells('weight'), listCells('length')];
   const countColumns = [listCells('quantity'), listCells('keptCount'), listCells('releasedCount')];
+  if (countColumns.every((cells) => cells.length === 0)) return [];
   function hasSeveralFish(rowIndex: number): boolean {
     const [quantity = 0, keptCount = 0, releasedCount = 0] = countColumns.map((cells) =>
       Number(/\d+/.exec(cells[rowIndex] ?? '')?.[0] ?? 0),

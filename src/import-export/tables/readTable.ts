@@ -1,4 +1,4 @@
-import { forEachInSteps, type Steps } from '@domain/steps';
+import { forEachInSteps, scaleSteps, type Steps } from '@domain/steps';
 import { formatCount } from '@domain/text/numberText';
 import type { UnitSystem } from '@domain/units';
 import { convertDescriptionToText } from '../parsing/descriptionText';
@@ -23,6 +23,7 @@ import {
   type TableLayout,
 } from './tableLayout';
 
+const LAYOUT_FRACTION = 0.05;
 const ROWS_PER_STEP = 200;
 // What plotters and databases write when they have no sounding.
 const NO_DEPTH_PATTERN = /^(0|65535|99999|-999|-9999|-32768)([.,]0+)?$/;
@@ -127,10 +128,9 @@ export function* readTable(
   choices: TableChoices,
   units: UnitSystem,
 ): Steps<ParsedEntries & { layout: TableLayout }> {
-  const layout = createTableLayout(tables, choices, units);
+  const layout = yield* scaleSteps(createTableLayout(tables, choices, units), 0, LAYOUT_FRACTION);
   const result = { ...createParsedEntries(), layout };
   if (findLayoutError(layout)) return result;
-  yield 0;
 
   result.warnings.push(...findLayoutWarnings(tables, layout));
   for (const { row, reason } of layout.excludedRows) {
@@ -145,7 +145,7 @@ export function* readTable(
     if (result.skippedEntries.at(-1)?.label === reader.label) return;
     valueErrors.push(...reader.valueErrors.map((valueError) => `${reader.label}: ${valueError}`));
   }
-  yield* forEachInSteps(layout.rows, readRow, ROWS_PER_STEP);
+  yield* scaleSteps(forEachInSteps(layout.rows, readRow, ROWS_PER_STEP), LAYOUT_FRACTION, 1);
   if (valueErrors.length > 0) {
     result.warnings.push(
       `${formatCount(valueErrors.length, 'value')} will go in the notes instead. ${valueErrors[0]}`,

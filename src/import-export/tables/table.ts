@@ -1,4 +1,5 @@
 import { InputError } from '@domain/InputError';
+import { normalizePastedText } from '@domain/text/pastedText';
 import { normalizeSearchText } from '@domain/text/searchText';
 import { assertEntryCount, joinLines, truncateText } from '../parsing/entries';
 
@@ -88,7 +89,8 @@ function listSamples(rows: readonly TableRow[], index: number): string[] {
   return samples;
 }
 
-export function createColumns(titles: string[], rows: readonly TableRow[]): Column[] {
+export function createColumns(titleCells: string[], rows: readonly TableRow[]): Column[] {
+  const titles = titleCells.map(normalizePastedText);
   const keys = titles.map(normalizeTitle);
   return titles.map((title, index) => {
     const key = keys[index] ?? '';
@@ -96,7 +98,7 @@ export function createColumns(titles: string[], rows: readonly TableRow[]): Colu
     const titleKeys = isFirstUse ? [key, normalizeTitle(title.replace(/[([].*/s, ''))] : [];
     return {
       index,
-      title: joinLines(truncateText(title, MAX_TITLE_LENGTH)),
+      title: truncateText(title, MAX_TITLE_LENGTH),
       titleKeys,
       samples: listSamples(rows, index),
     };

@@ -1,3 +1,4 @@
+import type { Steps } from '@domain/steps';
 import type { UnitSystem } from '@domain/units';
 import {
   FORMAT_NAMES,
@@ -50,11 +51,11 @@ export function findFormatColumns(
 }
 
 /** `tables` must not be empty. `units` applies to measurements whose column names no unit. */
-export function createTableLayout(
+export function* createTableLayout(
   tables: readonly Table[],
   choices: TableChoices,
   units: UnitSystem,
-): TableLayout {
+): Steps<TableLayout> {
   const tableIndex = choices.tableIndex ?? findBestTableIndex(tables);
   const table = tables[tableIndex]!;
   const body = splitTable(table);
@@ -62,16 +63,20 @@ export function createTableLayout(
   const kind = choices.kind ?? detectTableKind(columns);
   const roles = choices.roles ?? detectRoles(columns, kind);
 
+  const cellsByColumn: string[][] = [];
   function listCells(role: ColumnRole): string[] {
     const index = roles.indexOf(role);
-    return index === -1 ? [] : rows.map((row) => getCellValue(row, index));
+    if (index === -1) return [];
+    cellsByColumn[index] ??= rows.map((row) => getCellValue(row, index));
+    return cellsByColumn[index];
   }
 
   const formats: Record<string, string | undefined> = { ...choices.formats };
   const questions: FormatQuestion[] = [];
-  for (const formatName of FORMAT_NAMES) {
+  for (const [formatIndex, formatName] of FORMAT_NAMES.entries()) {
     const formatColumns = findFormatColumns({ columns, roles }, formatName);
     if (formats[formatName] || formatColumns.length === 0) continue;
+    yield formatIndex / FORMAT_NAMES.length;
     const descriptor = getFormatDescriptor(formatName);
     const title = formatColumns.map((column) => column.title).join(' ');
     const values = descriptor.roles.flatMap(listCells).filter(Boolean);

@@ -59,11 +59,12 @@ describe.each([
   ['the sample account', openSampleDevice],
   ['every field of every collection', openDeviceWithEveryField],
 ])('a backup of %s', (_name, openSourceDevice) => {
+  let sourceDevice;
   let bytes;
   let expectedData;
 
   beforeAll(async () => {
-    const sourceDevice = await openSourceDevice();
+    sourceDevice = await openSourceDevice();
     bytes = await exportBackup(sourceDevice);
     expectedData = await readAccountData(sourceDevice);
   });
@@ -87,9 +88,7 @@ describe.each([
   });
 
   test('adds nothing to its own account', async () => {
-    const device = await openSourceDevice();
-
-    expect(await restoreBytes(device, await exportBackup(device))).toEqual({});
+    expect(await restoreBytes(sourceDevice, bytes)).toEqual({});
   });
 });
 

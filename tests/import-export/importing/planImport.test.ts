@@ -52,6 +52,11 @@ describe('duplicate spots', () => {
     expect(duplicates).toMatchObject([{ reason: 'Already saved as “Reef”.' }]);
   });
 
+  test.each(["Bob's Reef", 'Bob’s\u00a0Reef'])('a saved Bob’s Reef matches %j', async (name) => {
+    await createSpot(device.store, { name: 'Bob’s Reef', lat: 27.5, lon: -82.5 });
+    expect((await planFile(device.store, createCsvFile(`${name},27.5,-82.5`))).items).toEqual([]);
+  });
+
   test('an unnamed waypoint matches a saved spot of any name', async () => {
     await createSpot(device.store, { name: 'Reef', lat: 27.5, lon: -82.5 });
     expect((await planFile(device.store, createCsvFile(',27.5,-82.5'))).items).toEqual([]);
@@ -98,6 +103,13 @@ describe('spot content', () => {
     );
     expect(warnings).toEqual(['1 note will be cut to 4,000 characters.']);
     expect(getSpots()[0].note).toHaveLength(4000);
+  });
+
+  test('folders that differ only in case join one group', async () => {
+    await createSpot(device.store, { name: 'Reef', lat: 27.5, lon: -82.5, group: 'Offshore' });
+    const text = 'Lat,Lon,Folder\n27.1,-83.1,OFFSHORE\n27.2,-83.2,Bay\n27.3,-83.3,bay';
+    const { items } = await planFile(device.store, createFile('marks.csv', text));
+    expect(items.map(({ fields }) => fields.group)).toEqual(['Offshore', 'Bay', 'Bay']);
   });
 
   test('the position 0, 0 is skipped', async () => {
@@ -267,5 +279,36 @@ describe('tracks', () => {
       items: [],
       trackCount: 1,
     });
+  });
+});
+
+describe('an export of release 1.0', () => {
+  const TIME_MS = Date.parse('2026-06-13T11:42Z');
+  const POSITION = { lat: 27.602, lon: -83.09 };
+
+  test('gives its spots', async () => {
+    await importFile(device.store, loadFixtureFile('spots-v1.gpx'));
+    expect(getSpots()).toMatchObject([
+      { ...POSITION, name: 'Peña & <Ledge>', note: 'Depth: 62 ft\nGags <b>here</b>', createdAt: TIME_MS },
+    ]);
+  });
+
+  test('gives its catches, with their conditions', async () => {
+    await importFile(device.store, loadFixtureFile('catches-v1.csv'));
+    expect(getCatches()).toMatchObject([
+      {
+        ...POSITION, species: 'Redfish', caughtAt: TIME_MS, weightLb: 8.25, lengthIn: 27.5, bait: 'Shrimp, live', technique: 'Drift', notes: '-2 "runs"', isPersonalBest: true, tideStage: 'falling', sstF: 82.5, waveHeightFt: 2.4, windKt: 12,
+      },
+    ]);
+  });
+
+  test('gives its tracks', async () => {
+    await saveRecord(device.store, 'boats', 'boat-1', buildBoatFields());
+    await importFile(device.store, loadFixtureFile('tracks-v1.gpx'));
+    expect(await loadTrack(device.store, getTrips()[0].id)).toEqual([
+      { lat: 27.5, lon: -83, timeMs: TIME_MS },
+      { lat: 27.501, lon: -83, timeMs: TIME_MS + 30_000 },
+      { lat: 27.502, lon: -83, timeMs: TIME_MS + 60_000 },
+    ]);
   });
 });

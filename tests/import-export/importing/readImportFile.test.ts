@@ -5,7 +5,8 @@ import {
   readSourceEntries,
   readWaypointFile,
 } from '@/import-export/importing/readImportFile';
-import { createFile, createNumberedCsvFile, loadFixtureFile } from '../importFile';
+import { chooseRole } from '@/import-export/tables/tableLayout';
+import { createCsvFile, createFile, createNumberedCsvFile, loadFixtureFile } from '../importFile';
 
 function buildExpectedWaypoint(name, lat, lon) {
   return { name, lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) };
@@ -87,6 +88,25 @@ test('warns about a second list beside the first', async () => {
     waypoints: [{ name: 'A' }, { name: 'C' }],
     warnings: [expect.stringContaining('Column F is also titled “Lat”')],
   });
+});
+
+test('reads the second list once its columns are chosen', async () => {
+  const source = await readImportFile(loadFixtureFile('side-by-side.csv'));
+  const readEntries = (choices) => runStepsSync(readSourceEntries(source, choices));
+  let choices = {};
+  for (const [role, columnIndex] of Object.entries({ name: 4, lat: 5, lon: 6 })) {
+    choices = chooseRole(choices, readEntries(choices).layout, columnIndex, role);
+  }
+  expect(readEntries(choices).waypoints).toMatchObject([
+    { name: 'B', lat: 27.5, lon: -83.5 },
+    { name: 'D', lat: 27.2, lon: -83.5 },
+  ]);
+});
+
+test('the answer east leaves an unsigned longitude positive', async () => {
+  const source = await readImportFile(createCsvFile('Guam,13.4,144.6'));
+  const { waypoints } = runStepsSync(readSourceEntries(source, { formats: { lonHemisphere: 'E' } }));
+  expect(waypoints).toMatchObject([{ lon: 144.6, isLonUnsigned: false }]);
 });
 
 test('does not read a catch log as waypoints', async () => {

@@ -299,6 +299,7 @@ describe('conditions', () => {
     ['Wind km/h', '18.52', { windKt: 10 }],
     ['Wind (kt)', '23 mph', { windKt: 19.99 }],
     ['WaterTempC', '20', { sstF: 68 }],
+    ['Water temp（C）', '20', { sstF: 68 }],
     ['Water temp (°C)', '-1,5', { sstF: 29.3 }],
     ['Weight;Depth (ft)', '180,5;1.650', { depthFt: 1650 }],
     ['Weight;Depth (ft)', '180.5;1,650', { depthFt: 1650 }],

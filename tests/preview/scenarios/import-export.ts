@@ -56,6 +56,7 @@ export async function captureSeeded(app) {
   await app.captureScreen('import-last');
 
   await chooseFile(app, 'fishing-log.csv', CATCH_LOG);
+  await app.captureScreen('import-date-order');
   await app.pressButton(/^Month first/);
   await app.captureScreen('import-location');
   await app.pressButton(/^Choose a location/);
@@ -81,7 +82,10 @@ export async function captureEmpty(app) {
   await app.pressButton('Import');
   await app.page.getByText('900 spots imported').waitFor();
   await app.captureScreen('import-result-long');
-  await app.pressButton('Done');
+  await app.pressButton('Undo Import');
+  await app.captureScreen('import-undo');
+  await app.pressButton('Remove');
+  await app.page.getByText('Import undone').waitFor();
   await chooseFile(app, 'USERDATA.ADM', '\0');
   await app.captureScreen('import-plotter-file');
 }
