@@ -6,13 +6,13 @@ const FIX = { lat: 27.6, lon: -82.8, timeMs: NOW_MS };
 const SPOKEN_POSITION = '27 degrees 36.000 minutes north, 82 degrees 48.000 minutes west';
 const BOAT = { name: 'Osprey', registration: 'FL 1234 AB', lengthFt: 24.3, make: 'Pathfinder' };
 
-function listLines(facts) {
+function listLines(overrides) {
   return buildMaydayScript({
     boat: BOAT,
     fix: FIX,
     isFixStale: false,
     nowMs: NOW_MS,
-    ...facts,
+    ...overrides,
   }).map(({ speech, prompt }) => [speech, prompt && `[${prompt}]`].filter(Boolean).join(' '));
 }
 
@@ -49,6 +49,6 @@ test('a person overboard is reported with the marked position, not the boat’s'
 test.each([
   ['boat', { boat: undefined }, 'THIS IS [boat name three times, then its registration]'],
   ['position', { fix: null }, 'Our position is [bearing and distance from a landmark]'],
-])('an unknown %s becomes a prompt', (_name, facts, expectedLine) => {
-  expect(listLines(facts)).toContain(expectedLine);
+])('an unknown %s becomes a prompt', (_name, overrides, expectedLine) => {
+  expect(listLines(overrides)).toContain(expectedLine);
 });

@@ -35,14 +35,14 @@ test('a boat at rest has no course', () => {
 });
 
 describe('the time to a destination 10 nm north', () => {
-  const estimateFor = (motion) =>
+  const estimateTimeMs = (motion) =>
     estimateTimeToGoMs({ lat: 27, lon: -83, ...motion }, { lat: 27 + 10 / 60, lon: -83 });
 
   test.each([
     [0, 30],
     [60, 60],
   ])('at 20 knots on %i° is %i minutes', (courseDeg, expectedMinutes) => {
-    expect(estimateFor({ speedKt: 20, courseDeg }) / MINUTE_MS).toBeCloseTo(expectedMinutes, 0);
+    expect(estimateTimeMs({ speedKt: 20, courseDeg }) / MINUTE_MS).toBeCloseTo(expectedMinutes, 0);
   });
 
   test.each([
@@ -50,6 +50,6 @@ describe('the time to a destination 10 nm north', () => {
     ['at rest', { speedKt: 0, courseDeg: 0 }],
     ['with no course', { speedKt: 20 }],
   ])('is unknown for a boat %s', (_name, motion) => {
-    expect(estimateFor(motion)).toBeUndefined();
+    expect(estimateTimeMs(motion)).toBeUndefined();
   });
 });

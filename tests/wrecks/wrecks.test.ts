@@ -21,9 +21,9 @@ test('the bundled files are loaded once', () => {
   expect(getWrecks(store)).toBe(getWrecks(store));
 });
 
-test("the spot has the wreck's name and position, and its facts as a note", async () => {
-  const facts = { name: 'Gray Tern', type: 'Tugboat', yearSunk: 1987, seabedDepthFt: 80 };
-  await saveWreckAsSpot(store, buildWreck(facts));
+test("the spot has the wreck's name and position, and its attributes as a note", async () => {
+  const attributes = { name: 'Gray Tern', type: 'Tugboat', yearSunk: 1987, seabedDepthFt: 80 };
+  await saveWreckAsSpot(store, buildWreck(attributes));
 
   expect(getRecords(store, 'spots')).toMatchObject([
     { name: 'Gray Tern', lat: 27.5, lon: -83, note: 'Tugboat · Sunk 1987\n80 ft to seabed' },

@@ -6,7 +6,6 @@ import { findZones, listMatchedZones } from '@domain/zones/findZones';
 import { createFixedProvider, rejectFetch } from '@tests/support/fixedProviders';
 import { findMap, pressButton, renderApp, restartApp } from '@tests/support/renderApp';
 import { updateLayerState } from '@/conditions/layers/layerState';
-import { updateLayerSelection } from '@/home/layers/layerSelection';
 import { followUser } from '@/map/homeCamera';
 import { createRegion, LON_SPANS } from '@/map/regions';
 
@@ -19,13 +18,16 @@ const SATURDAY_GALE = {
   onsetMs: SATURDAY_MS,
 };
 
+// The summary waits for the map to rest.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function renderMap(advisories = createFixedProvider([SATURDAY_GALE])) {
   const marineForecast = createFixedProvider({ headlines: [], periods: [] }, NOW_MS);
   const device = await signUpInMemory({
     timeMs: NOW_MS,
     providers: { advisories, marineForecast },
   });
-  await updateLayerSelection(device.store, { oceanLayer: null });
   await renderApp(device);
   return device;
 }

@@ -15,7 +15,6 @@ const findMarker = (name) => screen.findByRole('button', { name });
 beforeEach(async () => {
   device = await signUpInMemory();
   device.services.network.setState('offline');
-  await updateLayerSelection(device.store, { oceanLayer: null });
 });
 
 async function renderMap() {

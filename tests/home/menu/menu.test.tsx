@@ -34,71 +34,65 @@ describe('at most three taps from the map open', () => {
     fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
   }
 
-  /** Each destination is its heading, its menu row and at most one more button. */
-  async function expectDestinations(destinations) {
+  /** The first heading is the title of the screen. */
+  function expectTitle(title) {
+    return waitFor(() => expect(screen.getAllByRole('heading')[0]).toHaveTextContent(title));
+  }
+
+  /** A link is the title of a screen, and the name of its button if that differs. */
+  async function expectScreens(menuRow, links, overviewTitle = menuRow) {
     await renderApp(device);
-    for (const [heading, menuRow, button] of destinations) {
-      await pressButton('Menu');
-      await pressButton(menuRow);
-      if (button) await pressLastButton(button);
-      // The first heading is the title of the screen.
-      await waitFor(() => expect(screen.getAllByRole('heading')[0]).toHaveTextContent(heading));
-      act(() => router.dismissAll());
+    await pressButton('Menu');
+    await pressButton(menuRow);
+    await expectTitle(overviewTitle);
+    for (const [title, buttonName = title] of links) {
+      await pressLastButton(buttonName);
+      await expectTitle(title);
+      act(() => router.back());
     }
   }
 
-  const BOAT_DESTINATIONS = [
-    ['Trips', 'Boats', 'Trips'],
-    ['Service', 'Boats', 'Service'],
-    ['Ledger', 'Boats', 'Ledger'],
-    ['Boat Location', 'Boats', 'Location'],
-  ];
+  const BOAT_LINKS = [['Trips'], ['Service'], ['Ledger'], ['Boat Location', 'Location']];
 
-  test('every fishing screen', () =>
-    expectDestinations([
-      ['Catch Log', 'Catch Log'],
-      ['Catch Map', 'Catch Log', 'Catch Map'],
-      ['Personal Bests', 'Catch Log', 'Personal Bests'],
-      ['What Works', 'Catch Log', 'What Works'],
-      ['Season Totals', 'Catch Log', 'Season Totals'],
-      ['Add from Photos', 'Catch Log', 'Add from Photos'],
-      ['Saved Spots', 'Saved Spots'],
-      ['Planner', 'Planner'],
-      ['Best Times', 'Planner', 'Best Times'],
-      ['New Run', 'Planner', 'Plan a Run'],
-      ['Your Limits', 'Planner', 'Your limits'],
-    ]));
+  test.each(
+    Object.entries({
+      'Catch Log': [
+        ['Catch Map'],
+        ['Personal Bests'],
+        ['What Works'],
+        ['Season Totals'],
+        ['Add from Photos'],
+      ],
+      'Saved Spots': [],
+      Planner: [['Best Times'], ['New Run', 'Plan a Run'], ['Your Limits', 'Your limits']],
+      'Safety and Papers': [
+        ['Notices'],
+        ['Emergency'],
+        ['Sandbar'],
+        ['Checklists', 'All Checklists'],
+        ['Papers', 'All Papers'],
+      ],
+      'Offline Areas': [['Save an Area']],
+      Settings: [
+        ['Import and Export'],
+        ['Sync', /synced/],
+        ['Safety Notice', 'Safety notice'],
+        ['Data Credits', 'Data credits'],
+        ['Delete Account', 'Delete account'],
+      ],
+    }),
+  )('every screen of %s', (menuRow, links) => expectScreens(menuRow, links));
 
   test('every screen of an only boat', async () => {
     await saveFields('boats', 'boat-1', buildBoatFields());
-    await expectDestinations([['Skiff', 'Boats'], ...BOAT_DESTINATIONS]);
+    await expectScreens('Boats', BOAT_LINKS, 'Skiff');
   });
 
   test('every screen of two boats', async () => {
     await saveFields('boats', 'boat-1', buildBoatFields());
     await saveFields('boats', 'boat-2', buildBoatFields({ name: 'Tender' }));
-    await expectDestinations([['Tender', 'Boats', 'Tender'], ...BOAT_DESTINATIONS]);
+    await expectScreens('Boats', [['Tender'], ...BOAT_LINKS]);
   });
-
-  test('every safety screen', () =>
-    expectDestinations([
-      ['Notices', 'Safety and Papers', 'Notices'],
-      ['Emergency', 'Safety and Papers', 'Emergency'],
-      ['Sandbar', 'Safety and Papers', 'Sandbar'],
-      ['Checklists', 'Safety and Papers', 'All Checklists'],
-      ['Papers', 'Safety and Papers', 'All Papers'],
-    ]));
-
-  test('every data and settings screen', () =>
-    expectDestinations([
-      ['Offline Areas', 'Offline Areas'],
-      ['Save an Area', 'Offline Areas', 'Save an Area'],
-      ['Import and Export', 'Settings', 'Import and Export'],
-      ['Sync', 'Settings', /synced/],
-      ['Safety Notice', 'Settings', 'Safety notice'],
-      ['Data Credits', 'Settings', 'Data credits'],
-      ['Delete Account', 'Settings', 'Delete account'],
-    ]));
 });
 
 describe('the status line', () => {

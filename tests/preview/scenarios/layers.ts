@@ -30,6 +30,7 @@ export async function captureSeeded(app) {
   }
 
   await selectLayer(app, 'SST');
+  await captureLayer(app, 'breaks');
   await app.pressButton('Temperature range');
   await captureLayer(app, 'sst-range');
   await app.pressButton('Temperature range');
