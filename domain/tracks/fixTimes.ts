@@ -59,3 +59,14 @@ export function alignTrackTimes(points: readonly TimedPosition[]): TimedPosition
   });
   return alignedPoints.reverse();
 }
+
+/** Equals `alignTrackTimes` of both lists, but visits `alignedPoints` only if one has to move. */
+export function appendAlignedPoints(
+  alignedPoints: readonly TimedPosition[],
+  newPoints: readonly TimedPosition[],
+): TimedPosition[] {
+  const points = alignedPoints.concat(newPoints);
+  const tail = points.slice(-newPoints.length - 1);
+  const isAligned = alignTrackTimes(tail).every((point, index) => point === tail[index]);
+  return isAligned ? points : alignTrackTimes(points);
+}

@@ -6,9 +6,10 @@ import { TRACK_START_MS } from '@tests/support/syntheticTracks';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@domain/durations';
 import { signOut } from '@/account/signOut';
 import { RemoteError } from '@/services/RemoteError';
-import { getRecord, getRecords, updateRecord } from '@/store/records';
-import { closeSession, listSignOutWarnings, restoreSession } from '@/store/session';
 import { createAppStore } from '@/store/appStore';
+import { readCorruptionNotices } from '@/store/corruptValues';
+import { getRecord, getRecords, updateRecord } from '@/store/records';
+import { closeSession, getUserId, listSignOutWarnings, restoreSession } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
 import { defineTrackTask } from '@/trips/recording/defineTrackTask';
 import { endTrip } from '@/trips/recording/recordingActions';
@@ -191,6 +192,30 @@ describe('after the app is killed', () => {
     await launchRecording(device);
 
     expect(device.services.backgroundLocation.isRunning()).toBe(true);
+  });
+});
+
+describe('a chunk whose 21st point is corrupt', () => {
+  beforeEach(async () => {
+    const { storage } = device.services;
+    await deliverTrack(device, fixes.slice(0, 25));
+    const key = (await storage.getAllKeys()).find((name) => name.includes('/trackChunks/'));
+    const pointTexts = (await storage.getItem(key)).split(' ');
+    await storage.setItem(key, pointTexts.with(20, '?').join(' '));
+    await restartDevice(device);
+    await launchRecording(device);
+  });
+
+  test('continues from the 20 points before it', async () => {
+    await deliverTrack(device, [fixes[25]]);
+    const expectedFixes = [...fixes.slice(0, 20), fixes[25]];
+    expect(await readStoredPoints()).toMatchObject(expectedFixes.map(({ timeMs }) => ({ timeMs })));
+  });
+
+  test('is reported to the user', async () => {
+    expect(await readCorruptionNotices(device.services, getUserId(device.store))).toEqual([
+      'tracks',
+    ]);
   });
 });
 

@@ -2,13 +2,14 @@ import pLimit from 'p-limit';
 import { proxy, ref } from 'valtio';
 import type { TimedPosition } from '@domain/geo';
 import type { Trip } from '@domain/records/collections';
-import { alignTrackTimes } from '@domain/tracks/fixTimes';
+import { appendAlignedPoints } from '@domain/tracks/fixTimes';
 import type { LocationRestriction } from '@/services/location';
 import type { AppStore } from '@/store/appStore';
 import { getRecords } from '@/store/records';
 import { getDeviceId } from '@/store/session';
 import { defineDeviceState, defineSessionState } from '@/store/sessionScope';
 import {
+  extendChunk,
   getOpenChunk,
   readStoredTrack,
   writeChunk,
@@ -79,7 +80,7 @@ export async function appendPoints(
   const { clock, logger } = store.services;
   const state = getRecordingState(store);
   const liveTrack = await loadLiveTrack(store, trip);
-  let openChunk = { ...liveTrack.openChunk, points: liveTrack.openChunk.points.concat(newPoints) };
+  let openChunk = extendChunk(liveTrack.openChunk, newPoints);
 
   try {
     await writeChunk(store, trip, openChunk);
@@ -91,7 +92,7 @@ export async function appendPoints(
   }
   state.liveTrack = ref({
     tripId: trip.id,
-    points: alignTrackTimes(liveTrack.points.concat(newPoints)),
+    points: appendAlignedPoints(liveTrack.points, newPoints),
     openChunk,
     updatedAt: clock.getTimeMs(),
   });

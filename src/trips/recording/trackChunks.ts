@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { TimedPosition } from '@domain/geo';
 import { alignTrackTimes } from '@domain/tracks/fixTimes';
-import { decodeTrack, encodeTrack } from '@domain/tracks/trackCodec';
+import { decodeTrack, encodeTrack, findValidPrefix } from '@domain/tracks/trackCodec';
 import { sortTrackPoints } from '@domain/tracks/trackOutliers';
 import type { AppStore } from '@/store/appStore';
+import { quarantineValue } from '@/store/corruptValues';
 import { throwStorageError } from '@/store/errors';
 import { readPrefixedValues } from '@/store/storageValues';
 import { getUserId } from '@/store/session';
@@ -21,7 +22,7 @@ const ACTIVE_TRIP_KEY = 'device/activeTrip';
 export type TripReference = { id: string; boatId: string; uid?: string };
 
 /** `points` are in order of arrival, with the times that their fixes had. */
-export type TrackChunk = { index: number; points: TimedPosition[] };
+export type TrackChunk = { index: number; points: TimedPosition[]; encodedPoints: string };
 
 const activeTripSchema = z.object({
   uid: z.string(),
@@ -64,27 +65,48 @@ async function listKeys({ services }: AppStore, prefix: string): Promise<string[
   return (await services.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+function createEmptyChunk(index: number): TrackChunk {
+  return { index, points: [], encodedPoints: '' };
+}
+
+/** Encodes only `newPoints`. */
+export function extendChunk(chunk: TrackChunk, newPoints: TimedPosition[]): TrackChunk {
+  const newText = encodeTrack(newPoints, chunk.points.at(-1));
+  return {
+    index: chunk.index,
+    points: chunk.points.concat(newPoints),
+    encodedPoints: `${chunk.encodedPoints} ${newText}`.trim(),
+  };
+}
+
 /** Returns the chunk that receives the points after those of `storedChunk`. */
 export function getOpenChunk(storedChunk: TrackChunk): TrackChunk {
   const isFull = storedChunk.points.length >= CHUNK_POINT_COUNT;
-  return isFull ? { index: storedChunk.index + 1, points: [] } : storedChunk;
+  return isFull ? createEmptyChunk(storedChunk.index + 1) : storedChunk;
 }
 
 export function writeChunk(store: AppStore, trip: TripReference, chunk: TrackChunk): Promise<void> {
   const key = getTripPrefix(store, trip) + chunk.index;
-  return store.services.storage.setItem(key, encodeTrack(chunk.points)).catch(throwStorageError);
+  return store.services.storage.setItem(key, chunk.encodedPoints).catch(throwStorageError);
 }
 
-function decodeChunk({ services }: AppStore, name: string, text: string): TrackChunk {
-  try {
-    return { index: Number(name), points: decodeTrack(text) };
-  } catch (error) {
-    services.logger.logError(`Decode track chunk ${name}`, error);
-    return { index: Number(name), points: [] };
+/** Of a corrupt chunk, it keeps the points before the first malformed one. */
+async function decodeChunk(
+  store: AppStore,
+  trip: TripReference,
+  { name, text }: { name: string; text: string },
+): Promise<TrackChunk> {
+  const { services } = store;
+  const encodedPoints = findValidPrefix(text);
+  if (encodedPoints !== text) {
+    await quarantineValue(services, trip.uid ?? getUserId(store), 'tracks', text).catch((error) =>
+      services.logger.logError(`Quarantine track chunk ${name}`, error),
+    );
   }
+  return { index: Number(name), points: decodeTrack(encodedPoints), encodedPoints };
 }
 
-/** The times of the resolved `points` ascend. A corrupt chunk is skipped. */
+/** The times of the resolved `points` ascend. */
 export async function readStoredTrack(
   store: AppStore,
   trip: TripReference,
@@ -92,7 +114,7 @@ export async function readStoredTrack(
   const { storage } = store.services;
   const prefix = getTripPrefix(store, trip);
   const values = await readPrefixedValues(storage, await storage.getAllKeys(), prefix);
-  const chunks = values.map(({ name, text }) => decodeChunk(store, name, text));
+  const chunks = await Promise.all(values.map((value) => decodeChunk(store, trip, value)));
 
   // Format 1 named its chunks with random ids, and ordered their points by time.
   const format1Chunks = chunks.filter(({ index }) => Number.isNaN(index));
@@ -105,7 +127,7 @@ export async function readStoredTrack(
   ]);
   return {
     points: sortTrackPoints(points),
-    openChunk: getOpenChunk(indexedChunks.at(-1) ?? { index: 0, points: [] }),
+    openChunk: getOpenChunk(indexedChunks.at(-1) ?? createEmptyChunk(0)),
   };
 }
 

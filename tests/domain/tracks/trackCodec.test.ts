@@ -23,6 +23,12 @@ test('rounding errors do not accumulate over 30 hours', () => {
   expect(calculateDistanceNm(lastPoint, longTrack.at(-1)) * METERS_PER_NM).toBeLessThan(1);
 });
 
+test('a track encoded in two parts has the text of the whole', () => {
+  const firstText = encodeTrack(longTrack.slice(0, 100));
+  const secondText = encodeTrack(longTrack.slice(100), longTrack[99]);
+  expect(`${firstText} ${secondText}`).toBe(encodeTrack(longTrack));
+});
+
 test('a 30-hour track takes under 40 KB', () => {
   expect(encodeTrack(longTrack).length).toBeLessThan(40_000);
 });
