@@ -12,6 +12,7 @@ import type { TimeRange } from '../time/timeRange';
 import {
   calculateMeterHours,
   findStepAt,
+  getEventHours,
   roundHours,
   type MeterState,
   type MeterStep,
@@ -134,8 +135,8 @@ export function calculateMaxHoursSince(earlier: EngineEvent, timeMs: number): nu
 
 /** `previous` is the last step before `event` that set the meter. */
 function findConflict(event: EngineEvent, previous: Step | undefined): MeterConflict | undefined {
-  const [startHours, endHours] =
-    event.kind === 'trip' ? [event.startHours, event.endHours] : [event.hours, event.hours];
+  const endHours = getEventHours(event);
+  const startHours = event.kind === 'trip' ? event.startHours : endHours;
   if (endHours - startHours > (event.durationMs ?? 0) / HOUR_MS + TRIP_TOLERANCE_HOURS) {
     return { kind: 'exceedsTrip', event };
   }

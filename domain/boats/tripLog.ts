@@ -27,11 +27,13 @@ export function calculateTripHours(
   trip: HoursValues,
   engines: readonly Engine[],
 ): number | undefined {
-  const durations = engines.flatMap((engine) => {
+  let maxHours: number | undefined;
+  for (const engine of engines) {
     const { startHours, endHours } = getTripReadings(trip, engine);
-    return startHours === undefined || endHours === undefined ? [] : endHours - startHours;
-  });
-  return durations.length > 0 ? Math.max(...durations) : undefined;
+    if (startHours === undefined || endHours === undefined) continue;
+    maxHours = Math.max(maxHours ?? 0, endHours - startHours);
+  }
+  return maxHours;
 }
 
 /** True if two trips share engine time. A trip with a missing reading shares none. */

@@ -14,8 +14,9 @@ export function listChecklistSummaries(
   );
   for (const item of items) summaries.get(item.checklistId)?.items.push(item);
   return [...summaries.values()].sort(
-    ({ checklist: a }, { checklist: b }) =>
-      KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) || a.title.localeCompare(b.title),
+    ({ checklist: first }, { checklist: second }) =>
+      KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind) ||
+      first.title.localeCompare(second.title),
   );
 }
 
@@ -37,7 +38,7 @@ export function listSortedItems(
 ): ChecklistItem[] {
   return allItems
     .filter((item) => item.checklistId === checklistId)
-    .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+    .sort((first, second) => first.order - second.order || (first.id < second.id ? -1 : 1));
 }
 
 /** Returns the new `order` of each item that a move changes: normally only the moved one. */

@@ -87,9 +87,9 @@ function listWorkEntries(store: AppStore, boat: Boat): WorkEntry[] {
       category: 'service',
       title: item.task,
       date: item.lastDoneAt,
-      engineText: formatServiceReadings(item, 'lastDoneHours', item, engines),
+      formatEngineText: () => formatServiceReadings(item, 'lastDoneHours', item, engines),
     }))
-    .filter(({ date, engineText }) => date || engineText);
+    .filter((entry) => entry.date || entry.formatEngineText?.());
   const loggedWork = getLedgerEntries(store, boat).filter(
     ({ category }) => category === 'service' || category === 'repair',
   );
@@ -102,11 +102,11 @@ function listWorkEntries(store: AppStore, boat: Boat): WorkEntry[] {
 function formatWorkSection(store: AppStore, boat: Boat, includesCosts: boolean): string {
   const work = listWorkEntries(store, boat);
   const formatCost = (cost?: number) => formatQuantity('money', cost, getProfile(store).units);
-  const rows = work.map(({ date, category, title, vendor, note, engineText, cost }): Cell[] => [
-    formatDate(date),
-    [title, joinText([CATEGORIES[category].name, vendor]), note],
-    engineText,
-    ...(includesCosts ? [formatCost(cost)] : []),
+  const rows = work.map((entry): Cell[] => [
+    formatDate(entry.date),
+    [entry.title, joinText([CATEGORIES[entry.category].name, entry.vendor]), entry.note],
+    entry.formatEngineText?.(),
+    ...(includesCosts ? [formatCost(entry.cost)] : []),
   ]);
   const columnTitles = ['Date', 'Work', 'Engine'];
   if (includesCosts && work.length > 0) {

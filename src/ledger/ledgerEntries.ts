@@ -1,4 +1,5 @@
 import type { Href } from 'expo-router';
+import { groupItems } from '@domain/arrays';
 import { formatHours } from '@domain/boats/engineHours';
 import type { MeterRecords } from '@domain/boats/engineLog';
 import { listEngines, type Engine, type MeterReading } from '@domain/boats/engines';
@@ -52,8 +53,8 @@ export type LedgerEntry = {
   /** Orders the entries of one date. */
   timeMs: number;
   href: Href;
-  /** The engines concerned, with their readings. */
-  engineText?: string;
+  /** Names the engines concerned, with their readings. It is called only for the rows in view. */
+  formatEngineText?(): string | undefined;
   distanceNm?: number;
   fuelGal?: number;
   /** For a trip, that of the fuel added after it. */
@@ -112,7 +113,7 @@ function createServiceEntry(
     date: record.doneAt,
     timeMs: record.addedAt ?? 0,
     href: `/service/log?id=${record.id}`,
-    engineText: formatServiceReadings(record, 'hours', item, engines),
+    formatEngineText: () => formatServiceReadings(record, 'hours', item, engines),
     ...pickReceipt(record),
   };
 }
@@ -124,7 +125,7 @@ function createExpenseEntry(expense: Expense, engines: Engine[]): LedgerEntry {
     date: expense.date,
     timeMs: expense.addedAt ?? 0,
     href: `/ledger/expense?id=${expense.id}`,
-    engineText: engines.find(({ number }) => number === expense.engineNumber)?.name,
+    formatEngineText: () => engines.find(({ number }) => number === expense.engineNumber)?.name,
     ...pickReceipt(expense),
   };
 }
@@ -142,13 +143,19 @@ function createNewMeterEntry(
     date: getLocalDate(reading.readAt, timeZone),
     timeMs: reading.readAt,
     href: `/boats/meter?id=${reading.id}`,
-    engineText: prefixEngineName(engines[reading.engineNumber - 1], change),
+    formatEngineText: () => prefixEngineName(engines[reading.engineNumber - 1], change),
   };
 }
 
-export function compareNewestFirst(first: LedgerEntry, second: LedgerEntry): number {
-  if (first.date === second.date) return second.timeMs - first.timeMs;
-  return first.date < second.date ? 1 : -1;
+/** Sorts the dates with no comparison function, whose calls would take most of the time. */
+export function sortNewestFirst<Entry extends LedgerEntry>(entries: readonly Entry[]): Entry[] {
+  const entriesByDate = groupItems(entries, ({ date }) => date);
+  const sortedEntries: Entry[] = [];
+  for (const date of [...entriesByDate.keys()].sort().reverse()) {
+    const dateEntries = entriesByDate.get(date)!;
+    sortedEntries.push(...dateEntries.sort((first, second) => second.timeMs - first.timeMs));
+  }
+  return sortedEntries;
 }
 
 /** Returns the timeline of `boat`, newest first. */
@@ -161,7 +168,7 @@ export function listLedgerEntries(
   const engines = listEngines(boat, records.meterReadings);
   const trips = applyTrackDistances(getEndedTrips(boat.id, records.trips), records.tracks);
   const itemsById = new Map(records.serviceItems.filter(isOfBoat).map((item) => [item.id, item]));
-  return [
+  return sortNewestFirst([
     ...trips.map((trip) => createTripEntry(trip, timeZone)),
     ...records.fuelPurchases.filter(isOfBoat).map((fuel) => createFuelEntry(fuel, timeZone)),
     ...records.expenses.filter(isOfBoat).map((expense) => createExpenseEntry(expense, engines)),
@@ -172,7 +179,7 @@ export function listLedgerEntries(
     ...records.meterReadings
       .filter((reading) => isOfBoat(reading) && reading.oldMeterHours !== undefined)
       .map((reading) => createNewMeterEntry(reading, engines, timeZone)),
-  ].sort(compareNewestFirst);
+  ]);
 }
 
 export function getLedgerEntries(store: AppStore, boat: Boat): LedgerEntry[] {

@@ -12,8 +12,11 @@ export function getYear({ date }: Pick<LedgerEntry, 'date'>): number {
   return Number(date.slice(0, 4));
 }
 
-export function filterByPeriod(entries: readonly LedgerEntry[], year: Period): LedgerEntry[] {
-  return entries.filter((entry) => year === undefined || getYear(entry) === year);
+export function filterByPeriod(
+  entries: readonly LedgerEntry[],
+  year: Period,
+): readonly LedgerEntry[] {
+  return year === undefined ? entries : entries.filter((entry) => getYear(entry) === year);
 }
 
 /** A trip after which fuel was added is also in the fuel category. */

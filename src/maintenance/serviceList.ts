@@ -55,6 +55,8 @@ export function sortHistory(records: readonly ServiceRecord[]): ServiceRecord[] 
 
 /** Returns undefined if no record has a cost. */
 export function calculateTotalCost(records: readonly { cost?: number }[]): number | undefined {
-  const costs = records.flatMap(({ cost }) => cost ?? []);
-  return costs.length > 0 ? costs.reduce((total, cost) => total + cost) : undefined;
+  return records.reduce<number | undefined>(
+    (total, { cost }) => (cost === undefined ? total : (total ?? 0) + cost),
+    undefined,
+  );
 }

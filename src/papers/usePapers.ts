@@ -6,21 +6,25 @@ import { useToday } from '@/ui/hooks/useNow';
 
 export type Paper = LiveRecord<'papers'>;
 
-function comparePapers(first: Paper, second: Paper): number {
-  const kindOrder = PAPER_KINDS.indexOf(first.kind) - PAPER_KINDS.indexOf(second.kind);
-  return kindOrder || (first.name ?? '').localeCompare(second.name ?? '');
+/** Sorts by kind, then by name. */
+function sortPapers(papers: readonly Paper[]): Paper[] {
+  return PAPER_KINDS.flatMap((kind) =>
+    papers
+      .filter((paper) => paper.kind === kind)
+      .sort((first, second) => (first.name ?? '').localeCompare(second.name ?? '')),
+  );
 }
 
-/** Returns the user's papers, sorted by kind and name. */
 export function usePapers(): Paper[] {
   const papers = useRecords('papers');
-  return [...papers].sort(comparePapers);
+  return sortPapers(papers);
 }
 
 /** Returns the papers that have expired or will expire soon. */
 export function useExpiringPapers(): Paper[] {
+  const papers = useRecords('papers');
   const today = useToday();
-  return usePapers().filter(
-    ({ expiresOn }) => expiresOn && getExpiryStatus(expiresOn, today) !== 'valid',
+  return sortPapers(
+    papers.filter(({ expiresOn }) => expiresOn && getExpiryStatus(expiresOn, today) !== 'valid'),
   );
 }

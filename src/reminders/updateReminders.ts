@@ -76,9 +76,9 @@ function planNotifications(
     const { timeMs, isLocal = true, observation, isRepeatOf, ...notification } = reminder;
     const { id } = notification;
     const isDue = timeMs <= nowMs;
-    const delivered = deliveredEntries.find(isRepeatOf ?? ((entry) => entry.id === id));
+    const delivered = isDue && deliveredEntries.find(isRepeatOf ?? ((entry) => entry.id === id));
 
-    if (isDue && delivered) {
+    if (delivered) {
       log.push({ ...delivered, id, observation });
       cancelledIds.delete(id);
     } else if (isEnabled && isDue) {

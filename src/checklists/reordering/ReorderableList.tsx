@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -59,15 +59,19 @@ type Props<Item> = RowDragOptions<Item> & { renderItem(item: Item): ReactNode };
 
 /** Rows of any height, each with a drag handle. */
 export function ReorderableList<Item extends { id: string; text: string }>({
+  items,
+  scrollControl,
+  onMove,
   renderItem,
-  ...options
 }: Props<Item>) {
-  const { items, onMove } = options;
   const { colors } = useTheme();
-  const { draggedIndex, rowOffsets, setRowHeight, startDrag, moveDrag, endDrag } =
-    useRowDrag(options);
-  // A drag renders this list on every frame. The rows' contents are reused.
-  const contents = useMemo(() => items.map(renderItem), [items, renderItem]);
+  const { draggedIndex, rowOffsets, setRowHeight, startDrag, moveDrag, endDrag } = useRowDrag({
+    items,
+    scrollControl,
+    onMove,
+  });
+  // A drag renders this list on every frame. Outside the loop below, the compiler caches these.
+  const contents = items.map(renderItem);
   const formatPosition = (index: number) => `${index + 1} of ${items.length}`;
 
   async function stepItem(item: Item, toIndex: number) {

@@ -7,8 +7,8 @@ import { ENGINE_NUMBERS } from '@domain/records/engineFields';
 import { getFuelLog } from '@/boats/boatRecords';
 import {
   CATEGORIES,
-  compareNewestFirst,
   getLedgerEntries,
+  sortNewestFirst,
   type LedgerEntry,
 } from '@/ledger/ledgerEntries';
 import type { AppStore } from '@/store/appStore';
@@ -147,7 +147,7 @@ const LEDGER_COLUMNS: CsvColumn<LedgerEntry & { boatName: string }>[] = [
   { title: 'Description', getValue: (entry) => entry.title },
   { title: 'Cost', quantity: 'money', getValue: (entry) => entry.cost },
   { title: 'Vendor', getValue: (entry) => entry.vendor },
-  { title: 'Engine', getValue: (entry) => entry.engineText },
+  { title: 'Engine', getValue: (entry) => entry.formatEngineText?.() },
   { title: 'Distance', quantity: 'distance', getValue: (entry) => entry.distanceNm },
   { title: 'Fuel added', quantity: 'volume', getValue: (entry) => entry.fuelGal },
   { title: 'Receipts', getValue: (entry) => entry.photoIds?.length || undefined },
@@ -158,5 +158,5 @@ export function buildLedgerCsv(store: AppStore): TextChunks {
   const entries = getRecords(store, 'boats').flatMap((boat) =>
     getLedgerEntries(store, boat).map((entry) => ({ ...entry, boatName: boat.name })),
   );
-  return buildCsv(entries.sort(compareNewestFirst), LEDGER_COLUMNS, getProfile(store).units);
+  return buildCsv(sortNewestFirst(entries), LEDGER_COLUMNS, getProfile(store).units);
 }

@@ -19,7 +19,7 @@ export function LedgerRow({ entry, showsYear }: { entry: LedgerEntry; showsYear?
         showsYear ? formatDate(date) : formatMonthDay(date),
         !!distanceNm && formatQuantity('distance', distanceNm),
         !!fuelGal && formatQuantity('volume', fuelGal),
-        entry.engineText,
+        entry.formatEngineText?.(),
         entry.vendor,
         photoIds.length > 0 && formatCount(photoIds.length, 'receipt'),
       ])}

@@ -43,10 +43,7 @@ function LedgerTotals({ boat, entries, year }: TotalsProps) {
   const timeZone = usePhoneTimeZone();
   const { formatQuantity, formatQuantityParts } = useUnits();
   const engines = useEngines(boat);
-  const totals = useMemo(
-    () => calculateLedgerTotals(entries, engines, year, timeZone),
-    [entries, engines, year, timeZone],
-  );
+  const totals = calculateLedgerTotals(entries, engines, year, timeZone);
   const costText = formatQuantity('money', totals.cost);
   const bars = totals.categories.map(({ category, cost }) => ({
     label: CATEGORIES[category].name,
@@ -90,7 +87,7 @@ function Timeline({ boat }: { boat: Boat }) {
   // A selection lapses when its last entry is deleted or moved.
   const years = [...new Set(entries.map(getYear))];
   const year = years.find((other) => other === selectedYear);
-  const periodEntries = useMemo(() => filterByPeriod(entries, year), [entries, year]);
+  const periodEntries = filterByPeriod(entries, year);
   const categories = (Object.keys(CATEGORIES) as LedgerCategory[]).filter((other) =>
     periodEntries.some((entry) => isInCategory(entry, other)),
   );

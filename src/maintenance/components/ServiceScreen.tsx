@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import type { Boat } from '@domain/records/collections';
 import { useEngines, useServiceSchedule } from '@/boats/boatRecords';
 import { MeterAlerts } from '@/boats/components/BoatAlerts';
@@ -22,11 +21,8 @@ function ServiceList({ boat }: { boat: Boat }) {
   const { formatQuantityParts } = useUnits();
   const engines = useEngines(boat);
   const schedule = useServiceSchedule(boat.id);
-  const tasks = useMemo(() => groupByTask(schedule), [schedule]);
-  const totalCost = useMemo(
-    () => calculateTotalCost(tasks.flatMap(({ records }) => records)),
-    [tasks],
-  );
+  const tasks = groupByTask(schedule);
+  const totalCost = calculateTotalCost(tasks.flatMap(({ records }) => records));
 
   const header = (
     <ListHeader>

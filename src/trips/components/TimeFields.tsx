@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { MINUTE_MS } from '@domain/durations';
 import type { TimedPosition } from '@domain/geo';
 import { formatDuration, formatTime } from '@domain/time/timeText';
@@ -23,10 +23,7 @@ import { useTripDraft, type TripValues } from '../tripForm';
 import { TripMapContent } from './TrackLayer';
 
 function GapWarning({ points }: { points: readonly TimedPosition[] }) {
-  const gapMs = useMemo(
-    () => listTrackGaps(points).reduce((sum, { durationMs }) => sum + durationMs, 0),
-    [points],
-  );
+  const gapMs = listTrackGaps(points).reduce((sum, { durationMs }) => sum + durationMs, 0);
   if (gapMs === 0) return null;
   return (
     <Banner
@@ -43,7 +40,7 @@ export function TimeFields({ editor, tripId, timeZone }: Props) {
   const nowMs = useNow();
   const { startAt, endAt, trackEndAt } = useTripDraft(editor);
   const { points } = useLoadedTrack({ id: tripId });
-  const keptPoints = useMemo(() => trimTrack(points, trackEndAt), [points, trackEndAt]);
+  const keptPoints = trimTrack(points, trackEndAt);
   const [isTrimming, setIsTrimming] = useState(false);
 
   function summarizeTrim(nextTrackEndAt: number | undefined): Partial<TripValues> {

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import type { TimedPosition } from '@domain/geo';
 import type { Catch } from '@domain/records/collections';
 import { splitTrackAtGaps } from '@domain/tracks/trackParts';
@@ -10,7 +9,7 @@ import { useRecordedTrack } from '../hooks/useRecording';
 
 /** Draws no line where the phone had no fix for a long time. */
 function TrackLines({ points }: { points: readonly TimedPosition[] }) {
-  const segments = useMemo(() => splitTrackAtGaps(points), [points]);
+  const segments = splitTrackAtGaps(points);
   return segments.map((segment, index) => (
     <OutlinedPolyline key={index} points={segment} color="trips" />
   ));

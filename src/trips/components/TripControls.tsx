@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Boat, Trip } from '@domain/records/collections';
 import { formatDateTime } from '@domain/time/timeText';
@@ -71,10 +70,7 @@ export function TripControls({ boat }: { boat: Boat }) {
   const trips = useRecords('trips');
   const recordedTrip = useRecordedTrip();
   const startTrip = useStartTrip();
-  const activeTrips = useMemo(
-    () => trips.filter(({ boatId, state }) => boatId === boat.id && state === 'active'),
-    [trips, boat.id],
-  );
+  const activeTrips = trips.filter(({ boatId, state }) => boatId === boat.id && state === 'active');
 
   if (!recordedTrip && activeTrips.length === 0) {
     return (

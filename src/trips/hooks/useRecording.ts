@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import type { Trip } from '@domain/records/collections';
@@ -16,6 +15,7 @@ import { findRecordedTrip, getRecordingState } from '../recording/recordingState
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_POINT_AGE_MS = 2 * MINUTE_MS;
+const EMPTY_TRACK: TrackSummary = { points: [], distanceNm: 0 };
 
 /** Returns the active trip that this device records. */
 export function useRecordedTrip(): Trip | undefined {
@@ -29,8 +29,9 @@ export function useRecordingState() {
 export function useRecordedTrack(): TrackSummary {
   const trip = useRecordedTrip();
   const { liveTrack } = useRecordingState();
-  const points = liveTrack?.tripId === trip?.id ? liveTrack?.points : undefined;
-  return useMemo(() => summarizeLiveTrack(points ?? []), [points]);
+  return trip && liveTrack && liveTrack.tripId === trip.id
+    ? summarizeLiveTrack(liveTrack.points)
+    : EMPTY_TRACK;
 }
 
 /** Returns the display texts of the trip that this device records. */
