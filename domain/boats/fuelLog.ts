@@ -68,11 +68,20 @@ export function createTripEntry(trip: TripDraft, engines: readonly Engine[]): Lo
 }
 
 export function createPurchaseEntry(purchase: PurchaseDraft): LogEntry {
-  return { ...purchase, collection: 'fuelPurchases', timeMs: purchase.purchasedAt };
+  return {
+    collection: 'fuelPurchases',
+    id: purchase.id,
+    timeMs: purchase.purchasedAt,
+    fuelGal: purchase.fuelGal,
+    cost: purchase.cost,
+    isPartialFill: purchase.isPartialFill,
+    fuelTripCount: purchase.fuelTripCount,
+    fuelChecksum: purchase.fuelChecksum,
+  };
 }
 
 /** Also sets `isMidTrip`. Fuel bought during a trip precedes it, unless bought at its very end. */
-function sortEntries(entries: LogEntry[]): LogEntry[] {
+function sortEntries(entries: LogEntry[], activeTripStartMs = Infinity): LogEntry[] {
   entries.sort(
     (first, second) =>
       first.timeMs - second.timeMs ||
@@ -88,7 +97,8 @@ function sortEntries(entries: LogEntry[]): LogEntry[] {
     } else if (entry.timeMs < endAt - marginMs) {
       sortedEntries.splice(-1, 0, { ...entry, isMidTrip: entry.timeMs > startAt + marginMs });
     } else {
-      sortedEntries.push({ ...entry, isMidTrip: false });
+      const isMidTrip = entry.timeMs > activeTripStartMs + MAX_DOCK_DURATION_MS;
+      sortedEntries.push({ ...entry, isMidTrip });
     }
   }
   return sortedEntries;
@@ -175,24 +185,49 @@ function calculateFillUps(sortedEntries: LogEntry[], lastDeletionMs: number): Fi
 
 /** Returns a boat's ended trips, its fuel entries and its fill-ups, all oldest first. */
 export function calculateFuelLog(boat: Boat | undefined, records: FuelRecords) {
+  const isOfBoat = ({ boatId }: { boatId: string }) => boatId === boat?.id;
   const engines = boat ? listEngines(boat, records.meterReadings) : [];
   const trips = applyTrackDistances(getEndedTrips(boat?.id, records.trips), records.tracks);
-  const entries = sortEntries([
-    ...trips.map((trip) => createTripEntry(trip, engines)),
-    ...records.fuelPurchases.filter(({ boatId }) => boatId === boat?.id).map(createPurchaseEntry),
-  ]);
+  const activeTripStartMs = records.trips.find(
+    (trip) => isOfBoat(trip) && trip.state === 'active',
+  )?.startAt;
+  const tripEntries = trips.map((trip) => createTripEntry(trip, engines));
+  const purchaseEntries = records.fuelPurchases.filter(isOfBoat).map(createPurchaseEntry);
+  const entries = sortEntries([...tripEntries, ...purchaseEntries], activeTripStartMs);
   const fillUps = calculateFillUps(entries, records.lastTripDeletionMs);
-  return { trips, entries, fillUps, fuelByTripId: indexFuelByTrip(fillUps) };
+  return { trips, entries, fillUps, fuelByTripId: indexFuelByTrip(fillUps), activeTripStartMs };
 }
 
 export type FuelLog = ReturnType<typeof calculateFuelLog>;
 
-/** Returns the entries since the full fill before `draft`, which replaces its stored version. */
+/** Returns the entries of `log` with `draft`, which replaces its stored version. */
+function insertDraft(log: FuelLog, draft: LogEntry) {
+  const otherEntries = log.entries.filter(({ id }) => id !== draft.id);
+  const entries = sortEntries([...otherEntries, draft], log.activeTripStartMs);
+  return { entries, draftIndex: entries.findIndex(({ id }) => id === draft.id) };
+}
+
+/** Returns the entries since the full fill before `draft`, ending with `draft`. */
 export function listEntriesSinceLastFill(log: FuelLog, draft: LogEntry): LogEntry[] {
-  const entries = sortEntries([...log.entries.filter(({ id }) => id !== draft.id), draft]);
-  const draftIndex = entries.findIndex(({ id }) => id === draft.id);
+  const { entries, draftIndex } = insertDraft(log, draft);
   const lastFillIndex = entries.slice(0, draftIndex).findLastIndex(isFullFill);
   return entries.slice(lastFillIndex + 1, draftIndex + 1);
+}
+
+/** True if two consecutive entries are a trip, and a purchase during it or after it. */
+function isTripPurchasePair(first: LogEntry | undefined, second: LogEntry | undefined): boolean {
+  if (!first || !second || isTrip(first) === isTrip(second)) return false;
+  return isTrip(first) ? !second.isMidTrip : !!first.isMidTrip;
+}
+
+/** Returns the purchase made during or next after a trip, or that trip of a purchase if it has fuel. */
+export function findAdjacentFuel(log: FuelLog, draft: LogEntry): LogEntry | undefined {
+  const { entries, draftIndex } = insertDraft(log, draft);
+  const [previous, entry, next] = [-1, 0, 1].map((offset) => entries[draftIndex + offset]);
+  if (next && hasFuel(next) && isTripPurchasePair(entry, next)) return next;
+  return previous && hasFuel(previous) && isTripPurchasePair(previous, entry)
+    ? previous
+    : undefined;
 }
 
 /** Counts the trips before the last of `entries` since the latest one with fuel. */

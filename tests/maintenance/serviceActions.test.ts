@@ -1,6 +1,6 @@
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildBoatFields } from '@tests/support/recordFields';
-import { addServiceItems, logService } from '@/maintenance/serviceActions';
+import { addServiceItems, itemFormSchema, logService } from '@/maintenance/serviceActions';
 import { calculateTotalCost } from '@/maintenance/serviceList';
 import { updateProfile } from '@/store/profile';
 import { getRecords, saveRecord } from '@/store/records';
@@ -25,6 +25,14 @@ test('the permission is not requested while reminders are off', async () => {
   await updateProfile(store, { areServiceRemindersEnabled: false });
   await addServiceItems(store, 'boat-1', ITEMS);
   expect(requestPermission).not.toHaveBeenCalled();
+});
+
+test.each([
+  [{}, 'Enter an interval in hours, days or both'],
+  [{ intervalHours: 100, engineNumbers: [] }, 'An interval in hours needs an engine'],
+])('the form refuses a task with %j', (values, message) => {
+  const { error } = itemFormSchema.safeParse({ task: 'Oil change', ...values });
+  expect(error.issues).toMatchObject([{ message }]);
 });
 
 test('an empty selection is rejected', async () => {

@@ -2,11 +2,10 @@ import { router, type Href } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { formatHours, getEventHours } from '@domain/boats/engineHours';
 import { findRemainingConflict, type EngineLog } from '@domain/boats/engineLog';
-import { calculateFuelChecksum, findUnconfirmedFillUp, type FillUp } from '@domain/boats/fuelLog';
+import { findUnconfirmedFillUp, type FillUp } from '@domain/boats/fuelLog';
 import type { EngineEvent } from '@domain/boats/meterEvents';
 import type { Boat } from '@domain/records/collections';
 import { formatInstantDate } from '@domain/time/timeText';
-import { updateRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { Banner } from '@/ui/Banner';
 import { useAction } from '@/ui/hooks/useAction';
@@ -16,6 +15,7 @@ import { Section } from '@/ui/Section';
 import { confirmPresentHours } from '../boatActions';
 import { useEngines } from '../boatRecords';
 import { EVENT_NAMES, formatMeterConflict } from '../boatText';
+import { saveFuelCoverage } from '../fuelActions';
 import { FuelCoveragePicker } from './FuelCoveragePicker';
 
 function getEditorHref(event: EngineEvent, boat: Boat, { newMeters }: EngineLog): Href {
@@ -75,13 +75,8 @@ export function FuelAlert({ fillUps }: { fillUps: readonly FillUp[] }) {
   const store = useAppStore();
   const timeZone = usePhoneTimeZone();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const saveAnswer = useAction(
-    'Couldn’t save your answer',
-    ({ fill, entries }: FillUp, fuelTripCount: number) =>
-      updateRecord(store, fill.collection, fill.id, {
-        fuelTripCount,
-        fuelChecksum: calculateFuelChecksum(entries),
-      }),
+  const saveAnswer = useAction('Couldn’t save your answer', (fillUp: FillUp, tripCount: number) =>
+    saveFuelCoverage(store, fillUp, tripCount),
   );
 
   const fillUp = findUnconfirmedFillUp(fillUps);

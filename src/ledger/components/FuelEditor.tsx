@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import type { z } from 'zod';
+import { z } from 'zod';
 import {
   calculateAverageEfficiency,
   calculateFuelTotals,
+  calculatePurchaseCost,
   divideIfPositive,
   isTrip,
   type FuelTotals,
@@ -15,7 +16,8 @@ import {
   type FillUp,
   type FuelPurchase,
 } from '@domain/boats/fuelLog';
-import type { Boat } from '@domain/records/collections';
+import type { Boat, Trip } from '@domain/records/collections';
+import { idField } from '@domain/records/fields';
 import { fuelPurchaseFields } from '@domain/records/ledger';
 import { joinText } from '@domain/text/joinText';
 import { formatCount } from '@domain/text/numberText';
@@ -25,8 +27,10 @@ import { useFuelLog } from '@/boats/boatRecords';
 import { FuelStats } from '@/boats/components/BoatStats';
 import { FuelCoveragePicker } from '@/boats/components/FuelCoveragePicker';
 import { ReceiptFields, useDocumentPhotos } from '@/boats/components/ReceiptFields';
+import { confirmDuplicateFuel, mergeTripFuel } from '@/boats/fuelActions';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
+import { useRecord } from '@/store/useRecords';
 import { SwitchField } from '@/ui/forms/ChoiceFields';
 import { DateTimeField } from '@/ui/forms/DateFields';
 import { Editor } from '@/ui/forms/Editor';
@@ -34,6 +38,7 @@ import { NumberField } from '@/ui/forms/NumberField';
 import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { useNow, usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
+import { useRouteParams } from '@/ui/navigation/routeParams';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 
@@ -42,6 +47,9 @@ const MAX_ECONOMY_TO_AVERAGE_RATIO = 1.4;
 const MAX_FIRST_FILL_TRIP_COUNT = 3;
 
 const MID_TRIP_NOTE = 'Fuel added during a trip counts toward the next full fill.';
+
+/** With `tripId`, the new purchase replaces the fuel of that trip, which cannot hold a receipt. */
+const paramsSchema = z.object({ tripId: idField.optional() });
 
 type FuelValues = z.infer<typeof fuelPurchaseFields>;
 
@@ -53,18 +61,28 @@ function isCoveragePlausible({ trips, nmPerGal }: FuelTotals, otherFillUps: Fill
     : nmPerGal <= MAX_ECONOMY_TO_AVERAGE_RATIO * averageNmPerGal;
 }
 
+function pickTripFuel(trip: Trip): Partial<FuelValues> {
+  const { startAt, endAt = startAt, fuelGal, isPartialFill } = trip;
+  return { purchasedAt: endAt, fuelGal, isPartialFill, cost: calculatePurchaseCost(trip) };
+}
+
 export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase }) {
   const store = useAppStore();
   const timeZone = usePhoneTimeZone();
   const nowMs = useNow();
   const { formatQuantity } = useUnits();
   const fuelLog = useFuelLog(boat.id);
+  const sourceTrip = useRecord('trips', useRouteParams(paramsSchema)?.tripId);
   const [id] = useState(() => record?.id ?? store.services.ids.createId());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const photos = useDocumentPhotos('fuelPurchase', id, record);
   const editor = useEditor({
     schema: fuelPurchaseFields,
-    defaultValues: record ?? { boatId: boat.id, purchasedAt: nowMs },
+    defaultValues: record ?? {
+      boatId: boat.id,
+      purchasedAt: nowMs,
+      ...(sourceTrip && pickTripFuel(sourceTrip)),
+    },
   });
 
   const fuelGal = useFieldValue(editor, 'fuelGal');
@@ -75,7 +93,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
   const draft = createPurchaseEntry({ id, purchasedAt, fuelGal });
   const entries = listEntriesSinceLastFill(fuelLog, draft);
   const isMidTrip = entries.at(-1)?.isMidTrip;
-  const isFullFill = !isPartialFill && !isMidTrip;
+  const hasOwnCoverage = !isPartialFill && !isMidTrip && !sourceTrip;
   const totals = calculateFuelTotals(selectCoveredEntries(entries, tripCount));
   const coverageText = joinText([
     totals.trips.length > 0 ? formatCount(totals.trips.length, 'trip') : 'No trips, a top-off',
@@ -90,10 +108,22 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
   // Without the checksum of its present entries, the fill stays out of the range and the boat asks.
   function getChecksum(values: FuelValues): number | undefined {
     const otherFillUps = fuelLog.fillUps.filter(({ fill }) => fill.id !== id);
-    const needsAnswer = values.fuelChecksum === undefined && isFullFill;
+    const needsAnswer = values.fuelChecksum === undefined && hasOwnCoverage;
     return needsAnswer && isCoveragePlausible(totals, otherFillUps)
       ? calculateFuelChecksum(entries)
       : values.fuelChecksum;
+  }
+
+  async function saveValues(values: FuelValues, initialValues: Partial<FuelValues>) {
+    const duplicateTrip = sourceTrip ?? (await confirmDuplicateFuel(store, fuelLog, draft));
+    if (duplicateTrip === 'cancelled') return 'cancelled';
+    await photos.savePhotos((photoIds) =>
+      saveBoatEntry(store, 'fuelPurchases', record ?? id, {
+        values: { ...values, photoIds, fuelChecksum: getChecksum(values) },
+        initialValues,
+      }),
+    );
+    if (duplicateTrip) await mergeTripFuel(store, duplicateTrip.id, id);
   }
 
   return (
@@ -103,14 +133,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
       subtitle={boat.name}
       record={record && { collection: 'fuelPurchases', id }}
       hasOtherChanges={photos.hasChanges}
-      onSave={(values, initialValues) =>
-        photos.savePhotos((photoIds) =>
-          saveBoatEntry(store, 'fuelPurchases', record ?? id, {
-            values: { ...values, photoIds, fuelChecksum: getChecksum(values) },
-            initialValues,
-          }),
-        )
-      }
+      onSave={saveValues}
       deletion={
         record && {
           label: 'Delete Fill-Up',
@@ -125,7 +148,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
           name="fuelGal"
           label="Fuel added"
           quantity="volume"
-          autoFocus={!record}
+          autoFocus={!record && !sourceTrip}
         />
         <NumberField editor={editor} name="cost" label="Total cost" quantity="money" />
       </Section>
@@ -137,7 +160,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
           label="Partial fill"
           subtitle="The tank wasn’t topped off"
         />
-        {isFullFill && fuelLog.trips.length > 0 && (
+        {hasOwnCoverage && fuelLog.trips.length > 0 && (
           <Row
             title="Covers"
             value={tripCount === 0 ? 'Not sure' : coverageText}
@@ -146,7 +169,7 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
           />
         )}
       </Section>
-      {isFullFill && !!fuelGal && entries.some(isTrip) && <FuelStats totals={totals} />}
+      {hasOwnCoverage && !!fuelGal && entries.some(isTrip) && <FuelStats totals={totals} />}
       <ReceiptFields editor={editor} photos={photos} collection="fuelPurchases" />
       {isPickerOpen && (
         <FuelCoveragePicker

@@ -1,5 +1,6 @@
 import { roundHours } from '@domain/boats/engineHours';
-import { getEngineFieldName, type Engine } from '@domain/boats/engines';
+import type { EngineLog } from '@domain/boats/engineLog';
+import { getEngineFieldName } from '@domain/boats/engines';
 import { getTripReadings, hasHoursOverlap } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
 import { Banner } from '@/ui/Banner';
@@ -12,13 +13,17 @@ import { formatMeterReadings, formatTripDate } from '../tripText';
 
 type Props = {
   editor: EditorState<TripValues>;
-  engines: readonly Engine[];
+  engines: readonly EngineLog[];
   /** The stored version of the edited trip. */
   trip: Trip | undefined;
   boatTrips: readonly Trip[];
 };
 
-/** An overlap does not block the save: a replaced hour meter repeats earlier readings. */
+/** Counts the meter replacements up to the end of a trip. A new meter repeats earlier readings. */
+function countNewMeters({ newMeters }: EngineLog, { endAt = 0 }: Pick<Trip, 'endAt'>): number {
+  return newMeters.filter(({ timeMs }) => timeMs <= endAt).length;
+}
+
 export function HourMeterFields({ editor, engines, trip, boatTrips }: Props) {
   const phoneTimeZone = usePhoneTimeZone();
   const draft = useTripDraft(editor);
@@ -30,7 +35,11 @@ export function HourMeterFields({ editor, engines, trip, boatTrips }: Props) {
   const overlappingTrip = boatTrips.findLast(
     (other) =>
       other.id !== trip?.id &&
-      meters.some((meter) => hasHoursOverlap(getTripReadings(other, meter.engine), meter)),
+      meters.some(
+        (meter) =>
+          hasHoursOverlap(getTripReadings(other, meter.engine), meter) &&
+          countNewMeters(meter.engine, other) === countNewMeters(meter.engine, draft),
+      ),
   );
   const [firstMeter, ...otherMeters] = meters;
   const firstRunHours = (firstMeter?.endHours ?? NaN) - (firstMeter?.startHours ?? NaN);

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
+import { formatHours } from '@domain/boats/engineHours';
 import { listEngines } from '@domain/boats/engines';
 import { hasFuel } from '@domain/boats/fuelEfficiency';
+import { createTripEntry, findAdjacentFuel, type FuelLog } from '@domain/boats/fuelLog';
 import { calculateTripHours } from '@domain/boats/tripLog';
 import type { Catch, Trip } from '@domain/records/collections';
+import { joinText } from '@domain/text/joinText';
 import { formatTime } from '@domain/time/timeText';
 import { useFuelLog } from '@/boats/boatRecords';
 import { FuelStats } from '@/boats/components/BoatStats';
@@ -86,26 +89,54 @@ function CatchesSection({ catches, timeZone }: { catches: Catch[]; timeZone: str
   );
 }
 
-function LogSection({ trip, cost }: { trip: Trip; cost: number | undefined }) {
+function BoatSection({ trip }: { trip: Trip }) {
   const boat = useRecord('boats', trip.boatId);
   const readings = useRecords('meterReadings');
   const engines = boat ? listEngines(boat, readings) : [];
-  const { formatQuantity } = useUnits();
   return (
     <Section>
       <Row title="Boat" value={boat?.name} />
       <Row
         title="Engine time"
         subtitle={formatMeterReadings(trip, engines).join('\n')}
-        value={formatQuantity('engineHours', calculateTripHours(trip, engines))}
+        value={formatHours(calculateTripHours(trip, engines))}
       />
-      <Row
-        title="Fuel added"
-        subtitle={hasFuel(trip) && trip.isPartialFill ? 'Partial fill' : undefined}
-        value={formatQuantity('volume', trip.fuelGal)}
-      />
-      <Row title="Fuel price" value={formatQuantity('pricePerVolume', trip.fuelPrice)} />
-      <Row title="Trip cost" value={formatQuantity('money', cost)} />
+    </Section>
+  );
+}
+
+function FuelSection({ trip, fuelLog }: { trip: Trip; fuelLog: FuelLog }) {
+  const { formatQuantity } = useUnits();
+  const purchase = findAdjacentFuel(fuelLog, createTripEntry(trip, []));
+  const { id, boatId, fuelGal, fuelPrice, isPartialFill } = trip;
+  return (
+    <Section>
+      {(hasFuel(trip) || !purchase) && (
+        <Row
+          title="Fuel added"
+          subtitle={joinText([
+            fuelPrice !== undefined && formatQuantity('pricePerVolume', fuelPrice),
+            hasFuel(trip) && isPartialFill && 'Partial fill',
+          ])}
+          value={formatQuantity('volume', fuelGal)}
+        />
+      )}
+      {purchase && (
+        <Row
+          title="Fill-up in the ledger"
+          value={formatQuantity('volume', purchase.fuelGal)}
+          hasChevron
+          onPress={() => router.navigate(`/ledger/fuel?id=${purchase.id}`)}
+        />
+      )}
+      <Row title="Trip cost" value={formatQuantity('money', fuelLog.fuelByTripId.get(id)?.cost)} />
+      {hasFuel(trip) && (
+        <Row
+          title="Add Fuel Receipt"
+          titleColor="action"
+          onPress={() => router.navigate(`/ledger/fuel?boatId=${boatId}&tripId=${id}`)}
+        />
+      )}
     </Section>
   );
 }
@@ -113,7 +144,8 @@ function LogSection({ trip, cost }: { trip: Trip; cost: number | undefined }) {
 export function TripDetailScreen({ trip }: { trip: Trip }) {
   const phoneTime = usePhoneTime();
   const { formatQuantityParts } = useUnits();
-  const fuel = useFuelLog(trip.boatId).fuelByTripId.get(trip.id);
+  const fuelLog = useFuelLog(trip.boatId);
+  const fillUp = fuelLog.fuelByTripId.get(trip.id)?.fillUp;
   const catches = useTripCatches(trip);
 
   return (
@@ -126,14 +158,15 @@ export function TripDetailScreen({ trip }: { trip: Trip }) {
     >
       <ScrollBody>
         <TrackPreview trip={trip} catches={catches} />
-        <Section variant="plain" footer={formatFuelNote(trip, fuel?.fillUp)}>
+        <Section variant="plain" footer={formatFuelNote(trip, fillUp)}>
           <StatGrid>
             <StatCell label="Distance" {...formatQuantityParts('distance', trip.distanceNm)} />
             <StatCell label="Duration" value={formatTripDuration(trip)} />
           </StatGrid>
-          <FuelStats totals={fuel?.fillUp} />
+          <FuelStats totals={fillUp} />
         </Section>
-        <LogSection trip={trip} cost={fuel?.cost} />
+        <BoatSection trip={trip} />
+        <FuelSection trip={trip} fuelLog={fuelLog} />
         <CatchesSection catches={catches} timeZone={getTripTimeZone(trip, phoneTime.timeZone)} />
         {!!trip.notes && (
           <Section title="Notes" variant="padded">

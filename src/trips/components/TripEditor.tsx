@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { findBoatLocation } from '@domain/boats/boatLocation';
 import type { EngineLog } from '@domain/boats/engineLog';
 import { buildPresentReadings, expandSharedValue } from '@domain/boats/engines';
+import { createTripEntry } from '@domain/boats/fuelLog';
 import { HOUR_MS } from '@domain/durations';
 import type { Boat, Trip } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { useBoats, useEngines, useFuelLog } from '@/boats/boatRecords';
+import { confirmDuplicateFuel, mergeTripFuel } from '@/boats/fuelActions';
 import { confirmReadings } from '@/boats/meterChecks';
 import { getDeviceId } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
@@ -112,14 +114,11 @@ function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat
   const engines = useEngines(boat);
   const fuelLog = useFuelLog(boat.id);
   const editor = useEditor({
-    schema: useMemo(() => createTripFormSchema(fuelLog, identity), [fuelLog, identity]),
+    schema: createTripFormSchema(fuelLog, identity),
     defaultValues: getDefaultValues(boat, engines, identity.createdAt, trip),
   });
   const allTrips = useRecords('trips');
-  const deletionMessage = useMemo(
-    () => trip && formatDeletionMessage(trip, savedBoat, allTrips),
-    [trip, savedBoat, allTrips],
-  );
+  const deletionMessage = trip && formatDeletionMessage(trip, savedBoat, allTrips);
   const trimUndo = useAction('Couldn’t undo', (previous: Trip) => undoTrim(store, previous));
 
   function selectBoat(nextBoat: Boat) {
@@ -134,10 +133,18 @@ function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat
   async function saveValues(values: TripValues, initialValues: Partial<TripValues>) {
     const draft = { ...trip, ...values, ...identity, state: 'ended' as const };
     if (!(await confirmReadings(store, boat, 'trips', draft))) return 'cancelled';
-    if (!trip) return createManualTrip(store, identity, values);
+    const duplicatePurchase = await confirmDuplicateFuel(
+      store,
+      fuelLog,
+      createTripEntry(draft, engines),
+    );
+    if (duplicatePurchase === 'cancelled') return 'cancelled';
 
-    await updateTrip(store, trip, { values, initialValues });
-    if (values.trackEndAt !== undefined && values.trackEndAt !== initialValues.trackEndAt) {
+    if (trip) await updateTrip(store, trip, { values, initialValues });
+    else await createManualTrip(store, identity, values);
+    if (duplicatePurchase) await mergeTripFuel(store, identity.id, duplicatePurchase.id);
+
+    if (trip && values.trackEndAt !== undefined && values.trackEndAt !== initialValues.trackEndAt) {
       const undo = { label: 'Undo', onPress: () => trimUndo.runAction(trip) };
       showToast({ message: 'Trip trimmed', actions: [undo] });
     }

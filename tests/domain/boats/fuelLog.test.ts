@@ -271,6 +271,14 @@ describe('a full fill during a trip, on a boat that makes 2.0 nm/gal', () => {
     expect(calculateEconomy([{ distanceNm: 40 }, trip], [midTripFill, nextFill])).toBe(2);
   });
 
+  test('does not top off the previous fill-up while that trip is being recorded', () => {
+    const trips = [
+      { distanceNm: 40, fuelGal: 20 },
+      { ...trip, state: 'active', endAt: undefined },
+    ];
+    expect(calculateEconomy(trips, [midTripFill])).toBe(2);
+  });
+
   test('covers the trip if it was bought in its last minutes', () => {
     expect(calculateEconomy([trip], [{ purchasedAt: 19.9 * HOUR_MS, fuelGal: 50 }])).toBe(2);
   });

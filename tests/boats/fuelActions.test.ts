@@ -1,0 +1,109 @@
+import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { calculateAverageEfficiency } from '@domain/boats/fuelEfficiency';
+import { createPurchaseEntry } from '@domain/boats/fuelLog';
+import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { saveBoat } from '@tests/trips/tripSupport';
+import { getFuelLog } from '@/boats/boatRecords';
+import { confirmDuplicateFuel, mergeTripFuel } from '@/boats/fuelActions';
+import { getRecord, saveRecord } from '@/store/records';
+import { createManualTrip } from '@/trips/tripActions';
+
+const START_MS = Date.UTC(2026, 5, 1, 12);
+const PURCHASE = { boatId: 'boat-1', purchasedAt: START_MS + 5 * HOUR_MS, fuelGal: 20 };
+
+let store;
+
+const getLog = () => getFuelLog(store, 'boat-1');
+const getEconomy = () => calculateAverageEfficiency(getLog().fillUps).nmPerGal;
+const savePurchase = (fields) =>
+  saveRecord(store, 'fuelPurchases', 'fuel-1', { ...PURCHASE, ...fields });
+
+/** Adds a trip of 4 hours and 40 nm. That of day 0 precedes `PURCHASE`. */
+function addTrip(dayOffset, fields) {
+  const startAt = START_MS + dayOffset * DAY_MS;
+  const values = { boatId: 'boat-1', startAt, endAt: startAt + 4 * HOUR_MS, distanceNm: 40 };
+  const identity = { id: `day${dayOffset}`, createdAt: startAt };
+  return createManualTrip(store, identity, { ...values, ...fields });
+}
+
+beforeEach(async () => {
+  const device = await signUpInMemory({ timeMs: START_MS + 30 * DAY_MS });
+  ({ store } = device);
+  await saveBoat(device);
+});
+
+describe('the duplicate of a purchase', () => {
+  async function findDuplicateId(fields, answer = 'Same Fuel') {
+    store.services.dialogs.showDialog = async ({ buttons }) =>
+      buttons.find(({ label }) => label === answer).value;
+    const draft = createPurchaseEntry({ id: 'fuel-1', ...PURCHASE, ...fields });
+    return (await confirmDuplicateFuel(store, getLog(), draft))?.id;
+  }
+
+  beforeEach(() => addTrip(0, { fuelGal: 20 }));
+
+  test.each([
+    ['during a trip', 2 * HOUR_MS],
+    ['a week after a trip', 7 * DAY_MS],
+  ])('made %s can be the fuel of that trip', async (_name, offsetMs) => {
+    expect(await findDuplicateId({ purchasedAt: START_MS + offsetMs })).toBe('day0');
+  });
+
+  test('is never the fuel of a later trip', async () => {
+    expect(await findDuplicateId({ purchasedAt: START_MS - HOUR_MS })).toBeUndefined();
+  });
+
+  test('is never the fuel of a trip before the last one', async () => {
+    await addTrip(1);
+    expect(await findDuplicateId({ purchasedAt: START_MS + 2 * DAY_MS })).toBeUndefined();
+  });
+
+  test('is absent if the user answers More Fuel', async () => {
+    expect(await findDuplicateId({}, 'More Fuel')).toBeUndefined();
+  });
+
+  test('is not asked for again when the purchase is edited', async () => {
+    await savePurchase();
+    expect(await findDuplicateId({ fuelGal: 21 })).toBeUndefined();
+  });
+});
+
+describe('merging the fuel of a trip into a purchase', () => {
+  async function mergePurchase(fields) {
+    await savePurchase(fields);
+    await mergeTripFuel(store, 'day0', 'fuel-1');
+  }
+
+  test.each([
+    ['trip', 2],
+    ['sinceLastFill', 4],
+  ])('keeps its coverage of %s', async (fuelCoverage, expectedNmPerGal) => {
+    await addTrip(-1);
+    await addTrip(0, { fuelGal: 20, fuelCoverage });
+    await mergePurchase();
+    expect(getEconomy()).toBe(expectedNmPerGal);
+  });
+
+  test('leaves the next fill-up confirmed', async () => {
+    await addTrip(0, { fuelGal: 20 });
+    await addTrip(1);
+    await addTrip(2, { fuelGal: 40, fuelCoverage: 'sinceLastFill' });
+    await mergePurchase();
+    expect(getLog().fillUps).toMatchObject([{ isConfirmed: true }, { isConfirmed: true }]);
+  });
+
+  test('keeps a partial fill out of the economy', async () => {
+    await addTrip(0, { fuelGal: 20, isPartialFill: true });
+    await mergePurchase();
+    expect(getLog().fillUps).toEqual([]);
+  });
+
+  test.each([
+    [undefined, 100],
+    [104.5, 104.5],
+  ])('whose cost is %s gives a cost of %d', async (cost, expectedCost) => {
+    await addTrip(0, { fuelGal: 20, fuelPrice: 5 });
+    await mergePurchase({ cost });
+    expect(getRecord(store, 'fuelPurchases', 'fuel-1').cost).toBe(expectedCost);
+  });
+});
