@@ -100,8 +100,9 @@ export function buildContentCases(collection: CollectionName) {
     incomplete: requiredFields.map((omitted) =>
       buildLowest(requiredFields.filter((field) => field !== omitted)),
     ),
-    invalidByField: fields.map(({ name, invalid }) => ({
+    invalidByField: fields.map(({ name, constraint, invalid }) => ({
       name,
+      constraint,
       contents: invalid.map((value) => ({ ...minimal, [name]: value })),
     })),
   };

@@ -30,6 +30,17 @@ function createWriter(collectionName, id = randomUUID()) {
 
 const NEXT_VERSION = { writeId: 'second', baseWriteId: 'first' };
 
+const testedConstraints = new Set();
+
+/** Equal constraints generate equal conditions, so only the first field with each needs every case. */
+function selectInvalidCases({ name, constraint, contents }, fieldIndex) {
+  const key = JSON.stringify(constraint);
+  if (testedConstraints.has(key))
+    return { name, contents: [contents[fieldIndex % contents.length]] };
+  testedConstraints.add(key);
+  return { name, contents };
+}
+
 describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
   const { schema } = COLLECTIONS[collectionName];
   const path = `users/user-1/${collectionName}`;
@@ -74,7 +85,7 @@ describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
     await Promise.all(incomplete.map((content) => assertFails(createRecord(content))));
   });
 
-  test.concurrent.each(invalidByField)(
+  test.concurrent.each(invalidByField.map(selectInvalidCases))(
     'an invalid $name is denied, as by the schema',
     async ({ contents }) => {
       expect(contents.filter((content) => schema.safeParse(content).success)).toEqual([]);
