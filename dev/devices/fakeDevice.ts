@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { AuthError } from '@/services/auth';
 import type { MediaStore } from '@/services/media';
-import { RemoteError } from '@/services/RemoteError';
 import type { BackendServices, Services } from '@/services/services';
 import { createAppStore, type AppStore } from '@/store/appStore';
 import { openSession, restoreSession } from '@/store/session';
@@ -45,22 +43,20 @@ function createFakeServices(backend: Backend, clock: FakeClock) {
   const network = createFakeNetwork();
   const documentFiles = createMemoryFiles(clock, `file:///${randomUUID()}/documents`);
   const cacheFiles = createMemoryFiles(clock, `file:///${randomUUID()}/cache`);
-  const createRemoteError = () => new RemoteError('unavailable', 'The network is offline');
-  const createAuthError = () => new AuthError('unavailable', 'The network is offline');
   const readUri = (uri: string) =>
     (uri.startsWith(cacheFiles.rootUri) ? cacheFiles : documentFiles).readUri(uri);
   // An upload's argument is only a URI, so its file crosses the link when it is read.
   const mediaStore = backend.createMediaStore(async (uri) => {
     const bytes = await readUri(uri);
-    if (!(await network.transferPayload(bytes))) throw createRemoteError();
+    await network.transferPayload(bytes);
     return bytes;
   });
 
   return {
-    auth: routeThroughNetwork(backend.auth, network, createAuthError),
-    remoteRecords: routeThroughNetwork(backend.remoteRecords, network, createRemoteError),
-    remoteConditions: routeThroughNetwork(backend.remoteConditions, network, createRemoteError),
-    mediaStore: routeThroughNetwork(mediaStore, network, createRemoteError),
+    auth: routeThroughNetwork(backend.auth, network),
+    remoteRecords: routeThroughNetwork(backend.remoteRecords, network),
+    remoteConditions: routeThroughNetwork(backend.remoteConditions, network),
+    mediaStore: routeThroughNetwork(mediaStore, network),
     socialSignIn: createFakeSocialSignIn(randomUUID()),
     pushGateway: createFakePushGateway(`token-${randomUUID()}`),
     bundledData: { loadWreckFiles: () => [require('@assets/wrecks/notable.json')] },

@@ -7,8 +7,7 @@ import type {
   LocationService,
 } from '@/services/location';
 import type { Clock, PermissionStatus } from '@/services/system';
-import { createEmitter } from './emitter';
-import { createFakePermission } from './fakePermission';
+import { createEmitter, createFakePermission } from './fakeSystem';
 
 /** The mouth of Tampa Bay. */
 export const INITIAL_POSITION: Position = { lat: 27.6, lon: -82.8 };

@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import { SECOND_MS } from '@domain/durations';
+import { RemoteError } from '@/services/RemoteError';
 import type { Network } from '@/services/system';
-import { createEmitter } from './emitter';
+import { createEmitter } from './fakeSystem';
 
 const PACKET_SIZE_BYTES = 5000;
 const BITS_PER_BYTE = 8;
@@ -17,9 +18,11 @@ type FakeNetwork = Network & {
   setState(state: NetworkState): void;
   /** Concurrent transfers share `bitsPerSecond`, and wait on timers. `Infinity` is the default. */
   setBandwidth(bitsPerSecond: number): void;
-  /** Resolves once `payload` has crossed the link, or to false if the phone went offline first. */
-  transferPayload(payload: unknown): Promise<boolean>;
+  /** Resolves once `payload` has crossed the link. Rejects if the phone goes offline first. */
+  transferPayload(payload: unknown): Promise<void>;
 };
+
+const createOfflineError = () => new RemoteError('unavailable', 'The network is offline');
 
 /** Returns the size of `payload` as JSON, with its binary values in base64. */
 function measureSizeBytes(payload: unknown): number {
@@ -57,13 +60,12 @@ export function createFakeNetwork(): FakeNetwork {
       bytesPerMs = bitsPerSecond / BITS_PER_BYTE / SECOND_MS;
     },
     async transferPayload(payload) {
-      if (bytesPerMs === Infinity) return true;
+      if (bytesPerMs === Infinity) return;
       const sizeBytes = measureSizeBytes(payload);
       for (let offset = 0; offset < sizeBytes; offset += PACKET_SIZE_BYTES) {
         await packetQueue(sendPacket, Math.min(sizeBytes - offset, PACKET_SIZE_BYTES));
-        if (currentState === 'offline') return false;
+        if (currentState === 'offline') throw createOfflineError();
       }
-      return true;
     },
   };
 }
@@ -74,7 +76,6 @@ type AsyncMethods = Record<string, (...args: never[]) => Promise<unknown>>;
 export function routeThroughNetwork<Service extends AsyncMethods>(
   service: Service,
   network: FakeNetwork,
-  createOfflineError: () => Error,
 ): Service {
   const entries = Object.entries(service).map(([name, method]) => [
     name,
@@ -82,9 +83,9 @@ export function routeThroughNetwork<Service extends AsyncMethods>(
       network.traffic.requestCount += 1;
       if (network.getState() === 'offline') throw createOfflineError();
       if (network.getState() === 'hanging') return new Promise(() => {});
-      if (!(await network.transferPayload(args))) throw createOfflineError();
+      await network.transferPayload(args);
       const result = await method(...args);
-      if (!(await network.transferPayload(result))) throw createOfflineError();
+      await network.transferPayload(result);
       return result;
     },
   ]);

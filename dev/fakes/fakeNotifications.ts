@@ -1,8 +1,7 @@
 import type { Href } from 'expo-router';
 import type { LocalNotification, LocalNotifications, PushGateway } from '@/services/notifications';
 import type { PermissionStatus } from '@/services/system';
-import { createEmitter } from './emitter';
-import { createFakePermission } from './fakePermission';
+import { createEmitter, createFakePermission } from './fakeSystem';
 
 type FakeNotifications = LocalNotifications & {
   /** Notifications with a `timeMs`, by id. */

@@ -1,3 +1,4 @@
+import mitt from 'mitt';
 import type {
   AppLifecycle,
   BackgroundRefresh,
@@ -5,8 +6,21 @@ import type {
   Clock,
   Links,
   Logger,
+  PermissionStatus,
+  Unsubscribe,
 } from '@/services/system';
-import { createEmitter } from './emitter';
+
+/** Adapts an emitter of one event to the `subscribe` signature of the services. */
+export function createEmitter<Event = void>() {
+  const emitter = mitt<{ event: Event }>();
+  return {
+    subscribe(listener: (event: Event) => void): Unsubscribe {
+      emitter.on('event', listener);
+      return () => emitter.off('event', listener);
+    },
+    emitEvent: (event: Event) => emitter.emit('event', event),
+  };
+}
 
 /** Follows real time unless `initialTimeMs` is given or `setTimeMs` is called. */
 export function createFakeClock(initialTimeMs?: number, timeZone = 'America/New_York') {
@@ -84,5 +98,20 @@ export function createFakeLinks(): Links & { openedUrls: string[] } {
     openWebPage: async (url) => void openedUrls.push(url),
     openAppSettings: async () => void openedUrls.push(APP_SETTINGS_URL),
     openLocationSettings: async () => void openedUrls.push(LOCATION_SETTINGS_URL),
+  };
+}
+
+/** A request grants an undetermined permission and leaves a denied one denied. */
+export function createFakePermission() {
+  let currentStatus: PermissionStatus = 'granted';
+  return {
+    getPermission: async () => currentStatus,
+    async requestPermission() {
+      if (currentStatus === 'undetermined') currentStatus = 'granted';
+      return currentStatus;
+    },
+    setPermission(status: PermissionStatus): void {
+      currentStatus = status;
+    },
   };
 }

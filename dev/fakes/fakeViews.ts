@@ -1,9 +1,8 @@
 import { createElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { PROVIDER_NAMES } from '@/account/authText';
-import type { SignInButtonProps } from '@/services/auth';
+import { PROVIDER_NAMES, type SignInButtonProps } from '@/services/auth';
 import type { DateTimePickerProps } from '@/services/dialogs';
 import type { MapComponents, MapRegion, MapViewProps } from '@/services/mapView';
-import type { ViewCapture } from '@/services/viewCapture';
+import type { ViewCapture } from '@/services/files';
 
 // These render a host element that carries their props, for tests to inspect and invoke. They name
 // the element instead of importing it, so that a fake device also loads in plain Node.

@@ -1,4 +1,5 @@
-import { AuthError, type AuthService, type AuthUser, type SignInCredential } from '@/services/auth';
+import { type AuthService, type AuthUser, type SignInCredential } from '@/services/auth';
+import { RemoteError } from '@/services/RemoteError';
 
 type MemoryAuth = AuthService & {
   /** The verification and address change emails, oldest first. */
@@ -14,7 +15,7 @@ export function createMemoryAuth(): MemoryAuth {
 
   function getAccount(uid: string | undefined) {
     const entry = [...accounts].find(([, { user }]) => user.uid === uid);
-    if (!entry) throw new AuthError('recentSignInRequired', `No account has the uid ${uid}`);
+    if (!entry) throw new RemoteError('unauthenticated', `No account has the uid ${uid}`);
     return { email: entry[0], ...entry[1] };
   }
 
@@ -42,14 +43,14 @@ export function createMemoryAuth(): MemoryAuth {
     }
     const account = accounts.get(credential.email);
     if (account?.password !== credential.password) {
-      throw new AuthError('invalidCredential', `No account matches ${credential.email}`);
+      throw new RemoteError('invalidCredential', `No account matches ${credential.email}`);
     }
     return account.user;
   }
 
   return {
     async signUp(email, password) {
-      if (accounts.has(email)) throw new AuthError('emailInUse', `${email} has an account`);
+      if (accounts.has(email)) throw new RemoteError('emailInUse', `${email} has an account`);
       currentUser = addAccount(email, 'password', password);
       return currentUser;
     },
@@ -59,7 +60,7 @@ export function createMemoryAuth(): MemoryAuth {
     },
     async reauthenticate(uid, credential) {
       const user = verifyCredential(credential);
-      if (user.uid !== uid) throw new AuthError('userMismatch', `${user.uid} is not ${uid}`);
+      if (user.uid !== uid) throw new RemoteError('userMismatch', `${user.uid} is not ${uid}`);
       currentUser = user;
       return user;
     },

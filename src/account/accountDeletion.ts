@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
-import { AuthError, type AppleAuthorization, type SignInCredential } from '@/services/auth';
+import { type AppleAuthorization, type SignInCredential } from '@/services/auth';
+import { RemoteError } from '@/services/RemoteError';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { startTask } from '@/store/backgroundTask';
@@ -40,7 +41,7 @@ async function disconnectAppleAccount({ services }: AppStore, authorization: App
   try {
     await services.auth.revokeAppleAuthorization(authorization);
   } catch (error) {
-    if (error instanceof AuthError && error.kind === 'unavailable') throw error;
+    if (error instanceof RemoteError && error.kind === 'unavailable') throw error;
     services.logger.logError('Revoke the Apple authorization', error);
   }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { InputError } from '@domain/InputError';
 import type { AuthUser } from '@/services/auth';
+import { RemoteError } from '@/services/RemoteError';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { startTask } from '@/store/backgroundTask';
@@ -34,7 +35,11 @@ export async function requestEmailChange(
   if (newEmail.toLowerCase() === email.toLowerCase()) {
     throw new InputError('That’s already your address.');
   }
-  await auth.reauthenticate(scope.uid, { provider: 'password', email, password });
+  await auth.reauthenticate(scope.uid, { provider: 'password', email, password }).catch((error) => {
+    // The form's email is the new one, so the usual message about both would mislead.
+    const isWrongPassword = error instanceof RemoteError && error.kind === 'invalidCredential';
+    throw isWrongPassword ? new InputError('That isn’t your current password.') : error;
+  });
   await auth.sendEmailChangeLink(newEmail);
   assertSessionOpen(scope);
   await setLocalState(store, pendingEmailState, newEmail);

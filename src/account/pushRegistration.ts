@@ -1,18 +1,14 @@
-import { proxy } from 'valtio';
-import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
 import type { PermissionStatus, Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { startTask } from '@/store/backgroundTask';
+import { emitEvent } from '@/store/events';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { deleteRecord, getRecord, saveRecord } from '@/store/records';
 import { getDeviceId } from '@/store/session';
-import { defineDeviceState, defineSessionState } from '@/store/sessionScope';
+import { defineSessionState } from '@/store/sessionScope';
 
 const getRegistration = defineSessionState(() => ({ isSuspended: false }));
-
-/** A valtio proxy that counts the answered permission prompts. */
-const getPermissionPrompts = defineDeviceState(() => proxy({ count: 0 }));
 
 /** True from a registration with the push service until `unregister` succeeds. */
 const isRegisteredState = defineLocalState({
@@ -41,11 +37,7 @@ async function updatePushToken(store: AppStore, signal: AbortSignal): Promise<vo
 export function startPushRegistration(store: AppStore): Unsubscribe {
   return startTask(store, {
     operation: 'Update the push token',
-    triggers: [
-      'foreground',
-      'reconnect',
-      (listener) => subscribeKey(getPermissionPrompts(store), 'count', listener),
-    ],
+    triggers: ['foreground', 'reconnect', 'notificationPermission'],
     requiresNetwork: true,
     runTask: (signal) => updatePushToken(store, signal),
   }).stopTask;
@@ -54,7 +46,7 @@ export function startPushRegistration(store: AppStore): Unsubscribe {
 /** Shows the system prompt if the user has not answered it, then registers for pushes. */
 export async function requestNotificationPermission(store: AppStore): Promise<PermissionStatus> {
   const permission = await store.services.notifications.requestPermission();
-  getPermissionPrompts(store).count += 1;
+  emitEvent(store, 'notificationPermission');
   return permission;
 }
 

@@ -1,5 +1,5 @@
 import type { WreckFile } from '@domain/wrecks';
-import type { BundledData } from '@/services/bundledData';
+import type { BundledData } from '@/services/files';
 
 export const bundledData: BundledData = {
   loadWreckFiles() {

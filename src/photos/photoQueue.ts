@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idField } from '@domain/records/fields';
 import { photoFields, type PhotoOwner } from '@domain/records/photos';
 import type { AppStore } from '@/store/appStore';
+import { emitEvent } from '@/store/events';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { defineDeviceState } from '@/store/sessionScope';
 
@@ -35,7 +36,6 @@ export const getQueueActivity = defineDeviceState(() =>
   proxy({
     /** The saves that have queued uploads but may not have written their files or owner yet. */
     activeSaveCount: 0,
-    manualRetryCount: 0,
   }),
 );
 
@@ -95,9 +95,9 @@ export function setUploadAttempts(
 
 /** Attempts the uploads at once, even if the phone reports no connection or is full. */
 export function retryUploads(store: AppStore, photoIds: readonly string[]): Promise<void> {
-  return setUploadAttempts(store, photoIds, NO_ATTEMPTS).finally(() => {
-    getQueueActivity(store).manualRetryCount += 1;
-  });
+  return setUploadAttempts(store, photoIds, NO_ATTEMPTS).finally(() =>
+    emitEvent(store, 'photoRetry'),
+  );
 }
 
 export function retryAllUploads(store: AppStore): Promise<void> {

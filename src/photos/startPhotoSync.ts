@@ -63,7 +63,7 @@ export function startPhotoSync(store: AppStore): Unsubscribe {
   });
 
   return combineSubscriptions([
-    subscribeKey(getQueueActivity(store), 'manualRetryCount', () => void transfers.runNow()),
+    subscribeToEvent(store, 'photoRetry', () => void transfers.runNow()),
     recovery.stopTask,
     cleanup.stopTask,
     transfers.stopTask,

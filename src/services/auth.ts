@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 export type SocialProvider = 'google' | 'apple';
 
+export const PROVIDER_NAMES: Record<SocialProvider, string> = { google: 'Google', apple: 'Apple' };
+
 type EmailStatus = { email: string | null; isEmailVerified?: boolean };
 
 export type AuthUser = EmailStatus & { uid: string; provider: 'password' | SocialProvider };
@@ -19,33 +21,7 @@ export type SocialCredential = {
 export type SignInCredential =
   { provider: 'password'; email: string; password: string } | SocialCredential;
 
-export type AuthErrorKind =
-  /** No connection, or a timeout. The request may or may not have been applied. */
-  | 'unavailable'
-  | 'invalidEmail'
-  /** The password is wrong, or the email has no account. */
-  | 'invalidCredential'
-  | 'emailInUse'
-  | 'weakPassword'
-  | 'userDisabled'
-  /** The credential belongs to a user other than the expected one. */
-  | 'userMismatch'
-  | 'recentSignInRequired'
-  | 'rateLimited'
-  | 'serverError'
-  | 'unknown';
-
-export class AuthError extends Error {
-  readonly kind: AuthErrorKind;
-
-  constructor(kind: AuthErrorKind, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.name = 'AuthError';
-    this.kind = kind;
-  }
-}
-
-/** Every method has a timeout and rejects only with `AuthError`. */
+/** Every method has a timeout and rejects only with `RemoteError`. */
 export type AuthService = {
   signUp(email: string, password: string): Promise<AuthUser>;
   signIn(credential: SignInCredential): Promise<AuthUser>;

@@ -1,3 +1,6 @@
+import type { View } from 'react-native';
+import type { WreckFile } from '@domain/wrecks';
+
 type FileEntry = { name: string; sizeBytes: number; modifiedAt: number };
 
 export type AppendBytes = (bytes: Uint8Array) => void;
@@ -50,4 +53,15 @@ export type Sharing = {
 export type Printer = {
   /** Lays `html` out on US Letter pages. */
   createPdf(html: string): Promise<Uint8Array>;
+};
+
+/** Data that ships inside the app. Which files exist is known only to the bundler. */
+export type BundledData = {
+  /** Evaluates every file in `assets/wrecks/`. */
+  loadWreckFiles(): WreckFile[];
+};
+
+export type ViewCapture = {
+  /** Resolves to a picture of `view`, which needs a background and `collapsable={false}`. */
+  captureJpeg(view: View): Promise<Uint8Array>;
 };

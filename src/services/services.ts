@@ -1,7 +1,13 @@
 import type { AuthService, SignInButton, SocialSignIn } from './auth';
-import type { BundledData } from './bundledData';
+import type {
+  BundledData,
+  DocumentPicker,
+  FileStore,
+  Printer,
+  Sharing,
+  ViewCapture,
+} from './files';
 import type { DateTimePicker, Dialogs } from './dialogs';
-import type { DocumentPicker, FileStore, Printer, Sharing } from './files';
 import type { BackgroundLocation, LocationService } from './location';
 import type { MapComponents } from './mapView';
 import type { MediaStore } from './media';
@@ -20,7 +26,6 @@ import type {
   Logger,
   Network,
 } from './system';
-import type { ViewCapture } from './viewCapture';
 
 /** Services that the phone provides. */
 export type DeviceServices = {

@@ -13,8 +13,7 @@ import { buildAddition, buildChange, commitDeletions, commitEdits } from './reco
 import { storeEntries } from './recordPages';
 import { getRecord, getRecords, type RecordInput } from './records';
 import { findOrphans } from './recordTables';
-import { getSessionScope } from './sessionScope';
-import { enqueueUserTask } from './storageQueue';
+import { enqueueUserTask, getSessionScope } from './sessionScope';
 import { isDeletedOrAbsent } from './tombstones';
 
 const editTimesSchema = metadataFields.pick({ updatedAt: true, editedAt: true });

@@ -61,8 +61,8 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
   } = definition;
   const isDeviceTask = definition.scope === 'device';
   const timers = new Map<TimerName, ReturnType<typeof setTimeout>>();
-  // Aborted when its run ends for any reason.
-  let activeRun: AbortController | undefined;
+  // That of the active run. It is aborted when the run ends for any reason.
+  let activeController: AbortController | undefined;
   // That of the session in which the latest run started.
   let sessionSignal: AbortSignal | undefined;
   let failureCount = 0;
@@ -92,31 +92,31 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
     if (delayMs !== undefined) startTimer('nextRun', delayMs, requestRun);
   }
 
-  async function executeRun(run: AbortController): Promise<void> {
+  async function executeRun(controller: AbortController): Promise<void> {
     let isComplete = false;
     try {
-      isComplete = (await definition.runTask(run.signal)) !== 'incomplete';
+      isComplete = (await definition.runTask(controller.signal)) !== 'incomplete';
     } catch (error) {
-      if (!run.signal.aborted) reportFailure(logger, operation, error);
+      if (!controller.signal.aborted) reportFailure(logger, operation, error);
     }
-    if (run.signal.aborted) return;
+    if (controller.signal.aborted) return;
     scheduleNextRun(isComplete);
-    run.abort();
+    controller.abort();
     runIfRequested();
   }
 
   function startRun(): AbortController {
-    const run = new AbortController();
-    run.signal.addEventListener('abort', () => {
-      activeRun = undefined;
+    const controller = new AbortController();
+    controller.signal.addEventListener('abort', () => {
+      activeController = undefined;
     });
-    activeRun = run;
+    activeController = controller;
     sessionSignal = isDeviceTask ? undefined : store.scope?.signal;
     isRequested = false;
     clearTimers();
     if (minIntervalMs) startTimer('minInterval', minIntervalMs, runIfRequested);
-    void executeRun(run);
-    return run;
+    void executeRun(controller);
+    return controller;
   }
 
   function runIfRequested(): void {
@@ -125,7 +125,7 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
       isRequested = false;
       if (intervalMs !== undefined) startTimer('nextRun', intervalMs, requestRun);
       definition.onOffline?.();
-    } else if (!activeRun && !timers.has('minInterval')) {
+    } else if (!activeController && !timers.has('minInterval')) {
       startRun();
     }
   }
@@ -136,15 +136,15 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
   }
 
   async function runNow(): Promise<void> {
-    if (activeRun) await waitForAbort(activeRun.signal);
+    if (activeController) await waitForAbort(activeController.signal);
     if (!canRun()) return;
     failureCount = 0;
-    await waitForAbort((activeRun ?? startRun()).signal);
+    await waitForAbort((activeController ?? startRun()).signal);
   }
 
   function restartSchedule(): void {
     // A request that hangs in a closed session must not delay the runs of the next one.
-    if (sessionSignal?.aborted) activeRun?.abort();
+    if (sessionSignal?.aborted) activeController?.abort();
     clearTimers();
     failureCount = 0;
     requestRun();
@@ -165,7 +165,7 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
 
   function stopTask(): void {
     isStopped = true;
-    activeRun?.abort();
+    activeController?.abort();
     clearTimers();
     unsubscribe();
   }

@@ -11,7 +11,7 @@ import { getParentReference } from '@domain/records/relations';
 import type { AppStore } from './appStore';
 import { buildAddition, buildEdit, commitEdits } from './recordEdits';
 import { getRecord, isRecordDeleted } from './records';
-import { enqueueUserTask } from './storageQueue';
+import { enqueueUserTask } from './sessionScope';
 import { isDeletedOrAbsent } from './tombstones';
 
 /** What a form holds when it is saved, and what it showed when it opened. */

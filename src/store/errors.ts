@@ -1,6 +1,5 @@
 import { TimeoutError } from '@domain/withTimeout';
-import { AuthError } from '@/services/auth';
-import { RemoteError, type RemoteErrorKind } from '@/services/RemoteError';
+import { RemoteError } from '@/services/RemoteError';
 import type { Logger } from '@/services/system';
 
 /** A write to the device's storage failed, usually because it is full. Nothing was changed. */
@@ -28,7 +27,11 @@ export type FailureKind =
   | 'offline'
   | 'signInExpired'
   | 'storageFull'
-  | Exclude<RemoteErrorKind, 'unavailable' | 'unauthenticated'>;
+  | 'rateLimited'
+  | 'quotaExceeded'
+  | 'rejected'
+  | 'serverError'
+  | 'unexpected';
 
 // File writes on Android and iOS report a full disk only in the error's text.
 const STORAGE_FULL_PATTERN = /ENOSPC|no space left|out of space|enough space/i;
@@ -42,12 +45,11 @@ function isStorageFull(error: unknown): boolean {
 }
 
 export function classifyError(error: unknown): FailureKind {
-  if (error instanceof RemoteError || error instanceof AuthError) {
+  if (error instanceof RemoteError) {
     switch (error.kind) {
       case 'unavailable':
         return 'offline';
       case 'unauthenticated':
-      case 'recentSignInRequired':
         return 'signInExpired';
       case 'rateLimited':
       case 'quotaExceeded':

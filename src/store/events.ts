@@ -16,6 +16,10 @@ export type StoreEvent =
   | 'editorOpen'
   /** The map must show the saved spots, because the user added or searched for one. */
   | 'spotReveal'
+  /** The user asked to try the photo uploads again. */
+  | 'photoRetry'
+  /** The user answered the system's prompt. */
+  | 'notificationPermission'
   /** A sign-in, a sign-out, or the restoration of either at launch. */
   | 'session'
   /** The correction that `getCorrectedTimeMs` applies was measured again. */

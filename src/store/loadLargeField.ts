@@ -5,8 +5,12 @@ import type { AppStore } from './appStore';
 import { commitChanges } from './commitChanges';
 import { readLargeFieldFile } from './largeFieldFiles';
 import { getLiveDocument } from './recordTables';
-import { assertSessionOpen, getSessionScope, type SessionScope } from './sessionScope';
-import { enqueueUserTask } from './storageQueue';
+import {
+  assertSessionOpen,
+  enqueueUserTask,
+  getSessionScope,
+  type SessionScope,
+} from './sessionScope';
 import { parseRemoteDocument } from './sync/remoteChanges';
 
 /** Replaces a synchronized record and its file with the server's copy. */

@@ -6,7 +6,7 @@ import { parseIntactPrefix, quarantineValue } from './corruptValues';
 import { throwStorageError } from './errors';
 import { emitEvent } from './events';
 import { DEVICE_STATE_PREFIX, getUserStatePrefix } from './storageKeys';
-import { enqueueTask, enqueueUserTask } from './storageQueue';
+import { enqueueTask, enqueueUserTask } from './sessionScope';
 import { createStorageValue, readPrefixedValues } from './storageValues';
 import { useStoreValue } from './useStoreValue';
 

@@ -11,7 +11,7 @@ import type { AppStore } from './appStore';
 import { subscribeToEvent } from './events';
 import { buildDefault, buildEdit, commitDeletions, commitEdits } from './recordEdits';
 import { findOrphans, getLiveDocument, getLiveDocuments, isDeleted } from './recordTables';
-import { enqueueUserTask } from './storageQueue';
+import { enqueueUserTask } from './sessionScope';
 
 export type RecordInput<Name extends CollectionName> = { id: string; fields: RecordFields<Name> };
 

@@ -14,12 +14,12 @@ import { findPendingEntries, findUnsyncedEntries } from './recordTables';
 import {
   createSessionScope,
   defineDeviceState,
+  enqueueTask,
   getSessionScope,
   getUserDirectory,
   type SessionScope,
 } from './sessionScope';
 import { DEVICE_STATE_PREFIX, getUserStorageKey, SESSION_KEY } from './storageKeys';
-import { enqueueTask } from './storageQueue';
 import { useAppStore } from './StoreContext';
 import { lastSyncedAtState } from './sync/syncProgress';
 import { countEntries, createSyncStatus } from './sync/syncStatus';

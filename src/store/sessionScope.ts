@@ -66,3 +66,20 @@ export function defineSessionState<State>(create: (store: AppStore) => State) {
 export function defineDeviceState<State>(create: (store: AppStore) => State) {
   return defineState((store) => store, create);
 }
+
+/** Adds `task` to the storage queue. A task that awaits another queued task deadlocks. */
+export function enqueueTask<Result>(store: AppStore, task: () => Promise<Result>): Promise<Result> {
+  return store.storageQueue(task);
+}
+
+/** Queues `task` for the current session. Rejects if that session closes before `task` starts. */
+export async function enqueueUserTask<Result>(
+  store: AppStore,
+  task: (scope: SessionScope) => Promise<Result>,
+): Promise<Result> {
+  const scope = getSessionScope(store);
+  return enqueueTask(store, () => {
+    assertSessionOpen(scope);
+    return task(scope);
+  });
+}

@@ -1,7 +1,7 @@
 import type { CollectionName } from '@domain/records/collections';
 import type { AppStore } from './appStore';
 import { buildTombstone, commitEdits } from './recordEdits';
-import { enqueueUserTask } from './storageQueue';
+import { enqueueUserTask } from './sessionScope';
 
 export function getTombstoneIds({ scope }: AppStore, collection: CollectionName): string[] {
   const entries = Array.from(scope?.tables[collection].entries.values() ?? []);

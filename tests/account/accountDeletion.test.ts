@@ -4,7 +4,7 @@ import { deleteAccount } from '@/account/accountDeletion';
 import { signIn } from '@/account/signIn';
 import { writeOverlayFile } from '@/map/raster/overlayFiles';
 import { loadPhoto } from '@/photos/loadPhoto';
-import { AuthError } from '@/services/auth';
+import { RemoteError } from '@/services/RemoteError';
 
 const AUTHORIZATION = { code: 'code', bundleId: 'app.saltmark' };
 const CREDENTIAL = { provider: 'apple', idToken: 'token', appleAuthorization: AUTHORIZATION };
@@ -39,13 +39,13 @@ describe('deleting an Apple account', () => {
   });
 
   test('continues if the revocation is refused', async () => {
-    revokeAuthorization.mockRejectedValue(new AuthError('unknown', 'HTTP 400'));
+    revokeAuthorization.mockRejectedValue(new RemoteError('unexpected', 'HTTP 400'));
     await deleteAccount(store, CREDENTIAL);
     expect(store.session.status).toBe('signedOut');
   });
 
   test('keeps the account if the revocation does not reach the server', async () => {
-    revokeAuthorization.mockRejectedValue(new AuthError('unavailable', 'Timeout'));
+    revokeAuthorization.mockRejectedValue(new RemoteError('unavailable', 'Timeout'));
     await expect(deleteAccount(store, CREDENTIAL)).rejects.toThrow('Timeout');
     expect(await store.services.auth.resumeAccountDeletion(store.session.user.uid)).toBe(false);
   });

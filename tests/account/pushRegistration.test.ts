@@ -17,7 +17,6 @@ let device, stopRegistration;
 const getTokenRecord = () => getRecord(device.store, 'pushTokens', getDeviceId(device.store));
 
 /** The fakes use no timers, so an update is complete after one turn of the event loop. */
-
 async function enterForeground() {
   device.services.lifecycle.enterForeground();
   await flushPromises();

@@ -1,7 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Pressable, StyleSheet, Text } from 'react-native';
-import { PROVIDER_NAMES } from '@/account/authText';
-import type { SignInButtonProps } from '@/services/auth';
+import { PROVIDER_NAMES, type SignInButtonProps } from '@/services/auth';
 
 const TEXT_COLOR = '#3C4043';
 

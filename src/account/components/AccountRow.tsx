@@ -1,7 +1,7 @@
 import { useSession } from '@/store/session';
 import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Row';
-import { PROVIDER_NAMES } from '../authText';
+import { PROVIDER_NAMES } from '../../services/auth';
 
 /** `onPressEmail` applies only to an account that signs in with an email and a password. */
 export function AccountRow({ onPressEmail }: { onPressEmail?(): void }) {

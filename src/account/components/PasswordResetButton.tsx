@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useServices } from '@/services/ServicesContext';
-import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { useEditor } from '@/ui/forms/useEditor';
 import { FormBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { ModalSheet } from '@/ui/Sheet';
 import { EmptyState } from '@/ui/States';
-import { emailSchema } from '../credentialSchemas';
-import { useAuthAction } from '../hooks/useAuthAction';
-import { EmailField } from './CredentialFields';
+import { EmailField, emailSchema, SubmitButton, useAuthAction } from './AuthForm';
 
 type Props = { initialEmail?: string };
 
@@ -18,7 +15,7 @@ function PasswordResetSheet({ initialEmail, onClose }: Props & { onClose(): void
   const editor = useEditor({ schema: emailSchema, defaultValues: { email: initialEmail } });
   const [recipient, setRecipient] = useState<string>();
 
-  const sendLink = useAuthAction('Send a password reset', () =>
+  const sendLink = useAuthAction('Couldn’t send the link', () =>
     editor.form.handleSubmit(async ({ email }) => {
       await auth.sendPasswordReset(email);
       setRecipient(email);
@@ -41,12 +38,12 @@ function PasswordResetSheet({ initialEmail, onClose }: Props & { onClose(): void
             <EmailField
               editor={editor}
               name="email"
+              label="Email"
               returnKeyType="send"
               onSubmitEditing={sendLink.runAction}
             />
           </Section>
-          {!!sendLink.failure && <Banner severity="error" message={sendLink.failure} />}
-          <Button label="Send Link" isPending={sendLink.isPending} onPress={sendLink.runAction} />
+          <SubmitButton label="Send Link" action={sendLink} />
         </FormBody>
       )}
     </ModalSheet>

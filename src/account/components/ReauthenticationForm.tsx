@@ -1,20 +1,15 @@
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import type { SignInCredential } from '@/services/auth';
 import { useServices } from '@/services/ServicesContext';
 import { useLocalState } from '@/store/localState';
 import { useSession } from '@/store/session';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';
-import { Banner } from '@/ui/Banner';
-import { Button, type ButtonProps } from '@/ui/Button';
+import type { ButtonProps } from '@/ui/Button';
 import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { Section } from '@/ui/Section';
-import { PROVIDER_NAMES } from '../authText';
-import { signInSchema } from '../credentialSchemas';
+import { PROVIDER_NAMES } from '../../services/auth';
 import { pendingEmailState } from '../emailAddress';
-import { useAuthAction } from '../hooks/useAuthAction';
 import { AccountRow } from './AccountRow';
-import { EmailField, PasswordField } from './CredentialFields';
+import { LoginSection, signInSchema, SubmitButton, useAuthAction } from './AuthForm';
 import { PasswordResetButton } from './PasswordResetButton';
 
 type Props = {
@@ -40,7 +35,6 @@ export function ReauthenticationForm({
   const expectedEmail = (isSignInExpired && pendingEmail) || user?.email || undefined;
   const editor = useEditor({ schema: signInSchema, defaultValues: { email: expectedEmail } });
   const typedEmail = useFieldValue(editor, 'email');
-  const passwordRef = useRef<TextInput>(null);
   const socialProvider = user?.provider === 'password' ? undefined : user?.provider;
 
   const submitPassword = editor.form.handleSubmit(({ email, password }) =>
@@ -55,35 +49,14 @@ export function ReauthenticationForm({
 
   return (
     <Section variant="plain">
-      <Section
-        footer={socialProvider && `${PROVIDER_NAMES[socialProvider]} will confirm it’s you.`}
-      >
-        {socialProvider ? (
+      {socialProvider ? (
+        <Section footer={`${PROVIDER_NAMES[socialProvider]} will confirm it’s you.`}>
           <AccountRow />
-        ) : (
-          <EmailField
-            editor={editor}
-            name="email"
-            returnKeyType="next"
-            onSubmitEditing={() => passwordRef.current?.focus()}
-          />
-        )}
-        {!socialProvider && (
-          <PasswordField
-            ref={passwordRef}
-            editor={editor}
-            name="password"
-            onSubmitEditing={submit.runAction}
-          />
-        )}
-      </Section>
-      {!!submit.failure && <Banner severity="error" message={submit.failure} />}
-      <Button
-        label={submitLabel}
-        variant={submitVariant}
-        isPending={submit.isPending}
-        onPress={submit.runAction}
-      />
+        </Section>
+      ) : (
+        <LoginSection editor={editor} onSubmit={submit.runAction} />
+      )}
+      <SubmitButton label={submitLabel} variant={submitVariant} action={submit} />
       {!socialProvider && <PasswordResetButton initialEmail={typedEmail} />}
     </Section>
   );

@@ -1,24 +1,13 @@
-import { useRef, useState } from 'react';
-import {
-  ActivityIndicator,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-  type TextInput,
-} from 'react-native';
+import { useState } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import type { SocialProvider } from '@/services/auth';
 import { useServices } from '@/services/ServicesContext';
 import { useAppStore } from '@/store/StoreContext';
-import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
-import { Section } from '@/ui/Section';
 import { DISABLED_OPACITY, useTheme } from '@/ui/theme';
-import { signInSchema, signUpSchema } from '../credentialSchemas';
-import { useAuthAction } from '../hooks/useAuthAction';
 import { signIn, signInWithProvider, signUp } from '../signIn';
-import { EmailField, PasswordField } from './CredentialFields';
+import { LoginSection, signInSchema, signUpSchema, SubmitButton, useAuthAction } from './AuthForm';
 import { PasswordResetButton } from './PasswordResetButton';
 
 type SignInMethod = 'password' | SocialProvider;
@@ -55,7 +44,6 @@ export function SignInForm() {
   const [lastMethod, setLastMethod] = useState<SignInMethod>();
   const editor = useEditor({ schema: isNewAccount ? signUpSchema : signInSchema });
   const typedEmail = useFieldValue(editor, 'email');
-  const passwordRef = useRef<TextInput>(null);
 
   const submitPassword = editor.form.handleSubmit(({ email, password }) =>
     isNewAccount
@@ -64,12 +52,15 @@ export function SignInForm() {
   );
 
   const submit = useAuthAction('Couldn’t sign in', (method: SignInMethod) => {
-    // The keyboard would cover a failure.
-    Keyboard.dismiss();
     setLastMethod(method);
     return method === 'password' ? submitPassword() : signInWithProvider(store, method);
   });
   const pendingMethod = submit.isPending ? lastMethod : undefined;
+  const passwordAction = {
+    failure: submit.failure,
+    isPending: pendingMethod === 'password',
+    runAction: () => submit.runAction('password'),
+  };
 
   function toggleNewAccount() {
     editor.form.clearErrors();
@@ -79,27 +70,12 @@ export function SignInForm() {
 
   return (
     <View style={styles.form}>
-      <Section>
-        <EmailField
-          editor={editor}
-          name="email"
-          returnKeyType="next"
-          onSubmitEditing={() => passwordRef.current?.focus()}
-        />
-        <PasswordField
-          ref={passwordRef}
-          editor={editor}
-          name="password"
-          isNew={isNewAccount}
-          onSubmitEditing={() => submit.runAction('password')}
-        />
-      </Section>
-      {!!submit.failure && <Banner severity="error" message={submit.failure} />}
-      <Button
-        label={isNewAccount ? 'Create Account' : 'Sign In'}
-        isPending={pendingMethod === 'password'}
-        onPress={() => submit.runAction('password')}
+      <LoginSection
+        editor={editor}
+        isNewPassword={isNewAccount}
+        onSubmit={passwordAction.runAction}
       />
+      <SubmitButton label={isNewAccount ? 'Create Account' : 'Sign In'} action={passwordAction} />
       <View style={[styles.links, isNewAccount && styles.singleLink]}>
         {!isNewAccount && <PasswordResetButton initialEmail={typedEmail} />}
         <Button

@@ -1,8 +1,14 @@
 import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
 import { HOUR_MS, SECOND_MS } from '@domain/durations';
 import { METERS_PER_NM } from '@domain/geo';
 import { correctWeekRollover, createLiveFixFilter } from '@domain/tracks/fixTimes';
-import { isAccurateFix, type LocationFix, type LocationService } from '@/services/location';
+import {
+  isAccurateFix,
+  type BackgroundLocation,
+  type LocationFix,
+  type LocationService,
+} from '@/services/location';
 import type { Clock, Logger, Unsubscribe } from '@/services/system';
 
 const KNOTS_PER_METER_PER_SECOND = HOUR_MS / SECOND_MS / METERS_PER_NM;
@@ -16,7 +22,7 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-export function convertLocationToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+function convertLocationToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   // A missing speed or course is -1 on iOS and 0 on Android.
   const { speed, heading } = coords;
   return {
@@ -91,5 +97,43 @@ export function createLocationService(clock: Clock, logger: Logger): LocationSer
     },
     getCurrentFix,
     watchFixes: (listener) => subscribeToFixes(listener),
+  };
+}
+
+// The system stores this name. Changing it stops a recording that spans an app update.
+const TASK_NAME = 'saltmark-track-recording';
+
+type LocationTaskData = { locations: Location.LocationObject[] };
+
+export function createBackgroundLocation(logger: Logger): BackgroundLocation {
+  return {
+    defineTask(handleFixes) {
+      TaskManager.defineTask<LocationTaskData>(TASK_NAME, async ({ data, error }) => {
+        if (error) logger.logError(TASK_NAME, error);
+        else await handleFixes(data.locations.map(convertLocationToFix));
+      });
+    },
+
+    // The foreground service (Android) and the indicator (iOS) make foreground permission enough.
+    startUpdates: (intervalMs) =>
+      Location.startLocationUpdatesAsync(TASK_NAME, {
+        accuracy: Location.Accuracy.High,
+        timeInterval: intervalMs,
+        distanceInterval: 0,
+        activityType: Location.ActivityType.OtherNavigation,
+        // iOS otherwise pauses updates at anchor and does not resume them in the background.
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: {
+          notificationTitle: 'Recording your trip',
+          notificationBody: 'Saltmark saves your track until you end the trip.',
+          killServiceOnDestroy: false,
+        },
+      }),
+
+    async stopUpdates() {
+      const isRunning = await Location.hasStartedLocationUpdatesAsync(TASK_NAME);
+      if (isRunning) await Location.stopLocationUpdatesAsync(TASK_NAME);
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { captureRef } from 'react-native-view-shot';
-import type { ViewCapture } from '@/services/viewCapture';
+import type { ViewCapture } from '@/services/files';
 
 export function createViewCapture(): ViewCapture {
   return {

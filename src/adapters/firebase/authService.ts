@@ -19,21 +19,15 @@ import {
 import { httpsCallable } from 'firebase/functions';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { withTimeout } from '@domain/withTimeout';
-import {
-  AuthError,
-  type AppleAuthorization,
-  type AuthErrorKind,
-  type AuthService,
-  type AuthUser,
-  type SignInCredential,
-} from '@/services/auth';
+import type { AppleAuthorization, AuthService, AuthUser, SignInCredential } from '@/services/auth';
+import { RemoteError, type RemoteErrorKind } from '@/services/RemoteError';
 import type { FirebaseClient } from './firebaseClient';
 import { classifyFirebaseError } from './sendRequest';
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 const DELETION_TIMEOUT_MS = MINUTE_MS;
 
-const ERROR_KINDS: Record<string, AuthErrorKind> = {
+const ERROR_KINDS: Record<string, RemoteErrorKind> = {
   'auth/invalid-email': 'invalidEmail',
   'auth/invalid-new-email': 'invalidEmail',
   'auth/invalid-credential': 'invalidCredential',
@@ -46,21 +40,21 @@ const ERROR_KINDS: Record<string, AuthErrorKind> = {
   'auth/user-disabled': 'userDisabled',
   'auth/login-blocked': 'userMismatch',
   'auth/user-mismatch': 'userMismatch',
-  'auth/invalid-user-token': 'recentSignInRequired',
-  'auth/requires-recent-login': 'recentSignInRequired',
-  'auth/user-token-expired': 'recentSignInRequired',
+  'auth/invalid-user-token': 'unauthenticated',
+  'auth/requires-recent-login': 'unauthenticated',
+  'auth/user-token-expired': 'unauthenticated',
   'auth/too-many-requests': 'rateLimited',
   'auth/internal-error': 'serverError',
   'functions/deadline-exceeded': 'serverError',
   'functions/internal': 'serverError',
   'functions/unavailable': 'serverError',
-  'functions/failed-precondition': 'recentSignInRequired',
-  'functions/unauthenticated': 'recentSignInRequired',
+  'functions/failed-precondition': 'unauthenticated',
+  'functions/unauthenticated': 'unauthenticated',
 };
 
-function getErrorKind(error: unknown): AuthErrorKind {
+function getErrorKind(error: unknown): RemoteErrorKind {
   if (classifyFirebaseError(error) === 'unavailable') return 'unavailable';
-  return (error instanceof FirebaseError && ERROR_KINDS[error.code]) || 'unknown';
+  return (error instanceof FirebaseError && ERROR_KINDS[error.code]) || 'unexpected';
 }
 
 async function sendAuthRequest<Result>(
@@ -71,9 +65,9 @@ async function sendAuthRequest<Result>(
   try {
     return await withTimeout(operation, timeoutMs, request());
   } catch (error) {
-    if (error instanceof AuthError) throw error;
+    if (error instanceof RemoteError) throw error;
     const message = `${operation} failed: ${String(error)}`;
-    throw new AuthError(getErrorKind(error), message, { cause: error });
+    throw new RemoteError(getErrorKind(error), message, { cause: error });
   }
 }
 
@@ -99,10 +93,10 @@ async function sendCredential<Result>(
   try {
     return await sendAuthRequest(operation, () => request(createFirebaseCredential(credential)));
   } catch (error) {
-    const isRefused = error instanceof AuthError && error.kind === 'invalidCredential';
+    const isRefused = error instanceof RemoteError && error.kind === 'invalidCredential';
     if (!isRefused || credential.provider === 'password') throw error;
     // A refused provider token indicates a configuration fault, which the user cannot correct.
-    throw new AuthError('unknown', error.message, { cause: error.cause });
+    throw new RemoteError('unexpected', error.message, { cause: error.cause });
   }
 }
 
@@ -134,7 +128,7 @@ function convertToAuthUser(user: User, provider: AuthUser['provider']): AuthUser
 
 async function getCurrentUser(auth: Auth): Promise<User> {
   await auth.authStateReady();
-  if (!auth.currentUser) throw new AuthError('recentSignInRequired', 'auth.currentUser is null');
+  if (!auth.currentUser) throw new RemoteError('unauthenticated', 'auth.currentUser is null');
   return auth.currentUser;
 }
 
@@ -200,7 +194,7 @@ export function createAuthService({ auth, functions }: FirebaseClient): AuthServ
     readEmailStatus: (uid) =>
       sendAuthRequest('readEmailStatus', async () => {
         const user = await getCurrentUser(auth);
-        if (user.uid !== uid) throw new AuthError('userMismatch', `uid ${uid} is not signed in`);
+        if (user.uid !== uid) throw new RemoteError('userMismatch', `uid ${uid} is not signed in`);
         await reload(user);
         return { email: user.email, isEmailVerified: user.emailVerified };
       }),

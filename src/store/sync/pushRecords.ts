@@ -12,8 +12,12 @@ import { readLargeFieldFile } from '../largeFieldFiles';
 import { setLocalState } from '../localState';
 import { findPendingEntries, type RecordEntry } from '../recordTables';
 import { getCorrectedTimeMs } from '../serverClock';
-import { assertSessionOpen, defineSessionState, type SessionScope } from '../sessionScope';
-import { enqueueUserTask } from '../storageQueue';
+import {
+  assertSessionOpen,
+  defineSessionState,
+  enqueueUserTask,
+  type SessionScope,
+} from '../sessionScope';
 import { mergeServerVersions } from './remoteChanges';
 import { getProgressState, isCollectionPulled } from './syncProgress';
 
@@ -162,7 +166,7 @@ export async function pushRecords(
 
   /** The server rejects a whole batch if one record is invalid or not based on its stored version. */
   async function pushBatch(batch: RecordReference[]): Promise<void> {
-    // After a sign-in, the server often has a record with a fixed id, such as this device's token.
+    // The server often has one of these, such as this device's push token from an earlier sign-in.
     const unpulledRecords = batch.filter(
       ({ collection }) => !isCollectionPulled(store, collection),
     );

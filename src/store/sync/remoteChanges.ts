@@ -10,8 +10,7 @@ import type { AppStore } from '../appStore';
 import { commitChanges, type RecordChange } from '../commitChanges';
 import { correctAssumedEditTimes } from '../migrateFormat1';
 import { isDeleted } from '../recordTables';
-import { assertSessionOpen, type SessionScope } from '../sessionScope';
-import { enqueueUserTask } from '../storageQueue';
+import { assertSessionOpen, enqueueUserTask, type SessionScope } from '../sessionScope';
 
 // The limit of Firestore's `in` operator.
 const MAX_READ_ID_COUNT = 30;

@@ -2,8 +2,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { createFakeClock, createFakeLogger } from '@dev/fakes/fakeSystem';
 import { DAY_MS } from '@domain/durations';
-import { createBackgroundLocation } from '@/adapters/device/backgroundLocation';
-import { createLocationService } from '@/adapters/device/location';
+import { createBackgroundLocation, createLocationService } from '@/adapters/device/location';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },

@@ -27,10 +27,22 @@ const { requestCredential } = createSocialSignIn({
 });
 
 describe('Google', () => {
-  test('returns the ID token', async () => {
-    GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: 'token' } });
+  test('returns the token of the account that the user chooses this time', async () => {
+    // Android shows the account chooser only while no account is signed in.
+    const chosenAccounts = ['first', 'second'];
+    let account;
+    GoogleSignin.signOut.mockImplementation(async () => (account = undefined));
+    GoogleSignin.signIn.mockImplementation(async () => {
+      account ??= chosenAccounts.shift();
+      const [{ webClientId }] = GoogleSignin.configure.mock.lastCall;
+      return { type: 'success', data: { idToken: `${account} for ${webClientId}` } };
+    });
+    await requestCredential('google');
 
-    expect(await requestCredential('google')).toEqual({ provider: 'google', idToken: 'token' });
+    expect(await requestCredential('google')).toEqual({
+      provider: 'google',
+      idToken: 'second for web',
+    });
   });
 
   test('resolves to null when the user cancels', async () => {

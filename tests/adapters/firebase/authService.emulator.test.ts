@@ -57,7 +57,7 @@ describe('signIn', () => {
   test('does not report a refused provider token as a wrong password', async () => {
     const request = createSignedOutService().signIn({ provider: 'google', idToken: 'malformed' });
     await expect(request).rejects.toMatchObject({
-      kind: 'unknown',
+      kind: 'unexpected',
       cause: { code: 'auth/invalid-credential' },
     });
   });

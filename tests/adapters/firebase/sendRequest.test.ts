@@ -3,7 +3,7 @@ import { sendRequest } from '@/adapters/firebase/sendRequest';
 
 const USER = { uid: 'user-1', getIdToken: async () => 'token' };
 
-const waitForever = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 const rejectWithCode = (code) => Promise.reject(new FirebaseError(code, code));
 
 function createClient(authOverrides = {}) {
@@ -38,9 +38,9 @@ test.each([
 
 test.each([
   ['the request', {}],
-  ['the session restoration', { authStateReady: waitForever }],
+  ['the session restoration', { authStateReady: createPendingPromise }],
 ])('rejects as unavailable if %s exceeds timeoutMs', async (_description, authOverrides) => {
-  const result = sendRequest(createClient(authOverrides), 'readSpots', waitForever, 1);
+  const result = sendRequest(createClient(authOverrides), 'readSpots', createPendingPromise, 1);
 
   await expect(result).rejects.toMatchObject({ kind: 'unavailable' });
 });

@@ -1,19 +1,25 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { restartDevice } from '@dev/devices/fakeDevice';
 import { createMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { APP_SETTINGS_URL } from '@dev/fakes/fakeSystem';
 import { buildSpotFields } from '@tests/support/recordFields';
+import { openReleasedDevice } from '@tests/support/releasedDevice';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
+import { getAppVersion } from '@/account/appVersion';
+import { acceptDisclaimer } from '@/account/disclaimer';
 import { signInWithProvider, signUp } from '@/account/signIn';
-import { AuthError } from '@/services/auth';
 import { RemoteError } from '@/services/RemoteError';
 import { getProfile, updateProfile } from '@/store/profile';
 import { getRecords, saveRecord } from '@/store/records';
 import { getUserId } from '@/store/session';
 
+jest.mock('@/account/appVersion');
+
 let device;
 
 beforeEach(async () => {
+  getAppVersion.mockReturnValue('1.0.0');
   device = await signUpInMemory();
   device.services.notifications.setPermission('undetermined');
 });
@@ -21,6 +27,117 @@ beforeEach(async () => {
 const saveSpot = () =>
   saveRecord(device.store, 'spots', 'spot-1', buildSpotFields({ name: 'North Reef' }));
 const findSignInButton = () => screen.findByRole('button', { name: 'Sign In' });
+
+const findMenuButton = () => screen.findByRole('button', { name: 'Menu' });
+
+/** Renders a signed-out phone whose `login` has an account. */
+async function renderSignIn() {
+  const device = createMemoryDevice();
+  await device.backend.auth.signUp(device.login.email, device.login.password);
+  await renderApp(device);
+  return device;
+}
+
+async function submitLogin({ email, password }, buttonName = 'Sign In') {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton(buttonName);
+}
+
+describe('the safety notice', () => {
+  async function renderAfterUpdate(version) {
+    const device = await signUpInMemory();
+    await acceptDisclaimer(device.store);
+    getAppVersion.mockReturnValue(version);
+    await renderApp(device, '/', { isFirstLaunch: true });
+  }
+
+  test('precedes sign-in on the first launch', async () => {
+    await renderApp(createMemoryDevice(), '/', { isFirstLaunch: true });
+    await pressButton('I Understand');
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  test('stays accepted after a minor update', async () => {
+    await renderAfterUpdate('1.4.0');
+    expect(await findMenuButton()).toBeOnTheScreen();
+  });
+
+  test('returns after a major update', async () => {
+    await renderAfterUpdate('2.0.0');
+    expect(await screen.findByText('Not for navigation')).toBeOnTheScreen();
+  });
+});
+
+describe('email sign-in', () => {
+  test('signing in opens the map, ignoring spaces around the email', async () => {
+    const { login } = await renderSignIn();
+    await submitLogin({ ...login, email: ` ${login.email} ` });
+    expect(await findMenuButton()).toBeOnTheScreen();
+  });
+
+  test('signing up opens the map', async () => {
+    await renderSignIn();
+    await pressButton('Sign Up');
+    await submitLogin({ email: 'new@example.com', password: '12345678' }, 'Create Account');
+    expect(await findMenuButton()).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ password: 'wrong' }, /email and password don’t match/],
+    [{ password: '' }, 'Enter your password'],
+    [{ email: 'example.com' }, 'Enter an email like name@example.com'],
+  ])('signing in with %j says %s', async (overrides, message) => {
+    const { login } = await renderSignIn();
+    await submitLogin({ ...login, ...overrides });
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a short password', { password: '1234567' }, 'Use at least 8 characters'],
+    ['a registered email', {}, /already has an account/],
+  ])('signing up with %s is explained', async (_name, overrides, message) => {
+    const { login } = await renderSignIn();
+    await pressButton('Sign Up');
+    await submitLogin({ ...login, ...overrides }, 'Create Account');
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('signing in offline asks for a connection', async () => {
+    const { login, services } = await renderSignIn();
+    await act(async () => services.network.setState('offline'));
+    await submitLogin(login);
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  });
+
+  test('the password can be shown', async () => {
+    await renderSignIn();
+    expect(await screen.findByLabelText('Password')).toHaveProp('secureTextEntry', true);
+    await pressButton('Show password');
+    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+  });
+
+  test('a password reset goes to the typed email', async () => {
+    const { login, services } = await renderSignIn();
+    jest.spyOn(services.auth, 'sendPasswordReset');
+    await fillField('Email', login.email);
+    await pressButton('Forgot Password?');
+    await pressButton('Send Link');
+    await screen.findByText('Check your email');
+    expect(services.auth.sendPasswordReset).toHaveBeenCalledWith(login.email);
+  });
+});
+
+test.each(['offline', 'hanging'])(
+  'after one sign-in, the map opens with the network %s',
+  async (state) => {
+    const device = await signUpInMemory();
+    device.services.network.setState(state);
+    await restartDevice(device);
+    await renderApp(device);
+    expect(await findMenuButton()).toBeOnTheScreen();
+  },
+);
 
 test('choosing Metric changes the units', async () => {
   await renderApp(device, '/settings');
@@ -135,6 +252,23 @@ describe('sync', () => {
   });
 });
 
+test('a launch reports a corrupt page', async () => {
+  await device.services.storage.setItem('users/user-1/pages/catches/0', '{"state":"pend');
+  await restartDevice(device);
+  await renderApp(device);
+  expect(await screen.findByTestId('dialog')).toHaveTextContent(/was damaged.*latest: Catch\./);
+});
+
+test('a phone of release 2.0 opens and uploads everything without an error', async () => {
+  device = await openReleasedDevice(2);
+  // The unfinished catch would open over the screen.
+  await device.services.storage.removeItem('users/user-1/state/quickCatchDrafts');
+  await restartDevice(device);
+  await renderApp(device, '/settings/sync');
+  await screen.findByText('Up to date');
+  expect(device.services.logger.entries).toEqual([]);
+});
+
 test('Settings and sign-in link to the privacy policy', async () => {
   const { links, privacyPolicyUrl } = device.services;
   await renderApp(device, '/settings');
@@ -163,6 +297,13 @@ describe('email address', () => {
     const badge = await screen.findByText('Not verified');
     await openLatestLink();
     await waitFor(() => expect(badge).not.toBeOnTheScreen());
+  });
+
+  test('a wrong password is named as the reason that it was not changed', async () => {
+    await fillField('New email', 'angler@example.test');
+    await fillField('Password', 'wrong');
+    await pressButton('Change Email');
+    expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
   });
 
   test('a mistyped one can be corrected', async () => {
@@ -197,7 +338,7 @@ describe('account deletion', () => {
     await submitDeletion(device.login.password, 'Delete');
     await waitFor(() => expect(rejectDeletion).toBeDefined());
     await act(async () => router.back());
-    await act(async () => rejectDeletion(new AuthError('serverError', 'HTTP 500')));
+    await act(async () => rejectDeletion(new RemoteError('serverError', 'HTTP 500')));
     expect(await screen.findByTestId('dialog')).toHaveTextContent(
       /Couldn’t delete your account.*server had a problem/,
     );
