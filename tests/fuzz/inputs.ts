@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-// At this length, a pattern that takes quadratic time runs for many minutes.
-const LONG_TEXT_LENGTH = 1_000_000;
+// At either length, a pattern that takes quadratic time exceeds the CPU limit of an input.
+const LONG_TEXT_LENGTH = process.env.FUZZ_RUN_COUNT ? 1_000_000 : 200_000;
 const MAX_EDIT_COUNT = 6;
 
 export function corruptBytes(bytes) {
