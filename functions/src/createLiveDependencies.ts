@@ -2,12 +2,15 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { Dependencies } from './createFunctions';
-import { createGridSources, readGridSourceOptions } from './providers/createGridSources';
-import { createLiveProviders } from './providers/createLiveProviders';
+import {
+  createGridSources,
+  createLiveProviders,
+  createUscgProviders,
+  readGridSourceOptions,
+} from './providers/createLiveProviders';
 import { createHostLimiter } from './providers/hostLimiter';
 import { createHttpClient } from './providers/httpClient';
 import { fetchZoneOutlines } from './providers/nws/zoneFiles';
-import { createUscgProviders } from './providers/uscg/createUscgProviders';
 
 /** `contact` is the operator's email address or URL, which providers ask for in the User-Agent. */
 export function createLiveDependencies(contact: string): Omit<Dependencies, 'pushGateway'> {

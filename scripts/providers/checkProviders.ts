@@ -1,10 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { readGridSourceOptions } from '@functions/providers/createGridSources';
+import { readGridSourceOptions } from '@functions/providers/createLiveProviders';
 import { createHttpClient } from '@functions/providers/httpClient';
 import { listChecks } from './listChecks';
-import { runChecks } from './providerCheck';
-import { createSequentialHostLimiter } from './sequentialHostLimiter';
+import { createSequentialHostLimiter, runChecks } from './providerCheck';
 
 async function checkProviders(): Promise<void> {
   const { contact, only } = parseArgs({

@@ -1,7 +1,10 @@
 import { COVERED_AREAS } from '@domain/conditions/coverage';
 import type { Tile, TileVariable } from '@domain/conditions/payloads';
 import type { Bounds } from '@domain/geo';
-import { createGridSources, type GridSourceOptions } from '@functions/providers/createGridSources';
+import {
+  createGridSources,
+  type GridSourceOptions,
+} from '@functions/providers/createLiveProviders';
 import type { GridSource } from '@functions/providers/gridSource';
 import type { HttpClient } from '@functions/providers/httpClient';
 import { fetchGfsStep } from '@functions/providers/nomads/createGfsSources';

@@ -3,11 +3,13 @@ import { DEPTH_LEVELS, type DepthLevel } from '@domain/conditions/keys';
 import { sampleTile } from '@domain/conditions/tileSampling';
 import { MINUTE_MS } from '@domain/durations';
 import { NOTICE_SOURCES, type NoticeSource } from '@domain/notices/notice';
-import type { GridSourceOptions } from '@functions/providers/createGridSources';
+import {
+  createUscgProviders,
+  type GridSourceOptions,
+} from '@functions/providers/createLiveProviders';
 import type { HttpClient } from '@functions/providers/httpClient';
 import { createDepthProvider } from '@functions/providers/ncei/createDepthProvider';
-import type { NoticeFeed } from '@functions/providers/noticeProvider';
-import { createUscgProviders } from '@functions/providers/uscg/createUscgProviders';
+import type { NoticeFeed } from '@functions/providers/provider';
 import { createArcGisClient } from '../wrecks/arcGisClient';
 import { downloadAwoisWrecks } from '../wrecks/awois';
 import { downloadEncWrecks } from '../wrecks/enc';

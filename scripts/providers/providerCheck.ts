@@ -1,4 +1,7 @@
-import { HOUR_MS } from '@domain/durations';
+import pLimit from 'p-limit';
+import { HOUR_MS, SECOND_MS } from '@domain/durations';
+import { HOST_POLICIES } from '@functions/providers/hostPolicies';
+import type { HostLimiter } from '@functions/providers/httpClient';
 
 export type ProviderCheck = {
   name: string;
@@ -45,4 +48,19 @@ export async function runChecks(
     }
   }
   return failureCount;
+}
+
+const MIN_INTERVAL_MS = SECOND_MS;
+
+/** Sends one request at a time, each after the interval of its host. Needs no Firestore. */
+export function createSequentialHostLimiter(
+  sleep: (durationMs: number) => Promise<void>,
+): HostLimiter {
+  const enqueueRequest = pLimit(1);
+  return {
+    scheduleRequest(host, sendRequest) {
+      const intervalMs = Math.max(HOST_POLICIES[host]?.intervalMs ?? 0, MIN_INTERVAL_MS);
+      return enqueueRequest(() => sleep(intervalMs).then(sendRequest));
+    },
+  };
 }

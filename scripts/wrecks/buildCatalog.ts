@@ -1,5 +1,11 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { METERS_PER_NM } from '@domain/geo';
 import type { Wreck } from '@domain/wrecks';
+import type { ArcGisClient } from './arcGisClient';
+import { downloadAwoisWrecks, parseAwoisCsv } from './awois';
+import { downloadEncWrecks, parseEncWorkbook } from './enc';
+import { downloadFwcWrecks, parseFwcDeployments } from './fwc';
 import { findNearbyWrecks, hasSameName, SAME_WRECK_RADIUS_NM } from './matchWrecks';
 
 // Published positions are less exact than surveyed ones.
@@ -7,7 +13,7 @@ const NOTABLE_RADIUS_NM = 150 / METERS_PER_NM;
 // AWOIS also lists superseded positions of a ship, miles from the wreck.
 const NOTABLE_NAME_RADIUS_NM = 5;
 
-export type SourceWrecks = { awois: Wreck[]; enc: Wreck[]; fwc: Wreck[] };
+type SourceWrecks = { awois: Wreck[]; enc: Wreck[]; fwc: Wreck[] };
 
 /** Removes records that have no position or repeat an id. */
 function selectUsableWrecks(wrecks: Wreck[]): Wreck[] {
@@ -63,4 +69,22 @@ export function buildCatalog({ awois, enc, fwc }: SourceWrecks, notableWrecks: W
     notableWrecks.flatMap((notable) => findNotableDuplicates(wrecks, notable)),
   );
   return wrecks.filter((wreck) => !duplicates.has(wreck));
+}
+
+export function readSources(inputDirectory: string): SourceWrecks {
+  const readInput = (fileName: string) => readFileSync(path.join(inputDirectory, fileName));
+  return {
+    awois: parseAwoisCsv(readInput('awois-wrecks.csv')),
+    enc: parseEncWorkbook(readInput('enc-wrecks.xls')),
+    fwc: parseFwcDeployments(JSON.parse(readInput('fwc-artificial-reefs.json').toString())),
+  };
+}
+
+export async function downloadSources(client: ArcGisClient): Promise<SourceWrecks> {
+  const [awois, enc, fwc] = await Promise.all([
+    downloadAwoisWrecks(client),
+    downloadEncWrecks(client),
+    downloadFwcWrecks(client),
+  ]);
+  return { awois, enc, fwc };
 }

@@ -5,8 +5,7 @@ import notableFile from '@assets/wrecks/notable.json';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import type { WreckFile } from '@domain/wrecks';
 import { createArcGisClient } from './arcGisClient';
-import { buildCatalog } from './buildCatalog';
-import { downloadSources, readSources } from './loadSources';
+import { buildCatalog, downloadSources, readSources } from './buildCatalog';
 
 const DEFAULT_OUTPUT_PATH = path.resolve(__dirname, '../../assets/wrecks/catalog.json');
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;

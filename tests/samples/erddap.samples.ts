@@ -1,5 +1,8 @@
-import { createErddapSources, DATASETS } from '@functions/providers/erddap/createErddapSources';
-import { parseNetcdfGrid } from '@functions/providers/erddap/parseNetcdfGrid';
+import {
+  createErddapSources,
+  DATASETS,
+  parseNetcdfGrid,
+} from '@functions/providers/erddap/createErddapSources';
 
 import { readSampleBytes, readSampleJson, readSampleText } from './readSample';
 

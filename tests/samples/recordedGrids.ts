@@ -2,7 +2,7 @@ import { NetCDFReader } from 'netcdfjs';
 import { getTileBounds, getTileKey } from '@domain/conditions/tileGrid';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { ingestSource } from '@functions/grids/ingestSource';
-import { createGridSources } from '@functions/providers/createGridSources';
+import { createGridSources } from '@functions/providers/createLiveProviders';
 import { GRID_SOURCE_OPTIONS } from '@tests/support/gridProviders';
 import { createNetcdfResponse } from '@tests/support/netcdfResponse';
 

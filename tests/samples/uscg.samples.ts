@@ -1,7 +1,6 @@
 import { listActiveNotices } from '@domain/notices/notice';
-import { buildDistrictNotices } from '@functions/notices/buildDistrictNotices';
-import { fetchFeeds } from '@functions/notices/fetchFeeds';
-import { createUscgProviders } from '@functions/providers/uscg/createUscgProviders';
+import { buildDistrictNotices, fetchFeeds } from '@functions/notices/districtNotices';
+import { createUscgProviders } from '@functions/providers/createLiveProviders';
 import { parseBroadcastFeed } from '@functions/providers/uscg/parseBroadcastFeed';
 import { parseTextNotices } from '@functions/providers/uscg/parseLocalNotices';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';

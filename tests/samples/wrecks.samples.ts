@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { wrecks as notableWrecks } from '@assets/wrecks/notable.json';
 import { calculateDistanceNm } from '@domain/geo';
-import { readSources } from '../../scripts/wrecks/loadSources';
+import { readSources } from '../../scripts/wrecks/buildCatalog';
 import { findNearbyWrecks, hasSameName } from '../../scripts/wrecks/matchWrecks';
 import { getSamplePath } from './readSample';
 

@@ -3,7 +3,7 @@ import { getTileBounds, getTileKey } from '@domain/conditions/tileGrid';
 import { sampleTile } from '@domain/conditions/tileSampling';
 import { MINUTE_MS } from '@domain/durations';
 import { ingestSource } from '@functions/grids/ingestSource';
-import { createGridSources } from '@functions/providers/createGridSources';
+import { createGridSources } from '@functions/providers/createLiveProviders';
 import { GRID_SOURCE_OPTIONS, SEA_POSITION, setGridResponses } from './gridProviders';
 import { setUpLoopbackServer } from './loopbackServer';
 import { createMemoryGridStore } from './memoryGridStore';
@@ -26,8 +26,14 @@ export function setUpGridIngestion() {
       sources = createGridSources(httpClient, { ...GRID_SOURCE_OPTIONS, ...options }, getTimeMs);
     },
 
-    runSchedule(sourceId, { areas = [SEA_AREA] } = {}) {
-      const source = sources[sourceId];
+    /** A satellite source lists only its newest `dayCount` days, because each takes time to store. */
+    runSchedule(sourceId, { areas = [SEA_AREA], dayCount = 1 } = {}) {
+      const { kind, listRunTimesMs } = sources[sourceId];
+      const runCount = kind === 'satellite' ? dayCount : Infinity;
+      const source = {
+        ...sources[sourceId],
+        listRunTimesMs: async (nowMs) => (await listRunTimesMs(nowMs)).slice(0, runCount),
+      };
       const timeoutMs = 20 * MINUTE_MS;
       return ingestSource({ sourceId, source, store: backend.store, areas, timeoutMs, getTimeMs });
     },

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@domain/durations';
 import { normalizeLon, type Bounds } from '@domain/geo';
 import { floorToMultiple } from '@domain/numbers';
 import { calculateSstF } from './grids/oceanFields';
-import { calculateSeaState } from './seaState';
+import { calculateSeaState } from './grids/weatherField';
 
 const REPORT_INTERVAL_MS = 30 * MINUTE_MS;
 

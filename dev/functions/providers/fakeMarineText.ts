@@ -5,7 +5,7 @@ import { addDays, getInstantMs, getLocalDate } from '@domain/time/localDates';
 import { formatWeekday } from '@domain/time/timeText';
 import { formatCompassPoint } from '@domain/units';
 import { getZoneDetails, getZoneCenter } from './fakeZones';
-import { calculateSeaState, type SeaState } from './seaState';
+import { calculateSeaState, type SeaState } from './grids/weatherField';
 
 const ISSUE_INTERVAL_MS = 6 * HOUR_MS;
 const FORECAST_DAY_COUNT = 5;

@@ -12,9 +12,8 @@ import {
   type DistrictId,
 } from '@domain/notices/districts';
 import type { DistrictNotices, Notice, NoticeSource } from '@domain/notices/notice';
-import { buildDistrictNotices } from '@functions/notices/buildDistrictNotices';
-import { fetchFeeds } from '@functions/notices/fetchFeeds';
-import type { NoticeFeed, NoticeProviders } from '@functions/providers/noticeProvider';
+import { buildDistrictNotices, fetchFeeds } from '@functions/notices/districtNotices';
+import type { NoticeFeed, NoticeProviders } from '@functions/providers/provider';
 
 type Sample = Pick<Notice, 'kind' | 'title' | 'text' | 'isUrgent' | 'isHazard'> & {
   ageHours: number;

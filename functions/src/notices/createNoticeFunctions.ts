@@ -14,9 +14,8 @@ import {
   storeScheduledResults,
   type StoreDependencies,
 } from '../conditions/cacheStore';
-import type { NoticeProviders } from '../providers/noticeProvider';
-import { buildDistrictNotices } from './buildDistrictNotices';
-import { fetchFeeds, type FeedResult } from './fetchFeeds';
+import type { NoticeProviders } from '../providers/provider';
+import { buildDistrictNotices, fetchFeeds, type FeedResult } from './districtNotices';
 
 type NoticeDependencies = StoreDependencies & { noticeProviders: NoticeProviders };
 

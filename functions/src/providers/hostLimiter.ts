@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { MINUTE_MS, SECOND_MS } from '@domain/durations';
 import { writeIfUnchanged } from '../writeIfUnchanged';
 import { getRequestTimeoutMs, HOST_POLICIES, type HostPolicy } from './hostPolicies';
@@ -18,7 +19,7 @@ export function createHostLimiter(
   policies: Record<string, HostPolicy> = HOST_POLICIES,
 ): HostLimiter {
   // Reservations of one instance are made in call order, which prevents starvation.
-  const lastReservations = new Map<string, Promise<unknown>>();
+  const queuesByHost = new Map<string, LimitFunction>();
 
   async function reserveSlot(
     hostRef: DocumentReference,
@@ -49,11 +50,9 @@ export function createHostLimiter(
     signal?: AbortSignal,
   ): Promise<void> {
     const deadlineMs = getTimeMs() + MAX_WAIT_MS;
-    const reservation = Promise.allSettled([lastReservations.get(hostRef.id)]).then(() =>
-      reserveSlot(hostRef, policy, deadlineMs, signal),
-    );
-    lastReservations.set(hostRef.id, reservation);
-    return reservation;
+    const enqueueReservation = queuesByHost.get(hostRef.id) ?? pLimit(1);
+    queuesByHost.set(hostRef.id, enqueueReservation);
+    return enqueueReservation(() => reserveSlot(hostRef, policy, deadlineMs, signal));
   }
 
   return {

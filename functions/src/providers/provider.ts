@@ -7,6 +7,8 @@ import {
   type OnDemandType,
 } from '@domain/conditions/keys';
 import { normalizeLon, type Bounds } from '@domain/geo';
+import type { DistrictId } from '@domain/notices/districts';
+import type { FeedContent, NoticeSource } from '@domain/notices/notice';
 import type { TimeRange } from '@domain/time/timeRange';
 
 export type { ProviderResult };
@@ -53,3 +55,20 @@ export function getBuoyBounds({ south, west }: ConditionsKeyOf<'buoys'>): Bounds
 export function formatUrlDate(timeMs: number): string {
   return new Date(timeMs).toISOString().slice(0, 10).replaceAll('-', '');
 }
+
+/** The unit of failure: a feed that rejects keeps its stored content and affects no other. */
+export type NoticeFeed = {
+  id: string;
+  districtIds: readonly DistrictId[];
+  /** For a broadcast feed, its name in `listIssuers`. */
+  issuer?: string;
+  /** Resolves to null if the publisher does not serve the feed. */
+  fetchContent(): Promise<FeedContent | null>;
+};
+
+export type NoticeProvider = {
+  /** Called once per run. The returned feeds may share requests. */
+  listFeeds(): NoticeFeed[];
+};
+
+export type NoticeProviders = Record<NoticeSource, NoticeProvider>;

@@ -3,11 +3,10 @@ import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore'
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { splitIntoChunks } from '@domain/arrays';
-import { enqueueChangedUsers } from './enqueueChangedUsers';
+import { acquireLease, enqueueChangedUsers, readDueStates, releaseLease } from './reminderQueue';
 import { skipReassignedTokens, type PushGateway } from './pushGateway';
 import { pushOverdueItems } from './pushOverdueItems';
 import { readUserRecords } from './readUserRecords';
-import { acquireLease, readDueStates, releaseLease } from './reminderQueue';
 
 type ReminderDependencies = {
   firestore: Firestore;

@@ -2,7 +2,7 @@ import { getTileKey } from '@domain/conditions/tileGrid';
 import { sampleTile } from '@domain/conditions/tileSampling';
 import { readResult } from '@functions/conditions/cacheStore';
 import { createGridFunctions } from '@functions/grids/createGridFunctions';
-import { createGridSources } from '@functions/providers/createGridSources';
+import { createGridSources } from '@functions/providers/createLiveProviders';
 import { connectAdminApp } from '@tests/support/adminApp';
 import { GRID_SOURCE_OPTIONS, SEA_POSITION, setGridResponses } from '@tests/support/gridProviders';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';

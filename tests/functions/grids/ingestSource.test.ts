@@ -90,8 +90,10 @@ test.each([
 });
 
 describe('history', () => {
+  const ingestAllDays = () => runSchedule('mur', { dayCount: Infinity });
+
   test('the first run stores seven days', async () => {
-    await runSchedule('mur');
+    await ingestAllDays();
 
     const dates = [...backend.store.documents.keys()].flatMap(
       (id) => id.match(/detail.*_(\d{4}-.*)/)?.[1] ?? [],
@@ -102,7 +104,7 @@ describe('history', () => {
   test('each day keeps its own values, and the undated tile has the newest', async () => {
     server.setResponse('/20270106090000', () => createMurResponse(25));
 
-    await runSchedule('mur');
+    await ingestAllDays();
 
     expect(sampleLayer('sst', 'sstF', { date: '2027-01-05' })).toBeCloseTo(71.6);
     expect(sampleLayer('sst', 'sstF', { date: '2027-01-06' })).toBeCloseTo(77);
@@ -112,7 +114,7 @@ describe('history', () => {
   test('a failed day does not block the later ones', async () => {
     server.setResponse('/20270103090000', { status: 500 });
 
-    await runSchedule('mur');
+    await ingestAllDays();
 
     expect(getResult('sst').issuedAt).toBe(Date.parse('2027-01-06T09:00Z'));
   });
@@ -123,7 +125,7 @@ describe('history', () => {
       return createMurResponse();
     });
 
-    await runSchedule('mur');
+    await ingestAllDays();
 
     expect(backend.store.watermarks.get('mur').runMs).toBe(Date.parse('2027-01-01T09:00Z'));
   });

@@ -4,7 +4,7 @@ import { DISTRICT_IDS } from '@domain/notices/districts';
 import { listActiveNotices } from '@domain/notices/notice';
 import { readResult } from '@functions/conditions/cacheStore';
 import { createNoticeFunctions } from '@functions/notices/createNoticeFunctions';
-import { createUscgProviders } from '@functions/providers/uscg/createUscgProviders';
+import { createUscgProviders } from '@functions/providers/createLiveProviders';
 import { connectAdminApp } from '@tests/support/adminApp';
 import { setUpLoopbackServer } from '@tests/support/loopbackServer';
 import { buildBroadcastFeed, serveLocalNotices } from '@tests/support/notices';

@@ -5,6 +5,9 @@ import { HttpError } from '@functions/providers/httpClient';
 import { connectAdminApp } from '@tests/support/adminApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
+// A waiting request polls without a delay.
+jest.mock('node:timers/promises', () => ({ setTimeout: jest.fn() }));
+
 const HOST = 'provider.test';
 const THROTTLING_POLICY = {
   intervalMs: 0,
@@ -13,10 +16,10 @@ const THROTTLING_POLICY = {
 };
 
 const adminApp = connectAdminApp();
-let clockOffsetMs;
+let nowMs;
 
 beforeEach(() => {
-  clockOffsetMs = 0;
+  nowMs = 0;
 });
 
 afterEach(() => adminApp.clearFirestore());
@@ -24,9 +27,15 @@ afterAll(() => adminApp.disconnect());
 
 /** Uses a new limiter for each request, as separate function instances do. */
 function scheduleRequest(policy, sendRequest = async () => 'body', signal) {
-  const getTimeMs = () => Date.now() + clockOffsetMs;
-  const limiter = createHostLimiter(adminApp.firestore, getTimeMs, { [HOST]: policy });
+  const limiter = createHostLimiter(adminApp.firestore, () => nowMs, { [HOST]: policy });
   return limiter.scheduleRequest(HOST, sendRequest, signal);
+}
+
+/** Resolves when a request has found no free slot at `timeMs`. */
+function waitForPollAt(timeMs) {
+  nowMs = timeMs;
+  sleep.mockClear();
+  return waitUntil(() => sleep.mock.calls.length > 0);
 }
 
 async function receiveStatus(status) {
@@ -40,24 +49,33 @@ test('a host without a policy has no stored state', async () => {
 });
 
 test('an exclusive request starts an interval after the previous one ends', async () => {
-  const timesMs = [];
-  async function sendRequest() {
-    timesMs.push(Date.now());
-    await sleep(300);
-    timesMs.push(Date.now());
-  }
   const policy = { intervalMs: 200, isExclusive: true };
-  await Promise.all([scheduleRequest(policy, sendRequest), scheduleRequest(policy, sendRequest)]);
-  const [firstStartMs, firstEndMs, secondStartMs] = timesMs;
-  expect(firstEndMs - firstStartMs).toBeGreaterThan(250);
-  expect(secondStartMs - firstEndMs).toBeGreaterThanOrEqual(200);
+  let secondRequest;
+  await scheduleRequest(policy, () => {
+    secondRequest = scheduleRequest(policy, async () => nowMs);
+    return waitForPollAt(300);
+  });
+
+  await waitForPollAt(499);
+  nowMs = 500;
+
+  expect(await secondRequest).toBe(500);
 });
 
-test('three simultaneous requests take at least two intervals', async () => {
-  const startMs = Date.now();
+test('three simultaneous requests start an interval apart', async () => {
   const policy = { intervalMs: 500, isExclusive: false };
-  await Promise.all(Array.from({ length: 3 }, () => scheduleRequest(policy)));
-  expect(Date.now() - startMs).toBeGreaterThanOrEqual(1000);
+  const startTimesMs = [];
+  const sendRequest = async () => startTimesMs.push(nowMs);
+  const requests = Array.from({ length: 3 }, () => scheduleRequest(policy, sendRequest));
+
+  for (const startedCount of [1, 2]) {
+    await waitUntil(() => startTimesMs.length === startedCount);
+    await waitForPollAt(nowMs + 499);
+    nowMs++;
+  }
+  await Promise.all(requests);
+
+  expect(startTimesMs).toEqual([0, 500, 1000]);
 });
 
 test('the exclusive slot of a crashed instance expires', async () => {
@@ -65,7 +83,7 @@ test('the exclusive slot of a crashed instance expires', async () => {
   const sendStalledRequest = jest.fn(() => new Promise(() => {}));
   void scheduleRequest(policy, sendStalledRequest);
   await waitUntil(() => sendStalledRequest.mock.calls.length === 1);
-  clockOffsetMs = 18_000;
+  nowMs = 18_000;
   expect(await scheduleRequest(policy)).toBe('body');
 });
 
@@ -83,7 +101,7 @@ test('no request is sent after a throttling status', async () => {
 
 test('requests resume after the backoff', async () => {
   await receiveStatus(403);
-  clockOffsetMs = MINUTE_MS;
+  nowMs = MINUTE_MS;
   expect(await scheduleRequest(THROTTLING_POLICY)).toBe('body');
 });
 

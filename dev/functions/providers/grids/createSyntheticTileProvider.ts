@@ -24,8 +24,7 @@ import {
   calculateSstF,
   calculateVisibilityFt,
 } from './oceanFields';
-import { calculateWaves } from './waveField';
-import { calculateWeather } from './weatherField';
+import { calculateWaves, calculateWeather } from './weatherField';
 
 // Like the real wave model, the synthetic one has no cells in bays.
 const MAX_WAVE_LAND_FRACTION = 0.45;

@@ -2,7 +2,7 @@ import { DAY_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
 
 import { addFront, calculateAdvectedPosition, calculateCirculation } from './circulation';
-import { calculateNormalTemperatureF } from './climate';
+import { calculateNormalTemperatureF } from './weatherField';
 import { getLandFraction } from './landFraction';
 
 const { PI, cos, exp, max, sin, sqrt } = Math;

@@ -1,9 +1,19 @@
-import { DAY_MS } from '@domain/durations';
+import { calculateVelocity } from '@domain/conditions/tileSampling';
+import { DAY_MS, HOUR_MS } from '@domain/durations';
 import type { Position } from '@domain/geo';
+import { getLandFraction } from './landFraction';
 
-import { calculateNormalTemperatureF } from './climate';
+const { PI, cos, exp, hypot, max, min, sin, sqrt } = Math;
 
-const { PI, cos, max, min, sin } = Math;
+const YEAR_MS = 365.25 * DAY_MS;
+const WARMEST_DAY_OF_YEAR = 225;
+
+/** Returns a typical open-ocean temperature for the latitude and season. */
+export function calculateNormalTemperatureF(lat: number, timeMs: number): number {
+  const annualMeanF = 31 + 52 * exp(-(((lat * lat) / 2700) ** 1.7));
+  const season = cos((2 * PI * (timeMs - WARMEST_DAY_OF_YEAR * DAY_MS)) / YEAR_MS);
+  return annualMeanF + 9 * season * sin((lat * PI) / 90) ** 3;
+}
 
 // A low passes from west to east at this interval, so every forecast has calm and rough days.
 const SYSTEM_PERIOD_MS = 5.3 * DAY_MS;
@@ -34,5 +44,37 @@ export function calculateWeather({ lat, lon }: Position, timeMs: number) {
     cloudCoverPercent: min(15 + 130 * intensity + 15 * variation, 100),
     airVisibilityNm: 13 / (1 + 20 * rainInPerH),
     thunderSignal: Number(rainInPerH > 0.15 && diurnal > 0),
+  };
+}
+
+const WIND_SEA_LAG_MS = 4 * HOUR_MS;
+const SWELL_CYCLE_MS = 8.7 * DAY_MS;
+
+/** Combines a sea that follows the wind with a swell, both reduced near land. */
+export function calculateWaves(position: Position, timeMs: number) {
+  const { windEastKt, windNorthKt } = calculateWeather(position, timeMs - WIND_SEA_LAG_MS);
+  const wind = calculateVelocity(windEastKt, windNorthKt);
+  const windSeaFt = 0.016 * wind.speedKt ** 2;
+  const swellPhase = 2 * PI * (timeMs / SWELL_CYCLE_MS + position.lon / 45) + position.lat / 6;
+  const swellFt = 1.7 + 0.7 * sin(swellPhase);
+
+  const openWaterFt = hypot(windSeaFt, swellFt);
+  return {
+    waveHeightFt: openWaterFt * (1 - 0.85 * getLandFraction(position, 'shelf')),
+    wavePeriodS: 2 + 1.8 * sqrt(openWaterFt) + 3 * (swellFt / openWaterFt) ** 4,
+    waveFromDeg: wind.fromDeg,
+  };
+}
+
+export type SeaState = ReturnType<typeof calculateSeaState>;
+
+/** Samples the synthetic fields behind the tiles, so that text and buoys agree with the map. */
+export function calculateSeaState(position: Position, timeMs: number) {
+  const { windEastKt, windNorthKt, gustKt } = calculateWeather(position, timeMs);
+  const { speedKt, fromDeg } = calculateVelocity(windEastKt, windNorthKt);
+  const { waveHeightFt, wavePeriodS, waveFromDeg } = calculateWaves(position, timeMs);
+  return {
+    wind: { timeMs, speedKt, gustKt, fromDeg },
+    waves: { timeMs, heightFt: waveHeightFt, periodS: wavePeriodS, fromDeg: waveFromDeg },
   };
 }

@@ -1,21 +1,21 @@
+import { NetCDFReader } from 'netcdfjs';
 import { z } from 'zod';
-
 import { HISTORY_DAY_COUNT } from '@domain/conditions/keys';
 import { DAY_MS, SECOND_MS } from '@domain/durations';
 import type { Bounds } from '@domain/geo';
 import { roundToDigits } from '@domain/numbers';
-
 import type { GridSource } from '../gridSource';
 import { retryRequest, type HttpClient } from '../httpClient';
-import type { ImageField } from '../tiles/imageField';
 import {
   clipBounds,
+  convertImageValues,
   createEmptyTiles,
   fillMissingValues,
+  type ImageField,
+  type SourceGrid,
   type TileLattice,
 } from '../tiles/tileBuilder';
 import { convertCelsiusToFahrenheit, estimateVisibilityFt } from '../tiles/unitConversions';
-import { parseNetcdfGrid } from './parseNetcdfGrid';
 
 // Exceeds the margin of a detail tile, and is a multiple of the SST cell size.
 const MARGIN_DEG = 0.1;
@@ -127,4 +127,34 @@ function buildGridUrl(dataset: Dataset, runMs: number, bounds: Bounds): string {
   const constraint = ranges.map((range) => `[${range}]`).join('');
   const names = [field.name].concat(field.landMaskName ?? []);
   return `${url}.nc?${encodeURI(names.map((name) => name + constraint).join(','))}`;
+}
+
+/** Parses a griddap `.nc` response of one time into tile units, with NaN for fill values and land. */
+export function parseNetcdfGrid(bytes: Uint8Array, field: ImageField): SourceGrid {
+  const reader = new NetCDFReader(bytes);
+  const lats = readVariable(reader, 'latitude');
+  const lons = readVariable(reader, 'longitude');
+  const values = convertImageValues(field, (name) => new Float32Array(readVariable(reader, name)));
+
+  const expectedCount = lats.length * lons.length;
+  const valueCount = Object.values(values)[0]?.length;
+  if (valueCount !== expectedCount) {
+    throw new Error(`${field.name} has ${valueCount} values, expected ${expectedCount}`);
+  }
+  return { lats, lons, values };
+}
+
+function readVariable(reader: NetCDFReader, name: string): number[] {
+  const variable = reader.variables.find((candidate) => candidate.name === name);
+  if (!variable) throw new Error(`NetCDF response has no variable ${name}`);
+  if (variable.offset + variable.size > reader.buffer.byteLength) {
+    throw new Error(`NetCDF response is truncated in variable ${name}`);
+  }
+  const attributes: { name: string; value: unknown }[] = variable.attributes;
+  const fillValue = Number(attributes.find((attribute) => attribute.name === '_FillValue')?.value);
+  // `Number` also unwraps byte values, which netcdfjs returns as one-element arrays.
+  return reader
+    .getDataVariable(variable)
+    .map(Number)
+    .map((value) => (value === fillValue ? NaN : value));
 }

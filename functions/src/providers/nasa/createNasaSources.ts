@@ -6,8 +6,7 @@ import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { listDailyRunTimesMs, type GridSource } from '../gridSource';
 import type { HttpClient } from '../httpClient';
 import { formatUrlDate } from '../provider';
-import type { ImageField } from '../tiles/imageField';
-import { createEmptyTiles } from '../tiles/tileBuilder';
+import { createEmptyTiles, type ImageField } from '../tiles/tileBuilder';
 import { convertKelvinToFahrenheit, estimateVisibilityFt } from '../tiles/unitConversions';
 import {
   createEarthdataReader,

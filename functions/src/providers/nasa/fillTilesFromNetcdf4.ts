@@ -4,10 +4,11 @@ import { groupItems } from '@domain/arrays';
 import { getCacheId } from '@domain/conditions/keys';
 import { getTileBounds, getTileKey } from '@domain/conditions/tileGrid';
 
-import { convertImageValues, type ImageField } from '../tiles/imageField';
 import {
   clipBounds,
+  convertImageValues,
   fillMissingValues,
+  type ImageField,
   type KeyedTile,
   type SourceGrid,
 } from '../tiles/tileBuilder';

@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { DISTRICT_IDS, listIssuers, type DistrictId } from '@domain/notices/districts';
 import { createSearchKey } from '@domain/text/searchText';
 import type { HttpClient } from '../httpClient';
-import type { NoticeFeed, NoticeProvider } from '../noticeProvider';
+import type { NoticeFeed, NoticeProvider } from '../provider';
 import { parseBroadcastFeed } from './parseBroadcastFeed';
 
 // GovDelivery topic ids. A district's office and each of its sectors publish separate series.

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { DISTRICT_IDS } from '@domain/notices/districts';
 import type { FeedContent, NoticeKind } from '@domain/notices/notice';
 import { HttpError, type HttpClient } from '../httpClient';
-import type { NoticeFeed, NoticeProvider } from '../noticeProvider';
+import type { NoticeFeed, NoticeProvider } from '../provider';
 import { extractFeatures, parseAidNotices, parseTextNotices } from './parseLocalNotices';
 
 const BASE_URL = 'https://navcen.uscg.gov/sites/default/files/msi';

@@ -10,8 +10,7 @@ import {
   parseBroadcastTitle,
   parseExpiryMs,
 } from './broadcastText';
-import { calculateLocation } from './calculateLocation';
-import { parseValidItems } from './parseValidItems';
+import { calculateLocation, parseValidItems } from './noticeParsing';
 
 /** Applies to the many broadcasts that state no expiry. */
 const MAX_AGE_MS = 30 * DAY_MS;

@@ -6,8 +6,7 @@ import type { Notice, NoticeKind } from '@domain/notices/notice';
 import { roundToDigits } from '@domain/numbers';
 import { joinText } from '@domain/text/joinText';
 import { formatAidStatus, hasHazardCode } from './aidStatusText';
-import { calculateLocation } from './calculateLocation';
-import { parseValidItems } from './parseValidItems';
+import { calculateLocation, parseValidItems } from './noticeParsing';
 
 const optionalText = z
   .string()

@@ -94,7 +94,7 @@ describe('a new, partly cloudy day', () => {
     backend.nowMs += DAY_MS;
     server.requestUrls = [];
     server.setResponse('chlor_a', await createViirsResponse('chlor_a', [2, null]));
-    await runSchedule('viirsChlorophyll');
+    await runSchedule('viirsChlorophyll', { dayCount: 7 });
   });
 
   test('is the only day that is downloaded', () => {
@@ -138,7 +138,7 @@ describe('Earthdata', () => {
   test('a refused password is sent once, so that the account is not locked', async () => {
     backend.configureSources({ earthdataLogin: 'operator:wrong' });
 
-    await runSchedule('viirsChlorophyll');
+    await runSchedule('viirsChlorophyll', { dayCount: 7 });
 
     expect(server.requestUrls).toHaveLength(1);
   });

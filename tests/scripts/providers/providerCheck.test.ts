@@ -1,4 +1,4 @@
-import { createSequentialHostLimiter } from '../../../scripts/providers/sequentialHostLimiter';
+import { createSequentialHostLimiter } from '../../../scripts/providers/providerCheck';
 
 test('simultaneous requests are sent in order, each after the interval of its host', async () => {
   const events = [];

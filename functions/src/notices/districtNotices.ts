@@ -1,13 +1,47 @@
+import pLimit from 'p-limit';
 import { encodePayload } from '@domain/conditions/payloadCodec';
 import { DAY_MS } from '@domain/durations';
 import { listIssuers, type DistrictId } from '@domain/notices/districts';
 import {
   listActiveNotices,
+  NOTICE_SOURCES,
   type DistrictNotices,
   type FeedContent,
+  type NoticeSource,
   type StoredFeed,
 } from '@domain/notices/notice';
-import type { FeedResult } from './fetchFeeds';
+import type { NoticeFeed, NoticeProviders } from '../providers/provider';
+
+// With fewer, a source whose every request times out would outlast the function's timeout.
+const CONCURRENT_FEED_COUNT = 3;
+
+type FetchOutcome =
+  | { status: 'fetched'; content: FeedContent }
+  | { status: 'unpublished' }
+  | { status: 'failed'; error: unknown };
+
+export type FeedResult = FetchOutcome & { feed: NoticeFeed; source: NoticeSource };
+
+async function fetchFeed(feed: NoticeFeed): Promise<FetchOutcome> {
+  try {
+    const content = await feed.fetchContent();
+    return content ? { status: 'fetched', content } : { status: 'unpublished' };
+  } catch (error) {
+    return { status: 'failed', error };
+  }
+}
+
+/** Fetches every feed. Never rejects. */
+export async function fetchFeeds(providers: NoticeProviders): Promise<FeedResult[]> {
+  const fetchSource = (source: NoticeSource): Promise<FeedResult[]> =>
+    pLimit(CONCURRENT_FEED_COUNT).map(providers[source].listFeeds(), async (feed) => ({
+      feed,
+      source,
+      ...(await fetchFeed(feed)),
+    }));
+
+  return (await Promise.all(NOTICE_SOURCES.map(fetchSource))).flat();
+}
 
 // A Firestore document holds at most 1,048,576 bytes, including its name and field names.
 const MAX_PAYLOAD_BYTES = 1_000_000;

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { encodePayload } from '@domain/conditions/payloadCodec';
 import { DAY_MS } from '@domain/durations';
 import { listActiveNotices } from '@domain/notices/notice';
-import { buildDistrictNotices } from '@functions/notices/buildDistrictNotices';
+import { buildDistrictNotices } from '@functions/notices/districtNotices';
 import { buildNotice, buildStoredFeed } from '@tests/support/notices';
 
 const NOW_MS = 100 * DAY_MS;
