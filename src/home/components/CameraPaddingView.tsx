@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { setCameraPadding } from '@/map/camera';
 import { getHomeCamera } from '@/map/homeCamera';
 import { useDestination } from '@/navigation/navigationState';
@@ -21,7 +21,7 @@ type Props = ViewProps & {
 };
 
 /** A view over the Conditions Map that reports the part that it covers to the camera. */
-export function CameraPaddingView({ edge, offset, ...viewProps }: Props) {
+export function CameraPaddingView({ edge, offset, style, ...viewProps }: Props) {
   const camera = getHomeCamera(useAppStore());
   const isSheetOpen = usePathname() !== '/';
   const extents = useDestination() ? DESTINATION_EXTENTS : MARKER_EXTENTS;
@@ -35,6 +35,15 @@ export function CameraPaddingView({ edge, offset, ...viewProps }: Props) {
   }, [camera, isSheetOpen, edge, edgeFraction, side]);
 
   return (
-    <View {...viewProps} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />
+    <View
+      {...viewProps}
+      style={[styles.frame, style]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  // The frame of the catch tray extends over the map's buttons.
+  frame: { pointerEvents: 'box-none' },
+});
