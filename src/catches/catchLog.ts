@@ -10,9 +10,8 @@ import { expandRange, isInRange } from '@domain/time/timeRange';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import { sortSpotsByName } from '@/spots/spotList';
 import type { Option } from '@/ui/options';
-import { sortNewestFirst } from './catchOrder';
 import { findLocationSpot } from './catchSpots';
-import { getCatchDate } from './catchTimes';
+import { getCatchDate, sortNewestFirst } from './catchTimes';
 import { calculatePersonalBests } from './personalBests';
 import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
 

@@ -5,7 +5,6 @@ import { getDayRange, getLocalDate, getTimeOfDayMs, type LocalDate } from '@doma
 import { isInRange } from '@domain/time/timeRange';
 import { formatTime } from '@domain/time/timeText';
 import { getLocationTimeZone, getZoneLabel } from '@domain/time/timeZones';
-import { sortNewestFirst } from './catchOrder';
 
 export type LocalTime = { date: LocalDate; timeOfDayMs: number };
 
@@ -30,6 +29,13 @@ export function formatCatchTime(catchRecord: Catch, phoneTimeZone: string): stri
   return joinText(
     [formatTime(caughtAt, timeZone), getZoneLabel(caughtAt, timeZone, phoneTimeZone)],
     ' ',
+  );
+}
+
+/** The id breaks ties, so that editing a catch does not move its row. */
+export function sortNewestFirst(catches: readonly Catch[]): Catch[] {
+  return [...catches].sort(
+    (first, second) => second.caughtAt - first.caughtAt || (first.id < second.id ? -1 : 1),
   );
 }
 

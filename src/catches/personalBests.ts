@@ -1,6 +1,6 @@
 import type { Catch } from '@domain/records/collections';
 import { formatQuantity, type UnitSystem } from '@domain/units';
-import { sortNewestFirst } from './catchOrder';
+import { sortNewestFirst } from './catchTimes';
 import { getSpeciesKey, groupBySpecies } from './species/speciesNames';
 
 const MEASUREMENTS = [

@@ -5,7 +5,7 @@ import { DAY_MS, MINUTE_MS } from '@domain/durations';
 import { JPEG } from '@tests/photos/photoDevice';
 import { buildPlanFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
-import { sortNewestFirst } from '@/catches/catchOrder';
+import { sortNewestFirst } from '@/catches/catchTimes';
 import { updateProfile } from '@/store/profile';
 import { getRecords, saveRecord, saveRecords } from '@/store/records';
 import { buildCatches } from './buildCatches';

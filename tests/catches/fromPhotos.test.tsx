@@ -2,11 +2,11 @@ import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { readPhotoMetadata } from '@dev/preview/standIns/browserPickers';
+import { parseExifTags } from '@domain/photoMetadata';
 import { countPhotoFiles, JPEG } from '@tests/photos/photoDevice';
 import { buildCatchFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
-import { parseExifTags } from '@domain/photoMetadata';
-import { sortNewestFirst } from '@/catches/catchOrder';
+import { sortNewestFirst } from '@/catches/catchTimes';
 import { getRecords, saveRecord } from '@/store/records';
 import { createTapCounter, saveEditor } from './catchScreenActions';
 

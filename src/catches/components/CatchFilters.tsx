@@ -122,7 +122,8 @@ export function CatchFilterBar({ filter, onChange }: BarProps) {
           onPress={() => setOpenPicker('spot')}
         />
         <Chip
-          label="Personal best"
+          label="Best"
+          accessibilityLabel="Personal best"
           icon="trophy"
           isSelected={isPersonalBest}
           onPress={() => onChange({ ...filter, isPersonalBest: !isPersonalBest })}

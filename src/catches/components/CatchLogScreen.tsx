@@ -18,8 +18,6 @@ import {
 } from './CatchFilters';
 import { CatchRow } from './CatchRow';
 
-const PRELOAD_SCREEN_COUNT = 3;
-
 const LINKS = [
   { label: 'Catch Map', icon: 'map', color: 'catches', href: '/catches/map' },
   { label: 'Personal Bests', icon: 'trophy', color: 'personalBests', href: '/catches/bests' },
@@ -65,7 +63,6 @@ function CatchList({ catches, filter, emptyState }: ListProps) {
       keyExtractor={({ id }) => id}
       renderItem={renderCatch}
       onEndReached={() => rows.length < catches.length && setPageCount(pageCount + 1)}
-      onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
       ListHeaderComponent={isFiltered ? undefined : CatchLinks}
       ListEmptyComponent={emptyState}
     />

@@ -98,7 +98,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
   const [isMeasuring, setIsMeasuring] = useState(false);
   const title = joinText([
     `${species} logged`,
-    dayCatches.length > 1 && `${dayCatches.length} today`,
+    dayCatches.length > 1 && `${dayCatches.length}\u00a0today`,
   ]);
   const lengthText = lengthIn !== undefined && formatQuantity('fishLength', lengthIn);
   const isKept = disposition === 'kept';

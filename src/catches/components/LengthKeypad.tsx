@@ -11,7 +11,7 @@ import { KeypadKey } from '@/ui/KeypadKey';
 import { HeaderButton } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { filterCatches } from '../catchLog';
-import { sortNewestFirst } from '../catchOrder';
+import { sortNewestFirst } from '../catchTimes';
 
 const PAGE_SIZE = 30;
 /** Puts most inshore fish, 10 to 39 in, on one page. */

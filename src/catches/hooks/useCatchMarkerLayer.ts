@@ -5,10 +5,9 @@ import type { MarkerLayer } from '@/map/hooks/useMarkerGroups';
 import { useRecords } from '@/store/useRecords';
 import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { sortNewestFirst } from '../catchOrder';
 import { openCatch } from '../catchRoutes';
 import { formatCatchSize } from '../catchText';
-import { formatCatchTime, getCatchDate } from '../catchTimes';
+import { formatCatchTime, getCatchDate, sortNewestFirst } from '../catchTimes';
 
 const PERSONAL_BEST_GLYPH = { icon: 'trophy', color: 'personalBests' } as const;
 

@@ -2,7 +2,7 @@ import { MAX_SOLUNAR_RATING } from '@domain/astronomy/solunar';
 import type { Readings } from '@domain/records/catches';
 import type { Catch } from '@domain/records/collections';
 import { getLocationTimeZone } from '@domain/time/timeZones';
-import { sortNewestFirst } from '@/catches/catchOrder';
+import { sortNewestFirst } from '@/catches/catchTimes';
 import { indexCatchConditions } from '@/catches/snapshots/snapshotLookup';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';

@@ -35,7 +35,7 @@ function formatPattern({ label, matchCount, catchCount }: LogPattern): string {
   return `${label}, like ${formatNumber(matchCount)} of your ${formatNumber(catchCount)} fish`;
 }
 
-/** Returns text such as "Rising tide, like 48 of your 73 fish · Major solunar period, dawn". */
+/** Returns a line for each pattern, then one such as "Major solunar period, dawn". */
 export function formatWindowReasons({ hours, patterns }: FishingWindow): string {
   const generalReasons = [
     ...hours.map(({ movingTide }) => movingTide && `${movingTide} tide`),
@@ -43,7 +43,7 @@ export function formatWindowReasons({ hours, patterns }: FishingWindow): string 
     ...hours.map(({ light }) => (light === 'dawn' || light === 'dusk') && light),
   ];
   const generalText = capitalizeText(joinText(generalReasons, ', '));
-  return joinText([...patterns.map(formatPattern), generalText]) || 'Within your limits';
+  return joinText([...patterns.map(formatPattern), generalText], '\n') || 'Within your limits';
 }
 
 /** Returns the word for an hour that cannot be recommended, such as "Gusts". */
