@@ -51,7 +51,7 @@ const pathAliases = Object.fromEntries(
 );
 
 function createBabelTransform(callerOptions) {
-  const caller = { name: 'metro', bundler: 'metro', ...callerOptions };
+  const caller = { name: 'metro', bundler: 'metro', engine: 'hermes', ...callerOptions };
   return ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }];
 }
 
