@@ -32,14 +32,20 @@ const TRANSFORMED_PACKAGES = [
 // Reading a global through Jest's sandbox is slow enough to dominate a numeric loop.
 const INJECTED_GLOBALS = [
   'Array',
+  'Error',
   'Float32Array',
+  'Float64Array',
   'Infinity',
   'JSON',
   'Map',
   'Math',
   'Number',
   'Object',
+  'Reflect',
+  'Set',
+  'String',
   'Uint8Array',
+  'WeakMap',
 ];
 
 // `paths` also lists @neaps/tide-predictor, whose `exports` neither Jest nor tsx can require.
@@ -52,7 +58,8 @@ const pathAliases = Object.fromEntries(
 
 function createBabelTransform(callerOptions) {
   const caller = { name: 'metro', bundler: 'metro', engine: 'hermes', ...callerOptions };
-  return ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }];
+  const babelOptions = { presets: ['expo/internal/babel-preset'], caller };
+  return ['<rootDir>/tests/support/babelTransformer.js', babelOptions];
 }
 
 function createModuleOptions(platform, packageNames) {
@@ -63,29 +70,26 @@ function createModuleOptions(platform, packageNames) {
       '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en',
     },
     sandboxInjectedGlobals: INJECTED_GLOBALS,
+    // Files are compiled as Metro compiles them. The first matching pattern applies.
     transform: {
-      '\\.[jt]sx?$': createBabelTransform({ platform }),
-      '\\.mjs$': createBabelTransform({ platform }),
+      [APP_SOURCE_PATTERN]: createBabelTransform({ supportsReactCompiler: true }),
+      // Babel inlines `platform` for `process.env.EXPO_OS`, which only Expo's packages read.
+      '/node_modules/@?expo.+\\.[jt]sx?$': createBabelTransform({ platform }),
+      '\\.[jt]sx?$': createBabelTransform(),
+      '\\.mjs$': createBabelTransform(),
     },
     transformIgnorePatterns: [`/node_modules/(?!(${packageNames.join('|')}))`],
   };
 }
 
 function createPhoneProject(platform, testMatch) {
-  const packageNames = [...TRANSFORMED_PACKAGES, 'firebase/', '@firebase'];
-  const moduleOptions = createModuleOptions(platform, packageNames);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [EMULATOR_SETUP_FILE, '<rootDir>/tests/support/setUpPhoneTests.ts'],
-    ...moduleOptions,
-    transform: {
-      // The first matching pattern applies. The app's source is compiled as Metro compiles it.
-      [APP_SOURCE_PATTERN]: createBabelTransform({ platform, supportsReactCompiler: true }),
-      ...moduleOptions.transform,
-    },
+    ...createModuleOptions(platform, [...TRANSFORMED_PACKAGES, 'firebase/', '@firebase']),
   };
 }
 

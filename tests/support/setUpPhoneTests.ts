@@ -10,7 +10,7 @@ Error.stackTraceLimit = 8;
 
 // React reads this for each component, and the preset's mock function retains every call.
 // A benchmark has already replaced the mock with the CPU clock.
-if (jest.isMockFunction(performance.now)) performance.now = () => Date.now();
+if (jest.isMockFunction(performance.now)) performance.now = Date.now;
 
 // Queries that wait for the emulators need more than the default of one second.
 configure({ asyncUtilTimeout: 30_000 });
