@@ -36,9 +36,9 @@ function countPhasePoints(timeMs: number): number {
   return PHASE_THRESHOLDS_DAYS.filter((thresholdDays) => distanceDays <= thresholdDays).length;
 }
 
-function hasMajorPeriodAtSunEvent(day: AstronomyQuery): boolean {
+function hasMajorPeriodAtSunEvent(day: AstronomyQuery, periods: SolunarPeriod[]): boolean {
   const sunEvents = calculateSunEvents(day);
-  return calculateSolunarPeriods(day).some(
+  return periods.some(
     (period) =>
       period.kind === 'major' && sunEvents.some(({ timeMs }) => isInRange(timeMs, period)),
   );
@@ -48,8 +48,11 @@ function hasMajorPeriodAtSunEvent(day: AstronomyQuery): boolean {
  * Rates one local day from 1 to 4: up to three points for the nearness of a new or full moon, and
  * one when a major period contains sunrise or sunset.
  */
-export function calculateSolunarRating(day: AstronomyQuery): number {
+export function calculateSolunarRating(
+  day: AstronomyQuery,
+  periods = calculateSolunarPeriods(day),
+): number {
   const phasePoints = countPhasePoints(getMidpointMs(day));
-  const overlapPoints = hasMajorPeriodAtSunEvent(day) ? 1 : 0;
+  const overlapPoints = hasMajorPeriodAtSunEvent(day, periods) ? 1 : 0;
   return Math.min(1 + phasePoints + overlapPoints, MAX_SOLUNAR_RATING);
 }

@@ -101,7 +101,7 @@ describe('30 hours after a download, offline and across the end of a year', () =
     expect(await screen.findByLabelText(/^Waves, \d/)).toBeOnTheScreen();
     expect(await screen.findAllByText(/^High · /)).not.toHaveLength(0);
     expect(await screen.findByLabelText(/^Water, \d/)).toBeOnTheScreen();
-    expect(await screen.findByText(/Surface: [\d.]+ kt/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Surface current: [\d.]+ kt/)).toBeOnTheScreen();
     expect(screen.queryByText('Not available offline')).toBeNull();
   });
 

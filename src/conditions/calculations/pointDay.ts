@@ -6,6 +6,7 @@ import {
   calculateTwilightEvents,
   type AstronomyQuery,
 } from '@domain/astronomy/sunMoonEvents';
+import { isShelteredWater } from '@domain/coastline/exposure';
 import type { Tile } from '@domain/conditions/payloads';
 import type { NearbyStation } from '@domain/conditions/stations';
 import { sampleVelocity } from '@domain/conditions/tileSampling';
@@ -27,12 +28,11 @@ export type PointDay = {
   range: TimeRange;
   timeZone: string;
   point: MarinePoint;
-  almanac: Almanac;
   tideStation?: NearbyStation;
   tide?: TidePrediction;
   currentStation?: NearbyStation;
   tidalCurrent?: CurrentPrediction;
-  /** The tile of the map's Currents layer. */
+  /** The tile of the map's Currents layer. Loaded only if `needsSurfaceCurrent`. */
   currentsTile?: Tile;
 };
 
@@ -41,12 +41,13 @@ const TIDE_HISTORY_MS = 6 * HOUR_MS;
 const TIDE_CURVE_DAY_COUNT = 2;
 
 export function calculateAlmanac(day: AstronomyQuery) {
+  const solunarPeriods = calculateSolunarPeriods(day);
   return {
     events: [...calculateSunMoonEvents(day), ...calculateTwilightEvents(day)],
     nights: calculateNightIntervals(day),
     moon: { name: getMoonPhaseName(day), ...calculateMoonPhase(getMidpointMs(day)) },
-    solunarRating: calculateSolunarRating(day),
-    solunarPeriods: calculateSolunarPeriods(day),
+    solunarRating: calculateSolunarRating(day, solunarPeriods),
+    solunarPeriods,
   };
 }
 
@@ -56,6 +57,11 @@ export function getTideCurveRange(date: LocalDate, time: LocationTime): TimeRang
   const hourStartMs = time.nowMs - (getTimeOfDayMs(time.nowMs, time.timeZone) % HOUR_MS);
   const startMs = hourStartMs - TIDE_HISTORY_MS;
   return { startMs, endMs: startMs + TIDE_CURVE_DAY_COUNT * DAY_MS };
+}
+
+/** The timeline prefers a station's current, and the ocean model has none in sheltered water. */
+export function needsSurfaceCurrent(position: Position, currentStation?: NearbyStation): boolean {
+  return !currentStation && !isShelteredWater(position);
 }
 
 /** Returns undefined in water that the ocean model lacks, and outside its time range. */

@@ -52,9 +52,9 @@ export function formatSky(step: ForecastStep, units: UnitSystem): string {
   return joinText([SKY_NAMES[kind], rainRate], ', ');
 }
 
-/** Returns text such as "2.5 nm" or "13 nm or more". */
+/** Returns text such as "2.5 nm" or "13+ nm". */
 export function formatAirVisibility(visibilityNm: number, units: UnitSystem): string {
   return Math.round(visibilityNm) >= MAX_MODEL_VISIBILITY_NM
-    ? `${formatRoundedQuantity('distance', MAX_MODEL_VISIBILITY_NM, units)} or more`
+    ? formatRoundedQuantity('distance', MAX_MODEL_VISIBILITY_NM, units).replace(/\d+/, '$&+')
     : formatQuantity('distance', visibilityNm, units);
 }

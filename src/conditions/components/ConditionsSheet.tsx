@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isReferenceStation } from '@domain/conditions/stations';
 import type { Position } from '@domain/geo';
@@ -11,7 +11,6 @@ import { useProfile } from '@/store/profile';
 import { Button, IconButton } from '@/ui/Button';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { ScrollBody } from '@/ui/ScrollBody';
-import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
@@ -28,17 +27,10 @@ import { usePointTile } from '../hooks/useMarinePoint';
 import { usePointDay } from '../hooks/usePointDay';
 import { useTimeSelection, type TimeSelection } from '../hooks/useTimeSelection';
 import { useZoneConditions } from '../hooks/useZoneConditions';
-import { CurrentDetails } from './details/CurrentDetails';
-import { ForecastDetails } from './details/ForecastDetails';
-import { MeasurementDetails } from './details/MeasurementDetails';
-import { OfficialForecastDetails } from './details/OfficialForecastDetails';
-import { SunMoonDetails } from './details/SunMoonDetails';
-import { WaterDetails } from './details/WaterDetails';
-import { ReadingsCard } from './summary/ReadingsCard';
+import { DaySections } from './DayConditions';
 import { OutlookSummary } from './summary/OutlookSummary';
-import { TideSection } from './tide/TideSection';
+import { ReadingsCard } from './summary/ReadingsCard';
 import { DayPicker } from './timeline/DayPicker';
-import { DayTimeline } from './timeline/DayTimeline';
 import { CombinedUpdateStatus } from './UpdateStatus';
 
 function TimeBar({ selection, time }: { selection: TimeSelection; time: LocationTime }) {
@@ -121,30 +113,22 @@ export function ConditionsSheet(props: Props) {
   const selection = useTimeSelection(time);
   const { timeMs, date } = selection;
 
-  const { day, sst, surfaceCurrents, requests } = usePointDay(position, date, time, tideStationId);
+  const { day, sst, requests } = usePointDay(position, date, time, tideStationId);
   const { tideStation } = day;
   const isLand = day.point.surface === 'land';
   const zoneConditions = useZoneConditions(position, time);
-  const depth = useDepth(isLand ? undefined : position);
-  const water = {
-    sst,
-    sstForecast: usePointTile('sstForecast', position),
-    chlorophyll: usePointTile('chlorophyll', position),
-    clarity: usePointTile('clarity', position),
-  };
+  const depth = useDepth(isLand || depthFt !== undefined ? undefined : position);
+  const sstForecast = usePointTile('sstForecast', position);
+  const chlorophyll = usePointTile('chlorophyll', position);
+  const clarity = usePointTile('clarity', position);
   const buoys = useConditions(isLand ? undefined : getBuoysKey(position));
   const hasGauge = tideStation && isReferenceStation(tideStation);
   const gauge = useConditions(
     hasGauge ? { type: 'waterLevel', stationId: tideStation.id } : undefined,
   );
 
-  const { reports } = zoneConditions;
-  const getOutlook = useMemo(
-    () => createOutlookLookup(day.position, day.point, reports, limits),
-    [day.position, day.point, reports, limits],
-  );
+  const getOutlook = createOutlookLookup(day.position, day.point, zoneConditions.reports, limits);
   const depthText = depthFt === undefined ? depth.text : formatQuantity('depth', depthFt);
-  const hasZoneForecast = date >= time.today && !(isLand && !zoneConditions.zone);
 
   return (
     <Sheet
@@ -164,13 +148,19 @@ export function ConditionsSheet(props: Props) {
             zoneConditions={zoneConditions}
             onEditLimits={props.onEditLimits}
           />
-          <ReadingsCard day={day} timeMs={timeMs} time={time} water={water} />
+          <ReadingsCard
+            day={day}
+            timeMs={timeMs}
+            time={time}
+            sstEntry={sst.entry}
+            sstForecastTile={sstForecast.entry?.payload}
+          />
           <CombinedUpdateStatus
             nowMs={time.nowMs}
             requests={{
               ...requests,
               advisories: zoneConditions.request,
-              water: combineRequests(...Object.values(water)),
+              water: combineRequests(sst, sstForecast, chlorophyll, clarity),
               depth: depth.request,
               buoys,
               'tide gauge': gauge,
@@ -179,44 +169,24 @@ export function ConditionsSheet(props: Props) {
         </View>
         {props.renderActions?.(selection)}
         <DeferredSections day={day}>
-          <View style={styles.group}>
-            <DayPicker
-              date={date}
-              time={time}
-              getOutlook={getOutlook}
-              onChange={selection.selectDate}
-            />
-            <DayTimeline day={day} timeMs={timeMs} time={time} onChange={selection.selectTime} />
-          </View>
-          <TideSection day={day} time={time} hasCurve onStationChange={props.onTideStationChange} />
-          <Section>
-            {hasZoneForecast && (
-              <OfficialForecastDetails
-                zoneConditions={zoneConditions}
-                timeMs={timeMs}
-                time={time}
-              />
-            )}
-            <ForecastDetails day={day} forecast={requests.forecast} nowMs={time.nowMs} />
-            {!isLand && <WaterDetails day={day} timeMs={timeMs} time={time} water={water} />}
-            {!isLand && (
-              <CurrentDetails
-                day={day}
-                timeMs={timeMs}
-                time={time}
-                surfaceCurrents={surfaceCurrents}
-              />
-            )}
-            <SunMoonDetails day={day} time={time} />
-            {!isLand && date === time.today && (
-              <MeasurementDetails
-                day={day}
-                nowMs={time.nowMs}
-                buoys={buoys}
-                waterLevel={gauge.entry?.payload}
-              />
-            )}
-          </Section>
+          <DayPicker
+            date={date}
+            time={time}
+            getOutlook={getOutlook}
+            onChange={selection.selectDate}
+          />
+          <DaySections
+            day={day}
+            timeMs={timeMs}
+            time={time}
+            forecast={requests.forecast}
+            zoneConditions={zoneConditions}
+            water={{ sst, sstForecast, chlorophyll, clarity }}
+            buoys={buoys}
+            waterLevel={gauge.entry?.payload}
+            onTimeChange={selection.selectTime}
+            onTideStationChange={props.onTideStationChange}
+          />
           {props.children}
         </DeferredSections>
       </ScrollBody>
@@ -233,7 +203,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: MIN_TARGET_SIZE / 2,
   },
-  body: { paddingTop: 8, gap: 16 },
-  sections: { gap: 16 },
+  body: { paddingTop: 8, gap: 12 },
+  sections: { gap: 12 },
   group: { gap: 8 },
 });

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { Position } from '@domain/geo';
 import { getLocalDate } from '@domain/time/localDates';
 import { getLocationTimeZone } from '@domain/time/timeZones';
@@ -8,6 +7,6 @@ import type { LocationTime } from '../calculations/locationTime';
 export function useLocationTime({ lat, lon }: Position): LocationTime {
   const phoneTimeZone = usePhoneTimeZone();
   const nowMs = useCorrectedNow();
-  const timeZone = useMemo(() => getLocationTimeZone({ lat, lon }), [lat, lon]);
+  const timeZone = getLocationTimeZone({ lat, lon });
   return { nowMs, today: getLocalDate(nowMs, timeZone), timeZone, phoneTimeZone };
 }

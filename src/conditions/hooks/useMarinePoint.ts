@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { TileLayer } from '@domain/conditions/keys';
 import type { Tile } from '@domain/conditions/payloads';
 import { getTileKey } from '@domain/conditions/tileGrid';
@@ -7,7 +6,7 @@ import { combineRequests, type ConditionsRequest } from '../cache/conditionsStat
 import { useConditions, type ConditionsResult } from '../cache/useConditions';
 import { createMarinePoint, type MarinePoint } from '../calculations/marinePoint';
 
-type MarinePointData = {
+type MarinePointResult = {
   point: MarinePoint;
   /** The wave and weather models. */
   forecast: ConditionsRequest;
@@ -15,21 +14,19 @@ type MarinePointData = {
 };
 
 /** Loads the detail tile of `layer` that contains `position`. */
-export function usePointTile(layer: TileLayer, position: Position): ConditionsResult<Tile> {
-  return useConditions(getTileKey(layer, 'detail', position));
+export function usePointTile(layer: TileLayer, position?: Position): ConditionsResult<Tile> {
+  return useConditions(position && getTileKey(layer, 'detail', position));
 }
 
-export function useMarinePoint({ lat, lon }: Position): MarinePointData {
-  const waves = usePointTile('waves', { lat, lon });
-  const weather = usePointTile('weather', { lat, lon });
-  const sst = usePointTile('sst', { lat, lon });
-
-  const wavesTile = waves.entry?.payload;
-  const weatherTile = weather.entry?.payload;
-  const sstTile = sst.entry?.payload;
-  const point = useMemo(
-    () => createMarinePoint({ lat, lon }, { wavesTile, weatherTile, sstTile }),
-    [lat, lon, wavesTile, weatherTile, sstTile],
-  );
+export function useMarinePoint({ lat, lon }: Position): MarinePointResult {
+  const position = { lat, lon };
+  const waves = usePointTile('waves', position);
+  const weather = usePointTile('weather', position);
+  const sst = usePointTile('sst', position);
+  const point = createMarinePoint(position, {
+    wavesTile: waves.entry?.payload,
+    weatherTile: weather.entry?.payload,
+    sstTile: sst.entry?.payload,
+  });
   return { point, forecast: combineRequests(waves, weather), sst };
 }

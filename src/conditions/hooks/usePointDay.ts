@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { Station } from '@domain/conditions/stations';
 import type { Position } from '@domain/geo';
 import { getDayRange, type LocalDate } from '@domain/time/localDates';
@@ -8,7 +7,7 @@ import { useConditionsSet } from '../cache/useConditions';
 import { createCurrentPrediction } from '../calculations/currents';
 import type { LocationTime } from '../calculations/locationTime';
 import { selectCurrentStation } from '../calculations/nearbyStations';
-import { calculateAlmanac, getTideCurveRange, type PointDay } from '../calculations/pointDay';
+import { getTideCurveRange, needsSurfaceCurrent, type PointDay } from '../calculations/pointDay';
 import { listCurrentKeys, listTideKeys } from '../calculations/requiredKeys';
 import { createTidePrediction } from '../calculations/tides';
 import { useMarinePoint, usePointTile } from './useMarinePoint';
@@ -17,25 +16,16 @@ import { useTideStation } from './useTideStation';
 function useTide(station: Station | undefined, { startMs, endMs }: TimeRange) {
   const request = useConditionsSet(station ? listTideKeys(station, { startMs, endMs }) : []);
   const { getEntry } = request;
-  const tide = useMemo(
-    () => station && createTidePrediction(station, { startMs, endMs }, getEntry),
-    [station, startMs, endMs, getEntry],
-  );
-  return { tide, request };
+  return { tide: station && createTidePrediction(station, { startMs, endMs }, getEntry), request };
 }
 
-function useTidalCurrent(position: Position, range: TimeRange) {
-  const currentStation = useMemo(() => selectCurrentStation(position), [position]);
-  const request = useConditionsSet(currentStation ? listCurrentKeys(currentStation, range) : []);
+function useTidalCurrent(station: Station | undefined, range: TimeRange) {
+  const request = useConditionsSet(station ? listCurrentKeys(station, range) : []);
   const { getEntry } = request;
-  const tidalCurrent = useMemo(
-    () => currentStation && createCurrentPrediction(currentStation, range, getEntry),
-    [currentStation, range, getEntry],
-  );
-  return { currentStation, tidalCurrent, request };
+  return { tidalCurrent: station && createCurrentPrediction(station, range, getEntry), request };
 }
 
-/** `day` keeps its identity until its data changes. `requests` is keyed by the name that users see. */
+/** `requests` is keyed by the name that users see. */
 export function usePointDay(
   { lat, lon }: Position,
   date: LocalDate,
@@ -43,53 +33,36 @@ export function usePointDay(
   tideStationId?: string,
 ) {
   const { timeZone } = time;
-  const position = useMemo(() => ({ lat, lon }), [lat, lon]);
-  const range = useMemo(() => getDayRange(date, timeZone), [date, timeZone]);
-  const almanac = useMemo(() => calculateAlmanac({ ...position, ...range }), [position, range]);
-
+  const position = { lat, lon };
+  const range = getDayRange(date, timeZone);
   const { point, forecast, sst } = useMarinePoint(position);
+
   const tideStation = useTideStation(position, tideStationId);
   const curveRange = getTideCurveRange(date, time);
-  const { tide, request: tideRequest } = useTide(tideStation, {
+  const { tide, request: tides } = useTide(tideStation, {
     startMs: Math.min(range.startMs, curveRange.startMs),
     endMs: curveRange.endMs,
   });
-  const {
+
+  const currentStation = selectCurrentStation(position);
+  const { tidalCurrent, request: tidalCurrents } = useTidalCurrent(currentStation, range);
+  const surfaceCurrents = usePointTile(
+    'currents',
+    needsSurfaceCurrent(position, currentStation) ? position : undefined,
+  );
+
+  const day: PointDay = {
+    position,
+    date,
+    range,
+    timeZone,
+    point,
+    tideStation,
+    tide,
     currentStation,
     tidalCurrent,
-    request: stationRequest,
-  } = useTidalCurrent(position, range);
-  const surfaceCurrents = usePointTile('currents', position);
-  const currentsTile = surfaceCurrents.entry?.payload;
-
-  const day = useMemo(
-    (): PointDay => ({
-      position,
-      date,
-      range,
-      timeZone,
-      point,
-      almanac,
-      tideStation,
-      tide,
-      currentStation,
-      tidalCurrent,
-      currentsTile,
-    }),
-    [
-      position,
-      date,
-      range,
-      timeZone,
-      point,
-      almanac,
-      tideStation,
-      tide,
-      currentStation,
-      tidalCurrent,
-      currentsTile,
-    ],
-  );
-  const currents = combineRequests(stationRequest, surfaceCurrents);
-  return { day, sst, surfaceCurrents, requests: { forecast, tides: tideRequest, currents } };
+    currentsTile: surfaceCurrents.entry?.payload,
+  };
+  const currents = combineRequests(tidalCurrents, surfaceCurrents);
+  return { day, sst, requests: { forecast, tides, currents } };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { HOUR_MS } from '@domain/durations';
 import {
   getInstantMs,
@@ -40,23 +40,16 @@ export function useTimeSelection({ nowMs, today, timeZone }: LocationTime): Time
   const timeMs = selectedMs ?? nowMs;
   const isNow = selectedMs === null;
 
-  const selectTime = useCallback(
-    (newTimeMs: number | null) => {
-      setSelectedMs(newTimeMs);
-      updateLayerState(store, {
-        ...PRESENT_TIME,
-        selectedTimeMs: findSliderTimeMs(newTimeMs, nowMs),
-      });
-    },
-    [store, nowMs],
-  );
+  function selectTime(newTimeMs: number | null) {
+    setSelectedMs(newTimeMs);
+    const selectedTimeMs = findSliderTimeMs(newTimeMs, nowMs);
+    updateLayerState(store, { ...PRESENT_TIME, selectedTimeMs });
+  }
 
-  const timeOfDayMs = isNow ? DEFAULT_TIME_OF_DAY_MS : getTimeOfDayMs(timeMs, timeZone);
-  const selectDate = useCallback(
-    (date: LocalDate) =>
-      selectTime(date === today ? null : getInstantMs(date, timeOfDayMs, timeZone)),
-    [selectTime, today, timeOfDayMs, timeZone],
-  );
+  function selectDate(date: LocalDate) {
+    const timeOfDayMs = isNow ? DEFAULT_TIME_OF_DAY_MS : getTimeOfDayMs(timeMs, timeZone);
+    selectTime(date === today ? null : getInstantMs(date, timeOfDayMs, timeZone));
+  }
 
   return { timeMs, date: getLocalDate(timeMs, timeZone), isNow, selectTime, selectDate };
 }

@@ -1,7 +1,6 @@
-import { useMemo } from 'react';
 import type { MarineForecast, MarineZone } from '@domain/conditions/payloads';
 import type { Position } from '@domain/geo';
-import { findZones, listMatchedZones, type ZoneMatch } from '@domain/zones/findZones';
+import { findZones, listMatchedZones } from '@domain/zones/findZones';
 import { getZoneCellKey } from '@domain/zones/zoneCells';
 import { combineRequests, combineStatuses, type ConditionsRequest } from '../cache/conditionsState';
 import { useConditions, useConditionsSet, type ConditionsResult } from '../cache/useConditions';
@@ -27,45 +26,42 @@ export type ZoneConditions = {
   request: ConditionsRequest;
 };
 
+const getListKey = ({ zoneId }: MarineZone) => ({ type: 'advisories', zoneId }) as const;
+const getForecastKey = ({ zoneId }: MarineZone) => ({ type: 'marineForecast', zoneId }) as const;
+
 function useZoneMatch({ lat, lon }: Position) {
-  const { entry, status, retry } = useConditions(getZoneCellKey({ lat, lon }));
+  const cellKey = getZoneCellKey({ lat, lon });
+  const { entry, status, retry } = useConditions(cellKey);
   const cell = entry?.payload;
-  const exactMatch = useMemo(() => findZones({ lat, lon }, () => cell), [lat, lon, cell]);
 
   // An offline area of release 1.0 has no polygons, but the zone at each multiple of 0.1°.
+  const isExact = !cellKey || cell !== undefined;
   const tenths = { latTenths: Math.round(lat * 10), lonTenths: Math.round(lon * 10) };
-  const lookup = useConditions(exactMatch ? undefined : { type: 'marineZone', ...tenths });
-  const savedZone = lookup.entry?.payload;
-  const match = useMemo((): ZoneMatch | undefined => {
-    return savedZone ? { zone: savedZone, isNearby: true, neighbors: [] } : exactMatch;
-  }, [exactMatch, savedZone]);
+  const savedZone = useConditions(isExact ? undefined : { type: 'marineZone', ...tenths }).entry
+    ?.payload;
 
+  const match = savedZone
+    ? { zone: savedZone, isNearby: true, neighbors: [] }
+    : findZones({ lat, lon }, () => cell);
+  const zones = match ? listMatchedZones(match) : [];
   // Zones rarely change, so outdated polygons are as good as fresh ones and their age is not shown.
   const request: ConditionsRequest = { states: [], status: cell ? 'ready' : status, retry };
-  return { match, isExact: exactMatch !== undefined, request };
+  return { match, zones, isExact, request };
 }
 
 /** Finds the marine zone at `position` and its neighbors, and loads their official texts. */
-export function useZoneConditions(
-  position: Position,
-  { nowMs, timeZone }: LocationTime,
-): ZoneConditions {
-  const { match, isExact, request: zoneRequest } = useZoneMatch(position);
-  const zones = useMemo(() => (match ? listMatchedZones(match) : []), [match]);
-  const lists = useConditionsSet(zones.map(({ zoneId }) => ({ type: 'advisories', zoneId })));
-  const forecasts = useConditionsSet(
-    zones.map(({ zoneId }) => ({ type: 'marineForecast', zoneId })),
-  );
-
-  const reports = useMemo(
-    () =>
-      zones.map((zone, index) => {
-        const listEntry = lists.states[index]?.entry;
-        const forecastEntry = forecasts.states[index]?.entry;
-        return { zone, ...createAdvisoryReport(listEntry, forecastEntry, { nowMs, timeZone }) };
-      }),
-    [zones, lists, forecasts, nowMs, timeZone],
-  );
+export function useZoneConditions(position: Position, time: LocationTime): ZoneConditions {
+  const { match, zones, isExact, request: zoneRequest } = useZoneMatch(position);
+  const lists = useConditionsSet(zones.map(getListKey));
+  const forecasts = useConditionsSet(zones.map(getForecastKey));
+  const { getEntry: getList } = lists;
+  const { getEntry: getForecast } = forecasts;
+  const reports = zones.map((zone) => ({
+    zone,
+    ...createAdvisoryReport(getList(getListKey(zone)), getForecast(getForecastKey(zone)), time),
+  }));
+  const areAdvisoriesKnown =
+    isExact && zones.length > 0 && reports.every(({ isComplete }) => isComplete);
 
   const states = forecasts.states.slice(0, 1);
   const forecastRequest = { states, status: combineStatuses(states), retry: forecasts.retry };
@@ -73,8 +69,7 @@ export function useZoneConditions(
     zone: match?.zone,
     isNearby: match?.isNearby ?? false,
     reports,
-    areAdvisoriesKnown:
-      isExact && zones.length > 0 && reports.every(({ isComplete }) => isComplete),
+    areAdvisoriesKnown,
     advisories: lists,
     forecast: { ...combineRequests(zoneRequest, forecastRequest), entry: states[0]?.entry },
     request: combineRequests(zoneRequest, lists, forecasts),

@@ -16,5 +16,5 @@ test('a metric rain rate is in millimeters', () => {
 });
 
 test("the model's maximum visibility is a lower bound", () => {
-  expect(formatAirVisibility(13, 'imperial')).toBe('13 nm or more');
+  expect(formatAirVisibility(13, 'imperial')).toBe('13+ nm');
 });

@@ -5,6 +5,7 @@ import { restartDevice } from '@dev/devices/fakeDevice';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { createMemoizedProviders } from '@dev/fakes/memoizedProviders';
 import { COVERAGE_TEXT } from '@domain/conditions/coverage';
+import { getCacheId } from '@domain/conditions/keys';
 import { findStation } from '@domain/conditions/stations';
 import { HOUR_MS } from '@domain/durations';
 import { getZoneCellKey } from '@domain/zones/zoneCells';
@@ -82,12 +83,13 @@ beforeAll(async () => {
   calmDevice = await createDevice(createForecastProviders());
 });
 
-function StatefulSheet({ position }) {
+function StatefulSheet({ position, depthFt }) {
   const [stationId, setStationId] = useState();
   return (
     <ConditionsSheet
       title="Conditions"
       position={position}
+      depthFt={depthFt}
       tideStationId={stationId}
       onTideStationChange={setStationId}
     />
@@ -298,7 +300,7 @@ describe('the selected time', () => {
     expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '10:00 pm' });
     expect(screen.getByLabelText('Wind: W 12 kt, gusts 12')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Waves: 2.5 ft/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Light, solunar: Dark')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Fish activity 4 of 4: Dark')).toBeOnTheScreen();
   });
 
   test('the end of a drag selects its time, and the nearest step on the map', async () => {
@@ -398,11 +400,42 @@ describe('the ocean model', () => {
     expect(screen.getByLabelText('Surface current: 1.2 kt toward E')).toBeOnTheScreen();
   });
 
-  test('has neither value after its end', async () => {
+  test('has no water temperature after its end', async () => {
     await selectDate('2027-01-14');
 
     expect(screen.getByLabelText('Water, not available, no forecast')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Currents: Forecast ends /)).toBeOnTheScreen();
+  });
+
+  test('says when its current ends', async () => {
+    await selectDate('2027-01-14');
+    expandDetails('Currents');
+
+    expect(await screen.findByText(/^Forecast ends /)).toBeOnTheScreen();
+  });
+});
+
+describe('the first download', () => {
+  async function listDownloadedIds(element) {
+    const device = await createDevice();
+    const readDocument = jest.spyOn(device.services.remoteConditions, 'readDocument');
+    await renderOnDevice(device, element);
+    return readDocument.mock.calls.map(([key]) => getCacheId(key)).join();
+  }
+
+  test('omits the surface current and the coarse depths beside a current station', async () => {
+    const cacheIds = await listDownloadedIds(<StatefulSheet position={OFF_TAMPA_BAY} />);
+
+    expect(cacheIds).toContain('depth_fine');
+    expect(cacheIds).not.toMatch(/tile_currents|depth_coarse/);
+  });
+
+  test('has no depth tile for a spot with its own depth', async () => {
+    const cacheIds = await listDownloadedIds(
+      <StatefulSheet position={OFF_TAMPA_BAY} depthFt={12} />,
+    );
+
+    expect(screen.getByText(/ W · 12 ft$/)).toBeOnTheScreen();
+    expect(cacheIds).not.toContain('depth_');
   });
 });
 
@@ -538,6 +571,7 @@ describe('details', () => {
     ['Official marine forecast', /^Tonight$/],
     ['Water', /^Clarity · About \d+ ft$/],
     ['Currents', /^Peak (flood|ebb) · /],
+    ['Currents', /^Surface current · [\d.]+ kt toward/],
     ['Sun and moon', /^Sunrise 7:2\d am$/],
     ['Buoys and tide gauge', /^Waves \d+\.\d ft/],
   ])('"%s" expands to %s', async (title, expectedText) => {
@@ -546,7 +580,7 @@ describe('details', () => {
 
     expandDetails(title);
 
-    expect(screen.getAllByText(expectedText)).not.toHaveLength(0);
+    expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
   });
 
   test('a solunar period that crosses midnight has its true times on both days', async () => {
@@ -576,7 +610,7 @@ describe('a failed source', () => {
   test('leaves the other sections intact', async () => {
     await renderSheet(OFF_TAMPA_BAY, await createDevice({ tile: rejectFetch }));
 
-    expect(screen.getByText('Couldn’t update forecast, currents, water')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t update forecast, water')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^48-hour tide curve/)).toBeOnTheScreen();
     expect(screen.queryByText('No marine data at this point')).toBeNull();
   });
@@ -744,7 +778,7 @@ describe('DayConditions', () => {
     await renderOnDevice(sampleDevice, element);
 
     expect(listExtremeTitles()).not.toHaveLength(0);
-    expect(screen.getByLabelText(/^Light, solunar: /)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Fish activity \d of 4: /)).toBeOnTheScreen();
     expect(screen.queryAllByLabelText(/^Wind: /)).toHaveLength(expectedRowCount);
   });
 });

@@ -1,23 +1,18 @@
-import type { Tile } from '@domain/conditions/payloads';
-import { joinText } from '@domain/text/joinText';
 import { isInRange } from '@domain/time/timeRange';
 import { formatTime } from '@domain/time/timeText';
 import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
-import type { ConditionsState } from '../../cache/conditionsState';
 import { formatSource, formatCurrent } from '../../calculations/conditionsText';
 import { calculateCurrentState } from '../../calculations/currents';
 import type { LocationTime } from '../../calculations/locationTime';
 import { sampleSurfaceCurrent, type PointDay } from '../../calculations/pointDay';
+import { usePointTile } from '../../hooks/useMarinePoint';
 import { DetailsRow, formatModelGap } from './DetailsRow';
 
-type Props = {
-  day: PointDay;
-  timeMs: number;
-  time: LocationTime;
-  surfaceCurrents: ConditionsState<Tile>;
-};
+type Props = { day: PointDay; timeMs: number; time: LocationTime };
+
+const NO_EVENTS_TEXT = 'Weak and variable';
 
 const EVENT_NAMES = { flood: 'Peak flood', ebb: 'Peak ebb', slack: 'Slack' };
 
@@ -32,7 +27,7 @@ function StationRows({ day: { currentStation, tidalCurrent, range, timeZone } }:
       <Row title={currentStation.name} subtitle={`NOAA tidal current station · ${distance} away`}>
         {tidalCurrent.isComputed && <Badge label="Computed" />}
       </Row>
-      {events.length === 0 && <Row title="Weak and variable" titleColor="secondaryText" />}
+      {events.length === 0 && <Row title={NO_EVENTS_TEXT} titleColor="secondaryText" />}
       {events.map(({ kind, timeMs, speedKt, towardDeg }) => (
         <Row
           key={`${kind}${timeMs}`}
@@ -44,28 +39,40 @@ function StationRows({ day: { currentStation, tidalCurrent, range, timeZone } }:
   );
 }
 
+/** Loads its own tile, because `day` has it only where the timeline shows it. */
+function SurfaceCurrentRow({ day, timeMs, time }: Props) {
+  const { units } = useUnits();
+  const request = usePointTile('currents', day.position);
+  const current = sampleSurfaceCurrent({ ...day, currentsTile: request.entry?.payload }, timeMs);
+  return (
+    <Row
+      title={`Surface current · ${formatCurrent(current ?? {}, units)}`}
+      subtitle={
+        current
+          ? `Ocean model forecast, without the tide\n${formatSource(request.entry, 'issued', time.nowMs)}`
+          : formatModelGap(request, timeMs, time)
+      }
+    />
+  );
+}
+
 /** The tidal current of the nearest station, and the current that the map's layer colors. */
 export function CurrentDetails(props: Props) {
-  const { day, timeMs, time, surfaceCurrents } = props;
+  const { day, timeMs } = props;
   const { units } = useUnits();
-  const tidalState = day.tidalCurrent && calculateCurrentState(day.tidalCurrent.events, timeMs);
-  const surfaceCurrent = sampleSurfaceCurrent(day, timeMs);
-  const surfaceText = formatCurrent(surfaceCurrent ?? {}, units);
-  const surfaceNote = surfaceCurrent
-    ? `Ocean model forecast, without the tide\n${formatSource(surfaceCurrents.entry, 'issued', time.nowMs)}`
-    : formatModelGap(surfaceCurrents, timeMs, time);
-  const readings = joinText(
-    [
-      tidalState && `Tidal: ${formatCurrent(tidalState, units)}`,
-      surfaceCurrent && `Surface: ${surfaceText}`,
-    ],
-    '\n',
-  );
+  const current = day.tidalCurrent
+    ? calculateCurrentState(day.tidalCurrent.events, timeMs)
+    : sampleSurfaceCurrent(day, timeMs);
+  const emptyText = day.tidalCurrent ? NO_EVENTS_TEXT : 'No station nearby';
 
   return (
-    <DetailsRow icon="swap-horizontal" title="Currents" summary={readings || surfaceNote}>
+    <DetailsRow
+      icon="swap-horizontal"
+      title="Currents"
+      summary={current ? formatCurrent(current, units) : emptyText}
+    >
       <StationRows {...props} />
-      <Row title={`Surface current · ${surfaceText}`} subtitle={surfaceNote} />
+      <SurfaceCurrentRow {...props} />
     </DetailsRow>
   );
 }

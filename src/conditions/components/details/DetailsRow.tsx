@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Tile } from '@domain/conditions/payloads';
 import { joinText, type OptionalText } from '@domain/text/joinText';
 import { formatDateTime } from '@domain/time/timeText';
-import { Icon, IconDisc, type IconName } from '@/ui/Icon';
+import { Icon, type IconName } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { SCREEN_MARGIN, useTheme } from '@/ui/theme';
+import { MIN_TARGET_SIZE, SCREEN_MARGIN, useTheme } from '@/ui/theme';
 import type { ConditionsState, ConditionsStatus } from '../../cache/conditionsState';
 import type { LocationTime } from '../../calculations/locationTime';
 
@@ -61,7 +61,7 @@ export function DetailsRow({ icon, title, summary, notes = [], children }: Props
           pressed && { backgroundColor: colors.pressed },
         ]}
       >
-        <IconDisc name={icon} />
+        <Icon name={icon} size={22} color="action" />
         <View style={styles.texts}>
           <Text variant="rowTitle">{title}</Text>
           {!isExpanded && !!summary && (
@@ -84,14 +84,22 @@ export function DetailsRow({ icon, title, summary, notes = [], children }: Props
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 52,
+    minHeight: MIN_TARGET_SIZE,
     paddingLeft: SCREEN_MARGIN,
     paddingRight: 10,
     paddingVertical: 8,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 10,
   },
-  texts: { flex: 1 },
+  // A summary that does not fit beside the title goes under it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   notes: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
 });

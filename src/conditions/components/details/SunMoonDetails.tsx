@@ -3,11 +3,12 @@ import type { MoonPhaseName } from '@domain/astronomy/moonPhase';
 import { MAX_SOLUNAR_RATING, type SolunarPeriod } from '@domain/astronomy/solunar';
 import { joinText } from '@domain/text/joinText';
 import { formatNumber } from '@domain/text/numberText';
+import type { LocalDate } from '@domain/time/localDates';
 import { formatTime } from '@domain/time/timeText';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
-import type { PointDay } from '../../calculations/pointDay';
+import type { Almanac } from '../../calculations/pointDay';
 import { DetailsRow } from './DetailsRow';
 
 const MOON_ICONS: Record<MoonPhaseName, IconName> = {
@@ -40,21 +41,22 @@ function RatingIcons({ rating }: { rating: number }) {
   );
 }
 
-export function SunMoonDetails({ day, time }: { day: PointDay; time: LocationTime }) {
-  const { events, moon, solunarRating, solunarPeriods } = day.almanac;
-  const ratingText = `${solunarRating} of ${MAX_SOLUNAR_RATING}`;
+type Props = { almanac: Almanac; date: LocalDate; time: LocationTime };
+
+export function SunMoonDetails({ almanac, date, time }: Props) {
+  const { events, moon, solunarRating, solunarPeriods } = almanac;
 
   function formatEvent(kind: keyof typeof EVENT_NAMES): string {
     const name = EVENT_NAMES[kind];
     const times = events
       .filter((event) => event.kind === kind)
-      .map((event) => formatTime(event.timeMs, day.timeZone));
+      .map((event) => formatTime(event.timeMs, time.timeZone));
     return times.length > 0 ? `${name} ${times.join(' and ')}` : `No ${name.toLowerCase()}`;
   }
 
   // A period that spans midnight is listed on both days, with the weekday of its other end.
   function formatPeriods(kind: SolunarPeriod['kind']): string {
-    const formatEnd = (timeMs: number) => formatWeekdayTime(timeMs, { ...time, today: day.date });
+    const formatEnd = (timeMs: number) => formatWeekdayTime(timeMs, { ...time, today: date });
     const lines = solunarPeriods
       .filter((period) => period.kind === kind)
       .map(({ startMs, endMs }) => `${formatEnd(startMs)} – ${formatEnd(endMs)}`);
@@ -65,11 +67,11 @@ export function SunMoonDetails({ day, time }: { day: PointDay; time: LocationTim
     <DetailsRow
       icon="theme-light-dark"
       title="Sun and moon"
-      summary={`${moon.name} · Fish activity ${ratingText}`}
+      summary={moon.name}
       notes={['Solunar times and rating are a guide only']}
     >
       <Row
-        title={`Fish activity · ${ratingText}`}
+        title={`Fish activity · ${solunarRating} of ${MAX_SOLUNAR_RATING}`}
         trailing={<RatingIcons rating={solunarRating} />}
       />
       <Row title="Major periods" subtitle={formatPeriods('major')} />

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { OCEAN_MODEL_SOURCE } from '@domain/conditions/payloads';
+import { OCEAN_MODEL_SOURCE, type Tile } from '@domain/conditions/payloads';
 import { joinText, type OptionalText } from '@domain/text/joinText';
 import { formatNumber, MISSING_VALUE } from '@domain/text/numberText';
 import { formatAge } from '@domain/time/timeText';
@@ -8,6 +8,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN, type ThemeColor } from '@/ui/theme';
+import type { ConditionsEntry } from '../../cache/conditionsState';
 import {
   formatDirection,
   formatGusts,
@@ -20,11 +21,16 @@ import type { PointDay } from '../../calculations/pointDay';
 import { formatAirVisibility, formatSky } from '../../calculations/sky';
 import { sampleSstForecastF } from '../../calculations/sstForecast';
 import { calculateTideState, formatTideSource } from '../../calculations/tides';
-import type { WaterTiles } from '../details/WaterDetails';
 import { DirectionArrow } from '../DirectionArrow';
 import { getLimitColor } from '../severityColors';
 
-type Props = { day: PointDay; timeMs: number; time: LocationTime; water: WaterTiles };
+type Props = {
+  day: PointDay;
+  timeMs: number;
+  time: LocationTime;
+  sstEntry?: ConditionsEntry;
+  sstForecastTile?: Tile;
+};
 
 type ReadingProps = {
   label: string;
@@ -35,6 +41,7 @@ type ReadingProps = {
   detail?: OptionalText;
   fromDeg?: number;
   color?: ThemeColor;
+  detailColor?: ThemeColor;
 };
 
 function formatSpokenReading({ label, qualifier, value, unit, detail }: ReadingProps): string {
@@ -43,7 +50,7 @@ function formatSpokenReading({ label, qualifier, value, unit, detail }: ReadingP
 }
 
 function LargeReading(props: ReadingProps) {
-  const { label, qualifier, value, unit, detail, fromDeg, color } = props;
+  const { label, qualifier, value, unit, detail, fromDeg, color, detailColor } = props;
   return (
     <View accessible aria-label={formatSpokenReading(props)} style={styles.largeReading}>
       <Text variant="caption">
@@ -61,7 +68,11 @@ function LargeReading(props: ReadingProps) {
           </View>
         )}
       </View>
-      {!!detail && <Text variant="caption">{detail}</Text>}
+      {!!detail && (
+        <Text variant="caption" color={detailColor}>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }
@@ -80,21 +91,19 @@ function SmallReading(props: ReadingProps) {
 }
 
 /** The latest image stands for the whole of today, but for no other day. */
-function WaterReading({ day, timeMs, time, water: { sst, sstForecast } }: Props) {
+function WaterReading({ day, timeMs, time, sstEntry, sstForecastTile }: Props) {
   const { formatQuantity } = useUnits();
-  if (!day.point.sst || !sst.entry) return <SmallReading label="Water" value={MISSING_VALUE} />;
+  if (!day.point.sst || !sstEntry) return <SmallReading label="Water" value={MISSING_VALUE} />;
 
   const forecastF =
-    timeMs > time.nowMs
-      ? sampleSstForecastF(day.point, sstForecast.entry?.payload, timeMs)
-      : undefined;
+    timeMs > time.nowMs ? sampleSstForecastF(day.point, sstForecastTile, timeMs) : undefined;
   if (forecastF === undefined && day.date === time.today) {
-    const isModel = sst.entry.source === OCEAN_MODEL_SOURCE;
+    const isModel = sstEntry.source === OCEAN_MODEL_SOURCE;
     return (
       <SmallReading
         label="Water"
         value={formatQuantity('temperature', sampleSstF(day.point))}
-        detail={joinText([isModel && 'model', formatAge(sst.entry.issuedAt, time.nowMs)], ', ')}
+        detail={joinText([isModel && 'model', formatAge(sstEntry.issuedAt, time.nowMs)], ', ')}
       />
     );
   }
@@ -132,6 +141,7 @@ export function ReadingsCard(props: Props) {
             detail={formatGusts(step.gustKt, units)}
             fromDeg={step.windFromDeg}
             color={getLimitColor(step.windKt, limits.maxWindKt)}
+            detailColor={getLimitColor(step.gustKt, limits.maxGustKt)}
           />
           {!point.isSheltered && (
             <LargeReading

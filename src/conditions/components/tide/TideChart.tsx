@@ -1,4 +1,3 @@
-import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateNightIntervals } from '@domain/astronomy/daylight';
 import type { Station } from '@domain/conditions/stations';
@@ -12,10 +11,10 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import type { LocationTime } from '../../calculations/locationTime';
 import { calculateTideSeries, type TidePoint, type TidePrediction } from '../../calculations/tides';
 
-type Props = { station: Station; prediction: TidePrediction; time: LocationTime } & TimeRange;
+type Props = { station: Station; prediction: TidePrediction; range: TimeRange; time: LocationTime };
 
 const TICK_INTERVAL_MS = 12 * HOUR_MS;
-const CHART_HEIGHT = 156;
+const CHART_HEIGHT = 144;
 
 /** Labels midnight with the weekday, and other ticks with the hour. */
 function listTimeTicks({ startMs, endMs }: TimeRange, timeZone: string) {
@@ -32,24 +31,11 @@ function listTimeTicks({ startMs, endMs }: TimeRange, timeZone: string) {
   return ticks;
 }
 
-/** `startMs` is on a local hour. */
-export const TideChart = memo(function TideChart({
-  station,
-  prediction,
-  startMs,
-  endMs,
-  time,
-}: Props) {
+/** `range` starts on a local hour. */
+export function TideChart({ station, prediction, range, time: { timeZone, nowMs } }: Props) {
   const { units, formatQuantity, formatQuantityParts } = useUnits();
-  const { timeZone, nowMs } = time;
-  const { points, nights, ticks } = useMemo(() => {
-    const range = { startMs, endMs };
-    return {
-      points: calculateTideSeries(prediction, range),
-      nights: calculateNightIntervals({ ...station, ...range }),
-      ticks: listTimeTicks(range, timeZone),
-    };
-  }, [station, prediction, startMs, endMs, timeZone]);
+  const points = calculateTideSeries(prediction, range);
+  const nights = calculateNightIntervals({ ...station, ...range });
 
   const convertToChartPoint = ({ timeMs, heightFt }: TidePoint) => ({
     x: timeMs,
@@ -61,7 +47,7 @@ export const TideChart = memo(function TideChart({
       <LineChart
         accessibilityLabel={`48-hour tide curve for ${station.name}`}
         series={[{ points: points.map(convertToChartPoint), isFilled: true }]}
-        xTicks={ticks}
+        xTicks={listTimeTicks(range, timeZone)}
         includesZero
         bands={nights.map((night) => ({ startX: night.startMs, endX: night.endMs }))}
         markers={prediction.extremes.map((extreme) => ({
@@ -77,8 +63,8 @@ export const TideChart = memo(function TideChart({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  chart: { paddingHorizontal: 8, paddingVertical: 4 },
+  chart: { paddingHorizontal: 8, paddingVertical: 2 },
 });

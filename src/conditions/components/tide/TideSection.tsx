@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { TideExtreme } from '@domain/conditions/payloads';
 import { isInRange } from '@domain/time/timeRange';
+import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
@@ -57,39 +58,53 @@ export function TideSection({ day, time, hasCurve, onStationChange }: Props) {
   const extremes = listShownExtremes(day, time);
 
   return (
-    <Section title="Tides">
-      <TideStationRow
-        position={position}
-        station={station}
-        prediction={tide}
-        onStationChange={onStationChange}
-      />
-      {station && !tide && <Row title="No predictions for this date" titleColor="secondaryText" />}
-      {station && tide && hasCurve && (
-        <TideChart
-          station={station}
-          prediction={tide}
-          {...getTideCurveRange(date, time)}
-          time={time}
-        />
-      )}
-      {extremes.length > 0 && (
-        <View style={styles.extremes}>
-          {extremes.map((extreme) => (
-            <ExtremeLine
-              key={`${extreme.kind}${extreme.timeMs}`}
-              extreme={extreme}
-              time={{ ...time, today: date }}
-            />
-          ))}
-        </View>
-      )}
-    </Section>
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <Text role="heading" variant="headline">
+          Tides
+        </Text>
+        {(tide?.isComputed || tide?.isEstimated) && (
+          <Badge label={tide.isComputed ? 'Computed' : 'Estimated curve'} />
+        )}
+      </View>
+      <Section>
+        <TideStationRow position={position} station={station} onStationChange={onStationChange} />
+        {station && !tide && (
+          <Row title="No predictions for this date" titleColor="secondaryText" />
+        )}
+        {station && tide && hasCurve && (
+          <TideChart
+            station={station}
+            prediction={tide}
+            range={getTideCurveRange(date, time)}
+            time={time}
+          />
+        )}
+        {extremes.length > 0 && (
+          <View style={styles.extremes}>
+            {extremes.map((extreme) => (
+              <ExtremeLine
+                key={`${extreme.kind}${extreme.timeMs}`}
+                extreme={extreme}
+                time={{ ...time, today: date }}
+              />
+            ))}
+          </View>
+        )}
+      </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  extremes: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10, gap: 6 },
+  section: { gap: 6 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: 4,
+  },
+  extremes: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8, gap: 3 },
   extreme: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   extremeTime: { flex: 1 },
 });

@@ -1,40 +1,24 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
 import { calculateBearingDeg, type Position } from '@domain/geo';
 import { joinText } from '@domain/text/joinText';
 import { formatCompassPoint } from '@domain/units';
-import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { OptionPicker } from '@/ui/OptionPicker';
 import { Row } from '@/ui/Row';
 import { TIDE_STATION_RADIUS_NM } from '../../calculations/nearbyStations';
-import type { TidePrediction } from '../../calculations/tides';
 
 type Props = {
   position: Position;
   station?: NearbyStation;
-  prediction?: TidePrediction;
   /** Lets the user choose another station. */
   onStationChange?(stationId: string): void;
 };
 
-function getBadgeLabel(prediction?: TidePrediction): string | undefined {
-  if (prediction?.isComputed) return 'Computed';
-  return prediction?.isEstimated ? 'Estimated curve' : undefined;
-}
-
-export function TideStationRow({
-  position: { lat, lon },
-  station,
-  prediction,
-  onStationChange,
-}: Props) {
+export function TideStationRow({ position: { lat, lon }, station, onStationChange }: Props) {
   const { formatQuantity } = useUnits();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const stations = useMemo(
-    () => findNearbyStations('tide', { lat, lon }, TIDE_STATION_RADIUS_NM),
-    [lat, lon],
-  );
+  const stations = findNearbyStations('tide', { lat, lon }, TIDE_STATION_RADIUS_NM);
   const canChoose = onStationChange !== undefined && stations.length > 0;
   const openPicker = canChoose ? () => setIsPickerOpen(true) : undefined;
 
@@ -44,7 +28,6 @@ export function TideStationRow({
   }
 
   const subtitle = station && `${formatOffset(station)} · Heights above MLLW`;
-  const badgeLabel = getBadgeLabel(prediction);
 
   return (
     <>
@@ -52,12 +35,10 @@ export function TideStationRow({
         <Row
           title={station.name}
           subtitle={subtitle}
-          accessibilityLabel={joinText(['Tide station', station.name, subtitle, badgeLabel], ', ')}
+          accessibilityLabel={joinText(['Tide station', station.name, subtitle], ', ')}
           hasChevron={canChoose}
           onPress={openPicker}
-        >
-          {badgeLabel !== undefined && <Badge label={badgeLabel} />}
-        </Row>
+        />
       ) : (
         // The coastline draws tidal lakes as land, so an inland point can still have a tide.
         <Row

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinText } from '@domain/text/joinText';
 import type { LocalDate } from '@domain/time/localDates';
@@ -124,7 +124,7 @@ type Props = {
 };
 
 /** The forecast's days with their highest wind and waves, and a calendar for any other date. */
-export const DayPicker = memo(function DayPicker({ date, time, getOutlook, onChange }: Props) {
+export function DayPicker({ date, time, getOutlook, onChange }: Props) {
   const playHaptic = useHaptics();
   const outlooks = useMemo(() => listDayOutlooks(getOutlook, time), [getOutlook, time]);
 
@@ -134,7 +134,7 @@ export const DayPicker = memo(function DayPicker({ date, time, getOutlook, onCha
   }
 
   return (
-    <>
+    <View style={styles.picker}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <Text role="heading" variant="headline">
@@ -155,16 +155,17 @@ export const DayPicker = memo(function DayPicker({ date, time, getOutlook, onCha
           />
         ))}
       </View>
-    </>
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
+  picker: { gap: 6 },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, gap: 8 },
   titles: { flex: 1 },
   // Eight 44-point targets need part of the screen's margins.
   days: { flexDirection: 'row', marginHorizontal: -12 },
-  day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: CARD_RADIUS },
+  day: { flex: 1, alignItems: 'center', paddingVertical: 4, borderRadius: CARD_RADIUS },
   bars: {
     width: 32,
     height: MAX_BAR_HEIGHT,

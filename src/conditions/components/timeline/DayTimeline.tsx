@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
@@ -22,7 +22,7 @@ import { Text } from '@/ui/Text';
 import { CARD_RADIUS, SCREEN_MARGIN, useTheme } from '@/ui/theme';
 import { listStepTimesMs } from '../../calculations/forecast';
 import type { LocationTime } from '../../calculations/locationTime';
-import type { PointDay } from '../../calculations/pointDay';
+import type { Almanac, PointDay } from '../../calculations/pointDay';
 import { DirectionArrow } from '../DirectionArrow';
 import {
   listTimelineRows,
@@ -34,7 +34,11 @@ import {
 const SELECTION_STEP_MS = 30 * MINUTE_MS;
 const LABEL_HEIGHT = 18;
 const LABEL_BOX_WIDTH = 96;
+/** A label can extend this far into the card's padding. */
+const MAX_LABEL_OVERFLOW = 10;
 const CURSOR_LABEL_WIDTH = 72;
+/** From the center of the cursor's label to that of an hour's label beside it. */
+const MIN_HOUR_LABEL_DISTANCE = 52;
 const CURSOR_WIDTH = 2;
 const CURSOR_OVERFLOW = 2;
 const MIN_BAR_HEIGHT = 2;
@@ -50,10 +54,9 @@ function snapTime(timeMs: number, { startMs, endMs }: TimeRange, nowMs: number):
   return snappedMs === floorToMultiple(nowMs, SELECTION_STEP_MS) ? null : snappedMs;
 }
 
-function PlotLabel({ label, axis }: { label: TimelineLabel; axis: Axis }) {
-  const { timeMs, text, icon, towardDeg, color = 'secondaryText', isBelow } = label;
-  // A label can extend into the card's padding, but not past its edge.
-  const inset = estimateLabelWidth(text ?? '') / 2 - SCREEN_MARGIN;
+function PlotLabel(props: TimelineLabel & { axis: Axis }) {
+  const { timeMs, text, icon, towardDeg, color = 'secondaryText', isBelow, axis } = props;
+  const inset = estimateLabelWidth(text ?? '') / 2 - MAX_LABEL_OVERFLOW;
   const left = clampNumber(axis.scaleX(timeMs), inset, axis.width - inset) - LABEL_BOX_WIDTH / 2;
   return (
     <View style={[styles.label, { left }, isBelow && styles.lowerLabel]}>
@@ -70,8 +73,8 @@ function PlotLabel({ label, axis }: { label: TimelineLabel; axis: Axis }) {
 
 type PlotProps = { row: TimelineRow; nights: TimeRange[]; axis: Axis };
 
-/** Memoized, so that a drag redraws only the cursor and the readings. */
-const RowPlot = memo(function RowPlot({ row, nights, axis }: PlotProps) {
+/** Has no cursor, so that a drag does not redraw it. */
+function RowPlot({ row, nights, axis }: PlotProps) {
   const theme = useTheme();
   const { width, scaleX } = axis;
   const { bars = [], curve, labels, referenceValue, minFullScale } = row;
@@ -126,25 +129,84 @@ const RowPlot = memo(function RowPlot({ row, nights, axis }: PlotProps) {
         )}
       </Svg>
       {labels.map((label) => (
-        <PlotLabel key={label.timeMs} label={label} axis={axis} />
+        <PlotLabel key={label.timeMs} {...label} axis={axis} />
       ))}
     </>
   );
-});
+}
 
-const HourLabels = memo(function HourLabels({ day, axis }: { day: PointDay; axis: Axis }) {
+type CursorProps = { cursorMs: number; axis: Axis };
+
+function RowView({ row, nights, axis, cursorMs }: PlotProps & CursorProps) {
+  const { colors } = useTheme();
+  const reading = row.formatReading(cursorMs);
+  const cursorAppearance = {
+    left: axis.scaleX(cursorMs),
+    height: row.plotHeight + 2 * CURSOR_OVERFLOW,
+    backgroundColor: colors.text,
+  };
   return (
-    <View style={styles.hours}>
-      {listStepTimesMs(day.range).map((timeMs) => {
-        const text = formatHour(timeMs, day.timeZone).replace(' ', '');
-        return <PlotLabel key={timeMs} label={{ timeMs, text }} axis={axis} />;
-      })}
+    <View accessible aria-label={`${row.title}: ${reading}`}>
+      <View style={styles.rowHeader}>
+        <Text variant="caption" numberOfLines={1} style={styles.rowTitle}>
+          {row.title}
+        </Text>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          align="right"
+          style={styles.reading}
+        >
+          {reading}
+        </Text>
+      </View>
+      <View>
+        <RowPlot row={row} nights={nights} axis={axis} />
+        <View style={[styles.cursor, cursorAppearance]} />
+      </View>
     </View>
   );
-});
+}
+
+/** The hours, with the cursor's label in place of those that it would cover. */
+function TimeAxis({
+  day,
+  axis,
+  cursorMs,
+  cursorText,
+}: CursorProps & { day: PointDay; cursorText: string }) {
+  const { colors } = useTheme();
+  const halfWidth = CURSOR_LABEL_WIDTH / 2;
+  const inset = halfWidth - MAX_LABEL_OVERFLOW;
+  const labelX = clampNumber(axis.scaleX(cursorMs), inset, axis.width - inset);
+  const hoursMs = listStepTimesMs(day.range).filter(
+    (timeMs) => Math.abs(axis.scaleX(timeMs) - labelX) >= MIN_HOUR_LABEL_DISTANCE,
+  );
+  return (
+    <>
+      {hoursMs.map((timeMs) => (
+        <PlotLabel
+          key={timeMs}
+          timeMs={timeMs}
+          text={formatHour(timeMs, day.timeZone).replace(' ', '')}
+          axis={axis}
+        />
+      ))}
+      <View
+        style={[styles.cursorLabel, { left: labelX - halfWidth, backgroundColor: colors.text }]}
+      >
+        <Text variant="axis" color="grouped" allowFontScaling={false} style={styles.cursorText}>
+          {cursorText}
+        </Text>
+      </View>
+    </>
+  );
+}
 
 type Props = {
   day: PointDay;
+  almanac: Almanac;
   timeMs: number;
   time: LocationTime;
   /** Called after a tap or a drag. Null is the present. */
@@ -152,38 +214,27 @@ type Props = {
 };
 
 /** Aligns the day's quantities on one axis, and reads them all at the cursor. */
-export const DayTimeline = memo(function DayTimeline({
-  day,
-  timeMs,
-  time: { nowMs, today },
-  onChange,
-}: Props) {
+export function DayTimeline({ day, almanac, timeMs, time: { nowMs, today }, onChange }: Props) {
   const { colors } = useTheme();
   const { units } = useUnits();
   const limits = useProfile();
-  const { range } = day;
-  const rows = useMemo(() => listTimelineRows(day, limits, units), [day, limits, units]);
   const { width, onLayout } = useChartWidth();
-  const axis = useMemo(
-    () => ({ width, scaleX: createScale({ min: range.startMs, max: range.endMs }, 0, width) }),
-    [range, width],
-  );
+  const { range } = day;
 
-  const findTimeAt = useCallback(
-    (x: number) => snapTime(interpolateLinear(range.startMs, range.endMs, x / width), range, nowMs),
-    [range, width, nowMs],
-  );
-  const onSelect = useCallback((x: number) => onChange(findTimeAt(x)), [onChange, findTimeAt]);
+  const findTimeAt = (x: number) =>
+    snapTime(interpolateLinear(range.startMs, range.endMs, x / width), range, nowMs);
   // The rest of the screen follows on release, or its changing height would move the timeline.
-  const { gesture, touchX } = useScrubGesture({ testId: 'timeline-scrub', onSelect });
+  const { gesture, touchX } = useScrubGesture({
+    testId: 'timeline-scrub',
+    onSelect: (x) => onChange(findTimeAt(x)),
+  });
   const cursorMs = touchX === null ? timeMs : (findTimeAt(touchX) ?? nowMs);
-  const cursorX = axis.scaleX(cursorMs);
   const cursorText = cursorMs === nowMs ? 'Now' : formatTime(cursorMs, day.timeZone);
-  const cursorLabelLeft = clampNumber(
-    cursorX - CURSOR_LABEL_WIDTH / 2,
-    0,
-    width - CURSOR_LABEL_WIDTH,
+  const rows = useMemo(
+    () => listTimelineRows({ day, almanac, limits, units }),
+    [day, almanac, limits, units],
   );
+  const axis = { width, scaleX: createScale({ min: range.startMs, max: range.endMs }, 0, width) };
 
   function stepCursor({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     onChange(snapTime(timeMs + (actionName === 'increment' ? HOUR_MS : -HOUR_MS), range, nowMs));
@@ -200,72 +251,36 @@ export const DayTimeline = memo(function DayTimeline({
             aria-valuetext={cursorText}
             accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
             onAccessibilityAction={stepCursor}
+            style={styles.timeAxis}
           >
-            <View
-              style={[styles.cursorLabel, { left: cursorLabelLeft, backgroundColor: colors.text }]}
-            >
-              <Text
-                variant="axis"
-                color="grouped"
-                allowFontScaling={false}
-                style={styles.cursorText}
-              >
-                {cursorText}
-              </Text>
-            </View>
-            <HourLabels day={day} axis={axis} />
+            <TimeAxis day={day} axis={axis} cursorMs={cursorMs} cursorText={cursorText} />
           </View>
-          {rows.map((row) => {
-            const reading = row.formatReading(cursorMs);
-            return (
-              <View key={row.title} accessible aria-label={`${row.title}: ${reading}`}>
-                <View style={styles.rowHeader}>
-                  <Text variant="caption" numberOfLines={1} style={styles.rowTitle}>
-                    {row.title}
-                  </Text>
-                  <Text
-                    variant="label"
-                    numberOfLines={1}
-                    adjustsFontSizeToFit
-                    align="right"
-                    style={styles.reading}
-                  >
-                    {reading}
-                  </Text>
-                </View>
-                <View>
-                  <RowPlot row={row} nights={day.almanac.nights} axis={axis} />
-                  <View
-                    style={[
-                      styles.cursor,
-                      {
-                        left: cursorX,
-                        height: row.plotHeight + 2 * CURSOR_OVERFLOW,
-                        backgroundColor: colors.text,
-                      },
-                    ]}
-                  />
-                </View>
-              </View>
-            );
-          })}
+          {rows.map((row) => (
+            <RowView
+              key={row.title}
+              row={row}
+              nights={almanac.nights}
+              axis={axis}
+              cursorMs={cursorMs}
+            />
+          ))}
         </View>
       </GestureDetector>
       <Text variant="axis">Drag to read any time. Red is over your limits.</Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: {
     borderRadius: CARD_RADIUS,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 10,
-    gap: 6,
+    paddingVertical: 8,
+    gap: 4,
   },
-  rows: { gap: 6 },
-  hours: { height: LABEL_HEIGHT, marginTop: 2 },
-  rowHeader: { flexDirection: 'row', alignItems: 'baseline', gap: 8, paddingBottom: 2 },
+  rows: { gap: 4 },
+  timeAxis: { justifyContent: 'center' },
+  rowHeader: { flexDirection: 'row', alignItems: 'baseline', gap: 8, paddingBottom: 1 },
   rowTitle: { maxWidth: '50%' },
   reading: { flex: 1 },
   label: {

@@ -1,3 +1,4 @@
+import { MAX_SOLUNAR_RATING } from '@domain/astronomy/solunar';
 import { HOUR_MS, MINUTE_MS } from '@domain/durations';
 import { joinText } from '@domain/text/joinText';
 import { MISSING_VALUE } from '@domain/text/numberText';
@@ -51,10 +52,9 @@ export type TimelineRow = {
   formatReading(timeMs: number): string;
 };
 
-type RowInput = {
-  day: PointDay;
-  limits: Limits;
-  units: UnitSystem;
+type TimelineInput = { day: PointDay; almanac: Almanac; limits: Limits; units: UnitSystem };
+
+type RowInput = TimelineInput & {
   /** The forecast at the middle of each hour. */
   hours: ForecastStep[];
   /** The forecast at each of the model's 3-hour steps. */
@@ -158,7 +158,7 @@ function createWaveRow({ day: { point }, limits, units, hours, steps }: RowInput
   };
 }
 
-function createSkyRow({ day, units, hours, steps }: RowInput): TimelineRow {
+function createSkyRow({ day, almanac, units, hours, steps }: RowInput): TimelineRow {
   return {
     title: 'Sky',
     plotHeight: 12,
@@ -172,7 +172,7 @@ function createSkyRow({ day, units, hours, steps }: RowInput): TimelineRow {
       const kind = classifySky(step);
       if (!kind) return [];
       const { day: dayIcon, night: nightIcon = dayIcon, color } = SKY_ICONS[kind];
-      const icon = isNight(day.almanac, step.timeMs) ? nightIcon : dayIcon;
+      const icon = isNight(almanac, step.timeMs) ? nightIcon : dayIcon;
       return { timeMs: step.timeMs, icon, color };
     }),
     formatReading: (timeMs) => formatSky(sampleForecast(day.point, timeMs), units),
@@ -255,9 +255,9 @@ function formatLight(almanac: Almanac, timeMs: number): string {
   return isInRange(timeMs, { startMs: dawnMs, endMs: duskMs }) ? 'Twilight' : 'Dark';
 }
 
-function createLightRow({ day: { almanac, timeZone } }: RowInput): TimelineRow {
+function createLightRow({ day: { timeZone }, almanac }: RowInput): TimelineRow {
   return {
-    title: 'Light, solunar',
+    title: `Fish activity ${almanac.solunarRating} of ${MAX_SOLUNAR_RATING}`,
     plotHeight: 12,
     minFullScale: 2,
     bars: almanac.solunarPeriods.map((period) => ({
@@ -290,13 +290,14 @@ function finishForecastRow(row: TimelineRow, { startMs }: TimeRange): TimelineRo
 }
 
 /** Omits the rows that have no value on `day`. */
-export function listTimelineRows(day: PointDay, limits: Limits, units: UnitSystem): TimelineRow[] {
+export function listTimelineRows({ day, almanac, limits, units }: TimelineInput): TimelineRow[] {
   const sampleTimes = (timesMs: number[]) =>
     timesMs.map((timeMs) => sampleForecast(day.point, timeMs));
   const hours = sampleTimes(
     listTimesMs({ ...day.range, startMs: day.range.startMs + HOUR_MS / 2 }, HOUR_MS),
   );
-  const input = { day, limits, units, hours, steps: sampleTimes(listStepTimesMs(day.range)) };
+  const steps = sampleTimes(listStepTimesMs(day.range));
+  const input = { day, almanac, limits, units, hours, steps };
   return [
     finishForecastRow(createWindRow(input), day.range),
     finishForecastRow(createWaveRow(input), day.range),
