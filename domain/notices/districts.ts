@@ -111,3 +111,8 @@ function hasOverlap(first: Bounds, second: Bounds): boolean {
 export function listDistrictIdsInBounds(bounds: Bounds): DistrictId[] {
   return DISTRICT_IDS.filter((id) => DISTRICTS[id].areas.some((area) => hasOverlap(area, bounds)));
 }
+
+/** The page has the broadcasts of every sector of the district. */
+export function getBroadcastSearchUrl(districtId: DistrictId): string {
+  return `https://www.navcen.uscg.gov/broadcast-notice-to-mariners-search?district=${districtId}`;
+}

@@ -60,6 +60,11 @@ export type DistrictNotices = {
   omittedCount: number;
 };
 
+/** A feed supplies the URL, so any scheme other than https is treated as no page. */
+export function getPageUrl({ url }: Notice): string | undefined {
+  return url !== undefined && /^https:\/\/\S+$/.test(url) ? url : undefined;
+}
+
 function isExpired({ expiresAt }: Notice, nowMs: number): boolean {
   return expiresAt !== undefined && expiresAt <= nowMs;
 }

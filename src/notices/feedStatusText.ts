@@ -20,9 +20,9 @@ const SOURCE_NAMES: Record<NoticeSource, string> = {
 };
 
 const STATUS_LABELS: Partial<Record<ConditionsStatus, string>> = {
-  loading: 'Refreshing',
+  loading: 'Refreshing…',
   offline: 'Offline',
-  failed: 'Couldn’t refresh',
+  failed: 'Couldn’t update',
 };
 
 const listFetchTimes = (feeds: StoredFeed[]) => feeds.flatMap(({ fetchedAt }) => fetchedAt ?? []);

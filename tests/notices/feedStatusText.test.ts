@@ -17,7 +17,7 @@ test('a failed refresh is stated beside the age', () => {
   const content = buildDistrictNotices([LOCAL_FEED]);
 
   expect(formatUpdateStatus('failed', content, NOW_MS + HOUR_MS)).toBe(
-    'Couldn’t refresh · Updated 1 h ago',
+    'Couldn’t update · Updated 1 h ago',
   );
 });
 

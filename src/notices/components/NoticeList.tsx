@@ -1,22 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateDistanceNm, type Position } from '@domain/geo';
-import type { Notice, NoticeKind } from '@domain/notices/notice';
+import { getPageUrl, type Notice, type NoticeKind } from '@domain/notices/notice';
 import { joinText } from '@domain/text/joinText';
-import { formatAge } from '@domain/time/timeText';
+import { formatAge, formatDateTime } from '@domain/time/timeText';
+import { CoordinatesRow } from '@/map/components/CoordinatesRow';
 import { useServices } from '@/services/ServicesContext';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { useOpenWebPage } from '@/ui/hooks/useAction';
+import { usePhoneTimeZone } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
 import type { IconName } from '@/ui/Icon';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
+import { ScrollBody } from '@/ui/ScrollBody';
+import { Section } from '@/ui/Section';
+import { ModalSheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { SCREEN_MARGIN } from '@/ui/theme';
-import { COAST_GUARD_NOTICES_URL, getPageUrl } from '../noticeLinks';
-import { NoticeSheet } from './NoticeSheet';
 
+const COAST_GUARD_NOTICES_URL = 'https://www.navcen.uscg.gov/msi';
 const MAX_SUMMARY_LENGTH = 200;
 
 const KIND_ICONS: Record<NoticeKind, IconName> = {
@@ -73,6 +77,52 @@ function NoticeRow({ notice, nowMs, origin, onPress, onLongPress }: RowProps) {
         {text.slice(0, MAX_SUMMARY_LENGTH).replace(/\s+/g, ' ')}
       </Text>
     </Row>
+  );
+}
+
+type SheetProps = { notice: Notice; nowMs: number; onClose(): void };
+
+/** The stored full text of a notice. */
+function NoticeSheet({ notice, nowMs, onClose }: SheetProps) {
+  const timeZone = usePhoneTimeZone();
+  const { formatQuantity } = useUnits();
+  const openWebPage = useOpenWebPage();
+  const { title, text, source, reference, publishedAt, position, radiusNm } = notice;
+  const pageUrl = getPageUrl(notice);
+
+  return (
+    <ModalSheet
+      title={source === 'broadcast' ? 'Broadcast Notice' : 'Local Notice'}
+      subtitle={reference}
+      onClose={onClose}
+    >
+      <ScrollBody>
+        <Section variant="padded">
+          <Text role="heading" variant="headline">
+            {title}
+          </Text>
+          <Text selectable>{text || 'This notice has no text.'}</Text>
+        </Section>
+        <Section>
+          {publishedAt !== undefined && (
+            <Row
+              title={source === 'broadcast' ? 'Issued' : 'Last revised'}
+              value={formatDateTime(publishedAt, timeZone, nowMs)}
+            />
+          )}
+          {position && <CoordinatesRow position={position} />}
+          {!!radiusNm && (
+            <Row title="Extent from this position" value={formatQuantity('distance', radiusNm)} />
+          )}
+        </Section>
+        <Button
+          variant="secondary"
+          icon="open-in-new"
+          label={pageUrl ? 'Open Official Page' : 'Coast Guard Website'}
+          onPress={() => openWebPage(pageUrl ?? COAST_GUARD_NOTICES_URL)}
+        />
+      </ScrollBody>
+    </ModalSheet>
   );
 }
 

@@ -1,4 +1,4 @@
-import { listActiveNotices } from '@domain/notices/notice';
+import { getPageUrl, listActiveNotices } from '@domain/notices/notice';
 import { buildNotice, buildStoredFeed } from '@tests/support/notices';
 
 const NOW_MS = 5000;
@@ -51,4 +51,18 @@ test('a notice that is reissued after its cancellation is listed', () => {
   expect(
     listActiveIds(buildFeed({ id: 'a', reference: REFERENCE, publishedAt: 3 }), cancellingFeed),
   ).toEqual(['a']);
+});
+
+test('an https link is the page of a notice', () => {
+  expect(getPageUrl(buildNotice({ url: 'https://example.com/a' }))).toBe('https://example.com/a');
+});
+
+test.each([
+  undefined,
+  '',
+  'http://example.com',
+  'tel:5550100',
+  'saltmark://open?next=https://example.com',
+])('the link %j is no page', (url) => {
+  expect(getPageUrl(buildNotice({ url }))).toBeUndefined();
 });
