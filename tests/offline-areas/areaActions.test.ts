@@ -14,7 +14,7 @@ test.each([
   expect(suggestAreaName(bounds, [])).toEqual(expectedName);
 });
 
-test('a name that is taken gets the next number', () => {
+test('an existing name gets the next number', () => {
   const areas = [{ name: 'Tampa Bay' }, { name: 'Tampa Bay 2' }];
   expect(suggestAreaName(TAMPA_BAY, areas)).toBe('Tampa Bay 3');
 });

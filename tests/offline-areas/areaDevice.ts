@@ -1,5 +1,7 @@
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { createMemoizedProviders } from '@dev/fakes/memoizedProviders';
+import { createFixedProvider } from '@tests/support/fixedProviders';
+import { createTile } from '@tests/support/tiles';
 
 export const START_MS = Date.parse('2027-07-09T15:00Z');
 
@@ -21,4 +23,19 @@ export function createAreaDevice(timeMs = START_MS, providers = {}) {
     timeMs,
     providers: { tideExtremes: fetchTides, tideCurve: fetchTides, ...providers },
   });
+}
+
+/** For tests that only download: its grids have one cell and its stations no predictions. */
+export async function createDownloadDevice() {
+  const tile = createTile({ sstF: [[[70]]] });
+  const providers = {
+    // A later issue time gives the tile a new version.
+    tile: async () => ({ source: '', issuedAt: device.services.clock.getTimeMs(), payload: tile }),
+    depth: createFixedProvider(createTile({ depthFt: [[[60]]] })),
+    tideExtremes: createFixedProvider([]),
+    tideCurve: createFixedProvider({ startMs: 0, stepMs: 1, heightsFt: [] }),
+    currentEvents: createFixedProvider([]),
+  };
+  const device = await signUpInMemory({ timeMs: START_MS, providers });
+  return device;
 }

@@ -7,11 +7,9 @@ import {
   pressDialogButton,
   renderApp,
 } from '@tests/support/renderApp';
-import { updateLayerSelection } from '@/home/layers/layerSelection';
 import { createRegion } from '@/map/regions';
 import { createArea } from '@/offline-areas/areaActions';
-import { recordTraffic } from '../../benchmarks/support/traffic';
-import { createAreaDevice, HUDSON_CANYON } from './areaDevice';
+import { createDownloadDevice, HUDSON_CANYON } from './areaDevice';
 
 const AREA_NAME = 'Near Jersey Shore';
 
@@ -24,9 +22,7 @@ async function frameRegion(lonSpan) {
 
 async function renderListWithArea() {
   await createArea(device.store, HUDSON_CANYON);
-  await renderApp(device);
-  await pressButton('Menu');
-  await pressButton(/Offline Areas/);
+  await renderApp(device, '/offline-areas');
 }
 
 async function openSavedArea() {
@@ -36,9 +32,7 @@ async function openSavedArea() {
 }
 
 beforeEach(async () => {
-  device = await createAreaDevice();
-  recordTraffic(device);
-  await updateLayerSelection(device.store, { oceanLayer: null });
+  device = await createDownloadDevice();
 });
 
 describe('framing', () => {

@@ -55,7 +55,7 @@ function getIconProps(isDownloading: boolean, warning?: string): Partial<RowProp
     : { icon: 'check', iconColor: 'success' };
 }
 
-export function AreaRow({ area, title = area.name }: { area: OfflineArea; title?: string }) {
+export function AreaRow({ area, title }: { area: OfflineArea; title?: string }) {
   const nowMs = useCorrectedNow();
   const { status, button } = useAreaDownload(area);
   const isDownloading = status === 'downloading';
@@ -65,7 +65,7 @@ export function AreaRow({ area, title = area.name }: { area: OfflineArea; title?
   return (
     <Row
       {...getIconProps(isDownloading, warning)}
-      title={title}
+      title={title ?? area.name}
       subtitle={formatAreaSummary(area, status, nowMs)}
       trailing={<IconButton {...button} label={`${button.label}: ${area.name}`} />}
       onPress={() => router.navigate(`/offline-areas/detail?id=${area.id}`)}

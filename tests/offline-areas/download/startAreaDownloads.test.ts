@@ -13,7 +13,7 @@ import { startAreaDownloads } from '@/offline-areas/download/startAreaDownloads'
 import { getAreas } from '@/offline-areas/offlineAreas';
 import { RemoteError } from '@/services/RemoteError';
 import { closeSession } from '@/store/session';
-import { createAreaDevice, HUDSON_CANYON, START_MS } from '../areaDevice';
+import { createDownloadDevice, HUDSON_CANYON, START_MS } from '../areaDevice';
 
 const OFF_MANASQUAN = { south: 40.02, west: -74.04, north: 40.3, east: -73.6 };
 const OVERLAPPING_AREA = { south: 40.1, west: -73.8, north: 40.4, east: -73.4 };
@@ -67,7 +67,7 @@ async function receiveRequest(keys) {
 }
 
 beforeEach(async () => {
-  device = await createAreaDevice();
+  device = await createDownloadDevice();
   jest.useFakeTimers();
   server = { statuses: {}, requestedKeys: [], error: undefined };
   const { remoteConditions } = device.services;
