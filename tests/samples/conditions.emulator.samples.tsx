@@ -67,7 +67,7 @@ async function openRecordedGrid(recording, position = recording.position) {
 }
 
 async function expandDetails(title) {
-  fireEvent.press(await screen.findByLabelText(new RegExp(`^${title}:`)));
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${title}(:|$)`)));
 }
 
 async function findShownNumber(pattern) {

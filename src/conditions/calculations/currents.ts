@@ -13,10 +13,7 @@ export type CurrentPrediction = {
   isComputed: boolean;
 };
 
-type CurrentState = Omit<CurrentEvent, 'timeMs'> & {
-  nextSlack?: CurrentEvent;
-  nextPeak?: CurrentEvent;
-};
+type CurrentState = Omit<CurrentEvent, 'timeMs'>;
 
 const MAX_SLACK_SPEED_KT = 0.1;
 
@@ -69,7 +66,5 @@ export function calculateCurrentState(
     kind,
     speedKt,
     towardDeg: [segment.previous, segment.next].find((event) => event.kind === kind)?.towardDeg,
-    nextSlack: events.find((event) => event.timeMs > timeMs && event.kind === 'slack'),
-    nextPeak: events.find((event) => event.timeMs > timeMs && event.kind !== 'slack'),
   };
 }

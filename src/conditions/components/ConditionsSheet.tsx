@@ -79,10 +79,13 @@ function TimeBar({ selection, time }: { selection: TimeSelection; time: Location
  * Any other change is immediate, or the timeline's cursor would jump back at the end of a drag.
  */
 function DeferredSections({ day, children }: { day: PointDay; children: ReactNode }) {
-  const isPending = useDeferredValue<PointDay | null>(day, null) !== day;
+  const shownDay = useDeferredValue<PointDay | null>(day, null);
+  const isPending = shownDay !== day;
   const deferredChildren = useDeferredValue(children, <LoadingState />);
+  // A drag along the previous date's timeline would select that date again.
+  const pointerEvents = shownDay?.date === day.date ? 'auto' : 'none';
   return (
-    <View aria-busy={isPending} style={styles.sections}>
+    <View aria-busy={isPending} style={[styles.sections, { pointerEvents }]}>
       {isPending ? deferredChildren : children}
     </View>
   );

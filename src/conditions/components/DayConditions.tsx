@@ -13,6 +13,7 @@ import { usePointDay } from '../hooks/usePointDay';
 import { DEFAULT_TIME_OF_DAY_MS } from '../hooks/useTimeSelection';
 import type { ZoneConditions } from '../hooks/useZoneConditions';
 import { CurrentDetails } from './details/CurrentDetails';
+import { DetailsTabs } from './details/DetailsTabs';
 import { ForecastDetails } from './details/ForecastDetails';
 import { MeasurementDetails } from './details/MeasurementDetails';
 import { OfficialForecastDetails } from './details/OfficialForecastDetails';
@@ -35,12 +36,13 @@ type SectionsProps = {
   onTideStationChange(stationId: string): void;
 };
 
-/** The timeline, the tides and every row of details, for `ConditionsSheet`. */
+/** The timeline, the tides and all details, for `ConditionsSheet`. */
 export function DaySections(props: SectionsProps) {
   const { day, timeMs, time, forecast, zoneConditions, water, buoys, waterLevel } = props;
   const almanac = calculateAlmanac({ ...day.position, ...day.range });
   const isLand = day.point.surface === 'land';
   const hasZoneForecast = day.date >= time.today && !(isLand && !zoneConditions.zone);
+  const hasMeasurements = !isLand && day.date === time.today;
 
   return (
     <>
@@ -56,13 +58,22 @@ export function DaySections(props: SectionsProps) {
         {hasZoneForecast && (
           <OfficialForecastDetails zoneConditions={zoneConditions} timeMs={timeMs} time={time} />
         )}
-        <ForecastDetails day={day} forecast={forecast} nowMs={time.nowMs} />
-        {!isLand && <WaterDetails day={day} timeMs={timeMs} time={time} water={water} />}
-        {!isLand && <CurrentDetails day={day} timeMs={timeMs} time={time} />}
-        <SunMoonDetails almanac={almanac} date={day.date} time={time} />
-        {!isLand && day.date === time.today && (
-          <MeasurementDetails day={day} nowMs={time.nowMs} buoys={buoys} waterLevel={waterLevel} />
-        )}
+        <DetailsTabs
+          forecast={<ForecastDetails day={day} forecast={forecast} nowMs={time.nowMs} />}
+          water={!isLand && <WaterDetails day={day} timeMs={timeMs} time={time} water={water} />}
+          currents={!isLand && <CurrentDetails day={day} timeMs={timeMs} time={time} />}
+          sunMoon={<SunMoonDetails almanac={almanac} date={day.date} time={time} />}
+          buoys={
+            hasMeasurements && (
+              <MeasurementDetails
+                day={day}
+                nowMs={time.nowMs}
+                buoys={buoys}
+                waterLevel={waterLevel}
+              />
+            )
+          }
+        />
       </Section>
     </>
   );
@@ -94,8 +105,10 @@ export function DayConditions({ position, date, tideStationId }: Props) {
       </View>
       <TideSection day={day} time={time} />
       <Section footer={formatTimeZoneNote(time, timeMs)}>
-        <ForecastDetails day={day} forecast={requests.forecast} nowMs={time.nowMs} />
-        <SunMoonDetails almanac={almanac} date={date} time={time} />
+        <DetailsTabs
+          forecast={<ForecastDetails day={day} forecast={requests.forecast} nowMs={time.nowMs} />}
+          sunMoon={<SunMoonDetails almanac={almanac} date={date} time={time} />}
+        />
       </Section>
     </>
   );

@@ -1,6 +1,6 @@
 import { getRecords } from '@/store/records';
 
-const WHOLE_SHEET = { height: 2300 };
+const WHOLE_SHEET = { height: 1900 };
 
 async function openPoint(app, query) {
   await app.openRoute(`/conditions?${query}`);
@@ -17,23 +17,34 @@ async function dragTimeline(app, startFraction, endFraction) {
   await app.page.mouse.up();
 }
 
+async function captureDetails(app, screenName, buttonName) {
+  await app.pressButton(buttonName);
+  const button = app.page.getByRole('button', { name: buttonName, exact: true }).last();
+  await button.evaluate((element) => element.scrollIntoView());
+  await app.captureScreen(`spot-detail-${screenName}`);
+  await app.pressButton(buttonName);
+}
+
 export async function captureSeeded(app) {
   await app.signIn();
   await openPoint(app, 'lat=27.6&lon=-82.9');
   await app.captureScreen('spot-detail');
   await app.captureScreen('spot-detail-whole', WHOLE_SHEET);
 
+  await captureDetails(app, 'official', /^Official/);
+  await captureDetails(app, 'buoys', /^Buoys/);
+
   await app.pressButton(/^Tomorrow, wind/);
   await app.pressButton('Next day');
   await app.pressButton('Next day');
+  await app.page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
   await dragTimeline(app, 0.3, 0.625);
   await app.page.getByRole('heading', { name: /, 3:00 pm$/ }).waitFor();
   await app.captureScreen('spot-detail-timeline');
-  for (const title of [/^3-hour/, /^Water:/, /^Currents:/, /^Sun and moon:/]) {
-    await app.pressButton(title);
-  }
-  await app.page.getByText('3-hour forecast').evaluate((element) => element.scrollIntoView());
-  await app.captureScreen('spot-detail-details', WHOLE_SHEET);
+  await captureDetails(app, 'table', '3-hour forecast');
+  await captureDetails(app, 'water', 'Water');
+  await captureDetails(app, 'currents', 'Currents');
+  await captureDetails(app, 'sun-and-moon', 'Sun and moon');
   await app.pressButton('Close');
   await app.page.getByLabel(/^Conditions at the map’s center.* (kt|km)/).waitFor();
   await app.captureScreen('map-summary-later');

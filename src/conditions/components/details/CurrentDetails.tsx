@@ -4,15 +4,12 @@ import { Badge } from '@/ui/Badge';
 import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { formatSource, formatCurrent } from '../../calculations/conditionsText';
-import { calculateCurrentState } from '../../calculations/currents';
 import type { LocationTime } from '../../calculations/locationTime';
 import { sampleSurfaceCurrent, type PointDay } from '../../calculations/pointDay';
 import { usePointTile } from '../../hooks/useMarinePoint';
-import { DetailsRow, formatModelGap } from './DetailsRow';
+import { formatModelGap } from './DetailsTabs';
 
 type Props = { day: PointDay; timeMs: number; time: LocationTime };
-
-const NO_EVENTS_TEXT = 'Weak and variable';
 
 const EVENT_NAMES = { flood: 'Peak flood', ebb: 'Peak ebb', slack: 'Slack' };
 
@@ -27,7 +24,7 @@ function StationRows({ day: { currentStation, tidalCurrent, range, timeZone } }:
       <Row title={currentStation.name} subtitle={`NOAA tidal current station · ${distance} away`}>
         {tidalCurrent.isComputed && <Badge label="Computed" />}
       </Row>
-      {events.length === 0 && <Row title={NO_EVENTS_TEXT} titleColor="secondaryText" />}
+      {events.length === 0 && <Row title="Weak and variable" titleColor="secondaryText" />}
       {events.map(({ kind, timeMs, speedKt, towardDeg }) => (
         <Row
           key={`${kind}${timeMs}`}
@@ -58,21 +55,10 @@ function SurfaceCurrentRow({ day, timeMs, time }: Props) {
 
 /** The tidal current of the nearest station, and the current that the map's layer colors. */
 export function CurrentDetails(props: Props) {
-  const { day, timeMs } = props;
-  const { units } = useUnits();
-  const current = day.tidalCurrent
-    ? calculateCurrentState(day.tidalCurrent.events, timeMs)
-    : sampleSurfaceCurrent(day, timeMs);
-  const emptyText = day.tidalCurrent ? NO_EVENTS_TEXT : 'No station nearby';
-
   return (
-    <DetailsRow
-      icon="swap-horizontal"
-      title="Currents"
-      summary={current ? formatCurrent(current, units) : emptyText}
-    >
+    <>
       <StationRows {...props} />
       <SurfaceCurrentRow {...props} />
-    </DetailsRow>
+    </>
   );
 }

@@ -23,7 +23,7 @@ import {
 } from '../../calculations/forecast';
 import type { PointDay } from '../../calculations/pointDay';
 import { getLimitColor } from '../severityColors';
-import { DetailsRow, formatMissingReason } from './DetailsRow';
+import { DetailsNotes, formatMissingReason } from './DetailsTabs';
 
 type Props = { day: PointDay; forecast: ConditionsRequest; nowMs: number };
 
@@ -108,13 +108,14 @@ function StepRow({ step, day: { point, timeZone } }: { step: ForecastStep; day: 
   );
 }
 
-function StepTable({ day, forecast }: Props) {
+export function ForecastDetails({ day, forecast, nowMs }: Props) {
   const { units } = useUnits();
   const steps = listForecastSteps(day.point, day.range);
   if (steps.length === 0) {
     const reason = formatMissingReason(forecast.status, 'No forecast for this day');
     return <Row title={reason} titleColor="secondaryText" />;
   }
+  const sources = forecast.states.map(({ entry }) => formatSource(entry, 'issued', nowMs));
   const waveUnit = joinText(
     [getUnitSymbol('height', units), day.point.isSheltered && 'outside'],
     ', ',
@@ -131,22 +132,8 @@ function StepTable({ day, forecast }: Props) {
       {steps.map((step) => (
         <StepRow key={step.timeMs} step={step} day={day} />
       ))}
+      <DetailsNotes notes={[formatWaveDistanceNote(day.point, units), ...sources, THUNDER_NOTE]} />
     </>
-  );
-}
-
-export function ForecastDetails(props: Props) {
-  const { day, forecast, nowMs } = props;
-  const { units } = useUnits();
-  const sources = forecast.states.map(({ entry }) => formatSource(entry, 'issued', nowMs));
-  return (
-    <DetailsRow
-      icon="table-clock"
-      title="3-hour forecast"
-      notes={[formatWaveDistanceNote(day.point, units), ...sources, THUNDER_NOTE]}
-    >
-      <StepTable {...props} />
-    </DetailsRow>
   );
 }
 

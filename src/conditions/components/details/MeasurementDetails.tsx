@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { BuoyReading, WaterLevel } from '@domain/conditions/payloads';
 import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
@@ -13,7 +12,7 @@ import {
 } from '../../calculations/buoys';
 import { formatWaveDetail, formatWindReading } from '../../calculations/conditionsText';
 import type { PointDay } from '../../calculations/pointDay';
-import { DetailsRow, formatMissingReason } from './DetailsRow';
+import { DetailsNotes, formatMissingReason } from './DetailsTabs';
 
 type Props = {
   day: PointDay;
@@ -27,14 +26,10 @@ const MIN_REPORTED_DIFFERENCE_FT = 0.1;
 
 function BuoyRows({ day: { position }, nowMs, buoys: { entry, status } }: Props) {
   const { units, formatQuantity } = useUnits();
-  const { waves, wind, water } = useMemo(() => {
-    const readings = entry?.payload ?? [];
-    return {
-      waves: findNearestMeasurement(readings, 'waves', position, nowMs),
-      wind: findNearestMeasurement(readings, 'wind', position, nowMs),
-      water: findNearestMeasurement(readings, 'water', position, nowMs),
-    };
-  }, [entry, position, nowMs]);
+  const readings = entry?.payload ?? [];
+  const waves = findNearestMeasurement(readings, 'waves', position, nowMs);
+  const wind = findNearestMeasurement(readings, 'wind', position, nowMs);
+  const water = findNearestMeasurement(readings, 'water', position, nowMs);
 
   function formatOrigin({ buoy, distanceNm, measurement, isInOtherWater }: NearbyMeasurement) {
     const name = buoy.name ?? `Station ${buoy.stationId}`;
@@ -102,13 +97,10 @@ function GaugeRow({ day: { tide, tideStation }, nowMs, waterLevel }: Props) {
 /** The latest readings of the nearest buoys and of the tide station's gauge. */
 export function MeasurementDetails(props: Props) {
   return (
-    <DetailsRow
-      icon="access-point"
-      title="Buoys and tide gauge"
-      notes={[props.buoys.entry?.source]}
-    >
+    <>
       <BuoyRows {...props} />
       <GaugeRow {...props} />
-    </DetailsRow>
+      <DetailsNotes notes={[props.buoys.entry?.source]} />
+    </>
   );
 }

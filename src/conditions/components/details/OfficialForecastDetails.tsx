@@ -1,14 +1,18 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { joinText } from '@domain/text/joinText';
 import { formatAge } from '@domain/time/timeText';
 import { Icon } from '@/ui/Icon';
+import { Pressable } from '@/ui/Pressable';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { SCREEN_MARGIN, useTheme } from '@/ui/theme';
 import { formatZoneName } from '../../calculations/advisories';
 import { formatTitleCase } from '../../calculations/conditionsText';
 import { listRemainingPeriods } from '../../calculations/forecastPeriods';
 import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
 import type { ZoneConditions } from '../../hooks/useZoneConditions';
-import { DetailsRow, formatMissingReason } from './DetailsRow';
+import { DetailsNotes, formatMissingReason } from './DetailsTabs';
 
 type Props = { zoneConditions: ZoneConditions; timeMs: number; time: LocationTime };
 
@@ -17,6 +21,40 @@ function formatMissingPeriods({ zoneConditions: { forecast }, time }: Props): st
     return formatMissingReason(forecast.status, 'No forecast zone covers this point');
   const hasExpired = listRemainingPeriods(forecast.entry, time).length === 0;
   return hasExpired ? 'This forecast has expired' : 'Not yet issued for this time';
+}
+
+const TITLE = 'Official marine forecast';
+
+/** Shows `summary` until a press expands it to `children`. */
+function ForecastDisclosure({ summary, children }: { summary: string; children: ReactNode }) {
+  const { colors } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={isExpanded ? TITLE : `${TITLE}: ${summary}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={({ pressed }) => [
+          styles.header,
+          isExpanded && { backgroundColor: colors.fill },
+          pressed && { backgroundColor: colors.pressed },
+        ]}
+      >
+        <View style={styles.texts}>
+          <Text variant="rowTitle">{TITLE}</Text>
+          {!isExpanded && (
+            <Text variant="caption" numberOfLines={2}>
+              {summary}
+            </Text>
+          )}
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} color="tertiaryText" />
+      </Pressable>
+      {isExpanded && children}
+    </>
+  );
 }
 
 /** The zone's periods, from the one that contains `timeMs`. */
@@ -37,12 +75,7 @@ export function OfficialForecastDetails(props: Props) {
     : formatMissingPeriods(props);
 
   return (
-    <DetailsRow
-      icon="text-box"
-      title="Official marine forecast"
-      summary={summary}
-      notes={[entry?.source]}
-    >
+    <ForecastDisclosure summary={summary}>
       {zone && entry && (
         <Row
           title={formatZoneName({ name: entry.payload.zoneName, ...zone })}
@@ -66,6 +99,19 @@ export function OfficialForecastDetails(props: Props) {
           <Text>{period.text}</Text>
         </Row>
       ))}
-    </DetailsRow>
+      <DetailsNotes notes={[entry?.source]} />
+    </ForecastDisclosure>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 52,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 10,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  texts: { flex: 1 },
+});

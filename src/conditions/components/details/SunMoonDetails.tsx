@@ -9,7 +9,7 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { formatWeekdayTime, type LocationTime } from '../../calculations/locationTime';
 import type { Almanac } from '../../calculations/pointDay';
-import { DetailsRow } from './DetailsRow';
+import { DetailsNotes } from './DetailsTabs';
 
 const MOON_ICONS: Record<MoonPhaseName, IconName> = {
   'New moon': 'moon-new',
@@ -64,12 +64,7 @@ export function SunMoonDetails({ almanac, date, time }: Props) {
   }
 
   return (
-    <DetailsRow
-      icon="theme-light-dark"
-      title="Sun and moon"
-      summary={moon.name}
-      notes={['Solunar times and rating are a guide only']}
-    >
+    <>
       <Row
         title={`Fish activity · ${solunarRating} of ${MAX_SOLUNAR_RATING}`}
         trailing={<RatingIcons rating={solunarRating} />}
@@ -91,7 +86,8 @@ export function SunMoonDetails({ almanac, date, time }: Props) {
         title={`${moon.name} · ${formatNumber(moon.illuminatedFraction * 100)}% lit`}
         subtitle={joinText([formatEvent('moonrise'), formatEvent('moonset')], '\n')}
       />
-    </DetailsRow>
+      <DetailsNotes notes={['Solunar times and rating are a guide only']} />
+    </>
   );
 }
 

@@ -16,7 +16,7 @@ import {
   getWaterColorName,
   sampleOceanColor,
 } from '../../calculations/waterColor';
-import { DetailsRow, formatMissingReason, formatModelGap } from './DetailsRow';
+import { formatMissingReason, formatModelGap } from './DetailsTabs';
 
 export type WaterTiles = Record<
   'sst' | 'sstForecast' | 'chlorophyll' | 'clarity',
@@ -84,14 +84,9 @@ export function WaterDetails(props: Props) {
   const color = mgPerM3 !== undefined && getWaterColorName(mgPerM3);
   const visibility =
     visibilityFt !== undefined && formatRoundedQuantity('depth', visibilityFt, units);
-  const readings = joinText([color, visibility && `clarity ${visibility}`], ', ') || temperature;
 
   return (
-    <DetailsRow
-      icon="thermometer-water"
-      title="Water"
-      summary={readings ? `Latest: ${readings}` : formatImageGap(sst)}
-    >
+    <>
       {timeMs > nowMs && <SstForecastRow {...props} />}
       <ImageRow label="Surface" reading={temperature} state={sst} nowMs={nowMs} />
       <ImageRow
@@ -109,6 +104,6 @@ export function WaterDetails(props: Props) {
         imageTimeMs={findImageTimeMs(clarity.entry?.payload, 'visibilityFt', position)}
         nowMs={nowMs}
       />
-    </DetailsRow>
+    </>
   );
 }

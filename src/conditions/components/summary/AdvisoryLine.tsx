@@ -70,16 +70,16 @@ function listPeriodTexts({ advisory }: Hazard, timeMs: number, time: LocationTim
   ];
 }
 
-/** The most urgent hazard of the position's zone, then that of each zone within 1 nm of it. */
+/** One line for the hazards of the position's zone and of each neighbor, the most urgent first. */
 export function HazardLines({ zoneConditions, time, timeMs }: Props) {
   const { reports, isNearby, advisories } = zoneConditions;
   const shownTimeMs = timeMs ?? time.nowMs;
-
-  return reports.map((report, zoneIndex) => {
+  const lines = reports.flatMap((report, zoneIndex) => {
     const hazards = sortHazards(listShownHazards(report, timeMs), shownTimeMs);
-    const [firstHazard] = hazards;
-    if (!firstHazard) return null;
+    return hazards[0] ? { ...hazards[0], hazards, report, zoneIndex } : [];
+  });
 
+  return sortHazards(lines, shownTimeMs).map(({ hazards, report, zoneIndex, ...firstHazard }) => {
     const zoneName = formatZoneName(report.zone);
     const listEntry = advisories.states[zoneIndex]?.entry;
     return (

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { getMoonPhaseName } from '@domain/astronomy/moonPhase';
 import { OCEAN_MODEL_SOURCE, type Tile } from '@domain/conditions/payloads';
 import { joinText, type OptionalText } from '@domain/text/joinText';
 import { formatNumber, MISSING_VALUE } from '@domain/text/numberText';
@@ -191,6 +192,7 @@ export function ReadingsCard(props: Props) {
             value={formatAirVisibility(step.airVisibilityNm, units)}
           />
         )}
+        <SmallReading label="Moon" value={getMoonPhaseName(day.range)} />
         {step.pressureHpa !== undefined && (
           <SmallReading
             label="Pressure"

@@ -36,9 +36,9 @@ const LABEL_HEIGHT = 18;
 const LABEL_BOX_WIDTH = 96;
 /** A label can extend this far into the card's padding. */
 const MAX_LABEL_OVERFLOW = 10;
-const CURSOR_LABEL_WIDTH = 72;
+const CURSOR_LABEL_WIDTH = 68;
 /** From the center of the cursor's label to that of an hour's label beside it. */
-const MIN_HOUR_LABEL_DISTANCE = 52;
+const MIN_HOUR_LABEL_DISTANCE = 50;
 const CURSOR_WIDTH = 2;
 const CURSOR_OVERFLOW = 2;
 const MIN_BAR_HEIGHT = 2;
@@ -278,7 +278,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     gap: 4,
   },
-  rows: { gap: 4 },
+  rows: { gap: 5 },
   timeAxis: { justifyContent: 'center' },
   rowHeader: { flexDirection: 'row', alignItems: 'baseline', gap: 8, paddingBottom: 1 },
   rowTitle: { maxWidth: '50%' },
