@@ -136,7 +136,10 @@ type EditorProps = {
 export function ColumnEditor({ fileName, tables, initialChoices, onDone, onCancel }: EditorProps) {
   const { units } = useProfile();
   const [choices, setChoices] = useState(initialChoices);
-  const layout = useMemo(() => runStepsSync(createTableLayout(tables, choices, units)), [tables, choices, units]);
+  const layout = useMemo(
+    () => runStepsSync(createTableLayout(tables, choices, units)),
+    [tables, choices, units],
+  );
   const { tableIndex, kind, columns, roles, formats } = layout;
   const roleOptions: Option<ColumnRole | undefined>[] = [
     { value: undefined, label: 'Not imported' },

@@ -289,7 +289,12 @@ describe('an export of release 1.0', () => {
   test('gives its spots', async () => {
     await importFile(device.store, loadFixtureFile('spots-v1.gpx'));
     expect(getSpots()).toMatchObject([
-      { ...POSITION, name: 'Peña & <Ledge>', note: 'Depth: 62 ft\nGags <b>here</b>', createdAt: TIME_MS },
+      {
+        ...POSITION,
+        name: 'Peña & <Ledge>',
+        note: 'Depth: 62 ft\nGags <b>here</b>',
+        createdAt: TIME_MS,
+      },
     ]);
   });
 
@@ -297,7 +302,19 @@ describe('an export of release 1.0', () => {
     await importFile(device.store, loadFixtureFile('catches-v1.csv'));
     expect(getCatches()).toMatchObject([
       {
-        ...POSITION, species: 'Redfish', caughtAt: TIME_MS, weightLb: 8.25, lengthIn: 27.5, bait: 'Shrimp, live', technique: 'Drift', notes: '-2 "runs"', isPersonalBest: true, tideStage: 'falling', sstF: 82.5, waveHeightFt: 2.4, windKt: 12,
+        ...POSITION,
+        species: 'Redfish',
+        caughtAt: TIME_MS,
+        weightLb: 8.25,
+        lengthIn: 27.5,
+        bait: 'Shrimp, live',
+        technique: 'Drift',
+        notes: '-2 "runs"',
+        isPersonalBest: true,
+        tideStage: 'falling',
+        sstF: 82.5,
+        waveHeightFt: 2.4,
+        windKt: 12,
       },
     ]);
   });

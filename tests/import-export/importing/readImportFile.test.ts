@@ -105,7 +105,9 @@ test('reads the second list once its columns are chosen', async () => {
 
 test('the answer east leaves an unsigned longitude positive', async () => {
   const source = await readImportFile(createCsvFile('Guam,13.4,144.6'));
-  const { waypoints } = runStepsSync(readSourceEntries(source, { formats: { lonHemisphere: 'E' } }));
+  const { waypoints } = runStepsSync(
+    readSourceEntries(source, { formats: { lonHemisphere: 'E' } }),
+  );
   expect(waypoints).toMatchObject([{ lon: 144.6, isLonUnsigned: false }]);
 });
 
