@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 import { getTileKey } from '@domain/conditions/tileGrid';
 import type { Position } from '@domain/geo';
-import { formatCoordinates } from '@domain/text/coordinateText';
 import { getLocalDate } from '@domain/time/localDates';
 import { formatMonthDay } from '@domain/time/timeText';
 import { formatCompassPoint } from '@domain/units';
@@ -22,7 +21,6 @@ import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useAppStore } from '@/store/StoreContext';
 import { useCorrectedNow } from '@/ui/hooks/useNow';
 import { useUnits } from '@/ui/hooks/useUnits';
-import { Row } from '@/ui/Row';
 import { ScrollBody } from '@/ui/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
@@ -37,7 +35,6 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
   const { coolF, warmF, warmSideDeg } = measurement;
   const { units, formatQuantity, formatQuantityParts } = useUnits();
   const nowMs = useCorrectedNow();
-  const { text: depthText } = useDepth(position);
   const change = formatBreak(measurement, units);
   const warmSide = formatCompassPoint(warmSideDeg);
   // A break moves from day to day, so the spot is named after the image's date on the slider.
@@ -69,7 +66,6 @@ function BreakReport({ position, measurement, entry }: ReportProps) {
         </StatGrid>
       </Section>
       <Section>
-        {depthText !== undefined && <Row title="Depth" value={depthText} />}
         <CoordinatesRow position={position} />
       </Section>
     </>
@@ -96,9 +92,10 @@ export function BreakScreen({ position }: { position: Position }) {
   const { tiles, request } = useViewTiles('sst', region, date);
   const entry = request.getEntry({ ...getTileKey('sst', selectTileLevel(region), position), date });
   const measurement = measureBreak(tiles, position);
+  const depthText = useDepth(position).text;
 
   return (
-    <Sheet title="Temperature Break" subtitle={formatCoordinates(position)}>
+    <Sheet title="Temperature Break" subtitle={depthText && `Depth ${depthText}`}>
       <ScrollBody>
         {measurement && entry ? (
           <BreakReport position={position} measurement={measurement} entry={entry} />

@@ -96,7 +96,7 @@ function LayerChoice({ layerId, value, onChange }: Props & { layerId: OceanLayer
       onPress={selectLayer}
       style={({ pressed }) => [styles.choice, pressed && { opacity: PRESSED_OPACITY }]}
     >
-      <View style={styles.square}>
+      <View style={[styles.square, { borderColor: colors.divider }]}>
         <LayerPreview layerId={layerId} />
         {isSelected && <View style={[styles.selection, { borderColor: colors.action }]} />}
       </View>
@@ -130,6 +130,7 @@ const styles = StyleSheet.create({
   choice: { width: '25%', gap: 4 },
   square: {
     aspectRatio: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     marginHorizontal: SQUARE_GAP / 2,
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',

@@ -34,7 +34,7 @@ export function getDestinationGlyph({
 
 type BoatSymbolProps = { hasCourse: boolean; isLive: boolean };
 
-/** A hull that points up, or a dot if the boat has no course. It is hollow without a live fix. */
+/** A hull that points up, or a ringed dot if there is no course. It is hollow without a live fix. */
 function BoatSymbol({ hasCourse, isLive }: BoatSymbolProps) {
   const { colors } = useTheme();
   const fill = isLive ? colors.text : colors.grouped;
@@ -47,7 +47,10 @@ function BoatSymbol({ hasCourse, isLive }: BoatSymbolProps) {
           <Path d={WINDSHIELD_PATH} fill="none" stroke={stroke} strokeLinecap="round" />
         </>
       ) : (
-        <Circle r={9} fill={fill} stroke={stroke} />
+        <>
+          <Circle r={16} fill={colors.onAccent} fillOpacity={0.5} stroke={isLive ? fill : stroke} />
+          <Circle r={8} fill={fill} stroke={stroke} />
+        </>
       )}
     </Svg>
   );

@@ -402,7 +402,7 @@ test('a temperature break over Chlorophyll states its depth', async () => {
 
   await pressBreak(store);
 
-  expect(await screen.findByText(/^about [\d,]+ ft$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Depth about [\d,]+ ft$/)).toBeOnTheScreen();
 });
 
 test('a tap on a temperature break gives its change and saves it as a spot', async () => {

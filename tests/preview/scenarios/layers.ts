@@ -30,7 +30,6 @@ export async function captureSeeded(app) {
   }
 
   await selectLayer(app, 'SST');
-  await captureLayer(app, 'breaks');
   await app.pressButton('Temperature range');
   await captureLayer(app, 'sst-range');
   await app.pressButton('Temperature range');
@@ -43,6 +42,4 @@ export async function captureSeeded(app) {
   await app.page.context().setOffline(true);
   await selectLayer(app, 'Chlorophyll');
   await captureLayer(app, 'offline');
-  await app.openRoute('/temperature-break?lat=27.5&lon=-83.2');
-  await app.captureScreen('layers-break');
 }

@@ -55,3 +55,41 @@ export async function captureSeeded(app) {
   await app.openRoute('/conditions?lat=27.6&lon=-82.9');
   await app.captureScreen('navigation-spot-detail');
 }
+
+/** Taps the middle of the first break line that no control covers there. */
+async function tapBreak({ page }) {
+  const point = await page.waitForFunction(() =>
+    [...document.querySelectorAll('.leaflet-lines1-pane path')]
+      .filter((line) => line.getTotalLength() > 0)
+      .map((line) =>
+        line.getPointAtLength(line.getTotalLength() / 2).matrixTransform(line.getScreenCTM()),
+      )
+      .map(({ x, y }) => [x, y])
+      .find(([x, y]) => document.elementFromPoint(x, y)?.matches('.leaflet-container')),
+  );
+  await page.mouse.click(...(await point.jsonValue()));
+}
+
+/** An offshore crew finds a temperature break, and runs to it with no signal. */
+export async function captureEmpty(app) {
+  await app.signIn();
+  await app.pressButton('Zoom out');
+  await app.pressButton('Layers');
+  await app.page.getByLabel('Temperature Breaks').last().click();
+  await app.pressButton('Close');
+  await app.captureScreen('break-map');
+  await tapBreak(app);
+  await app.captureScreen('break-detail');
+
+  await app.pressButton('Go To');
+  await setPosition(app, { lat: 27.6, lon: -82.9, speedKt: 28, courseDeg: 250 });
+  await app.captureScreen('break-go-to');
+  await app.page.context().setOffline(true);
+  await app.pressButton('Show crosshair');
+  await app.captureScreen('break-crosshair');
+  await app.pressButton('Hide crosshair');
+  await app.pressButton('Mark');
+  await app.pressButton('Quick catch');
+  await app.pressButton(/^Redfish/);
+  await app.captureScreen('break-catch');
+}
