@@ -1,5 +1,1 @@
-import { SafetyAgreementScreen } from '@/account/components/SafetyScreens';
-
-export default function DisclaimerRoute() {
-  return <SafetyAgreementScreen />;
-}
+export { SafetyAgreementScreen as default } from '@/account/components/SafetyScreens';

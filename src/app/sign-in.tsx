@@ -1,5 +1,1 @@
-import { SignInScreen } from '@/account/components/SignInScreen';
-
-export default function SignInRoute() {
-  return <SignInScreen />;
-}
+export { SignInScreen as default } from '@/account/components/SignInScreen';

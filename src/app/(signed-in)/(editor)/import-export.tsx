@@ -1,5 +1,1 @@
-import { ImportExportScreen } from '@/import-export/components/ImportExportScreen';
-
-export default function ImportExportRoute() {
-  return <ImportExportScreen />;
-}
+export { ImportExportScreen as default } from '@/import-export/components/ImportExportScreen';

@@ -1,5 +1,1 @@
-import { PersonalBestsScreen } from '@/catches/components/PersonalBestsScreen';
-
-export default function PersonalBestsRoute() {
-  return <PersonalBestsScreen />;
-}
+export { PersonalBestsScreen as default } from '@/catches/components/PersonalBestsScreen';

@@ -1,5 +1,1 @@
-import { AddFromPhotosScreen } from '@/catches/fromPhotos/AddFromPhotosScreen';
-
-export default function AddFromPhotosRoute() {
-  return <AddFromPhotosScreen />;
-}
+export { AddFromPhotosScreen as default } from '@/catches/fromPhotos/AddFromPhotosScreen';

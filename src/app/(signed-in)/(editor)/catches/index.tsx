@@ -1,5 +1,1 @@
-import { CatchLogScreen } from '@/catches/components/CatchLogScreen';
-
-export default function CatchLogRoute() {
-  return <CatchLogScreen />;
-}
+export { CatchLogScreen as default } from '@/catches/components/CatchLogScreen';

@@ -1,5 +1,1 @@
-import { InsightsScreen } from '@/catches/insights/components/InsightsScreen';
-
-export default function InsightsRoute() {
-  return <InsightsScreen />;
-}
+export { InsightsScreen as default } from '@/catches/insights/components/InsightsScreen';

@@ -1,5 +1,1 @@
-import { SeasonTotalsScreen } from '@/catches/components/SeasonTotalsScreen';
-
-export default function SeasonTotalsRoute() {
-  return <SeasonTotalsScreen />;
-}
+export { SeasonTotalsScreen as default } from '@/catches/components/SeasonTotalsScreen';

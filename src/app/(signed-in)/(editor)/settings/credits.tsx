@@ -1,5 +1,1 @@
-import { CreditsScreen } from '@/account/components/CreditsScreen';
-
-export default function CreditsRoute() {
-  return <CreditsScreen />;
-}
+export { CreditsScreen as default } from '@/account/components/CreditsScreen';

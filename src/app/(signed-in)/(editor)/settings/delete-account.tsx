@@ -1,5 +1,1 @@
-import { DeleteAccountScreen } from '@/account/components/DeleteAccountScreen';
-
-export default function DeleteAccountRoute() {
-  return <DeleteAccountScreen />;
-}
+export { DeleteAccountScreen as default } from '@/account/components/DeleteAccountScreen';

@@ -1,5 +1,1 @@
-import { EmailScreen } from '@/account/components/EmailScreen';
-
-export default function EmailRoute() {
-  return <EmailScreen />;
-}
+export { EmailScreen as default } from '@/account/components/EmailScreen';

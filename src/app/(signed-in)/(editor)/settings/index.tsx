@@ -1,5 +1,1 @@
-import { SettingsScreen } from '@/account/components/SettingsScreen';
-
-export default function SettingsRoute() {
-  return <SettingsScreen />;
-}
+export { SettingsScreen as default } from '@/account/components/SettingsScreen';

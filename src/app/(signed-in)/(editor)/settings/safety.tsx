@@ -1,5 +1,1 @@
-import { SafetyScreen } from '@/account/components/SafetyScreens';
-
-export default function SafetyRoute() {
-  return <SafetyScreen />;
-}
+export { SafetyScreen as default } from '@/account/components/SafetyScreens';

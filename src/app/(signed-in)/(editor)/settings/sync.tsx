@@ -1,5 +1,1 @@
-import { SyncScreen } from '@/account/components/SyncScreen';
-
-export default function SyncRoute() {
-  return <SyncScreen />;
-}
+export { SyncScreen as default } from '@/account/components/SyncScreen';

@@ -1,5 +1,1 @@
-import { SpotChoiceScreen } from '@/planner/bestTimes/components/SpotChoiceScreen';
-
-export default function SpotChoiceRoute() {
-  return <SpotChoiceScreen />;
-}
+export { SpotChoiceScreen as default } from '@/planner/bestTimes/components/SpotChoiceScreen';

@@ -1,5 +1,1 @@
-import { BoatsScreen } from '@/ledger/components/BoatOverviewScreen';
-
-export default function BoatsRoute() {
-  return <BoatsScreen />;
-}
+export { BoatsScreen as default } from '@/ledger/components/BoatOverviewScreen';

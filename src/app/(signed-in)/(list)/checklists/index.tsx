@@ -1,5 +1,1 @@
-import { ChecklistListScreen } from '@/checklists/components/ChecklistListScreen';
-
-export default function ChecklistListRoute() {
-  return <ChecklistListScreen />;
-}
+export { ChecklistListScreen as default } from '@/checklists/components/ChecklistListScreen';

@@ -1,5 +1,1 @@
-import { AreaListScreen } from '@/offline-areas/components/AreaListScreen';
-
-export default function AreaListRoute() {
-  return <AreaListScreen />;
-}
+export { AreaListScreen as default } from '@/offline-areas/components/AreaListScreen';

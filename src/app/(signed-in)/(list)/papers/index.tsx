@@ -1,5 +1,1 @@
-import { PaperListScreen } from '@/papers/components/PaperListScreen';
-
-export default function PaperListRoute() {
-  return <PaperListScreen />;
-}
+export { PaperListScreen as default } from '@/papers/components/PaperListScreen';

@@ -1,5 +1,1 @@
-import { PlannerScreen } from '@/planner/components/PlannerScreen';
-
-export default function PlannerRoute() {
-  return <PlannerScreen />;
-}
+export { PlannerScreen as default } from '@/planner/components/PlannerScreen';

@@ -1,5 +1,1 @@
-import { CatchMapScreen } from '@/catches/components/CatchMapScreen';
-
-export default function CatchMapRoute() {
-  return <CatchMapScreen />;
-}
+export { CatchMapScreen as default } from '@/catches/components/CatchMapScreen';

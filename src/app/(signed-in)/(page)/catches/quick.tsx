@@ -1,5 +1,1 @@
-import { QuickCatchScreen } from '@/catches/components/QuickCatchScreen';
-
-export default function QuickCatchRoute() {
-  return <QuickCatchScreen />;
-}
+export { QuickCatchScreen as default } from '@/catches/components/QuickCatchScreen';

@@ -1,5 +1,1 @@
-import { NewAreaScreen } from '@/offline-areas/components/NewAreaScreen';
-
-export default function NewAreaRoute() {
-  return <NewAreaScreen />;
-}
+export { NewAreaScreen as default } from '@/offline-areas/components/NewAreaScreen';

@@ -1,5 +1,1 @@
-import { LimitsScreen } from '@/planner/forecast/LimitsScreen';
-
-export default function LimitsRoute() {
-  return <LimitsScreen />;
-}
+export { LimitsScreen as default } from '@/planner/forecast/LimitsScreen';
