@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { normalizeSearchText } from '@domain/text/searchText';
 import { List } from './List';
 import { filterOptions, type Option } from './options';
@@ -36,7 +36,7 @@ export function OptionPicker<Value>({
 }: Props<Value>) {
   const [query, setQuery] = useState('');
   const typedText = query.trim();
-  const matches = useMemo(() => filterOptions(options, typedText), [options, typedText]);
+  const matches = filterOptions(options, typedText);
   const isSearchable = !!createCustomValue || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
   // In a long list, the current choice would otherwise be out of view.
   const orderedMatches = isSearchable ? moveSelectedFirst(matches, value) : matches;

@@ -11,7 +11,7 @@ import { ToastOutlet } from './Toast';
 
 type HeaderBarProps = { title: string; subtitle?: string; left?: ReactNode; right?: ReactNode };
 
-export function HeaderBar({ title, subtitle, left, right }: HeaderBarProps) {
+function HeaderBar({ title, subtitle, left, right }: HeaderBarProps) {
   // Both sides take the width of the wider one, which keeps the title centered.
   const [sideWidth, setSideWidth] = useState(MIN_TARGET_SIZE);
 

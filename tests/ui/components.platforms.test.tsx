@@ -1,4 +1,12 @@
-import { act, fireEventAsync, render, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
+import { useState } from 'react';
 import { Dimensions, Platform, RefreshControl } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { HOUR_MS } from '@domain/durations';
@@ -6,6 +14,7 @@ import { Button } from '@/ui/Button';
 import { BarChart } from '@/ui/charts/BarChart';
 import { LineChart } from '@/ui/charts/LineChart';
 import { useAction } from '@/ui/hooks/useAction';
+import { useSteps } from '@/ui/hooks/useSteps';
 import { saveThemePosition, useThemeMode } from '@/ui/hooks/useThemeMode';
 import { List, RecordList } from '@/ui/List';
 import { getScreenOptions } from '@/ui/navigation/presentation';
@@ -185,6 +194,47 @@ describe('theme mode', () => {
     await renderUi(<ThemeScreen />);
     await pressControl('Dusk', 'radio');
     expect(screen.getByText('Mode: dusk')).toBeVisible();
+  });
+});
+
+describe('a calculation in steps', () => {
+  function createCalculation(result) {
+    return function* () {
+      yield 0.5;
+      if (result instanceof Error) throw result;
+      return result;
+    };
+  }
+
+  function ResultScreen({ calculations }) {
+    const [index, setIndex] = useState(0);
+    return (
+      <>
+        <Text>Result: {useSteps(calculations[index]) ?? 'none'}</Text>
+        <Button label="Next" onPress={() => setIndex(index + 1)} />
+      </>
+    );
+  }
+
+  async function replaceFirstResult(nextResult) {
+    const calculations = ['first', nextResult].map(createCalculation);
+    const store = await renderUi(<ResultScreen calculations={calculations} />);
+    await screen.findByText('Result: first');
+    fireEvent.press(screen.getByText('Next'));
+    return store;
+  }
+
+  test('its result stays until the next one is complete', async () => {
+    await replaceFirstResult('second');
+    expect(screen.getByText('Result: first')).toBeVisible();
+    expect(await screen.findByText('Result: second')).toBeVisible();
+  });
+
+  test('a failure is logged and removes the previous result', async () => {
+    const error = new RangeError('index is -1');
+    const { services } = await replaceFirstResult(error);
+    await screen.findByText('Result: none');
+    expect(services.logger.entries).toMatchObject([{ error }]);
   });
 });
 

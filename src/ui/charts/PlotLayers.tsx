@@ -80,13 +80,17 @@ export function SeriesPath({ series, plot }: SeriesPathProps) {
   const color = useTheme().colors[series.color ?? 'action'];
   const pixels = series.points.map(({ x, y }) => ({ x: plot.scaleX(x), y: plot.scaleY(y) }));
 
-  return splitAtGaps(pixels).map((run, runIndex) => {
-    const linePath = `M${run.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join('L')}`;
-    const dots = series.hasDots || run.length === 1 ? run : [];
+  return splitAtGaps(pixels).map((segment, segmentIndex) => {
+    const linePath = `M${segment.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join('L')}`;
+    const dots = series.hasDots || segment.length === 1 ? segment : [];
     return (
-      <G key={runIndex}>
+      <G key={segmentIndex}>
         {series.isFilled && (
-          <Path d={`${linePath}V${plot.bottom}H${run[0]?.x}Z`} fill={color} fillOpacity={0.16} />
+          <Path
+            d={`${linePath}V${plot.bottom}H${segment[0]?.x}Z`}
+            fill={color}
+            fillOpacity={0.16}
+          />
         )}
         <Path
           d={linePath}

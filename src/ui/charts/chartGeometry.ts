@@ -40,14 +40,14 @@ export function calculateTicks(
   );
 }
 
-/** Returns the runs of consecutive points that have a value. */
+/** Returns the segments of consecutive points that have a value. */
 export function splitAtGaps(points: readonly ChartPoint[]): ChartPoint[][] {
-  const runs: ChartPoint[][] = [[]];
+  const segments: ChartPoint[][] = [[]];
   for (const point of points) {
-    if (Number.isFinite(point.y)) runs.at(-1)?.push(point);
-    else runs.push([]);
+    if (Number.isFinite(point.y)) segments.at(-1)?.push(point);
+    else segments.push([]);
   }
-  return runs.filter((run) => run.length > 0);
+  return segments.filter((segment) => segment.length > 0);
 }
 
 /** Returns the index of the value nearest to `target`, or -1 if `values` is empty. */

@@ -16,7 +16,7 @@ export function useChartWidth() {
 const DRAG_THRESHOLD = 6;
 const LONG_PRESS_DURATION_MS = 200;
 
-type Options = {
+type ScrubOptions = {
   testId: string;
   isEnabled?: boolean;
   /** Receives the offset of a tap, or that at which a drag or a hold ended. */
@@ -24,7 +24,7 @@ type Options = {
 };
 
 /** Tracks a horizontal drag or a hold. A vertical drag is left to the sheet and its scroll view. */
-export function useScrubGesture({ testId, isEnabled = true, onSelect }: Options) {
+export function useScrubGesture({ testId, isEnabled = true, onSelect }: ScrubOptions) {
   const [touchX, setTouchX] = useState<number | null>(null);
 
   function endGesture({ x }: { x: number }, isCompleted: boolean) {

@@ -147,7 +147,7 @@ export function Editor<Values, Result>({
     }
   }
 
-  const save = useAction(
+  const saveAction = useAction(
     'Couldn’t save',
     async () => {
       // Save stays on screen during the closing animation.
@@ -158,7 +158,7 @@ export function Editor<Values, Result>({
     setSaveFailure,
   );
 
-  const remove = useAction(
+  const deleteAction = useAction(
     'Couldn’t delete',
     async ({ recordName, message, onDelete, onDeleted = closeScreen }: Deletion) => {
       if (isFinishedRef.current || !(await confirmDeletion(dialogs, recordName, message))) return;
@@ -171,8 +171,8 @@ export function Editor<Values, Result>({
 
   const deletionWarning = useDeletionWarning(record);
   const isDeletedExternally =
-    deletionWarning !== undefined && !remove.isPending && !isDeletedByEditor;
-  const isWriting = save.isPending || remove.isPending;
+    deletionWarning !== undefined && !deleteAction.isPending && !isDeletedByEditor;
+  const isWriting = saveAction.isPending || deleteAction.isPending;
   useExitGuard({ hasUnsavedChanges: isDirty || hasOtherChanges, isWriting, isFinishedRef });
 
   return (
@@ -184,7 +184,7 @@ export function Editor<Values, Result>({
         <HeaderButton
           label={saveLabel}
           variant="primary"
-          onPress={save.runAction}
+          onPress={saveAction.runAction}
           isDisabled={isWriting}
         />
       }
@@ -204,7 +204,7 @@ export function Editor<Values, Result>({
             icon="trash-can-outline"
             label={deletion.label}
             isDisabled={isWriting}
-            onPress={() => remove.runAction(deletion)}
+            onPress={() => deleteAction.runAction(deletion)}
           />
         )}
       </FormBody>
