@@ -4,7 +4,7 @@ import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-import { MIN_TARGET_SIZE, PRESSED_OPACITY, SCREEN_MARGIN, useTheme } from './theme';
+import { MIN_TARGET_SIZE, PRESSED_OPACITY, SCREEN_MARGIN, useIsLargeText, useTheme } from './theme';
 
 type ChipProps = ButtonAction & {
   icon?: IconName;
@@ -23,6 +23,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps) {
   const { colors } = useTheme();
+  const maxWidth = useIsLargeText() ? 280 : 220;
   const contentColor = isSelected ? 'onAccent' : 'text';
   return (
     <Pressable
@@ -34,7 +35,7 @@ export function Chip({
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.action : colors.fill }]}>
         {icon && <Icon name={icon} size={18} color={contentColor} />}
-        <Text variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={contentColor} numberOfLines={1} style={{ maxWidth }}>
           {label}
         </Text>
         {hasMenu && <Icon name="chevron-down" size={18} color={contentColor} />}
@@ -73,5 +74,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
   },
-  label: { maxWidth: 220 },
 });

@@ -54,8 +54,8 @@ export function Section({ title, footer, action, variant = 'rows', children }: P
 
 const styles = StyleSheet.create({
   section: { gap: 8 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4 },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: 4 },
+  title: { flexGrow: 1, flexBasis: '50%' },
   action: { marginVertical: -8 },
   footer: { paddingHorizontal: 4 },
   card: { borderRadius: CARD_RADIUS },
