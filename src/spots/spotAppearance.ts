@@ -35,10 +35,13 @@ export function formatSpotColor(color: SpotColor | null | undefined): string {
   return capitalizeText(color ?? 'standard');
 }
 
-/** Returns text such as "62 ft · Offshore", which is empty if the spot has no depth or group. */
+/** Returns text such as "62 ft deep · Offshore", which is empty with no depth or group. */
 export function formatSpotAttributes(
   { depthFt, group }: Pick<Spot, 'depthFt' | 'group'>,
   units: UnitSystem,
 ): string {
-  return joinText([depthFt !== undefined && formatQuantity('depth', depthFt, units), group]);
+  return joinText([
+    depthFt !== undefined && `${formatQuantity('depth', depthFt, units)} deep`,
+    group,
+  ]);
 }

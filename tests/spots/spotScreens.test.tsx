@@ -205,7 +205,7 @@ describe('the list', () => {
 
   test('shows a spot’s depth and group', async () => {
     await renderWithSpots('/spots');
-    expect(await screen.findByText(/180 ft · Offshore/)).toBeOnTheScreen();
+    expect(await screen.findByText(/180 ft deep · Offshore/)).toBeOnTheScreen();
   });
 
   test('one tap makes a favorite, which the Favorites filter keeps', async () => {

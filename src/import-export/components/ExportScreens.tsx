@@ -107,7 +107,7 @@ function BackupSection({ progress, startExport, cancelExport }: ExportFlow) {
     <Section
       title="Backup"
       variant="padded"
-      footer="It has your exact positions and no password, so keep it private."
+      footer="Keep the file private. It has your exact positions and no password."
     >
       <Text variant="caption">
         One ZIP file with every record, track and photo, and the GPX and CSV files below. Import it

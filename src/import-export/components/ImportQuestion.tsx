@@ -106,7 +106,7 @@ function LocationChoice({ draft, onChange }: DraftProps) {
   return (
     <QuestionBody
       title="Where were you fishing?"
-      message={`This file has ${countText} with no position and no name of a saved spot.`}
+      message={`This file has ${countText} with no position and no name of a saved spot. If it names the spots on your plotter, cancel and import those first.`}
     >
       <FallbackLocationRow
         draft={draft}

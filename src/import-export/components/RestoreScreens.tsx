@@ -55,20 +55,22 @@ export function UnfinishedRestoreBanner({ message }: { message: string }) {
   );
 }
 
+function formatRecordCount(totalCount: number, newCount: number): string {
+  const totalText = formatNumber(totalCount);
+  if (newCount === 0) return totalText;
+  return newCount === totalCount
+    ? `${totalText} new`
+    : `${formatNumber(newCount)} new of ${totalText}`;
+}
+
 function CollectionRow({ collection, ids }: { collection: CollectionName; ids: string[] }) {
   const newCount = useStoreValue(
     collection,
     (store) => ids.filter((id) => !getRecord(store, collection, id)).length,
   );
   // A photo has no record until it is uploaded, so the records do not show which photos are new.
-  const showsNewCount = newCount > 0 && collection !== 'photos';
-  const newText = newCount === ids.length ? ' new' : ` · ${formatNumber(newCount)} new`;
-  return (
-    <Row
-      title={formatCollectionName(collection)}
-      value={formatNumber(ids.length) + (showsNewCount ? newText : '')}
-    />
-  );
+  const countText = formatRecordCount(ids.length, collection === 'photos' ? 0 : newCount);
+  return <Row title={formatCollectionName(collection)} value={countText} />;
 }
 
 function listBackupIds({ recordFiles, photos }: Backup, collection: CollectionName): string[] {

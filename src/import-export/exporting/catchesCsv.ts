@@ -3,16 +3,18 @@ import type { Readings } from '@domain/records/catches';
 import type { Catch } from '@domain/records/collections';
 import { getLocationTimeZone } from '@domain/time/timeZones';
 import { sortNewestFirst } from '@/catches/catchTimes';
+import { findLocationSpot } from '@/catches/catchSpots';
 import { indexCatchConditions } from '@/catches/snapshots/snapshotLookup';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
-import { getRecord, getRecords } from '@/store/records';
+import { getRecords } from '@/store/records';
 import { buildCsv, createTimeColumns, type CsvColumn } from './csvText';
 import type { TextChunks } from './exportJob';
 
 export function buildCatchesCsv(store: AppStore): TextChunks {
   const catches = sortNewestFirst(getRecords(store, 'catches'));
   const conditions = indexCatchConditions(catches, getRecords(store, 'catchConditions'));
+  const spots = getRecords(store, 'spots');
   // A catch has the readings that the user entered before it has a snapshot.
   const getReadings = (item: Catch): Readings => conditions.get(item.id) ?? item;
   const columns: CsvColumn<Catch>[] = [
@@ -20,7 +22,7 @@ export function buildCatchesCsv(store: AppStore): TextChunks {
     { title: 'Species', getValue: (item) => item.species },
     { title: 'Weight', quantity: 'weight', getValue: (item) => item.weightLb },
     { title: 'Length', quantity: 'fishLength', getValue: (item) => item.lengthIn },
-    { title: 'Spot', getValue: ({ spotId }) => spotId && getRecord(store, 'spots', spotId)?.name },
+    { title: 'Spot', getValue: (item) => findLocationSpot(spots, item)?.name },
     { title: 'Latitude', getValue: (item) => item.lat },
     { title: 'Longitude', getValue: (item) => item.lon },
     { title: 'Bait', getValue: (item) => item.bait },

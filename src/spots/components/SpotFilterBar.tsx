@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
@@ -18,7 +18,7 @@ type PickerProps = {
 
 function FacetPicker({ facet, filter, ...pickerProps }: PickerProps) {
   const spots = useRecords('spots');
-  const options = useMemo(() => facet.listOptions(spots), [facet, spots]);
+  const options = facet.listOptions(spots);
   const selectedLabel = facet.formatCriterion(filter) ?? options[0]?.label;
   return (
     <OptionPicker

@@ -128,6 +128,12 @@ describe('catches', () => {
     expect(await exportRows('catches')).toMatchObject([{ Spot: `'${FORMULA_NAME}` }]);
   });
 
+  test('a catch names the spot that was later saved at its position', async () => {
+    await saveCatch({ lat: 27.7, lon: -82.58 });
+    await saveSpot({ name: 'Grass Flat', lat: 27.7, lon: -82.58 });
+    expect(await exportRows('catches')).toMatchObject([{ Spot: 'Grass Flat' }]);
+  });
+
   test.each(['+1', '-1+2', '@SUM(A1)', ' =1', '=1\n+2'])(
     'the note %j stays text',
     async (notes) => {
