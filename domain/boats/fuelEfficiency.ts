@@ -30,12 +30,17 @@ export type FuelTotals = {
   galPerHour: Term;
 };
 
+type Quantities = Pick<FuelEntry, 'distanceNm' | 'hours' | 'fuelGal' | 'cost'>;
+
 /** The sum is undefined if any term is. */
-function sumTerms(terms: Term[]): Term {
-  return terms.reduce<Term>(
-    (sum, term) => (sum === undefined || term === undefined ? undefined : sum + term),
-    0,
-  );
+function sumField(items: readonly Quantities[], name: keyof Quantities): Term {
+  let sum = 0;
+  for (const item of items) {
+    const term = item[name];
+    if (term === undefined) return undefined;
+    sum += term;
+  }
+  return sum;
 }
 
 /** The quotient is undefined unless both terms are positive. */
@@ -60,14 +65,14 @@ export function calculatePurchaseCost(trip: { fuelGal?: number; fuelPrice?: numb
 export function calculateFuelTotals(entries: readonly FuelEntry[]): FuelTotals {
   const trips = entries.filter(isTrip);
   const fuelGal = entries.reduce((sum, entry) => sum + (entry.fuelGal ?? 0), 0);
-  const distanceNm = sumTerms(trips.map((trip) => trip.distanceNm));
-  const hours = sumTerms(trips.map((trip) => trip.hours));
+  const distanceNm = sumField(trips, 'distanceNm');
+  const hours = sumField(trips, 'hours');
   return {
     trips,
     fuelGal,
     distanceNm,
     hours,
-    cost: sumTerms(entries.filter(hasFuel).map(({ cost }) => cost)),
+    cost: sumField(entries.filter(hasFuel), 'cost'),
     nmPerGal: divideIfPositive(distanceNm, fuelGal),
     galPerHour: divideIfPositive(fuelGal, hours),
   };
@@ -101,8 +106,6 @@ export function calculateAverageEfficiency(
     fillUps
       .filter((fillUp) => fillUp.isConfirmed && fillUp[ratioName] !== undefined)
       .slice(-MAX_AVERAGED_FILL_UP_COUNT);
-  const sumField = (items: FuelTotals[], name: 'distanceNm' | 'fuelGal' | 'hours') =>
-    sumTerms(items.map((item) => item[name]));
 
   const withDistance = getRecentFillUps('nmPerGal');
   const withHours = getRecentFillUps('galPerHour');

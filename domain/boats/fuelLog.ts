@@ -145,9 +145,13 @@ function mayHaveChangedSince(answeredAt: number, entries: LogEntry[], lastDeleti
   return isAnyLater || (lastDeletionMs > answeredAt && !areContiguous);
 }
 
-function isFillConfirmed(fill: LogEntry, entries: LogEntry[], lastDeletionMs: number): boolean {
-  const { trip, fuelTripCount, fuelChecksum } = fill;
-  const covered = selectCoveredEntries(entries, fuelTripCount);
+function isFillConfirmed(
+  fill: LogEntry,
+  entries: LogEntry[],
+  covered: LogEntry[],
+  lastDeletionMs: number,
+): boolean {
+  const { trip, fuelChecksum } = fill;
   if (covered.length === 0 || (covered.length === 1 && trip?.fuelCoverage === 'trip')) return true;
   if (fuelChecksum !== undefined) return fuelChecksum === calculateFuelChecksum(entries);
   if (entries.length === 1) return true;
@@ -167,7 +171,7 @@ function calculateFillUps(sortedEntries: LogEntry[], lastDeletionMs: number): Fi
     const entries = sortedEntries.slice(startIndex, index + 1);
     startIndex = index + 1;
     const covered = selectCoveredEntries(entries, fill.fuelTripCount);
-    const isConfirmed = isFillConfirmed(fill, entries, lastDeletionMs);
+    const isConfirmed = isFillConfirmed(fill, entries, covered, lastDeletionMs);
     const totals = calculateFuelTotals(isConfirmed ? covered : [fill]);
     const fillUp = { ...totals, fill, entries, isConfirmed };
     fillUps.push(fillUp);

@@ -52,7 +52,7 @@ export async function confirmDuplicateFuel(
   const dateText = formatInstantDate(candidate.timeMs, clock.getTimeZone());
   const answer = await dialogs.showDialog({
     title: 'Is this the same fuel?',
-    message: `Your ${isTrip(candidate) ? 'trip' : 'fill-up'} on ${dateText} already has ${amountText}. The same fuel is counted once, as a fill-up in the ledger.`,
+    message: `Your ${isTrip(candidate) ? 'trip' : 'fill-up'} on ${dateText} already has ${amountText}. If it’s the same, only the fill-up is kept.`,
     buttons: [
       { label: 'Keep Editing', value: 'cancelled', style: 'cancel' },
       { label: 'More Fuel', value: 'additional' },

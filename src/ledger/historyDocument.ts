@@ -116,7 +116,7 @@ function formatWorkSection(store: AppStore, boat: Boat, includesCosts: boolean):
   return formatSection('Service and repairs', columnTitles, rows);
 }
 
-function formatSchedule(store: AppStore, boat: Boat, today: LocalDate): string {
+function formatScheduleSection(store: AppStore, boat: Boat, today: LocalDate): string {
   const schedule = calculateServiceSchedule({ ...getMeterRecords(store), boats: [boat] }, today);
   const rows = schedule.map(({ item, engine, due }) => [
     joinText([item.task, engine?.name]),
@@ -141,7 +141,7 @@ export async function shareBoatHistory(
     formatElement('p', joinText([formatBoatModel(boat), `History as of ${formatDate(today)}`])),
     formatDetails(store, boat),
     formatWorkSection(store, boat, includesCosts),
-    formatSchedule(store, boat, today),
+    formatScheduleSection(store, boat, today),
   ].join('\n');
   const pdf = await printer.createPdf(html);
   assertSessionOpen(scope);

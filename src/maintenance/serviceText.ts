@@ -35,8 +35,7 @@ export function formatIntervals({ intervalHours, intervalDays }: ItemValues): st
 export function formatSchedule({ item, entries }: TaskStatus): string {
   const dueTexts = [...new Set(entries.map(({ due }) => formatNextDue(due)))];
   const dueText = dueTexts.length === 1 ? dueTexts[0] : undefined;
-  const engineName = entries.length === 1 && entries[0]?.engine?.name;
-  return joinText([engineName, dueText ?? formatIntervals(item)]);
+  return dueText ?? formatIntervals(item);
 }
 
 /** Returns text such as "230 h" or "Port 104 h, Starboard 85 h", for a service of the task `item`. */

@@ -165,7 +165,7 @@ function SavedBoatEditor({ boat }: { boat: Boat }) {
         label: 'Delete Boat',
         recordName: boat.name,
         message:
-          'Its trips, tracks, service history, expenses, papers and photos are deleted from all your devices, and any recording stops. Your catches stay in the log.',
+          'Its trips, tracks, service history, expenses, papers and photos are deleted from all your devices, and any recording stops. Your catches stay in the log. If you’re selling it, use Share History first.',
         onDelete: () => deleteRecord(store, 'boats', boat.id),
         onDeleted: showBoatList,
       }}

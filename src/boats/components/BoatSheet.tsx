@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Fragment, useEffect, useState, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import type { Boat } from '@domain/records/collections';
 import { idField } from '@domain/records/fields';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
@@ -59,6 +59,8 @@ type Props = {
 /** A sheet about one boat. It prompts to add the first boat, and has a selector for several. */
 export function BoatSheet({ title, boatId, renderLeft, children }: Props) {
   const { boats, boat, selectBoat } = useSelectedBoat(boatId);
+  // `children` read all of the boat's entries, so the sheet opens without waiting for them.
+  const isOpening = useDeferredValue(false, true);
   if (!boat) {
     return (
       <Sheet title={title}>
@@ -79,7 +81,7 @@ export function BoatSheet({ title, boatId, renderLeft, children }: Props) {
 
   return (
     <Sheet title={title} subtitle={boat.name} left={renderLeft?.(boat)} toolbar={boatSelector}>
-      <Fragment key={boat.id}>{children(boat, selectBoat)}</Fragment>
+      <Fragment key={boat.id}>{!isOpening && children(boat, selectBoat)}</Fragment>
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import type { Boat } from '@domain/records/collections';
 import { MISSING_VALUE } from '@domain/text/numberText';
 import { useFuelLog, useServiceSchedule } from '@/boats/boatRecords';
@@ -113,8 +114,28 @@ function ShareHistoryButton({ boat }: { boat: Boat }) {
   );
 }
 
+function LowerSections({ boat }: { boat: Boat }) {
+  return (
+    <>
+      <RecentSection boat={boat} />
+      {!!boat.photoId && (
+        <LargePhoto photoId={boat.photoId} accessibilityLabel="View boat photo" height={180} />
+      )}
+      <DetailsSection boat={boat} />
+      <ShareHistoryButton boat={boat} />
+      <Button
+        variant="plain"
+        label="Add Another Boat"
+        onPress={() => router.navigate('/boats/edit')}
+      />
+    </>
+  );
+}
+
 function BoatOverview({ boat }: { boat: Boat }) {
   const { fillUps } = useFuelLog(boat.id);
+  // The lower sections read the whole ledger, so the sheet opens without waiting for them.
+  const isOpening = useDeferredValue(false, true);
   const addChips = listNewEntryRoutes(boat.id).map(({ label, value }) => (
     <Chip
       key={label}
@@ -140,17 +161,7 @@ function BoatOverview({ boat }: { boat: Boat }) {
         <FuelAlert fillUps={fillUps} />
         <DueSection boat={boat} />
         <BoatStats boat={boat} fillUps={fillUps} />
-        <RecentSection boat={boat} />
-        {!!boat.photoId && (
-          <LargePhoto photoId={boat.photoId} accessibilityLabel="View boat photo" height={180} />
-        )}
-        <DetailsSection boat={boat} />
-        <ShareHistoryButton boat={boat} />
-        <Button
-          variant="plain"
-          label="Add Another Boat"
-          onPress={() => router.navigate('/boats/edit')}
-        />
+        {!isOpening && <LowerSections boat={boat} />}
       </ScrollBody>
     </Sheet>
   );

@@ -14,7 +14,7 @@ export function LedgerRow({ entry, showsYear }: { entry: LedgerEntry; showsYear?
     <Row
       icon={icon}
       iconColor={color}
-      title={entry.title}
+      title={entry.category === 'trip' && fuelGal ? 'Trip and fuel' : entry.title}
       subtitle={joinText([
         showsYear ? formatDate(date) : formatMonthDay(date),
         !!distanceNm && formatQuantity('distance', distanceNm),

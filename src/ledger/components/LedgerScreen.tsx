@@ -138,8 +138,8 @@ function Timeline({ boat }: { boat: Boat }) {
       ListEmptyComponent={
         <NoRecords
           collection="expenses"
-          icon="notebook"
-          color="boats"
+          icon="receipt-text"
+          color="success"
           title="Nothing logged yet"
           message="Tap + to add fuel, a repair or any other expense. Trips and service appear here too."
         />

@@ -9,6 +9,7 @@ import { InputError } from '@domain/InputError';
 import { isEngineCovered, selectTaskEngines } from '@domain/maintenance/serviceSchedule';
 import type { Boat, ServiceItem, ServiceRecord } from '@domain/records/collections';
 import { engineHoursField } from '@domain/records/fields';
+import { joinText } from '@domain/text/joinText';
 import { formatDate } from '@domain/time/timeText';
 import { useEngines, useServiceSchedule } from '@/boats/boatRecords';
 import { formatHoursLabel } from '@/boats/boatText';
@@ -173,7 +174,10 @@ function RecordEditor({ boat, item, record }: Props) {
           rows={relatedTasks.map((task) => ({
             id: task.item.id,
             title: task.item.task,
-            subtitle: formatSchedule(task),
+            subtitle: joinText([
+              task.entries.length === 1 && task.entries[0]?.engine?.name,
+              formatSchedule(task),
+            ]),
           }))}
           selectedIds={otherItemIds}
           onChange={setOtherItemIds}

@@ -70,6 +70,7 @@ function PaperEditor({ paper }: { paper?: Paper }) {
     <Editor
       editor={editor}
       title={paper ? 'Edit Paper' : 'New Paper'}
+      subtitle={PAPER_KIND_NAMES[kind]}
       record={paper && { collection: 'papers', id }}
       hasOtherChanges={photos.hasChanges}
       onSave={saveValues}

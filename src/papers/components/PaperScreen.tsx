@@ -8,6 +8,7 @@ import { LargePhoto } from '@/boats/components/LargePhoto';
 import { getExpiryStatus } from '@/reminders/expiry';
 import { ExpiryLabel } from '@/reminders/ExpiryBadge';
 import { useRecord } from '@/store/useRecords';
+import { Button } from '@/ui/Button';
 import { useToday } from '@/ui/hooks/useNow';
 import { MissingRecord } from '@/ui/navigation/NotFound';
 import { ScrollBody } from '@/ui/ScrollBody';
@@ -21,11 +22,12 @@ export function PaperScreen({ id }: { id: string }) {
   const today = useToday();
   if (!paper) return <MissingRecord recordType="paper" />;
 
+  const openEditor = () => router.navigate(`/papers/edit?id=${id}`);
   return (
     <Sheet
       title={PAPER_KIND_NAMES[paper.kind]}
       subtitle={joinText([paper.name, boat?.name])}
-      left={<HeaderButton label="Edit" onPress={() => router.navigate(`/papers/edit?id=${id}`)} />}
+      left={<HeaderButton label="Edit" onPress={openEditor} />}
     >
       <ScrollBody>
         <Section variant="padded">
@@ -49,6 +51,9 @@ export function PaperScreen({ id }: { id: string }) {
             contentFit="contain"
           />
         ))}
+        {!paper.photoIds?.length && (
+          <Button variant="secondary" icon="camera" label="Add a Photo" onPress={openEditor} />
+        )}
         {!!paper.note && (
           <Section title="Note" variant="padded">
             <Text selectable>{paper.note}</Text>

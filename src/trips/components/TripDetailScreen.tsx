@@ -129,7 +129,11 @@ function FuelSection({ trip, fuelLog }: { trip: Trip; fuelLog: FuelLog }) {
           onPress={() => router.navigate(`/ledger/fuel?id=${purchase.id}`)}
         />
       )}
-      <Row title="Trip cost" value={formatQuantity('money', fuelLog.fuelByTripId.get(id)?.cost)} />
+      <Row
+        title="Trip cost"
+        subtitle="The fuel it burned"
+        value={formatQuantity('money', fuelLog.fuelByTripId.get(id)?.cost)}
+      />
       {hasFuel(trip) && (
         <Row
           title="Add Fuel Receipt"

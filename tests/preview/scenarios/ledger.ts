@@ -8,13 +8,19 @@ async function captureTwinEngines(app) {
   await app.fillField('Starboard hours', '285');
   await app.captureScreen('twin-boat-editor', { height: 1100 });
   await app.pressButton('Save');
+  await app.pressButton('Add New Hour Meter');
+  await app.captureScreen('twin-new-meter');
+  await app.pressButton('Cancel');
+  await app.pressButton('Add Repair');
+  await app.captureScreen('twin-repair');
+  await app.pressButton('Cancel');
   await app.pressButton('Add Trip');
   await app.fillField('Port end', '3080');
   await app.captureScreen('twin-trip-editor');
   await app.pressButton('Save');
   await app.captureScreen('twin-hours-question');
   await app.pressButton('Save Anyway');
-  await app.captureScreen('twin-hours-conflict');
+  await app.captureScreen('twin-hours-conflict', { height: 1500 });
 
   await app.openRoute('/service/edit?id=service-item-1');
   await app.pressButton('Select All');
@@ -30,12 +36,11 @@ async function captureTwinEngines(app) {
 async function captureHistory(app) {
   const { store, services } = app.device;
   await shareBoatHistory(store, getRecord(store, 'boats', 'boat-1'), { includesCosts: true });
-  await app.page.setViewportSize({ width: 700, height: 1100 });
   await app.page.evaluate((srcdoc) => {
     const style = 'position: fixed; inset: 0; width: 100%; height: 100%; background: white';
     document.body.append(Object.assign(document.createElement('iframe'), { srcdoc, style }));
   }, new TextDecoder().decode(services.sharing.sharedFiles[0].bytes));
-  await app.captureScreen('ledger-history');
+  await app.captureScreen('ledger-history', { height: 1300 });
 }
 
 export async function captureSeeded(app) {
@@ -47,8 +52,8 @@ export async function captureSeeded(app) {
   await app.fillField('Total cost', '54');
   await app.captureScreen('ledger-fuel');
   await app.pressButton('Save');
-  await app.pressButton('Add Repair');
-  await app.captureScreen('ledger-repair');
+  await app.captureScreen('ledger-same-fuel');
+  await app.pressButton('Same Fuel');
   await app.openRoute('/ledger');
   await app.captureScreen('ledger-timeline', { height: 1100 });
 

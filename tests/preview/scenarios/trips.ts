@@ -26,8 +26,12 @@ export async function captureSeeded(app) {
   await app.pressButton('Save');
   await app.captureScreen('trips-detail-without-fuel');
 
-  await app.openRoute('/trips/detail?id=trip-7');
+  await app.openRoute('/trips/detail?id=trip-8');
   await app.captureScreen('trips-detail', { height: 1200 });
+  await app.pressButton('Add Fuel Receipt');
+  await app.captureScreen('trips-fuel-receipt');
+  await app.pressButton('Save');
+  await app.captureScreen('trips-detail-with-fill-up', { height: 1200 });
   await app.pressButton('Show track on map');
   await app.captureScreen('trips-map');
   await app.openRoute('/trips/edit?id=trip-11');
