@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createIsolatedClient } from '@dev/devices/emulatorDevice';
 import { createFakeDevice, signUpDevice } from '@dev/devices/fakeDevice';
 import { DEV_PROJECT_ID } from '@dev/emulatorSettings';
@@ -70,9 +70,9 @@ async function expandDetails(title) {
   fireEvent.press(await screen.findByLabelText(new RegExp(`^${title}(:|$)`)));
 }
 
-async function findShownNumber(pattern) {
-  const element = await screen.findByText(pattern);
-  return Number(pattern.exec(element.props.children)[1]);
+/** Reads the text in the same tick as it is found, because a later render can reuse the element. */
+function findShownNumber(pattern) {
+  return waitFor(() => Number(pattern.exec(screen.getByText(pattern).props.children)[1]));
 }
 
 async function findShownSstF() {

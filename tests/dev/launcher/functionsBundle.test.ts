@@ -16,7 +16,7 @@ describe('the production bundle', () => {
   // Loads the entry as the Firebase CLI does, with no parameter set, and prints what it declares.
   const contents = `
     const { declaredParams } = require('firebase-functions/params');
-    const { readGridSourceOptions } = require('./functions/src/providers/createGridSources');
+    const { readGridSourceOptions } = require('./functions/src/providers/createLiveProviders');
     const functions = Object.entries(require('./functions/src/index'));
     readGridSourceOptions({}).importH5wasm().then(async ({ ready }) => console.log(JSON.stringify({
       isH5wasmReady: Boolean(await ready),
