@@ -5,9 +5,10 @@ import { PROFILE_ID } from '@domain/records/account';
 import { latField, lonField } from '@domain/records/fields';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
+import { subscribeToEvent } from '@/store/events';
 import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
 import { getProfile } from '@/store/profile';
-import { getRecord, subscribeToRecords } from '@/store/records';
+import { getRecord } from '@/store/records';
 import { defineSessionState } from '@/store/sessionScope';
 import {
   createCamera,
@@ -129,7 +130,7 @@ export function startHomeCamera(store: AppStore): Unsubscribe {
   }
 
   const subscriptions = [
-    subscribeToRecords(store, 'profiles', followHomeRegion),
+    subscribeToEvent(store, 'profiles', followHomeRegion),
     subscribeKey(camera.state, 'region', saveRegion),
     subscribeKey(getUserLocationState(store), 'fix', (fix) => fix && followPosition(camera, fix)),
   ];

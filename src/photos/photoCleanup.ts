@@ -1,10 +1,15 @@
 import { PHOTO_OWNERS } from '@domain/records/photos';
 import type { AppStore } from '@/store/appStore';
 import { getLocalState } from '@/store/localState';
-import { getOrphanRecords, isRecordDeleted } from '@/store/records';
+import {
+  getOrphanRecords,
+  getTombstoneIds,
+  isDeletedOrAbsent,
+  isRecordDeleted,
+  saveTombstones,
+} from '@/store/records';
 import { getUserId } from '@/store/session';
 import { defineSessionState } from '@/store/sessionScope';
-import { getTombstoneIds, isDeletedOrAbsent, saveTombstones } from '@/store/tombstones';
 import { getPhotoPath, PHOTO_VARIANTS } from './photoPaths';
 import {
   dequeueUploads,

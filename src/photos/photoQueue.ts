@@ -4,7 +4,7 @@ import { idField } from '@domain/records/fields';
 import { photoFields, type PhotoOwner } from '@domain/records/photos';
 import type { AppStore } from '@/store/appStore';
 import { emitEvent } from '@/store/events';
-import { defineLocalState, getLocalState, setLocalState } from '@/store/localState';
+import { defineLocalState, getLocalState, setLocalState, useLocalState } from '@/store/localState';
 import { defineDeviceState } from '@/store/sessionScope';
 
 export const MAX_UPLOAD_ATTEMPT_COUNT = 5;
@@ -48,11 +48,6 @@ export function getCommittedUploads(store: AppStore): PhotoUpload[] {
 
 export function getUploadState({ attemptCount, isOverQuota }: PhotoUpload): UploadState {
   return attemptCount < MAX_UPLOAD_ATTEMPT_COUNT && !isOverQuota ? 'pending' : 'failed';
-}
-
-export function countUploads(uploads: readonly PhotoUpload[]): UploadCounts {
-  const failed = uploads.filter((upload) => getUploadState(upload) === 'failed').length;
-  return { pending: uploads.length - failed, failed };
 }
 
 function omitUploads(uploads: PhotoUpload[], photoIds: readonly string[]): PhotoUpload[] {
@@ -119,4 +114,18 @@ export function dequeueRemoval(store: AppStore, photoId: string): Promise<void> 
     ...queue,
     removalIds: queue.removalIds.filter((id) => id !== photoId),
   }));
+}
+
+/** Returns the state of this device's unfinished uploads among `photoIds`; `failed` has priority. */
+export function useUploadState(photoIds: readonly string[]): UploadState | undefined {
+  const states = useLocalState(photoQueueState)
+    .uploads.filter(({ photoId }) => photoIds.includes(photoId))
+    .map(getUploadState);
+  return states.includes('failed') ? 'failed' : states[0];
+}
+
+export function useUploadCounts(): UploadCounts {
+  const { uploads } = useLocalState(photoQueueState);
+  const failed = uploads.filter((upload) => getUploadState(upload) === 'failed').length;
+  return { pending: uploads.length - failed, failed };
 }

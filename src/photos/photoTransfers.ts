@@ -1,10 +1,9 @@
 import type { AppStore } from '@/store/appStore';
 import { reportFailure, type FailureKind } from '@/store/errors';
 import { getLocalState } from '@/store/localState';
-import { addDefaultRecords } from '@/store/records';
+import { addDefaultRecords, saveTombstones } from '@/store/records';
 import { getUserId } from '@/store/session';
 import { defineSessionState } from '@/store/sessionScope';
-import { saveTombstones } from '@/store/tombstones';
 import { prepareThumbnail } from './photoCache';
 import { isOwnerless } from './photoCleanup';
 import { getPhotoHandle, getPhotoPath, PHOTO_VARIANTS } from './photoPaths';

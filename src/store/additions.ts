@@ -11,10 +11,9 @@ import type { AppStore } from './appStore';
 import type { RecordChange } from './commitChanges';
 import { buildAddition, buildChange, commitDeletions, commitEdits } from './recordEdits';
 import { storeEntries } from './recordPages';
-import { getRecord, getRecords, type RecordInput } from './records';
+import { getRecord, getRecords, isDeletedOrAbsent, type RecordInput } from './records';
 import { findOrphans } from './recordTables';
 import { enqueueUserTask, getSessionScope } from './sessionScope';
-import { isDeletedOrAbsent } from './tombstones';
 
 const editTimesSchema = metadataFields.pick({ updatedAt: true, editedAt: true });
 

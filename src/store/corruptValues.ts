@@ -8,7 +8,7 @@ import { getFieldGroup } from '@domain/records/mergeDocuments';
 import type { Services } from '@/services/services';
 import { parseEntry } from './recordPages';
 import type { RecordEntry } from './recordTables';
-import { getUserStorageKey } from './storageKeys';
+import { getUserStorageKey } from './storageValues';
 
 // Quotes inside a JSON string are escaped, so a user's text cannot match.
 const ENTRY_START_PATTERN = /(?=\{"state":"(?:pending|synced|unreadable)")/;

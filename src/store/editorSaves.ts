@@ -10,9 +10,8 @@ import { getFieldGroup } from '@domain/records/mergeDocuments';
 import { getParentReference } from '@domain/records/relations';
 import type { AppStore } from './appStore';
 import { buildAddition, buildEdit, commitEdits } from './recordEdits';
-import { getRecord, isRecordDeleted } from './records';
+import { getRecord, isDeletedOrAbsent, isRecordDeleted } from './records';
 import { enqueueUserTask } from './sessionScope';
-import { isDeletedOrAbsent } from './tombstones';
 
 /** What a form holds when it is saved, and what it showed when it opened. */
 export type FormEdit<Values> = { values: Values; initialValues: Partial<Values> };

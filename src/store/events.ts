@@ -8,7 +8,7 @@ const MAX_IMMEDIATE_RECONNECT_COUNT = 3;
 const MIN_STABLE_CONNECTION_MS = 10 * SECOND_MS;
 
 export type StoreEvent =
-  /** Any change of the collection's records. */
+  /** Any change of the collection's records: an edit, a pull, a sign-in or a sign-out. */
   | CollectionName
   | 'localState'
   /** A change to upload. */

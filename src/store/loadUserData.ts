@@ -21,8 +21,7 @@ import {
   type RecordTables,
 } from './recordTables';
 import type { UserData } from './sessionScope';
-import { getUserStatePrefix } from './storageKeys';
-import { readPrefixedValues } from './storageValues';
+import { getUserStatePrefix, readPrefixedValues } from './storageValues';
 import { resetProgress } from './sync/syncProgress';
 
 function parsePage(uid: string, collection: CollectionName, text: string) {

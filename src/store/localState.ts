@@ -5,9 +5,13 @@ import type { AppStore, LocalValues } from './appStore';
 import { parseIntactPrefix, quarantineValue } from './corruptValues';
 import { throwStorageError } from './errors';
 import { emitEvent } from './events';
-import { DEVICE_STATE_PREFIX, getUserStatePrefix } from './storageKeys';
+import {
+  createStorageValue,
+  DEVICE_STATE_PREFIX,
+  getUserStatePrefix,
+  readPrefixedValues,
+} from './storageValues';
 import { enqueueTask, enqueueUserTask } from './sessionScope';
-import { createStorageValue, readPrefixedValues } from './storageValues';
 import { useStoreValue } from './useStoreValue';
 
 /** A JSON value that is persisted on this device and never synchronized. */

@@ -10,8 +10,7 @@ import { quarantineValue } from './corruptValues';
 import { encodeLargeField, writeLargeFieldFile } from './largeFieldFiles';
 import { parseEntry, storeEntries } from './recordPages';
 import { setEntry, type RecordEntry, type RecordTables } from './recordTables';
-import { getUserStatePrefix, getUserStorageKey } from './storageKeys';
-import { readPrefixedValues } from './storageValues';
+import { getUserStatePrefix, getUserStorageKey, readPrefixedValues } from './storageValues';
 import { getProgressState, resetProgress } from './sync/syncProgress';
 
 /** Format 1 had one key per record and per track, and one edit time per record. */

@@ -4,8 +4,7 @@ import type { RecordReference } from '@domain/records/relations';
 import type { Services } from '@/services/services';
 import { StorageError } from './errors';
 import type { RecordEntry, RecordPage, RecordTable, RecordTables } from './recordTables';
-import { getUserStorageKey } from './storageKeys';
-import { createStorageValue } from './storageValues';
+import { createStorageValue, getUserStorageKey } from './storageValues';
 
 /*
  * On iOS, AsyncStorage rewrites one file with all keys and all small values whenever one of them

@@ -6,10 +6,14 @@ import type {
 } from '@domain/records/collections';
 import { DEFAULT_UPDATED_AT } from '@domain/records/documents';
 import { getFieldVersions } from '@domain/records/editTimes';
-import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from './appStore';
-import { subscribeToEvent } from './events';
-import { buildDefault, buildEdit, commitDeletions, commitEdits } from './recordEdits';
+import {
+  buildDefault,
+  buildEdit,
+  buildTombstone,
+  commitDeletions,
+  commitEdits,
+} from './recordEdits';
 import { findOrphans, getLiveDocument, getLiveDocuments, isDeleted } from './recordTables';
 import { enqueueUserTask } from './sessionScope';
 
@@ -56,15 +60,6 @@ export function getOrphanRecords<Name extends CollectionName>(
 ): readonly LiveRecord<Name>[] {
   if (!scope) return NO_RECORDS;
   return castToRecords(findOrphans(scope.tables, collection));
-}
-
-/** Reports local edits, pulled changes, sign-in and sign-out. */
-export function subscribeToRecords(
-  store: AppStore,
-  collection: CollectionName,
-  listener: () => void,
-): Unsubscribe {
-  return subscribeToEvent(store, collection, listener);
 }
 
 /** Creates or replaces all of `records`, or none. Rejects with `ZodError` or `StorageError`. */
@@ -168,4 +163,41 @@ export function deleteRecord(
   id: string,
 ): Promise<void> {
   return deleteRecords(store, collection, [id]);
+}
+
+export function getTombstoneIds({ scope }: AppStore, collection: CollectionName): string[] {
+  const entries = Array.from(scope?.tables[collection].entries.values() ?? []);
+  return entries.filter(({ document }) => document.deleted).map(({ document }) => document.id);
+}
+
+/** Returns when the user last deleted a record of `collection`, or 0. An undo does not count. */
+export function getLastDeletionMs({ scope }: AppStore, collection: CollectionName): number {
+  let timeMs = 0;
+  scope?.tables[collection].entries.forEach(({ document }) => {
+    if (document.deleted && !document.actionId) timeMs = Math.max(timeMs, document.updatedAt);
+  });
+  return timeMs;
+}
+
+/** False for a live record, and for one that only a newer release can read. */
+export function isDeletedOrAbsent(
+  { scope }: AppStore,
+  collection: CollectionName,
+  id: string,
+): boolean {
+  return scope?.tables[collection].entries.get(id)?.document.deleted ?? true;
+}
+
+/** Unlike `deleteRecords`, also deletes records that have not arrived, and no descendants. */
+export function saveTombstones(
+  store: AppStore,
+  collection: CollectionName,
+  ids: readonly string[],
+): Promise<void> {
+  return enqueueUserTask(store, ({ tables }) => {
+    const tombstones = ids
+      .filter((id) => !tables[collection].entries.get(id)?.document.deleted)
+      .map((id) => buildTombstone(store, { collection, id }));
+    return commitEdits(store, tombstones);
+  });
 }

@@ -19,7 +19,7 @@ import {
   getUserDirectory,
   type SessionScope,
 } from './sessionScope';
-import { DEVICE_STATE_PREFIX, getUserStorageKey, SESSION_KEY } from './storageKeys';
+import { DEVICE_STATE_PREFIX, getUserStorageKey, SESSION_KEY } from './storageValues';
 import { useAppStore } from './StoreContext';
 import { lastSyncedAtState } from './sync/syncProgress';
 import { countEntries, createSyncStatus } from './sync/syncStatus';

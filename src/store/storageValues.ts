@@ -2,6 +2,21 @@ import { splitIntoChunks } from '@domain/arrays';
 import { MAX_INLINE_VALUE_LENGTH, type KeyValueStorage } from '@/services/storage';
 import { StorageError } from './errors';
 
+export const SESSION_KEY = 'device/session';
+export const DEVICE_STATE_PREFIX = 'device/state/';
+
+/**
+ * Returns a key that is removed with the user's data. Startup reads only the suffixes `pages/` and
+ * `state/`; `quarantine/`, `corruptionNotices/`, `records/` and `trackPoints/` are also reserved.
+ */
+export function getUserStorageKey(uid: string, suffix: string): string {
+  return `users/${uid}/${suffix}`;
+}
+
+export function getUserStatePrefix(uid: string): string {
+  return getUserStorageKey(uid, 'state/');
+}
+
 // AsyncStorage deduplicates the keys of concurrent reads in quadratic time.
 const READ_BATCH_SIZE = 500;
 

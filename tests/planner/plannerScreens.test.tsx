@@ -18,8 +18,9 @@ import {
 } from '@tests/support/renderApp';
 import { getSnapshotId } from '@/catches/snapshots/snapshotLookup';
 import { getAreas } from '@/offline-areas/offlineAreas';
+import { subscribeToEvent } from '@/store/events';
 import { getProfile, updateProfile } from '@/store/profile';
-import { deleteRecord, getRecords, saveRecord, subscribeToRecords } from '@/store/records';
+import { deleteRecord, getRecords, saveRecord } from '@/store/records';
 import {
   buildAdvisory,
   CANYON_RUN,
@@ -248,7 +249,7 @@ describe('Planner', () => {
     const device = await createScenarioDevice();
     await renderApp(device, `/plans/edit?${POINT_QUERY}`);
     await screen.findByLabelText('Spot name');
-    const unsubscribe = subscribeToRecords(device.store, 'spots', () =>
+    const unsubscribe = subscribeToEvent(device.store, 'spots', () =>
       device.services.storage.setFull(true),
     );
 

@@ -3,7 +3,7 @@ import { signUpOnEmulator } from '@dev/devices/emulatorDevice';
 import { getPreviewUrl } from '@dev/launcher/metro';
 import { seedAccount } from '@dev/launcher/seedAccount';
 import { updateProfile } from '@/store/profile';
-import { DEVICE_STATE_PREFIX } from '@/store/storageKeys';
+import { DEVICE_STATE_PREFIX } from '@/store/storageValues';
 import { syncNow } from '@/store/sync/syncNow';
 import { waitUntil } from '../support/waitUntil';
 
@@ -97,6 +97,10 @@ export async function openPreview(browser, options) {
     device,
     pressButton,
     fillField,
+    /** Drops the logged errors that contain `text`, after a failure that the scenario caused. */
+    ignoreErrors(text) {
+      errors.splice(0, Infinity, ...errors.filter((message) => !message.includes(text)));
+    },
     async signIn() {
       await pressButton(/^I understand/i);
       await fillField('Email', device.login.email);

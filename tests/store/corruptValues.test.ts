@@ -3,6 +3,8 @@ import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { buildCatchFields, buildSpotFields } from '@tests/support/recordFields';
 import { startCorruptionNotice } from '@/account/corruptionNotice';
+import { quickCatchDraftsState } from '@/catches/quickCatch/quickCatchDrafts';
+import { getLocalState, setLocalState } from '@/store/localState';
 import { getPageKey } from '@/store/recordPages';
 import { saveRecord, updateRecord } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
@@ -24,6 +26,12 @@ async function restartWithCorruptValue(key, corruptText) {
 
 /** Returns a function that cuts its text off after the last occurrence of `lastPart`. */
 const truncateAfter = (lastPart) => (text) => text.slice(0, text.lastIndexOf(lastPart)) + lastPart;
+
+async function readQuarantinedTexts() {
+  const { storage } = device.services;
+  const keys = (await storage.getAllKeys()).filter((key) => key.includes('/quarantine/'));
+  return (await storage.multiGet(keys)).map(([, text]) => text);
+}
 
 async function readServerRecords(collection) {
   await syncNow(device.store);
@@ -86,6 +94,29 @@ describe('of an unsent edit to a synced record', () => {
     await restartWithCorruptValue(SPOTS_KEY, truncateAfter('"lon":-7'));
 
     expect(await readServerRecords('spots')).toMatchObject([{ name: 'Other' }]);
+  });
+});
+
+describe('of a truncated list of quick catches', () => {
+  const DRAFTS = [
+    { caughtAt: 1, species: 'Snook', id: 'first' },
+    { caughtAt: 2, species: 'Tarpon', id: 'second' },
+  ];
+
+  beforeEach(async () => {
+    await setLocalState(device.store, quickCatchDraftsState, DRAFTS);
+    await restartWithCorruptValue(`users/${UID}/state/quickCatchDrafts`, truncateAfter('Tarp'));
+  });
+
+  test('the whole ones are recovered', () => {
+    expect(getLocalState(device.store, quickCatchDraftsState)).toEqual([DRAFTS[0]]);
+  });
+
+  test('the text outlasts the next write', async () => {
+    await setLocalState(device.store, quickCatchDraftsState, () => []);
+    await flushPromises();
+
+    expect(await readQuarantinedTexts()).toEqual([expect.stringMatching(/Tarp$/)]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { ZodError } from 'zod';
 import { buildBoatFields, buildSpotFields, buildTripFields } from '@tests/support/recordFields';
 import { SessionClosedError, StorageError } from '@/store/errors';
+import { subscribeToEvent } from '@/store/events';
 import {
   addDefaultRecords,
   deleteRecord,
@@ -8,7 +9,6 @@ import {
   getRecords,
   saveRecord,
   saveRecords,
-  subscribeToRecords,
   updateRecord,
 } from '@/store/records';
 import { closeSession } from '@/store/session';
@@ -66,7 +66,7 @@ describe('saveRecord', () => {
 
   test('succeeds although a listener throws', async () => {
     const { store, services } = await openDevice();
-    subscribeToRecords(store, 'spots', () => {
+    subscribeToEvent(store, 'spots', () => {
       throw new Error('listener failed');
     });
 

@@ -6,7 +6,7 @@ import {
   removeLocalUserData,
   restoreSession,
 } from '@/store/session';
-import { getUserStorageKey } from '@/store/storageKeys';
+import { getUserStorageKey } from '@/store/storageValues';
 import { getUserDirectory } from '@/store/sessionScope';
 import {
   buildUser,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { UnitSystem } from '@domain/units';
-import { useUploadCounts } from '@/photos/hooks/useUploadState';
+import { useUploadCounts } from '@/photos/photoQueue';
 import { updateProfile, useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
 import { useSyncStatus } from '@/store/sync/useSyncStatus';

@@ -14,7 +14,7 @@ import { filterNotices } from '@/notices/noticeFilters';
 import { arePartsComplete, isAreaOutdated } from '@/offline-areas/areaStatus';
 import { areasState } from '@/offline-areas/offlineAreas';
 import { useExpiringPapers } from '@/papers/usePapers';
-import { useUploadCounts } from '@/photos/hooks/useUploadState';
+import { useUploadCounts } from '@/photos/photoQueue';
 import { listPlanItems } from '@/planner/planList';
 import { countByExpiryStatus } from '@/reminders/expiry';
 import { useLocalState } from '@/store/localState';

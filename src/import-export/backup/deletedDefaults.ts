@@ -3,7 +3,7 @@
 import { TEMPLATES } from '@/checklists/templates';
 import type { AppStore } from '@/store/appStore';
 import { isCollectionPulled } from '@/store/sync/syncProgress';
-import { getTombstoneIds, isDeletedOrAbsent, saveTombstones } from '@/store/tombstones';
+import { getTombstoneIds, isDeletedOrAbsent, saveTombstones } from '@/store/records';
 import type { Manifest } from './backupFormat';
 
 const TEMPLATE_COLLECTIONS = ['checklists', 'checklistItems'] as const;

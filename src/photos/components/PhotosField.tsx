@@ -12,7 +12,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/ui/theme';
 import { DENIAL_TEXTS, type DraftPhoto } from '../draftPhotos';
 import type { PhotoEditor } from '../hooks/usePhotoEditor';
-import { useUploadState } from '../hooks/useUploadState';
+import { useUploadState } from '../photoQueue';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { PhotoViewer } from './PhotoViewer';
 import { UploadFailureBanner } from './UploadStatus';

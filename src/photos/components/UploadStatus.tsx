@@ -4,8 +4,7 @@ import { Badge } from '@/ui/Badge';
 import { Banner } from '@/ui/Banner';
 import { FAILURE_MESSAGES } from '@/ui/errorText';
 import { useAction } from '@/ui/hooks/useAction';
-import { useUploadState } from '../hooks/useUploadState';
-import { getUploadState, photoQueueState, retryUploads } from '../photoQueue';
+import { getUploadState, photoQueueState, retryUploads, useUploadState } from '../photoQueue';
 
 /** Marks a record with a photo that has no backup yet. */
 export function UploadBadge({ photoIds }: { photoIds: readonly string[] }) {

@@ -3,7 +3,7 @@ import type { CollectionName } from '@domain/records/collections';
 import type { Services } from '@/services/services';
 import type { AppStore } from '../appStore';
 import { defineLocalState, getLocalState, setLocalState } from '../localState';
-import { getUserStatePrefix } from '../storageKeys';
+import { getUserStatePrefix } from '../storageValues';
 import { useStoreValue } from '../useStoreValue';
 
 const progressSchema = z.object({

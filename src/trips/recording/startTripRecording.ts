@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { combineSubscriptions, startTask } from '@/store/backgroundTask';
-import { subscribeToRecords } from '@/store/records';
+import { subscribeToEvent } from '@/store/events';
 import { addLocalDataCheck, addSignOutHandler, addSignOutWarning } from '@/store/session';
 import { stopRecording } from './reconcileRecording';
 import { endTrip, resumeRecording } from './recordingActions';
@@ -21,7 +21,7 @@ async function endRecordedTrip(store: AppStore): Promise<void> {
 }
 
 function subscribeToRecordedTrip(store: AppStore, listener: () => void): Unsubscribe {
-  return subscribeToRecords(store, 'trips', () => {
+  return subscribeToEvent(store, 'trips', () => {
     const { liveTrack, deletedTrips } = getRecordingState(store);
     if (findRecordedTrip(store)?.id !== liveTrack?.tripId || deletedTrips.length > 0) listener();
   });

@@ -6,9 +6,8 @@ import { sortTrackPoints } from '@domain/tracks/trackOutliers';
 import type { AppStore } from '@/store/appStore';
 import { quarantineValue } from '@/store/corruptValues';
 import { throwStorageError } from '@/store/errors';
-import { readPrefixedValues } from '@/store/storageValues';
+import { getUserStorageKey, readPrefixedValues } from '@/store/storageValues';
 import { getUserId } from '@/store/session';
-import { getUserStorageKey } from '@/store/storageKeys';
 
 // A full chunk exceeds 1,024 characters. iOS rewrites every shorter value at each write.
 const CHUNK_POINT_COUNT = 180;

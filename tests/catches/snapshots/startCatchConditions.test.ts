@@ -10,13 +10,8 @@ import { refreshConditions } from '@/conditions/cache/refreshConditions';
 import { listForecastKeys } from '@/conditions/calculations/requiredKeys';
 import { RemoteError } from '@/services/RemoteError';
 import { addMissingRecords, restoreRecords } from '@/store/additions';
-import {
-  deleteRecord,
-  getRecord,
-  getRecords,
-  subscribeToRecords,
-  updateRecord,
-} from '@/store/records';
+import { subscribeToEvent } from '@/store/events';
+import { deleteRecord, getRecord, getRecords, updateRecord } from '@/store/records';
 import { openSession } from '@/store/session';
 import { syncNow } from '@/store/sync/syncNow';
 
@@ -209,7 +204,7 @@ test('imported old catches get their snapshots in one write and with no download
     jest.spyOn(remoteConditions, name),
   );
   const onWrite = jest.fn();
-  subscribeToRecords(device.store, 'catchConditions', onWrite);
+  subscribeToEvent(device.store, 'catchConditions', onWrite);
   await addMissingRecords(device.store, 'catches', records);
   await syncDevices(device);
 

@@ -1,3 +1,5 @@
+import { getPageKey } from '@/store/recordPages';
+
 export async function captureEmpty(app) {
   await app.signIn();
   await app.openRoute('/unknown-route');
@@ -6,6 +8,14 @@ export async function captureEmpty(app) {
   await app.openRoute('/trips/detail?id=deleted-trip');
   await app.captureScreen('failures-missing-record');
   await app.pressButton('Close');
+
+  const pageKey = getPageKey(app.device.store.scope.uid, 'catches', 0);
+  await app.page.evaluate((key) => localStorage.setItem(key, '{"state":"pend'), pageKey);
+  await app.page.reload();
+  await app.page.getByText('was damaged').waitFor();
+  await app.captureScreen('failures-corrupt-storage');
+  await app.pressButton('OK');
+  app.ignoreErrors('Load page');
 
   // Ends the Firebase session while the app's session stays open, as a revoked token does.
   await app.page.evaluate(() => window.preview.services.auth.signOut());
