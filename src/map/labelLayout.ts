@@ -37,8 +37,8 @@ const MAX_LABEL_COUNT = 18;
 const CHARACTER_WIDTH_IN_EMS = 0.62;
 const LINE_HEIGHT_IN_EMS = 1.6;
 
-// A name nearer to the edge of the view would be cut off.
-const NAMED_VIEW_FRACTION = 0.82;
+// A name nearer to the top or bottom of the view would be under a system bar.
+const NAMED_HEIGHT_FRACTION = 0.82;
 
 /** The widest view, in degrees of longitude, that names a place of each importance. */
 const MAX_LON_SPANS: Record<number, number> = { 1: 0.5, 2: 2, 3: 6, 4: 30 };
@@ -65,11 +65,28 @@ export function getTextBox(label: TextLabel, fontSize: number): LabelBox {
   return { position, width: width * cos + height * sin, height: width * sin + height * cos };
 }
 
+function projectBox(
+  { position, width, height, offsetY = 0 }: LabelBox,
+  region: MapRegion,
+): Rectangle {
+  const { x, y } = convertToMapPoint(position, region);
+  return { x, y: y + offsetY, width, height };
+}
+
 function doRectanglesOverlap(first: Rectangle, second: Rectangle): boolean {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2
   );
+}
+
+/** Returns a function that tests whether a box overlaps none of `obstacles`. */
+export function createClearanceTest(region: MapRegion, obstacles: readonly LabelBox[]) {
+  const rectangles = obstacles.map((obstacle) => projectBox(obstacle, region));
+  return (box: LabelBox): boolean => {
+    const rectangle = projectBox(box, region);
+    return !rectangles.some((other) => doRectanglesOverlap(rectangle, other));
+  };
 }
 
 /**
@@ -81,14 +98,9 @@ export function createBoxAllocator(
   obstacles: readonly LabelBox[],
   spacing = 0,
 ): (box: LabelBox) => boolean {
-  function projectBox({ position, width, height, offsetY = 0 }: LabelBox): Rectangle {
-    const { x, y } = convertToMapPoint(position, region);
-    return { x, y: y + offsetY, width, height };
-  }
-
-  const occupiedRectangles = obstacles.map(projectBox);
+  const occupiedRectangles = obstacles.map((obstacle) => projectBox(obstacle, region));
   return (box) => {
-    const rectangle = projectBox(box);
+    const rectangle = projectBox(box, region);
     if (occupiedRectangles.some((other) => doRectanglesOverlap(rectangle, other))) return false;
     const spacedSize = { width: box.width + 2 * spacing, height: box.height + 2 * spacing };
     occupiedRectangles.push({ ...rectangle, ...spacedSize });
@@ -118,7 +130,9 @@ export function* placeLabels<Label extends TextLabel>(
         (label) =>
           label.text === candidate.text && measureDistance(label, candidate) <= minDistance,
       );
-      if (!isRepeat && reserveBox(getTextBox(candidate, fontSize))) labels.push(candidate);
+      const box = getTextBox(candidate, fontSize);
+      const isClipped = 2 * Math.abs(projectBox(box, region).x) + box.width > MIN_MAP_WIDTH;
+      if (!isRepeat && !isClipped && reserveBox(box)) labels.push(candidate);
       if (labels.length === MAX_LABEL_COUNT) return labels;
       yield labels.length / MAX_LABEL_COUNT;
     }
@@ -128,11 +142,7 @@ export function* placeLabels<Label extends TextLabel>(
 
 /** Lists the places of `kinds` that a view as wide as `region` can name, most important first. */
 export function listViewPlaces(region: MapRegion, kinds: readonly PlaceKind[]): Place[] {
-  const bounds = getRegionBounds({
-    ...region,
-    latSpan: region.latSpan * NAMED_VIEW_FRACTION,
-    lonSpan: region.lonSpan * NAMED_VIEW_FRACTION,
-  });
+  const bounds = getRegionBounds({ ...region, latSpan: region.latSpan * NAMED_HEIGHT_FRACTION });
   return listPlacesInBounds(bounds).filter(
     ({ kind, importance }) => kinds.includes(kind) && region.lonSpan <= MAX_LON_SPANS[importance]!,
   );

@@ -41,15 +41,25 @@ describe('placeLabels', () => {
   );
 
   test('repeats a text only beyond the repeat distance', () => {
-    const candidates = [0, 100, 200].map((x) => buildLabel('30 ft', x));
+    const candidates = [-100, 0, 100].map((x) => buildLabel('30 ft', x));
 
-    expect(listPlacedTexts(candidates)).toEqual(['30 ft at 0', '30 ft at 200']);
+    expect(listPlacedTexts(candidates)).toEqual(['30 ft at -100', '30 ft at 100']);
   });
 
   test('prefers a new text to a repeat', () => {
-    const candidates = [buildLabel('30 ft', 0), buildLabel('30 ft', 200), buildLabel('40 ft', 200)];
+    const candidates = [
+      buildLabel('30 ft', -100),
+      buildLabel('30 ft', 100),
+      buildLabel('40 ft', 100),
+    ];
 
-    expect(listPlacedTexts(candidates)).toEqual(['30 ft at 0', '40 ft at 200']);
+    expect(listPlacedTexts(candidates)).toEqual(['30 ft at -100', '40 ft at 100']);
+  });
+
+  test('omits a text that the edge of the view would cut off', () => {
+    const candidates = [buildLabel('Florida Middle Ground', -150), buildLabel('Elbow', 150)];
+
+    expect(listPlacedTexts(candidates)).toEqual(['Elbow at 150']);
   });
 });
 

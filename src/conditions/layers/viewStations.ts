@@ -1,6 +1,6 @@
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
 import { isInBounds, NM_PER_DEGREE_LAT } from '@domain/geo';
-import { createBoxAllocator, type LabelBox } from '@/map/labelLayout';
+import { createBoxAllocator, createClearanceTest, type LabelBox } from '@/map/labelLayout';
 import { getRegionBounds } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
 import { selectTileLevel } from './viewTiles';
@@ -35,13 +35,13 @@ export function placeStationLabels(
   region: MapRegion,
   obstacles: readonly LabelBox[],
 ): StationLabel[] {
-  const reserveStationBox = createBoxAllocator(region, [], LABEL_SPACING);
-  const reserveLabelBox = createBoxAllocator(region, obstacles);
+  const reserveBox = createBoxAllocator(region, [], LABEL_SPACING);
+  const isClear = createClearanceTest(region, obstacles);
   const listCandidates = (station: NearbyStation): StationLabel[] =>
     LABEL_OFFSETS_Y.map((offsetY) => ({ ...LABEL_SIZE, station, position: station, offsetY }));
   return stations
-    .filter((station) => reserveStationBox({ ...LABEL_SIZE, position: station }))
-    .flatMap((station) => listCandidates(station).find(reserveLabelBox) ?? [])
+    .flatMap((station) => listCandidates(station).find(isClear) ?? [])
+    .filter(reserveBox)
     .sort((first, second) => first.station.distanceNm - second.station.distanceNm)
     .slice(0, MAX_STATION_COUNT);
 }

@@ -6,7 +6,9 @@ import {
   RADIANS_PER_DEGREE,
   type Position,
 } from '@domain/geo';
-import { formatQuantity, type UnitSystem } from '@domain/units';
+import { roundToDigits } from '@domain/numbers';
+import { formatNumber } from '@domain/text/numberText';
+import { convertToDisplay, formatQuantity, getUnitSymbol, type UnitSystem } from '@domain/units';
 import { findTileAt, type LoadedTile } from '../viewTiles';
 import { isSameAnalysis } from './sstMosaics';
 
@@ -73,6 +75,10 @@ export function measureBreak(
 /** Returns text such as "3.1 °F in 2 nm". */
 export function formatBreak(measurement: BreakMeasurement, units: UnitSystem): string {
   const { coolF, warmF, distanceNm } = measurement;
-  const change = formatQuantity('temperatureDifference', warmF - coolF, units);
+  // The change must equal the difference of the two temperatures as they are displayed.
+  const roundForDisplay = (temperatureF: number) =>
+    roundToDigits(convertToDisplay('temperature', temperatureF, units), 1);
+  const displayChange = roundForDisplay(warmF) - roundForDisplay(coolF);
+  const change = `${formatNumber(displayChange, 1, 1)} ${getUnitSymbol('temperature', units)}`;
   return `${change} in ${formatQuantity('distance', distanceNm, units)}`;
 }

@@ -80,7 +80,13 @@ export function TimeSlider({ timeline, step, position }: Props) {
           isDisabled={stepIndex === 0}
           onPress={() => selectStep(stepIndex - 1)}
         />
-        <PanelText variant="label" align="center" style={styles.stepText}>
+        <PanelText
+          variant="label"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.stepText}
+        >
           {stepText}
         </PanelText>
         <IconButton

@@ -136,6 +136,11 @@ describe('measurement', () => {
     expect(formatBreak(measureBreak(createRampTiles(widthNm), REGION), units)).toBe(expected);
   });
 
+  test('sides that read 22.6 °C and 22.7 °C differ by 0.1 °C', () => {
+    const measurement = { coolF: 72.6, warmF: 72.94, distanceNm: 2 };
+    expect(formatBreak(measurement, 'metric')).toBe('0.1 °C in 3.7 km');
+  });
+
   test('it gives the direction of the warm side', () => {
     expect(measureBreak(createRampTiles(2), REGION).warmSideDeg).toBeCloseTo(180);
   });
