@@ -15,7 +15,7 @@ export type CurrentPrediction = {
 
 type CurrentState = Omit<CurrentEvent, 'timeMs'>;
 
-const MAX_SLACK_SPEED_KT = 0.1;
+export const MAX_SLACK_SPEED_KT = 0.1;
 
 /** Uses NOAA's predictions if `getEntry` has them for all of `range`, and computes them otherwise. */
 export function createCurrentPrediction(

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
 import { COVERAGE_TEXT, isPositionCovered } from '@domain/conditions/coverage';
 import type { Bounds } from '@domain/geo';
+import { joinText } from '@domain/text/joinText';
 import { showPosition } from '@/map/camera';
 import { ClusteredMarkers } from '@/map/components/ClusteredMarkers';
 import { LocateButton, ZoomCapsule } from '@/map/components/MapControls';
@@ -79,7 +80,7 @@ function NewAreaPanel({ bounds }: { bounds: Bounds }) {
     ? 'Includes close-up depths.'
     : `Zoom in to ${formatWidth(MAX_FINE_DEPTH_WIDTH_NM, units)} for close-up depths.`;
   const contents = isPositionCovered(getAreaCenter(bounds))
-    ? `Every layer, forecasts, tides and notices. ${depthNote}`
+    ? joinText(['Every layer, forecasts, tides and notices.', !isTooLarge && depthNote], ' ')
     : COVERAGE_TEXT;
 
   const save = useAction('Couldn’t save the area', async () => {

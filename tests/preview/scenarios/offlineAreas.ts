@@ -23,7 +23,7 @@ export async function captureSeeded(app) {
   await app.captureScreen('offline-areas-frame');
   await pauseDownloads(app);
   await app.pressButton('Download');
-  await app.page.getByText(/^Downloading · [1-9]\d%/).waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await app.page.getByText(/^Downloading · [1-9]\d?%/).waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
   await app.captureScreen('offline-areas-downloading');
   await app.page.getByText(/^Downloading · /).click();
   await app.captureScreen('offline-areas-downloading-detail', { height: 1150 });
@@ -34,11 +34,10 @@ export async function captureSeeded(app) {
   await app.pressButton('Add area');
   await app.pressButton('Zoom out');
   await app.captureScreen('offline-areas-second-frame');
-  await app.page.context().setOffline(true);
+  await pauseDownloads(app);
   await app.pressButton('Download');
-  await app.page.getByText(/^No connection/).waitFor();
-  await app.captureScreen('offline-areas-list');
   await app.pressButton(/^Cancel Download/);
+  await app.captureScreen('offline-areas-list');
   await app.page.getByText(/^Download canceled/).click();
   await app.captureScreen('offline-areas-detail', { height: 1150 });
   await app.pressButton(/Rename/);

@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 8,
   },
   texts: { flex: 1 },
 });

@@ -13,7 +13,11 @@ import {
   formatCurrent,
   formatWindReading,
 } from '../../calculations/conditionsText';
-import { calculateCurrentState, calculateVelocityKt } from '../../calculations/currents';
+import {
+  calculateCurrentState,
+  calculateVelocityKt,
+  MAX_SLACK_SPEED_KT,
+} from '../../calculations/currents';
 import { listStepTimesMs, sampleForecast, type ForecastStep } from '../../calculations/forecast';
 import type { Limits } from '../../calculations/limits';
 import { sampleSurfaceCurrent, type Almanac, type PointDay } from '../../calculations/pointDay';
@@ -217,11 +221,13 @@ function createTidalCurrentRow({ day, units }: RowInput): TimelineRow | undefine
     plotHeight: 24,
     referenceValue: 0,
     curve: sampleCurve(day.range, (timeMs) => calculateVelocityKt(events, timeMs)),
-    labels: peaks.map(({ timeMs, speedKt, towardDeg }) => ({
-      timeMs,
-      towardDeg,
-      text: formatQuantityParts('speed', speedKt, units).value,
-    })),
+    labels: peaks
+      .filter(({ speedKt }) => speedKt >= MAX_SLACK_SPEED_KT)
+      .map(({ timeMs, speedKt, towardDeg }) => ({
+        timeMs,
+        towardDeg,
+        text: formatQuantityParts('speed', speedKt, units).value,
+      })),
     formatReading: (timeMs) => formatCurrent(calculateCurrentState(events, timeMs) ?? {}, units),
   };
 }
