@@ -53,14 +53,9 @@ export const getHomeCamera = defineSessionState((store): MapCamera => {
   return createCamera(savedRegion ?? createRegion(getHomePosition(store), LON_SPANS.area));
 });
 
-/** Moves the Conditions Map to `position`. Keeps the zoom unless `lonSpan` is given. */
-export function moveCamera(
-  store: AppStore,
-  position: Position,
-  lonSpan?: number,
-  { isAboveSheet = false } = {},
-): void {
-  showPosition(getHomeCamera(store), position, lonSpan, isAboveSheet ? SHEET_PADDING : undefined);
+/** Moves the Conditions Map to `position`, ahead of opening a half-height sheet about it. */
+export function showAboveSheet(store: AppStore, position: Position, lonSpan: number): void {
+  showPosition(getHomeCamera(store), position, lonSpan, SHEET_PADDING);
 }
 
 /** Shows the position of a half-height sheet above it. See `selectPosition`. */

@@ -92,7 +92,7 @@ export function startMotionTracking(store: AppStore): Unsubscribe {
     if (isNavigating && (fix.speedKt ?? 0) >= MIN_MOVING_SPEED_KT) setIsBoatMoving(true);
   }
 
-  if (state.destination) followUser(store, camera.state.region.lonSpan);
+  if (state.destination) followUser(store, camera.state.region.lonSpan, state.destination);
   const unsubscribe = subscribeKey(getUserLocationState(store), 'fix', handleFix);
   return () => {
     unsubscribe();

@@ -1,11 +1,11 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { showPosition } from '@/map/camera';
 import {
   followUser,
   getHomeCamera,
   getHomePosition,
-  moveCamera,
   revealPosition,
   startHomeCamera,
 } from '@/map/homeCamera';
@@ -48,7 +48,7 @@ test('the first launch centers on the phone', async () => {
 test('a later launch restores the last region', async () => {
   const device = await signUpInMemory();
   await launchMap(device);
-  moveCamera(device.store, BARNEGAT);
+  showPosition(getHomeCamera(device.store), BARNEGAT);
   await flushPromises();
   await restartDevice(device);
   await launchMap(device);
@@ -68,7 +68,7 @@ test('a launch with location denied centers on the home region', async () => {
 test('a late fix does not move a map that the user has moved', async () => {
   const device = await signUpInMemory();
   const launch = launchMap(device);
-  moveCamera(device.store, BARNEGAT);
+  showPosition(getHomeCamera(device.store), BARNEGAT);
   await launch;
 
   expectCenter(device, BARNEGAT);

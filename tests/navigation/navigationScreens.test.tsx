@@ -171,6 +171,15 @@ describe('Go To a spot', () => {
     expect(await screen.findByText('This line crosses land')).toBeOnTheScreen();
   });
 
+  test('keeps its view when a trip starts', async () => {
+    const { region } = (await findMap()).props;
+    await act(() => saveBoat(device));
+    await pressButton('Start Trip');
+    await screen.findByRole('button', { name: 'End Trip' });
+
+    expect((await findMap()).props.region).toBe(region);
+  });
+
   test('follows an edit of the spot', async () => {
     await act(() => updateRecord(device.store, 'spots', 'spot-1', { lat: 27.6, lon: -83 }));
 

@@ -26,8 +26,7 @@ import { useLocationTime } from '../hooks/useLocationTime';
 import { usePointTile } from '../hooks/useMarinePoint';
 import { useTideStation } from '../hooks/useTideStation';
 import { useZoneConditions, type ZoneConditions } from '../hooks/useZoneConditions';
-import { useSelectedTimeMs } from '../layers/hooks/useSelectedTimeMs';
-import { PRESENT_TIME, updateLayerState } from '../layers/layerState';
+import { PRESENT_TIME, updateLayerState, useSelectedTimeMs } from '../layers/layerState';
 import { getLimitColor, type StatusStyle } from './severityColors';
 import { getNoHazardNotice } from './summary/AdvisoryLine';
 

@@ -9,8 +9,7 @@ import {
 import { useAppStore } from '@/store/StoreContext';
 import { floorToStep, FORECAST_DURATION_MS, FORECAST_STEP_MS } from '../calculations/forecast';
 import type { LocationTime } from '../calculations/locationTime';
-import { useSelectedTimeMs } from '../layers/hooks/useSelectedTimeMs';
-import { PRESENT_TIME, updateLayerState } from '../layers/layerState';
+import { PRESENT_TIME, updateLayerState, useSelectedTimeMs } from '../layers/layerState';
 
 export type TimeSelection = {
   timeMs: number;

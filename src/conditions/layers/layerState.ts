@@ -1,7 +1,9 @@
-import { proxy } from 'valtio';
+import { proxy, useSnapshot } from 'valtio';
 import type { AppStore } from '@/store/appStore';
 import { defineSessionState } from '@/store/sessionScope';
+import { useAppStore } from '@/store/StoreContext';
 import type { ValueRange } from '@/ui/charts/chartGeometry';
+import { useCorrectedNow } from '@/ui/hooks/useNow';
 
 /** The slider's position. With neither value, it follows the present. */
 export type SelectedTime = {
@@ -30,4 +32,11 @@ export function updateLayerState(store: AppStore, patch: Partial<LayerState>): v
 /** With no `range`, the layer returns to its default range. */
 export function setCustomRange(store: AppStore, layerName: string, range?: ValueRange): void {
   getLayerState(store).customRanges[layerName] = range;
+}
+
+/** Returns the time on the slider, which is never in the past. */
+export function useSelectedTimeMs(): number {
+  const nowMs = useCorrectedNow();
+  const { selectedTimeMs } = useSnapshot(getLayerState(useAppStore()));
+  return Math.max(selectedTimeMs ?? nowMs, nowMs);
 }

@@ -65,7 +65,7 @@ function useUnderWayMode(camera: MapCamera): boolean {
   useEffect(() => startMotionTracking(store), [store, camera]);
   useEffect(() => {
     if (!isRecording) return;
-    followUser(store);
+    if (!camera.state.isFollowing) followUser(store);
     return () => stopFollowing(camera);
   }, [store, camera, isRecording]);
 

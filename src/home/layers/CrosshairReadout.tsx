@@ -21,7 +21,7 @@ import { findTileAt, listViewKeys, selectDepthLevel } from '@/conditions/layers/
 import { Crosshair } from '@/map/components/MapControls';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useOpenMapDetail } from '@/map/hooks/useOpenMapDetail';
-import { useRangeAndBearing } from '@/map/hooks/useRangeAndBearing';
+import { useRangeAndBearing } from '@/map/hooks/useUserLocation';
 import { getViewCenter } from '@/map/regions';
 import type { MapRegion } from '@/services/mapView';
 import type { AppStore } from '@/store/appStore';

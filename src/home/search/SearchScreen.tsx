@@ -6,7 +6,7 @@ import { STATE_NAMES } from '@domain/places/states';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { joinText } from '@domain/text/joinText';
 import type { UnitSystem } from '@domain/units';
-import { moveCamera } from '@/map/homeCamera';
+import { showAboveSheet } from '@/map/homeCamera';
 import { useMapRegion } from '@/map/hooks/useMapRegion';
 import { useOpenMapDetail, type MapDetail } from '@/map/hooks/useOpenMapDetail';
 import { useUserPosition } from '@/map/hooks/useUserLocation';
@@ -107,7 +107,7 @@ function useOpenSearchResult(): (result: SearchResult) => void {
   const openMapDetail = useOpenMapDetail();
   return (result) => {
     const lonSpan = needsWideView(result) ? LON_SPANS.area : LON_SPANS.spot;
-    moveCamera(store, result.target, lonSpan, { isAboveSheet: true });
+    showAboveSheet(store, result.target, lonSpan);
     openMapDetail(getResultDetail(result));
     revealMarker(store, result).catch((error) =>
       store.services.logger.logError('Show the layer of a search result', error),

@@ -5,7 +5,7 @@ import { useAction } from '@/ui/hooks/useAction';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { useToast } from '@/ui/Toast';
-import { useRangeAndBearing } from '../hooks/useRangeAndBearing';
+import { useRangeAndBearing } from '../hooks/useUserLocation';
 
 /** Shows coordinates over their range and bearing from the user. A press copies them. */
 export function CoordinatesRow({ position }: { position: Position }) {

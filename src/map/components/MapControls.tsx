@@ -8,9 +8,9 @@ import { IconButton } from '@/ui/Button';
 import { FloatingButton, FloatingCard } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN, useTheme } from '@/ui/theme';
-import { stopFollowing, zoomCamera, zoomToPosition, type MapCamera } from '../camera';
+import { showPosition, stopFollowing, zoomCamera, zoomToPosition, type MapCamera } from '../camera';
 import { explainFixFailure } from '../explainFixFailure';
-import { followUser, getHomeCamera, getHomePosition, moveCamera } from '../homeCamera';
+import { followUser, getHomeCamera, getHomePosition } from '../homeCamera';
 import { useLocationPermission } from '../hooks/useUserLocation';
 import { LON_SPANS } from '../regions';
 import { requestUserFix } from '../userLocation';
@@ -34,7 +34,7 @@ export function LocateButton({ camera, onLocate }: LocateProps) {
     }
 
     if (result.status === 'denied' && camera === getHomeCamera(store)) {
-      moveCamera(store, getHomePosition(store), LON_SPANS.area);
+      showPosition(camera, getHomePosition(store), LON_SPANS.area);
     }
     await explainFixFailure(store, result.status, 'show where you are on the map');
   });

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import type { Spot } from '@domain/records/collections';
 import { formatCoordinates } from '@domain/text/coordinateText';
 import { joinText } from '@domain/text/joinText';
-import { moveCamera } from '@/map/homeCamera';
-import { useRangeAndBearing } from '@/map/hooks/useRangeAndBearing';
+import { showAboveSheet } from '@/map/homeCamera';
+import { useRangeAndBearing } from '@/map/hooks/useUserLocation';
 import { LON_SPANS } from '@/map/regions';
 import { useAppStore } from '@/store/StoreContext';
 import { showActionMenu } from '@/ui/dialogs';
@@ -22,7 +22,7 @@ export function useSpotRowHandlers() {
   const deleteSpot = useDeleteSpot().runAction;
 
   function showOnMap(spot: Spot) {
-    moveCamera(store, spot, LON_SPANS.spot, { isAboveSheet: true });
+    showAboveSheet(store, spot, LON_SPANS.spot);
     openSpot(spot);
   }
 

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import type { Spot } from '@domain/records/collections';
 import type { MarkerLayer } from '@/map/hooks/useMarkerGroups';
 import { useRecords } from '@/store/useRecords';
@@ -7,8 +6,7 @@ import { useFilteredSpots } from '../spotFilter';
 import { useOpenSpot } from './useOpenSpot';
 
 export function useSpotMarkerLayer(isShown: boolean): MarkerLayer<Spot> {
-  // Deferred, so that the list and the map follow a new filter in separate renders.
-  const spots = useDeferredValue(useFilteredSpots(useRecords('spots')));
+  const spots = useFilteredSpots(useRecords('spots'));
   return {
     items: isShown ? spots : undefined,
     icon: 'map-marker',
