@@ -245,9 +245,10 @@ describe('quick catch', () => {
       expect(screen.getByLabelText('Snook, 1 today')).toBeOnTheScreen();
     });
 
-    test('marks the catch as kept', async () => {
-      await pressButton('Kept');
-      await expectLatestCatch({ disposition: 'kept' });
+    test('marks the catch as kept while its species is still being saved', async () => {
+      fireEvent.press(await screen.findByRole('button', { name: 'Redfish' }));
+      fireEvent.press(screen.getByRole('button', { name: 'Kept' }));
+      await expectLatestCatch({ species: 'Redfish', disposition: 'kept' });
     });
 
     test('adds a fraction to the length', async () => {

@@ -87,6 +87,13 @@ function SpeciesKeys({ catchRecord, dayCatches, onSelect }: SpeciesKeysProps) {
   );
 }
 
+function useFieldSave<Name extends keyof RecordFields<'catches'>>(catchRecord: Catch, name: Name) {
+  const store = useAppStore();
+  return useAction('Couldn’t save', (value: Catch[Name]) =>
+    updateQuickCatch(store, catchRecord, { [name]: value }),
+  ).runAction;
+}
+
 function TrayContent({ catchRecord }: { catchRecord: Catch }) {
   const { species, lengthIn, photoIds, disposition, isPersonalBest } = catchRecord;
   const store = useAppStore();
@@ -110,9 +117,11 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
     return () => clearTimeout(timer);
   }, [store, catchRecord]);
 
-  const update = useAction('Couldn’t save', (patch: Partial<RecordFields<'catches'>>) =>
-    updateQuickCatch(store, catchRecord, patch),
-  );
+  // An action ignores calls while it is pending, so each field has its own.
+  const saveSpecies = useFieldSave(catchRecord, 'species');
+  const saveLength = useFieldSave(catchRecord, 'lengthIn');
+  const saveDisposition = useFieldSave(catchRecord, 'disposition');
+  const savePersonalBest = useFieldSave(catchRecord, 'isPersonalBest');
   const camera = useAction('Couldn’t add the photo', () => addCameraPhoto(store, catchRecord));
   const restore = useAction('Couldn’t restore the catch', (restoreCatch: () => Promise<void>) =>
     restoreCatch(),
@@ -126,9 +135,9 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
     showToast({ message: `${species} removed`, actions: hasPhoto ? undefined : actions });
   });
 
-  function saveLength(selectedLengthIn: number) {
+  function selectLength(selectedLengthIn: number) {
     setIsMeasuring(false);
-    void update.runAction({ lengthIn: selectedLengthIn });
+    void saveLength(selectedLengthIn);
   }
 
   if (isMeasuring) {
@@ -136,7 +145,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
       <FloatingCard style={[cardStyle, styles.keypadCard]}>
         <LengthKeypad
           catchRecord={catchRecord}
-          onSelect={saveLength}
+          onSelect={selectLength}
           onClose={() => setIsMeasuring(false)}
         />
       </FloatingCard>
@@ -156,7 +165,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
               isSelected={isPersonalBest}
               selectedColor="personalBests"
               style={styles.bestKey}
-              onPress={() => update.runAction({ isPersonalBest: !isPersonalBest })}
+              onPress={() => savePersonalBest(!isPersonalBest)}
             />
           )}
         </FloatingCard>
@@ -174,11 +183,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
             onPress={() => setTrayCatchId(store, undefined)}
           />
         </View>
-        <SpeciesKeys
-          catchRecord={catchRecord}
-          dayCatches={dayCatches}
-          onSelect={(name) => update.runAction({ species: name })}
-        />
+        <SpeciesKeys catchRecord={catchRecord} dayCatches={dayCatches} onSelect={saveSpecies} />
         <View style={[styles.row, styles.actions, { borderColor: colors.divider }]}>
           <KeypadKey
             variant="words"
@@ -204,7 +209,7 @@ function TrayContent({ catchRecord }: { catchRecord: Catch }) {
             label="Kept"
             isSelected={isKept}
             style={styles.action}
-            onPress={() => update.runAction({ disposition: isKept ? undefined : 'kept' })}
+            onPress={() => saveDisposition(isKept ? undefined : 'kept')}
           />
           <KeypadKey
             variant="words"
