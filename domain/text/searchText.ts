@@ -4,7 +4,8 @@ const IGNORED_PATTERN = /[\u0300-\u036f.'’‘ʻ`]/g;
 // Everything except digits and the letters of any script.
 const SEPARATOR_PATTERN = /[^a-z0-9\u00df-\u1fff\u3040-\uffff]+/g;
 
-function foldCharacters(text: string): string {
+/** Returns lowercase text with no accents, and no punctuation inside a word. */
+export function foldCharacters(text: string): string {
   // On Hermes, `normalize` calls into platform code, so ASCII text skips it.
   const decomposedText = NON_ASCII_PATTERN.test(text) ? text.normalize('NFD') : text;
   return decomposedText.toLowerCase().replace(IGNORED_PATTERN, '');

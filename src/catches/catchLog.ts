@@ -4,7 +4,12 @@ import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/g
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch, Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
-import { createSearchKey, createSearchMatcher, normalizeSearchText } from '@domain/text/searchText';
+import {
+  createSearchKey,
+  createSearchMatcher,
+  foldCharacters,
+  normalizeSearchText,
+} from '@domain/text/searchText';
 import { getStartOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { expandRange, isInRange } from '@domain/time/timeRange';
 import { getLocationTimeZone } from '@domain/time/timeZones';
@@ -79,7 +84,7 @@ function createDateTest({ startDate, endDate }: DateRange) {
 // The spaces remain, so that "eel" does not find "Free line".
 const getCatchSearchKey = memoizeByIdentity(
   ({ species, bait = '', technique = '', notes = '' }: Catch) =>
-    normalizeSearchText(`${getSpeciesKey(species)} ${species} ${bait} ${technique} ${notes}`),
+    foldCharacters(`${getSpeciesKey(species)} ${species} ${bait} ${technique} ${notes}`),
 );
 
 const getSpotSearchKey = memoizeByIdentity(({ name }: Spot) => createSearchKey(name));

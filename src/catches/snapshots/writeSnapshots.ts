@@ -26,8 +26,8 @@ import {
   listReadingKeys,
   pickNearbyWeather,
   pickNewReadings,
-  type SnapshotReadings,
   type SnapshotQuery,
+  type SnapshotReadings,
 } from './calculateSnapshot';
 import { getSnapshot, getSnapshotId, getSnapshotKey, type SnapshotKey } from './snapshotLookup';
 import { dequeueSnapshots, listQueuedSnapshots, type QueuedSnapshot } from './snapshotQueue';
@@ -99,6 +99,9 @@ export async function saveSnapshotWithWeather(
 export async function createSnapshots(store: AppStore, signal: AbortSignal): Promise<void> {
   const missing = listQueuedSnapshots(store).filter((key) => !getSnapshot(store, key));
   if (missing.length === 0) return;
+  // Lets the save that started this task finish before every snapshot is listed.
+  await reportProgress(0);
+  if (signal.aborted) return;
   const catchIds = new Set(missing.map(({ catchId }) => catchId));
   const earlierSnapshots = groupItems(getRecords(store, 'catchConditions'), ({ catchId }) =>
     catchIds.has(catchId) ? catchId : undefined,

@@ -112,7 +112,8 @@ function DayCell({ spot, day, timeZone }: { spot: GridSpot; day: SpotDay; timeZo
         <CellText variant="label">{formatWeekday(date)}</CellText>
         <Icon name={getDayIcon(status, weather)} size={18} color={color} />
       </View>
-      <CellText>{[windText, waveText, formatTide(tide, timeZone)].join('\n')}</CellText>
+      <CellText>{`${windText}\n${waveText}`}</CellText>
+      <CellText>{formatTide(tide, timeZone)}</CellText>
       <CellText color={color} style={styles.statusText}>
         {windowText ?? exclusionText}
       </CellText>
