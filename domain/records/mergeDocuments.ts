@@ -17,6 +17,17 @@ export function getFieldGroup(collection: CollectionName, name: string): readonl
   return groups?.find((group) => group.includes(name)) ?? [name];
 }
 
+/** Applies the additions and removals from `initial` to `edited` to the `latest` value of a set field. */
+export function mergeElements(latest: unknown, edited: unknown, initial: unknown): unknown[] {
+  const createSet = (value: unknown) => new Set(Array.isArray(value) ? value : []);
+  const latestSet = createSet(latest);
+  const editedSet = createSet(edited);
+  const initialSet = createSet(initial);
+  return [...new Set([...editedSet, ...latestSet])].filter(
+    (element) => !initialSet.has(element) || (editedSet.has(element) && latestSet.has(element)),
+  );
+}
+
 /** True if `document` was created, imported or restored since `base`, not merely edited. */
 function isAddedSince(document: RecordDocument, base: RecordDocument | undefined): boolean {
   if (!base || base.deleted) return true;

@@ -6,7 +6,7 @@ import {
   type RecordFields,
 } from '@domain/records/collections';
 import { areValuesEqual, type RecordContent } from '@domain/records/documents';
-import { getFieldGroup } from '@domain/records/mergeDocuments';
+import { getFieldGroup, mergeElements } from '@domain/records/mergeDocuments';
 import { getParentReference } from '@domain/records/relations';
 import type { AppStore } from './appStore';
 import { buildAddition, buildEdit, commitEdits } from './recordEdits';
@@ -26,17 +26,6 @@ export function assertParentNotDeleted(
   const typeName = getDescriptor(collection).typeName.toLowerCase();
   throw new InputError(
     `The ${typeName} this belongs to was deleted on another phone. Copy anything you want to keep.`,
-  );
-}
-
-/** Applies the user's additions and removals to the `latest` elements of a set field. */
-function mergeElements(latest: unknown, edited: unknown, initial: unknown): unknown[] {
-  const createSet = (value: unknown) => new Set(Array.isArray(value) ? value : []);
-  const latestSet = createSet(latest);
-  const editedSet = createSet(edited);
-  const initialSet = createSet(initial);
-  return [...new Set([...editedSet, ...latestSet])].filter(
-    (element) => !initialSet.has(element) || (editedSet.has(element) && latestSet.has(element)),
   );
 }
 

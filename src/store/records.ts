@@ -1,11 +1,13 @@
-import type {
-  CollectionName,
-  LiveRecord,
-  RecordFields,
-  RecordMetadata,
+import {
+  getDescriptor,
+  type CollectionName,
+  type LiveRecord,
+  type RecordFields,
+  type RecordMetadata,
 } from '@domain/records/collections';
-import { DEFAULT_UPDATED_AT } from '@domain/records/documents';
+import { DEFAULT_UPDATED_AT, type RecordContent } from '@domain/records/documents';
 import { getFieldVersions } from '@domain/records/editTimes';
+import { mergeElements } from '@domain/records/mergeDocuments';
 import type { AppStore } from './appStore';
 import {
   buildDefault,
@@ -100,11 +102,19 @@ export function updateRecords<Name extends CollectionName>(
   ids: readonly string[],
   patch: Partial<RecordFields<Name>>,
 ): Promise<void> {
+  const setNames = getDescriptor(collection).setFields?.filter((name) => name in patch) ?? [];
+  const getFields = (id: string): RecordContent | undefined => getRecord(store, collection, id);
+  // A queued write, such as that of a pull, can change a set field after the caller read it.
+  const initialRecords = ids.map(getFields);
   return enqueueUserTask(store, () => {
-    const edits = ids.flatMap((id) => {
-      const record = getRecord(store, collection, id);
-      if (!record) return [];
-      return buildEdit(store, { collection, id }, { ...record, ...patch }, Object.keys(patch));
+    const edits = ids.flatMap((id, index) => {
+      const latest = getFields(id);
+      if (!latest) return [];
+      const initial = initialRecords[index] ?? latest;
+      const fields: RecordContent = { ...latest, ...patch };
+      for (const name of setNames)
+        fields[name] = mergeElements(latest[name], fields[name], initial[name]);
+      return buildEdit(store, { collection, id }, fields, Object.keys(patch));
     });
     return commitEdits(store, edits);
   });

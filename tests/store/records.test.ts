@@ -1,5 +1,10 @@
 import { ZodError } from 'zod';
-import { buildBoatFields, buildSpotFields, buildTripFields } from '@tests/support/recordFields';
+import {
+  buildBoatFields,
+  buildCatchFields,
+  buildSpotFields,
+  buildTripFields,
+} from '@tests/support/recordFields';
 import { SessionClosedError, StorageError } from '@/store/errors';
 import { subscribeToEvent } from '@/store/events';
 import {
@@ -114,6 +119,18 @@ describe('updateRecord', () => {
       name: 'Ledge',
       note: 'Outgoing tide',
     });
+  });
+
+  test('keeps a photo that a queued write adds after the caller read the list', async () => {
+    const { store } = await openDevice();
+    await saveRecord(store, 'catches', 'id', buildCatchFields({ photoIds: ['a', 'b'] }));
+
+    await Promise.all([
+      updateRecord(store, 'catches', 'id', { photoIds: ['a', 'b', 'queued'] }),
+      updateRecord(store, 'catches', 'id', { photoIds: ['a', 'new'] }),
+    ]);
+
+    expect(getRecord(store, 'catches', 'id').photoIds).toEqual(['a', 'new', 'queued']);
   });
 
   test('clears a field that is undefined in the patch', async () => {
