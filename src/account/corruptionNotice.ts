@@ -13,7 +13,7 @@ async function showCorruptionNotice(store: AppStore, signal: AbortSignal): Promi
   const typeNames = collections.map((collection) => getDescriptor(collection).typeName);
   await services.dialogs.showDialog({
     title: 'Some data on this phone was damaged',
-    message: `Saltmark saved what it could read, and gets anything that had synced from your account. Changes that hadn’t synced may be missing.\n\nCheck your latest: ${typeNames.join(', ')}.`,
+    message: `Saltmark kept what it could read and will download the rest from your account. Changes that hadn’t synced may be missing.\n\nWhat to check: ${typeNames.join(', ')}.`,
     buttons: [{ label: 'OK', value: null }],
   });
   await removeCorruptionNotices(services, uid, collections);

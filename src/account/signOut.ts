@@ -1,5 +1,6 @@
 import { proxy } from 'valtio';
 import { SECOND_MS } from '@domain/durations';
+import { joinText } from '@domain/text/joinText';
 import { withTimeout } from '@domain/withTimeout';
 import { hasUnsentPhotos } from '@/photos/photoActions';
 import { photoQueueState } from '@/photos/photoQueue';
@@ -20,6 +21,7 @@ import { removePushToken } from './pushRegistration';
 import { formatUnsentItems } from './syncStatusText';
 
 const FINAL_SYNC_TIMEOUT_MS = 10 * SECOND_MS;
+const OFFLINE_WARNING = 'You’re offline, and can’t sign in again until you have a signal.';
 
 /** What the end of the last session did to this phone's copy of the account. */
 export type SignOutOutcome = 'erased' | 'kept' | 'erasureFailed' | 'accountDeleted';
@@ -60,7 +62,8 @@ export async function formatSignOutConfirmation(store: AppStore): Promise<string
   const backupText = (await isAllDataUploaded(store))
     ? 'Your records stay in your account. This phone’s copy and its offline areas are removed.'
     : `${formatUnsentWork(store)} backed up yet. Whatever can’t be sent now stays on this phone and syncs the next time you sign in here.`;
-  return [...listSignOutWarnings(store), backupText].join('\n\n');
+  const offlineText = !store.services.network.isOnline() && OFFLINE_WARNING;
+  return joinText([...listSignOutWarnings(store), backupText, offlineText], '\n\n');
 }
 
 async function eraseLocalCopy(store: AppStore, uid: string): Promise<SignOutOutcome> {

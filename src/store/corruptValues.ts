@@ -91,7 +91,7 @@ function recoverPendingEdit(
 
   // Derived from `text`, so that a repeated recovery yields the same record.
   const writeId = `recovered_${calculateChecksum(strToU8(text))}`;
-  const id = idField.catch(writeId).parse(fields.id);
+  const id = idField.catch(writeId).parse(base?.id ?? fields.id);
   const previous = base ?? {
     id,
     userId: uid,
@@ -101,7 +101,7 @@ function recoverPendingEdit(
   };
   // With no time of its own, the edit loses to every concurrent one.
   const timeMs = fields.updatedAt ?? previous.updatedAt + 1;
-  const document = { ...applyEdit(collection, previous, { content, timeMs }), writeId };
+  const document = { ...applyEdit(collection, previous, { content, timeMs }), id, writeId };
   return isValidDocument(collection, document) ? { state, base, document } : undefined;
 }
 

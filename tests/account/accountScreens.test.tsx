@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { restartDevice } from '@dev/devices/fakeDevice';
 import { createMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { APP_SETTINGS_URL } from '@dev/fakes/fakeSystem';
-import { buildSpotFields } from '@tests/support/recordFields';
+import { buildSpotFields, buildTrackFields } from '@tests/support/recordFields';
 import { openReleasedDevice } from '@tests/support/releasedDevice';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 import { getAppVersion } from '@/account/appVersion';
@@ -212,6 +212,13 @@ describe('sync', () => {
     expect(await screen.findByText(/There’s no connection/)).toBeOnTheScreen();
   });
 
+  test('an unsent track is counted although no change is waiting', async () => {
+    device.services.network.setState('offline');
+    await saveRecord(device.store, 'tracks', 'trip-1', buildTrackFields());
+    await renderApp(device, '/settings/sync');
+    expect(await screen.findByText('Tracks and details waiting')).toBeOnTheScreen();
+  });
+
   test('a rejected write is named until a retry succeeds', async () => {
     const { rejectedIds } = device.backend.remoteRecords;
     rejectedIds.add('spot-1');
@@ -256,7 +263,7 @@ test('a launch reports a corrupt page', async () => {
   await device.services.storage.setItem('users/user-1/pages/catches/0', '{"state":"pend');
   await restartDevice(device);
   await renderApp(device);
-  expect(await screen.findByTestId('dialog')).toHaveTextContent(/was damaged.*latest: Catch\./);
+  expect(await screen.findByTestId('dialog')).toHaveTextContent(/was damaged.*check: Catch\./);
 });
 
 test('a phone of release 2.0 opens and uploads everything without an error', async () => {

@@ -61,6 +61,11 @@ test('the confirmation starts with the warnings of features', async () => {
   expect(await formatSignOutConfirmation(device.store)).toMatch(/^Your trip will end\.\n\nYour/);
 });
 
+test('offline, the confirmation warns that signing in needs a connection', async () => {
+  device.services.network.setState('offline');
+  expect(await formatSignOutConfirmation(device.store)).toMatch(/can’t sign in again until/);
+});
+
 test('erases a copy that is backed up', async () => {
   await saveCatchWithPhotos(device);
   await transferPhotos(device.store, device.store.scope.signal);

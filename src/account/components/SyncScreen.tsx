@@ -56,6 +56,7 @@ export function SyncScreen() {
   const { failure, lastSyncedAt, rejectedRecords, unreadableCount } = status;
   const isSignInExpired = failure === 'signInExpired';
   const timeZone = usePhoneTimeZone();
+  const automaticCount = status.pendingCount - status.pendingEditCount;
   const hiddenRowCount = rejectedRecords.length - MAX_REJECTED_ROW_COUNT;
   const sync = useAction('Couldn’t sync', () => {
     // Not awaited, so that the button works again while a track is still being transferred.
@@ -90,6 +91,9 @@ export function SyncScreen() {
             title="Photos waiting"
             value={formatNumber(uploadCounts.pending + uploadCounts.failed)}
           />
+          {automaticCount > 0 && (
+            <Row title="Tracks and details waiting" value={formatNumber(automaticCount)} />
+          )}
           <Row
             title="Last synced"
             value={lastSyncedAt === null ? 'Never' : formatDateTime(lastSyncedAt, timeZone, nowMs)}
