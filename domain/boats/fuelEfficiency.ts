@@ -56,10 +56,11 @@ export function isTrip({ collection }: FuelEntry): boolean {
   return collection === 'trips';
 }
 
-/** Returns what was paid for the fuel added after a trip. */
+/** Returns what was paid for the fuel added after a trip, rounded to the cent. */
 export function calculatePurchaseCost(trip: { fuelGal?: number; fuelPrice?: number }): Term {
   const { fuelGal, fuelPrice } = trip;
-  return fuelGal === undefined || fuelPrice === undefined ? undefined : fuelGal * fuelPrice;
+  if (fuelGal === undefined || fuelPrice === undefined) return undefined;
+  return Math.round(fuelGal * fuelPrice * 100) / 100;
 }
 
 export function calculateFuelTotals(entries: readonly FuelEntry[]): FuelTotals {

@@ -1,17 +1,18 @@
-import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
 import { calculateAverageEfficiency } from '@domain/boats/fuelEfficiency';
 import { createPurchaseEntry } from '@domain/boats/fuelLog';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { saveBoat } from '@tests/trips/tripSupport';
 import { getFuelLog } from '@/boats/boatRecords';
 import { confirmDuplicateFuel, mergeTripFuel } from '@/boats/fuelActions';
-import { getRecord, saveRecord } from '@/store/records';
+import { getRecord, saveRecord, updateRecord } from '@/store/records';
+import { syncNow } from '@/store/sync/syncNow';
 import { createManualTrip } from '@/trips/tripActions';
 
 const START_MS = Date.UTC(2026, 5, 1, 12);
 const PURCHASE = { boatId: 'boat-1', purchasedAt: START_MS + 5 * HOUR_MS, fuelGal: 20 };
 
-let store;
+let device, store;
 
 const getLog = () => getFuelLog(store, 'boat-1');
 const getEconomy = () => calculateAverageEfficiency(getLog().fillUps).nmPerGal;
@@ -27,7 +28,7 @@ function addTrip(dayOffset, fields) {
 }
 
 beforeEach(async () => {
-  const device = await signUpInMemory({ timeMs: START_MS + 30 * DAY_MS });
+  device = await signUpInMemory({ timeMs: START_MS + 30 * DAY_MS });
   ({ store } = device);
   await saveBoat(device);
 });
@@ -92,6 +93,18 @@ describe('merging the fuel of a trip into a purchase', () => {
     expect(getLog().fillUps).toMatchObject([{ isConfirmed: true }, { isConfirmed: true }]);
   });
 
+  test('is not undone by an edit of that trip on an offline phone', async () => {
+    await addTrip(0, { fuelGal: 20 });
+    const secondStore = (await addMemoryDevice(device)).store;
+    for (const phoneStore of [store, secondStore]) await syncNow(phoneStore);
+
+    await mergePurchase();
+    await updateRecord(secondStore, 'trips', 'day0', { distanceNm: 50 });
+    for (const phoneStore of [store, secondStore, store]) await syncNow(phoneStore);
+
+    expect(getEconomy()).toBe(2.5);
+  });
+
   test('keeps a partial fill out of the economy', async () => {
     await addTrip(0, { fuelGal: 20, isPartialFill: true });
     await mergePurchase();
@@ -99,10 +112,10 @@ describe('merging the fuel of a trip into a purchase', () => {
   });
 
   test.each([
-    [undefined, 100],
+    [undefined, 157.46],
     [104.5, 104.5],
   ])('whose cost is %s gives a cost of %d', async (cost, expectedCost) => {
-    await addTrip(0, { fuelGal: 20, fuelPrice: 5 });
+    await addTrip(0, { fuelGal: 32.2, fuelPrice: 4.89 });
     await mergePurchase({ cost });
     expect(getRecord(store, 'fuelPurchases', 'fuel-1').cost).toBe(expectedCost);
   });
