@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import { InputError } from '@domain/InputError';
 import {
   runSteps,
@@ -24,7 +25,6 @@ import { mapInSteps } from '../stages';
 import type { TableKind } from '../tables/columnRoles';
 import { parseCsvTable } from '../tables/parseCsvTable';
 import { readTable } from '../tables/readTable';
-import type { WorkbookParts } from '../tables/readWorkbook';
 import type { Table } from '../tables/table';
 import {
   findLayoutError,
@@ -92,7 +92,7 @@ function identifyTextFormat(start: string): TextFormat {
 }
 
 function* parseText(rawText: string, knownFormat?: TextFormat): Steps<ImportSource> {
-  // Decoding a large file was a step of its own.
+  // Ends the step in which the caller decoded the text.
   yield 0;
   const text = rawText
     .replace(/^\ufeff/, '')
@@ -112,26 +112,28 @@ function* parseText(rawText: string, knownFormat?: TextFormat): Steps<ImportSour
   return { kind: 'entries', entries: yield* parseDocument(text) };
 }
 
-function* parseWorkbookFile(file: Uint8Array | WorkbookParts): Steps<ImportSource> {
-  // Loading the library blocks, so the progress is drawn first.
+function* parseWorkbookBytes(bytes: Uint8Array): Steps<ImportSource> {
+  // The library blocks until it has read every sheet, so the progress is drawn first.
   yield 0;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loads on first use.
   const workbookModule: typeof import('../tables/parseWorkbook') = require('../tables/parseWorkbook');
-  return createTableSource(yield* workbookModule.parseWorkbook(file));
+  return createTableSource(yield* workbookModule.parseWorkbook(bytes));
 }
 
-function* extractWorkbookParts(archive: Uint8Array, entries: ArchiveEntry[]): Steps<WorkbookParts> {
+/** The workbook library inflates with no limit, so it gets an uncompressed copy of the archive. */
+function* copyWorkbookParts(archive: Uint8Array, entries: ArchiveEntry[]): Steps<Uint8Array> {
   const partEntries = entries.filter(({ path }) => WORKBOOK_PART_PATTERN.test(path));
   const contents = yield* mapInSteps(partEntries, (entry) => extractArchiveEntry(archive, entry));
-  return Object.fromEntries(partEntries.map(({ path }, index) => [path, contents[index]!]));
+  const parts = Object.fromEntries(partEntries.map(({ path }, index) => [path, contents[index]!]));
+  return zipSync(parts, { level: 0 });
 }
 
 /** Recognizes each format that is a ZIP archive by the paths that it contains. */
 function* parseArchive(archive: Uint8Array): Steps<ImportSource> {
   const entries = listArchiveEntries(archive, MAX_EXPANDED_SIZE_MB);
   if (entries.some(({ path }) => WORKBOOK_PATH_PATTERN.test(path))) {
-    const parts = yield* scaleSteps(extractWorkbookParts(archive, entries), 0, EXTRACTION_FRACTION);
-    return yield* scaleSteps(parseWorkbookFile(parts), EXTRACTION_FRACTION, 1);
+    const workbook = yield* scaleSteps(copyWorkbookParts(archive, entries), 0, EXTRACTION_FRACTION);
+    return yield* scaleSteps(parseWorkbookBytes(workbook), EXTRACTION_FRACTION, 1);
   }
   const kmlEntry = entries.find(({ path }) => /\.kml$/i.test(path));
   if (kmlEntry) {
@@ -144,7 +146,7 @@ function* parseArchive(archive: Uint8Array): Steps<ImportSource> {
 /** Recognizes the format by content, because Mail renames files and Android often gives no name. */
 export function* parseFileBytes(bytes: Uint8Array): Steps<ImportSource> {
   if (hasSignature(bytes, ZIP_SIGNATURE)) return yield* parseArchive(bytes);
-  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return yield* parseWorkbookFile(bytes);
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return yield* parseWorkbookBytes(bytes);
   if (isHumminbirdFile(bytes))
     return { kind: 'entries', entries: yield* parseHumminbirdFile(bytes) };
   if (isLowranceFile(bytes)) return { kind: 'entries', entries: yield* parseLowranceFile(bytes) };

@@ -1,16 +1,32 @@
-import { SSF, type CellObject, type WorkSheet } from '@e965/xlsx';
-import { forEachInSteps, scaleSteps, type Steps } from '@domain/steps';
+import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { InputError } from '@domain/InputError';
+import { forEachInSteps, type Steps } from '@domain/steps';
 import { createCorruptFileError } from '../parsing/bytes';
 import { mapInSteps } from '../stages';
 import { formatSerialDate } from './dateCells';
-import { readWorkbook, type WorkbookParts } from './readWorkbook';
 import { addTableRow, createTable, MAX_COLUMN_COUNT, type Table } from './table';
 
 // Older Mac workbooks count days from 1904 instead of 1900.
 const DAYS_FROM_1900_TO_1904 = 1462;
 // Excel shows this many. The remaining digits are floating-point error.
 const SIGNIFICANT_DIGIT_COUNT = 15;
-const READING_FRACTION = 0.8;
+
+function readWorkbook(bytes: Uint8Array): WorkBook {
+  try {
+    return read(bytes, {
+      dense: true,
+      cellNF: true,
+      cellText: false,
+      cellHTML: false,
+      cellFormula: false,
+    });
+  } catch (error) {
+    throw new InputError(
+      'Saltmark can’t open this workbook. It may be damaged or have a password. Save a copy as .xlsx or CSV.',
+      { cause: error },
+    );
+  }
+}
 
 /** Returns the stored value, because the displayed one can be rounded or in a local date order. */
 function formatCell({ t: type, v: value, z: format }: CellObject, epochOffsetDays: number): string {
@@ -51,15 +67,14 @@ function* convertToTable(name: string, sheet: WorkSheet, epochOffsetDays: number
   return table;
 }
 
-/** Returns the sheets of an Excel workbook. */
-export function* parseWorkbook(file: Uint8Array | WorkbookParts): Steps<Table[]> {
-  const workbook = yield* scaleSteps(readWorkbook(file), 0, READING_FRACTION);
-  const epochOffsetDays = workbook.Workbook?.WBProps?.date1904 ? DAYS_FROM_1900_TO_1904 : 0;
-  const conversionSteps = mapInSteps(workbook.SheetNames, (name) => {
-    const sheet = workbook.Sheets[name];
+/** Returns the sheets of an Excel workbook. A ZIP archive must already be within its limits. */
+export function* parseWorkbook(bytes: Uint8Array): Steps<Table[]> {
+  const { SheetNames: names, Sheets: sheets, Workbook: properties } = readWorkbook(bytes);
+  const epochOffsetDays = properties?.WBProps?.date1904 ? DAYS_FROM_1900_TO_1904 : 0;
+  return yield* mapInSteps(names, (name) => {
+    const sheet = sheets[name];
     // The library omits a sheet that it cannot parse.
     if (!sheet) throw createCorruptFileError();
     return convertToTable(name, sheet, epochOffsetDays);
   });
-  return yield* scaleSteps(conversionSteps, READING_FRACTION, 1);
 }
