@@ -5,6 +5,7 @@ const WHOLE_SHEET = { height: 1900 };
 async function openPoint(app, query) {
   await app.openRoute(`/conditions?${query}`);
   await app.page.getByText(/^Refreshing…/).waitFor({ state: 'detached', timeout: 90_000 });
+  await app.page.getByText('Pick a day').waitFor();
 }
 
 async function dragTimeline(app, startFraction, endFraction) {

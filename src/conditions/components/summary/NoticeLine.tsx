@@ -27,6 +27,8 @@ type Props = {
 export function NoticeLine({ icon, color, title, detail, trailing, children }: Props) {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
+  // In the Night theme a red tint alone looks like every other card.
+  const borderColor = color === 'danger' ? colors.danger : 'transparent';
   const content = (
     <>
       <Icon name={icon} size={20} color={color} />
@@ -38,7 +40,7 @@ export function NoticeLine({ icon, color, title, detail, trailing, children }: P
   );
 
   return (
-    <View style={[styles.card, { backgroundColor: getTint(colors[color]) }]}>
+    <View style={[styles.card, { backgroundColor: getTint(colors[color]), borderColor }]}>
       {children ? (
         <Pressable
           role="button"
@@ -61,7 +63,7 @@ export function NoticeLine({ icon, color, title, detail, trailing, children }: P
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: CARD_RADIUS },
+  card: { borderRadius: CARD_RADIUS, borderWidth: 1 },
   line: {
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 12,
