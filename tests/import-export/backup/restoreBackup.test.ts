@@ -24,6 +24,11 @@ import {
   syncDevice,
 } from './backupDevice';
 
+// Drawing and encoding the photos of the sample account takes seconds.
+jest.mock('@dev/fakes/sampleFishPhoto', () => ({
+  drawFishPhoto: (_appearance, index) => Uint8Array.of(0xff, 0xd8, index, 0xff, 0xd9),
+}));
+
 const signUpDeviceLater = () => signUpInMemory({ timeMs: FORMAT_1_TIME_MS + HOUR_MS });
 
 async function switchToNewAccount(device) {

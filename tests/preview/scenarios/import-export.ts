@@ -43,6 +43,7 @@ export async function captureSeeded(app) {
   await chooseFile(app, 'gulf-numbers.csv', WAYPOINT_LIST);
   await app.captureScreen('import-hemisphere');
   await app.pressButton(/^West/);
+  await app.page.getByText('4 spots to import').waitFor();
   await app.captureScreen('import-preview');
   await app.page.getByRole('radio', { name: '2 problems' }).click();
   await app.captureScreen('import-problems', { height: 900 });
