@@ -48,7 +48,7 @@ async function runBoatOwner(app) {
   await app.pressButton('Add Fuel');
   await app.fillField('Fuel added', '12');
   await app.fillField('Total cost', '54');
-  await pressButtons(app, 'Save', 'Service', 'Log service for Engine oil and filter');
+  await pressButtons(app, 'Save', 'More Fuel', 'Service', 'Log service for Engine oil and filter');
   await app.captureScreen('owner-log-service');
   await app.pressButton('Save');
   await app.captureScreen('owner-service');
