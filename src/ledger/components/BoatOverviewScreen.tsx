@@ -114,9 +114,14 @@ function ShareHistoryButton({ boat }: { boat: Boat }) {
   );
 }
 
-function LowerSections({ boat }: { boat: Boat }) {
+function BoatSections({ boat }: { boat: Boat }) {
+  const { fillUps } = useFuelLog(boat.id);
   return (
     <>
+      <MeterAlerts boat={boat} />
+      <FuelAlert fillUps={fillUps} />
+      <DueSection boat={boat} />
+      <BoatStats boat={boat} fillUps={fillUps} />
       <RecentSection boat={boat} />
       {!!boat.photoId && (
         <LargePhoto photoId={boat.photoId} accessibilityLabel="View boat photo" height={180} />
@@ -133,8 +138,7 @@ function LowerSections({ boat }: { boat: Boat }) {
 }
 
 function BoatOverview({ boat }: { boat: Boat }) {
-  const { fillUps } = useFuelLog(boat.id);
-  // The lower sections read the whole ledger, so the sheet opens without waiting for them.
+  // The sections read all of the boat's entries, so the sheet opens without waiting for them.
   const isOpening = useDeferredValue(false, true);
   const addChips = listNewEntryRoutes(boat.id).map(({ label, value }) => (
     <Chip
@@ -157,11 +161,7 @@ function BoatOverview({ boat }: { boat: Boat }) {
     >
       <ScrollBody>
         <BoatLinks boatId={boat.id} />
-        <MeterAlerts boat={boat} />
-        <FuelAlert fillUps={fillUps} />
-        <DueSection boat={boat} />
-        <BoatStats boat={boat} fillUps={fillUps} />
-        {!isOpening && <LowerSections boat={boat} />}
+        {!isOpening && <BoatSections boat={boat} />}
       </ScrollBody>
     </Sheet>
   );
