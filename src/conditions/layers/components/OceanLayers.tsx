@@ -120,12 +120,16 @@ export function OceanLayers({ view, opacity, baseMap, showsContours }: Props) {
   const region = useMapRegion();
   const isOffline = useIsOffline();
   const scene = view?.scene;
+  const breakLines = view?.breaks.lines;
   const hasContours = showsContours || scene?.layer.tileLayer === 'depth';
   const isFineView = selectDepthLevel(region) === 'fine';
   // Offline, saved fine depths give a better shore than the bundled coastline.
   const needsDepths = hasContours || (isOffline && isFineView);
-  const depths = useViewTiles(needsDepths ? 'depth' : undefined, region);
-  const fineDepthTiles = isFineView ? depths.requestedTiles : undefined;
+  const { tiles: depthTiles, requestedTiles } = useViewTiles(
+    needsDepths ? 'depth' : undefined,
+    region,
+  );
+  const fineDepthTiles = isFineView ? requestedTiles : undefined;
   const isBaseMapLight = mode === 'day' && (baseMap === 'standard' || isOffline);
 
   return (
@@ -137,13 +141,13 @@ export function OceanLayers({ view, opacity, baseMap, showsContours }: Props) {
       </Fragment>
       {hasContours && (
         <DepthContours
-          tiles={depths.tiles}
+          tiles={depthTiles}
           region={region}
           scene={opacity >= MIN_DOMINANT_OPACITY ? scene : undefined}
           defaultColor={LINE_COLORS[mode][isBaseMapLight ? 'dark' : 'light']}
         />
       )}
-      {view && <BreakLines lines={view.breaks.lines} />}
+      {breakLines && <BreakLines lines={breakLines} />}
       {view?.timeMs !== undefined && (
         <StationCurrents stations={view.currentStations} timeMs={view.timeMs} />
       )}

@@ -73,8 +73,7 @@ export function useTimelineTiles(
 
   const newestEndMs = getEndTimeMs(newest.tiles);
   const modelEndMs = getEndTimeMs(model.tiles);
-
-  function listSteps(): TimelineStep[] {
+  const timeline = useMemo(() => {
     if (isForecast) {
       // Tidal currents are computed for any time, so they keep the slider when the model is absent.
       const hasOnlyStations = hasStations && newestEndMs <= nowMs;
@@ -83,9 +82,16 @@ export function useTimelineTiles(
     if (!historyLayer || !Number.isFinite(newestEndMs)) return [];
     const latestImageMs = newestEndMs;
     return listImageTimeline({ latestImageMs, selectedDate: imageDate, nowMs, modelEndMs });
-  }
-
-  const timeline = listSteps();
+  }, [
+    isForecast,
+    hasStations,
+    historyLayer,
+    newestEndMs,
+    modelEndMs,
+    selectedTimeMs,
+    imageDate,
+    nowMs,
+  ]);
   const time = { nowMs, timeZone: getLocationTimeZone(region) };
   const step = timeline[findStepIndex(timeline, { selectedTimeMs, imageDate }, time)];
   const stepTimeMs = step && 'timeMs' in step ? step.timeMs : undefined;
