@@ -98,6 +98,13 @@ export function listCoastCrossings(from: Position, to: Position): number[] {
   return fractions.sort((first, second) => first - second);
 }
 
+/** Returns whether a line that is wholly on land can follow water that the coastline omits. */
+function canFollowUndrawnWater(from: Position, to: Position, distanceNm: number): boolean {
+  // Two ends beside drawn water are docks or beaches, with real land between them.
+  const areBothOnShore = [from, to].every((end) => findNearestCoast(end, MAX_SHORE_ERROR_NM));
+  return distanceNm <= (areBothOnShore ? 2 * MAX_SHORE_ERROR_NM : MAX_RIVER_REACH_NM);
+}
+
 /**
  * Returns whether the straight line between two positions of a boat crosses land. Land at an end is
  * an error of the coastline, unless the line stays on it for long.
@@ -105,7 +112,9 @@ export function listCoastCrossings(from: Position, to: Position): number[] {
 export function doesLineCrossLand(from: Position, to: Position): boolean {
   const distanceNm = calculateDistanceNm(from, to);
   const crossingsNm = listCoastCrossings(from, to).map((fraction) => fraction * distanceNm);
-  if (crossingsNm.length === 0) return isOnLand(from) && distanceNm > MAX_RIVER_REACH_NM;
+  if (crossingsNm.length === 0) {
+    return isOnLand(from) && !canFollowUndrawnWater(from, to, distanceNm);
+  }
   if (isOnLand(from) && crossingsNm[0]! < MAX_SHORE_ERROR_NM) crossingsNm.shift();
   if (isOnLand(to) && distanceNm - (crossingsNm.at(-1) ?? 0) < MAX_SHORE_ERROR_NM)
     crossingsNm.pop();

@@ -52,6 +52,7 @@ test('open water is covered and Europe is not', () => {
 
 test.each([
   ['over a barrier island', OFF_ISLAND_BEACH, BARNEGAT_BAY],
+  ['between two shores of Cape Cod', { lat: 42.03, lon: -70.093 }, { lat: 42.03, lon: -70.051 }],
   ['from far up a river straight to the sea', { lat: 33.6, lon: -79.1 }, { lat: 33.5, lon: -78.8 }],
   ['from one river to another', { lat: 33.6, lon: -79.1 }, { lat: 33.2, lon: -79.45 }],
 ])('a line %s crosses land', (_name, from, to) => {
