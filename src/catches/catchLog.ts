@@ -81,10 +81,12 @@ function createDateTest({ startDate, endDate }: DateRange) {
   };
 }
 
-// The spaces remain, so that "eel" does not find "Free line".
+// Only hyphens are removed, so that "yozuri" finds "Yo-Zuri" but "eel" does not find "Free line".
 const getCatchSearchKey = memoizeByIdentity(
-  ({ species, bait = '', technique = '', notes = '' }: Catch) =>
-    foldCharacters(`${getSpeciesKey(species)} ${species} ${bait} ${technique} ${notes}`),
+  ({ species, bait = '', technique = '', notes = '' }: Catch) => {
+    const text = `${getSpeciesKey(species)} ${species} ${bait} ${technique} ${notes}`;
+    return foldCharacters(text).replaceAll('-', '');
+  },
 );
 
 const getSpotSearchKey = memoizeByIdentity(({ name }: Spot) => createSearchKey(name));

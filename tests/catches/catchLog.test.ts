@@ -21,7 +21,7 @@ const SPOTS = [
 ];
 
 const CATCHES = buildCatches(
-  { species: 'red drum', spotId: 'spot-1', isPersonalBest: true },
+  { species: 'red drum', spotId: 'spot-1', bait: 'Yo-Zuri', isPersonalBest: true },
   { species: 'Snook', spotId: 'spot-1', bait: 'Live pinfish' },
   { species: 'Redfish', technique: 'Free line', notes: 'With José' },
 );
@@ -40,6 +40,8 @@ test.each([
   [{ query: 'robalo' }, ['catch-2']],
   [{ query: 'JOSE' }, ['catch-3']],
   [{ query: 'pinfish north reef' }, ['catch-2']],
+  [{ query: 'yozuri' }, ['catch-1']],
+  [{ query: 'yo-zuri' }, ['catch-1']],
   [{ query: 'tarpon' }, []],
   [{ query: 'eel' }, []],
 ])('the filter %j matches %j', (filter, expectedIds) => {
