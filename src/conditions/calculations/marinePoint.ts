@@ -19,7 +19,7 @@ export type MarinePoint = {
   weather?: TileSource;
   /** `distanceNm` is positive in a bay that the wave model treats as land. */
   waves?: TileSource;
-  /** True where `waves` describes open water outside, and not the position itself. */
+  /** True where `waves`, if any, describes open water outside. Undefined without a waves tile. */
   isSheltered?: boolean;
   sst?: TileSource;
 };
@@ -41,11 +41,9 @@ function hasTideStation(position: Position, radiusNm: number): boolean {
 }
 
 /** A bay that is too large to count as sheltered can still lie outside the wave model. */
-function isShelteredFromCell(position: Position, waveCell: SeaCell): boolean {
-  return (
-    isShelteredWater(position) ||
-    (waveCell.distanceNm > 0 && !calculateExposure(position).isOpenSea)
-  );
+function isShelteredFromCell(position: Position, waveCell?: SeaCell): boolean {
+  const isInWaveModel = waveCell?.distanceNm === 0;
+  return isShelteredWater(position) || (!isInWaveModel && !calculateExposure(position).isOpenSea);
 }
 
 export function createMarinePoint(
@@ -74,7 +72,7 @@ export function createMarinePoint(
     surface: 'water',
     weather,
     waves: waveCell && { tile: wavesTile, ...waveCell },
-    isSheltered: waveCell && isShelteredFromCell(position, waveCell),
+    isSheltered: wavesTile && isShelteredFromCell(position, waveCell),
     sst: sstCell && { tile: sstTile, ...sstCell },
   };
 }

@@ -5,12 +5,14 @@ import { buildEntryLookup } from '@tests/support/conditionsEntries';
 import { sampleForecast } from '@/conditions/calculations/forecast';
 import { locateMarinePoint, sampleSstF } from '@/conditions/calculations/marinePoint';
 import { listForecastKeys } from '@/conditions/calculations/requiredKeys';
+import { createWeatherLookup } from '@/conditions/calculations/weather';
 import { assessHours } from '@/planner/bestTimes/assessHours';
 import { sampleHours } from '@/planner/bestTimes/sampleHours';
 
 const NOW_MS = Date.parse('2027-01-07T15:00Z');
 const OPEN_GULF = { lat: 27.5, lon: -83.2 };
 const OLD_TAMPA_BAY = { lat: 27.95, lon: -82.63 };
+const LAKE_PONTCHARTRAIN = { lat: 30.19, lon: -90.11 };
 const DENVER = { lat: 39.74, lon: -104.99 };
 const ORLANDO = { lat: 28.54, lon: -81.38 };
 const EAST_OF_SARASOTA = { lat: 27.3, lon: -82.35 };
@@ -48,9 +50,24 @@ test.each([
 });
 
 test('an estuary that the SST grid lacks is water', () => {
-  const lakePontchartrain = { lat: 30.19, lon: -90.11 };
+  expect(locatePoint(LAKE_PONTCHARTRAIN).surface).toBe('water');
+});
 
-  expect(locatePoint(lakePontchartrain).surface).toBe('water');
+describe('a wide estuary beyond the reach of the wave model', () => {
+  const getWeather = (point) =>
+    createWeatherLookup(LAKE_PONTCHARTRAIN, point)({ startMs: NOW_MS, endMs: NOW_MS + DAY_MS });
+
+  test('is judged on its wind', () => {
+    expect(getWeather(locatePoint(LAKE_PONTCHARTRAIN))).toMatchObject({
+      waveHeightFt: undefined,
+      isSheltered: true,
+      isIncomplete: false,
+    });
+  });
+
+  test('is not judged without the waves tile', () => {
+    expect(getWeather(locatePoint(LAKE_PONTCHARTRAIN, 'waves')).isIncomplete).toBe(true);
+  });
 });
 
 test('land has a wind forecast', () => {
