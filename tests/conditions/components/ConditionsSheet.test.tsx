@@ -444,6 +444,13 @@ describe('the first download', () => {
     expect(cacheIds).not.toMatch(/tile_currents|depth_coarse/);
   });
 
+  test('falls back to the coarse depths if the fine ones fail', async () => {
+    const depth = (key) => (key.level === 'fine' ? rejectFetch() : MEMOIZED_PROVIDERS.depth(key));
+    await renderSheet(OFF_TAMPA_BAY, await createDevice({ ...FAILING_GRID_PROVIDERS, depth }));
+
+    expect(await screen.findByText(/ W · about \d+ ft$/)).toBeOnTheScreen();
+  });
+
   test('has no depth tile for a spot with its own depth', async () => {
     const cacheIds = await listDownloadedIds(
       <StatefulSheet position={OFF_TAMPA_BAY} depthFt={12} />,
