@@ -89,7 +89,7 @@ export function createWeatherLookup(
   position: Position,
   point: MarinePoint,
 ): (range: TimeRange) => Weather {
-  // Far up a bay or a river, `point` has no wave cell and therefore no `isSheltered`.
+  // `point` has no `isSheltered` without a waves tile, or on a river that counts as land.
   const isSheltered = point.isSheltered ?? isShelteredWater(position);
   const stepsByTime = new Map<number, ForecastStep>();
 
