@@ -88,6 +88,9 @@ async function syncSmallRecords(store: AppStore, scope: SessionScope): Promise<v
 }
 
 async function completeSync(store: AppStore, scope: SessionScope): Promise<void> {
+  // A later sync of the small records has pulled only part of them, such as catches without their
+  // snapshots. The large phase that follows its success completes both.
+  if (store.syncStatus.isSyncing || store.syncStatus.failure !== null) return;
   const nowMs = getCorrectedTimeMs(store);
   await Promise.all([removeUndoneRecords(store), setLocalState(store, lastSyncedAtState, nowMs)]);
   assertSessionOpen(scope);

@@ -424,3 +424,27 @@ test('calls during a sync share one further sync', async () => {
 
   expect(readMarker).toHaveBeenCalledTimes(2);
 });
+
+test.each([
+  ['is still running', () => new Promise(() => {})],
+  ['has failed', () => Promise.reject(new RemoteError('unavailable', 'readPage timed out'))],
+])('a downloaded track does not complete the sync if a later pull %s', async (_name, readSpots) => {
+  const { store, services, server, readPage, putSpot } = await setUpSync();
+  await syncNow(store);
+  readPage.mockClear();
+  services.clock.advanceTime(HOUR_MS);
+  const document = { ...buildRecord('trip-1', buildTrackFields()), deleted: false };
+  server.putDocument(UID, { collection: 'tracks', document });
+  async function readTracks(uid, query) {
+    putSpot('reef');
+    void syncNow(store);
+    await waitUntil(() => readPage.mock.calls.length === 2);
+    return server.readPage(uid, query);
+  }
+  readPage.mockImplementationOnce(readTracks).mockImplementationOnce(readSpots);
+
+  await syncNow(store);
+
+  expect(getRecordIds(store, 'tracks')).toEqual(['trip-1']);
+  expect(store.syncStatus.lastSyncedAt).toBe(START_MS);
+});
