@@ -192,8 +192,10 @@ export function calculateFuelLog(boat: Boat | undefined, records: FuelRecords) {
   const isOfBoat = ({ boatId }: { boatId: string }) => boatId === boat?.id;
   const engines = boat ? listEngines(boat, records.meterReadings) : [];
   const trips = applyTrackDistances(getEndedTrips(boat?.id, records.trips), records.tracks);
+  // A recording that precedes an ended trip was abandoned, such as on a lost phone.
+  const lastTripStartMs = trips.at(-1)?.startAt ?? -Infinity;
   const activeTripStartMs = records.trips.find(
-    (trip) => isOfBoat(trip) && trip.state === 'active',
+    (trip) => isOfBoat(trip) && trip.state === 'active' && trip.startAt > lastTripStartMs,
   )?.startAt;
   const tripEntries = trips.map((trip) => createTripEntry(trip, engines));
   const purchaseEntries = records.fuelPurchases.filter(isOfBoat).map(createPurchaseEntry);

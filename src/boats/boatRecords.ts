@@ -39,11 +39,11 @@ export function getEngines(
   return calculateEngineLogs(boat, records, getLocalDate(clock.getTimeMs(), clock.getTimeZone()));
 }
 
-export function getFuelLog(store: AppStore, boatId: string): FuelLog {
+export function getFuelLog(store: AppStore, boatId: string, omittedPurchaseId?: string): FuelLog {
   return calculateFuelLog(getRecord(store, 'boats', boatId), {
     trips: getRecords(store, 'trips'),
     tracks: getRecords(store, 'tracks'),
-    fuelPurchases: getRecords(store, 'fuelPurchases'),
+    fuelPurchases: getRecords(store, 'fuelPurchases').filter(({ id }) => id !== omittedPurchaseId),
     meterReadings: getRecords(store, 'meterReadings'),
     lastTripDeletionMs: getLastDeletionMs(store, 'trips'),
   });

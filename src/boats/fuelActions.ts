@@ -6,6 +6,7 @@ import {
   type FuelLog,
   type LogEntry,
 } from '@domain/boats/fuelLog';
+import type { Trip } from '@domain/records/collections';
 import { formatInstantDate } from '@domain/time/timeText';
 import { formatQuantity } from '@domain/units';
 import type { AppStore } from '@/store/appStore';
@@ -63,6 +64,22 @@ export async function confirmDuplicateFuel(
   return answer === 'duplicate' ? candidate : 'cancelled';
 }
 
+/** Returns the fuel of `trip` as the fields of a purchase at its end. */
+export function pickTripFuel(trip: Trip) {
+  const { startAt, endAt = startAt, fuelGal, isPartialFill } = trip;
+  // A purchase at `startAt` would precede the trip.
+  const purchasedAt = Math.max(endAt, startAt + 1);
+  return { purchasedAt, fuelGal, isPartialFill, cost: calculatePurchaseCost(trip) };
+}
+
+function findTripFillUp({ fillUps }: FuelLog, tripId: string): FillUp | undefined {
+  return fillUps.find(({ entries }) => entries.some(({ id }) => id === tripId));
+}
+
+function getLastTripId({ entries }: FillUp): string | undefined {
+  return entries.findLast(isTrip)?.id;
+}
+
 /** Removes the fuel of a trip, and gives the purchase of that fuel what only the trip stated. */
 export async function mergeTripFuel(
   store: AppStore,
@@ -70,19 +87,19 @@ export async function mergeTripFuel(
   purchaseId: string,
 ): Promise<void> {
   const trip = getRecord(store, 'trips', tripId);
-  if (!trip) return;
-  const findFillUp = (id: string) =>
-    getFuelLog(store, trip.boatId).fillUps.find(({ fill }) => fill.id === id);
+  const purchase = getRecord(store, 'fuelPurchases', purchaseId);
+  if (!trip || !purchase) return;
 
-  const tripFillUp = findFillUp(tripId);
+  const previousFillUp = findTripFillUp(getFuelLog(store, trip.boatId, purchaseId), tripId);
   await saveDerivedValues(store, 'fuelPurchases', purchaseId, {
-    cost: calculatePurchaseCost(trip),
+    cost: calculatePurchaseCost({ fuelGal: purchase.fuelGal, fuelPrice: trip.fuelPrice }),
     isPartialFill: trip.isPartialFill,
   });
   await updateRecord(store, 'trips', tripId, CLEARED_FUEL_FIELDS);
 
-  const purchaseFillUp = findFillUp(purchaseId);
-  if (tripFillUp?.isConfirmed && purchaseFillUp?.entries.findLast(isTrip)?.id === tripId) {
-    await saveFuelCoverage(store, purchaseFillUp, tripFillUp.trips.length);
+  const fillUp = findTripFillUp(getFuelLog(store, trip.boatId), tripId);
+  if (!fillUp || !previousFillUp?.isConfirmed) return;
+  if (getLastTripId(fillUp) === getLastTripId(previousFillUp)) {
+    await saveFuelCoverage(store, fillUp, previousFillUp.trips.length);
   }
 }

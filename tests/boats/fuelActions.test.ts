@@ -4,7 +4,7 @@ import { createPurchaseEntry } from '@domain/boats/fuelLog';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
 import { saveBoat } from '@tests/trips/tripSupport';
 import { getFuelLog } from '@/boats/boatRecords';
-import { confirmDuplicateFuel, mergeTripFuel } from '@/boats/fuelActions';
+import { confirmDuplicateFuel, mergeTripFuel, pickTripFuel } from '@/boats/fuelActions';
 import { getRecord, saveRecord, updateRecord } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
 import { createManualTrip } from '@/trips/tripActions';
@@ -105,6 +105,33 @@ describe('merging the fuel of a trip into a purchase', () => {
     expect(getEconomy()).toBe(2.5);
   });
 
+  test('keeps a partial fill in the economy of the next fill-up', async () => {
+    await addTrip(0, { fuelGal: 20, isPartialFill: true });
+    await addTrip(1, { fuelGal: 12 });
+    await mergePurchase({ isPartialFill: true });
+    expect(getEconomy()).toBe(2.5);
+  });
+
+  test('that is a partial fill leaves the next fill-up to be confirmed', async () => {
+    await addTrip(0, { fuelGal: 20 });
+    await addTrip(1);
+    await addTrip(2, { fuelGal: 40, fuelCoverage: 'sinceLastFill' });
+    await mergePurchase({ isPartialFill: true });
+    expect(getLog().fillUps).toMatchObject([{ isConfirmed: false }]);
+  });
+
+  test('keeps the economy of a trip that ends when it starts', async () => {
+    await addTrip(0, { fuelGal: 20, endAt: START_MS });
+    await mergePurchase(pickTripFuel(getRecord(store, 'trips', 'day0')));
+    expect(getEconomy()).toBe(2);
+  });
+
+  test('of another amount applies the price of the trip to that amount', async () => {
+    await addTrip(0, { fuelGal: 20, fuelPrice: 5 });
+    await mergePurchase({ fuelGal: 23.4 });
+    expect(getRecord(store, 'fuelPurchases', 'fuel-1').cost).toBe(117);
+  });
+
   test('keeps a partial fill out of the economy', async () => {
     await addTrip(0, { fuelGal: 20, isPartialFill: true });
     await mergePurchase();
@@ -116,7 +143,7 @@ describe('merging the fuel of a trip into a purchase', () => {
     [104.5, 104.5],
   ])('whose cost is %s gives a cost of %d', async (cost, expectedCost) => {
     await addTrip(0, { fuelGal: 32.2, fuelPrice: 4.89 });
-    await mergePurchase({ cost });
+    await mergePurchase({ fuelGal: 32.2, cost });
     expect(getRecord(store, 'fuelPurchases', 'fuel-1').cost).toBe(expectedCost);
   });
 });

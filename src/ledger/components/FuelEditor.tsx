@@ -3,7 +3,6 @@ import { z } from 'zod';
 import {
   calculateAverageEfficiency,
   calculateFuelTotals,
-  calculatePurchaseCost,
   divideIfPositive,
   isTrip,
   type FuelTotals,
@@ -16,7 +15,7 @@ import {
   type FillUp,
   type FuelPurchase,
 } from '@domain/boats/fuelLog';
-import type { Boat, Trip } from '@domain/records/collections';
+import type { Boat } from '@domain/records/collections';
 import { idField } from '@domain/records/fields';
 import { fuelPurchaseFields } from '@domain/records/ledger';
 import { joinText } from '@domain/text/joinText';
@@ -27,7 +26,7 @@ import { useFuelLog } from '@/boats/boatRecords';
 import { FuelStats } from '@/boats/components/BoatStats';
 import { FuelCoveragePicker } from '@/boats/components/FuelCoveragePicker';
 import { ReceiptFields, useDocumentPhotos } from '@/boats/components/ReceiptFields';
-import { confirmDuplicateFuel, mergeTripFuel } from '@/boats/fuelActions';
+import { confirmDuplicateFuel, mergeTripFuel, pickTripFuel } from '@/boats/fuelActions';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -59,11 +58,6 @@ function isCoveragePlausible({ trips, nmPerGal }: FuelTotals, otherFillUps: Fill
   return averageNmPerGal === undefined || nmPerGal === undefined
     ? trips.length <= MAX_FIRST_FILL_TRIP_COUNT
     : nmPerGal <= MAX_ECONOMY_TO_AVERAGE_RATIO * averageNmPerGal;
-}
-
-function pickTripFuel(trip: Trip): Partial<FuelValues> {
-  const { startAt, endAt = startAt, fuelGal, isPartialFill } = trip;
-  return { purchasedAt: endAt, fuelGal, isPartialFill, cost: calculatePurchaseCost(trip) };
 }
 
 export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase }) {

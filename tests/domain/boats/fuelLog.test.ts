@@ -283,3 +283,13 @@ describe('a full fill during a trip, on a boat that makes 2.0 nm/gal', () => {
     expect(calculateEconomy([trip], [{ purchasedAt: 19.9 * HOUR_MS, fuelGal: 50 }])).toBe(2);
   });
 });
+
+test('a recording that was never ended does not affect the fill-up after a later trip', () => {
+  const laterTrip = { startAt: 24 * HOUR_MS, endAt: 28 * HOUR_MS, distanceNm: 40 };
+  const fuelChecksum = calculateFuelChecksum([{ id: 'trip-1' }, { id: 'fuel-0' }]);
+  const { fillUps } = buildLog(
+    [{ state: 'active', endAt: undefined }, laterTrip],
+    [{ purchasedAt: 29 * HOUR_MS, fuelGal: 20, fuelChecksum }],
+  );
+  expect(fillUps).toMatchObject([{ nmPerGal: 2 }]);
+});
