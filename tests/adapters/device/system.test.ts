@@ -1,9 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
 import { AppState } from 'react-native';
-import { createClipboard, createClock, createLifecycle } from '@/adapters/device/system';
+import { idField } from '@domain/records/fields';
+import {
+  createClipboard,
+  createClock,
+  createIdGenerator,
+  createLifecycle,
+} from '@/adapters/device/system';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-jest.mock('expo-crypto', () => ({}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('react-native', () => ({
   AppState: { addEventListener: jest.fn() },
 }));
@@ -55,6 +61,10 @@ test('the clock reads the time zone again when the UTC offset changes', () => {
     .mockReturnValue({ timeZone: 'America/Adak' });
 
   expect(clock.getTimeZone()).toBe('America/Adak');
+});
+
+test('a generated id is a valid record id', () => {
+  expect(idField.safeParse(createIdGenerator().createId()).success).toBe(true);
 });
 
 test('the clipboard rejects when the system refuses the text', async () => {
