@@ -10,7 +10,6 @@ import {
   getPagesPrefix,
   parseEntry,
   serializePage,
-  setPage,
 } from './recordPages';
 import {
   createRecordTables,
@@ -77,7 +76,7 @@ async function loadTables(
     if (!(collection in tables)) continue;
     const table = tables[collection];
     const { entries, errors } = parsePage(uid, collection, text);
-    setPage(table, index, { ids: addMissingEntries(table, entries), textLength: text.length });
+    table.pages[index] = { ids: addMissingEntries(table, entries), textLength: text.length };
     if (errors.length === 0) continue;
     logger.logError(`Load page ${name}`, errors[0]);
     await repairPage(collection, index, text).catch((error) =>

@@ -1,4 +1,5 @@
 import { groupItems } from '@domain/arrays';
+import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { CollectionName } from '@domain/records/collections';
 import type { RecordReference } from '@domain/records/relations';
 import type { Services } from '@/services/services';
@@ -58,9 +59,17 @@ export function serializePage({ pages, entries }: RecordTable, index: number): s
   return joinLines(ids.map((id) => JSON.stringify(entries.get(id))));
 }
 
-export function setPage(table: RecordTable, index: number, page: RecordPage): void {
-  for (const id of table.pages[index]?.ids ?? []) table.pageIndexesById.delete(id);
-  for (const id of page.ids) table.pageIndexesById.set(id, index);
+/** By record id. It is built at a table's first write, which keeps it out of the launch. */
+const getPageIndexes = memoizeByIdentity(({ pages }: RecordTable) => {
+  const pageIndexes = new Map<string, number>();
+  pages.forEach(({ ids }, index) => ids.forEach((id) => pageIndexes.set(id, index)));
+  return pageIndexes;
+});
+
+function setPage(table: RecordTable, index: number, page: RecordPage): void {
+  const pageIndexes = getPageIndexes(table);
+  for (const id of table.pages[index]?.ids ?? []) pageIndexes.delete(id);
+  for (const id of page.ids) pageIndexes.set(id, index);
   table.pages[index] = page;
 }
 
@@ -94,7 +103,7 @@ function assignPages(table: RecordTable, linesById: Map<string, string>): Map<nu
   }
 
   for (const [id, line] of linesById) {
-    const index = table.pageIndexesById.get(id);
+    const index = getPageIndexes(table).get(id);
     if (index === undefined) appendLine(id, line);
     else replaceLine(index, id, line);
   }

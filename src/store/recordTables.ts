@@ -32,7 +32,6 @@ export type RecordTable = {
   /** The ids of the synchronized tombstones that an undo wrote. */
   readonly undoneIds: Set<string>;
   readonly pages: RecordPage[];
-  readonly pageIndexesById: Map<string, number>;
   /** The cached result of `getLiveDocuments`. */
   liveDocuments?: readonly RecordDocument[];
 };
@@ -46,7 +45,6 @@ export function createRecordTables(): RecordTables {
     unsyncedEntries: new Map(),
     undoneIds: new Set(),
     pages: [],
-    pageIndexesById: new Map(),
   });
   return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, createTable()])) as RecordTables;
 }

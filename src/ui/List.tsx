@@ -14,7 +14,7 @@ import type { CollectionName } from '@domain/records/collections';
 import { useAppStore } from '@/store/StoreContext';
 import { requestSync } from '@/store/sync/syncNow';
 import { useIsCollectionPulled } from '@/store/sync/syncProgress';
-import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useSyncStatus } from '@/store/sync/syncStatus';
 import { FAILURE_MESSAGES } from './errorText';
 import { useAction } from './hooks/useAction';
 import { Separator } from './Section';

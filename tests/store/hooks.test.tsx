@@ -3,7 +3,7 @@ import type { AppStore } from '@/store/appStore';
 import { updateProfile, useProfile } from '@/store/profile';
 import { closeSession, useSession } from '@/store/session';
 import { StoreProvider } from '@/store/StoreContext';
-import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useSyncStatus } from '@/store/sync/syncStatus';
 import { useRecord, useRecords } from '@/store/useRecords';
 import { openDevice, saveSpot } from './storeDevice';
 

@@ -2,7 +2,7 @@ import type { SignInCredential } from '@/services/auth';
 import { useServices } from '@/services/ServicesContext';
 import { useLocalState } from '@/store/localState';
 import { useSession } from '@/store/session';
-import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useSyncStatus } from '@/store/sync/syncStatus';
 import type { ButtonProps } from '@/ui/Button';
 import { useEditor, useFieldValue } from '@/ui/forms/useEditor';
 import { Section } from '@/ui/Section';

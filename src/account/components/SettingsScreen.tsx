@@ -3,7 +3,7 @@ import type { UnitSystem } from '@domain/units';
 import { useUploadCounts } from '@/photos/photoQueue';
 import { updateProfile, useProfile } from '@/store/profile';
 import { useAppStore } from '@/store/StoreContext';
-import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useSyncStatus } from '@/store/sync/syncStatus';
 import { Banner } from '@/ui/Banner';
 import { confirmAction } from '@/ui/dialogs';
 import { useAction, useOpenWebPage } from '@/ui/hooks/useAction';

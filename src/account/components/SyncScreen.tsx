@@ -8,7 +8,7 @@ import { retryAllUploads, useUploadCounts } from '@/photos/photoQueue';
 import type { FailureKind } from '@/store/errors';
 import { useAppStore } from '@/store/StoreContext';
 import { syncNow } from '@/store/sync/syncNow';
-import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useSyncStatus } from '@/store/sync/syncStatus';
 import { useRecord } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';

@@ -6,7 +6,7 @@ import { useTrayCatch } from '@/catches/components/CatchTray';
 import type { AppStore } from '@/store/appStore';
 import { defineLocalState, setLocalState, useLocalState } from '@/store/localState';
 import { useAppStore } from '@/store/StoreContext';
-import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useSyncStatus } from '@/store/sync/syncStatus';
 import { IconButton, type ButtonAction } from '@/ui/Button';
 import { FloatingCard } from '@/ui/Floating';
 import { useAction } from '@/ui/hooks/useAction';

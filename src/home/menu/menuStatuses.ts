@@ -19,7 +19,7 @@ import { listPlanItems } from '@/planner/planList';
 import { countByExpiryStatus } from '@/reminders/expiry';
 import { useLocalState } from '@/store/localState';
 import { useProfile } from '@/store/profile';
-import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useSyncStatus } from '@/store/sync/syncStatus';
 import { useRecord, useRecords } from '@/store/useRecords';
 import { useCorrectedNow, useNow, useToday } from '@/ui/hooks/useNow';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { groupItems } from '@domain/arrays';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import { useAppStore } from '@/store/StoreContext';
-import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useSyncStatus } from '@/store/sync/syncStatus';
 import { useRecords } from '@/store/useRecords';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';

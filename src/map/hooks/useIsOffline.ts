@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { combineSubscriptions } from '@/store/backgroundTask';
 import { subscribeToEvent } from '@/store/events';
 import { useAppStore } from '@/store/StoreContext';
-import { useSyncStatus } from '@/store/sync/useSyncStatus';
+import { useSyncStatus } from '@/store/sync/syncStatus';
 
 /** Also true if the phone reports a connection but the last sync could not reach the server. */
 export function useIsOffline(): boolean {

@@ -1,8 +1,10 @@
+import { useSnapshot } from 'valtio';
 import { getDescriptor, type CollectionName } from '@domain/records/collections';
 import { DEFAULT_UPDATED_AT } from '@domain/records/documents';
 import type { RecordReference } from '@domain/records/relations';
 import type { FailureKind } from '../errors';
 import type { RecordEntry } from '../recordTables';
+import { useAppStore } from '../StoreContext';
 
 export type SyncStatus = {
   /** Records that the server has not acknowledged. Unedited defaults are not counted. */
@@ -47,4 +49,8 @@ export function countEntries(
     if (!isAutomatic && !isDefault) counts.pendingEditCount += 1;
   }
   return counts;
+}
+
+export function useSyncStatus(): Readonly<SyncStatus> {
+  return useSnapshot(useAppStore().syncStatus);
 }

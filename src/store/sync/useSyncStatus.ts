@@ -1,7 +1,0 @@
-import { useSnapshot } from 'valtio';
-import { useAppStore } from '../StoreContext';
-import type { SyncStatus } from './syncStatus';
-
-export function useSyncStatus(): Readonly<SyncStatus> {
-  return useSnapshot(useAppStore().syncStatus);
-}
