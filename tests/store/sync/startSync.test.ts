@@ -28,6 +28,15 @@ async function startIdleSync() {
   return { store, services, stopSync, readMarker };
 }
 
+async function addPhoneTo500Spots(bitsPerSecond) {
+  const oldPhone = await signUpInMemory();
+  await saveRecords(oldPhone.store, 'spots', buildSpotInputs(500));
+  await syncNow(oldPhone.store);
+  const newPhone = await addMemoryDevice(oldPhone);
+  newPhone.services.network.setBandwidth(bitsPerSecond);
+  return newPhone;
+}
+
 test('checks for changes every minute', async () => {
   const { readMarker } = await startIdleSync();
 
@@ -136,11 +145,7 @@ test('a signal that flaps every 5 seconds causes under 200 requests an hour', as
 });
 
 test('at 20 kbit/s a first sync delivers records within 10 seconds, and moves them once', async () => {
-  const oldPhone = await signUpInMemory();
-  await saveRecords(oldPhone.store, 'spots', buildSpotInputs(500));
-  await syncNow(oldPhone.store);
-  const { store, services, backend } = await addMemoryDevice(oldPhone);
-  services.network.setBandwidth(20_000);
+  const { store, services, backend } = await addPhoneTo500Spots(20_000);
 
   startSync(store);
   await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
@@ -210,11 +215,7 @@ describe('while the transfer of a track stalls', () => {
 });
 
 test('an edit during a slow first sync is uploaded after the present page', async () => {
-  const oldPhone = await signUpInMemory();
-  await saveRecords(oldPhone.store, 'spots', buildSpotInputs(500));
-  await syncNow(oldPhone.store);
-  const { store, services, backend } = await addMemoryDevice(oldPhone);
-  services.network.setBandwidth(8000);
+  const { store, backend } = await addPhoneTo500Spots(8000);
   startSync(store);
   await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
 
