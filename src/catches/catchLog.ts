@@ -4,12 +4,7 @@ import { calculateDistanceNm, NM_PER_DEGREE_LAT, type Position } from '@domain/g
 import { memoizeByIdentity } from '@domain/memoizeByIdentity';
 import type { Catch, Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
-import {
-  createSearchKey,
-  createSearchMatcher,
-  foldCharacters,
-  normalizeSearchText,
-} from '@domain/text/searchText';
+import { createSearchKey, foldCharacters, normalizeSearchText } from '@domain/text/searchText';
 import { getStartOfDayMs, type LocalDate } from '@domain/time/localDates';
 import { expandRange, isInRange } from '@domain/time/timeRange';
 import { getLocationTimeZone } from '@domain/time/timeZones';
@@ -81,21 +76,27 @@ function createDateTest({ startDate, endDate }: DateRange) {
   };
 }
 
-// Only hyphens are removed, so that "yozuri" finds "Yo-Zuri" but "eel" does not find "Free line".
 const getCatchSearchKey = memoizeByIdentity(
-  ({ species, bait = '', technique = '', notes = '' }: Catch) => {
-    const text = `${getSpeciesKey(species)} ${species} ${bait} ${technique} ${notes}`;
-    return foldCharacters(text).replaceAll('-', '');
-  },
+  ({ species, bait = '', technique = '', notes = '' }: Catch) =>
+    foldCharacters(`${getSpeciesKey(species)} ${species} ${bait} ${technique} ${notes}`),
 );
 
 const getSpotSearchKey = memoizeByIdentity(({ name }: Spot) => createSearchKey(name));
 
+/**
+ * `word` can span spaces and hyphens only from the start of a word, so "bucktail" finds "Buck tail"
+ * but "eel" does not find "Free line". A normalized word has no pattern syntax.
+ */
+function createWordPattern(word: string): RegExp {
+  return new RegExp(`${word}|\\b${[...word].join('[ -]?')}`);
+}
+
 /** Searches the species and its aliases, the bait, technique and notes, and the spot's name. */
 function createQueryTest(query: string, spots: readonly Spot[]) {
-  const isMatch = createSearchMatcher(query);
   const speciesKey = getSpeciesKey(query);
   const words = normalizeSearchText(query).split(' ');
+  const patterns = words.map(createWordPattern);
+  const isMatch = (searchKey: string) => patterns.every((pattern) => pattern.test(searchKey));
   const hasSpotWord = spots.some((spot) =>
     words.some((word) => getSpotSearchKey(spot).includes(word)),
   );

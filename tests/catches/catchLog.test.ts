@@ -42,6 +42,8 @@ test.each([
   [{ query: 'pinfish north reef' }, ['catch-2']],
   [{ query: 'yozuri' }, ['catch-1']],
   [{ query: 'yo-zuri' }, ['catch-1']],
+  [{ query: 'freeline' }, ['catch-3']],
+  [{ query: 'snook (live*' }, ['catch-2']],
   [{ query: 'tarpon' }, []],
   [{ query: 'eel' }, []],
 ])('the filter %j matches %j', (filter, expectedIds) => {
