@@ -65,7 +65,7 @@ const CALM_VALUES = {
 /** Each of `values` replaces a tile variable at sea, by a number or a function of the hours from now. */
 function createForecastProviders(values = {}, advisories = []) {
   const replacements = { ...CALM_VALUES, ...values };
-  async function tile(key) {
+  async function fetchTile(key) {
     const result = await MEMOIZED_PROVIDERS.tile(key);
     const { timesMs, rowCount, columnCount } = result.payload;
     const replaceCell = (replacement, value, index) => {
@@ -81,7 +81,7 @@ function createForecastProviders(values = {}, advisories = []) {
     ]);
     return { ...result, payload: { ...result.payload, values: Object.fromEntries(entries) } };
   }
-  return { ...createZoneProviders(advisories), tile };
+  return { ...createZoneProviders(advisories), tile: fetchTile };
 }
 
 // Tests that only read share these devices, and so their caches.
@@ -268,8 +268,10 @@ describe('the selected time', () => {
   let device;
 
   beforeAll(async () => {
-    const waveHeightFt = (hour) => (hour === 12 ? 2.5 : 1);
-    device = await createDevice(createForecastProviders({ ...RISING_WIND, waveHeightFt }));
+    const getWaveHeightFt = (hour) => (hour === 12 ? 2.5 : 1);
+    device = await createDevice(
+      createForecastProviders({ ...RISING_WIND, waveHeightFt: getWaveHeightFt }),
+    );
   });
 
   function renderAtSliderHour(hour) {
@@ -445,8 +447,12 @@ describe('the first download', () => {
   });
 
   test('falls back to the coarse depths if the fine ones fail', async () => {
-    const depth = (key) => (key.level === 'fine' ? rejectFetch() : MEMOIZED_PROVIDERS.depth(key));
-    await renderSheet(OFF_TAMPA_BAY, await createDevice({ ...FAILING_GRID_PROVIDERS, depth }));
+    const fetchDepth = (key) =>
+      key.level === 'fine' ? rejectFetch() : MEMOIZED_PROVIDERS.depth(key);
+    await renderSheet(
+      OFF_TAMPA_BAY,
+      await createDevice({ ...FAILING_GRID_PROVIDERS, depth: fetchDepth }),
+    );
 
     expect(await screen.findByText(/ W · about \d+ ft$/)).toBeOnTheScreen();
   });

@@ -83,9 +83,12 @@ describe('the legend', () => {
 
   test('does not call SST from the ocean model an image', async () => {
     const { tile: fetchTile } = createMemoizedProviders(() => NOW_MS);
-    const tile = async (key) => ({ ...(await fetchTile(key)), source: OCEAN_MODEL_SOURCE });
+    const fetchModelTile = async (key) => ({
+      ...(await fetchTile(key)),
+      source: OCEAN_MODEL_SOURCE,
+    });
 
-    await renderMap({}, { providers: { tile } });
+    await renderMap({}, { providers: { tile: fetchModelTile } });
 
     expect(await screen.findByText('No satellite image · NOAA RTOFS model')).toBeOnTheScreen();
   });
