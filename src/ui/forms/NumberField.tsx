@@ -43,7 +43,9 @@ export function NumberField<Values>({
   // The keys stay after a blur, so that the next field does not move under the user's thumb.
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
   const symbolParts = splitUnitSymbol(unit.symbol ?? '');
-  const unitText = text ? symbolParts.suffix : unit.symbol;
+  // Without the parentheses, an empty length would read "Optional in".
+  const emptyUnitText = placeholder ? unit.symbol : `(${unit.symbol})`;
+  const unitText = text ? symbolParts.suffix : emptyUnitText;
   const hasTypedUnit = /[a-z"]/i.test(text);
 
   return (
