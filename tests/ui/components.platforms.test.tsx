@@ -253,6 +253,15 @@ describe('charts', () => {
     expect(within(screen.getByRole('img', { name: 'Tide' })).getByText('2 ft')).toBeVisible();
   });
 
+  test('a short line chart labels only the ticks that have room, including zero', async () => {
+    const points = [-0.5, 2].map((y, x) => ({ x, y }));
+    await renderUi(
+      <LineChart accessibilityLabel="Tide" series={[{ points }]} xTicks={[]} height={100} />,
+    );
+    const labels = within(screen.getByRole('img')).getAllByText(/\d/);
+    expect(labels.map(({ props }) => props.children)).toEqual(['0', '1', '2']);
+  });
+
   test('a line chart with no values draws no axis', async () => {
     await renderUi(
       <LineChart

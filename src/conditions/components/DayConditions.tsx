@@ -54,10 +54,12 @@ export function DaySections(props: SectionsProps) {
         onChange={props.onTimeChange}
       />
       <TideSection day={day} time={time} hasCurve onStationChange={props.onTideStationChange} />
-      <Section>
-        {hasZoneForecast && (
+      {hasZoneForecast && (
+        <Section>
           <OfficialForecastDetails zoneConditions={zoneConditions} timeMs={timeMs} time={time} />
-        )}
+        </Section>
+      )}
+      <Section>
         <DetailsTabs
           forecast={<ForecastDetails day={day} forecast={forecast} nowMs={time.nowMs} />}
           water={!isLand && <WaterDetails day={day} timeMs={timeMs} time={time} water={water} />}

@@ -127,9 +127,10 @@ function createLabels({ plot, xTicks, markers, nowX }: PlotLabelsProps): ChartLa
   const positionBelow = (text: string, x: number, offsetY: number) =>
     positionLabel(text, scaleX(x), offsetY + LABEL_SPACE - LABEL_HEIGHT, chartWidth);
 
-  const yLabels = plot.yTicks.map(({ y, label }) =>
-    positionLabel(label, left, scaleY(y) - LABEL_HEIGHT / 2, left),
-  );
+  // Zero comes first, so that it keeps its label where the labels overlap.
+  const yLabels = [...plot.yTicks]
+    .sort((first, second) => Math.abs(first.y) - Math.abs(second.y))
+    .map(({ y, label }) => positionLabel(label, left, scaleY(y) - LABEL_HEIGHT / 2, left));
   const xLabels = xTicks.map(({ x, label }) => positionBelow(label, x, bottom));
   const markerLabels = markers.flatMap(({ x, y, label, isLabelBelow }): ChartLabel[] => {
     if (!label) return [];
@@ -137,11 +138,7 @@ function createLabels({ plot, xTicks, markers, nowX }: PlotLabelsProps): ChartLa
     const box = nowX === undefined ? centeredBox : moveLabelOffLine(centeredBox, scaleX(nowX));
     return [{ ...box, left: clampNumber(box.left, left, chartWidth - box.width), color: 'text' }];
   });
-  const labels = [
-    ...yLabels,
-    ...removeOverlappingLabels(xLabels),
-    ...removeOverlappingLabels(markerLabels),
-  ];
+  const labels = [yLabels, xLabels, markerLabels].flatMap(removeOverlappingLabels);
   if (nowX !== undefined) labels.push({ ...positionAbove('Now', nowX, top), color: 'danger' });
   return labels;
 }

@@ -29,7 +29,7 @@ function StationRows({ day: { currentStation, tidalCurrent, range, timeZone } }:
         <Row
           key={`${kind}${timeMs}`}
           title={`${EVENT_NAMES[kind]} · ${formatTime(timeMs, timeZone)}`}
-          subtitle={kind === 'slack' ? undefined : formatCurrent({ speedKt, towardDeg }, units)}
+          value={kind === 'slack' ? undefined : formatCurrent({ speedKt, towardDeg }, units)}
         />
       ))}
     </>

@@ -9,7 +9,7 @@ import { useUnits } from '@/ui/hooks/useUnits';
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { CARD_RADIUS, useTheme, type ThemeColor } from '@/ui/theme';
+import { CARD_RADIUS, MIN_TARGET_SIZE, useTheme, type ThemeColor } from '@/ui/theme';
 import { formatDirection } from '../../calculations/conditionsText';
 import type { LimitResult } from '../../calculations/limits';
 import type { LocationTime } from '../../calculations/locationTime';
@@ -163,8 +163,8 @@ const styles = StyleSheet.create({
   picker: { gap: 6 },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, gap: 8 },
   titles: { flex: 1 },
-  // Eight 44-point targets need part of the screen's margins.
-  days: { flexDirection: 'row', marginHorizontal: -12 },
+  // On a small phone, eight targets need part of the screen's margins.
+  days: { flexDirection: 'row', alignSelf: 'center', width: '100%', minWidth: 8 * MIN_TARGET_SIZE },
   day: { flex: 1, alignItems: 'center', paddingVertical: 4, borderRadius: CARD_RADIUS },
   bars: {
     width: 32,

@@ -180,9 +180,10 @@ function TimeAxis({
   const halfWidth = CURSOR_LABEL_WIDTH / 2;
   const inset = halfWidth - MAX_LABEL_OVERFLOW;
   const labelX = clampNumber(axis.scaleX(cursorMs), inset, axis.width - inset);
-  const hoursMs = listStepTimesMs(day.range).filter(
-    (timeMs) => Math.abs(axis.scaleX(timeMs) - labelX) >= MIN_HOUR_LABEL_DISTANCE,
-  );
+  // A label for midnight would be moved inside the card, onto the next one.
+  const hoursMs = listStepTimesMs(day.range)
+    .filter((timeMs) => timeMs > day.range.startMs)
+    .filter((timeMs) => Math.abs(axis.scaleX(timeMs) - labelX) >= MIN_HOUR_LABEL_DISTANCE);
   return (
     <>
       {hoursMs.map((timeMs) => (

@@ -288,9 +288,11 @@ function createLightRow({ day: { timeZone }, almanac }: RowInput): TimelineRow {
 
 /** Returns undefined for a row with no values, and labels a gap such as today's past hours. */
 function finishForecastRow(row: TimelineRow, { startMs }: TimeRange): TimelineRow | undefined {
-  const endMs = row.labels[0]?.timeMs;
-  if (endMs === undefined) return undefined;
-  if (endMs - startMs < MIN_LABELED_GAP_MS) return row;
+  const firstLabelMs = row.labels[0]?.timeMs;
+  if (firstLabelMs === undefined) return undefined;
+  if (firstLabelMs - startMs < MIN_LABELED_GAP_MS) return row;
+  // The first label is centered on its time, so it covers the end of the gap.
+  const endMs = firstLabelMs - 1.5 * HOUR_MS;
   const gapLabel = { timeMs: getMidpointMs({ startMs, endMs }), text: 'No forecast' };
   return { ...row, labels: [gapLabel, ...row.labels] };
 }
