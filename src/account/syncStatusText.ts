@@ -26,9 +26,15 @@ export function formatUnsentItems(changeCount: number, photoCount: number): stri
 
 /** Returns the most urgent fact about the records and the photo uploads. */
 export function summarizeSyncStatus(status: SyncStatus, uploadCounts: UploadCounts): SyncSummary {
-  const { failure, pendingCount, pendingEditCount, rejectedRecords } = status;
+  const { failure, largeRecordFailure, pendingCount, pendingEditCount, rejectedRecords } = status;
   if (failure && failure !== 'offline') {
     return { state: 'failed', title: FAILURE_TITLES[failure] ?? 'Couldn’t sync' };
+  }
+  if (!failure && largeRecordFailure) {
+    return {
+      state: 'failed',
+      title: FAILURE_TITLES[largeRecordFailure] ?? 'Couldn’t sync a track',
+    };
   }
   if (rejectedRecords.length > 0) {
     return {

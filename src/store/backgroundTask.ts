@@ -7,11 +7,12 @@ import { subscribeToEvent, type StoreEvent } from './events';
 const DEFAULT_RETRY_DELAY_MS = MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
+type TaskEvent = StoreEvent | ((listener: () => void) => Unsubscribe);
+
 type Trigger =
-  | StoreEvent
+  | TaskEvent
   /** The events of the following `delayMs` share one run. */
-  | { event: StoreEvent; delayMs: number }
-  | ((listener: () => void) => Unsubscribe);
+  | { event: StoreEvent; delayMs: number };
 
 type TaskDefinition = {
   /** Names the task in the error log. */
@@ -26,6 +27,11 @@ type TaskDefinition = {
   minIntervalMs?: number;
   /** The delay after a run that rejected or was `incomplete`. It doubles, up to ten minutes. */
   retryDelayMs?: number;
+  /**
+   * For a run that is costly to repeat. With it, a request after a failure waits for the retry,
+   * unless one of these has reset the backoff. They request no run themselves.
+   */
+  backoffResets?: readonly TaskEvent[];
   /** While the phone reports no connection, an automatic run calls only `onOffline`. */
   requiresNetwork?: boolean;
   onOffline?(): void;
@@ -70,6 +76,8 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
   let isStopped = false;
 
   const canRun = () => !isStopped && (isDeviceTask || store.scope !== null);
+  const isAwaitingRetry = () =>
+    definition.backoffResets !== undefined && failureCount > 0 && timers.has('nextRun');
 
   function startTimer(name: TimerName, delayMs: number, onElapsed: () => void): void {
     if (timers.has(name)) return;
@@ -125,7 +133,7 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
       isRequested = false;
       if (intervalMs !== undefined) startTimer('nextRun', intervalMs, requestRun);
       definition.onOffline?.();
-    } else if (!activeController && !timers.has('minInterval')) {
+    } else if (!activeController && !timers.has('minInterval') && !isAwaitingRetry()) {
       startRun();
     }
   }
@@ -135,10 +143,14 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
     runIfRequested();
   }
 
+  function resetBackoff(): void {
+    failureCount = 0;
+  }
+
   async function runNow(): Promise<void> {
     if (activeController) await waitForAbort(activeController.signal);
     if (!canRun()) return;
-    failureCount = 0;
+    resetBackoff();
     await waitForAbort((activeController ?? startRun()).signal);
   }
 
@@ -146,13 +158,16 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
     // A request that hangs in a closed session must not delay the runs of the next one.
     if (sessionSignal?.aborted) activeController?.abort();
     clearTimers();
-    failureCount = 0;
+    resetBackoff();
     requestRun();
   }
 
+  function subscribeToTaskEvent(event: TaskEvent, listener: () => void): Unsubscribe {
+    return typeof event === 'string' ? subscribeToEvent(store, event, listener) : event(listener);
+  }
+
   function subscribeToTrigger(trigger: Trigger): Unsubscribe {
-    if (typeof trigger === 'function') return trigger(requestRun);
-    if (typeof trigger === 'string') return subscribeToEvent(store, trigger, requestRun);
+    if (typeof trigger !== 'object') return subscribeToTaskEvent(trigger, requestRun);
     return subscribeToEvent(store, trigger.event, () =>
       startTimer('triggerDelay', trigger.delayMs, requestRun),
     );
@@ -161,6 +176,7 @@ export function startTask(store: AppStore, definition: TaskDefinition): Backgrou
   const unsubscribe = combineSubscriptions([
     subscribeToEvent(store, 'session', restartSchedule),
     ...definition.triggers.map(subscribeToTrigger),
+    ...(definition.backoffResets ?? []).map((event) => subscribeToTaskEvent(event, resetBackoff)),
   ]);
 
   function stopTask(): void {

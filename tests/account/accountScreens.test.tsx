@@ -13,6 +13,7 @@ import { RemoteError } from '@/services/RemoteError';
 import { getProfile, updateProfile } from '@/store/profile';
 import { getRecords, saveRecord } from '@/store/records';
 import { getUserId } from '@/store/session';
+import { syncNow } from '@/store/sync/syncNow';
 
 jest.mock('@/account/appVersion');
 
@@ -217,6 +218,18 @@ describe('sync', () => {
     await saveRecord(device.store, 'tracks', 'trip-1', buildTrackFields());
     await renderApp(device, '/settings/sync');
     expect(await screen.findByText('Tracks and details waiting')).toBeOnTheScreen();
+  });
+
+  test('a track that times out is reported although the other records sync', async () => {
+    await syncNow(device.store);
+    await saveRecord(device.store, 'tracks', 'trip-1', buildTrackFields());
+    jest
+      .spyOn(device.services.remoteRecords, 'writeRecords')
+      .mockRejectedValueOnce(new RemoteError('unavailable', 'writeRecords timed out'))
+      .mockReturnValueOnce(new Promise(() => {}));
+    await syncNow(device.store);
+    await renderApp(device, '/settings/sync');
+    expect(await screen.findByText(/too weak for a trip’s track/)).toBeOnTheScreen();
   });
 
   test('a rejected write is named until a retry succeeds', async () => {

@@ -22,6 +22,9 @@ test.each([
   [{ failure: 'storageFull' }, 'failed', 'Phone storage is full'],
   [{ failure: 'serverError' }, 'failed', 'Server problem'],
   [{ failure: 'unexpected' }, 'failed', 'Couldn’t sync'],
+  [{ largeRecordFailure: 'offline' }, 'failed', 'Couldn’t sync a track'],
+  [{ largeRecordFailure: 'storageFull' }, 'failed', 'Phone storage is full'],
+  [{ failure: 'offline', largeRecordFailure: 'offline' }, 'offline', 'Offline'],
 ])('summarizes %j as %s: %s', (overrides, state, title) => {
   const status = { ...SYNCED_STATUS, ...overrides };
   expect(summarizeSyncStatus(status, NO_UPLOADS)).toEqual({ state, title });

@@ -53,6 +53,30 @@ test('an incomplete run is repeated with a doubling delay until the task stops',
   expect(runTimesMs).toEqual([0, 1000, 3000, 7000]);
 });
 
+describe('with backoffResets', () => {
+  const startFailingTask = () =>
+    startTestTask(() => new Promise((resolve) => setTimeout(resolve, 10, 'incomplete')), {
+      triggers: [],
+      backoffResets: ['foreground'],
+    });
+
+  test('a request during a run that fails waits for the retry', async () => {
+    const { requestRun, runTimesMs } = await startFailingTask();
+    requestRun();
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(runTimesMs).toEqual([0, 1010]);
+  });
+
+  test('a request after a reset does not wait for the retry', async () => {
+    const { requestRun, lifecycle, runTimesMs } = await startFailingTask();
+    await jest.advanceTimersByTimeAsync(100);
+    lifecycle.enterForeground();
+    await jest.advanceTimersByTimeAsync(100);
+    requestRun();
+    expect(runTimesMs).toEqual([0, 200]);
+  });
+});
+
 test.each([
   ['a program error', new TypeError('Simulated failure'), 1],
   ['a server error', new RemoteError('serverError', 'HTTP 500'), 1],

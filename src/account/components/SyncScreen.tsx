@@ -40,6 +40,12 @@ const FAILURE_MESSAGES: Record<FailureKind, string> = {
     'Something went wrong in the app. Your changes are safe on this phone, and Saltmark keeps trying.',
 };
 
+const LARGE_RECORD_FAILURE_MESSAGES: Record<FailureKind, string> = {
+  ...FAILURE_MESSAGES,
+  offline:
+    'The signal was too weak for a trip’s track. Your other records are syncing, and Saltmark keeps trying.',
+};
+
 function RejectedRecordRow({ collection, id }: RecordReference) {
   const record: RecordContent | undefined = useRecord(collection, id);
   const { typeName, nameField } = getDescriptor(collection);
@@ -53,7 +59,7 @@ export function SyncScreen() {
   const status = useSyncStatus();
   const uploadCounts = useUploadCounts();
   const nowMs = useCorrectedNow();
-  const { failure, lastSyncedAt, rejectedRecords, unreadableCount } = status;
+  const { failure, largeRecordFailure, lastSyncedAt, rejectedRecords, unreadableCount } = status;
   const isSignInExpired = failure === 'signInExpired';
   const timeZone = usePhoneTimeZone();
   const automaticCount = status.pendingCount - status.pendingEditCount;
@@ -72,6 +78,9 @@ export function SyncScreen() {
             severity={failure === 'offline' ? 'info' : 'warning'}
             message={FAILURE_MESSAGES[failure]}
           />
+        )}
+        {!failure && largeRecordFailure && (
+          <Banner severity="warning" message={LARGE_RECORD_FAILURE_MESSAGES[largeRecordFailure]} />
         )}
         {isSignInExpired && (
           <ReauthenticationForm

@@ -21,8 +21,9 @@ import {
 import { lastSyncedAtState, markAccountAsNew } from './syncProgress';
 
 /*
- * A sync has two phases with a queue each: the small records, then those with a large field, such
- * as tracks. A large transfer can take many minutes, during which small records keep syncing.
+ * A sync has two phases, each with its own queue and failure: the small records, then those with a
+ * large field, such as tracks. A large transfer can take many minutes, during which small records
+ * keep syncing.
  */
 
 type CollectionGroup = PushGroup & PullGroup;
@@ -41,6 +42,8 @@ const LARGE_RECORDS: CollectionGroup = {
 };
 
 const MAX_CLOCK_REQUEST_DURATION_MS = 30 * SECOND_MS;
+
+const getSyncState = defineSessionState(() => ({ hasSmallPhaseRun: false }));
 
 async function correctClock(store: AppStore, scope: SessionScope): Promise<void> {
   if (!isServerTimeNeeded(store)) return;
@@ -73,6 +76,7 @@ async function initializeNewAccount(store: AppStore): Promise<void> {
 
 async function syncSmallRecords(store: AppStore, scope: SessionScope): Promise<void> {
   const { syncStatus } = store;
+  const syncState = getSyncState(store);
   syncStatus.isSyncing = true;
   try {
     await correctClock(store, scope);
@@ -80,9 +84,8 @@ async function syncSmallRecords(store: AppStore, scope: SessionScope): Promise<v
     await initializeNewAccount(store);
     // Sends a new account's profile, and the edits that were made or merged during the pull.
     await pushRecords(store, scope, SMALL_RECORDS);
-    assertSessionOpen(scope);
-    syncStatus.failure = null;
   } finally {
+    syncState.hasSmallPhaseRun = true;
     if (!scope.signal.aborted) syncStatus.isSyncing = false;
   }
 }
@@ -97,8 +100,9 @@ async function completeSync(store: AppStore, scope: SessionScope): Promise<void>
   store.syncStatus.lastSyncedAt = nowMs;
 }
 
-/** If the small records failed to sync, it only uploads. */
+/** Does nothing before the session's first small phase, and only uploads after a failed one. */
 async function syncLargeRecords(store: AppStore, scope: SessionScope): Promise<void> {
+  if (!getSyncState(store).hasSmallPhaseRun) return;
   await pushRecords(store, scope, LARGE_RECORDS);
   assertSessionOpen(scope);
   if (store.syncStatus.failure !== null) return;
@@ -108,9 +112,12 @@ async function syncLargeRecords(store: AppStore, scope: SessionScope): Promise<v
 
 /**
  * Returns a function that resolves after a call of `runPhase` that started no earlier. Calls that
- * wait at the same time share one. It never rejects: `store.syncStatus` has the outcome.
+ * wait at the same time share one. It never rejects: `syncStatus[failureField]` has the outcome.
  */
-function definePhase(runPhase: (store: AppStore, scope: SessionScope) => Promise<void>) {
+function definePhase(
+  runPhase: (store: AppStore, scope: SessionScope) => Promise<void>,
+  failureField: 'failure' | 'largeRecordFailure',
+) {
   const getQueue = defineSessionState(() => ({
     runSerially: pLimit(1),
     waitingRun: undefined as Promise<void> | undefined,
@@ -120,10 +127,12 @@ function definePhase(runPhase: (store: AppStore, scope: SessionScope) => Promise
     if (scope.signal.aborted) return;
     try {
       await runPhase(store, scope);
+      assertSessionOpen(scope);
+      store.syncStatus[failureField] = null;
       store.syncStatus.rejectedRecords = listRejectedRecords(store, scope);
     } catch (error) {
       if (scope.signal.aborted) return;
-      store.syncStatus.failure = reportFailure(store.services.logger, 'Sync', error);
+      store.syncStatus[failureField] = reportFailure(store.services.logger, 'Sync', error);
     }
   }
 
@@ -138,8 +147,8 @@ function definePhase(runPhase: (store: AppStore, scope: SessionScope) => Promise
   };
 }
 
-const runSmallPhase = definePhase(syncSmallRecords);
-const runLargePhase = definePhase(syncLargeRecords);
+export const runSmallPhase = definePhase(syncSmallRecords, 'failure');
+export const runLargePhase = definePhase(syncLargeRecords, 'largeRecordFailure');
 
 /** Resolves once the small records have synced, and leaves the large ones to follow. Never rejects. */
 export async function requestSync(store: AppStore): Promise<void> {

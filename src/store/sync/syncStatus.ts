@@ -17,9 +17,12 @@ export type SyncStatus = {
   unreadableCount: number;
   /** The corrected time at the end of the last complete sync. */
   lastSyncedAt: number | null;
+  /** True while the small records sync. */
   isSyncing: boolean;
-  /** Null if the last sync completed. */
+  /** Null if the last sync of the small records succeeded. */
   failure: FailureKind | null;
+  /** That of the large records, whose transfer can time out on a link that carries the others. */
+  largeRecordFailure: FailureKind | null;
 };
 
 export function createSyncStatus(): SyncStatus {
@@ -31,6 +34,7 @@ export function createSyncStatus(): SyncStatus {
     lastSyncedAt: null,
     isSyncing: false,
     failure: null,
+    largeRecordFailure: null,
   };
 }
 

@@ -214,6 +214,90 @@ describe('while the transfer of a track stalls', () => {
   });
 });
 
+describe.each([
+  ['an upload', 'writeRecords', ([{ collection }]) => collection === 'tracks'],
+  ['a download', 'readPage', ({ collection }) => collection === 'tracks'],
+])('after %s of a track has failed for 6 minutes', (_name, methodName, isTrackRequest) => {
+  let store, request, attemptTimesMs;
+
+  beforeEach(async () => {
+    const { first, second } = await openDevicePair();
+    store = first;
+    const recordingStore = methodName === 'writeRecords' ? first : second;
+    await saveRecord(recordingStore, 'tracks', 'trip-1', buildTrackFields());
+    await syncNow(second);
+
+    const startMs = Date.now();
+    attemptTimesMs = [];
+    const sendRequest = store.services.remoteRecords[methodName];
+    request = jest.spyOn(store.services.remoteRecords, methodName);
+    request.mockImplementation(async (uid, argument) => {
+      if (!isTrackRequest(argument)) return sendRequest(uid, argument);
+      attemptTimesMs.push(Date.now() - startMs);
+      throw new RemoteError('unavailable', `${methodName} timed out`);
+    });
+    startSync(store);
+    await jest.advanceTimersByTimeAsync(6 * MINUTE_MS);
+  });
+
+  test('the delay between its attempts has doubled', () => {
+    expect(attemptTimesMs).toEqual([0, 5000, 15_000, 35_000, 75_000, 155_000, 315_000]);
+  });
+
+  test('the status has its failure apart from the success of the other records', () => {
+    expect(store.syncStatus).toMatchObject({ failure: null, largeRecordFailure: 'offline' });
+  });
+
+  test('the status keeps its failure while the next attempt runs', async () => {
+    request.mockReturnValue(new Promise(() => {}));
+
+    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+
+    expect(store.syncStatus.largeRecordFailure).toBe('offline');
+  });
+
+  test('a successful retry clears the failure and completes the sync', async () => {
+    request.mockRestore();
+
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+    expect(store.syncStatus).toMatchObject({
+      largeRecordFailure: null,
+      lastSyncedAt: expect.any(Number),
+    });
+  });
+
+  test('a reconnect retries it at once', async () => {
+    store.services.network.setState('offline');
+    store.services.network.setState('online');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(attemptTimesMs.at(-1)).toBe(6 * MINUTE_MS);
+  });
+
+  test('a successful syncNow ends the backoff for the next track', async () => {
+    request.mockRestore();
+    await syncNow(store);
+
+    await saveRecord(store, 'tracks', 'trip-2', buildTrackFields());
+    await jest.advanceTimersByTimeAsync(2 * SECOND_MS);
+
+    expect(store.syncStatus.pendingCount).toBe(0);
+  });
+});
+
+test('at launch, a track is uploaded after the other records', async () => {
+  const { store, services } = await openDevice();
+  await saveRecord(store, 'tracks', 'trip-1', buildTrackFields());
+  await saveSpot(store, 'reef');
+  const writeRecords = jest.spyOn(services.remoteRecords, 'writeRecords');
+
+  startSync(store);
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+
+  expect(writeRecords.mock.lastCall[1]).toMatchObject([{ collection: 'tracks' }]);
+});
+
 test('an edit during a slow first sync is uploaded after the present page', async () => {
   const { store, backend } = await addPhoneTo500Spots(8000);
   startSync(store);

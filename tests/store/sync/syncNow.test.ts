@@ -303,27 +303,27 @@ describe('pull', () => {
     expect(readPage.mock.lastCall[1].collection).toBe('tracks');
   });
 
-  test.each(['spots', 'tracks'])(
-    'a failed page of %s leaves the tracks to the next sync',
-    async (collection) => {
-      const { store, server, readPage } = await setUpSync();
-      const other = await uploadSpots(server, 1);
-      await saveRecord(other.store, 'tracks', 'trip-1', buildTrackFields());
-      await syncNow(other.store);
-      readPage.mockImplementation(async (uid, query) => {
-        if (query.collection === collection) throw new RemoteError('serverError', 'HTTP 500');
-        return server.readPage(uid, query);
-      });
-      await syncNow(store);
-      expect(store.syncStatus).toMatchObject({ failure: 'serverError', lastSyncedAt: null });
-      expect(getRecordIds(store, 'tracks')).toEqual([]);
+  test.each([
+    ['spots', 'failure'],
+    ['tracks', 'largeRecordFailure'],
+  ])('a failed page of %s leaves the tracks to the next sync', async (collection, failureField) => {
+    const { store, server, readPage } = await setUpSync();
+    const other = await uploadSpots(server, 1);
+    await saveRecord(other.store, 'tracks', 'trip-1', buildTrackFields());
+    await syncNow(other.store);
+    readPage.mockImplementation(async (uid, query) => {
+      if (query.collection === collection) throw new RemoteError('serverError', 'HTTP 500');
+      return server.readPage(uid, query);
+    });
+    await syncNow(store);
+    expect(store.syncStatus).toMatchObject({ [failureField]: 'serverError', lastSyncedAt: null });
+    expect(getRecordIds(store, 'tracks')).toEqual([]);
 
-      readPage.mockRestore();
-      await syncNow(store);
+    readPage.mockRestore();
+    await syncNow(store);
 
-      expect(getRecordIds(store, 'tracks')).toEqual(['trip-1']);
-    },
-  );
+    expect(getRecordIds(store, 'tracks')).toEqual(['trip-1']);
+  });
 
   test('repeats a page that did not fit in storage', async () => {
     const { store, services, serverClock, putSpot } = await setUpSync();
