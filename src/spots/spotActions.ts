@@ -117,20 +117,18 @@ async function removeEmptyGroupFromFilter(store: AppStore): Promise<void> {
   if (isGroupEmpty) await updateSpotFilter(store, { group: undefined });
 }
 
-/** An undefined `group` removes `spots` from their groups. Resolves to the group as it is stored. */
+/** An undefined `group` removes `spots` from their groups. */
 export async function moveSpots(
   store: AppStore,
   spots: readonly Spot[],
   group: string | undefined,
-): Promise<string | undefined> {
+): Promise<void> {
   if (!spotFields.shape.group.safeParse(group).success) {
     throw new InputError(`A group’s name must be ${nameField.maxLength} characters or fewer.`);
   }
   const ids = spots.map(({ id }) => id);
-  const storedGroup = resolveGroup(store, group, ids);
-  await setSpotsGroup(store, spots, storedGroup);
+  await setSpotsGroup(store, spots, resolveGroup(store, group, ids));
   await removeEmptyGroupFromFilter(store);
-  return storedGroup;
 }
 
 /** Returns each spot to its group. `spots` are the records that were passed to `moveSpots`. */

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
 import { findStation } from '@domain/conditions/stations';
+import { buildSpotInputs } from '@tests/store/storeDevice';
 import { buildSpotFields } from '@tests/support/recordFields';
 import {
   fillField,
@@ -11,6 +12,8 @@ import {
 } from '@tests/support/renderApp';
 import { parseWaypointText } from '@/import-export/importing/readImportFile';
 import { updateSpotFilter } from '@/spots/spotFilter';
+import { listSpotGroups } from '@/spots/spotList';
+import { subscribeToEvent } from '@/store/events';
 import { getRecord, getRecords, saveRecords } from '@/store/records';
 
 const PIN_POSITION = { lat: 27.5, lon: -82.9 };
@@ -255,11 +258,11 @@ describe('selected spots', () => {
     await pressButton('Select all');
   }
 
-  async function moveToNewGroup() {
+  async function moveToNewGroup(expectedCount = 2) {
     await pressButton('Move');
     await fillField('Search', 'Winter');
     await chooseOption('Use “Winter”');
-    await screen.findByText('Moved 2 spots to Winter');
+    await screen.findByText(`Moved ${expectedCount} spots to Winter`);
   }
 
   async function deleteSelection() {
@@ -293,6 +296,43 @@ describe('selected spots', () => {
     await deleteSelection();
     await pressButton('Undo');
     await expectListedNames(['Amberjack Ledge', 'Rock Pile']);
+  });
+
+  describe('if storage fills after the first 300 of 301', () => {
+    const listSpots = () => getRecords(device.store, 'spots');
+
+    beforeEach(async () => {
+      await saveRecords(device.store, 'spots', buildSpotInputs(299));
+      await selectAllSpots();
+      const unsubscribe = subscribeToEvent(device.store, 'spots', () => {
+        device.services.storage.setFull(true);
+        unsubscribe();
+      });
+    });
+
+    test('come back when the partial deletion is undone', async () => {
+      await deleteSelection();
+      expect(screen.getByTestId('dialog')).toHaveTextContent(/Deleted 300 spots.*storage is full/);
+      device.services.storage.setFull(false);
+      await pressDialogButton('Undo');
+      await waitFor(() => expect(listSpots().length).toBe(301));
+    });
+
+    test('come back when a failed Undo is tried again', async () => {
+      await deleteSelection();
+      await pressDialogButton('Undo');
+      await screen.findByText('Couldn’t undo');
+      device.services.storage.setFull(false);
+      await pressDialogButton('Try Again');
+      await waitFor(() => expect(listSpots().length).toBe(301));
+    });
+
+    test('return to their groups when the partial move is undone', async () => {
+      await moveToNewGroup(300);
+      device.services.storage.setFull(false);
+      await pressDialogButton('Undo');
+      await waitFor(() => expect(listSpotGroups(listSpots())).toEqual(['Offshore']));
+    });
   });
 
   test('are the only ones in the exported file', async () => {

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import type { Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
 import type { AppStore } from '@/store/appStore';
+import { getRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecords } from '@/store/useRecords';
 import { Button, ButtonRow } from '@/ui/Button';
 import { useAction } from '@/ui/hooks/useAction';
 import { OptionPicker } from '@/ui/OptionPicker';
-import { useToast } from '@/ui/Toast';
 import { useDeleteSpots } from '../hooks/useDeleteSpot';
+import { useUndoableSpotChange } from '../hooks/useUndoableSpotChange';
 import { moveSpots, undoSpotMove } from '../spotActions';
 import { listSpotGroups } from '../spotList';
 
@@ -21,6 +22,17 @@ type Props = {
   /** Called after a move or a delete. */
   onFinished(): void;
 };
+
+function getStoredGroup(store: AppStore, { id }: Spot): string | undefined {
+  return getRecord(store, 'spots', id)?.group;
+}
+
+/** Names the group as it is stored, which can differ in case from what the user typed. */
+function formatMoveSummary(store: AppStore, movedSpots: readonly Spot[]): string {
+  const group = movedSpots.map((spot) => getStoredGroup(store, spot)).find(Boolean);
+  const countText = formatCount(movedSpots.length, 'spot');
+  return group ? `Moved ${countText} to ${group}` : `Ungrouped ${countText}`;
+}
 
 function GroupPicker(pickerProps: { onSelect(group: string | null): void; onClose(): void }) {
   const groups = listSpotGroups(useRecords('spots'));
@@ -36,18 +48,18 @@ function GroupPicker(pickerProps: { onSelect(group: string | null): void; onClos
 
 export function SpotSelectionBar({ selectedSpots, exportSpots, onFinished }: Props) {
   const store = useAppStore();
-  const showToast = useToast();
+  const changeSpots = useUndoableSpotChange();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const undoMove = useAction('Couldn’t undo the move', () => undoSpotMove(store, selectedSpots));
   const move = useAction('Couldn’t move the spots', async (group: string | null) => {
-    const storedGroup = await moveSpots(store, selectedSpots, group ?? undefined);
-    const countText = formatCount(selectedSpots.length, 'spot');
-    showToast({
-      message: storedGroup ? `Moved ${countText} to ${storedGroup}` : `Ungrouped ${countText}`,
-      actions: [{ label: 'Undo', onPress: undoMove.runAction }],
+    const isComplete = await changeSpots({
+      spots: selectedSpots,
+      applyChange: () => moveSpots(store, selectedSpots, group ?? undefined),
+      undoChange: undoSpotMove,
+      isChanged: (spot) => getStoredGroup(store, spot) !== spot.group,
+      formatSummary: (movedSpots) => formatMoveSummary(store, movedSpots),
     });
-    onFinished();
+    if (isComplete) onFinished();
   });
   const share = useAction('Couldn’t export', () => exportSpots(store, selectedSpots));
   const deletion = useDeleteSpots(onFinished);

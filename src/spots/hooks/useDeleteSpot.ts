@@ -1,32 +1,33 @@
 import type { Spot } from '@domain/records/collections';
 import { formatCount } from '@domain/text/numberText';
-import { getRecord } from '@/store/records';
+import { getRecord, isRecordDeleted } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { confirmAction } from '@/ui/dialogs';
 import { useAction } from '@/ui/hooks/useAction';
-import { useToast } from '@/ui/Toast';
 import { deleteSpots, restoreSpots, SPOT_DELETION_MESSAGE } from '../spotActions';
+import { useUndoableSpotChange } from './useUndoableSpotChange';
 
 function formatSpotNames(spots: readonly Spot[]): string {
   return spots.length === 1 ? `“${spots[0]?.name}”` : formatCount(spots.length, 'spot');
 }
 
-/** Returns a function that deletes spots at once, then offers Undo. */
-export function useUndoableSpotDeletion(): (spots: readonly Spot[]) => Promise<void> {
+/**
+ * Returns a function that deletes spots at once, then offers Undo. It resolves to false if it
+ * deleted only some.
+ */
+export function useUndoableSpotDeletion(): (spots: readonly Spot[]) => Promise<boolean> {
   const store = useAppStore();
-  const showToast = useToast();
-  const undo = useAction('Couldn’t restore the spots', (spots: readonly Spot[]) =>
-    restoreSpots(store, spots),
-  );
+  const changeSpots = useUndoableSpotChange();
 
-  return async (spots) => {
+  return (spots) => {
     const ids = spots.map(({ id }) => id);
-    // A sync can change a spot while the confirmation is open.
-    const latestSpots = ids.flatMap((id) => getRecord(store, 'spots', id) ?? []);
-    await deleteSpots(store, ids);
-    showToast({
-      message: `Deleted ${formatSpotNames(spots)}`,
-      actions: [{ label: 'Undo', onPress: () => undo.runAction(latestSpots) }],
+    return changeSpots({
+      // A sync can change a spot while the confirmation is open.
+      spots: ids.flatMap((id) => getRecord(store, 'spots', id) ?? []),
+      applyChange: () => deleteSpots(store, ids),
+      undoChange: restoreSpots,
+      isChanged: ({ id }) => isRecordDeleted(store, 'spots', id),
+      formatSummary: (deletedSpots) => `Deleted ${formatSpotNames(deletedSpots)}`,
     });
   };
 }
@@ -43,8 +44,7 @@ export function useDeleteSpots(onDeleted?: () => void) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteWithUndo(spots);
-    onDeleted?.();
+    if (await deleteWithUndo(spots)) onDeleted?.();
   });
 }
 
