@@ -104,8 +104,8 @@ service cloud.firestore {
 
     function hasOnlyWriteCounts(data) {
       return data.keys().hasOnly(['profiles', 'pushTokens', 'plans', 'runs', 'boats',
-          'meterReadings', 'trips', 'serviceRecords', 'fuelPurchases', 'papers',
-          'checklistItems', 'floatPlans', 'serviceItems', 'expenses', 'checklists',
+          'meterReadings', 'serviceRecords', 'fuelPurchases', 'papers', 'checklistItems',
+          'floatPlans', 'trips', 'serviceItems', 'expenses', 'checklists',
           'catches', 'spots', 'catchConditions', 'photos', 'tracks',
           'syncedAt'])
         && data.get('profiles', 0) is int
@@ -114,12 +114,12 @@ service cloud.firestore {
         && data.get('runs', 0) is int
         && data.get('boats', 0) is int
         && data.get('meterReadings', 0) is int
-        && data.get('trips', 0) is int
         && data.get('serviceRecords', 0) is int
         && data.get('fuelPurchases', 0) is int
         && data.get('papers', 0) is int
         && data.get('checklistItems', 0) is int
         && data.get('floatPlans', 0) is int
+        && data.get('trips', 0) is int
         && data.get('serviceItems', 0) is int
         && data.get('expenses', 0) is int
         && data.get('checklists', 0) is int
@@ -291,58 +291,6 @@ service cloud.firestore {
         && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
     }
 
-    match /users/{uid}/trips/{id} {
-      function isLiveRecord(data) {
-        return !data.deleted
-          && hasOnlyFields(data, ['boatId', 'state', 'startAt', 'endAt', 'startHours',
-            'endHours', 'startHours1', 'startHours2', 'startHours3', 'startHours4',
-            'startHours5', 'startHours6', 'startHours7', 'startHours8', 'endHours1',
-            'endHours2', 'endHours3', 'endHours4', 'endHours5', 'endHours6',
-            'endHours7', 'endHours8', 'distanceNm', 'fuelGal', 'fuelPrice',
-            'fuelCoverage', 'fuelTripCount', 'fuelChecksum', 'isPartialFill', 'notes',
-            'recordingDeviceId', 'endLat', 'endLon', 'trackEndAt', 'createdAt'])
-          && data.boatId.matches('^[A-Za-z0-9_-]{1,128}$')
-          && data.state in ['active', 'ended']
-          && isInteger(data.startAt, 0, 253370764800000)
-          && (!('endAt' in data) || isInteger(data.endAt, 0, 253370764800000))
-          && (!('startHours' in data) || data.startHours >= 0 && data.startHours <= 100000)
-          && (!('endHours' in data) || data.endHours >= 0 && data.endHours <= 100000)
-          && (!('startHours1' in data) || data.startHours1 >= 0 && data.startHours1 <= 100000)
-          && (!('startHours2' in data) || data.startHours2 >= 0 && data.startHours2 <= 100000)
-          && (!('startHours3' in data) || data.startHours3 >= 0 && data.startHours3 <= 100000)
-          && (!('startHours4' in data) || data.startHours4 >= 0 && data.startHours4 <= 100000)
-          && (!('startHours5' in data) || data.startHours5 >= 0 && data.startHours5 <= 100000)
-          && (!('startHours6' in data) || data.startHours6 >= 0 && data.startHours6 <= 100000)
-          && (!('startHours7' in data) || data.startHours7 >= 0 && data.startHours7 <= 100000)
-          && (!('startHours8' in data) || data.startHours8 >= 0 && data.startHours8 <= 100000)
-          && (!('endHours1' in data) || data.endHours1 >= 0 && data.endHours1 <= 100000)
-          && (!('endHours2' in data) || data.endHours2 >= 0 && data.endHours2 <= 100000)
-          && (!('endHours3' in data) || data.endHours3 >= 0 && data.endHours3 <= 100000)
-          && (!('endHours4' in data) || data.endHours4 >= 0 && data.endHours4 <= 100000)
-          && (!('endHours5' in data) || data.endHours5 >= 0 && data.endHours5 <= 100000)
-          && (!('endHours6' in data) || data.endHours6 >= 0 && data.endHours6 <= 100000)
-          && (!('endHours7' in data) || data.endHours7 >= 0 && data.endHours7 <= 100000)
-          && (!('endHours8' in data) || data.endHours8 >= 0 && data.endHours8 <= 100000)
-          && (!('distanceNm' in data) || data.distanceNm >= 0 && data.distanceNm <= 20000)
-          && (!('fuelGal' in data) || data.fuelGal >= 0 && data.fuelGal <= 50000)
-          && (!('fuelPrice' in data) || data.fuelPrice >= 0 && data.fuelPrice <= 1000)
-          && (!('fuelCoverage' in data) || data.fuelCoverage in ['trip', 'sinceLastFill'])
-          && (!('fuelTripCount' in data) || isInteger(data.fuelTripCount, 0, 100000))
-          && (!('fuelChecksum' in data) || isInteger(data.fuelChecksum, 0, 4294967295))
-          && (!('isPartialFill' in data) || data.isPartialFill is bool)
-          && (!('notes' in data) || isText(data.notes, 1, 4000))
-          && (!('recordingDeviceId' in data) || data.recordingDeviceId.matches('^[A-Za-z0-9_-]{1,128}$'))
-          && (!('endLat' in data) || data.endLat >= -90 && data.endLat <= 90)
-          && (!('endLon' in data) || data.endLon >= -180 && data.endLon <= 180)
-          && (!('trackEndAt' in data) || isInteger(data.trackEndAt, 0, 253370764800000))
-          && isInteger(data.createdAt, 0, 253370764800000);
-      }
-
-      allow read: if isOwner(uid);
-      allow create, update: if canWriteRecord(uid, request.resource.data)
-        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
-    }
-
     match /users/{uid}/serviceRecords/{id} {
       function isLiveRecord(data) {
         return !data.deleted
@@ -449,6 +397,58 @@ service cloud.firestore {
           && data.overdueDelayHours <= 24
           && (!('checkInAt' in data) || isInteger(data.checkInAt, 0, 253370764800000))
           && (!('runChecksum' in data) || isInteger(data.runChecksum, 0, 4294967295));
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, request.resource.data)
+        && (isTombstone(request.resource.data) || isLiveRecord(request.resource.data));
+    }
+
+    match /users/{uid}/trips/{id} {
+      function isLiveRecord(data) {
+        return !data.deleted
+          && hasOnlyFields(data, ['boatId', 'state', 'startAt', 'endAt', 'startHours',
+            'endHours', 'startHours1', 'startHours2', 'startHours3', 'startHours4',
+            'startHours5', 'startHours6', 'startHours7', 'startHours8', 'endHours1',
+            'endHours2', 'endHours3', 'endHours4', 'endHours5', 'endHours6',
+            'endHours7', 'endHours8', 'distanceNm', 'fuelGal', 'fuelPrice',
+            'fuelCoverage', 'fuelTripCount', 'fuelChecksum', 'isPartialFill', 'notes',
+            'recordingDeviceId', 'endLat', 'endLon', 'trackEndAt', 'createdAt'])
+          && data.boatId.matches('^[A-Za-z0-9_-]{1,128}$')
+          && data.state in ['active', 'ended']
+          && isInteger(data.startAt, 0, 253370764800000)
+          && (!('endAt' in data) || isInteger(data.endAt, 0, 253370764800000))
+          && (!('startHours' in data) || data.startHours >= 0 && data.startHours <= 100000)
+          && (!('endHours' in data) || data.endHours >= 0 && data.endHours <= 100000)
+          && (!('startHours1' in data) || data.startHours1 >= 0 && data.startHours1 <= 100000)
+          && (!('startHours2' in data) || data.startHours2 >= 0 && data.startHours2 <= 100000)
+          && (!('startHours3' in data) || data.startHours3 >= 0 && data.startHours3 <= 100000)
+          && (!('startHours4' in data) || data.startHours4 >= 0 && data.startHours4 <= 100000)
+          && (!('startHours5' in data) || data.startHours5 >= 0 && data.startHours5 <= 100000)
+          && (!('startHours6' in data) || data.startHours6 >= 0 && data.startHours6 <= 100000)
+          && (!('startHours7' in data) || data.startHours7 >= 0 && data.startHours7 <= 100000)
+          && (!('startHours8' in data) || data.startHours8 >= 0 && data.startHours8 <= 100000)
+          && (!('endHours1' in data) || data.endHours1 >= 0 && data.endHours1 <= 100000)
+          && (!('endHours2' in data) || data.endHours2 >= 0 && data.endHours2 <= 100000)
+          && (!('endHours3' in data) || data.endHours3 >= 0 && data.endHours3 <= 100000)
+          && (!('endHours4' in data) || data.endHours4 >= 0 && data.endHours4 <= 100000)
+          && (!('endHours5' in data) || data.endHours5 >= 0 && data.endHours5 <= 100000)
+          && (!('endHours6' in data) || data.endHours6 >= 0 && data.endHours6 <= 100000)
+          && (!('endHours7' in data) || data.endHours7 >= 0 && data.endHours7 <= 100000)
+          && (!('endHours8' in data) || data.endHours8 >= 0 && data.endHours8 <= 100000)
+          && (!('distanceNm' in data) || data.distanceNm >= 0 && data.distanceNm <= 20000)
+          && (!('fuelGal' in data) || data.fuelGal >= 0 && data.fuelGal <= 50000)
+          && (!('fuelPrice' in data) || data.fuelPrice >= 0 && data.fuelPrice <= 1000)
+          && (!('fuelCoverage' in data) || data.fuelCoverage in ['trip', 'sinceLastFill'])
+          && (!('fuelTripCount' in data) || isInteger(data.fuelTripCount, 0, 100000))
+          && (!('fuelChecksum' in data) || isInteger(data.fuelChecksum, 0, 4294967295))
+          && (!('isPartialFill' in data) || data.isPartialFill is bool)
+          && (!('notes' in data) || isText(data.notes, 1, 4000))
+          && (!('recordingDeviceId' in data) || data.recordingDeviceId.matches('^[A-Za-z0-9_-]{1,128}$'))
+          && (!('endLat' in data) || data.endLat >= -90 && data.endLat <= 90)
+          && (!('endLon' in data) || data.endLon >= -180 && data.endLon <= 180)
+          && (!('trackEndAt' in data) || isInteger(data.trackEndAt, 0, 253370764800000))
+          && isInteger(data.createdAt, 0, 253370764800000);
       }
 
       allow read: if isOwner(uid);

@@ -13,7 +13,7 @@ import {
   type FuelEntry,
   type FuelTotals,
 } from './fuelEfficiency';
-import { applyTrackDistances, calculateTripHours, getEndedTrips } from './tripLog';
+import { calculateTripHours, getEndedTrips, resolveTrips } from './tripLog';
 
 // Fuel bought within both of these from the start or end of a trip was bought at its dock.
 const MAX_DOCK_DURATION_MS = 15 * MINUTE_MS;
@@ -22,7 +22,7 @@ const MAX_DOCK_TRIP_FRACTION = 0.1;
 export type FuelPurchase = LiveRecord<'fuelPurchases'>;
 
 /** A stored trip, or the values of its form. */
-type TripDraft = Partial<Trip> & Pick<Trip, 'id' | 'startAt' | 'createdAt'>;
+export type TripDraft = Partial<Trip> & Pick<Trip, 'id' | 'startAt' | 'createdAt'>;
 
 type PurchaseDraft = Partial<FuelPurchase> & Pick<FuelPurchase, 'id' | 'purchasedAt'>;
 
@@ -191,7 +191,7 @@ function calculateFillUps(sortedEntries: LogEntry[], lastDeletionMs: number): Fi
 export function calculateFuelLog(boat: Boat | undefined, records: FuelRecords) {
   const isOfBoat = ({ boatId }: { boatId: string }) => boatId === boat?.id;
   const engines = boat ? listEngines(boat, records.meterReadings) : [];
-  const trips = applyTrackDistances(getEndedTrips(boat?.id, records.trips), records.tracks);
+  const trips = resolveTrips(getEndedTrips(boat?.id, records.trips), records);
   // A recording that precedes an ended trip was abandoned, such as on a lost phone.
   const lastTripStartMs = trips.at(-1)?.startAt ?? -Infinity;
   const activeTripStartMs = records.trips.find(

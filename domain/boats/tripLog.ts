@@ -5,6 +5,20 @@ type TripTimes = Pick<Trip, 'boatId' | 'state' | 'startAt' | 'createdAt'>;
 
 type MeterReadings = Pick<Trip, 'startHours' | 'endHours'>;
 
+type LinkedRecords = {
+  tracks: readonly LiveRecord<'tracks'>[];
+  fuelPurchases: readonly LiveRecord<'fuelPurchases'>[];
+};
+
+export const CLEARED_FUEL_FIELDS = {
+  fuelGal: undefined,
+  fuelPrice: undefined,
+  isPartialFill: undefined,
+  fuelCoverage: undefined,
+  fuelTripCount: undefined,
+  fuelChecksum: undefined,
+};
+
 /** Returns the ended trips of the boat `boatId`, oldest first. */
 export function getEndedTrips<Item extends TripTimes>(
   boatId: string | undefined,
@@ -43,15 +57,28 @@ export function hasHoursOverlap(first: MeterReadings, second: MeterReadings): bo
 }
 
 /**
- * Gives each trip that has no `distanceNm` that of its track. A trip that another device ended has
- * none, because only the recording device had the points.
+ * Returns the id of the purchase to which the fuel of a trip moves. The id is the link between
+ * them, so the one write that adds the purchase also supersedes the trip's fuel.
  */
-export function applyTrackDistances(
+export function getTripPurchaseId(tripId: string): string {
+  return `${tripId}-fuel`;
+}
+
+/**
+ * Returns `trips` as they are shown and counted. One whose fuel has moved to a purchase has none.
+ * One without `distanceNm`, as when a device without its points ended it, has that of its track.
+ */
+export function resolveTrips(
   trips: readonly Trip[],
-  tracks: readonly LiveRecord<'tracks'>[],
+  { tracks, fuelPurchases }: LinkedRecords,
 ): Trip[] {
   const distancesByTripId = new Map(tracks.map((track) => [track.tripId, track.distanceNm]));
-  return trips.map((trip) =>
-    trip.distanceNm === undefined ? { ...trip, distanceNm: distancesByTripId.get(trip.id) } : trip,
-  );
+  const purchaseIds = new Set(fuelPurchases.map(({ id }) => id));
+  const applyTrackDistance = (trip: Trip) =>
+    trip.distanceNm === undefined ? { ...trip, distanceNm: distancesByTripId.get(trip.id) } : trip;
+  const omitMovedFuel = (trip: Trip) =>
+    trip.fuelGal !== undefined && purchaseIds.has(getTripPurchaseId(trip.id))
+      ? { ...trip, ...CLEARED_FUEL_FIELDS }
+      : trip;
+  return trips.map(applyTrackDistance).map(omitMovedFuel);
 }

@@ -151,7 +151,8 @@ export const COLLECTIONS = {
   }),
   trips: defineCollection(tripFields, {
     typeName: 'Trip',
-    pullOrder: 2,
+    // After the purchases, so that moved fuel arrives before it is cleared from its trip.
+    pullOrder: 3,
     parents: [{ collection: 'boats', foreignKey: 'boatId' }],
     fieldGroups: [
       ['endLat', 'endLon', 'trackEndAt'],

@@ -39,11 +39,11 @@ export function getEngines(
   return calculateEngineLogs(boat, records, getLocalDate(clock.getTimeMs(), clock.getTimeZone()));
 }
 
-export function getFuelLog(store: AppStore, boatId: string, omittedPurchaseId?: string): FuelLog {
+export function getFuelLog(store: AppStore, boatId: string): FuelLog {
   return calculateFuelLog(getRecord(store, 'boats', boatId), {
     trips: getRecords(store, 'trips'),
     tracks: getRecords(store, 'tracks'),
-    fuelPurchases: getRecords(store, 'fuelPurchases').filter(({ id }) => id !== omittedPurchaseId),
+    fuelPurchases: getRecords(store, 'fuelPurchases'),
     meterReadings: getRecords(store, 'meterReadings'),
     lastTripDeletionMs: getLastDeletionMs(store, 'trips'),
   });

@@ -1,4 +1,4 @@
-import { calculatePurchaseCost, hasFuel, isTrip } from '@domain/boats/fuelEfficiency';
+import { hasFuel, isTrip } from '@domain/boats/fuelEfficiency';
 import {
   calculateFuelChecksum,
   findAdjacentFuel,
@@ -6,22 +6,12 @@ import {
   type FuelLog,
   type LogEntry,
 } from '@domain/boats/fuelLog';
-import type { Trip } from '@domain/records/collections';
 import { formatInstantDate } from '@domain/time/timeText';
 import { formatQuantity } from '@domain/units';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
-import { getRecord, saveDerivedValues, updateRecord } from '@/store/records';
+import { updateRecord } from '@/store/records';
 import { getFuelLog } from './boatRecords';
-
-const CLEARED_FUEL_FIELDS = {
-  fuelGal: undefined,
-  fuelPrice: undefined,
-  isPartialFill: undefined,
-  fuelCoverage: undefined,
-  fuelTripCount: undefined,
-  fuelChecksum: undefined,
-};
 
 /** States that the latest `fuelTripCount` of the present trips of a fill-up burned its fuel. */
 export function saveFuelCoverage(
@@ -62,44 +52,4 @@ export async function confirmDuplicateFuel(
   });
   if (answer === 'additional') return undefined;
   return answer === 'duplicate' ? candidate : 'cancelled';
-}
-
-/** Returns the fuel of `trip` as the fields of a purchase at its end. */
-export function pickTripFuel(trip: Trip) {
-  const { startAt, endAt = startAt, fuelGal, isPartialFill } = trip;
-  // A purchase at `startAt` would precede the trip.
-  const purchasedAt = Math.max(endAt, startAt + 1);
-  return { purchasedAt, fuelGal, isPartialFill, cost: calculatePurchaseCost(trip) };
-}
-
-function findTripFillUp({ fillUps }: FuelLog, tripId: string): FillUp | undefined {
-  return fillUps.find(({ entries }) => entries.some(({ id }) => id === tripId));
-}
-
-function getLastTripId({ entries }: FillUp): string | undefined {
-  return entries.findLast(isTrip)?.id;
-}
-
-/** Removes the fuel of a trip, and gives the purchase of that fuel what only the trip stated. */
-export async function mergeTripFuel(
-  store: AppStore,
-  tripId: string,
-  purchaseId: string,
-): Promise<void> {
-  const trip = getRecord(store, 'trips', tripId);
-  const purchase = getRecord(store, 'fuelPurchases', purchaseId);
-  if (!trip || !purchase) return;
-
-  const previousFillUp = findTripFillUp(getFuelLog(store, trip.boatId, purchaseId), tripId);
-  await saveDerivedValues(store, 'fuelPurchases', purchaseId, {
-    cost: calculatePurchaseCost({ fuelGal: purchase.fuelGal, fuelPrice: trip.fuelPrice }),
-    isPartialFill: trip.isPartialFill,
-  });
-  await updateRecord(store, 'trips', tripId, CLEARED_FUEL_FIELDS);
-
-  const fillUp = findTripFillUp(getFuelLog(store, trip.boatId), tripId);
-  if (!fillUp || !previousFillUp?.isConfirmed) return;
-  if (getLastTripId(fillUp) === getLastTripId(previousFillUp)) {
-    await saveFuelCoverage(store, fillUp, previousFillUp.trips.length);
-  }
 }

@@ -5,7 +5,7 @@ import type { MeterRecords } from '@domain/boats/engineLog';
 import { listEngines, type Engine, type MeterReading } from '@domain/boats/engines';
 import { calculatePurchaseCost } from '@domain/boats/fuelEfficiency';
 import type { FuelPurchase } from '@domain/boats/fuelLog';
-import { applyTrackDistances, getEndedTrips } from '@domain/boats/tripLog';
+import { getEndedTrips, resolveTrips } from '@domain/boats/tripLog';
 import type {
   Boat,
   LiveRecord,
@@ -166,7 +166,7 @@ export function listLedgerEntries(
 ): LedgerEntry[] {
   const isOfBoat = ({ boatId }: { boatId: string }) => boatId === boat.id;
   const engines = listEngines(boat, records.meterReadings);
-  const trips = applyTrackDistances(getEndedTrips(boat.id, records.trips), records.tracks);
+  const trips = resolveTrips(getEndedTrips(boat.id, records.trips), records);
   const itemsById = new Map(records.serviceItems.filter(isOfBoat).map((item) => [item.id, item]));
   return sortNewestFirst([
     ...trips.map((trip) => createTripEntry(trip, timeZone)),

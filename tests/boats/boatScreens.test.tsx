@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUpInMemory } from '@dev/devices/memoryDevice';
+import { hasFuel } from '@domain/boats/fuelEfficiency';
 import { HOUR_MS } from '@domain/durations';
 import { buildTripFields } from '@tests/support/recordFields';
 import { fillField, pressButton, pressDialogButton, renderApp } from '@tests/support/renderApp';
 import { saveBoat } from '@tests/trips/tripSupport';
 import { getLedgerEntries } from '@/ledger/ledgerEntries';
+import { subscribeToEvent } from '@/store/events';
 import { getRecord, getRecords, saveRecord } from '@/store/records';
 
 const NOW_MS = Date.UTC(2026, 6, 1, 16);
@@ -320,6 +322,11 @@ describe('Boat Location', () => {
 describe('20 gal for $100 after a 40 nm trip', () => {
   const TRIP = { startAt: NOW_MS - 6 * HOUR_MS, endAt: NOW_MS - 2 * HOUR_MS, distanceNm: 40 };
 
+  function savePurchase(id, fields) {
+    const purchase = { boatId: 'boat-1', purchasedAt: NOW_MS, fuelGal: 20, ...fields };
+    return saveRecord(device.store, 'fuelPurchases', id, purchase);
+  }
+
   beforeEach(() => saveBoat(device));
 
   test('count once if entered with the trip and then as a fill-up', async () => {
@@ -336,8 +343,7 @@ describe('20 gal for $100 after a 40 nm trip', () => {
   });
 
   test('count once if entered as a fill-up and then with the trip', async () => {
-    const purchase = { boatId: 'boat-1', purchasedAt: NOW_MS, fuelGal: 20, cost: 100 };
-    await saveRecord(device.store, 'fuelPurchases', 'fuel-1', purchase);
+    await savePurchase('fuel-1', { cost: 100 });
     await saveTrip('trip-1', TRIP);
     await renderApp(device, '/trips/edit?id=trip-1&hasJustEnded=true');
     await fillField('Fuel added', '20');
@@ -347,6 +353,62 @@ describe('20 gal for $100 after a 40 nm trip', () => {
 
     expect(await screen.findByText('$100.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Economy, 2.0 nm/gal')).toBeOnTheScreen();
+  });
+
+  describe('count once if storage fills after the first write', () => {
+    const listFuelEntries = () => getLedgerEntries(device.store, getBoat()).filter(hasFuel);
+
+    async function saveAsSameFuel() {
+      const { store, services } = device;
+      await pressButton('Save');
+      subscribeToEvent(store, 'localEdit', () => services.storage.setFull(true));
+      await pressDialogButton('Same Fuel');
+      await waitFor(() => expect(services.logger.entries).not.toEqual([]));
+    }
+
+    beforeEach(() => device.services.network.setState('offline'));
+
+    test('of a new fill-up', async () => {
+      await saveTrip('trip-1', { ...TRIP, fuelGal: 20, fuelPrice: 5 });
+      await renderApp(device, '/ledger/fuel?boatId=boat-1');
+      await fillField('Fuel added', '20');
+      await saveAsSameFuel();
+
+      expect(listFuelEntries()).toMatchObject([{ fuelGal: 20, cost: 100 }]);
+    });
+
+    test('of an edited trip', async () => {
+      await savePurchase('fuel-1');
+      await saveTrip('trip-1', TRIP);
+      await renderApp(device, '/trips/edit?id=trip-1');
+      await fillField('Fuel added', '20');
+      await fillField('Fuel price', '5');
+      await saveAsSameFuel();
+
+      expect(listFuelEntries()).toMatchObject([{ fuelGal: 20, cost: 100 }]);
+    });
+  });
+
+  test('keep the receipt of a fill-up that turns out to be the same fuel', async () => {
+    await saveTrip('trip-1', { ...TRIP, fuelGal: 20 });
+    await renderApp(device, '/ledger/fuel?boatId=boat-1');
+    await fillField('Fuel added', '20');
+    await addPhoto();
+    await pressButton('Save');
+    await pressDialogButton('Same Fuel');
+    await waitFor(() => expect(getRecords(device.store, 'photos')).toHaveLength(1));
+
+    const [{ id, ownerId }] = getRecords(device.store, 'photos');
+    expect(getRecord(device.store, 'fuelPurchases', ownerId).photoIds).toEqual([id]);
+  });
+
+  test('have no fields in the editor of the trip once they have moved', async () => {
+    await saveTrip('trip-1', TRIP);
+    await savePurchase('trip-1-fuel');
+    await renderApp(device, '/trips/edit?id=trip-1');
+
+    expect(await screen.findByText('Fill-up in the ledger')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Fuel added/)).toBeNull();
   });
 
   test('become one fill-up when the trip gets their receipt', async () => {

@@ -1,12 +1,15 @@
+import { restartDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
-import { calculateAverageEfficiency } from '@domain/boats/fuelEfficiency';
+import { calculateAverageEfficiency, hasFuel } from '@domain/boats/fuelEfficiency';
 import { createPurchaseEntry } from '@domain/boats/fuelLog';
 import { DAY_MS, HOUR_MS } from '@domain/durations';
+import { syncStores } from '@tests/store/storeDevice';
 import { saveBoat } from '@tests/trips/tripSupport';
 import { getFuelLog } from '@/boats/boatRecords';
-import { confirmDuplicateFuel, mergeTripFuel, pickTripFuel } from '@/boats/fuelActions';
-import { getRecord, saveRecord, updateRecord } from '@/store/records';
-import { syncNow } from '@/store/sync/syncNow';
+import { confirmDuplicateFuel } from '@/boats/fuelActions';
+import { mergeTripFuel, moveTripFuel, pickTripFuel } from '@/boats/tripFuelActions';
+import { RemoteError } from '@/services/RemoteError';
+import { getRecord, getRecords, saveRecord, updateRecord } from '@/store/records';
 import { createManualTrip } from '@/trips/tripActions';
 
 const START_MS = Date.UTC(2026, 5, 1, 12);
@@ -15,6 +18,7 @@ const PURCHASE = { boatId: 'boat-1', purchasedAt: START_MS + 5 * HOUR_MS, fuelGa
 let device, store;
 
 const getLog = () => getFuelLog(store, 'boat-1');
+const listFuel = (phoneStore = store) => getFuelLog(phoneStore, 'boat-1').entries.filter(hasFuel);
 const getEconomy = () => calculateAverageEfficiency(getLog().fillUps).nmPerGal;
 const savePurchase = (fields) =>
   saveRecord(store, 'fuelPurchases', 'fuel-1', { ...PURCHASE, ...fields });
@@ -69,11 +73,77 @@ describe('the duplicate of a purchase', () => {
   });
 });
 
-describe('merging the fuel of a trip into a purchase', () => {
-  async function mergePurchase(fields) {
-    await savePurchase(fields);
-    await mergeTripFuel(store, 'day0', 'fuel-1');
+describe('moving the fuel of a trip to a new purchase', () => {
+  function moveFuel(fields, phoneStore = store) {
+    const edit = { values: { ...PURCHASE, ...fields }, initialValues: {} };
+    return moveTripFuel(phoneStore, getRecord(phoneStore, 'trips', 'day0'), edit);
   }
+
+  async function addSyncedStore() {
+    const secondStore = (await addMemoryDevice(device)).store;
+    await syncStores(store, secondStore);
+    return secondStore;
+  }
+
+  test.each([0, 1, 2])(
+    'counts it once if the app is killed after %i writes',
+    async (writeCount) => {
+      await addTrip(0, { fuelGal: 20, fuelPrice: 5 });
+      device.services.storage.interruptAfter(writeCount);
+      await Promise.allSettled([moveFuel()]);
+      device.services.storage.resumeWrites();
+
+      await restartDevice(device);
+
+      expect(listFuel(device.store)).toMatchObject([{ fuelGal: 20, cost: 100 }]);
+    },
+  );
+
+  test.each(['trips', 'fuelPurchases'])(
+    'counts it once on a phone whose pull of %s fails',
+    async (failingCollection) => {
+      await addTrip(0, { fuelGal: 20, fuelPrice: 5 });
+      const secondStore = await addSyncedStore();
+      await moveFuel();
+      const { remoteRecords } = secondStore.services;
+      const { readPage } = remoteRecords;
+      remoteRecords.readPage = (uid, query) =>
+        query.collection === failingCollection
+          ? Promise.reject(new RemoteError('unavailable', 'readPage timed out'))
+          : readPage(uid, query);
+
+      await syncStores(store, secondStore);
+
+      expect(secondStore.syncStatus.failure).toBe('offline');
+      expect(listFuel(secondStore)).toMatchObject([{ fuelGal: 20, cost: 100 }]);
+    },
+  );
+
+  test.each([
+    ['before', () => Promise.resolve()],
+    ['after', syncStores],
+  ])(
+    'again on a second phone %s a sync gives one purchase with both receipts',
+    async (_name, runBetweenMoves) => {
+      await addTrip(0, { fuelGal: 20 });
+      const secondStore = await addSyncedStore();
+
+      await moveFuel({ photoIds: ['first'] });
+      await runBetweenMoves(store, secondStore);
+      await moveFuel({ photoIds: ['second'] }, secondStore);
+      await syncStores(store, secondStore);
+
+      expect(getRecords(store, 'fuelPurchases')).toMatchObject([
+        { photoIds: expect.arrayContaining(['first', 'second']) },
+      ]);
+    },
+  );
+
+  test('clears the stored fuel of the trip, which release 2.0 would count', async () => {
+    await addTrip(0, { fuelGal: 20 });
+    await moveFuel();
+    expect(getRecord(store, 'trips', 'day0').fuelGal).toBeUndefined();
+  });
 
   test.each([
     ['trip', 2],
@@ -81,7 +151,7 @@ describe('merging the fuel of a trip into a purchase', () => {
   ])('keeps its coverage of %s', async (fuelCoverage, expectedNmPerGal) => {
     await addTrip(-1);
     await addTrip(0, { fuelGal: 20, fuelCoverage });
-    await mergePurchase();
+    await moveFuel();
     expect(getEconomy()).toBe(expectedNmPerGal);
   });
 
@@ -89,18 +159,17 @@ describe('merging the fuel of a trip into a purchase', () => {
     await addTrip(0, { fuelGal: 20 });
     await addTrip(1);
     await addTrip(2, { fuelGal: 40, fuelCoverage: 'sinceLastFill' });
-    await mergePurchase();
+    await moveFuel();
     expect(getLog().fillUps).toMatchObject([{ isConfirmed: true }, { isConfirmed: true }]);
   });
 
   test('is not undone by an edit of that trip on an offline phone', async () => {
     await addTrip(0, { fuelGal: 20 });
-    const secondStore = (await addMemoryDevice(device)).store;
-    for (const phoneStore of [store, secondStore]) await syncNow(phoneStore);
+    const secondStore = await addSyncedStore();
 
-    await mergePurchase();
+    await moveFuel();
     await updateRecord(secondStore, 'trips', 'day0', { distanceNm: 50 });
-    for (const phoneStore of [store, secondStore, store]) await syncNow(phoneStore);
+    await syncStores(store, secondStore);
 
     expect(getEconomy()).toBe(2.5);
   });
@@ -108,7 +177,7 @@ describe('merging the fuel of a trip into a purchase', () => {
   test('keeps a partial fill in the economy of the next fill-up', async () => {
     await addTrip(0, { fuelGal: 20, isPartialFill: true });
     await addTrip(1, { fuelGal: 12 });
-    await mergePurchase({ isPartialFill: true });
+    await moveFuel({ isPartialFill: true });
     expect(getEconomy()).toBe(2.5);
   });
 
@@ -116,25 +185,25 @@ describe('merging the fuel of a trip into a purchase', () => {
     await addTrip(0, { fuelGal: 20 });
     await addTrip(1);
     await addTrip(2, { fuelGal: 40, fuelCoverage: 'sinceLastFill' });
-    await mergePurchase({ isPartialFill: true });
+    await moveFuel({ isPartialFill: true });
     expect(getLog().fillUps).toMatchObject([{ isConfirmed: false }]);
   });
 
   test('keeps the economy of a trip that ends when it starts', async () => {
     await addTrip(0, { fuelGal: 20, endAt: START_MS });
-    await mergePurchase(pickTripFuel(getRecord(store, 'trips', 'day0')));
+    await moveFuel(pickTripFuel(getRecord(store, 'trips', 'day0')));
     expect(getEconomy()).toBe(2);
   });
 
   test('of another amount applies the price of the trip to that amount', async () => {
     await addTrip(0, { fuelGal: 20, fuelPrice: 5 });
-    await mergePurchase({ fuelGal: 23.4 });
-    expect(getRecord(store, 'fuelPurchases', 'fuel-1').cost).toBe(117);
+    await moveFuel({ fuelGal: 23.4 });
+    expect(getRecord(store, 'fuelPurchases', 'day0-fuel').cost).toBe(117);
   });
 
   test('keeps a partial fill out of the economy', async () => {
     await addTrip(0, { fuelGal: 20, isPartialFill: true });
-    await mergePurchase();
+    await moveFuel();
     expect(getLog().fillUps).toEqual([]);
   });
 
@@ -143,7 +212,16 @@ describe('merging the fuel of a trip into a purchase', () => {
     [104.5, 104.5],
   ])('whose cost is %s gives a cost of %d', async (cost, expectedCost) => {
     await addTrip(0, { fuelGal: 32.2, fuelPrice: 4.89 });
-    await mergePurchase({ fuelGal: 32.2, cost });
-    expect(getRecord(store, 'fuelPurchases', 'fuel-1').cost).toBe(expectedCost);
+    await moveFuel({ fuelGal: 32.2, cost });
+    expect(getRecord(store, 'fuelPurchases', 'day0-fuel').cost).toBe(expectedCost);
   });
+});
+
+test('merging the fuel of a trip into a stored purchase keeps only that, at the price of the trip', async () => {
+  await addTrip(0, { fuelGal: 20, fuelPrice: 5 });
+  await savePurchase();
+
+  await mergeTripFuel(store, getRecord(store, 'trips', 'day0'), { id: 'fuel-1', fuelGal: 20 });
+
+  expect(listFuel()).toMatchObject([{ id: 'fuel-1', cost: 100 }]);
 });

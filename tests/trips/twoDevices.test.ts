@@ -1,5 +1,5 @@
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
-import { applyTrackDistances } from '@domain/boats/tripLog';
+import { resolveTrips } from '@domain/boats/tripLog';
 import { TRACK_START_MS } from '@tests/support/syntheticTracks';
 import { deleteRecord, getRecord, getRecords, updateRecord } from '@/store/records';
 import { syncNow } from '@/store/sync/syncNow';
@@ -94,7 +94,10 @@ describe('when another phone ends the trip and enters its fuel', () => {
 
   test('the trip has that fuel and the track’s distance', () => {
     const { store } = otherDevice;
-    const trips = applyTrackDistances(getRecords(store, 'trips'), getRecords(store, 'tracks'));
+    const trips = resolveTrips(getRecords(store, 'trips'), {
+      tracks: getRecords(store, 'tracks'),
+      fuelPurchases: [],
+    });
     expect(trips).toMatchObject([{ fuelGal: 10, distanceNm: expect.closeTo(20, 1) }]);
   });
 });

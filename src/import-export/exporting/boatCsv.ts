@@ -1,6 +1,6 @@
 import { getEngineValue, hasOwnValues, listEngines, type HoursValues } from '@domain/boats/engines';
 import { calculatePurchaseCost, hasFuel, indexFuelByTrip } from '@domain/boats/fuelEfficiency';
-import { applyTrackDistances, calculateTripHours, getTripReadings } from '@domain/boats/tripLog';
+import { calculateTripHours, getTripReadings, resolveTrips } from '@domain/boats/tripLog';
 import { selectTaskEngines } from '@domain/maintenance/serviceSchedule';
 import type { ServiceItem, ServiceRecord, Trip } from '@domain/records/collections';
 import { ENGINE_NUMBERS } from '@domain/records/engineFields';
@@ -19,7 +19,10 @@ import { buildCsv, createTimeColumns, type CsvColumn } from './csvText';
 import type { TextChunks } from './exportJob';
 
 export function buildTripsCsv(store: AppStore): TextChunks {
-  const trips = applyTrackDistances(getRecords(store, 'trips'), getRecords(store, 'tracks'));
+  const trips = resolveTrips(getRecords(store, 'trips'), {
+    tracks: getRecords(store, 'tracks'),
+    fuelPurchases: getRecords(store, 'fuelPurchases'),
+  });
   const boats = getRecords(store, 'boats');
   const fuelByTrip = indexFuelByTrip(boats.flatMap(({ id }) => getFuelLog(store, id).fillUps));
   const enginesByBoatId = new Map(

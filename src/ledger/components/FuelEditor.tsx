@@ -15,6 +15,7 @@ import {
   type FillUp,
   type FuelPurchase,
 } from '@domain/boats/fuelLog';
+import { getTripPurchaseId } from '@domain/boats/tripLog';
 import type { Boat } from '@domain/records/collections';
 import { idField } from '@domain/records/fields';
 import { fuelPurchaseFields } from '@domain/records/ledger';
@@ -26,7 +27,8 @@ import { useFuelLog } from '@/boats/boatRecords';
 import { FuelStats } from '@/boats/components/BoatStats';
 import { FuelCoveragePicker } from '@/boats/components/FuelCoveragePicker';
 import { ReceiptFields, useDocumentPhotos } from '@/boats/components/ReceiptFields';
-import { confirmDuplicateFuel, mergeTripFuel, pickTripFuel } from '@/boats/fuelActions';
+import { confirmDuplicateFuel } from '@/boats/fuelActions';
+import { mergeTripFuel, moveTripFuel, pickTripFuel } from '@/boats/tripFuelActions';
 import { deleteRecord } from '@/store/records';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord } from '@/store/useRecords';
@@ -109,15 +111,24 @@ export function FuelEditor({ boat, record }: { boat: Boat; record?: FuelPurchase
   }
 
   async function saveValues(values: FuelValues, initialValues: Partial<FuelValues>) {
-    const duplicateTrip = sourceTrip ?? (await confirmDuplicateFuel(store, fuelLog, draft));
-    if (duplicateTrip === 'cancelled') return 'cancelled';
+    const duplicate = sourceTrip ? undefined : await confirmDuplicateFuel(store, fuelLog, draft);
+    if (duplicate === 'cancelled') return 'cancelled';
+    const trip = sourceTrip ?? duplicate?.trip;
+    const buildEdit = (photoIds: string[]) => ({
+      values: { ...values, photoIds, fuelChecksum: getChecksum(values) },
+      initialValues,
+    });
+
+    if (trip && !record) {
+      return photos.savePhotos(
+        (photoIds) => moveTripFuel(store, trip, buildEdit(photoIds)),
+        getTripPurchaseId(trip.id),
+      );
+    }
+    if (trip) await mergeTripFuel(store, trip, draft);
     await photos.savePhotos((photoIds) =>
-      saveBoatEntry(store, 'fuelPurchases', record ?? id, {
-        values: { ...values, photoIds, fuelChecksum: getChecksum(values) },
-        initialValues,
-      }),
+      saveBoatEntry(store, 'fuelPurchases', record ?? id, buildEdit(photoIds)),
     );
-    if (duplicateTrip) await mergeTripFuel(store, duplicateTrip.id, id);
   }
 
   return (

@@ -26,9 +26,10 @@ export type PhotoEditor = {
   removePhoto(photoId: string): void;
   /**
    * Waits for the photos that are being prepared, then stores the changes together with the
-   * owner's record, which `saveOwner` writes.
+   * owner's record, which `saveOwner` writes. `ownerId` is for a new owner whose id is decided at
+   * its save.
    */
-  savePhotos(saveOwner: SaveOwner): Promise<void>;
+  savePhotos(saveOwner: SaveOwner, ownerId?: string): Promise<void>;
 };
 
 const excludeIds = (ids: readonly string[], excludedIds: readonly string[]) =>
@@ -66,7 +67,7 @@ function createPhotoDraft(store: AppStore, { savedIds, maxCount, ...owner }: Opt
     state.photoIds = excludeIds(state.photoIds, [photoId]);
   }
 
-  async function savePhotos(saveOwner: SaveOwner): Promise<void> {
+  async function savePhotos(saveOwner: SaveOwner, ownerId = owner.ownerId): Promise<void> {
     await activePick;
     assertSessionOpen(scope);
     const photoIds = [...state.photoIds];
@@ -74,7 +75,7 @@ function createPhotoDraft(store: AppStore, { savedIds, maxCount, ...owner }: Opt
     const newPhotos = drafts.filter(
       ({ id }) => photoIds.includes(id) && !state.storedIds.includes(id),
     );
-    await saveWithPhotos(store, owner, { newPhotos, removedIds }, async () => {
+    await saveWithPhotos(store, { ...owner, ownerId }, { newPhotos, removedIds }, async () => {
       await saveOwner(photoIds);
       // If a later step fails, the next attempt must not treat the stored photos as new.
       state.storedIds = [...photoIds, ...removedIds];

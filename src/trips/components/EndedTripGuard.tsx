@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { applyTrackDistances } from '@domain/boats/tripLog';
+import { resolveTrips } from '@domain/boats/tripLog';
 import type { Trip } from '@domain/records/collections';
-import { useRecord } from '@/store/useRecords';
+import { useRecord, useRecords } from '@/store/useRecords';
 import { useRetainedValue } from '@/ui/hooks/useRetainedValue';
 import { MissingRecord } from '@/ui/navigation/NotFound';
 
@@ -13,12 +13,13 @@ type Props = {
   children(trip: Trip): ReactNode;
 };
 
-function useMeasuredTrip(id: string): Trip | undefined {
+function useResolvedTrip(id: string): Trip | undefined {
   const trip = useRecord('trips', id);
   const track = useRecord('tracks', id);
+  const fuelPurchases = useRecords('fuelPurchases');
   return useMemo(
-    () => (trip && track ? applyTrackDistances([trip], [track])[0] : trip),
-    [trip, track],
+    () => trip && resolveTrips([trip], { tracks: track ? [track] : [], fuelPurchases })[0],
+    [trip, track, fuelPurchases],
   );
 }
 
@@ -27,7 +28,7 @@ function useMeasuredTrip(id: string): Trip | undefined {
  * the recording device, and so restart it.
  */
 export function EndedTripGuard({ id, isEditor, children }: Props) {
-  const liveTrip = useMeasuredTrip(id);
+  const liveTrip = useResolvedTrip(id);
   const retainedTrip = useRetainedValue(liveTrip);
   const trip = isEditor ? retainedTrip : liveTrip;
 

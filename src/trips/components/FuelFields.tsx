@@ -6,13 +6,17 @@ import {
   listEntriesSinceLastFill,
   selectCoveredEntries,
   type FuelLog,
+  type FuelPurchase,
 } from '@domain/boats/fuelLog';
+import { getTripPurchaseId } from '@domain/boats/tripLog';
 import { formatCount } from '@domain/text/numberText';
 import { FuelStats } from '@/boats/components/BoatStats';
+import { useRecord } from '@/store/useRecords';
 import { SwitchField } from '@/ui/forms/ChoiceFields';
 import { FieldFrame } from '@/ui/forms/FieldFrame';
 import { NumberField } from '@/ui/forms/NumberField';
 import type { EditorState } from '@/ui/forms/useEditor';
+import { useUnits } from '@/ui/hooks/useUnits';
 import { Row } from '@/ui/Row';
 import { Section, Separator } from '@/ui/Section';
 import { useTripDraft, type TripIdentity, type TripValues } from '../tripForm';
@@ -62,9 +66,22 @@ function CoverageQuestion({ editor, tripCount }: Pick<Props, 'editor'> & { tripC
   );
 }
 
+/** Stands in for the fields, because the purchase supersedes any fuel that the trip states. */
+function MovedFuelSection({ purchase }: { purchase: FuelPurchase }) {
+  const { formatQuantity } = useUnits();
+  return (
+    <Section title="Fuel" footer="To change it or add more fuel, go to the ledger.">
+      <Row title="Fill-up in the ledger" value={formatQuantity('volume', purchase.fuelGal)} />
+    </Section>
+  );
+}
+
 /** The fuel fields, with the efficiency that their present values give. */
 export function FuelFields({ editor, identity, engines, fuelLog }: Props) {
   const draft = { ...useTripDraft(editor), ...identity };
+  const purchase = useRecord('fuelPurchases', getTripPurchaseId(identity.id));
+  if (purchase) return <MovedFuelSection purchase={purchase} />;
+
   const entries = hasFuel(draft)
     ? listEntriesSinceLastFill(fuelLog, createTripEntry(draft, engines))
     : [];

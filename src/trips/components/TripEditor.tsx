@@ -4,12 +4,14 @@ import { findBoatLocation } from '@domain/boats/boatLocation';
 import type { EngineLog } from '@domain/boats/engineLog';
 import { buildPresentReadings, expandSharedValue } from '@domain/boats/engines';
 import { createTripEntry } from '@domain/boats/fuelLog';
+import { CLEARED_FUEL_FIELDS } from '@domain/boats/tripLog';
 import { HOUR_MS } from '@domain/durations';
 import type { Boat, Trip } from '@domain/records/collections';
 import { joinText } from '@domain/text/joinText';
 import { useBoats, useEngines, useFuelLog } from '@/boats/boatRecords';
-import { confirmDuplicateFuel, mergeTripFuel } from '@/boats/fuelActions';
+import { confirmDuplicateFuel } from '@/boats/fuelActions';
 import { confirmReadings } from '@/boats/meterChecks';
+import { keepDraftCoverage, mergeTripFuel } from '@/boats/tripFuelActions';
 import { getDeviceId } from '@/store/session';
 import { useAppStore } from '@/store/StoreContext';
 import { useRecord, useRecords } from '@/store/useRecords';
@@ -130,6 +132,12 @@ function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat
     for (const name of READING_FIELD_NAMES.flat()) editor.setValue(name, undefined);
   }
 
+  function saveTrip(values: TripValues, initialValues: Partial<TripValues>) {
+    return trip
+      ? updateTrip(store, trip, { values, initialValues })
+      : createManualTrip(store, identity, values);
+  }
+
   async function saveValues(values: TripValues, initialValues: Partial<TripValues>) {
     const draft = { ...trip, ...values, ...identity, state: 'ended' as const };
     if (!(await confirmReadings(store, boat, 'trips', draft))) return 'cancelled';
@@ -140,9 +148,13 @@ function TripEditor({ savedBoat, trip, hasJustEnded }: Props & { savedBoat: Boat
     );
     if (duplicatePurchase === 'cancelled') return 'cancelled';
 
-    if (trip) await updateTrip(store, trip, { values, initialValues });
-    else await createManualTrip(store, identity, values);
-    if (duplicatePurchase) await mergeTripFuel(store, identity.id, duplicatePurchase.id);
+    if (duplicatePurchase) {
+      await mergeTripFuel(store, draft, duplicatePurchase);
+      await saveTrip({ ...values, ...CLEARED_FUEL_FIELDS }, initialValues);
+      await keepDraftCoverage(store, boat.id, draft);
+    } else {
+      await saveTrip(values, initialValues);
+    }
 
     if (trip && values.trackEndAt !== undefined && values.trackEndAt !== initialValues.trackEndAt) {
       const undo = { label: 'Undo', onPress: () => trimUndo.runAction(trip) };
