@@ -57,7 +57,9 @@ function getFieldValues(constraint: FieldConstraint): FieldValues {
     const item = getFieldValues(constraint.items);
     const highest = Array(constraint.maxItems).fill(item.highest);
     const invalid = ['', [...highest, item.highest]];
-    if (areItemsChecked(constraint)) invalid.push([...highest.slice(1), item.invalid[0]]);
+    if (areItemsChecked(constraint)) {
+      invalid.push([item.invalid[0]], [...highest.slice(1), item.invalid[0]]);
+    }
     return { lowest: Array(constraint.minItems).fill(item.lowest), highest, invalid };
   }
   if (constraint.type !== 'string') {

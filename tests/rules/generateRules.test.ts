@@ -20,3 +20,8 @@ test('a list of objects is checked for its length only', () => {
     'isNumber(data.waypoints.size(), 2, 200)',
   ]);
 });
+
+test('an enum allows each of its values', () => {
+  const schema = z.object({ tide: z.enum(['flood', 'slack', 'ebb']) });
+  expect(buildFieldConditions(schema)).toEqual(["data.tide in ['flood', 'slack', 'ebb']"]);
+});

@@ -77,3 +77,7 @@ describe('file store', () => {
     await expect(files.removePath('missing')).resolves.toBeUndefined();
   });
 });
+
+test('readFileUri rejects for a missing file', async () => {
+  await expect(readFileUri('file:///documents/missing')).rejects.toThrow('does not exist');
+});
