@@ -11,7 +11,6 @@ import { formatQuantity } from '@domain/units';
 import type { AppStore } from '@/store/appStore';
 import { getProfile } from '@/store/profile';
 import { updateRecord } from '@/store/records';
-import { getFuelLog } from './boatRecords';
 
 /** States that the latest `fuelTripCount` of the present trips of a fill-up burned its fuel. */
 export function saveFuelCoverage(

@@ -45,7 +45,7 @@ function getLastTripId({ entries }: Coverage): string | undefined {
   return entries.findLast(isTrip)?.id;
 }
 
-/** Gives `fillUp` the `previous` coverage if both end with the same trip. Otherwise the boat asks. */
+/** Gives `fillUp` the `previous` coverage if both end with one trip, or leaves it unconfirmed. */
 async function keepCoverage(
   store: AppStore,
   fillUp: FillUp | undefined,

@@ -217,7 +217,7 @@ describe('moving the fuel of a trip to a new purchase', () => {
   });
 });
 
-test('merging the fuel of a trip into a stored purchase keeps only that, at the price of the trip', async () => {
+test('a stored purchase replaces the fuel of a trip, at the price of that trip', async () => {
   await addTrip(0, { fuelGal: 20, fuelPrice: 5 });
   await savePurchase();
 
