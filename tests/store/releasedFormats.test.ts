@@ -81,7 +81,11 @@ describe.each([1, 2])('in format %i', (formatNumber) => {
   test('a sync uploads the pending edits and pulls those of the second phone', async () => {
     await syncNow(device.store);
     expectRecords(device, syncedRecords);
-    expect(device.store.syncStatus).toMatchObject({ pendingCount: 0, failure: null });
+    expect(device.store.syncStatus).toMatchObject({
+      pendingCount: 0,
+      failure: null,
+      largeRecordFailure: null,
+    });
   });
 
   test('the first sync downloads only what changed', async () => {

@@ -219,7 +219,11 @@ describe.each([1, 2])('the rules accept from an account of format %i', (formatNu
   });
 
   test('its pending edits', () => {
-    expect(store.syncStatus).toMatchObject({ failure: null, pendingCount: 0 });
+    expect(store.syncStatus).toMatchObject({
+      failure: null,
+      largeRecordFailure: null,
+      pendingCount: 0,
+    });
     expect(getRecord(store, 'catches', 'catch-snook').weightLb).toBe(6.5);
   });
 
@@ -228,7 +232,11 @@ describe.each([1, 2])('the rules accept from an account of format %i', (formatNu
       await updateRecords(store, name, getRecordIds(store, name), {});
     }
     await syncNow(store);
-    expect(store.syncStatus).toMatchObject({ failure: null, rejectedRecords: [] });
+    expect(store.syncStatus).toMatchObject({
+      failure: null,
+      largeRecordFailure: null,
+      rejectedRecords: [],
+    });
   });
 });
 
