@@ -30,8 +30,8 @@ function getStepsInTile(degrees: number): number {
 }
 
 /**
- * Lakes, narrow rivers and some inlets count as land. The shore can be 200 m off, and 1 nm in an
- * estuary. Never refuse marine data because of this result alone.
+ * Lakes, narrow rivers and some inlets and bays count as land. The shore can be 200 m off, and 1 nm
+ * in an estuary. Never refuse marine data because of this result alone.
  */
 export function isOnLand({ lat, lon }: Position): boolean {
   const tile = getCoastlineTile(Math.floor(lat), Math.floor(lon));

@@ -17,8 +17,11 @@ type Separation = { penaltyNm: number; isInOtherWater: boolean };
 /** A position this near a station is at the station, on whichever side of the coast it is drawn. */
 export const STATION_SITE_RADIUS_NM = 0.1;
 
-/** Most stations are on the shore, and many are listed only to 0.1 minute of arc. */
-const STATION_TOLERANCE_NM = 0.3;
+/**
+ * Most stations are on the shore, many are listed only to 0.1 minute of arc, and an estuary is drawn
+ * smaller than it is.
+ */
+const STATION_TOLERANCE_NM = 0.4;
 
 // `benchmarks/stationChoice.ts` measures the effect of these values.
 const CROSSING_PENALTY_NM = 0.5;

@@ -6,6 +6,7 @@ import {
   EndType,
   FillRule,
   JoinType,
+  PointInPolygonResult,
   type Path64,
   type Paths64,
   type Point64,
@@ -22,6 +23,7 @@ import {
   type CoastlineFile,
   type Vertex,
 } from '@domain/coastline/coastlineFormat';
+import { listStations } from '@domain/conditions/stations';
 import { NM_PER_DEGREE_LAT, type Bounds } from '@domain/geo';
 
 type Countries = FeatureCollection<Polygon | MultiPolygon | null, { A3: string }>;
@@ -37,14 +39,25 @@ const DUPLICATE_COUNTRIES = ['ASM', 'GUM', 'MNP', 'PRI', 'UMI', 'VIR', 'FRA', 'N
 
 const MAX_SLIVER_EDGE_COUNT = 12;
 
+/** Exact from north to south. From east to west, as many steps are 0.65 to 0.9 nm. */
 const STEPS_PER_NM = STEPS_PER_DEGREE / NM_PER_DEGREE_LAT;
 
 /** The contiguous states. In Alaska, Natural Earth's shore can be several miles off. */
 const ESTUARY_BOUNDS = { south: 24, west: -126, north: 49, east: -65 };
 
-// A smaller difference between the two sources is mostly the error of Natural Earth's shore.
-const MIN_ESTUARY_WIDTH_NM = 0.6;
+/** Within `ESTUARY_BOUNDS`, Natural Earth draws the estuaries about this much too far north. */
+const NATURAL_EARTH_NORTH_BIAS_NM = 0.4;
+
+/** Natural Earth widens rivers and omits peninsulas, so sea this near its shore is often land. */
+const SHORE_MARGIN_NM = 0.5;
+
+// A smaller difference between the two sources is often land that Natural Earth omits.
+const MIN_ESTUARY_WIDTH_NM = 0.3;
 const MIN_ESTUARY_LENGTH_NM = 3;
+const MIN_ESTUARY_AREA_SQUARE_NM = 9.5;
+
+/** Most tide stations are on a shore, so more than this inside one outline indicate marsh. */
+const MAX_ENCLOSED_STATION_COUNT = 4;
 
 const MAX_BAY_WIDTH_NM = 30;
 const MIN_BEACH_WIDTH_NM = 0.25;
@@ -137,9 +150,15 @@ function readNaturalEarthLand(): Paths64 {
   );
   // The rings of Asia and Antarctica cross the antimeridian, which breaks planar clipping.
   const isInWesternHemisphere = (ring: Path64) => ring.every(({ x }) => x < 0);
-  return feature(topology, topology.objects.land)
+  const rings = feature(topology, topology.objects.land)
     .features.flatMap(({ geometry }) => convertToRings(geometry as MultiPolygon))
     .filter(isInWesternHemisphere);
+  return Clipper.translatePaths(rings, 0, -Math.round(NATURAL_EARTH_NORTH_BIAS_NM * STEPS_PER_NM));
+}
+
+function clipToEstuaryBounds(rings: Paths64): Paths64 {
+  // `union` gives the rings the orientation that an offset needs.
+  return Clipper.union(clipToBounds(rings, ESTUARY_BOUNDS), FillRule.EvenOdd);
 }
 
 /** Returns `land` with its bays, less a strip along the ocean shore. */
@@ -149,17 +168,31 @@ function getAreaBehindBeaches(land: Paths64): Paths64 {
   return offsetRings(grownLand, -MAX_BAY_WIDTH_NM / 2 - MIN_BEACH_WIDTH_NM);
 }
 
+function countEnclosedTideStations(ring: Path64): number {
+  return listStations('tide')
+    .map(({ lat, lon }) => Clipper.pointInPolygon(convertToPoint([lon, lat]), ring))
+    .filter((result) => result === PointInPolygonResult.IsInside).length;
+}
+
+/** An outline that does not reach `interior` is an island or a cape that Natural Earth omits. */
+function isEstuary(outline: Path64, interior: Paths64): boolean {
+  return (
+    Clipper.area(outline) >= MIN_ESTUARY_AREA_SQUARE_NM * STEPS_PER_NM ** 2 &&
+    intersectRings([outline], Clipper.rectClip(Clipper.getBounds(outline), interior)).length > 0 &&
+    countEnclosedTideStations(outline) <= MAX_ENCLOSED_STATION_COUNT
+  );
+}
+
 /**
- * OpenStreetMap's coastline closes many lagoons and river mouths. Returns those that are sea in
- * Natural Earth and extend `MIN_ESTUARY_LENGTH_NM` into `land`.
+ * OpenStreetMap's coastline closes many lagoons and river mouths, with their islands and marsh.
+ * Returns the open water of the large ones: the parts of `land` that are well clear of
+ * `naturalEarthLand`. A doubtful area stays land, because a route over false water gets no warning.
  */
-function findEstuaries(land: Paths64): Paths64 {
-  const disputedLand = subtractRings(land, readNaturalEarthLand());
+function findEstuaries(land: Paths64, naturalEarthLand: Paths64): Paths64 {
+  const disputedLand = subtractRings(land, offsetRings(naturalEarthLand, SHORE_MARGIN_NM));
   const wideParts = offsetRings(disputedLand, -MIN_ESTUARY_WIDTH_NM / 2);
   const interior = offsetRings(offsetRings(land, -0.5), 0.5 - MIN_ESTUARY_LENGTH_NM);
-  const reachesInterior = (ring: Path64) =>
-    intersectRings([ring], Clipper.rectClip(Clipper.getBounds(ring), interior)).length > 0;
-  const outlines = wideParts.filter((ring) => Clipper.isPositive(ring) && reachesInterior(ring));
+  const outlines = wideParts.filter((ring) => isEstuary(ring, interior));
   // The tolerance keeps the two offsets from leaving a sliver of land across a mouth.
   const estuaries = offsetRings(
     intersectRings(wideParts, outlines),
@@ -188,9 +221,9 @@ function createTiles(rings: Paths64): CoastlineFile {
 }
 
 const land = readOpenStreetMapLand();
-// `union` gives the rings the orientation that an offset needs.
 const estuaries = findEstuaries(
-  Clipper.union(clipToBounds(land, ESTUARY_BOUNDS), FillRule.EvenOdd),
+  clipToEstuaryBounds(land),
+  clipToEstuaryBounds(readNaturalEarthLand()),
 );
 const file = createTiles(subtractRings(land, estuaries));
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(file, null, 1)}\n`);

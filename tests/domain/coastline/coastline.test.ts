@@ -33,12 +33,34 @@ test.each([
 });
 
 test.each([
+  ['New Castle, New Hampshire', 43.064, -70.72],
+  ['Seavey Island, Maine', 43.08, -70.735],
+  ['Gerrish Island, Maine', 43.075, -70.685],
+  ['Verona Island, Maine', 44.54, -68.78],
+  ['Gunpowder Neck, Maryland', 39.33, -76.29],
+  ['Weems, Virginia', 37.665, -76.45],
+  ['Daniel Island, South Carolina', 32.83, -79.915],
+  ['Barbour Island, Georgia', 31.58, -81.24],
+  ['Creighton Island, Georgia', 31.52, -81.32],
+  ['Mandeville, Louisiana', 30.36, -90.065],
+])('%s is land, although Natural Earth draws it as sea', (_name, lat, lon) => {
+  expect(isOnLand({ lat, lon })).toBe(true);
+});
+
+test.each([
   ['Tampa Bay', 27.7, -82.58],
   ['Barnegat Bay', 39.85, -74.11],
   ['Lake Pontchartrain', 30.19, -90.11],
   ['Laguna Madre', 26.55, -97.37],
   ['the Rappahannock', 37.62, -76.48],
   ['the Choptank', 38.65, -76.23],
+  ['Eastern Bay', 38.86, -76.28],
+  ['the Tappan Zee', 41.1, -73.89],
+  ['the Pamlico River', 35.37, -76.65],
+  ['the Neuse River', 35, -76.65],
+  ['the Banana River', 28.35, -80.64],
+  ['Sabine Lake', 29.88, -93.84],
+  ['Corpus Christi Bay', 27.77, -97.3],
   ['Puget Sound', 47.73, -122.44],
   ['the middle of the Gulf', 25.5, -90.5],
 ])('%s is water', (_name, lat, lon) => {
@@ -55,6 +77,7 @@ test.each([
   ['between two shores of Cape Cod', { lat: 42.03, lon: -70.093 }, { lat: 42.03, lon: -70.051 }],
   ['from far up a river straight to the sea', { lat: 33.6, lon: -79.1 }, { lat: 33.5, lon: -78.8 }],
   ['from one river to another', { lat: 33.6, lon: -79.1 }, { lat: 33.2, lon: -79.45 }],
+  ['from the sea over Gerrish Island', { lat: 43.07, lon: -70.65 }, { lat: 43.079, lon: -70.705 }],
 ])('a line %s crosses land', (_name, from, to) => {
   expect([doesLineCrossLand(from, to), doesLineCrossLand(to, from)]).toEqual([true, true]);
 });
