@@ -30,6 +30,8 @@ const FIRST_SEARCH_RADIUS_NM = 1;
 const MAX_SHORE_ERROR_NM = 0.15;
 /** The longest straight stretch that is assumed of a river or a canal that is drawn as land. */
 const MAX_RIVER_REACH_NM = 5;
+/** This near the coast, water that is drawn as land usually lies among real islands and marsh. */
+const COASTAL_STRIP_WIDTH_NM = 10;
 
 /** Lists the tiles with land that overlap the bounding box of the line from `from` to `to`. */
 function listTileLines(from: Position, to: Position): TileLine[] {
@@ -100,9 +102,11 @@ export function listCoastCrossings(from: Position, to: Position): number[] {
 
 /** Returns whether a line that is wholly on land can follow water that the coastline omits. */
 function canFollowUndrawnWater(from: Position, to: Position, distanceNm: number): boolean {
-  // Two ends beside drawn water are docks or beaches, with real land between them.
-  const areBothOnShore = [from, to].every((end) => findNearestCoast(end, MAX_SHORE_ERROR_NM));
-  return distanceNm <= (areBothOnShore ? 2 * MAX_SHORE_ERROR_NM : MAX_RIVER_REACH_NM);
+  if (distanceNm <= 2 * MAX_SHORE_ERROR_NM) return true;
+  return (
+    distanceNm <= MAX_RIVER_REACH_NM &&
+    ![from, to].some((end) => findNearestCoast(end, COASTAL_STRIP_WIDTH_NM))
+  );
 }
 
 /**

@@ -78,6 +78,16 @@ test.each([
   ['from far up a river straight to the sea', { lat: 33.6, lon: -79.1 }, { lat: 33.5, lon: -78.8 }],
   ['from one river to another', { lat: 33.6, lon: -79.1 }, { lat: 33.2, lon: -79.45 }],
   ['from the sea over Gerrish Island', { lat: 43.07, lon: -70.65 }, { lat: 43.079, lon: -70.705 }],
+  [
+    'over New Castle, in a harbor that is drawn as land,',
+    { lat: 43.075, lon: -70.72 },
+    { lat: 43.056, lon: -70.72 },
+  ],
+  [
+    'over the marsh between two sounds that are drawn as land',
+    { lat: 31.54, lon: -81.24 },
+    { lat: 31.615, lon: -81.2 },
+  ],
 ])('a line %s crosses land', (_name, from, to) => {
   expect([doesLineCrossLand(from, to), doesLineCrossLand(to, from)]).toEqual([true, true]);
 });
