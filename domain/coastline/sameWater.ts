@@ -22,6 +22,8 @@ export const STATION_SITE_RADIUS_NM = 0.1;
  * smaller than it is.
  */
 const STATION_TOLERANCE_NM = 0.4;
+/** The coastline closes many seaports, which leaves their stations up to this far inland. */
+const SEAPORT_STATION_TOLERANCE_NM = 1;
 
 // `benchmarks/stationChoice.ts` measures the effect of these values.
 const CROSSING_PENALTY_NM = 0.5;
@@ -45,12 +47,19 @@ const NO_SEPARATION: Separation = { penaltyNm: 0, isInOtherWater: false };
 
 const stationExposures = new Map<string, Exposure>();
 
-function getStationExposure({ lat, lon, name = '' }: NearbyPosition): Exposure {
-  const coordinates = `${lat},${lon}`;
-  const exposure =
-    stationExposures.get(coordinates) ?? calculateExposure({ lat, lon }, STATION_TOLERANCE_NM);
-  stationExposures.set(coordinates, exposure);
+function getStationExposure(
+  { lat, lon, name = '' }: NearbyPosition,
+  toleranceNm = STATION_TOLERANCE_NM,
+): Exposure {
+  const key = `${lat},${lon},${toleranceNm}`;
+  const exposure = stationExposures.get(key) ?? calculateExposure({ lat, lon }, toleranceNm);
+  stationExposures.set(key, exposure);
   return exposure.isOpenSea && INLAND_WATER_PATTERN.test(name) ? { isOpenSea: false } : exposure;
+}
+
+/** Returns whether `station` is on the open sea, or in a seaport that is drawn as land. */
+export function isStationNearOpenSea(station: NearbyPosition): boolean {
+  return getStationExposure(station, SEAPORT_STATION_TOLERANCE_NM).isOpenSea;
 }
 
 function calculateLandPenaltyNm(water: Position, target: Position): number {

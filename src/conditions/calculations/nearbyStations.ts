@@ -1,6 +1,10 @@
 import { findNearestCoast } from '@domain/coastline/coast';
 import { calculateExposure, type Exposure } from '@domain/coastline/exposure';
-import { rankStationsByWater, STATION_SITE_RADIUS_NM } from '@domain/coastline/sameWater';
+import {
+  isStationNearOpenSea,
+  rankStationsByWater,
+  STATION_SITE_RADIUS_NM,
+} from '@domain/coastline/sameWater';
 import { findNearbyStations, type NearbyStation } from '@domain/conditions/stations';
 import { MINUTE_MS } from '@domain/durations';
 import { calculateDistanceNm, type Position } from '@domain/geo';
@@ -32,6 +36,10 @@ const MAX_SAME_WATER_PENALTY_NM = 2;
 
 /** A station with a smaller range shows that the region has lagoons with almost no tide. */
 const MAX_LAGOON_RANGE_FT = 0.5;
+const LAGOON_STATION_RADIUS_NM = 25;
+
+/** A position this near a seaport's station can be in one of the port's basins. */
+const SEAPORT_RADIUS_NM = 2.5;
 
 function isTideDelayed(station: NearbyStation, other: NearbyStation): boolean {
   const distanceNm = calculateDistanceNm(station, other);
@@ -65,13 +73,35 @@ function selectOpenSeaStation(exposure: Exposure, stations: NearbyStation[]) {
   );
 }
 
+function isLagoonStation({ id }: NearbyStation): boolean {
+  return estimateTideRangeFt(id) < MAX_LAGOON_RANGE_FT;
+}
+
+function isSeaStation(station: NearbyStation): boolean {
+  return isStationNearOpenSea(station) && !isLagoonStation(station);
+}
+
+/**
+ * A position is in a lagoon behind a beach if its nearest stations are at sea and the next has
+ * almost no tide. Returns that next station.
+ */
+function findLagoonStation(stations: NearbyStation[]): NearbyStation | undefined {
+  const index = stations.findIndex((station) => !isSeaStation(station));
+  return index > 0 && isLagoonStation(stations[index]!) ? stations[index] : undefined;
+}
+
 /** A fjord or a harbor with no station has the tide of the coast outside, but a lagoon does not. */
 function selectShelteredStation(exposure: Exposure, stations: NearbyStation[]) {
   const { station, costNm } = rankStationsByWater(exposure, stations)[0]!;
   const penaltyNm = costNm - station.distanceNm;
-  if (costNm <= MAX_SAME_WATER_COST_NM || penaltyNm <= MAX_SAME_WATER_PENALTY_NM) return station;
-  const hasLagoons = stations.some(({ id }) => estimateTideRangeFt(id) < MAX_LAGOON_RANGE_FT);
-  return hasLagoons ? undefined : station;
+  const isRemote = costNm > MAX_SAME_WATER_COST_NM && penaltyNm > MAX_SAME_WATER_PENALTY_NM;
+  const isDoubtful = isRemote || (station.distanceNm > SEAPORT_RADIUS_NM && isSeaStation(station));
+  // The narrow parts of a lagoon are drawn as land, which raises the cost of its own station.
+  const lagoonStation = isDoubtful ? findLagoonStation(stations) : undefined;
+  if (lagoonStation) {
+    return lagoonStation.distanceNm <= LAGOON_STATION_RADIUS_NM ? lagoonStation : undefined;
+  }
+  return isRemote && stations.some(isLagoonStation) ? undefined : station;
 }
 
 /** `stations` must be in ascending order of distance from `position`. */

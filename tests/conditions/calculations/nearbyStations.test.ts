@@ -14,6 +14,10 @@ test.each([
   ['Laguna Madre', 'Realitos Pennisula, Laguna Madre', 26.56, -97.33],
   ['Mosquito Lagoon, drawn as land,', 'Turtle Mound, Mosquito Lagoon', 28.931, -80.84],
   ['Morro Bay, which has no station,', 'Port San Luis', 35.35, -120.85],
+  ['upper Laguna Madre', 'Packery Channel', 27.42, -97.35],
+  ['the Banana River', 'Melbourne Causeway', 28.35, -80.64],
+  ['the edge of the Banana River, drawn as land,', 'Melbourne Causeway', 28.34, -80.618],
+  ['the basin of Port Canaveral', 'Port Canaveral (Trident Pier)', 28.41, -80.63],
   ['the Indian River', 'Vero Beach', 27.67, -80.378],
   ['the middle of Lake Pontchartrain', 'New Canal USCG Station, Lake Pontchartrain', 30.19, -90.11],
   ['the lower Neuse River', 'Oriental, Neuse River', 34.96, -76.79],
@@ -37,6 +41,7 @@ test.each([
   ['the Pamlico River, 49 nm from the station in its sound,', { lat: 35.45, lon: -76.89 }],
   ['Back Bay, behind the beach at Sandbridge,', { lat: 36.6, lon: -75.96 }],
   ['the canal at Coinjock, off Currituck Sound,', { lat: 36.34, lon: -75.95 }],
+  ['the north end of the Banana River', { lat: 28.52, lon: -80.61 }],
   ['Baffin Bay, whose nearest station is on the Gulf beach,', { lat: 27.27, lon: -97.51 }],
 ])('%s has no tide station', (_name, position) => {
   expect(selectTideStation(position)).toBeUndefined();
