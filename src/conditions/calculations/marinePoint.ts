@@ -1,3 +1,4 @@
+import { findNearestCoast } from '@domain/coastline/coast';
 import { isCoastlineCovered } from '@domain/coastline/coastlineTiles';
 import { calculateExposure, isShelteredWater } from '@domain/coastline/exposure';
 import { isOnLand } from '@domain/coastline/land';
@@ -40,6 +41,12 @@ function hasTideStation(position: Position, radiusNm: number): boolean {
   return findNearbyStations('tide', position, radiusNm).length > 0;
 }
 
+/** The coastline draws an estuary smaller than it is, so it needs the tolerance as well. */
+function isNearCoastlineWater(position: Position): boolean {
+  if (!isCoastlineCovered(position)) return false;
+  return !isOnLand(position) || findNearestCoast(position, SHORE_TOLERANCE_NM) !== undefined;
+}
+
 /** A bay that is too large to count as sheltered can still lie outside the wave model. */
 function isShelteredFromCell(position: Position, waveCell?: SeaCell): boolean {
   const isInWaveModel = waveCell?.distanceNm === 0;
@@ -63,8 +70,7 @@ export function createMarinePoint(
   const isWater = hasLandMask
     ? sstCell !== undefined || hasTideStation(position, SHORE_TOLERANCE_NM)
     : isInSeaCell || hasTideStation(position, TIDAL_WATER_RADIUS_NM);
-  const isCoastlineWater = isCoastlineCovered(position) && !isOnLand(position);
-  if (!isWater && !isCoastlineWater) {
+  if (!isWater && !isNearCoastlineWater(position)) {
     const isLand = hasLandMask || (wavesTile !== undefined && !waveCell);
     return { surface: isLand ? 'land' : 'unknown', weather };
   }

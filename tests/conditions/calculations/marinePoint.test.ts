@@ -53,6 +53,10 @@ test('an estuary that the SST grid lacks is water', () => {
   expect(locatePoint(LAKE_PONTCHARTRAIN).surface).toBe('water');
 });
 
+test('a boat ramp on an estuary that the SST grid lacks is water', () => {
+  expect(locatePoint({ lat: 30.023, lon: -90.143 }).surface).toBe('water');
+});
+
 describe('a wide estuary beyond the reach of the wave model', () => {
   const getWeather = (point) =>
     createWeatherLookup(LAKE_PONTCHARTRAIN, point)({ startMs: NOW_MS, endMs: NOW_MS + DAY_MS });
