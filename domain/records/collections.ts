@@ -239,6 +239,14 @@ export function getDescriptor(
   return COLLECTIONS[collection];
 }
 
+/** Returns the plural of the collection's `typeName`. */
+export function formatCollectionName(collection: CollectionName): string {
+  const { typeName } = getDescriptor(collection);
+  if (typeName.endsWith('s')) return typeName;
+  if (typeName.endsWith('y')) return `${typeName.slice(0, -1)}ies`;
+  return typeName.endsWith('ch') ? `${typeName}es` : `${typeName}s`;
+}
+
 /** In pull order. */
 export const COLLECTION_NAMES = (Object.keys(COLLECTIONS) as CollectionName[]).sort(
   (first, second) => COLLECTIONS[first].pullOrder - COLLECTIONS[second].pullOrder,

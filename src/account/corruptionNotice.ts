@@ -1,4 +1,4 @@
-import { getDescriptor } from '@domain/records/collections';
+import { formatCollectionName } from '@domain/records/collections';
 import type { Unsubscribe } from '@/services/system';
 import type { AppStore } from '@/store/appStore';
 import { startTask } from '@/store/backgroundTask';
@@ -10,10 +10,10 @@ async function showCorruptionNotice(store: AppStore, signal: AbortSignal): Promi
   const uid = getUserId(store);
   const collections = await readCorruptionNotices(services, uid);
   if (collections.length === 0 || signal.aborted) return;
-  const typeNames = collections.map((collection) => getDescriptor(collection).typeName);
+  const namesText = collections.map(formatCollectionName).join(', ').toLowerCase();
   await services.dialogs.showDialog({
     title: 'Some data on this phone was damaged',
-    message: `Saltmark kept what it could read and will download the rest from your account. Changes that hadn’t synced may be missing.\n\nWhat to check: ${typeNames.join(', ')}.`,
+    message: `Saltmark kept what it could read and will download the rest from your account. Changes that hadn’t synced may be missing.\n\nWhat to check: your ${namesText}.`,
     buttons: [{ label: 'OK', value: null }],
   });
   await removeCorruptionNotices(services, uid, collections);

@@ -276,7 +276,9 @@ test('a launch reports a corrupt page', async () => {
   await device.services.storage.setItem('users/user-1/pages/catches/0', '{"state":"pend');
   await restartDevice(device);
   await renderApp(device);
-  expect(await screen.findByTestId('dialog')).toHaveTextContent(/was damaged.*check: Catch\./);
+  expect(await screen.findByTestId('dialog')).toHaveTextContent(
+    /was damaged.*check: your catches\./,
+  );
 });
 
 test('a phone of release 2.0 opens and uploads everything without an error', async () => {

@@ -11,6 +11,7 @@ import {
   renderApp,
 } from '@tests/support/renderApp';
 import { parseWaypointText } from '@/import-export/importing/readImportFile';
+import { deleteSpots } from '@/spots/spotActions';
 import { updateSpotFilter } from '@/spots/spotFilter';
 import { listSpotGroups } from '@/spots/spotList';
 import { subscribeToEvent } from '@/store/events';
@@ -296,6 +297,18 @@ describe('selected spots', () => {
     await deleteSelection();
     await pressButton('Undo');
     await expectListedNames(['Amberjack Ledge', 'Rock Pile']);
+  });
+
+  test('offer no Undo if they were deleted while the confirmation was open', async () => {
+    await selectAllSpots();
+    await pressButton('Delete');
+    await screen.findByTestId('dialog');
+    await deleteSpots(device.store, ['near', 'far']);
+
+    await pressDialogButton('Delete');
+
+    await screen.findByText('No spots yet');
+    expect(screen.queryByText(/^Deleted/)).toBeNull();
   });
 
   describe('if storage fills after the first 300 of 301', () => {

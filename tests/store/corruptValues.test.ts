@@ -137,7 +137,7 @@ describe('the notice', () => {
     await restartWithCorruptValue(SPOTS_KEY, corruptText);
     await startNotice();
 
-    expect(listDialogs()).toMatchObject([{ message: expect.stringMatching(/: Spot\.$/) }]);
+    expect(listDialogs()).toMatchObject([{ message: expect.stringMatching(/: your spots\.$/) }]);
   });
 
   test('waits for a launch that shows it', async () => {

@@ -118,7 +118,7 @@ function useOpenSearchResult(): (result: SearchResult) => void {
 function getRowProps({ kind, target }: SearchResult, units: UnitSystem): RowProps {
   switch (kind) {
     case 'coordinates':
-      return { title: formatCoordinates(target), subtitle: 'Go to position', icon: 'crosshairs' };
+      return { title: formatCoordinates(target), subtitle: 'Show on the map', icon: 'crosshairs' };
     case 'place':
       return {
         title: target.name,

@@ -1,4 +1,8 @@
-import { COLLECTIONS, getDescriptor, type CollectionName } from '@domain/records/collections';
+import {
+  COLLECTIONS,
+  formatCollectionName,
+  type CollectionName,
+} from '@domain/records/collections';
 import { formatCount, formatNumber } from '@domain/text/numberText';
 import { formatInstantDate, formatTime } from '@domain/time/timeText';
 import { setLocalState, useLocalState } from '@/store/localState';
@@ -29,14 +33,6 @@ const LEADING_COLLECTIONS: CollectionName[] = [
 const DISPLAY_ORDER = [
   ...new Set([...LEADING_COLLECTIONS, ...(Object.keys(COLLECTIONS) as CollectionName[])]),
 ];
-
-/** Returns the plural of the collection's `typeName`. */
-function formatCollectionName(collection: CollectionName): string {
-  const { typeName } = getDescriptor(collection);
-  if (typeName.endsWith('s')) return typeName;
-  if (typeName.endsWith('y')) return `${typeName.slice(0, -1)}ies`;
-  return typeName.endsWith('ch') ? `${typeName}es` : `${typeName}s`;
-}
 
 export function UnfinishedRestoreBanner({ message }: { message: string }) {
   const store = useAppStore();

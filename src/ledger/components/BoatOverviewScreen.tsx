@@ -65,7 +65,7 @@ function RecentSection({ boat }: { boat: Boat }) {
   return (
     <Section title="Recent">
       {entries.length === 0 && (
-        <Row title="Nothing logged yet" subtitle="Add fuel, a repair or a trip above." />
+        <Row title="Nothing logged yet" subtitle="Add fuel, a repair or an expense above." />
       )}
       {entries.slice(0, MAX_RECENT_ENTRY_COUNT).map((entry) => (
         <LedgerRow key={entry.id} entry={entry} showsYear={getYear(entry) !== year} />

@@ -19,11 +19,13 @@ export function useUndoableSpotDeletion(): (spots: readonly Spot[]) => Promise<b
   const store = useAppStore();
   const changeSpots = useUndoableSpotChange();
 
-  return (spots) => {
+  return async (spots) => {
     const ids = spots.map(({ id }) => id);
+    // A sync can change or delete a spot while the confirmation is open.
+    const latestSpots = ids.flatMap((id) => getRecord(store, 'spots', id) ?? []);
+    if (latestSpots.length === 0) return true;
     return changeSpots({
-      // A sync can change a spot while the confirmation is open.
-      spots: ids.flatMap((id) => getRecord(store, 'spots', id) ?? []),
+      spots: latestSpots,
       applyChange: () => deleteSpots(store, ids),
       undoChange: restoreSpots,
       isChanged: ({ id }) => isRecordDeleted(store, 'spots', id),

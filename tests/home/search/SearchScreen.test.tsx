@@ -105,7 +105,7 @@ test.each([
 ])('%s position, %s, is shown in a view %d° wide', async (_, query, expectedLonSpan) => {
   await enterQuery(query);
   fireEvent(await findMap(), 'pan', createRegion({ lat: 30, lon: -80 }, 20));
-  await pressButton(/Go to position/);
+  await pressButton(/Show on the map/);
   const map = await findMap();
 
   await waitFor(() => expect(map.props.region.lonSpan).toBeCloseTo(expectedLonSpan));
@@ -115,7 +115,7 @@ test('a latitude of 95 gives a message and no result', async () => {
   await enterQuery('95, -82.5');
 
   expect(await screen.findByText('Latitude can’t be more than 90°.')).toBeOnTheScreen();
-  expect(screen.queryByText('Go to position')).toBeNull();
+  expect(screen.queryByText('Show on the map')).toBeNull();
 });
 
 test('a name with no match says what to try', async () => {
