@@ -1,5 +1,8 @@
 import { getPageKey } from '@/store/recordPages';
 
+const ERROR_MESSAGE = 'Simulated failure';
+const THROWING_FUNCTION = `() => { throw new Error('${ERROR_MESSAGE}'); }`;
+
 export async function captureEmpty(app) {
   await app.signIn();
   await app.openRoute('/unknown-route');
@@ -25,4 +28,15 @@ export async function captureEmpty(app) {
   await app.captureScreen('failures-expired-sign-in-form');
   await app.pressButton('Close');
   await app.captureScreen('failures-expired-sign-in-card');
+
+  await app.page.evaluate(`preview.services.clock.getTimeZone = ${THROWING_FUNCTION}; undefined`);
+  await app.openRoute('/settings/sync');
+  await app.page.getByText('Something went wrong').waitFor();
+  await app.captureScreen('failures-render-error');
+
+  await app.page.addInitScript(`Storage.prototype.key = ${THROWING_FUNCTION}`);
+  await app.page.reload();
+  await app.page.getByText('Couldn’t open your records').waitFor();
+  await app.captureScreen('failures-unreadable-storage');
+  app.ignoreErrors(ERROR_MESSAGE);
 }

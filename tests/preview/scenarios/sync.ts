@@ -3,6 +3,8 @@ import { syncNow } from '@/store/sync/syncNow';
 
 const QUERY_URL_PATTERN = /:runQuery/;
 const WRITE_URL_PATTERN = /:commit/;
+// Firestore logs this for each request that has no connection.
+const CONNECTION_ERROR_MESSAGE = 'HTTP error has no status';
 
 function createErrorHandler(code, status, message) {
   const headers = { 'access-control-allow-origin': '*' };
@@ -19,6 +21,15 @@ export async function captureSeeded(app) {
   await app.pressButton('Close');
   await app.openRoute('/settings/sync');
   await app.captureScreen('sync-server-problem');
+
+  await app.page.unroute(QUERY_URL_PATTERN);
+  await app.page.route(QUERY_URL_PATTERN, (route) =>
+    route.request().postData()?.includes('"tracks"') ? route.abort() : route.continue(),
+  );
+  await app.pressButton('Sync Now');
+  await app.page.getByText('Couldn’t sync a track').waitFor();
+  await app.captureScreen('sync-track-failed');
+  app.ignoreErrors(CONNECTION_ERROR_MESSAGE);
 
   await app.page.unroute(QUERY_URL_PATTERN);
   await app.pressButton('Sync Now');
@@ -55,6 +66,5 @@ export async function captureEmpty(app) {
   await app.pressButton('Sign Out');
   await app.page.getByText('still on this phone').waitFor();
   await app.captureScreen('sync-signed-out-kept');
-  // Firestore logs this for each request that has no connection.
-  app.ignoreErrors('HTTP error has no status');
+  app.ignoreErrors(CONNECTION_ERROR_MESSAGE);
 }

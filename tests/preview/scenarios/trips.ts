@@ -34,6 +34,9 @@ export async function captureSeeded(app) {
   await app.captureScreen('trips-detail-with-fill-up', { height: 1200 });
   await app.pressButton('Show track on map');
   await app.captureScreen('trips-map');
+  await app.openRoute('/trips/edit?id=trip-8');
+  await app.captureScreen('trips-editor-with-fill-up');
+  await app.pressButton('Cancel');
   await app.openRoute('/trips/edit?id=trip-11');
   await app.captureScreen('trips-fuel-coverage', { height: 1200 });
   await app.openRoute('/boats/location');
