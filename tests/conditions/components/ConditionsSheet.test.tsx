@@ -600,7 +600,7 @@ describe('details', () => {
   test.each([
     ['Official marine forecast', /^Tonight$/],
     ['Water', /^Clarity · About \d+ ft$/],
-    ['Currents', /^Peak (flood|ebb) · /],
+    ['Currents', /^Peak (flood|ebb)$/],
     ['Currents', /^Surface current · [\d.]+ kt toward/],
     ['Sun and moon', /^Sunrise 7:2\d am$/],
     ['Buoys and tide gauge', /^Waves \d+\.\d ft/],

@@ -28,8 +28,9 @@ function StationRows({ day: { currentStation, tidalCurrent, range, timeZone } }:
       {events.map(({ kind, timeMs, speedKt, towardDeg }) => (
         <Row
           key={`${kind}${timeMs}`}
-          title={`${EVENT_NAMES[kind]} · ${formatTime(timeMs, timeZone)}`}
-          value={kind === 'slack' ? undefined : formatCurrent({ speedKt, towardDeg }, units)}
+          title={EVENT_NAMES[kind]}
+          subtitle={kind === 'slack' ? undefined : formatCurrent({ speedKt, towardDeg }, units)}
+          value={formatTime(timeMs, timeZone)}
         />
       ))}
     </>
