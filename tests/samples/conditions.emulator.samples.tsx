@@ -33,8 +33,13 @@ const MAX_CHLOROPHYLL_ERROR_RATIO = 0.02;
 
 const server = setUpLoopbackServer();
 const { firestore, disconnect } = connectAdminApp(DEV_PROJECT_ID);
+const functionCalls = [];
 
-afterAll(disconnect);
+afterAll(async () => {
+  // A test ends once its own value is shown, while calls for the other sections can be running.
+  await Promise.allSettled(functionCalls);
+  await disconnect();
+});
 
 /**
  * The Functions emulator has the sample providers and the real clock. This phone instead calls the
@@ -46,7 +51,11 @@ function signUpWithRecordings(nowMs) {
   const getTimeMs = () => nowMs;
   const providers = createLiveProviders(server.httpClient, getTimeMs);
   const { refreshConditions } = createConditionsFunctions({ firestore, getTimeMs, providers });
-  const refreshKeys = (data) => refreshConditions.run({ auth: client.auth.currentUser, data });
+  function refreshKeys(data) {
+    const call = refreshConditions.run({ auth: client.auth.currentUser, data });
+    functionCalls.push(call);
+    return call;
+  }
   const backend = {
     ...services,
     remoteRecords: { ...services.remoteRecords, readServerTimeMs: async () => nowMs },
