@@ -49,12 +49,15 @@ test.each([
   expect(locateMarinePoint(position, buildEntryLookup([])).surface).toBe(surface);
 });
 
-test('an estuary that the SST grid lacks is water', () => {
-  expect(locatePoint(LAKE_PONTCHARTRAIN).surface).toBe('water');
-});
+test.each([
+  ['an estuary', LAKE_PONTCHARTRAIN],
+  ['a boat ramp on its shore', { lat: 30.023, lon: -90.143 }],
+])('%s is water even if the SST grid lacks it', (_, position) => {
+  const [, , sstKey] = listForecastKeys(position);
+  const sstTile = createSyntheticTile(sstKey, NOW_MS);
+  sstTile.values.sstF.fill(NaN);
 
-test('a boat ramp on an estuary that the SST grid lacks is water', () => {
-  expect(locatePoint({ lat: 30.023, lon: -90.143 }).surface).toBe('water');
+  expect(locateMarinePoint(position, buildEntryLookup([[sstKey, sstTile]])).surface).toBe('water');
 });
 
 describe('a wide estuary beyond the reach of the wave model', () => {
