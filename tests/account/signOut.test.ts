@@ -1,5 +1,6 @@
 import { restartDevice, signInDevice } from '@dev/devices/fakeDevice';
 import { addMemoryDevice, signUpInMemory } from '@dev/devices/memoryDevice';
+import { SECOND_MS } from '@domain/durations';
 import { saveCatchWithPhotos } from '@tests/photos/photoDevice';
 import { buildSpotFields } from '@tests/support/recordFields';
 import { formatSignOutConfirmation, getSignOutReport, signOut } from '@/account/signOut';
@@ -154,6 +155,8 @@ test('the records return at the next sign-in after an erasure', async () => {
 
 test('the server refuses no write after the next sign-in on this phone', async () => {
   await signOut(device.store);
+  // The deletion of the token would win against an addition in the same millisecond.
+  device.services.clock.advanceTime(SECOND_MS);
   await signInDevice(device);
   await saveRecord(device.store, 'pushTokens', getDeviceId(device.store), { token: 'token' });
   const writeRecords = jest.spyOn(device.services.remoteRecords, 'writeRecords');
