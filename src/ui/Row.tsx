@@ -40,6 +40,11 @@ export type RowProps = Pick<
   children?: ReactNode;
 };
 
+/** Inserts no-break spaces, so that a line does not end inside "0.3 m" or "9:40 am". */
+function bindUnitsToNumbers(text: string): string {
+  return text.replace(/(\d) (?=[a-z°])/gi, '$1\u00a0');
+}
+
 /** With `isLargeText`, no text is truncated and the value moves under the title. */
 function renderContent(props: RowProps, isLargeText: boolean) {
   const { title, titleColor, subtitle, subtitleColor, value, icon, iconColor } = props;
@@ -62,7 +67,7 @@ function renderContent(props: RowProps, isLargeText: boolean) {
         </Text>
         {!!subtitle && (
           <Text variant="caption" color={subtitleColor} numberOfLines={isLargeText ? undefined : 4}>
-            {subtitle}
+            {bindUnitsToNumbers(subtitle)}
           </Text>
         )}
         {props.children}
