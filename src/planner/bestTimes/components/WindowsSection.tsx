@@ -81,6 +81,7 @@ function WindowRow({
     <Row
       leading={<RankBadge rank={rank} />}
       title={timeText}
+      subtitle={formatWindAndWaves(weather, units)}
       trailing={
         <RankedRowButton
           label={isPlanned ? 'Open' : 'Plan'}
@@ -92,7 +93,6 @@ function WindowRow({
       <Text variant="caption" color="text">
         {formatWindowReasons(window)}
       </Text>
-      <Text variant="caption">{formatWindAndWaves(weather, units)}</Text>
       <CautionBadges weather={weather} areAdvisoriesKnown={zoneConditions.areAdvisoriesKnown} />
       {isPlanned && <Badge label="Planned" icon="calendar-check" color="plans" />}
     </Row>
