@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinText } from '@domain/text/joinText';
 import type { LocalDate } from '@domain/time/localDates';
 import { formatDay, formatWeekday } from '@domain/time/timeText';
@@ -22,6 +22,7 @@ import {
 } from '../../calculations/outlook';
 import { LIMIT_STATUS_STYLES } from '../severityColors';
 
+const MIN_EDGE_MARGIN = 4;
 const MAX_BAR_HEIGHT = 22;
 const FULL_SCALE_KT = 25;
 // The night theme's status colors are similar, so a bar within the limits is also dimmer.
@@ -127,6 +128,9 @@ type Props = {
 export function DayPicker({ date, time, getOutlook, onChange }: Props) {
   const playHaptic = useHaptics();
   const outlooks = useMemo(() => listDayOutlooks(getOutlook, time), [getOutlook, time]);
+  // On a small phone, the days' targets need part of the screen's margins.
+  const maxWidth = useWindowDimensions().width - 2 * MIN_EDGE_MARGIN;
+  const minWidth = Math.min(outlooks.length * MIN_TARGET_SIZE, maxWidth);
 
   function selectDay(outlook: DayOutlook) {
     playHaptic('selection');
@@ -144,7 +148,7 @@ export function DayPicker({ date, time, getOutlook, onChange }: Props) {
         </View>
         <DatePicker label="Date" date={date} onChange={onChange} />
       </View>
-      <View style={styles.days}>
+      <View style={[styles.days, { minWidth }]}>
         {outlooks.map((outlook) => (
           <DayButton
             key={outlook.date}
@@ -163,8 +167,7 @@ const styles = StyleSheet.create({
   picker: { gap: 6 },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, gap: 8 },
   titles: { flex: 1 },
-  // On a small phone, eight targets need part of the screen's margins.
-  days: { flexDirection: 'row', alignSelf: 'center', width: '100%', minWidth: 8 * MIN_TARGET_SIZE },
+  days: { flexDirection: 'row', alignSelf: 'center', width: '100%' },
   day: { flex: 1, alignItems: 'center', paddingVertical: 4, borderRadius: CARD_RADIUS },
   bars: {
     width: 32,
