@@ -613,6 +613,15 @@ describe('details', () => {
     expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
   });
 
+  test('a peak current has its speed, direction and time', async () => {
+    await renderSheet(OFF_TAMPA_BAY);
+
+    expandDetails('Currents');
+
+    await screen.findAllByText('Peak ebb');
+    expect(screen.root).toHaveTextContent(/Peak ebb[\d.]+ kt toward [NESW]+\d+:\d\d [ap]m/);
+  });
+
   test('a solunar period that crosses midnight has its true times on both days', async () => {
     await renderSheet(OFF_TAMPA_BAY);
     expandDetails('Sun and moon');
